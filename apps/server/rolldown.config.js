@@ -1,0 +1,26 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename } from 'node:path';
+import { defineConfig } from 'rolldown';
+
+const { dependencies } = JSON.parse(readFileSync('../../package.json', 'utf8'));
+
+const modules = readdirSync('src/modules').map((name) => [
+  `module-${name}`,
+  `src/modules/${name}/index.ts`,
+]);
+const workers = readdirSync('src', { recursive: true })
+  .filter((file) => file.endsWith('.worker.ts'))
+  .map((file) => [basename(file, '.ts'), `src/${file}`]);
+
+export default defineConfig({
+  platform: 'node',
+  tsconfig: 'tsconfig.json',
+  input: {
+    tendnest: 'src/cli/tendnest.ts',
+    index: 'src/index.ts',
+    platform: 'src/platform/index.ts',
+    ...Object.fromEntries([...modules, ...workers]),
+  },
+  external: Object.keys(dependencies).map((name) => new RegExp(`^${name}(/|$)`)),
+  output: { dir: 'dist', cleanDir: true, keepNames: true },
+});

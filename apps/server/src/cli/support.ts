@@ -1,0 +1,16 @@
+import { Log, Settings } from '#platform';
+import { createServer, type TendnestServer } from '../server';
+
+export function say(line: string): void {
+  process.stdout.write(`${line}\n`);
+}
+
+/** Runs a command against the product's services, without listening or firing deadlines. */
+export async function withServices(work: (server: TendnestServer) => Promise<void>): Promise<void> {
+  const server = await createServer({ settings: new Settings(process.env), log: new Log('warn') });
+  try {
+    await work(server);
+  } finally {
+    await server.close();
+  }
+}

@@ -1,0 +1,24 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import dotenv from 'dotenv';
+import { SetupError } from '#platform';
+import { addressesCommand } from './addresses';
+import { migrateCommand } from './migrate';
+import { operatorCommand } from './operator';
+import { serveCommand } from './serve';
+
+dotenv.config({ quiet: true });
+
+const program = new Command('tendnest')
+  .description('The Tendnest server. Settings come from the environment, or from ./.env')
+  .addCommand(serveCommand)
+  .addCommand(migrateCommand)
+  .addCommand(operatorCommand)
+  .addCommand(addressesCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (error instanceof SetupError) program.error(error.message);
+  throw error;
+}

@@ -1,0 +1,1 @@
+export { createServer, listen, type ServerParts, type TendnestServer } from './server';

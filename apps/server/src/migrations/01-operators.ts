@@ -1,0 +1,3 @@
+import { sqlMigration } from './sql-migration';
+
+export const operators = sqlMigration('Operators1799280000001', `SELECT 1`);

@@ -1,0 +1,3 @@
+import { sqlMigration } from './sql-migration';
+
+export const places = sqlMigration('Places1799280000004', `SELECT 1`);

@@ -1,0 +1,3 @@
+import { sqlMigration } from './sql-migration';
+
+export const matching = sqlMigration('Matching1799280000016', `SELECT 1`);

@@ -1,0 +1,43 @@
+import { platform } from './00-platform';
+import { operators } from './01-operators';
+import { accounts } from './02-accounts';
+import { media } from './03-media';
+import { places } from './04-places';
+import { notifications } from './05-notifications';
+import { ads } from './06-ads';
+import { families } from './07-families';
+import { caregivers } from './08-caregivers';
+import { payments } from './09-payments';
+import { availability } from './10-availability';
+import { jobs } from './11-jobs';
+import { bookings } from './12-bookings';
+import { reviews } from './13-reviews';
+import { disputes } from './14-disputes';
+import { chat } from './15-chat';
+import { matching } from './16-matching';
+import { quickCare } from './17-quick-care';
+import { moderation } from './18-moderation';
+import { accountClosure } from './19-account-closure';
+
+export const migrations = [
+  platform,
+  operators,
+  accounts,
+  media,
+  places,
+  notifications,
+  ads,
+  families,
+  caregivers,
+  payments,
+  availability,
+  jobs,
+  bookings,
+  reviews,
+  disputes,
+  chat,
+  matching,
+  quickCare,
+  moderation,
+  accountClosure,
+];

@@ -1,0 +1,1 @@
+export { AccountClosureModule } from './account-closure.module';

@@ -1,0 +1,1 @@
+export { CaregiversModule } from './caregivers.module';

@@ -1,0 +1,1 @@
+export { QuickCareModule } from './quick-care.module';

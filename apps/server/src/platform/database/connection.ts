@@ -1,0 +1,86 @@
+import { snakeCase } from 'change-case';
+import pg from 'pg';
+import { DataSource, DefaultNamingStrategy, getMetadataArgsStorage } from 'typeorm';
+import { migrations } from '../../migrations';
+import type { Settings } from '../config/settings';
+import { SetupError } from '../config/setup-error';
+import type { Log } from '../log';
+import { openEmbeddedStore, type EmbeddedStore } from './embedded';
+import { EmbeddedSocket } from './embedded-socket';
+
+const MIGRATION_LOCK = "hashtext('tendnest migrations')";
+
+class SnakeCaseColumns extends DefaultNamingStrategy {
+  override columnName(
+    property: string,
+    customName: string | undefined,
+    prefixes: string[]
+  ): string {
+    return snakeCase([...prefixes, customName ?? property].join('_'));
+  }
+}
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+// A day has no zone; the driver would otherwise pin it to the server's midnight.
+types.setTypeParser(pg.types.builtins.DATE, String);
+
+/** The open database: PostgreSQL when DATABASE_URL is set, and otherwise the embedded one. */
+export class Connection {
+  constructor(
+    readonly dataSource: DataSource,
+    readonly embedded: EmbeddedStore | undefined
+  ) {}
+
+  static async open({ values }: Settings, log: Log, store?: EmbeddedStore): Promise<Connection> {
+    const embedded = values.DATABASE_URL
+      ? undefined
+      : (store ?? (await openEmbeddedStore(values.DATA_DIR)));
+    const dataSource = new DataSource({
+      type: 'postgres',
+      applicationName: 'tendnest',
+      entities: getMetadataArgsStorage().tables.map(({ target }) => target),
+      migrations,
+      namingStrategy: new SnakeCaseColumns(),
+      installExtensions: false,
+      connectTimeoutMS: 10_000,
+      poolErrorHandler: (error: Error) =>
+        log.warn('database connection lost', { cause: error.message }),
+      ...(embedded
+        ? {
+            username: 'postgres',
+            ssl: false,
+            poolSize: 1,
+            extra: {
+              types,
+              idleTimeoutMillis: 0,
+              stream: () => new EmbeddedSocket(embedded.engine),
+            },
+          }
+        : { url: values.DATABASE_URL, poolSize: values.DATABASE_POOL_SIZE, extra: { types } }),
+    });
+    await dataSource.initialize().catch((error: Error) => {
+      const setting = embedded ? 'DATA_DIR' : 'DATABASE_URL';
+      throw new SetupError(`${setting}: the database did not open (${error.message})`);
+    });
+    return new Connection(dataSource, embedded);
+  }
+
+  /** Applies what is missing and returns its names. Servers that start together take turns. */
+  async migrate(): Promise<string[]> {
+    const turn = this.embedded ? undefined : this.dataSource.createQueryRunner();
+    await turn?.query(`SELECT pg_advisory_lock(${MIGRATION_LOCK})`);
+    try {
+      return (await this.dataSource.runMigrations()).map(({ name }) => name);
+    } finally {
+      await turn?.query(`SELECT pg_advisory_unlock(${MIGRATION_LOCK})`);
+      await turn?.release();
+    }
+  }
+
+  async close(): Promise<void> {
+    await this.dataSource.destroy();
+    await this.embedded?.close();
+  }
+}

@@ -1,0 +1,59 @@
+import { camelCase } from 'change-case';
+import type { PoolClient } from 'pg';
+import type { Sql } from 'sql-template-tag';
+import type { EntityManager, QueryRunner } from 'typeorm';
+
+interface QueryOptions {
+  /** Plans once per connection. Only for hot queries whose text has few variations. */
+  prepared?: boolean;
+}
+
+const statementNames = new Map<string, string>();
+const propertyNames = new Map<string, string>();
+
+function remembered(known: Map<string, string>, key: string, make: () => string): string {
+  const value = known.get(key) ?? make();
+  known.set(key, value);
+  return value;
+}
+
+/** The database or a transaction: TypeORM's manager for entities, SQL for everything else. */
+export abstract class Queryable {
+  abstract readonly manager: EntityManager;
+
+  protected abstract withRunner<Result>(
+    work: (runner: QueryRunner) => Promise<Result>
+  ): Promise<Result>;
+
+  /** Column names come back in camelCase. */
+  async rows<Row>({ text, values }: Sql, { prepared }: QueryOptions = {}): Promise<Row[]> {
+    const name = prepared
+      ? remembered(statementNames, text, () => `statement_${statementNames.size}`)
+      : undefined;
+    const { fields, rows } = await this.withRunner(async (runner) => {
+      const client: PoolClient = await runner.connect();
+      return client.query<unknown[]>({ name, text, values, rowMode: 'array' });
+    });
+    const properties = fields.map((field) =>
+      remembered(propertyNames, field.name, () =>
+        camelCase(field.name, { mergeAmbiguousCharacters: true })
+      )
+    );
+    return rows.map((cells) => {
+      const row: Record<string, unknown> = {};
+      properties.forEach((property, index) => (row[property] = cells[index]));
+      return row as Row;
+    });
+  }
+
+  async row<Row>(query: Sql, options?: QueryOptions): Promise<Row | undefined> {
+    return (await this.rows<Row>(query, options))[0];
+  }
+
+  /** For queries that always give a row, such as aggregates. */
+  async one<Row>(query: Sql, options?: QueryOptions): Promise<Row> {
+    const row = await this.row<Row>(query, options);
+    if (!row) throw new Error(`No row came from: ${query.text}`);
+    return row;
+  }
+}

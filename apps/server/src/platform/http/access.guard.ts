@@ -1,0 +1,23 @@
+import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
+import { RequestLimiter } from '../limits/request-limiter';
+import { Callers, requireRole } from './callers';
+import { routeOf, type IdentifiedRequest } from './handles';
+
+/** Admits the roles that a route's contract names. A handler with no contract admits nobody. */
+@Injectable()
+export class AccessGuard implements CanActivate {
+  constructor(
+    private readonly callers: Callers,
+    private readonly limiter: RequestLimiter
+  ) {}
+
+  async canActivate(context: ExecutionContext): Promise<boolean> {
+    const access = routeOf(context.getHandler())?.access ?? [];
+    const request = context.switchToHttp().getRequest<IdentifiedRequest>();
+    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    request.caller = await this.callers.identify(token);
+    this.limiter.admit(request.caller?.id ?? request.ip);
+    if (access !== 'public') requireRole(request.caller, access);
+    return true;
+  }
+}

@@ -1,0 +1,51 @@
+import {
+  applyDecorators,
+  createParamDecorator,
+  HttpCode,
+  RequestMapping,
+  RequestMethod,
+  SetMetadata,
+} from '@nestjs/common';
+import type { CallerRole, Route, RouteInput, RouteOutput } from '@tendnest/shared';
+import type { FastifyRequest } from 'fastify';
+import type { Caller } from './callers';
+import { readInput } from './read-input';
+
+const ROUTE = Symbol('route');
+
+export interface IdentifiedRequest extends FastifyRequest {
+  caller?: Caller;
+}
+
+/** A handler's validated input. On a public route the caller may be unknown. */
+export type Call<R extends Route> = RouteInput<R> & {
+  caller: R['access'] extends readonly CallerRole[]
+    ? Caller<R['access'][number]>
+    : Caller | undefined;
+};
+export type Reply<R extends Route> = Promise<RouteOutput<R>>;
+
+export function routeOf(handler: object): Route | undefined {
+  return Reflect.getMetadata(ROUTE, handler);
+}
+
+/** Binds a controller method to its contract: path, access, validation and reply shape. */
+export function Handles(route: Route): MethodDecorator {
+  return applyDecorators(
+    SetMetadata(ROUTE, route),
+    RequestMapping({ path: route.path, method: RequestMethod[route.method] }),
+    HttpCode(route.response || route.produces ? 200 : 204)
+  );
+}
+
+/** Gives a handler its `Call`. */
+export const Input = createParamDecorator((_, context) => {
+  const route = routeOf(context.getHandler());
+  const request = context.switchToHttp().getRequest<IdentifiedRequest>();
+  return {
+    caller: request.caller,
+    params: route?.params && readInput(route.params, request.params),
+    query: route?.query && readInput(route.query, request.query),
+    body: route?.body && readInput(route.body, request.body),
+  };
+});

@@ -1,0 +1,38 @@
+import type { Problem } from '@tendnest/shared';
+
+/** An expected "no", with a message that the app shows as it is. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly fields?: Record<string, string>
+  ) {
+    super(message);
+  }
+
+  /** `fields` maps a dotted path in the request to what is wrong with it. */
+  static invalid(fields: Record<string, string>): Refusal {
+    const [first, ...others] = Object.values(fields);
+    const message = first && others.length === 0 ? first : 'Some details need another look.';
+    return new Refusal(400, 'invalid_input', message, fields);
+  }
+
+  /** Also for what exists but is not the caller's, so that ids reveal nothing. */
+  static notFound(thing: string): Refusal {
+    return new Refusal(404, 'not_found', `We couldn't find that ${thing}.`);
+  }
+
+  /** The request is well formed, but the state of things does not allow it. */
+  static conflict(code: string, message: string): Refusal {
+    return new Refusal(409, code, message);
+  }
+
+  static unavailable(code: string, message: string): Refusal {
+    return new Refusal(503, code, message);
+  }
+
+  get problem(): Problem {
+    return { code: this.code, message: this.message, fields: this.fields };
+  }
+}

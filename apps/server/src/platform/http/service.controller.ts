@@ -1,0 +1,62 @@
+import { Controller } from '@nestjs/common';
+import { serviceRoutes, type RouteOutput } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { Settings } from '../config/settings';
+import { Database } from '../database/database';
+import { Background } from '../timers/background';
+import { Handles, type Reply } from './handles';
+import { describeApi, type OpenApiDocument } from './openapi';
+import { Refusal } from './refusal';
+import { RouteTable } from './route-table';
+
+@Controller()
+export class ServiceController {
+  private document?: OpenApiDocument;
+
+  constructor(
+    private readonly settings: Settings,
+    private readonly database: Database,
+    private readonly background: Background,
+    private readonly routes: RouteTable
+  ) {}
+
+  @Handles(serviceRoutes.health)
+  health(): RouteOutput<typeof serviceRoutes.health> {
+    return { status: 'ok' };
+  }
+
+  @Handles(serviceRoutes.ready)
+  async ready(): Reply<typeof serviceRoutes.ready> {
+    if (this.background.stopping.aborted) {
+      throw Refusal.unavailable('not_ready', 'The server is stopping.');
+    }
+    await this.database.rows(sql`SELECT 1`).catch(() => {
+      throw Refusal.unavailable('not_ready', 'The database cannot be reached.');
+    });
+    return { status: 'ok' };
+  }
+
+  @Handles(serviceRoutes.openApi)
+  openApi(): OpenApiDocument {
+    return (this.document ??= describeApi(this.routes.list()));
+  }
+
+  @Handles(serviceRoutes.deployment)
+  deployment(): RouteOutput<typeof serviceRoutes.deployment> {
+    const { values } = this.settings;
+    return {
+      currency: values.CURRENCY,
+      minimumRate: values.MINIMUM_RATE,
+      offers: {
+        payments: values.PAYMENTS_URL !== undefined,
+        mail: values.SMTP_URL !== undefined,
+        sms: values.SMS_URL !== undefined,
+      },
+      links: {
+        terms: values.TERMS_URL ?? null,
+        privacy: values.PRIVACY_URL ?? null,
+        support: values.SUPPORT_URL ?? null,
+      },
+    };
+  }
+}

@@ -1,0 +1,61 @@
+import { MINUTE_MS, shifted } from '@tendnest/shared';
+import sql, { raw, type Sql } from 'sql-template-tag';
+import type { EntityManager, EntityTarget, QueryDeepPartialEntity } from 'typeorm';
+import type { Tx } from '../database/database';
+
+const PAUSE_AFTER_FAILURE_MS = MINUTE_MS;
+
+export interface Identified {
+  id: string;
+}
+
+export type DateProperty<Row> = {
+  [Name in keyof Row & string]: Row[Name] extends Date | null ? Name : never;
+}[keyof Row & string];
+
+/** One timestamp column whose rows need attention once their time has come. */
+export class DeadlineColumn<Row extends Identified> {
+  private readonly pausedUntil = new Map<string, Date>();
+
+  constructor(
+    private readonly entity: EntityTarget<Row>,
+    private readonly property: DateProperty<Row>
+  ) {}
+
+  earliest(manager: EntityManager, now: Date): Sql {
+    const { metadata } = manager.getRepository(this.entity);
+    const column = metadata.findColumnWithPropertyName(this.property)?.databaseName;
+    return sql`(
+      SELECT min(${raw(`"${column}"`)}) FROM ${raw(`"${metadata.tableName}"`)}
+      WHERE id <> ALL(${this.paused(now)}))`;
+  }
+
+  /** Locks the row that has been due longest and that no other server holds. */
+  claim(tx: Tx): Promise<Row | null> {
+    return tx.manager
+      .createQueryBuilder(this.entity, 'due')
+      .where(`due.${this.property} <= :now`, { now: tx.now })
+      .andWhere('due.id <> ALL(:paused)', { paused: this.paused(tx.now) })
+      .orderBy(`due.${this.property}`)
+      .limit(1)
+      .setLock('for_no_key_update')
+      .setOnLocked('skip_locked')
+      .getOne();
+  }
+
+  async move(tx: Tx, row: Row, to: Date | null): Promise<void> {
+    const change = { [this.property]: to };
+    Object.assign(row, change);
+    await tx.manager.update(this.entity, row.id, change as QueryDeepPartialEntity<Row>);
+  }
+
+  /** Keeps a row whose handler failed from holding up those behind it. */
+  pause(row: Row, now: Date): void {
+    this.pausedUntil.set(row.id, shifted(now, PAUSE_AFTER_FAILURE_MS));
+  }
+
+  private paused(now: Date): string[] {
+    for (const [id, until] of this.pausedUntil) if (until <= now) this.pausedUntil.delete(id);
+    return [...this.pausedUntil.keys()];
+  }
+}

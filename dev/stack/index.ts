@@ -1,0 +1,2 @@
+export { prepareDatabaseTemplate } from './blank-database';
+export { Stack, type StackOptions } from './stack';

@@ -1,0 +1,6 @@
+export * from './care';
+export * from './languages';
+export * from './money';
+export * from './person';
+export * from './position';
+export * from './time';

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+export const idField = z.uuid('That link or reference is not valid').toLowerCase();
+export const idParams = z.object({ id: idField });
+
+const isPlausibleYear = (text: string): boolean => text >= '1900' && text < '2200';
+
+export const instantField = z.codec(
+  z.iso
+    .datetime({ offset: true, error: 'Choose a date and time' })
+    .refine(isPlausibleYear, 'Check the year'),
+  z.date(),
+  { decode: (text) => new Date(text), encode: (date) => date.toISOString() }
+);
+
+/** A calendar day with no zone, as "2027-03-12". */
+export const dayField = z.iso.date('Choose a date').refine(isPlausibleYear, 'Check the year');
+
+/** 0 is Sunday. */
+export const weekdayField = z.int().min(0).max(6);
+
+/** Counts as PostgreSQL does, by code point, so a counter on screen agrees with the server. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Text that a person types. It may be empty unless `required` gives the message for that. */
+export function textField(max: number, required?: string): z.ZodString {
+  const trimmed = z.string(required).trim();
+  return (required ? trimmed.min(1, required) : trimmed).refine(
+    (text) => countCharacters(text) <= max,
+    `Use ${max.toLocaleString('en')} characters or fewer`
+  );
+}
+
+export const queryFlag = z.union([z.boolean(), z.stringbool()]);
+
+/** A number that arrives as text in a query string. */
+export function queryNumber<S extends z.ZodType<number, number>>(
+  schema: S
+): z.ZodPipe<z.ZodCoercedNumber<number>, S> {
+  return z.pipe(z.coerce.number<number>(), schema);
+}

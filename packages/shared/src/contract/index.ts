@@ -1,0 +1,5 @@
+export * from './fields';
+export * from './paging';
+export * from './problem';
+export * from './route';
+export type * from './socket';

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { moneyField } from '../basics';
+import { defineRoute } from '../contract';
+
+const okSchema = z.object({ status: z.literal('ok') });
+
+export const serviceRoutes = {
+  health: defineRoute({
+    method: 'GET',
+    path: '/health',
+    summary: 'Answers while the process is alive',
+    access: 'public',
+    response: okSchema,
+  }),
+  ready: defineRoute({
+    method: 'GET',
+    path: '/ready',
+    summary: 'Answers while the database can be reached and the server is not stopping',
+    access: 'public',
+    response: okSchema,
+  }),
+  openApi: defineRoute({
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'This document',
+    access: 'public',
+    response: z.looseObject({ openapi: z.string() }),
+  }),
+  deployment: defineRoute({
+    method: 'GET',
+    path: '/deployment',
+    summary: 'The currency, links and features that this deployment offers',
+    access: 'public',
+    response: z.object({
+      currency: z.string(),
+      minimumRate: moneyField,
+      offers: z.object({ payments: z.boolean(), mail: z.boolean(), sms: z.boolean() }),
+      links: z.object({
+        terms: z.string().nullable(),
+        privacy: z.string().nullable(),
+        support: z.string().nullable(),
+      }),
+    }),
+  }),
+};

@@ -1,0 +1,37 @@
+import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+
+// An odd offset with its own clock changes exposes any use of the server's local time.
+process.env.TZ = 'Pacific/Chatham';
+
+function againstServer(name: string, testTimeout: number): TestProjectInlineConfiguration {
+  return {
+    test: {
+      name,
+      include: [`test/${name}/**/*.test.ts`],
+      globalSetup: ['test/support/prepare-server.ts'],
+      server: { deps: { external: [/apps\/server\/dist/] } },
+      // Each file starts its own server, so files can share the loaded code.
+      isolate: false,
+      testTimeout,
+      hookTimeout: 180_000,
+    },
+  };
+}
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{packages/shared,apps/server,apps/console,dev}/**/*.test.ts'],
+          isolate: false,
+          testTimeout: 60_000,
+        },
+      },
+      againstServer('api', 120_000),
+      againstServer('journeys', 300_000),
+      againstServer('operations', 600_000),
+    ],
+  },
+});
