@@ -1,6 +1,6 @@
 import { MINUTE_MS, shifted } from '@tendnest/shared';
 import sql, { raw, type Sql } from 'sql-template-tag';
-import type { EntityManager, EntityTarget, QueryDeepPartialEntity } from 'typeorm';
+import type { EntityManager, EntityTarget, ObjectLiteral } from 'typeorm';
 import type { Tx } from '../database/database';
 
 const PAUSE_AFTER_FAILURE_MS = MINUTE_MS;
@@ -46,7 +46,7 @@ export class DeadlineColumn<Row extends Identified> {
   async move(tx: Tx, row: Row, to: Date | null): Promise<void> {
     const change = { [this.property]: to };
     Object.assign(row, change);
-    await tx.manager.update(this.entity, row.id, change as QueryDeepPartialEntity<Row>);
+    await tx.manager.update<ObjectLiteral>(this.entity, row.id, change);
   }
 
   /** Keeps a row whose handler failed from holding up those behind it. */
