@@ -1,1 +1,2 @@
 export { PlacesModule } from './places.module';
+export { timeZoneAt } from './time-zone';
