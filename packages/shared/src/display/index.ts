@@ -1,1 +1,3 @@
-export {};
+export * from './colours';
+export * from './dates';
+export * from './quantities';

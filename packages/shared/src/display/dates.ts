@@ -1,0 +1,124 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../basics';
+import { countText } from './quantities';
+import { remembered } from './remembered';
+
+// Hermes has DateTimeFormat and NumberFormat, but no formatRange, RelativeTimeFormat or PluralRules.
+
+/** A date, an ISO instant, or a calendar day such as "2027-03-12", which no zone shifts. */
+export type Moment = Date | string;
+
+const dateFormat = remembered(
+  (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(undefined, options)
+);
+const monthDayYear = remembered(
+  (timeZone: string | undefined) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    })
+);
+
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+const A_SUNDAY = Date.UTC(2023, 0, 1);
+
+const isCalendarDay = (moment: Moment): boolean =>
+  typeof moment === 'string' && !moment.includes('T');
+
+function written(moment: Moment, options: Intl.DateTimeFormatOptions, timeZone?: string): string {
+  const format = dateFormat({ ...options, timeZone: isCalendarDay(moment) ? 'UTC' : timeZone });
+  return format.format(new Date(moment));
+}
+
+export function deviceTimeZone(): string {
+  return dateFormat({}).resolvedOptions().timeZone;
+}
+
+/** The calendar day ("2027-03-12") on which an instant falls, in a zone or else on this device. */
+export function calendarDayOf(moment: Moment, timeZone?: string): string {
+  if (isCalendarDay(moment)) return String(moment);
+  const [month, day, year] = monthDayYear(timeZone).format(new Date(moment)).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+export function calendarDayAfter(day: string, days: number): string {
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** "Fri, Mar 12", with the year unless it is this one. */
+export function dayText(moment: Moment, timeZone?: string): string {
+  const isThisYear = calendarDayOf(moment, timeZone).startsWith(String(new Date().getFullYear()));
+  const year = isThisYear ? undefined : 'numeric';
+  return written(moment, { weekday: 'short', day: 'numeric', month: 'short', year }, timeZone);
+}
+
+/** "Today", "Tomorrow" or "Yesterday", and otherwise as `dayText`. */
+export function nearDayText(moment: Moment, timeZone?: string, now = new Date()): string {
+  const ahead =
+    Date.parse(calendarDayOf(moment, timeZone)) - Date.parse(calendarDayOf(now, timeZone));
+  return ['Yesterday', 'Today', 'Tomorrow'][ahead / DAY_MS + 1] ?? dayText(moment, timeZone);
+}
+
+/** "Mar 12, 2027". */
+export function dateText(moment: Moment, timeZone?: string): string {
+  return written(moment, { day: 'numeric', month: 'short', year: 'numeric' }, timeZone);
+}
+
+/** "Mar 2027", or "March 2027". */
+export function monthText(moment: Moment, month: 'short' | 'long' = 'short'): string {
+  return written(moment, { month, year: 'numeric' });
+}
+
+/** "Fri", "12" and "Mar", for a calendar tile. */
+export function dayTileTexts(
+  moment: Moment,
+  timeZone?: string
+): { weekday: string; day: string; month: string } {
+  return {
+    weekday: written(moment, { weekday: 'short' }, timeZone),
+    day: String(Number(calendarDayOf(moment, timeZone).slice(8))),
+    month: written(moment, { month: 'short' }, timeZone),
+  };
+}
+
+/** "Sun" or "Sunday" for weekday 0. */
+export function weekdayText(index: number, weekday: 'narrow' | 'short' | 'long' = 'short'): string {
+  return written(new Date(A_SUNDAY + index * DAY_MS), { weekday }, 'UTC');
+}
+
+/** "9:30 AM" for 570 minutes after midnight. */
+export function minuteOfDayText(minutes: number): string {
+  return written(new Date(A_SUNDAY + minutes * MINUTE_MS), TIME, 'UTC');
+}
+
+/** "9:30 AM", and "9:30 AM EST" where that zone's clocks differ from this device's. */
+export function timeText(moment: Moment, timeZone?: string): string {
+  const clock = { ...TIME, day: 'numeric' } as const;
+  const isElsewhere = written(moment, clock, timeZone) !== written(moment, clock);
+  return written(moment, { ...TIME, timeZoneName: isElsewhere ? 'short' : undefined }, timeZone);
+}
+
+/** "9:00 AM – 12:00 PM"; an end on another day is named: "10:00 PM – Sat 6:00 AM". */
+export function timeRangeText(start: Moment, end: Moment, timeZone?: string): string {
+  const isSameDay = calendarDayOf(start, timeZone) === calendarDayOf(end, timeZone);
+  const endDay = isSameDay ? '' : `${written(end, { weekday: 'short' }, timeZone)} `;
+  return `${written(start, TIME, timeZone)} – ${endDay}${timeText(end, timeZone)}`;
+}
+
+/** "Fri, Mar 12 at 9:30 AM". */
+export function dayAndTimeText(moment: Moment, timeZone?: string): string {
+  return `${dayText(moment, timeZone)} at ${timeText(moment, timeZone)}`;
+}
+
+/** "just now", "5 min ago", "in 3 h", "2 days ago"; the date from a week away. */
+export function relativeTimeText(moment: Moment, now = new Date()): string {
+  const ahead = new Date(moment).getTime() - now.getTime();
+  const gap = Math.abs(ahead);
+  if (gap < MINUTE_MS) return 'just now';
+  if (gap >= 7 * DAY_MS) return dateText(moment);
+  const directed = (span: string): string => (ahead > 0 ? `in ${span}` : `${span} ago`);
+  if (gap < HOUR_MS) return directed(`${Math.floor(gap / MINUTE_MS)} min`);
+  if (gap < DAY_MS) return directed(`${Math.floor(gap / HOUR_MS)} h`);
+  return directed(countText(Math.floor(gap / DAY_MS), 'day'));
+}

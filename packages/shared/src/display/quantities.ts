@@ -1,0 +1,51 @@
+import { remembered } from './remembered';
+
+const numberFormat = remembered(
+  (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(undefined, options)
+);
+
+/** "$1,250.50", from an amount in wire form. */
+export function moneyText(amount: string, currency: string): string {
+  return numberFormat({ style: 'currency', currency, minimumFractionDigits: 2 }).format(
+    Number(amount)
+  );
+}
+
+/** "$20/h", or "$21.45/h" where there are cents. */
+export function rateText(rate: string, currency: string): string {
+  const digits = Number.isInteger(Number(rate)) ? 0 : 2;
+  const format = numberFormat({
+    style: 'currency',
+    currency,
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+  });
+  return `${format.format(Number(rate))}/h`;
+}
+
+/** "1,250", or "4.8" with one decimal. */
+export function numberText(value: number, decimals = 0): string {
+  return numberFormat({ minimumFractionDigits: decimals, maximumFractionDigits: decimals }).format(
+    value
+  );
+}
+
+/** "1 review", "23 reviews"; give `several` where adding an s is wrong. */
+export function countText(count: number, one: string, several = `${one}s`): string {
+  return `${numberText(count)} ${count === 1 ? one : several}`;
+}
+
+/** "45 min", "3 h", "1 h 30 min". */
+export function durationText(minutes: number): string {
+  const whole = Math.round(minutes);
+  if (whole < 60) return `${whole} min`;
+  const hours = `${numberText(Math.floor(whole / 60))} h`;
+  return whole % 60 === 0 ? hours : `${hours} ${whole % 60} min`;
+}
+
+/** "480 m", "2.4 km", "12 km". */
+export function distanceText(metres: number): string {
+  if (Math.round(metres) < 1000) return `${numberText(metres)} m`;
+  const maximumFractionDigits = metres < 10_000 ? 1 : 0;
+  return `${numberFormat({ maximumFractionDigits }).format(metres / 1000)} km`;
+}
