@@ -1,0 +1,22 @@
+import type { BookingStatus, CancelReason } from '@tendnest/shared';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+@Entity('bookings')
+export class Booking {
+  @PrimaryColumn('uuid') id!: string;
+  @Column('uuid') jobId!: string;
+  @Column('uuid') clientId!: string;
+  @Column('uuid') caregiverId!: string;
+  @Column('integer') rate!: number;
+  @Column('text') status!: BookingStatus;
+  @Column('timestamptz') createdAt!: Date;
+  @Column('timestamptz', { nullable: true }) confirmedAt!: Date | null;
+  /** When an unpaid booking stops reserving its caregiver. */
+  @Column('timestamptz', { nullable: true }) expiresAt!: Date | null;
+  /** When the next session comes within the 12 weeks; null once none is left to generate. */
+  @Column('timestamptz', { nullable: true }) extendAt!: Date | null;
+  /** Why it was cut short. It stays confirmed while an earlier session is still open. */
+  @Column('text', { nullable: true }) endReason!: CancelReason | null;
+  /** A block hides the address and notes, even from a session in progress. */
+  @Column('boolean', { default: false }) detailsWithdrawn!: boolean;
+}

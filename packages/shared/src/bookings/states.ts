@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+export const bookingStatusField = z.enum([
+  'pending_payment',
+  'confirmed',
+  'cancelled',
+  'completed',
+]);
+export type BookingStatus = z.output<typeof bookingStatusField>;
+
+export const bookingStatusNames: Record<BookingStatus, string> = {
+  pending_payment: 'Awaiting payment',
+  confirmed: 'Confirmed',
+  cancelled: 'Cancelled',
+  completed: 'Completed',
+};
+
+export const sessionStatusField = z.enum([
+  'scheduled',
+  'in_progress',
+  'completed',
+  'missed',
+  'cancelled',
+]);
+export type SessionStatus = z.output<typeof sessionStatusField>;
+
+export const sessionStatusNames: Record<SessionStatus, string> = {
+  scheduled: 'Scheduled',
+  in_progress: 'In progress',
+  completed: 'Completed',
+  missed: 'Missed',
+  cancelled: 'Cancelled',
+};
+
+/** Blocking and deleting an account count as that side's own cancellation. */
+export const cancelReasonField = z.enum([
+  'client',
+  'caregiver',
+  'suspension',
+  'unsecured',
+  'clash',
+  'expired',
+]);
+export type CancelReason = z.output<typeof cancelReasonField>;
+
+export const cancelReasonNames: Record<CancelReason, string> = {
+  client: 'Cancelled by the family',
+  caregiver: 'Cancelled by the caregiver',
+  suspension: 'Cancelled by Tendnest',
+  unsecured: "Cancelled because the payment couldn't be secured",
+  clash: "Skipped because the caregiver wasn't free",
+  expired: 'Not paid for in time',
+};
