@@ -1,1 +1,6 @@
-export {};
+export * from './cards';
+export * from './charge';
+export * from './earnings';
+export * from './history';
+export * from './operator';
+export * from './provider-pages';

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { defineRoute, idField, idParams, pageOf } from '../contract';
+
+export const SAVED_CARDS_LIMIT = 10;
+
+const savedCardSchema = z.object({
+  id: idField,
+  /** Such as "Visa ending 4242". */
+  label: z.string(),
+  /** As printed on the card: "03/29". */
+  expiry: z.string().nullable(),
+  expired: z.boolean(),
+  isDefault: z.boolean(),
+});
+export type SavedCard = z.output<typeof savedCardSchema>;
+
+export const cardRoutes = {
+  list: defineRoute({
+    method: 'GET',
+    path: '/cards',
+    summary: 'Your saved cards, the default first',
+    access: ['client'],
+    response: pageOf(savedCardSchema),
+  }),
+  startSetup: defineRoute({
+    method: 'POST',
+    path: '/card-setups',
+    summary: "A link to the payment provider's page for entering a card",
+    access: ['client'],
+    response: z.object({ id: idField, url: z.string() }),
+  }),
+  checkSetup: defineRoute({
+    method: 'POST',
+    path: '/card-setups/:id/check',
+    summary: 'Asks the provider whether the card was saved',
+    access: ['client'],
+    params: idParams,
+    response: z.object({
+      status: z.enum(['waiting', 'saved', 'failed']),
+      cardId: idField.nullable(),
+      reason: z.string().nullable(),
+    }),
+  }),
+  makeDefault: defineRoute({
+    method: 'PUT',
+    path: '/cards/:id/default',
+    summary: 'Makes a card the default, and tries it for any hold that was declined',
+    access: ['client'],
+    params: idParams,
+  }),
+  remove: defineRoute({
+    method: 'DELETE',
+    path: '/cards/:id',
+    summary: 'Removes a card; bookings that used it move to the default',
+    access: ['client'],
+    params: idParams,
+  }),
+};

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { HOUR_MS, moneyField } from '../basics';
+import { idField, instantField, type SocketEvent } from '../contract';
+
+/** A card hold can lapse within five days, so a later session is held only this long before it. */
+export const HOLD_AHEAD_MS = 48 * HOUR_MS;
+
+/** Of sessions in order of their start, those that confirming holds at once. */
+export function heldAtConfirmation<Session extends { start: Date }>(
+  sessions: Session[],
+  now: Date
+): Session[] {
+  return sessions.filter(
+    ({ start }, index) => index === 0 || start.getTime() - now.getTime() <= HOLD_AHEAD_MS
+  );
+}
+
+export const paymentStatusField = z.enum([
+  'scheduled',
+  'authorised',
+  'captured',
+  'refunded',
+  'failed',
+  'voided',
+]);
+export type PaymentStatus = z.output<typeof paymentStatusField>;
+
+export const paymentStatusNames: Record<PaymentStatus, string> = {
+  scheduled: 'Not held yet',
+  authorised: 'Authorised',
+  captured: 'Paid',
+  refunded: 'Refunded',
+  failed: 'Payment failed',
+  voided: 'Not charged',
+};
+
+export const paymentOutcomeSchema = z.object({
+  status: z.enum(['none', 'authorised', 'captured', 'failed', 'challenge', 'unknown']),
+  reason: z.string().nullable(),
+  challengeUrl: z.string().nullable(),
+});
+export type PaymentOutcome = z.output<typeof paymentOutcomeSchema>;
+
+export const chargeStateSchema = z.object({
+  status: paymentStatusField,
+  secured: z.boolean(),
+  amount: moneyField,
+  capturedAmount: moneyField,
+  refundedAmount: moneyField,
+  owedAmount: moneyField,
+  /** What an operator could still refund. */
+  refundableAmount: moneyField,
+  frozen: z.boolean(),
+  payoutDueAt: instantField.nullable(),
+});
+export type ChargeState = z.output<typeof chargeStateSchema>;
+
+export const paymentMomentNames = {
+  held: 'Held on card',
+  declined: 'Card declined',
+  challenged: 'Bank asked for approval',
+  released: 'Hold released',
+  lapsed: 'Hold ended by the bank',
+  capture_failed: 'Charge failed',
+  captured: 'Charged',
+  owed: 'Left to pay',
+  refund_requested: 'Refund requested',
+  refunded: 'Refunded',
+  refund_failed: 'Refund failed',
+  frozen: 'Paused for a dispute',
+  unfrozen: 'Dispute closed',
+  chargeback_opened: 'Chargeback opened at the bank',
+  chargeback_won: 'Chargeback closed, charge stands',
+  chargeback_lost: 'Returned by the bank',
+} as const;
+export type PaymentMomentKind = keyof typeof paymentMomentNames;
+
+const paymentMomentSchema = z.object({
+  id: idField,
+  kind: z.enum(Object.keys(paymentMomentNames) as PaymentMomentKind[]),
+  at: instantField,
+  amount: moneyField.nullable(),
+  /** The card, or the bank's reason. */
+  note: z.string().nullable(),
+});
+
+export const chargeStatementSchema = chargeStateSchema.extend({
+  reference: idField,
+  fee: moneyField,
+  caregiverAmount: moneyField,
+  timeline: z.array(paymentMomentSchema),
+});
+export type ChargeStatement = z.output<typeof chargeStatementSchema>;
+
+/** Cards, payments or earnings have changed, so the phone should read them again. */
+export const moneyUpdateEvent = {
+  name: 'money:update',
+  payload: z.object({}),
+} satisfies SocketEvent;

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { moneyField, signedMoneyField } from '../basics';
+import { defineRoute, idField, instantField, pageOf, pageQuery, queryFlag } from '../contract';
+import { paidCareSchema } from './history';
+
+export const payoutStatusField = z.enum(['none', 'pending', 'active']);
+export type PayoutStatus = z.output<typeof payoutStatusField>;
+
+const earningStageField = z.enum([
+  'upcoming',
+  'collecting',
+  'pending',
+  'frozen',
+  'released',
+  'refunded',
+]);
+export type EarningStage = z.output<typeof earningStageField>;
+
+export const earningsRoutes = {
+  summary: defineRoute({
+    method: 'GET',
+    path: '/earnings',
+    summary: 'Your balances and payout account',
+    access: ['caregiver'],
+    response: z.object({
+      upcoming: moneyField,
+      pending: moneyField,
+      frozen: moneyField,
+      /** Below zero after a refund of earnings that were already paid out. */
+      available: signedMoneyField,
+      sending: moneyField,
+      paid: moneyField,
+      payoutStatus: payoutStatusField,
+      bankLast4: z.string().nullable(),
+      /** Why payouts have stopped, and what to do. */
+      payoutProblem: z.string().nullable(),
+    }),
+  }),
+  sessions: defineRoute({
+    method: 'GET',
+    path: '/earnings/sessions',
+    summary: 'What each session earned, newest first, or will earn, soonest first',
+    access: ['caregiver'],
+    query: pageQuery.extend({ upcoming: queryFlag.default(false) }),
+    response: pageOf(
+      paidCareSchema.extend({
+        clientName: z.string(),
+        stage: earningStageField,
+        secured: z.boolean(),
+        amount: moneyField,
+        refundedAmount: moneyField,
+        fee: moneyField,
+        caregiverAmount: moneyField,
+        payoutDueAt: instantField.nullable(),
+      })
+    ),
+  }),
+  payouts: defineRoute({
+    method: 'GET',
+    path: '/payouts',
+    summary: 'Transfers to your bank account, newest first',
+    access: ['caregiver'],
+    query: pageQuery,
+    response: pageOf(
+      z.object({
+        id: idField,
+        amount: moneyField,
+        status: z.enum(['sending', 'paid', 'failed']),
+        bankLast4: z.string().nullable(),
+        createdAt: instantField,
+      })
+    ),
+  }),
+  setupLink: defineRoute({
+    method: 'POST',
+    path: '/payout-setup-links',
+    summary: 'A one-time link to the page that takes your bank details',
+    access: ['caregiver'],
+    response: z.object({ url: z.string(), expiresAt: instantField }),
+  }),
+};

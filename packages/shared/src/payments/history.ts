@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { careTypeField, moneyField } from '../basics';
+import { defineRoute, idField, idParams, instantField, pageOf, pageQuery } from '../contract';
+import { chargeStatementSchema, paymentOutcomeSchema } from './charge';
+
+/** The care that a payment or an earning is for. */
+export const paidCareSchema = z.object({
+  reference: idField,
+  careType: careTypeField,
+  start: instantField,
+  end: instantField,
+  timeZone: z.string(),
+});
+
+const paymentSummarySchema = paidCareSchema.extend({
+  caregiverName: z.string().nullable(),
+  ...chargeStatementSchema.pick({
+    status: true,
+    amount: true,
+    capturedAmount: true,
+    refundedAmount: true,
+    owedAmount: true,
+  }).shape,
+});
+
+const receiptSchema = paymentSummarySchema.extend({
+  number: z.string(),
+  frozen: z.boolean(),
+  /** When the card will be held, while that is still to come. */
+  holdAt: instantField.nullable(),
+  /** When the session is cancelled unless a hold succeeds first. */
+  secureBy: instantField.nullable(),
+  /** The latest try at a payment that needs the client. */
+  outcome: paymentOutcomeSchema,
+  timeline: chargeStatementSchema.shape.timeline,
+});
+
+export const paymentRoutes = {
+  history: defineRoute({
+    method: 'GET',
+    path: '/payments',
+    summary: 'Your holds, charges and refunds, newest first',
+    access: ['client'],
+    query: pageQuery,
+    response: pageOf(paymentSummarySchema),
+  }),
+  debt: defineRoute({
+    method: 'GET',
+    path: '/debt',
+    summary: 'What you must pay before booking again, and the oldest session it is for',
+    access: ['client'],
+    response: z.object({ total: moneyField, reference: idField.nullable() }),
+  }),
+  receipt: defineRoute({
+    method: 'GET',
+    path: '/payments/:id',
+    summary: "A session's receipt and timeline",
+    access: ['client'],
+    params: idParams,
+    response: receiptSchema,
+  }),
+  retry: defineRoute({
+    method: 'POST',
+    path: '/payments/:id/retry',
+    summary: "Settles a session's debt, or tries its declined hold again",
+    access: ['client'],
+    params: idParams,
+    body: z.object({ cardId: idField.optional() }),
+    response: receiptSchema,
+  }),
+  check: defineRoute({
+    method: 'POST',
+    path: '/payments/:id/check',
+    summary: "Asks the provider how a session's payment stands",
+    access: ['client'],
+    params: idParams,
+    response: receiptSchema,
+  }),
+};

@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { moneyField, signedMoneyField } from '../basics';
+import {
+  dayField,
+  defineRoute,
+  idField,
+  idParams,
+  instantField,
+  pageOf,
+  pageQuery,
+} from '../contract';
+
+export const moneyConcernNames = {
+  debt: 'Debt',
+  stuck: 'Stuck operation',
+  failed_refund: 'Failed refund',
+  failed_payout: 'Failed payout',
+  chargeback: 'Chargeback',
+  difference: 'Differs from provider',
+} as const;
+export type MoneyConcernKind = keyof typeof moneyConcernNames;
+const concernKindField = z.enum(Object.keys(moneyConcernNames) as MoneyConcernKind[]);
+
+export const ledgerAccountNames = {
+  collected: 'Collected from clients',
+  paid_out: 'Paid out to caregivers',
+  fees: 'Platform fees',
+  losses: 'Chargeback losses',
+  pending: 'Earnings, pending',
+  frozen: 'Earnings, frozen',
+  available: 'Earnings, ready for payout',
+  sending: 'Payouts on their way',
+  debts: 'Owed by clients',
+  uncollected: 'Care not yet paid for',
+} as const;
+export type LedgerAccount = keyof typeof ledgerAccountNames;
+
+/** Days in UTC, both included. */
+const ledgerPeriod = z
+  .object({ from: dayField, to: dayField })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'End on or after the first day' });
+
+export const moneyOperatorRoutes = {
+  concerns: defineRoute({
+    method: 'GET',
+    path: '/operator/money/concerns',
+    summary: 'Money that needs a person, oldest first',
+    access: ['operator'],
+    query: pageQuery.extend({ kind: concernKindField.optional() }),
+    response: pageOf(
+      z.object({
+        id: idField,
+        kind: concernKindField,
+        since: instantField,
+        amount: moneyField,
+        detail: z.string(),
+        memberId: idField,
+        memberName: z.string(),
+        bookingId: idField.nullable(),
+        providerId: z.string().nullable(),
+      })
+    ),
+  }),
+  retry: defineRoute({
+    method: 'POST',
+    path: '/operator/money/concerns/:id/retry',
+    summary: 'Tries the charge, refund or payout again, or asks the provider again',
+    access: ['operator'],
+    params: idParams,
+  }),
+  ledgerTotals: defineRoute({
+    method: 'GET',
+    path: '/operator/money/ledger',
+    summary: "Each account's debits and credits over a period",
+    access: ['operator'],
+    query: ledgerPeriod,
+    response: z.object({
+      accounts: z.array(
+        z.object({
+          account: z.enum(Object.keys(ledgerAccountNames) as LedgerAccount[]),
+          debits: moneyField,
+          credits: moneyField,
+          closingBalance: signedMoneyField,
+        })
+      ),
+    }),
+  }),
+  ledgerExport: defineRoute({
+    method: 'GET',
+    path: '/operator/money/ledger.csv',
+    summary: 'Every ledger line of a period',
+    access: ['operator'],
+    query: ledgerPeriod,
+    produces: 'text/csv',
+  }),
+};
