@@ -1,1 +1,107 @@
-export {};
+import { z } from 'zod';
+import {
+  CARE_TYPES,
+  careTypeField,
+  hourlyRateField,
+  languageField,
+  SPOKEN_LANGUAGES,
+  type CareType,
+} from '../basics';
+import { defineRoute, idField, idParams, textField } from '../contract';
+import { addressSchema } from '../places';
+
+export const DEPENDANTS_PER_FAMILY = 20;
+export const DEPENDANT_NOTES_LENGTH = 2000;
+
+export const DEPENDANT_KINDS = ['child', 'pet', 'elder'] as const;
+export type DependantKind = (typeof DEPENDANT_KINDS)[number];
+
+export const dependantKindNames: Record<DependantKind, string> = {
+  child: 'Child',
+  pet: 'Pet',
+  elder: 'Older adult',
+};
+
+export const dependantKindForCare: Record<CareType, DependantKind> = {
+  nanny: 'child',
+  babysitter: 'child',
+  pet: 'pet',
+  elder: 'elder',
+};
+
+const AGE_RULE = 'Enter whole years from 0 to 120; use 0 for a baby';
+
+export const dependantInput = z.object({
+  name: textField(60, 'Enter a name'),
+  kind: z.enum(DEPENDANT_KINDS, 'Choose who this is'),
+  ageYears: z.int(AGE_RULE).min(0, AGE_RULE).max(120, AGE_RULE).nullable(),
+  notes: textField(DEPENDANT_NOTES_LENGTH),
+});
+
+export const dependantSchema = dependantInput.extend({ id: idField });
+export type DependantDetails = z.input<typeof dependantSchema>;
+
+/** All that a caregiver learns of a dependant before a booking is confirmed. */
+export const dependantOutlineSchema = dependantInput.pick({ kind: true, ageYears: true });
+export type DependantOutline = z.input<typeof dependantOutlineSchema>;
+
+export const familyProfileInput = z.object({
+  careTypes: z
+    .array(careTypeField)
+    .min(1, 'Choose at least one type of care')
+    .max(CARE_TYPES.length),
+  address: addressSchema,
+  languages: z.array(languageField).max(SPOKEN_LANGUAGES.length),
+  wantsNonSmoker: z.boolean(),
+  wantsCar: z.boolean(),
+  budgetPerHour: hourlyRateField.nullable(),
+});
+
+const familySchema = z.object({
+  /** Null until the client has finished setup. */
+  profile: familyProfileInput.extend({ timeZone: z.string() }).nullable(),
+  dependants: z.array(dependantSchema),
+});
+export type Family = z.input<typeof familySchema>;
+
+export const familyRoutes = {
+  mine: defineRoute({
+    method: 'GET',
+    path: '/family',
+    summary: 'My needs, address, preferences and dependants',
+    access: ['client'],
+    response: familySchema,
+  }),
+  saveProfile: defineRoute({
+    method: 'PUT',
+    path: '/family',
+    summary: 'Save my needs, address and preferences, which finishes setup',
+    access: ['client'],
+    body: familyProfileInput,
+    response: familySchema,
+  }),
+  addDependant: defineRoute({
+    method: 'POST',
+    path: '/family/dependants',
+    summary: 'Add someone who needs care',
+    access: ['client'],
+    body: dependantInput,
+    response: dependantSchema,
+  }),
+  editDependant: defineRoute({
+    method: 'PUT',
+    path: '/family/dependants/:id',
+    summary: 'Change a dependant',
+    access: ['client'],
+    params: idParams,
+    body: dependantInput,
+    response: dependantSchema,
+  }),
+  removeDependant: defineRoute({
+    method: 'DELETE',
+    path: '/family/dependants/:id',
+    summary: 'Remove a dependant who is on no current job',
+    access: ['client'],
+    params: idParams,
+  }),
+};

@@ -1,1 +1,3 @@
-export {};
+export * from './applications';
+export * from './job';
+export * from './timing';

@@ -1,2 +1,3 @@
 export { PlacesModule } from './places.module';
 export { timeZoneAt } from './time-zone';
+export { locate, Located } from './located';

@@ -1,0 +1,133 @@
+import { z } from 'zod';
+import { personSchema } from '../basics';
+import {
+  defineRoute,
+  idField,
+  idParams,
+  instantField,
+  pageOf,
+  pageQuery,
+  textField,
+} from '../contract';
+import { jobSummarySchema } from './job';
+import { quoteSchema } from './timing';
+
+export const APPLICATION_NOTE_LENGTH = 500;
+
+/**
+ * An invited caregiver who says yes has `applied`. `accepted` and `declined` are the client's
+ * answers, and `withdrawn` is the caregiver's no.
+ */
+export const applicationStatusField = z.enum([
+  'invited',
+  'applied',
+  'accepted',
+  'declined',
+  'withdrawn',
+]);
+export type ApplicationStatus = z.output<typeof applicationStatusField>;
+
+export const applicationNoteInput = z.object({ note: textField(APPLICATION_NOTE_LENGTH) });
+
+const applicationSchema = z.object({
+  id: idField,
+  jobId: idField,
+  status: applicationStatusField,
+  invited: z.boolean(),
+  note: z.string(),
+  invitationNote: z.string(),
+  createdAt: instantField,
+});
+export type JobApplication = z.input<typeof applicationSchema>;
+
+const applicantSchema = applicationSchema.extend({
+  caregiver: personSchema.extend({
+    headline: z.string(),
+    ratingAvg: z.number().nullable(),
+    ratingCount: z.int(),
+    verifiedExperience: z.boolean(),
+  }),
+});
+export type JobApplicant = z.input<typeof applicantSchema>;
+
+const ownApplicationSchema = applicationSchema.extend({
+  job: jobSummarySchema,
+  /** Accepted, and the client has confirmed and paid. */
+  booked: z.boolean(),
+});
+export type OwnApplication = z.input<typeof ownApplicationSchema>;
+
+export const jobOfferSchema = jobSummarySchema.extend({
+  description: z.string(),
+  client: personSchema,
+  distanceM: z.number().nullable(),
+  /** The sessions still to start, with take-home pay. */
+  quote: quoteSchema,
+  /** How many of those sessions the caregiver is free for. */
+  freeSessions: z.int(),
+  /** What the caregiver must add before applying. */
+  missing: z.enum(['profile', 'availability']).nullable(),
+  application: applicationSchema.nullable(),
+  booked: z.boolean(),
+});
+export type JobOffer = z.input<typeof jobOfferSchema>;
+
+export const applicationRoutes = {
+  offer: defineRoute({
+    method: 'GET',
+    path: '/jobs/:id/offer',
+    summary: 'A job as a caregiver sees it, with take-home pay',
+    access: ['caregiver'],
+    params: idParams,
+    response: jobOfferSchema,
+  }),
+  apply: defineRoute({
+    method: 'POST',
+    path: '/jobs/:id/applications',
+    summary: 'Apply to a job, or say yes to an invitation',
+    access: ['caregiver'],
+    params: idParams,
+    body: applicationNoteInput,
+    response: applicationSchema,
+  }),
+  withdraw: defineRoute({
+    method: 'POST',
+    path: '/applications/:id/withdraw',
+    summary: 'Withdraw my application, or say no to an invitation',
+    access: ['caregiver'],
+    params: idParams,
+  }),
+  mine: defineRoute({
+    method: 'GET',
+    path: '/applications',
+    summary: 'My applications and invitations, newest first',
+    access: ['caregiver'],
+    query: pageQuery,
+    response: pageOf(ownApplicationSchema),
+  }),
+  invite: defineRoute({
+    method: 'POST',
+    path: '/jobs/:id/invitations',
+    summary: 'Invite a caregiver to one of my open jobs',
+    access: ['client'],
+    params: idParams,
+    body: applicationNoteInput.extend({ caregiverId: idField }),
+    response: applicationSchema,
+  }),
+  applicants: defineRoute({
+    method: 'GET',
+    path: '/jobs/:id/applications',
+    summary: 'Who applied or was invited to my job, earliest first',
+    access: ['client'],
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(applicantSchema),
+  }),
+  decline: defineRoute({
+    method: 'POST',
+    path: '/applications/:id/decline',
+    summary: 'Turn an applicant down, or take an invitation back',
+    access: ['client'],
+    params: idParams,
+  }),
+};
