@@ -1,1 +1,4 @@
+export * from './bookings';
+export * from './rules';
+export * from './sessions';
 export * from './states';

@@ -1,0 +1,133 @@
+import { z } from 'zod';
+import { careTypeField, moneyField, personSchema } from '../basics';
+import {
+  defineRoute,
+  idField,
+  idParams,
+  instantField,
+  pageOf,
+  pageQuery,
+  textField,
+} from '../contract';
+import { chargeStatementSchema, paymentOutcomeSchema } from '../payments';
+import { sessionChecksSchema } from './sessions';
+import { bookingStatusField, cancelReasonField, sessionStatusField } from './states';
+
+const timesSchema = z.object({ start: instantField, end: instantField });
+
+export const checkoutSchema = z.object({
+  id: idField,
+  jobId: idField,
+  status: bookingStatusField,
+  endReason: cancelReasonField.nullable(),
+  title: z.string(),
+  careType: careTypeField,
+  timeZone: z.string(),
+  caregiver: personSchema,
+  rate: moneyField,
+  /** The sessions of the first 12 weeks. */
+  sessions: z.array(timesSchema.extend({ id: idField, amount: moneyField, heldNow: z.boolean() })),
+  /** Times that the caregiver is not free. They are left out, and cost nothing. */
+  clashes: z.array(timesSchema),
+  /** More sessions follow the first 12 weeks. */
+  continues: z.boolean(),
+  minutes: z.int(),
+  total: moneyField,
+  heldNow: moneyField,
+  heldLater: moneyField,
+  /** For the first session; null once that moment has passed. */
+  freeCancellationUntil: instantField.nullable(),
+  lateCancellationCost: moneyField,
+  reservedUntil: instantField.nullable(),
+  payment: paymentOutcomeSchema,
+});
+export type BookingCheckout = z.input<typeof checkoutSchema>;
+
+const authorisationSchema = paymentOutcomeSchema.extend({ booking: checkoutSchema });
+
+export const bookingRoutes = {
+  accept: defineRoute({
+    method: 'POST',
+    path: '/applications/:id/accept',
+    summary: 'Choose an applicant and reserve their time until the booking is paid for',
+    access: ['client'],
+    params: idParams,
+    response: checkoutSchema,
+  }),
+  read: defineRoute({
+    method: 'GET',
+    path: '/bookings/:id',
+    summary: 'A booking of mine, with its sessions, price and the state of its payment',
+    access: ['client'],
+    params: idParams,
+    response: checkoutSchema,
+  }),
+  authorise: defineRoute({
+    method: 'POST',
+    path: '/bookings/:id/authorise',
+    summary: 'Hold the first sessions on a card, which confirms the booking',
+    access: ['client'],
+    params: idParams,
+    body: z.object({ cardId: idField.optional() }).prefault({}),
+    response: authorisationSchema,
+  }),
+  recheck: defineRoute({
+    method: 'POST',
+    path: '/bookings/:id/recheck',
+    summary: 'Ask the payment provider how the last attempt ended, without making another',
+    access: ['client'],
+    params: idParams,
+    response: authorisationSchema,
+  }),
+  abandon: defineRoute({
+    method: 'DELETE',
+    path: '/bookings/:id',
+    summary: 'Give up a booking before paying, which reopens its job',
+    access: ['client'],
+    params: idParams,
+  }),
+};
+
+export const bookingFileSchema = z.object({
+  id: idField,
+  status: bookingStatusField,
+  endReason: cancelReasonField.nullable(),
+  title: z.string(),
+  careType: careTypeField,
+  timeZone: z.string(),
+  client: personSchema,
+  caregiver: personSchema,
+  rate: moneyField,
+  createdAt: instantField,
+});
+export type BookingFile = z.input<typeof bookingFileSchema>;
+
+export const sessionFileSchema = timesSchema.extend({
+  ...sessionChecksSchema.shape,
+  id: idField,
+  status: sessionStatusField,
+  cancelReason: cancelReasonField.nullable(),
+  amount: moneyField,
+  /** Null for a session that was skipped. */
+  money: chargeStatementSchema.nullable(),
+});
+export type SessionFile = z.input<typeof sessionFileSchema>;
+
+export const bookingDeskRoutes = {
+  find: defineRoute({
+    method: 'GET',
+    path: '/operator/bookings',
+    summary: "Bookings from the newest, by a member's name, email or phone, or by a reference",
+    access: ['operator'],
+    query: pageQuery.extend({ q: textField(254).default('') }),
+    response: pageOf(bookingFileSchema),
+  }),
+  read: defineRoute({
+    method: 'GET',
+    path: '/operator/bookings/:id',
+    summary: 'A booking with the attendance and money of each session',
+    access: ['operator'],
+    params: idParams,
+    response: bookingFileSchema.extend({ sessions: z.array(sessionFileSchema) }),
+  }),
+};

@@ -1,0 +1,211 @@
+import { z } from 'zod';
+import { careTypeField, moneyField, personSchema, positionSchema } from '../basics';
+import {
+  dayField,
+  defineRoute,
+  EITHER_SIDE,
+  idField,
+  idParams,
+  instantField,
+  pageOf,
+  pageQuery,
+  textField,
+} from '../contract';
+import { dependantSchema } from '../families';
+import { chargeStateSchema, paymentStatusField } from '../payments';
+import { addressSchema } from '../places';
+import { bookingStatusField, cancelReasonField, sessionStatusField } from './states';
+
+export const sessionSummarySchema = z.object({
+  id: idField,
+  bookingId: idField,
+  title: z.string(),
+  careType: careTypeField,
+  /** The caregiver for a client, and the client for a caregiver. */
+  person: personSchema,
+  start: instantField,
+  end: instantField,
+  timeZone: z.string(),
+  town: z.string(),
+  status: sessionStatusField,
+  amount: moneyField,
+  paymentStatus: paymentStatusField,
+  secured: z.boolean(),
+});
+export type SessionSummary = z.input<typeof sessionSummarySchema>;
+
+const checkSchema = z.object({
+  at: instantField,
+  /** `far` is over 1 km from the address, and `client` an arrival that the client confirmed. */
+  evidence: z.enum(['position', 'far', 'client', 'none']),
+  distanceM: z.int().nullable(),
+  /** Minutes late for a check-in, or early for a check-out; 0 within the margin. */
+  minutesOff: z.int(),
+});
+export type AttendanceCheck = z.input<typeof checkSchema>;
+
+export const sessionChecksSchema = z.object({
+  checkIn: checkSchema.nullable(),
+  checkOut: checkSchema.nullable(),
+});
+
+export const sessionDetailSchema = sessionSummarySchema.extend({
+  ...sessionChecksSchema.shape,
+  jobId: idField,
+  bookingStatus: bookingStatusField,
+  description: z.string(),
+  rate: moneyField,
+  /** A caregiver gets this only while the booking is confirmed. */
+  household: z.object({ address: addressSchema, dependants: z.array(dependantSchema) }).nullable(),
+  cancelReason: cancelReasonField.nullable(),
+  /** False once completed, cancelled, or still missed at its end. */
+  isOpen: z.boolean(),
+  /** What the client should end up paying; null until that is decided. */
+  dueAmount: moneyField.nullable(),
+  capturedAmount: moneyField,
+  refundedAmount: moneyField,
+  fee: moneyField,
+  caregiverAmount: moneyField,
+});
+export type SessionDetail = z.input<typeof sessionDetailSchema>;
+
+export const deviceFixSchema = positionSchema.extend({
+  accuracyM: z.number().min(0).max(1e8),
+  /** By the phone's own clock, which may differ from the server's. */
+  ageSeconds: z.number().min(0).max(1e10).default(0),
+});
+export type DeviceFix = z.output<typeof deviceFixSchema>;
+
+const cancelScopeField = z.enum(['session', 'rest']);
+/** `rest` is this session and every later one of its booking. */
+export type CancelScope = z.output<typeof cancelScopeField>;
+
+const cancellationCostSchema = z.object({
+  sessions: z.int(),
+  lateSessions: z.int(),
+  cost: moneyField,
+});
+export type CancellationCost = z.output<typeof cancellationCostSchema>;
+
+export const memberCancellationSchema = cancellationCostSchema.extend({ inProgress: z.boolean() });
+
+export const sessionRoutes = {
+  list: defineRoute({
+    method: 'GET',
+    path: '/sessions',
+    summary:
+      'My open sessions from the earliest, my closed ones from the latest, or those of a day',
+    access: EITHER_SIDE,
+    query: pageQuery.extend({
+      view: z.union([z.enum(['upcoming', 'past']), dayField]).default('upcoming'),
+      bookingId: idField.optional(),
+    }),
+    response: pageOf(sessionSummarySchema),
+  }),
+  calendar: defineRoute({
+    method: 'GET',
+    path: '/me/calendar',
+    summary: 'The statuses of my sessions on each day of the six weeks from a day',
+    access: EITHER_SIDE,
+    query: z.object({ from: dayField }),
+    response: z.object({
+      days: z.array(
+        z.object({ day: dayField, sessions: z.int(), statuses: z.array(sessionStatusField) })
+      ),
+    }),
+  }),
+  read: defineRoute({
+    method: 'GET',
+    path: '/sessions/:id',
+    summary: 'One of my sessions',
+    access: EITHER_SIDE,
+    params: idParams,
+    response: sessionDetailSchema,
+  }),
+  checkIn: defineRoute({
+    method: 'POST',
+    path: '/sessions/:id/check-in',
+    summary: 'Start a session from a fresh position near its address',
+    access: ['caregiver'],
+    params: idParams,
+    body: z.object({ position: deviceFixSchema }),
+    response: sessionDetailSchema,
+  }),
+  confirmArrival: defineRoute({
+    method: 'POST',
+    path: '/sessions/:id/confirm-arrival',
+    summary: 'Start a session for a caregiver whose phone cannot find its position',
+    access: ['client'],
+    params: idParams,
+    response: sessionDetailSchema,
+  }),
+  checkOut: defineRoute({
+    method: 'POST',
+    path: '/sessions/:id/check-out',
+    summary: 'Complete a session and capture its payment',
+    access: ['caregiver'],
+    params: idParams,
+    body: z.object({ position: deviceFixSchema.optional() }).prefault({}),
+    response: sessionDetailSchema,
+  }),
+  cancellationQuote: defineRoute({
+    method: 'GET',
+    path: '/sessions/:id/cancellation',
+    summary: 'What cancelling would cost me now',
+    access: EITHER_SIDE,
+    params: idParams,
+    response: z.object({
+      session: cancellationCostSchema,
+      /** Null where no later session exists or will. */
+      rest: cancellationCostSchema.nullable(),
+      freeUntil: instantField.nullable(),
+      /** With the caregiver overdue: when the session counts as missed, and is free to cancel. */
+      freeFrom: instantField.nullable(),
+    }),
+  }),
+  cancel: defineRoute({
+    method: 'POST',
+    path: '/sessions/:id/cancel',
+    summary: 'Cancel a session, or the rest of its booking, at the cost that was shown',
+    access: EITHER_SIDE,
+    params: idParams,
+    body: z.object({ scope: cancelScopeField, expectedCost: moneyField }),
+    response: sessionDetailSchema,
+  }),
+  costOfLeaving: defineRoute({
+    method: 'GET',
+    path: '/me/cancellation-cost',
+    summary: 'What cancelling all my sessions, or all with one person, would cost me now',
+    access: EITHER_SIDE,
+    query: z.object({ personId: idField.optional() }),
+    response: memberCancellationSchema,
+  }),
+  capture: defineRoute({
+    method: 'POST',
+    path: '/sessions/:id/capture',
+    summary: 'Take the payment for a session whose care has started',
+    access: ['client', 'operator'],
+    params: idParams,
+    response: chargeStateSchema,
+  }),
+  refund: defineRoute({
+    method: 'POST',
+    path: '/sessions/:id/refund',
+    summary: 'Give back part of a captured payment, or all that is left of it',
+    access: ['operator'],
+    params: idParams,
+    body: z.object({
+      amount: moneyField.refine((cents) => cents > 0, 'Enter an amount above zero').optional(),
+      reason: textField(500, 'Give the reason for the refund'),
+      /** Makes a repeated request count once. */
+      requestId: idField.optional(),
+    }),
+    response: chargeStateSchema,
+  }),
+};
+
+export const sessionUpdateEvent = {
+  name: 'session:update',
+  /** Without a session, the whole booking changed. */
+  payload: z.object({ bookingId: idField, sessionId: idField.nullable() }),
+};
