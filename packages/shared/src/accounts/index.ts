@@ -1,1 +1,3 @@
-export {};
+export * from './fields';
+export * from './me';
+export * from './sign-in';

@@ -1,1 +1,91 @@
-export {};
+import { z } from 'zod';
+import {
+  ANY_MEMBER,
+  defineRoute,
+  idField,
+  idParams,
+  instantField,
+  pageOf,
+  pageQuery,
+  type SocketEvent,
+} from '../contract';
+
+/** What a notification opens. A dispute, receipt or review request goes by its session's id. */
+const notificationSubjectSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.enum([
+      'job',
+      'quick_care',
+      'booking',
+      'session',
+      'dispute',
+      'receipt',
+      'review_request',
+      'chat',
+    ]),
+    id: idField,
+  }),
+  z.object({
+    type: z.enum([
+      'schedule',
+      'applications',
+      'cards',
+      'payment_history',
+      'earnings',
+      'my_profile',
+      'my_reviews',
+    ]),
+  }),
+]);
+export type NotificationSubject = z.output<typeof notificationSubjectSchema>;
+
+const notificationSchema = z.object({
+  id: idField,
+  kind: z.string(),
+  title: z.string(),
+  body: z.string(),
+  subject: notificationSubjectSchema.nullable(),
+  urgent: z.boolean(),
+  read: z.boolean(),
+  createdAt: instantField,
+});
+export type InboxNotification = z.output<typeof notificationSchema>;
+
+export const notificationArrived = {
+  name: 'notification:new',
+  payload: notificationSchema,
+} satisfies SocketEvent;
+
+/** The unread count stops here, and the app shows "99+". */
+export const MOST_UNREAD_NOTIFICATIONS = 100;
+
+export const notificationRoutes = {
+  list: defineRoute({
+    method: 'GET',
+    path: '/notifications',
+    summary: "The caller's notifications, newest first",
+    access: ANY_MEMBER,
+    query: pageQuery,
+    response: pageOf(notificationSchema),
+  }),
+  unread: defineRoute({
+    method: 'GET',
+    path: '/notifications/unread',
+    summary: `How many are unread, up to ${MOST_UNREAD_NOTIFICATIONS}`,
+    access: ANY_MEMBER,
+    response: z.object({ count: z.int() }),
+  }),
+  markRead: defineRoute({
+    method: 'POST',
+    path: '/notifications/:id/read',
+    summary: 'Mark one as read',
+    access: ANY_MEMBER,
+    params: idParams,
+  }),
+  markAllRead: defineRoute({
+    method: 'POST',
+    path: '/notifications/read',
+    summary: 'Mark all as read',
+    access: ANY_MEMBER,
+  }),
+};

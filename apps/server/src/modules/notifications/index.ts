@@ -1,1 +1,2 @@
+export { Notifications, type Notice } from './notifications';
 export { NotificationsModule } from './notifications.module';

@@ -1,1 +1,1 @@
-export {};
+export { Outbox, type Outgoing } from './outbox';

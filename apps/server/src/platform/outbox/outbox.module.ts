@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { Couriers } from './couriers';
+import { Outbox } from './outbox';
 
-@Module({})
+@Module({ providers: [Couriers, Outbox], exports: [Outbox] })
 export class OutboxModule {}

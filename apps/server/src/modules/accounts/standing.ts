@@ -1,0 +1,66 @@
+import { Injectable } from '@nestjs/common';
+import { IsNull } from 'typeorm';
+import { DomainEvents, Outbox, Refusal, type Tx } from '#platform';
+import { accountClosing, accountErased, memberRestored, memberSuspended } from './events';
+import { Logins } from './logins';
+import { User } from './user.entity';
+
+/** Suspends, restores and closes accounts. */
+@Injectable()
+export class Standing {
+  constructor(
+    private readonly events: DomainEvents,
+    private readonly logins: Logins,
+    private readonly outbox: Outbox
+  ) {}
+
+  /** Resolves to whether anything changed. */
+  async suspend(tx: Tx, userId: string): Promise<boolean> {
+    const { role, suspendedAt } = await this.lock(tx, userId);
+    if (suspendedAt) return false;
+    await tx.manager.update(User, userId, { suspendedAt: tx.now });
+    await this.logins.endAll(tx, userId);
+    await this.events.emit(tx, memberSuspended, { userId, role });
+    return true;
+  }
+
+  /** Resolves to whether anything changed. */
+  async restore(tx: Tx, userId: string): Promise<boolean> {
+    const { role, suspendedAt } = await this.lock(tx, userId);
+    if (!suspendedAt) return false;
+    await tx.manager.update(User, userId, { suspendedAt: null });
+    await this.events.emit(tx, memberRestored, { userId, role });
+    return true;
+  }
+
+  /** The name goes first, so that nothing written on the way out can repeat it. */
+  async close(tx: Tx, userId: string): Promise<void> {
+    const { role, email, phone } = await this.lock(tx, userId);
+    await tx.manager.update(User, userId, {
+      displayName: 'Former member',
+      photoUrl: null,
+      email: null,
+      emailConfirmed: false,
+      phone: null,
+      passwordHash: null,
+      deletedAt: tx.now,
+    });
+    await this.logins.endAll(tx, userId);
+    await this.outbox.withdraw(
+      tx,
+      userId,
+      [email, phone].filter((address) => address !== null)
+    );
+    await this.events.emit(tx, accountClosing, { userId, role });
+    await this.events.emit(tx, accountErased, { userId, role });
+  }
+
+  private async lock(tx: Tx, id: string): Promise<User> {
+    const user = await tx.manager.findOne(User, {
+      where: { id, deletedAt: IsNull() },
+      lock: { mode: 'for_no_key_update' },
+    });
+    if (!user) throw Refusal.notFound('person');
+    return user;
+  }
+}

@@ -1,0 +1,23 @@
+import type { MemberRole } from '@tendnest/shared';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+@Entity('users')
+export class User {
+  @PrimaryColumn('uuid') id!: string;
+  @Column('text') role!: MemberRole;
+  @Column('text') displayName!: string;
+  @Column('text', { nullable: true }) photoUrl!: string | null;
+  @Column('text', { nullable: true }) email!: string | null;
+  @Column('boolean') emailConfirmed!: boolean;
+  /** In E.164 form, and always confirmed by a code. */
+  @Column('text', { nullable: true }) phone!: string | null;
+  @Column('text', { nullable: true }) passwordHash!: string | null;
+  @Column('boolean') setupFinished!: boolean;
+  @Column('boolean') alertsBySms!: boolean;
+  @Column('boolean') alertsByMail!: boolean;
+  @Column('timestamptz') createdAt!: Date;
+  @Column('timestamptz', { nullable: true }) suspendedAt!: Date | null;
+  @Column('timestamptz', { nullable: true }) deletedAt!: Date | null;
+  /** Neither suspended nor deleted. The database computes it. */
+  @Column({ type: 'boolean', insert: false, update: false }) active!: boolean;
+}

@@ -1,0 +1,41 @@
+import { Controller, Ip } from '@nestjs/common';
+import { operatorRoutes } from '@tendnest/shared';
+import { Handles, Input, type Call, type Reply } from '#platform';
+import { AuditLog } from './audit-log';
+import { Operators } from './operators';
+import { PasswordGate } from './password-gate';
+
+type Routes = typeof operatorRoutes;
+
+@Controller()
+export class OperatorsController {
+  constructor(
+    private readonly operators: Operators,
+    private readonly auditLog: AuditLog,
+    private readonly gate: PasswordGate
+  ) {}
+
+  @Handles(operatorRoutes.signIn)
+  async signIn(
+    @Input() { body }: Call<Routes['signIn']>,
+    @Ip() ip: string
+  ): Reply<Routes['signIn']> {
+    await this.gate.admitNetwork(ip);
+    return this.operators.signIn(body.email, body.password);
+  }
+
+  @Handles(operatorRoutes.signOut)
+  signOut(@Input() { caller }: Call<Routes['signOut']>): Reply<Routes['signOut']> {
+    return this.operators.signOut(caller.loginId);
+  }
+
+  @Handles(operatorRoutes.me)
+  me(@Input() { caller }: Call<Routes['me']>): Reply<Routes['me']> {
+    return this.operators.read(caller.id);
+  }
+
+  @Handles(operatorRoutes.auditLog)
+  audit(@Input() { query }: Call<Routes['auditLog']>): Reply<Routes['auditLog']> {
+    return this.auditLog.page(query);
+  }
+}

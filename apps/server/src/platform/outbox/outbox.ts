@@ -1,0 +1,93 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, shifted } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { Clock } from '../clock';
+import { Database, type Tx } from '../database/database';
+import { newId } from '../database/ids';
+import { Log } from '../log';
+import { Deadlines } from '../timers/deadlines';
+import { Couriers } from './couriers';
+import { OutgoingMessage, type Channel } from './outgoing-message.entity';
+
+const FIRST_PAUSE_MS = 5 * SECOND_MS;
+const LONGEST_PAUSE_MS = HOUR_MS;
+
+export type Outgoing = { recipient: string; text: string } & (
+  { channel: 'mail'; subject: string } | { channel: 'sms' }
+);
+
+interface Handling {
+  /** How long the message is still worth sending. */
+  usefulForMs?: number;
+  /** A member whom the text names, other than its recipient. */
+  aboutId?: string;
+}
+
+/** Mail and SMS leave from committed rows, at least once. A row goes as soon as it is sent. */
+@Injectable()
+export class Outbox implements OnModuleInit {
+  constructor(
+    private readonly couriers: Couriers,
+    private readonly database: Database,
+    private readonly deadlines: Deadlines,
+    private readonly clock: Clock,
+    private readonly log: Log
+  ) {}
+
+  onModuleInit(): void {
+    this.deadlines.lease({
+      name: 'send mail and SMS',
+      entity: OutgoingMessage,
+      column: 'sendAt',
+      concurrency: 8,
+      leaseMs: 2 * MINUTE_MS,
+      handle: (message) => this.deliver(message),
+    });
+  }
+
+  offers(channel: Channel): boolean {
+    return this.couriers[channel] !== undefined;
+  }
+
+  /** Messages for a channel that this deployment lacks are left out. */
+  async send(
+    tx: Tx,
+    messages: Outgoing[],
+    { usefulForMs = 2 * DAY_MS, aboutId }: Handling = {}
+  ): Promise<void> {
+    const rows = messages
+      .filter(({ channel }) => this.offers(channel))
+      .map((message) => ({ id: newId(), ...message }));
+    if (rows.length === 0) return;
+    await tx.rows(sql`
+      INSERT INTO outgoing_messages (id, channel, recipient, subject, text, about_id, send_at, expires_at)
+      SELECT message.*, ${aboutId}, ${tx.now}, ${shifted(tx.now, usefulForMs)}
+      FROM json_to_recordset(${JSON.stringify(rows)})
+        AS message (id uuid, channel text, recipient text, subject text, text text)`);
+    tx.afterCommit(() => this.deadlines.wake());
+  }
+
+  /** Drops what has not yet left, to these addresses or about this member. */
+  async withdraw(tx: Tx, memberId: string, recipients: string[]): Promise<void> {
+    await tx.rows(sql`
+      DELETE FROM outgoing_messages WHERE about_id = ${memberId} OR recipient = ANY(${recipients})`);
+  }
+
+  private async deliver(message: OutgoingMessage): Promise<void> {
+    const { id, channel, attempts } = message;
+    const courier = this.couriers[channel];
+    try {
+      if (courier && message.expiresAt > this.clock.now()) await courier(message);
+      else this.log.warn('message given up', { channel, attempts });
+    } catch (error) {
+      // Only the code: a mail server's words repeat the recipient's address.
+      const { code, name } = error as NodeJS.ErrnoException;
+      this.log.warn('message not sent yet', { channel, attempts, cause: code ?? name });
+      const pauseMs = Math.min(FIRST_PAUSE_MS * 2 ** attempts, LONGEST_PAUSE_MS);
+      const sendAt = shifted(this.clock.now(), pauseMs);
+      await this.database.manager.update(OutgoingMessage, id, { attempts: attempts + 1, sendAt });
+      return;
+    }
+    await this.database.manager.delete(OutgoingMessage, id);
+  }
+}
