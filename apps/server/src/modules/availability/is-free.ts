@@ -1,0 +1,49 @@
+import sql, { type Sql } from 'sql-template-tag';
+
+export type ClashReason = 'booked' | 'time_off' | 'outside_week';
+
+/** Each part is a value, or an expression over the surrounding query's columns. */
+interface WantedTime {
+  caregiverId: Sql | string;
+  timeZone: Sql | string;
+  start: Sql | Date;
+  end: Sql | Date;
+  /** The zone that most rows share. A fixed interval is then converted for it once, not per row. */
+  commonZone?: Sql | string;
+}
+
+function overlaps(table: Sql, { caregiverId, start, end }: WantedTime): Sql {
+  // OFFSET 0 keeps this a probe by caregiver; the planner may otherwise hash the whole table.
+  return sql`EXISTS (
+    SELECT FROM ${table} busy
+    WHERE busy.caregiver_id = ${caregiverId} AND busy.ends_at > ${start} AND busy.starts_at < ${end}
+    OFFSET 0)`;
+}
+
+function withinUsualWeek({ caregiverId, timeZone, start, end, commonZone }: WantedTime): Sql {
+  const inOwnZone = sql`week_minutes(${start}, ${end}, ${timeZone})`;
+  const minutes = commonZone
+    ? sql`CASE WHEN ${timeZone} = ${commonZone}
+        THEN (SELECT week_minutes(${start}, ${end}, ${commonZone})) ELSE ${inOwnZone} END`
+    : inOwnZone;
+  return sql`EXISTS (
+    SELECT FROM usual_weeks usual
+    WHERE usual.caregiver_id = ${caregiverId} AND usual.minutes @> ${minutes}
+    OFFSET 0)`;
+}
+
+/** SQL for the weightiest `ClashReason`, or NULL when the caregiver is free. */
+export function clashReason(wanted: WantedTime): Sql {
+  return sql`CASE
+    WHEN ${overlaps(sql`reserved_time`, wanted)} THEN 'booked'
+    WHEN ${overlaps(sql`time_off`, wanted)} THEN 'time_off'
+    WHEN NOT ${withinUsualWeek(wanted)} THEN 'outside_week'
+  END`;
+}
+
+/** SQL for "no clash", which asks first what rules most people out. */
+export function isFree(wanted: WantedTime): Sql {
+  return sql`CASE WHEN ${withinUsualWeek(wanted)}
+    THEN NOT (${overlaps(sql`reserved_time`, wanted)} OR ${overlaps(sql`time_off`, wanted)})
+    ELSE false END`;
+}
