@@ -1,1 +1,52 @@
-export {};
+import {
+  applicationRoutes,
+  jobRoutes,
+  type JobApplication,
+  type OwnJobDetail,
+  type RouteRequest,
+} from '@tendnest/shared';
+import type { Visitor } from '../http';
+import type { Client } from './families';
+
+export type JobDetails = Partial<Omit<RouteRequest<typeof jobRoutes.post>['body'], 'start'>> & {
+  /** An instant, or a time on the clocks at the address, as "2027-03-12T08:00". */
+  start: Date | string;
+};
+
+/** Three hours of babysitting at 20.00, at home. A `recurrence` sets the kind to match. */
+export function postJob(client: Client, { start, ...details }: JobDetails): Promise<OwnJobDetail> {
+  const repeating = details.recurrence?.until ? 'recurring' : 'long_term';
+  return client.call(jobRoutes.post, {
+    body: {
+      careType: 'babysitter',
+      kind: details.recurrence ? repeating : 'one_off',
+      title: 'Evening babysitter',
+      description: 'Supper, a bath and two stories.',
+      dependantIds: client.dependants.map(({ id }) => id),
+      address: client.address,
+      rate: '20.00',
+      start: typeof start === 'string' ? start : start.toISOString(),
+      durationMin: details.end ? undefined : 180,
+      ...details,
+    },
+  });
+}
+
+/** Needs a caregiver with a usual week, unless they were invited. */
+export function applyTo(
+  caregiver: Visitor,
+  { id }: { id: string },
+  note = "I'd be glad to help."
+): Promise<JobApplication> {
+  return caregiver.call(applicationRoutes.apply, { params: { id }, body: { note } });
+}
+
+export function invite(
+  client: Visitor,
+  { id }: { id: string },
+  caregiver: { id: string },
+  note = ''
+): Promise<JobApplication> {
+  const body = { caregiverId: caregiver.id, note };
+  return client.call(applicationRoutes.invite, { params: { id }, body });
+}

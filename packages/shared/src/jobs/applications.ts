@@ -41,12 +41,7 @@ const applicationSchema = z.object({
 export type JobApplication = z.input<typeof applicationSchema>;
 
 const applicantSchema = applicationSchema.extend({
-  caregiver: personSchema.extend({
-    headline: z.string(),
-    ratingAvg: z.number().nullable(),
-    ratingCount: z.int(),
-    verifiedExperience: z.boolean(),
-  }),
+  caregiver: personSchema,
 });
 export type JobApplicant = z.input<typeof applicantSchema>;
 
@@ -66,7 +61,7 @@ export const jobOfferSchema = jobSummarySchema.extend({
   /** How many of those sessions the caregiver is free for. */
   freeSessions: z.int(),
   /** What the caregiver must add before applying. */
-  missing: z.enum(['profile', 'availability']).nullable(),
+  missing: z.enum(['profile', 'availability', 'care_type']).nullable(),
   application: applicationSchema.nullable(),
   booked: z.boolean(),
 });

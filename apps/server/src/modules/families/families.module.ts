@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { AccountsModule } from '#modules/accounts';
+import { PlacesModule } from '#modules/places';
+import { FamiliesController } from './families.controller';
+import { Families } from './families.service';
 
-@Module({})
+@Module({
+  imports: [AccountsModule, PlacesModule],
+  controllers: [FamiliesController],
+  providers: [Families],
+})
 export class FamiliesModule {}

@@ -1,1 +1,12 @@
+export { CaregiverViews } from './caregiver-views';
+export { ClientViews } from './client-views';
+export { contactOpened, jobStatusChanged } from './events';
+export { Hiring } from './hiring';
+export { Job } from './job.entity';
+export { jobSummaryColumns } from './job-sql';
+export { isOpen, JobStates } from './job-states';
 export { JobsModule } from './jobs.module';
+export { Jobs } from './jobs.service';
+export { quoteFor } from './quote';
+export { readTimetable } from './read-timetable';
+export { firstTwelveWeeks, sessionsBetween } from './recurrence';

@@ -1,4 +1,5 @@
 import { snapPosition, type Address } from '@tendnest/shared';
+import { raw, type Sql } from 'sql-template-tag';
 import { Column } from 'typeorm';
 import { timeZoneAt } from './time-zone';
 
@@ -17,4 +18,11 @@ export abstract class Located {
 export function locate(address: Address): Located {
   const area = snapPosition(address);
   return { ...address, areaLat: area.lat, areaLng: area.lng, timeZone: timeZoneAt(address) };
+}
+
+/** SQL for an `Address`, from the row that the query calls `alias`. */
+export function addressJson(alias: string): Sql {
+  return raw(
+    `json_build_object('street', ${alias}.street, 'town', ${alias}.town, 'lat', ${alias}.lat, 'lng', ${alias}.lng)`
+  );
 }

@@ -1,0 +1,100 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import {
+  DEPENDANTS_PER_FAMILY,
+  type dependantInput,
+  type familyProfileInput,
+  type familyRoutes,
+} from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import type { z } from 'zod';
+import { accountErased, People } from '#modules/accounts';
+import { addressJson, Places } from '#modules/places';
+import { Database, DomainEvent, DomainEvents, newId, Refusal, type Reply } from '#platform';
+import { ClientProfile } from './client-profile.entity';
+import { Dependant } from './dependant.entity';
+
+type DependantInput = z.output<typeof dependantInput>;
+
+/** A listener refuses to keep a dependant whom a job still needs. */
+export const dependantLeaving = new DomainEvent<{ dependant: Dependant }>();
+
+/** SQL for a list of dependants in full, over the `dependants` rows called `d`. */
+export const dependantListJson = sql`coalesce(json_agg(json_build_object(
+  'id', d.id, 'name', d.name, 'kind', d.kind, 'ageYears', d.age_years, 'notes', d.notes
+) ORDER BY d.id), '[]')`;
+
+@Injectable()
+export class Families implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly events: DomainEvents,
+    private readonly people: People,
+    private readonly places: Places
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on(accountErased, async (tx, { userId }) => {
+      await tx.manager.delete(Dependant, { clientId: userId });
+      await tx.manager.delete(ClientProfile, { userId });
+    });
+  }
+
+  read(clientId: string): Reply<typeof familyRoutes.mine> {
+    return this.database.one(
+      sql`SELECT
+        (SELECT json_build_object(
+          'careTypes', care_types, 'address', ${addressJson('p')}, 'timeZone', time_zone,
+          'languages', languages, 'wantsNonSmoker', wants_non_smoker, 'wantsCar', wants_car,
+          'budgetPerHour', budget_per_hour)
+        FROM client_profiles p WHERE user_id = ${clientId}) AS profile,
+        (SELECT ${dependantListJson} FROM dependants d WHERE client_id = ${clientId}) AS dependants`,
+      { prepared: true }
+    );
+  }
+
+  async saveProfile(userId: string, input: z.output<typeof familyProfileInput>): Promise<void> {
+    const { address, careTypes, languages, ...wishes } = input;
+    const profile: ClientProfile = {
+      userId,
+      careTypes: [...new Set(careTypes)],
+      languages: [...new Set(languages)],
+      ...wishes,
+      ...(await this.places.locateDoor(address)),
+    };
+    await this.database.transaction(async (tx) => {
+      await tx.manager.upsert(ClientProfile, profile, ['userId']);
+      await this.people.finishSetup(tx, userId);
+    });
+  }
+
+  addDependant(clientId: string, input: DependantInput): Promise<Dependant> {
+    return this.database.transaction(async (tx) => {
+      await tx.lock(`dependants ${clientId}`);
+      if ((await tx.manager.countBy(Dependant, { clientId })) >= DEPENDANTS_PER_FAMILY) {
+        throw Refusal.conflict(
+          'too_many_dependants',
+          `A family can list ${DEPENDANTS_PER_FAMILY} people and pets at most.`
+        );
+      }
+      const dependant = { id: newId(), clientId, ...input };
+      await tx.manager.insert(Dependant, dependant);
+      return dependant;
+    });
+  }
+
+  async editDependant(clientId: string, id: string, input: DependantInput): Promise<Dependant> {
+    const { affected } = await this.database.manager.update(Dependant, { id, clientId }, input);
+    if (!affected) throw Refusal.notFound('family member');
+    return { id, clientId, ...input };
+  }
+
+  removeDependant(clientId: string, id: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const dependant = await tx.row<Dependant>(
+        sql`DELETE FROM dependants WHERE id = ${id} AND client_id = ${clientId} RETURNING *`
+      );
+      if (!dependant) throw Refusal.notFound('family member');
+      await this.events.emit(tx, dependantLeaving, { dependant });
+    });
+  }
+}

@@ -1,0 +1,95 @@
+import { Injectable } from '@nestjs/common';
+import { MINUTE_MS, shifted } from '@tendnest/shared';
+import { Blocks, People } from '#modules/accounts';
+import { DomainEvents, newId, Refusal, type Tx } from '#platform';
+import { Application } from './application.entity';
+import { contactOpened } from './events';
+import { Job } from './job.entity';
+import { assertOpen, JobStates, lastStartOf } from './job-states';
+import { assertApplicationCanMove } from './transitions';
+
+/** How a job follows its booking. */
+@Injectable()
+export class Hiring {
+  constructor(
+    private readonly blocks: Blocks,
+    private readonly people: People,
+    private readonly events: DomainEvents,
+    private readonly states: JobStates
+  ) {}
+
+  /** Fills a job with an applicant. A repeat returns the job with its earlier `bookingId`. */
+  async take(
+    tx: Tx,
+    choice: { applicationId: string; clientId: string; bookingId: string }
+  ): Promise<{ job: Job; caregiverId: string }> {
+    const { applicationId: id, clientId, bookingId } = choice;
+    const found = await tx.manager.findOneBy(Application, { id });
+    if (!found) throw Refusal.notFound('job');
+    const { jobId, caregiverId } = found;
+    const job = await this.states.lockForPair(tx, { id: jobId, clientId }, caregiverId);
+    const { status } = await tx.manager.findOneByOrFail(Application, { id });
+    if (status === 'accepted' && job.status === 'filled') return { job, caregiverId };
+    assertOpen(job, tx.now);
+    assertApplicationCanMove(status, 'accepted');
+    await tx.manager.update(Application, id, { status: 'accepted' });
+    await this.states.move(tx, job, 'filled', { bookingId });
+    return { job, caregiverId };
+  }
+
+  /** Fills a locked quick-care job with the caregiver who accepted first. */
+  async takeUrgent(
+    tx: Tx,
+    job: Job,
+    { caregiverId, bookingId, start }: { caregiverId: string; bookingId: string; start: Date }
+  ): Promise<void> {
+    await tx.manager.insert(Application, {
+      id: newId(),
+      jobId: job.id,
+      caregiverId,
+      status: 'accepted',
+      createdAt: tx.now,
+    });
+    await this.events.emit(tx, contactOpened, { clientId: job.clientId, caregiverId });
+    await this.states.move(tx, job, 'filled', {
+      bookingId,
+      hireConfirmed: true,
+      startsAt: start,
+      endsAt: shifted(start, job.durationMin * MINUTE_MS),
+    });
+  }
+
+  /** Other applicants hear only now, since an unpaid booking may still fall through. */
+  async confirm(tx: Tx, id: string): Promise<void> {
+    const job = await this.states.lock(tx, { id });
+    if (job.status !== 'filled' || job.hireConfirmed) return;
+    await tx.manager.update(Job, id, { hireConfirmed: true });
+    await this.states.announce(tx, job);
+    await this.states.tellWaiting(tx, job, {
+      kind: 'job_filled',
+      title: 'A job has been filled',
+      body: `The family booked someone else for “${job.title}”.`,
+    });
+  }
+
+  /** The booking fell through, so the job looks again, with the applicants it had. */
+  async reopen(tx: Tx, id: string, { caregiverLeft }: { caregiverLeft: boolean }): Promise<void> {
+    const job = await this.states.lock(tx, { id });
+    if (job.status !== 'filled') return;
+    const hired = await tx.manager.findOneBy(Application, { jobId: id, status: 'accepted' });
+    const staysInterested =
+      hired && !caregiverLeft && (await this.blocks.canDeal(tx, job.clientId, hired.caregiverId));
+    const status = staysInterested ? 'applied' : 'withdrawn';
+    await tx.manager.update(Application, { jobId: id, status: 'accepted' }, { status });
+    const { active } = await this.people.get(tx, job.clientId);
+    if (job.urgent || job.removed || !active) return this.states.move(tx, job, 'closed');
+    const lastStart = lastStartOf(job);
+    return this.states.move(tx, job, lastStart && lastStart <= tx.now ? 'expired' : 'open');
+  }
+
+  /** The client ended the booking, and wants nobody else. */
+  async end(tx: Tx, id: string): Promise<void> {
+    const job = await this.states.lock(tx, { id });
+    if (job.status === 'filled') await this.states.move(tx, job, 'closed');
+  }
+}

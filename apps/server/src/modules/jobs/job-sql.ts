@@ -1,0 +1,25 @@
+import sql, { type Sql } from 'sql-template-tag';
+
+/** The select list of a `JobSummary`, over the `jobs` row called `j`. */
+export const jobSummaryColumns = sql`
+  j.id, j.care_type, j.kind, j.urgent, j.status, j.title, j.town, j.time_zone,
+  j.starts_at AS start, j.duration_min, j.rate, j.created_at,
+  CASE WHEN j.weekdays IS NOT NULL
+    THEN json_build_object('weekdays', j.weekdays, 'until', j.repeats_until) END AS recurrence,
+  (SELECT coalesce(
+      json_agg(json_build_object('kind', d.kind, 'ageYears', d.age_years) ORDER BY d.id), '[]')
+    FROM dependants d WHERE d.id = ANY(j.dependant_ids)) AS dependants`;
+
+/** What caregiver `c`, with application `a` if any, must add before applying to job `j`. */
+export const missingToApply = sql`CASE
+  WHEN NOT c.complete THEN 'profile'
+  WHEN a.invited THEN NULL
+  WHEN NOT EXISTS (SELECT FROM usual_weeks WHERE caregiver_id = c.id) THEN 'availability'
+  WHEN j.care_type <> ALL(c.care_types) THEN 'care_type'
+END`;
+
+/** Whether job `j` is still looking for someone, or booked with care to come. */
+export function isCurrent(now: Date): Sql {
+  return sql`(j.status IN ('awaiting_hold', 'open')
+    OR (j.status = 'filled' AND coalesce(j.ends_at > ${now}, true)))`;
+}

@@ -1,0 +1,33 @@
+import type { CareType, JobKind, JobStatus } from '@tendnest/shared';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { Located } from '#modules/places';
+
+@Entity('jobs')
+export class Job extends Located {
+  @PrimaryColumn('uuid') id!: string;
+  @Column('uuid') clientId!: string;
+  @Column('text', { nullable: true }) requestKey!: string | null;
+  @Column('text') careType!: CareType;
+  @Column('text') kind!: JobKind;
+  @Column('boolean') urgent!: boolean;
+  @Column('boolean') verifiedOnly!: boolean;
+  @Column('text') title!: string;
+  @Column('text') description!: string;
+  @Column('uuid', { array: true }) dependantIds!: string[];
+  /** The first session's start. */
+  @Column('timestamptz') startsAt!: Date;
+  /** The time on the local clocks at which every session starts. */
+  @Column('time') startTime!: string;
+  @Column('integer') durationMin!: number;
+  @Column('integer', { array: true, nullable: true }) weekdays!: number[] | null;
+  @Column('date', { nullable: true }) repeatsUntil!: string | null;
+  /** The last session's end; null for a job with no last day. */
+  @Column('timestamptz', { nullable: true }) endsAt!: Date | null;
+  @Column('integer') rate!: number;
+  @Column('text') status!: JobStatus;
+  @Column('uuid', { nullable: true }) bookingId!: string | null;
+  @Column('boolean') hireConfirmed!: boolean;
+  @Column('boolean') removed!: boolean;
+  @Column('timestamptz', { nullable: true }) expiresAt!: Date | null;
+  @Column('timestamptz') createdAt!: Date;
+}

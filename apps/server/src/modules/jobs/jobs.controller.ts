@@ -1,0 +1,44 @@
+import { Controller } from '@nestjs/common';
+import { jobRoutes, quoteRoute } from '@tendnest/shared';
+import { Handles, Input, type Call, type Reply } from '#platform';
+import { ClientViews } from './client-views';
+import { Jobs } from './jobs.service';
+import { quoteFor } from './quote';
+import { readTimetable } from './read-timetable';
+
+const { post, mine, detail, close } = jobRoutes;
+
+@Controller()
+export class JobsController {
+  constructor(
+    private readonly jobs: Jobs,
+    private readonly views: ClientViews
+  ) {}
+
+  @Handles(quoteRoute)
+  async quote(@Input() { body }: Call<typeof quoteRoute>): Reply<typeof quoteRoute> {
+    const timetable = readTimetable(body, body.timeZone);
+    return quoteFor({ ...timetable, rate: body.rate }, timetable.startsAt);
+  }
+
+  @Handles(post)
+  async post(@Input() { caller, body }: Call<typeof post>): Reply<typeof post> {
+    const { id } = await this.jobs.post(caller.id, body);
+    return this.views.detail(caller.id, id);
+  }
+
+  @Handles(mine)
+  mine(@Input() { caller, query }: Call<typeof mine>): Reply<typeof mine> {
+    return this.views.list(caller.id, query);
+  }
+
+  @Handles(detail)
+  detail(@Input() { caller, params }: Call<typeof detail>): Reply<typeof detail> {
+    return this.views.detail(caller.id, params.id);
+  }
+
+  @Handles(close)
+  close(@Input() { caller, params }: Call<typeof close>): Reply<typeof close> {
+    return this.jobs.closeOwn(caller.id, params.id);
+  }
+}

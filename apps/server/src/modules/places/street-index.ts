@@ -1,0 +1,23 @@
+import type { Position } from '@tendnest/shared';
+import { plainWords } from './spelling';
+
+// A street is indexed under three kinds of word: those of its name, of its area, and its map cell.
+
+const CELLS_PER_DEGREE = 4;
+
+export function areaWord(word: string): string {
+  return `@${word}`;
+}
+
+export function cellWord({ lat, lng }: Position, north = 0, east = 0): string {
+  const row = Math.floor(lat * CELLS_PER_DEGREE) + north;
+  const column = Math.floor(lng * CELLS_PER_DEGREE) + east;
+  return `#${row}/${column}`;
+}
+
+/** "22 A", "22a" and "22-A" are one door; "1-3" and "13" are two. */
+export function doorKey(number: string): string {
+  return plainWords(number)
+    .join(' ')
+    .replace(/ (?!\d)/g, '');
+}

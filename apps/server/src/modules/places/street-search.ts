@@ -1,0 +1,162 @@
+import type { Place, Position } from '@tendnest/shared';
+import sql, { empty, join } from 'sql-template-tag';
+import type { Queryable } from '#platform';
+import { oneSlipFrom, plainWords } from './spelling';
+import { areaWord, cellWord, doorKey } from './street-index';
+
+const WORDS_READ = 12;
+const NUMBERS_TRIED = 3;
+const STREETS_WEIGHED = 300;
+const FLAT_NUMBER = /(?:\b(?:apt|apartment|flat|unit|suite)\b\.?|#)\s*#?(?:\d\w*|\w\d*)\b/gi;
+const NUMBER_COMES_FIRST = new Set(
+  'AU CA FR GB HK IE IL IN JM LK LU MY NZ PH PK PR SA SG TH US VN ZA'.split(' ')
+);
+
+/** A typed word, with what else it may have been meant as. */
+interface Term {
+  word: string;
+  corrections: string[];
+  unfinished: boolean;
+}
+
+/** One way to tell the house number from the rest, as digits may also be a postcode or a name. */
+interface Reading {
+  door?: string;
+  terms: Term[];
+}
+
+interface StreetRow extends Position {
+  name: string;
+  town: string;
+  region: string;
+  postcode: string;
+  country: string;
+  number: string | null;
+}
+
+function readingsOf(terms: Term[]): Reading[] {
+  const numbered = terms
+    .flatMap(({ word }, at) => (/^\d+\D?$/.test(word) ? [at] : []))
+    .slice(0, NUMBERS_TRIED)
+    .flatMap((at) => {
+      const lengths = /^(\D|\d{1,4})$/.test(terms[at + 1]?.word ?? '') ? [1, 2] : [1];
+      return lengths.map((length) => ({
+        door: doorKey(
+          terms
+            .slice(at, at + length)
+            .map(({ word }) => word)
+            .join(' ')
+        ),
+        terms: terms.filter((_, index) => index < at || index >= at + length),
+      }));
+    });
+  return [{ terms }, ...numbered].filter((reading) => reading.terms.length > 0);
+}
+
+// Words hold only letters and digits, so quoting them cannot change the query's shape.
+function anySpelling(term: Term, mark = (word: string): string => word): string {
+  const typed = `'${mark(term.word)}'${term.unfinished ? ':*' : ''}`;
+  return [typed, ...term.corrections.map((word) => `'${mark(word)}'`)].join(' | ');
+}
+
+/** Every word is in the street's name or area, and at least one in its name. */
+function textQuery({ terms }: Reading): string {
+  const each = terms.map((term) => `(${anySpelling(term)} | ${anySpelling(term, areaWord)})`);
+  return `(${each.join(' & ')} & (${terms.map((term) => anySpelling(term)).join(' | ')}))`;
+}
+
+function cellsAround(near: Position): string {
+  const steps = [-1, 0, 1];
+  return steps
+    .flatMap((north) => steps.map((east) => `'${cellWord(near, north, east)}'`))
+    .join('|');
+}
+
+function findStreets(
+  database: Queryable,
+  terms: Term[],
+  near: Position | undefined,
+  limit: number
+): Promise<StreetRow[]> {
+  const readings = readingsOf(terms);
+  const wanted = readings.map(textQuery).join(' | ');
+  const searches = near ? [`(${wanted}) & (${cellsAround(near)})`, wanted] : [wanted];
+  const candidates = searches.map(
+    (search) =>
+      sql`(SELECT * FROM streets WHERE words @@ ${search}::tsquery LIMIT ${STREETS_WEIGHED})`
+  );
+  const inName = terms.map((term) => sql`(s.words @@ ${anySpelling(term)}::tsquery)::int`);
+  const remoteness = near
+    ? sql`- log(1 + 111 * sqrt((s.lat - ${near.lat}) ^ 2 + ((s.lng - ${near.lng}) * cosd(s.lat)) ^ 2))`
+    : empty;
+  return database.rows<StreetRow>(sql`
+    SELECT s.name, s.town, s.region, s.postcode, s.country, d.number,
+      coalesce(d.lat, s.lat) AS lat, coalesce(d.lng, s.lng) AS lng
+    FROM (${join(candidates, ' UNION ')}) s
+    LEFT JOIN LATERAL (
+      SELECT * FROM doors
+      WHERE street_id = s.id AND number_key = ANY(${readings.flatMap(({ door }) => door ?? [])})
+      ORDER BY length(number_key) DESC LIMIT 1
+    ) d ON true
+    ORDER BY ${join(inName, ' + ')} + coalesce(2 + 0.3 * length(d.number_key), 0)
+      - 0.02 * length(s.name) ${remoteness} DESC, s.id
+    LIMIT ${limit}`);
+}
+
+async function withCorrections(database: Queryable, terms: Term[]): Promise<Term[]> {
+  const slips = terms.map(({ word }) => oneSlipFrom(word));
+  const rows = await database.rows<{ word: string }>(
+    sql`SELECT word FROM street_words WHERE word = ANY(${slips.flat()})`
+  );
+  const known = new Set(rows.map(({ word }) => word));
+  return terms.map((term, at) => ({
+    ...term,
+    corrections: slips[at]?.filter((word) => known.has(word)) ?? [],
+  }));
+}
+
+function asPlace(row: StreetRow, typedNumber: string | undefined): Place {
+  const number = row.number ?? typedNumber;
+  const numberFirst = NUMBER_COMES_FIRST.has(row.country);
+  const spaced = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' ');
+  const street = numberFirst ? spaced(number, row.name) : spaced(row.name, number);
+  const area = numberFirst
+    ? spaced(row.town, row.region, row.postcode)
+    : spaced(row.postcode, row.town);
+  return {
+    label: `${street}, ${area}`,
+    precision: row.number ? 'door' : 'street',
+    street,
+    town: row.town,
+    lat: row.lat,
+    lng: row.lng,
+  };
+}
+
+/** Imported streets and doors. Typos are considered only when the text as typed finds nothing. */
+export async function searchStreets(
+  database: Queryable,
+  text: string,
+  near: Position | undefined,
+  limit: number
+): Promise<Place[]> {
+  const words = plainWords(text.replace(FLAT_NUMBER, ' ')).slice(0, WORDS_READ);
+  if (!words.some((word) => /\p{L}{2}/u.test(word))) return [];
+  const terms = words.map((word, at) => ({
+    word,
+    corrections: [],
+    unfinished: at === words.length - 1 && (at > 0 || word.length > 2),
+  }));
+  let rows = await findStreets(database, terms, near, limit);
+  if (rows.length === 0) {
+    const corrected = await withCorrections(database, terms);
+    if (corrected.some(({ corrections }) => corrections.length > 0)) {
+      rows = await findStreets(database, corrected, near, limit);
+    }
+  }
+  return rows.map((row) => {
+    const its = plainWords(`${row.name} ${row.postcode}`);
+    const typedNumber = words.find((word) => /^\d+\D?$/.test(word) && !its.includes(word));
+    return asPlace(row, typedNumber?.toUpperCase());
+  });
+}
