@@ -1,1 +1,5 @@
-export {};
+export * from './claims';
+export * from './profile';
+export * from './routes';
+export * from './summary';
+export * from './verification';

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { Media } from './media.service';
 
-@Module({})
+@Module({ providers: [Media], exports: [Media] })
 export class MediaModule {}

@@ -1,1 +1,2 @@
-export {};
+export { FileStore, type ByteRange } from './file-store';
+export { openFileStore } from './storage.module';

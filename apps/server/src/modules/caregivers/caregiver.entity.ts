@@ -1,0 +1,49 @@
+import type { CareType, PersonalityTrait, SpokenLanguage } from '@tendnest/shared';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+const GENERATED = { insert: false, update: false };
+
+@Entity('caregivers')
+export class Caregiver {
+  /** The member's id. */
+  @PrimaryColumn('uuid') id!: string;
+  @Column('text') headline!: string;
+  @Column('text') bio!: string;
+  @Column('text', { array: true }) personality!: PersonalityTrait[];
+  @Column('text', { array: true }) careTypes!: CareType[];
+  @Column('int') yearsExperience!: number;
+  /** In cents; zero until it is stated. */
+  @Column('int') hourlyRate!: number;
+  @Column('text', { array: true }) languages!: SpokenLanguage[];
+  @Column('boolean') nonSmoker!: boolean;
+  @Column('boolean') hasCar!: boolean;
+
+  /** Already snapped: the exact position of a caregiver's home is never stored. */
+  @Column('double precision', { nullable: true }) lat!: number | null;
+  @Column('double precision', { nullable: true }) lng!: number | null;
+  @Column('text') town!: string;
+  @Column('text') timeZone!: string;
+  @Column('int') radiusKm!: number;
+
+  /** The first is the cover. */
+  @Column('uuid', { array: true }) photoIds!: string[];
+  @Column('text', { nullable: true }) photoPlaceholder!: string | null;
+  @Column('uuid', { nullable: true }) videoId!: string | null;
+
+  @Column('boolean') paused!: boolean;
+  @Column('boolean') complete!: boolean;
+  @Column('boolean') accountActive!: boolean;
+  /** Complete, not paused, and neither suspended nor closed. */
+  @Column('boolean', GENERATED) readonly listed!: boolean;
+
+  @Column('boolean') verifiedExperience!: boolean;
+  @Column('int') verifiedMonths!: number;
+  @Column('int') verifiedCertifications!: number;
+  @Column('boolean') pendingVerification!: boolean;
+  /** What "verified only" asks for: verified experience, and nothing pending. */
+  @Column('boolean', GENERATED) readonly fullyVerified!: boolean;
+
+  @Column('double precision', { nullable: true }) ratingAvg!: number | null;
+  @Column('int') ratingCount!: number;
+  @Column('double precision') rankingScore!: number;
+}

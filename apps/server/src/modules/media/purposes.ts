@@ -1,0 +1,38 @@
+import type { MediaKind, UploadPurpose } from '@tendnest/shared';
+
+export type Purpose = UploadPurpose | 'ad_image';
+
+export interface PhotoSizes {
+  fullPx: number;
+  cardPx: number;
+  /** `cover` crops the card to a square; `inside` keeps the whole picture. */
+  cardFit: 'cover' | 'inside';
+  cardBudgetKb: number;
+}
+
+interface PurposeRules {
+  /** The first is what a refusal calls a file that it has not read. */
+  kinds: readonly [MediaKind, ...MediaKind[]];
+  expected: string;
+  isPublic: boolean;
+  sizes: PhotoSizes;
+}
+
+const A_PHOTO = 'a JPEG, PNG, WebP or HEIC photo';
+const WHOLE: PhotoSizes = { fullPx: 1600, cardPx: 720, cardFit: 'inside', cardBudgetKb: 60 };
+// A page of twenty cards has to load quickly on a weak connection.
+const PORTRAIT: PhotoSizes = { fullPx: 1600, cardPx: 288, cardFit: 'cover', cardBudgetKb: 11 };
+const SMALL_PRINT: PhotoSizes = { ...WHOLE, fullPx: 2400 };
+
+export const PURPOSES: Record<Purpose, PurposeRules> = {
+  profile_photo: { kinds: ['photo'], expected: A_PHOTO, isPublic: true, sizes: PORTRAIT },
+  intro_video: { kinds: ['video'], expected: 'an MP4 or MOV video', isPublic: true, sizes: WHOLE },
+  evidence: {
+    kinds: ['document', 'photo'],
+    expected: `a PDF, or ${A_PHOTO}`,
+    isPublic: false,
+    sizes: SMALL_PRINT,
+  },
+  chat_image: { kinds: ['photo'], expected: A_PHOTO, isPublic: false, sizes: WHOLE },
+  ad_image: { kinds: ['photo'], expected: A_PHOTO, isPublic: true, sizes: WHOLE },
+};
