@@ -10,7 +10,8 @@ export const SIZE_LIMIT_MB: Record<MediaKind, number> = { photo: 10, video: 100,
 export function sizeObjection(kind: MediaKind, bytes: number): string | undefined {
   const limit = SIZE_LIMIT_MB[kind];
   if (bytes <= limit * MEGABYTE) return undefined;
-  return `This ${kind} is ${Math.ceil((bytes * 10) / MEGABYTE) / 10} MB. The limit is ${limit} MB.`;
+  const tenths = Math.max(Math.round((bytes * 10) / MEGABYTE), limit * 10 + 1);
+  return `This ${kind} is ${tenths / 10} MB. The limit is ${limit} MB.`;
 }
 
 function spokenLength(seconds: number): string {

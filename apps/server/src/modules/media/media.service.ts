@@ -20,7 +20,8 @@ export class Media {
   /** Keeps an upload until it is released. Each can be attached to one thing only. */
   async attach(tx: Tx, { id, ownerId, purpose, viewerIds = [] }: Attaching): Promise<Upload> {
     const upload = await tx.row<Upload>(sql`
-      UPDATE uploads SET state = 'attached', discard_at = NULL, viewer_ids = ${viewerIds}
+      UPDATE uploads SET state = 'attached', discard_at = NULL, viewer_ids = ${viewerIds},
+        convert_at = CASE WHEN kind = 'video' THEN ${tx.now}::timestamptz END
       WHERE id = ${id} AND owner_id = ${ownerId} AND purpose = ${purpose} AND state = 'loose'
       RETURNING *`);
     if (upload) return upload;

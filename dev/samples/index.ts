@@ -1,0 +1,3 @@
+export { samplePdf } from './pdf';
+export { samplePhoto } from './photo';
+export { sampleVideo } from './video';
