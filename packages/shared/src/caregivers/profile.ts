@@ -1,12 +1,7 @@
 import { z } from 'zod';
-import {
-  CARE_TYPES,
-  careTypeField,
-  hourlyRateField,
-  languageField,
-  positionSchema,
-} from '../basics';
+import { CARE_TYPES, careTypeField, hourlyRateField, languageField } from '../basics';
 import { idField, textField } from '../contract';
+import { addressSchema } from '../places';
 
 export const PROFILE_PHOTO_LIMIT = 6;
 export const HEADLINE_LIMIT = 80;
@@ -67,7 +62,7 @@ export const caregiverOfferSchema = z.object({
 
 export const caregiverAreaSchema = z.object({
   /** Only the 500 m cell around it is kept. */
-  home: positionSchema,
+  home: addressSchema.omit({ street: true }),
   radiusKm: z.int(RADIUS_MESSAGE).min(1).max(SERVICE_RADIUS_LIMIT_KM),
 });
 
@@ -84,6 +79,8 @@ export const caregiverChangeSchema = z
       .overwrite(distinct),
     videoId: idField.nullable(),
     paused: z.boolean(),
+    /** Leaves the first-time setup, whether or not the profile is complete. */
+    setupFinished: z.literal(true),
   })
   .partial();
 export type CaregiverChange = z.output<typeof caregiverChangeSchema>;

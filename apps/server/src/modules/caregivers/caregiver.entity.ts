@@ -1,7 +1,7 @@
 import type { CareType, PersonalityTrait, SpokenLanguage } from '@tendnest/shared';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
-const GENERATED = { insert: false, update: false };
+const GENERATED = { type: 'boolean', insert: false, update: false } as const;
 
 @Entity('caregivers')
 export class Caregiver {
@@ -34,14 +34,14 @@ export class Caregiver {
   @Column('boolean') complete!: boolean;
   @Column('boolean') accountActive!: boolean;
   /** Complete, not paused, and neither suspended nor closed. */
-  @Column('boolean', GENERATED) readonly listed!: boolean;
+  @Column(GENERATED) readonly listed!: boolean;
 
   @Column('boolean') verifiedExperience!: boolean;
   @Column('int') verifiedMonths!: number;
   @Column('int') verifiedCertifications!: number;
   @Column('boolean') pendingVerification!: boolean;
   /** What "verified only" asks for: verified experience, and nothing pending. */
-  @Column('boolean', GENERATED) readonly fullyVerified!: boolean;
+  @Column(GENERATED) readonly fullyVerified!: boolean;
 
   @Column('double precision', { nullable: true }) ratingAvg!: number | null;
   @Column('int') ratingCount!: number;

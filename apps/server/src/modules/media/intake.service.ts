@@ -7,7 +7,7 @@ import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
 import { Clock, Database, RateLimits, type RateLimit } from '#platform';
 import { Media } from './media.service';
-import { unusableFile, type Prepared } from './prepared';
+import { onDisk, unusableFile, type Prepared } from './prepared';
 import { PURPOSES, type Purpose } from './purposes';
 import { announcedBytes, assertWithinSize, receiveFile } from './receive';
 import { Scratch } from './scratch';
@@ -81,7 +81,7 @@ export class Intake {
   private async prepare(path: string, kind: MediaKind, purpose: Purpose): Promise<Prepared> {
     if (kind === 'photo') return this.workshop.photo(path, PURPOSES[purpose].sizes);
     if (kind === 'video') return this.workshop.video(path);
-    return { variants: { full: await openAsBlob(path) } };
+    return { variants: { full: await onDisk(path) } };
   }
 
   /** The row comes first, so that no crash can leave a file that nothing will delete. */

@@ -1,12 +1,13 @@
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
-import { overLimit, type Prepared } from './prepared';
+import { inMemory, overLimit, type Content, type Prepared } from './prepared';
 import type { PhotoSizes } from './purposes';
 
 const MEGAPIXEL_LIMIT = 210;
 /** For HEIC and progressive files, which can only be decoded whole, in memory. */
 const UNSTREAMED_MEGAPIXEL_LIMIT = 52;
-const CARD_QUALITIES = [75, 55, 35, 15];
+const CARD_QUALITIES = [75, 55, 35];
+const LOWEST_QUALITY = 15;
 
 // Every file is read once, so a cache would only hold memory.
 sharp.cache(false);
@@ -27,7 +28,7 @@ async function openUpright(
   return isHeic ? sharp(await decodeHeic(), { raw: { width, height, channels: 4 } }) : photo;
 }
 
-async function cardOf(photo: Sharp, sizes: PhotoSizes): Promise<Blob> {
+async function cardOf(photo: Sharp, sizes: PhotoSizes): Promise<Content> {
   const { cardPx, cardFit, cardBudgetKb } = sizes;
   const { width, height } = await photo.metadata();
   if (cardFit === 'cover' && height > width) {
@@ -35,16 +36,15 @@ async function cardOf(photo: Sharp, sizes: PhotoSizes): Promise<Blob> {
     photo.extract({ left: 0, top: Math.floor((height - width) / 4), width, height: width });
   }
   photo.resize(cardPx, cardPx, { fit: cardFit, withoutEnlargement: true });
-  let card = new Blob([]);
   for (const quality of CARD_QUALITIES) {
-    card = await asWebp(photo, quality);
-    if (card.size <= cardBudgetKb * 1024) break;
+    const card = await asWebp(photo, quality);
+    if (card.size <= cardBudgetKb * 1024) return card;
   }
-  return card;
+  return asWebp(photo, LOWEST_QUALITY);
 }
 
-async function asWebp(photo: Sharp, quality: number): Promise<Blob> {
-  return new Blob([await photo.webp({ quality, effort: 3 }).toBuffer()]);
+async function asWebp(photo: Sharp, quality: number): Promise<Content> {
+  return inMemory(await photo.webp({ quality, effort: 3 }).toBuffer());
 }
 
 async function placeholderOf(photo: Sharp): Promise<string> {

@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { MEDIA_VARIANTS, MINUTE_MS, type MediaVariant } from '@tendnest/shared';
 import { Not } from 'typeorm';
@@ -34,7 +34,7 @@ export class UploadFiles implements OnModuleInit {
 
   async write(id: string, variants: Variants): Promise<void> {
     for (const [variant, content] of Object.entries(variants)) {
-      await this.reach(this.store.put(keyOf(id, variant), Readable.fromWeb(content.stream())));
+      await this.reach(this.store.put(keyOf(id, variant), content.open()));
     }
   }
 

@@ -1,5 +1,4 @@
 import { execFile, type ExecFileException } from 'node:child_process';
-import { openAsBlob } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -7,7 +6,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { MINUTE_MS } from '@tendnest/shared';
 import which from 'which';
 import { Background, Database, Deadlines, Log } from '#platform';
-import type { Variants } from './prepared';
+import { onDisk, type Variants } from './prepared';
 import { PURPOSES } from './purposes';
 import { Scratch } from './scratch';
 import { sizesOf, UploadFiles } from './upload-files';
@@ -62,7 +61,7 @@ export class VideoConverter implements OnModuleInit {
     try {
       await promisify(execFile)(ffmpeg, FFMPEG_ARGUMENTS, { cwd, signal, killSignal: 'SIGKILL' });
       const poster = await this.workshop.photo(join(cwd, 'poster.png'), PURPOSES.intro_video.sizes);
-      return { '720p': await openAsBlob(join(cwd, '720p.mp4')), poster: poster.variants.full };
+      return { '720p': await onDisk(join(cwd, '720p.mp4')), poster: poster.variants.full };
     } catch (error) {
       if (signal.aborted) throw error;
       // Another try would fail the same way, and the video still plays as it was recorded.

@@ -1,4 +1,3 @@
-import { openAsBlob } from 'node:fs';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { MINUTE_MS, SECOND_MS } from '@tendnest/shared';
 import pLimit from 'p-limit';
@@ -6,7 +5,7 @@ import { Piscina } from 'piscina';
 import { Log, Refusal } from '#platform';
 import type { Repacked } from './media.worker';
 import { preparePhoto } from './photos';
-import { overLimit, unusableFile, type Prepared } from './prepared';
+import { onDisk, overLimit, unusableFile, type Prepared } from './prepared';
 import type { PhotoSizes } from './purposes';
 
 /** Does the heavy work on photos and video, away from the thread that answers requests. */
@@ -38,7 +37,7 @@ export class Workshop implements OnApplicationShutdown {
       throw unusableFile("Phones can't play this video. Save it as H.264 or HEVC with AAC sound.");
     }
     if ('objection' in result) throw overLimit(result.objection);
-    return { ...result, variants: { full: await openAsBlob(to) } };
+    return { ...result, variants: { full: await onDisk(to) } };
   }
 
   onApplicationShutdown(): Promise<void> {

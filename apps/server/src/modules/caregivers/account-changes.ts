@@ -1,0 +1,78 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import {
+  accountClosing,
+  accountErased,
+  memberRestored,
+  memberSuspended,
+  nameChanged,
+} from '#modules/accounts';
+import { Notifications } from '#modules/notifications';
+import { DomainEvents, type Tx } from '#platform';
+import type { Caregiver } from './caregiver.entity';
+import { Caregivers } from './caregivers.service';
+import { Claim } from './claim.entity';
+import { Claims } from './claims.service';
+import { badgesFor } from './profile-rules';
+
+const ERASED: Partial<Caregiver> = {
+  headline: '',
+  bio: '',
+  personality: [],
+  careTypes: [],
+  yearsExperience: 0,
+  hourlyRate: 0,
+  languages: [],
+  nonSmoker: false,
+  hasCar: false,
+  lat: null,
+  lng: null,
+  town: '',
+  timeZone: 'UTC',
+  photoIds: [],
+  videoId: null,
+  ...badgesFor([]),
+};
+
+/** Keeps a profile in step with its account. */
+@Injectable()
+export class AccountChanges implements OnModuleInit {
+  constructor(
+    private readonly events: DomainEvents,
+    private readonly caregivers: Caregivers,
+    private readonly claims: Claims,
+    private readonly notifications: Notifications
+  ) {}
+
+  onModuleInit(): void {
+    const setActive = (accountActive: boolean) => (tx: Tx, caregiver: Caregiver) =>
+      this.caregivers.update(tx, caregiver, { accountActive });
+    this.follow(memberSuspended, setActive(false));
+    this.follow(memberRestored, setActive(true));
+    this.follow(accountClosing, setActive(false));
+    this.follow(nameChanged, (tx, caregiver) => this.checkAgain(tx, caregiver));
+    this.follow(accountErased, async (tx, caregiver) => {
+      await tx.manager.delete(Claim, { caregiverId: caregiver.id });
+      await this.caregivers.update(tx, caregiver, ERASED);
+    });
+  }
+
+  private follow(
+    event: typeof nameChanged,
+    react: (tx: Tx, caregiver: Caregiver) => Promise<unknown>
+  ): void {
+    this.events.on(event, async (tx, { userId, role }) => {
+      if (role === 'caregiver') await react(tx, await this.caregivers.lock(tx, userId));
+    });
+  }
+
+  private async checkAgain(tx: Tx, caregiver: Caregiver): Promise<void> {
+    await this.claims.resubmitAll(tx, caregiver);
+    if (!caregiver.verifiedExperience && caregiver.verifiedCertifications === 0) return;
+    await this.notifications.send(tx, [caregiver.id], {
+      kind: 'claims_resubmitted',
+      title: "We're checking your badges again",
+      body: 'Your name changed, so your experience and certifications are pending until we have matched them to it.',
+      subject: { type: 'my_profile' },
+    });
+  }
+}

@@ -1,0 +1,52 @@
+import { Controller } from '@nestjs/common';
+import { caregiverRoutes } from '@tendnest/shared';
+import { Database, Handles, Input, type Call, type Reply } from '#platform';
+import { Caregivers } from './caregivers.service';
+import { Claims } from './claims.service';
+import { ProfileEditor } from './profile-editor';
+import { ProfileReader } from './profile-reader';
+
+const { profile, mine, change, submitClaim, editClaim, removeClaim } = caregiverRoutes;
+
+@Controller()
+export class CaregiversController {
+  constructor(
+    private readonly database: Database,
+    private readonly caregivers: Caregivers,
+    private readonly reader: ProfileReader,
+    private readonly editor: ProfileEditor,
+    private readonly claims: Claims
+  ) {}
+
+  @Handles(profile)
+  profile(@Input() { caller, params }: Call<typeof profile>): Reply<typeof profile> {
+    return this.reader.asFamiliesSeeIt(params.id, caller);
+  }
+
+  @Handles(mine)
+  async mine(@Input() { caller }: Call<typeof mine>): Reply<typeof mine> {
+    await this.caregivers.add(this.database, caller.id);
+    return this.reader.own(caller.id);
+  }
+
+  @Handles(change)
+  async change(@Input() { caller, body }: Call<typeof change>): Reply<typeof change> {
+    await this.editor.change(caller.id, body);
+    return this.reader.own(caller.id);
+  }
+
+  @Handles(submitClaim)
+  submitClaim(@Input() { caller, body }: Call<typeof submitClaim>): Reply<typeof submitClaim> {
+    return this.claims.add(caller.id, body);
+  }
+
+  @Handles(editClaim)
+  editClaim(@Input() { caller, params, body }: Call<typeof editClaim>): Reply<typeof editClaim> {
+    return this.claims.edit(caller.id, params.id, body);
+  }
+
+  @Handles(removeClaim)
+  removeClaim(@Input() { caller, params }: Call<typeof removeClaim>): Reply<typeof removeClaim> {
+    return this.claims.remove(caller.id, params.id);
+  }
+}

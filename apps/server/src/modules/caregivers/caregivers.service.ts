@@ -1,0 +1,103 @@
+import { Injectable } from '@nestjs/common';
+import { mediaPath, UNRATED_RANKING_SCORE, type CaregiverSummary } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { People } from '#modules/accounts';
+import { Media, Upload } from '#modules/media';
+import { DomainEvent, DomainEvents, Refusal, type Queryable, type Tx } from '#platform';
+import { Caregiver } from './caregiver.entity';
+import { isComplete } from './profile-rules';
+import { summaryColumns } from './summary';
+
+/** Follows every change to a caregiver's row, and carries the row as it now is. */
+export const caregiverChanged = new DomainEvent<{ caregiver: Caregiver }>();
+
+type Standing = Pick<Caregiver, 'ratingAvg' | 'ratingCount' | 'rankingScore'>;
+
+const filesOf = ({ photoIds, videoId }: Caregiver): string[] =>
+  videoId ? [...photoIds, videoId] : photoIds;
+
+/** The one way to change a caregiver's row. */
+@Injectable()
+export class Caregivers {
+  constructor(
+    private readonly events: DomainEvents,
+    private readonly people: People,
+    private readonly media: Media
+  ) {}
+
+  async find(database: Queryable, id: string): Promise<Caregiver | null> {
+    const query = sql`SELECT * FROM caregivers WHERE id = ${id}`;
+    return (await database.row<Caregiver>(query)) ?? null;
+  }
+
+  async summaries(database: Queryable, ids: string[]): Promise<Map<string, CaregiverSummary>> {
+    const rows = await database.rows<CaregiverSummary>(
+      sql`SELECT ${summaryColumns} FROM caregivers c JOIN users u USING (id) WHERE id = ANY(${ids})`,
+      { prepared: true }
+    );
+    return new Map(rows.map((row) => [row.id, row]));
+  }
+
+  async lock(tx: Tx, id: string): Promise<Caregiver> {
+    await this.add(tx, id);
+    const caregiver = await tx.row<Caregiver>(
+      sql`SELECT * FROM caregivers WHERE id = ${id} FOR NO KEY UPDATE`
+    );
+    if (!caregiver) throw Refusal.notFound('caregiver');
+    return caregiver;
+  }
+
+  /** For the caregiver's own changes, which must not land after a closure that overtook them. */
+  async lockActive(tx: Tx, id: string): Promise<Caregiver> {
+    const caregiver = await this.lock(tx, id);
+    if (!caregiver.accountActive) throw Refusal.notFound('profile');
+    return caregiver;
+  }
+
+  async add(tx: Queryable, id: string): Promise<void> {
+    await tx.rows(sql`INSERT INTO caregivers (id, ranking_score)
+      SELECT id, ${UNRATED_RANKING_SCORE} FROM users WHERE id = ${id} AND role = 'caregiver' ON CONFLICT DO NOTHING`);
+  }
+
+  /** Takes a locked row. Lets go of the files that it no longer uses. */
+  async update(tx: Tx, before: Caregiver, change: Partial<Caregiver>): Promise<Caregiver> {
+    const after = { ...before, ...change };
+    const dropped = filesOf(before).filter((id) => !filesOf(after).includes(id));
+    await this.media.release(tx, dropped);
+    await tx.manager.update(Caregiver, before.id, {
+      ...change,
+      ...(after.photoIds[0] !== before.photoIds[0] && (await this.showCover(tx, after))),
+      complete: isComplete(after),
+    });
+    const caregiver = await this.lock(tx, before.id);
+    await this.events.emit(tx, caregiverChanged, { caregiver });
+    return caregiver;
+  }
+
+  async setStanding(tx: Tx, id: string, standing: Standing): Promise<void> {
+    const { ratingAvg, ratingCount, rankingScore } = standing;
+    await this.update(tx, await this.lock(tx, id), { ratingAvg, ratingCount, rankingScore });
+  }
+
+  async removeMedia(tx: Tx, id: string, mediaId: string): Promise<void> {
+    const caregiver = await this.lock(tx, id);
+    await this.update(tx, caregiver, {
+      photoIds: caregiver.photoIds.filter((photoId) => photoId !== mediaId),
+      videoId: caregiver.videoId === mediaId ? null : caregiver.videoId,
+    });
+  }
+
+  /** The profile stays hidden until its owner has written a new headline and bio. */
+  async removeText(tx: Tx, id: string): Promise<void> {
+    await this.update(tx, await this.lock(tx, id), { headline: '', bio: '' });
+  }
+
+  private async showCover(
+    tx: Tx,
+    { id, photoIds: [coverId] }: Caregiver
+  ): Promise<Pick<Caregiver, 'photoPlaceholder'>> {
+    const cover = coverId ? await tx.manager.findOneBy(Upload, { id: coverId }) : null;
+    await this.people.setPhoto(tx, id, cover && mediaPath(cover.id, 'card'));
+    return { photoPlaceholder: cover?.placeholder ?? null };
+  }
+}
