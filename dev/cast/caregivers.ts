@@ -8,8 +8,9 @@ import {
 import type { Visitor } from '../http';
 import type { Stack } from '../stack';
 import { newMember, type AccountDetails, type Member } from './accounts';
-import { PORTLAND } from './families';
 import { samplePdf, samplePhoto, upload } from './media';
+
+const PORTLAND = { town: 'Portland', lat: 43.6591, lng: -70.2568 };
 
 type Stated = RouteRequest<typeof caregiverRoutes.change>['body'];
 type Entry = RouteRequest<typeof caregiverRoutes.submitClaim>['body'];
