@@ -49,3 +49,10 @@ export function distanceText(metres: number): string {
   const maximumFractionDigits = metres < 10_000 ? 1 : 0;
   return `${numberFormat({ maximumFractionDigits }).format(metres / 1000)} km`;
 }
+
+/** "$", as it stands before an amount being typed. Hermes on iOS has no `formatToParts` for numbers. */
+export function currencySymbol(currency: string): string {
+  return moneyText('0', currency)
+    .replace(/\p{Nd}.*\p{Nd}/u, '')
+    .trim();
+}

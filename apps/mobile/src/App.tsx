@@ -1,0 +1,70 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { serviceRoutes } from '@tendnest/shared';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StatusBar } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Layer, toast } from '@/components';
+import { CrashGuard } from '@/navigation/CrashGuard';
+import { Entrance } from '@/navigation/Entrance';
+import { Launch } from '@/navigation/Launch';
+import {
+  onServer,
+  openSocketLink,
+  pointAtServer,
+  queryClient,
+  reportCrash,
+  restoreSignIn,
+  restoreStores,
+  savedReads,
+  startRealtime,
+  useIsSignedIn,
+  watchConnection,
+  type OpenLink,
+  type PushGateway,
+} from '@/services';
+import { useScheme } from '@/theme';
+
+interface Props {
+  serverUrl: string;
+  pushGateway?: PushGateway;
+  openLink?: OpenLink;
+}
+
+export function App({ serverUrl, pushGateway, openLink = openSocketLink }: Props): ReactElement {
+  const [isRestored, setRestored] = useState(false);
+  const isSignedIn = useIsSignedIn() && isRestored;
+
+  useEffect(() => {
+    pointAtServer(serverUrl);
+    restoreStores()
+      .then(restoreSignIn)
+      .catch(reportCrash)
+      .finally(() => setRestored(true));
+    return watchConnection(onServer(serviceRoutes.health.path));
+  }, [serverUrl]);
+
+  useEffect(() => (isSignedIn ? startRealtime(openLink) : undefined), [isSignedIn, openLink]);
+
+  useEffect(() => {
+    if (!isSignedIn || !pushGateway) return undefined;
+    pushGateway.register().catch(reportCrash);
+    return pushGateway.onMessage(({ title }) => toast.info(title));
+  }, [isSignedIn, pushGateway]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar barStyle={useScheme() === 'dark' ? 'light-content' : 'dark-content'} />
+      <Layer>
+        <CrashGuard>
+          {isRestored ? (
+            <PersistQueryClientProvider client={queryClient} persistOptions={savedReads}>
+              <Entrance />
+            </PersistQueryClientProvider>
+          ) : (
+            <Launch />
+          )}
+        </CrashGuard>
+      </Layer>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,80 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { GUTTER } from '@/theme';
+import { Button } from '../Button';
+import { Loaded, type Reading } from './Loaded';
+import { Skeleton } from './Skeleton';
+import { usePullToRefresh } from './usePullToRefresh';
+
+interface PagedReading<Item> extends Reading<{ items: Item[] }> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => unknown;
+}
+
+interface Props<Item> extends Pick<
+  FlashListProps<Item>,
+  'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData'
+> {
+  query: PagedReading<Item>;
+  empty: ReactElement;
+  /** Scrolls with the list, and stays while it loads, fails or is empty. */
+  header?: ReactElement;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+const idOf = (item: { id?: string }, index: number): string => item.id ?? String(index);
+
+function Gap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+export function PagedList<Item extends object>({
+  query,
+  empty,
+  header,
+  ...list
+}: Props<Item>): ReactElement {
+  const pull = usePullToRefresh();
+  const loadMore = (): unknown =>
+    query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage();
+  return (
+    <FlashList
+      data={query.data?.items}
+      keyExtractor={idOf}
+      // Otherwise a new first row would arrive out of sight, above the top of the list.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      refreshControl={<RefreshControl {...pull} />}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      ListEmptyComponent={
+        <Loaded query={query}>{() => <View style={styles.empty}>{empty}</View>}</Loaded>
+      }
+      ListFooterComponent={
+        query.hasNextPage ? (
+          <View style={styles.more}>
+            {query.isFetchingNextPage ? (
+              <Skeleton cards={1} />
+            ) : (
+              <Button variant="quiet" label="Show more" onPress={loadMore} />
+            )}
+          </View>
+        ) : null
+      }
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 8, paddingHorizontal: GUTTER, paddingBottom: 24 },
+  gap: { height: 12 },
+  header: { gap: 12, paddingBottom: 12 },
+  empty: { paddingTop: 32 },
+  more: { paddingTop: 12 },
+});

@@ -1,0 +1,42 @@
+import { useEffect, type ReactElement } from 'react';
+import { View, type DimensionValue } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { useColours } from '@/theme';
+import { Card } from '../Card';
+import { Column, Row } from '../Layout';
+
+function Bone({ width, height = 12 }: { width: DimensionValue; height?: number }): ReactElement {
+  return (
+    <View style={{ width, height, borderRadius: 12, backgroundColor: useColours().outline }} />
+  );
+}
+
+/** Pulsing grey cards that stand where the content will be. */
+export function Skeleton({ cards = 3 }: { cards?: number }): ReactElement {
+  const opacity = useSharedValue(1);
+  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
+  }, [opacity]);
+  return (
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={[{ gap: 12 }, pulse]}>
+      {Array.from({ length: cards }, (_, index) => (
+        <Card key={index}>
+          <Row gap={12}>
+            <Bone width={56} height={56} />
+            <Column gap={8} grow>
+              <Bone width="55%" height={14} />
+              <Bone width="90%" />
+              <Bone width="35%" />
+            </Column>
+          </Row>
+        </Card>
+      ))}
+    </Animated.View>
+  );
+}

@@ -1,0 +1,66 @@
+import { calendarDayOf } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Field, type FieldOf } from './Field';
+import { MomentPicker, type MomentLimits } from './MomentPicker';
+
+interface Props<Values extends FieldValues> extends FieldOf<Values>, MomentLimits {
+  /** Offers a button that sets the field to null. */
+  nullable?: boolean;
+}
+
+/** How each kind of field turns its wire value into the picker's date, and back. */
+const CODECS = {
+  date: {
+    read: (day: string) => new Date(`${day}T12:00:00`),
+    write: (date: Date) => calendarDayOf(date),
+  },
+  time: {
+    read: (minutes: number) => new Date(2001, 0, 1, 0, minutes),
+    write: (date: Date) => date.getHours() * 60 + date.getMinutes(),
+  },
+  datetime: {
+    read: (instant: string) => new Date(instant),
+    write: (date: Date) => `${date.toISOString().slice(0, 16)}:00.000Z`,
+  },
+};
+
+function MomentField<Values extends FieldValues>({
+  form,
+  name,
+  hint,
+  nullable,
+  ...picker
+}: Props<Values> & { mode: keyof typeof CODECS; timeZone?: string }): ReactElement {
+  const { read, write } = CODECS[picker.mode];
+  return (
+    <Field form={form} name={name} label={picker.label} hint={hint}>
+      {({ value, onChange }, invalid) => (
+        <MomentPicker
+          {...picker}
+          value={(value ?? '') === '' ? undefined : read(value)}
+          onChange={(date) => onChange(write(date))}
+          onClear={nullable ? () => onChange(null) : undefined}
+          invalid={invalid}
+        />
+      )}
+    </Field>
+  );
+}
+
+/** Holds a calendar day, as "2027-03-12". */
+export function DateField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+  return <MomentField {...props} mode="date" />;
+}
+
+/** Holds minutes after midnight. */
+export function TimeField<Values extends FieldValues>(props: FieldOf<Values>): ReactElement {
+  return <MomentField {...props} mode="time" />;
+}
+
+/** Holds an ISO instant, picked on the clocks of `timeZone` or else the phone's. */
+export function DateTimeField<Values extends FieldValues>(
+  props: Props<Values> & { timeZone?: string }
+): ReactElement {
+  return <MomentField {...props} mode="datetime" />;
+}

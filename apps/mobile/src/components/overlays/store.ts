@@ -1,0 +1,64 @@
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import { create } from 'zustand';
+import { messageOf } from '@/services';
+
+interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+export interface OpenQuestion extends Question {
+  answer: (isConfirmed: boolean) => void;
+}
+
+export interface ToastNote {
+  tone: 'success' | 'info' | 'error';
+  message: string;
+}
+
+interface Overlays {
+  /** The app, then each native modal over it. Dialogs and toasts show in the last. */
+  layers: string[];
+  question?: OpenQuestion;
+  note?: ToastNote;
+}
+
+export const useOverlays = create<Overlays>(() => ({ layers: [] }));
+
+export function confirm(question: Question): Promise<boolean> {
+  useOverlays.getState().question?.answer(false);
+  Keyboard.dismiss();
+  return new Promise((resolve) => {
+    const answer = (isConfirmed: boolean): void => {
+      useOverlays.setState({ question: undefined });
+      resolve(isConfirmed);
+    };
+    useOverlays.setState({ question: { ...question, answer } });
+  });
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: 'Discard your changes?',
+    message: "What you entered here hasn't been saved.",
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
+  });
+}
+
+function raise(tone: ToastNote['tone'], message: string): void {
+  useOverlays.setState({ note: { tone, message } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export const toast = {
+  success: (message: string): void => raise('success', message),
+  info: (message: string): void => raise('info', message),
+  /** Takes a sentence, or whatever a request failed with. */
+  error: (cause: unknown): void =>
+    raise('error', typeof cause === 'string' ? cause : messageOf(cause)),
+};

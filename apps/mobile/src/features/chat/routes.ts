@@ -1,0 +1,8 @@
+import type { ScreensOf } from '@/navigation';
+
+export type ChatScreens = {
+  Chats: undefined;
+  Chat: { personId: string };
+};
+
+export const chatScreens: ScreensOf<ChatScreens> = {};

@@ -1,0 +1,7 @@
+import type { ScreensOf } from '@/navigation';
+
+export type DisputesScreens = {
+  Dispute: { sessionId: string };
+};
+
+export const disputesScreens: ScreensOf<DisputesScreens> = {};

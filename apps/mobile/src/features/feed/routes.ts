@@ -1,0 +1,7 @@
+import type { ScreensOf } from '@/navigation';
+
+export type FeedScreens = {
+  JobsFeed: undefined;
+};
+
+export const feedScreens: ScreensOf<FeedScreens> = {};

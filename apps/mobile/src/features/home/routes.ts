@@ -1,0 +1,7 @@
+import type { ScreensOf } from '@/navigation';
+
+export type HomeScreens = {
+  Home: undefined;
+};
+
+export const homeScreens: ScreensOf<HomeScreens> = {};

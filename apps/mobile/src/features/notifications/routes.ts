@@ -1,0 +1,7 @@
+import type { ScreensOf } from '@/navigation';
+
+export type NotificationsScreens = {
+  Notifications: undefined;
+};
+
+export const notificationsScreens: ScreensOf<NotificationsScreens> = {};

@@ -1,0 +1,9 @@
+import type { ScreensOf } from '@/navigation';
+
+export type ReviewsScreens = {
+  WriteReview: { sessionId: string };
+  CaregiverReviews: { caregiverId: string };
+  MyReviews: undefined;
+};
+
+export const reviewsScreens: ScreensOf<ReviewsScreens> = {};

@@ -1,0 +1,59 @@
+import { useMemo, type ReactElement } from 'react';
+import { Button, NotLoaded } from '@/components';
+import {
+  MembershipContext,
+  refreshReads,
+  signOut,
+  useAccountRead,
+  useDeployment,
+  useIsSignedIn,
+} from '@/services';
+import { Launch } from './Launch';
+import { memberScreens, roleScreens, signedOutScreens } from './screens';
+import { ScreenStack } from './ScreenStack';
+import { Tabs } from './Tabs';
+
+const SETUP = { client: 'ClientSetup', caregiver: 'CaregiverSetup' } as const;
+const withTabs = { Tabs, ...memberScreens };
+
+function SignedIn(): ReactElement {
+  const account = useAccountRead();
+  const deployment = useDeployment();
+  const membership = useMemo(
+    () => account.data && deployment.data && { ...deployment.data, me: account.data },
+    [account.data, deployment.data]
+  );
+
+  if (!membership) {
+    const stuck = [account, deployment].find(
+      ({ data, error, isPaused }) => !data && (error || isPaused)
+    );
+    if (!stuck) return <Launch />;
+    return (
+      <Launch>
+        <NotLoaded query={{ ...stuck, refetch: () => refreshReads() }} />
+        <Button variant="quiet" label="Sign out" onPress={signOut} />
+      </Launch>
+    );
+  }
+
+  const { id, role, setupFinished } = membership.me;
+  return (
+    <MembershipContext value={membership}>
+      {role === 'newcomer' ? (
+        <ScreenStack screens={roleScreens} first="ChooseRole" />
+      ) : (
+        <ScreenStack key={id} screens={withTabs} first={setupFinished ? 'Tabs' : SETUP[role]} />
+      )}
+    </MembershipContext>
+  );
+}
+
+/** Signed out, then the choice of role, then that role's setup, then its tabs. */
+export function Entrance(): ReactElement {
+  return useIsSignedIn() ? (
+    <SignedIn />
+  ) : (
+    <ScreenStack screens={signedOutScreens} first="Welcome" />
+  );
+}

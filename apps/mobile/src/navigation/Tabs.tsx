@@ -1,0 +1,46 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ParamListBase } from '@react-navigation/native';
+import type { ComponentType, ReactElement } from 'react';
+import { useMe } from '@/services';
+import { frameScreen, Unbuilt } from './frameScreen';
+import { memberScreens } from './screens';
+import { TabStrip, type TabEntry } from './TabStrip';
+
+const Tab = createBottomTabNavigator<ParamListBase>();
+
+const CLIENT_TABS: TabEntry[] = [
+  { name: 'Home', label: 'Home', icon: 'home' },
+  { name: 'Browse', label: 'Browse', icon: 'search' },
+  { name: 'PostJob', label: 'Post', icon: 'add', isAction: true },
+  { name: 'Schedule', label: 'Schedule', icon: 'calendar' },
+  { name: 'Chats', label: 'Chats', icon: 'chatbubbles' },
+];
+
+const CAREGIVER_TABS: TabEntry[] = [
+  { name: 'JobsFeed', label: 'Jobs', icon: 'briefcase' },
+  { name: 'Schedule', label: 'Schedule', icon: 'calendar' },
+  { name: 'Chats', label: 'Chats', icon: 'chatbubbles' },
+  { name: 'Earnings', label: 'Earnings', icon: 'wallet' },
+  { name: 'MyProfile', label: 'Profile', icon: 'person' },
+];
+
+export function Tabs(): ReactElement {
+  const entries = useMe().role === 'client' ? CLIENT_TABS : CAREGIVER_TABS;
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={frameScreen}
+      tabBar={(bar) => <TabStrip {...bar} entries={entries} />}
+    >
+      {entries
+        .filter(({ isAction }) => !isAction)
+        .map(({ name }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={(memberScreens[name] ?? Unbuilt) as ComponentType}
+          />
+        ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,17 @@
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { Screen } from '@/components';
+import { OnScreenContext } from '@/services';
+
+function Frame({ children }: { children: ReactNode }): ReactElement {
+  return <OnScreenContext value={useIsFocused()}>{children}</OnScreenContext>;
+}
+
+/** Tells the reads of each screen whether it is the one showing. */
+export function frameScreen({ children }: { children: ReactNode }): ReactElement {
+  return <Frame>{children}</Frame>;
+}
+
+export function Unbuilt(): ReactElement {
+  return <Screen title={`${useRoute().name} is not built yet`}>{null}</Screen>;
+}

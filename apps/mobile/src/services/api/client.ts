@@ -1,0 +1,117 @@
+import {
+  authRoutes,
+  problemSchema,
+  routeUrl,
+  SECOND_MS,
+  type Route,
+  type RouteReply,
+  type RouteRequest,
+} from '@tendnest/shared';
+import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import { recheckConnection, useConnection } from '../device/connection';
+import { currentTokens, forgetSignIn, keepTokens } from '../storage/signIn';
+import { RequestFailure } from './failure';
+
+const OFFLINE = { code: 'offline', message: "You're offline. Connect and try again." };
+const NO_ANSWER = {
+  code: 'unanswered',
+  message: "You're offline, or Tendnest can't be reached. Try again.",
+};
+const TOO_SLOW = { code: 'unanswered', message: 'Tendnest took too long to answer. Try again.' };
+const NOT_OURS = {
+  code: 'unanswered',
+  message: "Tendnest isn't answering right now. Try again in a moment.",
+};
+
+const http = axios.create({ timeout: 15 * SECOND_MS, transitional: { clarifyTimeoutError: true } });
+
+export function pointAtServer(serverUrl: string): void {
+  http.defaults.baseURL = serverUrl.replace(/\/$/, '');
+}
+
+/** The whole address of a path that the server gave. Any other address is left as it is. */
+export function onServer(url: string): string {
+  return url.startsWith('/') ? `${http.defaults.baseURL}${url}` : url;
+}
+
+function asFailure(error: unknown): unknown {
+  if (!isAxiosError(error)) return error;
+  const { response, code } = error;
+  if (isCancel(error)) return new RequestFailure({ code: 'cancelled', message: 'Cancelled.' });
+  if (response)
+    return new RequestFailure(
+      problemSchema.safeParse(response.data).data ?? NOT_OURS,
+      response.status
+    );
+  recheckConnection();
+  return new RequestFailure(code === 'ETIMEDOUT' ? TOO_SLOW : NO_ANSWER);
+}
+
+const isUnauthorised = (error: unknown): boolean =>
+  error instanceof RequestFailure && error.status === 401;
+
+let renewal: Promise<void> | undefined;
+
+async function tradeRefreshToken(refreshToken: string): Promise<void> {
+  const isStillWanted = (): boolean => currentTokens()?.refreshToken === refreshToken;
+  try {
+    const renewed = await call(authRoutes.refresh, { body: { refreshToken } });
+    if (isStillWanted()) await keepTokens(renewed);
+  } catch (error) {
+    // Only a refusal signs out; a lost connection keeps the tokens for the next try.
+    if (isUnauthorised(error) && isStillWanted()) await forgetSignIn();
+    throw error;
+  }
+}
+
+/** Replaces an access token that the server refused. All who were refused share one trade. */
+export async function renewAccess(refused: string | undefined): Promise<void> {
+  const tokens = currentTokens();
+  if (!tokens || tokens.accessToken !== refused) return;
+  renewal ??= tradeRefreshToken(tokens.refreshToken).finally(() => (renewal = undefined));
+  await renewal;
+}
+
+type Extras = Pick<AxiosRequestConfig, 'data' | 'signal' | 'timeout' | 'onUploadProgress'>;
+
+/** One request by its shared contract. Rejects with a `RequestFailure`. */
+export async function call<R extends Route>(
+  route: R,
+  request?: Partial<RouteRequest<R>>,
+  extras?: Extras
+): Promise<RouteReply<R>> {
+  if (!useConnection.getState().isOnline) throw new RequestFailure(OFFLINE);
+  const parts: { params?: unknown; query?: unknown; body?: unknown } = request ?? {};
+
+  async function send(token: string | undefined): Promise<RouteReply<R>> {
+    const { data } = await http
+      .request({
+        method: route.method,
+        url: routeUrl(route, parts),
+        data: parts.body,
+        headers: {
+          Authorization: token && `Bearer ${token}`,
+          // `false` stops axios from naming a type for a request that has no body.
+          'Content-Type': route.consumes ?? (parts.body !== undefined && 'application/json'),
+        },
+        ...extras,
+      })
+      .catch((error: unknown) => Promise.reject(asFailure(error)));
+    return data;
+  }
+
+  const token = currentTokens()?.accessToken;
+  try {
+    return await send(token);
+  } catch (error) {
+    if (route.access === 'public' || !isUnauthorised(error)) throw error;
+    await renewAccess(token);
+    return send(currentTokens()?.accessToken);
+  }
+}
+
+/** Ends this sign-in on the server if it can be reached, and on the phone either way. */
+export async function signOut(): Promise<void> {
+  await Promise.allSettled([call(authRoutes.signOut, {}, { timeout: 3 * SECOND_MS })]);
+  await forgetSignIn();
+}

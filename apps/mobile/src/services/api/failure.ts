@@ -1,0 +1,26 @@
+import type { Problem } from '@tendnest/shared';
+
+/** Why a request failed, with a message that is fit to show. */
+export class RequestFailure extends Error {
+  /** The server's code; `offline` if nothing was sent; `unanswered` if the outcome is unknown. */
+  readonly code: string;
+  readonly fields: Record<string, string>;
+  /** 0 where the server gave no answer. */
+  readonly status: number;
+
+  constructor({ code, message, fields = {} }: Problem, status = 0) {
+    super(message);
+    this.code = code;
+    this.fields = fields;
+    this.status = status;
+  }
+}
+
+export function messageOf(error: unknown): string {
+  return error instanceof RequestFailure ? error.message : 'Something went wrong. Try again.';
+}
+
+/** The thing is gone, or is no longer this member's to see. */
+export function isWithheld(error: unknown): boolean {
+  return error instanceof RequestFailure && (error.status === 403 || error.status === 404);
+}

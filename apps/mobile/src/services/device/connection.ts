@@ -1,0 +1,37 @@
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+import { SECOND_MS } from '@tendnest/shared';
+import { create } from 'zustand';
+
+interface Connection {
+  /** Whether the server can be reached, as far as the phone knows. */
+  isOnline: boolean;
+  /** Chat messages that wait for a connection. */
+  unsent: number;
+}
+
+export const useConnection = create<Connection>(() => ({ isOnline: true, unsent: 0 }));
+
+export function useHasConnection(): boolean {
+  return useConnection(({ isOnline }) => isOnline);
+}
+
+export function recheckConnection(): void {
+  void NetInfo.refresh();
+}
+
+export function watchConnection(healthUrl: string): () => void {
+  NetInfo.configure({
+    reachabilityUrl: healthUrl,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async ({ status }) => status < 500,
+    reachabilityShortTimeout: 2 * SECOND_MS,
+    useNativeReachability: false,
+  });
+  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    // Null means not known yet, and then a request is worth trying.
+    const isOnline = isConnected !== false && isInternetReachable !== false;
+    useConnection.setState({ isOnline });
+    onlineManager.setOnline(isOnline);
+  });
+}

@@ -1,0 +1,72 @@
+import Geolocation from '@react-native-community/geolocation';
+import { useQuery } from '@tanstack/react-query';
+import { SECOND_MS, type Position } from '@tendnest/shared';
+import { Platform } from 'react-native';
+import {
+  checkLocationAccuracy,
+  checkMultiple,
+  openSettings,
+  PERMISSIONS,
+  requestMultiple,
+} from 'react-native-permissions';
+import { queryClient } from '../api/cache';
+
+/** After `denied` or `approximate`, asking again may show nothing: offer the phone's settings. */
+export type LocationAccess = 'precise' | 'approximate' | 'denied';
+
+export type PositionReading =
+  | { outcome: 'found'; position: Position & { accuracyM: number } }
+  | { outcome: 'denied' | 'approximate' | 'unavailable' };
+
+const ACCESS_KEY = ['location access'];
+
+async function locationAccess(find: typeof checkMultiple): Promise<LocationAccess> {
+  if (Platform.OS === 'android') {
+    // Android ignores a request for the fine permission that comes without the coarse one.
+    const { ACCESS_FINE_LOCATION: fine, ACCESS_COARSE_LOCATION: coarse } = PERMISSIONS.ANDROID;
+    const statuses = await find([fine, coarse]);
+    if (statuses[fine] === 'granted') return 'precise';
+    return statuses[coarse] === 'granted' ? 'approximate' : 'denied';
+  }
+  const whileInUse = PERMISSIONS.IOS.LOCATION_WHEN_IN_USE;
+  if ((await find([whileInUse]))[whileInUse] !== 'granted') return 'denied';
+  return (await checkLocationAccuracy()) === 'full' ? 'precise' : 'approximate';
+}
+
+/** Shows the system's question, unless it has been answered for good. */
+export async function askForLocation(): Promise<LocationAccess> {
+  const access = await locationAccess(requestMultiple);
+  queryClient.setQueryData(ACCESS_KEY, access);
+  return access;
+}
+
+/** The permission as it stands, checked again on returning from the phone's settings. */
+export function useLocationAccess(): LocationAccess | undefined {
+  return useQuery({
+    queryKey: ACCESS_KEY,
+    queryFn: () => locationAccess(checkMultiple),
+    networkMode: 'always',
+  }).data;
+}
+
+export function openPhoneSettings(): Promise<void> {
+  return openSettings('application');
+}
+
+/** Asks for permission if need be, then takes a fresh, precise position. */
+export async function readPosition(): Promise<PositionReading> {
+  const access = await askForLocation();
+  if (access !== 'precise') return { outcome: access };
+  Geolocation.setRNConfiguration({ skipPermissionRequests: true, locationProvider: 'auto' });
+  return new Promise((resolve) => {
+    Geolocation.getCurrentPosition(
+      ({ coords }) =>
+        resolve({
+          outcome: 'found',
+          position: { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy },
+        }),
+      () => resolve({ outcome: 'unavailable' }),
+      { enableHighAccuracy: true, maximumAge: 0, timeout: 15 * SECOND_MS }
+    );
+  });
+}

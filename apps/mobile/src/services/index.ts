@@ -1,0 +1,39 @@
+export { keyOf, queryClient, refreshReads } from './api/cache';
+export { call, onServer, pointAtServer, signOut } from './api/client';
+export { useDeployment } from './api/endpoints/deployment';
+export { isWithheld, messageOf, RequestFailure } from './api/failure';
+export { OnScreenContext, reads, readsPages, writes } from './api/hooks';
+export { useConnection, useHasConnection, watchConnection } from './device/connection';
+export { haptics } from './device/haptics';
+export {
+  askForLocation,
+  openPhoneSettings,
+  readPosition,
+  useLocationAccess,
+  type LocationAccess,
+  type PositionReading,
+} from './device/position';
+export { useAppReturn } from './device/useAppReturn';
+export { useBrowser } from './device/useBrowser';
+export { MembershipContext, useAccountRead, useMe, useMoney } from './member';
+export { reportCrash, startCrashReports } from './monitoring';
+export type { PushGateway, PushMessage } from './push';
+export type { OpenLink } from './realtime/link';
+export {
+  askOverSocket,
+  onSocketConnected,
+  onSocketEvent,
+  startRealtime,
+  useSocketEvent,
+} from './realtime/realtime';
+export { openSocketLink } from './realtime/socketLink';
+export { persistedStore, restoreStores } from './storage/persistedStore';
+export { savedReads } from './storage/savedReads';
+export {
+  forgetSignIn,
+  keepTokens,
+  onSignOut,
+  restoreSignIn,
+  useAccessToken,
+  useIsSignedIn,
+} from './storage/signIn';

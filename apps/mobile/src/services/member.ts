@@ -1,0 +1,45 @@
+import { currencySymbol, meRoutes, moneyText, rateText, type Me } from '@tendnest/shared';
+import { createContext, use, useMemo } from 'react';
+import { reads } from './api/hooks';
+
+interface Membership {
+  me: Me;
+  currency: string;
+  minimumRate: string;
+}
+
+export const useAccountRead = reads(meRoutes.read, { offline: true });
+
+/** Known before the first signed-in screen shows, so no screen waits for it. */
+export const MembershipContext = createContext<Membership | undefined>(undefined);
+
+function useMembership(): Membership {
+  const membership = use(MembershipContext);
+  if (!membership) throw new Error('This screen needs a signed-in member.');
+  return membership;
+}
+
+export function useMe(): Me {
+  return useMembership().me;
+}
+
+interface MoneyWriter {
+  money: (amount: string) => string;
+  rate: (rate: string) => string;
+  symbol: string;
+  minimumRate: string;
+}
+
+/** Writes amounts in the deployment's currency. */
+export function useMoney(): MoneyWriter {
+  const { currency, minimumRate } = useMembership();
+  return useMemo(
+    () => ({
+      money: (amount) => moneyText(amount, currency),
+      rate: (rate) => rateText(rate, currency),
+      symbol: currencySymbol(currency),
+      minimumRate,
+    }),
+    [currency, minimumRate]
+  );
+}

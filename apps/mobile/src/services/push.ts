@@ -1,0 +1,11 @@
+import type { InboxNotification } from '@tendnest/shared';
+
+export type PushMessage = Pick<InboxNotification, 'title' | 'body' | 'subject'>;
+
+/** What a push service has to offer the app. The app ships with none. */
+export interface PushGateway {
+  /** Called once a member has signed in. */
+  register(): Promise<void>;
+  /** Returns the way to stop listening. */
+  onMessage(listener: (message: PushMessage) => void): () => void;
+}

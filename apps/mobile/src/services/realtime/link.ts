@@ -1,0 +1,15 @@
+import type { SocketAnswer } from '@tendnest/shared';
+
+export interface LinkListener {
+  connected(): void;
+  heard(name: string, payload: unknown): void;
+}
+
+/** A live line to the server, open while a member is signed in. */
+export interface RealtimeLink {
+  /** Rejects unless an answer arrives. */
+  ask(name: string, body: unknown): Promise<SocketAnswer<unknown>>;
+  close(): void;
+}
+
+export type OpenLink = (listener: LinkListener) => RealtimeLink;
