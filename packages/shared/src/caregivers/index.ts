@@ -3,3 +3,4 @@ export * from './profile';
 export * from './routes';
 export * from './summary';
 export * from './verification';
+export * from './words';

@@ -1,0 +1,81 @@
+import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
+import { VIDEO_LIMIT_SECONDS } from '@tendnest/shared';
+import { Platform } from 'react-native';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type CameraOptions,
+  type ImageLibraryOptions,
+} from 'react-native-image-picker';
+import { confirm, toast } from '@/components';
+import { openPhoneSettings } from '@/services';
+import type { PickedFile } from '@/services/api/endpoints/media';
+
+// Each picker resolves to no files if the person backs out, or once it has said what went wrong.
+
+type Source = 'camera' | 'library';
+
+/** The largest size that the server keeps, so nothing more is worth sending. */
+const LONGEST_SIDE_PX = 2400;
+const NOT_OPENED = "That file didn't open. Try another.";
+
+async function explainRefusal(source: Source): Promise<void> {
+  const thing = source === 'camera' ? 'camera' : 'photos';
+  const wantsSettings = await confirm({
+    title: `Tendnest can't use your ${thing}`,
+    message: `Allow access to your ${thing} in the phone's settings, then try again.`,
+    confirmLabel: 'Open settings',
+  });
+  if (wantsSettings) await openPhoneSettings();
+}
+
+async function pickFrom(
+  source: Source,
+  options: CameraOptions & ImageLibraryOptions & { mediaType: 'photo' | 'video' }
+): Promise<PickedFile[]> {
+  const launch = source === 'camera' ? launchCamera : launchImageLibrary;
+  const { assets = [], errorCode } = await launch(options);
+  if (errorCode === 'permission') await explainRefusal(source);
+  if (errorCode === 'camera_unavailable') toast.error("This phone's camera isn't available.");
+  if (errorCode === 'others') toast.error(NOT_OPENED);
+  const kind = options.mediaType;
+  return assets.flatMap(({ uri, fileName = kind, fileSize = 0, duration = 0 }) =>
+    uri ? { kind, uri, name: fileName, bytes: fileSize, seconds: duration } : []
+  );
+}
+
+export async function pickPhotos(source: Source, most = 1): Promise<PickedFile[]> {
+  const photos = await pickFrom(source, {
+    mediaType: 'photo',
+    selectionLimit: most,
+    maxWidth: LONGEST_SIDE_PX,
+    maxHeight: LONGEST_SIDE_PX,
+    quality: 0.9,
+  });
+  // Before Android 13 the picker ignores the limit.
+  if (photos.length > most) toast.info(`There was room for only ${most} of those photos.`);
+  return photos.slice(0, most);
+}
+
+export function pickVideo(source: Source): Promise<PickedFile[]> {
+  return pickFrom(source, {
+    mediaType: 'video',
+    cameraType: 'front',
+    durationLimit: VIDEO_LIMIT_SECONDS,
+    // At full quality, a recording of the full length is over the size limit.
+    videoQuality: Platform.OS === 'ios' ? 'medium' : 'low',
+  });
+}
+
+/** A PDF or a picture from the phone's files. */
+export async function pickDocument(): Promise<PickedFile[]> {
+  try {
+    const [{ uri, name, size, type }] = await pick({ type: [types.pdf, types.images] });
+    const kind = type?.startsWith('image/') ? 'photo' : 'document';
+    return [{ kind, uri, name: name ?? kind, bytes: size ?? 0, seconds: 0 }];
+  } catch (error) {
+    const backedOut = isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
+    if (!backedOut) toast.error(NOT_OPENED);
+    return [];
+  }
+}
