@@ -1,0 +1,10 @@
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+@Entity('threads')
+export class Thread {
+  @PrimaryColumn('uuid') id!: string;
+  @Column('uuid') clientId!: string;
+  @Column('uuid') caregiverId!: string;
+  @Column('int') messageCount!: number;
+  @Column('timestamptz') lastMessageAt!: Date;
+}
