@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import dotenv from 'dotenv';
 import { SetupError } from '#platform';
 import { addressesCommand } from './addresses';
+import { backupCommand, restoreCommand } from './backup';
 import { migrateCommand } from './migrate';
 import { operatorCommand } from './operator';
 import { serveCommand } from './serve';
@@ -14,7 +15,9 @@ const program = new Command('tendnest')
   .addCommand(serveCommand)
   .addCommand(migrateCommand)
   .addCommand(operatorCommand)
-  .addCommand(addressesCommand);
+  .addCommand(addressesCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand);
 
 try {
   await program.parseAsync();

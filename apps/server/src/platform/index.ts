@@ -23,5 +23,6 @@ export * from './outbox';
 export { PlatformModule } from './platform.module';
 export { Realtime } from './realtime/realtime';
 export * from './storage';
+export { DiskStore } from './storage/disk-store';
 export { Background } from './timers/background';
 export { Deadlines } from './timers/deadlines';

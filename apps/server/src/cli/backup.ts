@@ -1,0 +1,31 @@
+import { countText } from '@tendnest/shared';
+import { Command } from 'commander';
+import { Background, Clock, Connection, Database, Log, openFileStore, Settings } from '#platform';
+import { restoreBackup } from '../backup/restore-backup';
+import { takeBackup } from '../backup/take-backup';
+import { say } from './support';
+
+/** Opens the stores without migrating them, and says how much `transfer` moved. */
+async function run(transfer: typeof takeBackup, folder: string): Promise<string> {
+  const settings = new Settings(process.env);
+  const log = new Log('warn');
+  const connection = await Connection.open(settings, log);
+  try {
+    const database = new Database(connection, new Clock(), new Background(log));
+    const { rowsByTable, files } = await transfer(database, await openFileStore(settings), folder);
+    const records = Object.values(rowsByTable).reduce((sum, rows) => sum + rows, 0);
+    return `${countText(records, 'record')} and ${countText(files.count, 'file')}`;
+  } finally {
+    await connection.close();
+  }
+}
+
+export const backupCommand = new Command('backup')
+  .description('copy all records and files into a new folder')
+  .argument('<folder>')
+  .action(async (folder: string) => say(`Saved ${await run(takeBackup, folder)} in ${folder}.`));
+
+export const restoreCommand = new Command('restore')
+  .description('load a backup into an empty database and the file store')
+  .argument('<folder>')
+  .action(async (folder: string) => say(`Restored ${await run(restoreBackup, folder)}.`));
