@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { personSchema } from '../basics';
+import { caregiverSummarySchema } from '../caregivers';
 import {
   defineRoute,
   idField,
@@ -41,7 +42,7 @@ const applicationSchema = z.object({
 export type JobApplication = z.input<typeof applicationSchema>;
 
 const applicantSchema = applicationSchema.extend({
-  caregiver: personSchema,
+  caregiver: caregiverSummarySchema,
 });
 export type JobApplicant = z.input<typeof applicantSchema>;
 

@@ -88,7 +88,7 @@ const ownJobSchema = jobSummarySchema.extend({
 });
 export type OwnJob = z.input<typeof ownJobSchema>;
 
-const ownJobDetailSchema = ownJobSchema.extend({
+export const ownJobDetailSchema = ownJobSchema.extend({
   description: z.string(),
   address: addressSchema,
   dependants: z.array(dependantSchema),

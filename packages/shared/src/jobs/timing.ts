@@ -8,7 +8,7 @@ export const SESSION_LENGTH_RULE = 'A session lasts from 30 minutes to 48 hours'
 export const PLANNED_WEEKS = 12;
 
 /** An instant, or with no offset ("2027-03-12T08:00") a time on the clocks at the job's address. */
-const jobTimeField = z.iso
+export const jobTimeField = z.iso
   .datetime({ offset: true, local: true, error: 'Choose a date and time' })
   .max(35, 'Choose a date and time')
   .refine((text) => dayField.safeParse(text.slice(0, 10)).success, 'Check the date');

@@ -97,7 +97,7 @@ export class Applications {
     const { missing } = await tx.one<{ missing: keyof typeof reasons | null }>(sql`
       SELECT ${missingToApply} AS missing
       FROM jobs j
-      JOIN caregivers c ON c.id = ${caregiverId}
+      LEFT JOIN caregivers c ON c.id = ${caregiverId}
       LEFT JOIN applications a ON a.job_id = j.id AND a.caregiver_id = c.id
       WHERE j.id = ${job.id}`);
     if (missing) throw Refusal.conflict(`missing_${missing}`, reasons[missing]);

@@ -66,7 +66,7 @@ export class CaregiverViews {
           CASE WHEN c.lat IS NOT NULL THEN json_build_object('lat', c.lat, 'lng', c.lng) END AS home
         FROM jobs j
         JOIN users u ON u.id = j.client_id
-        JOIN caregivers c ON c.id = ${caregiverId}
+        LEFT JOIN caregivers c ON c.id = ${caregiverId}
         LEFT JOIN applications a ON a.job_id = j.id AND a.caregiver_id = c.id
         WHERE j.id = ${id} AND j.status <> 'awaiting_hold' AND ${notBlocked(caregiverId, sql`u.id`)}
           AND (a.id IS NOT NULL OR (u.active AND NOT j.removed))`,

@@ -9,6 +9,7 @@ import {
 } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
 import { notBlocked, personJson } from '#modules/accounts';
+import { summaryJson } from '#modules/caregivers';
 import { dependantListJson } from '#modules/families';
 import { addressJson } from '#modules/places';
 import { Clock, Cursor, Database, Refusal, type Reply } from '#platform';
@@ -75,7 +76,7 @@ export class ClientViews {
   ): Reply<typeof applicationRoutes.applicants> {
     const after = byId.read(cursor);
     const applicants = await this.database.rows<Applicant>(
-      sql`SELECT a.*, ${personJson('u')} AS caregiver
+      sql`SELECT a.*, ${summaryJson} AS caregiver
         FROM applications a
         JOIN caregivers c ON c.id = a.caregiver_id
         JOIN users u ON u.id = c.id

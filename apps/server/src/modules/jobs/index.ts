@@ -9,4 +9,4 @@ export { JobsModule } from './jobs.module';
 export { Jobs } from './jobs.service';
 export { quoteFor } from './quote';
 export { readTimetable } from './read-timetable';
-export { firstTwelveWeeks, sessionsBetween } from './recurrence';
+export { firstTwelveWeeks, sessionsBetween, type Timetable } from './recurrence';

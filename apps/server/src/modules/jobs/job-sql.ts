@@ -12,7 +12,7 @@ export const jobSummaryColumns = sql`
 
 /** What caregiver `c`, with application `a` if any, must add before applying to job `j`. */
 export const missingToApply = sql`CASE
-  WHEN NOT c.complete THEN 'profile'
+  WHEN c.complete IS NOT TRUE THEN 'profile'
   WHEN a.invited THEN NULL
   WHEN NOT EXISTS (SELECT FROM usual_weeks WHERE caregiver_id = c.id) THEN 'availability'
   WHEN j.care_type <> ALL(c.care_types) THEN 'care_type'

@@ -59,14 +59,15 @@ export class JobStates {
   }
 
   async move(tx: Tx, job: Job, status: JobStatus, changes: Partial<Job> = {}): Promise<void> {
-    if (!JOB_MOVES[job.status].includes(status)) {
-      throw new Error(`A job cannot go from ${job.status} to ${status}`);
+    const from = job.status;
+    if (!JOB_MOVES[from].includes(status)) {
+      throw new Error(`A job cannot go from ${from} to ${status}`);
     }
     const expiresAt = status === 'open' ? lastStartOf(job) : null;
     const change = { status, expiresAt, bookingId: null, hireConfirmed: false, ...changes };
     await tx.manager.update(Job, job.id, change);
     Object.assign(job, change);
-    await this.events.emit(tx, jobStatusChanged, { job });
+    await this.events.emit(tx, jobStatusChanged, { job, from });
     await this.announce(tx, job);
   }
 

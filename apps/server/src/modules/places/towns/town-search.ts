@@ -5,6 +5,7 @@ import type { Gazetteer, Town } from './gazetteer';
 
 const LONGEST_NAME_IN_WORDS = 6;
 const LONGEST_STREET_IN_WORDS = 8;
+const HOUSE_NUMBER = /^\d{1,3}\D?$/;
 const DOUBT = { exact: 0, unfinished: 1, mistyped: 2 };
 
 interface Match {
@@ -49,10 +50,8 @@ export function searchTowns(
   for (const { index } of [...text.matchAll(/[^\s,]+/g)].slice(0, LONGEST_STREET_IN_WORDS)) {
     const before = text.slice(0, index).trim();
     const words = plainWords(text.slice(index));
-    // "12 Pine" is the start of a street, and not the town of Pine.
-    const isHouseNumber =
-      before === '' ? /^\d{1,4}\D?$/.test(words[0] ?? '') : /^\S*\d\S?$/.test(before);
-    if (isHouseNumber) continue;
+    // A house number stays with its street, and "12 Pine" is not in the town of Pine.
+    if (HOUSE_NUMBER.test(words[0] ?? '') || HOUSE_NUMBER.test(before)) continue;
     const matches = matchesFor(gazetteer, words, before === '' || before.endsWith(','));
     if (matches.length === 0) continue;
     const street = before.replace(/[\s,]+$/, '');
