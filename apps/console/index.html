@@ -1,0 +1,12 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="./src/shell/logo.svg" />
+  </head>
+  <body>
+    <div id="console"></div>
+    <script type="module" src="./src/main.tsx"></script>
+  </body>
+</html>

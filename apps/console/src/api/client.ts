@@ -1,0 +1,74 @@
+import { QueryClient } from '@tanstack/react-query';
+import {
+  problemSchema,
+  routeUrl,
+  SECOND_MS,
+  type Problem,
+  type Route,
+  type RouteReply,
+  type RouteRequest,
+} from '@tendnest/shared';
+import axios, { type AxiosRequestConfig } from 'axios';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+const UNREACHABLE: Problem = {
+  code: 'unreachable',
+  message: "We couldn't reach the server. Check your connection and try again.",
+};
+
+export class Refused extends Error {
+  constructor(readonly problem: Problem) {
+    super(problem.message);
+  }
+}
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { retry: false, networkMode: 'always' },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export const useSignIn = create(
+  persist<{ accessToken: string | null }>(() => ({ accessToken: null }), {
+    name: 'tendnest.console',
+  })
+);
+
+export function forgetSignIn(): void {
+  useSignIn.setState({ accessToken: null });
+  queryClient.clear();
+}
+
+async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+  const { accessToken } = useSignIn.getState();
+  const headers = accessToken ? { authorization: `Bearer ${accessToken}` } : {};
+  const response = await axios({ ...request, headers, validateStatus: null }).catch(() => {
+    throw new Refused(UNREACHABLE);
+  });
+  if (response.status < 300) return response.data;
+  if (response.status === 401 && accessToken) forgetSignIn();
+  const body: unknown =
+    response.data instanceof Blob
+      ? await new Response(response.data).json().catch(() => undefined)
+      : response.data;
+  throw new Refused(problemSchema.safeParse(body).data ?? UNREACHABLE);
+}
+
+/** `file` goes as the multipart field of that name. */
+export type Sent<R extends Route> = Partial<RouteRequest<R>> & { file?: File };
+
+export function call<R extends Route>(route: R, request?: Sent<R>): Promise<RouteReply<R>> {
+  const parts: { params?: unknown; query?: unknown; body?: unknown; file?: File } = request ?? {};
+  const { body, file } = parts;
+  return send({
+    method: route.method,
+    url: routeUrl(route, parts),
+    ...(file ? { data: axios.toFormData({ file }) } : { data: body, timeout: 30 * SECOND_MS }),
+  });
+}
+
+export function fetchFile(url: string): Promise<Blob> {
+  return send({ url, responseType: 'blob' });
+}

@@ -1,0 +1,9 @@
+export { useAction, useMoney, usePages, useRead, type ItemOf } from '@/api/hooks';
+export { Button } from './Button';
+export { FormDialog, ReasonDialog } from './Dialogs';
+export { AuthorisedFile, DownloadButton } from './Files';
+export { SearchBox, Tabs, useAddressValue } from './Filters';
+export { Field, Form } from './Form';
+export { DetailPanel, Facts, Page, Pill, Quote, Section, type ConsolePage } from './Page';
+export { Empty, Loaded } from './States';
+export { PagedTable, Table } from './Table';

@@ -1,0 +1,60 @@
+import { operatorRoutes } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Navigate, NavLink, Route, Routes } from 'react-router';
+import { call, forgetSignIn, useSignIn } from '@/api/client';
+import { Button, useRead, type ConsolePage } from '@/kit';
+import { Toasts } from '@/kit/Toasts';
+import { Brand } from './Brand';
+import { SignIn } from './SignIn';
+
+const GROUPS: ConsolePage['group'][] = ['Queues', 'Look up', 'Manage'];
+
+const pages = Object.values(
+  import.meta.glob<ConsolePage>('../pages/*/page.tsx', { eager: true, import: 'page' })
+).toSorted((a, b) => GROUPS.indexOf(a.group) - GROUPS.indexOf(b.group) || a.order - b.order);
+
+function Sidebar(): ReactElement {
+  const { data: operator } = useRead(operatorRoutes.me);
+  return (
+    <nav className="sidebar">
+      <Brand />
+      {GROUPS.map((name) => (
+        <div key={name}>
+          <h3>{name}</h3>
+          {pages
+            .filter(({ group }) => group === name)
+            .map(({ path, title }) => (
+              <NavLink key={path} to={path}>
+                {title}
+              </NavLink>
+            ))}
+        </div>
+      ))}
+      <footer className="stack tight">
+        <strong>{operator?.name}</strong>
+        <Button onClick={() => call(operatorRoutes.signOut).then(forgetSignIn, forgetSignIn)}>
+          Sign out
+        </Button>
+      </footer>
+    </nav>
+  );
+}
+
+export function Console(): ReactElement {
+  const { accessToken } = useSignIn();
+  if (!accessToken) return <SignIn />;
+  return (
+    <div className="console">
+      <Sidebar />
+      <main>
+        <Routes>
+          {pages.map(({ path, Component }) => (
+            <Route key={path} path={path} element={<Component />} />
+          ))}
+          <Route path="*" element={pages[0] && <Navigate to={pages[0].path} replace />} />
+        </Routes>
+      </main>
+      <Toasts />
+    </div>
+  );
+}

@@ -1,0 +1,7 @@
+import { defineConfig } from 'vite';
+
+export default defineConfig({
+  base: '/console/',
+  resolve: { tsconfigPaths: true },
+  build: { reportCompressedSize: false, chunkSizeWarningLimit: 800 },
+});
