@@ -3,12 +3,16 @@ import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config
 // An odd offset with its own clock changes exposes any use of the server's local time.
 process.env.TZ = 'Pacific/Chatham';
 
-function againstServer(name: string, testTimeout: number): TestProjectInlineConfiguration {
+function againstServer(
+  name: string,
+  testTimeout: number,
+  ...setUps: string[]
+): TestProjectInlineConfiguration {
   return {
     test: {
       name,
       include: [`test/${name}/**/*.test.ts`],
-      globalSetup: ['test/support/prepare-server.ts'],
+      globalSetup: ['test/support/prepare-server.ts', ...setUps],
       server: { deps: { external: [/apps\/server\/dist/] } },
       // Each file starts its own server, so files can share the loaded code.
       isolate: false,
@@ -30,7 +34,7 @@ export default defineConfig({
         },
       },
       againstServer('api', 120_000),
-      againstServer('journeys', 300_000),
+      againstServer('journeys', 300_000, 'test/support/prepare-browser.ts'),
       againstServer('operations', 600_000),
     ],
   },

@@ -1,0 +1,3 @@
+export { Browsing, type PhoneOptions, type WindowOptions } from './browsing';
+export type { Driver } from './driver';
+export type { Phone } from './phone';

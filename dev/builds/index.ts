@@ -1,0 +1,4 @@
+export { APP_SOURCE, BUILDS, DEVICE_TWINS, twinning } from './app-sources';
+export { buildConsole } from './console';
+export { buildPreview } from './preview';
+export { buildIfChanged } from './reuse';

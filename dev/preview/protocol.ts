@@ -1,0 +1,25 @@
+import type { DeviceState } from './twins/device';
+
+export const PREVIEW_PATH = '/preview/';
+
+/** Without this entry in its storage, the app takes the keychain for a former install's. */
+export const INSTALLED_MARK = ['tendnest.installed', 'yes'] as const;
+
+/** What the phone keeps across a restart, in localStorage under this key. */
+export const DEVICE_KEY = 'preview.device';
+export type DeviceSettings = Partial<
+  Pick<DeviceState, 'online' | 'textScale' | 'position' | 'locationAccess' | 'keychain'>
+>;
+
+/** The phone page's controls, at `window.phone`, for the panel and for tests. */
+export interface PhoneControls {
+  device: { getState(): DeviceState; setState(change: Partial<DeviceState>): void };
+  /** False while the navigator does not offer that screen. */
+  go(screen: string, params?: object): boolean;
+}
+
+declare global {
+  interface Window {
+    phone?: PhoneControls;
+  }
+}

@@ -1,0 +1,25 @@
+import { device, onDeviceChange } from './device';
+
+interface Connectivity {
+  type: 'wifi' | 'none';
+  isConnected: boolean;
+  isInternetReachable: boolean;
+}
+
+function connectivity(): Connectivity {
+  const { online } = device.getState();
+  return { type: online ? 'wifi' : 'none', isConnected: online, isInternetReachable: online };
+}
+
+export function addEventListener(listener: (state: Connectivity) => void): () => void {
+  listener(connectivity());
+  return onDeviceChange('online', () => listener(connectivity()));
+}
+
+export function configure(): void {}
+
+export async function refresh(): Promise<Connectivity> {
+  return connectivity();
+}
+
+export default { addEventListener, configure, refresh, fetch: refresh };

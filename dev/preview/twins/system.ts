@@ -1,0 +1,25 @@
+import type { AppStateStatus, NativeEventSubscription } from 'react-native';
+import { device, leaveAppFor, onDeviceChange } from './device';
+
+export const AppState = {
+  isAvailable: true,
+  get currentState(): AppStateStatus {
+    return device.getState().foreground ? 'active' : 'background';
+  },
+  addEventListener(
+    _: 'change',
+    listener: (state: AppStateStatus) => void
+  ): NativeEventSubscription {
+    return { remove: onDeviceChange('foreground', () => listener(AppState.currentState)) };
+  },
+};
+
+export const Linking = {
+  canOpenURL: async (): Promise<boolean> => true,
+  openURL: async (url: string): Promise<void> => leaveAppFor(url),
+  openSettings: async (): Promise<void> => leaveAppFor('app-settings:'),
+  getInitialURL: async (): Promise<null> => null,
+  addEventListener(_: 'url', listener: (link: { url: string }) => void): NativeEventSubscription {
+    return { remove: onDeviceChange('incomingLink', (link) => link && listener(link)) };
+  },
+};

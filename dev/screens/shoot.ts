@@ -1,0 +1,133 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Browsing, Driver, PhoneOptions } from '../browser';
+import { accessibilityFaults, targetFaults } from './checks';
+import { lengthenNames, outage } from './interceptions';
+import type { AppScene, ConsoleScene, Scene } from './scene';
+
+const FIRST_PAINT_MS = 700;
+
+const PHONE_VARIANTS: Record<string, PhoneOptions> = {
+  small: { context: { viewport: { width: 320, height: 568 } }, prepare: lengthenNames },
+  'large-text': { device: { textScale: 2 }, prepare: lengthenNames },
+};
+
+export interface ShootOptions {
+  /** The start of each picture's path. */
+  prefix: string;
+  scale: number;
+  wants(scene: string, variant: string): boolean;
+}
+
+interface Subject<Window extends Driver> {
+  name: string;
+  layout: 'phone' | 'desk';
+  scene: Scene<Window>;
+  open(options: PhoneOptions): Promise<Window>;
+  disconnect?(window: Window): Promise<void>;
+}
+
+/** Captures and checks the scenes of one catalogue file. */
+export class Shoot {
+  readonly pictures = { phone: [] as string[], desk: [] as string[] };
+  readonly faults: string[] = [];
+
+  constructor(
+    private readonly browser: Browsing,
+    private readonly options: ShootOptions
+  ) {}
+
+  app(name: string, scene: AppScene): Promise<void> {
+    return this.cover({
+      name,
+      layout: 'phone',
+      scene,
+      open: (options) =>
+        this.browser.openPhone(scene.as, {
+          ...scene,
+          ...options,
+          device: { ...scene.device, ...options.device },
+        }),
+      disconnect: (phone) => phone.setDevice({ online: false }),
+    });
+  }
+
+  desk(name: string, scene: ConsoleScene): Promise<void> {
+    return this.cover({
+      name,
+      layout: 'desk',
+      scene,
+      open: (options) => this.browser.openConsole(scene.as, scene.path, options),
+    });
+  }
+
+  private async cover<Window extends Driver>(subject: Subject<Window>): Promise<void> {
+    const { scene, layout, disconnect } = subject;
+    const arrive = async (window: Window): Promise<void> => {
+      await scene.act?.(window);
+      await window.settle();
+    };
+    await this.sequence(
+      subject,
+      {},
+      {
+        light: arrive,
+        dark: async (window) => {
+          await window.page.emulateMedia({ colorScheme: 'dark' });
+          await window.settle();
+        },
+      }
+    );
+    if (layout === 'phone' && !scene.once) {
+      for (const [variant, options] of Object.entries(PHONE_VARIANTS)) {
+        await this.sequence(subject, options, { [variant]: arrive });
+      }
+    }
+    if (!scene.fetches) return;
+    const { prepare, fail } = outage();
+    await this.sequence(
+      subject,
+      { prepare },
+      {
+        loading: () => sleep(FIRST_PAINT_MS),
+        error: (window) => {
+          fail();
+          return window.settle();
+        },
+        ...(disconnect && { offline: (window) => disconnect(window).then(() => window.settle()) }),
+      }
+    );
+  }
+
+  /** Opens one window and takes it through the steps, as far as the last variant wanted. */
+  private async sequence<Window extends Driver>(
+    subject: Subject<Window>,
+    options: PhoneOptions,
+    steps: Record<string, (window: Window) => Promise<unknown>>
+  ): Promise<void> {
+    const isWanted = (variant: string): boolean => this.options.wants(subject.name, variant);
+    const needed = Object.entries(steps).slice(0, Object.keys(steps).findLastIndex(isWanted) + 1);
+    if (needed.length === 0) return;
+    const note = (error: unknown): number => this.faults.push(`${subject.name}: ${String(error)}`);
+    try {
+      const context = { ...options.context, deviceScaleFactor: this.options.scale };
+      const window = await subject.open({ ...options, context });
+      for (const [variant, step] of needed) {
+        await step(window);
+        if (isWanted(variant))
+          await this.capture(window, subject.layout, `${subject.name}.${variant}`);
+      }
+    } catch (error) {
+      note(error);
+    }
+    await this.browser.closeWindows().catch(note);
+  }
+
+  private async capture({ page }: Driver, layout: 'phone' | 'desk', name: string): Promise<void> {
+    const path = `${this.options.prefix}.${name}.png`;
+    await page.screenshot({ path, animations: 'disabled' });
+    this.pictures[layout].push(path);
+    const faults = await accessibilityFaults(page, layout === 'phone');
+    if (layout === 'phone') faults.push(...(await targetFaults(page)));
+    this.faults.push(...[...new Set(faults)].map((fault) => `${name}: ${fault}`));
+  }
+}

@@ -1,0 +1,3 @@
+export default async function cleanUp() {
+  await globalThis.discardTemplate?.();
+}

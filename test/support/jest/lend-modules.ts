@@ -1,0 +1,1 @@
+for (const [name, exported] of globalThis.outside.modules) jest.doMock(name, () => exported);

@@ -1,0 +1,2 @@
+export * from 'react-native';
+export { AppState, Linking } from '../../../dev/preview/twins/system';
