@@ -29,8 +29,9 @@ export function watchConnection(healthUrl: string): () => void {
     useNativeReachability: false,
   });
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    // Null means not known yet, and then a request is worth trying.
-    const isOnline = isConnected !== false && isInternetReachable !== false;
+    // Reachability is null while a probe is under way; the last answer stands until it ends.
+    const isOnline =
+      isConnected !== false && (isInternetReachable ?? useConnection.getState().isOnline);
     useConnection.setState({ isOnline });
     onlineManager.setOnline(isOnline);
   });

@@ -53,11 +53,7 @@ export function openPhoneSettings(): Promise<void> {
   return openSettings('application');
 }
 
-/** Asks for permission if need be, then takes a fresh, precise position. */
-export async function readPosition(): Promise<PositionReading> {
-  const access = await askForLocation();
-  if (access !== 'precise') return { outcome: access };
-  Geolocation.setRNConfiguration({ skipPermissionRequests: true, locationProvider: 'auto' });
+function freshPosition(enableHighAccuracy: boolean): Promise<PositionReading> {
   return new Promise((resolve) => {
     Geolocation.getCurrentPosition(
       ({ coords }) =>
@@ -66,7 +62,20 @@ export async function readPosition(): Promise<PositionReading> {
           position: { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy },
         }),
       () => resolve({ outcome: 'unavailable' }),
-      { enableHighAccuracy: true, maximumAge: 0, timeout: 15 * SECOND_MS }
+      { enableHighAccuracy, maximumAge: 0, timeout: 10 * SECOND_MS }
     );
   });
+}
+
+/** Asks for permission if need be, then takes a fresh position. */
+export async function readPosition(): Promise<PositionReading> {
+  const access = await askForLocation();
+  if (access !== 'precise') return { outcome: access };
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests: true,
+    enableBackgroundLocationUpdates: false,
+  });
+  const reading = await freshPosition(true);
+  // On Android, high accuracy means satellites alone. Indoors, Wi-Fi is often accurate enough.
+  return reading.outcome === 'found' ? reading : freshPosition(false);
 }
