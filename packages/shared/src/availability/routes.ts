@@ -7,7 +7,7 @@ export const MOST_TIME_OFF_ENTRIES = 200;
 
 const usualWeekSchema = z.object({
   /** The zone of the caregiver's home, whose wall clock the slots follow. */
-  timeZone: z.string().nullable(),
+  timeZone: z.string(),
   slots: z.array(weeklySlotSchema),
 });
 export type UsualWeekSlots = z.output<typeof usualWeekSchema>;

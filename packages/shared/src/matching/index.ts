@@ -1,1 +1,2 @@
-export {};
+export * from './feed';
+export * from './search';

@@ -1,13 +1,12 @@
 import { Controller } from '@nestjs/common';
 import { availabilityRoutes as routes } from '@tendnest/shared';
-import { Database, Handles, Input, type Call, type Reply } from '#platform';
+import { Handles, Input, type Call, type Reply } from '#platform';
 import { TimeOffList } from './time-off-list';
 import { UsualWeeks } from './usual-weeks';
 
 @Controller()
 export class AvailabilityController {
   constructor(
-    private readonly database: Database,
     private readonly weeks: UsualWeeks,
     private readonly timeOff: TimeOffList
   ) {}
@@ -15,7 +14,7 @@ export class AvailabilityController {
   @Handles(routes.mine)
   async mine(@Input() { caller }: Call<typeof routes.mine>): Reply<typeof routes.mine> {
     const [week, timeOff] = await Promise.all([
-      this.weeks.read(caller.id),
+      this.weeks.read(caller.id, caller),
       this.timeOff.upcoming(caller.id),
     ]);
     return { ...week, timeOff };
@@ -25,8 +24,8 @@ export class AvailabilityController {
   async setWeek(
     @Input() { caller, body }: Call<typeof routes.setWeek>
   ): Reply<typeof routes.setWeek> {
-    await this.database.transaction((tx) => this.weeks.replace(tx, caller.id, body.slots));
-    return this.weeks.read(caller.id);
+    await this.weeks.replace(caller.id, body.slots);
+    return this.weeks.read(caller.id, caller);
   }
 
   @Handles(routes.addTimeOff)
@@ -44,7 +43,9 @@ export class AvailabilityController {
   }
 
   @Handles(routes.usualWeek)
-  usualWeek(@Input() { params }: Call<typeof routes.usualWeek>): Reply<typeof routes.usualWeek> {
-    return this.weeks.read(params.id);
+  usualWeek(
+    @Input() { caller, params }: Call<typeof routes.usualWeek>
+  ): Reply<typeof routes.usualWeek> {
+    return this.weeks.read(params.id, caller);
   }
 }

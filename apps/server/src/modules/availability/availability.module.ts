@@ -1,5 +1,6 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { accountErased } from '#modules/accounts';
+import { CaregiversModule } from '#modules/caregivers';
 import { DomainEvents } from '#platform';
 import { AvailabilityController } from './availability.controller';
 import { Reservations } from './reservations';
@@ -8,6 +9,7 @@ import { TimeOff } from './time-off.entity';
 import { UsualWeeks } from './usual-weeks';
 
 @Module({
+  imports: [CaregiversModule],
   controllers: [AvailabilityController],
   providers: [Reservations, TimeOffList, UsualWeeks],
   exports: [Reservations],
@@ -19,9 +21,8 @@ export class AvailabilityModule implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.events.on(accountErased, async (tx, { userId, role }) => {
-      if (role !== 'caregiver') return;
-      await this.weeks.replace(tx, userId, []);
+    this.events.on(accountErased, async (tx, { userId }) => {
+      await this.weeks.clear(tx, userId);
       await tx.manager.delete(TimeOff, { caregiverId: userId });
     });
   }

@@ -7,6 +7,7 @@ import {
 } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
 import { LessThanOrEqual } from 'typeorm';
+import { Caregivers } from '#modules/caregivers';
 import { Clock, Database, newId, Refusal } from '#platform';
 import { TimeOff } from './time-off.entity';
 
@@ -35,7 +36,8 @@ function toEntry(row: EntryRow): TimeOffEntry {
 export class TimeOffList {
   constructor(
     private readonly database: Database,
-    private readonly clock: Clock
+    private readonly clock: Clock,
+    private readonly caregivers: Caregivers
   ) {}
 
   async upcoming(caregiverId: string): Promise<TimeOffEntry[]> {
@@ -50,7 +52,7 @@ export class TimeOffList {
   add(caregiverId: string, { start, end, reason }: NewTimeOff): Promise<TimeOffEntry> {
     return this.database.transaction(async (tx) => {
       if (end <= tx.now) throw Refusal.invalid({ end: 'This time has already passed' });
-      await tx.lock(`calendar ${caregiverId}`);
+      await this.caregivers.lockActive(tx, caregiverId);
       await tx.manager.delete(TimeOff, { caregiverId, endsAt: LessThanOrEqual(tx.now) });
       const period = { caregiverId, startsAt: start, endsAt: end };
       const id = (await tx.manager.findOneBy(TimeOff, period))?.id ?? newId();

@@ -7,42 +7,51 @@ import {
   type WeekSpan,
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { Database, DomainEvent, DomainEvents, Refusal, type Tx } from '#platform';
+import { notBlocked } from '#modules/accounts';
+import { Caregivers } from '#modules/caregivers';
+import { Database, DomainEvent, DomainEvents, Refusal, type Caller, type Tx } from '#platform';
 
+/** The caregiver's row is locked while this is announced. */
 export const usualWeekChanged = new DomainEvent<{ caregiverId: string }>();
 
 @Injectable()
 export class UsualWeeks {
   constructor(
     private readonly database: Database,
-    private readonly events: DomainEvents
+    private readonly events: DomainEvents,
+    private readonly caregivers: Caregivers
   ) {}
 
-  async read(caregiverId: string): Promise<UsualWeekSlots> {
-    const week = await this.database.row<{ timeZone: string | null; spans: WeekSpan[] }>(
+  async read(caregiverId: string, viewer: Caller): Promise<UsualWeekSlots> {
+    const maySee =
+      viewer.role === 'client'
+        ? sql`c.complete AND u.active AND ${notBlocked(caregiverId, viewer.id)}`
+        : sql`u.id = ${viewer.id}`;
+    const week = await this.database.row<{ timeZone: string; spans: WeekSpan[] }>(
       sql`
-        SELECT caregivers.time_zone,
+        SELECT coalesce(c.time_zone, 'UTC') AS time_zone,
           ARRAY(SELECT ARRAY[lower(span), upper(span)] FROM unnest(minutes) span) AS spans
-        FROM users
-        LEFT JOIN caregivers ON caregivers.id = users.id
-        LEFT JOIN usual_weeks ON caregiver_id = users.id
-        WHERE users.id = ${caregiverId}`,
+        FROM users u LEFT JOIN caregivers c USING (id) LEFT JOIN usual_weeks ON caregiver_id = id
+        WHERE u.id = ${caregiverId} AND ${maySee}`,
       { prepared: true }
     );
     if (!week) throw Refusal.notFound('caregiver');
     return { timeZone: week.timeZone, slots: spansToSlots(week.spans) };
   }
 
-  async replace(tx: Tx, caregiverId: string, slots: WeeklySlot[]): Promise<void> {
+  replace(caregiverId: string, slots: WeeklySlot[]): Promise<void> {
     const spans = slotsToSpans(slots).map(([from, to]) => `[${from},${to})`);
-    await tx.rows(
-      spans.length === 0
-        ? sql`DELETE FROM usual_weeks WHERE caregiver_id = ${caregiverId}`
-        : sql`
-          INSERT INTO usual_weeks (caregiver_id, minutes)
-          VALUES (${caregiverId}, ${`{${spans.join()}}`})
-          ON CONFLICT (caregiver_id) DO UPDATE SET minutes = excluded.minutes`
-    );
-    await this.events.emit(tx, usualWeekChanged, { caregiverId });
+    return this.database.transaction(async (tx) => {
+      await this.caregivers.lockActive(tx, caregiverId);
+      await this.clear(tx, caregiverId);
+      if (spans.length > 0) {
+        await tx.rows(sql`INSERT INTO usual_weeks VALUES (${caregiverId}, ${`{${spans.join()}}`})`);
+      }
+      await this.events.emit(tx, usualWeekChanged, { caregiverId });
+    });
+  }
+
+  async clear(tx: Tx, caregiverId: string): Promise<void> {
+    await tx.rows(sql`DELETE FROM usual_weeks WHERE caregiver_id = ${caregiverId}`);
   }
 }

@@ -1,0 +1,52 @@
+import { Controller } from '@nestjs/common';
+import { favouriteRoutes, feedRoute, searchRoutes } from '@tendnest/shared';
+import { Handles, Input, type Call, type Reply } from '#platform';
+import { CaregiverSearch } from './caregiver-search';
+import { Favourites } from './favourites';
+import { JobsFeed } from './jobs-feed';
+import { NearMisses } from './near-misses';
+
+const { caregivers, nearMisses } = searchRoutes;
+const { list, ids, set } = favouriteRoutes;
+
+@Controller()
+export class MatchingController {
+  constructor(
+    private readonly search: CaregiverSearch,
+    private readonly misses: NearMisses,
+    private readonly favourites: Favourites,
+    private readonly jobs: JobsFeed
+  ) {}
+
+  @Handles(caregivers)
+  caregivers(@Input() { caller, query }: Call<typeof caregivers>): Reply<typeof caregivers> {
+    return this.search.page(caller.id, query);
+  }
+
+  @Handles(nearMisses)
+  nearMisses(@Input() { caller, query }: Call<typeof nearMisses>): Reply<typeof nearMisses> {
+    return this.misses.count(caller.id, query);
+  }
+
+  @Handles(list)
+  listFavourites(@Input() { caller, query }: Call<typeof list>): Reply<typeof list> {
+    return this.favourites.page(caller.id, query);
+  }
+
+  @Handles(ids)
+  async favouriteIds(@Input() { caller }: Call<typeof ids>): Reply<typeof ids> {
+    return { ids: await this.favourites.ids(caller.id) };
+  }
+
+  @Handles(set)
+  setFavourite(@Input() { caller, params, body }: Call<typeof set>): Reply<typeof set> {
+    return body.favourite
+      ? this.favourites.add(caller.id, params.id)
+      : this.favourites.remove(caller.id, params.id);
+  }
+
+  @Handles(feedRoute)
+  feed(@Input() { caller, query }: Call<typeof feedRoute>): Reply<typeof feedRoute> {
+    return this.jobs.page(caller.id, query);
+  }
+}

@@ -1,0 +1,84 @@
+import { Injectable } from '@nestjs/common';
+import { snapPosition, type CareType, type Interval, type Position } from '@tendnest/shared';
+import sql, { empty, join, type Sql } from 'sql-template-tag';
+import { isFree } from '#modules/availability';
+import { timeZoneAt } from '#modules/places';
+import type { Queryable } from '#platform';
+import { askRow, MATCHES } from './ask';
+import { NEARNESS } from './geometry';
+import { ranking } from './ranking';
+
+const NEIGHBOURS_IN_MEDIAN = 51;
+
+interface CareNeed {
+  clientId: string;
+  careType: CareType;
+  position: Position;
+  verifiedOnly: boolean;
+  /** A caregiver must be free for at least one of these. */
+  intervals: readonly Interval[];
+  /** Asks about this caregiver alone. */
+  caregiverId?: string;
+}
+
+function seekerAt(position: Position, clientId?: string): Sql {
+  const { lat, lng } = snapPosition(position);
+  return sql`SELECT ${clientId}::uuid AS user_id, ${lat}::float8 AS lat, ${lng}::float8 AS lng,
+    ${timeZoneAt(position)}::text AS time_zone`;
+}
+
+function freeCaregivers(need: CareNeed, ending: Sql): Sql {
+  const { clientId, careType, position, verifiedOnly, intervals, caregiverId } = need;
+  const chances = intervals.map(({ start, end }) =>
+    isFree({
+      caregiverId: sql`e.caregiver_id`,
+      timeZone: sql`e.time_zone`,
+      commonZone: sql`ask.time_zone`,
+      start,
+      end,
+    })
+  );
+  return sql`
+    SELECT ARRAY(
+      SELECT e.caregiver_id FROM search_entries e
+      WHERE ${MATCHES} AND (${join([sql`false`, ...chances], ' OR ')})
+        ${caregiverId ? sql`AND e.caregiver_id = ${caregiverId}` : empty}
+      ${ending}) AS ids
+    FROM (${askRow(seekerAt(position, clientId), { careType, verifiedOnly })} OFFSET 0) ask`;
+}
+
+/** The caregivers whom a search from some position would find. */
+@Injectable()
+export class NearbyCaregivers {
+  /** Their ids, nearest first. */
+  async free(from: Queryable, need: CareNeed): Promise<string[]> {
+    const query = freeCaregivers(need, sql`ORDER BY ${NEARNESS} DESC, e.caregiver_id`);
+    return (await from.one<{ ids: string[] }>(query)).ids;
+  }
+
+  /** Stops at `most`, so that it is as quick in a city as in a village. */
+  async countFree(from: Queryable, need: CareNeed, most: number): Promise<number> {
+    const query = freeCaregivers(need, sql`LIMIT (SELECT ${most}::int)`);
+    return (await from.one<{ ids: string[] }>(query, { prepared: true })).ids.length;
+  }
+
+  /** In cents, among the nearest who offer this care; null if nobody does. */
+  async medianRate(
+    from: Queryable,
+    { careType, position }: Pick<CareNeed, 'careType' | 'position'>
+  ): Promise<number | null> {
+    const { ask, ranked } = ranking(
+      seekerAt(position),
+      { careType },
+      { sort: 'distance', size: NEIGHBOURS_IN_MEDIAN }
+    );
+    const { rate } = await from.one<{ rate: number | null }>(
+      sql`
+        SELECT percentile_disc(0.5) WITHIN GROUP (
+          ORDER BY (SELECT hourly_rate FROM caregivers WHERE id = ranked.id)) AS rate
+        FROM ${ask}, LATERAL (${ranked}) ranked`,
+      { prepared: true }
+    );
+    return rate;
+  }
+}

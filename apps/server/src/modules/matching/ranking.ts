@@ -1,0 +1,113 @@
+import type { SearchFilters, SearchSort } from '@tendnest/shared';
+import sql, { empty, type Sql } from 'sql-template-tag';
+import { NIL } from 'uuid';
+import { askRow, FREE_WHEN_ASKED, MATCHES } from './ask';
+import { closeness, FIT, HIGHEST_MERIT, WISH_COLUMNS } from './best-match';
+import { bandAt, METRES_AWAY } from './geometry';
+
+/** Every sort is by a whole number, lowest first, and then by id. */
+export type Rank = [key: number, id: string];
+const BEFORE_ALL: Rank = [-(2 ** 30), NIL];
+const AFTER_ALL = sql`1 << 30`;
+
+/** Reads an index that is already in order, and stops when the page is full. */
+function alongIndex(key: Sql, isFree: Sql): Sql {
+  return sql`
+    SELECT ${key} AS key, e.caregiver_id AS id FROM search_entries e
+    WHERE ${MATCHES} AND (${key}, e.caregiver_id) > (ask.after_key, ask.after_id) AND ${isFree}
+    ORDER BY key, id LIMIT ask.size`;
+}
+
+interface OutwardOrder {
+  key: Sql;
+  /** Nobody at this distance or nearer can be on the page. */
+  skipMetres: Sql;
+  /** The lowest key that anyone beyond `walk.metres` could have. */
+  bestBeyond: Sql;
+  /** A condition that the index can test, and that all who beat `walk.worst` meet. */
+  mayBeatWorst: Sql;
+}
+
+/** Reads ever wider rings, keeping the best page so far, until nobody further out could join it. */
+function outwards({ key, skipMetres, bestBeyond, mayBeatWorst }: OutwardOrder, isFree: Sql): Sql {
+  return sql`
+    WITH RECURSIVE walk (metres, stride, keys, ids, worst) AS (
+      SELECT ${skipMetres}, 1500, '{}'::int[], '{}'::uuid[], ${AFTER_ALL}
+      UNION ALL
+      SELECT ring.metres, walk.stride * 2, kept.keys, kept.ids,
+        coalesce(kept.keys[ask.size], walk.worst)
+      FROM walk,
+        LATERAL (SELECT least(walk.metres + walk.stride, ask.max_metres) AS metres) ring,
+        LATERAL (
+          SELECT array_agg(key) AS keys, array_agg(id) AS ids FROM (
+            SELECT unnest(walk.keys) AS key, unnest(walk.ids) AS id
+            UNION ALL (
+              SELECT key, caregiver_id FROM (
+                SELECT * FROM (
+                  SELECT ${key} AS key, e.caregiver_id, e.time_zone FROM (
+                    SELECT e.*, ${METRES_AWAY} AS metres FROM search_entries e
+                    WHERE ${MATCHES} AND ${mayBeatWorst}
+                      AND e.band = ANY(ARRAY(SELECT generate_series(
+                        ${bandAt(sql`ask.lat - lat_span(ring.metres)`)},
+                        ${bandAt(sql`ask.lat + lat_span(ring.metres)`)})::smallint))
+                      AND e.east BETWEEN ask.east - lng_span(ask.lat, ring.metres)
+                        AND ask.east + lng_span(ask.lat, ring.metres)
+                    OFFSET 0) e
+                  WHERE e.metres > walk.metres AND e.metres <= ring.metres
+                  OFFSET 0) e
+                WHERE key <= walk.worst AND (key, caregiver_id) > (ask.after_key, ask.after_id)
+                ORDER BY key, caregiver_id OFFSET 0) e
+              WHERE ${isFree} ORDER BY key, caregiver_id LIMIT ask.size)
+            ORDER BY key, id LIMIT ask.size) best
+        ) kept
+      WHERE walk.metres < ask.max_metres AND ${bestBeyond} <= walk.worst)
+    SELECT unnest(keys) AS key, unnest(ids) AS id
+    FROM (SELECT keys, ids FROM walk ORDER BY metres DESC LIMIT 1) widest`;
+}
+
+const NEAREST: OutwardOrder = {
+  key: sql`e.metres`,
+  skipMetres: sql`greatest(ask.after_key, 0) - 1`,
+  bestBeyond: sql`walk.metres + 1`,
+  mayBeatWorst: sql`true`,
+};
+
+const MOST_BESIDE_MERIT = sql`(ask.highest_fit + ${closeness(sql`walk.metres + 1`)})`;
+const BEST_MATCH: OutwardOrder = {
+  key: sql`-(e.merit + ${FIT} + ${closeness(sql`e.metres`)})`,
+  skipMetres: sql`-1`,
+  bestBeyond: sql`-(${HIGHEST_MERIT} + ${MOST_BESIDE_MERIT})`,
+  mayBeatWorst: sql`e.merit >= -walk.worst - ${MOST_BESIDE_MERIT}`,
+};
+
+function pageQueries(isFree: Sql): Record<SearchSort, Sql> {
+  return {
+    best: outwards(BEST_MATCH, isFree),
+    distance: outwards(NEAREST, isFree),
+    rating: alongIndex(sql`e.rating_key`, isFree),
+    rate: alongIndex(sql`e.hourly_rate`, isFree),
+  };
+}
+const AT_ANY_TIME = pageQueries(sql`true`);
+const WHEN_ASKED = pageQueries(FREE_WHEN_ASKED);
+
+interface WantedPage {
+  sort: SearchSort;
+  size: number;
+  after?: Rank;
+}
+
+/** `ask` is a FROM item of one row. `ranked` reads it, and selects the page's `key` and `id`. */
+export function ranking(
+  seeker: Sql,
+  filters: SearchFilters,
+  { sort, size, after: [afterKey, afterId] = BEFORE_ALL }: WantedPage
+): { ask: Sql; ranked: Sql } {
+  return {
+    ask: sql`(
+      SELECT *, ${size}::int AS size, ${afterKey}::int AS after_key, ${afterId}::uuid AS after_id
+        ${sort === 'best' ? sql`, ${WISH_COLUMNS}` : empty}
+      FROM (${askRow(seeker, filters)}) seeker OFFSET 0) ask`,
+    ranked: (filters.start ? WHEN_ASKED : AT_ANY_TIME)[sort],
+  };
+}
