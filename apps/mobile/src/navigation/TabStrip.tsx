@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CountBadge, Icon, IconTile, Tappable, Text } from '@/components';
+import { useUnreadMessages } from '@/services/api/endpoints/chat';
 import { themed, TOUCH_TARGET } from '@/theme';
 import type { TabName } from './types';
 
@@ -20,7 +21,7 @@ export function TabStrip({
   entries,
 }: BottomTabBarProps & { entries: TabEntry[] }): ReactElement {
   const styles = useStyles();
-  const unreadChats = 0;
+  const unreadChats = useUnreadMessages().data?.count ?? 0;
   return (
     <View role="tablist" style={[styles.strip, { paddingBottom: Math.max(insets.bottom, 6) }]}>
       {entries.map(({ name, label, icon, isAction }) => {

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ParamListBase } from '@react-navigation/native';
 import type { ComponentType, ReactElement } from 'react';
+import { useChatTraffic } from '@/features/chat';
 import { useMe } from '@/services';
 import { frameScreen, Unbuilt } from './frameScreen';
 import { memberScreens } from './screens';
@@ -25,6 +26,7 @@ const CAREGIVER_TABS: TabEntry[] = [
 ];
 
 export function Tabs(): ReactElement {
+  useChatTraffic();
   const entries = useMe().role === 'client' ? CLIENT_TABS : CAREGIVER_TABS;
   return (
     <Tab.Navigator

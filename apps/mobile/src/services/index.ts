@@ -1,4 +1,4 @@
-export { keyOf, queryClient, refreshReads } from './api/cache';
+export { keyOf, pagesKeyOf, queryClient, refreshReads } from './api/cache';
 export { call, onServer, pointAtServer, signOut } from './api/client';
 export { useDeployment } from './api/endpoints/deployment';
 export { isWithheld, messageOf, RequestFailure } from './api/failure';

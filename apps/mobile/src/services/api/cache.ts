@@ -32,6 +32,10 @@ export function keyOf(route: Route, request?: object): unknown[] {
   return request ? [route.path, request] : [route.path];
 }
 
+export function pagesKeyOf(route: Route, request: object): unknown[] {
+  return [...keyOf(route, request), 'pages'];
+}
+
 /** Reads again what is on screen, and marks the rest to be read when it next shows. */
 export async function refreshReads(routes?: readonly Route[]): Promise<void> {
   await refreshWhere(({ queryKey }) => routes?.some(({ path }) => path === queryKey[0]) ?? true);

@@ -10,7 +10,7 @@ import {
 } from '@tanstack/react-query';
 import type { Page, Route, RouteReply, RouteRequest } from '@tendnest/shared';
 import { createContext, use } from 'react';
-import { keyOf, refreshReads } from './cache';
+import { keyOf, pagesKeyOf, refreshReads } from './cache';
 import { call } from './client';
 
 /** False under a screen that another one covers. Its reads rest, and run again when it returns. */
@@ -79,7 +79,7 @@ export function readsPages<R extends Route>(
   return function usePages(request = {}, settings) {
     const { query }: { query?: object } = request as object;
     return useInfiniteQuery({
-      queryKey: [...keyOf(route, request), 'pages'],
+      queryKey: pagesKeyOf(route, request),
       queryFn: ({ pageParam }) =>
         call(route, { ...request, query: { ...query, cursor: pageParam } }),
       initialPageParam: null as string | null,

@@ -1,0 +1,57 @@
+import { calendarDayOf, nearDayText, timeText, type ThreadSummary } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Avatar, Card, Column, CountBadge, Row, Text } from '@/components';
+import { useStack } from '@/navigation';
+import { useUnsent, type Unsent } from '../store';
+
+function previewOf({ lastMessage, person }: ThreadSummary, unsent: Unsent | undefined): string {
+  if (unsent) return `${unsent.problem ? 'Not sent' : 'Queued'}: ${unsent.text || 'Photo'}`;
+  if (!lastMessage) return 'No messages yet';
+  if (lastMessage.removed) return 'Message removed';
+  return `${lastMessage.senderId === person.id ? '' : 'You: '}${lastMessage.text || 'Photo'}`;
+}
+
+export function ThreadCard({ thread }: { thread: ThreadSummary }): ReactElement {
+  const navigation = useStack();
+  const { person, unread, lastMessageAt } = thread;
+  const unsent = useUnsent(({ queue }) =>
+    queue.filter(({ recipientId }) => recipientId === person.id).at(-1)
+  );
+  const preview = previewOf(thread, unsent);
+  const isToday = calendarDayOf(lastMessageAt) === calendarDayOf(new Date());
+  const when = isToday ? timeText(lastMessageAt) : nearDayText(lastMessageAt);
+  const readColour = unread > 0 ? 'text' : 'secondary';
+  return (
+    <Card
+      spokenLabel={[person.displayName, unread > 0 && `${unread} unread`, preview, when]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => navigation.navigate('Chat', { personId: person.id })}
+    >
+      <Row gap={12}>
+        <Avatar person={person} size={48} />
+        <Column gap={2} grow>
+          <Row gap={0} justify="space-between" wrap style={{ columnGap: 8 }}>
+            <Text variant="strong" numberOfLines={1} grow style={{ minWidth: '50%' }}>
+              {person.displayName}
+            </Text>
+            <Text variant="caption" colour={unread > 0 ? 'action' : 'caption'}>
+              {when}
+            </Text>
+          </Row>
+          <Row>
+            <Text
+              variant={unread > 0 ? 'label' : 'small'}
+              colour={unsent?.problem ? 'error' : readColour}
+              numberOfLines={1}
+              grow
+            >
+              {preview}
+            </Text>
+            {unread > 0 && <CountBadge count={unread} />}
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,102 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { nearDayText } from '@tendnest/shared';
+import { useCallback, useEffect, useMemo, useState, type ReactElement, type Ref } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button, Empty, NotLoaded, Text } from '@/components';
+import { useHistory } from '@/services/api/endpoints/chat';
+import { GUTTER } from '@/theme';
+import { useMarkRead } from '../hooks/useMarkRead';
+import { forgetOldPages } from '../services/history';
+import { useUnsent } from '../store';
+import { transcriptOf, type Line } from '../transcript';
+import { OpenedMessage } from './OpenedMessage';
+import { SentMessage } from './SentMessage';
+import { UnsentMessage } from './UnsentMessage';
+
+interface Props {
+  personId: string;
+  listRef: Ref<FlashListRef<Line>>;
+}
+
+const keyOfLine = ({ key }: Line): string => key;
+const kindOfLine = ({ kind }: Line): string => kind;
+
+export function Transcript({ personId, listRef }: Props): ReactElement {
+  const history = useHistory({ params: { personId } });
+  const messages = history.data?.items;
+  const queue = useUnsent((unsent) => unsent.queue);
+  const lines = useMemo(
+    () => transcriptOf(personId, messages ?? [], queue),
+    [personId, messages, queue]
+  );
+  const [openedId, setOpenedId] = useState<string>();
+  const opened = messages?.find(({ id, removed }) => id === openedId && !removed);
+
+  useMarkRead(personId, messages);
+  useEffect(() => () => forgetOldPages(personId), [personId]);
+
+  const renderLine = useCallback(({ item }: { item: Line }) => {
+    if (item.kind === 'sent')
+      return <SentMessage message={item.message} isMine={item.isMine} onOpen={setOpenedId} />;
+    if (item.kind === 'unsent') return <UnsentMessage unsent={item.unsent} />;
+    return (
+      <Text variant="label" colour="caption" align="center" style={styles.day}>
+        {nearDayText(item.day)}
+      </Text>
+    );
+  }, []);
+
+  if (lines.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={[styles.content, styles.alone]}>
+        {messages ? (
+          <Empty
+            icon="chatbubble-ellipses-outline"
+            title="Say hello"
+            message="Ask questions and agree the details here. Only bookings paid in Tendnest can be refunded or reviewed."
+          />
+        ) : (
+          <NotLoaded query={history} />
+        )}
+      </ScrollView>
+    );
+  }
+
+  const loadEarlier = (): unknown =>
+    history.hasNextPage && history.fetchNextPage({ cancelRefetch: false });
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        inverted
+        data={lines}
+        renderItem={renderLine}
+        keyExtractor={keyOfLine}
+        getItemType={kindOfLine}
+        // A new message comes into view unless the reader has scrolled back.
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: 120 }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        onEndReached={loadEarlier}
+        ListFooterComponent={
+          history.hasNextPage ? (
+            <Button
+              variant="quiet"
+              label="Earlier messages"
+              busy={history.isFetchingNextPage}
+              onPress={loadEarlier}
+            />
+          ) : null
+        }
+      />
+      {opened && <OpenedMessage message={opened} onClose={() => setOpenedId(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingVertical: 8 },
+  alone: { flexGrow: 1 },
+  day: { paddingTop: 16, paddingBottom: 8 },
+});

@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from 'react';
+import { Button, Column, Picture, Row, Text } from '@/components';
+import { useHasConnection } from '@/services';
+import { sendAgain } from '../services/delivery';
+import { dropUnsent, type Unsent } from '../store';
+import { Bubble } from './Bubble';
+import { PHOTO_WIDTH } from './SentMessage';
+
+export const UnsentMessage = memo(function UnsentMessage({
+  unsent,
+}: {
+  unsent: Unsent;
+}): ReactElement {
+  const { localId, text, photo, problem } = unsent;
+  const progress = useHasConnection() ? 'Sending' : 'Queued';
+  return (
+    <Column gap={0}>
+      <Bubble
+        side="waiting"
+        text={text}
+        picture={
+          photo && (
+            <Picture
+              url={photo.uri}
+              label="Photo"
+              isPrivate
+              style={{ width: PHOTO_WIDTH, aspectRatio: 1 }}
+            />
+          )
+        }
+        footnote={problem ? 'Not sent' : progress}
+        icon={problem ? 'alert-circle-outline' : 'time-outline'}
+      />
+      {problem ? (
+        <>
+          <Text variant="small" colour="error" align="right" role="alert">
+            {problem}
+          </Text>
+          <Row gap={16} justify="flex-end" wrap>
+            <Button variant="quiet" compact label="Delete" onPress={() => dropUnsent(localId)} />
+            <Button variant="quiet" compact label="Try again" onPress={() => sendAgain(localId)} />
+          </Row>
+        </>
+      ) : null}
+    </Column>
+  );
+});

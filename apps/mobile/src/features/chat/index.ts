@@ -1,0 +1,1 @@
+export { useChatTraffic } from './hooks/useChatTraffic';

@@ -1,0 +1,73 @@
+import { sendMessageRequest } from '@tendnest/shared';
+import { askOverSocket, messageOf, RequestFailure, useConnection } from '@/services';
+import { isFaultOfFile, sendFile } from '@/services/api/endpoints/media';
+import { amendUnsent, dropUnsent, useUnsent, type Unsent } from '../store';
+import { recordMessage } from './history';
+
+/** A file that the phone has since cleared away fails as a lost connection does, for ever. */
+const UPLOAD_TRIES = 3;
+const FINAL_STATUSES = [400, 403, 404, 409, 413];
+
+let isDelivering = false;
+
+function isRefusedForGood(error: unknown): boolean {
+  return (
+    isFaultOfFile(error) ||
+    (error instanceof RequestFailure && FINAL_STATUSES.includes(error.status))
+  );
+}
+
+/** Takes one step with a message: its upload, or its sending. False if it must be tried later. */
+async function advance({
+  localId,
+  recipientId,
+  text,
+  photo,
+  imageId,
+  failedUploads = 0,
+}: Unsent): Promise<boolean> {
+  const toUpload = imageId ? undefined : photo;
+  try {
+    if (toUpload) {
+      amendUnsent(localId, { imageId: (await sendFile('chat_image', toUpload)).id });
+    } else {
+      recordMessage(
+        recipientId,
+        await askOverSocket(sendMessageRequest, { localId, recipientId, text, imageId })
+      );
+      dropUnsent(localId);
+    }
+    return true;
+  } catch (error) {
+    const failures = failedUploads + (toUpload ? 1 : 0);
+    const givesUp = isRefusedForGood(error) || failures >= UPLOAD_TRIES;
+    amendUnsent(localId, {
+      failedUploads: failures,
+      problem: givesUp ? messageOf(error) : undefined,
+    });
+    return givesUp;
+  }
+}
+
+/** Sends one message at a time, oldest first, and stops at the first that gets no answer. */
+export async function deliverQueue(): Promise<void> {
+  if (isDelivering) return;
+  isDelivering = true;
+  while (useConnection.getState().isOnline) {
+    const next = useUnsent.getState().queue.find(({ problem }) => !problem);
+    if (!next || !(await advance(next))) break;
+  }
+  isDelivering = false;
+}
+
+export function queueMessage(message: Pick<Unsent, 'recipientId' | 'text' | 'photo'>): void {
+  // It has only to differ from this member's other messages to the same person.
+  const localId = `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+  useUnsent.setState(({ queue }) => ({ queue: [...queue, { ...message, localId }] }));
+  void deliverQueue();
+}
+
+export function sendAgain(localId: string): void {
+  amendUnsent(localId, { problem: undefined, imageId: undefined, failedUploads: 0 });
+  void deliverQueue();
+}

@@ -1,0 +1,35 @@
+import { persistedStore } from '@/services';
+import type { PickedFile } from '@/services/api/endpoints/media';
+
+export interface Unsent {
+  localId: string;
+  recipientId: string;
+  text: string;
+  photo?: PickedFile;
+  /** Set once the photo has been uploaded. */
+  imageId?: string;
+  failedUploads?: number;
+  /** Why it was given up on. It then waits for its writer, and no longer holds up the queue. */
+  problem?: string;
+}
+
+/** Messages that the server has not acknowledged, oldest first. */
+export const useUnsent = persistedStore<{ queue: Unsent[] }>('unsent', () => ({ queue: [] }));
+
+/** What is typed and not yet sent, by the other person's id. */
+export const useDrafts = persistedStore<Record<string, string | undefined>>(
+  'chatDrafts',
+  () => ({})
+);
+
+export function amendUnsent(localId: string, change: Partial<Unsent>): void {
+  useUnsent.setState(({ queue }) => ({
+    queue: queue.map((unsent) => (unsent.localId === localId ? { ...unsent, ...change } : unsent)),
+  }));
+}
+
+export function dropUnsent(localId: string): void {
+  useUnsent.setState(({ queue }) => ({
+    queue: queue.filter((unsent) => unsent.localId !== localId),
+  }));
+}
