@@ -41,3 +41,4 @@ export { Stepper } from './Stepper';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
 export { Tick } from './Tick';
+export { useSettled } from './useSettled';

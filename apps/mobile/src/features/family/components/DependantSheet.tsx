@@ -1,0 +1,99 @@
+import {
+  DEPENDANT_KINDS,
+  DEPENDANT_NOTES_LENGTH,
+  dependantInput,
+  dependantKindNames,
+  type DependantDetails,
+  type DependantKind,
+} from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import {
+  Button,
+  ChoiceField,
+  confirm,
+  NumberField,
+  Sheet,
+  SubmitButton,
+  TextField,
+  toast,
+  useSchemaForm,
+} from '@/components';
+import {
+  useAddDependant,
+  useEditDependant,
+  useRemoveDependant,
+} from '@/services/api/endpoints/family';
+
+const KINDS = DEPENDANT_KINDS.map((value) => ({ value, label: dependantKindNames[value] }));
+
+interface Props {
+  /** The one to edit. Without it, the sheet adds someone of `kind`. */
+  dependant?: DependantDetails;
+  kind?: DependantKind;
+  onSaved?: (dependant: DependantDetails) => void;
+  onClose: () => void;
+}
+
+export function DependantSheet({
+  dependant,
+  kind = 'child',
+  onSaved,
+  onClose,
+}: Props): ReactElement {
+  const add = useAddDependant();
+  const edit = useEditDependant();
+  const removal = useRemoveDependant();
+  const form = useSchemaForm(dependantInput, {
+    defaultValues: dependant ?? { name: '', kind, ageYears: null, notes: '' },
+    askBeforeLeaving: false,
+    onSubmit: async (body) => {
+      const saved = await (dependant
+        ? edit.mutateAsync({ params: { id: dependant.id }, body })
+        : add.mutateAsync({ body }));
+      onSaved?.(saved);
+      onClose();
+    },
+  });
+
+  async function remove({ id, name }: DependantDetails): Promise<void> {
+    const isSure = await confirm({
+      title: `Remove ${name}?`,
+      message: 'Their details and notes are deleted.',
+      confirmLabel: 'Remove',
+      destructive: true,
+    });
+    if (isSure) await removal.mutateAsync({ params: { id } }).then(onClose, toast.error);
+  }
+
+  return (
+    <Sheet
+      visible
+      title={dependant?.name ?? 'Who needs care?'}
+      form={form}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={dependant ? 'Save' : 'Add to my family'} />}
+    >
+      <ChoiceField form={form} name="kind" label="Who is this?" options={KINDS} />
+      <TextField form={form} name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
+      <NumberField form={form} name="ageYears" label="Age (optional)" suffix="years" />
+      <TextField
+        form={form}
+        name="notes"
+        label="Notes (optional)"
+        placeholder="Allergies, medicines, routines, what calms them"
+        hint="Only a caregiver you have booked sees the name and notes."
+        multiline
+        limit={DEPENDANT_NOTES_LENGTH}
+      />
+      {dependant && (
+        <Button
+          variant="danger"
+          compact
+          label="Remove from my family"
+          busy={removal.isPending}
+          onPress={() => remove(dependant)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,74 @@
+import { familyProfileInput, type Family } from '@tendnest/shared';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  CareTypeField,
+  LanguagesField,
+  MoneyField,
+  NotLoaded,
+  RowGroup,
+  Screen,
+  Section,
+  SubmitButton,
+  SwitchField,
+  useSchemaForm,
+} from '@/components';
+import { AddressField } from '@/features/places';
+import { useFamily, useSaveFamily } from '@/services/api/endpoints/family';
+import { DependantList } from './DependantList';
+
+const BLANK = {
+  careTypes: [],
+  languages: [],
+  wantsNonSmoker: false,
+  wantsCar: false,
+  budgetPerHour: null,
+};
+
+interface Props {
+  top: { title: string; subtitle?: string; actions?: ReactNode };
+  saveLabel: string;
+  onSaved: () => void;
+}
+
+function LoadedForm({ top, saveLabel, onSaved, family }: Props & { family: Family }): ReactElement {
+  const save = useSaveFamily();
+  const form = useSchemaForm(familyProfileInput, {
+    defaultValues: family.profile ?? BLANK,
+    onSubmit: (body) => save.mutateAsync({ body }).then(onSaved),
+  });
+  return (
+    <Screen {...top} footer={<SubmitButton form={form} label={saveLabel} />}>
+      <CareTypeField form={form} name="careTypes" label="What care do you need?" multiple />
+      <Section title="Who needs care">
+        <DependantList dependants={family.dependants} />
+      </Section>
+      <Section title="Where">
+        <AddressField
+          form={form}
+          name="address"
+          label="Home address"
+          hint="Until you book someone, caregivers see only your town and a rough distance."
+        />
+      </Section>
+      <Section title="Preferences" hint="All optional. Caregivers who fit them are shown first.">
+        <LanguagesField form={form} name="languages" label="Languages" />
+        <RowGroup>
+          <SwitchField form={form} name="wantsNonSmoker" label="Non-smoker" icon="leaf-outline" />
+          <SwitchField form={form} name="wantsCar" label="Has a car" icon="car-outline" />
+        </RowGroup>
+        <MoneyField form={form} name="budgetPerHour" label="Budget" suffix="an hour" nullable />
+      </Section>
+    </Screen>
+  );
+}
+
+/** The whole screen on which a client describes their family, at setup and later. */
+export function FamilyForm(props: Props): ReactElement {
+  const family = useFamily();
+  if (family.data) return <LoadedForm {...props} family={family.data} />;
+  return (
+    <Screen {...props.top}>
+      <NotLoaded query={family} />
+    </Screen>
+  );
+}

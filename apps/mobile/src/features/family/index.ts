@@ -1,0 +1,2 @@
+export { NeedFields, usualDependantIds } from './components/NeedFields';
+export { dependantsText } from './dependantWords';

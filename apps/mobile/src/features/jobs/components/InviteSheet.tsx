@@ -1,0 +1,128 @@
+import {
+  APPLICATION_NOTE_LENGTH,
+  applicationNoteInput,
+  idField,
+  type Person,
+} from '@tendnest/shared';
+import { useEffect, type ReactElement } from 'react';
+import { z } from 'zod';
+import {
+  Button,
+  checkable,
+  ChoiceCard,
+  Column,
+  Empty,
+  Fact,
+  Field,
+  Loaded,
+  Sheet,
+  Skeleton,
+  SubmitButton,
+  TextField,
+  toast,
+  useSchemaForm,
+} from '@/components';
+import { useStack } from '@/navigation';
+import { useInvite, useMyJobs } from '@/services/api/endpoints/jobs';
+import { whenText } from '../jobWords';
+import { JobHeading } from './JobHeading';
+
+const invitationForm = applicationNoteInput.extend({
+  jobId: z.string().min(1, 'Choose a job').pipe(idField),
+});
+
+interface Props {
+  caregiver: Pick<Person, 'id' | 'displayName'>;
+  visible: boolean;
+  onClose: () => void;
+  onInvited?: () => void;
+}
+
+function OpenInviteSheet({ caregiver, onClose, onInvited }: Props): ReactElement {
+  const { navigate } = useStack();
+  const jobs = useMyJobs({ query: { show: 'open', limit: 100 } });
+  const invite = useInvite();
+  const form = useSchemaForm(invitationForm, {
+    defaultValues: { jobId: '', note: '' },
+    askBeforeLeaving: false,
+    onSubmit: async ({ jobId, note }) => {
+      await invite.mutateAsync({
+        params: { id: jobId },
+        body: { caregiverId: caregiver.id, note },
+      });
+      onClose();
+      toast.success(`${caregiver.displayName} is invited.`);
+      onInvited?.();
+    },
+  });
+
+  const { setValue } = form;
+  const [first, second] = jobs.data?.items ?? [];
+  const onlyJobId = second ? undefined : first?.id;
+  useEffect(() => {
+    if (onlyJobId) setValue('jobId', onlyJobId);
+  }, [onlyJobId, setValue]);
+
+  async function postNew(): Promise<void> {
+    if (form.getValues('note') !== '' && !(await form.discard())) return;
+    onClose();
+    navigate('PostJob', { inviteCaregiverId: caregiver.id });
+  }
+
+  return (
+    <Sheet
+      visible
+      title={`Invite ${caregiver.displayName}`}
+      form={form}
+      onClose={onClose}
+      footer={first && <SubmitButton form={form} label="Send invitation" />}
+    >
+      <Loaded query={jobs} placeholder={<Skeleton cards={1} />}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <Empty
+              icon="briefcase-outline"
+              title="Say what you need first"
+              message={`An invitation is to a job. Post one, and ${caregiver.displayName} is invited at once. You can chat from then on.`}
+              action={{ label: 'Post a job', onPress: postNew }}
+            />
+          ) : (
+            <>
+              <Field form={form} name="jobId" label="Which job?">
+                {(field) => (
+                  <Column gap={8} role="radiogroup" aria-label="Which job?">
+                    {items.map((job) => (
+                      <ChoiceCard key={job.id} {...checkable(field, job.id)}>
+                        <JobHeading job={job} />
+                        <Fact icon="time-outline">{whenText(job)}</Fact>
+                      </ChoiceCard>
+                    ))}
+                  </Column>
+                )}
+              </Field>
+              <Button
+                variant="quiet"
+                compact
+                icon="add"
+                label="Post a new job instead"
+                onPress={postNew}
+              />
+              <TextField
+                form={form}
+                name="note"
+                label="Note (optional)"
+                hint="You can chat once it is sent. Nothing is booked until you confirm and pay."
+                multiline
+                limit={APPLICATION_NOTE_LENGTH}
+              />
+            </>
+          )
+        }
+      </Loaded>
+    </Sheet>
+  );
+}
+
+export function InviteSheet(props: Props): ReactElement | null {
+  return props.visible ? <OpenInviteSheet {...props} /> : null;
+}

@@ -1,0 +1,44 @@
+import { amountForMinutes, centsToDecimal, moneyField, splitFee } from '@tendnest/shared';
+import type { ReactElement, ReactNode } from 'react';
+import { Card, Column, Fact, Row } from '@/components';
+import { useStack } from '@/navigation';
+import { useMe, useMoney } from '@/services';
+import { JobFacts, type PlacedJob } from './JobFacts';
+import { JobHeading } from './JobHeading';
+
+interface Props {
+  job: PlacedJob;
+  /** Pills, on the last line. */
+  children?: ReactNode;
+}
+
+/** A job in a list. It opens the screen that suits the job and its reader. */
+export function JobCard({ job, children }: Props): ReactElement {
+  const { navigate } = useStack();
+  const { money } = useMoney();
+  const isClient = useMe().role === 'client';
+  const screens = isClient
+    ? ({ posted: 'JobDetail', urgent: 'QuickCareWaiting' } as const)
+    : ({ posted: 'JobOffer', urgent: 'QuickCareOffer' } as const);
+  const { caregiverAmount } = splitFee(
+    amountForMinutes(moneyField.parse(job.rate), job.durationMin)
+  );
+  return (
+    <Card
+      tone={job.urgent && job.status === 'open' ? 'urgent' : undefined}
+      onPress={() => navigate(screens[job.urgent ? 'urgent' : 'posted'], { jobId: job.id })}
+    >
+      <JobHeading job={job} />
+      <Column gap={6}>
+        <JobFacts job={job} />
+        {!isClient && (
+          <Fact icon="wallet-outline" colour="success">
+            You take home {money(centsToDecimal(caregiverAmount))}
+            {job.recurrence && ' a session'}
+          </Fact>
+        )}
+      </Column>
+      {children ? <Row wrap>{children}</Row> : null}
+    </Card>
+  );
+}

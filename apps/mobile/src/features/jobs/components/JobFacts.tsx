@@ -1,0 +1,25 @@
+import type { Address, JobSummary } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Column, Fact } from '@/components';
+import { dependantsText } from '@/features/family';
+import { spanText, townText, whenText } from '../jobWords';
+
+/** A job with whatever its reader may know of the place. */
+export type PlacedJob = JobSummary & { address?: Address; distanceM?: number | null };
+
+/** When, where and for whom. */
+export function JobFacts({ job }: { job: PlacedJob }): ReactElement {
+  const { address, town, distanceM, dependants, recurrence } = job;
+  return (
+    <Column gap={6}>
+      <Fact icon="time-outline">{whenText(job)}</Fact>
+      {recurrence && <Fact icon="repeat-outline">{spanText(job)}</Fact>}
+      {town !== '' && (
+        <Fact icon="location-outline">
+          {address ? `${address.street}, ${town}` : townText(town, distanceM)}
+        </Fact>
+      )}
+      {dependants.length > 0 && <Fact icon="people-outline">{dependantsText(dependants)}</Fact>}
+    </Column>
+  );
+}

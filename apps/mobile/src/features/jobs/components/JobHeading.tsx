@@ -1,0 +1,25 @@
+import { careTypeNames, jobKindNames, type JobSummary } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { CareTypeTile, Column, IconTile, Row, Text } from '@/components';
+import { useMoney } from '@/services';
+
+export function JobHeading({ job, large }: { job: JobSummary; large?: boolean }): ReactElement {
+  const { rate } = useMoney();
+  const size = large ? 52 : 44;
+  const sort = job.urgent ? 'Urgent' : `${careTypeNames[job.careType]} · ${jobKindNames[job.kind]}`;
+  return (
+    <Row gap={12}>
+      {job.urgent ? (
+        <IconTile icon="flash" tone="urgent" size={size} />
+      ) : (
+        <CareTypeTile careType={job.careType} size={size} />
+      )}
+      <Column gap={0} grow>
+        <Text variant={large ? 'heading' : 'strong'}>{job.title}</Text>
+        <Text variant="small">
+          {sort} · <Text variant="label">{rate(job.rate)}</Text>
+        </Text>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,2 @@
+export { InviteSheet } from './components/InviteSheet';
+export { JobCard } from './components/JobCard';

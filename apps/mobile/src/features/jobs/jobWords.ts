@@ -1,0 +1,90 @@
+import {
+  countText,
+  dayText,
+  distanceText,
+  durationText,
+  MINUTE_MS,
+  nearDayText,
+  shifted,
+  timeRangeText,
+  weekdayText,
+  type ApplicationStatus,
+  type JobStatus,
+  type JobSummary,
+  type OwnJob,
+  type Tone,
+} from '@tendnest/shared';
+
+export interface Standing {
+  label: string;
+  tone: Tone;
+}
+
+export const MONDAY_TO_SUNDAY = [1, 2, 3, 4, 5, 6, 0];
+
+function weekdaysText(weekdays: number[]): string {
+  const days = MONDAY_TO_SUNDAY.filter((day) => weekdays.includes(day));
+  const usual: Record<string, string> = {
+    '1234560': 'Every day',
+    '12345': 'Weekdays',
+    '60': 'Weekends',
+  };
+  return usual[days.join('')] ?? `Every ${days.map((day) => weekdayText(day)).join(', ')}`;
+}
+
+/** "Tomorrow · 9:00 AM – 12:00 PM", "Weekdays · 8:00 AM – 4:00 PM" or "Now · 2 h". */
+export function whenText(job: JobSummary): string {
+  const { durationMin, recurrence, timeZone, urgent, status } = job;
+  const start = new Date(job.start);
+  const isLooking = status === 'open' || status === 'awaiting_hold';
+  if (urgent && isLooking && (start <= new Date() || job.start <= job.createdAt)) {
+    return `As soon as possible · ${durationText(durationMin)}`;
+  }
+  const days = recurrence ? weekdaysText(recurrence.weekdays) : nearDayText(start, timeZone);
+  return `${days} · ${timeRangeText(start, shifted(start, durationMin * MINUTE_MS), timeZone)}`;
+}
+
+export function spanText({ start, recurrence, timeZone }: JobSummary): string {
+  const first = dayText(start, timeZone);
+  return recurrence?.until ? `${first} to ${dayText(recurrence.until)}` : `From ${first}, ongoing`;
+}
+
+/** Distances before a booking are good to about 500 m, so none is given more finely. */
+export function townText(town: string, distanceM: number | null | undefined): string {
+  if (distanceM === null || distanceM === undefined) return town;
+  return `${town} · ${distanceM < 1000 ? 'under 1 km' : distanceText(distanceM)} away`;
+}
+
+export function jobStanding(job: OwnJob): Standing {
+  const { status, hire, applicantCount, urgent } = job;
+  if (hire?.confirmed)
+    return { label: `Booked with ${hire.caregiver.displayName}`, tone: 'success' };
+  if (hire) return { label: 'Confirm and pay to book', tone: 'warning' };
+  if (status === 'awaiting_hold') return { label: 'Waiting for your card', tone: 'warning' };
+  if (status !== 'open')
+    return { label: status === 'closed' ? 'Closed' : 'Expired', tone: 'neutral' };
+  if (urgent) return { label: 'Looking for someone', tone: 'urgent' };
+  return applicantCount > 0
+    ? { label: `Open · ${countText(applicantCount, 'applicant')}`, tone: 'action' }
+    : { label: 'Open', tone: 'info' };
+}
+
+/** Where an application stands, as its caregiver reads it. */
+export function applicationStanding(
+  status: ApplicationStatus,
+  jobStatus: JobStatus,
+  booked: boolean
+): Standing {
+  if (booked) return { label: 'Booked', tone: 'success' };
+  if (status === 'withdrawn') return { label: 'Withdrawn', tone: 'neutral' };
+  if (status === 'declined') return { label: 'Not chosen', tone: 'neutral' };
+  if (jobStatus === 'filled') {
+    return status === 'accepted'
+      ? { label: 'Accepted · the family is confirming', tone: 'warning' }
+      : { label: 'Filled by someone else', tone: 'neutral' };
+  }
+  if (jobStatus !== 'open') return { label: 'No longer open', tone: 'neutral' };
+  return status === 'invited'
+    ? { label: 'Invited · needs your answer', tone: 'action' }
+    : { label: 'Applied', tone: 'info' };
+}
