@@ -1,1 +1,58 @@
-export {};
+import { cardRoutes, earningsRoutes, type CardOnFile } from '@tendnest/shared';
+import type { Visitor } from '../http';
+import { TEST_BANK_ACCOUNTS, TEST_ROUTING_NUMBER, type TestCard } from '../sandbox';
+import type { Stack } from '../stack';
+
+/** Fills in a page's form as a browser would. */
+async function submitForm(url: string, fields: Record<string, string>): Promise<void> {
+  const response = await fetch(url, {
+    method: 'POST',
+    body: new URLSearchParams(fields),
+    redirect: 'manual',
+  });
+  const page = await response.text();
+  if (response.status >= 400) throw new Error(`${url} answered ${response.status}: ${page}`);
+}
+
+/** Enters a test card on the provider's page at `url`. */
+export function enterCard(url: string, card: TestCard = 'works', expiry = '12/34'): Promise<void> {
+  return submitForm(url, { card, expiry });
+}
+
+/** The newest card becomes the default. */
+export async function addCard(
+  _stack: Pick<Stack, 'url'>,
+  client: Visitor,
+  card: TestCard = 'works'
+): Promise<CardOnFile> {
+  const { id, url } = await client.call(cardRoutes.startSetup);
+  await enterCard(url, card);
+  const { cardId, reason } = await client.call(cardRoutes.checkSetup, { params: { id } });
+  const saved = (await client.call(cardRoutes.list)).items.find((item) => item.id === cardId);
+  if (!saved) throw new Error(`The card was not saved: ${reason}`);
+  return saved;
+}
+
+export function answerChallenge(url: string, answer: 'approve' | 'refuse'): Promise<void> {
+  return submitForm(url, { answer });
+}
+
+/** Enters a test account on the payout page at `url`. */
+export function enterBankAccount(
+  url: string,
+  account: keyof typeof TEST_BANK_ACCOUNTS = 'works'
+): Promise<void> {
+  return submitForm(url, {
+    holder: 'Account Holder',
+    routingNumber: TEST_ROUTING_NUMBER,
+    accountNumber: TEST_BANK_ACCOUNTS[account],
+  });
+}
+
+export async function setUpPayouts(
+  _stack: Pick<Stack, 'url'>,
+  caregiver: Visitor,
+  account?: keyof typeof TEST_BANK_ACCOUNTS
+): Promise<void> {
+  await enterBankAccount((await caregiver.call(earningsRoutes.setupLink)).url, account);
+}

@@ -1,8 +1,3 @@
-import type { StandIn, StandInOptions } from '../stack/stand-in';
-
-export type Sandbox = StandIn;
-
-export const startSandbox: (options: StandInOptions) => Promise<Sandbox> = async () => ({
-  settings: {},
-  stop: async () => {},
-});
+export type { Mishap, Operation } from './mishaps';
+export { startSandbox, type Sandbox } from './sandbox';
+export { TEST_BANK_ACCOUNTS, TEST_CARDS, TEST_ROUTING_NUMBER, type TestCard } from './test-cards';

@@ -16,6 +16,7 @@ export { BODY_LIMIT_KB, readInput } from './http/read-input';
 export { Refusal } from './http/refusal';
 export { addRequestHooks } from './http/request-hooks';
 export { RouteTable } from './http/route-table';
+export { BACK_TO_APP, formField, sendPage, type WebPage } from './http/web-page';
 export { RateLimits, type RateLimit } from './limits/rate-limits';
 export { Log } from './log';
 export { Metrics } from './metrics';

@@ -3,7 +3,7 @@ import { defineRoute, idField, idParams, pageOf } from '../contract';
 
 export const SAVED_CARDS_LIMIT = 10;
 
-const savedCardSchema = z.object({
+const cardOnFileSchema = z.object({
   id: idField,
   /** Such as "Visa ending 4242". */
   label: z.string(),
@@ -12,7 +12,7 @@ const savedCardSchema = z.object({
   expired: z.boolean(),
   isDefault: z.boolean(),
 });
-export type SavedCard = z.output<typeof savedCardSchema>;
+export type CardOnFile = z.output<typeof cardOnFileSchema>;
 
 export const cardRoutes = {
   list: defineRoute({
@@ -20,7 +20,7 @@ export const cardRoutes = {
     path: '/cards',
     summary: 'Your saved cards, the default first',
     access: ['client'],
-    response: pageOf(savedCardSchema),
+    response: pageOf(cardOnFileSchema),
   }),
   startSetup: defineRoute({
     method: 'POST',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { moneyField, signedMoneyField } from '../basics';
+import { moneyField } from '../basics';
 import {
   dayField,
   defineRoute,
@@ -80,7 +80,6 @@ export const moneyOperatorRoutes = {
           account: z.enum(Object.keys(ledgerAccountNames) as LedgerAccount[]),
           debits: moneyField,
           credits: moneyField,
-          closingBalance: signedMoneyField,
         })
       ),
     }),

@@ -1,0 +1,84 @@
+import type { CareType, PaymentStatus } from '@tendnest/shared';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+/** What one payer owes one payee for one stretch of care. */
+@Entity('charges')
+export class Charge {
+  @PrimaryColumn('uuid')
+  id!: string;
+
+  @Column('uuid')
+  reference!: string;
+
+  @Column('uuid')
+  orderId!: string;
+
+  @Column('uuid')
+  payerId!: string;
+
+  @Column('uuid', { nullable: true })
+  payeeId!: string | null;
+
+  @Column('text')
+  careType!: CareType;
+
+  @Column('text')
+  timeZone!: string;
+
+  @Column('timestamptz')
+  startsAt!: Date;
+
+  @Column('timestamptz')
+  endsAt!: Date;
+
+  @Column('integer')
+  amount!: number;
+
+  /** What the payer should end up paying. Null until decided; from then on it only falls. */
+  @Column('integer', { nullable: true })
+  dueAmount!: number | null;
+
+  @Column('boolean')
+  disputed!: boolean;
+
+  /** Whether it has been announced that no hold could be placed in time. */
+  @Column('boolean')
+  givenUp!: boolean;
+
+  @Column('text')
+  status!: PaymentStatus;
+
+  @Column('boolean')
+  secured!: boolean;
+
+  @Column('integer')
+  capturedAmount!: number;
+
+  /** Refunds and lost chargebacks, up to what was captured. */
+  @Column('integer')
+  refundedAmount!: number;
+
+  /** What a chargeback took beyond that, because part had been refunded already. */
+  @Column('integer')
+  lostAmount!: number;
+
+  @Column('integer')
+  owedAmount!: number;
+
+  @Column('boolean')
+  chargebackOpen!: boolean;
+
+  @Column('timestamptz', { nullable: true })
+  payoutDueAt!: Date | null;
+
+  /** Whether the earnings have joined the balance that is paid out. */
+  @Column('boolean')
+  matured!: boolean;
+
+  /** When something last happened on the payer's card. */
+  @Column('timestamptz', { nullable: true })
+  activityAt!: Date | null;
+
+  @Column('timestamptz', { nullable: true })
+  reviewAt!: Date | null;
+}

@@ -1,0 +1,68 @@
+import { Column, Entity } from 'typeorm';
+import type { Chargeback } from '../provider/payment-provider';
+import { ProviderOperation } from '../provider/provider-operation';
+
+export type HoldState =
+  | 'unsent'
+  | 'sent'
+  | 'challenged'
+  | 'held'
+  | 'captured'
+  | 'declined'
+  | 'capture_failed'
+  | 'lapsed'
+  | 'released';
+
+/** Placed on confirming, ahead of a later session, afresh after a failed capture, or for a debt. */
+export type HoldPurpose = 'confirmation' | 'ahead' | 'fresh' | 'debt';
+
+/** One payment at the provider. Every charge to a card is a hold followed by its capture. */
+@Entity('holds')
+export class Hold extends ProviderOperation {
+  @Column('uuid')
+  chargeId!: string;
+
+  @Column('uuid', { nullable: true })
+  cardId!: string | null;
+
+  @Column('text')
+  purpose!: HoldPurpose;
+
+  /** Its place among the charge's holds, from 1. */
+  @Column('integer')
+  position!: number;
+
+  /** The order's attempt during which it was placed. */
+  @Column('integer')
+  attempt!: number;
+
+  @Column('integer')
+  amount!: number;
+
+  @Column('text')
+  state!: HoldState;
+
+  /** Changes at most once while the hold is open, so a capture and a void can't cross. */
+  @Column('text')
+  wanted!: 'hold' | 'capture' | 'release';
+
+  /** What is to be captured, and once that is done, what was. */
+  @Column('integer')
+  captureAmount!: number;
+
+  @Column('integer')
+  refundedElsewhere!: number;
+
+  @Column('jsonb')
+  chargebacks!: Chargeback[];
+
+  @Column('text', { nullable: true })
+  reason!: string | null;
+
+  @Column('text', { nullable: true })
+  challengeUrl!: string | null;
+
+  /** When its state, or what is wanted of it, last changed. */
+  @Column('timestamptz')
+  changedAt!: Date;
+}

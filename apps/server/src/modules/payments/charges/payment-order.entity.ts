@@ -1,0 +1,24 @@
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+/** The charges that one payer agrees to together, on one card. */
+@Entity('payment_orders')
+export class PaymentOrder {
+  @PrimaryColumn('uuid')
+  id!: string;
+
+  @Column('uuid')
+  payerId!: string;
+
+  @Column('uuid', { nullable: true })
+  cardId!: string | null;
+
+  @Column('text')
+  state!: 'new' | 'attempting' | 'failed' | 'authorised';
+
+  /** How many times the payer has tried to confirm it. */
+  @Column('integer')
+  attempt!: number;
+
+  @Column('text', { nullable: true })
+  reason!: string | null;
+}

@@ -1,0 +1,90 @@
+import { Injectable } from '@nestjs/common';
+import {
+  HOLD_AHEAD_MS,
+  idField,
+  instantField,
+  shifted,
+  type PageQuery,
+  type PaymentOutcome,
+  type paymentRoutes,
+} from '@tendnest/shared';
+import sql, { empty } from 'sql-template-tag';
+import { z } from 'zod';
+import { Cursor, Database, Refusal, type Reply } from '#platform';
+import { creditBalance } from '../ledger/balances';
+import { readFile } from './charge-files';
+import { secureBy, triesAhead } from './charge-plan';
+import { outcome, outcomeOfTry, stateOf } from './charge-standing';
+import type { Charge } from './charge.entity';
+import { readMoments, receiptNumber } from './statements';
+
+type Routes = typeof paymentRoutes;
+type NamedCharge = Charge & { caregiverName: string | null };
+
+const historyCursor = new Cursor(z.tuple([instantField, idField]));
+
+/** A payer's view of their charges. */
+@Injectable()
+export class Receipts {
+  constructor(private readonly database: Database) {}
+
+  async history(payerId: string, { cursor, limit }: PageQuery): Reply<Routes['history']> {
+    const after = historyCursor.read(cursor);
+    const rows = await this.database.rows<NamedCharge & { activityAt: Date }>(
+      sql`
+        SELECT id, reference, care_type, time_zone, starts_at, ends_at, status, amount, activity_at,
+          captured_amount, refunded_amount, owed_amount,
+          (SELECT display_name FROM users WHERE id = payee_id) AS caregiver_name
+        FROM charges WHERE payer_id = ${payerId} AND activity_at IS NOT NULL
+          ${after ? sql`AND (activity_at, id) < (${after[0]}, ${after[1]})` : empty}
+        ORDER BY activity_at DESC, id DESC LIMIT ${limit + 1}`,
+      { prepared: true }
+    );
+    const items = rows.map((row) => ({ ...row, start: row.startsAt, end: row.endsAt }));
+    return historyCursor.page(items, limit, (row) => [row.activityAt, row.id]);
+  }
+
+  debt(payerId: string): Reply<Routes['debt']> {
+    return this.database.one(
+      sql`
+        SELECT -${creditBalance(payerId, 'debts')} AS total,
+          (SELECT reference FROM charges
+           WHERE payer_id = ${payerId} AND status = 'failed' AND owed_amount > 0
+           ORDER BY starts_at LIMIT 1) AS reference`,
+      { prepared: true }
+    );
+  }
+
+  async read(payerId: string, reference: string): Reply<Routes['receipt']> {
+    const charge = await this.database.row<NamedCharge & { confirmed: boolean }>(sql`
+      SELECT charges.*, (SELECT display_name FROM users WHERE id = payee_id) AS caregiver_name,
+        (SELECT state = 'authorised' FROM payment_orders WHERE id = order_id) AS confirmed
+      FROM charges WHERE reference = ${reference} AND payer_id = ${payerId}`);
+    if (!charge) throw Refusal.notFound('payment');
+    const needsPayer = charge.confirmed && charge.status === 'failed';
+    const holdIsToCome =
+      charge.confirmed && charge.dueAmount === null && !charge.secured && !needsPayer;
+    return {
+      ...charge,
+      ...stateOf(charge),
+      ...(needsPayer ? await this.latestTry(charge) : { outcome: outcome('none'), secureBy: null }),
+      start: charge.startsAt,
+      end: charge.endsAt,
+      number: receiptNumber(charge),
+      holdAt: holdIsToCome ? shifted(charge.startsAt, -HOLD_AHEAD_MS) : null,
+      timeline: await readMoments(this.database, [charge.id]),
+    };
+  }
+
+  private async latestTry({
+    id,
+  }: Charge): Promise<{ outcome: PaymentOutcome; secureBy: Date | null }> {
+    const file = await readFile(this.database, { id });
+    const latest = file.holds.at(-1);
+    const firstTry = file.charge.dueAmount === null && triesAhead(file)[0];
+    return {
+      outcome: latest ? outcomeOfTry(latest) : outcome('none'),
+      secureBy: firstTry ? secureBy(file.charge, firstTry) : null,
+    };
+  }
+}

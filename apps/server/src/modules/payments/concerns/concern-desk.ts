@@ -1,0 +1,105 @@
+import { Injectable } from '@nestjs/common';
+import {
+  idField,
+  instantField,
+  type MoneyConcernKind,
+  type moneyOperatorRoutes,
+  type PageQuery,
+  type RouteOutput,
+} from '@tendnest/shared';
+import sql, { empty } from 'sql-template-tag';
+import { z } from 'zod';
+import { AuditLog } from '#modules/operators';
+import { Cursor, Database, Deadlines, Refusal, type Tx } from '#platform';
+import { openFile } from '../charges/charge-files';
+import { ChargeKeeper } from '../charges/charge-keeper';
+import { Hold } from '../charges/hold.entity';
+import { Refund } from '../charges/refund.entity';
+import { Payout } from '../payouts/payout.entity';
+import { Payouts } from '../payouts/payouts';
+import { MoneyConcerns } from './money-concerns';
+
+type ConcernPage = RouteOutput<typeof moneyOperatorRoutes.concerns>;
+
+interface Concern {
+  kind: MoneyConcernKind;
+  subjectId: string;
+  chargeId: string;
+}
+
+const concernCursor = new Cursor(z.tuple([instantField, idField]));
+
+const AUDIT_SUMMARIES: Record<MoneyConcernKind, string> = {
+  debt: 'Charged a debt again',
+  stuck: 'Asked the provider about a stuck operation',
+  failed_refund: 'Sent a failed refund again',
+  failed_payout: 'Sent a failed payout again',
+  chargeback: 'Asked the provider about a chargeback',
+  difference: 'Marked a difference from the provider as seen',
+};
+
+/** What operators see of, and do about, the needs-attention list. */
+@Injectable()
+export class ConcernDesk {
+  constructor(
+    private readonly database: Database,
+    private readonly deadlines: Deadlines,
+    private readonly auditLog: AuditLog,
+    private readonly concerns: MoneyConcerns,
+    private readonly keeper: ChargeKeeper,
+    private readonly payouts: Payouts
+  ) {}
+
+  async list({
+    kind,
+    cursor,
+    limit,
+  }: PageQuery & { kind?: MoneyConcernKind }): Promise<ConcernPage> {
+    const after = concernCursor.read(cursor);
+    const rows = await this.database.rows<ConcernPage['items'][number]>(
+      sql`
+        SELECT id, kind, since, amount, detail, member_id, provider_id,
+          (SELECT display_name FROM users WHERE id = member_id) AS member_name,
+          (SELECT order_id FROM charges WHERE id = charge_id AND payee_id IS NOT NULL) AS booking_id
+        FROM money_concerns WHERE ${kind ? sql`kind = ${kind}` : sql`true`}
+          ${after ? sql`AND (since, id) > (${after[0]}, ${after[1]})` : empty}
+        ORDER BY since, id LIMIT ${limit + 1}`,
+      { prepared: true }
+    );
+    return concernCursor.page(rows, limit, (row) => [row.since, row.id]);
+  }
+
+  retry(operatorId: string, id: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const concern = await tx.row<Concern>(sql`SELECT * FROM money_concerns WHERE id = ${id}`);
+      if (!concern) throw Refusal.notFound('item');
+      await this.actOn(tx, concern);
+      await this.auditLog.record(tx, operatorId, {
+        action: `money.retry_${concern.kind}`,
+        summary: AUDIT_SUMMARIES[concern.kind],
+        subjectId: concern.subjectId,
+      });
+      tx.afterCommit(() => this.deadlines.wake());
+    });
+  }
+
+  private async actOn(tx: Tx, { kind, subjectId, chargeId }: Concern): Promise<void> {
+    if (kind === 'failed_payout') return this.payouts.resume(tx, subjectId);
+    if (kind === 'failed_refund') return this.replaceRefund(tx, chargeId, subjectId);
+    if (kind === 'debt')
+      return this.keeper.review(tx, await openFile(tx, { id: chargeId }), { retry: true });
+    // A difference that still stands comes back with the look-up.
+    if (kind === 'difference') await this.concerns.clear(tx, kind, subjectId);
+    for (const operation of [Hold, Refund, Payout]) {
+      await tx.manager.update(operation, subjectId, { checkAt: tx.now });
+    }
+  }
+
+  private async replaceRefund(tx: Tx, chargeId: string, refundId: string): Promise<void> {
+    const file = await openFile(tx, { id: chargeId });
+    await tx.manager.update(Refund, refundId, { state: 'replaced' });
+    file.refunds = file.refunds.filter(({ id }) => id !== refundId);
+    await this.concerns.clear(tx, 'failed_refund', refundId);
+    await this.keeper.review(tx, file);
+  }
+}

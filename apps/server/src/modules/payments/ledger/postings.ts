@@ -1,0 +1,74 @@
+import { splitFee, type LedgerAccount } from '@tendnest/shared';
+import sql, { bulk } from 'sql-template-tag';
+import { newId, type Tx } from '#platform';
+import type { Charge } from '../charges/charge.entity';
+
+/** A debit is above zero and a credit below. */
+type Line = [account: LedgerAccount, memberId: string | null, amount: number];
+
+interface Entry {
+  kind: string;
+  chargeId?: string;
+  payoutId?: string;
+}
+
+/** The database refuses an entry whose lines don't add up to zero. */
+export async function post(
+  tx: Tx,
+  { kind, chargeId, payoutId }: Entry,
+  lines: Line[]
+): Promise<void> {
+  const netted = new Map<string, Line>();
+  for (const [account, memberId, amount] of lines) {
+    const key = `${account} ${memberId}`;
+    netted.set(key, [account, memberId, amount + (netted.get(key)?.[2] ?? 0)]);
+  }
+  const entryId = newId();
+  const rows = [...netted.values()]
+    .filter(([, , amount]) => amount !== 0)
+    .map((line, index) => [entryId, index + 1, tx.now, kind, chargeId, payoutId, ...line]);
+  if (rows.length === 0) return;
+  await tx.rows(sql`
+    INSERT INTO ledger_lines (entry_id, line, at, kind, charge_id, payout_id, account, member_id, amount)
+    VALUES ${bulk(rows)}`);
+}
+
+function earningsAccount({ disputed, chargebackOpen, matured }: Charge): LedgerAccount {
+  if (disputed || chargebackOpen) return 'frozen';
+  return matured ? 'available' : 'pending';
+}
+
+/** What all of a charge's ledger lines add up to, in each account. */
+function positionOf(charge: Charge): Line[] {
+  const { payerId, payeeId, lostAmount, owedAmount } = charge;
+  const kept = charge.capturedAmount - charge.refundedAmount;
+  const { fee, caregiverAmount } = splitFee(kept);
+  return [
+    ['collected', payerId, kept - lostAmount],
+    ['losses', null, lostAmount],
+    ['fees', null, -fee],
+    [earningsAccount(charge), payeeId, -caregiverAmount],
+    ['debts', payerId, owedAmount],
+    ['uncollected', null, -owedAmount],
+  ];
+}
+
+function entryKind(before: Charge, after: Charge): string {
+  if (after.capturedAmount !== before.capturedAmount) return 'capture';
+  if (after.refundedAmount + after.lostAmount !== before.refundedAmount + before.lostAmount)
+    return 'refund';
+  if (after.owedAmount !== before.owedAmount) return 'debt';
+  return `earnings ${earningsAccount(after)}`;
+}
+
+export function postChargeChange(tx: Tx, before: Charge, after: Charge): Promise<void> {
+  const reversal = positionOf(before).map(([account, member, amount]): Line => [
+    account,
+    member,
+    -amount,
+  ]);
+  return post(tx, { kind: entryKind(before, after), chargeId: after.id }, [
+    ...reversal,
+    ...positionOf(after),
+  ]);
+}

@@ -1,0 +1,47 @@
+import { Controller, StreamableFile } from '@nestjs/common';
+import { moneyOperatorRoutes } from '@tendnest/shared';
+import { AuditLog } from '#modules/operators';
+import { Database, Handles, Input, type Call, type Reply } from '#platform';
+import { ConcernDesk } from './concerns/concern-desk';
+import { LedgerReports } from './ledger/ledger-reports';
+
+type Routes = typeof moneyOperatorRoutes;
+
+@Controller()
+export class MoneyOperatorController {
+  constructor(
+    private readonly database: Database,
+    private readonly auditLog: AuditLog,
+    private readonly desk: ConcernDesk,
+    private readonly ledger: LedgerReports
+  ) {}
+
+  @Handles(moneyOperatorRoutes.concerns)
+  concerns(@Input() { query }: Call<Routes['concerns']>): Reply<Routes['concerns']> {
+    return this.desk.list(query);
+  }
+
+  @Handles(moneyOperatorRoutes.retry)
+  retry(@Input() { caller, params }: Call<Routes['retry']>): Promise<void> {
+    return this.desk.retry(caller.id, params.id);
+  }
+
+  @Handles(moneyOperatorRoutes.ledgerTotals)
+  ledgerTotals(@Input() { query }: Call<Routes['ledgerTotals']>): Reply<Routes['ledgerTotals']> {
+    return this.ledger.totals(query);
+  }
+
+  @Handles(moneyOperatorRoutes.ledgerExport)
+  async ledgerExport(
+    @Input() { caller, query }: Call<Routes['ledgerExport']>
+  ): Promise<StreamableFile> {
+    const summary = `Exported the ledger from ${query.from} to ${query.to}`;
+    await this.database.transaction((tx) =>
+      this.auditLog.record(tx, caller.id, { action: 'ledger.export', summary })
+    );
+    return new StreamableFile(this.ledger.csv(query), {
+      type: 'text/csv; charset=utf-8',
+      disposition: `attachment; filename="tendnest-ledger-${query.from}-to-${query.to}.csv"`,
+    });
+  }
+}

@@ -1,0 +1,35 @@
+import { Controller } from '@nestjs/common';
+import { earningsRoutes } from '@tendnest/shared';
+import { Handles, Input, type Call, type Reply } from '#platform';
+import { Earnings } from './earnings';
+import { PayoutSetup } from './payout-setup';
+
+type Routes = typeof earningsRoutes;
+
+@Controller()
+export class EarningsController {
+  constructor(
+    private readonly earnings: Earnings,
+    private readonly setup: PayoutSetup
+  ) {}
+
+  @Handles(earningsRoutes.summary)
+  summary(@Input() { caller }: Call<Routes['summary']>): Reply<Routes['summary']> {
+    return this.earnings.summary(caller.id);
+  }
+
+  @Handles(earningsRoutes.sessions)
+  sessions(@Input() { caller, query }: Call<Routes['sessions']>): Reply<Routes['sessions']> {
+    return this.earnings.sessions(caller.id, query);
+  }
+
+  @Handles(earningsRoutes.payouts)
+  payouts(@Input() { caller, query }: Call<Routes['payouts']>): Reply<Routes['payouts']> {
+    return this.earnings.payouts(caller.id, query);
+  }
+
+  @Handles(earningsRoutes.setupLink)
+  setupLink(@Input() { caller }: Call<Routes['setupLink']>): Reply<Routes['setupLink']> {
+    return this.setup.newLink(caller.id);
+  }
+}

@@ -1,0 +1,151 @@
+import { z } from 'zod';
+import type {
+  Chargeback,
+  ProviderCard,
+  ProviderPayment,
+  ProviderTransfer,
+} from './payment-provider';
+import { fromProviderId } from './provider-id';
+
+const text = z.string().nullish();
+
+// A status that is not listed, such as "processing" or "review", counts as still waiting.
+const PAYMENT_STATES: Record<string, ProviderPayment['state']> = {
+  requires_payment_method: 'unconfirmed',
+  requires_confirmation: 'unconfirmed',
+  requires_customer_action: 'challenged',
+  requires_capture: 'held',
+  succeeded: 'captured',
+  partially_captured: 'captured',
+  failed: 'failed',
+  cancelled: 'ended',
+  cancelled_post_capture: 'ended',
+  expired: 'ended',
+};
+
+const CHARGEBACK_STATES: Record<string, Chargeback['state']> = {
+  dispute_won: 'won',
+  dispute_cancelled: 'won',
+  dispute_lost: 'lost',
+  dispute_accepted: 'lost',
+  dispute_expired: 'lost',
+};
+
+const TRANSFER_STATES: Record<string, ProviderTransfer['state']> = {
+  succeeded: 'done',
+  success: 'done',
+  failed: 'failed',
+  cancelled: 'failed',
+  expired: 'failed',
+  reversed: 'failed',
+  ineligible: 'failed',
+  not_permitted: 'failed',
+};
+
+// Each processor words its declines differently, and few of those words suit a card's owner.
+const DECLINE_REASONS: [RegExp, string][] = [
+  [/insufficient|not.enough/i, "There isn't enough money on this card."],
+  [/expired.card|card.(has.)?expired/i, 'This card has expired.'],
+  [/cv[cv]|security.code/i, "The card's security code was wrong."],
+  [/authenticat|3d.?s/i, "Your bank couldn't confirm that it was you."],
+];
+
+function declineReason(providerWords: string): string {
+  const known = DECLINE_REASONS.find(([pattern]) => pattern.test(providerWords));
+  return known?.[1] ?? 'Your bank declined this card.';
+}
+
+export const errorReply = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
+
+export const paymentReply = z
+  .object({
+    status: z.string(),
+    amount_received: z.int().nullish(),
+    error_code: text,
+    error_message: text,
+    payment_method_id: text,
+    next_action: z.object({ redirect_to_url: text }).nullish(),
+    refunds: z
+      .array(z.object({ refund_id: z.string(), amount: z.int(), status: z.string() }))
+      .nullish(),
+    disputes: z
+      .array(
+        z.object({
+          dispute_id: z.string(),
+          amount: z.coerce.number().int(),
+          dispute_status: z.string(),
+        })
+      )
+      .nullish(),
+  })
+  .transform((reply): ProviderPayment => ({
+    state: PAYMENT_STATES[reply.status] ?? 'waiting',
+    providerStatus: reply.status,
+    capturedAmount: reply.amount_received ?? 0,
+    refundedElsewhere: (reply.refunds ?? [])
+      .filter((refund) => refund.status === 'succeeded' && !fromProviderId(refund.refund_id))
+      .reduce((sum, refund) => sum + refund.amount, 0),
+    chargebacks: (reply.disputes ?? []).map((dispute) => ({
+      id: dispute.dispute_id,
+      amount: dispute.amount,
+      state: CHARGEBACK_STATES[dispute.dispute_status] ?? 'open',
+    })),
+    reason:
+      reply.status === 'failed'
+        ? declineReason(`${reply.error_code} ${reply.error_message}`)
+        : null,
+    challengeUrl: reply.next_action?.redirect_to_url ?? null,
+    methodId: reply.payment_method_id ?? null,
+  }));
+
+// Reading a capture as one of nothing would have the card charged a second time.
+export const holdReply = paymentReply.refine(
+  ({ state, capturedAmount }) => state !== 'captured' || capturedAmount > 0
+);
+
+export const transferReply = z
+  .object({ status: z.string(), error_message: text })
+  .transform((reply): ProviderTransfer => ({
+    state: TRANSFER_STATES[reply.status] ?? 'waiting',
+    detail: reply.error_message ?? `The provider reports "${reply.status}".`,
+  }));
+
+export const cardPageReply = z
+  .object({ payment_link: z.object({ link: z.url() }) })
+  .transform((reply) => reply.payment_link.link);
+
+export const methodReply = z
+  .object({ payment_method_id: z.string() })
+  .transform((reply) => reply.payment_method_id);
+
+export const cardsReply = z
+  .object({
+    customer_payment_methods: z.array(
+      z.object({
+        payment_method_id: z.string(),
+        card: z
+          .object({
+            card_network: text,
+            scheme: text,
+            last4_digits: text,
+            expiry_month: text,
+            expiry_year: text,
+          })
+          .nullish(),
+      })
+    ),
+  })
+  .transform((reply): ProviderCard[] =>
+    reply.customer_payment_methods.flatMap(({ payment_method_id: methodId, card }) =>
+      card
+        ? {
+            methodId,
+            brand: card.card_network ?? card.scheme ?? null,
+            last4: card.last4_digits ?? null,
+            expiryMonth: Number(card.expiry_month) || null,
+            // The year has two digits or four, as its owner typed it.
+            expiryYear: card.expiry_year ? 2000 + (Number(card.expiry_year) % 100) : null,
+          }
+        : []
+    )
+  );

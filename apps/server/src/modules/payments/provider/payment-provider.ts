@@ -1,0 +1,81 @@
+/** The provider gave no usable answer, so the request may or may not have taken effect. */
+export class OutcomeUnknown extends Error {}
+
+export interface Chargeback {
+  id: string;
+  amount: number;
+  state: 'open' | 'won' | 'lost';
+}
+
+export interface ProviderCard {
+  methodId: string;
+  brand: string | null;
+  last4: string | null;
+  expiryMonth: number | null;
+  expiryYear: number | null;
+}
+
+export interface ProviderPayment {
+  state: 'unconfirmed' | 'waiting' | 'challenged' | 'held' | 'captured' | 'failed' | 'ended';
+  /** The provider's own word for the state, for operators. */
+  providerStatus: string;
+  capturedAmount: number;
+  /** Refunds that were made at the provider and not by us. */
+  refundedElsewhere: number;
+  chargebacks: Chargeback[];
+  /** Why it failed, in words for the card's owner. */
+  reason: string | null;
+  challengeUrl: string | null;
+  methodId: string | null;
+}
+
+export interface ProviderTransfer {
+  state: 'waiting' | 'done' | 'failed';
+  /** The provider's own status or error, for operators. */
+  detail: string;
+}
+
+export interface HoldRequest {
+  id: string;
+  customerId: string;
+  amount: number;
+  reference: string;
+}
+
+export type BankAccount = { holder: string } & (
+  | { scheme: 'ach'; routingNumber: string; accountNumber: string }
+  | { scheme: 'bacs'; sortCode: string; accountNumber: string }
+  | { scheme: 'sepa'; bic: string; accountNumber: string }
+);
+
+/**
+ * Ids are ours and fixed, so every call is safe to repeat: a repeat answers with how things stand.
+ * Any call may throw `OutcomeUnknown`.
+ */
+export abstract class PaymentProvider {
+  abstract addCustomer(customerId: string): Promise<void>;
+  abstract eraseCustomer(customerId: string): Promise<void>;
+
+  /** Returns the address of the page where the card is entered. */
+  abstract startCardSetup(id: string, customerId: string): Promise<string>;
+  abstract findCardSetup(id: string): Promise<ProviderPayment | undefined>;
+  abstract listCards(customerId: string): Promise<ProviderCard[]>;
+  /** Returns the method's id, or nothing if the provider refuses the account. */
+  abstract saveBankAccount(customerId: string, account: BankAccount): Promise<string | undefined>;
+  abstract forgetMethod(methodId: string): Promise<void>;
+
+  abstract placeHold(hold: HoldRequest, methodId: string): Promise<ProviderPayment>;
+  /** Uses up a hold's id without touching a card, so that a delayed request can't place it. */
+  abstract forestallHold(hold: HoldRequest): Promise<ProviderPayment>;
+  abstract findHold(id: string): Promise<ProviderPayment | undefined>;
+  abstract captureHold(id: string, amount: number): Promise<ProviderPayment>;
+  abstract releaseHold(id: string): Promise<ProviderPayment>;
+
+  abstract refund(id: string, holdId: string, amount: number): Promise<ProviderTransfer>;
+  abstract payOut(
+    id: string,
+    payee: { customerId: string; methodId: string },
+    amount: number
+  ): Promise<ProviderTransfer>;
+  abstract findPayout(id: string): Promise<ProviderTransfer | undefined>;
+}

@@ -1,0 +1,55 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import { Controller, Req, type RawBodyRequest } from '@nestjs/common';
+import { paymentPageRoutes } from '@tendnest/shared';
+import type { FastifyRequest } from 'fastify';
+import sql, { raw } from 'sql-template-tag';
+import { z } from 'zod';
+import { Clock, Database, Deadlines, Handles, Refusal, Settings } from '#platform';
+import { fromProviderId, type ProviderIdKind } from './provider-id';
+
+const TABLES: Record<ProviderIdKind, string> = {
+  card: 'card_setups',
+  hold: 'holds',
+  rfnd: 'refunds',
+  pout: 'payouts',
+};
+
+const id = z.string().nullish();
+const notice = z.object({
+  content: z.object({ object: z.object({ refund_id: id, payout_id: id, payment_id: id }) }),
+});
+
+/** A webhook can be late, repeated or out of order, so all it does is bring a look-up forward. */
+@Controller()
+export class WebhookController {
+  constructor(
+    private readonly settings: Settings,
+    private readonly database: Database,
+    private readonly deadlines: Deadlines,
+    private readonly clock: Clock
+  ) {}
+
+  @Handles(paymentPageRoutes.webhook)
+  async receive(@Req() request: RawBodyRequest<FastifyRequest>): Promise<void> {
+    if (!this.isSigned(request)) {
+      throw new Refusal(400, 'bad_signature', 'The signature does not match the body.');
+    }
+    const named = notice.safeParse(request.body).data?.content.object;
+    const [subject] = [named?.refund_id, named?.payout_id, named?.payment_id].flatMap(
+      (providerId) => fromProviderId(providerId ?? '') ?? []
+    );
+    if (!subject) return;
+    await this.database.rows(sql`
+      UPDATE ${raw(TABLES[subject.kind])} SET check_at = ${this.clock.now()}, prompts = prompts + 1
+      WHERE id = ${subject.rowId}`);
+    this.deadlines.wake();
+  }
+
+  private isSigned({ headers, rawBody }: RawBodyRequest<FastifyRequest>): boolean {
+    const key = this.settings.values.PAYMENTS_WEBHOOK_KEY;
+    if (!key || !rawBody) return false;
+    const expected = createHmac('sha512', key).update(rawBody).digest();
+    const given = Buffer.from(String(headers['x-webhook-signature-512']), 'hex');
+    return given.length === expected.length && timingSafeEqual(given, expected);
+  }
+}

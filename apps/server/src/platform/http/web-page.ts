@@ -1,0 +1,92 @@
+import { hash } from 'node:crypto';
+import { palettes, type Palette } from '@tendnest/shared';
+import type { FastifyReply } from 'fastify';
+import html from 'html-template-tag';
+
+const variablesOf = (palette: Palette): string =>
+  Object.entries(palette)
+    .map(([name, colour]) => `--${name}: ${colour};`)
+    .join(' ');
+
+const STYLE = `
+  :root { color-scheme: light dark; ${variablesOf(palettes.light)} }
+  @media (prefers-color-scheme: dark) { :root { ${variablesOf(palettes.dark)} } }
+  * { box-sizing: border-box; }
+  body { max-width: 480px; margin: 0 auto; padding: 20px; background: var(--page); color: var(--text); font: 1rem/1.45 system-ui, sans-serif; overflow-wrap: anywhere; }
+  header { margin: 4px 0 16px; color: var(--action); font-size: 1.25rem; font-weight: 700; }
+  main { padding: 20px; border: 1px solid var(--outline); border-radius: 16px; background: var(--card); }
+  h1 { margin: 0; font-size: 1.5rem; line-height: 1.25; }
+  p { margin: 8px 0 0; color: var(--secondary); }
+  label { display: block; margin: 16px 0 6px; font-weight: 600; }
+  input, button, .button { display: block; width: 100%; min-height: 52px; padding: 14px; border-radius: 12px; font: inherit; }
+  input { border: 1px solid var(--fieldOutline); background: none; color: inherit; }
+  input[aria-invalid=true] { border-color: var(--error); }
+  input[aria-invalid=true] + small { color: var(--error); }
+  small { display: block; margin-top: 4px; color: var(--caption); }
+  button, .button { margin-top: 20px; border: 0; background: var(--action); color: var(--onAction); font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }
+  button:active, .button:active { opacity: 0.85; }
+  :focus-visible { outline: 2px solid var(--action); outline-offset: 2px; }
+  [role=alert] { margin-top: 16px; padding: 12px; border-radius: 12px; background: var(--errorTint); color: var(--error); }`;
+
+const STYLE_ELEMENT = `<style>${STYLE}</style>`;
+const POLICY = `default-src 'none'; style-src 'sha256-${hash('sha256', STYLE, 'base64')}'; img-src data:; form-action 'self'; frame-ancestors 'none'`;
+
+export const BACK_TO_APP = '<a class="button" href="tendnest://return">Back to Tendnest</a>';
+
+export interface WebPage {
+  title: string;
+  /** Markup from the `html` tag, which escapes each `${value}` and leaves each `$${markup}`. */
+  body: string;
+  status?: number;
+}
+
+/** Answers with one of the server's own small pages, which run no script. */
+export function sendPage(reply: FastifyReply, { title, body, status = 200 }: WebPage): void {
+  const page = html`<!doctype html>
+    <html lang="en">
+      <meta name="viewport" content="width=device-width, initial-scale=1" />
+      <link rel="icon" href="data:," />
+      <title>${title} · Tendnest</title>
+      $${STYLE_ELEMENT}
+      <header>Tendnest</header>
+      <main>
+        <h1>${title}</h1>
+        $${body}
+      </main>
+    </html>`;
+  reply
+    .status(status)
+    .header('content-security-policy', POLICY)
+    .type('text/html; charset=utf-8')
+    .send(page);
+}
+
+interface PageField {
+  name: string;
+  label: string;
+  hint?: string;
+  value?: string;
+  error?: string;
+  type?: 'text' | 'password';
+  autocomplete?: string;
+  numeric?: boolean;
+}
+
+export function formField(field: PageField): string {
+  const { name, label, hint = '', value = '', error, type = 'text', autocomplete = 'off' } = field;
+  return html`<label for="${name}">${label}</label>
+    <input
+      id="${name}"
+      name="${name}"
+      type="${type}"
+      value="${value}"
+      autocomplete="${autocomplete}"
+      inputmode="${field.numeric ? 'numeric' : 'text'}"
+      maxlength="200"
+      spellcheck="false"
+      required
+      aria-invalid="${String(error !== undefined)}"
+      aria-describedby="${name}-note"
+    />
+    <small id="${name}-note">${error ?? hint}</small>`;
+}

@@ -1,0 +1,149 @@
+import { HOUR_MS, MINUTE_MS } from '@tendnest/shared';
+import type { MovableClock } from '../clock';
+import type { Books, Method, Payment } from './books';
+import { known, ProtocolError } from './errors';
+import type { Mishap } from './mishaps';
+import type { TestCard } from './test-cards';
+import type { Vault } from './vault';
+import type { Webhooks } from './webhooks';
+import { paymentOnWire, type Requested } from './wire';
+
+const HOLD_LIFE_MS = 114 * HOUR_MS;
+const CARD_PAGE_LIFE_MS = 15 * MINUTE_MS;
+// As in Hyperswitch, this lets a partly captured payment be cancelled, which returns no money.
+const NOT_CANCELLABLE = ['failed', 'succeeded', 'cancelled', 'expired', 'processing'];
+
+const EVENT_TYPES: Record<string, string> = {
+  requires_capture: 'payment_authorized',
+  requires_customer_action: 'action_required',
+  partially_captured: 'payment_captured',
+};
+
+type Change = Partial<Payment>;
+
+const failed = (code: string, message: string): Change => ({
+  status: 'failed',
+  failure: { code, message },
+});
+const DECLINED = failed('card_declined', 'Do not honor');
+const CHALLENGED: Change = { status: 'requires_customer_action' };
+
+const CARD_ANSWERS: Partial<Record<TestCard, Change>> = {
+  declines: DECLINED,
+  insufficientFunds: failed('insufficient_funds', 'Insufficient funds'),
+  challenges: CHALLENGED,
+};
+
+/** Payments as Hyperswitch and a processor behind it treat them. */
+export class CardPayments {
+  constructor(
+    private readonly books: Books,
+    private readonly vault: Vault,
+    private readonly webhooks: Webhooks,
+    private readonly clock: MovableClock,
+    private readonly sandboxUrl: () => string
+  ) {}
+
+  create(request: Requested<'payment'>, mishap?: Mishap): Payment {
+    if (this.books.payments.get(request.payment_id)) throw new ProtocolError('duplicate');
+    const methodId = request.recurring_details?.data;
+    const card = methodId ? this.vault.method(methodId, request.customer_id).card : undefined;
+    const payment = this.books.payments.save({
+      id: request.payment_id,
+      amount: request.amount,
+      currency: request.currency,
+      customerId: request.customer_id,
+      reference: request.merchant_order_reference_id,
+      returnUrl: request.return_url,
+      methodId,
+      status: 'requires_payment_method',
+      lapsesAt: this.fromNow(request.payment_link ? CARD_PAGE_LIFE_MS : HOLD_LIFE_MS),
+      captured: 0,
+      refunds: [],
+      disputes: [],
+    });
+    if (!request.confirm || !card) return payment;
+    if (mishap === 'blocklist') {
+      this.change(payment, DECLINED);
+      throw new ProtocolError('blocked');
+    }
+    const answer = mishap === 'challenge' ? CHALLENGED : CARD_ANSWERS[card.kind];
+    return this.process(payment, answer ?? { status: 'requires_capture' }, mishap);
+  }
+
+  /** A bank drops an old hold without telling anybody. */
+  find(id: string): Payment {
+    const payment = known(this.books.payments.get(id));
+    const lapsed = payment.status === 'requires_capture' && this.hasLapsed(payment);
+    return lapsed ? this.books.payments.save(payment, { status: 'expired' }) : payment;
+  }
+
+  capture(id: string, amount: number, mishap?: Mishap): Payment {
+    const payment = this.find(id);
+    if (payment.status !== 'requires_capture') throw new ProtocolError('unexpectedState');
+    if (amount > payment.amount) throw new ProtocolError('captureTooLarge');
+    const fails = this.books.methods.get(payment.methodId ?? '')?.card?.kind === 'captureFails';
+    const status = amount < payment.amount ? 'partially_captured' : 'succeeded';
+    return this.process(payment, fails ? DECLINED : { status, captured: amount }, mishap);
+  }
+
+  cancel(id: string, mishap?: Mishap): Payment {
+    const payment = this.find(id);
+    if (NOT_CANCELLABLE.includes(payment.status)) throw new ProtocolError('notCancellable');
+    return this.process(payment, { status: 'cancelled' }, mishap);
+  }
+
+  awaitsCard(payment: Payment): boolean {
+    return (
+      payment.amount === 0 &&
+      payment.status === 'requires_payment_method' &&
+      !this.hasLapsed(payment)
+    );
+  }
+
+  saveCard(payment: Payment, card: NonNullable<Method['card']>): Payment {
+    if (card.kind === 'refused') return this.change(payment, DECLINED);
+    const method = this.vault.addMethod(payment.customerId, { card });
+    return this.change(payment, { status: 'succeeded', methodId: method.id });
+  }
+
+  answerChallenge(payment: Payment, approved: boolean): void {
+    const refusal = failed('authentication_failed', '3D Secure authentication failed');
+    this.change(payment, approved ? { status: 'requires_capture' } : refusal);
+  }
+
+  finishProcessing(): void {
+    for (const payment of this.books.payments.all()) {
+      if (payment.status === 'processing')
+        this.change(payment, payment.afterProcessing ?? DECLINED);
+    }
+  }
+
+  change(payment: Payment, change: Change): Payment {
+    const { status } = this.books.payments.save(payment, change);
+    this.webhooks.announce(
+      EVENT_TYPES[status] ?? `payment_${status}`,
+      'payment_details',
+      this.onWire(payment)
+    );
+    return payment;
+  }
+
+  onWire(payment: Payment): object {
+    return paymentOnWire(payment, this.sandboxUrl());
+  }
+
+  private process(payment: Payment, result: Change, mishap?: Mishap): Payment {
+    if (mishap === 'processing')
+      return this.change(payment, { status: 'processing', afterProcessing: result });
+    return this.change(payment, mishap === 'decline' ? DECLINED : result);
+  }
+
+  private hasLapsed({ lapsesAt }: Payment): boolean {
+    return lapsesAt <= this.fromNow(0);
+  }
+
+  private fromNow(milliseconds: number): number {
+    return this.clock.now().getTime() + milliseconds;
+  }
+}

@@ -1,0 +1,109 @@
+import { z } from 'zod';
+import type { BankTransfer, Method, Payment, Transfer } from './books';
+import { TEST_CARDS } from './test-cards';
+
+const id = z.string().regex(/^[\w-]{1,64}$/);
+const amount = z.int().min(0);
+
+// Hyperswitch rejects a payment or payout with a field that it doesn't know.
+export const requests = {
+  customer: z.object({ customer_id: id }),
+  bankAccount: z.object({
+    customer_id: id,
+    payment_method: z.literal('bank_transfer'),
+    bank_transfer_data: z.object({ bank_account_number: z.string().optional() }),
+  }),
+  payment: z.strictObject({
+    payment_id: id,
+    amount,
+    currency: z.string().length(3),
+    customer_id: id,
+    profile_id: z.string().optional(),
+    confirm: z.boolean().optional(),
+    off_session: z.boolean().optional(),
+    capture_method: z.literal('manual').optional(),
+    recurring_details: z
+      .strictObject({ type: z.literal('payment_method_id'), data: id })
+      .optional(),
+    merchant_order_reference_id: z.string().optional(),
+    payment_link: z.boolean().optional(),
+    setup_future_usage: z.literal('off_session').optional(),
+    authentication_type: z.enum(['three_ds', 'no_three_ds']).optional(),
+    return_url: z.url().optional(),
+  }),
+  capture: z.object({ amount_to_capture: amount }),
+  refund: z.strictObject({ refund_id: id, payment_id: id, amount: amount.min(1) }),
+  payout: z.strictObject({
+    payout_id: id,
+    amount: amount.min(1),
+    currency: z.string().length(3),
+    customer_id: id,
+    profile_id: z.string().optional(),
+    payout_type: z.literal('bank'),
+    payout_method_id: id,
+    confirm: z.literal(true),
+    auto_fulfill: z.literal(true),
+  }),
+};
+export type Requested<Name extends keyof typeof requests> = z.output<(typeof requests)[Name]>;
+
+function progressOf({ amount, status, failure }: Transfer): object {
+  return {
+    amount,
+    status,
+    error_code: failure?.code ?? null,
+    error_message: failure?.message ?? null,
+  };
+}
+
+export function refundOnWire(refund: Transfer, { id, currency }: Payment): object {
+  return { refund_id: refund.id, payment_id: id, currency, ...progressOf(refund) };
+}
+
+export function disputeOnWire(dispute: Transfer, { id }: Payment): object {
+  return {
+    dispute_id: dispute.id,
+    payment_id: id,
+    amount: String(dispute.amount),
+    dispute_stage: 'dispute',
+    dispute_status: dispute.status,
+  };
+}
+
+export function paymentOnWire(payment: Payment, sandboxUrl: string): object {
+  const { id, status, refunds, disputes } = payment;
+  const challenge = { type: 'redirect_to_url', redirect_to_url: `${sandboxUrl}/challenge/${id}` };
+  return {
+    payment_id: id,
+    ...progressOf(payment),
+    currency: payment.currency,
+    customer_id: payment.customerId,
+    amount_capturable: status === 'requires_capture' ? payment.amount : 0,
+    amount_received: payment.captured || null,
+    capture_before: null,
+    payment_method_id: payment.methodId ?? null,
+    payment_link:
+      payment.amount === 0 ? { link: `${sandboxUrl}/card/${id}`, payment_link_id: id } : null,
+    next_action: status === 'requires_customer_action' ? challenge : null,
+    refunds: refunds.length > 0 ? refunds.map((refund) => refundOnWire(refund, payment)) : null,
+    disputes:
+      disputes.length > 0 ? disputes.map((dispute) => disputeOnWire(dispute, payment)) : null,
+  };
+}
+
+export function payoutOnWire(payout: BankTransfer): object {
+  return { payout_id: payout.id, currency: payout.currency, ...progressOf(payout) };
+}
+
+export function methodOnWire({ id, card }: Method): object {
+  return {
+    payment_method_id: id,
+    payment_method: card ? 'card' : 'bank_transfer',
+    card: card && {
+      card_network: TEST_CARDS[card.kind].brand,
+      last4_digits: TEST_CARDS[card.kind].number.slice(-4),
+      expiry_month: card.month,
+      expiry_year: card.year,
+    },
+  };
+}
