@@ -35,6 +35,20 @@ export const accounts = sqlMigration(
   CREATE INDEX ON logins (user_id);
   CREATE INDEX ON logins (refresh_expires_at);
 
+  CREATE TABLE one_time_codes (
+    key text PRIMARY KEY,
+    code_hash text NOT NULL,
+    tries int NOT NULL DEFAULT 0,
+    expires_at timestamptz NOT NULL
+  );
+
+  CREATE TABLE email_confirmations (
+    user_id uuid PRIMARY KEY REFERENCES users,
+    email text NOT NULL,
+    token_digest text NOT NULL UNIQUE,
+    expires_at timestamptz NOT NULL
+  );
+
   CREATE TABLE blocks (
     blocker_id uuid NOT NULL REFERENCES users,
     blocked_id uuid NOT NULL REFERENCES users,

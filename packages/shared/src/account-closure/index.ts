@@ -1,1 +1,29 @@
-export {};
+import { z } from 'zod';
+import { agreedCostField, currentPasswordField } from '../accounts';
+import { moneyField } from '../basics';
+import { memberCancellationSchema } from '../bookings';
+import { ANY_MEMBER, defineRoute } from '../contract';
+
+const closurePreviewSchema = memberCancellationSchema.extend({
+  owedToMember: moneyField,
+  owedByMember: moneyField,
+  needsPayoutAccount: z.boolean(),
+});
+export type ClosurePreview = z.output<typeof closurePreviewSchema>;
+
+export const closureRoutes = {
+  preview: defineRoute({
+    method: 'GET',
+    path: '/me/deletion',
+    summary: 'What deleting the account would cancel and cost, and what money is still open',
+    access: ANY_MEMBER,
+    response: closurePreviewSchema,
+  }),
+  deleteAccount: defineRoute({
+    method: 'POST',
+    path: '/me/deletion',
+    summary: 'Delete the account for good',
+    access: ANY_MEMBER,
+    body: z.object({ currentPassword: currentPasswordField, agreedCost: agreedCostField }),
+  }),
+};

@@ -29,3 +29,21 @@ export const displayNameField = textField(60, 'Enter your name').overwrite((name
 
 export const memberSideField = z.enum(['client', 'caregiver'], 'Choose how you will use Tendnest');
 export type MemberSide = z.output<typeof memberSideField>;
+
+/** Asked again before a sensitive change. Empty for someone who signs in by phone alone. */
+export const currentPasswordField = z
+  .string()
+  .max(LONGEST_PASSWORD, "That password isn't right")
+  .default('');
+
+/** As typed. The server, which knows the deployment's country, works out the number. */
+export const phoneField = textField(40, 'Enter your mobile number');
+
+export const CODE_DIGITS = 6;
+export const CODE_MINUTES = 10;
+const ENTER_THE_CODE = `Enter the ${CODE_DIGITS}-digit code`;
+
+export const oneTimeCodeField = z
+  .string(ENTER_THE_CODE)
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), ENTER_THE_CODE);

@@ -1,3 +1,5 @@
+export * from './blocks';
+export * from './email-confirmation';
 export * from './fields';
 export * from './me';
 export * from './sign-in';

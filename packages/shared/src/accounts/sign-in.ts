@@ -1,9 +1,19 @@
 import { z } from 'zod';
 import { ANY_MEMBER, defineRoute } from '../contract';
-import { displayNameField, emailField, newPasswordField, passwordField } from './fields';
+import {
+  displayNameField,
+  emailField,
+  newPasswordField,
+  oneTimeCodeField,
+  passwordField,
+  phoneField,
+} from './fields';
 
 const tokenPairSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type TokenPair = z.output<typeof tokenPairSchema>;
+
+/** The refusal's code when a proven number has no account. Send the same code with a name. */
+export const NAME_NEEDED = 'name_needed';
 
 export const authRoutes = {
   signUp: defineRoute({
@@ -24,6 +34,41 @@ export const authRoutes = {
     summary: 'Sign in with an email and password',
     access: 'public',
     body: z.object({ email: emailField, password: passwordField }),
+    response: tokenPairSchema,
+  }),
+  sendPhoneCode: defineRoute({
+    method: 'POST',
+    path: '/auth/phone/code',
+    summary: 'Text a sign-in code, and say how the number was read',
+    access: 'public',
+    body: z.object({ phone: phoneField }),
+    response: z.object({ phone: z.string() }),
+  }),
+  signInByPhone: defineRoute({
+    method: 'POST',
+    path: '/auth/phone/sign-in',
+    summary: 'Sign in with a texted code. A new number also needs a name, and gets an account',
+    access: 'public',
+    body: z.object({
+      phone: phoneField,
+      code: oneTimeCodeField,
+      displayName: displayNameField.optional(),
+    }),
+    response: tokenPairSchema,
+  }),
+  sendResetCode: defineRoute({
+    method: 'POST',
+    path: '/auth/password-reset/code',
+    summary: 'Mail a reset code. The answer is the same whether or not the account exists',
+    access: 'public',
+    body: z.object({ email: emailField }),
+  }),
+  resetPassword: defineRoute({
+    method: 'POST',
+    path: '/auth/password-reset',
+    summary: 'Set a new password with a mailed code, sign in, and sign out everywhere else',
+    access: 'public',
+    body: z.object({ email: emailField, code: oneTimeCodeField, password: newPasswordField }),
     response: tokenPairSchema,
   }),
   refresh: defineRoute({

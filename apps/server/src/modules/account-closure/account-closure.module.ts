@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
+import { AccountsModule } from '#modules/accounts';
+import { Partings } from './partings';
+import { PartingsController } from './partings.controller';
 
-@Module({})
+@Module({ imports: [AccountsModule], controllers: [PartingsController], providers: [Partings] })
 export class AccountClosureModule {}

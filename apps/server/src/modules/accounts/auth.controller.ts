@@ -4,6 +4,8 @@ import { PasswordGate } from '#modules/operators';
 import { Handles, Input, type Call, type Reply } from '#platform';
 import { Logins } from './logins';
 import { PasswordSignIn } from './password-sign-in';
+import { Passwords } from './passwords';
+import { PhoneSignIn } from './phone-sign-in';
 
 type Routes = typeof authRoutes;
 
@@ -11,7 +13,9 @@ type Routes = typeof authRoutes;
 export class AuthController {
   constructor(
     private readonly gate: PasswordGate,
-    private readonly passwords: PasswordSignIn,
+    private readonly byPassword: PasswordSignIn,
+    private readonly byPhone: PhoneSignIn,
+    private readonly passwords: Passwords,
     private readonly logins: Logins
   ) {}
 
@@ -21,7 +25,7 @@ export class AuthController {
     @Ip() ip: string
   ): Reply<Routes['signUp']> {
     await this.gate.admitNetwork(ip);
-    return this.passwords.signUp(body.displayName, body.email, body.password);
+    return this.byPassword.signUp(body.displayName, body.email, body.password);
   }
 
   @Handles(authRoutes.signIn)
@@ -30,7 +34,37 @@ export class AuthController {
     @Ip() ip: string
   ): Reply<Routes['signIn']> {
     await this.gate.admitNetwork(ip);
-    return this.passwords.signIn(body.email, body.password);
+    return this.byPassword.signIn(body.email, body.password);
+  }
+
+  @Handles(authRoutes.sendPhoneCode)
+  sendPhoneCode(
+    @Input() { body }: Call<Routes['sendPhoneCode']>,
+    @Ip() ip: string
+  ): Reply<Routes['sendPhoneCode']> {
+    return this.byPhone.sendSignInCode(body.phone, ip);
+  }
+
+  @Handles(authRoutes.signInByPhone)
+  signInByPhone(@Input() { body }: Call<Routes['signInByPhone']>): Reply<Routes['signInByPhone']> {
+    return this.byPhone.signIn(body.phone, body.code, body.displayName);
+  }
+
+  @Handles(authRoutes.sendResetCode)
+  sendResetCode(
+    @Input() { body }: Call<Routes['sendResetCode']>,
+    @Ip() ip: string
+  ): Reply<Routes['sendResetCode']> {
+    return this.passwords.sendResetCode(body.email, ip);
+  }
+
+  @Handles(authRoutes.resetPassword)
+  async resetPassword(
+    @Input() { body }: Call<Routes['resetPassword']>,
+    @Ip() ip: string
+  ): Reply<Routes['resetPassword']> {
+    await this.gate.admitNetwork(ip);
+    return this.passwords.reset(body.email, body.code, body.password);
   }
 
   @Handles(authRoutes.refresh)

@@ -1,6 +1,20 @@
 import { Injectable } from '@nestjs/common';
-import sql, { type Sql } from 'sql-template-tag';
-import type { Queryable, Tx } from '#platform';
+import { idField, type MemberSide, type Page, type PageQuery, type Person } from '@tendnest/shared';
+import sql, { empty, type Sql } from 'sql-template-tag';
+import {
+  Cursor,
+  Database,
+  DomainEvents,
+  Refusal,
+  type Caller,
+  type Queryable,
+  type Tx,
+} from '#platform';
+import { personBlocked } from './events';
+import { personJson } from './people';
+
+const OTHER_SIDE = { client: 'caregiver', caregiver: 'client' } as const;
+const byId = new Cursor(idField);
 
 /** A SQL condition: neither has blocked the other. Each side is an id or a column. */
 export function notBlocked(one: string | Sql, other: string | Sql): Sql {
@@ -11,6 +25,11 @@ export function notBlocked(one: string | Sql, other: string | Sql): Sql {
 
 @Injectable()
 export class Blocks {
+  constructor(
+    private readonly database: Database,
+    private readonly events: DomainEvents
+  ) {}
+
   /** Whether either has blocked the other. */
   async between(source: Queryable, oneId: string, otherId: string): Promise<boolean> {
     const { blocked } = await source.one<{ blocked: boolean }>(
@@ -30,5 +49,45 @@ export class Blocks {
       { prepared: true }
     );
     return active.length === 2 && !(await this.between(tx, oneId, otherId));
+  }
+
+  /** Only people on the other side can be blocked: those on the same side never meet. */
+  async read(
+    source: Queryable,
+    blocker: Caller<MemberSide>,
+    personId: string
+  ): Promise<{ person: Person; blocked: boolean }> {
+    const found = await source.row<{ person: Person; blocked: boolean }>(sql`
+      SELECT ${personJson('users')} AS person,
+        EXISTS (SELECT FROM blocks WHERE blocker_id = ${blocker.id} AND blocked_id = users.id) AS blocked
+      FROM users WHERE id = ${personId} AND role = ${OTHER_SIDE[blocker.role]}`);
+    if (!found) throw Refusal.notFound('person');
+    return found;
+  }
+
+  /** The caller holds the blocker's `lockUser`, which is what `canDeal` waits for. */
+  async add(tx: Tx, blocker: Caller<MemberSide>, personId: string): Promise<void> {
+    if ((await this.read(tx, blocker, personId)).blocked) return;
+    await tx.rows(sql`
+      INSERT INTO blocks (blocker_id, blocked_id, created_at)
+      VALUES (${blocker.id}, ${personId}, ${tx.now})`);
+    const [clientId, caregiverId] =
+      blocker.role === 'client' ? [blocker.id, personId] : [personId, blocker.id];
+    await this.events.emit(tx, personBlocked, { blockerId: blocker.id, clientId, caregiverId });
+  }
+
+  async lift(blockerId: string, personId: string): Promise<void> {
+    await this.database.rows(sql`
+      DELETE FROM blocks WHERE blocker_id = ${blockerId} AND blocked_id = ${personId}`);
+  }
+
+  async page(blockerId: string, { cursor, limit }: PageQuery): Promise<Page<Person>> {
+    const after = byId.read(cursor);
+    const people = await this.database.rows<Person>(sql`
+      SELECT id, display_name, photo_url FROM blocks JOIN users ON users.id = blocked_id
+      WHERE blocker_id = ${blockerId} AND deleted_at IS NULL
+        ${after ? sql`AND blocked_id > ${after}` : empty}
+      ORDER BY blocked_id LIMIT ${limit + 1}`);
+    return byId.page(people, limit, ({ id }) => id);
   }
 }

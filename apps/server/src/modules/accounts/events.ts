@@ -6,6 +6,7 @@ interface Member {
   role: MemberRole;
 }
 
+export const roleChosen = new DomainEvent<Member>();
 export const nameChanged = new DomainEvent<Member>();
 export const memberSuspended = new DomainEvent<Member>();
 export const memberRestored = new DomainEvent<Member>();

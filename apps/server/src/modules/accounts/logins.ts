@@ -17,6 +17,7 @@ import {
   type Tx,
 } from '#platform';
 import { Login } from './login.entity';
+import type { User } from './user.entity';
 
 const ACCESS_PREFIX = 'tna';
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
@@ -61,7 +62,14 @@ export class Logins implements OnModuleInit {
     );
   }
 
-  async start(tx: Tx, userId: string): Promise<TokenPair> {
+  async start(tx: Tx, { id: userId, active }: Pick<User, 'id' | 'active'>): Promise<TokenPair> {
+    if (!active) {
+      throw new Refusal(
+        403,
+        'suspended',
+        'This account is suspended. Contact support if you think that is a mistake.'
+      );
+    }
     const chain = newSecretToken('tnr');
     const salt = newSalt();
     const pair = pairAfter(chain, salt);

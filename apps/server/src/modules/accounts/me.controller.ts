@@ -1,13 +1,21 @@
-import { Controller } from '@nestjs/common';
+import { Controller, Ip } from '@nestjs/common';
 import { meRoutes } from '@tendnest/shared';
-import { Handles, Input, type Call, type Reply } from '#platform';
+import { Handles, Input, Refusal, type Call, type Reply } from '#platform';
+import { EmailConfirmations } from './email-confirmations';
 import { OwnAccount } from './own-account';
+import { Passwords } from './passwords';
+import { PhoneSignIn } from './phone-sign-in';
 
 type Routes = typeof meRoutes;
 
 @Controller()
 export class MeController {
-  constructor(private readonly account: OwnAccount) {}
+  constructor(
+    private readonly account: OwnAccount,
+    private readonly passwords: Passwords,
+    private readonly phones: PhoneSignIn,
+    private readonly confirmations: EmailConfirmations
+  ) {}
 
   @Handles(meRoutes.read)
   read(@Input() { caller }: Call<Routes['read']>): Reply<Routes['read']> {
@@ -15,7 +23,61 @@ export class MeController {
   }
 
   @Handles(meRoutes.chooseRole)
-  chooseRole(@Input() { caller, body }: Call<Routes['chooseRole']>): Reply<Routes['chooseRole']> {
-    return this.account.chooseRole(caller.id, body.role);
+  async chooseRole(
+    @Input() { caller, body }: Call<Routes['chooseRole']>
+  ): Reply<Routes['chooseRole']> {
+    await this.account.chooseRole(caller.id, body.role);
+    return this.account.read(caller.id);
+  }
+
+  @Handles(meRoutes.change)
+  async change(@Input() { caller, body }: Call<Routes['change']>): Reply<Routes['change']> {
+    await this.account.change(caller.id, body);
+    return this.account.read(caller.id);
+  }
+
+  @Handles(meRoutes.changePassword)
+  async changePassword(
+    @Input() { caller, body }: Call<Routes['changePassword']>
+  ): Reply<Routes['changePassword']> {
+    await this.passwords.change(caller, body.currentPassword, body.password);
+    return this.account.read(caller.id);
+  }
+
+  @Handles(meRoutes.changeEmail)
+  async changeEmail(
+    @Input() { caller, body }: Call<Routes['changeEmail']>
+  ): Reply<Routes['changeEmail']> {
+    await this.passwords.demand(caller.id, body.currentPassword);
+    await this.confirmations.request(caller.id, body.email);
+    return this.account.read(caller.id);
+  }
+
+  @Handles(meRoutes.resendConfirmation)
+  async resendConfirmation(
+    @Input() { caller }: Call<Routes['resendConfirmation']>
+  ): Reply<Routes['resendConfirmation']> {
+    const { pendingEmail, email, emailConfirmed } = await this.account.read(caller.id);
+    const unconfirmed = pendingEmail ?? (emailConfirmed ? null : email);
+    if (!unconfirmed)
+      throw Refusal.conflict('nothing_to_confirm', 'No email is waiting to be confirmed.');
+    await this.confirmations.request(caller.id, unconfirmed);
+  }
+
+  @Handles(meRoutes.sendPhoneCode)
+  async sendPhoneCode(
+    @Input() { caller, body }: Call<Routes['sendPhoneCode']>,
+    @Ip() ip: string
+  ): Reply<Routes['sendPhoneCode']> {
+    await this.passwords.demand(caller.id, body.currentPassword);
+    return this.phones.sendAttachCode(caller.id, body.phone, ip);
+  }
+
+  @Handles(meRoutes.changePhone)
+  async changePhone(
+    @Input() { caller, body }: Call<Routes['changePhone']>
+  ): Reply<Routes['changePhone']> {
+    await this.phones.attach(caller.id, body.phone, body.code);
+    return this.account.read(caller.id);
   }
 }

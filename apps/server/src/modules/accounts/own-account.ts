@@ -1,31 +1,56 @@
 import { Injectable } from '@nestjs/common';
-import type { Me, MemberSide } from '@tendnest/shared';
+import type { Me, meRoutes, MemberSide, RouteInput } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { Database, Refusal } from '#platform';
-import { User } from './user.entity';
+import { Clock, Database, DomainEvents, Refusal } from '#platform';
+import { nameChanged, roleChosen } from './events';
+import { spacedPhoneNumber } from './phone-number';
+import { lockUser, User } from './user.entity';
 
 /** What members read and change about themselves. */
 @Injectable()
 export class OwnAccount {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly events: DomainEvents,
+    private readonly clock: Clock
+  ) {}
 
-  read(userId: string): Promise<Me> {
-    return this.database.one(
+  async read(userId: string): Promise<Me> {
+    const me = await this.database.one<Me>(
       sql`
-        SELECT id, display_name, photo_url, role, setup_finished, email, email_confirmed, phone,
-          password_hash IS NOT NULL AS has_password, alerts_by_sms, alerts_by_mail
-        FROM users WHERE id = ${userId}`,
+        SELECT id, display_name, photo_url, role, setup_finished, users.email, email_confirmed,
+          link.email AS pending_email, phone, password_hash IS NOT NULL AS has_password,
+          alerts_by_sms, alerts_by_mail
+        FROM users
+        LEFT JOIN email_confirmations link ON link.user_id = users.id
+          AND link.email IS DISTINCT FROM users.email AND link.expires_at > ${this.clock.now()}
+        WHERE id = ${userId}`,
       { prepared: true }
     );
+    return { ...me, phone: me.phone && spacedPhoneNumber(me.phone) };
   }
 
-  async chooseRole(userId: string, role: MemberSide): Promise<Me> {
-    await this.database.manager.update(User, { id: userId, role: 'newcomer' }, { role });
-    const me = await this.read(userId);
-    if (me.role === role) return me;
-    throw Refusal.conflict(
-      'role_chosen',
-      'This account already has a role. To both find and give care, create a second account.'
-    );
+  chooseRole(userId: string, role: MemberSide): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const user = await lockUser(tx, userId);
+      if (user.role === role) return;
+      if (user.role !== 'newcomer') {
+        throw Refusal.conflict(
+          'role_chosen',
+          'This account already has a role. To both find and give care, create a second account.'
+        );
+      }
+      await tx.manager.update(User, userId, { role });
+      await this.events.emit(tx, roleChosen, { userId, role });
+    });
+  }
+
+  change(userId: string, changes: RouteInput<typeof meRoutes.change>['body']): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const { role, displayName: before } = await lockUser(tx, userId);
+      const { displayName = before } = changes;
+      await tx.manager.update(User, userId, { ...changes, displayName });
+      if (displayName !== before) await this.events.emit(tx, nameChanged, { userId, role });
+    });
   }
 }

@@ -1,16 +1,18 @@
 import { Injectable } from '@nestjs/common';
 import type { TokenPair } from '@tendnest/shared';
-import { hashPassword, PasswordGate } from '#modules/operators';
+import { hashPassword, PasswordGate, wrongCredentials } from '#modules/operators';
 import { Database, newId, Refusal, violates } from '#platform';
+import { EmailConfirmations } from './email-confirmations';
 import { Logins } from './logins';
-import { User } from './user.entity';
+import { lockUser, User } from './user.entity';
 
 @Injectable()
 export class PasswordSignIn {
   constructor(
     private readonly database: Database,
     private readonly gate: PasswordGate,
-    private readonly logins: Logins
+    private readonly logins: Logins,
+    private readonly confirmations: EmailConfirmations
   ) {}
 
   async signUp(displayName: string, email: string, password: string): Promise<TokenPair> {
@@ -19,7 +21,8 @@ export class PasswordSignIn {
       return await this.database.transaction(async (tx) => {
         const id = newId();
         await tx.manager.insert(User, { id, displayName, email, passwordHash, createdAt: tx.now });
-        return this.logins.start(tx, id);
+        await this.confirmations.start(tx, id, email);
+        return this.logins.start(tx, { id, active: true });
       });
     } catch (error) {
       if (!violates(error, 'users_email')) throw error;
@@ -30,8 +33,12 @@ export class PasswordSignIn {
 
   async signIn(email: string, password: string): Promise<TokenPair> {
     const found = await this.database.manager.findOneBy(User, { email });
-    const user = await this.gate.admit(email, password, found);
-    if (!user.active) throw new Refusal(403, 'suspended', 'This account is suspended.');
-    return this.database.transaction((tx) => this.logins.start(tx, user.id));
+    const checked = await this.gate.admit(email, password, found);
+    return this.database.transaction(async (tx) => {
+      const user = await lockUser(tx, checked.id);
+      // A password that was replaced while it was being checked must not get in.
+      if (user.passwordHash !== checked.passwordHash) throw wrongCredentials();
+      return this.logins.start(tx, user);
+    });
   }
 }

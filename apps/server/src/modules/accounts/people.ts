@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { MemberRole, Person } from '@tendnest/shared';
 import sql, { raw, type Sql } from 'sql-template-tag';
+import { IsNull } from 'typeorm';
 import { Outbox, Refusal, type Queryable, type Tx } from '#platform';
 import { User } from './user.entity';
 
@@ -33,7 +34,7 @@ export class People {
   }
 
   async setPhoto(tx: Tx, userId: string, photoUrl: string | null): Promise<void> {
-    await tx.manager.update(User, userId, { photoUrl });
+    await tx.manager.update(User, { id: userId, deletedAt: IsNull() }, { photoUrl });
   }
 
   async finishSetup(tx: Tx, userId: string): Promise<void> {

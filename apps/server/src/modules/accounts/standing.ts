@@ -1,9 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { IsNull } from 'typeorm';
-import { DomainEvents, Outbox, Refusal, type Tx } from '#platform';
+import { DomainEvents, Outbox, type Tx } from '#platform';
 import { accountClosing, accountErased, memberRestored, memberSuspended } from './events';
 import { Logins } from './logins';
-import { User } from './user.entity';
+import { lockUser, User } from './user.entity';
 
 /** Suspends, restores and closes accounts. */
 @Injectable()
@@ -16,7 +15,7 @@ export class Standing {
 
   /** Resolves to whether anything changed. */
   async suspend(tx: Tx, userId: string): Promise<boolean> {
-    const { role, suspendedAt } = await this.lock(tx, userId);
+    const { role, suspendedAt } = await lockUser(tx, userId);
     if (suspendedAt) return false;
     await tx.manager.update(User, userId, { suspendedAt: tx.now });
     await this.logins.endAll(tx, userId);
@@ -26,7 +25,7 @@ export class Standing {
 
   /** Resolves to whether anything changed. */
   async restore(tx: Tx, userId: string): Promise<boolean> {
-    const { role, suspendedAt } = await this.lock(tx, userId);
+    const { role, suspendedAt } = await lockUser(tx, userId);
     if (!suspendedAt) return false;
     await tx.manager.update(User, userId, { suspendedAt: null });
     await this.events.emit(tx, memberRestored, { userId, role });
@@ -35,7 +34,7 @@ export class Standing {
 
   /** The name goes first, so that nothing written on the way out can repeat it. */
   async close(tx: Tx, userId: string): Promise<void> {
-    const { role, email, phone } = await this.lock(tx, userId);
+    const { role, email, phone } = await lockUser(tx, userId);
     await tx.manager.update(User, userId, {
       displayName: 'Former member',
       photoUrl: null,
@@ -53,14 +52,5 @@ export class Standing {
     );
     await this.events.emit(tx, accountClosing, { userId, role });
     await this.events.emit(tx, accountErased, { userId, role });
-  }
-
-  private async lock(tx: Tx, id: string): Promise<User> {
-    const user = await tx.manager.findOne(User, {
-      where: { id, deletedAt: IsNull() },
-      lock: { mode: 'for_no_key_update' },
-    });
-    if (!user) throw Refusal.notFound('person');
-    return user;
   }
 }

@@ -1,5 +1,6 @@
 import type { MemberRole } from '@tendnest/shared';
-import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { Column, Entity, IsNull, PrimaryColumn } from 'typeorm';
+import { Refusal, type Tx } from '#platform';
 
 @Entity('users')
 export class User {
@@ -20,4 +21,14 @@ export class User {
   @Column('timestamptz', { nullable: true }) deletedAt!: Date | null;
   /** Neither suspended nor deleted. The database computes it. */
   @Column({ type: 'boolean', insert: false, update: false }) active!: boolean;
+}
+
+/** Every change starts here, so none can land on an account that is being deleted. */
+export async function lockUser(tx: Tx, id: string): Promise<User> {
+  const user = await tx.manager.findOne(User, {
+    where: { id, deletedAt: IsNull() },
+    lock: { mode: 'for_no_key_update' },
+  });
+  if (!user) throw Refusal.notFound('person');
+  return user;
 }

@@ -15,6 +15,10 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize('NFKC'));
 }
 
+export function wrongCredentials(): Refusal {
+  return new Refusal(401, 'wrong_credentials', 'Wrong email or password');
+}
+
 /** Checks passwords and limits guessing, alike for operators and members. */
 @Injectable()
 export class PasswordGate {
@@ -58,7 +62,7 @@ export class PasswordGate {
     holder: Holder | null
   ): Promise<Holder> {
     if ((await this.matches(account, password, holder?.passwordHash)) && holder) return holder;
-    throw new Refusal(401, 'wrong_credentials', 'Wrong email or password');
+    throw wrongCredentials();
   }
 
   forgive(account: string): Promise<void> {

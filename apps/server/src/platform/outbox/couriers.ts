@@ -1,23 +1,13 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { SECOND_MS } from '@tendnest/shared';
 import { createTransport } from 'nodemailer';
 import { Settings } from '../config/settings';
 import type { OutgoingMessage } from './outgoing-message.entity';
 
+export const SENDS_AT_ONCE = 8;
 const TIMEOUT_MS = 10 * SECOND_MS;
 
 type Courier = (message: OutgoingMessage) => Promise<unknown>;
-
-function smtpCourier(url: string, from: string | undefined): Courier {
-  const transport = createTransport({
-    url,
-    connectionTimeout: TIMEOUT_MS,
-    greetingTimeout: TIMEOUT_MS,
-    socketTimeout: TIMEOUT_MS,
-  });
-  return ({ recipient, subject, text }) =>
-    transport.sendMail({ from, to: recipient, subject: subject ?? undefined, text });
-}
 
 function smsCourier(url: string, token: string | undefined): Courier {
   return async ({ id, recipient, text }) => {
@@ -43,12 +33,30 @@ function smsCourier(url: string, token: string | undefined): Courier {
 
 /** The way to send on each channel that the settings name. */
 @Injectable()
-export class Couriers {
+export class Couriers implements OnApplicationShutdown {
   readonly mail?: Courier;
   readonly sms?: Courier;
+  private readonly smtp?: { close(): void };
 
   constructor({ values }: Settings) {
-    if (values.SMTP_URL) this.mail = smtpCourier(values.SMTP_URL, values.MAIL_FROM);
     if (values.SMS_URL) this.sms = smsCourier(values.SMS_URL, values.SMS_TOKEN);
+    if (!values.SMTP_URL) return;
+    const smtp = createTransport({
+      url: values.SMTP_URL,
+      pool: true,
+      maxConnections: SENDS_AT_ONCE,
+      // The outbox does the retrying.
+      maxRequeues: 0,
+      connectionTimeout: TIMEOUT_MS,
+      greetingTimeout: TIMEOUT_MS,
+      socketTimeout: TIMEOUT_MS,
+    });
+    this.smtp = smtp;
+    this.mail = ({ recipient, subject, text }) =>
+      smtp.sendMail({ from: values.MAIL_FROM, to: recipient, subject: subject ?? undefined, text });
+  }
+
+  onApplicationShutdown(): void {
+    this.smtp?.close();
   }
 }

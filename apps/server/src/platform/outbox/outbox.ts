@@ -6,7 +6,7 @@ import { Database, type Tx } from '../database/database';
 import { newId } from '../database/ids';
 import { Log } from '../log';
 import { Deadlines } from '../timers/deadlines';
-import { Couriers } from './couriers';
+import { Couriers, SENDS_AT_ONCE } from './couriers';
 import { OutgoingMessage, type Channel } from './outgoing-message.entity';
 
 const FIRST_PAUSE_MS = 5 * SECOND_MS;
@@ -39,7 +39,7 @@ export class Outbox implements OnModuleInit {
       name: 'send mail and SMS',
       entity: OutgoingMessage,
       column: 'sendAt',
-      concurrency: 8,
+      concurrency: SENDS_AT_ONCE,
       leaseMs: 2 * MINUTE_MS,
       handle: (message) => this.deliver(message),
     });

@@ -1,0 +1,30 @@
+import { Controller } from '@nestjs/common';
+import { blockRoutes, closureRoutes } from '@tendnest/shared';
+import { Passwords } from '#modules/accounts';
+import { Handles, Input, type Call, type Reply } from '#platform';
+import { Partings } from './partings';
+
+type Routes = typeof closureRoutes;
+
+@Controller()
+export class PartingsController {
+  constructor(
+    private readonly partings: Partings,
+    private readonly passwords: Passwords
+  ) {}
+
+  @Handles(closureRoutes.deleteAccount)
+  async deleteAccount(
+    @Input() { caller, body }: Call<Routes['deleteAccount']>
+  ): Reply<Routes['deleteAccount']> {
+    await this.passwords.demand(caller.id, body.currentPassword);
+    await this.partings.deleteAccount(caller.id);
+  }
+
+  @Handles(blockRoutes.block)
+  block(
+    @Input() { caller, params }: Call<typeof blockRoutes.block>
+  ): Reply<typeof blockRoutes.block> {
+    return this.partings.block(caller, params.id);
+  }
+}

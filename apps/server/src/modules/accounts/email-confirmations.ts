@@ -1,0 +1,135 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import {
+  accountChanged,
+  DAY_MS,
+  emailConfirmationRoutes,
+  HOUR_MS,
+  routeUrl,
+  shifted,
+} from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { MoreThan } from 'typeorm';
+import {
+  Clock,
+  Database,
+  DomainEvents,
+  newSecretToken,
+  Outbox,
+  RateLimits,
+  Realtime,
+  Refusal,
+  Settings,
+  tokenDigest,
+  violates,
+  type Queryable,
+  type RateLimit,
+  type Tx,
+} from '#platform';
+import { EmailConfirmation } from './email-confirmation.entity';
+import { accountErased } from './events';
+import { People } from './people';
+import { securityLetter } from './security-letter';
+import { lockUser, User } from './user.entity';
+
+const LINK_DAYS = 3;
+const LINKS: RateLimit = {
+  name: 'confirmation links',
+  allowance: 5,
+  windowMs: HOUR_MS,
+  reason: 'We can send 5 confirmation emails an hour.',
+};
+
+export type ConfirmationState = 'waiting' | 'confirmed' | 'lapsed' | 'taken';
+
+@Injectable()
+export class EmailConfirmations implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly events: DomainEvents,
+    private readonly outbox: Outbox,
+    private readonly people: People,
+    private readonly realtime: Realtime,
+    private readonly limits: RateLimits,
+    private readonly settings: Settings,
+    private readonly clock: Clock
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on(accountErased, (tx, { userId }) =>
+      tx.manager.delete(EmailConfirmation, { userId })
+    );
+  }
+
+  /** Sends the link again, or sends one to a new address. It never says whether that is taken. */
+  async request(userId: string, email: string): Promise<void> {
+    if (!this.outbox.offers('mail')) {
+      throw Refusal.unavailable(
+        'mail_not_set_up',
+        "Email isn't set up here, so an address can't be confirmed."
+      );
+    }
+    for (const subject of [userId, email]) await this.limits.spend(LINKS, subject);
+    await this.database.transaction(async (tx) => {
+      await lockUser(tx, userId);
+      await this.start(tx, userId, email);
+    });
+  }
+
+  async start(tx: Tx, userId: string, email: string): Promise<void> {
+    const token = newSecretToken('tne');
+    const expiresAt = shifted(tx.now, LINK_DAYS * DAY_MS);
+    await tx.manager.upsert(
+      EmailConfirmation,
+      { userId, email, tokenDigest: tokenDigest(token), expiresAt },
+      ['userId']
+    );
+    const link = `${this.settings.values.PUBLIC_URL}${routeUrl(emailConfirmationRoutes.page, { params: { token } })}`;
+    await this.outbox.send(
+      tx,
+      [
+        {
+          channel: 'mail',
+          recipient: email,
+          subject: 'Confirm your email for Tendnest',
+          text: `Open this link to confirm your email, so that receipts and urgent updates can reach you:\n\n${link}\n\nIt works for ${LINK_DAYS} days. If you did not ask for it, ignore this email.`,
+        },
+      ],
+      { aboutId: userId }
+    );
+  }
+
+  /** A change of address that was asked for under the old password must not outlive it. */
+  async withdrawChange(tx: Tx, { id, email }: User): Promise<void> {
+    await tx.rows(sql`DELETE FROM email_confirmations WHERE user_id = ${id} AND email <> ${email}`);
+  }
+
+  async state(token: string): Promise<ConfirmationState> {
+    return (await this.find(this.database, token)) ? 'waiting' : 'lapsed';
+  }
+
+  /** Safe to repeat: the link stays until it lapses or a newer one replaces it. */
+  async confirm(token: string): Promise<ConfirmationState> {
+    try {
+      return await this.database.transaction(async (tx) => {
+        const link = await this.find(tx, token);
+        if (!link) return 'lapsed';
+        const { userId, email } = link;
+        const user = await lockUser(tx, userId);
+        if (user.email !== email) await this.people.mail(tx, userId, securityLetter('email'));
+        await tx.manager.update(User, userId, { email, emailConfirmed: true });
+        this.realtime.send(tx, [userId], accountChanged, {});
+        return 'confirmed';
+      });
+    } catch (error) {
+      if (violates(error, 'users_email')) return 'taken';
+      throw error;
+    }
+  }
+
+  private find(source: Queryable, token: string): Promise<EmailConfirmation | null> {
+    return source.manager.findOneBy(EmailConfirmation, {
+      tokenDigest: tokenDigest(token),
+      expiresAt: MoreThan(this.clock.now()),
+    });
+  }
+}

@@ -1,0 +1,13 @@
+import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/mobile';
+
+/** The E.164 form of a mobile number as someone typed it. Without a country code it is `home`'s. */
+export function mobileNumberOf(typed: string, home: CountryCode): string | undefined {
+  // "00" starts an international number in most countries, whatever `home` dials.
+  return [typed, typed.replace(/^\D*00/, '+')]
+    .map((text) => parsePhoneNumberFromString(text, home))
+    .find((candidate) => candidate?.isValid() && !candidate.ext)?.number;
+}
+
+export function spacedPhoneNumber(number: string): string {
+  return parsePhoneNumberFromString(number)?.formatInternational() ?? number;
+}

@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import Fastify from 'fastify';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import { z } from 'zod';
+import type { StandIn, StandInOptions } from '../stack/stand-in';
+import type { InboxMessage } from './message';
+import { inboxPage } from './page';
+
+const HOST = '127.0.0.1';
+const MESSAGES_ON_PAGE = 100;
+const smsSchema = z.strictObject({ to: z.e164(), text: z.string().min(1) });
+
+type Arrival = Omit<InboxMessage, 'receivedAt'>;
+type Search = { Querystring: { to?: string } };
+
+/** An SMTP server and an SMS gateway that keep what they receive and show it on a page. */
+export class Inbox implements StandIn {
+  /** While true, both refuse as they would in an outage. The page stays up. */
+  down = false;
+  private readonly messages: InboxMessage[] = [];
+  private readonly smsToken = randomUUID();
+  private readonly web = Fastify({ forceCloseConnections: true });
+  private readonly smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onMailFrom: (_address, _session, done) =>
+      done(this.down ? Object.assign(new Error('Try again later'), { responseCode: 421 }) : null),
+    onData: (stream, { envelope }, done) => {
+      simpleParser(stream, { skipTextToHtml: true }).then(({ subject, text = '' }) => {
+        for (const { address } of envelope.rcptTo) {
+          this.keep({ channel: 'mail', to: address, subject, text: text.trimEnd() });
+        }
+        done();
+      }, done);
+    },
+  });
+
+  constructor(private readonly clock: StandInOptions['clock']) {
+    // A sender that is killed drops its connection, which is no fault of the inbox's.
+    this.smtp.on('error', () => {});
+    this.web.post('/sms', (request, reply) => {
+      if (this.down) return reply.code(503).send();
+      if (request.headers.authorization !== `Bearer ${this.smsToken}`)
+        return reply.code(401).send();
+      this.keep({ channel: 'sms', ...smsSchema.parse(request.body) });
+      return reply.code(202).send();
+    });
+    this.web.get<Search>('/messages', ({ query }) => this.messagesTo(query.to ?? ''));
+    this.web.get<Search>('/', ({ query: { to = '' } }, reply) => {
+      const matching = this.messages.filter((message) =>
+        message.to.includes(to.trim().toLowerCase())
+      );
+      return reply
+        .type('text/html; charset=utf-8')
+        .send(inboxPage(matching.slice(-MESSAGES_ON_PAGE).reverse(), to));
+    });
+  }
+
+  /** The page's address. */
+  get url(): string {
+    return this.web.listeningOrigin;
+  }
+
+  get settings(): Record<string, string> {
+    return {
+      SMTP_URL: `smtp://${HOST}:${(this.smtp.server.address() as AddressInfo).port}`,
+      MAIL_FROM: 'Tendnest <hello@tendnest.example>',
+      SMS_URL: `${this.url}/sms`,
+      SMS_TOKEN: this.smsToken,
+    };
+  }
+
+  /** Oldest first. */
+  messagesTo(address: string): InboxMessage[] {
+    return this.messages.filter(({ to }) => to === address);
+  }
+
+  async listen(port = 0): Promise<void> {
+    await Promise.all([
+      once(this.smtp.listen(0, HOST), 'listening'),
+      this.web.listen({ host: HOST, port }),
+    ]);
+  }
+
+  async stop(): Promise<void> {
+    await Promise.all([this.web.close(), new Promise<void>((closed) => this.smtp.close(closed))]);
+  }
+
+  private keep(arrival: Arrival): void {
+    this.messages.push({ ...arrival, receivedAt: this.clock.now().toISOString() });
+  }
+}
+
+export async function startInbox({ clock, port }: StandInOptions): Promise<Inbox> {
+  const inbox = new Inbox(clock);
+  await inbox.listen(port);
+  return inbox;
+}

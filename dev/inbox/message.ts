@@ -1,0 +1,9 @@
+export interface InboxMessage {
+  channel: 'mail' | 'sms';
+  /** An email address, or a phone number in E.164 form. */
+  to: string;
+  subject?: string;
+  text: string;
+  /** An ISO instant, by the stack's clock. */
+  receivedAt: string;
+}
