@@ -5,9 +5,9 @@ export const bookings = sqlMigration(
   `
   CREATE TABLE bookings (
     id uuid PRIMARY KEY,
-    job_id uuid NOT NULL,
-    client_id uuid NOT NULL,
-    caregiver_id uuid NOT NULL,
+    job_id uuid NOT NULL REFERENCES jobs,
+    client_id uuid NOT NULL REFERENCES users,
+    caregiver_id uuid NOT NULL REFERENCES users,
     rate integer NOT NULL CHECK (rate > 0),
     status text NOT NULL
       CHECK (status IN ('pending_payment', 'confirmed', 'cancelled', 'completed')),
@@ -15,8 +15,7 @@ export const bookings = sqlMigration(
     confirmed_at timestamptz,
     expires_at timestamptz,
     extend_at timestamptz,
-    end_reason text,
-    details_withdrawn boolean NOT NULL DEFAULT false
+    end_reason text
   );
   CREATE UNIQUE INDEX bookings_one_live_per_job ON bookings (job_id)
     WHERE status IN ('pending_payment', 'confirmed');
@@ -53,8 +52,12 @@ export const bookings = sqlMigration(
     UNIQUE (booking_id, starts_at),
     CHECK ((check_in_at IS NOT NULL) = (status IN ('in_progress', 'completed')))
   );
-  CREATE INDEX sessions_of_client ON sessions (client_id, (closed_at IS NULL), starts_at, id);
-  CREATE INDEX sessions_of_caregiver ON sessions (caregiver_id, (closed_at IS NULL), starts_at, id);
+  CREATE INDEX sessions_of_client ON sessions (client_id, starts_at, id);
+  CREATE INDEX sessions_of_caregiver ON sessions (caregiver_id, starts_at, id);
+  CREATE INDEX open_sessions_of_client ON sessions (client_id, starts_at, id)
+    WHERE closed_at IS NULL;
+  CREATE INDEX open_sessions_of_caregiver ON sessions (caregiver_id, starts_at, id)
+    WHERE closed_at IS NULL;
   CREATE INDEX sessions_completed_together ON sessions (caregiver_id, client_id)
     WHERE status = 'completed';
   CREATE INDEX sessions_due ON sessions (due_at) WHERE due_at IS NOT NULL;

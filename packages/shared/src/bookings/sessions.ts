@@ -60,6 +60,8 @@ export const sessionDetailSchema = sessionSummarySchema.extend({
   cancelReason: cancelReasonField.nullable(),
   /** False once completed, cancelled, or still missed at its end. */
   isOpen: z.boolean(),
+  /** By the server's clock. */
+  canCheckIn: z.boolean(),
   /** What the client should end up paying; null until that is decided. */
   dueAmount: moneyField.nullable(),
   capturedAmount: moneyField,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Tone } from '../display';
 
 export const bookingStatusField = z.enum([
   'pending_payment',
@@ -30,6 +31,14 @@ export const sessionStatusNames: Record<SessionStatus, string> = {
   completed: 'Completed',
   missed: 'Missed',
   cancelled: 'Cancelled',
+};
+
+export const sessionStatusTones: Record<SessionStatus, Tone> = {
+  scheduled: 'info',
+  in_progress: 'violet',
+  completed: 'success',
+  missed: 'error',
+  cancelled: 'neutral',
 };
 
 /** Blocking and deleting an account count as that side's own cancellation. */

@@ -22,11 +22,11 @@ export type DisputeReason = z.output<typeof disputeReasonField>;
 export const DISPUTE_REASONS = disputeReasonField.options;
 
 export const disputeReasonNames: Record<DisputeReason, string> = {
-  did_not_come: "The caregiver didn't come",
-  arrived_late: 'The caregiver arrived late',
-  left_early: 'The caregiver left early',
-  quality: "The care wasn't as agreed",
-  safety: 'A safety concern',
+  did_not_come: "Didn't come",
+  arrived_late: 'Arrived late',
+  left_early: 'Left early',
+  quality: 'Care not as agreed',
+  safety: 'Safety concern',
   other: 'Something else',
 };
 

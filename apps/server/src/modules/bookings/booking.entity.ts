@@ -17,6 +17,4 @@ export class Booking {
   @Column('timestamptz', { nullable: true }) extendAt!: Date | null;
   /** Why it was cut short. It stays confirmed while an earlier session is still open. */
   @Column('text', { nullable: true }) endReason!: CancelReason | null;
-  /** A block hides the address and notes, even from a session in progress. */
-  @Column('boolean', { default: false }) detailsWithdrawn!: boolean;
 }

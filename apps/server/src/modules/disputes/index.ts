@@ -1,1 +1,2 @@
 export { DisputesModule } from './disputes.module';
+export { Disputes } from './disputes';

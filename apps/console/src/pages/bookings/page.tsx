@@ -1,0 +1,70 @@
+import {
+  bookingDeskRoutes,
+  bookingStatusNames,
+  dateText,
+  type BookingStatus,
+  type Tone,
+} from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import {
+  Empty,
+  Page,
+  PagedTable,
+  Pill,
+  SearchBox,
+  useAddressValue,
+  usePages,
+  type ConsolePage,
+} from '@/kit';
+import { BookingPanel } from './BookingPanel';
+
+const TONES: Record<BookingStatus, Tone> = {
+  pending_payment: 'warning',
+  confirmed: 'info',
+  completed: 'success',
+  cancelled: 'neutral',
+};
+
+function BookingsPage(): ReactElement {
+  const [q, setQ] = useAddressValue('q');
+  const [id, setId] = useAddressValue('id');
+  const list = usePages(bookingDeskRoutes.find, { query: { q } });
+  return (
+    <Page
+      title="Bookings"
+      hint="Find a booking to see its attendance and money, or to refund a session."
+      tools={<SearchBox label="Name, email or reference" value={q} onSearch={setQ} />}
+      panel={id && <BookingPanel key={id} id={id} onClose={() => setId()} />}
+    >
+      <PagedTable
+        list={list}
+        isSelected={(booking) => booking.id === id}
+        onSelect={(booking) => setId(booking.id)}
+        empty={
+          <Empty title="No bookings found">
+            {q
+              ? 'Try part of a name, or a whole email address.'
+              : 'They appear here once a family chooses a caregiver.'}
+          </Empty>
+        }
+        columns={[
+          { title: 'Family', cell: ({ client }) => client.displayName },
+          { title: 'Caregiver', cell: ({ caregiver }) => caregiver.displayName },
+          { title: 'Made', cell: ({ createdAt }) => dateText(createdAt) },
+          {
+            title: 'Status',
+            cell: ({ status }) => <Pill tone={TONES[status]}>{bookingStatusNames[status]}</Pill>,
+          },
+        ]}
+      />
+    </Page>
+  );
+}
+
+export const page: ConsolePage = {
+  path: '/bookings',
+  title: 'Bookings',
+  group: 'Look up',
+  order: 1,
+  Component: BookingsPage,
+};

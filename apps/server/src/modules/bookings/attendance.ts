@@ -1,0 +1,143 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { COMPLETES_ITSELF_AFTER_MS, shifted, type DeviceFix } from '@tendnest/shared';
+import { accountErased } from '#modules/accounts';
+import { Job } from '#modules/jobs';
+import { Charges } from '#modules/payments';
+import { Deadlines, DomainEvents, Refusal, type Caller, type Tx } from '#platform';
+import {
+  assertCheckInOpen,
+  isFresh,
+  judgePosition,
+  metresFrom,
+  minutesOff,
+  priceOnArrival,
+} from './attendance-rules';
+import { BookingNotices } from './booking-notices';
+import { Lifecycle, partyTo } from './lifecycle';
+import { CareSession } from './session.entity';
+
+/** Check-in and check-out, and what happens when either never comes. Each is safe to repeat. */
+@Injectable()
+export class Attendance implements OnModuleInit {
+  constructor(
+    private readonly lifecycle: Lifecycle,
+    private readonly charges: Charges,
+    private readonly notices: BookingNotices,
+    private readonly events: DomainEvents,
+    private readonly deadlines: Deadlines
+  ) {}
+
+  onModuleInit(): void {
+    this.deadlines.watch({
+      name: 'overdue sessions',
+      entity: CareSession,
+      column: 'dueAt',
+      concurrency: 4,
+      handle: (tx, session) => this.handleOverdue(tx, session),
+    });
+    // These positions are the family's address, and where the caregiver has been.
+    this.events.on(accountErased, (tx, { userId, role }) =>
+      tx.manager.update(CareSession, partyTo({ id: userId, role }), {
+        checkInLat: null,
+        checkInLng: null,
+        checkOutLat: null,
+        checkOutLng: null,
+      })
+    );
+  }
+
+  checkIn(tx: Tx, caregiver: Caller<'caregiver'>, id: string, fix: DeviceFix): Promise<void> {
+    return this.start(tx, caregiver, id, (job) => ({
+      checkInDistanceM: judgePosition(job, fix),
+      checkInLat: fix.lat,
+      checkInLng: fix.lng,
+    }));
+  }
+
+  confirmArrival(tx: Tx, client: Caller<'client'>, id: string): Promise<void> {
+    return this.start(tx, client, id, () => ({ arrivalConfirmed: true }));
+  }
+
+  async checkOut(
+    tx: Tx,
+    caregiver: Caller<'caregiver'>,
+    id: string,
+    fix?: DeviceFix
+  ): Promise<void> {
+    const session = await this.lockUncancelled(tx, caregiver, id);
+    if (session.status === 'completed') return;
+    if (!session.checkInAt) {
+      throw Refusal.conflict('not_checked_in', "You haven't checked in to this session.");
+    }
+    const place = fix &&
+      isFresh(fix) && {
+        checkOutDistanceM: metresFrom(await this.jobOf(tx, session), fix),
+        checkOutLat: fix.lat,
+        checkOutLng: fix.lng,
+      };
+    await this.complete(tx, session, { checkOutAt: tx.now, ...place });
+  }
+
+  private async start(
+    tx: Tx,
+    caller: Caller,
+    id: string,
+    evidenceAt: (job: Job) => Partial<CareSession>
+  ): Promise<void> {
+    const session = await this.lockUncancelled(tx, caller, id);
+    if (session.checkInAt) return;
+    assertCheckInOpen(session, session.closedAt ?? tx.now);
+    const job = await this.jobOf(tx, session);
+    await this.lifecycle.moveSession(tx, session, {
+      ...evidenceAt(job),
+      status: 'in_progress',
+      checkInAt: tx.now,
+      amount: priceOnArrival(session, job.rate, tx.now),
+      dueAt: shifted(session.endsAt, COMPLETES_ITSELF_AFTER_MS),
+    });
+    await this.notices.checkedIn(tx, session);
+  }
+
+  private async complete(tx: Tx, session: CareSession, facts: Partial<CareSession>): Promise<void> {
+    const isLate = session.checkInAt && minutesOff(session.startsAt, session.checkInAt) > 0;
+    await this.lifecycle.closeSession(
+      tx,
+      session,
+      { ...facts, status: 'completed', attendance: isLate ? 'late' : 'on_time' },
+      session.amount
+    );
+    await this.notices.completed(tx, session);
+    await this.lifecycle.finishIfDone(tx, session);
+  }
+
+  private async handleOverdue(tx: Tx, session: CareSession): Promise<void> {
+    await this.charges.lock(tx, session.clientId);
+    if (session.status === 'in_progress') {
+      await this.complete(tx, session, {});
+    } else if (session.status === 'scheduled') {
+      await this.lifecycle.moveSession(tx, session, { status: 'missed', dueAt: session.endsAt });
+      await this.notices.missed(tx, session);
+    } else {
+      await this.lifecycle.closeSession(
+        tx,
+        session,
+        { status: 'missed', attendance: 'no_show' },
+        0
+      );
+      await this.lifecycle.finishIfDone(tx, session);
+    }
+  }
+
+  private async lockUncancelled(tx: Tx, caller: Caller, id: string): Promise<CareSession> {
+    const session = await this.lifecycle.lockSession(tx, caller, id);
+    if (session.status === 'cancelled') {
+      throw Refusal.conflict('session_cancelled', 'This session has been cancelled.');
+    }
+    return session;
+  }
+
+  private async jobOf(tx: Tx, session: CareSession): Promise<Job> {
+    const { jobId } = await this.lifecycle.bookingOf(tx, session);
+    return tx.manager.findOneByOrFail(Job, { id: jobId });
+  }
+}

@@ -1,0 +1,215 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import type {
+  CancellationCost,
+  CancelReason,
+  CancelScope,
+  MemberSide,
+  RouteOutput,
+  sessionRoutes,
+} from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { In, IsNull, MoreThanOrEqual, Not, type FindOptionsWhere } from 'typeorm';
+import { accountClosing, memberSuspended, personBlocked } from '#modules/accounts';
+import { Charges, chargeUnsecured } from '#modules/payments';
+import { Clock, DomainEvents, Refusal, type Caller, type Queryable, type Tx } from '#platform';
+import { missedAt } from './attendance-rules';
+import { BookingNotices } from './booking-notices';
+import { Booking } from './booking.entity';
+import { Bookings } from './bookings';
+import { cancellationTerms, costOfCancelling, freeUntil } from './cancellation-rules';
+import { Lifecycle, partyTo } from './lifecycle';
+import { CareSession } from './session.entity';
+
+function assertCancellable({ checkInAt, closedAt }: CareSession, side: MemberSide): void {
+  if (closedAt) throw Refusal.conflict('session_over', 'This session has ended or was cancelled.');
+  if (checkInAt) {
+    const instead =
+      side === 'client' ? 'If something is wrong, report a problem.' : 'Check out instead.';
+    throw Refusal.conflict(
+      'session_started',
+      `Care has started, so it can't be cancelled. ${instead}`
+    );
+  }
+}
+
+/** Every way that sessions end before their care starts. */
+@Injectable()
+export class Cancellations implements OnModuleInit {
+  constructor(
+    private readonly lifecycle: Lifecycle,
+    private readonly bookings: Bookings,
+    private readonly charges: Charges,
+    private readonly notices: BookingNotices,
+    private readonly events: DomainEvents,
+    private readonly clock: Clock
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on(chargeUnsecured, (tx, { reference }) => this.cancelUnsecured(tx, reference));
+    this.events.on(personBlocked, (tx, { blockerId, clientId, caregiverId }) =>
+      this.endAll(tx, { clientId, caregiverId }, blockerId === clientId ? 'client' : 'caregiver')
+    );
+    this.events.on(memberSuspended, (tx, { userId, role }) =>
+      this.endAll(tx, partyTo({ id: userId, role }), 'suspension')
+    );
+    this.events.on(accountClosing, (tx, { userId, role }) =>
+      role === 'newcomer' ? undefined : this.endAll(tx, partyTo({ id: userId, role }), role)
+    );
+  }
+
+  async quote(
+    source: Queryable,
+    caller: Caller<MemberSide>,
+    id: string
+  ): Promise<RouteOutput<typeof sessionRoutes.cancellationQuote>> {
+    const session = await this.lifecycle.findSession(source, caller, id);
+    assertCancellable(session, caller.role);
+    const [booking, rest] = await Promise.all([
+      this.lifecycle.bookingOf(source, session),
+      this.restFrom(source, session),
+    ]);
+    const now = this.clock.now();
+    const isOverdue = now >= session.startsAt && now < missedAt(session);
+    return {
+      session: costOfCancelling([session], caller.role, now),
+      rest: rest.length > 1 || booking.extendAt ? costOfCancelling(rest, caller.role, now) : null,
+      freeUntil: now < freeUntil(session) ? freeUntil(session) : null,
+      freeFrom: isOverdue ? missedAt(session) : null,
+    };
+  }
+
+  /** What deleting the member's account, or their blocking `otherId`, would cancel. */
+  async quoteFor(
+    source: Queryable,
+    memberId: string,
+    otherId?: string
+  ): Promise<CancellationCost & { inProgress: boolean }> {
+    const open: FindOptionsWhere<CareSession> = { closedAt: IsNull(), status: Not('proposed') };
+    const sessions = await source.manager.findBy(CareSession, [
+      { ...open, clientId: memberId, ...(otherId && { caregiverId: otherId }) },
+      { ...open, caregiverId: memberId, ...(otherId && { clientId: otherId }) },
+    ]);
+    const unstarted = sessions.filter(({ checkInAt }) => !checkInAt);
+    const side = sessions[0]?.clientId === memberId ? 'client' : 'caregiver';
+    return {
+      ...costOfCancelling(unstarted, side, this.clock.now()),
+      inProgress: unstarted.length < sessions.length,
+    };
+  }
+
+  async cancel(
+    tx: Tx,
+    caller: Caller<MemberSide>,
+    id: string,
+    { scope, expectedCost }: { scope: CancelScope; expectedCost: number }
+  ): Promise<void> {
+    const session = await this.lifecycle.lockSession(tx, caller, id);
+    if (session.status !== 'cancelled') assertCancellable(session, caller.role);
+    const sessions =
+      scope === 'rest' ? await this.restFrom(tx, session) : await this.unstarted(tx, { id });
+    if (sessions.length === 0) return;
+    const { cost } = costOfCancelling(sessions, caller.role, tx.now);
+    if (cost !== expectedCost) {
+      const price = cost > 0 ? `now costs ${this.notices.money(cost)}` : 'is now free';
+      throw Refusal.conflict(
+        'cost_changed',
+        `Cancelling ${price}. Nothing has been cancelled yet.`
+      );
+    }
+    if (scope === 'rest') {
+      await this.cutShort(tx, await this.lifecycle.bookingOf(tx, session), caller.role);
+    }
+    await this.close(tx, sessions, caller.role);
+  }
+
+  private async cancelUnsecured(tx: Tx, id: string): Promise<void> {
+    const [session] = await this.unstarted(tx, { id });
+    if (!session) return;
+    if (!(await this.adjoinsUnsecured(tx, session))) return this.close(tx, [session], 'unsecured');
+    await this.cutShort(tx, await this.lifecycle.bookingOf(tx, session), 'unsecured');
+    await this.close(tx, await this.restFrom(tx, session), 'unsecured');
+  }
+
+  /** Looks both ways, since deadlines that passed during an outage can fire in any order. */
+  private async adjoinsUnsecured(tx: Tx, { id, bookingId }: CareSession): Promise<boolean> {
+    const { adjoins } = await tx.one<{ adjoins: boolean | null }>(sql`
+      SELECT adjoins FROM (
+        SELECT id, 'unsecured' IN (lag(cancel_reason) OVER run, lead(cancel_reason) OVER run) AS adjoins
+        FROM sessions
+        WHERE booking_id = ${bookingId} AND coalesce(cancel_reason, 'unsecured') = 'unsecured'
+        WINDOW run AS (ORDER BY starts_at)
+      ) neighbours WHERE id = ${id}`);
+    return adjoins === true;
+  }
+
+  /** A session in progress runs to its end; everything else between the parties stops. */
+  private async endAll(
+    tx: Tx,
+    parties: ReturnType<typeof partyTo>,
+    reason: CancelReason
+  ): Promise<void> {
+    const live: FindOptionsWhere<Booking> = { status: In(['pending_payment', 'confirmed']) };
+    const found = await tx.manager.find(Booking, {
+      where: { ...parties, ...live },
+      order: { clientId: 'ASC' },
+    });
+    for (const { id, clientId } of found) {
+      await this.charges.lock(tx, clientId);
+      const booking = await tx.manager.findOneBy(Booking, { id, ...live });
+      if (booking) await this.end(tx, booking, reason);
+    }
+  }
+
+  private async end(tx: Tx, booking: Booking, reason: CancelReason): Promise<void> {
+    if (booking.status === 'pending_payment') return this.bookings.drop(tx, booking, reason);
+    const open = { bookingId: booking.id, closedAt: IsNull() };
+    if (!(await tx.manager.existsBy(CareSession, open))) {
+      return this.lifecycle.cancelBooking(tx, booking, reason);
+    }
+    await this.cutShort(tx, booking, reason);
+    await this.close(tx, await this.unstarted(tx, open), reason);
+  }
+
+  private cutShort(tx: Tx, booking: Booking, endReason: CancelReason): Promise<void> {
+    return this.lifecycle.updateBooking(tx, booking, { endReason, extendAt: null });
+  }
+
+  /** Cancels sessions of one booking, and tells whoever did not ask for it once. */
+  private async close(tx: Tx, sessions: CareSession[], cancelReason: CancelReason): Promise<void> {
+    const [first] = sessions;
+    if (!first) return;
+    for (const session of sessions) {
+      const { cost, attendance } = cancellationTerms(session, cancelReason, tx.now);
+      await this.lifecycle.closeSession(
+        tx,
+        session,
+        { status: 'cancelled', cancelReason, attendance },
+        cost
+      );
+    }
+    await this.notices.cancelled(
+      tx,
+      first,
+      cancelReason,
+      costOfCancelling(sessions, cancelReason, tx.now)
+    );
+    await this.lifecycle.finishIfDone(tx, first);
+  }
+
+  private restFrom(
+    source: Queryable,
+    { bookingId, startsAt }: CareSession
+  ): Promise<CareSession[]> {
+    return this.unstarted(source, { bookingId, startsAt: MoreThanOrEqual(startsAt) });
+  }
+
+  private unstarted(
+    source: Queryable,
+    where: FindOptionsWhere<CareSession>
+  ): Promise<CareSession[]> {
+    return source.manager.find(CareSession, {
+      where: { ...where, closedAt: IsNull(), status: In(['scheduled', 'missed']) },
+      order: { startsAt: 'ASC' },
+    });
+  }
+}

@@ -1,0 +1,74 @@
+import { Injectable } from '@nestjs/common';
+import type { ChargeState, RouteInput, sessionRoutes } from '@tendnest/shared';
+import { AuditLog } from '#modules/operators';
+import { Charges } from '#modules/payments';
+import { Database, Refusal, type Caller } from '#platform';
+import { BookingNotices } from './booking-notices';
+import { Lifecycle } from './lifecycle';
+
+type RefundRequest = RouteInput<typeof sessionRoutes.refund>['body'];
+
+/** The captures and refunds that a person asks for. */
+@Injectable()
+export class SessionMoney {
+  constructor(
+    private readonly database: Database,
+    private readonly lifecycle: Lifecycle,
+    private readonly charges: Charges,
+    private readonly notices: BookingNotices,
+    private readonly auditLog: AuditLog
+  ) {}
+
+  async capture(caller: Caller<'client' | 'operator'>, id: string): Promise<ChargeState> {
+    await this.database.transaction(async (tx) => {
+      const session = await this.lifecycle.lockSession(tx, caller, id);
+      if (!session.checkInAt) {
+        throw Refusal.conflict(
+          'care_not_started',
+          'A session is only charged once care has started.'
+        );
+      }
+      if ((await this.charges.state(tx, id)).frozen) {
+        throw Refusal.conflict('disputed', 'This payment is paused until its dispute is decided.');
+      }
+      await this.charges.capture(tx, id, session.amount);
+      if (caller.role !== 'operator') return;
+      await this.auditLog.record(tx, caller.id, {
+        action: 'session.capture',
+        summary: `Asked to capture ${this.notices.money(session.amount)} for a session`,
+        subjectId: id,
+      });
+    });
+    return this.settled(id);
+  }
+
+  async refund(
+    operator: Caller<'operator'>,
+    id: string,
+    request: RefundRequest
+  ): Promise<ChargeState> {
+    await this.database.transaction(async (tx) => {
+      const session = await this.lifecycle.lockSession(tx, operator, id);
+      if (session.cancelReason === 'clash') {
+        throw Refusal.conflict('not_captured', 'Nothing was charged for this session.');
+      }
+      const before = await this.charges.state(tx, id);
+      const { amount = before.refundableAmount, requestId, reason } = request;
+      await this.charges.refund(tx, id, { amount, requestId });
+      const isRepeat =
+        (await this.charges.state(tx, id)).refundableAmount === before.refundableAmount;
+      if (isRepeat) return;
+      await this.auditLog.record(tx, operator.id, {
+        action: 'session.refund',
+        summary: `Refunded ${this.notices.money(amount)}: ${reason}`,
+        subjectId: id,
+      });
+    });
+    return this.settled(id);
+  }
+
+  private async settled(id: string): Promise<ChargeState> {
+    await this.charges.awaitCharge(id);
+    return this.charges.state(this.database, id);
+  }
+}

@@ -1,0 +1,14 @@
+import { distanceText, durationText } from '../display';
+import { FURTHEST_SHOWN_M } from './rules';
+import type { AttendanceCheck } from './sessions';
+
+/** "20 m from the address · 45 min late". */
+export function attendanceCheckText(check: AttendanceCheck, off: 'late' | 'early'): string {
+  const place = {
+    position: `${distanceText(check.distanceM ?? 0)} from the address`,
+    far: `Over ${distanceText(FURTHEST_SHOWN_M)} from the address`,
+    client: 'Arrival confirmed by the family',
+    none: 'No position recorded',
+  }[check.evidence];
+  return check.minutesOff > 0 ? `${place} · ${durationText(check.minutesOff)} ${off}` : place;
+}
