@@ -15,6 +15,7 @@ export {
 } from './device/position';
 export { useAppReturn } from './device/useAppReturn';
 export { useBrowser } from './device/useBrowser';
+export { newLocalId } from './localId';
 export { MembershipContext, useAccountRead, useMe, useMoney } from './member';
 export { reportCrash, startCrashReports } from './monitoring';
 export type { PushGateway, PushMessage } from './push';

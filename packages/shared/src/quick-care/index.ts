@@ -14,6 +14,8 @@ import { paymentOutcomeSchema } from '../payments';
 export const QUICK_CARE_WAIT_MINUTES = 30;
 export const QUICK_CARE_HOURS_AHEAD = 24;
 export const LATEST_ARRIVAL_MINUTES = 60;
+/** Counting free caregivers stops here, and the app shows "50+". */
+export const MOST_FREE_COUNTED = 50;
 /** What a caregiver can promise, for care that is wanted now. */
 export const ARRIVAL_CHOICES = [5, 15, 30, 45, LATEST_ARRIVAL_MINUTES];
 

@@ -1,2 +1,6 @@
 export { InviteSheet } from './components/InviteSheet';
 export { JobCard } from './components/JobCard';
+export { JobOverview } from './components/JobOverview';
+export { OfferDetails } from './components/OfferDetails';
+export { OwnJobCard } from './components/OwnJobCard';
+export { LengthField } from './components/WhenFields';

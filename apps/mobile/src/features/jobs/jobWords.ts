@@ -71,7 +71,7 @@ export function jobStanding(job: OwnJob): Standing {
 
 /** Where an application stands, as its caregiver reads it. */
 export function applicationStanding(
-  status: ApplicationStatus,
+  status: ApplicationStatus | undefined,
   jobStatus: JobStatus,
   booked: boolean
 ): Standing {

@@ -1,2 +1,3 @@
 export { AddressField } from './components/AddressField';
 export { PlaceMap } from './components/PlaceMap';
+export { useTimeZoneAt } from './useTimeZoneAt';

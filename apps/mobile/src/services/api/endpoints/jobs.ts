@@ -1,4 +1,4 @@
-import { applicationRoutes, jobRoutes, quoteRoute } from '@tendnest/shared';
+import { applicationRoutes, bookingRoutes, jobRoutes, quoteRoute } from '@tendnest/shared';
 import { reads, readsPages, writes } from '../hooks';
 
 export const useQuote = reads(quoteRoute, { keepPrevious: true, staleTime: Infinity });
@@ -9,6 +9,7 @@ export const useCloseJob = writes(jobRoutes.close);
 
 export const useApplicants = readsPages(applicationRoutes.applicants);
 export const useInvite = writes(applicationRoutes.invite);
+export const useAcceptApplicant = writes(bookingRoutes.accept);
 export const useDeclineApplicant = writes(applicationRoutes.decline);
 
 export const useJobOffer = reads(applicationRoutes.offer);

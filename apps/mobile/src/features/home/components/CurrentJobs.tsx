@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { ItemRow, Loaded, RowGroup, Section, Skeleton } from '@/components';
+import { OwnJobCard } from '@/features/jobs';
+import { useStack } from '@/navigation';
+import { useMyJobs } from '@/services/api/endpoints/jobs';
+
+const JOBS_ON_HOME = 3;
+
+export function CurrentJobs(): ReactElement {
+  const { navigate } = useStack();
+  const current = useMyJobs({ query: { show: 'current', limit: JOBS_ON_HOME } });
+  const past = useMyJobs({ query: { show: 'past', limit: 1 } });
+  const hasPosted = [current, past].some(({ data }) => data?.items.length);
+  const placeholder = <Skeleton cards={1} />;
+  const prompt = (): ReactElement => (
+    <RowGroup>
+      <ItemRow
+        icon="add"
+        title={hasPosted ? 'Post a job' : 'Post your first job'}
+        subtitle="Say what you need, and caregivers nearby can apply."
+        onPress={() => navigate('PostJob')}
+      />
+      <ItemRow
+        icon="search-outline"
+        tone="info"
+        title="Browse caregivers"
+        subtitle="See who is near you, and what we checked."
+        onPress={() => navigate('Browse')}
+      />
+    </RowGroup>
+  );
+  return (
+    <Section
+      title="My jobs"
+      action={hasPosted ? { label: 'All jobs', onPress: () => navigate('MyJobs') } : undefined}
+    >
+      <Loaded query={current} placeholder={placeholder}>
+        {({ items }) =>
+          items.length > 0 ? (
+            items.map((job) => <OwnJobCard key={job.id} job={job} />)
+          ) : (
+            <Loaded query={past} placeholder={placeholder}>
+              {prompt}
+            </Loaded>
+          )
+        }
+      </Loaded>
+    </Section>
+  );
+}

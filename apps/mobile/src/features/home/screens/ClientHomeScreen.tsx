@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Avatar, Screen, Tappable } from '@/components';
+import type { PropsOf } from '@/navigation';
+import { useMe } from '@/services';
+import { CurrentJobs } from '../components/CurrentJobs';
+import { QuickCareHero } from '../components/QuickCareHero';
+
+export function ClientHomeScreen({ navigation }: PropsOf<'Home'>): ReactElement {
+  const me = useMe();
+  const [firstName] = me.displayName.split(' ');
+  return (
+    <Screen
+      title={`Hello, ${firstName}`}
+      refreshable
+      actions={
+        <>
+          <Tappable aria-label="Settings" onPress={() => navigation.navigate('Settings')}>
+            <Avatar person={me} />
+          </Tappable>
+        </>
+      }
+    >
+      <QuickCareHero />
+      <CurrentJobs />
+    </Screen>
+  );
+}

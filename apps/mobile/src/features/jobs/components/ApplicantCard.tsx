@@ -1,0 +1,120 @@
+import { countText, numberText, type ApplicationStatus, type JobApplicant } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  confirm,
+  Fact,
+  Icon,
+  IconButton,
+  Pill,
+  Row,
+  Tappable,
+  Text,
+  toast,
+} from '@/components';
+import { useStack } from '@/navigation';
+import { useAcceptApplicant, useDeclineApplicant } from '@/services/api/endpoints/jobs';
+import type { Standing } from '../jobWords';
+
+const STANDINGS: Partial<Record<ApplicationStatus, Standing>> = {
+  invited: { label: 'Invited · no answer yet', tone: 'info' },
+  accepted: { label: 'Your choice', tone: 'success' },
+  declined: { label: 'You declined', tone: 'neutral' },
+  withdrawn: { label: "Can't take this job", tone: 'neutral' },
+};
+
+interface Props {
+  applicant: JobApplicant;
+  isJobOpen: boolean;
+}
+
+export function ApplicantCard({ applicant, isJobOpen }: Props): ReactElement {
+  const { id, status, note, caregiver } = applicant;
+  const { displayName: name, ratingAvg, ratingCount } = caregiver;
+  const { navigate } = useStack();
+  const acceptance = useAcceptApplicant();
+  const refusal = useDeclineApplicant();
+  const standing = STANDINGS[status];
+  const declineLabel = status === 'invited' ? 'Take back' : 'Decline';
+
+  function accept(): void {
+    acceptance
+      .mutateAsync({ params: { id } })
+      .then((booking) => navigate('ConfirmPay', { bookingId: booking.id }), toast.error);
+  }
+
+  async function decline(): Promise<void> {
+    const isSure = await confirm({
+      title: status === 'invited' ? 'Take the invitation back?' : `Decline ${name}?`,
+      message: "We'll tell them that you aren't going ahead.",
+      confirmLabel: declineLabel,
+      destructive: true,
+    });
+    if (isSure) refusal.mutate({ params: { id } }, { onError: toast.error });
+  }
+
+  return (
+    <Card>
+      <Row>
+        <Column grow>
+          <Tappable
+            accessibilityHint="Opens their profile"
+            onPress={() => navigate('CaregiverProfile', { caregiverId: caregiver.id })}
+          >
+            <Row gap={12}>
+              <Avatar person={caregiver} size={52} />
+              <Column gap={2} grow>
+                <Row gap={2}>
+                  <Text variant="strong">{name}</Text>
+                  <Icon name="chevron-forward" size={16} colour="caption" />
+                </Row>
+                <Fact icon="star">
+                  {ratingAvg === null
+                    ? 'New'
+                    : `${numberText(ratingAvg, 1)} · ${countText(ratingCount, 'review')}`}
+                </Fact>
+              </Column>
+            </Row>
+          </Tappable>
+        </Column>
+        <IconButton
+          icon="chatbubble-outline"
+          label={`Message ${name}`}
+          colour="action"
+          fill="actionTint"
+          onPress={() => navigate('Chat', { personId: caregiver.id })}
+        />
+      </Row>
+      {note !== '' && <Text>{note}</Text>}
+      {standing && <Pill {...standing} />}
+      {isJobOpen && (status === 'applied' || status === 'invited') && (
+        <Row wrap>
+          <Button
+            variant="secondary"
+            compact
+            grow
+            label={declineLabel}
+            spokenLabel={
+              status === 'invited' ? `Take back the invitation to ${name}` : `Decline ${name}`
+            }
+            busy={refusal.isPending}
+            onPress={decline}
+          />
+          {status === 'applied' && (
+            <Button
+              compact
+              grow
+              label="Accept"
+              spokenLabel={`Accept ${name}`}
+              busy={acceptance.isPending}
+              onPress={accept}
+            />
+          )}
+        </Row>
+      )}
+    </Card>
+  );
+}

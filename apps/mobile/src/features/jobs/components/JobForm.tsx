@@ -1,0 +1,152 @@
+import {
+  JOB_DESCRIPTION_LENGTH,
+  JOB_TITLE_LENGTH,
+  type CaregiverSummaryReply,
+  type Family,
+  type OwnJobDetail,
+} from '@tendnest/shared';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import {
+  Avatar,
+  FormProblem,
+  ItemRow,
+  MoneyField,
+  Notice,
+  PriceBar,
+  RowGroup,
+  Screen,
+  Section,
+  SubmitButton,
+  Text,
+  TextField,
+  toast,
+  useSchemaForm,
+} from '@/components';
+import { NeedFields } from '@/features/family';
+import { AddressField, useTimeZoneAt } from '@/features/places';
+import { useStack } from '@/navigation';
+import { messageOf, newLocalId, useMoney } from '@/services';
+import { useInvite, usePostJob } from '@/services/api/endpoints/jobs';
+import { useDraftQuote, type DraftInZone } from '../hooks/useDraftQuote';
+import { firstDraft, jobBodyOf, jobDraftSchema } from '../jobDraft';
+import { CostCard } from './CostCard';
+import { sessionCountText } from './SessionDates';
+import { WhenFields } from './WhenFields';
+
+function Preview(draft: DraftInZone): ReactElement {
+  const { quote, problem } = useDraftQuote(draft);
+  if (quote) return <CostCard quote={quote} timeZone={draft.timeZone} />;
+  if (problem) return <Notice tone="warning">{problem}</Notice>;
+  return (
+    <Text colour="secondary">Choose the times and a rate to see each session and its cost.</Text>
+  );
+}
+
+function PostBar({ label, ...draft }: DraftInZone & { label: string }): ReactElement {
+  const { money } = useMoney();
+  const { quote } = useDraftQuote(draft);
+  if (!quote) return <SubmitButton form={draft.form} label={label} />;
+  return (
+    <>
+      <FormProblem form={draft.form} />
+      <PriceBar price={money(quote.total)} caption={sessionCountText(quote)}>
+        <SubmitButton form={draft.form} label={label} alone grow />
+      </PriceBar>
+    </>
+  );
+}
+
+interface Props {
+  family: Family;
+  earlier: OwnJobDetail | undefined;
+  invitee: CaregiverSummaryReply | undefined;
+}
+
+export function JobForm({ family, earlier, invitee }: Props): ReactElement {
+  const stack = useStack();
+  const { money, rate, minimumRate } = useMoney();
+  const post = usePostJob();
+  const invite = useInvite();
+  const [requestKey] = useState(newLocalId);
+  const form = useSchemaForm(jobDraftSchema, {
+    defaultValues: firstDraft(family, earlier, invitee),
+    onSubmit: async (draft) => {
+      const { id } = await post.mutateAsync({ body: { ...jobBodyOf(draft), requestKey } });
+      if (invitee) {
+        await invite
+          .mutateAsync({ params: { id }, body: { caregiverId: invitee.id, note: '' } })
+          .then(
+            () => toast.success(`Your job is posted and ${invitee.displayName} is invited.`),
+            (error) =>
+              toast.error(`Your job is posted, but the invitation wasn't sent. ${messageOf(error)}`)
+          );
+      } else toast.success('Your job is posted.');
+      stack.replace('JobDetail', { jobId: id });
+    },
+  });
+  const timeZone = useTimeZoneAt(useWatch({ control: form.control, name: 'address' }));
+
+  return (
+    <Screen
+      title="Post a job"
+      footer={
+        <PostBar form={form} timeZone={timeZone} label={invitee ? 'Post and invite' : 'Post job'} />
+      }
+    >
+      {invitee && (
+        <RowGroup>
+          <ItemRow
+            leading={<Avatar person={invitee} />}
+            title={`Inviting ${invitee.displayName}`}
+            subtitle="Other caregivers nearby can apply too."
+          />
+        </RowGroup>
+      )}
+      <NeedFields form={form} dependants={family.dependants} />
+      <AddressField
+        form={form}
+        name="address"
+        label="Address"
+        hint="Only the caregiver you book sees the street."
+      />
+      <Section title="When">
+        <WhenFields form={form} timeZone={timeZone} />
+      </Section>
+      <Section
+        title="About the job"
+        hint="Every caregiver nearby can read this, so leave out names."
+      >
+        <TextField
+          form={form}
+          name="title"
+          label="Title"
+          placeholder="In a few words"
+          limit={JOB_TITLE_LENGTH}
+        />
+        <TextField
+          form={form}
+          name="description"
+          label="Description (optional)"
+          placeholder="What the time looks like, and what matters to you"
+          multiline
+          limit={JOB_DESCRIPTION_LENGTH}
+        />
+        <MoneyField
+          form={form}
+          name="rate"
+          label="Rate"
+          suffix="an hour"
+          hint={
+            invitee
+              ? `${invitee.displayName} asks ${rate(invitee.hourlyRate)}.`
+              : `At least ${money(minimumRate)}.`
+          }
+        />
+      </Section>
+      <Section title="Sessions and cost">
+        <Preview form={form} timeZone={timeZone} />
+      </Section>
+    </Screen>
+  );
+}

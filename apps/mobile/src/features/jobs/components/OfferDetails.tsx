@@ -1,0 +1,68 @@
+import {
+  durationText,
+  PLATFORM_FEE_PERCENT,
+  relativeTimeText,
+  type JobOffer,
+} from '@tendnest/shared';
+import type { ReactElement, ReactNode } from 'react';
+import { Avatar, Card, Column, Divider, Fact, Row, Section, Text, ValueRow } from '@/components';
+import { useMoney } from '@/services';
+import type { PlacedJob } from './JobFacts';
+import { JobOverview } from './JobOverview';
+import { sessionCountText, SessionDates } from './SessionDates';
+
+interface Props {
+  offer: PlacedJob & Pick<JobOffer, 'description' | 'client' | 'quote'>;
+  /** Goes at the end of the first card. */
+  children?: ReactNode;
+}
+
+/** All that a caregiver weighs before saying yes: the job, the pay and the family's words. */
+export function OfferDetails({ offer, children }: Props): ReactElement {
+  const { money, rate } = useMoney();
+  const { quote, client, description, recurrence } = offer;
+  const [session] = quote.sessions;
+  return (
+    <>
+      <JobOverview job={offer}>{children}</JobOverview>
+      <Card>
+        <Row gap={12}>
+          <Avatar person={client} size={40} />
+          <Column gap={0} grow>
+            <Text variant="strong">{client.displayName}</Text>
+            <Text variant="caption">Posted {relativeTimeText(offer.createdAt)}</Text>
+          </Column>
+        </Row>
+        {description !== '' && <Text>{description}</Text>}
+        <Fact icon="lock-closed-outline">
+          The address, names and care notes come with the booking.
+        </Fact>
+      </Card>
+      {session && (
+        <Section title={recurrence ? 'Your pay for each session' : 'Your pay'}>
+          <Card>
+            <ValueRow
+              label={`${durationText(offer.durationMin)} at ${rate(offer.rate)}`}
+              value={money(session.amount)}
+            />
+            <ValueRow
+              label={`Tendnest fee (${PLATFORM_FEE_PERCENT}%)`}
+              value={money(`-${session.fee}`)}
+            />
+            <Divider />
+            <ValueRow strong label="You take home" value={money(session.caregiverAmount)} />
+          </Card>
+        </Section>
+      )}
+      {session && recurrence && (
+        <Section title="Sessions">
+          <Card>
+            <SessionDates quote={quote} timeZone={offer.timeZone} sum="caregiverAmount" />
+            <Divider />
+            <ValueRow strong label={sessionCountText(quote)} value={money(quote.caregiverTotal)} />
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import {
+  durationText,
+  JOB_KINDS,
+  jobKindNames,
+  SESSION_MINUTES,
+  weekdayText,
+} from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { useWatch, type FieldValues } from 'react-hook-form';
+import {
+  ChoiceField,
+  DateField,
+  DateTimeField,
+  Field,
+  Segments,
+  Stepper,
+  type FieldOf,
+} from '@/components';
+import type { DraftInZone } from '../hooks/useDraftQuote';
+import { MONDAY_TO_SUNDAY } from '../jobWords';
+
+const KINDS = JOB_KINDS.map((value) => ({ value, label: jobKindNames[value] }));
+const KIND_HINTS = {
+  one_off: 'A single session.',
+  recurring: 'The same days each week, up to a last day.',
+  long_term: 'The same days each week, for as long as you need.',
+};
+const LENGTH_WAYS = [
+  { value: 'duration', label: 'Number of hours' },
+  { value: 'end', label: 'End time' },
+];
+
+export function LengthField<Values extends FieldValues>(
+  field: Omit<FieldOf<Values>, 'label'> & { label?: string }
+): ReactElement {
+  return (
+    <Field {...field}>
+      {({ value, onChange }) => (
+        <Stepper
+          label="Length"
+          {...SESSION_MINUTES}
+          step={30}
+          describe={durationText}
+          value={value}
+          onChange={onChange}
+        />
+      )}
+    </Field>
+  );
+}
+
+export function WhenFields({ form, timeZone }: DraftInZone): ReactElement {
+  const [kind, lengthBy, start] = useWatch({
+    control: form.control,
+    name: ['kind', 'lengthBy', 'start'],
+  });
+  const repeats = kind !== 'one_off';
+  const fromStart = start ? new Date(start) : new Date();
+  return (
+    <>
+      <Field form={form} name="kind" hint={KIND_HINTS[kind]}>
+        {({ value, onChange }) => (
+          <Segments label="How often" options={KINDS} value={value} onChange={onChange} />
+        )}
+      </Field>
+      {repeats && (
+        <ChoiceField
+          form={form}
+          name="recurrence.weekdays"
+          label="Days"
+          multiple
+          options={MONDAY_TO_SUNDAY.map((value) => ({ value, label: weekdayText(value) }))}
+        />
+      )}
+      <DateTimeField
+        form={form}
+        name="start"
+        label={repeats ? 'First session starts' : 'Starts'}
+        timeZone={timeZone}
+        minimumDate={new Date()}
+      />
+      <ChoiceField form={form} name="lengthBy" label="How long?" options={LENGTH_WAYS} />
+      {lengthBy === 'end' ? (
+        <DateTimeField
+          form={form}
+          name="end"
+          label={repeats ? 'First session ends' : 'Ends'}
+          timeZone={timeZone}
+          minimumDate={fromStart}
+        />
+      ) : (
+        <LengthField form={form} name="durationMin" />
+      )}
+      {repeats && (
+        <DateField
+          form={form}
+          name="recurrence.until"
+          label={kind === 'long_term' ? 'Last day (optional)' : 'Last day'}
+          nullable={kind === 'long_term'}
+          minimumDate={fromStart}
+        />
+      )}
+    </>
+  );
+}
