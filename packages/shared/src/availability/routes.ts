@@ -31,6 +31,7 @@ export const timeOffSchema = z.object({
   ),
 });
 export type TimeOffEntry = z.output<typeof timeOffSchema>;
+export type TimeOffReply = z.input<typeof timeOffSchema>;
 
 export const availabilityRoutes = {
   mine: defineRoute({

@@ -5,9 +5,8 @@ export const DAY_MINUTES = 24 * 60;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 
 /** Wall-clock minutes from midnight. An end before the start falls on the next day. */
-export const weeklySlotSchema = z
+export const dailyHoursSchema = z
   .object({
-    weekday: weekdayField,
     startMin: z
       .int('Choose a start time')
       .min(0)
@@ -18,6 +17,8 @@ export const weeklySlotSchema = z
     path: ['endMin'],
     error: 'Choose an end time that differs from the start',
   });
+
+export const weeklySlotSchema = dailyHoursSchema.safeExtend({ weekday: weekdayField });
 export type WeeklySlot = z.output<typeof weeklySlotSchema>;
 
 /** Half-open, in minutes from Sunday 00:00. */

@@ -1,3 +1,5 @@
 export * from './colours';
 export * from './dates';
 export * from './quantities';
+export * from './nearby';
+export * from './weekdays';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoute, pageOf, pageQuery } from '../contract';
+import { defineRoute, pageOf, pageQuery, type SocketEvent } from '../contract';
 import { applicationStatusField, jobSummarySchema } from '../jobs';
 
 const feedJobSchema = jobSummarySchema.extend({
@@ -23,3 +23,6 @@ export const feedRoute = defineRoute({
     radiusKm: z.int(),
   }),
 });
+
+/** Sent to the caregivers near a job when it is posted or leaves the feed. */
+export const feedUpdateEvent = { name: 'feed:update', payload: z.object({}) } satisfies SocketEvent;

@@ -6,6 +6,7 @@ import { DomainEvents } from '#platform';
 import { CaregiverSearch } from './caregiver-search';
 import { Favourite } from './favourite.entity';
 import { Favourites } from './favourites';
+import { FeedUpdates } from './feed-updates';
 import { JobsFeed } from './jobs-feed';
 import { MatchingController } from './matching.controller';
 import { NearMisses } from './near-misses';
@@ -15,7 +16,7 @@ import { rewriteSearchEntries } from './search-entries';
 @Module({
   imports: [AccountsModule, CaregiversModule],
   controllers: [MatchingController],
-  providers: [CaregiverSearch, Favourites, JobsFeed, NearbyCaregivers, NearMisses],
+  providers: [CaregiverSearch, Favourites, FeedUpdates, JobsFeed, NearbyCaregivers, NearMisses],
   exports: [NearbyCaregivers],
 })
 export class MatchingModule implements OnModuleInit {

@@ -10,10 +10,13 @@ import { ranking } from './ranking';
 
 const NEIGHBOURS_IN_MEDIAN = 51;
 
-interface CareNeed {
-  clientId: string;
+interface CareAt {
   careType: CareType;
   position: Position;
+}
+
+interface CareNeed extends CareAt {
+  clientId: string;
   verifiedOnly: boolean;
   /** A caregiver must be free for at least one of these. */
   intervals: readonly Interval[];
@@ -25,6 +28,11 @@ function seekerAt(position: Position, clientId?: string): Sql {
   const { lat, lng } = snapPosition(position);
   return sql`SELECT ${clientId}::uuid AS user_id, ${lat}::float8 AS lat, ${lng}::float8 AS lng,
     ${timeZoneAt(position)}::text AS time_zone`;
+}
+
+function nearestTo({ careType, position }: CareAt, size: number): Sql {
+  const { ask, ranked } = ranking(seekerAt(position), { careType }, { sort: 'distance', size });
+  return sql`SELECT ranked.id FROM ${ask}, LATERAL (${ranked}) ranked`;
 }
 
 function freeCaregivers(need: CareNeed, ending: Sql): Sql {
@@ -62,21 +70,19 @@ export class NearbyCaregivers {
     return (await from.one<{ ids: string[] }>(query, { prepared: true })).ids.length;
   }
 
+  /** The ids of those who offer this care, whether or not they are free. */
+  async nearest(from: Queryable, care: CareAt, size: number): Promise<string[]> {
+    const rows = await from.rows<{ id: string }>(nearestTo(care, size), { prepared: true });
+    return rows.map(({ id }) => id);
+  }
+
   /** In cents, among the nearest who offer this care; null if nobody does. */
-  async medianRate(
-    from: Queryable,
-    { careType, position }: Pick<CareNeed, 'careType' | 'position'>
-  ): Promise<number | null> {
-    const { ask, ranked } = ranking(
-      seekerAt(position),
-      { careType },
-      { sort: 'distance', size: NEIGHBOURS_IN_MEDIAN }
-    );
+  async medianRate(from: Queryable, care: CareAt): Promise<number | null> {
     const { rate } = await from.one<{ rate: number | null }>(
       sql`
         SELECT percentile_disc(0.5) WITHIN GROUP (
-          ORDER BY (SELECT hourly_rate FROM caregivers WHERE id = ranked.id)) AS rate
-        FROM ${ask}, LATERAL (${ranked}) ranked`,
+          ORDER BY (SELECT hourly_rate FROM caregivers WHERE id = neighbour.id)) AS rate
+        FROM (${nearestTo(care, NEIGHBOURS_IN_MEDIAN)}) neighbour`,
       { prepared: true }
     );
     return rate;

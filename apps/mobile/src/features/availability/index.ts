@@ -1,0 +1,1 @@
+export { UsualWeek } from './components/UsualWeek';

@@ -1,0 +1,144 @@
+import {
+  countText,
+  numberText,
+  roughDistanceText,
+  type CaregiverCardReply,
+} from '@tendnest/shared';
+import { memo, type ComponentProps, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Avatar, Card, Column, Fact, Icon, Picture, Pill, Row, Text } from '@/components';
+import { useStack } from '@/navigation';
+import { useMoney } from '@/services';
+import { corners, themed } from '@/theme';
+import { FavouriteButton } from './FavouriteButton';
+
+interface Props {
+  caregiver: CaregiverCardReply;
+}
+
+function badgesOf(caregiver: CaregiverCardReply): ComponentProps<typeof Pill>[] {
+  const badges: ComponentProps<typeof Pill>[] = [];
+  if (caregiver.verifiedExperience) {
+    badges.push({ tone: 'success', icon: 'shield-checkmark', label: 'Verified experience' });
+  }
+  if (caregiver.verifiedCertifications > 0) {
+    const label = countText(caregiver.verifiedCertifications, 'certification');
+    badges.push({ tone: 'success', icon: 'ribbon', label });
+  }
+  if (caregiver.pendingVerification) {
+    badges.push({ tone: 'warning', icon: 'time-outline', label: 'Pending verification' });
+  }
+  return badges;
+}
+
+function Portrait({ caregiver, size }: Props & { size: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View>
+      {caregiver.photoUrl ? (
+        <Picture
+          url={caregiver.photoUrl}
+          thumbhash={caregiver.photoPlaceholder}
+          style={{ width: size, height: size, borderRadius: corners.control }}
+        />
+      ) : (
+        <Avatar person={caregiver} size={size} />
+      )}
+      {caregiver.hasVideo && (
+        <View style={styles.videoMark}>
+          <Icon name="play" size={13} colour="onHero" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export const CaregiverCard = memo(function CaregiverCard({ caregiver }: Props): ReactElement {
+  const styles = useStyles();
+  const { navigate } = useStack();
+  const { width, fontScale } = useWindowDimensions();
+  const { id, displayName, headline, ratingAvg, ratingCount, distanceM, reasons } = caregiver;
+  const rate = useMoney().rate(caregiver.hourlyRate);
+  const stars = ratingAvg === null ? undefined : numberText(ratingAvg, 1);
+  const reviews = countText(ratingCount, 'review');
+  const distance = roughDistanceText(distanceM);
+  const badges = badgesOf(caregiver);
+  const isStacked = width / fontScale < 260;
+  const Top = isStacked ? Column : Row;
+  const spoken = [
+    displayName,
+    stars ? `${stars} stars from ${reviews}` : 'New',
+    rate,
+    distance,
+    headline,
+    ...badges.map(({ label }) => label),
+    ...(caregiver.hasVideo ? ['Has a video'] : []),
+    ...reasons,
+  ];
+
+  return (
+    <View>
+      <Card
+        style={styles.card}
+        spokenLabel={spoken.join('. ')}
+        onPress={() => navigate('CaregiverProfile', { caregiverId: id })}
+      >
+        <Top gap={12} align="flex-start">
+          <Portrait caregiver={caregiver} size={width < 360 ? 76 : 96} />
+          <Column gap={3} grow={!isStacked} style={styles.words}>
+            <Text variant="subheading" numberOfLines={2} style={!isStacked && styles.besideHeart}>
+              {displayName}
+            </Text>
+            <Row gap={4} wrap>
+              <Icon name={stars ? 'star' : 'sparkles'} size={14} colour={stars ? 'star' : 'info'} />
+              <Text variant="label" colour={stars ? 'text' : 'info'}>
+                {stars ?? 'New'}
+              </Text>
+              <Text variant="small">
+                {stars ? `(${numberText(ratingCount)}) ` : ''}· {distance}
+              </Text>
+            </Row>
+            <Text variant="small" numberOfLines={2}>
+              {headline}
+            </Text>
+            <Text variant="strong">{rate}</Text>
+          </Column>
+        </Top>
+        {badges.length > 0 && (
+          <Row gap={6} wrap>
+            {badges.map((badge) => (
+              <Pill key={badge.icon} {...badge} />
+            ))}
+          </Row>
+        )}
+        {reasons.length > 0 && (
+          <Fact icon="checkmark-circle" colour="action">
+            {reasons.join(' · ')}
+          </Fact>
+        )}
+      </Card>
+      <View style={styles.heart}>
+        <FavouriteButton caregiver={caregiver} />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = themed((colours) => ({
+  card: { gap: 10, padding: 12 },
+  words: { alignSelf: 'stretch' },
+  besideHeart: { marginRight: 32 },
+  heart: { position: 'absolute', top: 3, right: 3 },
+  videoMark: {
+    position: 'absolute',
+    bottom: 6,
+    left: 6,
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingLeft: 2,
+    borderRadius: corners.round,
+    backgroundColor: colours.scrim,
+  },
+}));

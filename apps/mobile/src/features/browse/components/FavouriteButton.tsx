@@ -1,0 +1,45 @@
+import { favouriteRoutes, type Person, type RouteReply } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { IconButton, toast } from '@/components';
+import { haptics, keyOf, queryClient } from '@/services';
+import { useFavouriteIds, useSetFavourite } from '@/services/api/endpoints/matching';
+
+function showAs(favourite: boolean, id: string): void {
+  const filter = { queryKey: keyOf(favouriteRoutes.ids) };
+  void queryClient.cancelQueries(filter);
+  queryClient.setQueriesData<RouteReply<typeof favouriteRoutes.ids>>(filter, (known) => {
+    const others = known?.ids.filter((other) => other !== id) ?? [];
+    return { ids: favourite ? [...others, id] : others };
+  });
+}
+
+interface Props {
+  caregiver: Pick<Person, 'id' | 'displayName'>;
+}
+
+export function FavouriteButton({ caregiver: { id, displayName } }: Props): ReactElement {
+  const isFavourite = useFavouriteIds().data?.ids.includes(id) ?? false;
+  const { mutateAsync } = useSetFavourite();
+
+  async function toggle(): Promise<void> {
+    haptics.tap();
+    showAs(!isFavourite, id);
+    try {
+      await mutateAsync({ params: { id }, body: { favourite: !isFavourite } });
+    } catch (error) {
+      showAs(isFavourite, id);
+      toast.error(error);
+    }
+  }
+
+  return (
+    <IconButton
+      icon={isFavourite ? 'heart' : 'heart-outline'}
+      colour={isFavourite ? 'error' : 'secondary'}
+      label={
+        isFavourite ? `Remove ${displayName} from favourites` : `Add ${displayName} to favourites`
+      }
+      onPress={toggle}
+    />
+  );
+}

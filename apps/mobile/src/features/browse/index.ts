@@ -1,0 +1,2 @@
+export { cachedCard } from './cachedCard';
+export { FavouriteButton } from './components/FavouriteButton';

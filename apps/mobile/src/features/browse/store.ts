@@ -1,0 +1,24 @@
+import { MINUTE_MS, type SearchSort } from '@tendnest/shared';
+import { persistedStore } from '@/services';
+import { NO_FILTERS, type FilterChoices } from './filters';
+
+export const useSearchChoices = persistedStore<{ sort: SearchSort; filters: FilterChoices }>(
+  'browse',
+  () => ({ sort: 'best', filters: NO_FILTERS })
+);
+
+export function chooseSort(sort: SearchSort): void {
+  useSearchChoices.setState({ sort });
+}
+
+export function changeFilters(change: Partial<FilterChoices>): void {
+  useSearchChoices.setState(({ filters }) => ({ filters: { ...filters, ...change } }));
+}
+
+/** A remembered time that has gone by would hide people for no reason. */
+export function forgetPassedTime(): void {
+  const { start, durationMin } = useSearchChoices.getState().filters;
+  if (start && Date.parse(start) + (durationMin ?? 0) * MINUTE_MS <= Date.now()) {
+    changeFilters({ start: null });
+  }
+}

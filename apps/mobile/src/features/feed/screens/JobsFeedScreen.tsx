@@ -1,0 +1,82 @@
+import type { FeedJob } from '@tendnest/shared';
+import { useCallback, type ReactElement } from 'react';
+import { Column, Empty, IconButton, Notice, PagedList, Screen } from '@/components';
+import { openTab, useStack } from '@/navigation';
+import { useJobsFeed } from '@/services/api/endpoints/matching';
+import { FeedCard } from '../components/FeedCard';
+
+export function JobsFeedScreen(): ReactElement {
+  const { navigate } = useStack();
+  const feed = useJobsFeed();
+  const { missing, paused, radiusKm } = feed.data ?? {};
+  const hasWeek = !missing;
+  const renderJob = useCallback(
+    ({ item }: { item: FeedJob }) => <FeedCard job={item} hasWeek={hasWeek} />,
+    [hasWeek]
+  );
+
+  const prompts = (
+    <Column>
+      {missing === 'availability' && (
+        <Notice
+          tone="warning"
+          icon="calendar"
+          title="Add availability to apply"
+          action={{ label: 'Set my week', onPress: () => navigate('Availability') }}
+        >
+          {"Families can't find you until they know when you work."}
+        </Notice>
+      )}
+      {paused && (
+        <Notice
+          icon="pause-circle"
+          title="Your profile is paused"
+          action={{ label: 'Open my profile', onPress: () => openTab('MyProfile') }}
+        >
+          {"You can still apply, but you're not in searches and get no quick care."}
+        </Notice>
+      )}
+    </Column>
+  );
+
+  const empty =
+    missing === 'profile' ? (
+      <Empty
+        icon="person-outline"
+        title="Complete your profile to see jobs"
+        message="Jobs are chosen by the care you offer and how far you travel."
+        action={{ label: 'Complete my profile', onPress: () => navigate('CaregiverSetup') }}
+      />
+    ) : (
+      <Empty
+        icon="briefcase-outline"
+        title="No open jobs near you"
+        message={`New jobs within ${radiusKm} km will appear here. A wider radius or another type of care finds more.`}
+        action={{ label: 'Edit my profile', onPress: () => openTab('MyProfile') }}
+      />
+    );
+
+  return (
+    <Screen
+      title="Jobs"
+      subtitle={feed.data && missing !== 'profile' ? `Within ${radiusKm} km of you` : undefined}
+      scroll={false}
+      actions={
+        <>
+          <IconButton
+            icon="documents-outline"
+            label="My applications"
+            onPress={() => navigate('MyApplications')}
+          />
+        </>
+      }
+    >
+      <PagedList
+        query={feed}
+        renderItem={renderJob}
+        header={missing === 'availability' || paused ? prompts : undefined}
+        empty={empty}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { feedUpdateEvent } from '@tendnest/shared';
+import { jobStatusChanged, type Job } from '#modules/jobs';
+import { Database, DomainEvents, Realtime } from '#platform';
+import { NearbyCaregivers } from './nearby-caregivers';
+
+/** In a city, telling everybody in reach would turn each new job into thousands of requests. */
+const TOLD_AT_ONCE = 200;
+
+/** Makes the open feeds around a job load again. */
+@Injectable()
+export class FeedUpdates implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly events: DomainEvents,
+    private readonly realtime: Realtime,
+    private readonly nearby: NearbyCaregivers
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on(jobStatusChanged, (tx, { job }) => {
+      if (job.status !== 'awaiting_hold') tx.afterCommit(() => this.announce(job));
+    });
+  }
+
+  private announce({ careType, lat, lng }: Job): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const ids = await this.nearby.nearest(tx, { careType, position: { lat, lng } }, TOLD_AT_ONCE);
+      this.realtime.send(tx, ids, feedUpdateEvent, {});
+    });
+  }
+}
