@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { moneyField, signedMoneyField } from '../basics';
-import { defineRoute, idField, instantField, pageOf, pageQuery, queryFlag } from '../contract';
+import {
+  defineRoute,
+  idField,
+  instantField,
+  pageOf,
+  pageQuery,
+  queryFlag,
+  type RouteReply,
+} from '../contract';
 import { paidCareSchema } from './history';
 
 export const payoutStatusField = z.enum(['none', 'pending', 'active']);
@@ -79,3 +87,7 @@ export const earningsRoutes = {
     response: z.object({ url: z.string(), expiresAt: instantField }),
   }),
 };
+
+export type EarningsSummary = RouteReply<typeof earningsRoutes.summary>;
+export type SessionEarning = RouteReply<typeof earningsRoutes.sessions>['items'][number];
+export type PayoutSummary = RouteReply<typeof earningsRoutes.payouts>['items'][number];

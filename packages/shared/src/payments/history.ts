@@ -14,6 +14,8 @@ export const paidCareSchema = z.object({
 
 const paymentSummarySchema = paidCareSchema.extend({
   caregiverName: z.string().nullable(),
+  /** What has been paid, or is expected to be. */
+  total: moneyField,
   ...chargeStatementSchema.pick({
     status: true,
     amount: true,
@@ -22,10 +24,13 @@ const paymentSummarySchema = paidCareSchema.extend({
     owedAmount: true,
   }).shape,
 });
+export type PaymentSummary = z.input<typeof paymentSummarySchema>;
 
 const receiptSchema = paymentSummarySchema.extend({
   number: z.string(),
   frozen: z.boolean(),
+  /** Whether there is a confirmed session behind it. */
+  booked: z.boolean(),
   /** When the card will be held, while that is still to come. */
   holdAt: instantField.nullable(),
   /** When the session is cancelled unless a hold succeeds first. */
@@ -34,6 +39,7 @@ const receiptSchema = paymentSummarySchema.extend({
   outcome: paymentOutcomeSchema,
   timeline: chargeStatementSchema.shape.timeline,
 });
+export type SessionReceipt = z.input<typeof receiptSchema>;
 
 export const paymentRoutes = {
   history: defineRoute({

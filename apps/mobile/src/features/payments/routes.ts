@@ -1,4 +1,7 @@
 import type { ScreensOf } from '@/navigation';
+import { CardsScreen } from './screens/CardsScreen';
+import { PaymentHistoryScreen } from './screens/PaymentHistoryScreen';
+import { ReceiptScreen } from './screens/ReceiptScreen';
 
 export type PaymentsScreens = {
   Cards: undefined;
@@ -6,4 +9,8 @@ export type PaymentsScreens = {
   Receipt: { sessionId: string };
 };
 
-export const paymentsScreens: ScreensOf<PaymentsScreens> = {};
+export const paymentsScreens: ScreensOf<PaymentsScreens> = {
+  Cards: CardsScreen,
+  PaymentHistory: PaymentHistoryScreen,
+  Receipt: ReceiptScreen,
+};

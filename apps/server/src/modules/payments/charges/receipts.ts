@@ -16,7 +16,7 @@ import { readFile } from './charge-files';
 import { secureBy, triesAhead } from './charge-plan';
 import { outcome, outcomeOfTry, stateOf } from './charge-standing';
 import type { Charge } from './charge.entity';
-import { readMoments, receiptNumber } from './statements';
+import { keptAmount, readMoments, receiptNumber } from './statements';
 
 type Routes = typeof paymentRoutes;
 type NamedCharge = Charge & { caregiverName: string | null };
@@ -33,14 +33,19 @@ export class Receipts {
     const rows = await this.database.rows<NamedCharge & { activityAt: Date }>(
       sql`
         SELECT id, reference, care_type, time_zone, starts_at, ends_at, status, amount, activity_at,
-          captured_amount, refunded_amount, owed_amount,
+          due_amount, captured_amount, refunded_amount, owed_amount,
           (SELECT display_name FROM users WHERE id = payee_id) AS caregiver_name
         FROM charges WHERE payer_id = ${payerId} AND activity_at IS NOT NULL
           ${after ? sql`AND (activity_at, id) < (${after[0]}, ${after[1]})` : empty}
         ORDER BY activity_at DESC, id DESC LIMIT ${limit + 1}`,
       { prepared: true }
     );
-    const items = rows.map((row) => ({ ...row, start: row.startsAt, end: row.endsAt }));
+    const items = rows.map((row) => ({
+      ...row,
+      total: keptAmount(row),
+      start: row.startsAt,
+      end: row.endsAt,
+    }));
     return historyCursor.page(items, limit, (row) => [row.activityAt, row.id]);
   }
 
@@ -70,6 +75,8 @@ export class Receipts {
       ...(needsPayer ? await this.latestTry(charge) : { outcome: outcome('none'), secureBy: null }),
       start: charge.startsAt,
       end: charge.endsAt,
+      total: keptAmount(charge),
+      booked: charge.confirmed && charge.payeeId !== null,
       number: receiptNumber(charge),
       holdAt: holdIsToCome ? shifted(charge.startsAt, -HOLD_AHEAD_MS) : null,
       timeline: await readMoments(this.database, [charge.id]),

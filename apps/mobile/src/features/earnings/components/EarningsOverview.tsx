@@ -1,0 +1,95 @@
+import type { EarningsSummary } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Button, Column, Figures, Hero, ItemRow, Notice, RowGroup, Text } from '@/components';
+import { useMoney } from '@/services';
+import { usePayoutSetup } from '../hooks/usePayoutSetup';
+
+interface Props {
+  summary: EarningsSummary;
+}
+
+function PayoutStanding({ summary }: Props): ReactElement {
+  const { payoutStatus, payoutProblem, bankLast4, available, sending } = summary;
+  const { money } = useMoney();
+  const setup = usePayoutSetup();
+  if (payoutProblem) {
+    return (
+      <Notice
+        tone="error"
+        title={`${money(available)} couldn't be sent`}
+        action={{ label: 'Update bank details', ...setup }}
+      >
+        {payoutProblem}
+      </Notice>
+    );
+  }
+  if (payoutStatus === 'active') {
+    return (
+      <RowGroup>
+        <ItemRow
+          icon="business-outline"
+          title={`Account ending ${bankLast4}`}
+          subtitle={
+            Number(sending) > 0
+              ? `${money(sending)} is on its way`
+              : 'Paid 48 hours after a session'
+          }
+          trailing={
+            <Button
+              variant="quiet"
+              compact
+              label="Change"
+              spokenLabel="Change bank account"
+              {...setup}
+            />
+          }
+        />
+      </RowGroup>
+    );
+  }
+  return (
+    <Hero>
+      <Column gap={4} accessible>
+        <Text variant="heading" colour="onHero">
+          {Number(available) > 0
+            ? `${money(available)} is waiting for you`
+            : 'Get paid to your bank'}
+        </Text>
+        <Text colour="onHeroSoft">
+          Add your bank account, and we send your earnings 48 hours after each session.
+        </Text>
+      </Column>
+      <Button
+        variant="onHero"
+        label={payoutStatus === 'pending' ? 'Finish setting up payouts' : 'Set up payouts'}
+        {...setup}
+      />
+    </Hero>
+  );
+}
+
+export function EarningsOverview({ summary }: Props): ReactElement {
+  const { money } = useMoney();
+  return (
+    <>
+      <PayoutStanding summary={summary} />
+      {summary.available.startsWith('-') && (
+        <Notice
+          tone="warning"
+          title={`${money(summary.available.slice(1))} comes off your next earnings`}
+        >
+          A session that we had already paid you for was refunded, or questioned by the family's
+          bank.
+        </Notice>
+      )}
+      <Figures
+        figures={[
+          { label: 'Upcoming', hint: 'From booked sessions', value: money(summary.upcoming) },
+          { label: 'Pending', hint: 'Earned, not yet due', value: money(summary.pending) },
+          { label: 'Frozen', hint: 'While in dispute', value: money(summary.frozen) },
+          { label: 'Paid', hint: 'Sent to your bank', value: money(summary.paid) },
+        ]}
+      />
+    </>
+  );
+}

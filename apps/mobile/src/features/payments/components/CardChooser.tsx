@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Button, Column, Fact, Loaded, RadioCards, Skeleton } from '@/components';
+import { useCards } from '@/services/api/endpoints/cards';
+import { CARD_PRIVACY, expiryText } from '../cardWords';
+import { useAddCard } from '../hooks/useAddCard';
+
+interface Props {
+  cardId: string | undefined;
+  onChoose: (cardId: string) => void;
+}
+
+export function CardChooser({ cardId, onChoose }: Props): ReactElement {
+  const cards = useCards();
+  const addCard = useAddCard();
+  return (
+    <Loaded query={cards} placeholder={<Skeleton cards={1} />}>
+      {({ items }) => (
+        <Column>
+          {items.length > 0 ? (
+            <RadioCards
+              label="Card"
+              value={cardId}
+              onChange={onChoose}
+              options={items.map((card) => ({
+                value: card.id,
+                label: card.label,
+                description: expiryText(card),
+                icon: 'card-outline',
+              }))}
+            />
+          ) : (
+            <Fact icon="lock-closed-outline">{CARD_PRIVACY}</Fact>
+          )}
+          <Button variant="secondary" icon="add" {...addCard} />
+        </Column>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Card, Column, Row, Text } from '@/components';
+
+interface Props {
+  tile: ReactElement;
+  title: string;
+  subtitle: string;
+  amount: string;
+  pill: ReactElement;
+  children?: ReactNode;
+  onPress?: () => unknown;
+}
+
+/** One payment, earning or payout in a list. The amount moves below when the words need the room. */
+export function MoneyCard({
+  tile,
+  title,
+  subtitle,
+  amount,
+  pill,
+  children,
+  onPress,
+}: Props): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isRoomy = width / fontScale >= 350;
+  const figure = (
+    <>
+      <Text variant="strong" style={styles.amount}>
+        {amount}
+      </Text>
+      {pill}
+    </>
+  );
+  return (
+    <Card onPress={onPress}>
+      <Row gap={12}>
+        {tile}
+        <Column gap={2} grow>
+          <Text variant="strong">{title}</Text>
+          <Text variant="small">{subtitle}</Text>
+        </Column>
+        {isRoomy && (
+          <Column gap={2} align="flex-end">
+            {figure}
+          </Column>
+        )}
+      </Row>
+      {!isRoomy && (
+        <Row justify="space-between" wrap>
+          {figure}
+        </Row>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ amount: { fontVariant: ['tabular-nums'] } });

@@ -1,0 +1,11 @@
+import { useState } from 'react';
+import { useCards } from '@/services/api/endpoints/cards';
+
+/** The card to pay with: the default, until another is picked or a new one is added. */
+export function useChosenCard(): { cardId: string | undefined; choose: (cardId: string) => void } {
+  const cards = useCards().data?.items ?? [];
+  const [pick, setPick] = useState<{ id: string; insteadOf: string | undefined }>();
+  const defaultId = cards.find(({ isDefault }) => isDefault)?.id;
+  const picked = cards.find(({ id }) => id === pick?.id && pick.insteadOf === defaultId);
+  return { cardId: picked?.id ?? defaultId, choose: (id) => setPick({ id, insteadOf: defaultId }) };
+}

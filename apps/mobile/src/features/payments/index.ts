@@ -1,0 +1,5 @@
+export { CardChooser } from './components/CardChooser';
+export { DebtBanner } from './components/DebtBanner';
+export { MoneyCard } from './components/MoneyCard';
+export { PaymentOutcomePanel } from './components/PaymentOutcomePanel';
+export { useChosenCard } from './hooks/useChosenCard';

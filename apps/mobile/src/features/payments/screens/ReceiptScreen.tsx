@@ -1,0 +1,110 @@
+import {
+  careTypeNames,
+  dayAndTimeText,
+  dayText,
+  timeRangeText,
+  type SessionReceipt,
+} from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import {
+  Button,
+  Card,
+  CareTypeTile,
+  Column,
+  Divider,
+  Fact,
+  Loaded,
+  Row,
+  Screen,
+  Section,
+  Text,
+  ValueRow,
+} from '@/components';
+import type { PropsOf } from '@/navigation';
+import { useMoney } from '@/services';
+import { useReceipt } from '@/services/api/endpoints/payments';
+import { PaymentPill } from '../components/PaymentPill';
+import { PaymentRepair } from '../components/PaymentRepair';
+import { PaymentTimeline } from '../components/PaymentTimeline';
+
+function whatComesNext({
+  status,
+  frozen,
+  holdAt,
+  refundedAmount,
+}: SessionReceipt): string | undefined {
+  if (frozen) return 'This payment is paused while a dispute is looked into.';
+  if (holdAt) {
+    const when = dayAndTimeText(holdAt);
+    return status === 'authorised'
+      ? `A hold lasts only a few days, so we release this one and place another on ${when}.`
+      : `We'll hold this on your card on ${when}.`;
+  }
+  if (status === 'authorised') return "This is held on your card. You're charged when care ends.";
+  if (status === 'voided') return 'Your bank may take a few days to stop showing a released hold.';
+  if (Number(refundedAmount) > 0) return 'Your bank may take a few days to show a refund.';
+  return undefined;
+}
+
+function Summary({ receipt }: { receipt: SessionReceipt }): ReactElement {
+  const { money } = useMoney();
+  const { start, end, timeZone, amount, capturedAmount, refundedAmount } = receipt;
+  const isCharged = Number(capturedAmount) > 0;
+  const next = whatComesNext(receipt);
+  return (
+    <Card>
+      <Row gap={12} accessible>
+        <CareTypeTile careType={receipt.careType} />
+        <Column gap={0} grow>
+          <Text variant="overline">{careTypeNames[receipt.careType]}</Text>
+          <Text variant="subheading">{receipt.caregiverName ?? 'Quick care request'}</Text>
+          <Text variant="small">{`${dayText(start, timeZone)}, ${timeRangeText(start, end, timeZone)}`}</Text>
+        </Column>
+      </Row>
+      <Divider />
+      <ValueRow label="Session price" value={money(amount)} />
+      {isCharged && capturedAmount !== amount && (
+        <ValueRow label="Charged" value={money(capturedAmount)} />
+      )}
+      {Number(refundedAmount) > 0 && (
+        <ValueRow label="Refunded" value={money(`-${refundedAmount}`)} />
+      )}
+      <ValueRow strong label={isCharged ? 'Total paid' : 'Total'} value={money(receipt.total)} />
+      <Divider />
+      <Row justify="space-between" wrap>
+        <PaymentPill payment={receipt} />
+        {isCharged && <Text variant="caption" selectable>{`Receipt ${receipt.number}`}</Text>}
+      </Row>
+      {next ? <Fact icon="information-circle-outline">{next}</Fact> : null}
+    </Card>
+  );
+}
+
+export function ReceiptScreen({ route, navigation }: PropsOf<'Receipt'>): ReactElement {
+  const { sessionId } = route.params;
+  const query = useReceipt({ params: { id: sessionId } });
+  return (
+    <Screen title={Number(query.data?.capturedAmount) > 0 ? 'Receipt' : 'Payment'} refreshable>
+      <Loaded query={query}>
+        {(receipt) => (
+          <>
+            {receipt.outcome.status !== 'none' && <PaymentRepair receipt={receipt} />}
+            <Summary receipt={receipt} />
+            {receipt.timeline.length > 0 && (
+              <Section title="Timeline">
+                <PaymentTimeline moments={receipt.timeline} />
+              </Section>
+            )}
+            {receipt.booked && (
+              <Button
+                variant="secondary"
+                label="View session"
+                onPress={() => navigation.navigate('SessionDetail', { sessionId })}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
