@@ -35,7 +35,7 @@ export const paymentStatusNames: Record<PaymentStatus, string> = {
 };
 
 export const paymentOutcomeSchema = z.object({
-  status: z.enum(['none', 'authorised', 'captured', 'failed', 'challenge', 'unknown']),
+  status: z.enum(['none', 'authorised', 'failed', 'challenge', 'unknown']),
   reason: z.string().nullable(),
   challengeUrl: z.string().nullable(),
 });
