@@ -1,0 +1,59 @@
+import {
+  nearDayText,
+  sessionStatusNames,
+  sessionStatusTones,
+  timeRangeText,
+  type SessionStatus,
+  type SessionSummary,
+} from '@tendnest/shared';
+import { memo, type ReactElement } from 'react';
+import { Avatar, Card, Column, Pill, Row, Text } from '@/components';
+import { useStack } from '@/navigation';
+import { useMe } from '@/services';
+
+export function SessionStatusPill({ status }: { status: SessionStatus }): ReactElement {
+  return <Pill label={sessionStatusNames[status]} tone={sessionStatusTones[status]} />;
+}
+
+/** Shown only where it changes what someone should do. */
+export function SecuredPill({ session }: { session: SessionSummary }): ReactElement | null {
+  const { role } = useMe();
+  if (session.paymentStatus === 'failed') {
+    const label = role === 'client' ? 'Payment needed' : 'Payment not secured';
+    return <Pill label={label} tone="warning" icon="warning" />;
+  }
+  if (session.paymentStatus !== 'authorised' || !session.secured) return null;
+  return <Pill label="Payment secured" tone="success" icon="lock-closed" />;
+}
+
+/** When a session is, and with whom. */
+export function SessionOutline({ session }: { session: SessionSummary }): ReactElement {
+  const { person, start, end, timeZone } = session;
+  return (
+    <Row gap={12} align="flex-start">
+      <Avatar person={person} />
+      <Column gap={8} grow>
+        <Column gap={0}>
+          <Text variant="strong">{nearDayText(start, timeZone)}</Text>
+          <Text>{timeRangeText(start, end, timeZone)}</Text>
+          <Text variant="small" numberOfLines={2}>
+            {person.displayName} · {session.title}
+          </Text>
+        </Column>
+        <Row gap={6} wrap>
+          <SessionStatusPill status={session.status} />
+          <SecuredPill session={session} />
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+export const SessionCard = memo(function SessionCard({ session }: { session: SessionSummary }) {
+  const stack = useStack();
+  return (
+    <Card onPress={() => stack.navigate('SessionDetail', { sessionId: session.id })}>
+      <SessionOutline session={session} />
+    </Card>
+  );
+});

@@ -1,0 +1,2 @@
+export { SessionOutline } from './components/SessionCard';
+export { UpcomingSessions } from './components/UpcomingSessions';
