@@ -1,8 +1,37 @@
 import type { ScreensOf } from '@/navigation';
+import { AccountMenuScreen } from './screens/AccountMenuScreen';
+import { AlertsScreen } from './screens/AlertsScreen';
+import { BlockedPeopleScreen } from './screens/BlockedPeopleScreen';
+import { BlockPersonScreen } from './screens/BlockPersonScreen';
+import { ChangeEmailScreen } from './screens/ChangeEmailScreen';
+import { ChangeNameScreen } from './screens/ChangeNameScreen';
+import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
+import { ChangePhoneScreen } from './screens/ChangePhoneScreen';
+import { CloseAccountScreen } from './screens/CloseAccountScreen';
+import { LocationAccessScreen } from './screens/LocationAccessScreen';
 
 export type SettingsScreens = {
   Settings: undefined;
+  ChangeName: undefined;
+  ChangeEmail: undefined;
+  ChangePhone: undefined;
+  ChangePassword: undefined;
+  Alerts: undefined;
+  LocationAccess: undefined;
+  BlockedPeople: undefined;
   BlockPerson: { personId: string };
+  CloseAccount: undefined;
 };
 
-export const settingsScreens: ScreensOf<SettingsScreens> = {};
+export const settingsScreens: ScreensOf<SettingsScreens> = {
+  Settings: AccountMenuScreen,
+  ChangeName: ChangeNameScreen,
+  ChangeEmail: ChangeEmailScreen,
+  ChangePhone: ChangePhoneScreen,
+  ChangePassword: ChangePasswordScreen,
+  Alerts: AlertsScreen,
+  LocationAccess: LocationAccessScreen,
+  BlockedPeople: BlockedPeopleScreen,
+  BlockPerson: BlockPersonScreen,
+  CloseAccount: CloseAccountScreen,
+};

@@ -3,6 +3,7 @@ import { OperatorsModule } from '#modules/operators';
 import { AuthController } from './auth.controller';
 import { Blocks } from './blocks';
 import { BlocksController } from './blocks.controller';
+import { EmailConfirmationController } from './email-confirmation.controller';
 import { EmailConfirmations } from './email-confirmations';
 import { Logins } from './logins';
 import { MeController } from './me.controller';
@@ -16,7 +17,7 @@ import { Standing } from './standing';
 
 @Module({
   imports: [OperatorsModule],
-  controllers: [AuthController, BlocksController, MeController],
+  controllers: [AuthController, BlocksController, EmailConfirmationController, MeController],
   providers: [
     Blocks,
     EmailConfirmations,

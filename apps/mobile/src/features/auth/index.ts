@@ -1,0 +1,3 @@
+export { CodeField } from './components/CodeField';
+export { EmailField, NameField, NewPasswordField, PhoneField } from './components/Fields';
+export { SendAgain } from './components/SendAgain';

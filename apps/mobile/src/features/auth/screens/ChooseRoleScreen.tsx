@@ -1,0 +1,56 @@
+import { meRoutes, PLATFORM_FEE_PERCENT } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Button, Field, RadioCards, Screen, SubmitButton, useSchemaForm } from '@/components';
+import { keyOf, queryClient, signOut } from '@/services';
+import { useChooseRole } from '@/services/api/endpoints/accounts';
+import { Greeting } from '../components/Greeting';
+
+const QUESTION = 'What brings you here?';
+
+const SIDES = [
+  {
+    value: 'client',
+    icon: 'home-outline',
+    label: 'Client',
+    description: 'I need care for a child, a pet or an older person.',
+    points: [
+      'Compare profiles, videos and reviews',
+      'Post a job, or ask for quick care',
+      'Pay by card in the app',
+    ],
+  },
+  {
+    value: 'caregiver',
+    icon: 'heart-outline',
+    label: 'Caregiver',
+    description: 'I give care, and I am looking for work.',
+    points: [
+      'Set your own rate, hours and area',
+      'Have your experience verified',
+      `Keep ${100 - PLATFORM_FEE_PERCENT}% of what families pay`,
+    ],
+  },
+] as const;
+
+export function ChooseRoleScreen(): ReactElement {
+  const choose = useChooseRole();
+  const form = useSchemaForm(meRoutes.chooseRole.body, {
+    defaultValues: {},
+    askBeforeLeaving: false,
+    onSubmit: async (body) =>
+      queryClient.setQueryData(keyOf(meRoutes.read, {}), await choose.mutateAsync({ body })),
+  });
+  return (
+    <Screen
+      actions={<Button variant="quiet" compact label="Sign out" onPress={signOut} />}
+      footer={<SubmitButton form={form} label="Continue" />}
+    >
+      <Greeting title={QUESTION}>An account has one role, and keeps it.</Greeting>
+      <Field form={form} name="role">
+        {({ value, onChange }) => (
+          <RadioCards label={QUESTION} options={SIDES} value={value} onChange={onChange} />
+        )}
+      </Field>
+    </Screen>
+  );
+}

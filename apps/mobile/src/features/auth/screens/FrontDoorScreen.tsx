@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button, Column, ItemRow, Logo, RowGroup, Screen, Text } from '@/components';
+import type { PropsOf } from '@/navigation';
+import { useDeployment } from '@/services';
+import { CareCircle } from '../components/CareCircle';
+
+const ROOMY_HEIGHT = 740;
+
+export function FrontDoorScreen({ navigation }: PropsOf<'Welcome'>): ReactElement {
+  const { height } = useWindowDimensions();
+  // Read now, so that the next screen opens with its ways to sign in already known.
+  useDeployment();
+  return (
+    <Screen
+      footer={
+        <>
+          <Button label="Create an account" onPress={() => navigation.navigate('SignUp')} />
+          <Button
+            variant="quiet"
+            compact
+            label="Sign in"
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </>
+      }
+    >
+      <Column gap={24} justify="center" style={styles.page}>
+        <Column gap={8} align="center">
+          {height >= ROOMY_HEIGHT ? <CareCircle /> : <Logo size={56} />}
+          <Text variant="display" role="heading">
+            Tendnest
+          </Text>
+          <Text colour="secondary" align="center">
+            Nannies, babysitters, pet sitters and elder carers, and the families who need them.
+          </Text>
+        </Column>
+        <RowGroup>
+          <ItemRow
+            icon="shield-checkmark-outline"
+            title="Know who is coming"
+            subtitle="Videos, verified experience, and reviews from paid sessions only."
+          />
+          <ItemRow
+            icon="flash-outline"
+            tone="urgent"
+            title="Tonight or every week"
+            subtitle="Book a regular nanny, or find someone free right now."
+          />
+          <ItemRow
+            icon="card-outline"
+            tone="info"
+            title="Fair to both sides"
+            subtitle="Payment is held beforehand and taken once care ends."
+          />
+        </RowGroup>
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flexGrow: 1, paddingTop: 8 } });

@@ -1,0 +1,42 @@
+import { StackActions } from '@react-navigation/native';
+import { relativeTimeText, type notificationRoutes, type RouteReply } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Card, Column, Icon, IconTile, Row, Text } from '@/components';
+import { useStack } from '@/navigation';
+import { useMe } from '@/services';
+import { useMarkNotificationRead } from '@/services/api/endpoints/notifications';
+import { destinationOf, subjectIcons } from '../subjects';
+
+export type InboxEntry = RouteReply<typeof notificationRoutes.list>['items'][number];
+
+export function InboxCard({ entry }: { entry: InboxEntry }): ReactElement {
+  const { id, title, body, subject, urgent, read, createdAt } = entry;
+  const { role } = useMe();
+  const stack = useStack();
+  const markRead = useMarkNotificationRead();
+  const when = relativeTimeText(createdAt);
+
+  function open(): void {
+    if (!read) markRead.mutate({ params: { id } });
+    if (!subject) return;
+    const [screen, params] = destinationOf(subject, role);
+    stack.dispatch(StackActions.push(screen, params));
+  }
+
+  return (
+    <Card onPress={open} spokenLabel={`${read ? '' : 'Unread. '}${title}. ${body} ${when}`}>
+      <Row gap={12} align="flex-start">
+        <IconTile
+          icon={subject ? subjectIcons[subject.type] : 'information-circle-outline'}
+          tone={read ? 'neutral' : urgent ? 'urgent' : 'action'}
+        />
+        <Column gap={2} grow>
+          <Text variant={read ? 'body' : 'strong'}>{title}</Text>
+          <Text variant="small">{body}</Text>
+          <Text variant="caption">{when}</Text>
+        </Column>
+        {!read && <Icon name="ellipse" size={10} colour="action" />}
+      </Row>
+    </Card>
+  );
+}

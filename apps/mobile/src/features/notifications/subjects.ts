@@ -1,0 +1,61 @@
+import type { MemberRole, NotificationSubject } from '@tendnest/shared';
+import type { Glyph } from '@/components';
+import type { AllScreens } from '@/navigation';
+
+type Destination = {
+  [Name in keyof AllScreens]: undefined extends AllScreens[Name]
+    ? [Name]
+    : [Name, AllScreens[Name]];
+}[keyof AllScreens];
+
+export const subjectIcons: Record<NotificationSubject['type'], Glyph> = {
+  job: 'briefcase-outline',
+  quick_care: 'flash-outline',
+  booking: 'calendar-outline',
+  session: 'calendar-outline',
+  dispute: 'flag-outline',
+  receipt: 'receipt-outline',
+  review_request: 'star-outline',
+  chat: 'chatbubble-outline',
+  schedule: 'calendar-outline',
+  applications: 'document-text-outline',
+  cards: 'card-outline',
+  payment_history: 'receipt-outline',
+  earnings: 'wallet-outline',
+  my_profile: 'person-outline',
+  my_reviews: 'star-outline',
+};
+
+const LISTS = {
+  schedule: 'Schedule',
+  applications: 'MyApplications',
+  cards: 'Cards',
+  payment_history: 'PaymentHistory',
+  earnings: 'Earnings',
+  my_profile: 'MyProfile',
+  my_reviews: 'MyReviews',
+} as const;
+
+/** The screen, and its params, on which this member deals with the subject. */
+export function destinationOf(subject: NotificationSubject, role: MemberRole): Destination {
+  switch (subject.type) {
+    case 'job':
+      return [role === 'client' ? 'JobDetail' : 'JobOffer', { jobId: subject.id }];
+    case 'quick_care':
+      return [role === 'client' ? 'QuickCareWaiting' : 'QuickCareOffer', { jobId: subject.id }];
+    case 'booking':
+      return role === 'client' ? ['ConfirmPay', { bookingId: subject.id }] : ['Schedule'];
+    case 'session':
+      return ['SessionDetail', { sessionId: subject.id }];
+    case 'dispute':
+      return ['Dispute', { sessionId: subject.id }];
+    case 'receipt':
+      return ['Receipt', { sessionId: subject.id }];
+    case 'review_request':
+      return ['WriteReview', { sessionId: subject.id }];
+    case 'chat':
+      return ['Chat', { personId: subject.id }];
+    default:
+      return [LISTS[subject.type]];
+  }
+}

@@ -1,0 +1,41 @@
+import type { Person } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Avatar, Button, Card, confirm, Row, Text, toast } from '@/components';
+import { useUnblock } from '@/services/api/endpoints/accounts';
+
+export function BlockedPerson({ person }: { person: Person }): ReactElement {
+  const { id, displayName } = person;
+  const unblock = useUnblock();
+
+  async function askToUnblock(): Promise<void> {
+    const isSure = await confirm({
+      title: `Unblock ${displayName}?`,
+      message:
+        'They will be able to find and message you again. Cancelled sessions stay cancelled.',
+      confirmLabel: 'Unblock',
+    });
+    if (!isSure) return;
+    await unblock
+      .mutateAsync({ params: { id } })
+      .then(() => toast.success(`${displayName} is unblocked.`), toast.error);
+  }
+
+  return (
+    <Card>
+      <Row gap={12}>
+        <Avatar person={person} />
+        <Text variant="strong" grow>
+          {displayName}
+        </Text>
+      </Row>
+      <Button
+        variant="secondary"
+        compact
+        label="Unblock"
+        spokenLabel={`Unblock ${displayName}`}
+        busy={unblock.isPending}
+        onPress={askToUnblock}
+      />
+    </Card>
+  );
+}

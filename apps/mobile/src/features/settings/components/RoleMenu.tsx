@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { ItemRow } from '@/components';
+import { useStack } from '@/navigation';
+import { useMe } from '@/services';
+import { MenuGroup } from './MenuGroup';
+
+const MENUS = {
+  client: {
+    title: 'Your care',
+    rows: [
+      { screen: 'FamilyProfile', icon: 'people-outline', title: 'Family profile' },
+      { screen: 'MyJobs', icon: 'briefcase-outline', title: 'My jobs' },
+      { screen: 'Favourites', icon: 'heart-outline', title: 'Favourites' },
+      { screen: 'MyReviews', icon: 'star-outline', title: 'My reviews' },
+      { screen: 'Cards', icon: 'card-outline', title: 'Cards' },
+      { screen: 'PaymentHistory', icon: 'receipt-outline', title: 'Payment history' },
+    ],
+  },
+  caregiver: {
+    title: 'Your work',
+    rows: [
+      { screen: 'MyProfile', icon: 'person-outline', title: 'My profile' },
+      { screen: 'Availability', icon: 'time-outline', title: 'Availability' },
+      { screen: 'MyApplications', icon: 'document-text-outline', title: 'My applications' },
+      { screen: 'MyReviews', icon: 'star-outline', title: 'My reviews' },
+      { screen: 'Earnings', icon: 'wallet-outline', title: 'Earnings and payouts' },
+    ],
+  },
+} as const;
+
+export function RoleMenu(): ReactElement | null {
+  const { role, setupFinished } = useMe();
+  const stack = useStack();
+  if (role === 'newcomer' || !setupFinished) return null;
+  const { title, rows } = MENUS[role];
+  return (
+    <MenuGroup title={title}>
+      {rows.map(({ screen, ...row }) => (
+        <ItemRow key={screen} {...row} onPress={() => stack.navigate(screen)} />
+      ))}
+    </MenuGroup>
+  );
+}

@@ -1,0 +1,59 @@
+import { meRoutes, type RouteRequest } from '@tendnest/shared';
+import { useState, type ReactElement } from 'react';
+import { Screen, SubmitButton, Text, toast, useSchemaForm } from '@/components';
+import { CodeField, PhoneField, SendAgain } from '@/features/auth';
+import type { PropsOf } from '@/navigation';
+import { useMe } from '@/services';
+import { useChangePhone, useSendPhoneCode } from '@/services/api/endpoints/accounts';
+import { CurrentPassword } from '../components/CurrentPassword';
+
+export function ChangePhoneScreen({ navigation }: PropsOf<'ChangePhone'>): ReactElement {
+  const title = useMe().phone ? 'Change phone number' : 'Add a phone number';
+  const [sent, setSent] = useState<RouteRequest<typeof meRoutes.sendPhoneCode>['body']>();
+  const sendCode = useSendPhoneCode();
+  const change = useChangePhone();
+  const codeForm = useSchemaForm(meRoutes.changePhone.body, {
+    defaultValues: { phone: '', code: '' },
+    askBeforeLeaving: false,
+    onSubmit: async (body) => {
+      await change.mutateAsync({ body });
+      toast.success('Your number is confirmed.');
+      navigation.goBack();
+    },
+  });
+  const numberForm = useSchemaForm(meRoutes.sendPhoneCode.body, {
+    defaultValues: { phone: '', currentPassword: '' },
+    onSubmit: async (body) => {
+      const { phone } = await sendCode.mutateAsync({ body });
+      codeForm.reset({ phone, code: '' });
+      setSent({ ...body, phone });
+    },
+  });
+
+  if (sent) {
+    return (
+      <Screen
+        key="code"
+        title={title}
+        onBack={() => setSent(undefined)}
+        footer={<SubmitButton form={codeForm} label="Confirm number" />}
+      >
+        <Text colour="secondary">
+          We sent a code to <Text variant="strong">{sent.phone}</Text>.
+        </Text>
+        <CodeField form={codeForm} name="code" onComplete={codeForm.submit} />
+        <SendAgain send={() => sendCode.mutateAsync({ body: sent })} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={title} footer={<SubmitButton form={numberForm} label="Text me a code" />}>
+      <Text colour="secondary">
+        With a number, you can sign in by code and get urgent updates by text. Other members never
+        see it.
+      </Text>
+      <PhoneField form={numberForm} name="phone" label="Mobile number" autoFocus />
+      <CurrentPassword form={numberForm} name="currentPassword" />
+    </Screen>
+  );
+}

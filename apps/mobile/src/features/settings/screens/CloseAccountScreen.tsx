@@ -1,0 +1,98 @@
+import { closureRoutes } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import {
+  Card,
+  Empty,
+  Fact,
+  Loaded,
+  Screen,
+  SubmitButton,
+  Text,
+  confirm,
+  toast,
+  useSchemaForm,
+} from '@/components';
+import { openTab } from '@/navigation';
+import { forgetSignIn, useMe, useMoney } from '@/services';
+import { useCloseAccount, useClosurePreview } from '@/services/api/endpoints/accounts';
+import { CancelledSessions } from '../components/CancelledSessions';
+import { CurrentPassword } from '../components/CurrentPassword';
+import { OpenMoney } from '../components/OpenMoney';
+
+const LAST_QUESTION = {
+  title: 'Delete your account for good?',
+  message: "This can't be undone.",
+  confirmLabel: 'Delete for good',
+  cancelLabel: 'Keep my account',
+  destructive: true,
+};
+
+export function CloseAccountScreen(): ReactElement {
+  const isClient = useMe().role === 'client';
+  const { money } = useMoney();
+  const preview = useClosurePreview();
+  const close = useCloseAccount();
+  const { cost = '0', inProgress } = preview.data ?? {};
+  const form = useSchemaForm(closureRoutes.deleteAccount.body, {
+    defaultValues: { currentPassword: '' },
+    askBeforeLeaving: false,
+    onSubmit: async ({ currentPassword }) => {
+      if (!(await confirm(LAST_QUESTION))) return;
+      await close.mutateAsync(
+        { body: { currentPassword, agreedCost: cost } },
+        { onError: () => preview.refetch() }
+      );
+      await forgetSignIn();
+      toast.success('Your account has been deleted.');
+    },
+  });
+
+  if (inProgress) {
+    return (
+      <Screen title="Delete account">
+        <Empty
+          icon="time-outline"
+          tone="warning"
+          title="A session is under way"
+          message="You can delete your account once it has ended."
+          action={{ label: 'See my schedule', onPress: () => openTab('Schedule') }}
+        />
+      </Screen>
+    );
+  }
+  const label = Number(cost) > 0 ? `Pay ${money(cost)} and delete` : 'Delete my account';
+  return (
+    <Screen
+      title="Delete account"
+      footer={preview.data && <SubmitButton form={form} variant="danger" label={label} />}
+    >
+      <Loaded query={preview}>
+        {(facts) => (
+          <>
+            <OpenMoney preview={facts} />
+            <CancelledSessions quote={facts} />
+            <Card>
+              <Text variant="strong">What happens to your data</Text>
+              <Fact icon="trash-outline">
+                {isClient
+                  ? 'Your name, contact details, address, family details and photos are erased at once.'
+                  : 'Your name, contact details, profile, photos, video and documents are erased at once.'}
+              </Fact>
+              {isClient && (
+                <Fact icon="star-outline">Your reviews stay, signed "Former member".</Fact>
+              )}
+              <Fact icon="card-outline">
+                Payment details and anything reported go once open payments, disputes and reports
+                have closed.
+              </Fact>
+              <Fact icon="receipt-outline">
+                Our books keep the amounts paid, without your name.
+              </Fact>
+            </Card>
+            <CurrentPassword form={form} name="currentPassword" />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
