@@ -1,1 +1,33 @@
-export {};
+import {
+  memberDeskRoutes,
+  reportRoutes,
+  type ContentRule,
+  type ReportKind,
+  type ReportReason,
+} from '@tendnest/shared';
+import type { Visitor } from '../http';
+
+export function report(
+  member: Visitor,
+  kind: ReportKind,
+  subjectId: string,
+  complaint: { reason?: ReportReason; details?: string } = {}
+): Promise<{ id: string }> {
+  return member.call(reportRoutes.file, {
+    body: { kind, subjectId, reason: 'abusive', ...complaint },
+  });
+}
+
+export function removeReported(
+  operator: Visitor,
+  { id }: { id: string },
+  rule: ContentRule = 'abusive'
+): Promise<void> {
+  const body = { rule, reason: 'It breaks our rules.' };
+  return operator.call(reportRoutes.remove, { params: { id }, body });
+}
+
+export function suspendMember(operator: Visitor, { id }: { id: string }): Promise<void> {
+  const body = { reason: 'We are looking into reports about your conduct.' };
+  return operator.call(memberDeskRoutes.suspend, { params: { id }, body });
+}

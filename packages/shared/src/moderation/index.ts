@@ -1,1 +1,2 @@
-export {};
+export * from './members';
+export * from './reports';

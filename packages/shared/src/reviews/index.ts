@@ -1,1 +1,3 @@
-export {};
+export * from './highlights';
+export * from './review';
+export * from './routes';

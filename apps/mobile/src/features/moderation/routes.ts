@@ -1,7 +1,10 @@
+import type { ReportKind } from '@tendnest/shared';
 import type { ScreensOf } from '@/navigation';
+import { ReportScreen } from './screens/ReportScreen';
 
 export type ModerationScreens = {
-  Report: { kind: string; subjectId: string };
+  /** With `personId`, the screen offers to block that person afterwards. */
+  Report: { kind: ReportKind; subjectId: string; personId?: string };
 };
 
-export const moderationScreens: ScreensOf<ModerationScreens> = {};
+export const moderationScreens: ScreensOf<ModerationScreens> = { Report: ReportScreen };

@@ -1,1 +1,2 @@
 export { ModerationModule } from './moderation.module';
+export { Reports } from './reports.service';

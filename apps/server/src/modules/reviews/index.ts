@@ -1,1 +1,3 @@
+export { AttendanceRecords } from './attendance';
 export { ReviewsModule } from './reviews.module';
+export { Reviews } from './reviews.service';

@@ -1,0 +1,1 @@
+export { SafetyMenu } from './components/SafetyMenu';

@@ -1,0 +1,72 @@
+import {
+  REVIEW_EDIT_HOURS,
+  REVIEW_TEXT_LIMIT,
+  reviewHighlightNames,
+  reviewHighlightsFor,
+  reviewSignature,
+} from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import {
+  Card,
+  ChoiceField,
+  Divider,
+  Fact,
+  Field,
+  Screen,
+  SubmitButton,
+  Text,
+  TextField,
+} from '@/components';
+import { useMe } from '@/services';
+import { useReviewForm, type ReviewFormSetup } from '../hooks/useReviewForm';
+import { SessionHeading } from './SessionHeading';
+import { STAR_WORDS, StarPicker } from './StarPicker';
+
+export function ReviewForm(setup: ReviewFormSetup): ReactElement {
+  const { session } = setup;
+  const form = useReviewForm(setup);
+  const signature = reviewSignature(useMe().displayName);
+  const highlights = reviewHighlightsFor[session.careType].map((value) => ({
+    value,
+    label: reviewHighlightNames[value],
+  }));
+  return (
+    <Screen
+      title={session.review ? 'Edit your review' : 'Write a review'}
+      footer={<SubmitButton form={form} label={session.review ? 'Save changes' : 'Post review'} />}
+    >
+      <Field form={form} name="stars">
+        {({ value, onChange }, invalid) => (
+          <Card tone={invalid ? 'error' : undefined}>
+            <SessionHeading session={session} asks />
+            <Divider />
+            <StarPicker size={40} value={value} onChange={onChange} />
+            <Text variant="subheading" colour={value ? 'text' : 'caption'} align="center">
+              {STAR_WORDS[value - 1] ?? 'Tap a star'}
+            </Text>
+          </Card>
+        )}
+      </Field>
+      <ChoiceField
+        form={form}
+        name="highlights"
+        label="What went well? (optional)"
+        options={highlights}
+        multiple
+      />
+      <TextField
+        form={form}
+        name="text"
+        label="Your review (optional)"
+        placeholder="What would you tell another family?"
+        hint="Leave out your address and the names of those in your care."
+        multiline
+        limit={REVIEW_TEXT_LIMIT}
+      />
+      <Fact icon="eye-outline">
+        Families and the caregiver see it signed “{signature}”. You can change it for{' '}
+        {REVIEW_EDIT_HOURS} hours after posting, unless it gets a reply.
+      </Fact>
+    </Screen>
+  );
+}

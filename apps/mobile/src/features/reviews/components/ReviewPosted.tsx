@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Column, Notice, Screen, Stars, Text, Tick } from '@/components';
+import { useStack } from '@/navigation';
+import type { SessionToReview } from '@/services/api/endpoints/reviews';
+
+const PLEASED_FROM_STARS = 4;
+
+export function ReviewPosted({ session }: { session: SessionToReview }): ReactElement {
+  const navigation = useStack();
+  const { id, jobId, caregiver } = session;
+  const stars = session.review?.stars ?? 0;
+  const isPleased = stars >= PLEASED_FROM_STARS;
+  const offersBooking = isPleased && session.canBookAgain;
+  const footer = (
+    <>
+      {offersBooking && (
+        <Button
+          label="Book again"
+          onPress={() =>
+            navigation.replace('PostJob', { inviteCaregiverId: caregiver.id, likeJobId: jobId })
+          }
+        />
+      )}
+      <Button
+        variant={offersBooking ? 'quiet' : 'primary'}
+        label="Done"
+        onPress={navigation.goBack}
+      />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <Column align="center" justify="center" style={styles.thanks}>
+        <Tick />
+        <Text variant="title" role="heading" align="center">
+          Review posted
+        </Text>
+        <Stars value={stars} size={24} />
+        <Text colour="secondary" align="center" style={styles.words}>
+          Thank you. Other families can now read it on {caregiver.displayName}'s profile.
+        </Text>
+      </Column>
+      {!isPleased && (
+        <Notice
+          tone="warning"
+          title="Did something go wrong?"
+          action={{
+            label: 'Report a problem',
+            onPress: () => navigation.replace('Dispute', { sessionId: id }),
+          }}
+        >
+          A review doesn't reach our team. If it's about safety or money, tell us too.
+        </Notice>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ thanks: { flexGrow: 1 }, words: { alignSelf: 'stretch' } });

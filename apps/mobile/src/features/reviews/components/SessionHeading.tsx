@@ -1,0 +1,29 @@
+import { careTypeNames, nearDayText } from '@tendnest/shared';
+import type { ReactElement, ReactNode } from 'react';
+import { Avatar, Column, Row, Text } from '@/components';
+import type { SessionToReview } from '@/services/api/endpoints/reviews';
+
+interface Props {
+  session: SessionToReview;
+  /** Puts it as a question. */
+  asks?: boolean;
+  trailing?: ReactNode;
+}
+
+export function SessionHeading({ session, asks, trailing }: Props): ReactElement {
+  const { caregiver, careType, start, timeZone } = session;
+  return (
+    <Row gap={12} align="flex-start">
+      <Avatar person={caregiver} />
+      <Column gap={2} grow accessible>
+        <Text variant="strong">
+          {asks ? `How was ${caregiver.displayName}?` : caregiver.displayName}
+        </Text>
+        <Text variant="small">
+          {careTypeNames[careType]} · {nearDayText(start, timeZone)}
+        </Text>
+      </Column>
+      {trailing}
+    </Row>
+  );
+}

@@ -1,0 +1,2 @@
+export { ReviewPrompt } from './components/ReviewPrompt';
+export { ReviewsOverview } from './components/ReviewsOverview';

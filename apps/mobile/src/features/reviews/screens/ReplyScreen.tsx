@@ -1,0 +1,32 @@
+import { REVIEW_TEXT_LIMIT, reviewRoutes } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Screen, SubmitButton, TextField, toast, useSchemaForm } from '@/components';
+import type { PropsOf } from '@/navigation';
+import { useReplyToReview } from '@/services/api/endpoints/reviews';
+import { ReviewCard } from '../components/ReviewCard';
+
+export function ReplyScreen({ route, navigation }: PropsOf<'ReplyToReview'>): ReactElement {
+  const { review } = route.params;
+  const replying = useReplyToReview();
+  const form = useSchemaForm(reviewRoutes.reply.body, {
+    defaultValues: { text: '' },
+    async onSubmit(body) {
+      await replying.mutateAsync({ params: { id: review.id }, body });
+      toast.success('Reply posted');
+      navigation.goBack();
+    },
+  });
+  return (
+    <Screen title="Reply to a review" footer={<SubmitButton form={form} label="Post reply" />}>
+      <ReviewCard review={review} readOnly />
+      <TextField
+        form={form}
+        name="text"
+        label="Your reply"
+        hint="You can reply once, and can't change it. Every family sees it, so leave out names and addresses."
+        multiline
+        limit={REVIEW_TEXT_LIMIT}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from 'react';
+import { Loaded, Screen, Text } from '@/components';
+import type { PropsOf } from '@/navigation';
+import { useSessionReview, type SessionToReview } from '@/services/api/endpoints/reviews';
+import { OwnReviewCard } from '../components/OwnReviewCard';
+import { ReviewForm } from '../components/ReviewForm';
+import { ReviewPosted } from '../components/ReviewPosted';
+
+export function WriteReviewScreen({ route }: PropsOf<'WriteReview'>): ReactElement {
+  const { sessionId, stars } = route.params;
+  const reading = useSessionReview({ params: { id: sessionId } });
+  const [posted, setPosted] = useState<SessionToReview>();
+  const { data } = reading;
+
+  if (posted?.id === sessionId) return <ReviewPosted session={posted} />;
+  if (data && (!data.review || data.review.editableUntil)) {
+    return <ReviewForm key={sessionId} session={data} stars={stars} onPosted={setPosted} />;
+  }
+  return (
+    <Screen title="Your review">
+      <Loaded query={reading}>
+        {(session) => (
+          <>
+            <OwnReviewCard session={session} />
+            <Text variant="small" align="center">
+              This review can no longer be changed.
+            </Text>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+import { reportRoutes } from '@tendnest/shared';
+import { writes } from '../hooks';
+
+export const useFileReport = writes(reportRoutes.file, { refreshes: [] });

@@ -1,0 +1,80 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { incidentNames } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { accountErased, Standing } from '#modules/accounts';
+import { Notifications } from '#modules/notifications';
+import { AuditLog } from '#modules/operators';
+import { AttendanceRecords } from '#modules/reviews';
+import { Database, DomainEvents, Refusal } from '#platform';
+
+const CHANGES = {
+  suspend: {
+    needless: 'This member is already suspended.',
+    summary: 'Suspended a member',
+    notice: { kind: 'account_suspended', title: 'Your account is suspended' },
+  },
+  restore: {
+    needless: "This member isn't suspended.",
+    summary: 'Reinstated a member',
+    notice: { kind: 'account_reinstated', title: 'You can use your account again' },
+  },
+};
+
+@Injectable()
+export class MemberActions implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly events: DomainEvents,
+    private readonly standing: Standing,
+    private readonly attendance: AttendanceRecords,
+    private readonly notifications: Notifications,
+    private readonly auditLog: AuditLog
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on(accountErased, (tx, { userId }) =>
+      tx.rows(sql`DELETE FROM standing_reasons WHERE user_id = ${userId}`)
+    );
+  }
+
+  changeStanding(
+    operatorId: string,
+    memberId: string,
+    change: keyof typeof CHANGES,
+    reason: string
+  ): Promise<void> {
+    const { needless, summary, notice } = CHANGES[change];
+    return this.database.transaction(async (tx) => {
+      const hasChanged = await this.standing[change](tx, memberId);
+      if (!hasChanged) throw Refusal.conflict('standing_unchanged', needless);
+      await tx.rows(sql`
+        INSERT INTO standing_reasons (user_id, reason) VALUES (${memberId}, ${reason})
+        ON CONFLICT (user_id) DO UPDATE SET reason = excluded.reason`);
+      // Urgent, because someone who is signed out can be reached only by mail or SMS.
+      await this.notifications.send(tx, [memberId], { ...notice, body: reason, urgent: true });
+      await this.auditLog.record(tx, operatorId, {
+        action: `member.${change}`,
+        summary,
+        subjectId: memberId,
+      });
+    });
+  }
+
+  excuse(operatorId: string, incidentId: string, reason: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const { caregiverId, kind } = await this.attendance.excuse(tx, incidentId, reason);
+      const incident = incidentNames[kind].toLowerCase();
+      await this.notifications.send(tx, [caregiverId], {
+        kind: 'incident_excused',
+        title: `We excused a ${incident}`,
+        body: 'It no longer counts on your record.',
+        subject: { type: 'my_reviews' },
+      });
+      await this.auditLog.record(tx, operatorId, {
+        action: 'incident.excuse',
+        summary: `Excused a ${incident}`,
+        subjectId: caregiverId,
+      });
+    });
+  }
+}

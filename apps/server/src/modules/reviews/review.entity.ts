@@ -1,0 +1,21 @@
+import type { CareType, ReviewHighlight } from '@tendnest/shared';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+@Entity('reviews')
+export class Review {
+  @PrimaryColumn('uuid') id!: string;
+  @Column('uuid') sessionId!: string;
+  @Column('uuid') clientId!: string;
+  @Column('uuid') caregiverId!: string;
+  @Column('text') careType!: CareType;
+  @Column('int') stars!: number;
+  @Column('text', { array: true }) highlights!: ReviewHighlight[];
+  @Column('text') text!: string;
+  @Column('timestamptz') createdAt!: Date;
+  @Column('boolean', { default: false }) edited!: boolean;
+  @Column('boolean', { default: false }) removed!: boolean;
+  @Column('text', { nullable: true }) reply!: string | null;
+  /** Stays set when the reply is removed or erased, so that there is never a second one. */
+  @Column('timestamptz', { nullable: true }) repliedAt!: Date | null;
+  @Column('boolean', { default: false }) replyRemoved!: boolean;
+}

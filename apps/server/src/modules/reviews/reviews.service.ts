@@ -1,0 +1,124 @@
+import { Injectable } from '@nestjs/common';
+import { countText, reviewHighlightsFor, reviewSignature, type CareType } from '@tendnest/shared';
+import type { FindOptionsWhere } from 'typeorm';
+import { People } from '#modules/accounts';
+import { CareSession } from '#modules/bookings';
+import { Notifications } from '#modules/notifications';
+import { Database, newId, Refusal, violates, type Tx } from '#platform';
+import { whyNotEditable } from './edit-window';
+import { Prompts } from './prompts';
+import { Review } from './review.entity';
+import { Tallies } from './tallies';
+
+type Opinion = Pick<Review, 'stars' | 'highlights' | 'text'>;
+
+function fitted(opinion: Opinion, careType: CareType): Opinion {
+  const offered = reviewHighlightsFor[careType];
+  if (opinion.highlights.some((highlight) => !offered.includes(highlight))) {
+    throw Refusal.invalid({ highlights: 'Choose from the highlights for this type of care' });
+  }
+  return { ...opinion, highlights: offered.filter((each) => opinion.highlights.includes(each)) };
+}
+
+@Injectable()
+export class Reviews {
+  constructor(
+    private readonly database: Database,
+    private readonly people: People,
+    private readonly notifications: Notifications,
+    private readonly prompts: Prompts,
+    private readonly tallies: Tallies
+  ) {}
+
+  submit(clientId: string, sessionId: string, opinion: Opinion): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const session = await tx.manager.findOneBy(CareSession, { id: sessionId, clientId });
+      if (!session) throw Refusal.notFound('session');
+      if (session.status !== 'completed') {
+        throw Refusal.conflict('not_completed', 'Only a completed session can be reviewed.');
+      }
+      const { caregiverId, careType } = session;
+      const review = { ...fitted(opinion, careType), sessionId, clientId, caregiverId, careType };
+      await tx.manager
+        .insert(Review, { ...review, id: newId(), createdAt: tx.now })
+        .catch((error: unknown) => {
+          if (!violates(error, 'reviews_one_per_session')) throw error;
+          throw Refusal.conflict('already_reviewed', "You've already reviewed this session.");
+        });
+      await this.tallies.recount(tx, caregiverId);
+      await this.prompts.close(tx, clientId, sessionId);
+      await this.tellCaregiver(tx, review, 'review_received', 'You have a new review');
+    });
+  }
+
+  edit(clientId: string, sessionId: string, opinion: Opinion): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const review = await this.lock(tx, { sessionId, clientId });
+      const obstacle = whyNotEditable(review, tx.now);
+      if (obstacle) throw Refusal.conflict('review_final', obstacle);
+      await tx.manager.update(Review, review.id, {
+        ...fitted(opinion, review.careType),
+        edited: true,
+      });
+      await this.tallies.recount(tx, review.caregiverId);
+      if (opinion.stars === review.stars) return;
+      await this.tellCaregiver(
+        tx,
+        { ...review, ...opinion },
+        'review_changed',
+        'A review has changed'
+      );
+    });
+  }
+
+  reply(caregiverId: string, id: string, reply: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const review = await this.lock(tx, { id, caregiverId, removed: false });
+      if (review.repliedAt) {
+        throw Refusal.conflict('already_replied', "You've already replied to this review.");
+      }
+      await tx.manager.update(Review, id, { reply, repliedAt: tx.now });
+      const { displayName } = await this.people.get(tx, caregiverId);
+      await this.notifications.send(tx, [review.clientId], {
+        kind: 'review_replied',
+        title: 'Your review has a reply',
+        body: `${displayName} replied to your review.`,
+        subject: { type: 'review_request', id: review.sessionId },
+        aboutId: caregiverId,
+      });
+    });
+  }
+
+  /** An operator's decision. Neither author nor caregiver can remove anything. */
+  async setVisibility(
+    tx: Tx,
+    id: string,
+    change: Partial<Pick<Review, 'removed' | 'replyRemoved'>>
+  ): Promise<void> {
+    const { caregiverId } = await this.lock(tx, { id });
+    await tx.manager.update(Review, id, change);
+    await this.tallies.recount(tx, caregiverId);
+  }
+
+  private async lock(tx: Tx, where: FindOptionsWhere<Review>): Promise<Review> {
+    const review = await tx.manager.findOne(Review, { where, lock: { mode: 'for_no_key_update' } });
+    if (!review) throw Refusal.notFound('review');
+    return review;
+  }
+
+  private async tellCaregiver(
+    tx: Tx,
+    { clientId, caregiverId, stars }: Pick<Review, 'clientId' | 'caregiverId' | 'stars'>,
+    kind: string,
+    title: string
+  ): Promise<void> {
+    const { displayName } = await this.people.get(tx, clientId);
+    await this.notifications.send(tx, [caregiverId], {
+      kind,
+      title,
+      body: `${reviewSignature(displayName)} gave you ${countText(stars, 'star')}.`,
+      subject: { type: 'my_reviews' },
+      aboutId: clientId,
+    });
+  }
+}

@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import { personSchema } from '../basics';
+import {
+  ANY_MEMBER,
+  defineRoute,
+  idField,
+  idParams,
+  instantField,
+  pageOf,
+  pageQuery,
+  textField,
+} from '../contract';
+import { attendanceRecordSchema } from '../reviews';
+import { moderationReason } from './reports';
+
+export const incidentNames = {
+  late: 'Late arrival',
+  no_show: 'No-show',
+  late_cancellation: 'Late cancellation',
+};
+export type IncidentKind = keyof typeof incidentNames;
+
+const memberEntrySchema = personSchema.extend({
+  role: z.enum(ANY_MEMBER),
+  standing: z.enum(['active', 'suspended', 'deleted']),
+  town: z.string().nullable(),
+  createdAt: instantField,
+});
+export type MemberEntry = z.output<typeof memberEntrySchema>;
+
+const memberFileSchema = memberEntrySchema.extend({
+  ratingAvg: z.number().nullable(),
+  ratingCount: z.int(),
+  record: attendanceRecordSchema.nullable(),
+  upcomingSessions: z.int(),
+  openReports: z.int(),
+  removals: z.int(),
+  /** Why they were last suspended or reinstated. */
+  standingReason: z.string().nullable(),
+});
+export type MemberFile = z.output<typeof memberFileSchema>;
+
+export const memberDeskRoutes = {
+  find: defineRoute({
+    method: 'GET',
+    path: '/operator/members',
+    summary: 'Members by part of a name, or a whole email address or phone number',
+    access: ['operator'],
+    query: pageQuery.extend({ q: textField(254).default('') }),
+    response: pageOf(memberEntrySchema),
+  }),
+  read: defineRoute({
+    method: 'GET',
+    path: '/operator/members/:id',
+    summary: "A member's standing and record",
+    access: ['operator'],
+    params: idParams,
+    response: memberFileSchema,
+  }),
+  suspend: defineRoute({
+    method: 'POST',
+    path: '/operator/members/:id/suspend',
+    summary: 'Sign a member out, hide them and cancel their future sessions',
+    access: ['operator'],
+    params: idParams,
+    body: moderationReason,
+  }),
+  reinstate: defineRoute({
+    method: 'POST',
+    path: '/operator/members/:id/reinstate',
+    summary: 'End a suspension',
+    access: ['operator'],
+    params: idParams,
+    body: moderationReason,
+  }),
+  incidents: defineRoute({
+    method: 'GET',
+    path: '/operator/members/:id/incidents',
+    summary: "A caregiver's late arrivals, no-shows and late cancellations",
+    access: ['operator'],
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(
+      z.object({
+        id: idField,
+        kind: z.enum(Object.keys(incidentNames) as IncidentKind[]),
+        occurredAt: instantField,
+        excuse: z.string().nullable(),
+      })
+    ),
+  }),
+  excuse: defineRoute({
+    method: 'POST',
+    path: '/operator/incidents/:id/excuse',
+    summary: "Take an incident, named by its session, off a caregiver's record",
+    access: ['operator'],
+    params: idParams,
+    body: moderationReason,
+  }),
+};

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { careTypeField, personSchema } from '../basics';
+import { dayField, idField, instantField, textField } from '../contract';
+import { reviewHighlightField } from './highlights';
+
+export const REVIEW_TEXT_LIMIT = 1000;
+export const REVIEW_EDIT_HOURS = 48;
+/** A rate from fewer sessions than this says nothing, so none is shown. */
+export const SESSIONS_FOR_RATES = 5;
+
+export const starsField = z.int('Choose from 1 to 5 stars').min(1).max(5);
+
+export const reviewInput = z.object({
+  stars: starsField,
+  highlights: z.array(reviewHighlightField).max(20).default([]),
+  text: textField(REVIEW_TEXT_LIMIT).default(''),
+});
+
+export const publicReviewSchema = z.object({
+  id: idField,
+  /** A first name and an initial. */
+  signature: z.string(),
+  isOwn: z.boolean(),
+  stars: starsField,
+  highlights: z.array(reviewHighlightField),
+  text: z.string(),
+  careType: careTypeField,
+  /** The first day of the month in which it was written. */
+  month: dayField,
+  edited: z.boolean(),
+  /** How many sessions this family has completed with the caregiver. */
+  familySessions: z.int(),
+  reply: z.string().nullable(),
+  canReply: z.boolean(),
+});
+export type PublicReview = z.output<typeof publicReviewSchema>;
+
+const ownReviewSchema = publicReviewSchema
+  .pick({ id: true, stars: true, highlights: true, text: true, reply: true })
+  .extend({
+    /** Null once it can no longer be edited. */
+    editableUntil: instantField.nullable(),
+    removed: z.boolean(),
+  });
+
+/** A completed session as its client sees it when reviewing. `id` is the session's. */
+export const reviewableSessionSchema = z.object({
+  id: idField,
+  jobId: idField,
+  caregiver: personSchema,
+  careType: careTypeField,
+  start: instantField,
+  timeZone: z.string(),
+  canBookAgain: z.boolean(),
+  review: ownReviewSchema.nullable(),
+});
+export type ReviewableSession = z.output<typeof reviewableSessionSchema>;
+
+export const attendanceRecordSchema = z.object({
+  sessions: z.int(),
+  families: z.int(),
+  returningFamilies: z.int(),
+  onTimePercent: z.int().nullable(),
+  /** In the last 12 months, like `lateCancellations`. */
+  noShows: z.int(),
+  lateCancellations: z.int(),
+});
+export type AttendanceRecord = z.output<typeof attendanceRecordSchema>;
+
+export const reputationSchema = z.object({
+  ratingAvg: z.number().nullable(),
+  ratingCount: z.int(),
+  reviewingFamilies: z.int(),
+  /** How many reviews give one star, two, and so on. */
+  starCounts: z.array(z.int()),
+  highlights: z.array(z.object({ highlight: reviewHighlightField, count: z.int() })),
+  careTypes: z.array(careTypeField),
+  record: attendanceRecordSchema,
+  latest: z.array(publicReviewSchema),
+});
+export type Reputation = z.output<typeof reputationSchema>;
+
+/** "Dana W." for Dana Whitfield. */
+export function reviewSignature(displayName: string): string {
+  const [first = '', ...others] = displayName.trim().split(/\s+/);
+  const initial = others.at(-1)?.match(/\p{L}\p{M}*/u)?.[0];
+  return initial ? `${first} ${initial.toUpperCase()}.` : first;
+}
