@@ -1,3 +1,5 @@
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+
 process.env.EXPO_PUBLIC_SERVER_URL ||= 'http://localhost:4000';
 
 if (
@@ -8,4 +10,8 @@ if (
 }
 
 // Expo's defaults find the workspace's packages and read the `@/` alias from tsconfig.json.
-module.exports = require('expo/metro-config').getDefaultConfig(__dirname);
+// Sentry's wrapper adds the ids that match a crash to its source map.
+module.exports = getSentryExpoConfig(__dirname, {
+  includeWebReplay: false,
+  includeWebFeedback: false,
+});

@@ -15,7 +15,7 @@ const coldStart = jest.requireActual('../../out/builds/jest/app.cjs');
 let running;
 let errors = [];
 
-function start(state) {
+function start(state, openLink) {
   const timers = [];
   let isAlive = true;
   const owned = (schedule) => (work, delay) => {
@@ -31,7 +31,7 @@ function start(state) {
     hardware: { state, clockOffset: clockOffset(stack.clock) },
   };
   const app = coldStart(Object.setPrototypeOf(globals, globalThis));
-  const { unmount } = render(createElement(app.App, { serverUrl: stack.url }));
+  const { unmount } = render(createElement(app.App, { serverUrl: stack.url, openLink }));
   running = {
     ...app,
     kill() {
@@ -45,11 +45,11 @@ function start(state) {
 }
 
 /** Installs and starts the whole app, signed in as that member or else signed out. */
-export async function launchApp(member, { screen: name, params, device } = {}) {
+export async function launchApp(member, { screen: name, params, device, openLink } = {}) {
   running?.kill();
   await AsyncStorage.clear();
   await AsyncStorage.setItem(...INSTALLED_MARK);
-  start({ keychain: await keychainOf(stack, member), ...device });
+  start({ keychain: await keychainOf(stack, member), ...device }, openLink);
   if (name) await phone.go(name, params);
 }
 
