@@ -53,7 +53,7 @@ export function openPhoneSettings(): Promise<void> {
   return openSettings('application');
 }
 
-function freshPosition(enableHighAccuracy: boolean): Promise<PositionReading> {
+function freshPosition(enableHighAccuracy: boolean, timeout: number): Promise<PositionReading> {
   return new Promise((resolve) => {
     Geolocation.getCurrentPosition(
       ({ coords }) =>
@@ -62,20 +62,20 @@ function freshPosition(enableHighAccuracy: boolean): Promise<PositionReading> {
           position: { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy },
         }),
       () => resolve({ outcome: 'unavailable' }),
-      { enableHighAccuracy, maximumAge: 0, timeout: 10 * SECOND_MS }
+      { enableHighAccuracy, maximumAge: 0, timeout }
     );
   });
 }
 
 /** Asks for permission if need be, then takes a fresh position. */
-export async function readPosition(): Promise<PositionReading> {
+export async function readPosition(patienceMs = 20 * SECOND_MS): Promise<PositionReading> {
   const access = await askForLocation();
   if (access !== 'precise') return { outcome: access };
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
     enableBackgroundLocationUpdates: false,
   });
-  const reading = await freshPosition(true);
+  const reading = await freshPosition(true, patienceMs / 2);
   // On Android, high accuracy means satellites alone. Indoors, Wi-Fi is often accurate enough.
-  return reading.outcome === 'found' ? reading : freshPosition(false);
+  return reading.outcome === 'found' ? reading : freshPosition(false, patienceMs / 2);
 }

@@ -100,14 +100,13 @@ export class Attendance implements OnModuleInit {
 
   private async complete(tx: Tx, session: CareSession, facts: Partial<CareSession>): Promise<void> {
     const isLate = session.checkInAt && minutesOff(session.startsAt, session.checkInAt) > 0;
-    await this.lifecycle.closeSession(
-      tx,
-      session,
-      { ...facts, status: 'completed', attendance: isLate ? 'late' : 'on_time' },
-      session.amount
-    );
+    const change = {
+      ...facts,
+      status: 'completed',
+      attendance: isLate ? 'late' : 'on_time',
+    } as const;
+    await this.lifecycle.closeSessions(tx, [{ session, change, charge: session.amount }]);
     await this.notices.completed(tx, session);
-    await this.lifecycle.finishIfDone(tx, session);
   }
 
   private async handleOverdue(tx: Tx, session: CareSession): Promise<void> {
@@ -118,13 +117,8 @@ export class Attendance implements OnModuleInit {
       await this.lifecycle.moveSession(tx, session, { status: 'missed', dueAt: session.endsAt });
       await this.notices.missed(tx, session);
     } else {
-      await this.lifecycle.closeSession(
-        tx,
-        session,
-        { status: 'missed', attendance: 'no_show' },
-        0
-      );
-      await this.lifecycle.finishIfDone(tx, session);
+      const change = { status: 'missed', attendance: 'no_show' } as const;
+      await this.lifecycle.closeSessions(tx, [{ session, change, charge: 0 }]);
     }
   }
 

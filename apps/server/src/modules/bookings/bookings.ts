@@ -9,7 +9,7 @@ import { bookingConfirmed } from './booking-events';
 import { BookingNotices } from './booking-notices';
 import { Booking } from './booking.entity';
 import { Lifecycle } from './lifecycle';
-import { plannedFrom, SessionPlanner } from './session-planner';
+import { SessionPlanner } from './session-planner';
 import { CareSession } from './session.entity';
 
 const RESERVED_PER_ATTEMPT_MS = 30 * MINUTE_MS;
@@ -154,8 +154,9 @@ export class Bookings implements OnModuleInit {
   private async confirmPaid(tx: Tx, booking: Booking): Promise<void> {
     const job = await tx.manager.findOneByOrFail(Job, { id: booking.jobId });
     await this.hiring.confirm(tx, job.id);
-    const { nextStart } = firstTwelveWeeks(job, booking.createdAt);
-    await this.confirm(tx, booking, plannedFrom(nextStart));
+    // The twelve weeks count from the first session, and only then begin to roll.
+    const { sessions, nextStart } = firstTwelveWeeks(job, booking.createdAt);
+    await this.confirm(tx, booking, (nextStart && sessions[0]?.start) ?? null);
   }
 
   private async confirm(tx: Tx, booking: Booking, extendAt: Date | null): Promise<void> {

@@ -178,22 +178,21 @@ export class Cancellations implements OnModuleInit {
   private async close(tx: Tx, sessions: CareSession[], cancelReason: CancelReason): Promise<void> {
     const [first] = sessions;
     if (!first) return;
-    for (const session of sessions) {
+    const closings = sessions.map((session) => {
       const { cost, attendance } = cancellationTerms(session, cancelReason, tx.now);
-      await this.lifecycle.closeSession(
-        tx,
+      return {
         session,
-        { status: 'cancelled', cancelReason, attendance },
-        cost
-      );
-    }
+        change: { status: 'cancelled', cancelReason, attendance },
+        charge: cost,
+      } as const;
+    });
+    await this.lifecycle.closeSessions(tx, closings);
     await this.notices.cancelled(
       tx,
       first,
       cancelReason,
       costOfCancelling(sessions, cancelReason, tx.now)
     );
-    await this.lifecycle.finishIfDone(tx, first);
   }
 
   private restFrom(

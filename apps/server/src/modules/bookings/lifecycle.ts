@@ -14,6 +14,13 @@ import { assertTransition, BOOKING_TRANSITIONS, SESSION_TRANSITIONS } from './tr
 type Asker = Pick<Caller, 'id' | 'role'>;
 type SessionChange = Partial<CareSession> & Pick<CareSession, 'status'>;
 
+interface Closing {
+  session: CareSession;
+  change: SessionChange;
+  /** What the client pays for it. */
+  charge: number;
+}
+
 /** Narrows a search to what the asker is party to. An operator sees everything. */
 export function partyTo({ id, role }: Asker): { clientId?: string; caregiverId?: string } {
   if (role === 'operator') return {};
@@ -61,23 +68,24 @@ export class Lifecycle implements OnModuleInit {
   }
 
   async moveSession(tx: Tx, session: CareSession, change: SessionChange): Promise<void> {
-    assertTransition(SESSION_TRANSITIONS, session.status, change.status);
-    await tx.manager.update(CareSession, session.id, change);
-    Object.assign(session, change);
+    await this.store(tx, session, change);
     this.announceSession(tx, session);
   }
 
-  /** Ends a session for good, charging the client `charge` and freeing the caregiver's time. */
-  async closeSession(
-    tx: Tx,
-    session: CareSession,
-    change: SessionChange,
-    charge: number
-  ): Promise<void> {
-    await this.moveSession(tx, session, { ...change, closedAt: tx.now, dueAt: null });
-    await this.charges.capture(tx, session.id, charge);
-    await this.reservations.release(tx, [session.id]);
-    await this.events.emit(tx, sessionClosed, { session });
+  /** Ends sessions of one booking for good, settling their charges and freeing their time. */
+  async closeSessions(tx: Tx, closings: Closing[]): Promise<void> {
+    const first = closings[0]?.session;
+    if (!first) return;
+    for (const { session, change, charge } of closings) {
+      await this.store(tx, session, { ...change, closedAt: tx.now, dueAt: null });
+      if (charge > 0) await this.charges.capture(tx, session.id, charge);
+      await this.events.emit(tx, sessionClosed, { session });
+    }
+    const idOf = ({ session }: Closing): string => session.id;
+    await this.charges.release(tx, closings.filter(({ charge }) => charge === 0).map(idOf));
+    await this.reservations.release(tx, closings.map(idOf));
+    this.announceSession(tx, first);
+    await this.finishIfDone(tx, first);
   }
 
   async updateBooking(tx: Tx, booking: Booking, change: Partial<Booking>): Promise<void> {
@@ -121,5 +129,11 @@ export class Lifecycle implements OnModuleInit {
       bookingId,
       sessionId: id,
     });
+  }
+
+  private async store(tx: Tx, session: CareSession, change: SessionChange): Promise<void> {
+    assertTransition(SESSION_TRANSITIONS, session.status, change.status);
+    await tx.manager.update(CareSession, session.id, change);
+    Object.assign(session, change);
   }
 }

@@ -52,12 +52,9 @@ export class SessionMoney {
       if (session.cancelReason === 'clash') {
         throw Refusal.conflict('not_captured', 'Nothing was charged for this session.');
       }
-      const before = await this.charges.state(tx, id);
-      const { amount = before.refundableAmount, requestId, reason } = request;
-      await this.charges.refund(tx, id, { amount, requestId });
-      const isRepeat =
-        (await this.charges.state(tx, id)).refundableAmount === before.refundableAmount;
-      if (isRepeat) return;
+      const { refundableAmount } = await this.charges.state(tx, id);
+      const { amount = refundableAmount, requestId, reason } = request;
+      if (!(await this.charges.refund(tx, id, { amount, requestId }))) return;
       await this.auditLog.record(tx, operator.id, {
         action: 'session.refund',
         summary: `Refunded ${this.notices.money(amount)}: ${reason}`,

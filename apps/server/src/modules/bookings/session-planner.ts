@@ -20,11 +20,6 @@ const PLANNED_MS = PLANNED_WEEKS * 7 * DAY_MS;
 
 type Slot = Interval & { id: string };
 
-/** When a session that starts then comes within the planned weeks. */
-export function plannedFrom(nextStart: Date | null): Date | null {
-  return nextStart && shifted(nextStart, -PLANNED_MS);
-}
-
 /** Turns a job's timetable into sessions, and keeps twelve weeks of them ahead. */
 @Injectable()
 export class SessionPlanner implements OnModuleInit {
@@ -120,7 +115,8 @@ export class SessionPlanner implements OnModuleInit {
     const due = sessionsBetween(job, shifted(after, 1), shifted(tx.now, PLANNED_MS + 1));
     const sessions = await this.plan(tx, booking, job, due.sessions);
     await this.publish(tx, booking);
-    await this.lifecycle.updateBooking(tx, booking, { extendAt: plannedFrom(due.nextStart) });
+    const extendAt = due.nextStart && shifted(due.nextStart, -PLANNED_MS);
+    await this.lifecycle.updateBooking(tx, booking, { extendAt });
     for (const session of sessions) {
       if (session.cancelReason) await this.notices.skipped(tx, session);
     }

@@ -1,0 +1,74 @@
+import { cancelReasonNames, type BookingCheckout } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Button, Column, Empty, Row, Screen, Text, Tick } from '@/components';
+import { useStack } from '@/navigation';
+import { useMoney } from '@/services';
+import { BookedSessions } from './BookedSessions';
+import { CancellationTerms } from './PriceAndTerms';
+
+function endingOf({ endReason }: BookingCheckout): { title: string; message: string } {
+  if (endReason === 'expired') {
+    return {
+      title: 'This reservation ran out',
+      message: "You haven't been charged. Go back to your job to choose a caregiver again.",
+    };
+  }
+  return {
+    title: 'This booking has ended',
+    message: endReason ? `${cancelReasonNames[endReason]}.` : 'It has no sessions left.',
+  };
+}
+
+/** A booking that no longer awaits payment. */
+export function BookingResult({ booking }: { booking: BookingCheckout }): ReactElement {
+  const stack = useStack();
+  const { money } = useMoney();
+  const { caregiver, jobId, heldNow } = booking;
+  const [next] = booking.sessions;
+  if (!next) {
+    return (
+      <Screen title="Booking">
+        <Empty
+          icon="hourglass-outline"
+          tone="neutral"
+          {...endingOf(booking)}
+          action={{ label: 'Go to the job', onPress: () => stack.popTo('JobDetail', { jobId }) }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Booking"
+      footer={
+        <Row wrap>
+          <Button
+            grow
+            variant="secondary"
+            icon="chatbubble-outline"
+            label="Message"
+            onPress={() => stack.navigate('Chat', { personId: caregiver.id })}
+          />
+          <Button
+            grow
+            label="View session"
+            onPress={() => stack.replace('SessionDetail', { sessionId: next.id })}
+          />
+        </Row>
+      }
+    >
+      <Column gap={8} align="center" role="alert" accessible>
+        <Tick />
+        <Text variant="title" align="center">
+          Booking confirmed
+        </Text>
+        <Text colour="secondary" align="center">
+          {Number(heldNow) > 0 && `${money(heldNow)} is held on your card. `}You're only charged
+          after the care.
+        </Text>
+      </Column>
+      <BookedSessions booking={booking} />
+      <CancellationTerms booking={booking} />
+    </Screen>
+  );
+}

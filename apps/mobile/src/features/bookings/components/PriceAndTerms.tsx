@@ -1,0 +1,86 @@
+import {
+  dayAndTimeText,
+  durationText,
+  PLANNED_WEEKS,
+  type BookingCheckout,
+} from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Card, Divider, Fact, ItemRow, RowGroup, Section, ValueRow } from '@/components';
+import { useMoney } from '@/services';
+
+interface Props {
+  booking: BookingCheckout;
+}
+
+export function BookingPrice({ booking }: Props): ReactElement {
+  const { money, rate } = useMoney();
+  const holdsLater = Number(booking.heldLater) > 0;
+  return (
+    <Section title="Price">
+      <Card>
+        <ValueRow label="Hours" value={durationText(booking.minutes)} />
+        <ValueRow label="Rate" value={rate(booking.rate)} />
+        <Divider />
+        <ValueRow
+          strong
+          label={booking.continues ? `Total for ${PLANNED_WEEKS} weeks` : 'Total'}
+          value={money(booking.total)}
+        />
+        {holdsLater && (
+          <>
+            <ValueRow label="Held now" value={money(booking.heldNow)} colour="action" />
+            <ValueRow
+              label="Held later, 48 hours before each session"
+              value={money(booking.heldLater)}
+            />
+          </>
+        )}
+        <Fact icon="lock-closed-outline">
+          {holdsLater
+            ? "You're charged for each session after its care. There's no booking fee."
+            : "Held on your card now, and charged after the care. There's no booking fee."}
+        </Fact>
+      </Card>
+    </Section>
+  );
+}
+
+export function CancellationTerms({ booking }: Props): ReactElement {
+  const { money } = useMoney();
+  const { freeCancellationUntil: deadline, timeZone } = booking;
+  const half = money(booking.lateCancellationCost);
+  const isSeries = booking.sessions.length > 1;
+  return (
+    <Section
+      title="Cancelling"
+      hint={
+        isSeries
+          ? 'Each session is free to cancel until 24 hours before it. For the first:'
+          : undefined
+      }
+    >
+      <RowGroup>
+        {deadline ? (
+          <ItemRow
+            icon="calendar-outline"
+            tone="success"
+            title={`Free until ${dayAndTimeText(deadline, timeZone)}`}
+            subtitle={`After that you pay half: ${half}.`}
+          />
+        ) : (
+          <ItemRow
+            icon="time-outline"
+            tone="warning"
+            title={`Cancelling costs ${half}`}
+            subtitle="It starts within 24 hours, so you would pay half."
+          />
+        )}
+        <ItemRow
+          icon="shield-checkmark-outline"
+          title="No care, no charge"
+          subtitle="You pay nothing if your caregiver cancels or doesn't come."
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,121 @@
+import { countText, MINUTE_MS, type CancelScope } from '@tendnest/shared';
+import { useState, type ReactElement } from 'react';
+import { Button, Card, Empty, Loaded, PriceBar, RadioCards, Screen, toast } from '@/components';
+import { SessionOutline } from '@/features/schedule';
+import type { PropsOf } from '@/navigation';
+import { useMe, useMoney } from '@/services';
+import {
+  useCancellationQuote,
+  useCancelSession,
+  useCareSession,
+} from '@/services/api/endpoints/sessions';
+import { CancellationEffect } from '../components/CancellationEffect';
+
+export function CancelSessionScreen({ route, navigation }: PropsOf<'CancelSession'>): ReactElement {
+  const params = { id: route.params.sessionId };
+  const { role } = useMe();
+  const { money } = useMoney();
+  const reading = useCareSession({ params });
+  const quoting = useCancellationQuote({ params }, { refetchInterval: MINUTE_MS });
+  const cancel = useCancelSession();
+  const [scope, setScope] = useState<CancelScope>('session');
+  const chosen = quoting.data && (quoting.data[scope] ?? quoting.data.session);
+
+  if (
+    reading.data &&
+    (reading.data.checkIn || !reading.data.isOpen) &&
+    !cancel.isPending &&
+    !cancel.isSuccess
+  ) {
+    return (
+      <Screen title="Cancel">
+        <Empty
+          icon="information-circle-outline"
+          tone="neutral"
+          title="This can't be cancelled now"
+          message={
+            reading.data.isOpen
+              ? 'The care has started.'
+              : 'The session has ended or was cancelled.'
+          }
+          action={{ label: 'Back to the session', onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+
+  const submit = async (expectedCost: string): Promise<void> => {
+    try {
+      await cancel.mutateAsync({ params, body: { scope, expectedCost } });
+      toast.success(scope === 'rest' ? 'Sessions cancelled' : 'Session cancelled');
+      navigation.goBack();
+    } catch (error) {
+      toast.error(error);
+    }
+  };
+  const plainLabel = scope === 'rest' ? 'Cancel these sessions' : 'Cancel this session';
+  const button = chosen && (
+    <Button
+      grow
+      variant="danger"
+      label={Number(chosen.cost) > 0 ? `Pay ${money(chosen.cost)} and cancel` : plainLabel}
+      busy={cancel.isPending}
+      onPress={() => submit(chosen.cost)}
+    />
+  );
+
+  return (
+    <Screen
+      title="Cancel"
+      footer={
+        chosen && role === 'client' ? (
+          <PriceBar price={money(chosen.cost)} caption="To pay">
+            {button}
+          </PriceBar>
+        ) : (
+          button
+        )
+      }
+    >
+      <Loaded query={reading}>
+        {(session) => (
+          <>
+            <Card>
+              <SessionOutline session={session} />
+            </Card>
+            <Loaded query={quoting}>
+              {(quote) => (
+                <>
+                  {quote.rest && (
+                    <RadioCards<CancelScope>
+                      label="What to cancel"
+                      value={scope}
+                      onChange={setScope}
+                      options={[
+                        {
+                          value: 'session',
+                          label: 'Only this session',
+                          description: 'The others go ahead.',
+                        },
+                        {
+                          value: 'rest',
+                          label: 'This and all later sessions',
+                          description: `Cancels ${countText(quote.rest.sessions, 'session')} and ends the booking.`,
+                        },
+                      ]}
+                    />
+                  )}
+                  <CancellationEffect
+                    session={session}
+                    quote={quote}
+                    chosen={chosen ?? quote.session}
+                  />
+                </>
+              )}
+            </Loaded>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import {
+  countText,
+  dayText,
+  dayTileTexts,
+  sessionStatusNames,
+  sessionStatusTones,
+  type SessionStatus,
+} from '@tendnest/shared';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Row, Tappable, Text } from '@/components';
+import { corners, themed, useColours } from '@/theme';
+
+interface Props {
+  day: string;
+  marks?: { sessions: number; statuses: SessionStatus[] };
+  isToday: boolean;
+  isChosen: boolean;
+  isOutsideMonth: boolean;
+  onChoose: (day: string) => void;
+}
+
+export const CalendarDay = memo(function CalendarDay(props: Props) {
+  const { day, marks, isToday, isChosen, isOutsideMonth, onChoose } = props;
+  const styles = useStyles();
+  const colours = useColours();
+  const statuses = marks?.statuses ?? [];
+  const spoken = [
+    dayText(day),
+    countText(marks?.sessions ?? 0, 'session'),
+    ...statuses.map((status) => sessionStatusNames[status]),
+  ];
+  const ink = isOutsideMonth ? 'caption' : 'text';
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={spoken.join(', ')}
+      onPress={() => onChoose(day)}
+      style={styles.cell}
+    >
+      <View style={[styles.disc, isToday && styles.today, isChosen && styles.chosen]}>
+        <Text
+          variant={marks || isToday ? 'strong' : 'body'}
+          colour={isChosen ? 'onAction' : ink}
+          maxFontSizeMultiplier={1.6}
+        >
+          {dayTileTexts(day).day}
+        </Text>
+      </View>
+      <Row gap={2} style={styles.dots}>
+        {statuses.map((status) => (
+          <View
+            key={status}
+            style={[styles.dot, { backgroundColor: colours[sessionStatusTones[status]] }]}
+          />
+        ))}
+      </Row>
+    </Tappable>
+  );
+});
+
+const useStyles = themed((colours) => ({
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  disc: {
+    minWidth: 32,
+    minHeight: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corners.round,
+    borderWidth: 1.5,
+    borderColor: colours.card,
+  },
+  today: { borderColor: colours.action },
+  chosen: { borderColor: colours.action, backgroundColor: colours.action },
+  dots: { height: 6 },
+  dot: { width: 6, height: 6, borderRadius: 3 },
+}));

@@ -1,0 +1,89 @@
+import {
+  cancelReasonNames,
+  disputeOutcomeNames,
+  type SessionDetail,
+  type SessionDispute,
+} from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Notice } from '@/components';
+import { useStack } from '@/navigation';
+import { useMe } from '@/services';
+
+function missedAdvice({ isOpen, person }: SessionDetail, isClient: boolean): string {
+  if (!isOpen)
+    return isClient
+      ? "You haven't been charged."
+      : 'This session is unpaid, and counts as a no-show.';
+  return isClient
+    ? `You can cancel for free. If ${person.displayName} does arrive, you pay only from then.`
+    : "You can still check in, unless the family cancels. You'll be paid from then.";
+}
+
+interface Props {
+  session: SessionDetail;
+  dispute?: SessionDispute | null;
+}
+
+/** Whatever about a session is out of the ordinary, with the way forward. */
+export function SessionNotices({ session, dispute }: Props): ReactElement {
+  const stack = useStack();
+  const isClient = useMe().role === 'client';
+  const { id: sessionId, status, cancelReason, isOpen } = session;
+  const needsCover = isClient && cancelReason !== 'client';
+  const mustAnswer = !isClient && !dispute?.answeredAt && !dispute?.outcome;
+  return (
+    <>
+      {cancelReason && (
+        <Notice
+          tone="neutral"
+          icon="close-circle"
+          action={
+            needsCover
+              ? { label: 'Find other care', onPress: () => stack.navigate('Browse') }
+              : undefined
+          }
+        >
+          {`${cancelReasonNames[cancelReason]}.`}
+        </Notice>
+      )}
+      {status === 'missed' && (
+        <Notice
+          tone="error"
+          title="No check-in"
+          action={
+            isClient && isOpen
+              ? { label: 'Get quick care', onPress: () => stack.navigate('QuickCare') }
+              : undefined
+          }
+        >
+          {missedAdvice(session, isClient)}
+        </Notice>
+      )}
+      {isClient && session.paymentStatus === 'failed' && (
+        <Notice
+          tone="warning"
+          title="Your card needs attention"
+          action={{ label: 'Fix payment', onPress: () => stack.navigate('Receipt', { sessionId }) }}
+        >
+          {isOpen
+            ? "A session is cancelled if its payment isn't secured 24 hours before it starts."
+            : "We couldn't take this payment. Settle it to book again."}
+        </Notice>
+      )}
+      {dispute && (
+        <Notice
+          tone={dispute.outcome ? 'info' : 'warning'}
+          title={dispute.outcome ? 'Dispute closed' : 'A problem was reported'}
+          action={{
+            label: mustAnswer ? 'Give your side' : 'See the dispute',
+            onPress: () => stack.navigate('Dispute', { sessionId }),
+          }}
+        >
+          {dispute.outcome
+            ? `${disputeOutcomeNames[dispute.outcome]}.`
+            : 'The payment is paused until Tendnest decides.'}
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import {
+  dayAndTimeText,
+  HOLD_AHEAD_MS,
+  paymentStatusNames,
+  PLATFORM_FEE_PERCENT,
+  shifted,
+  type SessionDetail,
+} from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Card, Divider, Section, Text, ValueRow } from '@/components';
+import { useStack } from '@/navigation';
+import { useMe, useMoney } from '@/services';
+
+function whatHappensNext(session: SessionDetail, card: string): string | undefined {
+  if (!session.isOpen) return undefined;
+  if (session.paymentStatus === 'authorised') return `Held on ${card}, and charged at check-out.`;
+  if (session.paymentStatus !== 'scheduled') return undefined;
+  const heldAt = shifted(new Date(session.start), -HOLD_AHEAD_MS);
+  return `It will be held on ${card} on ${dayAndTimeText(heldAt, session.timeZone)}.`;
+}
+
+export function SessionPayment({ session }: { session: SessionDetail }): ReactElement | null {
+  const stack = useStack();
+  const { role } = useMe();
+  const { money, rate } = useMoney();
+  if (session.cancelReason === 'clash') return null;
+  const isClient = role === 'client';
+  const due = session.dueAmount ?? session.amount;
+  const next = whatHappensNext(session, isClient ? 'your card' : "the family's card");
+  const receipt = {
+    label: 'Details',
+    onPress: () => stack.navigate('Receipt', { sessionId: session.id }),
+  };
+  return (
+    <Section title={isClient ? 'Payment' : 'Your pay'} action={isClient ? receipt : undefined}>
+      <Card>
+        <ValueRow label="Status" value={paymentStatusNames[session.paymentStatus]} />
+        <ValueRow label={`Care at ${rate(session.rate)}`} value={money(session.amount)} />
+        {Number(session.refundedAmount) > 0 && (
+          <ValueRow label="Refunded" value={money(session.refundedAmount)} />
+        )}
+        {!isClient && due !== session.amount && (
+          <ValueRow label="The family pays" value={money(due)} />
+        )}
+        {!isClient && Number(session.fee) > 0 && (
+          <ValueRow
+            label={`Tendnest fee (${PLATFORM_FEE_PERCENT}%)`}
+            value={money(`-${session.fee}`)}
+          />
+        )}
+        <Divider />
+        <ValueRow
+          strong
+          label={isClient ? 'You pay' : 'You take home'}
+          value={money(isClient ? due : session.caregiverAmount)}
+        />
+        {next && <Text variant="small">{next}</Text>}
+      </Card>
+    </Section>
+  );
+}

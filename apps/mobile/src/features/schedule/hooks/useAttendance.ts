@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { SECOND_MS, sessionRoutes, type SessionDetail, type SessionStatus } from '@tendnest/shared';
+import {
+  haptics,
+  keyOf,
+  messageOf,
+  queryClient,
+  readPosition,
+  useLocationAccess,
+} from '@/services';
+import { useSendCheckIn, useSendCheckOut } from '@/services/api/endpoints/sessions';
+
+/** Check-out is never refused for a position, so it does not wait long for one. */
+const CHECK_OUT_PATIENCE_MS = 8 * SECOND_MS;
+
+export type PositionObstacle = 'denied' | 'approximate' | 'unavailable';
+
+export interface AttendanceStep {
+  /** Checks in, or out of a session in progress. */
+  take: () => void;
+  busy: boolean;
+  isDone: boolean;
+  obstacle?: PositionObstacle;
+  refusal?: string;
+}
+
+export function useAttendance(
+  id: string,
+  status: SessionStatus | undefined,
+  onSettled: () => void
+): AttendanceStep {
+  const checkIn = useSendCheckIn();
+  const checkOut = useSendCheckOut();
+  const access = useLocationAccess();
+  const params = { id };
+
+  const arrive = async (): Promise<SessionDetail | PositionObstacle> => {
+    const reading = await readPosition();
+    if (reading.outcome !== 'found') return reading.outcome;
+    return checkIn.mutateAsync({ params, body: { position: reading.position } });
+  };
+
+  const leave = async (): Promise<SessionDetail> => {
+    const reading = await readPosition(CHECK_OUT_PATIENCE_MS);
+    const position = reading.outcome === 'found' ? reading.position : undefined;
+    return checkOut.mutateAsync({ params, body: { position } });
+  };
+
+  const { mutate, isPending, data, error, variables } = useMutation({
+    mutationFn: (from?: SessionStatus) => (from === 'in_progress' ? leave() : arrive()),
+    onSuccess: (result) => {
+      if (typeof result === 'string') return;
+      queryClient.setQueryData(keyOf(sessionRoutes.read, { params }), result);
+      haptics.success();
+    },
+    onSettled,
+  });
+  const obstacle = typeof data === 'string' ? data : undefined;
+  const isPermittedSince = obstacle !== 'unavailable' && access === 'precise';
+  return {
+    take: () => mutate(status),
+    busy: isPending,
+    isDone: typeof data === 'object',
+    // A problem is over once the session has moved on, as when the family confirms the arrival.
+    ...(variables === status && {
+      obstacle: isPermittedSince ? undefined : obstacle,
+      refusal: error ? messageOf(error) : undefined,
+    }),
+  };
+}

@@ -1,0 +1,95 @@
+import { dayText, type SessionSummary } from '@tendnest/shared';
+import { useState, type ReactElement } from 'react';
+import { Button, Empty, PagedList, Screen, Segments } from '@/components';
+import { openTab, useStack } from '@/navigation';
+import { useMe } from '@/services';
+import { useCareSession, useCareSessions } from '@/services/api/endpoints/sessions';
+import { SessionCalendar } from '../components/SessionCalendar';
+import { SessionCard } from '../components/SessionCard';
+
+const VIEWS = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' },
+];
+
+const renderSession = ({ item }: { item: SessionSummary }): ReactElement => (
+  <SessionCard session={item} />
+);
+
+function NoSessions({ view }: { view: string }): ReactElement {
+  const stack = useStack();
+  const { role } = useMe();
+  if (view === 'past') {
+    return (
+      <Empty
+        icon="time-outline"
+        title="No past sessions"
+        message="Sessions move here once they have ended."
+      />
+    );
+  }
+  if (view !== 'upcoming') {
+    return (
+      <Empty
+        icon="calendar-clear-outline"
+        title={`Nothing on ${dayText(view)}`}
+        message="Days with a session have a dot."
+      />
+    );
+  }
+  return role === 'client' ? (
+    <Empty
+      icon="calendar-outline"
+      title="Nothing booked yet"
+      message="Post a job and choose a caregiver, and your sessions will appear here."
+      action={{ label: 'Post a job', onPress: () => stack.navigate('PostJob', {}) }}
+    />
+  ) : (
+    <Empty
+      icon="calendar-outline"
+      title="Nothing booked yet"
+      message="Apply for a job. Its sessions appear here once the family confirms."
+      action={{ label: 'Find jobs', onPress: () => openTab('JobsFeed') }}
+    />
+  );
+}
+
+export function SessionCalendarScreen(): ReactElement {
+  const stack = useStack();
+  const { role } = useMe();
+  // "upcoming", "past" or a day.
+  const [view, setView] = useState('upcoming');
+  const sessions = useCareSessions({ query: { view } });
+  // Reading the next session now keeps its address and notes for a doorstep with no signal.
+  const nextId = view === 'upcoming' ? sessions.data?.items[0]?.id : undefined;
+  useCareSession({ params: { id: nextId ?? '' } }, { enabled: nextId !== undefined });
+
+  return (
+    <Screen
+      title="Schedule"
+      scroll={false}
+      actions={
+        role === 'caregiver' && (
+          <Button
+            variant="quiet"
+            compact
+            label="Availability"
+            onPress={() => stack.navigate('Availability')}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={sessions}
+        renderItem={renderSession}
+        empty={<NoSessions view={view} />}
+        header={
+          <>
+            <SessionCalendar chosen={view} onChoose={setView} />
+            <Segments label="Sessions to show" options={VIEWS} value={view} onChange={setView} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

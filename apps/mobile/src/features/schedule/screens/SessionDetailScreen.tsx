@@ -1,0 +1,96 @@
+import { MINUTE_MS, type DisputeStanding, type SessionDetail } from '@tendnest/shared';
+import { useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import { Button, Column, Loaded, Screen, Text, Tick } from '@/components';
+import { ReviewPrompt } from '@/features/reviews';
+import { useStack, type PropsOf } from '@/navigation';
+import { useMe } from '@/services';
+import { useDisputeStanding } from '@/services/api/endpoints/disputes';
+import { useCareSession } from '@/services/api/endpoints/sessions';
+import { AttendanceBar, AttendanceProblem } from '../components/AttendanceBar';
+import { AttendanceRecord } from '../components/AttendanceRecord';
+import { Household } from '../components/Household';
+import { SessionHeading } from '../components/SessionHeading';
+import { SessionNotices } from '../components/SessionNotices';
+import { SessionPayment } from '../components/SessionPayment';
+import { useAttendance } from '../hooks/useAttendance';
+
+function WaysOut({
+  session,
+  standing,
+}: {
+  session: SessionDetail;
+  standing?: DisputeStanding;
+}): ReactElement {
+  const stack = useStack();
+  const sessionId = session.id;
+  return (
+    <>
+      {standing?.canOpen && (
+        <Button
+          variant="secondary"
+          icon="flag-outline"
+          label="Report a problem"
+          onPress={() => stack.navigate('Dispute', { sessionId })}
+        />
+      )}
+      {session.isOpen && !session.checkIn && (
+        <Button
+          variant="danger"
+          label="Cancel session"
+          onPress={() => stack.navigate('CancelSession', { sessionId })}
+        />
+      )}
+    </>
+  );
+}
+
+export function SessionDetailScreen({ route }: PropsOf<'SessionDetail'>): ReactElement {
+  const params = { id: route.params.sessionId };
+  const { role } = useMe();
+  // Nothing announces the moment at which check-in opens.
+  const reading = useCareSession({ params }, { refetchInterval: MINUTE_MS });
+  const standing = useDisputeStanding({ params }).data;
+  const page = useRef<ScrollView>(null);
+  const step = useAttendance(params.id, reading.data?.status, () =>
+    page.current?.scrollTo({ y: 0, animated: false })
+  );
+
+  return (
+    <Screen
+      title="Session"
+      refreshable
+      scrollRef={page}
+      footer={
+        role === 'caregiver' &&
+        reading.data?.isOpen && <AttendanceBar session={reading.data} step={step} />
+      }
+    >
+      <Loaded query={reading}>
+        {(session) => (
+          <>
+            {step.isDone && (
+              <Column key={session.status} gap={8} align="center" role="alert" accessible>
+                <Tick size={72} />
+                <Text variant="heading">
+                  {session.isOpen ? "You're checked in" : "You're checked out"}
+                </Text>
+              </Column>
+            )}
+            <AttendanceProblem step={step} />
+            <SessionNotices session={session} dispute={standing?.dispute} />
+            <SessionHeading session={session} />
+            {role === 'client' && session.status === 'completed' && (
+              <ReviewPrompt sessionId={session.id} />
+            )}
+            <AttendanceRecord session={session} />
+            {role === 'client' && <SessionPayment session={session} />}
+            <Household session={session} />
+            {role === 'caregiver' && <SessionPayment session={session} />}
+            <WaysOut session={session} standing={standing} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,159 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  acceptApplicant,
+  applyTo,
+  checkIn,
+  metresNorthOf,
+  postJob,
+  readSession,
+} from '@tendnest/dev/cast';
+import { bookingRoutes } from '@tendnest/shared';
+import { screen } from '@testing-library/react-native';
+import { eventually, launchApp, phone, see, seeNo, stack, tap } from '../support/app';
+import {
+  about,
+  booked,
+  bookingOf,
+  hoursAhead,
+  minutesAfter,
+  newPair,
+  providerBooks,
+  sessionsOf,
+} from '../support/bookings';
+
+async function atCheckout() {
+  const { client, caregiver } = await newPair(stack);
+  const booking = await acceptApplicant(client, caregiver, { start: hoursAhead(stack, 72) });
+  await launchApp(client, { screen: 'ConfirmPay', params: { bookingId: booking.id } });
+  return { client, booking };
+}
+
+const openSession = (member, { id }, device?) =>
+  launchApp(member, { screen: 'SessionDetail', params: { sessionId: id }, device });
+
+/** The caregiver's app at the session's start, this far from the address. */
+async function onTheWay(metres, device = {}) {
+  const scene = await booked(stack, { hours: 1 });
+  await stack.travelTo(scene.session.start);
+  await openSession(scene.caregiver, scene.session, {
+    position: metresNorthOf(scene.client.address, metres),
+    ...device,
+  });
+  return scene;
+}
+
+const rowOf = (node) => (node.type === 'View' ? node : rowOf(node.parent));
+
+test('acceptance 4: confirming a 3-hour job at 20.00 an hour shows a total of 60.00', async () => {
+  const { client, caregiver } = await newPair(stack);
+  const job = await postJob(client, {
+    start: hoursAhead(stack, 72),
+    durationMin: 180,
+    rate: '20.00',
+  });
+  await applyTo(caregiver, job);
+  await launchApp(client, { screen: 'JobDetail', params: { jobId: job.id } });
+  await tap(/^Accept/);
+  await see('Hold $60.00 and confirm');
+  await see('3 h');
+  for (const total of screen.getAllByText('Total'))
+    expect(rowOf(total)).toHaveTextContent(/\$60\.00/);
+});
+
+test('acceptance 5: a test card confirms the booking, and its session shows authorised', async () => {
+  const { client } = await atCheckout();
+  await tap('Hold $60.00 and confirm');
+  await see('Booking confirmed');
+  await tap('View session');
+  await see('Authorised');
+  await see('Payment secured');
+  expect((await bookingOf(client, (await sessionsOf(client))[0])).status).toBe('confirmed');
+  expect(await providerBooks(stack, client)).toEqual([['requires_capture', 6000]]);
+});
+
+test('acceptance 6: a declined card leaves the booking awaiting payment, with an error and a retry', async () => {
+  const { client, booking } = await atCheckout();
+  stack.sandbox.next('authorise', 'decline');
+  await tap('Hold $60.00 and confirm');
+  await see(/declined/i);
+  expect((await client.call(bookingRoutes.read, about(booking))).status).toBe('pending_payment');
+  await tap('Retry');
+  await see('Booking confirmed');
+});
+
+test('acceptance 7: check-in from 500 m away is refused, with the distance', async () => {
+  const { client, session } = await onTheWay(500);
+  await tap('Check in');
+  await see("You're 500 m from the address");
+  expect((await readSession(client, session)).status).toBe('scheduled');
+});
+
+test('acceptance 8: checking in within 50 m and later out completes the session and captures its payment', async () => {
+  const { client, session } = await onTheWay(50);
+  await tap('Check in');
+  await see("You're checked in");
+  await see('50 m from the address');
+  await stack.travelTo(session.end);
+  await tap('Check out');
+  await see('Completed');
+  await see('Paid');
+  expect(await providerBooks(stack, client)).toEqual([['succeeded', 6000]]);
+});
+
+test('without location, check-in explains why and opens the settings; offline, it says so', async () => {
+  await onTheWay(10, { locationAccess: 'blocked' });
+  await tap('Check in');
+  await see('Location is off for Tendnest');
+  await tap('Open settings');
+  expect(phone.openedLinks).toEqual(['app-settings:']);
+  await phone.setDevice({ foreground: true, locationAccess: 'approximate' });
+  await tap('Check in');
+  await see('Precise location is off');
+  await phone.setDevice({ locationAccess: 'precise', online: false });
+  await tap('Check in');
+  await seeNo('Precise location is off');
+  await eventually(() => expect(screen.getAllByText(/You're offline/)).toHaveLength(2));
+});
+
+test('the client sees a check-in as it happens', async () => {
+  const { client, caregiver, session } = await booked(stack, { hours: 0.2 });
+  await openSession(client, session);
+  await see('Not checked in yet');
+  await checkIn(caregiver, session, 35);
+  await see('35 m from the address');
+  await seeNo('Cancel session');
+});
+
+test('the client can confirm an arrival', async () => {
+  const { client, session } = await booked(stack, { hours: 0.2 });
+  await openSession(client, session);
+  await tap('Confirm arrival');
+  await tap('Yes, start the session');
+  await see('Arrival confirmed by the family');
+});
+
+test("the schedule and the next session's address read after a cold start with no network", async () => {
+  const { caregiver } = await booked(stack);
+  await launchApp(caregiver, { screen: 'Schedule' });
+  await eventually(async () => {
+    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(String(stored)).toContain('14 Alder Lane');
+  });
+  await phone.setDevice({ online: false });
+  phone.restart();
+  await phone.go('Schedule');
+  await tap(/Evening babysitter/);
+  await see('14 Alder Lane');
+});
+
+test('a cancellation whose cost changed meanwhile asks again', async () => {
+  const { client, session } = await booked(stack, { hours: 24.1 });
+  await openSession(client, session);
+  await tap('Cancel session');
+  await see('Cancelling is free');
+  stack.clock.set(minutesAfter(session.start, -24 * 60));
+  await tap('Cancel this session');
+  await see('Cancelling now costs $30.00');
+  await see('Pay $30.00 and cancel');
+  expect((await readSession(client, session)).status).toBe('scheduled');
+});
