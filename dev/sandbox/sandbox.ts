@@ -9,6 +9,7 @@ import { CardPayments } from './card-payments';
 import { ProtocolError } from './errors';
 import { Mishaps, type Mishap, type Operation } from './mishaps';
 import { addPages } from './pages';
+import type { TestCard } from './test-cards';
 import { Transfers } from './transfers';
 import { Vault } from './vault';
 import { Webhooks } from './webhooks';
@@ -101,6 +102,13 @@ export class Sandbox implements StandIn {
 
   payoutsOf(customerId: string): BankTransfer[] {
     return this.books.payouts.all().filter((payout) => payout.customerId === customerId);
+  }
+
+  /** From now on the customer's saved cards behave as that test card does. */
+  turnCardsInto(customerId: string, kind: TestCard): void {
+    for (const method of this.vault.methodsOf(customerId)) {
+      if (method.card) this.books.methods.save(method, { card: { ...method.card, kind } });
+    }
   }
 
   /** The bank drops the customer's holds early, and tells nobody. */

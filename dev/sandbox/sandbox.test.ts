@@ -1,0 +1,144 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { HOUR_MS } from '@tendnest/shared';
+import { afterAll, expect, test, vi } from 'vitest';
+import { MovableClock } from '../clock';
+import { startSandbox } from './sandbox';
+
+const clock = new MovableClock(new Date('2027-03-01T15:00:00Z'));
+const dataDir = await mkdtemp(join(tmpdir(), 'tendnest-sandbox-'));
+
+async function start() {
+  const started = await startSandbox({ clock, dataDir, serverUrl: '' });
+  started.loseWebhooks();
+  return started;
+}
+
+let sandbox = await start();
+afterAll(() => sandbox.stop().then(() => rm(dataDir, { recursive: true })));
+
+async function call(path, body?, key = sandbox.apiKey) {
+  const response = await fetch(`${sandbox.url}${path}`, {
+    method: body ? 'POST' : 'GET',
+    headers: { 'api-key': key, 'content-type': 'application/json' },
+    body: JSON.stringify(body),
+  });
+  const reply = await response.json();
+  return { ...reply, summary: `${response.status} ${reply.error?.code ?? reply.status}` };
+}
+const summaryOf = async (...request) => (await call(...request)).summary;
+
+const customer_id = 'customer';
+await call('/customers', { customer_id });
+const card = sandbox.vault.addMethod(customer_id, {
+  card: { kind: 'works', month: '12', year: '34' },
+});
+const bank = sandbox.vault.addMethod(customer_id, { bank: { closed: false } });
+
+const hold = (fields = {}) =>
+  call('/payments', {
+    payment_id: randomUUID(),
+    amount: 6000,
+    currency: 'USD',
+    customer_id,
+    confirm: true,
+    capture_method: 'manual',
+    recurring_details: { type: 'payment_method_id', data: card.id },
+    ...fields,
+  });
+
+test.each([
+  ['decline', '200 failed'],
+  ['blocklist', '200 HE_03'],
+  ['processing', '200 processing'],
+  ['locked', '422 HE_00'],
+  ['challenge', '200 requires_customer_action'],
+])('an authorisation that meets %s answers %s', async (mishap, summary) => {
+  sandbox.next('authorise', mishap);
+  expect((await hold()).summary).toBe(summary);
+});
+
+test('repeats and mistakes are answered with their codes, and never replayed', async () => {
+  const { payment_id } = await hold();
+  const path = `/payments/${payment_id}`;
+  expect(await summaryOf(path, undefined, 'wrong key')).toBe('401 IR_01');
+  expect(await summaryOf('/payments/unheard-of')).toBe('404 HE_02');
+  expect(await summaryOf('/customers', { customer_id })).toBe('400 IR_12');
+  expect((await hold({ payment_id })).summary).toBe('400 HE_01');
+  expect((await hold({ surprise: true })).summary).toBe('400 IR_06');
+  expect(await summaryOf(`${path}/capture`, { amount_to_capture: 6001 })).toBe('422 IR_06');
+  expect(await summaryOf(`${path}/capture`, { amount_to_capture: 6000 })).toBe('200 succeeded');
+  expect(await summaryOf(`${path}/capture`, { amount_to_capture: 6000 })).toBe('400 IR_14');
+
+  const refund = { refund_id: 'refund', payment_id, amount: 1000 };
+  expect(await summaryOf('/refunds', { ...refund, amount: 6001 })).toBe('400 IR_13');
+  expect(await summaryOf('/refunds', refund)).toBe('200 succeeded');
+  expect(await summaryOf('/refunds', refund)).toBe('400 HE_01');
+
+  const payout = {
+    payout_id: 'payout',
+    amount: 100,
+    currency: 'USD',
+    customer_id,
+    payout_type: 'bank',
+    payout_method_id: bank.id,
+    confirm: true,
+    auto_fulfill: true,
+  };
+  expect(await summaryOf('/payouts/create', payout)).toBe('200 success');
+  expect(await summaryOf('/payouts/create', payout)).toBe('400 HE_01');
+
+  const cancel = `/payments/${(await hold()).payment_id}/cancel`;
+  expect(await summaryOf(cancel, {})).toBe('200 cancelled');
+  expect(await summaryOf(cancel, {})).toBe('400 IR_16');
+});
+
+test('a partial capture is final, and voiding it returns no money', async () => {
+  const path = `/payments/${(await hold()).payment_id}`;
+  expect(await call(`${path}/capture`, { amount_to_capture: 3000 })).toMatchObject({
+    status: 'partially_captured',
+    amount_capturable: 0,
+  });
+  expect(await summaryOf(`${path}/capture`, { amount_to_capture: 3000 })).toBe('400 IR_14');
+  expect(await call(`${path}/cancel`, {})).toMatchObject({
+    status: 'cancelled',
+    amount_received: 3000,
+  });
+});
+
+test.each([
+  ['capture', 'capture'],
+  ['void', 'cancel'],
+])("a processor's refusal of a %s fails the payment", async (operation, action) => {
+  const { payment_id } = await hold();
+  sandbox.next(operation, 'decline');
+  expect(await summaryOf(`/payments/${payment_id}/${action}`, { amount_to_capture: 1 })).toBe(
+    '200 failed'
+  );
+});
+
+test('it can stall, and succeed while dropping the reply', async () => {
+  const waiting = vi.spyOn(sandbox.mishaps, 'untilResumed');
+  sandbox.next('authorise', 'stall');
+  const stalled = hold({ payment_id: 'stalled' });
+  await vi.waitFor(() => expect(waiting).toHaveBeenCalled(), 10_000);
+  expect(await summaryOf('/payments/stalled')).toBe('404 HE_02');
+  await sandbox.resume();
+  expect((await stalled).summary).toBe('200 requires_capture');
+
+  sandbox.next('authorise', 'dropReply');
+  await expect(hold({ payment_id: 'dropped' })).rejects.toThrow('fetch failed');
+  expect(await summaryOf('/payments/dropped')).toBe('200 requires_capture');
+});
+
+test('a hold outlives a restart, and lapses unannounced after 114 hours', async () => {
+  const path = `/payments/${(await hold()).payment_id}`;
+  await sandbox.stop();
+  sandbox = await start();
+  expect(await call(path)).toMatchObject({ status: 'requires_capture', capture_before: null });
+  clock.set(new Date(clock.now().getTime() + 114 * HOUR_MS));
+  expect(await summaryOf(`${path}/capture`, { amount_to_capture: 6000 })).toBe('400 IR_14');
+  expect(await summaryOf(path)).toBe('200 expired');
+});
