@@ -37,7 +37,7 @@ it('carries a two-person chat through a lost connection and a server restart', a
 
   await dana.tap(/^Maya Okafor/);
   await write(dana, 'Can you do Thursday?');
-  await maya.tap(/^Dana Whitlock, 1 unread/);
+  await maya.tap(/^Dana Whitlock.*1 unread/);
   await dana.see('· Read');
 
   await dana.setDevice({ online: false });

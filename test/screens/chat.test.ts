@@ -78,6 +78,7 @@ test('the queue and the draft survive a restart, and a photo keeps its place in 
   await write('Third');
   await fill('Message', 'Half a thou');
 
+  await phone.hasSaved('Maya Okafor');
   phone.restart();
   await see('3 messages waiting');
   await phone.setDevice({ online: true });
@@ -109,11 +110,11 @@ test('the tab counts unread messages until the chat is opened', async () => {
   await sendMessage(caregiver, client, 'Thursday suits me');
   await eventually(() => control('Chats, 1 unread'));
 
-  await tap(/^Maya Okafor, 1 unread, Thursday suits me/);
+  await tap(/^Maya Okafor.*Thursday suits me.*1/);
   await eventually(async () => expect((await received())[0].readAt).not.toBeNull());
   await tap('Back');
   await eventually(() => control('Chats'));
-  await eventually(() => control(/^Maya Okafor, Thursday suits me/));
+  await eventually(() => control(/^Maya Okafor.*Thursday suits me$/));
 });
 
 test('a queued message that the server refuses is kept, with the reason', async () => {

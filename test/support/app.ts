@@ -68,6 +68,12 @@ export const phone = {
     return running.device.getState().openedLinks;
   },
 
+  /** Everything in the phone's storage, as text. */
+  stored: async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())),
+
+  /** What was read is saved for offline use once a second; this waits for it. */
+  hasSaved: (words) => eventually(async () => expect(await phone.stored()).toContain(words)),
+
   /** Kills the app and starts it again, with only what it stored. */
   restart() {
     const state = running.device.getState();

@@ -67,3 +67,8 @@ textarea {
     background: white;
   }
 }
+
+/* A phone's multi-line input grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -37,7 +37,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
       photo.id
     )
   );
-  await sendMessage(maya, client, 'Perfect, thank you');
+  await readUpTo(client, await sendMessage(maya, client, 'Perfect, thank you'));
   await sendMessage(client, maya, 'See you at six');
   await sendMessage(ines, client, 'Thanks for the invitation.');
   await sendMessage(ines, client, 'I can start half an hour earlier if that helps with supper.');

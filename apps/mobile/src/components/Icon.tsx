@@ -26,7 +26,8 @@ interface TileLook {
 }
 
 export function IconTile({ icon, tone = 'action', size = 40, solid }: TileLook): ReactElement {
-  const backgroundColor = useColours()[solid ? tone : (`${tone}Tint` as const)];
+  const tint = tone === 'action' ? 'actionTile' : (`${tone}Tint` as const);
+  const backgroundColor = useColours()[solid ? tone : tint];
   return (
     <View
       style={[

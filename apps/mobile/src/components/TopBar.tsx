@@ -36,7 +36,12 @@ export function TopBar({
         {leading}
         <Column gap={0} grow>
           {title ? (
-            <Text variant={goBack ? 'subheading' : 'title'} role="heading" numberOfLines={2}>
+            <Text
+              variant={goBack ? 'subheading' : 'title'}
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+            >
               {title}
             </Text>
           ) : null}

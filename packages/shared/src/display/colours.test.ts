@@ -31,6 +31,7 @@ describe.each(Object.entries(palettes))('the %s palette', (_, palette) => {
       ...over(['text', 'secondary', 'caption', ...tones], ['page', 'card']),
       ...over(['text', 'secondary'], tints),
       ...over(['onAction'], tones),
+      ['action', 'actionTile'],
       ...over(['onHero', 'onHeroSoft'], ['heroFrom', 'heroTo', 'stage']),
       ...tones.map((tone) => [tone, `${tone}Tint`]),
     ];

@@ -11,6 +11,8 @@ const light = {
   action: '#0F766E',
   onAction: '#FFFFFF',
   actionTint: '#F0FDFA',
+  /** Behind a teal icon, where the tint would vanish into the page. */
+  actionTile: '#D5F5EF',
   urgent: '#C2410C',
   urgentTint: '#FFF7ED',
   success: '#15803D',
@@ -52,6 +54,7 @@ const dark: Palette = {
   action: '#2DD4BF',
   onAction: '#042F2E',
   actionTint: '#113837',
+  actionTile: '#113837',
   urgent: '#FDBA74',
   urgentTint: '#3D2212',
   success: '#86EFAC',

@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { isWithheld, messageOf } from '@/services';
+import { isWithheld, messageOf, useHasConnection } from '@/services';
 import { Empty } from './Empty';
 import { Skeleton } from './Skeleton';
 
 export interface Reading<Data> {
   data: Data | undefined;
   error: Error | null;
-  isPaused: boolean;
   isFetching: boolean;
   refetch: () => unknown;
 }
@@ -18,7 +17,7 @@ interface WaitingProps {
 
 /** What stands in for data that has not arrived: loading, offline or failed. */
 export function NotLoaded({ query, placeholder = <Skeleton /> }: WaitingProps): ReactElement {
-  if (query.isPaused) {
+  if (!useHasConnection()) {
     return (
       <Empty
         icon="cloud-offline-outline"

@@ -25,7 +25,7 @@ export function Bubble({
   hint,
 }: Props): ReactElement {
   const styles = useStyles();
-  const look = [styles.bubble, styles[side]];
+  const look = [styles.bubble, styles[side], picture ? styles.withPicture : null];
   const quiet = side === 'mine' ? 'onHeroSoft' : 'secondary';
   const content = (
     <>
@@ -83,6 +83,7 @@ const useStyles = themed((colours) => ({
     borderColor: colours.outline,
     backgroundColor: colours.card,
   },
+  withPicture: { width: 260 },
   picture: {
     marginHorizontal: -9,
     marginTop: -5,

@@ -4,8 +4,6 @@ import { StyleSheet } from 'react-native';
 import { Fact, Picture, Row } from '@/components';
 import { Bubble } from './Bubble';
 
-export const PHOTO_WIDTH = 220;
-
 interface Props {
   message: ThreadMessage;
   isMine: boolean;
@@ -40,7 +38,6 @@ export const SentMessage = memo(function SentMessage({
             label="Photo"
             isPrivate
             style={{
-              width: PHOTO_WIDTH,
               aspectRatio: Math.min(2, Math.max(0.7, image.width / image.height)),
             }}
           />

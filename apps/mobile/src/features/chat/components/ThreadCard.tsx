@@ -2,6 +2,7 @@ import { calendarDayOf, nearDayText, timeText, type ThreadSummary } from '@tendn
 import type { ReactElement } from 'react';
 import { Avatar, Card, Column, CountBadge, Row, Text } from '@/components';
 import { useStack } from '@/navigation';
+import { useHistory } from '@/services/api/endpoints/chat';
 import { useUnsent, type Unsent } from '../store';
 
 function previewOf({ lastMessage, person }: ThreadSummary, unsent: Unsent | undefined): string {
@@ -17,22 +18,19 @@ export function ThreadCard({ thread }: { thread: ThreadSummary }): ReactElement 
   const unsent = useUnsent(({ queue }) =>
     queue.filter(({ recipientId }) => recipientId === person.id).at(-1)
   );
+  // Fetched ahead, so that new messages can be read even if the connection then goes.
+  useHistory({ params: { personId: person.id } }, { enabled: unread > 0 });
   const preview = previewOf(thread, unsent);
   const isToday = calendarDayOf(lastMessageAt) === calendarDayOf(new Date());
   const when = isToday ? timeText(lastMessageAt) : nearDayText(lastMessageAt);
   const readColour = unread > 0 ? 'text' : 'secondary';
   return (
-    <Card
-      spokenLabel={[person.displayName, unread > 0 && `${unread} unread`, preview, when]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={() => navigation.navigate('Chat', { personId: person.id })}
-    >
+    <Card onPress={() => navigation.navigate('Chat', { personId: person.id })}>
       <Row gap={12}>
         <Avatar person={person} size={48} />
         <Column gap={2} grow>
           <Row gap={0} justify="space-between" wrap style={{ columnGap: 8 }}>
-            <Text variant="strong" numberOfLines={1} grow style={{ minWidth: '50%' }}>
+            <Text variant="strong" numberOfLines={1} grow style={{ minWidth: '55%' }}>
               {person.displayName}
             </Text>
             <Text variant="caption" colour={unread > 0 ? 'action' : 'caption'}>
@@ -48,7 +46,11 @@ export function ThreadCard({ thread }: { thread: ThreadSummary }): ReactElement 
             >
               {preview}
             </Text>
-            {unread > 0 && <CountBadge count={unread} />}
+            {unread > 0 && (
+              <Row role="img" aria-label={`${unread} unread`}>
+                <CountBadge count={unread} />
+              </Row>
+            )}
           </Row>
         </Column>
       </Row>

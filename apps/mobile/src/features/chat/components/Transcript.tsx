@@ -18,6 +18,8 @@ interface Props {
   listRef: Ref<FlashListRef<Line>>;
 }
 
+const NEAR_THE_END = 120;
+
 const keyOfLine = ({ key }: Line): string => key;
 const kindOfLine = ({ kind }: Line): string => kind;
 
@@ -30,6 +32,7 @@ export function Transcript({ personId, listRef }: Props): ReactElement {
     [personId, messages, queue]
   );
   const [openedId, setOpenedId] = useState<string>();
+  const [isScrolledBack, setScrolledBack] = useState(false);
   const opened = messages?.find(({ id, removed }) => id === openedId && !removed);
 
   useMarkRead(personId, messages);
@@ -74,7 +77,8 @@ export function Transcript({ personId, listRef }: Props): ReactElement {
         keyExtractor={keyOfLine}
         getItemType={kindOfLine}
         // A new message comes into view unless the reader has scrolled back.
-        maintainVisibleContentPosition={{ autoscrollToTopThreshold: 120 }}
+        maintainVisibleContentPosition={{ disabled: !isScrolledBack }}
+        onScroll={({ nativeEvent }) => setScrolledBack(nativeEvent.contentOffset.y > NEAR_THE_END)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}

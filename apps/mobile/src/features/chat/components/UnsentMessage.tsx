@@ -4,7 +4,6 @@ import { useHasConnection } from '@/services';
 import { sendAgain } from '../services/delivery';
 import { dropUnsent, type Unsent } from '../store';
 import { Bubble } from './Bubble';
-import { PHOTO_WIDTH } from './SentMessage';
 
 export const UnsentMessage = memo(function UnsentMessage({
   unsent,
@@ -19,14 +18,7 @@ export const UnsentMessage = memo(function UnsentMessage({
         side="waiting"
         text={text}
         picture={
-          photo && (
-            <Picture
-              url={photo.uri}
-              label="Photo"
-              isPrivate
-              style={{ width: PHOTO_WIDTH, aspectRatio: 1 }}
-            />
-          )
+          photo && <Picture url={photo.uri} label="Photo" isPrivate style={{ aspectRatio: 1 }} />
         }
         footnote={problem ? 'Not sent' : progress}
         icon={problem ? 'alert-circle-outline' : 'time-outline'}

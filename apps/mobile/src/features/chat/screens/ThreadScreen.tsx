@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { Avatar, Empty, IconButton, Loaded, Notice, Screen } from '@/components';
+import { SafetyMenu } from '@/features/moderation';
 import type { PropsOf } from '@/navigation';
 import { useMe } from '@/services';
 import { useThread, useThreads } from '@/services/api/endpoints/chat';
@@ -50,6 +51,7 @@ export function ThreadScreen({ route: { params }, navigation }: PropsOf<'Chat'>)
               onPress={() => navigation.navigate('CaregiverProfile', { caregiverId: personId })}
             />
           )}
+          <SafetyMenu person={person} />
         </>
       }
       scroll={false}

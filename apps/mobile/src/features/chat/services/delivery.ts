@@ -1,5 +1,5 @@
 import { sendMessageRequest } from '@tendnest/shared';
-import { askOverSocket, messageOf, RequestFailure, useConnection } from '@/services';
+import { askOverSocket, messageOf, newLocalId, RequestFailure, useConnection } from '@/services';
 import { isFaultOfFile, sendFile } from '@/services/api/endpoints/media';
 import { amendUnsent, dropUnsent, useUnsent, type Unsent } from '../store';
 import { recordMessage } from './history';
@@ -61,8 +61,7 @@ export async function deliverQueue(): Promise<void> {
 }
 
 export function queueMessage(message: Pick<Unsent, 'recipientId' | 'text' | 'photo'>): void {
-  // It has only to differ from this member's other messages to the same person.
-  const localId = `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+  const localId = newLocalId();
   useUnsent.setState(({ queue }) => ({ queue: [...queue, { ...message, localId }] }));
   void deliverQueue();
 }
