@@ -1,6 +1,10 @@
 import {
+  acceptApplicant,
+  addCard,
   applyTo,
   blockPerson,
+  bookSession,
+  cancelSession,
   CLIENT_ADDRESS,
   deleteAccount,
   invite,
@@ -12,6 +16,7 @@ import {
 } from '@tendnest/dev/cast';
 import {
   applicationRoutes,
+  bookingRoutes,
   DAY_MS,
   familyRoutes,
   HOUR_MS,
@@ -23,6 +28,7 @@ import {
 } from '@tendnest/shared';
 import { describe, expect, test } from 'vitest';
 import { stackForFile } from '../../support/stack';
+import { tablesHolding } from '../../support/traces';
 
 const stack = await stackForFile();
 const anyone = await newMember(stack);
@@ -310,6 +316,65 @@ describe('applying', () => {
   });
 });
 
+describe('hiring', () => {
+  test('other applicants hear once the booking is paid for, and not before', async () => {
+    const [client, chosen, other] = await Promise.all([
+      newClient(stack),
+      readyCaregiver(),
+      readyCaregiver(),
+    ]);
+    const job = await postJob(client, { start: inDays(3) });
+    const [first, second] = [await applyTo(chosen, job), await applyTo(other, job)];
+    const booking = await client.call(bookingRoutes.accept, of(first));
+    await expect(client.call(bookingRoutes.accept, of(second))).rejects.toMatchObject({
+      code: 'job_filled',
+    });
+    await expect(client.call(jobRoutes.close, of(job))).rejects.toThrow('Cancel the booking');
+    expect(await noticesOf(other)).toEqual([]);
+
+    await addCard(stack, client);
+    await client.call(bookingRoutes.authorise, { ...of(booking), body: {} });
+    expect(await noticesOf(other)).toEqual(['job_filled']);
+    expect(await client.call(jobRoutes.detail, of(job))).toMatchObject({
+      status: 'filled',
+      hire: { bookingId: booking.id, confirmed: true, caregiver: { id: chosen.id } },
+    });
+    expect(await chosen.call(applicationRoutes.offer, of(job))).toMatchObject({ booked: true });
+  });
+
+  test('an invitation cannot be booked before it is answered', async () => {
+    const [{ client, job }, caregiver] = await Promise.all([openJob(), readyCaregiver()]);
+    const invitation = await invite(client, job, caregiver);
+    await expect(client.call(bookingRoutes.accept, of(invitation))).rejects.toThrow(
+      "hasn't answered"
+    );
+  });
+
+  test('a booking left unpaid reopens the job with its applicant', async () => {
+    const [client, caregiver] = await Promise.all([newClient(stack), readyCaregiver()]);
+    const { jobId: id } = await acceptApplicant(client, caregiver, { start: inDays(3) });
+    await stack.advance(HOUR_MS);
+    expect(await client.call(jobRoutes.detail, of({ id }))).toMatchObject({
+      status: 'open',
+      applicantCount: 1,
+      hire: null,
+    });
+  });
+
+  test.each([
+    ['caregiver', 'open'],
+    ['client', 'closed'],
+  ])('when the %s cancels, the job is %s', async (side, status) => {
+    const [client, caregiver] = await Promise.all([newClient(stack), readyCaregiver()]);
+    const session = await bookSession(stack, client, caregiver, { start: inDays(3) });
+    await cancelSession({ client, caregiver }[side], session, 'rest');
+    expect(await client.call(jobRoutes.detail, of({ id: session.jobId }))).toMatchObject({
+      status,
+      applicantCount: 0,
+    });
+  });
+});
+
 describe('parting ways', () => {
   test('a block hides the job and the application, and stops invitations', async () => {
     const [{ client, job }, caregiver] = await Promise.all([openJob(), readyCaregiver()]);
@@ -337,16 +402,7 @@ describe('parting ways', () => {
 
     const { items } = await caregiver.call(applicationRoutes.mine);
     expect(items).toMatchObject([{ job: { status: 'closed', title: 'Babysitting' } }]);
-    for (const table of [
-      'client_profiles',
-      'dependants',
-      'jobs',
-      'applications',
-      'notifications',
-    ]) {
-      const rows = await stack.database.manager.query(`SELECT * FROM ${table}`);
-      expect(JSON.stringify(rows)).not.toMatch(/Quince|Ottoline|geese|43\.661234/);
-    }
+    expect(await tablesHolding(stack, ['Quince', 'Ottoline', 'geese', '43.661234'])).toEqual([]);
   });
 });
 

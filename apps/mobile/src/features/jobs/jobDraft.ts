@@ -1,5 +1,6 @@
 import {
   jobInput,
+  type careNeedInput,
   type CaregiverSummaryReply,
   type Family,
   type OwnJobDetail,
@@ -28,27 +29,40 @@ export function jobBodyOf({ lengthBy, durationMin, end, recurrence, ...rest }: J
 
 export const jobDraftSchema = z.custom<JobDraft>().transform(jobBodyOf).pipe(jobInput);
 
+export interface Prefill {
+  family: Family;
+  earlier?: OwnJobDetail;
+  invitee?: CaregiverSummaryReply;
+}
+
 /** Starts from an earlier job if there is one, and else from the family and whoever is invited. */
-export function firstDraft(
-  { profile, dependants }: Family,
-  earlier: OwnJobDetail | undefined,
-  invitee: CaregiverSummaryReply | undefined
-): DefaultValues<JobDraft> {
-  const shared = profile?.careTypes.find((type) => invitee?.careTypes.includes(type) ?? true);
-  const careType = earlier?.careType ?? shared ?? invitee?.careTypes[0] ?? 'babysitter';
+export function firstNeed({
+  family: { profile, dependants },
+  earlier,
+  invitee,
+}: Prefill): Partial<z.input<typeof careNeedInput>> & { durationMin: number } {
+  const inCommon = profile?.careTypes.find((type) => invitee?.careTypes.includes(type) ?? true);
+  const careType = earlier?.careType ?? inCommon ?? invitee?.careTypes[0] ?? 'babysitter';
   return {
     careType,
-    kind: earlier?.kind ?? 'one_off',
-    title: earlier && !earlier.urgent ? earlier.title : '',
     description: earlier?.description ?? '',
     dependantIds:
       earlier?.dependants.map(({ id }) => id) ?? usualDependantIds(dependants, careType),
     address: earlier?.address ?? profile?.address,
     rate: earlier?.rate ?? invitee?.hourlyRate ?? profile?.budgetPerHour ?? '',
+    durationMin: earlier?.durationMin ?? 180,
+  };
+}
+
+export function firstDraft(prefill: Prefill): DefaultValues<JobDraft> {
+  const { earlier } = prefill;
+  return {
+    ...firstNeed(prefill),
+    kind: earlier?.kind ?? 'one_off',
+    title: earlier && !earlier.urgent ? earlier.title : '',
     start: '',
     end: '',
     lengthBy: 'duration',
-    durationMin: earlier?.durationMin ?? 180,
     recurrence: { weekdays: earlier?.recurrence?.weekdays ?? [], until: null },
   };
 }

@@ -1,13 +1,13 @@
 import {
   countText,
   dayText,
-  distanceText,
+  daysOfWeekText,
   durationText,
   MINUTE_MS,
   nearDayText,
   shifted,
   timeRangeText,
-  weekdayText,
+  roughDistanceText,
   type ApplicationStatus,
   type JobStatus,
   type JobSummary,
@@ -20,19 +20,7 @@ export interface Standing {
   tone: Tone;
 }
 
-export const MONDAY_TO_SUNDAY = [1, 2, 3, 4, 5, 6, 0];
-
-function weekdaysText(weekdays: number[]): string {
-  const days = MONDAY_TO_SUNDAY.filter((day) => weekdays.includes(day));
-  const usual: Record<string, string> = {
-    '1234560': 'Every day',
-    '12345': 'Weekdays',
-    '60': 'Weekends',
-  };
-  return usual[days.join('')] ?? `Every ${days.map((day) => weekdayText(day)).join(', ')}`;
-}
-
-/** "Tomorrow · 9:00 AM – 12:00 PM", "Weekdays · 8:00 AM – 4:00 PM" or "Now · 2 h". */
+/** "Tomorrow · 9:00 AM – 12:00 PM", "Mon to Fri · 8:00 AM – 4:00 PM" or "Now · 2 h". */
 export function whenText(job: JobSummary): string {
   const { durationMin, recurrence, timeZone, urgent, status } = job;
   const start = new Date(job.start);
@@ -40,7 +28,7 @@ export function whenText(job: JobSummary): string {
   if (urgent && isLooking && (start <= new Date() || job.start <= job.createdAt)) {
     return `As soon as possible · ${durationText(durationMin)}`;
   }
-  const days = recurrence ? weekdaysText(recurrence.weekdays) : nearDayText(start, timeZone);
+  const days = recurrence ? daysOfWeekText(recurrence.weekdays) : nearDayText(start, timeZone);
   return `${days} · ${timeRangeText(start, shifted(start, durationMin * MINUTE_MS), timeZone)}`;
 }
 
@@ -49,10 +37,9 @@ export function spanText({ start, recurrence, timeZone }: JobSummary): string {
   return recurrence?.until ? `${first} to ${dayText(recurrence.until)}` : `From ${first}, ongoing`;
 }
 
-/** Distances before a booking are good to about 500 m, so none is given more finely. */
 export function townText(town: string, distanceM: number | null | undefined): string {
   if (distanceM === null || distanceM === undefined) return town;
-  return `${town} · ${distanceM < 1000 ? 'under 1 km' : distanceText(distanceM)} away`;
+  return `${town} · ${roughDistanceText(distanceM)} away`;
 }
 
 export function jobStanding(job: OwnJob): Standing {

@@ -57,7 +57,7 @@ export class ClientViews {
     return byId.page(jobs, limit, ({ id }) => id);
   }
 
-  async detail(clientId: string, id: string): Promise<Detail> {
+  async detail(clientId: string, id: string): Promise<Job & Detail> {
     const job = await this.database.row<Job & Detail & { named: Detail['dependants'] }>(
       sql`SELECT j.*, ${ownJobColumns}, ${addressJson('j')} AS address,
           (SELECT ${dependantListJson} FROM dependants d WHERE d.id = ANY(j.dependant_ids)) AS named

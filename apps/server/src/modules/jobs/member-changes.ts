@@ -2,7 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { careTypeNames } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { In } from 'typeorm';
-import { accountClosing, accountErased, memberSuspended, personBlocked } from '#modules/accounts';
+import { accountClosing, memberSuspended, personBlocked } from '#modules/accounts';
 import { dependantLeaving } from '#modules/families';
 import { DomainEvents, Refusal, type Tx } from '#platform';
 import { Application } from './application.entity';
@@ -20,8 +20,11 @@ export class MemberChanges implements OnModuleInit {
 
   onModuleInit(): void {
     this.events.on(memberSuspended, (tx, { userId }) => this.stopLooking(tx, userId));
-    this.events.on(accountClosing, (tx, { userId }) => this.stopLooking(tx, userId));
-    this.events.on(accountErased, (tx, { userId }) => this.erase(tx, userId));
+    // Erasing comes first, so that no notice of a closed job or cancelled session quotes a title.
+    this.events.on(accountClosing, async (tx, { userId }) => {
+      await this.erase(tx, userId);
+      await this.stopLooking(tx, userId);
+    });
     this.events.on(personBlocked, (tx, { clientId, caregiverId }) =>
       tx.rows(sql`
         UPDATE applications a SET status = 'withdrawn' FROM jobs j

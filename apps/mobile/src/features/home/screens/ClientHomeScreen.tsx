@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
 import { Avatar, Screen, Tappable } from '@/components';
+import { AdSlot } from '@/features/ads';
+import { NotificationBell } from '@/features/notifications';
+import { DebtBanner } from '@/features/payments';
+import { UpcomingSessions } from '@/features/schedule';
 import type { PropsOf } from '@/navigation';
 import { useMe } from '@/services';
 import { CurrentJobs } from '../components/CurrentJobs';
@@ -14,14 +18,18 @@ export function ClientHomeScreen({ navigation }: PropsOf<'Home'>): ReactElement 
       refreshable
       actions={
         <>
+          <NotificationBell />
           <Tappable aria-label="Settings" onPress={() => navigation.navigate('Settings')}>
             <Avatar person={me} />
           </Tappable>
         </>
       }
     >
+      <DebtBanner />
       <QuickCareHero />
+      <UpcomingSessions />
       <CurrentJobs />
+      <AdSlot />
     </Screen>
   );
 }

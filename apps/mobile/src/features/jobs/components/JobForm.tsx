@@ -1,10 +1,4 @@
-import {
-  JOB_DESCRIPTION_LENGTH,
-  JOB_TITLE_LENGTH,
-  type CaregiverSummaryReply,
-  type Family,
-  type OwnJobDetail,
-} from '@tendnest/shared';
+import { JOB_DESCRIPTION_LENGTH, JOB_TITLE_LENGTH } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
@@ -29,7 +23,7 @@ import { useStack } from '@/navigation';
 import { messageOf, newLocalId, useMoney } from '@/services';
 import { useInvite, usePostJob } from '@/services/api/endpoints/jobs';
 import { useDraftQuote, type DraftInZone } from '../hooks/useDraftQuote';
-import { firstDraft, jobBodyOf, jobDraftSchema } from '../jobDraft';
+import { firstDraft, jobBodyOf, jobDraftSchema, type Prefill } from '../jobDraft';
 import { CostCard } from './CostCard';
 import { sessionCountText } from './SessionDates';
 import { WhenFields } from './WhenFields';
@@ -57,20 +51,15 @@ function PostBar({ label, ...draft }: DraftInZone & { label: string }): ReactEle
   );
 }
 
-interface Props {
-  family: Family;
-  earlier: OwnJobDetail | undefined;
-  invitee: CaregiverSummaryReply | undefined;
-}
-
-export function JobForm({ family, earlier, invitee }: Props): ReactElement {
+export function JobForm(prefill: Prefill): ReactElement {
+  const { family, invitee } = prefill;
   const stack = useStack();
   const { money, rate, minimumRate } = useMoney();
   const post = usePostJob();
   const invite = useInvite();
   const [requestKey] = useState(newLocalId);
   const form = useSchemaForm(jobDraftSchema, {
-    defaultValues: firstDraft(family, earlier, invitee),
+    defaultValues: firstDraft(prefill),
     onSubmit: async (draft) => {
       const { id } = await post.mutateAsync({ body: { ...jobBodyOf(draft), requestKey } });
       if (invitee) {

@@ -2,6 +2,7 @@ import {
   durationText,
   JOB_KINDS,
   jobKindNames,
+  MONDAY_FIRST,
   SESSION_MINUTES,
   weekdayText,
 } from '@tendnest/shared';
@@ -17,7 +18,6 @@ import {
   type FieldOf,
 } from '@/components';
 import type { DraftInZone } from '../hooks/useDraftQuote';
-import { MONDAY_TO_SUNDAY } from '../jobWords';
 
 const KINDS = JOB_KINDS.map((value) => ({ value, label: jobKindNames[value] }));
 const KIND_HINTS = {
@@ -69,7 +69,7 @@ export function WhenFields({ form, timeZone }: DraftInZone): ReactElement {
           name="recurrence.weekdays"
           label="Days"
           multiple
-          options={MONDAY_TO_SUNDAY.map((value) => ({ value, label: weekdayText(value) }))}
+          options={MONDAY_FIRST.map((value) => ({ value, label: weekdayText(value) }))}
         />
       )}
       <DateTimeField

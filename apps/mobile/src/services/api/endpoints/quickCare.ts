@@ -1,7 +1,7 @@
 import { quickCareRoutes } from '@tendnest/shared';
 import { reads, writes } from '../hooks';
 
-export const useOutlook = reads(quickCareRoutes.outlook, { keepPrevious: true });
+export const useOutlook = reads(quickCareRoutes.outlook);
 export const useAskForQuickCare = writes(quickCareRoutes.request);
 export const useQuickCareRequest = reads(quickCareRoutes.status);
 export const useRetryQuickCareHold = writes(quickCareRoutes.retryHold);

@@ -1,14 +1,13 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { readFile } from 'node:fs/promises';
 import { distanceInMetres, type Position } from '@tendnest/shared';
-import type { PackedTowns } from './towns.worker';
 
 export interface Town extends Position {
-  plainName: string;
   name: string;
   region: string;
   country: string;
   population: number;
+  /** False for a district of a larger town. */
+  isWhole: boolean;
 }
 
 const METRES_PER_DEGREE = 111_000;
@@ -25,21 +24,46 @@ function firstIndexWhere(length: number, holds: (index: number) => boolean): num
   return low;
 }
 
-/** The world's towns of 1,000 people or more, from GeoNames (CC BY 4.0). */
+function* lineStarts(text: Buffer): Generator<number> {
+  for (let at = 0; at < text.length; at = text.indexOf('\n', at) + 1) yield at;
+}
+
+/** The world's towns of 1,000 people or more, from GeoNames (CC BY 4.0), in about 11 MB. */
 export class Gazetteer {
   private static loading?: Promise<Gazetteer>;
-  private readonly text: Buffer;
+  private readonly starts: Uint32Array;
+  private readonly lats: Float64Array;
+  private readonly lngs: Float64Array;
+  private readonly populations: Uint32Array;
+  /** From south to north. */
+  private readonly all: Uint32Array;
+  private readonly whole: Uint32Array;
 
-  private constructor(private readonly packed: PackedTowns) {
-    this.text = Buffer.from(packed.text.buffer);
+  private constructor(private readonly text: Buffer) {
+    this.starts = Uint32Array.from(lineStarts(text));
+    const { length } = this.starts;
+    this.lats = new Float64Array(length);
+    this.lngs = new Float64Array(length);
+    this.populations = new Uint32Array(length);
+    const districts = new Set<number>();
+    for (let index = 0; index < length; index += 1) {
+      const { lat, lng, population, isWhole } = this.town(index);
+      this.lats[index] = lat;
+      this.lngs[index] = lng;
+      this.populations[index] = population;
+      if (!isWhole) districts.add(index);
+    }
+    this.all = this.starts
+      .map((_, index) => index)
+      .sort((a, b) => (this.lats[a] ?? 0) - (this.lats[b] ?? 0));
+    this.whole = this.all.filter((index) => !districts.has(index));
   }
 
-  /** As objects the towns take 50 MB, so a thread packs them into 8 MB on first use and ends. */
+  /** Reads the towns on first use, so that no start-up waits for them. */
   static load(): Promise<Gazetteer> {
-    this.loading ??= once(
-      new Worker(new URL('./towns.worker.js', import.meta.url), { execArgv: [] }),
-      'message'
-    ).then(([packed]) => new Gazetteer(packed));
+    this.loading ??= readFile(new URL('./towns.tsv', import.meta.url)).then(
+      (text) => new Gazetteer(text)
+    );
     return this.loading;
   }
 
@@ -48,7 +72,7 @@ export class Gazetteer {
   }
 
   startingWith(prefix: string): Town[] {
-    const { length } = this.packed.lats;
+    const { length } = this.starts;
     const towns: Town[] = [];
     let index = firstIndexWhere(length, (at) => this.line(at) >= prefix);
     for (; index < length && this.line(index).startsWith(prefix); index += 1) {
@@ -59,47 +83,52 @@ export class Gazetteer {
 
   /** The town that a position most likely lies in: the nearest, with a city reaching further. */
   around(position: Position): Town {
-    return this.closest(position, (population) =>
-      Math.min(WIDEST_REACH, Math.max(1, (population / 1000) ** 0.25))
+    return this.closest(this.whole, position, (population) =>
+      Math.min(WIDEST_REACH, Math.max(1, Math.sqrt(Math.sqrt(population / 1000))))
     );
   }
 
   nearestCentre(position: Position): Town {
-    return this.closest(position, () => 1);
+    return this.closest(this.all, position, () => 1);
   }
 
-  private closest(position: Position, reachOf: (population: number) => number): Town {
-    const { byLatitude, populations } = this.packed;
+  private closest(
+    among: Uint32Array,
+    position: Position,
+    reachOf: (population: number) => number
+  ): Town {
     const middle = firstIndexWhere(
-      byLatitude.length,
-      (at) => this.position(byLatitude[at] ?? 0).lat >= position.lat
+      among.length,
+      (at) => this.centre(among[at] ?? 0).lat >= position.lat
     );
+    const widest = reachOf(Infinity);
     let best = { index: 0, remoteness: Infinity };
-    for (const step of [1, -1]) {
-      for (let at = step > 0 ? middle : middle - 1; ; at += step) {
-        const index = byLatitude[at];
-        if (index === undefined) break;
-        const centre = this.position(index);
-        const atLeast = Math.abs(centre.lat - position.lat) * METRES_PER_DEGREE;
-        if (atLeast / reachOf(Infinity) > best.remoteness) break;
-        const remoteness = distanceInMetres(position, centre) / reachOf(populations[index] ?? 0);
-        if (remoteness < best.remoteness) best = { index, remoteness };
-      }
+    const weigh = (index: number | undefined): boolean => {
+      if (index === undefined) return false;
+      const centre = this.centre(index);
+      const remoteness = distanceInMetres(position, centre) / reachOf(this.populations[index] ?? 0);
+      if (remoteness < best.remoteness) best = { index, remoteness };
+      return (Math.abs(centre.lat - position.lat) * METRES_PER_DEGREE) / widest <= best.remoteness;
+    };
+    // Works outwards, north and south, until latitude alone rules out all that remain.
+    for (let step = 0, north = true, south = true; north || south; step += 1) {
+      north &&= weigh(among[middle + step]);
+      south &&= weigh(among[middle - step - 1]);
     }
     return this.town(best.index);
   }
 
   private line(index: number): string {
-    return this.text.toString('utf8', this.packed.offsets[index], this.packed.offsets[index + 1]);
+    return this.text.toString('utf8', this.starts[index], this.starts[index + 1]);
   }
 
-  private position(index: number): Position {
-    return { lat: this.packed.lats[index] ?? 0, lng: this.packed.lngs[index] ?? 0 };
+  private centre(index: number): Position {
+    return { lat: this.lats[index] ?? 0, lng: this.lngs[index] ?? 0 };
   }
 
   private town(index: number): Town {
-    const [plainName = '', name = '', region = '', country = ''] = this.line(index).split('\t');
-    const population = this.packed.populations[index] ?? 0;
-    return { plainName, name, region, country, population, ...this.position(index) };
+    const [, name = '', region = '', country = '', ...figures] = this.line(index).split('\t');
+    const [lat = 0, lng = 0, population = 0, isWhole] = figures.map(Number);
+    return { name, region, country, lat, lng, population, isWhole: isWhole === 1 };
   }
 }

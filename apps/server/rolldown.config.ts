@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { defineConfig } from 'rolldown';
+import { townTable } from './src/modules/places/towns/town-table';
 
 const { dependencies } = JSON.parse(readFileSync('../../package.json', 'utf8'));
 
@@ -22,5 +23,13 @@ export default defineConfig({
     ...Object.fromEntries([...modules, ...workers]),
   },
   external: Object.keys(dependencies).map((name) => new RegExp(`^${name}(/|$)`)),
+  plugins: [
+    {
+      name: 'towns',
+      generateBundle() {
+        this.emitFile({ type: 'asset', fileName: 'towns.tsv', source: townTable() });
+      },
+    },
+  ],
   output: { dir: 'dist', cleanDir: true, keepNames: true },
 });

@@ -1,0 +1,127 @@
+import {
+  amountForMinutes,
+  centsToDecimal,
+  durationText,
+  HOUR_MS,
+  hourlyRateField,
+  QUICK_CARE_HOURS_AHEAD,
+  QUICK_CARE_WAIT_MINUTES,
+  quickCareInput,
+  shifted,
+} from '@tendnest/shared';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import {
+  DateTimeField,
+  FormProblem,
+  Labelled,
+  Notice,
+  PriceBar,
+  Screen,
+  Section,
+  Segments,
+  SubmitButton,
+  TextField,
+  useSchemaForm,
+} from '@/components';
+import { NeedFields } from '@/features/family';
+import { firstNeed, LengthField, type Prefill } from '@/features/jobs';
+import { CardChooser, DebtBanner, useChosenCard } from '@/features/payments';
+import { AddressField, useTimeZoneAt } from '@/features/places';
+import { useStack } from '@/navigation';
+import { newLocalId, useMoney } from '@/services';
+import { useAskForQuickCare } from '@/services/api/endpoints/quickCare';
+import type { RequestForm } from '../hooks/useDraftOutlook';
+import { ReachFields } from './ReachFields';
+
+// The field's own values: null is now, and an empty text is a later time still to be chosen.
+const STARTS = [
+  { value: null, label: 'Now' },
+  { value: '', label: `Within ${QUICK_CARE_HOURS_AHEAD} hours` },
+];
+
+function StartFields({ form }: { form: RequestForm }): ReactElement {
+  const [start, address] = useWatch({ control: form.control, name: ['start', 'address'] });
+  const timeZone = useTimeZoneAt(address);
+  return (
+    <>
+      <Labelled
+        label="When?"
+        hint={start === null ? 'The caregiver arrives within an hour of accepting.' : undefined}
+      >
+        <Segments
+          label="When?"
+          options={STARTS}
+          value={start === null ? null : ''}
+          onChange={(value) => form.setValue('start', value === null ? null : (start ?? ''))}
+        />
+      </Labelled>
+      {start !== null && (
+        <DateTimeField
+          form={form}
+          name="start"
+          label="Starts"
+          timeZone={timeZone}
+          minimumDate={new Date()}
+          maximumDate={shifted(new Date(), QUICK_CARE_HOURS_AHEAD * HOUR_MS)}
+        />
+      )}
+    </>
+  );
+}
+
+function HoldBar({ form }: { form: RequestForm }): ReactElement {
+  const { money } = useMoney();
+  const [typedRate, minutes] = useWatch({ control: form.control, name: ['rate', 'durationMin'] });
+  const cents = amountForMinutes(hourlyRateField.safeParse(typedRate).data ?? 0, minutes);
+  return (
+    <>
+      <FormProblem form={form} />
+      <PriceBar price={money(centsToDecimal(cents))} caption={`for ${durationText(minutes)}`}>
+        <SubmitButton form={form} variant="urgent" icon="flash" label="Hold and alert" alone grow />
+      </PriceBar>
+    </>
+  );
+}
+
+export function QuickCareForm(prefill: Prefill): ReactElement {
+  const stack = useStack();
+  const ask = useAskForQuickCare();
+  const { cardId, choose } = useChosenCard();
+  const [requestKey] = useState(newLocalId);
+  const form = useSchemaForm(quickCareInput, {
+    defaultValues: { ...firstNeed(prefill), start: null, verifiedOnly: true },
+    onSubmit: async (body) => {
+      const { id } = await ask.mutateAsync({ body: { ...body, cardId, requestKey } });
+      stack.replace('QuickCareWaiting', { jobId: id });
+    },
+  });
+  return (
+    <Screen title="Quick care" footer={<HoldBar form={form} />}>
+      <Notice tone="urgent" icon="medkit">
+        In a medical emergency, call the emergency services first.
+      </Notice>
+      <DebtBanner />
+      <NeedFields form={form} dependants={prefill.family.dependants} />
+      <StartFields form={form} />
+      <LengthField form={form} name="durationMin" label="How long?" />
+      <AddressField form={form} name="address" label="Address" />
+      <Section title="Who we alert">
+        <ReachFields form={form} />
+        <TextField
+          form={form}
+          name="description"
+          label="Note (optional)"
+          hint="Every caregiver nearby can read this, so leave out names."
+          multiline
+        />
+      </Section>
+      <Section
+        title="Payment"
+        hint={`We hold the cost now and charge it after the care. If nobody accepts in ${QUICK_CARE_WAIT_MINUTES} minutes, you pay nothing. Cancelling once someone has accepted costs half.`}
+      >
+        <CardChooser cardId={cardId} onChoose={choose} />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { UrgentJobBanner } from './components/UrgentJobBanner';
