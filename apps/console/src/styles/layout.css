@@ -90,6 +90,14 @@
     gap: 24px;
     outline-offset: -2px;
   }
+  > footer:empty {
+    display: none;
+  }
+  .flush {
+    border: 0;
+    border-radius: 0;
+    box-shadow: none;
+  }
   :is(th, td) {
     padding: 8px 12px 8px 0;
   }
