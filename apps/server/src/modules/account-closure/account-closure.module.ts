@@ -1,7 +1,16 @@
 import { Module } from '@nestjs/common';
 import { AccountsModule } from '#modules/accounts';
+import { BookingsModule } from '#modules/bookings';
+import { DisputesModule } from '#modules/disputes';
+import { ModerationModule } from '#modules/moderation';
+import { PaymentsModule } from '#modules/payments';
 import { Partings } from './partings';
 import { PartingsController } from './partings.controller';
+import { Purges } from './purges';
 
-@Module({ imports: [AccountsModule], controllers: [PartingsController], providers: [Partings] })
+@Module({
+  imports: [AccountsModule, BookingsModule, DisputesModule, ModerationModule, PaymentsModule],
+  controllers: [PartingsController],
+  providers: [Partings, Purges],
+})
 export class AccountClosureModule {}

@@ -1,28 +1,74 @@
 import { Injectable } from '@nestjs/common';
-import type { MemberSide } from '@tendnest/shared';
-import { accountPurged, Blocks, People, Standing } from '#modules/accounts';
-import { Database, DomainEvents, type Caller } from '#platform';
+import { moneyText, centsToDecimal, type ClosurePreview, type MemberSide } from '@tendnest/shared';
+import { Blocks, lockUser, Standing } from '#modules/accounts';
+import { Cancellations } from '#modules/bookings';
+import { Balances, Charges } from '#modules/payments';
+import { Database, Refusal, Settings, type Caller, type Tx } from '#platform';
+import { Purges } from './purges';
 
-/** Leaving one person, or everyone. */
+/** Leaving one person, or everyone, at no more than the cost that was shown. */
 @Injectable()
 export class Partings {
   constructor(
     private readonly database: Database,
+    private readonly settings: Settings,
     private readonly blocks: Blocks,
-    private readonly people: People,
-    private readonly events: DomainEvents,
-    private readonly standing: Standing
+    private readonly standing: Standing,
+    private readonly cancellations: Cancellations,
+    private readonly charges: Charges,
+    private readonly balances: Balances,
+    private readonly purges: Purges
   ) {}
 
-  block(blocker: Caller<MemberSide>, personId: string): Promise<void> {
-    return this.database.transaction((tx) => this.blocks.add(tx, blocker, personId));
+  block(blocker: Caller<MemberSide>, personId: string, agreedCost: number): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      await this.holdToCost(tx, agreedCost, blocker.id, personId);
+      await this.blocks.add(tx, blocker, personId);
+    });
   }
 
-  deleteAccount(userId: string): Promise<void> {
+  async previewDeletion(userId: string): Promise<ClosurePreview> {
+    const [quote, balance] = await Promise.all([
+      this.cancellations.quoteFor(this.database, userId),
+      this.balances.of(this.database, userId),
+    ]);
+    return {
+      ...quote,
+      ...balance,
+      needsPayoutAccount: balance.owedToMember > 0 && balance.payoutStatus === 'none',
+    };
+  }
+
+  deleteAccount(userId: string, agreedCost: number): Promise<void> {
     return this.database.transaction(async (tx) => {
+      await this.holdToCost(tx, agreedCost, userId);
       await this.standing.close(tx, userId);
-      const { role } = await this.people.get(tx, userId);
-      await this.events.emit(tx, accountPurged, { userId, role });
+      // Checked last, with the member's bookings locked, so that no check-in can slip between.
+      if ((await this.cancellations.quoteFor(tx, userId)).inProgress) {
+        throw Refusal.conflict(
+          'session_in_progress',
+          'A session is under way. You can delete your account once it has ended.'
+        );
+      }
+      await this.purges.attempt(tx, userId);
     });
+  }
+
+  /** The locks keep a booking from being made or confirmed once the cost is worked out. */
+  private async holdToCost(
+    tx: Tx,
+    agreedCost: number,
+    userId: string,
+    otherId?: string
+  ): Promise<void> {
+    await this.charges.lock(tx, userId);
+    await lockUser(tx, userId);
+    const { cost } = await this.cancellations.quoteFor(tx, userId, otherId);
+    if (cost <= agreedCost) return;
+    const amount = moneyText(centsToDecimal(cost), this.settings.values.CURRENCY);
+    throw Refusal.conflict(
+      'cost_changed',
+      `Cancelling your sessions now costs ${amount}. Nothing has changed yet.`
+    );
   }
 }

@@ -19,7 +19,9 @@ export const personBlocked = new DomainEvent<{
 }>();
 
 /** Deletion, step 1: end what the member has under way. All their data is still there. */
-export const accountClosing = new DomainEvent<Member>();
+export const accountClosing = new DomainEvent<
+  Member & { former: { displayName: string; email: string | null; phone: string | null } }
+>();
 /** Step 2, in the same transaction: erase their personal data. */
 export const accountErased = new DomainEvent<Member>();
 /** Step 3, once no charge, payout, dispute or report is open: erase what was kept for those. */

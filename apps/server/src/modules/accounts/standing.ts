@@ -34,7 +34,7 @@ export class Standing {
 
   /** The name goes first, so that nothing written on the way out can repeat it. */
   async close(tx: Tx, userId: string): Promise<void> {
-    const { role, email, phone } = await lockUser(tx, userId);
+    const { role, displayName, email, phone } = await lockUser(tx, userId);
     await tx.manager.update(User, userId, {
       displayName: 'Former member',
       photoUrl: null,
@@ -50,7 +50,11 @@ export class Standing {
       userId,
       [email, phone].filter((address) => address !== null)
     );
-    await this.events.emit(tx, accountClosing, { userId, role });
+    await this.events.emit(tx, accountClosing, {
+      userId,
+      role,
+      former: { displayName, email, phone },
+    });
     await this.events.emit(tx, accountErased, { userId, role });
   }
 }
