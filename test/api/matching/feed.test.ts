@@ -1,13 +1,23 @@
 import {
+  addCard,
   applyTo,
+  blockPerson,
   invite,
   newCaregiver,
   newClient,
   newMember,
+  openSocket,
   postJob,
+  requestQuickCare,
   setUsualWeek,
 } from '@tendnest/dev/cast';
-import { applicationRoutes, availabilityRoutes, feedRoute, jobRoutes } from '@tendnest/shared';
+import {
+  applicationRoutes,
+  availabilityRoutes,
+  feedRoute,
+  feedUpdateEvent,
+  jobRoutes,
+} from '@tendnest/shared';
 import { expect, test } from 'vitest';
 import { stackForFile } from '../../support/stack';
 
@@ -106,4 +116,29 @@ test('each job says whether it fits my week', async () => {
   for (const [, timing] of timings) await postJob(client, timing);
   const { items } = await caregiver.call(feedRoute);
   expect(items.map(({ fit }) => fit).reverse()).toEqual(timings.map(([fit]) => fit));
+});
+
+test('urgent jobs are pinned, obey "verified only" and blocks, and a new job is announced', async () => {
+  const home = { lat: 39.3, lng: -76.6 };
+  const [client, other, caregiver] = await Promise.all([
+    clientAt(home),
+    clientAt(home),
+    newCaregiver(stack, { home }),
+  ]);
+  await Promise.all([addCard(stack, client), addCard(stack, other), setUsualWeek(caregiver)]);
+  const urgent = await requestQuickCare(client, { verifiedOnly: false });
+  await requestQuickCare(other, { verifiedOnly: true });
+  await stack.settle();
+
+  const socket = await openSocket(caregiver);
+  const later = await postJob(client, { start: FRIDAY_EVENING });
+  await expect.poll(() => socket.heard(feedUpdateEvent)).toHaveLength(1);
+  socket.close();
+  expect((await caregiver.call(feedRoute)).items.map(({ id }) => id)).toEqual([
+    urgent.id,
+    later.id,
+  ]);
+
+  await blockPerson(caregiver, client.id);
+  expect(await titles(caregiver)).toEqual([]);
 });

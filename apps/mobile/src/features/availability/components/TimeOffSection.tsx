@@ -9,12 +9,12 @@ import { TimeOffSheet } from './TimeOffSheet';
 function TimeOffCard({ entry, timeZone }: { entry: TimeOffReply; timeZone: string }): ReactElement {
   const { navigate } = useStack();
   const removal = useRemoveTimeOff();
-  const period = `${dayAndTimeText(entry.start, timeZone)} to ${dayAndTimeText(entry.end, timeZone)}`;
+  const [from, until] = [entry.start, entry.end].map((edge) => dayAndTimeText(edge, timeZone));
 
   async function remove(): Promise<void> {
     const isSure = await confirm({
       title: 'Remove this time off?',
-      message: `Families will find you free in your usual hours from ${period}.`,
+      message: `Families will find you free in your usual hours from ${from} until ${until}.`,
       confirmLabel: 'Remove',
       destructive: true,
     });
@@ -25,7 +25,7 @@ function TimeOffCard({ entry, timeZone }: { entry: TimeOffReply; timeZone: strin
     <Card style={styles.card}>
       <ItemRow
         title={entry.reason || 'Away'}
-        subtitle={period}
+        subtitle={`From ${from}\nUntil ${until}`}
         trailing={
           <IconButton
             icon="trash-outline"

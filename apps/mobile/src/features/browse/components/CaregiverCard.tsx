@@ -45,7 +45,7 @@ function Portrait({ caregiver, size }: Props & { size: number }): ReactElement {
         <Avatar person={caregiver} size={size} />
       )}
       {caregiver.hasVideo && (
-        <View style={styles.videoMark}>
+        <View role="img" aria-label="Has a video" style={styles.videoMark}>
           <Icon name="play" size={13} colour="onHero" />
         </View>
       )}
@@ -53,57 +53,52 @@ function Portrait({ caregiver, size }: Props & { size: number }): ReactElement {
   );
 }
 
+function Rating({ caregiver: { ratingAvg, ratingCount } }: Props): ReactElement {
+  const stars = ratingAvg === null ? undefined : numberText(ratingAvg, 1);
+  const spoken = stars ? `${stars} stars from ${countText(ratingCount, 'review')}` : 'New';
+  return (
+    <Row gap={4} role="img" aria-label={spoken}>
+      <Icon name={stars ? 'star' : 'sparkles'} size={14} colour={stars ? 'star' : 'info'} />
+      <Text variant="label" colour={stars ? 'text' : 'info'}>
+        {stars ?? 'New'}
+      </Text>
+      {stars ? <Text variant="small">({numberText(ratingCount)})</Text> : null}
+    </Row>
+  );
+}
+
 export const CaregiverCard = memo(function CaregiverCard({ caregiver }: Props): ReactElement {
   const styles = useStyles();
   const { navigate } = useStack();
   const { width, fontScale } = useWindowDimensions();
-  const { id, displayName, headline, ratingAvg, ratingCount, distanceM, reasons } = caregiver;
+  const { id, displayName, headline, distanceM, reasons } = caregiver;
   const rate = useMoney().rate(caregiver.hourlyRate);
-  const stars = ratingAvg === null ? undefined : numberText(ratingAvg, 1);
-  const reviews = countText(ratingCount, 'review');
-  const distance = roughDistanceText(distanceM);
   const badges = badgesOf(caregiver);
   const isStacked = width / fontScale < 260;
-  const Top = isStacked ? Column : Row;
-  const spoken = [
-    displayName,
-    stars ? `${stars} stars from ${reviews}` : 'New',
-    rate,
-    distance,
-    headline,
-    ...badges.map(({ label }) => label),
-    ...(caregiver.hasVideo ? ['Has a video'] : []),
-    ...reasons,
-  ];
 
   return (
     <View>
-      <Card
-        style={styles.card}
-        spokenLabel={spoken.join('. ')}
-        onPress={() => navigate('CaregiverProfile', { caregiverId: id })}
-      >
-        <Top gap={12} align="flex-start">
-          <Portrait caregiver={caregiver} size={width < 360 ? 76 : 96} />
+      <Card style={styles.card} onPress={() => navigate('CaregiverProfile', { caregiverId: id })}>
+        {/* Reversed, so that a screen reader starts with the name. */}
+        <Column
+          align="flex-start"
+          style={{ flexDirection: isStacked ? 'column-reverse' : 'row-reverse' }}
+        >
           <Column gap={3} grow={!isStacked} style={styles.words}>
             <Text variant="subheading" numberOfLines={2} style={!isStacked && styles.besideHeart}>
               {displayName}
             </Text>
             <Row gap={4} wrap>
-              <Icon name={stars ? 'star' : 'sparkles'} size={14} colour={stars ? 'star' : 'info'} />
-              <Text variant="label" colour={stars ? 'text' : 'info'}>
-                {stars ?? 'New'}
-              </Text>
-              <Text variant="small">
-                {stars ? `(${numberText(ratingCount)}) ` : ''}· {distance}
-              </Text>
+              <Rating caregiver={caregiver} />
+              <Text variant="small">· {roughDistanceText(distanceM)}</Text>
             </Row>
             <Text variant="small" numberOfLines={2}>
               {headline}
             </Text>
             <Text variant="strong">{rate}</Text>
           </Column>
-        </Top>
+          <Portrait caregiver={caregiver} size={width < 360 ? 76 : 96} />
+        </Column>
         {badges.length > 0 && (
           <Row gap={6} wrap>
             {badges.map((badge) => (

@@ -18,6 +18,7 @@ import {
   Field,
   MoneyField,
   Row,
+  Segments,
   Sheet,
   Stepper,
   SubmitButton,
@@ -141,7 +142,16 @@ export function FilterSheet({ timeZone, onClose }: Props): ReactElement {
           )}
         </Field>
       ) : null}
-      <ChoiceField form={form} name="maxKm" label="Lives within" options={[ANY, ...DISTANCES]} />
+      <Field form={form} name="maxKm" label="Lives within">
+        {({ value, onChange }) => (
+          <Segments
+            label="Lives within"
+            options={[ANY, ...DISTANCES]}
+            value={value}
+            onChange={onChange}
+          />
+        )}
+      </Field>
       <Row gap={12} align="flex-start">
         <Column grow>
           <MoneyField form={form} name="minRate" label="Lowest rate" placeholder="Any" nullable />

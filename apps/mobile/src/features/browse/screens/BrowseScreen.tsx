@@ -2,8 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { CaregiverCardReply } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button, Chip, Column, IconButton, PagedList, Row, Screen } from '@/components';
+import { StyleSheet, View } from 'react-native';
+import { Button, Chip, Column, IconButton, PagedList, Screen } from '@/components';
+import { AdSlot } from '@/features/ads';
 import { useStack } from '@/navigation';
 import { useMoney } from '@/services';
 import { useFamily } from '@/services/api/endpoints/family';
@@ -23,13 +24,14 @@ function renderRow({ item, index }: ListRenderItemInfo<CaregiverCardReply>): Rea
   return (
     <Column>
       <CaregiverCard caregiver={item} />
+      {isBeforeAd(index) && <AdSlot place={Math.floor(index / CARDS_PER_AD)} />}
     </Column>
   );
 }
 
 function FilterChips({ active }: { active: ActiveFilter[] }): ReactElement {
   return (
-    <Row gap={0} wrap style={styles.chips}>
+    <View style={styles.chips}>
       {active.map(({ name, label, off }) => (
         <Chip key={name} label={label} removable onPress={() => changeFilters(off)} />
       ))}
@@ -41,7 +43,7 @@ function FilterChips({ active }: { active: ActiveFilter[] }): ReactElement {
           onPress={() => changeFilters(NO_FILTERS)}
         />
       )}
-    </Row>
+    </View>
   );
 }
 
@@ -81,4 +83,6 @@ export function BrowseScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ chips: { columnGap: 8, marginTop: -8, marginBottom: -4 } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginTop: -8, marginBottom: -4 },
+});

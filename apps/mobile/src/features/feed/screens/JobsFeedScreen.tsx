@@ -1,6 +1,7 @@
 import type { FeedJob } from '@tendnest/shared';
 import { useCallback, type ReactElement } from 'react';
 import { Column, Empty, IconButton, Notice, PagedList, Screen } from '@/components';
+import { NotificationBell } from '@/features/notifications';
 import { openTab, useStack } from '@/navigation';
 import { useJobsFeed } from '@/services/api/endpoints/matching';
 import { FeedCard } from '../components/FeedCard';
@@ -68,6 +69,7 @@ export function JobsFeedScreen(): ReactElement {
             label="My applications"
             onPress={() => navigate('MyApplications')}
           />
+          <NotificationBell />
         </>
       }
     >

@@ -1,0 +1,106 @@
+import { lorelei } from '@dicebear/collection';
+import { createAvatar } from '@dicebear/core';
+import { Caregivers } from '@tendnest/server/modules/caregivers';
+import { favouriteRoutes } from '@tendnest/shared';
+import sharp from 'sharp';
+import type { Phone } from '../../browser';
+import {
+  addCertification,
+  newAd,
+  newCaregiver,
+  newClient,
+  newOperator,
+  sampleVideo,
+  setUsualWeek,
+  verifyCaregiver,
+  verifyClaim,
+} from '../../cast';
+import type { Catalogue } from '../scene';
+
+const PEOPLE = Object.entries({
+  'Lucía Ferrer': 'Bilingual nanny who loves messy art and long park days',
+  'Tom Abbey': 'Trainee teacher, free most evenings',
+  'Nia Brooks': 'Former nursery lead, calm with newborns and twins',
+  'Hana Sato': 'Weekend sitter with a bag full of board games',
+  'Owen Pike': 'Dog walker and big brother to four',
+  'Priya Nair': 'Nursing student, happy with overnights',
+  'Marta Kowal': 'Twenty years of bedtimes and school runs',
+  'Jonah Reed': 'Swim coach and homework helper',
+  'Elsie Grant': 'Gentle company for the young and the old',
+  'Sam Okoye': 'Musician who makes tidying up a song',
+  'Bea Lindqvist': 'Forest-school leader, out in all weathers',
+});
+const BACKDROPS = ['b6e3f4', 'ffdfbf', 'd1d4f9', 'c8ecd9'];
+
+function portrait(seed: string): Promise<Buffer> {
+  const drawing = createAvatar(lorelei, { seed, size: 480, backgroundColor: BACKDROPS });
+  return sharp(Buffer.from(drawing.toString())).png().toBuffer();
+}
+
+async function filter(phone: Phone, highestRate: string): Promise<void> {
+  await phone.tap('Filters');
+  await phone.tap('Verified only');
+  await phone.tap(/^When/);
+  await phone.pick('2027-03-06T18:00');
+  await phone.tap('Done');
+  await phone.fill('Highest rate', highestRate);
+  await phone.tap('Show caregivers');
+}
+
+const catalogue: Catalogue = async ({ stack, app }) => {
+  const client = await newClient(stack, { profile: { languages: ['es'], budgetPerHour: '24.00' } });
+  const browse = { as: client, screen: 'Browse' };
+  const favourites = { as: client, screen: 'Favourites' };
+  await app('nobody-nearby', { ...browse, fetches: true });
+  await app('no-favourites', { ...favourites, fetches: true });
+
+  const operator = await newOperator(stack);
+  await newAd(operator);
+  for (const [index, [displayName, headline]] of PEOPLE.entries()) {
+    const caregiver = await newCaregiver(stack, {
+      displayName,
+      headline,
+      hourlyRate: String(23 - index * 0.5),
+      languages: index % 4 === 0 ? ['en', 'es'] : ['en'],
+      home: { lat: 43.662 + index * 0.011, lng: -70.26 },
+      photos: [await portrait(displayName)],
+      video: index === 0 ? await sampleVideo() : undefined,
+    });
+    await setUsualWeek(caregiver);
+    if (index > 2) continue;
+    const certification = await addCertification(caregiver);
+    await client.call(favouriteRoutes.set, {
+      params: { id: caregiver.id },
+      body: { favourite: true },
+    });
+    if (index === 1) continue;
+    await Promise.all([verifyClaim(operator, certification), verifyCaregiver(operator, caregiver)]);
+    const standing = {
+      ratingAvg: 4.9 - index / 10,
+      ratingCount: 23 + 9 * index,
+      rankingScore: 4.7,
+    };
+    await stack.database.transaction((tx) =>
+      stack.server.get(Caregivers).setStanding(tx, caregiver.id, standing)
+    );
+  }
+
+  await app('results', browse);
+  await app('ad', {
+    ...browse,
+    act: async (phone) => {
+      await phone.text('Lucía Ferrer').first().hover();
+      for (let turn = 0; turn < 3; turn += 1) {
+        await phone.page.mouse.wheel(0, 9000);
+        await phone.settle();
+      }
+    },
+  });
+  await app('sort', { ...browse, act: (phone) => phone.tap('Sort: Best match') });
+  await app('filters', { ...browse, act: (phone) => phone.tap('Filters') });
+  await app('filtered', { ...browse, act: (phone) => filter(phone, '25') });
+  await app('no-match', { ...browse, act: (phone) => filter(phone, '19') });
+  await app('favourites', favourites);
+};
+
+export default catalogue;
