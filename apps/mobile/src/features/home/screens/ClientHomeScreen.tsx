@@ -3,6 +3,7 @@ import { Avatar, Screen, Tappable } from '@/components';
 import { AdSlot } from '@/features/ads';
 import { NotificationBell } from '@/features/notifications';
 import { DebtBanner } from '@/features/payments';
+import { ReviewPrompt } from '@/features/reviews';
 import { UpcomingSessions } from '@/features/schedule';
 import type { PropsOf } from '@/navigation';
 import { useMe } from '@/services';
@@ -27,6 +28,7 @@ export function ClientHomeScreen({ navigation }: PropsOf<'Home'>): ReactElement 
     >
       <DebtBanner />
       <QuickCareHero />
+      <ReviewPrompt />
       <UpcomingSessions />
       <CurrentJobs />
       <AdSlot />

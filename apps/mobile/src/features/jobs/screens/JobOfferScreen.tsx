@@ -1,6 +1,7 @@
 import type { JobOffer } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Loaded, Notice, Pill, Row, Screen, Section, Text } from '@/components';
+import { SafetyMenu } from '@/features/moderation';
 import type { PropsOf } from '@/navigation';
 import { useJobOffer } from '@/services/api/endpoints/jobs';
 import { ApplySheet } from '../components/ApplySheet';
@@ -50,6 +51,14 @@ export function JobOfferScreen({ route }: PropsOf<'JobOffer'>): ReactElement {
     <Screen
       title="Job"
       refreshable
+      actions={
+        offer.data && (
+          <SafetyMenu
+            person={offer.data.client}
+            subjects={[{ kind: 'job', subjectId: offer.data.id }]}
+          />
+        )
+      }
       footer={offer.data && <OfferActions offer={offer.data} onApply={() => setApplying(true)} />}
     >
       <Loaded query={offer}>{(loaded) => <OfferBody offer={loaded} />}</Loaded>

@@ -1,0 +1,32 @@
+import {
+  applyTo,
+  bookSession,
+  newAd,
+  newCaregiver,
+  newClient,
+  newOperator,
+  postJob,
+  setUsualWeek,
+} from '../../cast';
+import type { Catalogue } from '../scene';
+
+const catalogue: Catalogue = async ({ stack, app }) => {
+  const client = await newClient(stack);
+  const home = { as: client, screen: 'Home' } as const;
+  await app('empty', { ...home, fetches: true });
+
+  const caregiver = await newCaregiver(stack, { displayName: 'Maya Okafor' });
+  await setUsualWeek(caregiver);
+  await bookSession(stack, client, caregiver, { start: '2027-03-02T18:00' });
+  const recurrence = { weekdays: [1, 2, 3, 4, 5] };
+  const job = await postJob(client, {
+    start: '2027-03-08T15:00',
+    careType: 'nanny',
+    title: 'After-school nanny',
+    recurrence,
+  });
+  await applyTo(caregiver, job);
+  await newAd(await newOperator(stack));
+  await app('filled', home);
+};
+export default catalogue;

@@ -1,0 +1,53 @@
+import { MINUTE_MS } from '@tendnest/shared';
+import {
+  acceptQuickCare,
+  addCard,
+  newCaregiver,
+  newClient,
+  requestQuickCare,
+  setUsualWeek,
+} from '../../cast';
+import type { Catalogue } from '../scene';
+
+const catalogue: Catalogue = async ({ stack, app }) => {
+  const client = await newClient(stack);
+  const maya = await newCaregiver(stack, { displayName: 'Maya Okafor' });
+  const tom = await newCaregiver(stack, { displayName: 'Tom Brennan' });
+  await Promise.all([setUsualWeek(maya), setUsualWeek(tom), addCard(stack, client)]);
+
+  const form = { as: client, screen: 'QuickCare' } as const;
+  await app('form', { ...form, fetches: true });
+  await app('form-end', {
+    ...form,
+    act: (phone) => phone.text('We hold the cost now').scrollIntoViewIfNeeded(),
+  });
+
+  const waiting = (jobId: string) =>
+    ({ as: client, screen: 'QuickCareWaiting', params: { jobId } }) as const;
+  const request = await requestQuickCare(client);
+  const offer = { screen: 'QuickCareOffer', params: { jobId: request.id } } as const;
+  await stack.advance(8 * MINUTE_MS);
+  await app('waiting', { ...waiting(request.id), fetches: true });
+  await app('offer', { ...offer, as: maya, fetches: true });
+  await app('arrival', {
+    ...offer,
+    as: maya,
+    act: async (phone) => {
+      await phone.tap('Accept');
+      await phone.tap('30 min');
+    },
+  });
+
+  await acceptQuickCare(maya, request, 30);
+  await app('accepted', waiting(request.id));
+  await app('yours', { ...offer, as: maya });
+  await app('taken', { ...offer, as: tom });
+
+  const unanswered = await requestQuickCare(client);
+  await stack.advance(30 * MINUTE_MS);
+  await app('expired', waiting(unanswered.id));
+
+  await addCard(stack, client, 'declines');
+  await app('declined', waiting((await requestQuickCare(client)).id));
+};
+export default catalogue;

@@ -1,0 +1,103 @@
+import { addCard, newClient } from '@tendnest/dev/cast';
+import { familyRoutes, jobRoutes, MINUTE_MS } from '@tendnest/shared';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { fill, launchApp, phone, see, seeNo, stack, tap } from '../support/app';
+
+test('acceptance 1: a new client finishes setup and Home shows "Post your first job"', async () => {
+  await launchApp();
+  await tap('Create an account');
+  await fill('Full name', 'Noor Haddad');
+  await fill('Email', 'noor@example.com');
+  await fill('Password', 'a-long-walk-home-7');
+  await tap('Create account');
+  await tap(/^Client/);
+  await tap('Continue');
+
+  await tap('Babysitting');
+  await tap(/^Add someone/);
+  await fill('Name', 'Sami');
+  await fill('Age (optional)', '3');
+  await tap('Add to my family');
+  await see('Child (age 3)');
+
+  await tap('Home address');
+  await fill('Search for an address or town', '8 Birch Street, portland me');
+  await tap(/Portland, Maine/);
+  await tap('Use this address');
+  await see('Place the pin on the door');
+  const coordinate = { latitude: 43.662, longitude: -70.26 };
+  fireEvent.press(screen.getByTestId('map'), { nativeEvent: { coordinate } });
+  await tap('Use this address');
+  await see('8 Birch Street, Portland');
+  await tap('Save and continue');
+
+  await see('Hello, Noor');
+  await see('Post your first job');
+});
+
+test('acceptance 10: quick care with no acceptance for 30 minutes expires and the client is notified', async () => {
+  const client = await newClient(stack, { profile: { budgetPerHour: '22.00' } });
+  await addCard(stack, client);
+  await launchApp(client);
+  await tap('Quick care');
+  await see('call the emergency services');
+  await see('No verified caregiver is free');
+  await tap('Hold and alert');
+  await see('$66.00 is held on your card');
+
+  await stack.advance(30 * MINUTE_MS);
+  await see('Your request has expired');
+  await phone.go('Notifications');
+  await see('Nobody took your quick care request');
+  const { items } = await client.call(jobRoutes.mine, { query: { show: 'past' } });
+  expect(items.map(({ status }) => status)).toEqual(['expired']);
+  expect(stack.sandbox.paymentsOf(client.id).map(({ status }) => status)).toEqual(['cancelled']);
+});
+
+test('posting while offline says so and keeps what was typed', async () => {
+  await launchApp(await newClient(stack), { screen: 'PostJob' });
+  await fill('Title', 'Theatre night');
+  await fill('Rate', '20,50');
+  await tap('Starts');
+  await phone.pick('2027-03-13T23:00:00Z');
+  await tap('Done');
+  await see('$61.50');
+
+  await phone.setDevice({ online: false });
+  await tap('Post job');
+  expect(await screen.findAllByRole('alert', { name: /You're offline\./ })).not.toEqual([]);
+  await phone.setDevice({ online: true });
+  await tap('Post job');
+  await see('No applicants yet');
+  await see('Theatre night');
+});
+
+test('an Android build with no maps key takes an address from the position, without a map', async () => {
+  const client = await newClient(stack);
+  const position = { lat: 44.1, lng: -70.21, accuracy: 10 };
+  await launchApp(client, {
+    screen: 'FamilyProfile',
+    device: { position, locationAccess: 'precise' },
+  });
+  await see('14 Alder Lane');
+  const system = jest.replaceProperty(Platform, 'OS', 'android');
+  await tap(/^Home address/);
+  await fill('Street and number', '3 Mill Row');
+  expect(screen.queryByTestId('map')).toBeNull();
+  system.restore();
+
+  await tap('Use my position');
+  await see('Lewiston');
+  await tap('Use this address');
+  await seeNo('The door');
+  await tap('Save changes');
+  await see('Your changes are saved');
+  const { profile } = await client.call(familyRoutes.mine);
+  expect(profile.address).toEqual({
+    street: '3 Mill Row',
+    town: 'Lewiston',
+    lat: 44.1,
+    lng: -70.21,
+  });
+});
