@@ -2,12 +2,10 @@ import { createHmac, randomUUID } from 'node:crypto';
 import { paymentPageRoutes } from '@tendnest/shared';
 import type { MovableClock } from '../clock';
 
-type Send = (serverUrl: string) => Promise<void>;
-
 export class Webhooks {
   readonly key = randomUUID();
   /** Takes each webhook in place of delivery, to lose, repeat or reorder it. */
-  intercept?: (send: Send) => void;
+  intercept?: (send: () => Promise<void>) => void;
   private readonly underWay = new Set<Promise<void>>();
 
   constructor(
@@ -23,8 +21,8 @@ export class Webhooks {
       timestamp: this.clock.now(),
       content: { type: contentType, object },
     });
-    if (this.intercept) this.intercept((serverUrl) => this.deliver(serverUrl, body));
-    else void this.deliver(this.serverUrl, body);
+    if (this.intercept) this.intercept(() => this.deliver(body));
+    else void this.deliver(body);
   }
 
   async delivered(): Promise<void> {
@@ -32,9 +30,9 @@ export class Webhooks {
   }
 
   /** A server that is down misses it, as it does when Hyperswitch runs without its scheduler. */
-  private deliver(serverUrl: string, body: string): Promise<void> {
+  private deliver(body: string): Promise<void> {
     const forget = (): void => void this.underWay.delete(delivery);
-    const delivery: Promise<void> = fetch(`${serverUrl}${paymentPageRoutes.webhook.path}`, {
+    const delivery: Promise<void> = fetch(`${this.serverUrl}${paymentPageRoutes.webhook.path}`, {
       method: 'POST',
       headers: {
         'content-type': 'application/json',
