@@ -5,6 +5,7 @@ import { attachmentSchema } from '../media';
 
 export const CLAIM_LIMIT = 20;
 export const CLAIM_DETAILS_LIMIT = 500;
+export const EXPIRY_WARNING_DAYS = 30;
 
 /** A calendar month, as "2024-09". */
 const monthField = z
@@ -45,7 +46,7 @@ export const certificationClaimSchema = z.object({
   title: textField(80, 'Enter the name of the certification'),
   issuer: textField(80).default(''),
   expiresOn: dayField.nullable().default(null),
-  evidenceId: z.string('Add the certificate as a PDF or a photo').pipe(idField),
+  evidenceId: idField.nullable().refine(Boolean, 'Add the certificate as a PDF or a photo'),
 });
 
 /** Something that a caregiver states and an operator can verify. */

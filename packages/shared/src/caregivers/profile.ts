@@ -62,7 +62,7 @@ export const caregiverOfferSchema = z.object({
 
 export const caregiverAreaSchema = z.object({
   /** Only the 500 m cell around it is kept. */
-  home: addressSchema.omit({ street: true }),
+  home: z.object(addressSchema.omit({ street: true }).shape, 'Choose where you live'),
   radiusKm: z.int(RADIUS_MESSAGE).min(1).max(SERVICE_RADIUS_LIMIT_KM),
 });
 

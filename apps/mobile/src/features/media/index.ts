@@ -2,5 +2,5 @@ export { PhotoPager } from './components/PhotoPager';
 export { PhotoViewer } from './components/PhotoViewer';
 export { UploadStatus } from './components/UploadStatus';
 export { VideoPlayer } from './components/VideoPlayer';
-export { useUploads } from './hooks/useUploads';
+export { useUploads, type Uploads } from './hooks/useUploads';
 export { pickDocument, pickPhotos, pickVideo } from './pickers';

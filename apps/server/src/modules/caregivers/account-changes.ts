@@ -1,14 +1,16 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { UNRATED_RANKING_SCORE } from '@tendnest/shared';
 import {
   accountClosing,
   accountErased,
   memberRestored,
   memberSuspended,
   nameChanged,
+  roleChosen,
 } from '#modules/accounts';
 import { Notifications } from '#modules/notifications';
 import { DomainEvents, type Tx } from '#platform';
-import type { Caregiver } from './caregiver.entity';
+import { Caregiver } from './caregiver.entity';
 import { Caregivers } from './caregivers.service';
 import { Claim } from './claim.entity';
 import { Claims } from './claims.service';
@@ -44,6 +46,10 @@ export class AccountChanges implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
+    this.events.on(roleChosen, async (tx, { userId: id, role }) => {
+      if (role !== 'caregiver') return;
+      await tx.manager.insert(Caregiver, { id, rankingScore: UNRATED_RANKING_SCORE });
+    });
     const setActive = (accountActive: boolean) => (tx: Tx, caregiver: Caregiver) =>
       this.caregivers.update(tx, caregiver, { accountActive });
     this.follow(memberSuspended, setActive(false));

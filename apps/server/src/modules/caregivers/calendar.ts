@@ -1,7 +1,5 @@
 import { Temporal } from 'temporal-polyfill';
 
-export const EXPIRY_WARNING_DAYS = 30;
-
 export function dayIn(timeZone: string, instant: Date): string {
   return Temporal.Instant.fromEpochMilliseconds(instant.getTime())
     .toZonedDateTimeISO(timeZone)

@@ -1,7 +1,6 @@
 import { Controller } from '@nestjs/common';
 import { caregiverRoutes } from '@tendnest/shared';
-import { Database, Handles, Input, type Call, type Reply } from '#platform';
-import { Caregivers } from './caregivers.service';
+import { Handles, Input, type Call, type Reply } from '#platform';
 import { Claims } from './claims.service';
 import { ProfileEditor } from './profile-editor';
 import { ProfileReader } from './profile-reader';
@@ -11,8 +10,6 @@ const { profile, mine, change, submitClaim, editClaim, removeClaim } = caregiver
 @Controller()
 export class CaregiversController {
   constructor(
-    private readonly database: Database,
-    private readonly caregivers: Caregivers,
     private readonly reader: ProfileReader,
     private readonly editor: ProfileEditor,
     private readonly claims: Claims
@@ -24,8 +21,7 @@ export class CaregiversController {
   }
 
   @Handles(mine)
-  async mine(@Input() { caller }: Call<typeof mine>): Reply<typeof mine> {
-    await this.caregivers.add(this.database, caller.id);
+  mine(@Input() { caller }: Call<typeof mine>): Reply<typeof mine> {
     return this.reader.own(caller.id);
   }
 

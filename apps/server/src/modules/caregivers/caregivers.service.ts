@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { mediaPath, UNRATED_RANKING_SCORE, type CaregiverSummary } from '@tendnest/shared';
+import { mediaPath, type CaregiverSummary } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { People } from '#modules/accounts';
 import { Media, Upload } from '#modules/media';
 import { DomainEvent, DomainEvents, Refusal, type Queryable, type Tx } from '#platform';
-import { Caregiver } from './caregiver.entity';
+import type { Caregiver } from './caregiver.entity';
 import { isComplete } from './profile-rules';
 import { summaryColumns } from './summary';
 
@@ -39,7 +39,6 @@ export class Caregivers {
   }
 
   async lock(tx: Tx, id: string): Promise<Caregiver> {
-    await this.add(tx, id);
     const caregiver = await tx.row<Caregiver>(
       sql`SELECT * FROM caregivers WHERE id = ${id} FOR NO KEY UPDATE`
     );
@@ -52,11 +51,6 @@ export class Caregivers {
     const caregiver = await this.lock(tx, id);
     if (!caregiver.accountActive) throw Refusal.notFound('profile');
     return caregiver;
-  }
-
-  async add(tx: Queryable, id: string): Promise<void> {
-    await tx.rows(sql`INSERT INTO caregivers (id, ranking_score)
-      SELECT id, ${UNRATED_RANKING_SCORE} FROM users WHERE id = ${id} AND role = 'caregiver' ON CONFLICT DO NOTHING`);
   }
 
   /** Takes a locked row. Lets go of the files that it no longer uses. */

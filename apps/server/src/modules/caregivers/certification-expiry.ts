@@ -1,7 +1,8 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { EXPIRY_WARNING_DAYS } from '@tendnest/shared';
 import { Notifications } from '#modules/notifications';
 import { Deadlines, type Tx } from '#platform';
-import { dayInWords, EXPIRY_WARNING_DAYS, startOfDayIn } from './calendar';
+import { dayInWords, startOfDayIn } from './calendar';
 import type { Caregiver } from './caregiver.entity';
 import { Caregivers } from './caregivers.service';
 import { Claim } from './claim.entity';

@@ -1,10 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
-import { CLAIM_LIMIT, type ClaimEntry, type FullClaim } from '@tendnest/shared';
+import {
+  CLAIM_LIMIT,
+  EXPIRY_WARNING_DAYS,
+  type ClaimEntry,
+  type FullClaim,
+} from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { Media } from '#modules/media';
 import { Database, newId, Refusal, type Tx } from '#platform';
-import { dayIn, EXPIRY_WARNING_DAYS, startOfDayIn } from './calendar';
+import { dayIn, startOfDayIn } from './calendar';
 import type { Caregiver } from './caregiver.entity';
 import { Caregivers } from './caregivers.service';
 import { fullClaimJson, fullClaimOf, type ClaimJson } from './claim-view';

@@ -17,7 +17,7 @@ export interface Transfer {
   cancel: () => void;
 }
 
-interface Uploads {
+export interface Uploads {
   /** Those under way and those that failed. */
   transfers: Transfer[];
   isBusy: boolean;

@@ -1,8 +1,4 @@
-import {
-  caregiverRoutes,
-  type OwnCaregiverProfileReply,
-  type RouteRequest,
-} from '@tendnest/shared';
+import { caregiverRoutes, type RouteRequest } from '@tendnest/shared';
 import { keyOf, queryClient, refreshReads } from '../cache';
 import { call } from '../client';
 import { reads, writes } from '../hooks';
@@ -15,18 +11,21 @@ export const useSubmitClaim = writes(caregiverRoutes.submitClaim);
 export const useEditClaim = writes(caregiverRoutes.editClaim);
 export const useRemoveClaim = writes(caregiverRoutes.removeClaim);
 
-const MY_PROFILE = keyOf(caregiverRoutes.mine, {});
-let lastSave: Promise<unknown> = Promise.resolve();
+export async function saveMyProfile(body: ProfileChange): Promise<void> {
+  const saved = await call(caregiverRoutes.change, { body });
+  // Only into a cache that still holds the profile: signing out has emptied it.
+  queryClient.setQueryData(keyOf(caregiverRoutes.mine, {}), (held: unknown) => held && saved);
+  void refreshReads();
+}
 
-/** Saves take turns, so that one worked out from the profile, as a new order of photos is, misses no other. */
-export function saveMyProfile(
-  change: ProfileChange | ((profile: OwnCaregiverProfileReply) => ProfileChange)
-): Promise<void> {
-  const save = lastSave.then(async () => {
-    const body = typeof change === 'function' ? change(await call(caregiverRoutes.mine)) : change;
-    queryClient.setQueryData(MY_PROFILE, await call(caregiverRoutes.change, { body }));
-    void refreshReads();
+let lastArrangement: Promise<unknown> = Promise.resolve();
+
+/** Arrangements take turns and start from the server's list, so that none drops another's photo. */
+export function saveMyPhotos(arrange: (ids: string[]) => string[]): Promise<void> {
+  const saving = lastArrangement.then(async () => {
+    const { photos } = await call(caregiverRoutes.mine);
+    await saveMyProfile({ photoIds: arrange(photos.map(({ id }) => id)) });
   });
-  lastSave = Promise.allSettled([save]);
-  return save;
+  lastArrangement = Promise.allSettled([saving]);
+  return saving;
 }

@@ -1,0 +1,1 @@
+export { ProfileProgress } from './components/ProfileProgress';

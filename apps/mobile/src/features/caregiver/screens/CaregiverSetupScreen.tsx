@@ -1,0 +1,67 @@
+import { PROFILE_STEPS, REQUIRED_PROFILE_STEPS, type ProfileStep } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Button, ItemRow, Loaded, Pill, RowGroup, Screen, Section, Text } from '@/components';
+import type { PropsOf } from '@/navigation';
+import { signOut } from '@/services';
+import { useMyProfile } from '@/services/api/endpoints/caregivers';
+import { finishSetup } from '../finishSetup';
+import { useErrand } from '../hooks/useErrand';
+import { stepWords } from '../stepWords';
+
+const GROUPS = [
+  { title: 'To be found', steps: REQUIRED_PROFILE_STEPS },
+  { title: 'To be trusted', steps: PROFILE_STEPS.slice(REQUIRED_PROFILE_STEPS.length) },
+];
+
+export function CaregiverSetupScreen({ navigation }: PropsOf<'CaregiverSetup'>): ReactElement {
+  const profile = useMyProfile();
+  const missing = profile.data?.missingSteps;
+  const open = (step: ProfileStep): void =>
+    navigation.navigate('ProfileStep', { step, inSetup: true });
+  const goOn = useErrand(() => (missing?.[0] ? open(missing[0]) : finishSetup('Availability')));
+  const putOff = useErrand(finishSetup);
+  return (
+    <Screen
+      title="Build your profile"
+      footer={
+        missing && (
+          <Button
+            {...goOn}
+            label={missing.length === PROFILE_STEPS.length ? 'Start' : 'Continue'}
+          />
+        )
+      }
+    >
+      <Text colour="secondary">
+        Families choose whom to invite by it. Each step is saved, and you can change it later.
+      </Text>
+      <Loaded query={profile}>
+        {({ missingSteps }) => (
+          <>
+            {GROUPS.map(({ title, steps }) => (
+              <Section key={title} title={title}>
+                <RowGroup>
+                  {steps.map((step) => (
+                    <ItemRow
+                      key={step}
+                      icon={stepWords[step].icon}
+                      title={stepWords[step].title}
+                      trailing={
+                        !missingSteps.includes(step) && (
+                          <Pill label="Done" tone="success" icon="checkmark" />
+                        )
+                      }
+                      onPress={() => open(step)}
+                    />
+                  ))}
+                </RowGroup>
+              </Section>
+            ))}
+            <Button {...putOff} variant="quiet" compact label="Finish later" />
+          </>
+        )}
+      </Loaded>
+      <Button variant="quiet" compact label="Sign out" onPress={signOut} />
+    </Screen>
+  );
+}

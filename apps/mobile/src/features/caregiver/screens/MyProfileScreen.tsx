@@ -1,0 +1,142 @@
+import { countText, numberText, type OwnCaregiverProfileReply } from '@tendnest/shared';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  IconButton,
+  ItemRow,
+  Loaded,
+  Notice,
+  Pill,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  SwitchRow,
+  Text,
+} from '@/components';
+import { useStack } from '@/navigation';
+import { saveMyProfile, useMyProfile } from '@/services/api/endpoints/caregivers';
+import { standingOf } from '../claimStanding';
+import { ProfileProgress } from '../components/ProfileProgress';
+import { StepRows } from '../components/StepRows';
+import { useErrand } from '../hooks/useErrand';
+
+interface Of {
+  profile: OwnCaregiverProfileReply;
+}
+
+function Identity({ profile }: Of): ReactElement {
+  const { navigate } = useStack();
+  return (
+    <Card>
+      <Row gap={14}>
+        <Avatar person={profile} size={68} />
+        <Column gap={2} grow>
+          <Text variant="heading">{profile.displayName}</Text>
+          {profile.headline ? <Text variant="small">{profile.headline}</Text> : null}
+        </Column>
+      </Row>
+      <Row wrap gap={6}>
+        {profile.listed ? (
+          <Pill label="Open to work" tone="action" icon="eye" />
+        ) : (
+          <Pill
+            label={profile.complete ? 'Paused' : 'Not visible yet'}
+            tone="warning"
+            icon="eye-off"
+          />
+        )}
+        {profile.verifiedExperience && (
+          <Pill label="Verified experience" tone="success" icon="shield-checkmark" />
+        )}
+      </Row>
+      {profile.complete && (
+        <Button
+          variant="secondary"
+          compact
+          label="See it as families do"
+          onPress={() => navigate('CaregiverProfile', { caregiverId: profile.id })}
+        />
+      )}
+    </Card>
+  );
+}
+
+function ClaimsToMend({ profile }: Of): ReactNode {
+  const { navigate } = useStack();
+  return profile.claims.map((claim) => {
+    const { note, remedy } = standingOf(claim);
+    const onPress = (): void => navigate('EditClaim', { kind: claim.kind, claimId: claim.id });
+    const title = claim.status === 'rejected' ? `${claim.title} wasn't accepted` : claim.title;
+    return remedy ? (
+      <Notice key={claim.id} tone="warning" title={title} action={{ label: remedy, onPress }}>
+        {note}
+      </Notice>
+    ) : null;
+  });
+}
+
+function Work({ profile: { paused, ratingAvg, ratingCount } }: Of): ReactElement {
+  const { navigate } = useStack();
+  const flip = useErrand(() => saveMyProfile({ paused: !paused }));
+  return (
+    <RowGroup>
+      <ItemRow
+        icon="calendar-outline"
+        title="Availability"
+        subtitle="Families find you only if you have hours here"
+        onPress={() => navigate('Availability')}
+      />
+      <ItemRow
+        icon="star-outline"
+        title="Reviews and record"
+        subtitle={
+          ratingAvg === null
+            ? 'No reviews yet'
+            : `${numberText(ratingAvg, 1)} from ${countText(ratingCount, 'review')}`
+        }
+        onPress={() => navigate('MyReviews')}
+      />
+      <SwitchRow
+        icon="pause-circle-outline"
+        title="Pause my profile"
+        subtitle="Hides you from search and quick care. Your bookings stay."
+        value={flip.busy ? !paused : paused}
+        disabled={flip.busy}
+        onChange={flip.onPress}
+      />
+    </RowGroup>
+  );
+}
+
+export function MyProfileScreen(): ReactElement {
+  const { navigate } = useStack();
+  return (
+    <Screen
+      title="Profile"
+      refreshable
+      actions={
+        <IconButton icon="settings-outline" label="Settings" onPress={() => navigate('Settings')} />
+      }
+    >
+      <Loaded query={useMyProfile()}>
+        {(profile) => (
+          <>
+            <Identity profile={profile} />
+            <ClaimsToMend profile={profile} />
+            <ProfileProgress />
+            <Section title="What families see">
+              <StepRows profile={profile} />
+            </Section>
+            <Section title="Your work">
+              <Work profile={profile} />
+            </Section>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { caregiverAreaSchema, SERVICE_RADIUS_LIMIT_KM } from '@tendnest/shared';
+import { useState, type ReactElement } from 'react';
+import { Button, ItemRow, NumberField, RowGroup } from '@/components';
+import { AddressField } from '@/features/places';
+import { FormStep, type StepProps } from './StepFrame';
+import { useStepForm } from './useStepForm';
+
+// The server never gives a home back, not even to its owner, so an unchanged one is left out.
+const withHomeKnown = caregiverAreaSchema.partial({ home: true });
+
+export function AreaStep(step: StepProps): ReactElement {
+  const { town, radiusKm } = step.profile;
+  const [asksForHome, setAsksForHome] = useState(town === '');
+  const form = useStepForm(step, town ? withHomeKnown : caregiverAreaSchema, {
+    radiusKm,
+    home: undefined,
+  });
+  return (
+    <FormStep {...step} form={form}>
+      {asksForHome ? (
+        <AddressField form={form} name="home" label="Where you live" areaOnly />
+      ) : (
+        <RowGroup>
+          <ItemRow
+            icon="home-outline"
+            title={town}
+            subtitle="Where you live"
+            trailing={
+              <Button
+                variant="quiet"
+                compact
+                label="Change"
+                spokenLabel="Change where you live"
+                onPress={() => setAsksForHome(true)}
+              />
+            }
+          />
+        </RowGroup>
+      )}
+      <NumberField
+        form={form}
+        name="radiusKm"
+        label="How far you will travel"
+        icon="navigate-outline"
+        suffix="km"
+        hint={`From 1 to ${SERVICE_RADIUS_LIMIT_KM} km. You see jobs, and families find you, within this distance.`}
+      />
+    </FormStep>
+  );
+}
