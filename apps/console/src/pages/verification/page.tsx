@@ -28,7 +28,7 @@ function VerificationQueue(): ReactElement {
       <PagedTable
         list={list}
         isSelected={({ id }) => id === opened?.id}
-        onSelect={open}
+        onSelect={(claim) => open(claim)}
         columns={[
           {
             title: 'Claim',

@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import { People } from '#modules/accounts';
 import { Media, Upload } from '#modules/media';
 import { DomainEvent, DomainEvents, Refusal, type Queryable, type Tx } from '#platform';
-import type { Caregiver } from './caregiver.entity';
+import { Caregiver } from './caregiver.entity';
 import { isComplete } from './profile-rules';
 import { summaryColumns } from './summary';
 

@@ -1,8 +1,17 @@
 import { PROFILE_STEPS, REQUIRED_PROFILE_STEPS, type ProfileStep } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Button, ItemRow, Loaded, Pill, RowGroup, Screen, Section, Text } from '@/components';
+import {
+  Button,
+  IconButton,
+  ItemRow,
+  Loaded,
+  Pill,
+  RowGroup,
+  Screen,
+  Section,
+  Text,
+} from '@/components';
 import type { PropsOf } from '@/navigation';
-import { signOut } from '@/services';
 import { useMyProfile } from '@/services/api/endpoints/caregivers';
 import { finishSetup } from '../finishSetup';
 import { useErrand } from '../hooks/useErrand';
@@ -23,6 +32,13 @@ export function CaregiverSetupScreen({ navigation }: PropsOf<'CaregiverSetup'>):
   return (
     <Screen
       title="Build your profile"
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
       footer={
         missing && (
           <Button
@@ -61,7 +77,6 @@ export function CaregiverSetupScreen({ navigation }: PropsOf<'CaregiverSetup'>):
           </>
         )}
       </Loaded>
-      <Button variant="quiet" compact label="Sign out" onPress={signOut} />
     </Screen>
   );
 }

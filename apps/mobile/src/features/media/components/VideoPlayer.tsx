@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { videoLengthText, type IntroVideo } from '@tendnest/shared';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Video from 'react-native-video';
 import { Card, Empty, Icon, Picture, Tappable, Text } from '@/components';
@@ -10,21 +10,30 @@ import { corners, themed, useColours } from '@/theme';
 /** An upright video is shown with bars beside it, so that it never fills the whole screen. */
 const TALLEST_SHAPE = 4 / 5;
 
+export interface Playable {
+  play: () => void;
+}
+
 interface Props {
+  ref?: Ref<Playable>;
   video: IntroVideo;
   /** Stands in until the server has made a poster. */
   coverUrl?: string;
 }
 
 /** Loads nothing but its poster until it is pressed, and stops when its screen is covered. */
-export function VideoPlayer({ video, coverUrl }: Props): ReactElement {
+export function VideoPlayer({ ref, video, coverUrl }: Props): ReactElement {
   const styles = useStyles();
   const { onHero } = useColours();
   const isOnline = useHasConnection();
   const [phase, setPhase] = useState<'resting' | 'loading' | 'playing' | 'failed'>('resting');
   useFocusEffect(useCallback(() => () => setPhase('resting'), []));
 
-  const play = (): void => setPhase(isOnline ? 'loading' : 'failed');
+  function play(): void {
+    if (phase !== 'playing') setPhase(isOnline ? 'loading' : 'failed');
+  }
+  useImperativeHandle(ref, () => ({ play }));
+
   const poster = video.posterUrl ?? coverUrl;
   const length = videoLengthText(video.durationSeconds);
   const frame = [

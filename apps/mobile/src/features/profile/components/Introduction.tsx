@@ -1,0 +1,115 @@
+import {
+  careTypeNames,
+  countText,
+  numberText,
+  roughDistanceText,
+  type CaregiverCardReply,
+  type CaregiverSummaryReply,
+  type ColourName,
+} from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Card, Column, Fact, Icon, Row, Text, type Glyph } from '@/components';
+import { themed } from '@/theme';
+
+interface KeyFigure {
+  icon: Glyph;
+  colour: ColourName;
+  value: string;
+  label: string;
+}
+
+/** Rounds down, so that it never claims more than was checked. */
+function shortSpan(months: number): string {
+  return months < 12 ? `${months} mo` : countText(Math.floor(months / 12), 'yr');
+}
+
+function keyFigures(caregiver: CaregiverSummaryReply): KeyFigure[] {
+  const { ratingAvg, ratingCount, verifiedExperience, verifiedMonths, yearsExperience } = caregiver;
+  return [
+    ratingAvg === null
+      ? { icon: 'sparkles', colour: 'info', value: 'New', label: 'no reviews yet' }
+      : {
+          icon: 'star',
+          colour: 'star',
+          value: numberText(ratingAvg, 1),
+          label: countText(ratingCount, 'review'),
+        },
+    {
+      icon: 'briefcase-outline',
+      colour: 'caption',
+      value: yearsExperience === 0 ? '< 1 yr' : countText(yearsExperience, 'yr'),
+      label: 'stated',
+    },
+    verifiedExperience
+      ? {
+          icon: 'shield-checkmark',
+          colour: 'success',
+          value: shortSpan(verifiedMonths),
+          label: 'verified',
+        }
+      : { icon: 'shield-outline', colour: 'caption', value: 'None', label: 'verified yet' },
+  ];
+}
+
+interface Props {
+  caregiver: CaregiverSummaryReply;
+  /** What the search that led here knew about this family and this caregiver. */
+  match: Pick<CaregiverCardReply, 'distanceM' | 'reasons'> | undefined;
+}
+
+export function Introduction({ caregiver, match }: Props): ReactElement {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsAcross = width / fontScale >= 300;
+  const place = [caregiver.town, match && `${roughDistanceText(match.distanceM)} away`];
+  return (
+    <>
+      <Column gap={4}>
+        <Text variant="overline" colour="action">
+          {caregiver.careTypes
+            .map((type) => careTypeNames[type].replace(' ', '\u00a0'))
+            .join(' · ')}
+        </Text>
+        <Text variant="title" role="heading">
+          {caregiver.displayName}
+        </Text>
+        <Text colour="secondary">{caregiver.headline}</Text>
+        <Column gap={4} style={styles.facts}>
+          <Fact icon="location-outline">{place.filter(Boolean).join(' · ')}</Fact>
+          {match && match.reasons.length > 0 && (
+            <Fact icon="checkmark-circle" colour="action">
+              {match.reasons.join(' · ')}
+            </Fact>
+          )}
+        </Column>
+      </Column>
+      <Card style={fitsAcross && styles.across}>
+        {keyFigures(caregiver).map(({ icon, colour, value, label }, index) => (
+          <Column
+            key={icon}
+            gap={0}
+            accessible
+            style={fitsAcross ? [styles.third, index > 0 && styles.ruled] : styles.line}
+          >
+            <Row gap={5}>
+              <Icon name={icon} size={16} colour={colour} />
+              <Text variant="subheading">{value}</Text>
+            </Row>
+            <Text variant="caption" align="center">
+              {label}
+            </Text>
+          </Column>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  facts: { marginTop: 4 },
+  across: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: 12 },
+  third: { flex: 1, alignItems: 'center' },
+  ruled: { borderLeftWidth: 1, borderLeftColor: colours.outline },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+}));

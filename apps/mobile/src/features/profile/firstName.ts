@@ -1,0 +1,3 @@
+export function firstNameOf({ displayName }: { displayName: string }): string {
+  return displayName.replace(/\s.*/, '');
+}
