@@ -1,0 +1,68 @@
+import { HOUR_MS, shifted } from '@tendnest/shared';
+import type { Phone } from '../../browser';
+import {
+  bookSession,
+  completeSession,
+  newCaregiver,
+  newClient,
+  newOperator,
+  reviewSession,
+} from '../../cast';
+import { samplePortrait } from '../../samples/portrait';
+import type { Catalogue } from '../scene';
+import { seasonedCaregiver } from '../seasoned-caregiver';
+
+const scrollTo = (words: string) => (phone: Phone) =>
+  phone.page
+    .getByRole('heading', { name: words, exact: true })
+    .evaluate((heading) => heading.scrollIntoView());
+
+const catalogue: Catalogue = async ({ stack, app }) => {
+  const client = await newClient(stack);
+  const maya = await seasonedCaregiver(stack, await newOperator(stack));
+  const session = await bookSession(stack, client, maya, {
+    start: shifted(stack.clock.now(), HOUR_MS),
+  });
+  await completeSession(stack, maya, session);
+  await reviewSession(client, session, {
+    stars: 5,
+    text: 'Our two asked when Maya is coming back.',
+  });
+
+  const profile = { as: client, screen: 'CaregiverProfile', params: { caregiverId: maya.id } };
+  await app('top', { ...profile, fetches: true });
+  await app('from-browse', {
+    as: client,
+    screen: 'Browse',
+    act: (phone) => phone.tap(/Has a video/),
+  });
+  await app('about', {
+    ...profile,
+    act: (phone) => phone.text('Has a car').scrollIntoViewIfNeeded(),
+  });
+  await app('experience', { ...profile, act: scrollTo('Experience') });
+  await app('week', { ...profile, act: scrollTo('Usual week') });
+  await app('badge', { ...profile, act: (phone) => phone.tap(/^Verified experience/) });
+  await app('photos', { ...profile, act: (phone) => phone.tap('Enlarge photo 1 of 4') });
+  await app('video-failed', {
+    ...profile,
+    async act(phone) {
+      await phone.see('Watch intro');
+      await phone.setDevice({ online: false });
+      await phone.tap('Watch intro');
+      await phone.see("This video didn't play");
+    },
+  });
+
+  const newcomer = await newCaregiver(stack, {
+    displayName: 'Theo Lindqvist',
+    yearsExperience: 0,
+    photos: [await samplePortrait('theo')],
+    paused: true,
+  });
+  await app('new-and-paused', { ...profile, params: { caregiverId: newcomer.id } });
+  await app('gone', { ...profile, params: { caregiverId: client.id } });
+  await app('own', { ...profile, as: maya });
+};
+
+export default catalogue;
