@@ -96,7 +96,8 @@ function ClaimEditor(props: Props): ReactElement {
       destructive: true,
     });
     if (!claim || !isSure) return;
-    form.reset(undefined, { keepValues: true });
+    // Unsaved edits go with it, so leaving need not ask about them.
+    form.reset(form.getValues());
     await remove.mutateAsync({ params: { id: claim.id } });
     goBack();
   });
