@@ -1,5 +1,28 @@
-import { reviewRoutes, type RouteRequest } from '@tendnest/shared';
+import {
+  HOUR_MS,
+  reviewRoutes,
+  shifted,
+  type RouteRequest,
+  type SessionDetail,
+} from '@tendnest/shared';
 import type { Visitor } from '../http';
+import type { Stack } from '../stack';
+import { bookSession, completeSession } from './bookings';
+import type { Client } from './families';
+import type { JobDetails } from './jobs';
+
+/** Books a session an hour ahead and moves the clock through it, so that it can be reviewed. */
+export async function attendedSession(
+  stack: Stack,
+  client: Client,
+  caregiver: Visitor,
+  details: Partial<JobDetails> = {}
+): Promise<SessionDetail> {
+  const start = shifted(stack.clock.now(), HOUR_MS);
+  const session = await bookSession(stack, client, caregiver, { start, ...details });
+  await completeSession(stack, caregiver, session);
+  return session;
+}
 
 /** Five stars and no words, unless told otherwise. */
 export async function reviewSession(

@@ -50,7 +50,7 @@ function StandingButton({ member }: Props): ReactElement {
       {move && (
         <ReasonDialog
           title={`${move} ${displayName}?`}
-          hint={`${moves[move].effect} Your reason is sent to them.`}
+          hint={`${moves[move].effect} Your reason goes to their confirmed email or phone.`}
           rule={moderationReason.shape.reason}
           submitLabel={`${move} member`}
           danger={move === 'Suspend'}

@@ -3,6 +3,7 @@ import { AccountsModule } from '#modules/accounts';
 import { CaregiversModule } from '#modules/caregivers';
 import { NotificationsModule } from '#modules/notifications';
 import { AttendanceRecords } from './attendance';
+import { Erasure } from './erasure';
 import { OwnViews } from './own-views';
 import { Prompts } from './prompts';
 import { PublicViews } from './public-views';
@@ -13,7 +14,7 @@ import { Tallies } from './tallies';
 @Module({
   imports: [AccountsModule, CaregiversModule, NotificationsModule],
   controllers: [ReviewsController],
-  providers: [AttendanceRecords, OwnViews, Prompts, PublicViews, Reviews, Tallies],
+  providers: [AttendanceRecords, Erasure, OwnViews, Prompts, PublicViews, Reviews, Tallies],
   exports: [AttendanceRecords, Reviews],
 })
 export class ReviewsModule {}
