@@ -138,7 +138,11 @@ async function* auditPromises({ database, acknowledged, uploads }: World): Async
     yield ['acknowledgedLost', Number(!(await database.row(proof))), what];
   for (const { owner, url } of uploads) {
     const content = await (await owner.fetch(url)).text();
-    yield ['acknowledgedLost', Number(!content.includes('%%EOF')), `upload ${url}`];
+    yield [
+      'acknowledgedLost',
+      Number(!content.includes('%%EOF')),
+      `upload ${url}: ${content.slice(0, 100)}`,
+    ];
   }
 }
 

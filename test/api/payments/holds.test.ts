@@ -22,7 +22,7 @@ import {
 import { createHmac } from 'node:crypto';
 import { afterEach, describe, expect, test } from 'vitest';
 import { stackForFile } from '../../support/stack';
-import { kindsOf, noticesOf, parties } from './parties';
+import { kindsOf, noticesOf, parties } from '../../support/parties';
 
 const stack = await stackForFile();
 const { sandbox } = stack;
@@ -315,10 +315,10 @@ describe('capturing', () => {
     expect(await noticesOf(client, 'payment_failed')).toHaveLength(1);
     await expect(book()).rejects.toMatchObject({ code: 'debt_unpaid' });
 
-    await addCard(stack, client);
+    const { id: cardId } = await addCard(stack, client);
     await stack.settle();
     expect(statuses()).toHaveLength(2);
-    const settle = () => client.call(paymentRoutes.retry, { params: { id }, body: {} });
+    const settle = () => client.call(paymentRoutes.retry, { params: { id }, body: { cardId } });
     expect(await Promise.all([settle(), settle()])).toMatchObject([
       { status: 'captured' },
       { status: 'captured' },

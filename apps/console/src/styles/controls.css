@@ -110,6 +110,7 @@ textarea {
 
 .tabs {
   display: flex;
+  flex-wrap: wrap;
   padding: 4px;
   border: 1px solid var(--outline);
   border-radius: 12px;

@@ -76,7 +76,7 @@ export const payments = sqlMigration(
     review_at timestamptz
   );
   CREATE INDEX ON charges (order_id, starts_at);
-  CREATE INDEX ON charges (payer_id, activity_at, id);
+  CREATE INDEX ON charges (payer_id, starts_at, id);
   CREATE INDEX ON charges (payer_id, starts_at) WHERE status = 'failed';
   CREATE INDEX ON charges (payee_id, starts_at, id) WHERE due_amount IS NULL;
   CREATE INDEX ON charges (payee_id, starts_at, id) WHERE due_amount > 0 OR captured_amount > 0;

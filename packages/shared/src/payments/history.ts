@@ -45,7 +45,7 @@ export const paymentRoutes = {
   history: defineRoute({
     method: 'GET',
     path: '/payments',
-    summary: 'Your holds, charges and refunds, newest first',
+    summary: 'Your holds, charges and refunds, from the latest session back',
     access: ['client'],
     query: pageQuery,
     response: pageOf(paymentSummarySchema),
@@ -71,6 +71,7 @@ export const paymentRoutes = {
     summary: "Settles a session's debt, or tries its declined hold again",
     access: ['client'],
     params: idParams,
+    /** Without a card, the booking's own is tried again. */
     body: z.object({ cardId: idField.optional() }),
     response: receiptSchema,
   }),

@@ -16,7 +16,7 @@ export const moneyConcernNames = {
   failed_refund: 'Failed refund',
   failed_payout: 'Failed payout',
   chargeback: 'Chargeback',
-  difference: 'Differs from provider',
+  difference: 'Difference',
 } as const;
 export type MoneyConcernKind = keyof typeof moneyConcernNames;
 const concernKindField = z.enum(Object.keys(moneyConcernNames) as MoneyConcernKind[]);

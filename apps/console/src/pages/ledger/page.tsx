@@ -57,22 +57,24 @@ function Ledger(): ReactElement {
           Export CSV
         </DownloadButton>
       </div>
-      <Loaded query={totals}>
-        {({ accounts }) =>
-          accounts.length === 0 ? (
-            <Empty title="No money moved">Choose another period.</Empty>
-          ) : (
-            <Table
-              rows={accounts}
-              columns={[
-                { title: 'Account', cell: ({ account }) => ledgerAccountNames[account] },
-                { title: 'Debits', numeric: true, cell: ({ debits }) => money(debits) },
-                { title: 'Credits', numeric: true, cell: ({ credits }) => money(credits) },
-              ]}
-            />
-          )
-        }
-      </Loaded>
+      <div className="card flush">
+        <Loaded query={totals}>
+          {({ accounts }) =>
+            accounts.length === 0 ? (
+              <Empty title="No money moved">Choose another period.</Empty>
+            ) : (
+              <Table
+                rows={accounts}
+                columns={[
+                  { title: 'Account', cell: ({ account }) => ledgerAccountNames[account] },
+                  { title: 'Debits', numeric: true, cell: ({ debits }) => money(debits) },
+                  { title: 'Credits', numeric: true, cell: ({ credits }) => money(credits) },
+                ]}
+              />
+            )
+          }
+        </Loaded>
+      </div>
     </Page>
   );
 }

@@ -70,6 +70,7 @@ function PayoutStanding({ summary }: Props): ReactElement {
 
 export function EarningsOverview({ summary }: Props): ReactElement {
   const { money } = useMoney();
+  const hasFigures = [summary.upcoming, summary.pending, summary.frozen, summary.paid].some(Number);
   return (
     <>
       <PayoutStanding summary={summary} />
@@ -82,14 +83,16 @@ export function EarningsOverview({ summary }: Props): ReactElement {
           bank.
         </Notice>
       )}
-      <Figures
-        figures={[
-          { label: 'Upcoming', hint: 'From booked sessions', value: money(summary.upcoming) },
-          { label: 'Pending', hint: 'Earned, not yet due', value: money(summary.pending) },
-          { label: 'Frozen', hint: 'While in dispute', value: money(summary.frozen) },
-          { label: 'Paid', hint: 'Sent to your bank', value: money(summary.paid) },
-        ]}
-      />
+      {hasFigures && (
+        <Figures
+          figures={[
+            { label: 'Upcoming', hint: 'From booked sessions', value: money(summary.upcoming) },
+            { label: 'Pending', hint: 'Earned, not yet due', value: money(summary.pending) },
+            { label: 'Frozen', hint: 'While in dispute', value: money(summary.frozen) },
+            { label: 'Paid', hint: 'Sent to your bank', value: money(summary.paid) },
+          ]}
+        />
+      )}
     </>
   );
 }

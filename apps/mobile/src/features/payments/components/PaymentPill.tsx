@@ -1,5 +1,6 @@
 import {
   paymentStatusNames,
+  type PaymentOutcome,
   type PaymentStatus,
   type PaymentSummary,
   type Tone,
@@ -16,7 +17,14 @@ const TONES: Record<PaymentStatus, Tone> = {
   voided: 'neutral',
 };
 
-export function PaymentPill({ payment }: { payment: PaymentSummary }): ReactElement {
+interface Props {
+  payment: PaymentSummary;
+  outcome?: PaymentOutcome;
+}
+
+export function PaymentPill({ payment, outcome }: Props): ReactElement {
+  if (outcome?.status === 'challenge') return <Pill label="Needs approval" tone="warning" />;
+  if (outcome?.status === 'unknown') return <Pill label="Waiting for your bank" tone="warning" />;
   const { status, refundedAmount } = payment;
   if (status === 'captured' && Number(refundedAmount) > 0) {
     return <Pill label="Partly refunded" tone={TONES.refunded} />;

@@ -24,9 +24,9 @@ export function PaymentRepair({ receipt }: { receipt: SessionReceipt }): ReactEl
   const check = useCheckPayment();
   const params = { id: reference };
 
-  function pay(): void {
+  function pay(body: { cardId?: string }): void {
     setIsChoosing(false);
-    retry.mutateAsync({ params, body: { cardId } }).then(announce, toast.error);
+    retry.mutateAsync({ params, body }).then(announce, toast.error);
   }
 
   return (
@@ -39,7 +39,7 @@ export function PaymentRepair({ receipt }: { receipt: SessionReceipt }): ReactEl
       <PaymentOutcomePanel
         outcome={outcome}
         busy={retry.isPending || check.isPending}
-        onRetry={pay}
+        onRetry={() => pay({})}
         onUseAnotherCard={() => setIsChoosing(true)}
         onCheckAgain={() => check.mutateAsync({ params }).then(announce, toast.error)}
       />
@@ -51,7 +51,7 @@ export function PaymentRepair({ receipt }: { receipt: SessionReceipt }): ReactEl
           <Button
             label={`${secureBy ? 'Hold' : 'Pay'} ${money(total)}`}
             disabled={!cardId}
-            onPress={pay}
+            onPress={() => pay({ cardId })}
           />
         }
       >

@@ -72,7 +72,7 @@ function Summary({ receipt }: { receipt: SessionReceipt }): ReactElement {
       <ValueRow strong label={isCharged ? 'Total paid' : 'Total'} value={money(receipt.total)} />
       <Divider />
       <Row justify="space-between" wrap>
-        <PaymentPill payment={receipt} />
+        <PaymentPill payment={receipt} outcome={receipt.outcome} />
         {isCharged && <Text variant="caption" selectable>{`Receipt ${receipt.number}`}</Text>}
       </Row>
       {next ? <Fact icon="information-circle-outline">{next}</Fact> : null}

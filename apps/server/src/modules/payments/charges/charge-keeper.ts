@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { MINUTE_MS } from '@tendnest/shared';
-import sql from 'sql-template-tag';
 import { Database, Deadlines, DomainEvents, newId, type Tx } from '#platform';
+import { cardOfOrder } from '../cards/choose-card';
 import { MoneyConcerns } from '../concerns/money-concerns';
 import { postChargeChange } from '../ledger/postings';
 import { MoneyNews } from '../money-news';
@@ -57,16 +57,12 @@ export class ChargeKeeper implements OnModuleInit {
     await this.publish(tx, file);
   }
 
-  /** Uses the order's card while it is on file, and otherwise the payer's default. */
   async addHold(tx: Tx, file: OpenFile, purpose: HoldPurpose, amount: number): Promise<void> {
     const { charge, order, holds } = file;
-    const card = await tx.row<{ id: string }>(sql`
-      SELECT id FROM cards WHERE owner_id = ${charge.payerId} AND removed_at IS NULL
-      ORDER BY id IS NOT DISTINCT FROM ${order.cardId} DESC, is_default DESC LIMIT 1`);
     const hold: Hold = {
       id: newId(),
       chargeId: charge.id,
-      cardId: card?.id ?? null,
+      cardId: (await cardOfOrder(tx, order)) ?? null,
       purpose,
       position: holds.length + 1,
       attempt: order.attempt,

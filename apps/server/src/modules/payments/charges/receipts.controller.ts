@@ -9,7 +9,7 @@ import {
   type RateLimit,
   type Reply,
 } from '#platform';
-import { chooseCard } from '../cards/choose-card';
+import { cardOfOrder, chooseCard } from '../cards/choose-card';
 import { ProviderWork } from '../provider/provider-work';
 import { lockPayer, readFile } from './charge-files';
 import { Charges } from './charges';
@@ -58,7 +58,11 @@ export class ReceiptsController {
     await this.database.transaction(async (tx) => {
       await lockPayer(tx, caller.id);
       const file = await readFile(tx, { reference: params.id, payerId: caller.id });
-      const card = await chooseCard(tx, caller.id, body.cardId);
+      const card = await chooseCard(
+        tx,
+        caller.id,
+        body.cardId ?? (await cardOfOrder(tx, file.order))
+      );
       await this.retries.retry(tx, file, card.id);
     });
     return this.check({ caller, params });

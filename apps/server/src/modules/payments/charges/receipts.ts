@@ -30,14 +30,14 @@ export class Receipts {
 
   async history(payerId: string, { cursor, limit }: PageQuery): Reply<Routes['history']> {
     const after = historyCursor.read(cursor);
-    const rows = await this.database.rows<NamedCharge & { activityAt: Date }>(
+    const rows = await this.database.rows<NamedCharge>(
       sql`
-        SELECT id, reference, care_type, time_zone, starts_at, ends_at, status, amount, activity_at,
+        SELECT id, reference, care_type, time_zone, starts_at, ends_at, status, amount,
           due_amount, captured_amount, refunded_amount, owed_amount,
           (SELECT display_name FROM users WHERE id = payee_id) AS caregiver_name
         FROM charges WHERE payer_id = ${payerId} AND activity_at IS NOT NULL
-          ${after ? sql`AND (activity_at, id) < (${after[0]}, ${after[1]})` : empty}
-        ORDER BY activity_at DESC, id DESC LIMIT ${limit + 1}`,
+          ${after ? sql`AND (starts_at, id) < (${after[0]}, ${after[1]})` : empty}
+        ORDER BY starts_at DESC, id DESC LIMIT ${limit + 1}`,
       { prepared: true }
     );
     const items = rows.map((row) => ({
@@ -46,7 +46,7 @@ export class Receipts {
       start: row.startsAt,
       end: row.endsAt,
     }));
-    return historyCursor.page(items, limit, (row) => [row.activityAt, row.id]);
+    return historyCursor.page(items, limit, (row) => [row.start, row.id]);
   }
 
   debt(payerId: string): Reply<Routes['debt']> {

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import {
   centsToDecimal,
   DAY_MS,
+  ledgerAccountNames,
   shifted,
   type Interval,
   type moneyOperatorRoutes,
@@ -57,7 +58,8 @@ export class LedgerReports {
     return {
       accounts: await this.database.rows(sql`
         SELECT account, sum(greatest(amount, 0)) AS debits, sum(greatest(-amount, 0)) AS credits
-        FROM ledger_lines WHERE at >= ${start} AND at < ${end} GROUP BY account`),
+        FROM ledger_lines WHERE at >= ${start} AND at < ${end} GROUP BY account
+        ORDER BY array_position(${Object.keys(ledgerAccountNames)}::text[], account)`),
     };
   }
 

@@ -1,0 +1,54 @@
+import { readFile } from 'node:fs/promises';
+import { newOperator } from '@tendnest/dev/cast';
+import { TEST_BANK_ACCOUNTS, TEST_ROUTING_NUMBER } from '@tendnest/dev/sandbox';
+import { DAY_MS } from '@tendnest/shared';
+import { expect, test } from 'vitest';
+import { browserForFile } from '../support/browser';
+import { parties } from '../support/parties';
+import { stackForFile } from '../support/stack';
+
+const stack = await stackForFile();
+const browser = await browserForFile(stack);
+
+async function enterAccount(phone, button, accountNumber) {
+  const tab = await phone.followLink(() => phone.tap(button));
+  await tab.fill('Name on the account', 'Maya Okafor');
+  await tab.fill('Routing number', '11000000');
+  await tab.fill('Account number', accountNumber);
+  await tab.tap('Save bank account');
+  await tab.see('Check the routing number');
+  await tab.fill('Routing number', TEST_ROUTING_NUMBER);
+  await tab.tap('Save bank account');
+  await tab.see('Payouts are set up');
+  await stack.settle();
+  await tab.page.close();
+}
+
+test('a caregiver sets up payouts, mends a failed one and is paid, as an operator follows along', async () => {
+  const { caregiver, finish, payouts } = await parties(stack);
+  await finish();
+  await stack.advance(2 * DAY_MS);
+  const phone = await browser.openPhone(caregiver, { screen: 'Earnings' });
+  await phone.see('$54.00 is waiting for you');
+
+  await enterAccount(phone, 'Set up payouts', TEST_BANK_ACCOUNTS.closed);
+  await phone.see("$54.00 couldn't be sent");
+  const desk = await browser.openConsole(await newOperator(stack), '/attention');
+  await desk.text('Maya Okafor').click();
+  await desk.see('The account is closed.');
+
+  await enterAccount(phone, 'Update bank details', TEST_BANK_ACCOUNTS.works);
+  await phone.see('Account ending 6789');
+  await phone.see('Sent to your bank');
+  expect(payouts()).toEqual([
+    [5400, 'failed'],
+    [5400, 'success'],
+  ]);
+
+  await desk.tap('Ledger');
+  const download = desk.page.waitForEvent('download');
+  await desk.tap('Export CSV');
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    'payout sent,paid_out,,54.00,USD'
+  );
+});
