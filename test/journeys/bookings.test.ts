@@ -104,7 +104,11 @@ test('an overnight shift is checked into one evening and out of the next morning
   await phone.tap('Check out');
   await phone.see(/Checked out at 7:00\sAM/);
   await phone.see('$162.00');
-  expect(await providerBooks(stack, client)).toEqual([['succeeded', 18000]]);
+  // The hold placed at booking would have lapsed overnight, so it was renewed.
+  expect(await providerBooks(stack, client)).toEqual([
+    ['cancelled', 18000],
+    ['succeeded', 18000],
+  ]);
 });
 
 test('a declined card is retried, and then another is used', async () => {

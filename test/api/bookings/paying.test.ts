@@ -189,6 +189,7 @@ describe('an unpaid booking', () => {
     await expect(client.call(bookingRoutes.authorise, about(booking))).rejects.toMatchObject({
       code: 'booking_ended',
     });
+    expect(await noticesOf(client, 'booking_dropped')).toHaveLength(1);
     const again = await client.call(bookingRoutes.accept, about(application));
     expect((await client.call(bookingRoutes.authorise, about(again))).status).toBe('authorised');
   });
@@ -334,6 +335,7 @@ test('an operator finds a booking by name, email or reference, and sees its mone
     ' vasq ',
     client.email.toUpperCase(),
     session.id,
+    session.id.slice(-10).toUpperCase(),
     session.bookingId,
     caregiver.id,
   ]) {

@@ -60,6 +60,7 @@ export const bookings = sqlMigration(
     WHERE closed_at IS NULL;
   CREATE INDEX sessions_completed_together ON sessions (caregiver_id, client_id)
     WHERE status = 'completed';
+  CREATE INDEX sessions_by_receipt_number ON sessions (right(id::text, 10));
   CREATE INDEX sessions_due ON sessions (due_at) WHERE due_at IS NOT NULL;
   `
 );

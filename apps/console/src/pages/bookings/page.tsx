@@ -33,7 +33,7 @@ function BookingsPage(): ReactElement {
     <Page
       title="Bookings"
       hint="Find a booking to see its attendance and money, or to refund a session."
-      tools={<SearchBox label="Name, email or reference" value={q} onSearch={setQ} />}
+      tools={<SearchBox label="Name, email, phone or receipt no." value={q} onSearch={setQ} />}
       panel={id && <BookingPanel key={id} id={id} onClose={() => setId()} />}
     >
       <PagedTable
@@ -48,9 +48,15 @@ function BookingsPage(): ReactElement {
           </Empty>
         }
         columns={[
-          { title: 'Family', cell: ({ client }) => client.displayName },
-          { title: 'Caregiver', cell: ({ caregiver }) => caregiver.displayName },
-          { title: 'Made', cell: ({ createdAt }) => dateText(createdAt) },
+          {
+            title: 'Family and caregiver',
+            cell: ({ client, caregiver, title, createdAt }) => (
+              <>
+                <p>{`${client.displayName} and ${caregiver.displayName}`}</p>
+                <p className="secondary">{`${title} · booked ${dateText(createdAt)}`}</p>
+              </>
+            ),
+          },
           {
             title: 'Status',
             cell: ({ status }) => <Pill tone={TONES[status]}>{bookingStatusNames[status]}</Pill>,

@@ -15,7 +15,7 @@ import { queryClient } from '../api/cache';
 export type LocationAccess = 'precise' | 'approximate' | 'denied';
 
 export type PositionReading =
-  | { outcome: 'found'; position: Position & { accuracyM: number } }
+  | { outcome: 'found'; position: Position & { accuracyM: number }; ageSeconds: number }
   | { outcome: 'denied' | 'approximate' | 'unavailable' };
 
 const ACCESS_KEY = ['location access'];
@@ -56,10 +56,11 @@ export function openPhoneSettings(): Promise<void> {
 function freshPosition(enableHighAccuracy: boolean, timeout: number): Promise<PositionReading> {
   return new Promise((resolve) => {
     Geolocation.getCurrentPosition(
-      ({ coords }) =>
+      ({ coords, timestamp }) =>
         resolve({
           outcome: 'found',
           position: { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy },
+          ageSeconds: Math.max(0, Date.now() - timestamp) / SECOND_MS,
         }),
       () => resolve({ outcome: 'unavailable' }),
       { enableHighAccuracy, maximumAge: 0, timeout }

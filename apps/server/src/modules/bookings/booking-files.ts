@@ -42,11 +42,15 @@ function matching(text: string): Sql {
     return sql`(b.id IN (${id}, (SELECT booking_id FROM sessions WHERE id = ${id}))
       OR ${involving(sql`ARRAY[${id}::uuid]`)})`;
   }
+  // Ten digits may also be a phone number.
+  const receipt = sql`b.id = ANY(ARRAY(
+    SELECT booking_id FROM sessions WHERE right(id::text, 10) = ${text.toLowerCase()}))`;
   const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-  return involving(sql`ARRAY(
+  const members = involving(sql`ARRAY(
     SELECT id FROM users
     WHERE ${text.includes('@') ? sql`email = ${text.toLowerCase()}` : sql`display_name ILIKE ${pattern}`}
     LIMIT ${MEMBERS_PER_SEARCH})`);
+  return sql`(${receipt} OR ${members})`;
 }
 
 /** Bookings as an operator sees them. */

@@ -13,6 +13,7 @@ import sql from 'sql-template-tag';
 import { Notifications, type Notice } from '#modules/notifications';
 import { Settings, type Tx } from '#platform';
 import { checksOf, missedAt } from './attendance-rules';
+import type { Booking } from './booking.entity';
 import type { CareSession } from './session.entity';
 
 interface Wording {
@@ -48,6 +49,19 @@ export class BookingNotices {
         toCaregiver: { ...notice, body: `${client} booked you for ${times}.`, urgent: true },
       };
     });
+  }
+
+  dropped(tx: Tx, first: CareSession, { jobId, endReason }: Booking): Promise<void> {
+    const why = endReason === 'expired' ? "wasn't paid for in time" : 'can no longer go ahead';
+    return this.tell(tx, first, ({ caregiver, when }) => ({
+      toClient: {
+        kind: 'booking_dropped',
+        title: "Your booking wasn't confirmed",
+        body: `Care with ${caregiver} on ${when} ${why}. You haven't been charged.`,
+        subject: { type: 'job', id: jobId },
+        urgent: true,
+      },
+    }));
   }
 
   skipped(tx: Tx, session: CareSession): Promise<void> {

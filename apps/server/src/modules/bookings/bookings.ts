@@ -5,7 +5,6 @@ import { Reservations } from '#modules/availability';
 import { firstTwelveWeeks, Hiring, Job } from '#modules/jobs';
 import { attemptSettled, Charges } from '#modules/payments';
 import { Deadlines, DomainEvents, newId, Refusal, type Tx } from '#platform';
-import { bookingConfirmed } from './booking-events';
 import { BookingNotices } from './booking-notices';
 import { Booking } from './booking.entity';
 import { Lifecycle } from './lifecycle';
@@ -128,6 +127,7 @@ export class Bookings implements OnModuleInit {
     );
     await tx.manager.delete(CareSession, { bookingId: booking.id });
     await this.lifecycle.cancelBooking(tx, booking, reason);
+    if (sessions[0] && reason !== 'client') await this.notices.dropped(tx, sessions[0], booking);
   }
 
   /** Books an urgent job, whose charge was held under `chargeId` before anyone accepted it. */
@@ -169,7 +169,6 @@ export class Bookings implements OnModuleInit {
       extendAt,
     });
     if (sessions[0]) await this.notices.confirmed(tx, sessions[0], sessions.length);
-    await this.events.emit(tx, bookingConfirmed, { booking });
   }
 
   private async create(tx: Tx, id: string, job: Job, caregiverId: string): Promise<Booking> {

@@ -1,8 +1,8 @@
-export { bookingConfirmed, sessionClosed } from './booking-events';
+export { sessionClosed } from './booking-events';
 export { BookingFiles } from './booking-files';
 export { BookingNotices } from './booking-notices';
 export { Bookings } from './bookings';
 export { BookingsModule } from './bookings.module';
 export { Cancellations } from './cancellations';
 export { Lifecycle } from './lifecycle';
-export { CareSession, type AttendanceMark } from './session.entity';
+export { CareSession } from './session.entity';

@@ -51,14 +51,11 @@ function ForClient({ session, quote, chosen }: Props): ReactElement {
       >{`Anything held on your card is released.${until}`}</Notice>
     );
   }
-  const late =
-    chosen.sessions === 1
-      ? 'This session starts'
-      : countText(chosen.lateSessions, 'session starts', 'sessions start');
+  const late = chosen.sessions === 1 ? '' : ` of ${countText(chosen.lateSessions, 'session')}`;
   return (
     <>
       <Notice tone="warning" title={`Cancelling costs ${money(chosen.cost)}`}>
-        {`${late} within 24 hours, so you pay half for the time that ${person.displayName} kept free. The rest is released.`}
+        {`With under 24 hours' notice you pay half${late}, for the time that ${person.displayName} kept free. The rest is released.`}
       </Notice>
       {quote.freeFrom && (
         <Notice title={`Free from ${timeText(quote.freeFrom, timeZone)}`}>

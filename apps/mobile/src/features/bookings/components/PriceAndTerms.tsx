@@ -55,7 +55,7 @@ export function CancellationTerms({ booking }: Props): ReactElement {
       title="Cancelling"
       hint={
         isSeries
-          ? 'Each session is free to cancel until 24 hours before it. For the first:'
+          ? 'The first session's terms. Later ones are free until 24 hours before.'
           : undefined
       }
     >

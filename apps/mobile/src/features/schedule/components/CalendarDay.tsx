@@ -30,7 +30,7 @@ export const CalendarDay = memo(function CalendarDay(props: Props) {
     countText(marks?.sessions ?? 0, 'session'),
     ...statuses.map((status) => sessionStatusNames[status]),
   ];
-  const ink = isOutsideMonth ? 'caption' : 'text';
+  const ink = isOutsideMonth && !marks ? 'caption' : 'text';
   return (
     <Tappable
       role="radio"
@@ -39,7 +39,14 @@ export const CalendarDay = memo(function CalendarDay(props: Props) {
       onPress={() => onChoose(day)}
       style={styles.cell}
     >
-      <View style={[styles.disc, isToday && styles.today, isChosen && styles.chosen]}>
+      <View
+        style={[
+          styles.tile,
+          marks && styles.booked,
+          isToday && styles.today,
+          isChosen && styles.chosen,
+        ]}
+      >
         <Text
           variant={marks || isToday ? 'strong' : 'body'}
           colour={isChosen ? 'onAction' : ink}
@@ -47,32 +54,30 @@ export const CalendarDay = memo(function CalendarDay(props: Props) {
         >
           {dayTileTexts(day).day}
         </Text>
+        <Row gap={2} style={styles.dots}>
+          {statuses.map((status) => {
+            const backgroundColor = colours[isChosen ? 'onAction' : sessionStatusTones[status]];
+            return <View key={status} style={[styles.dot, { backgroundColor }]} />;
+          })}
+        </Row>
       </View>
-      <Row gap={2} style={styles.dots}>
-        {statuses.map((status) => (
-          <View
-            key={status}
-            style={[styles.dot, { backgroundColor: colours[sessionStatusTones[status]] }]}
-          />
-        ))}
-      </Row>
     </Tappable>
   );
 });
 
 const useStyles = themed((colours) => ({
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  disc: {
-    minWidth: 32,
-    minHeight: 32,
+  cell: { flex: 1, padding: 2 },
+  tile: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: corners.round,
+    borderRadius: corners.control,
     borderWidth: 1.5,
-    borderColor: colours.card,
+    borderColor: 'transparent',
   },
+  booked: { backgroundColor: colours.neutralTint },
   today: { borderColor: colours.action },
-  chosen: { borderColor: colours.action, backgroundColor: colours.action },
-  dots: { height: 6 },
+  chosen: { backgroundColor: colours.action },
+  dots: { height: 6, marginBottom: 2 },
   dot: { width: 6, height: 6, borderRadius: 3 },
 }));

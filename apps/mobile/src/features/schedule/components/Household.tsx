@@ -59,18 +59,17 @@ export function Household({ session }: { session: SessionDetail }): ReactElement
           </Row>
         </Card>
       </Section>
-      <Section title="Care notes" hint={session.description}>
-        {dependants.length > 0 && (
-          <RowGroup>
-            {dependants.map((dependant) => (
-              <ItemRow
-                key={dependant.id}
-                title={dependantsText([dependant])}
-                subtitle={dependant.notes}
-              />
-            ))}
-          </RowGroup>
-        )}
+      <Section title="Care notes">
+        <RowGroup>
+          {dependants.map((dependant) => (
+            <ItemRow
+              key={dependant.id}
+              title={dependantsText([dependant])}
+              subtitle={dependant.notes}
+            />
+          ))}
+          <ItemRow title="The job" subtitle={session.description || session.title} />
+        </RowGroup>
       </Section>
     </>
   );

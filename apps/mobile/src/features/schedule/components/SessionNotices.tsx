@@ -6,7 +6,7 @@ import {
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components';
-import { useStack } from '@/navigation';
+import { openTab, useStack } from '@/navigation';
 import { useMe } from '@/services';
 
 function missedAdvice({ isOpen, person }: SessionDetail, isClient: boolean): string {
@@ -15,7 +15,7 @@ function missedAdvice({ isOpen, person }: SessionDetail, isClient: boolean): str
       ? "You haven't been charged."
       : 'This session is unpaid, and counts as a no-show.';
   return isClient
-    ? `You can cancel for free. If ${person.displayName} does arrive, you pay only from then.`
+    ? `If you wait and ${person.displayName} does arrive, you pay only from then.`
     : "You can still check in, unless the family cancels. You'll be paid from then.";
 }
 
@@ -29,20 +29,20 @@ export function SessionNotices({ session, dispute }: Props): ReactElement {
   const stack = useStack();
   const isClient = useMe().role === 'client';
   const { id: sessionId, status, cancelReason, isOpen } = session;
-  const needsCover = isClient && cancelReason !== 'client';
+  const jobReopened =
+    session.bookingStatus === 'cancelled' &&
+    (cancelReason === 'caregiver' || cancelReason === 'suspension');
+  const findCover = jobReopened
+    ? {
+        label: 'Go to your job',
+        onPress: () => stack.navigate('JobDetail', { jobId: session.jobId }),
+      }
+    : { label: 'Find other care', onPress: () => openTab('Home') };
   const mustAnswer = !isClient && !dispute?.answeredAt && !dispute?.outcome;
   return (
     <>
       {cancelReason && (
-        <Notice
-          tone="neutral"
-          icon="close-circle"
-          action={
-            needsCover
-              ? { label: 'Find other care', onPress: () => stack.navigate('Browse') }
-              : undefined
-          }
-        >
+        <Notice tone="neutral" icon="close-circle" action={isClient ? findCover : undefined}>
           {`${cancelReasonNames[cancelReason]}.`}
         </Notice>
       )}
@@ -52,7 +52,10 @@ export function SessionNotices({ session, dispute }: Props): ReactElement {
           title="No check-in"
           action={
             isClient && isOpen
-              ? { label: 'Get quick care', onPress: () => stack.navigate('QuickCare') }
+              ? {
+                  label: 'Cancel for free',
+                  onPress: () => stack.navigate('CancelSession', { sessionId }),
+                }
               : undefined
           }
         >

@@ -1,8 +1,11 @@
 import {
+  centsToDecimal,
   dayAndTimeText,
   HOLD_AHEAD_MS,
+  moneyField,
   paymentStatusNames,
   PLATFORM_FEE_PERCENT,
+  sessionStatusNames,
   shifted,
   type SessionDetail,
 } from '@tendnest/shared';
@@ -13,10 +16,18 @@ import { useMe, useMoney } from '@/services';
 
 function whatHappensNext(session: SessionDetail, card: string): string | undefined {
   if (!session.isOpen) return undefined;
-  if (session.paymentStatus === 'authorised') return `Held on ${card}, and charged at check-out.`;
+  if (session.paymentStatus === 'authorised') {
+    const renewal = session.secured ? '' : ' The hold is renewed 48 hours before the start.';
+    return `Held on ${card}, and charged at check-out.${renewal}`;
+  }
   if (session.paymentStatus !== 'scheduled') return undefined;
   const heldAt = shifted(new Date(session.start), -HOLD_AHEAD_MS);
   return `It will be held on ${card} on ${dayAndTimeText(heldAt, session.timeZone)}.`;
+}
+
+function reasonForReduction({ status, refundedAmount }: SessionDetail): string {
+  if (status === 'cancelled' || status === 'missed') return sessionStatusNames[status];
+  return Number(refundedAmount) > 0 ? 'Refunded' : 'Taken off';
 }
 
 export function SessionPayment({ session }: { session: SessionDetail }): ReactElement | null {
@@ -26,6 +37,7 @@ export function SessionPayment({ session }: { session: SessionDetail }): ReactEl
   if (session.cancelReason === 'clash') return null;
   const isClient = role === 'client';
   const due = session.dueAmount ?? session.amount;
+  const reduction = moneyField.decode(due) - moneyField.decode(session.amount);
   const next = whatHappensNext(session, isClient ? 'your card' : "the family's card");
   const receipt = {
     label: 'Details',
@@ -36,11 +48,8 @@ export function SessionPayment({ session }: { session: SessionDetail }): ReactEl
       <Card>
         <ValueRow label="Status" value={paymentStatusNames[session.paymentStatus]} />
         <ValueRow label={`Care at ${rate(session.rate)}`} value={money(session.amount)} />
-        {Number(session.refundedAmount) > 0 && (
-          <ValueRow label="Refunded" value={money(session.refundedAmount)} />
-        )}
-        {!isClient && due !== session.amount && (
-          <ValueRow label="The family pays" value={money(due)} />
+        {reduction < 0 && (
+          <ValueRow label={reasonForReduction(session)} value={money(centsToDecimal(reduction))} />
         )}
         {!isClient && Number(session.fee) > 0 && (
           <ValueRow

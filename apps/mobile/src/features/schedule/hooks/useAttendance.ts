@@ -1,5 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { SECOND_MS, sessionRoutes, type SessionDetail, type SessionStatus } from '@tendnest/shared';
+import {
+  SECOND_MS,
+  sessionRoutes,
+  type DeviceFix,
+  type SessionDetail,
+  type SessionStatus,
+} from '@tendnest/shared';
 import {
   haptics,
   keyOf,
@@ -24,6 +30,12 @@ export interface AttendanceStep {
   refusal?: string;
 }
 
+async function locate(patienceMs?: number): Promise<DeviceFix | PositionObstacle> {
+  const reading = await readPosition(patienceMs);
+  if (reading.outcome !== 'found') return reading.outcome;
+  return { ...reading.position, ageSeconds: reading.ageSeconds };
+}
+
 export function useAttendance(
   id: string,
   status: SessionStatus | undefined,
@@ -35,15 +47,14 @@ export function useAttendance(
   const params = { id };
 
   const arrive = async (): Promise<SessionDetail | PositionObstacle> => {
-    const reading = await readPosition();
-    if (reading.outcome !== 'found') return reading.outcome;
-    return checkIn.mutateAsync({ params, body: { position: reading.position } });
+    const position = await locate();
+    if (typeof position === 'string') return position;
+    return checkIn.mutateAsync({ params, body: { position } });
   };
 
   const leave = async (): Promise<SessionDetail> => {
-    const reading = await readPosition(CHECK_OUT_PATIENCE_MS);
-    const position = reading.outcome === 'found' ? reading.position : undefined;
-    return checkOut.mutateAsync({ params, body: { position } });
+    const position = await locate(CHECK_OUT_PATIENCE_MS);
+    return checkOut.mutateAsync({ params, body: typeof position === 'string' ? {} : { position } });
   };
 
   const { mutate, isPending, data, error, variables } = useMutation({

@@ -1,7 +1,7 @@
 import { dayText, type SessionSummary } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, Empty, PagedList, Screen, Segments } from '@/components';
-import { openTab, useStack } from '@/navigation';
+import { useStack } from '@/navigation';
 import { useMe } from '@/services';
 import { useCareSession, useCareSessions } from '@/services/api/endpoints/sessions';
 import { SessionCalendar } from '../components/SessionCalendar';
@@ -17,7 +17,6 @@ const renderSession = ({ item }: { item: SessionSummary }): ReactElement => (
 );
 
 function NoSessions({ view }: { view: string }): ReactElement {
-  const stack = useStack();
   const { role } = useMe();
   if (view === 'past') {
     return (
@@ -37,21 +36,11 @@ function NoSessions({ view }: { view: string }): ReactElement {
       />
     );
   }
-  return role === 'client' ? (
-    <Empty
-      icon="calendar-outline"
-      title="Nothing booked yet"
-      message="Post a job and choose a caregiver, and your sessions will appear here."
-      action={{ label: 'Post a job', onPress: () => stack.navigate('PostJob', {}) }}
-    />
-  ) : (
-    <Empty
-      icon="calendar-outline"
-      title="Nothing booked yet"
-      message="Apply for a job. Its sessions appear here once the family confirms."
-      action={{ label: 'Find jobs', onPress: () => openTab('JobsFeed') }}
-    />
-  );
+  const advice =
+    role === 'client'
+      ? 'Post a job and choose a caregiver, and your sessions will appear here.'
+      : 'Apply for a job. Its sessions appear here once the family confirms.';
+  return <Empty icon="calendar-outline" title="Nothing booked yet" message={advice} />;
 }
 
 export function SessionCalendarScreen(): ReactElement {

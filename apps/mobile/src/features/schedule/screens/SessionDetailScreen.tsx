@@ -1,49 +1,21 @@
-import { MINUTE_MS, type DisputeStanding, type SessionDetail } from '@tendnest/shared';
+import { MINUTE_MS } from '@tendnest/shared';
 import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
-import { Button, Column, Loaded, Screen, Text, Tick } from '@/components';
+import { Column, Loaded, Screen, Text, Tick } from '@/components';
+import { SafetyMenu } from '@/features/moderation';
 import { ReviewPrompt } from '@/features/reviews';
-import { useStack, type PropsOf } from '@/navigation';
+import type { PropsOf } from '@/navigation';
 import { useMe } from '@/services';
 import { useDisputeStanding } from '@/services/api/endpoints/disputes';
 import { useCareSession } from '@/services/api/endpoints/sessions';
 import { AttendanceBar, AttendanceProblem } from '../components/AttendanceBar';
 import { AttendanceRecord } from '../components/AttendanceRecord';
 import { Household } from '../components/Household';
+import { SessionActions } from '../components/SessionActions';
 import { SessionHeading } from '../components/SessionHeading';
 import { SessionNotices } from '../components/SessionNotices';
 import { SessionPayment } from '../components/SessionPayment';
 import { useAttendance } from '../hooks/useAttendance';
-
-function WaysOut({
-  session,
-  standing,
-}: {
-  session: SessionDetail;
-  standing?: DisputeStanding;
-}): ReactElement {
-  const stack = useStack();
-  const sessionId = session.id;
-  return (
-    <>
-      {standing?.canOpen && (
-        <Button
-          variant="secondary"
-          icon="flag-outline"
-          label="Report a problem"
-          onPress={() => stack.navigate('Dispute', { sessionId })}
-        />
-      )}
-      {session.isOpen && !session.checkIn && (
-        <Button
-          variant="danger"
-          label="Cancel session"
-          onPress={() => stack.navigate('CancelSession', { sessionId })}
-        />
-      )}
-    </>
-  );
-}
 
 export function SessionDetailScreen({ route }: PropsOf<'SessionDetail'>): ReactElement {
   const params = { id: route.params.sessionId };
@@ -60,6 +32,7 @@ export function SessionDetailScreen({ route }: PropsOf<'SessionDetail'>): ReactE
     <Screen
       title="Session"
       refreshable
+      actions={reading.data && <SafetyMenu person={reading.data.person} />}
       scrollRef={page}
       footer={
         role === 'caregiver' &&
@@ -84,10 +57,10 @@ export function SessionDetailScreen({ route }: PropsOf<'SessionDetail'>): ReactE
               <ReviewPrompt sessionId={session.id} />
             )}
             <AttendanceRecord session={session} />
-            {role === 'client' && <SessionPayment session={session} />}
-            <Household session={session} />
-            {role === 'caregiver' && <SessionPayment session={session} />}
-            <WaysOut session={session} standing={standing} />
+            {role === 'caregiver' && <Household session={session} />}
+            <SessionPayment session={session} />
+            <SessionActions session={session} canDispute={standing?.canOpen} />
+            {role === 'client' && <Household session={session} />}
           </>
         )}
       </Loaded>
