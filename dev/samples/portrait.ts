@@ -3,7 +3,7 @@ import { createAvatar } from '@dicebear/core';
 import sharp from 'sharp';
 
 /** A drawn portrait, always the same for a seed. Open Peeps is by Pablo Stanley (CC0). */
-export function samplePortrait(seed: string): Promise<Buffer> {
+export function samplePortrait(seed: string, looks: openPeeps.Options = {}): Promise<Buffer> {
   const drawing = createAvatar(openPeeps, {
     seed,
     size: 800,
@@ -13,6 +13,7 @@ export function samplePortrait(seed: string): Promise<Buffer> {
     accessoriesProbability: 0,
     facialHairProbability: 0,
     backgroundColor: ['cfe8e3', 'fde7c8', 'dbe6fb', 'f6dde3'],
+    ...looks,
   });
   return sharp(Buffer.from(drawing.toString())).jpeg().toBuffer();
 }
