@@ -1,9 +1,9 @@
-import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
+import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 import { buildConsole } from '../builds';
 import { keychainOf, startPreview, type Credentials, type Preview } from '../preview';
 import { DEVICE_KEY, PREVIEW_PATH, type DeviceSettings } from '../preview/protocol';
-import { requireProgram } from '../programs';
 import type { Stack } from '../stack';
+import { launchChromium } from './chromium';
 import { Driver } from './driver';
 import { Phone } from './phone';
 
@@ -35,11 +35,7 @@ export class Browsing {
   ) {}
 
   static async start(stack: Stack): Promise<Browsing> {
-    const executablePath = process.env.CHROMIUM_PATH ?? requireProgram('chromium');
-    const [preview, browser] = await Promise.all([
-      startPreview({ stack }),
-      chromium.launch({ executablePath, args: ['--disable-gpu'] }),
-    ]);
+    const [browser, preview] = await Promise.all([launchChromium(), startPreview({ stack })]);
     return new Browsing(stack, preview, browser);
   }
 
