@@ -16,7 +16,7 @@ import { chargeStateSchema, paymentStatusField } from '../payments';
 import { addressSchema } from '../places';
 import { bookingStatusField, cancelReasonField, sessionStatusField } from './states';
 
-export const sessionSummarySchema = z.object({
+export const listedSessionSchema = z.object({
   id: idField,
   bookingId: idField,
   title: z.string(),
@@ -32,7 +32,7 @@ export const sessionSummarySchema = z.object({
   paymentStatus: paymentStatusField,
   secured: z.boolean(),
 });
-export type SessionSummary = z.input<typeof sessionSummarySchema>;
+export type ListedSession = z.input<typeof listedSessionSchema>;
 
 const checkSchema = z.object({
   at: instantField,
@@ -49,7 +49,7 @@ export const sessionChecksSchema = z.object({
   checkOut: checkSchema.nullable(),
 });
 
-export const sessionDetailSchema = sessionSummarySchema.extend({
+export const sessionDetailSchema = listedSessionSchema.extend({
   ...sessionChecksSchema.shape,
   jobId: idField,
   bookingStatus: bookingStatusField,
@@ -102,7 +102,7 @@ export const sessionRoutes = {
       view: z.union([z.enum(['upcoming', 'past']), dayField]).default('upcoming'),
       bookingId: idField.optional(),
     }),
-    response: pageOf(sessionSummarySchema),
+    response: pageOf(listedSessionSchema),
   }),
   calendar: defineRoute({
     method: 'GET',

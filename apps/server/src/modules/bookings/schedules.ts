@@ -12,7 +12,7 @@ import {
   type RouteOutput,
   type sessionDetailSchema,
   type sessionRoutes,
-  type sessionSummarySchema,
+  type listedSessionSchema,
 } from '@tendnest/shared';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
@@ -23,7 +23,7 @@ import { checksOf, type CheckFacts } from './attendance-rules';
 const CALENDAR_DAYS = 42;
 
 type Member = Caller<MemberSide>;
-type Summary = z.output<typeof sessionSummarySchema>;
+type Summary = z.output<typeof listedSessionSchema>;
 type Detail = z.output<typeof sessionDetailSchema>;
 type DetailRow = CheckFacts & Omit<Detail, 'checkIn' | 'checkOut' | 'fee' | 'caregiverAmount'>;
 type Calendar = RouteOutput<typeof sessionRoutes.calendar>;

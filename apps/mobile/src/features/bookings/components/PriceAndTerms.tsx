@@ -55,7 +55,7 @@ export function CancellationTerms({ booking }: Props): ReactElement {
       title="Cancelling"
       hint={
         isSeries
-          ? 'The first session's terms. Later ones are free until 24 hours before.'
+          ? "The first session's terms. Later ones are free until 24 hours before."
           : undefined
       }
     >

@@ -4,7 +4,7 @@ import {
   sessionStatusTones,
   timeRangeText,
   type SessionStatus,
-  type SessionSummary,
+  type ListedSession,
 } from '@tendnest/shared';
 import { memo, type ReactElement } from 'react';
 import { Avatar, Card, Column, Pill, Row, Text } from '@/components';
@@ -16,7 +16,7 @@ export function SessionStatusPill({ status }: { status: SessionStatus }): ReactE
 }
 
 /** Shown only where it changes what someone should do. */
-export function SecuredPill({ session }: { session: SessionSummary }): ReactElement | null {
+export function SecuredPill({ session }: { session: ListedSession }): ReactElement | null {
   const { role } = useMe();
   if (session.paymentStatus === 'failed') {
     const label = role === 'client' ? 'Payment needed' : 'Payment not secured';
@@ -27,7 +27,7 @@ export function SecuredPill({ session }: { session: SessionSummary }): ReactElem
 }
 
 /** When a session is, and with whom. */
-export function SessionOutline({ session }: { session: SessionSummary }): ReactElement {
+export function SessionOutline({ session }: { session: ListedSession }): ReactElement {
   const { person, start, end, timeZone } = session;
   return (
     <Row gap={12} align="flex-start">
@@ -49,7 +49,7 @@ export function SessionOutline({ session }: { session: SessionSummary }): ReactE
   );
 }
 
-export const SessionCard = memo(function SessionCard({ session }: { session: SessionSummary }) {
+export const SessionCard = memo(function SessionCard({ session }: { session: ListedSession }) {
   const stack = useStack();
   return (
     <Card onPress={() => stack.navigate('SessionDetail', { sessionId: session.id })}>

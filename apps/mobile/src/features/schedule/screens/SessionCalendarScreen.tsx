@@ -1,4 +1,4 @@
-import { dayText, type SessionSummary } from '@tendnest/shared';
+import { dayText, type ListedSession } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, Empty, PagedList, Screen, Segments } from '@/components';
 import { useStack } from '@/navigation';
@@ -12,7 +12,7 @@ const VIEWS = [
   { value: 'past', label: 'Past' },
 ];
 
-const renderSession = ({ item }: { item: SessionSummary }): ReactElement => (
+const renderSession = ({ item }: { item: ListedSession }): ReactElement => (
   <SessionCard session={item} />
 );
 
