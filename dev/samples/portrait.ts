@@ -7,7 +7,7 @@ export function samplePortrait(seed: string, looks: openPeeps.Options = {}): Pro
   const drawing = createAvatar(openPeeps, {
     seed,
     size: 800,
-    face: ['smile', 'smileBig', 'calm'],
+    face: ['smile', 'calm'],
     head: ['bun', 'longAfro', 'longCurly', 'medium2', 'mediumBangs', 'twists'],
     maskProbability: 0,
     accessoriesProbability: 0,

@@ -1,4 +1,12 @@
-import type { Rotation } from 'mediabunny';
+import {
+  BufferTarget,
+  EncodedPacket,
+  EncodedVideoPacketSource,
+  MovOutputFormat,
+  Mp4OutputFormat,
+  Output,
+  type Rotation,
+} from 'mediabunny';
 import { decoderRecord, FRAME, keyFrame } from './h264';
 
 interface VideoWishes {
@@ -21,12 +29,10 @@ export async function sampleVideo({
   rotation,
   location,
 }: VideoWishes = {}): Promise<Buffer> {
-  // Loaded on use: it is large, and most users of the cast need no video.
-  const media = await import('mediabunny');
-  const Format = container === 'mov' ? media.MovOutputFormat : media.Mp4OutputFormat;
-  const target = new media.BufferTarget();
-  const output = new media.Output({ format: new Format({ fastStart: false }), target });
-  const source = new media.EncodedVideoPacketSource('avc');
+  const Format = container === 'mov' ? MovOutputFormat : Mp4OutputFormat;
+  const target = new BufferTarget();
+  const output = new Output({ format: new Format({ fastStart: false }), target });
+  const source = new EncodedVideoPacketSource('avc');
   output.addVideoTrack(source, { rotation });
   if (location) output.setMetadataTags({ raw: { '©xyz': location } });
   await output.start();
@@ -40,12 +46,7 @@ export async function sampleVideo({
   const frames = Math.ceil(seconds * framesPerSecond);
   const each = seconds / frames;
   for (let index = 0; index < frames; index += 1) {
-    const packet = new media.EncodedPacket(
-      keyFrame(index, bytes / frames),
-      'key',
-      index * each,
-      each
-    );
+    const packet = new EncodedPacket(keyFrame(index, bytes / frames), 'key', index * each, each);
     await source.add(packet, { decoderConfig });
   }
   await output.finalize();

@@ -22,7 +22,11 @@ export async function seasonedCaregiver(stack: Stack, operator: Operator): Promi
     hourlyRate: '24.00',
     languages: ['en', 'es'],
     hasCar: true,
-    photos: await Promise.all(['maya', 'park', 'choir', 'bay'].map(samplePortrait)),
+    photos: await Promise.all(
+      ['cfe8e3', 'fde7c8', 'dbe6fb', 'f6dde3'].map((colour) =>
+        samplePortrait('maya', { backgroundColor: [colour] })
+      )
+    ),
     video: await sampleVideo({ seconds: 42 }),
   });
   for (const claim of [

@@ -43,9 +43,9 @@ test('evidence is uploaded, waits, is verified in the console, and earns the bad
   await hers.tap('Nanny');
   await hers.tap('From');
   await hers.tap('Decrease year');
-  await hers.tap('January 2026');
+  await hers.tap('Jan 2026');
   await hers.tap('Until');
-  await hers.tap('February 2027');
+  await hers.tap('Feb 2027');
   await hers.chooseFiles(letter, () => hers.tap('Choose a file'));
   await hers.see('Photo attached');
   await hers.tap('Submit for verification');

@@ -55,13 +55,13 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   });
 
   const newcomer = await newCaregiver(stack, {
-    displayName: 'Theo Lindqvist',
+    displayName: 'Thea Lindqvist',
     yearsExperience: 0,
     photos: [await samplePortrait('theo')],
     paused: true,
   });
   await app('new-and-paused', { ...profile, params: { caregiverId: newcomer.id } });
-  await app('gone', { ...profile, params: { caregiverId: client.id } });
+  await app('gone', { ...profile, params: { caregiverId: crypto.randomUUID() } });
   await app('own', { ...profile, as: maya });
 };
 

@@ -31,7 +31,7 @@ describe('building a profile', () => {
     const steps = [
       [
         'about',
-        { headline: ' Kind <b>& calm</b> ', bio: 'Hello 👋', personality: ['calm', 'calm'] },
+        { headline: ' Kind\n<b>& calm</b> ', bio: 'Hello 👋', personality: ['calm', 'calm'] },
       ],
       ['offer', { careTypes: ['pet'], yearsExperience: 0, hourlyRate: '20,50', languages: ['es'] }],
       ['area', { home: { town: 'Portland', lat: 43.66, lng: -70.25 }, radiusKm: 50 }],

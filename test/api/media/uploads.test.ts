@@ -198,6 +198,18 @@ describe('a refused upload says why and leaves nothing behind', () => {
     return video;
   }
 
+  async function namingItsBytesManyTimes() {
+    const video = await sampleVideo({ seconds: 90, bytes: MEGABYTE });
+    const [sizes, offsets] = [video.lastIndexOf('stsz') + 16, video.lastIndexOf('stco') + 12];
+    for (let frame = 1; frame < 90; frame += 1) {
+      video.writeUInt32BE(video.readUInt32BE(sizes) * 80, sizes + frame * 4);
+      video.writeUInt32BE(video.readUInt32BE(offsets), offsets + frame * 4);
+    }
+    return video;
+  }
+
+  const fastStart = async () =>
+    download(maya, (await upload(maya, 'intro_video', await sampleVideo({ seconds: 30 }))).url);
   const cutShort = (file) => file.subarray(0, Math.floor(file.length * 0.7));
   const noise = { create: { width: 200, height: 200, channels: 3, noise: { type: 'gaussian' } } };
 
@@ -251,10 +263,13 @@ describe('a refused upload says why and leaves nothing behind', () => {
       async () => cutShort(await sharp(noise).jpeg().toBuffer()),
     ],
     ['This video is damaged', 'intro_video', async () => cutShort(await sampleVideo())],
+    ['This video is damaged', 'intro_video', async () => cutShort(await fastStart())],
+    ['This video is damaged', 'intro_video', namingItsBytesManyTimes],
     ['Say what the file is for', 'avatar', samplePhoto],
   ])('%s', async (message, purpose, make) => {
+    const file = await make();
     const before = await filesOn(stack);
-    await expect(upload(maya, purpose, await make(), 'harmless.jpg')).rejects.toThrow(message);
+    await expect(upload(maya, purpose, file, 'harmless.jpg')).rejects.toThrow(message);
     expect(await filesOn(stack)).toEqual(before);
   });
 

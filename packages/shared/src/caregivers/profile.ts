@@ -35,7 +35,9 @@ const YEARS_MESSAGE = `Enter a whole number of years, up to ${YEARS_EXPERIENCE_L
 const RADIUS_MESSAGE = `Choose from 1 to ${SERVICE_RADIUS_LIMIT_KM} km`;
 
 export const caregiverAboutSchema = z.object({
-  headline: textField(HEADLINE_LIMIT, 'Write a headline'),
+  headline: textField(HEADLINE_LIMIT, 'Write a headline').overwrite((text) =>
+    text.replace(/\s+/g, ' ')
+  ),
   bio: textField(BIO_LIMIT, 'Tell families about yourself'),
   personality: z
     .array(traitField)

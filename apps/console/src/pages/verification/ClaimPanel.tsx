@@ -18,6 +18,7 @@ import {
   Section,
   useAction,
 } from '@/kit';
+import './claim.css';
 
 interface Props {
   claim: QueuedClaimReply;
@@ -77,6 +78,7 @@ export function ClaimPanel({ claim, latest, onOpen, onDecided }: Props): ReactEl
   const { version } = claim;
   const params = { id: claim.id };
   const [isRejecting, setRejecting] = useState(false);
+  const [isEnlarged, setEnlarged] = useState(false);
   const verify = useAction(verificationRoutes.verify, 'Verified. The caregiver has been told.');
   const reject = useAction(verificationRoutes.reject, 'Rejected. The caregiver has been told.');
   const isDeciding = verify.isPending || reject.isPending;
@@ -113,6 +115,11 @@ export function ClaimPanel({ claim, latest, onOpen, onDecided }: Props): ReactEl
             >
               Reject
             </Button>
+            {claim.evidence && (
+              <Button look="quiet" shortcut="e" onClick={() => setEnlarged(!isEnlarged)}>
+                {isEnlarged ? 'Shrink' : 'Enlarge'}
+              </Button>
+            )}
           </>
         ) : (
           latest && (
@@ -130,7 +137,7 @@ export function ClaimPanel({ claim, latest, onOpen, onDecided }: Props): ReactEl
             : 'This claim has been decided or withdrawn since you opened it.'}
         </p>
       )}
-      <div className="columns">
+      <div className="claim-beside-evidence" data-enlarged={isEnlarged}>
         <Statement claim={claim} />
         <Evidence claim={claim} />
       </div>

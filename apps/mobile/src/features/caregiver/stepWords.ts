@@ -32,7 +32,7 @@ export const stepWords: Record<ProfileStep, StepWords> = {
     icon: 'images-outline',
     title: 'Photos',
     todo: 'Add a photo',
-    intro: `Add up to ${PROFILE_PHOTO_LIMIT}. The first is your cover, so choose one that shows your face.`,
+    intro: `You need one to be found, and can add ${PROFILE_PHOTO_LIMIT}. The first is your cover, so show your face in it.`,
   },
   video: {
     icon: 'videocam-outline',

@@ -1,10 +1,12 @@
 import { readFile } from 'node:fs/promises';
-import { lengthObjection } from '@tendnest/shared';
+import { lengthObjection, MEGABYTE } from '@tendnest/shared';
 import {
   Conversion,
   FilePathSource,
   FilePathTarget,
   Input,
+  Logging,
+  LogLevel,
   MP4,
   Mp4OutputFormat,
   Output,
@@ -14,6 +16,10 @@ import { move } from 'piscina';
 
 const PHONE_CODECS = ['avc', 'hevc', 'vp9', 'av1'];
 const LONGEST_SIDE_PX = 8192;
+const ROOM_FOR_INDEX = 16 * MEGABYTE;
+
+// Its remarks on a damaged file would break the log's one JSON object per line.
+Logging.level = LogLevel.Silent;
 
 export type Repacked =
   { objection: string } | { width: number; height: number; durationSeconds: number } | 'unplayable';
@@ -51,9 +57,11 @@ export async function repackVideo({ from, to }: { from: string; to: string }): P
       output,
       tracks: 'primary',
       tags: {},
-      showWarnings: false,
     });
     if (!conversion.isValid || conversion.discardedTracks.length > 0) return 'unplayable';
+    // An index that names the same bytes many times over would otherwise fill the disk.
+    const mostBytes = (await input.source.getSize()) + ROOM_FOR_INDEX;
+    output.target.on('write', ({ end }) => end > mostBytes && conversion.cancel());
     await conversion.execute();
     return { width, height, durationSeconds };
   } finally {

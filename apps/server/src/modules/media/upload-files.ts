@@ -34,7 +34,8 @@ export class UploadFiles implements OnModuleInit {
 
   async write(id: string, variants: Variants): Promise<void> {
     for (const [variant, content] of Object.entries(variants)) {
-      await this.reach(this.store.put(keyOf(id, variant), content.open()));
+      const bytes = content.open();
+      await this.reach(this.store.put(keyOf(id, variant), bytes)).finally(() => bytes.destroy());
     }
   }
 
@@ -50,7 +51,10 @@ export class UploadFiles implements OnModuleInit {
 
   private async discard(id: string): Promise<void> {
     const uploads = this.database.manager.getRepository(Upload);
-    const { affected } = await uploads.update({ id, state: Not('attached') }, { state: 'released' });
+    const { affected } = await uploads.update(
+      { id, state: Not('attached') },
+      { state: 'released' }
+    );
     if (affected === 0) return;
     await this.erase(id);
     await uploads.delete(id);

@@ -18,6 +18,7 @@ export class Workshop implements OnApplicationShutdown {
     filename: new URL('media.worker.js', import.meta.url).href,
     minThreads: 0,
     maxThreads: 1,
+    resourceLimits: { maxOldGenerationSizeMb: 256 },
     idleTimeout: 2 * SECOND_MS,
   });
 

@@ -60,7 +60,7 @@ export function MonthField<Values extends FieldValues>({
                         compact
                         variant={month === value ? 'primary' : 'secondary'}
                         label={dayTileTexts(`${month}-01`).month}
-                        spokenLabel={monthText(`${month}-01`, 'long')}
+                        spokenLabel={monthText(`${month}-01`)}
                         disabled={month > today}
                         onPress={() => choose(month)}
                       />

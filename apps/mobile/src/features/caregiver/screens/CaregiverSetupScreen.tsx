@@ -49,7 +49,7 @@ export function CaregiverSetupScreen({ navigation }: PropsOf<'CaregiverSetup'>):
       }
     >
       <Text colour="secondary">
-        Families choose whom to invite by it. Each step is saved, and you can change it later.
+        This is how families get to know you. Each step is saved, and you can change it later.
       </Text>
       <Loaded query={profile}>
         {({ missingSteps }) => (

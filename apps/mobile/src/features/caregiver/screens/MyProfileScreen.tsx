@@ -18,6 +18,7 @@ import {
   Text,
 } from '@/components';
 import { useStack } from '@/navigation';
+import { useUsualWeek } from '@/services/api/endpoints/availability';
 import { saveMyProfile, useMyProfile } from '@/services/api/endpoints/caregivers';
 import { standingOf } from '../claimStanding';
 import { ProfileProgress } from '../components/ProfileProgress';
@@ -30,6 +31,7 @@ interface Of {
 
 function Identity({ profile }: Of): ReactElement {
   const { navigate } = useStack();
+  const lacksHours = useUsualWeek({ params: { id: profile.id } }).data?.slots.length === 0;
   return (
     <Card>
       <Row gap={14}>
@@ -40,11 +42,11 @@ function Identity({ profile }: Of): ReactElement {
         </Column>
       </Row>
       <Row wrap gap={6}>
-        {profile.listed ? (
-          <Pill label="Open to work" tone="action" icon="eye" />
+        {profile.listed && !lacksHours ? (
+          <Pill label="Visible to families" tone="action" icon="eye" />
         ) : (
           <Pill
-            label={profile.complete ? 'Paused' : 'Not visible yet'}
+            label={profile.paused ? 'Paused' : 'Not visible yet'}
             tone="warning"
             icon="eye-off"
           />
@@ -53,6 +55,13 @@ function Identity({ profile }: Of): ReactElement {
           <Pill label="Verified experience" tone="success" icon="shield-checkmark" />
         )}
       </Row>
+      {profile.listed && lacksHours && (
+        <Button
+          compact
+          label="Add your hours to be found"
+          onPress={() => navigate('Availability')}
+        />
+      )}
       {profile.complete && (
         <Button
           variant="secondary"
@@ -87,7 +96,7 @@ function Work({ profile: { paused, ratingAvg, ratingCount } }: Of): ReactElement
       <ItemRow
         icon="calendar-outline"
         title="Availability"
-        subtitle="Families find you only if you have hours here"
+        subtitle="Your usual week and time off"
         onPress={() => navigate('Availability')}
       />
       <ItemRow

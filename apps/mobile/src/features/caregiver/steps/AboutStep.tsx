@@ -8,6 +8,7 @@ import {
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { ChoiceField, TextField } from '@/components';
+import { CONTROL_HEIGHT } from '@/theme';
 import { FormStep, type StepProps } from './StepFrame';
 import { useStepForm } from './useStepForm';
 
@@ -24,6 +25,10 @@ export function AboutStep(step: StepProps): ReactElement {
         label="Headline"
         placeholder="Calm nanny who loves the outdoors"
         limit={HEADLINE_LIMIT}
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
+        style={{ minHeight: CONTROL_HEIGHT }}
       />
       <TextField
         form={form}

@@ -21,7 +21,8 @@ import { CollectionStep, type StepProps } from './StepFrame';
 const NONE_YET: Record<ClaimKind, { title: string; message: string }> = {
   experience: {
     title: 'No experience added yet',
-    message: 'Families can search for verified caregivers only, and quick care starts that way.',
+    message:
+      'With a verified role, you also appear to families who ask for verified caregivers only.',
   },
   certification: {
     title: 'No certifications yet',

@@ -7,6 +7,8 @@ import { corners, GUTTER, themed } from '@/theme';
 
 const SHAPE = 7 / 6;
 const MOST_OF_SCREEN = 0.4;
+/** In an upright portrait the face is above the middle. */
+const FACE = { top: '30%', left: '50%' } as const;
 
 interface Props {
   caregiver: CaregiverSummaryReply;
@@ -90,9 +92,6 @@ export function Gallery({ caregiver, photos = [], onWatch, onReport }: Props): R
     </View>
   );
 }
-
-/** In an upright portrait the face is above the middle. */
-const FACE = { top: '30%', left: '50%' } as const;
 
 const useStyles = themed((colours) => ({
   frame: { overflow: 'hidden', borderRadius: corners.hero, backgroundColor: colours.neutralTint },

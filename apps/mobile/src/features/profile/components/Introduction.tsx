@@ -8,8 +8,9 @@ import {
   type ColourName,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { Card, Column, Fact, Icon, Row, Text, type Glyph } from '@/components';
+import { useWindowDimensions, View } from 'react-native';
+import { Card, Column, Fact, Icon, Row, Tappable, Text, type Glyph } from '@/components';
+import { useStack } from '@/navigation';
 import { themed } from '@/theme';
 
 interface KeyFigure {
@@ -17,6 +18,7 @@ interface KeyFigure {
   colour: ColourName;
   value: string;
   label: string;
+  opensReviews?: boolean;
 }
 
 /** Rounds down, so that it never claims more than was checked. */
@@ -34,12 +36,13 @@ function keyFigures(caregiver: CaregiverSummaryReply): KeyFigure[] {
           colour: 'star',
           value: numberText(ratingAvg, 1),
           label: countText(ratingCount, 'review'),
+          opensReviews: true,
         },
     {
       icon: 'briefcase-outline',
       colour: 'caption',
       value: yearsExperience === 0 ? '< 1 yr' : countText(yearsExperience, 'yr'),
-      label: 'stated',
+      label: 'self-reported',
     },
     verifiedExperience
       ? {
@@ -48,8 +51,23 @@ function keyFigures(caregiver: CaregiverSummaryReply): KeyFigure[] {
           value: shortSpan(verifiedMonths),
           label: 'verified',
         }
-      : { icon: 'shield-outline', colour: 'caption', value: 'None', label: 'verified yet' },
+      : { icon: 'shield-outline', colour: 'caption', value: 'None', label: 'verified' },
   ];
+}
+
+function FigureWords({ icon, colour, value, label, opensReviews }: KeyFigure): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <Row gap={5}>
+        <Icon name={icon} size={16} colour={colour} />
+        <Text variant="subheading">{value}</Text>
+      </Row>
+      <Text variant="caption" align="center" style={opensReviews && styles.link}>
+        {label}
+      </Text>
+    </>
+  );
 }
 
 interface Props {
@@ -61,6 +79,7 @@ interface Props {
 export function Introduction({ caregiver, match }: Props): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
+  const { navigate } = useStack();
   const fitsAcross = width / fontScale >= 300;
   const place = [caregiver.town, match && `${roughDistanceText(match.distanceM)} away`];
   return (
@@ -85,22 +104,22 @@ export function Introduction({ caregiver, match }: Props): ReactElement {
         </Column>
       </Column>
       <Card style={fitsAcross && styles.across}>
-        {keyFigures(caregiver).map(({ icon, colour, value, label }, index) => (
-          <Column
-            key={icon}
-            gap={0}
-            accessible
-            style={fitsAcross ? [styles.third, index > 0 && styles.ruled] : styles.line}
-          >
-            <Row gap={5}>
-              <Icon name={icon} size={16} colour={colour} />
-              <Text variant="subheading">{value}</Text>
-            </Row>
-            <Text variant="caption" align="center">
-              {label}
-            </Text>
-          </Column>
-        ))}
+        {keyFigures(caregiver).map((figure, index) => {
+          const look = fitsAcross ? [styles.third, index > 0 && styles.ruled] : styles.line;
+          return figure.opensReviews ? (
+            <Tappable
+              key={figure.icon}
+              style={look}
+              onPress={() => navigate('CaregiverReviews', { caregiverId: caregiver.id })}
+            >
+              <FigureWords {...figure} />
+            </Tappable>
+          ) : (
+            <View key={figure.icon} accessible style={look}>
+              <FigureWords {...figure} />
+            </View>
+          );
+        })}
       </Card>
     </>
   );
@@ -108,6 +127,7 @@ export function Introduction({ caregiver, match }: Props): ReactElement {
 
 const useStyles = themed((colours) => ({
   facts: { marginTop: 4 },
+  link: { color: colours.action, textDecorationLine: 'underline' },
   across: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: 12 },
   third: { flex: 1, alignItems: 'center' },
   ruled: { borderLeftWidth: 1, borderLeftColor: colours.outline },
