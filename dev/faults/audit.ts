@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@tendnest/shared';
+import { HOUR_MS, meRoutes, MINUTE_MS } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import type { Sandbox } from '../sandbox';
 import type { World } from './world';
@@ -117,11 +117,13 @@ async function* auditMoney(world: World, sessions: SessionRow[]): AsyncGenerator
     const sent = sum(
       sandbox.payoutsOf(id).map(({ status, amount }) => (status === 'success' ? amount : 0))
     );
-    const { booked } = await database.one<{ booked: number }>(sql`
-      SELECT coalesce(-sum(amount), 0) AS booked FROM ledger_lines
-      WHERE member_id = ${id} AND account = 'paid_out'`);
+    const { booked, overpaid } = await database.one<{ booked: number; overpaid: number }>(sql`
+      SELECT coalesce(-sum(amount) FILTER (WHERE account = 'paid_out'), 0) AS booked,
+        greatest(0, sum(amount) FILTER (WHERE account = 'available')) AS overpaid
+      FROM ledger_lines WHERE member_id = ${id}`);
     yield gap(booked, sent, `ledger of payouts to ${id}`);
-    yield gap(sent, earned.get(id) ?? 0, `payouts to ${id}`);
+    // A refund after the last payout waits for later earnings.
+    yield gap(sent - overpaid, earned.get(id) ?? 0, `payouts to ${id}`);
   }
 }
 
@@ -137,6 +139,8 @@ async function* auditPromises({ database, acknowledged, uploads }: World): Async
   for (const { what, proof } of acknowledged)
     yield ['acknowledgedLost', Number(!(await database.row(proof))), what];
   for (const { owner, url } of uploads) {
+    // Any signed-in request renews a token that has lapsed.
+    await owner.call(meRoutes.read);
     const content = await (await owner.fetch(url)).text();
     yield [
       'acknowledgedLost',

@@ -38,8 +38,8 @@ export async function deploy(
   const clock = new MovableClock(EPOCH);
   const dataDir = await mkdtemp(join(tmpdir(), 'tendnest-faults-'));
   onStop(() => rm(dataDir, { recursive: true }));
-  const storage = owned(await startObjectStore());
   const postgres = owned(await startPostgres());
+  const storage = owned(await startObjectStore());
   const fleet = new Fleet(clock, openSync(logPath, 'w'));
   const url = await fleet.listen();
   const sandbox = owned(await startSandbox({ clock, dataDir, serverUrl: url }));

@@ -35,6 +35,7 @@ export class Havoc {
     outages: 0,
   };
   private delayedWebhooks: (() => Promise<void>)[] = [];
+  private storageBack?: Promise<void>;
   private onMoneyMoving = (): void => {};
 
   constructor(
@@ -43,7 +44,7 @@ export class Havoc {
   ) {}
 
   unleash(kills: number, spanMs: number): void {
-    const { sandbox, inbox, storage, timeline } = this.world;
+    const { sandbox, inbox, timeline } = this.world;
     sandbox.mishaps.chance = (operation) => this.mishapFor(operation);
     sandbox.webhooks.intercept = (send) => this.mistreat(send);
     const began = timeline.now;
@@ -59,11 +60,7 @@ export class Havoc {
     timeline.begin(() => partWay(0.3).then(() => this.takeAway(sandbox, 2)));
     timeline.begin(() => partWay(0.8).then(() => this.takeAway(sandbox, 2)));
     timeline.begin(() => partWay(0.5).then(() => this.takeAway(inbox, 12)));
-    timeline.begin(async () => {
-      await partWay(0.6);
-      await storage.restart(() => timeline.pass(8));
-      this.counts.outages += 1;
-    });
+    timeline.begin(() => partWay(0.4).then(() => this.restartStorage(8)));
   }
 
   /** Late webhooks arrive newest first, and the processor catches up. */
@@ -71,6 +68,13 @@ export class Havoc {
     if (this.dice.percent(50)) return;
     for (const send of this.delayedWebhooks.splice(0).reverse()) void send();
     await this.world.sandbox.finishProcessing();
+  }
+
+  async end(): Promise<void> {
+    const { sandbox, fleet } = this.world;
+    sandbox.calm();
+    await Promise.all([fleet.whole(), this.storageBack]);
+    await sandbox.finishProcessing();
   }
 
   private mishapFor(operation: Operation): Mishap | undefined {
@@ -95,6 +99,14 @@ export class Havoc {
     service.down = true;
     await this.world.timeline.pass(hours);
     service.down = false;
+    this.counts.outages += 1;
+  }
+
+  /** The stories go on while it starts again, which takes a while. */
+  private async restartStorage(hoursDown: number): Promise<void> {
+    const outage = this.world.timeline.pass(hoursDown);
+    this.storageBack = this.world.storage.restart(() => outage);
+    await outage;
     this.counts.outages += 1;
   }
 

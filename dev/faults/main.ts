@@ -107,5 +107,6 @@ const world = await populate(deployment, size.sessions, dice.split());
 progress(`${world.clients.length} families and ${world.caregivers.length} caregivers have joined`);
 const havoc = new Havoc(world, dice.split());
 await play(world, havoc, dice);
+await havoc.end();
 await windDown(world);
 await finish(await report(world, havoc));

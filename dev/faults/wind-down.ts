@@ -13,10 +13,8 @@ export async function moveClock({ clock, fleet }: World, time: number): Promise<
 
 /** With the faults over, people do what the product asks of them, and time passes. */
 export async function windDown(world: World): Promise<void> {
-  const { sandbox, fleet, timeline, operator, caregivers } = world;
-  sandbox.calm();
-  await fleet.whole();
-  await sandbox.finishProcessing();
+  const { fleet, timeline, operator, caregivers } = world;
+
   await pMap(caregivers, (caregiver) => setUpPayouts(world, caregiver), { concurrency: 6 });
   for (const days of DAYS_TO_WAIT) {
     const query = { kind: 'failed_refund', limit: 100 } as const;

@@ -6,14 +6,8 @@ import {
   newClient,
   setUsualWeek,
 } from '@tendnest/dev/cast';
-import {
-  earningsRoutes,
-  HOUR_MS,
-  moneyOperatorRoutes,
-  notificationRoutes,
-  paymentRoutes,
-  shifted,
-} from '@tendnest/shared';
+import { earningsRoutes, moneyOperatorRoutes, paymentRoutes } from '@tendnest/shared';
+import { hoursAhead } from './bookings';
 
 /** A family with a card and a caregiver who is always free, with short ways to read their money. */
 export async function parties(stack, card = 'works', clientDetails = {}) {
@@ -22,9 +16,9 @@ export async function parties(stack, card = 'works', clientDetails = {}) {
     newCaregiver(stack),
   ]);
   await Promise.all([setUsualWeek(caregiver), addCard(stack, client, card)]);
-  const inHours = (hours) => shifted(stack.clock.now(), hours * HOUR_MS);
-  const book = (hoursAhead = 1, details = {}) =>
-    bookSession(stack, client, caregiver, { start: inHours(hoursAhead), ...details });
+  const inHours = (hours) => hoursAhead(stack, hours);
+  const book = (hours = 1, details = {}) =>
+    bookSession(stack, client, caregiver, { start: inHours(hours), ...details });
   return {
     client,
     caregiver,
@@ -48,11 +42,6 @@ export async function parties(stack, card = 'works', clientDetails = {}) {
       return items.filter(({ memberId }) => [client.id, caregiver.id].includes(memberId));
     },
   };
-}
-
-export async function noticesOf(member, kind) {
-  const { items } = await member.call(notificationRoutes.list, { query: { limit: 100 } });
-  return items.filter((notice) => notice.kind === kind);
 }
 
 export const kindsOf = ({ timeline }) => timeline.map(({ kind }) => kind);

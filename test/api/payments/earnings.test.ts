@@ -25,7 +25,8 @@ import sql from 'sql-template-tag';
 import { afterEach, describe, expect, test } from 'vitest';
 import { stackForFile } from '../../support/stack';
 import { tablesHolding } from '../../support/traces';
-import { kindsOf, noticesOf, parties } from '../../support/parties';
+import { noticesOf } from '../../support/bookings';
+import { kindsOf, parties } from '../../support/parties';
 
 const stack = await stackForFile();
 const { sandbox } = stack;

@@ -22,7 +22,8 @@ import {
 import { createHmac } from 'node:crypto';
 import { afterEach, describe, expect, test } from 'vitest';
 import { stackForFile } from '../../support/stack';
-import { kindsOf, noticesOf, parties } from '../../support/parties';
+import { noticesOf } from '../../support/bookings';
+import { kindsOf, parties } from '../../support/parties';
 
 const stack = await stackForFile();
 const { sandbox } = stack;
