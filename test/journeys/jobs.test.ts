@@ -36,17 +36,20 @@ test('quick care that nobody takes expires on screen, and the hold is released',
 });
 
 test('quick care goes to the first to accept, and the other sees "Already taken"', async () => {
-  const [first, second] = await Promise.all([browser.openPhone(maya), browser.openPhone(tom)]);
+  const [first, second] = await Promise.all([
+    browser.openPhone(maya),
+    browser.openPhone(tom, { screen: 'Schedule' }),
+  ]);
   const { client, phone } = await askForQuickCare();
   await first.tap(/Quick care: babysitting/);
-  await second.tap(/Quick care: babysitting/);
+  await second.tap(/Babysitting needed near you/);
   await second.see('The first to accept is booked');
   await first.tap('Accept');
   await first.tap('30 min');
   await first.tap('Accept and book');
 
   await second.see('Already taken');
-  await phone.see('Maya Okafor is coming');
+  await phone.see('Maya Okafor accepted');
   await first.tap('See session');
   await first.see('14 Alder Lane');
   expect(holdsOf(client)).toEqual([['requires_capture', 6000]]);

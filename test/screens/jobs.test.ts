@@ -23,7 +23,7 @@ test('acceptance 1: a new client finishes setup and Home shows "Post your first 
 
   await tap('Home address');
   await fill('Search for an address or town', '8 Birch Street, portland me');
-  await tap(/Portland, Maine/);
+  await tap(/Maine/);
   await tap('Use this address');
   await see('Place the pin on the door');
   const coordinate = { latitude: 43.662, longitude: -70.26 };

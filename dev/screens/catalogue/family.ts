@@ -17,7 +17,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     as,
     act: async (phone) => {
       await search(phone);
-      await phone.tap(/Portland, Maine/);
+      await phone.tap(/Maine/);
       await phone.page.getByTestId('map').click();
     },
   });

@@ -31,6 +31,13 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     verifyCaregiver(await newOperator(stack), maya),
   ]);
 
+  const inviting = {
+    as: client,
+    screen: 'CaregiverProfile',
+    params: { caregiverId: maya.id },
+    act: (phone: Phone) => phone.tap(/^Invite/),
+  } as const;
+  await app('invite-no-job', inviting);
   const posting = { as: client, screen: 'PostJob' } as const;
   await app('post', { ...posting, params: { inviteCaregiverId: maya.id }, fetches: true });
   await app('post-errors', { ...posting, act: (phone) => phone.tap('Post job') });
@@ -45,6 +52,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     rate: '23.50',
     recurrence: { weekdays: [1, 2, 3, 4, 5] },
   });
+  await app('invite', inviting);
   const again = { ...posting, params: { likeJobId: job.id } };
   await app('post-when', { ...again, act: chooseStart });
   await app('post-preview', {

@@ -28,6 +28,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   const offer = { screen: 'QuickCareOffer', params: { jobId: request.id } } as const;
   await stack.advance(8 * MINUTE_MS);
   await app('waiting', { ...waiting(request.id), fetches: true });
+  await app('banner', { as: maya, screen: 'Schedule' });
   await app('offer', { ...offer, as: maya, fetches: true });
   await app('arrival', {
     ...offer,

@@ -224,6 +224,7 @@ describe('applying', () => {
     const offer = await caregiver.call(applicationRoutes.offer, of(job));
     expect(offer).toMatchObject({
       town: 'Portland',
+      client: { displayName: 'Dana W.' },
       dependants: [{ kind: 'child', ageYears: 4 }],
       quote: { total: '60.00', caregiverTotal: '54.00' },
       distanceM: 0,

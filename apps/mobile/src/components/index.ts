@@ -10,6 +10,7 @@ export { PagedList } from './data/PagedList';
 export { Skeleton } from './data/Skeleton';
 export { DayStrip } from './DayStrip';
 export { Figures } from './Figures';
+export { FirstFew } from './FirstFew';
 export { CareTypeField, ChoiceField, LanguagesField, SwitchField } from './form/ChoiceFields';
 export { Field, Labelled, type FieldOf } from './form/Field';
 export { DateField, DateTimeField, TimeField } from './form/MomentFields';

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ParamListBase } from '@react-navigation/native';
 import type { ComponentType, ReactElement } from 'react';
 import { useChatTraffic } from '@/features/chat';
+import { UrgentJobBanner } from '@/features/quickCare';
 import { useMe } from '@/services';
 import { frameScreen, Unbuilt } from './frameScreen';
 import { memberScreens } from './screens';
@@ -32,7 +33,13 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={frameScreen}
-      tabBar={(bar) => <TabStrip {...bar} entries={entries} />}
+      tabBar={(bar) => (
+        <>
+          {/* The first tab pins urgent jobs itself. */}
+          {entries === CAREGIVER_TABS && bar.state.index > 0 && <UrgentJobBanner />}
+          <TabStrip {...bar} entries={entries} />
+        </>
+      )}
     >
       {entries
         .filter(({ isAction }) => !isAction)

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import {
   distanceInMetres,
   idField,
+  reviewSignature,
   type applicationRoutes,
   type PageQuery,
   type Position,
@@ -74,8 +75,14 @@ export class CaregiverViews {
     );
     if (!row) throw Refusal.notFound('job');
     const area = { lat: row.areaLat, lng: row.areaLng };
+    // A full name and a town are enough to look a home up, so browsing shows an initial.
+    const { displayName } = row.client;
     return {
       ...row,
+      client: {
+        ...row.client,
+        displayName: row.application ? displayName : reviewSignature(displayName),
+      },
       application: row.application && revived(row.application),
       distanceM: row.home && Math.round(distanceInMetres(row.home, area)),
     };

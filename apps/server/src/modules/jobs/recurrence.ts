@@ -1,4 +1,4 @@
-import { MINUTE_MS, PLANNED_WEEKS, shifted, type Interval } from '@tendnest/shared';
+import { DAY_MS, MINUTE_MS, PLANNED_WEEKS, shifted, type Interval } from '@tendnest/shared';
 import { Temporal } from 'temporal-polyfill';
 
 /** When a job's sessions happen. A `Job` is one. */
@@ -17,15 +17,35 @@ export interface PlannedSessions {
   nextStart: Date | null;
 }
 
-function dayOf(instant: Date, timeZone: string): Temporal.PlainDate {
-  return Temporal.Instant.fromEpochMilliseconds(instant.getTime())
-    .toZonedDateTimeISO(timeZone)
-    .toPlainDate();
+/** No zone changes its clocks and changes them back within this many days. */
+const STEADY_DAYS = 14;
+
+// Local days are numbered from 1 January 1970.
+const dayNumber = (day: string): number => Date.parse(day) / DAY_MS;
+
+function dayOf(instant: Date, timeZone: string): number {
+  const { offsetNanoseconds } = Temporal.Instant.fromEpochMilliseconds(
+    instant.getTime()
+  ).toZonedDateTimeISO(timeZone);
+  return Math.floor((instant.getTime() + offsetNanoseconds / 1e6) / DAY_MS);
 }
 
 /** Temporal's default moves a skipped time forward and takes the earlier of a repeated one. */
-function startOn(day: Temporal.PlainDate, { timeZone, startTime }: Timetable): Date {
-  return new Date(day.toZonedDateTime({ timeZone, plainTime: startTime }).epochMilliseconds);
+function startOn(day: number, { timeZone, startTime }: Timetable): Date {
+  const wall = new Date(day * DAY_MS).toISOString().slice(0, 11) + startTime;
+  return new Date(Temporal.PlainDateTime.from(wall).toZonedDateTime(timeZone).epochMilliseconds);
+}
+
+/** `startOn` for rising days. Zone arithmetic is slow, so it is left out between clock changes. */
+function startFinder(timetable: Timetable): (day: number) => Date {
+  const intoDay = (day: number): number => startOn(day, timetable).getTime() - day * DAY_MS;
+  let ahead = { day: -Infinity, ms: NaN };
+  let ms = NaN;
+  return (day) => {
+    if (day > ahead.day || ms !== ahead.ms) ms = intoDay(day);
+    if (day > ahead.day) ahead = { day: day + STEADY_DAYS, ms: intoDay(day + STEADY_DAYS) };
+    return new Date(day * DAY_MS + ms);
+  };
 }
 
 /** Every session that starts at `from` or later, in order. Endless for a job with no last day. */
@@ -40,11 +60,12 @@ export function* sessionsFrom(timetable: Timetable, from: Date): Generator<Inter
     return;
   }
   const firstDay = dayOf(startsAt, timeZone);
+  const lastDay = repeatsUntil ? dayNumber(repeatsUntil) : Infinity;
+  const findStart = startFinder(timetable);
   // A day early, because a skipped time can move a session past midnight.
-  let day = from > startsAt ? dayOf(from, timeZone).subtract({ days: 1 }) : firstDay;
-  for (; repeatsUntil === null || day.toString() <= repeatsUntil; day = day.add({ days: 1 })) {
-    if (!weekdays.includes(day.dayOfWeek % 7)) continue;
-    const start = day.equals(firstDay) ? startsAt : startOn(day, timetable);
+  for (let day = from > startsAt ? dayOf(from, timeZone) - 1 : firstDay; day <= lastDay; day += 1) {
+    if (!weekdays.includes(new Date(day * DAY_MS).getUTCDay())) continue;
+    const start = day === firstDay ? startsAt : findStart(day);
     if (start >= from && start >= startsAt) yield lasting(start);
   }
 }
@@ -63,7 +84,7 @@ export function sessionsBetween(timetable: Timetable, from: Date, before: Date):
 export function firstTwelveWeeks(timetable: Timetable, from: Date): PlannedSessions {
   const first = sessionsFrom(timetable, from).next().value;
   if (!first || !timetable.weekdays) return { sessions: first ? [first] : [], nextStart: null };
-  const horizon = dayOf(first.start, timetable.timeZone).add({ weeks: PLANNED_WEEKS });
+  const horizon = dayOf(first.start, timetable.timeZone) + 7 * PLANNED_WEEKS;
   return sessionsBetween(timetable, first.start, startOn(horizon, timetable));
 }
 
@@ -71,8 +92,6 @@ export function firstTwelveWeeks(timetable: Timetable, from: Date): PlannedSessi
 export function lastSession(timetable: Timetable): Interval | undefined {
   const { weekdays, repeatsUntil, startsAt } = timetable;
   if (weekdays && !repeatsUntil) return undefined;
-  const from = repeatsUntil
-    ? startOn(Temporal.PlainDate.from(repeatsUntil).subtract({ weeks: 1 }), timetable)
-    : startsAt;
+  const from = repeatsUntil ? startOn(dayNumber(repeatsUntil) - 7, timetable) : startsAt;
   return [...sessionsFrom(timetable, from)].at(-1);
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Avatar, Screen, Tappable } from '@/components';
 import { AdSlot } from '@/features/ads';
 import { NotificationBell } from '@/features/notifications';
@@ -20,8 +21,12 @@ export function ClientHomeScreen({ navigation }: PropsOf<'Home'>): ReactElement 
       actions={
         <>
           <NotificationBell />
-          <Tappable aria-label="Settings" onPress={() => navigation.navigate('Settings')}>
-            <Avatar person={me} />
+          <Tappable
+            aria-label="Settings"
+            style={styles.avatar}
+            onPress={() => navigation.navigate('Settings')}
+          >
+            <Avatar person={me} size={40} />
           </Tappable>
         </>
       }
@@ -35,3 +40,5 @@ export function ClientHomeScreen({ navigation }: PropsOf<'Home'>): ReactElement 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ avatar: { padding: 2, marginRight: 6 } });

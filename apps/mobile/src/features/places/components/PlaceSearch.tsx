@@ -59,7 +59,12 @@ export function PlaceSearch({ near, onChoose }: Props): ReactElement {
             ) : (
               <RowGroup>
                 {items.map((place) => {
-                  const [title = '', ...area] = place.label.split(', ');
+                  // A street typed before a town is kept for the next step, but it was not found.
+                  const found =
+                    place.precision === 'town'
+                      ? place.label.slice(place.street.length)
+                      : place.label;
+                  const [title = '', ...area] = found.split(', ').filter(Boolean);
                   return (
                     <ItemRow
                       key={place.label}

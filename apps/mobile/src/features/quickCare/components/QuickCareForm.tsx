@@ -105,9 +105,9 @@ export function QuickCareForm(prefill: Prefill): ReactElement {
       <NeedFields form={form} dependants={prefill.family.dependants} />
       <StartFields form={form} />
       <LengthField form={form} name="durationMin" label="How long?" />
-      <AddressField form={form} name="address" label="Address" />
-      <Section title="Who we alert">
-        <ReachFields form={form} />
+      <ReachFields form={form} />
+      <Section title="Details">
+        <AddressField form={form} name="address" label="Address" />
         <TextField
           form={form}
           name="description"

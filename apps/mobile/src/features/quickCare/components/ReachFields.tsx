@@ -42,6 +42,7 @@ export function ReachFields({ form }: { form: RequestForm }): ReactElement {
   }, [medianRate, getValues, resetField]);
   return (
     <>
+      <FreeCount form={form} />
       <RowGroup>
         <SwitchField
           form={form}
@@ -51,7 +52,6 @@ export function ReachFields({ form }: { form: RequestForm }): ReactElement {
           hint="Whoever accepts first is given your address."
         />
       </RowGroup>
-      <FreeCount form={form} />
       <MoneyField
         form={form}
         name="rate"

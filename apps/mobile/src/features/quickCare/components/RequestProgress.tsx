@@ -54,8 +54,8 @@ export function RequestProgress({ request }: { request: QuickCareRequest }): Rea
     const { caregiver } = hire;
     return (
       <>
-        <Headline mark={<Tick />} title={`${caregiver.displayName} is coming`}>
-          Expect them {dayAndTimeText(request.start, request.timeZone)}.
+        <Headline mark={<Tick />} title={`${caregiver.displayName} accepted`}>
+          The session is booked for {dayAndTimeText(request.start, request.timeZone)}.
         </Headline>
         <RowGroup>
           <ItemRow

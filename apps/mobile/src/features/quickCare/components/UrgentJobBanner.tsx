@@ -1,30 +1,41 @@
 import { careTypeNames } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Card, Column, Icon, IconTile, Row, Text } from '@/components';
+import { Column, Icon, Tappable, Text } from '@/components';
 import { whenText } from '@/features/jobs';
 import { useStack } from '@/navigation';
 import { useQuickCareAlerts } from '@/services/api/endpoints/quickCare';
+import { GUTTER, themed } from '@/theme';
 
 /** The most pressing quick-care request that this caregiver was alerted to; nothing without one. */
 export function UrgentJobBanner(): ReactElement | null {
+  const styles = useStyles();
   const { navigate } = useStack();
   const [job, ...others] = useQuickCareAlerts().data?.items ?? [];
   if (!job) return null;
   return (
-    <Card tone="urgent" onPress={() => navigate('QuickCareOffer', { jobId: job.id })}>
-      <Row gap={12}>
-        <IconTile icon="flash" tone="urgent" solid />
-        <Column gap={0} grow>
-          <Text variant="strong" colour="urgent">
-            {careTypeNames[job.careType]} needed near you
-          </Text>
-          <Text variant="small">
-            {whenText(job)}
-            {others.length > 0 && ` · and ${others.length} more`}
-          </Text>
-        </Column>
-        <Icon name="chevron-forward" size={18} colour="urgent" />
-      </Row>
-    </Card>
+    <Tappable style={styles.banner} onPress={() => navigate('QuickCareOffer', { jobId: job.id })}>
+      <Icon name="flash" colour="onAction" />
+      <Column gap={0} grow>
+        <Text variant="strong" colour="onAction">
+          {careTypeNames[job.careType]} needed near you
+        </Text>
+        <Text variant="small" colour="onAction">
+          {whenText(job)}
+          {others.length > 0 && ` · and ${others.length} more`}
+        </Text>
+      </Column>
+      <Icon name="chevron-forward" size={18} colour="onAction" />
+    </Tappable>
   );
 }
+
+const useStyles = themed((colours) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+    backgroundColor: colours.urgent,
+  },
+}));
