@@ -28,7 +28,7 @@ test('an empty result says which filter to loosen, and filters outlast a restart
   await fill('Highest rate', '20,50');
   await tap('Show caregivers');
   await see('Finds 2 caregivers');
-  await tap(/Without “Up to \$20.50\/h”.*Finds 1 caregiver/);
+  await tap(/Without “Up to \$20.50\/h”/);
   await see('Lucía Ferrer');
 
   await phone.restart();

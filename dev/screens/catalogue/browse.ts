@@ -1,8 +1,5 @@
-import { lorelei } from '@dicebear/collection';
-import { createAvatar } from '@dicebear/core';
 import { Caregivers } from '@tendnest/server/modules/caregivers';
 import { favouriteRoutes } from '@tendnest/shared';
-import sharp from 'sharp';
 import type { Phone } from '../../browser';
 import {
   addCertification,
@@ -15,6 +12,7 @@ import {
   verifyCaregiver,
   verifyClaim,
 } from '../../cast';
+import { samplePortrait } from '../../samples/portrait';
 import type { Catalogue } from '../scene';
 
 const PEOPLE = Object.entries({
@@ -30,12 +28,6 @@ const PEOPLE = Object.entries({
   'Sam Okoye': 'Musician who makes tidying up a song',
   'Bea Lindqvist': 'Forest-school leader, out in all weathers',
 });
-const BACKDROPS = ['b6e3f4', 'ffdfbf', 'd1d4f9', 'c8ecd9'];
-
-function portrait(seed: string): Promise<Buffer> {
-  const drawing = createAvatar(lorelei, { seed, size: 480, backgroundColor: BACKDROPS });
-  return sharp(Buffer.from(drawing.toString())).png().toBuffer();
-}
 
 async function filter(phone: Phone, highestRate: string): Promise<void> {
   await phone.tap('Filters');
@@ -63,7 +55,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
       hourlyRate: String(23 - index * 0.5),
       languages: index % 4 === 0 ? ['en', 'es'] : ['en'],
       home: { lat: 43.662 + index * 0.011, lng: -70.26 },
-      photos: [await portrait(displayName)],
+      photos: [await samplePortrait(displayName)],
       video: index === 0 ? await sampleVideo() : undefined,
     });
     await setUsualWeek(caregiver);

@@ -1,34 +1,15 @@
-import {
-  countText,
-  numberText,
-  roughDistanceText,
-  type CaregiverCardReply,
-} from '@tendnest/shared';
-import { memo, type ComponentProps, type ReactElement } from 'react';
+import { roughDistanceText, type CaregiverCardReply } from '@tendnest/shared';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Avatar, Card, Column, Fact, Icon, Picture, Pill, Row, Text } from '@/components';
 import { useStack } from '@/navigation';
 import { useMoney } from '@/services';
 import { corners, themed } from '@/theme';
+import { badgesOf, CaregiverRating } from './CaregiverMarks';
 import { FavouriteButton } from './FavouriteButton';
 
 interface Props {
   caregiver: CaregiverCardReply;
-}
-
-function badgesOf(caregiver: CaregiverCardReply): ComponentProps<typeof Pill>[] {
-  const badges: ComponentProps<typeof Pill>[] = [];
-  if (caregiver.verifiedExperience) {
-    badges.push({ tone: 'success', icon: 'shield-checkmark', label: 'Verified experience' });
-  }
-  if (caregiver.verifiedCertifications > 0) {
-    const label = countText(caregiver.verifiedCertifications, 'certification');
-    badges.push({ tone: 'success', icon: 'ribbon', label });
-  }
-  if (caregiver.pendingVerification) {
-    badges.push({ tone: 'warning', icon: 'time-outline', label: 'Pending verification' });
-  }
-  return badges;
 }
 
 function Portrait({ caregiver, size }: Props & { size: number }): ReactElement {
@@ -50,20 +31,6 @@ function Portrait({ caregiver, size }: Props & { size: number }): ReactElement {
         </View>
       )}
     </View>
-  );
-}
-
-function Rating({ caregiver: { ratingAvg, ratingCount } }: Props): ReactElement {
-  const stars = ratingAvg === null ? undefined : numberText(ratingAvg, 1);
-  const spoken = stars ? `${stars} stars from ${countText(ratingCount, 'review')}` : 'New';
-  return (
-    <Row gap={4} role="img" aria-label={spoken}>
-      <Icon name={stars ? 'star' : 'sparkles'} size={14} colour={stars ? 'star' : 'info'} />
-      <Text variant="label" colour={stars ? 'text' : 'info'}>
-        {stars ?? 'New'}
-      </Text>
-      {stars ? <Text variant="small">({numberText(ratingCount)})</Text> : null}
-    </Row>
   );
 }
 
@@ -89,7 +56,7 @@ export const CaregiverCard = memo(function CaregiverCard({ caregiver }: Props): 
               {displayName}
             </Text>
             <Row gap={4} wrap>
-              <Rating caregiver={caregiver} />
+              <CaregiverRating caregiver={caregiver} />
               <Text variant="small">· {roughDistanceText(distanceM)}</Text>
             </Row>
             <Text variant="small" numberOfLines={2}>
