@@ -16,6 +16,10 @@ const smsSchema = z.strictObject({ to: z.e164(), text: z.string().min(1) });
 type Arrival = Omit<InboxMessage, 'receivedAt'>;
 type Search = { Querystring: { to?: string } };
 
+function smtpRefusal(responseCode: number, words: string): Error {
+  return Object.assign(new Error(words), { responseCode });
+}
+
 /** An SMTP server and an SMS gateway that keep what they receive and show it on a page. */
 export class Inbox implements StandIn {
   /** While true, both refuse as they would in an outage. The page stays up. */
@@ -28,7 +32,9 @@ export class Inbox implements StandIn {
     disableReverseLookup: true,
     closeTimeout: 1,
     onMailFrom: (_address, _session, done) =>
-      done(this.down ? Object.assign(new Error('Try again later'), { responseCode: 421 }) : null),
+      done(this.down ? smtpRefusal(421, 'Try again later') : null),
+    onRcptTo: ({ address }, _session, done) =>
+      done(address.endsWith('.invalid') ? smtpRefusal(550, 'No such mailbox') : null),
     onData: (stream, { envelope }, done) => {
       simpleParser(stream, { skipTextToHtml: true }).then(({ subject, text = '' }) => {
         for (const { address } of envelope.rcptTo) {

@@ -1,5 +1,3 @@
-import { FileStore } from '@tendnest/server/platform';
-
 /** Reads every row of every table, and lists each "table: text" that it finds, in any letter case. */
 export async function tablesHolding(stack, texts) {
   const query = (text) => stack.database.manager.query(text);
@@ -13,10 +11,4 @@ export async function tablesHolding(stack, texts) {
     found.push(...held.map((text) => `${tablename}: ${text}`));
   }
   return found;
-}
-
-export async function storedFiles(stack) {
-  const keys = [];
-  for await (const { key } of stack.server.get(FileStore).list()) keys.push(key);
-  return keys.sort();
 }

@@ -14,7 +14,8 @@ import {
 import { io } from 'socket.io-client';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { stackForFile } from '../../support/stack';
-import { storedFiles, tablesHolding } from '../../support/traces';
+import { filesOn } from '../../support/stored-files';
+import { tablesHolding } from '../../support/traces';
 
 const stack = await stackForFile();
 const operator = await cast.newOperator(stack);
@@ -142,6 +143,12 @@ describe('mail and SMS', () => {
     expect(await tablesHolding(stack, [patient.phone])).toEqual([`users: ${patient.phone}`]);
   });
 
+  test('an address that the mail server does not know is not tried again', async () => {
+    await cast.newMember(stack, { email: 'typo@example.invalid' });
+    await stack.settle();
+    expect(await stack.database.manager.query('SELECT FROM outgoing_messages')).toEqual([]);
+  });
+
   test('a deployment without them says so, and limits attempts from one network', async () => {
     const bare = await Stack.start({
       settings: { SMTP_URL: '', MAIL_FROM: '', SMS_URL: '', REQUESTS_PER_MINUTE: '8' },
@@ -213,7 +220,7 @@ describe('ads', () => {
     expect(await running()).toEqual([]);
     await operator.call(adRoutes.remove, { params });
     await stack.settle();
-    expect(await storedFiles(stack)).toEqual([]);
+    expect(await filesOn(stack)).toEqual([]);
     const { items } = await operator.call(operatorRoutes.auditLog, { query: { subjectId: ad.id } });
     expect(items.map(({ action }) => action)).toEqual(['ad.delete', 'ad.pause', 'ad.add']);
   });

@@ -66,9 +66,11 @@ export const accounts = sqlMigration(
     text text NOT NULL,
     about_id uuid,
     attempts int NOT NULL DEFAULT 0,
-    send_at timestamptz NOT NULL,
+    mail_at timestamptz CHECK ((mail_at IS NOT NULL) = (channel = 'mail')),
+    sms_at timestamptz CHECK ((sms_at IS NOT NULL) = (channel = 'sms')),
     expires_at timestamptz NOT NULL
   );
-  CREATE INDEX ON outgoing_messages (send_at);
+  CREATE INDEX ON outgoing_messages (mail_at) WHERE mail_at IS NOT NULL;
+  CREATE INDEX ON outgoing_messages (sms_at) WHERE sms_at IS NOT NULL;
   `
 );

@@ -126,15 +126,20 @@ function Ads(): ReactElement {
             title: 'Image',
             cell: ({ image }) => <img className="ad-picture" src={image} alt="" />,
           },
-          { title: 'Title', cell: ({ title }) => title },
-          { title: 'Leads to', cell: ({ link }) => new URL(link).host },
+          {
+            title: 'Ad',
+            cell: ({ title, link }) => (
+              <>
+                {title}
+                <p className="caption">{new URL(link).host}</p>
+              </>
+            ),
+          },
           { title: 'State', cell: (ad) => <AdState {...ad} /> },
         ]}
         isSelected={(ad) => ad.id === id}
         onSelect={(ad) => setId(ad.id)}
-        empty={
-          <Empty title="No ads">Until you add one, the app shows none and leaves no gap.</Empty>
-        }
+        empty={<Empty title="No ads">Members see no ads until you add one.</Empty>}
       />
       {isAdding && <AdDialog onClose={() => setAdding(false)} />}
     </Page>

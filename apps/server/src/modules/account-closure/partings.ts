@@ -50,7 +50,7 @@ export class Partings {
           'A session is under way. You can delete your account once it has ended.'
         );
       }
-      await this.purges.attempt(tx, userId);
+      await this.purges.begin(tx, userId);
     });
   }
 

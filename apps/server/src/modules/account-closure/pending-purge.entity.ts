@@ -1,6 +1,6 @@
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
-/** A deleted member, by their id, whose charges, payouts, disputes or reports are still open. */
+/** A deleted member, by their id, whose data is due another sweep. */
 @Entity('pending_purges')
 export class PendingPurge {
   @PrimaryColumn('uuid') id!: string;

@@ -1,13 +1,13 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DAY_MS, HOUR_MS, shifted } from '@tendnest/shared';
-import { accountPurged, People } from '#modules/accounts';
+import { accountErased, accountPurged, People } from '#modules/accounts';
 import { Disputes } from '#modules/disputes';
 import { Reports } from '#modules/moderation';
 import { Balances } from '#modules/payments';
 import { Deadlines, DomainEvents, type Tx } from '#platform';
 import { PendingPurge } from './pending-purge.entity';
 
-/** The last step of a deletion, which waits until nothing about the member is open. */
+/** Erases a closed account's data: most at once, and the rest when nothing about it is open. */
 @Injectable()
 export class Purges implements OnModuleInit {
   constructor(
@@ -24,22 +24,26 @@ export class Purges implements OnModuleInit {
       name: 'purge deleted accounts',
       entity: PendingPurge,
       column: 'checkAt',
-      handle: (tx, { id }) => this.attempt(tx, id, DAY_MS),
+      handle: async (tx, { id }) => {
+        if (await this.sweep(tx, id)) await tx.manager.delete(PendingPurge, id);
+        else await tx.manager.update(PendingPurge, id, { checkAt: shifted(tx.now, DAY_MS) });
+      },
     });
   }
 
-  async attempt(tx: Tx, userId: string, retryAfterMs = HOUR_MS): Promise<void> {
-    if (await this.hasOpenMatters(tx, userId)) {
-      await tx.manager.upsert(
-        PendingPurge,
-        { id: userId, checkAt: shifted(tx.now, retryAfterMs) },
-        ['id']
-      );
-      return;
-    }
-    await tx.manager.delete(PendingPurge, userId);
+  /** Always comes back in an hour, for whatever a request that was under way has saved since. */
+  async begin(tx: Tx, userId: string): Promise<void> {
+    await tx.manager.insert(PendingPurge, { id: userId, checkAt: shifted(tx.now, HOUR_MS) });
+    await this.sweep(tx, userId);
+  }
+
+  /** Resolves to whether everything is gone. */
+  private async sweep(tx: Tx, userId: string): Promise<boolean> {
     const { role } = await this.people.get(tx, userId);
+    await this.events.emit(tx, accountErased, { userId, role });
+    if (await this.hasOpenMatters(tx, userId)) return false;
     await this.events.emit(tx, accountPurged, { userId, role });
+    return true;
   }
 
   private async hasOpenMatters(tx: Tx, userId: string): Promise<boolean> {

@@ -22,7 +22,7 @@ export const personBlocked = new DomainEvent<{
 export const accountClosing = new DomainEvent<
   Member & { former: { displayName: string; email: string | null; phone: string | null } }
 >();
-/** Step 2, in the same transaction: erase their personal data. */
+/** Step 2, in the same transaction: erase their personal data. Steps 2 and 3 are repeated later. */
 export const accountErased = new DomainEvent<Member>();
 /** Step 3, once no charge, payout, dispute or report is open: erase what was kept for those. */
 export const accountPurged = new DomainEvent<Member>();

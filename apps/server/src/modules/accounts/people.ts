@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import type { MemberRole, Person } from '@tendnest/shared';
-import sql, { raw, type Sql } from 'sql-template-tag';
+import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { IsNull } from 'typeorm';
-import { Outbox, Refusal, type Queryable, type Tx } from '#platform';
+import { Outbox, Refusal, Settings, type Queryable, type Tx } from '#platform';
+import { mobileNumberOf } from './phone-number';
 import { User } from './user.entity';
 
 interface Member extends Person {
@@ -21,7 +22,10 @@ export function personJson(alias: string): Sql {
 /** Members as other modules see them. */
 @Injectable()
 export class People {
-  constructor(private readonly outbox: Outbox) {}
+  constructor(
+    private readonly outbox: Outbox,
+    private readonly settings: Settings
+  ) {}
 
   /** Suspended and deleted members are found too. */
   async get(source: Queryable, userId: string): Promise<Member> {
@@ -31,6 +35,18 @@ export class People {
     );
     if (!member) throw Refusal.notFound('person');
     return member;
+  }
+
+  /** For operators: a SQL condition on `users u`, from a typed email, phone number or name. */
+  matching(typed: string): Sql {
+    if (typed.includes('@')) return sql`u.email = ${typed.toLowerCase()}`;
+    const phone = mobileNumberOf(typed, this.settings.values.PHONE_COUNTRY);
+    if (phone) return sql`u.phone = ${phone}`;
+    const patterns = typed.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+    return join(
+      patterns.map((pattern) => sql`u.display_name ILIKE ${pattern}`),
+      ' AND '
+    );
   }
 
   async setPhoto(tx: Tx, userId: string, photoUrl: string | null): Promise<void> {

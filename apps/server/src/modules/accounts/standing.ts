@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DomainEvents, Outbox, type Tx } from '#platform';
-import { accountClosing, accountErased, memberRestored, memberSuspended } from './events';
+import { accountClosing, memberRestored, memberSuspended } from './events';
 import { Logins } from './logins';
 import { lockUser, User } from './user.entity';
 
@@ -55,6 +55,5 @@ export class Standing {
       role,
       former: { displayName, email, phone },
     });
-    await this.events.emit(tx, accountErased, { userId, role });
   }
 }

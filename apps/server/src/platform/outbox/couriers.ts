@@ -31,6 +31,12 @@ function smsCourier(url: string, token: string | undefined): Courier {
   };
 }
 
+/** Mail servers penalise a sender who keeps trying an address that they have refused for good. */
+export function isUnknownRecipient(error: unknown): boolean {
+  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' && responseCode >= 500;
+}
+
 /** The way to send on each channel that the settings name. */
 @Injectable()
 export class Couriers implements OnApplicationShutdown {

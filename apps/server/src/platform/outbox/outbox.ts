@@ -6,7 +6,7 @@ import { Database, type Tx } from '../database/database';
 import { newId } from '../database/ids';
 import { Log } from '../log';
 import { Deadlines } from '../timers/deadlines';
-import { Couriers, SENDS_AT_ONCE } from './couriers';
+import { Couriers, isUnknownRecipient, SENDS_AT_ONCE } from './couriers';
 import { OutgoingMessage, type Channel } from './outgoing-message.entity';
 
 const FIRST_PAUSE_MS = 5 * SECOND_MS;
@@ -35,14 +35,16 @@ export class Outbox implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.deadlines.lease({
-      name: 'send mail and SMS',
-      entity: OutgoingMessage,
-      column: 'sendAt',
-      concurrency: SENDS_AT_ONCE,
-      leaseMs: 2 * MINUTE_MS,
-      handle: (message) => this.deliver(message),
-    });
+    for (const channel of ['mail', 'sms'] as const) {
+      this.deadlines.lease({
+        name: `send ${channel}`,
+        entity: OutgoingMessage,
+        column: `${channel}At`,
+        concurrency: SENDS_AT_ONCE,
+        leaseMs: 2 * MINUTE_MS,
+        handle: (message) => this.deliver(message),
+      });
+    }
   }
 
   offers(channel: Channel): boolean {
@@ -57,13 +59,15 @@ export class Outbox implements OnModuleInit {
   ): Promise<void> {
     const rows = messages
       .filter(({ channel }) => this.offers(channel))
-      .map((message) => ({ id: newId(), ...message }));
+      .map((message) => ({ id: newId(), ...message, [`${message.channel}_at`]: tx.now }));
     if (rows.length === 0) return;
     await tx.rows(sql`
-      INSERT INTO outgoing_messages (id, channel, recipient, subject, text, about_id, send_at, expires_at)
-      SELECT message.*, ${aboutId}, ${tx.now}, ${shifted(tx.now, usefulForMs)}
+      INSERT INTO outgoing_messages
+        (id, channel, recipient, subject, text, mail_at, sms_at, about_id, expires_at)
+      SELECT message.*, ${aboutId}, ${shifted(tx.now, usefulForMs)}
       FROM json_to_recordset(${JSON.stringify(rows)})
-        AS message (id uuid, channel text, recipient text, subject text, text text)`);
+        AS message (id uuid, channel text, recipient text, subject text, text text,
+          mail_at timestamptz, sms_at timestamptz)`);
     tx.afterCommit(() => this.deadlines.wake());
   }
 
@@ -73,21 +77,30 @@ export class Outbox implements OnModuleInit {
       DELETE FROM outgoing_messages WHERE about_id = ${memberId} OR recipient = ANY(${recipients})`);
   }
 
-  private async deliver(message: OutgoingMessage): Promise<void> {
+  private async deliver(message: OutgoingMessage): Promise<unknown> {
     const { id, channel, attempts } = message;
+    const { manager } = this.database;
+    if ((await this.handOver(message)) === 'finished') return manager.delete(OutgoingMessage, id);
+    const pauseMs = Math.min(FIRST_PAUSE_MS * 2 ** attempts, LONGEST_PAUSE_MS);
+    return manager.update(OutgoingMessage, id, {
+      attempts: attempts + 1,
+      [`${channel}At`]: shifted(this.clock.now(), pauseMs),
+    });
+  }
+
+  private async handOver(message: OutgoingMessage): Promise<'finished' | 'try again'> {
+    const { channel, attempts, expiresAt } = message;
     const courier = this.couriers[channel];
     try {
-      if (courier && message.expiresAt > this.clock.now()) await courier(message);
+      if (courier && expiresAt > this.clock.now()) await courier(message);
       else this.log.warn('message given up', { channel, attempts });
+      return 'finished';
     } catch (error) {
-      // Only the code: a mail server's words repeat the recipient's address.
+      // Only the code is logged: a mail server's words repeat the recipient's address.
       const { code, name } = error as NodeJS.ErrnoException;
-      this.log.warn('message not sent yet', { channel, attempts, cause: code ?? name });
-      const pauseMs = Math.min(FIRST_PAUSE_MS * 2 ** attempts, LONGEST_PAUSE_MS);
-      const sendAt = shifted(this.clock.now(), pauseMs);
-      await this.database.manager.update(OutgoingMessage, id, { attempts: attempts + 1, sendAt });
-      return;
+      const isFinal = isUnknownRecipient(error);
+      this.log.warn('message not sent', { channel, attempts, isFinal, cause: code ?? name });
+      return isFinal ? 'finished' : 'try again';
     }
-    await this.database.manager.delete(OutgoingMessage, id);
   }
 }

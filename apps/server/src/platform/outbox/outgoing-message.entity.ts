@@ -11,6 +11,8 @@ export class OutgoingMessage {
   @Column('text') text!: string;
   @Column('uuid', { nullable: true }) aboutId!: string | null;
   @Column('int') attempts!: number;
-  @Column('timestamptz') sendAt!: Date;
+  /** Each channel has its own queue, so that a stalled mail server holds up no text message. */
+  @Column('timestamptz', { nullable: true }) mailAt!: Date | null;
+  @Column('timestamptz', { nullable: true }) smsAt!: Date | null;
   @Column('timestamptz') expiresAt!: Date;
 }

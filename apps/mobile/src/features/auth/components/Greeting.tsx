@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Column, IconTile, Logo, Text, type Glyph } from '@/components';
+import { useIsRoomy } from '../useIsRoomy';
 
 interface Props {
   /** Without one, the logo shows. */
@@ -9,9 +10,10 @@ interface Props {
 }
 
 export function Greeting({ icon, title, children }: Props): ReactElement {
+  const isRoomy = useIsRoomy();
   return (
     <Column gap={16}>
-      {icon ? <IconTile icon={icon} size={52} solid /> : <Logo size={52} />}
+      {isRoomy && (icon ? <IconTile icon={icon} size={52} solid /> : <Logo size={52} />)}
       <Column gap={4}>
         <Text variant="title" role="heading">
           {title}

@@ -45,7 +45,7 @@ export function ChooseRoleScreen(): ReactElement {
       actions={<Button variant="quiet" compact label="Sign out" onPress={signOut} />}
       footer={<SubmitButton form={form} label="Continue" />}
     >
-      <Greeting title={QUESTION}>An account has one role, and keeps it.</Greeting>
+      <Greeting title={QUESTION}>You can't change this later.</Greeting>
       <Field form={form} name="role">
         {({ value, onChange }) => (
           <RadioCards label={QUESTION} options={SIDES} value={value} onChange={onChange} />

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button, Column, ItemRow, Logo, RowGroup, Screen, Text } from '@/components';
 import type { PropsOf } from '@/navigation';
 import { useDeployment } from '@/services';
 import { CareCircle } from '../components/CareCircle';
-
-const ROOMY_HEIGHT = 740;
+import { useIsRoomy } from '../useIsRoomy';
 
 export function FrontDoorScreen({ navigation }: PropsOf<'Welcome'>): ReactElement {
-  const { height } = useWindowDimensions();
+  const isRoomy = useIsRoomy();
   // Read now, so that the next screen opens with its ways to sign in already known.
   useDeployment();
   return (
@@ -27,7 +26,7 @@ export function FrontDoorScreen({ navigation }: PropsOf<'Welcome'>): ReactElemen
     >
       <Column gap={24} justify="center" style={styles.page}>
         <Column gap={8} align="center">
-          {height >= ROOMY_HEIGHT ? <CareCircle /> : <Logo size={56} />}
+          {isRoomy ? <CareCircle /> : <Logo size={56} />}
           <Text variant="display" role="heading">
             Tendnest
           </Text>

@@ -1,6 +1,6 @@
 import type { Person } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Avatar, Button, Card, confirm, Row, Text, toast } from '@/components';
+import { Avatar, Button, confirm, ItemRow, RowGroup, toast } from '@/components';
 import { useUnblock } from '@/services/api/endpoints/accounts';
 
 export function BlockedPerson({ person }: { person: Person }): ReactElement {
@@ -21,21 +21,21 @@ export function BlockedPerson({ person }: { person: Person }): ReactElement {
   }
 
   return (
-    <Card>
-      <Row gap={12}>
-        <Avatar person={person} />
-        <Text variant="strong" grow>
-          {displayName}
-        </Text>
-      </Row>
-      <Button
-        variant="secondary"
-        compact
-        label="Unblock"
-        spokenLabel={`Unblock ${displayName}`}
-        busy={unblock.isPending}
-        onPress={askToUnblock}
+    <RowGroup>
+      <ItemRow
+        leading={<Avatar person={person} />}
+        title={displayName}
+        trailing={
+          <Button
+            variant="quiet"
+            compact
+            label="Unblock"
+            spokenLabel={`Unblock ${displayName}`}
+            busy={unblock.isPending}
+            onPress={askToUnblock}
+          />
+        }
       />
-    </Card>
+    </RowGroup>
   );
 }

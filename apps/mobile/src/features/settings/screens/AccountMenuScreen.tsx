@@ -1,16 +1,5 @@
 import type { ReactElement } from 'react';
-import {
-  Avatar,
-  Button,
-  Card,
-  Column,
-  confirm,
-  Icon,
-  ItemRow,
-  Row,
-  Screen,
-  Text,
-} from '@/components';
+import { Avatar, Button, Card, Column, confirm, ItemRow, Row, Screen, Text } from '@/components';
 import type { PropsOf } from '@/navigation';
 import { signOut, useDeployment, useLocationAccess, useMe } from '@/services';
 import { HelpMenu } from '../components/HelpMenu';
@@ -34,17 +23,16 @@ export function AccountMenuScreen({ navigation: { navigate } }: PropsOf<'Setting
   const locationAccess = useLocationAccess();
   return (
     <Screen title="Settings">
-      <Card
-        spokenLabel={`${me.displayName}. Change your name`}
-        onPress={() => navigate('ChangeName')}
-      >
+      <Card onPress={() => navigate('ChangeName')}>
         <Row gap={12}>
           <Avatar person={me} size={56} />
           <Column gap={0} grow>
             <Text variant="subheading">{me.displayName}</Text>
             <Text variant="small">{me.role === 'client' ? 'Client' : 'Caregiver'}</Text>
           </Column>
-          <Icon name="create-outline" colour="action" />
+          <Text variant="label" colour="action">
+            Edit
+          </Text>
         </Row>
       </Card>
       <UnconfirmedEmail />

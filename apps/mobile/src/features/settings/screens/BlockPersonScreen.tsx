@@ -32,7 +32,7 @@ export function BlockPersonScreen({ route }: PropsOf<'BlockPerson'>): ReactEleme
     openTab(role === 'client' ? 'Home' : 'JobsFeed');
   }
 
-  if (state.data?.blocked) {
+  if (state.data?.blocked && !block.isPending && !block.isSuccess) {
     return (
       <Screen title="Blocked">
         <Notice>You have already blocked this person.</Notice>

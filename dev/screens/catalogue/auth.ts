@@ -1,0 +1,47 @@
+import type { Phone } from '../../browser';
+import { codeSentTo, newMember, somePhoneNumber } from '../../cast';
+import type { Catalogue } from '../scene';
+
+async function askForCode(phone: Phone): Promise<string> {
+  const number = somePhoneNumber();
+  await phone.fill('Mobile number', number);
+  await phone.tap('Text me a code');
+  await phone.see('Check your messages');
+  return number;
+}
+
+const catalogue: Catalogue = async ({ stack, app }) => {
+  await app('welcome', {});
+  await app('sign-up', { screen: 'SignUp' });
+  await app('sign-up-incomplete', {
+    screen: 'SignUp',
+    act: (phone) => phone.tap('Create account'),
+  });
+  await app('sign-in-refused', {
+    screen: 'SignIn',
+    async act(phone) {
+      await phone.fill('Email', 'dana.whitlock@example.com');
+      await phone.fill('Password', 'not the password');
+      await phone.tap('Sign in');
+      await phone.see('Wrong email or password');
+    },
+  });
+  await app('phone-number', { screen: 'PhoneSignIn' });
+  await app('phone-code', {
+    screen: 'PhoneSignIn',
+    act: (phone) => askForCode(phone).then(() => phone.fill('6-digit code', '4821')),
+  });
+  await app('phone-name', {
+    screen: 'PhoneSignIn',
+    async act(phone) {
+      await phone.fill('6-digit code', await codeSentTo(stack, await askForCode(phone)));
+      await phone.see("What's your name?");
+    },
+  });
+  const params = { email: 'dana.whitlock@example.com' };
+  await app('lost-password', { screen: 'LostPassword', params });
+  await app('new-password', { screen: 'NewPassword', params });
+  await app('role', { as: await newMember(stack), act: (phone) => phone.tap(/^Client/) });
+};
+
+export default catalogue;

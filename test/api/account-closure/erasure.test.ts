@@ -1,0 +1,242 @@
+import * as cast from '@tendnest/dev/cast';
+import {
+  availabilityRoutes,
+  caregiverRoutes,
+  DAY_MS,
+  disputeDeskRoutes,
+  favouriteRoutes,
+  HOUR_MS,
+  meRoutes,
+  shifted,
+} from '@tendnest/shared';
+import { afterEach, expect, test } from 'vitest';
+import { stackForFile } from '../../support/stack';
+import { filesOn } from '../../support/stored-files';
+import { tablesHolding } from '../../support/traces';
+
+const stack = await stackForFile();
+const operator = await cast.newOperator(stack);
+
+afterEach(() => void (stack.inbox.down = false));
+
+const inHours = (hours) => shifted(stack.clock.now(), hours * HOUR_MS).toISOString();
+const query = (text) => stack.database.manager.query(text);
+const ledger = () => query('SELECT * FROM ledger_lines');
+
+async function hire(client, caregiver, details) {
+  const session = await cast.bookSession(stack, client, caregiver, {
+    start: inHours(1),
+    ...details,
+  });
+  await cast.completeSession(stack, caregiver, session);
+  return session;
+}
+
+async function sendPicture(sender, recipient, text) {
+  const { id } = await cast.upload(sender, 'chat_image', cast.samplePhoto());
+  return cast.sendMessage(sender, recipient, text, id);
+}
+
+async function addContactDetails(member, phone, nextEmail) {
+  await cast.confirmEmail(stack, member);
+  await cast.addPhone(stack, member, phone);
+  await member.call(meRoutes.changeEmail, {
+    body: { email: nextEmail, currentPassword: member.password },
+  });
+}
+
+function decideForCaregiver({ id }) {
+  return operator.call(disputeDeskRoutes.decide, {
+    params: { id },
+    body: { outcome: 'caregiver', note: 'The check times bear this out.' },
+  });
+}
+
+/** Deletes the member, having checked that the scan sees every one of the traces beforehand. */
+async function expectErasedAtOnce(member, traces) {
+  const before = await tablesHolding(stack, traces);
+  expect(traces.filter((trace) => !before.some((found) => found.endsWith(trace)))).toEqual([]);
+  const linesBefore = await ledger();
+  await cast.deleteAccount(member);
+  await stack.settle();
+  expect(await ledger()).toEqual(expect.arrayContaining(linesBefore));
+  const keptForOpenMatters = /^(disputes|reports):/;
+  expect(
+    (await tablesHolding(stack, traces)).filter((found) => !keptForOpenMatters.test(found))
+  ).toEqual([]);
+  stack.inbox.down = false;
+}
+
+async function expectNothingLeft(traces, files) {
+  await stack.advance(4 * DAY_MS);
+  expect(await tablesHolding(stack, traces)).toEqual([]);
+  expect(await filesOn(stack)).toEqual(files);
+  expect(await query('SELECT FROM pending_purges')).toEqual([]);
+  expect((await ledger()).reduce((sum, { amount }) => sum + amount, 0)).toBe(0);
+}
+
+test('a deleted client leaves nothing personal in any table or file, and ratings stand', async () => {
+  const caregiver = await cast.newCaregiver(stack);
+  await cast.setUsualWeek(caregiver);
+  const files = await filesOn(stack);
+
+  const client = await cast.newClient(stack, {
+    displayName: 'Ottoline Quennell',
+    email: 'oq-home@example.com',
+    profile: {
+      address: { street: '7 Thistledown Row', town: 'Portland', lat: 43.661937, lng: -70.251473 },
+    },
+    dependants: [{ name: 'Zephyrine', kind: 'child', ageYears: 3, notes: 'Carries an epipen.' }],
+  });
+  const words = 'Ottoline Quennell here, about Zephyrine';
+  const job = { title: 'Evenings with Zephyrine', description: words };
+  await addContactDetails(client, '+12075550163', 'oq-work@example.com');
+  await client.call(favouriteRoutes.set, {
+    params: { id: caregiver.id },
+    body: { favourite: true },
+  });
+  const review = await cast.reviewSession(client, await hire(client, caregiver, job), {
+    stars: 4,
+    text: words,
+  });
+  await cast.replyToReview(caregiver, review, 'Thank you!');
+  const dispute = await cast.openDispute(client, await hire(client, caregiver, job), {
+    account: words,
+  });
+  const reported = await cast.report(
+    caregiver,
+    'message',
+    (await sendPicture(client, caregiver, words)).id
+  );
+  const filed = await cast.report(client, 'reply', review.id, { details: words });
+  await cast.upload(client, 'chat_image', cast.samplePhoto());
+
+  stack.inbox.down = true;
+  await cast.invite(
+    client,
+    await cast.postJob(client, { start: inHours(70), ...job }),
+    caregiver,
+    words
+  );
+  await cast.cancelSession(
+    client,
+    await cast.bookSession(stack, client, caregiver, { start: inHours(40), ...job })
+  );
+  await cast.bookSession(stack, client, caregiver, {
+    start: inHours(10),
+    recurrence: { weekdays: [0, 1, 2, 3, 4, 5, 6] },
+    ...job,
+  });
+  await cast.requestQuickCare(client, { description: words });
+
+  const traces = [
+    'Ottoline',
+    'Quennell',
+    'oq-home@',
+    'oq-work@',
+    '2075550163',
+    'Thistledown',
+    '43.661937',
+    '70.251473',
+    'Zephyrine',
+    'epipen',
+  ];
+  await expectErasedAtOnce(client, traces);
+  expect(await query('SELECT FROM cards')).toHaveLength(1);
+
+  await decideForCaregiver(dispute);
+  for (const report of [reported, filed]) await cast.removeReported(operator, report);
+  await expectNothingLeft(traces, files);
+  expect(await query('SELECT FROM cards')).toEqual([]);
+  const reader = await cast.newClient(stack);
+  expect(
+    await reader.call(caregiverRoutes.profile, { params: { id: caregiver.id } })
+  ).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
+});
+
+test('a deleted caregiver leaves nothing personal in any table or file', async () => {
+  const client = await cast.newClient(stack);
+  const files = await filesOn(stack);
+
+  const words = 'Ysolde Brackenridge at your service';
+  const caregiver = await cast.newCaregiver(stack, {
+    displayName: 'Ysolde Brackenridge',
+    email: 'yb-home@example.com',
+    headline: words,
+    bio: `${words}. `.repeat(4),
+    home: { town: 'Knightville', lat: 43.64, lng: -70.25 },
+    photos: [cast.samplePhoto(), cast.samplePhoto()],
+    video: await cast.sampleVideo({ seconds: 1 }),
+  });
+  await cast.setUsualWeek(caregiver);
+  await addContactDetails(caregiver, '+12075550188', 'yb-work@example.com');
+  const referee = { name: 'Perpetua Vane', contact: 'p.vane@example.com' };
+  await cast.verifyClaim(
+    operator,
+    await cast.addExperience(caregiver, { title: 'Brackenridge Daycare', referee })
+  );
+  await cast.rejectClaim(
+    operator,
+    await cast.addCertification(caregiver, { title: 'Ysolde’s first aid' })
+  );
+  await caregiver.call(availabilityRoutes.addTimeOff, {
+    body: { start: inHours(300), end: inHours(320), reason: 'Appendectomy' },
+  });
+  await cast.setUpPayouts(stack, caregiver);
+  await cast.replyToReview(
+    caregiver,
+    await cast.reviewSession(client, await hire(client, caregiver)),
+    words
+  );
+  const disputed = await hire(client, caregiver);
+  const dispute = await cast.openDispute(client, disputed);
+  await cast.answerDispute(caregiver, disputed, words);
+  const reports = [
+    await cast.report(client, 'profile', caregiver.id),
+    await cast.report(client, 'message', (await sendPicture(caregiver, client, words)).id),
+  ];
+
+  stack.inbox.down = true;
+  await cast.applyTo(caregiver, await cast.postJob(client, { start: inHours(70) }), words);
+  await cast.cancelSession(
+    client,
+    await cast.bookSession(stack, client, caregiver, { start: inHours(40) })
+  );
+  await cast.cancelSession(
+    caregiver,
+    await cast.bookSession(stack, client, caregiver, { start: inHours(30) })
+  );
+  await cast.acceptQuickCare(caregiver, await cast.requestQuickCare(client));
+
+  const traces = [
+    'Ysolde',
+    'Brackenridge',
+    'yb-home@',
+    'yb-work@',
+    '2075550188',
+    'Knightville',
+    'Perpetua',
+    'p.vane@',
+    'Appendectomy',
+  ];
+  await expectErasedAtOnce(caregiver, traces);
+
+  await decideForCaregiver(dispute);
+  for (const report of reports) await cast.removeReported(operator, report);
+  await expectNothingLeft(traces, files);
+  expect(await query('SELECT FROM payout_accounts')).toEqual([]);
+});
+
+test('what is saved during the deletion itself is erased within the hour', async () => {
+  const client = await cast.newClient(stack);
+  const [child] = await query(
+    `SELECT row_to_json(d) AS saved FROM dependants d WHERE client_id = '${client.id}'`
+  );
+  await cast.deleteAccount(client);
+  await stack.database.manager.query(
+    'INSERT INTO dependants SELECT * FROM json_populate_record(NULL::dependants, $1)',
+    [child.saved]
+  );
+  await stack.advance(HOUR_MS);
+  expect(await tablesHolding(stack, [child.saved.id])).toEqual([]);
+});
