@@ -1,9 +1,12 @@
 import { openPeeps } from '@dicebear/collection';
-import { createAvatar } from '@dicebear/core';
+import { createAvatar, type StyleOptions } from '@dicebear/core';
 import sharp from 'sharp';
 
 /** A drawn portrait, always the same for a seed. Open Peeps is by Pablo Stanley (CC0). */
-export function samplePortrait(seed: string, looks: openPeeps.Options = {}): Promise<Buffer> {
+export function samplePortrait(
+  seed: string,
+  looks: StyleOptions<openPeeps.Options> = {}
+): Promise<Buffer> {
   const drawing = createAvatar(openPeeps, {
     seed,
     size: 800,

@@ -52,7 +52,7 @@ test('evidence is uploaded, waits, is verified in the console, and earns the bad
   await hers.see('Pending verification');
 
   const theirs = await browser.openPhone(parent, { screen: 'Browse' });
-  await theirs.tap(/^Ines Duarte\..*Pending verification/);
+  await theirs.tap(/^Ines Duarte.*Pending verification/);
   await theirs.tap(/^Nanny to a newborn.*Pending verification/);
   await theirs.see("We haven't checked this yet");
   await theirs.tap('Close');
@@ -72,7 +72,7 @@ test('evidence is uploaded, waits, is verified in the console, and earns the bad
   await theirs.tap('Verified only');
   await theirs.tap(/^Show /);
   await theirs.seeNo('Theo Lind');
-  await theirs.tap(/^Ines Duarte\..*Verified experience/);
+  await theirs.tap(/^Ines Duarte.*Verified experience/);
   await theirs.tap(/^Verified experience.*1 year 2 months/);
   await theirs.see('Checked on Mar 1, 2027');
   await theirs.see("We read a document that shows Ines's name");
@@ -148,7 +148,7 @@ test('a tapped profile shows its header at once, then photos that zoom and a vid
 
   const held = [];
   await page.route(`**/caregivers/${noor.id}`, (route) => held.push(route), { times: 1 });
-  await phone.tap(/^Noor Aziz\./);
+  await phone.tap(/^Noor Aziz/);
   await page.getByRole('heading', { name: 'Noor Aziz' }).waitFor();
   await phone.see('$27/h');
   expect(await phone.text('About Noor').count()).toBe(0);

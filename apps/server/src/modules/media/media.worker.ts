@@ -13,6 +13,7 @@ import {
   QTFF,
 } from 'mediabunny';
 import { move } from 'piscina';
+import { isCutShort } from './cut-short';
 
 const PHONE_CODECS = ['avc', 'hevc', 'vp9', 'av1'];
 const LONGEST_SIDE_PX = 8192;
@@ -47,6 +48,7 @@ export async function repackVideo({ from, to }: { from: string; to: string }): P
     const durationSeconds = await input.computeDuration();
     const objection = lengthObjection(durationSeconds);
     if (objection) return { objection };
+    if (await isCutShort(from)) throw new Error('The file ends before its last frame');
 
     const output = new Output({
       format: new Mp4OutputFormat({ fastStart: 'reserve' }),
