@@ -42,7 +42,11 @@ it('carries a two-person chat through a lost connection and a server restart', a
 
   await dana.setDevice({ online: false });
   await write(dana, 'From six');
-  const photo = { name: 'door.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() };
+  const photo = {
+    name: 'door.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await samplePhoto({ width: 400, height: 300 }),
+  };
   await dana.chooseFiles(photo, () => dana.tap('Choose a photo'));
   await dana.see('Photo attached');
   await write(dana, 'This is our door');
@@ -55,7 +59,7 @@ it('carries a two-person chat through a lost connection and a server restart', a
   await maya.see('This is our door');
   await maya.see('· Read');
   const shown = maya.page.getByAltText('Photo').last();
-  await expect.poll(() => shown.evaluate((image) => image.naturalWidth)).toBeGreaterThan(100);
+  await expect.poll(() => shown.evaluate((image) => image.naturalWidth)).toBe(400);
 
   await stack.restart(() => write(maya, 'Found it'));
   await dana.see('Found it');

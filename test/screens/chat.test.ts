@@ -109,12 +109,13 @@ test('the tab counts unread messages until the chat is opened', async () => {
   await see('No messages yet');
   await sendMessage(caregiver, client, 'Thursday suits me');
   await eventually(() => control('Chats, 1 unread'));
+  await screen.findByLabelText('1 unread');
 
-  await tap(/^Maya Okafor.*Thursday suits me.*1/);
+  await tap(/^Maya Okafor/);
   await eventually(async () => expect((await received())[0].readAt).not.toBeNull());
   await tap('Back');
   await eventually(() => control('Chats'));
-  await eventually(() => control(/^Maya Okafor.*Thursday suits me$/));
+  await eventually(() => expect(screen.queryAllByLabelText('1 unread').length).toBe(0));
 });
 
 test('a queued message that the server refuses is kept, with the reason', async () => {

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clockOffset, INSTALLED_MARK, keychainOf } from '@tendnest/dev/preview';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { createElement } from 'react';
+import { Linking } from 'react-native';
 import { eventually } from './jest/gestures';
 
 export { control, eventually, fill, see, seeNo, tap } from './jest/gestures';
@@ -12,6 +13,7 @@ export { control, eventually, fill, see, seeNo, tap } from './jest/gestures';
 export const { stack } = globalThis.outside;
 
 const coldStart = jest.requireActual('../../out/builds/jest/app.cjs');
+const storedFiles = new Map();
 let running;
 let errors = [];
 
@@ -31,6 +33,9 @@ function start(state, openLink) {
     hardware: { state, clockOffset: clockOffset(stack.clock) },
   };
   const app = coldStart(Object.setPrototypeOf(globals, globalThis));
+  storedFiles.forEach((contents, uri) => app.storeFile(uri, contents));
+  // The navigator is loaded by Jest, so it listens to Jest's Linking and not to the twin.
+  Linking.addEventListener.mockImplementation(app.Linking.addEventListener);
   const { unmount } = render(createElement(app.App, { serverUrl: stack.url, openLink }));
   running = {
     ...app,
@@ -86,6 +91,7 @@ export const phone = {
     const chosen = files.map(({ bytes = '', ...facts }) => {
       const contents = new Blob([bytes]);
       const uri = `file:///${randomUUID()}/${facts.name}`;
+      storedFiles.set(uri, contents);
       running.storeFile(uri, contents);
       return { uri, size: contents.size, ...facts };
     });

@@ -1,6 +1,7 @@
+import { meRoutes } from '@tendnest/shared';
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
-import { onServer, useAccessToken } from '@/services';
+import { onServer, refreshReads, useAccessToken } from '@/services';
 import { useColours } from '@/theme';
 
 interface Props extends Pick<
@@ -26,6 +27,8 @@ export function Picture({ url, thumbhash, label, isPrivate, style, ...rest }: Pr
       placeholder={thumbhash ? { thumbhash } : undefined}
       placeholderContentFit={rest.contentFit ?? 'cover'}
       recyclingKey={url}
+      // The token may have lapsed. Any request renews it, and a new one loads the picture again.
+      onError={headers && (() => refreshReads([meRoutes.read]))}
       cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
       accessible={Boolean(label)}
       aria-hidden={!label}

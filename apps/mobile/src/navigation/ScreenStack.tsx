@@ -11,7 +11,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useScheme } from '@/theme';
 import { navigationRef } from './actions';
-import { frameScreen, Unbuilt } from './frameScreen';
+import { frameScreen } from './frameScreen';
 import type { AllScreens } from './types';
 
 const Stack = createNativeStackNavigator<ParamListBase>();
@@ -64,7 +64,7 @@ export function ScreenStack({ screens, first }: Props): ReactElement {
         screenOptions={{ headerShown: false, animation }}
         screenLayout={frameScreen}
       >
-        {Object.entries({ [first]: Unbuilt, ...screens }).map(([name, component]) => (
+        {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} />
         ))}
       </Stack.Navigator>

@@ -4,7 +4,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useChatTraffic } from '@/features/chat';
 import { UrgentJobBanner } from '@/features/quickCare';
 import { useMe } from '@/services';
-import { frameScreen, Unbuilt } from './frameScreen';
+import { frameScreen } from './frameScreen';
 import { memberScreens } from './screens';
 import { TabStrip, type TabEntry } from './TabStrip';
 
@@ -44,11 +44,7 @@ export function Tabs(): ReactElement {
       {entries
         .filter(({ isAction }) => !isAction)
         .map(({ name }) => (
-          <Tab.Screen
-            key={name}
-            name={name}
-            component={(memberScreens[name] ?? Unbuilt) as ComponentType}
-          />
+          <Tab.Screen key={name} name={name} component={memberScreens[name] as ComponentType} />
         ))}
     </Tab.Navigator>
   );

@@ -1,6 +1,5 @@
-import { useIsFocused, useRoute } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Screen } from '@/components';
 import { OnScreenContext } from '@/services';
 
 function Frame({ children }: { children: ReactNode }): ReactElement {
@@ -10,8 +9,4 @@ function Frame({ children }: { children: ReactNode }): ReactElement {
 /** Tells the reads of each screen whether it is the one showing. */
 export function frameScreen({ children }: { children: ReactNode }): ReactElement {
   return <Frame>{children}</Frame>;
-}
-
-export function Unbuilt(): ReactElement {
-  return <Screen title={`${useRoute().name} is not built yet`}>{null}</Screen>;
 }

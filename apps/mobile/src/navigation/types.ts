@@ -51,5 +51,5 @@ export type PropsOf<Name extends keyof AllScreens> = NativeStackScreenProps<AllS
 
 /** A component for each of a feature's screens. */
 export type ScreensOf<Params> = {
-  [Name in keyof Params & keyof AllScreens]?: ComponentType<PropsOf<Name>>;
+  [Name in keyof Params & keyof AllScreens]: ComponentType<PropsOf<Name>>;
 };

@@ -1,5 +1,5 @@
 import { palettes, type Palette } from '@tendnest/shared';
-import { useColorScheme, type StyleSheet, type TextStyle } from 'react-native';
+import { useColorScheme, StyleSheet, type TextStyle } from 'react-native';
 
 export const GUTTER = 20;
 export const TOUCH_TARGET = 44;
@@ -38,7 +38,10 @@ export function useColours(): Palette {
 export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
   describe: (colours: Palette) => Styles & StyleSheet.NamedStyles<Styles>
 ): () => Styles {
-  const sheets = { light: describe(palettes.light), dark: describe(palettes.dark) };
+  const sheets = {
+    light: StyleSheet.create(describe(palettes.light)),
+    dark: StyleSheet.create(describe(palettes.dark)),
+  };
   return function useStyles() {
     return sheets[useScheme()];
   };

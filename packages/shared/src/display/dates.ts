@@ -7,17 +7,23 @@ import { remembered } from './remembered';
 /** A date, an ISO instant, or a calendar day such as "2027-03-12", which no zone shifts. */
 export type Moment = Date | string;
 
-const dateFormat = remembered(
-  (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(undefined, options)
+function formatIn(
+  locale: string | undefined,
+  options: Intl.DateTimeFormatOptions
+): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat(locale, options);
+  } catch {
+    // An older phone refuses a zone named since it was made, such as Europe/Kyiv. Its own clock is still true.
+    return new Intl.DateTimeFormat(locale, { ...options, timeZone: undefined });
+  }
+}
+
+const dateFormat = remembered((options: Intl.DateTimeFormatOptions) =>
+  formatIn(undefined, options)
 );
-const monthDayYear = remembered(
-  (timeZone: string | undefined) =>
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    })
+const monthDayYear = remembered((timeZone: string | undefined) =>
+  formatIn('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
 );
 
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;

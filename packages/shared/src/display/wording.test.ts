@@ -74,6 +74,13 @@ describe('dates', () => {
     expect(dayText('2028-01-01')).toMatch(/^Sat,? 1 Jan 2028$/);
   });
 
+  it("uses the phone's own clock for a zone that the phone does not know", async () => {
+    const { dayAndTimeText } = await phoneIn('en-US');
+    expect(plain([dayAndTimeText('2027-03-12T23:30:00Z', 'Europe/Renamed')])).toEqual([
+      'Fri, Mar 12 at 6:30 PM',
+    ]);
+  });
+
   it('counts days on the calendar across a clock change', async () => {
     const { nearDayText } = await phoneIn('en-US');
     const lateSaturday = new Date('2027-03-14T04:30:00Z');
