@@ -9,6 +9,7 @@ import {
   deleteAccount,
   metresNorthOf,
   newCaregiver,
+  newClient,
   newOperator,
   readSession,
   suspendMember,
@@ -351,6 +352,17 @@ describe('cancelling', () => {
     ]);
     expect(await sessionsOf(caregiver)).toEqual([]);
     expect(await noticesOf(caregiver, 'session_cancelled')).toHaveLength(1);
+  });
+
+  test('suspending a client cancels at no cost, an unpaid booking included', async () => {
+    const { client, caregiver } = await booked(stack, { hours: 2 });
+    const start = hoursAhead(stack, 72);
+    await acceptApplicant(client, caregiver, { start });
+    await suspendMember(await newOperator(stack), client);
+    expect(await providerBooks(stack, client)).toEqual([['cancelled', 6000]]);
+    expect(await noticesOf(caregiver, 'session_cancelled')).toHaveLength(1);
+    const freed = await bookSession(stack, await newClient(stack), caregiver, { start });
+    expect(await sessionsOf(caregiver)).toMatchObject([{ id: freed.id }]);
   });
 
   test('one session leaves the others; the rest leaves only the earlier ones', async () => {

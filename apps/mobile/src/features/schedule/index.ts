@@ -1,2 +1,3 @@
 export { SessionOutline } from './components/SessionCard';
+export { CareHeading } from './components/SessionHeading';
 export { UpcomingSessions } from './components/UpcomingSessions';

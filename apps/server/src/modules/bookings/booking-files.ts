@@ -1,16 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import {
   idField,
-  sessionStatusField,
   type bookingFileSchema,
   type Page,
   type PageQuery,
   type sessionFileSchema,
 } from '@tendnest/shared';
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { Not } from 'typeorm';
 import type { z } from 'zod';
-import { personJson } from '#modules/accounts';
+import { People, personJson } from '#modules/accounts';
 import { Charges } from '#modules/payments';
 import { Cursor, Database, Refusal } from '#platform';
 import { checksOf } from './attendance-rules';
@@ -35,36 +33,19 @@ function involving(members: Sql): Sql {
   return sql`(b.client_id = ANY(${members}) OR b.caregiver_id = ANY(${members}))`;
 }
 
-function matching(text: string): Sql {
-  if (text === '') return sql`true`;
-  const { data: id } = idField.safeParse(text);
-  if (id) {
-    return sql`(b.id IN (${id}, (SELECT booking_id FROM sessions WHERE id = ${id}))
-      OR ${involving(sql`ARRAY[${id}::uuid]`)})`;
-  }
-  // Ten digits may also be a phone number.
-  const receipt = sql`b.id = ANY(ARRAY(
-    SELECT booking_id FROM sessions WHERE right(id::text, 10) = ${text.toLowerCase()}))`;
-  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-  const members = involving(sql`ARRAY(
-    SELECT id FROM users
-    WHERE ${text.includes('@') ? sql`email = ${text.toLowerCase()}` : sql`display_name ILIKE ${pattern}`}
-    LIMIT ${MEMBERS_PER_SEARCH})`);
-  return sql`(${receipt} OR ${members})`;
-}
-
 /** Bookings as an operator sees them. */
 @Injectable()
 export class BookingFiles {
   constructor(
     private readonly database: Database,
+    private readonly people: People,
     private readonly charges: Charges
   ) {}
 
   async find(query: PageQuery & { q: string }): Promise<Page<BookingFile>> {
     const before = cursor.read(query.cursor);
     const rows = await this.database.rows<BookingFile>(sql`
-      ${FILES} WHERE ${matching(query.q)} ${before ? sql`AND b.id < ${before}` : empty}
+      ${FILES} WHERE ${this.matching(query.q)} ${before ? sql`AND b.id < ${before}` : empty}
       ORDER BY b.id DESC LIMIT ${query.limit + 1}`);
     return cursor.page(rows, query.limit, ({ id }) => id);
   }
@@ -77,22 +58,40 @@ export class BookingFiles {
     return file;
   }
 
-  async sessionsOf(bookingId: string): Promise<SessionFile[]> {
+  /** Every session of a booking, or only the one named. */
+  async sessionsOf(bookingId: string, sessionId?: string): Promise<SessionFile[]> {
     const [sessions, statements] = await Promise.all([
-      this.database.manager.find(CareSession, {
-        where: { bookingId, status: Not('proposed') },
-        order: { startsAt: 'ASC' },
-      }),
+      this.database.rows<CareSession & Pick<SessionFile, 'status'>>(
+        sql`
+          SELECT * FROM sessions
+          WHERE booking_id = ${bookingId} AND status <> 'proposed'
+            ${sessionId ? sql`AND id = ${sessionId}` : empty}
+          ORDER BY starts_at`,
+        { prepared: true }
+      ),
       this.charges.statements(this.database, bookingId),
     ]);
     const money = new Map(statements.map((statement) => [statement.reference, statement]));
     return sessions.map((session) => ({
       ...session,
       ...checksOf(session),
-      status: sessionStatusField.parse(session.status),
       start: session.startsAt,
       end: session.endsAt,
       money: money.get(session.id) ?? null,
     }));
+  }
+
+  private matching(typed: string): Sql {
+    if (typed === '') return sql`true`;
+    const { data: id } = idField.safeParse(typed);
+    if (id) {
+      return sql`(b.id IN (${id}, (SELECT booking_id FROM sessions WHERE id = ${id}))
+        OR ${involving(sql`ARRAY[${id}::uuid]`)})`;
+    }
+    const members = sql`ARRAY(
+      SELECT u.id FROM users u WHERE ${this.people.matching(typed)} LIMIT ${MEMBERS_PER_SEARCH})`;
+    const byReceiptNumber = sql`ARRAY(
+      SELECT booking_id FROM sessions WHERE right(id::text, 10) = ${typed.toLowerCase()})`;
+    return sql`(${involving(members)} OR b.id = ANY(${byReceiptNumber}))`;
   }
 }

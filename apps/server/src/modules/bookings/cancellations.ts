@@ -7,8 +7,8 @@ import type {
   RouteOutput,
   sessionRoutes,
 } from '@tendnest/shared';
-import sql from 'sql-template-tag';
-import { In, IsNull, MoreThanOrEqual, Not, type FindOptionsWhere } from 'typeorm';
+import sql, { empty } from 'sql-template-tag';
+import { In, IsNull, MoreThanOrEqual, type FindOptionsWhere } from 'typeorm';
 import { accountClosing, memberSuspended, personBlocked } from '#modules/accounts';
 import { Charges, chargeUnsecured } from '#modules/payments';
 import { Clock, DomainEvents, Refusal, type Caller, type Queryable, type Tx } from '#platform';
@@ -20,7 +20,11 @@ import { cancellationTerms, costOfCancelling, freeUntil } from './cancellation-r
 import { Lifecycle, partyTo } from './lifecycle';
 import { CareSession } from './session.entity';
 
-function assertCancellable({ checkInAt, closedAt }: CareSession, side: MemberSide): void {
+type Quoted = Pick<CareSession, 'startsAt' | 'amount' | 'checkInAt' | 'closedAt'>;
+
+const isUnstarted = ({ checkInAt, closedAt }: Quoted): boolean => !checkInAt && !closedAt;
+
+function assertCancellable({ checkInAt, closedAt }: Quoted, side: MemberSide): void {
   if (closedAt) throw Refusal.conflict('session_over', 'This session has ended or was cancelled.');
   if (checkInAt) {
     const instead =
@@ -62,17 +66,25 @@ export class Cancellations implements OnModuleInit {
     caller: Caller<MemberSide>,
     id: string
   ): Promise<RouteOutput<typeof sessionRoutes.cancellationQuote>> {
-    const session = await this.lifecycle.findSession(source, caller, id);
+    const [session, ...later] = await source.rows<Quoted & { continues: boolean }>(
+      sql`
+        SELECT s.starts_at, s.amount, s.check_in_at, s.closed_at, b.extend_at IS NOT NULL AS continues
+        FROM sessions asked
+        JOIN bookings b ON b.id = asked.booking_id
+        JOIN sessions s ON s.booking_id = b.id AND s.starts_at >= asked.starts_at
+        WHERE asked.id = ${id} AND asked.status <> 'proposed'
+          AND ${caller.id} IN (asked.client_id, asked.caregiver_id)
+        ORDER BY s.starts_at`,
+      { prepared: true }
+    );
+    if (!session) throw Refusal.notFound('session');
     assertCancellable(session, caller.role);
-    const [booking, rest] = await Promise.all([
-      this.lifecycle.bookingOf(source, session),
-      this.restFrom(source, session),
-    ]);
+    const rest = [session, ...later.filter(isUnstarted)];
     const now = this.clock.now();
     const isOverdue = now >= session.startsAt && now < missedAt(session);
     return {
       session: costOfCancelling([session], caller.role, now),
-      rest: rest.length > 1 || booking.extendAt ? costOfCancelling(rest, caller.role, now) : null,
+      rest: rest.length > 1 || session.continues ? costOfCancelling(rest, caller.role, now) : null,
       freeUntil: now < freeUntil(session) ? freeUntil(session) : null,
       freeFrom: isOverdue ? missedAt(session) : null,
     };
@@ -84,12 +96,14 @@ export class Cancellations implements OnModuleInit {
     memberId: string,
     otherId?: string
   ): Promise<CancellationCost & { inProgress: boolean }> {
-    const open: FindOptionsWhere<CareSession> = { closedAt: IsNull(), status: Not('proposed') };
-    const sessions = await source.manager.findBy(CareSession, [
-      { ...open, clientId: memberId, ...(otherId && { caregiverId: otherId }) },
-      { ...open, caregiverId: memberId, ...(otherId && { clientId: otherId }) },
-    ]);
-    const unstarted = sessions.filter(({ checkInAt }) => !checkInAt);
+    const sessions = await source.rows<Quoted & { clientId: string }>(
+      sql`
+        SELECT starts_at, amount, check_in_at, closed_at, client_id FROM sessions
+        WHERE closed_at IS NULL AND status <> 'proposed' AND ${memberId} IN (client_id, caregiver_id)
+          ${otherId ? sql`AND ${otherId} IN (client_id, caregiver_id)` : empty}`,
+      { prepared: true }
+    );
+    const unstarted = sessions.filter(isUnstarted);
     const side = sessions[0]?.clientId === memberId ? 'client' : 'caregiver';
     return {
       ...costOfCancelling(unstarted, side, this.clock.now()),

@@ -48,7 +48,7 @@ export class Lifecycle implements OnModuleInit {
     });
   }
 
-  async findSession(source: Queryable, asker: Asker, id: string): Promise<CareSession> {
+  private async findSession(source: Queryable, asker: Asker, id: string): Promise<CareSession> {
     const session = await source.manager.findOneBy(CareSession, {
       id,
       status: Not('proposed'),

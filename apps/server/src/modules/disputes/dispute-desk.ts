@@ -58,11 +58,10 @@ export class DisputeDesk {
 
   async read(id: string): Promise<RouteOutput<Routes['read']>> {
     const dispute = await this.find(this.database, id);
-    const [booking, sessions] = await Promise.all([
+    const [booking, [session]] = await Promise.all([
       this.files.read(dispute.bookingId),
-      this.files.sessionsOf(dispute.bookingId),
+      this.files.sessionsOf(dispute.bookingId, dispute.sessionId),
     ]);
-    const session = sessions.find((each) => each.id === dispute.sessionId);
     if (!session) throw Refusal.notFound('session');
     return { ...dispute, booking, session };
   }

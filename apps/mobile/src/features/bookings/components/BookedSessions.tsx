@@ -1,15 +1,8 @@
-import {
-  careTypeNames,
-  countText,
-  dayText,
-  timeRangeText,
-  type BookingCheckout,
-} from '@tendnest/shared';
-import { useState, type ReactElement } from 'react';
-import { Avatar, Button, Card, Column, Divider, Fact, Notice, Row, Text } from '@/components';
+import { countText, dayText, timeRangeText, type BookingCheckout } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Card, Column, Divider, Fact, FirstFew, Notice, Row, Text } from '@/components';
+import { CareHeading } from '@/features/schedule';
 import { useMoney } from '@/services';
-
-const SHOWN_AT_FIRST = 3;
 
 interface Props {
   booking: BookingCheckout;
@@ -28,43 +21,29 @@ export function Clashes({ booking: { clashes, caregiver, timeZone } }: Props): R
 /** Who is coming, and each time that they will. */
 export function BookedSessions({ booking }: Props): ReactElement {
   const { money } = useMoney();
-  const [showsAll, setShowsAll] = useState(false);
   const { sessions, caregiver, timeZone } = booking;
   return (
     <Card>
-      <Row gap={12}>
-        <Avatar person={caregiver} size={52} />
-        <Column gap={0} grow>
-          <Text variant="overline">{careTypeNames[booking.careType]}</Text>
-          <Text variant="subheading">{caregiver.displayName}</Text>
-          <Text variant="small">{booking.title}</Text>
-        </Column>
-      </Row>
+      <CareHeading person={caregiver} careType={booking.careType} title={booking.title} />
       <Divider />
-      {(showsAll ? sessions : sessions.slice(0, SHOWN_AT_FIRST)).map((session) => (
-        <Row key={session.id} gap={12} align="flex-start" accessible>
-          <Column gap={0} grow>
-            <Text variant="strong">{dayText(session.start, timeZone)}</Text>
-            <Text variant="small">{timeRangeText(session.start, session.end, timeZone)}</Text>
-          </Column>
-          {sessions.length > 1 && (
-            <Column gap={2} align="flex-end">
-              <Text variant="strong">{money(session.amount)}</Text>
-              <Text variant="caption" colour={session.heldNow ? 'action' : 'caption'}>
-                {session.heldNow ? 'Held now' : 'Held later'}
-              </Text>
+      <FirstFew noun="session">
+        {sessions.map((session) => (
+          <Row key={session.id} gap={12} align="flex-start" accessible>
+            <Column gap={0} grow>
+              <Text variant="strong">{dayText(session.start, timeZone)}</Text>
+              <Text variant="small">{timeRangeText(session.start, session.end, timeZone)}</Text>
             </Column>
-          )}
-        </Row>
-      ))}
-      {sessions.length > SHOWN_AT_FIRST && (
-        <Button
-          variant="quiet"
-          compact
-          label={showsAll ? 'Show fewer' : `Show all ${countText(sessions.length, 'session')}`}
-          onPress={() => setShowsAll(!showsAll)}
-        />
-      )}
+            {sessions.length > 1 && (
+              <Column gap={2} align="flex-end">
+                <Text variant="strong">{money(session.amount)}</Text>
+                <Text variant="caption" colour={session.heldNow ? 'action' : 'caption'}>
+                  {session.heldNow ? 'Held now' : 'Held later'}
+                </Text>
+              </Column>
+            )}
+          </Row>
+        ))}
+      </FirstFew>
       {booking.continues && (
         <Fact icon="repeat">
           More sessions follow at the same rate. You can end the booking at any time.

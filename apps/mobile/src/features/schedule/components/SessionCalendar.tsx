@@ -1,9 +1,9 @@
 import { calendarDayAfter, calendarDayOf, monthText, weekdayText } from '@tendnest/shared';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Card, Column, Icon, IconButton, Row, Tappable, Text } from '@/components';
 import { useCalendarDays } from '@/services/api/endpoints/sessions';
-import { GUTTER, TOUCH_TARGET } from '@/theme';
+import { GUTTER, themed, TOUCH_TARGET } from '@/theme';
 import { firstOfMonthAfter, monthOf, weekAround, weekdayOf, weeksAround } from '../calendarDays';
 import { CalendarDay } from './CalendarDay';
 
@@ -17,6 +17,7 @@ interface Props {
 }
 
 export function SessionCalendar({ chosen, onChoose }: Props): ReactElement {
+  const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const today = calendarDayOf(new Date());
   const [anchor = today, setAnchor] = useState<string>();
@@ -37,10 +38,12 @@ export function SessionCalendar({ chosen, onChoose }: Props): ReactElement {
     [onChoose]
   );
   // On a narrow phone the card takes some of the gutters, so that each day is a full target.
-  const marginHorizontal = Math.min(0, (width - NARROWEST_CARD) / 2 - GUTTER);
+  const spare = (width - NARROWEST_CARD) / 2 - GUTTER;
+  const marginHorizontal = Math.min(0, spare);
+  const paddingHorizontal = Math.min(6, spare - marginHorizontal);
 
   return (
-    <Card style={[styles.card, { marginHorizontal }]}>
+    <Card style={[styles.card, { marginHorizontal, paddingHorizontal }]}>
       <Row gap={0} style={styles.heading}>
         <Tappable
           aria-label={`${monthText(anchor, 'long')}, show the whole month`}
@@ -82,8 +85,8 @@ export function SessionCalendar({ chosen, onChoose }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 2, paddingHorizontal: 0, paddingVertical: 6 },
-  heading: { paddingLeft: 16, paddingRight: 4 },
+const useStyles = themed(() => ({
+  card: { gap: 2, paddingVertical: 6 },
+  heading: { paddingLeft: 10 },
   month: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-});
+}));

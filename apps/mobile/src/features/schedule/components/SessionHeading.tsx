@@ -7,35 +7,34 @@ import {
   type SessionDetail,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Avatar, Card, Column, Divider, Fact, IconButton, Row, Text } from '@/components';
-import { useStack } from '@/navigation';
+import { Avatar, Card, Column, Divider, Row, Text } from '@/components';
 import { SecuredPill, SessionStatusPill } from './SessionCard';
 
+type Care = Pick<SessionDetail, 'person' | 'careType' | 'title'>;
+
+export function CareHeading({ person, careType, title }: Care): ReactElement {
+  return (
+    <Row gap={12}>
+      <Avatar person={person} size={52} />
+      <Column gap={0} grow>
+        <Text variant="overline">{careTypeNames[careType]}</Text>
+        <Text variant="subheading">{person.displayName}</Text>
+        <Text variant="small">{title}</Text>
+      </Column>
+    </Row>
+  );
+}
+
 export function SessionHeading({ session }: { session: SessionDetail }): ReactElement {
-  const stack = useStack();
-  const { person, start, end, timeZone } = session;
+  const { person, careType, title, start, end, timeZone } = session;
   const length = durationText((Date.parse(end) - Date.parse(start)) / MINUTE_MS);
   return (
     <Card>
-      <Row gap={12}>
-        <Avatar person={person} size={52} />
-        <Column gap={0} grow>
-          <Text variant="overline">{careTypeNames[session.careType]}</Text>
-          <Text variant="subheading">{person.displayName}</Text>
-        </Column>
-        <IconButton
-          icon="chatbubble-outline"
-          label={`Message ${person.displayName}`}
-          colour="action"
-          fill="actionTint"
-          onPress={() => stack.navigate('Chat', { personId: person.id })}
-        />
-      </Row>
+      <CareHeading person={person} careType={careType} title={title} />
       <Divider />
-      <Column gap={6}>
-        <Text variant="strong">{session.title}</Text>
-        <Fact icon="calendar-outline">{dayText(start, timeZone)}</Fact>
-        <Fact icon="time-outline">{`${timeRangeText(start, end, timeZone)} · ${length}`}</Fact>
+      <Column gap={0}>
+        <Text variant="strong">{dayText(start, timeZone)}</Text>
+        <Text>{`${timeRangeText(start, end, timeZone)} · ${length}`}</Text>
       </Column>
       <Row gap={6} wrap>
         <SessionStatusPill status={session.status} />
