@@ -55,14 +55,18 @@ export const matching = sqlMigration(
     merit smallint NOT NULL,
     star_tenths smallint NOT NULL,
     time_zone text NOT NULL,
-    PRIMARY KEY (caregiver_id, area, care)
+    PRIMARY KEY (caregiver_id, area, care),
+    CHECK (hourly_rate > 0 AND rating_key < 0 AND merit >= 0)
   ) WITH (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
+  -- Every row meets all three conditions. A query states one of them to choose its index, since a
+  -- plan made without the search's values cannot tell them apart.
   CREATE INDEX search_by_rate ON search_entries (area, care, hourly_rate, caregiver_id)
-    INCLUDE (star_tenths, traits, x, y, z, reach, time_zone);
+    INCLUDE (star_tenths, traits, x, y, z, reach, time_zone) WHERE hourly_rate > 0;
   CREATE INDEX search_by_rating ON search_entries (area, care, rating_key, caregiver_id)
-    INCLUDE (hourly_rate, traits, x, y, z, reach, star_tenths, time_zone);
+    INCLUDE (hourly_rate, traits, x, y, z, reach, star_tenths, time_zone) WHERE rating_key < 0;
   CREATE INDEX search_by_position ON search_entries (area, care, band, east, merit)
-    INCLUDE (star_tenths, traits, x, y, z, reach, hourly_rate, caregiver_id, time_zone);
+    INCLUDE (star_tenths, traits, x, y, z, reach, hourly_rate, caregiver_id, time_zone)
+    WHERE merit >= 0;
 
   CREATE TABLE favourites (
     client_id uuid NOT NULL REFERENCES users,

@@ -45,6 +45,13 @@ const DERIVED_COLUMNS = sql`
   ${circleColumns(sql`seeker.lat`, sql`seeker.lng`, sql`chosen.max_metres`)},
   ${blockedWith(sql`seeker.user_id`)} AS blocked`;
 
+/** Always true. Each lets a query use one index of `search_entries`, and keeps it off the others. */
+export const VIA = {
+  rate: sql`e.hourly_rate > 0`,
+  rating: sql`e.rating_key < 0`,
+  position: sql`e.merit >= 0`,
+};
+
 /** Whether entry `e` passes every filter in `ask` but "when". */
 export const MATCHES = sql`
   e.area = ask.area AND e.care = ask.care

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { SearchFilterName, SearchFilters, searchRoutes } from '@tendnest/shared';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { Database, type Reply } from '#platform';
-import { askRow, familyOf, FREE_WHEN_ASKED } from './ask';
+import { askRow, familyOf, FREE_WHEN_ASKED, VIA } from './ask';
 import { setupNeeded } from './cards';
 import { NEARNESS } from './geometry';
 import { ANY_CARE, FLAG_TRAITS, maskLiteral, maskOf } from './traits';
@@ -40,7 +40,7 @@ export class NearMisses {
             FROM (
               SELECT e.caregiver_id, e.time_zone, ${FAILED} AS failed FROM search_entries e
               WHERE e.area = ask.area AND e.care = ${raw(`${ANY_CARE}`)} AND ${NEARNESS} > e.reach
-                AND e.caregiver_id <> ALL(ask.blocked)
+                AND e.caregiver_id <> ALL(ask.blocked) AND ${VIA.position}
               OFFSET 0) e
             GROUP BY failed, free) counted
         ) AS groups

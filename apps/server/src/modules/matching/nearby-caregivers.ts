@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { snapPosition, type CareType, type Interval, type Position } from '@tendnest/shared';
-import sql, { empty, join, type Sql } from 'sql-template-tag';
+import sql, { join, type Sql } from 'sql-template-tag';
 import { isFree } from '#modules/availability';
 import { timeZoneAt } from '#modules/places';
 import type { Queryable } from '#platform';
-import { askRow, MATCHES } from './ask';
+import { askRow, MATCHES, VIA } from './ask';
 import { NEARNESS } from './geometry';
 import { ranking } from './ranking';
 
@@ -50,7 +50,7 @@ function freeCaregivers(need: CareNeed, ending: Sql): Sql {
     SELECT ARRAY(
       SELECT e.caregiver_id FROM search_entries e
       WHERE ${MATCHES} AND (${join([sql`false`, ...chances], ' OR ')})
-        ${caregiverId ? sql`AND e.caregiver_id = ${caregiverId}` : empty}
+        AND ${caregiverId ? sql`e.caregiver_id = ${caregiverId}` : VIA.rate}
       ${ending}) AS ids
     FROM (${askRow(seekerAt(position, clientId), { careType, verifiedOnly })} OFFSET 0) ask`;
 }

@@ -1,7 +1,7 @@
 import type { SearchFilters, SearchSort } from '@tendnest/shared';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { NIL } from 'uuid';
-import { askRow, FREE_WHEN_ASKED, MATCHES } from './ask';
+import { askRow, FREE_WHEN_ASKED, MATCHES, VIA } from './ask';
 import { closeness, FIT, HIGHEST_MERIT, WISH_COLUMNS } from './best-match';
 import { bandAt, METRES_AWAY } from './geometry';
 
@@ -11,10 +11,11 @@ const BEFORE_ALL: Rank = [-(2 ** 30), NIL];
 const AFTER_ALL = sql`1 << 30`;
 
 /** Reads an index that is already in order, and stops when the page is full. */
-function alongIndex(key: Sql, isFree: Sql): Sql {
+function alongIndex(index: Sql, key: Sql, isFree: Sql): Sql {
   return sql`
     SELECT ${key} AS key, e.caregiver_id AS id FROM search_entries e
-    WHERE ${MATCHES} AND (${key}, e.caregiver_id) > (ask.after_key, ask.after_id) AND ${isFree}
+    WHERE ${index} AND ${MATCHES}
+      AND (${key}, e.caregiver_id) > (ask.after_key, ask.after_id) AND ${isFree}
     ORDER BY key, id LIMIT ask.size`;
 }
 
@@ -45,8 +46,9 @@ function outwards({ key, skipMetres, bestBeyond, mayBeatWorst }: OutwardOrder, i
               SELECT key, caregiver_id FROM (
                 SELECT * FROM (
                   SELECT ${key} AS key, e.caregiver_id, e.time_zone FROM (
-                    SELECT e.*, ${METRES_AWAY} AS metres FROM search_entries e
-                    WHERE ${MATCHES} AND ${mayBeatWorst}
+                    SELECT caregiver_id, time_zone, merit, traits, hourly_rate, ${METRES_AWAY} AS metres
+                    FROM search_entries e
+                    WHERE ${VIA.position} AND ${MATCHES} AND ${mayBeatWorst}
                       AND e.band = ANY(ARRAY(SELECT generate_series(
                         ${bandAt(sql`ask.lat - lat_span(ring.metres)`)},
                         ${bandAt(sql`ask.lat + lat_span(ring.metres)`)})::smallint))
@@ -84,8 +86,8 @@ function pageQueries(isFree: Sql): Record<SearchSort, Sql> {
   return {
     best: outwards(BEST_MATCH, isFree),
     distance: outwards(NEAREST, isFree),
-    rating: alongIndex(sql`e.rating_key`, isFree),
-    rate: alongIndex(sql`e.hourly_rate`, isFree),
+    rating: alongIndex(VIA.rating, sql`e.rating_key`, isFree),
+    rate: alongIndex(VIA.rate, sql`e.hourly_rate`, isFree),
   };
 }
 const AT_ANY_TIME = pageQueries(sql`true`);
