@@ -29,7 +29,7 @@ export function SendAgain({ send }: { send: () => Promise<unknown> }): ReactElem
     <Button
       variant="quiet"
       compact
-      label={secondsLeft > 0 ? `Send a new code in ${secondsLeft} s` : 'Send a new code'}
+      label={secondsLeft > 0 ? `Send a new code in ${secondsLeft}\u00a0s` : 'Send a new code'}
       disabled={secondsLeft > 0}
       onPress={sendAgain}
     />

@@ -1,6 +1,7 @@
 import type { Person } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Avatar, Button, confirm, ItemRow, RowGroup, toast } from '@/components';
+import { StyleSheet } from 'react-native';
+import { Avatar, Button, Card, confirm, Row, Text, toast } from '@/components';
 import { useUnblock } from '@/services/api/endpoints/accounts';
 
 export function BlockedPerson({ person }: { person: Person }): ReactElement {
@@ -21,21 +22,23 @@ export function BlockedPerson({ person }: { person: Person }): ReactElement {
   }
 
   return (
-    <RowGroup>
-      <ItemRow
-        leading={<Avatar person={person} />}
-        title={displayName}
-        trailing={
-          <Button
-            variant="quiet"
-            compact
-            label="Unblock"
-            spokenLabel={`Unblock ${displayName}`}
-            busy={unblock.isPending}
-            onPress={askToUnblock}
-          />
-        }
-      />
-    </RowGroup>
+    <Card>
+      <Row justify="space-between" wrap>
+        <Row gap={12} style={styles.person}>
+          <Avatar person={person} />
+          <Text variant="strong">{displayName}</Text>
+        </Row>
+        <Button
+          variant="quiet"
+          compact
+          label="Unblock"
+          spokenLabel={`Unblock ${displayName}`}
+          busy={unblock.isPending}
+          onPress={askToUnblock}
+        />
+      </Row>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ person: { maxWidth: '100%' } });

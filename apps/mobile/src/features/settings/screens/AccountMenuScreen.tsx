@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Avatar, Button, Card, Column, confirm, ItemRow, Row, Screen, Text } from '@/components';
+import { Avatar, Button, confirm, ItemRow, RowGroup, Screen } from '@/components';
 import type { PropsOf } from '@/navigation';
 import { signOut, useDeployment, useLocationAccess, useMe } from '@/services';
 import { HelpMenu } from '../components/HelpMenu';
@@ -23,18 +23,14 @@ export function AccountMenuScreen({ navigation: { navigate } }: PropsOf<'Setting
   const locationAccess = useLocationAccess();
   return (
     <Screen title="Settings">
-      <Card onPress={() => navigate('ChangeName')}>
-        <Row gap={12}>
-          <Avatar person={me} size={56} />
-          <Column gap={0} grow>
-            <Text variant="subheading">{me.displayName}</Text>
-            <Text variant="small">{me.role === 'client' ? 'Client' : 'Caregiver'}</Text>
-          </Column>
-          <Text variant="label" colour="action">
-            Edit
-          </Text>
-        </Row>
-      </Card>
+      <RowGroup>
+        <ItemRow
+          leading={<Avatar person={me} size={48} />}
+          title={me.displayName}
+          subtitle={`${me.role === 'client' ? 'Client' : 'Caregiver'} · Edit name`}
+          onPress={() => navigate('ChangeName')}
+        />
+      </RowGroup>
       <UnconfirmedEmail />
       <RoleMenu />
       <MenuGroup title="Signing in">
