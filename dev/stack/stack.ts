@@ -79,6 +79,7 @@ export class Stack {
     const deadlines = this.server.get(Deadlines);
     for (;;) {
       await background.settled();
+      await this.sandbox.webhooks.delivered();
       const next = await deadlines.next();
       if (next && next <= this.clock.now()) deadlines.wake();
       else if (background.isIdle) return;

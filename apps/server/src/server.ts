@@ -70,7 +70,7 @@ function explainListenFailure(settingNames: string): (error: Error) => never {
 /** Starts answering requests and sockets and firing deadlines. Returns the address. */
 export async function listen(server: TendnestServer): Promise<string> {
   const { PORT, HOST, METRICS_PORT, METRICS_HOST } = server.get(Settings).values;
-  server.get(Realtime).attach(server.getHttpServer());
+  await server.get(Realtime).attach(server.getHttpServer());
   if (METRICS_PORT !== undefined) {
     await server
       .get(Metrics)

@@ -4,8 +4,9 @@ import { stackForFile } from '../../support/stack';
 
 const stack = await stackForFile({ settings: { CURRENCY: 'EUR', MINIMUM_RATE: '12' } });
 
-test('health and readiness need no token, also after a restart', async () => {
+test('health and readiness need no token, also after restarts in quick succession', async () => {
   expect(await stack.nobody.call(serviceRoutes.health)).toEqual({ status: 'ok' });
+  await stack.restart();
   await stack.restart();
   expect(await stack.nobody.call(serviceRoutes.ready)).toEqual({ status: 'ok' });
 });

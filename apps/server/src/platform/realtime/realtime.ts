@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
 import {
   Injectable,
@@ -71,7 +72,7 @@ export class Realtime implements BeforeApplicationShutdown, OnApplicationShutdow
     );
   }
 
-  attach(http: HttpServer): void {
+  async attach(http: HttpServer): Promise<void> {
     // WebSocket only: long polling would need sticky sessions in front of several servers.
     this.sockets = new Server(http, {
       transports: ['websocket'],
@@ -79,7 +80,7 @@ export class Realtime implements BeforeApplicationShutdown, OnApplicationShutdow
       maxHttpBufferSize: BODY_LIMIT_KB * 1024,
     });
     const connectionString = this.settings.values.DATABASE_URL;
-    if (connectionString) this.relayBetweenServers(this.sockets, connectionString);
+    if (connectionString) await this.relayBetweenServers(this.sockets, connectionString);
     this.sockets.use((socket, next) => {
       this.admit(socket).then(
         () => next(),
@@ -102,15 +103,18 @@ export class Realtime implements BeforeApplicationShutdown, OnApplicationShutdow
     await this.relay?.end();
   }
 
-  private relayBetweenServers(sockets: Server, connectionString: string): void {
+  private async relayBetweenServers(sockets: Server, connectionString: string): Promise<void> {
     const errorHandler = (error: Error): void =>
       this.log.warn('socket relay interrupted', { cause: error.message });
     // One connection listens and one publishes, which keeps this server's events in order.
-    this.relay = new pg.Pool({ connectionString, max: 2 });
+    this.relay = new pg.Pool({ connectionString, max: 2, connectionTimeoutMillis: 10_000 });
     this.relay
       .on('error', errorHandler)
       .on('connect', (client) => client.on('error', errorHandler));
     sockets.adapter(createAdapter(this.relay, { errorHandler }));
+    // Until its LISTEN is through, the adapter misses events and cannot be closed.
+    const [listener] = await once(this.relay, 'acquire');
+    await once(listener, 'drain');
   }
 
   private async identify(socket: Socket, roles: SocketRequest['access']): Promise<Caller> {

@@ -1,0 +1,115 @@
+import { readFile } from 'node:fs/promises';
+import { CARE_TYPES, type CareType, type WeeklySlot } from '@tendnest/shared';
+import pMap from 'p-map';
+import {
+  addCertification,
+  addExperience,
+  newCaregiver,
+  setUpPayouts,
+  setUsualWeek,
+  verifyClaim,
+  type Member,
+  type Operator,
+} from '../cast';
+import type { Stack } from '../stack';
+import { inTurn } from './in-turn';
+import { emailOf } from './logins';
+import { portraitOf, sceneFor } from './pictures';
+import { NEIGHBOURHOODS, ROSTER, type RosterEntry } from './roster';
+import { PASTIMES, TRADES } from './trades';
+
+export type TownCaregiver = Member & { trade: CareType; rate: string };
+
+const WORKING_DAYS = [
+  [0, 1, 2, 3, 4, 5, 6],
+  [1, 2, 3, 4, 5, 6],
+  [0, 3, 4, 5, 6],
+  [1, 2, 3, 4, 5],
+  [0, 1, 3, 5, 6],
+];
+
+function weekOf(trade: CareType, rank: number): WeeklySlot[] {
+  // The first of each trade is always free, so that quick care can be tried at any hour.
+  const [from, to] = rank === 0 ? [0, 24] : TRADES[trade].hours;
+  return inTurn(WORKING_DAYS, rank).map((weekday) => ({
+    weekday,
+    startMin: from * 60,
+    endMin: to * 60,
+  }));
+}
+
+/** Most items get verified; the rest wait in the operator's queue. */
+async function addClaims(
+  operator: Operator,
+  caregiver: TownCaregiver,
+  rank: number,
+  year: number
+): Promise<void> {
+  const { roles, certifications } = TRADES[caregiver.trade];
+  for (let back = 0; back < (rank % 2 === 0 ? 2 : 1); back += 1) {
+    const [title, details] = inTurn(roles, rank + back);
+    const claim = await addExperience(caregiver, {
+      title,
+      details,
+      careType: caregiver.trade,
+      startMonth: `${year - 3 - 3 * back}-0${1 + (rank % 9)}`,
+      endMonth: `${year - 1 - 3 * back}-08`,
+    });
+    if (rank % 8 !== 6) await verifyClaim(operator, claim);
+  }
+  if (rank % 3 === 2) return;
+  const certificate = await addCertification(caregiver, {
+    title: inTurn(certifications, rank),
+    expiresOn: `${year + 2}-06-30`,
+  });
+  if (rank !== 4) await verifyClaim(operator, certificate);
+}
+
+async function enrol(
+  stack: Stack,
+  trade: CareType,
+  [name, figure, alsoSpeaks]: RosterEntry,
+  rank: number
+): Promise<TownCaregiver> {
+  const { headlines, backgrounds, habits, traits, lowestRate, alsoOffers } = TRADES[trade];
+  const turn = rank + name.length;
+  const { town, lat, lng } = inTurn(NEIGHBOURHOODS, rank + CARE_TYPES.indexOf(trade));
+  const rate = (lowestRate + ((rank * 7 + 3) % 10)).toFixed(2);
+  const scenes = rank < 3 ? [sceneFor(turn), sceneFor(turn + 1)] : [];
+  const member = await newCaregiver(stack, {
+    displayName: name,
+    email: emailOf(name),
+    headline: inTurn(headlines, rank),
+    bio: `${inTurn(backgrounds, rank)} ${inTurn(habits, rank)}\n\n${inTurn(PASTIMES, turn)}`,
+    personality: [0, 1, 3].map((step) => inTurn(traits, rank + step)),
+    careTypes: rank % 3 === 0 ? [trade, alsoOffers] : [trade],
+    yearsExperience: (figure === 'older woman' ? 18 : 6) + ((rank * 3) % 7),
+    hourlyRate: rate,
+    languages: alsoSpeaks ? ['en', alsoSpeaks] : ['en'],
+    nonSmoker: rank % 9 !== 8,
+    hasCar: rank % 3 !== 1,
+    radiusKm: inTurn([25, 20, 30, 15], rank),
+    home: { town, lat: lat + ((turn % 5) - 2) * 0.002, lng: lng - (turn % 4) * 0.003 },
+    photos: await Promise.all([portraitOf(name, figure), ...scenes]),
+    video: rank % 7 < 2 ? await readFile(new URL('introduction.mp4', import.meta.url)) : undefined,
+  });
+  await setUsualWeek(member, weekOf(trade, rank));
+  if (rank < 3) await setUpPayouts(stack, member);
+  return Object.assign(member, { trade, rate });
+}
+
+export function enrolCaregivers(stack: Stack, operator: Operator): Promise<TownCaregiver[]> {
+  const everyone = CARE_TYPES.flatMap((trade) =>
+    ROSTER[trade].map((entry, rank) => ({ trade, entry, rank }))
+  );
+  return pMap(
+    everyone,
+    async ({ trade, entry, rank }) => {
+      const caregiver = await enrol(stack, trade, entry, rank);
+      if (rank !== 11)
+        await addClaims(operator, caregiver, rank, stack.clock.now().getUTCFullYear());
+      return caregiver;
+    },
+    { concurrency: 4 }
+  );
+}

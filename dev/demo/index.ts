@@ -1,0 +1,48 @@
+import { DAY_MS, shifted } from '@tendnest/shared';
+import { confirmEmail, newOperator } from '../cast';
+import type { Stack } from '../stack';
+import { enrolCaregivers } from './caregivers';
+import { settleFamilies } from './families';
+import { playRound, reviewVisits } from './history';
+import { inTurn } from './in-turn';
+import { MEMBER_LOGINS, OPERATOR_LOGIN } from './logins';
+import { arrangeComingWeek, arrangeDesk } from './today';
+
+export { MEMBER_LOGINS, OPERATOR_LOGIN };
+
+const EARLIER_ROUNDS = 8;
+const DAYS_BETWEEN_ROUNDS = 9;
+
+const daysAgo = (days: number): Date => shifted(new Date(), -days * DAY_MS);
+
+/** Where the stack's clock must stand for `buildTown`. */
+export function townFounding(): Date {
+  return daysAgo((EARLIER_ROUNDS + 1) * DAYS_BETWEEN_ROUNDS);
+}
+
+/** Lives the demo town's history through the API, moving the clock up to the present. */
+export async function buildTown(stack: Stack, progress: (step: string) => void): Promise<void> {
+  progress('caregivers and families sign up');
+  const operator = await newOperator(stack, { email: OPERATOR_LOGIN.email });
+  const caregivers = await enrolCaregivers(stack, operator);
+  const families = await settleFamilies(stack);
+  for (const member of [...families, ...caregivers]) {
+    if (MEMBER_LOGINS.some(({ email }) => email === member.email))
+      await confirmEmail(stack, member);
+  }
+
+  progress('ten weeks of care are booked, paid and reviewed');
+  for (let round = EARLIER_ROUNDS; round > 0; round -= 1) {
+    await stack.travelTo(daysAgo(round * DAYS_BETWEEN_ROUNDS));
+    await reviewVisits(await playRound(stack, families, caregivers, round), round);
+  }
+  await stack.travelTo(daysAgo(2));
+  const latest = await playRound(stack, families, caregivers, 0);
+  // The first is left for a test login to review, and the last is disputed.
+  await reviewVisits(latest.slice(1, -1), 0);
+  await arrangeDesk(operator, inTurn(latest, latest.length - 1));
+
+  await stack.travelTo(new Date());
+  await arrangeComingWeek(stack, families, caregivers);
+  await stack.settle();
+}

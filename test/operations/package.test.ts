@@ -1,0 +1,77 @@
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import * as cast from '@tendnest/dev/cast';
+import { MovableClock } from '@tendnest/dev/clock';
+import { REPOSITORY } from '@tendnest/dev/programs';
+import { startSandbox, TEST_CARDS } from '@tendnest/dev/sandbox';
+import { MINUTE_MS, shifted } from '@tendnest/shared';
+import { execa } from 'execa';
+import getPort from 'get-port';
+import { expect, onTestFinished, test } from 'vitest';
+import { scratchDatabase, scratchFolder, serve, tendnest } from '../support/command';
+
+async function install(source) {
+  const cwd = await scratchFolder();
+  await writeFile(join(cwd, 'package.json'), '{}');
+  await execa({ cwd })`npm install --prefix ${cwd} --no-audit --no-fund --prefer-offline ${source}`;
+  return { cwd, command: join(cwd, 'node_modules/.bin/tendnest') };
+}
+
+async function textOfFilesIn(folder) {
+  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
+  const files = entries.filter((entry) => entry.isFile());
+  return (
+    await Promise.all(files.map(({ parentPath, name }) => readFile(join(parentPath, name))))
+  ).join();
+}
+
+test.each([
+  ['the file that `npm run package` makes', join(REPOSITORY, 'out/tendnest.tgz')],
+  ['a git address', `git+${pathToFileURL(REPOSITORY)}`],
+])('installed from %s, it runs the console and the core job', async (_, source) => {
+  const installed = await install(source);
+  const root = join(installed.cwd, 'node_modules/tendnest');
+  expect((await readdir(root)).filter((name) => name !== 'node_modules').sort()).toEqual([
+    'README.md',
+    'apps',
+    'package.json',
+  ]);
+  const shipped = await textOfFilesIn(join(root, 'apps'));
+  const fromDev = [cast.CAST_PASSWORD, TEST_CARDS.works.number, 'Dana Whitlock', 'MovableClock'];
+  expect(fromDev.filter((text) => shipped.includes(text))).toEqual([]);
+
+  const PORT = String(await getPort());
+  const PUBLIC_URL = `http://127.0.0.1:${PORT}`;
+  const clock = new MovableClock(new Date(), true);
+  const sandbox = await startSandbox({ clock, dataDir: installed.cwd, serverUrl: PUBLIC_URL });
+  onTestFinished(() => sandbox.stop());
+  const settings = { PORT, PUBLIC_URL, DATABASE_URL: await scratchDatabase(), ...sandbox.settings };
+  expect((await tendnest(['migrate'], settings, installed)).all).toContain('up to date');
+  const added = await tendnest(OPERATOR_ARGS, settings, {
+    ...installed,
+    input: cast.CAST_PASSWORD,
+  });
+  expect(added).toMatchObject({ exitCode: 0 });
+  const server = await serve(settings, installed);
+
+  const page = await (await fetch(`${server.url}/console/verification`)).text();
+  expect((await fetch(server.url + /src="([^"]+)"/.exec(page)[1])).status).toBe(200);
+
+  const client = await cast.newClient(server);
+  const caregiver = await cast.newCaregiver(server, { video: await cast.sampleVideo() });
+  await cast.setUsualWeek(caregiver);
+  await cast.verifyCaregiver(await cast.signInOperator(server, 'olive@example.com'), caregiver);
+  const session = await cast.bookSession(server, client, caregiver, {
+    start: shifted(clock.now(), 10 * MINUTE_MS),
+  });
+  expect(session).toMatchObject({ amount: '60.00', paymentStatus: 'authorised' });
+  await cast.checkIn(caregiver, session);
+  await cast.checkOut(caregiver, session);
+  await expect
+    .poll(() => cast.readSession(client, session), { timeout: 20_000 })
+    .toMatchObject({ paymentStatus: 'captured' });
+  await cast.reviewSession(client, session, { stars: 4 });
+  const { items } = await (await client.fetch('/caregivers?verifiedOnly=true')).json();
+  expect(items).toMatchObject([{ id: caregiver.id, ratingAvg: 4, ratingCount: 1 }]);
+});
