@@ -35,7 +35,7 @@ test('a backup carries an embedded database and its files over to PostgreSQL', a
   await cast.completeSession(before, caregiver, past);
   await cast.reviewSession(client, past, { stars: 4, text: 'One line,\r\nand\u2028another.' });
   const held = await cast.bookSession(before, client, caregiver, { start: '2027-03-02T18:00' });
-  const profile = await client.call(caregiverRoutes.read, { params: caregiver });
+  const profile = await client.call(caregiverRoutes.profile, { params: caregiver });
   const photo = await download(client, profile.photoUrl);
   expect((await tendnest(['backup', first], embedded)).all).toContain('Stop it first');
   await before.stop();
@@ -57,7 +57,7 @@ test('a backup carries an embedded database and its files over to PostgreSQL', a
   const [sameClient, sameCaregiver] = await Promise.all(
     [client, caregiver].map(({ email }) => cast.signInMember(after, email))
   );
-  expect(await sameClient.call(caregiverRoutes.read, { params: caregiver })).toEqual(profile);
+  expect(await sameClient.call(caregiverRoutes.profile, { params: caregiver })).toEqual(profile);
   expect(await download(sameClient, profile.photoUrl)).toEqual(photo);
   await cast.completeSession(after, sameCaregiver, held);
   expect(await cast.readSession(sameClient, held)).toMatchObject({ paymentStatus: 'captured' });

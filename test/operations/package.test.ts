@@ -48,7 +48,7 @@ test.each([
   onTestFinished(() => sandbox.stop());
   const settings = { PORT, PUBLIC_URL, DATABASE_URL: await scratchDatabase(), ...sandbox.settings };
   expect((await tendnest(['migrate'], settings, installed)).all).toContain('up to date');
-  const added = await tendnest(OPERATOR_ARGS, settings, {
+  const added = await tendnest(['operator', 'add', 'olive@example.com'], settings, {
     ...installed,
     input: cast.CAST_PASSWORD,
   });
