@@ -4,7 +4,9 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 import getPort from 'get-port';
 import type { MovableClock } from '../clock';
-import type { Instruction } from './server-process';
+
+/** A time to set the clock to, or a request to finish the work that is due. */
+type Instruction = number | 'drain';
 
 const FLEET_SIZE = 2;
 
@@ -84,8 +86,9 @@ export class Fleet {
   private async launch(): Promise<void> {
     const port = await getPort();
     let time = this.clock.now().getTime();
-    const child = fork(new URL('server-process.ts', import.meta.url), [String(time)], {
+    const child = fork(new URL('server-process.js', import.meta.url), [String(time)], {
       env: { ...this.settings, PORT: String(port), PATH: process.env.PATH },
+      execArgv: [],
       stdio: ['ignore', this.logFile, this.logFile, 'ipc'],
     });
     this.children.add(child);

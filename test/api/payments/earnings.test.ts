@@ -186,6 +186,21 @@ describe('the payout page', () => {
   });
 });
 
+test('an operator can charge a debt again, or write it off', async () => {
+  const { client, caregiver, finish, concerns, statuses } = await parties(stack, 'captureFails');
+  await finish();
+  const [debt] = await concerns(operator);
+  await retry([debt]);
+  expect(statuses()).toEqual(['failed', 'failed', 'failed']);
+  await operator.call(moneyOperatorRoutes.writeOff, {
+    params: debt,
+    body: { reason: 'No answer' },
+  });
+  expect((await client.call(paymentRoutes.debt)).total).toBe('0.00');
+  expect(await concerns(operator)).toEqual([]);
+  expect(await noticesOf(caregiver, 'earnings_uncollected')).toHaveLength(1);
+});
+
 describe('refunds and chargebacks', () => {
   test('the receipt is mailed, and again with a refund whose reply was lost', async () => {
     const { client, finish, receipt, earnings, atProvider } = await parties(stack);
@@ -250,10 +265,19 @@ describe('refunds and chargebacks', () => {
     await stack.settle();
     expect(await earnings()).toMatchObject({ pending: '0.00', frozen: '0.00', available: '0.00' });
     const today = stack.clock.now().toISOString().slice(0, 10);
-    const { accounts } = await operator.call(moneyOperatorRoutes.ledgerTotals, {
-      query: { from: today, to: today },
+    const query = { from: today, to: today, limit: 2 };
+    const first = await operator.call(moneyOperatorRoutes.ledger, { query });
+    const second = await operator.call(moneyOperatorRoutes.ledger, {
+      query: { ...query, cursor: first.nextCursor },
     });
-    expect(accounts).toContainEqual({ account: 'losses', debits: '25.00', credits: '0.00' });
+    expect(
+      [...first.items, ...second.items].map(({ account, amount }) => [account, amount])
+    ).toEqual([
+      ['pending', '31.50'],
+      ['fees', '3.50'],
+      ['losses', '25.00'],
+      ['collected', '-60.00'],
+    ]);
   });
 
   test('a refund made at the provider is booked and shown to operators', async () => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { moneyField } from '../basics';
+import { moneyField, signedMoneyField } from '../basics';
 import {
   dayField,
   defineRoute,
@@ -8,6 +8,7 @@ import {
   instantField,
   pageOf,
   pageQuery,
+  textField,
 } from '../contract';
 
 export const moneyConcernNames = {
@@ -68,21 +69,31 @@ export const moneyOperatorRoutes = {
     access: ['operator'],
     params: idParams,
   }),
-  ledgerTotals: defineRoute({
+  writeOff: defineRoute({
+    method: 'POST',
+    path: '/operator/money/concerns/:id/write-off',
+    summary: 'Gives up on a debt, so that the client can book again',
+    access: ['operator'],
+    params: idParams,
+    body: z.object({ reason: textField(500, 'Say why the debt is written off') }),
+  }),
+  ledger: defineRoute({
     method: 'GET',
     path: '/operator/money/ledger',
-    summary: "Each account's debits and credits over a period",
+    summary: "A period's ledger lines, newest first",
     access: ['operator'],
-    query: ledgerPeriod,
-    response: z.object({
-      accounts: z.array(
-        z.object({
-          account: z.enum(Object.keys(ledgerAccountNames) as LedgerAccount[]),
-          debits: moneyField,
-          credits: moneyField,
-        })
-      ),
-    }),
+    query: ledgerPeriod.safeExtend(pageQuery.shape),
+    response: pageOf(
+      z.object({
+        at: instantField,
+        kind: z.string(),
+        account: z.enum(Object.keys(ledgerAccountNames) as LedgerAccount[]),
+        /** A debit is above zero and a credit below. */
+        amount: signedMoneyField,
+        memberName: z.string().nullable(),
+        bookingId: idField.nullable(),
+      })
+    ),
   }),
   ledgerExport: defineRoute({
     method: 'GET',

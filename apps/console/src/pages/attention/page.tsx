@@ -6,7 +6,7 @@ import {
   type MoneyConcernKind,
   type Tone,
 } from '@tendnest/shared';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Link } from 'react-router';
 import {
   Button,
@@ -16,6 +16,7 @@ import {
   Page,
   PagedTable,
   Pill,
+  ReasonDialog,
   Section,
   Tabs,
   useAction,
@@ -67,6 +68,29 @@ const REMEDIES: Record<MoneyConcernKind, { tone: Tone; action: string; advice: s
   },
 };
 
+function WriteOff({ id }: { id: string }): ReactElement {
+  const [isAsking, setIsAsking] = useState(false);
+  const writeOff = useAction(moneyOperatorRoutes.writeOff, 'Debt written off');
+  return (
+    <>
+      <Button look="danger" onClick={() => setIsAsking(true)}>
+        Write off
+      </Button>
+      {isAsking && (
+        <ReasonDialog
+          title="Write off this debt?"
+          hint="The client can book again. The caregiver is not paid for the session, and is told."
+          rule={moneyOperatorRoutes.writeOff.body.shape.reason}
+          submitLabel="Write off debt"
+          danger
+          onSubmit={(reason) => writeOff.mutateAsync({ params: { id }, body: { reason } })}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
 function ConcernPanel({ concern, onClose }: { concern: Concern; onClose(): void }): ReactElement {
   const money = useMoney();
   const retry = useAction(
@@ -79,13 +103,16 @@ function ConcernPanel({ concern, onClose }: { concern: Concern; onClose(): void 
       title={moneyConcernNames[concern.kind]}
       onClose={onClose}
       actions={
-        <Button
-          look="main"
-          busy={retry.isPending}
-          onClick={() => retry.mutate({ params: { id: concern.id } })}
-        >
-          {action}
-        </Button>
+        <>
+          <Button
+            look="main"
+            busy={retry.isPending}
+            onClick={() => retry.mutate({ params: { id: concern.id } })}
+          >
+            {action}
+          </Button>
+          {concern.kind === 'debt' && <WriteOff id={concern.id} />}
+        </>
       }
     >
       <p>{concern.detail}</p>

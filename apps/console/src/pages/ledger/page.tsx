@@ -1,25 +1,26 @@
 import {
   calendarDayOf,
   dateText,
+  dayAndTimeText,
   ledgerAccountNames,
   moneyOperatorRoutes,
   routeUrl,
 } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
+import { Link } from 'react-router';
 import {
   DownloadButton,
   Empty,
   Field,
   Form,
-  Loaded,
   Page,
-  Table,
+  PagedTable,
   useMoney,
-  useRead,
+  usePages,
   type ConsolePage,
 } from '@/kit';
 
-const { ledgerTotals, ledgerExport } = moneyOperatorRoutes;
+const { ledger, ledgerExport } = moneyOperatorRoutes;
 
 function thisMonth(): { from: string; to: string } {
   const today = calendarDayOf(new Date(), 'UTC');
@@ -29,7 +30,7 @@ function thisMonth(): { from: string; to: string } {
 function Ledger(): ReactElement {
   const money = useMoney();
   const [period, setPeriod] = useState(thisMonth);
-  const totals = useRead(ledgerTotals, { query: period });
+  const lines = usePages(ledger, { query: period });
   return (
     <Page
       title="Ledger"
@@ -37,7 +38,7 @@ function Ledger(): ReactElement {
     >
       <div className="card">
         <Form
-          schema={ledgerTotals.query}
+          schema={ledgerExport.query}
           defaults={period}
           submitLabel="Show period"
           onSubmit={async (chosen) => setPeriod(chosen)}
@@ -57,24 +58,30 @@ function Ledger(): ReactElement {
           Export CSV
         </DownloadButton>
       </div>
-      <div className="card flush">
-        <Loaded query={totals}>
-          {({ accounts }) =>
-            accounts.length === 0 ? (
-              <Empty title="No money moved">Choose another period.</Empty>
-            ) : (
-              <Table
-                rows={accounts}
-                columns={[
-                  { title: 'Account', cell: ({ account }) => ledgerAccountNames[account] },
-                  { title: 'Debits', numeric: true, cell: ({ debits }) => money(debits) },
-                  { title: 'Credits', numeric: true, cell: ({ credits }) => money(credits) },
-                ]}
-              />
-            )
-          }
-        </Loaded>
-      </div>
+      <PagedTable
+        list={lines}
+        columns={[
+          { title: 'When', cell: ({ at }) => dayAndTimeText(at) },
+          {
+            title: 'Entry',
+            cell: ({ kind, bookingId }) =>
+              bookingId ? <Link to={`/bookings?id=${bookingId}`}>{kind}</Link> : kind,
+          },
+          { title: 'Account', cell: ({ account }) => ledgerAccountNames[account] },
+          { title: 'Member', cell: ({ memberName }) => memberName },
+          {
+            title: 'Debit',
+            numeric: true,
+            cell: ({ amount }) => !amount.startsWith('-') && money(amount),
+          },
+          {
+            title: 'Credit',
+            numeric: true,
+            cell: ({ amount }) => amount.startsWith('-') && money(amount.slice(1)),
+          },
+        ]}
+        empty={<Empty title="No money moved">Choose another period.</Empty>}
+      />
     </Page>
   );
 }

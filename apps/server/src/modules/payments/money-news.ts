@@ -89,6 +89,14 @@ export class MoneyNews {
     }
   }
 
+  debtWrittenOff(tx: Tx, charge: Charge): Promise<void> {
+    return this.tellPayee(tx, charge.payeeId, {
+      kind: 'earnings_uncollected',
+      title: "A payment couldn't be collected",
+      body: `We weren't able to collect for ${sessionOf(charge)}. Please contact support about it.`,
+    });
+  }
+
   async payoutAccountChanged(tx: Tx, payeeId: string, last4: string): Promise<void> {
     const title = 'Your payout account was changed';
     const body = `Your earnings now go to the account ending ${last4}. If this wasn't you, change your password and contact support.`;

@@ -26,9 +26,14 @@ export class MoneyOperatorController {
     return this.desk.retry(caller.id, params.id);
   }
 
-  @Handles(moneyOperatorRoutes.ledgerTotals)
-  ledgerTotals(@Input() { query }: Call<Routes['ledgerTotals']>): Reply<Routes['ledgerTotals']> {
-    return this.ledger.totals(query);
+  @Handles(moneyOperatorRoutes.writeOff)
+  writeOff(@Input() { caller, params, body }: Call<Routes['writeOff']>): Promise<void> {
+    return this.desk.writeOff(caller.id, params.id, body.reason);
+  }
+
+  @Handles(moneyOperatorRoutes.ledger)
+  ledgerPage(@Input() { query }: Call<Routes['ledger']>): Reply<Routes['ledger']> {
+    return this.ledger.page(query);
   }
 
   @Handles(moneyOperatorRoutes.ledgerExport)

@@ -101,8 +101,11 @@ function planUndecided(file: ChargeFile, now: Date, retry: boolean): Step[] {
   const securing = securingHold(file);
   const replaced = securing ? standing.filter((hold) => hold !== securing) : [];
   if (replaced.length > 0) return replaced.map(release);
+  // Its capture falls due before its trust ends, and must not find it already released.
+  if (securing)
+    return [at(shifted(trustedUntil(securing), CAPTURE_WINDOW_MS), now, release(securing))];
   const expiries = standing.filter(isAnswered).map((hold) => releaseWhenStale(hold, now));
-  if (securing || order.state !== 'authorised') return expiries;
+  if (order.state !== 'authorised') return expiries;
   return [...expiries, ...planHoldAhead(file, now, retry)];
 }
 

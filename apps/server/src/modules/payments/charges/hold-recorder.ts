@@ -14,7 +14,7 @@ import { Attempts } from './attempts';
 import { changeHold, lockPayer, readFile, recordMoment, type OpenFile } from './charge-files';
 import { ChargeKeeper } from './charge-keeper';
 import { triesAhead } from './charge-plan';
-import { isUnsettled, nextAudit, stateAfter } from './hold-states';
+import { isOpen, isUnsettled, nextAudit, stateAfter } from './hold-states';
 import type { Hold } from './hold.entity';
 
 const CHARGEBACK_MOMENTS = {
@@ -80,8 +80,11 @@ export class HoldRecorder {
     }
     const outdated =
       hold.prompts !== asked.prompts || (hold.wanted !== asked.wanted && isUnsettled(hold));
+    // The next look-up voids a hold that we have written off and the provider has not.
+    const lingers =
+      !unanswered && !isOpen(hold) && !['captured', 'failed', 'ended'].includes(answer.state);
     const nextCheck =
-      unanswered || isUnsettled(hold)
+      unanswered || lingers || isUnsettled(hold)
         ? nextLookUp(hold.changedAt, tx.now)
         : nextAudit(hold, tx.now);
     await changeHold(tx, hold, { ...hold, checkAt: outdated ? tx.now : nextCheck });

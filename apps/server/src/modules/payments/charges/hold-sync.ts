@@ -3,6 +3,7 @@ import { shifted } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { Clock, Database, Deadlines } from '#platform';
 import {
+  absentPayment,
   OutcomeUnknown,
   PaymentProvider,
   type ProviderPayment,
@@ -17,19 +18,6 @@ interface Errand extends Hold {
   customerId: string;
   reference: string;
   methodId: string | null;
-}
-
-function ended(providerStatus: string, reason: string | null = null): ProviderPayment {
-  return {
-    state: 'ended',
-    providerStatus,
-    reason,
-    capturedAmount: 0,
-    refundedElsewhere: 0,
-    chargebacks: [],
-    challengeUrl: null,
-    methodId: null,
-  };
 }
 
 /** Does at the provider what a hold's row asks for. Any number of servers may run it at once. */
@@ -87,11 +75,11 @@ export class HoldSync implements OnModuleInit {
     if (hold.state === 'unsent' || hold.state === 'sent') {
       if (hold.wanted === 'release') return this.provider.forestallHold(hold);
       if (hold.methodId) return this.provider.placeHold(hold, hold.methodId);
-      return ended('not sent', 'There is no saved card to charge.');
+      return absentPayment('not sent', 'There is no saved card to charge.');
     }
     // A provider that has forgotten a payment it once confirmed is probably the wrong provider.
     if (isOpen(hold)) throw new OutcomeUnknown('The provider no longer knows this payment.');
-    return ended('not found');
+    return absentPayment('not found');
   }
 
   private async finish(hold: Errand, payment: ProviderPayment): Promise<ProviderPayment> {

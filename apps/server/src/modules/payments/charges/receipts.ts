@@ -10,32 +10,43 @@ import {
 } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
-import { Cursor, Database, Refusal, type Reply } from '#platform';
+import { Clock, Cursor, Database, Refusal, type Reply } from '#platform';
 import { creditBalance } from '../ledger/balances';
 import { readFile } from './charge-files';
 import { secureBy, triesAhead } from './charge-plan';
 import { outcome, outcomeOfTry, stateOf } from './charge-standing';
 import type { Charge } from './charge.entity';
-import { keptAmount, readMoments, receiptNumber } from './statements';
+import {
+  keptAmount,
+  MOMENTS,
+  receiptNumber,
+  timelineOf,
+  type ChargeWithMoments,
+} from './statements';
 
 type Routes = typeof paymentRoutes;
 type NamedCharge = Charge & { caregiverName: string | null };
 
 const historyCursor = new Cursor(z.tuple([instantField, idField]));
 
+const SUMMARY = sql`
+  id, reference, care_type, time_zone, starts_at, ends_at, status,
+  amount, due_amount, captured_amount, refunded_amount, owed_amount,
+  (SELECT display_name FROM users WHERE id = payee_id) AS caregiver_name`;
+
 /** A payer's view of their charges. */
 @Injectable()
 export class Receipts {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock
+  ) {}
 
   async history(payerId: string, { cursor, limit }: PageQuery): Reply<Routes['history']> {
     const after = historyCursor.read(cursor);
     const rows = await this.database.rows<NamedCharge>(
       sql`
-        SELECT id, reference, care_type, time_zone, starts_at, ends_at, status, amount,
-          due_amount, captured_amount, refunded_amount, owed_amount,
-          (SELECT display_name FROM users WHERE id = payee_id) AS caregiver_name
-        FROM charges WHERE payer_id = ${payerId} AND activity_at IS NOT NULL
+        SELECT ${SUMMARY} FROM charges WHERE payer_id = ${payerId} AND activity_at IS NOT NULL
           ${after ? sql`AND (starts_at, id) < (${after[0]}, ${after[1]})` : empty}
         ORDER BY starts_at DESC, id DESC LIMIT ${limit + 1}`,
       { prepared: true }
@@ -61,14 +72,19 @@ export class Receipts {
   }
 
   async read(payerId: string, reference: string): Reply<Routes['receipt']> {
-    const charge = await this.database.row<NamedCharge & { confirmed: boolean }>(sql`
-      SELECT charges.*, (SELECT display_name FROM users WHERE id = payee_id) AS caregiver_name,
-        (SELECT state = 'authorised' FROM payment_orders WHERE id = order_id) AS confirmed
-      FROM charges WHERE reference = ${reference} AND payer_id = ${payerId}`);
+    const charge = await this.database.row<
+      NamedCharge & ChargeWithMoments & { confirmed: boolean }
+    >(
+      sql`
+        SELECT ${SUMMARY}, secured, disputed, chargeback_open, ${MOMENTS},
+          (SELECT state = 'authorised' FROM payment_orders WHERE id = order_id) AS confirmed
+        FROM charges WHERE reference = ${reference} AND payer_id = ${payerId}`,
+      { prepared: true }
+    );
     if (!charge) throw Refusal.notFound('payment');
     const needsPayer = charge.confirmed && charge.status === 'failed';
-    const holdIsToCome =
-      charge.confirmed && charge.dueAmount === null && !charge.secured && !needsPayer;
+    const holdAt = shifted(charge.startsAt, -HOLD_AHEAD_MS);
+    const awaitsHold = charge.confirmed && charge.dueAmount === null && !charge.secured;
     return {
       ...charge,
       ...stateOf(charge),
@@ -76,10 +92,10 @@ export class Receipts {
       start: charge.startsAt,
       end: charge.endsAt,
       total: keptAmount(charge),
-      booked: charge.confirmed && charge.payeeId !== null,
+      booked: charge.confirmed && charge.caregiverName !== null,
       number: receiptNumber(charge),
-      holdAt: holdIsToCome ? shifted(charge.startsAt, -HOLD_AHEAD_MS) : null,
-      timeline: await readMoments(this.database, [charge.id]),
+      holdAt: awaitsHold && holdAt > this.clock.now() ? holdAt : null,
+      timeline: timelineOf(charge),
     };
   }
 

@@ -2,9 +2,10 @@ import { splitFee, type ChargeStatement } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import type { Queryable } from '#platform';
 import { stateOf } from './charge-standing';
-import { Charge } from './charge.entity';
+import type { Charge } from './charge.entity';
 
 type Moment = ChargeStatement['timeline'][number];
+export type ChargeWithMoments = Charge & { moments: (Omit<Moment, 'at'> & { at: string })[] };
 
 /** What the charge has come to, or is expected to. */
 export function keptAmount(
@@ -15,28 +16,27 @@ export function keptAmount(
     : (charge.dueAmount ?? charge.amount);
 }
 
-export function readMoments(
-  db: Queryable,
-  chargeIds: string[]
-): Promise<(Moment & { chargeId: string })[]> {
-  return db.rows(sql`
-    SELECT moment.id, charge_id, kind, at, amount,
-      nullif(concat_ws('. ', cards.label, reason), '') AS note
-    FROM charge_moments moment LEFT JOIN cards ON cards.id = moment.card_id
-    WHERE charge_id = ANY(${chargeIds}) ORDER BY at, moment.id`);
+/** SQL for the moments of each row of `charges`, oldest first. */
+export const MOMENTS = sql`(
+  SELECT coalesce(json_agg(json_build_object(
+    'id', moment.id, 'kind', kind, 'at', at, 'amount', moment.amount,
+    'note', nullif(concat_ws('. ', cards.label, moment.reason), '')) ORDER BY at, moment.id), '[]')
+  FROM charge_moments moment LEFT JOIN cards ON cards.id = moment.card_id
+  WHERE charge_id = charges.id) AS moments`;
+
+export function timelineOf({ moments }: ChargeWithMoments): Moment[] {
+  return moments.map((moment) => ({ ...moment, at: new Date(moment.at) }));
 }
 
 export async function readStatements(db: Queryable, orderId: string): Promise<ChargeStatement[]> {
-  const charges = await db.manager.find(Charge, { where: { orderId }, order: { startsAt: 'ASC' } });
-  const timelines = new Map(charges.map(({ id }): [string, Moment[]] => [id, []]));
-  for (const moment of await readMoments(db, [...timelines.keys()])) {
-    timelines.get(moment.chargeId)?.push(moment);
-  }
+  const charges = await db.rows<ChargeWithMoments>(
+    sql`SELECT *, ${MOMENTS} FROM charges WHERE order_id = ${orderId} ORDER BY starts_at`
+  );
   return charges.map((charge) => ({
     ...stateOf(charge),
     ...splitFee(keptAmount(charge)),
     reference: charge.reference,
-    timeline: timelines.get(charge.id) ?? [],
+    timeline: timelineOf(charge),
   }));
 }
 

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
+  centsToDecimal,
   idField,
   instantField,
   type MoneyConcernKind,
@@ -15,6 +16,7 @@ import { openFile } from '../charges/charge-files';
 import { ChargeKeeper } from '../charges/charge-keeper';
 import { Hold } from '../charges/hold.entity';
 import { Refund } from '../charges/refund.entity';
+import { MoneyNews } from '../money-news';
 import { Payout } from '../payouts/payout.entity';
 import { Payouts } from '../payouts/payouts';
 import { MoneyConcerns } from './money-concerns';
@@ -47,7 +49,8 @@ export class ConcernDesk {
     private readonly auditLog: AuditLog,
     private readonly concerns: MoneyConcerns,
     private readonly keeper: ChargeKeeper,
-    private readonly payouts: Payouts
+    private readonly payouts: Payouts,
+    private readonly news: MoneyNews
   ) {}
 
   async list({
@@ -80,6 +83,24 @@ export class ConcernDesk {
         subjectId: concern.subjectId,
       });
       tx.afterCommit(() => this.deadlines.wake());
+    });
+  }
+
+  writeOff(operatorId: string, id: string, reason: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const debt = await tx.row<Concern>(
+        sql`SELECT * FROM money_concerns WHERE id = ${id} AND kind = 'debt'`
+      );
+      const file = debt && (await openFile(tx, { id: debt.chargeId }));
+      if (!file?.charge.owedAmount) throw Refusal.notFound('debt');
+      await this.auditLog.record(tx, operatorId, {
+        action: 'money.write_off',
+        summary: `Wrote off a debt of ${centsToDecimal(file.charge.owedAmount)}: ${reason}`,
+        subjectId: file.charge.reference,
+      });
+      file.charge.dueAmount = file.charge.capturedAmount;
+      await this.news.debtWrittenOff(tx, file.charge);
+      await this.keeper.review(tx, file);
     });
   }
 

@@ -3,14 +3,17 @@ import { Injectable } from '@nestjs/common';
 import {
   centsToDecimal,
   DAY_MS,
-  ledgerAccountNames,
+  idField,
+  instantField,
   shifted,
-  type Interval,
   type moneyOperatorRoutes,
+  type PageQuery,
+  type RouteOutput,
 } from '@tendnest/shared';
 import { stringify } from 'csv-stringify';
-import sql, { empty } from 'sql-template-tag';
-import { Database, Log, Settings, type Reply } from '#platform';
+import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
+import { z } from 'zod';
+import { Cursor, Database, Log, Settings } from '#platform';
 
 const LINES_PER_QUERY = 2000;
 
@@ -34,15 +37,29 @@ interface Period {
   to: string;
 }
 
-interface LedgerLine {
-  at: Date;
-  entryId: string;
-  line: number;
-  amount: number;
-}
+type LedgerPage = RouteOutput<typeof moneyOperatorRoutes.ledger>;
+type LedgerLine = LedgerPage['items'][number] & { entryId: string; line: number };
+type LineKey = [at: Date, entryId: string, line: number];
 
-function spanOf({ from, to }: Period): Interval {
-  return { start: new Date(from), end: shifted(new Date(to), DAY_MS) };
+const lineCursor = new Cursor(z.tuple([instantField, idField, z.int().min(0).max(1000)]));
+const keyOf = ({ at, entryId, line }: LedgerLine): LineKey => [at, entryId, line];
+
+function linesOf({ from, to }: Period, order: 'ASC' | 'DESC', limit: number, after?: LineKey): Sql {
+  const sorted = raw(`ORDER BY at ${order}, entry_id ${order}, line ${order}`);
+  const beyond = raw(order === 'ASC' ? '>' : '<');
+  // The time is named apart as well, or the index scan would start at the period's edge.
+  const rest = after
+    ? sql`AND at ${beyond}= ${after[0]} AND (at, entry_id, line) ${beyond} (${join(after)})`
+    : empty;
+  return sql`
+    SELECT lines.*, users.display_name AS member_name,
+      charges.order_id AS booking_id, charges.reference AS session_id
+    FROM (
+      SELECT * FROM ledger_lines
+      WHERE at >= ${new Date(from)} AND at < ${shifted(new Date(to), DAY_MS)} ${rest}
+      ${sorted} LIMIT ${limit}
+    ) lines
+    LEFT JOIN users ON users.id = member_id LEFT JOIN charges ON charges.id = charge_id ${sorted}`;
 }
 
 @Injectable()
@@ -53,37 +70,25 @@ export class LedgerReports {
     private readonly log: Log
   ) {}
 
-  async totals(period: Period): Reply<typeof moneyOperatorRoutes.ledgerTotals> {
-    const { start, end } = spanOf(period);
-    return {
-      accounts: await this.database.rows(sql`
-        SELECT account, sum(greatest(amount, 0)) AS debits, sum(greatest(-amount, 0)) AS credits
-        FROM ledger_lines WHERE at >= ${start} AND at < ${end} GROUP BY account
-        ORDER BY array_position(${Object.keys(ledgerAccountNames)}::text[], account)`),
-    };
+  async page(query: Period & PageQuery): Promise<LedgerPage> {
+    const lines = linesOf(query, 'DESC', query.limit + 1, lineCursor.read(query.cursor));
+    return lineCursor.page(await this.database.rows<LedgerLine>(lines), query.limit, keyOf);
   }
 
   csv(period: Period): Readable {
     // The byte-order mark makes Excel read accented names correctly.
     const csv = stringify({ header: true, columns: COLUMNS, bom: true, escape_formulas: true });
-    return pipeline(this.rows(spanOf(period)), csv, (error) => {
+    return pipeline(this.rows(period), csv, (error) => {
       if (error) this.log.warn('ledger export broke off', { cause: error.message });
     });
   }
 
-  private async *rows({ start, end }: Interval): AsyncGenerator<object> {
+  private async *rows(period: Period): AsyncGenerator<object> {
     let last: LedgerLine | undefined;
     do {
-      const lines: LedgerLine[] = await this.database.rows(sql`
-        SELECT lines.*, users.display_name AS member_name,
-          charges.order_id AS booking_id, charges.reference AS session_id
-        FROM (
-          SELECT * FROM ledger_lines WHERE at >= ${last?.at ?? start} AND at < ${end}
-            ${last ? sql`AND (at, entry_id, line) > (${last.at}, ${last.entryId}, ${last.line})` : empty}
-          ORDER BY at, entry_id, line LIMIT ${LINES_PER_QUERY}
-        ) lines
-        LEFT JOIN users ON users.id = member_id LEFT JOIN charges ON charges.id = charge_id
-        ORDER BY at, entry_id, line`);
+      const lines: LedgerLine[] = await this.database.rows(
+        linesOf(period, 'ASC', LINES_PER_QUERY, last && keyOf(last))
+      );
       yield* lines.map((line) => ({
         ...line,
         time: line.at.toISOString().slice(0, 19).replace('T', ' '),

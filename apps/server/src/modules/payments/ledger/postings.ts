@@ -54,11 +54,11 @@ function positionOf(charge: Charge): Line[] {
 }
 
 function entryKind(before: Charge, after: Charge): string {
-  if (after.capturedAmount !== before.capturedAmount) return 'capture';
+  if (after.capturedAmount !== before.capturedAmount) return 'Capture';
   if (after.refundedAmount + after.lostAmount !== before.refundedAmount + before.lostAmount)
-    return 'refund';
-  if (after.owedAmount !== before.owedAmount) return 'debt';
-  return `earnings ${earningsAccount(after)}`;
+    return 'Refund';
+  if (after.owedAmount !== before.owedAmount) return 'Debt';
+  return `Earnings ${earningsAccount(after)}`;
 }
 
 export function postChargeChange(tx: Tx, before: Charge, after: Charge): Promise<void> {

@@ -82,7 +82,7 @@ export class Payouts implements OnModuleInit {
       createdAt: tx.now,
       checkAt: tx.now,
     });
-    await post(tx, { kind: 'payout started', payoutId: id }, [
+    await post(tx, { kind: 'Payout started', payoutId: id }, [
       ['available', payeeId, amount],
       ['sending', payeeId, -amount],
     ]);
@@ -121,7 +121,7 @@ export class Payouts implements OnModuleInit {
     }
     if (!becomes) return;
     await this.concerns.clearIfStuck(tx, id, createdAt);
-    await post(tx, { kind: becomes === 'done' ? 'payout sent' : 'payout failed', payoutId: id }, [
+    await post(tx, { kind: becomes === 'done' ? 'Payout sent' : 'Payout failed', payoutId: id }, [
       [payout.state === 'done' ? 'paid_out' : 'sending', payeeId, amount],
       [becomes === 'done' ? 'paid_out' : 'available', payeeId, -amount],
     ]);

@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
 import { SECOND_MS } from '@tendnest/shared';
 import type { z } from 'zod';
-import { Settings } from '#platform';
+import { Log, Settings } from '#platform';
 import { errorReply } from './hyperswitch-replies';
 import { OutcomeUnknown } from './payment-provider';
 
@@ -23,7 +23,10 @@ type Request = `${'GET' | 'POST' | 'DELETE'} /${string}`;
 
 @Injectable()
 export class HyperswitchClient {
-  constructor(private readonly settings: Settings) {}
+  constructor(
+    private readonly settings: Settings,
+    private readonly log: Log
+  ) {}
 
   async send<Reply>(
     request: Request,
@@ -44,9 +47,10 @@ export class HyperswitchClient {
       await pause(pauses[0]);
       return this.send(request, shape, body, pauses.slice(1));
     }
-    if (!locked && REFUSING_STATUSES.includes(status))
-      return new Rejection(error.code, error.message);
-    throw unexpected(error);
+    if (locked || !REFUSING_STATUSES.includes(status)) throw unexpected(error);
+    // Only the code: the message can repeat bank details.
+    if (body) this.log.warn('payment provider refused', { request, code: error.code });
+    return new Rejection(error.code, error.message);
   }
 
   /** Answers with nothing only when Hyperswitch says that it has no such id. */

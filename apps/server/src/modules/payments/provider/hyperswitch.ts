@@ -11,13 +11,14 @@ import {
   paymentReply,
   transferReply,
 } from './hyperswitch-replies';
-import type {
-  BankAccount,
-  HoldRequest,
-  PaymentProvider,
-  ProviderCard,
-  ProviderPayment,
-  ProviderTransfer,
+import {
+  absentPayment,
+  type BankAccount,
+  type HoldRequest,
+  type PaymentProvider,
+  type ProviderCard,
+  type ProviderPayment,
+  type ProviderTransfer,
 } from './payment-provider';
 import { toProviderId } from './provider-id';
 
@@ -40,7 +41,7 @@ function bankFields(account: BankAccount): object {
 }
 
 function refusedPayment({ code }: Rejection): ProviderPayment {
-  return paymentReply.parse({ status: 'failed', error_code: code });
+  return absentPayment(code, "Our payment provider couldn't use this card.");
 }
 
 function refusedTransfer({ message }: Rejection): ProviderTransfer {

@@ -29,6 +29,23 @@ export interface ProviderPayment {
   methodId: string | null;
 }
 
+/** Stands for a payment that the provider does not have. */
+export function absentPayment(
+  providerStatus: string,
+  reason: string | null = null
+): ProviderPayment {
+  return {
+    state: 'ended',
+    providerStatus,
+    reason,
+    capturedAmount: 0,
+    refundedElsewhere: 0,
+    chargebacks: [],
+    challengeUrl: null,
+    methodId: null,
+  };
+}
+
 export interface ProviderTransfer {
   state: 'waiting' | 'done' | 'failed';
   /** The provider's own status or error, for operators. */
