@@ -38,6 +38,7 @@ import {
   shifted,
 } from '@tendnest/shared';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { about } from '../../support/bookings';
 import { stackForFile } from '../../support/stack';
 
 const stack = await stackForFile();
@@ -50,7 +51,6 @@ beforeEach(async () => {
   await setUsualWeek(caregiver);
 });
 
-const about = ({ id }) => ({ params: { id } });
 const tomorrow = () => shifted(stack.clock.now(), DAY_MS);
 const read = (filed) => operator.call(reportRoutes.read, about(filed));
 const decide = (route, subject) =>

@@ -26,9 +26,9 @@ import {
   reviewRoutes,
   searchRoutes,
   sessionRoutes,
-  shifted,
 } from '@tendnest/shared';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { about, EVERY_DAY, hoursAhead, minutesAfter, noticesOf } from '../../support/bookings';
 import { stackForFile } from '../../support/stack';
 
 const stack = await stackForFile();
@@ -47,11 +47,10 @@ beforeEach(async () => {
   caregiver = await freeCaregiver();
 });
 
-const about = ({ id }) => ({ params: { id } });
 const attend = (details) => attendedSession(stack, client, caregiver, details);
-const book = (hoursAhead, details) =>
+const book = (hours, details) =>
   bookSession(stack, client, caregiver, {
-    start: shifted(stack.clock.now(), hoursAhead * HOUR_MS),
+    start: hoursAhead(stack, hours),
     ...details,
   });
 const reputation = () => caregiver.call(reviewRoutes.reputation, about(caregiver));
@@ -59,11 +58,6 @@ const edit = (session, body) => client.call(reviewRoutes.edit, { ...about(sessio
 const prompted = async () => (await client.call(reviewRoutes.prompt)).session?.id;
 const search = async (query) =>
   (await client.call(searchRoutes.caregivers, { query: { limit: 100, ...query } })).items;
-
-async function notices(member, kind) {
-  const { items } = await member.call(notificationRoutes.list, { query: { limit: 100 } });
-  return items.filter((item) => item.kind === kind);
-}
 
 describe('writing', () => {
   test("only the session's client can review, and only once it is completed", async () => {
@@ -81,7 +75,7 @@ describe('writing', () => {
     await expect(
       stranger.call(reviewRoutes.edit, { ...about(session), body: { stars: 1 } })
     ).rejects.toMatchObject({ status: 404 });
-    expect(await notices(caregiver, 'review_received')).toMatchObject([
+    expect(await noticesOf(caregiver, 'review_received')).toMatchObject([
       { body: 'Dana W. gave you 4 stars.' },
     ]);
   });
@@ -161,7 +155,7 @@ describe('writing', () => {
     });
     await expect(edit(session, { stars: 1 })).rejects.toThrow('has replied');
     expect((await reputation()).latest).toMatchObject([{ reply: 'Thank you!', canReply: false }]);
-    expect(await notices(client, 'review_replied')).toHaveLength(1);
+    expect(await noticesOf(client, 'review_replied')).toHaveLength(1);
   });
 
   test('a block neither prevents nor hides a review', async () => {
@@ -188,7 +182,7 @@ describe('prompts', () => {
   });
 
   test('a daily booking prompts weekly, though every session can be reviewed', async () => {
-    const { bookingId } = await book(1, { recurrence: { weekdays: [0, 1, 2, 3, 4, 5, 6] } });
+    const { bookingId } = await book(1, { recurrence: { weekdays: EVERY_DAY } });
     const { items } = await client.call(sessionRoutes.list, {
       query: { view: 'upcoming', bookingId, limit: 9 },
     });
@@ -196,7 +190,7 @@ describe('prompts', () => {
       await completeSession(stack, caregiver, await readSession(client, session));
     await cancelSession(client, items[8], 'rest');
 
-    const asked = (await notices(client, 'review_requested')).map(({ subject }) => subject.id);
+    const asked = (await noticesOf(client, 'review_requested')).map(({ subject }) => subject.id);
     expect(asked).toEqual([items[7].id, items[0].id]);
     await reviewSession(client, items[3]);
     await reviewSession(client, items[7]);
@@ -294,7 +288,7 @@ describe('reading', () => {
 describe('the attendance record', () => {
   test('the on-time rate shows from five sessions up', async () => {
     const late = await book(1);
-    await stack.travelTo(shifted(new Date(late.start), 20 * MINUTE_MS));
+    await stack.travelTo(minutesAfter(late.start, 20));
     await completeSession(stack, caregiver, late);
     for (let more = 0; more < 3; more += 1) await attend();
     expect((await reputation()).record).toMatchObject({ sessions: 4, onTimePercent: null });

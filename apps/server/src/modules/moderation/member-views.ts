@@ -6,9 +6,9 @@ import {
   type Page,
   type PageQuery,
 } from '@tendnest/shared';
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
-import sql, { empty, join, type Sql } from 'sql-template-tag';
-import { Cursor, Database, Refusal, Settings } from '#platform';
+import sql, { empty } from 'sql-template-tag';
+import { People } from '#modules/accounts';
+import { Cursor, Database, Refusal } from '#platform';
 
 const byId = new Cursor(idField);
 
@@ -23,14 +23,14 @@ const entryColumns = sql`u.id, u.display_name, u.photo_url, u.role, u.created_at
 export class MemberViews {
   constructor(
     private readonly database: Database,
-    private readonly settings: Settings
+    private readonly people: People
   ) {}
 
   async find({ q, cursor, limit }: PageQuery & { q: string }): Promise<Page<MemberEntry>> {
     const before = byId.read(cursor);
     const rows = await this.database.rows<MemberEntry>(sql`
       SELECT ${entryColumns} FROM users u
-      WHERE u.deleted_at IS NULL ${q ? sql`AND ${this.matching(q)}` : empty}
+      WHERE u.deleted_at IS NULL ${q ? sql`AND ${this.people.matching(q)}` : empty}
         ${before ? sql`AND u.id < ${before}` : empty}
       ORDER BY u.id DESC LIMIT ${limit + 1}`);
     return byId.page(rows, limit, ({ id }) => id);
@@ -53,16 +53,5 @@ export class MemberViews {
     );
     if (!member) throw Refusal.notFound('member');
     return member;
-  }
-
-  private matching(typed: string): Sql {
-    if (typed.includes('@')) return sql`u.email = ${typed.toLowerCase()}`;
-    const phone = parsePhoneNumberFromString(typed, this.settings.values.PHONE_COUNTRY);
-    if (phone?.isPossible()) return sql`u.phone = ${phone.number}`;
-    const patterns = typed.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-    return join(
-      patterns.map((pattern) => sql`u.display_name ILIKE ${pattern}`),
-      ' AND '
-    );
   }
 }

@@ -95,9 +95,13 @@ export class Reviews {
     id: string,
     change: Partial<Pick<Review, 'removed' | 'replyRemoved'>>
   ): Promise<void> {
-    const { caregiverId } = await this.lock(tx, { id });
+    const review = await this.lock(tx, { id });
     await tx.manager.update(Review, id, change);
-    await this.tallies.recount(tx, caregiverId);
+    const { removed = review.removed } = change;
+    if (removed === review.removed) return;
+    await this.tallies.recount(tx, review.caregiverId);
+    const title = `A review of you was ${removed ? 'removed' : 'restored'}`;
+    await this.tellCaregiver(tx, review, 'review_moderated', title);
   }
 
   private async lock(tx: Tx, where: FindOptionsWhere<Review>): Promise<Review> {

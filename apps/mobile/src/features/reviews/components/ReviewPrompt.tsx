@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Button, Card, IconButton, toast } from '@/components';
+import { Button, Card, toast } from '@/components';
 import { useStack } from '@/navigation';
 import {
   useDismissReviewPrompt,
@@ -8,6 +8,7 @@ import {
   type SessionToReview,
 } from '@/services/api/endpoints/reviews';
 import { useReviewDrafts } from '../store';
+import { CornerButton } from './CornerButton';
 import { OwnReviewCard } from './OwnReviewCard';
 import { SessionHeading } from './SessionHeading';
 import { StarPicker } from './StarPicker';
@@ -43,9 +44,7 @@ function LatestPrompt(): ReactElement | null {
   return (
     <Invitation
       session={session}
-      trailing={
-        <IconButton icon="close" label="Skip this review" colour="caption" onPress={dismiss} />
-      }
+      trailing={<CornerButton icon="close" label="Skip this review" onPress={dismiss} />}
     />
   );
 }

@@ -1,10 +1,10 @@
 import { reviewHighlightNames, type PublicReview } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Column, IconButton, Pill, Row, Text } from '@/components';
+import { Column, Pill, Row, Text } from '@/components';
 import { useStack } from '@/navigation';
 import { useMe } from '@/services';
 import { corners, themed } from '@/theme';
+import { CornerButton } from './CornerButton';
 
 export function ReportFlag({
   kind,
@@ -15,14 +15,11 @@ export function ReportFlag({
 }): ReactElement {
   const navigation = useStack();
   return (
-    <View style={useStyles().flag}>
-      <IconButton
-        icon="flag-outline"
-        colour="caption"
-        label={`Report this ${kind}`}
-        onPress={() => navigation.navigate('Report', { kind, subjectId })}
-      />
-    </View>
+    <CornerButton
+      icon="flag-outline"
+      label={`Report this ${kind}`}
+      onPress={() => navigation.navigate('Report', { kind, subjectId })}
+    />
   );
 }
 
@@ -59,7 +56,5 @@ export function ReviewWords({ review: { id, text, highlights, reply } }: Props):
 }
 
 const useStyles = themed((colours) => ({
-  // The button keeps its full target without making its row taller.
-  flag: { margin: -11, marginLeft: 0, alignSelf: 'flex-start' },
   reply: { padding: 12, borderRadius: corners.control, backgroundColor: colours.neutralTint },
 }));

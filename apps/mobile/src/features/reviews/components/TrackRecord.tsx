@@ -2,29 +2,25 @@ import { countText, numberText, SESSIONS_FOR_RATES, type AttendanceRecord } from
 import type { ReactElement } from 'react';
 import { ItemRow, RowGroup, Section } from '@/components';
 
-function incidentsText({ noShows, lateCancellations }: AttendanceRecord): string {
-  const counts = [
-    noShows > 0 && countText(noShows, 'no-show'),
-    lateCancellations > 0 && countText(lateCancellations, 'late cancellation'),
-  ];
-  return counts.filter(Boolean).join(', ');
+function familiesText({ families, returningFamilies }: AttendanceRecord): string | null {
+  if (families === 0) return null;
+  const served = `With ${countText(families, 'family', 'families')}`;
+  return returningFamilies > 0
+    ? `${served} · ${numberText(returningFamilies)} booked again`
+    : served;
 }
 
 export function TrackRecord({ record }: { record: AttendanceRecord }): ReactElement | null {
-  const { sessions, families, returningFamilies, onTimePercent } = record;
-  const incidents = incidentsText(record);
-  if (sessions === 0 && !incidents) return null;
+  const { sessions, onTimePercent, noShows, lateCancellations } = record;
+  const hasIncidents = noShows + lateCancellations > 0;
+  if (sessions === 0 && !hasIncidents) return null;
   return (
     <Section title="Track record" hint="Counted from bookings and check-ins, never typed in.">
       <RowGroup>
         <ItemRow
           icon="checkmark-done-outline"
           title={`${countText(sessions, 'session')} completed`}
-          subtitle={
-            families > 0
-              ? `With ${countText(families, 'family', 'families')}${returningFamilies > 0 ? ` · ${numberText(returningFamilies)} booked again` : ''}`
-              : null
-          }
+          subtitle={familiesText(record)}
         />
         {onTimePercent === null ? (
           <ItemRow
@@ -42,9 +38,9 @@ export function TrackRecord({ record }: { record: AttendanceRecord }): ReactElem
           />
         )}
         <ItemRow
-          icon={incidents ? 'alert-circle-outline' : 'calendar-outline'}
-          tone={incidents ? 'warning' : 'success'}
-          title={incidents || 'No missed sessions or late cancellations'}
+          icon={hasIncidents ? 'alert-circle-outline' : 'calendar-outline'}
+          tone={hasIncidents ? 'warning' : 'success'}
+          title={`${countText(noShows, 'no-show')}, ${countText(lateCancellations, 'late cancellation')}`}
           subtitle="In the last 12 months"
         />
       </RowGroup>

@@ -1,0 +1,39 @@
+import { newClient } from '@tendnest/dev/cast';
+import { startPreview } from '@tendnest/dev/preview';
+import { expect, onTestFinished, test } from 'vitest';
+import { browserForFile } from '../support/browser';
+import { stackForFile } from '../support/stack';
+
+const stack = await stackForFile();
+const browser = await browserForFile(stack);
+
+test("the panel switches login, and moves the app's clock and position", async () => {
+  const { email, password } = await newClient(stack);
+  const harbour = { lat: 43.656, lng: -70.248 };
+  const preview = await startPreview({
+    stack,
+    logins: [{ label: 'A parent', email, password }],
+    places: [{ label: 'The harbour', ...harbour }],
+  });
+  onTestFinished(preview.stop);
+  const panel = await browser.openPhone();
+  await panel.page.goto(preview.url);
+  const app = panel.page.frameLocator('iframe');
+
+  await app.getByText('Sign in').waitFor();
+  await panel.field('Test login').selectOption('A parent');
+  await app.getByText('Post your first job').waitFor();
+  await panel.tap('+1 day');
+  await panel.see('Tuesday, March 2, 2027');
+  await panel.field('Place').selectOption('The harbour');
+  const [day, position] = await app
+    .locator('body')
+    .evaluate(() => [new Date().getDate(), globalThis.phone.device.getState().position]);
+  expect({ day, position }).toEqual({ day: 2, position: harbour });
+});
+
+test('an error that a page logs is not passed over', async () => {
+  const phone = await browser.openPhone();
+  await phone.page.evaluate(() => console.error('Something broke'));
+  await expect(browser.closeWindows()).rejects.toThrow('Something broke');
+});
