@@ -19,6 +19,13 @@ type Source = 'camera' | 'library';
 const LONGEST_SIDE_PX = 2400;
 const NOT_OPENED = "That file didn't open. Try another.";
 
+// At full quality, a recording of the full length is over the size limit. Android's only lower
+// quality is the one meant for MMS, so there the recording is shorter instead.
+export const RECORDING =
+  Platform.OS === 'ios'
+    ? ({ videoQuality: 'medium', durationLimit: VIDEO_LIMIT_SECONDS } as const)
+    : ({ videoQuality: 'high', durationLimit: 40 } as const);
+
 async function explainRefusal(source: Source): Promise<void> {
   const thing = source === 'camera' ? 'camera' : 'photos';
   const wantsSettings = await confirm({
@@ -61,9 +68,7 @@ export function pickVideo(source: Source): Promise<PickedFile[]> {
   return pickFrom(source, {
     mediaType: 'video',
     cameraType: 'front',
-    durationLimit: VIDEO_LIMIT_SECONDS,
-    // At full quality, a recording of the full length is over the size limit.
-    videoQuality: Platform.OS === 'ios' ? 'medium' : 'low',
+    ...RECORDING,
   });
 }
 

@@ -1,12 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { mediaPath, type CaregiverSummary } from '@tendnest/shared';
+import { mediaPath } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { People } from '#modules/accounts';
 import { Media, Upload } from '#modules/media';
 import { DomainEvent, DomainEvents, Refusal, type Queryable, type Tx } from '#platform';
 import { Caregiver } from './caregiver.entity';
 import { isComplete } from './profile-rules';
-import { summaryColumns } from './summary';
 
 /** Follows every change to a caregiver's row, and carries the row as it now is. */
 export const caregiverChanged = new DomainEvent<{ caregiver: Caregiver }>();
@@ -28,14 +27,6 @@ export class Caregivers {
   async find(database: Queryable, id: string): Promise<Caregiver | null> {
     const query = sql`SELECT * FROM caregivers WHERE id = ${id}`;
     return (await database.row<Caregiver>(query)) ?? null;
-  }
-
-  async summaries(database: Queryable, ids: string[]): Promise<Map<string, CaregiverSummary>> {
-    const rows = await database.rows<CaregiverSummary>(
-      sql`SELECT ${summaryColumns} FROM caregivers c JOIN users u USING (id) WHERE id = ANY(${ids})`,
-      { prepared: true }
-    );
-    return new Map(rows.map((row) => [row.id, row]));
   }
 
   async lock(tx: Tx, id: string): Promise<Caregiver> {

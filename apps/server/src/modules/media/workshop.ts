@@ -16,6 +16,7 @@ export class Workshop implements OnApplicationShutdown {
   // An idle worker is ended, because a WebAssembly decoder never gives memory back.
   private readonly workers = new Piscina({
     filename: new URL('media.worker.js', import.meta.url).href,
+    execArgv: [],
     minThreads: 0,
     maxThreads: 1,
     resourceLimits: { maxOldGenerationSizeMb: 256 },

@@ -1,7 +1,7 @@
 import { SIZE_LIMIT_MB, VIDEO_LIMIT_SECONDS } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, confirm, Fact, ItemRow, Row, RowGroup } from '@/components';
-import { pickVideo, UploadStatus, useUploads, VideoPlayer } from '@/features/media';
+import { pickVideo, RECORDING, UploadStatus, useUploads, VideoPlayer } from '@/features/media';
 import { saveMyProfile } from '@/services/api/endpoints/caregivers';
 import { useErrand } from '../hooks/useErrand';
 import { CollectionStep, type StepProps } from './StepFrame';
@@ -58,6 +58,11 @@ export function VideoStep(step: StepProps): ReactElement {
             subtitle="Good light and a quiet room are all you need."
           />
         </RowGroup>
+      )}
+      {RECORDING.durationLimit < VIDEO_LIMIT_SECONDS && (
+        <Fact icon="timer-outline">
+          A recording made here stops after {RECORDING.durationLimit} seconds.
+        </Fact>
       )}
       <Fact icon="lock-closed-outline">
         Up to {VIDEO_LIMIT_SECONDS} seconds and {SIZE_LIMIT_MB.video} MB. We remove the location

@@ -1,0 +1,41 @@
+import {
+  applyTo,
+  newCaregiver,
+  newClient,
+  postJob,
+  sampleVideo,
+  sendMessage,
+} from '@tendnest/dev/cast';
+import { caregiverRoutes, DAY_MS, shifted } from '@tendnest/shared';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { control, launchApp, see, stack, tap } from '../support/app';
+
+const openProfile = (viewer, { id }) =>
+  launchApp(viewer, { screen: 'CaregiverProfile', params: { caregiverId: id } });
+
+test('a video that fails says so, and can be tried again', async () => {
+  await openProfile(
+    await newClient(stack),
+    await newCaregiver(stack, { video: await sampleVideo() })
+  );
+  await see('Nothing verified yet');
+  expect(screen.queryByTestId('video')).toBeNull();
+  await tap('Play video, 0:03');
+  fireEvent(await screen.findByTestId('video'), 'error');
+  await see("This video didn't play");
+  await tap('Try again');
+  expect(await screen.findByTestId('video')).toBeOnTheScreen();
+});
+
+test('a paused caregiver cannot be invited, but an existing chat still opens', async () => {
+  const [parent, maya] = [await newClient(stack), await newCaregiver(stack)];
+  await applyTo(maya, await postJob(parent, { start: shifted(stack.clock.now(), DAY_MS) }));
+  await sendMessage(maya, parent, 'Back in April!');
+  await maya.call(caregiverRoutes.change, { body: { paused: true } });
+
+  await openProfile(parent, maya);
+  await see('Not taking new work');
+  expect(control('Invite')).toBeDisabled();
+  await tap('Message');
+  await see('Back in April!');
+});
