@@ -19,9 +19,16 @@ main {
 }
 
 iframe {
+  display: block;
   width: 390px;
   height: clamp(568px, 100vh - 56px, 844px);
-  border: 10px solid #1e293b;
+  border: 0;
+  clip-path: inset(0 round 34px);
+}
+
+.bezel {
+  padding: 10px;
+  background: #1e293b;
   border-radius: 44px;
   box-shadow: 0 16px 40px #0f172a40;
 }

@@ -9,7 +9,13 @@
   </head>
   <body>
     <main>
-      <iframe title="The Tendnest app" src="/preview/phone/" allow="autoplay; fullscreen"></iframe>
+      <div class="bezel">
+        <iframe
+          title="The Tendnest app"
+          src="/preview/phone/"
+          allow="autoplay; fullscreen"
+        ></iframe>
+      </div>
       <div id="panel"></div>
     </main>
     <script type="module" src="./main.tsx"></script>

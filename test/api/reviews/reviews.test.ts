@@ -22,7 +22,6 @@ import {
   HOUR_MS,
   memberDeskRoutes,
   MINUTE_MS,
-  notificationRoutes,
   reviewRoutes,
   searchRoutes,
   sessionRoutes,

@@ -7,10 +7,10 @@ import {
 import type { ReactElement } from 'react';
 import {
   Button,
+  Chips,
   Empty,
   Field,
   Notice,
-  RadioCards,
   Screen,
   SubmitButton,
   Text,
@@ -68,12 +68,12 @@ export function ReportScreen({ route, navigation }: PropsOf<'Report'>): ReactEle
       <Field form={form} name="reason" label="What's wrong?">
         {({ value, onChange }) => (
           <>
+            <Chips label="What's wrong?" options={REASONS} value={value} onChange={onChange} />
             {value === 'unsafe' && (
               <Notice tone="urgent" icon="call">
                 If someone is in danger now, call the emergency services first.
               </Notice>
             )}
-            <RadioCards label="What's wrong?" options={REASONS} value={value} onChange={onChange} />
           </>
         )}
       </Field>
