@@ -25,8 +25,9 @@ export class MediaModule implements OnModuleInit {
     private readonly media: Media
   ) {}
 
-  async onModuleInit(): Promise<void> {
-    await this.host.httpAdapter.getInstance<FastifyInstance>().register(multipart);
+  onModuleInit(): void {
+    // Awaiting this would start Fastify before Nest has given it our error handler.
+    void this.host.httpAdapter.getInstance<FastifyInstance>().register(multipart);
     this.events.on(accountErased, (tx, { userId }) => this.media.releaseAllOf(tx, userId));
   }
 }

@@ -1,5 +1,6 @@
 import { countText, numberText, type OwnCaregiverProfileReply } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import {
   Avatar,
   Button,
@@ -31,13 +32,14 @@ interface Of {
 
 function Identity({ profile }: Of): ReactElement {
   const { navigate } = useStack();
+  const { fontScale } = useWindowDimensions();
   const lacksHours = useUsualWeek({ params: { id: profile.id } }).data?.slots.length === 0;
   return (
     <Card>
-      <Row gap={14}>
+      <Row gap={14} wrap>
         <Avatar person={profile} size={68} />
-        <Column gap={2} grow>
-          <Text variant="heading">{profile.displayName}</Text>
+        <Column gap={2} grow style={{ minWidth: 150 * Math.min(fontScale, 1.6) }}>
+          <Text variant="subheading">{profile.displayName}</Text>
           {profile.headline ? <Text variant="small">{profile.headline}</Text> : null}
         </Column>
       </Row>

@@ -1,1 +1,0 @@
-export { ProfileProgress } from './components/ProfileProgress';
