@@ -120,12 +120,17 @@ describe('import', () => {
     ['lower-case headers', CSV.replace(HEADER, HEADER.toLowerCase())],
     ['a title and empty rows', `Addresses\n\n${CSV},,,,,,,,,,\n\n`],
     ['every cell quoted', CSV.replace(/[^,\r\n]+/g, '"$&"')],
+    ['numbers written as 7.0', CSV.replace(/,(\d+),(?=\D)/g, ',$1.0,')],
     ['gzip', gzipSync(CSV)],
     ['GeoJSON lines', GEOJSON],
     ['gzipped GeoJSON lines', gzipSync(GEOJSON)],
   ])('a file with %s imports and is found', async (_, content) => {
     expect(await importFile(content)).toMatchObject({ added: 6, known: 1, skipped: new Map() });
-    expect((await search('gärtnerhofstraße 7a'))[0]).toMatchObject({ lat: 52.5012, lng: 13.4012 });
+    expect((await search('gärtnerhofstraße 7 10117'))[0]).toMatchObject({
+      label: 'Gärtnerhofstraße 7, 10117 Berlin',
+      lat: 52.5011,
+      lng: 13.4011,
+    });
   });
 
   test('importing again adds nothing, and takes a corrected position', async () => {

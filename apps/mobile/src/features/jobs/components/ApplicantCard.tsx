@@ -1,4 +1,4 @@
-import { countText, numberText, type ApplicationStatus, type JobApplicant } from '@tendnest/shared';
+import type { ApplicationStatus, JobApplicant } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import {
   Avatar,
@@ -6,7 +6,6 @@ import {
   Card,
   Column,
   confirm,
-  Fact,
   Icon,
   IconButton,
   Pill,
@@ -15,6 +14,7 @@ import {
   Text,
   toast,
 } from '@/components';
+import { badgesOf, CaregiverRating } from '@/features/browse';
 import { useStack } from '@/navigation';
 import { useAcceptApplicant, useDeclineApplicant } from '@/services/api/endpoints/jobs';
 import type { Standing } from '../jobWords';
@@ -33,11 +33,11 @@ interface Props {
 
 export function ApplicantCard({ applicant, isJobOpen }: Props): ReactElement {
   const { id, status, note, caregiver } = applicant;
-  const { displayName: name, ratingAvg, ratingCount } = caregiver;
+  const { displayName: name } = caregiver;
   const { navigate } = useStack();
   const acceptance = useAcceptApplicant();
   const refusal = useDeclineApplicant();
-  const standing = STANDINGS[status];
+  const pills = [STANDINGS[status] ?? [], badgesOf(caregiver)].flat();
   const declineLabel = status === 'invited' ? 'Take back' : 'Decline';
 
   function accept(): void {
@@ -71,11 +71,7 @@ export function ApplicantCard({ applicant, isJobOpen }: Props): ReactElement {
                   <Text variant="strong">{name}</Text>
                   <Icon name="chevron-forward" size={16} colour="caption" />
                 </Row>
-                <Fact icon="star">
-                  {ratingAvg === null
-                    ? 'New'
-                    : `${numberText(ratingAvg, 1)} · ${countText(ratingCount, 'review')}`}
-                </Fact>
+                <CaregiverRating caregiver={caregiver} />
               </Column>
             </Row>
           </Tappable>
@@ -88,8 +84,14 @@ export function ApplicantCard({ applicant, isJobOpen }: Props): ReactElement {
           onPress={() => navigate('Chat', { personId: caregiver.id })}
         />
       </Row>
+      {pills.length > 0 && (
+        <Row wrap>
+          {pills.map((pill) => (
+            <Pill key={pill.label} {...pill} />
+          ))}
+        </Row>
+      )}
       {note !== '' && <Text>{note}</Text>}
-      {standing && <Pill {...standing} />}
       {isJobOpen && (status === 'applied' || status === 'invited') && (
         <Row wrap>
           <Button

@@ -27,7 +27,7 @@ interface Door extends Position {
 /** Rows gathered for one round of writes. */
 export class AddressBatch {
   size = 0;
-  private readonly streets = new Map<string, Street>();
+  private readonly streets = new Map<string, AddressRow>();
   private readonly doors = new Map<string, Door>();
   private readonly words = new Set<string>();
 
@@ -46,7 +46,7 @@ export class AddressBatch {
       Math.floor(lng * steps),
     ];
     const id = hash('sha1', identity.join('\n').toUpperCase()).slice(0, 32);
-    if (!this.streets.has(id)) this.streets.set(id, this.streetOf(id, row));
+    if (!this.streets.has(id)) this.streets.set(id, row);
     const key = doorKey(number);
     this.doors.set(id + key, { street_id: id, number_key: key, number, lat, lng });
     this.size += 1;
@@ -54,13 +54,7 @@ export class AddressBatch {
 
   /** Returns how many of the addresses were new. A known one takes the file's position. */
   async write(tx: Tx): Promise<number> {
-    await tx.rows(sql`
-      INSERT INTO streets
-      SELECT * FROM json_populate_recordset(NULL::streets, ${JSON.stringify([...this.streets.values()])})
-      ON CONFLICT DO NOTHING`);
-    await tx.rows(
-      sql`INSERT INTO street_words SELECT unnest(${[...this.words]}::text[]) ON CONFLICT DO NOTHING`
-    );
+    await this.writeNewStreets(tx);
     // xmax is 0 in a row that was inserted, and not in one that was updated.
     const { added } = await tx.one<{ added: number }>(sql`
       WITH written AS (
@@ -71,6 +65,24 @@ export class AddressBatch {
         RETURNING xmax = 0 AS added)
       SELECT count(*) FILTER (WHERE added) AS added FROM written`);
     return added;
+  }
+
+  private async writeNewStreets(tx: Tx): Promise<void> {
+    const { ids } = await tx.one<{ ids: string[] }>(sql`
+      SELECT ARRAY(
+        SELECT given FROM unnest(${[...this.streets.keys()]}::text[]) given
+        WHERE NOT EXISTS (SELECT FROM streets WHERE id = given::uuid OFFSET 0)) AS ids`);
+    if (ids.length === 0) return;
+    const unknown = new Set(ids);
+    const streets = [...this.streets]
+      .filter(([id]) => unknown.has(id))
+      .map(([id, row]) => this.streetOf(id, row));
+    await tx.rows(sql`
+      WITH words AS (
+        INSERT INTO street_words SELECT unnest(${[...this.words]}::text[]) ON CONFLICT DO NOTHING)
+      INSERT INTO streets
+      SELECT * FROM json_populate_recordset(NULL::streets, ${JSON.stringify(streets)})
+      ON CONFLICT DO NOTHING`);
   }
 
   private streetOf(id: string, row: AddressRow): Street {

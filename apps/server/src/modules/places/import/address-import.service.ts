@@ -6,7 +6,7 @@ import { AddressBatch } from './address-batch';
 import { rowsOfAddressFile } from './address-file';
 import { readAddressRow } from './address-row';
 
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 1000;
 
 export interface ImportTally {
   bytesRead: number;

@@ -17,7 +17,7 @@ export interface AddressRow extends Position {
 function tidy(cell = ''): string {
   const text = cell
     .replace(/[\s\p{Cc}]+/gu, ' ')
-    .replace(/\p{Cf}/gu, '')
+    .replace(/[\u00AD\u200B]/g, '')
     .trim()
     .normalize();
   return NO_VALUE.test(text) || !HAS_WORD.test(text) ? '' : text;
@@ -32,8 +32,14 @@ function properName(cell: string | undefined): string {
   );
 }
 
-function degrees(cell: string | undefined): number {
-  const text = tidy(cell).replace(',', '.').replace('−', '-');
+/** Undoes a spreadsheet's "10117.0" and "10,117". */
+function plainCode(cell: string | undefined): string {
+  const text = tidy(cell).replace(/^(\d+)[.,]0{1,2}$/, '$1');
+  return /^\d{1,2}[., ]\d{3}$/.test(text) ? text.replace(/\D/, '') : text;
+}
+
+function degrees(cell = ''): number {
+  const text = cell.normalize('NFKC').trim().replace(',', '.').replace('−', '-');
   return DECIMAL.test(text) ? Number(text) : NaN;
 }
 
@@ -44,11 +50,11 @@ export function readAddressRow(cells: Cells): AddressRow | string {
   if (Number.isNaN(lat + lng) || (lat === 0 && lng === 0)) return 'no readable position';
   if (Math.abs(lat) > 90 || Math.abs(lng) > 180) return 'position is not in degrees';
   const texts = {
-    number: tidy(cells.number),
+    number: plainCode(cells.number),
     street: properName(cells.street),
     town: properName(cells.city),
     region: tidy(cells.region),
-    postcode: tidy(cells.postcode),
+    postcode: plainCode(cells.postcode),
   };
   if (!texts.street) return 'no street';
   if (!texts.number) return 'no house number';

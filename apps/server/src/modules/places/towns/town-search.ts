@@ -4,6 +4,7 @@ import { areaName, areaWords } from './areas';
 import type { Gazetteer, Town } from './gazetteer';
 
 const LONGEST_NAME_IN_WORDS = 6;
+const LONGEST_AREA_IN_WORDS = 4;
 const LONGEST_STREET_IN_WORDS = 8;
 const HOUSE_NUMBER = /^\d{1,3}\D?$/;
 const DOUBT = { exact: 0, unfinished: 1, mistyped: 2 };
@@ -28,7 +29,7 @@ function matchesFor(gazetteer: Gazetteer, words: string[], forgiving: boolean): 
     };
     const name = nameFrom(first);
     for (const word of spellingsOf(first)) add(gazetteer.named(nameFrom(word)), DOUBT.exact);
-    if (!forgiving) continue;
+    if (!forgiving || rest.length > LONGEST_AREA_IN_WORDS) continue;
     if (rest.length === 0 && name.length > 2) add(gazetteer.startingWith(name), DOUBT.unfinished);
     for (const meant of oneSlipFrom(name)) add(gazetteer.named(meant), DOUBT.mistyped);
   }
