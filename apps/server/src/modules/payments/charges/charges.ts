@@ -202,8 +202,9 @@ export class Charges {
     return stateOf(charge);
   }
 
-  statements(db: Queryable, orderId: string): Promise<ChargeStatement[]> {
-    return readStatements(db, orderId);
+  /** Of every charge in the order, or of only one. */
+  statements(db: Queryable, orderId: string, reference?: string): Promise<ChargeStatement[]> {
+    return readStatements(db, orderId, reference);
   }
 
   async assertNoDebt(db: Queryable, payerId: string): Promise<void> {

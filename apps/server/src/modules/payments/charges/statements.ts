@@ -1,5 +1,5 @@
 import { splitFee, type ChargeStatement } from '@tendnest/shared';
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import type { Queryable } from '#platform';
 import { stateOf } from './charge-standing';
 import type { Charge } from './charge.entity';
@@ -28,9 +28,18 @@ export function timelineOf({ moments }: ChargeWithMoments): Moment[] {
   return moments.map((moment) => ({ ...moment, at: new Date(moment.at) }));
 }
 
-export async function readStatements(db: Queryable, orderId: string): Promise<ChargeStatement[]> {
+export async function readStatements(
+  db: Queryable,
+  orderId: string,
+  reference?: string
+): Promise<ChargeStatement[]> {
   const charges = await db.rows<ChargeWithMoments>(
-    sql`SELECT *, ${MOMENTS} FROM charges WHERE order_id = ${orderId} ORDER BY starts_at`
+    sql`
+      SELECT reference, status, secured, amount, due_amount, captured_amount, refunded_amount,
+        owed_amount, disputed, chargeback_open, payout_due_at, ${MOMENTS}
+      FROM charges WHERE order_id = ${orderId} ${reference ? sql`AND reference = ${reference}` : empty}
+      ORDER BY starts_at`,
+    { prepared: true }
   );
   return charges.map((charge) => ({
     ...stateOf(charge),
