@@ -32,7 +32,7 @@ export const REGIONS = {
     at: '2027-03-06T18:30Z',
   },
   'the antimeridian in Fiji': { lat: -16.8, lng: 180, km: 35, at: '2027-03-06T12:00Z' },
-  'the South Pole': { lat: -89.8, lng: 0, km: 20, at: '2027-04-03T14:00Z' },
+  'the South Pole': { lat: -89.8, lng: 0, km: 20, people: 80, at: '2027-04-03T14:00Z' },
 };
 
 const LANGUAGES = ['en', 'es', 'vi'];

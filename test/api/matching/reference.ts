@@ -120,5 +120,5 @@ export function referenceSearch(everybody, family, filters, sort) {
       distanceM: one.distanceM,
       reasons: reasons(one, family, filters),
     }));
-  return { found, nearMisses, unfiltered: inReach.length };
+  return { found, nearMisses, unfiltered: Math.min(100, inReach.length) };
 }

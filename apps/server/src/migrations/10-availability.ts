@@ -5,9 +5,10 @@ export const availability = sqlMigration(
   `
   -- Wall-clock minutes from Sunday 00:00. A caregiver with no slots has no row.
   CREATE TABLE usual_weeks (
-    caregiver_id uuid PRIMARY KEY REFERENCES users,
+    caregiver_id uuid NOT NULL REFERENCES users,
     minutes int4multirange NOT NULL
-      CHECK (NOT isempty(minutes) AND minutes <@ int4range(0, 10080))
+      CHECK (NOT isempty(minutes) AND minutes <@ int4range(0, 10080)),
+    PRIMARY KEY (caregiver_id) INCLUDE (minutes)
   );
 
   CREATE TABLE time_off (

@@ -16,6 +16,7 @@ import { sessionMinutesField } from '../jobs';
 /** No caregiver's service radius is wider. */
 export const FURTHEST_SEARCH_KM = 50;
 export const MOST_FAVOURITES = 500;
+export const MOST_UNFILTERED_COUNTED = 100;
 
 export const SEARCH_SORTS = ['best', 'distance', 'rating', 'rate'] as const;
 export type SearchSort = (typeof SEARCH_SORTS)[number];
@@ -90,7 +91,7 @@ export const searchRoutes = {
     query: searchFiltersSchema,
     response: z.object({
       items: z.array(z.object({ filter: searchFilterName, count: z.int() })),
-      /** How many it finds with no filter at all. */
+      /** How many it finds with no filter at all, up to `MOST_UNFILTERED_COUNTED`. */
       unfiltered: z.int(),
     }),
   }),

@@ -1,4 +1,5 @@
-import sql, { type Sql } from 'sql-template-tag';
+import type { Interval } from '@tendnest/shared';
+import sql, { join, type Sql } from 'sql-template-tag';
 
 export type ClashReason = 'booked' | 'time_off' | 'outside_week';
 
@@ -20,15 +21,17 @@ function overlaps(table: Sql, { caregiverId, start, end }: WantedTime): Sql {
     OFFSET 0)`;
 }
 
-function withinUsualWeek({ caregiverId, timeZone, start, end, commonZone }: WantedTime): Sql {
+function covered({ timeZone, start, end, commonZone }: WantedTime): Sql {
   const inOwnZone = sql`week_minutes(${start}, ${end}, ${timeZone})`;
-  const minutes = commonZone
-    ? sql`CASE WHEN ${timeZone} = ${commonZone}
+  return commonZone
+    ? sql`usual.minutes @> CASE WHEN ${timeZone} = ${commonZone}
         THEN (SELECT week_minutes(${start}, ${end}, ${commonZone})) ELSE ${inOwnZone} END`
-    : inOwnZone;
+    : sql`usual.minutes @> ${inOwnZone}`;
+}
+
+function hasWeekWhere({ caregiverId }: WantedTime, condition: Sql): Sql {
   return sql`EXISTS (
-    SELECT FROM usual_weeks usual
-    WHERE usual.caregiver_id = ${caregiverId} AND usual.minutes @> ${minutes}
+    SELECT FROM usual_weeks usual WHERE usual.caregiver_id = ${caregiverId} AND (${condition})
     OFFSET 0)`;
 }
 
@@ -37,13 +40,15 @@ export function clashReason(wanted: WantedTime): Sql {
   return sql`CASE
     WHEN ${overlaps(sql`reserved_time`, wanted)} THEN 'booked'
     WHEN ${overlaps(sql`time_off`, wanted)} THEN 'time_off'
-    WHEN NOT ${withinUsualWeek(wanted)} THEN 'outside_week'
+    WHEN NOT ${hasWeekWhere(wanted, covered(wanted))} THEN 'outside_week'
   END`;
 }
 
-/** SQL for "no clash", which asks first what rules most people out. */
-export function isFree(wanted: WantedTime): Sql {
-  return sql`CASE WHEN ${withinUsualWeek(wanted)}
-    THEN NOT (${overlaps(sql`reserved_time`, wanted)} OR ${overlaps(sql`time_off`, wanted)})
-    ELSE false END`;
+/** SQL for "no clash at one of these times", which asks first what rules most people out. */
+export function isFree(wanted: WantedTime, otherTimes: readonly Interval[] = []): Sql {
+  const chances = [wanted, ...otherTimes.map(({ start, end }) => ({ ...wanted, start, end }))].map(
+    (time) => sql`CASE WHEN ${covered(time)}
+      THEN NOT (${overlaps(sql`reserved_time`, time)} OR ${overlaps(sql`time_off`, time)}) END`
+  );
+  return hasWeekWhere(wanted, join(chances, ' OR '));
 }

@@ -26,12 +26,12 @@ export function blockedWith(memberId: Sql): Sql {
 /** `seeker` selects at least `user_id` and a snapped `lat` and `lng`. */
 export function askRow(seeker: Sql, filters: SearchFilters): Sql {
   const { careType, language, start, durationMin = 0, maxKm = FURTHEST_SEARCH_KM } = filters;
-  const flags = FLAG_TRAITS.filter((flag) => filters[flag]);
+  const traits = [careType, language, ...FLAG_TRAITS.filter((flag) => filters[flag])];
   return sql`
     SELECT seeker.*, chosen.*, ${DERIVED_COLUMNS}
     FROM (${seeker}) seeker, (SELECT
       ${careType ? TRAIT_BITS[careType] : ANY_CARE}::smallint AS care,
-      ${maskOf(language ? [language, ...flags] : flags)}::bigint AS traits,
+      ${maskOf(traits.filter((trait) => trait !== undefined))}::bigint AS traits,
       ${maxKm * 1000}::int AS max_metres,
       ${filters.minRate ?? 0}::int AS min_rate,
       ${filters.maxRate ?? HIGHEST_INT}::int AS max_rate,
@@ -61,10 +61,14 @@ export const MATCHES = sql`
   AND ${NEARNESS} > greatest(e.reach, ask.reach)
   AND e.caregiver_id <> ALL(ask.blocked)`;
 
-export const FREE_WHEN_ASKED = isFree({
+export const ENTRY_CALENDAR = {
   caregiverId: sql`e.caregiver_id`,
   timeZone: sql`e.time_zone`,
+  commonZone: sql`ask.time_zone`,
+};
+
+export const FREE_WHEN_ASKED = isFree({
+  ...ENTRY_CALENDAR,
   start: sql`ask.starts_at`,
   end: sql`ask.ends_at`,
-  commonZone: sql`ask.time_zone`,
 });

@@ -1,14 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import { snapPosition, type CareType, type Interval, type Position } from '@tendnest/shared';
-import sql, { join, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { isFree } from '#modules/availability';
 import { timeZoneAt } from '#modules/places';
 import type { Queryable } from '#platform';
-import { askRow, MATCHES, VIA } from './ask';
+import { askRow, ENTRY_CALENDAR, MATCHES, VIA } from './ask';
 import { NEARNESS } from './geometry';
 import { ranking } from './ranking';
 
-const NEIGHBOURS_IN_MEDIAN = 51;
+const NEIGHBOURS_IN_MEDIAN = 21;
 
 interface CareAt {
   careType: CareType;
@@ -37,19 +37,11 @@ function nearestTo({ careType, position }: CareAt, size: number): Sql {
 
 function freeCaregivers(need: CareNeed, ending: Sql): Sql {
   const { clientId, careType, position, verifiedOnly, intervals, caregiverId } = need;
-  const chances = intervals.map(({ start, end }) =>
-    isFree({
-      caregiverId: sql`e.caregiver_id`,
-      timeZone: sql`e.time_zone`,
-      commonZone: sql`ask.time_zone`,
-      start,
-      end,
-    })
-  );
+  const [first, ...others] = intervals;
   return sql`
     SELECT ARRAY(
       SELECT e.caregiver_id FROM search_entries e
-      WHERE ${MATCHES} AND (${join([sql`false`, ...chances], ' OR ')})
+      WHERE ${MATCHES} AND ${first ? isFree({ ...first, ...ENTRY_CALENDAR }, others) : sql`false`}
         AND ${caregiverId ? sql`e.caregiver_id = ${caregiverId}` : VIA.rate}
       ${ending}) AS ids
     FROM (${askRow(seekerAt(position, clientId), { careType, verifiedOnly })} OFFSET 0) ask`;

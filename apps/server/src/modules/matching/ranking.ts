@@ -8,6 +8,8 @@ import { bandAt, METRES_AWAY } from './geometry';
 /** Every sort is by a whole number, lowest first, and then by id. */
 export type Rank = [key: number, id: string];
 const BEFORE_ALL: Rank = [-(2 ** 30), NIL];
+/** Doubling, it ends a ring just past 5, 10, 25 and 50 km, so no usual limit leaves a sliver. */
+const FIRST_STRIDE = sql`1700`;
 const AFTER_ALL = sql`1 << 30`;
 
 /** Reads an index that is already in order, and stops when the page is full. */
@@ -33,7 +35,7 @@ interface OutwardOrder {
 function outwards({ key, skipMetres, bestBeyond, mayBeatWorst }: OutwardOrder, isFree: Sql): Sql {
   return sql`
     WITH RECURSIVE walk (metres, stride, keys, ids, worst) AS (
-      SELECT ${skipMetres}, 1500, '{}'::int[], '{}'::uuid[], ${AFTER_ALL}
+      SELECT ${skipMetres}, ${FIRST_STRIDE}, '{}'::int[], '{}'::uuid[], ${AFTER_ALL}
       UNION ALL
       SELECT ring.metres, walk.stride * 2, kept.keys, kept.ids,
         coalesce(kept.keys[ask.size], walk.worst)

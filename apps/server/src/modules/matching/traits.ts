@@ -33,6 +33,6 @@ export function maskSql(names: Sql): Sql {
     FROM unnest(${names}) trait)`;
 }
 
-export function maskLiteral(trait: Trait): Sql {
-  return raw(`${maskOf([trait])}::bigint`);
+export function maskLiteral(...traits: Trait[]): Sql {
+  return raw(`${maskOf(traits)}::bigint`);
 }

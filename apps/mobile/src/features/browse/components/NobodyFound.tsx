@@ -1,4 +1,4 @@
-import { countText } from '@tendnest/shared';
+import { countText, MOST_UNFILTERED_COUNTED } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Column, Empty, ItemRow, Loaded, RowGroup } from '@/components';
 import { useStack } from '@/navigation';
@@ -26,9 +26,18 @@ export function NobodyFound({ active }: { active: ActiveFilter[] }): ReactElemen
         const singles = items.flatMap(({ filter, count }) =>
           active
             .filter(({ name }) => name === filter)
-            .map(({ label, off }) => ({ title: `Without “${label}”`, off, count }))
+            .map(({ label, off }) => ({
+              title: `Without “${label}”`,
+              off,
+              finds: countText(count, 'caregiver'),
+            }))
         );
-        const all = { title: 'Without any filters', off: NO_FILTERS, count: unfiltered };
+        const orMore = unfiltered === MOST_UNFILTERED_COUNTED ? ' or more' : '';
+        const all = {
+          title: 'Without any filters',
+          off: NO_FILTERS,
+          finds: countText(unfiltered, 'caregiver') + orMore,
+        };
         return (
           <Column gap={0}>
             <Empty
@@ -37,11 +46,11 @@ export function NobodyFound({ active }: { active: ActiveFilter[] }): ReactElemen
               message="Loosen your search to see who is near you."
             />
             <RowGroup>
-              {[...singles, ...(active.length > 1 ? [all] : [])].map(({ title, off, count }) => (
+              {[...singles, ...(active.length > 1 ? [all] : [])].map(({ title, off, finds }) => (
                 <ItemRow
                   key={title}
                   title={title}
-                  subtitle={`Finds ${countText(count, 'caregiver')}`}
+                  subtitle={`Finds ${finds}`}
                   onPress={() => changeFilters(off)}
                 />
               ))}
