@@ -5,6 +5,7 @@ import {
   openSocket,
   postJob,
   samplePhoto,
+  sendMessage,
 } from '@tendnest/dev/cast';
 import { chatRoutes, DAY_MS, sendMessageRequest, shifted } from '@tendnest/shared';
 import { expect, it } from 'vitest';
@@ -90,7 +91,13 @@ it('opens a long chat at its end and scrolls back to its start', async () => {
     screen: 'Chat',
     params: { personId: caregiver.id },
   });
-  await dana.text('Note 90.').hover();
+  const topOf = async (words) => (await dana.text(words).boundingBox()).y;
+  await dana.see('Note 90.');
+  await sendMessage(caregiver, client, 'Note 91.');
+  const composer = await dana.field('Message').boundingBox();
+  await expect.poll(() => topOf('Note 91.'), { timeout: 5000 }).toBeLessThan(composer.y - 40);
+
+  await dana.text('Note 91.').hover();
   await expect
     .poll(
       async () => {

@@ -3,7 +3,6 @@ import { followServerClock } from '../server-clock';
 import { device, onDeviceChange } from '../twins/device';
 import { installRuntime } from '../twins/runtime';
 import { chooseFiles } from './file-chooser';
-import { turnWheelInInvertedLists } from './inverted-wheel';
 
 function keepDeviceAcrossRestarts(): void {
   localStorage.setItem(...INSTALLED_MARK);
@@ -38,7 +37,6 @@ keepDeviceAcrossRestarts();
 openLinksInTabs();
 device.setState({ chooseFiles });
 const [clockOffset] = await Promise.all([followServerClock(), document.fonts.load('1em Ionicons')]);
-addEventListener('wheel', turnWheelInInvertedLists, { passive: false });
 installRuntime(clockOffset);
 showTime();
 setInterval(showTime, 1000);

@@ -7,7 +7,7 @@ import { Row } from './Layout';
 import { ChoiceCard } from './RadioCards';
 import { Text } from './Text';
 
-export const careTypeIcons: Record<CareType, Glyph> = {
+const careTypeIcons: Record<CareType, Glyph> = {
   nanny: 'home-outline',
   babysitter: 'happy-outline',
   pet: 'paw-outline',

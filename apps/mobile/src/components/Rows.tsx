@@ -1,7 +1,7 @@
 import type { ColourName, Tone } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
-import { useColours } from '@/theme';
+import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
+import { typeScale, useColours } from '@/theme';
 import { Icon, IconTile, type Glyph } from './Icon';
 import { Column, Row } from './Layout';
 import { Tappable } from './Tappable';
@@ -111,9 +111,10 @@ interface FactProps {
 
 /** One line of a card: a small icon and a few words. */
 export function Fact({ icon, colour, children }: FactProps): ReactElement {
+  const lineHeight = typeScale.small.lineHeight * useWindowDimensions().fontScale;
   return (
     <Row gap={6} align="flex-start" style={styles.fact}>
-      <View style={styles.factIcon}>
+      <View style={{ height: lineHeight, justifyContent: 'center' }}>
         <Icon name={icon} size={16} colour={colour ?? 'caption'} />
       </View>
       <Text variant="small" colour={colour}>
@@ -128,5 +129,4 @@ const styles = StyleSheet.create({
   words: { minWidth: '35%' },
   value: { maxWidth: '62%', fontVariant: ['tabular-nums'] },
   fact: { flexShrink: 1, maxWidth: '100%' },
-  factIcon: { paddingTop: 1 },
 });

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactElement, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, themed } from '@/theme';
@@ -29,6 +29,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh();
+  const [isScrolled, setScrolled] = useState(false);
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const bottom = isTab ? 0 : insets.bottom;
   const below = footer ? 0 : bottom;
@@ -47,6 +48,9 @@ export function Screen({
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          style={[styles.scroller, isScrolled && styles.scrolled]}
+          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+          scrollEventThrottle={16}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           refreshControl={refreshable ? <RefreshControl {...pull} /> : undefined}
@@ -67,6 +71,8 @@ export function Screen({
 const useStyles = themed((colours) => ({
   page: { flex: 1, backgroundColor: colours.page },
   content: { flexGrow: 1, gap: 16, paddingTop: 8, paddingHorizontal: GUTTER },
+  scroller: { borderTopWidth: 1, borderTopColor: colours.page },
+  scrolled: { borderTopColor: colours.outline },
   fixed: { flex: 1 },
   footer: {
     gap: 8,

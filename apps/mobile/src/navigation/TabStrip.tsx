@@ -46,11 +46,6 @@ export function TabStrip({
               ) : (
                 <Icon name={isCurrent ? icon : `${icon}-outline`} size={24} colour={colour} />
               )}
-              {unread > 0 && (
-                <View style={styles.unread}>
-                  <CountBadge count={unread} />
-                </View>
-              )}
             </View>
             <Text
               variant="caption"
@@ -61,6 +56,11 @@ export function TabStrip({
             >
               {label}
             </Text>
+            {unread > 0 && (
+              <View style={styles.unread}>
+                <CountBadge count={unread} />
+              </View>
+            )}
           </Tappable>
         );
       })}
@@ -77,6 +77,6 @@ const useStyles = themed((colours) => ({
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2, paddingTop: 8 },
   raised: { marginTop: -16 },
-  unread: { position: 'absolute', top: -6, left: 14, width: 40, alignItems: 'flex-start' },
+  unread: { position: 'absolute', top: 2, left: '54%' },
   label: { fontSize: 11, fontWeight: '600' },
 }));

@@ -2,7 +2,7 @@ export { keyOf, pagesKeyOf, queryClient, refreshReads } from './api/cache';
 export { call, onServer, pointAtServer, signOut } from './api/client';
 export { useDeployment } from './api/endpoints/deployment';
 export { isWithheld, messageOf, RequestFailure } from './api/failure';
-export { OnScreenContext, reads, readsPages, writes } from './api/hooks';
+export { OnScreenContext } from './api/hooks';
 export { useConnection, useHasConnection, watchConnection } from './device/connection';
 export { haptics } from './device/haptics';
 export {
@@ -11,14 +11,13 @@ export {
   readPosition,
   useLocationAccess,
   type LocationAccess,
-  type PositionReading,
 } from './device/position';
 export { useAppReturn } from './device/useAppReturn';
 export { useBrowser } from './device/useBrowser';
 export { newLocalId } from './localId';
 export { MembershipContext, useAccountRead, useMe, useMoney } from './member';
 export { reportCrash, startCrashReports } from './monitoring';
-export type { PushGateway, PushMessage } from './push';
+export type { PushGateway } from './push';
 export type { OpenLink } from './realtime/link';
 export {
   askOverSocket,
@@ -33,7 +32,6 @@ export { savedReads } from './storage/savedReads';
 export {
   forgetSignIn,
   keepTokens,
-  onSignOut,
   restoreSignIn,
   useAccessToken,
   useIsSignedIn,

@@ -1,6 +1,6 @@
 import type { InboxNotification } from '@tendnest/shared';
 
-export type PushMessage = Pick<InboxNotification, 'title' | 'body' | 'subject'>;
+type PushMessage = Pick<InboxNotification, 'title' | 'body' | 'subject'>;
 
 /** What a push service has to offer the app. The app ships with none. */
 export interface PushGateway {

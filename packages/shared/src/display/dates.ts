@@ -37,10 +37,6 @@ function written(moment: Moment, options: Intl.DateTimeFormatOptions, timeZone?:
   return format.format(new Date(moment));
 }
 
-export function deviceTimeZone(): string {
-  return dateFormat({}).resolvedOptions().timeZone;
-}
-
 /** The calendar day ("2027-03-12") on which an instant falls, in a zone or else on this device. */
 export function calendarDayOf(moment: Moment, timeZone?: string): string {
   if (isCalendarDay(moment)) return String(moment);

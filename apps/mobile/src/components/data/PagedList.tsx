@@ -3,15 +3,10 @@ import type { ReactElement, Ref } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/theme';
 import { Button } from '../Button';
-import { Loaded, type Reading } from './Loaded';
+import { Loaded } from './Loaded';
 import { Skeleton } from './Skeleton';
+import { useLoadMore, type PagedReading } from './useLoadMore';
 import { usePullToRefresh } from './usePullToRefresh';
-
-interface PagedReading<Item> extends Reading<{ items: Item[] }> {
-  hasNextPage: boolean;
-  isFetchingNextPage: boolean;
-  fetchNextPage: () => unknown;
-}
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
@@ -37,8 +32,7 @@ export function PagedList<Item extends object>({
   ...list
 }: Props<Item>): ReactElement {
   const pull = usePullToRefresh();
-  const loadMore = (): unknown =>
-    query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage();
+  const loadMore = useLoadMore(query);
   return (
     <FlashList
       data={query.data?.items}
@@ -59,7 +53,7 @@ export function PagedList<Item extends object>({
             {query.isFetchingNextPage ? (
               <Skeleton cards={1} />
             ) : (
-              <Button variant="quiet" label="Show more" onPress={loadMore} />
+              <Button variant="quiet" label="Show more" onPress={query.fetchNextPage} />
             )}
           </View>
         ) : null

@@ -6,7 +6,7 @@ export type Line =
   | { kind: 'sent'; key: string; message: ThreadMessage; isMine: boolean }
   | { kind: 'unsent'; key: string; unsent: Unsent };
 
-/** What a chat shows, newest first: the queue, then the history with a line above each day. */
+/** What a chat shows, oldest first: the history with a line above each day, then the queue. */
 export function transcriptOf(
   personId: string,
   newestFirst: ThreadMessage[],
@@ -24,8 +24,9 @@ export function transcriptOf(
   newestFirst.forEach((message, index) => {
     const day = days[index];
     lines.push({ kind: 'sent', key: message.id, message, isMine: isMine(message) });
-    if (day && day !== days[index + 1])
+    // Whether the oldest message read so far starts its day is unknown until the one before is read.
+    if (day && (message.position === 1 || day !== (days[index + 1] ?? day)))
       lines.push({ kind: 'day', key: `above ${message.id}`, day });
   });
-  return lines;
+  return lines.reverse();
 }

@@ -14,7 +14,7 @@ import { queryClient } from '../api/cache';
 /** After `denied` or `approximate`, asking again may show nothing: offer the phone's settings. */
 export type LocationAccess = 'precise' | 'approximate' | 'denied';
 
-export type PositionReading =
+type PositionReading =
   | { outcome: 'found'; position: Position & { accuracyM: number }; ageSeconds: number }
   | { outcome: 'denied' | 'approximate' | 'unavailable' };
 

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { nearDayText } from '@tendnest/shared';
 import { useCallback, useEffect, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button, Empty, NotLoaded, Text } from '@/components';
+import { Button, Empty, NotLoaded, Text, useLoadMore } from '@/components';
 import { useHistory } from '@/services/api/endpoints/chat';
 import { GUTTER } from '@/theme';
 import { useMarkRead } from '../hooks/useMarkRead';
@@ -18,13 +18,15 @@ interface Props {
   listRef: Ref<FlashListRef<Line>>;
 }
 
-const NEAR_THE_END = 120;
+/** Opens at the newest message, and shows each new one unless the reader has scrolled back. */
+const FOLLOW_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
 const keyOfLine = ({ key }: Line): string => key;
 const kindOfLine = ({ kind }: Line): string => kind;
 
 export function Transcript({ personId, listRef }: Props): ReactElement {
   const history = useHistory({ params: { personId } });
+  const loadMore = useLoadMore(history);
   const messages = history.data?.items;
   const queue = useUnsent((unsent) => unsent.queue);
   const lines = useMemo(
@@ -32,7 +34,6 @@ export function Transcript({ personId, listRef }: Props): ReactElement {
     [personId, messages, queue]
   );
   const [openedId, setOpenedId] = useState<string>();
-  const [isScrolledBack, setScrolledBack] = useState(false);
   const opened = messages?.find(({ id, removed }) => id === openedId && !removed);
 
   useMarkRead(personId, messages);
@@ -65,31 +66,26 @@ export function Transcript({ personId, listRef }: Props): ReactElement {
     );
   }
 
-  const loadEarlier = (): unknown =>
-    history.hasNextPage && history.fetchNextPage({ cancelRefetch: false });
   return (
     <>
       <FlashList
         ref={listRef}
-        inverted
         data={lines}
         renderItem={renderLine}
         keyExtractor={keyOfLine}
         getItemType={kindOfLine}
-        // A new message comes into view unless the reader has scrolled back.
-        maintainVisibleContentPosition={{ disabled: !isScrolledBack }}
-        onScroll={({ nativeEvent }) => setScrolledBack(nativeEvent.contentOffset.y > NEAR_THE_END)}
+        maintainVisibleContentPosition={FOLLOW_THE_END}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
-        onEndReached={loadEarlier}
-        ListFooterComponent={
+        onStartReached={loadMore}
+        ListHeaderComponent={
           history.hasNextPage ? (
             <Button
               variant="quiet"
               label="Earlier messages"
               busy={history.isFetchingNextPage}
-              onPress={loadEarlier}
+              onPress={history.fetchNextPage}
             />
           ) : null
         }

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
-import { Avatar, Empty, IconButton, Loaded, Notice, Screen } from '@/components';
+import { Avatar, Divider, Empty, IconButton, Loaded, Notice, Screen } from '@/components';
 import { SafetyMenu } from '@/features/moderation';
 import type { PropsOf } from '@/navigation';
 import { useMe } from '@/services';
@@ -57,10 +57,7 @@ export function ThreadScreen({ route: { params }, navigation }: PropsOf<'Chat'>)
       scroll={false}
       footer={
         canSend ? (
-          <Composer
-            recipientId={personId}
-            onSent={() => list.current?.scrollToOffset({ offset: 0 })}
-          />
+          <Composer recipientId={personId} onSent={() => list.current?.scrollToEnd()} />
         ) : (
           <Notice tone="neutral" icon="lock-closed-outline">
             You can still read this chat, but no more messages can be sent.
@@ -68,6 +65,7 @@ export function ThreadScreen({ route: { params }, navigation }: PropsOf<'Chat'>)
         )
       }
     >
+      <Divider />
       <Transcript personId={personId} listRef={list} />
     </Screen>
   );
