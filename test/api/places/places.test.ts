@@ -90,6 +90,9 @@ describe('streets', () => {
     ['12 pine street', MAINE, '12 Pine St, Portland ME 04102'],
     ['12 Pine St', OREGON, '12 Pine Street, Portland OR 97204'],
     ['12 Pnie St Apt 2, Portland, Maine', undefined, '12 Pine St, Portland ME 04102'],
+    ['12 pi', MAINE, '12 Pine St, Portland ME 04102'],
+    ['12 pine st, p', MAINE, '12 Pine St, Portland ME 04102'],
+    ['12 pine stre', MAINE, '12 Pine St, Portland ME 04102'],
     ['5 n fifth ave', undefined, '5 North 5th Avenue, Portland'],
   ])('"%s" near %j finds %s', async (q, near, label) => {
     expect((await search(q, near))[0]).toMatchObject({ label, precision: 'door' });

@@ -1,12 +1,12 @@
 import type { Place, Position } from '@tendnest/shared';
-import sql, { empty, join } from 'sql-template-tag';
+import sql, { empty, join, type Sql } from 'sql-template-tag';
 import type { Queryable } from '#platform';
-import { oneSlipFrom, plainWords } from './spelling';
+import { oneSlipFrom, plainWords, spellingsOf } from './spelling';
 import { areaWord, cellWord, doorKey } from './street-index';
 
 const WORDS_READ = 12;
 const NUMBERS_TRIED = 3;
-const STREETS_WEIGHED = 300;
+const STREETS_WEIGHED = { nearby: 200, anywhere: 60 };
 const FLAT_NUMBER = /(?:\b(?:apt|apartment|flat|unit|suite)\b\.?|#)\s*#?(?:\d\w*|\w\d*)\b/gi;
 const NUMBER_COMES_FIRST = new Set(
   'AU CA FR GB HK IE IL IN JM LK LU MY NZ PH PK PR SA SG TH US VN ZA'.split(' ')
@@ -32,6 +32,11 @@ interface StreetRow extends Position {
   postcode: string;
   country: string;
   number: string | null;
+}
+
+/** Completing "St" or a house number would read most of the index, and find nothing better. */
+function mayBeUnfinished(word: string): boolean {
+  return /^(\D{2}|\d{3})/.test(word) && spellingsOf(word).length === 1;
 }
 
 function readingsOf(terms: Term[]): Reading[] {
@@ -80,11 +85,12 @@ function findStreets(
 ): Promise<StreetRow[]> {
   const readings = readingsOf(terms);
   const wanted = readings.map(textQuery).join(' | ');
-  const searches = near ? [`(${wanted}) & (${cellsAround(near)})`, wanted] : [wanted];
-  const candidates = searches.map(
-    (search) =>
-      sql`(SELECT * FROM streets WHERE words @@ ${search}::tsquery LIMIT ${STREETS_WEIGHED})`
-  );
+  // Seeing the values, the planner would often read the whole table in hope of an early LIMIT.
+  const matching = (search: string, most: number): Sql => sql`(
+    SELECT * FROM streets WHERE words @@ (SELECT ${search}::tsquery) LIMIT (SELECT ${most}::int))`;
+  const candidates = [matching(wanted, STREETS_WEIGHED.anywhere)];
+  if (near)
+    candidates.push(matching(`(${wanted}) & (${cellsAround(near)})`, STREETS_WEIGHED.nearby));
   const inName = terms.map((term) => sql`(s.words @@ ${anySpelling(term)}::tsquery)::int`);
   const remoteness = near
     ? sql`- log(1 + 111 * sqrt((s.lat - ${near.lat}) ^ 2 + ((s.lng - ${near.lng}) * cosd(s.lat)) ^ 2))`
@@ -145,12 +151,14 @@ export async function searchStreets(
   const terms = words.map((word, at) => ({
     word,
     corrections: [],
-    unfinished: at === words.length - 1 && (at > 0 || word.length > 2),
+    unfinished: at === words.length - 1 && mayBeUnfinished(word),
   }));
   let rows = await findStreets(database, terms, near, limit);
   if (rows.length === 0) {
-    const corrected = await withCorrections(database, terms);
-    if (corrected.some(({ corrections }) => corrections.length > 0)) {
+    // A last word of one letter that matched nothing has only been begun.
+    const isBegun = words.at(-1)?.length === 1;
+    const corrected = await withCorrections(database, isBegun ? terms.slice(0, -1) : terms);
+    if (isBegun || corrected.some(({ corrections }) => corrections.length > 0)) {
       rows = await findStreets(database, corrected, near, limit);
     }
   }
