@@ -47,7 +47,7 @@ export class BookingStories {
   private beginOne(dice: Dice): void {
     const { timeline, clients, caregivers } = this.world;
     const caregiver = dice.pick(caregivers);
-    if (dice.percent(10)) timeline.begin(() => this.uploadCertificate(caregiver));
+    if (dice.percent(20)) timeline.begin(() => this.uploadCertificate(caregiver));
     if (dice.percent(5)) return timeline.begin(() => this.quickCare(dice));
     const start = new Date(timeline.now + dice.pick(HOURS_AHEAD) * HOUR_MS);
     const until = calendarDayOf(
