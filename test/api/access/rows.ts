@@ -230,6 +230,7 @@ export function accessRows({ owners: { client, caregiver }, things, hence }) {
     'POST /operator/verifications/:id/reject': desk(at(claim, { version: 9, ...reason })),
     'GET /operator/money/concerns': desk(),
     'POST /operator/money/concerns/:id/retry': desk(at(past)),
+    'POST /operator/money/concerns/:id/write-off': desk(at(past, reason)),
     'GET /operator/money/ledger': desk(days),
     'GET /operator/money/ledger.csv': desk(days),
     'GET /operator/bookings': desk(),
