@@ -1,12 +1,12 @@
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { newCaregiver, sampleVideo } from '@tendnest/dev/cast';
 import { requireProgram } from '@tendnest/dev/programs';
 import { caregiverRoutes, mediaPath } from '@tendnest/shared';
 import { execa } from 'execa';
 import sharp from 'sharp';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { scratchFolder } from '../support/command';
 import { stackForFile } from '../support/stack';
 import { download } from '../support/stored-files';
 
@@ -22,8 +22,7 @@ async function probe(input) {
 
 /** As a phone held upright records: HEVC stored sideways, with sound and a location. */
 async function phoneRecording() {
-  const cwd = await mkdtemp(join(tmpdir(), 'tendnest-recording-'));
-  onTestFinished(() => rm(cwd, { recursive: true }));
+  const cwd = await scratchFolder();
   await execa({ cwd })`${ffmpeg} -f lavfi -i testsrc=size=1920x1080:rate=5 -f lavfi -i sine -t 1
     -c:v libx265 -preset ultrafast -pix_fmt yuv420p -tag:v hvc1 -c:a aac sideways.mov`;
   await execa({

@@ -1,5 +1,5 @@
 import {
-  applyTo,
+  invite,
   newCaregiver,
   newClient,
   postJob,
@@ -29,7 +29,7 @@ test('a video that fails says so, and can be tried again', async () => {
 
 test('a paused caregiver cannot be invited, but an existing chat still opens', async () => {
   const [parent, maya] = [await newClient(stack), await newCaregiver(stack)];
-  await applyTo(maya, await postJob(parent, { start: shifted(stack.clock.now(), DAY_MS) }));
+  await invite(parent, await postJob(parent, { start: shifted(stack.clock.now(), DAY_MS) }), maya);
   await sendMessage(maya, parent, 'Back in April!');
   await maya.call(caregiverRoutes.change, { body: { paused: true } });
 

@@ -27,3 +27,6 @@ export const AccessibilityInfo = {
   announceForAccessibilityWithOptions(): void {},
   sendAccessibilityEvent(): void {},
 };
+
+/** As on iOS, where there is no back button to hear from. */
+export const BackHandler = { addEventListener: () => ({ remove(): void {} }) };
