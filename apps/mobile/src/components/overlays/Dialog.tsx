@@ -1,5 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, BackHandler, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { corners, GUTTER, themed } from '@/theme';
 import { Button } from '../Button';
 import { Column } from '../Layout';
@@ -17,6 +24,7 @@ export function Dialog({
   const styles = useStyles();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
+    if (Platform.OS !== 'android') return undefined;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       answer(false);
       return true;

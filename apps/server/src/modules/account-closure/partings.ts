@@ -22,6 +22,7 @@ export class Partings {
 
   block(blocker: Caller<MemberSide>, personId: string, agreedCost: number): Promise<void> {
     return this.database.transaction(async (tx) => {
+      if ((await this.blocks.read(tx, blocker, personId)).blocked) return;
       await this.holdToCost(tx, agreedCost, blocker.id, personId);
       await this.blocks.add(tx, blocker, personId);
     });

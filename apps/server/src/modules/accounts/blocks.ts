@@ -65,12 +65,13 @@ export class Blocks {
     return found;
   }
 
-  /** The caller holds the blocker's `lockUser`, which is what `canDeal` waits for. */
+  /** For a person whom `read` found. Hold the blocker's `lockUser`, which `canDeal` waits for. */
   async add(tx: Tx, blocker: Caller<MemberSide>, personId: string): Promise<void> {
-    if ((await this.read(tx, blocker, personId)).blocked) return;
-    await tx.rows(sql`
+    const added = await tx.row(sql`
       INSERT INTO blocks (blocker_id, blocked_id, created_at)
-      VALUES (${blocker.id}, ${personId}, ${tx.now})`);
+      VALUES (${blocker.id}, ${personId}, ${tx.now})
+      ON CONFLICT DO NOTHING RETURNING blocked_id`);
+    if (!added) return;
     const [clientId, caregiverId] =
       blocker.role === 'client' ? [blocker.id, personId] : [personId, blocker.id];
     await this.events.emit(tx, personBlocked, { blockerId: blocker.id, clientId, caregiverId });
