@@ -81,6 +81,19 @@ test('acceptance 6: a declined card leaves the booking awaiting payment, with an
   await see('Booking confirmed');
 });
 
+test('a payment that gets no reply is checked before it can be tried again', async () => {
+  await atCheckout();
+  await see('Visa ending');
+  await stack.restart(async () => {
+    await tap('Hold $60.00 and confirm');
+    await see('Check again');
+    await seeNo('Hold $60.00 and confirm');
+  });
+  await tap('Check again');
+  await tap('Hold $60.00 and confirm');
+  await see('Booking confirmed');
+});
+
 test('acceptance 7: check-in from 500 m away is refused, with the distance', async () => {
   const { client, session } = await onTheWay(500);
   await tap('Check in');

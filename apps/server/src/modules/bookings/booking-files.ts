@@ -6,7 +6,7 @@ import {
   type PageQuery,
   type sessionFileSchema,
 } from '@tendnest/shared';
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import type { z } from 'zod';
 import { People, personJson } from '#modules/accounts';
 import { Charges } from '#modules/payments';
@@ -44,9 +44,12 @@ export class BookingFiles {
 
   async find(query: PageQuery & { q: string }): Promise<Page<BookingFile>> {
     const before = cursor.read(query.cursor);
-    const rows = await this.database.rows<BookingFile>(sql`
+    const rows = await this.database.rows<BookingFile>(
+      sql`
       ${FILES} WHERE ${this.matching(query.q)} ${before ? sql`AND b.id < ${before}` : empty}
-      ORDER BY b.id DESC LIMIT ${query.limit + 1}`);
+      ORDER BY b.id DESC LIMIT ${raw(String(query.limit + 1))}`,
+      { prepared: query.q === '' }
+    );
     return cursor.page(rows, query.limit, ({ id }) => id);
   }
 
@@ -69,7 +72,7 @@ export class BookingFiles {
           ORDER BY starts_at`,
         { prepared: true }
       ),
-      this.charges.statements(this.database, bookingId),
+      this.charges.statements(this.database, bookingId, sessionId),
     ]);
     const money = new Map(statements.map((statement) => [statement.reference, statement]));
     return sessions.map((session) => ({

@@ -6,7 +6,7 @@ import {
   type RouteInput,
   type RouteOutput,
 } from '@tendnest/shared';
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, raw } from 'sql-template-tag';
 import { personJson } from '#modules/accounts';
 import { BookingFiles, BookingNotices, Lifecycle } from '#modules/bookings';
 import { AuditLog } from '#modules/operators';
@@ -50,7 +50,7 @@ export class DisputeDesk {
         JOIN users client ON client.id = d.client_id
         JOIN users caregiver ON caregiver.id = d.caregiver_id
         WHERE ${inState} ${after ? sql`AND d.id ${beyond} ${after}` : empty}
-        ORDER BY d.id ${direction} LIMIT ${query.limit + 1}`,
+        ORDER BY d.id ${direction} LIMIT ${raw(String(query.limit + 1))}`,
       { prepared: true }
     );
     return cursor.page(rows, query.limit, ({ id }) => id);

@@ -6,6 +6,7 @@ import { CardChooser, DebtBanner, PaymentOutcomePanel, useChosenCard } from '@/f
 import { useStack } from '@/navigation';
 import { useMoney } from '@/services';
 import { useAbandonBooking } from '@/services/api/endpoints/bookings';
+import { useCards } from '@/services/api/endpoints/cards';
 import { usePaying } from '../hooks/usePaying';
 import { BookedSessions, Clashes } from './BookedSessions';
 import { BookingPrice, CancellationTerms } from './PriceAndTerms';
@@ -34,6 +35,7 @@ function AbandonButton({ booking }: { booking: BookingCheckout }): ReactElement 
 export function Checkout({ booking }: { booking: BookingCheckout }): ReactElement {
   const { money } = useMoney();
   const { cardId, choose } = useChosenCard();
+  const hasNoCard = useCards().data?.items.length === 0;
   const { outcome, busy, problem, pay, checkAgain } = usePaying(booking);
   const [isChangingCard, setIsChangingCard] = useState(false);
   const page = useRef<ScrollView>(null);
@@ -56,7 +58,11 @@ export function Checkout({ booking }: { booking: BookingCheckout }): ReactElemen
       footer={
         !isWithBank && (
           <PriceBar price={money(booking.total)} caption="Total">
-            <Button grow label={holdLabel} busy={busy} onPress={hold} />
+            {hasNoCard ? (
+              <Button grow label="Add a card to confirm" onPress={() => setIsChangingCard(true)} />
+            ) : (
+              <Button grow label={holdLabel} busy={busy} onPress={hold} />
+            )}
           </PriceBar>
         )
       }
@@ -82,9 +88,9 @@ export function Checkout({ booking }: { booking: BookingCheckout }): ReactElemen
       {outcome.status !== 'unknown' && <AbandonButton booking={booking} />}
       <Sheet
         visible={isChangingCard}
-        title="Choose a card"
+        title="Pay with"
         onClose={() => setIsChangingCard(false)}
-        footer={<Button label={holdLabel} onPress={hold} />}
+        footer={<Button label={holdLabel} disabled={hasNoCard} onPress={hold} />}
       >
         <CardChooser cardId={cardId} onChoose={choose} />
       </Sheet>

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@tendnest/shared';
 import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
-import { Column, Loaded, Screen, Text, Tick } from '@/components';
+import { Column, IconButton, Loaded, Screen, Text, Tick } from '@/components';
 import { SafetyMenu } from '@/features/moderation';
 import { ReviewPrompt } from '@/features/reviews';
 import type { PropsOf } from '@/navigation';
@@ -17,12 +17,13 @@ import { SessionNotices } from '../components/SessionNotices';
 import { SessionPayment } from '../components/SessionPayment';
 import { useAttendance } from '../hooks/useAttendance';
 
-export function SessionDetailScreen({ route }: PropsOf<'SessionDetail'>): ReactElement {
+export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetail'>): ReactElement {
   const params = { id: route.params.sessionId };
   const { role } = useMe();
   // Nothing announces the moment at which check-in opens.
   const reading = useCareSession({ params }, { refetchInterval: MINUTE_MS });
   const standing = useDisputeStanding({ params }).data;
+  const person = reading.data?.person;
   const page = useRef<ScrollView>(null);
   const step = useAttendance(params.id, reading.data?.status, () =>
     page.current?.scrollTo({ y: 0, animated: false })
@@ -32,7 +33,18 @@ export function SessionDetailScreen({ route }: PropsOf<'SessionDetail'>): ReactE
     <Screen
       title="Session"
       refreshable
-      actions={reading.data && <SafetyMenu person={reading.data.person} />}
+      actions={
+        person && (
+          <>
+            <IconButton
+              icon="chatbubble-outline"
+              label={`Message ${person.displayName}`}
+              onPress={() => navigation.navigate('Chat', { personId: person.id })}
+            />
+            <SafetyMenu person={person} />
+          </>
+        )
+      }
       scrollRef={page}
       footer={
         role === 'caregiver' &&
