@@ -1,4 +1,4 @@
 export { Caregiver } from './caregiver.entity';
 export { CaregiversModule } from './caregivers.module';
 export { caregiverChanged, Caregivers } from './caregivers.service';
-export { summaryJson } from './summary';
+export { summaryColumns, summaryJson } from './summary';
