@@ -3,7 +3,7 @@ import type { Locator, Page, Request } from 'playwright-core';
 
 export type Words = string | RegExp;
 
-const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch'] as const;
+const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'combobox'] as const;
 const QUIET_MS = 250;
 
 /** Uses a page as a person would: by the words on it. Each step waits for its subject. */

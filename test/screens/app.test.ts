@@ -154,6 +154,22 @@ test("a request that times out, or meets a proxy's error page, says so and can b
   await seeNo('Bad Gateway');
 });
 
+test('leaving a changed form asks first, and an untouched one does not', async () => {
+  await atHome();
+  await tap('Post');
+  await tap('Back');
+  await see('Post your first job');
+
+  await tap('Post');
+  await fill('Title', 'Theatre night');
+  await tap('Back');
+  await tap('Keep editing');
+  await screen.findByDisplayValue('Theatre night');
+  await tap('Back');
+  await tap('Discard');
+  await see('Post your first job');
+});
+
 test('a screen that crashes is reported, and offers a way back', async () => {
   await atHome();
   console.error.mockImplementation(() => undefined);

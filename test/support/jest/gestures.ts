@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-const CONTROL_ROLES = /^(button|link|tab|radio|checkbox|switch)$/;
+const CONTROL_ROLES = /^(button|link|tab|radio|checkbox|switch|combobox)$/;
 
 function withScreenText(error) {
   const texts = screen

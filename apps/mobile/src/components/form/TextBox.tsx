@@ -77,6 +77,8 @@ export function PickerBox({
   const styles = useStyles();
   return (
     <Tappable
+      role="combobox"
+      aria-expanded={false}
       aria-label={value ? `${label}: ${value}` : label}
       onPress={onPress}
       style={[styles.box, styles.picker, invalid && styles.invalid]}
