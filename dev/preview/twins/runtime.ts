@@ -7,6 +7,12 @@ export function storeFile(uri: string, contents: Blob): void {
   filesByUri.set(uri, contents);
 }
 
+declare global {
+  interface FormData {
+    append(field: string, file: { uri: string; name: string; type: string }): void;
+  }
+}
+
 /** React Native's FormData takes `{uri, name, type}` where the web's takes a Blob. */
 function acceptFileParts(): void {
   globalThis.FormData = class extends FormData {
