@@ -49,7 +49,8 @@ test('quick care goes to the first to accept, and the other sees "Already taken"
   await first.tap('Accept and book');
 
   await second.see('Already taken');
-  await phone.see('Maya Okafor accepted');
+  await phone.see('You have a caregiver');
+  await phone.see('Maya Okafor');
   await first.tap('See session');
   await first.see('14 Alder Lane');
   expect(holdsOf(client)).toEqual([['requires_capture', 6000]]);

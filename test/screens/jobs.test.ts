@@ -1,4 +1,12 @@
-import { addCard, newClient } from '@tendnest/dev/cast';
+import {
+  addCard,
+  applyTo,
+  newCaregiver,
+  newClient,
+  postJob,
+  requestQuickCare,
+  setUsualWeek,
+} from '@tendnest/dev/cast';
 import { familyRoutes, jobRoutes, MINUTE_MS } from '@tendnest/shared';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -55,6 +63,53 @@ test('acceptance 10: quick care with no acceptance for 30 minutes expires and th
   expect(stack.sandbox.paymentsOf(client.id).map(({ status }) => status)).toEqual(['cancelled']);
 });
 
+test('quick care whose card is declined goes on with another card, and can be cancelled', async () => {
+  const client = await newClient(stack);
+  await addCard(stack, client);
+  await addCard(stack, client, 'declines');
+  const { id: jobId } = await requestQuickCare(client);
+  await launchApp(client, { screen: 'QuickCareWaiting', params: { jobId } });
+  await tap('Use another card');
+  await tap(/4242/);
+  await tap('Hold and alert');
+  await see('Looking for someone');
+  await tap('Cancel request');
+  await see('Cancel your request?');
+  await tap('Cancel request');
+  await see('This request is closed');
+});
+
+test('a caregiver applies knowing their pay and withdraws; the client declines another and closes', async () => {
+  const [client, maya, tom] = await Promise.all([
+    newClient(stack),
+    newCaregiver(stack),
+    newCaregiver(stack, { displayName: 'Tom Brennan' }),
+  ]);
+  await Promise.all([setUsualWeek(maya), setUsualWeek(tom)]);
+  const job = await postJob(client, { start: '2027-03-06T18:00' });
+  await applyTo(tom, job);
+
+  await launchApp(maya, { screen: 'JobOffer', params: { jobId: job.id } });
+  await see('$54.00');
+  await tap('Apply');
+  await tap('Send application');
+  await tap('Withdraw');
+  await see('Withdraw your application?');
+  await tap('Withdraw');
+  await see('Withdrawn');
+
+  await launchApp(client);
+  await tap(/Open · 1 applicant/);
+  await tap('Decline Tom Brennan');
+  await see('Decline Tom Brennan?');
+  await tap('Decline');
+  await see('You declined');
+  await tap('Close job');
+  await see('Close this job?');
+  await tap('Close job');
+  await see('Post again');
+});
+
 test('posting while offline says so and keeps what was typed', async () => {
   await launchApp(await newClient(stack), { screen: 'PostJob' });
   await fill('Title', 'Theatre night');
@@ -90,7 +145,7 @@ test('an Android build with no maps key takes an address from the position, with
   await tap('Use my position');
   await see('Lewiston');
   await tap('Use this address');
-  await seeNo('The door');
+  await seeNo('Pin the door');
   await tap('Save changes');
   await see('Your changes are saved');
   const { profile } = await client.call(familyRoutes.mine);

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { Temporal } from 'temporal-polyfill';
 import { expect, test } from 'vitest';
 import { firstTwelveWeeks, lastSession, sessionsBetween } from './recurrence';
 
@@ -56,6 +57,21 @@ test('there is one session on each chosen day, at the same time on the clock', (
     }),
     seeded
   );
+});
+
+test.each([
+  ['Africa/Casablanca', '02:30'],
+  ['America/Nuuk', '23:30'],
+  ['America/Santiago', '00:15'],
+  ['Australia/Lord_Howe', '01:45'],
+])('a year of days in %s at %s is what working out each day alone gives', (timeZone, startTime) => {
+  const starts = Array.from({ length: 365 }, (_, ahead) => {
+    const wall = `${dayAfter('2027-01-01', ahead)}T${startTime}[${timeZone}]`;
+    return new Date(Temporal.ZonedDateTime.from(wall).epochMilliseconds);
+  });
+  const daily = { weekdays: [0, 1, 2, 3, 4, 5, 6], repeatsUntil: '2027-12-31', durationMin: 60 };
+  const sessions = allOf({ ...daily, timeZone, startTime, startsAt: starts[0] });
+  expect(sessions.map(({ start }) => start)).toEqual(starts);
 });
 
 test('rolling forward twelve weeks at a time misses and repeats nothing', () => {

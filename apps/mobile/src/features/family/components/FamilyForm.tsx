@@ -25,7 +25,7 @@ const BLANK = {
 };
 
 interface Props {
-  top: { title: string; subtitle?: string; actions?: ReactNode };
+  top: { title: string; actions?: ReactNode };
   saveLabel: string;
   onSaved: () => void;
 }

@@ -13,7 +13,7 @@ export function ClientSetupScreen({ navigation }: PropsOf<'ClientSetup'>): React
   );
   return (
     <FamilyForm
-      top={{ title: 'Your family', subtitle: 'You can change all this later.', actions }}
+      top={{ title: 'Your family', actions }}
       saveLabel="Save and continue"
       onSaved={() => leaveSetup()}
     />

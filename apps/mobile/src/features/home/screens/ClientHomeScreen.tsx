@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Avatar, Screen, Tappable } from '@/components';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Screen } from '@/components';
 import { AdSlot } from '@/features/ads';
 import { NotificationBell } from '@/features/notifications';
 import { DebtBanner } from '@/features/payments';
@@ -12,8 +12,7 @@ import { CurrentJobs } from '../components/CurrentJobs';
 import { QuickCareHero } from '../components/QuickCareHero';
 
 export function ClientHomeScreen({ navigation }: PropsOf<'Home'>): ReactElement {
-  const me = useMe();
-  const [firstName] = me.displayName.split(' ');
+  const [firstName] = useMe().displayName.split(' ');
   return (
     <Screen
       title={`Hello, ${firstName}`}
@@ -21,13 +20,15 @@ export function ClientHomeScreen({ navigation }: PropsOf<'Home'>): ReactElement 
       actions={
         <>
           <NotificationBell />
-          <Tappable
-            aria-label="Settings"
-            style={styles.avatar}
-            onPress={() => navigation.navigate('Settings')}
-          >
-            <Avatar person={me} size={40} />
-          </Tappable>
+          <View style={styles.onGutter}>
+            <IconButton
+              icon="person"
+              label="Settings"
+              colour="onHero"
+              fill="heroTo"
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </View>
         </>
       }
     >
@@ -41,4 +42,4 @@ export function ClientHomeScreen({ navigation }: PropsOf<'Home'>): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ avatar: { padding: 2, marginRight: 6 } });
+const styles = StyleSheet.create({ onGutter: { marginRight: 8 } });

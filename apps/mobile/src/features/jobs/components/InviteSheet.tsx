@@ -83,7 +83,7 @@ function OpenInviteSheet({ caregiver, onClose, onInvited }: Props): ReactElement
             <Empty
               icon="briefcase-outline"
               title="Say what you need first"
-              message={`An invitation is to a job. Post one, and ${caregiver.displayName} is invited at once. You can chat from then on.`}
+              message="Post a job, and your invitation goes with it. You can chat from then on."
               action={{ label: 'Post a job', onPress: postNew }}
             />
           ) : (

@@ -82,7 +82,7 @@ export function AddressSheet({ title, address, onChoose, onClose }: Props): Reac
             autoComplete="street-address"
             autoCapitalize="words"
           />
-          <Field form={form} name="lat" label="The door" hint={pinHint(pin !== null)}>
+          <Field form={form} name="lat" label="Pin the door" hint={pinHint(pin !== null)}>
             {() => (
               <PlaceMap
                 position={shown}

@@ -54,7 +54,7 @@ export function RequestProgress({ request }: { request: QuickCareRequest }): Rea
     const { caregiver } = hire;
     return (
       <>
-        <Headline mark={<Tick />} title={`${caregiver.displayName} accepted`}>
+        <Headline mark={<Tick />} title="You have a caregiver">
           The session is booked for {dayAndTimeText(request.start, request.timeZone)}.
         </Headline>
         <RowGroup>
