@@ -12,7 +12,7 @@ export type DeviceSettings = Partial<
 >;
 
 /** The phone page's controls, at `window.phone`, for the panel and for tests. */
-export interface PhoneControls {
+interface PhoneControls {
   device: { getState(): DeviceState; setState(change: Partial<DeviceState>): void };
   /** False while the navigator does not offer that screen. */
   go(screen: string, params?: object): boolean;

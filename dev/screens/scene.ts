@@ -16,7 +16,7 @@ export interface Scene<Window extends Driver> {
 export type AppScene = Scene<Phone> & Pick<PhoneOptions, 'screen' | 'params' | 'device'>;
 export type ConsoleScene = Scene<Driver> & { path: string };
 
-export interface Studio {
+interface Studio {
   stack: Stack;
   app(name: string, scene: AppScene): Promise<void>;
   desk(name: string, scene: ConsoleScene): Promise<void>;

@@ -1,6 +1,7 @@
 import { newClient } from '@tendnest/dev/cast';
 import { startPreview } from '@tendnest/dev/preview';
 import { expect, onTestFinished, test } from 'vitest';
+import { accessibilityFaults, targetFaults } from '../../dev/screens/checks';
 import { browserForFile } from '../support/browser';
 import { stackForFile } from '../support/stack';
 
@@ -32,8 +33,13 @@ test("the panel switches login, and moves the app's clock and position", async (
   expect({ day, position }).toEqual({ day: 2, position: harbour });
 });
 
-test('an error that a page logs is not passed over', async () => {
+test('a small or unnamed control, and an error that a page logs, are each noticed', async () => {
   const phone = await browser.openPhone();
+  await phone.page.locator('body').evaluate((body) => (body.innerHTML = '<button></button>'));
+  expect(await targetFaults(phone.page)).toEqual([expect.stringContaining('small target')]);
+  expect(await accessibilityFaults(phone.page, true)).toEqual([
+    expect.stringContaining('button-name'),
+  ]);
   await phone.page.evaluate(() => console.error('Something broke'));
   await expect(browser.closeWindows()).rejects.toThrow('Something broke');
 });

@@ -1,6 +1,7 @@
 import {
   applyTo,
   attendedSession,
+  bookSession,
   newCaregiver,
   newClient,
   newOperator,
@@ -102,4 +103,22 @@ test('a reported job is removed from the keyboard, and its author suspended', as
   await author.see('Sign in');
   await desk.tap('Audit log');
   await desk.see('Suspended a member');
+});
+
+test("an excused no-show leaves the caregiver's record", async () => {
+  const start = shifted(stack.clock.now(), DAY_MS);
+  const missed = await bookSession(stack, await newClient(stack), caregiver, { start });
+  await stack.travelTo(missed.end);
+  const sitter = await browser.openPhone(caregiver, { screen: 'MyReviews' });
+  await sitter.see('1 no-show');
+
+  const desk = await browser.openConsole(operator, '/members');
+  await desk.fill('Name, email or phone', 'okafor');
+  await desk.tap('Search');
+  await desk.seeNo('Client ·');
+  await desk.text('Maya Okafor').click();
+  await desk.tap('Excuse');
+  await desk.fill('Reason', 'The bridge was closed.');
+  await desk.tap('Excuse incident');
+  await sitter.see('0 no-shows');
 });

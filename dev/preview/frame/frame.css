@@ -1,6 +1,7 @@
 :root {
   color-scheme: light dark;
-  background: light-dark(#e2e8f0, #05080f);
+  --desk: light-dark(#e2e8f0, #05080f);
+  background: var(--desk);
   color: light-dark(#0f172a, #f1f5f9);
   font: 14px/1.45 system-ui;
 }
@@ -23,14 +24,22 @@ iframe {
   width: 390px;
   height: clamp(568px, 100vh - 56px, 844px);
   border: 0;
-  clip-path: inset(0 round 34px);
 }
 
 .bezel {
+  position: relative;
   padding: 10px;
-  background: #1e293b;
+}
+
+/* Drawn over the app, since Chromium does not round a frame whose content blends. */
+.bezel::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  border: 10px solid #1e293b;
   border-radius: 44px;
-  box-shadow: 0 16px 40px #0f172a40;
+  outline: 10px solid var(--desk);
+  pointer-events: none;
 }
 
 #panel {

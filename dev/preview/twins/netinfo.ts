@@ -11,15 +11,15 @@ function connectivity(): Connectivity {
   return { type: online ? 'wifi' : 'none', isConnected: online, isInternetReachable: online };
 }
 
-export function addEventListener(listener: (state: Connectivity) => void): () => void {
+function addEventListener(listener: (state: Connectivity) => void): () => void {
   listener(connectivity());
   return onDeviceChange('online', () => listener(connectivity()));
 }
 
-export function configure(): void {}
+function configure(): void {}
 
-export async function refresh(): Promise<Connectivity> {
+async function refresh(): Promise<Connectivity> {
   return connectivity();
 }
 
-export default { addEventListener, configure, refresh, fetch: refresh };
+export default { addEventListener, configure, refresh };

@@ -15,9 +15,7 @@ export const AppState = {
 };
 
 export const Linking = {
-  canOpenURL: async (): Promise<boolean> => true,
   openURL: async (url: string): Promise<void> => leaveAppFor(url),
-  openSettings: async (): Promise<void> => leaveAppFor('app-settings:'),
   getInitialURL: async (): Promise<null> => null,
   addEventListener(_: 'url', listener: (link: { url: string }) => void): NativeEventSubscription {
     return { remove: onDeviceChange('incomingLink', (link) => link && listener(link)) };

@@ -17,16 +17,5 @@ export function useWindowDimensions(): ScaledSize {
   return { ...Web.useWindowDimensions(), fontScale: device.getState().textScale };
 }
 
-export const PixelRatio = Object.assign(Object.create(Web.PixelRatio), {
-  getFontScale: () => device.getState().textScale,
-});
-
-export const AccessibilityInfo = {
-  ...Web.AccessibilityInfo,
-  isScreenReaderEnabled: async (): Promise<boolean> => false,
-  announceForAccessibilityWithOptions(): void {},
-  sendAccessibilityEvent(): void {},
-};
-
 /** As on iOS, where there is no back button to hear from. */
 export const BackHandler = { addEventListener: () => ({ remove(): void {} }) };
