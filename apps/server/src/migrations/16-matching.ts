@@ -68,6 +68,9 @@ export const matching = sqlMigration(
     INCLUDE (star_tenths, traits, x, y, z, reach, hourly_rate, caregiver_id, time_zone)
     WHERE merit >= 0;
 
+  -- What a listed caregiver's card shows, bar their name, ready to send.
+  CREATE TABLE search_cards (caregiver_id uuid PRIMARY KEY, card json NOT NULL);
+
   CREATE TABLE favourites (
     client_id uuid NOT NULL REFERENCES users,
     caregiver_id uuid NOT NULL REFERENCES caregivers,

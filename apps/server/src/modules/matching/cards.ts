@@ -18,9 +18,8 @@ interface Family extends Position {
   budgetPerHour: number | null;
 }
 
-type Found<Key> = [
-  key: Key,
-  summary: CaregiverSummary,
+type StoredCard = [
+  summary: Omit<CaregiverSummary, 'displayName'>,
   lat: number,
   lng: number,
   languages: SpokenLanguage[],
@@ -28,8 +27,12 @@ type Found<Key> = [
   hasCar: boolean,
 ];
 
+/** A `StoredCard`, from `caregivers c JOIN users u`. */
+export const STORED_CARD = sql`json_build_array(
+  ${summaryJson}::jsonb - 'displayName', c.lat, c.lng, c.languages, c.non_smoker, c.has_car)`;
+
 export interface CardsRow<Key> extends Family {
-  found: Found<Key>[] | null;
+  found: [key: Key, displayName: string, card: StoredCard][] | null;
   /** The searched time on the family's clocks, as "Saturday evening". */
   freeAt?: string | null;
 }
@@ -37,10 +40,9 @@ export interface CardsRow<Key> extends Family {
 /** Selects a `CardsRow` for the family in `ask`, from a query for `key` and `id`. */
 export function cardColumns(ranked: Sql): Sql {
   return sql`ask.lat, ask.lng, ask.languages, ask.wants_non_smoker, ask.wants_car, ask.budget_per_hour,
-    (SELECT json_agg((
-      SELECT json_build_array(
-        ranked.key, ${summaryJson}, c.lat, c.lng, c.languages, c.non_smoker, c.has_car)
-      FROM caregivers c JOIN users u USING (id) WHERE id = ranked.id))
+    (SELECT json_agg(json_build_array(ranked.key,
+      (SELECT display_name FROM users WHERE id = ranked.id),
+      (SELECT card FROM search_cards WHERE caregiver_id = ranked.id)))
     FROM (${ranked}) ranked) AS found`;
 }
 
@@ -54,7 +56,8 @@ export function cardsFrom<Key>(
 ): (CaregiverCard & { key: Key })[] {
   if (!row) throw setupNeeded();
   const wished = filters.language ? [filters.language] : row.languages;
-  return (row.found ?? []).map(([key, summary, lat, lng, languages, nonSmoker, hasCar]) => {
+  return (row.found ?? []).map(([key, displayName, card]) => {
+    const [summary, lat, lng, languages, nonSmoker, hasCar] = card;
     const spoken = wished.filter((language) => languages.includes(language)).slice(0, 2);
     const reasons = [
       spoken.length > 0 && `Speaks ${spoken.map((code) => languageNames[code]).join(' and ')}`,
@@ -64,6 +67,6 @@ export function cardsFrom<Key>(
       hasCar && (row.wantsCar || filters.hasCar) && 'Has a car',
     ].filter((reason) => typeof reason === 'string');
     const distanceM = Math.round(distanceInMetres(row, { lat, lng }));
-    return Object.assign(summary, { key, distanceM, reasons });
+    return Object.assign(summary, { key, displayName, distanceM, reasons });
   });
 }

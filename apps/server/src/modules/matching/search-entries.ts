@@ -1,6 +1,7 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Queryable } from '#platform';
 import { MERIT } from './best-match';
+import { STORED_CARD } from './cards';
 import { bandAt, circleColumns } from './geometry';
 import { ANY_CARE, bitNumberSql, maskLiteral, maskSql } from './traits';
 
@@ -12,10 +13,15 @@ const TRAITS = sql`${maskSql(sql`c.care_types || c.languages`)}
 
 const RADIUS_M: Sql = sql`c.radius_km * 1000`;
 
-/** Brings the search table into step with these caregivers, whose rows the caller has locked. */
+/** Brings the search tables into step with these caregivers, whose rows the caller has locked. */
 export async function rewriteSearchEntries(tx: Queryable, caregiverIds: string[]): Promise<void> {
-  await tx.rows(sql`DELETE FROM search_entries WHERE caregiver_id = ANY(${caregiverIds})`);
   await tx.rows(sql`
+    WITH cards AS (DELETE FROM search_cards WHERE caregiver_id = ANY(${caregiverIds}))
+    DELETE FROM search_entries WHERE caregiver_id = ANY(${caregiverIds})`);
+  await tx.rows(sql`
+    WITH cards AS (
+      INSERT INTO search_cards SELECT id, ${STORED_CARD} FROM caregivers c JOIN users u USING (id)
+      WHERE id = ANY(${caregiverIds}) AND c.listed)
     INSERT INTO search_entries (caregiver_id, area, east, care, x, y, z, reach, band, traits,
       merit, rating_key, star_tenths, hourly_rate, time_zone)
     SELECT c.id, served.area, served.east, coalesce(${bitNumberSql(sql`care`)}, ${raw(`${ANY_CARE}`)}),
