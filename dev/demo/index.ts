@@ -1,4 +1,4 @@
-import { DAY_MS, shifted } from '@tendnest/shared';
+import { DAY_MS, notificationRoutes, shifted } from '@tendnest/shared';
 import { confirmEmail, newOperator } from '../cast';
 import type { Stack } from '../stack';
 import { enrolCaregivers } from './caregivers';
@@ -26,10 +26,10 @@ export async function buildTown(stack: Stack, progress: (step: string) => void):
   const operator = await newOperator(stack, { email: OPERATOR_LOGIN.email });
   const caregivers = await enrolCaregivers(stack, operator);
   const families = await settleFamilies(stack);
-  for (const member of [...families, ...caregivers]) {
-    if (MEMBER_LOGINS.some(({ email }) => email === member.email))
-      await confirmEmail(stack, member);
-  }
+  const testLogins = [...families, ...caregivers].filter((member) =>
+    MEMBER_LOGINS.some(({ email }) => email === member.email)
+  );
+  for (const member of testLogins) await confirmEmail(stack, member);
 
   progress('ten weeks of care are booked, paid and reviewed');
   for (let round = EARLIER_ROUNDS; round > 0; round -= 1) {
@@ -43,6 +43,7 @@ export async function buildTown(stack: Stack, progress: (step: string) => void):
   await arrangeDesk(operator, inTurn(latest, latest.length - 1));
 
   await stack.travelTo(new Date());
+  for (const member of testLogins) await member.call(notificationRoutes.markAllRead);
   await arrangeComingWeek(stack, families, caregivers);
   await stack.settle();
 }
