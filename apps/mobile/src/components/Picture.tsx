@@ -4,10 +4,7 @@ import type { ReactElement } from 'react';
 import { onServer, refreshReads, useAccessToken } from '@/services';
 import { useColours } from '@/theme';
 
-interface Props extends Pick<
-  ImageProps,
-  'style' | 'contentFit' | 'contentPosition' | 'onError' | 'onLoad'
-> {
+interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'contentPosition'> {
   /** A path on the server, or a whole address such as a picked file's. */
   url: string;
   thumbhash?: string | null;

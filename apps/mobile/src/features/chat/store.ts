@@ -16,8 +16,10 @@ export interface Unsent {
 /** Messages that the server has not acknowledged, oldest first. */
 export const useUnsent = persistedStore<{ queue: Unsent[] }>('unsent', () => ({ queue: [] }));
 
-/** What is typed and not yet sent, by the other person's id. */
-export const useDrafts = persistedStore<Record<string, string | undefined>>(
+type Draft = Partial<Pick<Unsent, 'text' | 'photo'>>;
+
+/** What is typed or attached and not yet sent, by the other person's id. */
+export const useDrafts = persistedStore<Record<string, Draft | undefined>>(
   'chatDrafts',
   () => ({})
 );

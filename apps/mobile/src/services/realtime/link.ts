@@ -1,6 +1,6 @@
 import type { SocketAnswer } from '@tendnest/shared';
 
-export interface LinkListener {
+interface LinkListener {
   connected(): void;
   heard(name: string, payload: unknown): void;
 }

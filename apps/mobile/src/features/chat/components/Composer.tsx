@@ -1,5 +1,5 @@
 import { countCharacters, countText, LONGEST_MESSAGE, sizeObjection } from '@tendnest/shared';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import { IconButton, Picture, Row, Text, toast } from '@/components';
 import { pickPhotos } from '@/features/media';
@@ -16,8 +16,9 @@ interface Props {
 export function Composer({ recipientId, onSent }: Props): ReactElement {
   const styles = useStyles();
   const colours = useColours();
-  const draft = useDrafts((drafts) => drafts[recipientId] ?? '');
-  const [photo, setPhoto] = useState<PickedFile>();
+  const { text: draft = '', photo } = useDrafts((drafts) => drafts[recipientId]) ?? {};
+  const setPhoto = (chosen: PickedFile | undefined): void =>
+    useDrafts.setState({ [recipientId]: { text: draft, photo: chosen } });
   const text = draft.trim();
   const excess = countCharacters(text) - LONGEST_MESSAGE;
 
@@ -31,7 +32,6 @@ export function Composer({ recipientId, onSent }: Props): ReactElement {
   function send(): void {
     queueMessage({ recipientId, text, photo });
     useDrafts.setState({ [recipientId]: undefined });
-    setPhoto(undefined);
     onSent();
   }
 
@@ -77,7 +77,7 @@ export function Composer({ recipientId, onSent }: Props): ReactElement {
           placeholder="Message"
           placeholderTextColor={colours.caption}
           value={draft}
-          onChangeText={(typed) => useDrafts.setState({ [recipientId]: typed })}
+          onChangeText={(typed) => useDrafts.setState({ [recipientId]: { text: typed, photo } })}
           style={styles.input}
         />
         <IconButton
