@@ -1,0 +1,28 @@
+import { readFileSync } from 'node:fs';
+
+// Twins and mocks stand in for the app's own copies of its libraries, so only the app lists those.
+const appLibraries = Object.keys(JSON.parse(readFileSync('apps/mobile/package.json')).dependencies);
+
+export default {
+  workspaces: {
+    // scripts/prepare.js runs Husky.
+    '.': {
+      entry: ['scripts/check-phones.js'],
+      ignoreDependencies: ['husky'],
+      ignoreBinaries: ['jest'],
+    },
+    'apps/server': {
+      entry: ['src/cli/tendnest.ts', 'src/**/*.worker.ts'],
+      includeEntryExports: true,
+      ignoreIssues: { 'src/**/*.worker.ts': ['exports'] },
+    },
+    'apps/mobile': { expo: false },
+    'packages/shared': { includeEntryExports: true },
+    dev: {
+      // Catalogues are found by listing their folder, and twins are reached through aliases.
+      entry: ['**/main.{ts,tsx}', 'screens/catalogue/*.ts', 'preview/twins/**'],
+      ignoreDependencies: [...appLibraries, 'react-native-web'],
+    },
+    test: { entry: ['support/jest/*'], ignoreDependencies: appLibraries },
+  },
+};
