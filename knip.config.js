@@ -23,6 +23,10 @@ export default {
       entry: ['**/main.{ts,tsx}', 'screens/catalogue/*.ts', 'preview/twins/**'],
       ignoreDependencies: [...appLibraries, 'react-native-web'],
     },
-    test: { entry: ['support/jest/*'], ignoreDependencies: appLibraries },
+    test: {
+      entry: ['support/jest/*'],
+      paths: { '@/*': ['../apps/mobile/src/*'] },
+      ignoreDependencies: appLibraries,
+    },
   },
 };
