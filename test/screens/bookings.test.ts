@@ -94,6 +94,14 @@ test('a payment that gets no reply is checked before it can be tried again', asy
   await see('Booking confirmed');
 });
 
+test('giving a booking up returns to its job and applicants', async () => {
+  await atCheckout();
+  await tap('Choose someone else');
+  await tap('Give it up');
+  await see("I'd be glad to help.");
+  await see(/^Accept/);
+});
+
 test('acceptance 7: check-in from 500 m away is refused, with the distance', async () => {
   const { client, session } = await onTheWay(500);
   await tap('Check in');

@@ -71,7 +71,7 @@ export const sessionDetailSchema = listedSessionSchema.extend({
 });
 export type SessionDetail = z.input<typeof sessionDetailSchema>;
 
-export const deviceFixSchema = positionSchema.extend({
+const deviceFixSchema = positionSchema.extend({
   accuracyM: z.number().min(0).max(1e8),
   /** By the phone's own clock, which may differ from the server's. */
   ageSeconds: z.number().min(0).max(1e10).default(0),

@@ -72,7 +72,6 @@ const disputeStandingSchema = z.object({
   /** Null while the payment has not been taken, since the window then has no end yet. */
   openUntil: instantField.nullable(),
 });
-export type DisputeStanding = z.input<typeof disputeStandingSchema>;
 
 export const disputeRoutes = {
   read: defineRoute({
