@@ -81,7 +81,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await app('ad', {
     ...browse,
     act: async (phone) => {
-      await phone.text('Lucía Ferrer').first().hover();
+      await phone.text('$23/h').first().hover();
       for (let turn = 0; turn < 3; turn += 1) {
         await phone.page.mouse.wheel(0, 9000);
         await phone.settle();

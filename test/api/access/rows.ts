@@ -111,6 +111,7 @@ export function accessRows({ owners: { client, caregiver }, things, hence }) {
     'GET /caregivers': any(CLIENT, { query: { start: care.start, durationMin: 60 } }),
     'GET /caregivers/near-misses': any(CLIENT),
     'GET /caregivers/:id': any(EITHER, at(caregiver)),
+    'GET /caregivers/:id/match': any(CLIENT, at(caregiver)),
     'GET /caregivers/:id/week': any(EITHER, at(caregiver)),
     'GET /caregivers/:id/reputation': any(EITHER, at(caregiver)),
     'GET /caregivers/:id/reviews': any(EITHER, at(caregiver)),

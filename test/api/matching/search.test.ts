@@ -167,3 +167,14 @@ test('quick care counts those whom search would find, and takes the middle rate'
     medianRate: '19.00',
   });
 });
+
+test("one caregiver's match is what their card says, until a block", async () => {
+  const { home, client, search, join } = await newTown({ budgetPerHour: '22.00' });
+  const { id } = await join({ home: { ...home, lng: -80.1 } });
+  const [{ distanceM }] = (await search()).items;
+  const match = (params) => client.call(searchRoutes.match, { params });
+  expect(await match({ id })).toEqual({ distanceM, reasons: ['Within budget'] });
+  await blockPerson(client, id);
+  for (const params of [{ id }, { id: client.id }])
+    await expect(match(params)).rejects.toMatchObject({ status: 404 });
+});

@@ -1,5 +1,5 @@
 import { Module, type DynamicModule } from '@nestjs/common';
-import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, DiscoveryModule } from '@nestjs/core';
+import { APP_FILTER, APP_GUARD, DiscoveryModule } from '@nestjs/core';
 import { Clock } from './clock';
 import { Settings } from './config/settings';
 import { Connection } from './database/connection';
@@ -8,7 +8,6 @@ import { DomainEvents } from './events';
 import { AccessGuard } from './http/access.guard';
 import { Callers } from './http/callers';
 import { ProblemFilter } from './http/problem.filter';
-import { ReplyInterceptor } from './http/reply.interceptor';
 import { RouteTable } from './http/route-table';
 import { ServiceController } from './http/service.controller';
 import { RateLimits } from './limits/rate-limits';
@@ -55,7 +54,6 @@ export class PlatformModule {
       providers: [
         ...services,
         { provide: APP_GUARD, useClass: AccessGuard },
-        { provide: APP_INTERCEPTOR, useClass: ReplyInterceptor },
         { provide: APP_FILTER, useClass: ProblemFilter },
       ],
       exports: [...services, OutboxModule, StorageModule],

@@ -24,5 +24,5 @@ export const feedRoute = defineRoute({
   }),
 });
 
-/** Sent to the caregivers near a job when it is posted or leaves the feed. */
+/** Sent to the caregivers near a job when it is posted, filled or closed. */
 export const feedUpdateEvent = { name: 'feed:update', payload: z.object({}) } satisfies SocketEvent;

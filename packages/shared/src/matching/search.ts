@@ -83,6 +83,14 @@ export const searchRoutes = {
     }),
     response: pageOf(caregiverCardSchema),
   }),
+  match: defineRoute({
+    method: 'GET',
+    path: '/caregivers/:id/match',
+    summary: 'How far away a caregiver lives, and what they have that I asked for',
+    access: ['client'],
+    params: idParams,
+    response: caregiverCardSchema.pick({ distanceM: true, reasons: true }),
+  }),
   nearMisses: defineRoute({
     method: 'GET',
     path: '/caregivers/near-misses',

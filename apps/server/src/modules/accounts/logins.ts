@@ -1,6 +1,7 @@
 import { createHmac } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DAY_MS, HOUR_MS, MINUTE_MS, shifted, type TokenPair } from '@tendnest/shared';
+import DataLoader from 'dataloader';
 import sql from 'sql-template-tag';
 import { LessThan } from 'typeorm';
 import {
@@ -18,6 +19,8 @@ import {
 } from '#platform';
 import { Login } from './login.entity';
 import type { User } from './user.entity';
+
+type Holder = Caller & { digest: string; isFirstUse: boolean };
 
 const ACCESS_PREFIX = 'tna';
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
@@ -47,6 +50,16 @@ function storedForm({ accessToken, refreshToken }: TokenPair, now: Date): Partia
 /** Issues, recognises, rotates and ends members' tokens. */
 @Injectable()
 export class Logins implements OnModuleInit {
+  /** Requests that arrive together share a query. Nothing is kept, so a sign-out counts at once. */
+  private readonly holders = new DataLoader(
+    (digests: readonly string[]) => this.findHolders(digests),
+    {
+      cache: false,
+      maxBatchSize: 100,
+      batchScheduleFn: setImmediate,
+    }
+  );
+
   constructor(
     private readonly database: Database,
     private readonly callers: Callers,
@@ -131,17 +144,24 @@ export class Logins implements OnModuleInit {
 
   private async identify(accessToken: string): Promise<Caller | undefined> {
     const accessDigest = tokenDigest(accessToken);
-    const caller = await this.database.row<Caller & { isFirstUse: boolean }>(
-      sql`
-        SELECT users.id, users.role, logins.id AS login_id, retry_digest IS NOT NULL AS is_first_use
-        FROM logins JOIN users ON users.id = logins.user_id
-        WHERE access_digest = ${accessDigest} AND access_expires_at > ${this.clock.now()}
-          AND users.active`,
-      { prepared: true }
-    );
+    const caller = await this.holders.load(accessDigest);
     if (caller?.isFirstUse) {
       await this.database.manager.update(Login, { accessDigest }, { retryDigest: null });
     }
     return caller;
+  }
+
+  private async findHolders(accessDigests: readonly string[]): Promise<(Holder | undefined)[]> {
+    // The subquery hides how many there are, so that one plan serves every batch.
+    const holders = await this.database.rows<Holder>(
+      sql`
+        SELECT digest, holder.* FROM unnest((SELECT ${accessDigests}::text[])) digest, LATERAL (
+          SELECT users.id, users.role, logins.id AS login_id, retry_digest IS NOT NULL AS is_first_use
+          FROM logins JOIN users ON users.id = logins.user_id
+          WHERE access_digest = digest AND access_expires_at > ${this.clock.now()} AND users.active
+          LIMIT 1) holder`,
+      { prepared: true }
+    );
+    return accessDigests.map((wanted) => holders.find(({ digest }) => digest === wanted));
   }
 }

@@ -9,6 +9,7 @@ import {
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
+import { notBlocked } from '#modules/accounts';
 import { Cursor, Database, Refusal } from '#platform';
 import { familyOf } from './ask';
 import { cardColumns, cardsFrom, type CardsRow } from './cards';
@@ -40,5 +41,18 @@ export class CaregiverSearch {
       { prepared: true }
     );
     return byRank.page(cardsFrom(row, filters), limit, ({ key, id }) => [sort, [key, id]]);
+  }
+
+  async match(clientId: string, caregiverId: string): Promise<CaregiverCard> {
+    const only = sql`SELECT 0 AS key, caregiver_id AS id FROM search_cards
+      WHERE caregiver_id = ${caregiverId} AND ${notBlocked(clientId, caregiverId)}`;
+    const [card] = cardsFrom(
+      await this.database.row<CardsRow<number>>(
+        sql`SELECT ${cardColumns(only)} FROM (${familyOf(clientId)}) ask`,
+        { prepared: true }
+      )
+    );
+    if (!card) throw Refusal.notFound('caregiver');
+    return card;
   }
 }

@@ -5,7 +5,7 @@ import { Database, DomainEvents, Realtime } from '#platform';
 import { NearbyCaregivers } from './nearby-caregivers';
 
 /** In a city, telling everybody in reach would turn each new job into thousands of requests. */
-const TOLD_AT_ONCE = 200;
+const TOLD_AT_ONCE = 100;
 
 /** Makes the open feeds around a job load again. */
 @Injectable()
@@ -19,7 +19,9 @@ export class FeedUpdates implements OnModuleInit {
 
   onModuleInit(): void {
     this.events.on(jobStatusChanged, (tx, { job }) => {
-      if (job.status !== 'awaiting_hold') tx.afterCommit(() => this.announce(job));
+      // Expiries come in crowds, on the hour, and can wait for each feed's next load.
+      if (job.status === 'awaiting_hold' || job.status === 'expired') return;
+      tx.afterCommit(() => this.announce(job));
     });
   }
 

@@ -6,7 +6,7 @@ import { Favourites } from './favourites';
 import { JobsFeed } from './jobs-feed';
 import { NearMisses } from './near-misses';
 
-const { caregivers, nearMisses } = searchRoutes;
+const { caregivers, match, nearMisses } = searchRoutes;
 const { list, ids, set } = favouriteRoutes;
 
 @Controller()
@@ -21,6 +21,11 @@ export class MatchingController {
   @Handles(caregivers)
   caregivers(@Input() { caller, query }: Call<typeof caregivers>): Reply<typeof caregivers> {
     return this.search.page(caller.id, query);
+  }
+
+  @Handles(match)
+  match(@Input() { caller, params }: Call<typeof match>): Reply<typeof match> {
+    return this.search.match(caller.id, params.id);
   }
 
   @Handles(nearMisses)

@@ -26,6 +26,14 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 // A day has no zone; the driver would otherwise pin it to the server's midnight.
 types.setTypeParser(pg.types.builtins.DATE, String);
 
+const POOL: pg.PoolConfig = {
+  types,
+  // A connection holds its prepared statements, so none is closed for being idle.
+  idleTimeoutMillis: 0,
+  // No query here runs long enough to repay compiling it.
+  onConnect: (client) => client.query('SET jit = off'),
+};
+
 /** The open database: PostgreSQL when DATABASE_URL is set, and otherwise the embedded one. */
 export class Connection {
   constructor(
@@ -53,12 +61,15 @@ export class Connection {
             ssl: false,
             poolSize: 1,
             extra: {
-              types,
-              idleTimeoutMillis: 0,
+              ...POOL,
               stream: () => new EmbeddedSocket(embedded.engine),
             },
           }
-        : { url: values.DATABASE_URL, poolSize: values.DATABASE_POOL_SIZE, extra: { types } }),
+        : {
+            url: values.DATABASE_URL,
+            poolSize: values.DATABASE_POOL_SIZE,
+            extra: { ...POOL, keepAlive: true, keepAliveInitialDelayMillis: 60_000 },
+          }),
     });
     await dataSource.initialize().catch((error: Error) => {
       const setting = embedded ? 'DATA_DIR' : 'DATABASE_URL';

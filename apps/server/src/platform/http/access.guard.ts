@@ -12,8 +12,9 @@ export class AccessGuard implements CanActivate {
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
-    const access = routeOf(context.getHandler())?.access ?? [];
     const request = context.switchToHttp().getRequest<IdentifiedRequest>();
+    request.contract = routeOf(context.getHandler());
+    const access = request.contract?.access ?? [];
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     request.caller = await this.callers.identify(token);
     this.limiter.admit(request.caller?.id ?? request.ip);

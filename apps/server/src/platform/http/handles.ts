@@ -15,6 +15,7 @@ const ROUTE = Symbol('route');
 
 export interface IdentifiedRequest extends FastifyRequest {
   caller?: Caller;
+  contract?: Route;
 }
 
 /** A handler's validated input. On a public route the caller may be unknown. */

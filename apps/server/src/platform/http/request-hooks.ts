@@ -1,7 +1,9 @@
+import type { Route } from '@tendnest/shared';
 import type { FastifyInstance } from 'fastify';
 import type { Log } from '../log';
 import type { Metrics } from '../metrics';
 import type { IdentifiedRequest } from './handles';
+import { wireForm } from './wire-form';
 
 /** A route that serves a page or a cacheable file replaces these. */
 const STRICT_HEADERS = {
@@ -11,8 +13,22 @@ const STRICT_HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
+const wireForms = new Map<Route, ReturnType<typeof wireForm>>();
+
+function inWireForm(contract: Route | undefined, reply: never): unknown {
+  if (!contract?.response) return null;
+  const convert = wireForms.get(contract) ?? wireForm(contract.response);
+  wireForms.set(contract, convert);
+  return convert(reply);
+}
+
 export function addRequestHooks(fastify: FastifyInstance, log: Log, metrics: Metrics): void {
   fastify.decorateRequest('caller');
+  fastify.decorateRequest('contract');
+  // A hook, since a Nest interceptor would cost every request a chain of observables.
+  fastify.addHook('preSerialization', (request: IdentifiedRequest, reply, payload, done) => {
+    done(null, reply.statusCode < 400 ? inWireForm(request.contract, payload as never) : payload);
+  });
   fastify.addHook('onRequest', (_, reply, done) => {
     reply.headers(STRICT_HEADERS);
     done();
