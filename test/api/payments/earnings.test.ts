@@ -346,6 +346,18 @@ describe('the ledger', () => {
     );
   });
 
+  test('a long export has every line once, even when all share one instant', async () => {
+    await stack.database.rows(sql`
+      INSERT INTO ledger_lines (entry_id, line, at, kind, account, amount)
+      SELECT md5(entry::text)::uuid, line, '2026-06-30T23:59:59Z', 'Capture', 'fees', (ARRAY[2, -1, -1])[line] * entry
+      FROM generate_series(1, 700) entry, generate_series(1, 3) line`);
+    const query = { from: '2026-06-30', to: '2026-06-30' };
+    const response = await operator.fetch(routeUrl(moneyOperatorRoutes.ledgerExport, { query }));
+    const lines = parse(await response.text(), { columns: true });
+    expect(lines).toHaveLength(2100);
+    expect(new Set(lines.map(({ Entry }) => Entry)).size).toBe(700);
+  });
+
   test("its export balances, equals the provider's books, and runs no formula", async () => {
     const { client, finish } = await parties(stack, 'works', { displayName: '=SUM(1,"2") Núñez' });
     await finish();

@@ -1,6 +1,16 @@
 import type { EarningsSummary } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Button, Column, Figures, Hero, ItemRow, Notice, RowGroup, Text } from '@/components';
+import {
+  Button,
+  Column,
+  Figures,
+  Hero,
+  IconButton,
+  ItemRow,
+  Notice,
+  RowGroup,
+  Text,
+} from '@/components';
 import { useMoney } from '@/services';
 import { usePayoutSetup } from '../hooks/usePayoutSetup';
 
@@ -35,12 +45,12 @@ function PayoutStanding({ summary }: Props): ReactElement {
               : 'Paid 48 hours after a session'
           }
           trailing={
-            <Button
-              variant="quiet"
-              compact
-              label="Change"
-              spokenLabel="Change bank account"
-              {...setup}
+            <IconButton
+              icon="create-outline"
+              label="Change bank account"
+              colour="action"
+              disabled={setup.busy}
+              onPress={setup.onPress}
             />
           }
         />
