@@ -21,6 +21,7 @@ import { download, filesOn } from '../../support/stored-files';
 
 const stack = await stackForFile();
 const maya = await newMember(stack, { role: 'caregiver' });
+const heic = await readFile(new URL('red-and-blue.heic', import.meta.url));
 const media = stack.server.get(Media);
 const inTransaction = (work) => stack.database.transaction(work);
 const statusFor = async (visitor, url) => (await visitor.fetch(url, { method: 'HEAD' })).status;
@@ -80,7 +81,6 @@ describe('photos', () => {
   );
 
   test('a HEIC named .jpg is read by its bytes and loses its location', async () => {
-    const heic = await readFile(new URL('red-and-blue.heic', import.meta.url));
     expect(await sharp(heic).metadata()).toMatchObject({
       compression: 'hevc',
       exif: expect.any(Buffer),
@@ -115,6 +115,7 @@ describe('photos', () => {
     ['greyscale', () => redAndBlue().toColourspace('b-w').jpeg()],
     ['CMYK', () => redAndBlue().toColourspace('cmyk').jpeg()],
     ['16-bit, see-through', () => redAndBlue().ensureAlpha(0.5).toColourspace('rgb16').png()],
+    ['12-megapixel', () => redAndBlue().resize(4000, 3000).jpeg()],
     ['one pixel high', () => redAndBlue().resize(4000, 1, { fit: 'fill' }).png()],
   ])('a %s picture is accepted', async (_, make) => {
     const { url } = await upload(maya, 'profile_photo', await make().toBuffer());
@@ -222,7 +223,7 @@ describe('a refused upload says why and leaves nothing behind', () => {
     [
       'This video is 1 min 31 s long. The limit is 90 seconds.',
       'intro_video',
-      () => sampleVideo({ seconds: 91 }),
+      () => sampleVideo({ seconds: 90.2 }),
     ],
     ['This video is 1 min 40 s long.', 'intro_video', claimingToBeShort],
     [
@@ -265,6 +266,7 @@ describe('a refused upload says why and leaves nothing behind', () => {
     ['This video is damaged', 'intro_video', async () => cutShort(await sampleVideo())],
     ['This video is damaged', 'intro_video', async () => cutShort(await fastStart())],
     ['This video is damaged', 'intro_video', namingItsBytesManyTimes],
+    ['This photo is damaged', 'chat_image', () => heic.subarray(0, -40)],
     ['Say what the file is for', 'avatar', samplePhoto],
   ])('%s', async (message, purpose, make) => {
     const file = await make();

@@ -19,9 +19,11 @@ function spokenLength(seconds: number): string {
   return seconds % 60 === 0 ? `${minutes} min` : `${minutes} min ${seconds % 60} s`;
 }
 
-/** Whole seconds count, since a camera told to stop at 90 s records a few frames more. */
+/** A camera told to stop at the limit records a few frames more. */
+const CAMERA_OVERRUN_SECONDS = 0.1;
+
 export function lengthObjection(seconds: number): string | undefined {
-  const whole = Math.floor(seconds);
-  if (whole <= VIDEO_LIMIT_SECONDS) return undefined;
+  if (seconds <= VIDEO_LIMIT_SECONDS + CAMERA_OVERRUN_SECONDS) return undefined;
+  const whole = Math.max(Math.round(seconds), VIDEO_LIMIT_SECONDS + 1);
   return `This video is ${spokenLength(whole)} long. The limit is ${VIDEO_LIMIT_SECONDS} seconds.`;
 }

@@ -7,9 +7,10 @@ import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
 import { Clock, Database, RateLimits, type RateLimit } from '#platform';
 import { Media } from './media.service';
-import { onDisk, unusableFile, type Prepared } from './prepared';
+import type { Prepared } from './prepared';
 import { PURPOSES, type Purpose } from './purposes';
 import { announcedBytes, assertWithinSize, receiveFile } from './receive';
+import { unusableFile } from './refusals';
 import { Scratch } from './scratch';
 import { sizesOf, UploadFiles } from './upload-files';
 import { Upload } from './upload.entity';
@@ -67,7 +68,10 @@ export class Intake {
 
   async take(request: FastifyRequest, ownerId: string, purpose: Purpose): Promise<Attachment> {
     const [likelyKind] = PURPOSES[purpose].kinds;
-    const cost = Math.max(announcedBytes(request, likelyKind), DAILY_VOLUME.allowance / FILES_A_DAY);
+    const cost = Math.max(
+      announcedBytes(request, likelyKind),
+      DAILY_VOLUME.allowance / FILES_A_DAY
+    );
     await this.limits.spend(DAILY_VOLUME, ownerId, cost);
     return this.scratch.use(async (folder) => {
       const path = join(folder, 'received');
@@ -79,9 +83,9 @@ export class Intake {
   }
 
   private async prepare(path: string, kind: MediaKind, purpose: Purpose): Promise<Prepared> {
-    if (kind === 'photo') return this.workshop.photo(path, PURPOSES[purpose].sizes);
+    if (kind === 'photo') return this.workshop.photo({ path, sizes: PURPOSES[purpose].sizes });
     if (kind === 'video') return this.workshop.video(path);
-    return { variants: { full: await onDisk(path) } };
+    return { variants: { full: path } };
   }
 
   /** The row comes first, so that no crash can leave a file that nothing will delete. */
@@ -99,7 +103,7 @@ export class Intake {
       placeholder,
       durationSeconds,
       state: 'loose',
-      sizes: sizesOf(variants),
+      sizes: await sizesOf(variants),
       createdAt,
       discardAt: shifted(createdAt, DAY_MS),
     });

@@ -1,34 +1,42 @@
+import { readFile, writeFile } from 'node:fs/promises';
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
-import { inMemory, overLimit, type Content, type Prepared } from './prepared';
+import type { Verdict } from './prepared';
 import type { PhotoSizes } from './purposes';
 
 const MEGAPIXEL_LIMIT = 210;
-/** For HEIC and progressive files, which can only be decoded whole, in memory. */
+/** For HEIC, AVIF and progressive files, which can only be decoded whole, in memory. */
 const UNSTREAMED_MEGAPIXEL_LIMIT = 52;
+const LIGHT_PIXELS = 1_000_000;
 const CARD_QUALITIES = [75, 55, 35];
 const LOWEST_QUALITY = 15;
 
 // Every file is read once, so a cache would only hold memory.
 sharp.cache(false);
 
-async function openUpright(
-  path: string,
-  decodeHeic: () => Promise<Uint8ClampedArray>
-): Promise<Sharp> {
-  // Some cameras write JPEGs with harmless flaws, which the default level would refuse.
-  const photo = sharp(path, { limitInputPixels: false, autoOrient: true, failOn: 'truncated' });
-  const { width, height, compression, isProgressive } = await photo.metadata();
-  const isHeic = compression === 'hevc';
-  const limit = isHeic || isProgressive ? UNSTREAMED_MEGAPIXEL_LIMIT : MEGAPIXEL_LIMIT;
-  const megapixels = Math.ceil((width * height) / 1e6);
-  if (megapixels > limit) {
-    throw overLimit(`This photo has ${megapixels} megapixels. The limit is ${limit}.`);
-  }
-  return isHeic ? sharp(await decodeHeic(), { raw: { width, height, channels: 4 } }) : photo;
+export interface PhotoTask {
+  path: string;
+  sizes: PhotoSizes;
 }
 
-async function cardOf(photo: Sharp, sizes: PhotoSizes): Promise<Content> {
+function open(path: string): Sharp {
+  // Some cameras write JPEGs with harmless flaws, which the default level would refuse.
+  return sharp(path, { limitInputPixels: false, autoOrient: true, failOn: 'truncated' });
+}
+
+/** Whether it takes little memory to decode. Only the header is read. */
+export async function isLight(path: string): Promise<boolean> {
+  const { width, height, format } = await open(path).metadata();
+  return format !== 'heif' && width * height <= LIGHT_PIXELS;
+}
+
+async function decodeHeic(path: string): Promise<Sharp> {
+  const { default: decode } = await import('heic-decode');
+  const { data, width, height } = await decode({ buffer: await readFile(path) });
+  return sharp(data, { raw: { width, height, channels: 4 } });
+}
+
+async function cardOf(photo: Sharp, sizes: PhotoSizes): Promise<Buffer> {
   const { cardPx, cardFit, cardBudgetKb } = sizes;
   const { width, height } = await photo.metadata();
   if (cardFit === 'cover' && height > width) {
@@ -38,13 +46,13 @@ async function cardOf(photo: Sharp, sizes: PhotoSizes): Promise<Content> {
   photo.resize(cardPx, cardPx, { fit: cardFit, withoutEnlargement: true });
   for (const quality of CARD_QUALITIES) {
     const card = await asWebp(photo, quality);
-    if (card.size <= cardBudgetKb * 1024) return card;
+    if (card.length <= cardBudgetKb * 1024) return card;
   }
   return asWebp(photo, LOWEST_QUALITY);
 }
 
-async function asWebp(photo: Sharp, quality: number): Promise<Content> {
-  return inMemory(await photo.webp({ quality, effort: 3 }).toBuffer());
+function asWebp(photo: Sharp, quality: number): Promise<Buffer> {
+  return photo.webp({ quality, effort: 3 }).toBuffer();
 }
 
 async function placeholderOf(photo: Sharp): Promise<string> {
@@ -57,12 +65,16 @@ async function placeholderOf(photo: Sharp): Promise<string> {
 }
 
 /** Every variant is made from bare pixels, so no tag of the original can reach it. */
-export async function preparePhoto(
-  path: string,
-  sizes: PhotoSizes,
-  decodeHeic: () => Promise<Uint8ClampedArray>
-): Promise<Prepared> {
-  const original = await openUpright(path, decodeHeic);
+export async function preparePhoto({ path, sizes }: PhotoTask): Promise<Verdict> {
+  const header = await open(path).metadata();
+  const isUnstreamed = header.format === 'heif' || header.isProgressive;
+  const limit = isUnstreamed ? UNSTREAMED_MEGAPIXEL_LIMIT : MEGAPIXEL_LIMIT;
+  const megapixels = Math.ceil((header.width * header.height) / 1e6);
+  if (megapixels > limit) {
+    return { overLimit: `This photo has ${megapixels} megapixels. The limit is ${limit}.` };
+  }
+
+  const original = header.compression === 'hevc' ? await decodeHeic(path) : open(path);
   const { data, info } = await original
     .resize(sizes.fullPx, sizes.fullPx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
@@ -70,10 +82,8 @@ export async function preparePhoto(
     .toBuffer({ resolveWithObject: true });
   const { width, height, channels } = info;
   const pixels = (): Sharp => sharp(data, { raw: { width, height, channels } });
-  return {
-    width,
-    height,
-    placeholder: await placeholderOf(pixels()),
-    variants: { full: await asWebp(pixels(), 80), card: await cardOf(pixels(), sizes) },
-  };
+  const variants = { full: `${path}.full`, card: `${path}.card` };
+  await writeFile(variants.full, await asWebp(pixels(), 80));
+  await writeFile(variants.card, await cardOf(pixels(), sizes));
+  return { width, height, placeholder: await placeholderOf(pixels()), variants };
 }

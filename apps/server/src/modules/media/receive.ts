@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { MEGABYTE, SIZE_LIMIT_MB, sizeObjection, type MediaKind } from '@tendnest/shared';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '#platform';
-import { overLimit } from './prepared';
+import { overLimit } from './refusals';
 
 /** Leaves room for the form around the file, which is measured exactly once it has arrived. */
 const mostBytesRead = (kind: MediaKind): number => (SIZE_LIMIT_MB[kind] + 1) * MEGABYTE;

@@ -1,3 +1,5 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { MEDIA_VARIANTS, MINUTE_MS, type MediaVariant } from '@tendnest/shared';
@@ -8,8 +10,11 @@ import { Upload } from './upload.entity';
 
 const keyOf = (id: string, variant: string): string => `media/${id.slice(0, 2)}/${id}.${variant}`;
 
-export function sizesOf(variants: Variants): Upload['sizes'] {
-  return Object.fromEntries(Object.entries(variants).map(([name, { size }]) => [name, size]));
+export async function sizesOf(variants: Variants): Promise<Upload['sizes']> {
+  const sizes = Object.entries(variants).map(
+    async ([name, path]) => [name, (await stat(path)).size] as const
+  );
+  return Object.fromEntries(await Promise.all(sizes));
 }
 
 /** The stored variants of each upload, and their deletion once it is due. */
@@ -33,8 +38,8 @@ export class UploadFiles implements OnModuleInit {
   }
 
   async write(id: string, variants: Variants): Promise<void> {
-    for (const [variant, content] of Object.entries(variants)) {
-      const bytes = content.open();
+    for (const [variant, path] of Object.entries(variants)) {
+      const bytes = createReadStream(path);
       await this.reach(this.store.put(keyOf(id, variant), bytes)).finally(() => bytes.destroy());
     }
   }

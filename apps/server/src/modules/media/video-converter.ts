@@ -6,7 +6,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { MINUTE_MS } from '@tendnest/shared';
 import which from 'which';
 import { Background, Database, Deadlines, Log } from '#platform';
-import { onDisk, type Variants } from './prepared';
+import type { Variants } from './prepared';
 import { PURPOSES } from './purposes';
 import { Scratch } from './scratch';
 import { sizesOf, UploadFiles } from './upload-files';
@@ -60,8 +60,11 @@ export class VideoConverter implements OnModuleInit {
     await writeFile(join(cwd, 'full.mp4'), await this.files.read(id, 'full'));
     try {
       await promisify(execFile)(ffmpeg, FFMPEG_ARGUMENTS, { cwd, signal, killSignal: 'SIGKILL' });
-      const poster = await this.workshop.photo(join(cwd, 'poster.png'), PURPOSES.intro_video.sizes);
-      return { '720p': await onDisk(join(cwd, '720p.mp4')), poster: poster.variants.full };
+      const poster = await this.workshop.photo({
+        path: join(cwd, 'poster.png'),
+        sizes: PURPOSES.intro_video.sizes,
+      });
+      return { '720p': join(cwd, '720p.mp4'), poster: poster.variants.full };
     } catch (error) {
       if (signal.aborted) throw error;
       // Another try would fail the same way, and the video still plays as it was recorded.
@@ -75,7 +78,7 @@ export class VideoConverter implements OnModuleInit {
     const { affected } = await this.database.manager.update(
       Upload,
       { id, state: 'attached' },
-      { sizes: { ...sizes, ...sizesOf(variants) }, convertAt: null }
+      { sizes: { ...sizes, ...(await sizesOf(variants)) }, convertAt: null }
     );
     // It was removed while ffmpeg ran.
     if (affected === 0) await this.files.erase(id, Object.keys(variants));

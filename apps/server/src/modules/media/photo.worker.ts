@@ -1,0 +1,4 @@
+import { preparePhoto } from './photos';
+import { answerServer } from './worker-process';
+
+await answerServer(preparePhoto);
