@@ -30,6 +30,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+// Nothing is pushed to the console, so what is on screen is read again while its tab is showing.
+queryClient.setQueryDefaults(['read'], { refetchInterval: 30 * SECOND_MS });
+
 export const useSignIn = create(
   persist<{ accessToken: string | null }>(() => ({ accessToken: null }), {
     name: 'tendnest.console',

@@ -6,7 +6,14 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { moneyText, serviceRoutes, type Page, type Route, type RouteReply } from '@tendnest/shared';
+import {
+  moneyText,
+  SECOND_MS,
+  serviceRoutes,
+  type Page,
+  type Route,
+  type RouteReply,
+} from '@tendnest/shared';
 import { toast } from '@/kit/Toasts';
 import { call, queryClient, type Sent } from './client';
 
@@ -37,6 +44,11 @@ export function usePages<R extends Route>(
   });
 }
 
+/** The payment provider answers a moment after the server has. */
+const PROVIDER_LAG_MS = 2 * SECOND_MS;
+
+const reload = (): Promise<void> => queryClient.invalidateQueries({ queryKey: ['read'] });
+
 /** A write. It announces `done` or the refusal, and either way reloads what is on screen. */
 export function useAction<R extends Route>(
   route: R,
@@ -47,7 +59,10 @@ export function useAction<R extends Route>(
     onSuccess: () => toast(done),
     // A dialog shows its own refusal, beside what was typed.
     onError: ({ message }) => document.querySelector('dialog[open]') ?? toast(message, 'error'),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: ['read'] }),
+    onSettled() {
+      setTimeout(reload, PROVIDER_LAG_MS);
+      return reload();
+    },
   });
 }
 

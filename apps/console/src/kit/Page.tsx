@@ -1,5 +1,6 @@
-import type { Tone } from '@tendnest/shared';
+import type { Route, Tone } from '@tendnest/shared';
 import { Fragment, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { Link } from 'react-router';
 import { Button } from './Button';
 
 /** What each pages/<name>/page.tsx exports as `page`. */
@@ -9,6 +10,8 @@ export interface ConsolePage {
   group: 'Queues' | 'Look up' | 'Manage';
   /** Lower comes first in its group. */
   order: number;
+  /** The paged route of what is waiting, which the sidebar counts. */
+  queue?: Route;
   Component: ComponentType;
 }
 
@@ -103,6 +106,10 @@ export function Pill({ tone, children }: { tone: Tone; children: ReactNode }): R
       {children}
     </span>
   );
+}
+
+export function MemberLink({ id, displayName }: { id: string; displayName: string }): ReactElement {
+  return <Link to={`/members?id=${id}`}>{displayName}</Link>;
 }
 
 /** A member's own words, with their line breaks. */

@@ -4,6 +4,15 @@ export { FormDialog, ReasonDialog } from './Dialogs';
 export { AuthorisedFile, DownloadButton } from './Files';
 export { SearchBox, Tabs, useAddressValue } from './Filters';
 export { Field, Form } from './Form';
-export { DetailPanel, Facts, Page, Pill, Quote, Section, type ConsolePage } from './Page';
+export {
+  DetailPanel,
+  Facts,
+  MemberLink,
+  Page,
+  Pill,
+  Quote,
+  Section,
+  type ConsolePage,
+} from './Page';
 export { Empty, Loaded } from './States';
 export { PagedTable, Table } from './Table';

@@ -1,4 +1,4 @@
-import { operatorRoutes } from '@tendnest/shared';
+import { operatorRoutes, type Page } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Navigate, NavLink, Route, Routes } from 'react-router';
 import { call, forgetSignIn, useSignIn } from '@/api/client';
@@ -13,6 +13,20 @@ const pages = Object.values(
   import.meta.glob<ConsolePage>('../pages/*/page.tsx', { eager: true, import: 'page' })
 ).toSorted((a, b) => GROUPS.indexOf(a.group) - GROUPS.indexOf(b.group) || a.order - b.order);
 
+const MOST_COUNTED = 20;
+
+function Waiting({ queue }: Required<Pick<ConsolePage, 'queue'>>): ReactElement | null {
+  const { data } = useRead(queue, { query: { limit: MOST_COUNTED } });
+  const { items = [], nextCursor } = (data ?? {}) as Partial<Page<unknown>>;
+  if (items.length === 0) return null;
+  const count = `${items.length}${nextCursor ? '+' : ''}`;
+  return (
+    <span className="count" role="img" aria-label={`${count} waiting`}>
+      {count}
+    </span>
+  );
+}
+
 function Sidebar(): ReactElement {
   const { data: operator } = useRead(operatorRoutes.me);
   return (
@@ -23,9 +37,10 @@ function Sidebar(): ReactElement {
           <h3>{name}</h3>
           {pages
             .filter(({ group }) => group === name)
-            .map(({ path, title }) => (
+            .map(({ path, title, queue }) => (
               <NavLink key={path} to={path}>
                 {title}
+                {queue && <Waiting queue={queue} />}
               </NavLink>
             ))}
         </div>

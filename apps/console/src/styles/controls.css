@@ -111,12 +111,12 @@ textarea {
 .tabs {
   display: flex;
   flex-wrap: wrap;
-  padding: 4px;
+  padding: 3px;
   border: 1px solid var(--outline);
   border-radius: 12px;
   background: var(--card);
   button {
-    min-height: 36px;
+    min-height: 44px;
     padding: 0 14px;
     border: 0;
     border-radius: 8px;

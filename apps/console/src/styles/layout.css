@@ -21,7 +21,7 @@
   flex: none;
   flex-direction: column;
   gap: 20px;
-  width: 208px;
+  width: 224px;
   padding: 24px 12px 16px;
   border-right: 1px solid var(--outline);
   background: var(--card);
@@ -32,7 +32,11 @@
     padding: 0 12px 4px;
   }
   a {
-    display: block;
+    display: flex;
+    gap: 8px;
+    align-items: center;
+    justify-content: space-between;
+    min-height: 44px;
     padding: 10px 12px;
     border-radius: 12px;
     color: var(--secondary);
@@ -47,6 +51,17 @@
     color: var(--action);
     font-weight: 600;
   }
+  .count {
+    min-width: 22px;
+    padding: 2px 6px;
+    border-radius: 11px;
+    background: var(--action);
+    color: var(--onAction);
+    font-size: 12px;
+    font-weight: 600;
+    text-align: center;
+  }
+
   footer {
     margin-top: auto;
   }
@@ -113,7 +128,7 @@
 
 .facts {
   display: grid;
-  grid-template-columns: minmax(110px, max-content) minmax(0, 1fr);
+  grid-template-columns: 136px minmax(0, 1fr);
   gap: 8px 16px;
   dt {
     color: var(--secondary);
@@ -146,8 +161,9 @@ dialog {
 
 .toast {
   position: fixed;
-  top: 16px;
-  left: 50%;
+  bottom: 24px;
+  left: 248px;
+  max-width: 340px;
   padding: 12px 20px;
   border-left: 4px solid;
   border-radius: 12px;
@@ -155,7 +171,7 @@ dialog {
   color: var(--success);
   font-weight: 600;
   box-shadow: 0 8px 24px var(--shadow);
-  translate: -50%;
+  pointer-events: none;
   &[data-tone='error'] {
     background: var(--errorTint);
     color: var(--error);

@@ -12,24 +12,18 @@ import {
   timeText,
   type AttendanceCheck,
   type BookingFile,
-  type Person,
   type SessionFile,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Link } from 'react-router';
-import { Facts, Section, Table, useMoney } from '@/kit';
-
-const memberLink = ({ id, displayName }: Person): ReactElement => (
-  <Link to={`/members?id=${id}`}>{displayName}</Link>
-);
+import { Facts, MemberLink, Section, Table, useMoney } from '@/kit';
 
 export function BookingFacts({ booking }: { booking: BookingFile }): ReactElement {
   const money = useMoney();
   return (
     <Facts
       facts={{
-        Family: memberLink(booking.client),
-        Caregiver: memberLink(booking.caregiver),
+        Family: <MemberLink {...booking.client} />,
+        Caregiver: <MemberLink {...booking.caregiver} />,
         Care: `${careTypeNames[booking.careType]} at ${money(booking.rate)} an hour`,
         Booking: booking.endReason
           ? cancelReasonNames[booking.endReason]

@@ -21,7 +21,7 @@ import { DisputePanel } from './DisputePanel';
 
 function progressOf({ outcome, answeredAt }: ItemOf<typeof disputeDeskRoutes.queue>): string {
   if (outcome) return disputeOutcomeNames[outcome];
-  return answeredAt ? 'Answered' : 'Not answered yet';
+  return answeredAt ? 'Answered' : 'No answer';
 }
 
 function DisputesPage(): ReactElement {
@@ -33,7 +33,7 @@ function DisputesPage(): ReactElement {
   return (
     <Page
       title="Disputes"
-      hint="The money for each of these is paused until you decide."
+      hint="The money for an open dispute is paused until you decide."
       tools={
         <Tabs
           label="Disputes to show"
@@ -86,5 +86,6 @@ export const page: ConsolePage = {
   title: 'Disputes',
   group: 'Queues',
   order: 2,
+  queue: disputeDeskRoutes.queue,
   Component: DisputesPage,
 };

@@ -1,70 +1,12 @@
-import {
-  countText,
-  dateText,
-  memberDeskRoutes,
-  moderationReason,
-  numberText,
-  type RouteReply,
-} from '@tendnest/shared';
-import { useState, type ReactElement } from 'react';
+import { countText, dateText, memberDeskRoutes, numberText } from '@tendnest/shared';
+import type { ReactElement } from 'react';
 import { Link } from 'react-router';
-import {
-  Button,
-  DetailPanel,
-  Facts,
-  Loaded,
-  ReasonDialog,
-  Section,
-  useAction,
-  useRead,
-} from '@/kit';
+import { DetailPanel, Facts, Loaded, Section, useRead } from '@/kit';
 import { Incidents } from './Incidents';
+import { StandingButton, type MemberFile } from './StandingButton';
 import { ROLE_NAMES, STANDINGS } from './words';
 
-interface Props {
-  member: RouteReply<typeof memberDeskRoutes.read>;
-}
-
-function StandingButton({ member }: Props): ReactElement {
-  const { id, displayName, standing, upcomingSessions } = member;
-  // Fixed on opening, so that another operator's change cannot turn the dialog into its opposite.
-  const [move, setMove] = useState<'Suspend' | 'Reinstate'>();
-  const suspension = useAction(memberDeskRoutes.suspend, `${displayName} is suspended`);
-  const reinstatement = useAction(memberDeskRoutes.reinstate, `${displayName} is reinstated`);
-  const moves = {
-    Suspend: {
-      action: suspension,
-      effect: `They are signed out and hidden at once. This cancels ${countText(upcomingSessions, 'upcoming session')}.`,
-    },
-    Reinstate: {
-      action: reinstatement,
-      effect: 'They can sign in again. Cancelled sessions stay cancelled.',
-    },
-  };
-  const offered = standing === 'active' ? 'Suspend' : 'Reinstate';
-  return (
-    <>
-      <Button look={offered === 'Suspend' ? 'danger' : 'main'} onClick={() => setMove(offered)}>
-        {offered}
-      </Button>
-      {move && (
-        <ReasonDialog
-          title={`${move} ${displayName}?`}
-          hint={`${moves[move].effect} Your reason goes to their confirmed email or phone.`}
-          rule={moderationReason.shape.reason}
-          submitLabel={`${move} member`}
-          danger={move === 'Suspend'}
-          onSubmit={(reason) =>
-            moves[move].action.mutateAsync({ params: { id }, body: { reason } })
-          }
-          onClose={() => setMove(undefined)}
-        />
-      )}
-    </>
-  );
-}
-
-function MemberFacts({ member }: Props): ReactElement {
+function MemberFacts({ member }: { member: MemberFile }): ReactElement {
   const { id, record, ratingAvg, ratingCount } = member;
   return (
     <>
@@ -117,7 +59,7 @@ export function MemberPanel({ id, onClose }: { id: string; onClose(): void }): R
     <DetailPanel
       title={data?.displayName ?? 'Member'}
       onClose={onClose}
-      actions={data && data.standing !== 'deleted' && <StandingButton member={data} />}
+      actions={data && <StandingButton member={data} />}
     >
       <Loaded query={reading}>{(member) => <MemberFacts member={member} />}</Loaded>
     </DetailPanel>

@@ -1,11 +1,13 @@
 import {
   contentRuleNames,
+  memberDeskRoutes,
   moderationReason,
   reportRoutes,
   type RouteReply,
 } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import { Button, Field, FormDialog, ReasonDialog, useAction } from '@/kit';
+import { Button, Field, FormDialog, ReasonDialog, useAction, useRead } from '@/kit';
+import { StandingButton } from '../members/StandingButton';
 
 type Report = RouteReply<typeof reportRoutes.read>;
 
@@ -27,6 +29,7 @@ export function ReportActions({ report }: { report: Report }): ReactElement {
   const removal = useAction(reportRoutes.remove, `The ${kind} was removed`);
   const dismissal = useAction(reportRoutes.dismiss, 'The report was dismissed');
   const restoration = useAction(reportRoutes.restore, `The ${kind} was restored`);
+  const author = useRead(memberDeskRoutes.read, { params: { id: report.author.id } }).data;
   const params = { id };
   const onClose = (): void => setDialog(undefined);
   return (
@@ -44,11 +47,13 @@ export function ReportActions({ report }: { report: Report }): ReactElement {
       {status === 'removed' && restorable && (
         <Button onClick={() => setDialog('restore')}>Restore</Button>
       )}
+      {author && <StandingButton member={author} />}
       {dialog === 'remove' && (
         <FormDialog
           title={`Remove this ${kind}?`}
           hint={removalHint(report)}
           schema={reportRoutes.remove.body}
+          defaults={{ rule: report.reason === 'other' ? undefined : report.reason, reason: '' }}
           submitLabel={`Remove ${kind}`}
           danger
           onSubmit={(body) => removal.mutateAsync({ params, body })}

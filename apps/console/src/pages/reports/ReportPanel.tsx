@@ -3,18 +3,21 @@ import {
   dayAndTimeText,
   reportReasonNames,
   reportRoutes,
-  type Person,
   type RouteReply,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Link } from 'react-router';
-import { AuthorisedFile, DetailPanel, Facts, Loaded, Quote, Section, useRead } from '@/kit';
+import {
+  AuthorisedFile,
+  DetailPanel,
+  Facts,
+  Loaded,
+  MemberLink,
+  Quote,
+  Section,
+  useRead,
+} from '@/kit';
 import { ReportActions } from './ReportActions';
 import { KIND_NAMES, Outcome } from './words';
-
-const linkTo = ({ id, displayName }: Person): ReactElement => (
-  <Link to={`/members?id=${id}`}>{displayName}</Link>
-);
 
 function Evidence({ report }: { report: RouteReply<typeof reportRoutes.read> }): ReactElement {
   const { kind, text, stars, mediaUrl, currentText } = report;
@@ -54,8 +57,8 @@ export function ReportPanel({ id, onClose }: { id: string; onClose(): void }): R
               <Facts
                 facts={{
                   Status: <Outcome status={report.status} />,
-                  About: linkTo(report.author),
-                  From: linkTo(report.reporter),
+                  About: <MemberLink {...report.author} />,
+                  From: <MemberLink {...report.reporter} />,
                   Why: reportReasonNames[report.reason],
                   Sent: dayAndTimeText(report.createdAt),
                   'Open reports of this': report.openReports > 1 && report.openReports,

@@ -83,5 +83,6 @@ export const page: ConsolePage = {
   title: 'Reports',
   group: 'Queues',
   order: 3,
+  queue: reportRoutes.queue,
   Component: Reports,
 };

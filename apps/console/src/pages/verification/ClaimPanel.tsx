@@ -7,12 +7,12 @@ import {
   type QueuedClaimReply,
 } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import { Link } from 'react-router';
 import {
   AuthorisedFile,
   Button,
   DetailPanel,
   Facts,
+  MemberLink,
   Quote,
   ReasonDialog,
   Section,
@@ -35,7 +35,7 @@ function Statement({ claim }: Pick<Props, 'claim'>): ReactElement {
       <Section title="The claim">
         <Facts
           facts={{
-            Name: <Link to={`/members?id=${caregiver.id}`}>{caregiver.displayName}</Link>,
+            Name: <MemberLink {...caregiver} />,
             Town: caregiver.town,
             [claim.kind === 'experience' ? 'Role' : 'Certification']: claim.title,
             'Type of care': careType && careTypeNames[careType],

@@ -64,5 +64,6 @@ export const page: ConsolePage = {
   title: 'Verification',
   group: 'Queues',
   order: 1,
+  queue: verificationRoutes.queue,
   Component: VerificationQueue,
 };

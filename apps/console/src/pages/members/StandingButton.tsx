@@ -1,0 +1,45 @@
+import { countText, memberDeskRoutes, moderationReason, type RouteReply } from '@tendnest/shared';
+import { useState, type ReactElement } from 'react';
+import { Button, ReasonDialog, useAction } from '@/kit';
+
+export type MemberFile = RouteReply<typeof memberDeskRoutes.read>;
+
+export function StandingButton({ member }: { member: MemberFile }): ReactElement | null {
+  const { id, displayName, standing, upcomingSessions } = member;
+  // Fixed on opening, so that another operator's change cannot turn the dialog into its opposite.
+  const [move, setMove] = useState<'Suspend' | 'Reinstate'>();
+  const suspension = useAction(memberDeskRoutes.suspend, `${displayName} is suspended`);
+  const reinstatement = useAction(memberDeskRoutes.reinstate, `${displayName} is reinstated`);
+  const moves = {
+    Suspend: {
+      action: suspension,
+      effect: `They are signed out and hidden at once. This cancels ${countText(upcomingSessions, 'upcoming session')}.`,
+    },
+    Reinstate: {
+      action: reinstatement,
+      effect: 'They can sign in again. Cancelled sessions stay cancelled.',
+    },
+  };
+  if (standing === 'deleted') return null;
+  const offered = standing === 'active' ? 'Suspend' : 'Reinstate';
+  return (
+    <>
+      <Button look={offered === 'Suspend' ? 'danger' : 'main'} onClick={() => setMove(offered)}>
+        {offered}
+      </Button>
+      {move && (
+        <ReasonDialog
+          title={`${move} ${displayName}?`}
+          hint={`${moves[move].effect} Your reason goes to their confirmed email or phone.`}
+          rule={moderationReason.shape.reason}
+          submitLabel={`${move} member`}
+          danger={move === 'Suspend'}
+          onSubmit={(reason) =>
+            moves[move].action.mutateAsync({ params: { id }, body: { reason } })
+          }
+          onClose={() => setMove(undefined)}
+        />
+      )}
+    </>
+  );
+}
