@@ -11,11 +11,18 @@ export type DeviceSettings = Partial<
   Pick<DeviceState, 'online' | 'textScale' | 'position' | 'locationAccess' | 'keychain'>
 >;
 
+/** The names of an app's screens, and the one on top. */
+export interface Whereabouts {
+  showing?: string;
+  all: string[];
+}
+
 /** The phone page's controls, at `window.phone`, for the panel and for tests. */
 interface PhoneControls {
   device: { getState(): DeviceState; setState(change: Partial<DeviceState>): void };
   /** False while the navigator does not offer that screen. */
   go(screen: string, params?: object): boolean;
+  whereabouts(): Whereabouts;
 }
 
 declare global {

@@ -1,8 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page, Route } from 'playwright-core';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Okonkwo';
 /** Without these no screen is reached at all. */
 const START_UP_READS = /^\/(me|deployment|health|operator\/me)$/;
+
+const ROUND_MS = 700;
+
+const pathOf = (route: Route): string => new URL(route.request().url()).pathname;
 
 function onEachRead(page: Page, handle: (route: Route) => Promise<void>): Promise<unknown> {
   return page.route(
@@ -36,9 +41,35 @@ export function outage(): { prepare(page: Page): Promise<unknown>; fail(): void 
     fail,
     prepare: (page) =>
       onEachRead(page, async (route) => {
-        if (START_UP_READS.test(new URL(route.request().url()).pathname)) return route.fallback();
+        if (START_UP_READS.test(pathOf(route))) return route.fallback();
         await failed;
         return route.fulfill({ status: 503, json });
       }),
+  };
+}
+
+/** Answers a screen's reads in rounds, to find which of them wait for others. */
+export function rounds(): { prepare(page: Page): Promise<unknown>; play(): Promise<string[][]> } {
+  const held: Route[] = [];
+  const known = new Set<string>();
+  return {
+    prepare: (page) =>
+      onEachRead(page, async (route) => {
+        if (START_UP_READS.test(pathOf(route)) || known.has(pathOf(route))) await route.fallback();
+        else held.push(route);
+      }),
+    async play() {
+      const played: string[][] = [];
+      for (;;) {
+        await sleep(ROUND_MS);
+        const round = held.splice(0);
+        if (round.length === 0) return played;
+        played.push([...new Set(round.map(pathOf))]);
+        for (const route of round) known.add(pathOf(route));
+        await Promise.all(
+          round.map(async (route) => route.fulfill({ response: await route.fetch() }))
+        );
+      }
+    },
   };
 }

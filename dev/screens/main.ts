@@ -7,6 +7,7 @@ import { buildConsole, buildPreview } from '../builds';
 import { REPOSITORY } from '../programs';
 import { Stack } from '../stack';
 import { contactSheets } from './contact-sheet';
+import { Coverage } from './coverage';
 import type { Catalogue } from './scene';
 import { Shoot } from './shoot';
 
@@ -14,15 +15,26 @@ const OUT = join(REPOSITORY, 'out/screens');
 const SHEETS = join(OUT, 'sheets');
 const CATALOGUE = new URL('catalogue/', import.meta.url);
 
+const LINKS = {
+  TERMS_URL: 'https://tendnest.example/terms',
+  PRIVACY_URL: 'https://tendnest.example/privacy',
+  SUPPORT_URL: 'mailto:help@tendnest.example',
+};
+
 const command = new Command('screens')
   .description('Captures and checks every screen, into out/screens')
   .argument('[features...]', 'files of dev/screens/catalogue, without ".ts"')
   .option('--scene <pattern>', 'only scenes whose name matches', '')
-  .option('--variant <list>', 'of light, dark, small, large-text, loading, error, offline')
+  .option(
+    '--variant <list>',
+    'of light, dark, small, large-text, loading, error, offline, requests'
+  )
   .option('--scale <number>', 'pixels to a point', Number, 1)
   .option('--jobs <number>', 'features to capture at once', Number, 1)
   .parse();
 const options = command.opts<{ scene: string; variant?: string; scale: number; jobs: number }>();
+
+const coverage = new Coverage();
 
 function wants(scene: string, variant: string): boolean {
   const isListed = options.variant?.split(',').includes(variant) ?? true;
@@ -32,9 +44,14 @@ function wants(scene: string, variant: string): boolean {
 /** Returns how many pictures it took. */
 async function shootFeature(feature: string): Promise<number> {
   const file: { default: Catalogue } = await import(new URL(`${feature}.ts`, CATALOGUE).href);
-  const stack = await Stack.start();
+  const stack = await Stack.start({ settings: LINKS });
   const browser = await Browsing.start(stack);
-  const shoot = new Shoot(browser, { prefix: join(OUT, feature), scale: options.scale, wants });
+  const shoot = new Shoot(browser, {
+    prefix: join(OUT, feature),
+    scale: options.scale,
+    wants,
+    coverage,
+  });
   await file
     .default({ stack, app: shoot.app.bind(shoot), desk: shoot.desk.bind(shoot) })
     .catch((error: Error) => shoot.faults.push(`${error.stack}\n${error.cause ?? ''}`));
@@ -61,3 +78,6 @@ await Promise.all([mkdir(SHEETS, { recursive: true }), buildPreview(), buildCons
 const features = command.args.length > 0 ? command.args : known;
 const counts = await pMap(features, shootFeature, { concurrency: options.jobs });
 if (!counts.some(Boolean)) command.error('No picture was taken.');
+if (command.args.length === 0 && !options.scene && coverage.missing.length > 0) {
+  command.error(`No picture shows ${coverage.missing.join(', ')}.`);
+}

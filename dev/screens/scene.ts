@@ -7,7 +7,7 @@ export interface Scene<Window extends Driver> {
   as?: Credentials;
   /** Reaches the state to capture. It runs once for each window that is opened. */
   act?(window: Window): Promise<unknown>;
-  /** The screen loads something, so it is also captured loading, failed and offline. */
+  /** The screen loads something, so it is also captured loading, failed and offline, and its requests are traced. */
   fetches?: boolean;
   /** `act` cannot be repeated, so there is one window, in light and dark. */
   once?: boolean;

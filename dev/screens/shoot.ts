@@ -1,10 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Browsing, Driver, PhoneOptions } from '../browser';
 import { accessibilityFaults, targetFaults } from './checks';
-import { lengthenNames, outage } from './interceptions';
+import type { Coverage } from './coverage';
+import { lengthenNames, outage, rounds } from './interceptions';
 import type { AppScene, ConsoleScene, Scene } from './scene';
 
 const FIRST_PAINT_MS = 700;
+const MOST_REQUESTS_IN_A_ROW = 2;
 
 const PHONE_VARIANTS: Record<string, PhoneOptions> = {
   small: { context: { viewport: { width: 320, height: 568 } }, prepare: lengthenNames },
@@ -15,6 +17,7 @@ export interface ShootOptions {
   /** The start of each picture's path. */
   prefix: string;
   scale: number;
+  coverage: Coverage;
   wants(scene: string, variant: string): boolean;
 }
 
@@ -83,6 +86,7 @@ export class Shoot {
       }
     }
     if (!scene.fetches) return;
+    if (this.options.wants(subject.name, 'requests')) await this.traceRequests(subject);
     const { prepare, fail } = outage();
     await this.sequence(
       subject,
@@ -98,6 +102,30 @@ export class Shoot {
     );
   }
 
+  private traceRequests<Window extends Driver>(subject: Subject<Window>): Promise<void> {
+    const { prepare, play } = rounds();
+    return this.inWindow(subject, { prepare }, async () => {
+      const chain = await play();
+      if (chain.length === 0) throw new Error('It requested nothing.');
+      if (chain.length > MOST_REQUESTS_IN_A_ROW)
+        throw new Error(`It waits on ${chain.join(', then ')}.`);
+    });
+  }
+
+  private async inWindow<Window extends Driver>(
+    subject: Subject<Window>,
+    options: PhoneOptions,
+    work: (window: Window) => Promise<void>
+  ): Promise<void> {
+    const note = (error: unknown): number => this.faults.push(`${subject.name}: ${String(error)}`);
+    const context = { ...options.context, deviceScaleFactor: this.options.scale };
+    await subject
+      .open({ ...options, context })
+      .then(work)
+      .catch(note);
+    await this.browser.closeWindows().catch(note);
+  }
+
   /** Opens one window and takes it through the steps, as far as the last variant wanted. */
   private async sequence<Window extends Driver>(
     subject: Subject<Window>,
@@ -107,25 +135,20 @@ export class Shoot {
     const isWanted = (variant: string): boolean => this.options.wants(subject.name, variant);
     const needed = Object.entries(steps).slice(0, Object.keys(steps).findLastIndex(isWanted) + 1);
     if (needed.length === 0) return;
-    const note = (error: unknown): number => this.faults.push(`${subject.name}: ${String(error)}`);
-    try {
-      const context = { ...options.context, deviceScaleFactor: this.options.scale };
-      const window = await subject.open({ ...options, context });
+    await this.inWindow(subject, options, async (window) => {
       for (const [variant, step] of needed) {
         await step(window);
         if (isWanted(variant))
           await this.capture(window, subject.layout, `${subject.name}.${variant}`);
       }
-    } catch (error) {
-      note(error);
-    }
-    await this.browser.closeWindows().catch(note);
+    });
   }
 
   private async capture({ page }: Driver, layout: 'phone' | 'desk', name: string): Promise<void> {
     const path = `${this.options.prefix}.${name}.png`;
     await page.screenshot({ path, animations: 'disabled' });
     this.pictures[layout].push(path);
+    await this.options.coverage.note(page);
     const faults = await accessibilityFaults(page, layout === 'phone');
     if (layout === 'phone') faults.push(...(await targetFaults(page)));
     this.faults.push(...[...new Set(faults)].map((fault) => `${name}: ${fault}`));

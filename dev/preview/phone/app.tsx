@@ -1,11 +1,11 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '@/App';
 import { device } from '../twins/device';
-import { goTo } from '../twins/navigation';
+import { goTo, whereabouts } from '../twins/navigation';
 import { socketPush } from './socket-push';
 
 createRoot(document.getElementById('app') as HTMLElement).render(
   <App serverUrl={location.origin} pushGateway={socketPush} />
 );
 
-window.phone = { device, go: goTo };
+window.phone = { device, go: goTo, whereabouts };

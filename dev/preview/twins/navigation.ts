@@ -1,4 +1,6 @@
 import { navigationRef } from '@/navigation';
+import { memberScreens, roleScreens, signedOutScreens } from '@/navigation/screens';
+import type { Whereabouts } from '../protocol';
 
 /** Opens a screen by name, be it on the stack or a tab. False while no navigator offers it. */
 export function goTo(screen: string, params?: object): boolean {
@@ -10,4 +12,11 @@ export function goTo(screen: string, params?: object): boolean {
     : { name: screen, params };
   navigationRef.dispatch({ type: 'NAVIGATE', payload });
   return true;
+}
+
+export function whereabouts(): Whereabouts {
+  return {
+    showing: navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined,
+    all: Object.keys({ ...signedOutScreens, ...roleScreens, ...memberScreens }),
+  };
 }

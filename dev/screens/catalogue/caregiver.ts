@@ -19,7 +19,7 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
 
   const beginner = await newMember(stack, { role: 'caregiver' });
   const setup = { as: beginner, screen: 'ProfileStep' };
-  await app('setup', { as: beginner, screen: 'CaregiverSetup' });
+  await app('setup', { as: beginner, screen: 'CaregiverSetup', fetches: true });
   for (const step of PROFILE_STEPS) {
     await app(`setup-${step}`, { ...setup, params: { step, inSetup: true } });
   }

@@ -48,6 +48,10 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await app('new', { ...chatWith(tom), fetches: true });
   await app('thread', chatWith(maya));
   await app('message', { ...chatWith(maya), act: (phone) => phone.tap(/^Perfect, thank you/) });
+  await app('photo', {
+    ...chatWith(maya),
+    act: (phone) => phone.tap(/The routine is on the fridge/),
+  });
   await app('queued', {
     ...chatWith(maya),
     async act(phone) {

@@ -1,16 +1,18 @@
 import { MINUTE_MS } from '@tendnest/shared';
 import {
   bookSession,
+  cancelSession,
   checkIn,
   checkOut,
   metresNorthOf,
   newCaregiver,
   newClient,
+  newOperator,
   setUsualWeek,
 } from '../../cast';
 import type { Catalogue } from '../scene';
 
-const catalogue: Catalogue = async ({ stack, app }) => {
+const catalogue: Catalogue = async ({ stack, app, desk }) => {
   const client = await newClient(stack);
   const caregiver = await newCaregiver(stack);
   await setUsualWeek(caregiver);
@@ -55,13 +57,33 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     act: (phone) => phone.tap('Check in').then(() => phone.see("You're checked in")),
   });
   await checkIn(caregiver, session);
+  await app('early-check-out', {
+    ...detail,
+    as: caregiver,
+    act: (phone) => phone.tap('Check out'),
+  });
+  await app('on-jobs', { as: caregiver, screen: 'JobsFeed' });
+  await desk('capture', {
+    as: await newOperator(stack),
+    path: `/bookings?id=${session.bookingId}`,
+    act: (page) => page.tap('Tue, Mar 2').then(() => page.tap('Capture now')),
+  });
   await stack.travelTo(session.end);
   await checkOut(caregiver, session);
   await app('completed', { ...detail, as: client });
+  await app('worked', {
+    ...detail,
+    as: caregiver,
+    act: (phone) => phone.text('goes to your bank').scrollIntoViewIfNeeded(),
+  });
 
   await stack.travelTo('2027-03-04T14:00:00Z');
   await app('upcoming', { as: caregiver, screen: 'Schedule' });
   await app('day', { as: client, screen: 'Schedule', act: (phone) => phone.tap(/^Tue, Mar 2,/) });
+
+  const dropped = await bookSession(stack, client, caregiver, { start: '2027-03-06T18:00' });
+  await cancelSession(caregiver, dropped);
+  await app('cancelled', { ...detail, as: client, params: { sessionId: dropped.id } });
 };
 
 export default catalogue;

@@ -27,6 +27,18 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await app('name', { as: caregiver, screen: 'ChangeName' });
   await app('email', { as: client, screen: 'ChangeEmail' });
   await app('phone', { as: caregiver, screen: 'ChangePhone' });
+  await app('phone-code', {
+    as: caregiver,
+    screen: 'ChangePhone',
+    once: true,
+    async act(phone) {
+      await phone.fill('Mobile number', '+12075550177');
+      await phone.fill('Your password', caregiver.password);
+      await phone.tap('Text me a code');
+      await phone.see('We sent a code');
+    },
+  });
+  await app('sign-out', { as: client, screen: 'Settings', act: (phone) => phone.tap('Sign out') });
   await app('password', { as: client, screen: 'ChangePassword' });
   await app('alerts', { as: client, screen: 'Alerts' });
   await app('location', {
