@@ -79,7 +79,6 @@ test('setup saves each step, resumes after a restart and leads to Availability',
   await fill('Hourly rate', '20,50');
   await see('You keep $18.45 an hour');
   await fill('Years of experience', '3');
-  await tap('English');
   await tap('Save and continue');
 
   await tap('Where you live');
@@ -104,6 +103,7 @@ test('setup saves each step, resumes after a restart and leads to Availability',
     personality: ['outdoorsy'],
     careTypes: ['pet'],
     hourlyRate: '20.50',
+    languages: ['en'],
     radiusKm: 15,
   });
 });

@@ -45,7 +45,7 @@ export async function joinAsCaregiver(browser, person, { photos, video, certific
   await phone.tap('Babysitting');
   await phone.fill('Hourly rate', '20');
   await phone.fill('Years of experience', '6');
-  await phone.tap('English');
+
   await phone.tap('Save and continue');
 
   await phone.tap('Where you live');

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { useColours } from '@/theme';
 
 interface Props extends ViewProps {
+  ref?: Ref<View>;
   gap?: number;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];

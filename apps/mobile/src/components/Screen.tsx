@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, themed } from '@/theme';
 import { ConnectionBanner } from './ConnectionBanner';
 import { usePullToRefresh } from './data/usePullToRefresh';
+import { Scroller } from './Scroller';
 import { TopBar, type TopBarContent } from './TopBar';
 
 interface Props extends TopBarContent {
@@ -46,18 +47,18 @@ export function Screen({
       <TopBar {...top} isTab={isTab} />
       <ConnectionBanner />
       {scroll ? (
-        <ScrollView
+        <Scroller
           ref={scrollRef}
           style={[styles.scroller, isScrolled && styles.scrolled]}
           onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
           scrollEventThrottle={16}
-          keyboardShouldPersistTaps="handled"
+
           keyboardDismissMode="interactive"
           refreshControl={refreshable ? <RefreshControl {...pull} /> : undefined}
           contentContainerStyle={[styles.content, { paddingBottom: below + 24 }]}
         >
           {children}
-        </ScrollView>
+        </Scroller>
       ) : (
         <View style={[styles.fixed, { paddingBottom: below }]}>{children}</View>
       )}

@@ -45,7 +45,7 @@ export function PagedList<Item extends object>({
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={
-        <Loaded query={query}>{() => <View style={styles.empty}>{empty}</View>}</Loaded>
+        <Loaded query={query}>{() => <View style={!header && styles.empty}>{empty}</View>}</Loaded>
       }
       ListFooterComponent={
         query.hasNextPage ? (

@@ -1,11 +1,22 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   useController,
   type ControllerRenderProps,
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
+import type { TextInput, View } from 'react-native';
 import { Column, Row } from '../Layout';
+import { RevealContext } from '../Scroller';
 import { Text } from '../Text';
 import { errorMessages } from './errorMessages';
 import type { SchemaForm } from './useSchemaForm';
@@ -21,6 +32,7 @@ export interface FieldOf<
 }
 
 interface LabelledProps {
+  ref?: Ref<View>;
   label?: string;
   hint?: string;
   error?: string;
@@ -30,9 +42,16 @@ interface LabelledProps {
 }
 
 /** A control with its label above and its hint or error below. */
-export function Labelled({ label, hint, error, aside, children }: LabelledProps): ReactElement {
+export function Labelled({
+  ref,
+  label,
+  hint,
+  error,
+  aside,
+  children,
+}: LabelledProps): ReactElement {
   return (
-    <Column gap={6}>
+    <Column ref={ref} gap={6}>
       {label ? (
         <Row>
           <Text variant="label" grow>
@@ -65,13 +84,23 @@ export function Field<Values extends FieldValues, Name extends FieldPath<Values>
   ...words
 }: Props<Values, Name>): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  const reveal = use(RevealContext);
+  const frame = useRef<View>(null);
+  const [input, setInput] = useState<TextInput | null>(null);
+  // A refused form focuses its first faulty field, which may be out of sight and take no typing.
+  useImperativeHandle(field.ref, () => ({
+    focus() {
+      if (frame.current) reveal?.(frame.current);
+      input?.focus();
+    },
+  }));
   useEffect(() => {
     shownFields.add(name);
     return () => void shownFields.delete(name);
   }, [shownFields, name]);
   return (
-    <Labelled {...words} error={errorMessages(fieldState.error)[0]}>
-      {children(field, fieldState.invalid)}
+    <Labelled ref={frame} {...words} error={errorMessages(fieldState.error)[0]}>
+      {children({ ...field, ref: setInput }, fieldState.invalid)}
     </Labelled>
   );
 }

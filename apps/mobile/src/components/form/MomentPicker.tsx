@@ -22,6 +22,8 @@ const MODES = {
 export interface MomentLimits {
   minimumDate?: Date;
   maximumDate?: Date;
+  /** Where the picker opens while nothing is chosen, if not at the next whole hour. */
+  opensAt?: Date;
 }
 
 interface Props extends MomentLimits {
@@ -50,6 +52,7 @@ export function MomentPicker({
   invalid,
   minimumDate,
   maximumDate,
+  opensAt,
 }: Props): ReactElement {
   const { icon, placeholder, write } = MODES[mode];
   const { action } = useColours();
@@ -69,7 +72,7 @@ export function MomentPicker({
   }
 
   function open(): void {
-    const wanted = value ?? nextWholeHour(minimumDate);
+    const wanted = value ?? opensAt ?? nextWholeHour(minimumDate);
     const from = new Date(
       Math.min(Math.max(+wanted, +(minimumDate ?? wanted)), +(maximumDate ?? Infinity))
     );

@@ -44,8 +44,9 @@ export function useSchemaForm<Values extends FieldValues>(
     } catch (error) {
       if (!(error instanceof RequestFailure)) reportCrash(error);
       const fields = Object.entries(error instanceof RequestFailure ? error.fields : {});
-      for (const [name, message] of fields)
-        form.setError((name || 'root') as Path<Values>, { message });
+      fields.forEach(([name, message], index) =>
+        form.setError((name || 'root') as Path<Values>, { message }, { shouldFocus: index === 0 })
+      );
       if (fields.length === 0) form.setError('root', { message: messageOf(error) });
     }
   }

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -14,6 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { corners, GUTTER, themed } from '@/theme';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
+import { Scroller } from '../Scroller';
 import { Text } from '../Text';
 import { useEntrance } from '../useEntrance';
 import { ModalLayer } from './Layer';
@@ -86,13 +86,9 @@ function OpenSheet({ title, onClose, children, footer, form }: Props): ReactElem
               </Row>
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroller}
-            contentContainerStyle={styles.content}
-          >
+          <Scroller style={styles.scroller} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </Scroller>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -1,3 +1,4 @@
-export { SessionOutline } from './components/SessionCard';
+export { SessionCard, SessionOutline } from './components/SessionCard';
 export { CareHeading } from './components/SessionHeading';
 export { UpcomingSessions } from './components/UpcomingSessions';
+export { useSessionAtHand } from './hooks/useSessionAtHand';

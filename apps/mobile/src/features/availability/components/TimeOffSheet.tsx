@@ -1,5 +1,6 @@
-import { countText, newTimeOffSchema } from '@tendnest/shared';
+import { countText, DAY_MS, newTimeOffSchema, shifted } from '@tendnest/shared';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { DateTimeField, Sheet, SubmitButton, TextField, toast, useSchemaForm } from '@/components';
 import { useAddTimeOff } from '@/services/api/endpoints/availability';
 
@@ -15,10 +16,12 @@ export function TimeOffSheet({ timeZone, onClose }: Props): ReactElement {
     onSubmit: async (body) => {
       const { bookedSessions } = await add.mutateAsync({ body });
       onClose();
-      if (bookedSessions.length === 0) toast.success('Time off saved');
-      else toast.info(`Saved, but it covers ${countText(bookedSessions.length, 'booked session')}`);
+      if (bookedSessions.length === 0) toast.success('Your time off is saved.');
+      else
+        toast.info(`Saved, but it covers ${countText(bookedSessions.length, 'booked session')}.`);
     },
   });
+  const start = useWatch({ control: form.control, name: 'start' });
   return (
     <Sheet
       visible
@@ -28,7 +31,13 @@ export function TimeOffSheet({ timeZone, onClose }: Props): ReactElement {
       footer={<SubmitButton form={form} label="Save time off" />}
     >
       <DateTimeField form={form} name="start" label="Start" timeZone={timeZone} />
-      <DateTimeField form={form} name="end" label="End" timeZone={timeZone} />
+      <DateTimeField
+        form={form}
+        name="end"
+        label="End"
+        timeZone={timeZone}
+        opensAt={start ? shifted(new Date(start), DAY_MS) : undefined}
+      />
       <TextField form={form} name="reason" label="Reason" hint="Optional. Only you see it." />
     </Sheet>
   );

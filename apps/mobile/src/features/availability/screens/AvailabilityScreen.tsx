@@ -17,7 +17,7 @@ function Editor({
     defaultValues: { slots },
     onSubmit: async (body) => {
       await save.mutateAsync({ body });
-      toast.success('Your week is saved');
+      toast.success('Your week is saved.');
       if (body.slots.length > 0) goBack();
     },
   });

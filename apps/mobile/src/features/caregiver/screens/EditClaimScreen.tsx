@@ -36,7 +36,11 @@ interface Props {
   claim: FullClaimReply | undefined;
 }
 
-function entryOf({ kind, claim }: Props): DefaultValues<z.input<typeof claimEntrySchema>> {
+function entryOf({
+  kind,
+  claim,
+  profile: { careTypes },
+}: Props): DefaultValues<z.input<typeof claimEntrySchema>> {
   const { title = '', details = '', issuer = '', startMonth, endMonth = '' } = claim ?? {};
   const { careType, referee = null, expiresOn = null, evidence } = claim ?? {};
   const common = { title, evidenceId: evidence?.id ?? null };
@@ -44,7 +48,7 @@ function entryOf({ kind, claim }: Props): DefaultValues<z.input<typeof claimEntr
   return {
     ...common,
     kind,
-    careType: careType ?? undefined,
+    careType: careType ?? (careTypes.length === 1 ? careTypes[0] : undefined),
     details,
     startMonth: startMonth ?? '',
     endMonth,

@@ -4,6 +4,8 @@ import {
   hourlyRateField,
   PLATFORM_FEE_PERCENT,
   splitFee,
+  SPOKEN_LANGUAGES,
+  type SpokenLanguage,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -20,6 +22,11 @@ import {
 import { useMoney } from '@/services';
 import { FormStep, type StepProps } from './StepFrame';
 import { useStepForm } from './useStepForm';
+
+function phoneLanguages(): SpokenLanguage[] {
+  const [spoken] = new Intl.DateTimeFormat().resolvedOptions().locale.split('-');
+  return SPOKEN_LANGUAGES.filter((code) => code === spoken);
+}
 
 function RateField({
   form,
@@ -45,7 +52,7 @@ export function OfferStep(step: StepProps): ReactElement {
     careTypes,
     hourlyRate: isNew ? '' : hourlyRate,
     yearsExperience: isNew ? undefined : yearsExperience,
-    languages,
+    languages: isNew ? phoneLanguages() : languages,
     nonSmoker,
     hasCar,
   });

@@ -1,5 +1,6 @@
 import { calendarDayOf, nearDayText, timeText, type ThreadSummary } from '@tendnest/shared';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Avatar, Card, Column, CountBadge, Row, Text } from '@/components';
 import { useStack } from '@/navigation';
 import { useHistory } from '@/services/api/endpoints/chat';
@@ -14,6 +15,7 @@ function previewOf({ lastMessage, person }: ThreadSummary, unsent: Unsent | unde
 
 export function ThreadCard({ thread }: { thread: ThreadSummary }): ReactElement {
   const navigation = useStack();
+  const { fontScale } = useWindowDimensions();
   const { person, unread, lastMessageAt } = thread;
   const unsent = useUnsent(({ queue }) =>
     queue.filter(({ recipientId }) => recipientId === person.id).at(-1)
@@ -30,7 +32,12 @@ export function ThreadCard({ thread }: { thread: ThreadSummary }): ReactElement 
         <Avatar person={person} size={48} />
         <Column gap={2} grow>
           <Row gap={0} justify="space-between" wrap style={{ columnGap: 8 }}>
-            <Text variant="strong" numberOfLines={1} grow style={{ minWidth: '55%' }}>
+            <Text
+              variant="strong"
+              numberOfLines={1}
+              grow
+              style={{ minWidth: 90 * Math.min(fontScale, 2) }}
+            >
               {person.displayName}
             </Text>
             <Text variant="caption" colour={unread > 0 ? 'action' : 'caption'}>

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { nearDayText } from '@tendnest/shared';
 import { useCallback, useEffect, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Button, Empty, NotLoaded, Text, useLoadMore } from '@/components';
 import { useHistory } from '@/services/api/endpoints/chat';
 import { GUTTER } from '@/theme';
@@ -27,6 +28,7 @@ const kindOfLine = ({ kind }: Line): string => kind;
 export function Transcript({ personId, listRef }: Props): ReactElement {
   const history = useHistory({ params: { personId } });
   const loadMore = useLoadMore(history);
+  const animateAutoScrollToBottom = !useReducedMotion();
   const messages = history.data?.items;
   const queue = useUnsent((unsent) => unsent.queue);
   const lines = useMemo(
@@ -74,7 +76,7 @@ export function Transcript({ personId, listRef }: Props): ReactElement {
         renderItem={renderLine}
         keyExtractor={keyOfLine}
         getItemType={kindOfLine}
-        maintainVisibleContentPosition={FOLLOW_THE_END}
+        maintainVisibleContentPosition={{ ...FOLLOW_THE_END, animateAutoScrollToBottom }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}

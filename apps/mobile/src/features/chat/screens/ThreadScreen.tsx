@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Avatar, Divider, Empty, IconButton, Loaded, Notice, Screen } from '@/components';
 import { SafetyMenu } from '@/features/moderation';
 import type { PropsOf } from '@/navigation';
@@ -13,6 +14,7 @@ export function ThreadScreen({ route: { params }, navigation }: PropsOf<'Chat'>)
   const { personId } = params;
   const isClient = useMe().role === 'client';
   const list = useRef<FlashListRef<Line>>(null);
+  const animated = !useReducedMotion();
   const read = useThread({ params: { personId } });
   // What the list of chats knows opens this one at once, and without a connection.
   const listed = useThreads({}, { enabled: false }).data?.items.find(
@@ -57,7 +59,7 @@ export function ThreadScreen({ route: { params }, navigation }: PropsOf<'Chat'>)
       scroll={false}
       footer={
         canSend ? (
-          <Composer recipientId={personId} onSent={() => list.current?.scrollToEnd()} />
+          <Composer recipientId={personId} onSent={() => list.current?.scrollToEnd({ animated })} />
         ) : (
           <Notice tone="neutral" icon="lock-closed-outline">
             You can still read this chat, but no more messages can be sent.

@@ -1,7 +1,8 @@
 import type { FeedJob } from '@tendnest/shared';
 import { useCallback, type ReactElement } from 'react';
-import { Column, Empty, IconButton, Notice, PagedList, Screen } from '@/components';
+import { Column, Empty, IconButton, Notice, PagedList, Screen, Text } from '@/components';
 import { NotificationBell } from '@/features/notifications';
+import { SessionCard, useSessionAtHand } from '@/features/schedule';
 import { openTab, useStack } from '@/navigation';
 import { useJobsFeed } from '@/services/api/endpoints/matching';
 import { FeedCard } from '../components/FeedCard';
@@ -10,6 +11,7 @@ export function JobsFeedScreen(): ReactElement {
   const { navigate } = useStack();
   const feed = useJobsFeed();
   const { missing, paused, radiusKm } = feed.data ?? {};
+  const session = useSessionAtHand();
   const hasWeek = !missing;
   const renderJob = useCallback(
     ({ item }: { item: FeedJob }) => <FeedCard job={item} hasWeek={hasWeek} />,
@@ -18,6 +20,17 @@ export function JobsFeedScreen(): ReactElement {
 
   const prompts = (
     <Column>
+      {session && (
+        <>
+          <Text variant="overline" role="heading">
+            {session.status === 'in_progress' ? 'Your session now' : 'Your next session'}
+          </Text>
+          <SessionCard session={session} />
+          <Text variant="overline" role="heading" style={{ marginTop: 8 }}>
+            Open jobs
+          </Text>
+        </>
+      )}
       {missing === 'availability' && (
         <Notice
           tone="warning"
@@ -46,7 +59,7 @@ export function JobsFeedScreen(): ReactElement {
         icon="person-outline"
         title="Complete your profile to see jobs"
         message="Jobs are chosen by the care you offer and how far you travel."
-        action={{ label: 'Complete my profile', onPress: () => navigate('CaregiverSetup') }}
+        action={{ label: 'Complete my profile', onPress: () => openTab('MyProfile') }}
       />
     ) : (
       <Empty
@@ -76,7 +89,7 @@ export function JobsFeedScreen(): ReactElement {
       <PagedList
         query={feed}
         renderItem={renderJob}
-        header={missing === 'availability' || paused ? prompts : undefined}
+        header={session || missing === 'availability' || paused ? prompts : undefined}
         empty={empty}
       />
     </Screen>

@@ -18,11 +18,11 @@ interface Props {
 
 export function SessionCalendar({ chosen, onChoose }: Props): ReactElement {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const today = calendarDayOf(new Date());
   const [anchor = today, setAnchor] = useState<string>();
   const [span, setSpan] = useState<'month' | 'week'>(
-    height >= HEIGHT_FOR_A_MONTH ? 'month' : 'week'
+    height >= HEIGHT_FOR_A_MONTH * fontScale ? 'month' : 'week'
   );
   const month = weeksAround(anchor);
   const days = useCalendarDays({ query: { from: month[0]?.[0] ?? anchor } }, { keepPrevious: true })

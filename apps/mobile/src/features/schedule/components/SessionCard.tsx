@@ -22,7 +22,8 @@ export function SecuredPill({ session }: { session: ListedSession }): ReactEleme
     const label = role === 'client' ? 'Payment needed' : 'Payment not secured';
     return <Pill label={label} tone="warning" icon="warning" />;
   }
-  if (session.paymentStatus !== 'authorised' || !session.secured) return null;
+  const isSecured = session.paymentStatus === 'authorised' && session.secured;
+  if (!isSecured || session.status === 'missed') return null;
   return <Pill label="Payment secured" tone="success" icon="lock-closed" />;
 }
 

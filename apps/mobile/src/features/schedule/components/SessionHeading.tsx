@@ -33,8 +33,8 @@ export function SessionHeading({ session }: { session: SessionDetail }): ReactEl
       <CareHeading person={person} careType={careType} title={title} />
       <Divider />
       <Column gap={0}>
-        <Text variant="strong">{dayText(start, timeZone)}</Text>
-        <Text>{`${timeRangeText(start, end, timeZone)} · ${length}`}</Text>
+        <Text variant="strong">{`${dayText(start, timeZone)} · ${length}`}</Text>
+        <Text>{timeRangeText(start, end, timeZone)}</Text>
       </Column>
       <Row gap={6} wrap>
         <SessionStatusPill status={session.status} />

@@ -11,11 +11,14 @@ import {
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Card, Divider, Section, Text, ValueRow } from '@/components';
-import { useStack } from '@/navigation';
+import { openTab, useStack } from '@/navigation';
 import { useMe, useMoney } from '@/services';
 
-function whatHappensNext(session: SessionDetail, card: string): string | undefined {
+function whatHappensNext(session: SessionDetail, isClient: boolean): string | undefined {
+  if (!isClient && session.paymentStatus === 'captured')
+    return 'Earnings shows when this goes to your bank.';
   if (!session.isOpen) return undefined;
+  const card = isClient ? 'your card' : "the family's card";
   if (session.paymentStatus === 'authorised') {
     const renewal = session.secured ? '' : ' The hold is renewed 48 hours before the start.';
     return `Held on ${card}, and charged at check-out.${renewal}`;
@@ -38,15 +41,19 @@ export function SessionPayment({ session }: { session: SessionDetail }): ReactEl
   const isClient = role === 'client';
   const due = session.dueAmount ?? session.amount;
   const reduction = moneyField.decode(due) - moneyField.decode(session.amount);
-  const next = whatHappensNext(session, isClient ? 'your card' : "the family's card");
+  const next = whatHappensNext(session, isClient);
   const receipt = {
     label: 'Details',
     onPress: () => stack.navigate('Receipt', { sessionId: session.id }),
   };
+  const earnings = { label: 'See earnings', onPress: () => openTab('Earnings') };
   return (
-    <Section title={isClient ? 'Payment' : 'Your pay'} action={isClient ? receipt : undefined}>
+    <Section title={isClient ? 'Payment' : 'Your pay'} action={isClient ? receipt : earnings}>
       <Card>
-        <ValueRow label="Status" value={paymentStatusNames[session.paymentStatus]} />
+        <ValueRow
+          label={isClient ? 'Status' : "The family's payment"}
+          value={paymentStatusNames[session.paymentStatus]}
+        />
         <ValueRow label={`Care at ${rate(session.rate)}`} value={money(session.amount)} />
         {reduction < 0 && (
           <ValueRow label={reasonForReduction(session)} value={money(centsToDecimal(reduction))} />

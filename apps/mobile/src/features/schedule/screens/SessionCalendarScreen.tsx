@@ -1,11 +1,11 @@
 import { dayText, type ListedSession } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, Empty, PagedList, Screen, Segments } from '@/components';
-import { useStack } from '@/navigation';
+import { openTab, useStack } from '@/navigation';
 import { useMe } from '@/services';
-import { useCareSession, useCareSessions } from '@/services/api/endpoints/sessions';
 import { SessionCalendar } from '../components/SessionCalendar';
 import { SessionCard } from '../components/SessionCard';
+import { useSessionList } from '../hooks/useSessionList';
 
 const VIEWS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -18,6 +18,7 @@ const renderSession = ({ item }: { item: ListedSession }): ReactElement => (
 
 function NoSessions({ view }: { view: string }): ReactElement {
   const { role } = useMe();
+  const { navigate } = useStack();
   if (view === 'past') {
     return (
       <Empty
@@ -36,11 +37,17 @@ function NoSessions({ view }: { view: string }): ReactElement {
       />
     );
   }
-  const advice =
+  const nextStep =
     role === 'client'
-      ? 'Post a job and choose a caregiver, and your sessions will appear here.'
-      : 'Apply for a job. Its sessions appear here once the family confirms.';
-  return <Empty icon="calendar-outline" title="Nothing booked yet" message={advice} />;
+      ? {
+          message: 'Post a job and choose a caregiver, and your sessions will appear here.',
+          action: { label: 'Post a job', onPress: () => navigate('PostJob') },
+        }
+      : {
+          message: 'Apply for a job. Its sessions appear here once the family confirms.',
+          action: { label: 'Find jobs', onPress: () => openTab('JobsFeed') },
+        };
+  return <Empty icon="calendar-outline" title="No upcoming sessions" {...nextStep} />;
 }
 
 export function SessionCalendarScreen(): ReactElement {
@@ -48,10 +55,7 @@ export function SessionCalendarScreen(): ReactElement {
   const { role } = useMe();
   // "upcoming", "past" or a day.
   const [view, setView] = useState('upcoming');
-  const sessions = useCareSessions({ query: { view } });
-  // Reading the next session now keeps its address and notes for a doorstep with no signal.
-  const nextId = view === 'upcoming' ? sessions.data?.items[0]?.id : undefined;
-  useCareSession({ params: { id: nextId ?? '' } }, { enabled: nextId !== undefined });
+  const sessions = useSessionList(view);
 
   return (
     <Screen

@@ -19,6 +19,12 @@ import { CancelledSessions } from '../components/CancelledSessions';
 import { CurrentPassword } from '../components/CurrentPassword';
 import { OpenMoney } from '../components/OpenMoney';
 
+const ERASED = {
+  newcomer: 'name and contact details',
+  client: 'name, contact details, address, family details and photos',
+  caregiver: 'name, contact details, profile, photos, video and documents',
+};
+
 const LAST_QUESTION = {
   title: 'Delete your account for good?',
   message: "This can't be undone.",
@@ -28,7 +34,7 @@ const LAST_QUESTION = {
 };
 
 export function CloseAccountScreen(): ReactElement {
-  const isClient = useMe().role === 'client';
+  const { role } = useMe();
   const { money } = useMoney();
   const preview = useClosurePreview();
   const close = useCloseAccount();
@@ -73,12 +79,8 @@ export function CloseAccountScreen(): ReactElement {
             <CancelledSessions quote={facts} />
             <Card>
               <Text variant="strong">What happens to your data</Text>
-              <Fact icon="trash-outline">
-                {isClient
-                  ? 'Your name, contact details, address, family details and photos are erased at once.'
-                  : 'Your name, contact details, profile, photos, video and documents are erased at once.'}
-              </Fact>
-              {isClient && (
+              <Fact icon="trash-outline">Your {ERASED[role]} are erased at once.</Fact>
+              {role === 'client' && (
                 <Fact icon="star-outline">Your reviews stay, signed "Former member".</Fact>
               )}
               <Fact icon="card-outline">
