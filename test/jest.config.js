@@ -18,6 +18,17 @@ const reactNative = {
   setupFiles: [support('native-modules.ts')],
 };
 
+const screens = {
+  ...reactNative,
+  id: 'tendnest-screens',
+  displayName: 'screens',
+  roots: ['<rootDir>/test/screens'],
+  globalSetup: support('prepare.mjs'),
+  globalTeardown: support('clean-up.mjs'),
+  testEnvironment: support('environment.mjs'),
+  setupFilesAfterEnv: [support('lend-modules.ts')],
+};
+
 export default {
   testTimeout: 120_000,
   watchman: false,
@@ -28,15 +39,12 @@ export default {
       displayName: 'app',
       roots: ['<rootDir>/apps/mobile/src'],
     },
+    { ...screens, testPathIgnorePatterns: ['android.test.ts$'] },
     {
-      ...reactNative,
-      id: 'tendnest-screens',
-      displayName: 'screens',
-      roots: ['<rootDir>/test/screens'],
-      globalSetup: support('prepare.mjs'),
-      globalTeardown: support('clean-up.mjs'),
-      testEnvironment: support('environment.mjs'),
-      setupFilesAfterEnv: [support('lend-modules.ts')],
+      ...screens,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['**/android.test.ts'],
     },
   ],
 };

@@ -1,3 +1,6 @@
+/**
+ * @jest-environment-options {"settings": {"TERMS_URL": "https://tendnest.example/terms", "PRIVACY_URL": "https://tendnest.example/privacy", "SUPPORT_URL": "mailto:help@tendnest.example"}}
+ */
 import * as cast from '@tendnest/dev/cast';
 import { blockRoutes, HOUR_MS, meRoutes, notificationRoutes, shifted } from '@tendnest/shared';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -110,4 +113,17 @@ test('the bell counts news as it comes, and a notification opens its subject', a
   await eventually(async () =>
     expect(await client.call(notificationRoutes.unread)).toEqual({ count: 0 })
   );
+});
+
+test("the operator's terms, privacy policy and support open from sign-up and from Settings", async () => {
+  const pages = ['https://tendnest.example/terms', 'https://tendnest.example/privacy'];
+  await launchApp();
+  await tap('Create an account');
+  await tap('Terms of use');
+  await tap('Privacy policy');
+  expect(phone.openedLinks).toEqual(pages);
+
+  await launchApp(await cast.newClient(stack), { screen: 'Settings' });
+  for (const link of ['Terms of use', 'Privacy policy', 'Contact support']) await tap(link);
+  expect(phone.openedLinks).toEqual([...pages, 'mailto:help@tendnest.example']);
 });

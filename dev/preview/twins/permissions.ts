@@ -2,7 +2,13 @@ import type { LocationAccuracy, PermissionStatus } from 'react-native-permission
 import { device, leaveAppFor, type LocationAccess } from './device';
 
 const LOCATION_WHEN_IN_USE = 'ios.permission.LOCATION_WHEN_IN_USE';
-export const PERMISSIONS = { IOS: { LOCATION_WHEN_IN_USE } };
+const ACCESS_COARSE_LOCATION = 'android.permission.ACCESS_COARSE_LOCATION';
+const ACCESS_FINE_LOCATION = 'android.permission.ACCESS_FINE_LOCATION';
+
+export const PERMISSIONS = {
+  IOS: { LOCATION_WHEN_IN_USE },
+  ANDROID: { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION },
+};
 
 const STATUS: Record<LocationAccess, PermissionStatus> = {
   unasked: 'denied',
@@ -17,7 +23,13 @@ export function locationStatus(): PermissionStatus {
 }
 
 export async function checkMultiple(): Promise<Record<string, PermissionStatus>> {
-  return { [LOCATION_WHEN_IN_USE]: locationStatus() };
+  const status = locationStatus();
+  const isRough = device.getState().locationAccess === 'approximate';
+  return {
+    [LOCATION_WHEN_IN_USE]: status,
+    [ACCESS_COARSE_LOCATION]: status,
+    [ACCESS_FINE_LOCATION]: isRough ? 'denied' : status,
+  };
 }
 
 export function requestMultiple(): Promise<Record<string, PermissionStatus>> {
