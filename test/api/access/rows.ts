@@ -115,6 +115,7 @@ export function accessRows({ owners: { client, caregiver }, things, hence }) {
     'GET /caregivers/:id/week': any(EITHER, at(caregiver)),
     'GET /caregivers/:id/reputation': any(EITHER, at(caregiver)),
     'GET /caregivers/:id/reviews': any(EITHER, at(caregiver)),
+    'GET /caregivers/:id/jobs': any(CLIENT, at(caregiver)),
     'GET /favourites': any(CLIENT),
     'GET /favourites/ids': any(CLIENT),
     'PUT /favourites/:id': any(CLIENT, at(caregiver, { favourite: true })),

@@ -55,6 +55,19 @@ async function openJob(details) {
   return { client, job: await postJob(client, { start: inDays(3), ...details }) };
 }
 
+test('a client reads where one caregiver stands on each of their own open jobs', async () => {
+  const [{ client, job }, other] = [await openJob(), await openJob()];
+  const [maya, tom] = [await readyCaregiver(), await readyCaregiver()];
+  const second = await postJob(client, { start: inDays(4) });
+  await client.call(jobRoutes.close, of(await postJob(client, { start: inDays(5) })));
+  const { id } = await applyTo(maya, job);
+  await Promise.all([applyTo(tom, second), applyTo(maya, other.job)]);
+  expect((await client.call(applicationRoutes.openJobs, of(maya))).items).toMatchObject([
+    { id: second.id, application: null },
+    { id: job.id, application: { id, status: 'applied' } },
+  ]);
+});
+
 describe('quotes', () => {
   const quote = (body) =>
     anyone.call(quoteRoute, {

@@ -53,6 +53,11 @@ const ownApplicationSchema = applicationSchema.extend({
 });
 export type OwnApplication = z.input<typeof ownApplicationSchema>;
 
+const openJobSchema = jobSummarySchema.extend({
+  application: applicationSchema.pick({ id: true, status: true }).nullable(),
+});
+export type OpenJob = z.input<typeof openJobSchema>;
+
 export const jobOfferSchema = jobSummarySchema.extend({
   description: z.string(),
   client: personSchema,
@@ -100,6 +105,14 @@ export const applicationRoutes = {
     access: ['caregiver'],
     query: pageQuery,
     response: pageOf(ownApplicationSchema),
+  }),
+  openJobs: defineRoute({
+    method: 'GET',
+    path: '/caregivers/:id/jobs',
+    summary: "My open jobs, newest first, each with this caregiver's application or invitation",
+    access: ['client'],
+    params: idParams,
+    response: z.object({ items: z.array(openJobSchema) }),
   }),
   invite: defineRoute({
     method: 'POST',

@@ -113,7 +113,7 @@ export const jobRoutes = {
     path: '/jobs',
     summary: 'My jobs, newest first',
     access: ['client'],
-    query: pageQuery.extend({ show: z.enum(['open', 'current', 'past']).default('current') }),
+    query: pageQuery.extend({ show: z.enum(['current', 'past']).default('current') }),
     response: pageOf(ownJobSchema),
   }),
   detail: defineRoute({

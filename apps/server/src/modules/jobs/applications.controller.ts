@@ -5,7 +5,7 @@ import { Applications } from './applications.service';
 import { CaregiverViews } from './caregiver-views';
 import { ClientViews } from './client-views';
 
-const { offer, apply, withdraw, mine, invite, applicants, decline } = applicationRoutes;
+const { offer, apply, withdraw, mine, openJobs, invite, applicants, decline } = applicationRoutes;
 
 @Controller()
 export class ApplicationsController {
@@ -33,6 +33,11 @@ export class ApplicationsController {
   @Handles(mine)
   mine(@Input() { caller, query }: Call<typeof mine>): Reply<typeof mine> {
     return this.caregiverViews.applications(caller.id, query);
+  }
+
+  @Handles(openJobs)
+  openJobs(@Input() { caller, params }: Call<typeof openJobs>): Reply<typeof openJobs> {
+    return this.clientViews.openJobs(caller.id, params.id);
   }
 
   @Handles(invite)

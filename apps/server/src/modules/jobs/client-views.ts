@@ -19,6 +19,7 @@ import { quoteFor } from './quote';
 
 type Detail = RouteOutput<typeof jobRoutes.detail>;
 type Applicant = RouteOutput<typeof applicationRoutes.applicants>['items'][number];
+type OpenJob = RouteOutput<typeof applicationRoutes.openJobs>['items'][number];
 
 const byId = new Cursor(idField);
 
@@ -42,15 +43,11 @@ export class ClientViews {
     { show, cursor, limit }: RouteInput<typeof jobRoutes.mine>['query']
   ): Reply<typeof jobRoutes.mine> {
     const current = isCurrent(this.clock.now());
-    const shown = {
-      open: sql`j.status = 'open' AND NOT j.urgent`,
-      current,
-      past: sql`NOT ${current}`,
-    };
+    const shown = show === 'current' ? current : sql`NOT ${current}`;
     const before = byId.read(cursor);
     const jobs = await this.database.rows<Detail>(
       sql`SELECT ${ownJobColumns} FROM jobs j
-        WHERE j.client_id = ${clientId} AND ${shown[show]} ${before ? sql`AND j.id < ${before}` : empty}
+        WHERE j.client_id = ${clientId} AND ${shown} ${before ? sql`AND j.id < ${before}` : empty}
         ORDER BY j.id DESC LIMIT ${limit + 1}`,
       { prepared: true }
     );
@@ -67,6 +64,19 @@ export class ClientViews {
     if (!job) throw Refusal.notFound('job');
     const quote = quoteFor(job, job.weekdays ? this.clock.now() : job.startsAt);
     return { ...job, dependants: job.named, quote };
+  }
+
+  /** In one reply, since a client may have only so many jobs open. */
+  async openJobs(clientId: string, caregiverId: string): Reply<typeof applicationRoutes.openJobs> {
+    const items = await this.database.rows<OpenJob>(
+      sql`SELECT ${jobSummaryColumns},
+          (SELECT json_build_object('id', a.id, 'status', a.status) FROM applications a
+            WHERE a.job_id = j.id AND a.caregiver_id = ${caregiverId}) AS application
+        FROM jobs j WHERE j.client_id = ${clientId} AND j.status = 'open' AND NOT j.urgent
+        ORDER BY j.id DESC`,
+      { prepared: true }
+    );
+    return { items };
   }
 
   async applicants(
