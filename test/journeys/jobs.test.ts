@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@tendnest/shared';
 import { expect, test } from 'vitest';
 import { browserForFile } from '../support/browser';
 import { stackForFile } from '../support/stack';
+import { pickMoment } from '../support/walks';
 
 const stack = await stackForFile();
 const browser = await browserForFile(stack);
@@ -49,7 +50,7 @@ test('quick care goes to the first to accept, and the other sees "Already taken"
   await first.tap('Accept and book');
 
   await second.see('Already taken');
-  await phone.see('You have a caregiver');
+  await phone.see('Maya is booked');
   await phone.see('Maya Okafor');
   await first.tap('See session');
   await first.see('14 Alder Lane');
@@ -61,21 +62,16 @@ test('a recurring job is posted with an invitation, answered, and taken to Confi
     screen: 'CaregiverProfile',
     params: { caregiverId: tom.id },
   });
-  async function pick(field, moment) {
-    await phone.tap(field);
-    await phone.pick(moment);
-    await phone.tap('Done');
-  }
-  await phone.tap(/^Invite/);
-  await phone.tap('Post a job');
+  await phone.settle();
+  await phone.tap('Invite');
   await phone.tap('Recurring');
   await phone.tap('Mon');
   await phone.tap('Fri');
-  await pick('First session starts', '2027-03-12T08:00');
+  await pickMoment(phone, 'First session starts', '2027-03-12T08:00');
   await phone.tap('End time');
-  await pick('First session ends', '2027-03-12T12:30');
-  await pick('Last day', '2027-03-15');
-  await phone.fill('Title', 'Two mornings');
+  await pickMoment(phone, 'First session ends', '2027-03-12T12:30');
+  await pickMoment(phone, 'Last day', '2027-03-15');
+  await phone.fill('Title (optional)', 'Two mornings');
   await phone.see('$180.00');
   await phone.tap('Post and invite');
   await phone.see('Invited · no answer yet');

@@ -161,7 +161,7 @@ test('leaving a changed form asks first, and an untouched one does not', async (
   await see('Post your first job');
 
   await tap('Post');
-  await fill('Title', 'Theatre night');
+  await fill('Title (optional)', 'Theatre night');
   await tap('Back');
   await tap('Keep editing');
   await screen.findByDisplayValue('Theatre night');

@@ -112,7 +112,7 @@ test('a caregiver applies knowing their pay and withdraws; the client declines a
 
 test('posting while offline says so and keeps what was typed', async () => {
   await launchApp(await newClient(stack), { screen: 'PostJob' });
-  await fill('Title', 'Theatre night');
+  await fill('Title (optional)', 'Theatre night');
   await fill('Rate', '20,50');
   await tap('Starts');
   await phone.pick('2027-03-13T23:00:00Z');

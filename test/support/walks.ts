@@ -1,7 +1,10 @@
 // Steps that people take on the screens, for journeys that start from an empty database.
+import { samplePdf, samplePhoto, sampleVideo } from '@tendnest/dev/samples';
+import sql from 'sql-template-tag';
+import { providerBooks } from './bookings';
 
-export const PASSWORD = 'a long walk home';
-export const FRONT_DOOR = { lat: 43.662, lng: -70.26, accuracy: 10 };
+const PASSWORD = 'a long walk home';
+const FRONT_DOOR = { lat: 43.662, lng: -70.26, accuracy: 10 };
 
 async function join(browser, { name, email }, role) {
   const phone = await browser.openPhone(undefined, { device: { position: FRONT_DOOR } });
@@ -34,7 +37,18 @@ export async function joinAsParent(browser, person, careType) {
 }
 
 /** A nanny and babysitter at 20.00 an hour, free from morning to evening on weekdays. */
-export async function joinAsCaregiver(browser, person, { photos, video, certificate }) {
+export async function joinAsCaregiver(browser, person, files = {}) {
+  const {
+    photos = [
+      { name: 'me.png', mimeType: 'image/png', buffer: samplePhoto({ width: 300, height: 400 }) },
+    ],
+    video = {
+      name: 'hello.mp4',
+      mimeType: 'video/mp4',
+      buffer: await sampleVideo({ seconds: 20 }),
+    },
+  } = files;
+  const certificate = { name: 'first-aid.pdf', mimeType: 'application/pdf', buffer: samplePdf() };
   const phone = await join(browser, person, /^Caregiver/);
   await phone.tap('Start');
   await phone.fill('Headline', 'Former preschool teacher');
@@ -54,7 +68,7 @@ export async function joinAsCaregiver(browser, person, { photos, video, certific
   await phone.tap('Save and continue');
 
   await phone.chooseFiles(photos, () => phone.tap('Choose photos'));
-  await phone.control(`Photo ${photos.length}`).waitFor();
+  await phone.control(photos.length > 1 ? `Photo ${photos.length}` : 'Cover photo').waitFor();
   await phone.tap('Continue');
   await phone.chooseFiles(video, () => phone.tap('Choose a video'));
   await phone.see('Remove video');
@@ -82,4 +96,19 @@ export async function pickMoment(phone, field, moment) {
   await phone.tap(field);
   await phone.pick(moment);
   await phone.tap('Done');
+}
+
+/** What the payment provider holds or has taken from the member with this email. */
+export async function booksOf(stack, { email }) {
+  return providerBooks(
+    stack,
+    await stack.database.one(sql`SELECT id FROM users WHERE email = ${email}`)
+  );
+}
+
+export async function addFirstCard(phone) {
+  const provider = await phone.followLink(() => phone.tap('Add a card first'));
+  await provider.tap('Save card');
+  await provider.see('Back to Tendnest');
+  await provider.page.close();
 }

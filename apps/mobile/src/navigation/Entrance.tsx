@@ -9,7 +9,7 @@ import {
   useIsSignedIn,
 } from '@/services';
 import { Launch } from './Launch';
-import { memberScreens, roleScreens, signedOutScreens } from './screens';
+import { memberScreens, newcomerScreens, signedOutScreens } from './screens';
 import { ScreenStack } from './ScreenStack';
 import { Tabs } from './Tabs';
 
@@ -41,7 +41,7 @@ function SignedIn(): ReactElement {
   return (
     <MembershipContext value={membership}>
       {role === 'newcomer' ? (
-        <ScreenStack screens={roleScreens} first="ChooseRole" />
+        <ScreenStack screens={newcomerScreens} first="ChooseRole" />
       ) : (
         <ScreenStack key={id} screens={withTabs} first={setupFinished ? 'Tabs' : SETUP[role]} />
       )}

@@ -1,3 +1,4 @@
+import { roleScreens } from '@/features/auth/routes';
 import { availabilityScreens } from '@/features/availability/routes';
 import { bookingsScreens } from '@/features/bookings/routes';
 import { browseScreens } from '@/features/browse/routes';
@@ -18,7 +19,9 @@ import { reviewsScreens } from '@/features/reviews/routes';
 import { scheduleScreens } from '@/features/schedule/routes';
 import { settingsScreens } from '@/features/settings/routes';
 
-export { roleScreens, signedOutScreens } from '@/features/auth/routes';
+export { signedOutScreens } from '@/features/auth/routes';
+
+export const newcomerScreens = { ...roleScreens, CloseAccount: settingsScreens.CloseAccount };
 
 export const memberScreens = {
   ...availabilityScreens,

@@ -25,6 +25,9 @@ const dateFormat = remembered((options: Intl.DateTimeFormatOptions) =>
 const monthDayYear = remembered((timeZone: string | undefined) =>
   formatIn('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
 );
+const hourAndMinute = remembered((timeZone: string | undefined) =>
+  formatIn('en-GB', { timeZone, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' })
+);
 
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 const A_SUNDAY = Date.UTC(2023, 0, 1);
@@ -46,6 +49,23 @@ export function calendarDayOf(moment: Moment, timeZone?: string): string {
 
 export function calendarDayAfter(day: string, days: number): string {
   return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function minuteOfDayOf(instant: Moment, timeZone?: string): number {
+  const [hour, minute] = hourAndMinute(timeZone).format(new Date(instant)).split(':');
+  return Number(hour) * 60 + Number(minute);
+}
+
+/** When a zone's clocks show that minute on that day. A time that they skip lands an hour off. */
+export function instantOn(day: string, minuteOfDay: number, timeZone?: string): Date {
+  const wanted = Date.parse(day) + minuteOfDay * MINUTE_MS;
+  const corrected = (guess: Date): Date => {
+    const shown =
+      Date.parse(calendarDayOf(guess, timeZone)) + minuteOfDayOf(guess, timeZone) * MINUTE_MS;
+    return new Date(guess.getTime() + wanted - shown);
+  };
+  // The second turn is for a clock change between the guess and the answer.
+  return corrected(corrected(new Date(wanted)));
 }
 
 /** "Fri, Mar 12", with the year unless it is this one. */

@@ -1,5 +1,6 @@
 export * from './colours';
 export * from './dates';
 export * from './quantities';
+export * from './names';
 export * from './nearby';
 export * from './weekdays';

@@ -50,18 +50,28 @@ export function CareTypeField<Values extends FieldValues>({
   );
 }
 
-export function LanguagesField<Values extends FieldValues>(field: FieldOf<Values>): ReactElement {
+/** Holds a list of languages, or with `oneOrAny` a single language or null. */
+export function LanguagesField<Values extends FieldValues>({
+  oneOrAny,
+  ...field
+}: FieldOf<Values> & { oneOrAny?: boolean }): ReactElement {
   const [showsAll, setShowsAll] = useState(false);
   return (
     <Field {...field}>
       {({ value, onChange }) => (
         <>
           <Chips
-            multiple
+            multiple={!oneOrAny}
             label={field.label}
-            options={SPOKEN_LANGUAGES.filter(
-              (code, index) => showsAll || index < LANGUAGES_AT_FIRST || value?.includes(code)
-            ).map((code) => ({ value: code, label: languageNames[code] }))}
+            options={[
+              ...(oneOrAny ? [{ value: null, label: 'Any' }] : []),
+              ...SPOKEN_LANGUAGES.filter(
+                (code, index) =>
+                  showsAll ||
+                  index < LANGUAGES_AT_FIRST ||
+                  (oneOrAny ? value === code : value?.includes(code))
+              ).map((code) => ({ value: code, label: languageNames[code] })),
+            ]}
             value={value}
             onChange={onChange}
           />

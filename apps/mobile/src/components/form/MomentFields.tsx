@@ -7,6 +7,8 @@ import { MomentPicker, type MomentLimits } from './MomentPicker';
 interface Props<Values extends FieldValues> extends FieldOf<Values>, MomentLimits {
   /** Offers a button that sets the field to null. */
   nullable?: boolean;
+  /** A quicker way to choose, shown above the picker. */
+  shortcut?: (value: Date | undefined, onChange: (value: Date) => void) => ReactElement;
 }
 
 /** How each kind of field turns its wire value into the picker's date, and back. */
@@ -30,20 +32,28 @@ function MomentField<Values extends FieldValues>({
   name,
   hint,
   nullable,
+  shortcut,
   ...picker
 }: Props<Values> & { mode: keyof typeof CODECS; timeZone?: string }): ReactElement {
   const { read, write } = CODECS[picker.mode];
   return (
     <Field form={form} name={name} label={picker.label} hint={hint}>
-      {({ value, onChange }, invalid) => (
-        <MomentPicker
-          {...picker}
-          value={(value ?? '') === '' ? undefined : read(value)}
-          onChange={(date) => onChange(write(date))}
-          onClear={nullable ? () => onChange(null) : undefined}
-          invalid={invalid}
-        />
-      )}
+      {({ value, onChange }, invalid) => {
+        const moment = (value ?? '') === '' ? undefined : read(value);
+        const choose = (date: Date): void => onChange(write(date));
+        return (
+          <>
+            {shortcut?.(moment, choose)}
+            <MomentPicker
+              {...picker}
+              value={moment}
+              onChange={choose}
+              onClear={nullable ? () => onChange(null) : undefined}
+              invalid={invalid}
+            />
+          </>
+        );
+      }}
     </Field>
   );
 }

@@ -37,7 +37,7 @@ interface Props extends MomentLimits {
   invalid?: boolean;
 }
 
-function nextWholeHour(earliest?: Date): Date {
+export function nextWholeHour(earliest?: Date): Date {
   return new Date(Math.ceil(Math.max(Date.now(), earliest?.getTime() ?? 0) / HOUR_MS) * HOUR_MS);
 }
 

@@ -1,1 +1,2 @@
 export { UsualWeek } from './components/UsualWeek';
+export { weekLines } from './weekHours';

@@ -1,3 +1,4 @@
 export { cachedCard } from './cachedCard';
 export { FavouriteButton } from './components/FavouriteButton';
-export { badgesOf, CaregiverRating } from './components/CaregiverMarks';
+export { badgesOf, CaregiverRating, careTypesText } from './components/CaregiverMarks';
+export { searchedFor } from './store';

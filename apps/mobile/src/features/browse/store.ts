@@ -15,9 +15,13 @@ export function changeFilters(change: Partial<FilterChoices>): void {
   useSearchChoices.setState(({ filters }) => ({ filters: { ...filters, ...change } }));
 }
 
+export function searchedFor(): FilterChoices {
+  return useSearchChoices.getState().filters;
+}
+
 /** A remembered time that has gone by would hide people for no reason. */
 export function forgetPassedTime(): void {
-  const { start, durationMin } = useSearchChoices.getState().filters;
+  const { start, durationMin } = searchedFor();
   if (start && Date.parse(start) + (durationMin ?? 0) * MINUTE_MS <= Date.now()) {
     changeFilters({ start: null });
   }

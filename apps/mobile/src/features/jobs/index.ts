@@ -1,9 +1,11 @@
-export { InviteSheet } from './components/InviteSheet';
+export { AcceptButton } from './components/AcceptButton';
+export { canInviteTo, InviteSheet } from './components/InviteSheet';
 export { JobCard } from './components/JobCard';
 export { JobOverview } from './components/JobOverview';
 export { OfferDetails } from './components/OfferDetails';
 export { OwnJobCard } from './components/OwnJobCard';
 export { Prefilled } from './components/Prefilled';
-export { LengthField } from './components/WhenFields';
+export { RateField } from './components/RateField';
+export { SessionDates } from './components/SessionDates';
 export { firstNeed, type Prefill } from './jobDraft';
 export { whenText } from './jobWords';

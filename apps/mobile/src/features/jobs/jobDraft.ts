@@ -1,12 +1,14 @@
 import {
   jobInput,
-  type careNeedInput,
   type CaregiverSummaryReply,
+  type careNeedInput,
+  type CareType,
   type Family,
   type OwnJobDetail,
 } from '@tendnest/shared';
 import type { DefaultValues } from 'react-hook-form';
 import { z } from 'zod';
+import { searchedFor } from '@/features/browse';
 import { usualDependantIds } from '@/features/family';
 
 type JobBody = z.input<typeof jobInput>;
@@ -19,10 +21,25 @@ export interface JobDraft extends JobBody {
   recurrence: { weekdays: number[]; until: string | null };
 }
 
-export function jobBodyOf({ lengthBy, durationMin, end, recurrence, ...rest }: JobDraft): JobBody {
+const ROLES: Record<CareType, string> = {
+  nanny: 'Nanny',
+  babysitter: 'Babysitter',
+  pet: 'Pet sitter',
+  elder: 'Elder carer',
+};
+
+/** What the job is called unless its client gives it a title. */
+export function usualTitle({ careType, kind, recurrence: { weekdays } }: JobDraft): string {
+  if (kind === 'one_off' || weekdays.length === 0) return `${ROLES[careType]} needed`;
+  return `${ROLES[careType]}, ${weekdays.length === 1 ? 'once' : `${weekdays.length} days`} a week`;
+}
+
+export function jobBodyOf(draft: JobDraft): JobBody {
+  const { lengthBy, durationMin, end, recurrence, title, ...rest } = draft;
   return {
     ...rest,
     ...(lengthBy === 'end' ? { end } : { durationMin }),
+    title: title.trim() || usualTitle(draft),
     recurrence: rest.kind === 'one_off' ? null : recurrence,
   };
 }
@@ -35,13 +52,43 @@ export interface Prefill {
   invitee?: CaregiverSummaryReply;
 }
 
-/** Starts from an earlier job if there is one, and else from the family and whoever is invited. */
-export function firstNeed({
-  family: { profile, dependants },
-  earlier,
-  invitee,
-}: Prefill): Partial<z.input<typeof careNeedInput>> & { durationMin: number } {
-  const inCommon = profile?.careTypes.find((type) => invitee?.careTypes.includes(type) ?? true);
+type Pattern = Pick<JobDraft, 'kind' | 'durationMin' | 'recurrence'>;
+
+const AN_EVENING: Pattern = {
+  kind: 'one_off',
+  durationMin: 180,
+  recurrence: { weekdays: [], until: null },
+};
+const A_WORKING_WEEK: Pattern = {
+  kind: 'long_term',
+  durationMin: 480,
+  recurrence: { weekdays: [1, 2, 3, 4, 5], until: null },
+};
+
+const usualPattern = (careType?: CareType): Pattern =>
+  careType === 'nanny' ? A_WORKING_WEEK : AN_EVENING;
+
+/** The draft for another type of care. Its times follow, unless the client has begun on them. */
+export function withCareType(draft: JobDraft, careType: CareType): JobDraft {
+  const usual = usualPattern(draft.careType);
+  const isUntouched =
+    draft.start === '' &&
+    draft.kind === usual.kind &&
+    draft.durationMin === usual.durationMin &&
+    draft.recurrence.weekdays.join() === usual.recurrence.weekdays.join() &&
+    !draft.recurrence.until;
+  return { ...draft, ...(isUntouched && usualPattern(careType)), careType };
+}
+
+/**
+ * Starts from an earlier job if there is one, and else from the family and whoever is invited.
+ * `wanted` lists the likeliest types of care first.
+ */
+export function firstNeed(
+  { family: { profile, dependants }, earlier, invitee }: Prefill,
+  wanted: CareType[]
+): Partial<z.input<typeof careNeedInput>> & { durationMin: number } {
+  const inCommon = wanted.find((type) => invitee?.careTypes.includes(type) ?? true);
   const careType = earlier?.careType ?? inCommon ?? invitee?.careTypes[0] ?? 'babysitter';
   return {
     careType,
@@ -50,19 +97,26 @@ export function firstNeed({
       earlier?.dependants.map(({ id }) => id) ?? usualDependantIds(dependants, careType),
     address: earlier?.address ?? profile?.address,
     rate: earlier?.rate ?? invitee?.hourlyRate ?? profile?.budgetPerHour ?? '',
-    durationMin: earlier?.durationMin ?? 180,
+    durationMin: earlier?.durationMin ?? AN_EVENING.durationMin,
   };
 }
 
 export function firstDraft(prefill: Prefill): DefaultValues<JobDraft> {
-  const { earlier } = prefill;
-  return {
-    ...firstNeed(prefill),
-    kind: earlier?.kind ?? 'one_off',
-    title: earlier && !earlier.urgent ? earlier.title : '',
-    start: '',
-    end: '',
-    lengthBy: 'duration',
-    recurrence: { weekdays: earlier?.recurrence?.weekdays ?? [], until: null },
-  };
+  const { family, earlier, invitee } = prefill;
+  // An invitation takes up what the client was searching for.
+  const search = invitee && searchedFor();
+  const need = firstNeed(prefill, [search?.careType ?? [], family.profile?.careTypes ?? []].flat());
+  const blank = { ...need, title: '', start: '', end: '', lengthBy: 'duration' } as const;
+  if (earlier) {
+    return {
+      ...blank,
+      kind: earlier.kind,
+      title: earlier.urgent ? '' : earlier.title,
+      recurrence: { weekdays: earlier.recurrence?.weekdays ?? [], until: null },
+    };
+  }
+  if (search?.start && search.durationMin && Date.parse(search.start) > Date.now()) {
+    return { ...blank, ...AN_EVENING, start: search.start, durationMin: search.durationMin };
+  }
+  return { ...blank, ...usualPattern(need.careType) };
 }

@@ -1,6 +1,7 @@
 import { meRoutes, PLATFORM_FEE_PERCENT } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, Field, RadioCards, Screen, SubmitButton, useSchemaForm } from '@/components';
+import type { PropsOf } from '@/navigation';
 import { keyOf, queryClient, signOut } from '@/services';
 import { useChooseRole } from '@/services/api/endpoints/accounts';
 import { Greeting } from '../components/Greeting';
@@ -32,7 +33,7 @@ const SIDES = [
   },
 ] as const;
 
-export function ChooseRoleScreen(): ReactElement {
+export function ChooseRoleScreen({ navigation }: PropsOf<'ChooseRole'>): ReactElement {
   const choose = useChooseRole();
   const form = useSchemaForm(meRoutes.chooseRole.body, {
     defaultValues: {},
@@ -51,6 +52,12 @@ export function ChooseRoleScreen(): ReactElement {
           <RadioCards label={QUESTION} options={SIDES} value={value} onChange={onChange} />
         )}
       </Field>
+      <Button
+        variant="quiet"
+        compact
+        label="Delete this account"
+        onPress={() => navigation.navigate('CloseAccount')}
+      />
     </Screen>
   );
 }

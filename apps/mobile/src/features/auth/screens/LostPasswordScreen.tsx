@@ -6,7 +6,7 @@ import { useDeployment } from '@/services';
 import { useSendResetCode } from '@/services/api/endpoints/accounts';
 import { EmailField } from '../components/Fields';
 import { Greeting } from '../components/Greeting';
-import { SupportButton } from '../components/SupportButton';
+import { LinkButton } from '../components/LinkButton';
 import { labelAfter } from '../labelAfter';
 
 export function LostPasswordScreen({ route, navigation }: PropsOf<'LostPassword'>): ReactElement {
@@ -29,7 +29,7 @@ export function LostPasswordScreen({ route, navigation }: PropsOf<'LostPassword'
           title="Password reset is unavailable"
           message="Tendnest can't send email at the moment. Contact support for help."
         />
-        <SupportButton />
+        <LinkButton to="support" />
       </Screen>
     );
   }

@@ -14,8 +14,8 @@ import { keepTokens } from '@/services';
 import { useSignInByPassword } from '@/services/api/endpoints/accounts';
 import { EmailField } from '../components/Fields';
 import { Greeting } from '../components/Greeting';
+import { LinkButton } from '../components/LinkButton';
 import { PhoneInstead } from '../components/PhoneInstead';
-import { SupportButton } from '../components/SupportButton';
 import { labelAfter } from '../labelAfter';
 
 export function SignInScreen({ navigation }: PropsOf<'SignIn'>): ReactElement {
@@ -41,7 +41,7 @@ export function SignInScreen({ navigation }: PropsOf<'SignIn'>): ReactElement {
         </Row>
       </Column>
       <PhoneInstead />
-      {signIn.isError && <SupportButton />}
+      {signIn.isError && <LinkButton to="support" />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
-import { countText, dayText, timeRangeText, type BookingCheckout } from '@tendnest/shared';
+import { countText, dayText, type BookingCheckout } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Card, Column, Divider, Fact, FirstFew, Notice, Row, Text } from '@/components';
+import { Card, Column, Divider, Fact, Notice, Text } from '@/components';
+import { SessionDates } from '@/features/jobs';
 import { CareHeading } from '@/features/schedule';
 import { useMoney } from '@/services';
 
@@ -26,24 +27,18 @@ export function BookedSessions({ booking }: Props): ReactElement {
     <Card>
       <CareHeading person={caregiver} careType={booking.careType} title={booking.title} />
       <Divider />
-      <FirstFew noun="session">
-        {sessions.map((session) => (
-          <Row key={session.id} gap={12} align="flex-start" accessible>
-            <Column gap={0} grow>
-              <Text variant="strong">{dayText(session.start, timeZone)}</Text>
-              <Text variant="small">{timeRangeText(session.start, session.end, timeZone)}</Text>
+      <SessionDates sessions={sessions} timeZone={timeZone}>
+        {(session) =>
+          sessions.length > 1 && (
+            <Column gap={2} align="flex-end">
+              <Text variant="strong">{money(session.amount)}</Text>
+              <Text variant="caption" colour={session.heldNow ? 'action' : 'caption'}>
+                {session.heldNow ? 'Held now' : 'Held later'}
+              </Text>
             </Column>
-            {sessions.length > 1 && (
-              <Column gap={2} align="flex-end">
-                <Text variant="strong">{money(session.amount)}</Text>
-                <Text variant="caption" colour={session.heldNow ? 'action' : 'caption'}>
-                  {session.heldNow ? 'Held now' : 'Held later'}
-                </Text>
-              </Column>
-            )}
-          </Row>
-        ))}
-      </FirstFew>
+          )
+        }
+      </SessionDates>
       {booking.continues && (
         <Fact icon="repeat">
           More sessions follow at the same rate. You can end the booking at any time.

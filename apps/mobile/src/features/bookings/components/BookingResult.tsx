@@ -1,7 +1,7 @@
 import { cancelReasonNames, type BookingCheckout } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Button, Column, Empty, Row, Screen, Text, Tick } from '@/components';
-import { useStack } from '@/navigation';
+import { Button, Empty, Outcome, Row, Screen } from '@/components';
+import { openTab, useStack } from '@/navigation';
 import { useMoney } from '@/services';
 import { BookedSessions } from './BookedSessions';
 import { CancellationTerms } from './PriceAndTerms';
@@ -40,6 +40,7 @@ export function BookingResult({ booking }: { booking: BookingCheckout }): ReactE
   return (
     <Screen
       title="Booking"
+      actions={<Button variant="quiet" compact label="Done" onPress={() => openTab('Home')} />}
       footer={
         <Row wrap>
           <Button
@@ -57,16 +58,10 @@ export function BookingResult({ booking }: { booking: BookingCheckout }): ReactE
         </Row>
       }
     >
-      <Column gap={8} align="center" role="alert" accessible>
-        <Tick />
-        <Text variant="title" align="center">
-          Booking confirmed
-        </Text>
-        <Text colour="secondary" align="center">
-          {Number(heldNow) > 0 && `${money(heldNow)} is held on your card. `}You're only charged
-          after the care.
-        </Text>
-      </Column>
+      <Outcome title="Booking confirmed">
+        {Number(heldNow) > 0 && `${money(heldNow)} is held on your card. `}You're only charged after
+        the care.
+      </Outcome>
       <BookedSessions booking={booking} />
       <CancellationTerms booking={booking} />
     </Screen>

@@ -1,12 +1,17 @@
-import { timeText, type BookingCheckout } from '@tendnest/shared';
-import { useRef, useState, type ReactElement } from 'react';
+import { countText, timeText, type BookingCheckout } from '@tendnest/shared';
+import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
-import { Button, confirm, Notice, PriceBar, Screen, Section, Sheet, toast } from '@/components';
-import { CardChooser, DebtBanner, PaymentOutcomePanel, useChosenCard } from '@/features/payments';
+import { Button, confirm, Notice, PriceBar, Screen, Section, toast } from '@/components';
+import {
+  CardChooser,
+  DebtBanner,
+  FirstCardButton,
+  PaymentOutcomePanel,
+  useChosenCard,
+} from '@/features/payments';
 import { useStack } from '@/navigation';
 import { useMoney } from '@/services';
 import { useAbandonBooking } from '@/services/api/endpoints/bookings';
-import { useCards } from '@/services/api/endpoints/cards';
 import { usePaying } from '../hooks/usePaying';
 import { BookedSessions, Clashes } from './BookedSessions';
 import { BookingPrice, CancellationTerms } from './PriceAndTerms';
@@ -34,19 +39,17 @@ function AbandonButton({ booking }: { booking: BookingCheckout }): ReactElement 
 /** A booking that awaits payment. */
 export function Checkout({ booking }: { booking: BookingCheckout }): ReactElement {
   const { money } = useMoney();
-  const { cardId, choose } = useChosenCard();
-  const hasNoCard = useCards().data?.items.length === 0;
+  const card = useChosenCard();
   const { outcome, busy, problem, pay, checkAgain } = usePaying(booking);
-  const [isChangingCard, setIsChangingCard] = useState(false);
   const page = useRef<ScrollView>(null);
   const isWithBank = outcome.status === 'unknown' || outcome.status === 'challenge';
 
   const hold = async (): Promise<void> => {
-    setIsChangingCard(false);
-    await pay(cardId);
+    await pay(card.cardId);
     page.current?.scrollTo({ y: 0, animated: false });
   };
-  const holdLabel = `Hold ${money(booking.heldNow)} and confirm`;
+  const confirming = { label: `Hold ${money(booking.heldNow)} and confirm`, onPress: hold };
+  const count = booking.sessions.length;
 
   return (
     <Screen
@@ -57,12 +60,11 @@ export function Checkout({ booking }: { booking: BookingCheckout }): ReactElemen
       scrollRef={page}
       footer={
         !isWithBank && (
-          <PriceBar price={money(booking.total)} caption="Total">
-            {hasNoCard ? (
-              <Button grow label="Add a card to confirm" onPress={() => setIsChangingCard(true)} />
-            ) : (
-              <Button grow label={holdLabel} busy={busy} onPress={hold} />
-            )}
+          <PriceBar
+            price={money(booking.total)}
+            caption={count > 1 ? `for ${countText(count, 'session')}` : 'Total'}
+          >
+            {card.isMissing ? <FirstCardButton /> : <Button grow busy={busy} {...confirming} />}
           </PriceBar>
         )
       }
@@ -72,8 +74,8 @@ export function Checkout({ booking }: { booking: BookingCheckout }): ReactElemen
       <PaymentOutcomePanel
         outcome={outcome}
         busy={busy}
-        onRetry={hold}
-        onUseAnotherCard={() => setIsChangingCard(true)}
+        card={card}
+        pay={confirming}
         onCheckAgain={checkAgain}
       />
       <Clashes booking={booking} />
@@ -81,19 +83,11 @@ export function Checkout({ booking }: { booking: BookingCheckout }): ReactElemen
       <BookingPrice booking={booking} />
       {!isWithBank && (
         <Section title="Pay with">
-          <CardChooser cardId={cardId} onChoose={choose} />
+          <CardChooser card={card} />
         </Section>
       )}
       <CancellationTerms booking={booking} />
       {outcome.status !== 'unknown' && <AbandonButton booking={booking} />}
-      <Sheet
-        visible={isChangingCard}
-        title="Pay with"
-        onClose={() => setIsChangingCard(false)}
-        footer={<Button label={holdLabel} disabled={hasNoCard} onPress={hold} />}
-      >
-        <CardChooser cardId={cardId} onChoose={choose} />
-      </Sheet>
     </Screen>
   );
 }

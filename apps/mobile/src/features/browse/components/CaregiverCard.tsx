@@ -5,7 +5,7 @@ import { Avatar, Card, Column, Fact, Icon, Picture, Pill, Row, Text } from '@/co
 import { useStack } from '@/navigation';
 import { useMoney } from '@/services';
 import { corners, themed } from '@/theme';
-import { badgesOf, CaregiverRating } from './CaregiverMarks';
+import { badgesOf, CaregiverRating, careTypesText } from './CaregiverMarks';
 import { FavouriteButton } from './FavouriteButton';
 
 interface Props {
@@ -52,7 +52,7 @@ export const CaregiverCard = memo(function CaregiverCard({ caregiver }: Props): 
           style={{ flexDirection: isStacked ? 'column-reverse' : 'row-reverse' }}
         >
           <Column gap={3} grow={!isStacked} style={styles.words}>
-            <Text variant="subheading" numberOfLines={2} style={!isStacked && styles.besideHeart}>
+            <Text variant="subheading" numberOfLines={3} style={!isStacked && styles.besideHeart}>
               {displayName}
             </Text>
             <Row gap={4} wrap>
@@ -62,7 +62,9 @@ export const CaregiverCard = memo(function CaregiverCard({ caregiver }: Props): 
             <Text variant="small" numberOfLines={2}>
               {headline}
             </Text>
-            <Text variant="strong">{rate}</Text>
+            <Text variant="small">
+              <Text variant="strong">{rate}</Text> · {careTypesText(caregiver)}
+            </Text>
           </Column>
           <Portrait caregiver={caregiver} size={width < 360 ? 76 : 96} />
         </Column>

@@ -1,9 +1,13 @@
-import { countText, numberText, type CaregiverSummaryReply } from '@tendnest/shared';
+import { careTypeNames, countText, numberText, type CaregiverSummaryReply } from '@tendnest/shared';
 import type { ComponentProps, ReactElement } from 'react';
 import { Icon, Row, Text, type Pill } from '@/components';
 
 interface Props {
   caregiver: CaregiverSummaryReply;
+}
+
+export function careTypesText({ careTypes }: CaregiverSummaryReply): string {
+  return careTypes.map((type) => careTypeNames[type].replace(' ', '\u00a0')).join(', ');
 }
 
 export function badgesOf(caregiver: CaregiverSummaryReply): ComponentProps<typeof Pill>[] {

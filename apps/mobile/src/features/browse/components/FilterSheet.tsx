@@ -1,12 +1,5 @@
-import {
-  durationText,
-  languageNames,
-  numberText,
-  searchFiltersSchema,
-  SESSION_MINUTES,
-  SPOKEN_LANGUAGES,
-} from '@tendnest/shared';
-import { useState, type ReactElement } from 'react';
+import { numberText, searchFiltersSchema } from '@tendnest/shared';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import {
@@ -14,18 +7,18 @@ import {
   careTypeChoices,
   ChoiceField,
   Column,
-  DateTimeField,
   Field,
+  FormProblem,
+  LanguagesField,
+  LengthField,
   MoneyField,
   Row,
   Segments,
   Sheet,
-  Stepper,
+  StartField,
   SubmitButton,
   SwitchField,
-  FormProblem,
   useSchemaForm,
-  type SchemaForm,
 } from '@/components';
 import { filterQuery, NO_FILTERS, type FilterChoices } from '../filters';
 import { changeFilters, useSearchChoices } from '../store';
@@ -39,36 +32,6 @@ const RATINGS = [4, 4.5, 4.8].map((value) => ({
   label: `${numberText(value, 1)}+`,
   icon: 'star' as const,
 }));
-const LANGUAGES_AT_FIRST = 4;
-
-function LanguageChoice({ form }: { form: SchemaForm<FilterChoices> }): ReactElement {
-  const [showsAll, setShowsAll] = useState(false);
-  const chosen = useWatch({ control: form.control, name: 'language' });
-  const shown = SPOKEN_LANGUAGES.filter(
-    (code, index) => showsAll || index < LANGUAGES_AT_FIRST || code === chosen
-  );
-  return (
-    <Column gap={0}>
-      <ChoiceField
-        form={form}
-        name="language"
-        label="Speaks"
-        options={[ANY, ...shown.map((value) => ({ value, label: languageNames[value] }))]}
-      />
-      {!showsAll && (
-        <Row>
-          <Button
-            variant="quiet"
-            compact
-            icon="chevron-down"
-            label="More languages"
-            onPress={() => setShowsAll(true)}
-          />
-        </Row>
-      )}
-    </Column>
-  );
-}
 
 interface Props {
   timeZone: string | undefined;
@@ -76,7 +39,6 @@ interface Props {
 }
 
 export function FilterSheet({ timeZone, onClose }: Props): ReactElement {
-  const [openedAt] = useState(() => new Date());
   const form = useSchemaForm(choicesSchema, {
     defaultValues: useSearchChoices(({ filters }) => filters),
     askBeforeLeaving: false,
@@ -119,29 +81,16 @@ export function FilterSheet({ timeZone, onClose }: Props): ReactElement {
         label="Type of care"
         options={[ANY, ...careTypeChoices]}
       />
-      <DateTimeField
+      <StartField
         form={form}
         name="start"
         label="When"
         hint="Shows only caregivers who are free for the whole time."
-        minimumDate={openedAt}
+
         timeZone={timeZone}
         nullable
       />
-      {start ? (
-        <Field form={form} name="durationMin" label="For how long">
-          {({ value, onChange }) => (
-            <Stepper
-              label="Length"
-              value={value ?? SESSION_MINUTES.min}
-              onChange={onChange}
-              {...SESSION_MINUTES}
-              step={30}
-              describe={durationText}
-            />
-          )}
-        </Field>
-      ) : null}
+      {start ? <LengthField form={form} name="durationMin" label="How long?" /> : null}
       <Field form={form} name="maxKm" label="Lives within">
         {({ value, onChange }) => (
           <Segments
@@ -161,7 +110,7 @@ export function FilterSheet({ timeZone, onClose }: Props): ReactElement {
         </Column>
       </Row>
       <ChoiceField form={form} name="minRating" label="Rating" options={[ANY, ...RATINGS]} />
-      <LanguageChoice form={form} />
+      <LanguagesField form={form} name="language" label="Speaks" oneOrAny />
       <Column gap={0}>
         <SwitchField form={form} name="nonSmoker" icon="leaf-outline" label="Non-smoker" />
         <SwitchField form={form} name="hasCar" icon="car-outline" label="Has a car" />

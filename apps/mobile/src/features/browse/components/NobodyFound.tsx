@@ -19,7 +19,7 @@ export function NobodyFound({ active }: { active: ActiveFilter[] }): ReactElemen
               icon="people-outline"
               title="No caregivers near you yet"
               message="Post a job, and caregivers who join in your area will see it."
-              action={{ label: 'Post a job', onPress: () => navigate('PostJob', {}) }}
+              action={{ label: 'Post a job', onPress: () => navigate('PostJob') }}
             />
           );
         }

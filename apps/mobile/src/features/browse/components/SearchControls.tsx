@@ -1,7 +1,7 @@
 import type { SearchSort } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { careTypeChoices, Chip, RadioCards, Sheet, type Choice } from '@/components';
+import { careTypeChoices, Chip, ChipMenu, type Choice } from '@/components';
 import { GUTTER } from '@/theme';
 import { changeFilters, chooseSort, useSearchChoices } from '../store';
 import { FilterSheet } from './FilterSheet';
@@ -29,11 +29,10 @@ interface Props {
   timeZone: string | undefined;
 }
 
-/** Stays above the list: the filters, the order, and a shortcut to each type of care. */
+/** Stays above the list: the filters, the order, and shortcuts to the most used. */
 export function SearchControls({ filterCount, timeZone }: Props): ReactElement {
   const { sort, filters } = useSearchChoices();
-  const [sheet, setSheet] = useState<'filters' | 'sort'>();
-  const close = (): void => setSheet(undefined);
+  const [isFiltering, setFiltering] = useState(false);
   return (
     <>
       <ScrollView
@@ -46,13 +45,22 @@ export function SearchControls({ filterCount, timeZone }: Props): ReactElement {
           icon="options-outline"
           label={filterCount > 0 ? `Filters (${filterCount})` : 'Filters'}
           selected={filterCount > 0}
-          onPress={() => setSheet('filters')}
+          onPress={() => setFiltering(true)}
         />
-        <Chip
+        <ChipMenu
+          label="Sort by"
           icon="swap-vertical"
-          label={`Sort: ${SORTS.find(({ value }) => value === sort)?.label}`}
-          onPress={() => setSheet('sort')}
+          options={SORTS}
+          value={sort}
+          onChange={chooseSort}
         />
+        {!filters.verifiedOnly && (
+          <Chip
+            icon="shield-checkmark-outline"
+            label="Verified"
+            onPress={() => changeFilters({ verifiedOnly: true })}
+          />
+        )}
         {!filters.careType &&
           careTypeChoices.map(({ value, label, icon }) => (
             <Chip
@@ -63,18 +71,7 @@ export function SearchControls({ filterCount, timeZone }: Props): ReactElement {
             />
           ))}
       </ScrollView>
-      {sheet === 'filters' && <FilterSheet timeZone={timeZone} onClose={close} />}
-      <Sheet visible={sheet === 'sort'} title="Sort by" onClose={close}>
-        <RadioCards
-          label="Sort by"
-          options={SORTS}
-          value={sort}
-          onChange={(chosen) => {
-            chooseSort(chosen);
-            close();
-          }}
-        />
-      </Sheet>
+      {isFiltering && <FilterSheet timeZone={timeZone} onClose={() => setFiltering(false)} />}
     </>
   );
 }

@@ -59,7 +59,7 @@ export function BrowseScreen(): ReactElement {
   return (
     <Screen
       title="Browse"
-      subtitle={profile ? `Caregivers who come to ${profile.address.town}` : undefined}
+      subtitle={profile ? `Near ${profile.address.town}` : undefined}
       actions={
         <IconButton
           icon="heart-outline"

@@ -1,4 +1,9 @@
-import type { CareType, DependantDetails, DependantKind } from '@tendnest/shared';
+import {
+  dependantKindForCare,
+  type CareType,
+  type DependantDetails,
+  type DependantKind,
+} from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { CareTypeTile, ItemRow, RowGroup } from '@/components';
 import { dependantsText } from '../dependantWords';
@@ -6,8 +11,16 @@ import { DependantSheet } from './DependantSheet';
 
 const TILES: Record<DependantKind, CareType> = { child: 'babysitter', pet: 'pet', elder: 'elder' };
 
-export function DependantList({ dependants }: { dependants: DependantDetails[] }): ReactElement {
+interface Props {
+  dependants: DependantDetails[];
+  /** The care that the family needs, which suggests who is added next. */
+  careTypes: CareType[];
+}
+
+export function DependantList({ dependants, careTypes }: Props): ReactElement {
   const [open, setOpen] = useState<{ dependant?: DependantDetails }>();
+  const kinds = careTypes.map((careType) => dependantKindForCare[careType]);
+  const missing = kinds.find((wanted) => dependants.every(({ kind }) => kind !== wanted));
   return (
     <>
       <RowGroup>
@@ -27,7 +40,9 @@ export function DependantList({ dependants }: { dependants: DependantDetails[] }
           onPress={() => setOpen({})}
         />
       </RowGroup>
-      {open && <DependantSheet {...open} onClose={() => setOpen(undefined)} />}
+      {open && (
+        <DependantSheet {...open} kind={missing ?? kinds[0]} onClose={() => setOpen(undefined)} />
+      )}
     </>
   );
 }

@@ -74,7 +74,14 @@ export function DependantSheet({
       footer={<SubmitButton form={form} label={dependant ? 'Save' : 'Add to my family'} />}
     >
       <ChoiceField form={form} name="kind" label="Who is this?" options={KINDS} />
-      <TextField form={form} name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
+      <TextField
+        form={form}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        autoFocus={!dependant}
+        autoCorrect={false}
+      />
       <NumberField form={form} name="ageYears" label="Age (optional)" suffix="years" />
       <TextField
         form={form}

@@ -1,5 +1,6 @@
 import { familyProfileInput, type Family } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import {
   CareTypeField,
   LanguagesField,
@@ -36,11 +37,12 @@ function LoadedForm({ top, saveLabel, onSaved, family }: Props & { family: Famil
     defaultValues: family.profile ?? BLANK,
     onSubmit: (body) => save.mutateAsync({ body }).then(onSaved),
   });
+  const careTypes = useWatch({ control: form.control, name: 'careTypes' });
   return (
     <Screen {...top} footer={<SubmitButton form={form} label={saveLabel} />}>
       <CareTypeField form={form} name="careTypes" label="What care do you need?" multiple />
       <Section title="Who needs care">
-        <DependantList dependants={family.dependants} />
+        <DependantList dependants={family.dependants} careTypes={careTypes} />
       </Section>
       <Section title="Where">
         <AddressField

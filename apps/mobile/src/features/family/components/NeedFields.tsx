@@ -20,6 +20,8 @@ export function usualDependantIds(dependants: DependantDetails[], careType: Care
 export function NeedFields<Values extends Need>(props: {
   form: SchemaForm<Values>;
   dependants: DependantDetails[];
+  /** Runs just before the type of care changes. */
+  onCareType?: (careType: CareType) => void;
 }): ReactElement {
   // A form is invariant in its values, though only these two fields are touched here.
   const form = props.form as unknown as SchemaForm<Need>;
@@ -27,6 +29,7 @@ export function NeedFields<Values extends Need>(props: {
   const [isAdding, setAdding] = useState(false);
 
   function choose(careType: CareType): void {
+    props.onCareType?.(careType);
     form.setValue('careType', careType, { shouldDirty: true });
     if (dependantKindForCare[careType] === kind) return;
     form.setValue('dependantIds', usualDependantIds(props.dependants, careType));

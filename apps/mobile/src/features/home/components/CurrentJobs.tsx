@@ -1,3 +1,4 @@
+import type { OwnJob } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { ItemRow, Loaded, RowGroup, Section, Skeleton } from '@/components';
 import { OwnJobCard } from '@/features/jobs';
@@ -6,9 +7,16 @@ import { useMyJobs } from '@/services/api/endpoints/jobs';
 
 const JOBS_ON_HOME = 3;
 
+const isBooked = ({ hire }: OwnJob): boolean => hire?.confirmed ?? false;
+
+/** Whether a job is still looking for someone or waiting to be paid for. */
+export function useHasUnsettledJob(): boolean {
+  return useMyJobs({ query: { show: 'current' } }).data?.items.every(isBooked) === false;
+}
+
 export function CurrentJobs(): ReactElement {
   const { navigate } = useStack();
-  const current = useMyJobs({ query: { show: 'current', limit: JOBS_ON_HOME } });
+  const current = useMyJobs({ query: { show: 'current' } });
   const past = useMyJobs({ query: { show: 'past', limit: 1 } });
   const hasPosted = [current, past].some(({ data }) => data?.items.length);
   const placeholder = <Skeleton cards={1} />;
@@ -37,7 +45,10 @@ export function CurrentJobs(): ReactElement {
       <Loaded query={current} placeholder={placeholder}>
         {({ items }) =>
           items.length > 0 ? (
-            items.map((job) => <OwnJobCard key={job.id} job={job} />)
+            [...items]
+              .sort((a, b) => Number(isBooked(a)) - Number(isBooked(b)))
+              .slice(0, JOBS_ON_HOME)
+              .map((job) => <OwnJobCard key={job.id} job={job} />)
           ) : (
             <Loaded query={past} placeholder={placeholder}>
               {prompt}

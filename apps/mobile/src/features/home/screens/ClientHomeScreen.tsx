@@ -1,3 +1,4 @@
+import { firstNameOf } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Screen } from '@/components';
@@ -8,14 +9,15 @@ import { ReviewPrompt } from '@/features/reviews';
 import { UpcomingSessions } from '@/features/schedule';
 import type { PropsOf } from '@/navigation';
 import { useMe } from '@/services';
-import { CurrentJobs } from '../components/CurrentJobs';
+import { CurrentJobs, useHasUnsettledJob } from '../components/CurrentJobs';
 import { QuickCareHero } from '../components/QuickCareHero';
 
 export function ClientHomeScreen({ navigation }: PropsOf<'Home'>): ReactElement {
-  const [firstName] = useMe().displayName.split(' ');
+  const me = useMe();
+  const jobsComeFirst = useHasUnsettledJob();
   return (
     <Screen
-      title={`Hello, ${firstName}`}
+      title={`Hello, ${firstNameOf(me)}`}
       refreshable
       actions={
         <>
@@ -35,8 +37,9 @@ export function ClientHomeScreen({ navigation }: PropsOf<'Home'>): ReactElement 
       <DebtBanner />
       <QuickCareHero />
       <ReviewPrompt />
-      <UpcomingSessions />
+      {!jobsComeFirst && <UpcomingSessions />}
       <CurrentJobs />
+      {jobsComeFirst && <UpcomingSessions />}
       <AdSlot />
     </Screen>
   );

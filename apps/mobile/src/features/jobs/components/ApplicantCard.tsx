@@ -16,8 +16,9 @@ import {
 } from '@/components';
 import { badgesOf, CaregiverRating } from '@/features/browse';
 import { useStack } from '@/navigation';
-import { useAcceptApplicant, useDeclineApplicant } from '@/services/api/endpoints/jobs';
+import { useDeclineApplicant } from '@/services/api/endpoints/jobs';
 import type { Standing } from '../jobWords';
+import { AcceptButton } from './AcceptButton';
 
 const STANDINGS: Partial<Record<ApplicationStatus, Standing>> = {
   invited: { label: 'Invited · no answer yet', tone: 'info' },
@@ -35,16 +36,9 @@ export function ApplicantCard({ applicant, isJobOpen }: Props): ReactElement {
   const { id, status, note, caregiver } = applicant;
   const { displayName: name } = caregiver;
   const { navigate } = useStack();
-  const acceptance = useAcceptApplicant();
   const refusal = useDeclineApplicant();
   const pills = [STANDINGS[status] ?? [], badgesOf(caregiver)].flat();
   const declineLabel = status === 'invited' ? 'Take back' : 'Decline';
-
-  function accept(): void {
-    acceptance
-      .mutateAsync({ params: { id } })
-      .then((booking) => navigate('ConfirmPay', { bookingId: booking.id }), toast.error);
-  }
 
   async function decline(): Promise<void> {
     const isSure = await confirm({
@@ -105,16 +99,7 @@ export function ApplicantCard({ applicant, isJobOpen }: Props): ReactElement {
             busy={refusal.isPending}
             onPress={decline}
           />
-          {status === 'applied' && (
-            <Button
-              compact
-              grow
-              label="Accept"
-              spokenLabel={`Accept ${name}`}
-              busy={acceptance.isPending}
-              onPress={accept}
-            />
-          )}
+          {status === 'applied' && <AcceptButton applicationId={id} name={name} compact />}
         </Row>
       )}
     </Card>

@@ -18,7 +18,7 @@ export function ApplySheet({
     onSubmit: async (body) => {
       await apply.mutateAsync({ params: { id: offer.id }, body });
       onClose();
-      toast.success(`Sent to ${offer.client.displayName}.`);
+      toast.success(isInvited ? 'Your answer is sent.' : 'Your application is sent.');
     },
   });
   return (

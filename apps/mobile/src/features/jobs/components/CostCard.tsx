@@ -15,7 +15,9 @@ export function CostCard({
   const { money } = useMoney();
   return (
     <Card>
-      <SessionDates quote={quote} timeZone={timeZone} sum="amount" />
+      <SessionDates sessions={quote.sessions} timeZone={timeZone}>
+        {({ amount }) => <Text variant="strong">{money(amount)}</Text>}
+      </SessionDates>
       <Divider />
       <ValueRow strong label={sessionCountText(quote)} value={money(quote.total)} />
       <Text variant="caption">

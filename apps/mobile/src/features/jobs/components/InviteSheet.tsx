@@ -2,6 +2,7 @@ import {
   APPLICATION_NOTE_LENGTH,
   applicationNoteInput,
   idField,
+  type OpenJob,
   type Person,
 } from '@tendnest/shared';
 import { useEffect, type ReactElement } from 'react';
@@ -23,7 +24,7 @@ import {
   useSchemaForm,
 } from '@/components';
 import { useStack } from '@/navigation';
-import { useInvite, useMyJobs } from '@/services/api/endpoints/jobs';
+import { useInvite, useOpenJobs } from '@/services/api/endpoints/jobs';
 import { whenText } from '../jobWords';
 import { JobHeading } from './JobHeading';
 
@@ -33,14 +34,18 @@ const invitationForm = applicationNoteInput.extend({
 
 interface Props {
   caregiver: Pick<Person, 'id' | 'displayName'>;
-  visible: boolean;
   onClose: () => void;
   onInvited?: () => void;
 }
 
-function OpenInviteSheet({ caregiver, onClose, onInvited }: Props): ReactElement {
+export function canInviteTo({ application }: OpenJob): boolean {
+  return application === null || application.status === 'declined';
+}
+
+export function InviteSheet({ caregiver, onClose, onInvited }: Props): ReactElement {
   const { navigate } = useStack();
-  const jobs = useMyJobs({ query: { show: 'open', limit: 100 } });
+  const jobs = useOpenJobs({ params: { id: caregiver.id } });
+  const choices = jobs.data?.items.filter(canInviteTo) ?? [];
   const invite = useInvite();
   const form = useSchemaForm(invitationForm, {
     defaultValues: { jobId: '', note: '' },
@@ -57,7 +62,7 @@ function OpenInviteSheet({ caregiver, onClose, onInvited }: Props): ReactElement
   });
 
   const { setValue } = form;
-  const [first, second] = jobs.data?.items ?? [];
+  const [first, second] = choices;
   const onlyJobId = second ? undefined : first?.id;
   useEffect(() => {
     if (onlyJobId) setValue('jobId', onlyJobId);
@@ -78,8 +83,8 @@ function OpenInviteSheet({ caregiver, onClose, onInvited }: Props): ReactElement
       footer={first && <SubmitButton form={form} label="Send invitation" />}
     >
       <Loaded query={jobs} placeholder={<Skeleton cards={1} />}>
-        {({ items }) =>
-          items.length === 0 ? (
+        {() =>
+          choices.length === 0 ? (
             <Empty
               icon="briefcase-outline"
               title="Say what you need first"
@@ -91,7 +96,7 @@ function OpenInviteSheet({ caregiver, onClose, onInvited }: Props): ReactElement
               <Field form={form} name="jobId" label="Which job?">
                 {(field) => (
                   <Column gap={8} role="radiogroup" aria-label="Which job?">
-                    {items.map((job) => (
+                    {choices.map((job) => (
                       <ChoiceCard key={job.id} {...checkable(field, job.id)}>
                         <JobHeading job={job} />
                         <Fact icon="time-outline">{whenText(job)}</Fact>
@@ -121,8 +126,4 @@ function OpenInviteSheet({ caregiver, onClose, onInvited }: Props): ReactElement
       </Loaded>
     </Sheet>
   );
-}
-
-export function InviteSheet(props: Props): ReactElement | null {
-  return props.visible ? <OpenInviteSheet {...props} /> : null;
 }

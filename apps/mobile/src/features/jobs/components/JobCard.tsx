@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Card, Column, Fact, Row } from '@/components';
 import { useStack } from '@/navigation';
 import { useMe, useMoney } from '@/services';
-import { JobFacts, type PlacedJob } from './JobFacts';
+import { JobFacts, JobTimes, type PlacedJob } from './JobFacts';
 import { JobHeading } from './JobHeading';
 
 interface Props {
@@ -30,7 +30,7 @@ export function JobCard({ job, children }: Props): ReactElement {
     >
       <JobHeading job={job} />
       <Column gap={6}>
-        <JobFacts job={job} />
+        {isClient ? <JobTimes job={job} /> : <JobFacts job={job} />}
         {!isClient && (
           <Fact icon="wallet-outline" colour="success">
             You take home {money(centsToDecimal(caregiverAmount))}

@@ -7,13 +7,21 @@ import { spanText, townText, whenText } from '../jobWords';
 /** A job with whatever its reader may know of the place. */
 export type PlacedJob = JobSummary & { address?: Address; distanceM?: number | null };
 
+export function JobTimes({ job }: { job: JobSummary }): ReactElement {
+  return (
+    <>
+      <Fact icon="time-outline">{whenText(job)}</Fact>
+      {job.recurrence && <Fact icon="repeat-outline">{spanText(job)}</Fact>}
+    </>
+  );
+}
+
 /** When, where and for whom. */
 export function JobFacts({ job }: { job: PlacedJob }): ReactElement {
-  const { address, town, distanceM, dependants, recurrence } = job;
+  const { address, town, distanceM, dependants } = job;
   return (
     <Column gap={6}>
-      <Fact icon="time-outline">{whenText(job)}</Fact>
-      {recurrence && <Fact icon="repeat-outline">{spanText(job)}</Fact>}
+      <JobTimes job={job} />
       {town !== '' && (
         <Fact icon="location-outline">
           {address ? `${address.street}, ${town}` : townText(town, distanceM)}

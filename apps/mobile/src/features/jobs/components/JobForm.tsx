@@ -1,11 +1,15 @@
-import { JOB_DESCRIPTION_LENGTH, JOB_TITLE_LENGTH } from '@tendnest/shared';
+import {
+  firstNameOf,
+  JOB_DESCRIPTION_LENGTH,
+  JOB_TITLE_LENGTH,
+  SESSION_MINUTES,
+} from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   Avatar,
   FormProblem,
   ItemRow,
-  MoneyField,
   Notice,
   PriceBar,
   RowGroup,
@@ -17,14 +21,25 @@ import {
   toast,
   useSchemaForm,
 } from '@/components';
+import { weekLines } from '@/features/availability';
 import { NeedFields } from '@/features/family';
 import { AddressField, useTimeZoneAt } from '@/features/places';
 import { useStack } from '@/navigation';
 import { messageOf, newLocalId, useMoney } from '@/services';
+import { useUsualWeek } from '@/services/api/endpoints/availability';
 import { useInvite, usePostJob } from '@/services/api/endpoints/jobs';
+import { useOutlook } from '@/services/api/endpoints/quickCare';
 import { useDraftQuote, type DraftInZone } from '../hooks/useDraftQuote';
-import { firstDraft, jobBodyOf, jobDraftSchema, type Prefill } from '../jobDraft';
+import {
+  firstDraft,
+  jobBodyOf,
+  jobDraftSchema,
+  usualTitle,
+  withCareType,
+  type Prefill,
+} from '../jobDraft';
 import { CostCard } from './CostCard';
+import { RateField } from './RateField';
 import { sessionCountText } from './SessionDates';
 import { WhenFields } from './WhenFields';
 
@@ -51,10 +66,37 @@ function PostBar({ label, ...draft }: DraftInZone & { label: string }): ReactEle
   );
 }
 
+function JobRate({
+  form,
+  invitee,
+}: Pick<DraftInZone, 'form'> & Pick<Prefill, 'invitee'>): ReactElement {
+  const [careType, position] = useWatch({ control: form.control, name: ['careType', 'address'] });
+  const nearby = useOutlook(
+    { body: { careType, position, start: null, durationMin: SESSION_MINUTES.min } },
+    { enabled: !invitee }
+  );
+  return (
+    <RateField
+      form={form}
+      asked={invitee?.hourlyRate ?? nearby.data?.medianRate}
+      by={invitee && firstNameOf(invitee)}
+    />
+  );
+}
+
+function useUsualHours(invitee: Prefill['invitee']): string | undefined {
+  const slots = useUsualWeek(
+    { params: { id: invitee?.id ?? '' } },
+    { enabled: invitee !== undefined }
+  ).data?.slots;
+  if (!invitee || !slots?.length) return undefined;
+  const lines = weekLines(slots).map(({ days, hours }) => `${days} · ${hours}`);
+  return [`${firstNameOf(invitee)} is usually free:`, ...lines].join('\n');
+}
+
 export function JobForm(prefill: Prefill): ReactElement {
   const { family, invitee } = prefill;
   const stack = useStack();
-  const { money, rate, minimumRate } = useMoney();
   const post = usePostJob();
   const invite = useInvite();
   const [requestKey] = useState(newLocalId);
@@ -75,6 +117,8 @@ export function JobForm(prefill: Prefill): ReactElement {
     },
   });
   const timeZone = useTimeZoneAt(useWatch({ control: form.control, name: 'address' }));
+  const title = useWatch({ control: form.control, compute: usualTitle });
+  const usualHours = useUsualHours(invitee);
 
   return (
     <Screen
@@ -92,15 +136,24 @@ export function JobForm(prefill: Prefill): ReactElement {
           />
         </RowGroup>
       )}
-      <NeedFields form={form} dependants={family.dependants} />
-      <AddressField
+      <NeedFields
         form={form}
-        name="address"
-        label="Address"
-        hint="Only the caregiver you book sees the street."
+        dependants={family.dependants}
+        onCareType={(careType) =>
+          form.reset(withCareType(form.getValues(), careType), { keepDefaultValues: true })
+        }
       />
       <Section title="When">
-        <WhenFields form={form} timeZone={timeZone} />
+        <WhenFields form={form} timeZone={timeZone} startHint={usualHours} />
+      </Section>
+      <Section title="Place and pay">
+        <AddressField
+          form={form}
+          name="address"
+          label="Address"
+          hint="Only the caregiver you book sees the street."
+        />
+        <JobRate form={form} invitee={invitee} />
       </Section>
       <Section
         title="About the job"
@@ -109,8 +162,8 @@ export function JobForm(prefill: Prefill): ReactElement {
         <TextField
           form={form}
           name="title"
-          label="Title"
-          placeholder="In a few words"
+          label="Title (optional)"
+          placeholder={title}
           limit={JOB_TITLE_LENGTH}
         />
         <TextField
@@ -120,17 +173,6 @@ export function JobForm(prefill: Prefill): ReactElement {
           placeholder="What the time looks like, and what matters to you"
           multiline
           limit={JOB_DESCRIPTION_LENGTH}
-        />
-        <MoneyField
-          form={form}
-          name="rate"
-          label="Rate"
-          suffix="an hour"
-          hint={
-            invitee
-              ? `${invitee.displayName} asks ${rate(invitee.hourlyRate)}.`
-              : `At least ${money(minimumRate)}.`
-          }
         />
       </Section>
       <Section title="Sessions and cost">

@@ -34,9 +34,11 @@ export function OfferDetails({ offer, children }: Props): ReactElement {
           </Column>
         </Row>
         {description !== '' && <Text>{description}</Text>}
-        <Fact icon="lock-closed-outline">
-          The address, names and care notes come with the booking.
-        </Fact>
+        {offer.status === 'open' && (
+          <Fact icon="lock-closed-outline">
+            The address, names and care notes come with the booking.
+          </Fact>
+        )}
       </Card>
       {session && (
         <Section title={recurrence ? 'Your pay for each session' : 'Your pay'}>
@@ -57,7 +59,9 @@ export function OfferDetails({ offer, children }: Props): ReactElement {
       {session && recurrence && (
         <Section title="Sessions">
           <Card>
-            <SessionDates quote={quote} timeZone={offer.timeZone} sum="caregiverAmount" />
+            <SessionDates sessions={quote.sessions} timeZone={offer.timeZone}>
+              {({ caregiverAmount }) => <Text variant="strong">{money(caregiverAmount)}</Text>}
+            </SessionDates>
             <Divider />
             <ValueRow strong label={sessionCountText(quote)} value={money(quote.caregiverTotal)} />
           </Card>

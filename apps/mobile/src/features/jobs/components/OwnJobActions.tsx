@@ -4,8 +4,7 @@ import { Button, confirm, Row, toast } from '@/components';
 import { openTab, useStack } from '@/navigation';
 import { useCloseJob } from '@/services/api/endpoints/jobs';
 
-export function OwnJobActions({ job: { id, status, hire } }: { job: OwnJobDetail }): ReactElement {
-  const { navigate } = useStack();
+export function CloseJobButton({ id }: { id: string }): ReactElement {
   const closing = useCloseJob();
 
   async function close(): Promise<void> {
@@ -19,12 +18,21 @@ export function OwnJobActions({ job: { id, status, hire } }: { job: OwnJobDetail
     if (isSure) closing.mutate({ params: { id } }, { onError: toast.error });
   }
 
+  return (
+    <Button variant="quiet" compact label="Close job" busy={closing.isPending} onPress={close} />
+  );
+}
+
+export function OwnJobActions({ job: { id, status, hire } }: { job: OwnJobDetail }): ReactElement {
+  const { navigate } = useStack();
   if (status === 'open') {
     return (
-      <Row wrap>
-        <Button variant="danger" grow label="Close job" busy={closing.isPending} onPress={close} />
-        <Button variant="secondary" grow label="Invite someone" onPress={() => openTab('Browse')} />
-      </Row>
+      <Button
+        variant="secondary"
+        icon="search-outline"
+        label="Find someone to invite"
+        onPress={() => openTab('Browse')}
+      />
     );
   }
   if (!hire)

@@ -1,24 +1,18 @@
-import {
-  durationText,
-  JOB_KINDS,
-  jobKindNames,
-  MONDAY_FIRST,
-  SESSION_MINUTES,
-  weekdayText,
-} from '@tendnest/shared';
+import { JOB_KINDS, jobKindNames, MONDAY_FIRST, weekdayText } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { useWatch, type FieldValues } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import {
   ChoiceField,
   DateField,
   DateTimeField,
   Field,
+  LengthField,
   Segments,
-  Stepper,
-  type FieldOf,
+  StartField,
 } from '@/components';
 import type { DraftInZone } from '../hooks/useDraftQuote';
 
+const START_OF_WORKING_DAY = 8 * 60;
 const KINDS = JOB_KINDS.map((value) => ({ value, label: jobKindNames[value] }));
 const KIND_HINTS = {
   one_off: 'A single session.',
@@ -30,29 +24,14 @@ const LENGTH_WAYS = [
   { value: 'end', label: 'End time' },
 ];
 
-export function LengthField<Values extends FieldValues>(
-  field: Omit<FieldOf<Values>, 'label'> & { label?: string }
-): ReactElement {
-  return (
-    <Field {...field}>
-      {({ value, onChange }) => (
-        <Stepper
-          label="Length"
-          {...SESSION_MINUTES}
-          step={30}
-          describe={durationText}
-          value={value}
-          onChange={onChange}
-        />
-      )}
-    </Field>
-  );
-}
-
-export function WhenFields({ form, timeZone }: DraftInZone): ReactElement {
-  const [kind, lengthBy, start] = useWatch({
+export function WhenFields({
+  form,
+  timeZone,
+  startHint,
+}: DraftInZone & { startHint?: string }): ReactElement {
+  const [careType, kind, lengthBy, start] = useWatch({
     control: form.control,
-    name: ['kind', 'lengthBy', 'start'],
+    name: ['careType', 'kind', 'lengthBy', 'start'],
   });
   const repeats = kind !== 'one_off';
   const fromStart = start ? new Date(start) : new Date();
@@ -63,6 +42,15 @@ export function WhenFields({ form, timeZone }: DraftInZone): ReactElement {
           <Segments label="How often" options={KINDS} value={value} onChange={onChange} />
         )}
       </Field>
+
+      <StartField
+        form={form}
+        name="start"
+        label={repeats ? 'First session starts' : 'Starts'}
+        timeZone={timeZone}
+        hint={startHint}
+        usualMinute={careType === 'nanny' ? START_OF_WORKING_DAY : undefined}
+      />
       {repeats && (
         <ChoiceField
           form={form}
@@ -72,13 +60,6 @@ export function WhenFields({ form, timeZone }: DraftInZone): ReactElement {
           options={MONDAY_FIRST.map((value) => ({ value, label: weekdayText(value) }))}
         />
       )}
-      <DateTimeField
-        form={form}
-        name="start"
-        label={repeats ? 'First session starts' : 'Starts'}
-        timeZone={timeZone}
-        minimumDate={new Date()}
-      />
       <ChoiceField form={form} name="lengthBy" label="How long?" options={LENGTH_WAYS} />
       {lengthBy === 'end' ? (
         <DateTimeField

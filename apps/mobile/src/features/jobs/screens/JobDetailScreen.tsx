@@ -4,7 +4,7 @@ import { Empty, NotLoaded, PagedList, Screen } from '@/components';
 import type { PropsOf } from '@/navigation';
 import { useApplicants, useJob } from '@/services/api/endpoints/jobs';
 import { ApplicantCard } from '../components/ApplicantCard';
-import { OwnJobActions } from '../components/OwnJobActions';
+import { CloseJobButton, OwnJobActions } from '../components/OwnJobActions';
 import { OwnJobHeader } from '../components/OwnJobHeader';
 
 export function JobDetailScreen({ route }: PropsOf<'JobDetail'>): ReactElement {
@@ -20,6 +20,7 @@ export function JobDetailScreen({ route }: PropsOf<'JobDetail'>): ReactElement {
     <Screen
       title="Your job"
       scroll={!job.data}
+      actions={isOpen && <CloseJobButton id={route.params.jobId} />}
       footer={job.data && <OwnJobActions job={job.data} />}
     >
       {job.data ? (

@@ -3,13 +3,9 @@ import { Button, Column, Fact, Loaded, RadioCards, Skeleton } from '@/components
 import { useCards } from '@/services/api/endpoints/cards';
 import { CARD_PRIVACY, expiryText } from '../cardWords';
 import { useAddCard } from '../hooks/useAddCard';
+import type { ChosenCard } from '../hooks/useChosenCard';
 
-interface Props {
-  cardId: string | undefined;
-  onChoose: (cardId: string) => void;
-}
-
-export function CardChooser({ cardId, onChoose }: Props): ReactElement {
+export function CardChooser({ card: { cardId, choose } }: { card: ChosenCard }): ReactElement {
   const cards = useCards();
   const addCard = useAddCard();
   return (
@@ -20,7 +16,7 @@ export function CardChooser({ cardId, onChoose }: Props): ReactElement {
             <RadioCards
               label="Card"
               value={cardId}
-              onChange={onChoose}
+              onChange={choose}
               options={items.map((card) => ({
                 value: card.id,
                 label: card.label,

@@ -1,14 +1,30 @@
 import type { PaymentOutcome, Tone } from '@tendnest/shared';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { Button, Card, Column, IconTile, Row, Text, toast, type Glyph } from '@/components';
+import {
+  Button,
+  Card,
+  Column,
+  IconTile,
+  Row,
+  Sheet,
+  Text,
+  toast,
+  type Action,
+  type Glyph,
+} from '@/components';
 import { useBrowser } from '@/services';
+import type { ChosenCard } from '../hooks/useChosenCard';
+import { CardChooser } from './CardChooser';
 
 interface Props {
   outcome: PaymentOutcome;
   busy?: boolean;
-  onRetry: () => unknown;
-  onUseAnotherCard: () => unknown;
+  card: ChosenCard;
+  /** Pays with the chosen card. */
+  pay: Action;
+  /** Where trying again is not the same as paying with the chosen card. */
+  onRetry?: () => unknown;
   onCheckAgain: () => unknown;
 }
 
@@ -45,7 +61,8 @@ const VERDICTS: Record<PaymentOutcome['status'], Verdict | undefined> = {
 
 /** While the outcome is unknown there is nothing to press but Check again. */
 export function PaymentOutcomePanel(props: Props): ReactElement | null {
-  const { outcome, busy, onRetry, onUseAnotherCard, onCheckAgain } = props;
+  const { outcome, busy, card, pay, onRetry = pay.onPress, onCheckAgain } = props;
+  const [isChoosing, setChoosing] = useState(false);
   const { status, reason, challengeUrl } = outcome;
   const open = useBrowser(onCheckAgain);
   const verdict = VERDICTS[status];
@@ -76,9 +93,26 @@ export function PaymentOutcomePanel(props: Props): ReactElement | null {
           variant="secondary"
           label="Use another card"
           disabled={busy}
-          onPress={onUseAnotherCard}
+          onPress={() => setChoosing(true)}
         />
       )}
+      <Sheet
+        visible={isChoosing}
+        title="Pay with"
+        onClose={() => setChoosing(false)}
+        footer={
+          <Button
+            label={pay.label}
+            disabled={!card.cardId}
+            onPress={() => {
+              setChoosing(false);
+              pay.onPress();
+            }}
+          />
+        }
+      >
+        <CardChooser card={card} />
+      </Sheet>
     </Card>
   );
 }

@@ -1,10 +1,9 @@
 import { dayAndTimeText, type SessionReceipt } from '@tendnest/shared';
-import { useState, type ReactElement } from 'react';
-import { Button, Notice, Sheet, toast } from '@/components';
+import type { ReactElement } from 'react';
+import { Notice, toast } from '@/components';
 import { haptics, useMoney } from '@/services';
 import { useCheckPayment, useRetryPayment } from '@/services/api/endpoints/payments';
 import { useChosenCard } from '../hooks/useChosenCard';
-import { CardChooser } from './CardChooser';
 import { PaymentOutcomePanel } from './PaymentOutcomePanel';
 
 function announce({ status, outcome }: SessionReceipt): void {
@@ -18,14 +17,12 @@ function announce({ status, outcome }: SessionReceipt): void {
 export function PaymentRepair({ receipt }: { receipt: SessionReceipt }): ReactElement {
   const { reference, outcome, secureBy, total, timeZone } = receipt;
   const { money } = useMoney();
-  const { cardId, choose } = useChosenCard();
-  const [isChoosing, setIsChoosing] = useState(false);
+  const card = useChosenCard();
   const retry = useRetryPayment();
   const check = useCheckPayment();
   const params = { id: reference };
 
   function pay(body: { cardId?: string }): void {
-    setIsChoosing(false);
     retry.mutateAsync({ params, body }).then(announce, toast.error);
   }
 
@@ -40,23 +37,13 @@ export function PaymentRepair({ receipt }: { receipt: SessionReceipt }): ReactEl
         outcome={outcome}
         busy={retry.isPending || check.isPending}
         onRetry={() => pay({})}
-        onUseAnotherCard={() => setIsChoosing(true)}
+        card={card}
+        pay={{
+          label: `${secureBy ? 'Hold' : 'Pay'} ${money(total)}`,
+          onPress: () => pay({ cardId: card.cardId }),
+        }}
         onCheckAgain={() => check.mutateAsync({ params }).then(announce, toast.error)}
       />
-      <Sheet
-        visible={isChoosing}
-        title="Choose a card"
-        onClose={() => setIsChoosing(false)}
-        footer={
-          <Button
-            label={`${secureBy ? 'Hold' : 'Pay'} ${money(total)}`}
-            disabled={!cardId}
-            onPress={() => pay({ cardId })}
-          />
-        }
-      >
-        <CardChooser cardId={cardId} onChoose={choose} />
-      </Sheet>
     </>
   );
 }

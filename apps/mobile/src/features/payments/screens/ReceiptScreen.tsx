@@ -99,7 +99,7 @@ export function ReceiptScreen({ route, navigation }: PropsOf<'Receipt'>): ReactE
               <Button
                 variant="secondary"
                 label="View session"
-                onPress={() => navigation.navigate('SessionDetail', { sessionId })}
+                onPress={() => navigation.navigate('SessionDetail', { sessionId }, { pop: true })}
               />
             )}
           </>

@@ -1,7 +1,11 @@
-import { languageNames, traitNames, type CaregiverProfileReply } from '@tendnest/shared';
+import {
+  firstNameOf,
+  languageNames,
+  traitNames,
+  type CaregiverProfileReply,
+} from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, Card, Column, Divider, Fact, Pill, Row, Section, Text } from '@/components';
-import { firstNameOf } from '../firstName';
 
 const LONG_BIO = 480;
 const OPENING_LINES = 7;

@@ -1,12 +1,12 @@
 import {
   countText,
+  firstNameOf,
   monthsText,
   type CaregiverSummaryReply,
   type ShownClaim,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Column, Fact, ItemRow, RowGroup } from '@/components';
-import { firstNameOf } from '../firstName';
 import type { CheckTopic } from './CheckSheet';
 
 const verified = (kind: ShownClaim['kind']) => (claim: ShownClaim) =>

@@ -1,12 +1,12 @@
 import {
   claimPeriodText,
   dateText,
+  firstNameOf,
   type CaregiverProfileReply,
   type ShownClaim,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Card, Column, Fact, Notice, Sheet, Text } from '@/components';
-import { firstNameOf } from '../firstName';
 
 /** The claims behind one badge. */
 export interface CheckTopic {

@@ -2,6 +2,7 @@ import {
   careTypeNames,
   claimPeriodText,
   countText,
+  firstNameOf,
   monthsText,
   type CaregiverProfileReply,
   type ShownClaim,
@@ -20,7 +21,6 @@ import {
   Text,
 } from '@/components';
 import { themed } from '@/theme';
-import { firstNameOf } from '../firstName';
 import type { CheckTopic } from './CheckSheet';
 
 const TILE = 36;

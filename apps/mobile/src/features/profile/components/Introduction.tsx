@@ -1,5 +1,4 @@
 import {
-  careTypeNames,
   countText,
   numberText,
   roughDistanceText,
@@ -10,6 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Card, Column, Fact, Icon, Row, Tappable, Text, type Glyph } from '@/components';
+import { careTypesText } from '@/features/browse';
 import { useStack } from '@/navigation';
 import { themed } from '@/theme';
 
@@ -86,9 +86,7 @@ export function Introduction({ caregiver, match }: Props): ReactElement {
     <>
       <Column gap={4}>
         <Text variant="overline" colour="action">
-          {caregiver.careTypes
-            .map((type) => careTypeNames[type].replace(' ', '\u00a0'))
-            .join(' · ')}
+          {careTypesText(caregiver)}
         </Text>
         <Text variant="title" role="heading">
           {caregiver.displayName}

@@ -1,12 +1,12 @@
-import type { CaregiverSummaryReply } from '@tendnest/shared';
+import { firstNameOf, type CaregiverSummaryReply } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button, IconButton, PriceBar, toast } from '@/components';
-import { InviteSheet } from '@/features/jobs';
+import { AcceptButton, InviteSheet } from '@/features/jobs';
 import { useStack } from '@/navigation';
 import { useHasConnection, useMoney } from '@/services';
 import { useThread } from '@/services/api/endpoints/chat';
-import { firstNameOf } from '../firstName';
+import { useJobsWith } from '../useJobsWith';
 
 interface Props {
   caregiver: CaregiverSummaryReply;
@@ -19,8 +19,16 @@ export function InviteBar({ caregiver, isPaused }: Props): ReactElement {
   const isOnline = useHasConnection();
   const chat = useThread({ params: { personId: caregiver.id } });
   const [inviting, setInviting] = useState<'to work' | 'to chat'>();
-  const rate = useMoney().rate(caregiver.hourlyRate);
-  const openChat = (): void => navigate('Chat', { personId: caregiver.id });
+  const { rate } = useMoney();
+  const { pending, needsJob } = useJobsWith(caregiver.id);
+  const applied = pending?.application?.status === 'applied' ? pending : undefined;
+  const isInvited = pending !== undefined && needsJob;
+  const openChat = (): void => navigate('Chat', { personId: caregiver.id }, { pop: true });
+
+  function invite(): void {
+    if (needsJob) navigate('PostJob', { inviteCaregiverId: caregiver.id });
+    else setInviting('to work');
+  }
 
   async function message(): Promise<void> {
     const known = chat.data ?? (isOnline ? (await chat.refetch()).data : undefined);
@@ -32,7 +40,10 @@ export function InviteBar({ caregiver, isPaused }: Props): ReactElement {
 
   return (
     <>
-      <PriceBar price={rate}>
+      <PriceBar
+        price={rate(applied?.rate ?? caregiver.hourlyRate)}
+        caption={applied && 'your rate'}
+      >
         {width / fontScale >= 360 ? (
           <Button variant="secondary" label="Message" onPress={message} />
         ) : (
@@ -44,14 +55,24 @@ export function InviteBar({ caregiver, isPaused }: Props): ReactElement {
             onPress={message}
           />
         )}
-        <Button grow label="Invite" disabled={isPaused} onPress={() => setInviting('to work')} />
+        {applied?.application ? (
+          <AcceptButton applicationId={applied.application.id} name={caregiver.displayName} />
+        ) : (
+          <Button
+            grow
+            label={isInvited ? 'Invited' : 'Invite'}
+            disabled={isPaused || isInvited}
+            onPress={invite}
+          />
+        )}
       </PriceBar>
-      <InviteSheet
-        caregiver={caregiver}
-        visible={inviting !== undefined}
-        onClose={() => setInviting(undefined)}
-        onInvited={inviting === 'to chat' ? openChat : undefined}
-      />
+      {inviting && (
+        <InviteSheet
+          caregiver={caregiver}
+          onClose={() => setInviting(undefined)}
+          onInvited={inviting === 'to chat' ? openChat : undefined}
+        />
+      )}
     </>
   );
 }

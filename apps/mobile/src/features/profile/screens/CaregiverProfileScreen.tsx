@@ -1,3 +1,4 @@
+import { firstNameOf } from '@tendnest/shared';
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -17,7 +18,7 @@ import { Credentials } from '../components/Credentials';
 import { Gallery } from '../components/Gallery';
 import { Introduction } from '../components/Introduction';
 import { InviteBar } from '../components/InviteBar';
-import { firstNameOf } from '../firstName';
+import { PendingJob } from '../components/PendingJob';
 
 function CaregiverProfile({ route, navigation }: PropsOf<'CaregiverProfile'>): ReactElement {
   const { caregiverId } = route.params;
@@ -85,6 +86,7 @@ function CaregiverProfile({ route, navigation }: PropsOf<'CaregiverProfile'>): R
             onReport={isOwn ? undefined : reportPhoto}
           />
           <Introduction caregiver={caregiver} match={card} />
+          {!isOwn && <PendingJob caregiver={caregiver} />}
           <Badges caregiver={caregiver} onOpen={setTopic} />
         </>
       )}

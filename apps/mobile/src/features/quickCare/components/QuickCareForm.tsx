@@ -15,6 +15,7 @@ import {
   DateTimeField,
   FormProblem,
   Labelled,
+  LengthField,
   Notice,
   PriceBar,
   Screen,
@@ -25,8 +26,8 @@ import {
   useSchemaForm,
 } from '@/components';
 import { NeedFields } from '@/features/family';
-import { firstNeed, LengthField, type Prefill } from '@/features/jobs';
-import { CardChooser, DebtBanner, useChosenCard } from '@/features/payments';
+import { firstNeed, type Prefill } from '@/features/jobs';
+import { CardChooser, DebtBanner, FirstCardButton, useChosenCard } from '@/features/payments';
 import { AddressField, useTimeZoneAt } from '@/features/places';
 import { useStack } from '@/navigation';
 import { newLocalId, useMoney } from '@/services';
@@ -70,7 +71,7 @@ function StartFields({ form }: { form: RequestForm }): ReactElement {
   );
 }
 
-function HoldBar({ form }: { form: RequestForm }): ReactElement {
+function HoldBar({ form, needsCard }: { form: RequestForm; needsCard: boolean }): ReactElement {
   const { money } = useMoney();
   const [typedRate, minutes] = useWatch({ control: form.control, name: ['rate', 'durationMin'] });
   const cents = amountForMinutes(hourlyRateField.safeParse(typedRate).data ?? 0, minutes);
@@ -78,7 +79,18 @@ function HoldBar({ form }: { form: RequestForm }): ReactElement {
     <>
       <FormProblem form={form} />
       <PriceBar price={money(centsToDecimal(cents))} caption={`for ${durationText(minutes)}`}>
-        <SubmitButton form={form} variant="urgent" icon="flash" label="Hold and alert" alone grow />
+        {needsCard ? (
+          <FirstCardButton />
+        ) : (
+          <SubmitButton
+            form={form}
+            variant="urgent"
+            icon="flash"
+            label="Hold and alert"
+            alone
+            grow
+          />
+        )}
       </PriceBar>
     </>
   );
@@ -87,17 +99,21 @@ function HoldBar({ form }: { form: RequestForm }): ReactElement {
 export function QuickCareForm(prefill: Prefill): ReactElement {
   const stack = useStack();
   const ask = useAskForQuickCare();
-  const { cardId, choose } = useChosenCard();
+  const card = useChosenCard();
+  // At short notice, even a family with a nanny looks for a babysitter.
+  const wanted = prefill.family.profile?.careTypes.map((type) =>
+    type === 'nanny' ? 'babysitter' : type
+  );
   const [requestKey] = useState(newLocalId);
   const form = useSchemaForm(quickCareInput, {
-    defaultValues: { ...firstNeed(prefill), start: null, verifiedOnly: true },
+    defaultValues: { ...firstNeed(prefill, wanted ?? []), start: null, verifiedOnly: true },
     onSubmit: async (body) => {
-      const { id } = await ask.mutateAsync({ body: { ...body, cardId, requestKey } });
+      const { id } = await ask.mutateAsync({ body: { ...body, cardId: card.cardId, requestKey } });
       stack.replace('QuickCareWaiting', { jobId: id });
     },
   });
   return (
-    <Screen title="Quick care" footer={<HoldBar form={form} />}>
+    <Screen title="Quick care" footer={<HoldBar form={form} needsCard={card.isMissing} />}>
       <Notice tone="urgent" icon="medkit">
         In a medical emergency, call the emergency services first.
       </Notice>
@@ -120,7 +136,7 @@ export function QuickCareForm(prefill: Prefill): ReactElement {
         title="Payment"
         hint={`We hold the cost now and charge it after the care. If nobody accepts in ${QUICK_CARE_WAIT_MINUTES} minutes, you pay nothing. Cancelling once someone has accepted costs half.`}
       >
-        <CardChooser cardId={cardId} onChoose={choose} />
+        <CardChooser card={card} />
       </Section>
     </Screen>
   );

@@ -1,8 +1,9 @@
 import { MOST_FREE_COUNTED } from '@tendnest/shared';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { MoneyField, Notice, RowGroup, SwitchField } from '@/components';
-import { messageOf, useMoney } from '@/services';
+import { Notice, RowGroup, SwitchField } from '@/components';
+import { RateField } from '@/features/jobs';
+import { messageOf } from '@/services';
 import { useDraftOutlook, type RequestForm } from '../hooks/useDraftOutlook';
 
 const figure = (count: number): string => `${count}${count >= MOST_FREE_COUNTED ? '+' : ''}`;
@@ -23,23 +24,26 @@ function FreeCount({ form }: { form: RequestForm }): ReactElement | null {
       />
     );
   }
+  const widen = {
+    label: 'Include unverified caregivers',
+    onPress: (): void => form.setValue('verifiedOnly', false),
+  };
   return (
-    <Notice tone="warning" title={`No ${who} is free then`}>
+    <Notice
+      tone="warning"
+      title={`No ${who} is free then`}
+      action={data.free > 0 ? widen : undefined}
+    >
       {data.free > 0
-        ? `Turn off “Verified caregivers only” to reach ${figure(data.free)}.`
+        ? `${figure(data.free)} whose experience we haven't fully checked ${data.free === 1 ? 'is' : 'are'}.`
         : 'Try a shorter or later time. You can still ask, in case someone frees up.'}
     </Notice>
   );
 }
 
-/** Who is alerted and what they are offered. With no budget, the rate starts at the median nearby. */
+/** Who is alerted and what they are offered. */
 export function ReachFields({ form }: { form: RequestForm }): ReactElement {
-  const { rate } = useMoney();
   const medianRate = useDraftOutlook(form).data?.medianRate;
-  const { getValues, resetField } = form;
-  useEffect(() => {
-    if (medianRate && getValues('rate') === '') resetField('rate', { defaultValue: medianRate });
-  }, [medianRate, getValues, resetField]);
   return (
     <>
       <FreeCount form={form} />
@@ -52,13 +56,7 @@ export function ReachFields({ form }: { form: RequestForm }): ReactElement {
           hint="Whoever accepts first is given your address."
         />
       </RowGroup>
-      <MoneyField
-        form={form}
-        name="rate"
-        label="Rate"
-        suffix="an hour"
-        hint={medianRate ? `Caregivers near you usually ask ${rate(medianRate)}.` : undefined}
-      />
+      <RateField form={form} asked={medianRate} />
     </>
   );
 }

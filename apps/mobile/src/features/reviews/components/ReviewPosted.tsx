@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Column, Notice, Screen, Stars, Text, Tick } from '@/components';
+import { Button, Column, Notice, Outcome, Row, Screen, Stars } from '@/components';
 import { useStack } from '@/navigation';
 import type { SessionToReview } from '@/services/api/endpoints/reviews';
 
@@ -31,15 +31,13 @@ export function ReviewPosted({ session }: { session: SessionToReview }): ReactEl
   );
   return (
     <Screen footer={footer}>
-      <Column align="center" justify="center" style={styles.thanks}>
-        <Tick />
-        <Text variant="title" role="heading" align="center">
-          Review posted
-        </Text>
-        <Stars value={stars} size={24} />
-        <Text colour="secondary" align="center" style={styles.words}>
+      <Column justify="center" style={styles.thanks}>
+        <Outcome title="Review posted">
           Thank you. Other families can now read it on {caregiver.displayName}'s profile.
-        </Text>
+        </Outcome>
+        <Row justify="center">
+          <Stars value={stars} size={24} />
+        </Row>
       </Column>
       {!isPleased && (
         <Notice
@@ -57,4 +55,4 @@ export function ReviewPosted({ session }: { session: SessionToReview }): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ thanks: { flexGrow: 1 }, words: { alignSelf: 'stretch' } });
+const styles = StyleSheet.create({ thanks: { flexGrow: 1 } });

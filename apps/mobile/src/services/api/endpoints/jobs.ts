@@ -8,6 +8,7 @@ export const usePostJob = writes(jobRoutes.post);
 export const useCloseJob = writes(jobRoutes.close);
 
 export const useApplicants = readsPages(applicationRoutes.applicants);
+export const useOpenJobs = reads(applicationRoutes.openJobs);
 export const useInvite = writes(applicationRoutes.invite);
 export const useAcceptApplicant = writes(bookingRoutes.accept);
 export const useDeclineApplicant = writes(applicationRoutes.decline);

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { Tick } from './Tick';
+
+interface Props {
+  /** Without one, a tick pops in. */
+  mark?: ReactElement;
+  title: string;
+  /** The sentence. */
+  children: ReactNode;
+}
+
+/** Heads a screen that says how something went. */
+export function Outcome({ mark = <Tick />, title, children }: Props): ReactElement {
+  return (
+    <Column gap={8} aria-live="polite" style={styles.frame}>
+      <Row justify="center">{mark}</Row>
+      <Text variant="title" align="center" role="heading">
+        {title}
+      </Text>
+      <Text colour="secondary" align="center">
+        {children}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { paddingVertical: 8 } });

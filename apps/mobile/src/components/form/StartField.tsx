@@ -1,0 +1,41 @@
+import { calendarDayOf, instantOn, minuteOfDayOf } from '@tendnest/shared';
+import type { ComponentProps, ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { DayStrip } from '../DayStrip';
+import { DateTimeField } from './MomentFields';
+import { nextWholeHour } from './MomentPicker';
+
+const EARLY_EVENING = 18 * 60;
+
+type Props<Values extends FieldValues> = ComponentProps<typeof DateTimeField<Values>> & {
+  /** The time of day that comes with a tapped day, until another has been picked. */
+  usualMinute?: number;
+};
+
+/** When care starts: one tap for a day in the next two weeks, and the picker for any other time. */
+export function StartField<Values extends FieldValues>({
+  usualMinute = EARLY_EVENING,
+  ...field
+}: Props<Values>): ReactElement {
+  const { timeZone } = field;
+  return (
+    <DateTimeField
+      {...field}
+      minimumDate={new Date()}
+      shortcut={(start, onChange) => (
+        <DayStrip
+          firstDay={calendarDayOf(nextWholeHour(), timeZone)}
+          value={start && calendarDayOf(start, timeZone)}
+          onChange={(day) => {
+            const wanted = instantOn(
+              day,
+              start ? minuteOfDayOf(start, timeZone) : usualMinute,
+              timeZone
+            );
+            onChange(wanted > new Date() ? wanted : nextWholeHour());
+          }}
+        />
+      )}
+    />
+  );
+}
