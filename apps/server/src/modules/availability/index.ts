@@ -1,4 +1,4 @@
 export { AvailabilityModule } from './availability.module';
-export { clashReason, isFree, type ClashReason } from './is-free';
+export { clashReason, isFree } from './is-free';
 export { Reservations } from './reservations';
 export { usualWeekChanged } from './usual-weeks';

@@ -6,7 +6,7 @@ import { closeness, FIT, HIGHEST_MERIT, WISH_COLUMNS } from './best-match';
 import { bandAt, METRES_AWAY } from './geometry';
 
 /** Every sort is by a whole number, lowest first, and then by id. */
-export type Rank = [key: number, id: string];
+type Rank = [key: number, id: string];
 const BEFORE_ALL: Rank = [-(2 ** 30), NIL];
 /** Doubling, it ends a ring just past 5, 10, 25 and 50 km, so no usual limit leaves a sliver. */
 const FIRST_STRIDE = sql`1700`;
