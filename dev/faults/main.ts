@@ -14,7 +14,7 @@ import { moveClock, windDown } from './wind-down';
 import { populate, type World } from './world';
 
 const FULL = { sessions: 2000, kills: 20, spanMs: 7 * DAY_MS };
-const SHORT = { sessions: 80, kills: 3, spanMs: 2 * DAY_MS };
+const SHORT = { sessions: 60, kills: 2, spanMs: 2 * DAY_MS };
 const FINDINGS_SHOWN = 30;
 
 const { values: flags } = parseArgs({ options: { short: { type: 'boolean' } } });
