@@ -43,8 +43,10 @@ function wants(scene: string, variant: string): boolean {
 
 /** Returns how many pictures it took. */
 async function shootFeature(feature: string): Promise<number> {
-  const file: { default: Catalogue } = await import(new URL(`${feature}.ts`, CATALOGUE).href);
-  const stack = await Stack.start({ settings: LINKS });
+  const file: { default: Catalogue; settings?: Record<string, string> } = await import(
+    new URL(`${feature}.ts`, CATALOGUE).href
+  );
+  const stack = await Stack.start({ settings: { ...LINKS, ...file.settings } });
   const browser = await Browsing.start(stack);
   const shoot = new Shoot(browser, {
     prefix: join(OUT, feature),

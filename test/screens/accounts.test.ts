@@ -127,3 +127,16 @@ test("the operator's terms, privacy policy and support open from sign-up and fro
   for (const link of ['Terms of use', 'Privacy policy', 'Contact support']) await tap(link);
   expect(phone.openedLinks).toEqual([...pages, 'mailto:help@tendnest.example']);
 });
+
+test('someone who has not chosen a role can delete their account', async () => {
+  const newcomer = await cast.newMember(stack);
+  await launchApp(newcomer);
+  await tap('Delete this account');
+  await fill('Your password', newcomer.password);
+  await tap('Delete my account');
+  await tap('Delete for good');
+  await see('Create an account');
+  await expect(cast.signInMember(stack, newcomer.email, newcomer.password)).rejects.toThrow(
+    'Wrong email or password'
+  );
+});

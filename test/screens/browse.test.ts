@@ -51,3 +51,19 @@ test('a favourite is kept, and one that could not be sent is taken back', async 
   await see("You're offline.");
   await eventually(() => expect(control('Remove Tom Abbey from favourites')).toBeTruthy());
 });
+
+test('an invitation starts from the time that was searched for', async () => {
+  await launchApp(await newClient(stack), { screen: 'Browse' });
+  await see('Near Portland');
+  await tap('Filters');
+  await tap('Sat, Mar 6');
+  await tap('Increase length');
+  await tap('Show caregivers');
+  await see('Free Saturday evening');
+  await tap(/^Tom Abbey/);
+  await see('No reviews yet');
+  await tap('Invite');
+  await see('$59.50');
+  await tap('Post and invite');
+  await see(/Sat, Mar 6 · 6:00\sPM – 9:30\sPM/);
+});

@@ -156,3 +156,16 @@ test('an Android build with no maps key takes an address from the position, with
     lng: -70.21,
   });
 });
+
+test("a job's times follow its type of care until the client has begun on them", async () => {
+  await setUsualWeek(await newCaregiver(stack));
+  await launchApp(await newClient(stack), { screen: 'PostJob' });
+  await see('usually ask $20/h');
+  await tap('Nanny');
+  await tap('Mon, Mar 8');
+  await see('$9,600.00');
+  await tap('Babysitting');
+  await tap('Post job');
+  await see('Babysitter, 5 days a week');
+  await see(/Mon to Fri · 8:00\sAM – 4:00\sPM/);
+});

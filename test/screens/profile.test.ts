@@ -5,8 +5,9 @@ import {
   postJob,
   sampleVideo,
   sendMessage,
+  setUsualWeek,
 } from '@tendnest/dev/cast';
-import { caregiverRoutes, DAY_MS, shifted } from '@tendnest/shared';
+import { caregiverRoutes, DAY_MS, jobRoutes, shifted } from '@tendnest/shared';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { control, launchApp, see, stack, tap } from '../support/app';
 
@@ -29,7 +30,9 @@ test('a video that fails says so, and can be tried again', async () => {
 
 test('a paused caregiver cannot be invited, but an existing chat still opens', async () => {
   const [parent, maya] = [await newClient(stack), await newCaregiver(stack)];
-  await invite(parent, await postJob(parent, { start: shifted(stack.clock.now(), DAY_MS) }), maya);
+  const job = await postJob(parent, { start: shifted(stack.clock.now(), DAY_MS) });
+  await invite(parent, job, maya);
+  await parent.call(jobRoutes.close, { params: { id: job.id } });
   await sendMessage(maya, parent, 'Back in April!');
   await maya.call(caregiverRoutes.change, { body: { paused: true } });
 
@@ -38,4 +41,13 @@ test('a paused caregiver cannot be invited, but an existing chat still opens', a
   expect(control('Invite')).toBeDisabled();
   await tap('Message');
   await see('Back in April!');
+});
+
+test('a profile opened from a link shows its distance and how it suits the family', async () => {
+  const maya = await newCaregiver(stack, { languages: ['es'] });
+  await setUsualWeek(maya);
+  await openProfile(await newClient(stack, { profile: { languages: ['es'] } }), maya);
+  await see(/km away/);
+  await see('About Maya');
+  expect(screen.getAllByText('Speaks Spanish')).toHaveLength(2);
 });

@@ -1,5 +1,5 @@
 import { navigationRef } from '@/navigation';
-import { memberScreens, roleScreens, signedOutScreens } from '@/navigation/screens';
+import { memberScreens, newcomerScreens, signedOutScreens } from '@/navigation/screens';
 import type { Whereabouts } from '../protocol';
 
 /** Opens a screen by name, be it on the stack or a tab. False while no navigator offers it. */
@@ -17,6 +17,6 @@ export function goTo(screen: string, params?: object): boolean {
 export function whereabouts(): Whereabouts {
   return {
     showing: navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined,
-    all: Object.keys({ ...signedOutScreens, ...roleScreens, ...memberScreens }),
+    all: Object.keys({ ...signedOutScreens, ...newcomerScreens, ...memberScreens }),
   };
 }

@@ -42,6 +42,10 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await app('lost-password', { screen: 'LostPassword', params });
   await app('new-password', { screen: 'NewPassword', params });
   await app('role', { as: await newMember(stack), act: (phone) => phone.tap(/^Client/) });
+  await app('role-delete', {
+    as: await newMember(stack),
+    act: (phone) => phone.tap('Delete this account'),
+  });
 };
 
 export default catalogue;

@@ -88,8 +88,13 @@ const catalogue: Catalogue = async ({ stack, app }) => {
       }
     },
   });
-  await app('sort', { ...browse, act: (phone) => phone.tap('Sort: Best match') });
+  await app('sort', { ...browse, act: (phone) => phone.tap('Best match') });
   await app('filters', { ...browse, act: (phone) => phone.tap('Filters') });
+  await app('filters-end', {
+    ...browse,
+    act: (phone) =>
+      phone.tap('Filters').then(() => phone.text('Has a video').scrollIntoViewIfNeeded()),
+  });
   await app('filtered', { ...browse, act: (phone) => filter(phone, '25') });
   await app('no-match', { ...browse, act: (phone) => filter(phone, '19') });
   await app('favourites', favourites);

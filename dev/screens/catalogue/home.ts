@@ -1,6 +1,7 @@
 import {
   applyTo,
   bookSession,
+  completeSession,
   newAd,
   newCaregiver,
   newClient,
@@ -17,7 +18,8 @@ const catalogue: Catalogue = async ({ stack, app }) => {
 
   const caregiver = await newCaregiver(stack, { displayName: 'Maya Okafor' });
   await setUsualWeek(caregiver);
-  await bookSession(stack, client, caregiver, { start: '2027-03-02T18:00' });
+  const session = await bookSession(stack, client, caregiver, { start: '2027-03-02T18:00' });
+  await app('booked', home);
   const recurrence = { weekdays: [1, 2, 3, 4, 5] };
   const job = await postJob(client, {
     start: '2027-03-08T15:00',
@@ -28,5 +30,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await applyTo(caregiver, job);
   await newAd(await newOperator(stack));
   await app('filled', home);
+  await completeSession(stack, caregiver, session);
+  await app('review-prompt', home);
 };
 export default catalogue;

@@ -1,3 +1,4 @@
+import { jobRoutes } from '@tendnest/shared';
 import type { Phone } from '../../browser';
 import {
   acceptApplicant,
@@ -37,7 +38,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     params: { caregiverId: maya.id },
     act: (phone: Phone) => phone.tap(/^Invite/),
   } as const;
-  await app('invite-no-job', inviting);
+  await app('invite-no-job', { ...inviting, act: (phone) => phone.tap('Message') });
   const posting = { as: client, screen: 'PostJob' } as const;
   await app('post', { ...posting, params: { inviteCaregiverId: maya.id }, fetches: true });
   await app('post-errors', { ...posting, act: (phone) => phone.tap('Post job') });
@@ -80,16 +81,29 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await app('offer-invited', { ...offer, as: ines });
   await app('offer-applied', { ...offer, as: maya });
   await app('detail', detail(job.id));
+  await app('profile-applied', {
+    ...inviting,
+    act: (phone) => phone.text('wants your job').scrollIntoViewIfNeeded(),
+  });
+  await app('profile-invited', {
+    ...inviting,
+    params: { caregiverId: ines.id },
+    act: (phone) => phone.text('no answer yet').scrollIntoViewIfNeeded(),
+  });
   await app('detail-cost', { ...detail(job.id), act: (phone) => phone.tap('Details and cost') });
 
   const session = await bookSession(stack, client, maya, { start: '2027-03-06T18:30' });
   await app('detail-booked', detail(session.jobId));
-  await acceptApplicant(client, maya, {
+  await app('offer-booked', { as: maya, screen: 'JobOffer', params: { jobId: session.jobId } });
+  const unpaid = await acceptApplicant(client, maya, {
     start: '2027-03-13T20:00',
     durationMin: 660,
     title: 'Overnight sitter',
   });
+  await app('detail-unpaid', detail(unpaid.jobId));
   await app('mine', { as: client, screen: 'MyJobs' });
   await app('applications', { as: maya, screen: 'MyApplications' });
+  await client.call(jobRoutes.close, { params: { id: job.id } });
+  await app('detail-closed', detail(job.id));
 };
 export default catalogue;

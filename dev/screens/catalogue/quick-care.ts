@@ -13,9 +13,11 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   const client = await newClient(stack);
   const maya = await newCaregiver(stack, { displayName: 'Maya Okafor' });
   const tom = await newCaregiver(stack, { displayName: 'Tom Brennan' });
-  await Promise.all([setUsualWeek(maya), setUsualWeek(tom), addCard(stack, client)]);
+  await Promise.all([setUsualWeek(maya), setUsualWeek(tom)]);
 
   const form = { as: client, screen: 'QuickCare' } as const;
+  await app('form-no-card', { ...form, act: (phone) => phone.tap('Within 24 hours') });
+  await addCard(stack, client);
   await app('form', { ...form, fetches: true });
   await app('form-end', {
     ...form,

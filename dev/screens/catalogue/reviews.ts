@@ -1,4 +1,4 @@
-import { HOUR_MS, shifted } from '@tendnest/shared';
+import { HOUR_MS, REVIEW_EDIT_HOURS, shifted } from '@tendnest/shared';
 import {
   attendedSession,
   bookSession,
@@ -73,7 +73,8 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   }
 
   const text = 'Both children were asleep by eight.';
-  await reviewSession(client, await attendedSession(stack, client, caregiver), {
+  const reviewed = await attendedSession(stack, client, caregiver);
+  await reviewSession(client, reviewed, {
     stars: 4,
     text,
     highlights: ['calm_bedtime'],
@@ -94,6 +95,8 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     screen: 'MyReviews',
     act: (phone) => phone.tap(/^Reply to/),
   });
+  await stack.advance(REVIEW_EDIT_HOURS * HOUR_MS);
+  await app('no-longer-editable', { ...form, params: { sessionId: reviewed.id } });
 };
 
 export default catalogue;

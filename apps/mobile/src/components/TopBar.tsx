@@ -1,7 +1,8 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/theme';
+import { Button, type Action } from './Button';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -12,6 +13,8 @@ export interface TopBarContent {
   /** Before the title, such as an avatar. */
   leading?: ReactNode;
   actions?: ReactNode;
+  /** A word at the end of the bar, such as "Done". */
+  action?: Action;
   /** Replaces going back a screen, as between the steps of a form. */
   onBack?: () => void;
 }
@@ -21,6 +24,7 @@ export function TopBar({
   subtitle,
   leading,
   actions,
+  action,
   onBack,
   isTab,
 }: TopBarContent & { isTab: boolean }): ReactElement | null {
@@ -28,7 +32,7 @@ export function TopBar({
   const { key } = useRoute();
   const isFirst = useNavigationState(({ routes }) => routes[0]?.key === key);
   const goBack = onBack ?? (isTab || isFirst ? undefined : navigation.goBack);
-  if (!goBack && !title && !actions) return null;
+  if (!goBack && !title && !actions && !action) return null;
   return (
     <Row gap={4} style={[styles.bar, goBack && styles.withBack]}>
       {goBack && <IconButton icon="arrow-back" label="Back" onPress={goBack} />}
@@ -53,11 +57,17 @@ export function TopBar({
         </Column>
       </Row>
       {actions}
+      {action && (
+        <View style={styles.onGutter}>
+          <Button variant="quiet" compact {...action} />
+        </View>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { minHeight: 56, paddingVertical: 6, paddingLeft: GUTTER, paddingRight: 12 },
+  onGutter: { maxWidth: '45%', marginRight: 4 },
   withBack: { paddingLeft: 8 },
 });

@@ -7,5 +7,6 @@ export { OwnJobCard } from './components/OwnJobCard';
 export { Prefilled } from './components/Prefilled';
 export { RateField } from './components/RateField';
 export { SessionDates } from './components/SessionDates';
+export { useClosing } from './hooks/useClosing';
 export { firstNeed, type Prefill } from './jobDraft';
 export { whenText } from './jobWords';

@@ -43,7 +43,7 @@ export function ChooseRoleScreen({ navigation }: PropsOf<'ChooseRole'>): ReactEl
   });
   return (
     <Screen
-      actions={<Button variant="quiet" compact label="Sign out" onPress={signOut} />}
+      action={{ label: 'Sign out', onPress: signOut }}
       footer={<SubmitButton form={form} label="Continue" />}
     >
       <Greeting title={QUESTION}>You can't change this later.</Greeting>

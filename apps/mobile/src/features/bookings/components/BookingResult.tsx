@@ -40,7 +40,7 @@ export function BookingResult({ booking }: { booking: BookingCheckout }): ReactE
   return (
     <Screen
       title="Booking"
-      actions={<Button variant="quiet" compact label="Done" onPress={() => openTab('Home')} />}
+      action={{ label: 'Done', onPress: () => openTab('Home') }}
       footer={
         <Row wrap>
           <Button

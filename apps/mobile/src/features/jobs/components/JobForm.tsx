@@ -1,4 +1,6 @@
 import {
+  countText,
+  durationText,
   firstNameOf,
   JOB_DESCRIPTION_LENGTH,
   JOB_TITLE_LENGTH,
@@ -40,7 +42,6 @@ import {
 } from '../jobDraft';
 import { CostCard } from './CostCard';
 import { RateField } from './RateField';
-import { sessionCountText } from './SessionDates';
 import { WhenFields } from './WhenFields';
 
 function Preview(draft: DraftInZone): ReactElement {
@@ -59,7 +60,10 @@ function PostBar({ label, ...draft }: DraftInZone & { label: string }): ReactEle
   return (
     <>
       <FormProblem form={draft.form} />
-      <PriceBar price={money(quote.total)} caption={sessionCountText(quote)}>
+      <PriceBar
+        price={money(quote.total)}
+        caption={`${countText(quote.sessions.length, 'session')} of ${durationText(quote.durationMin)}`}
+      >
         <SubmitButton form={draft.form} label={label} alone grow />
       </PriceBar>
     </>

@@ -1,27 +1,7 @@
 import type { OwnJobDetail } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Button, confirm, Row, toast } from '@/components';
+import { Button, Row } from '@/components';
 import { openTab, useStack } from '@/navigation';
-import { useCloseJob } from '@/services/api/endpoints/jobs';
-
-export function CloseJobButton({ id }: { id: string }): ReactElement {
-  const closing = useCloseJob();
-
-  async function close(): Promise<void> {
-    const isSure = await confirm({
-      title: 'Close this job?',
-      message: "Nobody else can apply, and we'll tell those who have.",
-      confirmLabel: 'Close job',
-      cancelLabel: 'Keep it open',
-      destructive: true,
-    });
-    if (isSure) closing.mutate({ params: { id } }, { onError: toast.error });
-  }
-
-  return (
-    <Button variant="quiet" compact label="Close job" busy={closing.isPending} onPress={close} />
-  );
-}
 
 export function OwnJobActions({ job: { id, status, hire } }: { job: OwnJobDetail }): ReactElement {
   const { navigate } = useStack();

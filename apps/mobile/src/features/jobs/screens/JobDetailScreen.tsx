@@ -4,13 +4,15 @@ import { Empty, NotLoaded, PagedList, Screen } from '@/components';
 import type { PropsOf } from '@/navigation';
 import { useApplicants, useJob } from '@/services/api/endpoints/jobs';
 import { ApplicantCard } from '../components/ApplicantCard';
-import { CloseJobButton, OwnJobActions } from '../components/OwnJobActions';
+import { OwnJobActions } from '../components/OwnJobActions';
 import { OwnJobHeader } from '../components/OwnJobHeader';
+import { useClosing } from '../hooks/useClosing';
 
 export function JobDetailScreen({ route }: PropsOf<'JobDetail'>): ReactElement {
   const request = { params: { id: route.params.jobId } };
   const job = useJob(request);
   const applicants = useApplicants(request);
+  const closing = useClosing(route.params.jobId, 'job');
   const isOpen = job.data?.status === 'open';
   const renderApplicant = useCallback(
     ({ item }: { item: JobApplicant }) => <ApplicantCard applicant={item} isJobOpen={isOpen} />,
@@ -20,7 +22,7 @@ export function JobDetailScreen({ route }: PropsOf<'JobDetail'>): ReactElement {
     <Screen
       title="Your job"
       scroll={!job.data}
-      actions={isOpen && <CloseJobButton id={route.params.jobId} />}
+      action={isOpen ? closing : undefined}
       footer={job.data && <OwnJobActions job={job.data} />}
     >
       {job.data ? (

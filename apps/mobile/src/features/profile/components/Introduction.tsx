@@ -72,7 +72,7 @@ function FigureWords({ icon, colour, value, label, opensReviews }: KeyFigure): R
 
 interface Props {
   caregiver: CaregiverSummaryReply;
-  /** What the search that led here knew about this family and this caregiver. */
+  /** How this caregiver suits the family that is looking. */
   match: Pick<CaregiverCardReply, 'distanceM' | 'reasons'> | undefined;
 }
 

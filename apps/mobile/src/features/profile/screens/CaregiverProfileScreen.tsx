@@ -11,6 +11,7 @@ import { ReviewsOverview } from '@/features/reviews';
 import type { PropsOf } from '@/navigation';
 import { isWithheld, useMe, useMoney } from '@/services';
 import { useCaregiverProfile } from '@/services/api/endpoints/caregivers';
+import { useMatch } from '@/services/api/endpoints/matching';
 import { About } from '../components/About';
 import { Badges } from '../components/Badges';
 import { CheckSheet, type CheckTopic } from '../components/CheckSheet';
@@ -27,6 +28,7 @@ function CaregiverProfile({ route, navigation }: PropsOf<'CaregiverProfile'>): R
   const animated = !useReducedMotion();
   const query = useCaregiverProfile({ params: { id: caregiverId } });
   const [card] = useState(() => cachedCard(caregiverId));
+  const match = useMatch({ params: { id: caregiverId } }, { enabled: !card && !isOwn });
   const [topic, setTopic] = useState<CheckTopic>();
   const scroller = useRef<ScrollView>(null);
   const player = useRef<Playable>(null);
@@ -85,7 +87,7 @@ function CaregiverProfile({ route, navigation }: PropsOf<'CaregiverProfile'>): R
             onWatch={video ? watch : undefined}
             onReport={isOwn ? undefined : reportPhoto}
           />
-          <Introduction caregiver={caregiver} match={card} />
+          <Introduction caregiver={caregiver} match={card ?? match.data} />
           {!isOwn && <PendingJob caregiver={caregiver} />}
           <Badges caregiver={caregiver} onOpen={setTopic} />
         </>

@@ -29,13 +29,9 @@ function FreeCount({ form }: { form: RequestForm }): ReactElement | null {
     onPress: (): void => form.setValue('verifiedOnly', false),
   };
   return (
-    <Notice
-      tone="warning"
-      title={`No ${who} is free then`}
-      action={data.free > 0 ? widen : undefined}
-    >
+    <Notice tone="warning" title={`No ${who} is free`} action={data.free > 0 ? widen : undefined}>
       {data.free > 0
-        ? `${figure(data.free)} whose experience we haven't fully checked ${data.free === 1 ? 'is' : 'are'}.`
+        ? `You can reach ${figure(data.free)} without that check. Whoever accepts first is given your address.`
         : 'Try a shorter or later time. You can still ask, in case someone frees up.'}
     </Notice>
   );

@@ -1,10 +1,9 @@
 import { SECOND_MS, type QuickCareRequest } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Button, confirm, Fact, Loaded, Row, Screen, toast } from '@/components';
-import { JobOverview } from '@/features/jobs';
+import { Button, Fact, Loaded, Row, Screen } from '@/components';
+import { JobOverview, useClosing } from '@/features/jobs';
 import { useStack, type PropsOf } from '@/navigation';
 import { useMoney } from '@/services';
-import { useCloseJob } from '@/services/api/endpoints/jobs';
 import { useQuickCareRequest } from '@/services/api/endpoints/quickCare';
 import { Countdown } from '../components/Countdown';
 import { RequestProgress } from '../components/RequestProgress';
@@ -15,19 +14,7 @@ function NextSteps({
   request: QuickCareRequest;
 }): ReactElement {
   const stack = useStack();
-  const closing = useCloseJob();
-
-  async function cancel(): Promise<void> {
-    const isSure = await confirm({
-      title: 'Cancel your request?',
-      message: 'We stop looking and release the hold. You pay nothing.',
-      confirmLabel: 'Cancel request',
-      cancelLabel: 'Keep looking',
-      destructive: true,
-    });
-    if (isSure) await closing.mutateAsync({ params: { id } }).catch(toast.error);
-  }
-
+  const closing = useClosing(id, 'request');
   if (hire && sessionId) {
     return (
       <Row wrap>
@@ -46,9 +33,7 @@ function NextSteps({
     );
   }
   if (status === 'open' || status === 'awaiting_hold') {
-    return (
-      <Button variant="danger" label="Cancel request" busy={closing.isPending} onPress={cancel} />
-    );
+    return <Button variant="danger" {...closing} />;
   }
   return (
     <Row wrap>

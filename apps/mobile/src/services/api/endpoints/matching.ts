@@ -2,6 +2,7 @@ import { favouriteRoutes, feedRoute, MINUTE_MS, searchRoutes } from '@tendnest/s
 import { reads, readsPages, writes } from '../hooks';
 
 export const useCaregiverSearch = readsPages(searchRoutes.caregivers);
+export const useMatch = reads(searchRoutes.match);
 export const useNearMisses = reads(searchRoutes.nearMisses);
 export const useFavourites = readsPages(favouriteRoutes.list);
 export const useFavouriteIds = reads(favouriteRoutes.ids, { staleTime: Infinity });
