@@ -20,6 +20,7 @@ export const disputes = sqlMigration(
     CHECK ((outcome IS NULL) = (decided_at IS NULL))
   );
   CREATE INDEX open_disputes ON disputes (id) WHERE decided_at IS NULL;
+  CREATE INDEX decided_disputes ON disputes (id) WHERE decided_at IS NOT NULL;
   CREATE INDEX disputes_of_client ON disputes (client_id);
   CREATE INDEX disputes_of_caregiver ON disputes (caregiver_id);
   `

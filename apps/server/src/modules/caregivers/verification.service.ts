@@ -67,7 +67,7 @@ export class Verification {
       JOIN users u ON u.id = k.caregiver_id
       WHERE k.status = 'submitted' AND c.account_active ${behindLast}
       ORDER BY NOT k.priority, k.submitted_at, k.id
-      LIMIT ${limit + 1}`,
+      LIMIT (SELECT ${limit + 1}::int)`,
       { prepared: true }
     );
     const claims = rows.map(({ claim, ...rest }) => ({ ...fullClaimOf(claim), ...rest }));

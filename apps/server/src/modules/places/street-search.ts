@@ -85,9 +85,10 @@ function findStreets(
 ): Promise<StreetRow[]> {
   const readings = readingsOf(terms);
   const wanted = readings.map(textQuery).join(' | ');
-  // Seeing the values, the planner would often read the whole table in hope of an early LIMIT.
+  // Seeing the LIMIT, the planner would often read the whole table in hope of reaching it early.
   const matching = (search: string, most: number): Sql => sql`(
-    SELECT * FROM streets WHERE words @@ (SELECT ${search}::tsquery) LIMIT (SELECT ${most}::int))`;
+    WITH found AS MATERIALIZED (SELECT * FROM streets WHERE words @@ (SELECT ${search}::tsquery))
+    SELECT * FROM found LIMIT ${most})`;
   const candidates = [matching(wanted, STREETS_WEIGHED.anywhere)];
   if (near)
     candidates.push(matching(`(${wanted}) & (${cellsAround(near)})`, STREETS_WEIGHED.nearby));
