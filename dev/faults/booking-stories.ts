@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import {
   bookingRoutes,
   calendarDayOf,
@@ -47,7 +48,10 @@ export class BookingStories {
   private beginOne(dice: Dice): void {
     const { timeline, clients, caregivers } = this.world;
     const caregiver = dice.pick(caregivers);
-    if (dice.percent(20)) timeline.begin(() => this.uploadCertificate(caregiver));
+    if (dice.percent(20)) {
+      // A store that is starting keeps an upload waiting, and the clock need not wait with it.
+      timeline.begin(() => Promise.race([this.uploadCertificate(caregiver), pause(500)]));
+    }
     if (dice.percent(5)) return timeline.begin(() => this.quickCare(dice));
     const start = new Date(timeline.now + dice.pick(HOURS_AHEAD) * HOUR_MS);
     const until = calendarDayOf(
