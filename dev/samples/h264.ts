@@ -30,7 +30,16 @@ export function decoderRecord(): Uint8Array {
   const sequence = [0x67, ...BASELINE_PROFILE, ...packed(0, 0, 2, 1, '0', ...size, '11001')];
   const picture = [0x68, ...packed(0, 0, '00', 0, 0, 0, '000', 0, 0, 0, '0001')];
   const header = [1, ...BASELINE_PROFILE, 0xff, 0xe1];
-  return Uint8Array.of(...header, 0, sequence.length, ...sequence, 1, 0, picture.length, ...picture);
+  return Uint8Array.of(
+    ...header,
+    0,
+    sequence.length,
+    ...sequence,
+    1,
+    0,
+    picture.length,
+    ...picture
+  );
 }
 
 /** A teal frame whose brightness follows its index, filled up to about `bytes`. */
@@ -48,6 +57,8 @@ export function keyFrame(index: number, bytes: number): Buffer {
   const slice = withLength(Buffer.from([0x65, ...blocks.flat(), STOP]));
   const spare = Math.floor(bytes) - slice.length - 4;
   if (spare < 2) return slice;
-  const filler = Buffer.alloc(spare, 0xff).fill(0x0c, 0, 1).fill(STOP, spare - 1);
+  const filler = Buffer.alloc(spare, 0xff)
+    .fill(0x0c, 0, 1)
+    .fill(STOP, spare - 1);
   return Buffer.concat([slice, withLength(filler)]);
 }
