@@ -70,6 +70,7 @@ export const matching = sqlMigration(
 
   -- What a listed caregiver's card shows, bar their name, ready to send.
   CREATE TABLE search_cards (caregiver_id uuid PRIMARY KEY, card json NOT NULL);
+  CREATE INDEX names_by_id ON users (id) INCLUDE (display_name);
 
   CREATE TABLE favourites (
     client_id uuid NOT NULL REFERENCES users,

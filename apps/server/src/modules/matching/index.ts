@@ -1,3 +1,4 @@
 export { MatchingModule } from './matching.module';
 export { NearbyCaregivers } from './nearby-caregivers';
+/** @public For programs that load caregivers in bulk. */
 export { rewriteSearchEntries } from './search-entries';

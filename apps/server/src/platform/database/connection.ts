@@ -26,7 +26,7 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 // A day has no zone; the driver would otherwise pin it to the server's midnight.
 types.setTypeParser(pg.types.builtins.DATE, String);
 
-const POOL: pg.PoolConfig = {
+const POOL = {
   types,
   // A connection holds its prepared statements, so none is closed for being idle.
   idleTimeoutMillis: 0,
