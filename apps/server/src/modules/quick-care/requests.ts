@@ -74,11 +74,13 @@ export class Requests implements OnModuleInit {
     const timetable = this.timetableOf(timing, timeZoneAt(position));
     const intervals = possibleSessions(timetable, this.clock.now());
     const ask = { clientId, careType, position, intervals };
-    const [free, freeVerified, medianRate] = await Promise.all([
-      this.nearby.countFree(this.database, { ...ask, verifiedOnly: false }, MOST_FREE_COUNTED),
-      this.nearby.countFree(this.database, { ...ask, verifiedOnly: true }, MOST_FREE_COUNTED),
+    const count = (verifiedOnly: boolean): Promise<number> =>
+      this.nearby.countFree(this.database, { ...ask, verifiedOnly }, MOST_FREE_COUNTED);
+    const [freeVerified, medianRate] = await Promise.all([
+      count(true),
       this.nearby.medianRate(this.database, ask),
     ]);
+    const free = freeVerified === MOST_FREE_COUNTED ? freeVerified : await count(false);
     return { free, freeVerified, medianRate };
   }
 

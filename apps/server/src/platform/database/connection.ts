@@ -31,7 +31,7 @@ const POOL = {
   // A connection holds its prepared statements, so none is closed for being idle.
   idleTimeoutMillis: 0,
   // No query here runs long enough to repay compiling it, or setting up a cache for its joins.
-  onConnect: (client) => client.query('SET jit = off; SET enable_memoize = off'),
+  onConnect: (client: pg.ClientBase) => client.query('SET jit = off; SET enable_memoize = off'),
 };
 
 /** The open database: PostgreSQL when DATABASE_URL is set, and otherwise the embedded one. */

@@ -20,7 +20,7 @@ import {
   SwitchField,
   useSchemaForm,
 } from '@/components';
-import { filterQuery, NO_FILTERS, type FilterChoices } from '../filters';
+import { filterQuery, NO_FILTERS } from '../filters';
 import { changeFilters, useSearchChoices } from '../store';
 
 const choicesSchema = z.preprocess(filterQuery, searchFiltersSchema);
