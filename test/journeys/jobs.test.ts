@@ -62,7 +62,6 @@ test('a recurring job is posted with an invitation, answered, and taken to Confi
     screen: 'CaregiverProfile',
     params: { caregiverId: tom.id },
   });
-  await phone.settle();
   await phone.tap('Invite');
   await phone.tap('Recurring');
   await phone.tap('Mon');

@@ -1,12 +1,14 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { firstNameOf, type CaregiverSummaryReply } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button, IconButton, PriceBar, toast } from '@/components';
-import { AcceptButton, InviteSheet } from '@/features/jobs';
+import { AcceptButton, canInviteTo, InviteSheet } from '@/features/jobs';
 import { useStack } from '@/navigation';
 import { useHasConnection, useMoney } from '@/services';
 import { useThread } from '@/services/api/endpoints/chat';
-import { useJobsWith } from '../useJobsWith';
+import { useOpenJobs } from '@/services/api/endpoints/jobs';
+import { pendingAmong } from '../pendingJob';
 
 interface Props {
   caregiver: CaregiverSummaryReply;
@@ -20,18 +22,24 @@ export function InviteBar({ caregiver, isPaused }: Props): ReactElement {
   const chat = useThread({ params: { personId: caregiver.id } });
   const [inviting, setInviting] = useState<'to work' | 'to chat'>();
   const { rate } = useMoney();
-  const { pending, needsJob } = useJobsWith(caregiver.id);
+  const jobs = useOpenJobs({ params: { id: caregiver.id } });
+  const pending = pendingAmong(jobs.data?.items);
   const applied = pending?.application?.status === 'applied' ? pending : undefined;
-  const isInvited = pending !== undefined && needsJob;
+  const isInvited = pending !== undefined && !jobs.data?.items.some(canInviteTo);
   const openChat = (): void => navigate('Chat', { personId: caregiver.id }, { pop: true });
 
-  function invite(): void {
+  async function answerOf<Data>(read: UseQueryResult<Data>): Promise<Data | undefined> {
+    return read.data ?? (isOnline ? (await read.refetch()).data : undefined);
+  }
+
+  async function invite(): Promise<void> {
+    const needsJob = (await answerOf(jobs))?.items.some(canInviteTo) === false;
     if (needsJob) navigate('PostJob', { inviteCaregiverId: caregiver.id });
     else setInviting('to work');
   }
 
   async function message(): Promise<void> {
-    const known = chat.data ?? (isOnline ? (await chat.refetch()).data : undefined);
+    const known = await answerOf(chat);
     // Where it can't be told whether they have a thread, the chat's own screen says why.
     if (!known || known.thread) openChat();
     else if (isPaused) toast.info(`${firstNameOf(caregiver)} isn't taking new families just now.`);

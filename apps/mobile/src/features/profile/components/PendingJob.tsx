@@ -2,11 +2,12 @@ import { firstNameOf, type Person } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { ItemRow, RowGroup } from '@/components';
 import { useStack } from '@/navigation';
-import { useJobsWith } from '../useJobsWith';
+import { useOpenJobs } from '@/services/api/endpoints/jobs';
+import { pendingAmong } from '../pendingJob';
 
 export function PendingJob({ caregiver }: { caregiver: Person }): ReactElement | null {
   const { navigate } = useStack();
-  const { pending } = useJobsWith(caregiver.id);
+  const pending = pendingAmong(useOpenJobs({ params: { id: caregiver.id } }).data?.items);
   if (!pending) return null;
   const hasApplied = pending.application?.status === 'applied';
   return (
