@@ -1,8 +1,16 @@
 import pg from 'pg';
-import { QueryFailedError } from 'typeorm';
+import {
+  QueryFailedError,
+  QueryRunnerAlreadyReleasedError,
+  QueryRunnerProviderAlreadyReleasedError,
+} from 'typeorm';
+
+function fromDriver(error: unknown): unknown {
+  return error instanceof QueryFailedError ? error.driverError : error;
+}
 
 function fromPostgres(error: unknown): pg.DatabaseError | undefined {
-  const cause: unknown = error instanceof QueryFailedError ? error.driverError : error;
+  const cause = fromDriver(error);
   return cause instanceof pg.DatabaseError ? cause : undefined;
 }
 
@@ -13,4 +21,24 @@ export function violates(error: unknown, constraint: string): boolean {
 
 export function isDeadlock(error: unknown): boolean {
   return fromPostgres(error)?.code === '40P01';
+}
+
+/** A lost connection, too many of them, a server that is stopping or starting, or a standby. */
+const OUTAGE_STATES = /^(0800|53300|57P0|25006)/;
+/** The driver gives its own errors no code. */
+const OUTAGE_WORDS =
+  /^(Connection terminated|timeout exceeded when trying to connect)|is not queryable$/;
+const NETWORK_FAULTS = /^E(CONN(REFUSED|RESET)|PIPE|TIMEDOUT|(HOST|NET)UNREACH|NOTFOUND|AI_AGAIN)$/;
+
+/** The adapters of all other outside systems catch their own network faults. */
+export function isOutage(error: unknown): boolean {
+  if (
+    error instanceof QueryRunnerAlreadyReleasedError ||
+    error instanceof QueryRunnerProviderAlreadyReleasedError
+  )
+    return true;
+  const cause = fromDriver(error);
+  if (!(cause instanceof Error)) return false;
+  const { code = '', message } = cause as NodeJS.ErrnoException;
+  return OUTAGE_STATES.test(code) || NETWORK_FAULTS.test(code) || OUTAGE_WORDS.test(message);
 }

@@ -1,5 +1,6 @@
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { FastifyError, FastifyReply } from 'fastify';
+import { isOutage } from '../database/errors';
 import { TooManyRequests } from '../limits/too-many-requests';
 import { Log } from '../log';
 import { BODY_LIMIT_KB } from './read-input';
@@ -20,6 +21,13 @@ export function asRefusal(error: unknown, log: Log): Refusal {
   }
   if (status < 500) {
     return new Refusal(status, 'unreadable', "The request's address or body could not be read.");
+  }
+  if (isOutage(error)) {
+    log.warn('database unavailable', { cause: String(error) });
+    return Refusal.unavailable(
+      'database_unavailable',
+      'Tendnest is unavailable just now. Please try again in a few minutes.'
+    );
   }
   log.error('request failed', error);
   return new Refusal(500, 'server_fault', 'Something went wrong on our side. Please try again.');
