@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
 import {
   Injectable,
@@ -113,8 +112,11 @@ export class Realtime implements BeforeApplicationShutdown, OnApplicationShutdow
       .on('connect', (client) => client.on('error', errorHandler));
     sockets.adapter(createAdapter(this.relay, { errorHandler }));
     // Until its LISTEN is through, the adapter misses events and cannot be closed.
-    const [listener] = await once(this.relay, 'acquire');
-    await once(listener, 'drain');
+    await new Promise<void>((listening) =>
+      this.relay?.on('connect', (client) =>
+        client.once('drain', () => client.listenerCount('notification') > 0 && listening())
+      )
+    );
   }
 
   private async identify(socket: Socket, roles: SocketRequest['access']): Promise<Caller> {
