@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { meRoutes } from '@tendnest/shared';
 import pWaitFor from 'p-wait-for';
 import type { InboxMessage } from '../inbox/message';
-import type { Member } from './member';
+import { CAST_PASSWORD, type Member } from './member';
 
 interface HasInbox {
   inbox: { url: string };
@@ -35,10 +35,13 @@ export function confirmationLinkSentTo(stack: HasInbox, email: string): Promise<
   return readFromInbox(stack, email, /http\S+email-confirmation\S+/);
 }
 
-export async function confirmEmail(stack: HasInbox, { email }: { email: string }): Promise<void> {
+export async function confirmEmail(
+  stack: HasInbox,
+  { email, password = CAST_PASSWORD }: { email: string; password?: string }
+): Promise<void> {
   const response = await fetch(await confirmationLinkSentTo(stack, email), {
     method: 'POST',
-    body: new URLSearchParams(),
+    body: new URLSearchParams({ proof: password }),
   });
   if (!response.ok) throw new Error(`Confirming ${email} gave ${response.status}`);
 }

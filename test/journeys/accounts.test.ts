@@ -37,6 +37,7 @@ test('someone joins by phone code, signs out, and comes back with the same numbe
 
 test('a sign-in that times out offers a retry, and a forgotten password is reset by mail', async () => {
   const client = await cast.newClient(stack);
+  await cast.confirmEmail(stack, client);
   const phone = await browser.openPhone();
   await phone.tap('Sign in');
   await phone.fill('Email', client.email);
@@ -62,6 +63,7 @@ test('confirming an email in the browser clears the reminder in the open app', a
   const mail = await phone.page.context().newPage();
   await mail.goto(`${stack.inbox.url}/?to=${client.email}`);
   await mail.getByRole('link').click();
+  await mail.getByLabel('Your Tendnest password').fill(client.password);
   await mail.getByRole('button', { name: 'Confirm my email' }).click();
   await mail.getByText('Your email is confirmed').waitFor();
   await phone.seeNo('Confirm your email');
@@ -97,13 +99,11 @@ test('an operator’s ad appears in the app, labelled, until it is paused', asyn
   await desk.tap('New ad');
   await desk.fill('Title', 'Rain gear for small explorers');
   await desk.fill('Link', 'http://puddles.example');
-  await desk
-    .field('Image')
-    .setInputFiles({
-      name: 'rain.jpg',
-      mimeType: 'image/jpeg',
-      buffer: Buffer.from(cast.samplePhoto()),
-    });
+  await desk.field('Image').setInputFiles({
+    name: 'rain.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from(cast.samplePhoto()),
+  });
   await desk.see('Image uploaded');
   await desk.tap('Run ad');
   await desk.see('Enter a link that starts with https://');

@@ -49,6 +49,6 @@ test('a caregiver sets up payouts, mends a failed one and is paid, as an operato
   const download = desk.page.waitForEvent('download');
   await desk.tap('Export CSV');
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
-    'Payout sent,paid_out,,54.00,USD'
+    'Payout sent,Paid out to caregivers,,54.00,USD'
   );
 });

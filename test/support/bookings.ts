@@ -1,4 +1,4 @@
-import { addCard, bookSession, newCaregiver, newClient, setUsualWeek } from '@tendnest/dev/cast';
+import { addCard, bookSession, newClient, newFreeCaregiver } from '@tendnest/dev/cast';
 import {
   bookingRoutes,
   HOUR_MS,
@@ -12,9 +12,12 @@ export const minutesAfter = (moment, minutes) => shifted(new Date(moment), minut
 export const hoursAhead = (stack, hours) => shifted(stack.clock.now(), hours * HOUR_MS);
 export const about = ({ id }, body?) => ({ params: { id }, body });
 
-export async function newPair(stack, card = 'works') {
-  const [client, caregiver] = await Promise.all([newClient(stack), newCaregiver(stack)]);
-  await Promise.all([card && addCard(stack, client, card), setUsualWeek(caregiver)]);
+export async function newPair(stack, card = 'works', clientDetails = {}) {
+  const [client, caregiver] = await Promise.all([
+    newClient(stack, clientDetails),
+    newFreeCaregiver(stack),
+  ]);
+  if (card) await addCard(stack, client, card);
   return { client, caregiver };
 }
 
@@ -40,9 +43,12 @@ export async function providerBooks(stack, client) {
     ]);
 }
 
+export async function inboxOf(member) {
+  return (await member.call(notificationRoutes.list, { query: { limit: 100 } })).items;
+}
+
 export async function noticesOf(member, kind) {
-  const { items } = await member.call(notificationRoutes.list, { query: { limit: 100 } });
-  return items.filter((notice) => notice.kind === kind);
+  return (await inboxOf(member)).filter((notice) => notice.kind === kind);
 }
 
 export function bookingOf(client, { bookingId }) {

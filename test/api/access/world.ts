@@ -21,8 +21,7 @@ const REFEREE = { name: 'Barnaby Quill', contact: 'quill@referee.example' };
 const digitsOf = (degrees) => String(degrees).slice(0, 8);
 
 async function freeCaregiver(stack, details) {
-  const caregiver = await cast.newCaregiver(stack, details);
-  await cast.setUsualWeek(caregiver);
+  const caregiver = await cast.newFreeCaregiver(stack, details);
   return caregiver;
 }
 

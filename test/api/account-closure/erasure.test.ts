@@ -7,9 +7,9 @@ import {
   favouriteRoutes,
   HOUR_MS,
   meRoutes,
-  shifted,
 } from '@tendnest/shared';
 import { afterEach, expect, test } from 'vitest';
+import { hoursAhead } from '../../support/bookings';
 import { stackForFile } from '../../support/stack';
 import { filesOn } from '../../support/stored-files';
 import { tablesHolding } from '../../support/traces';
@@ -19,18 +19,9 @@ const operator = await cast.newOperator(stack);
 
 afterEach(() => void (stack.inbox.down = false));
 
-const inHours = (hours) => shifted(stack.clock.now(), hours * HOUR_MS).toISOString();
+const inHours = (hours) => hoursAhead(stack, hours).toISOString();
 const query = (text) => stack.database.manager.query(text);
 const ledger = () => query('SELECT * FROM ledger_lines');
-
-async function hire(client, caregiver, details) {
-  const session = await cast.bookSession(stack, client, caregiver, {
-    start: inHours(1),
-    ...details,
-  });
-  await cast.completeSession(stack, caregiver, session);
-  return session;
-}
 
 async function sendPicture(sender, recipient, text) {
   const { id } = await cast.upload(sender, 'chat_image', cast.samplePhoto());
@@ -76,8 +67,7 @@ async function expectNothingLeft(traces, files) {
 }
 
 test('a deleted client leaves nothing personal in any table or file, and ratings stand', async () => {
-  const caregiver = await cast.newCaregiver(stack);
-  await cast.setUsualWeek(caregiver);
+  const caregiver = await cast.newFreeCaregiver(stack);
   const files = await filesOn(stack);
 
   const client = await cast.newClient(stack, {
@@ -88,21 +78,30 @@ test('a deleted client leaves nothing personal in any table or file, and ratings
     },
     dependants: [{ name: 'Zephyrine', kind: 'child', ageYears: 3, notes: 'Carries an epipen.' }],
   });
-  const words = 'Ottoline Quennell here, about Zephyrine';
-  const job = { title: 'Evenings with Zephyrine', description: words };
+  const words = 'Ottoline Quennell here, about Zephyrine at 3 Larkspur Wynd';
+  const address = { ...client.address, street: '3 Larkspur Wynd' };
+  const job = { title: 'Evenings with Zephyrine', description: words, address };
   await addContactDetails(client, '+12075550163', 'oq-work@example.com');
   await client.call(favouriteRoutes.set, {
     params: { id: caregiver.id },
     body: { favourite: true },
   });
-  const review = await cast.reviewSession(client, await hire(client, caregiver, job), {
-    stars: 4,
-    text: words,
-  });
+  const review = await cast.reviewSession(
+    client,
+    await cast.attendedSession(stack, client, caregiver, job),
+    {
+      stars: 4,
+      text: words,
+    }
+  );
   await cast.replyToReview(caregiver, review, 'Thank you!');
-  const dispute = await cast.openDispute(client, await hire(client, caregiver, job), {
-    account: words,
-  });
+  const dispute = await cast.openDispute(
+    client,
+    await cast.attendedSession(stack, client, caregiver, job),
+    {
+      account: words,
+    }
+  );
   const reported = await cast.report(
     caregiver,
     'message',
@@ -136,6 +135,7 @@ test('a deleted client leaves nothing personal in any table or file, and ratings
     'oq-work@',
     '2075550163',
     'Thistledown',
+    'Larkspur',
     '43.661937',
     '70.251473',
     'Zephyrine',
@@ -159,7 +159,7 @@ test('a deleted caregiver leaves nothing personal in any table or file', async (
   const files = await filesOn(stack);
 
   const words = 'Ysolde Brackenridge at your service';
-  const caregiver = await cast.newCaregiver(stack, {
+  const caregiver = await cast.newFreeCaregiver(stack, {
     displayName: 'Ysolde Brackenridge',
     email: 'yb-home@example.com',
     headline: words,
@@ -168,7 +168,6 @@ test('a deleted caregiver leaves nothing personal in any table or file', async (
     photos: [cast.samplePhoto(), cast.samplePhoto()],
     video: await cast.sampleVideo({ seconds: 1 }),
   });
-  await cast.setUsualWeek(caregiver);
   await addContactDetails(caregiver, '+12075550188', 'yb-work@example.com');
   const referee = { name: 'Perpetua Vane', contact: 'p.vane@example.com' };
   await cast.verifyClaim(
@@ -185,10 +184,10 @@ test('a deleted caregiver leaves nothing personal in any table or file', async (
   await cast.setUpPayouts(stack, caregiver);
   await cast.replyToReview(
     caregiver,
-    await cast.reviewSession(client, await hire(client, caregiver)),
+    await cast.reviewSession(client, await cast.attendedSession(stack, client, caregiver)),
     words
   );
-  const disputed = await hire(client, caregiver);
+  const disputed = await cast.attendedSession(stack, client, caregiver);
   const dispute = await cast.openDispute(client, disputed);
   await cast.answerDispute(caregiver, disputed, words);
   const reports = [

@@ -4,6 +4,7 @@ import { Notifications } from '@tendnest/server/modules/notifications';
 import {
   adRoutes,
   authRoutes,
+  DAY_MS,
   HOUR_MS,
   meRoutes,
   MINUTE_MS,
@@ -77,6 +78,17 @@ describe('the inbox', () => {
     expect(await other.call(notificationRoutes.unread)).toEqual({ count: 3 });
   });
 
+  test('a notification is kept for 180 days', async () => {
+    const member = await cast.newMember(stack);
+    for (const title of ['Old', 'Recent']) {
+      await notify([member], { ...NOTICE, title });
+      await stack.advance(100 * DAY_MS);
+    }
+    await stack.restart();
+    await stack.settle();
+    expect((await member.call(notificationRoutes.list)).items).toMatchObject([{ title: 'Recent' }]);
+  });
+
   test('an open app hears of a notification and its subject', async () => {
     const member = await cast.newMember(stack);
     const socket = await cast.openSocket(member);
@@ -99,6 +111,23 @@ describe('mail and SMS', () => {
       await notify([member], URGENT);
       expect(channelsTold(member)).toEqual(['mail', 'mail', 'sms']);
     }
+  });
+
+  test('a new bank account and a suspension are told even with alerts off', async () => {
+    const caregiver = await cast.newMember(stack, { role: 'caregiver' });
+    await cast.confirmEmail(stack, caregiver);
+    await caregiver.call(meRoutes.change, { body: { alertsByMail: false } });
+    await cast.setUpPayouts(stack, caregiver);
+    await cast.setUpPayouts(stack, caregiver);
+    await cast.suspendMember(operator, caregiver);
+    await stack.settle();
+    expect(stack.inbox.messagesTo(caregiver.email).map(({ subject }) => subject)).toEqual(
+      expect.arrayContaining([
+        'Payouts are set up',
+        'Your payout account was changed',
+        'Your account is suspended',
+      ])
+    );
   });
 
   test('an unconfirmed address learns that there is news, and nothing more', async () => {

@@ -4,12 +4,21 @@ import {
   codeSentTo,
   confirmationLinkSentTo,
   confirmEmail,
+  newClient,
   newMember,
   newOperator,
   somePhoneNumber,
 } from '@tendnest/dev/cast';
 import { Visitor } from '@tendnest/dev/http';
-import { authRoutes, DAY_MS, HOUR_MS, meRoutes, MINUTE_MS, operatorRoutes } from '@tendnest/shared';
+import {
+  authRoutes,
+  DAY_MS,
+  HOUR_MS,
+  memberDeskRoutes,
+  meRoutes,
+  MINUTE_MS,
+  operatorRoutes,
+} from '@tendnest/shared';
 import { describe, expect, test } from 'vitest';
 import { stackForFile } from '../../support/stack';
 import { tablesHolding } from '../../support/traces';
@@ -27,7 +36,8 @@ const refusalOf = (request) =>
     ({ status, code, message }) => ({ status, code, message })
   );
 const anotherCode = (code) => (code === '000000' ? '000001' : '000000');
-const pressConfirm = (link) => fetch(link, { method: 'POST', body: new URLSearchParams() });
+const pressConfirm = (link, proof = CAST_PASSWORD) =>
+  fetch(link, { method: 'POST', body: new URLSearchParams({ proof }) });
 const SIGNED_OUT = { status: 401, code: 'signed_out' };
 
 async function latestCode(address) {
@@ -218,6 +228,17 @@ describe('phone codes', () => {
   });
 });
 
+test("a phone's push token is kept until it signs out, and never returned", async () => {
+  const member = await newMember(stack);
+  const pushToken = 'token-of-this-phone';
+  expect(JSON.stringify(await member.call(meRoutes.change, { body: { pushToken } }))).not.toContain(
+    pushToken
+  );
+  expect(await tablesHolding(stack, [pushToken])).toHaveLength(1);
+  await member.call(authRoutes.signOut);
+  expect(await tablesHolding(stack, [pushToken])).toEqual([]);
+});
+
 describe('email confirmation', () => {
   const changeEmail = (member, email) =>
     member.call(meRoutes.changeEmail, { body: { email, currentPassword: member.password } });
@@ -229,6 +250,20 @@ describe('email confirmation', () => {
     expect((await member.call(meRoutes.read)).emailConfirmed).toBe(false);
     expect(await (await pressConfirm(link)).text()).toContain('Your email is confirmed');
     expect((await member.call(meRoutes.read)).emailConfirmed).toBe(true);
+  });
+
+  test('an account with no password proves an email by its phone number', async () => {
+    const [phone, email] = [somePhoneNumber(), 'by-phone@example.com'];
+    await nobody.call(authRoutes.sendPhoneCode, { body: { phone } });
+    const tokens = await nobody.call(authRoutes.signInByPhone, {
+      body: { phone, code: await latestCode(phone), displayName: 'Noor Amin' },
+    });
+    await changeEmail(new Visitor(stack.url, tokens.accessToken), email);
+    const link = await confirmationLinkSentTo(stack, email);
+    for (const guess of ['', somePhoneNumber()])
+      expect((await pressConfirm(link, guess)).status).toBe(400);
+    await pressConfirm(link, `(207) ${phone.slice(5)}`);
+    expect(await meWith(tokens)).toMatchObject({ email, emailConfirmed: true });
   });
 
   test('a link lapses after three days, and a new one can be asked for', async () => {
@@ -301,6 +336,29 @@ describe('passwords', () => {
     await expect(reset(member.email, code)).rejects.toMatchObject({ code: 'code_lapsed' });
     await expect(signIn(member.email)).rejects.toMatchObject({ status: 401 });
     expect((await meWith(await signIn(member.email, 'a fresh start'))).id).toBe(member.id);
+  });
+
+  test('whoever holds a mistyped address can neither confirm it nor reset the account', async () => {
+    const { email } = await newClient(stack);
+    const link = await confirmationLinkSentTo(stack, email);
+    await askToReset(email);
+    const code = await latestCode(email);
+    await expect(reset(email, code)).rejects.toMatchObject({ code: 'email_unconfirmed' });
+    for (const guess of ['', 'a guess']) expect((await pressConfirm(link, guess)).status).toBe(400);
+    await expect(reset(email, code)).rejects.toMatchObject({ code: 'email_unconfirmed' });
+    expect((await meWith(await signIn(email))).emailConfirmed).toBe(false);
+  });
+
+  test('an operator can vouch for the address of a member who is locked out', async () => {
+    const [{ id, email }, operator] = [await newClient(stack), await newOperator(stack)];
+    await operator.call(memberDeskRoutes.confirmEmail, {
+      params: { id },
+      body: { reason: 'They named their last booking.' },
+    });
+    await askToReset(email);
+    expect((await meWith(await reset(email, await latestCode(email)))).id).toBe(id);
+    const { items } = await operator.call(operatorRoutes.auditLog, { query: { subjectId: id } });
+    expect(items).toMatchObject([{ action: 'member.confirm_email' }]);
   });
 
   test('a reset answers alike for an unknown email, and mails it nothing', async () => {

@@ -5,6 +5,7 @@ import {
   deleteAccount,
   newCaregiver,
   newClient,
+  newFreeCaregiver,
   readSession,
   setUsualWeek,
 } from '@tendnest/dev/cast';
@@ -23,11 +24,7 @@ const client = await newClient(stack);
 
 const slot = (weekday, from, to) => ({ weekday, startMin: from * 60, endMin: to * 60 });
 
-async function caregiverWith(slots, wishes) {
-  const caregiver = await newCaregiver(stack, wishes);
-  await setUsualWeek(caregiver, slots);
-  return caregiver;
-}
+const caregiverWith = (slots, wishes) => newFreeCaregiver(stack, wishes, slots);
 
 async function isAvailable({ id }, start, durationMin) {
   const { items } = await client.call(searchRoutes.caregivers, { query: { start, durationMin } });

@@ -14,7 +14,13 @@ import {
   readSession,
   suspendMember,
 } from '@tendnest/dev/cast';
-import { bookingRoutes, jobRoutes, sessionRoutes, sessionUpdateEvent } from '@tendnest/shared';
+import {
+  bookingRoutes,
+  jobRoutes,
+  reviewRoutes,
+  sessionRoutes,
+  sessionUpdateEvent,
+} from '@tendnest/shared';
 import { io } from 'socket.io-client';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { stackForFile } from '../../support/stack';
@@ -252,6 +258,8 @@ test('deadlines that pass while the server is down fire once on restart', async 
   expect(await noticesOf(forgotten.client, 'no_check_out')).toHaveLength(1);
   expect(await providerBooks(stack, missed.client)).toEqual([['cancelled', 6000]]);
   expect(await noticesOf(missed.client, 'session_missed')).toHaveLength(1);
+  const { record } = await missed.client.call(reviewRoutes.reputation, about(missed.caregiver));
+  expect(record.noShows).toBe(0);
   expect((await missed.client.call(bookingRoutes.read, about(unpaid))).endReason).toBe('expired');
 });
 

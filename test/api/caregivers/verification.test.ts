@@ -13,12 +13,13 @@ import {
 } from '@tendnest/dev/cast';
 import {
   caregiverRoutes,
+  dateText,
   MINUTE_MS,
-  notificationRoutes,
   operatorRoutes,
   verificationRoutes,
 } from '@tendnest/shared';
 import { describe, expect, test } from 'vitest';
+import { inboxOf } from '../../support/bookings';
 import { stackForFile } from '../../support/stack';
 
 const stack = await stackForFile();
@@ -27,7 +28,6 @@ const parent = await newMember(stack, { role: 'client' });
 
 const shown = ({ id }) => parent.call(caregiverRoutes.profile, { params: { id } });
 const claimsOf = async (caregiver) => (await caregiver.call(caregiverRoutes.mine)).claims;
-const noticesOf = async (caregiver) => (await caregiver.call(notificationRoutes.list)).items;
 const edit = (caregiver, claim, change = {}) =>
   caregiver.call(caregiverRoutes.editClaim, {
     params: { id: claim.id },
@@ -86,7 +86,7 @@ describe('the queue', () => {
       'claim_decided',
       undefined,
     ]);
-    expect(await noticesOf(maya)).toHaveLength(1);
+    expect(await inboxOf(maya)).toHaveLength(1);
   });
 
   test('nothing is verified by a document that it does not have', async () => {
@@ -127,7 +127,7 @@ describe('badges', () => {
       new RegExp(`Brandt|${certificate.evidence.id}`, 'i')
     );
     expect((await parent.fetch(certificate.evidence.url)).status).toBe(404);
-    expect((await noticesOf(maya)).map(({ title }) => title)).toContain(
+    expect((await inboxOf(maya)).map(({ title }) => title)).toContain(
       'Your experience is verified'
     );
     const [latest] = (await operator.call(operatorRoutes.auditLog)).items;
@@ -175,7 +175,7 @@ describe('claims', () => {
     expect(await claimsOf(maya)).toMatchObject([
       { status: 'rejected', rejectionReason: 'The scan is blurred.' },
     ]);
-    expect((await noticesOf(maya))[0].body).toContain('The scan is blurred.');
+    expect((await inboxOf(maya))[0].body).toContain('The scan is blurred.');
 
     const sharper = await upload(maya, 'evidence', samplePhoto());
     expect(await edit(maya, blurred, { evidenceId: sharper.id })).toMatchObject({
@@ -237,12 +237,12 @@ describe('claims', () => {
     await maya.call(caregiverRoutes.change, {
       body: { home: { town: 'Portland', lat: 43.66, lng: -70.26 } },
     });
-    const kinds = async () => (await noticesOf(maya)).map(({ kind }) => kind);
+    const kinds = async () => (await inboxOf(maya)).map(({ kind }) => kind);
 
     await stack.travelTo('2027-03-11T04:59:00Z');
     expect(await kinds()).toEqual(['claim_verified']);
     await stack.advance(MINUTE_MS);
-    expect((await noticesOf(maya))[0].body).toContain('expires on 10 April 2027');
+    expect((await inboxOf(maya))[0].body).toContain(`expires on ${dateText('2027-04-10')}`);
 
     await stack.travelTo('2027-04-10T03:59:00Z');
     expect((await shown(maya)).verifiedCertifications).toBe(1);

@@ -10,9 +10,12 @@ import {
   invite,
   newCaregiver,
   newClient,
+  newFreeCaregiver,
   newMember,
+  newOperator,
   postJob,
   setUsualWeek,
+  suspendMember,
 } from '@tendnest/dev/cast';
 import {
   applicationRoutes,
@@ -22,11 +25,11 @@ import {
   HOUR_MS,
   jobRoutes,
   meRoutes,
-  notificationRoutes,
   quoteRoute,
   shifted,
 } from '@tendnest/shared';
 import { describe, expect, test } from 'vitest';
+import { about, inboxOf } from '../../support/bookings';
 import { stackForFile } from '../../support/stack';
 import { tablesHolding } from '../../support/traces';
 
@@ -34,21 +37,13 @@ const stack = await stackForFile();
 const anyone = await newMember(stack);
 
 const inDays = (days) => shifted(stack.clock.now(), days * DAY_MS);
-const of = ({ id }) => ({ params: { id } });
-const noticesOf = async (member) =>
-  (await member.call(notificationRoutes.list)).items.map(({ kind }) => kind);
+const kindsToldTo = async (member) => (await inboxOf(member)).map(({ kind }) => kind);
 const applicantsOf = async (client, job) =>
-  (await client.call(applicationRoutes.applicants, of(job))).items;
+  (await client.call(applicationRoutes.applicants, about(job))).items;
 const refusalOf = (field, words) => ({
   status: 400,
   fields: { [field]: expect.stringContaining(words) },
 });
-
-async function readyCaregiver(details) {
-  const caregiver = await newCaregiver(stack, details);
-  await setUsualWeek(caregiver);
-  return caregiver;
-}
 
 async function openJob(details) {
   const client = await newClient(stack);
@@ -57,12 +52,12 @@ async function openJob(details) {
 
 test('a client reads where one caregiver stands on each of their own open jobs', async () => {
   const [{ client, job }, other] = [await openJob(), await openJob()];
-  const [maya, tom] = [await readyCaregiver(), await readyCaregiver()];
+  const [maya, tom] = [await newFreeCaregiver(stack), await newFreeCaregiver(stack)];
   const second = await postJob(client, { start: inDays(4) });
-  await client.call(jobRoutes.close, of(await postJob(client, { start: inDays(5) })));
+  await client.call(jobRoutes.close, about(await postJob(client, { start: inDays(5) })));
   const { id } = await applyTo(maya, job);
   await Promise.all([applyTo(tom, second), applyTo(maya, other.job)]);
-  expect((await client.call(applicationRoutes.openJobs, of(maya))).items).toMatchObject([
+  expect((await client.call(applicationRoutes.openJobs, about(maya))).items).toMatchObject([
     { id: second.id, application: null },
     { id: job.id, application: { id, status: 'applied' } },
   ]);
@@ -178,23 +173,23 @@ describe('families', () => {
   test('a dependant is edited and removed only by their family, and not while on a job', async () => {
     const [{ client, job }, other] = await Promise.all([openJob(), newClient(stack)]);
     const [child] = client.dependants;
-    const edit = { ...of(child), body: { ...child, ageYears: 5 } };
+    const edit = { ...about(child), body: { ...child, ageYears: 5 } };
     await expect(other.call(familyRoutes.editDependant, edit)).rejects.toMatchObject({
       status: 404,
     });
-    await expect(other.call(familyRoutes.removeDependant, of(child))).rejects.toMatchObject({
+    await expect(other.call(familyRoutes.removeDependant, about(child))).rejects.toMatchObject({
       status: 404,
     });
     await client.call(familyRoutes.editDependant, edit);
-    expect((await client.call(jobRoutes.detail, of(job))).dependants).toMatchObject([
+    expect((await client.call(jobRoutes.detail, about(job))).dependants).toMatchObject([
       { ageYears: 5 },
     ]);
 
-    await expect(client.call(familyRoutes.removeDependant, of(child))).rejects.toThrow(
+    await expect(client.call(familyRoutes.removeDependant, about(child))).rejects.toThrow(
       'Juniper is part of “Evening babysitter”'
     );
-    await client.call(jobRoutes.close, of(job));
-    await client.call(familyRoutes.removeDependant, of(child));
+    await client.call(jobRoutes.close, about(job));
+    await client.call(familyRoutes.removeDependant, about(child));
     expect((await client.call(familyRoutes.mine)).dependants).toEqual([]);
   });
 });
@@ -220,6 +215,15 @@ describe('posting', () => {
     expect((await client.call(jobRoutes.mine)).items).toEqual([]);
   });
 
+  test('a family can have 100 jobs open, and posts again after closing one', async () => {
+    const client = await newClient(stack);
+    const post = () => postJob(client, { start: inDays(400) });
+    const answers = await Promise.allSettled(Array.from({ length: 101 }, post));
+    expect(answers.flatMap(({ reason }) => reason?.code ?? [])).toEqual(['too_many_jobs']);
+    await client.call(jobRoutes.close, about(answers.find(({ value }) => value).value));
+    expect((await post()).status).toBe('open');
+  });
+
   test('a request sent again makes no second job, and the list pages newest first', async () => {
     const { client, job: first } = await openJob();
     const again = () => postJob(client, { start: inDays(2), requestKey: 'one-tap-only' });
@@ -233,8 +237,8 @@ describe('posting', () => {
 
 describe('applying', () => {
   test('a caregiver sees take-home pay, town, kinds and ages, and nothing private', async () => {
-    const [{ job }, caregiver] = await Promise.all([openJob(), readyCaregiver()]);
-    const offer = await caregiver.call(applicationRoutes.offer, of(job));
+    const [{ job }, caregiver] = await Promise.all([openJob(), newFreeCaregiver(stack)]);
+    const offer = await caregiver.call(applicationRoutes.offer, about(job));
     expect(offer).toMatchObject({
       town: 'Portland',
       client: { displayName: 'Dana W.' },
@@ -260,7 +264,7 @@ describe('applying', () => {
     await expect(invite(client, job, blank)).rejects.toMatchObject({ code: 'not_taking_work' });
 
     await invite(client, job, petSitter, 'The dog likes you');
-    expect(await noticesOf(petSitter)).toEqual(['job_invitation']);
+    expect(await kindsToldTo(petSitter)).toEqual(['job_invitation']);
     expect(await applyTo(petSitter, job)).toMatchObject({
       status: 'applied',
       invited: true,
@@ -269,7 +273,7 @@ describe('applying', () => {
   });
 
   test('a note holds 500 characters, and applying twice tells the client once', async () => {
-    const [{ client, job }, caregiver] = await Promise.all([openJob(), readyCaregiver()]);
+    const [{ client, job }, caregiver] = await Promise.all([openJob(), newFreeCaregiver(stack)]);
     await expect(applyTo(caregiver, job, 'x'.repeat(501))).rejects.toMatchObject(
       refusalOf('note', '500')
     );
@@ -278,38 +282,38 @@ describe('applying', () => {
     expect(await applicantsOf(client, job)).toMatchObject([
       { note, caregiver: { id: caregiver.id, ratingCount: 0 } },
     ]);
-    expect(await noticesOf(client)).toEqual(['job_application']);
+    expect(await kindsToldTo(client)).toEqual(['job_application']);
   });
 
   test('a withdrawn application can be sent again, and a declined one cannot', async () => {
-    const [{ client, job }, caregiver] = await Promise.all([openJob(), readyCaregiver()]);
+    const [{ client, job }, caregiver] = await Promise.all([openJob(), newFreeCaregiver(stack)]);
     const application = await applyTo(caregiver, job);
-    await caregiver.call(applicationRoutes.withdraw, of(application));
-    expect(await client.call(jobRoutes.detail, of(job))).toMatchObject({ applicantCount: 0 });
+    await caregiver.call(applicationRoutes.withdraw, about(application));
+    expect(await client.call(jobRoutes.detail, about(job))).toMatchObject({ applicantCount: 0 });
     await applyTo(caregiver, job);
-    await client.call(applicationRoutes.decline, of(application));
-    expect(await noticesOf(caregiver)).toEqual(['application_declined']);
+    await client.call(applicationRoutes.decline, about(application));
+    expect(await kindsToldTo(caregiver)).toEqual(['application_declined']);
     await expect(applyTo(caregiver, job)).rejects.toMatchObject({ code: 'application_declined' });
-    await expect(caregiver.call(applicationRoutes.withdraw, of(application))).rejects.toMatchObject(
-      { status: 409 }
-    );
+    await expect(
+      caregiver.call(applicationRoutes.withdraw, about(application))
+    ).rejects.toMatchObject({ status: 409 });
   });
 
   test("nobody else can read or change a client's job or a caregiver's application", async () => {
     const [{ job }, caregiver, stranger, rival] = await Promise.all([
       openJob(),
-      readyCaregiver(),
+      newFreeCaregiver(stack),
       newClient(stack),
-      readyCaregiver(),
+      newFreeCaregiver(stack),
     ]);
     const application = await applyTo(caregiver, job);
     for (const attempt of [
-      () => stranger.call(jobRoutes.detail, of(job)),
-      () => stranger.call(jobRoutes.close, of(job)),
+      () => stranger.call(jobRoutes.detail, about(job)),
+      () => stranger.call(jobRoutes.close, about(job)),
       () => applicantsOf(stranger, job),
       () => invite(stranger, job, rival),
-      () => stranger.call(applicationRoutes.decline, of(application)),
-      () => rival.call(applicationRoutes.withdraw, of(application)),
+      () => stranger.call(applicationRoutes.decline, about(application)),
+      () => rival.call(applicationRoutes.withdraw, about(application)),
     ]) {
       await expect(attempt()).rejects.toMatchObject({ status: 404 });
     }
@@ -318,13 +322,13 @@ describe('applying', () => {
   test('closing tells the applicants once and takes no more', async () => {
     const [{ client, job }, early, late] = await Promise.all([
       openJob(),
-      readyCaregiver(),
-      readyCaregiver(),
+      newFreeCaregiver(stack),
+      newFreeCaregiver(stack),
     ]);
     await applyTo(early, job);
-    await client.call(jobRoutes.close, of(job));
-    await client.call(jobRoutes.close, of(job));
-    expect(await noticesOf(early)).toEqual(['job_closed']);
+    await client.call(jobRoutes.close, about(job));
+    await client.call(jobRoutes.close, about(job));
+    expect(await kindsToldTo(early)).toEqual(['job_closed']);
     await expect(applyTo(late, job)).rejects.toMatchObject({ code: 'job_not_open' });
     expect((await client.call(jobRoutes.mine, { query: { show: 'past' } })).items).toHaveLength(1);
   });
@@ -334,41 +338,56 @@ describe('hiring', () => {
   test('other applicants hear once the booking is paid for, and not before', async () => {
     const [client, chosen, other] = await Promise.all([
       newClient(stack),
-      readyCaregiver(),
-      readyCaregiver(),
+      newFreeCaregiver(stack),
+      newFreeCaregiver(stack),
     ]);
     const job = await postJob(client, { start: inDays(3) });
     const [first, second] = [await applyTo(chosen, job), await applyTo(other, job)];
-    const booking = await client.call(bookingRoutes.accept, of(first));
-    await expect(client.call(bookingRoutes.accept, of(second))).rejects.toMatchObject({
+    const booking = await client.call(bookingRoutes.accept, about(first));
+    await expect(client.call(bookingRoutes.accept, about(second))).rejects.toMatchObject({
       code: 'job_filled',
     });
-    await expect(client.call(jobRoutes.close, of(job))).rejects.toThrow('Cancel the booking');
-    expect(await noticesOf(other)).toEqual([]);
+    await expect(client.call(jobRoutes.close, about(job))).rejects.toThrow('Cancel the booking');
+    expect(await kindsToldTo(other)).toEqual([]);
 
     await addCard(stack, client);
-    await client.call(bookingRoutes.authorise, { ...of(booking), body: {} });
-    expect(await noticesOf(other)).toEqual(['job_filled']);
-    expect(await client.call(jobRoutes.detail, of(job))).toMatchObject({
+    await client.call(bookingRoutes.authorise, { ...about(booking), body: {} });
+    expect(await kindsToldTo(other)).toEqual(['job_filled']);
+    expect(await client.call(jobRoutes.detail, about(job))).toMatchObject({
       status: 'filled',
       hire: { bookingId: booking.id, confirmed: true, caregiver: { id: chosen.id } },
     });
-    expect(await chosen.call(applicationRoutes.offer, of(job))).toMatchObject({ booked: true });
+    expect(await chosen.call(applicationRoutes.offer, about(job))).toMatchObject({ booked: true });
+  });
+
+  test('applicants who heard that a job was filled hear when it opens again', async () => {
+    const [client, hired, other] = await Promise.all([
+      newClient(stack),
+      newFreeCaregiver(stack),
+      newFreeCaregiver(stack),
+    ]);
+    await addCard(stack, client);
+    const job = await postJob(client, { start: inDays(5) });
+    await applyTo(other, job);
+    const booking = await client.call(bookingRoutes.accept, about(await applyTo(hired, job)));
+    await client.call(bookingRoutes.authorise, about(booking));
+    await cancelSession(hired, booking.sessions[0]);
+    expect(await kindsToldTo(other)).toEqual(['job_reopened', 'job_filled']);
   });
 
   test('an invitation cannot be booked before it is answered', async () => {
-    const [{ client, job }, caregiver] = await Promise.all([openJob(), readyCaregiver()]);
+    const [{ client, job }, caregiver] = await Promise.all([openJob(), newFreeCaregiver(stack)]);
     const invitation = await invite(client, job, caregiver);
-    await expect(client.call(bookingRoutes.accept, of(invitation))).rejects.toThrow(
+    await expect(client.call(bookingRoutes.accept, about(invitation))).rejects.toThrow(
       "hasn't answered"
     );
   });
 
   test('a booking left unpaid reopens the job with its applicant', async () => {
-    const [client, caregiver] = await Promise.all([newClient(stack), readyCaregiver()]);
+    const [client, caregiver] = await Promise.all([newClient(stack), newFreeCaregiver(stack)]);
     const { jobId: id } = await acceptApplicant(client, caregiver, { start: inDays(3) });
     await stack.advance(HOUR_MS);
-    expect(await client.call(jobRoutes.detail, of({ id }))).toMatchObject({
+    expect(await client.call(jobRoutes.detail, about({ id }))).toMatchObject({
       status: 'open',
       applicantCount: 1,
       hire: null,
@@ -379,10 +398,10 @@ describe('hiring', () => {
     ['caregiver', 'open'],
     ['client', 'closed'],
   ])('when the %s cancels, the job is %s', async (side, status) => {
-    const [client, caregiver] = await Promise.all([newClient(stack), readyCaregiver()]);
+    const [client, caregiver] = await Promise.all([newClient(stack), newFreeCaregiver(stack)]);
     const session = await bookSession(stack, client, caregiver, { start: inDays(3) });
     await cancelSession({ client, caregiver }[side], session, 'rest');
-    expect(await client.call(jobRoutes.detail, of({ id: session.jobId }))).toMatchObject({
+    expect(await client.call(jobRoutes.detail, about({ id: session.jobId }))).toMatchObject({
       status,
       applicantCount: 0,
     });
@@ -391,16 +410,48 @@ describe('hiring', () => {
 
 describe('parting ways', () => {
   test('a block hides the job and the application, and stops invitations', async () => {
-    const [{ client, job }, caregiver] = await Promise.all([openJob(), readyCaregiver()]);
+    const [{ client, job }, caregiver] = await Promise.all([openJob(), newFreeCaregiver(stack)]);
     await applyTo(caregiver, job);
     await blockPerson(caregiver, client.id);
     expect(await applicantsOf(client, job)).toEqual([]);
-    expect(await client.call(jobRoutes.detail, of(job))).toMatchObject({ applicantCount: 0 });
+    expect(await client.call(jobRoutes.detail, about(job))).toMatchObject({ applicantCount: 0 });
     expect((await caregiver.call(applicationRoutes.mine)).items).toEqual([]);
-    await expect(caregiver.call(applicationRoutes.offer, of(job))).rejects.toMatchObject({
+    await expect(caregiver.call(applicationRoutes.offer, about(job))).rejects.toMatchObject({
       status: 404,
     });
     await expect(invite(client, job, caregiver)).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('suspension withdraws applications, drops an unpaid booking and closes jobs', async () => {
+    const [client, hired, other] = await Promise.all([
+      newClient(stack),
+      newFreeCaregiver(stack),
+      newFreeCaregiver(stack),
+    ]);
+    const operator = await newOperator(stack);
+    const job = { id: (await acceptApplicant(client, hired, { start: inDays(5) })).jobId };
+    await suspendMember(operator, hired);
+    expect(await client.call(jobRoutes.detail, about(job))).toMatchObject({
+      status: 'open',
+      applicantCount: 0,
+    });
+
+    await client.call(bookingRoutes.accept, about(await applyTo(other, job)));
+    await suspendMember(operator, client);
+    expect((await other.call(applicationRoutes.offer, about(job))).status).toBe('closed');
+  });
+
+  test('applicants hear that a job has closed when its family leaves before paying', async () => {
+    const [client, hired, other] = await Promise.all([
+      newClient(stack),
+      newFreeCaregiver(stack),
+      newFreeCaregiver(stack),
+    ]);
+    const job = await postJob(client, { start: inDays(5) });
+    await applyTo(other, job);
+    await client.call(bookingRoutes.accept, about(await applyTo(hired, job)));
+    await deleteAccount(client);
+    expect(await kindsToldTo(other)).toEqual(['job_closed']);
   });
 
   test("deleting an account closes its jobs and erases the family's details", async () => {
@@ -408,7 +459,7 @@ describe('parting ways', () => {
     const dependants = [{ name: 'Ottoline', kind: 'child', ageYears: 2, notes: 'Fears geese' }];
     const [client, caregiver] = await Promise.all([
       newClient(stack, { profile: { address }, dependants }),
-      readyCaregiver(),
+      newFreeCaregiver(stack),
     ]);
     const job = await postJob(client, { start: inDays(3), title: 'Mind Ottoline' });
     await invite(client, job, caregiver, 'Ottoline asked for you');
@@ -421,7 +472,7 @@ describe('parting ways', () => {
 });
 
 describe('expiry', () => {
-  const statusOf = async (client, job) => (await client.call(jobRoutes.detail, of(job))).status;
+  const statusOf = async (client, job) => (await client.call(jobRoutes.detail, about(job))).status;
 
   test('an open job expires once it has no session left to start', async () => {
     const start = '2027-03-08T08:00';
@@ -431,7 +482,7 @@ describe('expiry', () => {
     });
     const endless = await postJob(client, { start, recurrence: { weekdays: [1] } });
     await stack.travelTo('2027-03-15T11:59:00Z');
-    expect(await client.call(jobRoutes.detail, of(job))).toMatchObject({
+    expect(await client.call(jobRoutes.detail, about(job))).toMatchObject({
       status: 'open',
       quote: { sessions: [{ start: '2027-03-15T12:00:00.000Z' }] },
     });
@@ -445,13 +496,13 @@ describe('expiry', () => {
   test('an expiry that passes while the server is down fires once on restart', async () => {
     const [{ client, job }, caregiver] = await Promise.all([
       openJob({ start: inDays(1) }),
-      readyCaregiver(),
+      newFreeCaregiver(stack),
     ]);
     await applyTo(caregiver, job);
     await stack.restart(() => stack.clock.set(inDays(2)));
     await stack.advance(HOUR_MS);
     expect(await statusOf(client, job)).toBe('expired');
-    expect(await noticesOf(client)).toEqual(['job_expired', 'job_application']);
-    expect(await noticesOf(caregiver)).toEqual(['job_expired']);
+    expect(await kindsToldTo(client)).toEqual(['job_expired', 'job_application']);
+    expect(await kindsToldTo(caregiver)).toEqual(['job_expired']);
   });
 });

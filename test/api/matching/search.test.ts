@@ -6,6 +6,7 @@ import {
   newClient,
   newMember,
   newOperator,
+  postJob,
   setUsualWeek,
   verifyCaregiver,
   verifyClaim,
@@ -13,6 +14,7 @@ import {
 import { Standing } from '@tendnest/server/modules/accounts';
 import { caregiverRoutes, favouriteRoutes, quickCareRoutes, searchRoutes } from '@tendnest/shared';
 import { expect, test } from 'vitest';
+import { hoursAhead } from '../../support/bookings';
 import { stackForFile } from '../../support/stack';
 
 const stack = await stackForFile();
@@ -71,6 +73,7 @@ test('pausing, emptying the week, suspension, a block and deletion each leave se
   const [blocked, blocker] = await Promise.all([join(), join()]);
   expect(await found()).toHaveLength(3);
   await blockPerson(client, blocked.id);
+  await postJob(client, { start: hoursAhead(stack, 72) });
   await blockPerson(blocker, client.id);
   await deleteAccount(caregiver);
   expect(await found()).toEqual([]);
@@ -146,6 +149,7 @@ test('favourites are listed latest first, and hide with their profile', async ()
 
   await set(a, false);
   await change(b, { paused: true });
+  await postJob(client, { start: hoursAhead(stack, 72) });
   await blockPerson(c, client.id);
   expect(await client.call(favouriteRoutes.list)).toEqual({ items: [], nextCursor: null });
   await change(b, { paused: false });

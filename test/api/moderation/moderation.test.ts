@@ -30,7 +30,6 @@ import {
   mediaPath,
   memberDeskRoutes,
   meRoutes,
-  notificationRoutes,
   operatorRoutes,
   reportRoutes,
   reviewRoutes,
@@ -38,7 +37,7 @@ import {
   shifted,
 } from '@tendnest/shared';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { about } from '../../support/bookings';
+import { about, inboxOf } from '../../support/bookings';
 import { stackForFile } from '../../support/stack';
 
 const stack = await stackForFile();
@@ -55,7 +54,6 @@ const tomorrow = () => shifted(stack.clock.now(), DAY_MS);
 const read = (filed) => operator.call(reportRoutes.read, about(filed));
 const decide = (route, subject) =>
   operator.call(route, { ...about(subject), body: { reason: 'Looked into it.' } });
-const inbox = async (member) => (await member.call(notificationRoutes.list)).items;
 const logged = async ({ id }) =>
   (await operator.call(operatorRoutes.auditLog, { query: { subjectId: id } })).items.map(
     ({ summary }) => summary
@@ -100,7 +98,7 @@ describe('the queue', () => {
     expect(await paged('open')).toMatchObject([urgent]);
     expect(await paged('closed')).toMatchObject([second, first]);
     expect(await isListed()).toBe(true);
-    expect(await inbox(caregiver)).toEqual([]);
+    expect(await inboxOf(caregiver)).toEqual([]);
   });
 
   test('two operators deciding at once make one decision', async () => {
@@ -146,10 +144,10 @@ describe('removal', () => {
 
     await removeReported(operator, filed, 'spam');
     expect(await isListed()).toBe(false);
-    expect(await inbox(caregiver)).toMatchObject([
+    expect(await inboxOf(caregiver)).toMatchObject([
       { title: 'We removed your headline and bio', body: 'Spam or a scam. It breaks our rules.' },
     ]);
-    expect(await inbox(client)).toMatchObject([{ kind: 'report_closed' }]);
+    expect(await inboxOf(client)).toMatchObject([{ kind: 'report_closed' }]);
     await expect(decide(reportRoutes.restore, filed)).rejects.toMatchObject({
       code: 'gone_for_good',
     });

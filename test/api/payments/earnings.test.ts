@@ -375,7 +375,9 @@ describe('the ledger', () => {
         (sum, { captured, refunded, chargedBack }) => sum + captured - refunded - chargedBack,
         0
       );
-    expect(balance(lines.filter(({ Account }) => Account === 'collected'))).toBe(atProvider);
+    expect(balance(lines.filter(({ Account }) => Account === 'Collected from clients'))).toBe(
+      atProvider
+    );
     expect(lines.find(({ Member }) => Member === client.id)).toMatchObject({
       'Member name': `'=SUM(1,"2") Núñez`,
       Debit: '60.00',

@@ -9,12 +9,13 @@ import {
   CLIENT_ADDRESS,
   completeSession,
   deleteAccount,
-  newCaregiver,
   newClient,
+  newFreeCaregiver,
   newOperator,
   readSession,
+  renameMember,
   requestQuickCare,
-  setUsualWeek,
+  suspendMember,
   verifyCaregiver,
 } from '@tendnest/dev/cast';
 import {
@@ -23,23 +24,20 @@ import {
   feedRoute,
   jobRoutes,
   MINUTE_MS,
-  notificationRoutes,
   quickCareRoutes,
   shifted,
 } from '@tendnest/shared';
 import { expect, test } from 'vitest';
+import { about, noticesOf } from '../../support/bookings';
 import { stackForFile } from '../../support/stack';
 
 const stack = await stackForFile();
 const operator = await newOperator(stack);
 
 const inMinutes = (minutes) => shifted(stack.clock.now(), minutes * MINUTE_MS).toISOString();
-const of = ({ id }) => ({ params: { id } });
-const statusOf = (client, request) => client.call(quickCareRoutes.status, of(request));
-const offerTo = (caregiver, request) => caregiver.call(quickCareRoutes.offer, of(request));
+const statusOf = (client, request) => client.call(quickCareRoutes.status, about(request));
+const offerTo = (caregiver, request) => caregiver.call(quickCareRoutes.offer, about(request));
 const idsIn = async (member, route) => (await member.call(route)).items.map(({ id }) => id);
-const noticesOf = async (member, kind) =>
-  (await member.call(notificationRoutes.list)).items.filter((notice) => notice.kind === kind);
 
 async function holdsOf(client) {
   await stack.settle();
@@ -54,11 +52,7 @@ async function village(card = 'works') {
   const address = { ...CLIENT_ADDRESS, lat: 33 + villages / 2, lng: -81 };
   const client = await newClient(stack, { profile: { address } });
   if (card) await addCard(stack, client, card);
-  async function neighbour(details) {
-    const caregiver = await newCaregiver(stack, { home: address, ...details });
-    await setUsualWeek(caregiver);
-    return caregiver;
-  }
+  const neighbour = (details) => newFreeCaregiver(stack, { home: address, ...details });
   return { client, neighbour };
 }
 
@@ -81,7 +75,7 @@ test('care wanted now starts at the arrival, keeps its length and is paid from t
   );
 
   await expect(
-    caregiver.call(quickCareRoutes.accept, { ...of(request), body: {} })
+    caregiver.call(quickCareRoutes.accept, { ...about(request), body: {} })
   ).rejects.toThrow('Say when you can arrive');
   await expect(acceptQuickCare(caregiver, request, 61)).rejects.toThrow('within 60 minutes');
   const won = await acceptQuickCare(caregiver, request, 45);
@@ -99,6 +93,32 @@ test('care wanted now starts at the arrival, keeps its length and is paid from t
   expect(stack.sandbox.paymentsOf(client.id)).toMatchObject([
     { status: 'succeeded', captured: 5000 },
   ]);
+});
+
+test('the family hears of the acceptance by SMS, and alerts that have not left stay unsent', async () => {
+  const { client, neighbour } = await village();
+  const [quick, slow] = [await neighbour(), await neighbour()];
+  const phones = [await addPhone(stack, client), await addPhone(stack, slow)];
+  stack.inbox.down = true;
+  await acceptQuickCare(quick, await requestQuickCare(client));
+  await stack.settle();
+  stack.inbox.down = false;
+  await stack.advance(MINUTE_MS);
+  expect(phones.map((phone) => stack.inbox.messagesTo(phone).slice(1))).toMatchObject([
+    [{ text: expect.stringContaining('Maya Okafor is booked') }],
+    [],
+  ]);
+});
+
+test('suspending the family releases the hold, and a change of name ends a verified chance', async () => {
+  const { client, neighbour } = await village();
+  const caregiver = await neighbour();
+  await verifyCaregiver(operator, caregiver);
+  const request = await requestQuickCare(client, { verifiedOnly: true });
+  await renameMember(caregiver, 'Somebody Else');
+  await expect(acceptQuickCare(caregiver, request)).rejects.toMatchObject({ status: 404 });
+  await suspendMember(operator, client);
+  expect(await holdsOf(client)).toEqual(['cancelled']);
 });
 
 test('fifty caregivers accepting at once give one booking and one hold', async () => {
@@ -179,7 +199,7 @@ test('"verified caregivers only" starts on, and alert, feed and acceptance obey 
     offerTo,
     acceptQuickCare,
     applyTo,
-    (who, job) => who.call(applicationRoutes.offer, of(job)),
+    (who, job) => who.call(applicationRoutes.offer, about(job)),
   ]) {
     await expect(attempt(unverified, request)).rejects.toMatchObject({ status: 404 });
   }
@@ -218,14 +238,14 @@ test('nobody is alerted until the hold is in place, and the 30 minutes start the
   const request = await requestQuickCare(client);
   expect(request).toMatchObject({ status: 'awaiting_hold', payment: { status: 'failed' } });
   await addCard(stack, client, 'challenges');
-  const { payment } = await client.call(quickCareRoutes.retryHold, { ...of(request), body: {} });
+  const { payment } = await client.call(quickCareRoutes.retryHold, { ...about(request), body: {} });
   expect(await noticesOf(caregiver, 'quick_care_alert')).toEqual([]);
   expect(await idsIn(caregiver, feedRoute)).toEqual([]);
   await expect(acceptQuickCare(caregiver, request)).rejects.toMatchObject({ code: 'job_not_open' });
 
   await stack.advance(5 * MINUTE_MS);
   await answerChallenge(payment.challengeUrl, 'approve');
-  expect(await client.call(quickCareRoutes.checkHold, of(request))).toMatchObject({
+  expect(await client.call(quickCareRoutes.checkHold, about(request))).toMatchObject({
     status: 'open',
     alertedCount: 1,
     expiresAt: inMinutes(30),
@@ -238,7 +258,7 @@ test('a double tap makes one request and one hold, and cancelling releases it', 
   const tap = () => requestQuickCare(client, { requestKey: 'the-same-tap' });
   const [request, repeat] = await Promise.all([tap(), tap()]);
   expect(repeat.id).toBe(request.id);
-  await client.call(jobRoutes.close, of(request));
+  await client.call(jobRoutes.close, about(request));
   expect(await holdsOf(client)).toEqual(['cancelled']);
   expect(await offerTo(caregiver, request)).toMatchObject({ chance: 'over' });
   await expect(acceptQuickCare(caregiver, request)).rejects.toMatchObject({ code: 'job_not_open' });

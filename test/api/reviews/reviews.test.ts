@@ -6,15 +6,14 @@ import {
   checkIn,
   completeSession,
   deleteAccount,
-  newCaregiver,
   newClient,
+  newFreeCaregiver,
   newOperator,
   readSession,
   removeReported,
   replyToReview,
   report,
   reviewSession,
-  setUsualWeek,
 } from '@tendnest/dev/cast';
 import {
   caregiverRoutes,
@@ -35,15 +34,9 @@ const operator = await newOperator(stack);
 let client;
 let caregiver;
 
-async function freeCaregiver() {
-  const made = await newCaregiver(stack);
-  await setUsualWeek(made);
-  return made;
-}
-
 beforeEach(async () => {
   client = await newClient(stack, { displayName: 'Dana Maria Whitfield' });
-  caregiver = await freeCaregiver();
+  caregiver = await newFreeCaregiver(stack);
 });
 
 const attend = (details) => attendedSession(stack, client, caregiver, details);
@@ -145,7 +138,9 @@ describe('writing', () => {
   test('the caregiver replies once, which ends editing', async () => {
     const session = await attend();
     const review = await reviewSession(client, session);
-    await expect(replyToReview(await freeCaregiver(), review, 'Mine')).rejects.toMatchObject({
+    await expect(
+      replyToReview(await newFreeCaregiver(stack), review, 'Mine')
+    ).rejects.toMatchObject({
       status: 404,
     });
     await replyToReview(caregiver, review, 'Thank you!');
@@ -251,7 +246,7 @@ describe('reading', () => {
     });
     expect(JSON.stringify(summary)).not.toMatch(new RegExp(`Whitfield|${client.id}|${other.id}`));
     await expect(
-      (await freeCaregiver()).call(reviewRoutes.list, about(caregiver))
+      (await newFreeCaregiver(stack)).call(reviewRoutes.list, about(caregiver))
     ).rejects.toMatchObject({ status: 404 });
   });
 
@@ -304,7 +299,7 @@ describe('the attendance record', () => {
   });
 
   test('no-shows and late cancellations lower the rank until excused or a year old', async () => {
-    const reliable = await freeCaregiver();
+    const reliable = await newFreeCaregiver(stack);
     await reviewSession(client, await attendedSession(stack, client, reliable), { stars: 4 });
     await reviewSession(client, await attend(), { stars: 5 });
     async function expectOrder(...expected) {

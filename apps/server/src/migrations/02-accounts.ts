@@ -30,7 +30,8 @@ export const accounts = sqlMigration(
     refresh_digest text NOT NULL,
     refresh_expires_at timestamptz NOT NULL,
     retry_digest text,
-    salt text NOT NULL
+    salt text NOT NULL,
+    push_token text
   );
   CREATE INDEX ON logins (user_id);
   CREATE INDEX ON logins (refresh_expires_at);

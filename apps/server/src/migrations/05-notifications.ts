@@ -18,6 +18,7 @@ export const notifications = sqlMigration(
     PRIMARY KEY (user_id, id)
   );
   CREATE INDEX ON notifications (user_id) WHERE NOT read;
+  CREATE INDEX ON notifications (created_at);
   CREATE INDEX ON notifications (about_id) WHERE about_id IS NOT NULL;
   `
 );

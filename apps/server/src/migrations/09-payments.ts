@@ -178,6 +178,9 @@ export const payments = sqlMigration(
   CREATE INDEX ON money_concerns (since, id);
   CREATE INDEX ON money_concerns (kind, since, id);
 
+  CREATE TABLE fixed_currency (code text PRIMARY KEY);
+  CREATE UNIQUE INDEX only_one_currency ON fixed_currency ((true));
+
   -- A debit is above zero and a credit below.
   CREATE TABLE ledger_lines (
     entry_id uuid NOT NULL,

@@ -1,4 +1,5 @@
 export { Clock } from './clock';
+export { Currency } from './config/currency';
 export { Settings } from './config/settings';
 export { SetupError } from './config/setup-error';
 export { Connection } from './database/connection';

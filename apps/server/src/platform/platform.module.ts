@@ -1,6 +1,7 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, DiscoveryModule } from '@nestjs/core';
 import { Clock } from './clock';
+import { Currency } from './config/currency';
 import { Settings } from './config/settings';
 import { Connection } from './database/connection';
 import { Database } from './database/database';
@@ -37,6 +38,7 @@ export class PlatformModule {
       { provide: Connection, useValue: connection },
       Background,
       Callers,
+      Currency,
       Database,
       Deadlines,
       DomainEvents,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../contract';
+import { currentPasswordField } from './fields';
 
 const link = {
   path: '/email-confirmation/:token',
@@ -14,5 +15,10 @@ export const emailConfirmationRoutes = {
     method: 'GET',
     summary: 'The page that a confirmation email links to',
   }),
-  confirm: defineRoute({ ...link, method: 'POST', summary: "That page's button" }),
+  confirm: defineRoute({
+    ...link,
+    method: 'POST',
+    summary: "That page's form, with the account's password or, if it has none, its phone number",
+    body: z.object({ proof: currentPasswordField }),
+  }),
 };

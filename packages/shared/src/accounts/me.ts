@@ -51,13 +51,15 @@ export const meRoutes = {
   change: defineRoute({
     method: 'PATCH',
     path: '/me',
-    summary: "Change the name, which sends a caregiver's items back for checking, or the alerts",
+    summary:
+      "Change the name, which sends a caregiver's items back for checking, the alerts or this phone's push token",
     access: ANY_MEMBER,
     body: z
       .object({
         displayName: displayNameField,
         alertsBySms: z.boolean(),
         alertsByMail: z.boolean(),
+        pushToken: z.string().max(4096),
       })
       .partial(),
     response: meSchema,

@@ -16,6 +16,7 @@ export const moneyConcernNames = {
   stuck: 'Stuck operation',
   failed_refund: 'Failed refund',
   failed_payout: 'Failed payout',
+  unclaimed: 'Unclaimed pay',
   chargeback: 'Chargeback',
   difference: 'Difference',
 } as const;
@@ -76,6 +77,14 @@ export const moneyOperatorRoutes = {
     access: ['operator'],
     params: idParams,
     body: z.object({ reason: textField(500, 'Say why the debt is written off') }),
+  }),
+  settle: defineRoute({
+    method: 'POST',
+    path: '/operator/money/concerns/:id/settle',
+    summary: "Record that a former member's earnings were paid outside Tendnest",
+    access: ['operator'],
+    params: idParams,
+    body: z.object({ reason: textField(500, 'Say where the money went') }),
   }),
   ledger: defineRoute({
     method: 'GET',

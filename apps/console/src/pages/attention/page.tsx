@@ -13,6 +13,7 @@ import {
   DetailPanel,
   Empty,
   Facts,
+  MemberLink,
   Page,
   PagedTable,
   Pill,
@@ -29,7 +30,7 @@ import {
 
 type Concern = ItemOf<typeof moneyOperatorRoutes.concerns>;
 
-const REMEDIES: Record<MoneyConcernKind, { tone: Tone; action: string; advice: string }> = {
+const REMEDIES: Record<MoneyConcernKind, { tone: Tone; action?: string; advice: string }> = {
   debt: {
     tone: 'error',
     action: 'Charge again',
@@ -54,6 +55,11 @@ const REMEDIES: Record<MoneyConcernKind, { tone: Tone; action: string; advice: s
     advice:
       'The money is back in their balance, and goes out once they enter new bank details. Send it again if the fault was not with their account.',
   },
+  unclaimed: {
+    tone: 'warning',
+    advice:
+      'It is still theirs. Pay it by hand if they come forward, or hand it over as the law on unclaimed money requires. Then record that here.',
+  },
   chargeback: {
     tone: 'violet',
     action: 'Ask the provider now',
@@ -68,22 +74,40 @@ const REMEDIES: Record<MoneyConcernKind, { tone: Tone; action: string; advice: s
   },
 };
 
-function WriteOff({ id }: { id: string }): ReactElement {
+const CLOSINGS = {
+  debt: {
+    route: moneyOperatorRoutes.writeOff,
+    label: 'Write off',
+    done: 'Debt written off',
+    title: 'Write off this debt?',
+    hint: 'The client can book again. The caregiver is not paid for the session, and is told.',
+    submitLabel: 'Write off debt',
+  },
+  unclaimed: {
+    route: moneyOperatorRoutes.settle,
+    label: 'Record as paid',
+    done: 'Recorded as paid',
+    title: 'Record this as paid?',
+    hint: "This sends no money, and can't be undone. Say where the money went.",
+    submitLabel: 'Record payment',
+  },
+};
+
+function CloseByHand({ id, kind }: { id: string; kind: keyof typeof CLOSINGS }): ReactElement {
+  const { route, label, done, ...words } = CLOSINGS[kind];
   const [isAsking, setIsAsking] = useState(false);
-  const writeOff = useAction(moneyOperatorRoutes.writeOff, 'Debt written off');
+  const closing = useAction(route, done);
   return (
     <>
       <Button look="danger" onClick={() => setIsAsking(true)}>
-        Write off
+        {label}
       </Button>
       {isAsking && (
         <ReasonDialog
-          title="Write off this debt?"
-          hint="The client can book again. The caregiver is not paid for the session, and is told."
-          rule={moneyOperatorRoutes.writeOff.body.shape.reason}
-          submitLabel="Write off debt"
+          {...words}
+          rule={route.body.shape.reason}
           danger
-          onSubmit={(reason) => writeOff.mutateAsync({ params: { id }, body: { reason } })}
+          onSubmit={(reason) => closing.mutateAsync({ params: { id }, body: { reason } })}
           onClose={() => setIsAsking(false)}
         />
       )}
@@ -104,14 +128,18 @@ function ConcernPanel({ concern, onClose }: { concern: Concern; onClose(): void 
       onClose={onClose}
       actions={
         <>
-          <Button
-            look="main"
-            busy={retry.isPending}
-            onClick={() => retry.mutate({ params: { id: concern.id } })}
-          >
-            {action}
-          </Button>
-          {concern.kind === 'debt' && <WriteOff id={concern.id} />}
+          {action && (
+            <Button
+              look="main"
+              busy={retry.isPending}
+              onClick={() => retry.mutate({ params: { id: concern.id } })}
+            >
+              {action}
+            </Button>
+          )}
+          {(concern.kind === 'debt' || concern.kind === 'unclaimed') && (
+            <CloseByHand id={concern.id} kind={concern.kind} />
+          )}
         </>
       }
     >
@@ -120,7 +148,7 @@ function ConcernPanel({ concern, onClose }: { concern: Concern; onClose(): void 
         facts={{
           Amount: money(concern.amount),
           Since: dayAndTimeText(concern.since),
-          Member: <Link to={`/members?id=${concern.memberId}`}>{concern.memberName}</Link>,
+          Member: <MemberLink id={concern.memberId} displayName={concern.memberName} />,
           Booking: concern.bookingId && (
             <Link to={`/bookings?id=${concern.bookingId}`}>See its money</Link>
           ),
@@ -186,5 +214,6 @@ export const page: ConsolePage = {
   title: 'Needs attention',
   group: 'Queues',
   order: 4,
+  queue: moneyOperatorRoutes.concerns,
   Component: NeedsAttention,
 };

@@ -2,6 +2,7 @@ import { countText, dateText, memberDeskRoutes, numberText } from '@tendnest/sha
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { DetailPanel, Facts, Loaded, Section, useRead } from '@/kit';
+import { ConfirmEmailButton } from './ConfirmEmailButton';
 import { Incidents } from './Incidents';
 import { StandingButton, type MemberFile } from './StandingButton';
 import { ROLE_NAMES, STANDINGS } from './words';
@@ -59,7 +60,14 @@ export function MemberPanel({ id, onClose }: { id: string; onClose(): void }): R
     <DetailPanel
       title={data?.displayName ?? 'Member'}
       onClose={onClose}
-      actions={data && <StandingButton member={data} />}
+      actions={
+        data && (
+          <>
+            <StandingButton member={data} />
+            {data.emailUnconfirmed && <ConfirmEmailButton member={data} />}
+          </>
+        )
+      }
     >
       <Loaded query={reading}>{(member) => <MemberFacts member={member} />}</Loaded>
     </DetailPanel>

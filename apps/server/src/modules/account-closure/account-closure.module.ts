@@ -4,6 +4,7 @@ import { BookingsModule } from '#modules/bookings';
 import { DisputesModule } from '#modules/disputes';
 import { ModerationModule } from '#modules/moderation';
 import { PaymentsModule } from '#modules/payments';
+import { BlockViews } from './block-views';
 import { Partings } from './partings';
 import { PartingsController } from './partings.controller';
 import { Purges } from './purges';
@@ -11,6 +12,6 @@ import { Purges } from './purges';
 @Module({
   imports: [AccountsModule, BookingsModule, DisputesModule, ModerationModule, PaymentsModule],
   controllers: [PartingsController],
-  providers: [Partings, Purges],
+  providers: [BlockViews, Partings, Purges],
 })
 export class AccountClosureModule {}

@@ -1,7 +1,8 @@
 import { Controller } from '@nestjs/common';
 import { blockRoutes, closureRoutes } from '@tendnest/shared';
-import { Passwords } from '#modules/accounts';
-import { Handles, Input, type Call, type Reply } from '#platform';
+import { Blocks, Passwords } from '#modules/accounts';
+import { Database, Handles, Input, type Call, type Reply } from '#platform';
+import { BlockViews } from './block-views';
 import { Partings } from './partings';
 
 type Routes = typeof closureRoutes & typeof blockRoutes;
@@ -9,6 +10,9 @@ type Routes = typeof closureRoutes & typeof blockRoutes;
 @Controller()
 export class PartingsController {
   constructor(
+    private readonly database: Database,
+    private readonly blocks: Blocks,
+    private readonly blockViews: BlockViews,
     private readonly partings: Partings,
     private readonly passwords: Passwords
   ) {}
@@ -24,6 +28,21 @@ export class PartingsController {
   ): Reply<Routes['deleteAccount']> {
     await this.passwords.demand(caller.id, body.currentPassword);
     await this.partings.deleteAccount(caller.id, body.agreedCost);
+  }
+
+  @Handles(blockRoutes.list)
+  list(@Input() { caller, query }: Call<Routes['list']>): Reply<Routes['list']> {
+    return this.blockViews.page(caller, query);
+  }
+
+  @Handles(blockRoutes.read)
+  read(@Input() { caller, params }: Call<Routes['read']>): Reply<Routes['read']> {
+    return this.blockViews.read(this.database, caller, params.id);
+  }
+
+  @Handles(blockRoutes.unblock)
+  unblock(@Input() { caller, params }: Call<Routes['unblock']>): Reply<Routes['unblock']> {
+    return this.blocks.lift(caller.id, params.id);
   }
 
   @Handles(blockRoutes.block)

@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { moneyText, centsToDecimal, type ClosurePreview, type MemberSide } from '@tendnest/shared';
+import type { ClosurePreview, MemberSide } from '@tendnest/shared';
 import { Blocks, lockUser, Standing } from '#modules/accounts';
 import { Cancellations } from '#modules/bookings';
 import { Balances, Charges } from '#modules/payments';
-import { Database, Refusal, Settings, type Caller, type Tx } from '#platform';
+import { Currency, Database, Refusal, type Caller, type Tx } from '#platform';
+import { BlockViews } from './block-views';
 import { Purges } from './purges';
 
 /** Leaving one person, or everyone, at no more than the cost that was shown. */
@@ -11,8 +12,9 @@ import { Purges } from './purges';
 export class Partings {
   constructor(
     private readonly database: Database,
-    private readonly settings: Settings,
+    private readonly currency: Currency,
     private readonly blocks: Blocks,
+    private readonly blockViews: BlockViews,
     private readonly standing: Standing,
     private readonly cancellations: Cancellations,
     private readonly charges: Charges,
@@ -22,7 +24,7 @@ export class Partings {
 
   block(blocker: Caller<MemberSide>, personId: string, agreedCost: number): Promise<void> {
     return this.database.transaction(async (tx) => {
-      if ((await this.blocks.read(tx, blocker, personId)).blocked) return;
+      if ((await this.blockViews.read(tx, blocker, personId)).blocked) return;
       await this.holdToCost(tx, agreedCost, blocker.id, personId);
       await this.blocks.add(tx, blocker, personId);
     });
@@ -36,7 +38,7 @@ export class Partings {
     return {
       ...quote,
       ...balance,
-      needsPayoutAccount: balance.owedToMember > 0 && balance.payoutStatus === 'none',
+      needsPayoutAccount: balance.owedToMember > 0 && balance.payoutStatus !== 'active',
     };
   }
 
@@ -66,7 +68,7 @@ export class Partings {
     await lockUser(tx, userId);
     const { cost } = await this.cancellations.quoteFor(tx, userId, otherId);
     if (cost <= agreedCost) return;
-    const amount = moneyText(centsToDecimal(cost), this.settings.values.CURRENCY);
+    const amount = this.currency.text(cost);
     throw Refusal.conflict(
       'cost_changed',
       `Cancelling your sessions now costs ${amount}. Nothing has changed yet.`

@@ -2,7 +2,6 @@ import { Module } from '@nestjs/common';
 import { OperatorsModule } from '#modules/operators';
 import { AuthController } from './auth.controller';
 import { Blocks } from './blocks';
-import { BlocksController } from './blocks.controller';
 import { EmailConfirmationController } from './email-confirmation.controller';
 import { EmailConfirmations } from './email-confirmations';
 import { Logins } from './logins';
@@ -17,7 +16,7 @@ import { Standing } from './standing';
 
 @Module({
   imports: [OperatorsModule],
-  controllers: [AuthController, BlocksController, EmailConfirmationController, MeController],
+  controllers: [AuthController, EmailConfirmationController, MeController],
   providers: [
     Blocks,
     EmailConfirmations,
@@ -30,6 +29,6 @@ import { Standing } from './standing';
     PhoneSignIn,
     Standing,
   ],
-  exports: [Blocks, Passwords, People, Standing],
+  exports: [Blocks, EmailConfirmations, Passwords, People, Standing],
 })
 export class AccountsModule {}

@@ -1,20 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { idField, type MemberSide, type Page, type PageQuery, type Person } from '@tendnest/shared';
-import sql, { empty, type Sql } from 'sql-template-tag';
-import {
-  Cursor,
-  Database,
-  DomainEvents,
-  Refusal,
-  type Caller,
-  type Queryable,
-  type Tx,
-} from '#platform';
+import type { MemberSide } from '@tendnest/shared';
+import sql, { type Sql } from 'sql-template-tag';
+import { Database, DomainEvents, type Caller, type Queryable, type Tx } from '#platform';
 import { personBlocked } from './events';
-import { personJson } from './people';
-
-const OTHER_SIDE = { client: 'caregiver', caregiver: 'client' } as const;
-const byId = new Cursor(idField);
 
 /** A SQL condition: neither has blocked the other. Each side is an id or a column. */
 export function notBlocked(one: string | Sql, other: string | Sql): Sql {
@@ -51,21 +39,7 @@ export class Blocks {
     return active.length === 2 && !(await this.between(tx, oneId, otherId));
   }
 
-  /** Only people on the other side can be blocked: those on the same side never meet. */
-  async read(
-    source: Queryable,
-    blocker: Caller<MemberSide>,
-    personId: string
-  ): Promise<{ person: Person; blocked: boolean }> {
-    const found = await source.row<{ person: Person; blocked: boolean }>(sql`
-      SELECT ${personJson('users')} AS person,
-        EXISTS (SELECT FROM blocks WHERE blocker_id = ${blocker.id} AND blocked_id = users.id) AS blocked
-      FROM users WHERE id = ${personId} AND role = ${OTHER_SIDE[blocker.role]}`);
-    if (!found) throw Refusal.notFound('person');
-    return found;
-  }
-
-  /** For a person whom `read` found. Hold the blocker's `lockUser`, which `canDeal` waits for. */
+  /** For a person on the other side. Hold the blocker's `lockUser`, which `canDeal` waits for. */
   async add(tx: Tx, blocker: Caller<MemberSide>, personId: string): Promise<void> {
     const added = await tx.row(sql`
       INSERT INTO blocks (blocker_id, blocked_id, created_at)
@@ -80,15 +54,5 @@ export class Blocks {
   async lift(blockerId: string, personId: string): Promise<void> {
     await this.database.rows(sql`
       DELETE FROM blocks WHERE blocker_id = ${blockerId} AND blocked_id = ${personId}`);
-  }
-
-  async page(blockerId: string, { cursor, limit }: PageQuery): Promise<Page<Person>> {
-    const after = byId.read(cursor);
-    const people = await this.database.rows<Person>(sql`
-      SELECT id, display_name, photo_url FROM blocks JOIN users ON users.id = blocked_id
-      WHERE blocker_id = ${blockerId} AND deleted_at IS NULL
-        ${after ? sql`AND blocked_id > ${after}` : empty}
-      ORDER BY blocked_id LIMIT ${limit + 1}`);
-    return byId.page(people, limit, ({ id }) => id);
   }
 }

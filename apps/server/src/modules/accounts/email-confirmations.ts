@@ -9,6 +9,7 @@ import {
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { MoreThan } from 'typeorm';
+import { PasswordGate } from '#modules/operators';
 import {
   Clock,
   Database,
@@ -28,6 +29,7 @@ import {
 import { EmailConfirmation } from './email-confirmation.entity';
 import { accountErased } from './events';
 import { People } from './people';
+import { mobileNumberOf } from './phone-number';
 import { securityLetter } from './security-letter';
 import { lockUser, User } from './user.entity';
 
@@ -38,8 +40,22 @@ const LINKS: RateLimit = {
   windowMs: HOUR_MS,
   reason: 'We can send 5 confirmation emails an hour.',
 };
+const NUMBERS: RateLimit = {
+  name: 'phone number guesses',
+  allowance: 10,
+  windowMs: DAY_MS,
+  reason: 'You can enter the number 10 times a day.',
+};
 
-export type ConfirmationState = 'waiting' | 'confirmed' | 'lapsed' | 'taken';
+export function nothingToConfirm(): Refusal {
+  return Refusal.conflict('nothing_to_confirm', 'No email is waiting to be confirmed.');
+}
+
+/** What the account's owner knows, and a stranger who was mailed by mistake does not. */
+export type Proof = 'password' | 'phone';
+export type ConfirmationState = Proof | 'confirmed' | 'lapsed' | 'taken';
+
+const proofFor = ({ passwordHash }: User): Proof => (passwordHash ? 'password' : 'phone');
 
 @Injectable()
 export class EmailConfirmations implements OnModuleInit {
@@ -50,6 +66,7 @@ export class EmailConfirmations implements OnModuleInit {
     private readonly people: People,
     private readonly realtime: Realtime,
     private readonly limits: RateLimits,
+    private readonly gate: PasswordGate,
     private readonly settings: Settings,
     private readonly clock: Clock
   ) {}
@@ -91,7 +108,7 @@ export class EmailConfirmations implements OnModuleInit {
           channel: 'mail',
           recipient: email,
           subject: 'Confirm your email for Tendnest',
-          text: `Open this link to confirm your email, so that receipts and urgent updates can reach you:\n\n${link}\n\nIt works for ${LINK_DAYS} days. If you did not ask for it, ignore this email.`,
+          text: `Open this link to confirm your email, so that receipts and urgent updates reach you and you can reset a forgotten password:\n\n${link}\n\nIt works for ${LINK_DAYS} days. If you did not ask for it, ignore this email.`,
         },
       ],
       { aboutId: userId }
@@ -104,11 +121,15 @@ export class EmailConfirmations implements OnModuleInit {
   }
 
   async state(token: string): Promise<ConfirmationState> {
-    return (await this.find(this.database, token)) ? 'waiting' : 'lapsed';
+    const owner = await this.ownerOf(token);
+    return owner ? proofFor(owner) : 'lapsed';
   }
 
-  /** Safe to repeat: the link stays until it lapses or a newer one replaces it. */
-  async confirm(token: string): Promise<ConfirmationState> {
+  /** Safe to repeat. A wrong answer resolves to the proof that is still needed. */
+  async confirm(token: string, answer: string): Promise<ConfirmationState> {
+    const owner = await this.ownerOf(token);
+    if (!owner) return 'lapsed';
+    if (!(await this.isProven(owner, answer))) return proofFor(owner);
     try {
       return await this.database.transaction(async (tx) => {
         const link = await this.find(tx, token);
@@ -116,14 +137,36 @@ export class EmailConfirmations implements OnModuleInit {
         const { userId, email } = link;
         const user = await lockUser(tx, userId);
         if (user.email !== email) await this.people.mail(tx, userId, securityLetter('email'));
-        await tx.manager.update(User, userId, { email, emailConfirmed: true });
-        this.realtime.send(tx, [userId], accountChanged, {});
+        await this.adopt(tx, userId, email);
         return 'confirmed';
       });
     } catch (error) {
       if (violates(error, 'users_email')) return 'taken';
       throw error;
     }
+  }
+
+  /** For an operator who has made sure of the member in another way. */
+  async vouch(tx: Tx, userId: string): Promise<void> {
+    const { email, emailConfirmed } = await lockUser(tx, userId);
+    if (!email || emailConfirmed) throw nothingToConfirm();
+    await this.adopt(tx, userId, email);
+  }
+
+  private async adopt(tx: Tx, userId: string, email: string): Promise<void> {
+    await tx.manager.update(User, userId, { email, emailConfirmed: true });
+    this.realtime.send(tx, [userId], accountChanged, {});
+  }
+
+  private async isProven({ id, passwordHash, phone }: User, answer: string): Promise<boolean> {
+    if (passwordHash) return this.gate.matches(`confirming ${id}`, answer, passwordHash);
+    await this.limits.spend(NUMBERS, id);
+    return mobileNumberOf(answer, this.settings.values.PHONE_COUNTRY) === phone;
+  }
+
+  private async ownerOf(token: string): Promise<User | null> {
+    const link = await this.find(this.database, token);
+    return link && this.database.manager.findOneBy(User, { id: link.userId });
   }
 
   private find(source: Queryable, token: string): Promise<EmailConfirmation | null> {

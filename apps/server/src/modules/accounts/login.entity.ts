@@ -15,4 +15,6 @@ export class Login {
   @Column('text', { nullable: true }) retryDigest!: string | null;
   /** With the spent token, this gives the same new pair again. */
   @Column('text') salt!: string;
+  /** Where a push service would reach this phone. It goes with the sign-in. */
+  @Column('text', { nullable: true }) pushToken!: string | null;
 }

@@ -1,7 +1,7 @@
 import { Controller, Ip } from '@nestjs/common';
 import { meRoutes } from '@tendnest/shared';
-import { Handles, Input, Refusal, type Call, type Reply } from '#platform';
-import { EmailConfirmations } from './email-confirmations';
+import { Handles, Input, type Call, type Reply } from '#platform';
+import { EmailConfirmations, nothingToConfirm } from './email-confirmations';
 import { OwnAccount } from './own-account';
 import { Passwords } from './passwords';
 import { PhoneSignIn } from './phone-sign-in';
@@ -32,7 +32,7 @@ export class MeController {
 
   @Handles(meRoutes.change)
   async change(@Input() { caller, body }: Call<Routes['change']>): Reply<Routes['change']> {
-    await this.account.change(caller.id, body);
+    await this.account.change(caller, body);
     return this.account.read(caller.id);
   }
 
@@ -59,8 +59,7 @@ export class MeController {
   ): Reply<Routes['resendConfirmation']> {
     const { pendingEmail, email, emailConfirmed } = await this.account.read(caller.id);
     const unconfirmed = pendingEmail ?? (emailConfirmed ? null : email);
-    if (!unconfirmed)
-      throw Refusal.conflict('nothing_to_confirm', 'No email is waiting to be confirmed.');
+    if (!unconfirmed) throw nothingToConfirm();
     await this.confirmations.request(caller.id, unconfirmed);
   }
 

@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import type { Me, meRoutes, MemberSide, RouteInput } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { Clock, Database, DomainEvents, Refusal } from '#platform';
+import { Clock, Database, DomainEvents, Refusal, type Caller } from '#platform';
 import { nameChanged, roleChosen } from './events';
+import { Login } from './login.entity';
 import { spacedPhoneNumber } from './phone-number';
 import { lockUser, User } from './user.entity';
 
@@ -45,11 +46,15 @@ export class OwnAccount {
     });
   }
 
-  change(userId: string, changes: RouteInput<typeof meRoutes.change>['body']): Promise<void> {
+  change(
+    { id: userId, loginId }: Caller,
+    { pushToken, ...changes }: RouteInput<typeof meRoutes.change>['body']
+  ): Promise<void> {
     return this.database.transaction(async (tx) => {
       const { role, displayName: before } = await lockUser(tx, userId);
       const { displayName = before } = changes;
       await tx.manager.update(User, userId, { ...changes, displayName });
+      if (pushToken) await tx.manager.update(Login, loginId, { pushToken });
       if (displayName !== before) await this.events.emit(tx, nameChanged, { userId, role });
     });
   }

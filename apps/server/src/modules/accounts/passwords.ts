@@ -80,6 +80,13 @@ export class Passwords {
       });
       if (!user) throw Refusal.notFound('account');
       if (!user.emailConfirmed) {
+        // A mistyped address is a stranger's, who must not reach a family's home or a caregiver's pay.
+        if (user.setupFinished) {
+          throw Refusal.conflict(
+            'email_unconfirmed',
+            "This email was never confirmed, so it can't reset the password. Sign in with your phone number if you added one, or contact support."
+          );
+        }
         // Somebody else may have signed up with this address, and their phone would be a way back in.
         await tx.manager.update(User, user.id, { emailConfirmed: true, phone: null });
       }

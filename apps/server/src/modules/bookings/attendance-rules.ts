@@ -20,6 +20,7 @@ import { Refusal } from '#platform';
 import type { CareSession } from './session.entity';
 
 const FRESH_FOR_SECONDS = 120;
+const LONGEST_SWEEP_LAG_MS = 5 * MINUTE_MS;
 
 type Checks = z.output<typeof sessionChecksSchema>;
 type Times = Pick<CareSession, 'startsAt' | 'endsAt'>;
@@ -31,6 +32,13 @@ export type CheckFacts = Times &
 
 export function missedAt({ startsAt }: Pick<CareSession, 'startsAt'>): Date {
   return shifted(startsAt, MISSED_AFTER_MS);
+}
+
+/** Noticed as missed only after its end, so the server was down and nobody could have checked in. */
+export function passedInOutage(session: Times, noticedAt: Date): boolean {
+  return (
+    noticedAt >= session.endsAt && noticedAt > shifted(missedAt(session), LONGEST_SWEEP_LAG_MS)
+  );
 }
 
 export function assertCheckInOpen({ startsAt, endsAt }: Times, now: Date): void {

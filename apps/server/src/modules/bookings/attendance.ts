@@ -10,6 +10,7 @@ import {
   judgePosition,
   metresFrom,
   minutesOff,
+  passedInOutage,
   priceOnArrival,
 } from './attendance-rules';
 import { BookingNotices } from './booking-notices';
@@ -111,15 +112,16 @@ export class Attendance implements OnModuleInit {
 
   private async handleOverdue(tx: Tx, session: CareSession): Promise<void> {
     await this.charges.lock(tx, session.clientId);
-    if (session.status === 'in_progress') {
-      await this.complete(tx, session, {});
-    } else if (session.status === 'scheduled') {
-      await this.lifecycle.moveSession(tx, session, { status: 'missed', dueAt: session.endsAt });
-      await this.notices.missed(tx, session);
-    } else {
-      const change = { status: 'missed', attendance: 'no_show' } as const;
-      await this.lifecycle.closeSessions(tx, [{ session, change, charge: 0 }]);
-    }
+    if (session.status === 'in_progress') return this.complete(tx, session, {});
+    if (session.status === 'missed') return this.closeMissed(tx, session, 'no_show');
+    await this.lifecycle.moveSession(tx, session, { status: 'missed', dueAt: session.endsAt });
+    await this.notices.missed(tx, session);
+    if (passedInOutage(session, tx.now)) await this.closeMissed(tx, session, null);
+  }
+
+  private closeMissed(tx: Tx, session: CareSession, attendance: 'no_show' | null): Promise<void> {
+    const change = { status: 'missed', attendance } as const;
+    return this.lifecycle.closeSessions(tx, [{ session, change, charge: 0 }]);
   }
 
   private async lockUncancelled(tx: Tx, caller: Caller, id: string): Promise<CareSession> {

@@ -1,17 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import {
-  centsToDecimal,
   countText,
   dayAndTimeText,
   durationText,
-  moneyText,
   timeText,
   type CancellationCost,
   type CancelReason,
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
+import type { Job } from '#modules/jobs';
 import { Notifications, type Notice } from '#modules/notifications';
-import { Settings, type Tx } from '#platform';
+import { Currency, type Tx } from '#platform';
 import { checksOf, missedAt } from './attendance-rules';
 import type { Booking } from './booking.entity';
 import type { CareSession } from './session.entity';
@@ -37,15 +36,16 @@ const HOW_TO_DISPUTE = "If that isn't right, report a problem from the session."
 export class BookingNotices {
   constructor(
     private readonly notifications: Notifications,
-    private readonly settings: Settings
+    private readonly currency: Currency
   ) {}
 
-  confirmed(tx: Tx, first: CareSession, sessions: number): Promise<void> {
+  /** Quick care is confirmed by the caregiver, when the family may have put the phone down. */
+  confirmed(tx: Tx, first: CareSession, sessions: number, { urgent }: Job): Promise<void> {
     return this.tell(tx, first, ({ client, caregiver, when }) => {
       const notice = { kind: 'booking_confirmed', title: 'Booking confirmed' };
       const times = sessions > 1 ? `${countText(sessions, 'session')} from ${when}` : when;
       return {
-        toClient: { ...notice, body: `${caregiver} is booked for ${times}.` },
+        toClient: { ...notice, body: `${caregiver} is booked for ${times}.`, urgent },
         toCaregiver: { ...notice, body: `${client} booked you for ${times}.`, urgent: true },
       };
     });
@@ -90,7 +90,7 @@ export class BookingNotices {
         toClient: {
           kind: 'late_check_in',
           title: 'Your caregiver arrived late',
-          body: `${arrival} You pay only from then: ${this.money(session.amount)}. ${HOW_TO_DISPUTE}`,
+          body: `${arrival} You pay only from then: ${this.currency.text(session.amount)}. ${HOW_TO_DISPUTE}`,
           urgent: true,
         },
       };
@@ -159,7 +159,7 @@ export class BookingNotices {
         urgent: true,
       });
       if (reason === 'client') {
-        const pay = cost > 0 ? ` They pay ${this.money(cost)} for cancelling late.` : '';
+        const pay = cost > 0 ? ` They pay ${this.currency.text(cost)} for cancelling late.` : '';
         return { toCaregiver: saying(`${client} cancelled ${what}.${pay}`) };
       }
       if (reason === 'caregiver') {
@@ -171,10 +171,6 @@ export class BookingNotices {
         toCaregiver: saying(`We cancelled ${what} with ${client}${why}. Please don't go.`),
       };
     });
-  }
-
-  money(cents: number): string {
-    return moneyText(centsToDecimal(cents), this.settings.values.CURRENCY);
   }
 
   /** Each notice opens the session, unless it names another subject. */

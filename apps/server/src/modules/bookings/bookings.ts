@@ -147,7 +147,7 @@ export class Bookings implements OnModuleInit {
       payeeId: caregiverId,
       ...times,
     });
-    await this.confirm(tx, booking, null);
+    await this.confirm(tx, booking, job, null);
     return { bookingId: booking.id, sessionId };
   }
 
@@ -156,10 +156,10 @@ export class Bookings implements OnModuleInit {
     await this.hiring.confirm(tx, job.id);
     // The twelve weeks count from the first session, and only then begin to roll.
     const { sessions, nextStart } = firstTwelveWeeks(job, booking.createdAt);
-    await this.confirm(tx, booking, (nextStart && sessions[0]?.start) ?? null);
+    await this.confirm(tx, booking, job, (nextStart && sessions[0]?.start) ?? null);
   }
 
-  private async confirm(tx: Tx, booking: Booking, extendAt: Date | null): Promise<void> {
+  private async confirm(tx: Tx, booking: Booking, job: Job, extendAt: Date | null): Promise<void> {
     const sessions = await this.sessionsToPayFor(tx, booking);
     await this.planner.publish(tx, booking);
     await this.lifecycle.updateBooking(tx, booking, {
@@ -168,7 +168,7 @@ export class Bookings implements OnModuleInit {
       expiresAt: null,
       extendAt,
     });
-    if (sessions[0]) await this.notices.confirmed(tx, sessions[0], sessions.length);
+    if (sessions[0]) await this.notices.confirmed(tx, sessions[0], sessions.length, job);
   }
 
   private async create(tx: Tx, id: string, job: Job, caregiverId: string): Promise<Booking> {

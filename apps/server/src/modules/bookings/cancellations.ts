@@ -11,7 +11,15 @@ import sql, { empty } from 'sql-template-tag';
 import { In, IsNull, MoreThanOrEqual, type FindOptionsWhere } from 'typeorm';
 import { accountClosing, memberSuspended, personBlocked } from '#modules/accounts';
 import { Charges, chargeUnsecured } from '#modules/payments';
-import { Clock, DomainEvents, Refusal, type Caller, type Queryable, type Tx } from '#platform';
+import {
+  Clock,
+  Currency,
+  DomainEvents,
+  Refusal,
+  type Caller,
+  type Queryable,
+  type Tx,
+} from '#platform';
 import { missedAt } from './attendance-rules';
 import { BookingNotices } from './booking-notices';
 import { Booking } from './booking.entity';
@@ -44,6 +52,7 @@ export class Cancellations implements OnModuleInit {
     private readonly bookings: Bookings,
     private readonly charges: Charges,
     private readonly notices: BookingNotices,
+    private readonly currency: Currency,
     private readonly events: DomainEvents,
     private readonly clock: Clock
   ) {}
@@ -124,7 +133,7 @@ export class Cancellations implements OnModuleInit {
     if (sessions.length === 0) return;
     const { cost } = costOfCancelling(sessions, caller.role, tx.now);
     if (cost !== expectedCost) {
-      const price = cost > 0 ? `now costs ${this.notices.money(cost)}` : 'is now free';
+      const price = cost > 0 ? `now costs ${this.currency.text(cost)}` : 'is now free';
       throw Refusal.conflict(
         'cost_changed',
         `Cancelling ${price}. Nothing has been cancelled yet.`

@@ -17,6 +17,8 @@ import {
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { notBlocked, personJson } from '#modules/accounts';
+import { dependantListJson } from '#modules/families';
+import { addressJson } from '#modules/places';
 import { Clock, Cursor, Database, Refusal, type Caller } from '#platform';
 import { checksOf, type CheckFacts } from './attendance-rules';
 
@@ -36,12 +38,8 @@ const SUMMARY = sql`
   coalesce(c.status, 'voided') AS payment_status, coalesce(c.secured, false) AS secured`;
 
 const HOUSEHOLD = sql`json_build_object(
-  'address', json_build_object('street', j.street, 'town', j.town, 'lat', j.lat, 'lng', j.lng),
-  'dependants', (
-    SELECT coalesce(json_agg(json_build_object(
-      'id', d.id, 'name', d.name, 'kind', d.kind, 'ageYears', d.age_years, 'notes', d.notes
-    ) ORDER BY d.id), '[]')
-    FROM dependants d WHERE d.id = ANY(j.dependant_ids)))`;
+  'address', ${addressJson('j')},
+  'dependants', (SELECT ${dependantListJson} FROM dependants d WHERE d.id = ANY(j.dependant_ids)))`;
 
 /** A session belongs to the day on which it starts at its address. */
 const LOCAL_DAY = sql`(s.starts_at AT TIME ZONE j.time_zone)::date`;
@@ -106,13 +104,13 @@ export class Schedules {
   }
 
   async read(member: Member, id: string): Promise<Detail> {
-    const seesHousehold =
-      member.role === 'client'
-        ? sql`true`
-        : sql`b.status = 'confirmed' AND ${notBlocked(sql`s.client_id`, sql`s.caregiver_id`)}`;
+    const isClient = member.role === 'client';
+    const seesJob = isClient ? sql`true` : notBlocked(sql`s.client_id`, sql`s.caregiver_id`);
+    const seesHousehold = isClient ? seesJob : sql`b.status = 'confirmed' AND ${seesJob}`;
     const row = await this.database.row<DetailRow>(
       sql`
-        SELECT ${SUMMARY}, b.job_id, b.status AS booking_status, b.rate, j.description,
+        SELECT ${SUMMARY}, b.job_id, b.status AS booking_status, b.rate,
+          CASE WHEN ${seesJob} THEN j.description ELSE '' END AS description,
           CASE WHEN ${seesHousehold} THEN ${HOUSEHOLD} END AS household,
           s.starts_at, s.ends_at, s.check_in_at, s.check_in_distance_m, s.arrival_confirmed,
           s.check_out_at, s.check_out_distance_m, s.cancel_reason, s.closed_at IS NULL AS is_open,

@@ -2,8 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { ChargeState, RouteInput, sessionRoutes } from '@tendnest/shared';
 import { AuditLog } from '#modules/operators';
 import { Charges } from '#modules/payments';
-import { Database, Refusal, type Caller } from '#platform';
-import { BookingNotices } from './booking-notices';
+import { Currency, Database, Refusal, type Caller } from '#platform';
 import { Lifecycle } from './lifecycle';
 
 type RefundRequest = RouteInput<typeof sessionRoutes.refund>['body'];
@@ -15,7 +14,7 @@ export class SessionMoney {
     private readonly database: Database,
     private readonly lifecycle: Lifecycle,
     private readonly charges: Charges,
-    private readonly notices: BookingNotices,
+    private readonly currency: Currency,
     private readonly auditLog: AuditLog
   ) {}
 
@@ -35,7 +34,7 @@ export class SessionMoney {
       if (caller.role !== 'operator') return;
       await this.auditLog.record(tx, caller.id, {
         action: 'session.capture',
-        summary: `Asked to capture ${this.notices.money(session.amount)} for a session`,
+        summary: `Asked to capture ${this.currency.text(session.amount)} for a session`,
         subjectId: id,
       });
     });
@@ -57,7 +56,7 @@ export class SessionMoney {
       if (!(await this.charges.refund(tx, id, { amount, requestId }))) return;
       await this.auditLog.record(tx, operator.id, {
         action: 'session.refund',
-        summary: `Refunded ${this.notices.money(amount)}: ${reason}`,
+        summary: `Refunded ${this.currency.text(amount)}: ${reason}`,
         subjectId: id,
       });
     });

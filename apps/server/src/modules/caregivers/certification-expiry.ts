@@ -1,8 +1,8 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { EXPIRY_WARNING_DAYS } from '@tendnest/shared';
+import { dateText, EXPIRY_WARNING_DAYS } from '@tendnest/shared';
 import { Notifications } from '#modules/notifications';
 import { Deadlines, type Tx } from '#platform';
-import { dayInWords, startOfDayIn } from './calendar';
+import { startOfDayIn } from './calendar';
 import type { Caregiver } from './caregiver.entity';
 import { Caregivers } from './caregivers.service';
 import { Claim } from './claim.entity';
@@ -48,7 +48,7 @@ export class CertificationExpiry implements OnModuleInit {
     await this.notifications.send(tx, [caregiverId], {
       kind: 'certification_expiring',
       title: 'A certification expires soon',
-      body: `“${title}” expires on ${dayInWords(expiresOn)}. Add the renewed certificate to keep it on your profile.`,
+      body: `“${title}” expires on ${dateText(expiresOn)}. Add the renewed certificate to keep it on your profile.`,
       subject: { type: 'my_profile' },
     });
   }

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import {
+  calendarDayOf,
   CLAIM_LIMIT,
   EXPIRY_WARNING_DAYS,
   type ClaimEntry,
@@ -9,7 +10,7 @@ import {
 import sql from 'sql-template-tag';
 import { Media } from '#modules/media';
 import { Database, newId, Refusal, type Tx } from '#platform';
-import { dayIn, startOfDayIn } from './calendar';
+import { startOfDayIn } from './calendar';
 import type { Caregiver } from './caregiver.entity';
 import { Caregivers } from './caregivers.service';
 import { fullClaimJson, fullClaimOf, type ClaimJson } from './claim-view';
@@ -103,7 +104,7 @@ export class Claims {
     earlier?: Claim
   ): Promise<FullClaim> {
     const { id: caregiverId, timeZone } = caregiver;
-    assertPossible(entry, dayIn(timeZone, tx.now));
+    assertPossible(entry, calendarDayOf(tx.now, timeZone));
     const { evidenceId } = entry;
     if (earlier?.evidenceId && earlier.evidenceId !== evidenceId) {
       await this.media.release(tx, [earlier.evidenceId]);

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
+  calendarDayOf,
   idField,
   instantField,
   type CheckMethod,
@@ -14,7 +15,6 @@ import { personJson } from '#modules/accounts';
 import { Notifications, type Notice } from '#modules/notifications';
 import { AuditLog } from '#modules/operators';
 import { Cursor, Database, Refusal } from '#platform';
-import { dayIn } from './calendar';
 import { Caregivers } from './caregivers.service';
 import { fullClaimJson, fullClaimOf, type ClaimJson } from './claim-view';
 import { Claim } from './claim.entity';
@@ -128,7 +128,10 @@ export class Verification {
       if (claim.status !== 'submitted') {
         throw Refusal.conflict('claim_decided', `This item is already ${claim.status}.`);
       }
-      const { change, notice, action, summary } = judge(claim, dayIn(caregiver.timeZone, tx.now));
+      const { change, notice, action, summary } = judge(
+        claim,
+        calendarDayOf(tx.now, caregiver.timeZone)
+      );
       await tx.manager.update(Claim, id, { ...change, priority: false });
       await this.claims.refreshBadges(tx, caregiver);
       await this.notifications.send(tx, [caregiver.id], {

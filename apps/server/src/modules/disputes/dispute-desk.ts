@@ -11,7 +11,15 @@ import { personJson } from '#modules/accounts';
 import { BookingFiles, BookingNotices, Lifecycle } from '#modules/bookings';
 import { AuditLog } from '#modules/operators';
 import { Charges } from '#modules/payments';
-import { Cursor, Database, Refusal, type Caller, type Queryable, type Tx } from '#platform';
+import {
+  Currency,
+  Cursor,
+  Database,
+  Refusal,
+  type Caller,
+  type Queryable,
+  type Tx,
+} from '#platform';
 import { Dispute } from './dispute.entity';
 import { assertUndecided } from './disputes';
 import { AT_STAKE } from './stake';
@@ -32,6 +40,7 @@ export class DisputeDesk {
     private readonly files: BookingFiles,
     private readonly charges: Charges,
     private readonly notices: BookingNotices,
+    private readonly currency: Currency,
     private readonly auditLog: AuditLog
   ) {}
 
@@ -87,7 +96,7 @@ export class DisputeDesk {
     await this.charges.resolve(tx, sessionId, returned > 0 ? kept : undefined);
     this.lifecycle.announceSession(tx, session);
 
-    const share = `${this.notices.money(kept)} of ${this.notices.money(dispute.atStake)}`;
+    const share = `${this.currency.text(kept)} of ${this.currency.text(dispute.atStake)}`;
     await this.auditLog.record(tx, operator.id, {
       action: 'dispute.decide',
       summary: `Decided a dispute: the family pays ${share}`,
@@ -98,7 +107,7 @@ export class DisputeDesk {
       title: 'Your dispute has been decided',
       subject: { type: 'dispute', id: sessionId },
     } as const;
-    const earned = this.notices.money(splitFee(kept).caregiverAmount);
+    const earned = this.currency.text(splitFee(kept).caregiverAmount);
     await this.notices.tell(tx, session, ({ when }) => ({
       toClient: { ...notice, body: `For the session on ${when}, you pay ${share}.` },
       toCaregiver: { ...notice, body: `For the session on ${when}, you earn ${earned}.` },
@@ -109,7 +118,7 @@ export class DisputeDesk {
     if (outcome !== 'split') return outcome === 'client' ? atStake : 0;
     if (returned > 0 && returned < atStake) return returned;
     throw Refusal.invalid({
-      returned: `Enter an amount above zero and below ${this.notices.money(atStake)}`,
+      returned: `Enter an amount above zero and below ${this.currency.text(atStake)}`,
     });
   }
 

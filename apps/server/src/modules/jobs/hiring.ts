@@ -65,11 +65,7 @@ export class Hiring {
     if (job.status !== 'filled' || job.hireConfirmed) return;
     await tx.manager.update(Job, id, { hireConfirmed: true });
     await this.states.announce(tx, job);
-    await this.states.tellWaiting(tx, job, {
-      kind: 'job_filled',
-      title: 'A job has been filled',
-      body: `The family booked someone else for “${job.title}”.`,
-    });
+    await this.states.tellWaiting(tx, job, 'filled');
   }
 
   /** The booking fell through, so the job looks again, with the applicants it had. */
@@ -82,9 +78,16 @@ export class Hiring {
     const status = staysInterested ? 'applied' : 'withdrawn';
     await tx.manager.update(Application, { jobId: id, status: 'accepted' }, { status });
     const { active } = await this.people.get(tx, job.clientId);
-    if (job.urgent || job.removed || !active) return this.states.move(tx, job, 'closed');
     const lastStart = lastStartOf(job);
-    return this.states.move(tx, job, lastStart && lastStart <= tx.now ? 'expired' : 'open');
+    const isWanted = active && !job.urgent && !job.removed;
+    const othersWereTold = job.hireConfirmed;
+    if (isWanted && !(lastStart && lastStart <= tx.now)) {
+      await this.states.move(tx, job, 'open');
+      if (othersWereTold) await this.states.tellWaiting(tx, job, 'reopened');
+    } else {
+      await this.states.move(tx, job, isWanted ? 'expired' : 'closed');
+      if (!othersWereTold) await this.states.tellWaiting(tx, job, 'closed');
+    }
   }
 
   /** The client ended the booking, and wants nobody else. */

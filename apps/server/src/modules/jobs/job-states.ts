@@ -2,9 +2,10 @@ import { Injectable } from '@nestjs/common';
 import { jobUpdateEvent, MINUTE_MS, shifted, type JobStatus } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { Blocks } from '#modules/accounts';
-import { Notifications, type Notice } from '#modules/notifications';
+import { Notifications } from '#modules/notifications';
 import { DomainEvents, Realtime, Refusal, type Tx } from '#platform';
 import { jobStatusChanged } from './events';
+import { jobNotice, type JobNews } from './job-notices';
 import { Job } from './job.entity';
 import { JOB_MOVES } from './transitions';
 
@@ -81,14 +82,14 @@ export class JobStates {
   }
 
   /** Notifies those who applied or were invited and still wait for an outcome. */
-  async tellWaiting(tx: Tx, job: Job, notice: Notice): Promise<void> {
+  async tellWaiting(tx: Tx, job: Job, news: JobNews): Promise<void> {
     const waiting = await tx.rows<{ id: string }>(sql`
       SELECT caregiver_id AS id FROM applications
       WHERE job_id = ${job.id} AND status IN ('invited', 'applied')`);
     await this.notifications.send(
       tx,
       waiting.map(({ id }) => id),
-      { ...notice, subject: { type: 'applications' }, aboutId: job.clientId }
+      { ...jobNotice(news, job.title), subject: { type: 'applications' }, aboutId: job.clientId }
     );
   }
 }

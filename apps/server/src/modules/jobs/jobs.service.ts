@@ -13,6 +13,7 @@ import { Notifications } from '#modules/notifications';
 import { Places, type Located } from '#modules/places';
 import { Database, Deadlines, DomainEvents, newId, Refusal, Settings, type Tx } from '#platform';
 import { jobStatusChanged } from './events';
+import { jobNotice } from './job-notices';
 import { Job } from './job.entity';
 import { JobStates, lastStartOf } from './job-states';
 import { readTimetable } from './read-timetable';
@@ -110,11 +111,7 @@ export class Jobs implements OnModuleInit {
   async close(tx: Tx, job: Job): Promise<void> {
     if (job.status !== 'open' && job.status !== 'awaiting_hold') return;
     await this.states.move(tx, job, 'closed');
-    await this.states.tellWaiting(tx, job, {
-      kind: 'job_closed',
-      title: 'A job has closed',
-      body: `“${job.title}” is no longer open.`,
-    });
+    await this.states.tellWaiting(tx, job, 'closed');
   }
 
   /** An operator's removal: the words go, and so does the job unless it is booked. */
@@ -153,15 +150,10 @@ export class Jobs implements OnModuleInit {
     await this.states.move(tx, job, 'expired');
     // Quick care says this in its own words, with what became of the hold.
     if (job.urgent) return;
-    const notice = {
-      kind: 'job_expired',
-      title: 'A job has expired',
-      body: `“${job.title}” reached its last start with nobody booked.`,
-    };
     await this.notifications.send(tx, [job.clientId], {
-      ...notice,
+      ...jobNotice('expired', job.title),
       subject: { type: 'job', id: job.id },
     });
-    await this.states.tellWaiting(tx, job, notice);
+    await this.states.tellWaiting(tx, job, 'expired');
   }
 }

@@ -2,7 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { careTypeNames } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { In } from 'typeorm';
-import { accountClosing, memberSuspended, personBlocked } from '#modules/accounts';
+import { accountClosing, accountErased, memberSuspended, personBlocked } from '#modules/accounts';
 import { dependantLeaving } from '#modules/families';
 import { DomainEvents, Refusal, type Tx } from '#platform';
 import { Application } from './application.entity';
@@ -20,11 +20,17 @@ export class MemberChanges implements OnModuleInit {
 
   onModuleInit(): void {
     this.events.on(memberSuspended, (tx, { userId }) => this.stopLooking(tx, userId));
-    // Erasing comes first, so that no notice of a closed job or cancelled session quotes a title.
+    // The words go first, so that no notice of a closed job or cancelled session quotes a title.
     this.events.on(accountClosing, async (tx, { userId }) => {
-      await this.erase(tx, userId);
+      await this.eraseWords(tx, userId);
       await this.stopLooking(tx, userId);
     });
+    this.events.on(accountErased, (tx, { userId }) =>
+      tx.rows(sql`
+        UPDATE jobs SET dependant_ids = '{}', street = '', town = '',
+          lat = 0, lng = 0, area_lat = 0, area_lng = 0
+        WHERE client_id = ${userId}`)
+    );
     this.events.on(personBlocked, (tx, { clientId, caregiverId }) =>
       tx.rows(sql`
         UPDATE applications a SET status = 'withdrawn' FROM jobs j
@@ -59,12 +65,11 @@ export class MemberChanges implements OnModuleInit {
   }
 
   // The rows stay, since the other side's sessions and receipts hang on them.
-  private async erase(tx: Tx, userId: string): Promise<void> {
+  private async eraseWords(tx: Tx, userId: string): Promise<void> {
     await tx.rows(sql`
       WITH erased AS (
         UPDATE jobs SET title = ${JSON.stringify(careTypeNames)}::json ->> care_type,
-          description = '', dependant_ids = '{}', street = '', town = '',
-          lat = 0, lng = 0, area_lat = 0, area_lng = 0
+          description = ''
         WHERE client_id = ${userId} RETURNING id)
       UPDATE applications SET invitation_note = '' WHERE job_id IN (SELECT id FROM erased)`);
     await tx.manager.update(Application, { caregiverId: userId }, { note: '' });

@@ -1,7 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { incidentNames } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { accountErased, Standing } from '#modules/accounts';
+import { accountErased, EmailConfirmations, Standing } from '#modules/accounts';
 import { Notifications } from '#modules/notifications';
 import { AuditLog } from '#modules/operators';
 import { AttendanceRecords } from '#modules/reviews';
@@ -26,6 +26,7 @@ export class MemberActions implements OnModuleInit {
     private readonly database: Database,
     private readonly events: DomainEvents,
     private readonly standing: Standing,
+    private readonly confirmations: EmailConfirmations,
     private readonly attendance: AttendanceRecords,
     private readonly notifications: Notifications,
     private readonly auditLog: AuditLog
@@ -50,11 +51,21 @@ export class MemberActions implements OnModuleInit {
       await tx.rows(sql`
         INSERT INTO standing_reasons (user_id, reason) VALUES (${memberId}, ${reason})
         ON CONFLICT (user_id) DO UPDATE SET reason = excluded.reason`);
-      // Urgent, because someone who is signed out can be reached only by mail or SMS.
-      await this.notifications.send(tx, [memberId], { ...notice, body: reason, urgent: true });
+      await this.notifications.send(tx, [memberId], { ...notice, body: reason, vital: true });
       await this.auditLog.record(tx, operatorId, {
         action: `member.${change}`,
         summary,
+        subjectId: memberId,
+      });
+    });
+  }
+
+  confirmEmail(operatorId: string, memberId: string, reason: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      await this.confirmations.vouch(tx, memberId);
+      await this.auditLog.record(tx, operatorId, {
+        action: 'member.confirm_email',
+        summary: `Confirmed a member's email: ${reason}`,
         subjectId: memberId,
       });
     });

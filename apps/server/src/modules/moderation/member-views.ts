@@ -40,6 +40,7 @@ export class MemberViews {
     const member = await this.database.row<MemberFile>(
       sql`
       SELECT ${entryColumns}, c.rating_avg, coalesce(c.rating_count, 0) AS rating_count, reported.*,
+        u.email IS NOT NULL AND NOT u.email_confirmed AS email_unconfirmed,
         (SELECT record FROM reputations WHERE id = u.id),
         (SELECT reason FROM standing_reasons WHERE user_id = u.id) AS standing_reason,
         (SELECT count(*) FROM sessions WHERE (client_id = u.id OR caregiver_id = u.id)

@@ -37,6 +37,13 @@ export class MembersController {
     return this.actions.changeStanding(caller.id, params.id, 'restore', body.reason);
   }
 
+  @Handles(memberDeskRoutes.confirmEmail)
+  confirmEmail(
+    @Input() { caller, params, body }: Call<Routes['confirmEmail']>
+  ): Reply<Routes['confirmEmail']> {
+    return this.actions.confirmEmail(caller.id, params.id, body.reason);
+  }
+
   @Handles(memberDeskRoutes.incidents)
   incidents(@Input() { params, query }: Call<Routes['incidents']>): Reply<Routes['incidents']> {
     return this.attendance.incidents(params.id, query);

@@ -1,19 +1,33 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import {
+  DAY_MS,
+  HOUR_MS,
   idField,
   MOST_UNREAD_NOTIFICATIONS,
+  shifted,
   type InboxNotification,
   type Page,
   type PageQuery,
 } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
-import { Cursor, Database, Refusal } from '#platform';
+import { Background, Clock, Cursor, Database, Refusal } from '#platform';
+
+const KEPT_MS = 180 * DAY_MS;
 
 const byId = new Cursor(idField);
 
 @Injectable()
-export class NotificationInbox {
-  constructor(private readonly database: Database) {}
+export class NotificationInbox implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly background: Background,
+    private readonly clock: Clock
+  ) {}
+
+  onModuleInit(): void {
+    this.background.run('forget old notifications', () => this.forgetOld());
+    this.background.repeat('forget old notifications', HOUR_MS, () => this.forgetOld());
+  }
 
   async page(userId: string, { cursor, limit }: PageQuery): Promise<Page<InboxNotification>> {
     const before = byId.read(cursor);
@@ -47,5 +61,10 @@ export class NotificationInbox {
   async markAllRead(userId: string): Promise<void> {
     await this.database.rows(sql`
       UPDATE notifications SET read = true WHERE user_id = ${userId} AND NOT read`);
+  }
+
+  private forgetOld(): Promise<unknown> {
+    const oldest = shifted(this.clock.now(), -KEPT_MS);
+    return this.database.rows(sql`DELETE FROM notifications WHERE created_at < ${oldest}`);
   }
 }

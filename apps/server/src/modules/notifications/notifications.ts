@@ -13,9 +13,11 @@ export interface Notice {
   subject?: NotificationSubject;
   /** Also goes by SMS and mail, as each recipient's settings allow. */
   urgent?: boolean;
+  /** Goes out whatever those settings say: an intruder can change them, and a suspended member can't. */
+  vital?: boolean;
   /** How long that SMS or mail is still worth sending after an outage. */
   usefulForMs?: number;
-  /** The member whose name or words the text holds. It is erased with their account. */
+  /** The member whose name or words it holds, with whom it is erased, or the request it offers. */
   aboutId?: string;
 }
 
@@ -41,7 +43,8 @@ export class Notifications implements OnModuleInit {
       title,
       body,
       subject = null,
-      urgent = false,
+      vital = false,
+      urgent = vital,
       usefulForMs = 12 * HOUR_MS,
       aboutId,
     } = notice;
@@ -50,8 +53,8 @@ export class Notifications implements OnModuleInit {
     const told = await tx.rows<Reach & { id: string }>(sql`
       WITH recipients AS (
         SELECT id, email_confirmed,
-          CASE WHEN alerts_by_sms THEN phone END AS phone,
-          CASE WHEN alerts_by_mail THEN email END AS email
+          CASE WHEN alerts_by_sms OR ${vital} THEN phone END AS phone,
+          CASE WHEN alerts_by_mail OR ${vital} THEN email END AS email
         FROM users WHERE id = ANY(${recipientIds}) AND deleted_at IS NULL
       ), stored AS (
         INSERT INTO notifications (user_id, id, kind, title, body, subject, urgent, created_at, about_id)

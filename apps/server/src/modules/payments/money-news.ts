@@ -1,21 +1,20 @@
 import { Injectable } from '@nestjs/common';
 import {
   careTypeNames,
-  centsToDecimal,
   dateText,
   dayAndTimeText,
   dayText,
-  moneyText,
   moneyUpdateEvent,
   timeRangeText,
 } from '@tendnest/shared';
 import { People } from '#modules/accounts';
 import { Notifications, type Notice } from '#modules/notifications';
-import { Realtime, Settings, type Tx } from '#platform';
+import { Currency, Realtime, type Tx } from '#platform';
 import { secureBy, triesAhead, type ChargeFile } from './charges/charge-plan';
 import type { Charge } from './charges/charge.entity';
 import type { Hold } from './charges/hold.entity';
 import { receiptNumber } from './charges/statements';
+import type { PayoutAccount } from './payouts/payout-account.entity';
 import type { Payout } from './payouts/payout.entity';
 
 const sessionOf = ({ startsAt, timeZone }: Charge): string =>
@@ -25,7 +24,7 @@ const sessionOf = ({ startsAt, timeZone }: Charge): string =>
 @Injectable()
 export class MoneyNews {
   constructor(
-    private readonly settings: Settings,
+    private readonly currency: Currency,
     private readonly realtime: Realtime,
     private readonly notifications: Notifications,
     private readonly people: People
@@ -43,7 +42,7 @@ export class MoneyNews {
   holdNeedsPayer(tx: Tx, file: ChargeFile, hold: Hold): Promise<void> {
     const { charge } = file;
     const by = dayAndTimeText(secureBy(charge, triesAhead(file)[0] ?? hold), charge.timeZone);
-    const what = `${this.money(hold.amount)} for ${sessionOf(charge)}`;
+    const what = `${this.currency.text(hold.amount)} for ${sessionOf(charge)}`;
     return this.tellPayer(tx, charge, {
       urgent: true,
       ...(hold.state === 'challenged'
@@ -71,7 +70,7 @@ export class MoneyNews {
       await this.tellPayer(tx, after, {
         kind: 'payment_failed',
         title: "Your payment didn't go through",
-        body: `${this.money(after.owedAmount)} is still to pay for ${sessionOf(after)}. Settle it to book again.`,
+        body: `${this.currency.text(after.owedAmount)} is still to pay for ${sessionOf(after)}. Settle it to book again.`,
         urgent: true,
       });
       await this.tellPayee(tx, after.payeeId, {
@@ -97,19 +96,17 @@ export class MoneyNews {
     });
   }
 
-  async payoutAccountChanged(tx: Tx, payeeId: string, last4: string): Promise<void> {
-    const title = 'Your payout account was changed';
-    const body = `Your earnings now go to the account ending ${last4}. If this wasn't you, change your password and contact support.`;
-    await this.tellPayee(tx, payeeId, {
+  payoutAccountChanged(tx: Tx, before: PayoutAccount, last4: string): Promise<void> {
+    return this.tellPayee(tx, before.id, {
       kind: 'payout_account_changed',
-      title,
-      body,
-      urgent: true,
+      title: before.methodId ? 'Your payout account was changed' : 'Payouts are set up',
+      body: `Your earnings now go to the account ending ${last4}. If that isn't yours, change your password and contact support.`,
+      vital: true,
     });
   }
 
   payoutEnded(tx: Tx, { payeeId, amount, last4, state }: Payout): Promise<void> {
-    const transfer = `${this.money(amount)} to your account ending ${last4}`;
+    const transfer = `${this.currency.text(amount)} to your account ending ${last4}`;
     return this.tellPayee(
       tx,
       payeeId,
@@ -128,13 +125,13 @@ export class MoneyNews {
     await this.mailReceipt(tx, charge, 'Your refund');
     await this.tellPayer(tx, charge, {
       kind: 'payment_refunded',
-      title: `${this.money(amount)} refunded`,
+      title: `${this.currency.text(amount)} refunded`,
       body: `The refund for ${sessionOf(charge)} is on its way to your card.`,
     });
     await this.tellPayee(tx, charge.payeeId, {
       kind: 'earnings_refunded',
       title: 'A session was refunded',
-      body: `${this.money(amount)} of ${sessionOf(charge)} went back to the family. Your share of it comes off your earnings.`,
+      body: `${this.currency.text(amount)} of ${sessionOf(charge)} went back to the family. Your share of it comes off your earnings.`,
     });
   }
 
@@ -146,10 +143,10 @@ export class MoneyNews {
       `Care: ${careTypeNames[charge.careType]}`,
       caregiver && `Caregiver: ${caregiver.displayName}`,
       `When: ${dateText(startsAt, timeZone)}, ${timeRangeText(startsAt, endsAt, timeZone)}`,
-      capturedAmount !== charge.amount && `Booked for: ${this.money(charge.amount)}`,
-      `Charged: ${this.money(capturedAmount)}`,
-      refundedAmount > 0 && `Refunded: ${this.money(refundedAmount)}`,
-      `Total paid: ${this.money(capturedAmount - refundedAmount)}`,
+      capturedAmount !== charge.amount && `Booked for: ${this.currency.text(charge.amount)}`,
+      `Charged: ${this.currency.text(capturedAmount)}`,
+      refundedAmount > 0 && `Refunded: ${this.currency.text(refundedAmount)}`,
+      `Total paid: ${this.currency.text(capturedAmount - refundedAmount)}`,
     ];
     await this.people.mail(tx, charge.payerId, {
       subject: `${heading} for ${sessionOf(charge)}`,
@@ -168,9 +165,5 @@ export class MoneyNews {
   private async tellPayee(tx: Tx, payeeId: string | null, notice: Notice): Promise<void> {
     if (payeeId)
       await this.notifications.send(tx, [payeeId], { ...notice, subject: { type: 'earnings' } });
-  }
-
-  private money(cents: number): string {
-    return moneyText(centsToDecimal(cents), this.settings.values.CURRENCY);
   }
 }

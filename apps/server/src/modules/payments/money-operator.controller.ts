@@ -1,5 +1,5 @@
 import { Controller, StreamableFile } from '@nestjs/common';
-import { moneyOperatorRoutes } from '@tendnest/shared';
+import { dateText, moneyOperatorRoutes } from '@tendnest/shared';
 import { AuditLog } from '#modules/operators';
 import { Database, Handles, Input, type Call, type Reply } from '#platform';
 import { ConcernDesk } from './concerns/concern-desk';
@@ -31,6 +31,11 @@ export class MoneyOperatorController {
     return this.desk.writeOff(caller.id, params.id, body.reason);
   }
 
+  @Handles(moneyOperatorRoutes.settle)
+  settle(@Input() { caller, params, body }: Call<Routes['settle']>): Promise<void> {
+    return this.desk.settle(caller.id, params.id, body.reason);
+  }
+
   @Handles(moneyOperatorRoutes.ledger)
   ledgerPage(@Input() { query }: Call<Routes['ledger']>): Reply<Routes['ledger']> {
     return this.ledger.page(query);
@@ -40,7 +45,7 @@ export class MoneyOperatorController {
   async ledgerExport(
     @Input() { caller, query }: Call<Routes['ledgerExport']>
   ): Promise<StreamableFile> {
-    const summary = `Exported the ledger from ${query.from} to ${query.to}`;
+    const summary = `Exported the ledger from ${dateText(query.from)} to ${dateText(query.to)}`;
     await this.database.transaction((tx) =>
       this.auditLog.record(tx, caller.id, { action: 'ledger.export', summary })
     );

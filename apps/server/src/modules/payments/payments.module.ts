@@ -17,6 +17,7 @@ import { Retries } from './charges/retries';
 import { ConcernDesk } from './concerns/concern-desk';
 import { MoneyConcerns } from './concerns/money-concerns';
 import { Balances } from './ledger/balances';
+import { FixedCurrency } from './ledger/fixed-currency';
 import { LedgerReports } from './ledger/ledger-reports';
 import { MoneyNews } from './money-news';
 import { MoneyOperatorController } from './money-operator.controller';
@@ -26,6 +27,7 @@ import { Earnings } from './payouts/earnings';
 import { EarningsController } from './payouts/earnings.controller';
 import { PayoutSetup } from './payouts/payout-setup';
 import { Payouts } from './payouts/payouts';
+import { UnclaimedEarnings } from './payouts/unclaimed-earnings';
 import { Hyperswitch } from './provider/hyperswitch';
 import { HyperswitchClient } from './provider/hyperswitch-client';
 import { PaymentProvider } from './provider/payment-provider';
@@ -52,6 +54,7 @@ import { WebhookController } from './provider/webhook.controller';
     Charges,
     ConcernDesk,
     Earnings,
+    FixedCurrency,
     HoldRecorder,
     HoldSync,
     HyperswitchClient,
@@ -67,6 +70,7 @@ import { WebhookController } from './provider/webhook.controller';
     Receipts,
     RefundSync,
     Retries,
+    UnclaimedEarnings,
   ],
   exports: [Balances, Charges],
 })

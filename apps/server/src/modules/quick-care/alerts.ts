@@ -1,12 +1,10 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import {
   careTypeNames,
-  centsToDecimal,
   dayAndTimeText,
   durationText,
   jobUpdateEvent,
   MINUTE_MS,
-  moneyText,
   QUICK_CARE_WAIT_MINUTES,
   type quickCareRoutes,
 } from '@tendnest/shared';
@@ -16,7 +14,7 @@ import { jobStatusChanged, jobSummaryColumns, quoteFor, type Job } from '#module
 import { NearbyCaregivers } from '#modules/matching';
 import { Notifications } from '#modules/notifications';
 import { Charges } from '#modules/payments';
-import { Database, DomainEvents, Realtime, Settings, type Reply, type Tx } from '#platform';
+import { Currency, Database, DomainEvents, Outbox, Realtime, type Reply, type Tx } from '#platform';
 import { isWantedNow, possibleSessions } from './possible-sessions';
 
 const ALERTS_LISTED = 20;
@@ -26,10 +24,11 @@ const ALERTS_LISTED = 20;
 export class Alerts implements OnModuleInit {
   constructor(
     private readonly database: Database,
-    private readonly settings: Settings,
+    private readonly currency: Currency,
     private readonly events: DomainEvents,
     private readonly realtime: Realtime,
     private readonly notifications: Notifications,
+    private readonly outbox: Outbox,
     private readonly charges: Charges,
     private readonly nearby: NearbyCaregivers
   ) {}
@@ -65,7 +64,7 @@ export class Alerts implements OnModuleInit {
     );
     const when = isWantedNow(job, tx.now) ? 'now' : dayAndTimeText(job.startsAt, job.timeZone);
     const { caregiverTotal } = quoteFor(job, job.startsAt);
-    const pay = moneyText(centsToDecimal(caregiverTotal), this.settings.values.CURRENCY);
+    const pay = this.currency.text(caregiverTotal);
     await this.notifications.send(tx, caregiverIds, {
       kind: 'quick_care_alert',
       title: `${careTypeNames[job.careType]} needed near you`,
@@ -73,6 +72,7 @@ export class Alerts implements OnModuleInit {
       subject: { type: 'quick_care', id: job.id },
       urgent: true,
       usefulForMs: QUICK_CARE_WAIT_MINUTES * MINUTE_MS,
+      aboutId: job.id,
     });
     this.realtime.send(tx, caregiverIds, jobUpdateEvent, { jobId: job.id });
   }
@@ -81,6 +81,7 @@ export class Alerts implements OnModuleInit {
     const alerted = await tx.rows<{ caregiverId: string }>(
       sql`DELETE FROM quick_care_alerts WHERE job_id = ${job.id} RETURNING caregiver_id`
     );
+    await this.outbox.withdraw(tx, job.id);
     const caregiverIds = alerted.map(({ caregiverId }) => caregiverId);
     this.realtime.send(tx, caregiverIds, jobUpdateEvent, { jobId: job.id });
   }

@@ -19,7 +19,7 @@ export type Outgoing = { recipient: string; text: string } & (
 interface Handling {
   /** How long the message is still worth sending. */
   usefulForMs?: number;
-  /** A member whom the text names, other than its recipient. */
+  /** What it can be withdrawn by: a member whom the text names, or a request that it offers. */
   aboutId?: string;
 }
 
@@ -71,10 +71,10 @@ export class Outbox implements OnModuleInit {
     tx.afterCommit(() => this.deadlines.wake());
   }
 
-  /** Drops what has not yet left, to these addresses or about this member. */
-  async withdraw(tx: Tx, memberId: string, recipients: string[]): Promise<void> {
+  /** Drops what has not yet left, by its `aboutId` or its address. */
+  async withdraw(tx: Tx, aboutId: string, recipients: string[] = []): Promise<void> {
     await tx.rows(sql`
-      DELETE FROM outgoing_messages WHERE about_id = ${memberId} OR recipient = ANY(${recipients})`);
+      DELETE FROM outgoing_messages WHERE about_id = ${aboutId} OR recipient = ANY(${recipients})`);
   }
 
   private async deliver(message: OutgoingMessage): Promise<unknown> {

@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import {
-  centsToDecimal,
   idField,
   instantField,
   type MoneyConcernKind,
@@ -11,7 +10,7 @@ import {
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import { AuditLog } from '#modules/operators';
-import { Cursor, Database, Deadlines, Refusal, type Tx } from '#platform';
+import { Currency, Cursor, Database, Deadlines, Refusal, type Tx } from '#platform';
 import { openFile } from '../charges/charge-files';
 import { ChargeKeeper } from '../charges/charge-keeper';
 import { Hold } from '../charges/hold.entity';
@@ -19,6 +18,7 @@ import { Refund } from '../charges/refund.entity';
 import { MoneyNews } from '../money-news';
 import { Payout } from '../payouts/payout.entity';
 import { Payouts } from '../payouts/payouts';
+import { UnclaimedEarnings } from '../payouts/unclaimed-earnings';
 import { MoneyConcerns } from './money-concerns';
 
 type ConcernPage = RouteOutput<typeof moneyOperatorRoutes.concerns>;
@@ -36,6 +36,7 @@ const AUDIT_SUMMARIES: Record<MoneyConcernKind, string> = {
   stuck: 'Asked the provider about a stuck operation',
   failed_refund: 'Sent a failed refund again',
   failed_payout: 'Sent a failed payout again',
+  unclaimed: 'Counted unclaimed earnings again',
   chargeback: 'Asked the provider about a chargeback',
   difference: 'Marked a difference from the provider as seen',
 };
@@ -50,6 +51,8 @@ export class ConcernDesk {
     private readonly concerns: MoneyConcerns,
     private readonly keeper: ChargeKeeper,
     private readonly payouts: Payouts,
+    private readonly unclaimed: UnclaimedEarnings,
+    private readonly currency: Currency,
     private readonly news: MoneyNews
   ) {}
 
@@ -95,7 +98,7 @@ export class ConcernDesk {
       if (!file?.charge.owedAmount) throw Refusal.notFound('debt');
       await this.auditLog.record(tx, operatorId, {
         action: 'money.write_off',
-        summary: `Wrote off a debt of ${centsToDecimal(file.charge.owedAmount)}: ${reason}`,
+        summary: `Wrote off a debt of ${this.currency.text(file.charge.owedAmount)}: ${reason}`,
         subjectId: file.charge.reference,
       });
       file.charge.dueAmount = file.charge.capturedAmount;
@@ -104,8 +107,24 @@ export class ConcernDesk {
     });
   }
 
+  settle(operatorId: string, id: string, reason: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const concern = await tx.row<Concern>(
+        sql`SELECT * FROM money_concerns WHERE id = ${id} AND kind = 'unclaimed'`
+      );
+      if (!concern) throw Refusal.notFound('item');
+      const amount = await this.unclaimed.settle(tx, concern.subjectId);
+      await this.auditLog.record(tx, operatorId, {
+        action: 'money.settle',
+        summary: `Settled ${this.currency.text(amount)} of unclaimed earnings: ${reason}`,
+        subjectId: concern.subjectId,
+      });
+    });
+  }
+
   private async actOn(tx: Tx, { kind, subjectId, chargeId }: Concern): Promise<void> {
     if (kind === 'failed_payout') return this.payouts.resume(tx, subjectId);
+    if (kind === 'unclaimed') return this.unclaimed.review(tx, subjectId);
     if (kind === 'failed_refund') return this.replaceRefund(tx, chargeId, subjectId);
     if (kind === 'debt')
       return this.keeper.review(tx, await openFile(tx, { id: chargeId }), { retry: true });

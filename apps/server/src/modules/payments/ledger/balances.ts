@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import type { LedgerAccount, PayoutStatus } from '@tendnest/shared';
+import { splitFee, type LedgerAccount, type PayoutStatus } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '#platform';
+import { total } from '../charges/charge-plan';
 
 /** SQL for a member's credits less their debits in these accounts. */
 export function creditBalance(memberId: string, ...accounts: LedgerAccount[]): Sql {
@@ -11,6 +12,7 @@ export function creditBalance(memberId: string, ...accounts: LedgerAccount[]): S
 }
 
 interface MemberBalance {
+  /** With their share of what is due and not yet captured. */
   owedToMember: number;
   owedByMember: number;
   payoutStatus: PayoutStatus;
@@ -21,8 +23,8 @@ interface MemberBalance {
 @Injectable()
 export class Balances {
   async of(db: Queryable, memberId: string): Promise<MemberBalance> {
-    const { hasOpenCharge, ...balance } = await db.one<
-      Omit<MemberBalance, 'hasOpenMoney'> & { hasOpenCharge: boolean }
+    const { hasOpenCharge, uncollected, ...balance } = await db.one<
+      Omit<MemberBalance, 'hasOpenMoney'> & { hasOpenCharge: boolean; uncollected: number[] }
     >(sql`
       SELECT
         greatest(0, ${creditBalance(memberId, 'pending', 'frozen', 'available', 'sending')}) AS owed_to_member,
@@ -35,11 +37,18 @@ export class Balances {
             OR EXISTS (
               SELECT FROM holds
               WHERE charge_id = charges.id AND state IN ('unsent', 'sent', 'challenged', 'held')))
-          UNION ALL
-          SELECT FROM charges WHERE payee_id = ${memberId} AND due_amount > 0 AND due_amount > captured_amount
-        ) AS has_open_charge`);
-    // Earnings with no account to go to stay in the ledger, and hold back no erasure.
+        ) AS has_open_charge,
+        ARRAY(
+          SELECT due_amount - captured_amount FROM charges
+          WHERE payee_id = ${memberId} AND due_amount > 0 AND due_amount > captured_amount
+        ) AS uncollected`);
+    // Earnings with no account to go to wait for an operator, and hold back no erasure.
     const awaitsPayout = balance.owedToMember > 0 && balance.payoutStatus !== 'none';
-    return { ...balance, hasOpenMoney: hasOpenCharge || awaitsPayout };
+    const toCome = total(uncollected, (amount) => splitFee(amount).caregiverAmount);
+    return {
+      ...balance,
+      owedToMember: balance.owedToMember + toCome,
+      hasOpenMoney: hasOpenCharge || toCome > 0 || awaitsPayout,
+    };
   }
 }

@@ -5,6 +5,7 @@ import {
   DAY_MS,
   idField,
   instantField,
+  ledgerAccountNames,
   shifted,
   type moneyOperatorRoutes,
   type PageQuery,
@@ -91,6 +92,7 @@ export class LedgerReports {
       );
       yield* lines.map((line) => ({
         ...line,
+        account: ledgerAccountNames[line.account],
         time: line.at.toISOString().slice(0, 19).replace('T', ' '),
         [line.amount > 0 ? 'debit' : 'credit']: centsToDecimal(Math.abs(line.amount)),
         currency: this.settings.values.CURRENCY,

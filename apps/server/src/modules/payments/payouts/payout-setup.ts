@@ -103,7 +103,7 @@ export class PayoutSetup implements OnModuleInit {
         await this.erasures.schedule(tx, 'method', before.methodId, RETURN_WINDOW_MS);
       }
       await this.payouts.resume(tx, payeeId);
-      await this.news.payoutAccountChanged(tx, payeeId, last4);
+      await this.news.payoutAccountChanged(tx, before, last4);
       return 'saved';
     });
   }

@@ -16,6 +16,7 @@ import { PROVIDER_LEASE_MS, ProviderWork } from '../provider/provider-work';
 import { transferProgress } from '../provider/transfer-progress';
 import { PayoutAccount } from './payout-account.entity';
 import { Payout } from './payout.entity';
+import { UnclaimedEarnings } from './unclaimed-earnings';
 
 /** How long a bank may take to send back a transfer that it first accepted. */
 export const RETURN_WINDOW_MS = 7 * DAY_MS;
@@ -29,6 +30,7 @@ export class Payouts implements OnModuleInit {
     private readonly provider: PaymentProvider,
     private readonly work: ProviderWork,
     private readonly concerns: MoneyConcerns,
+    private readonly unclaimed: UnclaimedEarnings,
     private readonly news: MoneyNews
   ) {}
 
@@ -54,12 +56,14 @@ export class Payouts implements OnModuleInit {
 
   async payOutSoon(tx: Tx, payeeId: string): Promise<void> {
     await tx.manager.update(PayoutAccount, payeeId, { payOutAt: tx.now });
+    await this.unclaimed.review(tx, payeeId);
   }
 
   /** Lifts the stop that a failed payout put on the account. */
   async resume(tx: Tx, payeeId: string): Promise<void> {
     await tx.manager.update(PayoutAccount, payeeId, { failing: false, payOutAt: tx.now });
     await this.concerns.clear(tx, 'failed_payout', payeeId);
+    await this.unclaimed.review(tx, payeeId);
     this.news.refresh(tx, [payeeId]);
   }
 
@@ -137,5 +141,6 @@ export class Payouts implements OnModuleInit {
       SET failing = failing OR method_id IS NOT DISTINCT FROM ${methodId}, pay_out_at = ${tx.now}
       WHERE id = ${payeeId} RETURNING failing`);
     if (account?.failing) await this.concerns.raise(tx, 'failed_payout', payeeId, facts);
+    await this.unclaimed.review(tx, payeeId);
   }
 }
