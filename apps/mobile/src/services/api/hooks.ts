@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  replaceEqualDeep,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -71,6 +72,17 @@ function joined<Reply>({ pages }: InfiniteData<Reply>): Reply {
   } as Reply;
 }
 
+/** The cache matches rows by their place, so one new row at the top would re-render them all. */
+function matchingRowsById(...versions: unknown[]): unknown {
+  const [before, after] = versions as (Partial<Page<{ id?: string }>> | undefined)[];
+  if (!before?.items || !after?.items) return replaceEqualDeep(before, after);
+  const known = new Map(before.items.map((item, place) => [item.id ?? place, item]));
+  const items = after.items.map((item, place) =>
+    replaceEqualDeep(known.get(item.id ?? place), item)
+  );
+  return { ...after, items };
+}
+
 /** Makes the hook that reads a list page by page; `data.items` holds all read so far. */
 export function readsPages<R extends Route>(
   route: R,
@@ -85,6 +97,7 @@ export function readsPages<R extends Route>(
       initialPageParam: null as string | null,
       getNextPageParam: (last) => (last as Page<unknown>).nextCursor,
       select: joined<RouteReply<R>>,
+      structuralSharing: matchingRowsById,
       ...(useQuerySettings({ ...always, ...settings }) as object),
     });
   };

@@ -1,5 +1,5 @@
 import { calendarDayOf, nearDayText, timeText, type ThreadSummary } from '@tendnest/shared';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Avatar, Card, Column, CountBadge, Row, Text } from '@/components';
 import { useStack } from '@/navigation';
@@ -13,7 +13,11 @@ function previewOf({ lastMessage, person }: ThreadSummary, unsent: Unsent | unde
   return `${lastMessage.senderId === person.id ? '' : 'You: '}${lastMessage.text || 'Photo'}`;
 }
 
-export function ThreadCard({ thread }: { thread: ThreadSummary }): ReactElement {
+export const ThreadCard = memo(function ThreadCard({
+  thread,
+}: {
+  thread: ThreadSummary;
+}): ReactElement {
   const navigation = useStack();
   const { fontScale } = useWindowDimensions();
   const { person, unread, lastMessageAt } = thread;
@@ -63,4 +67,4 @@ export function ThreadCard({ thread }: { thread: ThreadSummary }): ReactElement 
       </Row>
     </Card>
   );
-}
+});

@@ -1,0 +1,109 @@
+import {
+  applyTo,
+  newCaregiver,
+  newClient,
+  postJob,
+  sendMessage,
+  setUsualWeek,
+} from '@tendnest/dev/cast';
+import { expect, test } from 'vitest';
+import { browserForFile } from '../support/browser';
+import { countRenders, rendersDuring } from '../support/renders';
+import { stackForFile } from '../support/stack';
+
+const stack = await stackForFile();
+const browser = await browserForFile(stack);
+const [client, caregiver] = await Promise.all([newClient(stack), newCaregiver(stack)]);
+await setUsualWeek(caregiver);
+await applyTo(caregiver, await postJob(client, { start: '2027-03-09T18:00' }));
+
+async function scroll({ page }, points) {
+  await page.mouse.move(200, 400);
+  for (let step = 0; step < 10; step++) {
+    await page.mouse.wheel(0, points / 10);
+    await page.evaluate('new Promise(requestAnimationFrame)');
+  }
+}
+
+test('typing and a short scroll render no message of a chat, and a new one renders alone', async () => {
+  for (let count = 1; count <= 20; count++) await sendMessage(client, caregiver, `Note ${count}`);
+  const phone = await browser.openPhone(caregiver, {
+    screen: 'Chat',
+    params: { personId: client.id },
+    prepare: countRenders,
+  });
+  await phone.see('Note 20');
+  const typing = await rendersDuring(phone, () =>
+    phone.field('Message').pressSequentially('On my way!')
+  );
+  const scrolling = await rendersDuring(phone, () => scroll(phone, -200));
+  expect(['Composer', 'Transcript', 'Bubble'].map(typing)).toEqual([10, 0, 0]);
+  expect(scrolling('Bubble')).toBe(0);
+  const arrival = await rendersDuring(phone, async () => {
+    await sendMessage(client, caregiver, 'Thank you');
+    await phone.see('Thank you');
+  });
+  // Once as it arrives and once as it is marked read.
+  expect(arrival('Bubble')).toBeOneOf([1, 2]);
+});
+
+test('scrolling the jobs feed renders only the cards that come into reach', async () => {
+  for (let day = 10; day < 22; day++) await postJob(client, { start: `2027-03-${day}T18:00` });
+  const phone = await browser.openPhone(caregiver, { prepare: countRenders });
+  await phone.see('Evening babysitter');
+  const scrolling = await rendersDuring(phone, () => scroll(phone, 600));
+  expect(scrolling('JobCard')).toBeGreaterThan(0);
+  expect(scrolling('JobCard')).toBeLessThan(6);
+});
+
+test.each([
+  ['reduce', false],
+  ['no-preference', true],
+])(
+  'with the motion setting at %s, sheets slide and placeholders pulse: %s',
+  async (reducedMotion, moves) => {
+    const phone = await browser.openPhone(caregiver, {
+      screen: 'Availability',
+      context: { reducedMotion },
+    });
+    /** How many different values an element's style takes in its first 30 frames. */
+    const stylesOf = (selector) =>
+      phone.page.evaluate(async (selector) => {
+        const styles = [];
+        while (styles.length < 30) {
+          await new Promise(globalThis.requestAnimationFrame);
+          const element = globalThis.document.querySelector(selector);
+          if (element) styles.push(element.style.cssText);
+        }
+        return new Set(styles).size;
+      }, selector);
+
+    const [places] = await Promise.all([
+      stylesOf('[aria-modal] [style*=translateY]'),
+      phone.tap('Add exact hours'),
+    ]);
+    await phone.tap('Close');
+    await phone.page.route('**/notifications', () => {});
+    const [shades] = await Promise.all([
+      stylesOf('[aria-label=Loading]'),
+      phone.go('Notifications'),
+    ]);
+    // Even a jump has a start and an end.
+    expect([places > 2, shades > 2]).toEqual([moves, moves]);
+  }
+);
+
+test('a refused form scrolls to a faulty field that takes no typing', async () => {
+  const phone = await browser.openPhone(caregiver, {
+    screen: 'ProfileStep',
+    params: { step: 'offer' },
+    context: { viewport: { width: 320, height: 568 } },
+  });
+  await phone.tap('English');
+  await phone.text('Families search by these').scrollIntoViewIfNeeded();
+  await phone.tap('Save');
+  const topOf = async (words) => (await phone.text(words).boundingBox()).y;
+  await expect
+    .poll(() => topOf(/^Choose.*language/))
+    .toBeLessThan((await topOf('Check the marked')) - 40);
+});
