@@ -44,6 +44,29 @@ export function Tabs<Value extends string>({
   );
 }
 
+interface DayBoxProps {
+  label: string;
+  value: string;
+  onChange(day: string): void;
+}
+
+/** A day that is only partly typed changes nothing. */
+export function DayBox({ label, value, onChange }: DayBoxProps): ReactElement {
+  return (
+    <label className="row">
+      {label}
+      <input
+        type="date"
+        required
+        min="2000-01-01"
+        max="2999-12-31"
+        defaultValue={value}
+        onChange={({ target }) => target.validity.valid && onChange(target.value)}
+      />
+    </label>
+  );
+}
+
 interface SearchBoxProps {
   label: string;
   value?: string;

@@ -2,7 +2,7 @@ export { useAction, useMoney, usePages, useRead, type ItemOf } from '@/api/hooks
 export { Button } from './Button';
 export { FormDialog, ReasonDialog } from './Dialogs';
 export { AuthorisedFile, DownloadButton } from './Files';
-export { SearchBox, Tabs, useAddressValue } from './Filters';
+export { DayBox, SearchBox, Tabs, useAddressValue } from './Filters';
 export { Field, Form } from './Form';
 export {
   DetailPanel,

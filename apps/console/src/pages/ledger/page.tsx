@@ -1,20 +1,19 @@
 import {
   calendarDayOf,
-  dateText,
   dayAndTimeText,
   ledgerAccountNames,
   moneyOperatorRoutes,
   routeUrl,
 } from '@tendnest/shared';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import {
+  DayBox,
   DownloadButton,
   Empty,
-  Field,
-  Form,
   Page,
   PagedTable,
+  useAddressValue,
   useMoney,
   usePages,
   type ConsolePage,
@@ -22,42 +21,32 @@ import {
 
 const { ledger, ledgerExport } = moneyOperatorRoutes;
 
-function thisMonth(): { from: string; to: string } {
-  const today = calendarDayOf(new Date(), 'UTC');
-  return { from: `${today.slice(0, 8)}01`, to: today };
-}
-
 function Ledger(): ReactElement {
   const money = useMoney();
-  const [period, setPeriod] = useState(thisMonth);
-  const lines = usePages(ledger, { query: period });
+  const today = calendarDayOf(new Date(), 'UTC');
+  const [from = `${today.slice(0, 8)}01`, setFrom] = useAddressValue('from');
+  const [to = today, setTo] = useAddressValue('to');
+  const request = { query: { from, to } };
+  const lines = usePages(ledger, request);
   return (
     <Page
       title="Ledger"
       hint="Every movement of money, in balanced entries that are never changed. Days run in UTC."
-    >
-      <div className="card">
-        <Form
-          schema={ledgerExport.query}
-          defaults={period}
-          submitLabel="Show period"
-          onSubmit={async (chosen) => setPeriod(chosen)}
-        >
-          <div className="columns">
-            <Field name="from" label="First day" type="date" />
-            <Field name="to" label="Last day" type="date" />
+      tools={
+        <>
+          <div className="row">
+            <DayBox label="First day" value={from} onChange={setFrom} />
+            <DayBox label="Last day" value={to} onChange={setTo} />
           </div>
-        </Form>
-      </div>
-      <div className="row spread">
-        <h2>{`${dateText(period.from)} to ${dateText(period.to)}`}</h2>
-        <DownloadButton
-          url={routeUrl(ledgerExport, { query: period })}
-          fileName={`tendnest-ledger-${period.from}-to-${period.to}.csv`}
-        >
-          Export CSV
-        </DownloadButton>
-      </div>
+          <DownloadButton
+            url={routeUrl(ledgerExport, request)}
+            fileName={`tendnest-ledger-${from}-to-${to}.csv`}
+          >
+            Export CSV
+          </DownloadButton>
+        </>
+      }
+    >
       <PagedTable
         list={lines}
         columns={[
