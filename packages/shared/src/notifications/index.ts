@@ -13,28 +13,11 @@ import {
 /** What a notification opens. A dispute, receipt or review request goes by its session's id. */
 const notificationSubjectSchema = z.discriminatedUnion('type', [
   z.object({
-    type: z.enum([
-      'job',
-      'quick_care',
-      'booking',
-      'session',
-      'dispute',
-      'receipt',
-      'review_request',
-      'chat',
-    ]),
+    type: z.enum(['job', 'quick_care', 'session', 'dispute', 'receipt', 'review_request']),
     id: idField,
   }),
   z.object({
-    type: z.enum([
-      'schedule',
-      'applications',
-      'cards',
-      'payment_history',
-      'earnings',
-      'my_profile',
-      'my_reviews',
-    ]),
+    type: z.enum(['applications', 'earnings', 'my_profile', 'my_reviews']),
   }),
 ]);
 export type NotificationSubject = z.output<typeof notificationSubjectSchema>;

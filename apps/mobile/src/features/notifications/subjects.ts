@@ -11,26 +11,18 @@ type Destination = {
 export const subjectIcons: Record<NotificationSubject['type'], Glyph> = {
   job: 'briefcase-outline',
   quick_care: 'flash-outline',
-  booking: 'calendar-outline',
   session: 'calendar-outline',
   dispute: 'flag-outline',
   receipt: 'receipt-outline',
   review_request: 'star-outline',
-  chat: 'chatbubble-outline',
-  schedule: 'calendar-outline',
   applications: 'document-text-outline',
-  cards: 'card-outline',
-  payment_history: 'receipt-outline',
   earnings: 'wallet-outline',
   my_profile: 'person-outline',
   my_reviews: 'star-outline',
 };
 
 const LISTS = {
-  schedule: 'Schedule',
   applications: 'MyApplications',
-  cards: 'Cards',
-  payment_history: 'PaymentHistory',
   earnings: 'Earnings',
   my_profile: 'MyProfile',
   my_reviews: 'MyReviews',
@@ -43,8 +35,6 @@ export function destinationOf(subject: NotificationSubject, role: MemberRole): D
       return [role === 'client' ? 'JobDetail' : 'JobOffer', { jobId: subject.id }];
     case 'quick_care':
       return [role === 'client' ? 'QuickCareWaiting' : 'QuickCareOffer', { jobId: subject.id }];
-    case 'booking':
-      return role === 'client' ? ['ConfirmPay', { bookingId: subject.id }] : ['Schedule'];
     case 'session':
       return ['SessionDetail', { sessionId: subject.id }];
     case 'dispute':
@@ -53,8 +43,6 @@ export function destinationOf(subject: NotificationSubject, role: MemberRole): D
       return ['Receipt', { sessionId: subject.id }];
     case 'review_request':
       return ['WriteReview', { sessionId: subject.id }];
-    case 'chat':
-      return ['Chat', { personId: subject.id }];
     default:
       return [LISTS[subject.type]];
   }

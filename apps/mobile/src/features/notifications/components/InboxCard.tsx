@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { relativeTimeText, type notificationRoutes, type RouteReply } from '@tendnest/shared';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Card, Column, Icon, IconTile, Row, Text } from '@/components';
 import { useStack } from '@/navigation';
 import { useMe } from '@/services';
@@ -9,7 +9,7 @@ import { destinationOf, subjectIcons } from '../subjects';
 
 export type InboxEntry = RouteReply<typeof notificationRoutes.list>['items'][number];
 
-export function InboxCard({ entry }: { entry: InboxEntry }): ReactElement {
+export const InboxCard = memo(function InboxCard({ entry }: { entry: InboxEntry }): ReactElement {
   const { id, title, body, subject, urgent, read, createdAt } = entry;
   const { role } = useMe();
   const stack = useStack();
@@ -39,4 +39,4 @@ export function InboxCard({ entry }: { entry: InboxEntry }): ReactElement {
       </Row>
     </Card>
   );
-}
+});
