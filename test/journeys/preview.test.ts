@@ -1,4 +1,4 @@
-import { newClient } from '@tendnest/dev/cast';
+import { newCaregiver, newClient, newOperator, verifyCaregiver } from '@tendnest/dev/cast';
 import { startPreview } from '@tendnest/dev/preview';
 import { expect, onTestFinished, test } from 'vitest';
 import { accessibilityFaults, targetFaults } from '../../dev/screens/checks';
@@ -42,4 +42,13 @@ test('a small or unnamed control, and an error that a page logs, are each notice
   ]);
   await phone.page.evaluate(() => console.error('Something broke'));
   await expect(browser.closeWindows()).rejects.toThrow('Something broke');
+});
+
+test("the preview's stand-in for push announces news over any screen", async () => {
+  const [operator, caregiver] = await Promise.all([newOperator(stack), newCaregiver(stack)]);
+  const phone = await browser.openPhone(caregiver, { screen: 'Earnings' });
+  await phone.see('Nothing earned yet');
+  await phone.settle();
+  await verifyCaregiver(operator, caregiver);
+  await phone.see('Your experience is verified');
 });

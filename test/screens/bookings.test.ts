@@ -178,3 +178,39 @@ test('a cancellation whose cost changed meanwhile asks again', async () => {
   await see('Pay $30.00 and cancel');
   expect((await readSession(client, session)).status).toBe('scheduled');
 });
+
+test('a caregiver goes from the first tab to check-out, and on to what they earned', async () => {
+  const { client, caregiver, session } = await booked(stack, { hours: 13 });
+  await launchApp(caregiver);
+  await phone.hasSaved(client.address.street);
+  await seeNo('Your next session');
+  await stack.travelTo(session.start);
+  phone.restart();
+  await see('Your next session');
+  await checkIn(caregiver, session);
+  await see('Your session now');
+
+  await tap(new RegExp(client.displayName));
+  await tap('Check out');
+  await see('The family will be told that you left early');
+  await tap('Check out now');
+  await see('Earnings shows when this goes to your bank');
+  await tap('See earnings');
+  await see('Payout on');
+  await tap('Schedule');
+  await see('No upcoming sessions');
+  await tap('Find jobs');
+  await see('Within 25 km');
+  await seeNo('Your session now');
+});
+
+test('a missed session promises no charge, and a late arrival explains its lower price', async () => {
+  const { client, caregiver, session } = await booked(stack, { hours: 1 });
+  await stack.travelTo(minutesAfter(session.start, 45));
+  await openSession(client, session);
+  await see('Nothing is charged without a check-in');
+  await seeNo('Payment secured');
+  await checkIn(caregiver, session);
+  await see(/^Care at \$20\/h from \d/);
+  await see('$45.00');
+});

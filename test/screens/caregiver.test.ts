@@ -194,3 +194,21 @@ test('a rejection gives its reason on the Profile tab, and leads to resubmitting
   await see('Paused');
   expect((await profileOf(maya)).listed).toBe(false);
 });
+
+test('with one step missing, the jobs feed leads to that step and not through setup again', async () => {
+  await launchApp(await newCaregiver(stack, { photos: [] }));
+  await tap('Complete my profile');
+  await see('Finish your profile');
+  await tap('Add a photo');
+  phone.willChoose(photo());
+  await tap('Take a photo');
+  await see('Tap a photo to move');
+  await tap('Done');
+  await see('Add your hours to be found');
+});
+
+test('experience starts with the only type of care that its owner offers', async () => {
+  await openStep(await newCaregiver(stack, { careTypes: ['pet'] }), 'experience');
+  await tap('Add your experience');
+  await eventually(() => expect(control('Pet sitting')).toBeChecked());
+});

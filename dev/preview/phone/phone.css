@@ -28,6 +28,12 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a word that is wider than its box breaks. */
+:where([dir='auto']) {
+  min-width: 0;
+  max-width: 100%;
+}
+
 /* Under display: none a list measures no height, and so mounts every row. */
 #app [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

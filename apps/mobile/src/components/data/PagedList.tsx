@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/theme';
 import { Button } from '../Button';
 import { Loaded } from './Loaded';
@@ -31,8 +31,20 @@ export function PagedList<Item extends object>({
   header,
   ...list
 }: Props<Item>): ReactElement {
-  const pull = usePullToRefresh();
+  const refreshControl = <RefreshControl {...usePullToRefresh()} />;
   const loadMore = useLoadMore(query);
+  const instead = <Loaded query={query}>{() => empty}</Loaded>;
+  // A list cannot centre its empty state, as every other screen does.
+  if (!header && !query.data?.items.length && !query.hasNextPage) {
+    return (
+      <ScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, styles.alone]}
+      >
+        {instead}
+      </ScrollView>
+    );
+  }
   return (
     <FlashList
       data={query.data?.items}
@@ -41,12 +53,10 @@ export function PagedList<Item extends object>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      refreshControl={<RefreshControl {...pull} />}
+      refreshControl={refreshControl}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListEmptyComponent={
-        <Loaded query={query}>{() => <View style={!header && styles.empty}>{empty}</View>}</Loaded>
-      }
+      ListEmptyComponent={instead}
       ListFooterComponent={
         query.hasNextPage ? (
           <View style={styles.more}>
@@ -69,6 +79,6 @@ const styles = StyleSheet.create({
   content: { paddingTop: 8, paddingHorizontal: GUTTER, paddingBottom: 24 },
   gap: { height: 12 },
   header: { gap: 12, paddingBottom: 12 },
-  empty: { paddingTop: 32 },
+  alone: { flexGrow: 1 },
   more: { paddingTop: 12 },
 });

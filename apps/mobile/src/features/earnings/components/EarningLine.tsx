@@ -11,14 +11,14 @@ const STAGES: Record<EarningStage | 'secured', { label: string; tone: Tone }> = 
   collecting: { label: 'Not collected yet', tone: 'warning' },
   pending: { label: 'Pending', tone: 'info' },
   frozen: { label: 'Frozen', tone: 'warning' },
-  released: { label: 'Cleared', tone: 'success' },
+  released: { label: 'Released', tone: 'success' },
   refunded: { label: 'Refunded', tone: 'violet' },
 };
 
 function payoutText({ stage, payoutDueAt }: SessionEarning): string | undefined {
   if (stage === 'frozen') return 'Waits for a decision';
   if (!payoutDueAt || stage === 'refunded') return undefined;
-  return `${stage === 'released' ? 'Fell due' : 'Payout on'} ${dayText(payoutDueAt)}`;
+  return `${stage === 'released' ? 'Released on' : 'Payout on'} ${dayText(payoutDueAt)}`;
 }
 
 export function EarningLine({ earning }: { earning: SessionEarning }): ReactElement {

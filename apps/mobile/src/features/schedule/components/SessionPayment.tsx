@@ -1,12 +1,15 @@
 import {
+  amountForMinutes,
   centsToDecimal,
   dayAndTimeText,
   HOLD_AHEAD_MS,
+  MINUTE_MS,
   moneyField,
   paymentStatusNames,
   PLATFORM_FEE_PERCENT,
   sessionStatusNames,
   shifted,
+  timeText,
   type SessionDetail,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
@@ -18,6 +21,8 @@ function whatHappensNext(session: SessionDetail, isClient: boolean): string | un
   if (!isClient && session.paymentStatus === 'captured')
     return 'Earnings shows when this goes to your bank.';
   if (!session.isOpen) return undefined;
+  if (session.status === 'missed')
+    return 'Nothing is charged without a check-in, and then only from that time.';
   const card = isClient ? 'your card' : "the family's card";
   if (session.paymentStatus === 'authorised') {
     const renewal = session.secured ? '' : ' The hold is renewed 48 hours before the start.';
@@ -26,6 +31,13 @@ function whatHappensNext(session: SessionDetail, isClient: boolean): string | un
   if (session.paymentStatus !== 'scheduled') return undefined;
   const heldAt = shifted(new Date(session.start), -HOLD_AHEAD_MS);
   return `It will be held on ${card} on ${dayAndTimeText(heldAt, session.timeZone)}.`;
+}
+
+/** Says why the price is lower where a late arrival has cut it. */
+function chargedFrom({ checkIn, start, end, rate, amount, timeZone }: SessionDetail): string {
+  const minutes = (Date.parse(end) - Date.parse(start)) / MINUTE_MS;
+  const isCut = moneyField.decode(amount) < amountForMinutes(moneyField.decode(rate), minutes);
+  return checkIn && isCut ? ` from ${timeText(checkIn.at, timeZone)}` : '';
 }
 
 function reasonForReduction({ status, refundedAmount }: SessionDetail): string {
@@ -54,7 +66,10 @@ export function SessionPayment({ session }: { session: SessionDetail }): ReactEl
           label={isClient ? 'Status' : "The family's payment"}
           value={paymentStatusNames[session.paymentStatus]}
         />
-        <ValueRow label={`Care at ${rate(session.rate)}`} value={money(session.amount)} />
+        <ValueRow
+          label={`Care at ${rate(session.rate)}${chargedFrom(session)}`}
+          value={money(session.amount)}
+        />
         {reduction < 0 && (
           <ValueRow label={reasonForReduction(session)} value={money(centsToDecimal(reduction))} />
         )}

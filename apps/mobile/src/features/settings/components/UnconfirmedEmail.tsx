@@ -21,7 +21,8 @@ export function UnconfirmedEmail(): ReactElement | null {
           resend.mutateAsync().then(() => toast.success('A new link is on its way.'), toast.error),
       }}
     >
-      Open the link that we sent to {waiting}, so that receipts and urgent updates reach you there.
+      Open the link that we sent to {waiting}. Until then, you can't reset a forgotten password or
+      get urgent updates there.
     </Notice>
   );
 }

@@ -65,7 +65,7 @@ export function BlockPersonScreen({ route }: PropsOf<'BlockPerson'>): ReactEleme
           <>
             <Column align="center">
               <Avatar person={person} size={72} />
-              <Text variant="heading" align="center" style={{ alignSelf: 'stretch' }}>
+              <Text variant="heading" align="center">
                 Block {person.displayName}?
               </Text>
             </Column>
