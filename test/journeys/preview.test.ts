@@ -44,9 +44,18 @@ test('a small or unnamed control, and an error that a page logs, are each notice
   await expect(browser.closeWindows()).rejects.toThrow('Something broke');
 });
 
-test("the preview's stand-in for push announces news over any screen", async () => {
+test("the preview's stand-in for push registers its token, and announces news over any screen", async () => {
   const [operator, caregiver] = await Promise.all([newOperator(stack), newCaregiver(stack)]);
-  const phone = await browser.openPhone(caregiver, { screen: 'Earnings' });
+  let registration;
+  const phone = await browser.openPhone(caregiver, {
+    screen: 'Earnings',
+    prepare: async (page) => {
+      registration = page.waitForResponse(
+        (reply) => reply.request().method() === 'PATCH' && reply.ok()
+      );
+    },
+  });
+  expect((await registration).request().postDataJSON()).toEqual({ pushToken: 'preview-phone' });
   await phone.see('Nothing earned yet');
   await phone.settle();
   await verifyCaregiver(operator, caregiver);

@@ -1,5 +1,5 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { serviceRoutes } from '@tendnest/shared';
+import { meRoutes, serviceRoutes } from '@tendnest/shared';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { CrashGuard } from '@/navigation/CrashGuard';
 import { Entrance } from '@/navigation/Entrance';
 import { Launch } from '@/navigation/Launch';
 import {
+  call,
   onServer,
   openSocketLink,
   pointAtServer,
@@ -47,7 +48,11 @@ export function App({ serverUrl, pushGateway, openLink = openSocketLink }: Props
 
   useEffect(() => {
     if (!isSignedIn || !pushGateway) return undefined;
-    pushGateway.register().catch(reportCrash);
+    pushGateway
+      .register()
+      // A token that does not get through is sent again at the next start.
+      .then((pushToken) => Promise.allSettled([call(meRoutes.change, { body: { pushToken } })]))
+      .catch(reportCrash);
     return pushGateway.onMessage(({ title }) => toast.info(title));
   }, [isSignedIn, pushGateway]);
 
