@@ -73,3 +73,26 @@ test('a tapped profile shows its header before the server has answered', async (
   await phone.see('Calm, playful and always on time');
   await phone.see('$20/h');
 });
+
+/** The texts and icons that React draws again during `act`: each then carries new props. */
+async function redrawnBy(phone, act) {
+  await phone.settle();
+  const changes = await phone.page.evaluateHandle(`(() => {
+    const propsOf = (node) => node[Object.keys(node).find((key) => key.startsWith('__reactProps'))];
+    const before = [...document.querySelectorAll('div[dir]')].map((node) => [node, propsOf(node)]);
+    return { read: () => before.filter(([node, props]) => propsOf(node) !== props).map(([node]) => node.textContent) };
+  })()`);
+  await act();
+  await phone.settle();
+  return changes.evaluate(({ read }) => read());
+}
+
+test('tapping a heart draws that heart again, and typing a filter draws no card', async () => {
+  const phone = await browser.openPhone(client, { screen: 'Browse' });
+  await phone.see('Sitter 2');
+  expect(await redrawnBy(phone, () => phone.tap('Add Maya Okafor to favourites'))).toHaveLength(1);
+  await phone.tap('Filters');
+  const typed = await redrawnBy(phone, () => phone.field('Highest rate').pressSequentially('25'));
+  expect(typed).toContain('Highest rate');
+  expect(typed.filter((text) => text.startsWith('Sitter'))).toEqual([]);
+});

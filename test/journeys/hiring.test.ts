@@ -52,7 +52,7 @@ test('a new parent hires a weekday nanny, and then a sitter at the last minute',
   await sitter.tap('30 min');
   await sitter.tap('Accept and book');
   await parent.see('Tom is booked');
-  await parent.tap('See session');
+  await parent.tap('View session');
   await parent.see(/10:30\sAM – 1:30\sPM/);
   expect(await booksOf(stack, DANA)).toEqual([
     ['requires_capture', 16000],

@@ -52,7 +52,7 @@ test('quick care goes to the first to accept, and the other sees "Already taken"
   await second.see('Already taken');
   await phone.see('Maya is booked');
   await phone.see('Maya Okafor');
-  await first.tap('See session');
+  await first.tap('View session');
   await first.see('14 Alder Lane');
   expect(holdsOf(client)).toEqual([['requires_capture', 6000]]);
 });

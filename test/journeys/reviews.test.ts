@@ -27,7 +27,7 @@ test('prompt, review, reply, report, removal and restoration', async () => {
   await parent.fill(/Your review/, 'She lives at 9 Elm Street. Go and tell her.');
   await parent.tap('Post review');
   await parent.tap('Done');
-  await parent.seeNo('How was Maya Okafor?');
+  await parent.seeNo('How was Maya?');
 
   const sitter = await browser.openPhone(caregiver, { screen: 'Notifications' });
   await sitter.tap(/You have a new review/);

@@ -1,3 +1,4 @@
+import { samplePhoto, sampleVideo } from '@tendnest/dev/samples';
 import { expect, test } from 'vitest';
 import { browserForFile } from '../support/browser';
 import { stackForFile } from '../support/stack';
@@ -10,7 +11,18 @@ const stack = await stackForFile();
 const browser = await browserForFile(stack);
 
 test('two new members find each other, book, pay and review', async () => {
-  const sitter = await joinAsCaregiver(browser, MAYA);
+  const sitter = await joinAsCaregiver(browser, MAYA, {
+    photos: [400, 200].map((height) => ({
+      name: `${height}.png`,
+      mimeType: 'image/png',
+      buffer: samplePhoto({ width: 300, height }),
+    })),
+    video: {
+      name: 'hello.mov',
+      mimeType: 'video/quicktime',
+      buffer: await sampleVideo({ seconds: 20, container: 'mov' }),
+    },
+  });
   const parent = await joinAsParent(browser, DANA, 'Babysitting');
   await stack.settle();
 

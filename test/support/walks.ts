@@ -39,13 +39,11 @@ export async function joinAsParent(browser, person, careType) {
 /** A nanny and babysitter at 20.00 an hour, free from morning to evening on weekdays. */
 export async function joinAsCaregiver(browser, person, files = {}) {
   const {
-    photos = [
-      { name: 'me.png', mimeType: 'image/png', buffer: samplePhoto({ width: 300, height: 400 }) },
-    ],
+    photos = [{ name: 'me.png', mimeType: 'image/png', buffer: samplePhoto() }],
     video = {
       name: 'hello.mp4',
       mimeType: 'video/mp4',
-      buffer: await sampleVideo({ seconds: 20 }),
+      buffer: await sampleVideo(),
     },
   } = files;
   const certificate = { name: 'first-aid.pdf', mimeType: 'application/pdf', buffer: samplePdf() };

@@ -1,12 +1,14 @@
 import { calendarDayAfter, dayText, dayTileTexts } from '@tendnest/shared';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { corners, GUTTER, themed } from '@/theme';
 import { checkable, type ChoosesOne } from './choices';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const DAYS_SHOWN = 14;
+const DAYS_BEFORE_CHOSEN = 2;
 
 /** Days are calendar days, as "2027-03-12". */
 interface Props extends ChoosesOne<string> {
@@ -16,8 +18,19 @@ interface Props extends ChoosesOne<string> {
 export function DayStrip({ firstDay, ...group }: Props): ReactElement {
   const styles = useStyles();
   const days = Array.from({ length: DAYS_SHOWN }, (_, index) => calendarDayAfter(firstDay, index));
+  const place = days.indexOf(group.value ?? '');
+  const scroller = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const animated = !useReducedMotion();
+  useEffect(() => {
+    if (place < 0) return;
+    const x = (Math.max(0, place - DAYS_BEFORE_CHOSEN) * width) / DAYS_SHOWN;
+    scroller.current?.scrollTo({ x, animated });
+  }, [place, width, animated]);
   return (
     <ScrollView
+      ref={scroller}
+      onContentSizeChange={(contentWidth) => setWidth(contentWidth)}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

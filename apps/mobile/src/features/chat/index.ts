@@ -1,1 +1,2 @@
+export { MessageButton } from './components/MessageButton';
 export { useChatTraffic } from './hooks/useChatTraffic';

@@ -1,13 +1,14 @@
 import {
   countText,
-  dayText,
   daysOfWeekText,
+  dayText,
   durationText,
+  firstNameOf,
   MINUTE_MS,
   nearDayText,
+  roughDistanceText,
   shifted,
   timeRangeText,
-  roughDistanceText,
   type ApplicationStatus,
   type JobStatus,
   type JobSummary,
@@ -45,7 +46,7 @@ export function townText(town: string, distanceM: number | null | undefined): st
 export function jobStanding(job: OwnJob): Standing {
   const { status, hire, applicantCount, urgent } = job;
   if (hire?.confirmed)
-    return { label: `Booked with ${hire.caregiver.displayName}`, tone: 'success' };
+    return { label: `Booked with ${firstNameOf(hire.caregiver)}`, tone: 'success' };
   if (hire) return { label: 'Confirm and pay to book', tone: 'warning' };
   if (status === 'awaiting_hold') return { label: 'Waiting for your card', tone: 'warning' };
   if (status !== 'open')

@@ -1,12 +1,13 @@
 import { authRoutes } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Empty, Screen, SubmitButton, useSchemaForm } from '@/components';
+import { Screen, SubmitButton, useSchemaForm } from '@/components';
 import type { PropsOf } from '@/navigation';
 import { useDeployment } from '@/services';
 import { useSendResetCode } from '@/services/api/endpoints/accounts';
 import { EmailField } from '../components/Fields';
 import { Greeting } from '../components/Greeting';
 import { LinkButton } from '../components/LinkButton';
+import { PhoneInstead } from '../components/PhoneInstead';
 import { labelAfter } from '../labelAfter';
 
 export function LostPasswordScreen({ route, navigation }: PropsOf<'LostPassword'>): ReactElement {
@@ -20,16 +21,16 @@ export function LostPasswordScreen({ route, navigation }: PropsOf<'LostPassword'
     },
   });
 
-  if (useDeployment().data?.offers.mail === false) {
+  const deployment = useDeployment().data;
+  if (deployment?.offers.mail === false) {
     return (
       <Screen>
-        <Empty
-          icon="key-outline"
-          tone="neutral"
-          title="Password reset is unavailable"
-          message="Tendnest can't send email at the moment. Contact support for help."
-        />
+        <Greeting icon="key-outline" title="We can't email you a code">
+          Password reset isn't available just now.
+          {deployment.links.support && ' Support can help you.'}
+        </Greeting>
         <LinkButton to="support" />
+        <PhoneInstead />
       </Screen>
     );
   }

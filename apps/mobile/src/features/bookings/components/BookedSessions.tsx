@@ -1,4 +1,4 @@
-import { countText, dayText, type BookingCheckout } from '@tendnest/shared';
+import { countText, dayText, firstNameOf, type BookingCheckout } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Card, Column, Divider, Fact, Notice, Text } from '@/components';
 import { SessionDates } from '@/features/jobs';
@@ -14,7 +14,7 @@ export function Clashes({ booking: { clashes, caregiver, timeZone } }: Props): R
   const days = clashes.map(({ start }) => dayText(start, timeZone)).join('; ');
   return (
     <Notice tone="warning" title={`${countText(clashes.length, 'session')} left out`}>
-      {`${caregiver.displayName} isn't free on ${days}. You won't pay for that time, and will need other care.`}
+      {`${firstNameOf(caregiver)} isn't free on ${days}. You won't pay for that time, and will need other care.`}
     </Notice>
   );
 }

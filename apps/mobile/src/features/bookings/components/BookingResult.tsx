@@ -1,6 +1,7 @@
 import { cancelReasonNames, type BookingCheckout } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, Empty, Outcome, Row, Screen } from '@/components';
+import { MessageButton } from '@/features/chat';
 import { openTab, useStack } from '@/navigation';
 import { useMoney } from '@/services';
 import { BookedSessions } from './BookedSessions';
@@ -43,13 +44,7 @@ export function BookingResult({ booking }: { booking: BookingCheckout }): ReactE
       action={{ label: 'Done', onPress: () => openTab('Home') }}
       footer={
         <Row wrap>
-          <Button
-            grow
-            variant="secondary"
-            icon="chatbubble-outline"
-            label="Message"
-            onPress={() => stack.navigate('Chat', { personId: caregiver.id })}
-          />
+          <MessageButton personId={caregiver.id} />
           <Button
             grow
             label="View session"

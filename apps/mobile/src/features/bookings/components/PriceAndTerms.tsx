@@ -29,15 +29,12 @@ export function BookingPrice({ booking }: Props): ReactElement {
         {holdsLater && (
           <>
             <ValueRow label="Held now" value={money(booking.heldNow)} colour="action" />
-            <ValueRow
-              label="Held later, 48 hours before each session"
-              value={money(booking.heldLater)}
-            />
+            <ValueRow label="Held later" value={money(booking.heldLater)} />
           </>
         )}
         <Fact icon="lock-closed-outline">
           {holdsLater
-            ? "You're charged for each session after its care. There's no booking fee."
+            ? "Each later session is held 48 hours before it starts, and charged after its care. There's no booking fee."
             : "Held on your card now, and charged after the care. There's no booking fee."}
         </Fact>
       </Card>

@@ -1,9 +1,9 @@
 import { countText, MINUTE_MS, type CancelScope } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import { Button, Card, Empty, Loaded, PriceBar, RadioCards, Screen, toast } from '@/components';
+import { Button, Card, Empty, Loaded, RadioCards, Screen, toast } from '@/components';
 import { SessionOutline } from '@/features/schedule';
 import type { PropsOf } from '@/navigation';
-import { useMe, useMoney } from '@/services';
+import { useMoney } from '@/services';
 import {
   useCancellationQuote,
   useCancelSession,
@@ -11,9 +11,10 @@ import {
 } from '@/services/api/endpoints/sessions';
 import { CancellationEffect } from '../components/CancellationEffect';
 
+const TITLE = 'Cancel care';
+
 export function CancelSessionScreen({ route, navigation }: PropsOf<'CancelSession'>): ReactElement {
   const params = { id: route.params.sessionId };
-  const { role } = useMe();
   const { money } = useMoney();
   const reading = useCareSession({ params });
   const quoting = useCancellationQuote({ params }, { refetchInterval: MINUTE_MS });
@@ -28,7 +29,7 @@ export function CancelSessionScreen({ route, navigation }: PropsOf<'CancelSessio
     !cancel.isSuccess
   ) {
     return (
-      <Screen title="Cancel">
+      <Screen title={TITLE}>
         <Empty
           icon="information-circle-outline"
           tone="neutral"
@@ -56,7 +57,6 @@ export function CancelSessionScreen({ route, navigation }: PropsOf<'CancelSessio
   const plainLabel = scope === 'rest' ? 'Cancel these sessions' : 'Cancel this session';
   const button = chosen && (
     <Button
-      grow
       variant="danger"
       label={Number(chosen.cost) > 0 ? `Pay ${money(chosen.cost)} and cancel` : plainLabel}
       busy={cancel.isPending}
@@ -65,18 +65,7 @@ export function CancelSessionScreen({ route, navigation }: PropsOf<'CancelSessio
   );
 
   return (
-    <Screen
-      title="Cancel"
-      footer={
-        chosen && role === 'client' ? (
-          <PriceBar price={money(chosen.cost)} caption="To pay">
-            {button}
-          </PriceBar>
-        ) : (
-          button
-        )
-      }
-    >
+    <Screen title={TITLE} footer={button}>
       <Loaded query={reading}>
         {(session) => (
           <>

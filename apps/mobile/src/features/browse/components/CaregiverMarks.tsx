@@ -1,4 +1,10 @@
-import { careTypeNames, countText, numberText, type CaregiverSummaryReply } from '@tendnest/shared';
+import {
+  CARE_TYPES,
+  careTypeNames,
+  countText,
+  numberText,
+  type CaregiverSummaryReply,
+} from '@tendnest/shared';
 import type { ComponentProps, ReactElement } from 'react';
 import { Icon, Row, Text, type Pill } from '@/components';
 
@@ -7,6 +13,7 @@ interface Props {
 }
 
 export function careTypesText({ careTypes }: CaregiverSummaryReply): string {
+  if (careTypes.length === CARE_TYPES.length) return 'All types of care';
   return careTypes.map((type) => careTypeNames[type].replace(' ', '\u00a0')).join(', ');
 }
 

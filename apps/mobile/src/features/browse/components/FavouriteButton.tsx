@@ -1,5 +1,5 @@
 import { favouriteRoutes, type Person, type RouteReply } from '@tendnest/shared';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { IconButton, toast } from '@/components';
 import { haptics, keyOf, queryClient } from '@/services';
 import { useFavouriteIds, useSetFavourite } from '@/services/api/endpoints/matching';
@@ -13,12 +13,13 @@ function showAs(favourite: boolean, id: string): void {
   });
 }
 
-interface Props {
-  caregiver: Pick<Person, 'id' | 'displayName'>;
-}
+type Named = Pick<Person, 'id' | 'displayName'>;
 
-export function FavouriteButton({ caregiver: { id, displayName } }: Props): ReactElement {
-  const isFavourite = useFavouriteIds().data?.ids.includes(id) ?? false;
+const Heart = memo(function Heart({
+  id,
+  displayName,
+  isFavourite,
+}: Named & { isFavourite: boolean }): ReactElement {
   const { mutateAsync } = useSetFavourite();
 
   async function toggle(): Promise<void> {
@@ -42,4 +43,14 @@ export function FavouriteButton({ caregiver: { id, displayName } }: Props): Reac
       onPress={toggle}
     />
   );
+});
+
+/** Every button hears of a change to the favourites, and only the heart concerned is drawn again. */
+export function FavouriteButton({
+  caregiver: { id, displayName },
+}: {
+  caregiver: Named;
+}): ReactElement {
+  const isFavourite = useFavouriteIds().data?.ids.includes(id) ?? false;
+  return <Heart {...{ id, displayName, isFavourite }} />;
 }

@@ -57,7 +57,7 @@ export function FilterSheet({ timeZone, onClose }: Props): ReactElement {
       footer={
         <>
           <FormProblem form={form} />
-          <Row gap={16} wrap>
+          <Row gap={16}>
             <Button
               variant="quiet"
               label="Reset"

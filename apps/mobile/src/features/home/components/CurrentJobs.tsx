@@ -9,6 +9,11 @@ const JOBS_ON_HOME = 3;
 
 const isBooked = ({ hire }: OwnJob): boolean => hire?.confirmed ?? false;
 
+/** Booked jobs give way to the others, since their sessions are on Home already. */
+function mostPressing(jobs: OwnJob[]): OwnJob[] {
+  return jobs.every(isBooked) ? jobs : jobs.filter((job) => !isBooked(job));
+}
+
 /** Whether a job is still looking for someone or waiting to be paid for. */
 export function useHasUnsettledJob(): boolean {
   return useMyJobs({ query: { show: 'current' } }).data?.items.every(isBooked) === false;
@@ -45,8 +50,7 @@ export function CurrentJobs(): ReactElement {
       <Loaded query={current} placeholder={placeholder}>
         {({ items }) =>
           items.length > 0 ? (
-            [...items]
-              .sort((a, b) => Number(isBooked(a)) - Number(isBooked(b)))
+            mostPressing(items)
               .slice(0, JOBS_ON_HOME)
               .map((job) => <OwnJobCard key={job.id} job={job} />)
           ) : (

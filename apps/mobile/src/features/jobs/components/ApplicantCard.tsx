@@ -6,7 +6,6 @@ import {
   Card,
   Column,
   confirm,
-  Icon,
   IconButton,
   Pill,
   Row,
@@ -26,6 +25,7 @@ const STANDINGS: Partial<Record<ApplicationStatus, Standing>> = {
   declined: { label: 'You declined', tone: 'neutral' },
   withdrawn: { label: "Can't take this job", tone: 'neutral' },
 };
+const UNANSWERED: Standing = { label: "Invited · didn't answer", tone: 'neutral' };
 
 interface Props {
   applicant: JobApplicant;
@@ -37,7 +37,8 @@ export function ApplicantCard({ applicant, isJobOpen }: Props): ReactElement {
   const { displayName: name } = caregiver;
   const { navigate } = useStack();
   const refusal = useDeclineApplicant();
-  const pills = [STANDINGS[status] ?? [], badgesOf(caregiver)].flat();
+  const standing = status === 'invited' && !isJobOpen ? UNANSWERED : STANDINGS[status];
+  const pills = [standing ?? [], badgesOf(caregiver)].flat();
   const declineLabel = status === 'invited' ? 'Take back' : 'Decline';
 
   async function decline(): Promise<void> {
@@ -61,11 +62,16 @@ export function ApplicantCard({ applicant, isJobOpen }: Props): ReactElement {
             <Row gap={12}>
               <Avatar person={caregiver} size={52} />
               <Column gap={2} grow>
-                <Row gap={2}>
-                  <Text variant="strong">{name}</Text>
-                  <Icon name="chevron-forward" size={16} colour="caption" />
+                <Text variant="strong">{name}</Text>
+                <Row gap={4} wrap>
+                  <CaregiverRating caregiver={caregiver} />
+                  <Text variant="small">
+                    ·{' '}
+                    <Text variant="label" colour="action">
+                      Profile
+                    </Text>
+                  </Text>
                 </Row>
-                <CaregiverRating caregiver={caregiver} />
               </Column>
             </Row>
           </Tappable>

@@ -1,6 +1,7 @@
 import {
   APPLICATION_NOTE_LENGTH,
   applicationNoteInput,
+  firstNameOf,
   idField,
   type OpenJob,
   type Person,
@@ -77,7 +78,7 @@ export function InviteSheet({ caregiver, onClose, onInvited }: Props): ReactElem
   return (
     <Sheet
       visible
-      title={`Invite ${caregiver.displayName}`}
+      title={`Invite ${firstNameOf(caregiver)}`}
       form={form}
       onClose={onClose}
       footer={first && <SubmitButton form={form} label="Send invitation" />}

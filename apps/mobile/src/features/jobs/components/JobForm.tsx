@@ -135,7 +135,7 @@ export function JobForm(prefill: Prefill): ReactElement {
         <RowGroup>
           <ItemRow
             leading={<Avatar person={invitee} />}
-            title={`Inviting ${invitee.displayName}`}
+            title={`Inviting ${firstNameOf(invitee)}`}
             subtitle="Other caregivers nearby can apply too."
           />
         </RowGroup>

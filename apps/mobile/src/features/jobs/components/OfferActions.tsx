@@ -1,6 +1,7 @@
 import type { JobOffer } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, confirm, PriceBar, Row, toast } from '@/components';
+import { MessageButton } from '@/features/chat';
 import { openTab, useStack } from '@/navigation';
 import { useMoney } from '@/services';
 import { useWithdrawApplication } from '@/services/api/endpoints/jobs';
@@ -45,14 +46,7 @@ export function OfferActions({
       onPress={() => sayNo(application.id)}
     />
   );
-  const message = (
-    <Button
-      variant="secondary"
-      grow
-      label="Message"
-      onPress={() => navigate('Chat', { personId: client.id })}
-    />
-  );
+  const message = <MessageButton personId={client.id} />;
 
   if (application?.status === 'accepted' && offer.status === 'filled') {
     return (

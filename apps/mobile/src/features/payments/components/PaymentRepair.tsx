@@ -30,7 +30,7 @@ export function PaymentRepair({ receipt }: { receipt: SessionReceipt }): ReactEl
     <>
       <Notice tone="warning">
         {secureBy
-          ? `This session is cancelled on ${dayAndTimeText(secureBy, timeZone)} unless we can hold ${money(total)} by then.`
+          ? `This session will be cancelled on ${dayAndTimeText(secureBy, timeZone)} unless we can hold ${money(total)} by then.`
           : `${money(total)} is still to pay. You can book again once it's settled.`}
       </Notice>
       <PaymentOutcomePanel

@@ -38,6 +38,7 @@ function CaregiverProfile({ route, navigation }: PropsOf<'CaregiverProfile'>): R
   // The card that was tapped holds the whole header, so that shows before the profile arrives.
   const caregiver = isWithheld(query.error) ? undefined : (profile ?? card);
   const video = profile?.video;
+  const name = caregiver ? firstNameOf(caregiver) : 'Profile';
 
   function watch(): void {
     scroller.current?.scrollTo({ y: videoTop.current, animated });
@@ -57,7 +58,7 @@ function CaregiverProfile({ route, navigation }: PropsOf<'CaregiverProfile'>): R
 
   return (
     <Screen
-      title={isOwn ? 'As families see it' : caregiver && firstNameOf(caregiver)}
+      title={isOwn ? 'As families see it' : name}
       scrollRef={scroller}
       refreshable
       footer={footer}

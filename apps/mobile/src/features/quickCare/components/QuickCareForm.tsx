@@ -35,11 +35,15 @@ import { useAskForQuickCare } from '@/services/api/endpoints/quickCare';
 import type { RequestForm } from '../hooks/useDraftOutlook';
 import { ReachFields } from './ReachFields';
 
-// The field's own values: null is now, and an empty text is a later time still to be chosen.
 const STARTS = [
-  { value: null, label: 'Now' },
-  { value: '', label: `Within ${QUICK_CARE_HOURS_AHEAD} hours` },
+  { value: false, label: 'Now' },
+  { value: true, label: `Within ${QUICK_CARE_HOURS_AHEAD} hours` },
 ];
+
+/** The first whole hour that "now" would not cover. */
+function aLittleLater(): string {
+  return new Date((Math.ceil(Date.now() / HOUR_MS) + 1) * HOUR_MS).toISOString();
+}
 
 function StartFields({ form }: { form: RequestForm }): ReactElement {
   const [start, address] = useWatch({ control: form.control, name: ['start', 'address'] });
@@ -53,8 +57,8 @@ function StartFields({ form }: { form: RequestForm }): ReactElement {
         <Segments
           label="When?"
           options={STARTS}
-          value={start === null ? null : ''}
-          onChange={(value) => form.setValue('start', value === null ? null : (start ?? ''))}
+          value={start !== null}
+          onChange={(isLater) => form.setValue('start', isLater ? (start ?? aLittleLater()) : null)}
         />
       </Labelled>
       {start !== null && (

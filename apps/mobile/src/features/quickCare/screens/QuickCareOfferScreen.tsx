@@ -35,7 +35,7 @@ function NextStep({ offer }: { offer: QuickCareOffer }): ReactElement {
   const { money } = useMoney();
   const [isAccepting, setAccepting] = useState(false);
   if (sessionId)
-    return <Button label="See session" onPress={() => navigate('SessionDetail', { sessionId })} />;
+    return <Button label="View session" onPress={() => navigate('SessionDetail', { sessionId })} />;
   if (chance === 'not_free') {
     return (
       <Button

@@ -1,6 +1,7 @@
 import { SECOND_MS, type QuickCareRequest } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, Fact, Loaded, Row, Screen } from '@/components';
+import { MessageButton } from '@/features/chat';
 import { JobOverview, useClosing } from '@/features/jobs';
 import { useStack, type PropsOf } from '@/navigation';
 import { useMoney } from '@/services';
@@ -18,15 +19,10 @@ function NextSteps({
   if (hire && sessionId) {
     return (
       <Row wrap>
-        <Button
-          variant="secondary"
-          grow
-          label="Message"
-          onPress={() => stack.navigate('Chat', { personId: hire.caregiver.id })}
-        />
+        <MessageButton personId={hire.caregiver.id} />
         <Button
           grow
-          label="See session"
+          label="View session"
           onPress={() => stack.navigate('SessionDetail', { sessionId })}
         />
       </Row>

@@ -1,3 +1,4 @@
+import { firstNameOf } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Notice, Outcome, Row, Screen, Stars } from '@/components';
@@ -33,7 +34,7 @@ export function ReviewPosted({ session }: { session: SessionToReview }): ReactEl
     <Screen footer={footer}>
       <Column justify="center" style={styles.thanks}>
         <Outcome title="Review posted">
-          Thank you. Other families can now read it on {caregiver.displayName}'s profile.
+          Thank you. Other families can now read it on {firstNameOf(caregiver)}'s profile.
         </Outcome>
         <Row justify="center">
           <Stars value={stars} size={24} />

@@ -1,4 +1,4 @@
-import { careTypeNames, nearDayText } from '@tendnest/shared';
+import { careTypeNames, firstNameOf, nearDayText } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { Avatar, Column, Row, Text } from '@/components';
 import type { SessionToReview } from '@/services/api/endpoints/reviews';
@@ -17,7 +17,7 @@ export function SessionHeading({ session, asks, trailing }: Props): ReactElement
       <Avatar person={caregiver} />
       <Column gap={2} grow accessible>
         <Text variant="strong">
-          {asks ? `How was ${caregiver.displayName}?` : caregiver.displayName}
+          {asks ? `How was ${firstNameOf(caregiver)}?` : caregiver.displayName}
         </Text>
         <Text variant="small">
           {careTypeNames[careType]} · {nearDayText(start, timeZone)}
