@@ -7,7 +7,7 @@ import {
   type RouteInput,
   type searchRoutes,
 } from '@tendnest/shared';
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import { notBlocked } from '#modules/accounts';
 import { Cursor, Database, Refusal } from '#platform';
@@ -36,8 +36,9 @@ export class CaregiverSearch {
       throw Refusal.invalid({ cursor: 'The order has changed. Load the list again from the top.' });
     }
     const { ask, ranked } = ranking(familyOf(clientId), filters, { sort, after, size: limit + 1 });
+    const freeAt = filters.start ? sql`${FREE_AT} AS free_at,` : empty;
     const row = await this.database.row<CardsRow<number>>(
-      sql`SELECT ${FREE_AT} AS free_at, ${cardColumns(ranked)} FROM ${ask}`,
+      sql`SELECT ${freeAt} ${cardColumns(ranked)} FROM ${ask}`,
       { prepared: true }
     );
     return byRank.page(cardsFrom(row, filters), limit, ({ key, id }) => [sort, [key, id]]);

@@ -40,7 +40,10 @@ function outwards({ key, skipMetres, bestBeyond, mayBeatWorst }: OutwardOrder, i
       SELECT ring.metres, walk.stride * 2, kept.keys, kept.ids,
         coalesce(kept.keys[ask.size], walk.worst)
       FROM walk,
-        LATERAL (SELECT least(walk.metres + walk.stride, ask.max_metres) AS metres) ring,
+        LATERAL (
+          SELECT metres, lat_span(metres), lng_span(ask.lat, metres)
+          FROM (SELECT least(walk.metres + walk.stride, ask.max_metres) AS metres OFFSET 0) next
+          OFFSET 0) ring,
         LATERAL (
           SELECT array_agg(key) AS keys, array_agg(id) AS ids FROM (
             SELECT unnest(walk.keys) AS key, unnest(walk.ids) AS id
@@ -52,10 +55,9 @@ function outwards({ key, skipMetres, bestBeyond, mayBeatWorst }: OutwardOrder, i
                     FROM search_entries e
                     WHERE ${VIA.position} AND ${MATCHES} AND ${mayBeatWorst}
                       AND e.band = ANY(ARRAY(SELECT generate_series(
-                        ${bandAt(sql`ask.lat - lat_span(ring.metres)`)},
-                        ${bandAt(sql`ask.lat + lat_span(ring.metres)`)})::smallint))
-                      AND e.east BETWEEN ask.east - lng_span(ask.lat, ring.metres)
-                        AND ask.east + lng_span(ask.lat, ring.metres)
+                        ${bandAt(sql`ask.lat - ring.lat_span`)},
+                        ${bandAt(sql`ask.lat + ring.lat_span`)})::smallint))
+                      AND e.east BETWEEN ask.east - ring.lng_span AND ask.east + ring.lng_span
                     OFFSET 0) e
                   WHERE e.metres > walk.metres AND e.metres <= ring.metres
                   OFFSET 0) e
