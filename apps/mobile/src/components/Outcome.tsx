@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Tick } from './Tick';
@@ -14,8 +14,9 @@ interface Props {
 
 /** Heads a screen that says how something went. */
 export function Outcome({ mark = <Tick />, title, children }: Props): ReactElement {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
-    <Column gap={8} aria-live="polite" style={styles.frame}>
+    <Column gap={8} style={styles.frame}>
       <Row justify="center">{mark}</Row>
       <Text variant="title" align="center" role="heading">
         {title}

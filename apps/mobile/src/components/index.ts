@@ -44,5 +44,4 @@ export { Stars } from './Stars';
 export { Stepper } from './Stepper';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
-export { Tick } from './Tick';
 export { useSettled } from './useSettled';

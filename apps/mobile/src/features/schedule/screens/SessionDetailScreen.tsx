@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@tendnest/shared';
 import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
-import { Column, IconButton, Loaded, Screen, Text, Tick } from '@/components';
+import { IconButton, Loaded, Outcome, Screen } from '@/components';
 import { SafetyMenu } from '@/features/moderation';
 import { ReviewPrompt } from '@/features/reviews';
 import type { PropsOf } from '@/navigation';
@@ -55,12 +55,12 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
         {(session) => (
           <>
             {step.isDone && (
-              <Column key={session.status} gap={8} align="center" role="alert" accessible>
-                <Tick size={72} />
-                <Text variant="heading">
-                  {session.isOpen ? "You're checked in" : "You're checked out"}
-                </Text>
-              </Column>
+              <Outcome
+                key={session.status}
+                title={session.isOpen ? "You're checked in" : "You're checked out"}
+              >
+                The family has been told.
+              </Outcome>
             )}
             <AttendanceProblem step={step} />
             <SessionNotices session={session} dispute={standing?.dispute} />
