@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { newOperator } from '@tendnest/dev/cast';
+import { deleteAccount, newOperator } from '@tendnest/dev/cast';
 import { TEST_BANK_ACCOUNTS, TEST_ROUTING_NUMBER } from '@tendnest/dev/sandbox';
 import { DAY_MS } from '@tendnest/shared';
 import { expect, test } from 'vitest';
@@ -51,4 +51,24 @@ test('a caregiver sets up payouts, mends a failed one and is paid, as an operato
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
     'Payout sent,Paid out to caregivers,,54.00,USD'
   );
+});
+
+test("an operator records a former member's pay as settled, and confirms a family's email", async () => {
+  const { client, caregiver, finish } = await parties(stack);
+  await finish();
+  await deleteAccount(caregiver);
+  await stack.advance(2 * DAY_MS);
+  const operator = await newOperator(stack);
+  const desk = await browser.openConsole(operator, '/attention');
+  await desk.text('Former member').click();
+  await desk.tap('Record as paid');
+  await desk.fill('Reason', 'Sent by cheque.');
+  await desk.tap('Record payment');
+  await desk.see('Nothing needs you');
+
+  const file = await browser.openConsole(operator, `/members?id=${client.id}`);
+  await file.tap('Confirm email');
+  await file.fill('Reason', 'They named their last booking.');
+  await file.tap('Confirm their email');
+  await file.see('Dana Whitlock can now reset their password');
 });

@@ -7,8 +7,7 @@ import {
   type WeekSpan,
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { notBlocked } from '#modules/accounts';
-import { Caregivers } from '#modules/caregivers';
+import { Caregivers, profileIsOpenTo } from '#modules/caregivers';
 import { Database, DomainEvent, DomainEvents, Refusal, type Caller, type Tx } from '#platform';
 
 /** The caregiver's row is locked while this is announced. */
@@ -23,16 +22,12 @@ export class UsualWeeks {
   ) {}
 
   async read(caregiverId: string, viewer: Caller): Promise<UsualWeekSlots> {
-    const maySee =
-      viewer.role === 'client'
-        ? sql`c.complete AND u.active AND ${notBlocked(caregiverId, viewer.id)}`
-        : sql`u.id = ${viewer.id}`;
     const week = await this.database.row<{ timeZone: string; spans: WeekSpan[] }>(
       sql`
-        SELECT coalesce(c.time_zone, 'UTC') AS time_zone,
+        SELECT c.time_zone,
           ARRAY(SELECT ARRAY[lower(span), upper(span)] FROM unnest(minutes) span) AS spans
-        FROM users u LEFT JOIN caregivers c USING (id) LEFT JOIN usual_weeks ON caregiver_id = id
-        WHERE u.id = ${caregiverId} AND ${maySee}`,
+        FROM users u JOIN caregivers c USING (id) LEFT JOIN usual_weeks ON caregiver_id = id
+        WHERE u.id = ${caregiverId} AND ${profileIsOpenTo(viewer)}`,
       { prepared: true }
     );
     if (!week) throw Refusal.notFound('caregiver');

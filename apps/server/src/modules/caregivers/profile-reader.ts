@@ -16,17 +16,20 @@ type ProfileRow<Claim> = Omit<Profile<Claim>, 'photos' | 'video'> & {
   video: VideoFacts | null;
 };
 
+/** A SQL condition on `caregivers c JOIN users u`. A caregiver opens only their own profile. */
+export function profileIsOpenTo(viewer: Caller): Sql {
+  return viewer.role === 'client'
+    ? sql`c.complete AND u.active AND ${notBlocked(sql`c.id`, viewer.id)}`
+    : sql`c.id = ${viewer.id}`;
+}
+
 /** Reads a whole profile in one query. */
 @Injectable()
 export class ProfileReader {
   constructor(private readonly database: Database) {}
 
   asFamiliesSeeIt(id: string, viewer: Caller): Promise<CaregiverProfile> {
-    const mayOpen =
-      viewer.role === 'client'
-        ? sql`c.complete AND u.active AND ${notBlocked(sql`c.id`, viewer.id)}`
-        : sql`c.id = ${viewer.id}`;
-    return this.read<ShownClaim>(sql`c.id = ${id} AND ${mayOpen}`, {
+    return this.read<ShownClaim>(sql`c.id = ${id} AND ${profileIsOpenTo(viewer)}`, {
       shape: shownClaimJson,
       chosen: sql`k.status IN ('submitted', 'verified')`,
     });
