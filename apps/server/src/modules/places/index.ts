@@ -1,5 +1,5 @@
 export { AddressImport, type ImportTally } from './import/address-import.service';
-export { addressJson, locate, Located } from './located';
+export { addressJson, Located } from './located';
 export { PlacesModule } from './places.module';
 export { Places } from './places.service';
 export { timeZoneAt } from './time-zone';
