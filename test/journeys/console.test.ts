@@ -50,4 +50,6 @@ test('a session is captured during care, and the export follows the days on scre
   const exported = await readFile(await (await download).path(), 'utf8');
   expect(exported).toContain('63.00');
   expect(exported).not.toContain('60.00');
+  await desk.tap('Ledger');
+  await expect.poll(() => desk.field('First day').inputValue()).toBe('2027-03-01');
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useSearchParams } from 'react-router';
 import { Button } from './Button';
 
@@ -52,6 +52,7 @@ interface DayBoxProps {
 
 /** A day that is only partly typed changes nothing. */
 export function DayBox({ label, value, onChange }: DayBoxProps): ReactElement {
+  const [typed, setTyped] = useState<string>();
   return (
     <label className="row">
       {label}
@@ -60,8 +61,12 @@ export function DayBox({ label, value, onChange }: DayBoxProps): ReactElement {
         required
         min="2000-01-01"
         max="2999-12-31"
-        defaultValue={value}
-        onChange={({ target }) => target.validity.valid && onChange(target.value)}
+        value={typed ?? value}
+        onChange={({ target }) => {
+          setTyped(target.value);
+          if (target.validity.valid) onChange(target.value);
+        }}
+        onBlur={() => setTyped(undefined)}
       />
     </label>
   );
