@@ -25,7 +25,8 @@ export class Balances {
   async of(db: Queryable, memberId: string): Promise<MemberBalance> {
     const { hasOpenCharge, uncollected, ...balance } = await db.one<
       Omit<MemberBalance, 'hasOpenMoney'> & { hasOpenCharge: boolean; uncollected: number[] }
-    >(sql`
+    >(
+      sql`
       SELECT
         greatest(0, ${creditBalance(memberId, 'pending', 'frozen', 'available', 'sending')}) AS owed_to_member,
         -${creditBalance(memberId, 'debts')} AS owed_by_member,
@@ -41,7 +42,9 @@ export class Balances {
         ARRAY(
           SELECT due_amount - captured_amount FROM charges
           WHERE payee_id = ${memberId} AND due_amount > 0 AND due_amount > captured_amount
-        ) AS uncollected`);
+        ) AS uncollected`,
+      { prepared: true }
+    );
     // Earnings with no account to go to wait for an operator, and hold back no erasure.
     const awaitsPayout = balance.owedToMember > 0 && balance.payoutStatus !== 'none';
     const toCome = total(uncollected, (amount) => splitFee(amount).caregiverAmount);
