@@ -26,7 +26,7 @@ export class OperatorsController {
 
   @Handles(operatorRoutes.signOut)
   signOut(@Input() { caller }: Call<Routes['signOut']>): Reply<Routes['signOut']> {
-    return this.operators.signOut(caller.loginId);
+    return this.operators.signOut(caller);
   }
 
   @Handles(operatorRoutes.me)

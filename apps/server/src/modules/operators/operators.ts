@@ -89,7 +89,10 @@ export class Operators implements OnModuleInit {
     return { accessToken, operator };
   }
 
-  async signOut(loginId: string): Promise<void> {
-    await this.database.manager.delete(OperatorLogin, loginId);
+  signOut({ id, loginId }: Caller): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      await tx.manager.delete(OperatorLogin, loginId);
+      await this.auditLog.record(tx, id, { action: 'operator.sign_out', summary: 'Signed out' });
+    });
   }
 }
