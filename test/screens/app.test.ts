@@ -105,6 +105,23 @@ describe('a sign-in', () => {
     expect(paths.filter((path) => path === '/auth/refresh')).toHaveLength(1);
   });
 
+  test('outlives the app being frozen until its renewed token has lapsed too', async () => {
+    await atHome();
+    let isFrozen = true;
+    watchRequests((request) => {
+      if (request.path !== '/auth/refresh' || !isFrozen) return;
+      isFrozen = false;
+      const { onloadend } = request;
+      request.onloadend = () => stack.advance(HOUR_MS).then(onloadend);
+    });
+    await phone.go('ChangeName');
+    await fill('Full name', 'Dana Reyes');
+    await stack.advance(HOUR_MS);
+    await tap('Save name');
+    await see('Your name is saved');
+    expect(isFrozen).toBe(false);
+  });
+
   test('outlives a connection lost while renewing', async () => {
     await atHome();
     let isCut = true;

@@ -50,6 +50,9 @@ function asFailure(error: unknown): unknown {
 const isUnauthorised = (error: unknown): boolean =>
   error instanceof RequestFailure && error.status === 401;
 
+/** A second is needed if the system froze the app during the first, until that token had lapsed too. */
+const MOST_RENEWALS = 2;
+
 let renewal: Promise<void> | undefined;
 
 async function tradeRefreshToken(refreshToken: string): Promise<void> {
@@ -100,13 +103,15 @@ export async function call<R extends Route>(
     return data;
   }
 
-  const token = currentTokens()?.accessToken;
-  try {
-    return await send(token);
-  } catch (error) {
-    if (route.access === 'public' || !isUnauthorised(error)) throw error;
-    await renewAccess(token);
-    return send(currentTokens()?.accessToken);
+  for (let renewals = 0; ; renewals++) {
+    const token = currentTokens()?.accessToken;
+    try {
+      return await send(token);
+    } catch (error) {
+      const mayRenew = route.access !== 'public' && token && renewals < MOST_RENEWALS;
+      if (!mayRenew || !isUnauthorised(error)) throw error;
+      await renewAccess(token);
+    }
   }
 }
 
