@@ -46,7 +46,7 @@ Tendnest is running.
   Operator console      ${stack.url}/console
   API                   ${stack.url}/openapi.json
   Mail and SMS inbox    ${stack.inbox.url}
-  Payment sandbox       ${stack.sandbox.url}
+  Payment sandbox       port ${ports.sandbox}; the app opens its page of test cards
 
 Test logins, all with the password ${CAST_PASSWORD}
 
@@ -54,6 +54,6 @@ ${logins.join('\n')}
 
 Data is kept in ${DATA_DIR}; delete that folder to start afresh. Ctrl+C stops everything.`);
 
-await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+await once(process, 'SIGINT');
 await preview.stop();
 await stack.stop();
