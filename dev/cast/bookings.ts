@@ -26,12 +26,11 @@ export async function acceptApplicant(
 
 /** The first session of a new, confirmed booking. A client with no card gets one that works. */
 export async function bookSession(
-  stack: Pick<Stack, 'url'>,
   client: Client,
   caregiver: Visitor,
   details: JobDetails
 ): Promise<SessionDetail> {
-  if ((await client.call(cardRoutes.list)).items.length === 0) await addCard(stack, client);
+  if ((await client.call(cardRoutes.list)).items.length === 0) await addCard(client);
   const { id } = await acceptApplicant(client, caregiver, details);
   const { booking } = await client.call(bookingRoutes.authorise, { params: { id } });
   const [first] = booking.sessions;

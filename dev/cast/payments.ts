@@ -1,7 +1,6 @@
 import { cardRoutes, earningsRoutes, type CardOnFile } from '@tendnest/shared';
 import type { Visitor } from '../http';
 import { TEST_BANK_ACCOUNTS, TEST_ROUTING_NUMBER, type TestCard } from '../sandbox';
-import type { Stack } from '../stack';
 
 /** Fills in a page's form as a browser would. */
 async function submitForm(url: string, fields: Record<string, string>): Promise<void> {
@@ -20,11 +19,7 @@ export function enterCard(url: string, card: TestCard = 'works', expiry = '12/34
 }
 
 /** The newest card becomes the default. */
-export async function addCard(
-  _stack: Pick<Stack, 'url'>,
-  client: Visitor,
-  card: TestCard = 'works'
-): Promise<CardOnFile> {
+export async function addCard(client: Visitor, card: TestCard = 'works'): Promise<CardOnFile> {
   const { id, url } = await client.call(cardRoutes.startSetup);
   await enterCard(url, card);
   const { cardId, reason } = await client.call(cardRoutes.checkSetup, { params: { id } });
@@ -50,7 +45,6 @@ export function enterBankAccount(
 }
 
 export async function setUpPayouts(
-  _stack: Pick<Stack, 'url'>,
   caregiver: Visitor,
   account?: keyof typeof TEST_BANK_ACCOUNTS
 ): Promise<void> {

@@ -19,7 +19,7 @@ export async function attendedSession(
   details: Partial<JobDetails> = {}
 ): Promise<SessionDetail> {
   const start = shifted(stack.clock.now(), HOUR_MS);
-  const session = await bookSession(stack, client, caregiver, { start, ...details });
+  const session = await bookSession(client, caregiver, { start, ...details });
   await completeSession(stack, caregiver, session);
   return session;
 }

@@ -94,7 +94,7 @@ async function enrol(
     video: rank % 7 < 2 ? await readFile(new URL('introduction.mp4', import.meta.url)) : undefined,
   });
   await setUsualWeek(member, weekOf(trade, rank));
-  if (rank < 3) await setUpPayouts(stack, member);
+  if (rank < 3) await setUpPayouts(member);
   return Object.assign(member, { trade, rate });
 }
 

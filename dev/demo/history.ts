@@ -46,7 +46,7 @@ export async function playRound(
     pairUp(families, caregivers, round),
     async ({ family, caregiver }) => {
       const job = { ...usualJob(stack, family.need, 1), rate: caregiver.rate };
-      return { family, caregiver, session: await bookSession(stack, family, caregiver, job) };
+      return { family, caregiver, session: await bookSession(family, caregiver, job) };
     },
     { concurrency: 3 }
   );

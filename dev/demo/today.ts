@@ -34,7 +34,7 @@ export async function arrangeComingWeek(
 ): Promise<void> {
   const dana = named(families, 'Dana');
   const maya = named(caregivers, 'Maya');
-  await bookSession(stack, dana, maya, usualJob(stack, 'babysitter', 1));
+  await bookSession(dana, maya, usualJob(stack, 'babysitter', 1));
   await sendMessage(
     dana,
     maya,
@@ -48,14 +48,14 @@ export async function arrangeComingWeek(
     recurrence: { weekdays },
   });
   const grace = named(caregivers, 'Grace');
-  await bookSession(stack, named(families, 'Meredith'), grace, {
+  await bookSession(named(families, 'Meredith'), grace, {
     ...usualJob(stack, 'nanny', 2),
     ...weekly(1, 3, 5),
     title: 'Nanny, three days a week',
     rate: grace.rate,
   });
   const rosalind = named(caregivers, 'Rosalind');
-  await bookSession(stack, named(families, 'Victor'), rosalind, {
+  await bookSession(named(families, 'Victor'), rosalind, {
     ...usualJob(stack, 'elder', 2),
     ...weekly(2, 4),
     rate: rosalind.rate,

@@ -15,7 +15,7 @@ export async function moveClock({ clock, fleet }: World, time: number): Promise<
 export async function windDown(world: World): Promise<void> {
   const { fleet, timeline, operator, caregivers } = world;
 
-  await pMap(caregivers, (caregiver) => setUpPayouts(world, caregiver), { concurrency: 6 });
+  await pMap(caregivers, (caregiver) => setUpPayouts(caregiver), { concurrency: 6 });
   for (const days of DAYS_TO_WAIT) {
     const query = { kind: 'failed_refund', limit: 100 } as const;
     for (const { id } of (await operator.call(moneyOperatorRoutes.concerns, { query })).items) {

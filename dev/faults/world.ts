@@ -51,8 +51,7 @@ export async function populate(
       const caregiver = await newCaregiver(deployment);
       await setUsualWeek(caregiver);
       // One in eight has no account for now, and one a closed account.
-      if (place % 8 > 0)
-        await setUpPayouts(deployment, caregiver, place % 8 === 1 ? 'closed' : 'works');
+      if (place % 8 > 0) await setUpPayouts(caregiver, place % 8 === 1 ? 'closed' : 'works');
       return caregiver;
     },
     several
@@ -60,7 +59,7 @@ export async function populate(
   await deployment.fleet.tell('drain');
   await pMap(
     clients,
-    (client) => Promise.all([addCard(deployment, client), confirmEmail(deployment, client)]),
+    (client) => Promise.all([addCard(client), confirmEmail(deployment, client)]),
     several
   );
   return {

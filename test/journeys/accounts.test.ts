@@ -72,7 +72,7 @@ test('confirming an email in the browser clears the reminder in the open app', a
 test('a client deletes their account, paying for a late cancellation', async () => {
   const [client, caregiver] = [await cast.newClient(stack), await cast.newCaregiver(stack)];
   await cast.setUsualWeek(caregiver);
-  await cast.bookSession(stack, client, caregiver, {
+  await cast.bookSession(client, caregiver, {
     start: shifted(stack.clock.now(), 6 * HOUR_MS),
   });
 

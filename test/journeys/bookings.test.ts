@@ -113,7 +113,7 @@ test('an overnight shift is checked into one evening and out of the next morning
 
 test('a declined card is retried, and then another is used', async () => {
   const pair = await newPair(stack);
-  await addCard(stack, pair.client, 'declines');
+  await addCard(pair.client, 'declines');
   const phone = await atCheckout(pair);
   await phone.tap('Hold $60.00 and confirm');
   await phone.see(/declined/i);

@@ -16,7 +16,7 @@ const holdsOf = ({ id }) =>
 
 async function askForQuickCare() {
   const client = await newClient(stack);
-  await addCard(stack, client);
+  await addCard(client);
   const phone = await browser.openPhone(client);
   await phone.tap('Quick care');
   await phone.see('No verified caregiver is free');

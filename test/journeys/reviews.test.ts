@@ -104,7 +104,7 @@ test('a reported job is removed from the keyboard, and its author suspended', as
 
 test("an excused no-show leaves the caregiver's record", async () => {
   const start = shifted(stack.clock.now(), DAY_MS);
-  const missed = await bookSession(stack, await newClient(stack), caregiver, { start });
+  const missed = await bookSession(await newClient(stack), caregiver, { start });
   await stack.travelTo(missed.end);
   const sitter = await browser.openPhone(caregiver, { screen: 'MyReviews' });
   await sitter.see('1 no-show');

@@ -31,10 +31,10 @@ test('a backup carries an embedded database and its files over to PostgreSQL', a
   const client = await cast.newClient(before, { displayName: 'Zoë "Z" O\'Neil \\ 🌿' });
   const caregiver = await cast.newCaregiver(before);
   await cast.setUsualWeek(caregiver);
-  const past = await cast.bookSession(before, client, caregiver, { start: '2027-03-01T18:00' });
+  const past = await cast.bookSession(client, caregiver, { start: '2027-03-01T18:00' });
   await cast.completeSession(before, caregiver, past);
   await cast.reviewSession(client, past, { stars: 4, text: 'One line,\r\nand\u2028another.' });
-  const held = await cast.bookSession(before, client, caregiver, { start: '2027-03-02T18:00' });
+  const held = await cast.bookSession(client, caregiver, { start: '2027-03-02T18:00' });
   const profile = await client.call(caregiverRoutes.profile, { params: caregiver });
   const photo = await download(client, profile.photoUrl);
   expect((await tendnest(['backup', first], embedded)).all).toContain('Stop it first');

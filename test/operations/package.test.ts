@@ -62,7 +62,7 @@ test.each([
   const caregiver = await cast.newCaregiver(server, { video: await cast.sampleVideo() });
   await cast.setUsualWeek(caregiver);
   await cast.verifyCaregiver(await cast.signInOperator(server, 'olive@example.com'), caregiver);
-  const session = await cast.bookSession(server, client, caregiver, {
+  const session = await cast.bookSession(client, caregiver, {
     start: shifted(clock.now(), 10 * MINUTE_MS),
   });
   expect(session).toMatchObject({ amount: '60.00', paymentStatus: 'authorised' });

@@ -13,7 +13,7 @@ async function bookedPair(hoursAhead) {
   return {
     client,
     caregiver,
-    session: await cast.bookSession(stack, client, caregiver, { start }),
+    session: await cast.bookSession(client, caregiver, { start }),
   };
 }
 

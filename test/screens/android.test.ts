@@ -104,7 +104,7 @@ test('with no maps key a session has directions and no map, and check-in needs t
   const [client, caregiver] = await Promise.all([newClient(stack), newCaregiver(stack)]);
   await setUsualWeek(caregiver);
   const start = shifted(stack.clock.now(), HOUR_MS);
-  await bookSession(stack, client, caregiver, { start });
+  await bookSession(client, caregiver, { start });
   await stack.travelTo(start);
   await launchApp(caregiver, { device: { position: client.address, locationAccess: 'refusing' } });
   await tap(/Dana Whitlock/);

@@ -53,7 +53,7 @@ async function bookedPair() {
   const client = await newClient(stack, { displayName: 'Dana Whitlock' });
   const caregiver = await newCaregiver(stack, { headline: 'Calm at bedtime' });
   await setUsualWeek(caregiver);
-  const session = await bookSession(stack, client, caregiver, {
+  const session = await bookSession(client, caregiver, {
     start: shifted(stack.clock.now(), DAY_MS),
   });
   await sendMessage(client, caregiver, 'The gate code is 4417');

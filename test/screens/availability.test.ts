@@ -42,7 +42,7 @@ test('acceptance 3: time off that ends before it starts shows an error and is no
 test('time off names the session it covers, and keeps an unsaved change to the week', async () => {
   const [client, caregiver] = await Promise.all([newClient(stack), newCaregiver(stack)]);
   await setUsualWeek(caregiver, [{ weekday: 3, startMin: 17 * 60, endMin: 23 * 60 }]);
-  await bookSession(stack, client, caregiver, { start: '2027-03-10T18:00' });
+  await bookSession(client, caregiver, { start: '2027-03-10T18:00' });
   await launchApp(caregiver, { screen: 'Availability' });
   await tap('Monday evening');
   await tap('Add time off');

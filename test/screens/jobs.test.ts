@@ -46,7 +46,7 @@ test('acceptance 1: a new client finishes setup and Home shows "Post your first 
 
 test('acceptance 10: quick care with no acceptance for 30 minutes expires and the client is notified', async () => {
   const client = await newClient(stack, { profile: { budgetPerHour: '22.00' } });
-  await addCard(stack, client);
+  await addCard(client);
   await launchApp(client);
   await tap('Quick care');
   await see('call the emergency services');
@@ -65,8 +65,8 @@ test('acceptance 10: quick care with no acceptance for 30 minutes expires and th
 
 test('quick care whose card is declined goes on with another card, and can be cancelled', async () => {
   const client = await newClient(stack);
-  await addCard(stack, client);
-  await addCard(stack, client, 'declines');
+  await addCard(client);
+  await addCard(client, 'declines');
   const { id: jobId } = await requestQuickCare(client);
   await launchApp(client, { screen: 'QuickCareWaiting', params: { jobId } });
   await tap('Use another card');

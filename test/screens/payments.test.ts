@@ -67,7 +67,7 @@ test('an unknown outcome offers only Check again, also after the app is killed',
 
 test("Earnings shows a session's fee and payout date, and what to do about a failed payout", async () => {
   const { caregiver, finish } = await parties(stack);
-  await setUpPayouts(stack, caregiver, 'closed');
+  await setUpPayouts(caregiver, 'closed');
   await finish({ rate: '21.45', durationMin: 90 });
   await launchApp(caregiver, { screen: 'Earnings' });
   await see('$32.18 less $3.22 fee');

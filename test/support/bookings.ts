@@ -17,14 +17,14 @@ export async function newPair(stack, card = 'works', clientDetails = {}) {
     newClient(stack, clientDetails),
     newFreeCaregiver(stack),
   ]);
-  if (card) await addCard(stack, client, card);
+  if (card) await addCard(client, card);
   return { client, caregiver };
 }
 
 /** Two new people and a confirmed session of theirs: by default 3 h at 20.00, in three days. */
 export async function booked(stack, { hours = 72, card = 'works', ...details } = {}) {
   const pair = await newPair(stack, card);
-  const session = await bookSession(stack, pair.client, pair.caregiver, {
+  const session = await bookSession(pair.client, pair.caregiver, {
     start: hoursAhead(stack, hours),
     ...details,
   });

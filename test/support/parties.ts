@@ -7,7 +7,7 @@ export async function parties(stack, card = 'works', clientDetails = {}) {
   const { client, caregiver } = await newPair(stack, card, clientDetails);
   const inHours = (hours) => hoursAhead(stack, hours);
   const book = (hours = 1, details = {}) =>
-    bookSession(stack, client, caregiver, { start: inHours(hours), ...details });
+    bookSession(client, caregiver, { start: inHours(hours), ...details });
   return {
     client,
     caregiver,

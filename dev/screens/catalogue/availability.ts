@@ -11,7 +11,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     ...[1, 2, 3, 4].map((weekday) => ({ weekday, startMin: 8 * 60 + 30, endMin: 17 * 60 })),
     { weekday: 6, startMin: 17 * 60, endMin: 2 * 60 },
   ]);
-  await bookSession(stack, await newClient(stack), caregiver, { start: '2027-03-10T09:00' });
+  await bookSession(await newClient(stack), caregiver, { start: '2027-03-10T09:00' });
   await caregiver.call(availabilityRoutes.addTimeOff, {
     body: {
       start: '2027-03-09T13:00:00Z',

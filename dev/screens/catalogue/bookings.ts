@@ -20,7 +20,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
 
   const evening = await acceptApplicant(client, caregiver, { start: '2027-03-06T18:00' });
   await app('no-card', checkout(evening));
-  await addCard(stack, client);
+  await addCard(client);
   await app('confirm-pay', { ...checkout(evening), fetches: true });
   await app('terms', {
     ...checkout(evening),
@@ -62,7 +62,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await stack.advance(HOUR_MS);
   await app('expired', checkout(nanny));
 
-  const { id: sessionId } = await bookSession(stack, client, caregiver, weekdays);
+  const { id: sessionId } = await bookSession(client, caregiver, weekdays);
   await app('cancel-late', {
     as: client,
     screen: 'CancelSession',

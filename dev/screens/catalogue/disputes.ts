@@ -20,7 +20,7 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   await desk('no-disputes', { as: operator, path: '/disputes', fetches: true });
   await desk('no-bookings', { as: operator, path: '/bookings', fetches: true });
 
-  const session = await bookSession(stack, client, caregiver, {
+  const session = await bookSession(client, caregiver, {
     start: '2027-03-01T18:00',
     recurrence: { weekdays: [1], until: '2027-03-29' },
   });

@@ -21,7 +21,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   const [as, client] = await Promise.all([newCaregiver(stack), newClient(stack)]);
   const earnings = { as, screen: 'Earnings' };
   const book = (hoursAhead: number, durationMin = 180): Promise<SessionDetail> =>
-    bookSession(stack, client, as, {
+    bookSession(client, as, {
       start: shifted(stack.clock.now(), hoursAhead * HOUR_MS),
       durationMin,
     });
@@ -31,11 +31,11 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await completeSession(stack, as, await book(1, 480));
   await stack.advance(2 * DAY_MS);
   await app('waiting-for-account', earnings);
-  await setUpPayouts(stack, as, 'closed');
+  await setUpPayouts(as, 'closed');
   await stack.settle();
   await app('payout-failed', earnings);
 
-  await setUpPayouts(stack, as);
+  await setUpPayouts(as);
   const disputed = await book(15, 120);
   await completeSession(stack, as, disputed);
   await openDispute(client, disputed);

@@ -34,7 +34,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     [1, 2, 3].map((weekday) => ({ weekday, startMin: 8 * 60, endMin: 20 * 60 }))
   );
   await invite(client, nanny, caregiver);
-  await addCard(stack, client);
+  await addCard(client);
   await requestQuickCare(client, { verifiedOnly: false });
   await app('jobs', scene);
 

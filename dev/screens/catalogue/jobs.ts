@@ -92,7 +92,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   });
   await app('detail-cost', { ...detail(job.id), act: (phone) => phone.tap('Details and cost') });
 
-  const session = await bookSession(stack, client, maya, { start: '2027-03-06T18:30' });
+  const session = await bookSession(client, maya, { start: '2027-03-06T18:30' });
   await app('detail-booked', detail(session.jobId));
   await app('offer-booked', { as: maya, screen: 'JobOffer', params: { jobId: session.jobId } });
   const unpaid = await acceptApplicant(client, maya, {

@@ -21,7 +21,7 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   await setUsualWeek(caregiver);
   await desk('reports-empty', { as: operator, path: '/reports', fetches: true });
 
-  const missed = await bookSession(stack, client, caregiver, {
+  const missed = await bookSession(client, caregiver, {
     start: shifted(stack.clock.now(), HOUR_MS),
   });
   await stack.travelTo(missed.end);

@@ -16,8 +16,8 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   const caregiver = await newCaregiver(stack);
   await setUsualWeek(caregiver);
   const start = shifted(stack.clock.now(), 2 * HOUR_MS);
-  const today = await bookSession(stack, client, caregiver, { start });
-  const tomorrow = await bookSession(stack, client, caregiver, {
+  const today = await bookSession(client, caregiver, { start });
+  const tomorrow = await bookSession(client, caregiver, {
     start: shifted(start, 24 * HOUR_MS),
   });
   await client.call(notificationRoutes.markAllRead);

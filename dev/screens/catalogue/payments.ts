@@ -21,14 +21,14 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   ]);
   const inHours = (hours: number): Date => shifted(stack.clock.now(), hours * HOUR_MS);
   const book = (hours: number, details?: Partial<JobDetails>): ReturnType<typeof bookSession> =>
-    bookSession(stack, as, caregiver, { ...details, start: inHours(hours) });
+    bookSession(as, caregiver, { ...details, start: inHours(hours) });
   await app('cards-empty', { as, screen: 'Cards' });
   await app('history-empty', { as, screen: 'PaymentHistory' });
   await desk('attention-empty', { as: operator, path: '/attention' });
   await desk('ledger-empty', { as: operator, path: '/ledger' });
 
   await setUsualWeek(caregiver);
-  await setUpPayouts(stack, caregiver, 'closed');
+  await setUpPayouts(caregiver, 'closed');
   await completeSession(stack, caregiver, await book(1, { rate: '21.45', durationMin: 90 }));
   const refunded = await book(20);
   await completeSession(stack, caregiver, refunded);
@@ -50,10 +50,10 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   await stack.advance(22 * HOUR_MS);
   await app('receipt-challenge', { as, screen: 'Receipt', params: { sessionId: later?.id } });
 
-  await addCard(stack, as, 'captureFails');
+  await addCard(as, 'captureFails');
   const unpaid = await book(1);
   await completeSession(stack, caregiver, unpaid);
-  await addCard(stack, as, 'alsoWorks');
+  await addCard(as, 'alsoWorks');
   const debt = { as, screen: 'Receipt', params: { sessionId: unpaid.id } };
   await app('cards', { as, screen: 'Cards', fetches: true });
   await app('cards-remove', {

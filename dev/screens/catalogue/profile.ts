@@ -20,7 +20,7 @@ const scrollTo = (words: string) => (phone: Phone) =>
 const catalogue: Catalogue = async ({ stack, app }) => {
   const client = await newClient(stack);
   const maya = await seasonedCaregiver(stack, await newOperator(stack));
-  const session = await bookSession(stack, client, maya, {
+  const session = await bookSession(client, maya, {
     start: shifted(stack.clock.now(), HOUR_MS),
   });
   await completeSession(stack, maya, session);

@@ -17,7 +17,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
 
   const form = { as: client, screen: 'QuickCare' } as const;
   await app('form-no-card', { ...form, act: (phone) => phone.tap('Within 24 hours') });
-  await addCard(stack, client);
+  await addCard(client);
   await app('form', { ...form, fetches: true });
   await app('form-end', {
     ...form,
@@ -50,7 +50,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await stack.advance(30 * MINUTE_MS);
   await app('expired', waiting(unanswered.id));
 
-  await addCard(stack, client, 'declines');
+  await addCard(client, 'declines');
   await app('declined', waiting((await requestQuickCare(client)).id));
 };
 export default catalogue;

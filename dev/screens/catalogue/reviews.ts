@@ -45,7 +45,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
       );
   }
   const start = shifted(stack.clock.now(), HOUR_MS);
-  await cancelSession(caregiver, await bookSession(stack, client, caregiver, { start }));
+  await cancelSession(caregiver, await bookSession(client, caregiver, { start }));
   const session = await attendedSession(stack, client, caregiver);
   const form = { as: client, screen: 'WriteReview', params: { sessionId: session.id } };
   await app('write', { ...form, fetches: true });

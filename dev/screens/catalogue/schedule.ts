@@ -18,7 +18,7 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   await setUsualWeek(caregiver);
   await app('empty', { as: client, screen: 'Schedule', fetches: true });
 
-  const session = await bookSession(stack, client, caregiver, {
+  const session = await bookSession(client, caregiver, {
     careType: 'nanny',
     title: 'After-school nanny',
     start: '2027-03-02T15:00',
@@ -81,7 +81,7 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   await app('upcoming', { as: caregiver, screen: 'Schedule' });
   await app('day', { as: client, screen: 'Schedule', act: (phone) => phone.tap(/^Tue, Mar 2,/) });
 
-  const dropped = await bookSession(stack, client, caregiver, { start: '2027-03-06T18:00' });
+  const dropped = await bookSession(client, caregiver, { start: '2027-03-06T18:00' });
   await cancelSession(caregiver, dropped);
   await app('cancelled', { ...detail, as: client, params: { sessionId: dropped.id } });
 };

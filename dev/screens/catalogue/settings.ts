@@ -52,8 +52,8 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   const inHours = (hours: number): { start: Date } => ({
     start: shifted(stack.clock.now(), hours * HOUR_MS),
   });
-  const session = await bookSession(stack, client, caregiver, inHours(5));
-  await bookSession(stack, client, caregiver, inHours(40));
+  const session = await bookSession(client, caregiver, inHours(5));
+  await bookSession(client, caregiver, inHours(40));
   await app('block', {
     as: client,
     screen: 'BlockPerson',

@@ -37,14 +37,14 @@ export async function buildWorld(stack) {
   const applicant = await freeCaregiver(stack);
   const clientPhone = await cast.addPhone(stack, client);
   const caregiverPhone = await cast.addPhone(stack, caregiver);
-  const card = await cast.addCard(stack, client);
+  const card = await cast.addCard(client);
 
-  const missed = await cast.bookSession(stack, client, caregiver, { start: hence(HOUR_MS) });
-  const past = await cast.bookSession(stack, client, caregiver, { start: hence(5 * HOUR_MS) });
+  const missed = await cast.bookSession(client, caregiver, { start: hence(HOUR_MS) });
+  const past = await cast.bookSession(client, caregiver, { start: hence(5 * HOUR_MS) });
   await cast.completeSession(stack, caregiver, past);
   const review = await cast.reviewSession(client, past);
   await cast.openDispute(client, past);
-  const coming = await cast.bookSession(stack, client, caregiver, { start: hence(DAY_MS) });
+  const coming = await cast.bookSession(client, caregiver, { start: hence(DAY_MS) });
   const unpaid = await cast.acceptApplicant(client, caregiver, { start: hence(3 * DAY_MS) });
 
   const filledJob = await cast.postJob(client, { start: hence(4 * DAY_MS) });

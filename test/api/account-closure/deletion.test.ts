@@ -21,7 +21,7 @@ const operator = await cast.newOperator(stack);
 
 const query = (text, values) => stack.database.manager.query(text, values);
 const book = (client, caregiver, hours, details) =>
-  cast.bookSession(stack, client, caregiver, { start: hoursAhead(stack, hours), ...details });
+  cast.bookSession(client, caregiver, { start: hoursAhead(stack, hours), ...details });
 const takenFrom = (client) =>
   stack.sandbox.paymentsOf(client.id).reduce((sum, { captured }) => sum + captured, 0);
 const askToDelete = (member, agreedCost) =>
@@ -88,7 +88,7 @@ describe('the cost comes first', () => {
       owedToMember: '54.00',
       needsPayoutAccount: true,
     });
-    await cast.setUpPayouts(stack, caregiver);
+    await cast.setUpPayouts(caregiver);
     expect((await caregiver.call(closureRoutes.preview)).needsPayoutAccount).toBe(false);
     await askToDelete(caregiver);
     const bankDetails = () => query('SELECT FROM payout_accounts WHERE id = $1', [caregiver.id]);

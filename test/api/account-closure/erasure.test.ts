@@ -119,9 +119,9 @@ test('a deleted client leaves nothing personal in any table or file, and ratings
   );
   await cast.cancelSession(
     client,
-    await cast.bookSession(stack, client, caregiver, { start: inHours(40), ...job })
+    await cast.bookSession(client, caregiver, { start: inHours(40), ...job })
   );
-  await cast.bookSession(stack, client, caregiver, {
+  await cast.bookSession(client, caregiver, {
     start: inHours(10),
     recurrence: { weekdays: [0, 1, 2, 3, 4, 5, 6] },
     ...job,
@@ -181,7 +181,7 @@ test('a deleted caregiver leaves nothing personal in any table or file', async (
   await caregiver.call(availabilityRoutes.addTimeOff, {
     body: { start: inHours(300), end: inHours(320), reason: 'Appendectomy' },
   });
-  await cast.setUpPayouts(stack, caregiver);
+  await cast.setUpPayouts(caregiver);
   await cast.replyToReview(
     caregiver,
     await cast.reviewSession(client, await cast.attendedSession(stack, client, caregiver)),
@@ -199,11 +199,11 @@ test('a deleted caregiver leaves nothing personal in any table or file', async (
   await cast.applyTo(caregiver, await cast.postJob(client, { start: inHours(70) }), words);
   await cast.cancelSession(
     client,
-    await cast.bookSession(stack, client, caregiver, { start: inHours(40) })
+    await cast.bookSession(client, caregiver, { start: inHours(40) })
   );
   await cast.cancelSession(
     caregiver,
-    await cast.bookSession(stack, client, caregiver, { start: inHours(30) })
+    await cast.bookSession(client, caregiver, { start: inHours(30) })
   );
   await cast.acceptQuickCare(caregiver, await cast.requestQuickCare(client));
 

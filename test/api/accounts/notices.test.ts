@@ -117,8 +117,8 @@ describe('mail and SMS', () => {
     const caregiver = await cast.newMember(stack, { role: 'caregiver' });
     await cast.confirmEmail(stack, caregiver);
     await caregiver.call(meRoutes.change, { body: { alertsByMail: false } });
-    await cast.setUpPayouts(stack, caregiver);
-    await cast.setUpPayouts(stack, caregiver);
+    await cast.setUpPayouts(caregiver);
+    await cast.setUpPayouts(caregiver);
     await cast.suspendMember(operator, caregiver);
     await stack.settle();
     expect(stack.inbox.messagesTo(caregiver.email).map(({ subject }) => subject)).toEqual(

@@ -49,7 +49,7 @@ test("slots that touch merge, across midnight and the week's end", async () => {
 
 test('intervals are half-open', async () => {
   const caregiver = await caregiverWith([slot(2, 8, 18)]);
-  await bookSession(stack, client, caregiver, { start: '2027-03-02T10:00', durationMin: 120 });
+  await bookSession(client, caregiver, { start: '2027-03-02T10:00', durationMin: 120 });
   await caregiver.call(routes.addTimeOff, {
     body: { start: '2027-03-02T14:00:00-05:00', end: '2027-03-02T16:00:00-05:00' },
   });
@@ -70,7 +70,7 @@ test('a slot follows the wall clock through a change of the clocks', async () =>
 
 test('time off over a booked session names the session and cancels nothing', async () => {
   const caregiver = await caregiverWith();
-  const session = await bookSession(stack, client, caregiver, { start: '2027-03-10T18:00' });
+  const session = await bookSession(client, caregiver, { start: '2027-03-10T18:00' });
   const body = { start: '2027-03-10T00:00:00Z', end: '2027-03-12T00:00:00Z', reason: 'Exams' };
   const { bookedSessions } = await caregiver.call(routes.addTimeOff, { body });
   expect(bookedSessions).toEqual([

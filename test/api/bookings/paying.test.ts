@@ -96,7 +96,7 @@ describe('confirming', () => {
       reason: expect.any(String),
       booking: { status: 'pending_payment' },
     });
-    await addCard(stack, client);
+    await addCard(client);
     expect((await pay()).booking.status).toBe('confirmed');
   });
 
@@ -128,7 +128,7 @@ describe('confirming', () => {
   test('10:00–12:00 and 11:00–13:00 confirmed at once with one caregiver: one booking, one hold', async () => {
     const { client, caregiver } = await newPair(stack);
     const rival = await newClient(stack);
-    await addCard(stack, rival);
+    await addCard(rival);
     const offers = await Promise.all(
       [client, rival].map(async (family, index) => {
         const job = await postJob(family, {
@@ -157,7 +157,7 @@ describe('confirming', () => {
 
   test('10:00–12:00 and 12:00–14:00: both book', async () => {
     const { client, caregiver, session } = await booked(stack, { durationMin: 120 });
-    await bookSession(stack, client, caregiver, { start: new Date(session.end), durationMin: 120 });
+    await bookSession(client, caregiver, { start: new Date(session.end), durationMin: 120 });
     expect(await sessionsOf(caregiver)).toHaveLength(2);
   });
 
@@ -327,7 +327,7 @@ describe('capturing and refunding', () => {
 test('an operator finds a booking by name, email or reference, and sees its money', async () => {
   const { caregiver } = await newPair(stack, null);
   const client = await newClient(stack, { displayName: 'Ingrid Vasquez' });
-  const session = await bookSession(stack, client, caregiver, { start: hoursAhead(stack, 1) });
+  const session = await bookSession(client, caregiver, { start: hoursAhead(stack, 1) });
   await completeSession(stack, caregiver, session);
   const find = async (q) =>
     (await operator.call(bookingDeskRoutes.find, { query: { q } })).items.map(({ id }) => id);

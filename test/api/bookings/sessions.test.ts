@@ -274,7 +274,7 @@ describe('cancelling', () => {
     expect(await providerBooks(stack, client)).toEqual([['cancelled', 6000]]);
     expect(await jobStatus(client, session)).toBe('closed');
     expect(await noticesOf(caregiver, 'session_cancelled')).toMatchObject([{ urgent: true }]);
-    const again = await bookSession(stack, client, caregiver, { start: new Date(session.start) });
+    const again = await bookSession(client, caregiver, { start: new Date(session.start) });
     expect(again.status).toBe('scheduled');
   });
 
@@ -369,7 +369,7 @@ describe('cancelling', () => {
     await suspendMember(await newOperator(stack), client);
     expect(await providerBooks(stack, client)).toEqual([['cancelled', 6000]]);
     expect(await noticesOf(caregiver, 'session_cancelled')).toHaveLength(1);
-    const freed = await bookSession(stack, await newClient(stack), caregiver, { start });
+    const freed = await bookSession(await newClient(stack), caregiver, { start });
     expect(await sessionsOf(caregiver)).toMatchObject([{ id: freed.id }]);
   });
 

@@ -350,7 +350,7 @@ describe('hiring', () => {
     await expect(client.call(jobRoutes.close, about(job))).rejects.toThrow('Cancel the booking');
     expect(await kindsToldTo(other)).toEqual([]);
 
-    await addCard(stack, client);
+    await addCard(client);
     await client.call(bookingRoutes.authorise, { ...about(booking), body: {} });
     expect(await kindsToldTo(other)).toEqual(['job_filled']);
     expect(await client.call(jobRoutes.detail, about(job))).toMatchObject({
@@ -366,7 +366,7 @@ describe('hiring', () => {
       newFreeCaregiver(stack),
       newFreeCaregiver(stack),
     ]);
-    await addCard(stack, client);
+    await addCard(client);
     const job = await postJob(client, { start: inDays(5) });
     await applyTo(other, job);
     const booking = await client.call(bookingRoutes.accept, about(await applyTo(hired, job)));
@@ -399,7 +399,7 @@ describe('hiring', () => {
     ['client', 'closed'],
   ])('when the %s cancels, the job is %s', async (side, status) => {
     const [client, caregiver] = await Promise.all([newClient(stack), newFreeCaregiver(stack)]);
-    const session = await bookSession(stack, client, caregiver, { start: inDays(3) });
+    const session = await bookSession(client, caregiver, { start: inDays(3) });
     await cancelSession({ client, caregiver }[side], session, 'rest');
     expect(await client.call(jobRoutes.detail, about({ id: session.jobId }))).toMatchObject({
       status,

@@ -125,7 +125,7 @@ test('urgent jobs are pinned, obey "verified only" and blocks, and a new job is 
     clientAt(home),
     newCaregiver(stack, { home }),
   ]);
-  await Promise.all([addCard(stack, client), addCard(stack, other), setUsualWeek(caregiver)]);
+  await Promise.all([addCard(client), addCard(other), setUsualWeek(caregiver)]);
   const urgent = await requestQuickCare(client, { verifiedOnly: false });
   await requestQuickCare(other, { verifiedOnly: true });
   await stack.settle();

@@ -262,7 +262,7 @@ describe('members', () => {
 
   test('suspension signs out, hides and cancels at once, until the member is reinstated', async () => {
     await confirmEmail(stack, caregiver);
-    const session = await bookSession(stack, client, caregiver, { start: tomorrow() });
+    const session = await bookSession(client, caregiver, { start: tomorrow() });
     const file = () => operator.call(memberDeskRoutes.read, about(caregiver));
     expect(await file()).toMatchObject({ standing: 'active', upcomingSessions: 1 });
 

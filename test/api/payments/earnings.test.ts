@@ -49,7 +49,7 @@ async function retry([{ id }]) {
 describe('payouts', () => {
   test('earnings go from upcoming to pending, and are paid once, 48 hours after the end', async () => {
     const { caregiver, book, finish, earnings, payouts } = await parties(stack);
-    await setUpPayouts(stack, caregiver);
+    await setUpPayouts(caregiver);
     const later = await book(90, { rate: '21.45', durationMin: 90 });
     const done = await finish();
     expect(await earnings()).toMatchObject({ upcoming: '28.96', pending: '54.00', paid: '0.00' });
@@ -81,7 +81,7 @@ describe('payouts', () => {
     await stack.advance(3 * DAY_MS);
     expect(await earnings()).toMatchObject({ available: '108.00', payoutStatus: 'none' });
 
-    await setUpPayouts(stack, caregiver, 'closed');
+    await setUpPayouts(caregiver, 'closed');
     await stack.advance(DAY_MS);
     expect(await earnings()).toMatchObject({
       available: '108.00',
@@ -91,7 +91,7 @@ describe('payouts', () => {
     expect(await concerns(operator)).toMatchObject([{ kind: 'failed_payout', amount: '108.00' }]);
     expect(await noticesOf(caregiver, 'payout_failed')).toHaveLength(1);
 
-    await setUpPayouts(stack, caregiver);
+    await setUpPayouts(caregiver);
     await stack.settle();
     expect(payouts()).toEqual([
       [10800, 'failed'],
@@ -108,7 +108,7 @@ describe('payouts', () => {
 
   test('a payout that the bank sends back unannounced is found, and an operator can resend it', async () => {
     const { caregiver, finish, earnings, concerns } = await parties(stack);
-    await setUpPayouts(stack, caregiver);
+    await setUpPayouts(caregiver);
     await finish();
     await stack.advance(2 * DAY_MS);
     sandbox.loseWebhooks();
@@ -121,7 +121,7 @@ describe('payouts', () => {
 
   test('a refund after the payout comes off later earnings', async () => {
     const { caregiver, finish, earnings, payouts } = await parties(stack);
-    await setUpPayouts(stack, caregiver);
+    await setUpPayouts(caregiver);
     const session = await finish();
     await stack.advance(2 * DAY_MS);
     await refund(session, '25.00');
@@ -136,7 +136,7 @@ describe('payouts', () => {
 
   test('disputed earnings are frozen past their payout date', async () => {
     const { client, caregiver, finish, earnings, payouts } = await parties(stack);
-    await setUpPayouts(stack, caregiver);
+    await setUpPayouts(caregiver);
     await openDispute(client, await finish());
     await stack.advance(3 * DAY_MS);
     expect(await earnings()).toMatchObject({ pending: '0.00', frozen: '54.00' });
@@ -318,7 +318,7 @@ test('history pages from the newest, and a receipt is only for its payer', async
 
 test('after deletion the last payout still goes out, and then payment details are erased', async () => {
   const { client, caregiver, finish, payouts } = await parties(stack);
-  await setUpPayouts(stack, caregiver);
+  await setUpPayouts(caregiver);
   await finish();
   const methodIds = [client, caregiver].map(({ id }) => sandbox.vault.methodsOf(id)[0].id);
   await deleteAccount(client);

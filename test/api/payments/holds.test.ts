@@ -39,8 +39,8 @@ describe('cards', () => {
 
   test('the newest is the default, another can be chosen, and a removed one leaves the provider', async () => {
     const client = await newMember(stack, { role: 'client' });
-    const visa = await addCard(stack, client);
-    await addCard(stack, client, 'alsoWorks');
+    const visa = await addCard(client);
+    await addCard(client, 'alsoWorks');
     expect(await labelsOf(client)).toEqual([
       ['Mastercard ending 4444', true],
       ['Visa ending 4242', false],
@@ -75,9 +75,7 @@ describe('cards', () => {
 
   test('a refused card and an unreachable provider each say so', async () => {
     const client = await newMember(stack, { role: 'client' });
-    await expect(addCard(stack, client, 'refused')).rejects.toThrow(
-      'Your bank declined this card.'
-    );
+    await expect(addCard(client, 'refused')).rejects.toThrow('Your bank declined this card.');
     sandbox.down = true;
     await expect(client.call(cardRoutes.startSetup)).rejects.toMatchObject({
       status: 503,
@@ -128,7 +126,7 @@ describe('confirming', () => {
       status: 'failed',
       reason: "There isn't enough money on this card.",
     });
-    await addCard(stack, client);
+    await addCard(client);
     sandbox.next('authorise', 'blocklist');
     expect(await call(bookingRoutes.authorise)).toMatchObject({
       status: 'failed',
@@ -140,7 +138,7 @@ describe('confirming', () => {
     const { client, call, statuses, concerns } = await pending();
     sandbox.next('authorise', 'processing');
     expect((await call(bookingRoutes.authorise)).status).toBe('unknown');
-    const other = await addCard(stack, client, 'alsoWorks');
+    const other = await addCard(client, 'alsoWorks');
     expect((await call(bookingRoutes.authorise, { cardId: other.id })).status).toBe('unknown');
     await stack.advance(22 * MINUTE_MS);
     expect(await concerns(operator)).toMatchObject([{ kind: 'stuck', amount: '60.00' }]);
@@ -159,7 +157,7 @@ describe('confirming', () => {
       status: 'challenge',
       challengeUrl,
     });
-    await addCard(stack, client);
+    await addCard(client);
     expect((await call(bookingRoutes.authorise)).status).toBe('authorised');
     await stack.settle();
     expect(statuses()).toEqual(['cancelled', 'requires_capture']);
@@ -237,7 +235,7 @@ describe('holds for later sessions', () => {
     });
     expect(await noticesOf(client, 'hold_declined')).toHaveLength(1);
 
-    await addCard(stack, client, 'alsoWorks');
+    await addCard(client, 'alsoWorks');
     await stack.settle();
     expect(await readSession(client, session)).toMatchObject({
       paymentStatus: 'authorised',
@@ -319,7 +317,7 @@ describe('capturing', () => {
     expect(await noticesOf(client, 'payment_failed')).toHaveLength(1);
     await expect(book()).rejects.toMatchObject({ code: 'debt_unpaid' });
 
-    const { id: cardId } = await addCard(stack, client);
+    const { id: cardId } = await addCard(client);
     await stack.settle();
     expect(statuses()).toHaveLength(2);
     const settle = () => client.call(paymentRoutes.retry, { params: { id }, body: { cardId } });

@@ -51,7 +51,7 @@ async function village(card = 'works') {
   villages += 1;
   const address = { ...CLIENT_ADDRESS, lat: 33 + villages / 2, lng: -81 };
   const client = await newClient(stack, { profile: { address } });
-  if (card) await addCard(stack, client, card);
+  if (card) await addCard(client, card);
   const neighbour = (details) => newFreeCaregiver(stack, { home: address, ...details });
   return { client, neighbour };
 }
@@ -234,10 +234,10 @@ test('nobody is alerted until the hold is in place, and the 30 minutes start the
   await expect(requestQuickCare(client)).rejects.toMatchObject({ code: 'no_card' });
   expect(await idsIn(client, jobRoutes.mine)).toEqual([]);
 
-  await addCard(stack, client, 'declines');
+  await addCard(client, 'declines');
   const request = await requestQuickCare(client);
   expect(request).toMatchObject({ status: 'awaiting_hold', payment: { status: 'failed' } });
-  await addCard(stack, client, 'challenges');
+  await addCard(client, 'challenges');
   const { payment } = await client.call(quickCareRoutes.retryHold, { ...about(request), body: {} });
   expect(await noticesOf(caregiver, 'quick_care_alert')).toEqual([]);
   expect(await idsIn(caregiver, feedRoute)).toEqual([]);

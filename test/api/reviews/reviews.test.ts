@@ -41,7 +41,7 @@ beforeEach(async () => {
 
 const attend = (details) => attendedSession(stack, client, caregiver, details);
 const book = (hours, details) =>
-  bookSession(stack, client, caregiver, {
+  bookSession(client, caregiver, {
     start: hoursAhead(stack, hours),
     ...details,
   });

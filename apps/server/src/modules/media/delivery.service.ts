@@ -72,7 +72,8 @@ export class Delivery {
       throw new Refusal(416, 'outside_file', `This file has only ${size} bytes.`);
     }
     const content = await this.files.read(id, variant, range);
-    if (range) reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
+    if (range)
+      reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
     return reply
       .headers({
         ...caching,
