@@ -103,6 +103,7 @@ describe('email and password', () => {
     const console = new Visitor(stack.url, operator.accessToken);
     await stack.advance(12 * HOUR_MS);
     await expect(console.call(operatorRoutes.me)).rejects.toMatchObject(SIGNED_OUT);
+    await operator.call(operatorRoutes.signOut);
     const { items } = await operator.call(operatorRoutes.auditLog);
     expect(items.map(({ summary }) => summary)).toContain('Signed out');
   });
