@@ -12,7 +12,13 @@ import {
   verifyClaim,
 } from '@tendnest/dev/cast';
 import { Standing } from '@tendnest/server/modules/accounts';
-import { caregiverRoutes, favouriteRoutes, quickCareRoutes, searchRoutes } from '@tendnest/shared';
+import {
+  caregiverRoutes,
+  favouriteRoutes,
+  meRoutes,
+  quickCareRoutes,
+  searchRoutes,
+} from '@tendnest/shared';
 import { expect, test } from 'vitest';
 import { hoursAhead } from '../../support/bookings';
 import { stackForFile } from '../../support/stack';
@@ -91,6 +97,14 @@ test('an edit reaches search at once, also when it races a change of the week', 
   expect(await found({ careType: 'nanny' })).toEqual([]);
   await change(caregiver, { home: { ...home, lng: -81, town: 'Elsewhere' } });
   expect(await found()).toEqual([]);
+});
+
+test('a card follows a new name, and holds the longest text as it was typed', async () => {
+  const { home, search, join } = await newTown();
+  const [headline, town] = ['"],[\\\u0001'.repeat(13), '🏡'.repeat(120)];
+  const caregiver = await join({ headline, home: { ...home, town } });
+  await caregiver.call(meRoutes.change, { body: { displayName: 'Zoë Amsel' } });
+  expect((await search()).items).toMatchObject([{ displayName: 'Zoë Amsel', headline, town }]);
 });
 
 test('verified-only needs verified experience and nothing pending', async () => {

@@ -37,6 +37,21 @@ export const matching = sqlMigration(
     END LOOP;
   END $$;
 
+  -- One bit for each three hours of the week that these minutes touch.
+  CREATE FUNCTION week_blocks(minutes int4multirange) RETURNS bigint
+  LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+  DECLARE
+    bits bigint := 0;
+    block int;
+  BEGIN
+    WHILE NOT isempty(minutes) LOOP
+      block := lower(minutes) / 180;
+      bits := bits | (1::bigint << block);
+      minutes := minutes * int4multirange(int4range((block + 1) * 180, NULL));
+    END LOOP;
+    RETURN bits;
+  END $$;
+
   -- A row for each area that a listed caregiver travels to and each type of care they offer, so
   -- that a search reads one stretch of one index.
   CREATE TABLE search_entries (
@@ -46,6 +61,7 @@ export const matching = sqlMigration(
     z float8 NOT NULL,
     reach float8 NOT NULL,
     traits bigint NOT NULL,
+    week_blocks bigint NOT NULL,
     area int NOT NULL,
     east real NOT NULL,
     rating_key int NOT NULL,
@@ -61,16 +77,19 @@ export const matching = sqlMigration(
   -- Every row meets all three conditions. A query states one of them to choose its index, since a
   -- plan made without the search's values cannot tell them apart.
   CREATE INDEX search_by_rate ON search_entries (area, care, hourly_rate, caregiver_id)
-    INCLUDE (star_tenths, traits, x, y, z, reach, time_zone) WHERE hourly_rate > 0;
+    INCLUDE (star_tenths, traits, week_blocks, x, y, z, reach, time_zone) WHERE hourly_rate > 0;
   CREATE INDEX search_by_rating ON search_entries (area, care, rating_key, caregiver_id)
-    INCLUDE (hourly_rate, traits, x, y, z, reach, star_tenths, time_zone) WHERE rating_key < 0;
+    INCLUDE (hourly_rate, traits, week_blocks, x, y, z, reach, star_tenths, time_zone) WHERE rating_key < 0;
   CREATE INDEX search_by_position ON search_entries (area, care, band, east, merit)
-    INCLUDE (star_tenths, traits, x, y, z, reach, hourly_rate, caregiver_id, time_zone)
+    INCLUDE (star_tenths, traits, week_blocks, x, y, z, reach, hourly_rate, caregiver_id, time_zone)
     WHERE merit >= 0;
 
-  -- What a listed caregiver's card shows, bar their name, ready to send.
-  CREATE TABLE search_cards (caregiver_id uuid PRIMARY KEY, card json NOT NULL);
-  CREATE INDEX names_by_id ON users (id) INCLUDE (display_name);
+  -- What a listed caregiver's card shows, as the text of a JSON array.
+  CREATE TABLE search_cards (
+    caregiver_id uuid NOT NULL,
+    card text NOT NULL,
+    PRIMARY KEY (caregiver_id) INCLUDE (card)
+  ) WITH (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
 
   CREATE TABLE favourites (
     client_id uuid NOT NULL REFERENCES users,

@@ -1,4 +1,4 @@
 export { CaregiversModule } from './caregivers.module';
 export { caregiverChanged, Caregivers } from './caregivers.service';
 export { profileIsOpenTo } from './profile-reader';
-export { summaryJson } from './summary';
+export { summaryFrom, summaryJson, summaryValues } from './summary';

@@ -2,13 +2,12 @@ import {
   distanceInMetres,
   languageNames,
   type CaregiverCard,
-  type CaregiverSummary,
   type Position,
   type SearchFilters,
   type SpokenLanguage,
 } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
-import { summaryJson } from '#modules/caregivers';
+import { summaryFrom, summaryValues } from '#modules/caregivers';
 import { Refusal } from '#platform';
 
 interface Family extends Position {
@@ -19,7 +18,7 @@ interface Family extends Position {
 }
 
 type StoredCard = [
-  summary: Omit<CaregiverSummary, 'displayName'>,
+  summary: unknown[],
   lat: number,
   lng: number,
   languages: SpokenLanguage[],
@@ -29,10 +28,11 @@ type StoredCard = [
 
 /** A `StoredCard`, from `caregivers c JOIN users u`. */
 export const STORED_CARD = sql`json_build_array(
-  ${summaryJson}::jsonb - 'displayName', c.lat, c.lng, c.languages, c.non_smoker, c.has_car)`;
+  ${summaryValues}, c.lat, c.lng, c.languages, c.non_smoker, c.has_car)::text`;
 
-export interface CardsRow<Key> extends Family {
-  found: [key: Key, displayName: string, card: StoredCard][] | null;
+export interface CardsRow extends Family {
+  /** JSON pairs of a key and a `StoredCard`, joined as text so that PostgreSQL parses none. */
+  found: string | null;
   /** The searched time on the family's clocks, as "Saturday evening". */
   freeAt?: string | null;
 }
@@ -40,9 +40,8 @@ export interface CardsRow<Key> extends Family {
 /** Selects a `CardsRow` for the family in `ask`, from a query for `key` and `id`. */
 export function cardColumns(ranked: Sql): Sql {
   return sql`ask.lat, ask.lng, ask.languages, ask.wants_non_smoker, ask.wants_car, ask.budget_per_hour,
-    (SELECT json_agg(json_build_array(ranked.key,
-      (SELECT display_name FROM users WHERE id = ranked.id),
-      (SELECT card FROM search_cards WHERE caregiver_id = ranked.id)))
+    (SELECT '[' || string_agg('[' || to_json(ranked.key)::text || ',' ||
+      (SELECT card FROM search_cards WHERE caregiver_id = ranked.id) || ']', ',') || ']'
     FROM (${ranked}) ranked) AS found`;
 }
 
@@ -51,13 +50,14 @@ export function setupNeeded(): Refusal {
 }
 
 export function cardsFrom<Key>(
-  row: CardsRow<Key> | undefined,
+  row: CardsRow | undefined,
   filters: SearchFilters = {}
 ): (CaregiverCard & { key: Key })[] {
   if (!row) throw setupNeeded();
   const wished = filters.language ? [filters.language] : row.languages;
-  return (row.found ?? []).map(([key, displayName, card]) => {
-    const [summary, lat, lng, languages, nonSmoker, hasCar] = card;
+  const found: [Key, StoredCard][] = JSON.parse(row.found ?? '[]');
+  return found.map(([key, [values, lat, lng, languages, nonSmoker, hasCar]]) => {
+    const summary = summaryFrom(values);
     const spoken = wished.filter((language) => languages.includes(language)).slice(0, 2);
     const reasons = [
       spoken.length > 0 && `Speaks ${spoken.map((code) => languageNames[code]).join(' and ')}`,
@@ -67,6 +67,6 @@ export function cardsFrom<Key>(
       hasCar && (row.wantsCar || filters.hasCar) && 'Has a car',
     ].filter((reason) => typeof reason === 'string');
     const distanceM = Math.round(distanceInMetres(row, { lat, lng }));
-    return Object.assign(summary, { key, displayName, distanceM, reasons });
+    return Object.assign(summary, { key, distanceM, reasons });
   });
 }

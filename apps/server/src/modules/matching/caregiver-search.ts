@@ -37,18 +37,18 @@ export class CaregiverSearch {
     }
     const { ask, ranked } = ranking(familyOf(clientId), filters, { sort, after, size: limit + 1 });
     const freeAt = filters.start ? sql`${FREE_AT} AS free_at,` : empty;
-    const row = await this.database.row<CardsRow<number>>(
+    const row = await this.database.row<CardsRow>(
       sql`SELECT ${freeAt} ${cardColumns(ranked)} FROM ${ask}`,
       { prepared: true }
     );
-    return byRank.page(cardsFrom(row, filters), limit, ({ key, id }) => [sort, [key, id]]);
+    return byRank.page(cardsFrom<number>(row, filters), limit, ({ key, id }) => [sort, [key, id]]);
   }
 
   async match(clientId: string, caregiverId: string): Promise<CaregiverCard> {
     const only = sql`SELECT 0 AS key, caregiver_id AS id FROM search_cards
       WHERE caregiver_id = ${caregiverId} AND ${notBlocked(clientId, caregiverId)}`;
     const [card] = cardsFrom(
-      await this.database.row<CardsRow<number>>(
+      await this.database.row<CardsRow>(
         sql`SELECT ${cardColumns(only)} FROM (${familyOf(clientId)}) ask`,
         { prepared: true }
       )

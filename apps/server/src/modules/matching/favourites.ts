@@ -36,13 +36,13 @@ export class Favourites {
   async page(clientId: string, { cursor, limit }: PageQuery): Promise<Page<CaregiverCard>> {
     const latest = sql`${showing(sql`ask.user_id`)} AND f.id < ask.before
       ORDER BY f.id DESC LIMIT ask.size`;
-    const row = await this.database.row<CardsRow<string>>(
+    const row = await this.database.row<CardsRow>(
       sql`SELECT ${cardColumns(latest)} FROM (
         SELECT *, ${byId.read(cursor) ?? MAX}::uuid AS before, ${limit + 1}::int AS size
         FROM (${familyOf(clientId)}) family OFFSET 0) ask`,
       { prepared: true }
     );
-    return byId.page(cardsFrom(row), limit, ({ key }) => key);
+    return byId.page(cardsFrom<string>(row), limit, ({ key }) => key);
   }
 
   async ids(clientId: string, from: Queryable = this.database): Promise<string[]> {

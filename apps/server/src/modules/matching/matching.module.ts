@@ -1,5 +1,5 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
-import { accountErased, AccountsModule } from '#modules/accounts';
+import { accountErased, AccountsModule, nameChanged } from '#modules/accounts';
 import { usualWeekChanged } from '#modules/availability';
 import { caregiverChanged, CaregiversModule } from '#modules/caregivers';
 import { DomainEvents } from '#platform';
@@ -26,6 +26,7 @@ export class MatchingModule implements OnModuleInit {
     this.events.on(caregiverChanged, (tx, { caregiver }) =>
       rewriteSearchEntries(tx, [caregiver.id])
     );
+    this.events.on(nameChanged, (tx, { userId }) => rewriteSearchEntries(tx, [userId]));
     this.events.on(usualWeekChanged, (tx, { caregiverId }) =>
       rewriteSearchEntries(tx, [caregiverId])
     );

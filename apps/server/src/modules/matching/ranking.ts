@@ -12,11 +12,17 @@ const BEFORE_ALL: Rank = [-(2 ** 30), NIL];
 const FIRST_STRIDE = sql`1700`;
 const AFTER_ALL = sql`1 << 30`;
 
+interface TimeFilter {
+  /** A condition that the index can test, and that all who are free meet. */
+  mayBeFree: Sql;
+  isFree: Sql;
+}
+
 /** Reads an index that is already in order, and stops when the page is full. */
-function alongIndex(index: Sql, key: Sql, isFree: Sql): Sql {
+function alongIndex(index: Sql, key: Sql, { mayBeFree, isFree }: TimeFilter): Sql {
   return sql`
     SELECT ${key} AS key, e.caregiver_id AS id FROM search_entries e
-    WHERE ${index} AND ${MATCHES}
+    WHERE ${index} AND ${MATCHES} AND ${mayBeFree}
       AND (${key}, e.caregiver_id) > (ask.after_key, ask.after_id) AND ${isFree}
     ORDER BY key, id LIMIT ask.size`;
 }
@@ -32,7 +38,10 @@ interface OutwardOrder {
 }
 
 /** Reads ever wider rings, keeping the best page so far, until nobody further out could join it. */
-function outwards({ key, skipMetres, bestBeyond, mayBeatWorst }: OutwardOrder, isFree: Sql): Sql {
+function outwards(
+  { key, skipMetres, bestBeyond, mayBeatWorst }: OutwardOrder,
+  { mayBeFree, isFree }: TimeFilter
+): Sql {
   return sql`
     WITH RECURSIVE walk (metres, stride, keys, ids, worst) AS (
       SELECT ${skipMetres}, ${FIRST_STRIDE}, '{}'::int[], '{}'::uuid[], ${AFTER_ALL}
@@ -53,7 +62,7 @@ function outwards({ key, skipMetres, bestBeyond, mayBeatWorst }: OutwardOrder, i
                   SELECT ${key} AS key, e.caregiver_id, e.time_zone FROM (
                     SELECT caregiver_id, time_zone, merit, traits, hourly_rate, ${METRES_AWAY} AS metres
                     FROM search_entries e
-                    WHERE ${VIA.position} AND ${MATCHES} AND ${mayBeatWorst}
+                    WHERE ${VIA.position} AND ${MATCHES} AND ${mayBeatWorst} AND ${mayBeFree}
                       AND e.band = ANY(ARRAY(SELECT generate_series(
                         ${bandAt(sql`ask.lat - ring.lat_span`)},
                         ${bandAt(sql`ask.lat + ring.lat_span`)})::smallint))
@@ -86,16 +95,20 @@ const BEST_MATCH: OutwardOrder = {
   mayBeatWorst: sql`e.merit >= -walk.worst - ${MOST_BESIDE_MERIT}`,
 };
 
-function pageQueries(isFree: Sql): Record<SearchSort, Sql> {
+function pageQueries(time: TimeFilter): Record<SearchSort, Sql> {
   return {
-    best: outwards(BEST_MATCH, isFree),
-    distance: outwards(NEAREST, isFree),
-    rating: alongIndex(VIA.rating, sql`e.rating_key`, isFree),
-    rate: alongIndex(VIA.rate, sql`e.hourly_rate`, isFree),
+    best: outwards(BEST_MATCH, time),
+    distance: outwards(NEAREST, time),
+    rating: alongIndex(VIA.rating, sql`e.rating_key`, time),
+    rate: alongIndex(VIA.rate, sql`e.hourly_rate`, time),
   };
 }
-const AT_ANY_TIME = pageQueries(sql`true`);
-const WHEN_ASKED = pageQueries(FREE_WHEN_ASKED);
+const AT_ANY_TIME = pageQueries({ mayBeFree: sql`true`, isFree: sql`true` });
+const WHEN_ASKED = pageQueries({
+  mayBeFree: sql`(e.week_blocks & ask.week_blocks = ask.week_blocks OR e.time_zone <> ask.time_zone)`,
+  isFree: FREE_WHEN_ASKED,
+});
+const WEEK_BLOCKS = sql`week_blocks(week_minutes(starts_at, ends_at, time_zone)) AS week_blocks`;
 
 interface WantedPage {
   sort: SearchSort;
@@ -112,6 +125,7 @@ export function ranking(
   return {
     ask: sql`(
       SELECT *, ${size}::int AS size, ${afterKey}::int AS after_key, ${afterId}::uuid AS after_id
+        ${filters.start ? sql`, ${WEEK_BLOCKS}` : empty}
         ${sort === 'best' ? sql`, ${WISH_COLUMNS}` : empty}
       FROM (${askRow(seeker, filters)}) seeker OFFSET 0) ask`,
     ranked: (filters.start ? WHEN_ASKED : AT_ANY_TIME)[sort],

@@ -23,11 +23,11 @@ export async function rewriteSearchEntries(tx: Queryable, caregiverIds: string[]
       INSERT INTO search_cards SELECT id, ${STORED_CARD} FROM caregivers c JOIN users u USING (id)
       WHERE id = ANY(${caregiverIds}) AND c.listed)
     INSERT INTO search_entries (caregiver_id, area, east, care, x, y, z, reach, band, traits,
-      merit, rating_key, star_tenths, hourly_rate, time_zone)
+      merit, rating_key, star_tenths, hourly_rate, time_zone, week_blocks)
     SELECT c.id, served.area, served.east, coalesce(${bitNumberSql(sql`care`)}, ${raw(`${ANY_CARE}`)}),
       ${circleColumns(sql`c.lat`, sql`c.lng`, RADIUS_M)}, ${bandAt(sql`c.lat`)}, ${TRAITS},
       ${MERIT}, -1e8 * c.ranking_score, coalesce(round(10 * c.rating_avg::numeric), 0),
-      c.hourly_rate, c.time_zone
+      c.hourly_rate, c.time_zone, week_blocks(usual_weeks.minutes)
     FROM caregivers c
     JOIN usual_weeks ON usual_weeks.caregiver_id = c.id,
       areas_within(c.lat, c.lng, ${RADIUS_M}) served,
