@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 
 // An odd offset with its own clock changes exposes any use of the server's local time.
@@ -24,6 +25,8 @@ function againstServer(
 
 export default defineConfig({
   test: {
+    // The default leaves one core idle, which is half of a small machine.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       {
         test: {

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 // The phone is in the same town as the cast.
@@ -31,6 +32,7 @@ const screens = {
 
 export default {
   testTimeout: 120_000,
+  maxWorkers: Math.min(availableParallelism(), 4),
   watchman: false,
   projects: [
     {
