@@ -44,6 +44,8 @@ export default {
     { ...screens, testPathIgnorePatterns: ['android.test.ts$'] },
     {
       ...screens,
+      // Workers keep one resolver for each id, and this one must pick Android's files.
+      id: 'tendnest-android',
       displayName: 'android',
       preset: 'jest-expo/android',
       testMatch: ['**/android.test.ts'],
