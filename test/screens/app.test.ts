@@ -97,8 +97,9 @@ describe('a sign-in', () => {
   test('renews a lapsed token once for all the requests that met it', async () => {
     await atHome();
     await phone.setDevice({ foreground: false });
-    await stack.advance(HOUR_MS);
+    // Watched first, since a request that is still under way may be the one to meet the lapse.
     const paths = watchRequests();
+    await stack.advance(HOUR_MS);
     await phone.setDevice({ foreground: true });
     await phone.go('Chats');
     await see('No chats yet');
