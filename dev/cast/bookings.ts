@@ -3,7 +3,7 @@ import {
   cardRoutes,
   EARTH_RADIUS_M,
   sessionRoutes,
-  type BookingCheckout,
+  type BookingToConfirm,
   type CancelScope,
   type Position,
   type SessionDetail,
@@ -19,7 +19,7 @@ export async function acceptApplicant(
   client: Client,
   caregiver: Visitor,
   details: JobDetails
-): Promise<BookingCheckout> {
+): Promise<BookingToConfirm> {
   const { id } = await applyTo(caregiver, await postJob(client, details));
   return client.call(bookingRoutes.accept, { params: { id } });
 }

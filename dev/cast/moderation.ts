@@ -1,5 +1,5 @@
 import {
-  memberDeskRoutes,
+  memberOperatorRoutes,
   reportRoutes,
   type ContentRule,
   type ReportKind,
@@ -29,5 +29,5 @@ export function removeReported(
 
 export function suspendMember(operator: Visitor, { id }: { id: string }): Promise<void> {
   const body = { reason: 'We are looking into reports about your conduct.' };
-  return operator.call(memberDeskRoutes.suspend, { params: { id }, body });
+  return operator.call(memberOperatorRoutes.suspend, { params: { id }, body });
 }

@@ -42,7 +42,7 @@ export async function newOperator(
   } = {}
 ): Promise<Operator> {
   // Loaded on use, so that Jest, which cannot load the server, can load the rest of the cast.
-  const { Operators } = await import('@tendnest/server/modules/operators');
-  await stack.server.get(Operators).add({ name, email, password });
+  const { OperatorsService } = await import('@tendnest/server/modules/operators');
+  await stack.server.get(OperatorsService).add({ name, email, password });
   return signInOperator(stack, email, password);
 }

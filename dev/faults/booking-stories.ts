@@ -5,7 +5,7 @@ import {
   centsToDecimal,
   DAY_MS,
   HOUR_MS,
-  type BookingCheckout,
+  type BookingToConfirm,
   type PaymentOutcome,
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
@@ -88,7 +88,7 @@ export class BookingStories {
     { client }: Pair,
     id: string,
     dice: Dice
-  ): Promise<BookingCheckout | undefined> {
+  ): Promise<BookingToConfirm | undefined> {
     const { tap, timeline } = this.world;
     const params = { id };
     let outcome: PaymentOutcome | undefined;

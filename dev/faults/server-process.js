@@ -1,6 +1,6 @@
 // Plain JavaScript, because it starts again after every kill and a TypeScript loader slows that.
 import { createServer, listen } from '@tendnest/server';
-import { Background, Deadlines, Settings } from '@tendnest/server/platform';
+import { BackgroundService, DeadlinesService, Settings } from '@tendnest/server/platform';
 
 let time = Number(process.argv[2]);
 const clock = { now: () => new Date(time) };
@@ -10,8 +10,8 @@ await listen(server);
 process.on('disconnect', () => process.exit());
 process.on('message', async (instruction) => {
   if (instruction !== 'drain') time = instruction;
-  server.get(Deadlines).wake();
-  if (instruction === 'drain') await server.get(Background).settled();
+  server.get(DeadlinesService).wake();
+  if (instruction === 'drain') await server.get(BackgroundService).settled();
   process.send('done');
 });
 process.send('listening');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   centsToDecimal,
-  disputeDeskRoutes,
+  disputeOperatorRoutes,
   disputeRoutes,
   HOUR_MS,
   paymentRoutes,
@@ -193,7 +193,7 @@ export class SessionStory {
       };
       const request = { params: { id: standing.dispute?.id as string }, body };
       return world.tap.maybeTwice(() =>
-        world.operator.call(disputeDeskRoutes.decide, request).then(() => true)
+        world.operator.call(disputeOperatorRoutes.decide, request).then(() => true)
       );
     };
     // A split is refused where less than that is at stake.

@@ -1,4 +1,4 @@
-import { Database } from '@tendnest/server/platform';
+import { DatabaseService } from '@tendnest/server/platform';
 import pMap from 'p-map';
 import type { Sql } from 'sql-template-tag';
 import {
@@ -21,7 +21,7 @@ import { Timeline } from './timeline';
 const SESSIONS_PER_PERSON = 14;
 
 export interface World extends Deployment {
-  database: Database;
+  database: DatabaseService;
   timeline: Timeline;
   tap: Taps;
   operator: Visitor;
@@ -64,7 +64,7 @@ export async function populate(
   );
   return {
     ...deployment,
-    database: deployment.server.get(Database),
+    database: deployment.server.get(DatabaseService),
     timeline: new Timeline(deployment.clock),
     tap: new Taps(dice),
     operator: await newOperator(deployment),

@@ -2,7 +2,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createServer, listen, type ServerParts, type TendnestServer } from '@tendnest/server';
-import { Background, Database, Deadlines, Settings } from '@tendnest/server/platform';
+import {
+  BackgroundService,
+  DatabaseService,
+  DeadlinesService,
+  Settings,
+} from '@tendnest/server/platform';
 import { shifted } from '@tendnest/shared';
 import getPort from 'get-port';
 import { MovableClock } from '../clock';
@@ -69,14 +74,14 @@ export class Stack {
     return new Visitor(this.url);
   }
 
-  get database(): Database {
-    return this.server.get(Database);
+  get database(): DatabaseService {
+    return this.server.get(DatabaseService);
   }
 
   /** Waits until every due deadline has fired and all that follows from it is done. */
   async settle(): Promise<void> {
-    const background = this.server.get(Background);
-    const deadlines = this.server.get(Deadlines);
+    const background = this.server.get(BackgroundService);
+    const deadlines = this.server.get(DeadlinesService);
     for (;;) {
       await background.settled();
       await this.sandbox.webhooks.delivered();
@@ -91,7 +96,7 @@ export class Stack {
     const target = new Date(destination);
     await this.settle();
     while (this.clock.now() < target) {
-      const next = await this.server.get(Deadlines).next();
+      const next = await this.server.get(DeadlinesService).next();
       const stop = next && next < target ? next : target;
       if (stop > this.clock.now()) this.clock.set(stop);
       await this.settle();

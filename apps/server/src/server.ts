@@ -8,17 +8,17 @@ import {
   BODY_LIMIT_KB,
   Clock,
   Connection,
-  Deadlines,
+  DeadlinesService,
   Log,
-  Metrics,
+  MetricsService,
   PlatformModule,
-  Realtime,
+  RealtimeService,
   serveConsole,
   Settings,
   SetupError,
   type EmbeddedStore,
 } from '#platform';
-import { ProductModule } from './product.module';
+import { AppModule } from './app.module';
 
 export type TendnestServer = NestFastifyApplication;
 
@@ -50,13 +50,13 @@ export async function createServer({
   });
   const server = await NestFactory.create<TendnestServer>(
     {
-      module: ProductModule,
+      module: AppModule,
       imports: [PlatformModule.around({ settings, clock, log, connection }), ...modules],
     },
     adapter,
     { logger: false, abortOnError: false, rawBody: true }
   );
-  addRequestHooks(adapter.getInstance(), log, server.get(Metrics));
+  addRequestHooks(adapter.getInstance(), log, server.get(MetricsService));
   await serveConsole(adapter.getInstance());
   return server.init();
 }
@@ -70,14 +70,14 @@ function explainListenFailure(settingNames: string): (error: Error) => never {
 /** Starts answering requests and sockets and firing deadlines. Returns the address. */
 export async function listen(server: TendnestServer): Promise<string> {
   const { PORT, HOST, METRICS_PORT, METRICS_HOST } = server.get(Settings).values;
-  await server.get(Realtime).attach(server.getHttpServer());
+  await server.get(RealtimeService).attach(server.getHttpServer());
   if (METRICS_PORT !== undefined) {
     await server
-      .get(Metrics)
+      .get(MetricsService)
       .listen(METRICS_PORT, METRICS_HOST)
       .catch(explainListenFailure('METRICS_HOST, METRICS_PORT'));
   }
   await server.listen(PORT, HOST).catch(explainListenFailure('HOST, PORT'));
-  server.get(Deadlines).start();
+  server.get(DeadlinesService).start();
   return server.getUrl();
 }

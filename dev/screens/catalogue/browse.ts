@@ -1,4 +1,4 @@
-import { Caregivers } from '@tendnest/server/modules/caregivers';
+import { CaregiversService } from '@tendnest/server/modules/caregivers';
 import { favouriteRoutes } from '@tendnest/shared';
 import type { Phone } from '../../browser';
 import {
@@ -67,13 +67,13 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     });
     if (index === 1) continue;
     await Promise.all([verifyClaim(operator, certification), verifyCaregiver(operator, caregiver)]);
-    const standing = {
+    const rating = {
       ratingAvg: 4.9 - index / 10,
       ratingCount: 23 + 9 * index,
       rankingScore: 4.7,
     };
     await stack.database.transaction((tx) =>
-      stack.server.get(Caregivers).setStanding(tx, caregiver.id, standing)
+      stack.server.get(CaregiversService).setRating(tx, caregiver.id, rating)
     );
   }
 

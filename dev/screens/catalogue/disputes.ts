@@ -1,4 +1,4 @@
-import { disputeDeskRoutes, HOUR_MS } from '@tendnest/shared';
+import { disputeOperatorRoutes, HOUR_MS } from '@tendnest/shared';
 import {
   answerDispute,
   bookSession,
@@ -43,7 +43,7 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
     act: (page) => page.tap('Split'),
   });
 
-  await operator.call(disputeDeskRoutes.decide, {
+  await operator.call(disputeOperatorRoutes.decide, {
     params: { id },
     body: { outcome: 'split', returned: '20.00', note: 'Two of the three hours were worked.' },
   });

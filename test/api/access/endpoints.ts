@@ -1,5 +1,5 @@
 import { openSocket } from '@tendnest/dev/cast';
-import { Realtime, RouteTable } from '@tendnest/server/platform';
+import { RealtimeService, RouteTableService } from '@tendnest/server/platform';
 import { routeUrl } from '@tendnest/shared';
 
 async function overHttp(route, visitor, request = {}) {
@@ -27,14 +27,14 @@ async function overSocket(socketRequest, visitor, { body }) {
 export function endpointsOf({ server }) {
   return [
     ...server
-      .get(RouteTable)
+      .get(RouteTableService)
       .list()
       .map((route) => ({
         name: `${route.method} ${route.path}`,
         contract: route,
         send: (visitor, request) => overHttp(route, visitor, request),
       })),
-    ...server.get(Realtime).requests.map((socketRequest) => ({
+    ...server.get(RealtimeService).requests.map((socketRequest) => ({
       name: socketRequest.name,
       contract: socketRequest,
       send: (visitor, request) => overSocket(socketRequest, visitor, request),

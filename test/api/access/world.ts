@@ -5,7 +5,7 @@ import {
   bookingRoutes,
   cardRoutes,
   DAY_MS,
-  disputeDeskRoutes,
+  disputeOperatorRoutes,
   earningsRoutes,
   HOUR_MS,
   notificationRoutes,
@@ -99,7 +99,7 @@ export async function buildWorld(stack) {
       payoutLink: await caregiver.call(earningsRoutes.setupLink),
       timeOff: (await caregiver.call(availabilityRoutes.mine)).timeOff[0],
       notification: await firstOf(client, notificationRoutes.list),
-      dispute: await firstOf(operator, disputeDeskRoutes.queue),
+      dispute: await firstOf(operator, disputeOperatorRoutes.queue),
     },
     withheld: {
       fromEveryone: [HOME.lat, HOME.lng, cast.metresNorthOf(ADDRESS, 20).lat].map(digitsOf),

@@ -3,7 +3,7 @@ import {
   availabilityRoutes,
   caregiverRoutes,
   DAY_MS,
-  disputeDeskRoutes,
+  disputeOperatorRoutes,
   favouriteRoutes,
   HOUR_MS,
   meRoutes,
@@ -37,7 +37,7 @@ async function addContactDetails(member, phone, nextEmail) {
 }
 
 function decideForCaregiver({ id }) {
-  return operator.call(disputeDeskRoutes.decide, {
+  return operator.call(disputeOperatorRoutes.decide, {
     params: { id },
     body: { outcome: 'caregiver', note: 'The check times bear this out.' },
   });

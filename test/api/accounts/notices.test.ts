@@ -1,6 +1,6 @@
 import * as cast from '@tendnest/dev/cast';
 import { Stack } from '@tendnest/dev/stack';
-import { Notifications } from '@tendnest/server/modules/notifications';
+import { NotificationsService } from '@tendnest/server/modules/notifications';
 import {
   adRoutes,
   authRoutes,
@@ -30,7 +30,7 @@ const URGENT = { ...NOTICE, urgent: true };
 
 async function notify(members, notice, then = () => {}) {
   await stack.database.transaction(async (tx) => {
-    await stack.server.get(Notifications).send(
+    await stack.server.get(NotificationsService).send(
       tx,
       members.map(({ id }) => id),
       notice

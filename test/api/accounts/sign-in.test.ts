@@ -14,7 +14,7 @@ import {
   authRoutes,
   DAY_MS,
   HOUR_MS,
-  memberDeskRoutes,
+  memberOperatorRoutes,
   meRoutes,
   MINUTE_MS,
   operatorRoutes,
@@ -354,7 +354,7 @@ describe('passwords', () => {
 
   test('an operator can vouch for the address of a member who is locked out', async () => {
     const [{ id, email }, operator] = [await newClient(stack), await newOperator(stack)];
-    await operator.call(memberDeskRoutes.confirmEmail, {
+    await operator.call(memberOperatorRoutes.confirmEmail, {
       params: { id },
       body: { reason: 'They named their last booking.' },
     });

@@ -13,7 +13,7 @@ import {
   readSession,
 } from '@tendnest/dev/cast';
 import {
-  bookingDeskRoutes,
+  bookingOperatorRoutes,
   bookingRoutes,
   jobRoutes,
   MINUTE_MS,
@@ -330,7 +330,7 @@ test('an operator finds a booking by name, email or reference, and sees its mone
   const session = await bookSession(client, caregiver, { start: hoursAhead(stack, 1) });
   await completeSession(stack, caregiver, session);
   const find = async (q) =>
-    (await operator.call(bookingDeskRoutes.find, { query: { q } })).items.map(({ id }) => id);
+    (await operator.call(bookingOperatorRoutes.find, { query: { q } })).items.map(({ id }) => id);
   for (const q of [
     ' vasq ',
     client.email.toUpperCase(),
@@ -343,7 +343,7 @@ test('an operator finds a booking by name, email or reference, and sees its mone
   }
   expect(await find('%')).toEqual([]);
   expect(
-    await operator.call(bookingDeskRoutes.read, about({ id: session.bookingId }))
+    await operator.call(bookingOperatorRoutes.read, about({ id: session.bookingId }))
   ).toMatchObject({
     client: { displayName: 'Ingrid Vasquez' },
     sessions: [{ checkIn: { distanceM: 20 }, money: { capturedAmount: '60.00', fee: '6.00' } }],

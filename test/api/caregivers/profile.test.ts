@@ -9,8 +9,8 @@ import {
   sampleVideo,
   upload,
 } from '@tendnest/dev/cast';
-import { Standing } from '@tendnest/server/modules/accounts';
-import { Caregivers } from '@tendnest/server/modules/caregivers';
+import { AccountStandingService } from '@tendnest/server/modules/accounts';
+import { CaregiversService } from '@tendnest/server/modules/caregivers';
 import { caregiverRoutes, distanceInMetres, meRoutes, snapPosition } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
@@ -21,7 +21,7 @@ const stack = await stackForFile();
 const parent = await newMember(stack, { role: 'client' });
 const change = (caregiver, body) => caregiver.call(caregiverRoutes.change, { body });
 const open = ({ id }, viewer = parent) => viewer.call(caregiverRoutes.profile, { params: { id } });
-const rowOf = ({ id }) => stack.server.get(Caregivers).find(stack.database, id);
+const rowOf = ({ id }) => stack.server.get(CaregiversService).find(stack.database, id);
 const newPhoto = async (owner) => (await upload(owner, 'profile_photo', samplePhoto())).id;
 
 describe('building a profile', () => {
@@ -152,7 +152,7 @@ describe('privacy', () => {
 
   test('a suspended profile is hidden until it is restored', async () => {
     const maya = await newCaregiver(stack);
-    const standing = stack.server.get(Standing);
+    const standing = stack.server.get(AccountStandingService);
     await stack.database.transaction((tx) => standing.suspend(tx, maya.id));
     await expect(open(maya)).rejects.toMatchObject({ status: 404 });
     expect((await rowOf(maya)).listed).toBe(false);

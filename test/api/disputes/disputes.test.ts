@@ -13,7 +13,7 @@ import {
 } from '@tendnest/dev/cast';
 import {
   DAY_MS,
-  disputeDeskRoutes,
+  disputeOperatorRoutes,
   disputeRoutes,
   HOUR_MS,
   operatorRoutes,
@@ -28,12 +28,14 @@ const operator = await newOperator(stack);
 
 const decide = (dispute, outcome, returned?) =>
   operator.call(
-    disputeDeskRoutes.decide,
+    disputeOperatorRoutes.decide,
     about(dispute, { outcome, returned, note: 'We weighed both accounts.' })
   );
-const fileOf = (dispute) => operator.call(disputeDeskRoutes.read, about(dispute));
+const fileOf = (dispute) => operator.call(disputeOperatorRoutes.read, about(dispute));
 const queued = async (state) =>
-  (await operator.call(disputeDeskRoutes.queue, { query: { state } })).items.map(({ id }) => id);
+  (await operator.call(disputeOperatorRoutes.queue, { query: { state } })).items.map(
+    ({ id }) => id
+  );
 
 async function disputedInProgress() {
   const scene = await booked(stack, { hours: 1 });
@@ -136,14 +138,14 @@ test('dispute after capture: the earnings freeze until the operator decides', as
 test('a dispute can be opened until the payout falls due', async () => {
   const { client, caregiver, session } = await completed();
   await stack.advance(47 * HOUR_MS);
-  const standing = (member) => member.call(disputeRoutes.read, about(session));
-  expect(await standing(client)).toEqual({
+  const disputeStatus = (member) => member.call(disputeRoutes.read, about(session));
+  expect(await disputeStatus(client)).toEqual({
     dispute: null,
     canOpen: true,
     openUntil: minutesAfter(session.end, 48 * 60).toISOString(),
   });
-  expect((await standing(caregiver)).canOpen).toBe(false);
-  await expect(standing(await newClient(stack))).rejects.toMatchObject({ status: 404 });
+  expect((await disputeStatus(caregiver)).canOpen).toBe(false);
+  await expect(disputeStatus(await newClient(stack))).rejects.toMatchObject({ status: 404 });
   await stack.advance(HOUR_MS);
   await expect(openDispute(client, session)).rejects.toMatchObject({ code: 'too_late_to_dispute' });
 });

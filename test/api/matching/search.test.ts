@@ -11,7 +11,7 @@ import {
   verifyCaregiver,
   verifyClaim,
 } from '@tendnest/dev/cast';
-import { Standing } from '@tendnest/server/modules/accounts';
+import { AccountStandingService } from '@tendnest/server/modules/accounts';
 import {
   caregiverRoutes,
   favouriteRoutes,
@@ -64,7 +64,9 @@ test('pausing, emptying the week, suspension, a block and deletion each leave se
   const { client, found, join } = await newTown();
   const caregiver = await join();
   const standing = (action) =>
-    stack.database.transaction((tx) => stack.server.get(Standing)[action](tx, caregiver.id));
+    stack.database.transaction((tx) =>
+      stack.server.get(AccountStandingService)[action](tx, caregiver.id)
+    );
   const absences = [
     [() => change(caregiver, { paused: true }), () => change(caregiver, { paused: false })],
     [() => setUsualWeek(caregiver, []), () => setUsualWeek(caregiver)],

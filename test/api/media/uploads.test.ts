@@ -10,7 +10,7 @@ import {
   sampleVideo,
   upload,
 } from '@tendnest/dev/cast';
-import { Media } from '@tendnest/server/modules/media';
+import { MediaService } from '@tendnest/server/modules/media';
 import { DAY_MS, mediaPath, MEGABYTE } from '@tendnest/shared';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import sharp from 'sharp';
@@ -22,7 +22,7 @@ import { download, filesOn } from '../../support/stored-files';
 const stack = await stackForFile();
 const maya = await newMember(stack, { role: 'caregiver' });
 const heic = await readFile(new URL('red-and-blue.heic', import.meta.url));
-const media = stack.server.get(Media);
+const media = stack.server.get(MediaService);
 const inTransaction = (work) => stack.database.transaction(work);
 const statusFor = async (visitor, url) => (await visitor.fetch(url, { method: 'HEAD' })).status;
 const paddedTo = (bytes, file) => Buffer.concat([file], bytes);

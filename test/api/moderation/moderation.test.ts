@@ -28,7 +28,7 @@ import {
   chatRoutes,
   DAY_MS,
   mediaPath,
-  memberDeskRoutes,
+  memberOperatorRoutes,
   meRoutes,
   operatorRoutes,
   reportRoutes,
@@ -253,7 +253,8 @@ describe('members', () => {
       email: 'pq@example.com',
     });
     await addPhone(stack, sought, '+12075550142');
-    const find = async (q) => (await operator.call(memberDeskRoutes.find, { query: { q } })).items;
+    const find = async (q) =>
+      (await operator.call(memberOperatorRoutes.find, { query: { q } })).items;
     for (const typed of ['quill perp', ' PQ@Example.com ', '(207) 555-0142']) {
       expect(await find(typed)).toMatchObject([{ id: sought.id, standing: 'active' }]);
     }
@@ -263,7 +264,7 @@ describe('members', () => {
   test('suspension signs out, hides and cancels at once, until the member is reinstated', async () => {
     await confirmEmail(stack, caregiver);
     const session = await bookSession(client, caregiver, { start: tomorrow() });
-    const file = () => operator.call(memberDeskRoutes.read, about(caregiver));
+    const file = () => operator.call(memberOperatorRoutes.read, about(caregiver));
     expect(await file()).toMatchObject({ standing: 'active', upcomingSessions: 1 });
 
     await suspendMember(operator, caregiver);
@@ -278,7 +279,7 @@ describe('members', () => {
     await stack.settle();
     expect(JSON.stringify(await stack.inbox.messagesTo(caregiver.email))).toContain('suspended');
 
-    await decide(memberDeskRoutes.reinstate, caregiver);
+    await decide(memberOperatorRoutes.reinstate, caregiver);
     expect(await caregiver.call(meRoutes.read)).toMatchObject({ id: caregiver.id });
     expect(await isListed()).toBe(true);
     expect(await logged(caregiver)).toEqual(['Reinstated a member', 'Suspended a member']);

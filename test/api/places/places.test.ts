@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { newMember } from '@tendnest/dev/cast';
-import { AddressImport } from '@tendnest/server/modules/places';
+import { AddressImportService } from '@tendnest/server/modules/places';
 import { placeRoutes } from '@tendnest/shared';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { stackForFile } from '../../support/stack';
@@ -42,7 +42,7 @@ const forget = () => stack.database.manager.query('DELETE FROM streets; DELETE F
 async function importFile(content) {
   const path = join(folder, 'addresses');
   await writeFile(path, content);
-  return stack.server.get(AddressImport).run(path, () => {});
+  return stack.server.get(AddressImportService).run(path, () => {});
 }
 
 describe('towns', () => {

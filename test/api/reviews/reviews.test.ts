@@ -19,7 +19,7 @@ import {
   caregiverRoutes,
   DAY_MS,
   HOUR_MS,
-  memberDeskRoutes,
+  memberOperatorRoutes,
   MINUTE_MS,
   reviewRoutes,
   searchRoutes,
@@ -320,19 +320,19 @@ describe('the attendance record', () => {
     await expectOrder(reliable, caregiver);
 
     const excuse = () =>
-      operator.call(memberDeskRoutes.excuse, {
+      operator.call(memberOperatorRoutes.excuse, {
         ...about(missed),
         body: { reason: 'In hospital.' },
       });
     await excuse();
     await expect(excuse()).rejects.toMatchObject({ code: 'already_excused' });
     expect((await reputation()).record).toMatchObject({ noShows: 0, lateCancellations: 1 });
-    expect((await operator.call(memberDeskRoutes.incidents, about(caregiver))).items).toMatchObject(
-      [
-        { kind: 'no_show', excuse: 'In hospital.' },
-        { kind: 'late_cancellation', excuse: null },
-      ]
-    );
+    expect(
+      (await operator.call(memberOperatorRoutes.incidents, about(caregiver))).items
+    ).toMatchObject([
+      { kind: 'no_show', excuse: 'In hospital.' },
+      { kind: 'late_cancellation', excuse: null },
+    ]);
 
     await stack.advance(365 * DAY_MS);
     expect((await reputation()).record).toMatchObject({ sessions: 1, lateCancellations: 0 });

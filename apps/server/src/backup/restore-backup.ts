@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import sql, { raw } from 'sql-template-tag';
 import { MigrationExecutor } from 'typeorm';
-import { SetupError, type Database, type FileStore, type Tx } from '#platform';
+import { SetupError, type DatabaseService, type FileStore, type Tx } from '#platform';
 import { copyFiles, filesOfBackup, measureFiles } from './files';
 import { readManifest, type Manifest } from './manifest';
 import { listTables, loadTable, resumeSequences, withoutForeignKeys } from './tables';
@@ -37,7 +37,7 @@ async function migrateTo(tx: Tx, wanted: string[]): Promise<void> {
 
 /** Fills an empty database and the file store. Either all records arrive, or none. */
 export async function restoreBackup(
-  database: Database,
+  database: DatabaseService,
   store: FileStore,
   folder: string
 ): Promise<Manifest> {

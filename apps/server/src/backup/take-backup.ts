@@ -1,14 +1,14 @@
 import { mkdir, readdir } from 'node:fs/promises';
 import sql from 'sql-template-tag';
 import { MigrationExecutor } from 'typeorm';
-import { SetupError, type Database, type FileStore } from '#platform';
+import { SetupError, type DatabaseService, type FileStore } from '#platform';
 import { copyFiles, filesOfBackup, measureFiles } from './files';
 import { writeManifest, type Manifest } from './manifest';
 import { dumpTable, listTables } from './tables';
 
 /** Copies the records as they stand at one instant, then the files. Servers may keep running. */
 export async function takeBackup(
-  database: Database,
+  database: DatabaseService,
   store: FileStore,
   folder: string
 ): Promise<Manifest> {

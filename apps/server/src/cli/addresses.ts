@@ -1,7 +1,7 @@
 import { statSync } from 'node:fs';
 import { setFlagsFromString } from 'node:v8';
 import { Command } from 'commander';
-import { AddressImport, type ImportTally } from '#modules/places';
+import { AddressImportService, type ImportCounts } from '#modules/places';
 import { SetupError } from '#platform';
 import { say, withServices } from './support';
 
@@ -9,7 +9,7 @@ const ROWS_BETWEEN_REPORTS = 100_000;
 
 const figure = (count: number): string => count.toLocaleString('en');
 
-function progressReporter(file: string): (tally: ImportTally) => void {
+function progressReporter(file: string): (counts: ImportCounts) => void {
   let reported = 0;
   return ({ added, known, bytesRead }) => {
     if (added + known < reported + ROWS_BETWEEN_REPORTS) return;
@@ -26,7 +26,7 @@ const importCommand = new Command('import')
   .action((file: string) =>
     withServices(async (server) => {
       const { added, known, skipped } = await server
-        .get(AddressImport)
+        .get(AddressImportService)
         .run(file, progressReporter(file));
       const skippedRows = [...skipped.values()].reduce((sum, { rows }) => sum + rows, 0);
       say(

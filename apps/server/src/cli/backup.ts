@@ -1,6 +1,14 @@
 import { countText } from '@tendnest/shared';
 import { Command } from 'commander';
-import { Background, Clock, Connection, Database, Log, openFileStore, Settings } from '#platform';
+import {
+  BackgroundService,
+  Clock,
+  Connection,
+  DatabaseService,
+  Log,
+  openFileStore,
+  Settings,
+} from '#platform';
 import { restoreBackup } from '../backup/restore-backup';
 import { takeBackup } from '../backup/take-backup';
 import { say } from './support';
@@ -11,7 +19,7 @@ async function run(transfer: typeof takeBackup, folder: string): Promise<string>
   const log = new Log('warn');
   const connection = await Connection.open(settings, log);
   try {
-    const database = new Database(connection, new Clock(), new Background(log));
+    const database = new DatabaseService(connection, new Clock(), new BackgroundService(log));
     const { rowsByTable, files } = await transfer(database, await openFileStore(settings), folder);
     const records = Object.values(rowsByTable).reduce((sum, rows) => sum + rows, 0);
     return `${countText(records, 'record')} and ${countText(files.count, 'file')}`;

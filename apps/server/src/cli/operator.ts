@@ -2,7 +2,7 @@ import { text } from 'node:stream/consumers';
 import askPassword from '@inquirer/password';
 import { newOperatorSchema } from '@tendnest/shared';
 import { Command } from 'commander';
-import { Operators } from '#modules/operators';
+import { OperatorsService } from '#modules/operators';
 import { readInput, Refusal, SetupError } from '#platform';
 import { say, withServices } from './support';
 
@@ -35,7 +35,7 @@ const add = new Command('add')
         name,
         password: await readPassword(),
       });
-      await withServices((server) => server.get(Operators).add(operator));
+      await withServices((server) => server.get(OperatorsService).add(operator));
       say(`${operator.email} can now sign in at /console.`);
     })
   );
@@ -45,7 +45,7 @@ const remove = new Command('remove')
   .argument('<email>')
   .action((email: string) =>
     explainingRefusals(async () => {
-      await withServices((server) => server.get(Operators).remove(email.toLowerCase()));
+      await withServices((server) => server.get(OperatorsService).remove(email.toLowerCase()));
       say(`${email} can no longer sign in.`);
     })
   );

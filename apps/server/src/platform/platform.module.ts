@@ -1,25 +1,25 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, DiscoveryModule } from '@nestjs/core';
 import { Clock } from './clock';
-import { Currency } from './config/currency';
+import { CurrencyService } from './config/currency.service';
 import { Settings } from './config/settings';
 import { Connection } from './database/connection';
-import { Database } from './database/database';
-import { DomainEvents } from './events';
+import { DatabaseService } from './database/database.service';
+import { EventsService } from './events.service';
 import { AccessGuard } from './http/access.guard';
-import { Callers } from './http/callers';
+import { CallersService } from './http/callers.service';
 import { ProblemFilter } from './http/problem.filter';
-import { RouteTable } from './http/route-table';
+import { RouteTableService } from './http/route-table.service';
 import { ServiceController } from './http/service.controller';
-import { RateLimits } from './limits/rate-limits';
-import { RequestLimiter } from './limits/request-limiter';
+import { RateLimitsService } from './limits/rate-limits.service';
+import { RequestLimiterService } from './limits/request-limiter.service';
 import { Log } from './log';
-import { Metrics } from './metrics';
+import { MetricsService } from './metrics.service';
 import { OutboxModule } from './outbox/outbox.module';
-import { Realtime } from './realtime/realtime';
+import { RealtimeService } from './realtime/realtime.service';
 import { StorageModule } from './storage/storage.module';
-import { Background } from './timers/background';
-import { Deadlines } from './timers/deadlines';
+import { BackgroundService } from './timers/background.service';
+import { DeadlinesService } from './timers/deadlines.service';
 
 interface Surroundings {
   settings: Settings;
@@ -36,17 +36,17 @@ export class PlatformModule {
       { provide: Clock, useValue: clock },
       { provide: Log, useValue: log },
       { provide: Connection, useValue: connection },
-      Background,
-      Callers,
-      Currency,
-      Database,
-      Deadlines,
-      DomainEvents,
-      Metrics,
-      RateLimits,
-      Realtime,
-      RequestLimiter,
-      RouteTable,
+      BackgroundService,
+      CallersService,
+      CurrencyService,
+      DatabaseService,
+      DeadlinesService,
+      EventsService,
+      MetricsService,
+      RateLimitsService,
+      RealtimeService,
+      RequestLimiterService,
+      RouteTableService,
     ];
     return {
       module: PlatformModule,

@@ -15,7 +15,7 @@ import { bookingStatusField, cancelReasonField, sessionStatusField } from './sta
 
 const timesSchema = z.object({ start: instantField, end: instantField });
 
-export const checkoutSchema = z.object({
+export const confirmationSchema = z.object({
   id: idField,
   jobId: idField,
   status: bookingStatusField,
@@ -41,9 +41,9 @@ export const checkoutSchema = z.object({
   reservedUntil: instantField.nullable(),
   payment: paymentOutcomeSchema,
 });
-export type BookingCheckout = z.input<typeof checkoutSchema>;
+export type BookingToConfirm = z.input<typeof confirmationSchema>;
 
-const authorisationSchema = paymentOutcomeSchema.extend({ booking: checkoutSchema });
+const authorisationSchema = paymentOutcomeSchema.extend({ booking: confirmationSchema });
 
 export const bookingRoutes = {
   accept: defineRoute({
@@ -52,7 +52,7 @@ export const bookingRoutes = {
     summary: 'Choose an applicant and reserve their time until the booking is paid for',
     access: ['client'],
     params: idParams,
-    response: checkoutSchema,
+    response: confirmationSchema,
   }),
   read: defineRoute({
     method: 'GET',
@@ -60,7 +60,7 @@ export const bookingRoutes = {
     summary: 'A booking of mine, with its sessions, price and the state of its payment',
     access: ['client'],
     params: idParams,
-    response: checkoutSchema,
+    response: confirmationSchema,
   }),
   authorise: defineRoute({
     method: 'POST',
@@ -88,7 +88,7 @@ export const bookingRoutes = {
   }),
 };
 
-export const bookingFileSchema = z.object({
+export const operatorBookingSchema = z.object({
   id: idField,
   status: bookingStatusField,
   endReason: cancelReasonField.nullable(),
@@ -100,9 +100,9 @@ export const bookingFileSchema = z.object({
   rate: moneyField,
   createdAt: instantField,
 });
-export type BookingFile = z.input<typeof bookingFileSchema>;
+export type OperatorBooking = z.input<typeof operatorBookingSchema>;
 
-export const sessionFileSchema = timesSchema.extend({
+export const operatorSessionSchema = timesSchema.extend({
   ...sessionChecksSchema.shape,
   id: idField,
   status: sessionStatusField,
@@ -111,16 +111,16 @@ export const sessionFileSchema = timesSchema.extend({
   /** Null for a session that was skipped. */
   money: chargeStatementSchema.nullable(),
 });
-export type SessionFile = z.input<typeof sessionFileSchema>;
+export type OperatorSession = z.input<typeof operatorSessionSchema>;
 
-export const bookingDeskRoutes = {
+export const bookingOperatorRoutes = {
   find: defineRoute({
     method: 'GET',
     path: '/operator/bookings',
     summary: "Bookings from the newest, by a member's name, email or phone, or by a reference",
     access: ['operator'],
     query: pageQuery.extend({ q: textField(254).default('') }),
-    response: pageOf(bookingFileSchema),
+    response: pageOf(operatorBookingSchema),
   }),
   read: defineRoute({
     method: 'GET',
@@ -128,6 +128,6 @@ export const bookingDeskRoutes = {
     summary: 'A booking with the attendance and money of each session',
     access: ['operator'],
     params: idParams,
-    response: bookingFileSchema.extend({ sessions: z.array(sessionFileSchema) }),
+    response: operatorBookingSchema.extend({ sessions: z.array(operatorSessionSchema) }),
   }),
 };

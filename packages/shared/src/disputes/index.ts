@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { moneyField, personSchema } from '../basics';
-import { bookingFileSchema, sessionFileSchema } from '../bookings';
+import { operatorBookingSchema, operatorSessionSchema } from '../bookings';
 import {
   defineRoute,
   EITHER_SIDE,
@@ -66,7 +66,7 @@ const disputeSchema = z.object({
 });
 export type SessionDispute = z.input<typeof disputeSchema>;
 
-const disputeStandingSchema = z.object({
+const disputeStatusSchema = z.object({
   dispute: disputeSchema.nullable(),
   canOpen: z.boolean(),
   /** Null while the payment has not been taken, since the window then has no end yet. */
@@ -80,7 +80,7 @@ export const disputeRoutes = {
     summary: "A session's dispute, or whether I can still open one",
     access: EITHER_SIDE,
     params: idParams,
-    response: disputeStandingSchema,
+    response: disputeStatusSchema,
   }),
   open: defineRoute({
     method: 'POST',
@@ -89,7 +89,7 @@ export const disputeRoutes = {
     access: ['client'],
     params: idParams,
     body: disputeInput,
-    response: disputeStandingSchema,
+    response: disputeStatusSchema,
   }),
   answer: defineRoute({
     method: 'PUT',
@@ -98,11 +98,11 @@ export const disputeRoutes = {
     access: ['caregiver'],
     params: idParams,
     body: disputeAnswerInput,
-    response: disputeStandingSchema,
+    response: disputeStatusSchema,
   }),
 };
 
-export const disputeDeskRoutes = {
+export const disputeOperatorRoutes = {
   queue: defineRoute({
     method: 'GET',
     path: '/operator/disputes',
@@ -122,8 +122,8 @@ export const disputeDeskRoutes = {
     access: ['operator'],
     params: idParams,
     response: disputeSchema.extend({
-      booking: bookingFileSchema,
-      session: sessionFileSchema,
+      booking: operatorBookingSchema,
+      session: operatorSessionSchema,
       /** What the family pays if the caregiver wins. */
       atStake: moneyField,
     }),

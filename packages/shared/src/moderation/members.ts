@@ -28,7 +28,7 @@ const memberEntrySchema = personSchema.extend({
 });
 export type MemberEntry = z.output<typeof memberEntrySchema>;
 
-const memberFileSchema = memberEntrySchema.extend({
+const operatorMemberSchema = memberEntrySchema.extend({
   ratingAvg: z.number().nullable(),
   ratingCount: z.int(),
   record: attendanceRecordSchema.nullable(),
@@ -39,9 +39,9 @@ const memberFileSchema = memberEntrySchema.extend({
   /** Why they were last suspended or reinstated. */
   standingReason: z.string().nullable(),
 });
-export type MemberFile = z.output<typeof memberFileSchema>;
+export type OperatorMember = z.output<typeof operatorMemberSchema>;
 
-export const memberDeskRoutes = {
+export const memberOperatorRoutes = {
   find: defineRoute({
     method: 'GET',
     path: '/operator/members',
@@ -56,7 +56,7 @@ export const memberDeskRoutes = {
     summary: "A member's standing and record",
     access: ['operator'],
     params: idParams,
-    response: memberFileSchema,
+    response: operatorMemberSchema,
   }),
   suspend: defineRoute({
     method: 'POST',

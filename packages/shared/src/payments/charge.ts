@@ -55,7 +55,7 @@ export const chargeStateSchema = z.object({
 });
 export type ChargeState = z.output<typeof chargeStateSchema>;
 
-export const paymentMomentNames = {
+export const paymentTimelineNames = {
   held: 'Held on card',
   declined: 'Card declined',
   challenged: 'Bank asked for approval',
@@ -73,11 +73,11 @@ export const paymentMomentNames = {
   chargeback_won: 'Chargeback closed, charge stands',
   chargeback_lost: 'Returned by the bank',
 } as const;
-export type PaymentMomentKind = keyof typeof paymentMomentNames;
+export type PaymentTimelineKind = keyof typeof paymentTimelineNames;
 
-const paymentMomentSchema = z.object({
+const timelineEntrySchema = z.object({
   id: idField,
-  kind: z.enum(Object.keys(paymentMomentNames) as PaymentMomentKind[]),
+  kind: z.enum(Object.keys(paymentTimelineNames) as PaymentTimelineKind[]),
   at: instantField,
   amount: moneyField.nullable(),
   /** The card, or the bank's reason. */
@@ -88,7 +88,7 @@ export const chargeStatementSchema = chargeStateSchema.extend({
   reference: idField,
   fee: moneyField,
   caregiverAmount: moneyField,
-  timeline: z.array(paymentMomentSchema),
+  timeline: z.array(timelineEntrySchema),
 });
 export type ChargeStatement = z.output<typeof chargeStatementSchema>;
 

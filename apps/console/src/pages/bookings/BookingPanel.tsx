@@ -1,11 +1,11 @@
 import {
-  bookingDeskRoutes,
+  bookingOperatorRoutes,
   dayText,
   paymentStatusNames,
   sessionRoutes,
   sessionStatusNames,
   sessionStatusTones,
-  type SessionFile,
+  type OperatorSession,
 } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import {
@@ -71,7 +71,7 @@ function CaptureDialog({ sessionId, amount, onClose }: DialogProps): ReactElemen
   );
 }
 
-function MoneyActions({ session }: { session: SessionFile }): ReactElement {
+function MoneyActions({ session }: { session: OperatorSession }): ReactElement {
   const [dialog, setDialog] = useState<'refund' | 'capture'>();
   const { id, status, money } = session;
   const refundable = money?.refundableAmount ?? '0';
@@ -99,7 +99,7 @@ function MoneyActions({ session }: { session: SessionFile }): ReactElement {
 
 export function BookingPanel({ id, onClose }: { id: string; onClose(): void }): ReactElement {
   const money = useMoney();
-  const file = useRead(bookingDeskRoutes.read, { params: { id } });
+  const file = useRead(bookingOperatorRoutes.read, { params: { id } });
   const [sessionId, setSessionId] = useState<string>();
   const sessions = file.data?.sessions ?? [];
   const isSeries = sessions.length > 1;

@@ -5,19 +5,19 @@ import {
   careTypeNames,
   dayAndTimeText,
   dayText,
-  paymentMomentNames,
+  paymentTimelineNames,
   paymentStatusNames,
   sessionStatusNames,
   timeRangeText,
   timeText,
   type AttendanceCheck,
-  type BookingFile,
-  type SessionFile,
+  type OperatorBooking,
+  type OperatorSession,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Facts, MemberLink, Section, Table, useMoney } from '@/kit';
 
-export function BookingFacts({ booking }: { booking: BookingFile }): ReactElement {
+export function BookingFacts({ booking }: { booking: OperatorBooking }): ReactElement {
   const money = useMoney();
   return (
     <Facts
@@ -37,7 +37,7 @@ export function SessionFacts({
   session,
   timeZone,
 }: {
-  session: SessionFile;
+  session: OperatorSession;
   timeZone: string;
 }): ReactElement {
   const money = useMoney();
@@ -81,7 +81,7 @@ export function SessionFacts({
                 {
                   title: 'What',
                   cell: ({ kind, note }) =>
-                    [paymentMomentNames[kind], note].filter(Boolean).join(' · '),
+                    [paymentTimelineNames[kind], note].filter(Boolean).join(' · '),
                 },
                 { title: 'Amount', numeric: true, cell: ({ amount }) => amount && money(amount) },
               ]}

@@ -1,5 +1,5 @@
 import {
-  bookingDeskRoutes,
+  bookingOperatorRoutes,
   bookingStatusNames,
   dateText,
   type BookingStatus,
@@ -28,7 +28,7 @@ const TONES: Record<BookingStatus, Tone> = {
 function BookingsPage(): ReactElement {
   const [q, setQ] = useAddressValue('q');
   const [id, setId] = useAddressValue('id');
-  const list = usePages(bookingDeskRoutes.find, { query: { q } });
+  const list = usePages(bookingOperatorRoutes.find, { query: { q } });
   return (
     <Page
       title="Bookings"

@@ -1,7 +1,7 @@
 import {
   dayAndTimeText,
   disputeDecisionInput,
-  disputeDeskRoutes,
+  disputeOperatorRoutes,
   disputeOutcomeNames,
   disputeReasonNames,
   type DisputeOutcome,
@@ -25,7 +25,7 @@ import { BookingFacts, SessionFacts } from '../bookings/facts';
 
 function Decisions({ id, atStake }: { id: string; atStake: string }): ReactElement {
   const money = useMoney();
-  const decide = useAction(disputeDeskRoutes.decide, 'Dispute decided');
+  const decide = useAction(disputeOperatorRoutes.decide, 'Dispute decided');
   const [outcome, setOutcome] = useState<DisputeOutcome>();
   const wording: Record<DisputeOutcome, { title: string; hint: string }> = {
     client: { title: 'Decide for the family', hint: `They pay none of the ${money(atStake)}.` },
@@ -75,7 +75,7 @@ function Decisions({ id, atStake }: { id: string; atStake: string }): ReactEleme
 
 export function DisputePanel({ id, onClose }: { id: string; onClose(): void }): ReactElement {
   const money = useMoney();
-  const file = useRead(disputeDeskRoutes.read, { params: { id } });
+  const file = useRead(disputeOperatorRoutes.read, { params: { id } });
   return (
     <DetailPanel
       wide

@@ -1,5 +1,5 @@
 import {
-  disputeDeskRoutes,
+  disputeOperatorRoutes,
   disputeOutcomeNames,
   disputeReasonNames,
   relativeTimeText,
@@ -19,7 +19,7 @@ import {
 } from '@/kit';
 import { DisputePanel } from './DisputePanel';
 
-function progressOf({ outcome, answeredAt }: ItemOf<typeof disputeDeskRoutes.queue>): string {
+function progressOf({ outcome, answeredAt }: ItemOf<typeof disputeOperatorRoutes.queue>): string {
   if (outcome) return disputeOutcomeNames[outcome];
   return answeredAt ? 'Answered' : 'No answer';
 }
@@ -29,7 +29,7 @@ function DisputesPage(): ReactElement {
   const [tab, setTab] = useAddressValue('state');
   const [id, setId] = useAddressValue('id');
   const state = tab === 'decided' ? 'decided' : 'open';
-  const list = usePages(disputeDeskRoutes.queue, { query: { state } });
+  const list = usePages(disputeOperatorRoutes.queue, { query: { state } });
   return (
     <Page
       title="Disputes"
@@ -86,6 +86,6 @@ export const page: ConsolePage = {
   title: 'Disputes',
   group: 'Queues',
   order: 2,
-  queue: disputeDeskRoutes.queue,
+  queue: disputeOperatorRoutes.queue,
   Component: DisputesPage,
 };

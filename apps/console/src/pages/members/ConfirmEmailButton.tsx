@@ -1,4 +1,4 @@
-import { memberDeskRoutes, moderationReason, type Person } from '@tendnest/shared';
+import { memberOperatorRoutes, moderationReason, type Person } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, ReasonDialog, useAction } from '@/kit';
 
@@ -9,7 +9,7 @@ export function ConfirmEmailButton({
 }): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
   const confirmation = useAction(
-    memberDeskRoutes.confirmEmail,
+    memberOperatorRoutes.confirmEmail,
     `${displayName} can now reset their password`
   );
   return (

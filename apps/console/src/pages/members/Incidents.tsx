@@ -1,11 +1,11 @@
-import { dateText, incidentNames, memberDeskRoutes, moderationReason } from '@tendnest/shared';
+import { dateText, incidentNames, memberOperatorRoutes, moderationReason } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Link } from 'react-router';
 import { Button, PagedTable, ReasonDialog, Section, useAction, usePages } from '@/kit';
 
 export function Incidents({ caregiverId }: { caregiverId: string }): ReactElement {
-  const list = usePages(memberDeskRoutes.incidents, { params: { id: caregiverId } });
-  const excusing = useAction(memberDeskRoutes.excuse, 'The incident is excused');
+  const list = usePages(memberOperatorRoutes.incidents, { params: { id: caregiverId } });
+  const excusing = useAction(memberOperatorRoutes.excuse, 'The incident is excused');
   const [chosenId, setChosenId] = useState<string>();
   return (
     <Section title="Incidents">

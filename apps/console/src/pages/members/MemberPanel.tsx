@@ -1,13 +1,13 @@
-import { countText, dateText, memberDeskRoutes, numberText } from '@tendnest/shared';
+import { countText, dateText, memberOperatorRoutes, numberText } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { DetailPanel, Facts, Loaded, Section, useRead } from '@/kit';
 import { ConfirmEmailButton } from './ConfirmEmailButton';
 import { Incidents } from './Incidents';
-import { StandingButton, type MemberFile } from './StandingButton';
+import { StandingButton, type OperatorMember } from './StandingButton';
 import { ROLE_NAMES, STANDINGS } from './words';
 
-function MemberFacts({ member }: { member: MemberFile }): ReactElement {
+function MemberFacts({ member }: { member: OperatorMember }): ReactElement {
   const { id, record, ratingAvg, ratingCount } = member;
   return (
     <>
@@ -54,7 +54,7 @@ function MemberFacts({ member }: { member: MemberFile }): ReactElement {
 }
 
 export function MemberPanel({ id, onClose }: { id: string; onClose(): void }): ReactElement {
-  const reading = useRead(memberDeskRoutes.read, { params: { id } });
+  const reading = useRead(memberOperatorRoutes.read, { params: { id } });
   const { data } = reading;
   return (
     <DetailPanel

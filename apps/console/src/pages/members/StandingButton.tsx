@@ -1,15 +1,20 @@
-import { countText, memberDeskRoutes, moderationReason, type RouteReply } from '@tendnest/shared';
+import {
+  countText,
+  memberOperatorRoutes,
+  moderationReason,
+  type RouteReply,
+} from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, ReasonDialog, useAction } from '@/kit';
 
-export type MemberFile = RouteReply<typeof memberDeskRoutes.read>;
+export type OperatorMember = RouteReply<typeof memberOperatorRoutes.read>;
 
-export function StandingButton({ member }: { member: MemberFile }): ReactElement | null {
+export function StandingButton({ member }: { member: OperatorMember }): ReactElement | null {
   const { id, displayName, standing, upcomingSessions } = member;
   // Fixed on opening, so that another operator's change cannot turn the dialog into its opposite.
   const [move, setMove] = useState<'Suspend' | 'Reinstate'>();
-  const suspension = useAction(memberDeskRoutes.suspend, `${displayName} is suspended`);
-  const reinstatement = useAction(memberDeskRoutes.reinstate, `${displayName} is reinstated`);
+  const suspension = useAction(memberOperatorRoutes.suspend, `${displayName} is suspended`);
+  const reinstatement = useAction(memberOperatorRoutes.reinstate, `${displayName} is reinstated`);
   const moves = {
     Suspend: {
       action: suspension,

@@ -1,4 +1,4 @@
-import { dateText, memberDeskRoutes } from '@tendnest/shared';
+import { dateText, memberOperatorRoutes } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import {
   Empty,
@@ -15,7 +15,7 @@ import { ROLE_NAMES, STANDINGS } from './words';
 function Members(): ReactElement {
   const [id, setId] = useAddressValue('id');
   const [q, setQ] = useAddressValue('q');
-  const list = usePages(memberDeskRoutes.find, { query: { q } });
+  const list = usePages(memberOperatorRoutes.find, { query: { q } });
   return (
     <Page
       title="Members"

@@ -1,6 +1,6 @@
 import {
   contentRuleNames,
-  memberDeskRoutes,
+  memberOperatorRoutes,
   moderationReason,
   reportRoutes,
   type RouteReply,
@@ -29,7 +29,7 @@ export function ReportActions({ report }: { report: Report }): ReactElement {
   const removal = useAction(reportRoutes.remove, `The ${kind} was removed`);
   const dismissal = useAction(reportRoutes.dismiss, 'The report was dismissed');
   const restoration = useAction(reportRoutes.restore, `The ${kind} was restored`);
-  const author = useRead(memberDeskRoutes.read, { params: { id: report.author.id } }).data;
+  const author = useRead(memberOperatorRoutes.read, { params: { id: report.author.id } }).data;
   const params = { id };
   const onClose = (): void => setDialog(undefined);
   return (

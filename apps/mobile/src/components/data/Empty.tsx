@@ -2,10 +2,10 @@ import type { Tone } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GUTTER } from '@/theme';
-import { Button, type Action } from '../Button';
-import { IconTile, type Glyph } from '../Icon';
-import { Column } from '../Layout';
-import { Text } from '../Text';
+import { Button, type Action } from '../controls/Button';
+import { IconTile, type Glyph } from '../display/Icon';
+import { Column } from '../layout/Layout';
+import { Text } from '../display/Text';
 
 interface Props {
   icon: Glyph;

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactElement, Ref } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/theme';
-import { Button } from '../Button';
+import { Button } from '../controls/Button';
 import { Loaded } from './Loaded';
 import { Skeleton } from './Skeleton';
 import { useLoadMore, type PagedReading } from './useLoadMore';

@@ -7,8 +7,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useColours } from '@/theme';
-import { Card } from '../Card';
-import { Column, Row } from '../Layout';
+import { Card } from '../layout/Card';
+import { Column, Row } from '../layout/Layout';
 
 function Bone({ width, height = 12 }: { width: DimensionValue; height?: number }): ReactElement {
   return (

@@ -1,13 +1,13 @@
 import { languageNames, SPOKEN_LANGUAGES } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Button } from '../Button';
-import { CareTypePicker } from '../CareTypes';
-import { Chips } from '../Chip';
-import type { Choice } from '../choices';
-import type { Glyph } from '../Icon';
-import { Row } from '../Layout';
-import { SwitchRow } from '../Rows';
+import { Button } from '../controls/Button';
+import { CareTypePicker } from '../controls/CareTypes';
+import { Chips } from '../controls/Chip';
+import type { Choice } from '../controls/choices';
+import type { Glyph } from '../display/Icon';
+import { Row } from '../layout/Layout';
+import { SwitchRow } from '../layout/Rows';
 import { Field, type FieldOf } from './Field';
 
 const LANGUAGES_AT_FIRST = 6;

@@ -15,9 +15,9 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import type { TextInput, View } from 'react-native';
-import { Column, Row } from '../Layout';
-import { RevealContext } from '../Scroller';
-import { Text } from '../Text';
+import { Column, Row } from '../layout/Layout';
+import { RevealContext } from '../layout/Scroller';
+import { Text } from '../display/Text';
 import { errorMessages } from './errorMessages';
 import type { SchemaForm } from './useSchemaForm';
 

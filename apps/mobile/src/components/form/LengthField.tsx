@@ -1,7 +1,7 @@
 import { durationText, SESSION_MINUTES } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Stepper } from '../Stepper';
+import { Stepper } from '../controls/Stepper';
 import { Field, type FieldOf } from './Field';
 
 /** Holds a session's length in minutes. */

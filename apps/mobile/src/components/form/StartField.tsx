@@ -1,9 +1,9 @@
 import { calendarDayOf, instantOn, minuteOfDayOf } from '@tendnest/shared';
 import type { ComponentProps, ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { DayStrip } from '../DayStrip';
-import { DateTimeField } from './MomentFields';
-import { nextWholeHour } from './MomentPicker';
+import { DayStrip } from '../controls/DayStrip';
+import { DateTimeField } from './DateTimeFields';
+import { nextWholeHour } from './DateTimeInput';
 
 const EARLY_EVENING = 18 * 60;
 

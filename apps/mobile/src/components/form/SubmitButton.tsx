@@ -1,8 +1,8 @@
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { Button } from '../controls/Button';
+import { Notice } from '../feedback/Notice';
 import { errorMessages } from './errorMessages';
 import type { SchemaForm } from './useSchemaForm';
 

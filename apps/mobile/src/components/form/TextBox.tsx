@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { CONTROL_HEIGHT, corners, themed, useColours } from '@/theme';
-import { Icon, type Glyph } from '../Icon';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { Icon, type Glyph } from '../display/Icon';
+import { Tappable } from '../controls/Tappable';
+import { Text } from '../display/Text';
 
 interface Box {
   /** For screen readers; `Labelled` or `Field` shows it. */

@@ -2,8 +2,8 @@ import { countCharacters, numberText } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { useMoney } from '@/services';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../display/Text';
 import { Field, type FieldOf } from './Field';
 import { TextBox, type TextBoxProps } from './TextBox';
 

@@ -8,9 +8,9 @@ import {
   View,
 } from 'react-native';
 import { corners, GUTTER, themed } from '@/theme';
-import { Button } from '../Button';
-import { Column } from '../Layout';
-import { Text } from '../Text';
+import { Button } from '../controls/Button';
+import { Column } from '../layout/Layout';
+import { Text } from '../display/Text';
 import type { OpenQuestion } from './store';
 
 export function Dialog({

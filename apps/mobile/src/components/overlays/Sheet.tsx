@@ -11,11 +11,11 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { corners, GUTTER, themed } from '@/theme';
-import { IconButton } from '../IconButton';
-import { Row } from '../Layout';
-import { Scroller } from '../Scroller';
-import { Text } from '../Text';
-import { useEntrance } from '../useEntrance';
+import { IconButton } from '../controls/IconButton';
+import { Row } from '../layout/Layout';
+import { Scroller } from '../layout/Scroller';
+import { Text } from '../display/Text';
+import { useEntrance } from './useEntrance';
 import { ModalLayer } from './Layer';
 
 const DRAG_TO_CLOSE = 80;

@@ -3,8 +3,8 @@ import { useEffect, type ReactElement } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, GUTTER, themed, useColours } from '@/theme';
-import { Notice } from '../Notice';
-import { useEntrance } from '../useEntrance';
+import { Notice } from '../feedback/Notice';
+import { useEntrance } from './useEntrance';
 import { useOverlays, type ToastNote } from './store';
 
 const READING_MS_PER_LETTER = 60;

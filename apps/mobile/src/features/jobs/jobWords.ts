@@ -16,7 +16,7 @@ import {
   type Tone,
 } from '@tendnest/shared';
 
-export interface Standing {
+export interface StatusPillLook {
   label: string;
   tone: Tone;
 }
@@ -43,7 +43,7 @@ export function townText(town: string, distanceM: number | null | undefined): st
   return `${town} · ${roughDistanceText(distanceM)} away`;
 }
 
-export function jobStanding(job: OwnJob): Standing {
+export function jobStatusPill(job: OwnJob): StatusPillLook {
   const { status, hire, applicantCount, urgent } = job;
   if (hire?.confirmed)
     return { label: `Booked with ${firstNameOf(hire.caregiver)}`, tone: 'success' };
@@ -58,11 +58,11 @@ export function jobStanding(job: OwnJob): Standing {
 }
 
 /** Where an application stands, as its caregiver reads it. */
-export function applicationStanding(
+export function applicationStatusPill(
   status: ApplicationStatus | undefined,
   jobStatus: JobStatus,
   booked: boolean
-): Standing {
+): StatusPillLook {
   if (booked) return { label: 'Booked', tone: 'success' };
   if (status === 'withdrawn') return { label: 'Withdrawn', tone: 'neutral' };
   if (status === 'declined') return { label: 'Not chosen', tone: 'neutral' };

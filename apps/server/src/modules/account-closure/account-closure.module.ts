@@ -4,14 +4,14 @@ import { BookingsModule } from '#modules/bookings';
 import { DisputesModule } from '#modules/disputes';
 import { ModerationModule } from '#modules/moderation';
 import { PaymentsModule } from '#modules/payments';
-import { BlockViews } from './block-views';
-import { Partings } from './partings';
-import { PartingsController } from './partings.controller';
-import { Purges } from './purges';
+import { BlockViews } from './block.views';
+import { AccountClosureService } from './account-closure.service';
+import { AccountClosureController } from './account-closure.controller';
+import { PurgesService } from './purges.service';
 
 @Module({
   imports: [AccountsModule, BookingsModule, DisputesModule, ModerationModule, PaymentsModule],
-  controllers: [PartingsController],
-  providers: [BlockViews, Partings, Purges],
+  controllers: [AccountClosureController],
+  providers: [BlockViews, AccountClosureService, PurgesService],
 })
 export class AccountClosureModule {}

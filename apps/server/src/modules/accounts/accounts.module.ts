@@ -1,34 +1,40 @@
 import { Module } from '@nestjs/common';
 import { OperatorsModule } from '#modules/operators';
-import { AuthController } from './auth.controller';
-import { Blocks } from './blocks';
-import { EmailConfirmationController } from './email-confirmation.controller';
-import { EmailConfirmations } from './email-confirmations';
-import { Logins } from './logins';
-import { MeController } from './me.controller';
-import { OneTimeCodes } from './one-time-codes';
-import { OwnAccount } from './own-account';
-import { PasswordSignIn } from './password-sign-in';
-import { Passwords } from './passwords';
-import { People } from './people';
-import { PhoneSignIn } from './phone-sign-in';
-import { Standing } from './standing';
+import { AuthController } from './sign-in/auth.controller';
+import { BlocksService } from './members/blocks.service';
+import { EmailConfirmationController } from './email/email-confirmation.controller';
+import { EmailConfirmationsService } from './email/email-confirmations.service';
+import { LoginsService } from './sign-in/logins.service';
+import { MeController } from './members/me.controller';
+import { OneTimeCodesService } from './sign-in/one-time-codes.service';
+import { OwnAccountService } from './members/own-account.service';
+import { PasswordSignInService } from './sign-in/password-sign-in.service';
+import { PasswordsService } from './sign-in/passwords.service';
+import { MembersService } from './members/members.service';
+import { PhoneSignInService } from './sign-in/phone-sign-in.service';
+import { AccountStandingService } from './members/account-standing.service';
 
 @Module({
   imports: [OperatorsModule],
   controllers: [AuthController, EmailConfirmationController, MeController],
   providers: [
-    Blocks,
-    EmailConfirmations,
-    Logins,
-    OneTimeCodes,
-    OwnAccount,
-    Passwords,
-    PasswordSignIn,
-    People,
-    PhoneSignIn,
-    Standing,
+    BlocksService,
+    EmailConfirmationsService,
+    LoginsService,
+    OneTimeCodesService,
+    OwnAccountService,
+    PasswordsService,
+    PasswordSignInService,
+    MembersService,
+    PhoneSignInService,
+    AccountStandingService,
   ],
-  exports: [Blocks, EmailConfirmations, Passwords, People, Standing],
+  exports: [
+    BlocksService,
+    EmailConfirmationsService,
+    PasswordsService,
+    MembersService,
+    AccountStandingService,
+  ],
 })
 export class AccountsModule {}

@@ -1,8 +1,8 @@
 export { AccountsModule } from './accounts.module';
-export { Blocks, notBlocked } from './blocks';
-export { EmailConfirmations } from './email-confirmations';
-export * from './events';
-export { Passwords } from './passwords';
-export { People, personJson } from './people';
-export { Standing } from './standing';
-export { lockUser } from './user.entity';
+export { BlocksService, notBlocked } from './members/blocks.service';
+export { EmailConfirmationsService } from './email/email-confirmations.service';
+export * from './accounts.events';
+export { PasswordsService } from './sign-in/passwords.service';
+export { MembersService, personJson } from './members/members.service';
+export { AccountStandingService } from './members/account-standing.service';
+export { lockUser } from './members/user.entity';

@@ -1,13 +1,13 @@
 import { Controller } from '@nestjs/common';
 import { adRoutes } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
-import { Ads } from './ads';
+import { AdsService } from './ads.service';
 
 type Routes = typeof adRoutes;
 
 @Controller()
 export class AdsController {
-  constructor(private readonly ads: Ads) {}
+  constructor(private readonly ads: AdsService) {}
 
   @Handles(adRoutes.running)
   running(@Input() { query }: Call<Routes['running']>): Reply<Routes['running']> {

@@ -1,8 +1,12 @@
 import { Module } from '@nestjs/common';
 import { MediaModule } from '#modules/media';
 import { OperatorsModule } from '#modules/operators';
-import { Ads } from './ads';
+import { AdsService } from './ads.service';
 import { AdsController } from './ads.controller';
 
-@Module({ imports: [MediaModule, OperatorsModule], controllers: [AdsController], providers: [Ads] })
+@Module({
+  imports: [MediaModule, OperatorsModule],
+  controllers: [AdsController],
+  providers: [AdsService],
+})
 export class AdsModule {}

@@ -1,14 +1,14 @@
 import { Controller } from '@nestjs/common';
 import { availabilityRoutes as routes } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
-import { TimeOffList } from './time-off-list';
-import { UsualWeeks } from './usual-weeks';
+import { TimeOffService } from './time-off.service';
+import { UsualWeeksService } from './usual-weeks.service';
 
 @Controller()
 export class AvailabilityController {
   constructor(
-    private readonly weeks: UsualWeeks,
-    private readonly timeOff: TimeOffList
+    private readonly weeks: UsualWeeksService,
+    private readonly timeOff: TimeOffService
   ) {}
 
   @Handles(routes.mine)

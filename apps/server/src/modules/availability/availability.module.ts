@@ -1,23 +1,23 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { accountErased } from '#modules/accounts';
 import { CaregiversModule } from '#modules/caregivers';
-import { DomainEvents } from '#platform';
+import { EventsService } from '#platform';
 import { AvailabilityController } from './availability.controller';
-import { Reservations } from './reservations';
-import { TimeOffList } from './time-off-list';
+import { ReservationsService } from './reservations.service';
+import { TimeOffService } from './time-off.service';
 import { TimeOff } from './time-off.entity';
-import { UsualWeeks } from './usual-weeks';
+import { UsualWeeksService } from './usual-weeks.service';
 
 @Module({
   imports: [CaregiversModule],
   controllers: [AvailabilityController],
-  providers: [Reservations, TimeOffList, UsualWeeks],
-  exports: [Reservations],
+  providers: [ReservationsService, TimeOffService, UsualWeeksService],
+  exports: [ReservationsService],
 })
 export class AvailabilityModule implements OnModuleInit {
   constructor(
-    private readonly events: DomainEvents,
-    private readonly weeks: UsualWeeks
+    private readonly events: EventsService,
+    private readonly weeks: UsualWeeksService
   ) {}
 
   onModuleInit(): void {

@@ -1,17 +1,17 @@
 import { Controller } from '@nestjs/common';
-import { bookingDeskRoutes as desk, bookingRoutes as routes } from '@tendnest/shared';
-import { Database, Handles, Input, type Call, type Reply } from '#platform';
-import { BookingFiles } from './booking-files';
-import { Bookings } from './bookings';
-import { Checkouts } from './checkouts';
+import { bookingOperatorRoutes as operatorRoutes, bookingRoutes as routes } from '@tendnest/shared';
+import { DatabaseService, Handles, Input, type Call, type Reply } from '#platform';
+import { OperatorBookingViews } from './operator-booking.views';
+import { BookingsService } from './bookings.service';
+import { ConfirmationViews } from './confirmation.views';
 
 @Controller()
 export class BookingsController {
   constructor(
-    private readonly database: Database,
-    private readonly bookings: Bookings,
-    private readonly checkouts: Checkouts,
-    private readonly files: BookingFiles
+    private readonly database: DatabaseService,
+    private readonly bookings: BookingsService,
+    private readonly confirmations: ConfirmationViews,
+    private readonly operatorViews: OperatorBookingViews
   ) {}
 
   @Handles(routes.accept)
@@ -21,12 +21,12 @@ export class BookingsController {
     const id = await this.database.transaction((tx) =>
       this.bookings.accept(tx, caller.id, params.id)
     );
-    return this.checkouts.read(caller.id, id);
+    return this.confirmations.read(caller.id, id);
   }
 
   @Handles(routes.read)
   read(@Input() { caller, params }: Call<typeof routes.read>): Reply<typeof routes.read> {
-    return this.checkouts.read(caller.id, params.id);
+    return this.confirmations.read(caller.id, params.id);
   }
 
   @Handles(routes.authorise)
@@ -36,12 +36,12 @@ export class BookingsController {
     await this.database.transaction((tx) =>
       this.bookings.attemptPayment(tx, caller.id, params.id, body.cardId)
     );
-    return this.checkouts.awaitPayment(caller.id, params.id);
+    return this.confirmations.awaitPayment(caller.id, params.id);
   }
 
   @Handles(routes.recheck)
   recheck(@Input() { caller, params }: Call<typeof routes.recheck>): Reply<typeof routes.recheck> {
-    return this.checkouts.awaitPayment(caller.id, params.id);
+    return this.confirmations.awaitPayment(caller.id, params.id);
   }
 
   @Handles(routes.abandon)
@@ -49,16 +49,18 @@ export class BookingsController {
     return this.database.transaction((tx) => this.bookings.abandon(tx, caller.id, params.id));
   }
 
-  @Handles(desk.find)
-  find(@Input() { query }: Call<typeof desk.find>): Reply<typeof desk.find> {
-    return this.files.find(query);
+  @Handles(operatorRoutes.find)
+  find(@Input() { query }: Call<typeof operatorRoutes.find>): Reply<typeof operatorRoutes.find> {
+    return this.operatorViews.find(query);
   }
 
-  @Handles(desk.read)
-  async file(@Input() { params }: Call<typeof desk.read>): Reply<typeof desk.read> {
+  @Handles(operatorRoutes.read)
+  async readAsOperator(
+    @Input() { params }: Call<typeof operatorRoutes.read>
+  ): Reply<typeof operatorRoutes.read> {
     const [booking, sessions] = await Promise.all([
-      this.files.read(params.id),
-      this.files.sessionsOf(params.id),
+      this.operatorViews.read(params.id),
+      this.operatorViews.sessionsOf(params.id),
     ]);
     return { ...booking, sessions };
   }

@@ -5,20 +5,26 @@ import { JobsModule } from '#modules/jobs';
 import { NotificationsModule } from '#modules/notifications';
 import { OperatorsModule } from '#modules/operators';
 import { PaymentsModule } from '#modules/payments';
-import { Attendance } from './attendance';
-import { BookingFiles } from './booking-files';
-import { BookingNotices } from './booking-notices';
-import { Bookings } from './bookings';
+import { AttendanceService } from './attendance/attendance.service';
+import { OperatorBookingViews } from './operator-booking.views';
+import { BookingNoticesService } from './lifecycle/booking-notices.service';
+import { BookingsService } from './bookings.service';
 import { BookingsController } from './bookings.controller';
-import { Cancellations } from './cancellations';
-import { Checkouts } from './checkouts';
-import { Lifecycle } from './lifecycle';
-import { Schedules } from './schedules';
-import { SessionMoney } from './session-money';
-import { SessionPlanner } from './session-planner';
-import { SessionsController } from './sessions.controller';
+import { CancellationsService } from './cancellations/cancellations.service';
+import { ConfirmationViews } from './confirmation.views';
+import { BookingLifecycleService } from './lifecycle/booking-lifecycle.service';
+import { SessionViews } from './sessions/session.views';
+import { SessionPaymentsService } from './sessions/session-payments.service';
+import { SessionPlannerService } from './sessions/session-planner.service';
+import { SessionsController } from './sessions/sessions.controller';
 
-const shared = [BookingFiles, BookingNotices, Bookings, Cancellations, Lifecycle];
+const shared = [
+  OperatorBookingViews,
+  BookingNoticesService,
+  BookingsService,
+  CancellationsService,
+  BookingLifecycleService,
+];
 
 @Module({
   imports: [
@@ -30,7 +36,14 @@ const shared = [BookingFiles, BookingNotices, Bookings, Cancellations, Lifecycle
     PaymentsModule,
   ],
   controllers: [BookingsController, SessionsController],
-  providers: [...shared, Attendance, Checkouts, Schedules, SessionMoney, SessionPlanner],
+  providers: [
+    ...shared,
+    AttendanceService,
+    ConfirmationViews,
+    SessionViews,
+    SessionPaymentsService,
+    SessionPlannerService,
+  ],
   exports: shared,
 })
 export class BookingsModule {}

@@ -1,8 +1,8 @@
-export { sessionClosed } from './booking-events';
-export { BookingFiles } from './booking-files';
-export { BookingNotices } from './booking-notices';
-export { Bookings } from './bookings';
+export { sessionClosed } from './bookings.events';
+export { OperatorBookingViews } from './operator-booking.views';
+export { BookingNoticesService } from './lifecycle/booking-notices.service';
+export { BookingsService } from './bookings.service';
 export { BookingsModule } from './bookings.module';
-export { Cancellations } from './cancellations';
-export { Lifecycle } from './lifecycle';
-export { CareSession } from './session.entity';
+export { CancellationsService } from './cancellations/cancellations.service';
+export { BookingLifecycleService } from './lifecycle/booking-lifecycle.service';
+export { CareSession } from './sessions/session.entity';

@@ -1,18 +1,18 @@
 import { Controller } from '@nestjs/common';
 import { caregiverRoutes } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
-import { Claims } from './claims.service';
-import { ProfileEditor } from './profile-editor';
-import { ProfileReader } from './profile-reader';
+import { ClaimsService } from './claims/claims.service';
+import { ProfileEditorService } from './profile-editor.service';
+import { ProfileViews } from './profile.views';
 
 const { profile, mine, change, submitClaim, editClaim, removeClaim } = caregiverRoutes;
 
 @Controller()
 export class CaregiversController {
   constructor(
-    private readonly reader: ProfileReader,
-    private readonly editor: ProfileEditor,
-    private readonly claims: Claims
+    private readonly reader: ProfileViews,
+    private readonly editor: ProfileEditorService,
+    private readonly claims: ClaimsService
   ) {}
 
   @Handles(profile)

@@ -3,28 +3,28 @@ import { AccountsModule } from '#modules/accounts';
 import { MediaModule } from '#modules/media';
 import { NotificationsModule } from '#modules/notifications';
 import { OperatorsModule } from '#modules/operators';
-import { AccountChanges } from './account-changes';
+import { ProfileSyncService } from './profile-sync.service';
 import { CaregiversController } from './caregivers.controller';
-import { Caregivers } from './caregivers.service';
-import { CertificationExpiry } from './certification-expiry';
-import { Claims } from './claims.service';
-import { ProfileEditor } from './profile-editor';
-import { ProfileReader } from './profile-reader';
-import { VerificationController } from './verification.controller';
-import { Verification } from './verification.service';
+import { CaregiversService } from './caregivers.service';
+import { CertificationExpiryService } from './claims/certification-expiry.service';
+import { ClaimsService } from './claims/claims.service';
+import { ProfileEditorService } from './profile-editor.service';
+import { ProfileViews } from './profile.views';
+import { VerificationController } from './claims/verification.controller';
+import { VerificationService } from './claims/verification.service';
 
 @Module({
   imports: [AccountsModule, MediaModule, NotificationsModule, OperatorsModule],
   controllers: [CaregiversController, VerificationController],
   providers: [
-    AccountChanges,
-    Caregivers,
-    CertificationExpiry,
-    Claims,
-    ProfileEditor,
-    ProfileReader,
-    Verification,
+    ProfileSyncService,
+    CaregiversService,
+    CertificationExpiryService,
+    ClaimsService,
+    ProfileEditorService,
+    ProfileViews,
+    VerificationService,
   ],
-  exports: [Caregivers],
+  exports: [CaregiversService],
 })
 export class CaregiversModule {}

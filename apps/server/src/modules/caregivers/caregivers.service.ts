@@ -1,27 +1,25 @@
 import { Injectable } from '@nestjs/common';
 import { mediaPath } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { People } from '#modules/accounts';
-import { Media, Upload } from '#modules/media';
-import { DomainEvent, DomainEvents, Refusal, type Queryable, type Tx } from '#platform';
+import { MembersService } from '#modules/accounts';
+import { MediaService, Upload } from '#modules/media';
+import { EventsService, Refusal, type Queryable, type Tx } from '#platform';
 import { Caregiver } from './caregiver.entity';
-import { isComplete } from './profile-rules';
+import { caregiverChanged } from './caregivers.events';
+import { isComplete } from './profile.rules';
 
-/** Follows every change to a caregiver's row, and carries the row as it now is. */
-export const caregiverChanged = new DomainEvent<{ caregiver: Caregiver }>();
-
-type Standing = Pick<Caregiver, 'ratingAvg' | 'ratingCount' | 'rankingScore'>;
+type Rating = Pick<Caregiver, 'ratingAvg' | 'ratingCount' | 'rankingScore'>;
 
 const filesOf = ({ photoIds, videoId }: Caregiver): string[] =>
   videoId ? [...photoIds, videoId] : photoIds;
 
 /** The one way to change a caregiver's row. */
 @Injectable()
-export class Caregivers {
+export class CaregiversService {
   constructor(
-    private readonly events: DomainEvents,
-    private readonly people: People,
-    private readonly media: Media
+    private readonly events: EventsService,
+    private readonly members: MembersService,
+    private readonly media: MediaService
   ) {}
 
   async find(database: Queryable, id: string): Promise<Caregiver | null> {
@@ -59,8 +57,8 @@ export class Caregivers {
     return caregiver;
   }
 
-  async setStanding(tx: Tx, id: string, standing: Standing): Promise<void> {
-    const { ratingAvg, ratingCount, rankingScore } = standing;
+  async setRating(tx: Tx, id: string, rating: Rating): Promise<void> {
+    const { ratingAvg, ratingCount, rankingScore } = rating;
     await this.update(tx, await this.lock(tx, id), { ratingAvg, ratingCount, rankingScore });
   }
 
@@ -82,7 +80,7 @@ export class Caregivers {
     { id, photoIds: [coverId] }: Caregiver
   ): Promise<Pick<Caregiver, 'photoPlaceholder'>> {
     const cover = coverId ? await tx.manager.findOneBy(Upload, { id: coverId }) : null;
-    await this.people.setPhoto(tx, id, cover && mediaPath(cover.id, 'card'));
+    await this.members.setPhoto(tx, id, cover && mediaPath(cover.id, 'card'));
     return { photoPlaceholder: cover?.placeholder ?? null };
   }
 }

@@ -1,4 +1,5 @@
 export { CaregiversModule } from './caregivers.module';
-export { caregiverChanged, Caregivers } from './caregivers.service';
-export { profileIsOpenTo } from './profile-reader';
-export { summaryFrom, summaryJson, summaryValues } from './summary';
+export { caregiverChanged } from './caregivers.events';
+export { CaregiversService } from './caregivers.service';
+export { profileIsOpenTo } from './profile.views';
+export { summaryFrom, summaryJson, summaryValues } from './summary.sql';

@@ -1,23 +1,23 @@
 import { Controller, type OnModuleInit } from '@nestjs/common';
 import { chatRoutes, markMessagesReadRequest, sendMessageRequest } from '@tendnest/shared';
-import { Handles, Input, Realtime, type Call, type Reply } from '#platform';
-import { Messaging } from './messaging';
-import { ThreadViews } from './thread-views';
+import { Handles, Input, RealtimeService, type Call, type Reply } from '#platform';
+import { MessagesService } from './messages.service';
+import { ThreadViews } from './thread.views';
 
 type Routes = typeof chatRoutes;
 
 @Controller()
 export class ChatController implements OnModuleInit {
   constructor(
-    private readonly realtime: Realtime,
-    private readonly messaging: Messaging,
+    private readonly realtime: RealtimeService,
+    private readonly messages: MessagesService,
     private readonly views: ThreadViews
   ) {}
 
   onModuleInit(): void {
-    this.realtime.answer(sendMessageRequest, (caller, draft) => this.messaging.send(caller, draft));
+    this.realtime.answer(sendMessageRequest, (caller, draft) => this.messages.send(caller, draft));
     this.realtime.answer(markMessagesReadRequest, async (caller, { senderId, upTo }) => {
-      await this.messaging.markRead(caller.id, senderId, upTo);
+      await this.messages.markRead(caller.id, senderId, upTo);
       return {};
     });
   }

@@ -1,2 +1,2 @@
 export { ChatModule } from './chat.module';
-export { Messaging } from './messaging';
+export { MessagesService } from './messages.service';

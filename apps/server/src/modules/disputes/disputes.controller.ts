@@ -1,20 +1,20 @@
 import { Controller } from '@nestjs/common';
-import { disputeDeskRoutes as deskRoutes, disputeRoutes as routes } from '@tendnest/shared';
-import { Database, Handles, Input, type Call, type Reply } from '#platform';
-import { DisputeDesk } from './dispute-desk';
-import { Disputes } from './disputes';
+import { disputeOperatorRoutes as operatorRoutes, disputeRoutes as routes } from '@tendnest/shared';
+import { DatabaseService, Handles, Input, type Call, type Reply } from '#platform';
+import { DisputeDecisionsService } from './dispute-decisions.service';
+import { DisputesService } from './disputes.service';
 
 @Controller()
 export class DisputesController {
   constructor(
-    private readonly database: Database,
-    private readonly disputes: Disputes,
-    private readonly desk: DisputeDesk
+    private readonly database: DatabaseService,
+    private readonly disputes: DisputesService,
+    private readonly decisions: DisputeDecisionsService
   ) {}
 
   @Handles(routes.read)
   read(@Input() { caller, params }: Call<typeof routes.read>): Reply<typeof routes.read> {
-    return this.disputes.standing(this.database, caller, params.id);
+    return this.disputes.ofSession(this.database, caller, params.id);
   }
 
   @Handles(routes.open)
@@ -22,7 +22,7 @@ export class DisputesController {
     @Input() { caller, params, body }: Call<typeof routes.open>
   ): Reply<typeof routes.open> {
     await this.database.transaction((tx) => this.disputes.open(tx, caller, params.id, body));
-    return this.disputes.standing(this.database, caller, params.id);
+    return this.disputes.ofSession(this.database, caller, params.id);
   }
 
   @Handles(routes.answer)
@@ -32,23 +32,25 @@ export class DisputesController {
     await this.database.transaction((tx) =>
       this.disputes.answer(tx, caller, params.id, body.account)
     );
-    return this.disputes.standing(this.database, caller, params.id);
+    return this.disputes.ofSession(this.database, caller, params.id);
   }
 
-  @Handles(deskRoutes.queue)
-  queue(@Input() { query }: Call<typeof deskRoutes.queue>): Reply<typeof deskRoutes.queue> {
-    return this.desk.queue(query);
+  @Handles(operatorRoutes.queue)
+  queue(@Input() { query }: Call<typeof operatorRoutes.queue>): Reply<typeof operatorRoutes.queue> {
+    return this.decisions.queue(query);
   }
 
-  @Handles(deskRoutes.read)
-  file(@Input() { params }: Call<typeof deskRoutes.read>): Reply<typeof deskRoutes.read> {
-    return this.desk.read(params.id);
+  @Handles(operatorRoutes.read)
+  readAsOperator(
+    @Input() { params }: Call<typeof operatorRoutes.read>
+  ): Reply<typeof operatorRoutes.read> {
+    return this.decisions.read(params.id);
   }
 
-  @Handles(deskRoutes.decide)
+  @Handles(operatorRoutes.decide)
   decide(
-    @Input() { caller, params, body }: Call<typeof deskRoutes.decide>
-  ): Reply<typeof deskRoutes.decide> {
-    return this.database.transaction((tx) => this.desk.decide(tx, caller, params.id, body));
+    @Input() { caller, params, body }: Call<typeof operatorRoutes.decide>
+  ): Reply<typeof operatorRoutes.decide> {
+    return this.database.transaction((tx) => this.decisions.decide(tx, caller, params.id, body));
   }
 }

@@ -1,2 +1,2 @@
 export { DisputesModule } from './disputes.module';
-export { Disputes } from './disputes';
+export { DisputesService } from './disputes.service';

@@ -1,13 +1,13 @@
 import { Controller } from '@nestjs/common';
 import { familyRoutes } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
-import { Families } from './families.service';
+import { FamiliesService } from './families.service';
 
 const { mine, saveProfile, addDependant, editDependant, removeDependant } = familyRoutes;
 
 @Controller()
 export class FamiliesController {
-  constructor(private readonly families: Families) {}
+  constructor(private readonly families: FamiliesService) {}
 
   @Handles(mine)
   mine(@Input() { caller }: Call<typeof mine>): Reply<typeof mine> {

@@ -2,11 +2,11 @@ import { Module } from '@nestjs/common';
 import { AccountsModule } from '#modules/accounts';
 import { PlacesModule } from '#modules/places';
 import { FamiliesController } from './families.controller';
-import { Families } from './families.service';
+import { FamiliesService } from './families.service';
 
 @Module({
   imports: [AccountsModule, PlacesModule],
   controllers: [FamiliesController],
-  providers: [Families],
+  providers: [FamiliesService],
 })
 export class FamiliesModule {}

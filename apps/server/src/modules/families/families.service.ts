@@ -7,9 +7,9 @@ import {
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import type { z } from 'zod';
-import { accountErased, People } from '#modules/accounts';
-import { addressJson, Places } from '#modules/places';
-import { Database, DomainEvent, DomainEvents, newId, Refusal, type Reply } from '#platform';
+import { accountErased, MembersService } from '#modules/accounts';
+import { addressJson, PlacesService } from '#modules/places';
+import { DatabaseService, DomainEvent, EventsService, newId, Refusal, type Reply } from '#platform';
 import { ClientProfile } from './client-profile.entity';
 import { Dependant } from './dependant.entity';
 
@@ -24,12 +24,12 @@ export const dependantListJson = sql`coalesce(json_agg(json_build_object(
 ) ORDER BY d.id), '[]')`;
 
 @Injectable()
-export class Families implements OnModuleInit {
+export class FamiliesService implements OnModuleInit {
   constructor(
-    private readonly database: Database,
-    private readonly events: DomainEvents,
-    private readonly people: People,
-    private readonly places: Places
+    private readonly database: DatabaseService,
+    private readonly events: EventsService,
+    private readonly members: MembersService,
+    private readonly places: PlacesService
   ) {}
 
   onModuleInit(): void {
@@ -63,7 +63,7 @@ export class Families implements OnModuleInit {
     };
     await this.database.transaction(async (tx) => {
       await tx.manager.upsert(ClientProfile, profile, ['userId']);
-      await this.people.finishSetup(tx, userId);
+      await this.members.finishSetup(tx, userId);
     });
   }
 

@@ -1,18 +1,18 @@
 import { Controller } from '@nestjs/common';
 import { jobRoutes, quoteRoute } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
-import { ClientViews } from './client-views';
-import { Jobs } from './jobs.service';
-import { quoteFor } from './quote';
-import { readTimetable } from './read-timetable';
+import { ClientJobViews } from './views/client-job.views';
+import { JobsService } from './jobs.service';
+import { quoteFor } from './timetable/quote.rules';
+import { readTimetable } from './timetable/timetable.rules';
 
 const { post, mine, detail, close } = jobRoutes;
 
 @Controller()
 export class JobsController {
   constructor(
-    private readonly jobs: Jobs,
-    private readonly views: ClientViews
+    private readonly jobs: JobsService,
+    private readonly views: ClientJobViews
   ) {}
 
   @Handles(quoteRoute)

@@ -3,20 +3,28 @@ import { AccountsModule } from '#modules/accounts';
 import { AvailabilityModule } from '#modules/availability';
 import { NotificationsModule } from '#modules/notifications';
 import { PlacesModule } from '#modules/places';
-import { ApplicationsController } from './applications.controller';
-import { Applications } from './applications.service';
-import { CaregiverViews } from './caregiver-views';
-import { ClientViews } from './client-views';
-import { Hiring } from './hiring';
-import { JobStates } from './job-states';
+import { ApplicationsController } from './applications/applications.controller';
+import { ApplicationsService } from './applications/applications.service';
+import { CaregiverJobViews } from './views/caregiver-job.views';
+import { ClientJobViews } from './views/client-job.views';
+import { HiringService } from './applications/hiring.service';
+import { JobLifecycleService } from './lifecycle/job-lifecycle.service';
 import { JobsController } from './jobs.controller';
-import { Jobs } from './jobs.service';
-import { MemberChanges } from './member-changes';
+import { JobsService } from './jobs.service';
+import { JobCleanupService } from './lifecycle/job-cleanup.service';
 
 @Module({
   imports: [AccountsModule, AvailabilityModule, NotificationsModule, PlacesModule],
   controllers: [ApplicationsController, JobsController],
-  providers: [Applications, CaregiverViews, ClientViews, Hiring, Jobs, JobStates, MemberChanges],
-  exports: [CaregiverViews, ClientViews, Hiring, Jobs, JobStates],
+  providers: [
+    ApplicationsService,
+    CaregiverJobViews,
+    ClientJobViews,
+    HiringService,
+    JobsService,
+    JobLifecycleService,
+    JobCleanupService,
+  ],
+  exports: [CaregiverJobViews, ClientJobViews, HiringService, JobsService, JobLifecycleService],
 })
 export class JobsModule {}

@@ -9,15 +9,23 @@ import {
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import type { z } from 'zod';
-import { Notifications } from '#modules/notifications';
-import { Places, type Located } from '#modules/places';
-import { Database, Deadlines, DomainEvents, newId, Refusal, Settings, type Tx } from '#platform';
-import { jobStatusChanged } from './events';
-import { jobNotice } from './job-notices';
+import { NotificationsService } from '#modules/notifications';
+import { PlacesService, type Located } from '#modules/places';
+import {
+  DatabaseService,
+  DeadlinesService,
+  EventsService,
+  newId,
+  Refusal,
+  Settings,
+  type Tx,
+} from '#platform';
+import { jobStatusChanged } from './jobs.events';
+import { jobNotice } from './lifecycle/job-notices';
 import { Job } from './job.entity';
-import { JobStates, lastStartOf } from './job-states';
-import { readTimetable } from './read-timetable';
-import { lastSession, type Timetable } from './recurrence';
+import { JobLifecycleService, lastStartOf } from './lifecycle/job-lifecycle.service';
+import { readTimetable } from './timetable/timetable.rules';
+import { lastSession, type Timetable } from './timetable/recurrence.rules';
 
 const OPEN_JOBS_PER_CLIENT = 100;
 const FURTHEST_START_MS = 2 * 366 * DAY_MS;
@@ -29,15 +37,15 @@ type NewJob = Omit<z.output<typeof careNeedInput>, 'address'> &
   Partial<Pick<Job, 'urgent' | 'verifiedOnly' | 'expiresAt'>>;
 
 @Injectable()
-export class Jobs implements OnModuleInit {
+export class JobsService implements OnModuleInit {
   constructor(
-    private readonly database: Database,
+    private readonly database: DatabaseService,
     private readonly settings: Settings,
-    private readonly deadlines: Deadlines,
-    private readonly events: DomainEvents,
-    private readonly notifications: Notifications,
-    private readonly places: Places,
-    private readonly states: JobStates
+    private readonly deadlines: DeadlinesService,
+    private readonly events: EventsService,
+    private readonly notifications: NotificationsService,
+    private readonly places: PlacesService,
+    private readonly states: JobLifecycleService
   ) {}
 
   onModuleInit(): void {

@@ -1,4 +1,4 @@
 export { MatchingModule } from './matching.module';
-export { NearbyCaregivers } from './nearby-caregivers';
+export { NearbyCaregiversService } from './search/nearby-caregivers.service';
 /** @public For programs that load caregivers in bulk. */
-export { rewriteSearchEntries } from './search-entries';
+export { rewriteSearchEntries } from './search/search-entries.sql';

@@ -1,10 +1,10 @@
 import { Controller } from '@nestjs/common';
 import { favouriteRoutes, feedRoute, searchRoutes } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
-import { CaregiverSearch } from './caregiver-search';
-import { Favourites } from './favourites';
-import { JobsFeed } from './jobs-feed';
-import { NearMisses } from './near-misses';
+import { CaregiverSearchService } from './search/caregiver-search.service';
+import { FavouritesService } from './favourites/favourites.service';
+import { JobsFeedService } from './feed/jobs-feed.service';
+import { NearMissesService } from './search/near-misses.service';
 
 const { caregivers, match, nearMisses } = searchRoutes;
 const { list, ids, set } = favouriteRoutes;
@@ -12,10 +12,10 @@ const { list, ids, set } = favouriteRoutes;
 @Controller()
 export class MatchingController {
   constructor(
-    private readonly search: CaregiverSearch,
-    private readonly misses: NearMisses,
-    private readonly favourites: Favourites,
-    private readonly jobs: JobsFeed
+    private readonly search: CaregiverSearchService,
+    private readonly misses: NearMissesService,
+    private readonly favourites: FavouritesService,
+    private readonly jobs: JobsFeedService
   ) {}
 
   @Handles(caregivers)

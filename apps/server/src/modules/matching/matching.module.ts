@@ -2,25 +2,32 @@ import { Module, type OnModuleInit } from '@nestjs/common';
 import { accountErased, AccountsModule, nameChanged } from '#modules/accounts';
 import { usualWeekChanged } from '#modules/availability';
 import { caregiverChanged, CaregiversModule } from '#modules/caregivers';
-import { DomainEvents } from '#platform';
-import { CaregiverSearch } from './caregiver-search';
-import { Favourite } from './favourite.entity';
-import { Favourites } from './favourites';
-import { FeedUpdates } from './feed-updates';
-import { JobsFeed } from './jobs-feed';
+import { EventsService } from '#platform';
+import { CaregiverSearchService } from './search/caregiver-search.service';
+import { Favourite } from './favourites/favourite.entity';
+import { FavouritesService } from './favourites/favourites.service';
+import { FeedUpdatesService } from './feed/feed-updates.service';
+import { JobsFeedService } from './feed/jobs-feed.service';
 import { MatchingController } from './matching.controller';
-import { NearMisses } from './near-misses';
-import { NearbyCaregivers } from './nearby-caregivers';
-import { rewriteSearchEntries } from './search-entries';
+import { NearMissesService } from './search/near-misses.service';
+import { NearbyCaregiversService } from './search/nearby-caregivers.service';
+import { rewriteSearchEntries } from './search/search-entries.sql';
 
 @Module({
   imports: [AccountsModule, CaregiversModule],
   controllers: [MatchingController],
-  providers: [CaregiverSearch, Favourites, FeedUpdates, JobsFeed, NearbyCaregivers, NearMisses],
-  exports: [NearbyCaregivers],
+  providers: [
+    CaregiverSearchService,
+    FavouritesService,
+    FeedUpdatesService,
+    JobsFeedService,
+    NearbyCaregiversService,
+    NearMissesService,
+  ],
+  exports: [NearbyCaregiversService],
 })
 export class MatchingModule implements OnModuleInit {
-  constructor(private readonly events: DomainEvents) {}
+  constructor(private readonly events: EventsService) {}
 
   onModuleInit(): void {
     this.events.on(caregiverChanged, (tx, { caregiver }) =>

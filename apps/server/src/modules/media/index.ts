@@ -1,4 +1,4 @@
 export { MediaModule } from './media.module';
-export { Media } from './media.service';
+export { MediaService } from './media.service';
 export { Upload } from './upload.entity';
-export { attachmentOf, photoOf, videoOf, type PhotoFacts, type VideoFacts } from './views';
+export { attachmentOf, photoOf, videoOf, type PhotoFacts, type VideoFacts } from './media.views';

@@ -2,16 +2,16 @@ import { Controller, Req, Res } from '@nestjs/common';
 import { mediaRoutes } from '@tendnest/shared';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Handles, Input, type Call, type Reply } from '#platform';
-import { Delivery } from './delivery.service';
-import { Intake } from './intake.service';
+import { DownloadsService } from './files/downloads.service';
+import { UploadsService } from './uploads/uploads.service';
 
 const { upload, uploadAdImage, download } = mediaRoutes;
 
 @Controller()
 export class MediaController {
   constructor(
-    private readonly intake: Intake,
-    private readonly delivery: Delivery
+    private readonly uploads: UploadsService,
+    private readonly downloads: DownloadsService
   ) {}
 
   @Handles(upload)
@@ -19,7 +19,7 @@ export class MediaController {
     @Input() { caller, query }: Call<typeof upload>,
     @Req() request: FastifyRequest
   ): Reply<typeof upload> {
-    return this.intake.take(request, caller.id, query.purpose);
+    return this.uploads.take(request, caller.id, query.purpose);
   }
 
   @Handles(uploadAdImage)
@@ -27,7 +27,7 @@ export class MediaController {
     @Input() { caller }: Call<typeof uploadAdImage>,
     @Req() request: FastifyRequest
   ): Reply<typeof uploadAdImage> {
-    return this.intake.take(request, caller.id, 'ad_image');
+    return this.uploads.take(request, caller.id, 'ad_image');
   }
 
   @Handles(download)
@@ -35,6 +35,6 @@ export class MediaController {
     @Input() { caller, params }: Call<typeof download>,
     @Res() reply: FastifyReply
   ): Promise<void> {
-    await this.delivery.send(reply, caller, params);
+    await this.downloads.send(reply, caller, params);
   }
 }

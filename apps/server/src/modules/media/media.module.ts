@@ -3,26 +3,34 @@ import { Module, type OnModuleInit } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import type { FastifyInstance } from 'fastify';
 import { accountErased } from '#modules/accounts';
-import { DomainEvents } from '#platform';
-import { Delivery } from './delivery.service';
-import { Intake } from './intake.service';
+import { EventsService } from '#platform';
+import { DownloadsService } from './files/downloads.service';
+import { UploadsService } from './uploads/uploads.service';
 import { MediaController } from './media.controller';
-import { Media } from './media.service';
-import { Scratch } from './scratch';
-import { UploadFiles } from './upload-files';
-import { VideoConverter } from './video-converter';
-import { Workshop } from './workshop';
+import { MediaService } from './media.service';
+import { TempFoldersService } from './uploads/temp-folders.service';
+import { UploadFilesService } from './files/upload-files.service';
+import { VideoConverterService } from './processing/video-converter.service';
+import { MediaProcessingService } from './processing/media-processing.service';
 
 @Module({
   controllers: [MediaController],
-  providers: [Delivery, Intake, Media, Scratch, UploadFiles, VideoConverter, Workshop],
-  exports: [Media],
+  providers: [
+    DownloadsService,
+    UploadsService,
+    MediaService,
+    TempFoldersService,
+    UploadFilesService,
+    VideoConverterService,
+    MediaProcessingService,
+  ],
+  exports: [MediaService],
 })
 export class MediaModule implements OnModuleInit {
   constructor(
     private readonly host: HttpAdapterHost,
-    private readonly events: DomainEvents,
-    private readonly media: Media
+    private readonly events: EventsService,
+    private readonly media: MediaService
   ) {}
 
   onModuleInit(): void {

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
-import { Deadlines, Refusal, type Tx } from '#platform';
-import type { Purpose } from './purposes';
+import { DeadlinesService, Refusal, type Tx } from '#platform';
+import type { Purpose } from './uploads/purposes.rules';
 import type { Upload } from './upload.entity';
 
 interface Attaching {
@@ -14,8 +14,8 @@ interface Attaching {
 
 /** How other modules keep, share and let go of uploaded files. */
 @Injectable()
-export class Media {
-  constructor(private readonly deadlines: Deadlines) {}
+export class MediaService {
+  constructor(private readonly deadlines: DeadlinesService) {}
 
   /** Keeps an upload until it is released. Each can be attached to one thing only. */
   async attach(tx: Tx, { id, ownerId, purpose, viewerIds = [] }: Attaching): Promise<Upload> {

@@ -1,6 +1,6 @@
 import type { MediaKind, MediaVariant } from '@tendnest/shared';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
-import type { Purpose } from './purposes';
+import type { Purpose } from './uploads/purposes.rules';
 
 @Entity('uploads')
 export class Upload {

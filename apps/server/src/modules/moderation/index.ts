@@ -1,2 +1,2 @@
 export { ModerationModule } from './moderation.module';
-export { Reports } from './reports.service';
+export { ReportsService } from './reports/reports.service';

@@ -7,14 +7,14 @@ import { MediaModule } from '#modules/media';
 import { NotificationsModule } from '#modules/notifications';
 import { OperatorsModule } from '#modules/operators';
 import { ReviewsModule } from '#modules/reviews';
-import { Content } from './content';
-import { Decisions } from './decisions';
-import { MemberActions } from './member-actions';
-import { MemberViews } from './member-views';
-import { MembersController } from './members.controller';
-import { ReportViews } from './report-views';
-import { ReportsController } from './reports.controller';
-import { Reports } from './reports.service';
+import { ReportedContentService } from './reports/reported-content.service';
+import { ReportDecisionsService } from './reports/report-decisions.service';
+import { MemberActionsService } from './members/member-actions.service';
+import { MemberViews } from './members/member.views';
+import { MembersController } from './members/members.controller';
+import { ReportViews } from './reports/report.views';
+import { ReportsController } from './reports/reports.controller';
+import { ReportsService } from './reports/reports.service';
 
 @Module({
   imports: [
@@ -28,7 +28,14 @@ import { Reports } from './reports.service';
     ReviewsModule,
   ],
   controllers: [MembersController, ReportsController],
-  providers: [Content, Decisions, MemberActions, MemberViews, Reports, ReportViews],
-  exports: [Reports],
+  providers: [
+    ReportedContentService,
+    ReportDecisionsService,
+    MemberActionsService,
+    MemberViews,
+    ReportsService,
+    ReportViews,
+  ],
+  exports: [ReportsService],
 })
 export class ModerationModule {}

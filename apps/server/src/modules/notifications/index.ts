@@ -1,2 +1,2 @@
-export { Notifications, type Notice } from './notifications';
+export { NotificationsService, type Notice } from './notifications.service';
 export { NotificationsModule } from './notifications.module';

@@ -1,13 +1,13 @@
 import { Controller } from '@nestjs/common';
 import { notificationRoutes } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
-import { NotificationInbox } from './notification-inbox';
+import { InboxService } from './inbox.service';
 
 type Routes = typeof notificationRoutes;
 
 @Controller()
 export class NotificationsController {
-  constructor(private readonly inbox: NotificationInbox) {}
+  constructor(private readonly inbox: InboxService) {}
 
   @Handles(notificationRoutes.list)
   list(@Input() { caller, query }: Call<Routes['list']>): Reply<Routes['list']> {

@@ -1,11 +1,11 @@
 import { Module } from '@nestjs/common';
-import { NotificationInbox } from './notification-inbox';
-import { Notifications } from './notifications';
+import { InboxService } from './inbox.service';
+import { NotificationsService } from './notifications.service';
 import { NotificationsController } from './notifications.controller';
 
 @Module({
   controllers: [NotificationsController],
-  providers: [NotificationInbox, Notifications],
-  exports: [Notifications],
+  providers: [InboxService, NotificationsService],
+  exports: [NotificationsService],
 })
 export class NotificationsModule {}

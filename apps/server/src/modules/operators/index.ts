@@ -1,4 +1,4 @@
-export { AuditLog } from './audit-log';
-export { Operators } from './operators';
+export { AuditLogService } from './audit-log.service';
+export { OperatorsService } from './operators.service';
 export { OperatorsModule } from './operators.module';
-export { hashPassword, PasswordGate, wrongCredentials } from './password-gate';
+export { hashPassword, PasswordCheckService, wrongCredentials } from './password-check.service';

@@ -1,18 +1,18 @@
 import { Controller, Ip } from '@nestjs/common';
 import { operatorRoutes } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
-import { AuditLog } from './audit-log';
-import { Operators } from './operators';
-import { PasswordGate } from './password-gate';
+import { AuditLogService } from './audit-log.service';
+import { OperatorsService } from './operators.service';
+import { PasswordCheckService } from './password-check.service';
 
 type Routes = typeof operatorRoutes;
 
 @Controller()
 export class OperatorsController {
   constructor(
-    private readonly operators: Operators,
-    private readonly auditLog: AuditLog,
-    private readonly gate: PasswordGate
+    private readonly operators: OperatorsService,
+    private readonly auditLog: AuditLogService,
+    private readonly gate: PasswordCheckService
   ) {}
 
   @Handles(operatorRoutes.signIn)

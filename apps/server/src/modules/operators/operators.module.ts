@@ -1,12 +1,12 @@
 import { Module } from '@nestjs/common';
-import { AuditLog } from './audit-log';
-import { Operators } from './operators';
+import { AuditLogService } from './audit-log.service';
+import { OperatorsService } from './operators.service';
 import { OperatorsController } from './operators.controller';
-import { PasswordGate } from './password-gate';
+import { PasswordCheckService } from './password-check.service';
 
 @Module({
   controllers: [OperatorsController],
-  providers: [AuditLog, Operators, PasswordGate],
-  exports: [AuditLog, PasswordGate],
+  providers: [AuditLogService, OperatorsService, PasswordCheckService],
+  exports: [AuditLogService, PasswordCheckService],
 })
 export class OperatorsModule {}

@@ -1,4 +1,4 @@
-export * from './charges/charge-events';
-export { Charges } from './charges/charges';
-export { Balances } from './ledger/balances';
+export * from './charges/charges.events';
+export { ChargesService } from './charges/charges.service';
+export { BalancesService } from './ledger/balances.service';
 export { PaymentsModule } from './payments.module';

@@ -1,39 +1,39 @@
 import { Controller, StreamableFile } from '@nestjs/common';
 import { dateText, moneyOperatorRoutes } from '@tendnest/shared';
-import { AuditLog } from '#modules/operators';
-import { Database, Handles, Input, type Call, type Reply } from '#platform';
-import { ConcernDesk } from './concerns/concern-desk';
-import { LedgerReports } from './ledger/ledger-reports';
+import { AuditLogService } from '#modules/operators';
+import { DatabaseService, Handles, Input, type Call, type Reply } from '#platform';
+import { ConcernActionsService } from './concerns/concern-actions.service';
+import { LedgerReportsService } from './ledger/ledger-reports.service';
 
 type Routes = typeof moneyOperatorRoutes;
 
 @Controller()
 export class MoneyOperatorController {
   constructor(
-    private readonly database: Database,
-    private readonly auditLog: AuditLog,
-    private readonly desk: ConcernDesk,
-    private readonly ledger: LedgerReports
+    private readonly database: DatabaseService,
+    private readonly auditLog: AuditLogService,
+    private readonly actions: ConcernActionsService,
+    private readonly ledger: LedgerReportsService
   ) {}
 
   @Handles(moneyOperatorRoutes.concerns)
   concerns(@Input() { query }: Call<Routes['concerns']>): Reply<Routes['concerns']> {
-    return this.desk.list(query);
+    return this.actions.list(query);
   }
 
   @Handles(moneyOperatorRoutes.retry)
   retry(@Input() { caller, params }: Call<Routes['retry']>): Promise<void> {
-    return this.desk.retry(caller.id, params.id);
+    return this.actions.retry(caller.id, params.id);
   }
 
   @Handles(moneyOperatorRoutes.writeOff)
   writeOff(@Input() { caller, params, body }: Call<Routes['writeOff']>): Promise<void> {
-    return this.desk.writeOff(caller.id, params.id, body.reason);
+    return this.actions.writeOff(caller.id, params.id, body.reason);
   }
 
   @Handles(moneyOperatorRoutes.settle)
   settle(@Input() { caller, params, body }: Call<Routes['settle']>): Promise<void> {
-    return this.desk.settle(caller.id, params.id, body.reason);
+    return this.actions.settle(caller.id, params.id, body.reason);
   }
 
   @Handles(moneyOperatorRoutes.ledger)

@@ -12,9 +12,9 @@ import {
   type Call,
   type WebPage,
 } from '#platform';
-import { bankFormFor, type BankForm } from './payouts/bank-forms';
+import { bankFormFor, type BankForm } from './payouts/bank-forms.rules';
 import type { PayoutAccount } from './payouts/payout-account.entity';
-import { PayoutSetup } from './payouts/payout-setup';
+import { PayoutSetupService } from './payouts/payout-setup.service';
 
 type Routes = typeof paymentPageRoutes;
 
@@ -57,7 +57,7 @@ export class PaymentPagesController {
   private readonly bankForm: BankForm;
 
   constructor(
-    private readonly setup: PayoutSetup,
+    private readonly setup: PayoutSetupService,
     settings: Settings
   ) {
     this.bankForm = bankFormFor(settings.values.CURRENCY);

@@ -2,37 +2,37 @@ import { Module } from '@nestjs/common';
 import { AccountsModule } from '#modules/accounts';
 import { NotificationsModule } from '#modules/notifications';
 import { OperatorsModule } from '#modules/operators';
-import { CardSetups } from './cards/card-setups';
-import { Cards } from './cards/cards';
+import { CardSetupsService } from './cards/card-setups.service';
+import { CardsService } from './cards/cards.service';
 import { CardsController } from './cards/cards.controller';
-import { Attempts } from './charges/attempts';
-import { ChargeKeeper } from './charges/charge-keeper';
-import { Charges } from './charges/charges';
-import { HoldRecorder } from './charges/hold-recorder';
-import { HoldSync } from './charges/hold-sync';
-import { Receipts } from './charges/receipts';
+import { PaymentAttemptsService } from './charges/payment-attempts.service';
+import { ChargeProcessorService } from './charges/charge-processor.service';
+import { ChargesService } from './charges/charges.service';
+import { HoldRecorderService } from './charges/hold-recorder.service';
+import { HoldSyncService } from './charges/hold-sync.service';
+import { ReceiptViews } from './charges/receipt.views';
 import { ReceiptsController } from './charges/receipts.controller';
-import { RefundSync } from './charges/refund-sync';
-import { Retries } from './charges/retries';
-import { ConcernDesk } from './concerns/concern-desk';
-import { MoneyConcerns } from './concerns/money-concerns';
-import { Balances } from './ledger/balances';
-import { FixedCurrency } from './ledger/fixed-currency';
-import { LedgerReports } from './ledger/ledger-reports';
-import { MoneyNews } from './money-news';
+import { RefundSyncService } from './charges/refund-sync.service';
+import { PaymentRetriesService } from './charges/payment-retries.service';
+import { ConcernActionsService } from './concerns/concern-actions.service';
+import { MoneyConcernsService } from './concerns/money-concerns.service';
+import { BalancesService } from './ledger/balances.service';
+import { FixedCurrencyService } from './ledger/fixed-currency.service';
+import { LedgerReportsService } from './ledger/ledger-reports.service';
+import { PaymentNoticesService } from './payment-notices.service';
 import { MoneyOperatorController } from './money-operator.controller';
-import { PaymentDetailsErasure } from './payment-details-erasure';
+import { PaymentDetailsErasureService } from './payment-details-erasure.service';
 import { PaymentPagesController } from './payment-pages.controller';
-import { Earnings } from './payouts/earnings';
+import { EarningsViews } from './payouts/earnings.views';
 import { EarningsController } from './payouts/earnings.controller';
-import { PayoutSetup } from './payouts/payout-setup';
-import { Payouts } from './payouts/payouts';
-import { UnclaimedEarnings } from './payouts/unclaimed-earnings';
-import { Hyperswitch } from './provider/hyperswitch';
-import { HyperswitchClient } from './provider/hyperswitch-client';
+import { PayoutSetupService } from './payouts/payout-setup.service';
+import { PayoutsService } from './payouts/payouts.service';
+import { UnclaimedEarningsService } from './payouts/unclaimed-earnings.service';
+import { HyperswitchService } from './provider/hyperswitch.service';
+import { HyperswitchClientService } from './provider/hyperswitch-client.service';
 import { PaymentProvider } from './provider/payment-provider';
-import { ProviderErasures } from './provider/provider-erasures';
-import { ProviderWork } from './provider/provider-work';
+import { ProviderErasuresService } from './provider/provider-erasures.service';
+import { ProviderCallsService } from './provider/provider-calls.service';
 import { WebhookController } from './provider/webhook.controller';
 
 @Module({
@@ -46,32 +46,32 @@ import { WebhookController } from './provider/webhook.controller';
     WebhookController,
   ],
   providers: [
-    Attempts,
-    Balances,
-    Cards,
-    CardSetups,
-    ChargeKeeper,
-    Charges,
-    ConcernDesk,
-    Earnings,
-    FixedCurrency,
-    HoldRecorder,
-    HoldSync,
-    HyperswitchClient,
-    LedgerReports,
-    MoneyConcerns,
-    MoneyNews,
-    PaymentDetailsErasure,
-    { provide: PaymentProvider, useClass: Hyperswitch },
-    Payouts,
-    PayoutSetup,
-    ProviderErasures,
-    ProviderWork,
-    Receipts,
-    RefundSync,
-    Retries,
-    UnclaimedEarnings,
+    PaymentAttemptsService,
+    BalancesService,
+    CardsService,
+    CardSetupsService,
+    ChargeProcessorService,
+    ChargesService,
+    ConcernActionsService,
+    EarningsViews,
+    FixedCurrencyService,
+    HoldRecorderService,
+    HoldSyncService,
+    HyperswitchClientService,
+    LedgerReportsService,
+    MoneyConcernsService,
+    PaymentNoticesService,
+    PaymentDetailsErasureService,
+    { provide: PaymentProvider, useClass: HyperswitchService },
+    PayoutsService,
+    PayoutSetupService,
+    ProviderErasuresService,
+    ProviderCallsService,
+    ReceiptViews,
+    RefundSyncService,
+    PaymentRetriesService,
+    UnclaimedEarningsService,
   ],
-  exports: [Balances, Charges],
+  exports: [BalancesService, ChargesService],
 })
 export class PaymentsModule {}

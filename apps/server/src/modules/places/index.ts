@@ -1,5 +1,5 @@
-export { AddressImport, type ImportTally } from './import/address-import.service';
-export { addressJson, Located } from './located';
+export { AddressImportService, type ImportCounts } from './import/address-import.service';
+export { addressJson, Located } from './located.entity';
 export { PlacesModule } from './places.module';
-export { Places } from './places.service';
+export { PlacesService } from './places.service';
 export { timeZoneAt } from './time-zone';

@@ -1,14 +1,14 @@
 import { Controller } from '@nestjs/common';
 import { placeRoutes } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
-import { Places } from './places.service';
+import { PlacesService } from './places.service';
 import { timeZoneAt } from './time-zone';
 
 const { search, locate } = placeRoutes;
 
 @Controller()
 export class PlacesController {
-  constructor(private readonly places: Places) {}
+  constructor(private readonly places: PlacesService) {}
 
   @Handles(search)
   async search(@Input() { query: { q, lat, lng } }: Call<typeof search>): Reply<typeof search> {

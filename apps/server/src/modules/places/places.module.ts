@@ -1,11 +1,11 @@
 import { Module } from '@nestjs/common';
-import { AddressImport } from './import/address-import.service';
+import { AddressImportService } from './import/address-import.service';
 import { PlacesController } from './places.controller';
-import { Places } from './places.service';
+import { PlacesService } from './places.service';
 
 @Module({
   controllers: [PlacesController],
-  providers: [AddressImport, Places],
-  exports: [Places],
+  providers: [AddressImportService, PlacesService],
+  exports: [PlacesService],
 })
 export class PlacesModule {}

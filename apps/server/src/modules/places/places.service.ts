@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { distanceInMetres, type Address, type Place, type Position } from '@tendnest/shared';
-import { Database, Refusal } from '#platform';
-import { locate, type Located } from './located';
+import { DatabaseService, Refusal } from '#platform';
+import { locate, type Located } from './located.entity';
 import { plainWords } from './spelling';
 import { searchStreets } from './street-search';
 import { Gazetteer } from './towns/gazetteer';
@@ -12,8 +12,8 @@ const TOWNS_AHEAD_OF_STREETS = 4;
 const SAME_SPOT_M = 1;
 
 @Injectable()
-export class Places {
-  constructor(private readonly database: Database) {}
+export class PlacesService {
+  constructor(private readonly database: DatabaseService) {}
 
   async search(text: string, near: Position | undefined): Promise<Place[]> {
     const [gazetteer, streets] = await Promise.all([

@@ -1,18 +1,18 @@
 import { Controller } from '@nestjs/common';
 import { quickCareRoutes } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
-import { Alerts } from './alerts';
-import { Offers } from './offers';
-import { Requests } from './requests';
+import { QuickCareAlertsService } from './quick-care-alerts.service';
+import { QuickCareOffersService } from './quick-care-offers.service';
+import { QuickCareRequestsService } from './quick-care-requests.service';
 
 const { outlook, request, status, retryHold, checkHold, alerts, offer, accept } = quickCareRoutes;
 
 @Controller()
 export class QuickCareController {
   constructor(
-    private readonly requests: Requests,
-    private readonly offers: Offers,
-    private readonly alerts: Alerts
+    private readonly requests: QuickCareRequestsService,
+    private readonly offers: QuickCareOffersService,
+    private readonly alerts: QuickCareAlertsService
   ) {}
 
   @Handles(outlook)

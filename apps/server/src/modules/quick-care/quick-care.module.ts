@@ -6,10 +6,10 @@ import { MatchingModule } from '#modules/matching';
 import { NotificationsModule } from '#modules/notifications';
 import { PaymentsModule } from '#modules/payments';
 import { PlacesModule } from '#modules/places';
-import { Alerts } from './alerts';
-import { Offers } from './offers';
+import { QuickCareAlertsService } from './quick-care-alerts.service';
+import { QuickCareOffersService } from './quick-care-offers.service';
 import { QuickCareController } from './quick-care.controller';
-import { Requests } from './requests';
+import { QuickCareRequestsService } from './quick-care-requests.service';
 
 @Module({
   imports: [
@@ -22,6 +22,6 @@ import { Requests } from './requests';
     PlacesModule,
   ],
   controllers: [QuickCareController],
-  providers: [Alerts, Offers, Requests],
+  providers: [QuickCareAlertsService, QuickCareOffersService, QuickCareRequestsService],
 })
 export class QuickCareModule {}

@@ -1,3 +1,3 @@
-export { AttendanceRecords } from './attendance';
+export { AttendanceRecordsService } from './attendance-records.service';
 export { ReviewsModule } from './reviews.module';
-export { Reviews } from './reviews.service';
+export { ReviewsService } from './reviews.service';

@@ -1,21 +1,21 @@
 import { Controller } from '@nestjs/common';
 import { reviewRoutes } from '@tendnest/shared';
-import { Database, Handles, Input, Refusal, type Call, type Reply } from '#platform';
-import { OwnViews } from './own-views';
-import { Prompts } from './prompts';
-import { PublicViews } from './public-views';
-import { Reviews } from './reviews.service';
+import { DatabaseService, Handles, Input, Refusal, type Call, type Reply } from '#platform';
+import { OwnReviewViews } from './own-review.views';
+import { ReviewPromptsService } from './review-prompts.service';
+import { PublicReviewViews } from './public-review.views';
+import { ReviewsService } from './reviews.service';
 
 type Routes = typeof reviewRoutes;
 
 @Controller()
 export class ReviewsController {
   constructor(
-    private readonly database: Database,
-    private readonly reviews: Reviews,
-    private readonly prompts: Prompts,
-    private readonly ownViews: OwnViews,
-    private readonly publicViews: PublicViews
+    private readonly database: DatabaseService,
+    private readonly reviews: ReviewsService,
+    private readonly prompts: ReviewPromptsService,
+    private readonly ownViews: OwnReviewViews,
+    private readonly publicViews: PublicReviewViews
   ) {}
 
   @Handles(reviewRoutes.ofSession)

@@ -1,14 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import { countText, reviewHighlightsFor, reviewSignature, type CareType } from '@tendnest/shared';
 import type { FindOptionsWhere } from 'typeorm';
-import { People } from '#modules/accounts';
+import { MembersService } from '#modules/accounts';
 import { CareSession } from '#modules/bookings';
-import { Notifications } from '#modules/notifications';
-import { Database, newId, Refusal, violates, type Tx } from '#platform';
-import { whyNotEditable } from './edit-window';
-import { Prompts } from './prompts';
+import { NotificationsService } from '#modules/notifications';
+import { DatabaseService, newId, Refusal, violates, type Tx } from '#platform';
+import { whyNotEditable } from './edit-window.rules';
+import { ReviewPromptsService } from './review-prompts.service';
 import { Review } from './review.entity';
-import { Tallies } from './tallies';
+import { ReviewTotalsService } from './review-totals.service';
 
 type Opinion = Pick<Review, 'stars' | 'highlights' | 'text'>;
 
@@ -21,13 +21,13 @@ function fitted(opinion: Opinion, careType: CareType): Opinion {
 }
 
 @Injectable()
-export class Reviews {
+export class ReviewsService {
   constructor(
-    private readonly database: Database,
-    private readonly people: People,
-    private readonly notifications: Notifications,
-    private readonly prompts: Prompts,
-    private readonly tallies: Tallies
+    private readonly database: DatabaseService,
+    private readonly members: MembersService,
+    private readonly notifications: NotificationsService,
+    private readonly prompts: ReviewPromptsService,
+    private readonly totals: ReviewTotalsService
   ) {}
 
   submit(clientId: string, sessionId: string, opinion: Opinion): Promise<void> {
@@ -45,7 +45,7 @@ export class Reviews {
           if (!violates(error, 'reviews_one_per_session')) throw error;
           throw Refusal.conflict('already_reviewed', "You've already reviewed this session.");
         });
-      await this.tallies.recount(tx, caregiverId);
+      await this.totals.recount(tx, caregiverId);
       await this.prompts.close(tx, clientId, sessionId);
       await this.tellCaregiver(tx, review, 'review_received', 'You have a new review');
     });
@@ -60,7 +60,7 @@ export class Reviews {
         ...fitted(opinion, review.careType),
         edited: true,
       });
-      await this.tallies.recount(tx, review.caregiverId);
+      await this.totals.recount(tx, review.caregiverId);
       if (opinion.stars === review.stars) return;
       await this.tellCaregiver(
         tx,
@@ -78,7 +78,7 @@ export class Reviews {
         throw Refusal.conflict('already_replied', "You've already replied to this review.");
       }
       await tx.manager.update(Review, id, { reply, repliedAt: tx.now });
-      const { displayName } = await this.people.get(tx, caregiverId);
+      const { displayName } = await this.members.get(tx, caregiverId);
       await this.notifications.send(tx, [review.clientId], {
         kind: 'review_replied',
         title: 'Your review has a reply',
@@ -99,7 +99,7 @@ export class Reviews {
     await tx.manager.update(Review, id, change);
     const { removed = review.removed } = change;
     if (removed === review.removed) return;
-    await this.tallies.recount(tx, review.caregiverId);
+    await this.totals.recount(tx, review.caregiverId);
     const title = `A review of you was ${removed ? 'removed' : 'restored'}`;
     await this.tellCaregiver(tx, review, 'review_moderated', title);
   }
@@ -116,7 +116,7 @@ export class Reviews {
     kind: string,
     title: string
   ): Promise<void> {
-    const { displayName } = await this.people.get(tx, clientId);
+    const { displayName } = await this.members.get(tx, clientId);
     await this.notifications.send(tx, [caregiverId], {
       kind,
       title,

@@ -1,14 +1,14 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
-import { RequestLimiter } from '../limits/request-limiter';
-import { Callers, requireRole } from './callers';
+import { RequestLimiterService } from '../limits/request-limiter.service';
+import { CallersService, requireRole } from './callers.service';
 import { routeOf, type IdentifiedRequest } from './handles';
 
 /** Admits the roles that a route's contract names. A handler with no contract admits nobody. */
 @Injectable()
 export class AccessGuard implements CanActivate {
   constructor(
-    private readonly callers: Callers,
-    private readonly limiter: RequestLimiter
+    private readonly callers: CallersService,
+    private readonly limiter: RequestLimiterService
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {

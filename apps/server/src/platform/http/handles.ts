@@ -8,7 +8,7 @@ import {
 } from '@nestjs/common';
 import type { CallerRole, Route, RouteInput, RouteOutput } from '@tendnest/shared';
 import type { FastifyRequest } from 'fastify';
-import type { Caller } from './callers';
+import type { Caller } from './callers.service';
 import { readInput } from './read-input';
 
 const ROUTE = Symbol('route');

@@ -1,7 +1,7 @@
 import type { Route } from '@tendnest/shared';
 import type { FastifyInstance } from 'fastify';
 import type { Log } from '../log';
-import type { Metrics } from '../metrics';
+import type { MetricsService } from '../metrics.service';
 import type { IdentifiedRequest } from './handles';
 import { wireForm } from './wire-form';
 
@@ -22,7 +22,7 @@ function inWireForm(contract: Route | undefined, reply: never): unknown {
   return convert(reply);
 }
 
-export function addRequestHooks(fastify: FastifyInstance, log: Log, metrics: Metrics): void {
+export function addRequestHooks(fastify: FastifyInstance, log: Log, metrics: MetricsService): void {
   fastify.decorateRequest('caller');
   fastify.decorateRequest('contract');
   // A hook, since a Nest interceptor would cost every request a chain of observables.

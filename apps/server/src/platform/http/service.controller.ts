@@ -2,12 +2,12 @@ import { Controller } from '@nestjs/common';
 import { serviceRoutes, type RouteOutput } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { Settings } from '../config/settings';
-import { Database } from '../database/database';
-import { Background } from '../timers/background';
+import { DatabaseService } from '../database/database.service';
+import { BackgroundService } from '../timers/background.service';
 import { Handles, type Reply } from './handles';
 import { describeApi, type OpenApiDocument } from './openapi';
 import { Refusal } from './refusal';
-import { RouteTable } from './route-table';
+import { RouteTableService } from './route-table.service';
 
 @Controller()
 export class ServiceController {
@@ -15,9 +15,9 @@ export class ServiceController {
 
   constructor(
     private readonly settings: Settings,
-    private readonly database: Database,
-    private readonly background: Background,
-    private readonly routes: RouteTable
+    private readonly database: DatabaseService,
+    private readonly background: BackgroundService,
+    private readonly routes: RouteTableService
   ) {}
 
   @Handles(serviceRoutes.health)

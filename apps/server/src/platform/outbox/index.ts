@@ -1,1 +1,1 @@
-export { Outbox, type Outgoing } from './outbox';
+export { OutboxService, type Outgoing } from './outbox.service';

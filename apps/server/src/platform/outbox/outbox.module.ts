@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
-import { Couriers } from './couriers';
-import { Outbox } from './outbox';
+import { SendersService } from './senders.service';
+import { OutboxService } from './outbox.service';
 
-@Module({ providers: [Couriers, Outbox], exports: [Outbox] })
+@Module({ providers: [SendersService, OutboxService], exports: [OutboxService] })
 export class OutboxModule {}

@@ -1,7 +1,7 @@
 import { MINUTE_MS, shifted } from '@tendnest/shared';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { EntityManager, EntityTarget, ObjectLiteral } from 'typeorm';
-import type { Tx } from '../database/database';
+import type { Tx } from '../database/database.service';
 
 const PAUSE_AFTER_FAILURE_MS = MINUTE_MS;
 

@@ -1,4 +1,4 @@
-import { countText, dayText, firstNameOf, type BookingCheckout } from '@tendnest/shared';
+import { countText, dayText, firstNameOf, type BookingToConfirm } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Card, Column, Divider, Fact, Notice, Text } from '@/components';
 import { SessionDates } from '@/features/jobs';
@@ -6,7 +6,7 @@ import { CareHeading } from '@/features/schedule';
 import { useMoney } from '@/services';
 
 interface Props {
-  booking: BookingCheckout;
+  booking: BookingToConfirm;
 }
 
 export function Clashes({ booking: { clashes, caregiver, timeZone } }: Props): ReactElement | null {

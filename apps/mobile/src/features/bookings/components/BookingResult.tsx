@@ -1,4 +1,4 @@
-import { cancelReasonNames, type BookingCheckout } from '@tendnest/shared';
+import { cancelReasonNames, type BookingToConfirm } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, Empty, Outcome, Row, Screen } from '@/components';
 import { MessageButton } from '@/features/chat';
@@ -7,7 +7,7 @@ import { useMoney } from '@/services';
 import { BookedSessions } from './BookedSessions';
 import { CancellationTerms } from './PriceAndTerms';
 
-function endingOf({ endReason }: BookingCheckout): { title: string; message: string } {
+function endingOf({ endReason }: BookingToConfirm): { title: string; message: string } {
   if (endReason === 'expired') {
     return {
       title: 'This reservation ran out',
@@ -21,7 +21,7 @@ function endingOf({ endReason }: BookingCheckout): { title: string; message: str
 }
 
 /** A booking that no longer awaits payment. */
-export function BookingResult({ booking }: { booking: BookingCheckout }): ReactElement {
+export function BookingResult({ booking }: { booking: BookingToConfirm }): ReactElement {
   const stack = useStack();
   const { money } = useMoney();
   const { caregiver, jobId, heldNow } = booking;

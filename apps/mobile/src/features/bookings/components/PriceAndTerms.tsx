@@ -2,14 +2,14 @@ import {
   dayAndTimeText,
   durationText,
   PLANNED_WEEKS,
-  type BookingCheckout,
+  type BookingToConfirm,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Card, Divider, Fact, ItemRow, RowGroup, Section, ValueRow } from '@/components';
 import { useMoney } from '@/services';
 
 interface Props {
-  booking: BookingCheckout;
+  booking: BookingToConfirm;
 }
 
 export function BookingPrice({ booking }: Props): ReactElement {

@@ -1,4 +1,4 @@
-import { bookingRoutes, type BookingCheckout, type PaymentOutcome } from '@tendnest/shared';
+import { bookingRoutes, type BookingToConfirm, type PaymentOutcome } from '@tendnest/shared';
 import { useState } from 'react';
 import { haptics, keyOf, messageOf, queryClient, RequestFailure } from '@/services';
 import { useAuthoriseBooking, useRecheckBooking } from '@/services/api/endpoints/bookings';
@@ -14,7 +14,7 @@ interface Paying {
   checkAgain: () => Promise<void>;
 }
 
-export function usePaying({ id, payment }: BookingCheckout): Paying {
+export function usePaying({ id, payment }: BookingToConfirm): Paying {
   const authorise = useAuthoriseBooking();
   const recheck = useRecheckBooking();
   const [failure, setFailure] = useState<unknown>();
@@ -22,7 +22,7 @@ export function usePaying({ id, payment }: BookingCheckout): Paying {
   const [wasUnanswered, setWasUnanswered] = useState(false);
   const params = { id };
 
-  const follow = async (request: Promise<{ booking: BookingCheckout }>): Promise<void> => {
+  const follow = async (request: Promise<{ booking: BookingToConfirm }>): Promise<void> => {
     setFailure(undefined);
     try {
       const { booking } = await request;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { NotLoaded, Screen } from '@/components';
 import type { PropsOf } from '@/navigation';
-import { useCheckout } from '@/services/api/endpoints/bookings';
+import { useConfirmation } from '@/services/api/endpoints/bookings';
 import { BookingResult } from '../components/BookingResult';
-import { Checkout } from '../components/Checkout';
+import { Confirmation } from '../components/Confirmation';
 
 export function ConfirmPayScreen({ route }: PropsOf<'ConfirmPay'>): ReactElement {
-  const reading = useCheckout({ params: { id: route.params.bookingId } });
+  const reading = useConfirmation({ params: { id: route.params.bookingId } });
   const booking = reading.data;
   if (!booking) {
     return (
@@ -16,7 +16,7 @@ export function ConfirmPayScreen({ route }: PropsOf<'ConfirmPay'>): ReactElement
     );
   }
   return booking.status === 'pending_payment' ? (
-    <Checkout booking={booking} />
+    <Confirmation booking={booking} />
   ) : (
     <BookingResult booking={booking} />
   );

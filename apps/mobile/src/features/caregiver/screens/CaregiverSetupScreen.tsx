@@ -14,7 +14,7 @@ import {
 import type { PropsOf } from '@/navigation';
 import { useMyProfile } from '@/services/api/endpoints/caregivers';
 import { finishSetup } from '../finishSetup';
-import { useErrand } from '../hooks/useErrand';
+import { useSaveAction } from '../hooks/useSaveAction';
 import { stepWords } from '../stepWords';
 
 const GROUPS = [
@@ -27,8 +27,8 @@ export function CaregiverSetupScreen({ navigation }: PropsOf<'CaregiverSetup'>):
   const missing = profile.data?.missingSteps;
   const open = (step: ProfileStep): void =>
     navigation.navigate('ProfileStep', { step, inSetup: true });
-  const goOn = useErrand(() => (missing?.[0] ? open(missing[0]) : finishSetup('Availability')));
-  const putOff = useErrand(finishSetup);
+  const goOn = useSaveAction(() => (missing?.[0] ? open(missing[0]) : finishSetup('Availability')));
+  const putOff = useSaveAction(finishSetup);
   return (
     <Screen
       title="Build your profile"

@@ -27,7 +27,7 @@ import {
 } from '@/services/api/endpoints/caregivers';
 import { CertificationFields, ExperienceFields } from '../components/ClaimFields';
 import { EvidenceField, type Evidence } from '../components/EvidenceField';
-import { useErrand } from '../hooks/useErrand';
+import { useSaveAction } from '../hooks/useSaveAction';
 
 interface Props {
   title: string;
@@ -92,7 +92,7 @@ function ClaimEditor(props: Props): ReactElement {
     setEvidence({ ...uploaded, name });
     form.setValue('evidenceId', uploaded.id, { shouldDirty: true, shouldValidate: true });
   });
-  const removal = useErrand(async () => {
+  const removal = useSaveAction(async () => {
     const isSure = await confirm({
       title: `Remove this ${kind}?`,
       message: 'Any badge it has goes with it, and we delete its evidence.',

@@ -21,10 +21,10 @@ import {
 import { useStack } from '@/navigation';
 import { useUsualWeek } from '@/services/api/endpoints/availability';
 import { saveMyProfile, useMyProfile } from '@/services/api/endpoints/caregivers';
-import { standingOf } from '../claimStanding';
+import { claimStatusLook } from '../claimStatus';
 import { ProfileProgress } from '../components/ProfileProgress';
 import { StepRows } from '../components/StepRows';
-import { useErrand } from '../hooks/useErrand';
+import { useSaveAction } from '../hooks/useSaveAction';
 
 interface Of {
   profile: OwnCaregiverProfileReply;
@@ -79,7 +79,7 @@ function Identity({ profile }: Of): ReactElement {
 function ClaimsToMend({ profile }: Of): ReactNode {
   const { navigate } = useStack();
   return profile.claims.map((claim) => {
-    const { note, remedy } = standingOf(claim);
+    const { note, remedy } = claimStatusLook(claim);
     const onPress = (): void => navigate('EditClaim', { kind: claim.kind, claimId: claim.id });
     const title = claim.status === 'rejected' ? `${claim.title} wasn't accepted` : claim.title;
     return remedy ? (
@@ -92,7 +92,7 @@ function ClaimsToMend({ profile }: Of): ReactNode {
 
 function Work({ profile: { paused, ratingAvg, ratingCount } }: Of): ReactElement {
   const { navigate } = useStack();
-  const flip = useErrand(() => saveMyProfile({ paused: !paused }));
+  const flip = useSaveAction(() => saveMyProfile({ paused: !paused }));
   return (
     <RowGroup>
       <ItemRow

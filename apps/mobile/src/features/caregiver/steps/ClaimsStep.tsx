@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/components';
 import { useStack } from '@/navigation';
-import { standingOf } from '../claimStanding';
+import { claimStatusLook } from '../claimStatus';
 import { stepWords } from '../stepWords';
 import { CollectionStep, type StepProps } from './StepFrame';
 
@@ -31,7 +31,7 @@ const NONE_YET: Record<ClaimKind, { title: string; message: string }> = {
 };
 
 function ClaimCard({ claim, onEdit }: { claim: FullClaimReply; onEdit: () => void }): ReactElement {
-  const { pill, note, remedy } = standingOf(claim);
+  const { pill, note, remedy } = claimStatusLook(claim);
   return (
     <Card>
       <Row gap={12} align="flex-start">

@@ -2,7 +2,7 @@ import { PROFILE_STEPS, type OwnCaregiverProfileReply, type ProfileStep } from '
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Button, ProgressBar, Screen, SubmitButton, Text, type SchemaForm } from '@/components';
-import { useErrand } from '../hooks/useErrand';
+import { useSaveAction } from '../hooks/useSaveAction';
 import { stepWords } from '../stepWords';
 
 export interface StepProps {
@@ -50,7 +50,7 @@ export function CollectionStep({ isBusy, ...step }: Framed & { isBusy?: boolean 
       {...step}
       footer={
         <Button
-          {...useErrand(step.moveOn)}
+          {...useSaveAction(step.moveOn)}
           variant={skips ? 'secondary' : 'primary'}
           label={skips ? 'Skip for now' : onward}
           disabled={isBusy}

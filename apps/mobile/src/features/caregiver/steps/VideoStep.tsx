@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, confirm, Fact, ItemRow, Row, RowGroup } from '@/components';
 import { pickVideo, RECORDING, UploadStatus, useUploads, VideoPlayer } from '@/features/media';
 import { saveMyProfile } from '@/services/api/endpoints/caregivers';
-import { useErrand } from '../hooks/useErrand';
+import { useSaveAction } from '../hooks/useSaveAction';
 import { CollectionStep, type StepProps } from './StepFrame';
 
 async function removeVideo(): Promise<void> {
@@ -16,7 +16,7 @@ export function VideoStep(step: StepProps): ReactElement {
   const { transfers, isBusy, start } = useUploads('intro_video', ({ id }) =>
     saveMyProfile({ videoId: id })
   );
-  const removal = useErrand(removeVideo);
+  const removal = useSaveAction(removeVideo);
   const look = { variant: 'secondary', compact: true, grow: true, disabled: isBusy } as const;
   return (
     <CollectionStep {...step} isBusy={isBusy}>

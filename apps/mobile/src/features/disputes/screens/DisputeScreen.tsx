@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Empty, NotLoaded, Screen } from '@/components';
 import type { PropsOf } from '@/navigation';
-import { useDisputeStanding } from '@/services/api/endpoints/disputes';
+import { useDisputeStatus } from '@/services/api/endpoints/disputes';
 import { useCareSession } from '@/services/api/endpoints/sessions';
 import { DisputeCase } from '../components/DisputeCase';
 import { ProblemForm } from '../components/ProblemForm';
@@ -9,15 +9,15 @@ import { ProblemForm } from '../components/ProblemForm';
 export function DisputeScreen({ route, navigation }: PropsOf<'Dispute'>): ReactElement {
   const params = { id: route.params.sessionId };
   const session = useCareSession({ params });
-  const standing = useDisputeStanding({ params });
-  if (!session.data || !standing.data) {
+  const disputeStatus = useDisputeStatus({ params });
+  if (!session.data || !disputeStatus.data) {
     return (
       <Screen title="Dispute">
-        <NotLoaded query={standing.data ? session : standing} />
+        <NotLoaded query={disputeStatus.data ? session : disputeStatus} />
       </Screen>
     );
   }
-  const { dispute, canOpen, openUntil } = standing.data;
+  const { dispute, canOpen, openUntil } = disputeStatus.data;
   if (dispute) return <DisputeCase session={session.data} dispute={dispute} />;
   if (canOpen) return <ProblemForm session={session.data} openUntil={openUntil} />;
   const { person } = session.data;

@@ -18,7 +18,7 @@ interface Props {
   summary: EarningsSummary;
 }
 
-function PayoutStanding({ summary }: Props): ReactElement {
+function PayoutAccountStatus({ summary }: Props): ReactElement {
   const { payoutStatus, payoutProblem, bankLast4, available, sending } = summary;
   const { money } = useMoney();
   const setup = usePayoutSetup();
@@ -83,7 +83,7 @@ export function EarningsOverview({ summary }: Props): ReactElement {
   const hasFigures = [summary.upcoming, summary.pending, summary.frozen, summary.paid].some(Number);
   return (
     <>
-      <PayoutStanding summary={summary} />
+      <PayoutAccountStatus summary={summary} />
       {summary.available.startsWith('-') && (
         <Notice
           tone="warning"

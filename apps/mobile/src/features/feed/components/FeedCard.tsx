@@ -13,7 +13,7 @@ const FITS: Record<FeedJob['fit'], PillLook> = {
   booked: { label: "You're booked then" },
 };
 
-const STANDINGS: Partial<Record<ApplicationStatus, PillLook>> = {
+const STATUS_PILLS: Partial<Record<ApplicationStatus, PillLook>> = {
   invited: { label: "You're invited", tone: 'violet', icon: 'mail-open-outline' },
   applied: { label: 'Applied', tone: 'info', icon: 'paper-plane-outline' },
 };
@@ -24,12 +24,12 @@ interface Props {
 }
 
 export const FeedCard = memo(function FeedCard({ job, hasWeek }: Props): ReactElement {
-  const standing = job.applicationStatus && STANDINGS[job.applicationStatus];
+  const statusPill = job.applicationStatus && STATUS_PILLS[job.applicationStatus];
   return (
     <JobCard job={job}>
-      {(standing || hasWeek) && (
+      {(statusPill || hasWeek) && (
         <>
-          {standing && <Pill {...standing} />}
+          {statusPill && <Pill {...statusPill} />}
           {hasWeek && <Pill {...FITS[job.fit]} />}
         </>
       )}

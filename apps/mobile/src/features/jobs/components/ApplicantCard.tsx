@@ -16,16 +16,16 @@ import {
 import { badgesOf, CaregiverRating } from '@/features/browse';
 import { useStack } from '@/navigation';
 import { useDeclineApplicant } from '@/services/api/endpoints/jobs';
-import type { Standing } from '../jobWords';
+import type { StatusPillLook } from '../jobWords';
 import { AcceptButton } from './AcceptButton';
 
-const STANDINGS: Partial<Record<ApplicationStatus, Standing>> = {
+const STATUS_PILLS: Partial<Record<ApplicationStatus, StatusPillLook>> = {
   invited: { label: 'Invited · no answer yet', tone: 'info' },
   accepted: { label: 'Your choice', tone: 'success' },
   declined: { label: 'You declined', tone: 'neutral' },
   withdrawn: { label: "Can't take this job", tone: 'neutral' },
 };
-const UNANSWERED: Standing = { label: "Invited · didn't answer", tone: 'neutral' };
+const UNANSWERED: StatusPillLook = { label: "Invited · didn't answer", tone: 'neutral' };
 
 interface Props {
   applicant: JobApplicant;
@@ -37,8 +37,8 @@ export function ApplicantCard({ applicant, isJobOpen }: Props): ReactElement {
   const { displayName: name } = caregiver;
   const { navigate } = useStack();
   const refusal = useDeclineApplicant();
-  const standing = status === 'invited' && !isJobOpen ? UNANSWERED : STANDINGS[status];
-  const pills = [standing ?? [], badgesOf(caregiver)].flat();
+  const statusPill = status === 'invited' && !isJobOpen ? UNANSWERED : STATUS_PILLS[status];
+  const pills = [statusPill ?? [], badgesOf(caregiver)].flat();
   const declineLabel = status === 'invited' ? 'Take back' : 'Decline';
 
   async function decline(): Promise<void> {

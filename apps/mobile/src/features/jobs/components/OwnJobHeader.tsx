@@ -1,7 +1,7 @@
 import type { OwnJobDetail } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, Column, Notice, Pill, Row, Sheet, Text } from '@/components';
-import { jobStanding } from '../jobWords';
+import { jobStatusPill } from '../jobWords';
 import { CostCard } from './CostCard';
 import { JobOverview } from './JobOverview';
 
@@ -17,7 +17,7 @@ export function OwnJobHeader({ job }: { job: OwnJobDetail }): ReactElement {
       )}
       <JobOverview job={job}>
         <Row wrap justify="space-between">
-          <Pill {...jobStanding(job)} />
+          <Pill {...jobStatusPill(job)} />
           <Button
             variant="quiet"
             compact

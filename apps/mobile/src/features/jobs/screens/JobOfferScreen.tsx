@@ -7,9 +7,9 @@ import { useJobOffer } from '@/services/api/endpoints/jobs';
 import { ApplySheet } from '../components/ApplySheet';
 import { OfferActions } from '../components/OfferActions';
 import { OfferDetails } from '../components/OfferDetails';
-import { applicationStanding, type Standing } from '../jobWords';
+import { applicationStatusPill, type StatusPillLook } from '../jobWords';
 
-function calendarFit({ freeSessions, quote: { sessions } }: JobOffer): Standing {
+function calendarFit({ freeSessions, quote: { sessions } }: JobOffer): StatusPillLook {
   if (freeSessions === sessions.length) return { label: 'Fits your week', tone: 'success' };
   const label =
     freeSessions === 0
@@ -30,7 +30,7 @@ function OfferBody({ offer }: { offer: JobOffer }): ReactElement {
       <OfferDetails offer={offer}>
         <Row wrap>
           {(application || status !== 'open') && (
-            <Pill {...applicationStanding(application?.status, status, booked)} />
+            <Pill {...applicationStatusPill(application?.status, status, booked)} />
           )}
           {status === 'open' && <Pill {...calendarFit(offer)} />}
         </Row>

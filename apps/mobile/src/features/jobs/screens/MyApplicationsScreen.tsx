@@ -4,7 +4,7 @@ import { Empty, PagedList, Pill, Screen } from '@/components';
 import { openTab } from '@/navigation';
 import { useMyApplications } from '@/services/api/endpoints/jobs';
 import { JobCard } from '../components/JobCard';
-import { applicationStanding } from '../jobWords';
+import { applicationStatusPill } from '../jobWords';
 
 function renderApplication({
   item: { job, status, booked },
@@ -13,7 +13,7 @@ function renderApplication({
 }): ReactElement {
   return (
     <JobCard job={job}>
-      <Pill {...applicationStanding(status, job.status, booked)} />
+      <Pill {...applicationStatusPill(status, job.status, booked)} />
     </JobCard>
   );
 }

@@ -1,7 +1,7 @@
 import {
   dayAndTimeText,
-  paymentMomentNames,
-  type PaymentMomentKind,
+  paymentTimelineNames,
+  type PaymentTimelineKind,
   type SessionReceipt,
   type Tone,
 } from '@tendnest/shared';
@@ -11,7 +11,7 @@ import { Card, Column, IconTile, Row, Text, type Glyph } from '@/components';
 import { useMoney } from '@/services';
 import { themed } from '@/theme';
 
-const MARKS: Record<PaymentMomentKind, [Glyph, Tone]> = {
+const MARKS: Record<PaymentTimelineKind, [Glyph, Tone]> = {
   held: ['lock-closed-outline', 'info'],
   declined: ['close', 'error'],
   challenged: ['shield-outline', 'info'],
@@ -31,17 +31,17 @@ const MARKS: Record<PaymentMomentKind, [Glyph, Tone]> = {
 };
 
 export function PaymentTimeline({
-  moments,
+  entries,
 }: {
-  moments: SessionReceipt['timeline'];
+  entries: SessionReceipt['timeline'];
 }): ReactElement {
   const styles = useStyles();
   const { money } = useMoney();
   return (
     <Card style={styles.card}>
-      {moments.map(({ id, kind, at, amount, note }, index) => {
+      {entries.map(({ id, kind, at, amount, note }, index) => {
         const [icon, tone] = MARKS[kind];
-        const leadsOn = index < moments.length - 1;
+        const leadsOn = index < entries.length - 1;
         return (
           <Row key={id} gap={12} align="stretch" accessible>
             <Column gap={4} align="center">
@@ -50,7 +50,7 @@ export function PaymentTimeline({
             </Column>
             <Column gap={0} grow style={leadsOn && styles.spaced}>
               <Row gap={0} justify="space-between" wrap style={styles.headline}>
-                <Text variant="strong">{paymentMomentNames[kind]}</Text>
+                <Text variant="strong">{paymentTimelineNames[kind]}</Text>
                 {amount ? <Text>{money(amount)}</Text> : null}
               </Row>
               {note ? <Text variant="small">{note}</Text> : null}

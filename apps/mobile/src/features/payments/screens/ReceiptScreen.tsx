@@ -92,7 +92,7 @@ export function ReceiptScreen({ route, navigation }: PropsOf<'Receipt'>): ReactE
             <Summary receipt={receipt} />
             {receipt.timeline.length > 0 && (
               <Section title="Timeline">
-                <PaymentTimeline moments={receipt.timeline} />
+                <PaymentTimeline entries={receipt.timeline} />
               </Section>
             )}
             {receipt.booked && (

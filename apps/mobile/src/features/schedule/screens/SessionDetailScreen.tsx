@@ -6,7 +6,7 @@ import { SafetyMenu } from '@/features/moderation';
 import { ReviewPrompt } from '@/features/reviews';
 import type { PropsOf } from '@/navigation';
 import { useMe } from '@/services';
-import { useDisputeStanding } from '@/services/api/endpoints/disputes';
+import { useDisputeStatus } from '@/services/api/endpoints/disputes';
 import { useCareSession } from '@/services/api/endpoints/sessions';
 import { AttendanceBar, AttendanceProblem } from '../components/AttendanceBar';
 import { AttendanceRecord } from '../components/AttendanceRecord';
@@ -22,7 +22,7 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
   const { role } = useMe();
   // Nothing announces the moment at which check-in opens.
   const reading = useCareSession({ params }, { refetchInterval: MINUTE_MS });
-  const standing = useDisputeStanding({ params }).data;
+  const disputeStatus = useDisputeStatus({ params }).data;
   const person = reading.data?.person;
   const page = useRef<ScrollView>(null);
   const step = useAttendance(params.id, reading.data?.status, () =>
@@ -63,7 +63,7 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
               </Outcome>
             )}
             <AttendanceProblem step={step} />
-            <SessionNotices session={session} dispute={standing?.dispute} />
+            <SessionNotices session={session} dispute={disputeStatus?.dispute} />
             <SessionHeading session={session} />
             {role === 'client' && session.status === 'completed' && (
               <ReviewPrompt sessionId={session.id} />
@@ -71,7 +71,7 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
             <AttendanceRecord session={session} />
             {role === 'caregiver' && <Household session={session} />}
             <SessionPayment session={session} />
-            <SessionActions session={session} canDispute={standing?.canOpen} />
+            <SessionActions session={session} canDispute={disputeStatus?.canOpen} />
             {role === 'client' && <Household session={session} />}
           </>
         )}

@@ -1,5 +1,5 @@
 import { Column, Entity } from 'typeorm';
-import { ProviderOperation } from '../provider/provider-operation';
+import { ProviderOperation } from '../provider/provider-operation.entity';
 
 /** One visit to the provider's card page. */
 @Entity('card_setups')

@@ -1,17 +1,17 @@
 import { Controller } from '@nestjs/common';
 import { cardRoutes } from '@tendnest/shared';
-import { Database, Handles, Input, type Call, type Reply } from '#platform';
-import { CardSetups } from './card-setups';
-import { Cards } from './cards';
+import { DatabaseService, Handles, Input, type Call, type Reply } from '#platform';
+import { CardSetupsService } from './card-setups.service';
+import { CardsService } from './cards.service';
 
 type Routes = typeof cardRoutes;
 
 @Controller()
 export class CardsController {
   constructor(
-    private readonly database: Database,
-    private readonly cards: Cards,
-    private readonly setups: CardSetups
+    private readonly database: DatabaseService,
+    private readonly cards: CardsService,
+    private readonly setups: CardSetupsService
   ) {}
 
   @Handles(cardRoutes.list)

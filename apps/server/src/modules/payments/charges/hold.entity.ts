@@ -1,6 +1,6 @@
 import { Column, Entity } from 'typeorm';
 import type { Chargeback } from '../provider/payment-provider';
-import { ProviderOperation } from '../provider/provider-operation';
+import { ProviderOperation } from '../provider/provider-operation.entity';
 
 export type HoldState =
   | 'unsent'

@@ -1,20 +1,20 @@
 import { Controller } from '@nestjs/common';
 import { HOUR_MS, paymentRoutes } from '@tendnest/shared';
 import {
-  Database,
+  DatabaseService,
   Handles,
   Input,
-  RateLimits,
+  RateLimitsService,
   type Call,
   type RateLimit,
   type Reply,
 } from '#platform';
 import { cardOfOrder, chooseCard } from '../cards/choose-card';
-import { ProviderWork } from '../provider/provider-work';
-import { lockPayer, readFile } from './charge-files';
-import { Charges } from './charges';
-import { Receipts } from './receipts';
-import { Retries } from './retries';
+import { ProviderCallsService } from '../provider/provider-calls.service';
+import { lockPayer, loadCharge } from './charge-records';
+import { ChargesService } from './charges.service';
+import { ReceiptViews } from './receipt.views';
+import { PaymentRetriesService } from './payment-retries.service';
 
 type Routes = typeof paymentRoutes;
 
@@ -28,12 +28,12 @@ const RETRIES: RateLimit = {
 @Controller()
 export class ReceiptsController {
   constructor(
-    private readonly database: Database,
-    private readonly limits: RateLimits,
-    private readonly work: ProviderWork,
-    private readonly receipts: Receipts,
-    private readonly retries: Retries,
-    private readonly charges: Charges
+    private readonly database: DatabaseService,
+    private readonly limits: RateLimitsService,
+    private readonly calls: ProviderCallsService,
+    private readonly receipts: ReceiptViews,
+    private readonly retries: PaymentRetriesService,
+    private readonly charges: ChargesService
   ) {}
 
   @Handles(paymentRoutes.history)
@@ -53,24 +53,27 @@ export class ReceiptsController {
 
   @Handles(paymentRoutes.retry)
   async retry(@Input() { caller, params, body }: Call<Routes['retry']>): Reply<Routes['retry']> {
-    this.work.assertSetUp();
+    this.calls.assertSetUp();
     await this.limits.spend(RETRIES, caller.id);
     await this.database.transaction(async (tx) => {
       await lockPayer(tx, caller.id);
-      const file = await readFile(tx, { reference: params.id, payerId: caller.id });
+      const records = await loadCharge(tx, { reference: params.id, payerId: caller.id });
       const card = await chooseCard(
         tx,
         caller.id,
-        body.cardId ?? (await cardOfOrder(tx, file.order))
+        body.cardId ?? (await cardOfOrder(tx, records.order))
       );
-      await this.retries.retry(tx, file, card.id);
+      await this.retries.retry(tx, records, card.id);
     });
     return this.check({ caller, params });
   }
 
   @Handles(paymentRoutes.check)
   async check(@Input() { caller, params }: Call<Routes['check']>): Reply<Routes['check']> {
-    const { charge } = await readFile(this.database, { reference: params.id, payerId: caller.id });
+    const { charge } = await loadCharge(this.database, {
+      reference: params.id,
+      payerId: caller.id,
+    });
     await this.charges.awaitCharge(charge.reference);
     return this.receipts.read(caller.id, params.id);
   }

@@ -1,5 +1,5 @@
 import { Column, Entity } from 'typeorm';
-import { ProviderOperation } from '../provider/provider-operation';
+import { ProviderOperation } from '../provider/provider-operation.entity';
 
 @Entity('refunds')
 export class Refund extends ProviderOperation {

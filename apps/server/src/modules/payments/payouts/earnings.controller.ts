@@ -1,16 +1,16 @@
 import { Controller } from '@nestjs/common';
 import { earningsRoutes } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
-import { Earnings } from './earnings';
-import { PayoutSetup } from './payout-setup';
+import { EarningsViews } from './earnings.views';
+import { PayoutSetupService } from './payout-setup.service';
 
 type Routes = typeof earningsRoutes;
 
 @Controller()
 export class EarningsController {
   constructor(
-    private readonly earnings: Earnings,
-    private readonly setup: PayoutSetup
+    private readonly earnings: EarningsViews,
+    private readonly setup: PayoutSetupService
   ) {}
 
   @Handles(earningsRoutes.summary)

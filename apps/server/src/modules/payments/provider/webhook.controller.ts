@@ -4,7 +4,7 @@ import { paymentPageRoutes } from '@tendnest/shared';
 import type { FastifyRequest } from 'fastify';
 import sql, { raw } from 'sql-template-tag';
 import { z } from 'zod';
-import { Clock, Database, Deadlines, Handles, Refusal, Settings } from '#platform';
+import { Clock, DatabaseService, DeadlinesService, Handles, Refusal, Settings } from '#platform';
 import { fromProviderId, type ProviderIdKind } from './provider-id';
 
 const TABLES: Record<ProviderIdKind, string> = {
@@ -24,8 +24,8 @@ const notice = z.object({
 export class WebhookController {
   constructor(
     private readonly settings: Settings,
-    private readonly database: Database,
-    private readonly deadlines: Deadlines,
+    private readonly database: DatabaseService,
+    private readonly deadlines: DeadlinesService,
     private readonly clock: Clock
   ) {}
 

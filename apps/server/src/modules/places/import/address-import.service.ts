@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Database } from '#platform';
+import { DatabaseService } from '#platform';
 import { Gazetteer } from '../towns/gazetteer';
 import { AddressBatch } from './address-batch';
 import { rowsOfAddressFile } from './address-file';
@@ -8,7 +8,7 @@ import { readAddressRow } from './address-row';
 
 const BATCH_SIZE = 1000;
 
-export interface ImportTally {
+export interface ImportCounts {
   bytesRead: number;
   added: number;
   /** From an earlier import, or further flats at one door. */
@@ -17,32 +17,32 @@ export interface ImportTally {
 }
 
 @Injectable()
-export class AddressImport {
-  constructor(private readonly database: Database) {}
+export class AddressImportService {
+  constructor(private readonly database: DatabaseService) {}
 
   /** Commits batch by batch, so an import that stops is finished by running it again. */
-  async run(path: string, onProgress: (tally: ImportTally) => void): Promise<ImportTally> {
+  async run(path: string, onProgress: (counts: ImportCounts) => void): Promise<ImportCounts> {
     const gazetteer = await Gazetteer.load();
-    const tally: ImportTally = { bytesRead: 0, added: 0, known: 0, skipped: new Map() };
+    const counts: ImportCounts = { bytesRead: 0, added: 0, known: 0, skipped: new Map() };
     let batch = new AddressBatch(gazetteer);
     const writeBatch = async (): Promise<void> => {
       const added = await this.database.transaction((tx) => batch.write(tx));
-      tally.added += added;
-      tally.known += batch.size - added;
+      counts.added += added;
+      counts.known += batch.size - added;
       batch = new AddressBatch(gazetteer);
-      onProgress(tally);
+      onProgress(counts);
     };
-    const rows = rowsOfAddressFile(path, (count) => (tally.bytesRead = count));
+    const rows = rowsOfAddressFile(path, (count) => (counts.bytesRead = count));
     for await (const { line, cells } of rows) {
       const row = readAddressRow(cells);
       if (typeof row === 'string') {
-        const { rows = 0, firstLine = line } = tally.skipped.get(row) ?? {};
-        tally.skipped.set(row, { rows: rows + 1, firstLine });
+        const { rows = 0, firstLine = line } = counts.skipped.get(row) ?? {};
+        counts.skipped.set(row, { rows: rows + 1, firstLine });
       } else batch.add(row);
       if (batch.size === BATCH_SIZE) await writeBatch();
     }
     await writeBatch();
     await this.database.rows(sql`ANALYZE streets, street_words, doors`);
-    return tally;
+    return counts;
   }
 }

@@ -1,0 +1,20 @@
+import { numberText } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Icon, type Glyph } from './Icon';
+import { Row } from '../layout/Layout';
+
+function glyphFor(fullness: number): Glyph {
+  if (fullness >= 0.75) return 'star';
+  return fullness >= 0.25 ? 'star-half' : 'star-outline';
+}
+
+export function Stars({ value, size = 14 }: { value: number; size?: number }): ReactElement {
+  const spoken = numberText(value, Number.isInteger(value) ? 0 : 1);
+  return (
+    <Row gap={2} accessible role="img" aria-label={`${spoken} out of 5 stars`}>
+      {[0, 1, 2, 3, 4].map((before) => (
+        <Icon key={before} name={glyphFor(value - before)} size={size} colour="star" />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,93 @@
+import { countText, timeText, type BookingToConfirm } from '@tendnest/shared';
+import { useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import { Button, confirm, Notice, PriceBar, Screen, Section, toast } from '@/components';
+import {
+  CardChooser,
+  DebtBanner,
+  FirstCardButton,
+  PaymentOutcomePanel,
+  useChosenCard,
+} from '@/features/payments';
+import { useStack } from '@/navigation';
+import { useMoney } from '@/services';
+import { useAbandonBooking } from '@/services/api/endpoints/bookings';
+import { usePaying } from '../hooks/usePaying';
+import { BookedSessions, Clashes } from './BookedSessions';
+import { BookingPrice, CancellationTerms } from './PriceAndTerms';
+
+function AbandonButton({ booking }: { booking: BookingToConfirm }): ReactElement {
+  const stack = useStack();
+  const abandon = useAbandonBooking();
+  const giveUp = async (): Promise<void> => {
+    const isSure = await confirm({
+      title: 'Give up this booking?',
+      message: `${booking.caregiver.displayName} will no longer be reserved, and your job reopens with its applicants.`,
+      confirmLabel: 'Give it up',
+      destructive: true,
+    });
+    if (!isSure) return;
+    await abandon
+      .mutateAsync({ params: { id: booking.id } })
+      .then(() => stack.popTo('JobDetail', { jobId: booking.jobId }), toast.error);
+  };
+  return (
+    <Button variant="quiet" label="Choose someone else" busy={abandon.isPending} onPress={giveUp} />
+  );
+}
+
+/** A booking that awaits payment. */
+export function Confirmation({ booking }: { booking: BookingToConfirm }): ReactElement {
+  const { money } = useMoney();
+  const card = useChosenCard();
+  const { outcome, busy, problem, pay, checkAgain } = usePaying(booking);
+  const page = useRef<ScrollView>(null);
+  const isWithBank = outcome.status === 'unknown' || outcome.status === 'challenge';
+
+  const hold = async (): Promise<void> => {
+    await pay(card.cardId);
+    page.current?.scrollTo({ y: 0, animated: false });
+  };
+  const confirming = { label: `Hold ${money(booking.heldNow)} and confirm`, onPress: hold };
+  const count = booking.sessions.length;
+
+  return (
+    <Screen
+      title="Confirm & Pay"
+      subtitle={
+        booking.reservedUntil ? `Reserved until ${timeText(booking.reservedUntil)}` : undefined
+      }
+      scrollRef={page}
+      footer={
+        !isWithBank && (
+          <PriceBar
+            price={money(booking.total)}
+            caption={count > 1 ? `for ${countText(count, 'session')}` : 'Total'}
+          >
+            {card.isMissing ? <FirstCardButton /> : <Button grow busy={busy} {...confirming} />}
+          </PriceBar>
+        )
+      }
+    >
+      {problem && <Notice tone="error">{problem}</Notice>}
+      <DebtBanner />
+      <PaymentOutcomePanel
+        outcome={outcome}
+        busy={busy}
+        card={card}
+        pay={confirming}
+        onCheckAgain={checkAgain}
+      />
+      <Clashes booking={booking} />
+      <BookedSessions booking={booking} />
+      <BookingPrice booking={booking} />
+      {!isWithBank && (
+        <Section title="Pay with">
+          <CardChooser card={card} />
+        </Section>
+      )}
+      <CancellationTerms booking={booking} />
+      {outcome.status !== 'unknown' && <AbandonButton booking={booking} />}
+    </Screen>
+  );
+}

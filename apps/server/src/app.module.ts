@@ -1,0 +1,45 @@
+import { Module } from '@nestjs/common';
+import { AccountClosureModule } from '#modules/account-closure';
+import { AccountsModule } from '#modules/accounts';
+import { AdsModule } from '#modules/ads';
+import { AvailabilityModule } from '#modules/availability';
+import { BookingsModule } from '#modules/bookings';
+import { CaregiversModule } from '#modules/caregivers';
+import { ChatModule } from '#modules/chat';
+import { DisputesModule } from '#modules/disputes';
+import { FamiliesModule } from '#modules/families';
+import { JobsModule } from '#modules/jobs';
+import { MatchingModule } from '#modules/matching';
+import { MediaModule } from '#modules/media';
+import { ModerationModule } from '#modules/moderation';
+import { NotificationsModule } from '#modules/notifications';
+import { OperatorsModule } from '#modules/operators';
+import { PaymentsModule } from '#modules/payments';
+import { PlacesModule } from '#modules/places';
+import { QuickCareModule } from '#modules/quick-care';
+import { ReviewsModule } from '#modules/reviews';
+
+@Module({
+  imports: [
+    OperatorsModule,
+    AccountsModule,
+    MediaModule,
+    PlacesModule,
+    NotificationsModule,
+    AdsModule,
+    FamiliesModule,
+    CaregiversModule,
+    PaymentsModule,
+    AvailabilityModule,
+    JobsModule,
+    BookingsModule,
+    ReviewsModule,
+    DisputesModule,
+    ChatModule,
+    MatchingModule,
+    QuickCareModule,
+    ModerationModule,
+    AccountClosureModule,
+  ],
+})
+export class AppModule {}

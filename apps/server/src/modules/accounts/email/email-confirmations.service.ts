@@ -1,0 +1,178 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import {
+  accountChanged,
+  DAY_MS,
+  emailConfirmationRoutes,
+  HOUR_MS,
+  routeUrl,
+  shifted,
+} from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { MoreThan } from 'typeorm';
+import { PasswordCheckService } from '#modules/operators';
+import {
+  Clock,
+  DatabaseService,
+  EventsService,
+  newSecretToken,
+  OutboxService,
+  RateLimitsService,
+  RealtimeService,
+  Refusal,
+  Settings,
+  tokenDigest,
+  violates,
+  type Queryable,
+  type RateLimit,
+  type Tx,
+} from '#platform';
+import { EmailConfirmation } from './email-confirmation.entity';
+import { accountErased } from '../accounts.events';
+import { MembersService } from '../members/members.service';
+import { mobileNumberOf } from '../sign-in/phone-number.rules';
+import { securityMail } from './security-mail';
+import { lockUser, User } from '../members/user.entity';
+
+const LINK_DAYS = 3;
+const LINKS: RateLimit = {
+  name: 'confirmation links',
+  allowance: 5,
+  windowMs: HOUR_MS,
+  reason: 'We can send 5 confirmation emails an hour.',
+};
+const NUMBERS: RateLimit = {
+  name: 'phone number guesses',
+  allowance: 10,
+  windowMs: DAY_MS,
+  reason: 'You can enter the number 10 times a day.',
+};
+
+export function nothingToConfirm(): Refusal {
+  return Refusal.conflict('nothing_to_confirm', 'No email is waiting to be confirmed.');
+}
+
+/** What the account's owner knows, and a stranger who was mailed by mistake does not. */
+export type Proof = 'password' | 'phone';
+export type ConfirmationState = Proof | 'confirmed' | 'lapsed' | 'taken';
+
+const proofFor = ({ passwordHash }: User): Proof => (passwordHash ? 'password' : 'phone');
+
+@Injectable()
+export class EmailConfirmationsService implements OnModuleInit {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly events: EventsService,
+    private readonly outbox: OutboxService,
+    private readonly members: MembersService,
+    private readonly realtime: RealtimeService,
+    private readonly limits: RateLimitsService,
+    private readonly gate: PasswordCheckService,
+    private readonly settings: Settings,
+    private readonly clock: Clock
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on(accountErased, (tx, { userId }) =>
+      tx.manager.delete(EmailConfirmation, { userId })
+    );
+  }
+
+  /** Sends the link again, or sends one to a new address. It never says whether that is taken. */
+  async request(userId: string, email: string): Promise<void> {
+    if (!this.outbox.offers('mail')) {
+      throw Refusal.unavailable(
+        'mail_not_set_up',
+        "Email isn't set up here, so an address can't be confirmed."
+      );
+    }
+    for (const subject of [userId, email]) await this.limits.spend(LINKS, subject);
+    await this.database.transaction(async (tx) => {
+      await lockUser(tx, userId);
+      await this.start(tx, userId, email);
+    });
+  }
+
+  async start(tx: Tx, userId: string, email: string): Promise<void> {
+    const token = newSecretToken('tne');
+    const expiresAt = shifted(tx.now, LINK_DAYS * DAY_MS);
+    await tx.manager.upsert(
+      EmailConfirmation,
+      { userId, email, tokenDigest: tokenDigest(token), expiresAt },
+      ['userId']
+    );
+    const link = `${this.settings.values.PUBLIC_URL}${routeUrl(emailConfirmationRoutes.page, { params: { token } })}`;
+    await this.outbox.send(
+      tx,
+      [
+        {
+          channel: 'mail',
+          recipient: email,
+          subject: 'Confirm your email for Tendnest',
+          text: `Open this link to confirm your email, so that receipts and urgent updates reach you and you can reset a forgotten password:\n\n${link}\n\nIt works for ${LINK_DAYS} days. If you did not ask for it, ignore this email.`,
+        },
+      ],
+      { aboutId: userId }
+    );
+  }
+
+  /** A change of address that was asked for under the old password must not outlive it. */
+  async withdrawChange(tx: Tx, { id, email }: User): Promise<void> {
+    await tx.rows(sql`DELETE FROM email_confirmations WHERE user_id = ${id} AND email <> ${email}`);
+  }
+
+  async state(token: string): Promise<ConfirmationState> {
+    const owner = await this.ownerOf(token);
+    return owner ? proofFor(owner) : 'lapsed';
+  }
+
+  /** Safe to repeat. A wrong answer resolves to the proof that is still needed. */
+  async confirm(token: string, answer: string): Promise<ConfirmationState> {
+    const owner = await this.ownerOf(token);
+    if (!owner) return 'lapsed';
+    if (!(await this.isProven(owner, answer))) return proofFor(owner);
+    try {
+      return await this.database.transaction(async (tx) => {
+        const link = await this.find(tx, token);
+        if (!link) return 'lapsed';
+        const { userId, email } = link;
+        const user = await lockUser(tx, userId);
+        if (user.email !== email) await this.members.mail(tx, userId, securityMail('email'));
+        await this.adopt(tx, userId, email);
+        return 'confirmed';
+      });
+    } catch (error) {
+      if (violates(error, 'users_email')) return 'taken';
+      throw error;
+    }
+  }
+
+  /** For an operator who has made sure of the member in another way. */
+  async vouch(tx: Tx, userId: string): Promise<void> {
+    const { email, emailConfirmed } = await lockUser(tx, userId);
+    if (!email || emailConfirmed) throw nothingToConfirm();
+    await this.adopt(tx, userId, email);
+  }
+
+  private async adopt(tx: Tx, userId: string, email: string): Promise<void> {
+    await tx.manager.update(User, userId, { email, emailConfirmed: true });
+    this.realtime.send(tx, [userId], accountChanged, {});
+  }
+
+  private async isProven({ id, passwordHash, phone }: User, answer: string): Promise<boolean> {
+    if (passwordHash) return this.gate.matches(`confirming ${id}`, answer, passwordHash);
+    await this.limits.spend(NUMBERS, id);
+    return mobileNumberOf(answer, this.settings.values.PHONE_COUNTRY) === phone;
+  }
+
+  private async ownerOf(token: string): Promise<User | null> {
+    const link = await this.find(this.database, token);
+    return link && this.database.manager.findOneBy(User, { id: link.userId });
+  }
+
+  private find(source: Queryable, token: string): Promise<EmailConfirmation | null> {
+    return source.manager.findOneBy(EmailConfirmation, {
+      tokenDigest: tokenDigest(token),
+      expiresAt: MoreThan(this.clock.now()),
+    });
+  }
+}

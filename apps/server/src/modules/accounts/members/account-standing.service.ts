@@ -1,0 +1,59 @@
+import { Injectable } from '@nestjs/common';
+import { EventsService, OutboxService, type Tx } from '#platform';
+import { accountClosing, memberRestored, memberSuspended } from '../accounts.events';
+import { LoginsService } from '../sign-in/logins.service';
+import { lockUser, User } from './user.entity';
+
+/** Suspends, restores and closes accounts. */
+@Injectable()
+export class AccountStandingService {
+  constructor(
+    private readonly events: EventsService,
+    private readonly logins: LoginsService,
+    private readonly outbox: OutboxService
+  ) {}
+
+  /** Resolves to whether anything changed. */
+  async suspend(tx: Tx, userId: string): Promise<boolean> {
+    const { role, suspendedAt } = await lockUser(tx, userId);
+    if (suspendedAt) return false;
+    await tx.manager.update(User, userId, { suspendedAt: tx.now });
+    await this.logins.endAll(tx, userId);
+    await this.events.emit(tx, memberSuspended, { userId, role });
+    return true;
+  }
+
+  /** Resolves to whether anything changed. */
+  async restore(tx: Tx, userId: string): Promise<boolean> {
+    const { role, suspendedAt } = await lockUser(tx, userId);
+    if (!suspendedAt) return false;
+    await tx.manager.update(User, userId, { suspendedAt: null });
+    await this.events.emit(tx, memberRestored, { userId, role });
+    return true;
+  }
+
+  /** The name goes first, so that nothing written on the way out can repeat it. */
+  async close(tx: Tx, userId: string): Promise<void> {
+    const { role, displayName, email, phone } = await lockUser(tx, userId);
+    await tx.manager.update(User, userId, {
+      displayName: 'Former member',
+      photoUrl: null,
+      email: null,
+      emailConfirmed: false,
+      phone: null,
+      passwordHash: null,
+      deletedAt: tx.now,
+    });
+    await this.logins.endAll(tx, userId);
+    await this.outbox.withdraw(
+      tx,
+      userId,
+      [email, phone].filter((address) => address !== null)
+    );
+    await this.events.emit(tx, accountClosing, {
+      userId,
+      role,
+      former: { displayName, email, phone },
+    });
+  }
+}

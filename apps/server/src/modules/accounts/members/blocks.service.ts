@@ -1,0 +1,58 @@
+import { Injectable } from '@nestjs/common';
+import type { MemberSide } from '@tendnest/shared';
+import sql, { type Sql } from 'sql-template-tag';
+import { DatabaseService, EventsService, type Caller, type Queryable, type Tx } from '#platform';
+import { personBlocked } from '../accounts.events';
+
+/** A SQL condition: neither has blocked the other. Each side is an id or a column. */
+export function notBlocked(one: string | Sql, other: string | Sql): Sql {
+  return sql`(
+    NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${one} AND blocked_id = ${other}) AND
+    NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${other} AND blocked_id = ${one}))`;
+}
+
+@Injectable()
+export class BlocksService {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly events: EventsService
+  ) {}
+
+  /** Whether either has blocked the other. */
+  async between(source: Queryable, oneId: string, otherId: string): Promise<boolean> {
+    const { blocked } = await source.one<{ blocked: boolean }>(
+      sql`SELECT NOT ${notBlocked(oneId, otherId)} AS blocked`,
+      { prepared: true }
+    );
+    return blocked;
+  }
+
+  /**
+   * Whether both are active and neither has blocked the other. A block, suspension or deletion
+   * waits for this transaction, and so sees whatever it starts between the two.
+   */
+  async canDeal(tx: Tx, oneId: string, otherId: string): Promise<boolean> {
+    const active = await tx.rows(
+      sql`SELECT id FROM users WHERE id IN (${oneId}, ${otherId}) AND active ORDER BY id FOR SHARE`,
+      { prepared: true }
+    );
+    return active.length === 2 && !(await this.between(tx, oneId, otherId));
+  }
+
+  /** For a person on the other side. Hold the blocker's `lockUser`, which `canDeal` waits for. */
+  async add(tx: Tx, blocker: Caller<MemberSide>, personId: string): Promise<void> {
+    const added = await tx.row(sql`
+      INSERT INTO blocks (blocker_id, blocked_id, created_at)
+      VALUES (${blocker.id}, ${personId}, ${tx.now})
+      ON CONFLICT DO NOTHING RETURNING blocked_id`);
+    if (!added) return;
+    const [clientId, caregiverId] =
+      blocker.role === 'client' ? [blocker.id, personId] : [personId, blocker.id];
+    await this.events.emit(tx, personBlocked, { blockerId: blocker.id, clientId, caregiverId });
+  }
+
+  async lift(blockerId: string, personId: string): Promise<void> {
+    await this.database.rows(sql`
+      DELETE FROM blocks WHERE blocker_id = ${blockerId} AND blocked_id = ${personId}`);
+  }
+}

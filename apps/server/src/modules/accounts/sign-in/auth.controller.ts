@@ -1,0 +1,79 @@
+import { Controller, Ip } from '@nestjs/common';
+import { authRoutes } from '@tendnest/shared';
+import { PasswordCheckService } from '#modules/operators';
+import { Handles, Input, type Call, type Reply } from '#platform';
+import { LoginsService } from './logins.service';
+import { PasswordSignInService } from './password-sign-in.service';
+import { PasswordsService } from './passwords.service';
+import { PhoneSignInService } from './phone-sign-in.service';
+
+type Routes = typeof authRoutes;
+
+@Controller()
+export class AuthController {
+  constructor(
+    private readonly gate: PasswordCheckService,
+    private readonly byPassword: PasswordSignInService,
+    private readonly byPhone: PhoneSignInService,
+    private readonly passwords: PasswordsService,
+    private readonly logins: LoginsService
+  ) {}
+
+  @Handles(authRoutes.signUp)
+  async signUp(
+    @Input() { body }: Call<Routes['signUp']>,
+    @Ip() ip: string
+  ): Reply<Routes['signUp']> {
+    await this.gate.admitNetwork(ip);
+    return this.byPassword.signUp(body.displayName, body.email, body.password);
+  }
+
+  @Handles(authRoutes.signIn)
+  async signIn(
+    @Input() { body }: Call<Routes['signIn']>,
+    @Ip() ip: string
+  ): Reply<Routes['signIn']> {
+    await this.gate.admitNetwork(ip);
+    return this.byPassword.signIn(body.email, body.password);
+  }
+
+  @Handles(authRoutes.sendPhoneCode)
+  sendPhoneCode(
+    @Input() { body }: Call<Routes['sendPhoneCode']>,
+    @Ip() ip: string
+  ): Reply<Routes['sendPhoneCode']> {
+    return this.byPhone.sendSignInCode(body.phone, ip);
+  }
+
+  @Handles(authRoutes.signInByPhone)
+  signInByPhone(@Input() { body }: Call<Routes['signInByPhone']>): Reply<Routes['signInByPhone']> {
+    return this.byPhone.signIn(body.phone, body.code, body.displayName);
+  }
+
+  @Handles(authRoutes.sendResetCode)
+  sendResetCode(
+    @Input() { body }: Call<Routes['sendResetCode']>,
+    @Ip() ip: string
+  ): Reply<Routes['sendResetCode']> {
+    return this.passwords.sendResetCode(body.email, ip);
+  }
+
+  @Handles(authRoutes.resetPassword)
+  async resetPassword(
+    @Input() { body }: Call<Routes['resetPassword']>,
+    @Ip() ip: string
+  ): Reply<Routes['resetPassword']> {
+    await this.gate.admitNetwork(ip);
+    return this.passwords.reset(body.email, body.code, body.password);
+  }
+
+  @Handles(authRoutes.refresh)
+  refresh(@Input() { body }: Call<Routes['refresh']>): Reply<Routes['refresh']> {
+    return this.logins.refresh(body.refreshToken);
+  }
+
+  @Handles(authRoutes.signOut)
+  signOut(@Input() { caller }: Call<Routes['signOut']>): Reply<Routes['signOut']> {
+    return this.logins.signOut(caller.loginId);
+  }
+}

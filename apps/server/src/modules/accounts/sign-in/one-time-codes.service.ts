@@ -1,0 +1,120 @@
+import { randomInt } from 'node:crypto';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { hash, verify } from '@node-rs/argon2';
+import { CODE_DIGITS, CODE_MINUTES, DAY_MS, HOUR_MS, MINUTE_MS, shifted } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import {
+  BackgroundService,
+  Clock,
+  DatabaseService,
+  OutboxService,
+  RateLimitsService,
+  Refusal,
+  Settings,
+  tokenDigest,
+  type Outgoing,
+  type RateLimit,
+  type Tx,
+} from '#platform';
+
+const CODE_LIFE_MS = CODE_MINUTES * MINUTE_MS;
+const TRIES = 5;
+
+const SENDS: RateLimit[] = [
+  {
+    name: 'codes an hour',
+    allowance: 5,
+    windowMs: HOUR_MS,
+    reason: 'We can send 5 codes an hour.',
+  },
+  { name: 'codes a day', allowance: 10, windowMs: DAY_MS, reason: 'We can send 10 codes a day.' },
+];
+
+/** A code proves that someone reads this address, and is good for this one purpose. */
+export interface Challenge {
+  purpose: string;
+  address: string;
+}
+
+const keyOf = ({ purpose, address }: Challenge): string => tokenDigest(`${purpose} ${address}`);
+
+function codeRefusal(code: string, message: string): Refusal {
+  return new Refusal(400, code, message, { code: message });
+}
+const lapsed = (): Refusal =>
+  codeRefusal('code_lapsed', 'That code no longer works. Ask for a new one.');
+
+@Injectable()
+export class OneTimeCodesService implements OnModuleInit {
+  private readonly networkLimit: RateLimit;
+
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly outbox: OutboxService,
+    private readonly limits: RateLimitsService,
+    private readonly clock: Clock,
+    private readonly background: BackgroundService,
+    settings: Settings
+  ) {
+    const allowance = Math.ceil(settings.values.REQUESTS_PER_MINUTE / 20);
+    this.networkLimit = {
+      name: 'codes per network',
+      allowance,
+      windowMs: HOUR_MS,
+      reason: `One network can ask for ${allowance} codes an hour.`,
+    };
+  }
+
+  onModuleInit(): void {
+    this.background.repeat('forget lapsed codes', CODE_LIFE_MS, () =>
+      this.database.rows(sql`DELETE FROM one_time_codes WHERE expires_at <= ${this.clock.now()}`)
+    );
+  }
+
+  /** Replaces any earlier code. It costs the same when `compose` gives nothing to send. */
+  async issue(
+    challenge: Challenge,
+    networkAddress: string,
+    compose: (code: string) => Outgoing[]
+  ): Promise<void> {
+    await this.limits.spend(this.networkLimit, networkAddress);
+    for (const limit of SENDS) await this.limits.spend(limit, challenge.address);
+    const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+    // A slow hash, because a quick one of six digits is undone in a moment.
+    const codeHash = await hash(code);
+    await this.database.transaction(async (tx) => {
+      await tx.rows(sql`
+        INSERT INTO one_time_codes (key, code_hash, expires_at)
+        VALUES (${keyOf(challenge)}, ${codeHash}, ${shifted(tx.now, CODE_LIFE_MS)})
+        ON CONFLICT (key) DO UPDATE
+          SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, tries = 0`);
+      await this.outbox.send(tx, compose(code), { usefulForMs: CODE_LIFE_MS });
+    });
+  }
+
+  /** Spends the code together with `work`, so that a refusal from `work` leaves it usable. */
+  async redeem<Result>(
+    challenge: Challenge,
+    code: string,
+    work: (tx: Tx) => Promise<Result>
+  ): Promise<Result> {
+    const key = keyOf(challenge);
+    // The try is counted before it is checked, so guesses sent at once share the same five.
+    const held = await this.database.row<{ codeHash: string; tries: number }>(sql`
+      UPDATE one_time_codes SET tries = tries + 1
+      WHERE key = ${key} AND tries < ${TRIES} AND expires_at > ${this.clock.now()}
+      RETURNING code_hash, tries`);
+    if (!held) throw lapsed();
+    if (!(await verify(held.codeHash, code))) {
+      const advice = held.tries < TRIES ? 'Check it and try again.' : 'Ask for a new one.';
+      throw codeRefusal('wrong_code', `That code isn't right. ${advice}`);
+    }
+    const thisCode = sql`key = ${key} AND code_hash = ${held.codeHash}`;
+    await this.database.rows(sql`UPDATE one_time_codes SET tries = tries - 1 WHERE ${thisCode}`);
+    return this.database.transaction(async (tx) => {
+      if (!(await tx.row(sql`DELETE FROM one_time_codes WHERE ${thisCode} RETURNING key`)))
+        throw lapsed();
+      return work(tx);
+    });
+  }
+}

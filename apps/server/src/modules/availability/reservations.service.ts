@@ -1,0 +1,69 @@
+import { Injectable } from '@nestjs/common';
+import type { Interval } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { In } from 'typeorm';
+import { Refusal, type Queryable, type Tx } from '#platform';
+import { clashReason, type ClashReason } from './is-free.sql';
+import { ReservedTime } from './reserved-time.entity';
+
+interface Reservation {
+  caregiverId: string;
+  clientId: string;
+  sessions: readonly (Interval & { id: string })[];
+}
+
+/** The time that bookings have taken out of each caregiver's calendar. */
+@Injectable()
+export class ReservationsService {
+  /** Those of the intervals for which the caregiver is not free, each with the reason. */
+  async clashes<Wanted extends Interval>(
+    from: Queryable,
+    caregiverId: string,
+    intervals: readonly Wanted[]
+  ): Promise<(Wanted & { reason: ClashReason })[]> {
+    const reason = clashReason({
+      caregiverId,
+      timeZone: sql`(SELECT time_zone FROM caregivers WHERE id = ${caregiverId})`,
+      start: sql`wanted.starts_at`,
+      end: sql`wanted.ends_at`,
+    });
+    const verdicts = await from.rows<{ reason: ClashReason | null }>(sql`
+      SELECT ${reason} AS reason
+      FROM unnest(
+        ${intervals.map(({ start }) => start)}::timestamptz[],
+        ${intervals.map(({ end }) => end)}::timestamptz[]
+      ) WITH ORDINALITY AS wanted (starts_at, ends_at, position)
+      ORDER BY position`);
+    return intervals.flatMap((interval, index) => {
+      const verdict = verdicts[index]?.reason;
+      return verdict ? { ...interval, reason: verdict } : [];
+    });
+  }
+
+  /** Reserves every session or refuses. A refusal leaves the transaction usable. */
+  async reserve(tx: Tx, { caregiverId, clientId, sessions }: Reservation): Promise<void> {
+    // Rivals take turns, since two that meet in the exclusion constraint can deadlock.
+    await tx.lock(`calendar ${caregiverId}`);
+    const clashes = await this.clashes(tx, caregiverId, sessions);
+    if (clashes.some(({ reason }) => reason === 'booked')) {
+      throw Refusal.conflict(
+        'already_booked',
+        'That time overlaps a session that is already booked.'
+      );
+    }
+    await tx.manager.insert(
+      ReservedTime,
+      sessions.map(({ id, start, end }) => ({
+        sessionId: id,
+        caregiverId,
+        clientId,
+        startsAt: start,
+        endsAt: end,
+      }))
+    );
+  }
+
+  async release(tx: Tx, sessionIds: readonly string[]): Promise<void> {
+    await tx.manager.delete(ReservedTime, { sessionId: In(sessionIds) });
+  }
+}

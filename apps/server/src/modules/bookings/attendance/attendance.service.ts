@@ -1,0 +1,139 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { COMPLETES_ITSELF_AFTER_MS, shifted, type DeviceFix } from '@tendnest/shared';
+import { accountErased } from '#modules/accounts';
+import { Job } from '#modules/jobs';
+import { ChargesService } from '#modules/payments';
+import { DeadlinesService, EventsService, Refusal, type Caller, type Tx } from '#platform';
+import {
+  assertCheckInOpen,
+  isFresh,
+  judgePosition,
+  metresFrom,
+  minutesOff,
+  passedInOutage,
+  priceOnArrival,
+} from './attendance.rules';
+import { BookingNoticesService } from '../lifecycle/booking-notices.service';
+import { BookingLifecycleService, partyTo } from '../lifecycle/booking-lifecycle.service';
+import { CareSession } from '../sessions/session.entity';
+
+/** Check-in and check-out, and what happens when either never comes. Each is safe to repeat. */
+@Injectable()
+export class AttendanceService implements OnModuleInit {
+  constructor(
+    private readonly lifecycle: BookingLifecycleService,
+    private readonly charges: ChargesService,
+    private readonly notices: BookingNoticesService,
+    private readonly events: EventsService,
+    private readonly deadlines: DeadlinesService
+  ) {}
+
+  onModuleInit(): void {
+    this.deadlines.watch({
+      name: 'overdue sessions',
+      entity: CareSession,
+      column: 'dueAt',
+      concurrency: 4,
+      handle: (tx, session) => this.handleOverdue(tx, session),
+    });
+    // These positions are the family's address, and where the caregiver has been.
+    this.events.on(accountErased, (tx, { userId, role }) =>
+      tx.manager.update(CareSession, partyTo({ id: userId, role }), {
+        checkInLat: null,
+        checkInLng: null,
+        checkOutLat: null,
+        checkOutLng: null,
+      })
+    );
+  }
+
+  checkIn(tx: Tx, caregiver: Caller<'caregiver'>, id: string, fix: DeviceFix): Promise<void> {
+    return this.start(tx, caregiver, id, (job) => ({
+      checkInDistanceM: judgePosition(job, fix),
+      checkInLat: fix.lat,
+      checkInLng: fix.lng,
+    }));
+  }
+
+  confirmArrival(tx: Tx, client: Caller<'client'>, id: string): Promise<void> {
+    return this.start(tx, client, id, () => ({ arrivalConfirmed: true }));
+  }
+
+  async checkOut(
+    tx: Tx,
+    caregiver: Caller<'caregiver'>,
+    id: string,
+    fix?: DeviceFix
+  ): Promise<void> {
+    const session = await this.lockUncancelled(tx, caregiver, id);
+    if (session.status === 'completed') return;
+    if (!session.checkInAt) {
+      throw Refusal.conflict('not_checked_in', "You haven't checked in to this session.");
+    }
+    const place = fix &&
+      isFresh(fix) && {
+        checkOutDistanceM: metresFrom(await this.jobOf(tx, session), fix),
+        checkOutLat: fix.lat,
+        checkOutLng: fix.lng,
+      };
+    await this.complete(tx, session, { checkOutAt: tx.now, ...place });
+  }
+
+  private async start(
+    tx: Tx,
+    caller: Caller,
+    id: string,
+    evidenceAt: (job: Job) => Partial<CareSession>
+  ): Promise<void> {
+    const session = await this.lockUncancelled(tx, caller, id);
+    if (session.checkInAt) return;
+    assertCheckInOpen(session, session.closedAt ?? tx.now);
+    const job = await this.jobOf(tx, session);
+    await this.lifecycle.moveSession(tx, session, {
+      ...evidenceAt(job),
+      status: 'in_progress',
+      checkInAt: tx.now,
+      amount: priceOnArrival(session, job.rate, tx.now),
+      dueAt: shifted(session.endsAt, COMPLETES_ITSELF_AFTER_MS),
+    });
+    await this.notices.checkedIn(tx, session);
+  }
+
+  private async complete(tx: Tx, session: CareSession, facts: Partial<CareSession>): Promise<void> {
+    const isLate = session.checkInAt && minutesOff(session.startsAt, session.checkInAt) > 0;
+    const change = {
+      ...facts,
+      status: 'completed',
+      attendance: isLate ? 'late' : 'on_time',
+    } as const;
+    await this.lifecycle.closeSessions(tx, [{ session, change, charge: session.amount }]);
+    await this.notices.completed(tx, session);
+  }
+
+  private async handleOverdue(tx: Tx, session: CareSession): Promise<void> {
+    await this.charges.lock(tx, session.clientId);
+    if (session.status === 'in_progress') return this.complete(tx, session, {});
+    if (session.status === 'missed') return this.closeMissed(tx, session, 'no_show');
+    await this.lifecycle.moveSession(tx, session, { status: 'missed', dueAt: session.endsAt });
+    await this.notices.missed(tx, session);
+    if (passedInOutage(session, tx.now)) await this.closeMissed(tx, session, null);
+  }
+
+  private closeMissed(tx: Tx, session: CareSession, attendance: 'no_show' | null): Promise<void> {
+    const change = { status: 'missed', attendance } as const;
+    return this.lifecycle.closeSessions(tx, [{ session, change, charge: 0 }]);
+  }
+
+  private async lockUncancelled(tx: Tx, caller: Caller, id: string): Promise<CareSession> {
+    const session = await this.lifecycle.lockSession(tx, caller, id);
+    if (session.status === 'cancelled') {
+      throw Refusal.conflict('session_cancelled', 'This session has been cancelled.');
+    }
+    return session;
+  }
+
+  private async jobOf(tx: Tx, session: CareSession): Promise<Job> {
+    const { jobId } = await this.lifecycle.bookingOf(tx, session);
+    return tx.manager.findOneByOrFail(Job, { id: jobId });
+  }
+}

@@ -1,5 +1,0 @@
-import { DomainEvent } from '#platform';
-import type { CareSession } from './session.entity';
-
-/** Once per session, when its `status` and `attendance` are final. */
-export const sessionClosed = new DomainEvent<{ session: CareSession }>();

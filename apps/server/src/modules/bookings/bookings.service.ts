@@ -1,0 +1,201 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { HOUR_MS, MINUTE_MS, shifted, type CancelReason } from '@tendnest/shared';
+import { IsNull } from 'typeorm';
+import { ReservationsService } from '#modules/availability';
+import { firstTwelveWeeks, HiringService, Job } from '#modules/jobs';
+import { attemptSettled, ChargesService } from '#modules/payments';
+import { DeadlinesService, EventsService, newId, Refusal, type Tx } from '#platform';
+import { BookingNoticesService } from './lifecycle/booking-notices.service';
+import { Booking } from './booking.entity';
+import { BookingLifecycleService } from './lifecycle/booking-lifecycle.service';
+import { SessionPlannerService } from './sessions/session-planner.service';
+import { CareSession } from './sessions/session.entity';
+
+const RESERVED_PER_ATTEMPT_MS = 30 * MINUTE_MS;
+const RESERVED_AT_MOST_MS = 2 * HOUR_MS;
+/** A booking confirmed any later would count its caregiver late before they had heard of it. */
+const PAYABLE_AFTER_START_MS = 5 * MINUTE_MS;
+
+function reservedUntil(booking: Booking, first: CareSession, now: Date): Date {
+  return new Date(
+    Math.min(
+      now.getTime() + RESERVED_PER_ATTEMPT_MS,
+      booking.createdAt.getTime() + RESERVED_AT_MOST_MS,
+      first.startsAt.getTime() + PAYABLE_AFTER_START_MS
+    )
+  );
+}
+
+function isPayable({ expiresAt }: Booking, now: Date): boolean {
+  return expiresAt !== null && expiresAt > now;
+}
+
+/** Takes a booking from the choice of a caregiver to its confirmation. */
+@Injectable()
+export class BookingsService implements OnModuleInit {
+  constructor(
+    private readonly lifecycle: BookingLifecycleService,
+    private readonly planner: SessionPlannerService,
+    private readonly hiring: HiringService,
+    private readonly reservations: ReservationsService,
+    private readonly charges: ChargesService,
+    private readonly notices: BookingNoticesService,
+    private readonly events: EventsService,
+    private readonly deadlines: DeadlinesService
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on(attemptSettled, async (tx, { orderId, authorised }) => {
+      const booking = authorised && (await tx.manager.findOneBy(Booking, { id: orderId }));
+      // A booking that is overdue is left to its deadline, which releases the hold.
+      if (booking && isPayable(booking, tx.now)) await this.confirmPaid(tx, booking);
+    });
+    this.deadlines.watch({
+      name: 'expire unpaid bookings',
+      entity: Booking,
+      column: 'expiresAt',
+      handle: async (tx, booking) => {
+        await this.charges.lock(tx, booking.clientId);
+        await this.drop(tx, booking, 'expired');
+      },
+    });
+  }
+
+  /** Resolves to the booking's id, which is the same for a repeated request. */
+  async accept(tx: Tx, clientId: string, applicationId: string): Promise<string> {
+    await this.charges.lock(tx, clientId);
+    const bookingId = newId();
+    const { job, caregiverId } = await this.hiring.take(tx, { applicationId, clientId, bookingId });
+    if (job.bookingId && job.bookingId !== bookingId) return job.bookingId;
+    await this.charges.assertNoDebt(tx, clientId);
+
+    const times = firstTwelveWeeks(job, tx.now).sessions;
+    if (times.length === 0) {
+      throw Refusal.conflict(
+        'job_started',
+        'This job has already started. Post it for a new time.'
+      );
+    }
+    const booking = await this.create(tx, bookingId, job, caregiverId);
+    const sessions = await this.planner.plan(tx, booking, job, times);
+    const first = sessions.find(({ cancelReason }) => !cancelReason);
+    if (!first) {
+      throw Refusal.conflict(
+        'already_booked',
+        'This caregiver is no longer free at that time. Choose another applicant.'
+      );
+    }
+    await tx.manager.update(Booking, bookingId, {
+      expiresAt: reservedUntil(booking, first, tx.now),
+    });
+    return bookingId;
+  }
+
+  /** Commits an attempt to pay. Its outcome confirms the booking, whenever that arrives. */
+  async attemptPayment(tx: Tx, clientId: string, id: string, cardId?: string): Promise<void> {
+    const booking = await this.lock(tx, clientId, id);
+    if (booking.confirmedAt && booking.status !== 'cancelled') return;
+    const [first] = await this.sessionsToPayFor(tx, booking);
+    if (!first || !isPayable(booking, tx.now)) {
+      throw Refusal.conflict(
+        'booking_ended',
+        'This booking is no longer reserved. Go back to the job to choose a caregiver again.'
+      );
+    }
+    await tx.manager.update(Booking, id, { expiresAt: reservedUntil(booking, first, tx.now) });
+    await this.charges.attempt(tx, id, cardId);
+  }
+
+  async abandon(tx: Tx, clientId: string, id: string): Promise<void> {
+    const booking = await this.lock(tx, clientId, id);
+    if (booking.confirmedAt) {
+      throw Refusal.conflict(
+        'already_confirmed',
+        'This booking has been confirmed. You can cancel it from your schedule.'
+      );
+    }
+    if (booking.status === 'pending_payment') await this.drop(tx, booking, 'client');
+  }
+
+  /** Undoes a booking that was never paid for. */
+  async drop(tx: Tx, booking: Booking, reason: CancelReason): Promise<void> {
+    const sessions = await this.sessionsToPayFor(tx, booking);
+    await this.charges.releaseOrder(tx, booking.id);
+    await this.reservations.release(
+      tx,
+      sessions.map(({ id }) => id)
+    );
+    await tx.manager.delete(CareSession, { bookingId: booking.id });
+    await this.lifecycle.cancelBooking(tx, booking, reason);
+    if (sessions[0] && reason !== 'client') await this.notices.dropped(tx, sessions[0], booking);
+  }
+
+  /** Books an urgent job, whose charge was held under `chargeId` before anyone accepted it. */
+  async confirmHeld(
+    tx: Tx,
+    held: { job: Job; caregiverId: string; start: Date; chargeId: string }
+  ): Promise<{ bookingId: string; sessionId: string }> {
+    const { job, caregiverId, start, chargeId } = held;
+    await this.charges.lock(tx, job.clientId);
+    const booking = await this.create(tx, newId(), job, caregiverId);
+    const sessionId = newId();
+    const times = { start, end: shifted(start, job.durationMin * MINUTE_MS) };
+    await this.planner.store(tx, booking, job, [{ id: sessionId, ...times }]);
+    await this.charges.assign(tx, chargeId, {
+      reference: sessionId,
+      orderId: booking.id,
+      payeeId: caregiverId,
+      ...times,
+    });
+    await this.confirm(tx, booking, job, null);
+    return { bookingId: booking.id, sessionId };
+  }
+
+  private async confirmPaid(tx: Tx, booking: Booking): Promise<void> {
+    const job = await tx.manager.findOneByOrFail(Job, { id: booking.jobId });
+    await this.hiring.confirm(tx, job.id);
+    // The twelve weeks count from the first session, and only then begin to roll.
+    const { sessions, nextStart } = firstTwelveWeeks(job, booking.createdAt);
+    await this.confirm(tx, booking, job, (nextStart && sessions[0]?.start) ?? null);
+  }
+
+  private async confirm(tx: Tx, booking: Booking, job: Job, extendAt: Date | null): Promise<void> {
+    const sessions = await this.sessionsToPayFor(tx, booking);
+    await this.planner.publish(tx, booking);
+    await this.lifecycle.updateBooking(tx, booking, {
+      status: 'confirmed',
+      confirmedAt: tx.now,
+      expiresAt: null,
+      extendAt,
+    });
+    if (sessions[0]) await this.notices.confirmed(tx, sessions[0], sessions.length, job);
+  }
+
+  private async create(tx: Tx, id: string, job: Job, caregiverId: string): Promise<Booking> {
+    const booking = tx.manager.create(Booking, {
+      id,
+      jobId: job.id,
+      clientId: job.clientId,
+      caregiverId,
+      rate: job.rate,
+      status: 'pending_payment',
+      createdAt: tx.now,
+    });
+    await tx.manager.insert(Booking, booking);
+    return booking;
+  }
+
+  private async lock(tx: Tx, clientId: string, id: string): Promise<Booking> {
+    await this.charges.lock(tx, clientId);
+    const booking = await tx.manager.findOneBy(Booking, { id, clientId });
+    if (!booking) throw Refusal.notFound('booking');
+    return booking;
+  }
+
+  private sessionsToPayFor(tx: Tx, booking: Booking): Promise<CareSession[]> {
+    return tx.manager.find(CareSession, {
+      where: { bookingId: booking.id, status: 'proposed', cancelReason: IsNull() },
+      order: { startsAt: 'ASC' },
+    });
+  }
+}

@@ -1,0 +1,237 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import type {
+  CancellationCost,
+  CancelReason,
+  CancelScope,
+  MemberSide,
+  RouteOutput,
+  sessionRoutes,
+} from '@tendnest/shared';
+import sql, { empty } from 'sql-template-tag';
+import { In, IsNull, MoreThanOrEqual, type FindOptionsWhere } from 'typeorm';
+import { accountClosing, memberSuspended, personBlocked } from '#modules/accounts';
+import { ChargesService, chargeUnsecured } from '#modules/payments';
+import {
+  Clock,
+  CurrencyService,
+  EventsService,
+  Refusal,
+  type Caller,
+  type Queryable,
+  type Tx,
+} from '#platform';
+import { missedAt } from '../attendance/attendance.rules';
+import { BookingNoticesService } from '../lifecycle/booking-notices.service';
+import { Booking } from '../booking.entity';
+import { BookingsService } from '../bookings.service';
+import { cancellationTerms, costOfCancelling, freeUntil } from './cancellation.rules';
+import { BookingLifecycleService, partyTo } from '../lifecycle/booking-lifecycle.service';
+import { CareSession } from '../sessions/session.entity';
+
+type Quoted = Pick<CareSession, 'startsAt' | 'amount' | 'checkInAt' | 'closedAt'>;
+
+const isUnstarted = ({ checkInAt, closedAt }: Quoted): boolean => !checkInAt && !closedAt;
+
+function assertCancellable({ checkInAt, closedAt }: Quoted, side: MemberSide): void {
+  if (closedAt) throw Refusal.conflict('session_over', 'This session has ended or was cancelled.');
+  if (checkInAt) {
+    const instead =
+      side === 'client' ? 'If something is wrong, report a problem.' : 'Check out instead.';
+    throw Refusal.conflict(
+      'session_started',
+      `Care has started, so it can't be cancelled. ${instead}`
+    );
+  }
+}
+
+/** Every way that sessions end before their care starts. */
+@Injectable()
+export class CancellationsService implements OnModuleInit {
+  constructor(
+    private readonly lifecycle: BookingLifecycleService,
+    private readonly bookings: BookingsService,
+    private readonly charges: ChargesService,
+    private readonly notices: BookingNoticesService,
+    private readonly currency: CurrencyService,
+    private readonly events: EventsService,
+    private readonly clock: Clock
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on(chargeUnsecured, (tx, { reference }) => this.cancelUnsecured(tx, reference));
+    this.events.on(personBlocked, (tx, { blockerId, clientId, caregiverId }) =>
+      this.endAll(tx, { clientId, caregiverId }, blockerId === clientId ? 'client' : 'caregiver')
+    );
+    this.events.on(memberSuspended, (tx, { userId, role }) =>
+      this.endAll(tx, partyTo({ id: userId, role }), 'suspension')
+    );
+    this.events.on(accountClosing, (tx, { userId, role }) =>
+      role === 'newcomer' ? undefined : this.endAll(tx, partyTo({ id: userId, role }), role)
+    );
+  }
+
+  async quote(
+    source: Queryable,
+    caller: Caller<MemberSide>,
+    id: string
+  ): Promise<RouteOutput<typeof sessionRoutes.cancellationQuote>> {
+    const [session, ...later] = await source.rows<Quoted & { continues: boolean }>(
+      sql`
+        SELECT s.starts_at, s.amount, s.check_in_at, s.closed_at, b.extend_at IS NOT NULL AS continues
+        FROM sessions asked
+        JOIN bookings b ON b.id = asked.booking_id
+        JOIN sessions s ON s.booking_id = b.id AND s.starts_at >= asked.starts_at
+        WHERE asked.id = ${id} AND asked.status <> 'proposed'
+          AND ${caller.id} IN (asked.client_id, asked.caregiver_id)
+        ORDER BY s.starts_at`,
+      { prepared: true }
+    );
+    if (!session) throw Refusal.notFound('session');
+    assertCancellable(session, caller.role);
+    const rest = [session, ...later.filter(isUnstarted)];
+    const now = this.clock.now();
+    const isOverdue = now >= session.startsAt && now < missedAt(session);
+    return {
+      session: costOfCancelling([session], caller.role, now),
+      rest: rest.length > 1 || session.continues ? costOfCancelling(rest, caller.role, now) : null,
+      freeUntil: now < freeUntil(session) ? freeUntil(session) : null,
+      freeFrom: isOverdue ? missedAt(session) : null,
+    };
+  }
+
+  /** What deleting the member's account, or their blocking `otherId`, would cancel. */
+  async quoteFor(
+    source: Queryable,
+    memberId: string,
+    otherId?: string
+  ): Promise<CancellationCost & { inProgress: boolean }> {
+    const sessions = await source.rows<Quoted & { clientId: string }>(
+      sql`
+        SELECT starts_at, amount, check_in_at, closed_at, client_id FROM sessions
+        WHERE closed_at IS NULL AND status <> 'proposed' AND ${memberId} IN (client_id, caregiver_id)
+          ${otherId ? sql`AND ${otherId} IN (client_id, caregiver_id)` : empty}`,
+      { prepared: true }
+    );
+    const unstarted = sessions.filter(isUnstarted);
+    const side = sessions[0]?.clientId === memberId ? 'client' : 'caregiver';
+    return {
+      ...costOfCancelling(unstarted, side, this.clock.now()),
+      inProgress: unstarted.length < sessions.length,
+    };
+  }
+
+  async cancel(
+    tx: Tx,
+    caller: Caller<MemberSide>,
+    id: string,
+    { scope, expectedCost }: { scope: CancelScope; expectedCost: number }
+  ): Promise<void> {
+    const session = await this.lifecycle.lockSession(tx, caller, id);
+    if (session.status !== 'cancelled') assertCancellable(session, caller.role);
+    const sessions =
+      scope === 'rest' ? await this.restFrom(tx, session) : await this.unstarted(tx, { id });
+    if (sessions.length === 0) return;
+    const { cost } = costOfCancelling(sessions, caller.role, tx.now);
+    if (cost !== expectedCost) {
+      const price = cost > 0 ? `now costs ${this.currency.text(cost)}` : 'is now free';
+      throw Refusal.conflict(
+        'cost_changed',
+        `Cancelling ${price}. Nothing has been cancelled yet.`
+      );
+    }
+    if (scope === 'rest') {
+      await this.cutShort(tx, await this.lifecycle.bookingOf(tx, session), caller.role);
+    }
+    await this.close(tx, sessions, caller.role);
+  }
+
+  private async cancelUnsecured(tx: Tx, id: string): Promise<void> {
+    const [session] = await this.unstarted(tx, { id });
+    if (!session) return;
+    if (!(await this.adjoinsUnsecured(tx, session))) return this.close(tx, [session], 'unsecured');
+    await this.cutShort(tx, await this.lifecycle.bookingOf(tx, session), 'unsecured');
+    await this.close(tx, await this.restFrom(tx, session), 'unsecured');
+  }
+
+  /** Looks both ways, since deadlines that passed during an outage can fire in any order. */
+  private async adjoinsUnsecured(tx: Tx, { id, bookingId }: CareSession): Promise<boolean> {
+    const { adjoins } = await tx.one<{ adjoins: boolean | null }>(sql`
+      SELECT adjoins FROM (
+        SELECT id, 'unsecured' IN (lag(cancel_reason) OVER run, lead(cancel_reason) OVER run) AS adjoins
+        FROM sessions
+        WHERE booking_id = ${bookingId} AND coalesce(cancel_reason, 'unsecured') = 'unsecured'
+        WINDOW run AS (ORDER BY starts_at)
+      ) neighbours WHERE id = ${id}`);
+    return adjoins === true;
+  }
+
+  /** A session in progress runs to its end; everything else between the parties stops. */
+  private async endAll(
+    tx: Tx,
+    parties: ReturnType<typeof partyTo>,
+    reason: CancelReason
+  ): Promise<void> {
+    const live: FindOptionsWhere<Booking> = { status: In(['pending_payment', 'confirmed']) };
+    const found = await tx.manager.find(Booking, {
+      where: { ...parties, ...live },
+      order: { clientId: 'ASC' },
+    });
+    for (const { id, clientId } of found) {
+      await this.charges.lock(tx, clientId);
+      const booking = await tx.manager.findOneBy(Booking, { id, ...live });
+      if (booking) await this.end(tx, booking, reason);
+    }
+  }
+
+  private async end(tx: Tx, booking: Booking, reason: CancelReason): Promise<void> {
+    if (booking.status === 'pending_payment') return this.bookings.drop(tx, booking, reason);
+    const open = { bookingId: booking.id, closedAt: IsNull() };
+    if (!(await tx.manager.existsBy(CareSession, open))) {
+      return this.lifecycle.cancelBooking(tx, booking, reason);
+    }
+    await this.cutShort(tx, booking, reason);
+    await this.close(tx, await this.unstarted(tx, open), reason);
+  }
+
+  private cutShort(tx: Tx, booking: Booking, endReason: CancelReason): Promise<void> {
+    return this.lifecycle.updateBooking(tx, booking, { endReason, extendAt: null });
+  }
+
+  /** Cancels sessions of one booking, and tells whoever did not ask for it once. */
+  private async close(tx: Tx, sessions: CareSession[], cancelReason: CancelReason): Promise<void> {
+    const [first] = sessions;
+    if (!first) return;
+    const closings = sessions.map((session) => {
+      const { cost, attendance } = cancellationTerms(session, cancelReason, tx.now);
+      return {
+        session,
+        change: { status: 'cancelled', cancelReason, attendance },
+        charge: cost,
+      } as const;
+    });
+    await this.lifecycle.closeSessions(tx, closings);
+    await this.notices.cancelled(
+      tx,
+      first,
+      cancelReason,
+      costOfCancelling(sessions, cancelReason, tx.now)
+    );
+  }
+
+  private restFrom(
+    source: Queryable,
+    { bookingId, startsAt }: CareSession
+  ): Promise<CareSession[]> {
+    return this.unstarted(source, { bookingId, startsAt: MoreThanOrEqual(startsAt) });
+  }
+
+  private unstarted(
+    source: Queryable,
+    where: FindOptionsWhere<CareSession>
+  ): Promise<CareSession[]> {
+    return source.manager.find(CareSession, {
+      where: { ...where, closedAt: IsNull(), status: In(['scheduled', 'missed']) },
+      order: { startsAt: 'ASC' },
+    });
+  }
+}

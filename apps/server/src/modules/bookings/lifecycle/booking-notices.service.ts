@@ -1,0 +1,205 @@
+import { Injectable } from '@nestjs/common';
+import {
+  countText,
+  dayAndTimeText,
+  durationText,
+  timeText,
+  type CancellationCost,
+  type CancelReason,
+} from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import type { Job } from '#modules/jobs';
+import { NotificationsService, type Notice } from '#modules/notifications';
+import { CurrencyService, type Tx } from '#platform';
+import { checksOf, missedAt } from '../attendance/attendance.rules';
+import type { Booking } from '../booking.entity';
+import type { CareSession } from '../sessions/session.entity';
+
+interface Wording {
+  client: string;
+  caregiver: string;
+  /** The session's start. */
+  when: string;
+  /** The time of day now, at the address. */
+  time: string;
+}
+
+interface Notices {
+  toClient?: Notice;
+  toCaregiver?: Notice;
+}
+
+const HOW_TO_DISPUTE = "If that isn't right, report a problem from the session.";
+
+/** What each side is told as a booking goes on. */
+@Injectable()
+export class BookingNoticesService {
+  constructor(
+    private readonly notifications: NotificationsService,
+    private readonly currency: CurrencyService
+  ) {}
+
+  /** Quick care is confirmed by the caregiver, when the family may have put the phone down. */
+  confirmed(tx: Tx, first: CareSession, sessions: number, { urgent }: Job): Promise<void> {
+    return this.tell(tx, first, ({ client, caregiver, when }) => {
+      const notice = { kind: 'booking_confirmed', title: 'Booking confirmed' };
+      const times = sessions > 1 ? `${countText(sessions, 'session')} from ${when}` : when;
+      return {
+        toClient: { ...notice, body: `${caregiver} is booked for ${times}.`, urgent },
+        toCaregiver: { ...notice, body: `${client} booked you for ${times}.`, urgent: true },
+      };
+    });
+  }
+
+  dropped(tx: Tx, first: CareSession, { jobId, endReason }: Booking): Promise<void> {
+    const why = endReason === 'expired' ? "wasn't paid for in time" : 'can no longer go ahead';
+    return this.tell(tx, first, ({ caregiver, when }) => ({
+      toClient: {
+        kind: 'booking_dropped',
+        title: "Your booking wasn't confirmed",
+        body: `Care with ${caregiver} on ${when} ${why}. You haven't been charged.`,
+        subject: { type: 'job', id: jobId },
+        urgent: true,
+      },
+    }));
+  }
+
+  skipped(tx: Tx, session: CareSession): Promise<void> {
+    const notice = { kind: 'session_skipped', title: 'A session was skipped' };
+    return this.tell(tx, session, ({ client, caregiver, when }) => ({
+      toClient: { ...notice, body: `${caregiver} isn't free on ${when}. You won't pay for it.` },
+      toCaregiver: {
+        ...notice,
+        body: `You aren't free on ${when}, so that session with ${client} is left out.`,
+      },
+    }));
+  }
+
+  checkedIn(tx: Tx, session: CareSession): Promise<void> {
+    return this.tell(tx, session, ({ client, caregiver, time }) => {
+      const kind = 'session_started';
+      if (session.arrivalConfirmed) {
+        const body = `${client} confirmed your arrival at ${time}.`;
+        return { toCaregiver: { kind, title: "You're checked in", body } };
+      }
+      const arrival = `${caregiver} checked in at ${time}.`;
+      if (tx.now < missedAt(session)) {
+        return { toClient: { kind, title: 'Your caregiver has arrived', body: arrival } };
+      }
+      return {
+        toClient: {
+          kind: 'late_check_in',
+          title: 'Your caregiver arrived late',
+          body: `${arrival} You pay only from then: ${this.currency.text(session.amount)}. ${HOW_TO_DISPUTE}`,
+          urgent: true,
+        },
+      };
+    });
+  }
+
+  missed(tx: Tx, session: CareSession): Promise<void> {
+    const notice = { kind: 'session_missed', urgent: true };
+    const isOver = tx.now >= session.endsAt;
+    return this.tell(tx, session, ({ client, caregiver, when }) => ({
+      toClient: {
+        ...notice,
+        title: "Your caregiver hasn't checked in",
+        body: `${caregiver} was due on ${when}. ${
+          isOver ? "You won't be charged." : "Cancel for free, or confirm it if they're with you."
+        }`,
+      },
+      toCaregiver: {
+        ...notice,
+        title: "You haven't checked in",
+        body: `${client} expected you on ${when}. ${
+          isOver ? 'The session was missed.' : "Check in when you arrive; you're paid from then."
+        }`,
+      },
+    }));
+  }
+
+  completed(tx: Tx, session: CareSession): Promise<void> {
+    const { checkOut } = checksOf(session);
+    return this.tell(tx, session, ({ caregiver, when, time }) => {
+      if (!checkOut) {
+        const notice = { kind: 'no_check_out', title: 'Completed with no check-out' };
+        const body = `The session on ${when} was completed at its booked length.`;
+        return {
+          toClient: { ...notice, body: `${body} ${HOW_TO_DISPUTE}` },
+          toCaregiver: { ...notice, body },
+        };
+      }
+      const leaving = `${caregiver} checked out at ${time}`;
+      return {
+        toClient:
+          checkOut.minutesOff > 0
+            ? {
+                kind: 'early_check_out',
+                title: 'Your caregiver left early',
+                body: `${leaving}, ${durationText(checkOut.minutesOff)} before the end. ${HOW_TO_DISPUTE}`,
+              }
+            : { kind: 'session_completed', title: 'Session completed', body: `${leaving}.` },
+      };
+    });
+  }
+
+  cancelled(
+    tx: Tx,
+    first: CareSession,
+    reason: CancelReason,
+    { sessions, cost }: CancellationCost
+  ): Promise<void> {
+    return this.tell(tx, first, ({ client, caregiver, when }) => {
+      const title = sessions > 1 ? 'Sessions cancelled' : 'Session cancelled';
+      const what = sessions > 1 ? `every session from ${when}` : `the session on ${when}`;
+      const saying = (body: string): Notice => ({
+        kind: 'session_cancelled',
+        title,
+        body,
+        urgent: true,
+      });
+      if (reason === 'client') {
+        const pay = cost > 0 ? ` They pay ${this.currency.text(cost)} for cancelling late.` : '';
+        return { toCaregiver: saying(`${client} cancelled ${what}.${pay}`) };
+      }
+      if (reason === 'caregiver') {
+        return { toClient: saying(`${caregiver} cancelled ${what}. You won't be charged.`) };
+      }
+      const why = reason === 'unsecured' ? " because the payment couldn't be secured" : '';
+      return {
+        toClient: saying(`We cancelled ${what} with ${caregiver}${why}. You won't be charged.`),
+        toCaregiver: saying(`We cancelled ${what} with ${client}${why}. Please don't go.`),
+      };
+    });
+  }
+
+  /** Each notice opens the session, unless it names another subject. */
+  async tell(tx: Tx, session: CareSession, write: (wording: Wording) => Notices): Promise<void> {
+    const { id, bookingId, clientId, caregiverId, startsAt } = session;
+    const { timeZone, ...names } = await tx.one<{
+      client: string;
+      caregiver: string;
+      timeZone: string;
+    }>(sql`
+      SELECT j.time_zone,
+        (SELECT display_name FROM users WHERE id = b.client_id) AS client,
+        (SELECT display_name FROM users WHERE id = b.caregiver_id) AS caregiver
+      FROM bookings b JOIN jobs j ON j.id = b.job_id WHERE b.id = ${bookingId}`);
+    const { toClient, toCaregiver } = write({
+      ...names,
+      when: dayAndTimeText(startsAt, timeZone),
+      time: timeText(tx.now, timeZone),
+    });
+    const subject = { type: 'session', id } as const;
+    if (toClient) {
+      await this.notifications.send(tx, [clientId], { subject, aboutId: caregiverId, ...toClient });
+    }
+    if (toCaregiver) {
+      await this.notifications.send(tx, [caregiverId], {
+        subject,
+        aboutId: clientId,
+        ...toCaregiver,
+      });
+    }
+  }
+}

@@ -1,0 +1,30 @@
+import type { BookingStatus } from '@tendnest/shared';
+import type { StoredSessionStatus } from '../sessions/session.entity';
+
+type Transitions<Status extends string> = Record<Status, readonly Status[]>;
+
+export const BOOKING_TRANSITIONS: Transitions<BookingStatus> = {
+  pending_payment: ['confirmed', 'cancelled'],
+  confirmed: ['completed', 'cancelled'],
+  completed: [],
+  cancelled: [],
+};
+
+export const SESSION_TRANSITIONS: Transitions<StoredSessionStatus> = {
+  proposed: ['scheduled', 'cancelled'],
+  scheduled: ['in_progress', 'missed', 'cancelled'],
+  // It closes as missed at its end.
+  missed: ['in_progress', 'missed', 'cancelled'],
+  in_progress: ['completed'],
+  completed: [],
+  cancelled: [],
+};
+
+/** The services refuse wrong requests in words; this stops a fault of theirs from being stored. */
+export function assertTransition<Status extends string>(
+  transitions: Transitions<Status>,
+  from: Status,
+  to: Status
+): void {
+  if (!transitions[from].includes(to)) throw new Error(`No transition from ${from} to ${to}`);
+}

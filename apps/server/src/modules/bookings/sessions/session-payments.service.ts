@@ -1,0 +1,70 @@
+import { Injectable } from '@nestjs/common';
+import type { ChargeState, RouteInput, sessionRoutes } from '@tendnest/shared';
+import { AuditLogService } from '#modules/operators';
+import { ChargesService } from '#modules/payments';
+import { CurrencyService, DatabaseService, Refusal, type Caller } from '#platform';
+import { BookingLifecycleService } from '../lifecycle/booking-lifecycle.service';
+
+type RefundRequest = RouteInput<typeof sessionRoutes.refund>['body'];
+
+/** The captures and refunds that a person asks for. */
+@Injectable()
+export class SessionPaymentsService {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly lifecycle: BookingLifecycleService,
+    private readonly charges: ChargesService,
+    private readonly currency: CurrencyService,
+    private readonly auditLog: AuditLogService
+  ) {}
+
+  async capture(caller: Caller<'client' | 'operator'>, id: string): Promise<ChargeState> {
+    await this.database.transaction(async (tx) => {
+      const session = await this.lifecycle.lockSession(tx, caller, id);
+      if (!session.checkInAt) {
+        throw Refusal.conflict(
+          'care_not_started',
+          'A session is only charged once care has started.'
+        );
+      }
+      if ((await this.charges.state(tx, id)).frozen) {
+        throw Refusal.conflict('disputed', 'This payment is paused until its dispute is decided.');
+      }
+      await this.charges.capture(tx, id, session.amount);
+      if (caller.role !== 'operator') return;
+      await this.auditLog.record(tx, caller.id, {
+        action: 'session.capture',
+        summary: `Asked to capture ${this.currency.text(session.amount)} for a session`,
+        subjectId: id,
+      });
+    });
+    return this.settled(id);
+  }
+
+  async refund(
+    operator: Caller<'operator'>,
+    id: string,
+    request: RefundRequest
+  ): Promise<ChargeState> {
+    await this.database.transaction(async (tx) => {
+      const session = await this.lifecycle.lockSession(tx, operator, id);
+      if (session.cancelReason === 'clash') {
+        throw Refusal.conflict('not_captured', 'Nothing was charged for this session.');
+      }
+      const { refundableAmount } = await this.charges.state(tx, id);
+      const { amount = refundableAmount, requestId, reason } = request;
+      if (!(await this.charges.refund(tx, id, { amount, requestId }))) return;
+      await this.auditLog.record(tx, operator.id, {
+        action: 'session.refund',
+        summary: `Refunded ${this.currency.text(amount)}: ${reason}`,
+        subjectId: id,
+      });
+    });
+    return this.settled(id);
+  }
+
+  private async settled(id: string): Promise<ChargeState> {
+    await this.charges.awaitCharge(id);
+    return this.charges.state(this.database, id);
+  }
+}

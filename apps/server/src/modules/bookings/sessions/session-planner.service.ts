@@ -1,0 +1,125 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import {
+  amountForMinutes,
+  DAY_MS,
+  MISSED_AFTER_MS,
+  PLANNED_WEEKS,
+  shifted,
+  type Interval,
+} from '@tendnest/shared';
+import { ReservationsService } from '#modules/availability';
+import { Job, sessionsBetween } from '#modules/jobs';
+import { ChargesService } from '#modules/payments';
+import { DeadlinesService, newId, type Tx } from '#platform';
+import { BookingNoticesService } from '../lifecycle/booking-notices.service';
+import { Booking } from '../booking.entity';
+import { BookingLifecycleService } from '../lifecycle/booking-lifecycle.service';
+import { CareSession } from './session.entity';
+
+const PLANNED_MS = PLANNED_WEEKS * 7 * DAY_MS;
+
+type Slot = Interval & { id: string };
+
+/** Turns a job's timetable into sessions, and keeps twelve weeks of them ahead. */
+@Injectable()
+export class SessionPlannerService implements OnModuleInit {
+  constructor(
+    private readonly lifecycle: BookingLifecycleService,
+    private readonly reservations: ReservationsService,
+    private readonly charges: ChargesService,
+    private readonly notices: BookingNoticesService,
+    private readonly deadlines: DeadlinesService
+  ) {}
+
+  onModuleInit(): void {
+    this.deadlines.watch({
+      name: 'extend bookings',
+      entity: Booking,
+      column: 'extendAt',
+      handle: (tx, booking) => this.extend(tx, booking),
+    });
+  }
+
+  /** Reserves each time that the caregiver is free for and opens its charge; the rest are skipped. */
+  async plan(tx: Tx, booking: Booking, job: Job, times: Interval[]): Promise<CareSession[]> {
+    const { id: orderId, clientId, caregiverId } = booking;
+    const slots = times.map((time) => ({ ...time, id: newId() }));
+    const clashes = await this.reservations.clashes(tx, caregiverId, slots);
+    // By applying, the caregiver agreed to any hours outside their usual week.
+    const busy = new Set(clashes.filter((c) => c.reason !== 'outside_week').map(({ id }) => id));
+    const free = slots.filter(({ id }) => !busy.has(id));
+    const sessions = await this.store(tx, booking, job, slots, busy);
+    if (free.length > 0) {
+      const { careType, timeZone, durationMin } = job;
+      const amount = amountForMinutes(booking.rate, durationMin);
+      await this.charges.open(
+        tx,
+        { orderId, payerId: clientId, payeeId: caregiverId, careType, timeZone },
+        free.map(({ id, start, end }) => ({ reference: id, amount, start, end }))
+      );
+    }
+    return sessions;
+  }
+
+  /** Stores a session for each slot, and reserves the time of those that are not `skipped`. */
+  async store(
+    tx: Tx,
+    booking: Booking,
+    job: Job,
+    slots: Slot[],
+    skipped = new Set<string>()
+  ): Promise<CareSession[]> {
+    const { id: bookingId, clientId, caregiverId } = booking;
+    const kept = slots.filter(({ id }) => !skipped.has(id));
+    await this.reservations.reserve(tx, { caregiverId, clientId, sessions: kept });
+    const sessions = slots.map(({ id, start, end }) =>
+      tx.manager.create(CareSession, {
+        id,
+        bookingId,
+        clientId,
+        caregiverId,
+        careType: job.careType,
+        startsAt: start,
+        endsAt: end,
+        amount: amountForMinutes(booking.rate, job.durationMin),
+        status: 'proposed',
+        cancelReason: skipped.has(id) ? 'clash' : null,
+      })
+    );
+    await tx.manager.insert(CareSession, sessions);
+    return sessions;
+  }
+
+  /** Puts a booking's proposed sessions on both schedules. */
+  async publish(tx: Tx, { id: bookingId }: Booking): Promise<void> {
+    const proposed = { bookingId, status: 'proposed' } as const;
+    await tx.manager.update(
+      CareSession,
+      { ...proposed, cancelReason: 'clash' },
+      { status: 'cancelled', closedAt: tx.now }
+    );
+    await tx.manager.update(CareSession, proposed, {
+      status: 'scheduled',
+      dueAt: () => `starts_at + interval '${MISSED_AFTER_MS} milliseconds'`,
+    });
+  }
+
+  private async extend(tx: Tx, booking: Booking): Promise<void> {
+    await this.charges.lock(tx, booking.clientId);
+    const job = await tx.manager.findOneByOrFail(Job, { id: booking.jobId });
+    const latest = await tx.manager.findOneOrFail(CareSession, {
+      where: { bookingId: booking.id },
+      order: { startsAt: 'DESC' },
+    });
+    const after = latest.startsAt > tx.now ? latest.startsAt : tx.now;
+    const due = sessionsBetween(job, shifted(after, 1), shifted(tx.now, PLANNED_MS + 1));
+    const sessions = await this.plan(tx, booking, job, due.sessions);
+    await this.publish(tx, booking);
+    const extendAt = due.nextStart && shifted(due.nextStart, -PLANNED_MS);
+    await this.lifecycle.updateBooking(tx, booking, { extendAt });
+    for (const session of sessions) {
+      if (session.cancelReason) await this.notices.skipped(tx, session);
+    }
+    await this.lifecycle.finishIfDone(tx, latest);
+  }
+}

@@ -1,0 +1,138 @@
+import { Injectable } from '@nestjs/common';
+import {
+  CHECK_IN_OPENS_MS,
+  DAY_MS,
+  idField,
+  instantField,
+  shifted,
+  splitFee,
+  type MemberSide,
+  type Page,
+  type RouteInput,
+  type RouteOutput,
+  type sessionDetailSchema,
+  type sessionRoutes,
+  type listedSessionSchema,
+} from '@tendnest/shared';
+import sql, { empty, type Sql } from 'sql-template-tag';
+import { z } from 'zod';
+import { notBlocked, personJson } from '#modules/accounts';
+import { dependantListJson } from '#modules/families';
+import { addressJson } from '#modules/places';
+import { Clock, Cursor, DatabaseService, Refusal, type Caller } from '#platform';
+import { checksOf, type CheckFacts } from '../attendance/attendance.rules';
+
+const CALENDAR_DAYS = 42;
+
+type Member = Caller<MemberSide>;
+type Summary = z.output<typeof listedSessionSchema>;
+type Detail = z.output<typeof sessionDetailSchema>;
+type DetailRow = CheckFacts & Omit<Detail, 'checkIn' | 'checkOut' | 'fee' | 'caregiverAmount'>;
+type Calendar = RouteOutput<typeof sessionRoutes.calendar>;
+
+const cursor = new Cursor(z.object({ start: instantField, id: idField }));
+
+const SUMMARY = sql`
+  s.id, s.booking_id, s.care_type, s.starts_at AS start, s.ends_at AS "end", s.status, s.amount,
+  j.title, j.time_zone, j.town, ${personJson('u')} AS person,
+  coalesce(c.status, 'voided') AS payment_status, coalesce(c.secured, false) AS secured`;
+
+const HOUSEHOLD = sql`json_build_object(
+  'address', ${addressJson('j')},
+  'dependants', (SELECT ${dependantListJson} FROM dependants d WHERE d.id = ANY(j.dependant_ids)))`;
+
+/** A session belongs to the day on which it starts at its address. */
+const LOCAL_DAY = sql`(s.starts_at AT TIME ZONE j.time_zone)::date`;
+
+function sessionsOf({ id, role }: Member): Sql {
+  const [mine, theirs] =
+    role === 'client'
+      ? [sql`s.client_id`, sql`s.caregiver_id`]
+      : [sql`s.caregiver_id`, sql`s.client_id`];
+  return sql`
+    FROM sessions s
+    JOIN bookings b ON b.id = s.booking_id
+    JOIN jobs j ON j.id = b.job_id
+    LEFT JOIN users u ON u.id = ${theirs}
+    LEFT JOIN charges c ON c.reference = s.id
+    WHERE ${mine} = ${id} AND s.status <> 'proposed'`;
+}
+
+function onDays(first: string, days: number): Sql {
+  // The instants, a day wider than any zone needs, let the index narrow the search.
+  const midnight = new Date(first);
+  return sql`
+    s.starts_at > ${shifted(midnight, -DAY_MS)} AND s.starts_at < ${shifted(midnight, (days + 1) * DAY_MS)}
+    AND ${LOCAL_DAY} - ${first}::date BETWEEN 0 AND ${days - 1}`;
+}
+
+/** A member's own sessions. */
+@Injectable()
+export class SessionViews {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly clock: Clock
+  ) {}
+
+  async list(
+    member: Member,
+    query: RouteInput<typeof sessionRoutes.list>['query']
+  ): Promise<Page<Summary>> {
+    const { view, bookingId, limit } = query;
+    const after = cursor.read(query.cursor);
+    const [beyond, direction] = view === 'past' ? [sql`<`, sql`DESC`] : [sql`>`, sql`ASC`];
+    const rows = await this.database.rows<Summary>(
+      sql`
+        SELECT ${SUMMARY} ${sessionsOf(member)} AND ${this.inView(view)}
+          ${bookingId ? sql`AND s.booking_id = ${bookingId}` : empty}
+          ${after ? sql`AND (s.starts_at, s.id) ${beyond} (${after.start}, ${after.id})` : empty}
+        ORDER BY s.starts_at ${direction}, s.id ${direction} LIMIT ${limit + 1}`,
+      { prepared: true }
+    );
+    return cursor.page(rows, limit, ({ start, id }) => ({ start, id }));
+  }
+
+  async calendar(member: Member, from: string): Promise<Calendar> {
+    const days = await this.database.rows<Calendar['days'][number]>(
+      sql`
+        SELECT ${LOCAL_DAY} AS day, count(*) AS sessions, array_agg(DISTINCT s.status) AS statuses
+        ${sessionsOf(member)} AND ${onDays(from, CALENDAR_DAYS)}
+        GROUP BY 1 ORDER BY 1`,
+      { prepared: true }
+    );
+    return { days };
+  }
+
+  async read(member: Member, id: string): Promise<Detail> {
+    const isClient = member.role === 'client';
+    const seesJob = isClient ? sql`true` : notBlocked(sql`s.client_id`, sql`s.caregiver_id`);
+    const seesHousehold = isClient ? seesJob : sql`b.status = 'confirmed' AND ${seesJob}`;
+    const row = await this.database.row<DetailRow>(
+      sql`
+        SELECT ${SUMMARY}, b.job_id, b.status AS booking_status, b.rate,
+          CASE WHEN ${seesJob} THEN j.description ELSE '' END AS description,
+          CASE WHEN ${seesHousehold} THEN ${HOUSEHOLD} END AS household,
+          s.starts_at, s.ends_at, s.check_in_at, s.check_in_distance_m, s.arrival_confirmed,
+          s.check_out_at, s.check_out_distance_m, s.cancel_reason, s.closed_at IS NULL AS is_open,
+          coalesce(s.closed_at, s.check_in_at) IS NULL AND ${this.hasBegun()} AS can_check_in,
+          CASE WHEN s.cancel_reason = 'clash' THEN 0 ELSE c.due_amount END AS due_amount,
+          coalesce(c.captured_amount, 0) AS captured_amount,
+          coalesce(c.refunded_amount, 0) AS refunded_amount
+        ${sessionsOf(member)} AND s.id = ${id}`,
+      { prepared: true }
+    );
+    if (!row) throw Refusal.notFound('session');
+    return { ...row, ...checksOf(row), ...splitFee(row.dueAmount ?? row.amount) };
+  }
+
+  private inView(view: string): Sql {
+    if (view === 'upcoming') return sql`s.closed_at IS NULL`;
+    if (view !== 'past') return onDays(view, 1);
+    // Weeks of cancelled future sessions would bury the real past; the calendar shows those.
+    return sql`s.closed_at IS NOT NULL AND ${this.hasBegun()}`;
+  }
+
+  private hasBegun(): Sql {
+    return sql`s.starts_at <= ${shifted(this.clock.now(), CHECK_IN_OPENS_MS)}`;
+  }
+}

@@ -1,0 +1,5 @@
+import { DomainEvent } from '#platform';
+import type { Caregiver } from './caregiver.entity';
+
+/** Follows every change to a caregiver's row, and carries the row as it now is. */
+export const caregiverChanged = new DomainEvent<{ caregiver: Caregiver }>();

@@ -1,0 +1,142 @@
+import { Injectable } from '@nestjs/common';
+import {
+  idField,
+  splitFee,
+  type disputeOperatorRoutes,
+  type RouteInput,
+  type RouteOutput,
+} from '@tendnest/shared';
+import sql, { empty, raw } from 'sql-template-tag';
+import { personJson } from '#modules/accounts';
+import {
+  OperatorBookingViews,
+  BookingNoticesService,
+  BookingLifecycleService,
+} from '#modules/bookings';
+import { AuditLogService } from '#modules/operators';
+import { ChargesService } from '#modules/payments';
+import {
+  CurrencyService,
+  Cursor,
+  DatabaseService,
+  Refusal,
+  type Caller,
+  type Queryable,
+  type Tx,
+} from '#platform';
+import { Dispute } from './dispute.entity';
+import { assertUndecided } from './disputes.service';
+import { AT_STAKE } from './at-stake.sql';
+
+type Routes = typeof disputeOperatorRoutes;
+type Queue = RouteOutput<Routes['queue']>;
+type Decision = RouteInput<Routes['decide']>['body'];
+type Case = Dispute & { bookingId: string; atStake: number };
+
+const cursor = new Cursor(idField);
+
+/** Disputes as an operator weighs and decides them. */
+@Injectable()
+export class DisputeDecisionsService {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly lifecycle: BookingLifecycleService,
+    private readonly bookings: OperatorBookingViews,
+    private readonly charges: ChargesService,
+    private readonly notices: BookingNoticesService,
+    private readonly currency: CurrencyService,
+    private readonly auditLog: AuditLogService
+  ) {}
+
+  async queue(query: RouteInput<Routes['queue']>['query']): Promise<Queue> {
+    const after = cursor.read(query.cursor);
+    const [inState, beyond, direction] =
+      query.state === 'open'
+        ? [sql`d.decided_at IS NULL`, sql`>`, sql`ASC`]
+        : [sql`d.decided_at IS NOT NULL`, sql`<`, sql`DESC`];
+    const rows = await this.database.rows<Queue['items'][number]>(
+      sql`
+        SELECT d.id, d.reason, d.opened_at, d.answered_at, d.outcome, s.amount,
+          ${personJson('client')} AS client, ${personJson('caregiver')} AS caregiver
+        FROM disputes d
+        JOIN sessions s ON s.id = d.session_id
+        JOIN users client ON client.id = d.client_id
+        JOIN users caregiver ON caregiver.id = d.caregiver_id
+        WHERE ${inState} ${after ? sql`AND d.id ${beyond} ${after}` : empty}
+        ORDER BY d.id ${direction} LIMIT ${raw(String(query.limit + 1))}`,
+      { prepared: true }
+    );
+    return cursor.page(rows, query.limit, ({ id }) => id);
+  }
+
+  async read(id: string): Promise<RouteOutput<Routes['read']>> {
+    const dispute = await this.find(this.database, id);
+    const [booking, [session]] = await Promise.all([
+      this.bookings.read(dispute.bookingId),
+      this.bookings.sessionsOf(dispute.bookingId, dispute.sessionId),
+    ]);
+    if (!session) throw Refusal.notFound('session');
+    return { ...dispute, booking, session };
+  }
+
+  async decide(
+    tx: Tx,
+    operator: Caller<'operator'>,
+    id: string,
+    decision: Decision
+  ): Promise<void> {
+    const { sessionId } = await this.find(tx, id);
+    const session = await this.lifecycle.lockSession(tx, operator, sessionId);
+    const dispute = await this.find(tx, id);
+    assertUndecided(dispute);
+    const returned = this.amountReturned(decision, dispute.atStake);
+    const kept = dispute.atStake - returned;
+    await tx.manager.update(Dispute, id, {
+      outcome: decision.outcome,
+      returned,
+      decisionNote: decision.note,
+      decidedAt: tx.now,
+    });
+    await this.charges.resolve(tx, sessionId, returned > 0 ? kept : undefined);
+    this.lifecycle.announceSession(tx, session);
+
+    const share = `${this.currency.text(kept)} of ${this.currency.text(dispute.atStake)}`;
+    await this.auditLog.record(tx, operator.id, {
+      action: 'dispute.decide',
+      summary: `Decided a dispute: the family pays ${share}`,
+      subjectId: id,
+    });
+    const notice = {
+      kind: 'dispute_decided',
+      title: 'Your dispute has been decided',
+      subject: { type: 'dispute', id: sessionId },
+    } as const;
+    const earned = this.currency.text(splitFee(kept).caregiverAmount);
+    await this.notices.tell(tx, session, ({ when }) => ({
+      toClient: { ...notice, body: `For the session on ${when}, you pay ${share}.` },
+      toCaregiver: { ...notice, body: `For the session on ${when}, you earn ${earned}.` },
+    }));
+  }
+
+  private amountReturned({ outcome, returned = 0 }: Decision, atStake: number): number {
+    if (outcome !== 'split') return outcome === 'client' ? atStake : 0;
+    if (returned > 0 && returned < atStake) return returned;
+    throw Refusal.invalid({
+      returned: `Enter an amount above zero and below ${this.currency.text(atStake)}`,
+    });
+  }
+
+  private async find(source: Queryable, id: string): Promise<Case> {
+    const dispute = await source.row<Case>(
+      sql`
+        SELECT d.*, s.booking_id, ${AT_STAKE} AS at_stake
+        FROM disputes d
+        JOIN sessions s ON s.id = d.session_id
+        JOIN charges c ON c.reference = s.id
+        WHERE d.id = ${id}`,
+      { prepared: true }
+    );
+    if (!dispute) throw Refusal.notFound('dispute');
+    return dispute;
+  }
+}

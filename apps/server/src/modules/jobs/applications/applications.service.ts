@@ -1,0 +1,142 @@
+import { Injectable } from '@nestjs/common';
+import { careTypeNames, DAY_MS, jobUpdateEvent, type ApplicationStatus } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { MembersService } from '#modules/accounts';
+import { NotificationsService } from '#modules/notifications';
+import {
+  DatabaseService,
+  EventsService,
+  newId,
+  RateLimitsService,
+  RealtimeService,
+  Refusal,
+  type RateLimit,
+  type Tx,
+} from '#platform';
+import { Application } from './application.entity';
+import { noticeOf } from './application-notices';
+import { contactOpened } from '../jobs.events';
+import type { Job } from '../job.entity';
+import { assertOpen, JobLifecycleService } from '../lifecycle/job-lifecycle.service';
+import { missingToApply } from '../views/job.sql';
+import { assertApplicationCanMove } from '../lifecycle/transitions.rules';
+
+const APPROACHES: RateLimit = {
+  name: 'applications and invitations',
+  allowance: 300,
+  windowMs: DAY_MS,
+  reason: 'You can send 300 applications or invitations a day.',
+};
+
+type Change = Partial<Application> & { status: Exclude<ApplicationStatus, 'accepted'> };
+
+@Injectable()
+export class ApplicationsService {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly events: EventsService,
+    private readonly limits: RateLimitsService,
+    private readonly realtime: RealtimeService,
+    private readonly members: MembersService,
+    private readonly notifications: NotificationsService,
+    private readonly states: JobLifecycleService
+  ) {}
+
+  async apply(caregiverId: string, id: string, note: string): Promise<Application> {
+    await this.limits.spend(APPROACHES, caregiverId);
+    return this.database.transaction(async (tx) => {
+      const job = await this.states.lockForPair(tx, { id, urgent: false }, caregiverId);
+      assertOpen(job, tx.now);
+      await this.assertReady(tx, job, caregiverId);
+      return this.change(tx, job, caregiverId, { status: 'applied', note });
+    });
+  }
+
+  async invite(
+    clientId: string,
+    id: string,
+    caregiverId: string,
+    note: string
+  ): Promise<Application> {
+    await this.limits.spend(APPROACHES, clientId);
+    return this.database.transaction(async (tx) => {
+      const job = await this.states.lockForPair(tx, { id, clientId, urgent: false }, caregiverId);
+      assertOpen(job, tx.now);
+      if (!(await tx.row(sql`SELECT id FROM caregivers WHERE id = ${caregiverId} AND listed`))) {
+        throw Refusal.conflict('not_taking_work', "This caregiver isn't taking new work just now.");
+      }
+      const invitation = { status: 'invited', invited: true, invitationNote: note } as const;
+      return this.change(tx, job, caregiverId, invitation);
+    });
+  }
+
+  withdraw(caregiverId: string, id: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const application = await tx.manager.findOneBy(Application, { id, caregiverId });
+      if (!application) throw Refusal.notFound('application');
+      const job = await this.states.lock(tx, { id: application.jobId });
+      await this.change(tx, job, caregiverId, { status: 'withdrawn' });
+    });
+  }
+
+  decline(clientId: string, id: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const application = await tx.manager.findOneBy(Application, { id });
+      if (!application) throw Refusal.notFound('job');
+      const job = await this.states.lock(tx, { id: application.jobId, clientId });
+      await this.change(tx, job, application.caregiverId, { status: 'declined' });
+    });
+  }
+
+  private async assertReady(tx: Tx, job: Job, caregiverId: string): Promise<void> {
+    const reasons = {
+      profile: 'Complete your profile to apply.',
+      availability: 'Add availability to apply.',
+      care_type: `Add “${careTypeNames[job.careType]}” to your profile to apply.`,
+    };
+    const { missing } = await tx.one<{ missing: keyof typeof reasons | null }>(sql`
+      SELECT ${missingToApply} AS missing
+      FROM jobs j
+      LEFT JOIN caregivers c ON c.id = ${caregiverId}
+      LEFT JOIN applications a ON a.job_id = j.id AND a.caregiver_id = c.id
+      WHERE j.id = ${job.id}`);
+    if (missing) throw Refusal.conflict(`missing_${missing}`, reasons[missing]);
+  }
+
+  /** Creates or moves the pair's application and tells the other side. A repeat does nothing. */
+  private async change(
+    tx: Tx,
+    job: Job,
+    caregiverId: string,
+    change: Change
+  ): Promise<Application> {
+    const { id: jobId, clientId } = job;
+    const before = await tx.manager.findOneBy(Application, { jobId, caregiverId });
+    if (before?.status === change.status) return before;
+    if (before) assertApplicationCanMove(before.status, change.status);
+    const application: Application = {
+      id: newId(),
+      jobId,
+      caregiverId,
+      invited: false,
+      note: '',
+      invitationNote: '',
+      createdAt: tx.now,
+      ...before,
+      ...change,
+    };
+    await tx.manager.upsert(Application, application, ['id']);
+    if (!before) await this.events.emit(tx, contactOpened, { clientId, caregiverId });
+
+    const byClient = change.status === 'invited' || change.status === 'declined';
+    const [actorId, otherId] = byClient ? [clientId, caregiverId] : [caregiverId, clientId];
+    const { displayName } = await this.members.get(tx, actorId);
+    await this.notifications.send(tx, [otherId], {
+      ...noticeOf(change.status, before?.status === 'invited', displayName, job.title),
+      subject: { type: 'job', id: jobId },
+      aboutId: actorId,
+    });
+    this.realtime.send(tx, [clientId, caregiverId], jobUpdateEvent, { jobId });
+    return application;
+  }
+}

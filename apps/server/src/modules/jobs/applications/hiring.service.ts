@@ -1,0 +1,98 @@
+import { Injectable } from '@nestjs/common';
+import { MINUTE_MS, shifted } from '@tendnest/shared';
+import { BlocksService, MembersService } from '#modules/accounts';
+import { EventsService, newId, Refusal, type Tx } from '#platform';
+import { Application } from './application.entity';
+import { contactOpened } from '../jobs.events';
+import { Job } from '../job.entity';
+import { assertOpen, JobLifecycleService, lastStartOf } from '../lifecycle/job-lifecycle.service';
+import { assertApplicationCanMove } from '../lifecycle/transitions.rules';
+
+/** How a job follows its booking. */
+@Injectable()
+export class HiringService {
+  constructor(
+    private readonly blocks: BlocksService,
+    private readonly members: MembersService,
+    private readonly events: EventsService,
+    private readonly states: JobLifecycleService
+  ) {}
+
+  /** Fills a job with an applicant. A repeat returns the job with its earlier `bookingId`. */
+  async take(
+    tx: Tx,
+    choice: { applicationId: string; clientId: string; bookingId: string }
+  ): Promise<{ job: Job; caregiverId: string }> {
+    const { applicationId: id, clientId, bookingId } = choice;
+    const found = await tx.manager.findOneBy(Application, { id });
+    if (!found) throw Refusal.notFound('job');
+    const { jobId, caregiverId } = found;
+    const job = await this.states.lockForPair(tx, { id: jobId, clientId }, caregiverId);
+    const { status } = await tx.manager.findOneByOrFail(Application, { id });
+    if (status === 'accepted' && job.status === 'filled') return { job, caregiverId };
+    assertOpen(job, tx.now);
+    assertApplicationCanMove(status, 'accepted');
+    await tx.manager.update(Application, id, { status: 'accepted' });
+    await this.states.move(tx, job, 'filled', { bookingId });
+    return { job, caregiverId };
+  }
+
+  /** Fills a locked quick-care job with the caregiver who accepted first. */
+  async takeUrgent(
+    tx: Tx,
+    job: Job,
+    { caregiverId, bookingId, start }: { caregiverId: string; bookingId: string; start: Date }
+  ): Promise<void> {
+    await tx.manager.insert(Application, {
+      id: newId(),
+      jobId: job.id,
+      caregiverId,
+      status: 'accepted',
+      createdAt: tx.now,
+    });
+    await this.events.emit(tx, contactOpened, { clientId: job.clientId, caregiverId });
+    await this.states.move(tx, job, 'filled', {
+      bookingId,
+      hireConfirmed: true,
+      startsAt: start,
+      endsAt: shifted(start, job.durationMin * MINUTE_MS),
+    });
+  }
+
+  /** Other applicants hear only now, since an unpaid booking may still fall through. */
+  async confirm(tx: Tx, id: string): Promise<void> {
+    const job = await this.states.lock(tx, { id });
+    if (job.status !== 'filled' || job.hireConfirmed) return;
+    await tx.manager.update(Job, id, { hireConfirmed: true });
+    await this.states.announce(tx, job);
+    await this.states.tellWaiting(tx, job, 'filled');
+  }
+
+  /** The booking fell through, so the job looks again, with the applicants it had. */
+  async reopen(tx: Tx, id: string, { caregiverLeft }: { caregiverLeft: boolean }): Promise<void> {
+    const job = await this.states.lock(tx, { id });
+    if (job.status !== 'filled') return;
+    const hired = await tx.manager.findOneBy(Application, { jobId: id, status: 'accepted' });
+    const staysInterested =
+      hired && !caregiverLeft && (await this.blocks.canDeal(tx, job.clientId, hired.caregiverId));
+    const status = staysInterested ? 'applied' : 'withdrawn';
+    await tx.manager.update(Application, { jobId: id, status: 'accepted' }, { status });
+    const { active } = await this.members.get(tx, job.clientId);
+    const lastStart = lastStartOf(job);
+    const isWanted = active && !job.urgent && !job.removed;
+    const othersWereTold = job.hireConfirmed;
+    if (isWanted && !(lastStart && lastStart <= tx.now)) {
+      await this.states.move(tx, job, 'open');
+      if (othersWereTold) await this.states.tellWaiting(tx, job, 'reopened');
+    } else {
+      await this.states.move(tx, job, isWanted ? 'expired' : 'closed');
+      if (!othersWereTold) await this.states.tellWaiting(tx, job, 'closed');
+    }
+  }
+
+  /** The client ended the booking, and wants nobody else. */
+  async end(tx: Tx, id: string): Promise<void> {
+    const job = await this.states.lock(tx, { id });
+    if (job.status === 'filled') await this.states.move(tx, job, 'closed');
+  }
+}

@@ -1,0 +1,77 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { careTypeNames } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { In } from 'typeorm';
+import { accountClosing, accountErased, memberSuspended, personBlocked } from '#modules/accounts';
+import { dependantLeaving } from '#modules/families';
+import { EventsService, Refusal, type Tx } from '#platform';
+import { Application } from '../applications/application.entity';
+import { Job } from '../job.entity';
+import { isCurrent } from '../views/job.sql';
+import { JobsService } from '../jobs.service';
+
+/** What happens to jobs and applications when the people in them leave or part ways. */
+@Injectable()
+export class JobCleanupService implements OnModuleInit {
+  constructor(
+    private readonly events: EventsService,
+    private readonly jobs: JobsService
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on(memberSuspended, (tx, { userId }) => this.stopLooking(tx, userId));
+    // The words go first, so that no notice of a closed job or cancelled session quotes a title.
+    this.events.on(accountClosing, async (tx, { userId }) => {
+      await this.eraseWords(tx, userId);
+      await this.stopLooking(tx, userId);
+    });
+    this.events.on(accountErased, (tx, { userId }) =>
+      tx.rows(sql`
+        UPDATE jobs SET dependant_ids = '{}', street = '', town = '',
+          lat = 0, lng = 0, area_lat = 0, area_lng = 0
+        WHERE client_id = ${userId}`)
+    );
+    this.events.on(personBlocked, (tx, { clientId, caregiverId }) =>
+      tx.rows(sql`
+        UPDATE applications a SET status = 'withdrawn' FROM jobs j
+        WHERE j.id = a.job_id AND j.client_id = ${clientId} AND a.caregiver_id = ${caregiverId}
+          AND a.status IN ('invited', 'applied')`)
+    );
+    this.events.on(dependantLeaving, async (tx, { dependant }) => {
+      const job = await tx.row<{ title: string }>(sql`
+        SELECT title FROM jobs j
+        WHERE client_id = ${dependant.clientId} AND ${dependant.id} = ANY(dependant_ids)
+          AND ${isCurrent(tx.now)}
+        LIMIT 1`);
+      if (!job) return;
+      throw Refusal.conflict(
+        'dependant_on_job',
+        `${dependant.name} is part of “${job.title}”. Close that job or cancel its booking first.`
+      );
+    });
+  }
+
+  private async stopLooking(tx: Tx, userId: string): Promise<void> {
+    const looking = await tx.manager.find(Job, {
+      where: { clientId: userId, status: In(['awaiting_hold', 'open']) },
+      lock: { mode: 'for_no_key_update' },
+    });
+    for (const job of looking) await this.jobs.close(tx, job);
+    await tx.manager.update(
+      Application,
+      { caregiverId: userId, status: In(['invited', 'applied']) },
+      { status: 'withdrawn' }
+    );
+  }
+
+  // The rows stay, since the other side's sessions and receipts hang on them.
+  private async eraseWords(tx: Tx, userId: string): Promise<void> {
+    await tx.rows(sql`
+      WITH erased AS (
+        UPDATE jobs SET title = ${JSON.stringify(careTypeNames)}::json ->> care_type,
+          description = ''
+        WHERE client_id = ${userId} RETURNING id)
+      UPDATE applications SET invitation_note = '' WHERE job_id IN (SELECT id FROM erased)`);
+    await tx.manager.update(Application, { caregiverId: userId }, { note: '' });
+  }
+}

@@ -1,0 +1,95 @@
+import { Injectable } from '@nestjs/common';
+import { jobUpdateEvent, MINUTE_MS, shifted, type JobStatus } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { BlocksService } from '#modules/accounts';
+import { NotificationsService } from '#modules/notifications';
+import { EventsService, RealtimeService, Refusal, type Tx } from '#platform';
+import { jobStatusChanged } from '../jobs.events';
+import { jobNotice, type JobOutcome } from './job-notices';
+import { Job } from '../job.entity';
+import { JOB_MOVES } from './transitions.rules';
+
+/** When a job has no session left to start; null if it always will have. */
+export function lastStartOf({ endsAt, durationMin }: Job): Date | null {
+  return endsAt && shifted(endsAt, -durationMin * MINUTE_MS);
+}
+
+/** A deadline counts from its instant, whether or not the sweep has reached it. */
+export function isOpen({ status, expiresAt }: Job, now: Date): boolean {
+  return status === 'open' && (expiresAt === null || expiresAt > now);
+}
+
+export function assertOpen(job: Job, now: Date): void {
+  if (isOpen(job, now)) return;
+  throw job.status === 'filled'
+    ? Refusal.conflict('job_filled', 'This job has been filled.')
+    : Refusal.conflict('job_not_open', 'This job is no longer open.');
+}
+
+/** Every change to a job, or to an application to it, is made under that job's row lock. */
+@Injectable()
+export class JobLifecycleService {
+  constructor(
+    private readonly blocks: BlocksService,
+    private readonly events: EventsService,
+    private readonly realtime: RealtimeService,
+    private readonly notifications: NotificationsService
+  ) {}
+
+  async lock(
+    tx: Tx,
+    where: Partial<Pick<Job, 'clientId' | 'urgent'>> & { id: string }
+  ): Promise<Job> {
+    const job = await tx.manager.findOne(Job, { where, lock: { mode: 'for_no_key_update' } });
+    if (!job) throw Refusal.notFound('job');
+    return job;
+  }
+
+  /** Locks a job on which its client and this caregiver are about to start something. */
+  async lockForPair(
+    tx: Tx,
+    where: Parameters<JobLifecycleService['lock']>[1],
+    caregiverId: string
+  ): Promise<Job> {
+    const found = await tx.manager.findOne(Job, { where, select: { clientId: true } });
+    if (!found) throw Refusal.notFound('job');
+    if (!(await this.blocks.canDeal(tx, found.clientId, caregiverId))) {
+      throw Refusal.notFound(where.clientId ? 'caregiver' : 'job');
+    }
+    return this.lock(tx, where);
+  }
+
+  async move(tx: Tx, job: Job, status: JobStatus, changes: Partial<Job> = {}): Promise<void> {
+    const from = job.status;
+    if (!JOB_MOVES[from].includes(status)) {
+      throw new Error(`A job cannot go from ${from} to ${status}`);
+    }
+    const expiresAt = status === 'open' ? lastStartOf(job) : null;
+    const change = { status, expiresAt, bookingId: null, hireConfirmed: false, ...changes };
+    await tx.manager.update(Job, job.id, change);
+    Object.assign(job, change);
+    await this.events.emit(tx, jobStatusChanged, { job, from });
+    await this.announce(tx, job);
+  }
+
+  /** Makes the open screens of the client and of every applicant load the job again. */
+  async announce(tx: Tx, job: Job): Promise<void> {
+    const applicants = await tx.rows<{ id: string }>(
+      sql`SELECT caregiver_id AS id FROM applications WHERE job_id = ${job.id}`
+    );
+    const watchers = [job.clientId, ...applicants.map(({ id }) => id)];
+    this.realtime.send(tx, watchers, jobUpdateEvent, { jobId: job.id });
+  }
+
+  /** Notifies those who applied or were invited and still wait for an outcome. */
+  async tellWaiting(tx: Tx, job: Job, news: JobOutcome): Promise<void> {
+    const waiting = await tx.rows<{ id: string }>(sql`
+      SELECT caregiver_id AS id FROM applications
+      WHERE job_id = ${job.id} AND status IN ('invited', 'applied')`);
+    await this.notifications.send(
+      tx,
+      waiting.map(({ id }) => id),
+      { ...jobNotice(news, job.title), subject: { type: 'applications' }, aboutId: job.clientId }
+    );
+  }
+}

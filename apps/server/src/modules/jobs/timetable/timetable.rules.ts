@@ -1,0 +1,88 @@
+import {
+  DAY_MS,
+  SESSION_LENGTH_RULE,
+  sessionMinutesField,
+  shifted,
+  type JobTimingInput,
+} from '@tendnest/shared';
+import { Temporal } from 'temporal-polyfill';
+import { Refusal } from '#platform';
+import { sessionsBetween, sessionsFrom, type Timetable } from './recurrence.rules';
+
+const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
+/** No clock change makes a day shorter than this, so shorter sessions never meet. */
+const SHORTEST_DAY_MINUTES = 22 * 60;
+
+interface JobTime {
+  exact: Temporal.ZonedDateTime;
+  /** As it was asked for, even where the clocks skip it. */
+  wall: Temporal.PlainDateTime;
+}
+
+function readTime(text: string, timeZone: string): JobTime {
+  if (HAS_OFFSET.test(text)) {
+    const exact = Temporal.Instant.from(text).toZonedDateTimeISO(timeZone);
+    return { exact, wall: exact.toPlainDateTime() };
+  }
+  const wall = Temporal.PlainDateTime.from(text);
+  return { exact: wall.toZonedDateTime(timeZone), wall };
+}
+
+function assertKnownZone(timeZone: string): void {
+  try {
+    new Temporal.ZonedDateTime(0n, timeZone);
+  } catch {
+    throw Refusal.invalid({ timeZone: 'Name a time zone, like America/New_York' });
+  }
+}
+
+function readMinutes(timing: JobTimingInput, start: JobTime): number {
+  if (timing.end === undefined) {
+    if (timing.durationMin) return timing.durationMin;
+    throw Refusal.invalid({ durationMin: 'Say how long the care lasts, or when it ends' });
+  }
+  if (timing.durationMin) throw Refusal.invalid({ end: 'Give an end or a length, not both' });
+  const end = readTime(timing.end, start.exact.timeZoneId);
+  // A clock change during the first of many sessions must not set the length of them all.
+  const length = timing.recurrence ? start.wall.until(end.wall) : start.exact.until(end.exact);
+  const minutes = Math.round(length.total('minutes'));
+  if (minutes <= 0) throw Refusal.invalid({ end: 'The end must come after the start' });
+  if (!sessionMinutesField.safeParse(minutes).success) {
+    throw Refusal.invalid({ end: SESSION_LENGTH_RULE });
+  }
+  return minutes;
+}
+
+function sessionsOverlap(timetable: Timetable): boolean {
+  if (timetable.durationMin <= SHORTEST_DAY_MINUTES) return false;
+  const { startsAt } = timetable;
+  const { sessions } = sessionsBetween(timetable, startsAt, shifted(startsAt, 380 * DAY_MS));
+  return sessions.some(({ end }, index) => end > (sessions[index + 1]?.start ?? end));
+}
+
+/** Turns the times that a client gave into a timetable with at least one session, or refuses. */
+export function readTimetable(timing: JobTimingInput, timeZone: string): Timetable {
+  assertKnownZone(timeZone);
+  const start = readTime(timing.start, timeZone);
+  const asked: Timetable = {
+    timeZone,
+    startsAt: new Date(start.exact.epochMilliseconds),
+    startTime: start.wall.toPlainTime().toString({ smallestUnit: 'second' }),
+    durationMin: readMinutes(timing, start),
+    weekdays: timing.recurrence ? [...new Set(timing.recurrence.weekdays)].sort() : null,
+    repeatsUntil: timing.recurrence?.until ?? null,
+  };
+  const first = sessionsFrom(asked, asked.startsAt).next().value;
+  if (!first) {
+    throw Refusal.invalid({
+      'recurrence.until': 'None of the chosen days falls between the first and the last day',
+    });
+  }
+  if (sessionsOverlap(asked)) {
+    throw Refusal.invalid({
+      [timing.end ? 'end' : 'durationMin']:
+        'Each session must end before the next starts, also when the clocks change',
+    });
+  }
+  return { ...asked, startsAt: first.start };
+}

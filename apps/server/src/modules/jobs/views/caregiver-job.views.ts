@@ -1,0 +1,111 @@
+import { Injectable } from '@nestjs/common';
+import {
+  distanceInMetres,
+  idField,
+  reviewSignature,
+  type applicationRoutes,
+  type PageQuery,
+  type Position,
+  type RouteOutput,
+} from '@tendnest/shared';
+import sql, { empty } from 'sql-template-tag';
+import { notBlocked, personJson } from '#modules/accounts';
+import { ReservationsService } from '#modules/availability';
+import { Clock, Cursor, DatabaseService, Refusal, type Reply } from '#platform';
+import type { Application } from '../applications/application.entity';
+import type { Job } from '../job.entity';
+import { jobSummaryColumns, missingToApply } from './job.sql';
+import { quoteFor } from '../timetable/quote.rules';
+
+type Offer = RouteOutput<typeof applicationRoutes.offer>;
+type ApplicationJson = Omit<Application, 'createdAt'> & { createdAt: string };
+type OfferRow = Job & Omit<Offer, 'application' | 'quote' | 'freeSessions' | 'distanceM'>;
+
+const byId = new Cursor(idField);
+
+const applicationColumns = sql`
+  CASE WHEN a.id IS NOT NULL THEN json_build_object(
+    'id', a.id, 'jobId', a.job_id, 'status', a.status, 'invited', a.invited, 'note', a.note,
+    'invitationNote', a.invitation_note, 'createdAt', a.created_at) END AS application,
+  coalesce(a.status = 'accepted' AND j.hire_confirmed, false) AS booked`;
+
+function revived(application: ApplicationJson): Application {
+  return { ...application, createdAt: new Date(application.createdAt) };
+}
+
+/** Jobs as a caregiver sees them. The contracts leave out the street, position and names. */
+@Injectable()
+export class CaregiverJobViews {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly clock: Clock,
+    private readonly reservations: ReservationsService
+  ) {}
+
+  async offer(caregiverId: string, id: string): Promise<Offer> {
+    const job = await this.job(caregiverId, id);
+    // Quick care decides who may see an urgent job.
+    if (job.urgent && !job.application) throw Refusal.notFound('job');
+    const quote = quoteFor(job, job.weekdays ? this.clock.now() : job.startsAt);
+    const clashes =
+      job.status === 'open'
+        ? await this.reservations.clashes(this.database, caregiverId, quote.sessions)
+        : [];
+    return { ...job, quote, freeSessions: quote.sessions.length - clashes.length };
+  }
+
+  /** A job with its client, the distance to it and this caregiver's application. */
+  async job(
+    caregiverId: string,
+    id: string
+  ): Promise<OfferRow & Pick<Offer, 'application' | 'distanceM'>> {
+    const row = await this.database.row<
+      OfferRow & { application: ApplicationJson | null; home: Position | null }
+    >(
+      sql`SELECT j.*, ${jobSummaryColumns}, ${applicationColumns}, ${personJson('u')} AS client,
+          ${missingToApply} AS missing,
+          CASE WHEN c.lat IS NOT NULL THEN json_build_object('lat', c.lat, 'lng', c.lng) END AS home
+        FROM jobs j
+        JOIN users u ON u.id = j.client_id
+        LEFT JOIN caregivers c ON c.id = ${caregiverId}
+        LEFT JOIN applications a ON a.job_id = j.id AND a.caregiver_id = c.id
+        WHERE j.id = ${id} AND j.status <> 'awaiting_hold' AND ${notBlocked(caregiverId, sql`u.id`)}
+          AND (a.id IS NOT NULL OR (u.active AND NOT j.removed))`,
+      { prepared: true }
+    );
+    if (!row) throw Refusal.notFound('job');
+    const area = { lat: row.areaLat, lng: row.areaLng };
+    // A full name and a town are enough to look a home up, so browsing shows an initial.
+    const { displayName } = row.client;
+    return {
+      ...row,
+      client: {
+        ...row.client,
+        displayName: row.application ? displayName : reviewSignature(displayName),
+      },
+      application: row.application && revived(row.application),
+      distanceM: row.home && Math.round(distanceInMetres(row.home, area)),
+    };
+  }
+
+  async applications(
+    caregiverId: string,
+    { cursor, limit }: PageQuery
+  ): Reply<typeof applicationRoutes.mine> {
+    const before = byId.read(cursor);
+    const rows = await this.database.rows<OfferRow & { application: ApplicationJson }>(
+      sql`SELECT ${jobSummaryColumns}, ${applicationColumns}
+        FROM applications a JOIN jobs j ON j.id = a.job_id
+        WHERE a.caregiver_id = ${caregiverId} AND ${notBlocked(caregiverId, sql`j.client_id`)}
+          ${before ? sql`AND a.id < ${before}` : empty}
+        ORDER BY a.id DESC LIMIT ${limit + 1}`,
+      { prepared: true }
+    );
+    const applications = rows.map(({ application, booked, ...job }) => ({
+      ...revived(application),
+      booked,
+      job,
+    }));
+    return byId.page(applications, limit, ({ id }) => id);
+  }
+}

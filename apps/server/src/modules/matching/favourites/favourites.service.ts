@@ -1,0 +1,79 @@
+import { Injectable } from '@nestjs/common';
+import {
+  idField,
+  MOST_FAVOURITES,
+  type CaregiverCard,
+  type Page,
+  type PageQuery,
+} from '@tendnest/shared';
+import sql, { type Sql } from 'sql-template-tag';
+import { MAX } from 'uuid';
+import { BlocksService, notBlocked } from '#modules/accounts';
+import { CaregiversService } from '#modules/caregivers';
+import { Cursor, DatabaseService, newId, Refusal, type Queryable } from '#platform';
+import { familyOf } from '../search/criteria.sql';
+import { cardColumns, cardsFrom, type CardsRow } from '../search/cards.sql';
+import { Favourite } from './favourite.entity';
+
+const byId = new Cursor(idField);
+
+/** A paused or blocked favourite is kept, and comes back with the profile. */
+function showing(clientId: Sql | string): Sql {
+  return sql`
+    SELECT f.id AS key, f.caregiver_id AS id FROM favourites f
+    WHERE f.client_id = ${clientId} AND ${notBlocked(clientId, sql`f.caregiver_id`)}
+      AND (SELECT listed FROM caregivers WHERE id = f.caregiver_id)`;
+}
+
+@Injectable()
+export class FavouritesService {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly blocks: BlocksService,
+    private readonly caregivers: CaregiversService
+  ) {}
+
+  async page(clientId: string, { cursor, limit }: PageQuery): Promise<Page<CaregiverCard>> {
+    const latest = sql`${showing(sql`ask.user_id`)} AND f.id < ask.before
+      ORDER BY f.id DESC LIMIT ask.size`;
+    const row = await this.database.row<CardsRow>(
+      sql`SELECT ${cardColumns(latest)} FROM (
+        SELECT *, ${byId.read(cursor) ?? MAX}::uuid AS before, ${limit + 1}::int AS size
+        FROM (${familyOf(clientId)}) family OFFSET 0) ask`,
+      { prepared: true }
+    );
+    return byId.page(cardsFrom<string>(row), limit, ({ key }) => key);
+  }
+
+  async ids(clientId: string, from: Queryable = this.database): Promise<string[]> {
+    const rows = await from.rows<{ id: string }>(showing(clientId), { prepared: true });
+    return rows.map(({ id }) => id);
+  }
+
+  add(clientId: string, caregiverId: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const caregiver = await this.caregivers.find(tx, caregiverId);
+      if (!caregiver || !(await this.blocks.canDeal(tx, clientId, caregiverId))) {
+        throw Refusal.notFound('caregiver');
+      }
+      if (!caregiver.listed) {
+        throw Refusal.conflict('not_listed', "This caregiver isn't taking new families just now.");
+      }
+      await tx.lock(`favourites ${clientId}`);
+      await tx.manager.upsert(Favourite, { clientId, caregiverId, id: newId() }, [
+        'clientId',
+        'caregiverId',
+      ]);
+      if ((await this.ids(clientId, tx)).length > MOST_FAVOURITES) {
+        throw Refusal.conflict(
+          'too_many_favourites',
+          `You can keep up to ${MOST_FAVOURITES} favourites. Remove one first.`
+        );
+      }
+    });
+  }
+
+  async remove(clientId: string, caregiverId: string): Promise<void> {
+    await this.database.manager.delete(Favourite, { clientId, caregiverId });
+  }
+}

@@ -1,0 +1,82 @@
+import { Injectable } from '@nestjs/common';
+import { snapPosition, type CareType, type Interval, type Position } from '@tendnest/shared';
+import sql, { type Sql } from 'sql-template-tag';
+import { isFree } from '#modules/availability';
+import { timeZoneAt } from '#modules/places';
+import type { Queryable } from '#platform';
+import { askRow, ENTRY_CALENDAR, MATCHES, VIA } from './criteria.sql';
+import { NEARNESS } from './geometry.sql';
+import { ranking } from './ranking.sql';
+
+const NEIGHBOURS_IN_MEDIAN = 21;
+
+interface CareAt {
+  careType: CareType;
+  position: Position;
+}
+
+interface CareNeed extends CareAt {
+  clientId: string;
+  verifiedOnly: boolean;
+  /** A caregiver must be free for at least one of these. */
+  intervals: readonly Interval[];
+  /** Asks about this caregiver alone. */
+  caregiverId?: string;
+}
+
+function seekerAt(position: Position, clientId?: string): Sql {
+  const { lat, lng } = snapPosition(position);
+  return sql`SELECT ${clientId}::uuid AS user_id, ${lat}::float8 AS lat, ${lng}::float8 AS lng,
+    ${timeZoneAt(position)}::text AS time_zone`;
+}
+
+function nearestTo({ careType, position }: CareAt, size: number): Sql {
+  const { ask, ranked } = ranking(seekerAt(position), { careType }, { sort: 'distance', size });
+  return sql`SELECT ranked.id FROM ${ask}, LATERAL (${ranked}) ranked`;
+}
+
+function freeCaregivers(need: CareNeed, ending: Sql): Sql {
+  const { clientId, careType, position, verifiedOnly, intervals, caregiverId } = need;
+  const [first, ...others] = intervals;
+  return sql`
+    SELECT ARRAY(
+      SELECT e.caregiver_id FROM search_entries e
+      WHERE ${MATCHES} AND ${first ? isFree({ ...first, ...ENTRY_CALENDAR }, others) : sql`false`}
+        AND ${caregiverId ? sql`e.caregiver_id = ${caregiverId}` : VIA.rate}
+      ${ending}) AS ids
+    FROM (${askRow(seekerAt(position, clientId), { careType, verifiedOnly })} OFFSET 0) ask`;
+}
+
+/** The caregivers whom a search from some position would find. */
+@Injectable()
+export class NearbyCaregiversService {
+  /** Their ids, nearest first. */
+  async free(from: Queryable, need: CareNeed): Promise<string[]> {
+    const query = freeCaregivers(need, sql`ORDER BY ${NEARNESS} DESC, e.caregiver_id`);
+    return (await from.one<{ ids: string[] }>(query)).ids;
+  }
+
+  /** Stops at `most`, so that it is as quick in a city as in a village. */
+  async countFree(from: Queryable, need: CareNeed, most: number): Promise<number> {
+    const query = freeCaregivers(need, sql`LIMIT (SELECT ${most}::int)`);
+    return (await from.one<{ ids: string[] }>(query, { prepared: true })).ids.length;
+  }
+
+  /** The ids of those who offer this care, whether or not they are free. */
+  async nearest(from: Queryable, care: CareAt, size: number): Promise<string[]> {
+    const rows = await from.rows<{ id: string }>(nearestTo(care, size), { prepared: true });
+    return rows.map(({ id }) => id);
+  }
+
+  /** In cents, among the nearest who offer this care; null if nobody does. */
+  async medianRate(from: Queryable, care: CareAt): Promise<number | null> {
+    const { rate } = await from.one<{ rate: number | null }>(
+      sql`
+        SELECT percentile_disc(0.5) WITHIN GROUP (
+          ORDER BY (SELECT hourly_rate FROM caregivers WHERE id = neighbour.id)) AS rate
+        FROM (${nearestTo(care, NEIGHBOURS_IN_MEDIAN)}) neighbour`,
+      { prepared: true }
+    );
+    return rate;
+  }
+}

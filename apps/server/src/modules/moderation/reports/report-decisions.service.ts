@@ -1,0 +1,136 @@
+import { Injectable } from '@nestjs/common';
+import { contentRuleNames, type ContentRule } from '@tendnest/shared';
+import sql, { type Sql } from 'sql-template-tag';
+import { MediaService } from '#modules/media';
+import { NotificationsService } from '#modules/notifications';
+import { AuditLogService } from '#modules/operators';
+import { DatabaseService, Refusal, type Tx } from '#platform';
+import { ReportedContentService, isRestorable } from './reported-content.service';
+import { Report } from './report.entity';
+import { ReportsService } from './reports.service';
+
+const MOVES = {
+  remove: { from: 'open', logged: 'Removed a reported' },
+  dismiss: { from: 'open', logged: 'Dismissed a report of a' },
+  restore: { from: 'removed', logged: 'Restored a removed' },
+} as const;
+
+const ON_PROFILE = ['profile', 'photo', 'video'];
+
+const ofSameContent = ({ authorId, subjectId, kind, status }: Report): Sql =>
+  sql`(author_id, subject_id, kind, status) = (${authorId}, ${subjectId}, ${kind}, ${status})`;
+
+/** What an operator can do about a report. */
+@Injectable()
+export class ReportDecisionsService {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly auditLog: AuditLogService,
+    private readonly notifications: NotificationsService,
+    private readonly media: MediaService,
+    private readonly content: ReportedContentService,
+    private readonly reports: ReportsService
+  ) {}
+
+  remove(operatorId: string, id: string, rule: ContentRule, reason: string): Promise<void> {
+    return this.decide(operatorId, id, 'remove', async (tx, report) => {
+      const { kind, authorId } = report;
+      if (!(await this.content.isRemovable(tx, report))) {
+        throw Refusal.conflict(
+          'nothing_to_remove',
+          'A client has no public profile. Suspend them or dismiss the report.'
+        );
+      }
+      const current = await this.content.find(tx, report);
+      if (kind === 'review' && !report.text && !current?.text && rule !== 'dishonest') {
+        throw Refusal.invalid({ rule: 'A bad rating alone is no reason to remove a review' });
+      }
+      if (current || isRestorable(kind)) await this.content.remove(tx, report);
+      const decision = `${contentRuleNames[rule]}. ${reason}`;
+      // Other reports of a person may be about their conduct, which removing a bio does not answer.
+      const answered = kind === 'profile' ? sql`id = ${id}` : ofSameContent(report);
+      const closed = await this.close(tx, answered, 'removed', decision);
+      await this.thank(tx, closed, `We removed the ${kind} that you reported.`);
+      await this.notifications.send(tx, [authorId], {
+        kind: 'content_removed',
+        title: `We removed your ${kind === 'profile' ? 'headline and bio' : kind}`,
+        body: decision,
+        subject: ON_PROFILE.includes(kind) ? { type: 'my_profile' } : undefined,
+      });
+    });
+  }
+
+  dismiss(operatorId: string, id: string, reason: string): Promise<void> {
+    return this.decide(operatorId, id, 'dismiss', async (tx, { kind }) => {
+      const closed = await this.close(tx, sql`id = ${id}`, 'dismissed', reason);
+      await this.thank(
+        tx,
+        closed,
+        `We looked at the ${kind} that you reported and closed the report.`
+      );
+    });
+  }
+
+  restore(operatorId: string, id: string, reason: string): Promise<void> {
+    return this.decide(operatorId, id, 'restore', async (tx, report) => {
+      const { kind, authorId } = report;
+      if (!isRestorable(kind)) {
+        throw Refusal.conflict('gone_for_good', `A removed ${kind} can't be restored.`);
+      }
+      await this.content.restore(tx, report);
+      await this.close(tx, ofSameContent(report), 'restored', reason);
+      await this.notifications.send(tx, [authorId], {
+        kind: 'content_restored',
+        title: `Your ${kind} is back`,
+        body: 'We looked at it again and restored it.',
+        subject: { type: 'my_reviews' },
+      });
+    });
+  }
+
+  private decide(
+    operatorId: string,
+    id: string,
+    move: keyof typeof MOVES,
+    act: (tx: Tx, report: Report) => Promise<void>
+  ): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const seen = await tx.manager.findOneBy(Report, { id });
+      if (!seen) throw Refusal.notFound('report');
+      // Two operators may each hold a different report of the same thing.
+      await tx.lock(`reported:${seen.subjectId}`);
+      const report = await tx.manager.findOneBy(Report, { id, status: MOVES[move].from });
+      if (!report)
+        throw Refusal.conflict('report_changed', 'This report has changed. Look at it again.');
+      await act(tx, report);
+      await this.auditLog.record(tx, operatorId, {
+        action: `report.${move}`,
+        summary: `${MOVES[move].logged} ${report.kind}`,
+        subjectId: report.authorId,
+      });
+    });
+  }
+
+  private async close(
+    tx: Tx,
+    chosen: Sql,
+    status: Report['status'],
+    decision: string
+  ): Promise<Report[]> {
+    const closed = await tx.rows<Report>(sql`
+      UPDATE reports SET status = ${status}, decision = ${decision}, decided_at = ${tx.now}
+      WHERE ${chosen} RETURNING *`);
+    for (const { id, mediaId } of closed) if (mediaId) await this.media.endHold(tx, [mediaId], id);
+    await this.reports.forgetFormerMembers(tx, sql`r.id = ANY(${closed.map(({ id }) => id)})`);
+    return closed;
+  }
+
+  private thank(tx: Tx, closed: Report[], body: string): Promise<void> {
+    const reporterIds = [...new Set(closed.map(({ reporterId }) => reporterId))];
+    return this.notifications.send(tx, reporterIds, {
+      kind: 'report_closed',
+      title: 'Thank you for your report',
+      body,
+    });
+  }
+}

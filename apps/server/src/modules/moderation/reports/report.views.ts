@@ -1,0 +1,76 @@
+import { Injectable } from '@nestjs/common';
+import {
+  idField,
+  instantField,
+  mediaPath,
+  type Page,
+  type ReportDetail,
+  type reportRoutes,
+  type ReportSummary,
+  type RouteInput,
+} from '@tendnest/shared';
+import sql, { empty, type Sql } from 'sql-template-tag';
+import { z } from 'zod';
+import { personJson } from '#modules/accounts';
+import { Cursor, DatabaseService, Refusal } from '#platform';
+import { ReportedContentService, isRestorable } from './reported-content.service';
+import type { Report } from './report.entity';
+
+type Row = Report & ReportSummary;
+
+const placeSchema = z.object({
+  id: idField,
+  reason: z.string(),
+  decidedAt: instantField.nullable(),
+});
+const place = new Cursor(placeSchema);
+
+const VIEWS = {
+  open: (last?: z.output<typeof placeSchema>): Sql => sql`
+    r.status = 'open'
+    ${last ? sql`AND (r.reason <> 'unsafe', r.id) > (${last.reason !== 'unsafe'}, ${last.id})` : empty}
+    ORDER BY r.reason <> 'unsafe', r.id`,
+  closed: (last?: z.output<typeof placeSchema>): Sql => sql`
+    r.status <> 'open'
+    ${last ? sql`AND (r.decided_at, r.id) < (${last.decidedAt}, ${last.id})` : empty}
+    ORDER BY r.decided_at DESC, r.id DESC`,
+};
+
+const columns = sql`r.*,
+  (SELECT ${personJson('u')} FROM users u WHERE u.id = r.author_id) AS author,
+  (SELECT ${personJson('u')} FROM users u WHERE u.id = r.reporter_id) AS reporter`;
+
+@Injectable()
+export class ReportViews {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly content: ReportedContentService
+  ) {}
+
+  async queue(query: RouteInput<typeof reportRoutes.queue>['query']): Promise<Page<ReportSummary>> {
+    const { view, authorId, cursor, limit } = query;
+    const rows = await this.database.rows<Row>(sql`
+      SELECT ${columns} FROM reports r
+      WHERE ${authorId ? sql`r.author_id = ${authorId} AND` : empty} ${VIEWS[view](place.read(cursor))}
+      LIMIT ${limit + 1}`);
+    return place.page(rows, limit, (row) => row);
+  }
+
+  async read(id: string): Promise<ReportDetail> {
+    const report = await this.database.row<Row & { openReports: number }>(sql`
+      SELECT ${columns}, (
+        SELECT count(*) FROM reports
+        WHERE subject_id = r.subject_id AND kind = r.kind AND status = 'open') AS open_reports
+      FROM reports r WHERE r.id = ${id}`);
+    if (!report) throw Refusal.notFound('report');
+    const current = await this.content.find(this.database, report);
+    return {
+      ...report,
+      mediaUrl:
+        report.mediaId && report.status === 'open' ? mediaPath(report.mediaId, 'full') : null,
+      currentText: current?.text ?? null,
+      removable: await this.content.isRemovable(this.database, report),
+      restorable: isRestorable(report.kind),
+    };
+  }
+}

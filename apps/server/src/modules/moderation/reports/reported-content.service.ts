@@ -1,0 +1,89 @@
+import { Injectable } from '@nestjs/common';
+import type { ReportKind } from '@tendnest/shared';
+import sql, { type Sql } from 'sql-template-tag';
+import { CaregiversService } from '#modules/caregivers';
+import { MessagesService } from '#modules/chat';
+import { JobsService } from '#modules/jobs';
+import { ReviewsService } from '#modules/reviews';
+import type { Queryable, Tx } from '#platform';
+import type { Report } from './report.entity';
+
+type Subject = Pick<Report, 'kind' | 'subjectId' | 'reporterId'>;
+type Found = Pick<Report, 'authorId' | 'text'> & Partial<Pick<Report, 'stars' | 'mediaId'>>;
+
+const roleOf = (memberId: string): Sql => sql`(SELECT role FROM users WHERE id = ${memberId})`;
+
+const profileFile = (id: string, purpose: string): Sql => sql`
+  SELECT owner_id AS author_id, '' AS text, id AS media_id FROM uploads
+  WHERE id = ${id} AND purpose = ${purpose} AND state = 'attached'`;
+
+/** Each finds content only while it shows, and only for a member who could have come across it. */
+const FINDERS: Record<ReportKind, (id: string, readerId: string) => Sql> = {
+  profile: (id, readerId) => sql`
+    SELECT id AS author_id,
+      concat_ws(E'\\n\\n', display_name, nullif(headline, ''), nullif(bio, '')) AS text
+    FROM users LEFT JOIN caregivers USING (id)
+    WHERE id = ${id} AND deleted_at IS NULL AND role NOT IN ('newcomer', ${roleOf(readerId)})`,
+  photo: (id) => profileFile(id, 'profile_photo'),
+  video: (id) => profileFile(id, 'intro_video'),
+  job: (id, readerId) => sql`
+    SELECT client_id AS author_id, concat_ws(E'\\n\\n', title, nullif(description, '')) AS text
+    FROM jobs WHERE id = ${id} AND NOT removed AND status <> 'awaiting_hold'
+      AND ${roleOf(readerId)} = 'caregiver'`,
+  message: (id, readerId) => sql`
+    SELECT sender_id AS author_id, text, image ->> 'id' AS media_id FROM messages
+    WHERE id = ${id} AND NOT removed AND recipient_id = ${readerId}`,
+  review: (id, readerId) => sql`
+    SELECT client_id AS author_id, text, stars FROM reviews
+    WHERE id = ${id} AND NOT removed AND (caregiver_id = ${readerId} OR ${roleOf(readerId)} = 'client')`,
+  reply: (id, readerId) => sql`
+    SELECT caregiver_id AS author_id, reply AS text FROM reviews
+    WHERE id = ${id} AND reply IS NOT NULL AND NOT reply_removed AND ${roleOf(readerId)} = 'client'
+      AND (NOT removed OR client_id = ${readerId})`,
+};
+
+/** Removal only hides these. Everything else it deletes. */
+export const isRestorable = (kind: ReportKind): boolean => kind === 'review' || kind === 'reply';
+
+/** Everything that can be reported, whichever module holds it. */
+@Injectable()
+export class ReportedContentService {
+  constructor(
+    private readonly caregivers: CaregiversService,
+    private readonly jobs: JobsService,
+    private readonly messages: MessagesService,
+    private readonly reviews: ReviewsService
+  ) {}
+
+  find(source: Queryable, { kind, subjectId, reporterId }: Subject): Promise<Found | undefined> {
+    return source.row(FINDERS[kind](subjectId, reporterId));
+  }
+
+  /** A client has no public profile, so a report of one is about the person. */
+  async isRemovable(source: Queryable, { kind, subjectId }: Subject): Promise<boolean> {
+    return kind !== 'profile' || (await this.caregivers.find(source, subjectId)) !== null;
+  }
+
+  remove(tx: Tx, { kind, subjectId, authorId }: Report): Promise<void> {
+    switch (kind) {
+      case 'profile':
+        return this.caregivers.removeText(tx, authorId);
+      case 'photo':
+      case 'video':
+        return this.caregivers.removeMedia(tx, authorId, subjectId);
+      case 'job':
+        return this.jobs.takeDown(tx, subjectId);
+      case 'message':
+        return this.messages.remove(tx, subjectId);
+      case 'review':
+        return this.reviews.setVisibility(tx, subjectId, { removed: true });
+      case 'reply':
+        return this.reviews.setVisibility(tx, subjectId, { replyRemoved: true });
+    }
+  }
+
+  restore(tx: Tx, { kind, subjectId }: Report): Promise<void> {
+    const shown = kind === 'review' ? { removed: false } : { replyRemoved: false };
+    return this.reviews.setVisibility(tx, subjectId, shown);
+  }
+}

@@ -1,0 +1,80 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { DAY_MS } from '@tendnest/shared';
+import sql, { type Sql } from 'sql-template-tag';
+import { accountErased } from '#modules/accounts';
+import { MediaService } from '#modules/media';
+import {
+  DatabaseService,
+  EventsService,
+  newId,
+  RateLimitsService,
+  Refusal,
+  type Queryable,
+  type RateLimit,
+  type Tx,
+} from '#platform';
+import { ReportedContentService } from './reported-content.service';
+import { Report } from './report.entity';
+
+const REPORTING: RateLimit = {
+  name: 'reports',
+  allowance: 50,
+  windowMs: DAY_MS,
+  reason: 'You can send 50 reports a day.',
+};
+
+type Complaint = Pick<Report, 'kind' | 'subjectId' | 'reason' | 'details'>;
+
+@Injectable()
+export class ReportsService implements OnModuleInit {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly events: EventsService,
+    private readonly limits: RateLimitsService,
+    private readonly media: MediaService,
+    private readonly content: ReportedContentService
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on(accountErased, (tx, { userId }) =>
+      this.forgetFormerMembers(tx, sql`(r.author_id = ${userId} OR r.reporter_id = ${userId})`)
+    );
+  }
+
+  /** Sending the same report again adds any new details to the one that is waiting. */
+  async file(reporterId: string, complaint: Complaint): Promise<{ id: string }> {
+    await this.limits.spend(REPORTING, reporterId);
+    const { kind, subjectId, reason, details } = complaint;
+    return this.database.transaction(async (tx) => {
+      const found = await this.content.find(tx, { kind, subjectId, reporterId });
+      if (!found || found.authorId === reporterId) throw Refusal.notFound(kind);
+      const { authorId, text, stars, mediaId } = found;
+      const report = await tx.one<{ id: string }>(sql`
+        INSERT INTO reports AS waiting
+          (id, kind, subject_id, author_id, reporter_id, reason, details, text, stars, media_id, created_at)
+        VALUES (${newId()}, ${kind}, ${subjectId}, ${authorId}, ${reporterId}, ${reason}, ${details},
+          ${text}, ${stars}, ${mediaId}, ${tx.now})
+        ON CONFLICT (subject_id, kind, reporter_id, reason) WHERE status = 'open' DO UPDATE SET
+          details = CASE WHEN strpos(waiting.details, excluded.details) > 0 THEN waiting.details
+            ELSE concat_ws(E'\\n\\n', nullif(waiting.details, ''), excluded.details) END
+        RETURNING id`);
+      if (mediaId) await this.media.hold(tx, [mediaId], report.id);
+      return report;
+    });
+  }
+
+  hasOpenMatters(source: Queryable, memberId: string): Promise<boolean> {
+    return source.manager.existsBy(Report, { authorId: memberId, status: 'open' });
+  }
+
+  /** Once a report has closed, it keeps nothing written by a member who has left. */
+  async forgetFormerMembers(tx: Tx, chosen: Sql): Promise<void> {
+    await tx.rows(sql`
+      UPDATE reports r SET
+        text = CASE WHEN author.deleted_at IS NULL THEN r.text ELSE '' END,
+        details = CASE WHEN reporter.deleted_at IS NULL THEN r.details ELSE '' END
+      FROM users author, users reporter
+      WHERE ${chosen} AND r.status <> 'open'
+        AND author.id = r.author_id AND reporter.id = r.reporter_id`);
+  }
+}

@@ -1,0 +1,70 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import {
+  DAY_MS,
+  HOUR_MS,
+  idField,
+  MOST_UNREAD_NOTIFICATIONS,
+  shifted,
+  type InboxNotification,
+  type Page,
+  type PageQuery,
+} from '@tendnest/shared';
+import sql, { empty } from 'sql-template-tag';
+import { BackgroundService, Clock, Cursor, DatabaseService, Refusal } from '#platform';
+
+const KEPT_MS = 180 * DAY_MS;
+
+const byId = new Cursor(idField);
+
+@Injectable()
+export class InboxService implements OnModuleInit {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly background: BackgroundService,
+    private readonly clock: Clock
+  ) {}
+
+  onModuleInit(): void {
+    this.background.run('forget old notifications', () => this.forgetOld());
+    this.background.repeat('forget old notifications', HOUR_MS, () => this.forgetOld());
+  }
+
+  async page(userId: string, { cursor, limit }: PageQuery): Promise<Page<InboxNotification>> {
+    const before = byId.read(cursor);
+    const notifications = await this.database.rows<InboxNotification>(
+      sql`
+        SELECT id, kind, title, body, subject, urgent, read, created_at FROM notifications
+        WHERE user_id = ${userId} ${before ? sql`AND id < ${before}` : empty}
+        ORDER BY id DESC LIMIT ${limit + 1}`,
+      { prepared: true }
+    );
+    return byId.page(notifications, limit, ({ id }) => id);
+  }
+
+  unread(userId: string): Promise<{ count: number }> {
+    return this.database.one(
+      sql`
+        SELECT count(*) FROM (
+          SELECT FROM notifications WHERE user_id = ${userId} AND NOT read
+          LIMIT ${MOST_UNREAD_NOTIFICATIONS}
+        ) unread`,
+      { prepared: true }
+    );
+  }
+
+  async markRead(userId: string, id: string): Promise<void> {
+    const marked = await this.database.row(sql`
+      UPDATE notifications SET read = true WHERE user_id = ${userId} AND id = ${id} RETURNING id`);
+    if (!marked) throw Refusal.notFound('notification');
+  }
+
+  async markAllRead(userId: string): Promise<void> {
+    await this.database.rows(sql`
+      UPDATE notifications SET read = true WHERE user_id = ${userId} AND NOT read`);
+  }
+
+  private forgetOld(): Promise<unknown> {
+    const oldest = shifted(this.clock.now(), -KEPT_MS);
+    return this.database.rows(sql`DELETE FROM notifications WHERE created_at < ${oldest}`);
+  }
+}

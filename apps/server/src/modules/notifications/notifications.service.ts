@@ -1,0 +1,77 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { HOUR_MS, notificationArrived, type NotificationSubject } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { accountErased } from '#modules/accounts';
+import { EventsService, newId, OutboxService, RealtimeService, type Tx } from '#platform';
+import { urgentMessages, type Reach } from './urgent-messages.rules';
+
+export interface Notice {
+  /** For programs, as "session_cancelled". */
+  kind: string;
+  title: string;
+  body: string;
+  subject?: NotificationSubject;
+  /** Also goes by SMS and mail, as each recipient's settings allow. */
+  urgent?: boolean;
+  /** Goes out whatever those settings say: an intruder can change them, and a suspended member can't. */
+  vital?: boolean;
+  /** How long that SMS or mail is still worth sending after an outage. */
+  usefulForMs?: number;
+  /** The member whose name or words it holds, with whom it is erased, or the request it offers. */
+  aboutId?: string;
+}
+
+@Injectable()
+export class NotificationsService implements OnModuleInit {
+  constructor(
+    private readonly events: EventsService,
+    private readonly realtime: RealtimeService,
+    private readonly outbox: OutboxService
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on(accountErased, (tx, { userId }) =>
+      tx.rows(sql`DELETE FROM notifications WHERE user_id = ${userId} OR about_id = ${userId}`)
+    );
+  }
+
+  /** Tells any number of members in at most two queries. Deleted ones are passed over. */
+  async send(tx: Tx, recipientIds: string[], notice: Notice): Promise<void> {
+    if (recipientIds.length === 0) return;
+    const {
+      kind,
+      title,
+      body,
+      subject = null,
+      vital = false,
+      urgent = vital,
+      usefulForMs = 12 * HOUR_MS,
+      aboutId,
+    } = notice;
+    const id = newId();
+    // A notice about someone already deleted says "Former member", and must outlast their erasure.
+    const told = await tx.rows<Reach & { id: string }>(sql`
+      WITH recipients AS (
+        SELECT id, email_confirmed,
+          CASE WHEN alerts_by_sms OR ${vital} THEN phone END AS phone,
+          CASE WHEN alerts_by_mail OR ${vital} THEN email END AS email
+        FROM users WHERE id = ANY(${recipientIds}) AND deleted_at IS NULL
+      ), stored AS (
+        INSERT INTO notifications (user_id, id, kind, title, body, subject, urgent, created_at, about_id)
+        SELECT id, ${id}, ${kind}, ${title}, ${body}, ${subject}, ${urgent}, ${tx.now},
+          (SELECT id FROM users WHERE id = ${aboutId} AND deleted_at IS NULL)
+        FROM recipients
+      )
+      SELECT * FROM recipients`);
+    const notification = { id, kind, title, body, subject, urgent, read: false, createdAt: tx.now };
+    this.realtime.send(
+      tx,
+      told.map((member) => member.id),
+      notificationArrived,
+      notification
+    );
+    if (!urgent) return;
+    const messages = told.flatMap((reach) => urgentMessages(reach, notice));
+    await this.outbox.send(tx, messages, { usefulForMs, aboutId });
+  }
+}

@@ -1,0 +1,98 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { HOUR_MS, shifted, type newOperatorSchema, type OperatorAccount } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { IsNull, LessThan } from 'typeorm';
+import type { z } from 'zod';
+import {
+  CallersService,
+  Clock,
+  DatabaseService,
+  newId,
+  newSecretToken,
+  Refusal,
+  tokenDigest,
+  type Caller,
+} from '#platform';
+import { AuditLogService } from './audit-log.service';
+import { Operator, OperatorLogin } from './operator.entity';
+import { hashPassword, PasswordCheckService } from './password-check.service';
+
+const TOKEN_PREFIX = 'tno';
+const LOGIN_LIFE_MS = 12 * HOUR_MS;
+
+@Injectable()
+export class OperatorsService implements OnModuleInit {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly callers: CallersService,
+    private readonly clock: Clock,
+    private readonly gate: PasswordCheckService,
+    private readonly auditLog: AuditLogService
+  ) {}
+
+  onModuleInit(): void {
+    this.callers.register(TOKEN_PREFIX, (token) =>
+      this.database.row<Caller>(
+        sql`
+          SELECT operator_id AS id, 'operator' AS role, id AS login_id FROM operator_logins
+          WHERE token_digest = ${tokenDigest(token)} AND expires_at > ${this.clock.now()}`,
+        { prepared: true }
+      )
+    );
+  }
+
+  /** Adding a removed operator brings them back, with the new password. */
+  async add({ name, email, password }: z.output<typeof newOperatorSchema>): Promise<void> {
+    const added = await this.database.row(sql`
+      INSERT INTO operators (id, name, email, password_hash)
+      VALUES (${newId()}, ${name}, ${email}, ${await hashPassword(password)})
+      ON CONFLICT (email) DO UPDATE
+        SET name = excluded.name, password_hash = excluded.password_hash, removed_at = NULL
+        WHERE operators.removed_at IS NOT NULL
+      RETURNING id`);
+    if (!added) throw Refusal.conflict('email_taken', `${email} is already an operator.`);
+  }
+
+  remove(email: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const operator = await tx.manager.findOneBy(Operator, { email, removedAt: IsNull() });
+      if (!operator) throw Refusal.notFound('operator');
+      await tx.manager.update(Operator, operator.id, { removedAt: tx.now });
+      await tx.manager.delete(OperatorLogin, { operatorId: operator.id });
+    });
+  }
+
+  read(id: string): Promise<OperatorAccount> {
+    return this.database.manager.findOneByOrFail(Operator, { id });
+  }
+
+  async signIn(
+    email: string,
+    password: string
+  ): Promise<{ accessToken: string; operator: OperatorAccount }> {
+    const found = await this.database.manager.findOneBy(Operator, { email, removedAt: IsNull() });
+    const operator = await this.gate.admit(`operator ${email}`, password, found);
+    const accessToken = newSecretToken(TOKEN_PREFIX);
+    await this.database.transaction(async (tx) => {
+      await tx.manager.delete(OperatorLogin, { expiresAt: LessThan(tx.now) });
+      await tx.manager.insert(OperatorLogin, {
+        id: newId(),
+        operatorId: operator.id,
+        tokenDigest: tokenDigest(accessToken),
+        expiresAt: shifted(tx.now, LOGIN_LIFE_MS),
+      });
+      await this.auditLog.record(tx, operator.id, {
+        action: 'operator.sign_in',
+        summary: 'Signed in',
+      });
+    });
+    return { accessToken, operator };
+  }
+
+  signOut({ id, loginId }: Caller): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      await tx.manager.delete(OperatorLogin, loginId);
+      await this.auditLog.record(tx, id, { action: 'operator.sign_out', summary: 'Signed out' });
+    });
+  }
+}

@@ -1,0 +1,129 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { HOUR_MS, MINUTE_MS, SAVED_CARDS_LIMIT, shifted } from '@tendnest/shared';
+import {
+  Clock,
+  DatabaseService,
+  DeadlinesService,
+  newId,
+  RateLimitsService,
+  Refusal,
+  type RateLimit,
+  type Tx,
+} from '#platform';
+import { lockPayer } from '../charges/charge-records';
+import { OutcomeUnknown, PaymentProvider, type ProviderCard } from '../provider/payment-provider';
+import {
+  nextLookUp,
+  PROVIDER_LEASE_MS,
+  ProviderCallsService,
+} from '../provider/provider-calls.service';
+import { CardSetup } from './card-setup.entity';
+import { CardsService } from './cards.service';
+
+// The provider's page lives 15 minutes, and a bank challenge begun on it a little longer.
+const SETUP_LIFE_MS = 30 * MINUTE_MS;
+
+const SETUPS: RateLimit = {
+  name: 'card setups',
+  allowance: 20,
+  windowMs: HOUR_MS,
+  reason: 'You can open the card page 20 times an hour.',
+};
+
+interface Finding {
+  card?: ProviderCard;
+  failure?: string | null;
+}
+
+/** A card is entered on the provider's page; this learns what became of it. */
+@Injectable()
+export class CardSetupsService implements OnModuleInit {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly deadlines: DeadlinesService,
+    private readonly clock: Clock,
+    private readonly limits: RateLimitsService,
+    private readonly provider: PaymentProvider,
+    private readonly calls: ProviderCallsService,
+    private readonly cards: CardsService
+  ) {}
+
+  onModuleInit(): void {
+    this.deadlines.lease({
+      name: 'sync card setup',
+      entity: CardSetup,
+      column: 'checkAt',
+      leaseMs: PROVIDER_LEASE_MS,
+      concurrency: 4,
+      handle: ({ id }) => this.sync(id),
+    });
+  }
+
+  async start(ownerId: string): Promise<{ id: string; url: string }> {
+    this.calls.assertSetUp();
+    await this.limits.spend(SETUPS, ownerId);
+    if ((await this.cards.list(this.database, ownerId)).length >= SAVED_CARDS_LIMIT) {
+      throw Refusal.conflict(
+        'too_many_cards',
+        `You can keep ${SAVED_CARDS_LIMIT} cards. Remove one first.`
+      );
+    }
+    const [id, createdAt] = [newId(), this.clock.now()];
+    const checkAt = shifted(createdAt, SETUP_LIFE_MS);
+    await this.database.manager.insert(CardSetup, { id, ownerId, createdAt, checkAt });
+    return this.calls.askOrRefuse(async () => {
+      await this.provider.addCustomer(ownerId);
+      return { id, url: await this.provider.startCardSetup(id, ownerId) };
+    });
+  }
+
+  async check(ownerId: string, id: string): Promise<CardSetup> {
+    if (!(await this.database.manager.existsBy(CardSetup, { id, ownerId }))) {
+      throw Refusal.notFound('card');
+    }
+    await this.calls.waitBriefly(() => this.sync(id));
+    return this.database.manager.findOneByOrFail(CardSetup, { id });
+  }
+
+  private sync(id: string): Promise<void> {
+    return this.calls.inTurn(id, async () => {
+      const setup = await this.database.manager.findOneBy(CardSetup, { id });
+      if (!setup?.checkAt) return;
+      const found = setup.status === 'saved' ? {} : await this.calls.ask(() => this.lookUp(setup));
+      await this.database.transaction((tx) => this.record(tx, setup, found));
+    });
+  }
+
+  private async lookUp({ id, ownerId }: CardSetup): Promise<Finding> {
+    const payment = await this.provider.findCardSetup(id);
+    if (payment?.state !== 'captured') return { failure: payment?.reason };
+    const cards = await this.provider.listCards(ownerId);
+    return { card: cards.find(({ methodId }) => methodId === payment.methodId) };
+  }
+
+  private async record(tx: Tx, asked: CardSetup, found: Finding | OutcomeUnknown): Promise<void> {
+    await lockPayer(tx, asked.ownerId);
+    const setup = await tx.manager.findOneBy(CardSetup, { id: asked.id });
+    if (!setup) return;
+    const change =
+      setup.status === 'saved' ? { checkAt: null } : await this.conclude(tx, setup, found);
+    if (setup.webhookCount !== asked.webhookCount) change.checkAt = tx.now;
+    await tx.manager.update(CardSetup, setup.id, change);
+  }
+
+  private async conclude(
+    tx: Tx,
+    setup: CardSetup,
+    found: Finding | OutcomeUnknown
+  ): Promise<Partial<CardSetup>> {
+    if (found instanceof OutcomeUnknown) return { checkAt: nextLookUp(setup.createdAt, tx.now) };
+    if (found.card) {
+      const cardId = await this.cards.add(tx, setup.ownerId, found.card);
+      return { status: 'saved', cardId, reason: null, checkAt: null };
+    }
+    const end = shifted(setup.createdAt, SETUP_LIFE_MS);
+    if (!found.failure && tx.now < end) return { checkAt: end };
+    const reason = found.failure ?? 'The card page closed before a card was saved.';
+    return { status: 'failed', reason, checkAt: null };
+  }
+}

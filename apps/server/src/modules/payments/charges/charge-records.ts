@@ -1,0 +1,68 @@
+import type { PaymentTimelineKind } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { newId, Refusal, type Queryable, type Tx } from '#platform';
+import type { ChargeRecords } from './charge-plan.rules';
+import { Charge } from './charge.entity';
+import { Hold } from './hold.entity';
+import { PaymentOrder } from './payment-order.entity';
+import { Refund } from './refund.entity';
+
+type ChargeKey = { id: string } | { reference: string };
+
+/** A charge opened for change. `saved` is the row as the database has it. */
+export interface LoadedCharge extends ChargeRecords {
+  saved: Charge;
+}
+
+/** Whatever changes a payer's cards, charges, holds or refunds takes this lock first. */
+export function lockPayer(tx: Tx, payerId: string): Promise<void> {
+  return tx.lock(`payer ${payerId}`);
+}
+
+export async function loadCharge(
+  db: Queryable,
+  key: ChargeKey & { payerId?: string }
+): Promise<LoadedCharge> {
+  const found = await db.manager
+    .createQueryBuilder(Charge, 'charge')
+    .innerJoinAndMapOne('charge.order', PaymentOrder, 'agreed', 'agreed.id = charge.orderId')
+    .leftJoinAndMapMany('charge.holds', Hold, 'hold', 'hold.chargeId = charge.id')
+    .leftJoinAndMapMany('charge.refunds', Refund, 'refund', 'refund.chargeId = charge.id')
+    .where(key)
+    .orderBy('hold.position')
+    .getOne();
+  if (!found) throw Refusal.notFound('payment');
+  const { order, holds, refunds, ...charge } = found as Charge & Omit<ChargeRecords, 'charge'>;
+  return { charge, saved: { ...charge }, order, holds, refunds };
+}
+
+export async function lockCharge(tx: Tx, key: ChargeKey): Promise<LoadedCharge> {
+  const charge = await tx.manager.findOne(Charge, { select: { payerId: true }, where: key });
+  if (charge) await lockPayer(tx, charge.payerId);
+  return loadCharge(tx, key);
+}
+
+export async function changeHold(tx: Tx, hold: Hold, change: Partial<Hold>): Promise<void> {
+  Object.assign(hold, change);
+  await tx.manager.update(Hold, hold.id, change);
+}
+
+interface TimelineDetails {
+  amount?: number;
+  cardId?: string | null;
+  reason?: string | null;
+  requestId?: string;
+}
+
+/** Adds a line to the charge's timeline. */
+export async function addToTimeline(
+  tx: Tx,
+  { charge }: ChargeRecords,
+  kind: PaymentTimelineKind,
+  { amount, cardId, reason, requestId }: TimelineDetails = {}
+): Promise<void> {
+  charge.activityAt = tx.now;
+  await tx.rows(sql`
+    INSERT INTO charge_moments (id, charge_id, kind, at, amount, card_id, reason, request_id)
+    VALUES (${newId()}, ${charge.id}, ${kind}, ${tx.now}, ${amount}, ${cardId}, ${reason}, ${requestId})`);
+}

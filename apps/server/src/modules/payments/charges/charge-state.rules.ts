@@ -1,0 +1,110 @@
+import {
+  HOUR_MS,
+  shifted,
+  type ChargeState,
+  type PaymentOutcome,
+  type PaymentStatus,
+} from '@tendnest/shared';
+import {
+  capturedTotal,
+  securingHold,
+  takenBack,
+  total,
+  triesAhead,
+  type ChargeRecords,
+} from './charge-plan.rules';
+import type { Charge } from './charge.entity';
+import { isOpen } from './hold.rules';
+import type { Hold } from './hold.entity';
+
+const PAYOUT_DELAY_MS = 48 * HOUR_MS;
+
+export const UNANSWERED_CHALLENGE = "Your bank asked for your approval and didn't get it in time.";
+
+/** Whether a try at holding has failed, or can't go on without the payer. */
+function needsPayer(hold: Hold): boolean {
+  if (hold.state === 'captured') return false;
+  return !isOpen(hold) || hold.state === 'challenged' || hold.wanted === 'release';
+}
+
+function statusOf(
+  records: ChargeRecords,
+  sums: Pick<Charge, 'capturedAmount' | 'refundedAmount' | 'owedAmount'>
+): PaymentStatus {
+  const { charge, order, holds } = records;
+  if (sums.owedAmount > 0) return 'failed';
+  if (sums.capturedAmount > 0) {
+    return sums.refundedAmount === sums.capturedAmount ? 'refunded' : 'captured';
+  }
+  if (charge.dueAmount !== null) return charge.dueAmount === 0 ? 'voided' : 'authorised';
+  if (order.state !== 'authorised') {
+    return order.state === 'failed' && holds.length > 0 ? 'failed' : 'scheduled';
+  }
+  if (triesAhead(records).some(needsPayer)) return 'failed';
+  const isHeld = holds.some(({ state, wanted }) => state === 'held' && wanted === 'hold');
+  return isHeld ? 'authorised' : 'scheduled';
+}
+
+/** The charge's columns that follow from its holds and refunds. */
+export function derivedColumns(records: ChargeRecords, now: Date): Partial<Charge> {
+  const { charge, order, holds, refunds } = records;
+  const due = charge.dueAmount;
+  const capturedAmount = capturedTotal(records);
+  const returned =
+    total(holds, takenBack) +
+    total(refunds, ({ state, amount }) => (state === 'done' ? amount : 0));
+  const refundedAmount = Math.min(returned, capturedAmount);
+  const freshChargeFailed = holds.some((hold) => hold.purpose === 'fresh' && needsPayer(hold));
+  const owedAmount = freshChargeFailed ? Math.max(0, (due ?? 0) - capturedAmount) : 0;
+  const sums = { capturedAmount, refundedAmount, owedAmount };
+  const chargebackOpen = holds.some((hold) =>
+    hold.chargebacks.some(({ state }) => state === 'open')
+  );
+  const payoutDueAt =
+    charge.payoutDueAt ??
+    (capturedAmount > 0 && due !== null
+      ? shifted(now > charge.endsAt ? now : charge.endsAt, PAYOUT_DELAY_MS)
+      : null);
+  const refundOutstanding = capturedAmount - refundedAmount > (due ?? 0);
+  const heldBack = charge.disputed || chargebackOpen || refundOutstanding;
+  return {
+    ...sums,
+    status: statusOf(records, sums),
+    secured: order.state === 'authorised' && due !== 0 && securingHold(records) !== undefined,
+    lostAmount: returned - refundedAmount,
+    chargebackOpen,
+    payoutDueAt,
+    matured: charge.matured || (payoutDueAt !== null && now >= payoutDueAt && !heldBack),
+  };
+}
+
+export function stateOf(charge: Charge): ChargeState {
+  const kept = charge.capturedAmount - charge.refundedAmount;
+  return {
+    status: charge.status,
+    secured: charge.secured,
+    amount: charge.amount,
+    capturedAmount: charge.capturedAmount,
+    refundedAmount: charge.refundedAmount,
+    owedAmount: charge.owedAmount,
+    refundableAmount: charge.chargebackOpen ? 0 : Math.min(kept, charge.dueAmount ?? 0),
+    frozen: charge.disputed || charge.chargebackOpen,
+    payoutDueAt: charge.payoutDueAt,
+  };
+}
+
+export function outcome(
+  status: PaymentOutcome['status'],
+  details: Partial<PaymentOutcome> = {}
+): PaymentOutcome {
+  return { status, reason: null, challengeUrl: null, ...details };
+}
+
+/** How a try that the payer has to see through stands. */
+export function outcomeOfTry(hold: Hold): PaymentOutcome {
+  if (!needsPayer(hold)) return outcome('unknown');
+  if (hold.state === 'challenged' && hold.wanted === 'hold') {
+    return outcome('challenge', { challengeUrl: hold.challengeUrl });
+  }
+  return outcome('failed', { reason: hold.reason ?? UNANSWERED_CHALLENGE });
+}

@@ -1,0 +1,267 @@
+import { Injectable } from '@nestjs/common';
+import {
+  centsToDecimal,
+  HOLD_AHEAD_MS,
+  shifted,
+  type CareType,
+  type ChargeState,
+  type ChargeStatement,
+  type Interval,
+  type PaymentOutcome,
+} from '@tendnest/shared';
+import sql, { type Sql } from 'sql-template-tag';
+import { In, IsNull, MoreThan, type FindOptionsWhere } from 'typeorm';
+import { DatabaseService, newId, Refusal, type Queryable, type Tx } from '#platform';
+import { ProviderCallsService } from '../provider/provider-calls.service';
+import { PaymentAttemptsService, lockOrder } from './payment-attempts.service';
+import { lockPayer, lockCharge, loadCharge, addToTimeline } from './charge-records';
+import { ChargeProcessorService } from './charge-processor.service';
+import { stateOf } from './charge-state.rules';
+import { Charge } from './charge.entity';
+import { HoldSyncService } from './hold-sync.service';
+import { PaymentOrder } from './payment-order.entity';
+import { RefundSyncService } from './refund-sync.service';
+import { readStatements } from './statement.views';
+
+// A failed capture, the fresh hold and its capture, then a refund.
+const ROUNDS_TO_CATCH_UP = 4;
+
+interface NewCharge extends Interval {
+  reference: string;
+  amount: number;
+}
+
+interface OrderTerms {
+  orderId: string;
+  payerId: string;
+  payeeId: string | null;
+  careType: CareType;
+  timeZone: string;
+}
+
+/**
+ * What other modules ask of money. A call records a goal in the caller's transaction, and is safe
+ * to repeat; the provider is brought in line after the commit.
+ */
+@Injectable()
+export class ChargesService {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly processor: ChargeProcessorService,
+    private readonly attempts: PaymentAttemptsService,
+    private readonly holdSync: HoldSyncService,
+    private readonly refundSync: RefundSyncService,
+    private readonly calls: ProviderCallsService
+  ) {}
+
+  /** Take this before any row lock that a listener to this module's events also takes. */
+  lock(tx: Tx, payerId: string): Promise<void> {
+    return lockPayer(tx, payerId);
+  }
+
+  /** Nothing is held until an attempt at the order succeeds. */
+  async open(tx: Tx, terms: OrderTerms, charges: NewCharge[]): Promise<void> {
+    await lockPayer(tx, terms.payerId);
+    const { state } = await tx.one<Pick<PaymentOrder, 'state'>>(sql`
+      INSERT INTO payment_orders (id, payer_id) VALUES (${terms.orderId}, ${terms.payerId})
+      ON CONFLICT (id) DO UPDATE SET state = payment_orders.state RETURNING state`);
+    if (charges.length === 0) return;
+    const rows = charges.map(({ reference, amount, start, end }) => ({
+      ...terms,
+      id: newId(),
+      reference,
+      amount,
+      startsAt: start,
+      endsAt: end,
+      reviewAt: state === 'authorised' ? shifted(start, -HOLD_AHEAD_MS) : null,
+    }));
+    await tx.manager.createQueryBuilder().insert().into(Charge).values(rows).orIgnore().execute();
+  }
+
+  /** Holds the first charge and all that start soon. `attemptSettled` tells how it ended. */
+  async attempt(tx: Tx, orderId: string, cardId?: string): Promise<void> {
+    this.calls.assertSetUp();
+    const order = await lockOrder(tx, orderId);
+    if (!order) throw Refusal.notFound('payment');
+    if (order.state === 'authorised') return;
+    await this.assertNoDebt(tx, order.payerId);
+    await this.attempts.start(tx, order, cardId);
+  }
+
+  outcome(db: Queryable, orderId: string): Promise<PaymentOutcome> {
+    return this.attempts.outcome(db, orderId);
+  }
+
+  /** Asks the provider first, so call it outside a transaction. */
+  async awaitOutcome(orderId: string): Promise<PaymentOutcome> {
+    await this.catchUp(sql`order_id = ${orderId}`);
+    return this.outcome(this.database, orderId);
+  }
+
+  /** Asks the provider, so call it outside a transaction. */
+  awaitCharge(reference: string): Promise<void> {
+    return this.catchUp(sql`reference = ${reference}`);
+  }
+
+  /** Gives a charge that was held before its payee was known to that payee, under a new order. */
+  async assign(
+    tx: Tx,
+    oldReference: string,
+    to: Interval & { reference: string; orderId: string; payeeId: string }
+  ): Promise<void> {
+    const records = await lockCharge(tx, { reference: oldReference });
+    if (records.order.state !== 'authorised' || records.charge.dueAmount !== null) {
+      throw Refusal.conflict('not_held', 'The payment for this care is no longer held.');
+    }
+    const { reference, orderId, payeeId, start, end } = to;
+    await tx.rows(sql`UPDATE payment_orders SET id = ${orderId} WHERE id = ${records.order.id}`);
+    Object.assign(records.charge, { reference, orderId, payeeId, startsAt: start, endsAt: end });
+    await this.processor.advance(tx, records);
+  }
+
+  /** The first capture or release of a charge decides it; later ones change nothing. */
+  async capture(tx: Tx, reference: string, amount: number): Promise<void> {
+    const records = await lockCharge(tx, { reference });
+    records.charge.dueAmount ??= Math.min(amount, records.charge.amount);
+    await this.processor.advance(tx, records);
+  }
+
+  release(tx: Tx, references: string[]): Promise<void> {
+    return this.releaseWhere(tx, { reference: In(references) });
+  }
+
+  releaseOrder(tx: Tx, orderId: string): Promise<void> {
+    return this.releaseWhere(tx, { orderId });
+  }
+
+  /** Holds back the capture, or the earnings, until `resolve`. */
+  async freeze(tx: Tx, reference: string): Promise<void> {
+    const records = await lockCharge(tx, { reference });
+    const { charge } = records;
+    if (charge.disputed) return;
+    if (charge.payoutDueAt && charge.payoutDueAt <= tx.now) {
+      throw Refusal.conflict('too_late_to_dispute', 'The time to report a problem has passed.');
+    }
+    charge.disputed = true;
+    await addToTimeline(tx, records, 'frozen');
+    await this.processor.advance(tx, records);
+  }
+
+  /** Ends a freeze. With `keep`, the payer ends up paying no more than that. */
+  async resolve(tx: Tx, reference: string, keep?: number): Promise<void> {
+    const records = await lockCharge(tx, { reference });
+    const { charge } = records;
+    if (charge.disputed) await addToTimeline(tx, records, 'unfrozen');
+    charge.disputed = false;
+    if (keep !== undefined) charge.dueAmount = Math.min(keep, charge.dueAmount ?? charge.amount);
+    await this.processor.advance(tx, records);
+  }
+
+  /** Resolves to false if a refund with this `requestId` was made before. */
+  async refund(
+    tx: Tx,
+    reference: string,
+    request: { amount: number; requestId?: string }
+  ): Promise<boolean> {
+    const records = await lockCharge(tx, { reference });
+    const { charge } = records;
+    const repeat = await tx.row(sql`
+      SELECT id FROM charge_moments
+      WHERE charge_id = ${charge.id} AND request_id = ${request.requestId}`);
+    if (repeat) return false;
+    if (charge.chargebackOpen) {
+      throw Refusal.conflict(
+        'chargeback_open',
+        "This payment has an open chargeback, so it can't be refunded."
+      );
+    }
+    if (charge.capturedAmount === 0) {
+      throw Refusal.conflict(
+        'not_captured',
+        'Nothing has been charged, so there is nothing to refund.'
+      );
+    }
+    const { refundableAmount } = stateOf(charge);
+    if (request.amount < 1 || request.amount > refundableAmount) {
+      throw Refusal.invalid({
+        amount:
+          refundableAmount === 0
+            ? 'This payment has been refunded in full'
+            : `Enter an amount from 0.01 to ${centsToDecimal(refundableAmount)}`,
+      });
+    }
+    charge.dueAmount = refundableAmount - request.amount;
+    await addToTimeline(tx, records, 'refund_requested', request);
+    await this.processor.advance(tx, records);
+    return true;
+  }
+
+  async state(db: Queryable, reference: string): Promise<ChargeState> {
+    const charge = await db.manager.findOneBy(Charge, { reference });
+    if (!charge) throw Refusal.notFound('payment');
+    return stateOf(charge);
+  }
+
+  /** Of every charge in the order, or of only one. */
+  statements(db: Queryable, orderId: string, reference?: string): Promise<ChargeStatement[]> {
+    return readStatements(db, orderId, reference);
+  }
+
+  async assertNoDebt(db: Queryable, payerId: string): Promise<void> {
+    if (await db.manager.existsBy(Charge, { payerId, status: 'failed', owedAmount: MoreThan(0) })) {
+      throw Refusal.conflict(
+        'debt_unpaid',
+        'An earlier session is still unpaid. Settle it in Payment history before you book again.'
+      );
+    }
+  }
+
+  private async releaseWhere(tx: Tx, where: FindOptionsWhere<Charge>): Promise<void> {
+    const charges = await tx.manager.find(Charge, {
+      select: { id: true, payerId: true, orderId: true },
+      where: { ...where, dueAmount: IsNull() },
+      order: { payerId: 'ASC' },
+    });
+    if (charges.length === 0) return;
+    for (const payerId of new Set(charges.map((charge) => charge.payerId)))
+      await lockPayer(tx, payerId);
+    // Most of a long booking has never been near a card, and needs no more than this.
+    const untouched = await tx.rows<{ id: string }>(sql`
+      UPDATE charges SET due_amount = 0, status = 'voided', review_at = NULL
+      WHERE id = ANY(${charges.map(({ id }) => id)}) AND due_amount IS NULL
+        AND NOT EXISTS (SELECT FROM holds WHERE charge_id = charges.id)
+      RETURNING id`);
+    const done = new Set(untouched.map(({ id }) => id));
+    for (const { id } of charges.filter((charge) => !done.has(charge.id))) {
+      const records = await loadCharge(tx, { id });
+      records.charge.dueAmount ??= 0;
+      await this.processor.advance(tx, records);
+    }
+    for (const orderId of new Set(charges.map((charge) => charge.orderId))) {
+      await this.attempts.judge(tx, orderId);
+    }
+  }
+
+  /** Runs each unfinished operation once, and then those that its outcome gave rise to. */
+  private catchUp(whichCharges: Sql): Promise<void> {
+    return this.calls.waitBriefly(async () => {
+      const tried = new Set<string>();
+      for (let round = 0; round < ROUNDS_TO_CATCH_UP; round += 1) {
+        const unfinished = await this.database.rows<{ id: string; wanted: string }>(sql`
+          WITH chosen AS (SELECT id AS charge_id FROM charges WHERE ${whichCharges})
+          SELECT id, wanted FROM holds JOIN chosen USING (charge_id)
+          WHERE check_at IS NOT NULL AND state <> 'captured'
+          UNION ALL
+          SELECT id, 'refund' FROM refunds JOIN chosen USING (charge_id) WHERE state = 'waiting'`);
+        const untried = unfinished.filter(({ id, wanted }) => !tried.has(id + wanted));
+        if (untried.length === 0) return;
+        await Promise.all(
+          untried.map(({ id, wanted }) => {
+            tried.add(id + wanted);
+            return (wanted === 'refund' ? this.refundSync : this.holdSync).run(id);
+          })
+        );
+      }
+    });
+  }
+}

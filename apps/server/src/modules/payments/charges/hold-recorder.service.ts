@@ -1,0 +1,175 @@
+import { Injectable } from '@nestjs/common';
+import { centsToDecimal } from '@tendnest/shared';
+import { DeadlinesService, type Tx } from '#platform';
+import { MoneyConcernsService, type ConcernFacts } from '../concerns/money-concerns.service';
+import { PaymentNoticesService } from '../payment-notices.service';
+import {
+  OutcomeUnknown,
+  type Chargeback,
+  type ProviderPayment,
+} from '../provider/payment-provider';
+import { toProviderId } from '../provider/provider-id';
+import { nextLookUp } from '../provider/provider-calls.service';
+import { PaymentAttemptsService } from './payment-attempts.service';
+import {
+  changeHold,
+  lockPayer,
+  loadCharge,
+  addToTimeline,
+  type LoadedCharge,
+} from './charge-records';
+import { ChargeProcessorService } from './charge-processor.service';
+import { triesAhead } from './charge-plan.rules';
+import { isOpen, isUnsettled, nextAudit, stateAfter } from './hold.rules';
+import type { Hold } from './hold.entity';
+
+const CHARGEBACK_ENTRIES = {
+  open: 'chargeback_opened',
+  won: 'chargeback_won',
+  lost: 'chargeback_lost',
+} as const;
+
+/** How the provider's account of a payment departs from what we asked for and recorded. */
+function differenceOf(hold: Hold, seen: ProviderPayment, wasCaptured: boolean): string | undefined {
+  if (seen.state !== 'captured') {
+    if (!wasCaptured) return undefined;
+    return `Our books have this as captured, but the provider reports "${seen.providerStatus}".`;
+  }
+  const expected = hold.state === 'held' || hold.state === 'captured' ? hold.captureAmount : 0;
+  if (seen.capturedAmount !== expected) {
+    const [theirs, ours] = [seen.capturedAmount, expected].map(centsToDecimal);
+    return `The provider captured ${theirs} where we expected ${ours}. The ledger now follows it.`;
+  }
+  if (seen.refundedElsewhere <= hold.refundedElsewhere) return undefined;
+  return `${centsToDecimal(seen.refundedElsewhere)} was refunded at the provider, not from here. The ledger now follows it.`;
+}
+
+function concernAbout({ charge }: LoadedCharge, hold: Hold, detail: string): ConcernFacts {
+  return {
+    memberId: charge.payerId,
+    chargeId: charge.id,
+    providerId: toProviderId('hold', hold.id),
+    amount: hold.captureAmount || hold.amount,
+    detail,
+  };
+}
+
+/** Writes down what the provider said about a hold, and all that follows from it. */
+@Injectable()
+export class HoldRecorderService {
+  constructor(
+    private readonly deadlines: DeadlinesService,
+    private readonly processor: ChargeProcessorService,
+    private readonly attempts: PaymentAttemptsService,
+    private readonly concerns: MoneyConcernsService,
+    private readonly notices: PaymentNoticesService
+  ) {}
+
+  /** `asked` is the hold as it was before the provider was called. */
+  async record(
+    tx: Tx,
+    asked: Hold & { customerId: string },
+    answer: ProviderPayment | OutcomeUnknown
+  ): Promise<void> {
+    await lockPayer(tx, asked.customerId);
+    const records = await loadCharge(tx, { id: asked.chargeId });
+    const hold = records.holds.find(({ id }) => id === asked.id) as Hold;
+    const unanswered = answer instanceof OutcomeUnknown;
+    if (!unanswered) await this.follow(tx, records, hold, answer, asked.state === 'captured');
+    const waitsForPayer = hold.state === 'challenged' && hold.wanted === 'hold';
+    if (isUnsettled(hold) && !waitsForPayer) {
+      const detail = unanswered
+        ? answer.message
+        : `The provider reports "${answer.providerStatus}".`;
+      const facts = concernAbout(records, hold, `A ${hold.wanted} is unfinished. ${detail}`);
+      await this.concerns.raiseIfStuck(tx, hold.id, hold.changedAt, facts);
+    }
+    const outdated =
+      hold.webhookCount !== asked.webhookCount ||
+      (hold.wanted !== asked.wanted && isUnsettled(hold));
+    // The next look-up voids a hold that we have written off and the provider has not.
+    const lingers =
+      !unanswered && !isOpen(hold) && !['captured', 'failed', 'ended'].includes(answer.state);
+    const nextCheck =
+      unanswered || lingers || isUnsettled(hold)
+        ? nextLookUp(hold.changedAt, tx.now)
+        : nextAudit(hold, tx.now);
+    await changeHold(tx, hold, { ...hold, checkAt: outdated ? tx.now : nextCheck });
+    if (outdated) tx.afterCommit(() => this.deadlines.wake());
+    await this.processor.advance(tx, records);
+    if (records.order.state === 'attempting') await this.attempts.judge(tx, records.order.id);
+  }
+
+  private async follow(
+    tx: Tx,
+    records: LoadedCharge,
+    hold: Hold,
+    seen: ProviderPayment,
+    wasCaptured: boolean
+  ): Promise<void> {
+    const difference = differenceOf(hold, seen, wasCaptured);
+    if (difference) {
+      await this.concerns.raise(tx, 'difference', hold.id, concernAbout(records, hold, difference));
+    }
+    if (seen.state === 'captured') {
+      hold.captureAmount = seen.capturedAmount;
+      hold.refundedElsewhere = Math.max(hold.refundedElsewhere, seen.refundedElsewhere);
+    }
+    await this.followState(tx, records, hold, seen);
+    for (const chargeback of seen.chargebacks)
+      await this.followChargeback(tx, records, hold, chargeback);
+  }
+
+  private async followState(
+    tx: Tx,
+    records: LoadedCharge,
+    hold: Hold,
+    seen: ProviderPayment
+  ): Promise<void> {
+    const state = stateAfter(hold, seen);
+    if (state === hold.state || state === 'unsent' || state === 'sent') return;
+    await this.concerns.clearIfStuck(tx, hold.id, hold.createdAt);
+    const failed = state === 'declined' || state === 'capture_failed';
+    // Should a failed capture turn out to have gone through, it is a stray one, to be refunded.
+    if (state === 'capture_failed') hold.wanted = 'release';
+    hold.state = state;
+    hold.changedAt = tx.now;
+    hold.reason = failed ? (seen.reason ?? "Your bank didn't let this payment through.") : null;
+    hold.challengeUrl = seen.challengeUrl;
+    const isCapture = state === 'captured' || state === 'capture_failed';
+    const amount = isCapture ? hold.captureAmount : hold.amount;
+    await addToTimeline(tx, records, state, { amount, cardId: hold.cardId, reason: hold.reason });
+    this.notices.refresh(tx, [records.charge.payerId]);
+
+    const wantsHold =
+      hold.purpose === 'ahead' && hold.wanted === 'hold' && records.charge.dueAmount === null;
+    // A card that declines every retry is news only once; each challenge needs its own answer.
+    const isFirstDecline =
+      triesAhead(records).find(
+        (each) => each.state === 'declined' && each.cardId === hold.cardId
+      ) === hold;
+    if (wantsHold && (state === 'challenged' || isFirstDecline))
+      await this.notices.holdNeedsPayer(tx, records, hold);
+  }
+
+  private async followChargeback(
+    tx: Tx,
+    records: LoadedCharge,
+    hold: Hold,
+    seen: Chargeback
+  ): Promise<void> {
+    const known = hold.chargebacks.find(({ id }) => id === seen.id);
+    // A slow answer must not reopen a chargeback that a later one closed.
+    if (known && (known.state === seen.state || seen.state === 'open')) return;
+    hold.chargebacks = [...hold.chargebacks.filter((each) => each !== known), seen];
+    await addToTimeline(tx, records, CHARGEBACK_ENTRIES[seen.state], { amount: seen.amount });
+    if (hold.chargebacks.every(({ state }) => state !== 'open')) {
+      return this.concerns.clear(tx, 'chargeback', hold.id);
+    }
+    const detail = "The client's bank has questioned this charge. Answer it at the provider.";
+    await this.concerns.raise(tx, 'chargeback', hold.id, {
+      ...concernAbout(records, hold, detail),
+      amount: seen.amount,
+    });
+  }
+}

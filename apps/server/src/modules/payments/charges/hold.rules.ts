@@ -1,0 +1,61 @@
+import { DAY_MS, HOUR_MS, shifted } from '@tendnest/shared';
+import type { ProviderPayment } from '../provider/payment-provider';
+import type { Hold, HoldState } from './hold.entity';
+
+/** A card hold can lapse after 114 hours. */
+const HOLD_TRUST_MS = 108 * HOUR_MS;
+
+/** A capture is looked up again before its payout, and twice more while chargebacks can come. */
+const AUDITS_AFTER_MS = [47 * HOUR_MS, 30 * DAY_MS, 125 * DAY_MS];
+
+// Answers can arrive out of order, so a hold only ever moves forward.
+const NEXT_STATES: Record<HoldState, HoldState[]> = {
+  unsent: [],
+  sent: ['challenged', 'held', 'captured', 'declined', 'released'],
+  challenged: ['held', 'captured', 'declined', 'released'],
+  held: ['captured', 'capture_failed', 'lapsed', 'released'],
+  captured: [],
+  // Money that did move is booked, whatever was reported before.
+  declined: ['captured'],
+  capture_failed: ['captured'],
+  lapsed: ['captured'],
+  released: ['captured'],
+};
+
+export function trustedUntil(hold: Hold): Date {
+  return shifted(hold.createdAt, HOLD_TRUST_MS);
+}
+
+export function isOpen({ state }: Hold): boolean {
+  return state === 'unsent' || state === 'sent' || state === 'challenged' || state === 'held';
+}
+
+/** Placed or being placed, and not yet marked for capture or release. */
+export function isActive(hold: Hold): boolean {
+  return isOpen(hold) && hold.wanted === 'hold';
+}
+
+/** Whether the provider has still to do what is wanted. */
+export function isUnsettled(hold: Hold): boolean {
+  return isOpen(hold) && !(hold.state === 'held' && hold.wanted === 'hold');
+}
+
+function endingOf({ state, wanted }: Hold): HoldState {
+  if (wanted === 'release') return 'released';
+  if (wanted === 'capture') return 'capture_failed';
+  return state === 'held' ? 'lapsed' : 'declined';
+}
+
+export function stateAfter(hold: Hold, { state: seen }: ProviderPayment): HoldState {
+  if (seen === 'unconfirmed' || seen === 'waiting') return hold.state;
+  const next = seen === 'failed' || seen === 'ended' ? endingOf(hold) : seen;
+  return NEXT_STATES[hold.state].includes(next) ? next : hold.state;
+}
+
+export function nextAudit(hold: Hold, now: Date): Date | null {
+  if (hold.state !== 'captured') return null;
+  if (hold.chargebacks.some(({ state }) => state === 'open')) return shifted(now, DAY_MS);
+  return (
+    AUDITS_AFTER_MS.map((wait) => shifted(hold.changedAt, wait)).find((at) => at > now) ?? null
+  );
+}

@@ -1,0 +1,113 @@
+import { Injectable } from '@nestjs/common';
+import {
+  HOLD_AHEAD_MS,
+  idField,
+  instantField,
+  shifted,
+  type PageQuery,
+  type PaymentOutcome,
+  type paymentRoutes,
+} from '@tendnest/shared';
+import sql, { empty } from 'sql-template-tag';
+import { z } from 'zod';
+import { Clock, Cursor, DatabaseService, Refusal, type Reply } from '#platform';
+import { creditBalance } from '../ledger/balances.service';
+import { loadCharge } from './charge-records';
+import { secureBy, triesAhead } from './charge-plan.rules';
+import { outcome, outcomeOfTry, stateOf } from './charge-state.rules';
+import type { Charge } from './charge.entity';
+import {
+  keptAmount,
+  TIMELINE,
+  receiptNumber,
+  timelineOf,
+  type ChargeWithTimeline,
+} from './statement.views';
+
+type Routes = typeof paymentRoutes;
+type NamedCharge = Charge & { caregiverName: string | null };
+
+const historyCursor = new Cursor(z.tuple([instantField, idField]));
+
+const SUMMARY = sql`
+  id, reference, care_type, time_zone, starts_at, ends_at, status,
+  amount, due_amount, captured_amount, refunded_amount, owed_amount,
+  (SELECT display_name FROM users WHERE id = payee_id) AS caregiver_name`;
+
+/** A payer's view of their charges. */
+@Injectable()
+export class ReceiptViews {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly clock: Clock
+  ) {}
+
+  async history(payerId: string, { cursor, limit }: PageQuery): Reply<Routes['history']> {
+    const after = historyCursor.read(cursor);
+    const rows = await this.database.rows<NamedCharge>(
+      sql`
+        SELECT ${SUMMARY} FROM charges WHERE payer_id = ${payerId} AND activity_at IS NOT NULL
+          ${after ? sql`AND (starts_at, id) < (${after[0]}, ${after[1]})` : empty}
+        ORDER BY starts_at DESC, id DESC LIMIT ${limit + 1}`,
+      { prepared: true }
+    );
+    const items = rows.map((row) => ({
+      ...row,
+      total: keptAmount(row),
+      start: row.startsAt,
+      end: row.endsAt,
+    }));
+    return historyCursor.page(items, limit, (row) => [row.start, row.id]);
+  }
+
+  debt(payerId: string): Reply<Routes['debt']> {
+    return this.database.one(
+      sql`
+        SELECT -${creditBalance(payerId, 'debts')} AS total,
+          (SELECT reference FROM charges
+           WHERE payer_id = ${payerId} AND status = 'failed' AND owed_amount > 0
+           ORDER BY starts_at LIMIT 1) AS reference`,
+      { prepared: true }
+    );
+  }
+
+  async read(payerId: string, reference: string): Reply<Routes['receipt']> {
+    const charge = await this.database.row<
+      NamedCharge & ChargeWithTimeline & { confirmed: boolean }
+    >(
+      sql`
+        SELECT ${SUMMARY}, secured, disputed, chargeback_open, ${TIMELINE},
+          (SELECT state = 'authorised' FROM payment_orders WHERE id = order_id) AS confirmed
+        FROM charges WHERE reference = ${reference} AND payer_id = ${payerId}`,
+      { prepared: true }
+    );
+    if (!charge) throw Refusal.notFound('payment');
+    const needsPayer = charge.confirmed && charge.status === 'failed';
+    const holdAt = shifted(charge.startsAt, -HOLD_AHEAD_MS);
+    const awaitsHold = charge.confirmed && charge.dueAmount === null && !charge.secured;
+    return {
+      ...charge,
+      ...stateOf(charge),
+      ...(needsPayer ? await this.latestTry(charge) : { outcome: outcome('none'), secureBy: null }),
+      start: charge.startsAt,
+      end: charge.endsAt,
+      total: keptAmount(charge),
+      booked: charge.confirmed && charge.caregiverName !== null,
+      number: receiptNumber(charge),
+      holdAt: awaitsHold && holdAt > this.clock.now() ? holdAt : null,
+      timeline: timelineOf(charge),
+    };
+  }
+
+  private async latestTry({
+    id,
+  }: Charge): Promise<{ outcome: PaymentOutcome; secureBy: Date | null }> {
+    const records = await loadCharge(this.database, { id });
+    const latest = records.holds.at(-1);
+    const firstTry = records.charge.dueAmount === null && triesAhead(records)[0];
+    return {
+      outcome: latest ? outcomeOfTry(latest) : outcome('none'),
+      secureBy: firstTry ? secureBy(records.charge, firstTry) : null,
+    };
+  }
+}

@@ -1,0 +1,31 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { accountPurged } from '#modules/accounts';
+import { EventsService, type Tx } from '#platform';
+import { CardSetup } from './cards/card-setup.entity';
+import { StoredCard } from './cards/card.entity';
+import { lockPayer } from './charges/charge-records';
+import { PayoutAccount } from './payouts/payout-account.entity';
+import { Payout } from './payouts/payout.entity';
+import { ProviderErasuresService } from './provider/provider-erasures.service';
+
+/** Erases a former member's cards and bank details, here and at the provider. The ledger stays. */
+@Injectable()
+export class PaymentDetailsErasureService implements OnModuleInit {
+  constructor(
+    private readonly events: EventsService,
+    private readonly erasures: ProviderErasuresService
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on(accountPurged, (tx, { userId }) => this.erase(tx, userId));
+  }
+
+  private async erase(tx: Tx, memberId: string): Promise<void> {
+    await lockPayer(tx, memberId);
+    await tx.manager.delete(StoredCard, { ownerId: memberId });
+    await tx.manager.update(Payout, { payeeId: memberId }, { methodId: null, last4: null });
+    const setups = await tx.manager.delete(CardSetup, { ownerId: memberId });
+    const account = await tx.manager.delete(PayoutAccount, memberId);
+    if (setups.affected || account.affected) await this.erasures.schedule(tx, 'customer', memberId);
+  }
+}

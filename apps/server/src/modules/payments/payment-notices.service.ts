@@ -1,0 +1,169 @@
+import { Injectable } from '@nestjs/common';
+import {
+  careTypeNames,
+  dateText,
+  dayAndTimeText,
+  dayText,
+  moneyUpdateEvent,
+  timeRangeText,
+} from '@tendnest/shared';
+import { MembersService } from '#modules/accounts';
+import { NotificationsService, type Notice } from '#modules/notifications';
+import { CurrencyService, RealtimeService, type Tx } from '#platform';
+import { secureBy, triesAhead, type ChargeRecords } from './charges/charge-plan.rules';
+import type { Charge } from './charges/charge.entity';
+import type { Hold } from './charges/hold.entity';
+import { receiptNumber } from './charges/statement.views';
+import type { PayoutAccount } from './payouts/payout-account.entity';
+import type { Payout } from './payouts/payout.entity';
+
+const sessionOf = ({ startsAt, timeZone }: Charge): string =>
+  `the session on ${dayText(startsAt, timeZone)}`;
+
+/** Everything that members are told about their money. */
+@Injectable()
+export class PaymentNoticesService {
+  constructor(
+    private readonly currency: CurrencyService,
+    private readonly realtime: RealtimeService,
+    private readonly notifications: NotificationsService,
+    private readonly members: MembersService
+  ) {}
+
+  refresh(tx: Tx, memberIds: (string | null)[]): void {
+    this.realtime.send(
+      tx,
+      memberIds.filter((id) => id !== null),
+      moneyUpdateEvent,
+      {}
+    );
+  }
+
+  holdNeedsPayer(tx: Tx, records: ChargeRecords, hold: Hold): Promise<void> {
+    const { charge } = records;
+    const by = dayAndTimeText(secureBy(charge, triesAhead(records)[0] ?? hold), charge.timeZone);
+    const what = `${this.currency.text(hold.amount)} for ${sessionOf(charge)}`;
+    return this.tellPayer(tx, charge, {
+      urgent: true,
+      ...(hold.state === 'challenged'
+        ? {
+            kind: 'hold_challenged',
+            title: 'Your bank needs your approval',
+            body: `Approve the hold of ${what} by ${by}, or the session is cancelled.`,
+          }
+        : {
+            kind: 'hold_declined',
+            title: 'Your card was declined',
+            body: `We couldn't hold ${what}. Use another card by ${by}, or the session is cancelled.`,
+          }),
+    });
+  }
+
+  async chargeChanged(tx: Tx, before: Charge, after: Charge): Promise<void> {
+    this.refresh(tx, [after.payerId, after.payeeId]);
+    if (after.capturedAmount > before.capturedAmount)
+      await this.mailReceipt(tx, after, 'Your receipt');
+    if (after.refundedAmount > before.refundedAmount) {
+      await this.refunded(tx, after, after.refundedAmount - before.refundedAmount);
+    }
+    if (after.owedAmount > 0 && before.owedAmount === 0) {
+      await this.tellPayer(tx, after, {
+        kind: 'payment_failed',
+        title: "Your payment didn't go through",
+        body: `${this.currency.text(after.owedAmount)} is still to pay for ${sessionOf(after)}. Settle it to book again.`,
+        urgent: true,
+      });
+      await this.tellPayee(tx, after.payeeId, {
+        kind: 'earnings_delayed',
+        title: 'A payment is delayed',
+        body: `The card for ${sessionOf(after)} couldn't be charged. We've asked the family to settle it.`,
+      });
+    }
+    if (after.chargebackOpen && !before.chargebackOpen) {
+      await this.tellPayee(tx, after.payeeId, {
+        kind: 'earnings_frozen',
+        title: 'Some earnings are frozen',
+        body: `The family's bank has questioned the charge for ${sessionOf(after)}. Those earnings wait until it decides.`,
+      });
+    }
+  }
+
+  debtWrittenOff(tx: Tx, charge: Charge): Promise<void> {
+    return this.tellPayee(tx, charge.payeeId, {
+      kind: 'earnings_uncollected',
+      title: "A payment couldn't be collected",
+      body: `We weren't able to collect for ${sessionOf(charge)}. Please contact support about it.`,
+    });
+  }
+
+  payoutAccountChanged(tx: Tx, before: PayoutAccount, last4: string): Promise<void> {
+    return this.tellPayee(tx, before.id, {
+      kind: 'payout_account_changed',
+      title: before.methodId ? 'Your payout account was changed' : 'Payouts are set up',
+      body: `Your earnings now go to the account ending ${last4}. If that isn't yours, change your password and contact support.`,
+      vital: true,
+    });
+  }
+
+  payoutEnded(tx: Tx, { payeeId, amount, last4, state }: Payout): Promise<void> {
+    const transfer = `${this.currency.text(amount)} to your account ending ${last4}`;
+    return this.tellPayee(
+      tx,
+      payeeId,
+      state === 'done'
+        ? { kind: 'payout_sent', title: 'Payout sent', body: `We sent ${transfer}.` }
+        : {
+            kind: 'payout_failed',
+            title: "A payout didn't reach you",
+            body: `We couldn't send ${transfer}. It's back in your balance. Check your bank details to have it sent again.`,
+            urgent: true,
+          }
+    );
+  }
+
+  private async refunded(tx: Tx, charge: Charge, amount: number): Promise<void> {
+    await this.mailReceipt(tx, charge, 'Your refund');
+    await this.tellPayer(tx, charge, {
+      kind: 'payment_refunded',
+      title: `${this.currency.text(amount)} refunded`,
+      body: `The refund for ${sessionOf(charge)} is on its way to your card.`,
+    });
+    await this.tellPayee(tx, charge.payeeId, {
+      kind: 'earnings_refunded',
+      title: 'A session was refunded',
+      body: `${this.currency.text(amount)} of ${sessionOf(charge)} went back to the family. Your share of it comes off your earnings.`,
+    });
+  }
+
+  private async mailReceipt(tx: Tx, charge: Charge, heading: string): Promise<void> {
+    const { startsAt, endsAt, timeZone, capturedAmount, refundedAmount, payeeId } = charge;
+    const caregiver = payeeId && (await this.members.get(tx, payeeId));
+    const lines = [
+      `Receipt ${receiptNumber(charge)}`,
+      `Care: ${careTypeNames[charge.careType]}`,
+      caregiver && `Caregiver: ${caregiver.displayName}`,
+      `When: ${dateText(startsAt, timeZone)}, ${timeRangeText(startsAt, endsAt, timeZone)}`,
+      capturedAmount !== charge.amount && `Booked for: ${this.currency.text(charge.amount)}`,
+      `Charged: ${this.currency.text(capturedAmount)}`,
+      refundedAmount > 0 && `Refunded: ${this.currency.text(refundedAmount)}`,
+      `Total paid: ${this.currency.text(capturedAmount - refundedAmount)}`,
+    ];
+    await this.members.mail(tx, charge.payerId, {
+      subject: `${heading} for ${sessionOf(charge)}`,
+      text: `${lines.filter(Boolean).join('\n')}\n\nEvery step of this payment is in the app, under Payment history.`,
+      aboutId: payeeId ?? undefined,
+    });
+  }
+
+  private tellPayer(tx: Tx, { payerId, reference }: Charge, notice: Notice): Promise<void> {
+    return this.notifications.send(tx, [payerId], {
+      ...notice,
+      subject: { type: 'receipt', id: reference },
+    });
+  }
+
+  private async tellPayee(tx: Tx, payeeId: string | null, notice: Notice): Promise<void> {
+    if (payeeId)
+      await this.notifications.send(tx, [payeeId], { ...notice, subject: { type: 'earnings' } });
+  }
+}

@@ -1,0 +1,226 @@
+import { Injectable } from '@nestjs/common';
+import { paymentPageRoutes } from '@tendnest/shared';
+import { z } from 'zod';
+import { Settings } from '#platform';
+import {
+  accepted,
+  HyperswitchClientService,
+  Rejection,
+  unexpected,
+} from './hyperswitch-client.service';
+import {
+  cardPageReply,
+  cardsReply,
+  holdReply,
+  methodReply,
+  paymentReply,
+  transferReply,
+} from './hyperswitch-replies';
+import {
+  absentPayment,
+  type BankAccount,
+  type HoldRequest,
+  type PaymentProvider,
+  type ProviderCard,
+  type ProviderPayment,
+  type ProviderTransfer,
+} from './payment-provider';
+import { toProviderId } from './provider-id';
+
+const ID_TAKEN = 'HE_01';
+const CUSTOMER_EXISTS = 'IR_12';
+const CUSTOMER_ERASED = 'IR_11';
+
+function bankFields(account: BankAccount): object {
+  switch (account.scheme) {
+    case 'ach':
+      return {
+        bank_account_number: account.accountNumber,
+        bank_routing_number: account.routingNumber,
+      };
+    case 'bacs':
+      return { bank_account_number: account.accountNumber, bank_sort_code: account.sortCode };
+    case 'sepa':
+      return { iban: account.accountNumber, bic: account.bic };
+  }
+}
+
+function refusedPayment({ code }: Rejection): ProviderPayment {
+  return absentPayment(code, "Our payment provider couldn't use this card.");
+}
+
+function refusedTransfer({ message }: Rejection): ProviderTransfer {
+  return { state: 'failed', detail: message };
+}
+
+/** A rejection counts as a failure only once a look-up shows that nothing has that id. */
+async function created<Thing>(
+  reply: Thing | Rejection,
+  find: () => Promise<Thing | undefined>,
+  failure: (rejection: Rejection) => Thing
+): Promise<Thing> {
+  if (!(reply instanceof Rejection)) return reply;
+  const existing = await find();
+  if (!existing && reply.code === ID_TAKEN) throw unexpected(reply);
+  return existing ?? failure(reply);
+}
+
+/** Speaks version 1 of the Hyperswitch REST API. */
+@Injectable()
+export class HyperswitchService implements PaymentProvider {
+  private readonly merchant: { currency: string; profile_id: string | undefined };
+  private readonly returnUrl: string;
+
+  constructor(
+    private readonly client: HyperswitchClientService,
+    { values }: Settings
+  ) {
+    this.merchant = { currency: values.CURRENCY, profile_id: values.PAYMENTS_PROFILE_ID };
+    this.returnUrl = `${values.PUBLIC_URL}${paymentPageRoutes.backToApp.path}`;
+  }
+
+  async addCustomer(customerId: string): Promise<void> {
+    const reply = await this.client.send('POST /customers', z.object(), {
+      customer_id: customerId,
+    });
+    if (reply instanceof Rejection && reply.code !== CUSTOMER_EXISTS) throw unexpected(reply);
+  }
+
+  async eraseCustomer(customerId: string): Promise<void> {
+    const reply = await this.client.send(`DELETE /customers/${customerId}`, z.object());
+    if (reply instanceof Rejection && ![CUSTOMER_ERASED, 'HE_02'].includes(reply.code)) {
+      throw unexpected(reply);
+    }
+  }
+
+  async startCardSetup(id: string, customerId: string): Promise<string> {
+    const reply = await this.client.send('POST /payments', cardPageReply, {
+      ...this.merchant,
+      payment_id: toProviderId('card', id),
+      amount: 0,
+      customer_id: customerId,
+      payment_link: true,
+      setup_future_usage: 'off_session',
+      authentication_type: 'three_ds',
+      return_url: this.returnUrl,
+    });
+    return accepted(reply);
+  }
+
+  findCardSetup(id: string): Promise<ProviderPayment | undefined> {
+    return this.client.find(
+      `GET /payments/${toProviderId('card', id)}?force_sync=true`,
+      paymentReply
+    );
+  }
+
+  async listCards(customerId: string): Promise<ProviderCard[]> {
+    return accepted(
+      await this.client.send(`GET /customers/${customerId}/payment_methods`, cardsReply)
+    );
+  }
+
+  async saveBankAccount(customerId: string, account: BankAccount): Promise<string | undefined> {
+    const reply = await this.client.send('POST /payment_methods', methodReply, {
+      customer_id: customerId,
+      payment_method: 'bank_transfer',
+      payment_method_type: account.scheme === 'sepa' ? 'sepa_bank_transfer' : account.scheme,
+      bank_transfer_data: {
+        payout_method_type: account.scheme,
+        account_holder_name: account.holder,
+        ...bankFields(account),
+      },
+    });
+    return reply instanceof Rejection ? undefined : reply;
+  }
+
+  async forgetMethod(methodId: string): Promise<void> {
+    await this.client.find(`DELETE /payment_methods/${encodeURIComponent(methodId)}`, z.object());
+  }
+
+  placeHold(hold: HoldRequest, methodId: string): Promise<ProviderPayment> {
+    return this.createPayment(hold, {
+      confirm: true,
+      off_session: true,
+      recurring_details: { type: 'payment_method_id', data: methodId },
+      return_url: this.returnUrl,
+    });
+  }
+
+  forestallHold(hold: HoldRequest): Promise<ProviderPayment> {
+    return this.createPayment(hold, { confirm: false });
+  }
+
+  findHold(id: string): Promise<ProviderPayment | undefined> {
+    return this.client.find(`GET /payments/${toProviderId('hold', id)}?force_sync=true`, holdReply);
+  }
+
+  captureHold(id: string, amount: number): Promise<ProviderPayment> {
+    return this.changeHold(id, 'capture', { amount_to_capture: amount });
+  }
+
+  releaseHold(id: string): Promise<ProviderPayment> {
+    return this.changeHold(id, 'cancel', { cancellation_reason: 'requested_by_customer' });
+  }
+
+  async refund(id: string, holdId: string, amount: number): Promise<ProviderTransfer> {
+    const refundId = toProviderId('rfnd', id);
+    const find = (): Promise<ProviderTransfer | undefined> =>
+      this.client.find(`GET /refunds/${refundId}?force_sync=true`, transferReply);
+    const reply =
+      (await find()) ??
+      (await this.client.send('POST /refunds', transferReply, {
+        refund_id: refundId,
+        payment_id: toProviderId('hold', holdId),
+        amount,
+      }));
+    return created(reply, find, refusedTransfer);
+  }
+
+  async payOut(
+    id: string,
+    payee: { customerId: string; methodId: string },
+    amount: number
+  ): Promise<ProviderTransfer> {
+    const reply = await this.client.send('POST /payouts/create', transferReply, {
+      ...this.merchant,
+      payout_id: toProviderId('pout', id),
+      amount,
+      customer_id: payee.customerId,
+      payout_type: 'bank',
+      payout_method_id: payee.methodId,
+      confirm: true,
+      auto_fulfill: true,
+    });
+    return created(reply, () => this.findPayout(id), refusedTransfer);
+  }
+
+  findPayout(id: string): Promise<ProviderTransfer | undefined> {
+    return this.client.find(
+      `GET /payouts/${toProviderId('pout', id)}?force_sync=true`,
+      transferReply
+    );
+  }
+
+  private async createPayment(hold: HoldRequest, fields: object): Promise<ProviderPayment> {
+    const reply = await this.client.send('POST /payments', holdReply, {
+      ...this.merchant,
+      ...fields,
+      payment_id: toProviderId('hold', hold.id),
+      amount: hold.amount,
+      customer_id: hold.customerId,
+      capture_method: 'manual',
+      merchant_order_reference_id: hold.reference,
+    });
+    return created(reply, () => this.findHold(hold.id), refusedPayment);
+  }
+
+  private async changeHold(id: string, action: string, body: object): Promise<ProviderPayment> {
+    const paymentId = toProviderId('hold', id);
+    const reply = await this.client.send(`POST /payments/${paymentId}/${action}`, holdReply, body);
+    // A rejection usually means that an earlier try went through.
+    return reply instanceof Rejection
+      ? ((await this.findHold(id)) ?? accepted<never>(reply))
+      : reply;
+  }
+}

@@ -1,0 +1,110 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import {
+  careTypeNames,
+  dayAndTimeText,
+  durationText,
+  jobUpdateEvent,
+  MINUTE_MS,
+  QUICK_CARE_WAIT_MINUTES,
+  type quickCareRoutes,
+} from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { notBlocked } from '#modules/accounts';
+import { jobStatusChanged, jobSummaryColumns, quoteFor, type Job } from '#modules/jobs';
+import { NearbyCaregiversService } from '#modules/matching';
+import { NotificationsService } from '#modules/notifications';
+import { ChargesService } from '#modules/payments';
+import {
+  CurrencyService,
+  DatabaseService,
+  EventsService,
+  OutboxService,
+  RealtimeService,
+  type Reply,
+  type Tx,
+} from '#platform';
+import { isWantedNow, possibleSessions } from './quick-care.rules';
+
+const ALERTS_LISTED = 20;
+
+/** Tells caregivers when a request opens, and clears up when it stops being open. */
+@Injectable()
+export class QuickCareAlertsService implements OnModuleInit {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly currency: CurrencyService,
+    private readonly events: EventsService,
+    private readonly realtime: RealtimeService,
+    private readonly notifications: NotificationsService,
+    private readonly outbox: OutboxService,
+    private readonly charges: ChargesService,
+    private readonly nearby: NearbyCaregiversService
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on(jobStatusChanged, async (tx, { job, from }) => {
+      // Once it is filled, the hold and the people belong to the booking.
+      if (!job.urgent || from === undefined || from === 'filled') return;
+      if (job.status === 'open') return this.raise(tx, job);
+      await this.withdraw(tx, job);
+      if (job.status !== 'filled') await this.charges.releaseOrder(tx, job.id);
+      if (job.status === 'expired') await this.tellExpired(tx, job, from === 'open');
+    });
+  }
+
+  async list(caregiverId: string): Reply<typeof quickCareRoutes.alerts> {
+    const query = sql`
+      SELECT ${jobSummaryColumns}
+      FROM quick_care_alerts alert
+      JOIN jobs j ON j.id = alert.job_id
+      JOIN caregivers c ON c.id = alert.caregiver_id
+      WHERE c.id = ${caregiverId} AND c.listed AND (c.fully_verified OR NOT j.verified_only)
+        AND ${notBlocked(caregiverId, sql`j.client_id`)}
+      ORDER BY j.expires_at, j.id LIMIT ${ALERTS_LISTED}`;
+    return { items: await this.database.rows(query, { prepared: true }), nextCursor: null };
+  }
+
+  private async raise(tx: Tx, job: Job): Promise<void> {
+    const intervals = possibleSessions(job, tx.now);
+    const caregiverIds = await this.nearby.free(tx, { ...job, position: job, intervals });
+    await tx.rows(
+      sql`INSERT INTO quick_care_alerts SELECT unnest(${caregiverIds}::uuid[]), ${job.id}`
+    );
+    const when = isWantedNow(job, tx.now) ? 'now' : dayAndTimeText(job.startsAt, job.timeZone);
+    const { caregiverTotal } = quoteFor(job, job.startsAt);
+    const pay = this.currency.text(caregiverTotal);
+    await this.notifications.send(tx, caregiverIds, {
+      kind: 'quick_care_alert',
+      title: `${careTypeNames[job.careType]} needed near you`,
+      body: `${durationText(job.durationMin)} from ${when}. You take home ${pay}. The first to accept is booked.`,
+      subject: { type: 'quick_care', id: job.id },
+      urgent: true,
+      usefulForMs: QUICK_CARE_WAIT_MINUTES * MINUTE_MS,
+      aboutId: job.id,
+    });
+    this.realtime.send(tx, caregiverIds, jobUpdateEvent, { jobId: job.id });
+  }
+
+  private async withdraw(tx: Tx, job: Job): Promise<void> {
+    const alerted = await tx.rows<{ caregiverId: string }>(
+      sql`DELETE FROM quick_care_alerts WHERE job_id = ${job.id} RETURNING caregiver_id`
+    );
+    await this.outbox.withdraw(tx, job.id);
+    const caregiverIds = alerted.map(({ caregiverId }) => caregiverId);
+    this.realtime.send(tx, caregiverIds, jobUpdateEvent, { jobId: job.id });
+  }
+
+  private tellExpired(tx: Tx, job: Job, wasSent: boolean): Promise<void> {
+    return this.notifications.send(tx, [job.clientId], {
+      kind: 'quick_care_expired',
+      title: wasSent
+        ? 'Nobody took your quick care request'
+        : "Your quick care request wasn't sent",
+      body: wasSent
+        ? `No caregiver accepted within ${QUICK_CARE_WAIT_MINUTES} minutes. The hold on your card is released and you pay nothing.`
+        : "The hold on your card didn't go through, so nobody was alerted. You pay nothing.",
+      subject: { type: 'quick_care', id: job.id },
+      urgent: true,
+    });
+  }
+}

@@ -1,0 +1,100 @@
+import { Injectable } from '@nestjs/common';
+import type { quickCareRoutes, RouteOutput } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { ReservationsService } from '#modules/availability';
+import { BookingsService } from '#modules/bookings';
+import {
+  CaregiverJobViews,
+  HiringService,
+  isOpen,
+  JobLifecycleService,
+  quoteFor,
+  type Job,
+} from '#modules/jobs';
+import { NearbyCaregiversService } from '#modules/matching';
+import { Clock, DatabaseService, Refusal, type Queryable, type Reply } from '#platform';
+import { isWantedNow, possibleSessions, sessionFor } from './quick-care.rules';
+
+type Won = RouteOutput<typeof quickCareRoutes.accept>;
+
+/** The caregiver's side of quick care. */
+@Injectable()
+export class QuickCareOffersService {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly clock: Clock,
+    private readonly reservations: ReservationsService,
+    private readonly states: JobLifecycleService,
+    private readonly hiring: HiringService,
+    private readonly views: CaregiverJobViews,
+    private readonly bookings: BookingsService,
+    private readonly nearby: NearbyCaregiversService
+  ) {}
+
+  async read(caregiverId: string, id: string): Reply<typeof quickCareRoutes.offer> {
+    const now = this.clock.now();
+    const job = await this.views.job(caregiverId, id);
+    if (!job.urgent) throw Refusal.notFound('job');
+    const offer = { ...job, quote: quoteFor(job, job.startsAt), arrivals: null, sessionId: null };
+    const won = await this.wonBy(this.database, job, caregiverId);
+    if (won) return { ...offer, chance: 'yours', sessionId: won.sessionId };
+    await this.assertMaySee(this.database, job, caregiverId);
+    if (!isOpen(job, now)) return { ...offer, chance: job.status === 'filled' ? 'taken' : 'over' };
+
+    const intervals = possibleSessions(job, now);
+    const [[eligible], clashes] = await Promise.all([
+      this.nearby.free(this.database, { ...job, position: job, intervals, caregiverId }),
+      this.reservations.clashes(this.database, caregiverId, intervals),
+    ]);
+    const arrivals = intervals
+      .map(({ arrivalMin }) => arrivalMin)
+      .filter((minutes) => !clashes.some(({ arrivalMin }) => arrivalMin === minutes));
+    return {
+      ...offer,
+      chance: eligible ? 'open' : 'not_free',
+      arrivals: isWantedNow(job, now) ? arrivals : null,
+    };
+  }
+
+  accept(caregiverId: string, id: string, arrivalMin: number | undefined): Promise<Won> {
+    return this.database.transaction(async (tx) => {
+      const job = await this.states.lockForPair(tx, { id, urgent: true }, caregiverId);
+      const earlier = await this.wonBy(tx, job, caregiverId);
+      if (earlier) return earlier;
+      await this.assertMaySee(tx, job, caregiverId);
+      if (job.status === 'filled') {
+        throw Refusal.conflict('already_taken', 'Already taken. Another caregiver was quicker.');
+      }
+      if (!isOpen(job, tx.now)) {
+        throw Refusal.conflict('job_not_open', 'This request is no longer open.');
+      }
+      if (isWantedNow(job, tx.now) && arrivalMin === undefined) {
+        throw Refusal.invalid({ arrivalMin: 'Care is wanted now. Say when you can arrive.' });
+      }
+      const session = sessionFor(job, tx.now, arrivalMin ?? 0);
+      const ask = { ...job, position: job, intervals: [session], caregiverId };
+      if ((await this.nearby.free(tx, ask)).length === 0) {
+        throw Refusal.conflict(
+          'not_free',
+          "This doesn't fit your availability, area or types of care."
+        );
+      }
+      const { start } = session;
+      const won = await this.bookings.confirmHeld(tx, { job, caregiverId, start, chargeId: id });
+      await this.hiring.takeUrgent(tx, job, { caregiverId, bookingId: won.bookingId, start });
+      return won;
+    });
+  }
+
+  private async wonBy(from: Queryable, job: Job, caregiverId: string): Promise<Won | undefined> {
+    if (!job.bookingId) return undefined;
+    return from.row<Won>(sql`
+      SELECT booking_id, id AS session_id FROM sessions
+      WHERE booking_id = ${job.bookingId} AND caregiver_id = ${caregiverId}`);
+  }
+
+  private async assertMaySee(from: Queryable, job: Job, caregiverId: string): Promise<void> {
+    const verified = sql`SELECT id FROM caregivers WHERE id = ${caregiverId} AND fully_verified`;
+    if (job.verifiedOnly && !(await from.row(verified))) throw Refusal.notFound('job');
+  }
+}

@@ -1,0 +1,174 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import {
+  amountForMinutes,
+  careTypeNames,
+  DAY_MS,
+  HOUR_MS,
+  LATEST_ARRIVAL_MINUTES,
+  MINUTE_MS,
+  MOST_FREE_COUNTED,
+  QUICK_CARE_HOURS_AHEAD,
+  QUICK_CARE_WAIT_MINUTES,
+  shifted,
+  type quickCareRoutes,
+  type RouteInput,
+} from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import {
+  ClientJobViews,
+  Job,
+  JobsService,
+  JobLifecycleService,
+  readTimetable,
+  type Timetable,
+} from '#modules/jobs';
+import { NearbyCaregiversService } from '#modules/matching';
+import { attemptSettled, ChargesService } from '#modules/payments';
+import { PlacesService, timeZoneAt } from '#modules/places';
+import {
+  Clock,
+  DatabaseService,
+  EventsService,
+  RateLimitsService,
+  Refusal,
+  type RateLimit,
+  type Reply,
+} from '#platform';
+import { isWantedNow, possibleSessions, sessionFor } from './quick-care.rules';
+
+type Routes = typeof quickCareRoutes;
+type Asked = RouteInput<Routes['request']>['body'];
+
+// Each request can send hundreds of text messages.
+const REQUESTS: RateLimit = {
+  name: 'quick-care requests',
+  allowance: 20,
+  windowMs: DAY_MS,
+  reason: 'You can ask for quick care 20 times a day.',
+};
+
+const endOfWait = (now: Date): Date => shifted(now, QUICK_CARE_WAIT_MINUTES * MINUTE_MS);
+
+/** The client's side of quick care, up to the moment the hold is in place. */
+@Injectable()
+export class QuickCareRequestsService implements OnModuleInit {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly clock: Clock,
+    private readonly events: EventsService,
+    private readonly limits: RateLimitsService,
+    private readonly places: PlacesService,
+    private readonly charges: ChargesService,
+    private readonly jobs: JobsService,
+    private readonly states: JobLifecycleService,
+    private readonly views: ClientJobViews,
+    private readonly nearby: NearbyCaregiversService
+  ) {}
+
+  onModuleInit(): void {
+    this.events.on(attemptSettled, async (tx, { orderId: id, authorised }) => {
+      if (!authorised || !(await tx.manager.existsBy(Job, { id }))) return;
+      const job = await this.states.lock(tx, { id });
+      if (job.status !== 'awaiting_hold') return;
+      await this.states.move(tx, job, 'open', { expiresAt: endOfWait(tx.now) });
+    });
+  }
+
+  async outlook(
+    clientId: string,
+    { careType, position, ...timing }: RouteInput<Routes['outlook']>['body']
+  ): Reply<Routes['outlook']> {
+    const timetable = this.timetableOf(timing, timeZoneAt(position));
+    const intervals = possibleSessions(timetable, this.clock.now());
+    const ask = { clientId, careType, position, intervals };
+    const count = (verifiedOnly: boolean): Promise<number> =>
+      this.nearby.countFree(this.database, { ...ask, verifiedOnly }, MOST_FREE_COUNTED);
+    const [freeVerified, medianRate] = await Promise.all([
+      count(true),
+      this.nearby.medianRate(this.database, ask),
+    ]);
+    const free = freeVerified === MOST_FREE_COUNTED ? freeVerified : await count(false);
+    return { free, freeVerified, medianRate };
+  }
+
+  async make(clientId: string, asked: Asked): Reply<Routes['status']> {
+    const { address, cardId, start, ...need } = asked;
+    const place = await this.places.locateDoor(address);
+    const timetable = this.timetableOf(asked, place.timeZone);
+    await this.limits.spend(REQUESTS, clientId);
+    const { id } = await this.database.transaction(async (tx) => {
+      const earlier = await this.jobs.madeEarlier(tx, clientId, need.requestKey);
+      if (earlier) return earlier;
+      const job = await this.jobs.create(tx, {
+        ...need,
+        ...place,
+        ...timetable,
+        clientId,
+        kind: 'one_off',
+        title: `Quick care: ${careTypeNames[need.careType].toLowerCase()}`,
+        urgent: true,
+        status: 'awaiting_hold',
+        expiresAt: endOfWait(tx.now),
+      });
+      const { careType, timeZone } = job;
+      const amount = amountForMinutes(job.rate, job.durationMin);
+      await this.charges.open(
+        tx,
+        { orderId: job.id, payerId: clientId, payeeId: null, careType, timeZone },
+        [{ reference: job.id, amount, ...sessionFor(job, tx.now, LATEST_ARRIVAL_MINUTES) }]
+      );
+      await this.charges.attempt(tx, job.id, cardId);
+      return job;
+    });
+    return this.checkHold(clientId, id);
+  }
+
+  async retryHold(clientId: string, id: string, cardId?: string): Reply<Routes['status']> {
+    await this.database.transaction(async (tx) => {
+      await this.charges.lock(tx, clientId);
+      const job = await this.states.lock(tx, { id, clientId, urgent: true });
+      if (job.status !== 'awaiting_hold') return;
+      await tx.manager.update(Job, id, { expiresAt: endOfWait(tx.now) });
+      await this.charges.attempt(tx, id, cardId);
+    });
+    return this.checkHold(clientId, id);
+  }
+
+  async checkHold(clientId: string, id: string): Reply<Routes['status']> {
+    if (await this.database.manager.existsBy(Job, { id, clientId, status: 'awaiting_hold' })) {
+      await this.charges.awaitOutcome(id);
+    }
+    return this.status(clientId, id);
+  }
+
+  async status(clientId: string, id: string): Reply<Routes['status']> {
+    const job = await this.views.detail(clientId, id);
+    if (!job.urgent) throw Refusal.notFound('request');
+    const [progress, payment] = await Promise.all([
+      this.database.one<{ alertedCount: number; sessionId: string | null }>(
+        sql`SELECT (SELECT count(*) FROM quick_care_alerts WHERE job_id = ${id}) AS alerted_count,
+          (SELECT id FROM sessions WHERE booking_id = ${job.bookingId}) AS session_id`,
+        { prepared: true }
+      ),
+      job.status === 'awaiting_hold' ? this.charges.outcome(this.database, id) : null,
+    ]);
+    return { ...job, ...progress, payment, wantedNow: isWantedNow(job, this.clock.now()) };
+  }
+
+  private timetableOf(
+    { start, durationMin }: Pick<Asked, 'start' | 'durationMin'>,
+    timeZone: string
+  ): Timetable {
+    const now = this.clock.now();
+    const later = start ? readTimetable({ start, durationMin }, timeZone) : undefined;
+    if (!later || isWantedNow(later, now)) {
+      return readTimetable({ start: now.toISOString(), durationMin }, timeZone);
+    }
+    if (later.startsAt > shifted(now, QUICK_CARE_HOURS_AHEAD * HOUR_MS)) {
+      throw Refusal.invalid({
+        start: `Quick care starts within ${QUICK_CARE_HOURS_AHEAD} hours. For later, post a job.`,
+      });
+    }
+    return later;
+  }
+}

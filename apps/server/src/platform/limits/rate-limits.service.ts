@@ -1,0 +1,54 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { MINUTE_MS, shifted } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { Clock } from '../clock';
+import { DatabaseService } from '../database/database.service';
+import { tokenDigest } from '../http/callers.service';
+import { BackgroundService } from '../timers/background.service';
+import { TooManyRequests } from './too-many-requests';
+
+export interface RateLimit {
+  name: string;
+  allowance: number;
+  windowMs: number;
+  /** A sentence that gives the limit; the refusal adds when to try again. */
+  reason: string;
+}
+
+// Subjects are emails, phone numbers and network addresses, which should not lie about in a table.
+const keyOf = (limit: RateLimit, subject: string): string =>
+  tokenDigest(`${limit.name}:${subject}`);
+
+/** Allowances that every server shares. Call it outside transactions: a refusal must count too. */
+@Injectable()
+export class RateLimitsService implements OnModuleInit {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly clock: Clock,
+    private readonly background: BackgroundService
+  ) {}
+
+  onModuleInit(): void {
+    this.background.repeat('forget spent allowances', 5 * MINUTE_MS, () =>
+      this.database.rows(sql`DELETE FROM rate_limits WHERE resets_at <= ${this.clock.now()}`)
+    );
+  }
+
+  async spend(limit: RateLimit, subject: string, cost = 1): Promise<void> {
+    const now = this.clock.now();
+    const { spent, resetsAt } = await this.database.one<{ spent: number; resetsAt: Date }>(sql`
+      INSERT INTO rate_limits AS held (key, spent, resets_at)
+      VALUES (${keyOf(limit, subject)}, ${cost}, ${shifted(now, limit.windowMs)})
+      ON CONFLICT (key) DO UPDATE SET
+        spent = excluded.spent + CASE WHEN held.resets_at > ${now} THEN held.spent ELSE 0 END,
+        resets_at = CASE WHEN held.resets_at > ${now} THEN held.resets_at ELSE excluded.resets_at END
+      RETURNING spent, resets_at`);
+    if (spent > limit.allowance) {
+      throw new TooManyRequests(limit.reason, resetsAt.getTime() - now.getTime());
+    }
+  }
+
+  async reset(limit: RateLimit, subject: string): Promise<void> {
+    await this.database.rows(sql`DELETE FROM rate_limits WHERE key = ${keyOf(limit, subject)}`);
+  }
+}

@@ -1,0 +1,106 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, shifted } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { Clock } from '../clock';
+import { DatabaseService, type Tx } from '../database/database.service';
+import { newId } from '../database/ids';
+import { Log } from '../log';
+import { DeadlinesService } from '../timers/deadlines.service';
+import { SendersService, isUnknownRecipient, SENDS_AT_ONCE } from './senders.service';
+import { OutgoingMessage, type Channel } from './outgoing-message.entity';
+
+const FIRST_PAUSE_MS = 5 * SECOND_MS;
+const LONGEST_PAUSE_MS = HOUR_MS;
+
+export type Outgoing = { recipient: string; text: string } & (
+  { channel: 'mail'; subject: string } | { channel: 'sms' }
+);
+
+interface Handling {
+  /** How long the message is still worth sending. */
+  usefulForMs?: number;
+  /** What it can be withdrawn by: a member whom the text names, or a request that it offers. */
+  aboutId?: string;
+}
+
+/** Mail and SMS leave from committed rows, at least once. A row goes as soon as it is sent. */
+@Injectable()
+export class OutboxService implements OnModuleInit {
+  constructor(
+    private readonly senders: SendersService,
+    private readonly database: DatabaseService,
+    private readonly deadlines: DeadlinesService,
+    private readonly clock: Clock,
+    private readonly log: Log
+  ) {}
+
+  onModuleInit(): void {
+    for (const channel of ['mail', 'sms'] as const) {
+      this.deadlines.lease({
+        name: `send ${channel}`,
+        entity: OutgoingMessage,
+        column: `${channel}At`,
+        concurrency: SENDS_AT_ONCE,
+        leaseMs: 2 * MINUTE_MS,
+        handle: (message) => this.deliver(message),
+      });
+    }
+  }
+
+  offers(channel: Channel): boolean {
+    return this.senders[channel] !== undefined;
+  }
+
+  /** Messages for a channel that this deployment lacks are left out. */
+  async send(
+    tx: Tx,
+    messages: Outgoing[],
+    { usefulForMs = 2 * DAY_MS, aboutId }: Handling = {}
+  ): Promise<void> {
+    const rows = messages
+      .filter(({ channel }) => this.offers(channel))
+      .map((message) => ({ id: newId(), ...message, [`${message.channel}_at`]: tx.now }));
+    if (rows.length === 0) return;
+    await tx.rows(sql`
+      INSERT INTO outgoing_messages
+        (id, channel, recipient, subject, text, mail_at, sms_at, about_id, expires_at)
+      SELECT message.*, ${aboutId}, ${shifted(tx.now, usefulForMs)}
+      FROM json_to_recordset(${JSON.stringify(rows)})
+        AS message (id uuid, channel text, recipient text, subject text, text text,
+          mail_at timestamptz, sms_at timestamptz)`);
+    tx.afterCommit(() => this.deadlines.wake());
+  }
+
+  /** Drops what has not yet left, by its `aboutId` or its address. */
+  async withdraw(tx: Tx, aboutId: string, recipients: string[] = []): Promise<void> {
+    await tx.rows(sql`
+      DELETE FROM outgoing_messages WHERE about_id = ${aboutId} OR recipient = ANY(${recipients})`);
+  }
+
+  private async deliver(message: OutgoingMessage): Promise<unknown> {
+    const { id, channel, attempts } = message;
+    const { manager } = this.database;
+    if ((await this.handOver(message)) === 'finished') return manager.delete(OutgoingMessage, id);
+    const pauseMs = Math.min(FIRST_PAUSE_MS * 2 ** attempts, LONGEST_PAUSE_MS);
+    return manager.update(OutgoingMessage, id, {
+      attempts: attempts + 1,
+      [`${channel}At`]: shifted(this.clock.now(), pauseMs),
+    });
+  }
+
+  private async handOver(message: OutgoingMessage): Promise<'finished' | 'try again'> {
+    const { channel, attempts, expiresAt } = message;
+    const sender = this.senders[channel];
+    try {
+      if (sender && expiresAt > this.clock.now()) await sender(message);
+      else this.log.warn('message given up', { channel, attempts });
+      return 'finished';
+    } catch (error) {
+      // Only the code is logged: a mail server's words repeat the recipient's address.
+      const { code, name } = error as NodeJS.ErrnoException;
+      const isFinal = isUnknownRecipient(error);
+      this.log.warn('message not sent', { channel, attempts, isFinal, cause: code ?? name });
+      return isFinal ? 'finished' : 'try again';
+    }
+  }
+}

@@ -1,0 +1,149 @@
+import { Injectable } from '@nestjs/common';
+import { SECOND_MS, shifted } from '@tendnest/shared';
+import sql, { join, type Sql } from 'sql-template-tag';
+import type { EntityTarget } from 'typeorm';
+import { Clock } from '../clock';
+import { DatabaseService, type Tx } from '../database/database.service';
+import { BackgroundService } from './background.service';
+import { DeadlineColumn, type DateProperty, type Identified } from './deadline-column';
+
+interface Deadline<Row> {
+  name: string;
+  entity: EntityTarget<Row>;
+  /** A nullable timestamp with a partial index on its non-null rows. */
+  column: DateProperty<Row>;
+  /** How many rows one server handles at once. */
+  concurrency?: number;
+}
+
+interface Sweep {
+  name: string;
+  freeWorkers: number;
+  earliest(now: Date): Sql;
+  /** Calls `onClaim` once it holds a row; resolves to whether it found one. */
+  handleOne(onClaim: () => void): Promise<boolean>;
+}
+
+/** Fires deadlines that are stored as columns, once each, across restarts and servers. */
+@Injectable()
+export class DeadlinesService {
+  private readonly sweeps: Sweep[] = [];
+  private started = false;
+  private sweeping = false;
+  private sweepWanted = false;
+
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly clock: Clock,
+    private readonly background: BackgroundService
+  ) {}
+
+  /** Handles each due row inside the transaction that locks it and clears its deadline. */
+  watch<Row extends Identified>(
+    deadline: Deadline<Row> & { handle(tx: Tx, row: Row): Promise<unknown> }
+  ): void {
+    this.add(deadline, (column, onClaim) =>
+      this.database.transaction(async (tx) => {
+        const row = await column.claim(tx);
+        if (!row) return false;
+        onClaim();
+        tx.onFailure(() => column.pause(row, tx.now));
+        await column.move(tx, row, null);
+        await deadline.handle(tx, row);
+        return true;
+      })
+    );
+  }
+
+  /**
+   * For work that waits on the network. The deadline moves on by `leaseMs` and that is committed
+   * before `handle` runs, so the row comes back unless `handle` clears or moves it.
+   */
+  lease<Row extends Identified>(
+    deadline: Deadline<Row> & { leaseMs: number; handle(row: Row): Promise<unknown> }
+  ): void {
+    this.add(deadline, async (column, onClaim) => {
+      const leased = await this.database.transaction(async (tx) => {
+        const row = await column.claim(tx);
+        if (row) await column.move(tx, row, shifted(tx.now, deadline.leaseMs));
+        return row;
+      });
+      if (!leased) return false;
+      onClaim();
+      await deadline.handle(leased);
+      return true;
+    });
+  }
+
+  start(): void {
+    this.started = true;
+    this.background.repeat('deadlines', SECOND_MS, () => this.sweep());
+  }
+
+  /** Looks for due rows now instead of within the second. */
+  wake(): void {
+    this.sweepWanted = true;
+    if (!this.started || this.sweeping || this.background.stopping.aborted) return;
+    this.sweeping = true;
+    this.sweepWanted = false;
+    this.background.run('deadlines', () =>
+      this.sweep().finally(() => {
+        this.sweeping = false;
+        if (this.sweepWanted) this.wake();
+      })
+    );
+  }
+
+  /** The earliest deadline of all, which may have passed. */
+  async next(): Promise<Date | undefined> {
+    const times = (await this.earliestOfEach()).filter((time) => time !== null);
+    return times.sort((a, b) => a.getTime() - b.getTime())[0];
+  }
+
+  private add<Row extends Identified>(
+    { name, entity, column: property, concurrency = 1 }: Deadline<Row>,
+    handleOne: (column: DeadlineColumn<Row>, onClaim: () => void) => Promise<boolean>
+  ): void {
+    const column = new DeadlineColumn(entity, property);
+    this.sweeps.push({
+      name,
+      freeWorkers: concurrency,
+      earliest: (now) => column.earliest(this.database.manager, now),
+      handleOne: (onClaim) => handleOne(column, onClaim),
+    });
+  }
+
+  private async earliestOfEach(): Promise<(Date | null)[]> {
+    if (this.sweeps.length === 0) return [];
+    const now = this.clock.now();
+    const { times } = await this.database.one<{ times: (Date | null)[] }>(
+      sql`SELECT ARRAY[${join(this.sweeps.map((sweep) => sweep.earliest(now)))}] AS times`,
+      { prepared: true }
+    );
+    return times;
+  }
+
+  private async sweep(): Promise<void> {
+    const times = await this.earliestOfEach();
+    const now = this.clock.now();
+    this.sweeps.forEach((sweep, index) => {
+      const earliest = times[index];
+      if (earliest && earliest <= now) this.addWorker(sweep);
+    });
+  }
+
+  private addWorker(sweep: Sweep): void {
+    if (sweep.freeWorkers === 0) return;
+    sweep.freeWorkers -= 1;
+    this.background.run(sweep.name, async () => {
+      try {
+        let found = true;
+        while (found && !this.background.stopping.aborted) {
+          found = await sweep.handleOne(() => this.addWorker(sweep));
+        }
+      } finally {
+        sweep.freeWorkers += 1;
+      }
+    });
+  }
+}
