@@ -7,7 +7,6 @@ import {
   addRequestHooks,
   BODY_LIMIT_KB,
   Clock,
-  Connection,
   DeadlinesService,
   Log,
   MetricsService,
@@ -39,8 +38,6 @@ export async function createServer({
   store,
   modules = [],
 }: ServerParts): Promise<TendnestServer> {
-  const connection = await Connection.open(settings, log, store);
-  await connection.migrate();
   const adapter = new FastifyAdapter({
     bodyLimit: BODY_LIMIT_KB * 1024,
     // Long enough for the largest video on a weak mobile connection.
@@ -51,7 +48,7 @@ export async function createServer({
   const server = await NestFactory.create<TendnestServer>(
     {
       module: AppModule,
-      imports: [PlatformModule.around({ settings, clock, log, connection }), ...modules],
+      imports: [PlatformModule.forRoot({ settings, clock, log, store }), ...modules],
     },
     adapter,
     { logger: false, abortOnError: false, rawBody: true }

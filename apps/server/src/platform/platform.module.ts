@@ -1,10 +1,12 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, DiscoveryModule } from '@nestjs/core';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { Clock } from './clock';
 import { CurrencyService } from './config/currency.service';
 import { Settings } from './config/settings';
-import { Connection } from './database/connection';
+import { DatabaseModule } from './database/database.module';
 import { DatabaseService } from './database/database.service';
+import type { EmbeddedStore } from './database/embedded';
 import { EventsService } from './events.service';
 import { AccessGuard } from './http/access.guard';
 import { CallersService } from './http/callers.service';
@@ -13,6 +15,7 @@ import { RouteTableService } from './http/route-table.service';
 import { ServiceController } from './http/service.controller';
 import { RateLimitsService } from './limits/rate-limits.service';
 import { RequestLimiterService } from './limits/request-limiter.service';
+import { SpentAllowance } from './limits/spent-allowance.entity';
 import { Log } from './log';
 import { MetricsService } from './metrics.service';
 import { OutboxModule } from './outbox/outbox.module';
@@ -21,21 +24,20 @@ import { StorageModule } from './storage/storage.module';
 import { BackgroundService } from './timers/background.service';
 import { DeadlinesService } from './timers/deadlines.service';
 
-interface Surroundings {
+interface PlatformOptions {
   settings: Settings;
   clock: Clock;
   log: Log;
-  connection: Connection;
+  store?: EmbeddedStore;
 }
 
 @Module({})
 export class PlatformModule {
-  static around({ settings, clock, log, connection }: Surroundings): DynamicModule {
+  static forRoot({ settings, clock, log, store }: PlatformOptions): DynamicModule {
     const services = [
       { provide: Settings, useValue: settings },
       { provide: Clock, useValue: clock },
       { provide: Log, useValue: log },
-      { provide: Connection, useValue: connection },
       BackgroundService,
       CallersService,
       CurrencyService,
@@ -51,7 +53,13 @@ export class PlatformModule {
     return {
       module: PlatformModule,
       global: true,
-      imports: [DiscoveryModule, OutboxModule, StorageModule],
+      imports: [
+        DatabaseModule.forRoot(settings, log, store),
+        TypeOrmModule.forFeature([SpentAllowance]),
+        DiscoveryModule,
+        OutboxModule,
+        StorageModule,
+      ],
       controllers: [ServiceController],
       providers: [
         ...services,

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccountsModule } from '#modules/accounts';
 import { BookingsModule } from '#modules/bookings';
 import { DisputesModule } from '#modules/disputes';
@@ -7,10 +8,18 @@ import { PaymentsModule } from '#modules/payments';
 import { BlockViews } from './block.views';
 import { AccountClosureService } from './account-closure.service';
 import { AccountClosureController } from './account-closure.controller';
+import { PendingPurge } from './pending-purge.entity';
 import { PurgesService } from './purges.service';
 
 @Module({
-  imports: [AccountsModule, BookingsModule, DisputesModule, ModerationModule, PaymentsModule],
+  imports: [
+    TypeOrmModule.forFeature([PendingPurge]),
+    AccountsModule,
+    BookingsModule,
+    DisputesModule,
+    ModerationModule,
+    PaymentsModule,
+  ],
   controllers: [AccountClosureController],
   providers: [BlockViews, AccountClosureService, PurgesService],
 })

@@ -1,15 +1,18 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { accountErased } from '#modules/accounts';
 import { CaregiversModule } from '#modules/caregivers';
 import { EventsService } from '#platform';
 import { AvailabilityController } from './availability.controller';
 import { ReservationsService } from './reservations.service';
+import { ReservedTime } from './reserved-time.entity';
 import { TimeOffService } from './time-off.service';
 import { TimeOff } from './time-off.entity';
+import { UsualWeek } from './usual-week.entity';
 import { UsualWeeksService } from './usual-weeks.service';
 
 @Module({
-  imports: [CaregiversModule],
+  imports: [TypeOrmModule.forFeature([ReservedTime, TimeOff, UsualWeek]), CaregiversModule],
   controllers: [AvailabilityController],
   providers: [ReservationsService, TimeOffService, UsualWeeksService],
   exports: [ReservationsService],

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import {
   MOST_TIME_OFF_ENTRIES,
   timeOffSchema,
@@ -6,7 +7,7 @@ import {
   type TimeOffEntry,
 } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
-import { LessThanOrEqual } from 'typeorm';
+import { LessThanOrEqual, Repository } from 'typeorm';
 import { CaregiversService } from '#modules/caregivers';
 import { Clock, DatabaseService, newId, Refusal } from '#platform';
 import { TimeOff } from './time-off.entity';
@@ -35,6 +36,7 @@ function toEntry(row: EntryRow): TimeOffEntry {
 @Injectable()
 export class TimeOffService {
   constructor(
+    @InjectRepository(TimeOff) private readonly timeOffRepository: Repository<TimeOff>,
     private readonly database: DatabaseService,
     private readonly clock: Clock,
     private readonly caregivers: CaregiversService
@@ -68,7 +70,7 @@ export class TimeOffService {
   }
 
   async remove(caregiverId: string, id: string): Promise<void> {
-    const { affected } = await this.database.manager.delete(TimeOff, { id, caregiverId });
+    const { affected } = await this.timeOffRepository.delete({ id, caregiverId });
     if (!affected) throw Refusal.notFound('time off');
   }
 }

@@ -10,6 +10,7 @@ import sql from 'sql-template-tag';
 import { CaregiversService, profileIsOpenTo } from '#modules/caregivers';
 import { DatabaseService, EventsService, Refusal, type Caller, type Tx } from '#platform';
 import { usualWeekChanged } from './availability.events';
+import { UsualWeek } from './usual-week.entity';
 
 @Injectable()
 export class UsualWeeksService {
@@ -38,13 +39,13 @@ export class UsualWeeksService {
       await this.caregivers.lockActive(tx, caregiverId);
       await this.clear(tx, caregiverId);
       if (spans.length > 0) {
-        await tx.rows(sql`INSERT INTO usual_weeks VALUES (${caregiverId}, ${`{${spans.join()}}`})`);
+        await tx.manager.insert(UsualWeek, { caregiverId, minutes: `{${spans.join()}}` });
       }
       await this.events.emit(tx, usualWeekChanged, { caregiverId });
     });
   }
 
   async clear(tx: Tx, caregiverId: string): Promise<void> {
-    await tx.rows(sql`DELETE FROM usual_weeks WHERE caregiver_id = ${caregiverId}`);
+    await tx.manager.delete(UsualWeek, { caregiverId });
   }
 }

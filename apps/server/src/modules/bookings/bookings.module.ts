@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccountsModule } from '#modules/accounts';
 import { AvailabilityModule } from '#modules/availability';
 import { JobsModule } from '#modules/jobs';
@@ -6,6 +7,7 @@ import { NotificationsModule } from '#modules/notifications';
 import { OperatorsModule } from '#modules/operators';
 import { PaymentsModule } from '#modules/payments';
 import { AttendanceService } from './attendance/attendance.service';
+import { Booking } from './booking.entity';
 import { OperatorBookingViews } from './operator-booking.views';
 import { BookingNoticesService } from './lifecycle/booking-notices.service';
 import { BookingsService } from './bookings.service';
@@ -13,6 +15,7 @@ import { BookingsController } from './bookings.controller';
 import { CancellationsService } from './cancellations/cancellations.service';
 import { ConfirmationViews } from './confirmation.views';
 import { BookingLifecycleService } from './lifecycle/booking-lifecycle.service';
+import { CareSession } from './sessions/session.entity';
 import { SessionViews } from './sessions/session.views';
 import { SessionPaymentsService } from './sessions/session-payments.service';
 import { SessionPlannerService } from './sessions/session-planner.service';
@@ -28,6 +31,7 @@ const shared = [
 
 @Module({
   imports: [
+    TypeOrmModule.forFeature([Booking, CareSession]),
     AccountsModule,
     AvailabilityModule,
     JobsModule,

@@ -1,8 +1,11 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccountsModule } from '#modules/accounts';
 import { MediaModule } from '#modules/media';
 import { NotificationsModule } from '#modules/notifications';
 import { OperatorsModule } from '#modules/operators';
+import { Caregiver } from './caregiver.entity';
+import { Claim } from './claims/claim.entity';
 import { ProfileSyncService } from './profile-sync.service';
 import { CaregiversController } from './caregivers.controller';
 import { CaregiversService } from './caregivers.service';
@@ -14,7 +17,13 @@ import { VerificationController } from './claims/verification.controller';
 import { VerificationService } from './claims/verification.service';
 
 @Module({
-  imports: [AccountsModule, MediaModule, NotificationsModule, OperatorsModule],
+  imports: [
+    TypeOrmModule.forFeature([Caregiver, Claim]),
+    AccountsModule,
+    MediaModule,
+    NotificationsModule,
+    OperatorsModule,
+  ],
   controllers: [CaregiversController, VerificationController],
   providers: [
     ProfileSyncService,

@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import { mediaPath } from '@tendnest/shared';
-import sql from 'sql-template-tag';
 import { MembersService } from '#modules/accounts';
 import { MediaService, Upload } from '#modules/media';
 import { EventsService, Refusal, type Queryable, type Tx } from '#platform';
@@ -22,15 +21,15 @@ export class CaregiversService {
     private readonly media: MediaService
   ) {}
 
-  async find(database: Queryable, id: string): Promise<Caregiver | null> {
-    const query = sql`SELECT * FROM caregivers WHERE id = ${id}`;
-    return (await database.row<Caregiver>(query)) ?? null;
+  find(database: Queryable, id: string): Promise<Caregiver | null> {
+    return database.manager.findOneBy(Caregiver, { id });
   }
 
   async lock(tx: Tx, id: string): Promise<Caregiver> {
-    const caregiver = await tx.row<Caregiver>(
-      sql`SELECT * FROM caregivers WHERE id = ${id} FOR NO KEY UPDATE`
-    );
+    const caregiver = await tx.manager.findOne(Caregiver, {
+      where: { id },
+      lock: { mode: 'for_no_key_update' },
+    });
     if (!caregiver) throw Refusal.notFound('caregiver');
     return caregiver;
   }

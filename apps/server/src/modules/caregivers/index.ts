@@ -3,3 +3,4 @@ export { caregiverChanged } from './caregivers.events';
 export { CaregiversService } from './caregivers.service';
 export { profileIsOpenTo } from './profile.views';
 export { summaryFrom, summaryJson, summaryValues } from './summary.sql';
+export { Caregiver } from './caregiver.entity';

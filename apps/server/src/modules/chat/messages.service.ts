@@ -33,10 +33,13 @@ export class MessagesService implements OnModuleInit {
 
   onModuleInit(): void {
     this.events.on(contactOpened, (tx, { clientId, caregiverId }) =>
-      tx.rows(sql`
-        INSERT INTO threads (id, client_id, caregiver_id, last_message_at)
-        VALUES (${newId()}, ${clientId}, ${caregiverId}, ${tx.now})
-        ON CONFLICT DO NOTHING`)
+      tx.manager
+        .createQueryBuilder()
+        .insert()
+        .into(Thread)
+        .values({ id: newId(), clientId, caregiverId, lastMessageAt: tx.now })
+        .orIgnore()
+        .execute()
     );
     // The media module deletes the member's pictures itself.
     this.events.on(accountErased, (tx, { userId }) =>

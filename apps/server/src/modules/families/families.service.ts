@@ -1,4 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import {
   DEPENDANTS_PER_FAMILY,
   type dependantInput,
@@ -6,6 +7,7 @@ import {
   type familyRoutes,
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
+import { Repository } from 'typeorm';
 import type { z } from 'zod';
 import { accountErased, MembersService } from '#modules/accounts';
 import { addressJson, PlacesService } from '#modules/places';
@@ -26,6 +28,7 @@ export const dependantListJson = sql`coalesce(json_agg(json_build_object(
 @Injectable()
 export class FamiliesService implements OnModuleInit {
   constructor(
+    @InjectRepository(Dependant) private readonly dependantRepository: Repository<Dependant>,
     private readonly database: DatabaseService,
     private readonly events: EventsService,
     private readonly members: MembersService,
@@ -83,17 +86,16 @@ export class FamiliesService implements OnModuleInit {
   }
 
   async editDependant(clientId: string, id: string, input: DependantInput): Promise<Dependant> {
-    const { affected } = await this.database.manager.update(Dependant, { id, clientId }, input);
+    const { affected } = await this.dependantRepository.update({ id, clientId }, input);
     if (!affected) throw Refusal.notFound('family member');
     return { id, clientId, ...input };
   }
 
   removeDependant(clientId: string, id: string): Promise<void> {
     return this.database.transaction(async (tx) => {
-      const dependant = await tx.row<Dependant>(
-        sql`DELETE FROM dependants WHERE id = ${id} AND client_id = ${clientId} RETURNING *`
-      );
+      const dependant = await tx.manager.findOneBy(Dependant, { id, clientId });
       if (!dependant) throw Refusal.notFound('family member');
+      await tx.manager.delete(Dependant, id);
       await this.events.emit(tx, dependantLeaving, { dependant });
     });
   }

@@ -1,10 +1,13 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccountsModule } from '#modules/accounts';
 import { AvailabilityModule } from '#modules/availability';
 import { NotificationsModule } from '#modules/notifications';
 import { PlacesModule } from '#modules/places';
+import { Application } from './applications/application.entity';
 import { ApplicationsController } from './applications/applications.controller';
 import { ApplicationsService } from './applications/applications.service';
+import { Job } from './job.entity';
 import { CaregiverJobViews } from './views/caregiver-job.views';
 import { ClientJobViews } from './views/client-job.views';
 import { HiringService } from './applications/hiring.service';
@@ -14,7 +17,13 @@ import { JobsService } from './jobs.service';
 import { JobCleanupService } from './lifecycle/job-cleanup.service';
 
 @Module({
-  imports: [AccountsModule, AvailabilityModule, NotificationsModule, PlacesModule],
+  imports: [
+    TypeOrmModule.forFeature([Application, Job]),
+    AccountsModule,
+    AvailabilityModule,
+    NotificationsModule,
+    PlacesModule,
+  ],
   controllers: [ApplicationsController, JobsController],
   providers: [
     ApplicationsService,

@@ -1,4 +1,5 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { accountErased, AccountsModule, nameChanged } from '#modules/accounts';
 import { usualWeekChanged } from '#modules/availability';
 import { caregiverChanged, CaregiversModule } from '#modules/caregivers';
@@ -11,10 +12,16 @@ import { JobsFeedService } from './feed/jobs-feed.service';
 import { MatchingController } from './matching.controller';
 import { NearMissesService } from './search/near-misses.service';
 import { NearbyCaregiversService } from './search/nearby-caregivers.service';
+import { SearchCard } from './search/search-card.entity';
 import { rewriteSearchEntries } from './search/search-entries.sql';
+import { SearchEntry } from './search/search-entry.entity';
 
 @Module({
-  imports: [AccountsModule, CaregiversModule],
+  imports: [
+    TypeOrmModule.forFeature([Favourite, SearchCard, SearchEntry]),
+    AccountsModule,
+    CaregiversModule,
+  ],
   controllers: [MatchingController],
   providers: [
     CaregiverSearchService,

@@ -1,10 +1,12 @@
 import multipart from '@fastify/multipart';
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import type { FastifyInstance } from 'fastify';
 import { accountErased } from '#modules/accounts';
 import { EventsService } from '#platform';
 import { DownloadsService } from './files/downloads.service';
+import { Upload } from './upload.entity';
 import { UploadsService } from './uploads/uploads.service';
 import { MediaController } from './media.controller';
 import { MediaService } from './media.service';
@@ -14,6 +16,7 @@ import { VideoConverterService } from './processing/video-converter.service';
 import { MediaProcessingService } from './processing/media-processing.service';
 
 @Module({
+  imports: [TypeOrmModule.forFeature([Upload])],
   controllers: [MediaController],
   providers: [
     DownloadsService,

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccountsModule } from '#modules/accounts';
 import { CaregiversModule } from '#modules/caregivers';
 import { ChatModule } from '#modules/chat';
@@ -7,6 +8,8 @@ import { MediaModule } from '#modules/media';
 import { NotificationsModule } from '#modules/notifications';
 import { OperatorsModule } from '#modules/operators';
 import { ReviewsModule } from '#modules/reviews';
+import { StandingReason } from './members/standing-reason.entity';
+import { Report } from './reports/report.entity';
 import { ReportedContentService } from './reports/reported-content.service';
 import { ReportDecisionsService } from './reports/report-decisions.service';
 import { MemberActionsService } from './members/member-actions.service';
@@ -18,6 +21,7 @@ import { ReportsService } from './reports/reports.service';
 
 @Module({
   imports: [
+    TypeOrmModule.forFeature([Report, StandingReason]),
     AccountsModule,
     CaregiversModule,
     ChatModule,

@@ -1,4 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import {
   DAY_MS,
   HOUR_MS,
@@ -10,7 +11,9 @@ import {
   type PageQuery,
 } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
+import { LessThan, Repository } from 'typeorm';
 import { BackgroundService, Clock, Cursor, DatabaseService, Refusal } from '#platform';
+import { Notification } from './notification.entity';
 
 const KEPT_MS = 180 * DAY_MS;
 
@@ -19,6 +22,8 @@ const byId = new Cursor(idField);
 @Injectable()
 export class InboxService implements OnModuleInit {
   constructor(
+    @InjectRepository(Notification)
+    private readonly notificationRepository: Repository<Notification>,
     private readonly database: DatabaseService,
     private readonly background: BackgroundService,
     private readonly clock: Clock
@@ -53,18 +58,16 @@ export class InboxService implements OnModuleInit {
   }
 
   async markRead(userId: string, id: string): Promise<void> {
-    const marked = await this.database.row(sql`
-      UPDATE notifications SET read = true WHERE user_id = ${userId} AND id = ${id} RETURNING id`);
-    if (!marked) throw Refusal.notFound('notification');
+    const { affected } = await this.notificationRepository.update({ userId, id }, { read: true });
+    if (!affected) throw Refusal.notFound('notification');
   }
 
   async markAllRead(userId: string): Promise<void> {
-    await this.database.rows(sql`
-      UPDATE notifications SET read = true WHERE user_id = ${userId} AND NOT read`);
+    await this.notificationRepository.update({ userId, read: false }, { read: true });
   }
 
   private forgetOld(): Promise<unknown> {
     const oldest = shifted(this.clock.now(), -KEPT_MS);
-    return this.database.rows(sql`DELETE FROM notifications WHERE created_at < ${oldest}`);
+    return this.notificationRepository.delete({ createdAt: LessThan(oldest) });
   }
 }

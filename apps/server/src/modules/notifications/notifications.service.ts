@@ -3,6 +3,7 @@ import { HOUR_MS, notificationArrived, type NotificationSubject } from '@tendnes
 import sql from 'sql-template-tag';
 import { accountErased } from '#modules/accounts';
 import { EventsService, newId, OutboxService, RealtimeService, type Tx } from '#platform';
+import { Notification } from './notification.entity';
 import { urgentMessages, type Reach } from './urgent-messages.rules';
 
 export interface Notice {
@@ -31,7 +32,7 @@ export class NotificationsService implements OnModuleInit {
 
   onModuleInit(): void {
     this.events.on(accountErased, (tx, { userId }) =>
-      tx.rows(sql`DELETE FROM notifications WHERE user_id = ${userId} OR about_id = ${userId}`)
+      tx.manager.delete(Notification, [{ userId }, { aboutId: userId }])
     );
   }
 

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { idField, type AuditEntry, type Page, type PageQuery } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
 import { Cursor, DatabaseService, newId, type Tx } from '#platform';
+import { AuditLogEntry } from './audit-log-entry.entity';
 
 interface OperatorAction {
   /** For programs, as "ad.create". */
@@ -17,14 +18,8 @@ const byId = new Cursor(idField);
 export class AuditLogService {
   constructor(private readonly database: DatabaseService) {}
 
-  async record(
-    tx: Tx,
-    operatorId: string,
-    { action, summary, subjectId }: OperatorAction
-  ): Promise<void> {
-    await tx.rows(sql`
-      INSERT INTO audit_entries (id, at, operator_id, action, summary, subject_id)
-      VALUES (${newId()}, ${tx.now}, ${operatorId}, ${action}, ${summary}, ${subjectId})`);
+  async record(tx: Tx, operatorId: string, done: OperatorAction): Promise<void> {
+    await tx.manager.insert(AuditLogEntry, { id: newId(), at: tx.now, operatorId, ...done });
   }
 
   async page({

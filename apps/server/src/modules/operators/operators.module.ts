@@ -1,10 +1,14 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { AuditLogEntry } from './audit-log-entry.entity';
 import { AuditLogService } from './audit-log.service';
+import { Operator, OperatorLogin } from './operator.entity';
 import { OperatorsService } from './operators.service';
 import { OperatorsController } from './operators.controller';
 import { PasswordCheckService } from './password-check.service';
 
 @Module({
+  imports: [TypeOrmModule.forFeature([AuditLogEntry, Operator, OperatorLogin])],
   controllers: [OperatorsController],
   providers: [AuditLogService, OperatorsService, PasswordCheckService],
   exports: [AuditLogService, PasswordCheckService],

@@ -1,7 +1,8 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import { HOUR_MS, shifted, type newOperatorSchema, type OperatorAccount } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { IsNull, LessThan } from 'typeorm';
+import { IsNull, LessThan, Not, Repository } from 'typeorm';
 import type { z } from 'zod';
 import {
   CallersService,
@@ -11,6 +12,7 @@ import {
   newSecretToken,
   Refusal,
   tokenDigest,
+  violates,
   type Caller,
 } from '#platform';
 import { AuditLogService } from './audit-log.service';
@@ -23,6 +25,7 @@ const LOGIN_LIFE_MS = 12 * HOUR_MS;
 @Injectable()
 export class OperatorsService implements OnModuleInit {
   constructor(
+    @InjectRepository(Operator) private readonly operatorRepository: Repository<Operator>,
     private readonly database: DatabaseService,
     private readonly callers: CallersService,
     private readonly clock: Clock,
@@ -43,14 +46,18 @@ export class OperatorsService implements OnModuleInit {
 
   /** Adding a removed operator brings them back, with the new password. */
   async add({ name, email, password }: z.output<typeof newOperatorSchema>): Promise<void> {
-    const added = await this.database.row(sql`
-      INSERT INTO operators (id, name, email, password_hash)
-      VALUES (${newId()}, ${name}, ${email}, ${await hashPassword(password)})
-      ON CONFLICT (email) DO UPDATE
-        SET name = excluded.name, password_hash = excluded.password_hash, removed_at = NULL
-        WHERE operators.removed_at IS NOT NULL
-      RETURNING id`);
-    if (!added) throw Refusal.conflict('email_taken', `${email} is already an operator.`);
+    const details = { name, passwordHash: await hashPassword(password), removedAt: null };
+    const { affected } = await this.operatorRepository.update(
+      { email, removedAt: Not(IsNull()) },
+      details
+    );
+    if (affected) return;
+    await this.operatorRepository
+      .insert({ id: newId(), email, ...details })
+      .catch((error: unknown) => {
+        if (!violates(error, 'operators_email')) throw error;
+        throw Refusal.conflict('email_taken', `${email} is already an operator.`);
+      });
   }
 
   remove(email: string): Promise<void> {
@@ -63,14 +70,14 @@ export class OperatorsService implements OnModuleInit {
   }
 
   read(id: string): Promise<OperatorAccount> {
-    return this.database.manager.findOneByOrFail(Operator, { id });
+    return this.operatorRepository.findOneByOrFail({ id });
   }
 
   async signIn(
     email: string,
     password: string
   ): Promise<{ accessToken: string; operator: OperatorAccount }> {
-    const found = await this.database.manager.findOneBy(Operator, { email, removedAt: IsNull() });
+    const found = await this.operatorRepository.findOneBy({ email, removedAt: IsNull() });
     const operator = await this.gate.admit(`operator ${email}`, password, found);
     const accessToken = newSecretToken(TOKEN_PREFIX);
     await this.database.transaction(async (tx) => {

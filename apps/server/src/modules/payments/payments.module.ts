@@ -1,23 +1,34 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccountsModule } from '#modules/accounts';
 import { NotificationsModule } from '#modules/notifications';
 import { OperatorsModule } from '#modules/operators';
+import { CardSetup } from './cards/card-setup.entity';
 import { CardSetupsService } from './cards/card-setups.service';
+import { StoredCard } from './cards/card.entity';
 import { CardsService } from './cards/cards.service';
 import { CardsController } from './cards/cards.controller';
+import { Charge } from './charges/charge.entity';
+import { Hold } from './charges/hold.entity';
 import { PaymentAttemptsService } from './charges/payment-attempts.service';
 import { ChargeProcessorService } from './charges/charge-processor.service';
 import { ChargesService } from './charges/charges.service';
 import { HoldRecorderService } from './charges/hold-recorder.service';
 import { HoldSyncService } from './charges/hold-sync.service';
+import { PaymentOrder } from './charges/payment-order.entity';
 import { ReceiptViews } from './charges/receipt.views';
 import { ReceiptsController } from './charges/receipts.controller';
 import { RefundSyncService } from './charges/refund-sync.service';
 import { PaymentRetriesService } from './charges/payment-retries.service';
+import { Refund } from './charges/refund.entity';
+import { TimelineEntry } from './charges/timeline-entry.entity';
 import { ConcernActionsService } from './concerns/concern-actions.service';
+import { MoneyConcern } from './concerns/money-concern.entity';
 import { MoneyConcernsService } from './concerns/money-concerns.service';
 import { BalancesService } from './ledger/balances.service';
+import { FixedCurrency } from './ledger/fixed-currency.entity';
 import { FixedCurrencyService } from './ledger/fixed-currency.service';
+import { LedgerLine } from './ledger/ledger-line.entity';
 import { LedgerReportsService } from './ledger/ledger-reports.service';
 import { PaymentNoticesService } from './payment-notices.service';
 import { MoneyOperatorController } from './money-operator.controller';
@@ -25,18 +36,40 @@ import { PaymentDetailsErasureService } from './payment-details-erasure.service'
 import { PaymentPagesController } from './payment-pages.controller';
 import { EarningsViews } from './payouts/earnings.views';
 import { EarningsController } from './payouts/earnings.controller';
+import { PayoutAccount } from './payouts/payout-account.entity';
 import { PayoutSetupService } from './payouts/payout-setup.service';
+import { Payout } from './payouts/payout.entity';
 import { PayoutsService } from './payouts/payouts.service';
 import { UnclaimedEarningsService } from './payouts/unclaimed-earnings.service';
 import { HyperswitchService } from './provider/hyperswitch.service';
 import { HyperswitchClientService } from './provider/hyperswitch-client.service';
 import { PaymentProvider } from './provider/payment-provider';
+import { ProviderErasure } from './provider/provider-erasure.entity';
 import { ProviderErasuresService } from './provider/provider-erasures.service';
 import { ProviderCallsService } from './provider/provider-calls.service';
 import { WebhookController } from './provider/webhook.controller';
 
 @Module({
-  imports: [AccountsModule, NotificationsModule, OperatorsModule],
+  imports: [
+    TypeOrmModule.forFeature([
+      CardSetup,
+      Charge,
+      FixedCurrency,
+      Hold,
+      LedgerLine,
+      MoneyConcern,
+      PaymentOrder,
+      Payout,
+      PayoutAccount,
+      ProviderErasure,
+      Refund,
+      StoredCard,
+      TimelineEntry,
+    ]),
+    AccountsModule,
+    NotificationsModule,
+    OperatorsModule,
+  ],
   controllers: [
     CardsController,
     EarningsController,

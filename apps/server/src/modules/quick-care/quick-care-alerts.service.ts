@@ -23,6 +23,7 @@ import {
   type Reply,
   type Tx,
 } from '#platform';
+import { QuickCareAlert } from './quick-care-alert.entity';
 import { isWantedNow, possibleSessions } from './quick-care.rules';
 
 const ALERTS_LISTED = 20;
@@ -86,9 +87,8 @@ export class QuickCareAlertsService implements OnModuleInit {
   }
 
   private async withdraw(tx: Tx, job: Job): Promise<void> {
-    const alerted = await tx.rows<{ caregiverId: string }>(
-      sql`DELETE FROM quick_care_alerts WHERE job_id = ${job.id} RETURNING caregiver_id`
-    );
+    const alerted = await tx.manager.findBy(QuickCareAlert, { jobId: job.id });
+    await tx.manager.delete(QuickCareAlert, { jobId: job.id });
     await this.outbox.withdraw(tx, job.id);
     const caregiverIds = alerted.map(({ caregiverId }) => caregiverId);
     this.realtime.send(tx, caregiverIds, jobUpdateEvent, { jobId: job.id });

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import type { quickCareRoutes, RouteOutput } from '@tendnest/shared';
-import sql from 'sql-template-tag';
 import { ReservationsService } from '#modules/availability';
-import { BookingsService } from '#modules/bookings';
+import { BookingsService, CareSession } from '#modules/bookings';
+import { Caregiver } from '#modules/caregivers';
 import {
   CaregiverJobViews,
   HiringService,
@@ -87,14 +87,18 @@ export class QuickCareOffersService {
   }
 
   private async wonBy(from: Queryable, job: Job, caregiverId: string): Promise<Won | undefined> {
-    if (!job.bookingId) return undefined;
-    return from.row<Won>(sql`
-      SELECT booking_id, id AS session_id FROM sessions
-      WHERE booking_id = ${job.bookingId} AND caregiver_id = ${caregiverId}`);
+    const { bookingId } = job;
+    const session =
+      bookingId && (await from.manager.findOneBy(CareSession, { bookingId, caregiverId }));
+    return session ? { bookingId, sessionId: session.id } : undefined;
   }
 
   private async assertMaySee(from: Queryable, job: Job, caregiverId: string): Promise<void> {
-    const verified = sql`SELECT id FROM caregivers WHERE id = ${caregiverId} AND fully_verified`;
-    if (job.verifiedOnly && !(await from.row(verified))) throw Refusal.notFound('job');
+    if (!job.verifiedOnly) return;
+    const isVerified = await from.manager.existsBy(Caregiver, {
+      id: caregiverId,
+      fullyVerified: true,
+    });
+    if (!isVerified) throw Refusal.notFound('job');
   }
 }

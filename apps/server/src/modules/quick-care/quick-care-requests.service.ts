@@ -1,4 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import {
   amountForMinutes,
   careTypeNames,
@@ -14,6 +15,7 @@ import {
   type RouteInput,
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
+import { Repository } from 'typeorm';
 import {
   ClientJobViews,
   Job,
@@ -53,6 +55,7 @@ const endOfWait = (now: Date): Date => shifted(now, QUICK_CARE_WAIT_MINUTES * MI
 @Injectable()
 export class QuickCareRequestsService implements OnModuleInit {
   constructor(
+    @InjectRepository(Job) private readonly jobRepository: Repository<Job>,
     private readonly database: DatabaseService,
     private readonly clock: Clock,
     private readonly events: EventsService,
@@ -135,7 +138,7 @@ export class QuickCareRequestsService implements OnModuleInit {
   }
 
   async checkHold(clientId: string, id: string): Reply<Routes['status']> {
-    if (await this.database.manager.existsBy(Job, { id, clientId, status: 'awaiting_hold' })) {
+    if (await this.jobRepository.existsBy({ id, clientId, status: 'awaiting_hold' })) {
       await this.charges.awaitOutcome(id);
     }
     return this.status(clientId, id);

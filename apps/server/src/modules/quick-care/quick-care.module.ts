@@ -1,11 +1,13 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { AvailabilityModule } from '#modules/availability';
 import { BookingsModule } from '#modules/bookings';
-import { JobsModule } from '#modules/jobs';
+import { Job, JobsModule } from '#modules/jobs';
 import { MatchingModule } from '#modules/matching';
 import { NotificationsModule } from '#modules/notifications';
 import { PaymentsModule } from '#modules/payments';
 import { PlacesModule } from '#modules/places';
+import { QuickCareAlert } from './quick-care-alert.entity';
 import { QuickCareAlertsService } from './quick-care-alerts.service';
 import { QuickCareOffersService } from './quick-care-offers.service';
 import { QuickCareController } from './quick-care.controller';
@@ -13,6 +15,7 @@ import { QuickCareRequestsService } from './quick-care-requests.service';
 
 @Module({
   imports: [
+    TypeOrmModule.forFeature([Job, QuickCareAlert]),
     AvailabilityModule,
     BookingsModule,
     JobsModule,

@@ -1,6 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import { accountClosing } from '#modules/accounts';
+import { ClientProfile, Dependant } from '#modules/families';
+import { Job } from '#modules/jobs';
 import { EventsService, type Tx } from '#platform';
 import { redacted } from './redaction.rules';
 import { Review } from './review.entity';
@@ -19,11 +20,11 @@ export class ReviewErasureService implements OnModuleInit {
   }
 
   private async anonymise(tx: Tx, { userId, former }: typeof accountClosing.facts): Promise<void> {
-    const { dependants, streets } = await tx.one<{ dependants: string[]; streets: string[] }>(sql`
-      SELECT ARRAY(SELECT name FROM dependants WHERE client_id = ${userId}) AS dependants,
-        ARRAY(SELECT street FROM client_profiles WHERE user_id = ${userId}
-          UNION SELECT street FROM jobs WHERE client_id = ${userId}) AS streets`);
-    const names = [former.displayName, ...dependants];
+    const dependants = await tx.manager.findBy(Dependant, { clientId: userId });
+    const homes = await tx.manager.findBy(ClientProfile, { userId });
+    const jobs = await tx.manager.findBy(Job, { clientId: userId });
+    const streets = new Set([...homes, ...jobs].map(({ street }) => street));
+    const names = [former.displayName, ...dependants.map(({ name }) => name)];
     const phrases = [former.email, former.phone, ...streets].flatMap((phrase) => phrase || []);
     for (const review of await tx.manager.findBy(Review, { clientId: userId })) {
       const text = redacted(review.text, names, phrases);

@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { CaregiversService } from '#modules/caregivers';
 import type { Tx } from '#platform';
 import { rankingScore, type FamilyRatings } from './ranking.rules';
+import { ReviewTotals } from './review-totals.entity';
 
 const HIGHLIGHTS_SHOWN = 5;
 
@@ -20,14 +21,12 @@ export class ReviewTotalsService {
     await this.caregivers.lock(tx, caregiverId);
     const reviews = await this.countReviews(tx, caregiverId);
     const record = await this.countAttendance(tx, caregiverId);
-    await tx.rows(sql`
-      INSERT INTO reputations (id, star_counts, reviewing_families, highlights, care_types, record)
-      VALUES (${caregiverId}, ${reviews.starCounts}, ${reviews.families},
-        ${JSON.stringify(reviews.highlights)}, ${reviews.careTypes}, ${record})
-      ON CONFLICT (id) DO UPDATE SET star_counts = excluded.star_counts,
-        reviewing_families = excluded.reviewing_families, highlights = excluded.highlights,
-        care_types = excluded.care_types, record = excluded.record`);
-    const { ratingAvg, ratingCount } = reviews;
+    const { ratingAvg, ratingCount, starCounts, highlights, careTypes, families } = reviews;
+    await tx.manager.upsert(
+      ReviewTotals,
+      { id: caregiverId, starCounts, reviewingFamilies: families, highlights, careTypes, record },
+      ['id']
+    );
     await this.caregivers.setRating(tx, caregiverId, {
       ratingAvg,
       ratingCount,

@@ -1,6 +1,6 @@
 import { snakeCase } from 'change-case';
 import pg from 'pg';
-import { DataSource, DefaultNamingStrategy, getMetadataArgsStorage } from 'typeorm';
+import { DataSource, DefaultNamingStrategy, type DataSourceOptions } from 'typeorm';
 import { migrations } from '../../migrations';
 import type { Settings } from '../config/settings';
 import { SetupError } from '../config/setup-error';
@@ -34,44 +34,58 @@ const POOL = {
   onConnect: (client: pg.ClientBase) => client.query('SET jit = off; SET enable_memoize = off'),
 };
 
-/** The open database: PostgreSQL when DATABASE_URL is set, and otherwise the embedded one. */
+/** Opens the embedded store unless DATABASE_URL is set, and says how TypeORM reaches either. */
+export async function locateDatabase(
+  { values }: Settings,
+  log: Log,
+  store?: EmbeddedStore
+): Promise<{ options: DataSourceOptions; embedded: EmbeddedStore | undefined }> {
+  const embedded = values.DATABASE_URL
+    ? undefined
+    : (store ?? (await openEmbeddedStore(values.DATA_DIR)));
+  const options: DataSourceOptions = {
+    type: 'postgres',
+    applicationName: 'tendnest',
+    migrations,
+    namingStrategy: new SnakeCaseColumns(),
+    installExtensions: false,
+    connectTimeoutMS: 10_000,
+    poolErrorHandler: (error: Error) =>
+      log.warn('database connection lost', { cause: error.message }),
+    ...(embedded
+      ? {
+          username: 'postgres',
+          ssl: false,
+          poolSize: 1,
+          extra: { ...POOL, stream: () => new EmbeddedSocket(embedded.engine) },
+        }
+      : {
+          url: values.DATABASE_URL,
+          poolSize: values.DATABASE_POOL_SIZE,
+          extra: { ...POOL, keepAlive: true, keepAliveInitialDelayMillis: 60_000 },
+        }),
+  };
+  return { options, embedded };
+}
+
+/** The open database. */
 export class Connection {
   constructor(
     readonly dataSource: DataSource,
     readonly embedded: EmbeddedStore | undefined
   ) {}
 
-  static async open({ values }: Settings, log: Log, store?: EmbeddedStore): Promise<Connection> {
-    const embedded = values.DATABASE_URL
-      ? undefined
-      : (store ?? (await openEmbeddedStore(values.DATA_DIR)));
-    const dataSource = new DataSource({
-      type: 'postgres',
-      applicationName: 'tendnest',
-      entities: getMetadataArgsStorage().tables.map(({ target }) => target),
-      migrations,
-      namingStrategy: new SnakeCaseColumns(),
-      installExtensions: false,
-      connectTimeoutMS: 10_000,
-      poolErrorHandler: (error: Error) =>
-        log.warn('database connection lost', { cause: error.message }),
-      ...(embedded
-        ? {
-            username: 'postgres',
-            ssl: false,
-            poolSize: 1,
-            extra: {
-              ...POOL,
-              stream: () => new EmbeddedSocket(embedded.engine),
-            },
-          }
-        : {
-            url: values.DATABASE_URL,
-            poolSize: values.DATABASE_POOL_SIZE,
-            extra: { ...POOL, keepAlive: true, keepAliveInitialDelayMillis: 60_000 },
-          }),
-    });
-    await dataSource.initialize().catch((error: Error) => {
+  /** For commands that work on tables, with no modules and no entities. */
+  static async open(settings: Settings, log: Log, store?: EmbeddedStore): Promise<Connection> {
+    const { options, embedded } = await locateDatabase(settings, log, store);
+    return Connection.to(options, embedded);
+  }
+
+  static async to(
+    options: DataSourceOptions,
+    embedded: EmbeddedStore | undefined
+  ): Promise<Connection> {
+    const dataSource = await new DataSource(options).initialize().catch((error: Error) => {
       const setting = embedded ? 'DATA_DIR' : 'DATABASE_URL';
       throw new SetupError(`${setting}: the database did not open (${error.message})`);
     });

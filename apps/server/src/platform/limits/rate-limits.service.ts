@@ -1,10 +1,13 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import { MINUTE_MS, shifted } from '@tendnest/shared';
 import sql from 'sql-template-tag';
+import { LessThanOrEqual, Repository } from 'typeorm';
 import { Clock } from '../clock';
 import { DatabaseService } from '../database/database.service';
 import { tokenDigest } from '../http/callers.service';
 import { BackgroundService } from '../timers/background.service';
+import { SpentAllowance } from './spent-allowance.entity';
 import { TooManyRequests } from './too-many-requests';
 
 export interface RateLimit {
@@ -23,6 +26,8 @@ const keyOf = (limit: RateLimit, subject: string): string =>
 @Injectable()
 export class RateLimitsService implements OnModuleInit {
   constructor(
+    @InjectRepository(SpentAllowance)
+    private readonly spentAllowanceRepository: Repository<SpentAllowance>,
     private readonly database: DatabaseService,
     private readonly clock: Clock,
     private readonly background: BackgroundService
@@ -30,7 +35,7 @@ export class RateLimitsService implements OnModuleInit {
 
   onModuleInit(): void {
     this.background.repeat('forget spent allowances', 5 * MINUTE_MS, () =>
-      this.database.rows(sql`DELETE FROM rate_limits WHERE resets_at <= ${this.clock.now()}`)
+      this.spentAllowanceRepository.delete({ resetsAt: LessThanOrEqual(this.clock.now()) })
     );
   }
 
@@ -49,6 +54,6 @@ export class RateLimitsService implements OnModuleInit {
   }
 
   async reset(limit: RateLimit, subject: string): Promise<void> {
-    await this.database.rows(sql`DELETE FROM rate_limits WHERE key = ${keyOf(limit, subject)}`);
+    await this.spentAllowanceRepository.delete(keyOf(limit, subject));
   }
 }

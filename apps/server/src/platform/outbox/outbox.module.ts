@@ -1,6 +1,12 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { OutgoingMessage } from './outgoing-message.entity';
 import { SendersService } from './senders.service';
 import { OutboxService } from './outbox.service';
 
-@Module({ providers: [SendersService, OutboxService], exports: [OutboxService] })
+@Module({
+  imports: [TypeOrmModule.forFeature([OutgoingMessage])],
+  providers: [SendersService, OutboxService],
+  exports: [OutboxService],
+})
 export class OutboxModule {}

@@ -1,8 +1,10 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, shifted } from '@tendnest/shared';
 import sql from 'sql-template-tag';
+import { In, Repository } from 'typeorm';
 import { Clock } from '../clock';
-import { DatabaseService, type Tx } from '../database/database.service';
+import type { Tx } from '../database/database.service';
 import { newId } from '../database/ids';
 import { Log } from '../log';
 import { DeadlinesService } from '../timers/deadlines.service';
@@ -27,8 +29,9 @@ interface Handling {
 @Injectable()
 export class OutboxService implements OnModuleInit {
   constructor(
+    @InjectRepository(OutgoingMessage)
+    private readonly outgoingMessageRepository: Repository<OutgoingMessage>,
     private readonly senders: SendersService,
-    private readonly database: DatabaseService,
     private readonly deadlines: DeadlinesService,
     private readonly clock: Clock,
     private readonly log: Log
@@ -73,16 +76,16 @@ export class OutboxService implements OnModuleInit {
 
   /** Drops what has not yet left, by its `aboutId` or its address. */
   async withdraw(tx: Tx, aboutId: string, recipients: string[] = []): Promise<void> {
-    await tx.rows(sql`
-      DELETE FROM outgoing_messages WHERE about_id = ${aboutId} OR recipient = ANY(${recipients})`);
+    await tx.manager.delete(OutgoingMessage, [{ aboutId }, { recipient: In(recipients) }]);
   }
 
   private async deliver(message: OutgoingMessage): Promise<unknown> {
     const { id, channel, attempts } = message;
-    const { manager } = this.database;
-    if ((await this.handOver(message)) === 'finished') return manager.delete(OutgoingMessage, id);
+
+    if ((await this.handOver(message)) === 'finished')
+      return this.outgoingMessageRepository.delete(id);
     const pauseMs = Math.min(FIRST_PAUSE_MS * 2 ** attempts, LONGEST_PAUSE_MS);
-    return manager.update(OutgoingMessage, id, {
+    return this.outgoingMessageRepository.update(id, {
       attempts: attempts + 1,
       [`${channel}At`]: shifted(this.clock.now(), pauseMs),
     });

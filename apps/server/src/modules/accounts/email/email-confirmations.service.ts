@@ -1,4 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import {
   accountChanged,
   DAY_MS,
@@ -7,8 +8,7 @@ import {
   routeUrl,
   shifted,
 } from '@tendnest/shared';
-import sql from 'sql-template-tag';
-import { MoreThan } from 'typeorm';
+import { MoreThan, Not, Repository } from 'typeorm';
 import { PasswordCheckService } from '#modules/operators';
 import {
   Clock,
@@ -60,6 +60,7 @@ const proofFor = ({ passwordHash }: User): Proof => (passwordHash ? 'password' :
 @Injectable()
 export class EmailConfirmationsService implements OnModuleInit {
   constructor(
+    @InjectRepository(User) private readonly userRepository: Repository<User>,
     private readonly database: DatabaseService,
     private readonly events: EventsService,
     private readonly outbox: OutboxService,
@@ -117,7 +118,7 @@ export class EmailConfirmationsService implements OnModuleInit {
 
   /** A change of address that was asked for under the old password must not outlive it. */
   async withdrawChange(tx: Tx, { id, email }: User): Promise<void> {
-    await tx.rows(sql`DELETE FROM email_confirmations WHERE user_id = ${id} AND email <> ${email}`);
+    if (email) await tx.manager.delete(EmailConfirmation, { userId: id, email: Not(email) });
   }
 
   async state(token: string): Promise<ConfirmationState> {
@@ -166,7 +167,7 @@ export class EmailConfirmationsService implements OnModuleInit {
 
   private async ownerOf(token: string): Promise<User | null> {
     const link = await this.find(this.database, token);
-    return link && this.database.manager.findOneBy(User, { id: link.userId });
+    return link && this.userRepository.findOneBy({ id: link.userId });
   }
 
   private find(source: Queryable, token: string): Promise<EmailConfirmation | null> {

@@ -1,8 +1,11 @@
 import { Injectable } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import type { MemberSide } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
-import { DatabaseService, EventsService, type Caller, type Queryable, type Tx } from '#platform';
+import { Repository } from 'typeorm';
+import { EventsService, type Caller, type Queryable, type Tx } from '#platform';
 import { personBlocked } from '../accounts.events';
+import { Block } from './block.entity';
 
 /** A SQL condition: neither has blocked the other. Each side is an id or a column. */
 export function notBlocked(one: string | Sql, other: string | Sql): Sql {
@@ -14,7 +17,7 @@ export function notBlocked(one: string | Sql, other: string | Sql): Sql {
 @Injectable()
 export class BlocksService {
   constructor(
-    private readonly database: DatabaseService,
+    @InjectRepository(Block) private readonly blockRepository: Repository<Block>,
     private readonly events: EventsService
   ) {}
 
@@ -41,18 +44,15 @@ export class BlocksService {
 
   /** For a person on the other side. Hold the blocker's `lockUser`, which `canDeal` waits for. */
   async add(tx: Tx, blocker: Caller<MemberSide>, personId: string): Promise<void> {
-    const added = await tx.row(sql`
-      INSERT INTO blocks (blocker_id, blocked_id, created_at)
-      VALUES (${blocker.id}, ${personId}, ${tx.now})
-      ON CONFLICT DO NOTHING RETURNING blocked_id`);
-    if (!added) return;
+    const block = { blockerId: blocker.id, blockedId: personId };
+    if (await tx.manager.existsBy(Block, block)) return;
+    await tx.manager.insert(Block, { ...block, createdAt: tx.now });
     const [clientId, caregiverId] =
       blocker.role === 'client' ? [blocker.id, personId] : [personId, blocker.id];
     await this.events.emit(tx, personBlocked, { blockerId: blocker.id, clientId, caregiverId });
   }
 
   async lift(blockerId: string, personId: string): Promise<void> {
-    await this.database.rows(sql`
-      DELETE FROM blocks WHERE blocker_id = ${blockerId} AND blocked_id = ${personId}`);
+    await this.blockRepository.delete({ blockerId, blockedId: personId });
   }
 }

@@ -1,9 +1,10 @@
 import { createHmac } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import { DAY_MS, HOUR_MS, MINUTE_MS, shifted, type TokenPair } from '@tendnest/shared';
 import DataLoader from 'dataloader';
 import sql from 'sql-template-tag';
-import { LessThan } from 'typeorm';
+import { LessThan, Repository } from 'typeorm';
 import {
   BackgroundService,
   CallersService,
@@ -61,6 +62,7 @@ export class LoginsService implements OnModuleInit {
   );
 
   constructor(
+    @InjectRepository(Login) private readonly loginRepository: Repository<Login>,
     private readonly database: DatabaseService,
     private readonly callers: CallersService,
     private readonly realtime: RealtimeService,
@@ -71,7 +73,7 @@ export class LoginsService implements OnModuleInit {
   onModuleInit(): void {
     this.callers.register(ACCESS_PREFIX, (token) => this.identify(token));
     this.background.repeat('forget lapsed logins', HOUR_MS, () =>
-      this.database.manager.delete(Login, { refreshExpiresAt: LessThan(this.clock.now()) })
+      this.loginRepository.delete({ refreshExpiresAt: LessThan(this.clock.now()) })
     );
   }
 
@@ -108,10 +110,9 @@ export class LoginsService implements OnModuleInit {
   }
 
   async endAll(tx: Tx, userId: string, keptLoginId?: string): Promise<void> {
-    const ended = await tx.rows<{ id: string }>(sql`
-      DELETE FROM logins WHERE user_id = ${userId} AND id IS DISTINCT FROM ${keptLoginId}
-      RETURNING id`);
-    for (const { id } of ended) this.realtime.disconnect(tx, id);
+    for (const { id } of await tx.manager.findBy(Login, { userId })) {
+      if (id !== keptLoginId) await this.end(tx, id);
+    }
   }
 
   private async end(tx: Tx, loginId: string): Promise<void> {
@@ -146,7 +147,7 @@ export class LoginsService implements OnModuleInit {
     const accessDigest = tokenDigest(accessToken);
     const caller = await this.holders.load(accessDigest);
     if (caller?.isFirstUse) {
-      await this.database.manager.update(Login, { accessDigest }, { retryDigest: null });
+      await this.loginRepository.update({ accessDigest }, { retryDigest: null });
     }
     return caller;
   }

@@ -1,8 +1,10 @@
 import { randomInt } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import { hash, verify } from '@node-rs/argon2';
 import { CODE_DIGITS, CODE_MINUTES, DAY_MS, HOUR_MS, MINUTE_MS, shifted } from '@tendnest/shared';
 import sql from 'sql-template-tag';
+import { LessThanOrEqual, Repository } from 'typeorm';
 import {
   BackgroundService,
   Clock,
@@ -16,6 +18,7 @@ import {
   type RateLimit,
   type Tx,
 } from '#platform';
+import { OneTimeCode } from './one-time-code.entity';
 
 const CODE_LIFE_MS = CODE_MINUTES * MINUTE_MS;
 const TRIES = 5;
@@ -49,6 +52,7 @@ export class OneTimeCodesService implements OnModuleInit {
   private readonly networkLimit: RateLimit;
 
   constructor(
+    @InjectRepository(OneTimeCode) private readonly oneTimeCodeRepository: Repository<OneTimeCode>,
     private readonly database: DatabaseService,
     private readonly outbox: OutboxService,
     private readonly limits: RateLimitsService,
@@ -67,7 +71,7 @@ export class OneTimeCodesService implements OnModuleInit {
 
   onModuleInit(): void {
     this.background.repeat('forget lapsed codes', CODE_LIFE_MS, () =>
-      this.database.rows(sql`DELETE FROM one_time_codes WHERE expires_at <= ${this.clock.now()}`)
+      this.oneTimeCodeRepository.delete({ expiresAt: LessThanOrEqual(this.clock.now()) })
     );
   }
 
@@ -83,11 +87,12 @@ export class OneTimeCodesService implements OnModuleInit {
     // A slow hash, because a quick one of six digits is undone in a moment.
     const codeHash = await hash(code);
     await this.database.transaction(async (tx) => {
-      await tx.rows(sql`
-        INSERT INTO one_time_codes (key, code_hash, expires_at)
-        VALUES (${keyOf(challenge)}, ${codeHash}, ${shifted(tx.now, CODE_LIFE_MS)})
-        ON CONFLICT (key) DO UPDATE
-          SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, tries = 0`);
+      const expiresAt = shifted(tx.now, CODE_LIFE_MS);
+      await tx.manager.upsert(
+        OneTimeCode,
+        { key: keyOf(challenge), codeHash, expiresAt, tries: 0 },
+        ['key']
+      );
       await this.outbox.send(tx, compose(code), { usefulForMs: CODE_LIFE_MS });
     });
   }
@@ -109,11 +114,11 @@ export class OneTimeCodesService implements OnModuleInit {
       const advice = held.tries < TRIES ? 'Check it and try again.' : 'Ask for a new one.';
       throw codeRefusal('wrong_code', `That code isn't right. ${advice}`);
     }
-    const thisCode = sql`key = ${key} AND code_hash = ${held.codeHash}`;
-    await this.database.rows(sql`UPDATE one_time_codes SET tries = tries - 1 WHERE ${thisCode}`);
+    const thisCode = { key, codeHash: held.codeHash };
+    await this.oneTimeCodeRepository.decrement(thisCode, 'tries', 1);
     return this.database.transaction(async (tx) => {
-      if (!(await tx.row(sql`DELETE FROM one_time_codes WHERE ${thisCode} RETURNING key`)))
-        throw lapsed();
+      const { affected } = await tx.manager.delete(OneTimeCode, thisCode);
+      if (!affected) throw lapsed();
       return work(tx);
     });
   }

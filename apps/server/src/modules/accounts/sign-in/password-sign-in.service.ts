@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import type { TokenPair } from '@tendnest/shared';
+import { Repository } from 'typeorm';
 import { hashPassword, PasswordCheckService, wrongCredentials } from '#modules/operators';
 import { DatabaseService, newId, Refusal, violates } from '#platform';
 import { EmailConfirmationsService } from '../email/email-confirmations.service';
@@ -9,6 +11,7 @@ import { lockUser, User } from '../members/user.entity';
 @Injectable()
 export class PasswordSignInService {
   constructor(
+    @InjectRepository(User) private readonly userRepository: Repository<User>,
     private readonly database: DatabaseService,
     private readonly gate: PasswordCheckService,
     private readonly logins: LoginsService,
@@ -32,7 +35,7 @@ export class PasswordSignInService {
   }
 
   async signIn(email: string, password: string): Promise<TokenPair> {
-    const found = await this.database.manager.findOneBy(User, { email });
+    const found = await this.userRepository.findOneBy({ email });
     const checked = await this.gate.admit(email, password, found);
     return this.database.transaction(async (tx) => {
       const user = await lockUser(tx, checked.id);

@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import { CODE_MINUTES, type TokenPair } from '@tendnest/shared';
+import { Repository } from 'typeorm';
 import { hashPassword, PasswordCheckService } from '#modules/operators';
 import {
   DatabaseService,
@@ -31,6 +33,7 @@ function resetMail(recipient: string, code: string): Outgoing {
 @Injectable()
 export class PasswordsService {
   constructor(
+    @InjectRepository(User) private readonly userRepository: Repository<User>,
     private readonly database: DatabaseService,
     private readonly gate: PasswordCheckService,
     private readonly codes: OneTimeCodesService,
@@ -42,7 +45,7 @@ export class PasswordsService {
 
   /** Guards what an unlocked phone alone should not do. Someone with no password passes. */
   async demand(userId: string, currentPassword: string): Promise<void> {
-    const { passwordHash } = await this.database.manager.findOneByOrFail(User, { id: userId });
+    const { passwordHash } = await this.userRepository.findOneByOrFail({ id: userId });
     if (!passwordHash) return;
     if (!currentPassword) throw Refusal.invalid({ currentPassword: 'Enter your password' });
     if (await this.gate.matches(userId, currentPassword, passwordHash)) return;
@@ -72,7 +75,7 @@ export class PasswordsService {
         'Password reset is unavailable. Contact support for help.'
       );
     }
-    const exists = await this.database.manager.existsBy(User, { email });
+    const exists = await this.userRepository.existsBy({ email });
     await this.codes.issue({ purpose: RESET, address: email }, networkAddress, (code) =>
       exists ? [resetMail(email, code)] : []
     );

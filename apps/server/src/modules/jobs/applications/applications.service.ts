@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { careTypeNames, DAY_MS, jobUpdateEvent, type ApplicationStatus } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { MembersService } from '#modules/accounts';
+import { Caregiver } from '#modules/caregivers';
 import { NotificationsService } from '#modules/notifications';
 import {
   DatabaseService,
@@ -62,7 +63,7 @@ export class ApplicationsService {
     return this.database.transaction(async (tx) => {
       const job = await this.states.lockForPair(tx, { id, clientId, urgent: false }, caregiverId);
       assertOpen(job, tx.now);
-      if (!(await tx.row(sql`SELECT id FROM caregivers WHERE id = ${caregiverId} AND listed`))) {
+      if (!(await tx.manager.existsBy(Caregiver, { id: caregiverId, listed: true }))) {
         throw Refusal.conflict('not_taking_work', "This caregiver isn't taking new work just now.");
       }
       const invitation = { status: 'invited', invited: true, invitationNote: note } as const;

@@ -10,6 +10,16 @@ import { Job } from '../job.entity';
 import { isCurrent } from '../views/job.sql';
 import { JobsService } from '../jobs.service';
 
+const NO_HOUSEHOLD = {
+  dependantIds: [],
+  street: '',
+  town: '',
+  lat: 0,
+  lng: 0,
+  areaLat: 0,
+  areaLng: 0,
+};
+
 /** What happens to jobs and applications when the people in them leave or part ways. */
 @Injectable()
 export class JobCleanupService implements OnModuleInit {
@@ -26,10 +36,7 @@ export class JobCleanupService implements OnModuleInit {
       await this.stopLooking(tx, userId);
     });
     this.events.on(accountErased, (tx, { userId }) =>
-      tx.rows(sql`
-        UPDATE jobs SET dependant_ids = '{}', street = '', town = '',
-          lat = 0, lng = 0, area_lat = 0, area_lng = 0
-        WHERE client_id = ${userId}`)
+      tx.manager.update(Job, { clientId: userId }, NO_HOUSEHOLD)
     );
     this.events.on(personBlocked, (tx, { clientId, caregiverId }) =>
       tx.rows(sql`

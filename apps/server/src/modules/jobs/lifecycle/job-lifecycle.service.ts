@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { jobUpdateEvent, MINUTE_MS, shifted, type JobStatus } from '@tendnest/shared';
-import sql from 'sql-template-tag';
+import { In } from 'typeorm';
 import { BlocksService } from '#modules/accounts';
 import { NotificationsService } from '#modules/notifications';
 import { EventsService, RealtimeService, Refusal, type Tx } from '#platform';
+import { Application } from '../applications/application.entity';
 import { jobStatusChanged } from '../jobs.events';
 import { jobNotice, type JobOutcome } from './job-notices';
 import { Job } from '../job.entity';
@@ -74,21 +75,20 @@ export class JobLifecycleService {
 
   /** Makes the open screens of the client and of every applicant load the job again. */
   async announce(tx: Tx, job: Job): Promise<void> {
-    const applicants = await tx.rows<{ id: string }>(
-      sql`SELECT caregiver_id AS id FROM applications WHERE job_id = ${job.id}`
-    );
-    const watchers = [job.clientId, ...applicants.map(({ id }) => id)];
+    const applicants = await tx.manager.findBy(Application, { jobId: job.id });
+    const watchers = [job.clientId, ...applicants.map(({ caregiverId }) => caregiverId)];
     this.realtime.send(tx, watchers, jobUpdateEvent, { jobId: job.id });
   }
 
   /** Notifies those who applied or were invited and still wait for an outcome. */
   async tellWaiting(tx: Tx, job: Job, news: JobOutcome): Promise<void> {
-    const waiting = await tx.rows<{ id: string }>(sql`
-      SELECT caregiver_id AS id FROM applications
-      WHERE job_id = ${job.id} AND status IN ('invited', 'applied')`);
+    const waiting = await tx.manager.findBy(Application, {
+      jobId: job.id,
+      status: In(['invited', 'applied']),
+    });
     await this.notifications.send(
       tx,
-      waiting.map(({ id }) => id),
+      waiting.map(({ caregiverId }) => caregiverId),
       { ...jobNotice(news, job.title), subject: { type: 'applications' }, aboutId: job.clientId }
     );
   }

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import {
   idField,
   type applicationRoutes,
@@ -8,6 +9,7 @@ import {
   type RouteOutput,
 } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
+import { Repository } from 'typeorm';
 import { notBlocked, personJson } from '#modules/accounts';
 import { summaryJson } from '#modules/caregivers';
 import { dependantListJson } from '#modules/families';
@@ -34,6 +36,7 @@ const ownJobColumns = sql`${jobSummaryColumns},
 @Injectable()
 export class ClientJobViews {
   constructor(
+    @InjectRepository(Job) private readonly jobRepository: Repository<Job>,
     private readonly database: DatabaseService,
     private readonly clock: Clock
   ) {}
@@ -95,7 +98,7 @@ export class ClientJobViews {
         ORDER BY a.id LIMIT ${limit + 1}`,
       { prepared: true }
     );
-    if (applicants.length === 0 && !(await this.database.manager.existsBy(Job, { id, clientId }))) {
+    if (applicants.length === 0 && !(await this.jobRepository.existsBy({ id, clientId }))) {
       throw Refusal.notFound('job');
     }
     return byId.page(applicants, limit, (applicant) => applicant.id);

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import {
   idField,
   MOST_FAVOURITES,
@@ -7,6 +8,7 @@ import {
   type PageQuery,
 } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
+import { Repository } from 'typeorm';
 import { MAX } from 'uuid';
 import { BlocksService, notBlocked } from '#modules/accounts';
 import { CaregiversService } from '#modules/caregivers';
@@ -28,6 +30,7 @@ function showing(clientId: Sql | string): Sql {
 @Injectable()
 export class FavouritesService {
   constructor(
+    @InjectRepository(Favourite) private readonly favouriteRepository: Repository<Favourite>,
     private readonly database: DatabaseService,
     private readonly blocks: BlocksService,
     private readonly caregivers: CaregiversService
@@ -74,6 +77,6 @@ export class FavouritesService {
   }
 
   async remove(clientId: string, caregiverId: string): Promise<void> {
-    await this.database.manager.delete(Favourite, { clientId, caregiverId });
+    await this.favouriteRepository.delete({ clientId, caregiverId });
   }
 }

@@ -2,16 +2,10 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import { MEDIA_VARIANTS, MINUTE_MS, type MediaVariant } from '@tendnest/shared';
-import { Not } from 'typeorm';
-import {
-  DatabaseService,
-  DeadlinesService,
-  FileStore,
-  Log,
-  Refusal,
-  type ByteRange,
-} from '#platform';
+import { Not, Repository } from 'typeorm';
+import { DeadlinesService, FileStore, Log, Refusal, type ByteRange } from '#platform';
 import type { Variants } from '../processing/prepared';
 import { Upload } from '../upload.entity';
 
@@ -28,8 +22,8 @@ export async function sizesOf(variants: Variants): Promise<Upload['sizes']> {
 @Injectable()
 export class UploadFilesService implements OnModuleInit {
   constructor(
+    @InjectRepository(Upload) private readonly uploadRepository: Repository<Upload>,
     private readonly store: FileStore,
-    private readonly database: DatabaseService,
     private readonly deadlines: DeadlinesService,
     private readonly log: Log
   ) {}
@@ -62,7 +56,7 @@ export class UploadFilesService implements OnModuleInit {
   }
 
   private async discard(id: string): Promise<void> {
-    const uploads = this.database.manager.getRepository(Upload);
+    const uploads = this.uploadRepository;
     const { affected } = await uploads.update(
       { id, state: Not('attached') },
       { state: 'released' }

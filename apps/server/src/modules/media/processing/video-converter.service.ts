@@ -3,9 +3,11 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import { MINUTE_MS } from '@tendnest/shared';
+import { Repository } from 'typeorm';
 import which from 'which';
-import { BackgroundService, DatabaseService, DeadlinesService, Log } from '#platform';
+import { BackgroundService, DeadlinesService, Log } from '#platform';
 import type { Variants } from './prepared';
 import { PURPOSES } from '../uploads/purposes.rules';
 import { TempFoldersService } from '../uploads/temp-folders.service';
@@ -31,7 +33,7 @@ const FFMPEG_ARGUMENTS = [
 @Injectable()
 export class VideoConverterService implements OnModuleInit {
   constructor(
-    private readonly database: DatabaseService,
+    @InjectRepository(Upload) private readonly uploadRepository: Repository<Upload>,
     private readonly deadlines: DeadlinesService,
     private readonly background: BackgroundService,
     private readonly tempFolders: TempFoldersService,
@@ -75,8 +77,7 @@ export class VideoConverterService implements OnModuleInit {
 
   private async keep({ id, sizes }: Upload, variants: Variants): Promise<void> {
     await this.files.write(id, variants);
-    const { affected } = await this.database.manager.update(
-      Upload,
+    const { affected } = await this.uploadRepository.update(
       { id, state: 'attached' },
       { sizes: { ...sizes, ...(await sizesOf(variants)) }, convertAt: null }
     );

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { openAsBlob } from 'node:fs';
 import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import { DAY_MS, MEGABYTE, shifted, type Attachment, type MediaKind } from '@tendnest/shared';
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
+import { Repository } from 'typeorm';
 import { Clock, DatabaseService, RateLimitsService, type RateLimit } from '#platform';
 import { MediaService } from '../media.service';
 import type { Prepared } from '../processing/prepared';
@@ -57,6 +59,7 @@ async function kindOf(file: Blob, purpose: Purpose): Promise<MediaKind> {
 @Injectable()
 export class UploadsService {
   constructor(
+    @InjectRepository(Upload) private readonly uploadRepository: Repository<Upload>,
     private readonly database: DatabaseService,
     private readonly clock: Clock,
     private readonly limits: RateLimitsService,
@@ -95,7 +98,7 @@ export class UploadsService {
   ): Promise<Attachment> {
     const id = randomUUID();
     const createdAt = this.clock.now();
-    await this.database.manager.insert(Upload, {
+    await this.uploadRepository.insert({
       ...origin,
       id,
       width,

@@ -1,6 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { incidentNames } from '@tendnest/shared';
-import sql from 'sql-template-tag';
 import {
   accountErased,
   EmailConfirmationsService,
@@ -10,6 +9,7 @@ import { NotificationsService } from '#modules/notifications';
 import { AuditLogService } from '#modules/operators';
 import { AttendanceRecordsService } from '#modules/reviews';
 import { DatabaseService, EventsService, Refusal } from '#platform';
+import { StandingReason } from './standing-reason.entity';
 
 const CHANGES = {
   suspend: {
@@ -38,7 +38,7 @@ export class MemberActionsService implements OnModuleInit {
 
   onModuleInit(): void {
     this.events.on(accountErased, (tx, { userId }) =>
-      tx.rows(sql`DELETE FROM standing_reasons WHERE user_id = ${userId}`)
+      tx.manager.delete(StandingReason, { userId })
     );
   }
 
@@ -52,9 +52,7 @@ export class MemberActionsService implements OnModuleInit {
     return this.database.transaction(async (tx) => {
       const hasChanged = await this.standing[change](tx, memberId);
       if (!hasChanged) throw Refusal.conflict('standing_unchanged', needless);
-      await tx.rows(sql`
-        INSERT INTO standing_reasons (user_id, reason) VALUES (${memberId}, ${reason})
-        ON CONFLICT (user_id) DO UPDATE SET reason = excluded.reason`);
+      await tx.manager.upsert(StandingReason, { userId: memberId, reason }, ['userId']);
       await this.notifications.send(tx, [memberId], { ...notice, body: reason, vital: true });
       await this.auditLog.record(tx, operatorId, {
         action: `member.${change}`,

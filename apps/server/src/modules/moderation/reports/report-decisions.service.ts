@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { contentRuleNames, type ContentRule } from '@tendnest/shared';
-import sql, { type Sql } from 'sql-template-tag';
+import sql from 'sql-template-tag';
+import { In, type FindOptionsWhere } from 'typeorm';
 import { MediaService } from '#modules/media';
 import { NotificationsService } from '#modules/notifications';
 import { AuditLogService } from '#modules/operators';
@@ -17,8 +18,12 @@ const MOVES = {
 
 const ON_PROFILE = ['profile', 'photo', 'video'];
 
-const ofSameContent = ({ authorId, subjectId, kind, status }: Report): Sql =>
-  sql`(author_id, subject_id, kind, status) = (${authorId}, ${subjectId}, ${kind}, ${status})`;
+const ofSameContent = ({
+  authorId,
+  subjectId,
+  kind,
+  status,
+}: Report): FindOptionsWhere<Report> => ({ authorId, subjectId, kind, status });
 
 /** What an operator can do about a report. */
 @Injectable()
@@ -48,7 +53,7 @@ export class ReportDecisionsService {
       if (current || isRestorable(kind)) await this.content.remove(tx, report);
       const decision = `${contentRuleNames[rule]}. ${reason}`;
       // Other reports of a person may be about their conduct, which removing a bio does not answer.
-      const answered = kind === 'profile' ? sql`id = ${id}` : ofSameContent(report);
+      const answered = kind === 'profile' ? { id } : ofSameContent(report);
       const closed = await this.close(tx, answered, 'removed', decision);
       await this.thank(tx, closed, `We removed the ${kind} that you reported.`);
       await this.notifications.send(tx, [authorId], {
@@ -62,7 +67,7 @@ export class ReportDecisionsService {
 
   dismiss(operatorId: string, id: string, reason: string): Promise<void> {
     return this.decide(operatorId, id, 'dismiss', async (tx, { kind }) => {
-      const closed = await this.close(tx, sql`id = ${id}`, 'dismissed', reason);
+      const closed = await this.close(tx, { id }, 'dismissed', reason);
       await this.thank(
         tx,
         closed,
@@ -113,15 +118,15 @@ export class ReportDecisionsService {
 
   private async close(
     tx: Tx,
-    chosen: Sql,
+    chosen: FindOptionsWhere<Report>,
     status: Report['status'],
     decision: string
   ): Promise<Report[]> {
-    const closed = await tx.rows<Report>(sql`
-      UPDATE reports SET status = ${status}, decision = ${decision}, decided_at = ${tx.now}
-      WHERE ${chosen} RETURNING *`);
+    const closed = await tx.manager.findBy(Report, chosen);
+    const ids = closed.map(({ id }) => id);
+    await tx.manager.update(Report, { id: In(ids) }, { status, decision, decidedAt: tx.now });
     for (const { id, mediaId } of closed) if (mediaId) await this.media.endHold(tx, [mediaId], id);
-    await this.reports.forgetFormerMembers(tx, sql`r.id = ANY(${closed.map(({ id }) => id)})`);
+    await this.reports.forgetFormerMembers(tx, sql`r.id = ANY(${ids})`);
     return closed;
   }
 

@@ -1,5 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import { HOUR_MS, MINUTE_MS, SAVED_CARDS_LIMIT, shifted } from '@tendnest/shared';
+import { Repository } from 'typeorm';
 import {
   Clock,
   DatabaseService,
@@ -39,6 +41,7 @@ interface Finding {
 @Injectable()
 export class CardSetupsService implements OnModuleInit {
   constructor(
+    @InjectRepository(CardSetup) private readonly cardSetupRepository: Repository<CardSetup>,
     private readonly database: DatabaseService,
     private readonly deadlines: DeadlinesService,
     private readonly clock: Clock,
@@ -70,7 +73,7 @@ export class CardSetupsService implements OnModuleInit {
     }
     const [id, createdAt] = [newId(), this.clock.now()];
     const checkAt = shifted(createdAt, SETUP_LIFE_MS);
-    await this.database.manager.insert(CardSetup, { id, ownerId, createdAt, checkAt });
+    await this.cardSetupRepository.insert({ id, ownerId, createdAt, checkAt });
     return this.calls.askOrRefuse(async () => {
       await this.provider.addCustomer(ownerId);
       return { id, url: await this.provider.startCardSetup(id, ownerId) };
@@ -78,16 +81,16 @@ export class CardSetupsService implements OnModuleInit {
   }
 
   async check(ownerId: string, id: string): Promise<CardSetup> {
-    if (!(await this.database.manager.existsBy(CardSetup, { id, ownerId }))) {
+    if (!(await this.cardSetupRepository.existsBy({ id, ownerId }))) {
       throw Refusal.notFound('card');
     }
     await this.calls.waitBriefly(() => this.sync(id));
-    return this.database.manager.findOneByOrFail(CardSetup, { id });
+    return this.cardSetupRepository.findOneByOrFail({ id });
   }
 
   private sync(id: string): Promise<void> {
     return this.calls.inTurn(id, async () => {
-      const setup = await this.database.manager.findOneBy(CardSetup, { id });
+      const setup = await this.cardSetupRepository.findOneBy({ id });
       if (!setup?.checkAt) return;
       const found = setup.status === 'saved' ? {} : await this.calls.ask(() => this.lookUp(setup));
       await this.database.transaction((tx) => this.record(tx, setup, found));

@@ -1,4 +1,3 @@
-import sql from 'sql-template-tag';
 import { IsNull } from 'typeorm';
 import { Refusal, type Tx } from '#platform';
 import type { PaymentOrder } from '../charges/payment-order.entity';
@@ -24,8 +23,6 @@ export async function cardOfOrder(
   tx: Tx,
   { payerId, cardId }: PaymentOrder
 ): Promise<string | undefined> {
-  const card = await tx.row<{ id: string }>(sql`
-    SELECT id FROM cards WHERE owner_id = ${payerId} AND removed_at IS NULL
-    ORDER BY id IS NOT DISTINCT FROM ${cardId} DESC, is_default DESC LIMIT 1`);
-  return card?.id;
+  const cards = await tx.manager.findBy(StoredCard, { ownerId: payerId, removedAt: IsNull() });
+  return (cards.find(({ id }) => id === cardId) ?? cards.find(({ isDefault }) => isDefault))?.id;
 }

@@ -1,11 +1,11 @@
 import type { PaymentTimelineKind } from '@tendnest/shared';
-import sql from 'sql-template-tag';
 import { newId, Refusal, type Queryable, type Tx } from '#platform';
 import type { ChargeRecords } from './charge-plan.rules';
 import { Charge } from './charge.entity';
 import { Hold } from './hold.entity';
 import { PaymentOrder } from './payment-order.entity';
 import { Refund } from './refund.entity';
+import { TimelineEntry } from './timeline-entry.entity';
 
 type ChargeKey = { id: string } | { reference: string };
 
@@ -47,22 +47,21 @@ export async function changeHold(tx: Tx, hold: Hold, change: Partial<Hold>): Pro
   await tx.manager.update(Hold, hold.id, change);
 }
 
-interface TimelineDetails {
-  amount?: number;
-  cardId?: string | null;
-  reason?: string | null;
-  requestId?: string;
-}
+type TimelineDetails = Partial<Pick<TimelineEntry, 'amount' | 'cardId' | 'reason' | 'requestId'>>;
 
 /** Adds a line to the charge's timeline. */
 export async function addToTimeline(
   tx: Tx,
   { charge }: ChargeRecords,
   kind: PaymentTimelineKind,
-  { amount, cardId, reason, requestId }: TimelineDetails = {}
+  details: TimelineDetails = {}
 ): Promise<void> {
   charge.activityAt = tx.now;
-  await tx.rows(sql`
-    INSERT INTO charge_moments (id, charge_id, kind, at, amount, card_id, reason, request_id)
-    VALUES (${newId()}, ${charge.id}, ${kind}, ${tx.now}, ${amount}, ${cardId}, ${reason}, ${requestId})`);
+  await tx.manager.insert(TimelineEntry, {
+    id: newId(),
+    chargeId: charge.id,
+    kind,
+    at: tx.now,
+    ...details,
+  });
 }

@@ -22,6 +22,7 @@ import { HoldSyncService } from './hold-sync.service';
 import { PaymentOrder } from './payment-order.entity';
 import { RefundSyncService } from './refund-sync.service';
 import { readStatements } from './statement.views';
+import { TimelineEntry } from './timeline-entry.entity';
 
 // A failed capture, the fresh hold and its capture, then a refund.
 const ROUNDS_TO_CATCH_UP = 4;
@@ -62,9 +63,9 @@ export class ChargesService {
   /** Nothing is held until an attempt at the order succeeds. */
   async open(tx: Tx, terms: OrderTerms, charges: NewCharge[]): Promise<void> {
     await lockPayer(tx, terms.payerId);
-    const { state } = await tx.one<Pick<PaymentOrder, 'state'>>(sql`
-      INSERT INTO payment_orders (id, payer_id) VALUES (${terms.orderId}, ${terms.payerId})
-      ON CONFLICT (id) DO UPDATE SET state = payment_orders.state RETURNING state`);
+    const order = await tx.manager.findOneBy(PaymentOrder, { id: terms.orderId });
+    if (!order)
+      await tx.manager.insert(PaymentOrder, { id: terms.orderId, payerId: terms.payerId });
     if (charges.length === 0) return;
     const rows = charges.map(({ reference, amount, start, end }) => ({
       ...terms,
@@ -73,7 +74,7 @@ export class ChargesService {
       amount,
       startsAt: start,
       endsAt: end,
-      reviewAt: state === 'authorised' ? shifted(start, -HOLD_AHEAD_MS) : null,
+      reviewAt: order?.state === 'authorised' ? shifted(start, -HOLD_AHEAD_MS) : null,
     }));
     await tx.manager.createQueryBuilder().insert().into(Charge).values(rows).orIgnore().execute();
   }
@@ -114,7 +115,7 @@ export class ChargesService {
       throw Refusal.conflict('not_held', 'The payment for this care is no longer held.');
     }
     const { reference, orderId, payeeId, start, end } = to;
-    await tx.rows(sql`UPDATE payment_orders SET id = ${orderId} WHERE id = ${records.order.id}`);
+    await tx.manager.update(PaymentOrder, records.order.id, { id: orderId });
     Object.assign(records.charge, { reference, orderId, payeeId, startsAt: start, endsAt: end });
     await this.processor.advance(tx, records);
   }
@@ -165,10 +166,13 @@ export class ChargesService {
   ): Promise<boolean> {
     const records = await lockCharge(tx, { reference });
     const { charge } = records;
-    const repeat = await tx.row(sql`
-      SELECT id FROM charge_moments
-      WHERE charge_id = ${charge.id} AND request_id = ${request.requestId}`);
-    if (repeat) return false;
+    const { requestId } = request;
+    if (
+      requestId &&
+      (await tx.manager.existsBy(TimelineEntry, { chargeId: charge.id, requestId }))
+    ) {
+      return false;
+    }
     if (charge.chargebackOpen) {
       throw Refusal.conflict(
         'chargeback_open',

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { heldAtConfirmation, HOLD_AHEAD_MS, type PaymentOutcome } from '@tendnest/shared';
 import sql from 'sql-template-tag';
+import { IsNull } from 'typeorm';
 import { EventsService, Refusal, type Queryable, type Tx } from '#platform';
 import { chooseCard } from '../cards/choose-card';
 import { attemptSettled } from './charges.events';
@@ -60,9 +61,12 @@ export class PaymentAttemptsService {
         `This payment has been tried ${ATTEMPTS_PER_ORDER} times. Talk to your bank, then book again.`
       );
     }
-    const open = await tx.rows<{ id: string; start: Date }>(sql`
-      SELECT id, starts_at AS start FROM charges
-      WHERE order_id = ${order.id} AND due_amount IS NULL ORDER BY starts_at`);
+    const charges = await tx.manager.find(Charge, {
+      select: { id: true, startsAt: true },
+      where: { orderId: order.id, dueAmount: IsNull() },
+      order: { startsAt: 'ASC' },
+    });
+    const open = charges.map(({ id, startsAt }) => ({ id, start: startsAt }));
     if (open.length === 0)
       throw Refusal.conflict('nothing_to_pay', 'There is nothing left to pay for.');
     const attempt = order.attempt + 1;

@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
+import { IsNull } from 'typeorm';
 import type { Tx } from '#platform';
 import { loadCharge, type LoadedCharge } from './charge-records';
 import { ChargeProcessorService } from './charge-processor.service';
+import { Charge } from './charge.entity';
 import { isActive } from './hold.rules';
 import { PaymentOrder } from './payment-order.entity';
 
@@ -25,8 +26,11 @@ export class PaymentRetriesService {
 
   /** Debts are left out: money leaves a new card only when its owner asks. */
   async retryDeclinedHolds(tx: Tx, payerId: string, cardId: string): Promise<void> {
-    const declined = await tx.rows<{ id: string }>(sql`
-      SELECT id FROM charges WHERE payer_id = ${payerId} AND status = 'failed' AND due_amount IS NULL`);
+    const declined = await tx.manager.findBy(Charge, {
+      payerId,
+      status: 'failed',
+      dueAmount: IsNull(),
+    });
     for (const { id } of declined) await this.retry(tx, await loadCharge(tx, { id }), cardId);
   }
 }

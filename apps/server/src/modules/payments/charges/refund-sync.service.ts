@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { IsNull, Not } from 'typeorm';
+import { InjectRepository } from '@nestjs/typeorm';
+import { IsNull, Not, Repository } from 'typeorm';
 import { DatabaseService, DeadlinesService, type Tx } from '#platform';
 import { MoneyConcernsService } from '../concerns/money-concerns.service';
 import {
@@ -18,6 +19,7 @@ import { Refund } from './refund.entity';
 @Injectable()
 export class RefundSyncService implements OnModuleInit {
   constructor(
+    @InjectRepository(Refund) private readonly refundRepository: Repository<Refund>,
     private readonly database: DatabaseService,
     private readonly deadlines: DeadlinesService,
     private readonly provider: PaymentProvider,
@@ -39,7 +41,7 @@ export class RefundSyncService implements OnModuleInit {
 
   run(id: string): Promise<void> {
     return this.calls.inTurn(id, async () => {
-      const refund = await this.database.manager.findOneBy(Refund, { id, checkAt: Not(IsNull()) });
+      const refund = await this.refundRepository.findOneBy({ id, checkAt: Not(IsNull()) });
       if (!refund) return;
       const answer = await this.calls.ask(() =>
         this.provider.refund(id, refund.holdId, refund.amount)

@@ -4,9 +4,9 @@ import type { Queryable } from '#platform';
 import { stateOf } from './charge-state.rules';
 import type { Charge } from './charge.entity';
 
-type TimelineEntry = ChargeStatement['timeline'][number];
+type ShownEntry = ChargeStatement['timeline'][number];
 export type ChargeWithTimeline = Charge & {
-  timeline: (Omit<TimelineEntry, 'at'> & { at: string })[];
+  timeline: (Omit<ShownEntry, 'at'> & { at: string })[];
 };
 
 /** What the charge has come to, or is expected to. */
@@ -26,7 +26,7 @@ export const TIMELINE = sql`(
   FROM charge_moments entry LEFT JOIN cards ON cards.id = entry.card_id
   WHERE charge_id = charges.id) AS timeline`;
 
-export function timelineOf({ timeline }: ChargeWithTimeline): TimelineEntry[] {
+export function timelineOf({ timeline }: ChargeWithTimeline): ShownEntry[] {
   return timeline.map((entry) => ({ ...entry, at: new Date(entry.at) }));
 }
 

@@ -26,15 +26,10 @@ import { PaymentNoticesService } from '../payment-notices.service';
 import { Payout } from '../payouts/payout.entity';
 import { PayoutsService } from '../payouts/payouts.service';
 import { UnclaimedEarningsService } from '../payouts/unclaimed-earnings.service';
+import { MoneyConcern } from './money-concern.entity';
 import { MoneyConcernsService } from './money-concerns.service';
 
 type ConcernPage = RouteOutput<typeof moneyOperatorRoutes.concerns>;
-
-interface Concern {
-  kind: MoneyConcernKind;
-  subjectId: string;
-  chargeId: string;
-}
 
 const concernCursor = new Cursor(z.tuple([instantField, idField]));
 
@@ -84,7 +79,7 @@ export class ConcernActionsService {
 
   retry(operatorId: string, id: string): Promise<void> {
     return this.database.transaction(async (tx) => {
-      const concern = await tx.row<Concern>(sql`SELECT * FROM money_concerns WHERE id = ${id}`);
+      const concern = await tx.manager.findOneBy(MoneyConcern, { id });
       if (!concern) throw Refusal.notFound('item');
       await this.actOn(tx, concern);
       await this.auditLog.record(tx, operatorId, {
@@ -98,10 +93,8 @@ export class ConcernActionsService {
 
   writeOff(operatorId: string, id: string, reason: string): Promise<void> {
     return this.database.transaction(async (tx) => {
-      const debt = await tx.row<Concern>(
-        sql`SELECT * FROM money_concerns WHERE id = ${id} AND kind = 'debt'`
-      );
-      const records = debt && (await lockCharge(tx, { id: debt.chargeId }));
+      const debt = await tx.manager.findOneBy(MoneyConcern, { id, kind: 'debt' });
+      const records = debt && (await lockCharge(tx, { id: debt.subjectId }));
       if (!records?.charge.owedAmount) throw Refusal.notFound('debt');
       await this.auditLog.record(tx, operatorId, {
         action: 'money.write_off',
@@ -116,9 +109,7 @@ export class ConcernActionsService {
 
   settle(operatorId: string, id: string, reason: string): Promise<void> {
     return this.database.transaction(async (tx) => {
-      const concern = await tx.row<Concern>(
-        sql`SELECT * FROM money_concerns WHERE id = ${id} AND kind = 'unclaimed'`
-      );
+      const concern = await tx.manager.findOneBy(MoneyConcern, { id, kind: 'unclaimed' });
       if (!concern) throw Refusal.notFound('item');
       const amount = await this.unclaimed.settle(tx, concern.subjectId);
       await this.auditLog.record(tx, operatorId, {
@@ -129,12 +120,12 @@ export class ConcernActionsService {
     });
   }
 
-  private async actOn(tx: Tx, { kind, subjectId, chargeId }: Concern): Promise<void> {
+  private async actOn(tx: Tx, { kind, subjectId }: MoneyConcern): Promise<void> {
     if (kind === 'failed_payout') return this.payouts.resume(tx, subjectId);
     if (kind === 'unclaimed') return this.unclaimed.review(tx, subjectId);
-    if (kind === 'failed_refund') return this.replaceRefund(tx, chargeId, subjectId);
+    if (kind === 'failed_refund') return this.replaceRefund(tx, subjectId);
     if (kind === 'debt')
-      return this.processor.advance(tx, await lockCharge(tx, { id: chargeId }), { retry: true });
+      return this.processor.advance(tx, await lockCharge(tx, { id: subjectId }), { retry: true });
     // A difference that still stands comes back with the look-up.
     if (kind === 'difference') await this.concerns.clear(tx, kind, subjectId);
     for (const operation of [Hold, Refund, Payout]) {
@@ -142,7 +133,8 @@ export class ConcernActionsService {
     }
   }
 
-  private async replaceRefund(tx: Tx, chargeId: string, refundId: string): Promise<void> {
+  private async replaceRefund(tx: Tx, refundId: string): Promise<void> {
+    const { chargeId } = await tx.manager.findOneByOrFail(Refund, { id: refundId });
     const records = await lockCharge(tx, { id: chargeId });
     await tx.manager.update(Refund, refundId, { state: 'replaced' });
     records.refunds = records.refunds.filter(({ id }) => id !== refundId);

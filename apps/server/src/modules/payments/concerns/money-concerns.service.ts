@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { MINUTE_MS, shifted, type MoneyConcernKind } from '@tendnest/shared';
-import sql from 'sql-template-tag';
 import { Log, newId, type Tx } from '#platform';
+import { MoneyConcern } from './money-concern.entity';
 
 const STUCK_AFTER_MS = 15 * MINUTE_MS;
 
@@ -13,7 +13,7 @@ export interface ConcernFacts {
   detail: string;
 }
 
-/** The operators' needs-attention list. A subject is a charge, hold, refund, payout or payee. */
+/** The operators' needs-attention list. */
 @Injectable()
 export class MoneyConcernsService {
   constructor(private readonly log: Log) {}
@@ -24,19 +24,18 @@ export class MoneyConcernsService {
     subjectId: string,
     facts: ConcernFacts
   ): Promise<void> {
-    const { memberId, chargeId, providerId, amount, detail } = facts;
-    await tx.rows(sql`
-      INSERT INTO money_concerns (id, kind, subject_id, since, member_id, charge_id, provider_id, amount, detail)
-      VALUES (${newId()}, ${kind}, ${subjectId}, ${tx.now}, ${memberId}, ${chargeId}, ${providerId}, ${amount}, ${detail})
-      ON CONFLICT (subject_id, kind) DO UPDATE
-      SET provider_id = excluded.provider_id, amount = excluded.amount, detail = excluded.detail`);
+    await tx.manager
+      .createQueryBuilder()
+      .insert()
+      .into(MoneyConcern)
+      .values({ id: newId(), kind, subjectId, since: tx.now, ...facts })
+      .orUpdate(['provider_id', 'amount', 'detail'], ['subject_id', 'kind'])
+      .execute();
     tx.afterCommit(() => this.log.warn('money needs attention', { kind, subjectId }));
   }
 
   async clear(tx: Tx, kind: MoneyConcernKind, subjectId: string): Promise<void> {
-    await tx.rows(
-      sql`DELETE FROM money_concerns WHERE subject_id = ${subjectId} AND kind = ${kind}`
-    );
+    await tx.manager.delete(MoneyConcern, { subjectId, kind });
   }
 
   async raiseIfStuck(

@@ -1,26 +1,35 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import sql from 'sql-template-tag';
+import { InjectRepository } from '@nestjs/typeorm';
+import { Repository } from 'typeorm';
 import { roleChosen } from '#modules/accounts';
-import { DatabaseService, EventsService, Settings, SetupError } from '#platform';
+import { EventsService, Settings, SetupError } from '#platform';
+import { FixedCurrency } from './fixed-currency.entity';
 
 /** Rates and charges are stored as bare cents, so the first member fixes their currency. */
 @Injectable()
 export class FixedCurrencyService implements OnModuleInit {
   constructor(
-    private readonly database: DatabaseService,
+    @InjectRepository(FixedCurrency)
+    private readonly fixedCurrencyRepository: Repository<FixedCurrency>,
     private readonly events: EventsService,
     private readonly settings: Settings
   ) {}
 
   async onModuleInit(): Promise<void> {
     const { CURRENCY } = this.settings.values;
-    const fixed = await this.database.row<{ code: string }>(sql`SELECT code FROM fixed_currency`);
+    const [fixed] = await this.fixedCurrencyRepository.find();
     if (fixed && fixed.code !== CURRENCY) {
       throw new SetupError(`CURRENCY: must be ${fixed.code}, like the amounts in this database.`);
     }
     if (fixed) return;
     this.events.on(roleChosen, (tx) =>
-      tx.rows(sql`INSERT INTO fixed_currency VALUES (${CURRENCY}) ON CONFLICT DO NOTHING`)
+      tx.manager
+        .createQueryBuilder()
+        .insert()
+        .into(FixedCurrency)
+        .values({ code: CURRENCY })
+        .orIgnore()
+        .execute()
     );
   }
 }

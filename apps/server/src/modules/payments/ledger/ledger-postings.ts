@@ -1,9 +1,8 @@
 import { splitFee, type LedgerAccount } from '@tendnest/shared';
-import sql, { bulk } from 'sql-template-tag';
 import { newId, type Tx } from '#platform';
 import type { Charge } from '../charges/charge.entity';
+import { LedgerLine } from './ledger-line.entity';
 
-/** A debit is above zero and a credit below. */
 type Line = [account: LedgerAccount, memberId: string | null, amount: number];
 
 interface Entry {
@@ -13,11 +12,7 @@ interface Entry {
 }
 
 /** The database refuses an entry whose lines don't add up to zero. */
-export async function post(
-  tx: Tx,
-  { kind, chargeId, payoutId }: Entry,
-  lines: Line[]
-): Promise<void> {
+export async function post(tx: Tx, entry: Entry, lines: Line[]): Promise<void> {
   const netted = new Map<string, Line>();
   for (const [account, memberId, amount] of lines) {
     const key = `${account} ${memberId}`;
@@ -26,11 +21,16 @@ export async function post(
   const entryId = newId();
   const rows = [...netted.values()]
     .filter(([, , amount]) => amount !== 0)
-    .map((line, index) => [entryId, index + 1, tx.now, kind, chargeId, payoutId, ...line]);
-  if (rows.length === 0) return;
-  await tx.rows(sql`
-    INSERT INTO ledger_lines (entry_id, line, at, kind, charge_id, payout_id, account, member_id, amount)
-    VALUES ${bulk(rows)}`);
+    .map(([account, memberId, amount], index) => ({
+      ...entry,
+      entryId,
+      at: tx.now,
+      line: index + 1,
+      account,
+      memberId,
+      amount,
+    }));
+  await tx.manager.insert(LedgerLine, rows);
 }
 
 function earningsAccount({ disputed, chargebackOpen, matured }: Charge): LedgerAccount {

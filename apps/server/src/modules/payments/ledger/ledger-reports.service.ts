@@ -39,11 +39,11 @@ interface Period {
 }
 
 type LedgerPage = RouteOutput<typeof moneyOperatorRoutes.ledger>;
-type LedgerLine = LedgerPage['items'][number] & { entryId: string; line: number };
+type ReportedLine = LedgerPage['items'][number] & { entryId: string; line: number };
 type LineKey = [at: Date, entryId: string, line: number];
 
 const lineCursor = new Cursor(z.tuple([instantField, idField, z.int().min(0).max(1000)]));
-const keyOf = ({ at, entryId, line }: LedgerLine): LineKey => [at, entryId, line];
+const keyOf = ({ at, entryId, line }: ReportedLine): LineKey => [at, entryId, line];
 
 function linesOf({ from, to }: Period, order: 'ASC' | 'DESC', limit: number, after?: LineKey): Sql {
   const sorted = raw(`ORDER BY at ${order}, entry_id ${order}, line ${order}`);
@@ -73,7 +73,7 @@ export class LedgerReportsService {
 
   async page(query: Period & PageQuery): Promise<LedgerPage> {
     const lines = linesOf(query, 'DESC', query.limit + 1, lineCursor.read(query.cursor));
-    return lineCursor.page(await this.database.rows<LedgerLine>(lines), query.limit, keyOf);
+    return lineCursor.page(await this.database.rows<ReportedLine>(lines), query.limit, keyOf);
   }
 
   csv(period: Period): Readable {
@@ -85,9 +85,9 @@ export class LedgerReportsService {
   }
 
   private async *rows(period: Period): AsyncGenerator<object> {
-    let last: LedgerLine | undefined;
+    let last: ReportedLine | undefined;
     do {
-      const lines: LedgerLine[] = await this.database.rows(
+      const lines: ReportedLine[] = await this.database.rows(
         linesOf(period, 'ASC', LINES_PER_QUERY, last && keyOf(last))
       );
       yield* lines.map((line) => ({

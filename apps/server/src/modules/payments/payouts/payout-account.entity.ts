@@ -1,3 +1,4 @@
+import type { PayoutStatus } from '@tendnest/shared';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
 /** Where a payee's earnings go. Its id is the payee's. */
@@ -24,4 +25,6 @@ export class PayoutAccount {
 
   @Column('timestamptz', { nullable: true })
   payOutAt!: Date | null;
+  /** The database computes it. */
+  @Column({ type: 'text', insert: false, update: false }) readonly status!: PayoutStatus;
 }

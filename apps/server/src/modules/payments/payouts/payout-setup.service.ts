@@ -1,6 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import { HOUR_MS, MINUTE_MS, paymentPageRoutes, routeUrl, shifted } from '@tendnest/shared';
-import { MoreThan } from 'typeorm';
+import { MoreThan, Repository } from 'typeorm';
 import { accountErased, memberSuspended } from '#modules/accounts';
 import {
   Clock,
@@ -37,6 +38,8 @@ type SetupResult = 'saved' | 'spent' | 'refused' | 'unreachable';
 @Injectable()
 export class PayoutSetupService implements OnModuleInit {
   constructor(
+    @InjectRepository(PayoutAccount)
+    private readonly payoutAccountRepository: Repository<PayoutAccount>,
     private readonly database: DatabaseService,
     private readonly deadlines: DeadlinesService,
     private readonly events: EventsService,
@@ -71,13 +74,13 @@ export class PayoutSetupService implements OnModuleInit {
     const token = newSecretToken('payout');
     const expiresAt = shifted(this.clock.now(), LINK_LIFE_MS);
     const link = { id: payeeId, linkDigest: tokenDigest(token), linkExpiresAt: expiresAt };
-    await this.database.manager.upsert(PayoutAccount, link, ['id']);
+    await this.payoutAccountRepository.upsert(link, ['id']);
     const path = routeUrl(paymentPageRoutes.payoutForm, { params: { token } });
     return { url: `${this.settings.values.PUBLIC_URL}${path}`, expiresAt };
   }
 
   accountFor(token: string): Promise<PayoutAccount | null> {
-    return this.database.manager.findOneBy(PayoutAccount, {
+    return this.payoutAccountRepository.findOneBy({
       linkDigest: tokenDigest(token),
       linkExpiresAt: MoreThan(this.clock.now()),
     });

@@ -1,6 +1,8 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import { HOUR_MS, shifted } from '@tendnest/shared';
-import { DatabaseService, DeadlinesService, newId, type Tx } from '#platform';
+import { Repository } from 'typeorm';
+import { DeadlinesService, newId, type Tx } from '#platform';
 import { OutcomeUnknown, PaymentProvider } from './payment-provider';
 import { ProviderErasure } from './provider-erasure.entity';
 import { ProviderCallsService } from './provider-calls.service';
@@ -8,7 +10,8 @@ import { ProviderCallsService } from './provider-calls.service';
 @Injectable()
 export class ProviderErasuresService implements OnModuleInit {
   constructor(
-    private readonly database: DatabaseService,
+    @InjectRepository(ProviderErasure)
+    private readonly providerErasureRepository: Repository<ProviderErasure>,
     private readonly deadlines: DeadlinesService,
     private readonly provider: PaymentProvider,
     private readonly calls: ProviderCallsService
@@ -45,7 +48,6 @@ export class ProviderErasuresService implements OnModuleInit {
         ? this.provider.forgetMethod(providerId)
         : this.provider.eraseCustomer(providerId)
     );
-    if (!(answer instanceof OutcomeUnknown))
-      await this.database.manager.delete(ProviderErasure, id);
+    if (!(answer instanceof OutcomeUnknown)) await this.providerErasureRepository.delete(id);
   }
 }

@@ -2,16 +2,20 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import { Controller, Req, type RawBodyRequest } from '@nestjs/common';
 import { paymentPageRoutes } from '@tendnest/shared';
 import type { FastifyRequest } from 'fastify';
-import sql, { raw } from 'sql-template-tag';
 import { z } from 'zod';
 import { Clock, DatabaseService, DeadlinesService, Handles, Refusal, Settings } from '#platform';
+import { CardSetup } from '../cards/card-setup.entity';
+import { Hold } from '../charges/hold.entity';
+import { Refund } from '../charges/refund.entity';
+import { Payout } from '../payouts/payout.entity';
 import { fromProviderId, type ProviderIdKind } from './provider-id';
+import type { ProviderOperation } from './provider-operation.entity';
 
-const TABLES: Record<ProviderIdKind, string> = {
-  card: 'card_setups',
-  hold: 'holds',
-  rfnd: 'refunds',
-  pout: 'payouts',
+const OPERATIONS: Record<ProviderIdKind, new () => ProviderOperation> = {
+  card: CardSetup,
+  hold: Hold,
+  rfnd: Refund,
+  pout: Payout,
 };
 
 const id = z.string().nullish();
@@ -39,9 +43,10 @@ export class WebhookController {
       (providerId) => fromProviderId(providerId ?? '') ?? []
     );
     if (!subject) return;
-    await this.database.rows(sql`
-      UPDATE ${raw(TABLES[subject.kind])} SET check_at = ${this.clock.now()}, prompts = prompts + 1
-      WHERE id = ${subject.rowId}`);
+    await this.database.manager.update(OPERATIONS[subject.kind], subject.rowId, {
+      checkAt: this.clock.now(),
+      webhookCount: () => 'prompts + 1',
+    });
     this.deadlines.wake();
   }
 

@@ -4,19 +4,10 @@ import sql from 'sql-template-tag';
 import type { Tx } from '#platform';
 import { plainWords, spellingsOf, wordsOfStreet } from '../spelling';
 import { areaWord, cellWord, doorKey } from '../street-index';
+import type { Street } from '../street.entity';
 import { areaWords } from '../towns/areas';
 import type { Gazetteer } from '../towns/gazetteer';
 import type { AddressRow } from './address-row';
-
-interface Street extends Position {
-  id: string;
-  name: string;
-  town: string;
-  region: string;
-  postcode: string;
-  country: string;
-  words: string;
-}
 
 interface Door extends Position {
   street_id: string;

@@ -1,0 +1,17 @@
+import type { NotificationSubject } from '@tendnest/shared';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+/** Everyone who is told the same thing shares its id, so one socket event serves them all. */
+@Entity('notifications')
+export class Notification {
+  @PrimaryColumn('uuid') userId!: string;
+  @PrimaryColumn('uuid') id!: string;
+  @Column('text') kind!: string;
+  @Column('text') title!: string;
+  @Column('text') body!: string;
+  @Column('jsonb', { nullable: true }) subject!: NotificationSubject | null;
+  @Column('boolean') urgent!: boolean;
+  @Column('boolean') read!: boolean;
+  @Column('uuid', { nullable: true }) aboutId!: string | null;
+  @Column('timestamptz') createdAt!: Date;
+}

@@ -1,0 +1,11 @@
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+@Entity('audit_entries')
+export class AuditLogEntry {
+  @PrimaryColumn('uuid') id!: string;
+  @Column('timestamptz') at!: Date;
+  @Column('uuid') operatorId!: string;
+  @Column('text') action!: string;
+  @Column('text') summary!: string;
+  @Column('uuid', { nullable: true }) subjectId!: string | null;
+}

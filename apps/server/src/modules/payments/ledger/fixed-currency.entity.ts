@@ -1,0 +1,6 @@
+import { Entity, PrimaryColumn } from 'typeorm';
+
+@Entity('fixed_currency')
+export class FixedCurrency {
+  @PrimaryColumn('text') code!: string;
+}

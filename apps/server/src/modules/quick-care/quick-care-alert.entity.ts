@@ -1,0 +1,8 @@
+import { Entity, PrimaryColumn } from 'typeorm';
+
+/** A caregiver who was told of a request that is still open. */
+@Entity('quick_care_alerts')
+export class QuickCareAlert {
+  @PrimaryColumn('uuid') caregiverId!: string;
+  @PrimaryColumn('uuid') jobId!: string;
+}

@@ -1,0 +1,26 @@
+import { signInMember } from '@tendnest/dev/cast';
+import { earningsRoutes, paymentRoutes, searchRoutes } from '@tendnest/shared';
+import { expect, test } from 'vitest';
+import { formatOneStackForFile } from '../../support/format-1';
+
+const stack = await formatOneStackForFile();
+const signIn = (name) => signInMember(stack, `${name}@example.com`);
+
+test('search shows the cards that release 1.0.0 stored', async () => {
+  const dana = await signIn('dana');
+  const { items } = await dana.call(searchRoutes.caregivers, { query: { nonSmoker: 'true' } });
+  expect(items).toMatchObject([
+    { displayName: 'Maya Okafor', hourlyRate: '20.00', ratingCount: 2, verifiedExperience: true },
+    { displayName: 'Inés Núñez', pendingVerification: true, hasVideo: false },
+  ]);
+  expect(items[0]).toMatchObject({ distanceM: 0, reasons: ['Non-smoker'] });
+});
+
+test('balances and debts are as release 1.0.0 left them', async () => {
+  const [maya, theo] = [await signIn('maya'), await signIn('theo')];
+  expect(await maya.call(earningsRoutes.summary)).toMatchObject({
+    paid: '126.00',
+    pending: '54.00',
+  });
+  expect(await theo.call(paymentRoutes.debt)).toMatchObject({ total: '60.00' });
+});

@@ -1,0 +1,39 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { MovableClock } from '@tendnest/dev/clock';
+import { createDatabase } from '@tendnest/dev/postgres';
+import { REPOSITORY } from '@tendnest/dev/programs';
+import { Stack } from '@tendnest/dev/stack';
+import { execa } from 'execa';
+import { afterAll } from 'vitest';
+import { tendnest } from './command';
+
+const BACKED_UP_AT = new Date('2027-03-07T19:00:00Z');
+
+/**
+ * Today's server on a backup that release 1.0.0 made, with the provider's books of that time.
+ * Each person signs in as `<first name>@example.com` with the cast's password:
+ *
+ * - Dana has Maya every Monday, Wednesday and Friday, and Inés once, each with an open hold. She
+ *   also has a review with a reply, a refund, a late cancellation, an open job and a dispute.
+ * - Maya is verified and has been paid three times. Inés (`ines`) has a claim waiting, and no bank.
+ * - Theo owes Inés for a session, and she has reported his message. His email is unconfirmed.
+ * - A deleted family reviewed Maya, whose reply names them. Olive is the operator.
+ */
+export async function formatOneStackForFile() {
+  const folder = await mkdtemp(join(tmpdir(), 'tendnest-format-1-'));
+  await execa`tar -xzf ${join(REPOSITORY, 'test/support/format-1.tar.gz')} -C ${folder}`;
+  const { TEST_POSTGRES_URL } = process.env;
+  const database = TEST_POSTGRES_URL ? await createDatabase(TEST_POSTGRES_URL) : undefined;
+  const settings = { DATA_DIR: folder, DATABASE_URL: database?.url ?? '' };
+  await tendnest(['restore', join(folder, 'backup')], settings, { reject: true });
+  const clock = new MovableClock(BACKED_UP_AT);
+  const stack = await Stack.start({ keepIn: folder, settings, clock });
+  afterAll(async () => {
+    await stack.stop();
+    await database?.drop();
+    await rm(folder, { recursive: true });
+  });
+  return stack;
+}
