@@ -1,4 +1,4 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { DAY_MS } from '@tendnest/shared';
@@ -50,6 +50,7 @@ async function report(world: World, havoc: Havoc): Promise<boolean> {
   const { sessions, findings } = await audit(world);
   const count = (counter: Counter): number =>
     findings.reduce((sum, [name, amount]) => sum + (name === counter ? amount : 0), 0);
+  const log = await readFile(join(out, 'faults.log'), 'utf8');
   const faults = {
     centsAdrift: count('centsAdrift'),
     doubleCharges: count('doubleCharges'),
@@ -58,15 +59,16 @@ async function report(world: World, havoc: Havoc): Promise<boolean> {
     acknowledgedLost: count('acknowledgedLost'),
     serverFaults: tap.serverFaults.length,
     serverCrashes: fleet.crashes,
+    deadlockRetries: log.match(/transaction deadlocked/g)?.length ?? 0,
   };
-  const { moments } = await database.one<{ moments: object }>(sql`
-    SELECT json_object_agg(kind, count) AS moments
+  const { timeline } = await database.one<{ timeline: object }>(sql`
+    SELECT json_object_agg(kind, count) AS timeline
     FROM (SELECT kind, count(*) FROM charge_moments GROUP BY kind ORDER BY kind) kinds`);
   const exercised = {
     ...havoc.counts,
     acknowledged: acknowledged.length,
     uploads: uploads.length,
-    moments,
+    timeline,
   };
   const result = {
     seed,

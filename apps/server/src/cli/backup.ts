@@ -19,7 +19,7 @@ async function run(transfer: typeof takeBackup, folder: string): Promise<string>
   const log = new Log('warn');
   const connection = await Connection.open(settings, log);
   try {
-    const database = new DatabaseService(connection, new Clock(), new BackgroundService(log));
+    const database = new DatabaseService(connection, new Clock(), new BackgroundService(log), log);
     const { rowsByTable, files } = await transfer(database, await openFileStore(settings), folder);
     const records = Object.values(rowsByTable).reduce((sum, rows) => sum + rows, 0);
     return `${countText(records, 'record')} and ${countText(files.count, 'file')}`;

@@ -1,8 +1,9 @@
 import { Injectable, type BeforeApplicationShutdown } from '@nestjs/common';
 import { SECOND_MS } from '@tendnest/shared';
 import { fastify, type FastifyInstance } from 'fastify';
-import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
 import { Clock } from './clock';
+import { DatabaseService } from './database/database.service';
 import { DeadlinesService } from './timers/deadlines.service';
 
 /** Prometheus metrics, on a port of their own so that they never reach the public. */
@@ -17,7 +18,16 @@ export class MetricsService implements BeforeApplicationShutdown {
   });
   private listener?: FastifyInstance;
 
-  constructor(deadlines: DeadlinesService, clock: Clock) {
+  constructor(deadlines: DeadlinesService, clock: Clock, database: DatabaseService) {
+    new Counter({
+      name: 'tendnest_deadlock_retries_total',
+      help: 'Transactions that the database rolled back to end a deadlock',
+      registers: [this.registry],
+      collect(): void {
+        this.reset();
+        this.inc(database.deadlocks);
+      },
+    });
     new Gauge({
       name: 'tendnest_deadline_lag_seconds',
       help: 'How long the oldest due deadline has been waiting',

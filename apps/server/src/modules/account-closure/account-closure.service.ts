@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import type { ClosurePreview, MemberSide } from '@tendnest/shared';
-import { BlocksService, lockUser, AccountStandingService } from '#modules/accounts';
-import { CancellationsService } from '#modules/bookings';
-import { BalancesService, ChargesService } from '#modules/payments';
+import { BlocksService, AccountStandingService } from '#modules/accounts';
+import { CancellationsService, lockMemberWithBookings } from '#modules/bookings';
+import { BalancesService } from '#modules/payments';
 import { CurrencyService, DatabaseService, Refusal, type Caller, type Tx } from '#platform';
 import { BlockViews } from './block.views';
 import { PurgesService } from './purges.service';
@@ -17,7 +17,6 @@ export class AccountClosureService {
     private readonly blockViews: BlockViews,
     private readonly standing: AccountStandingService,
     private readonly cancellations: CancellationsService,
-    private readonly charges: ChargesService,
     private readonly balances: BalancesService,
     private readonly purges: PurgesService
   ) {}
@@ -64,8 +63,7 @@ export class AccountClosureService {
     userId: string,
     otherId?: string
   ): Promise<void> {
-    await this.charges.lock(tx, userId);
-    await lockUser(tx, userId);
+    await lockMemberWithBookings(tx, userId);
     const { cost } = await this.cancellations.quoteFor(tx, userId, otherId);
     if (cost <= agreedCost) return;
     const amount = this.currency.text(cost);

@@ -12,6 +12,11 @@ interface Reservation {
   sessions: readonly (Interval & { id: string })[];
 }
 
+/** Whatever books a caregiver, or must see all their bookings, takes this before the payer. */
+export function lockCalendar(tx: Tx, caregiverId: string): Promise<void> {
+  return tx.lock(`calendar ${caregiverId}`);
+}
+
 /** The time that bookings have taken out of each caregiver's calendar. */
 @Injectable()
 export class ReservationsService {
@@ -40,10 +45,8 @@ export class ReservationsService {
     });
   }
 
-  /** Reserves every session or refuses. A refusal leaves the transaction usable. */
+  /** Reserves every session or refuses, under `lockCalendar`.  */
   async reserve(tx: Tx, { caregiverId, clientId, sessions }: Reservation): Promise<void> {
-    // Rivals take turns, since two that meet in the exclusion constraint can deadlock.
-    await tx.lock(`calendar ${caregiverId}`);
     const clashes = await this.clashes(tx, caregiverId, sessions);
     if (clashes.some(({ reason }) => reason === 'booked')) {
       throw Refusal.conflict(

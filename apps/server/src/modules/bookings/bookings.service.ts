@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS, shifted, type CancelReason } from '@tendnest/shared
 import { IsNull } from 'typeorm';
 import { ReservationsService } from '#modules/availability';
 import { firstTwelveWeeks, HiringService, Job } from '#modules/jobs';
-import { attemptSettled, ChargesService } from '#modules/payments';
+import { attemptSettled, ChargesService, lockPayer } from '#modules/payments';
 import { DeadlinesService, EventsService, newId, Refusal, type Tx } from '#platform';
 import { BookingNoticesService } from './lifecycle/booking-notices.service';
 import { Booking } from './booking.entity';
@@ -54,16 +54,13 @@ export class BookingsService implements OnModuleInit {
       name: 'expire unpaid bookings',
       entity: Booking,
       column: 'expiresAt',
-      handle: async (tx, booking) => {
-        await this.charges.lock(tx, booking.clientId);
-        await this.drop(tx, booking, 'expired');
-      },
+      lockFirst: (tx, { clientId }) => lockPayer(tx, clientId),
+      handle: (tx, booking) => this.drop(tx, booking, 'expired'),
     });
   }
 
   /** Resolves to the booking's id, which is the same for a repeated request. */
   async accept(tx: Tx, clientId: string, applicationId: string): Promise<string> {
-    await this.charges.lock(tx, clientId);
     const bookingId = newId();
     const { job, caregiverId } = await this.hiring.take(tx, { applicationId, clientId, bookingId });
     if (job.bookingId && job.bookingId !== bookingId) return job.bookingId;
@@ -130,13 +127,12 @@ export class BookingsService implements OnModuleInit {
     if (sessions[0] && reason !== 'client') await this.notices.dropped(tx, sessions[0], booking);
   }
 
-  /** Books an urgent job, whose charge was held under `chargeId` before anyone accepted it. */
+  /** Books a locked urgent job, whose charge was held under `chargeId` before anyone accepted it. */
   async confirmHeld(
     tx: Tx,
     held: { job: Job; caregiverId: string; start: Date; chargeId: string }
   ): Promise<{ bookingId: string; sessionId: string }> {
     const { job, caregiverId, start, chargeId } = held;
-    await this.charges.lock(tx, job.clientId);
     const booking = await this.create(tx, newId(), job, caregiverId);
     const sessionId = newId();
     const times = { start, end: shifted(start, job.durationMin * MINUTE_MS) };
@@ -186,7 +182,7 @@ export class BookingsService implements OnModuleInit {
   }
 
   private async lock(tx: Tx, clientId: string, id: string): Promise<Booking> {
-    await this.charges.lock(tx, clientId);
+    await lockPayer(tx, clientId);
     const booking = await tx.manager.findOneBy(Booking, { id, clientId });
     if (!booking) throw Refusal.notFound('booking');
     return booking;

@@ -6,3 +6,4 @@ export { BookingsModule } from './bookings.module';
 export { CancellationsService } from './cancellations/cancellations.service';
 export { BookingLifecycleService } from './lifecycle/booking-lifecycle.service';
 export { CareSession } from './sessions/session.entity';
+export { lockMemberWithBookings } from './lifecycle/member-locks';

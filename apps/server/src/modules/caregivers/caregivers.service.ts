@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { mediaPath } from '@tendnest/shared';
-import { MembersService } from '#modules/accounts';
+import { lockUser, MembersService } from '#modules/accounts';
 import { MediaService, Upload } from '#modules/media';
 import { EventsService, Refusal, type Queryable, type Tx } from '#platform';
 import { Caregiver } from './caregiver.entity';
@@ -62,6 +62,7 @@ export class CaregiversService {
   }
 
   async removeMedia(tx: Tx, id: string, mediaId: string): Promise<void> {
+    await lockUser(tx, id);
     const caregiver = await this.lock(tx, id);
     await this.update(tx, caregiver, {
       photoIds: caregiver.photoIds.filter((photoId) => photoId !== mediaId),

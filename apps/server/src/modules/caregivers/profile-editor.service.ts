@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { centsToDecimal, snapPosition, type CaregiverChange } from '@tendnest/shared';
-import { MembersService } from '#modules/accounts';
+import { lockUser, MembersService } from '#modules/accounts';
 import { MediaService } from '#modules/media';
 import { timeZoneAt } from '#modules/places';
 import { DatabaseService, Refusal, Settings, type Tx } from '#platform';
@@ -29,6 +29,7 @@ export class ProfileEditorService {
     }
     const area = home && { ...snapPosition(home), town: home.town, timeZone: timeZoneAt(home) };
     await this.database.transaction(async (tx) => {
+      await lockUser(tx, id);
       const before = await this.caregivers.lockActive(tx, id);
       await this.attachNewFiles(tx, before, stated);
       const after = await this.caregivers.update(tx, before, { ...stated, ...area });

@@ -10,6 +10,7 @@ import {
 import sql from 'sql-template-tag';
 import type { z } from 'zod';
 import { NotificationsService } from '#modules/notifications';
+import { lockPayer } from '#modules/payments';
 import { PlacesService, type Located } from '#modules/places';
 import {
   DatabaseService,
@@ -53,6 +54,7 @@ export class JobsService implements OnModuleInit {
       name: 'expire jobs',
       entity: Job,
       column: 'expiresAt',
+      lockFirst: (tx, { clientId }) => lockPayer(tx, clientId),
       handle: (tx, job) => this.expire(tx, job),
     });
   }
@@ -76,7 +78,7 @@ export class JobsService implements OnModuleInit {
 
   /** The job that this request already made. It also makes one client's requests take turns. */
   async madeEarlier(tx: Tx, clientId: string, requestKey: string | undefined): Promise<Job | null> {
-    await tx.lock(`jobs ${clientId}`);
+    await lockPayer(tx, clientId);
     return requestKey ? tx.manager.findOneBy(Job, { clientId, requestKey }) : null;
   }
 
@@ -135,9 +137,9 @@ export class JobsService implements OnModuleInit {
     if (rate < MINIMUM_RATE) {
       throw Refusal.invalid({ rate: `Offer at least ${centsToDecimal(MINIMUM_RATE)} an hour` });
     }
-    // The row locks make a suspension or a dependant's removal wait, and then see this job.
+    // The row lock makes a dependant's removal wait, and then see this job.
     const found = await tx.one<{ active: boolean; dependants: number; openJobs: number }>(sql`
-      SELECT (SELECT active FROM users WHERE id = ${clientId} FOR SHARE),
+      SELECT (SELECT active FROM users WHERE id = ${clientId}),
         (SELECT count(*) FROM (
           SELECT FROM dependants WHERE id = ANY(${dependantIds}) AND client_id = ${clientId}
           FOR KEY SHARE) held) AS dependants,

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { quickCareRoutes, RouteOutput } from '@tendnest/shared';
-import { ReservationsService } from '#modules/availability';
+import { lockCalendar, ReservationsService } from '#modules/availability';
 import { BookingsService, CareSession } from '#modules/bookings';
 import { Caregiver } from '#modules/caregivers';
 import {
@@ -58,6 +58,7 @@ export class QuickCareOffersService {
 
   accept(caregiverId: string, id: string, arrivalMin: number | undefined): Promise<Won> {
     return this.database.transaction(async (tx) => {
+      await lockCalendar(tx, caregiverId);
       const job = await this.states.lockForPair(tx, { id, urgent: true }, caregiverId);
       const earlier = await this.wonBy(tx, job, caregiverId);
       if (earlier) return earlier;

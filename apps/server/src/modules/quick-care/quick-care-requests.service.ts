@@ -25,7 +25,7 @@ import {
   type Timetable,
 } from '#modules/jobs';
 import { NearbyCaregiversService } from '#modules/matching';
-import { attemptSettled, ChargesService } from '#modules/payments';
+import { attemptSettled, ChargesService, lockPayer } from '#modules/payments';
 import { PlacesService, timeZoneAt } from '#modules/places';
 import {
   Clock,
@@ -128,7 +128,7 @@ export class QuickCareRequestsService implements OnModuleInit {
 
   async retryHold(clientId: string, id: string, cardId?: string): Reply<Routes['status']> {
     await this.database.transaction(async (tx) => {
-      await this.charges.lock(tx, clientId);
+      await lockPayer(tx, clientId);
       const job = await this.states.lock(tx, { id, clientId, urgent: true });
       if (job.status !== 'awaiting_hold') return;
       await tx.manager.update(Job, id, { expiresAt: endOfWait(tx.now) });

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import type { EntityManager, QueryRunner } from 'typeorm';
 import { Clock } from '../clock';
+import { Log } from '../log';
 import { BackgroundService } from '../timers/background.service';
 import { Connection } from './connection';
 import { isDeadlock } from './errors';
@@ -50,11 +51,14 @@ export class Tx extends Queryable {
 @Injectable()
 export class DatabaseService extends Queryable implements OnModuleInit, OnApplicationShutdown {
   readonly manager: EntityManager;
+  /** Stays at zero while every transaction keeps to the lock order. */
+  deadlocks = 0;
 
   constructor(
     private readonly connection: Connection,
     private readonly clock: Clock,
-    private readonly background: BackgroundService
+    private readonly background: BackgroundService,
+    private readonly log: Log
   ) {
     super();
     this.manager = connection.dataSource.manager;
@@ -71,7 +75,11 @@ export class DatabaseService extends Queryable implements OnModuleInit, OnApplic
         for (const hook of hooks.committed) this.background.run('after commit', hook);
         return result;
       } catch (error) {
-        if (isDeadlock(error) && attempt < ATTEMPTS_ON_DEADLOCK) continue;
+        if (isDeadlock(error)) {
+          this.deadlocks += 1;
+          this.log.error('transaction deadlocked', error, { attempt });
+          if (attempt < ATTEMPTS_ON_DEADLOCK) continue;
+        }
         for (const hook of hooks.failed) hook();
         throw error;
       }

@@ -30,12 +30,12 @@ export class DeadlineColumn<Row extends Identified> {
       WHERE id <> ALL(${this.paused(now)}))`;
   }
 
-  /** Locks the row that has been due longest and that no other server holds. */
-  claim(tx: Tx): Promise<Row | null> {
+  /** Locks the row that has been due longest, or the one named, unless another server holds it. */
+  claim(tx: Tx, id?: string): Promise<Row | null> {
     return tx.manager
       .createQueryBuilder(this.entity, 'due')
       .where(`due.${this.property} <= :now`, { now: tx.now })
-      .andWhere('due.id <> ALL(:paused)', { paused: this.paused(tx.now) })
+      .andWhere(id ? 'due.id = :id' : 'due.id <> ALL(:paused)', { id, paused: this.paused(tx.now) })
       .orderBy(`due.${this.property}`)
       .limit(1)
       .setLock('for_no_key_update')

@@ -16,6 +16,12 @@ interface Deadline<Row> {
   concurrency?: number;
 }
 
+interface Watch<Row> extends Deadline<Row> {
+  /** Takes the locks that come before the row's own in the lock order. */
+  lockFirst?(tx: Tx, row: Row): Promise<unknown>;
+  handle(tx: Tx, row: Row): Promise<unknown>;
+}
+
 interface Sweep {
   name: string;
   freeWorkers: number;
@@ -39,20 +45,22 @@ export class DeadlinesService {
   ) {}
 
   /** Handles each due row inside the transaction that locks it and clears its deadline. */
-  watch<Row extends Identified>(
-    deadline: Deadline<Row> & { handle(tx: Tx, row: Row): Promise<unknown> }
-  ): void {
-    this.add(deadline, (column, onClaim) =>
-      this.database.transaction(async (tx) => {
-        const row = await column.claim(tx);
-        if (!row) return false;
+  watch<Row extends Identified>({ lockFirst, handle, ...deadline }: Watch<Row>): void {
+    this.add(deadline, async (column, onClaim) => {
+      // The row is let go again, so that nothing is held while its other locks are awaited.
+      const next = lockFirst && (await this.database.transaction((tx) => column.claim(tx)));
+      if (next === null) return false;
+      return this.database.transaction(async (tx) => {
+        if (next) await lockFirst(tx, next);
+        const row = await column.claim(tx, next?.id);
+        if (!row) return next !== undefined;
         onClaim();
         tx.onFailure(() => column.pause(row, tx.now));
         await column.move(tx, row, null);
-        await deadline.handle(tx, row);
+        await handle(tx, row);
         return true;
-      })
-    );
+      });
+    });
   }
 
   /**

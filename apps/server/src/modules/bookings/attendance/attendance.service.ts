@@ -2,7 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { COMPLETES_ITSELF_AFTER_MS, shifted, type DeviceFix } from '@tendnest/shared';
 import { accountErased } from '#modules/accounts';
 import { Job } from '#modules/jobs';
-import { ChargesService } from '#modules/payments';
+import { lockPayer } from '#modules/payments';
 import { DeadlinesService, EventsService, Refusal, type Caller, type Tx } from '#platform';
 import {
   assertCheckInOpen,
@@ -22,7 +22,6 @@ import { CareSession } from '../sessions/session.entity';
 export class AttendanceService implements OnModuleInit {
   constructor(
     private readonly lifecycle: BookingLifecycleService,
-    private readonly charges: ChargesService,
     private readonly notices: BookingNoticesService,
     private readonly events: EventsService,
     private readonly deadlines: DeadlinesService
@@ -34,6 +33,7 @@ export class AttendanceService implements OnModuleInit {
       entity: CareSession,
       column: 'dueAt',
       concurrency: 4,
+      lockFirst: (tx, { clientId }) => lockPayer(tx, clientId),
       handle: (tx, session) => this.handleOverdue(tx, session),
     });
     // These positions are the family's address, and where the caregiver has been.
@@ -111,7 +111,6 @@ export class AttendanceService implements OnModuleInit {
   }
 
   private async handleOverdue(tx: Tx, session: CareSession): Promise<void> {
-    await this.charges.lock(tx, session.clientId);
     if (session.status === 'in_progress') return this.complete(tx, session, {});
     if (session.status === 'missed') return this.closeMissed(tx, session, 'no_show');
     await this.lifecycle.moveSession(tx, session, { status: 'missed', dueAt: session.endsAt });

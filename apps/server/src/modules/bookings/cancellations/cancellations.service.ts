@@ -10,7 +10,7 @@ import type {
 import sql, { empty } from 'sql-template-tag';
 import { In, IsNull, MoreThanOrEqual, type FindOptionsWhere } from 'typeorm';
 import { accountClosing, memberSuspended, personBlocked } from '#modules/accounts';
-import { ChargesService, chargeUnsecured } from '#modules/payments';
+import { chargeUnsecured } from '#modules/payments';
 import {
   Clock,
   CurrencyService,
@@ -24,6 +24,7 @@ import { missedAt } from '../attendance/attendance.rules';
 import { BookingNoticesService } from '../lifecycle/booking-notices.service';
 import { Booking } from '../booking.entity';
 import { BookingsService } from '../bookings.service';
+import { LIVE_BOOKING } from '../lifecycle/member-locks';
 import { cancellationTerms, costOfCancelling, freeUntil } from './cancellation.rules';
 import { BookingLifecycleService, partyTo } from '../lifecycle/booking-lifecycle.service';
 import { CareSession } from '../sessions/session.entity';
@@ -50,7 +51,6 @@ export class CancellationsService implements OnModuleInit {
   constructor(
     private readonly lifecycle: BookingLifecycleService,
     private readonly bookings: BookingsService,
-    private readonly charges: ChargesService,
     private readonly notices: BookingNoticesService,
     private readonly currency: CurrencyService,
     private readonly events: EventsService,
@@ -171,15 +171,8 @@ export class CancellationsService implements OnModuleInit {
     parties: ReturnType<typeof partyTo>,
     reason: CancelReason
   ): Promise<void> {
-    const live: FindOptionsWhere<Booking> = { status: In(['pending_payment', 'confirmed']) };
-    const found = await tx.manager.find(Booking, {
-      where: { ...parties, ...live },
-      order: { clientId: 'ASC' },
-    });
-    for (const { id, clientId } of found) {
-      await this.charges.lock(tx, clientId);
-      const booking = await tx.manager.findOneBy(Booking, { id, ...live });
-      if (booking) await this.end(tx, booking, reason);
+    for (const booking of await tx.manager.findBy(Booking, { ...parties, ...LIVE_BOOKING })) {
+      await this.end(tx, booking, reason);
     }
   }
 

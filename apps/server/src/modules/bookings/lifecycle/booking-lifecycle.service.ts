@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import { Not } from 'typeorm';
 import { ReservationsService } from '#modules/availability';
 import { HiringService } from '#modules/jobs';
-import { chargeChanged, ChargesService } from '#modules/payments';
+import { chargeChanged, ChargesService, lockPayer } from '#modules/payments';
 import {
   EventsService,
   RealtimeService,
@@ -66,7 +66,7 @@ export class BookingLifecycleService implements OnModuleInit {
   }
 
   async lockSession(tx: Tx, asker: Asker, id: string): Promise<CareSession> {
-    await this.charges.lock(tx, (await this.findSession(tx, asker, id)).clientId);
+    await lockPayer(tx, (await this.findSession(tx, asker, id)).clientId);
     return this.findSession(tx, asker, id);
   }
 

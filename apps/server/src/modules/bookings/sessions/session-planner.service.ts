@@ -7,9 +7,9 @@ import {
   shifted,
   type Interval,
 } from '@tendnest/shared';
-import { ReservationsService } from '#modules/availability';
+import { lockCalendar, ReservationsService } from '#modules/availability';
 import { Job, sessionsBetween } from '#modules/jobs';
-import { ChargesService } from '#modules/payments';
+import { ChargesService, lockPayer } from '#modules/payments';
 import { DeadlinesService, newId, type Tx } from '#platform';
 import { BookingNoticesService } from '../lifecycle/booking-notices.service';
 import { Booking } from '../booking.entity';
@@ -36,6 +36,10 @@ export class SessionPlannerService implements OnModuleInit {
       name: 'extend bookings',
       entity: Booking,
       column: 'extendAt',
+      lockFirst: async (tx, { caregiverId, clientId }) => {
+        await lockCalendar(tx, caregiverId);
+        await lockPayer(tx, clientId);
+      },
       handle: (tx, booking) => this.extend(tx, booking),
     });
   }
@@ -105,7 +109,6 @@ export class SessionPlannerService implements OnModuleInit {
   }
 
   private async extend(tx: Tx, booking: Booking): Promise<void> {
-    await this.charges.lock(tx, booking.clientId);
     const job = await tx.manager.findOneByOrFail(Job, { id: booking.jobId });
     const latest = await tx.manager.findOneOrFail(CareSession, {
       where: { bookingId: booking.id },

@@ -29,6 +29,7 @@ export class CertificationExpiryService implements OnModuleInit {
       name: 'expire certification',
       entity: Claim,
       column: 'expireAt',
+      lockFirst: (tx, { caregiverId }) => this.caregivers.lock(tx, caregiverId),
       handle: (tx, claim) => this.expire(tx, claim),
     });
   }

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { MINUTE_MS, shifted } from '@tendnest/shared';
 import { BlocksService, MembersService } from '#modules/accounts';
+import { lockCalendar } from '#modules/availability';
 import { EventsService, newId, Refusal, type Tx } from '#platform';
 import { Application } from './application.entity';
 import { contactOpened } from '../jobs.events';
@@ -27,6 +28,7 @@ export class HiringService {
     const found = await tx.manager.findOneBy(Application, { id });
     if (!found) throw Refusal.notFound('job');
     const { jobId, caregiverId } = found;
+    await lockCalendar(tx, caregiverId);
     const job = await this.states.lockForPair(tx, { id: jobId, clientId }, caregiverId);
     const { status } = await tx.manager.findOneByOrFail(Application, { id });
     if (status === 'accepted' && job.status === 'filled') return { job, caregiverId };
@@ -73,11 +75,14 @@ export class HiringService {
     const job = await this.states.lock(tx, { id });
     if (job.status !== 'filled') return;
     const hired = await tx.manager.findOneBy(Application, { jobId: id, status: 'accepted' });
+    const { active } = await this.members.get(tx, job.clientId);
     const staysInterested =
-      hired && !caregiverLeft && (await this.blocks.canDeal(tx, job.clientId, hired.caregiverId));
+      hired &&
+      active &&
+      !caregiverLeft &&
+      !(await this.blocks.between(tx, job.clientId, hired.caregiverId));
     const status = staysInterested ? 'applied' : 'withdrawn';
     await tx.manager.update(Application, { jobId: id, status: 'accepted' }, { status });
-    const { active } = await this.members.get(tx, job.clientId);
     const lastStart = lastStartOf(job);
     const isWanted = active && !job.urgent && !job.removed;
     const othersWereTold = job.hireConfirmed;

@@ -59,9 +59,9 @@ export class JobCleanupService implements OnModuleInit {
   }
 
   private async stopLooking(tx: Tx, userId: string): Promise<void> {
-    const looking = await tx.manager.find(Job, {
-      where: { clientId: userId, status: In(['awaiting_hold', 'open']) },
-      lock: { mode: 'for_no_key_update' },
+    const looking = await tx.manager.findBy(Job, {
+      clientId: userId,
+      status: In(['awaiting_hold', 'open']),
     });
     for (const job of looking) await this.jobs.close(tx, job);
     await tx.manager.update(

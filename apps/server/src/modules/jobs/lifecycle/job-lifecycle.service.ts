@@ -3,12 +3,15 @@ import { jobUpdateEvent, MINUTE_MS, shifted, type JobStatus } from '@tendnest/sh
 import { In } from 'typeorm';
 import { BlocksService } from '#modules/accounts';
 import { NotificationsService } from '#modules/notifications';
+import { lockPayer } from '#modules/payments';
 import { EventsService, RealtimeService, Refusal, type Tx } from '#platform';
 import { Application } from '../applications/application.entity';
 import { jobStatusChanged } from '../jobs.events';
 import { jobNotice, type JobOutcome } from './job-notices';
 import { Job } from '../job.entity';
 import { JOB_MOVES } from './transitions.rules';
+
+type JobKey = Partial<Pick<Job, 'clientId' | 'urgent'>> & { id: string };
 
 /** When a job has no session left to start; null if it always will have. */
 export function lastStartOf({ endsAt, durationMin }: Job): Date | null {
@@ -27,7 +30,7 @@ export function assertOpen(job: Job, now: Date): void {
     : Refusal.conflict('job_not_open', 'This job is no longer open.');
 }
 
-/** Every change to a job, or to an application to it, is made under that job's row lock. */
+/** Every change to a job, or to an application to it, is made under its client's payer lock. */
 @Injectable()
 export class JobLifecycleService {
   constructor(
@@ -37,27 +40,18 @@ export class JobLifecycleService {
     private readonly notifications: NotificationsService
   ) {}
 
-  async lock(
-    tx: Tx,
-    where: Partial<Pick<Job, 'clientId' | 'urgent'>> & { id: string }
-  ): Promise<Job> {
-    const job = await tx.manager.findOne(Job, { where, lock: { mode: 'for_no_key_update' } });
-    if (!job) throw Refusal.notFound('job');
-    return job;
+  async lock(tx: Tx, where: JobKey): Promise<Job> {
+    const found = await tx.manager.findOne(Job, { where, select: { clientId: true } });
+    if (!found) throw Refusal.notFound('job');
+    await lockPayer(tx, found.clientId);
+    return tx.manager.findOneByOrFail(Job, where);
   }
 
   /** Locks a job on which its client and this caregiver are about to start something. */
-  async lockForPair(
-    tx: Tx,
-    where: Parameters<JobLifecycleService['lock']>[1],
-    caregiverId: string
-  ): Promise<Job> {
-    const found = await tx.manager.findOne(Job, { where, select: { clientId: true } });
-    if (!found) throw Refusal.notFound('job');
-    if (!(await this.blocks.canDeal(tx, found.clientId, caregiverId))) {
-      throw Refusal.notFound(where.clientId ? 'caregiver' : 'job');
-    }
-    return this.lock(tx, where);
+  async lockForPair(tx: Tx, where: JobKey, caregiverId: string): Promise<Job> {
+    const job = await this.lock(tx, where);
+    if (await this.blocks.canDeal(tx, job.clientId, caregiverId)) return job;
+    throw Refusal.notFound(where.clientId ? 'caregiver' : 'job');
   }
 
   async move(tx: Tx, job: Job, status: JobStatus, changes: Partial<Job> = {}): Promise<void> {

@@ -5,6 +5,7 @@ import {
   EmailConfirmationsService,
   AccountStandingService,
 } from '#modules/accounts';
+import { lockMemberWithBookings } from '#modules/bookings';
 import { NotificationsService } from '#modules/notifications';
 import { AuditLogService } from '#modules/operators';
 import { AttendanceRecordsService } from '#modules/reviews';
@@ -50,6 +51,7 @@ export class MemberActionsService implements OnModuleInit {
   ): Promise<void> {
     const { needless, summary, notice } = CHANGES[change];
     return this.database.transaction(async (tx) => {
+      await lockMemberWithBookings(tx, memberId);
       const hasChanged = await this.standing[change](tx, memberId);
       if (!hasChanged) throw Refusal.conflict('standing_unchanged', needless);
       await tx.manager.upsert(StandingReason, { userId: memberId, reason }, ['userId']);

@@ -14,7 +14,7 @@ export interface LoadedCharge extends ChargeRecords {
   saved: Charge;
 }
 
-/** Whatever changes a payer's cards, charges, holds or refunds takes this lock first. */
+/** Whatever changes a client's jobs, bookings, cards or charges takes this before any row. */
 export function lockPayer(tx: Tx, payerId: string): Promise<void> {
   return tx.lock(`payer ${payerId}`);
 }

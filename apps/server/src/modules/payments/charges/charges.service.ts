@@ -55,11 +55,6 @@ export class ChargesService {
     private readonly calls: ProviderCallsService
   ) {}
 
-  /** Take this before any row lock that a listener to this module's events also takes. */
-  lock(tx: Tx, payerId: string): Promise<void> {
-    return lockPayer(tx, payerId);
-  }
-
   /** Nothing is held until an attempt at the order succeeds. */
   async open(tx: Tx, terms: OrderTerms, charges: NewCharge[]): Promise<void> {
     await lockPayer(tx, terms.payerId);
