@@ -87,7 +87,7 @@ export async function arrangeComingWeek(
 }
 
 /** Gives the operator a dispute and a report to decide, and the app its ads. */
-export async function arrangeDesk(
+export async function arrangeConsole(
   operator: Operator,
   { family, caregiver, session }: Visit
 ): Promise<void> {

@@ -8,7 +8,10 @@ export class DomainEvent<Facts> {
   declare readonly facts: Facts;
 }
 
-/** Listeners run one after another inside the announcing transaction: all commit, or none. */
+/**
+ * Listeners run inside the announcing transaction: all commit, or none. They must work in any
+ * order, and never refuse. What has to come first gets an event of its own.
+ */
 @Injectable()
 export class EventsService {
   private readonly listeners = new Map<DomainEvent<unknown>, Listener<never>[]>();

@@ -18,11 +18,14 @@ export const personBlocked = new DomainEvent<{
   caregiverId: string;
 }>();
 
-/** Deletion, step 1: end what the member has under way. All their data is still there. */
-export const accountClosing = new DomainEvent<
+// Deletion is four events, because each step must be over before the next begins.
+/** Step 1: take the member's words and names out of all that others will still see. */
+export const accountAnonymising = new DomainEvent<
   Member & { former: { displayName: string; email: string | null; phone: string | null } }
 >();
-/** Step 2, in the same transaction: erase their personal data. Steps 2 and 3 are repeated later. */
+/** Step 2: end what they have under way. No notice of that can now quote them. */
+export const accountClosing = new DomainEvent<Member>();
+/** Step 3, in the same transaction: erase their personal data. Steps 3 and 4 are repeated later. */
 export const accountErased = new DomainEvent<Member>();
-/** Step 3, once no charge, payout, dispute or report is open: erase what was kept for those. */
+/** Step 4, once no charge, payout, dispute or report is open: erase what was kept for those. */
 export const accountPurged = new DomainEvent<Member>();

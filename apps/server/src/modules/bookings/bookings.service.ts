@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS, shifted, type CancelReason } from '@tendnest/shared
 import { IsNull } from 'typeorm';
 import { ReservationsService } from '#modules/availability';
 import { firstTwelveWeeks, HiringService, Job } from '#modules/jobs';
-import { attemptSettled, ChargesService, lockPayer } from '#modules/payments';
+import { bookingAuthorised, ChargesService, lockPayer } from '#modules/payments';
 import { DeadlinesService, EventsService, newId, Refusal, type Tx } from '#platform';
 import { BookingNoticesService } from './lifecycle/booking-notices.service';
 import { Booking } from './booking.entity';
@@ -45,10 +45,10 @@ export class BookingsService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.events.on(attemptSettled, async (tx, { orderId, authorised }) => {
-      const booking = authorised && (await tx.manager.findOneBy(Booking, { id: orderId }));
+    this.events.on(bookingAuthorised, async (tx, { bookingId }) => {
+      const booking = await tx.manager.findOneByOrFail(Booking, { id: bookingId });
       // A booking that is overdue is left to its deadline, which releases the hold.
-      if (booking && isPayable(booking, tx.now)) await this.confirmPaid(tx, booking);
+      if (isPayable(booking, tx.now)) await this.confirmPaid(tx, booking);
     });
     this.deadlines.watch({
       name: 'expire unpaid bookings',

@@ -3,7 +3,7 @@ import { familyRoutes } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
 import { FamiliesService } from './families.service';
 
-const { mine, saveProfile, addDependant, editDependant, removeDependant } = familyRoutes;
+const { mine, saveProfile, addDependant, editDependant } = familyRoutes;
 
 @Controller()
 export class FamiliesController {
@@ -28,10 +28,5 @@ export class FamiliesController {
   @Handles(editDependant)
   edit(@Input() { caller, params, body }: Call<typeof editDependant>): Reply<typeof editDependant> {
     return this.families.editDependant(caller.id, params.id, body);
-  }
-
-  @Handles(removeDependant)
-  remove(@Input() { caller, params }: Call<typeof removeDependant>): Reply<typeof removeDependant> {
-    return this.families.removeDependant(caller.id, params.id);
   }
 }

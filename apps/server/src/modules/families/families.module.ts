@@ -11,5 +11,6 @@ import { FamiliesService } from './families.service';
   imports: [TypeOrmModule.forFeature([ClientProfile, Dependant]), AccountsModule, PlacesModule],
   controllers: [FamiliesController],
   providers: [FamiliesService],
+  exports: [FamiliesService],
 })
 export class FamiliesModule {}

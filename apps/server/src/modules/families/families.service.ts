@@ -11,14 +11,11 @@ import { Repository } from 'typeorm';
 import type { z } from 'zod';
 import { accountErased, MembersService } from '#modules/accounts';
 import { addressJson, PlacesService } from '#modules/places';
-import { DatabaseService, DomainEvent, EventsService, newId, Refusal, type Reply } from '#platform';
+import { DatabaseService, EventsService, newId, Refusal, type Reply } from '#platform';
 import { ClientProfile } from './client-profile.entity';
 import { Dependant } from './dependant.entity';
 
 type DependantInput = z.output<typeof dependantInput>;
-
-/** A listener refuses to keep a dependant whom a job still needs. */
-export const dependantLeaving = new DomainEvent<{ dependant: Dependant }>();
 
 /** SQL for a list of dependants in full, over the `dependants` rows called `d`. */
 export const dependantListJson = sql`coalesce(json_agg(json_build_object(
@@ -91,12 +88,10 @@ export class FamiliesService implements OnModuleInit {
     return { id, clientId, ...input };
   }
 
-  removeDependant(clientId: string, id: string): Promise<void> {
-    return this.database.transaction(async (tx) => {
-      const dependant = await tx.manager.findOneBy(Dependant, { id, clientId });
-      if (!dependant) throw Refusal.notFound('family member');
-      await tx.manager.delete(Dependant, id);
-      await this.events.emit(tx, dependantLeaving, { dependant });
-    });
+  async removeDependant(tx: Tx, clientId: string, id: string): Promise<Dependant> {
+    const dependant = await tx.manager.findOneBy(Dependant, { id, clientId });
+    if (!dependant) throw Refusal.notFound('family member');
+    await tx.manager.delete(Dependant, id);
+    return dependant;
   }
 }

@@ -1,17 +1,20 @@
 import { Controller } from '@nestjs/common';
-import { jobRoutes, quoteRoute } from '@tendnest/shared';
+import { familyRoutes, jobRoutes, quoteRoute } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
+import { JobCleanupService } from './lifecycle/job-cleanup.service';
 import { ClientJobViews } from './views/client-job.views';
 import { JobsService } from './jobs.service';
 import { quoteFor } from './timetable/quote.rules';
 import { readTimetable } from './timetable/timetable.rules';
 
 const { post, mine, detail, close } = jobRoutes;
+const { removeDependant } = familyRoutes;
 
 @Controller()
 export class JobsController {
   constructor(
     private readonly jobs: JobsService,
+    private readonly cleanup: JobCleanupService,
     private readonly views: ClientJobViews
   ) {}
 
@@ -40,5 +43,12 @@ export class JobsController {
   @Handles(close)
   close(@Input() { caller, params }: Call<typeof close>): Reply<typeof close> {
     return this.jobs.closeOwn(caller.id, params.id);
+  }
+
+  @Handles(removeDependant)
+  removeDependant(
+    @Input() { caller, params }: Call<typeof removeDependant>
+  ): Reply<typeof removeDependant> {
+    return this.cleanup.removeDependant(caller.id, params.id);
   }
 }

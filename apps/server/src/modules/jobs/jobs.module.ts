@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AccountsModule } from '#modules/accounts';
 import { AvailabilityModule } from '#modules/availability';
+import { FamiliesModule } from '#modules/families';
 import { NotificationsModule } from '#modules/notifications';
 import { PlacesModule } from '#modules/places';
 import { Application } from './applications/application.entity';
@@ -21,6 +22,7 @@ import { JobCleanupService } from './lifecycle/job-cleanup.service';
     TypeOrmModule.forFeature([Application, Job]),
     AccountsModule,
     AvailabilityModule,
+    FamiliesModule,
     NotificationsModule,
     PlacesModule,
   ],

@@ -46,7 +46,7 @@ export class JobsService implements OnModuleInit {
     private readonly events: EventsService,
     private readonly notifications: NotificationsService,
     private readonly places: PlacesService,
-    private readonly states: JobLifecycleService
+    private readonly lifecycle: JobLifecycleService
   ) {}
 
   onModuleInit(): void {
@@ -106,7 +106,7 @@ export class JobsService implements OnModuleInit {
 
   closeOwn(clientId: string, id: string): Promise<void> {
     return this.database.transaction(async (tx) => {
-      const job = await this.states.lock(tx, { id, clientId });
+      const job = await this.lifecycle.lock(tx, { id, clientId });
       if (job.status === 'filled') {
         throw Refusal.conflict(
           'job_filled',
@@ -120,13 +120,13 @@ export class JobsService implements OnModuleInit {
   /** Closes a locked job, unless it has been filled or is already over. */
   async close(tx: Tx, job: Job): Promise<void> {
     if (job.status !== 'open' && job.status !== 'awaiting_hold') return;
-    await this.states.move(tx, job, 'closed');
-    await this.states.tellWaiting(tx, job, 'closed');
+    await this.lifecycle.move(tx, job, 'closed');
+    await this.lifecycle.tellWaiting(tx, job, 'closed');
   }
 
   /** An operator's removal: the words go, and so does the job unless it is booked. */
   async takeDown(tx: Tx, id: string): Promise<void> {
-    const job = await this.states.lock(tx, { id });
+    const job = await this.lifecycle.lock(tx, { id });
     const blanked = { removed: true, title: careTypeNames[job.careType], description: '' };
     await tx.manager.update(Job, id, blanked);
     await this.close(tx, Object.assign(job, blanked));
@@ -157,13 +157,13 @@ export class JobsService implements OnModuleInit {
   }
 
   private async expire(tx: Tx, job: Job): Promise<void> {
-    await this.states.move(tx, job, 'expired');
+    await this.lifecycle.move(tx, job, 'expired');
     // Quick care says this in its own words, with what became of the hold.
     if (job.urgent) return;
     await this.notifications.send(tx, [job.clientId], {
       ...jobNotice('expired', job.title),
       subject: { type: 'job', id: job.id },
     });
-    await this.states.tellWaiting(tx, job, 'expired');
+    await this.lifecycle.tellWaiting(tx, job, 'expired');
   }
 }

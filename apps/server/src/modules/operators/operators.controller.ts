@@ -12,7 +12,7 @@ export class OperatorsController {
   constructor(
     private readonly operators: OperatorsService,
     private readonly auditLog: AuditLogService,
-    private readonly gate: PasswordCheckService
+    private readonly passwordCheck: PasswordCheckService
   ) {}
 
   @Handles(operatorRoutes.signIn)
@@ -20,7 +20,7 @@ export class OperatorsController {
     @Input() { body }: Call<Routes['signIn']>,
     @Ip() ip: string
   ): Reply<Routes['signIn']> {
-    await this.gate.admitNetwork(ip);
+    await this.passwordCheck.admitNetwork(ip);
     return this.operators.signIn(body.email, body.password);
   }
 

@@ -29,7 +29,7 @@ export class OperatorsService implements OnModuleInit {
     private readonly database: DatabaseService,
     private readonly callers: CallersService,
     private readonly clock: Clock,
-    private readonly gate: PasswordCheckService,
+    private readonly passwordCheck: PasswordCheckService,
     private readonly auditLog: AuditLogService
   ) {}
 
@@ -78,7 +78,7 @@ export class OperatorsService implements OnModuleInit {
     password: string
   ): Promise<{ accessToken: string; operator: OperatorAccount }> {
     const found = await this.operatorRepository.findOneBy({ email, removedAt: IsNull() });
-    const operator = await this.gate.admit(`operator ${email}`, password, found);
+    const operator = await this.passwordCheck.admit(`operator ${email}`, password, found);
     const accessToken = newSecretToken(TOKEN_PREFIX);
     await this.database.transaction(async (tx) => {
       await tx.manager.delete(OperatorLogin, { expiresAt: LessThan(tx.now) });

@@ -24,7 +24,7 @@ export class QuickCareOffersService {
     private readonly database: DatabaseService,
     private readonly clock: Clock,
     private readonly reservations: ReservationsService,
-    private readonly states: JobLifecycleService,
+    private readonly lifecycle: JobLifecycleService,
     private readonly hiring: HiringService,
     private readonly views: CaregiverJobViews,
     private readonly bookings: BookingsService,
@@ -59,7 +59,7 @@ export class QuickCareOffersService {
   accept(caregiverId: string, id: string, arrivalMin: number | undefined): Promise<Won> {
     return this.database.transaction(async (tx) => {
       await lockCalendar(tx, caregiverId);
-      const job = await this.states.lockForPair(tx, { id, urgent: true }, caregiverId);
+      const job = await this.lifecycle.lockForPair(tx, { id, urgent: true }, caregiverId);
       const earlier = await this.wonBy(tx, job, caregiverId);
       if (earlier) return earlier;
       await this.assertMaySee(tx, job, caregiverId);

@@ -25,7 +25,7 @@ import {
   type Timetable,
 } from '#modules/jobs';
 import { NearbyCaregiversService } from '#modules/matching';
-import { attemptSettled, ChargesService, lockPayer } from '#modules/payments';
+import { ChargesService, jobAuthorised, lockPayer } from '#modules/payments';
 import { PlacesService, timeZoneAt } from '#modules/places';
 import {
   Clock,
@@ -63,17 +63,16 @@ export class QuickCareRequestsService implements OnModuleInit {
     private readonly places: PlacesService,
     private readonly charges: ChargesService,
     private readonly jobs: JobsService,
-    private readonly states: JobLifecycleService,
+    private readonly lifecycle: JobLifecycleService,
     private readonly views: ClientJobViews,
     private readonly nearby: NearbyCaregiversService
   ) {}
 
   onModuleInit(): void {
-    this.events.on(attemptSettled, async (tx, { orderId: id, authorised }) => {
-      if (!authorised || !(await tx.manager.existsBy(Job, { id }))) return;
-      const job = await this.states.lock(tx, { id });
+    this.events.on(jobAuthorised, async (tx, { jobId }) => {
+      const job = await this.lifecycle.lock(tx, { id: jobId });
       if (job.status !== 'awaiting_hold') return;
-      await this.states.move(tx, job, 'open', { expiresAt: endOfWait(tx.now) });
+      await this.lifecycle.move(tx, job, 'open', { expiresAt: endOfWait(tx.now) });
     });
   }
 
@@ -129,7 +128,7 @@ export class QuickCareRequestsService implements OnModuleInit {
   async retryHold(clientId: string, id: string, cardId?: string): Reply<Routes['status']> {
     await this.database.transaction(async (tx) => {
       await lockPayer(tx, clientId);
-      const job = await this.states.lock(tx, { id, clientId, urgent: true });
+      const job = await this.lifecycle.lock(tx, { id, clientId, urgent: true });
       if (job.status !== 'awaiting_hold') return;
       await tx.manager.update(Job, id, { expiresAt: endOfWait(tx.now) });
       await this.charges.attempt(tx, id, cardId);

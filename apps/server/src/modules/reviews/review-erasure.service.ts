@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { accountClosing } from '#modules/accounts';
+import { accountAnonymising } from '#modules/accounts';
 import { ClientProfile, Dependant } from '#modules/families';
 import { Job } from '#modules/jobs';
 import { EventsService, type Tx } from '#platform';
@@ -12,14 +12,17 @@ export class ReviewErasureService implements OnModuleInit {
   constructor(private readonly events: EventsService) {}
 
   onModuleInit(): void {
-    this.events.on(accountClosing, (tx, member) =>
+    this.events.on(accountAnonymising, (tx, member) =>
       member.role === 'client'
         ? this.anonymise(tx, member)
         : tx.manager.update(Review, { caregiverId: member.userId }, { reply: null })
     );
   }
 
-  private async anonymise(tx: Tx, { userId, former }: typeof accountClosing.facts): Promise<void> {
+  private async anonymise(
+    tx: Tx,
+    { userId, former }: typeof accountAnonymising.facts
+  ): Promise<void> {
     const dependants = await tx.manager.findBy(Dependant, { clientId: userId });
     const homes = await tx.manager.findBy(ClientProfile, { userId });
     const jobs = await tx.manager.findBy(Job, { clientId: userId });

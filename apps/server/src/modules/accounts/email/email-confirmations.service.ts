@@ -67,7 +67,7 @@ export class EmailConfirmationsService implements OnModuleInit {
     private readonly members: MembersService,
     private readonly realtime: RealtimeService,
     private readonly limits: RateLimitsService,
-    private readonly gate: PasswordCheckService,
+    private readonly passwordCheck: PasswordCheckService,
     private readonly settings: Settings,
     private readonly clock: Clock
   ) {}
@@ -160,7 +160,7 @@ export class EmailConfirmationsService implements OnModuleInit {
   }
 
   private async isProven({ id, passwordHash, phone }: User, answer: string): Promise<boolean> {
-    if (passwordHash) return this.gate.matches(`confirming ${id}`, answer, passwordHash);
+    if (passwordHash) return this.passwordCheck.matches(`confirming ${id}`, answer, passwordHash);
     await this.limits.spend(NUMBERS, id);
     return mobileNumberOf(answer, this.settings.values.PHONE_COUNTRY) === phone;
   }

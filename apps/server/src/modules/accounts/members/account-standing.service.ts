@@ -1,6 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { EventsService, OutboxService, type Tx } from '#platform';
-import { accountClosing, memberRestored, memberSuspended } from '../accounts.events';
+import {
+  accountAnonymising,
+  accountClosing,
+  memberRestored,
+  memberSuspended,
+} from '../accounts.events';
 import { LoginsService } from '../sign-in/logins.service';
 import { lockUser, User } from './user.entity';
 
@@ -50,10 +55,11 @@ export class AccountStandingService {
       userId,
       [email, phone].filter((address) => address !== null)
     );
-    await this.events.emit(tx, accountClosing, {
+    await this.events.emit(tx, accountAnonymising, {
       userId,
       role,
       former: { displayName, email, phone },
     });
+    await this.events.emit(tx, accountClosing, { userId, role });
   }
 }

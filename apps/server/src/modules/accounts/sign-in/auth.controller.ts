@@ -12,7 +12,7 @@ type Routes = typeof authRoutes;
 @Controller()
 export class AuthController {
   constructor(
-    private readonly gate: PasswordCheckService,
+    private readonly passwordCheck: PasswordCheckService,
     private readonly byPassword: PasswordSignInService,
     private readonly byPhone: PhoneSignInService,
     private readonly passwords: PasswordsService,
@@ -24,7 +24,7 @@ export class AuthController {
     @Input() { body }: Call<Routes['signUp']>,
     @Ip() ip: string
   ): Reply<Routes['signUp']> {
-    await this.gate.admitNetwork(ip);
+    await this.passwordCheck.admitNetwork(ip);
     return this.byPassword.signUp(body.displayName, body.email, body.password);
   }
 
@@ -33,7 +33,7 @@ export class AuthController {
     @Input() { body }: Call<Routes['signIn']>,
     @Ip() ip: string
   ): Reply<Routes['signIn']> {
-    await this.gate.admitNetwork(ip);
+    await this.passwordCheck.admitNetwork(ip);
     return this.byPassword.signIn(body.email, body.password);
   }
 
@@ -63,7 +63,7 @@ export class AuthController {
     @Input() { body }: Call<Routes['resetPassword']>,
     @Ip() ip: string
   ): Reply<Routes['resetPassword']> {
-    await this.gate.admitNetwork(ip);
+    await this.passwordCheck.admitNetwork(ip);
     return this.passwords.reset(body.email, body.code, body.password);
   }
 

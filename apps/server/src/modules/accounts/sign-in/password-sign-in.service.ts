@@ -13,7 +13,7 @@ export class PasswordSignInService {
   constructor(
     @InjectRepository(User) private readonly userRepository: Repository<User>,
     private readonly database: DatabaseService,
-    private readonly gate: PasswordCheckService,
+    private readonly passwordCheck: PasswordCheckService,
     private readonly logins: LoginsService,
     private readonly confirmations: EmailConfirmationsService
   ) {}
@@ -36,7 +36,7 @@ export class PasswordSignInService {
 
   async signIn(email: string, password: string): Promise<TokenPair> {
     const found = await this.userRepository.findOneBy({ email });
-    const checked = await this.gate.admit(email, password, found);
+    const checked = await this.passwordCheck.admit(email, password, found);
     return this.database.transaction(async (tx) => {
       const user = await lockUser(tx, checked.id);
       // A password that was replaced while it was being checked must not get in.

@@ -35,7 +35,7 @@ export class PasswordsService {
   constructor(
     @InjectRepository(User) private readonly userRepository: Repository<User>,
     private readonly database: DatabaseService,
-    private readonly gate: PasswordCheckService,
+    private readonly passwordCheck: PasswordCheckService,
     private readonly codes: OneTimeCodesService,
     private readonly confirmations: EmailConfirmationsService,
     private readonly logins: LoginsService,
@@ -48,7 +48,7 @@ export class PasswordsService {
     const { passwordHash } = await this.userRepository.findOneByOrFail({ id: userId });
     if (!passwordHash) return;
     if (!currentPassword) throw Refusal.invalid({ currentPassword: 'Enter your password' });
-    if (await this.gate.matches(userId, currentPassword, passwordHash)) return;
+    if (await this.passwordCheck.matches(userId, currentPassword, passwordHash)) return;
     throw Refusal.invalid({ currentPassword: "That password isn't right" });
   }
 
@@ -103,7 +103,7 @@ export class PasswordsService {
       await this.replace(tx, user, passwordHash);
       return this.logins.start(tx, user);
     });
-    await this.gate.forgive(email);
+    await this.passwordCheck.forgive(email);
     return tokens;
   }
 

@@ -40,13 +40,13 @@ export class ApplicationsService {
     private readonly realtime: RealtimeService,
     private readonly members: MembersService,
     private readonly notifications: NotificationsService,
-    private readonly states: JobLifecycleService
+    private readonly lifecycle: JobLifecycleService
   ) {}
 
   async apply(caregiverId: string, id: string, note: string): Promise<Application> {
     await this.limits.spend(APPROACHES, caregiverId);
     return this.database.transaction(async (tx) => {
-      const job = await this.states.lockForPair(tx, { id, urgent: false }, caregiverId);
+      const job = await this.lifecycle.lockForPair(tx, { id, urgent: false }, caregiverId);
       assertOpen(job, tx.now);
       await this.assertReady(tx, job, caregiverId);
       return this.change(tx, job, caregiverId, { status: 'applied', note });
@@ -61,7 +61,11 @@ export class ApplicationsService {
   ): Promise<Application> {
     await this.limits.spend(APPROACHES, clientId);
     return this.database.transaction(async (tx) => {
-      const job = await this.states.lockForPair(tx, { id, clientId, urgent: false }, caregiverId);
+      const job = await this.lifecycle.lockForPair(
+        tx,
+        { id, clientId, urgent: false },
+        caregiverId
+      );
       assertOpen(job, tx.now);
       if (!(await tx.manager.existsBy(Caregiver, { id: caregiverId, listed: true }))) {
         throw Refusal.conflict('not_taking_work', "This caregiver isn't taking new work just now.");
@@ -75,7 +79,7 @@ export class ApplicationsService {
     return this.database.transaction(async (tx) => {
       const application = await tx.manager.findOneBy(Application, { id, caregiverId });
       if (!application) throw Refusal.notFound('application');
-      const job = await this.states.lock(tx, { id: application.jobId });
+      const job = await this.lifecycle.lock(tx, { id: application.jobId });
       await this.change(tx, job, caregiverId, { status: 'withdrawn' });
     });
   }
@@ -84,7 +88,7 @@ export class ApplicationsService {
     return this.database.transaction(async (tx) => {
       const application = await tx.manager.findOneBy(Application, { id });
       if (!application) throw Refusal.notFound('job');
-      const job = await this.states.lock(tx, { id: application.jobId, clientId });
+      const job = await this.lifecycle.lock(tx, { id: application.jobId, clientId });
       await this.change(tx, job, application.caregiverId, { status: 'declined' });
     });
   }

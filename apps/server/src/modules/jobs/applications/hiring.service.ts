@@ -16,7 +16,7 @@ export class HiringService {
     private readonly blocks: BlocksService,
     private readonly members: MembersService,
     private readonly events: EventsService,
-    private readonly states: JobLifecycleService
+    private readonly lifecycle: JobLifecycleService
   ) {}
 
   /** Fills a job with an applicant. A repeat returns the job with its earlier `bookingId`. */
@@ -29,13 +29,13 @@ export class HiringService {
     if (!found) throw Refusal.notFound('job');
     const { jobId, caregiverId } = found;
     await lockCalendar(tx, caregiverId);
-    const job = await this.states.lockForPair(tx, { id: jobId, clientId }, caregiverId);
+    const job = await this.lifecycle.lockForPair(tx, { id: jobId, clientId }, caregiverId);
     const { status } = await tx.manager.findOneByOrFail(Application, { id });
     if (status === 'accepted' && job.status === 'filled') return { job, caregiverId };
     assertOpen(job, tx.now);
     assertApplicationCanMove(status, 'accepted');
     await tx.manager.update(Application, id, { status: 'accepted' });
-    await this.states.move(tx, job, 'filled', { bookingId });
+    await this.lifecycle.move(tx, job, 'filled', { bookingId });
     return { job, caregiverId };
   }
 
@@ -53,7 +53,7 @@ export class HiringService {
       createdAt: tx.now,
     });
     await this.events.emit(tx, contactOpened, { clientId: job.clientId, caregiverId });
-    await this.states.move(tx, job, 'filled', {
+    await this.lifecycle.move(tx, job, 'filled', {
       bookingId,
       hireConfirmed: true,
       startsAt: start,
@@ -63,16 +63,16 @@ export class HiringService {
 
   /** Other applicants hear only now, since an unpaid booking may still fall through. */
   async confirm(tx: Tx, id: string): Promise<void> {
-    const job = await this.states.lock(tx, { id });
+    const job = await this.lifecycle.lock(tx, { id });
     if (job.status !== 'filled' || job.hireConfirmed) return;
     await tx.manager.update(Job, id, { hireConfirmed: true });
-    await this.states.announce(tx, job);
-    await this.states.tellWaiting(tx, job, 'filled');
+    await this.lifecycle.announce(tx, job);
+    await this.lifecycle.tellWaiting(tx, job, 'filled');
   }
 
   /** The booking fell through, so the job looks again, with the applicants it had. */
   async reopen(tx: Tx, id: string, { caregiverLeft }: { caregiverLeft: boolean }): Promise<void> {
-    const job = await this.states.lock(tx, { id });
+    const job = await this.lifecycle.lock(tx, { id });
     if (job.status !== 'filled') return;
     const hired = await tx.manager.findOneBy(Application, { jobId: id, status: 'accepted' });
     const { active } = await this.members.get(tx, job.clientId);
@@ -87,17 +87,17 @@ export class HiringService {
     const isWanted = active && !job.urgent && !job.removed;
     const othersWereTold = job.hireConfirmed;
     if (isWanted && !(lastStart && lastStart <= tx.now)) {
-      await this.states.move(tx, job, 'open');
-      if (othersWereTold) await this.states.tellWaiting(tx, job, 'reopened');
+      await this.lifecycle.move(tx, job, 'open');
+      if (othersWereTold) await this.lifecycle.tellWaiting(tx, job, 'reopened');
     } else {
-      await this.states.move(tx, job, isWanted ? 'expired' : 'closed');
-      if (!othersWereTold) await this.states.tellWaiting(tx, job, 'closed');
+      await this.lifecycle.move(tx, job, isWanted ? 'expired' : 'closed');
+      if (!othersWereTold) await this.lifecycle.tellWaiting(tx, job, 'closed');
     }
   }
 
   /** The client ended the booking, and wants nobody else. */
   async end(tx: Tx, id: string): Promise<void> {
-    const job = await this.states.lock(tx, { id });
-    if (job.status === 'filled') await this.states.move(tx, job, 'closed');
+    const job = await this.lifecycle.lock(tx, { id });
+    if (job.status === 'filled') await this.lifecycle.move(tx, job, 'closed');
   }
 }

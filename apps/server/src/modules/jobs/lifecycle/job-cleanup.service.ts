@@ -2,9 +2,15 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { careTypeNames } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { In } from 'typeorm';
-import { accountClosing, accountErased, memberSuspended, personBlocked } from '#modules/accounts';
-import { dependantLeaving } from '#modules/families';
-import { EventsService, Refusal, type Tx } from '#platform';
+import {
+  accountAnonymising,
+  accountClosing,
+  accountErased,
+  memberSuspended,
+  personBlocked,
+} from '#modules/accounts';
+import { FamiliesService } from '#modules/families';
+import { DatabaseService, EventsService, Refusal, type Tx } from '#platform';
 import { Application } from '../applications/application.entity';
 import { Job } from '../job.entity';
 import { isCurrent } from '../views/job.sql';
@@ -24,17 +30,16 @@ const NO_HOUSEHOLD = {
 @Injectable()
 export class JobCleanupService implements OnModuleInit {
   constructor(
+    private readonly database: DatabaseService,
     private readonly events: EventsService,
+    private readonly families: FamiliesService,
     private readonly jobs: JobsService
   ) {}
 
   onModuleInit(): void {
     this.events.on(memberSuspended, (tx, { userId }) => this.stopLooking(tx, userId));
-    // The words go first, so that no notice of a closed job or cancelled session quotes a title.
-    this.events.on(accountClosing, async (tx, { userId }) => {
-      await this.eraseWords(tx, userId);
-      await this.stopLooking(tx, userId);
-    });
+    this.events.on(accountAnonymising, (tx, { userId }) => this.eraseWords(tx, userId));
+    this.events.on(accountClosing, (tx, { userId }) => this.stopLooking(tx, userId));
     this.events.on(accountErased, (tx, { userId }) =>
       tx.manager.update(Job, { clientId: userId }, NO_HOUSEHOLD)
     );
@@ -44,7 +49,12 @@ export class JobCleanupService implements OnModuleInit {
         WHERE j.id = a.job_id AND j.client_id = ${clientId} AND a.caregiver_id = ${caregiverId}
           AND a.status IN ('invited', 'applied')`)
     );
-    this.events.on(dependantLeaving, async (tx, { dependant }) => {
+  }
+
+  /** Refuses while a job still needs them. */
+  removeDependant(clientId: string, id: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const dependant = await this.families.removeDependant(tx, clientId, id);
       const job = await tx.row<{ title: string }>(sql`
         SELECT title FROM jobs j
         WHERE client_id = ${dependant.clientId} AND ${dependant.id} = ANY(dependant_ids)

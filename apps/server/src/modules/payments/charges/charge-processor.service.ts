@@ -151,12 +151,12 @@ export class ChargeProcessorService implements OnModuleInit {
     await postChargeChange(tx, saved, charge);
     if (charge.matured && charge.payeeId) await this.payouts.payOutSoon(tx, charge.payeeId);
     await this.notices.chargeChanged(tx, saved, charge);
-    const { reference, orderId, payerId, payeeId } = charge;
+    const { reference } = charge;
     if (!isDeepStrictEqual(stateOf(saved), stateOf(charge))) {
-      await this.events.emit(tx, chargeChanged, { reference, orderId, payerId, payeeId });
+      await this.events.emit(tx, chargeChanged, { reference });
     }
     if (charge.givenUp && !saved.givenUp) {
-      await this.events.emit(tx, chargeUnsecured, { reference, orderId });
+      await this.events.emit(tx, chargeUnsecured, { reference });
     }
   }
 }

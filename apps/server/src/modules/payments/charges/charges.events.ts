@@ -1,18 +1,12 @@
 import { DomainEvent } from '#platform';
 
-/** A try at confirming an order has ended: every hold is placed, or all are being released. */
-export const attemptSettled = new DomainEvent<{
-  orderId: string;
-  payerId: string;
-  authorised: boolean;
-}>();
+/** Every hold that confirming a booking asks for is in place. */
+export const bookingAuthorised = new DomainEvent<{ bookingId: string }>();
+
+/** A job's price is held before any caregiver has taken it. */
+export const jobAuthorised = new DomainEvent<{ jobId: string }>();
 
 /** No hold could be placed in time, so the care should not go ahead. */
-export const chargeUnsecured = new DomainEvent<{ reference: string; orderId: string }>();
+export const chargeUnsecured = new DomainEvent<{ reference: string }>();
 
-export const chargeChanged = new DomainEvent<{
-  reference: string;
-  orderId: string;
-  payerId: string;
-  payeeId: string | null;
-}>();
+export const chargeChanged = new DomainEvent<{ reference: string }>();

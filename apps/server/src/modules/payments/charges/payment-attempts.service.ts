@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import { IsNull } from 'typeorm';
 import { EventsService, Refusal, type Queryable, type Tx } from '#platform';
 import { chooseCard } from '../cards/choose-card';
-import { attemptSettled } from './charges.events';
+import { bookingAuthorised, jobAuthorised } from './charges.events';
 import { lockPayer, loadCharge } from './charge-records';
 import { ChargeProcessorService } from './charge-processor.service';
 import { outcome, UNANSWERED_CHALLENGE } from './charge-state.rules';
@@ -97,14 +97,10 @@ export class PaymentAttemptsService {
         UPDATE charges SET review_at = starts_at - ${HOLD_AHEAD_MS} * interval '1 millisecond'
         WHERE order_id = ${orderId} AND due_amount IS NULL`);
       await this.move(tx, order, { state: 'authorised' });
-    } else {
-      return;
+      const awaitsPayee = await tx.manager.existsBy(Charge, { orderId, payeeId: IsNull() });
+      if (awaitsPayee) await this.events.emit(tx, jobAuthorised, { jobId: orderId });
+      else await this.events.emit(tx, bookingAuthorised, { bookingId: orderId });
     }
-    await this.events.emit(tx, attemptSettled, {
-      orderId,
-      payerId: order.payerId,
-      authorised: !fallen,
-    });
   }
 
   async outcome(db: Queryable, orderId: string): Promise<PaymentOutcome> {

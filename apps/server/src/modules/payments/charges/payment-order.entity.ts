@@ -1,6 +1,9 @@
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
-/** The charges that one payer agrees to together, on one card. */
+/**
+ * The charges that one payer agrees to together, on one card. Its id is the booking's, or the job's
+ * while its charge has no payee.
+ */
 @Entity('payment_orders')
 export class PaymentOrder {
   @PrimaryColumn('uuid')
