@@ -12,7 +12,7 @@ import {
   type Operator,
 } from '../cast';
 import type { Stack } from '../stack';
-import { inTurn } from './in-turn';
+import { nth } from '../dice';
 import { emailOf } from './logins';
 import { portraitOf, sceneFor } from './pictures';
 import { NEIGHBOURHOODS, ROSTER, type RosterEntry } from './roster';
@@ -31,7 +31,7 @@ const WORKING_DAYS = [
 function weekOf(trade: CareType, rank: number): WeeklySlot[] {
   // The first of each trade is always free, so that quick care can be tried at any hour.
   const [from, to] = rank === 0 ? [0, 24] : TRADES[trade].hours;
-  return inTurn(WORKING_DAYS, rank).map((weekday) => ({
+  return nth(WORKING_DAYS, rank).map((weekday) => ({
     weekday,
     startMin: from * 60,
     endMin: to * 60,
@@ -47,7 +47,7 @@ async function addClaims(
 ): Promise<void> {
   const { roles, certifications } = TRADES[caregiver.trade];
   for (let back = 0; back < (rank % 2 === 0 ? 2 : 1); back += 1) {
-    const [title, details] = inTurn(roles, rank + back);
+    const [title, details] = nth(roles, rank + back);
     const claim = await addExperience(caregiver, {
       title,
       details,
@@ -59,7 +59,7 @@ async function addClaims(
   }
   if (rank % 3 === 2) return;
   const certificate = await addCertification(caregiver, {
-    title: inTurn(certifications, rank),
+    title: nth(certifications, rank),
     expiresOn: `${year + 2}-06-30`,
   });
   if (rank !== 4) await verifyClaim(operator, certificate);
@@ -73,22 +73,22 @@ async function enrol(
 ): Promise<TownCaregiver> {
   const { headlines, backgrounds, habits, traits, lowestRate, alsoOffers } = TRADES[trade];
   const turn = rank + name.length;
-  const { town, lat, lng } = inTurn(NEIGHBOURHOODS, rank + CARE_TYPES.indexOf(trade));
+  const { town, lat, lng } = nth(NEIGHBOURHOODS, rank + CARE_TYPES.indexOf(trade));
   const rate = (lowestRate + ((rank * 7 + 3) % 10)).toFixed(2);
   const scenes = rank < 3 ? [sceneFor(turn), sceneFor(turn + 1)] : [];
   const member = await newCaregiver(stack, {
     displayName: name,
     email: emailOf(name),
-    headline: inTurn(headlines, rank),
-    bio: `${inTurn(backgrounds, rank)} ${inTurn(habits, rank)}\n\n${inTurn(PASTIMES, turn)}`,
-    personality: [0, 1, 3].map((step) => inTurn(traits, rank + step)),
+    headline: nth(headlines, rank),
+    bio: `${nth(backgrounds, rank)} ${nth(habits, rank)}\n\n${nth(PASTIMES, turn)}`,
+    personality: [0, 1, 3].map((step) => nth(traits, rank + step)),
     careTypes: rank % 3 === 0 ? [trade, alsoOffers] : [trade],
     yearsExperience: (figure === 'older woman' ? 18 : 6) + ((rank * 3) % 7),
     hourlyRate: rate,
     languages: alsoSpeaks ? ['en', alsoSpeaks] : ['en'],
     nonSmoker: rank % 9 !== 8,
     hasCar: rank % 3 !== 1,
-    radiusKm: inTurn([25, 20, 30, 15], rank),
+    radiusKm: nth([25, 20, 30, 15], rank),
     home: { town, lat: lat + ((turn % 5) - 2) * 0.002, lng: lng - (turn % 4) * 0.003 },
     photos: await Promise.all([portraitOf(name, figure), ...scenes]),
     video: rank % 7 < 2 ? await readFile(new URL('introduction.mp4', import.meta.url)) : undefined,

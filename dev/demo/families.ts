@@ -2,7 +2,7 @@ import type { CareType } from '@tendnest/shared';
 import pMap from 'p-map';
 import { CLIENT_ADDRESS, newClient, type Client } from '../cast';
 import type { Stack } from '../stack';
-import { inTurn } from './in-turn';
+import { nth } from '../dice';
 import { emailOf } from './logins';
 import { NEIGHBOURHOODS } from './roster';
 
@@ -67,7 +67,7 @@ export function settleFamilies(stack: Stack): Promise<TownFamily[]> {
         email: emailOf(displayName),
         profile: {
           careTypes: need === 'babysitter' ? [need, 'nanny'] : [need],
-          address: turn === 0 ? CLIENT_ADDRESS : { street, ...inTurn(NEIGHBOURHOODS, turn % 5) },
+          address: turn === 0 ? CLIENT_ADDRESS : { street, ...nth(NEIGHBOURHOODS, turn % 5) },
           languages: turn % 3 === 0 ? ['es'] : [],
           wantsNonSmoker: true,
           budgetPerHour: need === 'elder' ? '30.00' : '25.00',

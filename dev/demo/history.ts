@@ -4,7 +4,7 @@ import { bookSession, checkIn, checkOut, replyToReview, reviewSession } from '..
 import type { Stack } from '../stack';
 import type { TownCaregiver } from './caregivers';
 import type { TownFamily } from './families';
-import { inTurn } from './in-turn';
+import { nth } from '../dice';
 import { opinionOf } from './opinions';
 import { usualJob } from './usual-jobs';
 
@@ -27,7 +27,7 @@ function pairUp(
     const rank = seat < regulars ? seat : regulars + ((seat + round * 3) % 8);
     return {
       family,
-      caregiver: inTurn(
+      caregiver: nth(
         caregivers.filter(({ trade }) => trade === family.need),
         rank
       ),

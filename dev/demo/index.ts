@@ -4,7 +4,7 @@ import type { Stack } from '../stack';
 import { enrolCaregivers } from './caregivers';
 import { settleFamilies } from './families';
 import { playRound, reviewVisits } from './history';
-import { inTurn } from './in-turn';
+import { nth } from '../dice';
 import { MEMBER_LOGINS, OPERATOR_LOGIN } from './logins';
 import { arrangeComingWeek, arrangeConsole } from './today';
 
@@ -40,7 +40,7 @@ export async function buildTown(stack: Stack, progress: (step: string) => void):
   const latest = await playRound(stack, families, caregivers, 0);
   // The first is left for a test login to review, and the last is disputed.
   await reviewVisits(latest.slice(1, -1), 0);
-  await arrangeConsole(operator, inTurn(latest, latest.length - 1));
+  await arrangeConsole(operator, nth(latest, latest.length - 1));
 
   await stack.travelTo(new Date());
   for (const member of testLogins) await member.call(notificationRoutes.markAllRead);

@@ -4,7 +4,7 @@ import {
   type reviewRoutes,
   type RouteRequest,
 } from '@tendnest/shared';
-import { inTurn } from './in-turn';
+import { nth } from '../dice';
 
 const PRAISE: Record<CareType, string[]> = {
   babysitter: [
@@ -50,13 +50,13 @@ export function opinionOf(
   careType: CareType,
   turn: number
 ): RouteRequest<typeof reviewRoutes.submit>['body'] {
-  const stars = inTurn(STARS, turn);
-  const words = inTurn(RESERVATIONS[stars] ?? PRAISE[careType], turn);
+  const stars = nth(STARS, turn);
+  const words = nth(RESERVATIONS[stars] ?? PRAISE[careType], turn);
   return {
     stars,
     text: turn % 11 === 10 ? '' : words.replace('NAME', name.replace(/ .*/, '')),
     highlights: [0, 2]
       .slice(0, stars - 3)
-      .map((step) => inTurn(reviewHighlightsFor[careType], (turn % 4) + step)),
+      .map((step) => nth(reviewHighlightsFor[careType], (turn % 4) + step)),
   };
 }

@@ -1,7 +1,7 @@
 import type { openPeeps } from '@dicebear/collection';
 import sharp from 'sharp';
 import { samplePortrait } from '../samples/portrait';
-import { inTurn } from './in-turn';
+import { nth } from '../dice';
 import type { Figure } from './roster';
 
 const LOOKS: Record<Figure, openPeeps.Options> = {
@@ -63,7 +63,7 @@ const SCENES = [
 ];
 
 export function sceneFor(turn: number): Promise<Buffer> {
-  return drawn(800, 800, inTurn(SCENES, turn));
+  return drawn(800, 800, nth(SCENES, turn));
 }
 
 export function adPicture(heading: string, line: string, colour: string): Promise<Buffer> {

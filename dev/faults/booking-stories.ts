@@ -18,7 +18,7 @@ import {
   requestQuickCare,
   type JobDetails,
 } from '../cast';
-import type { Dice } from './dice';
+import type { Dice } from '../dice';
 import { SessionStory, type Pair } from './session-story';
 import type { World } from './world';
 
@@ -48,11 +48,11 @@ export class BookingStories {
   private beginOne(dice: Dice): void {
     const { timeline, clients, caregivers } = this.world;
     const caregiver = dice.pick(caregivers);
-    if (dice.percent(20)) {
+    if (dice.chance(0.2)) {
       // A store that is starting keeps an upload waiting, and the clock need not wait with it.
       timeline.begin(() => Promise.race([this.uploadCertificate(caregiver), pause(500)]));
     }
-    if (dice.percent(5)) return timeline.begin(() => this.quickCare(dice));
+    if (dice.chance(0.05)) return timeline.begin(() => this.quickCare(dice));
     const start = new Date(timeline.now + dice.pick(HOURS_AHEAD) * HOUR_MS);
     const until = calendarDayOf(
       new Date(start.getTime() + dice.between(1, 3) * DAY_MS),
@@ -62,10 +62,10 @@ export class BookingStories {
       start,
       rate: centsToDecimal(dice.between(1500, 4000)),
       durationMin: dice.pick([30, 60, 90, 180]),
-      recurrence: dice.percent(30) ? { weekdays: EVERY_DAY, until } : undefined,
+      recurrence: dice.chance(0.3) ? { weekdays: EVERY_DAY, until } : undefined,
     };
     // Now and then two families want the same caregiver for the same hours at the same moment.
-    for (let rivals = dice.percent(15) ? 2 : 1; rivals > 0; rivals -= 1) {
+    for (let rivals = dice.chance(0.15) ? 2 : 1; rivals > 0; rivals -= 1) {
       timeline.begin(() =>
         this.book({ client: dice.pick(clients), caregiver }, details, dice.split())
       );
@@ -94,7 +94,7 @@ export class BookingStories {
     let outcome: PaymentOutcome | undefined;
     for (let patience = dice.between(1, 6); patience > 0; patience -= 1) {
       if (outcome?.challengeUrl) {
-        await answerChallenge(outcome.challengeUrl, dice.percent(80) ? 'approve' : 'refuse').catch(
+        await answerChallenge(outcome.challengeUrl, dice.chance(0.8) ? 'approve' : 'refuse').catch(
           () => 'it had ended'
         );
       }
@@ -102,7 +102,7 @@ export class BookingStories {
         !outcome || outcome.status === 'failed' ? bookingRoutes.authorise : bookingRoutes.recheck;
       const [reply] = await Promise.all([
         tap.maybeTwice(() => client.call(route, { params })),
-        dice.percent(3) && tap.once(() => client.call(bookingRoutes.abandon, { params })),
+        dice.chance(0.03) && tap.once(() => client.call(bookingRoutes.abandon, { params })),
       ]);
       if (reply?.booking.status !== 'pending_payment') return reply?.booking;
       outcome = reply;
@@ -117,7 +117,7 @@ export class BookingStories {
     const request = await tap.once(() => requestQuickCare(client));
     if (!request) return;
     // Some answer just as the request expires.
-    if (dice.percent(20)) await timeline.pass(0.5);
+    if (dice.chance(0.2)) await timeline.pass(0.5);
     const racers = new Set([dice.pick(caregivers), dice.pick(caregivers), dice.pick(caregivers)]);
     await Promise.all(
       [...racers].map(async (caregiver) => {

@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { HOUR_MS } from '@tendnest/shared';
 import type { Mishap, Operation } from '../sandbox';
-import type { Dice } from './dice';
+import type { Dice } from '../dice';
 import type { World } from './world';
 
 const ON_THE_WIRE: Mishap[] = [
@@ -22,7 +22,7 @@ const MISHAPS: Record<Operation, Mishap[]> = {
   retrieve: ON_THE_WIRE,
   other: ON_THE_WIRE,
 };
-const MISHAP_PERCENT = 20;
+const MISHAP_CHANCE = 0.2;
 const STALL_MS = 150;
 
 /** Everything that goes wrong on purpose. */
@@ -65,7 +65,7 @@ export class Havoc {
 
   /** Late webhooks arrive newest first, and the processor catches up. */
   async betweenSteps(): Promise<void> {
-    if (this.dice.percent(50)) return;
+    if (this.dice.chance(0.5)) return;
     for (const send of this.delayedWebhooks.splice(0).reverse()) void send();
     await this.world.sandbox.finishProcessing();
   }
@@ -79,7 +79,7 @@ export class Havoc {
 
   private mishapFor(operation: Operation): Mishap | undefined {
     if (operation !== 'retrieve') this.onMoneyMoving();
-    if (!this.dice.percent(operation === 'retrieve' ? MISHAP_PERCENT / 4 : MISHAP_PERCENT))
+    if (!this.dice.chance(operation === 'retrieve' ? MISHAP_CHANCE / 4 : MISHAP_CHANCE))
       return undefined;
     this.counts.mishaps += 1;
     const mishap = this.dice.pick(MISHAPS[operation]);
@@ -89,7 +89,7 @@ export class Havoc {
   }
 
   private mistreat(send: () => Promise<void>): void {
-    const [now, later] = [this.dice.percent(40), this.dice.percent(30)];
+    const [now, later] = [this.dice.chance(0.4), this.dice.chance(0.3)];
     if (now) void send();
     if (later) this.delayedWebhooks.push(send);
     if (now === later) this.counts[now ? 'webhooksRepeated' : 'webhooksLost'] += 1;
@@ -115,7 +115,7 @@ export class Havoc {
     const { fleet } = this.world;
     await this.nextBusyMoment();
     fleet.kill();
-    if (this.dice.percent(15)) fleet.kill();
+    if (this.dice.chance(0.15)) fleet.kill();
   }
 
   private async crashDatabase(): Promise<void> {

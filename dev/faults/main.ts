@@ -8,7 +8,7 @@ import { REPOSITORY } from '../programs';
 import { audit, type Counter } from './audit';
 import { BookingStories } from './booking-stories';
 import { deploy } from './deployment';
-import { Dice } from './dice';
+import { Dice } from '../dice';
 import { Havoc } from './havoc';
 import { moveClock, windDown } from './wind-down';
 import { populate, type World } from './world';
@@ -39,7 +39,7 @@ async function play(world: World, havoc: Havoc, dice: Dice): Promise<void> {
   await timeline.play(async (time) => {
     await havoc.betweenSteps();
     // Sometimes time moves on while the servers are still busy.
-    if (dice.percent(85)) await fleet.tell('drain');
+    if (dice.chance(0.85)) await fleet.tell('drain');
     if (dayOf(time) > dayOf(timeline.now)) progress(`day ${dayOf(time)} is over`);
     await moveClock(world, time);
   });

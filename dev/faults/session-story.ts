@@ -19,7 +19,7 @@ import {
   type Client,
   type Member,
 } from '../cast';
-import type { Dice } from './dice';
+import type { Dice } from '../dice';
 import type { World } from './world';
 
 export interface Pair {
@@ -52,9 +52,9 @@ export class SessionStory {
   /** Resolves to whether care started. */
   private async beforeCare(): Promise<boolean> {
     const { dice } = this;
-    if (dice.percent(20))
+    if (dice.chance(0.2))
       await this.at('start', -dice.pick([47, 30, 24]), [100, () => this.repairPayment()]);
-    if (dice.percent(15)) {
+    if (dice.chance(0.15)) {
       await this.at(
         'start',
         dice.pick([-60, -48, -24.5, -24, -2, 0, 0.5]),
@@ -111,17 +111,17 @@ export class SessionStory {
   private async afterCare(): Promise<void> {
     const { dice } = this;
     await this.at('end', 3, [100, () => this.settleDebt()]);
-    if (dice.percent(5))
+    if (dice.chance(0.05))
       await this.at('end', dice.pick([4, 47.5, 48]), [100, () => this.complain()]);
     if (this.complained) await this.decideDispute();
-    if (dice.percent(10))
+    if (dice.chance(0.1))
       await this.at(
         'end',
         dice.pick([4, 48, 70]),
         [100, () => this.refund()],
         [30, () => this.refund()]
       );
-    if (dice.percent(3)) await this.chargeBack();
+    if (dice.chance(0.03)) await this.chargeBack();
   }
 
   private async at(
@@ -130,7 +130,7 @@ export class SessionStory {
     ...acts: [percent: number, act: () => Promise<unknown>][]
   ): Promise<unknown[]> {
     await this.world.timeline.until(Date.parse(this.session[edge]) + hours * HOUR_MS);
-    return Promise.all(acts.map(([percent, act]) => this.dice.percent(percent) && act()));
+    return Promise.all(acts.map(([percent, act]) => this.dice.chance(percent / 100) && act()));
   }
 
   private async record(
@@ -146,8 +146,8 @@ export class SessionStory {
   }
 
   private cancel(): Promise<boolean> {
-    const member = this.dice.percent(75) ? this.pair.client : this.pair.caregiver;
-    const scope = this.dice.percent(20) ? 'rest' : 'session';
+    const member = this.dice.chance(0.75) ? this.pair.client : this.pair.caregiver;
+    const scope = this.dice.chance(0.2) ? 'rest' : 'session';
     return this.record(
       'cancellation',
       () => cancelSession(member, this.session, scope),

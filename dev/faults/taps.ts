@@ -1,10 +1,10 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { MINUTE_MS } from '@tendnest/shared';
 import { Refused } from '../http';
-import type { Dice } from './dice';
+import type { Dice } from '../dice';
 
 const PATIENCE_MS = 2 * MINUTE_MS;
-const DOUBLE_TAP_PERCENT = 25;
+const DOUBLE_TAP_CHANCE = 0.25;
 
 /** How people press buttons: again until there is an answer, and sometimes twice at once. */
 export class Taps {
@@ -34,7 +34,7 @@ export class Taps {
   }
 
   async maybeTwice<Reply>(request: () => Promise<Reply>): Promise<Reply | undefined> {
-    const second = this.dice.percent(DOUBLE_TAP_PERCENT) ? this.once(request) : undefined;
+    const second = this.dice.chance(DOUBLE_TAP_CHANCE) ? this.once(request) : undefined;
     const replies = await Promise.all([this.once(request), second]);
     return replies[0] ?? replies[1];
   }

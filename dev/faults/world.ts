@@ -14,7 +14,7 @@ import {
 } from '../cast';
 import type { Visitor } from '../http';
 import type { Deployment } from './deployment';
-import type { Dice } from './dice';
+import type { Dice } from '../dice';
 import { Taps } from './taps';
 import { Timeline } from './timeline';
 

@@ -18,6 +18,7 @@ import { matching } from './16-matching';
 import { quickCare } from './17-quick-care';
 import { moderation } from './18-moderation';
 import { accountClosure } from './19-account-closure';
+import { namedSearchCards } from './20-named-search-cards';
 
 export const migrations = [
   platform,
@@ -40,4 +41,5 @@ export const migrations = [
   quickCare,
   moderation,
   accountClosure,
+  namedSearchCards,
 ];

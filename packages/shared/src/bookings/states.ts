@@ -60,3 +60,8 @@ export const cancelReasonNames: Record<CancelReason, string> = {
   clash: "Skipped because the caregiver wasn't free",
   expired: 'Not paid for in time',
 };
+
+/** Whether a booking that ends for this reason leaves its family looking for somebody else. */
+export function reopensJob(reason: CancelReason | null): boolean {
+  return reason === 'caregiver' || reason === 'suspension';
+}

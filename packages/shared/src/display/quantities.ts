@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../basics/time';
 import { remembered } from './remembered';
 
 const numberFormat = remembered(
@@ -41,6 +42,11 @@ export function durationText(minutes: number): string {
   if (whole < 60) return `${whole} min`;
   const hours = `${numberText(Math.floor(whole / 60))} h`;
   return whole % 60 === 0 ? hours : `${hours} ${whole % 60} min`;
+}
+
+/** "24 hours", for a rule that is stated in a sentence. */
+export function hoursText(milliseconds: number): string {
+  return countText(milliseconds / HOUR_MS, 'hour');
 }
 
 /** "480 m", "2.4 km", "12 km". */

@@ -3,7 +3,7 @@ import { hourlyRateField, moneyField } from '../basics';
 import { ANY_MEMBER, dayField, defineRoute, instantField, weekdayField } from '../contract';
 
 export const SESSION_MINUTES = { min: 30, max: 48 * 60 };
-export const SESSION_LENGTH_RULE = 'A session lasts from 30 minutes to 48 hours';
+export const SESSION_LENGTH_RULE = `A session lasts from ${SESSION_MINUTES.min} minutes to ${SESSION_MINUTES.max / 60} hours`;
 /** How far ahead a recurring job's sessions exist. */
 export const PLANNED_WEEKS = 12;
 

@@ -4,6 +4,10 @@ import { idField, instantField, type SocketEvent } from '../contract';
 
 /** A card hold can lapse within five days, so a later session is held only this long before it. */
 export const HOLD_AHEAD_MS = 48 * HOUR_MS;
+/** A session that has no hold this long before it is cancelled. */
+export const SECURE_AHEAD_MS = 24 * HOUR_MS;
+/** Earnings wait this long, in case of a dispute. */
+export const PAYOUT_DELAY_MS = 48 * HOUR_MS;
 
 /** Of sessions in order of their start, those that confirming holds at once. */
 export function heldAtConfirmation<Session extends { start: Date }>(

@@ -12,6 +12,7 @@ import {
 import {
   publicReviewSchema,
   reputationSchema,
+  REVIEW_EDIT_HOURS,
   REVIEW_TEXT_LIMIT,
   reviewableSessionSchema,
   reviewInput,
@@ -39,7 +40,7 @@ export const reviewRoutes = {
   edit: defineRoute({
     method: 'PUT',
     path: '/sessions/:id/review',
-    summary: 'Change my review, within 48 hours and before a reply',
+    summary: `Change my review, within ${REVIEW_EDIT_HOURS} hours and before a reply`,
     access: ['client'],
     params: idParams,
     body: reviewInput,

@@ -32,13 +32,16 @@ export class ReservationsService {
       start: sql`wanted.starts_at`,
       end: sql`wanted.ends_at`,
     });
-    const verdicts = await from.rows<{ reason: ClashReason | null }>(sql`
+    const verdicts = await from.rows<{ reason: ClashReason | null }>(
+      sql`
       SELECT ${reason} AS reason
       FROM unnest(
         ${intervals.map(({ start }) => start)}::timestamptz[],
         ${intervals.map(({ end }) => end)}::timestamptz[]
       ) WITH ORDINALITY AS wanted (starts_at, ends_at, position)
-      ORDER BY position`);
+      ORDER BY position`,
+      { prepared: true }
+    );
     return intervals.flatMap((interval, index) => {
       const verdict = verdicts[index]?.reason;
       return verdict ? { ...interval, reason: verdict } : [];

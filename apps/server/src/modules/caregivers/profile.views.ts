@@ -1,5 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import type { CaregiverProfile, OwnCaregiverProfile, ShownClaim } from '@tendnest/shared';
+import {
+  type CaregiverProfile,
+  type CaregiverSummary,
+  type OwnCaregiverProfile,
+  type ShownClaim,
+} from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
 import { notBlocked } from '#modules/accounts';
 import { photoOf, videoOf, type PhotoFacts, type VideoFacts } from '#modules/media';
@@ -7,11 +12,12 @@ import { DatabaseService, Refusal, type Caller } from '#platform';
 import type { Caregiver } from './caregiver.entity';
 import { fullClaimJson, fullClaimOf, shownClaimJson, type ClaimJson } from './claims/claim.sql';
 import { missingSteps } from './profile.rules';
-import { summaryColumns } from './summary.sql';
+import { summaryJson } from './summary.sql';
 
 type Profile<Claim> = Omit<CaregiverProfile, 'claims'> &
   Pick<Caregiver, 'complete' | 'photoIds' | 'videoId'> & { claims: Claim[] };
-type ProfileRow<Claim> = Omit<Profile<Claim>, 'photos' | 'video'> & {
+type ProfileRow<Claim> = Omit<Profile<Claim>, keyof CaregiverSummary | 'photos' | 'video'> & {
+  summary: CaregiverSummary;
   photos: PhotoFacts[];
   video: VideoFacts | null;
 };
@@ -53,7 +59,7 @@ export class ProfileViews {
   ): Promise<Profile<Claim>> {
     const row = await this.database.row<ProfileRow<Claim>>(
       sql`
-      SELECT ${summaryColumns}, c.bio, c.personality, c.languages, c.non_smoker, c.has_car,
+      SELECT ${summaryJson} AS summary, c.bio, c.personality, c.languages, c.non_smoker, c.has_car,
         c.radius_km, c.paused, c.listed, c.complete, c.photo_ids, c.video_id,
         to_json(ARRAY(
           SELECT json_build_object(
@@ -75,6 +81,11 @@ export class ProfileViews {
       { prepared: true }
     );
     if (!row) throw Refusal.notFound('profile');
-    return { ...row, photos: row.photos.map(photoOf), video: row.video && videoOf(row.video) };
+    return {
+      ...row,
+      ...row.summary,
+      photos: row.photos.map(photoOf),
+      video: row.video && videoOf(row.video),
+    };
   }
 }

@@ -1,5 +1,4 @@
 import type { CaregiverSummary } from '@tendnest/shared';
-import { snakeCase } from 'change-case';
 import { raw } from 'sql-template-tag';
 
 const SOURCES = Object.entries({
@@ -21,25 +20,7 @@ const SOURCES = Object.entries({
   hasVideo: 'c.video_id IS NOT NULL',
 } satisfies Record<keyof CaregiverSummary, string>);
 
-const BLANK_SUMMARY = Object.fromEntries(SOURCES.map(([field]) => [field, null]));
-
-/** Selects a `CaregiverSummary` from `caregivers c JOIN users u`. */
-export const summaryColumns = raw(
-  SOURCES.map(([field, source]) => `${source} AS ${snakeCase(field)}`).join(', ')
-);
-
-/** The same summary as one JSON value. */
+/** A `CaregiverSummary` as JSON, from `caregivers c JOIN users u`. */
 export const summaryJson = raw(
   `json_build_object(${SOURCES.map(([field, source]) => `'${field}', ${source}`).join(', ')})`
 );
-
-/** The same summary without its field names, which are most of its bytes. */
-export const summaryValues = raw(
-  `json_build_array(${SOURCES.map(([, source]) => source).join(', ')})`
-);
-
-export function summaryFrom(values: unknown[]): CaregiverSummary {
-  const summary: Record<string, unknown> = { ...BLANK_SUMMARY };
-  SOURCES.forEach(([field], index) => (summary[field] = values[index]));
-  return summary as CaregiverSummary;
-}

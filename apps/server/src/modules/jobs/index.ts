@@ -9,4 +9,9 @@ export { JobsModule } from './jobs.module';
 export { JobsService } from './jobs.service';
 export { quoteFor } from './timetable/quote.rules';
 export { readTimetable } from './timetable/timetable.rules';
-export { firstTwelveWeeks, sessionsBetween, type Timetable } from './timetable/recurrence.rules';
+export {
+  firstTwelveWeeks,
+  nextWeekOf,
+  sessionsBetween,
+  type Timetable,
+} from './timetable/recurrence.rules';

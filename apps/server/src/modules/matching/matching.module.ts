@@ -1,7 +1,7 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { accountErased, AccountsModule, nameChanged } from '#modules/accounts';
-import { usualWeekChanged } from '#modules/availability';
+import { AvailabilityModule, usualWeekChanged } from '#modules/availability';
 import { caregiverChanged, CaregiversModule } from '#modules/caregivers';
 import { EventsService } from '#platform';
 import { CaregiverSearchService } from './search/caregiver-search.service';
@@ -20,6 +20,7 @@ import { SearchEntry } from './search/search-entry.entity';
   imports: [
     TypeOrmModule.forFeature([Favourite, SearchCard, SearchEntry]),
     AccountsModule,
+    AvailabilityModule,
     CaregiversModule,
   ],
   controllers: [MatchingController],

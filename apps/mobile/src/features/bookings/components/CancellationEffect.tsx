@@ -1,6 +1,8 @@
 import {
   countText,
   dayAndTimeText,
+  FREE_CANCELLATION_MS,
+  hoursText,
   timeText,
   type RouteReply,
   type SessionDetail,
@@ -30,7 +32,7 @@ function ForCaregiver({ session, chosen }: Props): ReactElement {
   }
   return chosen.lateSessions > 0 ? (
     <Notice tone="warning" title="This is a late cancellation">
-      {`Cancelling within 24 hours stays on your record for 12 months. ${told}`}
+      {`Cancelling within ${hoursText(FREE_CANCELLATION_MS)} stays on your record for 12 months. ${told}`}
     </Notice>
   ) : (
     <Notice title="Your record isn't affected">{told}</Notice>
@@ -55,7 +57,7 @@ function ForClient({ session, quote, chosen }: Props): ReactElement {
   return (
     <>
       <Notice tone="warning" title={`Cancelling costs ${money(chosen.cost)}`}>
-        {`With under 24 hours' notice you pay half${late}, for the time that ${person.displayName} kept free. The rest is released.`}
+        {`With under ${hoursText(FREE_CANCELLATION_MS)}' notice you pay half${late}, for the time that ${person.displayName} kept free. The rest is released.`}
       </Notice>
       {quote.freeFrom && (
         <Notice title={`Free from ${timeText(quote.freeFrom, timeZone)}`}>

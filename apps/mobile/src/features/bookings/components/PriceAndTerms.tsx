@@ -1,6 +1,9 @@
 import {
   dayAndTimeText,
   durationText,
+  FREE_CANCELLATION_MS,
+  HOLD_AHEAD_MS,
+  hoursText,
   PLANNED_WEEKS,
   type BookingToConfirm,
 } from '@tendnest/shared';
@@ -34,7 +37,7 @@ export function BookingPrice({ booking }: Props): ReactElement {
         )}
         <Fact icon="lock-closed-outline">
           {holdsLater
-            ? "Each later session is held 48 hours before it starts, and charged after its care. There's no booking fee."
+            ? `Each later session is held ${hoursText(HOLD_AHEAD_MS)} before it starts, and charged after its care. There's no booking fee.`
             : "Held on your card now, and charged after the care. There's no booking fee."}
         </Fact>
       </Card>
@@ -52,7 +55,7 @@ export function CancellationTerms({ booking }: Props): ReactElement {
       title="Cancelling"
       hint={
         isSeries
-          ? "The first session's terms. Later ones are free until 24 hours before."
+          ? `The first session's terms. Later ones are free until ${hoursText(FREE_CANCELLATION_MS)} before.`
           : undefined
       }
     >
@@ -69,7 +72,7 @@ export function CancellationTerms({ booking }: Props): ReactElement {
             icon="time-outline"
             tone="warning"
             title={`Cancelling costs ${half}`}
-            subtitle="It starts within 24 hours, so you would pay half."
+            subtitle={`It starts within ${hoursText(FREE_CANCELLATION_MS)}, so you would pay half.`}
           />
         )}
         <ItemRow

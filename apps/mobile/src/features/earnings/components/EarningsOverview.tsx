@@ -1,4 +1,4 @@
-import type { EarningsSummary } from '@tendnest/shared';
+import { hoursText, PAYOUT_DELAY_MS, type EarningsSummary } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import {
   Button,
@@ -42,7 +42,7 @@ function PayoutAccountStatus({ summary }: Props): ReactElement {
           subtitle={
             Number(sending) > 0
               ? `${money(sending)} is on its way`
-              : 'Paid 48 hours after a session'
+              : `Paid ${hoursText(PAYOUT_DELAY_MS)} after a session`
           }
           trailing={
             <IconButton
@@ -66,7 +66,8 @@ function PayoutAccountStatus({ summary }: Props): ReactElement {
             : 'Get paid to your bank'}
         </Text>
         <Text colour="onHeroSoft">
-          Add your bank account, and we send your earnings 48 hours after each session.
+          Add your bank account, and we send your earnings {hoursText(PAYOUT_DELAY_MS)} after each
+          session.
         </Text>
       </Column>
       <Button

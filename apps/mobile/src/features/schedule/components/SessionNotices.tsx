@@ -1,6 +1,9 @@
 import {
   cancelReasonNames,
   disputeOutcomeNames,
+  hoursText,
+  reopensJob,
+  SECURE_AHEAD_MS,
   type SessionDetail,
   type SessionDispute,
 } from '@tendnest/shared';
@@ -29,9 +32,7 @@ export function SessionNotices({ session, dispute }: Props): ReactElement {
   const stack = useStack();
   const isClient = useMe().role === 'client';
   const { id: sessionId, status, cancelReason, isOpen } = session;
-  const jobReopened =
-    session.bookingStatus === 'cancelled' &&
-    (cancelReason === 'caregiver' || cancelReason === 'suspension');
+  const jobReopened = session.bookingStatus === 'cancelled' && reopensJob(cancelReason);
   const findCover = jobReopened
     ? {
         label: 'Go to your job',
@@ -69,7 +70,7 @@ export function SessionNotices({ session, dispute }: Props): ReactElement {
           action={{ label: 'Fix payment', onPress: () => stack.navigate('Receipt', { sessionId }) }}
         >
           {isOpen
-            ? "A session is cancelled if its payment isn't secured 24 hours before it starts."
+            ? `A session is cancelled if its payment isn't secured ${hoursText(SECURE_AHEAD_MS)} before it starts.`
             : "We couldn't take this payment. Settle it to book again."}
         </Notice>
       )}

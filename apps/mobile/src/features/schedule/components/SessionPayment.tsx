@@ -3,6 +3,7 @@ import {
   centsToDecimal,
   dayAndTimeText,
   HOLD_AHEAD_MS,
+  hoursText,
   MINUTE_MS,
   moneyField,
   paymentStatusNames,
@@ -25,7 +26,9 @@ function whatHappensNext(session: SessionDetail, isClient: boolean): string | un
     return 'Nothing is charged without a check-in, and then only from that time.';
   const card = isClient ? 'your card' : "the family's card";
   if (session.paymentStatus === 'authorised') {
-    const renewal = session.secured ? '' : ' The hold is renewed 48 hours before the start.';
+    const renewal = session.secured
+      ? ''
+      : ` The hold is renewed ${hoursText(HOLD_AHEAD_MS)} before the start.`;
     return `Held on ${card}, and charged at check-out.${renewal}`;
   }
   if (session.paymentStatus !== 'scheduled') return undefined;

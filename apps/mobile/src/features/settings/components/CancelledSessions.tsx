@@ -1,4 +1,10 @@
-import { countText, type RouteReply, type sessionRoutes } from '@tendnest/shared';
+import {
+  countText,
+  FREE_CANCELLATION_MS,
+  hoursText,
+  type RouteReply,
+  type sessionRoutes,
+} from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Card, Divider, Text, ValueRow } from '@/components';
 import { useMe, useMoney } from '@/services';
@@ -13,7 +19,7 @@ export function CancelledSessions({
 }): ReactElement {
   const { money } = useMoney();
   const isClient = useMe().role === 'client';
-  const late = `${countText(lateSessions, 'session')} ${lateSessions === 1 ? 'starts' : 'start'} within 24 hours`;
+  const late = `${countText(lateSessions, 'session')} ${lateSessions === 1 ? 'starts' : 'start'} within ${hoursText(FREE_CANCELLATION_MS)}`;
   const lateRule = isClient
     ? `${late}, so half of the price is charged. The rest is released.`
     : `${late}, which counts as a late cancellation. Families pay nothing.`;

@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { sessionUpdateEvent, type CancelReason } from '@tendnest/shared';
+import { reopensJob, sessionUpdateEvent, type CancelReason } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { Not } from 'typeorm';
 import { ReservationsService } from '#modules/availability';
@@ -126,7 +126,7 @@ export class BookingLifecycleService implements OnModuleInit {
       expiresAt: null,
       extendAt: null,
     });
-    const caregiverLeft = endReason === 'caregiver' || endReason === 'suspension';
+    const caregiverLeft = reopensJob(endReason);
     if (booking.confirmedAt && !caregiverLeft) await this.hiring.end(tx, booking.jobId);
     else await this.hiring.reopen(tx, booking.jobId, { caregiverLeft });
   }

@@ -88,6 +88,15 @@ export function firstTwelveWeeks(timetable: Timetable, from: Date): PlannedSessi
   return sessionsBetween(timetable, first.start, startOn(horizon, timetable));
 }
 
+/** The next session on each of the job's weekdays, which is enough to hold it against a usual week. */
+export function nextWeekOf(timetable: Timetable, from: Date): Interval[] {
+  const sessions: Interval[] = [];
+  for (const session of sessionsFrom(timetable, from)) {
+    if (sessions.push(session) === timetable.weekdays?.length) break;
+  }
+  return sessions;
+}
+
 /** Undefined for a job with no last day. */
 export function lastSession(timetable: Timetable): Interval | undefined {
   const { weekdays, repeatsUntil, startsAt } = timetable;

@@ -1,15 +1,24 @@
 import { Injectable } from '@nestjs/common';
-import { idField, type feedRoute, type PageQuery, type RouteOutput } from '@tendnest/shared';
+import {
+  idField,
+  type feedRoute,
+  type Interval,
+  type PageQuery,
+  type RouteOutput,
+} from '@tendnest/shared';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { MAX } from 'uuid';
 import { z } from 'zod';
-import { clashReason } from '#modules/availability';
-import { jobSummaryColumns } from '#modules/jobs';
+import { ReservationsService, type ClashReason } from '#modules/availability';
+import { jobSummaryColumns, nextWeekOf, type Timetable } from '#modules/jobs';
 import { Clock, Cursor, DatabaseService } from '#platform';
 import { blockedWith } from '../search/criteria.sql';
 
 type Feed = RouteOutput<typeof feedRoute>;
-type FeedRow = Omit<Feed, 'items' | 'nextCursor'> & Feed['items'][number] & { tier: number };
+type FeedJob = Feed['items'][number];
+type FeedRow = Omit<Feed, 'items' | 'nextCursor'> &
+  Omit<FeedJob, 'fit'> &
+  Timetable & { tier: number };
 
 const byTierAndId = new Cursor(z.tuple([z.int().min(1).max(3), idField]));
 
@@ -59,34 +68,23 @@ const LISTED_JOBS = sql`
   )}
   ORDER BY tier, id DESC LIMIT me.size`;
 
-/** A week of starts shows each weekday once, which is enough to hold a job against a usual week. */
-const NEXT_STARTS = sql`
-  SELECT greatest(j.starts_at, me.now) AS at WHERE j.weekdays IS NULL
-  UNION ALL (
-    SELECT (day + j.start_time) AT TIME ZONE j.time_zone FROM (
-      SELECT (greatest(j.starts_at, me.now) AT TIME ZONE j.time_zone)::date
-        + generate_series(0, 7) AS day) days
-    WHERE j.weekdays IS NOT NULL AND date_part('dow', day)::int = ANY(j.weekdays)
-      AND day <= coalesce(j.repeats_until, day)
-      AND (day + j.start_time) AT TIME ZONE j.time_zone >= me.now
-    LIMIT cardinality(j.weekdays))`;
+function sessionsToFit(job: Timetable, now: Date): Interval[] {
+  // Quick care that is wanted now has a start that has passed.
+  return nextWeekOf(job.weekdays || job.startsAt > now ? job : { ...job, startsAt: now }, now);
+}
 
-const CLASH = clashReason({
-  caregiverId: sql`me.id`,
-  timeZone: sql`me.time_zone`,
-  start: sql`starts.at`,
-  end: sql`starts.at + make_interval(mins => j.duration_min)`,
-});
-
-const FIT = sql`(
-  SELECT CASE count(clash) WHEN 0 THEN 'free' WHEN count(*) THEN min(clash) ELSE 'partly' END
-  FROM (SELECT ${CLASH} AS clash FROM (${NEXT_STARTS}) starts OFFSET 0) sessions)`;
+function fitOf(sessions: number, clashes: ClashReason[]): FeedJob['fit'] {
+  const [reason] = clashes.toSorted();
+  if (!reason) return 'free';
+  return clashes.length === sessions ? reason : 'partly';
+}
 
 @Injectable()
 export class JobsFeedService {
   constructor(
     private readonly database: DatabaseService,
-    private readonly clock: Clock
+    private readonly clock: Clock,
+    private readonly reservations: ReservationsService
   ) {}
 
   async page(caregiverId: string, { cursor, limit }: PageQuery): Promise<Feed> {
@@ -105,7 +103,8 @@ export class JobsFeedService {
             ${afterTier}::int AS after_tier, ${afterId}::uuid AS after_id, ${limit + 1}::int AS size
           FROM caregivers c WHERE c.id = ${caregiverId} OFFSET 0) me
         LEFT JOIN LATERAL (
-          SELECT listed.tier, ${jobSummaryColumns}, ${METRES_TO_JOB} AS distance_m, ${FIT} AS fit,
+          SELECT listed.tier, ${jobSummaryColumns}, ${METRES_TO_JOB} AS distance_m,
+            j.starts_at, j.start_time, j.weekdays, j.repeats_until,
             ${MY_APPLICATION} AS application_status
           FROM (${LISTED_JOBS}) listed JOIN jobs j USING (id)
           WHERE me.complete OFFSET 0) job ON true
@@ -115,6 +114,28 @@ export class JobsFeedService {
     const [first] = rows;
     if (!first) return BEFORE_ANY_PROFILE;
     const page = byTierAndId.page(first.id ? rows : [], limit, ({ tier, id }) => [tier, id]);
-    return { ...page, missing: first.missing, paused: first.paused, radiusKm: first.radiusKm };
+    const { missing, paused, radiusKm } = first;
+    return {
+      ...page,
+      items: await this.withFit(caregiverId, page.items),
+      missing,
+      paused,
+      radiusKm,
+    };
+  }
+
+  private async withFit(caregiverId: string, jobs: FeedRow[]): Promise<FeedJob[]> {
+    const now = this.clock.now();
+    const sessions = jobs.flatMap((job) =>
+      sessionsToFit(job, now).map((session) => ({ ...session, job }))
+    );
+    const clashes = await this.reservations.clashes(this.database, caregiverId, sessions);
+    return jobs.map((job) => ({
+      ...job,
+      fit: fitOf(
+        sessions.filter((session) => session.job === job).length,
+        clashes.filter((clash) => clash.job === job).map(({ reason }) => reason)
+      ),
+    }));
   }
 }

@@ -2,12 +2,13 @@ import {
   distanceInMetres,
   languageNames,
   type CaregiverCard,
+  type CaregiverSummary,
   type Position,
   type SearchFilters,
   type SpokenLanguage,
 } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
-import { summaryFrom, summaryValues } from '#modules/caregivers';
+import { summaryJson } from '#modules/caregivers';
 import { Refusal } from '#platform';
 
 interface Family extends Position {
@@ -17,22 +18,20 @@ interface Family extends Position {
   budgetPerHour: number | null;
 }
 
-type StoredCard = [
-  summary: unknown[],
-  lat: number,
-  lng: number,
-  languages: SpokenLanguage[],
-  nonSmoker: boolean,
-  hasCar: boolean,
-];
+interface StoredCard extends Position {
+  summary: CaregiverSummary;
+  languages: SpokenLanguage[];
+  nonSmoker: boolean;
+  hasCar: boolean;
+}
 
 /** A `StoredCard`, from `caregivers c JOIN users u`. */
-export const STORED_CARD = sql`json_build_array(
-  ${summaryValues}, c.lat, c.lng, c.languages, c.non_smoker, c.has_car)::text`;
+export const STORED_CARD = sql`json_build_object(
+  'summary', ${summaryJson}, 'lat', c.lat, 'lng', c.lng, 'languages', c.languages,
+  'nonSmoker', c.non_smoker, 'hasCar', c.has_car)::text`;
 
 export interface CardsRow extends Family {
-  /** JSON pairs of a key and a `StoredCard`, joined as text so that PostgreSQL parses none. */
-  found: string | null;
+  found: [key: unknown, card: StoredCard][] | null;
   /** The searched time on the family's clocks, as "Saturday evening". */
   freeAt?: string | null;
 }
@@ -40,9 +39,10 @@ export interface CardsRow extends Family {
 /** Selects a `CardsRow` for the family in `ask`, from a query for `key` and `id`. */
 export function cardColumns(ranked: Sql): Sql {
   return sql`ask.lat, ask.lng, ask.languages, ask.wants_non_smoker, ask.wants_car, ask.budget_per_hour,
-    (SELECT '[' || string_agg('[' || to_json(ranked.key)::text || ',' ||
-      (SELECT card FROM search_cards WHERE caregiver_id = ranked.id) || ']', ',') || ']'
-    FROM (${ranked}) ranked) AS found`;
+    (SELECT json_agg(json_build_array(ranked.key, stored.card::json))
+      FROM (${ranked}) ranked,
+        LATERAL (SELECT card FROM search_cards WHERE caregiver_id = ranked.id OFFSET 0) stored
+    ) AS found`;
 }
 
 export function setupNeeded(): Refusal {
@@ -55,9 +55,7 @@ export function cardsFrom<Key>(
 ): (CaregiverCard & { key: Key })[] {
   if (!row) throw setupNeeded();
   const wished = filters.language ? [filters.language] : row.languages;
-  const found: [Key, StoredCard][] = JSON.parse(row.found ?? '[]');
-  return found.map(([key, [values, lat, lng, languages, nonSmoker, hasCar]]) => {
-    const summary = summaryFrom(values);
+  return (row.found ?? []).map(([key, { summary, lat, lng, languages, nonSmoker, hasCar }]) => {
     const spoken = wished.filter((language) => languages.includes(language)).slice(0, 2);
     const reasons = [
       spoken.length > 0 && `Speaks ${spoken.map((code) => languageNames[code]).join(' and ')}`,
@@ -67,6 +65,6 @@ export function cardsFrom<Key>(
       hasCar && (row.wantsCar || filters.hasCar) && 'Has a car',
     ].filter((reason) => typeof reason === 'string');
     const distanceM = Math.round(distanceInMetres(row, { lat, lng }));
-    return Object.assign(summary, { key, distanceM, reasons });
+    return Object.assign(summary, { key: key as Key, distanceM, reasons });
   });
 }

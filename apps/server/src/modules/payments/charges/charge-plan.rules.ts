@@ -1,4 +1,4 @@
-import { HOLD_AHEAD_MS, HOUR_MS, MINUTE_MS, shifted } from '@tendnest/shared';
+import { HOLD_AHEAD_MS, HOUR_MS, MINUTE_MS, SECURE_AHEAD_MS, shifted } from '@tendnest/shared';
 import type { Charge } from './charge.entity';
 import { isActive, trustedUntil } from './hold.rules';
 import type { Hold, HoldPurpose } from './hold.entity';
@@ -6,7 +6,6 @@ import type { PaymentOrder } from './payment-order.entity';
 import type { Refund } from './refund.entity';
 
 const CAPTURE_WINDOW_MS = 2 * HOUR_MS;
-const SECURE_AHEAD_MS = 24 * HOUR_MS;
 const RETRY_AFTER_MS = 6 * HOUR_MS;
 const SHORTEST_CHANCE_MS = 30 * MINUTE_MS;
 const NEAR_LAPSE_MS = 2 * HOUR_MS;

@@ -1,5 +1,5 @@
 import {
-  HOUR_MS,
+  PAYOUT_DELAY_MS,
   shifted,
   type ChargeState,
   type PaymentOutcome,
@@ -16,8 +16,6 @@ import {
 import type { Charge } from './charge.entity';
 import { isOpen } from './hold.rules';
 import type { Hold } from './hold.entity';
-
-const PAYOUT_DELAY_MS = 48 * HOUR_MS;
 
 export const UNANSWERED_CHALLENGE = "Your bank asked for your approval and didn't get it in time.";
 

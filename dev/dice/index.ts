@@ -6,8 +6,11 @@ export class Dice {
 
   constructor(seed: number) {
     this.generator = xoroshiro128plus(seed);
+    // The first draws from a small seed are far from random.
+    this.generator.unsafeJump?.();
   }
 
+  /** Both ends are included. */
   between(least: number, most: number): number {
     return unsafeUniformIntDistribution(least, most, this.generator);
   }
@@ -32,6 +35,11 @@ export class Dice {
 
   normal(): number {
     return Math.sqrt(-2 * Math.log(this.fraction())) * Math.cos(2 * Math.PI * this.fraction());
+  }
+
+  /** Dice of its own keep one story's choices apart from the order in which the others run. */
+  split(): Dice {
+    return new Dice(this.between(0, 2 ** 31 - 1));
   }
 }
 
