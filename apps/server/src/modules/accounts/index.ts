@@ -5,4 +5,4 @@ export * from './accounts.events';
 export { PasswordsService } from './sign-in/passwords.service';
 export { MembersService, personJson } from './members/members.service';
 export { AccountStandingService } from './members/account-standing.service';
-export { lockUser, User } from './members/user.entity';
+export { lockUser } from './members/user.entity';

@@ -11,7 +11,7 @@ import { Repository } from 'typeorm';
 import type { z } from 'zod';
 import { accountErased, MembersService } from '#modules/accounts';
 import { addressJson, PlacesService } from '#modules/places';
-import { DatabaseService, EventsService, newId, Refusal, type Reply } from '#platform';
+import { DatabaseService, EventsService, newId, Refusal, type Reply, type Tx } from '#platform';
 import { ClientProfile } from './client-profile.entity';
 import { Dependant } from './dependant.entity';
 

@@ -1,4 +1,5 @@
 import { problemSchema, type Route } from '@tendnest/shared';
+import { camelCase } from 'change-case';
 import { z } from 'zod';
 
 const JSON_TYPE = 'application/json';
@@ -24,10 +25,48 @@ function parameters(place: 'path' | 'query', schema: z.ZodType | undefined): obj
   }));
 }
 
+/** Each refusal, with the routes that can give it. */
+const PROBLEMS: [
+  status: number,
+  name: string,
+  description: string,
+  from: (route: Route) => unknown,
+][] = [
+  [
+    400,
+    'invalid',
+    'The request is malformed; `fields` says where',
+    (route) => route.params ?? route.query ?? route.method !== 'GET',
+  ],
+  [401, 'signedOut', 'The token is missing or has lapsed', (route) => route.access !== 'public'],
+  [403, 'forbidden', "The caller's role may not do this", (route) => route.access !== 'public'],
+  [404, 'notFound', "It does not exist, or is not the caller's", (route) => route.params],
+  [409, 'conflict', 'The state of things does not allow it', (route) => route.method !== 'GET'],
+  [413, 'tooLarge', 'The body is over its limit', (route) => route.body ?? route.consumes],
+  [429, 'tooManyRequests', 'A rate limit was reached; see Retry-After', () => true],
+  [503, 'unavailable', 'The database or another system cannot be reached', () => true],
+];
+
+const problemRef = (name: string): object => ({ $ref: `#/components/responses/${name}` });
+
+/** Made from the address alone, so that generated clients keep their names from release to release. */
+function operationId({ method, path }: Route): string {
+  return camelCase(`${method} ${path.replaceAll(':', 'by ')}`);
+}
+
+function tagOf({ path }: Route): string {
+  return path
+    .split(/[/.]/)
+    .slice(1, path.startsWith('/operator/') ? 3 : 2)
+    .join('/');
+}
+
 function operation(route: Route): object {
+  const problems = PROBLEMS.filter(([, , , from]) => from(route));
   return {
+    operationId: operationId(route),
     summary: route.summary,
-    tags: [route.path.split('/')[1]],
+    tags: [tagOf(route)],
     security: route.access === 'public' ? [] : [{ bearer: route.access }],
     parameters: [...parameters('path', route.params), ...parameters('query', route.query)],
     requestBody: route.body || route.consumes ? content(route.body, route.consumes) : undefined,
@@ -35,24 +74,41 @@ function operation(route: Route): object {
       ...(route.response || route.produces
         ? { 200: { description: 'Done', ...content(route.response, route.produces) } }
         : { 204: { description: 'Done' } }),
-      default: { $ref: '#/components/responses/problem' },
+      ...Object.fromEntries(problems.map(([status, name]) => [status, problemRef(name)])),
+      default: problemRef('problem'),
     },
   };
 }
 
-export function describeApi(routes: Route[]): OpenApiDocument {
+export function describeApi(routes: Route[], serverUrl = '/'): OpenApiDocument {
   const paths: Record<string, object> = {};
   for (const route of routes) {
     const path = route.path.replace(/:(\w+)/g, '{$1}');
     paths[path] = { ...paths[path], [route.method.toLowerCase()]: operation(route) };
   }
+  const problem = (description: string): object => ({
+    description,
+    content: { [JSON_TYPE]: { schema: { $ref: '#/components/schemas/Problem' } } },
+  });
   return {
     openapi: '3.1.0',
-    info: { title: 'Tendnest', version: '1' },
+    info: {
+      title: 'Tendnest',
+      version: '1',
+      license: { name: 'Proprietary', identifier: 'LicenseRef-Proprietary' },
+    },
+    servers: [{ url: serverUrl }],
+    tags: [...new Set(routes.map(tagOf))]
+      .sort()
+      .map((name) => ({ name, description: `Routes under /${name}` })),
     paths,
     components: {
       securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
-      responses: { problem: { description: 'Refused or failed', ...content(problemSchema) } },
+      schemas: { Problem: wireSchema(problemSchema) },
+      responses: {
+        ...Object.fromEntries(PROBLEMS.map(([, name, words]) => [name, problem(words)])),
+        problem: problem('Refused or failed'),
+      },
     },
   };
 }

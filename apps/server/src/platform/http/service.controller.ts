@@ -38,7 +38,7 @@ export class ServiceController {
 
   @Handles(serviceRoutes.openApi)
   openApi(): OpenApiDocument {
-    return (this.document ??= describeApi(this.routes.list()));
+    return (this.document ??= describeApi(this.routes.list(), this.settings.values.PUBLIC_URL));
   }
 
   @Handles(serviceRoutes.deployment)
