@@ -5,13 +5,13 @@ import { io } from 'socket.io-client';
 import { afterAll, describe, expect, test } from 'vitest';
 import { stackForFile } from '../../support/stack';
 import { endpointsOf, leastHarmfulFirst } from './endpoints';
-import { accessRows } from './rows';
+import { accessRows } from './row';
 import { buildWorld } from './world';
 
 const stack = await stackForFile();
 const world = await buildWorld(stack);
 const { owners, outsiders, things, withheld } = world;
-const rows = accessRows(world);
+const rows = await accessRows(world);
 const endpoints = leastHarmfulFirst(endpointsOf(stack)).map((each) => ({
   ...each,
   ...rows[each.name],

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { stackForFile } from '../../support/stack';
 import { endpointsOf, leastHarmfulFirst } from './endpoints';
-import { accessRows } from './rows';
+import { accessRows } from './row';
 import { buildWorld } from './world';
 
 const SEED = Number(process.env.SEED ?? 8);
@@ -28,7 +28,7 @@ const CURSORS = [
 
 const stack = await stackForFile();
 const world = await buildWorld(stack);
-const rows = accessRows(world);
+const rows = await accessRows(world);
 
 /** Each field of a JSON schema, at any depth, with the wrong values that suit its kind. */
 function fieldsOf(schema, path) {

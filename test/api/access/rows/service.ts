@@ -1,0 +1,10 @@
+import { open } from '../row';
+
+export default function rows() {
+  return {
+    'GET /health': open(),
+    'GET /ready': open(),
+    'GET /openapi.json': open(),
+    'GET /deployment': open(),
+  };
+}
