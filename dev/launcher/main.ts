@@ -22,6 +22,7 @@ for (const port of Object.values(ports)) {
 }
 
 const stack = await openTown(DATA_DIR, ports);
+const consoleUrl = process.env.CONSOLE_URL ?? `${stack.url}/console`;
 const preview = await startPreview({
   stack,
   port: ports.preview,
@@ -31,7 +32,7 @@ const preview = await startPreview({
     { label: "500 m from Dana's", ...metresNorthOf(CLIENT_ADDRESS, 500) },
   ],
   links: [
-    { label: 'Operator console', url: `${stack.url}/console` },
+    { label: 'Operator console', url: consoleUrl },
     { label: 'Mail and SMS inbox', url: stack.inbox.url },
   ],
 });
@@ -43,7 +44,7 @@ console.log(`
 Tendnest is running.
 
   App preview           ${preview.url}
-  Operator console      ${stack.url}/console
+  Operator console      ${consoleUrl}
   API                   ${stack.url}/openapi.json
   Mail and SMS inbox    ${stack.inbox.url}
   Payment sandbox       port ${ports.sandbox}; the app opens its page of test cards
