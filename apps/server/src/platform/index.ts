@@ -18,6 +18,7 @@ export { Refusal } from './http/refusal';
 export { addRequestHooks } from './http/request-hooks';
 export { RouteTableService } from './http/route-table.service';
 export { BACK_TO_APP, formField, sendPage, type WebPage } from './http/web-page';
+export { FairQueue } from './limits/fair-queue';
 export { RateLimitsService, type RateLimit } from './limits/rate-limits.service';
 export { Log } from './log';
 export { MetricsService } from './metrics.service';
