@@ -1,23 +1,10 @@
 import type { FastifyInstance, HTTPMethods } from 'fastify';
 import { z } from 'zod';
-import { known, ProtocolError } from './errors';
-import type { Mishap, Operation } from './mishaps';
+import { read, type Endpoint } from './endpoint';
+import { ProtocolError } from './errors';
+import { payoutEndpoints } from './payout-api';
 import type { Sandbox } from './sandbox';
-import { TEST_BANK_ACCOUNTS } from './test-cards';
-import { methodOnWire, payoutOnWire, requests } from './wire';
-
-interface Incoming {
-  id: string;
-  body: unknown;
-  mishap: Mishap | undefined;
-}
-type Endpoint = [`${HTTPMethods} /${string}`, Operation, (incoming: Incoming) => object];
-
-function read<Shape>(schema: z.ZodType<Shape>, body: unknown): Shape {
-  const { data, error } = schema.safeParse(body);
-  if (error) throw new ProtocolError('invalidBody', z.prettifyError(error));
-  return data;
-}
+import { methodOnWire, requests } from './wire';
 
 function vaultEndpoints({ vault }: Sandbox): Endpoint[] {
   return [
@@ -26,7 +13,7 @@ function vaultEndpoints({ vault }: Sandbox): Endpoint[] {
       'other',
       ({ body }) => {
         const customer = read(requests.customer, body);
-        vault.addCustomer(customer.customer_id);
+        vault.addCustomer(customer.customer_id, { name: customer.name, email: customer.email });
         return customer;
       },
     ],
@@ -44,18 +31,6 @@ function vaultEndpoints({ vault }: Sandbox): Endpoint[] {
       ({ id }) => ({ customer_payment_methods: vault.methodsOf(id).map(methodOnWire) }),
     ],
     [
-      'POST /payment_methods',
-      'other',
-      ({ body }) => {
-        const { customer_id: customerId, bank_transfer_data: account } = read(
-          requests.bankAccount,
-          body
-        );
-        const closed = account.bank_account_number === TEST_BANK_ACCOUNTS.closed;
-        return methodOnWire(vault.addMethod(customerId, { bank: { closed } }));
-      },
-    ],
-    [
       'DELETE /payment_methods/:id',
       'other',
       ({ id }) => {
@@ -66,7 +41,7 @@ function vaultEndpoints({ vault }: Sandbox): Endpoint[] {
   ];
 }
 
-function moneyEndpoints({ books, payments, transfers }: Sandbox): Endpoint[] {
+function cardEndpoints({ payments, transfers }: Sandbox): Endpoint[] {
   return [
     [
       'POST /payments',
@@ -93,12 +68,6 @@ function moneyEndpoints({ books, payments, transfers }: Sandbox): Endpoint[] {
       ({ body, mishap }) => transfers.refund(read(requests.refund, body), mishap),
     ],
     ['GET /refunds/:id', 'retrieve', ({ id }) => transfers.findRefund(id)],
-    [
-      'POST /payouts/create',
-      'payout',
-      ({ body, mishap }) => payoutOnWire(transfers.payOut(read(requests.payout, body), mishap)),
-    ],
-    ['GET /payouts/:id', 'retrieve', ({ id }) => payoutOnWire(known(books.payouts.get(id)))],
   ];
 }
 
@@ -108,7 +77,8 @@ const cardSetup = z.object({ payment_link: z.literal(true) });
 export function addApi(server: FastifyInstance, sandbox: Sandbox): void {
   for (const [route, operation, answer] of [
     ...vaultEndpoints(sandbox),
-    ...moneyEndpoints(sandbox),
+    ...cardEndpoints(sandbox),
+    ...payoutEndpoints(sandbox),
   ]) {
     const [method, url] = route.split(' ') as [HTTPMethods, string];
     server.route<{ Params: { id: string } }>({

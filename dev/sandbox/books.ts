@@ -1,9 +1,12 @@
 import { appendFileSync, existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import type { Bank, BankTransfer } from './payout-records';
 import type { TestCard } from './test-cards';
 
-interface Customer {
+export interface Customer {
   id: string;
+  name?: string;
+  email?: string;
   erased: boolean;
 }
 
@@ -12,7 +15,7 @@ export interface Method {
   customerId: string;
   deleted: boolean;
   card?: { kind: TestCard; month: string; year: string };
-  bank?: { closed: boolean };
+  bank?: Bank;
 }
 
 interface Failure {
@@ -39,11 +42,6 @@ export interface Payment extends Transfer {
   lapsesAt: number;
   refunds: Transfer[];
   disputes: Transfer[];
-}
-
-export interface BankTransfer extends Transfer {
-  customerId: string;
-  currency: string;
 }
 
 /** Records by id, each change appended to a file from which a restart reads them back. */

@@ -4,11 +4,13 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import fastify from 'fastify';
 import type { StandIn, StandInOptions } from '../stack/stand-in';
 import { addApi } from './api';
-import { Books, sumOf, type BankTransfer, type Payment } from './books';
+import { Books, sumOf, type Payment } from './books';
 import { CardPayments } from './card-payments';
 import { ProtocolError } from './errors';
 import { Mishaps, type Mishap, type Operation } from './mishaps';
 import { addPages } from './pages';
+import type { BankTransfer } from './payout-records';
+import { Payouts } from './payouts';
 import type { TestCard } from './test-cards';
 import { Transfers } from './transfers';
 import { Vault } from './vault';
@@ -25,6 +27,7 @@ export class Sandbox implements StandIn {
   readonly webhooks: Webhooks;
   readonly payments: CardPayments;
   readonly transfers: Transfers;
+  readonly payouts: Payouts;
   /** While set, every API connection is cut. */
   down = false;
   url = '';
@@ -35,7 +38,8 @@ export class Sandbox implements StandIn {
     this.vault = new Vault(this.books);
     this.webhooks = new Webhooks(serverUrl, clock);
     this.payments = new CardPayments(this.books, this.vault, this.webhooks, clock, () => this.url);
-    this.transfers = new Transfers(this.books, this.vault, this.webhooks);
+    this.transfers = new Transfers(this.books, this.webhooks);
+    this.payouts = new Payouts(this.books, this.vault, this.webhooks);
     this.server.setErrorHandler((error, _, reply) => {
       if (!(error instanceof ProtocolError)) throw error;
       return reply.status(error.status).send(error.body);
@@ -85,6 +89,7 @@ export class Sandbox implements StandIn {
   finishProcessing(): Promise<void> {
     this.payments.finishProcessing();
     this.transfers.finishProcessing();
+    this.payouts.finishProcessing();
     return this.webhooks.delivered();
   }
 
@@ -100,8 +105,8 @@ export class Sandbox implements StandIn {
       }));
   }
 
-  payoutsOf(customerId: string): BankTransfer[] {
-    return this.books.payouts.all().filter((payout) => payout.customerId === customerId);
+  payoutsOf(payeeId: string): BankTransfer[] {
+    return this.payouts.of(payeeId);
   }
 
   /** From now on the customer's saved cards behave as that test card does. */

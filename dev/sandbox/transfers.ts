@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { sumOf, type BankTransfer, type Books, type Payment, type Transfer } from './books';
+import { sumOf, type Books, type Payment, type Transfer } from './books';
 import { known, ProtocolError } from './errors';
 import type { Mishap } from './mishaps';
-import type { Vault } from './vault';
 import type { Webhooks } from './webhooks';
-import { disputeOnWire, payoutOnWire, refundOnWire, type Requested } from './wire';
+import { disputeOnWire, refundOnWire, type Requested } from './wire';
 
 type Progress = Pick<Transfer, 'status' | 'failure'>;
 
@@ -18,11 +17,10 @@ function progressAfter(mishap: Mishap | undefined, done: string): Progress {
   return { status: mishap === 'processing' ? 'pending' : done };
 }
 
-/** Money that leaves: refunds, chargebacks and payouts. */
+/** Money that goes back to a card: refunds and chargebacks. */
 export class Transfers {
   constructor(
     private readonly books: Books,
-    private readonly vault: Vault,
     private readonly webhooks: Webhooks
   ) {}
 
@@ -49,21 +47,6 @@ export class Transfers {
     return refundOnWire(known(payment.refunds.find((refund) => refund.id === id)), payment);
   }
 
-  payOut(request: Requested<'payout'>, mishap?: Mishap): BankTransfer {
-    const { payout_id: id, customer_id: customerId, amount, currency } = request;
-    if (this.books.payouts.get(id)) throw new ProtocolError('duplicate');
-    const { closed } = known(this.vault.method(request.payout_method_id, customerId).bank);
-    const payout = { id, customerId, amount, currency, status: 'pending' };
-    return this.changePayout(payout, progressAfter(closed ? 'decline' : mishap, 'success'));
-  }
-
-  changePayout(payout: BankTransfer, progress: Progress): BankTransfer {
-    this.books.payouts.save(payout, progress);
-    const eventType = `payout_${payout.status === 'pending' ? 'processing' : payout.status}`;
-    this.webhooks.announce(eventType, 'payout_details', payoutOnWire(payout));
-    return payout;
-  }
-
   /** A payment has at most one chargeback, for all that was captured. */
   setChargeback(paymentId: string, status: string): void {
     const payment = known(this.books.payments.get(paymentId));
@@ -83,8 +66,6 @@ export class Transfers {
       for (const refund of payment.refunds.filter(isPending))
         this.changeRefund(payment, refund, { status: 'succeeded' });
     }
-    for (const payout of this.books.payouts.all().filter(isPending))
-      this.changePayout(payout, { status: 'success' });
   }
 
   private changeRefund(payment: Payment, refund: Transfer, progress: Progress): void {

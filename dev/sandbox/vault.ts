@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import type { Books, Method } from './books';
+import type { Books, Customer, Method } from './books';
 import { known, ProtocolError } from './errors';
 
 /** Customers, with their cards and bank accounts. */
 export class Vault {
   constructor(private readonly books: Books) {}
 
-  addCustomer(id: string): void {
+  addCustomer(id: string, contact: Pick<Customer, 'name' | 'email'>): void {
     if (this.books.customers.get(id)) throw new ProtocolError('customerExists');
-    this.books.customers.save({ id, erased: false });
+    this.books.customers.save({ id, ...contact, erased: false });
   }
 
   eraseCustomer(id: string): void {

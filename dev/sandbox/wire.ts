@@ -1,17 +1,16 @@
 import { z } from 'zod';
-import type { BankTransfer, Method, Payment, Transfer } from './books';
+import type { Method, Payment, Transfer } from './books';
 import { TEST_CARDS } from './test-cards';
 
-const id = z.string().regex(/^[\w-]{1,64}$/);
-const amount = z.int().min(0);
+export const id = z.string().regex(/^[\w-]{1,64}$/);
+export const amount = z.int().min(0);
 
-// Hyperswitch rejects a payment or payout with a field that it doesn't know.
+// Hyperswitch rejects a payment with a field that it doesn't know.
 export const requests = {
-  customer: z.object({ customer_id: id }),
-  bankAccount: z.object({
+  customer: z.object({
     customer_id: id,
-    payment_method: z.literal('bank_transfer'),
-    bank_transfer_data: z.object({ bank_account_number: z.string().optional() }),
+    name: z.string().max(255).optional(),
+    email: z.email().optional(),
   }),
   payment: z.strictObject({
     payment_id: id,
@@ -33,21 +32,10 @@ export const requests = {
   }),
   capture: z.object({ amount_to_capture: amount }),
   refund: z.strictObject({ refund_id: id, payment_id: id, amount: amount.min(1) }),
-  payout: z.strictObject({
-    payout_id: id,
-    amount: amount.min(1),
-    currency: z.string().length(3),
-    customer_id: id,
-    profile_id: z.string().optional(),
-    payout_type: z.literal('bank'),
-    payout_method_id: id,
-    confirm: z.literal(true),
-    auto_fulfill: z.literal(true),
-  }),
 };
 export type Requested<Name extends keyof typeof requests> = z.output<(typeof requests)[Name]>;
 
-function progressOf({ amount, status, failure }: Transfer): object {
+export function progressOf({ amount, status, failure }: Transfer): object {
   return {
     amount,
     status,
@@ -89,10 +77,6 @@ export function paymentOnWire(payment: Payment, sandboxUrl: string): object {
     disputes:
       disputes.length > 0 ? disputes.map((dispute) => disputeOnWire(dispute, payment)) : null,
   };
-}
-
-export function payoutOnWire(payout: BankTransfer): object {
-  return { payout_id: payout.id, currency: payout.currency, ...progressOf(payout) };
 }
 
 export function methodOnWire({ id, card }: Method): object {

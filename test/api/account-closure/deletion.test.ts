@@ -102,7 +102,7 @@ describe('the cost comes first', () => {
     expect(await concernsAbout(operator, caregiver)).toEqual([]);
 
     const { sandbox } = stack;
-    sandbox.transfers.changePayout(sandbox.payoutsOf(caregiver.id)[0], { status: 'reversed' });
+    sandbox.payouts.changePayout(sandbox.payoutsOf(caregiver.id)[0], { status: 'reversed' });
     await stack.advance(7 * DAY_MS);
     expect(await concernsAbout(operator, caregiver)).toMatchObject([
       { kind: 'unclaimed', amount: '54.00' },

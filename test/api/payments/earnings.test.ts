@@ -112,7 +112,7 @@ describe('payouts', () => {
     await finish();
     await stack.advance(2 * DAY_MS);
     sandbox.loseWebhooks();
-    sandbox.transfers.changePayout(sandbox.payoutsOf(caregiver.id)[0], { status: 'reversed' });
+    sandbox.payouts.changePayout(sandbox.payoutsOf(caregiver.id)[0], { status: 'reversed' });
     await stack.advance(7 * DAY_MS);
     expect(await earnings()).toMatchObject({ available: '54.00', paid: '0.00' });
     await retry(await concerns(operator));

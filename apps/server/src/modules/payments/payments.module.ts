@@ -43,7 +43,9 @@ import { PayoutsService } from './payouts/payouts.service';
 import { UnclaimedEarningsService } from './payouts/unclaimed-earnings.service';
 import { HyperswitchService } from './provider/hyperswitch.service';
 import { HyperswitchClientService } from './provider/hyperswitch-client.service';
+import { HyperswitchPayoutsService } from './provider/hyperswitch-payouts.service';
 import { PaymentProvider } from './provider/payment-provider';
+import { PayoutProvider } from './provider/payout-provider';
 import { ProviderErasure } from './provider/provider-erasure.entity';
 import { ProviderErasuresService } from './provider/provider-erasures.service';
 import { ProviderCallsService } from './provider/provider-calls.service';
@@ -96,6 +98,7 @@ import { WebhookController } from './provider/webhook.controller';
     PaymentNoticesService,
     PaymentDetailsErasureService,
     { provide: PaymentProvider, useClass: HyperswitchService },
+    { provide: PayoutProvider, useClass: HyperswitchPayoutsService },
     PayoutsService,
     PayoutSetupService,
     ProviderErasuresService,

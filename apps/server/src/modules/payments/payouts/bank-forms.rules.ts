@@ -1,7 +1,7 @@
 import { textField } from '@tendnest/shared';
 import { isValidBIC, isValidIBAN } from 'ibantools';
 import { z } from 'zod';
-import type { BankAccount } from '../provider/payment-provider';
+import type { BankAccount } from '../provider/payout-provider';
 
 export interface BankForm {
   fields: { name: string; label: string; hint: string; numeric?: boolean }[];

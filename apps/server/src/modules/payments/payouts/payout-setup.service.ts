@@ -16,7 +16,8 @@ import {
   type Tx,
 } from '#platform';
 import { PaymentNoticesService } from '../payment-notices.service';
-import { OutcomeUnknown, PaymentProvider, type BankAccount } from '../provider/payment-provider';
+import { OutcomeUnknown, PaymentProvider } from '../provider/payment-provider';
+import { PayoutProvider, type BankAccount } from '../provider/payout-provider';
 import { ProviderErasuresService } from '../provider/provider-erasures.service';
 import { ProviderCallsService } from '../provider/provider-calls.service';
 import { PayoutAccount } from './payout-account.entity';
@@ -46,7 +47,8 @@ export class PayoutSetupService implements OnModuleInit {
     private readonly clock: Clock,
     private readonly settings: Settings,
     private readonly limits: RateLimitsService,
-    private readonly provider: PaymentProvider,
+    private readonly customers: PaymentProvider,
+    private readonly provider: PayoutProvider,
     private readonly calls: ProviderCallsService,
     private readonly erasures: ProviderErasuresService,
     private readonly payouts: PayoutsService,
@@ -88,7 +90,7 @@ export class PayoutSetupService implements OnModuleInit {
 
   async save(payeeId: string, token: string, bank: BankAccount): Promise<SetupResult> {
     const methodId = await this.calls.ask(async () => {
-      await this.provider.addCustomer(payeeId);
+      await this.customers.addCustomer(payeeId);
       return this.provider.saveBankAccount(payeeId, bank);
     });
     if (methodId instanceof OutcomeUnknown) return 'unreachable';

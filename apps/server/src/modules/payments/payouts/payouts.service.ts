@@ -6,11 +6,8 @@ import { MoneyConcernsService, type ConcernFacts } from '../concerns/money-conce
 import { creditBalance } from '../ledger/balances.service';
 import { post } from '../ledger/ledger-postings';
 import { PaymentNoticesService } from '../payment-notices.service';
-import {
-  OutcomeUnknown,
-  PaymentProvider,
-  type ProviderTransfer,
-} from '../provider/payment-provider';
+import { OutcomeUnknown, type ProviderTransfer } from '../provider/payment-provider';
+import { PayoutProvider } from '../provider/payout-provider';
 import { toProviderId } from '../provider/provider-id';
 import { PROVIDER_LEASE_MS, ProviderCallsService } from '../provider/provider-calls.service';
 import { transferProgress } from '../provider/transfer.rules';
@@ -27,7 +24,7 @@ export class PayoutsService implements OnModuleInit {
   constructor(
     private readonly database: DatabaseService,
     private readonly deadlines: DeadlinesService,
-    private readonly provider: PaymentProvider,
+    private readonly provider: PayoutProvider,
     private readonly calls: ProviderCallsService,
     private readonly concerns: MoneyConcernsService,
     private readonly unclaimed: UnclaimedEarningsService,

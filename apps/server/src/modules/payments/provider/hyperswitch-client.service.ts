@@ -9,6 +9,7 @@ import { OutcomeUnknown } from './payment-provider';
 // Hyperswitch itself waits 30 seconds for the processor.
 const REPLY_TIMEOUT_MS = 35 * SECOND_MS;
 const PAUSES_WHILE_LOCKED_MS = [100, 400];
+const ID_TAKEN = 'HE_01';
 const REFUSING_STATUSES = [200, 400, 404, 422];
 
 /** Hyperswitch understood the request and said no. */
@@ -92,4 +93,16 @@ export function unexpected({ code, message }: Rejection): OutcomeUnknown {
 export function accepted<Reply>(reply: Reply | Rejection): Reply {
   if (reply instanceof Rejection) throw unexpected(reply);
   return reply;
+}
+
+/** A rejection counts as a failure only once a look-up shows that nothing has that id. */
+export async function created<Thing>(
+  reply: Thing | Rejection,
+  find: () => Promise<Thing | undefined>,
+  failure: (rejection: Rejection) => Thing
+): Promise<Thing> {
+  if (!(reply instanceof Rejection)) return reply;
+  const existing = await find();
+  if (!existing && reply.code === ID_TAKEN) throw unexpected(reply);
+  return existing ?? failure(reply);
 }

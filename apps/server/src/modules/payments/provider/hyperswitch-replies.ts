@@ -33,13 +33,7 @@ const CHARGEBACK_STATES: Record<string, Chargeback['state']> = {
 
 const TRANSFER_STATES: Record<string, ProviderTransfer['state']> = {
   succeeded: 'done',
-  success: 'done',
   failed: 'failed',
-  cancelled: 'failed',
-  expired: 'failed',
-  reversed: 'failed',
-  ineligible: 'failed',
-  not_permitted: 'failed',
 };
 
 // Each processor words its declines differently, and few of those words suit a card's owner.
@@ -113,10 +107,6 @@ export const transferReply = z
 export const cardPageReply = z
   .object({ payment_link: z.object({ link: z.url() }) })
   .transform((reply) => reply.payment_link.link);
-
-export const methodReply = z
-  .object({ payment_method_id: z.string() })
-  .transform((reply) => reply.payment_method_id);
 
 export const cardsReply = z
   .object({

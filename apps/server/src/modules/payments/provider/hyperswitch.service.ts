@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { Settings } from '#platform';
 import {
   accepted,
+  created,
   HyperswitchClientService,
   Rejection,
   unexpected,
@@ -12,13 +13,11 @@ import {
   cardPageReply,
   cardsReply,
   holdReply,
-  methodReply,
   paymentReply,
   transferReply,
 } from './hyperswitch-replies';
 import {
   absentPayment,
-  type BankAccount,
   type HoldRequest,
   type PaymentProvider,
   type ProviderCard,
@@ -27,23 +26,8 @@ import {
 } from './payment-provider';
 import { toProviderId } from './provider-id';
 
-const ID_TAKEN = 'HE_01';
 const CUSTOMER_EXISTS = 'IR_12';
 const CUSTOMER_ERASED = 'IR_11';
-
-function bankFields(account: BankAccount): object {
-  switch (account.scheme) {
-    case 'ach':
-      return {
-        bank_account_number: account.accountNumber,
-        bank_routing_number: account.routingNumber,
-      };
-    case 'bacs':
-      return { bank_account_number: account.accountNumber, bank_sort_code: account.sortCode };
-    case 'sepa':
-      return { iban: account.accountNumber, bic: account.bic };
-  }
-}
 
 function refusedPayment({ code }: Rejection): ProviderPayment {
   return absentPayment(code, "Our payment provider couldn't use this card.");
@@ -53,19 +37,7 @@ function refusedTransfer({ message }: Rejection): ProviderTransfer {
   return { state: 'failed', detail: message };
 }
 
-/** A rejection counts as a failure only once a look-up shows that nothing has that id. */
-async function created<Thing>(
-  reply: Thing | Rejection,
-  find: () => Promise<Thing | undefined>,
-  failure: (rejection: Rejection) => Thing
-): Promise<Thing> {
-  if (!(reply instanceof Rejection)) return reply;
-  const existing = await find();
-  if (!existing && reply.code === ID_TAKEN) throw unexpected(reply);
-  return existing ?? failure(reply);
-}
-
-/** Speaks version 1 of the Hyperswitch REST API. */
+/** Customers, cards and refunds, in version 1 of the Hyperswitch REST API. */
 @Injectable()
 export class HyperswitchService implements PaymentProvider {
   private readonly merchant: { currency: string; profile_id: string | undefined };
@@ -120,20 +92,6 @@ export class HyperswitchService implements PaymentProvider {
     );
   }
 
-  async saveBankAccount(customerId: string, account: BankAccount): Promise<string | undefined> {
-    const reply = await this.client.send('POST /payment_methods', methodReply, {
-      customer_id: customerId,
-      payment_method: 'bank_transfer',
-      payment_method_type: account.scheme === 'sepa' ? 'sepa_bank_transfer' : account.scheme,
-      bank_transfer_data: {
-        payout_method_type: account.scheme,
-        account_holder_name: account.holder,
-        ...bankFields(account),
-      },
-    });
-    return reply instanceof Rejection ? undefined : reply;
-  }
-
   async forgetMethod(methodId: string): Promise<void> {
     await this.client.find(`DELETE /payment_methods/${encodeURIComponent(methodId)}`, z.object());
   }
@@ -175,31 +133,6 @@ export class HyperswitchService implements PaymentProvider {
         amount,
       }));
     return created(reply, find, refusedTransfer);
-  }
-
-  async payOut(
-    id: string,
-    payee: { customerId: string; methodId: string },
-    amount: number
-  ): Promise<ProviderTransfer> {
-    const reply = await this.client.send('POST /payouts/create', transferReply, {
-      ...this.merchant,
-      payout_id: toProviderId('pout', id),
-      amount,
-      customer_id: payee.customerId,
-      payout_type: 'bank',
-      payout_method_id: payee.methodId,
-      confirm: true,
-      auto_fulfill: true,
-    });
-    return created(reply, () => this.findPayout(id), refusedTransfer);
-  }
-
-  findPayout(id: string): Promise<ProviderTransfer | undefined> {
-    return this.client.find(
-      `GET /payouts/${toProviderId('pout', id)}?force_sync=true`,
-      transferReply
-    );
   }
 
   private async createPayment(hold: HoldRequest, fields: object): Promise<ProviderPayment> {

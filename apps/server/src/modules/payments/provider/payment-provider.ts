@@ -59,12 +59,6 @@ export interface HoldRequest {
   reference: string;
 }
 
-export type BankAccount = { holder: string } & (
-  | { scheme: 'ach'; routingNumber: string; accountNumber: string }
-  | { scheme: 'bacs'; sortCode: string; accountNumber: string }
-  | { scheme: 'sepa'; bic: string; accountNumber: string }
-);
-
 /**
  * Ids are ours and fixed, so every call is safe to repeat: a repeat answers with how things stand.
  * Any call may throw `OutcomeUnknown`.
@@ -77,8 +71,6 @@ export abstract class PaymentProvider {
   abstract startCardSetup(id: string, customerId: string): Promise<string>;
   abstract findCardSetup(id: string): Promise<ProviderPayment | undefined>;
   abstract listCards(customerId: string): Promise<ProviderCard[]>;
-  /** Returns the method's id, or nothing if the provider refuses the account. */
-  abstract saveBankAccount(customerId: string, account: BankAccount): Promise<string | undefined>;
   abstract forgetMethod(methodId: string): Promise<void>;
 
   abstract placeHold(hold: HoldRequest, methodId: string): Promise<ProviderPayment>;
@@ -89,10 +81,4 @@ export abstract class PaymentProvider {
   abstract releaseHold(id: string): Promise<ProviderPayment>;
 
   abstract refund(id: string, holdId: string, amount: number): Promise<ProviderTransfer>;
-  abstract payOut(
-    id: string,
-    payee: { customerId: string; methodId: string },
-    amount: number
-  ): Promise<ProviderTransfer>;
-  abstract findPayout(id: string): Promise<ProviderTransfer | undefined>;
 }
