@@ -19,6 +19,7 @@ import { quickCare } from './17-quick-care';
 import { moderation } from './18-moderation';
 import { accountClosure } from './19-account-closure';
 import { namedSearchCards } from './20-named-search-cards';
+import { savedWrites } from './25-saved-writes';
 
 export const migrations = [
   platform,
@@ -42,4 +43,5 @@ export const migrations = [
   moderation,
   accountClosure,
   namedSearchCards,
+  savedWrites,
 ];

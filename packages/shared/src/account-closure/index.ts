@@ -24,6 +24,7 @@ export const closureRoutes = {
     path: '/me/deletion',
     summary: 'Delete the account for good',
     access: ANY_MEMBER,
+    repeatable: true,
     body: z.object({ currentPassword: currentPasswordField, agreedCost: agreedCostField }),
   }),
 };

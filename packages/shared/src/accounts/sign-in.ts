@@ -84,5 +84,6 @@ export const authRoutes = {
     path: '/auth/sign-out',
     summary: 'End this sign-in and close its sockets',
     access: ANY_MEMBER,
+    repeatable: true,
   }),
 };

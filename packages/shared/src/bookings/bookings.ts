@@ -76,6 +76,7 @@ export const bookingRoutes = {
     path: '/bookings/:id/recheck',
     summary: 'Ask the payment provider how the last attempt ended, without making another',
     access: ['client'],
+    repeatable: true,
     params: idParams,
     response: authorisationSchema,
   }),

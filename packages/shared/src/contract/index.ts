@@ -1,4 +1,5 @@
 export * from './fields';
+export * from './idempotency';
 export * from './paging';
 export * from './problem';
 export * from './route';

@@ -20,6 +20,13 @@ export interface Route {
   consumes?: string;
   /** The reply's media type, where it is not JSON. */
   produces?: string;
+  /**
+   * A write that runs afresh whatever its idempotency key, because it only looks something up,
+   * ends the sign-in, or hands out a secret that must not be stored.
+   */
+  repeatable?: true;
+  /** A field of the body that serves as an idempotency key. */
+  keyField?: string;
 }
 
 export function defineRoute<const R extends Route>(route: R): R {

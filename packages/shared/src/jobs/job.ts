@@ -105,6 +105,7 @@ export const jobRoutes = {
     path: '/jobs',
     summary: 'Post a job',
     access: ['client'],
+    keyField: 'requestKey',
     body: jobInput,
     response: ownJobDetailSchema,
   }),

@@ -55,6 +55,7 @@ export const quoteRoute = defineRoute({
   path: '/quotes',
   summary: 'The sessions of the first twelve weeks, each with its price',
   access: ANY_MEMBER,
+  repeatable: true,
   body: jobTimingInput.extend({ rate: hourlyRateField, timeZone: z.string().max(64) }),
   response: quoteSchema,
 });

@@ -35,6 +35,7 @@ export const operatorRoutes = {
     path: '/operator/sign-out',
     summary: 'End this sign-in',
     access: ['operator'],
+    repeatable: true,
   }),
   me: defineRoute({
     method: 'GET',

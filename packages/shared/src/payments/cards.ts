@@ -27,6 +27,7 @@ export const cardRoutes = {
     path: '/card-setups',
     summary: "A link to the payment provider's page for entering a card",
     access: ['client'],
+    repeatable: true,
     response: z.object({ id: idField, url: z.string() }),
   }),
   checkSetup: defineRoute({
@@ -34,6 +35,7 @@ export const cardRoutes = {
     path: '/card-setups/:id/check',
     summary: 'Asks the provider whether the card was saved',
     access: ['client'],
+    repeatable: true,
     params: idParams,
     response: z.object({
       status: z.enum(['waiting', 'saved', 'failed']),

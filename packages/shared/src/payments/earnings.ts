@@ -84,6 +84,7 @@ export const earningsRoutes = {
     path: '/payout-setup-links',
     summary: 'A one-time link to the page that takes your bank details',
     access: ['caregiver'],
+    repeatable: true,
     response: z.object({ url: z.string(), expiresAt: instantField }),
   }),
 };

@@ -80,6 +80,7 @@ export const paymentRoutes = {
     path: '/payments/:id/check',
     summary: "Asks the provider how a session's payment stands",
     access: ['client'],
+    repeatable: true,
     params: idParams,
     response: receiptSchema,
   }),

@@ -1,10 +1,15 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DAY_MS, HOUR_MS, shifted } from '@tendnest/shared';
-import { accountErased, accountPurged, MembersService } from '#modules/accounts';
+import {
+  accountAnonymising,
+  accountErased,
+  accountPurged,
+  MembersService,
+} from '#modules/accounts';
 import { DisputesService } from '#modules/disputes';
 import { ReportsService } from '#modules/moderation';
 import { BalancesService } from '#modules/payments';
-import { DeadlinesService, EventsService, type Tx } from '#platform';
+import { DeadlinesService, EventsService, SavedAnswersService, type Tx } from '#platform';
 import { PendingPurge } from './pending-purge.entity';
 
 /** Erases a closed account's data: most at once, and the rest when nothing about it is open. */
@@ -13,6 +18,7 @@ export class PurgesService implements OnModuleInit {
   constructor(
     private readonly deadlines: DeadlinesService,
     private readonly events: EventsService,
+    private readonly savedAnswers: SavedAnswersService,
     private readonly members: MembersService,
     private readonly balances: BalancesService,
     private readonly disputes: DisputesService,
@@ -20,6 +26,10 @@ export class PurgesService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
+    this.events.on(accountAnonymising, (tx, { former }) =>
+      this.savedAnswers.eraseNaming(tx, former.displayName)
+    );
+    this.events.on(accountErased, (tx, { userId }) => this.savedAnswers.eraseOwn(tx, userId));
     this.deadlines.watch({
       name: 'purge deleted accounts',
       entity: PendingPurge,

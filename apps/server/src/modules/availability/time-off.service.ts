@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { InjectRepository } from '@nestjs/typeorm';
 import {
   MOST_TIME_OFF_ENTRIES,
   timeOffSchema,
@@ -7,7 +6,7 @@ import {
   type TimeOffEntry,
 } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
-import { LessThanOrEqual, Repository } from 'typeorm';
+import { LessThanOrEqual } from 'typeorm';
 import { CaregiversService } from '#modules/caregivers';
 import { Clock, DatabaseService, newId, Refusal } from '#platform';
 import { TimeOff } from './time-off.entity';
@@ -36,7 +35,6 @@ function toEntry(row: EntryRow): TimeOffEntry {
 @Injectable()
 export class TimeOffService {
   constructor(
-    @InjectRepository(TimeOff) private readonly timeOffRepository: Repository<TimeOff>,
     private readonly database: DatabaseService,
     private readonly clock: Clock,
     private readonly caregivers: CaregiversService
@@ -50,7 +48,7 @@ export class TimeOffService {
     return rows.map(toEntry);
   }
 
-  /** Adding the same period again only changes its reason, so a retry makes no duplicate. */
+  /** Adding the same period again only changes its reason. */
   add(caregiverId: string, { start, end, reason }: NewTimeOff): Promise<TimeOffEntry> {
     return this.database.transaction(async (tx) => {
       if (end <= tx.now) throw Refusal.invalid({ end: 'This time has already passed' });
@@ -69,8 +67,10 @@ export class TimeOffService {
     });
   }
 
-  async remove(caregiverId: string, id: string): Promise<void> {
-    const { affected } = await this.timeOffRepository.delete({ id, caregiverId });
-    if (!affected) throw Refusal.notFound('time off');
+  remove(caregiverId: string, id: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const { affected } = await tx.manager.delete(TimeOff, { id, caregiverId });
+      if (!affected) throw Refusal.notFound('time off');
+    });
   }
 }

@@ -6,7 +6,6 @@ import { Located } from '#modules/places';
 export class Job extends Located {
   @PrimaryColumn('uuid') id!: string;
   @Column('uuid') clientId!: string;
-  @Column('text', { nullable: true }) requestKey!: string | null;
   @Column('text') careType!: CareType;
   @Column('text') kind!: JobKind;
   @Column('boolean') urgent!: boolean;

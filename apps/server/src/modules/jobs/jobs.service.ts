@@ -64,8 +64,7 @@ export class JobsService implements OnModuleInit {
     const place = await this.places.locateDoor(address);
     const timetable = readTimetable(input, place.timeZone);
     return this.database.transaction(async (tx) => {
-      const earlier = await this.madeEarlier(tx, clientId, input.requestKey);
-      if (earlier) return earlier;
+      await lockPayer(tx, clientId);
       if (timetable.startsAt <= tx.now) {
         throw Refusal.invalid({ start: 'That time has passed. Choose a later start.' });
       }
@@ -76,12 +75,6 @@ export class JobsService implements OnModuleInit {
     });
   }
 
-  /** The job that this request already made. It also makes one client's requests take turns. */
-  async madeEarlier(tx: Tx, clientId: string, requestKey: string | undefined): Promise<Job | null> {
-    await lockPayer(tx, clientId);
-    return requestKey ? tx.manager.findOneBy(Job, { clientId, requestKey }) : null;
-  }
-
   async create(tx: Tx, given: NewJob): Promise<Job> {
     const job: Job = {
       id: newId(),
@@ -89,7 +82,6 @@ export class JobsService implements OnModuleInit {
       verifiedOnly: false,
       expiresAt: null,
       ...given,
-      requestKey: given.requestKey ?? null,
       dependantIds: [...new Set(given.dependantIds)],
       endsAt: lastSession(given)?.end ?? null,
       bookingId: null,

@@ -99,8 +99,7 @@ export class QuickCareRequestsService implements OnModuleInit {
     const timetable = this.timetableOf(asked, place.timeZone);
     await this.limits.spend(REQUESTS, clientId);
     const { id } = await this.database.transaction(async (tx) => {
-      const earlier = await this.jobs.madeEarlier(tx, clientId, need.requestKey);
-      if (earlier) return earlier;
+      await lockPayer(tx, clientId);
       const job = await this.jobs.create(tx, {
         ...need,
         ...place,

@@ -49,8 +49,10 @@ export class ReviewsController {
   async dismissPrompt(
     @Input() { caller, params }: Call<Routes['dismissPrompt']>
   ): Reply<Routes['dismissPrompt']> {
-    const wasAsked = await this.prompts.close(this.database, caller.id, params.id);
-    if (!wasAsked) throw Refusal.notFound('reminder');
+    await this.database.transaction(async (tx) => {
+      const wasAsked = await this.prompts.close(tx, caller.id, params.id);
+      if (!wasAsked) throw Refusal.notFound('reminder');
+    });
   }
 
   @Handles(reviewRoutes.reputation)

@@ -1,3 +1,4 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
 import { Injectable, type OnApplicationShutdown, type OnModuleInit } from '@nestjs/common';
 import { MINUTE_MS } from '@tendnest/shared';
 import sql from 'sql-template-tag';
@@ -10,6 +11,8 @@ import { isDeadlock } from './errors';
 import { Queryable } from './queryable';
 
 const ATTEMPTS_ON_DEADLOCK = 4;
+
+type LastStep = (tx: Tx, result: unknown) => Promise<void>;
 
 interface TransactionHooks {
   committed: (() => unknown)[];
@@ -53,6 +56,8 @@ export class DatabaseService extends Queryable implements OnModuleInit, OnApplic
   readonly manager: EntityManager;
   /** Stays at zero while every transaction keeps to the lock order. */
   deadlocks = 0;
+  private readonly pendingStep = new AsyncLocalStorage<LastStep[]>();
+  private watchedWorks = 0;
 
   constructor(
     private readonly connection: Connection,
@@ -66,12 +71,16 @@ export class DatabaseService extends Queryable implements OnModuleInit, OnApplic
 
   /** `work` runs again after a deadlock, so it must leave the outside world to `afterCommit`. */
   async transaction<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    const lastStep = this.pendingStep.getStore()?.pop();
     for (let attempt = 1; ; attempt += 1) {
       const hooks: TransactionHooks = { committed: [], failed: [] };
       try {
-        const result = await this.manager.transaction((manager) =>
-          work(new Tx(manager, this.clock.now(), hooks))
-        );
+        const result = await this.manager.transaction(async (manager) => {
+          const tx = new Tx(manager, this.clock.now(), hooks);
+          const outcome = await work(tx);
+          await lastStep?.(tx, outcome);
+          return outcome;
+        });
         for (const hook of hooks.committed) this.background.run('after commit', hook);
         return result;
       } catch (error) {
@@ -83,6 +92,23 @@ export class DatabaseService extends Queryable implements OnModuleInit, OnApplic
         for (const hook of hooks.failed) hook();
         throw error;
       }
+    }
+  }
+
+  /** Runs `work`, and `lastStep` inside the first transaction that it opens, before the commit. */
+  async endingFirstTransaction<Result>(
+    lastStep: LastStep,
+    work: () => Promise<Result>
+  ): Promise<Result> {
+    const pending = [lastStep];
+    this.watchedWorks += 1;
+    try {
+      return await this.pendingStep.run(pending, work);
+    } finally {
+      pending.pop();
+      this.watchedWorks -= 1;
+      // Before Node 24, an enabled storage slows every promise in the process.
+      if (this.watchedWorks === 0) this.pendingStep.disable();
     }
   }
 

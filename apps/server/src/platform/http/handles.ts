@@ -5,13 +5,22 @@ import {
   RequestMapping,
   RequestMethod,
   SetMetadata,
+  UseInterceptors,
 } from '@nestjs/common';
-import type { CallerRole, Route, RouteInput, RouteOutput } from '@tendnest/shared';
+import {
+  runsOncePerKey,
+  type CallerRole,
+  type Route,
+  type RouteInput,
+  type RouteOutput,
+} from '@tendnest/shared';
 import type { FastifyRequest } from 'fastify';
+import { IdempotencyInterceptor } from '../idempotency/idempotency.interceptor';
 import type { Caller } from './callers.service';
 import { readInput } from './read-input';
+import { ROUTE, routeOf } from './route-metadata';
 
-const ROUTE = Symbol('route');
+export { routeOf };
 
 export interface IdentifiedRequest extends FastifyRequest {
   caller?: Caller;
@@ -26,16 +35,13 @@ export type Call<R extends Route> = RouteInput<R> & {
 };
 export type Reply<R extends Route> = Promise<RouteOutput<R>>;
 
-export function routeOf(handler: object): Route | undefined {
-  return Reflect.getMetadata(ROUTE, handler);
-}
-
-/** Binds a controller method to its contract: path, access, validation and reply shape. */
+/** Binds a controller method to its contract: path, access, validation, idempotency and reply. */
 export function Handles(route: Route): MethodDecorator {
   return applyDecorators(
     SetMetadata(ROUTE, route),
     RequestMapping({ path: route.path, method: RequestMethod[route.method] }),
-    HttpCode(route.response || route.produces ? 200 : 204)
+    HttpCode(route.response || route.produces ? 200 : 204),
+    ...(runsOncePerKey(route) ? [UseInterceptors(IdempotencyInterceptor)] : [])
   );
 }
 

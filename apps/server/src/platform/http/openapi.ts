@@ -1,4 +1,10 @@
-import { problemSchema, type Route } from '@tendnest/shared';
+import {
+  IDEMPOTENCY_HEADER,
+  idempotencyKeyField,
+  isSignedInJsonWrite,
+  problemSchema,
+  type Route,
+} from '@tendnest/shared';
 import { camelCase } from 'change-case';
 import { z } from 'zod';
 
@@ -23,6 +29,22 @@ function parameters(place: 'path' | 'query', schema: z.ZodType | undefined): obj
     required: required.includes(name),
     schema: described,
   }));
+}
+
+function keyHeader(route: Route): object[] {
+  if (!isSignedInJsonWrite(route)) return [];
+  const description = route.repeatable
+    ? 'Accepted, but not needed: this request is safe to repeat, and runs afresh each time.'
+    : 'For a day, the same key and request are answered again without a second write. Another request with that key gets 409 `already_saved`, with what was saved in `saved`.';
+  return [
+    {
+      name: IDEMPOTENCY_HEADER,
+      in: 'header',
+      required: false,
+      description,
+      schema: wireSchema(idempotencyKeyField),
+    },
+  ];
 }
 
 /** Each refusal, with the routes that can give it. */
@@ -68,7 +90,11 @@ function operation(route: Route): object {
     summary: route.summary,
     tags: [tagOf(route)],
     security: route.access === 'public' ? [] : [{ bearer: route.access }],
-    parameters: [...parameters('path', route.params), ...parameters('query', route.query)],
+    parameters: [
+      ...parameters('path', route.params),
+      ...parameters('query', route.query),
+      ...keyHeader(route),
+    ],
     requestBody: route.body || route.consumes ? content(route.body, route.consumes) : undefined,
     responses: {
       ...(route.response || route.produces

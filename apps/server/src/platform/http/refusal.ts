@@ -6,7 +6,8 @@ export class Refusal extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
-    readonly fields?: Record<string, string>
+    readonly fields?: Record<string, string>,
+    readonly saved?: unknown
   ) {
     super(message);
   }
@@ -23,9 +24,9 @@ export class Refusal extends Error {
     return new Refusal(404, 'not_found', `We couldn't find that ${thing}.`);
   }
 
-  /** The request is well formed, but the state of things does not allow it. */
-  static conflict(code: string, message: string): Refusal {
-    return new Refusal(409, code, message);
+  /** Well formed, but the state of things does not allow it. `saved` is in wire form. */
+  static conflict(code: string, message: string, saved?: unknown): Refusal {
+    return new Refusal(409, code, message, undefined, saved);
   }
 
   static unavailable(code: string, message: string): Refusal {
@@ -33,6 +34,6 @@ export class Refusal extends Error {
   }
 
   get problem(): Problem {
-    return { code: this.code, message: this.message, fields: this.fields };
+    return { code: this.code, message: this.message, fields: this.fields, saved: this.saved };
   }
 }

@@ -15,7 +15,7 @@ const STRICT_HEADERS = {
 
 const wireForms = new Map<Route, ReturnType<typeof wireForm>>();
 
-function inWireForm(contract: Route | undefined, reply: never): unknown {
+export function inWireForm(contract: Route | undefined, reply: never): unknown {
   if (!contract?.response) return null;
   const convert = wireForms.get(contract) ?? wireForm(contract.response);
   wireForms.set(contract, convert);
