@@ -48,6 +48,21 @@ export default defineConfig(
     rules: { 'react-hooks/exhaustive-deps': 'error' },
   },
   {
+    files: ['apps/mobile/src/**'],
+    ignores: ['apps/mobile/src/services/api/{*.ts,endpoints/media.ts}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ImportSpecifier[imported.name='call'], ImportDeclaration[source.value='axios']",
+          message:
+            'Declare the request with reads() or writes(), which name what it shows or changes.',
+        },
+      ],
+    },
+  },
+  {
     files: ['apps/mobile/*.js', '**/*.cjs'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

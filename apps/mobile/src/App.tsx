@@ -1,5 +1,5 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { meRoutes, serviceRoutes } from '@tendnest/shared';
+import { serviceRoutes } from '@tendnest/shared';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,7 +8,6 @@ import { CrashGuard } from '@/navigation/CrashGuard';
 import { Entrance } from '@/navigation/Entrance';
 import { Launch } from '@/navigation/Launch';
 import {
-  call,
   onServer,
   openSocketLink,
   pointAtServer,
@@ -17,12 +16,14 @@ import {
   restoreSignIn,
   restoreStores,
   savedReads,
+  startClock,
   startRealtime,
   useIsSignedIn,
   watchConnection,
   type OpenLink,
   type PushGateway,
 } from '@/services';
+import { useChangeAccount } from '@/services/api/endpoints/accounts';
 import { useScheme } from '@/theme';
 
 interface Props {
@@ -44,6 +45,7 @@ export function App({ serverUrl, pushGateway, openLink = openSocketLink }: Props
     return watchConnection(onServer(serviceRoutes.health.path));
   }, [serverUrl]);
 
+  useEffect(() => startClock(), []);
   useEffect(() => (isSignedIn ? startRealtime(openLink) : undefined), [isSignedIn, openLink]);
 
   useEffect(() => {
@@ -51,7 +53,7 @@ export function App({ serverUrl, pushGateway, openLink = openSocketLink }: Props
     pushGateway
       .register()
       // A token that does not get through is sent again at the next start.
-      .then((pushToken) => Promise.allSettled([call(meRoutes.change, { body: { pushToken } })]))
+      .then((pushToken) => Promise.allSettled([useChangeAccount.send({ body: { pushToken } })]))
       .catch(reportCrash);
     return pushGateway.onMessage(({ title }) => toast.info(title));
   }, [isSignedIn, pushGateway]);

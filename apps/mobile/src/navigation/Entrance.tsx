@@ -2,10 +2,11 @@ import { useMemo, type ReactElement } from 'react';
 import { Button, NotLoaded } from '@/components';
 import {
   MembershipContext,
-  refreshReads,
+  refreshScreen,
   signOut,
   useAccountRead,
   useDeployment,
+  useHasConnection,
   useIsSignedIn,
 } from '@/services';
 import { Launch } from './Launch';
@@ -19,19 +20,18 @@ const withTabs = { Tabs, ...memberScreens };
 function SignedIn(): ReactElement {
   const account = useAccountRead();
   const deployment = useDeployment();
+  const isOnline = useHasConnection();
   const membership = useMemo(
     () => account.data && deployment.data && { ...deployment.data, me: account.data },
     [account.data, deployment.data]
   );
 
   if (!membership) {
-    const stuck = [account, deployment].find(
-      ({ data, error, isPaused }) => !data && (error || isPaused)
-    );
+    const stuck = [account, deployment].find(({ data, error }) => !data && (error || !isOnline));
     if (!stuck) return <Launch />;
     return (
       <Launch>
-        <NotLoaded query={{ ...stuck, refetch: () => refreshReads() }} />
+        <NotLoaded query={{ ...stuck, refetch: refreshScreen }} />
         <Button variant="quiet" label="Sign out" onPress={signOut} />
       </Launch>
     );

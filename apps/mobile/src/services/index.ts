@@ -1,8 +1,13 @@
-export { keyOf, pagesKeyOf, queryClient, refreshReads } from './api/cache';
-export { call, onServer, pointAtServer, signOut } from './api/client';
+export { amend, applyAmendment } from './api/amendments';
+export { heldReplies, keyOf, queryClient } from './api/cache';
+export { onServer, pointAtServer, signOut } from './api/client';
+export { useAccountRead } from './api/endpoints/accounts';
 export { useDeployment } from './api/endpoints/deployment';
 export { isWithheld, messageOf, RequestFailure } from './api/failure';
-export { OnScreenContext } from './api/hooks';
+export { outdate, outdateSoon, refreshScreen } from './api/outdating';
+export type { PagedResult } from './api/pages';
+export { OnScreenContext } from './api/reads';
+export { onTick, startClock, useNow } from './device/clock';
 export { useConnection, useHasConnection, watchConnection } from './device/connection';
 export { haptics } from './device/haptics';
 export {
@@ -15,7 +20,7 @@ export {
 export { useAppReturn } from './device/useAppReturn';
 export { useBrowser } from './device/useBrowser';
 export { newLocalId } from './localId';
-export { MembershipContext, useAccountRead, useMe, useMoney } from './member';
+export { MembershipContext, useMe, useMoney } from './member';
 export { reportCrash, startCrashReports } from './monitoring';
 export type { PushGateway } from './push';
 export type { OpenLink } from './realtime/link';

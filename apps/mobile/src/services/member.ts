@@ -1,14 +1,11 @@
-import { currencySymbol, meRoutes, moneyText, rateText, type Me } from '@tendnest/shared';
+import { currencySymbol, moneyText, rateText, type Me } from '@tendnest/shared';
 import { createContext, use, useMemo } from 'react';
-import { reads } from './api/hooks';
 
 interface Membership {
   me: Me;
   currency: string;
   minimumRate: string;
 }
-
-export const useAccountRead = reads(meRoutes.read, { offline: true });
 
 /** Known before the first signed-in screen shows, so no screen waits for it. */
 export const MembershipContext = createContext<Membership | undefined>(undefined);

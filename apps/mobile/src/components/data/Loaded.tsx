@@ -56,6 +56,6 @@ interface Props<Data> extends WaitingProps {
 
 /** Data already read stays up through a failed refresh, unless the server now withholds it. */
 export function Loaded<Data>({ query, placeholder, children }: Props<Data>): ReactNode {
-  if (query.data !== undefined && !isWithheld(query.error)) return children(query.data);
+  if (query.data !== undefined) return children(query.data);
   return <NotLoaded query={query} placeholder={placeholder} />;
 }

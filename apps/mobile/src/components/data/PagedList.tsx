@@ -1,18 +1,20 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Page } from '@tendnest/shared';
 import type { ReactElement, Ref } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import type { PagedResult } from '@/services';
 import { GUTTER } from '@/theme';
-import { Button } from '../controls/Button';
 import { Loaded } from './Loaded';
+import { MoreRows } from './MoreRows';
 import { Skeleton } from './Skeleton';
-import { useLoadMore, type PagedReading } from './useLoadMore';
+import { usePaging } from './usePaging';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
   'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData'
 > {
-  query: PagedReading<Item>;
+  query: PagedResult<Page<Item>>;
   empty: ReactElement;
   /** Scrolls with the list, and stays while it loads, fails or is empty. */
   header?: ReactElement;
@@ -32,10 +34,10 @@ export function PagedList<Item extends object>({
   ...list
 }: Props<Item>): ReactElement {
   const refreshControl = <RefreshControl {...usePullToRefresh()} />;
-  const loadMore = useLoadMore(query);
+  const paging = usePaging(query);
   const instead = <Loaded query={query}>{() => empty}</Loaded>;
   // A list cannot centre its empty state, as every other screen does.
-  if (!header && !query.data?.items.length && !query.hasNextPage) {
+  if (!header && !query.data?.items.length && !paging.hasMore) {
     return (
       <ScrollView
         refreshControl={refreshControl}
@@ -58,18 +60,19 @@ export function PagedList<Item extends object>({
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={instead}
       ListFooterComponent={
-        query.hasNextPage ? (
+        paging.hasMore ? (
           <View style={styles.more}>
-            {query.isFetchingNextPage ? (
+            {paging.isLoading ? (
               <Skeleton cards={1} />
             ) : (
-              <Button variant="quiet" label="Show more" onPress={query.fetchNextPage} />
+              <MoreRows paging={paging} label="Show more" />
             )}
           </View>
         ) : null
       }
-      onEndReached={loadMore}
+      onEndReached={paging.loadMore}
       onEndReachedThreshold={1}
+      {...paging.viewProps}
       {...list}
     />
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { RefreshControlProps } from 'react-native';
-import { refreshReads } from '@/services';
+import { refreshScreen } from '@/services';
 import { useColours } from '@/theme';
 
 /** The spinner shows for a pull alone, never for a refresh in the background. */
@@ -14,7 +14,7 @@ export function usePullToRefresh(): RefreshControlProps {
     progressBackgroundColor: card,
     onRefresh: async () => {
       setRefreshing(true);
-      await refreshReads();
+      await refreshScreen();
       setRefreshing(false);
     },
   };

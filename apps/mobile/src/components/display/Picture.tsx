@@ -1,7 +1,6 @@
-import { meRoutes } from '@tendnest/shared';
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
-import { onServer, refreshReads, useAccessToken } from '@/services';
+import { onServer, outdate, useAccessToken } from '@/services';
 import { useColours } from '@/theme';
 
 interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'contentPosition'> {
@@ -25,7 +24,7 @@ export function Picture({ url, thumbhash, label, isPrivate, style, ...rest }: Pr
       placeholderContentFit={rest.contentFit ?? 'cover'}
       recyclingKey={url}
       // The token may have lapsed. Any request renews it, and a new one loads the picture again.
-      onError={headers && (() => refreshReads([meRoutes.read]))}
+      onError={headers && (() => outdate({ topics: ['account'] }))}
       cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
       accessible={Boolean(label)}
       aria-hidden={!label}

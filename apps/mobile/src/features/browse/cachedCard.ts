@@ -1,18 +1,9 @@
-import type { InfiniteData } from '@tanstack/react-query';
-import {
-  favouriteRoutes,
-  searchRoutes,
-  type CaregiverCardReply,
-  type Page,
-} from '@tendnest/shared';
-import { keyOf, queryClient } from '@/services';
+import { favouriteRoutes, searchRoutes, type CaregiverCardReply } from '@tendnest/shared';
+import { heldReplies } from '@/services';
 
 /** The freshest card of a caregiver that a list has loaded, so that their profile can open at once. */
 export function cachedCard(caregiverId: string): CaregiverCardReply | undefined {
-  return [searchRoutes.caregivers, favouriteRoutes.list]
-    .flatMap((route) => queryClient.getQueryCache().findAll({ queryKey: keyOf(route) }))
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .flatMap(({ state }) => (state.data as InfiniteData<Page<CaregiverCardReply>>)?.pages ?? [])
+  return heldReplies(searchRoutes.caregivers, favouriteRoutes.list)
     .flatMap(({ items }) => items)
     .find(({ id }) => id === caregiverId);
 }

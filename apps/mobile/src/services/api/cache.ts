@@ -1,20 +1,53 @@
-import { focusManager, QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
-import type { Route } from '@tendnest/shared';
+import { focusManager, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, type Route, type RouteReply } from '@tendnest/shared';
 import { AppState } from 'react-native';
 import { onSignOut } from '../storage/signIn';
+import { isWithheld } from './failure';
+import type { Topic } from './topics';
 
-const LONG_LIST_PAGES = 3;
+/** How long an answer is used without asking again, unless something outdates it. */
+export const FRESH_FOR = {
+  /** A price or an offer that is about to be acted on. */
+  once: 0,
+  /** Others can change it without this phone being told. */
+  seconds: 15 * SECOND_MS,
+  /** Every change is announced, or hardly matters. */
+  minutes: 5 * MINUTE_MS,
+  hour: HOUR_MS,
+};
+type Freshness = keyof typeof FRESH_FOR;
 
-/** Reading a list again costs a request per page, which is not worth it on a mere chance of news. */
-function isLongList({ state }: { state: { data: unknown } }): boolean {
-  return (
-    ((state.data as Partial<InfiniteData<unknown>> | null)?.pages?.length ?? 0) > LONG_LIST_PAGES
-  );
+/** The part of a reply that a family lends to its caregiver, such as its address. */
+interface PrivateDetails<Reply> {
+  /** When the care that they were lent for ends. Nothing, if this reply holds none. */
+  neededUntil(reply: Reply): string | null | undefined;
+  /** Left out where nothing of the reply may stay. */
+  without?(reply: Reply): Reply;
+}
+
+export interface ReadRules<Reply> {
+  shows: readonly Topic[];
+  /** `seconds` unless given. */
+  fresh?: Freshness;
+  /** The path parameter that names its one subject. */
+  about?: string;
+  /** For what changes with time alone: how often it is read again while on screen. */
+  everyMs?: number;
+  /** Shows the last answer while a changed request loads. */
+  keepPrevious?: boolean;
+  /** Kept on the phone, so that it reads after a cold start with no network. */
+  offline?: boolean;
+  privateDetails?: PrivateDetails<Reply>;
 }
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError(error, query) {
+      if (isWithheld(error)) query.setState({ data: undefined });
+    },
+  }),
   defaultOptions: {
-    queries: { retry: false, staleTime: (query) => (isLongList(query) ? Infinity : 0) },
+    queries: { retry: false },
     // A write is never held back to be sent later by surprise: it fails with "You're offline".
     mutations: { networkMode: 'always', gcTime: 0 },
   },
@@ -27,31 +60,29 @@ focusManager.setEventListener((setFocused) => {
   return () => watch.remove();
 });
 
-/** A read's key in the cache. Without a request, it matches every read of the route. */
-export function keyOf(route: Route, request?: object): unknown[] {
-  return request ? [route.path, request] : [route.path];
+type DeclaredRead = ReadRules<unknown> & { route: Route };
+
+const declaredReads = new Map<unknown, DeclaredRead>();
+
+export function declareRead<R extends Route>(route: R, rules: ReadRules<RouteReply<R>>): void {
+  declaredReads.set(route.path, { ...rules, route });
 }
 
-export function pagesKeyOf(route: Route, request: object): unknown[] {
-  return [...keyOf(route, request), 'pages'];
+export function rulesOf({ queryKey }: { queryKey: QueryKey }): DeclaredRead | undefined {
+  return declaredReads.get(queryKey[0]);
 }
 
-/** Reads again what is on screen, and marks the rest to be read when it next shows. */
-export async function refreshReads(routes?: readonly Route[]): Promise<void> {
-  await refreshWhere(({ queryKey }) => routes?.some(({ path }) => path === queryKey[0]) ?? true);
+export function keyOf(route: Route, request: object = {}): QueryKey {
+  return [route.path, request];
 }
 
-/** For news from the server, which may or may not concern what is on screen. */
-export async function refreshShortReads(): Promise<void> {
-  await refreshWhere((query) => !isLongList(query));
-}
-
-async function refreshWhere(predicate: (query: Query) => boolean): Promise<void> {
-  // Invalidating joins a first read that is under way, though its answer may predate the change.
-  const underWay = queryClient.getQueryCache().findAll({
-    fetchStatus: 'fetching',
-    predicate: (query) => query.state.data === undefined && predicate(query),
-  });
-  await queryClient.invalidateQueries({ predicate });
-  await queryClient.invalidateQueries({ predicate: (query) => underWay.includes(query) });
+/** The answers to these routes that the phone holds, the newest first. */
+export function heldReplies<Routes extends Route[]>(
+  ...routes: Routes
+): RouteReply<Routes[number]>[] {
+  return routes
+    .flatMap(({ path }) => queryClient.getQueryCache().findAll({ queryKey: [path] }))
+    .filter(({ state }) => state.data !== undefined)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map(({ state }) => state.data as RouteReply<Routes[number]>);
 }

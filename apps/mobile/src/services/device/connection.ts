@@ -6,11 +6,21 @@ import { create } from 'zustand';
 interface Connection {
   /** Whether the server can be reached, as far as the phone knows. */
   isOnline: boolean;
+  /** True for a moment after the start, while reads wait for the socket. */
+  isDialling: boolean;
   /** Chat messages that wait for a connection. */
   unsent: number;
 }
 
-export const useConnection = create<Connection>(() => ({ isOnline: true, unsent: 0 }));
+export const useConnection = create<Connection>(() => ({
+  isOnline: true,
+  isDialling: false,
+  unsent: 0,
+}));
+
+useConnection.subscribe(({ isOnline, isDialling }) =>
+  onlineManager.setOnline(isOnline && !isDialling)
+);
 
 export function useHasConnection(): boolean {
   return useConnection(({ isOnline }) => isOnline);
@@ -33,6 +43,5 @@ export function watchConnection(healthUrl: string): () => void {
     const isOnline =
       isConnected !== false && (isInternetReachable ?? useConnection.getState().isOnline);
     useConnection.setState({ isOnline });
-    onlineManager.setOnline(isOnline);
   });
 }

@@ -1,12 +1,14 @@
-import type { SocketEvent, SocketRequest } from '@tendnest/shared';
+import { SECOND_MS, type SocketEvent, type SocketRequest } from '@tendnest/shared';
 import { useEffect, useEffectEvent } from 'react';
 import type { z } from 'zod';
-import { refreshShortReads } from '../api/cache';
 import { RequestFailure } from '../api/failure';
+import { outdate, outdateSoon } from '../api/outdating';
+import { EVERYTHING } from '../api/topics';
+import { useConnection } from '../device/connection';
+import { eventChanges } from './eventChanges';
 import type { OpenLink, RealtimeLink } from './link';
 
-/** One change on the server often sends several events; they share one refresh. */
-const GATHER_MS = 100;
+const LONGEST_DIAL_MS = SECOND_MS;
 const CONNECTED = 'connect';
 
 type Listener = (payload: never) => void;
@@ -49,22 +51,31 @@ export async function askOverSocket<Body extends z.ZodType, Response extends z.Z
   return answer.reply as z.input<Response>;
 }
 
-/** Opens the line. Connecting, and any event but chat's own, refreshes what is on screen. */
+/**
+ * Opens the line. Whatever was read before it connects may have missed an event and is read again,
+ * so the first reads wait a moment for it.
+ */
 export function startRealtime(openLink: OpenLink): () => void {
-  let gathering: ReturnType<typeof setTimeout> | undefined;
+  const stopDialling = (): void => useConnection.setState({ isDialling: false });
+  const patience = setTimeout(stopDialling, LONGEST_DIAL_MS);
+  useConnection.setState({ isDialling: true });
 
   function heard(name: string, payload?: unknown): void {
     for (const entry of listeners) if (entry.name === name) entry.listener(payload as never);
-    if (name.startsWith('message:')) return;
-    gathering ??= setTimeout(() => {
-      gathering = undefined;
-      void refreshShortReads();
-    }, GATHER_MS);
+    const change = eventChanges.get(name)?.(payload as never);
+    if (change) outdateSoon(change);
   }
 
-  link = openLink({ heard, connected: () => heard(CONNECTED) });
+  function connected(): void {
+    outdate(EVERYTHING);
+    stopDialling();
+    heard(CONNECTED);
+  }
+
+  link = openLink({ heard, connected });
   return () => {
-    clearTimeout(gathering);
+    clearTimeout(patience);
+    stopDialling();
     link?.close();
     link = undefined;
   };

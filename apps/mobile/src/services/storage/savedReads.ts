@@ -5,11 +5,15 @@ import type {
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 import { version } from '../../../package.json';
-import { isWithheld } from '../api/failure';
+import { rulesOf } from '../api/cache';
+import { upgradeRead } from './upgradeRead';
 import { onSignOut } from './signIn';
 
 /** Android cannot read back a row over 2 MB, and a character takes up to three bytes. */
 const MOST_CHARACTERS = 650_000;
+
+/** The app's version, and the layout of what it saves. */
+const FORMAT = `${version}/2`;
 
 function newestThatFit({ clientState, ...saved }: PersistedClient): string {
   let room = MOST_CHARACTERS;
@@ -24,21 +28,32 @@ function newestThatFit({ clientState, ...saved }: PersistedClient): string {
   return JSON.stringify({ ...saved, clientState: { queries, mutations: [] } });
 }
 
+function opened(text: string): PersistedClient {
+  const { clientState, buster, timestamp }: PersistedClient = JSON.parse(text);
+  const usable = buster === FORMAT ? clientState.queries : clientState.queries.flatMap(upgradeRead);
+  // Anything may have changed while the app was closed.
+  const queries = usable.map((read) => ({
+    ...read,
+    state: { ...read.state, isInvalidated: true },
+  }));
+  return { buster: FORMAT, timestamp, clientState: { queries, mutations: [] } };
+}
+
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'tendnest.reads',
   serialize: newestThatFit,
+  deserialize: opened,
 });
 onSignOut(persister.removeClient);
 
-/** Keeps the reads marked `offline` on the phone. A new version of the app starts without them. */
+/** Keeps the reads marked `offline` on the phone. */
 export const savedReads: PersistQueryClientProviderProps['persistOptions'] = {
   persister,
-  buster: version,
+  buster: FORMAT,
   maxAge: Infinity,
   dehydrateOptions: {
-    shouldDehydrateQuery: ({ meta, state }) =>
-      meta?.offline === true && state.data !== undefined && !isWithheld(state.error),
+    shouldDehydrateQuery: (query) =>
+      rulesOf(query)?.offline === true && query.state.data !== undefined,
   },
-  hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
 };

@@ -2,7 +2,7 @@ import { meRoutes, PLATFORM_FEE_PERCENT } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, Field, RadioCards, Screen, SubmitButton, useSchemaForm } from '@/components';
 import type { PropsOf } from '@/navigation';
-import { keyOf, queryClient, signOut } from '@/services';
+import { signOut } from '@/services';
 import { useChooseRole } from '@/services/api/endpoints/accounts';
 import { Greeting } from '../components/Greeting';
 
@@ -38,8 +38,7 @@ export function ChooseRoleScreen({ navigation }: PropsOf<'ChooseRole'>): ReactEl
   const form = useSchemaForm(meRoutes.chooseRole.body, {
     defaultValues: {},
     askBeforeLeaving: false,
-    onSubmit: async (body) =>
-      queryClient.setQueryData(keyOf(meRoutes.read, {}), await choose.mutateAsync({ body })),
+    onSubmit: (body) => choose.mutateAsync({ body }),
   });
   return (
     <Screen

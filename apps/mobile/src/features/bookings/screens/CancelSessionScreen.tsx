@@ -1,4 +1,4 @@
-import { countText, MINUTE_MS, type CancelScope } from '@tendnest/shared';
+import { countText, type CancelScope } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, Card, Empty, Loaded, RadioCards, Screen, toast } from '@/components';
 import { SessionOutline } from '@/features/schedule';
@@ -17,7 +17,7 @@ export function CancelSessionScreen({ route, navigation }: PropsOf<'CancelSessio
   const params = { id: route.params.sessionId };
   const { money } = useMoney();
   const reading = useCareSession({ params });
-  const quoting = useCancellationQuote({ params }, { refetchInterval: MINUTE_MS });
+  const quoting = useCancellationQuote({ params });
   const cancel = useCancelSession();
   const [scope, setScope] = useState<CancelScope>('session');
   const chosen = quoting.data && (quoting.data[scope] ?? quoting.data.session);

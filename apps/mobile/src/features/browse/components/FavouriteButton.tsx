@@ -1,17 +1,8 @@
-import { favouriteRoutes, type Person, type RouteReply } from '@tendnest/shared';
+import type { Person } from '@tendnest/shared';
 import { memo, type ReactElement } from 'react';
 import { IconButton, toast } from '@/components';
-import { haptics, keyOf, queryClient } from '@/services';
+import { haptics } from '@/services';
 import { useFavouriteIds, useSetFavourite } from '@/services/api/endpoints/matching';
-
-function showAs(favourite: boolean, id: string): void {
-  const filter = { queryKey: keyOf(favouriteRoutes.ids) };
-  void queryClient.cancelQueries(filter);
-  queryClient.setQueriesData<RouteReply<typeof favouriteRoutes.ids>>(filter, (known) => {
-    const others = known?.ids.filter((other) => other !== id) ?? [];
-    return { ids: favourite ? [...others, id] : others };
-  });
-}
 
 type Named = Pick<Person, 'id' | 'displayName'>;
 
@@ -22,15 +13,9 @@ const Heart = memo(function Heart({
 }: Named & { isFavourite: boolean }): ReactElement {
   const { mutateAsync } = useSetFavourite();
 
-  async function toggle(): Promise<void> {
+  function toggle(): void {
     haptics.tap();
-    showAs(!isFavourite, id);
-    try {
-      await mutateAsync({ params: { id }, body: { favourite: !isFavourite } });
-    } catch (error) {
-      showAs(isFavourite, id);
-      toast.error(error);
-    }
+    mutateAsync({ params: { id }, body: { favourite: !isFavourite } }).catch(toast.error);
   }
 
   return (

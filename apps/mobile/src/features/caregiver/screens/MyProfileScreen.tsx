@@ -17,14 +17,14 @@ import {
   Section,
   SwitchRow,
   Text,
+  toast,
 } from '@/components';
 import { useStack } from '@/navigation';
 import { useUsualWeek } from '@/services/api/endpoints/availability';
-import { saveMyProfile, useMyProfile } from '@/services/api/endpoints/caregivers';
+import { useChangeProfile, useMyProfile } from '@/services/api/endpoints/caregivers';
 import { claimStatusLook } from '../claimStatus';
 import { ProfileProgress } from '../components/ProfileProgress';
 import { StepRows } from '../components/StepRows';
-import { useSaveAction } from '../hooks/useSaveAction';
 
 interface Of {
   profile: OwnCaregiverProfileReply;
@@ -92,7 +92,7 @@ function ClaimsToMend({ profile }: Of): ReactNode {
 
 function Work({ profile: { paused, ratingAvg, ratingCount } }: Of): ReactElement {
   const { navigate } = useStack();
-  const flip = useSaveAction(() => saveMyProfile({ paused: !paused }));
+  const change = useChangeProfile();
   return (
     <RowGroup>
       <ItemRow
@@ -115,9 +115,8 @@ function Work({ profile: { paused, ratingAvg, ratingCount } }: Of): ReactElement
         icon="pause-circle-outline"
         title="Pause my profile"
         subtitle="Hides you from search and quick care. Your bookings stay."
-        value={flip.busy ? !paused : paused}
-        disabled={flip.busy}
-        onChange={flip.onPress}
+        value={paused}
+        onChange={(isOn) => change.mutateAsync({ body: { paused: isOn } }).catch(toast.error)}
       />
     </RowGroup>
   );

@@ -1,13 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { nearDayText } from '@tendnest/shared';
-import { useCallback, useEffect, useMemo, useState, type ReactElement, type Ref } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Button, Empty, NotLoaded, Text, useLoadMore } from '@/components';
+import { Empty, MoreRows, NotLoaded, Text, usePaging } from '@/components';
 import { useHistory } from '@/services/api/endpoints/chat';
 import { GUTTER } from '@/theme';
 import { useMarkRead } from '../hooks/useMarkRead';
-import { forgetOldPages } from '../services/history';
 import { useUnsent } from '../store';
 import { transcriptOf, type Line } from '../transcript';
 import { OpenedMessage } from './OpenedMessage';
@@ -27,7 +26,6 @@ const kindOfLine = ({ kind }: Line): string => kind;
 
 export function Transcript({ personId, listRef }: Props): ReactElement {
   const history = useHistory({ params: { personId } });
-  const loadMore = useLoadMore(history);
   const animateAutoScrollToBottom = !useReducedMotion();
   const messages = history.data?.items;
   const queue = useUnsent((unsent) => unsent.queue);
@@ -35,11 +33,11 @@ export function Transcript({ personId, listRef }: Props): ReactElement {
     () => transcriptOf(personId, messages ?? [], queue),
     [personId, messages, queue]
   );
+  const paging = usePaging(history, (index) => lines.length - index);
   const [openedId, setOpenedId] = useState<string>();
   const opened = messages?.find(({ id, removed }) => id === openedId && !removed);
 
   useMarkRead(personId, messages);
-  useEffect(() => () => forgetOldPages(personId), [personId]);
 
   const renderLine = useCallback(({ item }: { item: Line }) => {
     if (item.kind === 'sent')
@@ -80,16 +78,10 @@ export function Transcript({ personId, listRef }: Props): ReactElement {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
-        onStartReached={loadMore}
+        onStartReached={paging.loadMore}
+        {...paging.viewProps}
         ListHeaderComponent={
-          history.hasNextPage ? (
-            <Button
-              variant="quiet"
-              label="Earlier messages"
-              busy={history.isFetchingNextPage}
-              onPress={history.fetchNextPage}
-            />
-          ) : null
+          paging.hasMore ? <MoreRows paging={paging} label="Earlier messages" /> : null
         }
       />
       {opened && <OpenedMessage message={opened} onClose={() => setOpenedId(undefined)} />}

@@ -1,12 +1,11 @@
-import { chatRoutes, messagesReadEvent, newMessageEvent, SECOND_MS } from '@tendnest/shared';
+import { messagesReadEvent, newMessageEvent, SECOND_MS } from '@tendnest/shared';
 import { useEffect } from 'react';
-import { onSocketConnected, refreshReads, useConnection, useMe, useSocketEvent } from '@/services';
+import { onSocketConnected, useConnection, useMe, useSocketEvent } from '@/services';
 import { deliverQueue } from '../services/delivery';
 import { recordMessage, recordRead } from '../services/history';
 import { useUnsent } from '../store';
 
 const RETRY_MS = 5 * SECOND_MS;
-const SUMMARIES = [chatRoutes.threads, chatRoutes.unread];
 
 /** Keeps messages going out and coming in, whichever screen is showing. */
 export function useChatTraffic(): void {
@@ -15,14 +14,8 @@ export function useChatTraffic(): void {
   const otherIn = ({ senderId, recipientId }: { senderId: string; recipientId: string }): string =>
     senderId === myId ? recipientId : senderId;
 
-  useSocketEvent(newMessageEvent, (message) => {
-    recordMessage(otherIn(message), message);
-    void refreshReads(SUMMARIES);
-  });
-  useSocketEvent(messagesReadEvent, (mark) => {
-    recordRead(otherIn(mark), mark);
-    if (mark.recipientId === myId) void refreshReads(SUMMARIES);
-  });
+  useSocketEvent(newMessageEvent, (message) => recordMessage(otherIn(message), message));
+  useSocketEvent(messagesReadEvent, (mark) => recordRead(otherIn(mark), mark));
 
   useEffect(() => onSocketConnected(deliverQueue), []);
   useEffect(() => {

@@ -1,50 +1,24 @@
-import type { InfiniteData } from '@tanstack/react-query';
-import {
-  chatRoutes,
-  type messagesReadEvent,
-  type Page,
-  type ThreadMessage,
-} from '@tendnest/shared';
+import { chatRoutes, type messagesReadEvent, type ThreadMessage } from '@tendnest/shared';
 import type { z } from 'zod';
-import { pagesKeyOf, queryClient, refreshReads } from '@/services';
+import { amend, applyAmendment, outdateSoon } from '@/services';
 
 // Socket events are written straight into the history that has been read, so a message costs no
 // request however far back someone has scrolled.
 
-type History = InfiniteData<Page<ThreadMessage>>;
-
-const PAGES_KEPT = 3;
-
-const historyKey = (personId: string): unknown[] =>
-  pagesKeyOf(chatRoutes.history, { params: { personId } });
-
-function rewrite(
-  personId: string,
-  change: (items: ThreadMessage[], page: number) => ThreadMessage[]
-): void {
-  const queryKey = historyKey(personId);
-  queryClient.setQueryData<History>(
-    queryKey,
-    (history) =>
-      history && {
-        ...history,
-        pages: history.pages.map((page, index) => ({ ...page, items: change(page.items, index) })),
-      }
+function rewrite(personId: string, change: (items: ThreadMessage[]) => ThreadMessage[]): void {
+  const params = { personId };
+  applyAmendment(
+    amend(chatRoutes.history, (held) => ({ ...held, items: change(held.items) }), { params })
   );
-  // An answer that is already on its way would undo the change.
-  if (queryClient.isFetching({ queryKey })) void refreshReads([chatRoutes.history]);
 }
 
 export function recordMessage(personId: string, message: ThreadMessage): void {
-  const newest = queryClient.getQueryData<History>(historyKey(personId))?.pages[0]?.items[0];
-  const next = (newest?.position ?? 0) + 1;
-  if (message.position > next) {
-    void refreshReads([chatRoutes.history]);
-  } else if (message.position === next) {
-    rewrite(personId, (items, page) => (page === 0 ? [message, ...items] : items));
-  } else if (message.removed) {
-    rewrite(personId, (items) => items.map((known) => (known.id === message.id ? message : known)));
-  }
+  rewrite(personId, (items) => {
+    const next = (items[0]?.position ?? 0) + 1;
+    if (message.position === next) return [message, ...items];
+    if (message.position > next) outdateSoon({ topics: ['messages'], id: personId });
+    return items.map((known) => (message.removed && known.id === message.id ? message : known));
+  });
 }
 
 export function recordRead(
@@ -57,17 +31,5 @@ export function recordRead(
         ? { ...message, readAt }
         : message
     )
-  );
-}
-
-/** Opening a chat reads again every page that it holds, so old ones are let go on leaving. */
-export function forgetOldPages(personId: string): void {
-  queryClient.setQueryData<History>(
-    historyKey(personId),
-    (history) =>
-      history && {
-        pages: history.pages.slice(0, PAGES_KEPT),
-        pageParams: history.pageParams.slice(0, PAGES_KEPT),
-      }
   );
 }

@@ -1,7 +1,7 @@
 import { quoteRoute, type JobQuote } from '@tendnest/shared';
 import { useWatch } from 'react-hook-form';
 import { useSettled, type SchemaForm } from '@/components';
-import { messageOf } from '@/services';
+import { messageOf, useHasConnection } from '@/services';
 import { useQuote } from '@/services/api/endpoints/jobs';
 import { jobBodyOf, type JobDraft } from '../jobDraft';
 
@@ -25,7 +25,9 @@ export function useDraftQuote({ form, timeZone }: DraftInZone): {
   const body = { ...JSON.parse(useSettled(priced)), timeZone };
   const enabled = quoteRoute.body.safeParse(body).success;
   const { data, error, isPaused } = useQuote({ body }, { enabled });
+  const isOnline = useHasConnection();
   if (!enabled) return {};
-  if (isPaused) return { problem: "You're offline. The cost shows once you have a connection." };
+  if (isPaused && !isOnline)
+    return { problem: "You're offline. The cost shows once you have a connection." };
   return error ? { problem: messageOf(error) } : { quote: data };
 }

@@ -1,7 +1,8 @@
-import { placeRoutes, type Place } from '@tendnest/shared';
+import type { Place } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, Notice, toast } from '@/components';
-import { call, openPhoneSettings, readPosition } from '@/services';
+import { openPhoneSettings, readPosition } from '@/services';
+import { useLocality } from '@/services/api/endpoints/places';
 
 const GOOD_ENOUGH_FOR_A_DOOR_M = 100;
 
@@ -22,7 +23,7 @@ export function PositionButton({ onFound }: { onFound: (place: Place) => void })
     const reading = await readPosition();
     if (reading.outcome !== 'found') return setObstacle(reading.outcome);
     const { accuracyM, ...position } = reading.position;
-    const { town } = await call(placeRoutes.locate, { body: position });
+    const { town } = await useLocality.ask({ body: position });
     const precision = accuracyM <= GOOD_ENOUGH_FOR_A_DOOR_M ? 'door' : 'street';
     onFound({ ...position, precision, town, street: '', label: town });
   }

@@ -17,5 +17,5 @@ export function useDraftOutlook({ control }: RequestForm): ReturnType<typeof use
     start,
     durationMin,
   });
-  return useOutlook({ body }, { enabled: body !== undefined, keepPrevious: body !== undefined });
+  return useOutlook({ body }, { enabled: body !== undefined });
 }

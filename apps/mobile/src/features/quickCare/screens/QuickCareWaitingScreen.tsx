@@ -1,4 +1,4 @@
-import { SECOND_MS, type QuickCareRequest } from '@tendnest/shared';
+import { type QuickCareRequest } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, Fact, Loaded, Row, Screen } from '@/components';
 import { MessageButton } from '@/features/chat';
@@ -50,11 +50,7 @@ function NextSteps({
 
 export function QuickCareWaitingScreen({ route }: PropsOf<'QuickCareWaiting'>): ReactElement {
   const { money } = useMoney();
-  // The socket brings the news at once; this covers a network that lets no socket through.
-  const reading = useQuickCareRequest(
-    { params: { id: route.params.jobId } },
-    { refetchInterval: 20 * SECOND_MS }
-  );
+  const reading = useQuickCareRequest({ params: { id: route.params.jobId } });
   return (
     <Screen
       title="Quick care"

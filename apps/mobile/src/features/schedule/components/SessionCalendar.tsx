@@ -25,8 +25,7 @@ export function SessionCalendar({ chosen, onChoose }: Props): ReactElement {
     height >= HEIGHT_FOR_A_MONTH * fontScale ? 'month' : 'week'
   );
   const month = weeksAround(anchor);
-  const days = useCalendarDays({ query: { from: month[0]?.[0] ?? anchor } }, { keepPrevious: true })
-    .data?.days;
+  const days = useCalendarDays({ query: { from: month[0]?.[0] ?? anchor } }).data?.days;
   const isMonth = span === 'month';
   const turn = (by: number): void =>
     setAnchor(isMonth ? firstOfMonthAfter(anchor, by) : calendarDayAfter(anchor, 7 * by));

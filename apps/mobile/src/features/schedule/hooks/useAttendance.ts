@@ -1,19 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import {
   SECOND_MS,
-  sessionRoutes,
   type DeviceFix,
   type SessionDetail,
   type SessionStatus,
 } from '@tendnest/shared';
-import {
-  haptics,
-  keyOf,
-  messageOf,
-  queryClient,
-  readPosition,
-  useLocationAccess,
-} from '@/services';
+import { haptics, messageOf, readPosition, useLocationAccess } from '@/services';
 import { useSendCheckIn, useSendCheckOut } from '@/services/api/endpoints/sessions';
 
 /** Check-out is never refused for a position, so it does not wait long for one. */
@@ -61,7 +53,6 @@ export function useAttendance(
     mutationFn: (from?: SessionStatus) => (from === 'in_progress' ? leave() : arrive()),
     onSuccess: (result) => {
       if (typeof result === 'string') return;
-      queryClient.setQueryData(keyOf(sessionRoutes.read, { params }), result);
       haptics.success();
     },
     onSettled,

@@ -11,12 +11,6 @@ export function AlertsScreen({ navigation: { navigate } }: PropsOf<'Alerts'>): R
   const me = useMe();
   const offers = useDeployment().data?.offers;
   const change = useChangeAccount();
-  // A switch moves at once, and moves back if the change is not saved.
-  const { alertsBySms, alertsByMail } = {
-    ...me,
-    ...change.data,
-    ...(change.isPending && change.variables.body),
-  };
   const set = (name: 'alertsBySms' | 'alertsByMail') => (isOn: boolean) =>
     change.mutateAsync({ body: { [name]: isOn } }).catch(toast.error);
 
@@ -43,7 +37,7 @@ export function AlertsScreen({ navigation: { navigate } }: PropsOf<'Alerts'>): R
                 <SwitchRow
                   {...bySms}
                   subtitle={me.phone}
-                  value={alertsBySms}
+                  value={me.alertsBySms}
                   onChange={set('alertsBySms')}
                 />
               ) : (
@@ -58,7 +52,7 @@ export function AlertsScreen({ navigation: { navigate } }: PropsOf<'Alerts'>): R
                 <SwitchRow
                   {...byMail}
                   subtitle={me.email}
-                  value={alertsByMail}
+                  value={me.alertsByMail}
                   onChange={set('alertsByMail')}
                 />
               ) : (

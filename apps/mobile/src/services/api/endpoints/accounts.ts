@@ -1,28 +1,56 @@
 import { authRoutes, blockRoutes, closureRoutes, meRoutes, sessionRoutes } from '@tendnest/shared';
-import { reads, readsPages, writes } from '../hooks';
+import { amend } from '../amendments';
+import { readsPages } from '../pages';
+import { reads } from '../reads';
+import { writes } from '../writes';
 
-const NOTHING = { refreshes: [] };
+export const useSignUp = writes(authRoutes.signUp, { changes: [] });
+export const useSignInByPassword = writes(authRoutes.signIn, { changes: [] });
+export const useSendSignInCode = writes(authRoutes.sendPhoneCode, { changes: [] });
+export const useSignInByPhone = writes(authRoutes.signInByPhone, { changes: [] });
+export const useSendResetCode = writes(authRoutes.sendResetCode, { changes: [] });
+export const useRedeemResetCode = writes(authRoutes.resetPassword, { changes: [] });
 
-export const useSignUp = writes(authRoutes.signUp, NOTHING);
-export const useSignInByPassword = writes(authRoutes.signIn, NOTHING);
-export const useSendSignInCode = writes(authRoutes.sendPhoneCode, NOTHING);
-export const useSignInByPhone = writes(authRoutes.signInByPhone, NOTHING);
-export const useSendResetCode = writes(authRoutes.sendResetCode, NOTHING);
-export const useRedeemResetCode = writes(authRoutes.resetPassword, NOTHING);
+export const useAccountRead = reads(meRoutes.read, {
+  shows: ['account', 'family', 'profile'],
+  fresh: 'minutes',
+  offline: true,
+});
+export const useChooseRole = writes(meRoutes.chooseRole, {
+  changes: ['account'],
+  fromReply: (me) => [amend(meRoutes.read, () => me)],
+});
+export const useChangeAccount = writes(meRoutes.change, {
+  // A new name sends verified claims back for checking.
+  changes: ['account', 'profile'],
+  atOnce: ({ body }) => [
+    amend(meRoutes.read, (me) => ({
+      ...me,
+      alertsBySms: body.alertsBySms ?? me.alertsBySms,
+      alertsByMail: body.alertsByMail ?? me.alertsByMail,
+    })),
+  ],
+});
+export const useChangePassword = writes(meRoutes.changePassword, { changes: ['account'] });
+export const useChangeEmail = writes(meRoutes.changeEmail, { changes: ['account'] });
+export const useResendConfirmation = writes(meRoutes.resendConfirmation, { changes: ['account'] });
+export const useSendPhoneCode = writes(meRoutes.sendPhoneCode, { changes: [] });
+export const useChangePhone = writes(meRoutes.changePhone, { changes: ['account'] });
 
-export const useChooseRole = writes(meRoutes.chooseRole);
-export const useChangeAccount = writes(meRoutes.change);
-export const useChangePassword = writes(meRoutes.changePassword);
-export const useChangeEmail = writes(meRoutes.changeEmail);
-export const useResendConfirmation = writes(meRoutes.resendConfirmation);
-export const useSendPhoneCode = writes(meRoutes.sendPhoneCode, NOTHING);
-export const useChangePhone = writes(meRoutes.changePhone);
+export const useBlockedPeople = readsPages(blockRoutes.list, { shows: ['people'] });
+export const useBlockState = reads(blockRoutes.read, { shows: ['people'] });
+export const useCostOfLeaving = reads(sessionRoutes.costOfLeaving, {
+  shows: ['sessions'],
+  fresh: 'once',
+});
+export const useBlock = writes(blockRoutes.block, {
+  changes: ['people', 'jobs', 'sessions', 'money'],
+});
+export const useUnblock = writes(blockRoutes.unblock, { changes: ['people'] });
 
-export const useBlockedPeople = readsPages(blockRoutes.list);
-export const useBlockState = reads(blockRoutes.read);
-export const useCostOfLeaving = reads(sessionRoutes.costOfLeaving);
-export const useBlock = writes(blockRoutes.block);
-export const useUnblock = writes(blockRoutes.unblock);
-
-export const useClosurePreview = reads(closureRoutes.preview);
-export const useCloseAccount = writes(closureRoutes.deleteAccount, NOTHING);
+export const useClosurePreview = reads(closureRoutes.preview, {
+  shows: ['sessions', 'money', 'disputes'],
+  fresh: 'once',
+});
+// Once it succeeds there is no account left to read.
+export const useCloseAccount = writes(closureRoutes.deleteAccount, { changes: [] });

@@ -1,4 +1,4 @@
-import { adRoutes, MINUTE_MS } from '@tendnest/shared';
-import { reads } from '../hooks';
+import { adRoutes } from '@tendnest/shared';
+import { reads } from '../reads';
 
-export const useRunningAds = reads(adRoutes.running, { staleTime: 5 * MINUTE_MS });
+export const useRunningAds = reads(adRoutes.running, { shows: [], fresh: 'minutes' });

@@ -1,8 +1,14 @@
 import { availabilityRoutes } from '@tendnest/shared';
-import { reads, writes } from '../hooks';
+import { reads } from '../reads';
+import { writes } from '../writes';
 
-export const useMyAvailability = reads(availabilityRoutes.mine, { offline: true });
-export const useUsualWeek = reads(availabilityRoutes.usualWeek);
-export const useSetWeek = writes(availabilityRoutes.setWeek);
-export const useAddTimeOff = writes(availabilityRoutes.addTimeOff);
-export const useRemoveTimeOff = writes(availabilityRoutes.removeTimeOff);
+export const useMyAvailability = reads(availabilityRoutes.mine, {
+  shows: ['availability', 'profile', 'sessions'],
+  offline: true,
+});
+export const useUsualWeek = reads(availabilityRoutes.usualWeek, { shows: ['availability'] });
+export const useSetWeek = writes(availabilityRoutes.setWeek, { changes: ['availability'] });
+export const useAddTimeOff = writes(availabilityRoutes.addTimeOff, { changes: ['availability'] });
+export const useRemoveTimeOff = writes(availabilityRoutes.removeTimeOff, {
+  changes: ['availability'],
+});

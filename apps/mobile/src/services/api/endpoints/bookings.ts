@@ -1,7 +1,17 @@
-import { bookingRoutes } from '@tendnest/shared';
-import { reads, writes } from '../hooks';
+import { bookingRoutes, type BookingToConfirm } from '@tendnest/shared';
+import { amend, type Amendment } from '../amendments';
+import { reads } from '../reads';
+import { writes } from '../writes';
 
-export const useConfirmation = reads(bookingRoutes.read);
-export const useAuthoriseBooking = writes(bookingRoutes.authorise);
-export const useRecheckBooking = writes(bookingRoutes.recheck);
-export const useAbandonBooking = writes(bookingRoutes.abandon);
+const changes = ['sessions', 'jobs', 'money'] as const;
+const PAYING = {
+  changes,
+  fromReply: ({ booking }: { booking: BookingToConfirm }): Amendment[] => [
+    amend(bookingRoutes.read, () => booking, { params: { id: booking.id } }),
+  ],
+};
+
+export const useConfirmation = reads(bookingRoutes.read, { shows: changes, fresh: 'once' });
+export const useAuthoriseBooking = writes(bookingRoutes.authorise, PAYING);
+export const useRecheckBooking = writes(bookingRoutes.recheck, PAYING);
+export const useAbandonBooking = writes(bookingRoutes.abandon, { changes });

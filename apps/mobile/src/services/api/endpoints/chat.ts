@@ -1,7 +1,19 @@
 import { chatRoutes } from '@tendnest/shared';
-import { reads, readsPages } from '../hooks';
+import { readsPages } from '../pages';
+import { reads } from '../reads';
 
-export const useThreads = readsPages(chatRoutes.threads, { offline: true, staleTime: 0 });
-export const useThread = reads(chatRoutes.thread, { offline: true });
-export const useHistory = readsPages(chatRoutes.history, { offline: true, staleTime: 0 });
-export const useUnreadMessages = reads(chatRoutes.unread, { offline: true });
+// An application or an invitation opens a thread.
+const THREADS = { shows: ['chats', 'people', 'jobs'], offline: true } as const;
+
+export const useThreads = readsPages(chatRoutes.threads, THREADS);
+export const useThread = reads(chatRoutes.thread, THREADS);
+export const useHistory = readsPages(chatRoutes.history, {
+  shows: ['messages', 'people'],
+  about: 'personId',
+  offline: true,
+});
+export const useUnreadMessages = reads(chatRoutes.unread, {
+  shows: ['chats', 'people'],
+  fresh: 'minutes',
+  offline: true,
+});

@@ -1,4 +1,8 @@
-import { HOUR_MS, serviceRoutes } from '@tendnest/shared';
-import { reads } from '../hooks';
+import { serviceRoutes } from '@tendnest/shared';
+import { reads } from '../reads';
 
-export const useDeployment = reads(serviceRoutes.deployment, { offline: true, staleTime: HOUR_MS });
+export const useDeployment = reads(serviceRoutes.deployment, {
+  shows: [],
+  fresh: 'hour',
+  offline: true,
+});

@@ -1,6 +1,10 @@
 import { disputeRoutes } from '@tendnest/shared';
-import { reads, writes } from '../hooks';
+import { reads } from '../reads';
+import { writes } from '../writes';
 
-export const useDisputeStatus = reads(disputeRoutes.read);
-export const useOpenDispute = writes(disputeRoutes.open);
-export const useAnswerDispute = writes(disputeRoutes.answer);
+export const useDisputeStatus = reads(disputeRoutes.read, {
+  shows: ['disputes', 'sessions'],
+  about: 'id',
+});
+export const useOpenDispute = writes(disputeRoutes.open, { changes: ['disputes', 'money'] });
+export const useAnswerDispute = writes(disputeRoutes.answer, { changes: ['disputes'] });

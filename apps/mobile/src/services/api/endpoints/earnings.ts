@@ -1,7 +1,11 @@
 import { earningsRoutes } from '@tendnest/shared';
-import { reads, readsPages, writes } from '../hooks';
+import { readsPages } from '../pages';
+import { reads } from '../reads';
+import { writes } from '../writes';
 
-export const useEarnings = reads(earningsRoutes.summary);
-export const useSessionEarnings = readsPages(earningsRoutes.sessions);
-export const usePayouts = readsPages(earningsRoutes.payouts);
-export const usePayoutLink = writes(earningsRoutes.setupLink);
+export const useEarnings = reads(earningsRoutes.summary, { shows: ['money', 'sessions'] });
+export const useSessionEarnings = readsPages(earningsRoutes.sessions, {
+  shows: ['money', 'sessions'],
+});
+export const usePayouts = readsPages(earningsRoutes.payouts, { shows: ['money'] });
+export const usePayoutLink = writes(earningsRoutes.setupLink, { changes: ['money'] });

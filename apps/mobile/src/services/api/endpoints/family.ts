@@ -1,8 +1,13 @@
 import { familyRoutes } from '@tendnest/shared';
-import { reads, writes } from '../hooks';
+import { reads } from '../reads';
+import { writes } from '../writes';
 
-export const useFamily = reads(familyRoutes.mine, { offline: true });
-export const useSaveFamily = writes(familyRoutes.saveProfile);
-export const useAddDependant = writes(familyRoutes.addDependant);
-export const useEditDependant = writes(familyRoutes.editDependant);
-export const useRemoveDependant = writes(familyRoutes.removeDependant);
+export const useFamily = reads(familyRoutes.mine, {
+  shows: ['family'],
+  fresh: 'minutes',
+  offline: true,
+});
+export const useSaveFamily = writes(familyRoutes.saveProfile, { changes: ['family'] });
+export const useAddDependant = writes(familyRoutes.addDependant, { changes: ['family'] });
+export const useEditDependant = writes(familyRoutes.editDependant, { changes: ['family'] });
+export const useRemoveDependant = writes(familyRoutes.removeDependant, { changes: ['family'] });

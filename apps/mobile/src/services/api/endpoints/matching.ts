@@ -1,13 +1,31 @@
 import { favouriteRoutes, feedRoute, MINUTE_MS, searchRoutes } from '@tendnest/shared';
-import { reads, readsPages, writes } from '../hooks';
+import { amend } from '../amendments';
+import { readsPages } from '../pages';
+import { reads } from '../reads';
+import { writes } from '../writes';
 
-export const useCaregiverSearch = readsPages(searchRoutes.caregivers);
-export const useMatch = reads(searchRoutes.match);
-export const useNearMisses = reads(searchRoutes.nearMisses);
-export const useFavourites = readsPages(favouriteRoutes.list);
-export const useFavouriteIds = reads(favouriteRoutes.ids, { staleTime: Infinity });
-export const useSetFavourite = writes(favouriteRoutes.set, {
-  refreshes: [favouriteRoutes.ids, favouriteRoutes.list],
+const CARDS = ['family', 'people', 'reviews'] as const;
+
+export const useCaregiverSearch = readsPages(searchRoutes.caregivers, {
+  shows: [...CARDS, 'sessions'],
 });
-// The socket tells only the nearest caregivers of a new job at once.
-export const useJobsFeed = readsPages(feedRoute, { refetchInterval: 2 * MINUTE_MS });
+export const useMatch = reads(searchRoutes.match, { shows: CARDS });
+export const useNearMisses = reads(searchRoutes.nearMisses, { shows: [...CARDS, 'sessions'] });
+export const useFavourites = readsPages(favouriteRoutes.list, { shows: [...CARDS, 'favourites'] });
+export const useFavouriteIds = reads(favouriteRoutes.ids, {
+  shows: ['favourites', 'people'],
+  fresh: 'minutes',
+});
+export const useSetFavourite = writes(favouriteRoutes.set, {
+  changes: ['favourites'],
+  atOnce: ({ params: { id }, body: { favourite } }) => [
+    amend(favouriteRoutes.ids, ({ ids }) => ({
+      ids: [...ids.filter((other) => other !== id), ...(favourite ? [id] : [])],
+    })),
+  ],
+});
+export const useJobsFeed = readsPages(feedRoute, {
+  shows: ['feed', 'jobs', 'profile', 'availability', 'sessions', 'people'],
+  // The socket tells only the nearest caregivers of a new job at once.
+  everyMs: 2 * MINUTE_MS,
+});

@@ -1,8 +1,12 @@
 import { paymentRoutes } from '@tendnest/shared';
-import { reads, readsPages, writes } from '../hooks';
+import { readsPages } from '../pages';
+import { reads } from '../reads';
+import { writes } from '../writes';
 
-export const usePaymentHistory = readsPages(paymentRoutes.history);
-export const useDebt = reads(paymentRoutes.debt);
-export const useReceipt = reads(paymentRoutes.receipt);
-export const useRetryPayment = writes(paymentRoutes.retry);
-export const useCheckPayment = writes(paymentRoutes.check);
+export const usePaymentHistory = readsPages(paymentRoutes.history, {
+  shows: ['money', 'sessions'],
+});
+export const useDebt = reads(paymentRoutes.debt, { shows: ['money'] });
+export const useReceipt = reads(paymentRoutes.receipt, { shows: ['money', 'sessions'] });
+export const useRetryPayment = writes(paymentRoutes.retry, { changes: ['money', 'sessions'] });
+export const useCheckPayment = writes(paymentRoutes.check, { changes: ['money', 'sessions'] });

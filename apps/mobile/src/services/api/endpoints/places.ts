@@ -1,5 +1,13 @@
 import { placeRoutes } from '@tendnest/shared';
-import { reads } from '../hooks';
+import { reads } from '../reads';
 
-export const usePlaceSearch = reads(placeRoutes.search, { keepPrevious: true });
-export const useLocality = reads(placeRoutes.locate, { keepPrevious: true, staleTime: Infinity });
+export const usePlaceSearch = reads(placeRoutes.search, {
+  shows: [],
+  fresh: 'minutes',
+  keepPrevious: true,
+});
+export const useLocality = reads(placeRoutes.locate, {
+  shows: [],
+  fresh: 'hour',
+  keepPrevious: true,
+});

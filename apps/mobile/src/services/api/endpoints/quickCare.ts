@@ -1,12 +1,33 @@
-import { quickCareRoutes } from '@tendnest/shared';
-import { reads, writes } from '../hooks';
+import { quickCareRoutes, SECOND_MS } from '@tendnest/shared';
+import { reads } from '../reads';
+import { writes } from '../writes';
 
-export const useOutlook = reads(quickCareRoutes.outlook);
-export const useAskForQuickCare = writes(quickCareRoutes.request);
-export const useQuickCareRequest = reads(quickCareRoutes.status);
-export const useRetryQuickCareHold = writes(quickCareRoutes.retryHold);
-export const useCheckQuickCareHold = writes(quickCareRoutes.checkHold);
+export const useOutlook = reads(quickCareRoutes.outlook, {
+  shows: ['family', 'people'],
+  fresh: 'once',
+  keepPrevious: true,
+});
+export const useAskForQuickCare = writes(quickCareRoutes.request, { changes: ['jobs', 'money'] });
+export const useQuickCareRequest = reads(quickCareRoutes.status, {
+  shows: ['jobs', 'sessions', 'money'],
+  fresh: 'once',
+  // The socket brings the news at once; this covers a network that lets no socket through.
+  everyMs: 20 * SECOND_MS,
+});
+export const useRetryQuickCareHold = writes(quickCareRoutes.retryHold, {
+  changes: ['jobs', 'money'],
+});
+export const useCheckQuickCareHold = writes(quickCareRoutes.checkHold, {
+  changes: ['jobs', 'money'],
+});
 
-export const useQuickCareAlerts = reads(quickCareRoutes.alerts);
-export const useQuickCareOffer = reads(quickCareRoutes.offer);
-export const useAcceptQuickCare = writes(quickCareRoutes.accept);
+export const useQuickCareAlerts = reads(quickCareRoutes.alerts, {
+  shows: ['jobs', 'sessions', 'people', 'profile', 'availability'],
+});
+export const useQuickCareOffer = reads(quickCareRoutes.offer, {
+  shows: ['jobs', 'sessions', 'people'],
+  fresh: 'once',
+});
+export const useAcceptQuickCare = writes(quickCareRoutes.accept, {
+  changes: ['jobs', 'sessions', 'money'],
+});

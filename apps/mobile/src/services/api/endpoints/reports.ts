@@ -1,4 +1,4 @@
 import { reportRoutes } from '@tendnest/shared';
-import { writes } from '../hooks';
+import { writes } from '../writes';
 
-export const useFileReport = writes(reportRoutes.file, { refreshes: [] });
+export const useFileReport = writes(reportRoutes.file, { changes: [] });

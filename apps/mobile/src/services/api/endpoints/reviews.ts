@@ -1,17 +1,25 @@
 import { reviewRoutes, type RouteReply } from '@tendnest/shared';
-import { reads, readsPages, writes } from '../hooks';
+import { readsPages } from '../pages';
+import { reads } from '../reads';
+import { writes } from '../writes';
 
 export type SessionToReview = RouteReply<typeof reviewRoutes.ofSession>;
 
-export const useSessionReview = reads(reviewRoutes.ofSession, { offline: true });
-export const useReviewPrompt = reads(reviewRoutes.prompt);
-export const useOwnReviews = readsPages(reviewRoutes.mine);
-export const useReputation = reads(reviewRoutes.reputation);
-export const useReviews = readsPages(reviewRoutes.list);
-
-export const useSubmitReview = writes(reviewRoutes.submit);
-export const useEditReview = writes(reviewRoutes.edit);
-export const useDismissReviewPrompt = writes(reviewRoutes.dismissPrompt, {
-  refreshes: [reviewRoutes.prompt],
+export const useSessionReview = reads(reviewRoutes.ofSession, {
+  shows: ['reviews', 'sessions', 'people'],
+  about: 'id',
+  offline: true,
 });
-export const useReplyToReview = writes(reviewRoutes.reply);
+export const useReviewPrompt = reads(reviewRoutes.prompt, {
+  shows: ['reviews', 'sessions', 'people'],
+});
+export const useOwnReviews = readsPages(reviewRoutes.mine, {
+  shows: ['reviews', 'sessions', 'people'],
+});
+export const useReputation = reads(reviewRoutes.reputation, { shows: ['reviews', 'sessions'] });
+export const useReviews = readsPages(reviewRoutes.list, { shows: ['reviews', 'people'] });
+
+export const useSubmitReview = writes(reviewRoutes.submit, { changes: ['reviews'] });
+export const useEditReview = writes(reviewRoutes.edit, { changes: ['reviews'] });
+export const useDismissReviewPrompt = writes(reviewRoutes.dismissPrompt, { changes: ['reviews'] });
+export const useReplyToReview = writes(reviewRoutes.reply, { changes: ['reviews'] });

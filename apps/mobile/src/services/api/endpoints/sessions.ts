@@ -1,11 +1,36 @@
-import { sessionRoutes } from '@tendnest/shared';
-import { reads, readsPages, writes } from '../hooks';
+import { MINUTE_MS, sessionRoutes, type SessionDetail } from '@tendnest/shared';
+import { amend, type Amendment } from '../amendments';
+import { readsPages } from '../pages';
+import { reads } from '../reads';
+import { writes } from '../writes';
 
-export const useCareSessions = readsPages(sessionRoutes.list, { offline: true });
-export const useCareSession = reads(sessionRoutes.read, { offline: true });
-export const useCalendarDays = reads(sessionRoutes.calendar, { offline: true });
-export const useCancellationQuote = reads(sessionRoutes.cancellationQuote);
-export const useSendCheckIn = writes(sessionRoutes.checkIn);
-export const useSendCheckOut = writes(sessionRoutes.checkOut);
-export const useConfirmArrival = writes(sessionRoutes.confirmArrival);
-export const useCancelSession = writes(sessionRoutes.cancel);
+const SCHEDULE = { shows: ['sessions', 'people'], offline: true } as const;
+const STEP = {
+  changes: ['sessions', 'money'] as const,
+  fromReply: (session: SessionDetail): Amendment[] => [
+    amend(sessionRoutes.read, () => session, { params: { id: session.id } }),
+  ],
+};
+
+export const useCareSessions = readsPages(sessionRoutes.list, SCHEDULE);
+export const useCalendarDays = reads(sessionRoutes.calendar, { ...SCHEDULE, keepPrevious: true });
+export const useCareSession = reads(sessionRoutes.read, {
+  shows: ['sessions', 'people', 'family'],
+  about: 'id',
+  offline: true,
+  // Nothing announces the moment at which check-in opens.
+  everyMs: MINUTE_MS,
+  privateDetails: {
+    neededUntil: ({ household, end }) => household && end,
+    without: (session) => ({ ...session, household: null, description: '' }),
+  },
+});
+export const useCancellationQuote = reads(sessionRoutes.cancellationQuote, {
+  shows: ['sessions'],
+  fresh: 'once',
+  everyMs: MINUTE_MS,
+});
+export const useSendCheckIn = writes(sessionRoutes.checkIn, STEP);
+export const useSendCheckOut = writes(sessionRoutes.checkOut, STEP);
+export const useConfirmArrival = writes(sessionRoutes.confirmArrival, STEP);
+export const useCancelSession = writes(sessionRoutes.cancel, STEP);

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { messageOf } from '@/services';
+import { Button } from '../controls/Button';
+import { Notice } from '../feedback/Notice';
+import type { Paging } from './usePaging';
+
+/** Stands where a list goes on: the way to its next page, or why that did not load. */
+export function MoreRows({ paging, label }: { paging: Paging; label: string }): ReactElement {
+  const { error, isLoading, loadMore } = paging;
+  if (!error) return <Button variant="quiet" label={label} busy={isLoading} onPress={loadMore} />;
+  return (
+    <Notice
+      tone="error"
+      title="The rest didn't load"
+      action={{ label: 'Try again', onPress: loadMore }}
+    >
+      {messageOf(error)}
+    </Notice>
+  );
+}

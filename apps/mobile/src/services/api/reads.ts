@@ -1,0 +1,73 @@
+import {
+  keepPreviousData,
+  replaceEqualDeep,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Page, Route, RouteReply, RouteRequest } from '@tendnest/shared';
+import { createContext, use } from 'react';
+import { useUnconfirmedChanges } from './amendments';
+import { declareRead, FRESH_FOR, keyOf, queryClient, type ReadRules } from './cache';
+import { call } from './client';
+
+/** False under a screen that another one covers. Its reads rest until it returns. */
+export const OnScreenContext = createContext(true);
+
+export type Ask<R extends Route> = Partial<RouteRequest<R>>;
+
+export interface Reader<R extends Route, Result> {
+  (request?: Ask<R>, settings?: { enabled?: boolean; refetchInterval?: number }): Result;
+  /** Readies the answer for a screen that may open. One from the last few minutes will do. */
+  fetchAhead(request?: Ask<R>): Promise<RouteReply<R>>;
+  /** Asks the server now, and keeps nothing. */
+  ask(request?: Ask<R>): Promise<RouteReply<R>>;
+}
+
+/** The cache matches rows by their place, so one new row at the top would re-render them all. */
+function matchingRowsById(...versions: unknown[]): unknown {
+  const [before, after] = versions as (Partial<Page<{ id?: string }>> | undefined)[];
+  const shared = replaceEqualDeep(before, after);
+  if (shared === before || !before?.items || !after?.items) return shared;
+  const known = new Map(before.items.map((item, place) => [item.id ?? place, item]));
+  const items = after.items.map((item, place) =>
+    replaceEqualDeep(known.get(item.id ?? place), item)
+  );
+  return { ...shared, items };
+}
+
+/** Makes the hook that reads a route. */
+export function reads<R extends Route>(
+  route: R,
+  rules: ReadRules<RouteReply<R>>,
+  ask = (request: Ask<R> = {}): Promise<RouteReply<R>> => call(route, request)
+): Reader<R, UseQueryResult<RouteReply<R>>> {
+  const { shows, fresh = 'seconds', everyMs, keepPrevious, offline } = rules;
+  declareRead(route, rules);
+  // As defaults, these also hold for a read that was restored from storage and has no screen.
+  queryClient.setQueryDefaults([route.path], {
+    queryFn: ({ queryKey }) => ask(queryKey[1] as Ask<R>),
+    staleTime: FRESH_FOR[fresh],
+    refetchInterval: everyMs,
+    // The socket may have died unnoticed while the app was away.
+    refetchOnWindowFocus: shows.length > 0 ? 'always' : true,
+    structuralSharing: matchingRowsById,
+    ...(offline && { gcTime: Infinity }),
+  });
+
+  function useRead(request: Ask<R> = {}, { enabled = true } = {}): UseQueryResult<RouteReply<R>> {
+    const queryKey = keyOf(route, request);
+    return useQuery<RouteReply<R>>({
+      queryKey,
+      enabled: use(OnScreenContext) && enabled,
+      select: useUnconfirmedChanges(queryKey),
+      placeholderData: keepPrevious && enabled ? keepPreviousData : undefined,
+    });
+  }
+
+  const staleTime = Math.max(FRESH_FOR[fresh], FRESH_FOR.minutes);
+  return Object.assign(useRead, {
+    ask,
+    fetchAhead: (request?: Ask<R>) =>
+      queryClient.fetchQuery<RouteReply<R>>({ queryKey: keyOf(route, request), staleTime }),
+  });
+}
