@@ -15,8 +15,11 @@ import { Refused, type Visitor } from '../http';
 /** A member's open socket, with everything that it has heard. Close it when done. */
 export class MemberSocket {
   private readonly events: { name: string; payload: unknown }[] = [];
+  /** Gives Socket.IO's reason, once either side has closed it. */
+  readonly closed: Promise<string>;
 
   constructor(private readonly socket: Socket) {
+    this.closed = new Promise((resolve) => socket.once('disconnect', resolve));
     socket.onAny((name: string, payload: unknown) => this.events.push({ name, payload }));
   }
 

@@ -13,3 +13,4 @@ export * from './operators';
 export * from './payments';
 export * from './quick-care';
 export * from './reviews';
+export * from './stalled-upload';

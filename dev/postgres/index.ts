@@ -8,6 +8,8 @@ import getPort from 'get-port';
 import pg from 'pg';
 import { requireProgram } from '../programs';
 
+export * from './cable';
+
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
 export interface Cluster {

@@ -42,6 +42,8 @@ export async function createServer({
     bodyLimit: BODY_LIMIT_KB * 1024,
     // Long enough for the largest video on a weak mobile connection.
     requestTimeout: 30 * MINUTE_MS,
+    // Ends a request or a download of which no byte has moved for this long.
+    connectionTimeout: 2 * MINUTE_MS,
     trustProxy: settings.values.TRUSTED_PROXIES,
     skipMiddie: true,
   });

@@ -3,7 +3,7 @@ import { stackForFile } from '../../support/stack';
 
 const stack = await stackForFile();
 
-const OWNED_BY_LIBRARIES = ['migrations', 'socket_io_attachments'];
+const OWNED_BY_LIBRARIES = ['migrations'];
 
 test('the entities have every table, column, type, nullability and key that the migrations made', async () => {
   const { dataSource } = stack.database.manager;

@@ -19,6 +19,7 @@ import { quickCare } from './17-quick-care';
 import { moderation } from './18-moderation';
 import { accountClosure } from './19-account-closure';
 import { namedSearchCards } from './20-named-search-cards';
+import { relayWithoutTable } from './24-relay-without-table';
 import { savedWrites } from './25-saved-writes';
 
 export const migrations = [
@@ -43,5 +44,6 @@ export const migrations = [
   moderation,
   accountClosure,
   namedSearchCards,
+  relayWithoutTable,
   savedWrites,
 ];

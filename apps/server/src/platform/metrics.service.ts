@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { Injectable, type BeforeApplicationShutdown } from '@nestjs/common';
 import { SECOND_MS } from '@tendnest/shared';
 import { fastify, type FastifyInstance } from 'fastify';
@@ -5,6 +6,8 @@ import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom
 import { Clock } from './clock';
 import { DatabaseService } from './database/database.service';
 import { DeadlinesService } from './timers/deadlines.service';
+
+const DATABASE_WAIT_MS = 2 * SECOND_MS;
 
 /** Prometheus metrics, on a port of their own so that they never reach the public. */
 @Injectable()
@@ -16,9 +19,23 @@ export class MetricsService implements BeforeApplicationShutdown {
     labelNames: ['route', 'status'],
     registers: [this.registry],
   });
+  private readonly databaseUp = new Gauge({
+    name: 'tendnest_database_up',
+    help: 'Whether the database answered this scrape',
+    registers: [this.registry],
+  });
+  private readonly deadlineLag = new Gauge({
+    name: 'tendnest_deadline_lag_seconds',
+    help: 'How long the oldest due deadline has been waiting',
+    registers: [this.registry],
+  });
   private listener?: FastifyInstance;
 
-  constructor(deadlines: DeadlinesService, clock: Clock, database: DatabaseService) {
+  constructor(
+    private readonly deadlines: DeadlinesService,
+    private readonly clock: Clock,
+    database: DatabaseService
+  ) {
     new Counter({
       name: 'tendnest_deadlock_retries_total',
       help: 'Transactions that the database rolled back to end a deadlock',
@@ -26,15 +43,6 @@ export class MetricsService implements BeforeApplicationShutdown {
       collect(): void {
         this.reset();
         this.inc(database.deadlocks);
-      },
-    });
-    new Gauge({
-      name: 'tendnest_deadline_lag_seconds',
-      help: 'How long the oldest due deadline has been waiting',
-      registers: [this.registry],
-      async collect(): Promise<void> {
-        const next = (await deadlines.next())?.getTime() ?? Infinity;
-        this.set(Math.max(0, clock.now().getTime() - next) / SECOND_MS);
       },
     });
   }
@@ -45,7 +53,8 @@ export class MetricsService implements BeforeApplicationShutdown {
 
   async listen(port: number, host: string): Promise<void> {
     collectDefaultMetrics({ register: this.registry });
-    this.listener = fastify().get('/metrics', (_, reply) => {
+    this.listener = fastify({ forceCloseConnections: true }).get('/metrics', async (_, reply) => {
+      await this.readDatabase();
       reply.type(this.registry.contentType);
       return this.registry.metrics();
     });
@@ -54,5 +63,17 @@ export class MetricsService implements BeforeApplicationShutdown {
 
   async beforeApplicationShutdown(): Promise<void> {
     await this.listener?.close();
+  }
+
+  /** Metrics matter most in an outage, so a database that fails or stalls must not stop them. */
+  private async readDatabase(): Promise<void> {
+    const next = await Promise.race([
+      this.deadlines.next().catch(() => 'unknown' as const),
+      pause(DATABASE_WAIT_MS, 'unknown' as const, { ref: false }),
+    ]);
+    this.databaseUp.set(Number(next !== 'unknown'));
+    if (next === 'unknown') return this.deadlineLag.remove({});
+    const lagMs = this.clock.now().getTime() - (next?.getTime() ?? Infinity);
+    this.deadlineLag.set(Math.max(0, lagMs) / SECOND_MS);
   }
 }

@@ -10,6 +10,7 @@ import type { EmbeddedStore } from './database/embedded';
 import { EventsService } from './events.service';
 import { AccessGuard } from './http/access.guard';
 import { CallersService } from './http/callers.service';
+import { OpenConnectionsService } from './http/open-connections.service';
 import { ProblemFilter } from './http/problem.filter';
 import { RouteTableService } from './http/route-table.service';
 import { ServiceController } from './http/service.controller';
@@ -20,6 +21,8 @@ import { Log } from './log';
 import { MetricsService } from './metrics.service';
 import { OutboxModule } from './outbox/outbox.module';
 import { RealtimeService } from './realtime/realtime.service';
+import { RelayService } from './realtime/relay.service';
+import { SocketRequestsService } from './realtime/socket-requests.service';
 import { StorageModule } from './storage/storage.module';
 import { BackgroundService } from './timers/background.service';
 import { DeadlinesService } from './timers/deadlines.service';
@@ -63,6 +66,9 @@ export class PlatformModule {
       controllers: [ServiceController],
       providers: [
         ...services,
+        OpenConnectionsService,
+        RelayService,
+        SocketRequestsService,
         { provide: APP_GUARD, useClass: AccessGuard },
         { provide: APP_FILTER, useClass: ProblemFilter },
       ],

@@ -15,7 +15,7 @@ export const serviceRoutes = {
   ready: defineRoute({
     method: 'GET',
     path: '/ready',
-    summary: 'Answers while the database can be reached and the server is not stopping',
+    summary: 'Answers while the server reaches the database, hears events and is not stopping',
     access: 'public',
     response: okSchema,
   }),

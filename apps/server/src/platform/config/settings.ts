@@ -5,6 +5,7 @@ import { SetupError } from './setup-error';
 
 const port = z.coerce.number('must be a port number').int().min(0).max(65_535);
 const count = z.coerce.number('must be a whole number').int().min(1);
+const seconds = z.coerce.number('must be a number of seconds').min(0).max(3600);
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 const baseAddress = webAddress.transform((address) => address.replace(/\/$/, ''));
 const network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
@@ -30,12 +31,14 @@ const settingsSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   METRICS_PORT: port.optional(),
   METRICS_HOST: z.string().default('127.0.0.1'),
+  SHUTDOWN_GRACE_SECONDS: seconds.default(20),
 
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' })
     .optional(),
   DATABASE_POOL_SIZE: count.min(2).default(10),
+  DATABASE_TIMEOUT_SECONDS: seconds.default(10),
 
   CURRENCY: z
     .string()
@@ -52,6 +55,7 @@ const settingsSchema = z.object({
   MAIL_FROM: z.string().includes('@', 'must hold an email address').optional(),
   SMS_URL: webAddress.optional(),
   SMS_TOKEN: z.string().optional(),
+  SMS_FROM: z.string().optional(),
   PHONE_COUNTRY: z
     .string()
     .toUpperCase()

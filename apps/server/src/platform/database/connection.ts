@@ -1,3 +1,4 @@
+import { MINUTE_MS, SECOND_MS } from '@tendnest/shared';
 import { snakeCase } from 'change-case';
 import pg from 'pg';
 import { DataSource, DefaultNamingStrategy, type DataSourceOptions } from 'typeorm';
@@ -7,6 +8,7 @@ import { SetupError } from '../config/setup-error';
 import type { Log } from '../log';
 import { openEmbeddedStore, type EmbeddedStore } from './embedded';
 import { EmbeddedSocket } from './embedded-socket';
+import { watchedClientClass } from './watched-client';
 
 const MIGRATION_LOCK = "hashtext('tendnest migrations')";
 
@@ -26,13 +28,44 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 // A day has no zone; the driver would otherwise pin it to the server's midnight.
 types.setTypeParser(pg.types.builtins.DATE, String);
 
-const POOL = {
-  types,
-  // A connection holds its prepared statements, so none is closed for being idle.
-  idleTimeoutMillis: 0,
-  // No query here runs long enough to repay compiling it, or setting up a cache for its joins.
-  onConnect: (client: pg.ClientBase) => client.query('SET jit = off; SET enable_memoize = off'),
-};
+const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
+const KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: MINUTE_MS };
+
+const timeoutMsOf = ({ values }: Settings): number =>
+  values.DATABASE_URL ? Math.ceil(values.DATABASE_TIMEOUT_SECONDS * SECOND_MS) : 0;
+
+/** A timeout of 0 is none. */
+function poolWith(timeoutMs: number): pg.PoolConfig {
+  return {
+    types,
+    Client: watchedClientClass(timeoutMs),
+    // A connection holds its prepared statements, so none is closed for being idle.
+    idleTimeoutMillis: 0,
+    // No query here runs long enough to repay compiling it, or setting up a cache for its joins.
+    onConnect: (client) =>
+      client.query(`
+        SET jit = off; SET enable_memoize = off;
+        SET statement_timeout = ${timeoutMs};
+        SET lock_timeout = ${Math.ceil(timeoutMs * 0.8)};
+        SET idle_in_transaction_session_timeout = ${Math.ceil(timeoutMs * 1.5)}`),
+  };
+}
+
+/** For a running server. Migrations and commands take as long as they need. */
+export function withTimeouts(options: DataSourceOptions, settings: Settings): DataSourceOptions {
+  return { ...options, extra: { ...options.extra, ...poolWith(timeoutMsOf(settings)) } };
+}
+
+/** A client of PostgreSQL, not yet connected, for a caller who keeps it for good. */
+export function clientOutsidePool(settings: Settings): pg.Client {
+  const Client = watchedClientClass(timeoutMsOf(settings));
+  return new Client({
+    ...KEEP_ALIVE,
+    connectionString: settings.values.DATABASE_URL,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    application_name: 'tendnest',
+  });
+}
 
 /** Opens the embedded store unless DATABASE_URL is set, and says how TypeORM reaches either. */
 export async function locateDatabase(
@@ -49,7 +82,7 @@ export async function locateDatabase(
     migrations,
     namingStrategy: new SnakeCaseColumns(),
     installExtensions: false,
-    connectTimeoutMS: 10_000,
+    connectTimeoutMS: CONNECT_TIMEOUT_MS,
     poolErrorHandler: (error: Error) =>
       log.warn('database connection lost', { cause: error.message }),
     ...(embedded
@@ -57,12 +90,12 @@ export async function locateDatabase(
           username: 'postgres',
           ssl: false,
           poolSize: 1,
-          extra: { ...POOL, stream: () => new EmbeddedSocket(embedded.engine) },
+          extra: { ...poolWith(0), stream: () => new EmbeddedSocket(embedded.engine) },
         }
       : {
           url: values.DATABASE_URL,
           poolSize: values.DATABASE_POOL_SIZE,
-          extra: { ...POOL, keepAlive: true, keepAliveInitialDelayMillis: 60_000 },
+          extra: { ...poolWith(0), ...KEEP_ALIVE },
         }),
   };
   return { options, embedded };

@@ -3,7 +3,7 @@ import { TypeOrmModule } from '@nestjs/typeorm';
 import { DataSource } from 'typeorm';
 import type { Settings } from '../config/settings';
 import type { Log } from '../log';
-import { Connection, locateDatabase } from './connection';
+import { Connection, locateDatabase, withTimeouts } from './connection';
 import type { EmbeddedStore } from './embedded';
 
 /** Connects with the entities that the modules register, and migrates before any of them starts. */
@@ -21,9 +21,9 @@ export class DatabaseModule {
         TypeOrmModule.forRootAsync({
           useFactory: () => ({ ...options, autoLoadEntities: true, retryAttempts: 0 }),
           dataSourceFactory: async (withEntities = options) => {
-            const connection = await Connection.to(withEntities, embedded);
-            await connection.migrate();
-            return connection.dataSource;
+            const unhurried = await Connection.to(options, embedded);
+            await unhurried.migrate().finally(() => unhurried.dataSource.destroy());
+            return (await Connection.to(withTimeouts(withEntities, settings), embedded)).dataSource;
           },
         }),
       ],

@@ -25,6 +25,8 @@ export function isDeadlock(error: unknown): boolean {
 
 /** A lost connection, too many of them, a server that is stopping or starting, or a standby. */
 const OUTAGE_STATES = /^(0800|53300|57P0|25006)/;
+/** The timeouts of a query, of a wait for a lock and of an idle transaction. */
+const TIMEOUT_STATES = /^(57014|55P03|25P03)$/;
 /** The driver gives its own errors no code. */
 const OUTAGE_WORDS =
   /^(Connection terminated|timeout exceeded when trying to connect)|is not queryable$/;
@@ -40,5 +42,8 @@ export function isOutage(error: unknown): boolean {
   const cause = fromDriver(error);
   if (!(cause instanceof Error)) return false;
   const { code = '', message } = cause as NodeJS.ErrnoException;
-  return OUTAGE_STATES.test(code) || NETWORK_FAULTS.test(code) || OUTAGE_WORDS.test(message);
+  return (
+    [OUTAGE_STATES, TIMEOUT_STATES, NETWORK_FAULTS].some((codes) => codes.test(code)) ||
+    OUTAGE_WORDS.test(message)
+  );
 }

@@ -3,6 +3,7 @@ import { serviceRoutes, type RouteOutput } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { Settings } from '../config/settings';
 import { DatabaseService } from '../database/database.service';
+import { RelayService } from '../realtime/relay.service';
 import { BackgroundService } from '../timers/background.service';
 import { Handles, type Reply } from './handles';
 import { describeApi, type OpenApiDocument } from './openapi';
@@ -17,6 +18,7 @@ export class ServiceController {
     private readonly settings: Settings,
     private readonly database: DatabaseService,
     private readonly background: BackgroundService,
+    private readonly relay: RelayService,
     private readonly routes: RouteTableService
   ) {}
 
@@ -33,6 +35,9 @@ export class ServiceController {
     await this.database.rows(sql`SELECT 1`).catch(() => {
       throw Refusal.unavailable('not_ready', 'The database cannot be reached.');
     });
+    if (this.relay.isCutOff) {
+      throw Refusal.unavailable('not_ready', 'Events from other servers cannot be heard.');
+    }
     return { status: 'ok' };
   }
 

@@ -4,8 +4,9 @@ import sql from 'sql-template-tag';
 import { Clock } from '../clock';
 import { Settings } from '../config/settings';
 import { DatabaseService } from '../database/database.service';
-import { tokenDigest } from '../http/callers.service';
+import { CallersService, tokenDigest, type Caller } from '../http/callers.service';
 import { BackgroundService } from '../timers/background.service';
+import { FairQueue } from './fair-queue';
 import { TooManyRequests } from './too-many-requests';
 
 interface Counter {
@@ -22,12 +23,22 @@ interface Counter {
  */
 @Injectable()
 export class RequestLimiterService implements OnModuleInit {
-  private counters = new Map<string, Counter>();
+  private readonly counters = new Map<string, Counter>();
+  /** Who held each token this minute, so that a caller past the limit costs no query. */
+  private readonly holders = new Map<unknown, string>();
+  /** New tokens from an address past its limit: mostly made up, but a member may share it. */
+  private readonly doubtfulLookUps = new FairQueue({
+    running: 40,
+    runningEach: 20,
+    waiting: 500,
+    refusal: () => this.refusal(),
+  });
   private resetsAt = 0;
 
   constructor(
     private readonly settings: Settings,
     private readonly database: DatabaseService,
+    private readonly callers: CallersService,
     private readonly clock: Clock,
     private readonly background: BackgroundService
   ) {}
@@ -38,24 +49,49 @@ export class RequestLimiterService implements OnModuleInit {
     }
   }
 
+  /** Finds who holds the token, and counts the request as theirs, or else as the address's. */
+  async admitHolder(token: unknown, address: string): Promise<Caller | undefined> {
+    const knownHolder = this.holders.get(token);
+    const isSpent = this.isSpent(knownHolder ?? address);
+    if (isSpent && knownHolder) throw this.refusal();
+    const identify = (): Promise<Caller | undefined> => this.callers.identify(token);
+    const caller = await (isSpent ? this.doubtfulLookUps.run(address, identify) : identify());
+    if (caller) this.holders.set(token, caller.id);
+    this.admit(caller?.id ?? address);
+    return caller;
+  }
+
   admit(subject: string): void {
-    const now = this.clock.now().getTime();
-    const resetsAt = now - (now % MINUTE_MS) + MINUTE_MS;
-    if (resetsAt !== this.resetsAt) {
-      this.resetsAt = resetsAt;
-      this.counters = new Map();
-    }
+    if (this.isSpent(subject)) throw this.refusal();
     const counter = this.counters.get(subject) ?? {
-      key: tokenDigest(`requests:${resetsAt}:${subject}`),
+      key: tokenDigest(`requests:${this.resetsAt}:${subject}`),
       shared: 0,
       local: 0,
     };
     this.counters.set(subject, counter);
-    const allowance = this.settings.values.REQUESTS_PER_MINUTE;
-    if (counter.shared + counter.local >= allowance) {
-      throw new TooManyRequests(`The limit is ${allowance} requests a minute.`, resetsAt - now);
-    }
     counter.local += 1;
+  }
+
+  private isSpent(subject: string): boolean {
+    this.followClock();
+    const { shared = 0, local = 0 } = this.counters.get(subject) ?? {};
+    return shared + local >= this.settings.values.REQUESTS_PER_MINUTE;
+  }
+
+  private followClock(): void {
+    const now = this.clock.now().getTime();
+    const resetsAt = now - (now % MINUTE_MS) + MINUTE_MS;
+    if (resetsAt === this.resetsAt) return;
+    this.resetsAt = resetsAt;
+    this.counters.clear();
+    this.holders.clear();
+  }
+
+  private refusal(): TooManyRequests {
+    return new TooManyRequests(
+      `The limit is ${this.settings.values.REQUESTS_PER_MINUTE} requests a minute.`,
+      this.resetsAt - this.clock.now().getTime()
+    );
   }
 
   private async exchange(): Promise<void> {

@@ -4,44 +4,39 @@ import {
   type BeforeApplicationShutdown,
   type OnApplicationShutdown,
 } from '@nestjs/common';
-import { createAdapter } from '@socket.io/postgres-adapter';
-import {
-  ANY_MEMBER,
-  type SocketAnswer,
-  type SocketEvent,
-  type SocketRequest,
-} from '@tendnest/shared';
-import pg from 'pg';
+import { ANY_MEMBER, MINUTE_MS, type SocketEvent, type SocketRequest } from '@tendnest/shared';
 import { Server, type Socket } from 'socket.io';
 import type { z } from 'zod';
-import { Settings } from '../config/settings';
 import type { Tx } from '../database/database.service';
-import { CallersService, requireRole, type Caller } from '../http/callers.service';
+import { requireRole, type Caller } from '../http/callers.service';
 import { asRefusal } from '../http/problem.filter';
 import { BODY_LIMIT_KB, readInput } from '../http/read-input';
 import { RequestLimiterService } from '../limits/request-limiter.service';
+import { TooManyRequests } from '../limits/too-many-requests';
 import { Log } from '../log';
 import { BackgroundService } from '../timers/background.service';
+import { RelayService } from './relay.service';
+import { SocketRequestsService } from './socket-requests.service';
 
-type Respond = (caller: Caller, sent: unknown) => Promise<unknown>;
+const SOCKETS_PER_MEMBER = 50;
+
+type Order = { rooms: string[] } & ({ name: string; payload: unknown } | { disconnect: true });
 
 /** Each member's sockets, on whichever server they are connected. */
 @Injectable()
 export class RealtimeService implements BeforeApplicationShutdown, OnApplicationShutdown {
-  private readonly responders = new Map<SocketRequest, Respond>();
   private sockets?: Server;
-  private relay?: pg.Pool;
 
   constructor(
-    private readonly settings: Settings,
-    private readonly callers: CallersService,
+    private readonly relay: RelayService<Order>,
+    private readonly socketRequests: SocketRequestsService,
     private readonly limiter: RequestLimiterService,
     private readonly background: BackgroundService,
     private readonly log: Log
   ) {}
 
   get requests(): SocketRequest[] {
-    return [...this.responders.keys()];
+    return [...this.socketRequests.responders.values()].map(({ request }) => request);
   }
 
   /** Tells these members once the transaction has committed. */
@@ -53,22 +48,23 @@ export class RealtimeService implements BeforeApplicationShutdown, OnApplication
   ): void {
     // Socket.IO takes an empty list of rooms to mean everyone.
     if (memberIds.length === 0) return;
-    const wire = event.payload.encode(payload);
-    tx.afterCommit(() => this.sockets?.to(memberIds).emit(event.name, wire));
+    this.issue(tx, { rooms: memberIds, name: event.name, payload: event.payload.encode(payload) });
   }
 
   /** Closes the sockets of a member, or of one sign-in, once the transaction has committed. */
   disconnect(tx: Tx, memberOrLoginId: string): void {
-    tx.afterCommit(() => this.sockets?.in(memberOrLoginId).disconnectSockets(true));
+    this.issue(tx, { rooms: [memberOrLoginId], disconnect: true });
   }
 
   answer<Body extends z.ZodType, Response extends z.ZodType>(
     request: SocketRequest<Body, Response>,
     handle: (caller: Caller, body: z.output<Body>) => Promise<z.output<Response>>
   ): void {
-    this.responders.set(request, async (caller, sent) =>
-      request.response.encode(await handle(caller, readInput(request.body, sent)))
-    );
+    this.socketRequests.responders.set(request.name, {
+      request,
+      respond: async (caller, sent) =>
+        request.response.encode(await handle(caller, readInput(request.body, sent))),
+    });
   }
 
   async attach(http: HttpServer): Promise<void> {
@@ -77,9 +73,8 @@ export class RealtimeService implements BeforeApplicationShutdown, OnApplication
       transports: ['websocket'],
       serveClient: false,
       maxHttpBufferSize: BODY_LIMIT_KB * 1024,
+      allowRequest: (_, decide) => decide(null, !this.background.stopping.aborted),
     });
-    const connectionString = this.settings.values.DATABASE_URL;
-    if (connectionString) await this.relayBetweenServers(this.sockets, connectionString);
     this.sockets.use((socket, next) => {
       this.admit(socket).then(
         () => next(),
@@ -89,6 +84,11 @@ export class RealtimeService implements BeforeApplicationShutdown, OnApplication
         }
       );
     });
+    await this.relay.start({
+      hear: (order) => this.carryOut(order),
+      // A phone that reconnects shows its token again, and reads its screen again.
+      missed: () => this.sockets?.sockets.sockets.forEach(({ conn }) => conn.close()),
+    });
   }
 
   beforeApplicationShutdown(): void {
@@ -97,57 +97,31 @@ export class RealtimeService implements BeforeApplicationShutdown, OnApplication
   }
 
   async onApplicationShutdown(): Promise<void> {
-    await this.background.settled();
     await this.sockets?.close();
-    await this.relay?.end();
   }
 
-  private async relayBetweenServers(sockets: Server, connectionString: string): Promise<void> {
-    const errorHandler = (error: Error): void =>
-      this.log.warn('socket relay interrupted', { cause: error.message });
-    // One connection listens and one publishes, which keeps this server's events in order.
-    this.relay = new pg.Pool({ connectionString, max: 2, connectionTimeoutMillis: 10_000 });
-    this.relay
-      .on('error', errorHandler)
-      .on('connect', (client) => client.on('error', errorHandler));
-    sockets.adapter(createAdapter(this.relay, { errorHandler }));
-    // Until its LISTEN is through, the adapter misses events and cannot be closed.
-    await new Promise<void>((listening) =>
-      this.relay?.on('connect', (client) =>
-        client.once('drain', () => client.listenerCount('notification') > 0 && listening())
-      )
-    );
+  private issue(tx: Tx, order: Order): void {
+    tx.afterCommit(() => {
+      this.carryOut(order);
+      this.relay.tell(order);
+    });
   }
 
-  private async identify(socket: Socket, roles: SocketRequest['access']): Promise<Caller> {
-    const caller = requireRole(await this.callers.identify(socket.handshake.auth.token), roles);
-    this.limiter.admit(caller.id);
-    return caller;
+  private carryOut(order: Order): void {
+    const sockets = this.sockets?.to(order.rooms);
+    if ('disconnect' in order) sockets?.disconnectSockets(true);
+    else sockets?.emit(order.name, order.payload);
   }
 
   private async admit(socket: Socket): Promise<void> {
-    const caller = await this.identify(socket, ANY_MEMBER);
-    await socket.join([caller.id, caller.loginId]);
-    for (const [request, respond] of this.responders) {
-      socket.on(request.name, (sent: unknown, acknowledge: unknown) =>
-        this.background.run(request.name, async () => {
-          const answer = await this.answerTo(socket, request, (asker) => respond(asker, sent));
-          if (typeof acknowledge === 'function') acknowledge(answer);
-        })
-      );
+    const { auth, address } = socket.handshake;
+    // Counted apart from requests, since a socket's address can be that of the proxy.
+    const holder = await this.limiter.admitHolder(auth.token, `socket ${address}`);
+    const { id, loginId } = requireRole(holder, ANY_MEMBER);
+    if ((socket.nsp.adapter.rooms.get(id)?.size ?? 0) >= SOCKETS_PER_MEMBER) {
+      throw new TooManyRequests(`The limit is ${SOCKETS_PER_MEMBER} open connections.`, MINUTE_MS);
     }
-  }
-
-  private async answerTo(
-    socket: Socket,
-    { access }: SocketRequest,
-    respond: (caller: Caller) => Promise<unknown>
-  ): Promise<SocketAnswer<unknown>> {
-    try {
-      return { ok: true, reply: await respond(await this.identify(socket, access)) };
-    } catch (error) {
-      const { status, problem } = asRefusal(error, this.log);
-      return { ok: false, status, problem };
-    }
+    await socket.join([id, loginId]);
+    this.socketRequests.serve(socket, id);
   }
 }
