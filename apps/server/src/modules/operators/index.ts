@@ -1,4 +1,4 @@
 export { AuditLogService } from './audit-log.service';
 export { OperatorsService } from './operators.service';
 export { OperatorsModule } from './operators.module';
-export { hashPassword, PasswordCheckService, wrongCredentials } from './password-check.service';
+export { PasswordCheckService, wrongCredentials } from './password-check.service';

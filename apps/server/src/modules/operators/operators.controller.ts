@@ -16,12 +16,10 @@ export class OperatorsController {
   ) {}
 
   @Handles(operatorRoutes.signIn)
-  async signIn(
-    @Input() { body }: Call<Routes['signIn']>,
-    @Ip() ip: string
-  ): Reply<Routes['signIn']> {
-    await this.passwordCheck.admitNetwork(ip);
-    return this.operators.signIn(body.email, body.password);
+  signIn(@Input() { body }: Call<Routes['signIn']>, @Ip() ip: string): Reply<Routes['signIn']> {
+    return this.passwordCheck.attemptFrom(ip, () =>
+      this.operators.signIn(body.email, body.password)
+    );
   }
 
   @Handles(operatorRoutes.signOut)

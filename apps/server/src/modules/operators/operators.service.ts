@@ -17,7 +17,7 @@ import {
 } from '#platform';
 import { AuditLogService } from './audit-log.service';
 import { Operator, OperatorLogin } from './operator.entity';
-import { hashPassword, PasswordCheckService } from './password-check.service';
+import { PasswordCheckService } from './password-check.service';
 
 const TOKEN_PREFIX = 'tno';
 const LOGIN_LIFE_MS = 12 * HOUR_MS;
@@ -46,7 +46,11 @@ export class OperatorsService implements OnModuleInit {
 
   /** Adding a removed operator brings them back, with the new password. */
   async add({ name, email, password }: z.output<typeof newOperatorSchema>): Promise<void> {
-    const details = { name, passwordHash: await hashPassword(password), removedAt: null };
+    const details = {
+      name,
+      passwordHash: await this.passwordCheck.hash(email, password),
+      removedAt: null,
+    };
     const { affected } = await this.operatorRepository.update(
       { email, removedAt: Not(IsNull()) },
       details

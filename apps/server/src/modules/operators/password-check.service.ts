@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { hash, verify } from '@node-rs/argon2';
 import { MINUTE_MS } from '@tendnest/shared';
-import { RateLimitsService, Refusal, Settings, type RateLimit } from '#platform';
+import { FairQueue, RateLimitsService, Refusal, Settings, type RateLimit } from '#platform';
 
 const GUESSES: RateLimit = {
   name: 'password guesses',
@@ -10,10 +10,17 @@ const GUESSES: RateLimit = {
   reason: 'The password was wrong 10 times.',
 };
 
-/** Keyboards compose accented letters in different ways, so passwords are normalised. */
-export function hashPassword(password: string): Promise<string> {
-  return hash(password.normalize('NFKC'));
-}
+/** Keyboards compose accented letters in different ways. */
+const normalised = (password: string): string => password.normalize('NFKC');
+
+const IN_TURN = {
+  waiting: 500,
+  refusal: (): Refusal =>
+    Refusal.unavailable(
+      'sign_in_busy',
+      'A lot of people are signing in just now. Please try again in a minute.'
+    ),
+};
 
 export function wrongCredentials(): Refusal {
   return new Refusal(401, 'wrong_credentials', 'Wrong email or password');
@@ -23,6 +30,10 @@ export function wrongCredentials(): Refusal {
 @Injectable()
 export class PasswordCheckService {
   private readonly networkLimit: RateLimit;
+  // Few at a time, so that a crowd signing in leaves database connections for everyone else.
+  private readonly attempts = new FairQueue({ ...IN_TURN, running: 4, runningEach: 2 });
+  // A hash occupies one of Node's four I/O threads, which file reads need too.
+  private readonly hashing = new FairQueue({ ...IN_TURN, running: 1, runningEach: 1 });
 
   constructor(
     private readonly limits: RateLimitsService,
@@ -37,8 +48,16 @@ export class PasswordCheckService {
     };
   }
 
-  admitNetwork(networkAddress: string): Promise<void> {
-    return this.limits.spend(this.networkLimit, networkAddress);
+  /** Runs an attempt by somebody not signed in, within their network's allowance and in its turn. */
+  attemptFrom<Result>(networkAddress: string, attempt: () => Promise<Result>): Promise<Result> {
+    return this.attempts.run(networkAddress, async () => {
+      await this.limits.spend(this.networkLimit, networkAddress);
+      return attempt();
+    });
+  }
+
+  hash(account: string, password: string): Promise<string> {
+    return this.hashing.run(account, () => hash(normalised(password)));
   }
 
   /** Takes as long, and counts the same, whether or not there is a hash to check against. */
@@ -49,8 +68,8 @@ export class PasswordCheckService {
   ): Promise<boolean> {
     await this.limits.spend(GUESSES, account);
     const right = passwordHash
-      ? await verify(passwordHash, password.normalize('NFKC'))
-      : await hashPassword(password).then(() => false);
+      ? await this.hashing.run(account, () => verify(passwordHash, normalised(password)))
+      : await this.hash(account, password).then(() => false);
     if (right) await this.forgive(account);
     return right;
   }

@@ -20,21 +20,17 @@ export class AuthController {
   ) {}
 
   @Handles(authRoutes.signUp)
-  async signUp(
-    @Input() { body }: Call<Routes['signUp']>,
-    @Ip() ip: string
-  ): Reply<Routes['signUp']> {
-    await this.passwordCheck.admitNetwork(ip);
-    return this.byPassword.signUp(body.displayName, body.email, body.password);
+  signUp(@Input() { body }: Call<Routes['signUp']>, @Ip() ip: string): Reply<Routes['signUp']> {
+    return this.passwordCheck.attemptFrom(ip, () =>
+      this.byPassword.signUp(body.displayName, body.email, body.password)
+    );
   }
 
   @Handles(authRoutes.signIn)
-  async signIn(
-    @Input() { body }: Call<Routes['signIn']>,
-    @Ip() ip: string
-  ): Reply<Routes['signIn']> {
-    await this.passwordCheck.admitNetwork(ip);
-    return this.byPassword.signIn(body.email, body.password);
+  signIn(@Input() { body }: Call<Routes['signIn']>, @Ip() ip: string): Reply<Routes['signIn']> {
+    return this.passwordCheck.attemptFrom(ip, () =>
+      this.byPassword.signIn(body.email, body.password)
+    );
   }
 
   @Handles(authRoutes.sendPhoneCode)
@@ -59,12 +55,13 @@ export class AuthController {
   }
 
   @Handles(authRoutes.resetPassword)
-  async resetPassword(
+  resetPassword(
     @Input() { body }: Call<Routes['resetPassword']>,
     @Ip() ip: string
   ): Reply<Routes['resetPassword']> {
-    await this.passwordCheck.admitNetwork(ip);
-    return this.passwords.reset(body.email, body.code, body.password);
+    return this.passwordCheck.attemptFrom(ip, () =>
+      this.passwords.reset(body.email, body.code, body.password)
+    );
   }
 
   @Handles(authRoutes.refresh)

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import type { TokenPair } from '@tendnest/shared';
 import { Repository } from 'typeorm';
-import { hashPassword, PasswordCheckService, wrongCredentials } from '#modules/operators';
+import { PasswordCheckService, wrongCredentials } from '#modules/operators';
 import { DatabaseService, newId, Refusal, violates } from '#platform';
 import { EmailConfirmationsService } from '../email/email-confirmations.service';
 import { LoginsService } from './logins.service';
@@ -19,7 +19,7 @@ export class PasswordSignInService {
   ) {}
 
   async signUp(displayName: string, email: string, password: string): Promise<TokenPair> {
-    const passwordHash = await hashPassword(password);
+    const passwordHash = await this.passwordCheck.hash(email, password);
     try {
       return await this.database.transaction(async (tx) => {
         const id = newId();

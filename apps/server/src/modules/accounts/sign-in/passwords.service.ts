@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { CODE_MINUTES, type TokenPair } from '@tendnest/shared';
 import { Repository } from 'typeorm';
-import { hashPassword, PasswordCheckService } from '#modules/operators';
+import { PasswordCheckService } from '#modules/operators';
 import {
   DatabaseService,
   OutboxService,
@@ -54,7 +54,7 @@ export class PasswordsService {
 
   async change({ id, loginId }: Caller, currentPassword: string, password: string): Promise<void> {
     await this.demand(id, currentPassword);
-    const passwordHash = await hashPassword(password);
+    const passwordHash = await this.passwordCheck.hash(id, password);
     await this.database.transaction(async (tx) => {
       const user = await lockUser(tx, id);
       if (!user.email) {
@@ -82,7 +82,7 @@ export class PasswordsService {
   }
 
   async reset(email: string, code: string, password: string): Promise<TokenPair> {
-    const passwordHash = await hashPassword(password);
+    const passwordHash = await this.passwordCheck.hash(email, password);
     const tokens = await this.codes.redeem({ purpose: RESET, address: email }, code, async (tx) => {
       const user = await tx.manager.findOne(User, {
         where: { email },
