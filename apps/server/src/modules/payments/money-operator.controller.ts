@@ -49,7 +49,7 @@ export class MoneyOperatorController {
     await this.database.transaction((tx) =>
       this.auditLog.record(tx, caller.id, { action: 'ledger.export', summary })
     );
-    return new StreamableFile(this.ledger.csv(query), {
+    return new StreamableFile(this.ledger.csv(caller.id, query), {
       type: 'text/csv; charset=utf-8',
       disposition: `attachment; filename="tendnest-ledger-${query.from}-to-${query.to}.csv"`,
     });

@@ -14,9 +14,10 @@ import {
 import { stringify } from 'csv-stringify';
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
-import { Cursor, DatabaseService, Log, Settings } from '#platform';
+import { Cursor, DatabaseService, FairQueue, Log, Refusal, Settings } from '#platform';
 
-const LINES_PER_QUERY = 2000;
+/** Few enough that writing them out holds up other requests for a millisecond or two. */
+const LINES_PER_QUERY = 200;
 
 const COLUMNS = {
   time: 'Time (UTC)',
@@ -65,6 +66,15 @@ function linesOf({ from, to }: Period, order: 'ASC' | 'DESC', limit: number, aft
 
 @Injectable()
 export class LedgerReportsService {
+  // However many exports are under way, together they use one database connection.
+  private readonly exportQueries = new FairQueue({
+    running: 1,
+    runningEach: 1,
+    waiting: 20,
+    refusal: () =>
+      Refusal.unavailable('exports_busy', 'Too many exports are running. Try again later.'),
+  });
+
   constructor(
     private readonly database: DatabaseService,
     private readonly settings: Settings,
@@ -76,19 +86,20 @@ export class LedgerReportsService {
     return lineCursor.page(await this.database.rows<ReportedLine>(lines), query.limit, keyOf);
   }
 
-  csv(period: Period): Readable {
+  csv(operatorId: string, period: Period): Readable {
     // The byte-order mark makes Excel read accented names correctly.
     const csv = stringify({ header: true, columns: COLUMNS, bom: true, escape_formulas: true });
-    return pipeline(this.rows(period), csv, (error) => {
+    return pipeline(this.rows(operatorId, period), csv, (error) => {
       if (error) this.log.warn('ledger export broke off', { cause: error.message });
     });
   }
 
-  private async *rows(period: Period): AsyncGenerator<object> {
+  private async *rows(operatorId: string, period: Period): AsyncGenerator<object> {
     let last: ReportedLine | undefined;
     do {
-      const lines: ReportedLine[] = await this.database.rows(
-        linesOf(period, 'ASC', LINES_PER_QUERY, last && keyOf(last))
+      const query: Sql = linesOf(period, 'ASC', LINES_PER_QUERY, last && keyOf(last));
+      const lines = await this.exportQueries.run(operatorId, () =>
+        this.database.rows<ReportedLine>(query)
       );
       yield* lines.map((line) => ({
         ...line,
