@@ -4,10 +4,11 @@ import { gunzipSync } from 'node:zlib';
 import * as cast from '@tendnest/dev/cast';
 import { MovableClock } from '@tendnest/dev/clock';
 import { Stack } from '@tendnest/dev/stack';
-import { caregiverRoutes } from '@tendnest/shared';
+import { caregiverRoutes, mediaPath, MINUTE_MS } from '@tendnest/shared';
+import sql from 'sql-template-tag';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchDatabase, scratchFolder, tendnest } from '../support/command';
-import { download } from '../support/stored-files';
+import { download, filesOn } from '../support/stored-files';
 
 const manifestOf = async (folder) =>
   JSON.parse(await readFile(join(folder, 'manifest.json'), 'utf8'));
@@ -75,4 +76,37 @@ test('a backup carries an embedded database and its files over to PostgreSQL', a
   expect((await tendnest(['backup', join(scratch, 'third')], fresh)).all).toContain(
     'no Tendnest data'
   );
+});
+
+test('a photo replaced during a backup opens after the restore, and is deleted later', async () => {
+  const folder = join(await scratchFolder(), 'backup');
+  const live = { DATA_DIR: await scratchFolder(), DATABASE_URL: await scratchDatabase() };
+  const stack = await Stack.start({ settings: live });
+  onTestFinished(() => stack.stop());
+  const maya = await cast.newCaregiver(stack);
+  const [old] = (await maya.call(caregiverRoutes.mine)).photos;
+  const photo = await download(maya, mediaPath(old.id));
+
+  // A locked table stops the backup after its instant, and before it copies any file.
+  const { backup, replacement } = await stack.database.transaction(async (tx) => {
+    await tx.rows(sql`LOCK audit_entries`);
+    const backup = tendnest(['backup', folder], live);
+    const waiting = sql`SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))`;
+    await expect.poll(() => tx.row(waiting), { timeout: 60_000 }).toBeDefined();
+    const replacement = await cast.upload(maya, 'profile_photo', cast.samplePhoto());
+    await maya.call(caregiverRoutes.change, { body: { photoIds: [replacement.id] } });
+    await stack.settle();
+    return { backup, replacement };
+  });
+  expect(await backup).toMatchObject({ exitCode: 0 });
+  expect((await maya.fetch(mediaPath(old.id))).status).toBe(404);
+  await stack.advance(10 * MINUTE_MS);
+  expect((await filesOn(stack)).join()).not.toContain(old.id);
+
+  const fresh = { DATA_DIR: await scratchFolder(), DATABASE_URL: await scratchDatabase() };
+  expect(await tendnest(['restore', folder], fresh)).toMatchObject({ exitCode: 0 });
+  const restored = await Stack.start({ settings: fresh });
+  onTestFinished(() => restored.stop());
+  expect(await download(restored.nobody, mediaPath(old.id))).toEqual(photo);
+  expect((await filesOn(restored)).join()).not.toContain(replacement.id);
 });

@@ -7,10 +7,15 @@ export function filesOfBackup(folder: string): FileStore {
   return new DiskStore(join(folder, 'files'));
 }
 
-export async function copyFiles(from: FileStore, to: FileStore): Promise<void> {
+export async function copyFiles(
+  from: FileStore,
+  to: FileStore,
+  isLeftOut?: (key: string) => boolean
+): Promise<void> {
   await pMap(
     from.list(),
     async ({ key }) => {
+      if (isLeftOut?.(key)) return;
       // A running server may delete a file between the listing and the read.
       const content = await from.read(key);
       if (content) await to.put(key, content);

@@ -1,12 +1,13 @@
 import { mkdir, readdir } from 'node:fs/promises';
 import sql from 'sql-template-tag';
 import { MigrationExecutor } from 'typeorm';
+import { unrecordedFiles } from '#modules/media';
 import { SetupError, type DatabaseService, type FileStore } from '#platform';
 import { copyFiles, filesOfBackup, measureFiles } from './files';
 import { writeManifest, type Manifest } from './manifest';
 import { dumpTable, listTables } from './tables';
 
-/** Copies the records as they stand at one instant, then the files. Servers may keep running. */
+/** Copies the records as they stand at one instant, then their files. Servers may keep running. */
 export async function takeBackup(
   database: DatabaseService,
   store: FileStore,
@@ -21,15 +22,15 @@ export async function takeBackup(
     throw new SetupError(`${folder} is not empty. Name a new folder for each backup.`);
   }
 
-  const records = await database.transaction(async (tx) => {
+  const { isUnrecorded, ...records } = await database.transaction(async (tx) => {
     await tx.rows(sql`SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY`);
     const rowsByTable: Manifest['rowsByTable'] = {};
     for (const table of await listTables(tx)) {
       rowsByTable[table.name] = await dumpTable(tx, table, folder);
     }
-    return { takenAt: tx.now.toISOString(), rowsByTable };
+    return { takenAt: tx.now.toISOString(), rowsByTable, isUnrecorded: await unrecordedFiles(tx) };
   });
-  await copyFiles(store, filesOfBackup(folder));
+  await copyFiles(store, filesOfBackup(folder), isUnrecorded);
 
   const manifest: Manifest = {
     format: 1,

@@ -8,6 +8,7 @@ import {
   Log,
   openFileStore,
   Settings,
+  withBackupLock,
 } from '#platform';
 import { restoreBackup } from '../backup/restore-backup';
 import { takeBackup } from '../backup/take-backup';
@@ -20,7 +21,10 @@ async function run(transfer: typeof takeBackup, folder: string): Promise<string>
   const connection = await Connection.open(settings, log);
   try {
     const database = new DatabaseService(connection, new Clock(), new BackgroundService(log), log);
-    const { rowsByTable, files } = await transfer(database, await openFileStore(settings), folder);
+    const store = await openFileStore(settings);
+    const { rowsByTable, files } = await withBackupLock(connection, () =>
+      transfer(database, store, folder)
+    );
     const records = Object.values(rowsByTable).reduce((sum, rows) => sum + rows, 0);
     return `${countText(records, 'record')} and ${countText(files.count, 'file')}`;
   } finally {

@@ -1,3 +1,4 @@
+export { unrecordedFiles } from './files/file-keys';
 export { MediaModule } from './media.module';
 export { MediaService } from './media.service';
 export { Upload } from './upload.entity';

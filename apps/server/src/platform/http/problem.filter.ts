@@ -3,6 +3,7 @@ import type { FastifyError, FastifyReply } from 'fastify';
 import { isOutage } from '../database/errors';
 import { TooManyRequests } from '../limits/too-many-requests';
 import { Log } from '../log';
+import { isDiskFull } from '../storage/disk-full';
 import { BODY_LIMIT_KB } from './read-input';
 import { Refusal } from './refusal';
 
@@ -21,6 +22,13 @@ export function asRefusal(error: unknown, log: Log): Refusal {
   }
   if (status < 500) {
     return new Refusal(status, 'unreadable', "The request's address or body could not be read.");
+  }
+  if (isDiskFull(error)) {
+    log.error('disk full', error);
+    return Refusal.unavailable(
+      'storage_unavailable',
+      "We can't save that just now. Please try again in a few minutes."
+    );
   }
   if (isOutage(error)) {
     log.warn('database unavailable', { cause: String(error) });

@@ -5,11 +5,18 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { MEDIA_VARIANTS, MINUTE_MS, type MediaVariant } from '@tendnest/shared';
 import { Not, Repository } from 'typeorm';
-import { DeadlinesService, FileStore, Log, Refusal, type ByteRange } from '#platform';
+import {
+  DatabaseService,
+  DeadlinesService,
+  FileStore,
+  isBackupRunning,
+  Log,
+  Refusal,
+  type ByteRange,
+} from '#platform';
 import type { Variants } from '../processing/prepared';
 import { Upload } from '../upload.entity';
-
-const keyOf = (id: string, variant: string): string => `media/${id.slice(0, 2)}/${id}.${variant}`;
+import { keyOf } from './file-keys';
 
 export async function sizesOf(variants: Variants): Promise<Upload['sizes']> {
   const sizes = Object.entries(variants).map(
@@ -23,6 +30,7 @@ export async function sizesOf(variants: Variants): Promise<Upload['sizes']> {
 export class UploadFilesService implements OnModuleInit {
   constructor(
     @InjectRepository(Upload) private readonly uploadRepository: Repository<Upload>,
+    private readonly database: DatabaseService,
     private readonly store: FileStore,
     private readonly deadlines: DeadlinesService,
     private readonly log: Log
@@ -61,7 +69,8 @@ export class UploadFilesService implements OnModuleInit {
       { id, state: Not('attached') },
       { state: 'released' }
     );
-    if (affected === 0) return;
+    // A backup may have recorded it as still in use. The lease brings it back afterwards.
+    if (affected === 0 || (await isBackupRunning(this.database))) return;
     await this.erase(id);
     await uploads.delete(id);
   }
