@@ -1,6 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { request } from 'node:http';
 import { crc32 } from 'node:zlib';
 import {
   newMember,
@@ -17,7 +16,7 @@ import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
 import { describe, expect, test } from 'vitest';
 import { stackForFile } from '../../support/stack';
-import { download, filesOn } from '../../support/stored-files';
+import { beginUpload, download, filesOn } from '../../support/stored-files';
 
 const stack = await stackForFile();
 const maya = await newMember(stack, { role: 'caregiver' });
@@ -39,22 +38,6 @@ async function cornerColours(photo) {
   return [pixels.subarray(0, 3), pixels.subarray(-3)].map(([red, , blue]) =>
     red > blue ? 'red' : 'blue'
   );
-}
-
-/** Starts an upload that announces `bytes` and sends only its beginning. */
-function beginUpload(member, bytes) {
-  const sending = request(`${stack.url}/media?purpose=intro_video`, {
-    method: 'POST',
-    headers: {
-      authorization: `Bearer ${member.accessToken}`,
-      'content-type': 'multipart/form-data; boundary=edge',
-      'content-length': bytes,
-    },
-  });
-  sending.on('error', () => {});
-  sending.write('--edge\r\nContent-Disposition: form-data; name="file"; filename="a.mp4"\r\n\r\n');
-  sending.write(Buffer.alloc(100_000));
-  return sending;
 }
 
 describe('photos', () => {
@@ -187,6 +170,12 @@ describe('a refused upload says why and leaves nothing behind', () => {
     return photo;
   }
 
+  async function avifClaimingPixels(side) {
+    const photo = await redAndBlue().avif({ effort: 0 }).toBuffer();
+    for (const offset of [8, 12]) photo.writeUInt32BE(side, photo.indexOf('ispe') + offset);
+    return photo;
+  }
+
   async function claimingToBeShort() {
     const video = await sampleVideo({ seconds: 100 });
     for (const [box, offset] of [
@@ -245,6 +234,16 @@ describe('a refused upload says why and leaves nothing behind', () => {
       'This photo has 900 megapixels. The limit is 210.',
       'chat_image',
       () => claimingPixels(30_000),
+    ],
+    [
+      'This photo has 50 megapixels. The limit is 26.',
+      'chat_image',
+      () => avifClaimingPixels(7070),
+    ],
+    [
+      'This photo needs over 800 MB of memory to open.',
+      'chat_image',
+      () => samplePhoto({ width: 6_000_000, height: 4 }),
     ],
     [
       "We can't use PDF files here. Choose a JPEG, PNG, WebP or HEIC photo.",

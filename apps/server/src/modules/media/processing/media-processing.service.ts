@@ -1,12 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import pLimit, { type LimitFunction } from 'p-limit';
-import { Refusal } from '#platform';
+import { FairQueue } from '#platform';
 import { isLight, preparePhoto, type PhotoTask } from './photos';
 import { asDamaged, type Prepared, type Verdict } from './prepared';
-import { overLimit, unusableFile } from '../uploads/refusals';
+import { overLimit, unusableFile, uploadsBusy } from '../uploads/refusals';
 import { askWorker } from './worker-process';
 
-const MOST_WAITING = 100;
+const IN_TURN = { runningEach: 1, waiting: 100, refusal: uploadsBusy };
 
 /**
  * Checks and cleans photos and video. Heavy files go to a process that ends with each, because a
@@ -15,32 +14,27 @@ const MOST_WAITING = 100;
 @Injectable()
 export class MediaProcessingService {
   // sharp shares Node's four I/O threads with file reads and password hashing.
-  private readonly light = pLimit(2);
-  private readonly heavy = pLimit(1);
+  private readonly light = new FairQueue({ ...IN_TURN, running: 2 });
+  private readonly heavy = new FairQueue({ ...IN_TURN, running: 1 });
 
-  async photo(task: PhotoTask): Promise<Prepared> {
-    return (await isLight(task.path).catch(() => false))
-      ? inTurn(this.light, 'photo', () => preparePhoto(task).catch(asDamaged))
-      : inTurn(this.heavy, 'photo', () => askWorker('photo', task));
+  async photo(ownerId: string, task: PhotoTask): Promise<Prepared> {
+    const verdict =
+      (await this.light.run(ownerId, () => prepareIfLight(task))) ??
+      (await this.heavy.run(ownerId, () => askWorker('photo', task)));
+    return accepted(verdict, 'photo');
   }
 
-  video(path: string): Promise<Prepared> {
-    return inTurn(this.heavy, 'video', () => askWorker('video', { path }));
+  async video(ownerId: string, path: string): Promise<Prepared> {
+    return accepted(await this.heavy.run(ownerId, () => askWorker('video', { path })), 'video');
   }
 }
 
-async function inTurn(
-  queue: LimitFunction,
-  kind: string,
-  judge: () => Promise<Verdict>
-): Promise<Prepared> {
-  if (queue.pendingCount >= MOST_WAITING) {
-    throw Refusal.unavailable(
-      'uploads_busy',
-      "We're taking in a lot of files just now. Please try again in a few minutes."
-    );
-  }
-  const verdict = await queue(judge);
+async function prepareIfLight(task: PhotoTask): Promise<Verdict | undefined> {
+  const light = await isLight(task.path).catch(() => false);
+  return light ? preparePhoto(task).catch(asDamaged) : undefined;
+}
+
+function accepted(verdict: Verdict, kind: string): Prepared {
   if (verdict === 'damaged') {
     throw unusableFile(`This ${kind} is damaged, so we can't open it. Try another copy.`);
   }

@@ -1,13 +1,17 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
+import { inProfile } from './colour-profile';
 import type { Verdict } from './prepared';
 import type { PhotoSizes } from '../uploads/purposes.rules';
 
 const MEGAPIXEL_LIMIT = 210;
-/** For HEIC, AVIF and progressive files, which can only be decoded whole, in memory. */
+/** For HEIC, WebP and progressive files, which are decoded whole, in memory. */
 const UNSTREAMED_MEGAPIXEL_LIMIT = 52;
+/** AVIF is too, and takes the most memory for each pixel. */
+const AVIF_MEGAPIXEL_LIMIT = 26;
 const LIGHT_PIXELS = 1_000_000;
+const LIGHT_WIDTH_PX = 4096;
 const CARD_QUALITIES = [75, 55, 35];
 const LOWEST_QUALITY = 15;
 
@@ -27,7 +31,13 @@ function open(path: string): Sharp {
 /** Whether it takes little memory to decode. Only the header is read. */
 export async function isLight(path: string): Promise<boolean> {
   const { width, height, format } = await open(path).metadata();
-  return format !== 'heif' && width * height <= LIGHT_PIXELS;
+  return format !== 'heif' && width * height <= LIGHT_PIXELS && width <= LIGHT_WIDTH_PX;
+}
+
+function megapixelLimitOf({ format, compression, isProgressive }: Metadata): number {
+  if (compression === 'av1') return AVIF_MEGAPIXEL_LIMIT;
+  const isUnstreamed = format === 'heif' || format === 'webp' || isProgressive;
+  return isUnstreamed ? UNSTREAMED_MEGAPIXEL_LIMIT : MEGAPIXEL_LIMIT;
 }
 
 async function decodeHeic(path: string): Promise<Sharp> {
@@ -67,19 +77,18 @@ async function placeholderOf(photo: Sharp): Promise<string> {
 /** Every variant is made from bare pixels, so no tag of the original can reach it. */
 export async function preparePhoto({ path, sizes }: PhotoTask): Promise<Verdict> {
   const header = await open(path).metadata();
-  const isUnstreamed = header.format === 'heif' || header.isProgressive;
-  const limit = isUnstreamed ? UNSTREAMED_MEGAPIXEL_LIMIT : MEGAPIXEL_LIMIT;
+  const limit = megapixelLimitOf(header);
   const megapixels = Math.ceil((header.width * header.height) / 1e6);
   if (megapixels > limit) {
     return { overLimit: `This photo has ${megapixels} megapixels. The limit is ${limit}.` };
   }
 
-  const original = header.compression === 'hevc' ? await decodeHeic(path) : open(path);
-  const { data, info } = await original
+  const isHeic = header.compression === 'hevc';
+  const scaled = (isHeic ? await decodeHeic(path) : open(path))
     .resize(sizes.fullPx, sizes.fullPx, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .raw()
-    .toBuffer({ resolveWithObject: true });
+    .flatten({ background: 'white' });
+  const photo = isHeic && header.icc ? await inProfile(scaled, header.icc) : scaled;
+  const { data, info } = await photo.raw().toBuffer({ resolveWithObject: true });
   const { width, height, channels } = info;
   const pixels = (): Sharp => sharp(data, { raw: { width, height, channels } });
   const variants = { full: `${path}.full`, card: `${path}.card` };

@@ -27,6 +27,7 @@ export async function receiveFile(
   path: string
 ): Promise<number> {
   try {
+    if (request.raw.destroyed) throw new Error('The sender left before their turn came');
     const limits = { fileSize: mostBytesRead(kind), parts: 10, fieldSize: 1024 };
     const part = request.isMultipart() ? await request.file({ limits }) : undefined;
     if (part?.fieldname !== 'file') {

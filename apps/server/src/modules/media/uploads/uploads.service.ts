@@ -7,17 +7,19 @@ import { DAY_MS, MEGABYTE, shifted, type Attachment, type MediaKind } from '@ten
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
 import { Repository } from 'typeorm';
-import { Clock, DatabaseService, RateLimitsService, type RateLimit } from '#platform';
+import { Clock, DatabaseService, FairQueue, RateLimitsService, type RateLimit } from '#platform';
 import { MediaService } from '../media.service';
 import type { Prepared } from '../processing/prepared';
 import { PURPOSES, type Purpose } from './purposes.rules';
 import { announcedBytes, assertWithinSize, receiveFile } from './receive';
-import { unusableFile } from './refusals';
+import { unusableFile, uploadsBusy } from './refusals';
 import { TempFoldersService } from './temp-folders.service';
 import { sizesOf, UploadFilesService } from '../files/upload-files.service';
 import { Upload } from '../upload.entity';
 import { attachmentOf } from '../media.views';
 import { MediaProcessingService } from '../processing/media-processing.service';
+
+type Origin = Pick<Upload, 'ownerId' | 'purpose' | 'kind'>;
 
 const FILES_A_DAY = 500;
 const DAILY_VOLUME: RateLimit = {
@@ -58,6 +60,14 @@ async function kindOf(file: Blob, purpose: Purpose): Promise<MediaKind> {
 /** Takes a file from a request to the store, or refuses it and keeps nothing. */
 @Injectable()
 export class UploadsService {
+  // A request that waits here is unread, so it takes no room on the disk.
+  private readonly arrivals = new FairQueue({
+    running: 2000,
+    runningEach: 10,
+    waiting: 1000,
+    refusal: uploadsBusy,
+  });
+
   constructor(
     @InjectRepository(Upload) private readonly uploadRepository: Repository<Upload>,
     private readonly database: DatabaseService,
@@ -69,7 +79,15 @@ export class UploadsService {
     private readonly media: MediaService
   ) {}
 
-  async take(request: FastifyRequest, ownerId: string, purpose: Purpose): Promise<Attachment> {
+  take(request: FastifyRequest, ownerId: string, purpose: Purpose): Promise<Attachment> {
+    return this.arrivals.run(ownerId, () => this.receive(request, ownerId, purpose));
+  }
+
+  private async receive(
+    request: FastifyRequest,
+    ownerId: string,
+    purpose: Purpose
+  ): Promise<Attachment> {
     const [likelyKind] = PURPOSES[purpose].kinds;
     const cost = Math.max(
       announcedBytes(request, likelyKind),
@@ -81,19 +99,21 @@ export class UploadsService {
       const bytes = await receiveFile(request, likelyKind, path);
       const kind = await kindOf(await openAsBlob(path), purpose);
       assertWithinSize(kind, bytes);
-      return this.keep({ ownerId, purpose, kind }, await this.prepare(path, kind, purpose));
+      const origin = { ownerId, purpose, kind };
+      return this.keep(origin, await this.prepare(origin, path));
     });
   }
 
-  private async prepare(path: string, kind: MediaKind, purpose: Purpose): Promise<Prepared> {
-    if (kind === 'photo') return this.processing.photo({ path, sizes: PURPOSES[purpose].sizes });
-    if (kind === 'video') return this.processing.video(path);
+  private async prepare({ ownerId, purpose, kind }: Origin, path: string): Promise<Prepared> {
+    const { sizes } = PURPOSES[purpose];
+    if (kind === 'photo') return this.processing.photo(ownerId, { path, sizes });
+    if (kind === 'video') return this.processing.video(ownerId, path);
     return { variants: { full: path } };
   }
 
   /** The row comes first, so that no crash can leave a file that nothing will delete. */
   private async keep(
-    origin: Pick<Upload, 'ownerId' | 'purpose' | 'kind'>,
+    origin: Origin,
     { variants, width = 0, height = 0, placeholder = '', durationSeconds = 0 }: Prepared
   ): Promise<Attachment> {
     const id = randomUUID();
