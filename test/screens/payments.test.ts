@@ -1,17 +1,10 @@
 import { answerChallenge, enterCard, setUpPayouts } from '@tendnest/dev/cast';
 import { DAY_MS } from '@tendnest/shared';
-import { eventually, launchApp, phone, see, seeNo, stack, tap } from '../support/app';
+import { launchApp, phone, see, seeNo, stack, tap } from '../support/app';
+import { inBrowser } from '../support/in-browser';
 import { parties } from '../support/parties';
 
 afterEach(() => stack.sandbox.calm());
-
-async function inBrowser(button, visit) {
-  const opened = phone.openedLinks.length;
-  await tap(button);
-  await eventually(() => expect(phone.openedLinks).toHaveLength(opened + 1));
-  await visit(phone.openedLinks.at(-1));
-  await phone.setDevice({ foreground: true });
-}
 
 test('a card is added in the browser, a refused one says why, and removal asks first', async () => {
   const { client } = await parties(stack);

@@ -19,6 +19,7 @@ import { quickCare } from './17-quick-care';
 import { moderation } from './18-moderation';
 import { accountClosure } from './19-account-closure';
 import { namedSearchCards } from './20-named-search-cards';
+import { whichCard } from './21-which-card';
 import { relayWithoutTable } from './24-relay-without-table';
 import { savedWrites } from './25-saved-writes';
 
@@ -44,6 +45,7 @@ export const migrations = [
   moderation,
   accountClosure,
   namedSearchCards,
+  whichCard,
   relayWithoutTable,
   savedWrites,
 ];

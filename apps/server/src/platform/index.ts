@@ -7,7 +7,7 @@ export { Cursor } from './database/cursor';
 export { DatabaseService, type Tx } from './database/database.service';
 export { createEngine, type EmbeddedStore } from './database/embedded';
 export { violates } from './database/errors';
-export { newId } from './database/ids';
+export { derivedId, newId } from './database/ids';
 export type { Queryable } from './database/queryable';
 export { DomainEvent, EventsService } from './events.service';
 export { CallersService, newSecretToken, tokenDigest, type Caller } from './http/callers.service';

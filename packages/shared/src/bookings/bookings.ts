@@ -9,7 +9,12 @@ import {
   pageQuery,
   textField,
 } from '../contract';
-import { chargeStatementSchema, paymentOutcomeSchema } from '../payments';
+import {
+  bookingCardSchema,
+  chargeStatementSchema,
+  paymentChoiceSchema,
+  paymentOutcomeSchema,
+} from '../payments';
 import { sessionChecksSchema } from './sessions';
 import { bookingStatusField, cancelReasonField, sessionStatusField } from './states';
 
@@ -35,6 +40,9 @@ export const confirmationSchema = z.object({
   total: moneyField,
   heldNow: moneyField,
   heldLater: moneyField,
+  /** When the first session is held again, if it is too far off for its first hold to last. */
+  holdAgainAt: instantField.nullable(),
+  card: bookingCardSchema.nullable(),
   /** For the first session; null once that moment has passed. */
   freeCancellationUntil: instantField.nullable(),
   lateCancellationCost: moneyField,
@@ -68,7 +76,7 @@ export const bookingRoutes = {
     summary: 'Hold the first sessions on a card, which confirms the booking',
     access: ['client'],
     params: idParams,
-    body: z.object({ cardId: idField.optional() }).prefault({}),
+    body: paymentChoiceSchema.prefault({}),
     response: authorisationSchema,
   }),
   recheck: defineRoute({
@@ -79,6 +87,15 @@ export const bookingRoutes = {
     repeatable: true,
     params: idParams,
     response: authorisationSchema,
+  }),
+  changeCard: defineRoute({
+    method: 'PUT',
+    path: '/bookings/:id/card',
+    summary:
+      "Choose the card for a booking's later holds. With the default, it follows the default",
+    access: ['client'],
+    params: idParams,
+    body: z.object({ cardId: idField }),
   }),
   abandon: defineRoute({
     method: 'DELETE',

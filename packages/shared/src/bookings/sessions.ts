@@ -12,7 +12,7 @@ import {
   textField,
 } from '../contract';
 import { dependantSchema } from '../families';
-import { chargeStateSchema, paymentStatusField } from '../payments';
+import { bookingCardSchema, chargeStateSchema, paymentStatusField } from '../payments';
 import { addressSchema } from '../places';
 import { bookingStatusField, cancelReasonField, sessionStatusField } from './states';
 
@@ -58,6 +58,8 @@ export const sessionDetailSchema = listedSessionSchema.extend({
   /** A caregiver gets this only while the booking is confirmed. */
   household: z.object({ address: addressSchema, dependants: z.array(dependantSchema) }).nullable(),
   cancelReason: cancelReasonField.nullable(),
+  /** For the client, while the booking is confirmed. */
+  card: bookingCardSchema.nullish(),
   /** False once completed, cancelled, or still missed at its end. */
   isOpen: z.boolean(),
   /** By the server's clock. */

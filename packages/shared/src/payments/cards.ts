@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { moneyField } from '../basics';
 import { defineRoute, idField, idParams, pageOf } from '../contract';
 
 export const SAVED_CARDS_LIMIT = 10;
@@ -11,8 +12,24 @@ const cardOnFileSchema = z.object({
   expiry: z.string().nullable(),
   expired: z.boolean(),
   isDefault: z.boolean(),
+  /** Why its latest payment failed, until one succeeds. */
+  failure: z.string().nullable(),
 });
 export type CardOnFile = z.output<typeof cardOnFileSchema>;
+
+/** The card for a booking's next hold. */
+export const bookingCardSchema = cardOnFileSchema
+  .pick({ id: true, label: true, failure: true })
+  .extend({ followsDefault: z.boolean() });
+export type BookingCard = z.output<typeof bookingCardSchema>;
+
+export const paymentChoiceSchema = z.object({
+  /** Without one, the default. */
+  cardId: idField.optional(),
+  /** The amount that the client saw would be held. If it has changed, nothing is held. */
+  expectedCost: moneyField.optional(),
+});
+export type PaymentChoice = z.output<typeof paymentChoiceSchema>;
 
 export const cardRoutes = {
   list: defineRoute({

@@ -42,6 +42,8 @@ export const paymentOutcomeSchema = z.object({
   status: z.enum(['none', 'authorised', 'failed', 'challenge', 'unknown']),
   reason: z.string().nullable(),
   challengeUrl: z.string().nullable(),
+  /** Where the bank wants each of several holds approved. */
+  approvals: z.object({ given: z.int(), needed: z.int() }).optional(),
 });
 export type PaymentOutcome = z.output<typeof paymentOutcomeSchema>;
 

@@ -37,6 +37,12 @@ const receiptSchema = paymentSummarySchema.extend({
   secureBy: instantField.nullable(),
   /** The latest try at a payment that needs the client. */
   outcome: paymentOutcomeSchema,
+  /** The card of that try, such as "Visa ending 4242". */
+  triedCard: z.string().nullable(),
+  /** Missing `secureBy` would end the whole booking, since a session was already lost that way. */
+  endsBooking: z.boolean(),
+  /** The booking or quick-care request that this payment has not yet confirmed. */
+  unconfirmed: z.object({ type: z.enum(['booking', 'quick_care']), id: idField }).nullable(),
   timeline: chargeStatementSchema.shape.timeline,
 });
 export type SessionReceipt = z.input<typeof receiptSchema>;
@@ -71,7 +77,7 @@ export const paymentRoutes = {
     summary: "Settles a session's debt, or tries its declined hold again",
     access: ['client'],
     params: idParams,
-    /** Without a card, the booking's own is tried again. */
+    /** Without a card, the booking's own is tried again. After a decline, so is the default. */
     body: z.object({ cardId: idField.optional() }),
     response: receiptSchema,
   }),

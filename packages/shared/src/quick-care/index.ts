@@ -9,7 +9,7 @@ import {
   ownJobDetailSchema,
   sessionMinutesField,
 } from '../jobs';
-import { paymentOutcomeSchema } from '../payments';
+import { paymentChoiceSchema, paymentOutcomeSchema } from '../payments';
 
 export const QUICK_CARE_WAIT_MINUTES = 30;
 export const QUICK_CARE_HOURS_AHEAD = 24;
@@ -26,11 +26,10 @@ const quickTiming = {
   start: jobTimeField.nullish(),
   durationMin: sessionMinutesField,
 };
-const cardChoice = z.object({ cardId: idField.optional() });
 
 export const quickCareInput = careNeedInput.extend({
   ...quickTiming,
-  ...cardChoice.shape,
+  ...paymentChoiceSchema.shape,
   verifiedOnly: z.boolean().default(true),
 });
 
@@ -89,7 +88,7 @@ export const quickCareRoutes = {
     summary: 'Try the hold again',
     access: ['client'],
     params: idParams,
-    body: cardChoice,
+    body: paymentChoiceSchema,
     response: requestSchema,
   }),
   checkHold: defineRoute({

@@ -9,6 +9,10 @@ export default function rows({ things, hence }) {
     'GET /bookings/:id': only(CLIENT, at(unpaid)),
     'POST /bookings/:id/authorise': only(CLIENT, at(unpaid)),
     'POST /bookings/:id/recheck': only(CLIENT, at(unpaid)),
+    'PUT /bookings/:id/card': only(
+      CLIENT,
+      at({ id: coming.bookingId }, { cardId: things.card.id })
+    ),
     'DELETE /bookings/:id': only(CLIENT, at(unpaid)),
     'GET /sessions': any(EITHER, { query: { bookingId: coming.bookingId } }),
     'GET /me/calendar': any(EITHER, { query: { from: hence(0) } }),

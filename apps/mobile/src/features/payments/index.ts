@@ -1,3 +1,4 @@
+export { BookingCardRow } from './components/BookingCardRow';
 export { CardChooser } from './components/CardChooser';
 export { DebtBanner } from './components/DebtBanner';
 export { FirstCardButton } from './components/FirstCardButton';

@@ -34,7 +34,7 @@ export class BookingsController {
     @Input() { caller, params, body }: Call<typeof routes.authorise>
   ): Reply<typeof routes.authorise> {
     await this.database.transaction((tx) =>
-      this.bookings.attemptPayment(tx, caller.id, params.id, body.cardId)
+      this.bookings.attemptPayment(tx, caller.id, params.id, body)
     );
     return this.confirmations.awaitPayment(caller.id, params.id);
   }
@@ -42,6 +42,13 @@ export class BookingsController {
   @Handles(routes.recheck)
   recheck(@Input() { caller, params }: Call<typeof routes.recheck>): Reply<typeof routes.recheck> {
     return this.confirmations.awaitPayment(caller.id, params.id);
+  }
+
+  @Handles(routes.changeCard)
+  changeCard(@Input() { caller, params, body }: Call<typeof routes.changeCard>): Promise<void> {
+    return this.database.transaction((tx) =>
+      this.bookings.changeCard(tx, caller.id, params.id, body.cardId)
+    );
   }
 
   @Handles(routes.abandon)

@@ -1,5 +1,11 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { HOUR_MS, MINUTE_MS, shifted, type CancelReason } from '@tendnest/shared';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  shifted,
+  type CancelReason,
+  type PaymentChoice,
+} from '@tendnest/shared';
 import { IsNull } from 'typeorm';
 import { ReservationsService } from '#modules/availability';
 import { firstTwelveWeeks, HiringService, Job } from '#modules/jobs';
@@ -89,7 +95,7 @@ export class BookingsService implements OnModuleInit {
   }
 
   /** Commits an attempt to pay. Its outcome confirms the booking, whenever that arrives. */
-  async attemptPayment(tx: Tx, clientId: string, id: string, cardId?: string): Promise<void> {
+  async attemptPayment(tx: Tx, clientId: string, id: string, choice: PaymentChoice): Promise<void> {
     const booking = await this.lock(tx, clientId, id);
     if (booking.confirmedAt && booking.status !== 'cancelled') return;
     const [first] = await this.sessionsToPayFor(tx, booking);
@@ -100,7 +106,16 @@ export class BookingsService implements OnModuleInit {
       );
     }
     await tx.manager.update(Booking, id, { expiresAt: reservedUntil(booking, first, tx.now) });
-    await this.charges.attempt(tx, id, cardId);
+    await this.charges.attempt(tx, id, choice);
+  }
+
+  async changeCard(tx: Tx, clientId: string, id: string, cardId: string): Promise<void> {
+    const { status } = await this.lock(tx, clientId, id);
+    if (status === 'pending_payment') {
+      throw Refusal.conflict('not_confirmed', 'Choose the card as you confirm this booking.');
+    }
+    if (status !== 'confirmed') throw Refusal.conflict('booking_ended', 'This booking has ended.');
+    await this.charges.changeCard(tx, { orderId: id, payerId: clientId }, cardId);
   }
 
   async abandon(tx: Tx, clientId: string, id: string): Promise<void> {

@@ -1,6 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import {
   heldAtConfirmation,
+  HOLD_AHEAD_MS,
+  shifted,
   type confirmationSchema,
   type Interval,
   type PaymentOutcome,
@@ -8,7 +10,7 @@ import {
 import sql from 'sql-template-tag';
 import type { z } from 'zod';
 import { personJson } from '#modules/accounts';
-import { ChargesService } from '#modules/payments';
+import { ChargesService, holdLasts, orderCardJson } from '#modules/payments';
 import { Clock, DatabaseService, Refusal } from '#platform';
 import { freeUntil, lateCancellationCost } from './cancellations/cancellation.rules';
 
@@ -19,6 +21,7 @@ interface OpenSession extends Interval {
   amount: number;
   clashes: boolean;
   isHeld: boolean;
+  secured: boolean;
 }
 
 type Heading = Pick<
@@ -34,6 +37,7 @@ type Heading = Pick<
   | 'rate'
   | 'reservedUntil'
   | 'continues'
+  | 'card'
 > & { durationMin: number };
 
 const totalOf = (sessions: OpenSession[]): number =>
@@ -54,11 +58,12 @@ export class ConfirmationViews {
     const [heading, open] = await Promise.all([this.heading(clientId, id), this.openSessions(id)]);
     const now = this.clock.now();
     const sessions = open.filter(({ clashes }) => !clashes);
-    const held =
-      heading.status === 'pending_payment'
-        ? heldAtConfirmation(sessions, now)
-        : sessions.filter(({ isHeld }) => isHeld);
+    const isUnpaid = heading.status === 'pending_payment';
+    const held = isUnpaid
+      ? heldAtConfirmation(sessions, now)
+      : sessions.filter(({ isHeld }) => isHeld);
     const [first] = sessions;
+    const outlasting = held.find(({ end, secured }) => !(isUnpaid ? holdLasts(now, end) : secured));
     const deadline = first && freeUntil({ startsAt: first.start });
     return {
       ...heading,
@@ -68,6 +73,7 @@ export class ConfirmationViews {
       total: totalOf(sessions),
       heldNow: totalOf(held),
       heldLater: totalOf(sessions) - totalOf(held),
+      holdAgainAt: outlasting ? shifted(outlasting.start, -HOLD_AHEAD_MS) : null,
       freeCancellationUntil: deadline && deadline > now ? deadline : null,
       lateCancellationCost: lateCancellationCost(first?.amount ?? 0),
       payment,
@@ -92,7 +98,7 @@ export class ConfirmationViews {
           j.title, j.care_type, j.time_zone, j.duration_min, ${personJson('u')} AS caregiver,
           b.end_reason IS NULL AND coalesce(j.ends_at, 'infinity') > (
             SELECT ends_at FROM sessions WHERE booking_id = b.id ORDER BY starts_at DESC LIMIT 1
-          ) AS continues
+          ) AS continues, ${orderCardJson(sql`b.id`)} AS card
         FROM bookings b
         JOIN jobs j ON j.id = b.job_id
         JOIN users u ON u.id = b.caregiver_id
@@ -107,7 +113,7 @@ export class ConfirmationViews {
     return this.database.rows<OpenSession>(
       sql`
         SELECT s.id, s.starts_at AS start, s.ends_at AS "end", s.amount,
-          s.cancel_reason IS NOT NULL AS clashes, c.status = 'authorised' AS is_held
+          s.cancel_reason IS NOT NULL AS clashes, c.status = 'authorised' AS is_held, c.secured
         FROM sessions s LEFT JOIN charges c ON c.reference = s.id
         WHERE s.booking_id = ${bookingId} AND s.closed_at IS NULL
         ORDER BY s.starts_at`,

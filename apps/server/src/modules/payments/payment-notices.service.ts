@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import {
   careTypeNames,
   dateText,
-  dayAndTimeText,
   dayText,
   moneyUpdateEvent,
   timeRangeText,
@@ -10,14 +9,12 @@ import {
 import { MembersService } from '#modules/accounts';
 import { NotificationsService, type Notice } from '#modules/notifications';
 import { CurrencyService, RealtimeService, type Tx } from '#platform';
-import { secureBy, triesAhead, type ChargeRecords } from './charges/charge-plan.rules';
 import type { Charge } from './charges/charge.entity';
-import type { Hold } from './charges/hold.entity';
 import { receiptNumber } from './charges/statement.views';
 import type { PayoutAccount } from './payouts/payout-account.entity';
 import type { Payout } from './payouts/payout.entity';
 
-const sessionOf = ({ startsAt, timeZone }: Charge): string =>
+export const sessionOf = ({ startsAt, timeZone }: Charge): string =>
   `the session on ${dayText(startsAt, timeZone)}`;
 
 /** Everything that members are told about their money. */
@@ -37,26 +34,6 @@ export class PaymentNoticesService {
       moneyUpdateEvent,
       {}
     );
-  }
-
-  holdNeedsPayer(tx: Tx, records: ChargeRecords, hold: Hold): Promise<void> {
-    const { charge } = records;
-    const by = dayAndTimeText(secureBy(charge, triesAhead(records)[0] ?? hold), charge.timeZone);
-    const what = `${this.currency.text(hold.amount)} for ${sessionOf(charge)}`;
-    return this.tellPayer(tx, charge, {
-      urgent: true,
-      ...(hold.state === 'challenged'
-        ? {
-            kind: 'hold_challenged',
-            title: 'Your bank needs your approval',
-            body: `Approve the hold of ${what} by ${by}, or the session is cancelled.`,
-          }
-        : {
-            kind: 'hold_declined',
-            title: 'Your card was declined',
-            body: `We couldn't hold ${what}. Use another card by ${by}, or the session is cancelled.`,
-          }),
-    });
   }
 
   async chargeChanged(tx: Tx, before: Charge, after: Charge): Promise<void> {
@@ -155,7 +132,7 @@ export class PaymentNoticesService {
     });
   }
 
-  private tellPayer(tx: Tx, { payerId, reference }: Charge, notice: Notice): Promise<void> {
+  tellPayer(tx: Tx, { payerId, reference }: Charge, notice: Notice): Promise<void> {
     return this.notifications.send(tx, [payerId], {
       ...notice,
       subject: { type: 'receipt', id: reference },

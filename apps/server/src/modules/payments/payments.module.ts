@@ -13,6 +13,8 @@ import { Hold } from './charges/hold.entity';
 import { PaymentAttemptsService } from './charges/payment-attempts.service';
 import { ChargeProcessorService } from './charges/charge-processor.service';
 import { ChargesService } from './charges/charges.service';
+import { HoldFollowUpsService } from './charges/hold-follow-ups.service';
+import { HoldNoticesService } from './charges/hold-notices.service';
 import { HoldRecorderService } from './charges/hold-recorder.service';
 import { HoldSyncService } from './charges/hold-sync.service';
 import { PaymentOrder } from './charges/payment-order.entity';
@@ -90,6 +92,8 @@ import { WebhookController } from './provider/webhook.controller';
     ConcernActionsService,
     EarningsViews,
     FixedCurrencyService,
+    HoldFollowUpsService,
+    HoldNoticesService,
     HoldRecorderService,
     HoldSyncService,
     HyperswitchClientService,

@@ -11,6 +11,7 @@ import {
   QUICK_CARE_HOURS_AHEAD,
   QUICK_CARE_WAIT_MINUTES,
   shifted,
+  type PaymentChoice,
   type quickCareRoutes,
   type RouteInput,
 } from '@tendnest/shared';
@@ -94,7 +95,7 @@ export class QuickCareRequestsService implements OnModuleInit {
   }
 
   async make(clientId: string, asked: Asked): Reply<Routes['status']> {
-    const { address, cardId, start, ...need } = asked;
+    const { address, cardId, expectedCost, start, ...need } = asked;
     const place = await this.places.locateDoor(address);
     const timetable = this.timetableOf(asked, place.timeZone);
     await this.limits.spend(REQUESTS, clientId);
@@ -118,19 +119,19 @@ export class QuickCareRequestsService implements OnModuleInit {
         { orderId: job.id, payerId: clientId, payeeId: null, careType, timeZone },
         [{ reference: job.id, amount, ...sessionFor(job, tx.now, LATEST_ARRIVAL_MINUTES) }]
       );
-      await this.charges.attempt(tx, job.id, cardId);
+      await this.charges.attempt(tx, job.id, { cardId, expectedCost });
       return job;
     });
     return this.checkHold(clientId, id);
   }
 
-  async retryHold(clientId: string, id: string, cardId?: string): Reply<Routes['status']> {
+  async retryHold(clientId: string, id: string, choice: PaymentChoice): Reply<Routes['status']> {
     await this.database.transaction(async (tx) => {
       await lockPayer(tx, clientId);
       const job = await this.lifecycle.lock(tx, { id, clientId, urgent: true });
       if (job.status !== 'awaiting_hold') return;
       await tx.manager.update(Job, id, { expiresAt: endOfWait(tx.now) });
-      await this.charges.attempt(tx, id, cardId);
+      await this.charges.attempt(tx, id, choice);
     });
     return this.checkHold(clientId, id);
   }

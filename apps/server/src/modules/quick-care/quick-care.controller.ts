@@ -32,7 +32,7 @@ export class QuickCareController {
 
   @Handles(retryHold)
   retry(@Input() { caller, params, body }: Call<typeof retryHold>): Reply<typeof retryHold> {
-    return this.requests.retryHold(caller.id, params.id, body.cardId);
+    return this.requests.retryHold(caller.id, params.id, body);
   }
 
   @Handles(checkHold)

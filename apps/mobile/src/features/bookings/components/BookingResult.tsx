@@ -5,7 +5,7 @@ import { MessageButton } from '@/features/chat';
 import { openTab, useStack } from '@/navigation';
 import { useMoney } from '@/services';
 import { BookedSessions } from './BookedSessions';
-import { CancellationTerms } from './PriceAndTerms';
+import { CancellationTerms, HoldRenewal } from './PriceAndTerms';
 
 function endingOf({ endReason }: BookingToConfirm): { title: string; message: string } {
   if (endReason === 'expired') {
@@ -57,6 +57,7 @@ export function BookingResult({ booking }: { booking: BookingToConfirm }): React
         {Number(heldNow) > 0 && `${money(heldNow)} is held on your card. `}You're only charged after
         the care.
       </Outcome>
+      <HoldRenewal booking={booking} />
       <BookedSessions booking={booking} />
       <CancellationTerms booking={booking} />
     </Screen>

@@ -15,9 +15,19 @@ interface Props {
   booking: BookingToConfirm;
 }
 
+export function HoldRenewal({ booking: { holdAgainAt, timeZone } }: Props): ReactElement | null {
+  if (!holdAgainAt) return null;
+  return (
+    <Fact icon="refresh-outline">
+      {`A hold lasts only a few days, so this one is released, and placed again on ${dayAndTimeText(holdAgainAt, timeZone)}.`}
+    </Fact>
+  );
+}
+
 export function BookingPrice({ booking }: Props): ReactElement {
   const { money, rate } = useMoney();
   const holdsLater = Number(booking.heldLater) > 0;
+  const heldNow = booking.holdAgainAt ? 'Held now to confirm' : 'Held on your card now';
   return (
     <Section title="Price">
       <Card>
@@ -38,8 +48,9 @@ export function BookingPrice({ booking }: Props): ReactElement {
         <Fact icon="lock-closed-outline">
           {holdsLater
             ? `Each later session is held ${hoursText(HOLD_AHEAD_MS)} before it starts, and charged after its care. There's no booking fee.`
-            : "Held on your card now, and charged after the care. There's no booking fee."}
+            : `${heldNow}, and charged after the care. There's no booking fee.`}
         </Fact>
+        <HoldRenewal booking={booking} />
       </Card>
     </Section>
   );

@@ -1,6 +1,6 @@
-import { bookingRoutes, type BookingToConfirm, type PaymentOutcome } from '@tendnest/shared';
+import type { BookingToConfirm, PaymentOutcome } from '@tendnest/shared';
 import { useState } from 'react';
-import { haptics, keyOf, messageOf, queryClient, RequestFailure } from '@/services';
+import { haptics, messageOf, RequestFailure } from '@/services';
 import { useAuthoriseBooking, useRecheckBooking } from '@/services/api/endpoints/bookings';
 
 const UNKNOWN: PaymentOutcome = { status: 'unknown', reason: null, challengeUrl: null };
@@ -14,7 +14,7 @@ interface Paying {
   checkAgain: () => Promise<void>;
 }
 
-export function usePaying({ id, payment }: BookingToConfirm): Paying {
+export function usePaying({ id, payment, heldNow: expectedCost }: BookingToConfirm): Paying {
   const authorise = useAuthoriseBooking();
   const recheck = useRecheckBooking();
   const [failure, setFailure] = useState<unknown>();
@@ -26,7 +26,6 @@ export function usePaying({ id, payment }: BookingToConfirm): Paying {
     setFailure(undefined);
     try {
       const { booking } = await request;
-      queryClient.setQueryData(keyOf(bookingRoutes.read, { params }), booking);
       setWasUnanswered(false);
       if (booking.status === 'confirmed') haptics.success();
     } catch (error) {
@@ -39,7 +38,7 @@ export function usePaying({ id, payment }: BookingToConfirm): Paying {
     outcome: wasUnanswered ? UNKNOWN : payment,
     busy: authorise.isPending || recheck.isPending,
     problem: failure ? messageOf(failure) : undefined,
-    pay: (cardId) => follow(authorise.mutateAsync({ params, body: { cardId } })),
+    pay: (cardId) => follow(authorise.mutateAsync({ params, body: { cardId, expectedCost } })),
     checkAgain: () => follow(recheck.mutateAsync({ params })),
   };
 }

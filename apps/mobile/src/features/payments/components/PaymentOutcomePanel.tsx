@@ -7,7 +7,6 @@ import {
   Column,
   IconTile,
   Row,
-  Sheet,
   Text,
   toast,
   type Action,
@@ -15,7 +14,7 @@ import {
 } from '@/components';
 import { useBrowser } from '@/services';
 import type { ChosenCard } from '../hooks/useChosenCard';
-import { CardChooser } from './CardChooser';
+import { CardSheet } from './CardSheet';
 
 interface Props {
   outcome: PaymentOutcome;
@@ -48,7 +47,7 @@ const VERDICTS: Record<PaymentOutcome['status'], Verdict | undefined> = {
     tone: 'info',
     icon: 'shield-checkmark-outline',
     title: 'Your bank needs your approval',
-    message: "Approve this payment on your bank's page, then come back here.",
+    message: 'Confirm your card on the secure page and approve the payment, then come back here.',
   },
   unknown: {
     tone: 'warning',
@@ -59,16 +58,28 @@ const VERDICTS: Record<PaymentOutcome['status'], Verdict | undefined> = {
   },
 };
 
+function verdictOn({ status, approvals }: PaymentOutcome): Verdict | undefined {
+  const verdict = VERDICTS[status];
+  if (!verdict || !approvals) return verdict;
+  const { given, needed } = approvals;
+  return {
+    ...verdict,
+    title: given > 0 ? `${given} of ${needed} approved` : `Your bank needs ${needed} approvals`,
+    message: `Each session has a hold of its own. ${given > 0 ? 'Now approve the next one.' : verdict.message}`,
+  };
+}
+
 /** While the outcome is unknown there is nothing to press but Check again. */
 export function PaymentOutcomePanel(props: Props): ReactElement | null {
   const { outcome, busy, card, pay, onRetry = pay.onPress, onCheckAgain } = props;
   const [isChoosing, setChoosing] = useState(false);
   const { status, reason, challengeUrl } = outcome;
   const open = useBrowser(onCheckAgain);
-  const verdict = VERDICTS[status];
+  const verdict = verdictOn(outcome);
+  const title = verdict?.title;
   useEffect(() => {
-    if (verdict && !busy) AccessibilityInfo.announceForAccessibility(verdict.title);
-  }, [verdict, busy]);
+    if (title && !busy) AccessibilityInfo.announceForAccessibility(title);
+  }, [title, busy]);
   if (!verdict) return null;
   return (
     <Card tone={verdict.tone}>
@@ -96,23 +107,7 @@ export function PaymentOutcomePanel(props: Props): ReactElement | null {
           onPress={() => setChoosing(true)}
         />
       )}
-      <Sheet
-        visible={isChoosing}
-        title="Pay with"
-        onClose={() => setChoosing(false)}
-        footer={
-          <Button
-            label={pay.label}
-            disabled={!card.cardId}
-            onPress={() => {
-              setChoosing(false);
-              pay.onPress();
-            }}
-          />
-        }
-      >
-        <CardChooser card={card} />
-      </Sheet>
+      <CardSheet visible={isChoosing} card={card} action={pay} onClose={() => setChoosing(false)} />
     </Card>
   );
 }

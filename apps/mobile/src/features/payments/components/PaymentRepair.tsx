@@ -15,12 +15,13 @@ function announce({ status, outcome }: SessionReceipt): void {
 
 /** Settles a debt, or gets a later session's hold through. */
 export function PaymentRepair({ receipt }: { receipt: SessionReceipt }): ReactElement {
-  const { reference, outcome, secureBy, total, timeZone } = receipt;
+  const { reference, outcome, secureBy, total, timeZone, triedCard, endsBooking } = receipt;
   const { money } = useMoney();
   const card = useChosenCard();
   const retry = useRetryPayment();
   const check = useCheckPayment();
   const params = { id: reference };
+  const atStake = endsBooking ? 'The whole booking will end' : 'This session will be cancelled';
 
   function pay(body: { cardId?: string }): void {
     retry.mutateAsync({ params, body }).then(announce, toast.error);
@@ -30,8 +31,9 @@ export function PaymentRepair({ receipt }: { receipt: SessionReceipt }): ReactEl
     <>
       <Notice tone="warning">
         {secureBy
-          ? `This session will be cancelled on ${dayAndTimeText(secureBy, timeZone)} unless we can hold ${money(total)} by then.`
+          ? `${atStake} on ${dayAndTimeText(secureBy, timeZone)} unless we can hold ${money(total)} by then.`
           : `${money(total)} is still to pay. You can book again once it's settled.`}
+        {triedCard ? ` We last tried ${triedCard}.` : ''}
       </Notice>
       <PaymentOutcomePanel
         outcome={outcome}

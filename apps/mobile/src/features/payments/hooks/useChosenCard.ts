@@ -8,11 +8,12 @@ export interface ChosenCard {
   isMissing: boolean;
 }
 
-/** The card to pay with: the default, until another is picked or a new one is added. */
-export function useChosenCard(): ChosenCard {
+/** The card to pay with: `currentId` or the default, until another is picked or one is added. */
+export function useChosenCard(currentId?: string): ChosenCard {
   const cards = useCards().data?.items;
   const [pick, setPick] = useState<{ id: string; insteadOf: string | undefined }>();
   const defaultId = cards?.find(({ isDefault }) => isDefault)?.id;
+  if (currentId && defaultId && !pick) setPick({ id: currentId, insteadOf: defaultId });
   const picked = cards?.find(({ id }) => id === pick?.id && pick.insteadOf === defaultId);
   return {
     cardId: picked?.id ?? defaultId,

@@ -17,7 +17,7 @@ import {
   toast,
 } from '@/components';
 import { useCards, useMakeDefaultCard, useRemoveCard } from '@/services/api/endpoints/cards';
-import { CARD_PRIVACY, expiryText } from '../cardWords';
+import { CARD_PRIVACY, expiryText, failureText } from '../cardWords';
 import { useAddCard } from '../hooks/useAddCard';
 
 function CardTile({ card }: { card: CardOnFile }): ReactElement {
@@ -40,7 +40,7 @@ function CardTile({ card }: { card: CardOnFile }): ReactElement {
   return (
     <Card>
       <Row gap={12}>
-        <IconTile icon="card-outline" tone={card.expired ? 'error' : 'action'} />
+        <IconTile icon="card-outline" tone={card.expired || card.failure ? 'error' : 'action'} />
         <Column gap={2} grow accessible>
           <Text variant="strong">{card.label}</Text>
           <Row wrap>
@@ -48,6 +48,7 @@ function CardTile({ card }: { card: CardOnFile }): ReactElement {
               {expiryText(card)}
             </Text>
             {card.isDefault && <Pill label="Default" tone="action" />}
+            {card.failure ? <Pill label="Failing" tone="error" /> : null}
           </Row>
         </Column>
         <IconButton
@@ -58,6 +59,11 @@ function CardTile({ card }: { card: CardOnFile }): ReactElement {
           onPress={remove}
         />
       </Row>
+      {card.failure ? (
+        <Text variant="small" colour="error">
+          {failureText(card)}
+        </Text>
+      ) : null}
       {!card.isDefault && (
         <Button
           variant="secondary"

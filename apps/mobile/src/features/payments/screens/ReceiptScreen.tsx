@@ -23,6 +23,7 @@ import {
 import type { PropsOf } from '@/navigation';
 import { useMoney } from '@/services';
 import { useReceipt } from '@/services/api/endpoints/payments';
+import { BackToPaying } from '../components/BackToPaying';
 import { PaymentPill } from '../components/PaymentPill';
 import { PaymentRepair } from '../components/PaymentRepair';
 import { PaymentTimeline } from '../components/PaymentTimeline';
@@ -88,6 +89,7 @@ export function ReceiptScreen({ route, navigation }: PropsOf<'Receipt'>): ReactE
       <Loaded query={query}>
         {(receipt) => (
           <>
+            <BackToPaying receipt={receipt} />
             {receipt.outcome.status !== 'none' && <PaymentRepair receipt={receipt} />}
             <Summary receipt={receipt} />
             {receipt.timeline.length > 0 && (

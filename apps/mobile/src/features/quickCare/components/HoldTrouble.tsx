@@ -6,17 +6,21 @@ import { useCheckQuickCareHold, useRetryQuickCareHold } from '@/services/api/end
 
 interface Props {
   id: string;
+  cost: string;
   payment: NonNullable<QuickCareRequest['payment']>;
 }
 
 /** A hold that was declined, awaits the bank's check, or has no known outcome yet. */
-export function HoldTrouble({ id, payment }: Props): ReactElement {
+export function HoldTrouble({ id, cost, payment }: Props): ReactElement {
   const card = useChosenCard();
   const attempt = useRetryQuickCareHold();
   const check = useCheckQuickCareHold();
 
   const retry = (): void =>
-    attempt.mutate({ params: { id }, body: { cardId: card.cardId } }, { onError: toast.error });
+    attempt.mutate(
+      { params: { id }, body: { cardId: card.cardId, expectedCost: cost } },
+      { onError: toast.error }
+    );
   return (
     <PaymentOutcomePanel
       outcome={payment}

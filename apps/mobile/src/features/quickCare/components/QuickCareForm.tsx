@@ -75,14 +75,17 @@ function StartFields({ form }: { form: RequestForm }): ReactElement {
   );
 }
 
+function costOf(typedRate: unknown, minutes: number): string {
+  return centsToDecimal(amountForMinutes(hourlyRateField.safeParse(typedRate).data ?? 0, minutes));
+}
+
 function HoldBar({ form, needsCard }: { form: RequestForm; needsCard: boolean }): ReactElement {
   const { money } = useMoney();
   const [typedRate, minutes] = useWatch({ control: form.control, name: ['rate', 'durationMin'] });
-  const cents = amountForMinutes(hourlyRateField.safeParse(typedRate).data ?? 0, minutes);
   return (
     <>
       <FormProblem form={form} />
-      <PriceBar price={money(centsToDecimal(cents))} caption={`for ${durationText(minutes)}`}>
+      <PriceBar price={money(costOf(typedRate, minutes))} caption={`for ${durationText(minutes)}`}>
         {needsCard ? (
           <FirstCardButton />
         ) : (
@@ -112,7 +115,10 @@ export function QuickCareForm(prefill: Prefill): ReactElement {
   const form = useSchemaForm(quickCareInput, {
     defaultValues: { ...firstNeed(prefill, wanted ?? []), start: null, verifiedOnly: true },
     onSubmit: async (body) => {
-      const { id } = await ask.mutateAsync({ body: { ...body, cardId: card.cardId, requestKey } });
+      const expectedCost = costOf(body.rate, body.durationMin);
+      const { id } = await ask.mutateAsync({
+        body: { ...body, cardId: card.cardId, expectedCost, requestKey },
+      });
       stack.replace('QuickCareWaiting', { jobId: id });
     },
   });

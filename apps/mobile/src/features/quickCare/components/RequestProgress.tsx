@@ -24,7 +24,7 @@ export function RequestProgress({ request }: { request: QuickCareRequest }): Rea
         >
           We alert caregivers once {money(request.quote.total)} is held on your card.
         </Outcome>
-        <HoldTrouble id={id} payment={payment} />
+        <HoldTrouble id={id} cost={request.quote.total} payment={payment} />
       </>
     );
   }

@@ -1,8 +1,8 @@
-import { MINUTE_MS } from '@tendnest/shared';
 import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { IconButton, Loaded, Outcome, Screen } from '@/components';
 import { SafetyMenu } from '@/features/moderation';
+import { BookingCardRow } from '@/features/payments';
 import { ReviewPrompt } from '@/features/reviews';
 import type { PropsOf } from '@/navigation';
 import { useMe } from '@/services';
@@ -20,8 +20,7 @@ import { useAttendance } from '../hooks/useAttendance';
 export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetail'>): ReactElement {
   const params = { id: route.params.sessionId };
   const { role } = useMe();
-  // Nothing announces the moment at which check-in opens.
-  const reading = useCareSession({ params }, { refetchInterval: MINUTE_MS });
+  const reading = useCareSession({ params });
   const disputeStatus = useDisputeStatus({ params }).data;
   const person = reading.data?.person;
   const page = useRef<ScrollView>(null);
@@ -71,6 +70,9 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
             <AttendanceRecord session={session} />
             {role === 'caregiver' && <Household session={session} />}
             <SessionPayment session={session} />
+            {session.card && session.isOpen && (
+              <BookingCardRow bookingId={session.bookingId} card={session.card} />
+            )}
             <SessionActions session={session} canDispute={disputeStatus?.canOpen} />
             {role === 'client' && <Household session={session} />}
           </>

@@ -10,7 +10,7 @@ import type {
 import sql, { empty } from 'sql-template-tag';
 import { In, IsNull, MoreThanOrEqual, type FindOptionsWhere } from 'typeorm';
 import { accountClosing, memberSuspended, personBlocked } from '#modules/accounts';
-import { chargeUnsecured } from '#modules/payments';
+import { adjoinsUnsecured, chargeUnsecured } from '#modules/payments';
 import {
   Clock,
   CurrencyService,
@@ -148,21 +148,12 @@ export class CancellationsService implements OnModuleInit {
   private async cancelUnsecured(tx: Tx, id: string): Promise<void> {
     const [session] = await this.unstarted(tx, { id });
     if (!session) return;
-    if (!(await this.adjoinsUnsecured(tx, session))) return this.close(tx, [session], 'unsecured');
+    const { isSecond } = await tx.one<{ isSecond: boolean }>(
+      sql`SELECT ${adjoinsUnsecured(sql`${id}`)} AS is_second`
+    );
+    if (!isSecond) return this.close(tx, [session], 'unsecured');
     await this.cutShort(tx, await this.lifecycle.bookingOf(tx, session), 'unsecured');
     await this.close(tx, await this.restFrom(tx, session), 'unsecured');
-  }
-
-  /** Looks both ways, since deadlines that passed during an outage can fire in any order. */
-  private async adjoinsUnsecured(tx: Tx, { id, bookingId }: CareSession): Promise<boolean> {
-    const { adjoins } = await tx.one<{ adjoins: boolean | null }>(sql`
-      SELECT adjoins FROM (
-        SELECT id, 'unsecured' IN (lag(cancel_reason) OVER run, lead(cancel_reason) OVER run) AS adjoins
-        FROM sessions
-        WHERE booking_id = ${bookingId} AND coalesce(cancel_reason, 'unsecured') = 'unsecured'
-        WINDOW run AS (ORDER BY starts_at)
-      ) neighbours WHERE id = ${id}`);
-    return adjoins === true;
   }
 
   /** A session in progress runs to its end; everything else between the parties stops. */

@@ -18,6 +18,7 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { notBlocked, personJson } from '#modules/accounts';
 import { dependantListJson } from '#modules/families';
+import { orderCardJson } from '#modules/payments';
 import { addressJson } from '#modules/places';
 import { Clock, Cursor, DatabaseService, Refusal, type Caller } from '#platform';
 import { checksOf, type CheckFacts } from '../attendance/attendance.rules';
@@ -106,12 +107,14 @@ export class SessionViews {
   async read(member: Member, id: string): Promise<Detail> {
     const isClient = member.role === 'client';
     const seesJob = isClient ? sql`true` : notBlocked(sql`s.client_id`, sql`s.caregiver_id`);
+    const seesCard = isClient ? sql`b.status = 'confirmed'` : sql`false`;
     const seesHousehold = isClient ? seesJob : sql`b.status = 'confirmed' AND ${seesJob}`;
     const row = await this.database.row<DetailRow>(
       sql`
         SELECT ${SUMMARY}, b.job_id, b.status AS booking_status, b.rate,
           CASE WHEN ${seesJob} THEN j.description ELSE '' END AS description,
           CASE WHEN ${seesHousehold} THEN ${HOUSEHOLD} END AS household,
+          CASE WHEN ${seesCard} THEN ${orderCardJson(sql`b.id`)} END AS card,
           s.starts_at, s.ends_at, s.check_in_at, s.check_in_distance_m, s.arrival_confirmed,
           s.check_out_at, s.check_out_distance_m, s.cancel_reason, s.closed_at IS NULL AS is_open,
           coalesce(s.closed_at, s.check_in_at) IS NULL AND ${this.hasBegun()} AS can_check_in,

@@ -24,6 +24,10 @@ export class StoredCard {
   @Column('boolean')
   isDefault!: boolean;
 
+  /** Why its latest payment failed, until a hold on it succeeds. */
+  @Column('text', { nullable: true })
+  failure!: string | null;
+
   @Column('timestamptz', { nullable: true })
   removedAt!: Date | null;
 }

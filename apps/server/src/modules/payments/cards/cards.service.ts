@@ -25,7 +25,7 @@ export class CardsService {
   async list(db: Queryable, ownerId: string): Promise<CardOnFile[]> {
     const cards = await db.rows<StoredCard>(
       sql`
-        SELECT id, label, expiry_month, expiry_year, is_default FROM cards
+        SELECT id, label, expiry_month, expiry_year, is_default, failure FROM cards
         WHERE owner_id = ${ownerId} AND removed_at IS NULL ORDER BY is_default DESC, id DESC`,
       { prepared: true }
     );
@@ -43,14 +43,16 @@ export class CardsService {
   /** A new card becomes the default. Returns its id. */
   async add(tx: Tx, ownerId: string, card: ProviderCard): Promise<string> {
     const label = card.last4 ? `${card.brand ?? 'Card'} ending ${card.last4}` : 'Saved card';
-    const { id } = await tx.one<{ id: string }>(sql`
+    const { id, isDefault } = await tx.one<Pick<StoredCard, 'id' | 'isDefault'>>(sql`
       INSERT INTO cards (id, owner_id, method_id, label, expiry_month, expiry_year)
       VALUES (${newId()}, ${ownerId}, ${card.methodId}, ${label}, ${card.expiryMonth}, ${card.expiryYear})
       ON CONFLICT (owner_id, method_id) WHERE removed_at IS NULL
-      DO UPDATE SET expiry_month = excluded.expiry_month, expiry_year = excluded.expiry_year
-      RETURNING id`);
+      DO UPDATE SET expiry_month = excluded.expiry_month, expiry_year = excluded.expiry_year,
+        failure = NULL
+      RETURNING id, is_default`);
     await this.erasures.cancel(tx, card.methodId);
-    await this.makeDefault(tx, ownerId, id);
+    if (isDefault) await this.retries.retryDeclinedHolds(tx, { payerId: ownerId }, id);
+    else await this.makeDefault(tx, ownerId, id);
     return id;
   }
 
@@ -59,7 +61,7 @@ export class CardsService {
     if ((await chooseCard(tx, ownerId, id)).isDefault) return;
     await tx.manager.update(StoredCard, { ownerId, isDefault: true }, { isDefault: false });
     await tx.manager.update(StoredCard, id, { isDefault: true });
-    await this.retries.retryDeclinedHolds(tx, ownerId, id);
+    await this.retries.retryDeclinedHolds(tx, { payerId: ownerId }, id);
     this.notices.refresh(tx, [ownerId]);
   }
 

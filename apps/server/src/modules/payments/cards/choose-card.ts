@@ -1,7 +1,9 @@
+import type { BookingCard } from '@tendnest/shared';
+import sql from 'sql-template-tag';
 import { IsNull } from 'typeorm';
 import { Refusal, type Tx } from '#platform';
-import type { PaymentOrder } from '../charges/payment-order.entity';
 import { StoredCard } from './card.entity';
+import { orderCardJson } from './order-card.sql';
 
 /** The card that its owner picked, or else their default. */
 export async function chooseCard(
@@ -18,11 +20,14 @@ export async function chooseCard(
   throw id ? Refusal.notFound('card') : Refusal.conflict('no_card', 'Add a card first.');
 }
 
-/** An order's card while it is on file, and otherwise its payer's default. */
-export async function cardOfOrder(
-  tx: Tx,
-  { payerId, cardId }: PaymentOrder
-): Promise<string | undefined> {
-  const cards = await tx.manager.findBy(StoredCard, { ownerId: payerId, removedAt: IsNull() });
-  return (cards.find(({ id }) => id === cardId) ?? cards.find(({ isDefault }) => isDefault))?.id;
+/** What an order stores of the card picked for it. Picking the default means following it. */
+export function ownCardId({ id, isDefault }: StoredCard): string | null {
+  return isDefault ? null : id;
+}
+
+export async function cardOfOrder(tx: Tx, orderId: string): Promise<string | undefined> {
+  const { card } = await tx.one<{ card: BookingCard | null }>(
+    sql`SELECT ${orderCardJson(sql`${orderId}`)} AS card`
+  );
+  return card?.id;
 }

@@ -1,11 +1,10 @@
 import { HOLD_AHEAD_MS, HOUR_MS, MINUTE_MS, SECURE_AHEAD_MS, shifted } from '@tendnest/shared';
 import type { Charge } from './charge.entity';
-import { isActive, trustedUntil } from './hold.rules';
+import { CAPTURE_WINDOW_MS, holdLasts, isActive, trustedUntil } from './hold.rules';
 import type { Hold, HoldPurpose } from './hold.entity';
 import type { PaymentOrder } from './payment-order.entity';
 import type { Refund } from './refund.entity';
 
-const CAPTURE_WINDOW_MS = 2 * HOUR_MS;
 const RETRY_AFTER_MS = 6 * HOUR_MS;
 const SHORTEST_CHANCE_MS = 30 * MINUTE_MS;
 const NEAR_LAPSE_MS = 2 * HOUR_MS;
@@ -41,10 +40,9 @@ export function takenBack(hold: Hold): number {
 }
 
 export function securingHold({ charge, holds }: ChargeRecords): Hold | undefined {
-  const neededUntil = shifted(charge.endsAt, CAPTURE_WINDOW_MS);
   return holds.find(
     (hold) =>
-      hold.state === 'held' && hold.wanted !== 'release' && trustedUntil(hold) >= neededUntil
+      hold.state === 'held' && hold.wanted !== 'release' && holdLasts(hold.createdAt, charge.endsAt)
   );
 }
 

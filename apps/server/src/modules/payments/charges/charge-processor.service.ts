@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { MINUTE_MS } from '@tendnest/shared';
-import { DatabaseService, DeadlinesService, EventsService, newId, type Tx } from '#platform';
+import { DatabaseService, DeadlinesService, derivedId, EventsService, type Tx } from '#platform';
 import { cardOfOrder } from '../cards/choose-card';
 import { MoneyConcernsService } from '../concerns/money-concerns.service';
 import { postChargeChange } from '../ledger/ledger-postings';
@@ -12,8 +12,12 @@ import { changeHold, lockCharge, addToTimeline, type LoadedCharge } from './char
 import { planCharge, type Step } from './charge-plan.rules';
 import { derivedColumns, stateOf } from './charge-state.rules';
 import { Charge } from './charge.entity';
-import { Hold, type HoldPurpose } from './hold.entity';
+import { HoldNoticesService } from './hold-notices.service';
+import { Hold } from './hold.entity';
 import { Refund } from './refund.entity';
+
+/** Without a card, a hold goes on its order's. */
+type NewHold = Pick<Hold, 'purpose' | 'amount'> & { cardId?: string };
 
 /** Commits what a charge needs next, and keeps its row and the ledger true to its holds. */
 @Injectable()
@@ -24,7 +28,8 @@ export class ChargeProcessorService implements OnModuleInit {
     private readonly events: EventsService,
     private readonly concerns: MoneyConcernsService,
     private readonly payouts: PayoutsService,
-    private readonly notices: PaymentNoticesService
+    private readonly notices: PaymentNoticesService,
+    private readonly holdNotices: HoldNoticesService
   ) {}
 
   onModuleInit(): void {
@@ -41,10 +46,14 @@ export class ChargeProcessorService implements OnModuleInit {
   }
 
   /** Listeners may change the charge again, so the records are out of date once this returns. */
-  async advance(tx: Tx, records: LoadedCharge, { retry = false } = {}): Promise<void> {
+  async advance(
+    tx: Tx,
+    records: LoadedCharge,
+    { retry = false, cardId }: { retry?: boolean; cardId?: string } = {}
+  ): Promise<void> {
     let steps = planCharge(records, tx.now, retry);
     while (steps.some((step) => step.do !== 'wait')) {
-      for (const step of steps) await this.take(tx, records, step);
+      for (const step of steps) await this.take(tx, records, step, cardId);
       steps = planCharge(records, tx.now, false);
     }
     const charge = Object.assign(records.charge, derivedColumns(records, tx.now));
@@ -60,16 +69,16 @@ export class ChargeProcessorService implements OnModuleInit {
   async addHold(
     tx: Tx,
     records: LoadedCharge,
-    purpose: HoldPurpose,
-    amount: number
+    { purpose, amount, cardId }: NewHold
   ): Promise<void> {
     const { charge, order, holds } = records;
+    const position = holds.length + 1;
     const hold: Hold = {
-      id: newId(),
+      id: derivedId(charge.id, `hold ${position}`),
       chargeId: charge.id,
-      cardId: (await cardOfOrder(tx, order)) ?? null,
+      cardId: cardId ?? (await cardOfOrder(tx, charge.orderId)) ?? null,
       purpose,
-      position: holds.length + 1,
+      position,
       attempt: order.attempt,
       amount,
       state: 'unsent',
@@ -88,10 +97,10 @@ export class ChargeProcessorService implements OnModuleInit {
     holds.push(hold);
   }
 
-  private async take(tx: Tx, records: LoadedCharge, step: Step): Promise<void> {
+  private async take(tx: Tx, records: LoadedCharge, step: Step, cardId?: string): Promise<void> {
     switch (step.do) {
       case 'hold':
-        return this.addHold(tx, records, step.purpose, step.amount);
+        return this.addHold(tx, records, { ...step, cardId });
       case 'capture':
         return this.want(tx, step.hold, { wanted: 'capture', captureAmount: step.amount });
       case 'release':
@@ -115,8 +124,9 @@ export class ChargeProcessorService implements OnModuleInit {
     hold: Hold,
     amount: number
   ): Promise<void> {
+    const position = (await tx.manager.countBy(Refund, { chargeId: hold.chargeId })) + 1;
     const refund: Refund = {
-      id: newId(),
+      id: derivedId(hold.chargeId, `refund ${position}`),
       chargeId: hold.chargeId,
       holdId: hold.id,
       amount,
@@ -157,6 +167,7 @@ export class ChargeProcessorService implements OnModuleInit {
     }
     if (charge.givenUp && !saved.givenUp) {
       await this.events.emit(tx, chargeUnsecured, { reference });
+      await this.holdNotices.bookingAtStake(tx, charge.orderId);
     }
   }
 }

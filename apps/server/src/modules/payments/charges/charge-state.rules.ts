@@ -52,7 +52,8 @@ export function derivedColumns(records: ChargeRecords, now: Date): Partial<Charg
     total(holds, takenBack) +
     total(refunds, ({ state, amount }) => (state === 'done' ? amount : 0));
   const refundedAmount = Math.min(returned, capturedAmount);
-  const freshChargeFailed = holds.some((hold) => hold.purpose === 'fresh' && needsPayer(hold));
+  const freshCharge = holds.findLast(({ purpose }) => purpose === 'fresh');
+  const freshChargeFailed = freshCharge !== undefined && needsPayer(freshCharge);
   const owedAmount = freshChargeFailed ? Math.max(0, (due ?? 0) - capturedAmount) : 0;
   const sums = { capturedAmount, refundedAmount, owedAmount };
   const chargebackOpen = holds.some((hold) =>

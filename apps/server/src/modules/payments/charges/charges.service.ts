@@ -7,6 +7,7 @@ import {
   type ChargeState,
   type ChargeStatement,
   type Interval,
+  type PaymentChoice,
   type PaymentOutcome,
 } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
@@ -20,12 +21,13 @@ import { stateOf } from './charge-state.rules';
 import { Charge } from './charge.entity';
 import { HoldSyncService } from './hold-sync.service';
 import { PaymentOrder } from './payment-order.entity';
+import { PaymentRetriesService } from './payment-retries.service';
 import { RefundSyncService } from './refund-sync.service';
 import { readStatements } from './statement.views';
 import { TimelineEntry } from './timeline-entry.entity';
 
-// A failed capture, the fresh hold and its capture, then a refund.
-const ROUNDS_TO_CATCH_UP = 4;
+// A failed capture, a fresh hold and its capture on each of two cards, then a refund.
+const ROUNDS_TO_CATCH_UP = 6;
 
 interface NewCharge extends Interval {
   reference: string;
@@ -50,6 +52,7 @@ export class ChargesService {
     private readonly database: DatabaseService,
     private readonly processor: ChargeProcessorService,
     private readonly attempts: PaymentAttemptsService,
+    private readonly retries: PaymentRetriesService,
     private readonly holdSync: HoldSyncService,
     private readonly refundSync: RefundSyncService,
     private readonly calls: ProviderCallsService
@@ -75,13 +78,18 @@ export class ChargesService {
   }
 
   /** Holds the first charge and all that start soon. `attemptSettled` tells how it ended. */
-  async attempt(tx: Tx, orderId: string, cardId?: string): Promise<void> {
+  async attempt(tx: Tx, orderId: string, choice: PaymentChoice): Promise<void> {
     this.calls.assertSetUp();
     const order = await lockOrder(tx, orderId);
     if (!order) throw Refusal.notFound('payment');
     if (order.state === 'authorised') return;
     await this.assertNoDebt(tx, order.payerId);
-    await this.attempts.start(tx, order, cardId);
+    await this.attempts.start(tx, order, choice);
+  }
+
+  /** What is already held stays on its card. */
+  changeCard(tx: Tx, order: { orderId: string; payerId: string }, cardId: string): Promise<void> {
+    return this.retries.changeCard(tx, order, cardId);
   }
 
   outcome(db: Queryable, orderId: string): Promise<PaymentOutcome> {

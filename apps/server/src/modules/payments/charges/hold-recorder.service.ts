@@ -19,7 +19,7 @@ import {
   type LoadedCharge,
 } from './charge-records';
 import { ChargeProcessorService } from './charge-processor.service';
-import { triesAhead } from './charge-plan.rules';
+import { HoldFollowUpsService } from './hold-follow-ups.service';
 import { isOpen, isUnsettled, nextAudit, stateAfter } from './hold.rules';
 import type { Hold } from './hold.entity';
 
@@ -61,6 +61,7 @@ export class HoldRecorderService {
     private readonly deadlines: DeadlinesService,
     private readonly processor: ChargeProcessorService,
     private readonly attempts: PaymentAttemptsService,
+    private readonly followUps: HoldFollowUpsService,
     private readonly concerns: MoneyConcernsService,
     private readonly notices: PaymentNoticesService
   ) {}
@@ -115,6 +116,7 @@ export class HoldRecorderService {
       hold.captureAmount = seen.capturedAmount;
       hold.refundedElsewhere = Math.max(hold.refundedElsewhere, seen.refundedElsewhere);
     }
+    if (seen.state === 'challenged') hold.challengeUrl = seen.challengeUrl;
     await this.followState(tx, records, hold, seen);
     for (const chargeback of seen.chargebacks)
       await this.followChargeback(tx, records, hold, chargeback);
@@ -135,21 +137,11 @@ export class HoldRecorderService {
     hold.state = state;
     hold.changedAt = tx.now;
     hold.reason = failed ? (seen.reason ?? "Your bank didn't let this payment through.") : null;
-    hold.challengeUrl = seen.challengeUrl;
     const isCapture = state === 'captured' || state === 'capture_failed';
     const amount = isCapture ? hold.captureAmount : hold.amount;
     await addToTimeline(tx, records, state, { amount, cardId: hold.cardId, reason: hold.reason });
     this.notices.refresh(tx, [records.charge.payerId]);
-
-    const wantsHold =
-      hold.purpose === 'ahead' && hold.wanted === 'hold' && records.charge.dueAmount === null;
-    // A card that declines every retry is news only once; each challenge needs its own answer.
-    const isFirstDecline =
-      triesAhead(records).find(
-        (each) => each.state === 'declined' && each.cardId === hold.cardId
-      ) === hold;
-    if (wantsHold && (state === 'challenged' || isFirstDecline))
-      await this.notices.holdNeedsPayer(tx, records, hold);
+    await this.followUps.stateChanged(tx, records, hold, seen);
   }
 
   private async followChargeback(

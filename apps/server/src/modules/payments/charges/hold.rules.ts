@@ -4,6 +4,8 @@ import type { Hold, HoldState } from './hold.entity';
 
 /** A card hold can lapse after 114 hours. */
 const HOLD_TRUST_MS = 108 * HOUR_MS;
+/** A session is captured no later than this after its end. */
+export const CAPTURE_WINDOW_MS = 2 * HOUR_MS;
 
 /** A capture is looked up again before its payout, and twice more while chargebacks can come. */
 const AUDITS_AFTER_MS = [47 * HOUR_MS, 30 * DAY_MS, 125 * DAY_MS];
@@ -24,6 +26,11 @@ const NEXT_STATES: Record<HoldState, HoldState[]> = {
 
 export function trustedUntil(hold: Hold): Date {
   return shifted(hold.createdAt, HOLD_TRUST_MS);
+}
+
+/** Whether a hold can still be captured for care that ends at `endsAt`. */
+export function holdLasts(placedAt: Date, endsAt: Date): boolean {
+  return shifted(placedAt, HOLD_TRUST_MS) >= shifted(endsAt, CAPTURE_WINDOW_MS);
 }
 
 export function isOpen({ state }: Hold): boolean {

@@ -1,9 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import { heldAtConfirmation, HOLD_AHEAD_MS, type PaymentOutcome } from '@tendnest/shared';
+import {
+  heldAtConfirmation,
+  HOLD_AHEAD_MS,
+  type PaymentChoice,
+  type PaymentOutcome,
+} from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { IsNull } from 'typeorm';
-import { EventsService, Refusal, type Queryable, type Tx } from '#platform';
-import { chooseCard } from '../cards/choose-card';
+import { CurrencyService, EventsService, Refusal, type Queryable, type Tx } from '#platform';
+import { chooseCard, ownCardId } from '../cards/choose-card';
+import { total } from './charge-plan.rules';
 import { bookingAuthorised, jobAuthorised } from './charges.events';
 import { lockPayer, loadCharge } from './charge-records';
 import { ChargeProcessorService } from './charge-processor.service';
@@ -22,22 +28,29 @@ export async function lockOrder(tx: Tx, orderId: string): Promise<PaymentOrder |
   return tx.manager.findOneBy(PaymentOrder, { id: orderId });
 }
 
-function holdsOfAttempt(db: Queryable, { id, attempt }: PaymentOrder): Promise<Hold[]> {
-  return db.manager
+/** The latest for each charge, since one that the bank wants approved is replaced. */
+async function holdsOfAttempt(db: Queryable, { id, attempt }: PaymentOrder): Promise<Hold[]> {
+  const holds = await db.manager
     .createQueryBuilder(Hold, 'hold')
     .innerJoin(Charge, 'charge', 'charge.id = hold.chargeId')
     .where('charge.orderId = :id AND charge.dueAmount IS NULL', { id })
     .andWhere({ attempt })
     .orderBy('charge.startsAt')
+    .addOrderBy('hold.position')
     .getMany();
+  return [...new Map(holds.map((hold) => [hold.chargeId, hold])).values()];
 }
 
 function outcomeSoFar(holds: Hold[]): PaymentOutcome {
-  const challenged = holds.find(({ state }) => state === 'challenged');
+  const challenged = holds.filter(({ state }) => state === 'challenged');
   const answered = holds.every(({ state }) => state === 'held' || state === 'challenged');
-  return challenged && answered
-    ? outcome('challenge', { challengeUrl: challenged.challengeUrl })
-    : outcome('unknown');
+  if (!challenged[0] || !answered) return outcome('unknown');
+  const given = holds.filter(({ state, challengeUrl }) => state === 'held' && challengeUrl).length;
+  const needed = given + challenged.length;
+  return outcome('challenge', {
+    challengeUrl: challenged[0].challengeUrl,
+    ...(needed > 1 && { approvals: { given, needed } }),
+  });
 }
 
 /** Confirming an order: its first holds are placed together, and stand or fall together. */
@@ -45,14 +58,16 @@ function outcomeSoFar(holds: Hold[]): PaymentOutcome {
 export class PaymentAttemptsService {
   constructor(
     private readonly processor: ChargeProcessorService,
+    private readonly currency: CurrencyService,
     private readonly events: EventsService
   ) {}
 
-  async start(tx: Tx, order: PaymentOrder, chosenCardId: string | undefined): Promise<void> {
-    const { id: cardId } = await chooseCard(tx, order.payerId, chosenCardId);
+  async start(tx: Tx, order: PaymentOrder, choice: PaymentChoice): Promise<void> {
+    const card = await chooseCard(tx, order.payerId, choice.cardId);
     if (order.state === 'attempting') {
-      const { status } = outcomeSoFar(await holdsOfAttempt(tx, order));
-      const leavesChallenge = status === 'challenge' && cardId !== order.cardId;
+      const holds = await holdsOfAttempt(tx, order);
+      const isOtherCard = holds.some(({ cardId }) => cardId !== card.id);
+      const leavesChallenge = outcomeSoFar(holds).status === 'challenge' && isOtherCard;
       if (!leavesChallenge) return;
     }
     if (order.attempt >= ATTEMPTS_PER_ORDER) {
@@ -62,18 +77,35 @@ export class PaymentAttemptsService {
       );
     }
     const charges = await tx.manager.find(Charge, {
-      select: { id: true, startsAt: true },
+      select: { id: true, startsAt: true, amount: true },
       where: { orderId: order.id, dueAmount: IsNull() },
       order: { startsAt: 'ASC' },
     });
-    const open = charges.map(({ id, startsAt }) => ({ id, start: startsAt }));
+    const open = charges.map(({ id, startsAt, amount }) => ({ id, amount, start: startsAt }));
     if (open.length === 0)
       throw Refusal.conflict('nothing_to_pay', 'There is nothing left to pay for.');
+    const heldNow = heldAtConfirmation(open, tx.now);
+    const cost = total(heldNow, ({ amount }) => amount);
+    if (cost !== (choice.expectedCost ?? cost)) {
+      throw Refusal.conflict(
+        'cost_changed',
+        `The amount to hold is now ${this.currency.text(cost)}. Nothing has been held yet.`
+      );
+    }
     const attempt = order.attempt + 1;
-    await this.move(tx, order, { state: 'attempting', attempt, cardId, reason: null });
-    for (const { id } of heldAtConfirmation(open, tx.now)) {
+    await this.move(tx, order, {
+      state: 'attempting',
+      attempt,
+      cardId: ownCardId(card),
+      reason: null,
+    });
+    for (const { id, amount } of heldNow) {
       const records = await loadCharge(tx, { id });
-      await this.processor.addHold(tx, records, 'confirmation', records.charge.amount);
+      await this.processor.addHold(tx, records, {
+        purpose: 'confirmation',
+        amount,
+        cardId: card.id,
+      });
       await this.processor.advance(tx, records);
     }
   }

@@ -1,8 +1,8 @@
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
 /**
- * The charges that one payer agrees to together, on one card. Its id is the booking's, or the job's
- * while its charge has no payee.
+ * The charges that one payer agrees to together. Its id is the booking's, or the job's while its
+ * charge has no payee.
  */
 @Entity('payment_orders')
 export class PaymentOrder {
@@ -12,6 +12,7 @@ export class PaymentOrder {
   @Column('uuid')
   payerId!: string;
 
+  /** Null while the order follows its payer's default card. */
   @Column('uuid', { nullable: true })
   cardId!: string | null;
 

@@ -5,7 +5,6 @@ import {
   instantField,
   shifted,
   type PageQuery,
-  type PaymentOutcome,
   type paymentRoutes,
 } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
@@ -13,9 +12,9 @@ import { z } from 'zod';
 import { Clock, Cursor, DatabaseService, Refusal, type Reply } from '#platform';
 import { creditBalance } from '../ledger/balances.service';
 import { loadCharge } from './charge-records';
-import { secureBy, triesAhead } from './charge-plan.rules';
-import { outcome, outcomeOfTry, stateOf } from './charge-state.rules';
+import { stateOf } from './charge-state.rules';
 import type { Charge } from './charge.entity';
+import { NO_TRY, readLatestTry, type LatestTry } from './latest-try.views';
 import {
   keptAmount,
   TIMELINE,
@@ -76,7 +75,7 @@ export class ReceiptViews {
       NamedCharge & ChargeWithTimeline & { confirmed: boolean }
     >(
       sql`
-        SELECT ${SUMMARY}, secured, disputed, chargeback_open, ${TIMELINE},
+        SELECT ${SUMMARY}, order_id, secured, disputed, chargeback_open, ${TIMELINE},
           (SELECT state = 'authorised' FROM payment_orders WHERE id = order_id) AS confirmed
         FROM charges WHERE reference = ${reference} AND payer_id = ${payerId}`,
       { prepared: true }
@@ -88,7 +87,10 @@ export class ReceiptViews {
     return {
       ...charge,
       ...stateOf(charge),
-      ...(needsPayer ? await this.latestTry(charge) : { outcome: outcome('none'), secureBy: null }),
+      ...(needsPayer ? await this.latestTry(charge) : NO_TRY),
+      unconfirmed: charge.confirmed
+        ? null
+        : { type: charge.caregiverName === null ? 'quick_care' : 'booking', id: charge.orderId },
       start: charge.startsAt,
       end: charge.endsAt,
       total: keptAmount(charge),
@@ -99,15 +101,7 @@ export class ReceiptViews {
     };
   }
 
-  private async latestTry({
-    id,
-  }: Charge): Promise<{ outcome: PaymentOutcome; secureBy: Date | null }> {
-    const records = await loadCharge(this.database, { id });
-    const latest = records.holds.at(-1);
-    const firstTry = records.charge.dueAmount === null && triesAhead(records)[0];
-    return {
-      outcome: latest ? outcomeOfTry(latest) : outcome('none'),
-      secureBy: firstTry ? secureBy(records.charge, firstTry) : null,
-    };
+  private async latestTry({ id }: Charge): Promise<LatestTry> {
+    return readLatestTry(this.database, await loadCharge(this.database, { id }));
   }
 }

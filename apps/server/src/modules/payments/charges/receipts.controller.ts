@@ -9,7 +9,6 @@ import {
   type RateLimit,
   type Reply,
 } from '#platform';
-import { cardOfOrder, chooseCard } from '../cards/choose-card';
 import { ProviderCallsService } from '../provider/provider-calls.service';
 import { lockPayer, loadCharge } from './charge-records';
 import { ChargesService } from './charges.service';
@@ -58,12 +57,7 @@ export class ReceiptsController {
     await this.database.transaction(async (tx) => {
       await lockPayer(tx, caller.id);
       const records = await loadCharge(tx, { reference: params.id, payerId: caller.id });
-      const card = await chooseCard(
-        tx,
-        caller.id,
-        body.cardId ?? (await cardOfOrder(tx, records.order))
-      );
-      await this.retries.retry(tx, records, card.id);
+      await this.retries.retry(tx, records, body.cardId);
     });
     return this.check({ caller, params });
   }
