@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { defineConfig } from 'rolldown';
+import { areaTable } from './src/modules/places/towns/area-table';
 import { townTable } from './src/modules/places/towns/town-table';
 
 const { dependencies } = JSON.parse(readFileSync('../../package.json', 'utf8'));
@@ -28,6 +29,7 @@ export default defineConfig({
       name: 'towns',
       generateBundle() {
         this.emitFile({ type: 'asset', fileName: 'towns.tsv', source: townTable() });
+        this.emitFile({ type: 'asset', fileName: 'areas.json', source: areaTable() });
       },
     },
   ],

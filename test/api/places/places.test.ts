@@ -54,13 +54,52 @@ describe('towns', () => {
     ['SAO PAULO', undefined, 'São Paulo, Brazil'],
     ['lodz', undefined, 'Łódź, Poland'],
     ['saint louis mo', undefined, 'St. Louis, Missouri, United States'],
-    ['edinb', undefined, 'Edinburgh, United Kingdom'],
+    ['edinb', { lat: 56, lng: -3 }, 'Edinburgh, United Kingdom'],
+    ['birmingham', undefined, 'Birmingham, Alabama, United States'],
     ['new york', undefined, 'New York City, New York, United States'],
     ['12 Pine St, South Portland', undefined, '12 Pine St, South Portland, Maine, United States'],
     ['14 Alder Lane Portland', MAINE, '14 Alder Lane, Portland, Maine, United States'],
     ['Am Markt 3, 10117 Berlin', undefined, 'Am Markt 3, Berlin, Germany'],
   ])('"%s" near %j finds %s', async (q, near, label) => {
     expect((await search(q, near))[0]).toMatchObject({ label, precision: 'town' });
+  });
+
+  const NEW_YORK = 'New York City, New York, United States';
+  const PORTLAND = 'Portland, Maine, United States';
+  test.each([
+    ['New York, NY', '', NEW_YORK],
+    ['350 5th Ave, New York, NY 10118', '350 5th Ave', NEW_YORK],
+    ['20 W 26th St, New York, NY 10010, USA', '20 W 26th St', NEW_YORK],
+    ['20 W 26th St\nNew York, NY 10010\nUSA', '20 W 26th St', NEW_YORK],
+    ['20 W 26th St New York N.Y. 10010-1011 U.S.A.', '20 W 26th St', NEW_YORK],
+    ['100 Queen St W, Toronto, ON, Canada', '100 Queen St W', 'Toronto, Ontario, Canada'],
+    ['Vancouver BC', '', 'Vancouver, British Columbia, Canada'],
+    ['Sydney NSW', '', 'Sydney, New South Wales, Australia'],
+    ['04101', '', PORTLAND],
+    ['12 Pine St, ME 04101', '12 Pine St', PORTLAND],
+    ['12 Pine St\nApt 2\nPortland, Cumberland County, Maine', '12 Pine St, Apt 2', PORTLAND],
+    ['12 Pine St South Portland ME', '12 Pine St', `South ${PORTLAND}`],
+    ['Vestergade 2, Copenhagen, 1456 K, Denmark', 'Vestergade 2', 'Copenhagen, Denmark'],
+    ['12 Pine St, Athens, Georgia', '12 Pine St', 'Athens, Georgia, United States'],
+    ['München', '', 'Munich, Germany'],
+    ['Tal 4, 80331 München, Deutschland', 'Tal 4', 'Munich, Germany'],
+    ['Damrak 1, 1012 LG Amsterdam', 'Damrak 1', 'Amsterdam, Netherlands'],
+    ['Via Roma, Milano', 'Via Roma', 'Milan, Italy'],
+    ['3 High St, Guildford, Surrey GU1 3AA', '3 High St', 'Guildford, United Kingdom'],
+  ])('%j is read from its end', async (q, street, town) => {
+    const label = street ? `${street}, ${town}` : town;
+    expect((await search(q))[0]).toMatchObject({ street, label, precision: 'town' });
+  });
+
+  test.each([
+    '12 Pine Street',
+    '4 Old Salem Ct',
+    '100 Queen St W',
+    '12 Pine St, USA',
+    '10452 Main St',
+    '2 The Green, Unlisted Hamlet, United Kingdom',
+  ])('%j names no town', async (q) => {
+    expect(await search(q)).toEqual([]);
   });
 
   test.each(['', '12', "'&|!:*\\", 'zzzzqqqq', 'constructor __proto__'])(
@@ -79,7 +118,15 @@ describe('towns', () => {
 });
 
 describe('streets', () => {
-  beforeAll(() => importFile(CSV));
+  const AWKWARD = [
+    '-123.3701,48.4301,527 1/2,Fisgard Street,,Victoria,,BC,V8W 1R3',
+    '-123.3702,48.4302,527,Fisgard Street,,Victoria,,BC,V8W 1R3',
+    '-123.3703,48.4303,529½,Fisgard Street,,Victoria,,BC,V8W 1R3',
+    '-73.9101,40.8862,560,West 235th Street,,Bronx,,NY,10463',
+    '-75.1641,39.9531,140,STATE RD,,02,,,',
+  ];
+  const HALF_A_NUMBER = '527 1/2 Fisgard Street, Victoria BC V8W 1R3';
+  beforeAll(() => importFile(CSV + AWKWARD.join('\n')));
 
   test.each([
     ['Gärtnerhofstraße 7 A', undefined, 'Gärtnerhofstraße 7 A, 10117 Berlin'],
@@ -89,13 +136,36 @@ describe('streets', () => {
     ['gärtnerhofstraße 7', { lat: 52.6, lng: 13.3 }, 'Gärtnerhofstraße 7, 13465 Berlin'],
     ['12 pine street', MAINE, '12 Pine St, Portland ME 04102'],
     ['12 Pine St', OREGON, '12 Pine Street, Portland OR 97204'],
-    ['12 Pnie St Apt 2, Portland, Maine', undefined, '12 Pine St, Portland ME 04102'],
+    ['12 Pnie St Apt 2, Portland, Maine', undefined, '12 Pine St Apt 2, Portland ME 04102'],
     ['12 pi', MAINE, '12 Pine St, Portland ME 04102'],
     ['12 pine st, p', MAINE, '12 Pine St, Portland ME 04102'],
     ['12 pine stre', MAINE, '12 Pine St, Portland ME 04102'],
+    ['527½ Fisgard Street', undefined, HALF_A_NUMBER],
+    ['527 1/2 Fisgard St', undefined, HALF_A_NUMBER],
+    ['527½ Fisgard St, Victoria, British Columbia, Canada', undefined, HALF_A_NUMBER],
+    ['527 Fisgard St', undefined, '527 Fisgard Street, Victoria BC V8W 1R3'],
+    ['529 1/2 Fisgard St', undefined, '529½ Fisgard Street, Victoria BC V8W 1R3'],
+    ['140 State Rd', undefined, '140 State Rd, Philadelphia'],
+    ['140 State Rd, Philadelphia, PA 19136', undefined, '140 State Rd, Philadelphia'],
     ['5 n fifth ave', undefined, '5 North 5th Avenue, Portland'],
   ])('"%s" near %j finds %s', async (q, near, label) => {
     expect((await search(q, near))[0]).toMatchObject({ label, precision: 'door' });
+  });
+
+  test('a door keeps the flat that was typed', async () => {
+    expect((await search('560 W 235th St #5C, The Bronx, NY 10463'))[0]).toMatchObject({
+      street: '560 West 235th Street #5C',
+      precision: 'door',
+      lat: 40.8862,
+    });
+  });
+
+  test.each([
+    ['13465', 'Berlin, Germany'],
+    ['v8w 1r3', 'Victoria, British Columbia, Canada'],
+    ['9 Unlisted Way, V8W1R3', '9 Unlisted Way, Victoria, British Columbia, Canada'],
+  ])('the imported postcode in %j gives its town', async (q, label) => {
+    expect((await search(q))[0]).toMatchObject({ label, precision: 'town' });
   });
 
   test('a number that the data lacks keeps the street, and leaves the pin to the user', async () => {

@@ -3,4 +3,5 @@ export * from './languages';
 export * from './money';
 export * from './person';
 export * from './position';
+export * from './street-line';
 export * from './time';

@@ -25,7 +25,7 @@ export const placeSchema = positionSchema.extend({
 });
 export type Place = z.output<typeof placeSchema>;
 
-export const PLACE_QUERY_LENGTH = { min: 2, max: 120 };
+export const PLACE_QUERY_LENGTH = { min: 2, max: 200 };
 
 export const placeRoutes = {
   search: defineRoute({

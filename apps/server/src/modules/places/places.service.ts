@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { distanceInMetres, type Address, type Place, type Position } from '@tendnest/shared';
-import { DatabaseService, Refusal } from '#platform';
+import { DatabaseService, Refusal, Settings } from '#platform';
 import { locate, type Located } from './located.entity';
-import { plainWords } from './spelling';
+import { searchPostcodes } from './postcode-search';
+import { plainName } from './spelling';
 import { searchStreets } from './street-search';
 import { Gazetteer } from './towns/gazetteer';
 import { searchTowns } from './towns/town-search';
@@ -10,22 +11,39 @@ import { searchTowns } from './towns/town-search';
 const RESULTS = 8;
 const TOWNS_AHEAD_OF_STREETS = 4;
 const SAME_SPOT_M = 1;
+const WIDEST_TOWN_M = 50_000;
 
 @Injectable()
 export class PlacesService {
-  constructor(private readonly database: DatabaseService) {}
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly settings: Settings
+  ) {}
 
   async search(text: string, near: Position | undefined): Promise<Place[]> {
-    const [gazetteer, streets] = await Promise.all([
-      Gazetteer.load(),
-      searchStreets(this.database, text, near, RESULTS),
-    ]);
-    const towns = searchTowns(gazetteer, text, near, 3 * RESULTS).filter(
+    const { database } = this;
+    const home = this.settings.values.PHONE_COUNTRY;
+    const gazetteer = await Gazetteer.load();
+    const { places, best, isSure } = searchTowns(gazetteer, text, { home, near }, 3 * RESULTS);
+    let streets = await searchStreets(database, gazetteer, text, near, RESULTS);
+    if (streets.length === 0 && isSure && best?.street) {
+      // The file may lack the region or postcode, or write them in another way.
+      const { street, typedName, town } = best;
+      const found = await searchStreets(
+        database,
+        gazetteer,
+        `${street} ${typedName}`,
+        town,
+        RESULTS
+      );
+      streets = found.filter((place) => distanceInMetres(place, town) < WIDEST_TOWN_M);
+    }
+    const byPostcode = isSure ? [] : await searchPostcodes(database, gazetteer, text, home);
+    const towns = [...byPostcode, ...places].filter(
       ({ street }) => street === '' || streets.length === 0
     );
-    const typed = plainWords(text).join();
     const namedInFull = towns
-      .filter(({ town }) => streets.length > 0 && plainWords(town).join() === typed)
+      .filter(({ town }) => streets.length > 0 && plainName(town) === plainName(text))
       .slice(0, TOWNS_AHEAD_OF_STREETS);
     return [...namedInFull, ...streets, ...towns]
       .filter(({ label }, at, all) => all.findIndex((other) => other.label === label) === at)

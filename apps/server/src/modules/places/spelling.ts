@@ -54,6 +54,13 @@ const SAME_WORDS = [
   'tenth 10th',
 ].map((group) => group.split(' '));
 
+const STREET_TYPES = new Set(
+  `alley avenue boulevard broadway circle close court cove crescent drive gardens grove highway lane
+  loop mews parade parkway pike place plaza road row square street terrace trail walk way`.split(
+    /\s+/
+  )
+);
+
 const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 const SHORTEST_WITH_TYPO = 4;
 const LONGEST_WITH_TYPO = 40;
@@ -61,6 +68,8 @@ const LONGEST_WITH_TYPO = 40;
 /** The words of a text, without case, accents or punctuation. */
 export function plainWords(text: string): string[] {
   const plain = text
+    // Or "527½" would come apart as 5271 and 2.
+    .replace(/[¼½¾]/g, ' $&')
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}'’]/gu, '')
@@ -68,9 +77,17 @@ export function plainWords(text: string): string[] {
   return plain.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+export function plainName(text: string): string {
+  return plainWords(text).join(' ');
+}
+
 /** A word with its abbreviations and what it may abbreviate. */
 export function spellingsOf(word: string): string[] {
   return [...new Set([word, ...SAME_WORDS.filter((group) => group.includes(word)).flat()])];
+}
+
+export function isStreetType(word: string): boolean {
+  return spellingsOf(word).some((spelling) => STREET_TYPES.has(spelling));
 }
 
 /** Every word that should find a street of this name. */

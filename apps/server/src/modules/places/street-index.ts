@@ -1,5 +1,7 @@
 import type { Position } from '@tendnest/shared';
+import sql, { type Sql } from 'sql-template-tag';
 import { plainWords } from './spelling';
+import type { Gazetteer } from './towns/gazetteer';
 
 // A street is indexed under three kinds of word: those of its name, of its area, and its map cell.
 
@@ -20,4 +22,16 @@ export function doorKey(number: string): string {
   return plainWords(number)
     .join(' ')
     .replace(/ (?!\d)/g, '');
+}
+
+export function streetsMatching(search: string, most: number): Sql {
+  // Seeing the LIMIT, the planner would often read the whole table in hope of reaching it early.
+  return sql`(
+    WITH found AS MATERIALIZED (SELECT * FROM streets WHERE words @@ (SELECT ${search}::tsquery))
+    SELECT * FROM found LIMIT ${most})`;
+}
+
+/** Some sources give a district's number as the city. */
+export function townOfStreet(gazetteer: Gazetteer, street: Position & { town: string }): string {
+  return /\p{L}/u.test(street.town) ? street.town : gazetteer.around(street).name;
 }

@@ -1,13 +1,14 @@
-import type { Place, Position } from '@tendnest/shared';
-import sql, { empty, join, type Sql } from 'sql-template-tag';
+import { splitFlat, type Place, type Position } from '@tendnest/shared';
+import sql, { empty, join } from 'sql-template-tag';
 import type { Queryable } from '#platform';
 import { oneSlipFrom, plainWords, spellingsOf } from './spelling';
-import { areaWord, cellWord, doorKey } from './street-index';
+import { areaWord, cellWord, doorKey, streetsMatching, townOfStreet } from './street-index';
+import type { Gazetteer } from './towns/gazetteer';
 
 const WORDS_READ = 12;
 const NUMBERS_TRIED = 3;
 const STREETS_WEIGHED = { nearby: 200, anywhere: 60 };
-const FLAT_NUMBER = /(?:\b(?:apt|apartment|flat|unit|suite)\b\.?|#)\s*#?(?:\d\w*|\w\d*)\b/gi;
+const HOUSE_NUMBER = /(?<![\p{L}\p{N}])\d+(?:\s?[¼½¾]| \d\/\d|-\d+|\p{L})?(?![\p{L}\p{N}])/gu;
 const NUMBER_COMES_FIRST = new Set(
   'AU CA FR GB HK IE IL IN JM LK LU MY NZ PH PK PR SA SG TH US VN ZA'.split(' ')
 );
@@ -44,7 +45,9 @@ function readingsOf(terms: Term[]): Reading[] {
     .flatMap(({ word }, at) => (/^\d+\D?$/.test(word) ? [at] : []))
     .slice(0, NUMBERS_TRIED)
     .flatMap((at) => {
-      const lengths = /^(\D|\d{1,4})$/.test(terms[at + 1]?.word ?? '') ? [1, 2] : [1];
+      // "7", "7 A" or "527 1/2".
+      const goesOn = (by: number): boolean => /^(\D|\d{1,4})$/.test(terms[at + by]?.word ?? '');
+      const lengths = goesOn(1) ? [1, 2, ...(goesOn(2) ? [3] : [])] : [1];
       return lengths.map((length) => ({
         door: doorKey(
           terms
@@ -85,13 +88,11 @@ function findStreets(
 ): Promise<StreetRow[]> {
   const readings = readingsOf(terms);
   const wanted = readings.map(textQuery).join(' | ');
-  // Seeing the LIMIT, the planner would often read the whole table in hope of reaching it early.
-  const matching = (search: string, most: number): Sql => sql`(
-    WITH found AS MATERIALIZED (SELECT * FROM streets WHERE words @@ (SELECT ${search}::tsquery))
-    SELECT * FROM found LIMIT ${most})`;
-  const candidates = [matching(wanted, STREETS_WEIGHED.anywhere)];
+  const candidates = [streetsMatching(wanted, STREETS_WEIGHED.anywhere)];
   if (near)
-    candidates.push(matching(`(${wanted}) & (${cellsAround(near)})`, STREETS_WEIGHED.nearby));
+    candidates.push(
+      streetsMatching(`(${wanted}) & (${cellsAround(near)})`, STREETS_WEIGHED.nearby)
+    );
   const inName = terms.map((term) => sql`(s.words @@ ${anySpelling(term)}::tsquery)::int`);
   const remoteness = near
     ? sql`- log(1 + 111 * sqrt((s.lat - ${near.lat}) ^ 2 + ((s.lng - ${near.lng}) * cosd(s.lat)) ^ 2))`
@@ -122,11 +123,11 @@ async function withCorrections(database: Queryable, terms: Term[]): Promise<Term
   }));
 }
 
-function asPlace(row: StreetRow, typedNumber: string | undefined): Place {
+function asPlace(row: StreetRow, typedNumber: string | undefined, flat: string): Place {
   const number = row.number ?? typedNumber;
   const numberFirst = NUMBER_COMES_FIRST.has(row.country);
   const spaced = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' ');
-  const street = numberFirst ? spaced(number, row.name) : spaced(row.name, number);
+  const street = numberFirst ? spaced(number, row.name, flat) : spaced(row.name, number, flat);
   const area = numberFirst
     ? spaced(row.town, row.region, row.postcode)
     : spaced(row.postcode, row.town);
@@ -143,11 +144,16 @@ function asPlace(row: StreetRow, typedNumber: string | undefined): Place {
 /** Imported streets and doors. Typos are considered only when the text as typed finds nothing. */
 export async function searchStreets(
   database: Queryable,
+  gazetteer: Gazetteer,
   text: string,
   near: Position | undefined,
   limit: number
 ): Promise<Place[]> {
-  const words = plainWords(text.replace(FLAT_NUMBER, ' ')).slice(0, WORDS_READ);
+  const { door, flat } = splitFlat(text);
+  // "The Bronx" is "Bronx" in its own files.
+  const words = plainWords(door)
+    .filter((word) => word !== 'the')
+    .slice(0, WORDS_READ);
   if (!words.some((word) => /\p{L}{2}/u.test(word))) return [];
   const terms = words.map((word, at) => ({
     word,
@@ -165,7 +171,13 @@ export async function searchStreets(
   }
   return rows.map((row) => {
     const its = plainWords(`${row.name} ${row.postcode}`);
-    const typedNumber = words.find((word) => /^\d+\D?$/.test(word) && !its.includes(word));
-    return asPlace(row, typedNumber?.toUpperCase());
+    const typedNumber = door
+      .match(HOUSE_NUMBER)
+      ?.find((number) => !its.includes(plainWords(number)[0] ?? ''));
+    return asPlace(
+      { ...row, town: townOfStreet(gazetteer, row) },
+      typedNumber?.toUpperCase(),
+      flat
+    );
   });
 }

@@ -1,5 +1,11 @@
-import { addressSchema, type Address, type Place, type Position } from '@tendnest/shared';
-import { useState, type ReactElement } from 'react';
+import {
+  addressSchema,
+  isSameDoor,
+  type Address,
+  type Place,
+  type Position,
+} from '@tendnest/shared';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   Field,
@@ -24,11 +30,12 @@ interface Props {
   onClose: () => void;
 }
 
-function pinHint(isPlaced: boolean): string {
+function pinHint(isPlaced: boolean, wasLifted: boolean): string {
   if (isPlaced) return 'The pin is placed. Caregivers check in when they are close to it.';
-  return canShowMap()
+  const how = canShowMap()
     ? 'Zoom in and tap the door, or use your position if you are there now.'
     : 'Use your position while you are at this address.';
+  return wasLifted ? `The street has changed, so it needs a new pin. ${how}` : how;
 }
 
 /** First a search, then the street line and the pin. */
@@ -41,17 +48,22 @@ export function AddressSheet({ title, address, onChoose, onClose }: Props): Reac
     onSubmit: onChoose,
     askBeforeLeaving: false,
   });
-  const [town, lat, lng] = useWatch({ control: form.control, name: ['town', 'lat', 'lng'] });
-  const pin = Number.isNaN(lat) ? null : { lat, lng };
-
-  function change(parts: Partial<Address>): void {
-    form.reset({ ...form.getValues(), ...parts }, { keepDefaultValues: true });
-  }
+  // The last pin, with the street line for which it was placed, if one had been typed by then.
+  const [placed, setPlaced] = useState<Omit<Address, 'town'> | undefined>(address);
+  const [street, town] = useWatch({ control: form.control, name: ['street', 'town'] });
+  const pin = placed && (!placed.street || isSameDoor(placed.street, street)) ? placed : null;
+  const { lat, lng } = pin ?? NO_PIN;
+  const { setValue, clearErrors } = form;
+  useEffect(() => {
+    setValue('lat', lat, { shouldDirty: !Number.isNaN(lat) });
+    setValue('lng', lng);
+    clearErrors(['lat', 'lng']);
+  }, [lat, lng, setValue, clearErrors]);
 
   function show(place: Place): void {
-    const { label, precision, ...found } = place;
-    const street = found.street || form.getValues('street');
-    change({ ...found, street, ...(precision !== 'door' && NO_PIN) });
+    const found = { street: place.street || form.getValues('street'), town: place.town };
+    form.reset({ ...form.getValues(), ...found }, { keepDefaultValues: true });
+    setPlaced(place.precision === 'door' ? { ...place, ...found } : undefined);
     setShown(place);
   }
 
@@ -82,14 +94,19 @@ export function AddressSheet({ title, address, onChoose, onClose }: Props): Reac
             autoComplete="street-address"
             autoCapitalize="words"
           />
-          <Field form={form} name="lat" label="Pin the door" hint={pinHint(pin !== null)}>
+          <Field
+            form={form}
+            name="lat"
+            label="Pin the door"
+            hint={pinHint(pin !== null, placed !== undefined)}
+          >
             {() => (
               <PlaceMap
                 position={shown}
                 label={town}
                 scale={shown.precision === 'town' ? 'town' : 'street'}
                 pin={pin}
-                onPin={change}
+                onPin={(position) => setPlaced({ ...position, street })}
               />
             )}
           </Field>

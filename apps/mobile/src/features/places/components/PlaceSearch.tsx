@@ -53,8 +53,9 @@ export function PlaceSearch({ near, onChoose }: Props): ReactElement {
         <Loaded query={found} placeholder={<Skeleton cards={1} />}>
           {({ items }) =>
             items.length === 0 ? (
-              <Notice title="Nothing found yet">
-                Add the town after a comma, or search for the town alone.
+              <Notice title="Which town is it in?">
+                Add the town or postcode after a comma. If your village isn't listed, search for the
+                nearest town.
               </Notice>
             ) : (
               <RowGroup>

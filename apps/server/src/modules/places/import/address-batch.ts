@@ -5,7 +5,6 @@ import type { Tx } from '#platform';
 import { plainWords, spellingsOf, wordsOfStreet } from '../spelling';
 import { areaWord, cellWord, doorKey } from '../street-index';
 import type { Street } from '../street.entity';
-import { areaWords } from '../towns/areas';
 import type { Gazetteer } from '../towns/gazetteer';
 import type { AddressRow } from './address-row';
 
@@ -84,7 +83,7 @@ export class AddressBatch {
     const ofArea = [
       ...plainWords(`${town} ${nearby.name}`).flatMap(spellingsOf),
       ...plainWords(`${region} ${postcode} ${postcode.replace(/\W/g, '')}`),
-      ...areaWords({ country: nearby.country, region: region || nearby.region }),
+      ...this.gazetteer.areas.words({ ...nearby, region: region || nearby.region }),
     ];
     for (const word of [...ofName, ...ofArea]) this.words.add(word);
     const words = [...ofName, ...ofArea.map(areaWord), cellWord(row)].join(' ');

@@ -1,13 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { distanceInMetres, type Position } from '@tendnest/shared';
+import { Areas, type Area } from './areas';
 
-export interface Town extends Position {
+export interface Town extends Position, Area {
   name: string;
-  region: string;
-  country: string;
   population: number;
-  /** False for a district of a larger town. */
-  isWhole: boolean;
+  /** A district is part of a town, or a ZIP code's area. An alias repeats an entry under another name. */
+  kind: 'town' | 'district' | 'alias';
 }
 
 const METRES_PER_DEGREE = 111_000;
@@ -28,7 +27,7 @@ function* lineStarts(text: Buffer): Generator<number> {
   for (let at = 0; at < text.length; at = text.indexOf('\n', at) + 1) yield at;
 }
 
-/** The world's towns of 1,000 people or more, from GeoNames (CC BY 4.0), in about 11 MB. */
+/** The world's towns of 1,000 people or more, from GeoNames (CC BY 4.0), and US ZIP codes. */
 export class Gazetteer {
   private static loading?: Promise<Gazetteer>;
   private readonly starts: Uint32Array;
@@ -39,30 +38,36 @@ export class Gazetteer {
   private readonly all: Uint32Array;
   private readonly whole: Uint32Array;
 
-  private constructor(private readonly text: Buffer) {
+  private constructor(
+    private readonly text: Buffer,
+    readonly areas: Areas
+  ) {
     this.starts = Uint32Array.from(lineStarts(text));
     const { length } = this.starts;
     this.lats = new Float64Array(length);
     this.lngs = new Float64Array(length);
     this.populations = new Uint32Array(length);
-    const districts = new Set<number>();
+    const kinds = new Array<Town['kind']>(length).fill('alias');
     for (let index = 0; index < length; index += 1) {
-      const { lat, lng, population, isWhole } = this.town(index);
+      if (this.line(index).includes('\talias\t')) continue;
+      const { lat, lng, population, kind } = this.town(index);
       this.lats[index] = lat;
       this.lngs[index] = lng;
       this.populations[index] = population;
-      if (!isWhole) districts.add(index);
+      kinds[index] = kind;
     }
     this.all = this.starts
       .map((_, index) => index)
+      .filter((index) => kinds[index] !== 'alias')
       .sort((a, b) => (this.lats[a] ?? 0) - (this.lats[b] ?? 0));
-    this.whole = this.all.filter((index) => !districts.has(index));
+    this.whole = this.all.filter((index) => kinds[index] === 'town');
   }
 
   /** Reads the towns on first use, so that no start-up waits for them. */
   static load(): Promise<Gazetteer> {
-    this.loading ??= readFile(new URL('./towns.tsv', import.meta.url)).then(
-      (text) => new Gazetteer(text)
+    const read = (name: string): Promise<Buffer> => readFile(new URL(name, import.meta.url));
+    this.loading ??= Promise.all([read('towns.tsv'), read('areas.json')]).then(
+      ([towns, areas]) => new Gazetteer(towns, new Areas(JSON.parse(areas.toString())))
     );
     return this.loading;
   }
@@ -127,8 +132,8 @@ export class Gazetteer {
   }
 
   private town(index: number): Town {
-    const [, name = '', region = '', country = '', ...figures] = this.line(index).split('\t');
-    const [lat = 0, lng = 0, population = 0, isWhole] = figures.map(Number);
-    return { name, region, country, lat, lng, population, isWhole: isWhole === 1 };
+    const [, name = '', region = '', country = '', kind, ...figures] = this.line(index).split('\t');
+    const [lat = 0, lng = 0, population = 0] = figures.map(Number);
+    return { name, region, country, lat, lng, population, kind: kind as Town['kind'] };
   }
 }
