@@ -1,6 +1,12 @@
-import { cardRoutes, earningsRoutes, type CardOnFile } from '@tendnest/shared';
+import {
+  cardRoutes,
+  earningsRoutes,
+  moneyOperatorRoutes,
+  transferOperatorRoutes,
+  type CardOnFile,
+} from '@tendnest/shared';
 import type { Visitor } from '../http';
-import { TEST_BANK_ACCOUNTS, TEST_ROUTING_NUMBER, type TestCard } from '../sandbox';
+import { TEST_BANK_ACCOUNTS, TEST_ROUTING_NUMBER, type Sandbox, type TestCard } from '../sandbox';
 
 /** Fills in a page's form as a browser would. */
 async function submitForm(url: string, fields: Record<string, string>): Promise<void> {
@@ -32,13 +38,24 @@ export function answerChallenge(url: string, answer: 'approve' | 'refuse'): Prom
   return submitForm(url, { answer });
 }
 
+export const ACCOUNT_HOLDER = {
+  firstName: 'Account',
+  lastName: 'Holder',
+  email: 'holder@example.com',
+  country: 'US',
+  line1: '48 Payee Lane',
+  city: 'Albany',
+  region: 'NY',
+  postcode: '12207',
+};
+
 /** Enters a test account on the payout page at `url`. */
 export function enterBankAccount(
   url: string,
   account: keyof typeof TEST_BANK_ACCOUNTS = 'works'
 ): Promise<void> {
   return submitForm(url, {
-    holder: 'Account Holder',
+    ...ACCOUNT_HOLDER,
     routingNumber: TEST_ROUTING_NUMBER,
     accountNumber: TEST_BANK_ACCOUNTS[account],
   });
@@ -49,4 +66,18 @@ export async function setUpPayouts(
   account?: keyof typeof TEST_BANK_ACCOUNTS
 ): Promise<void> {
   await enterBankAccount((await caregiver.call(earningsRoutes.setupLink)).url, account);
+}
+
+/** An operator looks up each payout in doubt at the processor, and records what became of it. */
+export async function closeDoubtfulPayouts(operator: Visitor, sandbox: Sandbox): Promise<void> {
+  const query = { kind: 'doubtful_payout', limit: 100 } as const;
+  const { items } = await operator.call(moneyOperatorRoutes.concerns, { query });
+  for (const { payoutId, providerId } of items) {
+    const { arrived, recipient } = sandbox.books.payouts.get(String(providerId)) ?? {};
+    const failure = recipient?.closed ? 'returned' : 'never_left';
+    await operator.call(transferOperatorRoutes.closePayout, {
+      params: { id: String(payoutId) },
+      body: { outcome: arrived ? 'arrived' : failure, reason: 'As the processor shows it.' },
+    });
+  }
 }

@@ -114,9 +114,7 @@ async function* auditMoney(world: World, sessions: SessionRow[]): AsyncGenerator
   for (const payment of unclaimed)
     yield gap(netOf(payment), 0, `${payment.id}, which is for no session`);
   for (const { id } of caregivers) {
-    const sent = sum(
-      sandbox.payoutsOf(id).map(({ status, amount }) => (status === 'success' ? amount : 0))
-    );
+    const sent = sum(sandbox.payoutsOf(id).map(({ arrived, amount }) => (arrived ? amount : 0)));
     const { booked, overpaid } = await database.one<{ booked: number; overpaid: number }>(sql`
       SELECT coalesce(-sum(amount) FILTER (WHERE account = 'paid_out'), 0) AS booked,
         greatest(0, sum(amount) FILTER (WHERE account = 'available')) AS overpaid

@@ -18,7 +18,7 @@ const MISHAPS: Record<Operation, Mishap[]> = {
   capture: AT_THE_PROCESSOR,
   void: AT_THE_PROCESSOR,
   refund: AT_THE_PROCESSOR,
-  payout: AT_THE_PROCESSOR,
+  payout: [...AT_THE_PROCESSOR, 'failAfterPaying', 'payUnreported'],
   retrieve: ON_THE_WIRE,
   other: ON_THE_WIRE,
 };

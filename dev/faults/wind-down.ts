@@ -1,6 +1,6 @@
 import { DAY_MS, moneyOperatorRoutes } from '@tendnest/shared';
 import pMap from 'p-map';
-import { setUpPayouts } from '../cast';
+import { closeDoubtfulPayouts, setUpPayouts } from '../cast';
 import type { World } from './world';
 
 // Long enough for the look-up that finds a chargeback whose every webhook was lost.
@@ -21,6 +21,7 @@ export async function windDown(world: World): Promise<void> {
     for (const { id } of (await operator.call(moneyOperatorRoutes.concerns, { query })).items) {
       await operator.call(moneyOperatorRoutes.retry, { params: { id } });
     }
+    await closeDoubtfulPayouts(operator, world.sandbox);
     await moveClock(world, timeline.now + days * DAY_MS);
     await fleet.tell('drain');
     await fleet.tell('drain');

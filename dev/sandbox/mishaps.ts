@@ -1,7 +1,10 @@
+import type { PayoutMishap } from './payout-records';
+
 export type Operation =
   'authorise' | 'capture' | 'void' | 'refund' | 'payout' | 'retrieve' | 'other';
 
 export type Mishap =
+  | PayoutMishap
   /** The processor says no. */
   | 'decline'
   | 'challenge'

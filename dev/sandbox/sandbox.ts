@@ -84,6 +84,7 @@ export class Sandbox implements StandIn {
     this.down = false;
     this.webhooks.intercept = undefined;
     this.mishaps.clear();
+    this.payouts.resetSettings();
   }
 
   finishProcessing(): Promise<void> {

@@ -16,4 +16,8 @@ export type TestCard = keyof typeof TEST_CARDS;
 export const TEST_ROUTING_NUMBER = '110000000';
 
 /** Payouts succeed to every account but the closed one. */
-export const TEST_BANK_ACCOUNTS = { works: '000123456789', closed: '000111111113' } as const;
+export const TEST_BANK_ACCOUNTS = {
+  works: '000123456789',
+  alsoWorks: '000222224321',
+  closed: '000111111113',
+} as const;

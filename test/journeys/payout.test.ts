@@ -10,9 +10,19 @@ import { stackForFile } from '../support/stack';
 const stack = await stackForFile();
 const browser = await browserForFile(stack);
 
+const HOLDER = {
+  'Legal first name': 'Maya',
+  'Legal last name': 'Okafor',
+  Email: 'maya@example.com',
+  'Home address': '12 Alder Street',
+  'Town or city': 'Portland',
+  'State or province': 'or',
+  'ZIP or postal code': '97205',
+};
+
 async function enterAccount(phone, button, accountNumber) {
   const tab = await phone.followLink(() => phone.tap(button));
-  await tab.fill('Name on the account', 'Maya Okafor');
+  for (const [label, text] of Object.entries(HOLDER)) await tab.fill(label, text);
   await tab.fill('Routing number', '11000000');
   await tab.fill('Account number', accountNumber);
   await tab.tap('Save bank account');
@@ -32,10 +42,14 @@ test('a caregiver sets up payouts, mends a failed one and is paid, as an operato
   await phone.see('$54.00 is waiting for you');
 
   await enterAccount(phone, 'Set up payouts', TEST_BANK_ACCOUNTS.closed);
-  await phone.see("$54.00 couldn't be sent");
+  await phone.see('Our team is looking into it');
   const desk = await browser.openConsole(await newOperator(stack), '/attention');
   await desk.text('Maya Okafor').click();
   await desk.see('The account is closed.');
+  await desk.tap('Returned');
+  await desk.fill('Reason', 'The processor shows it back in our balance.');
+  await desk.tap('Record it');
+  await phone.see("$54.00 couldn't be sent");
 
   await enterAccount(phone, 'Update bank details', TEST_BANK_ACCOUNTS.works);
   await phone.see('Account ending 6789');
@@ -45,12 +59,28 @@ test('a caregiver sets up payouts, mends a failed one and is paid, as an operato
     [5400, 'success'],
   ]);
 
+  await enterAccount(phone, 'Change bank account', TEST_BANK_ACCOUNTS.alsoWorks);
+  await phone.see('Account ending 4321');
+
   await desk.tap('Ledger');
   const download = desk.page.waitForEvent('download');
   await desk.tap('Export CSV');
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
     'Payout sent,Paid out to caregivers,,54.00,USD'
   );
+
+  stack.sandbox.payouts.settings.allowed = false;
+  await finish();
+  await stack.advance(2 * DAY_MS);
+  const later = await browser.openConsole(await newOperator(stack), '/attention');
+  await later.text('Maya Okafor').click();
+  await later.tap('Try again');
+  await later.see("It didn't go through");
+  stack.sandbox.calm();
+  await later.text('Maya Okafor').click();
+  await later.tap('Try again');
+  await later.see('$54.00 was sent.');
+  expect(stack.sandbox.payoutsOf(caregiver.id).at(-1).recipient.last4).toBe('4321');
 });
 
 test("an operator records a former member's pay as settled, and confirms a family's email", async () => {

@@ -10,3 +10,8 @@ test('the currency can be changed until there is a member, and then stops start-
   await inEuros.stop();
   await expect(serve(settings)).rejects.toThrow('CURRENCY: must be EUR');
 });
+
+test('a currency in which no caregiver could be paid is refused', async () => {
+  const settings = { DATABASE_URL: await scratchDatabase(), CURRENCY: 'CAD' };
+  await expect(serve(settings)).rejects.toThrow("caregivers can't be paid in CAD");
+});

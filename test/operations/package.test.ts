@@ -10,6 +10,7 @@ import { execa } from 'execa';
 import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchDatabase, scratchFolder, serve, tendnest } from '../support/command';
+import { checkPayments } from '../support/payments-check';
 
 async function install(source) {
   const cwd = await scratchFolder();
@@ -54,6 +55,9 @@ test.each([
   });
   expect(added).toMatchObject({ exitCode: 0 });
   const server = await serve(settings, installed);
+
+  const checked = await checkPayments(settings, installed);
+  expect(checked).toMatchObject({ exitCode: 0, all: expect.stringContaining('Every step passed') });
 
   const page = await (await fetch(`${server.url}/console/verification`)).text();
   expect((await fetch(server.url + /src="([^"]+)"/.exec(page)[1])).status).toBe(200);

@@ -1,4 +1,10 @@
-import { answerChallenge, enterCard, setUpPayouts } from '@tendnest/dev/cast';
+import {
+  answerChallenge,
+  closeDoubtfulPayouts,
+  newOperator,
+  enterCard,
+  setUpPayouts,
+} from '@tendnest/dev/cast';
 import { DAY_MS } from '@tendnest/shared';
 import { launchApp, phone, see, seeNo, stack, tap } from '../support/app';
 import { inBrowser } from '../support/in-browser';
@@ -68,6 +74,8 @@ test("Earnings shows a session's fee and payout date, and what to do about a fai
 
   await stack.advance(2 * DAY_MS);
   await phone.setDevice({ foreground: true });
+  await see(/Our team is looking into it/);
+  await closeDoubtfulPayouts(await newOperator(stack), stack.sandbox);
   await see("$28.96 couldn't be sent");
   await tap('Payouts');
   await see('This amount went back to your balance.');

@@ -2,9 +2,11 @@ import { DAY_MS, HOUR_MS, shifted, type SessionDetail } from '@tendnest/shared';
 import type { Phone } from '../../browser';
 import {
   bookSession,
+  closeDoubtfulPayouts,
   completeSession,
   newCaregiver,
   newClient,
+  newOperator,
   openDispute,
   setUpPayouts,
   setUsualWeek,
@@ -33,6 +35,8 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await app('waiting-for-account', earnings);
   await setUpPayouts(as, 'closed');
   await stack.settle();
+  await app('payout-delayed', earnings);
+  await closeDoubtfulPayouts(await newOperator(stack), stack.sandbox);
   await app('payout-failed', earnings);
 
   await setUpPayouts(as);

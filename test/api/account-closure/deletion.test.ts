@@ -10,6 +10,7 @@ import {
   moneyOperatorRoutes,
   notificationRoutes,
   sessionRoutes,
+  transferOperatorRoutes,
 } from '@tendnest/shared';
 import { describe, expect, test } from 'vitest';
 import { about, hoursAhead, newPair } from '../../support/bookings';
@@ -101,9 +102,11 @@ describe('the cost comes first', () => {
     expect(await bankDetails()).toHaveLength(0);
     expect(await concernsAbout(operator, caregiver)).toEqual([]);
 
-    const { sandbox } = stack;
-    sandbox.payouts.changePayout(sandbox.payoutsOf(caregiver.id)[0], { status: 'reversed' });
-    await stack.advance(7 * DAY_MS);
+    const [payout] = await query('SELECT id FROM payouts WHERE payee_id = $1', [caregiver.id]);
+    await operator.call(
+      transferOperatorRoutes.closePayout,
+      about(payout, { outcome: 'returned', reason: 'Account closed.' })
+    );
     expect(await concernsAbout(operator, caregiver)).toMatchObject([
       { kind: 'unclaimed', amount: '54.00' },
     ]);

@@ -1,6 +1,7 @@
-import { signInMember } from '@tendnest/dev/cast';
+import { setUpPayouts, signInMember } from '@tendnest/dev/cast';
 import { earningsRoutes, paymentRoutes, searchRoutes } from '@tendnest/shared';
 import { expect, test } from 'vitest';
+import { noticesOf } from '../../support/bookings';
 import { formatOneStackForFile } from '../../support/format-1';
 
 const stack = await formatOneStackForFile();
@@ -23,4 +24,23 @@ test('balances and debts are as release 1.0.0 left them', async () => {
     pending: '54.00',
   });
   expect(await theo.call(paymentRoutes.debt)).toMatchObject({ total: '60.00' });
+});
+
+test('a payee of release 1.0.0 keeps her payouts, and is asked for her name and address', async () => {
+  await stack.settle();
+  const [maya, ines] = [await signIn('maya'), await signIn('ines')];
+  const { items } = await maya.call(earningsRoutes.payouts);
+  expect(items.map(({ status }) => status)).toEqual(['paid', 'paid', 'paid']);
+  expect(await maya.call(earningsRoutes.summary)).toMatchObject({
+    payoutStatus: 'pending',
+    payoutNeedsDetails: true,
+    payoutProblem: expect.stringContaining('legal name'),
+  });
+  expect(await noticesOf(maya, 'payout_details_needed')).toHaveLength(1);
+  expect(await noticesOf(ines, 'payout_details_needed')).toEqual([]);
+  await setUpPayouts(maya);
+  expect(await maya.call(earningsRoutes.summary)).toMatchObject({
+    payoutStatus: 'active',
+    payoutProblem: null,
+  });
 });

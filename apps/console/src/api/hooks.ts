@@ -52,11 +52,11 @@ const reload = (): Promise<void> => queryClient.invalidateQueries({ queryKey: ['
 /** A write. It announces `done` or the refusal, and either way reloads what is on screen. */
 export function useAction<R extends Route>(
   route: R,
-  done: string
+  done: string | ((reply: RouteReply<R>) => Parameters<typeof toast>)
 ): UseMutationResult<RouteReply<R>, Error, Sent<R>> {
   return useMutation({
     mutationFn: (request: Sent<R>) => call(route, request),
-    onSuccess: () => toast(done),
+    onSuccess: (reply) => (typeof done === 'string' ? toast(done) : toast(...done(reply))),
     // A dialog shows its own refusal, beside what was typed.
     onError: ({ message }) => document.querySelector('dialog[open]') ?? toast(message, 'error'),
     onSettled() {

@@ -4,10 +4,10 @@ import { create } from 'zustand';
 
 interface Notice {
   text: string;
-  tone: 'success' | 'error';
+  tone: 'success' | 'warning' | 'error';
 }
 
-const SHOWN_MS = { success: 3 * SECOND_MS, error: 8 * SECOND_MS };
+const SHOWN_MS = { success: 3 * SECOND_MS, warning: 8 * SECOND_MS, error: 8 * SECOND_MS };
 
 const useNotice = create<{ notice?: Notice }>(() => ({}));
 

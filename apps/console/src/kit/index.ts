@@ -14,5 +14,6 @@ export {
   Section,
   type ConsolePage,
 } from './Page';
+export { ReasonButton } from './ReasonButton';
 export { Empty, Loaded } from './States';
 export { PagedTable, Table } from './Table';

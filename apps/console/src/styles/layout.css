@@ -172,6 +172,10 @@ dialog {
   font-weight: 600;
   box-shadow: 0 8px 24px var(--shadow);
   pointer-events: none;
+  &[data-tone='warning'] {
+    background: var(--warningTint);
+    color: var(--warning);
+  }
   &[data-tone='error'] {
     background: var(--errorTint);
     color: var(--error);

@@ -6,6 +6,7 @@ import { addressesCommand } from './addresses';
 import { backupCommand, restoreCommand } from './backup';
 import { migrateCommand } from './migrate';
 import { operatorCommand } from './operator';
+import { paymentsCommand } from './payments';
 import { serveCommand } from './serve';
 
 dotenv.config({ quiet: true });
@@ -16,6 +17,7 @@ const program = new Command('tendnest')
   .addCommand(migrateCommand)
   .addCommand(operatorCommand)
   .addCommand(addressesCommand)
+  .addCommand(paymentsCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand);
 

@@ -20,6 +20,7 @@ import { moderation } from './18-moderation';
 import { accountClosure } from './19-account-closure';
 import { namedSearchCards } from './20-named-search-cards';
 import { whichCard } from './21-which-card';
+import { payouts } from './22-payouts';
 import { relayWithoutTable } from './24-relay-without-table';
 import { savedWrites } from './25-saved-writes';
 
@@ -46,6 +47,7 @@ export const migrations = [
   accountClosure,
   namedSearchCards,
   whichCard,
+  payouts,
   relayWithoutTable,
   savedWrites,
 ];

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { moneyField, signedMoneyField } from '../basics';
 import {
   defineRoute,
-  idField,
   instantField,
   pageOf,
   pageQuery,
@@ -10,6 +9,7 @@ import {
   type RouteReply,
 } from '../contract';
 import { paidCareSchema } from './history';
+import { payoutSchema } from './transfers';
 
 export const payoutStatusField = z.enum(['none', 'pending', 'active']);
 export type PayoutStatus = z.output<typeof payoutStatusField>;
@@ -42,6 +42,10 @@ export const earningsRoutes = {
       bankLast4: z.string().nullable(),
       /** Why payouts have stopped, and what to do. */
       payoutProblem: z.string().nullable(),
+      /** The problem is an account that lacks its owner's name and address. */
+      payoutNeedsDetails: z.boolean(),
+      /** A payout waits for an operator, and the caregiver need do nothing. */
+      payoutDelayed: z.boolean(),
     }),
   }),
   sessions: defineRoute({
@@ -69,15 +73,7 @@ export const earningsRoutes = {
     summary: 'Transfers to your bank account, newest first',
     access: ['caregiver'],
     query: pageQuery,
-    response: pageOf(
-      z.object({
-        id: idField,
-        amount: moneyField,
-        status: z.enum(['sending', 'paid', 'failed']),
-        bankLast4: z.string().nullable(),
-        createdAt: instantField,
-      })
-    ),
+    response: pageOf(payoutSchema),
   }),
   setupLink: defineRoute({
     method: 'POST',

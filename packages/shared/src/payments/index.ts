@@ -4,3 +4,4 @@ export * from './earnings';
 export * from './history';
 export * from './operator';
 export * from './provider-pages';
+export * from './transfers';

@@ -14,14 +14,25 @@ import {
 export const moneyConcernNames = {
   debt: 'Debt',
   stuck: 'Stuck operation',
+  failed_release: 'Hold not released',
+  unexpected_capture: 'Unexpected capture',
   failed_refund: 'Failed refund',
   failed_payout: 'Failed payout',
+  blocked_payout: 'Blocked payout',
+  doubtful_payout: 'Payout in doubt',
+  withheld: 'Withheld pay',
   unclaimed: 'Unclaimed pay',
   chargeback: 'Chargeback',
   difference: 'Difference',
 } as const;
 export type MoneyConcernKind = keyof typeof moneyConcernNames;
 const concernKindField = z.enum(Object.keys(moneyConcernNames) as MoneyConcernKind[]);
+
+const retryResultSchema = z.object({
+  result: z.enum(['done', 'waiting', 'failed']),
+  message: z.string(),
+});
+export type RetryResult = z.output<typeof retryResultSchema>;
 
 export const ledgerAccountNames = {
   collected: 'Collected from clients',
@@ -60,6 +71,8 @@ export const moneyOperatorRoutes = {
         memberName: z.string(),
         bookingId: idField.nullable(),
         providerId: z.string().nullable(),
+        payoutId: idField.nullable(),
+        refundId: idField.nullable(),
       })
     ),
   }),
@@ -69,6 +82,7 @@ export const moneyOperatorRoutes = {
     summary: 'Tries the charge, refund or payout again, or asks the provider again',
     access: ['operator'],
     params: idParams,
+    response: retryResultSchema,
   }),
   writeOff: defineRoute({
     method: 'POST',

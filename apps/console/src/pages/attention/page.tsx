@@ -4,12 +4,10 @@ import {
   moneyOperatorRoutes,
   relativeTimeText,
   type MoneyConcernKind,
-  type Tone,
 } from '@tendnest/shared';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import {
-  Button,
   DetailPanel,
   Empty,
   Facts,
@@ -17,131 +15,23 @@ import {
   Page,
   PagedTable,
   Pill,
-  ReasonDialog,
   Section,
   Tabs,
-  useAction,
   useAddressValue,
   useMoney,
   usePages,
   type ConsolePage,
-  type ItemOf,
 } from '@/kit';
-
-type Concern = ItemOf<typeof moneyOperatorRoutes.concerns>;
-
-const REMEDIES: Record<MoneyConcernKind, { tone: Tone; action?: string; advice: string }> = {
-  debt: {
-    tone: 'error',
-    action: 'Charge again',
-    advice:
-      'The client has been asked to settle it in the app. Charge their card again only if they say it will now work.',
-  },
-  stuck: {
-    tone: 'warning',
-    action: 'Ask the provider now',
-    advice:
-      'The server keeps asking by itself. Look the id up at the provider, where it may be waiting for a review.',
-  },
-  failed_refund: {
-    tone: 'error',
-    action: 'Send again',
-    advice:
-      "Put right the cause at the provider, then send it again. The session's earnings wait until it goes through.",
-  },
-  failed_payout: {
-    tone: 'error',
-    action: 'Send again',
-    advice:
-      'The money is back in their balance, and goes out once they enter new bank details. Send it again if the fault was not with their account.',
-  },
-  unclaimed: {
-    tone: 'warning',
-    advice:
-      'It is still theirs. Pay it by hand if they come forward, or hand it over as the law on unclaimed money requires. Then record that here.',
-  },
-  chargeback: {
-    tone: 'violet',
-    action: 'Ask the provider now',
-    advice:
-      "The booking's check-in and check-out times are your evidence. The earnings stay frozen until the bank decides.",
-  },
-  difference: {
-    tone: 'info',
-    action: 'Mark as seen',
-    advice:
-      'Find out who changed this at the provider. If the two still differ, it comes back here.',
-  },
-};
-
-const CLOSINGS = {
-  debt: {
-    route: moneyOperatorRoutes.writeOff,
-    label: 'Write off',
-    done: 'Debt written off',
-    title: 'Write off this debt?',
-    hint: 'The client can book again. The caregiver is not paid for the session, and is told.',
-    submitLabel: 'Write off debt',
-  },
-  unclaimed: {
-    route: moneyOperatorRoutes.settle,
-    label: 'Record as paid',
-    done: 'Recorded as paid',
-    title: 'Record this as paid?',
-    hint: "This sends no money, and can't be undone. Say where the money went.",
-    submitLabel: 'Record payment',
-  },
-};
-
-function CloseByHand({ id, kind }: { id: string; kind: keyof typeof CLOSINGS }): ReactElement {
-  const { route, label, done, ...words } = CLOSINGS[kind];
-  const [isAsking, setIsAsking] = useState(false);
-  const closing = useAction(route, done);
-  return (
-    <>
-      <Button look="danger" onClick={() => setIsAsking(true)}>
-        {label}
-      </Button>
-      {isAsking && (
-        <ReasonDialog
-          {...words}
-          rule={route.body.shape.reason}
-          danger
-          onSubmit={(reason) => closing.mutateAsync({ params: { id }, body: { reason } })}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
-    </>
-  );
-}
+import { ConcernActions, type Concern } from './ConcernActions';
+import { REMEDIES } from './remedies';
 
 function ConcernPanel({ concern, onClose }: { concern: Concern; onClose(): void }): ReactElement {
   const money = useMoney();
-  const retry = useAction(
-    moneyOperatorRoutes.retry,
-    'Done. It leaves this list once the provider agrees.'
-  );
-  const { action, advice } = REMEDIES[concern.kind];
   return (
     <DetailPanel
       title={moneyConcernNames[concern.kind]}
       onClose={onClose}
-      actions={
-        <>
-          {action && (
-            <Button
-              look="main"
-              busy={retry.isPending}
-              onClick={() => retry.mutate({ params: { id: concern.id } })}
-            >
-              {action}
-            </Button>
-          )}
-          {(concern.kind === 'debt' || concern.kind === 'unclaimed') && (
-            <CloseByHand id={concern.id} kind={concern.kind} />
-          )}
-        </>
-      }
+      actions={<ConcernActions concern={concern} />}
     >
       <p>{concern.detail}</p>
       <Facts
@@ -156,7 +46,7 @@ function ConcernPanel({ concern, onClose }: { concern: Concern; onClose(): void 
         }}
       />
       <Section title="What to do">
-        <p className="secondary">{advice}</p>
+        <p className="secondary">{REMEDIES[concern.kind].advice}</p>
       </Section>
     </DetailPanel>
   );
@@ -182,7 +72,7 @@ function NeedsAttention(): ReactElement {
           onChange={setKind}
         />
       }
-      panel={selected && <ConcernPanel concern={selected} onClose={() => setId()} />}
+      panel={selected && <ConcernPanel key={id} concern={selected} onClose={() => setId()} />}
     >
       <PagedTable
         list={list}

@@ -6,3 +6,6 @@ export { holdLasts } from './charges/hold.rules';
 export { adjoinsUnsecured } from './charges/unsecured.sql';
 export { BalancesService } from './ledger/balances.service';
 export { PaymentsModule } from './payments.module';
+export { ProviderCheckService } from './check/provider-check.service';
+export { bankFormFor } from './payouts/bank-forms.rules';
+export type { BankAccount } from './provider/payout-provider';

@@ -3,6 +3,7 @@ import { dateText, moneyOperatorRoutes } from '@tendnest/shared';
 import { AuditLogService } from '#modules/operators';
 import { DatabaseService, Handles, Input, type Call, type Reply } from '#platform';
 import { ConcernActionsService } from './concerns/concern-actions.service';
+import { ConcernRetriesService } from './concerns/concern-retries.service';
 import { LedgerReportsService } from './ledger/ledger-reports.service';
 
 type Routes = typeof moneyOperatorRoutes;
@@ -13,6 +14,7 @@ export class MoneyOperatorController {
     private readonly database: DatabaseService,
     private readonly auditLog: AuditLogService,
     private readonly actions: ConcernActionsService,
+    private readonly retries: ConcernRetriesService,
     private readonly ledger: LedgerReportsService
   ) {}
 
@@ -22,8 +24,8 @@ export class MoneyOperatorController {
   }
 
   @Handles(moneyOperatorRoutes.retry)
-  retry(@Input() { caller, params }: Call<Routes['retry']>): Promise<void> {
-    return this.actions.retry(caller.id, params.id);
+  retry(@Input() { caller, params }: Call<Routes['retry']>): Reply<Routes['retry']> {
+    return this.retries.retry(caller.id, params.id);
   }
 
   @Handles(moneyOperatorRoutes.writeOff)

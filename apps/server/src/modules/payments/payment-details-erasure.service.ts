@@ -4,11 +4,9 @@ import { EventsService, type Tx } from '#platform';
 import { CardSetup } from './cards/card-setup.entity';
 import { StoredCard } from './cards/card.entity';
 import { lockPayer } from './charges/charge-records';
-import { PayoutAccount } from './payouts/payout-account.entity';
-import { Payout } from './payouts/payout.entity';
 import { ProviderErasuresService } from './provider/provider-erasures.service';
 
-/** Erases a former member's cards and bank details, here and at the provider. The ledger stays. */
+/** Erases a former member's cards, here and at the provider. The ledger stays. */
 @Injectable()
 export class PaymentDetailsErasureService implements OnModuleInit {
   constructor(
@@ -23,9 +21,7 @@ export class PaymentDetailsErasureService implements OnModuleInit {
   private async erase(tx: Tx, memberId: string): Promise<void> {
     await lockPayer(tx, memberId);
     await tx.manager.delete(StoredCard, { ownerId: memberId });
-    await tx.manager.update(Payout, { payeeId: memberId }, { methodId: null, last4: null });
     const setups = await tx.manager.delete(CardSetup, { ownerId: memberId });
-    const account = await tx.manager.delete(PayoutAccount, memberId);
-    if (setups.affected || account.affected) await this.erasures.schedule(tx, 'customer', memberId);
+    if (setups.affected) await this.erasures.schedule(tx, 'customer', memberId);
   }
 }

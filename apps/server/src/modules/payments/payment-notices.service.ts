@@ -11,13 +11,11 @@ import { NotificationsService, type Notice } from '#modules/notifications';
 import { CurrencyService, RealtimeService, type Tx } from '#platform';
 import type { Charge } from './charges/charge.entity';
 import { receiptNumber } from './charges/statement.views';
-import type { PayoutAccount } from './payouts/payout-account.entity';
-import type { Payout } from './payouts/payout.entity';
 
 export const sessionOf = ({ startsAt, timeZone }: Charge): string =>
   `the session on ${dayText(startsAt, timeZone)}`;
 
-/** Everything that members are told about their money. */
+/** What members are told about a session's money. */
 @Injectable()
 export class PaymentNoticesService {
   constructor(
@@ -71,31 +69,6 @@ export class PaymentNoticesService {
       title: "A payment couldn't be collected",
       body: `We weren't able to collect for ${sessionOf(charge)}. Please contact support about it.`,
     });
-  }
-
-  payoutAccountChanged(tx: Tx, before: PayoutAccount, last4: string): Promise<void> {
-    return this.tellPayee(tx, before.id, {
-      kind: 'payout_account_changed',
-      title: before.methodId ? 'Your payout account was changed' : 'Payouts are set up',
-      body: `Your earnings now go to the account ending ${last4}. If that isn't yours, change your password and contact support.`,
-      vital: true,
-    });
-  }
-
-  payoutEnded(tx: Tx, { payeeId, amount, last4, state }: Payout): Promise<void> {
-    const transfer = `${this.currency.text(amount)} to your account ending ${last4}`;
-    return this.tellPayee(
-      tx,
-      payeeId,
-      state === 'done'
-        ? { kind: 'payout_sent', title: 'Payout sent', body: `We sent ${transfer}.` }
-        : {
-            kind: 'payout_failed',
-            title: "A payout didn't reach you",
-            body: `We couldn't send ${transfer}. It's back in your balance. Check your bank details to have it sent again.`,
-            urgent: true,
-          }
-    );
   }
 
   private async refunded(tx: Tx, charge: Charge, amount: number): Promise<void> {

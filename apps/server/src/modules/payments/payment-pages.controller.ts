@@ -12,7 +12,8 @@ import {
   type Call,
   type WebPage,
 } from '#platform';
-import { bankFormFor, type BankForm } from './payouts/bank-forms.rules';
+import { HOLDER_FIELDS, holderSchema } from './payouts/account-holder.rules';
+import { bankFormFor } from './payouts/bank-forms.rules';
 import type { PayoutAccount } from './payouts/payout-account.entity';
 import { PayoutSetupService } from './payouts/payout-setup.service';
 
@@ -41,27 +42,25 @@ const LINK_SPENT = lastPage(
 );
 
 const PROBLEMS = {
+  mistyped: { status: 400, problem: 'Nothing is saved yet. Check the details marked below.' },
   refused: {
     status: 400,
     problem: "Our payment provider didn't accept this account. Check each detail.",
   },
   unreachable: {
     status: 503,
-    problem: "We can't reach our payment provider right now. Please try again in a few minutes.",
+    problem:
+      "We couldn't save this, and the fault is on our side. Our team has been told. Please try again later.",
   },
 };
 
 /** The pages that the app opens in the system browser. */
 @Controller()
 export class PaymentPagesController {
-  private readonly bankForm: BankForm;
-
   constructor(
     private readonly setup: PayoutSetupService,
-    settings: Settings
-  ) {
-    this.bankForm = bankFormFor(settings.values.CURRENCY);
-  }
+    private readonly settings: Settings
+  ) {}
 
   @Handles(paymentPageRoutes.backToApp)
   backToApp(@Res() reply: FastifyReply): void {
@@ -89,9 +88,15 @@ export class PaymentPagesController {
   private async submit(token: string, typed: Record<string, string>): Promise<WebPage> {
     const account = await this.setup.accountFor(token);
     if (!account) return LINK_SPENT;
-    const { data: bank, error } = this.bankForm.schema.safeParse(typed);
-    if (error) return this.formPage(account, { typed, errors: error.issues, status: 400 });
-    const result = await this.setup.save(account.id, token, bank);
+    const { data: holder, error: holderError } = holderSchema.safeParse(typed);
+    const { data: bank, error } = bankFormFor(this.settings.values.CURRENCY).schema.safeParse(
+      typed
+    );
+    if (!holder || !bank) {
+      const errors = [holderError, error].flatMap((each) => each?.issues ?? []);
+      return this.formPage(account, { typed, errors, ...PROBLEMS.mistyped });
+    }
+    const result = await this.setup.save(account.id, token, holder, bank);
     if (result === 'spent') return LINK_SPENT;
     if (result !== 'saved') return this.formPage(account, { typed, ...PROBLEMS[result] });
     return lastPage(
@@ -104,22 +109,33 @@ export class PaymentPagesController {
     { last4 }: PayoutAccount,
     { typed, errors, problem, status }: Resubmission = {}
   ): WebPage {
-    const fields = this.bankForm.fields.map((field) =>
-      formField({
-        ...field,
-        value: typed?.[field.name],
-        error: errors?.find(({ path }) => path[0] === field.name)?.message,
-      })
+    const bankForm = bankFormFor(this.settings.values.CURRENCY);
+    const values = typed ?? { country: bankForm.usualCountry ?? '' };
+    const [holderFields, bankFields] = [HOLDER_FIELDS, bankForm.fields].map((fields) =>
+      fields
+        .map((field) =>
+          formField({
+            ...field,
+            value: values[field.name],
+            error: errors?.find(({ path }) => path[0] === field.name)?.message,
+          })
+        )
+        .join('')
     );
     return {
       title: 'Where should we send your earnings?',
       status,
       body: html`<p>
-          These details go to our payment provider. We keep only the last four digits.
-          ${last4 ? `They replace the account ending ${last4}.` : ''}
+          Banks need these details to pay you. They go to our payment provider, and we keep only the
+          account's last four digits. ${last4 ? `They replace the account ending ${last4}.` : ''}
         </p>
         $${problem ? html`<p role="alert">${problem}</p>` : ''}
-        <form method="post">${fields}<button>Save bank account</button></form>`,
+        <form method="post">
+          <h2>About you</h2>
+          $${holderFields ?? ''}
+          <h2>Your bank account</h2>
+          $${bankFields ?? ''}<button>Save bank account</button>
+        </form>`,
     };
   }
 }

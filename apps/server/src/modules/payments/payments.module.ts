@@ -24,6 +24,11 @@ import { RefundSyncService } from './charges/refund-sync.service';
 import { PaymentRetriesService } from './charges/payment-retries.service';
 import { Refund } from './charges/refund.entity';
 import { TimelineEntry } from './charges/timeline-entry.entity';
+import { RefundVerdictsService } from './charges/refund-verdicts.service';
+import { ProviderCheckService } from './check/provider-check.service';
+import { WebhookProbe } from './check/webhook-probe.entity';
+import { ConcernRetriesService } from './concerns/concern-retries.service';
+import { RetryResultViews } from './concerns/retry-result.views';
 import { ConcernActionsService } from './concerns/concern-actions.service';
 import { MoneyConcern } from './concerns/money-concern.entity';
 import { MoneyConcernsService } from './concerns/money-concerns.service';
@@ -41,6 +46,12 @@ import { EarningsController } from './payouts/earnings.controller';
 import { PayoutAccount } from './payouts/payout-account.entity';
 import { PayoutSetupService } from './payouts/payout-setup.service';
 import { Payout } from './payouts/payout.entity';
+import { PayoutNoticesService } from './payouts/payout-notices.service';
+import { PayoutRecorderService } from './payouts/payout-recorder.service';
+import { PayoutSyncService } from './payouts/payout-sync.service';
+import { PayoutVerdictsService } from './payouts/payout-verdicts.service';
+import { PayoutViews } from './payouts/payout.views';
+import { WithheldEarningsService } from './payouts/withheld-earnings.service';
 import { PayoutsService } from './payouts/payouts.service';
 import { UnclaimedEarningsService } from './payouts/unclaimed-earnings.service';
 import { HyperswitchService } from './provider/hyperswitch.service';
@@ -52,6 +63,7 @@ import { ProviderErasure } from './provider/provider-erasure.entity';
 import { ProviderErasuresService } from './provider/provider-erasures.service';
 import { ProviderCallsService } from './provider/provider-calls.service';
 import { WebhookController } from './provider/webhook.controller';
+import { TransferOperatorController } from './transfer-operator.controller';
 
 @Module({
   imports: [
@@ -69,6 +81,7 @@ import { WebhookController } from './provider/webhook.controller';
       Refund,
       StoredCard,
       TimelineEntry,
+      WebhookProbe,
     ]),
     AccountsModule,
     NotificationsModule,
@@ -80,6 +93,7 @@ import { WebhookController } from './provider/webhook.controller';
     MoneyOperatorController,
     PaymentPagesController,
     ReceiptsController,
+    TransferOperatorController,
     WebhookController,
   ],
   providers: [
@@ -111,6 +125,16 @@ import { WebhookController } from './provider/webhook.controller';
     RefundSyncService,
     PaymentRetriesService,
     UnclaimedEarningsService,
+    ConcernRetriesService,
+    PayoutNoticesService,
+    PayoutRecorderService,
+    PayoutSyncService,
+    PayoutVerdictsService,
+    PayoutViews,
+    ProviderCheckService,
+    RefundVerdictsService,
+    RetryResultViews,
+    WithheldEarningsService,
   ],
   exports: [BalancesService, ChargesService],
 })

@@ -16,12 +16,13 @@ const STYLE = `
   header { margin: 4px 0 16px; color: var(--action); font-size: 1.25rem; font-weight: 700; }
   main { padding: 20px; border: 1px solid var(--outline); border-radius: 16px; background: var(--card); }
   h1 { margin: 0; font-size: 1.5rem; line-height: 1.25; }
+  h2 { margin: 28px 0 0; font-size: 1.125rem; }
   p { margin: 8px 0 0; color: var(--secondary); }
   label { display: block; margin: 16px 0 6px; font-weight: 600; }
-  input, button, .button { display: block; width: 100%; min-height: 52px; padding: 14px; border-radius: 12px; font: inherit; }
-  input { border: 1px solid var(--fieldOutline); background: none; color: inherit; }
-  input[aria-invalid=true] { border-color: var(--error); }
-  input[aria-invalid=true] + small { color: var(--error); }
+  input, select, button, .button { display: block; width: 100%; min-height: 52px; padding: 14px; border-radius: 12px; font: inherit; }
+  input, select { border: 1px solid var(--fieldOutline); background: var(--card); color: inherit; }
+  [aria-invalid=true] { border-color: var(--error); }
+  [aria-invalid=true] + small { color: var(--error); }
   small { display: block; margin-top: 4px; color: var(--caption); }
   button, .button { margin-top: 20px; border: 0; background: var(--action); color: var(--onAction); font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }
   button:active, .button:active { opacity: 0.85; }
@@ -67,26 +68,39 @@ interface PageField {
   hint?: string;
   value?: string;
   error?: string;
-  type?: 'text' | 'password';
+  type?: 'text' | 'password' | 'email';
   autocomplete?: string;
   numeric?: boolean;
+  optional?: boolean;
+  /** Makes it a list to choose from. */
+  options?: { value: string; label: string }[];
 }
 
 export function formField(field: PageField): string {
   const { name, label, hint = '', value = '', error, type = 'text', autocomplete = 'off' } = field;
+  const shared = html`id="${name}" name="${name}" autocomplete="${autocomplete}"
+  aria-invalid="${String(error !== undefined)}" aria-describedby="${name}-note"
+  ${field.optional ? '' : 'required'}`;
+  const choices = field.options?.map(
+    (option) =>
+      html`<option value="${option.value}" ${option.value === value ? 'selected' : ''}>
+        ${option.label}
+      </option>`
+  );
+  const control = choices
+    ? html`<select $${shared}>
+        <option value="">Choose</option>
+        ${choices}
+      </select>`
+    : html`<input
+        $${shared}
+        type="${type}"
+        value="${value}"
+        $${field.numeric ? 'inputmode="numeric"' : ''}
+        maxlength="200"
+        spellcheck="false"
+      />`;
   return html`<label for="${name}">${label}</label>
-    <input
-      id="${name}"
-      name="${name}"
-      type="${type}"
-      value="${value}"
-      autocomplete="${autocomplete}"
-      inputmode="${field.numeric ? 'numeric' : 'text'}"
-      maxlength="200"
-      spellcheck="false"
-      required
-      aria-invalid="${String(error !== undefined)}"
-      aria-describedby="${name}-note"
-    />
+    $${control}
     <small id="${name}-note">${error ?? hint}</small>`;
 }

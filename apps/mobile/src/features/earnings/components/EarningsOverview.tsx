@@ -22,6 +22,17 @@ function PayoutAccountStatus({ summary }: Props): ReactElement {
   const { payoutStatus, payoutProblem, bankLast4, available, sending } = summary;
   const { money } = useMoney();
   const setup = usePayoutSetup();
+  if (summary.payoutNeedsDetails) {
+    return (
+      <Notice
+        tone="warning"
+        title="We need a few more details to pay you"
+        action={{ label: 'Add your details', ...setup }}
+      >
+        {payoutProblem}
+      </Notice>
+    );
+  }
   if (payoutProblem) {
     return (
       <Notice
@@ -85,6 +96,11 @@ export function EarningsOverview({ summary }: Props): ReactElement {
   return (
     <>
       <PayoutAccountStatus summary={summary} />
+      {summary.payoutDelayed && (
+        <Notice tone="warning" title="A payout is delayed">
+          Our team is looking into it. We'll tell you if we need anything from you.
+        </Notice>
+      )}
       {summary.available.startsWith('-') && (
         <Notice
           tone="warning"

@@ -1,22 +1,16 @@
-import { dayText, type PayoutSummary, type Tone } from '@tendnest/shared';
+import { dayText, payoutLook, type PayoutSummary } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { IconTile, Pill, Text } from '@/components';
 import { MoneyCard } from '@/features/payments';
 import { useMoney } from '@/services';
 
-const STATUSES: Record<PayoutSummary['status'], { label: string; tone: Tone }> = {
-  sending: { label: 'On its way', tone: 'info' },
-  paid: { label: 'Sent', tone: 'success' },
-  failed: { label: 'Failed', tone: 'error' },
-};
-
 export function PayoutLine({ payout }: { payout: PayoutSummary }): ReactElement {
-  const status = STATUSES[payout.status];
+  const status = payoutLook(payout);
   return (
     <MoneyCard
       tile={<IconTile icon="business-outline" tone={status.tone} />}
       title={dayText(payout.createdAt)}
-      subtitle={`Account ending ${payout.bankLast4}`}
+      subtitle={payout.bankLast4 ? `Account ending ${payout.bankLast4}` : 'Your bank account'}
       amount={useMoney().money(payout.amount)}
       pill={<Pill {...status} />}
     >

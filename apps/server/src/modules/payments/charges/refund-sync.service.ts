@@ -2,18 +2,31 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { IsNull, Not, Repository } from 'typeorm';
 import { DatabaseService, DeadlinesService, type Tx } from '#platform';
-import { MoneyConcernsService } from '../concerns/money-concerns.service';
+import { MoneyConcernsService, type ConcernFacts } from '../concerns/money-concerns.service';
 import {
   OutcomeUnknown,
   PaymentProvider,
   type ProviderTransfer,
 } from '../provider/payment-provider';
 import { toProviderId } from '../provider/provider-id';
-import { PROVIDER_LEASE_MS, ProviderCallsService } from '../provider/provider-calls.service';
+import {
+  nextLookUp,
+  PROVIDER_LEASE_MS,
+  ProviderCallsService,
+} from '../provider/provider-calls.service';
 import { transferProgress } from '../provider/transfer.rules';
-import { lockCharge, addToTimeline } from './charge-records';
+import { lockCharge, addToTimeline, type LoadedCharge } from './charge-records';
 import { ChargeProcessorService } from './charge-processor.service';
 import { Refund } from './refund.entity';
+
+function concernAbout(
+  { charge }: LoadedCharge,
+  { id, amount }: Refund,
+  detail: string
+): ConcernFacts {
+  const providerId = toProviderId('rfnd', id);
+  return { memberId: charge.payerId, chargeId: charge.id, providerId, amount, detail };
+}
 
 /** Sees each refund through at the provider. */
 @Injectable()
@@ -50,6 +63,27 @@ export class RefundSyncService implements OnModuleInit {
     });
   }
 
+  async end(
+    tx: Tx,
+    records: LoadedCharge,
+    refund: Refund,
+    { state, detail }: { state: 'done' | 'failed'; detail: string }
+  ): Promise<void> {
+    const { id, amount } = refund;
+    if (refund.state === 'failed') await this.concerns.clear(tx, 'failed_refund', id);
+    refund.state = state;
+    await tx.manager.update(Refund, id, { state });
+    await this.concerns.clearIfStuck(tx, id, refund.createdAt);
+    if (state === 'failed')
+      await this.concerns.raise(tx, 'failed_refund', id, concernAbout(records, refund, detail));
+    const cardId = records.holds.find((hold) => hold.id === refund.holdId)?.cardId;
+    await addToTimeline(tx, records, state === 'done' ? 'refunded' : 'refund_failed', {
+      amount,
+      cardId,
+    });
+    await this.processor.advance(tx, records);
+  }
+
   private async record(
     tx: Tx,
     asked: Refund,
@@ -57,29 +91,36 @@ export class RefundSyncService implements OnModuleInit {
   ): Promise<void> {
     const records = await lockCharge(tx, { id: asked.chargeId });
     const refund = records.refunds.find(({ id }) => id === asked.id) as Refund;
-    const { id, amount, createdAt } = refund;
+    if (refund.closedByHand) return this.recordAfterVerdict(tx, records, refund, answer);
     const { becomes, checkAt, detail } = transferProgress(asked, refund, answer, tx.now);
-    refund.state = becomes ?? refund.state;
-    await tx.manager.update(Refund, id, { state: refund.state, checkAt });
-    const facts = {
-      memberId: records.charge.payerId,
-      chargeId: records.charge.id,
-      providerId: toProviderId('rfnd', id),
-      amount,
-      detail,
-    };
-    if (refund.state === 'waiting') {
-      const unfinished = { ...facts, detail: `A refund is unfinished. ${detail}` };
-      await this.concerns.raiseIfStuck(tx, id, createdAt, unfinished);
-    }
-    if (!becomes) return;
-    await this.concerns.clearIfStuck(tx, id, createdAt);
-    if (becomes === 'failed') await this.concerns.raise(tx, 'failed_refund', id, facts);
-    const cardId = records.holds.find((hold) => hold.id === refund.holdId)?.cardId;
-    await addToTimeline(tx, records, becomes === 'done' ? 'refunded' : 'refund_failed', {
-      amount,
-      cardId,
-    });
-    await this.processor.advance(tx, records);
+    await tx.manager.update(Refund, refund.id, { checkAt });
+    if (becomes) return this.end(tx, records, refund, { state: becomes, detail });
+    if (refund.state !== 'waiting') return;
+    const facts = concernAbout(records, refund, `A refund is unfinished. ${detail}`);
+    await this.concerns.raiseIfStuck(tx, refund.id, refund.createdAt, facts);
+  }
+
+  private async recordAfterVerdict(
+    tx: Tx,
+    records: LoadedCharge,
+    refund: Refund,
+    answer: ProviderTransfer | OutcomeUnknown
+  ): Promise<void> {
+    const unanswered = answer instanceof OutcomeUnknown;
+    // Only a webhook proves that the provider has it, and that asking again won't make it.
+    const checkAt =
+      unanswered && refund.webhookCount > 0 ? nextLookUp(refund.createdAt, tx.now) : null;
+    await tx.manager.update(Refund, refund.id, { checkAt });
+    if (unanswered || answer.state !== 'done' || refund.state === 'done') return;
+    if (refund.state === 'failed')
+      return this.end(tx, records, refund, { ...answer, state: 'done' });
+    const detail =
+      'A refund that was recorded as never sent has gone through after it was sent again. Check whether the client got both.';
+    await this.concerns.raise(
+      tx,
+      'difference',
+      refund.holdId,
+      concernAbout(records, refund, detail)
+    );
   }
 }

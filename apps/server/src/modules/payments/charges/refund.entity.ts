@@ -15,4 +15,8 @@ export class Refund extends ProviderOperation {
   /** A failed refund waits for an operator, whose retry replaces it. */
   @Column('text')
   state!: 'waiting' | 'done' | 'failed' | 'replaced';
+
+  /** An operator said how it ended, which only news of its success overrules. */
+  @Column('boolean', { default: false })
+  closedByHand?: boolean;
 }

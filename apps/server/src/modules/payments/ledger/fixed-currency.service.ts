@@ -3,6 +3,7 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { Repository } from 'typeorm';
 import { roleChosen } from '#modules/accounts';
 import { EventsService, Settings, SetupError } from '#platform';
+import { bankFormFor } from '../payouts/bank-forms.rules';
 import { FixedCurrency } from './fixed-currency.entity';
 
 /** Rates and charges are stored as bare cents, so the first member fixes their currency. */
@@ -16,11 +17,13 @@ export class FixedCurrencyService implements OnModuleInit {
   ) {}
 
   async onModuleInit(): Promise<void> {
-    const { CURRENCY } = this.settings.values;
+    const { CURRENCY, PAYMENTS_URL } = this.settings.values;
     const [fixed] = await this.fixedCurrencyRepository.find();
     if (fixed && fixed.code !== CURRENCY) {
       throw new SetupError(`CURRENCY: must be ${fixed.code}, like the amounts in this database.`);
     }
+    // A database that already has another currency still opens, as long as it takes no money.
+    if (!fixed || PAYMENTS_URL) bankFormFor(CURRENCY);
     if (fixed) return;
     this.events.on(roleChosen, (tx) =>
       tx.manager

@@ -3,6 +3,7 @@ import { earningsRoutes } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
 import { EarningsViews } from './earnings.views';
 import { PayoutSetupService } from './payout-setup.service';
+import { PayoutViews } from './payout.views';
 
 type Routes = typeof earningsRoutes;
 
@@ -10,6 +11,7 @@ type Routes = typeof earningsRoutes;
 export class EarningsController {
   constructor(
     private readonly earnings: EarningsViews,
+    private readonly payoutViews: PayoutViews,
     private readonly setup: PayoutSetupService
   ) {}
 
@@ -25,7 +27,7 @@ export class EarningsController {
 
   @Handles(earningsRoutes.payouts)
   payouts(@Input() { caller, query }: Call<Routes['payouts']>): Reply<Routes['payouts']> {
-    return this.earnings.payouts(caller.id, query);
+    return this.payoutViews.ofPayee(caller.id, query);
   }
 
   @Handles(earningsRoutes.setupLink)

@@ -7,7 +7,6 @@ import {
   type EarningStage,
   type LedgerAccount,
   type PageQuery,
-  type PayoutStatus,
 } from '@tendnest/shared';
 import sql, { empty, raw } from 'sql-template-tag';
 import { z } from 'zod';
@@ -15,25 +14,20 @@ import { Cursor, DatabaseService, type Reply } from '#platform';
 import { total } from '../charges/charge-plan.rules';
 import type { Charge } from '../charges/charge.entity';
 import { keptAmount } from '../charges/statement.views';
-import type { Payout } from './payout.entity';
+import { payoutStandingJson, type PayoutStanding } from './payout.views';
 
 type Routes = typeof earningsRoutes;
 
 interface SummaryRow {
   credits: Partial<Record<LedgerAccount, number>> | null;
   upcomingAmounts: number[];
-  status: PayoutStatus | null;
-  last4: string | null;
-  failing: boolean | null;
+  standing: PayoutStanding;
 }
 
 const timeCursor = new Cursor(z.tuple([instantField, idField]));
 
 const IS_UPCOMING = sql`due_amount IS NULL AND (SELECT state FROM payment_orders WHERE id = order_id) = 'authorised'`;
 const IS_EARNED = sql`(due_amount > 0 OR captured_amount > 0)`;
-const PAYOUT_STATUSES = { waiting: 'sending', done: 'paid', failed: 'failed' } as const;
-const FAILED_PAYOUT =
-  "Your bank didn't accept the last payout, so the money is back in your balance. Enter your bank details again and we'll send it straight away.";
 
 function stageOf(charge: Charge): EarningStage {
   if (charge.disputed || charge.chargebackOpen) return 'frozen';
@@ -49,14 +43,13 @@ export class EarningsViews {
   constructor(private readonly database: DatabaseService) {}
 
   async summary(payeeId: string): Reply<Routes['summary']> {
-    const { credits, upcomingAmounts, ...account } = await this.database.one<SummaryRow>(
+    const { credits, upcomingAmounts, standing } = await this.database.one<SummaryRow>(
       sql`
-        SELECT status, last4, failing,
+        SELECT ${payoutStandingJson(payeeId)} AS standing,
           ARRAY(SELECT amount FROM charges WHERE payee_id = ${payeeId} AND ${IS_UPCOMING}) AS upcoming_amounts,
           (SELECT json_object_agg(account, credit) FROM (
             SELECT account, -sum(amount) AS credit FROM ledger_lines
-            WHERE member_id = ${payeeId} GROUP BY account) sums) AS credits
-        FROM (SELECT) one_row LEFT JOIN payout_accounts ON id = ${payeeId}`,
+            WHERE member_id = ${payeeId} GROUP BY account) sums) AS credits`,
       { prepared: true }
     );
     return {
@@ -66,9 +59,7 @@ export class EarningsViews {
       available: credits?.available ?? 0,
       sending: credits?.sending ?? 0,
       paid: credits?.paid_out ?? 0,
-      payoutStatus: account.status ?? 'none',
-      bankLast4: account.last4,
-      payoutProblem: account.failing ? FAILED_PAYOUT : null,
+      ...standing,
     };
   }
 
@@ -97,22 +88,5 @@ export class EarningsViews {
       stage: stageOf(charge),
     }));
     return timeCursor.page(items, limit, (item) => [item.start, item.id]);
-  }
-
-  async payouts(payeeId: string, { cursor, limit }: PageQuery): Reply<Routes['payouts']> {
-    const after = timeCursor.read(cursor);
-    const payouts = await this.database.rows<Payout>(
-      sql`
-        SELECT id, amount, state, last4, created_at FROM payouts WHERE payee_id = ${payeeId}
-          ${after ? sql`AND (created_at, id) < (${after[0]}, ${after[1]})` : empty}
-        ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`,
-      { prepared: true }
-    );
-    const items = payouts.map((payout) => ({
-      ...payout,
-      status: PAYOUT_STATUSES[payout.state],
-      bankLast4: payout.last4,
-    }));
-    return timeCursor.page(items, limit, (item) => [item.createdAt, item.id]);
   }
 }

@@ -1,8 +1,9 @@
+import { randomBytes } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { HOUR_MS, MINUTE_MS, paymentPageRoutes, routeUrl, shifted } from '@tendnest/shared';
 import { MoreThan, Repository } from 'typeorm';
-import { accountErased, memberSuspended } from '#modules/accounts';
+import { accountErased, accountPurged, memberSuspended } from '#modules/accounts';
 import {
   Clock,
   DatabaseService,
@@ -15,13 +16,18 @@ import {
   type RateLimit,
   type Tx,
 } from '#platform';
-import { PaymentNoticesService } from '../payment-notices.service';
-import { OutcomeUnknown, PaymentProvider } from '../provider/payment-provider';
-import { PayoutProvider, type BankAccount } from '../provider/payout-provider';
+import { MoneyConcern } from '../concerns/money-concern.entity';
+import { MoneyConcernsService } from '../concerns/money-concerns.service';
+import { OutcomeUnknown } from '../provider/payment-provider';
+import { PayoutProvider, type AccountHolder, type BankAccount } from '../provider/payout-provider';
 import { ProviderErasuresService } from '../provider/provider-erasures.service';
 import { ProviderCallsService } from '../provider/provider-calls.service';
 import { PayoutAccount } from './payout-account.entity';
-import { PayoutsService, RETURN_WINDOW_MS } from './payouts.service';
+import { PayoutNoticesService } from './payout-notices.service';
+import { lockPayoutAccount } from './payout-records';
+import { Payout } from './payout.entity';
+import { RETURN_WINDOW_MS } from './payout.rules';
+import { PayoutsService } from './payouts.service';
 
 const LINK_LIFE_MS = 20 * MINUTE_MS;
 const NO_LINK = { linkDigest: null, linkExpiresAt: null };
@@ -35,7 +41,7 @@ const LINKS: RateLimit = {
 
 type SetupResult = 'saved' | 'spent' | 'refused' | 'unreachable';
 
-/** Bank details pass through to the provider; only their last four digits stay here. */
+/** A payee's details pass through to the provider; only the account's last four digits stay here. */
 @Injectable()
 export class PayoutSetupService implements OnModuleInit {
   constructor(
@@ -47,12 +53,12 @@ export class PayoutSetupService implements OnModuleInit {
     private readonly clock: Clock,
     private readonly settings: Settings,
     private readonly limits: RateLimitsService,
-    private readonly customers: PaymentProvider,
+    private readonly concerns: MoneyConcernsService,
     private readonly provider: PayoutProvider,
     private readonly calls: ProviderCallsService,
     private readonly erasures: ProviderErasuresService,
     private readonly payouts: PayoutsService,
-    private readonly notices: PaymentNoticesService
+    private readonly notices: PayoutNoticesService
   ) {}
 
   onModuleInit(): void {
@@ -64,6 +70,13 @@ export class PayoutSetupService implements OnModuleInit {
       column: 'linkExpiresAt',
       handle: (tx, { id }) => dropLink(tx, id),
     });
+    this.deadlines.watch({
+      name: 'ask for payout details',
+      entity: PayoutAccount,
+      column: 'askForDetailsAt',
+      handle: (tx, { id }) => this.notices.detailsNeeded(tx, id),
+    });
+    this.events.on(accountPurged, (tx, { userId }) => this.erase(tx, userId));
     for (const event of [accountErased, memberSuspended]) {
       this.events.on(event, (tx, { userId }) => dropLink(tx, userId));
     }
@@ -88,28 +101,75 @@ export class PayoutSetupService implements OnModuleInit {
     });
   }
 
-  async save(payeeId: string, token: string, bank: BankAccount): Promise<SetupResult> {
-    const methodId = await this.calls.ask(async () => {
-      await this.customers.addCustomer(payeeId);
-      return this.provider.saveBankAccount(payeeId, bank);
-    });
-    if (methodId instanceof OutcomeUnknown) return 'unreachable';
-    if (!methodId) return 'refused';
+  async save(
+    payeeId: string,
+    token: string,
+    holder: AccountHolder,
+    bank: BankAccount
+  ): Promise<SetupResult> {
+    const customerId = `${payeeId}_${randomBytes(8).toString('hex')}`;
+    // Should this go no further, the provider must not be left with their name and address.
+    await this.database.transaction((tx) =>
+      this.erasures.schedule(tx, 'customer', customerId, HOUR_MS)
+    );
+    const saved = await this.calls.ask(() =>
+      this.provider.saveBankAccount(customerId, holder, bank)
+    );
+    if (saved instanceof OutcomeUnknown) return this.tellOperators(payeeId, saved.message);
+    if (saved.state === 'refused')
+      return saved.blamesDetails ? 'refused' : this.tellOperators(payeeId, saved.detail);
     return this.database.transaction(async (tx) => {
-      const before = await tx.manager.findOne(PayoutAccount, {
-        where: { id: payeeId, linkDigest: tokenDigest(token) },
-        lock: { mode: 'pessimistic_write' },
-      });
-      if (!before) return 'spent';
-      const last4 = bank.accountNumber.slice(-4);
-      await tx.manager.update(PayoutAccount, payeeId, { ...NO_LINK, methodId, last4 });
-      await this.erasures.cancel(tx, methodId);
-      if (before.methodId && before.methodId !== methodId) {
-        await this.erasures.schedule(tx, 'method', before.methodId, RETURN_WINDOW_MS);
-      }
+      const before = await lockPayoutAccount(tx, payeeId);
+      if (before?.linkDigest !== tokenDigest(token)) return 'spent';
+      const account = { customerId, methodId: saved.methodId, last4: bank.accountNumber.slice(-4) };
+      await tx.manager.update(PayoutAccount, payeeId, { ...NO_LINK, ...account });
+      await this.erasures.cancel(tx, customerId);
+      await this.forget(tx, before, RETURN_WINDOW_MS);
       await this.payouts.resume(tx, payeeId);
-      await this.notices.payoutAccountChanged(tx, before, last4);
+      await this.notices.accountChanged(tx, before, account.last4);
       return 'saved';
     });
+  }
+
+  private async tellOperators(payeeId: string, cause: string): Promise<SetupResult> {
+    await this.database.transaction(async (tx) => {
+      const account = await lockPayoutAccount(tx, payeeId);
+      const listed = await tx.manager.existsBy(MoneyConcern, {
+        subjectId: payeeId,
+        kind: 'blocked_payout',
+      });
+      if (!account || listed) return;
+      const detail = `Their bank account could not be saved. ${cause}`;
+      await this.concerns.raise(tx, 'blocked_payout', payeeId, {
+        memberId: payeeId,
+        amount: 0,
+        detail,
+      });
+    });
+    return 'unreachable';
+  }
+
+  private async erase(tx: Tx, payeeId: string): Promise<void> {
+    const account = await lockPayoutAccount(tx, payeeId);
+    if (!account) return;
+    await tx.manager.update(
+      Payout,
+      { payeeId },
+      { customerId: null, methodId: null, last4: null, providerError: null }
+    );
+    await tx.manager.delete(PayoutAccount, payeeId);
+    // Whatever is still owed is listed as unclaimed.
+    await this.concerns.clear(tx, 'withheld', payeeId);
+    await this.concerns.clear(tx, 'blocked_payout', payeeId);
+    await this.forget(tx, account, 0);
+  }
+
+  /** An account with no customer of its own is under the payee's id. */
+  private async forget(
+    tx: Tx,
+    { id, customerId, methodId }: PayoutAccount,
+    afterMs: number
+  ): Promise<void> {
+    if (methodId) await this.erasures.schedule(tx, 'customer', customerId ?? id, afterMs);
   }
 }

@@ -6,16 +6,32 @@ export class Payout extends ProviderOperation {
   @Column('uuid')
   payeeId!: string;
 
-  /** Null, like `last4`, once the payee's details are erased. */
+  /** Counts the payee's payouts from 1. Only the last can be unsent, so the provider sees no gap. */
+  @Column('integer')
+  sequence!: number;
+
+  /** Null, like `methodId`, `last4` and `providerError`, once the payee's details are erased. */
+  @Column('text', { nullable: true })
+  customerId!: string | null;
+
   @Column('text', { nullable: true })
   methodId!: string | null;
 
   @Column('text', { nullable: true })
   last4!: string | null;
 
+  /** Follows the balance until the provider has the payout, and is 0 while nothing may be sent. */
   @Column('integer')
   amount!: number;
 
+  /** The money of a doubtful payout may have left, and only an operator can say. */
   @Column('text')
-  state!: 'waiting' | 'done' | 'failed';
+  state!: 'unsent' | 'waiting' | 'doubtful' | 'done' | 'failed';
+
+  @Column('text', { nullable: true })
+  providerError!: string | null;
+
+  /** The provider has said its last word, which it never changes. */
+  @Column('boolean')
+  finalAtProvider!: boolean;
 }

@@ -1,34 +1,25 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { DAY_MS, shifted } from '@tendnest/shared';
+import { shifted } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { DatabaseService, DeadlinesService, newId, type Tx } from '#platform';
-import { MoneyConcernsService, type ConcernFacts } from '../concerns/money-concerns.service';
+import { In } from 'typeorm';
+import { DeadlinesService, type Tx } from '#platform';
+import { MoneyConcernsService } from '../concerns/money-concerns.service';
 import { creditBalance } from '../ledger/balances.service';
-import { post } from '../ledger/ledger-postings';
-import { PaymentNoticesService } from '../payment-notices.service';
-import { OutcomeUnknown, type ProviderTransfer } from '../provider/payment-provider';
-import { PayoutProvider } from '../provider/payout-provider';
-import { toProviderId } from '../provider/provider-id';
-import { PROVIDER_LEASE_MS, ProviderCallsService } from '../provider/provider-calls.service';
-import { transferProgress } from '../provider/transfer.rules';
 import { PayoutAccount } from './payout-account.entity';
+import { PayoutNoticesService } from './payout-notices.service';
+import { changePayout, lockPayoutAccount } from './payout-records';
 import { Payout } from './payout.entity';
+import { LATE_REQUEST_MS, payoutId } from './payout.rules';
 import { UnclaimedEarningsService } from './unclaimed-earnings.service';
 
-/** How long a bank may take to send back a transfer that it first accepted. */
-export const RETURN_WINDOW_MS = 7 * DAY_MS;
-
-/** Sends each payee's available balance to their bank, and sees the transfer through. */
+/** Decides how much of a payee's balance goes out next, and to which account. */
 @Injectable()
 export class PayoutsService implements OnModuleInit {
   constructor(
-    private readonly database: DatabaseService,
     private readonly deadlines: DeadlinesService,
-    private readonly provider: PayoutProvider,
-    private readonly calls: ProviderCallsService,
     private readonly concerns: MoneyConcernsService,
     private readonly unclaimed: UnclaimedEarningsService,
-    private readonly notices: PaymentNoticesService
+    private readonly notices: PayoutNoticesService
   ) {}
 
   onModuleInit(): void {
@@ -36,18 +27,7 @@ export class PayoutsService implements OnModuleInit {
       name: 'start payout',
       entity: PayoutAccount,
       column: 'payOutAt',
-      handle: (tx, account) => this.start(tx, account),
-    });
-    this.deadlines.lease({
-      name: 'sync payout',
-      entity: Payout,
-      column: 'checkAt',
-      leaseMs: PROVIDER_LEASE_MS,
-      concurrency: 4,
-      handle: async (payout) => {
-        const answer = await this.calls.ask(() => this.send(payout));
-        await this.database.transaction((tx) => this.record(tx, payout, answer));
-      },
+      handle: (tx, account) => this.prepare(tx, account),
     });
   }
 
@@ -56,88 +36,89 @@ export class PayoutsService implements OnModuleInit {
     await this.unclaimed.review(tx, payeeId);
   }
 
-  /** Lifts the stop that a failed payout put on the account. */
+  /** For a change that must reach an unsent payout before the provider does. */
+  async review(tx: Tx, payeeId: string): Promise<void> {
+    const account = await lockPayoutAccount(tx, payeeId);
+    if (account) await this.prepare(tx, account);
+    await this.unclaimed.review(tx, payeeId);
+    this.notices.refresh(tx, payeeId);
+  }
+
+  /** Lifts the stop that a failed payout put on the account, whoever was at fault. */
   async resume(tx: Tx, payeeId: string): Promise<void> {
-    await tx.manager.update(PayoutAccount, payeeId, { failing: false, payOutAt: tx.now });
+    await tx.manager.update(PayoutAccount, payeeId, { failing: false });
     await this.concerns.clear(tx, 'failed_payout', payeeId);
-    await this.unclaimed.review(tx, payeeId);
-    this.notices.refresh(tx, [payeeId]);
+    await this.unblock(tx, payeeId);
   }
 
-  private async start(
-    tx: Tx,
-    { id: payeeId, methodId, last4, failing }: PayoutAccount
-  ): Promise<void> {
-    if (!methodId || failing) return;
-    const { amount } = await tx.one<{ amount: number }>(
-      sql`SELECT ${creditBalance(payeeId, 'available')} AS amount`
+  /** Lifts only the stop for a fault at the provider. */
+  async unblock(tx: Tx, payeeId: string): Promise<void> {
+    await tx.manager.update(PayoutAccount, payeeId, { paused: false });
+    await this.concerns.clear(tx, 'blocked_payout', payeeId);
+    await this.review(tx, payeeId);
+  }
+
+  private async prepare(tx: Tx, account: PayoutAccount): Promise<void> {
+    const { id: payeeId, customerId, methodId, last4 } = account;
+    const open = await tx.manager.findBy(Payout, { payeeId, state: In(['unsent', 'doubtful']) });
+    const unsent = open.find(({ state }) => state === 'unsent');
+    const { available } = await tx.one<{ available: number }>(
+      sql`SELECT ${creditBalance(payeeId, 'available')} AS available`
     );
-    if (amount <= 0) return;
-    const id = newId();
-    await tx.manager.insert(Payout, {
-      id,
-      payeeId,
-      methodId,
-      last4,
-      amount,
-      createdAt: tx.now,
-      checkAt: tx.now,
-    });
-    await post(tx, { kind: 'Payout started', payoutId: id }, [
-      ['available', payeeId, amount],
-      ['sending', payeeId, -amount],
-    ]);
-    this.notices.refresh(tx, [payeeId]);
-  }
-
-  private async send({ id, payeeId, methodId, amount, state }: Payout): Promise<ProviderTransfer> {
-    const known = await this.provider.findPayout(id);
-    if (known) return known;
-    if (state !== 'waiting' || !methodId) {
-      throw new OutcomeUnknown('The provider does not know this payout.');
+    const due = await this.withhold(tx, account, Math.max(0, available + (unsent?.amount ?? 0)));
+    const inDoubt = open.some((payout) => payout !== unsent && payout.methodId === methodId);
+    const amount = account.status === 'active' && !account.paused && !inDoubt ? due : 0;
+    if (amount > 0) {
+      const payout = unsent ?? (await this.addPayout(tx, payeeId));
+      const createdAt = payout.amount > 0 ? payout.createdAt : tx.now;
+      await changePayout(tx, payout, {
+        amount,
+        customerId,
+        methodId,
+        last4,
+        createdAt,
+        checkAt: tx.now,
+      });
+      this.notices.refresh(tx, payeeId);
+    } else if (unsent?.amount) {
+      await changePayout(tx, unsent, { amount, checkAt: shifted(tx.now, LATE_REQUEST_MS) });
+      await this.concerns.clear(tx, 'stuck', unsent.id);
+      if (!account.paused) await this.concerns.clear(tx, 'blocked_payout', payeeId);
+      this.notices.refresh(tx, payeeId);
     }
-    return this.provider.payOut(id, { customerId: payeeId, methodId }, amount);
   }
 
-  private async record(
+  /** Lists what waits for an operator's release, and resolves to the rest. */
+  private async withhold(
     tx: Tx,
-    asked: Payout,
-    answer: ProviderTransfer | OutcomeUnknown
-  ): Promise<void> {
-    const { id, payeeId, amount, createdAt } = asked;
-    const payout = await tx.manager.findOneOrFail(Payout, {
-      where: { id },
-      lock: { mode: 'for_no_key_update' },
-    });
-    const { becomes, checkAt, detail } = transferProgress(asked, payout, answer, tx.now);
-    const state = becomes ?? payout.state;
-    const lastLook = shifted(createdAt, RETURN_WINDOW_MS);
-    const audit = state === 'done' && lastLook > tx.now ? lastLook : null;
-    await tx.manager.update(Payout, id, { state, checkAt: checkAt ?? audit });
-    const facts = { memberId: payeeId, providerId: toProviderId('pout', id), amount, detail };
-    // A transfer that the provider has accepted can rightly take days.
-    if (state === 'waiting' && (answer instanceof OutcomeUnknown || lastLook <= tx.now)) {
-      const unfinished = { ...facts, detail: `A payout is unfinished. ${detail}` };
-      await this.concerns.raiseIfStuck(tx, id, createdAt, unfinished);
+    { id, withheld, releasedAmount }: PayoutAccount,
+    due: number
+  ): Promise<number> {
+    if (!withheld) return due;
+    if (due <= releasedAmount) {
+      await this.concerns.clear(tx, 'withheld', id);
+      return due;
     }
-    if (!becomes) return;
-    await this.concerns.clearIfStuck(tx, id, createdAt);
-    await post(tx, { kind: becomes === 'done' ? 'Payout sent' : 'Payout failed', payoutId: id }, [
-      [payout.state === 'done' ? 'paid_out' : 'sending', payeeId, amount],
-      [becomes === 'done' ? 'paid_out' : 'available', payeeId, -amount],
-    ]);
-    if (becomes === 'failed') await this.stop(tx, payout, facts);
-    await this.notices.payoutEnded(tx, { ...payout, state });
-    this.notices.refresh(tx, [payeeId]);
+    await this.concerns.raise(tx, 'withheld', id, {
+      memberId: id,
+      amount: due - releasedAmount,
+      detail: 'This caregiver was suspended, so their earnings wait for you.',
+    });
+    return releasedAmount;
   }
 
-  /** If the payee has given another account meanwhile, the money simply goes there. */
-  private async stop(tx: Tx, { payeeId, methodId }: Payout, facts: ConcernFacts): Promise<void> {
-    const account = await tx.row<{ failing: boolean }>(sql`
-      UPDATE payout_accounts
-      SET failing = failing OR method_id IS NOT DISTINCT FROM ${methodId}, pay_out_at = ${tx.now}
-      WHERE id = ${payeeId} RETURNING failing`);
-    if (account?.failing) await this.concerns.raise(tx, 'failed_payout', payeeId, facts);
-    await this.unclaimed.review(tx, payeeId);
+  private async addPayout(tx: Tx, payeeId: string): Promise<Payout> {
+    const sequence = ((await tx.manager.maximum(Payout, 'sequence', { payeeId })) ?? 0) + 1;
+    const payout = tx.manager.create(Payout, {
+      id: payoutId(payeeId, sequence),
+      payeeId,
+      sequence,
+      amount: 0,
+      state: 'unsent',
+      finalAtProvider: false,
+      createdAt: tx.now,
+    });
+    await tx.manager.insert(Payout, payout);
+    return payout;
   }
 }

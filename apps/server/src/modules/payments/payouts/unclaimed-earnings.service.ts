@@ -5,6 +5,7 @@ import { EventsService, Refusal, type Tx } from '#platform';
 import { MoneyConcernsService } from '../concerns/money-concerns.service';
 import { creditBalance } from '../ledger/balances.service';
 import { post } from '../ledger/ledger-postings';
+import { lockPayoutAccount } from './payout-records';
 
 /** What a former member is owed with no working bank account. Only an operator can settle it. */
 @Injectable()
@@ -38,16 +39,19 @@ export class UnclaimedEarningsService implements OnModuleInit {
       ['available', payeeId, amount],
       ['paid_out', payeeId, -amount],
     ]);
-    await this.concerns.clear(tx, 'unclaimed', payeeId);
-    await this.concerns.clear(tx, 'failed_payout', payeeId);
+    for (const kind of ['unclaimed', 'failed_payout', 'blocked_payout', 'withheld'] as const) {
+      await this.concerns.clear(tx, kind, payeeId);
+    }
     return amount;
   }
 
   private async lockAmount(tx: Tx, payeeId: string): Promise<number> {
+    await lockPayoutAccount(tx, payeeId);
     await tx.lock(`unclaimed ${payeeId}`);
     const unclaimed = await tx.row<{ amount: number }>(sql`
       SELECT ${creditBalance(payeeId, 'available')} AS amount
-      WHERE NOT EXISTS (SELECT FROM payout_accounts WHERE id = ${payeeId} AND status = 'active')`);
+      WHERE NOT EXISTS (
+        SELECT FROM payout_accounts WHERE id = ${payeeId} AND status = 'active' AND NOT paused)`);
     return unclaimed?.amount ?? 0;
   }
 }

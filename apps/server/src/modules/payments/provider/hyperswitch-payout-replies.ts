@@ -1,23 +1,36 @@
 import { z } from 'zod';
-import type { ProviderTransfer } from './payment-provider';
+import type { ProviderPayout } from './payout-provider';
 
-const PAYOUT_STATES: Record<string, ProviderTransfer['state']> = {
-  success: 'done',
-  failed: 'failed',
-  cancelled: 'failed',
-  expired: 'failed',
-  reversed: 'failed',
-  ineligible: 'failed',
-  not_permitted: 'failed',
+// A status that is not listed, such as "ineligible" or "requires_review", needs a person.
+const PAYOUT_STATES: Record<string, ProviderPayout['state']> = {
+  requires_creation: 'stalled',
+  requires_confirmation: 'stalled',
+  requires_payout_method_data: 'stalled',
+  requires_fulfillment: 'stalled',
+  initiated: 'pending',
+  pending: 'pending',
+  success: 'paid',
+  failed: 'doubtful',
+  reversed: 'returned',
+  not_permitted: 'returned',
+  cancelled: 'cancelled',
+  expired: 'cancelled',
 };
 
 export const payoutReply = z
-  .object({ status: z.string(), error_message: z.string().nullish() })
-  .transform((reply): ProviderTransfer => ({
-    state: PAYOUT_STATES[reply.status] ?? 'waiting',
-    detail: reply.error_message ?? `The provider reports "${reply.status}".`,
+  .object({
+    status: z.string(),
+    amount: z.int().positive(),
+    payout_method_id: z.string().nullish(),
+    error_message: z.string().nullish(),
+  })
+  .transform((reply): ProviderPayout => ({
+    state: PAYOUT_STATES[reply.status] ?? 'review',
+    amount: reply.amount,
+    methodId: reply.payout_method_id ?? null,
+    detail: `The provider reports "${reply.status}". ${reply.error_message ?? ''}`.trim(),
   }));
 
-export const methodReply = z
+export const bankAccountReply = z
   .object({ payment_method_id: z.string() })
   .transform((reply) => reply.payment_method_id);

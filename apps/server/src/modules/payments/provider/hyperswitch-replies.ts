@@ -75,6 +75,7 @@ export const paymentReply = z
   .transform((reply): ProviderPayment => ({
     state: PAYMENT_STATES[reply.status] ?? 'waiting',
     providerStatus: reply.status,
+    detail: `The provider reports "${reply.status}". ${reply.error_message ?? ''}`.trim(),
     capturedAmount: reply.amount_received ?? 0,
     refundedElsewhere: (reply.refunds ?? [])
       .filter((refund) => refund.status === 'succeeded' && !fromProviderId(refund.refund_id))

@@ -29,8 +29,11 @@ import { toProviderId } from './provider-id';
 const CUSTOMER_EXISTS = 'IR_12';
 const CUSTOMER_ERASED = 'IR_11';
 
-function refusedPayment({ code }: Rejection): ProviderPayment {
-  return absentPayment(code, "Our payment provider couldn't use this card.");
+function refusedPayment(rejection: Rejection): ProviderPayment {
+  return {
+    ...absentPayment(rejection.code, "Our payment provider couldn't use this card."),
+    detail: unexpected(rejection).message,
+  };
 }
 
 function refusedTransfer({ message }: Rejection): ProviderTransfer {

@@ -19,6 +19,8 @@ export interface ProviderPayment {
   state: 'unconfirmed' | 'waiting' | 'challenged' | 'held' | 'captured' | 'failed' | 'ended';
   /** The provider's own word for the state, for operators. */
   providerStatus: string;
+  /** The provider's own status and error, for operators. */
+  detail: string;
   capturedAmount: number;
   /** Refunds that were made at the provider and not by us. */
   refundedElsewhere: number;
@@ -37,6 +39,7 @@ export function absentPayment(
   return {
     state: 'ended',
     providerStatus,
+    detail: 'The provider has no such payment.',
     reason,
     capturedAmount: 0,
     refundedElsewhere: 0,

@@ -14,7 +14,7 @@ interface Progress {
   detail: string;
 }
 
-/** What an answer means for a refund or payout: `asked` before the call, `current` after it. */
+/** What an answer means for a refund: `asked` before the call, `current` after it. */
 export function transferProgress(
   asked: ProviderOperation,
   current: ProviderOperation & { state: string },

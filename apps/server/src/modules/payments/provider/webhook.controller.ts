@@ -7,6 +7,7 @@ import { Clock, DatabaseService, DeadlinesService, Handles, Refusal, Settings } 
 import { CardSetup } from '../cards/card-setup.entity';
 import { Hold } from '../charges/hold.entity';
 import { Refund } from '../charges/refund.entity';
+import { WebhookProbe } from '../check/webhook-probe.entity';
 import { Payout } from '../payouts/payout.entity';
 import { fromProviderId, type ProviderIdKind } from './provider-id';
 import type { ProviderOperation } from './provider-operation.entity';
@@ -43,11 +44,13 @@ export class WebhookController {
       (providerId) => fromProviderId(providerId ?? '') ?? []
     );
     if (!subject) return;
-    await this.database.manager.update(OPERATIONS[subject.kind], subject.rowId, {
+    const { manager } = this.database;
+    const { affected } = await manager.update(OPERATIONS[subject.kind], subject.rowId, {
       checkAt: this.clock.now(),
       webhookCount: () => 'prompts + 1',
     });
-    this.deadlines.wake();
+    if (affected) this.deadlines.wake();
+    else await manager.update(WebhookProbe, subject.rowId, { heard: true });
   }
 
   private isSigned({ headers, rawBody }: RawBodyRequest<FastifyRequest>): boolean {

@@ -1,0 +1,119 @@
+import {
+  moneyOperatorRoutes,
+  transferOperatorRoutes,
+  transferOutcomeNames,
+} from '@tendnest/shared';
+import type { ReactElement, ReactNode } from 'react';
+import { Button, ReasonButton, useAction, useMoney, type ItemOf } from '@/kit';
+import { PayoutVerdict } from '../payouts/PayoutVerdict';
+import { REMEDIES } from './remedies';
+
+export type Concern = ItemOf<typeof moneyOperatorRoutes.concerns>;
+
+const RESULT_TONES = { done: 'success', waiting: 'warning', failed: 'error' } as const;
+
+const CLOSINGS = {
+  debt: {
+    route: moneyOperatorRoutes.writeOff,
+    label: 'Write off',
+    done: 'Debt written off',
+    title: 'Write off this debt?',
+    hint: 'The client can book again. The caregiver is not paid for the session, and is told.',
+    submitLabel: 'Write off debt',
+  },
+  unclaimed: {
+    route: moneyOperatorRoutes.settle,
+    label: 'Record as paid',
+    done: 'Recorded as paid',
+    title: 'Record this as paid?',
+    hint: "This sends no money, and can't be undone. Say where the money went.",
+    submitLabel: 'Record payment',
+  },
+};
+
+const REFUND_VERDICTS = {
+  arrived: {
+    label: 'Arrived',
+    hint: 'It is booked as refunded, and both sides are told. This sends no money.',
+  },
+  never_left: {
+    label: 'Never left',
+    hint: 'It becomes a failed refund, which you can send again or make by hand.',
+  },
+};
+
+function RefundVerdict({
+  id,
+  outcome,
+}: {
+  id: string;
+  outcome: keyof typeof REFUND_VERDICTS;
+}): ReactElement {
+  const verdict = `refund ${transferOutcomeNames[outcome]}`;
+  return (
+    <ReasonButton
+      {...REFUND_VERDICTS[outcome]}
+      route={transferOperatorRoutes.closeRefund}
+      id={id}
+      fields={{ outcome }}
+      title={`Record that this ${verdict}?`}
+      submitLabel="Record it"
+      done={`Recorded that the ${verdict}`}
+    />
+  );
+}
+
+function ByHand({ concern }: { concern: Concern }): ReactNode {
+  const { id, kind, amount, payoutId, refundId } = concern;
+  const money = useMoney();
+  if (kind === 'debt') return <ReasonButton {...CLOSINGS.debt} id={id} danger />;
+  if (kind === 'unclaimed') return <ReasonButton {...CLOSINGS.unclaimed} id={id} danger />;
+  if (kind === 'withheld') {
+    return (
+      <ReasonButton
+        route={transferOperatorRoutes.release}
+        id={id}
+        fields={{ amount }}
+        label="Release"
+        title={`Release ${money(amount)}?`}
+        hint="It goes out as soon as they have a working bank account. Until they are reinstated, whatever falls due later waits here again."
+        submitLabel="Release earnings"
+        done="Earnings released"
+      />
+    );
+  }
+  if (kind === 'doubtful_payout' && payoutId) {
+    return (['arrived', 'returned', 'never_left'] as const).map((outcome) => (
+      <PayoutVerdict key={outcome} id={payoutId} outcome={outcome} />
+    ));
+  }
+  if (!refundId || kind === 'difference') return null;
+  return (
+    <>
+      <RefundVerdict id={refundId} outcome="arrived" />
+      {kind === 'stuck' && <RefundVerdict id={refundId} outcome="never_left" />}
+    </>
+  );
+}
+
+export function ConcernActions({ concern }: { concern: Concern }): ReactElement {
+  const retry = useAction(moneyOperatorRoutes.retry, ({ message, result }) => [
+    message,
+    RESULT_TONES[result],
+  ]);
+  const label = REMEDIES[concern.kind].retry;
+  return (
+    <>
+      {label && (
+        <Button
+          look="main"
+          busy={retry.isPending}
+          onClick={() => retry.mutate({ params: { id: concern.id } })}
+        >
+          {label}
+        </Button>
+      )}
+      <ByHand concern={concern} />
+    </>
+  );
+}
