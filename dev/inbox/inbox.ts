@@ -11,7 +11,11 @@ import { inboxPage } from './page';
 
 const HOST = '127.0.0.1';
 const MESSAGES_ON_PAGE = 100;
-const smsSchema = z.strictObject({ to: z.e164(), text: z.string().min(1) });
+const smsSchema = z.strictObject({
+  from: z.string().min(1).optional(),
+  to: z.e164(),
+  text: z.string().min(1),
+});
 
 type Arrival = Omit<InboxMessage, 'receivedAt'>;
 type Search = { Querystring: { to?: string } };
@@ -24,7 +28,12 @@ function smtpRefusal(responseCode: number, words: string): Error {
 export class Inbox implements StandIn {
   /** While true, both refuse as they would in an outage. The page stays up. */
   down = false;
-  private readonly messages: InboxMessage[] = [];
+  /** While true, the mail server is one that does not relay for this sender. */
+  deniesRelay = false;
+  /** While set, the gateway refuses each SMS with this status. */
+  smsRefusal?: number;
+  /** Oldest first. */
+  readonly messages: InboxMessage[] = [];
   private readonly smsToken = randomUUID();
   private readonly web = Fastify({ forceCloseConnections: true });
   private readonly smtp = new SMTPServer({
@@ -33,8 +42,7 @@ export class Inbox implements StandIn {
     closeTimeout: 1,
     onMailFrom: (_address, _session, done) =>
       done(this.down ? smtpRefusal(421, 'Try again later') : null),
-    onRcptTo: ({ address }, _session, done) =>
-      done(address.endsWith('.invalid') ? smtpRefusal(550, 'No such mailbox') : null),
+    onRcptTo: ({ address }, _session, done) => done(this.refusalOf(address)),
     onData: (stream, { envelope }, done) => {
       simpleParser(stream, { skipTextToHtml: true }).then(({ subject, text = '' }) => {
         for (const { address } of envelope.rcptTo) {
@@ -52,6 +60,7 @@ export class Inbox implements StandIn {
       if (this.down) return reply.code(503).send();
       if (request.headers.authorization !== `Bearer ${this.smsToken}`)
         return reply.code(401).send();
+      if (this.smsRefusal) return reply.code(this.smsRefusal).send();
       this.keep({ channel: 'sms', ...smsSchema.parse(request.body) });
       return reply.code(202).send();
     });
@@ -94,6 +103,11 @@ export class Inbox implements StandIn {
 
   async stop(): Promise<void> {
     await Promise.all([this.web.close(), new Promise<void>((closed) => this.smtp.close(closed))]);
+  }
+
+  private refusalOf(address: string): Error | null {
+    if (this.deniesRelay) return smtpRefusal(554, `5.7.1 <${address}>: Relay access denied`);
+    return address.endsWith('.invalid') ? smtpRefusal(550, 'No such mailbox') : null;
   }
 
   private keep(arrival: Arrival): void {

@@ -23,6 +23,7 @@ import { whichCard } from './21-which-card';
 import { payouts } from './22-payouts';
 import { relayWithoutTable } from './24-relay-without-table';
 import { savedWrites } from './25-saved-writes';
+import { outboxAndCallouts } from './30-outbox-and-callouts';
 
 export const migrations = [
   platform,
@@ -50,4 +51,5 @@ export const migrations = [
   payouts,
   relayWithoutTable,
   savedWrites,
+  outboxAndCallouts,
 ];

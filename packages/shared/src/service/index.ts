@@ -1,8 +1,18 @@
 import { z } from 'zod';
 import { moneyField } from '../basics';
-import { defineRoute } from '../contract';
+import { defineRoute, instantField, pageOf } from '../contract';
 
 const okSchema = z.object({ status: z.literal('ok') });
+
+export const ABANDONED_MESSAGE_DAYS = 7;
+
+const deliveryFaultSchema = z.object({
+  channel: z.enum(['mail', 'sms']),
+  fault: z.string(),
+  messages: z.int(),
+  /** When the next of them is tried again, or the last was abandoned. */
+  at: instantField,
+});
 
 export const serviceRoutes = {
   health: defineRoute({
@@ -41,5 +51,12 @@ export const serviceRoutes = {
         support: z.string().nullable(),
       }),
     }),
+  }),
+  deliveryFaults: defineRoute({
+    method: 'GET',
+    path: '/operator/delivery-faults',
+    summary: 'Why mail and SMS are waiting, or were lately abandoned; the commonest causes first',
+    access: ['operator'],
+    response: pageOf(deliveryFaultSchema).extend({ abandoned: z.array(deliveryFaultSchema) }),
   }),
 };

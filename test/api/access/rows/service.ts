@@ -1,4 +1,4 @@
-import { open } from '../row';
+import { open, operators } from '../row';
 
 export default function rows() {
   return {
@@ -6,5 +6,6 @@ export default function rows() {
     'GET /ready': open(),
     'GET /openapi.json': open(),
     'GET /deployment': open(),
+    'GET /operator/delivery-faults': operators(),
   };
 }

@@ -22,6 +22,8 @@ export interface Notice {
   aboutId?: string;
 }
 
+const isUrgent = ({ vital = false, urgent = vital }: Notice): boolean => urgent;
+
 @Injectable()
 export class NotificationsService implements OnModuleInit {
   constructor(
@@ -36,43 +38,62 @@ export class NotificationsService implements OnModuleInit {
     );
   }
 
-  /** Tells any number of members in at most two queries. Deleted ones are passed over. */
+  /** Tells any number of members in at most three queries. Deleted ones are passed over. */
   async send(tx: Tx, recipientIds: string[], notice: Notice): Promise<void> {
+    await this.sendInApp(tx, recipientIds, notice);
+    if (isUrgent(notice)) await this.sendOutsideApp(tx, recipientIds, notice);
+  }
+
+  async sendInApp(tx: Tx, recipientIds: string[], notice: Notice): Promise<void> {
     if (recipientIds.length === 0) return;
-    const {
-      kind,
-      title,
-      body,
-      subject = null,
-      vital = false,
-      urgent = vital,
-      usefulForMs = 12 * HOUR_MS,
-      aboutId,
-    } = notice;
+    const { kind, title, body, subject = null, aboutId } = notice;
+    const urgent = isUrgent(notice);
     const id = newId();
     // A notice about someone already deleted says "Former member", and must outlast their erasure.
-    const told = await tx.rows<Reach & { id: string }>(sql`
-      WITH recipients AS (
-        SELECT id, email_confirmed,
-          CASE WHEN alerts_by_sms OR ${vital} THEN phone END AS phone,
-          CASE WHEN alerts_by_mail OR ${vital} THEN email END AS email
-        FROM users WHERE id = ANY(${recipientIds}) AND deleted_at IS NULL
-      ), stored AS (
-        INSERT INTO notifications (user_id, id, kind, title, body, subject, urgent, created_at, about_id)
-        SELECT id, ${id}, ${kind}, ${title}, ${body}, ${subject}, ${urgent}, ${tx.now},
-          (SELECT id FROM users WHERE id = ${aboutId} AND deleted_at IS NULL)
-        FROM recipients
-      )
-      SELECT * FROM recipients`);
+    const told = await tx.rows<{ userId: string }>(sql`
+      INSERT INTO notifications (user_id, id, kind, title, body, subject, urgent, created_at, about_id)
+      SELECT id, ${id}, ${kind}, ${title}, ${body}, ${subject}, ${urgent}, ${tx.now},
+        (SELECT id FROM users WHERE id = ${aboutId} AND deleted_at IS NULL)
+      FROM users WHERE id = ANY(${recipientIds}) AND deleted_at IS NULL
+      RETURNING user_id`);
     const notification = { id, kind, title, body, subject, urgent, read: false, createdAt: tx.now };
     this.realtime.send(
       tx,
-      told.map((member) => member.id),
+      told.map(({ userId }) => userId),
       notificationArrived,
       notification
     );
-    if (!urgent) return;
-    const messages = told.flatMap((reach) => urgentMessages(reach, notice));
+  }
+
+  /** By SMS and mail, as each recipient's settings allow. */
+  async sendOutsideApp(tx: Tx, recipientIds: string[], notice: Notice): Promise<void> {
+    const { vital, usefulForMs = 12 * HOUR_MS, aboutId } = notice;
+    const reaches = await this.reachesOf(tx, recipientIds, vital);
+    const messages = reaches.flatMap((reach) => urgentMessages(reach, notice));
     await this.outbox.send(tx, messages, { usefulForMs, aboutId });
+  }
+
+  /** Those of these members whom an SMS or a mail would reach, in the same order. */
+  async reachableOutsideApp(tx: Tx, memberIds: string[]): Promise<string[]> {
+    const [bySms, byMail] = [this.outbox.offers('sms'), this.outbox.offers('mail')];
+    const reaches = await this.reachesOf(tx, memberIds);
+    const reachable = new Set(
+      reaches
+        .filter(({ phone, email }) => (bySms && phone) || (byMail && email))
+        .map(({ id }) => id)
+    );
+    return memberIds.filter((id) => reachable.has(id));
+  }
+
+  private reachesOf(
+    tx: Tx,
+    memberIds: string[],
+    vital = false
+  ): Promise<(Reach & { id: string })[]> {
+    return tx.rows(sql`
+      SELECT id, email_confirmed,
+        CASE WHEN alerts_by_sms OR ${vital} THEN phone END AS phone,
+        CASE WHEN alerts_by_mail OR ${vital} THEN email END AS email
+      FROM users WHERE id = ANY(${memberIds}) AND deleted_at IS NULL`);
   }
 }

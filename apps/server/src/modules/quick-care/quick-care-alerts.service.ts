@@ -1,16 +1,8 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import {
-  careTypeNames,
-  dayAndTimeText,
-  durationText,
-  jobUpdateEvent,
-  MINUTE_MS,
-  QUICK_CARE_WAIT_MINUTES,
-  type quickCareRoutes,
-} from '@tendnest/shared';
+import { jobUpdateEvent, QUICK_CARE_WAIT_MINUTES, type quickCareRoutes } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { notBlocked } from '#modules/accounts';
-import { jobStatusChanged, jobSummaryColumns, quoteFor, type Job } from '#modules/jobs';
+import { jobStatusChanged, jobSummaryColumns, type Job } from '#modules/jobs';
 import { NearbyCaregiversService } from '#modules/matching';
 import { NotificationsService } from '#modules/notifications';
 import { ChargesService } from '#modules/payments';
@@ -18,13 +10,14 @@ import {
   CurrencyService,
   DatabaseService,
   EventsService,
-  OutboxService,
   RealtimeService,
   type Reply,
   type Tx,
 } from '#platform';
+import { alertNotice } from './alert-notice';
+import { CalloutsService } from './callouts.service';
 import { QuickCareAlert } from './quick-care-alert.entity';
-import { isWantedNow, possibleSessions } from './quick-care.rules';
+import { possibleSessions } from './quick-care.rules';
 
 const ALERTS_LISTED = 20;
 
@@ -37,7 +30,7 @@ export class QuickCareAlertsService implements OnModuleInit {
     private readonly events: EventsService,
     private readonly realtime: RealtimeService,
     private readonly notifications: NotificationsService,
-    private readonly outbox: OutboxService,
+    private readonly callouts: CalloutsService,
     private readonly charges: ChargesService,
     private readonly nearby: NearbyCaregiversService
   ) {}
@@ -71,25 +64,15 @@ export class QuickCareAlertsService implements OnModuleInit {
     await tx.rows(
       sql`INSERT INTO quick_care_alerts SELECT unnest(${caregiverIds}::uuid[]), ${job.id}`
     );
-    const when = isWantedNow(job, tx.now) ? 'now' : dayAndTimeText(job.startsAt, job.timeZone);
-    const { caregiverTotal } = quoteFor(job, job.startsAt);
-    const pay = this.currency.text(caregiverTotal);
-    await this.notifications.send(tx, caregiverIds, {
-      kind: 'quick_care_alert',
-      title: `${careTypeNames[job.careType]} needed near you`,
-      body: `${durationText(job.durationMin)} from ${when}. You take home ${pay}. The first to accept is booked.`,
-      subject: { type: 'quick_care', id: job.id },
-      urgent: true,
-      usefulForMs: QUICK_CARE_WAIT_MINUTES * MINUTE_MS,
-      aboutId: job.id,
-    });
+    await this.notifications.sendInApp(tx, caregiverIds, alertNotice(job, tx.now, this.currency));
+    await this.callouts.plan(tx, job, caregiverIds);
     this.realtime.send(tx, caregiverIds, jobUpdateEvent, { jobId: job.id });
   }
 
   private async withdraw(tx: Tx, job: Job): Promise<void> {
     const alerted = await tx.manager.findBy(QuickCareAlert, { jobId: job.id });
     await tx.manager.delete(QuickCareAlert, { jobId: job.id });
-    await this.outbox.withdraw(tx, job.id);
+    await this.callouts.stop(tx, job);
     const caregiverIds = alerted.map(({ caregiverId }) => caregiverId);
     this.realtime.send(tx, caregiverIds, jobUpdateEvent, { jobId: job.id });
   }

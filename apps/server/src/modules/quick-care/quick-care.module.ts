@@ -7,6 +7,8 @@ import { MatchingModule } from '#modules/matching';
 import { NotificationsModule } from '#modules/notifications';
 import { PaymentsModule } from '#modules/payments';
 import { PlacesModule } from '#modules/places';
+import { Callout } from './callout.entity';
+import { CalloutsService } from './callouts.service';
 import { QuickCareAlert } from './quick-care-alert.entity';
 import { QuickCareAlertsService } from './quick-care-alerts.service';
 import { QuickCareOffersService } from './quick-care-offers.service';
@@ -15,7 +17,7 @@ import { QuickCareRequestsService } from './quick-care-requests.service';
 
 @Module({
   imports: [
-    TypeOrmModule.forFeature([Job, QuickCareAlert]),
+    TypeOrmModule.forFeature([Callout, Job, QuickCareAlert]),
     AvailabilityModule,
     BookingsModule,
     JobsModule,
@@ -25,6 +27,11 @@ import { QuickCareRequestsService } from './quick-care-requests.service';
     PlacesModule,
   ],
   controllers: [QuickCareController],
-  providers: [QuickCareAlertsService, QuickCareOffersService, QuickCareRequestsService],
+  providers: [
+    CalloutsService,
+    QuickCareAlertsService,
+    QuickCareOffersService,
+    QuickCareRequestsService,
+  ],
 })
 export class QuickCareModule {}

@@ -8,7 +8,8 @@ import type { Tx } from '../database/database.service';
 import { newId } from '../database/ids';
 import { Log } from '../log';
 import { DeadlinesService } from '../timers/deadlines.service';
-import { SendersService, isUnknownRecipient, SENDS_AT_ONCE } from './senders.service';
+import { DeliveryFaultsService } from './delivery-faults.service';
+import { SendersService, SENDS_AT_ONCE } from './senders.service';
 import { OutgoingMessage, type Channel } from './outgoing-message.entity';
 
 const FIRST_PAUSE_MS = 5 * SECOND_MS;
@@ -23,6 +24,8 @@ interface Handling {
   usefulForMs?: number;
   /** What it can be withdrawn by: a member whom the text names, or a request that it offers. */
   aboutId?: string;
+  /** Someone is waiting for it, so it leaves ahead of whatever else is queued. */
+  goesFirst?: boolean;
 }
 
 /** Mail and SMS leave from committed rows, at least once. A row goes as soon as it is sent. */
@@ -32,6 +35,7 @@ export class OutboxService implements OnModuleInit {
     @InjectRepository(OutgoingMessage)
     private readonly outgoingMessageRepository: Repository<OutgoingMessage>,
     private readonly senders: SendersService,
+    private readonly faults: DeliveryFaultsService,
     private readonly deadlines: DeadlinesService,
     private readonly clock: Clock,
     private readonly log: Log
@@ -43,6 +47,7 @@ export class OutboxService implements OnModuleInit {
         name: `send ${channel}`,
         entity: OutgoingMessage,
         column: `${channel}At`,
+        priority: 'goesFirst',
         concurrency: SENDS_AT_ONCE,
         leaseMs: 2 * MINUTE_MS,
         handle: (message) => this.deliver(message),
@@ -58,7 +63,7 @@ export class OutboxService implements OnModuleInit {
   async send(
     tx: Tx,
     messages: Outgoing[],
-    { usefulForMs = 2 * DAY_MS, aboutId }: Handling = {}
+    { usefulForMs = 2 * DAY_MS, aboutId, goesFirst = false }: Handling = {}
   ): Promise<void> {
     const rows = messages
       .filter(({ channel }) => this.offers(channel))
@@ -66,8 +71,8 @@ export class OutboxService implements OnModuleInit {
     if (rows.length === 0) return;
     await tx.rows(sql`
       INSERT INTO outgoing_messages
-        (id, channel, recipient, subject, text, mail_at, sms_at, about_id, expires_at)
-      SELECT message.*, ${aboutId}, ${shifted(tx.now, usefulForMs)}
+        (id, channel, recipient, subject, text, mail_at, sms_at, about_id, goes_first, expires_at)
+      SELECT message.*, ${aboutId}, ${goesFirst}, ${shifted(tx.now, usefulForMs)}
       FROM json_to_recordset(${JSON.stringify(rows)})
         AS message (id uuid, channel text, recipient text, subject text, text text,
           mail_at timestamptz, sms_at timestamptz)`);
@@ -80,30 +85,21 @@ export class OutboxService implements OnModuleInit {
   }
 
   private async deliver(message: OutgoingMessage): Promise<unknown> {
-    const { id, channel, attempts } = message;
-
-    if ((await this.handOver(message)) === 'finished')
-      return this.outgoingMessageRepository.delete(id);
+    const { id, channel, attempts, expiresAt } = message;
+    const sender = this.senders[channel];
+    if (!sender) return this.faults.abandon(message, 'The channel is no longer set up');
+    if (expiresAt <= this.clock.now()) {
+      return this.faults.abandon(message, message.fault ?? 'Its turn came too late');
+    }
+    const failure = await sender(message);
+    if (!failure) return this.outgoingMessageRepository.delete(id);
+    this.log.warn('message not sent', { channel, attempts, ...failure });
+    if (failure.isFinal) return this.faults.abandon(message, failure.fault);
     const pauseMs = Math.min(FIRST_PAUSE_MS * 2 ** attempts, LONGEST_PAUSE_MS);
     return this.outgoingMessageRepository.update(id, {
       attempts: attempts + 1,
+      fault: failure.fault,
       [`${channel}At`]: shifted(this.clock.now(), pauseMs),
     });
-  }
-
-  private async handOver(message: OutgoingMessage): Promise<'finished' | 'try again'> {
-    const { channel, attempts, expiresAt } = message;
-    const sender = this.senders[channel];
-    try {
-      if (sender && expiresAt > this.clock.now()) await sender(message);
-      else this.log.warn('message given up', { channel, attempts });
-      return 'finished';
-    } catch (error) {
-      // Only the code is logged: a mail server's words repeat the recipient's address.
-      const { code, name } = error as NodeJS.ErrnoException;
-      const isFinal = isUnknownRecipient(error);
-      this.log.warn('message not sent', { channel, attempts, isFinal, cause: code ?? name });
-      return isFinal ? 'finished' : 'try again';
-    }
   }
 }

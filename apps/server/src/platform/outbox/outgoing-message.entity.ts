@@ -11,6 +11,9 @@ export class OutgoingMessage {
   @Column('text') text!: string;
   @Column('uuid', { nullable: true }) aboutId!: string | null;
   @Column('int') attempts!: number;
+  @Column('boolean') goesFirst!: boolean;
+  /** Why the last attempt failed. */
+  @Column('text', { nullable: true }) fault!: string | null;
   /** Each channel has its own queue, so that a stalled mail server holds up no text message. */
   @Column('timestamptz', { nullable: true }) mailAt!: Date | null;
   @Column('timestamptz', { nullable: true }) smsAt!: Date | null;

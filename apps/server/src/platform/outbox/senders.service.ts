@@ -3,38 +3,36 @@ import { SECOND_MS } from '@tendnest/shared';
 import { createTransport } from 'nodemailer';
 import { Settings } from '../config/settings';
 import type { OutgoingMessage } from './outgoing-message.entity';
+import { mailFailure, smsRefusal, type MailError, type SendFailure } from './send-failure.rules';
 
 export const SENDS_AT_ONCE = 8;
 const TIMEOUT_MS = 10 * SECOND_MS;
 
-type Sender = (message: OutgoingMessage) => Promise<unknown>;
+/** Gives nothing once the message is handed over. */
+type Sender = (message: OutgoingMessage) => Promise<SendFailure | undefined>;
 
-function smsSender(url: string, token: string | undefined): Sender {
+function smsSender(url: string, { SMS_TOKEN, SMS_FROM }: Settings['values']): Sender {
   return async ({ id, recipient, text }) => {
-    const response = await fetch(url, {
-      method: 'POST',
-      headers: {
-        'content-type': 'application/json',
-        'idempotency-key': id,
-        ...(token && { authorization: `Bearer ${token}` }),
-      },
-      body: JSON.stringify({ to: recipient, text }),
-      redirect: 'error',
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-    });
-    await response.body?.cancel();
-    if (!response.ok) {
-      throw Object.assign(new Error('The SMS gateway refused'), {
-        code: `HTTP ${response.status}`,
+    try {
+      const response = await fetch(url, {
+        method: 'POST',
+        headers: {
+          'content-type': 'application/json',
+          'idempotency-key': id,
+          ...(SMS_TOKEN && { authorization: `Bearer ${SMS_TOKEN}` }),
+        },
+        body: JSON.stringify({ from: SMS_FROM, to: recipient, text }),
+        redirect: 'manual',
+        signal: AbortSignal.timeout(TIMEOUT_MS),
       });
+      await response.body?.cancel();
+      return response.ok ? undefined : smsRefusal(response.status);
+    } catch (error) {
+      // Not the error's words, which can repeat a secret in the gateway's address.
+      const { name, cause } = error as Error & { cause?: { code?: string } };
+      return { fault: `The gateway did not answer (${cause?.code ?? name})`, isFinal: false };
     }
   };
-}
-
-/** Mail servers penalise a sender who keeps trying an address that they have refused for good. */
-export function isUnknownRecipient(error: unknown): boolean {
-  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-  return command === 'RCPT TO' && responseCode >= 500;
 }
 
 /** The way to send on each channel that the settings name. */
@@ -45,10 +43,12 @@ export class SendersService implements OnApplicationShutdown {
   private readonly smtp?: { close(): void };
 
   constructor({ values }: Settings) {
-    if (values.SMS_URL) this.sms = smsSender(values.SMS_URL, values.SMS_TOKEN);
+    if (values.SMS_URL) this.sms = smsSender(values.SMS_URL, values);
     if (!values.SMTP_URL) return;
     const smtp = createTransport({
       url: values.SMTP_URL,
+      // A password never travels in clear.
+      ...(new URL(values.SMTP_URL).password && { requireTLS: true }),
       pool: true,
       maxConnections: SENDS_AT_ONCE,
       // The outbox does the retrying.
@@ -59,7 +59,12 @@ export class SendersService implements OnApplicationShutdown {
     });
     this.smtp = smtp;
     this.mail = ({ recipient, subject, text }) =>
-      smtp.sendMail({ from: values.MAIL_FROM, to: recipient, subject: subject ?? undefined, text });
+      smtp
+        .sendMail({ from: values.MAIL_FROM, to: recipient, subject: subject ?? undefined, text })
+        .then(
+          () => undefined,
+          (error: MailError) => mailFailure(error, recipient)
+        );
   }
 
   onApplicationShutdown(): void {

@@ -19,7 +19,8 @@ export class DeadlineColumn<Row extends Identified> {
 
   constructor(
     private readonly entity: EntityTarget<Row>,
-    private readonly property: DateProperty<Row>
+    private readonly property: DateProperty<Row>,
+    private readonly priority?: keyof Row & string
   ) {}
 
   earliest(manager: EntityManager, now: Date): Sql {
@@ -30,13 +31,14 @@ export class DeadlineColumn<Row extends Identified> {
       WHERE id <> ALL(${this.paused(now)}))`;
   }
 
-  /** Locks the row that has been due longest, or the one named, unless another server holds it. */
+  /** Locks the due row whose turn it is, or the one named, unless another server holds it. */
   claim(tx: Tx, id?: string): Promise<Row | null> {
     return tx.manager
       .createQueryBuilder(this.entity, 'due')
       .where(`due.${this.property} <= :now`, { now: tx.now })
       .andWhere(id ? 'due.id = :id' : 'due.id <> ALL(:paused)', { id, paused: this.paused(tx.now) })
-      .orderBy(`due.${this.property}`)
+      .orderBy(this.priority ? { [`due.${this.priority}`]: 'DESC' } : {})
+      .addOrderBy(`due.${this.property}`)
       .limit(1)
       .setLock('for_no_key_update')
       .setOnLocked('skip_locked')

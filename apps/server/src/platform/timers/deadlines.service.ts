@@ -12,6 +12,8 @@ interface Deadline<Row> {
   entity: EntityTarget<Row>;
   /** A nullable timestamp with a partial index on its non-null rows. */
   column: DateProperty<Row>;
+  /** Due rows go in falling order of this, and then longest due first. Index the two together. */
+  priority?: keyof Row & string;
   /** How many rows one server handles at once. */
   concurrency?: number;
 }
@@ -109,10 +111,10 @@ export class DeadlinesService {
   }
 
   private add<Row extends Identified>(
-    { name, entity, column: property, concurrency = 1 }: Deadline<Row>,
+    { name, entity, column: property, priority, concurrency = 1 }: Deadline<Row>,
     handleOne: (column: DeadlineColumn<Row>, onClaim: () => void) => Promise<boolean>
   ): void {
-    const column = new DeadlineColumn(entity, property);
+    const column = new DeadlineColumn(entity, property, priority);
     this.sweeps.push({
       name,
       freeWorkers: concurrency,

@@ -93,7 +93,7 @@ export class OneTimeCodesService implements OnModuleInit {
         { key: keyOf(challenge), codeHash, expiresAt, tries: 0 },
         ['key']
       );
-      await this.outbox.send(tx, compose(code), { usefulForMs: CODE_LIFE_MS });
+      await this.outbox.send(tx, compose(code), { usefulForMs: CODE_LIFE_MS, goesFirst: true });
     });
   }
 

@@ -1,0 +1,18 @@
+import { careTypeNames, dayAndTimeText, durationText } from '@tendnest/shared';
+import { quoteFor, type Job } from '#modules/jobs';
+import type { Notice } from '#modules/notifications';
+import type { CurrencyService } from '#platform';
+import { isWantedNow } from './quick-care.rules';
+
+export function alertNotice(job: Job, now: Date, currency: CurrencyService): Notice {
+  const when = isWantedNow(job, now) ? 'now' : dayAndTimeText(job.startsAt, job.timeZone);
+  const pay = currency.text(quoteFor(job, job.startsAt).caregiverTotal);
+  return {
+    kind: 'quick_care_alert',
+    title: `${careTypeNames[job.careType]} needed near you`,
+    body: `${durationText(job.durationMin)} from ${when}. You take home ${pay}. The first to accept is booked.`,
+    subject: { type: 'quick_care', id: job.id },
+    urgent: true,
+    aboutId: job.id,
+  };
+}
