@@ -1,6 +1,6 @@
 import { execa } from 'execa';
 import { startPostgres } from '../postgres';
-import { REPOSITORY, requireProgram } from '../programs';
+import { REPOSITORY, requireNginx, requireProgram } from '../programs';
 
 const STEPS = [
   ['vitest', 'run', '--project=api', '--project=journeys', '--project=operations'],
@@ -8,8 +8,9 @@ const STEPS = [
   ['node', 'scripts/check-phones.js'],
 ] as const;
 
-for (const program of [process.env.CHROMIUM_PATH ?? 'chromium', 'ffmpeg', 'weed'])
+for (const program of [process.env.CHROMIUM_PATH ?? 'chromium', 'ffmpeg', 'openssl', 'weed'])
   requireProgram(program);
+requireNginx();
 
 const cluster = await startPostgres({ fsync: 'off', synchronous_commit: 'off' });
 try {
