@@ -23,6 +23,7 @@ import { whichCard } from './21-which-card';
 import { payouts } from './22-payouts';
 import { relayWithoutTable } from './24-relay-without-table';
 import { savedWrites } from './25-saved-writes';
+import { plainSpellings } from './26-plain-spellings';
 import { outboxAndCallouts } from './30-outbox-and-callouts';
 
 export const migrations = [
@@ -51,5 +52,6 @@ export const migrations = [
   payouts,
   relayWithoutTable,
   savedWrites,
+  plainSpellings,
   outboxAndCallouts,
 ];

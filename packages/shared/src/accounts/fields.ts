@@ -1,15 +1,33 @@
+import punycode from 'punycode.js';
 import { z } from 'zod';
+import { plainCharacters, withoutStrayMarks } from '../basics';
 import { textField } from '../contract';
 
 export const SHORTEST_PASSWORD = 8;
 const LONGEST_PASSWORD = 200;
+const LONGEST_EMAIL = 254;
+
+/** An accented domain is kept as mail servers know it, so that both spellings are one account. */
+function canonicalEmail(typed: string): string {
+  const email = plainCharacters(typed).trim().toLowerCase().normalize();
+  if (email.length > LONGEST_EMAIL) return email;
+  return email.replace(/[^@]*$/, (domain) => punycode.toASCII(domain));
+}
+
+/** An email as its owner would write it. */
+export function emailText(email: string): string {
+  try {
+    return punycode.toUnicode(email);
+  } catch {
+    return email;
+  }
+}
 
 export const emailField = z
   .string('Enter your email')
-  .trim()
-  .toLowerCase()
+  .overwrite(canonicalEmail)
   .min(1, 'Enter your email')
-  .max(254, 'Use 254 characters or fewer')
+  .max(LONGEST_EMAIL, `Use ${LONGEST_EMAIL} characters or fewer`)
   .pipe(z.email('Enter an email like name@example.com'));
 
 /** A password being checked. Only a new one has to meet the length rule. */
@@ -24,7 +42,7 @@ export const newPasswordField = z
   .max(LONGEST_PASSWORD, `Use ${LONGEST_PASSWORD} characters or fewer`);
 
 export const displayNameField = textField(60, 'Enter your name').overwrite((name) =>
-  name.replace(/\s+/g, ' ')
+  withoutStrayMarks(name).replace(/\s+/g, ' ').trim()
 );
 
 export const memberSideField = z.enum(['client', 'caregiver'], 'Choose how you will use Tendnest');
@@ -37,7 +55,7 @@ export const currentPasswordField = z
   .default('');
 
 /** As typed. The server, which knows the deployment's country, works out the number. */
-export const phoneField = textField(40, 'Enter your mobile number');
+export const phoneField = textField(40, 'Enter your mobile number').overwrite(plainCharacters);
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
@@ -45,5 +63,5 @@ const ENTER_THE_CODE = `Enter the ${CODE_DIGITS}-digit code`;
 
 export const oneTimeCodeField = z
   .string(ENTER_THE_CODE)
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .overwrite((code) => plainCharacters(code).replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), ENTER_THE_CODE);

@@ -5,3 +5,4 @@ export * from './person';
 export * from './position';
 export * from './street-line';
 export * from './time';
+export * from './typed-text';

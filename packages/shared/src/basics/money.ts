@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { plainCharacters } from './typed-text';
 
 export const PLATFORM_FEE_PERCENT = 10;
 const HIGHEST_RATE_CENTS = 1_000_000;
@@ -15,7 +16,8 @@ export function centsToDecimal(cents: number): string {
 function amountField(cents: z.ZodNumber): z.ZodCodec<z.ZodString, z.ZodNumber> {
   return z.codec(z.string('Enter an amount'), cents, {
     encode: centsToDecimal,
-    decode: (text, { issues }) => {
+    decode: (typed, { issues }) => {
+      const text = plainCharacters(typed);
       const match = TYPED_AMOUNT.exec(text.replace(/^\s*[$€£]|[$€£]\s*$/, '').trim());
       if (!match) {
         const message = GROUPED_DIGITS.test(text)

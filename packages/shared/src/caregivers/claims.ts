@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { careTypeField } from '../basics';
+import { careTypeField, plainCharacters } from '../basics';
 import { dayField, idField, instantField, textField } from '../contract';
 import { attachmentSchema } from '../media';
 
@@ -14,10 +14,12 @@ const monthField = z
 
 const refereeSchema = z.object({
   name: textField(80, "Enter your referee's name"),
-  contact: textField(120, "Enter your referee's phone number or email").refine(
-    (contact) => /\S@\S/.test(contact) || contact.replace(/\D/g, '').length >= 7,
-    'Enter a full phone number or email address'
-  ),
+  contact: textField(120, "Enter your referee's phone number or email")
+    .overwrite(plainCharacters)
+    .refine(
+      (contact) => /\S@\S/.test(contact) || contact.replace(/\D/g, '').length >= 7,
+      'Enter a full phone number or email address'
+    ),
 });
 
 export const experienceClaimSchema = z

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { looksBlank } from '../basics/typed-text';
 
 export const idField = z.uuid('That link or reference is not valid').toLowerCase();
 export const idParams = z.object({ id: idField });
@@ -26,7 +27,7 @@ export function countCharacters(text: string): number {
 
 /** Text that a person types. It may be empty unless `required` gives the message for that. */
 export function textField(max: number, required?: string): z.ZodString {
-  const trimmed = z.string(required).trim();
+  const trimmed = z.string(required).overwrite((text) => (looksBlank(text) ? '' : text.trim()));
   return (required ? trimmed.min(1, required) : trimmed).refine(
     (text) => countCharacters(text) <= max,
     `Use ${max.toLocaleString('en')} characters or fewer`

@@ -1,4 +1,4 @@
-import { countCharacters, numberText } from '@tendnest/shared';
+import { countCharacters, numberText, plainCharacters } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { useMoney } from '@/services';
@@ -84,7 +84,8 @@ export function MoneyField<Values extends FieldValues>(field: Props<Values>): Re
 }
 
 /** Text that is no number is passed on as it is, for the schema to refuse in its own words. */
-function readNumber(text: string): number | string | null {
+function readNumber(typed: string): number | string | null {
+  const text = plainCharacters(typed);
   if (text.trim() === '') return null;
   return /^\s*\d+([.,]\d{0,2})?\s*$/.test(text) ? Number(text.replace(',', '.')) : text;
 }

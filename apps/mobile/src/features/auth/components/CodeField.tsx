@@ -1,4 +1,4 @@
-import { CODE_DIGITS } from '@tendnest/shared';
+import { CODE_DIGITS, plainCharacters } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
@@ -44,7 +44,7 @@ export function CodeField<Values extends FieldValues>({
             aria-label={LABEL}
             value={value}
             onChangeText={(typed) => {
-              const digits = typed.replace(/\D/g, '');
+              const digits = plainCharacters(typed).replace(/\D/g, '');
               // Typing or pasting after a whole code starts a new one.
               const startsAgain = value.length === CODE_DIGITS && digits.length > CODE_DIGITS;
               const code = digits.slice(startsAgain ? CODE_DIGITS : 0).slice(0, CODE_DIGITS);

@@ -1,5 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import type { MemberRole, Person } from '@tendnest/shared';
+import {
+  emailField,
+  plainCharacters,
+  withoutStrayMarks,
+  type MemberRole,
+  type Person,
+} from '@tendnest/shared';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { IsNull } from 'typeorm';
 import { OutboxService, Refusal, Settings, type Queryable, type Tx } from '#platform';
@@ -39,12 +45,18 @@ export class MembersService {
 
   /** For operators: a SQL condition on `users u`, from a typed email, phone number or name. */
   matching(typed: string): Sql {
-    if (typed.includes('@')) return sql`u.email = ${typed.toLowerCase()}`;
+    if (plainCharacters(typed).includes('@'))
+      return sql`u.email = ${emailField.safeParse(typed).data}`;
     const phone = mobileNumberOf(typed, this.settings.values.PHONE_COUNTRY);
     if (phone) return sql`u.phone = ${phone}`;
-    const patterns = typed.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+    const patterns = withoutStrayMarks(typed)
+      .normalize('NFKC')
+      .split(/\s+/)
+      .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
     return join(
-      patterns.map((pattern) => sql`u.display_name ILIKE ${pattern}`),
+      patterns.map(
+        (pattern) => sql`without_accents(u.display_name) ILIKE without_accents(${pattern})`
+      ),
       ' AND '
     );
   }
