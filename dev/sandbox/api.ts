@@ -28,8 +28,15 @@ function vaultEndpoints({ vault }: Sandbox): Endpoint[] {
     [
       'GET /customers/:id/payment_methods',
       'other',
-      ({ id }) => ({ customer_payment_methods: vault.methodsOf(id).map(methodOnWire) }),
+      // As with `payments.requires_cvv` off, saved cards are left out.
+      ({ id }) => ({
+        customer_payment_methods: vault
+          .methodsOf(id)
+          .filter(({ card }) => !card)
+          .map(methodOnWire),
+      }),
     ],
+    ['GET /payment_methods/:id', 'other', ({ id }) => methodOnWire(vault.method(id))],
     [
       'DELETE /payment_methods/:id',
       'other',
@@ -71,7 +78,8 @@ function cardEndpoints({ payments, transfers }: Sandbox): Endpoint[] {
   ];
 }
 
-const cardSetup = z.object({ payment_link: z.literal(true) });
+// Making a page asks nothing of a bank.
+const pageRequest = z.object({ payment_link: z.literal(true) });
 
 /** The part of Hyperswitch's REST API that Tendnest uses. */
 export function addApi(server: FastifyInstance, sandbox: Sandbox): void {
@@ -88,7 +96,7 @@ export function addApi(server: FastifyInstance, sandbox: Sandbox): void {
         if (sandbox.down) return void socket.destroy();
         if (headers['api-key'] !== sandbox.apiKey) throw new ProtocolError('wrongKey');
         const mishap = sandbox.mishaps.take(
-          cardSetup.safeParse(body).success ? 'other' : operation
+          pageRequest.safeParse(body).success ? 'other' : operation
         );
         if (mishap === 'locked') throw new ProtocolError('locked');
         if (mishap === 'dropRequest') return void socket.destroy();

@@ -30,6 +30,10 @@ export interface Transfer {
   failure?: Failure;
 }
 
+export interface Dispute extends Transfer {
+  stage: string;
+}
+
 export interface Payment extends Transfer {
   customerId: string;
   currency: string;
@@ -40,8 +44,11 @@ export interface Payment extends Transfer {
   /** What it becomes once the processor stops processing. */
   afterProcessing?: Partial<Payment>;
   lapsesAt: number;
+  /** What Hyperswitch says of a hold that the bank has dropped, since it is never told. */
+  shownAs?: string;
+  page?: { closesAt: number; offersWallets: boolean };
   refunds: Transfer[];
-  disputes: Transfer[];
+  disputes: Dispute[];
 }
 
 /** Records by id, each change appended to a file from which a restart reads them back. */

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@tendnest/shared';
+import { HOUR_MS, SECOND_MS } from '@tendnest/shared';
 import type { MovableClock } from '../clock';
 import type { Books, Method, Payment } from './books';
 import { known, ProtocolError } from './errors';
@@ -6,12 +6,12 @@ import type { Mishap } from './mishaps';
 import type { TestCard } from './test-cards';
 import type { Vault } from './vault';
 import type { Webhooks } from './webhooks';
-import { paymentOnWire, type Requested } from './wire';
+import { paymentOnWire, shownStatus, type Requested } from './wire';
 
 const HOLD_LIFE_MS = 114 * HOUR_MS;
-const CARD_PAGE_LIFE_MS = 15 * MINUTE_MS;
+const USUAL_PAGE_LIFE_SECONDS = 15 * 60;
 // As in Hyperswitch, this lets a partly captured payment be cancelled, which returns no money.
-const NOT_CANCELLABLE = ['failed', 'succeeded', 'cancelled', 'expired', 'processing'];
+const NOT_CANCELLABLE = ['failed', 'succeeded', 'cancelled', 'processing'];
 
 const EVENT_TYPES: Record<string, string> = {
   requires_capture: 'payment_authorized',
@@ -27,6 +27,7 @@ const failed = (code: string, message: string): Change => ({
 });
 const DECLINED = failed('card_declined', 'Do not honor');
 const CHALLENGED: Change = { status: 'requires_customer_action' };
+const APPROVAL_WANTED = failed('authentication_required', 'This payment needs its payer');
 
 const CARD_ANSWERS: Partial<Record<TestCard, Change>> = {
   declines: DECLINED,
@@ -46,6 +47,12 @@ export class CardPayments {
 
   create(request: Requested<'payment'>, mishap?: Mishap): Payment {
     if (this.books.payments.get(request.payment_id)) throw new ProtocolError('duplicate');
+    if (request.payment_link && (request.confirm || !request.return_url)) {
+      throw new ProtocolError('invalidBody', 'A payment link is unconfirmed and has a return_url');
+    }
+    const customer = known(this.books.customers.get(request.customer_id));
+    const email = request.customer?.email ?? customer.email;
+    if (email !== customer.email) this.books.customers.save(customer, { email });
     const methodId = request.recurring_details?.data;
     const card = methodId ? this.vault.method(methodId, request.customer_id).card : undefined;
     const payment = this.books.payments.save({
@@ -57,17 +64,22 @@ export class CardPayments {
       returnUrl: request.return_url,
       methodId,
       status: 'requires_payment_method',
-      lapsesAt: this.fromNow(request.payment_link ? CARD_PAGE_LIFE_MS : HOLD_LIFE_MS),
+      lapsesAt: this.fromNow(HOLD_LIFE_MS),
+      page: request.payment_link ? this.pageFor(request) : undefined,
       captured: 0,
       refunds: [],
       disputes: [],
     });
     if (!request.confirm || !card) return payment;
+    if (!email) throw new ProtocolError('noEmail');
     if (mishap === 'blocklist') {
       this.change(payment, DECLINED);
       throw new ProtocolError('blocked');
     }
     const answer = mishap === 'challenge' ? CHALLENGED : CARD_ANSWERS[card.kind];
+    if (answer === CHALLENGED && request.off_session) {
+      return this.process(payment, APPROVAL_WANTED, mishap);
+    }
     return this.process(payment, answer ?? { status: 'requires_capture' }, mishap);
   }
 
@@ -80,8 +92,15 @@ export class CardPayments {
 
   capture(id: string, amount: number, mishap?: Mishap): Payment {
     const payment = this.find(id);
-    if (payment.status !== 'requires_capture') throw new ProtocolError('unexpectedState');
+    if (shownStatus(payment) !== 'requires_capture') throw new ProtocolError('unexpectedState');
     if (amount > payment.amount) throw new ProtocolError('captureTooLarge');
+    if (payment.status === 'expired') {
+      const failure = {
+        code: 'charge_expired_for_capture',
+        message: 'The authorisation has ended',
+      };
+      return this.change(payment, { shownAs: 'failed', failure });
+    }
     const fails = this.books.methods.get(payment.methodId ?? '')?.card?.kind === 'captureFails';
     const status = amount < payment.amount ? 'partially_captured' : 'succeeded';
     return this.process(payment, fails ? DECLINED : { status, captured: amount }, mishap);
@@ -89,19 +108,18 @@ export class CardPayments {
 
   cancel(id: string, mishap?: Mishap): Payment {
     const payment = this.find(id);
-    if (NOT_CANCELLABLE.includes(payment.status)) throw new ProtocolError('notCancellable');
+    if (NOT_CANCELLABLE.includes(shownStatus(payment))) throw new ProtocolError('notCancellable');
+    if (payment.status === 'expired') return this.change(payment, { shownAs: 'cancelled' });
     return this.process(payment, { status: 'cancelled' }, mishap);
   }
 
-  awaitsCard(payment: Payment): boolean {
-    return (
-      payment.amount === 0 &&
-      payment.status === 'requires_payment_method' &&
-      !this.hasLapsed(payment)
-    );
+  /** A page that has closed leaves its payment waiting for good. */
+  isPageOpen({ status, page }: Payment): boolean {
+    return status === 'requires_payment_method' && this.fromNow(0) < (page?.closesAt ?? 0);
   }
 
   saveCard(payment: Payment, card: NonNullable<Method['card']>): Payment {
+    if (!this.books.customers.get(payment.customerId)?.email) throw new ProtocolError('noEmail');
     if (card.kind === 'refused') return this.change(payment, DECLINED);
     const method = this.vault.addMethod(payment.customerId, { card });
     return this.change(payment, { status: 'succeeded', methodId: method.id });
@@ -120,7 +138,7 @@ export class CardPayments {
   }
 
   change(payment: Payment, change: Change): Payment {
-    const { status } = this.books.payments.save(payment, change);
+    const status = shownStatus(this.books.payments.save(payment, change));
     this.webhooks.announce(
       EVENT_TYPES[status] ?? `payment_${status}`,
       'payment_details',
@@ -137,6 +155,13 @@ export class CardPayments {
     if (mishap === 'processing')
       return this.change(payment, { status: 'processing', afterProcessing: result });
     return this.change(payment, mishap === 'decline' ? DECLINED : result);
+  }
+
+  private pageFor(request: Requested<'payment'>): Payment['page'] {
+    return {
+      closesAt: this.fromNow((request.session_expiry ?? USUAL_PAGE_LIFE_SECONDS) * SECOND_MS),
+      offersWallets: !request.allowed_payment_method_types,
+    };
   }
 
   private hasLapsed({ lapsesAt }: Payment): boolean {

@@ -2,6 +2,7 @@ const ERRORS = {
   wrongKey: [401, 'IR_01', 'API key not provided or invalid API key used'],
   missingField: [400, 'IR_04', 'Missing required param'],
   invalidBody: [400, 'IR_06', 'The request body is not valid'],
+  noEmail: [400, 'IR_04', 'Missing required param: email'],
   captureTooLarge: [422, 'IR_06', 'amount_to_capture is greater than amount'],
   customerErased: [400, 'IR_11', 'Customer has already been redacted'],
   customerExists: [400, 'IR_12', 'Customer with the given customer_id already exists'],

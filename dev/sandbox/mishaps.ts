@@ -7,6 +7,7 @@ export type Mishap =
   | PayoutMishap
   /** The processor says no. */
   | 'decline'
+  /** The bank wants approval, so it declines unless the card's owner is there. */
   | 'challenge'
   /** The card is on the blocklist, which is an error with status 200. */
   | 'blocklist'

@@ -38,7 +38,8 @@ function show(reply: FastifyReply, title: string, content: string): FastifyReply
     <main><h1>${title}</h1>${content}</main></html>`);
 }
 
-function cardForm(problem = ''): string {
+function cardForm({ page }: Payment, problem = ''): string {
+  const wallet = page?.offersWallets ? '<button name="wallet">Use a wallet</button>' : '';
   const choices = Object.entries(TEST_CARDS).map(
     ([kind, { number, brand, behaviour }]) => `
       <label><input type="radio" name="card" value="${kind}" ${kind === 'works' ? 'checked' : ''}>
@@ -47,7 +48,7 @@ function cardForm(problem = ''): string {
   return `<p>Choose a test card for Tendnest to keep.</p>
     <form method="post"><fieldset aria-label="Test card">${choices.join('')}</fieldset>
       <label>Expiry<input name="expiry" value="12/34" placeholder="MM/YY"></label>
-      <div role="alert">${problem}</div><button>Save card</button></form>`;
+      <div role="alert">${problem}</div><button>Save card</button>${wallet}</form>`;
 }
 
 function challengeForm({ amount, currency }: Payment): string {
@@ -71,16 +72,19 @@ export function addPages(server: FastifyInstance, { payments, webhooks }: Sandbo
 
   server.all<FormRoute>('/card/:id', async ({ method, params, body }, reply) => {
     const payment = payments.find(params.id);
-    if (!payments.awaitsCard(payment))
+    if (!payments.isPageOpen(payment))
       return show(reply.status(410), 'This link has expired', CLOSED);
-    if (method !== 'POST') return show(reply, 'Add a card', cardForm());
+    if (method !== 'POST') return show(reply, 'Add a card', cardForm(payment));
+    if (body.has('wallet') && payment.page?.offersWallets) {
+      return sendBack(reply, payments.change(payment, { status: 'succeeded' }));
+    }
     const kind = body.get('card') as TestCard;
     const [, month, year] = EXPIRY.exec(body.get('expiry') ?? '') ?? [];
     if (!month || !year || !Object.hasOwn(TEST_CARDS, kind)) {
       return show(
         reply.status(400),
         'Add a card',
-        cardForm('Choose a card, and enter its expiry as MM/YY.')
+        cardForm(payment, 'Choose a card, and enter its expiry as MM/YY.')
       );
     }
     return sendBack(reply, payments.saveCard(payment, { kind, month, year }));
@@ -88,7 +92,7 @@ export function addPages(server: FastifyInstance, { payments, webhooks }: Sandbo
 
   server.all<FormRoute>('/challenge/:id', async ({ method, params, body }, reply) => {
     const payment = payments.find(params.id);
-    if (payment.status !== 'requires_customer_action')
+    if (payment.status !== 'requires_customer_action' && !payments.isPageOpen(payment))
       return show(reply.status(410), 'This request has ended', CLOSED);
     if (method !== 'POST') return show(reply, 'Is this you?', challengeForm(payment));
     payments.answerChallenge(payment, body.get('answer') === 'approve');

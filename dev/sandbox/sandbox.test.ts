@@ -42,6 +42,7 @@ const hold = (fields = {}) =>
     amount: 6000,
     currency: 'USD',
     customer_id,
+    customer: { id: customer_id, email: 'dana@example.com' },
     confirm: true,
     capture_method: 'manual',
     recurring_details: { type: 'payment_method_id', data: card.id },
@@ -82,16 +83,44 @@ test('repeats and mistakes are answered with their codes, and never replayed', a
 });
 
 test('a partial capture is final, and voiding it returns no money', async () => {
-  const path = `/payments/${(await hold()).payment_id}`;
+  const { payment_id } = await hold();
+  const path = `/payments/${payment_id}`;
   expect(await call(`${path}/capture`, { amount_to_capture: 3000 })).toMatchObject({
     status: 'partially_captured',
     amount_capturable: 0,
+    amount_received: null,
   });
   expect(await summaryOf(`${path}/capture`, { amount_to_capture: 3000 })).toBe('400 IR_14');
-  expect(await call(`${path}/cancel`, {})).toMatchObject({
-    status: 'cancelled',
-    amount_received: 3000,
+  expect(await summaryOf(`${path}/cancel`, {})).toBe('200 cancelled');
+  expect(sandbox.payments.find(payment_id).captured).toBe(3000);
+});
+
+test('a bank that wants approval declines a payment whose payer is away', async () => {
+  sandbox.next('authorise', 'challenge');
+  expect(await hold({ off_session: true })).toMatchObject({
+    status: 'failed',
+    error_code: 'authentication_required',
   });
+});
+
+test('a card is read by its id and left out of the list, and paying needs an email', async () => {
+  expect((await call(`/payment_methods/${card.id}`)).card.last4_digits).toBe('4242');
+  const listed = await call(`/customers/${customer_id}/payment_methods`);
+  expect(listed.customer_payment_methods.filter((method) => method.card)).toEqual([]);
+
+  await call('/customers', { customer_id: 'nameless' });
+  const { id } = sandbox.vault.addMethod('nameless', { card: card.card });
+  const recurring_details = { type: 'payment_method_id', data: id };
+  const reply = await hold({ customer_id: 'nameless', customer: undefined, recurring_details });
+  expect(reply.summary).toBe('400 IR_04');
+});
+
+test('unless told otherwise, a page offers wallets and closes after 15 minutes', async () => {
+  const page = { confirm: false, payment_link: true, return_url: sandbox.url, amount: 0 };
+  const { link } = (await hold(page)).payment_link;
+  expect(await (await fetch(link)).text()).toContain('Use a wallet');
+  clock.set(new Date(clock.now().getTime() + HOUR_MS / 4));
+  expect((await fetch(link)).status).toBe(410);
 });
 
 test.each([
@@ -125,8 +154,8 @@ test('a hold outlives a restart, and lapses unannounced after 114 hours', async 
   sandbox = await start();
   expect(await call(path)).toMatchObject({ status: 'requires_capture', capture_before: null });
   clock.set(new Date(clock.now().getTime() + 114 * HOUR_MS));
-  expect(await summaryOf(`${path}/capture`, { amount_to_capture: 6000 })).toBe('400 IR_14');
-  expect(await summaryOf(path)).toBe('200 expired');
+  expect(await summaryOf(path)).toBe('200 requires_capture');
+  expect(await summaryOf(`${path}/capture`, { amount_to_capture: 6000 })).toBe('200 failed');
 });
 
 const address = {

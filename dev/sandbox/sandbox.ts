@@ -118,14 +118,15 @@ export class Sandbox implements StandIn {
   }
 
   /** The bank drops the customer's holds early, and tells nobody. */
-  lapseHolds(customerId: string): void {
+  lapseHolds(customerId: string, shownAs?: 'cancelled'): void {
     for (const { id } of this.paymentsOf(customerId)) {
-      this.books.payments.save(this.payments.find(id), { lapsesAt: 0 });
+      this.books.payments.save(this.payments.find(id), { lapsesAt: 0, shownAs });
     }
   }
 
-  openChargeback(paymentId: string): Promise<void> {
-    this.transfers.setChargeback(paymentId, 'dispute_opened');
+  /** With a later stage, it reopens one that was closed. */
+  openChargeback(paymentId: string, stage?: 'pre_arbitration' | 'arbitration'): Promise<void> {
+    this.transfers.setChargeback(paymentId, 'dispute_opened', stage);
     return this.webhooks.delivered();
   }
 

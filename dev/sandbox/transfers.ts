@@ -48,12 +48,13 @@ export class Transfers {
   }
 
   /** A payment has at most one chargeback, for all that was captured. */
-  setChargeback(paymentId: string, status: string): void {
+  setChargeback(paymentId: string, status: string, stage?: string): void {
     const payment = known(this.books.payments.get(paymentId));
     const dispute = {
       id: `dp_${randomUUID()}`,
       amount: payment.captured,
       ...payment.disputes[0],
+      stage: stage ?? payment.disputes[0]?.stage ?? 'dispute',
       status,
     };
     this.books.payments.save(payment, { disputes: [dispute] });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Method, Payment, Transfer } from './books';
+import type { Dispute, Method, Payment, Transfer } from './books';
 import { TEST_CARDS } from './test-cards';
 
 export const id = z.string().regex(/^[\w-]{1,64}$/);
@@ -18,6 +18,7 @@ export const requests = {
     currency: z.string().length(3),
     customer_id: id,
     profile_id: z.string().optional(),
+    customer: z.object({ id, email: z.email().optional() }).optional(),
     confirm: z.boolean().optional(),
     off_session: z.boolean().optional(),
     capture_method: z.literal('manual').optional(),
@@ -26,6 +27,8 @@ export const requests = {
       .optional(),
     merchant_order_reference_id: z.string().optional(),
     payment_link: z.boolean().optional(),
+    session_expiry: z.int().min(60).max(7_890_000).optional(),
+    allowed_payment_method_types: z.array(z.enum(['credit', 'debit'])).optional(),
     setup_future_usage: z.literal('off_session').optional(),
     authentication_type: z.enum(['three_ds', 'no_three_ds']).optional(),
     return_url: z.url().optional(),
@@ -48,30 +51,38 @@ export function refundOnWire(refund: Transfer, { id, currency }: Payment): objec
   return { refund_id: refund.id, payment_id: id, currency, ...progressOf(refund) };
 }
 
-export function disputeOnWire(dispute: Transfer, { id }: Payment): object {
+export function disputeOnWire(dispute: Dispute, { id }: Payment): object {
   return {
     dispute_id: dispute.id,
     payment_id: id,
     amount: String(dispute.amount),
-    dispute_stage: 'dispute',
+    dispute_stage: dispute.stage,
     dispute_status: dispute.status,
   };
 }
 
+/** Hyperswitch never says that a hold has expired. */
+export function shownStatus({ status, shownAs = 'requires_capture' }: Payment): string {
+  return status === 'expired' ? shownAs : status;
+}
+
 export function paymentOnWire(payment: Payment, sandboxUrl: string): object {
-  const { id, status, refunds, disputes } = payment;
+  const { id, refunds, disputes } = payment;
+  const status = shownStatus(payment);
+  const link = `${sandboxUrl}/${payment.amount === 0 ? 'card' : 'challenge'}/${id}`;
   const challenge = { type: 'redirect_to_url', redirect_to_url: `${sandboxUrl}/challenge/${id}` };
   return {
     payment_id: id,
     ...progressOf(payment),
+    status,
     currency: payment.currency,
     customer_id: payment.customerId,
     amount_capturable: status === 'requires_capture' ? payment.amount : 0,
-    amount_received: payment.captured || null,
+    // Some connectors give no figure for a partial capture.
+    amount_received: status === 'succeeded' ? payment.captured : null,
     capture_before: null,
     payment_method_id: payment.methodId ?? null,
-    payment_link:
-      payment.amount === 0 ? { link: `${sandboxUrl}/card/${id}`, payment_link_id: id } : null,
+    payment_link: payment.page ? { link, payment_link_id: id } : null,
     next_action: status === 'requires_customer_action' ? challenge : null,
     refunds: refunds.length > 0 ? refunds.map((refund) => refundOnWire(refund, payment)) : null,
     disputes:

@@ -66,6 +66,13 @@ export function successes(stack, { owners, operator, hence }) {
     (await operator.call(moneyOperatorRoutes.concerns, { query: { kind } })).items.find(
       ({ memberId }) => memberId === member.id
     );
+  const capturedUnasked = after(booked, async ({ client, caregiver, session }) => {
+    const [{ id, amount }] = stack.sandbox.paymentsOf(client.id);
+    stack.sandbox.payments.capture(id, amount);
+    await cast.cancelSession(caregiver, session);
+    await stack.settle();
+    return concernOf(client, 'unexpected_capture');
+  });
   const owing = after(
     after(() => booked('captureFails'), complete),
     ({ client }) => concernOf(client, 'debt')
@@ -175,6 +182,7 @@ export function successes(stack, { owners, operator, hence }) {
     'POST /payments/:id/retry': act(owing, 'client', 'session', () => ({})),
     'POST /operator/money/concerns/:id/retry': act(owing, 'operator', 'outcome'),
     'POST /operator/money/concerns/:id/write-off': act(owing, 'operator', 'outcome'),
+    'POST /operator/money/concerns/:id/keep': act(capturedUnasked, 'operator', 'outcome'),
     'POST /operator/money/concerns/:id/settle': act(unclaimed, 'operator', 'outcome'),
     'POST /operator/money/concerns/:id/release': act(withheld, 'operator', 'outcome', () => ({
       amount: '54.00',

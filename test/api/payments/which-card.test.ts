@@ -17,6 +17,7 @@ import {
   quickCareRoutes,
 } from '@tendnest/shared';
 import { afterEach, describe, expect, test } from 'vitest';
+import { whichCard } from '../../../apps/server/src/migrations/21-which-card';
 import {
   about,
   bookingOf,
@@ -140,6 +141,21 @@ describe('a booking paid with another card', () => {
     await cancelSession(client, sessions[0], 'rest');
     await expect(change(mastercard)).rejects.toMatchObject({ code: 'booking_ended' });
   });
+});
+
+test('of the bookings that release 1.0.0 tied to a card, only one that had a choice keeps it', async () => {
+  const [onlyCard, picked] = [await daily(), await daily({ picked: true })];
+  await addCard(onlyCard.client, 'alsoWorks');
+  await stack.database.manager.transaction(async (tx) => {
+    await tx.query('ALTER TABLE cards DROP failure');
+    for (const { visa, booking } of [onlyCard, picked]) {
+      await tx.query('UPDATE payment_orders SET card_id = $1 WHERE id = $2', [visa.id, booking.id]);
+    }
+    await new whichCard().up(tx.queryRunner);
+  });
+  const cardOf = async ({ client, sessions }) => (await bookingOf(client, sessions[0])).card;
+  expect(await cardOf(onlyCard)).toMatchObject({ label: MASTERCARD, followsDefault: true });
+  expect(await cardOf(picked)).toMatchObject({ label: VISA, followsDefault: false });
 });
 
 test.each(['app', 'console'])('a debt retried in the %s goes to the new default', async (where) => {

@@ -1,7 +1,8 @@
-import { setUpPayouts, signInMember } from '@tendnest/dev/cast';
+import { setUpPayouts, addCard, signInMember } from '@tendnest/dev/cast';
 import { earningsRoutes, paymentRoutes, searchRoutes } from '@tendnest/shared';
 import { expect, test } from 'vitest';
 import { noticesOf } from '../../support/bookings';
+import { bookingOf, sessionsOf } from '../../support/bookings';
 import { formatOneStackForFile } from '../../support/format-1';
 
 const stack = await formatOneStackForFile();
@@ -15,6 +16,13 @@ test('search shows the cards that release 1.0.0 stored', async () => {
     { displayName: 'Inés Núñez', pendingVerification: true, hasVideo: false },
   ]);
   expect(items[0]).toMatchObject({ distanceM: 0, reasons: ['Non-smoker'] });
+});
+
+test('a booking that release 1.0.0 put on the only card follows the default', async () => {
+  const dana = await signIn('dana');
+  const [{ bookingId }] = await sessionsOf(dana);
+  const { id } = await addCard(dana, 'alsoWorks');
+  expect((await bookingOf(dana, { bookingId })).card).toMatchObject({ id, followsDefault: true });
 });
 
 test('balances and debts are as release 1.0.0 left them', async () => {

@@ -24,6 +24,7 @@ import { payouts } from './22-payouts';
 import { relayWithoutTable } from './24-relay-without-table';
 import { savedWrites } from './25-saved-writes';
 import { plainSpellings } from './26-plain-spellings';
+import { holdOutcomes } from './28-hold-outcomes';
 import { outboxAndCallouts } from './30-outbox-and-callouts';
 
 export const migrations = [
@@ -53,5 +54,6 @@ export const migrations = [
   relayWithoutTable,
   savedWrites,
   plainSpellings,
+  holdOutcomes,
   outboxAndCallouts,
 ];

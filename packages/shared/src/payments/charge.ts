@@ -66,6 +66,7 @@ export const paymentTimelineNames = {
   declined: 'Card declined',
   challenged: 'Bank asked for approval',
   released: 'Hold released',
+  release_failed: 'Hold stays until the bank ends it',
   lapsed: 'Hold ended by the bank',
   capture_failed: 'Charge failed',
   captured: 'Charged',

@@ -92,6 +92,14 @@ export const moneyOperatorRoutes = {
     params: idParams,
     body: z.object({ reason: textField(500, 'Say why the debt is written off') }),
   }),
+  keep: defineRoute({
+    method: 'POST',
+    path: '/operator/money/concerns/:id/keep',
+    summary: "Accepts an unexpected capture as the session's payment",
+    access: ['operator'],
+    params: idParams,
+    body: z.object({ reason: textField(500, 'Say how you know that it was due') }),
+  }),
   settle: defineRoute({
     method: 'POST',
     path: '/operator/money/concerns/:id/settle',

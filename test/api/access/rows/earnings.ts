@@ -17,6 +17,7 @@ export default function rows({ things }) {
     'GET /operator/money/concerns': operators(),
     'POST /operator/money/concerns/:id/retry': operators(at(past)),
     'POST /operator/money/concerns/:id/write-off': operators(at(past, reason)),
+    'POST /operator/money/concerns/:id/keep': operators(at(past, reason)),
     'POST /operator/money/concerns/:id/settle': operators(at(past, reason)),
     'POST /operator/money/concerns/:id/release': operators(at(past, { ...reason, amount: '1.00' })),
     'GET /operator/money/payouts': operators(),

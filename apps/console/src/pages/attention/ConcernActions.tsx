@@ -21,6 +21,14 @@ const CLOSINGS = {
     hint: 'The client can book again. The caregiver is not paid for the session, and is told.',
     submitLabel: 'Write off debt',
   },
+  unexpectedCapture: {
+    route: moneyOperatorRoutes.keep,
+    label: 'Keep it',
+    done: 'Payment kept',
+    title: 'Keep this payment?',
+    hint: 'It becomes what the client pays for the session, and the caregiver gets their share.',
+    submitLabel: 'Keep payment',
+  },
   unclaimed: {
     route: moneyOperatorRoutes.settle,
     label: 'Record as paid',
@@ -68,6 +76,8 @@ function ByHand({ concern }: { concern: Concern }): ReactNode {
   const money = useMoney();
   if (kind === 'debt') return <ReasonButton {...CLOSINGS.debt} id={id} danger />;
   if (kind === 'unclaimed') return <ReasonButton {...CLOSINGS.unclaimed} id={id} danger />;
+  if (kind === 'unexpected_capture')
+    return <ReasonButton {...CLOSINGS.unexpectedCapture} id={id} />;
   if (kind === 'withheld') {
     return (
       <ReasonButton

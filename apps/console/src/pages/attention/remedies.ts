@@ -28,6 +28,7 @@ export const REMEDIES: Record<MoneyConcernKind, Remedy> = {
   },
   unexpected_capture: {
     tone: 'error',
+    retry: 'Refund it',
     advice:
       'Find out who captured this, and whether the care took place. Nothing is refunded by itself.',
   },

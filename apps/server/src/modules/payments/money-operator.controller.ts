@@ -33,6 +33,11 @@ export class MoneyOperatorController {
     return this.actions.writeOff(caller.id, params.id, body.reason);
   }
 
+  @Handles(moneyOperatorRoutes.keep)
+  keep(@Input() { caller, params, body }: Call<Routes['keep']>): Promise<void> {
+    return this.actions.keep(caller.id, params.id, body.reason);
+  }
+
   @Handles(moneyOperatorRoutes.settle)
   settle(@Input() { caller, params, body }: Call<Routes['settle']>): Promise<void> {
     return this.actions.settle(caller.id, params.id, body.reason);

@@ -29,6 +29,7 @@ import { ProviderCheckService } from './check/provider-check.service';
 import { WebhookProbe } from './check/webhook-probe.entity';
 import { ConcernRetriesService } from './concerns/concern-retries.service';
 import { RetryResultViews } from './concerns/retry-result.views';
+import { UnexpectedCapturesService } from './charges/unexpected-captures.service';
 import { ConcernActionsService } from './concerns/concern-actions.service';
 import { MoneyConcern } from './concerns/money-concern.entity';
 import { MoneyConcernsService } from './concerns/money-concerns.service';
@@ -125,6 +126,7 @@ import { TransferOperatorController } from './transfer-operator.controller';
     RefundSyncService,
     PaymentRetriesService,
     UnclaimedEarningsService,
+    UnexpectedCapturesService,
     ConcernRetriesService,
     PayoutNoticesService,
     PayoutRecorderService,

@@ -14,6 +14,7 @@ import { themed } from '@/theme';
 const MARKS: Record<PaymentTimelineKind, [Glyph, Tone]> = {
   held: ['lock-closed-outline', 'info'],
   declined: ['close', 'error'],
+  release_failed: ['time-outline', 'warning'],
   challenged: ['shield-outline', 'info'],
   released: ['lock-open-outline', 'neutral'],
   lapsed: ['lock-open-outline', 'warning'],

@@ -1,6 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { HOUR_MS, MINUTE_MS, SAVED_CARDS_LIMIT, shifted } from '@tendnest/shared';
+import sql from 'sql-template-tag';
 import { Repository } from 'typeorm';
 import {
   Clock,
@@ -13,6 +14,7 @@ import {
   type Tx,
 } from '#platform';
 import { lockPayer } from '../charges/charge-records';
+import { payerEmail } from '../provider/payer-email.sql';
 import { OutcomeUnknown, PaymentProvider, type ProviderCard } from '../provider/payment-provider';
 import {
   nextLookUp,
@@ -74,9 +76,12 @@ export class CardSetupsService implements OnModuleInit {
     const [id, createdAt] = [newId(), this.clock.now()];
     const checkAt = shifted(createdAt, SETUP_LIFE_MS);
     await this.cardSetupRepository.insert({ id, ownerId, createdAt, checkAt });
+    const { email } = await this.database.one<{ email: string }>(
+      sql`SELECT ${payerEmail(sql`${ownerId}`)} AS email`
+    );
     return this.calls.askOrRefuse(async () => {
       await this.provider.addCustomer(ownerId);
-      return { id, url: await this.provider.startCardSetup(id, ownerId) };
+      return { id, url: await this.provider.startCardSetup(id, { customerId: ownerId, email }) };
     });
   }
 
@@ -97,11 +102,10 @@ export class CardSetupsService implements OnModuleInit {
     });
   }
 
-  private async lookUp({ id, ownerId }: CardSetup): Promise<Finding> {
+  private async lookUp({ id }: CardSetup): Promise<Finding> {
     const payment = await this.provider.findCardSetup(id);
     if (payment?.state !== 'captured') return { failure: payment?.reason };
-    const cards = await this.provider.listCards(ownerId);
-    return { card: cards.find(({ methodId }) => methodId === payment.methodId) };
+    return { card: payment.methodId ? await this.provider.findCard(payment.methodId) : undefined };
   }
 
   private async record(tx: Tx, asked: CardSetup, found: Finding | OutcomeUnknown): Promise<void> {

@@ -16,6 +16,7 @@ function simulation(startHour) {
     endsAt: atHour(startHour + 3),
     dueAmount: null,
     payoutDueAt: null,
+    unexpectedAmount: 0,
   };
   const records = { charge, order: { state: 'authorised', attempt: 1 }, holds: [], refunds: [] };
   let hour = 0;
@@ -76,6 +77,29 @@ const event = fc.oneof(
   fc.record({ disputed: fc.boolean() }),
   fc.constant({ retry: true })
 );
+
+test('a capture that nobody asked for is never refunded, and never followed by another hold', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1, max: 200 }),
+      fc.array(
+        event.filter(({ due }) => due === undefined),
+        { maxLength: 20 }
+      ),
+      dueAmount,
+      (startHour, events, due) => {
+        const { records, happen, derived } = simulation(startHour);
+        Object.assign(records.holds[0], { state: 'captured', captureAmount: PRICE });
+        records.charge.unexpectedAmount = PRICE;
+        for (const each of [...events, { due }]) happen(each);
+        expect(records).toMatchObject({ holds: [{}], refunds: [] });
+        expect(records.charge.givenUp).toBeUndefined();
+        expect(derived().unexpectedAmount).toBe(PRICE - due);
+      }
+    ),
+    { seed: 1, numRuns: 300 }
+  );
+});
 
 test('whatever happens, a charge ends paid or owed exactly, captured at most once, with no hold left', () => {
   fc.assert(

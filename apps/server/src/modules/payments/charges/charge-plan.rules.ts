@@ -1,6 +1,12 @@
 import { HOLD_AHEAD_MS, HOUR_MS, MINUTE_MS, SECURE_AHEAD_MS, shifted } from '@tendnest/shared';
 import type { Charge } from './charge.entity';
-import { CAPTURE_WINDOW_MS, holdLasts, isActive, trustedUntil } from './hold.rules';
+import {
+  APPROVAL_WAIT_MS,
+  CAPTURE_WINDOW_MS,
+  holdLasts,
+  isActive,
+  trustedUntil,
+} from './hold.rules';
 import type { Hold, HoldPurpose } from './hold.entity';
 import type { PaymentOrder } from './payment-order.entity';
 import type { Refund } from './refund.entity';
@@ -67,7 +73,7 @@ const at = (time: Date, now: Date, step: Step): Step => (now >= time ? step : wa
 
 function releaseWhenStale(hold: Hold, now: Date): Step {
   const stale =
-    hold.state === 'held' ? trustedUntil(hold) : shifted(hold.createdAt, RETRY_AFTER_MS);
+    hold.state === 'held' ? trustedUntil(hold) : shifted(hold.createdAt, APPROVAL_WAIT_MS);
   return at(stale, now, release(hold));
 }
 
@@ -91,6 +97,7 @@ function planHoldAhead(records: ChargeRecords, now: Date, retry: boolean): Step[
 function planUndecided(records: ChargeRecords, now: Date, retry: boolean): Step[] {
   const { order } = records;
   const active = records.holds.filter(isActive);
+  if (capturedTotal(records) > 0) return active.map(release);
   const abandoned = active.filter(
     ({ attempt }) => order.state === 'failed' || attempt !== order.attempt
   );
@@ -130,7 +137,7 @@ function planCollection(records: ChargeRecords, amount: number, now: Date, retry
   return charge.disputed ? [] : [{ do: 'hold', purpose: 'fresh', amount }];
 }
 
-function planRefund({ holds, refunds }: ChargeRecords, due: number): Step[] {
+function planRefund({ charge, holds, refunds }: ChargeRecords, due: number): Step[] {
   const blocked =
     refunds.some(({ state }) => state === 'failed') ||
     holds.some(({ chargebacks }) => chargebacks.some(({ state }) => state === 'open'));
@@ -139,7 +146,7 @@ function planRefund({ holds, refunds }: ChargeRecords, due: number): Step[] {
     return hold.captureAmount - takenBack(hold) - total(own, ({ amount }) => amount);
   };
   const captured = holds.filter(({ state }) => state === 'captured');
-  const excess = total(captured, keptOn) - due;
+  const excess = total(captured, keptOn) - due - charge.unexpectedAmount;
   const hold = captured.findLast((each) => keptOn(each) > 0);
   if (blocked || excess <= 0 || !hold) return [];
   return [{ do: 'refund', hold, amount: Math.min(excess, keptOn(hold)) }];

@@ -1,14 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { MINUTE_MS } from '@tendnest/shared';
-import { DatabaseService, DeadlinesService, derivedId, EventsService, type Tx } from '#platform';
+import { DatabaseService, DeadlinesService, EventsService, type Tx } from '#platform';
 import { cardOfOrder } from '../cards/choose-card';
 import { MoneyConcernsService } from '../concerns/money-concerns.service';
 import { postChargeChange } from '../ledger/ledger-postings';
 import { PaymentNoticesService } from '../payment-notices.service';
 import { PayoutsService } from '../payouts/payouts.service';
 import { chargeChanged, chargeUnsecured } from './charges.events';
-import { changeHold, lockCharge, addToTimeline, type LoadedCharge } from './charge-records';
+import {
+  changeHold,
+  lockCharge,
+  addToTimeline,
+  operationId,
+  type LoadedCharge,
+} from './charge-records';
 import { planCharge, type Step } from './charge-plan.rules';
 import { derivedColumns, stateOf } from './charge-state.rules';
 import { Charge } from './charge.entity';
@@ -17,7 +23,7 @@ import { Hold } from './hold.entity';
 import { Refund } from './refund.entity';
 
 /** Without a card, a hold goes on its order's. */
-type NewHold = Pick<Hold, 'purpose' | 'amount'> & { cardId?: string };
+type NewHold = Pick<Hold, 'purpose' | 'amount'> & Partial<Pick<Hold, 'cardId' | 'onSession'>>;
 
 /** Commits what a charge needs next, and keeps its row and the ledger true to its holds. */
 @Injectable()
@@ -62,6 +68,7 @@ export class ChargeProcessorService implements OnModuleInit {
     charge.reviewAt = waits.sort((a, b) => a.getTime() - b.getTime())[0] ?? null;
     if (isDeepStrictEqual(charge, records.saved)) return;
     await this.trackDebt(tx, records);
+    await this.trackUnexpectedCapture(tx, records);
     await tx.manager.update(Charge, charge.id, charge);
     await this.publish(tx, records);
   }
@@ -69,15 +76,16 @@ export class ChargeProcessorService implements OnModuleInit {
   async addHold(
     tx: Tx,
     records: LoadedCharge,
-    { purpose, amount, cardId }: NewHold
+    { purpose, amount, cardId, onSession = false }: NewHold
   ): Promise<void> {
     const { charge, order, holds } = records;
     const position = holds.length + 1;
     const hold: Hold = {
-      id: derivedId(charge.id, `hold ${position}`),
+      id: operationId(charge.id, 'hold', position),
       chargeId: charge.id,
       cardId: cardId ?? (await cardOfOrder(tx, charge.orderId)) ?? null,
       purpose,
+      onSession,
       position,
       attempt: order.attempt,
       amount,
@@ -126,7 +134,7 @@ export class ChargeProcessorService implements OnModuleInit {
   ): Promise<void> {
     const position = (await tx.manager.countBy(Refund, { chargeId: hold.chargeId })) + 1;
     const refund: Refund = {
-      id: derivedId(hold.chargeId, `refund ${position}`),
+      id: operationId(hold.chargeId, 'refund', position),
       chargeId: hold.chargeId,
       holdId: hold.id,
       amount,
@@ -155,6 +163,21 @@ export class ChargeProcessorService implements OnModuleInit {
       detail: "The capture and a fresh charge both failed. The client can't book until it is paid.",
     });
     await addToTimeline(tx, records, 'owed', { amount: charge.owedAmount });
+  }
+
+  private async trackUnexpectedCapture(tx: Tx, { charge, saved }: LoadedCharge): Promise<void> {
+    // Until its session has ended, the capture may yet turn out to be due.
+    const undue = (row: Charge): number => (row.dueAmount === null ? 0 : row.unexpectedAmount);
+    const amount = undue(charge);
+    if (amount === undue(saved)) return;
+    if (amount === 0) return this.concerns.clear(tx, 'unexpected_capture', charge.id);
+    await this.concerns.raise(tx, 'unexpected_capture', charge.id, {
+      memberId: charge.payerId,
+      chargeId: charge.id,
+      amount,
+      detail:
+        "The provider took this from the client's card, and our records don't show it as due.",
+    });
   }
 
   private async publish(tx: Tx, { charge, saved }: LoadedCharge): Promise<void> {

@@ -1,5 +1,5 @@
 import type { PaymentTimelineKind } from '@tendnest/shared';
-import { newId, Refusal, type Queryable, type Tx } from '#platform';
+import { derivedId, newId, Refusal, type Queryable, type Tx } from '#platform';
 import type { ChargeRecords } from './charge-plan.rules';
 import { Charge } from './charge.entity';
 import { Hold } from './hold.entity';
@@ -12,6 +12,11 @@ type ChargeKey = { id: string } | { reference: string };
 /** A charge opened for change. `saved` is the row as the database has it. */
 export interface LoadedCharge extends ChargeRecords {
   saved: Charge;
+}
+
+/** Follows from the records, so that the provider refuses a repeat even after a database's rewind. */
+export function operationId(chargeId: string, kind: 'hold' | 'refund', position: number): string {
+  return derivedId(chargeId, `${kind} ${position}`);
 }
 
 /** Whatever changes a client's jobs, bookings, cards or charges takes this before any row. */

@@ -64,12 +64,13 @@ export function derivedColumns(records: ChargeRecords, now: Date): Partial<Charg
     (capturedAmount > 0 && due !== null
       ? shifted(now > charge.endsAt ? now : charge.endsAt, PAYOUT_DELAY_MS)
       : null);
-  const refundOutstanding = capturedAmount - refundedAmount > (due ?? 0);
-  const heldBack = charge.disputed || chargebackOpen || refundOutstanding;
+  const excess = Math.max(0, capturedAmount - refundedAmount - (due ?? 0));
+  const heldBack = charge.disputed || chargebackOpen || excess > 0;
   return {
     ...sums,
     status: statusOf(records, sums),
     secured: order.state === 'authorised' && due !== 0 && securingHold(records) !== undefined,
+    unexpectedAmount: Math.min(charge.unexpectedAmount, excess),
     lostAmount: returned - refundedAmount,
     chargebackOpen,
     payoutDueAt,

@@ -65,6 +65,10 @@ export class Charge {
   @Column('integer')
   owedAmount!: number;
 
+  /** What the provider captured unasked and is not due. Only an operator can have it refunded. */
+  @Column('integer')
+  unexpectedAmount!: number;
+
   @Column('boolean')
   chargebackOpen!: boolean;
 

@@ -8,6 +8,7 @@ import { ChargeProcessorService } from './charge-processor.service';
 import type { LoadedCharge } from './charge-records';
 import { HoldNoticesService } from './hold-notices.service';
 import type { Hold } from './hold.entity';
+import { knownCardId } from './hold.rules';
 
 const securesSession = ({ charge }: LoadedCharge, hold: Hold): boolean =>
   hold.purpose === 'ahead' && hold.wanted === 'hold' && charge.dueAmount === null;
@@ -26,7 +27,8 @@ export class HoldFollowUpsService {
     hold: Hold,
     seen: ProviderPayment
   ): Promise<void> {
-    const { state, cardId } = hold;
+    const { state } = hold;
+    const cardId = knownCardId(hold);
     if (state === 'held' && cardId) {
       await tx.manager.update(
         StoredCard,
@@ -44,23 +46,29 @@ export class HoldFollowUpsService {
     tx: Tx,
     records: LoadedCharge,
     hold: Hold,
-    { reason }: ProviderPayment
+    { reason, needsApproval }: ProviderPayment
   ): Promise<void> {
+    // Its payer saw it fail, and may have refused it on purpose.
+    if (hold.onSession) return;
     const { charge } = records;
-    const { purpose, amount } = hold;
-    const cards = await tx.manager.findBy(StoredCard, { ownerId: charge.payerId });
-    const card = cards.find(({ id }) => id === hold.cardId);
-    if (card && reason) await tx.manager.update(StoredCard, card.id, { failure: reason });
-
+    const { purpose, amount, cardId } = hold;
     const secures = securesSession(records, hold);
+    const isLater = secures || purpose === 'fresh' || purpose === 'debt';
+    if (needsApproval && hold.state === 'declined' && (isLater || purpose === 'confirmation')) {
+      return this.processor.addHold(tx, records, { purpose, amount, cardId, onSession: true });
+    }
+
+    const cards = await tx.manager.findBy(StoredCard, { ownerId: charge.payerId });
+    const card = cards.find(({ id }) => id === cardId);
+    if (card && reason) await tx.manager.update(StoredCard, card.id, { failure: reason });
     const fallback = cards.find((each) => each.isDefault && each !== card);
-    if (fallback && (secures || purpose === 'fresh' || purpose === 'debt')) {
+    if (fallback && isLater) {
       if (card && !card.failure) await this.notices.tryingDefault(tx, charge, card, fallback);
       return this.processor.addHold(tx, records, { purpose, amount, cardId: fallback.id });
     }
     // A card that declines every retry is news only once.
     const firstDecline = triesAhead(records).find(
-      (each) => each.state === 'declined' && each.cardId === hold.cardId
+      (each) => each.state === 'declined' && each.cardId === cardId && each.reason === hold.reason
     );
     if (secures && firstDecline === hold) await this.notices.needsPayer(tx, records);
   }

@@ -20,7 +20,7 @@ import {
 } from './charge-records';
 import { ChargeProcessorService } from './charge-processor.service';
 import { HoldFollowUpsService } from './hold-follow-ups.service';
-import { isOpen, isUnsettled, nextAudit, stateAfter } from './hold.rules';
+import { isOpen, isUnsettled, knownCardId, nextAudit, stateAfter } from './hold.rules';
 import type { Hold } from './hold.entity';
 
 const CHARGEBACK_ENTRIES = {
@@ -29,13 +29,34 @@ const CHARGEBACK_ENTRIES = {
   lost: 'chargeback_lost',
 } as const;
 
+function expectedCapture({ state, captureAmount }: Hold): number {
+  return state === 'held' || state === 'captured' ? captureAmount : 0;
+}
+
+/** Takes the provider's figure, and sees that no money moves by itself to make up a difference. */
+function adoptCapture({ charge }: LoadedCharge, hold: Hold, seen: ProviderPayment): void {
+  const beyond = seen.capturedAmount - expectedCapture(hold);
+  if (beyond > 0) charge.unexpectedAmount += beyond;
+  if (beyond < 0 && charge.dueAmount !== null) {
+    charge.dueAmount = Math.min(charge.dueAmount, seen.capturedAmount);
+  }
+  hold.captureAmount = seen.capturedAmount;
+  hold.refundedElsewhere = Math.max(hold.refundedElsewhere, seen.refundedElsewhere);
+}
+
+/** A slow answer must not undo a later one, and only a new stage reopens a closed chargeback. */
+function isNews(seen: Chargeback, known: Chargeback): boolean {
+  if (seen.stage !== known.stage) return seen.stage > known.stage;
+  return seen.state !== known.state && seen.state !== 'open';
+}
+
 /** How the provider's account of a payment departs from what we asked for and recorded. */
 function differenceOf(hold: Hold, seen: ProviderPayment, wasCaptured: boolean): string | undefined {
   if (seen.state !== 'captured') {
     if (!wasCaptured) return undefined;
     return `Our books have this as captured, but the provider reports "${seen.providerStatus}".`;
   }
-  const expected = hold.state === 'held' || hold.state === 'captured' ? hold.captureAmount : 0;
+  const expected = expectedCapture(hold);
   if (seen.capturedAmount !== expected) {
     const [theirs, ours] = [seen.capturedAmount, expected].map(centsToDecimal);
     return `The provider captured ${theirs} where we expected ${ours}. The ledger now follows it.`;
@@ -90,7 +111,9 @@ export class HoldRecorderService {
       (hold.wanted !== asked.wanted && isUnsettled(hold));
     // The next look-up voids a hold that we have written off and the provider has not.
     const lingers =
-      !unanswered && !isOpen(hold) && !['captured', 'failed', 'ended'].includes(answer.state);
+      !unanswered &&
+      !isOpen(hold) &&
+      ['unconfirmed', 'waiting', 'challenged', 'held'].includes(answer.state);
     const nextCheck =
       unanswered || lingers || isUnsettled(hold)
         ? nextLookUp(hold.changedAt, tx.now)
@@ -112,10 +135,8 @@ export class HoldRecorderService {
     if (difference) {
       await this.concerns.raise(tx, 'difference', hold.id, concernAbout(records, hold, difference));
     }
-    if (seen.state === 'captured') {
-      hold.captureAmount = seen.capturedAmount;
-      hold.refundedElsewhere = Math.max(hold.refundedElsewhere, seen.refundedElsewhere);
-    }
+    hold.amount = seen.amount || hold.amount;
+    if (seen.state === 'captured') adoptCapture(records, hold, seen);
     if (seen.state === 'challenged') hold.challengeUrl = seen.challengeUrl;
     await this.followState(tx, records, hold, seen);
     for (const chargeback of seen.chargebacks)
@@ -132,14 +153,23 @@ export class HoldRecorderService {
     if (state === hold.state || state === 'unsent' || state === 'sent') return;
     await this.concerns.clearIfStuck(tx, hold.id, hold.createdAt);
     const failed = state === 'declined' || state === 'capture_failed';
-    // Should a failed capture turn out to have gone through, it is a stray one, to be refunded.
+    // Should a failed capture turn out to have gone through, it is an unexpected one.
     if (state === 'capture_failed') hold.wanted = 'release';
     hold.state = state;
     hold.changedAt = tx.now;
     hold.reason = failed ? (seen.reason ?? "Your bank didn't let this payment through.") : null;
     const isCapture = state === 'captured' || state === 'capture_failed';
     const amount = isCapture ? hold.captureAmount : hold.amount;
-    await addToTimeline(tx, records, state, { amount, cardId: hold.cardId, reason: hold.reason });
+    // To its payer, a decline for want of approval is the request for approval that follows it.
+    if (!(state === 'declined' && seen.needsApproval && !hold.onSession)) {
+      const cardId = knownCardId(hold);
+      await addToTimeline(tx, records, state, { amount, cardId, reason: hold.reason });
+    }
+    if (state === 'release_failed') {
+      const detail =
+        "The processor refused to release this hold, so it is still on the client's card.";
+      await this.concerns.raise(tx, 'failed_release', hold.id, concernAbout(records, hold, detail));
+    }
     this.notices.refresh(tx, [records.charge.payerId]);
     await this.followUps.stateChanged(tx, records, hold, seen);
   }
@@ -151,9 +181,9 @@ export class HoldRecorderService {
     seen: Chargeback
   ): Promise<void> {
     const known = hold.chargebacks.find(({ id }) => id === seen.id);
-    // A slow answer must not reopen a chargeback that a later one closed.
-    if (known && (known.state === seen.state || seen.state === 'open')) return;
+    if (known && !isNews(seen, known)) return;
     hold.chargebacks = [...hold.chargebacks.filter((each) => each !== known), seen];
+    if (seen.state === known?.state) return;
     await addToTimeline(tx, records, CHARGEBACK_ENTRIES[seen.state], { amount: seen.amount });
     if (hold.chargebacks.every(({ state }) => state !== 'open')) {
       return this.concerns.clear(tx, 'chargeback', hold.id);

@@ -6,18 +6,27 @@ import {
   absentPayment,
   OutcomeUnknown,
   PaymentProvider,
+  type HoldRequest,
   type ProviderPayment,
 } from '../provider/payment-provider';
+import { payerEmail } from '../provider/payer-email.sql';
 import { PROVIDER_LEASE_MS, ProviderCallsService } from '../provider/provider-calls.service';
 import { lockPayer } from './charge-records';
 import { HoldRecorderService } from './hold-recorder.service';
-import { isOpen } from './hold.rules';
+import { APPROVAL_WAIT_MS, isOpen } from './hold.rules';
 import { Hold } from './hold.entity';
 
-interface HoldToSync extends Hold {
-  customerId: string;
-  reference: string;
+interface HoldToSync extends Hold, HoldRequest {
   methodId: string | null;
+}
+
+/** Some processors don't say how much a partial capture took. It is then what we asked for. */
+function withCapturedAmount(hold: Hold, payment: ProviderPayment): ProviderPayment {
+  if (payment.state !== 'captured' || payment.capturedAmount > 0) return payment;
+  if (hold.captureAmount === 0 || hold.captureAmount === hold.amount) {
+    throw new OutcomeUnknown("The provider captured part of it unasked, and doesn't say how much.");
+  }
+  return { ...payment, capturedAmount: hold.captureAmount };
 }
 
 /** Does at the provider what a hold's row asks for. Any number of servers may run it at once. */
@@ -47,12 +56,14 @@ export class HoldSyncService implements OnModuleInit {
     return this.calls.inTurn(holdId, async () => {
       const hold = await this.database.row<HoldToSync>(sql`
         SELECT holds.*, holds.prompts AS webhook_count, charges.payer_id AS customer_id,
-          charges.reference, cards.method_id
+          charges.reference, cards.method_id, ${payerEmail(sql`charges.payer_id`)} AS email
         FROM holds JOIN charges ON charges.id = holds.charge_id
         LEFT JOIN cards ON cards.id = holds.card_id
         WHERE holds.id = ${holdId} AND holds.check_at IS NOT NULL`);
       if (!hold || (hold.state === 'unsent' && !(await this.markSent(hold)))) return;
-      const answer = await this.calls.ask(async () => this.finish(hold, await this.locate(hold)));
+      const answer = await this.calls.ask(async () =>
+        withCapturedAmount(hold, await this.finish(hold, await this.locate(hold)))
+      );
       await this.database.transaction((tx) => this.recorder.record(tx, hold, answer));
     });
   }
@@ -75,6 +86,7 @@ export class HoldSyncService implements OnModuleInit {
     if (known) return known;
     if (hold.state === 'unsent' || hold.state === 'sent') {
       if (hold.wanted === 'release') return this.provider.forestallHold(hold);
+      if (hold.onSession) return this.provider.offerHold(hold, APPROVAL_WAIT_MS);
       if (hold.methodId) return this.provider.placeHold(hold, hold.methodId);
       return absentPayment('not sent', 'There is no saved card to charge.');
     }
@@ -92,7 +104,10 @@ export class HoldSyncService implements OnModuleInit {
     // Voiding a partly captured payment would mark it cancelled and return no money.
     const voidable = ['unconfirmed', 'challenged', 'held'].includes(payment.state);
     const unwanted = hold.wanted === 'release' || !isOpen(hold) || this.isDeadEnd(hold, payment);
-    return voidable && unwanted ? this.provider.releaseHold(hold.id) : payment;
+    const after = voidable && unwanted ? await this.provider.releaseHold(hold.id) : payment;
+    // A refused void fails the payment, which would otherwise read as a hold that is over.
+    const wasHeld = payment.state === 'held' || (hold.state === 'held' && unwanted);
+    return wasHeld && after.state === 'failed' ? { ...after, state: 'release_failed' } : after;
   }
 
   /** The provider left it unconfirmed, or wants a step from the payer that no browser can take. */

@@ -11,7 +11,9 @@ export type HoldState =
   | 'declined'
   | 'capture_failed'
   | 'lapsed'
-  | 'released';
+  | 'released'
+  /** The provider refused to release it, so it stays on the card until the bank drops it. */
+  | 'release_failed';
 
 /** Placed on confirming, ahead of a later session, afresh after a failed capture, or for a debt. */
 export type HoldPurpose = 'confirmation' | 'ahead' | 'fresh' | 'debt';
@@ -27,6 +29,10 @@ export class Hold extends ProviderOperation {
 
   @Column('text')
   purpose!: HoldPurpose;
+
+  /** The payer places it on the provider's page, where they may enter any card. */
+  @Column('boolean')
+  onSession!: boolean;
 
   /** Its place among the charge's holds, from 1. */
   @Column('integer')

@@ -7,21 +7,25 @@ const HOLD_TRUST_MS = 108 * HOUR_MS;
 /** A session is captured no later than this after its end. */
 export const CAPTURE_WINDOW_MS = 2 * HOUR_MS;
 
+/** How long a payer has to approve a hold before it is called off. */
+export const APPROVAL_WAIT_MS = 6 * HOUR_MS;
+
 /** A capture is looked up again before its payout, and twice more while chargebacks can come. */
 const AUDITS_AFTER_MS = [47 * HOUR_MS, 30 * DAY_MS, 125 * DAY_MS];
 
 // Answers can arrive out of order, so a hold only ever moves forward.
 const NEXT_STATES: Record<HoldState, HoldState[]> = {
   unsent: [],
-  sent: ['challenged', 'held', 'captured', 'declined', 'released'],
-  challenged: ['held', 'captured', 'declined', 'released'],
-  held: ['captured', 'capture_failed', 'lapsed', 'released'],
+  sent: ['challenged', 'held', 'captured', 'declined', 'released', 'release_failed'],
+  challenged: ['held', 'captured', 'declined', 'released', 'release_failed'],
+  held: ['captured', 'capture_failed', 'lapsed', 'released', 'release_failed'],
   captured: [],
   // Money that did move is booked, whatever was reported before.
   declined: ['captured'],
   capture_failed: ['captured'],
   lapsed: ['captured'],
   released: ['captured'],
+  release_failed: ['captured'],
 };
 
 export function trustedUntil(hold: Hold): Date {
@@ -31,6 +35,11 @@ export function trustedUntil(hold: Hold): Date {
 /** Whether a hold can still be captured for care that ends at `endsAt`. */
 export function holdLasts(placedAt: Date, endsAt: Date): boolean {
   return shifted(placedAt, HOLD_TRUST_MS) >= shifted(endsAt, CAPTURE_WINDOW_MS);
+}
+
+/** The saved card that a hold is known to be on. */
+export function knownCardId({ onSession, cardId }: Hold): string | null {
+  return onSession ? null : cardId;
 }
 
 export function isOpen({ state }: Hold): boolean {

@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
+import { centsToDecimal } from '@tendnest/shared';
 import { IsNull, Not, Repository } from 'typeorm';
 import { DatabaseService, DeadlinesService, type Tx } from '#platform';
 import { MoneyConcernsService, type ConcernFacts } from '../concerns/money-concerns.service';
@@ -17,6 +18,7 @@ import {
 import { transferProgress } from '../provider/transfer.rules';
 import { lockCharge, addToTimeline, type LoadedCharge } from './charge-records';
 import { ChargeProcessorService } from './charge-processor.service';
+import { knownCardId } from './hold.rules';
 import { Refund } from './refund.entity';
 
 function concernAbout(
@@ -76,7 +78,7 @@ export class RefundSyncService implements OnModuleInit {
     await this.concerns.clearIfStuck(tx, id, refund.createdAt);
     if (state === 'failed')
       await this.concerns.raise(tx, 'failed_refund', id, concernAbout(records, refund, detail));
-    const cardId = records.holds.find((hold) => hold.id === refund.holdId)?.cardId;
+    const [cardId] = records.holds.filter((hold) => hold.id === refund.holdId).map(knownCardId);
     await addToTimeline(tx, records, state === 'done' ? 'refunded' : 'refund_failed', {
       amount,
       cardId,
@@ -92,12 +94,33 @@ export class RefundSyncService implements OnModuleInit {
     const records = await lockCharge(tx, { id: asked.chargeId });
     const refund = records.refunds.find(({ id }) => id === asked.id) as Refund;
     if (refund.closedByHand) return this.recordAfterVerdict(tx, records, refund, answer);
+    if (!(answer instanceof OutcomeUnknown)) await this.adoptAmount(tx, records, refund, answer);
     const { becomes, checkAt, detail } = transferProgress(asked, refund, answer, tx.now);
     await tx.manager.update(Refund, refund.id, { checkAt });
     if (becomes) return this.end(tx, records, refund, { state: becomes, detail });
     if (refund.state !== 'waiting') return;
     const facts = concernAbout(records, refund, `A refund is unfinished. ${detail}`);
     await this.concerns.raiseIfStuck(tx, refund.id, refund.createdAt, facts);
+  }
+
+  /** The id may have been used, for another amount, before the database was rewound. */
+  private async adoptAmount(
+    tx: Tx,
+    records: LoadedCharge,
+    refund: Refund,
+    { amount = refund.amount }: ProviderTransfer
+  ): Promise<void> {
+    if (amount === refund.amount) return;
+    const [theirs, ours] = [amount, refund.amount].map(centsToDecimal);
+    const detail = `The provider already had this refund, for ${theirs} and not ${ours}. The ledger now follows it.`;
+    refund.amount = amount;
+    await tx.manager.update(Refund, refund.id, { amount });
+    await this.concerns.raise(
+      tx,
+      'difference',
+      refund.holdId,
+      concernAbout(records, refund, detail)
+    );
   }
 
   private async recordAfterVerdict(

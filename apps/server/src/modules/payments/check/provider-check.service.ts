@@ -106,7 +106,7 @@ export class ProviderCheckService {
     const methodId = await step(run, 'Save a card', () => this.saveCard(run, customerId));
     if (!methodId) return;
     const hold = (id: string): Promise<Answer> => {
-      const request = { id, customerId, amount: CENTS.hold, reference: id };
+      const request = { id, customerId, email: PERSON.email, amount: CENTS.hold, reference: id };
       return reach(
         'held',
         waitMs,
@@ -145,14 +145,12 @@ export class ProviderCheckService {
   private async saveCard({ say }: Run, customerId: string): Promise<string> {
     const id = newId();
     await this.cards.addCustomer(customerId);
-    const url = await this.cards.startCardSetup(id, customerId);
+    const url = await this.cards.startCardSetup(id, { customerId, email: PERSON.email });
     say(`Open this page, and enter one of your processor's test cards:\n${url}`);
     const { methodId } = await reach('captured', CARD_PAGE_LIFE_MS, () =>
       this.cards.findCardSetup(id)
     );
-    const card = (await this.cards.listCards(customerId)).find(
-      (each) => each.methodId === methodId
-    );
+    const card = methodId && (await this.cards.findCard(methodId));
     if (!card) throw new StepFailed('The provider took the card, but did not save it.');
     return card.methodId;
   }

@@ -13,6 +13,7 @@ import { AuditLogService } from '#modules/operators';
 import { CurrencyService, Cursor, DatabaseService, Refusal } from '#platform';
 import { lockCharge } from '../charges/charge-records';
 import { ChargeProcessorService } from '../charges/charge-processor.service';
+import { UnexpectedCapturesService } from '../charges/unexpected-captures.service';
 import { PaymentNoticesService } from '../payment-notices.service';
 import { UnclaimedEarningsService } from '../payouts/unclaimed-earnings.service';
 import { MoneyConcern } from './money-concern.entity';
@@ -21,7 +22,7 @@ type ConcernPage = RouteOutput<typeof moneyOperatorRoutes.concerns>;
 
 const concernCursor = new Cursor(z.tuple([instantField, idField]));
 
-/** The needs-attention list, and the debts and unclaimed pay that operators close by hand. */
+/** The needs-attention list, and the items on it that operators close by hand. */
 @Injectable()
 export class ConcernActionsService {
   constructor(
@@ -29,6 +30,7 @@ export class ConcernActionsService {
     private readonly auditLog: AuditLogService,
     private readonly processor: ChargeProcessorService,
     private readonly unclaimed: UnclaimedEarningsService,
+    private readonly unexpectedCaptures: UnexpectedCapturesService,
     private readonly currency: CurrencyService,
     private readonly notices: PaymentNoticesService
   ) {}
@@ -67,6 +69,19 @@ export class ConcernActionsService {
       records.charge.dueAmount = records.charge.capturedAmount;
       await this.notices.debtWrittenOff(tx, records.charge);
       await this.processor.advance(tx, records);
+    });
+  }
+
+  keep(operatorId: string, id: string, reason: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const concern = await tx.manager.findOneBy(MoneyConcern, { id, kind: 'unexpected_capture' });
+      if (!concern) throw Refusal.notFound('item');
+      const amount = await this.unexpectedCaptures.keep(tx, concern.subjectId);
+      await this.auditLog.record(tx, operatorId, {
+        action: 'money.keep_capture',
+        summary: `Kept an unexpected capture of ${this.currency.text(amount)}: ${reason}`,
+        subjectId: concern.subjectId,
+      });
     });
   }
 

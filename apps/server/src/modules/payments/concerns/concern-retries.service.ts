@@ -9,6 +9,7 @@ import { ChargesService } from '../charges/charges.service';
 import { HoldSyncService } from '../charges/hold-sync.service';
 import { Hold } from '../charges/hold.entity';
 import { Refund } from '../charges/refund.entity';
+import { UnexpectedCapturesService } from '../charges/unexpected-captures.service';
 import { PayoutSyncService } from '../payouts/payout-sync.service';
 import { Payout } from '../payouts/payout.entity';
 import { PayoutsService } from '../payouts/payouts.service';
@@ -21,7 +22,7 @@ const AUDIT_SUMMARIES: Record<MoneyConcernKind, string> = {
   debt: 'Charged a debt again',
   stuck: 'Asked the provider about a stuck operation',
   failed_release: 'Marked a hold that was not released as seen',
-  unexpected_capture: 'Asked the provider about an unexpected capture',
+  unexpected_capture: 'Refunded an unexpected capture',
   failed_refund: 'Sent a failed refund again',
   failed_payout: 'Sent a failed payout again',
   blocked_payout: 'Tried a blocked payout again',
@@ -44,6 +45,7 @@ export class ConcernRetriesService {
     private readonly charges: ChargesService,
     private readonly processor: ChargeProcessorService,
     private readonly holdSync: HoldSyncService,
+    private readonly unexpectedCaptures: UnexpectedCapturesService,
     private readonly payouts: PayoutsService,
     private readonly payoutSync: PayoutSyncService,
     private readonly results: RetryResultViews
@@ -71,6 +73,7 @@ export class ConcernRetriesService {
     if (kind === 'failed_release') return this.concerns.clear(tx, kind, subjectId);
     if (kind === 'failed_payout') return this.payouts.resume(tx, subjectId);
     if (kind === 'unclaimed' || kind === 'withheld') return this.payouts.review(tx, subjectId);
+    if (kind === 'unexpected_capture') return this.unexpectedCaptures.refund(tx, subjectId);
     if (kind === 'failed_refund') return this.replaceRefund(tx, subjectId);
     if (kind === 'debt')
       return this.processor.advance(tx, await lockCharge(tx, { id: subjectId }), { retry: true });

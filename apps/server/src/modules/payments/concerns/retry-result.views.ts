@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { RetryResult } from '@tendnest/shared';
 import { MoreThan } from 'typeorm';
 import { CurrencyService, DatabaseService } from '#platform';
-import { loadCharge } from '../charges/charge-records';
+import { loadCharge, operationId } from '../charges/charge-records';
 import { isActive } from '../charges/hold.rules';
 import { PayoutAccount } from '../payouts/payout-account.entity';
 import { Payout } from '../payouts/payout.entity';
@@ -23,6 +23,7 @@ export class RetryResultViews {
   async after(concern: MoneyConcern): Promise<RetryResult> {
     const { kind, subjectId, chargeId } = concern;
     if (kind === 'debt') return this.ofDebt(subjectId);
+    if (kind === 'unexpected_capture') return this.ofRefund(subjectId);
     if (kind === 'failed_refund' && chargeId) return this.ofRefund(chargeId);
     if (kind === 'failed_payout' || kind === 'blocked_payout') return this.ofPayout(concern);
     const isMarked = kind === 'difference' || kind === 'failed_release';
@@ -57,7 +58,7 @@ export class RetryResultViews {
     if (again) return failed(`The refund failed again. ${again.detail}`);
     if (refunds.some(({ state }) => state === 'waiting'))
       return waiting('The provider has yet to finish the refund.');
-    const newest = refunds.sort((a, b) => a.id.localeCompare(b.id)).at(-1);
+    const newest = refunds.find(({ id }) => id === operationId(chargeId, 'refund', refunds.length));
     return newest?.state === 'done'
       ? done(`${this.currency.text(newest.amount)} was refunded.`)
       : waiting('Nothing was sent: a chargeback is open, or the money has gone back another way.');

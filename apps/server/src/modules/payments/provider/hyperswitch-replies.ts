@@ -23,6 +23,14 @@ const PAYMENT_STATES: Record<string, ProviderPayment['state']> = {
   expired: 'ended',
 };
 
+const CHARGEBACK_STAGES = [
+  'pre_dispute',
+  'dispute',
+  'pre_arbitration',
+  'arbitration',
+  'dispute_reversal',
+];
+
 const CHARGEBACK_STATES: Record<string, Chargeback['state']> = {
   dispute_won: 'won',
   dispute_cancelled: 'won',
@@ -44,6 +52,8 @@ const DECLINE_REASONS: [RegExp, string][] = [
   [/authenticat|3d.?s/i, "Your bank couldn't confirm that it was you."],
 ];
 
+const APPROVAL_WANTED = /authentication.?(is.)?required|requires.authentication|soft.?decline/i;
+
 function declineReason(providerWords: string): string {
   const known = DECLINE_REASONS.find(([pattern]) => pattern.test(providerWords));
   return known?.[1] ?? 'Your bank declined this card.';
@@ -54,7 +64,9 @@ export const errorReply = z.object({ error: z.object({ code: z.string(), message
 export const paymentReply = z
   .object({
     status: z.string(),
+    amount: z.int(),
     amount_received: z.int().nullish(),
+    payment_link: z.object({ link: z.string() }).nullish(),
     error_code: text,
     error_message: text,
     payment_method_id: text,
@@ -67,6 +79,7 @@ export const paymentReply = z
         z.object({
           dispute_id: z.string(),
           amount: z.coerce.number().int(),
+          dispute_stage: z.string(),
           dispute_status: z.string(),
         })
       )
@@ -76,7 +89,8 @@ export const paymentReply = z
     state: PAYMENT_STATES[reply.status] ?? 'waiting',
     providerStatus: reply.status,
     detail: `The provider reports "${reply.status}". ${reply.error_message ?? ''}`.trim(),
-    capturedAmount: reply.amount_received ?? 0,
+    amount: reply.amount,
+    capturedAmount: reply.amount_received || (reply.status === 'succeeded' ? reply.amount : 0),
     refundedElsewhere: (reply.refunds ?? [])
       .filter((refund) => refund.status === 'succeeded' && !fromProviderId(refund.refund_id))
       .reduce((sum, refund) => sum + refund.amount, 0),
@@ -84,23 +98,30 @@ export const paymentReply = z
       id: dispute.dispute_id,
       amount: dispute.amount,
       state: CHARGEBACK_STATES[dispute.dispute_status] ?? 'open',
+      stage: CHARGEBACK_STAGES.indexOf(dispute.dispute_stage),
     })),
     reason:
       reply.status === 'failed'
         ? declineReason(`${reply.error_code} ${reply.error_message}`)
         : null,
-    challengeUrl: reply.next_action?.redirect_to_url ?? null,
+    needsApproval:
+      reply.status === 'failed' &&
+      APPROVAL_WANTED.test(`${reply.error_code} ${reply.error_message}`),
+    challengeUrl: reply.next_action?.redirect_to_url ?? reply.payment_link?.link ?? null,
     methodId: reply.payment_method_id ?? null,
   }));
 
-// Reading a capture as one of nothing would have the card charged a second time.
-export const holdReply = paymentReply.refine(
-  ({ state, capturedAmount }) => state !== 'captured' || capturedAmount > 0
+// A hold that waits on its own page is waiting for its payer.
+export const holdReply = paymentReply.transform((payment): ProviderPayment =>
+  payment.state === 'unconfirmed' && payment.challengeUrl
+    ? { ...payment, state: 'challenged' }
+    : payment
 );
 
 export const transferReply = z
-  .object({ status: z.string(), error_message: text })
+  .object({ status: z.string(), amount: z.int(), error_message: text })
   .transform((reply): ProviderTransfer => ({
+    amount: reply.amount,
     state: TRANSFER_STATES[reply.status] ?? 'waiting',
     detail: reply.error_message ?? `The provider reports "${reply.status}".`,
   }));
@@ -109,34 +130,28 @@ export const cardPageReply = z
   .object({ payment_link: z.object({ link: z.url() }) })
   .transform((reply) => reply.payment_link.link);
 
-export const cardsReply = z
+export const cardReply = z
   .object({
-    customer_payment_methods: z.array(
-      z.object({
-        payment_method_id: z.string(),
-        card: z
-          .object({
-            card_network: text,
-            scheme: text,
-            last4_digits: text,
-            expiry_month: text,
-            expiry_year: text,
-          })
-          .nullish(),
+    payment_method_id: z.string(),
+    card: z
+      .object({
+        card_network: text,
+        scheme: text,
+        last4_digits: text,
+        expiry_month: text,
+        expiry_year: text,
       })
-    ),
+      .nullish(),
   })
-  .transform((reply): ProviderCard[] =>
-    reply.customer_payment_methods.flatMap(({ payment_method_id: methodId, card }) =>
-      card
-        ? {
-            methodId,
-            brand: card.card_network ?? card.scheme ?? null,
-            last4: card.last4_digits ?? null,
-            expiryMonth: Number(card.expiry_month) || null,
-            // The year has two digits or four, as its owner typed it.
-            expiryYear: card.expiry_year ? 2000 + (Number(card.expiry_year) % 100) : null,
-          }
-        : []
-    )
+  .transform(({ payment_method_id: methodId, card }): ProviderCard | undefined =>
+    card
+      ? {
+          methodId,
+          brand: card.card_network ?? card.scheme ?? null,
+          last4: card.last4_digits ?? null,
+          expiryMonth: Number(card.expiry_month) || null,
+          // The year has two digits or four, as its owner typed it.
+          expiryYear: card.expiry_year ? 2000 + (Number(card.expiry_year) % 100) : null,
+        }
+      : undefined
   );

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { paymentPageRoutes } from '@tendnest/shared';
+import { paymentPageRoutes, SECOND_MS } from '@tendnest/shared';
 import { z } from 'zod';
 import { Settings } from '#platform';
 import {
@@ -11,7 +11,7 @@ import {
 } from './hyperswitch-client.service';
 import {
   cardPageReply,
-  cardsReply,
+  cardReply,
   holdReply,
   paymentReply,
   transferReply,
@@ -19,6 +19,7 @@ import {
 import {
   absentPayment,
   type HoldRequest,
+  type Payer,
   type PaymentProvider,
   type ProviderCard,
   type ProviderPayment,
@@ -28,6 +29,17 @@ import { toProviderId } from './provider-id';
 
 const CUSTOMER_EXISTS = 'IR_12';
 const CUSTOMER_ERASED = 'IR_11';
+
+// A wallet can't be saved, and not every one can be held.
+const CARD_PAGE = {
+  payment_link: true,
+  authentication_type: 'three_ds',
+  allowed_payment_method_types: ['credit', 'debit'],
+};
+
+function payerFields({ customerId, email }: Payer): object {
+  return { customer_id: customerId, customer: { id: customerId, email } };
+}
 
 function refusedPayment(rejection: Rejection): ProviderPayment {
   return {
@@ -68,15 +80,14 @@ export class HyperswitchService implements PaymentProvider {
     }
   }
 
-  async startCardSetup(id: string, customerId: string): Promise<string> {
+  async startCardSetup(id: string, payer: Payer): Promise<string> {
     const reply = await this.client.send('POST /payments', cardPageReply, {
       ...this.merchant,
       payment_id: toProviderId('card', id),
       amount: 0,
-      customer_id: customerId,
-      payment_link: true,
+      ...payerFields(payer),
+      ...CARD_PAGE,
       setup_future_usage: 'off_session',
-      authentication_type: 'three_ds',
       return_url: this.returnUrl,
     });
     return accepted(reply);
@@ -89,10 +100,9 @@ export class HyperswitchService implements PaymentProvider {
     );
   }
 
-  async listCards(customerId: string): Promise<ProviderCard[]> {
-    return accepted(
-      await this.client.send(`GET /customers/${customerId}/payment_methods`, cardsReply)
-    );
+  // A customer's list of methods can leave saved cards out, depending on the merchant's settings.
+  findCard(methodId: string): Promise<ProviderCard | undefined> {
+    return this.client.find(`GET /payment_methods/${encodeURIComponent(methodId)}`, cardReply);
   }
 
   async forgetMethod(methodId: string): Promise<void> {
@@ -104,6 +114,14 @@ export class HyperswitchService implements PaymentProvider {
       confirm: true,
       off_session: true,
       recurring_details: { type: 'payment_method_id', data: methodId },
+      return_url: this.returnUrl,
+    });
+  }
+
+  offerHold(hold: HoldRequest, lifeMs: number): Promise<ProviderPayment> {
+    return this.createPayment(hold, {
+      ...CARD_PAGE,
+      session_expiry: lifeMs / SECOND_MS,
       return_url: this.returnUrl,
     });
   }
@@ -144,7 +162,7 @@ export class HyperswitchService implements PaymentProvider {
       ...fields,
       payment_id: toProviderId('hold', hold.id),
       amount: hold.amount,
-      customer_id: hold.customerId,
+      ...payerFields(hold),
       capture_method: 'manual',
       merchant_order_reference_id: hold.reference,
     });

@@ -5,6 +5,8 @@ export interface Chargeback {
   id: string;
   amount: number;
   state: 'open' | 'won' | 'lost';
+  /** Rises each time a bank takes the matter further. */
+  stage: number;
 }
 
 export interface ProviderCard {
@@ -16,17 +18,29 @@ export interface ProviderCard {
 }
 
 export interface ProviderPayment {
-  state: 'unconfirmed' | 'waiting' | 'challenged' | 'held' | 'captured' | 'failed' | 'ended';
+  state:
+    | 'unconfirmed'
+    | 'waiting'
+    | 'challenged'
+    | 'held'
+    | 'captured'
+    | 'failed'
+    | 'ended'
+    | 'release_failed';
   /** The provider's own word for the state, for operators. */
   providerStatus: string;
   /** The provider's own status and error, for operators. */
   detail: string;
+  amount: number;
+  /** Can be 0 after a partial capture, since not every processor says. */
   capturedAmount: number;
   /** Refunds that were made at the provider and not by us. */
   refundedElsewhere: number;
   chargebacks: Chargeback[];
   /** Why it failed, in words for the card's owner. */
   reason: string | null;
+  /** It failed only because the bank wants its payer there to approve it. */
+  needsApproval: boolean;
   challengeUrl: string | null;
   methodId: string | null;
 }
@@ -41,6 +55,8 @@ export function absentPayment(
     providerStatus,
     detail: 'The provider has no such payment.',
     reason,
+    needsApproval: false,
+    amount: 0,
     capturedAmount: 0,
     refundedElsewhere: 0,
     chargebacks: [],
@@ -51,13 +67,19 @@ export function absentPayment(
 
 export interface ProviderTransfer {
   state: 'waiting' | 'done' | 'failed';
+  /** What the provider has under its id, if anything. */
+  amount?: number;
   /** The provider's own status or error, for operators. */
   detail: string;
 }
 
-export interface HoldRequest {
-  id: string;
+export interface Payer {
   customerId: string;
+  email: string;
+}
+
+export interface HoldRequest extends Payer {
+  id: string;
   amount: number;
   reference: string;
 }
@@ -71,12 +93,14 @@ export abstract class PaymentProvider {
   abstract eraseCustomer(customerId: string): Promise<void>;
 
   /** Returns the address of the page where the card is entered. */
-  abstract startCardSetup(id: string, customerId: string): Promise<string>;
+  abstract startCardSetup(id: string, payer: Payer): Promise<string>;
   abstract findCardSetup(id: string): Promise<ProviderPayment | undefined>;
-  abstract listCards(customerId: string): Promise<ProviderCard[]>;
+  abstract findCard(methodId: string): Promise<ProviderCard | undefined>;
   abstract forgetMethod(methodId: string): Promise<void>;
 
   abstract placeHold(hold: HoldRequest, methodId: string): Promise<ProviderPayment>;
+  /** Opens a page, good for `lifeMs`, on which the payer places the hold and answers their bank. */
+  abstract offerHold(hold: HoldRequest, lifeMs: number): Promise<ProviderPayment>;
   /** Uses up a hold's id without touching a card, so that a delayed request can't place it. */
   abstract forestallHold(hold: HoldRequest): Promise<ProviderPayment>;
   abstract findHold(id: string): Promise<ProviderPayment | undefined>;

@@ -76,7 +76,17 @@ export class ProviderCallsService {
 
   /** For calls that move no money, where the person can simply try again. */
   async askOrRefuse<Answer>(call: () => Promise<Answer>): Promise<Answer> {
-    const answer = await this.ask(call);
+    let timer: NodeJS.Timeout | undefined;
+    const tooLate = new Promise<never>((_, reject) => {
+      timer = setTimeout(
+        reject,
+        PATIENCE_MS,
+        new OutcomeUnknown('The provider is slow to answer.')
+      );
+    });
+    const answer = await this.ask(() => Promise.race([call(), tooLate])).finally(() =>
+      clearTimeout(timer)
+    );
     if (!(answer instanceof OutcomeUnknown)) return answer;
     throw Refusal.unavailable(
       'payments_unreachable',

@@ -1,0 +1,33 @@
+import { Injectable } from '@nestjs/common';
+import { Refusal, type Tx } from '#platform';
+import { ChargeProcessorService } from './charge-processor.service';
+import { lockCharge } from './charge-records';
+
+/** An operator's two answers to money that the provider captured and that was not due. */
+@Injectable()
+export class UnexpectedCapturesService {
+  constructor(private readonly processor: ChargeProcessorService) {}
+
+  async refund(tx: Tx, chargeId: string): Promise<void> {
+    const records = await lockCharge(tx, { id: chargeId });
+    records.charge.unexpectedAmount = 0;
+    await this.processor.advance(tx, records);
+  }
+
+  /** Makes it due, as far as the session's price allows. Resolves to the amount kept. */
+  async keep(tx: Tx, chargeId: string): Promise<number> {
+    const records = await lockCharge(tx, { id: chargeId });
+    const { charge } = records;
+    const due = charge.dueAmount ?? charge.amount;
+    const kept = Math.min(charge.unexpectedAmount, charge.amount - due);
+    if (kept === 0) {
+      throw Refusal.conflict(
+        'paid_in_full',
+        'This session is already paid in full, so the rest can only be refunded.'
+      );
+    }
+    charge.dueAmount = due + kept;
+    await this.processor.advance(tx, records);
+    return kept;
+  }
+}
