@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND_TAP_MS, SECOND_TAP_REACH } from '@tendnest/shared';
 import type { Locator, Page, Request } from 'playwright-core';
 
 export type Words = string | RegExp;
@@ -10,6 +11,7 @@ const QUIET_MS = 250;
 export class Driver {
   private readonly requests = new Set<Request>();
   private lastTrafficAt = Date.now();
+  private lastTap = { x: NaN, y: NaN };
 
   constructor(readonly page: Page) {
     const finish = (request: Request): void => {
@@ -41,7 +43,7 @@ export class Driver {
   }
 
   tap(name: Words): Promise<void> {
-    return this.explained(this.control(name).click());
+    return this.explained(this.tapDeliberately(this.control(name)));
   }
 
   fill(label: Words, text: string): Promise<void> {
@@ -65,6 +67,21 @@ export class Driver {
         'new Promise((idle) => requestIdleCallback(idle, { timeout: 500 }))'
       );
     } while (this.requests.size > 0 || Date.now() - this.lastTrafficAt < QUIET_MS);
+  }
+
+  /** A quick tap on the same spot is ignored as a double tap, so this moves aside, or else waits. */
+  private async tapDeliberately(control: Locator): Promise<void> {
+    await control.click({ trial: true });
+    const { x = 0, y = 0, width = 0, height = 0 } = (await control.boundingBox()) ?? {};
+    const middle = { x: width / 2, y: height / 2 };
+    const fromLast = { x: x + middle.x - this.lastTap.x, y: y + middle.y - this.lastTap.y };
+    const step = SECOND_TAP_REACH + 8;
+    const isSameSpot = Math.hypot(fromLast.x, fromLast.y) < step - 2;
+    const aside = isSameSpot && width > 3 * step ? (Math.sign(fromLast.x) || 1) * step : 0;
+    if (isSameSpot && !aside) await sleep(SECOND_TAP_MS + QUIET_MS);
+    const position = { ...middle, x: middle.x + aside };
+    await control.click(aside ? { position } : {});
+    this.lastTap = { x: x + position.x, y: y + position.y };
   }
 
   protected async explained<Result>(step: Promise<Result>): Promise<Result> {

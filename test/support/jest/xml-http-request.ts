@@ -1,5 +1,8 @@
 /** As much of React Native's XMLHttpRequest as axios uses, over Node's fetch. */
 export class XMLHttpRequest extends EventTarget {
+  /** A test replaces this to lose requests or replies. */
+  static transport = fetch;
+
   upload = new EventTarget();
   onloadend = null;
   status = 0;
@@ -34,7 +37,11 @@ export class XMLHttpRequest extends EventTarget {
     const { signal } = this.#cancel;
     const timer = this.timeout && setTimeout(() => this.#cancel.abort('timeout'), this.timeout);
     try {
-      const response = await fetch(this.#request.url, { ...this.#request, body, signal });
+      const response = await XMLHttpRequest.transport(this.#request.url, {
+        ...this.#request,
+        body,
+        signal,
+      });
       this.response = this.responseText = await response.text();
       this.status = response.status;
       this.#replyHeaders = [...response.headers];

@@ -1,8 +1,10 @@
 import { QueryClient } from '@tanstack/react-query';
 import {
+  IDEMPOTENCY_HEADER,
   problemSchema,
   routeUrl,
   SECOND_MS,
+  WriteTries,
   type Problem,
   type Route,
   type RouteReply,
@@ -18,8 +20,17 @@ const UNREACHABLE: Problem = {
 };
 
 export class Refused extends Error {
-  constructor(readonly problem: Problem) {
+  readonly code: string;
+  readonly saved: unknown;
+
+  /** `status` is 0 where the server gave no answer. */
+  constructor(
+    readonly problem: Problem,
+    readonly status = 0
+  ) {
     super(problem.message);
+    this.code = problem.code;
+    this.saved = problem.saved;
   }
 }
 
@@ -42,11 +53,12 @@ export const useSignIn = create(
 export function forgetSignIn(): void {
   useSignIn.setState({ accessToken: null });
   queryClient.clear();
+  writeTries.clear();
 }
 
 async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
   const { accessToken } = useSignIn.getState();
-  const headers = accessToken ? { authorization: `Bearer ${accessToken}` } : {};
+  const headers = { ...request.headers, authorization: accessToken && `Bearer ${accessToken}` };
   const response = await axios({ ...request, headers, validateStatus: null }).catch(() => {
     throw new Refused(UNREACHABLE);
   });
@@ -56,20 +68,25 @@ async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
     response.data instanceof Blob
       ? await new Response(response.data).json().catch(() => undefined)
       : response.data;
-  throw new Refused(problemSchema.safeParse(body).data ?? UNREACHABLE);
+  throw new Refused(problemSchema.safeParse(body).data ?? UNREACHABLE, response.status);
 }
 
 /** `file` goes as the multipart field of that name. */
 export type Sent<R extends Route> = Partial<RouteRequest<R>> & { file?: File };
 
+export const writeTries = new WriteTries();
+
 export function call<R extends Route>(route: R, request?: Sent<R>): Promise<RouteReply<R>> {
   const parts: { params?: unknown; query?: unknown; body?: unknown; file?: File } = request ?? {};
   const { body, file } = parts;
-  return send({
-    method: route.method,
-    url: routeUrl(route, parts),
-    ...(file ? { data: axios.toFormData({ file }) } : { data: body, timeout: 30 * SECOND_MS }),
-  });
+  return writeTries.send(route, parts, (key) =>
+    send<RouteReply<R>>({
+      headers: { [IDEMPOTENCY_HEADER]: key },
+      method: route.method,
+      url: routeUrl(route, parts),
+      ...(file ? { data: axios.toFormData({ file }) } : { data: body, timeout: 30 * SECOND_MS }),
+    })
+  );
 }
 
 export function fetchFile(url: string): Promise<Blob> {

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsMutating } from '@tanstack/react-query';
 import { useId, type InputHTMLAttributes, type ReactElement, type ReactNode } from 'react';
 import {
   FormProvider,
@@ -31,6 +32,10 @@ export function Form<Values extends FieldValues>(props: FormProps<Values>): Reac
     defaultValues: defaults,
   });
   const { errors, isSubmitting, isDirty } = form.formState;
+  const uploads = useIsMutating({
+    predicate: ({ state }) => Boolean((state.variables as { file?: File } | undefined)?.file),
+  });
+  const isBusy = isSubmitting || uploads > 0;
 
   function showRefusal(error: Error): void {
     const fields = Object.entries((error instanceof Refused && error.problem.fields) || {});
@@ -47,8 +52,7 @@ export function Form<Values extends FieldValues>(props: FormProps<Values>): Reac
         data-edited={isDirty}
         onSubmit={form.handleSubmit((values) => onSubmit(values).catch(showRefusal))}
         onKeyDown={({ key, ctrlKey, metaKey, currentTarget }) => {
-          if (key === 'Enter' && (ctrlKey || metaKey) && !isSubmitting)
-            currentTarget.requestSubmit();
+          if (key === 'Enter' && (ctrlKey || metaKey) && !isBusy) currentTarget.requestSubmit();
         }}
       >
         {children}
@@ -59,7 +63,7 @@ export function Form<Values extends FieldValues>(props: FormProps<Values>): Reac
         )}
         <div className="row end">
           {onCancel && <Button onClick={onCancel}>Cancel</Button>}
-          <Button type="submit" look={danger ? 'danger' : 'main'} busy={isSubmitting}>
+          <Button type="submit" look={danger ? 'danger' : 'main'} busy={isBusy}>
             {submitLabel}
           </Button>
         </div>

@@ -1,4 +1,1 @@
-/** Names one request of this member's, so that sending it again does it once. */
-export function newLocalId(): string {
-  return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
-}
+export { newLocalId } from '@tendnest/shared';

@@ -25,6 +25,7 @@ import { relayWithoutTable } from './24-relay-without-table';
 import { savedWrites } from './25-saved-writes';
 import { plainSpellings } from './26-plain-spellings';
 import { holdOutcomes } from './28-hold-outcomes';
+import { seenVersions } from './29-seen-versions';
 import { outboxAndCallouts } from './30-outbox-and-callouts';
 
 export const migrations = [
@@ -55,5 +56,6 @@ export const migrations = [
   savedWrites,
   plainSpellings,
   holdOutcomes,
+  seenVersions,
   outboxAndCallouts,
 ];

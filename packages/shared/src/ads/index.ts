@@ -7,6 +7,7 @@ import {
   pageOf,
   pageQuery,
   textField,
+  versionField,
 } from '../contract';
 
 const NOT_HTTPS = 'Enter a link that starts with https://';
@@ -29,7 +30,11 @@ export const adDraftSchema = z.object({
 export type AdDraft = z.output<typeof adDraftSchema>;
 
 const adSchema = z.object({ id: idField, title: z.string(), image: z.string(), link: z.string() });
-const managedAdSchema = adSchema.extend({ imageId: idField, running: z.boolean() });
+const managedAdSchema = adSchema.extend({
+  imageId: idField,
+  running: z.boolean(),
+  version: versionField,
+});
 export type ManagedAd = z.output<typeof managedAdSchema>;
 
 export const adRoutes = {
@@ -63,7 +68,7 @@ export const adRoutes = {
     summary: 'Change, pause or resume an ad',
     access: ['operator'],
     params: idParams,
-    body: adDraftSchema,
+    body: adDraftSchema.extend({ version: versionField.optional() }),
     response: managedAdSchema,
   }),
   remove: defineRoute({

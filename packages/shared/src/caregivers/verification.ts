@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { personSchema } from '../basics';
-import { defineRoute, idParams, pageOf, pageQuery, textField } from '../contract';
+import { defineRoute, idParams, pageOf, pageQuery, textField, versionField } from '../contract';
 import { checkMethodField, fullClaimSchema } from './claims';
 
 const queuedClaimSchema = fullClaimSchema.extend({
@@ -11,7 +11,6 @@ const queuedClaimSchema = fullClaimSchema.extend({
 export type QueuedClaim = z.output<typeof queuedClaimSchema>;
 export type QueuedClaimReply = z.input<typeof queuedClaimSchema>;
 
-const seenVersion = z.int().min(1).max(1_000_000);
 export const claimRejectionSchema = z.object({
   reason: textField(300, 'Give a reason that the caregiver can act on'),
 });
@@ -31,7 +30,7 @@ export const verificationRoutes = {
     summary: 'Verifies the version of a claim that the operator saw',
     access: ['operator'],
     params: idParams,
-    body: z.object({ version: seenVersion, checkedBy: checkMethodField }),
+    body: z.object({ version: versionField, checkedBy: checkMethodField }),
   }),
   reject: defineRoute({
     method: 'POST',
@@ -39,6 +38,6 @@ export const verificationRoutes = {
     summary: 'Rejects the version of a claim that the operator saw',
     access: ['operator'],
     params: idParams,
-    body: claimRejectionSchema.extend({ version: seenVersion }),
+    body: claimRejectionSchema.extend({ version: versionField }),
   }),
 };

@@ -3,4 +3,5 @@ export * from './dates';
 export * from './quantities';
 export * from './names';
 export * from './nearby';
+export * from './second-tap';
 export * from './weekdays';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { careTypeField, personSchema } from '../basics';
-import { dayField, idField, instantField, textField } from '../contract';
+import { dayField, idField, instantField, textField, versionField } from '../contract';
 import { reviewHighlightField } from './highlights';
 
 export const REVIEW_TEXT_LIMIT = 1000;
@@ -28,6 +28,7 @@ export const publicReviewSchema = z.object({
   /** The first day of the month in which it was written. */
   month: dayField,
   edited: z.boolean(),
+  version: versionField,
   /** How many sessions this family has completed with the caregiver. */
   familySessions: z.int(),
   reply: z.string().nullable(),

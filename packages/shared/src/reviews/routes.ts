@@ -8,6 +8,7 @@ import {
   pageQuery,
   queryNumber,
   textField,
+  versionField,
 } from '../contract';
 import {
   publicReviewSchema,
@@ -95,6 +96,9 @@ export const reviewRoutes = {
     summary: 'Reply to a review of me, once',
     access: ['caregiver'],
     params: idParams,
-    body: z.object({ text: textField(REVIEW_TEXT_LIMIT, 'Write your reply') }),
+    body: z.object({
+      text: textField(REVIEW_TEXT_LIMIT, 'Write your reply'),
+      version: versionField.optional(),
+    }),
   }),
 };

@@ -1,4 +1,4 @@
-import { adDraftSchema, adRoutes, type ManagedAd } from '@tendnest/shared';
+import { adRoutes, type ManagedAd } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import {
@@ -6,7 +6,6 @@ import {
   DetailPanel,
   Empty,
   Facts,
-  Field,
   FormDialog,
   Page,
   PagedTable,
@@ -17,35 +16,10 @@ import {
   type ConsolePage,
 } from '@/kit';
 import './ads.css';
-import { ImageField } from './ImageField';
+import { AdDialog } from './AdDialog';
 
 function AdState({ running }: ManagedAd): ReactElement {
   return <Pill tone={running ? 'success' : 'neutral'}>{running ? 'Running' : 'Paused'}</Pill>;
-}
-
-function AdDialog({ ad, onClose }: { ad?: ManagedAd; onClose(): void }): ReactElement {
-  const create = useAction(adRoutes.create, 'The ad is running');
-  const change = useAction(adRoutes.change, 'Ad saved');
-  return (
-    <FormDialog
-      title={ad ? 'Edit ad' : 'New ad'}
-      schema={adDraftSchema}
-      defaults={ad ?? { title: '', link: '', imageId: '' }}
-      submitLabel={ad ? 'Save ad' : 'Run ad'}
-      onSubmit={(body) =>
-        ad ? change.mutateAsync({ params: { id: ad.id }, body }) : create.mutateAsync({ body })
-      }
-      onClose={onClose}
-    >
-      <Field
-        name="title"
-        label="Title"
-        hint="Shown under the image, and read out by screen readers."
-      />
-      <Field name="link" label="Link" type="url" hint="Starts with https://" />
-      <ImageField />
-    </FormDialog>
-  );
 }
 
 function AdPanel({ ad, onClose }: { ad: ManagedAd; onClose(): void }): ReactElement {

@@ -33,13 +33,12 @@ interface DialogProps {
 function RefundDialog({ sessionId, amount, onClose }: DialogProps): ReactElement {
   const money = useMoney();
   const refund = useAction(sessionRoutes.refund, 'Refund sent');
-  const [requestId] = useState(() => crypto.randomUUID());
   return (
     <FormDialog
       title="Refund this session"
       hint="It goes back to the family's card, and comes out of the caregiver's earnings and our fee."
       schema={sessionRoutes.refund.body}
-      defaults={{ amount, reason: '', requestId }}
+      defaults={{ amount, reason: '' }}
       submitLabel="Send refund"
       danger
       onSubmit={(body) => refund.mutateAsync({ params: { id: sessionId }, body })}

@@ -30,6 +30,7 @@ export function IconButton({
     <Tappable
       aria-label={label}
       disabled={disabled}
+      repeats
       onPress={() => onPress()}
       style={[styles.button, fill && { backgroundColor: colours[disabled ? 'neutralTint' : fill] }]}
     >

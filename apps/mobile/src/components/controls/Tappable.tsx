@@ -7,16 +7,27 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { TOUCH_TARGET } from '@/theme';
+import { useDeliberatePress } from './useDeliberatePress';
 
 interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+  /** Quick taps on it all count. They do on a choice or a tab unless told otherwise. */
+  repeats?: boolean;
 }
 
 const Shrinkable = Animated.createAnimatedComponent(Pressable);
 
 /** The base of everything that can be pressed. */
-export function Tappable({ style, ...rest }: Props): ReactElement {
+export function Tappable({
+  style,
+  role = 'button',
+  repeats = role !== 'button',
+  onPress,
+  ...rest
+}: Props): ReactElement {
+  const meaning = `${rest['aria-label']} ${rest['aria-busy']}`;
+  const press = useDeliberatePress(onPress, { meaning, repeats });
   const depth = useSharedValue(0);
   const shrink = useReducedMotion() ? 0 : 0.03;
   const pressed = useAnimatedStyle(() => ({
@@ -25,7 +36,8 @@ export function Tappable({ style, ...rest }: Props): ReactElement {
   }));
   return (
     <Shrinkable
-      role="button"
+      role={role}
+      onPress={press}
       onPressIn={() => depth.set(withTiming(1, { duration: 80 }))}
       onPressOut={() => depth.set(withTiming(0, { duration: 140 }))}
       style={[{ minHeight: TOUCH_TARGET }, style, pressed]}

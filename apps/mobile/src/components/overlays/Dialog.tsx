@@ -51,7 +51,9 @@ export function Dialog({
               label={confirmLabel}
               onPress={() => answer(true)}
             />
-            <Button variant="quiet" label={cancelLabel} onPress={() => answer(false)} />
+            {cancelLabel !== null && (
+              <Button variant="quiet" label={cancelLabel} onPress={() => answer(false)} />
+            )}
           </Column>
         </ScrollView>
       </View>

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { corners, GUTTER, themed } from '@/theme';
 import { IconButton } from '../controls/IconButton';
+import { useDeliberatePress } from '../controls/useDeliberatePress';
 import { Row } from '../layout/Layout';
 import { Scroller } from '../layout/Scroller';
 import { Text } from '../display/Text';
@@ -57,6 +58,8 @@ function OpenSheet({ title, onClose, children, footer, form }: Props): ReactElem
       dragged.set(withTiming(0));
     });
 
+  const pressBackdrop = useDeliberatePress(close);
+
   return (
     <ModalLayer label={title} onClose={close}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fade]} />
@@ -68,7 +71,7 @@ function OpenSheet({ title, onClose, children, footer, form }: Props): ReactElem
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={close}
+          onPress={pressBackdrop}
           style={[styles.fill, { minHeight: insets.top + 16 }]}
         />
         <Animated.View

@@ -6,7 +6,8 @@ interface Question {
   title: string;
   message?: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null for news that needs only to be acknowledged. */
+  cancelLabel?: string | null;
   destructive?: boolean;
 }
 

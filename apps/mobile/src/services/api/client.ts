@@ -1,15 +1,17 @@
 import {
   authRoutes,
+  IDEMPOTENCY_HEADER,
   problemSchema,
   routeUrl,
   SECOND_MS,
+  WriteTries,
   type Route,
   type RouteReply,
   type RouteRequest,
 } from '@tendnest/shared';
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { recheckConnection, useConnection } from '../device/connection';
-import { currentTokens, forgetSignIn, keepTokens } from '../storage/signIn';
+import { currentTokens, forgetSignIn, keepTokens, onSignOut } from '../storage/signIn';
 import { RequestFailure } from './failure';
 
 const OFFLINE = { code: 'offline', message: "You're offline. Connect and try again." };
@@ -77,6 +79,9 @@ export async function renewAccess(refused: string | undefined): Promise<void> {
 
 type Extras = Pick<AxiosRequestConfig, 'data' | 'signal' | 'timeout' | 'onUploadProgress'>;
 
+export const writeTries = new WriteTries();
+onSignOut(() => writeTries.clear());
+
 /** One request by its shared contract. Rejects with a `RequestFailure`. */
 export async function call<R extends Route>(
   route: R,
@@ -86,7 +91,7 @@ export async function call<R extends Route>(
   if (!useConnection.getState().isOnline) throw new RequestFailure(OFFLINE);
   const parts: { params?: unknown; query?: unknown; body?: unknown } = request ?? {};
 
-  async function send(token: string | undefined): Promise<RouteReply<R>> {
+  async function send(token: string | undefined, key?: string): Promise<RouteReply<R>> {
     const { data } = await http
       .request({
         method: route.method,
@@ -94,6 +99,7 @@ export async function call<R extends Route>(
         data: parts.body,
         headers: {
           Authorization: token && `Bearer ${token}`,
+          [IDEMPOTENCY_HEADER]: key,
           // `false` stops axios from naming a type for a request that has no body.
           'Content-Type': route.consumes ?? (parts.body !== undefined && 'application/json'),
         },
@@ -103,16 +109,20 @@ export async function call<R extends Route>(
     return data;
   }
 
-  for (let renewals = 0; ; renewals++) {
-    const token = currentTokens()?.accessToken;
-    try {
-      return await send(token);
-    } catch (error) {
-      const mayRenew = route.access !== 'public' && token && renewals < MOST_RENEWALS;
-      if (!mayRenew || !isUnauthorised(error)) throw error;
-      await renewAccess(token);
+  async function sendRenewing(key?: string): Promise<RouteReply<R>> {
+    for (let renewals = 0; ; renewals++) {
+      const token = currentTokens()?.accessToken;
+      try {
+        return await send(token, key);
+      } catch (error) {
+        const mayRenew = route.access !== 'public' && token && renewals < MOST_RENEWALS;
+        if (!mayRenew || !isUnauthorised(error)) throw error;
+        await renewAccess(token);
+      }
     }
   }
+
+  return writeTries.send(route, parts, sendRenewing);
 }
 
 /** Ends this sign-in on the server if it can be reached, and on the phone either way. */

@@ -7,12 +7,14 @@ export class RequestFailure extends Error {
   readonly fields: Record<string, string>;
   /** 0 where the server gave no answer. */
   readonly status: number;
+  readonly saved: unknown;
 
-  constructor({ code, message, fields = {} }: Problem, status = 0) {
+  constructor({ code, message, fields = {}, saved }: Problem, status = 0) {
     super(message);
     this.code = code;
     this.fields = fields;
     this.status = status;
+    this.saved = saved;
   }
 }
 

@@ -7,4 +7,5 @@ export class Ad {
   @Column('text') link!: string;
   @Column('uuid') imageId!: string;
   @Column('boolean') running!: boolean;
+  @Column('int', { default: 1 }) version!: number;
 }

@@ -36,7 +36,7 @@ export class AdsService {
     const before = byId.read(cursor);
     const ads = await this.database.rows<Ad>(
       sql`
-        SELECT id, title, link, image_id, running FROM ads
+        SELECT id, title, link, image_id, running, version FROM ads
         WHERE (running OR ${which === 'all'}) ${before ? sql`AND id < ${before}` : empty}
         ORDER BY id DESC LIMIT ${limit + 1}`,
       { prepared: true }
@@ -46,7 +46,7 @@ export class AdsService {
 
   create(operatorId: string, draft: AdDraft): Promise<ManagedAd> {
     return this.database.transaction(async (tx) => {
-      const ad = { id: newId(), ...draft };
+      const ad = { id: newId(), ...draft, version: 1 };
       await this.media.attach(tx, { id: ad.imageId, ownerId: operatorId, purpose: 'ad_image' });
       await tx.manager.insert(Ad, ad);
       await this.record(tx, operatorId, 'add', ad);
@@ -54,15 +54,20 @@ export class AdsService {
     });
   }
 
-  change(operatorId: string, id: string, draft: AdDraft): Promise<ManagedAd> {
+  change(
+    operatorId: string,
+    id: string,
+    { version: seen, ...draft }: AdDraft & { version?: number }
+  ): Promise<ManagedAd> {
     return this.database.transaction(async (tx) => {
       const before = await this.lock(tx, id);
-      const ad = { id, ...draft };
+      if (seen && seen !== before.version) throw Refusal.changedSinceSeen('ad', viewOf(before));
+      const ad = { id, ...draft, version: before.version + 1 };
       if (ad.imageId !== before.imageId) {
         await this.media.attach(tx, { id: ad.imageId, ownerId: operatorId, purpose: 'ad_image' });
         await this.media.release(tx, [before.imageId]);
       }
-      await tx.manager.update(Ad, id, draft);
+      await tx.manager.update(Ad, id, ad);
       const switched = ad.running ? 'resume' : 'pause';
       await this.record(tx, operatorId, ad.running === before.running ? 'edit' : switched, ad);
       return viewOf(ad);

@@ -12,7 +12,7 @@ import {
 } from '@tendnest/shared';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
-import { Cursor, DatabaseService, Refusal, type Caller } from '#platform';
+import { Cursor, DatabaseService, Refusal, type Caller, type Tx } from '#platform';
 
 const LATEST_SHOWN = raw('3');
 
@@ -91,6 +91,12 @@ export class PublicReviewViews {
     );
     if (!found) throw Refusal.notFound('caregiver');
     return { ...found, latest: found.latest.map(signed) };
+  }
+
+  async received(tx: Tx, caregiverId: string, id: string): Promise<PublicReview> {
+    return signed(
+      await tx.one<Row>(sql`${visibleReviews(caregiverId, caregiverId)} AND r.id = ${id}`)
+    );
   }
 
   async list(reader: Caller, caregiverId: string, query: ListQuery): Promise<Page<PublicReview>> {

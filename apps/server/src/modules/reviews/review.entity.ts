@@ -13,6 +13,7 @@ export class Review {
   @Column('text') text!: string;
   @Column('timestamptz') createdAt!: Date;
   @Column('boolean', { default: false }) edited!: boolean;
+  @Column('int', { default: 1 }) version!: number;
   @Column('boolean', { default: false }) removed!: boolean;
   @Column('text', { nullable: true }) reply!: string | null;
   /** Stays set when the reply is removed or erased, so that there is never a second one. */

@@ -67,6 +67,6 @@ export class ReviewsController {
 
   @Handles(reviewRoutes.reply)
   reply(@Input() { caller, params, body }: Call<Routes['reply']>): Reply<Routes['reply']> {
-    return this.reviews.reply(caller.id, params.id, body.text);
+    return this.reviews.reply(caller.id, params.id, body.text, body.version);
   }
 }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import { countText, reviewHighlightsFor, reviewSignature, type CareType } from '@tendnest/shared';
 import type { FindOptionsWhere } from 'typeorm';
@@ -6,6 +7,7 @@ import { CareSession } from '#modules/bookings';
 import { NotificationsService } from '#modules/notifications';
 import { DatabaseService, newId, Refusal, violates, type Tx } from '#platform';
 import { whyNotEditable } from './edit-window.rules';
+import { PublicReviewViews } from './public-review.views';
 import { ReviewPromptsService } from './review-prompts.service';
 import { Review } from './review.entity';
 import { ReviewTotalsService } from './review-totals.service';
@@ -27,6 +29,7 @@ export class ReviewsService {
     private readonly members: MembersService,
     private readonly notifications: NotificationsService,
     private readonly prompts: ReviewPromptsService,
+    private readonly publicViews: PublicReviewViews,
     private readonly totals: ReviewTotalsService
   ) {}
 
@@ -56,9 +59,12 @@ export class ReviewsService {
       const review = await this.lock(tx, { sessionId, clientId });
       const obstacle = whyNotEditable(review, tx.now);
       if (obstacle) throw Refusal.conflict('review_final', obstacle);
+      const change = fitted(opinion, review.careType);
+      if (isDeepStrictEqual({ ...review, ...change }, { ...review })) return;
       await tx.manager.update(Review, review.id, {
-        ...fitted(opinion, review.careType),
+        ...change,
         edited: true,
+        version: review.version + 1,
       });
       await this.totals.recount(tx, review.caregiverId);
       if (opinion.stars === review.stars) return;
@@ -71,11 +77,17 @@ export class ReviewsService {
     });
   }
 
-  reply(caregiverId: string, id: string, reply: string): Promise<void> {
+  reply(caregiverId: string, id: string, reply: string, seenVersion?: number): Promise<void> {
     return this.database.transaction(async (tx) => {
       const review = await this.lock(tx, { id, caregiverId, removed: false });
       if (review.repliedAt) {
         throw Refusal.conflict('already_replied', "You've already replied to this review.");
+      }
+      if (seenVersion && seenVersion !== review.version) {
+        throw Refusal.changedSinceSeen(
+          'review',
+          await this.publicViews.received(tx, caregiverId, id)
+        );
       }
       await tx.manager.update(Review, id, { reply, repliedAt: tx.now });
       const { displayName } = await this.members.get(tx, caregiverId);

@@ -1,4 +1,4 @@
-import type { Problem } from '@tendnest/shared';
+import { CHANGED_SINCE_SEEN, type Problem } from '@tendnest/shared';
 
 /** An expected "no", with a message that the app shows as it is. */
 export class Refusal extends Error {
@@ -27,6 +27,12 @@ export class Refusal extends Error {
   /** Well formed, but the state of things does not allow it. `saved` is in wire form. */
   static conflict(code: string, message: string, saved?: unknown): Refusal {
     return new Refusal(409, code, message, undefined, saved);
+  }
+
+  /** The write carried another version than the current one, which `saved` gives in wire form. */
+  static changedSinceSeen(thing: string, saved: unknown): Refusal {
+    const message = `This ${thing} has changed since you opened it. Look at it again.`;
+    return Refusal.conflict(CHANGED_SINCE_SEEN, message, saved);
   }
 
   static unavailable(code: string, message: string): Refusal {

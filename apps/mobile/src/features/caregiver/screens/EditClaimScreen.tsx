@@ -1,5 +1,6 @@
 import {
   claimEntrySchema,
+  savedByEarlierTry,
   type ClaimKind,
   type FullClaimReply,
   type OwnCaregiverProfileReply,
@@ -81,9 +82,11 @@ function ClaimEditor(props: Props): ReactElement {
   const form = useSchemaForm(claimEntrySchema, {
     defaultValues: entryOf(props),
     onSubmit: async (body) => {
+      const change = ({ id }: FullClaimReply): Promise<FullClaimReply> =>
+        edit.mutateAsync({ params: { id }, body });
       const saved = await (claim
-        ? edit.mutateAsync({ params: { id: claim.id }, body })
-        : submit.mutateAsync({ body }));
+        ? change(claim)
+        : submit.mutateAsync({ body }).catch((error) => change(savedByEarlierTry(error))));
       if (saved.version !== claim?.version) toast.success('Sent for verification.');
       goBack();
     },

@@ -1,11 +1,11 @@
-import { sendMessageRequest } from '@tendnest/shared';
-import { askOverSocket, messageOf, newLocalId, RequestFailure, useConnection } from '@/services';
+import { newLocalId, sendMessageRequest, serviceRoutes } from '@tendnest/shared';
+import { askOverSocket, call, messageOf, RequestFailure, useConnection } from '@/services';
 import { isFaultOfFile, sendFile } from '@/services/api/endpoints/media';
 import { amendUnsent, dropUnsent, useUnsent, type Unsent } from '../store';
 import { recordMessage } from './history';
 
-/** A file that the phone has since cleared away fails as a lost connection does, for ever. */
-const UPLOAD_TRIES = 3;
+/** Some three minutes of tries. */
+const UNEXPLAINED_FAILURES = 36;
 const FINAL_STATUSES = [400, 403, 404, 409, 413];
 
 let isDelivering = false;
@@ -15,6 +15,13 @@ function isRefusedForGood(error: unknown): boolean {
     isFaultOfFile(error) ||
     (error instanceof RequestFailure && FINAL_STATUSES.includes(error.status))
   );
+}
+
+/** A file that the phone has cleared away fails as a lost connection does, though the server answers. */
+async function mayBeLostFile(error: unknown): Promise<boolean> {
+  if (error instanceof RequestFailure && error.status !== 0) return false;
+  const [health] = await Promise.allSettled([call(serviceRoutes.health)]);
+  return health.status === 'fulfilled';
 }
 
 /** Takes one step with a message: its upload, or its sending. False if it must be tried later. */
@@ -39,8 +46,8 @@ async function advance({
     }
     return true;
   } catch (error) {
-    const failures = failedUploads + (toUpload ? 1 : 0);
-    const givesUp = isRefusedForGood(error) || failures >= UPLOAD_TRIES;
+    const failures = failedUploads + (toUpload && (await mayBeLostFile(error)) ? 1 : 0);
+    const givesUp = isRefusedForGood(error) || failures >= UNEXPLAINED_FAILURES;
     amendUnsent(localId, {
       failedUploads: failures,
       problem: givesUp ? messageOf(error) : undefined,

@@ -3,6 +3,7 @@ import {
   DEPENDANT_NOTES_LENGTH,
   dependantInput,
   dependantKindNames,
+  savedByEarlierTry,
   type DependantDetails,
   type DependantKind,
 } from '@tendnest/shared';
@@ -47,9 +48,11 @@ export function DependantSheet({
     defaultValues: dependant ?? { name: '', kind, ageYears: null, notes: '' },
     askBeforeLeaving: false,
     onSubmit: async (body) => {
+      const change = ({ id }: DependantDetails): Promise<DependantDetails> =>
+        edit.mutateAsync({ params: { id }, body });
       const saved = await (dependant
-        ? edit.mutateAsync({ params: { id: dependant.id }, body })
-        : add.mutateAsync({ body }));
+        ? change(dependant)
+        : add.mutateAsync({ body }).catch((error) => change(savedByEarlierTry(error))));
       onSaved?.(saved);
       onClose();
     },

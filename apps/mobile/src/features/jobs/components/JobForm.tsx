@@ -4,12 +4,15 @@ import {
   firstNameOf,
   JOB_DESCRIPTION_LENGTH,
   JOB_TITLE_LENGTH,
+  savedByEarlierTry,
   SESSION_MINUTES,
+  type OwnJobDetail,
 } from '@tendnest/shared';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   Avatar,
+  confirm,
   FormProblem,
   ItemRow,
   Notice,
@@ -27,7 +30,7 @@ import { weekLines } from '@/features/availability';
 import { NeedFields } from '@/features/family';
 import { AddressField, useTimeZoneAt } from '@/features/places';
 import { useStack } from '@/navigation';
-import { messageOf, newLocalId, useMoney } from '@/services';
+import { messageOf, useMoney } from '@/services';
 import { useUsualWeek } from '@/services/api/endpoints/availability';
 import { useInvite, usePostJob } from '@/services/api/endpoints/jobs';
 import { useOutlook } from '@/services/api/endpoints/quickCare';
@@ -38,6 +41,7 @@ import {
   jobDraftSchema,
   usualTitle,
   withCareType,
+  type JobDraft,
   type Prefill,
 } from '../jobDraft';
 import { CostCard } from './CostCard';
@@ -103,22 +107,35 @@ export function JobForm(prefill: Prefill): ReactElement {
   const stack = useStack();
   const post = usePostJob();
   const invite = useInvite();
-  const [requestKey] = useState(newLocalId);
+
+  async function publish(draft: JobDraft): Promise<void> {
+    const { id } = await post.mutateAsync({ body: jobBodyOf(draft) });
+    if (invitee) {
+      await invite
+        .mutateAsync({ params: { id }, body: { caregiverId: invitee.id, note: '' } })
+        .then(
+          () => toast.success(`Your job is posted and ${invitee.displayName} is invited.`),
+          (error) =>
+            toast.error(`Your job is posted, but the invitation wasn't sent. ${messageOf(error)}`)
+        );
+    } else toast.success('Your job is posted.');
+    stack.replace('JobDetail', { jobId: id });
+  }
+
+  function showEarlierTry(error: unknown): void {
+    stack.replace('JobDetail', { jobId: savedByEarlierTry<OwnJobDetail>(error).id });
+    const uninvited = invitee ? ` ${firstNameOf(invitee)} hasn't been invited yet.` : '';
+    void confirm({
+      title: 'Your first try went through',
+      message: `This job was posted before you made your changes. To use them, close it and post another.${uninvited}`,
+      confirmLabel: 'See the job',
+      cancelLabel: null,
+    });
+  }
+
   const form = useSchemaForm(jobDraftSchema, {
     defaultValues: firstDraft(prefill),
-    onSubmit: async (draft) => {
-      const { id } = await post.mutateAsync({ body: { ...jobBodyOf(draft), requestKey } });
-      if (invitee) {
-        await invite
-          .mutateAsync({ params: { id }, body: { caregiverId: invitee.id, note: '' } })
-          .then(
-            () => toast.success(`Your job is posted and ${invitee.displayName} is invited.`),
-            (error) =>
-              toast.error(`Your job is posted, but the invitation wasn't sent. ${messageOf(error)}`)
-          );
-      } else toast.success('Your job is posted.');
-      stack.replace('JobDetail', { jobId: id });
-    },
+    onSubmit: (draft) => publish(draft).catch(showEarlierTry),
   });
   const timeZone = useTimeZoneAt(useWatch({ control: form.control, name: 'address' }));
   const title = useWatch({ control: form.control, compute: usualTitle });

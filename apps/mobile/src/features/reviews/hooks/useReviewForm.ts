@@ -16,7 +16,7 @@ export interface ReviewFormSetup {
   onPosted: (session: SessionToReview) => void;
 }
 
-/** Writes or edits a session's review, keeping a draft on the phone until the server has it. */
+/** Writes or edits a session's review. A new one is kept as a draft until the server has it. */
 export function useReviewForm({
   session,
   stars,
@@ -25,9 +25,10 @@ export function useReviewForm({
   const { id, review } = session;
   const submitting = useSubmitReview();
   const editing = useEditReview();
-  const start = useReviewDrafts.getState()[id] ?? review;
+  const start = review ?? useReviewDrafts.getState()[id];
+  const isEdit = review !== null;
   const form = useSchemaForm(reviewRoutes.submit.body, {
-    askBeforeLeaving: false,
+    askBeforeLeaving: isEdit,
     defaultValues: {
       stars: stars ?? start?.stars,
       highlights: start?.highlights ?? [],
@@ -47,9 +48,10 @@ export function useReviewForm({
       subscribe({
         formState: { values: true },
         // Only a person's own change names a field; the reset after posting does not.
-        callback: ({ name, values }) => name && useReviewDrafts.setState({ [id]: { ...values } }),
+        callback: ({ name, values }) =>
+          name && !isEdit && useReviewDrafts.setState({ [id]: { ...values } }),
       }),
-    [subscribe, id]
+    [subscribe, id, isEdit]
   );
   return form;
 }

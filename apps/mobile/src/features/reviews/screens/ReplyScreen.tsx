@@ -1,17 +1,28 @@
-import { REVIEW_TEXT_LIMIT, reviewRoutes } from '@tendnest/shared';
-import type { ReactElement } from 'react';
+import {
+  REVIEW_TEXT_LIMIT,
+  reviewRoutes,
+  unseenVersion,
+  type PublicReview,
+} from '@tendnest/shared';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { Screen, SubmitButton, TextField, toast, useSchemaForm } from '@/components';
 import type { PropsOf } from '@/navigation';
 import { useReplyToReview } from '@/services/api/endpoints/reviews';
 import { ReviewCard } from '../components/ReviewCard';
 
 export function ReplyScreen({ route, navigation }: PropsOf<'ReplyToReview'>): ReactElement {
-  const { review } = route.params;
+  const [review, setReview] = useState(route.params.review);
   const replying = useReplyToReview();
   const form = useSchemaForm(reviewRoutes.reply.body, {
     defaultValues: { text: '' },
-    async onSubmit(body) {
-      await replying.mutateAsync({ params: { id: review.id }, body });
+    async onSubmit({ text }) {
+      const { id, version } = review;
+      await replying.mutateAsync({ params: { id }, body: { text, version } }).catch((error) => {
+        setReview(unseenVersion<PublicReview>(error));
+        Keyboard.dismiss();
+        throw error;
+      });
       toast.success('Reply posted');
       navigation.goBack();
     },
