@@ -127,6 +127,7 @@ test('a chat photo outlasts failing uploads, and what was written after it waits
     const before = dropped.count;
     await write(text);
     await eventually(() => expect(dropped.count).toBeGreaterThan(before));
+    await phone.hasSaved(`failedUploads\\":${dropped.count}`);
   }
   await seeNo('Not sent');
   restoreSignal();

@@ -1,7 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Route, RouteReply, RouteRequest } from '@tendnest/shared';
+import { useEffect } from 'react';
 import { applyAmendment, showAtOnce, type Amendment } from './amendments';
-import { call } from './client';
+import { call, writeTries } from './client';
 import { outdate } from './outdating';
 import type { Ask } from './reads';
 import type { Topic } from './topics';
@@ -60,6 +61,7 @@ export function writes<R extends Route>(
   }
 
   function useWrite(): UseMutationResult<RouteReply<R>, Error, Order<R>> {
+    useEffect(() => () => writeTries.leave(route), []);
     return useMutation({ mutationFn: send });
   }
 

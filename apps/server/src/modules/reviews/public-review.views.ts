@@ -48,7 +48,7 @@ export const visibleReply = sql`CASE WHEN NOT r.reply_removed THEN r.reply END`;
 
 function visibleReviews(readerId: string, caregiverId: string): Sql {
   return sql`
-    SELECT r.id, r.stars, r.highlights, r.text, r.edited, r.care_type AS "careType",
+    SELECT r.id, r.stars, r.highlights, r.text, r.edited, r.version, r.care_type AS "careType",
       to_char(r.created_at AT TIME ZONE 'UTC', 'YYYY-MM-01') AS month, ${visibleReply} AS reply,
       author.display_name AS "authorName", author.deleted_at IS NOT NULL AS "authorLeft",
       r.client_id = ${readerId} AS "isOwn",

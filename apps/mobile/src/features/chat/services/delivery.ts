@@ -1,5 +1,5 @@
-import { newLocalId, sendMessageRequest, serviceRoutes } from '@tendnest/shared';
-import { askOverSocket, call, messageOf, RequestFailure, useConnection } from '@/services';
+import { newLocalId, sendMessageRequest } from '@tendnest/shared';
+import { askOverSocket, messageOf, RequestFailure, useConnection, useDeployment } from '@/services';
 import { isFaultOfFile, sendFile } from '@/services/api/endpoints/media';
 import { amendUnsent, dropUnsent, useUnsent, type Unsent } from '../store';
 import { recordMessage } from './history';
@@ -20,8 +20,8 @@ function isRefusedForGood(error: unknown): boolean {
 /** A file that the phone has cleared away fails as a lost connection does, though the server answers. */
 async function mayBeLostFile(error: unknown): Promise<boolean> {
   if (error instanceof RequestFailure && error.status !== 0) return false;
-  const [health] = await Promise.allSettled([call(serviceRoutes.health)]);
-  return health.status === 'fulfilled';
+  const [probe] = await Promise.allSettled([useDeployment.ask()]);
+  return probe.status === 'fulfilled';
 }
 
 /** Takes one step with a message: its upload, or its sending. False if it must be tried later. */

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import {
+  savedByEarlierTry,
   SECOND_MS,
   type DeviceFix,
   type SessionDetail,
@@ -50,7 +51,9 @@ export function useAttendance(
   };
 
   const { mutate, isPending, data, error, variables } = useMutation({
-    mutationFn: (from?: SessionStatus) => (from === 'in_progress' ? leave() : arrive()),
+    // Each try has its own position, and the first to arrive counts.
+    mutationFn: (from?: SessionStatus) =>
+      (from === 'in_progress' ? leave() : arrive()).catch(savedByEarlierTry<SessionDetail>),
     onSuccess: (result) => {
       if (typeof result === 'string') return;
       haptics.success();
