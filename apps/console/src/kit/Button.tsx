@@ -36,11 +36,9 @@ export function Button({
   const isDeliberate = (x: number, y: number): boolean =>
     guard.admits({ control: button, x, y, at: performance.now() }, look === 'quiet');
 
-  // A shortcut counts as a click on the middle of its button, so a double keystroke is caught too.
   useShortcut(shortcut, () => {
-    if (!button.current || button.current.disabled) return;
-    const { x, y, width, height } = button.current.getBoundingClientRect();
-    if (isDeliberate(x + width / 2, y + height / 2)) button.current.click();
+    // Each key has a place of its own off the screen, so that a double keystroke is caught too.
+    if (isDeliberate((shortcut ?? '').charCodeAt(0) * 100, -100)) button.current?.click();
   });
 
   function click(event: MouseEvent<HTMLButtonElement>): void {
