@@ -7,6 +7,7 @@ import { Stack } from '@tendnest/dev/stack';
 import { operatorRoutes } from '@tendnest/shared';
 import { execaNode } from 'execa';
 import { expect, onTestFinished, test } from 'vitest';
+import { authenticatorCode, keyPrintedIn } from '../support/authenticator';
 
 test('the operator command adds an operator, and removing them ends their access', async () => {
   const folder = await mkdtemp(join(tmpdir(), 'tendnest-'));
@@ -24,13 +25,20 @@ test('the operator command adds an operator, and removing them ends their access
     exitCode: 1,
     stderr: 'password: Use at least 8 characters',
   });
-  expect(
-    await run('a long password\r\n', 'add', 'Olive@Example.com', '--name', 'Olive Marsh')
-  ).toMatchObject({ exitCode: 0 });
+  const added = await run(
+    'a long password\r\n',
+    'add',
+    'Olive@Example.com',
+    '--name',
+    'Olive Marsh'
+  );
+  expect(added).toMatchObject({ exitCode: 0 });
 
   const stack = await Stack.start({ keepIn: folder });
   onTestFinished(() => stack.stop());
-  const operator = await signInOperator(stack, 'olive@example.com', 'a long password');
+  const signIn = (code) => signInOperator(stack, 'olive@example.com', 'a long password', code);
+  await expect(signIn()).rejects.toMatchObject({ code: 'code_needed' });
+  const operator = await signIn(authenticatorCode(keyPrintedIn(added.stdout), stack.clock.now()));
   expect((await operator.call(operatorRoutes.me)).name).toBe('Olive Marsh');
 
   await stack.restart(async () => {

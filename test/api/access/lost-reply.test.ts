@@ -99,6 +99,7 @@ test('only look-ups, secret links and the end of a sign-in run afresh with the s
     'POST /card-setups',
     'POST /card-setups/:id/check',
     'POST /me/deletion',
+    'POST /operator/second-factor-keys',
     'POST /operator/sign-out',
     'POST /payments/:id/check',
     'POST /payout-setup-links',

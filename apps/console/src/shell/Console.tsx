@@ -5,6 +5,7 @@ import { call, forgetSignIn, useSignIn } from '@/api/client';
 import { Button, useRead, type ConsolePage } from '@/kit';
 import { Toasts } from '@/kit/Toasts';
 import { Brand } from './Brand';
+import { EnrolButton } from './EnrolButton';
 import { SignIn } from './SignIn';
 
 const GROUPS: ConsolePage['group'][] = ['Queues', 'Look up', 'Manage'];
@@ -47,6 +48,7 @@ function Sidebar(): ReactElement {
       ))}
       <footer className="stack tight">
         <strong>{operator?.name}</strong>
+        {operator && !operator.hasSecondFactor && <EnrolButton />}
         <Button onClick={() => call(operatorRoutes.signOut).then(forgetSignIn, forgetSignIn)}>
           Sign out
         </Button>

@@ -1,7 +1,9 @@
 import { text } from 'node:stream/consumers';
+import { styleText } from 'node:util';
 import askPassword from '@inquirer/password';
-import { newOperatorSchema } from '@tendnest/shared';
+import { inGroupsOfFour, newOperatorSchema, type SecondFactorKey } from '@tendnest/shared';
 import { Command } from 'commander';
+import { renderUnicodeCompact } from 'uqr';
 import { OperatorsService } from '#modules/operators';
 import { readInput, Refusal, SetupError } from '#platform';
 import { say, withServices } from './support';
@@ -24,8 +26,18 @@ async function explainingRefusals(work: () => Promise<void>): Promise<void> {
   }
 }
 
+function showKey(email: string, { secret, uri }: SecondFactorKey): void {
+  say(`${email} can now sign in at /console, with the password and a code.`);
+  say('Add this key to their authenticator app now. It is shown only once.\n');
+  if (process.stdout.isTTY)
+    say(`${styleText(['whiteBright', 'bgBlack'], renderUnicodeCompact(uri, { border: 2 }))}\n`);
+  say(`Key:  ${inGroupsOfFour(secret)}\nLink: ${uri}`);
+}
+
 const add = new Command('add')
-  .description('make an operator; asks for the password, or reads it from standard input')
+  .description(
+    'make an operator and show their authenticator key; asks for the password, or reads it from standard input'
+  )
   .argument('<email>', 'what they sign in to the console with')
   .option('--name <name>', 'how the audit log names them (default: the part before the @)')
   .action((email: string, { name = email.split('@')[0] }: { name?: string }) =>
@@ -35,8 +47,9 @@ const add = new Command('add')
         name,
         password: await readPassword(),
       });
-      await withServices((server) => server.get(OperatorsService).add(operator));
-      say(`${operator.email} can now sign in at /console.`);
+      await withServices(async (server) =>
+        showKey(operator.email, await server.get(OperatorsService).add(operator))
+      );
     })
   );
 

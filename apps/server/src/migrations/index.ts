@@ -24,6 +24,7 @@ import { payouts } from './22-payouts';
 import { relayWithoutTable } from './24-relay-without-table';
 import { savedWrites } from './25-saved-writes';
 import { plainSpellings } from './26-plain-spellings';
+import { secondFactor } from './27-second-factor';
 import { holdOutcomes } from './28-hold-outcomes';
 import { seenVersions } from './29-seen-versions';
 import { outboxAndCallouts } from './30-outbox-and-callouts';
@@ -55,6 +56,7 @@ export const migrations = [
   relayWithoutTable,
   savedWrites,
   plainSpellings,
+  secondFactor,
   holdOutcomes,
   seenVersions,
   outboxAndCallouts,

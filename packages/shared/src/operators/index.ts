@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { displayNameField, emailField, newPasswordField, passwordField } from '../accounts';
+import {
+  displayNameField,
+  emailField,
+  newPasswordField,
+  oneTimeCodeField,
+  passwordField,
+} from '../accounts';
 import { defineRoute, idField, instantField, pageOf, pageQuery } from '../contract';
 
 export const newOperatorSchema = z.object({
@@ -8,8 +14,39 @@ export const newOperatorSchema = z.object({
   password: newPasswordField,
 });
 
-const operatorSchema = z.object({ id: idField, name: z.string(), email: z.string() });
+const operatorSchema = z.object({
+  id: idField,
+  name: z.string(),
+  email: z.string(),
+  hasSecondFactor: z.boolean(),
+});
 export type OperatorAccount = z.output<typeof operatorSchema>;
+
+const credentialsSchema = z.object({
+  email: emailField,
+  password: passwordField,
+  code: oneTimeCodeField.optional(),
+});
+export type OperatorCredentials = z.output<typeof credentialsSchema>;
+
+/** The refusal of a right password that came without its code. */
+export const CODE_NEEDED = 'code_needed';
+
+const secretField = z.string().regex(/^[A-Z2-7]{32}$/, 'Use the key that you were given');
+
+const secondFactorKeySchema = z.object({ secret: secretField, uri: z.string() });
+export type SecondFactorKey = z.output<typeof secondFactorKeySchema>;
+
+const enrolmentSchema = z.object({
+  secret: secretField,
+  code: oneTimeCodeField,
+  password: passwordField,
+});
+export type SecondFactorEnrolment = z.output<typeof enrolmentSchema>;
+
+export function inGroupsOfFour(secret: string): string {
+  return secret.replace(/.{4}\B/g, '$& ');
+}
 
 const auditEntrySchema = z.object({
   id: idField,
@@ -25,9 +62,9 @@ export const operatorRoutes = {
   signIn: defineRoute({
     method: 'POST',
     path: '/operator/sign-in',
-    summary: 'Sign in to the console for 12 hours',
+    summary: 'Sign in to the console for 12 hours, with an authenticator code if one is set up',
     access: 'public',
-    body: z.object({ email: emailField, password: passwordField }),
+    body: credentialsSchema,
     response: z.object({ accessToken: z.string(), operator: operatorSchema }),
   }),
   signOut: defineRoute({
@@ -43,6 +80,21 @@ export const operatorRoutes = {
     summary: 'The signed-in operator',
     access: ['operator'],
     response: operatorSchema,
+  }),
+  newSecondFactorKey: defineRoute({
+    method: 'POST',
+    path: '/operator/second-factor-keys',
+    summary: 'A key for an authenticator app. It counts for nothing until it is enrolled',
+    access: ['operator'],
+    repeatable: true,
+    response: secondFactorKeySchema,
+  }),
+  enrol: defineRoute({
+    method: 'PUT',
+    path: '/operator/me/second-factor',
+    summary: "Ask for this key's code at every sign-in from now on",
+    access: ['operator'],
+    body: enrolmentSchema,
   }),
   auditLog: defineRoute({
     method: 'GET',

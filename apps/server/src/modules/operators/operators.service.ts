@@ -1,6 +1,13 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { HOUR_MS, shifted, type newOperatorSchema, type OperatorAccount } from '@tendnest/shared';
+import {
+  HOUR_MS,
+  shifted,
+  type newOperatorSchema,
+  type OperatorAccount,
+  type OperatorCredentials,
+  type SecondFactorKey,
+} from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { IsNull, LessThan, Not, Repository } from 'typeorm';
 import type { z } from 'zod';
@@ -16,11 +23,17 @@ import {
   type Caller,
 } from '#platform';
 import { AuditLogService } from './audit-log.service';
-import { Operator, OperatorLogin } from './operator.entity';
-import { PasswordCheckService } from './password-check.service';
+import { lockOperator, Operator, OperatorLogin } from './operator.entity';
+import { PasswordCheckService, wrongCredentials } from './password-check.service';
+import { newSecondFactorKey } from './second-factor.rules';
+import { SecondFactorService } from './second-factor.service';
 
 const TOKEN_PREFIX = 'tno';
 const LOGIN_LIFE_MS = 12 * HOUR_MS;
+
+function accountOf({ id, name, email, totpSecret }: Operator): OperatorAccount {
+  return { id, name, email, hasSecondFactor: totpSecret !== null };
+}
 
 @Injectable()
 export class OperatorsService implements OnModuleInit {
@@ -30,6 +43,7 @@ export class OperatorsService implements OnModuleInit {
     private readonly callers: CallersService,
     private readonly clock: Clock,
     private readonly passwordCheck: PasswordCheckService,
+    private readonly secondFactor: SecondFactorService,
     private readonly auditLog: AuditLogService
   ) {}
 
@@ -44,24 +58,32 @@ export class OperatorsService implements OnModuleInit {
     );
   }
 
-  /** Adding a removed operator brings them back, with the new password. */
-  async add({ name, email, password }: z.output<typeof newOperatorSchema>): Promise<void> {
+  /** Adding a removed operator brings them back, with the new password and a new key. */
+  async add({
+    name,
+    email,
+    password,
+  }: z.output<typeof newOperatorSchema>): Promise<SecondFactorKey> {
+    const key = newSecondFactorKey(email);
     const details = {
       name,
       passwordHash: await this.passwordCheck.hash(email, password),
+      totpSecret: key.secret,
+      totpUsedStep: 0,
       removedAt: null,
     };
     const { affected } = await this.operatorRepository.update(
       { email, removedAt: Not(IsNull()) },
       details
     );
-    if (affected) return;
+    if (affected) return key;
     await this.operatorRepository
       .insert({ id: newId(), email, ...details })
       .catch((error: unknown) => {
         if (!violates(error, 'operators_email')) throw error;
         throw Refusal.conflict('email_taken', `${email} is already an operator.`);
       });
+    return key;
   }
 
   remove(email: string): Promise<void> {
@@ -73,18 +95,25 @@ export class OperatorsService implements OnModuleInit {
     });
   }
 
-  read(id: string): Promise<OperatorAccount> {
-    return this.operatorRepository.findOneByOrFail({ id });
+  async read(id: string): Promise<OperatorAccount> {
+    return accountOf(await this.operatorRepository.findOneByOrFail({ id }));
   }
 
-  async signIn(
-    email: string,
-    password: string
-  ): Promise<{ accessToken: string; operator: OperatorAccount }> {
+  async signIn({
+    email,
+    password,
+    code,
+  }: OperatorCredentials): Promise<{ accessToken: string; operator: OperatorAccount }> {
     const found = await this.operatorRepository.findOneBy({ email, removedAt: IsNull() });
     const operator = await this.passwordCheck.admit(`operator ${email}`, password, found);
+    if (code) await this.secondFactor.countGuess(operator);
     const accessToken = newSecretToken(TOKEN_PREFIX);
     await this.database.transaction(async (tx) => {
+      const current = await lockOperator(tx, operator.id);
+      // They may have been removed while their password was being checked.
+      if (current.removedAt || current.passwordHash !== operator.passwordHash)
+        throw wrongCredentials();
+      await this.secondFactor.redeem(tx, current, code);
       await tx.manager.delete(OperatorLogin, { expiresAt: LessThan(tx.now) });
       await tx.manager.insert(OperatorLogin, {
         id: newId(),
@@ -97,7 +126,8 @@ export class OperatorsService implements OnModuleInit {
         summary: 'Signed in',
       });
     });
-    return { accessToken, operator };
+    await this.secondFactor.forgiveGuesses(operator);
+    return { accessToken, operator: accountOf(operator) };
   }
 
   signOut({ id, loginId }: Caller): Promise<void> {
