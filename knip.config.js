@@ -20,7 +20,12 @@ export default {
     'packages/shared': { includeEntryExports: true },
     dev: {
       // Catalogues are found by listing their folder, and twins are reached through aliases.
-      entry: ['**/main.{ts,tsx}', 'screens/catalogue/*.ts', 'preview/twins/**'],
+      entry: [
+        '**/main.{ts,tsx}',
+        'bench/floods/bystander.ts',
+        'screens/catalogue/*.ts',
+        'preview/twins/**',
+      ],
       ignoreDependencies: [...appLibraries, 'react-native-web'],
     },
     test: {

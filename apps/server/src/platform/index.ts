@@ -23,6 +23,7 @@ export { IdempotencyModule } from './idempotency/idempotency.module';
 export { IdempotencyService } from './idempotency/idempotency.service';
 export { SavedAnswersService } from './idempotency/saved-answers.service';
 export { RateLimitsService, type RateLimit } from './limits/rate-limits.service';
+export { passwordsBusy, slowHashes } from './limits/slow-hashes';
 export { Log } from './log';
 export { MetricsService } from './metrics.service';
 export * from './outbox';

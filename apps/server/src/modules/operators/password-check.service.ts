@@ -1,7 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import { hash, verify } from '@node-rs/argon2';
 import { MINUTE_MS } from '@tendnest/shared';
-import { FairQueue, RateLimitsService, Refusal, Settings, type RateLimit } from '#platform';
+import {
+  FairQueue,
+  passwordsBusy,
+  RateLimitsService,
+  Refusal,
+  Settings,
+  slowHashes,
+  type RateLimit,
+} from '#platform';
 
 const GUESSES: RateLimit = {
   name: 'password guesses',
@@ -13,15 +21,6 @@ const GUESSES: RateLimit = {
 /** Keyboards compose accented letters in different ways. */
 const normalised = (password: string): string => password.normalize('NFKC');
 
-const IN_TURN = {
-  waiting: 500,
-  refusal: (): Refusal =>
-    Refusal.unavailable(
-      'sign_in_busy',
-      'A lot of people are signing in just now. Please try again in a minute.'
-    ),
-};
-
 export function wrongCredentials(): Refusal {
   return new Refusal(401, 'wrong_credentials', 'Wrong email or password');
 }
@@ -31,9 +30,12 @@ export function wrongCredentials(): Refusal {
 export class PasswordCheckService {
   private readonly networkLimit: RateLimit;
   // Few at a time, so that a crowd signing in leaves database connections for everyone else.
-  private readonly attempts = new FairQueue({ ...IN_TURN, running: 4, runningEach: 2 });
-  // A hash occupies one of Node's four I/O threads, which file reads need too.
-  private readonly hashing = new FairQueue({ ...IN_TURN, running: 1, runningEach: 1 });
+  private readonly attempts = new FairQueue({
+    running: 4,
+    runningEach: 2,
+    waiting: 500,
+    refusal: passwordsBusy,
+  });
 
   constructor(
     private readonly limits: RateLimitsService,
@@ -57,7 +59,7 @@ export class PasswordCheckService {
   }
 
   hash(account: string, password: string): Promise<string> {
-    return this.hashing.run(account, () => hash(normalised(password)));
+    return slowHashes.run(account, () => hash(normalised(password)));
   }
 
   /** Takes as long, and counts the same, whether or not there is a hash to check against. */
@@ -68,7 +70,7 @@ export class PasswordCheckService {
   ): Promise<boolean> {
     await this.limits.spend(GUESSES, account);
     const right = passwordHash
-      ? await this.hashing.run(account, () => verify(passwordHash, normalised(password)))
+      ? await slowHashes.run(account, () => verify(passwordHash, normalised(password)))
       : await this.hash(account, password).then(() => false);
     if (right) await this.forgive(account);
     return right;

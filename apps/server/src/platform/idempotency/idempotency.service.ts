@@ -10,6 +10,7 @@ import { tokenDigest } from '../http/callers.service';
 import { Refusal } from '../http/refusal';
 import { inWireForm } from '../http/request-hooks';
 import { RateLimitsService, type RateLimit } from '../limits/rate-limits.service';
+import { slowHashes } from '../limits/slow-hashes';
 import { BackgroundService } from '../timers/background.service';
 import type { KeyedWrite } from './keyed-write';
 import { SavedAnswersService, type KeptAnswer } from './saved-answers.service';
@@ -138,7 +139,8 @@ export class IdempotencyService implements OnModuleInit {
     const sent = JSON.stringify([url, body]);
     if (!Object.keys(body).some((field) => /password/i.test(field))) return tokenDigest(sent);
     await this.limits.spend(SLOW_DIGESTS, caller.id);
-    return (await hashRaw(sent, { salt: Buffer.from(caller.id + key) })).toString('base64url');
+    const salt = Buffer.from(caller.id + key);
+    return (await slowHashes.run(caller.id, () => hashRaw(sent, { salt }))).toString('base64url');
   }
 
   private async find(identity: Identity): Promise<SavedWrite | undefined> {
