@@ -5,10 +5,10 @@ const appLibraries = Object.keys(JSON.parse(readFileSync('apps/mobile/package.js
 
 export default {
   workspaces: {
-    // scripts/prepare.js runs Husky.
+    // scripts/prepare.js runs Husky. Fastify's light-my-request is pinned to one that supports Node 20.
     '.': {
       entry: ['scripts/check-phones.js'],
-      ignoreDependencies: ['husky'],
+      ignoreDependencies: ['husky', 'light-my-request'],
       ignoreBinaries: ['jest'],
     },
     'apps/server': {
