@@ -91,7 +91,7 @@ test('what is kept of all those writes holds no password, token or link with a s
   expect(answers).not.toMatch(/[a-z]_[\w-]{43}|token|secret|http:/i);
 });
 
-test('only look-ups, secret links and the end of a sign-in run afresh with the same key', () => {
+test('only look-ups, secrets and the end of a sign-in run afresh with the same key', () => {
   const repeatable = writes.filter(({ contract }) => contract.repeatable).map(({ name }) => name);
   expect(repeatable.sort()).toEqual([
     'POST /auth/sign-out',
@@ -107,5 +107,6 @@ test('only look-ups, secret links and the end of a sign-in run afresh with the s
     'POST /quick-care/:id/hold/check',
     'POST /quick-care/outlook',
     'POST /quotes',
+    'PUT /operator/me/second-factor',
   ]);
 });

@@ -20,9 +20,9 @@
   display: flex;
   flex: none;
   flex-direction: column;
-  gap: 20px;
+  gap: 12px;
   width: 224px;
-  padding: 24px 12px 16px;
+  padding: 24px 12px 12px;
   border-right: 1px solid var(--outline);
   background: var(--card);
   overflow-y: auto;

@@ -94,6 +94,7 @@ export const operatorRoutes = {
     path: '/operator/me/second-factor',
     summary: "Ask for this key's code at every sign-in from now on",
     access: ['operator'],
+    repeatable: true,
     body: enrolmentSchema,
   }),
   auditLog: defineRoute({
