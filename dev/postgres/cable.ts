@@ -16,10 +16,13 @@ export async function cableTo(databaseUrl: string): Promise<Cable> {
   const { hostname, port } = new URL(databaseUrl);
   const near = Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${await getPort()}` });
   const ends: Socket[] = [];
+  const silent = new WeakSet<Socket>();
   const relay = createServer({ noDelay: true, allowHalfOpen: true }, (client) => {
     const database = connect({ host: hostname, port: Number(port || 5432), noDelay: true });
     client.pipe(database).pipe(client);
-    for (const end of [client, database]) ends.push(end.on('error', () => {}));
+    const pair = [client, database];
+    const breakBoth = (): void => pair.forEach((end) => silent.has(end) || end.destroy());
+    ends.push(...pair.map((end) => end.on('error', breakBoth)));
   });
   const mend = (): Promise<unknown> =>
     once(relay.listen(Number(near.port), near.hostname), 'listening');
@@ -32,7 +35,7 @@ export async function cableTo(databaseUrl: string): Promise<Cable> {
       for (const end of ends.splice(0)) end.destroy();
     },
     silence() {
-      for (const end of ends) end.unpipe().resume();
+      for (const end of ends) silent.add(end.unpipe().resume());
     },
   };
 }
