@@ -6,6 +6,17 @@ import { townTable } from './src/modules/places/towns/town-table';
 
 const { dependencies } = JSON.parse(readFileSync('../../package.json', 'utf8'));
 
+// Nest is bundled, because installing it brings two packages that need Node 22 and that the server
+// never loads. Fastify would bring one of them too, but for the pin of light-my-request.
+const NEST = ['common', 'core', 'platform-fastify', 'typeorm'].map(
+  (name) => `../../node_modules/@nestjs/${name}`
+);
+const LOADED_BY_NEST_ON_DEMAND = [
+  /^@nestjs\/(microservices|platform-express|websockets)/,
+  /^@fastify\/(cors|static|view)$/,
+  /^class-(transformer|validator)$/,
+];
+
 const modules = readdirSync('src/modules').map((name) => [
   `module-${name}`,
   `src/modules/${name}/index.ts`,
@@ -23,13 +34,23 @@ export default defineConfig({
     platform: 'src/platform/index.ts',
     ...Object.fromEntries([...modules, ...workers]),
   },
-  external: Object.keys(dependencies).map((name) => new RegExp(`^${name}(/|$)`)),
+  external: [
+    ...Object.keys(dependencies).map((name) => new RegExp(`^${name}(/|$)`)),
+    ...LOADED_BY_NEST_ON_DEMAND,
+  ],
   plugins: [
     {
       name: 'towns',
       generateBundle() {
         this.emitFile({ type: 'asset', fileName: 'towns.tsv', source: townTable() });
         this.emitFile({ type: 'asset', fileName: 'areas.json', source: areaTable() });
+      },
+    },
+    {
+      name: 'licences',
+      generateBundle() {
+        const source = NEST.map((folder) => readFileSync(`${folder}/LICENSE`, 'utf8')).join('\n');
+        this.emitFile({ type: 'asset', fileName: 'LICENSE.nestjs', source });
       },
     },
   ],

@@ -8,14 +8,26 @@ import { startSandbox, TEST_CARDS } from '@tendnest/dev/sandbox';
 import { MINUTE_MS, shifted } from '@tendnest/shared';
 import { execa } from 'execa';
 import getPort from 'get-port';
+import { satisfies } from 'semver';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchDatabase, scratchFolder, serve, tendnest } from '../support/command';
 import { checkPayments } from '../support/payments-check';
 
+const OLDEST_NODE = '20.19.0';
+
 async function install(source) {
   const cwd = await scratchFolder();
   await writeFile(join(cwd, 'package.json'), '{}');
-  await execa({ cwd })`npm install --prefix ${cwd} --no-audit --no-fund --prefer-offline ${source}`;
+  const npm = execa({ cwd });
+  const { stderr } =
+    await npm`npm install --prefix ${cwd} --no-audit --no-fund --prefer-offline ${source}`;
+  // From a git address, npm also installs the tools that build the package.
+  if (source.endsWith('.tgz')) expect(stderr).not.toMatch(/EBADENGINE|deprecated/);
+  const { packages } = JSON.parse(await readFile(join(cwd, 'package-lock.json')));
+  const tooNew = Object.entries(packages).filter(
+    ([, { engines }]) => !satisfies(OLDEST_NODE, engines?.node ?? '*')
+  );
+  expect(tooNew.map(([path]) => path)).toEqual([]);
   return { cwd, command: join(cwd, 'node_modules/.bin/tendnest') };
 }
 
@@ -61,6 +73,10 @@ test.each([
 
   const page = await (await fetch(`${server.url}/console/verification`)).text();
   expect((await fetch(server.url + /src="([^"]+)"/.exec(page)[1])).status).toBe(200);
+  for (const missing of ['gone.js', '..%2Findex.html']) {
+    const response = await fetch(`${server.url}/console/assets/${missing}`);
+    expect([response.status, (await response.json()).code]).toEqual([404, 'not_found']);
+  }
 
   const client = await cast.newClient(server);
   const caregiver = await cast.newCaregiver(server, { video: await cast.sampleVideo() });

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
-import fastifyStatic from '@fastify/static';
-import type { FastifyInstance } from 'fastify';
+import send, { type SendOptions } from '@fastify/send';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import { Refusal } from './refusal';
 
 // Relative to the bundle in apps/server/dist, in the repository and the installed package alike.
 const CONSOLE_BUILD = fileURLToPath(new URL('../../console/dist', import.meta.url));
@@ -14,19 +15,27 @@ const CONSOLE_POLICY = [
   "frame-ancestors 'none'",
 ].join('; ');
 
+async function sendFile(reply: FastifyReply, path: string, options: SendOptions): Promise<unknown> {
+  const { statusCode, headers, stream, type } = await send(reply.request.raw, path, options);
+  if (type !== 'file') throw Refusal.notFound('page');
+  return reply.code(statusCode).headers(headers).send(stream);
+}
+
 /** Serves the operator's console, a single-page app, at /console. */
-export async function serveConsole(fastify: FastifyInstance): Promise<void> {
-  await fastify.register(fastifyStatic, {
-    root: `${CONSOLE_BUILD}/assets`,
-    prefix: '/console/assets/',
-    immutable: true,
-    maxAge: '365d',
-  });
+export function serveConsole(fastify: FastifyInstance): void {
+  fastify.get<{ Params: { file: string } }>('/console/assets/:file', ({ params }, reply) =>
+    sendFile(reply, encodeURIComponent(params.file), {
+      root: `${CONSOLE_BUILD}/assets`,
+      immutable: true,
+      maxAge: '365d',
+    })
+  );
   for (const path of ['/console', '/console/*']) {
     fastify.get(path, (_, reply) =>
-      reply
-        .header('content-security-policy', CONSOLE_POLICY)
-        .sendFile('index.html', CONSOLE_BUILD, { cacheControl: false })
+      sendFile(reply.header('content-security-policy', CONSOLE_POLICY), 'index.html', {
+        root: CONSOLE_BUILD,
+        cacheControl: false,
+      })
     );
   }
 }
