@@ -8,13 +8,14 @@ export const whichCard = sqlMigration(
   WHERE card_id IS NOT NULL AND NOT EXISTS (
     SELECT FROM cards own
     JOIN cards other ON other.owner_id = own.owner_id AND other.id <> own.id
-    CROSS JOIN LATERAL (
-      SELECT holds.id, holds.created_at FROM charges JOIN holds ON holds.charge_id = charges.id
-      WHERE charges.order_id = agreed.id AND holds.card_id = own.id
-      ORDER BY holds.created_at LIMIT 1
-    ) first_use
+    LEFT JOIN LATERAL (
+      SELECT entry.id, entry.at FROM charges JOIN charge_moments entry ON entry.charge_id = charges.id
+      WHERE charges.order_id = agreed.id AND entry.card_id = own.id
+      ORDER BY entry.id LIMIT 1
+    ) first_use ON true
     WHERE own.id = agreed.card_id AND own.removed_at IS NULL AND NOT own.is_default
-      AND other.id < first_use.id AND coalesce(other.removed_at, 'infinity') > first_use.created_at);
+      AND (first_use.id IS NULL
+        OR other.id < first_use.id AND coalesce(other.removed_at, 'infinity') > first_use.at));
 
   ALTER TABLE cards ADD failure text;
   UPDATE cards SET failure = latest.reason
