@@ -11,7 +11,7 @@ const MODULE_ROWS = [
   ['matching'],
   ['quick-care'],
   ['moderation'],
-  ['account-closure'],
+  ['account-closure', 'account-recovery'],
 ];
 const MODULES = MODULE_ROWS.flat().join('|');
 

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AccountClosureModule } from '#modules/account-closure';
+import { AccountRecoveryModule } from '#modules/account-recovery';
 import { AccountsModule } from '#modules/accounts';
 import { AdsModule } from '#modules/ads';
 import { AvailabilityModule } from '#modules/availability';
@@ -42,6 +43,7 @@ import { IdempotencyModule } from '#platform';
     QuickCareModule,
     ModerationModule,
     AccountClosureModule,
+    AccountRecoveryModule,
   ],
 })
 export class AppModule {}

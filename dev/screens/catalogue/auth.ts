@@ -1,5 +1,13 @@
 import type { Phone } from '../../browser';
-import { codeSentTo, newMember, somePhoneNumber } from '../../cast';
+import {
+  addPhone,
+  codeSentTo,
+  newClient,
+  newMember,
+  newOperator,
+  suspendMember,
+  somePhoneNumber,
+} from '../../cast';
 import type { Catalogue } from '../scene';
 
 async function askForCode(phone: Phone): Promise<string> {
@@ -10,7 +18,7 @@ async function askForCode(phone: Phone): Promise<string> {
   return number;
 }
 
-const catalogue: Catalogue = async ({ stack, app }) => {
+const catalogue: Catalogue = async ({ stack, app, desk }) => {
   await app('welcome', {});
   await app('sign-up', { screen: 'SignUp' });
   await app('sign-up-incomplete', {
@@ -41,6 +49,45 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   const params = { email: 'dana.whitlock@example.com' };
   await app('lost-password', { screen: 'LostPassword', params });
   await app('new-password', { screen: 'NewPassword', params });
+  async function beginReset(phone: Phone, { email }: { email: string }): Promise<void> {
+    await phone.fill('Email', email);
+    await phone.tap('Email me a code');
+    await phone.fill('6-digit code', await codeSentTo(stack, email));
+    await phone.fill('New password', 'a fresh start');
+    await phone.tap('Save and sign in');
+    await phone.see('One more check');
+  }
+  const lost = { screen: 'LostPassword', params } as const;
+  await app('prove-by-answer', {
+    ...lost,
+    act: async (phone) => beginReset(phone, await newClient(stack)),
+  });
+  await app('prove-by-phone', {
+    ...lost,
+    async act(phone) {
+      const client = await newClient(stack);
+      await addPhone(stack, client);
+      await beginReset(phone, client);
+    },
+  });
+  const operator = await newOperator(stack);
+  await app('email-claim-referred', {
+    ...lost,
+    async act(phone) {
+      const member = await newMember(stack);
+      await suspendMember(operator, member);
+      await beginReset(phone, member);
+      await phone.tap("This isn't my account");
+      await phone.tap('Free my email');
+      await phone.see("We're looking into it");
+    },
+  });
+  await desk('email-claims', {
+    as: operator,
+    path: '/email-claims',
+    fetches: true,
+    act: (window) => window.text('Robin Hale').first().click(),
+  });
   await app('role', { as: await newMember(stack), act: (phone) => phone.tap(/^Client/) });
   await app('role-delete', {
     as: await newMember(stack),

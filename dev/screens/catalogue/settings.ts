@@ -26,6 +26,14 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await app('caregiver', { as: caregiver, screen: 'Settings' });
   await app('name', { as: caregiver, screen: 'ChangeName' });
   await app('email', { as: client, screen: 'ChangeEmail' });
+  await app('confirm-email', { as: caregiver, screen: 'ConfirmEmail' });
+  await app('confirm-email-code', {
+    as: caregiver,
+    screen: 'ConfirmEmail',
+    once: true,
+    act: (phone) => phone.tap('Email me a code').then(() => phone.see('We sent a code')),
+  });
+  await app('phone-change', { as: client, screen: 'ChangePhone' });
   await app('phone', { as: caregiver, screen: 'ChangePhone' });
   await app('phone-code', {
     as: caregiver,

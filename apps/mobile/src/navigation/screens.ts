@@ -21,7 +21,8 @@ import { settingsScreens } from '@/features/settings/routes';
 
 export { signedOutScreens } from '@/features/auth/routes';
 
-export const newcomerScreens = { ...roleScreens, CloseAccount: settingsScreens.CloseAccount };
+const { ChangeEmail, CloseAccount, ConfirmEmail } = settingsScreens;
+export const newcomerScreens = { ...roleScreens, ChangeEmail, CloseAccount, ConfirmEmail };
 
 export const memberScreens = {
   ...availabilityScreens,

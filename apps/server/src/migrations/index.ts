@@ -28,6 +28,7 @@ import { secondFactor } from './27-second-factor';
 import { holdOutcomes } from './28-hold-outcomes';
 import { seenVersions } from './29-seen-versions';
 import { outboxAndCallouts } from './30-outbox-and-callouts';
+import { emailClaims } from './31-email-claims';
 
 export const migrations = [
   platform,
@@ -60,4 +61,5 @@ export const migrations = [
   holdOutcomes,
   seenVersions,
   outboxAndCallouts,
+  emailClaims,
 ];

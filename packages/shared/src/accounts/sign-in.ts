@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ANY_MEMBER, defineRoute } from '../contract';
+import { ANY_MEMBER, defineRoute, textField } from '../contract';
 import {
   displayNameField,
   emailField,
@@ -14,6 +14,26 @@ export type TokenPair = z.output<typeof tokenPairSchema>;
 
 /** The refusal's code when a proven number has no account. Send the same code with a name. */
 export const NAME_NEEDED = 'name_needed';
+
+/** The refusal's code when a reset needs a further proof: `phoneCode` or `answer`. */
+export const EMAIL_UNCONFIRMED = 'email_unconfirmed';
+
+const resetOutcomeSchema = tokenPairSchema.extend({
+  phoneRemoved: z.boolean(),
+  emailChangeWithdrawn: z.boolean(),
+});
+export type ResetOutcome = z.output<typeof resetOutcomeSchema>;
+
+/** A sentence for each other thing that a new password changed. */
+export function passwordSideEffects({
+  phoneRemoved,
+  emailChangeWithdrawn,
+}: Partial<ResetOutcome>): string[] {
+  return [
+    ...(phoneRemoved ? ['The phone number was removed from your account.'] : []),
+    ...(emailChangeWithdrawn ? ['Your change of email was withdrawn.'] : []),
+  ];
+}
 
 export const authRoutes = {
   signUp: defineRoute({
@@ -68,8 +88,14 @@ export const authRoutes = {
     path: '/auth/password-reset',
     summary: 'Set a new password with a mailed code, sign in, and sign out everywhere else',
     access: 'public',
-    body: z.object({ email: emailField, code: oneTimeCodeField, password: newPasswordField }),
-    response: tokenPairSchema,
+    body: z.object({
+      email: emailField,
+      code: oneTimeCodeField,
+      password: newPasswordField,
+      phoneCode: oneTimeCodeField.optional(),
+      answer: textField(200, 'Enter your answer').optional(),
+    }),
+    response: resetOutcomeSchema,
   }),
   refresh: defineRoute({
     method: 'POST',

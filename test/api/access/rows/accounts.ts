@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { any, at, CLIENT, EITHER, MEMBER, open } from '../row';
+import { any, at, CLIENT, EITHER, MEMBER, open, operators } from '../row';
 
 export default function rows({ owners: { caregiver }, hence }) {
   const login = { email: 'someone@example.com', password: 'a long enough password' };
@@ -14,6 +14,12 @@ export default function rows({ owners: { caregiver }, hence }) {
     'POST /auth/phone/sign-in': open({ body: phone }),
     'POST /auth/password-reset/code': open({ body: login }),
     'POST /auth/password-reset': open({ body: { ...login, code: '000000' } }),
+    'POST /auth/password-reset/proof': open({ body: { ...login, code: '000000' } }),
+    'POST /auth/email-claims': open({ body: { ...login, code: '000000' } }),
+    'GET /operator/email-claims': operators(),
+    'POST /operator/email-claims/:id/decision': operators(
+      at(caregiver, { free: true, reason: 'A typo' })
+    ),
     'POST /auth/refresh': open({ body: { refreshToken: 'unknown' } }),
     'GET /email-confirmation/:token': open(mailLink),
     'POST /email-confirmation/:token': open(mailLink),
@@ -24,6 +30,10 @@ export default function rows({ owners: { caregiver }, hence }) {
     'PUT /me/password': any(MEMBER, { body: login }),
     'PUT /me/email': any(MEMBER, { body: login }),
     'POST /me/email/confirmation': any(MEMBER),
+    'POST /me/email/code': any(MEMBER),
+    'PUT /me/email/confirmation': any(MEMBER, { body: { code: '000000' } }),
+    'DELETE /me/email/change': any(MEMBER),
+    'POST /me/phone/removal': any(MEMBER, { body: { currentPassword: 'a guess' } }),
     'POST /me/phone/code': any(MEMBER, { body: phone }),
     'PUT /me/phone': any(MEMBER, { body: phone }),
     'GET /me/deletion': any(MEMBER),

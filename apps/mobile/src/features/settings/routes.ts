@@ -8,12 +8,14 @@ import { ChangeNameScreen } from './screens/ChangeNameScreen';
 import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
 import { ChangePhoneScreen } from './screens/ChangePhoneScreen';
 import { CloseAccountScreen } from './screens/CloseAccountScreen';
+import { ConfirmEmailScreen } from './screens/ConfirmEmailScreen';
 import { LocationAccessScreen } from './screens/LocationAccessScreen';
 
 export type SettingsScreens = {
   Settings: undefined;
   ChangeName: undefined;
   ChangeEmail: undefined;
+  ConfirmEmail: undefined;
   ChangePhone: undefined;
   ChangePassword: undefined;
   Alerts: undefined;
@@ -27,6 +29,7 @@ export const settingsScreens: ScreensOf<SettingsScreens> = {
   Settings: AccountMenuScreen,
   ChangeName: ChangeNameScreen,
   ChangeEmail: ChangeEmailScreen,
+  ConfirmEmail: ConfirmEmailScreen,
   ChangePhone: ChangePhoneScreen,
   ChangePassword: ChangePasswordScreen,
   Alerts: AlertsScreen,

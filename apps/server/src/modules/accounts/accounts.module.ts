@@ -10,6 +10,8 @@ import { EmailConfirmationController } from './email/email-confirmation.controll
 import { EmailConfirmationsService } from './email/email-confirmations.service';
 import { Login } from './sign-in/login.entity';
 import { LoginsService } from './sign-in/logins.service';
+import { ContactDetailsController } from './members/contact-details.controller';
+import { EmailCodesService } from './email/email-codes.service';
 import { MeController } from './members/me.controller';
 import { OneTimeCode } from './sign-in/one-time-code.entity';
 import { OneTimeCodesService } from './sign-in/one-time-codes.service';
@@ -25,9 +27,15 @@ import { AccountStandingService } from './members/account-standing.service';
     TypeOrmModule.forFeature([Block, EmailConfirmation, Login, OneTimeCode, User]),
     OperatorsModule,
   ],
-  controllers: [AuthController, EmailConfirmationController, MeController],
+  controllers: [
+    AuthController,
+    ContactDetailsController,
+    EmailConfirmationController,
+    MeController,
+  ],
   providers: [
     BlocksService,
+    EmailCodesService,
     EmailConfirmationsService,
     LoginsService,
     OneTimeCodesService,
@@ -41,6 +49,8 @@ import { AccountStandingService } from './members/account-standing.service';
   exports: [
     BlocksService,
     EmailConfirmationsService,
+    LoginsService,
+    OneTimeCodesService,
     PasswordsService,
     MembersService,
     AccountStandingService,

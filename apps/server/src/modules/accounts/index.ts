@@ -5,4 +5,11 @@ export * from './accounts.events';
 export { PasswordsService } from './sign-in/passwords.service';
 export { MembersService, personJson } from './members/members.service';
 export { AccountStandingService } from './members/account-standing.service';
-export { lockUser } from './members/user.entity';
+export { emailSettled } from './email/email.events';
+export { LoginsService } from './sign-in/logins.service';
+export {
+  OneTimeCodesService,
+  type Challenge,
+  type SpendCode,
+} from './sign-in/one-time-codes.service';
+export { lockUser, User } from './members/user.entity';

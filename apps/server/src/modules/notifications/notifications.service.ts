@@ -2,7 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { HOUR_MS, notificationArrived, type NotificationSubject } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { accountErased } from '#modules/accounts';
-import { EventsService, newId, OutboxService, RealtimeService, type Tx } from '#platform';
+import { EventsService, newId, OutboxService, RealtimeService, Settings, type Tx } from '#platform';
 import { Notification } from './notification.entity';
 import { urgentMessages, type Reach } from './urgent-messages.rules';
 
@@ -29,7 +29,8 @@ export class NotificationsService implements OnModuleInit {
   constructor(
     private readonly events: EventsService,
     private readonly realtime: RealtimeService,
-    private readonly outbox: OutboxService
+    private readonly outbox: OutboxService,
+    private readonly settings: Settings
   ) {}
 
   onModuleInit(): void {
@@ -69,7 +70,9 @@ export class NotificationsService implements OnModuleInit {
   async sendOutsideApp(tx: Tx, recipientIds: string[], notice: Notice): Promise<void> {
     const { vital, usefulForMs = 12 * HOUR_MS, aboutId } = notice;
     const reaches = await this.reachesOf(tx, recipientIds, vital);
-    const messages = reaches.flatMap((reach) => urgentMessages(reach, notice));
+    const messages = reaches.flatMap((reach) =>
+      urgentMessages(reach, notice, this.settings.values.SUPPORT_URL)
+    );
     await this.outbox.send(tx, messages, { usefulForMs, aboutId });
   }
 
@@ -91,7 +94,7 @@ export class NotificationsService implements OnModuleInit {
     vital = false
   ): Promise<(Reach & { id: string })[]> {
     return tx.rows(sql`
-      SELECT id, email_confirmed,
+      SELECT id, email_confirmed, active,
         CASE WHEN alerts_by_sms OR ${vital} THEN phone END AS phone,
         CASE WHEN alerts_by_mail OR ${vital} THEN email END AS email
       FROM users WHERE id = ANY(${memberIds}) AND deleted_at IS NULL`);

@@ -5,6 +5,7 @@ export interface Reach {
   phone: string | null;
   email: string | null;
   emailConfirmed: boolean;
+  active: boolean;
 }
 
 const FOOTER = 'Open Tendnest for the details. You can turn these emails off in Settings.';
@@ -15,18 +16,36 @@ const WITHOUT_DETAILS = {
   text: `Confirm your email in Settings to read updates like this one here.\n\n${FOOTER}`,
 };
 
+interface News {
+  title: string;
+  body: string;
+}
+
+function letterFor(
+  { emailConfirmed, active }: Reach,
+  { title, body }: News,
+  supportUrl: string | undefined
+): { subject: string; text: string } {
+  if (active)
+    return emailConfirmed ? { subject: title, text: `${body}\n\n${FOOTER}` } : WITHOUT_DETAILS;
+  // A suspended member cannot get into the app.
+  const where = supportUrl ? `: ${supportUrl.replace(/^mailto:/, '')}` : '.';
+  const footer = `To ask about this, contact Tendnest support${where}`;
+  return emailConfirmed
+    ? { subject: title, text: `${body}\n\n${footer}` }
+    : { subject: 'Your Tendnest account is suspended', text: footer };
+}
+
 export function urgentMessages(
-  { phone, email, emailConfirmed }: Reach,
-  { title, body }: { title: string; body: string }
+  reach: Reach,
+  news: News,
+  supportUrl: string | undefined
 ): Outgoing[] {
+  const [{ phone, email }, { title, body }] = [reach, news];
   const messages: Outgoing[] = [];
   if (phone)
     messages.push({ channel: 'sms', recipient: phone, text: `Tendnest: ${title}\n${body}` });
-  if (email) {
-    const letter = emailConfirmed
-      ? { subject: title, text: `${body}\n\n${FOOTER}` }
-      : WITHOUT_DETAILS;
-    messages.push({ channel: 'mail', recipient: email, ...letter });
-  }
+  if (email)
+    messages.push({ channel: 'mail', recipient: email, ...letterFor(reach, news, supportUrl) });
   return messages;
 }

@@ -4,6 +4,7 @@ import { Button, Field, RadioCards, Screen, SubmitButton, useSchemaForm } from '
 import type { PropsOf } from '@/navigation';
 import { signOut } from '@/services';
 import { useChooseRole } from '@/services/api/endpoints/accounts';
+import { EmailReminder } from '../components/EmailReminder';
 import { Greeting } from '../components/Greeting';
 
 const QUESTION = 'What brings you here?';
@@ -45,6 +46,7 @@ export function ChooseRoleScreen({ navigation }: PropsOf<'ChooseRole'>): ReactEl
       action={{ label: 'Sign out', onPress: signOut }}
       footer={<SubmitButton form={form} label="Continue" />}
     >
+      <EmailReminder />
       <Greeting title={QUESTION}>You can't change this later.</Greeting>
       <Field form={form} name="role">
         {({ value, onChange }) => (

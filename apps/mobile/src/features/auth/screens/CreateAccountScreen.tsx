@@ -1,7 +1,8 @@
 import { authRoutes } from '@tendnest/shared';
-import type { ReactElement } from 'react';
-import { Screen, SubmitButton, useSchemaForm } from '@/components';
-import { keepTokens, type RequestFailure } from '@/services';
+import { useEffect, type ReactElement } from 'react';
+import { Button, Screen, SubmitButton, useSchemaForm } from '@/components';
+import type { PropsOf } from '@/navigation';
+import { keepTokens, RequestFailure } from '@/services';
 import { useSignInByPassword, useSignUp } from '@/services/api/endpoints/accounts';
 import { EmailField, NameField, NewPasswordField } from '../components/Fields';
 import { Greeting } from '../components/Greeting';
@@ -9,7 +10,7 @@ import { PhoneInstead } from '../components/PhoneInstead';
 import { SmallPrint } from '../components/SmallPrint';
 import { labelAfter } from '../labelAfter';
 
-export function CreateAccountScreen(): ReactElement {
+export function CreateAccountScreen({ route, navigation }: PropsOf<'SignUp'>): ReactElement {
   const signUp = useSignUp();
   const signIn = useSignInByPassword();
   const form = useSchemaForm(authRoutes.signUp.body, {
@@ -23,6 +24,17 @@ export function CreateAccountScreen(): ReactElement {
       await keepTokens(tokens);
     },
   });
+  const { clearErrors, setValue, formState } = form;
+  // The screen is given an email once that has been freed.
+  useEffect(() => {
+    if (!route.params) return;
+    setValue('email', route.params.email);
+    clearErrors('email');
+  }, [route.params, setValue, clearErrors]);
+  const isTaken =
+    formState.errors.email &&
+    signUp.error instanceof RequestFailure &&
+    signUp.error.code === 'email_taken';
   return (
     <Screen
       footer={<SubmitButton form={form} label={labelAfter(signUp.error, 'Create account')} />}
@@ -32,6 +44,14 @@ export function CreateAccountScreen(): ReactElement {
       </Greeting>
       <NameField form={form} name="displayName" label="Full name" next="email" />
       <EmailField form={form} name="email" label="Email" next="password" />
+      {isTaken && (
+        <Button
+          variant="secondary"
+          compact
+          label="That's my email. Send me a code"
+          onPress={() => navigation.navigate('LostPassword', { email: form.getValues('email') })}
+        />
+      )}
       <NewPasswordField form={form} name="password" label="Password" />
       <PhoneInstead />
       <SmallPrint />

@@ -1,25 +1,37 @@
-import { authRoutes, CODE_MINUTES } from '@tendnest/shared';
+import { authRoutes, CODE_MINUTES, EMAIL_UNCONFIRMED } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Screen, SubmitButton, Text, toast, useSchemaForm } from '@/components';
+import { Screen, SubmitButton, Text, useSchemaForm } from '@/components';
 import type { PropsOf } from '@/navigation';
-import { keepTokens } from '@/services';
-import { useRedeemResetCode, useSendResetCode } from '@/services/api/endpoints/accounts';
+import { RequestFailure } from '@/services';
+import {
+  useAskForProof,
+  useRedeemResetCode,
+  useSendResetCode,
+} from '@/services/api/endpoints/accounts';
 import { CodeField } from '../components/CodeField';
 import { NewPasswordField } from '../components/Fields';
 import { Greeting } from '../components/Greeting';
 import { SendAgain } from '../components/SendAgain';
 import { labelAfter } from '../labelAfter';
+import { enterAfterReset } from '../savedPassword';
 
-export function NewPasswordScreen({ route }: PropsOf<'NewPassword'>): ReactElement {
+export function NewPasswordScreen({ route, navigation }: PropsOf<'NewPassword'>): ReactElement {
   const { email } = route.params;
   const sendCode = useSendResetCode();
   const redeem = useRedeemResetCode();
+  const askForProof = useAskForProof();
   const form = useSchemaForm(authRoutes.resetPassword.body, {
     defaultValues: { email, code: '', password: '' },
     askBeforeLeaving: false,
     onSubmit: async (body) => {
-      await keepTokens(await redeem.mutateAsync({ body }));
-      toast.success('Your new password is saved.');
+      try {
+        await enterAfterReset(await redeem.mutateAsync({ body }));
+      } catch (error) {
+        if (!(error instanceof RequestFailure) || error.code !== EMAIL_UNCONFIRMED) throw error;
+        const mailbox = { email, code: body.code };
+        const request = await askForProof.mutateAsync({ body: mailbox });
+        navigation.navigate('ProveAccount', { ...request, mailbox, password: body.password });
+      }
     },
   });
   return (

@@ -1,6 +1,7 @@
 import type { FeedJob } from '@tendnest/shared';
 import { useCallback, type ReactElement } from 'react';
 import { Column, Empty, IconButton, Notice, PagedList, Screen, Text } from '@/components';
+import { EmailReminder, useNeedsEmail } from '@/features/auth';
 import { NotificationBell } from '@/features/notifications';
 import { SessionCard, useSessionAtHand } from '@/features/schedule';
 import { openTab, useStack } from '@/navigation';
@@ -12,6 +13,7 @@ export function JobsFeedScreen(): ReactElement {
   const feed = useJobsFeed();
   const { missing, paused, radiusKm } = feed.data ?? {};
   const session = useSessionAtHand();
+  const needsEmail = useNeedsEmail();
   const hasWeek = !missing;
   const renderJob = useCallback(
     ({ item }: { item: FeedJob }) => <FeedCard job={item} hasWeek={hasWeek} />,
@@ -50,6 +52,7 @@ export function JobsFeedScreen(): ReactElement {
           {"You can still apply, but you're not in searches and get no quick care."}
         </Notice>
       )}
+      <EmailReminder />
     </Column>
   );
 
@@ -89,7 +92,7 @@ export function JobsFeedScreen(): ReactElement {
       <PagedList
         query={feed}
         renderItem={renderJob}
-        header={session || missing === 'availability' || paused ? prompts : undefined}
+        header={session || missing === 'availability' || paused || needsEmail ? prompts : undefined}
         empty={empty}
       />
     </Screen>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Screen } from '@/components';
 import { AdSlot } from '@/features/ads';
+import { EmailReminder } from '@/features/auth';
 import { NotificationBell } from '@/features/notifications';
 import { DebtBanner } from '@/features/payments';
 import { ReviewPrompt } from '@/features/reviews';
@@ -40,6 +41,7 @@ export function ClientHomeScreen({ navigation }: PropsOf<'Home'>): ReactElement 
       {!jobsComeFirst && <UpcomingSessions />}
       <CurrentJobs />
       {jobsComeFirst && <UpcomingSessions />}
+      <EmailReminder />
       <AdSlot />
     </Screen>
   );

@@ -1,11 +1,12 @@
+import { emailText } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Avatar, Button, confirm, ItemRow, RowGroup, Screen } from '@/components';
+import { EmailReminder } from '@/features/auth';
 import type { PropsOf } from '@/navigation';
 import { signOut, useDeployment, useLocationAccess, useMe } from '@/services';
 import { HelpMenu } from '../components/HelpMenu';
 import { MenuGroup } from '../components/MenuGroup';
 import { RoleMenu } from '../components/RoleMenu';
-import { UnconfirmedEmail } from '../components/UnconfirmedEmail';
 import { locationAccessNames } from '../locationWords';
 
 async function askToSignOut(): Promise<void> {
@@ -31,14 +32,14 @@ export function AccountMenuScreen({ navigation: { navigate } }: PropsOf<'Setting
           onPress={() => navigate('ChangeName')}
         />
       </RowGroup>
-      <UnconfirmedEmail />
+      <EmailReminder />
       <RoleMenu />
       <MenuGroup title="Signing in">
         <ItemRow
           icon="mail-outline"
           tone="info"
           title="Email"
-          subtitle={me.email ?? 'Not added'}
+          subtitle={me.email ? emailText(me.email) : 'Not added'}
           onPress={offers?.mail ? () => navigate('ChangeEmail') : undefined}
         />
         {offers?.sms && (

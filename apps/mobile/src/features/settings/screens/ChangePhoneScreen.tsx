@@ -1,17 +1,23 @@
 import { meRoutes, type RouteRequest } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import { Screen, SubmitButton, Text, toast, useSchemaForm } from '@/components';
+import { Button, confirm, Screen, SubmitButton, Text, toast, useSchemaForm } from '@/components';
 import { CodeField, PhoneField, SendAgain } from '@/features/auth';
 import type { PropsOf } from '@/navigation';
 import { useMe } from '@/services';
-import { useChangePhone, useSendPhoneCode } from '@/services/api/endpoints/accounts';
+import {
+  useChangePhone,
+  useRemovePhone,
+  useSendPhoneCode,
+} from '@/services/api/endpoints/accounts';
 import { CurrentPassword } from '../components/CurrentPassword';
 
 export function ChangePhoneScreen({ navigation }: PropsOf<'ChangePhone'>): ReactElement {
-  const title = useMe().phone ? 'Change phone number' : 'Add a phone number';
+  const { phone: current } = useMe();
+  const title = current ? 'Change phone number' : 'Add a phone number';
   const [sent, setSent] = useState<RouteRequest<typeof meRoutes.sendPhoneCode>['body']>();
   const sendCode = useSendPhoneCode();
   const change = useChangePhone();
+  const removal = useRemovePhone();
   const codeForm = useSchemaForm(meRoutes.changePhone.body, {
     defaultValues: { phone: '', code: '' },
     askBeforeLeaving: false,
@@ -29,6 +35,21 @@ export function ChangePhoneScreen({ navigation }: PropsOf<'ChangePhone'>): React
       setSent({ ...body, phone });
     },
   });
+
+  async function remove(): Promise<void> {
+    const isSure = await confirm({
+      title: `Remove ${current}?`,
+      message: "You won't be able to sign in with it, or get urgent updates by text.",
+      confirmLabel: 'Remove it',
+      destructive: true,
+    });
+    if (!isSure) return;
+    await removal.mutateAsync({
+      body: { currentPassword: numberForm.getValues('currentPassword') },
+    });
+    numberForm.reset();
+    toast.success('Your number is removed.');
+  }
 
   if (sent) {
     return (
@@ -54,6 +75,14 @@ export function ChangePhoneScreen({ navigation }: PropsOf<'ChangePhone'>): React
       </Text>
       <PhoneField form={numberForm} name="phone" label="Mobile number" autoFocus />
       <CurrentPassword form={numberForm} name="currentPassword" />
+      {current !== null && (
+        <Button
+          variant="danger"
+          label="Remove my number"
+          busy={removal.isPending}
+          onPress={() => remove().catch(toast.error)}
+        />
+      )}
     </Screen>
   );
 }

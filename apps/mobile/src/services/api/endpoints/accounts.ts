@@ -1,4 +1,12 @@
-import { authRoutes, blockRoutes, closureRoutes, meRoutes, sessionRoutes } from '@tendnest/shared';
+import {
+  authRoutes,
+  blockRoutes,
+  closureRoutes,
+  contactDetailRoutes,
+  meRoutes,
+  recoveryRoutes,
+  sessionRoutes,
+} from '@tendnest/shared';
 import { amend } from '../amendments';
 import { readsPages } from '../pages';
 import { reads } from '../reads';
@@ -10,6 +18,8 @@ export const useSendSignInCode = writes(authRoutes.sendPhoneCode, { changes: [] 
 export const useSignInByPhone = writes(authRoutes.signInByPhone, { changes: [] });
 export const useSendResetCode = writes(authRoutes.sendResetCode, { changes: [] });
 export const useRedeemResetCode = writes(authRoutes.resetPassword, { changes: [] });
+export const useAskForProof = writes(recoveryRoutes.askForProof, { changes: [] });
+export const useClaimEmail = writes(recoveryRoutes.claimEmail, { changes: [] });
 
 export const useAccountRead = reads(meRoutes.read, {
   shows: ['account', 'family', 'profile'],
@@ -33,7 +43,12 @@ export const useChangeAccount = writes(meRoutes.change, {
 });
 export const useChangePassword = writes(meRoutes.changePassword, { changes: ['account'] });
 export const useChangeEmail = writes(meRoutes.changeEmail, { changes: ['account'] });
-export const useResendConfirmation = writes(meRoutes.resendConfirmation, { changes: ['account'] });
+export const useSendEmailCode = writes(contactDetailRoutes.sendEmailCode, { changes: [] });
+export const useConfirmEmail = writes(contactDetailRoutes.confirmEmail, { changes: ['account'] });
+export const useCancelEmailChange = writes(contactDetailRoutes.cancelEmailChange, {
+  changes: ['account'],
+});
+export const useRemovePhone = writes(contactDetailRoutes.removePhone, { changes: ['account'] });
 export const useSendPhoneCode = writes(meRoutes.sendPhoneCode, { changes: [] });
 export const useChangePhone = writes(meRoutes.changePhone, { changes: ['account'] });
 

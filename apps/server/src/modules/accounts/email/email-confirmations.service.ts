@@ -30,6 +30,7 @@ import { EmailConfirmation } from './email-confirmation.entity';
 import { accountErased } from '../accounts.events';
 import { MembersService } from '../members/members.service';
 import { mobileNumberOf } from '../sign-in/phone-number.rules';
+import { emailSettled } from './email.events';
 import { securityMail } from './security-mail';
 import { lockUser, User } from '../members/user.entity';
 
@@ -78,14 +79,17 @@ export class EmailConfirmationsService implements OnModuleInit {
     );
   }
 
+  demandMail(): void {
+    if (this.outbox.offers('mail')) return;
+    throw Refusal.unavailable(
+      'mail_not_set_up',
+      "Email isn't set up here, so an address can't be confirmed."
+    );
+  }
+
   /** Sends the link again, or sends one to a new address. It never says whether that is taken. */
   async request(userId: string, email: string): Promise<void> {
-    if (!this.outbox.offers('mail')) {
-      throw Refusal.unavailable(
-        'mail_not_set_up',
-        "Email isn't set up here, so an address can't be confirmed."
-      );
-    }
+    this.demandMail();
     for (const subject of [userId, email]) await this.limits.spend(LINKS, subject);
     await this.database.transaction(async (tx) => {
       await lockUser(tx, userId);
@@ -116,9 +120,27 @@ export class EmailConfirmationsService implements OnModuleInit {
     );
   }
 
-  /** A change of address that was asked for under the old password must not outlive it. */
-  async withdrawChange(tx: Tx, { id, email }: User): Promise<void> {
-    if (email) await tx.manager.delete(EmailConfirmation, { userId: id, email: Not(email) });
+  /** Resolves to whether a change of address was waiting. */
+  async withdrawChange(tx: Tx, { id, email }: User): Promise<boolean> {
+    const { affected } = await tx.manager.delete(EmailConfirmation, {
+      userId: id,
+      email: Not(email ?? ''),
+      expiresAt: MoreThan(tx.now),
+    });
+    return Boolean(affected);
+  }
+
+  async cancelChange(userId: string): Promise<void> {
+    await this.database.transaction(async (tx) => {
+      await this.withdrawChange(tx, await lockUser(tx, userId));
+    });
+  }
+
+  /** Gives an unconfirmed address back to the owner of its mailbox. */
+  async release(tx: Tx, { id: userId, email }: User): Promise<void> {
+    await tx.manager.update(User, userId, { email: null, releasedEmail: email });
+    await tx.manager.delete(EmailConfirmation, { userId, email: email ?? '' });
+    await this.announce(tx, userId);
   }
 
   async state(token: string): Promise<ConfirmationState> {
@@ -135,10 +157,7 @@ export class EmailConfirmationsService implements OnModuleInit {
       return await this.database.transaction(async (tx) => {
         const link = await this.find(tx, token);
         if (!link) return 'lapsed';
-        const { userId, email } = link;
-        const user = await lockUser(tx, userId);
-        if (user.email !== email) await this.members.mail(tx, userId, securityMail('email'));
-        await this.adopt(tx, userId, email);
+        await this.adopt(tx, await lockUser(tx, link.userId), link.email);
         return 'confirmed';
       });
     } catch (error) {
@@ -147,15 +166,21 @@ export class EmailConfirmationsService implements OnModuleInit {
     }
   }
 
-  /** For an operator who has made sure of the member in another way. */
+  /** For when the member has been made sure of in another way. */
   async vouch(tx: Tx, userId: string): Promise<void> {
-    const { email, emailConfirmed } = await lockUser(tx, userId);
-    if (!email || emailConfirmed) throw nothingToConfirm();
-    await this.adopt(tx, userId, email);
+    const user = await lockUser(tx, userId);
+    if (!user.email || user.emailConfirmed) throw nothingToConfirm();
+    await this.adopt(tx, user, user.email);
   }
 
-  private async adopt(tx: Tx, userId: string, email: string): Promise<void> {
-    await tx.manager.update(User, userId, { email, emailConfirmed: true });
+  async adopt(tx: Tx, user: User, email: string): Promise<void> {
+    if (user.email !== email) await this.members.mail(tx, user.id, securityMail('email'));
+    await tx.manager.update(User, user.id, { email, emailConfirmed: true, releasedEmail: null });
+    await this.announce(tx, user.id);
+  }
+
+  private async announce(tx: Tx, userId: string): Promise<void> {
+    await this.events.emit(tx, emailSettled, { userId });
     this.realtime.send(tx, [userId], accountChanged, {});
   }
 

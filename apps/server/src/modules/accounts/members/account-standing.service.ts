@@ -45,6 +45,7 @@ export class AccountStandingService {
       photoUrl: null,
       email: null,
       emailConfirmed: false,
+      releasedEmail: null,
       phone: null,
       passwordHash: null,
       deletedAt: tx.now,

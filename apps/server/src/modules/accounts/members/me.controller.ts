@@ -1,7 +1,7 @@
 import { Controller, Ip } from '@nestjs/common';
 import { meRoutes } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
-import { EmailConfirmationsService, nothingToConfirm } from '../email/email-confirmations.service';
+import { EmailConfirmationsService } from '../email/email-confirmations.service';
 import { OwnAccountService } from './own-account.service';
 import { PasswordsService } from '../sign-in/passwords.service';
 import { PhoneSignInService } from '../sign-in/phone-sign-in.service';
@@ -57,10 +57,7 @@ export class MeController {
   async resendConfirmation(
     @Input() { caller }: Call<Routes['resendConfirmation']>
   ): Reply<Routes['resendConfirmation']> {
-    const { pendingEmail, email, emailConfirmed } = await this.account.read(caller.id);
-    const unconfirmed = pendingEmail ?? (emailConfirmed ? null : email);
-    if (!unconfirmed) throw nothingToConfirm();
-    await this.confirmations.request(caller.id, unconfirmed);
+    await this.confirmations.request(caller.id, await this.account.unconfirmedEmail(caller.id));
   }
 
   @Handles(meRoutes.sendPhoneCode)

@@ -3,6 +3,7 @@ import type { Me, meRoutes, MemberSide, RouteInput } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { Clock, DatabaseService, EventsService, Refusal, type Caller } from '#platform';
 import { nameChanged, roleChosen } from '../accounts.events';
+import { nothingToConfirm } from '../email/email-confirmations.service';
 import { Login } from '../sign-in/login.entity';
 import { spacedPhoneNumber } from '../sign-in/phone-number.rules';
 import { lockUser, User } from './user.entity';
@@ -29,6 +30,13 @@ export class OwnAccountService {
       { prepared: true }
     );
     return { ...me, phone: me.phone && spacedPhoneNumber(me.phone) };
+  }
+
+  async unconfirmedEmail(userId: string): Promise<string> {
+    const { pendingEmail, email, emailConfirmed } = await this.read(userId);
+    const unconfirmed = pendingEmail ?? (emailConfirmed ? null : email);
+    if (!unconfirmed) throw nothingToConfirm();
+    return unconfirmed;
   }
 
   chooseRole(userId: string, role: MemberSide): Promise<void> {

@@ -10,6 +10,8 @@ export class User {
   @Column('text', { nullable: true }) photoUrl!: string | null;
   @Column('text', { nullable: true }) email!: string | null;
   @Column('boolean') emailConfirmed!: boolean;
+  /** An email that its real owner took back. It serves for signing in until another is confirmed. */
+  @Column('text', { nullable: true }) releasedEmail!: string | null;
   /** In E.164 form, and always confirmed by a code. */
   @Column('text', { nullable: true }) phone!: string | null;
   @Column('text', { nullable: true }) passwordHash!: string | null;

@@ -4,7 +4,6 @@ import { PasswordCheckService } from '#modules/operators';
 import { Handles, Input, type Call, type Reply } from '#platform';
 import { LoginsService } from './logins.service';
 import { PasswordSignInService } from './password-sign-in.service';
-import { PasswordsService } from './passwords.service';
 import { PhoneSignInService } from './phone-sign-in.service';
 
 type Routes = typeof authRoutes;
@@ -15,7 +14,6 @@ export class AuthController {
     private readonly passwordCheck: PasswordCheckService,
     private readonly byPassword: PasswordSignInService,
     private readonly byPhone: PhoneSignInService,
-    private readonly passwords: PasswordsService,
     private readonly logins: LoginsService
   ) {}
 
@@ -44,24 +42,6 @@ export class AuthController {
   @Handles(authRoutes.signInByPhone)
   signInByPhone(@Input() { body }: Call<Routes['signInByPhone']>): Reply<Routes['signInByPhone']> {
     return this.byPhone.signIn(body.phone, body.code, body.displayName);
-  }
-
-  @Handles(authRoutes.sendResetCode)
-  sendResetCode(
-    @Input() { body }: Call<Routes['sendResetCode']>,
-    @Ip() ip: string
-  ): Reply<Routes['sendResetCode']> {
-    return this.passwords.sendResetCode(body.email, ip);
-  }
-
-  @Handles(authRoutes.resetPassword)
-  resetPassword(
-    @Input() { body }: Call<Routes['resetPassword']>,
-    @Ip() ip: string
-  ): Reply<Routes['resetPassword']> {
-    return this.passwordCheck.attemptFrom(ip, () =>
-      this.passwords.reset(body.email, body.code, body.password)
-    );
   }
 
   @Handles(authRoutes.refresh)

@@ -41,11 +41,8 @@ export interface Challenge {
 
 const keyOf = ({ purpose, address }: Challenge): string => tokenDigest(`${purpose} ${address}`);
 
-function codeRefusal(code: string, message: string): Refusal {
-  return new Refusal(400, code, message, { code: message });
-}
-const lapsed = (): Refusal =>
-  codeRefusal('code_lapsed', 'That code no longer works. Ask for a new one.');
+/** Uses a checked code up. It refuses if another request has done so first. */
+export type SpendCode = (tx: Tx) => Promise<void>;
 
 @Injectable()
 export class OneTimeCodesService implements OnModuleInit {
@@ -103,6 +100,19 @@ export class OneTimeCodesService implements OnModuleInit {
     code: string,
     work: (tx: Tx) => Promise<Result>
   ): Promise<Result> {
+    const spend = await this.check(challenge, code);
+    return this.database.transaction(async (tx) => {
+      await spend(tx);
+      return work(tx);
+    });
+  }
+
+  /** Refuses a wrong or lapsed code, as a fault in `field`. */
+  async check(challenge: Challenge, code: string, field = 'code'): Promise<SpendCode> {
+    const codeRefusal = (cause: string, message: string): Refusal =>
+      new Refusal(400, cause, message, { [field]: message });
+    const lapsed = (): Refusal =>
+      codeRefusal('code_lapsed', 'That code no longer works. Ask for a new one.');
     const key = keyOf(challenge);
     // The try is counted before it is checked, so guesses sent at once share the same five.
     const held = await this.database.row<{ codeHash: string; tries: number }>(sql`
@@ -116,10 +126,9 @@ export class OneTimeCodesService implements OnModuleInit {
     }
     const thisCode = { key, codeHash: held.codeHash };
     await this.oneTimeCodeRepository.decrement(thisCode, 'tries', 1);
-    return this.database.transaction(async (tx) => {
+    return async (tx) => {
       const { affected } = await tx.manager.delete(OneTimeCode, thisCode);
       if (!affected) throw lapsed();
-      return work(tx);
-    });
+    };
   }
 }

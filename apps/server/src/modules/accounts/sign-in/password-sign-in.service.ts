@@ -8,6 +8,8 @@ import { EmailConfirmationsService } from '../email/email-confirmations.service'
 import { LoginsService } from './logins.service';
 import { lockUser, User } from '../members/user.entity';
 
+const RELEASED_ACCOUNTS_TRIED = 3;
+
 @Injectable()
 export class PasswordSignInService {
   constructor(
@@ -35,13 +37,29 @@ export class PasswordSignInService {
   }
 
   async signIn(email: string, password: string): Promise<TokenPair> {
-    const found = await this.userRepository.findOneBy({ email });
-    const checked = await this.passwordCheck.admit(email, password, found);
+    const checked = await this.accountOpenedBy(email, password);
     return this.database.transaction(async (tx) => {
       const user = await lockUser(tx, checked.id);
       // A password that was replaced while it was being checked must not get in.
       if (user.passwordHash !== checked.passwordHash) throw wrongCredentials();
       return this.logins.start(tx, user);
     });
+  }
+
+  private async accountOpenedBy(email: string, password: string): Promise<User> {
+    const holder = await this.userRepository.findOneBy({ email });
+    if ((await this.passwordCheck.matches(email, password, holder?.passwordHash)) && holder)
+      return holder;
+    const formerHolders = await this.userRepository.find({
+      where: { releasedEmail: email },
+      order: { createdAt: 'ASC' },
+      take: RELEASED_ACCOUNTS_TRIED,
+    });
+    for (const user of formerHolders) {
+      // Counted apart, or signing in here would clear the guesses at the holder's password.
+      if (await this.passwordCheck.matches(`former holder ${user.id}`, password, user.passwordHash))
+        return user;
+    }
+    throw wrongCredentials();
   }
 }

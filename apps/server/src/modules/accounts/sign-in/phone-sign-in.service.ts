@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { CODE_MINUTES, NAME_NEEDED, type TokenPair } from '@tendnest/shared';
-import { newId, OutboxService, Refusal, Settings, violates } from '#platform';
+import { DatabaseService, newId, OutboxService, Refusal, Settings, violates } from '#platform';
 import { LoginsService } from './logins.service';
 import { OneTimeCodesService, type Challenge } from './one-time-codes.service';
 import { MembersService } from '../members/members.service';
@@ -15,6 +15,7 @@ const attachingTo = (userId: string): string => `attach to ${userId}`;
 @Injectable()
 export class PhoneSignInService {
   constructor(
+    private readonly database: DatabaseService,
     private readonly codes: OneTimeCodesService,
     private readonly logins: LoginsService,
     private readonly members: MembersService,
@@ -68,6 +69,21 @@ export class PhoneSignInService {
         'That number belongs to another Tendnest account. Sign in with it, or use another number.'
       );
     }
+  }
+
+  detach(userId: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const { phone, email, passwordHash } = await lockUser(tx, userId);
+      if (!phone) return;
+      if (!email || !passwordHash) {
+        throw Refusal.conflict(
+          'phone_needed',
+          'You sign in with this number. Add an email and a password before you remove it.'
+        );
+      }
+      await tx.manager.update(User, userId, { phone: null });
+      await this.members.mail(tx, userId, securityMail('phone number', ['It was removed.']));
+    });
   }
 
   private challenge(purpose: string, typed: string): Challenge {
