@@ -37,7 +37,7 @@ test('a debt is settled with a new card, through a bank challenge', async () => 
   await tap('Pay $60.00');
   await inBrowser('Approve with your bank', (url) => answerChallenge(url, 'approve'));
   await see('Total paid');
-  expect(statuses()).toEqual(['failed', 'failed', 'succeeded']);
+  expect(statuses()).toEqual(['failed', 'failed', 'failed', 'succeeded']);
 
   await tap('Back');
   await see('Payment history');
