@@ -59,6 +59,11 @@ export default defineConfig(
           message:
             'Declare the request with reads() or writes(), which name what it shows or changes.',
         },
+        {
+          selector:
+            "[callee.name='nearDayText'][arguments.length<3], [callee.name='relativeTimeText'][arguments.length<2]",
+          message: 'Pass the time from useNow(), or these words stay as they were first drawn.',
+        },
       ],
     },
   },

@@ -20,34 +20,7 @@ import {
   stack,
   tap,
 } from '../support/app';
-
-const Request = globalThis.outside.network.XMLHttpRequest.prototype;
-
-/** Lists the paths that the app requests, and lets `tamper` answer some in the server's place. */
-function watchRequests(tamper = () => false) {
-  const { open, send } = Request;
-  const paths = [];
-  jest.spyOn(Request, 'open').mockImplementation(function (method, url) {
-    paths.push((this.path = url.replace(stack.url, '')));
-    open.call(this, method, url);
-  });
-  jest.spyOn(Request, 'send').mockImplementation(function (body) {
-    const outcome = tamper(this);
-    if (outcome) this.dispatchEvent(new Event(outcome));
-    else send.call(this, body);
-  });
-  return paths;
-}
-
-function answer(request, status, responseText) {
-  Object.assign(request, { status, responseText });
-  return 'loadend';
-}
-
-afterEach(() => {
-  Request.open.mockRestore?.();
-  Request.send.mockRestore?.();
-});
+import { answer, watchRequests } from '../support/app-requests';
 
 async function bookedPair() {
   const client = await newClient(stack, { displayName: 'Dana Whitlock' });

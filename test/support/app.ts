@@ -50,10 +50,13 @@ function start(state, openLink) {
 }
 
 /** Installs and starts the whole app, signed in as that member or else signed out. */
-export async function launchApp(member, { screen: name, params, device, openLink } = {}) {
+export async function launchApp(
+  member,
+  { screen: name, params, device, openLink, storage = {} } = {}
+) {
   running?.kill();
   await AsyncStorage.clear();
-  await AsyncStorage.setItem(...INSTALLED_MARK);
+  await AsyncStorage.multiSet([INSTALLED_MARK, ...Object.entries(storage)]);
   start({ keychain: await keychainOf(stack, member), ...device }, openLink);
   if (name) await phone.go(name, params);
 }

@@ -8,6 +8,8 @@ import { CrashGuard } from '@/navigation/CrashGuard';
 import { Entrance } from '@/navigation/Entrance';
 import { Launch } from '@/navigation/Launch';
 import {
+  dropLapsedDetails,
+  guardPrivateDetails,
   onServer,
   openSocketLink,
   pointAtServer,
@@ -46,6 +48,7 @@ export function App({ serverUrl, pushGateway, openLink = openSocketLink }: Props
   }, [serverUrl]);
 
   useEffect(() => startClock(), []);
+  useEffect(() => guardPrivateDetails(), []);
   useEffect(() => (isSignedIn ? startRealtime(openLink) : undefined), [isSignedIn, openLink]);
 
   useEffect(() => {
@@ -64,7 +67,11 @@ export function App({ serverUrl, pushGateway, openLink = openSocketLink }: Props
       <Layer>
         <CrashGuard>
           {isRestored ? (
-            <PersistQueryClientProvider client={queryClient} persistOptions={savedReads}>
+            <PersistQueryClientProvider
+              client={queryClient}
+              persistOptions={savedReads}
+              onSuccess={dropLapsedDetails}
+            >
               <Entrance />
             </PersistQueryClientProvider>
           ) : (

@@ -55,7 +55,12 @@ export async function createServer({
     adapter,
     { logger: false, abortOnError: false, rawBody: true }
   );
-  addRequestHooks(adapter.getInstance(), log, server.get(MetricsService));
+  addRequestHooks(
+    adapter.getInstance(),
+    log,
+    server.get(MetricsService),
+    server.get(RealtimeService)
+  );
   await serveConsole(adapter.getInstance());
   return server.init();
 }

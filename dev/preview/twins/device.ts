@@ -29,6 +29,7 @@ export interface DeviceState {
   position: DevicePosition | null;
   locationAccess: LocationAccess;
   keychain: string | null;
+  isKeychainReadable: boolean;
   openedLinks: string[];
   incomingLink: { url: string } | null;
   /** Resolves with no files when the person cancels. */
@@ -43,6 +44,7 @@ export const device = createStore<DeviceState>(() => ({
   position: null,
   locationAccess: 'unasked',
   keychain: null,
+  isKeychainReadable: true,
   openedLinks: [],
   incomingLink: null,
   chooseFiles: async () => [],

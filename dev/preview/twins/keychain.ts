@@ -10,7 +10,8 @@ export async function setGenericPassword(_username: string, password: string): P
 }
 
 export async function getGenericPassword(): Promise<false | { password: string }> {
-  const { keychain } = device.getState();
+  const { keychain, isKeychainReadable } = device.getState();
+  if (!isKeychainReadable) throw new Error('The keychain item could not be decrypted.');
   return keychain !== null && { password: keychain };
 }
 

@@ -168,8 +168,10 @@ test('favourites are listed latest first, and hide with their profile', async ()
   await postJob(client, { start: hoursAhead(stack, 72) });
   await blockPerson(c, client.id);
   expect(await client.call(favouriteRoutes.list)).toEqual({ items: [], nextCursor: null });
+  await change(c, { paused: true });
+  expect(await client.call(favouriteRoutes.ids)).toMatchObject({ ids: [], paused: [{ id: b.id }] });
   await change(b, { paused: false });
-  expect(await client.call(favouriteRoutes.ids)).toEqual({ ids: [b.id] });
+  expect(await client.call(favouriteRoutes.ids)).toEqual({ ids: [b.id], paused: [] });
   await expect(set(c, true)).rejects.toMatchObject({ status: 404 });
   await expect(set(client, true)).rejects.toMatchObject({ status: 404 });
 });

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ParamListBase } from '@react-navigation/native';
 import type { ComponentType, ReactElement } from 'react';
 import { useChatTraffic } from '@/features/chat';
+import { useOfflineSet } from '@/features/offline';
 import { UrgentJobBanner } from '@/features/quickCare';
 import { useMe } from '@/services';
 import { frameScreen } from './frameScreen';
@@ -28,6 +29,7 @@ const CAREGIVER_TABS: TabEntry[] = [
 
 export function Tabs(): ReactElement {
   useChatTraffic();
+  useOfflineSet();
   const entries = useMe().role === 'client' ? CLIENT_TABS : CAREGIVER_TABS;
   return (
     <Tab.Navigator

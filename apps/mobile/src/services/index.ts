@@ -1,5 +1,5 @@
-export { amend, applyAmendment } from './api/amendments';
-export { heldReplies, keyOf, queryClient } from './api/cache';
+export { amend, applyAmendment, showAtOnce } from './api/amendments';
+export { heldReplies, queryClient } from './api/cache';
 export { onServer, pointAtServer, signOut } from './api/client';
 export { useAccountRead } from './api/endpoints/accounts';
 export { useDeployment } from './api/endpoints/deployment';
@@ -7,7 +7,8 @@ export { isWithheld, messageOf, RequestFailure } from './api/failure';
 export { outdate, outdateSoon, refreshScreen } from './api/outdating';
 export type { PagedResult } from './api/pages';
 export { OnScreenContext } from './api/reads';
-export { onTick, startClock, useNow } from './device/clock';
+export { useLastUpdated } from './api/useLastUpdated';
+export { startClock, useNow } from './device/clock';
 export { useConnection, useHasConnection, watchConnection } from './device/connection';
 export { haptics } from './device/haptics';
 export {
@@ -32,12 +33,16 @@ export {
   useSocketEvent,
 } from './realtime/realtime';
 export { openSocketLink } from './realtime/socketLink';
+export { keepSaved } from './storage/keepSaved';
+export { dropLapsedDetails, guardPrivateDetails } from './storage/privateDetails';
 export { persistedStore, restoreStores } from './storage/persistedStore';
 export { savedReads } from './storage/savedReads';
 export {
   forgetSignIn,
   keepTokens,
+  onSignOut,
   restoreSignIn,
   useAccessToken,
   useIsSignedIn,
+  useSignOutCause,
 } from './storage/signIn';

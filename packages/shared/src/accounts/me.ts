@@ -26,6 +26,12 @@ export const meSchema = personSchema.extend({
 export type Me = z.output<typeof meSchema>;
 export type MemberRole = Me['role'];
 
+/** The member changed something under another sign-in. `path` is the route's, as `/jobs/:id/close`. */
+export const writeElsewhereEvent = {
+  name: 'write:elsewhere',
+  payload: z.object({ method: z.string(), path: z.string() }),
+} satisfies SocketEvent;
+
 /** The account changed outside the app, as when an email is confirmed in a browser. */
 export const accountChanged = {
   name: 'account:update',

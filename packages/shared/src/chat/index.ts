@@ -114,6 +114,12 @@ export const newMessageEvent = {
   payload: messageSchema,
 } satisfies SocketEvent;
 
+/** The name or standing of someone with whom the member has a thread changed, or a block did. */
+export const contactUpdateEvent = {
+  name: 'contact:update',
+  payload: z.object({}),
+} satisfies SocketEvent;
+
 export const messagesReadEvent = {
   name: 'message:read',
   payload: z.object({

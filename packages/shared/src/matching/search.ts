@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { careTypeField, hourlyRateField, languageField } from '../basics';
+import { careTypeField, hourlyRateField, languageField, personSchema } from '../basics';
 import { caregiverSummarySchema } from '../caregivers';
 import {
   defineRoute,
@@ -89,6 +89,7 @@ export const searchRoutes = {
     summary: 'How far away a caregiver lives, and what they have that I asked for',
     access: ['client'],
     params: idParams,
+    query: searchFiltersSchema,
     response: caregiverCardSchema.pick({ distanceM: true, reasons: true }),
   }),
   nearMisses: defineRoute({
@@ -119,7 +120,11 @@ export const favouriteRoutes = {
     path: '/favourites/ids',
     summary: 'Which caregivers are my favourites',
     access: ['client'],
-    response: z.object({ ids: z.array(idField) }),
+    response: z.object({
+      ids: z.array(idField),
+      /** Favourites who are out of the list, and out of `ids`, until they take work again. */
+      paused: z.array(personSchema),
+    }),
   }),
   set: defineRoute({
     method: 'PUT',

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Page } from '@tendnest/shared';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import type { PagedResult } from '@/services';
 import { GUTTER } from '@/theme';
@@ -15,9 +15,11 @@ interface Props<Item> extends Pick<
   'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData'
 > {
   query: PagedResult<Page<Item>>;
-  empty: ReactElement;
+  empty: ReactNode;
   /** Scrolls with the list, and stays while it loads, fails or is empty. */
   header?: ReactElement;
+  /** Follows the very last row. */
+  footer?: ReactNode;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -31,13 +33,14 @@ export function PagedList<Item extends object>({
   query,
   empty,
   header,
+  footer,
   ...list
 }: Props<Item>): ReactElement {
   const refreshControl = <RefreshControl {...usePullToRefresh()} />;
   const paging = usePaging(query);
   const instead = <Loaded query={query}>{() => empty}</Loaded>;
   // A list cannot centre its empty state, as every other screen does.
-  if (!header && !query.data?.items.length && !paging.hasMore) {
+  if (!header && !footer && !query.data?.items.length && !paging.hasMore) {
     return (
       <ScrollView
         refreshControl={refreshControl}
@@ -47,6 +50,12 @@ export function PagedList<Item extends object>({
       </ScrollView>
     );
   }
+  const more = paging.isLoading ? (
+    <Skeleton cards={1} />
+  ) : (
+    <MoreRows paging={paging} label="Show more" />
+  );
+  const below = paging.hasMore ? more : footer;
   return (
     <FlashList
       data={query.data?.items}
@@ -59,17 +68,7 @@ export function PagedList<Item extends object>({
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={instead}
-      ListFooterComponent={
-        paging.hasMore ? (
-          <View style={styles.more}>
-            {paging.isLoading ? (
-              <Skeleton cards={1} />
-            ) : (
-              <MoreRows paging={paging} label="Show more" />
-            )}
-          </View>
-        ) : null
-      }
+      ListFooterComponent={below ? <View style={styles.more}>{below}</View> : null}
       onEndReached={paging.loadMore}
       onEndReachedThreshold={1}
       {...paging.viewProps}

@@ -1,26 +1,45 @@
-import { countText } from '@tendnest/shared';
+import { countText, relativeTimeText } from '@tendnest/shared';
 import { use, type ReactElement } from 'react';
-import { OnScreenContext, useConnection } from '@/services';
+import {
+  OnScreenContext,
+  useConnection,
+  useHasConnection,
+  useLastUpdated,
+  useNow,
+} from '@/services';
 import { corners, GUTTER, themed } from '@/theme';
 import { Icon } from '../display/Icon';
-import { Row } from '../layout/Layout';
+import { Column, Row } from '../layout/Layout';
 import { Text } from '../display/Text';
 
-export function ConnectionBanner(): ReactElement | null {
+function NoConnection(): ReactElement {
   const styles = useStyles();
-  const { isOnline, unsent } = useConnection();
-  if (isOnline || !use(OnScreenContext)) return null;
+  const unsent = useConnection((connection) => connection.unsent);
+  const updatedAt = useLastUpdated();
+  const now = useNow();
   return (
     <Row accessible role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} colour="warning" />
-      <Text variant="label" colour="warning">
-        No connection{unsent > 0 && ` · ${countText(unsent, 'message')} waiting`}
-      </Text>
+      <Column gap={0} style={styles.words}>
+        <Text variant="label" colour="warning">
+          No connection{unsent > 0 && ` · ${countText(unsent, 'message')} waiting`}
+        </Text>
+        {updatedAt !== undefined && (
+          <Text variant="caption" colour="warning">
+            Last updated {relativeTimeText(new Date(updatedAt), now)}
+          </Text>
+        )}
+      </Column>
     </Row>
   );
 }
 
+export function ConnectionBanner(): ReactElement | null {
+  return useHasConnection() || !use(OnScreenContext) ? null : <NoConnection />;
+}
+
 const useStyles = themed((colours) => ({
+  words: { flexShrink: 1 },
   banner: {
     alignSelf: 'center',
     marginHorizontal: GUTTER,

@@ -1,6 +1,7 @@
 import { calendarDayOf, instantOn, minuteOfDayOf } from '@tendnest/shared';
 import type { ComponentProps, ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useNow } from '@/services';
 import { DayStrip } from '../controls/DayStrip';
 import { DateTimeField } from './DateTimeFields';
 import { nextWholeHour } from './DateTimeInput';
@@ -18,10 +19,11 @@ export function StartField<Values extends FieldValues>({
   ...field
 }: Props<Values>): ReactElement {
   const { timeZone } = field;
+  const now = useNow();
   return (
     <DateTimeField
       {...field}
-      minimumDate={new Date()}
+      minimumDate={now}
       shortcut={(start, onChange) => (
         <DayStrip
           firstDay={calendarDayOf(nextWholeHour(), timeZone)}

@@ -1,6 +1,6 @@
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { create } from 'zustand';
-import { messageOf } from '@/services';
+import { messageOf, onSignOut } from '@/services';
 
 interface Question {
   title: string;
@@ -28,6 +28,11 @@ interface Overlays {
 }
 
 export const useOverlays = create<Overlays>(() => ({ layers: [] }));
+
+onSignOut(() => {
+  useOverlays.getState().question?.answer(false);
+  useOverlays.setState({ note: undefined });
+});
 
 export function confirm(question: Question): Promise<boolean> {
   useOverlays.getState().question?.answer(false);

@@ -20,6 +20,7 @@ export type FilterChoices = {
 interface Wording {
   rate: (amount: string) => string;
   timeZone: string | undefined;
+  now: Date;
 }
 
 interface Filter {
@@ -35,10 +36,10 @@ const FILTERS = {
   },
   when: {
     off: { start: null, durationMin: 180 },
-    describe: ({ start, durationMin }, { timeZone }) => {
+    describe: ({ start, durationMin }, { timeZone, now }) => {
       if (!start || !durationMin) return null;
       const end = shifted(new Date(start), durationMin * MINUTE_MS);
-      return `${nearDayText(start, timeZone)}, ${timeRangeText(start, end, timeZone)}`;
+      return `${nearDayText(start, timeZone, now)}, ${timeRangeText(start, end, timeZone)}`;
     },
   },
   distance: { off: { maxKm: null }, describe: ({ maxKm }) => maxKm && `Within ${maxKm} km` },

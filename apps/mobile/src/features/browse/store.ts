@@ -20,9 +20,9 @@ export function searchedFor(): FilterChoices {
 }
 
 /** A remembered time that has gone by would hide people for no reason. */
-export function forgetPassedTime(): void {
+export function forgetPassedTime(now: Date): void {
   const { start, durationMin } = searchedFor();
-  if (start && Date.parse(start) + (durationMin ?? 0) * MINUTE_MS <= Date.now()) {
+  if (start && Date.parse(start) + (durationMin ?? 0) * MINUTE_MS <= now.getTime()) {
     changeFilters({ start: null });
   }
 }

@@ -22,14 +22,14 @@ export interface StatusPillLook {
 }
 
 /** "Tomorrow · 9:00 AM – 12:00 PM", "Mon to Fri · 8:00 AM – 4:00 PM" or "Now · 2 h". */
-export function whenText(job: JobSummary): string {
+export function whenText(job: JobSummary, now: Date): string {
   const { durationMin, recurrence, timeZone, urgent, status } = job;
   const start = new Date(job.start);
   const isLooking = status === 'open' || status === 'awaiting_hold';
-  if (urgent && isLooking && (start <= new Date() || job.start <= job.createdAt)) {
+  if (urgent && isLooking && (start <= now || job.start <= job.createdAt)) {
     return `As soon as possible · ${durationText(durationMin)}`;
   }
-  const days = recurrence ? daysOfWeekText(recurrence.weekdays) : nearDayText(start, timeZone);
+  const days = recurrence ? daysOfWeekText(recurrence.weekdays) : nearDayText(start, timeZone, now);
   return `${days} · ${timeRangeText(start, shifted(start, durationMin * MINUTE_MS), timeZone)}`;
 }
 

@@ -18,6 +18,10 @@ export function weeksAround(day: string): string[][] {
   ).filter((week) => week.some((each) => monthOf(each) === month));
 }
 
+export function firstDayShown(day: string): string {
+  return weeksAround(day)[0]?.[0] ?? day;
+}
+
 export function firstOfMonthAfter(day: string, months: number): string {
   const first = new Date(`${monthOf(day)}-01`);
   first.setUTCMonth(first.getUTCMonth() + months);

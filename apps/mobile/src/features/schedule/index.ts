@@ -1,3 +1,4 @@
+export { firstDayShown } from './calendarDays';
 export { SessionCard, SessionOutline } from './components/SessionCard';
 export { CareHeading } from './components/SessionHeading';
 export { UpcomingSessions } from './components/UpcomingSessions';

@@ -1,4 +1,10 @@
-import { focusManager, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  focusManager,
+  QueryCache,
+  QueryClient,
+  type Query,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { HOUR_MS, MINUTE_MS, SECOND_MS, type Route, type RouteReply } from '@tendnest/shared';
 import { AppState } from 'react-native';
 import { onSignOut } from '../storage/signIn';
@@ -7,7 +13,7 @@ import type { Topic } from './topics';
 
 /** How long an answer is used without asking again, unless something outdates it. */
 export const FRESH_FOR = {
-  /** A price or an offer that is about to be acted on. */
+  /** A price, badge or offer that is about to be acted on. */
   once: 0,
   /** Others can change it without this phone being told. */
   seconds: 15 * SECOND_MS,
@@ -76,13 +82,19 @@ export function keyOf(route: Route, request: object = {}): QueryKey {
   return [route.path, request];
 }
 
+/** Those that hold an answer. */
+export function newestFirst(queries: Query[]): Query[] {
+  return queries
+    .filter(({ state }) => state.data !== undefined)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+}
+
 /** The answers to these routes that the phone holds, the newest first. */
 export function heldReplies<Routes extends Route[]>(
   ...routes: Routes
 ): RouteReply<Routes[number]>[] {
-  return routes
-    .flatMap(({ path }) => queryClient.getQueryCache().findAll({ queryKey: [path] }))
-    .filter(({ state }) => state.data !== undefined)
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .map(({ state }) => state.data as RouteReply<Routes[number]>);
+  const held = routes.flatMap(({ path }) =>
+    queryClient.getQueryCache().findAll({ queryKey: [path] })
+  );
+  return newestFirst(held).map(({ state }) => state.data as RouteReply<Routes[number]>);
 }

@@ -64,7 +64,7 @@ async function tradeRefreshToken(refreshToken: string): Promise<void> {
     if (isStillWanted()) await keepTokens(renewed);
   } catch (error) {
     // Only a refusal signs out; a lost connection keeps the tokens for the next try.
-    if (isUnauthorised(error) && isStillWanted()) await forgetSignIn();
+    if (isUnauthorised(error) && isStillWanted()) await forgetSignIn('ended');
     throw error;
   }
 }

@@ -7,10 +7,10 @@ const GATHER_MS = 100;
 
 const gathered: Change[] = [];
 let gathering: ReturnType<typeof setTimeout> | undefined;
-const listeners = new Set<() => void>();
+const listeners = new Set<(query: Query) => void>();
 
 /** For whatever keeps reads that are not on screen up to date. */
-export function onOutdated(listener: () => void): () => void {
+export function onOutdated(listener: (query: Query) => void): () => void {
   listeners.add(listener);
   return () => void listeners.delete(listener);
 }
@@ -22,7 +22,7 @@ export async function refresh(query: Query): Promise<void> {
   if (query.state.data === undefined) await Promise.allSettled([query.promise]);
   else await queryClient.cancelQueries(only);
   const reading = queryClient.invalidateQueries(only, { cancelRefetch: false });
-  for (const listener of listeners) listener();
+  for (const listener of listeners) listener(query);
   await reading;
 }
 

@@ -16,7 +16,7 @@ export const OnScreenContext = createContext(true);
 export type Ask<R extends Route> = Partial<RouteRequest<R>>;
 
 export interface Reader<R extends Route, Result> {
-  (request?: Ask<R>, settings?: { enabled?: boolean; refetchInterval?: number }): Result;
+  (request?: Ask<R>, settings?: { enabled?: boolean }): Result;
   /** Readies the answer for a screen that may open. One from the last few minutes will do. */
   fetchAhead(request?: Ask<R>): Promise<RouteReply<R>>;
   /** Asks the server now, and keeps nothing. */

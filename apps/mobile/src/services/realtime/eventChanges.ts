@@ -1,5 +1,6 @@
 import {
   accountChanged,
+  contactUpdateEvent,
   feedUpdateEvent,
   jobUpdateEvent,
   messagesReadEvent,
@@ -7,11 +8,13 @@ import {
   newMessageEvent,
   notificationArrived,
   sessionUpdateEvent,
+  writeElsewhereEvent,
   type NotificationSubject,
   type SocketEvent,
 } from '@tendnest/shared';
 import type { z } from 'zod';
 import { TOPICS, type Change, type Topic } from '../api/topics';
+import { changesOf } from '../api/writes';
 
 /** What a notification tells that no event of its own does. Any other subject may be anything. */
 const NOTIFIED: Partial<Record<NotificationSubject['type'], Topic[]>> = {
@@ -36,6 +39,8 @@ function on<Payload extends z.ZodType>(
 
 /** What each of the server's events changes, by its name. */
 export const eventChanges = new Map([
+  on(writeElsewhereEvent, (route) => ({ topics: changesOf(route) })),
+  on(contactUpdateEvent, () => ({ topics: ['people'] })),
   on(accountChanged, () => ({ topics: ['account'] })),
   on(jobUpdateEvent, () => ({ topics: ['jobs'] })),
   on(feedUpdateEvent, () => ({ topics: ['feed'] })),

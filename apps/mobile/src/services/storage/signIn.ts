@@ -10,7 +10,10 @@ import { create } from 'zustand';
 
 const INSTALLED_KEY = 'tendnest.installed';
 
-const useSignIn = create<{ tokens?: TokenPair }>(() => ({}));
+/** Why a member was signed out without asking to be. */
+type SignOutCause = 'ended' | 'unreadable';
+
+const useSignIn = create<{ tokens?: TokenPair; cause?: SignOutCause }>(() => ({}));
 const forgetters: (() => unknown)[] = [];
 
 export function useAccessToken(): string | undefined {
@@ -19,6 +22,10 @@ export function useAccessToken(): string | undefined {
 
 export function useIsSignedIn(): boolean {
   return useSignIn(({ tokens }) => tokens !== undefined);
+}
+
+export function useSignOutCause(): SignOutCause | undefined {
+  return useSignIn(({ cause }) => cause);
 }
 
 export function currentTokens(): TokenPair | undefined {
@@ -40,15 +47,21 @@ export function onSignOut(forget: () => unknown): void {
 }
 
 /** Signs out on this phone alone, for when the server has already ended the sign-in. */
-export async function forgetSignIn(): Promise<void> {
-  useSignIn.setState({ tokens: undefined });
+export async function forgetSignIn(cause?: SignOutCause): Promise<void> {
+  useSignIn.setState({ tokens: undefined, cause });
   await Promise.all([resetGenericPassword(), ...forgetters.map((forget) => forget())]);
 }
 
 export async function restoreSignIn(): Promise<void> {
-  // iOS keeps the keychain when an app is removed; the marker goes with the app.
-  const saved = (await AsyncStorage.getItem(INSTALLED_KEY)) && (await getGenericPassword());
-  if (saved) return useSignIn.setState({ tokens: JSON.parse(saved.password) });
+  try {
+    // iOS keeps the keychain when an app is removed; the marker goes with the app.
+    const saved = (await AsyncStorage.getItem(INSTALLED_KEY)) && (await getGenericPassword());
+    if (saved) return useSignIn.setState({ tokens: JSON.parse(saved.password) });
+  } catch (error) {
+    // Whoever signs in next must not inherit this member's reads and queue.
+    await forgetSignIn('unreadable');
+    throw error;
+  }
   await forgetSignIn();
   await AsyncStorage.setItem(INSTALLED_KEY, 'yes');
 }

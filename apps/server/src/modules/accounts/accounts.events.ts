@@ -17,6 +17,7 @@ export const personBlocked = new DomainEvent<{
   clientId: string;
   caregiverId: string;
 }>();
+export const personUnblocked = new DomainEvent<{ blockerId: string; blockedId: string }>();
 
 // Deletion is four events, because each step must be over before the next begins.
 /** Step 1: take the member's words and names out of all that others will still see. */

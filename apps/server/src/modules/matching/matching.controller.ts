@@ -24,8 +24,8 @@ export class MatchingController {
   }
 
   @Handles(match)
-  match(@Input() { caller, params }: Call<typeof match>): Reply<typeof match> {
-    return this.search.match(caller.id, params.id);
+  match(@Input() { caller, params, query }: Call<typeof match>): Reply<typeof match> {
+    return this.search.match(caller.id, params.id, query);
   }
 
   @Handles(nearMisses)
@@ -39,8 +39,8 @@ export class MatchingController {
   }
 
   @Handles(ids)
-  async favouriteIds(@Input() { caller }: Call<typeof ids>): Reply<typeof ids> {
-    return { ids: await this.favourites.ids(caller.id) };
+  favouriteIds(@Input() { caller }: Call<typeof ids>): Reply<typeof ids> {
+    return this.favourites.all(caller.id);
   }
 
   @Handles(set)

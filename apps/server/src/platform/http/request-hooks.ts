@@ -2,6 +2,8 @@ import type { Route } from '@tendnest/shared';
 import type { FastifyInstance } from 'fastify';
 import type { Log } from '../log';
 import type { MetricsService } from '../metrics.service';
+import { announceWrites } from '../realtime/announce-writes';
+import type { RealtimeService } from '../realtime/realtime.service';
 import type { IdentifiedRequest } from './handles';
 import { wireForm } from './wire-form';
 
@@ -22,7 +24,12 @@ export function inWireForm(contract: Route | undefined, reply: never): unknown {
   return convert(reply);
 }
 
-export function addRequestHooks(fastify: FastifyInstance, log: Log, metrics: MetricsService): void {
+export function addRequestHooks(
+  fastify: FastifyInstance,
+  log: Log,
+  metrics: MetricsService,
+  realtime: RealtimeService
+): void {
   fastify.decorateRequest('caller');
   fastify.decorateRequest('contract');
   // A hook, since a Nest interceptor would cost every request a chain of observables.
@@ -33,6 +40,7 @@ export function addRequestHooks(fastify: FastifyInstance, log: Log, metrics: Met
     reply.headers(STRICT_HEADERS);
     done();
   });
+  announceWrites(fastify, realtime);
   fastify.addHook('onResponse', (request: IdentifiedRequest, reply, done) => {
     // The pattern, not the address: addresses hold one-time tokens and what people searched for.
     const route = `${request.method} ${request.routeOptions.url ?? '(unknown)'}`;

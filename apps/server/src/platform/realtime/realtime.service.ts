@@ -20,7 +20,9 @@ import { SocketRequestsService } from './socket-requests.service';
 
 const SOCKETS_PER_MEMBER = 50;
 
-type Order = { rooms: string[] } & ({ name: string; payload: unknown } | { disconnect: true });
+type Order = { rooms: string[]; except?: string } & (
+  { name: string; payload: unknown } | { disconnect: true }
+);
 
 /** Each member's sockets, on whichever server they are connected. */
 @Injectable()
@@ -49,6 +51,15 @@ export class RealtimeService implements BeforeApplicationShutdown, OnApplication
     // Socket.IO takes an empty list of rooms to mean everyone.
     if (memberIds.length === 0) return;
     this.issue(tx, { rooms: memberIds, name: event.name, payload: event.payload.encode(payload) });
+  }
+
+  /** Tells the member's other phones of something that has been committed. */
+  sendToOtherLogins<Payload extends z.ZodType>(
+    { id, loginId }: Caller,
+    { name, payload: schema }: SocketEvent<Payload>,
+    payload: z.output<Payload>
+  ): void {
+    this.spread({ rooms: [id], except: loginId, name, payload: schema.encode(payload) });
   }
 
   /** Closes the sockets of a member, or of one sign-in, once the transaction has committed. */
@@ -101,14 +112,16 @@ export class RealtimeService implements BeforeApplicationShutdown, OnApplication
   }
 
   private issue(tx: Tx, order: Order): void {
-    tx.afterCommit(() => {
-      this.carryOut(order);
-      this.relay.tell(order);
-    });
+    tx.afterCommit(() => this.spread(order));
+  }
+
+  private spread(order: Order): void {
+    this.carryOut(order);
+    this.relay.tell(order);
   }
 
   private carryOut(order: Order): void {
-    const sockets = this.sockets?.to(order.rooms);
+    const sockets = this.sockets?.to(order.rooms).except(order.except ?? []);
     if ('disconnect' in order) sockets?.disconnectSockets(true);
     else sockets?.emit(order.name, order.payload);
   }

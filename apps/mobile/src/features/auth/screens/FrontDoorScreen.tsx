@@ -1,13 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Column, ItemRow, Logo, RowGroup, Screen, Text } from '@/components';
+import { Button, Column, ItemRow, Logo, Notice, RowGroup, Screen, Text } from '@/components';
 import type { PropsOf } from '@/navigation';
-import { useDeployment } from '@/services';
+import { useDeployment, useSignOutCause } from '@/services';
 import { CareCircle } from '../components/CareCircle';
 import { useIsRoomy } from '../useIsRoomy';
 
+const SIGNED_OUT_BECAUSE = {
+  ended: 'Your sign-in expired, or was ended by a change to your account, such as a new password.',
+  unreadable: "This phone couldn't read your saved sign-in. Your account is as you left it.",
+};
+
 export function FrontDoorScreen({ navigation }: PropsOf<'Welcome'>): ReactElement {
-  const isRoomy = useIsRoomy();
+  const cause = useSignOutCause();
+  const isRoomy = useIsRoomy() && !cause;
   // Read now, so that the next screen opens with its ways to sign in already known.
   useDeployment();
   return (
@@ -24,6 +30,7 @@ export function FrontDoorScreen({ navigation }: PropsOf<'Welcome'>): ReactElemen
         </>
       }
     >
+      {cause && <Notice title="You've been signed out">{SIGNED_OUT_BECAUSE[cause]}</Notice>}
       <Column gap={24} justify="center" style={styles.page}>
         <Column gap={8} align="center">
           {isRoomy ? <CareCircle /> : <Logo size={56} />}

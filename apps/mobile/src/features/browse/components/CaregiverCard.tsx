@@ -34,7 +34,10 @@ function Portrait({ caregiver, size }: Props & { size: number }): ReactElement {
   );
 }
 
-export const CaregiverCard = memo(function CaregiverCard({ caregiver }: Props): ReactElement {
+export const CaregiverCard = memo(function CaregiverCard({
+  caregiver,
+  fromSearch,
+}: Props & { fromSearch?: boolean }): ReactElement {
   const styles = useStyles();
   const { navigate } = useStack();
   const { width, fontScale } = useWindowDimensions();
@@ -45,7 +48,10 @@ export const CaregiverCard = memo(function CaregiverCard({ caregiver }: Props): 
 
   return (
     <View>
-      <Card style={styles.card} onPress={() => navigate('CaregiverProfile', { caregiverId: id })}>
+      <Card
+        style={styles.card}
+        onPress={() => navigate('CaregiverProfile', { caregiverId: id, fromSearch })}
+      >
         {/* Reversed, so that a screen reader starts with the name. */}
         <Column
           align="flex-start"

@@ -30,12 +30,16 @@ const Heart = memo(function Heart({
   );
 });
 
-/** Every button hears of a change to the favourites, and only the heart concerned is drawn again. */
+/**
+ * Its screen reads the favourites, so that no row asks as it scrolls in. Every button hears of a
+ * change, and only the heart concerned is drawn again.
+ */
 export function FavouriteButton({
   caregiver: { id, displayName },
 }: {
   caregiver: Named;
 }): ReactElement {
-  const isFavourite = useFavouriteIds().data?.ids.includes(id) ?? false;
+  const { ids = [], paused = [] } = useFavouriteIds({}, { enabled: false }).data ?? {};
+  const isFavourite = ids.includes(id) || paused.some((person) => person.id === id);
   return <Heart {...{ id, displayName, isFavourite }} />;
 }

@@ -1,14 +1,13 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { CaregiverCardReply } from '@tendnest/shared';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Chip, Column, IconButton, PagedList, Screen } from '@/components';
 import { AdSlot } from '@/features/ads';
 import { useStack } from '@/navigation';
-import { useMoney } from '@/services';
+import { useMoney, useNow } from '@/services';
 import { useFamily } from '@/services/api/endpoints/family';
-import { useCaregiverSearch } from '@/services/api/endpoints/matching';
+import { useCaregiverSearch, useFavouriteIds } from '@/services/api/endpoints/matching';
 import { CaregiverCard } from '../components/CaregiverCard';
 import { NobodyFound } from '../components/NobodyFound';
 import { SearchControls } from '../components/SearchControls';
@@ -23,7 +22,7 @@ const rowType = (_: unknown, index: number): string => (isBeforeAd(index) ? 'wit
 function renderRow({ item, index }: ListRenderItemInfo<CaregiverCardReply>): ReactElement {
   return (
     <Column>
-      <CaregiverCard caregiver={item} />
+      <CaregiverCard caregiver={item} fromSearch />
       {isBeforeAd(index) && <AdSlot place={Math.floor(index / CARDS_PER_AD)} />}
     </Column>
   );
@@ -53,8 +52,14 @@ export function BrowseScreen(): ReactElement {
   const profile = useFamily().data?.profile;
   const query = { ...filterQuery(filters), sort };
   const caregivers = useCaregiverSearch({ query });
-  const active = activeFilters(filters, { rate: useMoney().rate, timeZone: profile?.timeZone });
-  useFocusEffect(forgetPassedTime);
+  useFavouriteIds();
+  const now = useNow();
+  const active = activeFilters(filters, {
+    rate: useMoney().rate,
+    timeZone: profile?.timeZone,
+    now,
+  });
+  useEffect(() => forgetPassedTime(now), [now]);
 
   return (
     <Screen

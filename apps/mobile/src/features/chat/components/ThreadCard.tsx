@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Avatar, Card, Column, CountBadge, Row, Text } from '@/components';
 import { useStack } from '@/navigation';
-import { useHistory } from '@/services/api/endpoints/chat';
+import { useNow } from '@/services';
 import { useUnsent, type Unsent } from '../store';
 
 function previewOf({ lastMessage, person }: ThreadSummary, unsent: Unsent | undefined): string {
@@ -24,11 +24,10 @@ export const ThreadCard = memo(function ThreadCard({
   const unsent = useUnsent(({ queue }) =>
     queue.filter(({ recipientId }) => recipientId === person.id).at(-1)
   );
-  // Fetched ahead, so that new messages can be read even if the connection then goes.
-  useHistory({ params: { personId: person.id } }, { enabled: unread > 0 });
+  const now = useNow();
   const preview = previewOf(thread, unsent);
-  const isToday = calendarDayOf(lastMessageAt) === calendarDayOf(new Date());
-  const when = isToday ? timeText(lastMessageAt) : nearDayText(lastMessageAt);
+  const isToday = calendarDayOf(lastMessageAt) === calendarDayOf(now);
+  const when = isToday ? timeText(lastMessageAt) : nearDayText(lastMessageAt, undefined, now);
   const readColour = unread > 0 ? 'text' : 'secondary';
   return (
     <Card onPress={() => navigation.navigate('Chat', { personId: person.id })}>

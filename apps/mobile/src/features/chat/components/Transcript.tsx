@@ -1,25 +1,35 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { nearDayText } from '@tendnest/shared';
-import { useCallback, useMemo, useState, type ReactElement, type Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { countText } from '@tendnest/shared';
+import { useCallback, useMemo, useState, type ReactElement, type RefObject } from 'react';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Empty, MoreRows, NotLoaded, Text, usePaging } from '@/components';
+import { Button, Empty, MoreRows, NotLoaded, usePaging } from '@/components';
 import { useHistory } from '@/services/api/endpoints/chat';
 import { GUTTER } from '@/theme';
 import { useMarkRead } from '../hooks/useMarkRead';
 import { useUnsent } from '../store';
 import { transcriptOf, type Line } from '../transcript';
+import { DayLine } from './DayLine';
 import { OpenedMessage } from './OpenedMessage';
 import { SentMessage } from './SentMessage';
 import { UnsentMessage } from './UnsentMessage';
 
 interface Props {
   personId: string;
-  listRef: Ref<FlashListRef<Line>>;
+  listRef: RefObject<FlashListRef<Line> | null>;
 }
 
 /** Opens at the newest message, and shows each new one unless the reader has scrolled back. */
 const FOLLOW_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+function showsEnd({
+  contentOffset,
+  contentSize,
+  layoutMeasurement: view,
+}: NativeScrollEvent): boolean {
+  const below = contentSize.height - contentOffset.y - view.height;
+  return below <= view.height * FOLLOW_THE_END.autoscrollToBottomThreshold;
+}
 
 const keyOfLine = ({ key }: Line): string => key;
 const kindOfLine = ({ kind }: Line): string => kind;
@@ -37,17 +47,17 @@ export function Transcript({ personId, listRef }: Props): ReactElement {
   const [openedId, setOpenedId] = useState<string>();
   const opened = messages?.find(({ id, removed }) => id === openedId && !removed);
 
-  useMarkRead(personId, messages);
+  const [isAtEnd, setAtEnd] = useState(true);
+  const unread = (messages ?? []).filter(
+    ({ senderId, readAt, removed }) => senderId === personId && !readAt && !removed
+  );
+  useMarkRead(personId, unread, isAtEnd);
 
   const renderLine = useCallback(({ item }: { item: Line }) => {
     if (item.kind === 'sent')
       return <SentMessage message={item.message} isMine={item.isMine} onOpen={setOpenedId} />;
     if (item.kind === 'unsent') return <UnsentMessage unsent={item.unsent} />;
-    return (
-      <Text variant="label" colour="caption" align="center" style={styles.day}>
-        {nearDayText(item.day)}
-      </Text>
-    );
+    return <DayLine day={item.day} />;
   }, []);
 
   if (lines.length === 0) {
@@ -78,12 +88,23 @@ export function Transcript({ personId, listRef }: Props): ReactElement {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
+        onScroll={({ nativeEvent }) => setAtEnd(showsEnd(nativeEvent))}
         onStartReached={paging.loadMore}
         {...paging.viewProps}
         ListHeaderComponent={
           paging.hasMore ? <MoreRows paging={paging} label="Earlier messages" /> : null
         }
       />
+      {!isAtEnd && unread.length > 0 && (
+        <View aria-live="polite" style={styles.cue}>
+          <Button
+            compact
+            icon="arrow-down"
+            label={countText(unread.length, 'new message')}
+            onPress={() => listRef.current?.scrollToEnd({ animated: animateAutoScrollToBottom })}
+          />
+        </View>
+      )}
       {opened && <OpenedMessage message={opened} onClose={() => setOpenedId(undefined)} />}
     </>
   );
@@ -92,5 +113,5 @@ export function Transcript({ personId, listRef }: Props): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingVertical: 8 },
   alone: { flexGrow: 1 },
-  day: { paddingTop: 16, paddingBottom: 8 },
+  cue: { position: 'absolute', bottom: 12, alignSelf: 'center' },
 });

@@ -1,20 +1,41 @@
-import { markMessagesReadRequest, type ThreadMessage } from '@tendnest/shared';
+import { chatRoutes, markMessagesReadRequest, type ThreadMessage } from '@tendnest/shared';
 import { use, useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
-import { askOverSocket, OnScreenContext, onSocketConnected, useAppReturn } from '@/services';
+import {
+  amend,
+  askOverSocket,
+  OnScreenContext,
+  onSocketConnected,
+  outdateSoon,
+  showAtOnce,
+  useAppReturn,
+} from '@/services';
 
-/** Tells the sender what has been read, while the chat is really in front of its reader. */
-export function useMarkRead(senderId: string, newestFirst: ThreadMessage[] | undefined): void {
-  const isShowing = use(OnScreenContext);
-  const upTo = newestFirst?.find(
-    (message) => message.senderId === senderId && !message.readAt && !message.removed
-  )?.position;
+async function markRead(senderId: string, upTo: number, messages: number): Promise<void> {
+  const counts = [
+    amend(chatRoutes.unread, ({ count }) => ({ count: Math.max(0, count - messages) })),
+    amend(chatRoutes.threads, (list) => ({
+      ...list,
+      items: list.items.map((item) =>
+        item.person.id === senderId ? { ...item, unread: 0 } : item
+      ),
+    })),
+  ];
+  await showAtOnce(counts, askOverSocket(markMessagesReadRequest, { senderId, upTo }));
+  outdateSoon({ topics: ['chats'] });
+}
+
+/** Tells the sender what has been read, while the chat's end is really in front of its reader. */
+export function useMarkRead(senderId: string, unread: ThreadMessage[], isAtEnd: boolean): void {
+  const isShowing = use(OnScreenContext) && isAtEnd;
+  const upTo = unread[0]?.position;
+  const { length } = unread;
 
   const mark = useCallback(() => {
     if (!upTo || !isShowing || AppState.currentState === 'background') return;
     // A mark that does not get through is made again on reconnecting.
-    void Promise.allSettled([askOverSocket(markMessagesReadRequest, { senderId, upTo })]);
-  }, [senderId, upTo, isShowing]);
+    void Promise.allSettled([markRead(senderId, upTo, length)]);
+  }, [senderId, upTo, length, isShowing]);
 
   useAppReturn(mark);
   useEffect(() => {

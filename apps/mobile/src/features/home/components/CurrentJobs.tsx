@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ItemRow, Loaded, RowGroup, Section, Skeleton } from '@/components';
 import { OwnJobCard } from '@/features/jobs';
 import { useStack } from '@/navigation';
-import { useMyJobs } from '@/services/api/endpoints/jobs';
+import { CURRENT_JOBS, LAST_JOB, useMyJobs } from '@/services/api/endpoints/jobs';
 
 const JOBS_ON_HOME = 3;
 
@@ -16,13 +16,13 @@ function mostPressing(jobs: OwnJob[]): OwnJob[] {
 
 /** Whether a job is still looking for someone or waiting to be paid for. */
 export function useHasUnsettledJob(): boolean {
-  return useMyJobs({ query: { show: 'current' } }).data?.items.every(isBooked) === false;
+  return useMyJobs(CURRENT_JOBS).data?.items.every(isBooked) === false;
 }
 
 export function CurrentJobs(): ReactElement {
   const { navigate } = useStack();
-  const current = useMyJobs({ query: { show: 'current' } });
-  const past = useMyJobs({ query: { show: 'past', limit: 1 } });
+  const current = useMyJobs(CURRENT_JOBS);
+  const past = useMyJobs(LAST_JOB);
   const hasPosted = [current, past].some(({ data }) => data?.items.length);
   const placeholder = <Skeleton cards={1} />;
   const prompt = (): ReactElement => (

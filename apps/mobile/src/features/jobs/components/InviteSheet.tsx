@@ -25,6 +25,7 @@ import {
   useSchemaForm,
 } from '@/components';
 import { useStack } from '@/navigation';
+import { useNow } from '@/services';
 import { useInvite, useOpenJobs } from '@/services/api/endpoints/jobs';
 import { whenText } from '../jobWords';
 import { JobHeading } from './JobHeading';
@@ -45,6 +46,7 @@ export function canInviteTo({ application }: OpenJob): boolean {
 
 export function InviteSheet({ caregiver, onClose, onInvited }: Props): ReactElement {
   const { navigate } = useStack();
+  const now = useNow();
   const jobs = useOpenJobs({ params: { id: caregiver.id } });
   const choices = jobs.data?.items.filter(canInviteTo) ?? [];
   const invite = useInvite();
@@ -100,7 +102,7 @@ export function InviteSheet({ caregiver, onClose, onInvited }: Props): ReactElem
                     {choices.map((job) => (
                       <ChoiceCard key={job.id} {...checkable(field, job.id)}>
                         <JobHeading job={job} />
-                        <Fact icon="time-outline">{whenText(job)}</Fact>
+                        <Fact icon="time-outline">{whenText(job, now)}</Fact>
                       </ChoiceCard>
                     ))}
                   </Column>

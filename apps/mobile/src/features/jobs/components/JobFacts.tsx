@@ -2,15 +2,17 @@ import type { Address, JobSummary } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Column, Fact } from '@/components';
 import { dependantsText } from '@/features/family';
+import { useNow } from '@/services';
 import { spanText, townText, whenText } from '../jobWords';
 
 /** A job with whatever its reader may know of the place. */
 export type PlacedJob = JobSummary & { address?: Address; distanceM?: number | null };
 
 export function JobTimes({ job }: { job: JobSummary }): ReactElement {
+  const now = useNow();
   return (
     <>
-      <Fact icon="time-outline">{whenText(job)}</Fact>
+      <Fact icon="time-outline">{whenText(job, now)}</Fact>
       {job.recurrence && <Fact icon="repeat-outline">{spanText(job)}</Fact>}
     </>
   );

@@ -6,7 +6,7 @@ import {
 } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { Avatar, Card, Column, Divider, Fact, Row, Section, Text, ValueRow } from '@/components';
-import { useMoney } from '@/services';
+import { useMoney, useNow } from '@/services';
 import type { PlacedJob } from './JobFacts';
 import { JobOverview } from './JobOverview';
 import { sessionCountText, SessionDates } from './SessionDates';
@@ -20,6 +20,7 @@ interface Props {
 /** All that a caregiver weighs before saying yes: the job, the pay and the family's words. */
 export function OfferDetails({ offer, children }: Props): ReactElement {
   const { money, rate } = useMoney();
+  const now = useNow();
   const { quote, client, description, recurrence } = offer;
   const [session] = quote.sessions;
   return (
@@ -30,7 +31,7 @@ export function OfferDetails({ offer, children }: Props): ReactElement {
           <Avatar person={client} size={40} />
           <Column gap={0} grow>
             <Text variant="strong">{client.displayName}</Text>
-            <Text variant="caption">Posted {relativeTimeText(offer.createdAt)}</Text>
+            <Text variant="caption">Posted {relativeTimeText(offer.createdAt, now)}</Text>
           </Column>
         </Row>
         {description !== '' && <Text>{description}</Text>}

@@ -3,7 +3,7 @@ import { relativeTimeText, type notificationRoutes, type RouteReply } from '@ten
 import { memo, type ReactElement } from 'react';
 import { Card, Column, Icon, IconTile, Row, Text } from '@/components';
 import { useStack } from '@/navigation';
-import { useMe } from '@/services';
+import { useMe, useNow } from '@/services';
 import { useMarkNotificationRead } from '@/services/api/endpoints/notifications';
 import { destinationOf, subjectIcons } from '../subjects';
 
@@ -14,7 +14,7 @@ export const InboxCard = memo(function InboxCard({ entry }: { entry: InboxEntry 
   const { role } = useMe();
   const stack = useStack();
   const markRead = useMarkNotificationRead();
-  const when = relativeTimeText(createdAt);
+  const when = relativeTimeText(createdAt, useNow());
 
   function open(): void {
     if (!read) markRead.mutate({ params: { id } });

@@ -4,14 +4,14 @@ import { View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Button, Loaded, Notice, PriceBar, Screen, Section, Skeleton } from '@/components';
 import { UsualWeek } from '@/features/availability';
-import { cachedCard, FavouriteButton } from '@/features/browse';
+import { cachedCard, FavouriteButton, filterQuery, searchedFor } from '@/features/browse';
 import { VideoPlayer, type Playable } from '@/features/media';
 import { SafetyMenu } from '@/features/moderation';
 import { ReviewsOverview } from '@/features/reviews';
 import type { PropsOf } from '@/navigation';
 import { isWithheld, useMe, useMoney } from '@/services';
 import { useCaregiverProfile } from '@/services/api/endpoints/caregivers';
-import { useMatch } from '@/services/api/endpoints/matching';
+import { useFavouriteIds, useMatch } from '@/services/api/endpoints/matching';
 import { About } from '../components/About';
 import { Badges } from '../components/Badges';
 import { CheckSheet, type CheckTopic } from '../components/CheckSheet';
@@ -22,21 +22,27 @@ import { InviteBar } from '../components/InviteBar';
 import { PendingJob } from '../components/PendingJob';
 
 function CaregiverProfile({ route, navigation }: PropsOf<'CaregiverProfile'>): ReactElement {
-  const { caregiverId } = route.params;
+  const { caregiverId, fromSearch } = route.params;
   const isOwn = useMe().id === caregiverId;
   const { rate } = useMoney();
   const animated = !useReducedMotion();
   const query = useCaregiverProfile({ params: { id: caregiverId } });
   const [card] = useState(() => cachedCard(caregiverId));
-  const match = useMatch({ params: { id: caregiverId } }, { enabled: !card && !isOwn });
+  const match = useMatch(
+    { params: { id: caregiverId }, query: fromSearch ? filterQuery(searchedFor()) : {} },
+    { enabled: !isOwn }
+  );
+  useFavouriteIds({}, { enabled: !isOwn });
   const [topic, setTopic] = useState<CheckTopic>();
   const scroller = useRef<ScrollView>(null);
   const player = useRef<Playable>(null);
   const videoTop = useRef(0);
 
-  const profile = isWithheld(query.error) ? undefined : query.data;
+  const profile = query.data;
   // The card that was tapped holds the whole header, so that shows before the profile arrives.
   const caregiver = isWithheld(query.error) ? undefined : (profile ?? card);
+  // Its reasons may be old, or another search's.
+  const suits = match.isSuccess ? match.data : card && { ...card, reasons: [] };
   const video = profile?.video;
   const name = caregiver ? firstNameOf(caregiver) : 'Profile';
 
@@ -88,7 +94,7 @@ function CaregiverProfile({ route, navigation }: PropsOf<'CaregiverProfile'>): R
             onWatch={video ? watch : undefined}
             onReport={isOwn ? undefined : reportPhoto}
           />
-          <Introduction caregiver={caregiver} match={card ?? match.data} />
+          <Introduction caregiver={caregiver} match={suits} />
           {!isOwn && <PendingJob caregiver={caregiver} />}
           <Badges caregiver={caregiver} onOpen={setTopic} />
         </>

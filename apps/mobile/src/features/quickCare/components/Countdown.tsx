@@ -1,13 +1,10 @@
-import { MINUTE_MS, QUICK_CARE_WAIT_MINUTES, SECOND_MS } from '@tendnest/shared';
-import { useEffect, useState, type ReactElement } from 'react';
+import { MINUTE_MS, QUICK_CARE_WAIT_MINUTES } from '@tendnest/shared';
+import type { ReactElement } from 'react';
 import { Column, ProgressBar, Text } from '@/components';
+import { useNow } from '@/services';
 
 export function Countdown({ until }: { until: string }): ReactElement {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), SECOND_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const now = useNow().getTime();
   // The server ends the wait, so a phone whose clock is off stays within these bounds.
   const minutes = Math.min(
     QUICK_CARE_WAIT_MINUTES,

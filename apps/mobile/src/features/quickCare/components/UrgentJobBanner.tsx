@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Column, Icon, Tappable, Text } from '@/components';
 import { whenText } from '@/features/jobs';
 import { useStack } from '@/navigation';
+import { useNow } from '@/services';
 import { useQuickCareAlerts } from '@/services/api/endpoints/quickCare';
 import { GUTTER, themed } from '@/theme';
 
@@ -10,6 +11,7 @@ import { GUTTER, themed } from '@/theme';
 export function UrgentJobBanner(): ReactElement | null {
   const styles = useStyles();
   const { navigate } = useStack();
+  const now = useNow();
   const [job, ...others] = useQuickCareAlerts().data?.items ?? [];
   if (!job) return null;
   return (
@@ -20,7 +22,7 @@ export function UrgentJobBanner(): ReactElement | null {
           {careTypeNames[job.careType]} needed near you
         </Text>
         <Text variant="small" colour="onAction">
-          {whenText(job)}
+          {whenText(job, now)}
           {others.length > 0 && ` · and ${others.length} more`}
         </Text>
       </Column>

@@ -1,6 +1,7 @@
 import { careTypeNames, firstNameOf, nearDayText } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { Avatar, Column, Row, Text } from '@/components';
+import { useNow } from '@/services';
 import type { SessionToReview } from '@/services/api/endpoints/reviews';
 
 interface Props {
@@ -12,6 +13,7 @@ interface Props {
 
 export function SessionHeading({ session, asks, trailing }: Props): ReactElement {
   const { caregiver, careType, start, timeZone } = session;
+  const now = useNow();
   return (
     <Row gap={12} align="flex-start">
       <Avatar person={caregiver} />
@@ -20,7 +22,7 @@ export function SessionHeading({ session, asks, trailing }: Props): ReactElement
           {asks ? `How was ${firstNameOf(caregiver)}?` : caregiver.displayName}
         </Text>
         <Text variant="small">
-          {careTypeNames[careType]} · {nearDayText(start, timeZone)}
+          {careTypeNames[careType]} · {nearDayText(start, timeZone, now)}
         </Text>
       </Column>
       {trailing}

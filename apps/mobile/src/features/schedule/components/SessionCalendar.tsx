@@ -2,9 +2,17 @@ import { calendarDayAfter, calendarDayOf, monthText, weekdayText } from '@tendne
 import { useCallback, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Card, Column, Icon, IconButton, Row, Tappable, Text } from '@/components';
+import { useNow } from '@/services';
 import { useCalendarDays } from '@/services/api/endpoints/sessions';
 import { GUTTER, themed, TOUCH_TARGET } from '@/theme';
-import { firstOfMonthAfter, monthOf, weekAround, weekdayOf, weeksAround } from '../calendarDays';
+import {
+  firstDayShown,
+  firstOfMonthAfter,
+  monthOf,
+  weekAround,
+  weekdayOf,
+  weeksAround,
+} from '../calendarDays';
 import { CalendarDay } from './CalendarDay';
 
 /** On a shorter screen, a whole month would leave no room for the sessions. */
@@ -19,13 +27,13 @@ interface Props {
 export function SessionCalendar({ chosen, onChoose }: Props): ReactElement {
   const styles = useStyles();
   const { width, height, fontScale } = useWindowDimensions();
-  const today = calendarDayOf(new Date());
+  const today = calendarDayOf(useNow());
   const [anchor = today, setAnchor] = useState<string>();
   const [span, setSpan] = useState<'month' | 'week'>(
     height >= HEIGHT_FOR_A_MONTH * fontScale ? 'month' : 'week'
   );
   const month = weeksAround(anchor);
-  const days = useCalendarDays({ query: { from: month[0]?.[0] ?? anchor } }).data?.days;
+  const days = useCalendarDays({ query: { from: firstDayShown(anchor) } }).data?.days;
   const isMonth = span === 'month';
   const turn = (by: number): void =>
     setAnchor(isMonth ? firstOfMonthAfter(anchor, by) : calendarDayAfter(anchor, 7 * by));

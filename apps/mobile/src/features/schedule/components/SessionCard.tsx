@@ -9,7 +9,7 @@ import {
 import { memo, type ReactElement } from 'react';
 import { Avatar, Card, Column, Pill, Row, Text } from '@/components';
 import { useStack } from '@/navigation';
-import { useMe } from '@/services';
+import { useMe, useNow } from '@/services';
 
 export function SessionStatusPill({ status }: { status: SessionStatus }): ReactElement {
   return <Pill label={sessionStatusNames[status]} tone={sessionStatusTones[status]} />;
@@ -30,12 +30,13 @@ export function SecuredPill({ session }: { session: ListedSession }): ReactEleme
 /** When a session is, and with whom. */
 export function SessionOutline({ session }: { session: ListedSession }): ReactElement {
   const { person, start, end, timeZone } = session;
+  const now = useNow();
   return (
     <Row gap={12} align="flex-start">
       <Avatar person={person} />
       <Column gap={8} grow>
         <Column gap={0}>
-          <Text variant="strong">{nearDayText(start, timeZone)}</Text>
+          <Text variant="strong">{nearDayText(start, timeZone, now)}</Text>
           <Text>{timeRangeText(start, end, timeZone)}</Text>
           <Text variant="small" numberOfLines={2}>
             {person.displayName} · {session.title}

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { Loaded, Section, Skeleton } from '@/components';
 import { openTab } from '@/navigation';
-import { useCareSessions } from '@/services/api/endpoints/sessions';
+import { NEXT_FEW, useCareSessions } from '@/services/api/endpoints/sessions';
 import { SessionCard } from './SessionCard';
-
-const SHOWN = 3;
 
 /** The next few sessions, of everyone or of one booking. With none, it takes no room. */
 export function UpcomingSessions({ bookingId }: { bookingId?: string }): ReactElement | null {
-  const sessions = useCareSessions({ query: { bookingId, limit: SHOWN } });
+  const sessions = useCareSessions({ query: { ...NEXT_FEW.query, bookingId } });
   if (sessions.data?.items.length === 0) return null;
   return (
     <Section

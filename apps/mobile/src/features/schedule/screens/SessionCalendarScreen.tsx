@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { Button, Empty, PagedList, Screen, Segments } from '@/components';
 import { openTab, useStack } from '@/navigation';
 import { useMe } from '@/services';
+import { useCareSessions } from '@/services/api/endpoints/sessions';
 import { SessionCalendar } from '../components/SessionCalendar';
 import { SessionCard } from '../components/SessionCard';
-import { useSessionList } from '../hooks/useSessionList';
 
 const VIEWS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -55,7 +55,7 @@ export function SessionCalendarScreen(): ReactElement {
   const { role } = useMe();
   // "upcoming", "past" or a day.
   const [view, setView] = useState('upcoming');
-  const sessions = useSessionList(view);
+  const sessions = useCareSessions({ query: { view } });
 
   return (
     <Screen

@@ -7,6 +7,7 @@ export type ProfileChange = RouteRequest<typeof caregiverRoutes.change>['body'];
 
 export const useCaregiverProfile = reads(caregiverRoutes.profile, {
   shows: ['people', 'profile', 'reviews'],
+  fresh: 'once',
 });
 export const useMyProfile = reads(caregiverRoutes.mine, {
   shows: ['profile', 'availability', 'reviews'],

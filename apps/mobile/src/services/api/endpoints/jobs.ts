@@ -3,6 +3,9 @@ import { readsPages } from '../pages';
 import { reads } from '../reads';
 import { writes } from '../writes';
 
+export const CURRENT_JOBS = { query: { show: 'current' } } as const;
+export const LAST_JOB = { query: { show: 'past', limit: 1 } } as const;
+
 export const useQuote = reads(quoteRoute, { shows: [], fresh: 'minutes', keepPrevious: true });
 export const useMyJobs = readsPages(jobRoutes.mine, {
   shows: ['jobs', 'sessions', 'people'],

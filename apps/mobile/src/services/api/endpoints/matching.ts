@@ -9,18 +9,18 @@ const CARDS = ['family', 'people', 'reviews'] as const;
 export const useCaregiverSearch = readsPages(searchRoutes.caregivers, {
   shows: [...CARDS, 'sessions'],
 });
-export const useMatch = reads(searchRoutes.match, { shows: CARDS });
+export const useMatch = reads(searchRoutes.match, { shows: CARDS, fresh: 'once' });
 export const useNearMisses = reads(searchRoutes.nearMisses, { shows: [...CARDS, 'sessions'] });
 export const useFavourites = readsPages(favouriteRoutes.list, { shows: [...CARDS, 'favourites'] });
 export const useFavouriteIds = reads(favouriteRoutes.ids, {
   shows: ['favourites', 'people'],
-  fresh: 'minutes',
 });
 export const useSetFavourite = writes(favouriteRoutes.set, {
   changes: ['favourites'],
   atOnce: ({ params: { id }, body: { favourite } }) => [
-    amend(favouriteRoutes.ids, ({ ids }) => ({
+    amend(favouriteRoutes.ids, ({ ids, paused }) => ({
       ids: [...ids.filter((other) => other !== id), ...(favourite ? [id] : [])],
+      paused: paused.filter((person) => person.id !== id),
     })),
   ],
 });

@@ -12,6 +12,9 @@ const STEP = {
   ],
 };
 
+export const UPCOMING = { query: { view: 'upcoming' } };
+export const NEXT_FEW = { query: { limit: 3 } };
+
 export const useCareSessions = readsPages(sessionRoutes.list, SCHEDULE);
 export const useCalendarDays = reads(sessionRoutes.calendar, { ...SCHEDULE, keepPrevious: true });
 export const useCareSession = reads(sessionRoutes.read, {

@@ -1,10 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { InjectRepository } from '@nestjs/typeorm';
 import type { MemberSide } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
-import { Repository } from 'typeorm';
-import { EventsService, type Caller, type Queryable, type Tx } from '#platform';
-import { personBlocked } from '../accounts.events';
+import { DatabaseService, EventsService, type Caller, type Queryable, type Tx } from '#platform';
+import { personBlocked, personUnblocked } from '../accounts.events';
 import { Block } from './block.entity';
 
 /** A SQL condition: neither has blocked the other. Each side is an id or a column. */
@@ -17,7 +15,7 @@ export function notBlocked(one: string | Sql, other: string | Sql): Sql {
 @Injectable()
 export class BlocksService {
   constructor(
-    @InjectRepository(Block) private readonly blockRepository: Repository<Block>,
+    private readonly database: DatabaseService,
     private readonly events: EventsService
   ) {}
 
@@ -52,7 +50,10 @@ export class BlocksService {
     await this.events.emit(tx, personBlocked, { blockerId: blocker.id, clientId, caregiverId });
   }
 
-  async lift(blockerId: string, personId: string): Promise<void> {
-    await this.blockRepository.delete({ blockerId, blockedId: personId });
+  lift(blockerId: string, blockedId: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const { affected } = await tx.manager.delete(Block, { blockerId, blockedId });
+      if (affected) await this.events.emit(tx, personUnblocked, { blockerId, blockedId });
+    });
   }
 }

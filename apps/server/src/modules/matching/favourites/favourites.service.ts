@@ -6,11 +6,12 @@ import {
   type CaregiverCard,
   type Page,
   type PageQuery,
+  type Person,
 } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
 import { Repository } from 'typeorm';
 import { MAX } from 'uuid';
-import { BlocksService, notBlocked } from '#modules/accounts';
+import { BlocksService, notBlocked, personJson } from '#modules/accounts';
 import { CaregiversService } from '#modules/caregivers';
 import { Cursor, DatabaseService, newId, Refusal, type Queryable } from '#platform';
 import { familyOf } from '../search/criteria.sql';
@@ -48,9 +49,19 @@ export class FavouritesService {
     return byId.page(cardsFrom<string>(row), limit, ({ key }) => key);
   }
 
-  async ids(clientId: string, from: Queryable = this.database): Promise<string[]> {
-    const rows = await from.rows<{ id: string }>(showing(clientId), { prepared: true });
-    return rows.map(({ id }) => id);
+  all(
+    clientId: string,
+    from: Queryable = this.database
+  ): Promise<{ ids: string[]; paused: Person[] }> {
+    return from.one(
+      sql`
+        SELECT coalesce(json_agg(c.id) FILTER (WHERE c.listed), '[]') AS ids,
+          coalesce(json_agg(${personJson('u')} ORDER BY f.id DESC)
+            FILTER (WHERE c.paused AND c.complete AND u.active), '[]') AS paused
+        FROM favourites f JOIN caregivers c ON c.id = f.caregiver_id JOIN users u ON u.id = c.id
+        WHERE f.client_id = ${clientId} AND ${notBlocked(clientId, sql`f.caregiver_id`)}`,
+      { prepared: true }
+    );
   }
 
   add(clientId: string, caregiverId: string): Promise<void> {
@@ -67,7 +78,7 @@ export class FavouritesService {
         'clientId',
         'caregiverId',
       ]);
-      if ((await this.ids(clientId, tx)).length > MOST_FAVOURITES) {
+      if ((await this.all(clientId, tx)).ids.length > MOST_FAVOURITES) {
         throw Refusal.conflict(
           'too_many_favourites',
           `You can keep up to ${MOST_FAVOURITES} favourites. Remove one first.`

@@ -5,13 +5,14 @@ import {
   type CaregiverCard,
   type Page,
   type RouteInput,
+  type SearchFilters,
   type searchRoutes,
 } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import { notBlocked } from '#modules/accounts';
 import { Cursor, DatabaseService, Refusal } from '#platform';
-import { familyOf } from './criteria.sql';
+import { askRow, familyOf, FREE_WHEN_ASKED } from './criteria.sql';
 import { cardColumns, cardsFrom, type CardsRow } from './cards.sql';
 import { ranking } from './ranking.sql';
 
@@ -44,15 +45,22 @@ export class CaregiverSearchService {
     return byRank.page(cardsFrom<number>(row, filters), limit, ({ key, id }) => [sort, [key, id]]);
   }
 
-  async match(clientId: string, caregiverId: string): Promise<CaregiverCard> {
+  async match(
+    clientId: string,
+    caregiverId: string,
+    filters: SearchFilters
+  ): Promise<CaregiverCard> {
     const only = sql`SELECT 0 AS key, caregiver_id AS id FROM search_cards
       WHERE caregiver_id = ${caregiverId} AND ${notBlocked(clientId, caregiverId)}`;
-    const [card] = cardsFrom(
-      await this.database.row<CardsRow>(
-        sql`SELECT ${cardColumns(only)} FROM (${familyOf(clientId)}) ask`,
-        { prepared: true }
-      )
+    const freeAt = filters.start
+      ? sql`(SELECT ${FREE_AT} FROM search_entries e
+          WHERE e.caregiver_id = ${caregiverId} AND ${FREE_WHEN_ASKED} LIMIT 1) AS free_at,`
+      : empty;
+    const row = await this.database.row<CardsRow>(
+      sql`SELECT ${freeAt} ${cardColumns(only)} FROM (${askRow(familyOf(clientId), filters)}) ask`,
+      { prepared: true }
     );
+    const [card] = cardsFrom(row, filters);
     if (!card) throw Refusal.notFound('caregiver');
     return card;
   }

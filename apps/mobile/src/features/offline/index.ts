@@ -1,0 +1,1 @@
+export { useOfflineSet } from './useOfflineSet';

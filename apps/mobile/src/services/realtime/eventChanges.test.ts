@@ -1,0 +1,9 @@
+import * as shared from '@tendnest/shared';
+import { eventChanges } from './eventChanges';
+
+jest.mock('../api/writes', () => ({}));
+
+test('every event that the server sends names what it changes', () => {
+  const sent = Object.values(shared).filter((value) => value?.name && value.payload);
+  expect([...eventChanges.keys()].sort()).toEqual(sent.map(({ name }) => name).sort());
+});

@@ -1,0 +1,41 @@
+import type { Query } from '@tanstack/react-query';
+import { HOUR_MS, meRoutes } from '@tendnest/shared';
+import { heldReplies, queryClient, rulesOf } from '../api/cache';
+import { onOutdated } from '../api/outdating';
+import { onTick } from '../device/clock';
+
+/** Long enough for a session that overruns where there is no signal. */
+const GRACE_MS = 6 * HOUR_MS;
+
+/** Nothing, for a read that holds no private details. */
+function lapseOf(query: Query): number | undefined {
+  const { data, dataUpdatedAt } = query.state;
+  const until = data !== undefined && rulesOf(query)?.privateDetails?.neededUntil(data);
+  // On a family's phone they are the family's own.
+  if (!until || heldReplies(meRoutes.read)[0]?.role === 'client') return undefined;
+  // What the server still gives after the session may be looked at.
+  return Math.max(Date.parse(until), dataUpdatedAt) + GRACE_MS;
+}
+
+/** Needs no connection, so it also reaches a phone that never hears of a withdrawal. */
+export function dropLapsedDetails(): void {
+  const lapsed = queryClient
+    .getQueryCache()
+    .findAll({ predicate: (query) => (lapseOf(query) ?? Infinity) <= Date.now() });
+  for (const query of lapsed) {
+    const data = rulesOf(query)?.privateDetails?.without?.(query.state.data);
+    query.setState({ data, isInvalidated: true });
+  }
+}
+
+/** Any change may have withdrawn them, so they are asked for at once, on screen or not. */
+export function guardPrivateDetails(): () => void {
+  const stopTicking = onTick(dropLapsedDetails);
+  const stopAsking = onOutdated((query) => {
+    if (lapseOf(query)) void queryClient.prefetchQuery({ queryKey: query.queryKey });
+  });
+  return () => {
+    stopTicking();
+    stopAsking();
+  };
+}

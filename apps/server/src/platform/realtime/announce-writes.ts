@@ -1,0 +1,16 @@
+import { writeElsewhereEvent } from '@tendnest/shared';
+import type { FastifyInstance } from 'fastify';
+import type { IdentifiedRequest } from '../http/handles';
+import type { RealtimeService } from './realtime.service';
+
+/** Tells a member's other phones of each write, so that no handler has to. */
+export function announceWrites(fastify: FastifyInstance, realtime: RealtimeService): void {
+  // Before the reply leaves, since a write counts even if its caller has hung up.
+  fastify.addHook('onSend', ({ caller, contract }: IdentifiedRequest, reply, _, done) => {
+    const isWrite = contract && contract.method !== 'GET' && contract.access !== 'public';
+    if (isWrite && caller && caller.role !== 'operator' && reply.statusCode < 400) {
+      realtime.sendToOtherLogins(caller, writeElsewhereEvent, contract);
+    }
+    done();
+  });
+}
