@@ -10,6 +10,7 @@ import { execa } from 'execa';
 import getPort from 'get-port';
 import { satisfies } from 'semver';
 import { expect, onTestFinished, test } from 'vitest';
+import { authenticatorCode, keyPrintedIn } from '../support/authenticator';
 import { scratchDatabase, scratchFolder, serve, tendnest } from '../support/command';
 import { checkPayments } from '../support/payments-check';
 
@@ -81,7 +82,9 @@ test.each([
   const client = await cast.newClient(server);
   const caregiver = await cast.newCaregiver(server, { video: await cast.sampleVideo() });
   await cast.setUsualWeek(caregiver);
-  await cast.verifyCaregiver(await cast.signInOperator(server, 'olive@example.com'), caregiver);
+  const code = authenticatorCode(keyPrintedIn(added.stdout), new Date());
+  const operator = await cast.signInOperator(server, 'olive@example.com', cast.CAST_PASSWORD, code);
+  await cast.verifyCaregiver(operator, caregiver);
   const session = await cast.bookSession(client, caregiver, {
     start: shifted(clock.now(), 10 * MINUTE_MS),
   });
