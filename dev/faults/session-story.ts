@@ -20,6 +20,7 @@ import {
   type Member,
 } from '../cast';
 import type { Dice } from '../dice';
+import { Refused } from '../http';
 import type { World } from './world';
 
 export interface Pair {
@@ -205,7 +206,13 @@ export class SessionStory {
     const { params } = this;
     const cents = this.dice.between(1, 1500);
     const body = { amount: centsToDecimal(cents), reason: 'Goodwill', requestId: randomUUID() };
-    if (await tap.maybeTwice(() => operator.call(sessionRoutes.refund, { params, body }))) {
+    const ask = (): Promise<object> =>
+      operator.call(sessionRoutes.refund, { params, body }).catch((error: unknown) => {
+        // A refund that the provider refuses is still owed.
+        if (error instanceof Refused && error.code === 'refund_refused') return error;
+        throw error;
+      });
+    if (await tap.maybeTwice(ask)) {
       refunds.set(params.id, (refunds.get(params.id) ?? 0) + cents);
     }
   }

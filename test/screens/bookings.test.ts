@@ -211,6 +211,7 @@ test('a missed session promises no charge, and a late arrival explains its lower
   await see('Nothing is charged without a check-in');
   await seeNo('Payment secured');
   await checkIn(caregiver, session);
-  await see(/^Care at \$20\/h from \d/);
+  await see('Late arrival, 45 min');
+  await see('-$15.00');
   await see('$45.00');
 });

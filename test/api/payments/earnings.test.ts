@@ -224,9 +224,9 @@ describe('refunds and chargebacks', () => {
     const { finish, earnings, concerns, atProvider } = await parties(stack);
     const session = await finish();
     sandbox.next('refund', 'decline');
-    await refund(session, '25.00');
+    await expect(refund(session, '25.00')).rejects.toMatchObject({ code: 'refund_refused' });
     await stack.advance(3 * DAY_MS);
-    expect(await earnings()).toMatchObject({ pending: '54.00', available: '0.00' });
+    expect(await earnings()).toMatchObject({ pending: '31.50', available: '0.00' });
     expect(await concerns(operator)).toMatchObject([{ kind: 'failed_refund', amount: '25.00' }]);
     await retry(await concerns(operator));
     expect(atProvider()).toMatchObject([{ refunded: 2500 }]);

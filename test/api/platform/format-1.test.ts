@@ -25,6 +25,16 @@ test('a booking that release 1.0.0 put on the only card follows the default', as
   expect((await bookingOf(dana, { bookingId })).card).toMatchObject({ id, followsDefault: true });
 });
 
+test("release 1.0.0's charges have their fee rate, price and reasons", async () => {
+  const { items } = await (await signIn('dana')).call(paymentRoutes.history);
+  const care = { kind: 'care', amount: '60.00', minutes: 180, hourlyRate: '20.00' };
+  expect(items.slice(-3).map(({ account }) => account)).toMatchObject([
+    { stage: 'paused', lines: [care], feePercent: 10 },
+    { stage: 'paid', lines: [care, { kind: 'cancelled_late', amount: '-30.00' }], fee: '3.00' },
+    { stage: 'partly_refunded', lines: [care, { kind: 'refund', amount: '-10.00' }], fee: '5.00' },
+  ]);
+});
+
 test('balances and debts are as release 1.0.0 left them', async () => {
   const [maya, theo] = [await signIn('maya'), await signIn('theo')];
   expect(await maya.call(earningsRoutes.summary)).toMatchObject({

@@ -4,6 +4,7 @@ import {
   useQuery,
   type UseInfiniteQueryResult,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {
@@ -21,9 +22,14 @@ export type ItemOf<R extends Route> = RouteReply<R> extends Page<infer Item> ? I
 
 export function useRead<R extends Route>(
   route: R,
-  request?: Sent<R>
+  request?: Sent<R>,
+  options?: Pick<UseQueryOptions<RouteReply<R>>, 'placeholderData'>
 ): UseQueryResult<RouteReply<R>> {
-  return useQuery({ queryKey: ['read', route.path, request], queryFn: () => call(route, request) });
+  return useQuery({
+    queryKey: ['read', route.path, request],
+    queryFn: () => call(route, request),
+    ...options,
+  });
 }
 
 /** A paged route's items so far. */

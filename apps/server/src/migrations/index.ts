@@ -21,6 +21,7 @@ import { accountClosure } from './19-account-closure';
 import { namedSearchCards } from './20-named-search-cards';
 import { whichCard } from './21-which-card';
 import { payouts } from './22-payouts';
+import { sessionAccounts } from './23-session-accounts';
 import { relayWithoutTable } from './24-relay-without-table';
 import { savedWrites } from './25-saved-writes';
 import { plainSpellings } from './26-plain-spellings';
@@ -54,6 +55,7 @@ export const migrations = [
   namedSearchCards,
   whichCard,
   payouts,
+  sessionAccounts,
   relayWithoutTable,
   savedWrites,
   plainSpellings,

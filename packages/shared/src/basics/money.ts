@@ -50,8 +50,11 @@ export function amountForMinutes(hourlyRate: number, minutes: number): number {
   return shareOf(hourlyRate, minutes, 60);
 }
 
-/** Splits what is kept after refunds between the platform and the caregiver. */
-export function splitFee(kept: number): { fee: number; caregiverAmount: number } {
-  const fee = shareOf(kept, PLATFORM_FEE_PERCENT, 100);
+/** Splits money between the platform and the caregiver. Only a quote uses today's rate. */
+export function splitFee(
+  kept: number,
+  feePercent = PLATFORM_FEE_PERCENT
+): { fee: number; caregiverAmount: number } {
+  const fee = shareOf(kept, feePercent, 100);
   return { fee, caregiverAmount: kept - fee };
 }

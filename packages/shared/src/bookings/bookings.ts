@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { careTypeField, moneyField, personSchema } from '../basics';
 import {
+  dayField,
   defineRoute,
   idField,
   idParams,
@@ -117,6 +118,8 @@ export const operatorBookingSchema = z.object({
   caregiver: personSchema,
   rate: moneyField,
   createdAt: instantField,
+  /** It ran to its end, but no care took place. */
+  missed: z.boolean(),
 });
 export type OperatorBooking = z.input<typeof operatorBookingSchema>;
 
@@ -125,6 +128,7 @@ export const operatorSessionSchema = timesSchema.extend({
   id: idField,
   status: sessionStatusField,
   cancelReason: cancelReasonField.nullable(),
+  noShow: z.boolean(),
   amount: moneyField,
   /** Null for a session that was skipped. */
   money: chargeStatementSchema.nullable(),
@@ -138,14 +142,30 @@ export const bookingOperatorRoutes = {
     summary: "Bookings from the newest, by a member's name, email or phone, or by a reference",
     access: ['operator'],
     query: pageQuery.extend({ q: textField(254).default('') }),
-    response: pageOf(operatorBookingSchema),
+    response: pageOf(
+      operatorBookingSchema.extend({
+        /** The session whose receipt number or id was asked for. */
+        sessionId: idField.nullable(),
+      })
+    ),
   }),
   read: defineRoute({
     method: 'GET',
     path: '/operator/bookings/:id',
-    summary: 'A booking with the attendance and money of each session',
+    summary: 'A booking with the attendance and money of a page of its sessions, from the earliest',
     access: ['operator'],
     params: idParams,
-    response: operatorBookingSchema.extend({ sessions: z.array(operatorSessionSchema) }),
+    query: pageQuery.extend({
+      limit: pageQuery.shape.limit.unwrap().default(100),
+      /** Skips the sessions before this day. */
+      from: dayField.optional(),
+      /** Gives only this session. */
+      sessionId: idField.optional(),
+    }),
+    response: operatorBookingSchema.extend({
+      sessions: z.array(operatorSessionSchema),
+      nextCursor: z.string().nullable(),
+      isSeries: z.boolean(),
+    }),
   }),
 };

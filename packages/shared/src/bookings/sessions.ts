@@ -12,7 +12,12 @@ import {
   textField,
 } from '../contract';
 import { dependantSchema } from '../families';
-import { bookingCardSchema, chargeStateSchema, paymentStatusField } from '../payments';
+import {
+  bookingCardSchema,
+  chargeStateSchema,
+  paymentStatusField,
+  sessionAccountSchema,
+} from '../payments';
 import { addressSchema } from '../places';
 import { bookingStatusField, cancelReasonField, sessionStatusField } from './states';
 
@@ -58,6 +63,8 @@ export const sessionDetailSchema = listedSessionSchema.extend({
   /** A caregiver gets this only while the booking is confirmed. */
   household: z.object({ address: addressSchema, dependants: z.array(dependantSchema) }).nullable(),
   cancelReason: cancelReasonField.nullable(),
+  /** It closed, or was cancelled, after the caregiver had failed to check in. */
+  noShow: z.boolean(),
   /** For the client, while the booking is confirmed. */
   card: bookingCardSchema.nullish(),
   /** False once completed, cancelled, or still missed at its end. */
@@ -70,6 +77,7 @@ export const sessionDetailSchema = listedSessionSchema.extend({
   refundedAmount: moneyField,
   fee: moneyField,
   caregiverAmount: moneyField,
+  account: sessionAccountSchema,
 });
 export type SessionDetail = z.input<typeof sessionDetailSchema>;
 
@@ -146,7 +154,7 @@ export const sessionRoutes = {
   checkOut: defineRoute({
     method: 'POST',
     path: '/sessions/:id/check-out',
-    summary: 'Complete a session and capture its payment',
+    summary: 'Complete a session and capture its payment; before its start, undo the check-in',
     access: ['caregiver'],
     params: idParams,
     body: z.object({ position: deviceFixSchema.optional() }).prefault({}),

@@ -1,6 +1,7 @@
 import { distanceText, durationText } from '../display';
 import { FURTHEST_SHOWN_M } from './rules';
 import type { AttendanceCheck } from './sessions';
+import { cancelReasonNames, type CancelReason } from './states';
 
 /** "20 m from the address · 45 min late". */
 export function attendanceCheckText(check: AttendanceCheck, off: 'late' | 'early'): string {
@@ -11,4 +12,9 @@ export function attendanceCheckText(check: AttendanceCheck, off: 'late' | 'early
     none: 'No position recorded',
   }[check.evidence];
   return check.minutesOff > 0 ? `${place} · ${durationText(check.minutesOff)} ${off}` : place;
+}
+
+export function cancellationText(reason: CancelReason, noShow: boolean): string {
+  const absentee = reason === 'caregiver' ? ', who' : ' after the caregiver';
+  return `${cancelReasonNames[reason]}${noShow ? `${absentee} didn't check in` : ''}`;
 }

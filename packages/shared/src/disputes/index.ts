@@ -112,7 +112,12 @@ export const disputeOperatorRoutes = {
     response: pageOf(
       disputeSchema
         .pick({ id: true, reason: true, openedAt: true, answeredAt: true, outcome: true })
-        .extend({ client: personSchema, caregiver: personSchema, amount: moneyField })
+        .extend({
+          client: personSchema,
+          caregiver: personSchema,
+          /** What is at stake, and once decided, what the family pays. */
+          amount: moneyField,
+        })
     ),
   }),
   read: defineRoute({

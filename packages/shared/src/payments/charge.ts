@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { HOUR_MS, moneyField } from '../basics';
 import { idField, instantField, type SocketEvent } from '../contract';
+import { sessionAccountSchema } from './session-account';
 
 /** A card hold can lapse within five days, so a later session is held only this long before it. */
 export const HOLD_AHEAD_MS = 48 * HOUR_MS;
@@ -29,15 +30,6 @@ export const paymentStatusField = z.enum([
 ]);
 export type PaymentStatus = z.output<typeof paymentStatusField>;
 
-export const paymentStatusNames: Record<PaymentStatus, string> = {
-  scheduled: 'Not held yet',
-  authorised: 'Authorised',
-  captured: 'Paid',
-  refunded: 'Refunded',
-  failed: 'Payment failed',
-  voided: 'Not charged',
-};
-
 export const paymentOutcomeSchema = z.object({
   status: z.enum(['none', 'authorised', 'failed', 'challenge', 'unknown']),
   reason: z.string().nullable(),
@@ -56,8 +48,11 @@ export const chargeStateSchema = z.object({
   owedAmount: moneyField,
   /** What an operator could still refund. */
   refundableAmount: moneyField,
+  /** The provider refused a refund that is still owed. */
+  refundFailed: z.boolean(),
   frozen: z.boolean(),
   payoutDueAt: instantField.nullable(),
+  account: sessionAccountSchema,
 });
 export type ChargeState = z.output<typeof chargeStateSchema>;
 
@@ -71,6 +66,7 @@ export const paymentTimelineNames = {
   capture_failed: 'Charge failed',
   captured: 'Charged',
   owed: 'Left to pay',
+  written_off: 'Written off',
   refund_requested: 'Refund requested',
   refunded: 'Refunded',
   refund_failed: 'Refund failed',
@@ -93,6 +89,7 @@ const timelineEntrySchema = z.object({
 
 export const chargeStatementSchema = chargeStateSchema.extend({
   reference: idField,
+  number: z.string(),
   fee: moneyField,
   caregiverAmount: moneyField,
   timeline: z.array(timelineEntrySchema),

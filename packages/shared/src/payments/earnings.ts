@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { moneyField, signedMoneyField } from '../basics';
 import {
   defineRoute,
+  idField,
   instantField,
   pageOf,
   pageQuery,
@@ -9,6 +10,7 @@ import {
   type RouteReply,
 } from '../contract';
 import { paidCareSchema } from './history';
+import { sessionAccountSchema } from './session-account';
 import { payoutSchema } from './transfers';
 
 export const payoutStatusField = z.enum(['none', 'pending', 'active']);
@@ -21,8 +23,17 @@ const earningStageField = z.enum([
   'frozen',
   'released',
   'refunded',
+  'unpaid',
 ]);
 export type EarningStage = z.output<typeof earningStageField>;
+
+const payoutLineSchema = z.object({
+  kind: z.enum(['earnings', 'refund', 'chargeback']),
+  amount: signedMoneyField,
+  /** The session that was paid for earlier, and whose pay this takes back. */
+  session: z.object({ id: idField, start: instantField, timeZone: z.string() }).nullable(),
+});
+export type PayoutLineInCents = z.output<typeof payoutLineSchema>;
 
 export const earningsRoutes = {
   summary: defineRoute({
@@ -32,6 +43,8 @@ export const earningsRoutes = {
     access: ['caregiver'],
     response: z.object({
       upcoming: moneyField,
+      /** Earned, and not yet collected from the family. */
+      uncollected: moneyField,
       pending: moneyField,
       frozen: moneyField,
       /** Below zero after a refund of earnings that were already paid out. */
@@ -64,6 +77,9 @@ export const earningsRoutes = {
         fee: moneyField,
         caregiverAmount: moneyField,
         payoutDueAt: instantField.nullable(),
+        /** Whether released earnings have been sent to the bank. */
+        paidOut: z.boolean(),
+        account: sessionAccountSchema,
       })
     ),
   }),
@@ -73,7 +89,12 @@ export const earningsRoutes = {
     summary: 'Transfers to your bank account, newest first',
     access: ['caregiver'],
     query: pageQuery,
-    response: pageOf(payoutSchema),
+    response: pageOf(
+      payoutSchema.extend({
+        /** They add up to `amount`. */
+        lines: z.array(payoutLineSchema),
+      })
+    ),
   }),
   setupLink: defineRoute({
     method: 'POST',

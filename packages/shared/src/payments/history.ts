@@ -22,6 +22,7 @@ const paymentSummarySchema = paidCareSchema.extend({
     capturedAmount: true,
     refundedAmount: true,
     owedAmount: true,
+    account: true,
   }).shape,
 });
 export type PaymentSummary = z.input<typeof paymentSummarySchema>;

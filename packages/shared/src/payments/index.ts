@@ -5,3 +5,4 @@ export * from './history';
 export * from './operator';
 export * from './provider-pages';
 export * from './transfers';
+export * from './session-account';

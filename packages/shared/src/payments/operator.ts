@@ -43,6 +43,7 @@ export const ledgerAccountNames = {
   frozen: 'Earnings, frozen',
   available: 'Earnings, ready for payout',
   sending: 'Payouts on their way',
+  refunds_due: 'Refunds owed to clients',
   debts: 'Owed by clients',
   uncollected: 'Care not yet paid for',
 } as const;

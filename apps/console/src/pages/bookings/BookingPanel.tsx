@@ -1,12 +1,5 @@
-import {
-  bookingOperatorRoutes,
-  dayText,
-  paymentStatusNames,
-  sessionRoutes,
-  sessionStatusNames,
-  sessionStatusTones,
-  type OperatorSession,
-} from '@tendnest/shared';
+import { keepPreviousData } from '@tanstack/react-query';
+import { bookingOperatorRoutes, sessionRoutes, type OperatorSession } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import {
   Button,
@@ -14,15 +7,16 @@ import {
   Field,
   FormDialog,
   Loaded,
-  Pill,
-  Section,
-  Table,
   useAction,
+  useAddressValue,
   useMoney,
   useRead,
 } from '@/kit';
 import { z } from 'zod';
 import { BookingFacts, SessionFacts } from './facts';
+import { SessionList, type ListPlace } from './SessionList';
+
+const SESSIONS_PER_PAGE = 20;
 
 interface DialogProps {
   sessionId: string;
@@ -32,7 +26,11 @@ interface DialogProps {
 
 function RefundDialog({ sessionId, amount, onClose }: DialogProps): ReactElement {
   const money = useMoney();
-  const refund = useAction(sessionRoutes.refund, 'Refund sent');
+  const refund = useAction(sessionRoutes.refund, ({ account }) => [
+    Number(account.refundDue) > 0
+      ? 'Refund requested. The provider has yet to answer.'
+      : 'Refund sent',
+  ]);
   return (
     <FormDialog
       title="Refund this session"
@@ -90,19 +88,26 @@ function MoneyActions({ session }: { session: OperatorSession }): ReactElement {
       )}
       {dialog === 'refund' && <RefundDialog sessionId={id} amount={refundable} onClose={close} />}
       {dialog === 'capture' && (
-        <CaptureDialog sessionId={id} amount={session.amount} onClose={close} />
+        <CaptureDialog
+          sessionId={id}
+          amount={money?.account.total ?? session.amount}
+          onClose={close}
+        />
       )}
     </>
   );
 }
 
 export function BookingPanel({ id, onClose }: { id: string; onClose(): void }): ReactElement {
-  const money = useMoney();
-  const file = useRead(bookingOperatorRoutes.read, { params: { id } });
-  const [sessionId, setSessionId] = useState<string>();
-  const sessions = file.data?.sessions ?? [];
-  const isSeries = sessions.length > 1;
-  const session = isSeries ? sessions.find((each) => each.id === sessionId) : sessions[0];
+  const [sessionId, setSessionId] = useAddressValue('session');
+  const [place, setPlace] = useState<ListPlace>({ cursors: [] });
+  const page = { from: place.from, cursor: place.cursors.at(-1), limit: SESSIONS_PER_PAGE };
+  const file = useRead(
+    bookingOperatorRoutes.read,
+    { params: { id }, query: sessionId ? { sessionId } : page },
+    { placeholderData: keepPreviousData }
+  );
+  const session = file.data?.sessions.find((each) => !file.data.isSeries || each.id === sessionId);
   return (
     <DetailPanel
       key={sessionId}
@@ -115,39 +120,19 @@ export function BookingPanel({ id, onClose }: { id: string; onClose(): void }): 
         {(booking) => (
           <>
             <BookingFacts booking={booking} />
-            {session && isSeries && (
+            {session && booking.isSeries && (
               <div>
-                <Button onClick={() => setSessionId(undefined)}>All sessions</Button>
+                <Button onClick={() => setSessionId()}>All sessions</Button>
               </div>
             )}
             {session && <SessionFacts session={session} timeZone={booking.timeZone} />}
-            {!session && isSeries && (
-              <Section title="Sessions">
-                <Table
-                  rows={sessions}
-                  columns={[
-                    {
-                      title: 'Day',
-                      cell: (each) => (
-                        <Button look="quiet" onClick={() => setSessionId(each.id)}>
-                          {dayText(each.start, booking.timeZone)}
-                        </Button>
-                      ),
-                    },
-                    {
-                      title: 'Status',
-                      cell: ({ status }) => (
-                        <Pill tone={sessionStatusTones[status]}>{sessionStatusNames[status]}</Pill>
-                      ),
-                    },
-                    {
-                      title: 'Payment',
-                      cell: (each) => paymentStatusNames[each.money?.status ?? 'voided'],
-                    },
-                    { title: 'Price', numeric: true, cell: ({ amount }) => money(amount) },
-                  ]}
-                />
-              </Section>
+            {!session && booking.isSeries && (
+              <SessionList
+                booking={booking}
+                place={place}
+                onMove={setPlace}
+                onOpen={setSessionId}
+              />
             )}
           </>
         )}

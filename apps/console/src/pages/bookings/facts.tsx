@@ -1,21 +1,47 @@
 import {
+  accountLineText,
+  accountStages,
   attendanceCheckText,
   bookingStatusNames,
+  cancellationText,
   cancelReasonNames,
   careTypeNames,
   dayAndTimeText,
   dayText,
   paymentTimelineNames,
-  paymentStatusNames,
   sessionStatusNames,
   timeRangeText,
   timeText,
   type AttendanceCheck,
   type OperatorBooking,
   type OperatorSession,
+  type SessionAccount,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Facts, MemberLink, Section, Table, useMoney } from '@/kit';
+
+export function bookingStatusText({ status, missed }: OperatorBooking): string {
+  return missed ? sessionStatusNames.missed : bookingStatusNames[status];
+}
+
+function AccountTable({ account }: { account: SessionAccount }): ReactElement {
+  const money = useMoney();
+  const rows = [
+    ...account.lines.map((line) => ({ label: accountLineText(line, money), amount: line.amount })),
+    { label: <strong>The family pays</strong>, amount: account.total },
+    { label: `Our fee (${account.feePercent}%)`, amount: account.fee },
+    { label: "Caregiver's share", amount: account.caregiverAmount },
+  ];
+  return (
+    <Table
+      rows={rows}
+      columns={[
+        { title: 'Account', cell: ({ label }) => label },
+        { title: 'Amount', numeric: true, cell: ({ amount }) => money(amount) },
+      ]}
+    />
+  );
+}
 
 export function BookingFacts({ booking }: { booking: OperatorBooking }): ReactElement {
   const money = useMoney();
@@ -27,7 +53,7 @@ export function BookingFacts({ booking }: { booking: OperatorBooking }): ReactEl
         Care: `${careTypeNames[booking.careType]} at ${money(booking.rate)} an hour`,
         Booking: booking.endReason
           ? cancelReasonNames[booking.endReason]
-          : bookingStatusNames[booking.status],
+          : bookingStatusText(booking),
       }}
     />
   );
@@ -52,7 +78,7 @@ export function SessionFacts({
           facts={{
             Booked: `${dayText(start, timeZone)}, ${timeRangeText(start, end, timeZone)}`,
             Status: cancelReason
-              ? cancelReasonNames[cancelReason]
+              ? cancellationText(cancelReason, session.noShow)
               : sessionStatusNames[session.status],
             'Check-in': checkText(checkIn, 'late'),
             'Check-out': checkText(checkOut, 'early'),
@@ -63,16 +89,16 @@ export function SessionFacts({
         <Section title="Money">
           <Facts
             facts={{
-              Payment: `${paymentStatusNames[statement.status]}${statement.frozen ? ', frozen' : ''}`,
-              Price: money(session.amount),
+              Payment: accountStages[statement.account.stage].label,
+              Receipt: statement.number,
               Charged: unlessZero(statement.capturedAmount),
               Refunded: unlessZero(statement.refundedAmount),
               'Still owed': unlessZero(statement.owedAmount),
-              'Our fee': unlessZero(statement.fee),
-              "Caregiver's share": unlessZero(statement.caregiverAmount),
+              'Still to refund': unlessZero(statement.account.refundDue),
               'Payout due': statement.payoutDueAt && dayAndTimeText(statement.payoutDueAt),
             }}
           />
+          <AccountTable account={statement.account} />
           {statement.timeline.length > 0 && (
             <Table
               rows={statement.timeline}

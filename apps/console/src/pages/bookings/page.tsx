@@ -1,11 +1,5 @@
-import {
-  bookingOperatorRoutes,
-  bookingStatusNames,
-  dateText,
-  type BookingStatus,
-  type Tone,
-} from '@tendnest/shared';
-import type { ReactElement } from 'react';
+import { bookingOperatorRoutes, dateText, type BookingStatus, type Tone } from '@tendnest/shared';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import {
   Empty,
   Page,
@@ -17,6 +11,7 @@ import {
   type ConsolePage,
 } from '@/kit';
 import { BookingPanel } from './BookingPanel';
+import { bookingStatusText } from './facts';
 
 const TONES: Record<BookingStatus, Tone> = {
   pending_payment: 'warning',
@@ -28,18 +23,29 @@ const TONES: Record<BookingStatus, Tone> = {
 function BookingsPage(): ReactElement {
   const [q, setQ] = useAddressValue('q');
   const [id, setId] = useAddressValue('id');
+  const [, setSessionId] = useAddressValue('session');
   const list = usePages(bookingOperatorRoutes.find, { query: { q } });
+  function open(booking?: { id: string; sessionId: string | null }): void {
+    setId(booking?.id);
+    setSessionId(booking?.sessionId ?? undefined);
+  }
+
+  // A receipt number names one session, which opens without another click.
+  const named = list.data?.find(({ sessionId }) => sessionId);
+  const openNamed = useEffectEvent(() => named && open(named));
+  useEffect(() => void openNamed(), [named?.sessionId]);
+
   return (
     <Page
       title="Bookings"
       hint="Find a booking to see its attendance and money, or to refund a session."
       tools={<SearchBox label="Name, email, phone or receipt no." value={q} onSearch={setQ} />}
-      panel={id && <BookingPanel key={id} id={id} onClose={() => setId()} />}
+      panel={id && <BookingPanel key={id} id={id} onClose={() => open()} />}
     >
       <PagedTable
         list={list}
         isSelected={(booking) => booking.id === id}
-        onSelect={(booking) => setId(booking.id)}
+        onSelect={(booking) => open(booking)}
         empty={
           <Empty title="No bookings found">
             {q
@@ -59,7 +65,11 @@ function BookingsPage(): ReactElement {
           },
           {
             title: 'Status',
-            cell: ({ status }) => <Pill tone={TONES[status]}>{bookingStatusNames[status]}</Pill>,
+            cell: (booking) => (
+              <Pill tone={booking.missed ? 'error' : TONES[booking.status]}>
+                {bookingStatusText(booking)}
+              </Pill>
+            ),
           },
         ]}
       />

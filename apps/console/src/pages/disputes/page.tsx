@@ -74,7 +74,11 @@ function DisputesPage(): ReactElement {
               </>
             ),
           },
-          { title: 'Price', numeric: true, cell: ({ amount }) => money(amount) },
+          {
+            title: state === 'open' ? 'At stake' : 'Family pays',
+            numeric: true,
+            cell: ({ amount }) => money(amount),
+          },
         ]}
       />
     </Page>

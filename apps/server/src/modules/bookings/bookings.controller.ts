@@ -63,12 +63,12 @@ export class BookingsController {
 
   @Handles(operatorRoutes.read)
   async readAsOperator(
-    @Input() { params }: Call<typeof operatorRoutes.read>
+    @Input() { params, query }: Call<typeof operatorRoutes.read>
   ): Reply<typeof operatorRoutes.read> {
-    const [booking, sessions] = await Promise.all([
+    const [booking, { items, nextCursor }] = await Promise.all([
       this.operatorViews.read(params.id),
-      this.operatorViews.sessionsOf(params.id),
+      this.operatorViews.sessionsOf(params.id, query),
     ]);
-    return { ...booking, sessions };
+    return { ...booking, sessions: items, nextCursor };
   }
 }

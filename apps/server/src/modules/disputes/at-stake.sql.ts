@@ -1,8 +1,7 @@
 import sql from 'sql-template-tag';
+import { sessionChargesJson } from '#modules/payments';
 
-/**
- * SQL over `sessions s` and `charges c` for what the client pays if nobody intervenes: the price of
- * care that has started, or a late cancellation's share, less any refund.
- */
-export const AT_STAKE = sql`
-  coalesce(c.due_amount, CASE WHEN s.check_in_at IS NULL THEN 0 ELSE s.amount END)`;
+/** SQL over `sessions s` for what `amountAtStake` takes. */
+export const STAKE = sql`
+  coalesce(s.check_in_at, s.closed_at) IS NOT NULL AS has_begun_or_closed,
+  ${sessionChargesJson(sql`s.id`)} AS charges`;

@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
   idField,
-  splitFee,
   type disputeOperatorRoutes,
   type RouteInput,
   type RouteOutput,
@@ -26,7 +25,8 @@ import {
 } from '#platform';
 import { Dispute } from './dispute.entity';
 import { assertUndecided } from './disputes.service';
-import { AT_STAKE } from './at-stake.sql';
+import { amountAtStake, type Stake } from './at-stake.rules';
+import { STAKE } from './at-stake.sql';
 
 type Routes = typeof disputeOperatorRoutes;
 type Queue = RouteOutput<Routes['queue']>;
@@ -54,9 +54,9 @@ export class DisputeDecisionsService {
       query.state === 'open'
         ? [sql`d.decided_at IS NULL`, sql`>`, sql`ASC`]
         : [sql`d.decided_at IS NOT NULL`, sql`<`, sql`DESC`];
-    const rows = await this.database.rows<Queue['items'][number]>(
+    const rows = await this.database.rows<Omit<Queue['items'][number], 'amount'> & Stake>(
       sql`
-        SELECT d.id, d.reason, d.opened_at, d.answered_at, d.outcome, s.amount,
+        SELECT d.id, d.reason, d.opened_at, d.answered_at, d.outcome, ${STAKE},
           ${personJson('client')} AS client, ${personJson('caregiver')} AS caregiver
         FROM disputes d
         JOIN sessions s ON s.id = d.session_id
@@ -66,15 +66,17 @@ export class DisputeDecisionsService {
         ORDER BY d.id ${direction} LIMIT ${raw(String(query.limit + 1))}`,
       { prepared: true }
     );
-    return cursor.page(rows, query.limit, ({ id }) => id);
+    const items = rows.map((row) => ({ ...row, amount: amountAtStake(row) }));
+    return cursor.page(items, query.limit, ({ id }) => id);
   }
 
   async read(id: string): Promise<RouteOutput<Routes['read']>> {
     const dispute = await this.find(this.database, id);
-    const [booking, [session]] = await Promise.all([
+    const [booking, { items }] = await Promise.all([
       this.bookings.read(dispute.bookingId),
-      this.bookings.sessionsOf(dispute.bookingId, dispute.sessionId),
+      this.bookings.sessionsOf(dispute.bookingId, { sessionId: dispute.sessionId, limit: 1 }),
     ]);
+    const [session] = items;
     if (!session) throw Refusal.notFound('session');
     return { ...dispute, booking, session };
   }
@@ -90,17 +92,17 @@ export class DisputeDecisionsService {
     const dispute = await this.find(tx, id);
     assertUndecided(dispute);
     const returned = this.amountReturned(decision, dispute.atStake);
-    const kept = dispute.atStake - returned;
     await tx.manager.update(Dispute, id, {
       outcome: decision.outcome,
       returned,
       decisionNote: decision.note,
       decidedAt: tx.now,
     });
-    await this.charges.resolve(tx, sessionId, returned > 0 ? kept : undefined);
+    await this.charges.resolve(tx, sessionId, returned);
     this.lifecycle.announceSession(tx, session);
 
-    const share = `${this.currency.text(kept)} of ${this.currency.text(dispute.atStake)}`;
+    const { account } = await this.charges.state(tx, sessionId);
+    const share = `${this.currency.text(account.total)} of ${this.currency.text(account.total + returned)}`;
     await this.auditLog.record(tx, operator.id, {
       action: 'dispute.decide',
       summary: `Decided a dispute: the family pays ${share}`,
@@ -111,7 +113,7 @@ export class DisputeDecisionsService {
       title: 'Your dispute has been decided',
       subject: { type: 'dispute', id: sessionId },
     } as const;
-    const earned = this.currency.text(splitFee(kept).caregiverAmount);
+    const earned = this.currency.text(account.caregiverAmount);
     await this.notices.tell(tx, session, ({ when }) => ({
       toClient: { ...notice, body: `For the session on ${when}, you pay ${share}.` },
       toCaregiver: { ...notice, body: `For the session on ${when}, you earn ${earned}.` },
@@ -127,16 +129,15 @@ export class DisputeDecisionsService {
   }
 
   private async find(source: Queryable, id: string): Promise<Case> {
-    const dispute = await source.row<Case>(
+    const dispute = await source.row<Omit<Case, 'atStake'> & Stake>(
       sql`
-        SELECT d.*, s.booking_id, ${AT_STAKE} AS at_stake
+        SELECT d.*, s.booking_id, ${STAKE}
         FROM disputes d
         JOIN sessions s ON s.id = d.session_id
-        JOIN charges c ON c.reference = s.id
         WHERE d.id = ${id}`,
       { prepared: true }
     );
     if (!dispute) throw Refusal.notFound('dispute');
-    return dispute;
+    return { ...dispute, atStake: amountAtStake(dispute) };
   }
 }

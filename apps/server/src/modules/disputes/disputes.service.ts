@@ -15,10 +15,11 @@ import {
   type Tx,
 } from '#platform';
 import { Dispute } from './dispute.entity';
-import { AT_STAKE } from './at-stake.sql';
+import { amountAtStake, type Stake } from './at-stake.rules';
+import { STAKE } from './at-stake.sql';
 
 type DisputeStatus = RouteOutput<typeof disputeRoutes.read>;
-type DisputeStatusRow = (Dispute | { id: null }) & { atStake: number; payoutDueAt: Date | null };
+type DisputeStatusRow = (Dispute | { id: null }) & Stake & { payoutDueAt: Date | null };
 
 /** Disputes as the two sides of a session take part in them. */
 @Injectable()
@@ -45,7 +46,7 @@ export class DisputesService implements OnModuleInit {
   ): Promise<DisputeStatus> {
     const row = await source.row<DisputeStatusRow>(
       sql`
-        SELECT d.*, ${AT_STAKE} AS at_stake, c.payout_due_at
+        SELECT d.*, ${STAKE}, c.payout_due_at
         FROM sessions s
         LEFT JOIN charges c ON c.reference = s.id
         LEFT JOIN disputes d ON d.session_id = s.id
@@ -57,7 +58,7 @@ export class DisputesService implements OnModuleInit {
     const isInTime = !row.payoutDueAt || this.clock.now() < row.payoutDueAt;
     return {
       dispute: row.id === null ? null : row,
-      canOpen: caller.role === 'client' && row.id === null && row.atStake > 0 && isInTime,
+      canOpen: caller.role === 'client' && row.id === null && amountAtStake(row) > 0 && isInTime,
       openUntil: row.payoutDueAt,
     };
   }

@@ -9,3 +9,6 @@ export { PaymentsModule } from './payments.module';
 export { ProviderCheckService } from './check/provider-check.service';
 export { bankFormFor } from './payouts/bank-forms.rules';
 export type { BankAccount } from './provider/payout-provider';
+export { careItem } from './session-account/price.rules';
+export { accountOf } from './session-account/session-account.rules';
+export { sessionChargesJson, type ChargeFacts } from './session-account/session-account.sql';

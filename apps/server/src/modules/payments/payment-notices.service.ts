@@ -11,6 +11,8 @@ import { NotificationsService, type Notice } from '#modules/notifications';
 import { CurrencyService, RealtimeService, type Tx } from '#platform';
 import type { Charge } from './charges/charge.entity';
 import { receiptNumber } from './charges/statement.views';
+import { accountAsText } from './session-account/receipt-text.rules';
+import { accountOf } from './session-account/session-account.rules';
 
 export const sessionOf = ({ startsAt, timeZone }: Charge): string =>
   `the session on ${dayText(startsAt, timeZone)}`;
@@ -38,9 +40,12 @@ export class PaymentNoticesService {
     this.refresh(tx, [after.payerId, after.payeeId]);
     if (after.capturedAmount > before.capturedAmount)
       await this.mailReceipt(tx, after, 'Your receipt');
-    if (after.refundedAmount > before.refundedAmount) {
-      await this.refunded(tx, after, after.refundedAmount - before.refundedAmount);
+    const returned = after.refundedAmount - before.refundedAmount;
+    if (returned > 0) {
+      const isByBank = after.chargedBackAmount > before.chargedBackAmount;
+      await (isByBank ? this.chargedBack(tx, after, returned) : this.refunded(tx, after, returned));
     }
+    if (after.refundFailed && !before.refundFailed) await this.refundFailed(tx, after);
     if (after.owedAmount > 0 && before.owedAmount === 0) {
       await this.tellPayer(tx, after, {
         kind: 'payment_failed',
@@ -57,7 +62,7 @@ export class PaymentNoticesService {
     if (after.chargebackOpen && !before.chargebackOpen) {
       await this.tellPayee(tx, after.payeeId, {
         kind: 'earnings_frozen',
-        title: 'Some earnings are frozen',
+        title: 'Some earnings are paused',
         body: `The family's bank has questioned the charge for ${sessionOf(after)}. Those earnings wait until it decides.`,
       });
     }
@@ -81,22 +86,48 @@ export class PaymentNoticesService {
     await this.tellPayee(tx, charge.payeeId, {
       kind: 'earnings_refunded',
       title: 'A session was refunded',
-      body: `${this.currency.text(amount)} of ${sessionOf(charge)} went back to the family. Your share of it comes off your earnings.`,
+      body: `${this.currency.text(amount)} of ${sessionOf(charge)} went back to the family. ${this.earnedText(charge)}`,
     });
   }
 
+  private async chargedBack(tx: Tx, charge: Charge, amount: number): Promise<void> {
+    await this.mailReceipt(tx, charge, 'Your new receipt');
+    await this.tellPayee(tx, charge.payeeId, {
+      kind: 'earnings_refunded',
+      title: 'A payment was taken back',
+      body: `The family's bank took back ${this.currency.text(amount)} for ${sessionOf(charge)}. ${this.earnedText(charge)}`,
+    });
+  }
+
+  private async refundFailed(tx: Tx, charge: Charge): Promise<void> {
+    const { refundDue } = accountOf([charge]);
+    if (refundDue === 0) return;
+    const refund = `${this.currency.text(refundDue)} for ${sessionOf(charge)}`;
+    await this.tellPayer(tx, charge, {
+      kind: 'refund_delayed',
+      title: 'Your refund is delayed',
+      body: `We couldn't return ${refund} to your card. We still owe it to you, and will send it again.`,
+    });
+    await this.tellPayee(tx, charge.payeeId, {
+      kind: 'refund_delayed',
+      title: 'A session is being refunded',
+      body: `${refund} is owed back to the family, and hasn't reached them yet. ${this.earnedText(charge)}`,
+    });
+  }
+
+  private earnedText(charge: Charge): string {
+    return `You now earn ${this.currency.text(accountOf([charge]).caregiverAmount)} for it.`;
+  }
+
   private async mailReceipt(tx: Tx, charge: Charge, heading: string): Promise<void> {
-    const { startsAt, endsAt, timeZone, capturedAmount, refundedAmount, payeeId } = charge;
+    const { startsAt, endsAt, timeZone, payeeId } = charge;
     const caregiver = payeeId && (await this.members.get(tx, payeeId));
     const lines = [
       `Receipt ${receiptNumber(charge)}`,
       `Care: ${careTypeNames[charge.careType]}`,
       caregiver && `Caregiver: ${caregiver.displayName}`,
       `When: ${dateText(startsAt, timeZone)}, ${timeRangeText(startsAt, endsAt, timeZone)}`,
-      capturedAmount !== charge.amount && `Booked for: ${this.currency.text(charge.amount)}`,
-      `Charged: ${this.currency.text(capturedAmount)}`,
-      refundedAmount > 0 && `Refunded: ${this.currency.text(refundedAmount)}`,
-      `Total paid: ${this.currency.text(capturedAmount - refundedAmount)}`,
+      ...accountAsText(accountOf([charge]), (cents) => this.currency.text(cents)),
     ];
     await this.members.mail(tx, charge.payerId, {
       subject: `${heading} for ${sessionOf(charge)}`,

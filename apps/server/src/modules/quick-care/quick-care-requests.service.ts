@@ -1,7 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import {
-  amountForMinutes,
   careTypeNames,
   DAY_MS,
   HOUR_MS,
@@ -26,7 +25,7 @@ import {
   type Timetable,
 } from '#modules/jobs';
 import { NearbyCaregiversService } from '#modules/matching';
-import { ChargesService, jobAuthorised, lockPayer } from '#modules/payments';
+import { careItem, ChargesService, jobAuthorised, lockPayer } from '#modules/payments';
 import { PlacesService, timeZoneAt } from '#modules/places';
 import {
   Clock,
@@ -113,11 +112,11 @@ export class QuickCareRequestsService implements OnModuleInit {
         expiresAt: endOfWait(tx.now),
       });
       const { careType, timeZone } = job;
-      const amount = amountForMinutes(job.rate, job.durationMin);
+      const items = [careItem(job.rate, job.durationMin)];
       await this.charges.open(
         tx,
         { orderId: job.id, payerId: clientId, payeeId: null, careType, timeZone },
-        [{ reference: job.id, amount, ...sessionFor(job, tx.now, LATEST_ARRIVAL_MINUTES) }]
+        [{ reference: job.id, items, ...sessionFor(job, tx.now, LATEST_ARRIVAL_MINUTES) }]
       );
       await this.charges.attempt(tx, job.id, { cardId, expectedCost });
       return job;

@@ -21,10 +21,10 @@ import {
   Text,
   TextField,
   useSchemaForm,
-  ValueRow,
 } from '@/components';
+import { AccountLines, useAccountNote } from '@/features/payments';
 import { SessionOutline } from '@/features/schedule';
-import { useMe, useMoney } from '@/services';
+import { useMe } from '@/services';
 import { useAnswerDispute } from '@/services/api/endpoints/disputes';
 
 const ERASED = 'This was erased with their account.';
@@ -61,8 +61,7 @@ function AnswerSheet({ session, dispute, onClose }: Props & { onClose: () => voi
 }
 
 function Decision({ session, dispute }: Props): ReactElement {
-  const isClient = useMe().role === 'client';
-  const { money } = useMoney();
+  const note = useAccountNote(session.account);
   if (!dispute.outcome) {
     return (
       <Notice tone="warning" icon="pause-circle" title="We're looking into this">
@@ -78,14 +77,8 @@ function Decision({ session, dispute }: Props): ReactElement {
       </Text>
       <Text>{dispute.decisionNote}</Text>
       <Divider />
-      {dispute.returned && Number(dispute.returned) > 0 && (
-        <ValueRow label="Taken off the price" value={money(dispute.returned)} />
-      )}
-      <ValueRow
-        strong
-        label={isClient ? 'You pay' : 'You take home'}
-        value={money(isClient ? (session.dueAmount ?? session.amount) : session.caregiverAmount)}
-      />
+      <AccountLines account={session.account} />
+      {note && <Text variant="small">{note}</Text>}
     </Card>
   );
 }

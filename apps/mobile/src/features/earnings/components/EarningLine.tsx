@@ -1,45 +1,70 @@
-import { dayText, type EarningStage, type SessionEarning, type Tone } from '@tendnest/shared';
+import { accountStages, dayText, type SessionEarning, type Tone } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { CareTypeTile, Divider, Pill, Row, Text } from '@/components';
-import { MoneyCard } from '@/features/payments';
+import { AccountLines, MoneyCard, useAccountNote } from '@/features/payments';
 import { useStack } from '@/navigation';
 import { useMoney } from '@/services';
 
-const STAGES: Record<EarningStage | 'secured', { label: string; tone: Tone }> = {
-  upcoming: { label: 'Booked', tone: 'neutral' },
-  secured: { label: 'Payment secured', tone: 'success' },
-  collecting: { label: 'Not collected yet', tone: 'warning' },
-  pending: { label: 'Pending', tone: 'info' },
-  frozen: { label: 'Frozen', tone: 'warning' },
-  released: { label: 'Released', tone: 'success' },
-  refunded: { label: 'Refunded', tone: 'violet' },
-};
+function pillOf({ stage, secured, paidOut, account }: SessionEarning): {
+  label: string;
+  tone: Tone;
+} {
+  switch (stage) {
+    case 'upcoming':
+      return secured
+        ? { label: 'Payment secured', tone: 'success' }
+        : { label: 'Booked', tone: 'neutral' };
+    case 'collecting':
+      return { label: 'Not collected yet', tone: 'warning' };
+    case 'pending':
+      return { label: 'Pending', tone: 'info' };
+    case 'released':
+      return { label: paidOut ? 'Paid' : 'Ready to send', tone: 'success' };
+    default:
+      return accountStages[account.stage];
+  }
+}
 
-function payoutText({ stage, payoutDueAt }: SessionEarning): string | undefined {
-  if (stage === 'frozen') return 'Waits for a decision';
-  if (!payoutDueAt || stage === 'refunded') return undefined;
-  return `${stage === 'released' ? 'Released on' : 'Payout on'} ${dayText(payoutDueAt)}`;
+function payoutText({ stage, payoutDueAt, paidOut, account }: SessionEarning): string | undefined {
+  if (account.stage === 'paused') return 'Waits for a decision';
+  if (stage === 'released') return paidOut ? 'Sent to your bank' : 'Goes with your next payout';
+  if (stage !== 'pending' || !payoutDueAt) return undefined;
+  return Number(account.refundDue) > 0
+    ? 'Your payout follows the refund'
+    : `Payout on ${dayText(payoutDueAt)}`;
 }
 
 export function EarningLine({ earning }: { earning: SessionEarning }): ReactElement {
-  const { reference, stage, secured, amount, fee, refundedAmount } = earning;
+  const { reference, account } = earning;
   const stack = useStack();
   const { money } = useMoney();
-  const refund = Number(refundedAmount) > 0 ? `, after a ${money(refundedAmount)} refund` : '';
+  const note = useAccountNote(account);
+  const isItemised = account.lines.length > 1;
+  const captions = [
+    !isItemised && `${money(account.total)} less ${money(account.fee)} fee`,
+    account.stage !== 'paused' && note,
+    payoutText(earning),
+  ].filter((caption) => typeof caption === 'string');
   return (
     <MoneyCard
       tile={<CareTypeTile careType={earning.careType} />}
       title={earning.clientName}
       subtitle={dayText(earning.start, earning.timeZone)}
-      amount={money(earning.caregiverAmount)}
-      pill={<Pill {...STAGES[stage === 'upcoming' && secured ? 'secured' : stage]} />}
+      amount={money(account.caregiverAmount)}
+      pill={<Pill {...pillOf(earning)} />}
       onPress={() => stack.navigate('SessionDetail', { sessionId: reference })}
     >
       <Divider />
-      <Row gap={4} justify="space-between" wrap>
-        <Text variant="caption">{`${money(amount)} less ${money(fee)} fee${refund}`}</Text>
-        <Text variant="caption">{payoutText(earning)}</Text>
-      </Row>
+      {isItemised && <AccountLines account={account} />}
+      {captions.length > 0 && (
+        <Row gap={4} justify="space-between" wrap>
+          {captions.map((caption) => (
+            <Text key={caption} variant="caption">
+              {caption}
+            </Text>
+          ))}
+        </Row>
+      )}
     </MoneyCard>
   );
 }

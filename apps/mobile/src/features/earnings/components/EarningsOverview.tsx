@@ -1,17 +1,8 @@
 import { hoursText, PAYOUT_DELAY_MS, type EarningsSummary } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import {
-  Button,
-  Column,
-  Figures,
-  Hero,
-  IconButton,
-  ItemRow,
-  Notice,
-  RowGroup,
-  Text,
-} from '@/components';
+import { Button, Column, Hero, IconButton, ItemRow, Notice, RowGroup, Text } from '@/components';
 import { useMoney } from '@/services';
+import { EarningsFigures } from './EarningsFigures';
 import { usePayoutSetup } from '../hooks/usePayoutSetup';
 
 interface Props {
@@ -92,7 +83,6 @@ function PayoutAccountStatus({ summary }: Props): ReactElement {
 
 export function EarningsOverview({ summary }: Props): ReactElement {
   const { money } = useMoney();
-  const hasFigures = [summary.upcoming, summary.pending, summary.frozen, summary.paid].some(Number);
   return (
     <>
       <PayoutAccountStatus summary={summary} />
@@ -110,16 +100,7 @@ export function EarningsOverview({ summary }: Props): ReactElement {
           bank.
         </Notice>
       )}
-      {hasFigures && (
-        <Figures
-          figures={[
-            { label: 'Upcoming', hint: 'From booked sessions', value: money(summary.upcoming) },
-            { label: 'Pending', hint: 'Earned, not yet due', value: money(summary.pending) },
-            { label: 'Frozen', hint: 'While in dispute', value: money(summary.frozen) },
-            { label: 'Paid', hint: 'Sent to your bank', value: money(summary.paid) },
-          ]}
-        />
-      )}
+      <EarningsFigures summary={summary} />
     </>
   );
 }

@@ -21,6 +21,7 @@ const MARKS: Record<PaymentTimelineKind, [Glyph, Tone]> = {
   capture_failed: ['close', 'error'],
   captured: ['checkmark', 'success'],
   owed: ['alert', 'error'],
+  written_off: ['remove', 'neutral'],
   refund_requested: ['time-outline', 'violet'],
   refunded: ['arrow-undo-outline', 'violet'],
   refund_failed: ['close', 'error'],

@@ -2,6 +2,7 @@ import {
   careTypeNames,
   dayAndTimeText,
   dayText,
+  receiptTotalText,
   timeRangeText,
   type SessionReceipt,
 } from '@tendnest/shared';
@@ -18,23 +19,17 @@ import {
   Screen,
   Section,
   Text,
-  ValueRow,
 } from '@/components';
 import type { PropsOf } from '@/navigation';
-import { useMoney } from '@/services';
 import { useReceipt } from '@/services/api/endpoints/payments';
 import { BackToPaying } from '../components/BackToPaying';
+import { AccountLines } from '../components/AccountLines';
 import { PaymentPill } from '../components/PaymentPill';
 import { PaymentRepair } from '../components/PaymentRepair';
 import { PaymentTimeline } from '../components/PaymentTimeline';
+import { useAccountNote } from '../hooks/useAccountNote';
 
-function whatComesNext({
-  status,
-  frozen,
-  holdAt,
-  refundedAmount,
-}: SessionReceipt): string | undefined {
-  if (frozen) return 'This payment is paused while a dispute is looked into.';
+function whatComesNext({ status, holdAt, refundedAmount }: SessionReceipt): string | undefined {
   if (holdAt) {
     const when = dayAndTimeText(holdAt);
     return status === 'authorised'
@@ -48,10 +43,9 @@ function whatComesNext({
 }
 
 function Summary({ receipt }: { receipt: SessionReceipt }): ReactElement {
-  const { money } = useMoney();
-  const { start, end, timeZone, amount, capturedAmount, refundedAmount } = receipt;
+  const { start, end, timeZone, capturedAmount, account } = receipt;
   const isCharged = Number(capturedAmount) > 0;
-  const next = whatComesNext(receipt);
+  const next = useAccountNote(account) ?? whatComesNext(receipt);
   return (
     <Card>
       <Row gap={12} accessible>
@@ -63,14 +57,7 @@ function Summary({ receipt }: { receipt: SessionReceipt }): ReactElement {
         </Column>
       </Row>
       <Divider />
-      <ValueRow label="Session price" value={money(amount)} />
-      {isCharged && capturedAmount !== amount && (
-        <ValueRow label="Charged" value={money(capturedAmount)} />
-      )}
-      {Number(refundedAmount) > 0 && (
-        <ValueRow label="Refunded" value={money(`-${refundedAmount}`)} />
-      )}
-      <ValueRow strong label={isCharged ? 'Total paid' : 'Total'} value={money(receipt.total)} />
+      <AccountLines account={account} totalLabel={receiptTotalText(account)} />
       <Divider />
       <Row justify="space-between" wrap>
         <PaymentPill payment={receipt} outcome={receipt.outcome} />

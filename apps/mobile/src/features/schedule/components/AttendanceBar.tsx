@@ -9,9 +9,9 @@ import {
   type SessionDetail,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Button, Column, confirm, Notice, Text } from '@/components';
+import { Button, Column, confirm, Notice, Outcome, Text } from '@/components';
 import { openPhoneSettings } from '@/services';
-import type { AttendanceStep, PositionObstacle } from '../hooks/useAttendance';
+import type { AttendanceResult, AttendanceStep, PositionObstacle } from '../hooks/useAttendance';
 
 const OBSTACLES: Record<PositionObstacle, { title: string; advice: string }> = {
   denied: {
@@ -30,6 +30,24 @@ const OBSTACLES: Record<PositionObstacle, { title: string; advice: string }> = {
       'Check that location is on, step outside and try again. The family can also confirm your arrival in their app.',
   },
 };
+
+const RESULTS: Record<AttendanceResult, { title: string; words: string }> = {
+  checkedIn: { title: "You're checked in", words: 'The family has been told.' },
+  checkedOut: { title: "You're checked out", words: 'The family has been told.' },
+  undone: {
+    title: 'Your check-in is undone',
+    words: 'The family has been told, and nothing was charged.',
+  },
+};
+
+export function AttendanceDone({ step: { done } }: { step: AttendanceStep }): ReactElement | null {
+  if (!done) return null;
+  return (
+    <Outcome key={done} title={RESULTS[done].title}>
+      {RESULTS[done].words}
+    </Outcome>
+  );
+}
 
 /** Why the last check-in or check-out did not happen. */
 export function AttendanceProblem({ step }: { step: AttendanceStep }): ReactElement | null {
@@ -62,11 +80,18 @@ export function AttendanceBar({
 
   const checkOut = async (): Promise<void> => {
     const isEarly = new Date() < shifted(new Date(end), -PUNCTUALITY_MARGIN_MS);
-    const question = {
-      title: 'Check out early?',
-      message: `This session runs until ${timeText(end, timeZone)}. The family will be told that you left early.`,
-      confirmLabel: 'Check out now',
-    };
+    const question =
+      new Date() < new Date(start)
+        ? {
+            title: 'Undo your check-in?',
+            message: `This session starts at ${timeText(start, timeZone)}. Checking out now undoes your check-in, so check in again when care begins.`,
+            confirmLabel: 'Undo check-in',
+          }
+        : {
+            title: 'Check out early?',
+            message: `This session runs until ${timeText(end, timeZone)}. The family will be told that you left early.`,
+            confirmLabel: 'Check out now',
+          };
     if (!isEarly || (await confirm(question))) step.take();
   };
 

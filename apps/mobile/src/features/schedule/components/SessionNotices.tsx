@@ -1,5 +1,5 @@
 import {
-  cancelReasonNames,
+  cancellationText,
   disputeOutcomeNames,
   hoursText,
   reopensJob,
@@ -44,7 +44,7 @@ export function SessionNotices({ session, dispute }: Props): ReactElement {
     <>
       {cancelReason && (
         <Notice tone="neutral" icon="close-circle" action={isClient ? findCover : undefined}>
-          {`${cancelReasonNames[cancelReason]}.`}
+          {`${cancellationText(cancelReason, session.noShow)}.`}
         </Notice>
       )}
       {status === 'missed' && (

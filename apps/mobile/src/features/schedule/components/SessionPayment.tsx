@@ -1,29 +1,21 @@
 import {
-  amountForMinutes,
-  centsToDecimal,
+  accountStages,
   dayAndTimeText,
   HOLD_AHEAD_MS,
   hoursText,
-  MINUTE_MS,
-  moneyField,
-  paymentStatusNames,
-  PLATFORM_FEE_PERCENT,
-  sessionStatusNames,
   shifted,
-  timeText,
   type SessionDetail,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Card, Divider, Section, Text, ValueRow } from '@/components';
+import { Card, Section, Text, ValueRow } from '@/components';
+import { AccountLines, useAccountNote } from '@/features/payments';
 import { openTab, useStack } from '@/navigation';
-import { useMe, useMoney } from '@/services';
+import { useMe } from '@/services';
 
 function whatHappensNext(session: SessionDetail, isClient: boolean): string | undefined {
   if (!isClient && session.paymentStatus === 'captured')
     return 'Earnings shows when this goes to your bank.';
   if (!session.isOpen) return undefined;
-  if (session.status === 'missed')
-    return 'Nothing is charged without a check-in, and then only from that time.';
   const card = isClient ? 'your card' : "the family's card";
   if (session.paymentStatus === 'authorised') {
     const renewal = session.secured
@@ -36,27 +28,13 @@ function whatHappensNext(session: SessionDetail, isClient: boolean): string | un
   return `It will be held on ${card} on ${dayAndTimeText(heldAt, session.timeZone)}.`;
 }
 
-/** Says why the price is lower where a late arrival has cut it. */
-function chargedFrom({ checkIn, start, end, rate, amount, timeZone }: SessionDetail): string {
-  const minutes = (Date.parse(end) - Date.parse(start)) / MINUTE_MS;
-  const isCut = moneyField.decode(amount) < amountForMinutes(moneyField.decode(rate), minutes);
-  return checkIn && isCut ? ` from ${timeText(checkIn.at, timeZone)}` : '';
-}
-
-function reasonForReduction({ status, refundedAmount }: SessionDetail): string {
-  if (status === 'cancelled' || status === 'missed') return sessionStatusNames[status];
-  return Number(refundedAmount) > 0 ? 'Refunded' : 'Taken off';
-}
-
 export function SessionPayment({ session }: { session: SessionDetail }): ReactElement | null {
   const stack = useStack();
   const { role } = useMe();
-  const { money, rate } = useMoney();
+  const note = useAccountNote(session.account);
   if (session.cancelReason === 'clash') return null;
   const isClient = role === 'client';
-  const due = session.dueAmount ?? session.amount;
-  const reduction = moneyField.decode(due) - moneyField.decode(session.amount);
-  const next = whatHappensNext(session, isClient);
+  const next = note ?? whatHappensNext(session, isClient);
   const receipt = {
     label: 'Details',
     onPress: () => stack.navigate('Receipt', { sessionId: session.id }),
@@ -67,27 +45,9 @@ export function SessionPayment({ session }: { session: SessionDetail }): ReactEl
       <Card>
         <ValueRow
           label={isClient ? 'Status' : "The family's payment"}
-          value={paymentStatusNames[session.paymentStatus]}
+          value={accountStages[session.account.stage].label}
         />
-        <ValueRow
-          label={`Care at ${rate(session.rate)}${chargedFrom(session)}`}
-          value={money(session.amount)}
-        />
-        {reduction < 0 && (
-          <ValueRow label={reasonForReduction(session)} value={money(centsToDecimal(reduction))} />
-        )}
-        {!isClient && Number(session.fee) > 0 && (
-          <ValueRow
-            label={`Tendnest fee (${PLATFORM_FEE_PERCENT}%)`}
-            value={money(`-${session.fee}`)}
-          />
-        )}
-        <Divider />
-        <ValueRow
-          strong
-          label={isClient ? 'You pay' : 'You take home'}
-          value={money(isClient ? due : session.caregiverAmount)}
-        />
+        <AccountLines account={session.account} />
         {next && <Text variant="small">{next}</Text>}
       </Card>
     </Section>

@@ -14,11 +14,14 @@ const CHECK_OUT_PATIENCE_MS = 8 * SECOND_MS;
 
 export type PositionObstacle = 'denied' | 'approximate' | 'unavailable';
 
+export type AttendanceResult = 'checkedIn' | 'checkedOut' | 'undone';
+
 export interface AttendanceStep {
   /** Checks in, or out of a session in progress. */
   take: () => void;
   busy: boolean;
-  isDone: boolean;
+  /** What the caregiver has just done, until the session moves on. */
+  done?: AttendanceResult;
   obstacle?: PositionObstacle;
   refusal?: string;
 }
@@ -27,6 +30,12 @@ async function locate(patienceMs?: number): Promise<DeviceFix | PositionObstacle
   const reading = await readPosition(patienceMs);
   if (reading.outcome !== 'found') return reading.outcome;
   return { ...reading.position, ageSeconds: reading.ageSeconds };
+}
+
+function resultOf({ status, checkIn, checkOut }: SessionDetail): AttendanceResult | undefined {
+  if (!checkIn) return 'undone';
+  if (checkOut) return 'checkedOut';
+  return status === 'in_progress' ? 'checkedIn' : undefined;
 }
 
 export function useAttendance(
@@ -65,7 +74,7 @@ export function useAttendance(
   return {
     take: () => mutate(status),
     busy: isPending,
-    isDone: typeof data === 'object',
+    done: typeof data === 'object' && data.status === status ? resultOf(data) : undefined,
     // A problem is over once the session has moved on, as when the family confirms the arrival.
     ...(variables === status && {
       obstacle: isPermittedSince ? undefined : obstacle,

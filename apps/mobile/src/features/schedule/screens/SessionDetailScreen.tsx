@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
-import { IconButton, Loaded, Outcome, Screen } from '@/components';
+import { IconButton, Loaded, Screen } from '@/components';
 import { SafetyMenu } from '@/features/moderation';
 import { BookingCardRow } from '@/features/payments';
 import { ReviewPrompt } from '@/features/reviews';
@@ -8,7 +8,7 @@ import type { PropsOf } from '@/navigation';
 import { useMe } from '@/services';
 import { useDisputeStatus } from '@/services/api/endpoints/disputes';
 import { useCareSession } from '@/services/api/endpoints/sessions';
-import { AttendanceBar, AttendanceProblem } from '../components/AttendanceBar';
+import { AttendanceBar, AttendanceDone, AttendanceProblem } from '../components/AttendanceBar';
 import { AttendanceRecord } from '../components/AttendanceRecord';
 import { Household } from '../components/Household';
 import { SessionActions } from '../components/SessionActions';
@@ -53,14 +53,7 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
       <Loaded query={reading}>
         {(session) => (
           <>
-            {step.isDone && (
-              <Outcome
-                key={session.status}
-                title={session.isOpen ? "You're checked in" : "You're checked out"}
-              >
-                The family has been told.
-              </Outcome>
-            )}
+            <AttendanceDone step={step} />
             <AttendanceProblem step={step} />
             <SessionNotices session={session} dispute={disputeStatus?.dispute} />
             <SessionHeading session={session} />

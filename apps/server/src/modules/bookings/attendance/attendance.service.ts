@@ -1,8 +1,13 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { COMPLETES_ITSELF_AFTER_MS, shifted, type DeviceFix } from '@tendnest/shared';
-import { accountErased } from '#modules/accounts';
+import {
+  CHECK_IN_OPENS_MS,
+  COMPLETES_ITSELF_AFTER_MS,
+  shifted,
+  type DeviceFix,
+} from '@tendnest/shared';
+import { accountErased, BlocksService } from '#modules/accounts';
 import { Job } from '#modules/jobs';
-import { lockPayer } from '#modules/payments';
+import { ChargesService, lockPayer } from '#modules/payments';
 import { DeadlinesService, EventsService, Refusal, type Caller, type Tx } from '#platform';
 import {
   assertCheckInOpen,
@@ -10,6 +15,7 @@ import {
   judgePosition,
   metresFrom,
   minutesOff,
+  missedAt,
   passedInOutage,
   priceOnArrival,
 } from './attendance.rules';
@@ -23,6 +29,8 @@ export class AttendanceService implements OnModuleInit {
   constructor(
     private readonly lifecycle: BookingLifecycleService,
     private readonly notices: BookingNoticesService,
+    private readonly charges: ChargesService,
+    private readonly blocks: BlocksService,
     private readonly events: EventsService,
     private readonly deadlines: DeadlinesService
   ) {}
@@ -67,6 +75,8 @@ export class AttendanceService implements OnModuleInit {
   ): Promise<void> {
     const session = await this.lockUncancelled(tx, caregiver, id);
     if (session.status === 'completed') return;
+    const checkInOpens = shifted(session.startsAt, -CHECK_IN_OPENS_MS);
+    if (tx.now >= checkInOpens && tx.now < session.startsAt) return this.undoCheckIn(tx, session);
     if (!session.checkInAt) {
       throw Refusal.conflict('not_checked_in', "You haven't checked in to this session.");
     }
@@ -89,14 +99,41 @@ export class AttendanceService implements OnModuleInit {
     if (session.checkInAt) return;
     assertCheckInOpen(session, session.closedAt ?? tx.now);
     const job = await this.jobOf(tx, session);
+    const amount = priceOnArrival(session, job.rate, tx.now);
+    const isRepriced = session.status === 'missed' || amount !== session.amount;
     await this.lifecycle.moveSession(tx, session, {
       ...evidenceAt(job),
       status: 'in_progress',
       checkInAt: tx.now,
-      amount: priceOnArrival(session, job.rate, tx.now),
+      amount,
       dueAt: shifted(session.endsAt, COMPLETES_ITSELF_AFTER_MS),
     });
+    if (isRepriced) await this.charges.reprice(tx, id, { amount, reason: 'late_arrival' });
     await this.notices.checkedIn(tx, session);
+  }
+
+  /** No care took place, so the session is as it was before the check-in. */
+  private async undoCheckIn(tx: Tx, session: CareSession): Promise<void> {
+    if (!session.checkInAt) return;
+    const canGoAhead = await this.blocks.canDeal(tx, session.clientId, session.caregiverId);
+    await this.lifecycle.moveSession(tx, session, {
+      status: 'scheduled',
+      checkInAt: null,
+      checkInLat: null,
+      checkInLng: null,
+      checkInDistanceM: null,
+      arrivalConfirmed: false,
+      dueAt: missedAt(session),
+    });
+    if (!canGoAhead) await this.cancelSpared(tx, session);
+    await this.notices.checkInUndone(tx, session);
+  }
+
+  /** A block or suspension spared this session only as it was in progress, and quoted no cost. */
+  private async cancelSpared(tx: Tx, session: CareSession): Promise<void> {
+    const cancelReason = (await this.lifecycle.bookingOf(tx, session)).endReason ?? 'suspension';
+    const change = { status: 'cancelled', cancelReason } as const;
+    await this.lifecycle.closeSessions(tx, [{ session, change, charge: 0 }]);
   }
 
   private async complete(tx: Tx, session: CareSession, facts: Partial<CareSession>): Promise<void> {
@@ -114,6 +151,7 @@ export class AttendanceService implements OnModuleInit {
     if (session.status === 'in_progress') return this.complete(tx, session, {});
     if (session.status === 'missed') return this.closeMissed(tx, session, 'no_show');
     await this.lifecycle.moveSession(tx, session, { status: 'missed', dueAt: session.endsAt });
+    await this.charges.reprice(tx, session.id, { amount: 0, reason: 'missed' });
     await this.notices.missed(tx, session);
     if (passedInOutage(session, tx.now)) await this.closeMissed(tx, session, null);
   }

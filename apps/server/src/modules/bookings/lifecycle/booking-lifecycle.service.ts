@@ -85,7 +85,8 @@ export class BookingLifecycleService implements OnModuleInit {
     if (!first) return;
     for (const { session, change, charge } of closings) {
       await this.store(tx, session, { ...change, closedAt: tx.now, dueAt: null });
-      if (charge > 0) await this.charges.capture(tx, session.id, charge);
+      const reason = session.checkInAt ? 'late_arrival' : 'cancelled_late';
+      if (charge > 0) await this.charges.capture(tx, session.id, { amount: charge, reason });
       await this.events.emit(tx, sessionClosed, { session });
     }
     const idOf = ({ session }: Closing): string => session.id;

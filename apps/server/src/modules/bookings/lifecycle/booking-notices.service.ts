@@ -97,6 +97,18 @@ export class BookingNoticesService {
     });
   }
 
+  checkInUndone(tx: Tx, session: CareSession): Promise<void> {
+    const outcome = session.closedAt ? 'is cancelled' : 'is still booked';
+    return this.tell(tx, session, ({ caregiver, when }) => ({
+      toClient: {
+        kind: 'check_in_undone',
+        title: 'The check-in was undone',
+        body: `${caregiver} checked out before the start. You haven't been charged, and the session on ${when} ${outcome}.`,
+        urgent: true,
+      },
+    }));
+  }
+
   missed(tx: Tx, session: CareSession): Promise<void> {
     const notice = { kind: 'session_missed', urgent: true };
     const isOver = tx.now >= session.endsAt;
@@ -160,7 +172,8 @@ export class BookingNoticesService {
       });
       if (reason === 'client') {
         const pay = cost > 0 ? ` They pay ${this.currency.text(cost)} for cancelling late.` : '';
-        return { toCaregiver: saying(`${client} cancelled ${what}.${pay}`) };
+        const after = first.attendance === 'no_show' ? ", after you didn't check in" : '';
+        return { toCaregiver: saying(`${client} cancelled ${what}${after}.${pay}`) };
       }
       if (reason === 'caregiver') {
         return { toClient: saying(`${caregiver} cancelled ${what}. You won't be charged.`) };

@@ -15,7 +15,8 @@ export const SESSION_TRANSITIONS: Transitions<StoredSessionStatus> = {
   scheduled: ['in_progress', 'missed', 'cancelled'],
   // It closes as missed at its end.
   missed: ['in_progress', 'missed', 'cancelled'],
-  in_progress: ['completed'],
+  // A check-out before the start undoes the check-in.
+  in_progress: ['completed', 'scheduled'],
   completed: [],
   cancelled: [],
 };

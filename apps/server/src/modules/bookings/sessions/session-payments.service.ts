@@ -21,7 +21,8 @@ export class SessionPaymentsService {
   async capture(caller: Caller<'client' | 'operator'>, id: string): Promise<ChargeState> {
     await this.database.transaction(async (tx) => {
       const session = await this.lifecycle.lockSession(tx, caller, id);
-      if (!session.checkInAt) {
+      // Until the start, a check-in can still be undone.
+      if (!session.checkInAt || tx.now < session.startsAt) {
         throw Refusal.conflict(
           'care_not_started',
           'A session is only charged once care has started.'
@@ -30,7 +31,7 @@ export class SessionPaymentsService {
       if ((await this.charges.state(tx, id)).frozen) {
         throw Refusal.conflict('disputed', 'This payment is paused until its dispute is decided.');
       }
-      await this.charges.capture(tx, id, session.amount);
+      await this.charges.capture(tx, id, { amount: session.amount, reason: 'late_arrival' });
       if (caller.role !== 'operator') return;
       await this.auditLog.record(tx, caller.id, {
         action: 'session.capture',
@@ -60,7 +61,14 @@ export class SessionPaymentsService {
         subjectId: id,
       });
     });
-    return this.settled(id);
+    const state = await this.settled(id);
+    if (state.refundFailed) {
+      throw Refusal.conflict(
+        'refund_refused',
+        `The payment provider refused the refund. The family is still owed ${this.currency.text(state.account.refundDue)}; send it again from Needs attention.`
+      );
+    }
+    return state;
   }
 
   private async settled(id: string): Promise<ChargeState> {

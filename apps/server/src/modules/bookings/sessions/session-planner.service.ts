@@ -9,7 +9,7 @@ import {
 } from '@tendnest/shared';
 import { lockCalendar, ReservationsService } from '#modules/availability';
 import { Job, sessionsBetween } from '#modules/jobs';
-import { ChargesService, lockPayer } from '#modules/payments';
+import { careItem, ChargesService, lockPayer } from '#modules/payments';
 import { DeadlinesService, newId, type Tx } from '#platform';
 import { BookingNoticesService } from '../lifecycle/booking-notices.service';
 import { Booking } from '../booking.entity';
@@ -55,11 +55,11 @@ export class SessionPlannerService implements OnModuleInit {
     const sessions = await this.store(tx, booking, job, slots, busy);
     if (free.length > 0) {
       const { careType, timeZone, durationMin } = job;
-      const amount = amountForMinutes(booking.rate, durationMin);
+      const items = [careItem(booking.rate, durationMin)];
       await this.charges.open(
         tx,
         { orderId, payerId: clientId, payeeId: caregiverId, careType, timeZone },
-        free.map(({ id, start, end }) => ({ reference: id, amount, start, end }))
+        free.map(({ id, start, end }) => ({ reference: id, items, start, end }))
       );
     }
     return sessions;

@@ -5,7 +5,6 @@ import {
   idField,
   instantField,
   shifted,
-  splitFee,
   type MemberSide,
   type Page,
   type RouteInput,
@@ -19,6 +18,7 @@ import { z } from 'zod';
 import { notBlocked, personJson } from '#modules/accounts';
 import { dependantListJson } from '#modules/families';
 import { orderCardJson } from '#modules/payments';
+import { accountOf, sessionChargesJson, type ChargeFacts } from '#modules/payments';
 import { addressJson } from '#modules/places';
 import { Clock, Cursor, DatabaseService, Refusal, type Caller } from '#platform';
 import { checksOf, type CheckFacts } from '../attendance/attendance.rules';
@@ -28,7 +28,10 @@ const CALENDAR_DAYS = 42;
 type Member = Caller<MemberSide>;
 type Summary = z.output<typeof listedSessionSchema>;
 type Detail = z.output<typeof sessionDetailSchema>;
-type DetailRow = CheckFacts & Omit<Detail, 'checkIn' | 'checkOut' | 'fee' | 'caregiverAmount'>;
+type DetailRow = CheckFacts &
+  Omit<Detail, 'checkIn' | 'checkOut' | 'fee' | 'caregiverAmount' | 'account' | 'dueAmount'> & {
+    charges: ChargeFacts[];
+  };
 type Calendar = RouteOutput<typeof sessionRoutes.calendar>;
 
 const cursor = new Cursor(z.object({ start: instantField, id: idField }));
@@ -118,14 +121,18 @@ export class SessionViews {
           s.starts_at, s.ends_at, s.check_in_at, s.check_in_distance_m, s.arrival_confirmed,
           s.check_out_at, s.check_out_distance_m, s.cancel_reason, s.closed_at IS NULL AS is_open,
           coalesce(s.closed_at, s.check_in_at) IS NULL AND ${this.hasBegun()} AS can_check_in,
-          CASE WHEN s.cancel_reason = 'clash' THEN 0 ELSE c.due_amount END AS due_amount,
+          s.attendance IS NOT DISTINCT FROM 'no_show' AS no_show,
+          ${sessionChargesJson(sql`s.id`)} AS charges,
           coalesce(c.captured_amount, 0) AS captured_amount,
           coalesce(c.refunded_amount, 0) AS refunded_amount
         ${sessionsOf(member)} AND s.id = ${id}`,
       { prepared: true }
     );
     if (!row) throw Refusal.notFound('session');
-    return { ...row, ...checksOf(row), ...splitFee(row.dueAmount ?? row.amount) };
+    const account = accountOf(row.charges);
+    const { total, fee, caregiverAmount } = account;
+    const dueAmount = row.charges[0]?.dueAmount === null ? null : total;
+    return { ...row, ...checksOf(row), account, dueAmount, fee, caregiverAmount };
   }
 
   private inView(view: string): Sql {

@@ -5,6 +5,8 @@ import {
   type PaymentOutcome,
   type PaymentStatus,
 } from '@tendnest/shared';
+import { keptOf } from '../session-account/price.rules';
+import { accountOf } from '../session-account/session-account.rules';
 import {
   capturedTotal,
   securingHold,
@@ -34,7 +36,9 @@ function statusOf(
   if (sums.capturedAmount > 0) {
     return sums.refundedAmount === sums.capturedAmount ? 'refunded' : 'captured';
   }
-  if (charge.dueAmount !== null) return charge.dueAmount === 0 ? 'voided' : 'authorised';
+  if (charge.dueAmount === 0) return 'voided';
+  if (charge.dueAmount !== null)
+    return charge.disputed && !holds.some(isOpen) ? 'scheduled' : 'authorised';
   if (order.state !== 'authorised') {
     return order.state === 'failed' && holds.length > 0 ? 'failed' : 'scheduled';
   }
@@ -54,7 +58,9 @@ export function derivedColumns(records: ChargeRecords, now: Date): Partial<Charg
   const refundedAmount = Math.min(returned, capturedAmount);
   const freshCharge = holds.findLast(({ purpose }) => purpose === 'fresh');
   const freshChargeFailed = freshCharge !== undefined && needsPayer(freshCharge);
-  const owedAmount = freshChargeFailed ? Math.max(0, (due ?? 0) - capturedAmount) : 0;
+  // A dispute pauses a debt, as it does any other payment.
+  const owedAmount =
+    freshChargeFailed && !charge.disputed ? Math.max(0, (due ?? 0) - capturedAmount) : 0;
   const sums = { capturedAmount, refundedAmount, owedAmount };
   const chargebackOpen = holds.some((hold) =>
     hold.chargebacks.some(({ state }) => state === 'open')
@@ -72,6 +78,8 @@ export function derivedColumns(records: ChargeRecords, now: Date): Partial<Charg
     secured: order.state === 'authorised' && due !== 0 && securingHold(records) !== undefined,
     unexpectedAmount: Math.min(charge.unexpectedAmount, excess),
     lostAmount: returned - refundedAmount,
+    chargedBackAmount: total(holds, (hold) => takenBack(hold) - hold.refundedElsewhere),
+    refundFailed: refunds.some(({ state }) => state === 'failed'),
     chargebackOpen,
     payoutDueAt,
     matured: charge.matured || (payoutDueAt !== null && now >= payoutDueAt && !heldBack),
@@ -79,7 +87,7 @@ export function derivedColumns(records: ChargeRecords, now: Date): Partial<Charg
 }
 
 export function stateOf(charge: Charge): ChargeState {
-  const kept = charge.capturedAmount - charge.refundedAmount;
+  const account = accountOf([charge]);
   return {
     status: charge.status,
     secured: charge.secured,
@@ -87,9 +95,11 @@ export function stateOf(charge: Charge): ChargeState {
     capturedAmount: charge.capturedAmount,
     refundedAmount: charge.refundedAmount,
     owedAmount: charge.owedAmount,
-    refundableAmount: charge.chargebackOpen ? 0 : Math.min(kept, charge.dueAmount ?? 0),
+    refundableAmount: charge.chargebackOpen || charge.dueAmount === null ? 0 : keptOf(charge),
+    refundFailed: charge.refundFailed && account.refundDue > 0,
     frozen: charge.disputed || charge.chargebackOpen,
     payoutDueAt: charge.payoutDueAt,
+    account,
   };
 }
 

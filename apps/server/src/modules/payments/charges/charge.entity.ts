@@ -1,5 +1,6 @@
 import type { CareType, PaymentStatus } from '@tendnest/shared';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
+import type { PriceItem, Reduction } from '../session-account/price.rules';
 
 /** What one payer owes one payee for one stretch of care. */
 @Entity('charges')
@@ -31,8 +32,20 @@ export class Charge {
   @Column('timestamptz')
   endsAt!: Date;
 
+  /** The sum of its items. */
   @Column('integer')
   amount!: number;
+
+  @Column('jsonb')
+  items!: PriceItem[];
+
+  /** The rate when the charge was made, which it keeps. */
+  @Column('integer')
+  feePercent!: number;
+
+  /** Why less than the amount is asked, in order. Until the charge is decided they can be undone. */
+  @Column('jsonb')
+  reductions!: Reduction[];
 
   /** What the payer should end up paying. Null until decided; from then on it only falls. */
   @Column('integer', { nullable: true })
@@ -61,6 +74,13 @@ export class Charge {
   /** What a chargeback took beyond that, because part had been refunded already. */
   @Column('integer')
   lostAmount!: number;
+
+  @Column('integer')
+  chargedBackAmount!: number;
+
+  /** Whether a refund that the provider refused is waiting for an operator. */
+  @Column('boolean')
+  refundFailed!: boolean;
 
   @Column('integer')
   owedAmount!: number;

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import {
-  centsToDecimal,
   HOLD_AHEAD_MS,
+  PLATFORM_FEE_PERCENT,
   shifted,
   type CareType,
   type ChargeState,
@@ -9,11 +9,20 @@ import {
   type Interval,
   type PaymentChoice,
   type PaymentOutcome,
+  type ReductionReason,
 } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
 import { In, IsNull, MoreThan, type FindOptionsWhere } from 'typeorm';
 import { DatabaseService, newId, Refusal, type Queryable, type Tx } from '#platform';
 import { ProviderCallsService } from '../provider/provider-calls.service';
+import {
+  decidedAt,
+  reducedBy,
+  reductionsTo,
+  sumOf,
+  type Price,
+  type PriceItem,
+} from '../session-account/price.rules';
 import { PaymentAttemptsService, lockOrder } from './payment-attempts.service';
 import { lockPayer, lockCharge, loadCharge, addToTimeline } from './charge-records';
 import { ChargeProcessorService } from './charge-processor.service';
@@ -22,6 +31,7 @@ import { Charge } from './charge.entity';
 import { HoldSyncService } from './hold-sync.service';
 import { PaymentOrder } from './payment-order.entity';
 import { PaymentRetriesService } from './payment-retries.service';
+import { assertRefundable } from './refund.rules';
 import { RefundSyncService } from './refund-sync.service';
 import { readStatements } from './statement.views';
 import { TimelineEntry } from './timeline-entry.entity';
@@ -31,7 +41,7 @@ const ROUNDS_TO_CATCH_UP = 6;
 
 interface NewCharge extends Interval {
   reference: string;
-  amount: number;
+  items: PriceItem[];
 }
 
 interface OrderTerms {
@@ -65,11 +75,13 @@ export class ChargesService {
     if (!order)
       await tx.manager.insert(PaymentOrder, { id: terms.orderId, payerId: terms.payerId });
     if (charges.length === 0) return;
-    const rows = charges.map(({ reference, amount, start, end }) => ({
+    const rows = charges.map(({ reference, items, start, end }) => ({
       ...terms,
       id: newId(),
       reference,
-      amount,
+      items,
+      amount: sumOf(items),
+      feePercent: PLATFORM_FEE_PERCENT,
       startsAt: start,
       endsAt: end,
       reviewAt: order?.state === 'authorised' ? shifted(start, -HOLD_AHEAD_MS) : null,
@@ -123,19 +135,28 @@ export class ChargesService {
     await this.processor.advance(tx, records);
   }
 
-  /** The first capture or release of a charge decides it; later ones change nothing. */
-  async capture(tx: Tx, reference: string, amount: number): Promise<void> {
+  /** Changes what an undecided charge is expected to come to. Its hold stays as it is. */
+  async reprice(tx: Tx, reference: string, price: Price): Promise<void> {
     const records = await lockCharge(tx, { reference });
-    records.charge.dueAmount ??= Math.min(amount, records.charge.amount);
+    if (records.charge.dueAmount !== null) return;
+    records.charge.reductions = reductionsTo(records.charge, price);
+    await this.processor.advance(tx, records);
+  }
+
+  /** The first capture or release of a charge decides it; later ones change nothing. */
+  async capture(tx: Tx, reference: string, price: Price): Promise<void> {
+    const records = await lockCharge(tx, { reference });
+    const { charge } = records;
+    if (charge.dueAmount === null) Object.assign(charge, decidedAt(charge, price));
     await this.processor.advance(tx, records);
   }
 
   release(tx: Tx, references: string[]): Promise<void> {
-    return this.releaseWhere(tx, { reference: In(references) });
+    return this.releaseWhere(tx, { reference: In(references) }, 'cancelled');
   }
 
   releaseOrder(tx: Tx, orderId: string): Promise<void> {
-    return this.releaseWhere(tx, { orderId });
+    return this.releaseWhere(tx, { orderId }, 'not_booked');
   }
 
   /** Holds back the capture, or the earnings, until `resolve`. */
@@ -151,13 +172,13 @@ export class ChargesService {
     await this.processor.advance(tx, records);
   }
 
-  /** Ends a freeze. With `keep`, the payer ends up paying no more than that. */
-  async resolve(tx: Tx, reference: string, keep?: number): Promise<void> {
+  /** Ends a freeze. `returned` is what the payer is let off or given back. */
+  async resolve(tx: Tx, reference: string, returned: number): Promise<void> {
     const records = await lockCharge(tx, { reference });
     const { charge } = records;
     if (charge.disputed) await addToTimeline(tx, records, 'unfrozen');
     charge.disputed = false;
-    if (keep !== undefined) charge.dueAmount = Math.min(keep, charge.dueAmount ?? charge.amount);
+    if (returned > 0) Object.assign(charge, reducedBy(charge, 'dispute', returned));
     await this.processor.advance(tx, records);
   }
 
@@ -176,28 +197,8 @@ export class ChargesService {
     ) {
       return false;
     }
-    if (charge.chargebackOpen) {
-      throw Refusal.conflict(
-        'chargeback_open',
-        "This payment has an open chargeback, so it can't be refunded."
-      );
-    }
-    if (charge.capturedAmount === 0) {
-      throw Refusal.conflict(
-        'not_captured',
-        'Nothing has been charged, so there is nothing to refund.'
-      );
-    }
-    const { refundableAmount } = stateOf(charge);
-    if (request.amount < 1 || request.amount > refundableAmount) {
-      throw Refusal.invalid({
-        amount:
-          refundableAmount === 0
-            ? 'This payment has been refunded in full'
-            : `Enter an amount from 0.01 to ${centsToDecimal(refundableAmount)}`,
-      });
-    }
-    charge.dueAmount = refundableAmount - request.amount;
+    assertRefundable(charge, request.amount);
+    Object.assign(charge, reducedBy(charge, 'refund', request.amount));
     await addToTimeline(tx, records, 'refund_requested', request);
     await this.processor.advance(tx, records);
     return true;
@@ -209,9 +210,8 @@ export class ChargesService {
     return stateOf(charge);
   }
 
-  /** Of every charge in the order, or of only one. */
-  statements(db: Queryable, orderId: string, reference?: string): Promise<ChargeStatement[]> {
-    return readStatements(db, orderId, reference);
+  statements(db: Queryable, references: string[]): Promise<ChargeStatement[]> {
+    return readStatements(db, references);
   }
 
   async assertNoDebt(db: Queryable, payerId: string): Promise<void> {
@@ -223,7 +223,11 @@ export class ChargesService {
     }
   }
 
-  private async releaseWhere(tx: Tx, where: FindOptionsWhere<Charge>): Promise<void> {
+  private async releaseWhere(
+    tx: Tx,
+    where: FindOptionsWhere<Charge>,
+    reason: ReductionReason
+  ): Promise<void> {
     const charges = await tx.manager.find(Charge, {
       select: { id: true, payerId: true, orderId: true },
       where: { ...where, dueAmount: IsNull() },
@@ -234,14 +238,16 @@ export class ChargesService {
       await lockPayer(tx, payerId);
     // Most of a long booking has never been near a card, and needs no more than this.
     const untouched = await tx.rows<{ id: string }>(sql`
-      UPDATE charges SET due_amount = 0, status = 'voided', review_at = NULL
-      WHERE id = ANY(${charges.map(({ id }) => id)}) AND due_amount IS NULL
+      UPDATE charges SET due_amount = 0, status = 'voided', review_at = NULL,
+        reductions = jsonb_build_array(jsonb_build_object('reason', ${reason}::text, 'amount', amount))
+      WHERE id = ANY(${charges.map(({ id }) => id)}) AND due_amount IS NULL AND reductions = '[]'
         AND NOT EXISTS (SELECT FROM holds WHERE charge_id = charges.id)
       RETURNING id`);
     const done = new Set(untouched.map(({ id }) => id));
     for (const { id } of charges.filter((charge) => !done.has(charge.id))) {
       const records = await loadCharge(tx, { id });
-      records.charge.dueAmount ??= 0;
+      const { charge } = records;
+      if (charge.dueAmount === null) Object.assign(charge, reducedBy(charge, reason));
       await this.processor.advance(tx, records);
     }
     for (const orderId of new Set(charges.map((charge) => charge.orderId))) {

@@ -10,6 +10,7 @@ import {
 } from '../provider/payment-provider';
 import { toProviderId } from '../provider/provider-id';
 import { nextLookUp } from '../provider/provider-calls.service';
+import { reducedBy } from '../session-account/price.rules';
 import { PaymentAttemptsService } from './payment-attempts.service';
 import {
   changeHold,
@@ -37,9 +38,9 @@ function expectedCapture({ state, captureAmount }: Hold): number {
 function adoptCapture({ charge }: LoadedCharge, hold: Hold, seen: ProviderPayment): void {
   const beyond = seen.capturedAmount - expectedCapture(hold);
   if (beyond > 0) charge.unexpectedAmount += beyond;
-  if (beyond < 0 && charge.dueAmount !== null) {
-    charge.dueAmount = Math.min(charge.dueAmount, seen.capturedAmount);
-  }
+  const shortfall = (charge.dueAmount ?? 0) - seen.capturedAmount;
+  if (beyond < 0 && shortfall > 0)
+    Object.assign(charge, reducedBy(charge, 'written_off', shortfall));
   hold.captureAmount = seen.capturedAmount;
   hold.refundedElsewhere = Math.max(hold.refundedElsewhere, seen.refundedElsewhere);
 }

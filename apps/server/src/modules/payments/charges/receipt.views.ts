@@ -11,17 +11,13 @@ import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import { Clock, Cursor, DatabaseService, Refusal, type Reply } from '#platform';
 import { creditBalance } from '../ledger/balances.service';
+import { accountOf } from '../session-account/session-account.rules';
+import { CHARGE_FACTS } from '../session-account/session-account.sql';
 import { loadCharge } from './charge-records';
 import { stateOf } from './charge-state.rules';
 import type { Charge } from './charge.entity';
 import { NO_TRY, readLatestTry, type LatestTry } from './latest-try.views';
-import {
-  keptAmount,
-  TIMELINE,
-  receiptNumber,
-  timelineOf,
-  type ChargeWithTimeline,
-} from './statement.views';
+import { TIMELINE, receiptNumber, timelineOf, type ChargeWithTimeline } from './statement.views';
 
 type Routes = typeof paymentRoutes;
 type NamedCharge = Charge & { caregiverName: string | null };
@@ -29,9 +25,15 @@ type NamedCharge = Charge & { caregiverName: string | null };
 const historyCursor = new Cursor(z.tuple([instantField, idField]));
 
 const SUMMARY = sql`
-  id, reference, care_type, time_zone, starts_at, ends_at, status,
-  amount, due_amount, captured_amount, refunded_amount, owed_amount,
+  id, reference, care_type, time_zone, starts_at, ends_at, ${CHARGE_FACTS},
   (SELECT display_name FROM users WHERE id = payee_id) AS caregiver_name`;
+
+function summaryOf(
+  charge: NamedCharge
+): NamedCharge & Awaited<Reply<Routes['history']>>['items'][number] {
+  const account = accountOf([charge]);
+  return { ...charge, account, total: account.total, start: charge.startsAt, end: charge.endsAt };
+}
 
 /** A payer's view of their charges. */
 @Injectable()
@@ -50,13 +52,7 @@ export class ReceiptViews {
         ORDER BY starts_at DESC, id DESC LIMIT ${limit + 1}`,
       { prepared: true }
     );
-    const items = rows.map((row) => ({
-      ...row,
-      total: keptAmount(row),
-      start: row.startsAt,
-      end: row.endsAt,
-    }));
-    return historyCursor.page(items, limit, (row) => [row.start, row.id]);
+    return historyCursor.page(rows.map(summaryOf), limit, (row) => [row.start, row.id]);
   }
 
   debt(payerId: string): Reply<Routes['debt']> {
@@ -75,7 +71,7 @@ export class ReceiptViews {
       NamedCharge & ChargeWithTimeline & { confirmed: boolean }
     >(
       sql`
-        SELECT ${SUMMARY}, order_id, secured, disputed, chargeback_open, ${TIMELINE},
+        SELECT ${SUMMARY}, order_id, secured, ${TIMELINE},
           (SELECT state = 'authorised' FROM payment_orders WHERE id = order_id) AS confirmed
         FROM charges WHERE reference = ${reference} AND payer_id = ${payerId}`,
       { prepared: true }
@@ -85,15 +81,12 @@ export class ReceiptViews {
     const holdAt = shifted(charge.startsAt, -HOLD_AHEAD_MS);
     const awaitsHold = charge.confirmed && charge.dueAmount === null && !charge.secured;
     return {
-      ...charge,
+      ...summaryOf(charge),
       ...stateOf(charge),
       ...(needsPayer ? await this.latestTry(charge) : NO_TRY),
       unconfirmed: charge.confirmed
         ? null
         : { type: charge.caregiverName === null ? 'quick_care' : 'booking', id: charge.orderId },
-      start: charge.startsAt,
-      end: charge.endsAt,
-      total: keptAmount(charge),
       booked: charge.confirmed && charge.caregiverName !== null,
       number: receiptNumber(charge),
       holdAt: awaitsHold && holdAt > this.clock.now() ? holdAt : null,

@@ -1,6 +1,7 @@
-import { splitFee, type ChargeStatement } from '@tendnest/shared';
-import sql, { empty } from 'sql-template-tag';
+import type { ChargeStatement } from '@tendnest/shared';
+import sql from 'sql-template-tag';
 import type { Queryable } from '#platform';
+import { CHARGE_FACTS } from '../session-account/session-account.sql';
 import { stateOf } from './charge-state.rules';
 import type { Charge } from './charge.entity';
 
@@ -8,15 +9,6 @@ type ShownEntry = ChargeStatement['timeline'][number];
 export type ChargeWithTimeline = Charge & {
   timeline: (Omit<ShownEntry, 'at'> & { at: string })[];
 };
-
-/** What the charge has come to, or is expected to. */
-export function keptAmount(
-  charge: Pick<Charge, 'amount' | 'dueAmount' | 'capturedAmount' | 'refundedAmount'>
-): number {
-  return charge.capturedAmount > 0
-    ? charge.capturedAmount - charge.refundedAmount
-    : (charge.dueAmount ?? charge.amount);
-}
 
 /** SQL for the timeline of each row of `charges`, oldest first. */
 export const TIMELINE = sql`(
@@ -32,26 +24,28 @@ export function timelineOf({ timeline }: ChargeWithTimeline): ShownEntry[] {
 
 export async function readStatements(
   db: Queryable,
-  orderId: string,
-  reference?: string
+  references: string[]
 ): Promise<ChargeStatement[]> {
   const charges = await db.rows<ChargeWithTimeline>(
     sql`
-      SELECT reference, status, secured, amount, due_amount, captured_amount, refunded_amount,
-        owed_amount, disputed, chargeback_open, payout_due_at, ${TIMELINE}
-      FROM charges WHERE order_id = ${orderId} ${reference ? sql`AND reference = ${reference}` : empty}
-      ORDER BY starts_at`,
+      SELECT reference, secured, payout_due_at, ${CHARGE_FACTS}, ${TIMELINE}
+      FROM charges WHERE reference = ANY(${references})`,
     { prepared: true }
   );
-  return charges.map((charge) => ({
-    ...stateOf(charge),
-    ...splitFee(keptAmount(charge)),
-    reference: charge.reference,
-    timeline: timelineOf(charge),
-  }));
+  return charges.map((charge) => {
+    const state = stateOf(charge);
+    return {
+      ...state,
+      fee: state.account.fee,
+      caregiverAmount: state.account.caregiverAmount,
+      reference: charge.reference,
+      number: receiptNumber(charge),
+      timeline: timelineOf(charge),
+    };
+  });
 }
 
 /** The random end of the session's id, which is short enough to read out. */
-export function receiptNumber({ reference }: Charge): string {
+export function receiptNumber({ reference }: Pick<Charge, 'reference'>): string {
   return reference.slice(-10).toUpperCase();
 }

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Refusal, type Tx } from '#platform';
+import { raisedBy } from '../session-account/price.rules';
 import { ChargeProcessorService } from './charge-processor.service';
 import { lockCharge } from './charge-records';
 
@@ -26,7 +27,7 @@ export class UnexpectedCapturesService {
         'This session is already paid in full, so the rest can only be refunded.'
       );
     }
-    charge.dueAmount = due + kept;
+    Object.assign(charge, raisedBy(charge, kept));
     await this.processor.advance(tx, records);
     return kept;
   }

@@ -11,11 +11,12 @@ import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import { AuditLogService } from '#modules/operators';
 import { CurrencyService, Cursor, DatabaseService, Refusal } from '#platform';
-import { lockCharge } from '../charges/charge-records';
+import { addToTimeline, lockCharge } from '../charges/charge-records';
 import { ChargeProcessorService } from '../charges/charge-processor.service';
 import { UnexpectedCapturesService } from '../charges/unexpected-captures.service';
 import { PaymentNoticesService } from '../payment-notices.service';
 import { UnclaimedEarningsService } from '../payouts/unclaimed-earnings.service';
+import { reducedBy } from '../session-account/price.rules';
 import { MoneyConcern } from './money-concern.entity';
 
 type ConcernPage = RouteOutput<typeof moneyOperatorRoutes.concerns>;
@@ -66,7 +67,9 @@ export class ConcernActionsService {
         summary: `Wrote off a debt of ${this.currency.text(records.charge.owedAmount)}: ${reason}`,
         subjectId: records.charge.reference,
       });
-      records.charge.dueAmount = records.charge.capturedAmount;
+      const { owedAmount: amount } = records.charge;
+      Object.assign(records.charge, reducedBy(records.charge, 'written_off', amount));
+      await addToTimeline(tx, records, 'written_off', { amount });
       await this.notices.debtWrittenOff(tx, records.charge);
       await this.processor.advance(tx, records);
     });

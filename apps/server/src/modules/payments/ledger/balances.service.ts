@@ -1,14 +1,20 @@
 import { Injectable } from '@nestjs/common';
-import { splitFee, type LedgerAccount, type PayoutStatus } from '@tendnest/shared';
+import type { LedgerAccount, PayoutStatus } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable } from '#platform';
-import { total } from '../charges/charge-plan.rules';
+import { shareToCollect } from '../session-account/price.rules';
+import { likeChargesJson, type LikeCharges } from '../session-account/session-account.sql';
 
 /** SQL for a member's credits less their debits in these accounts. */
 export function creditBalance(memberId: string, ...accounts: LedgerAccount[]): Sql {
   return sql`(
     SELECT coalesce(-sum(amount), 0) FROM ledger_lines
     WHERE member_id = ${memberId} AND account = ANY(${accounts}))`;
+}
+
+/** SQL for a payee's charges that are due and not yet captured. */
+export function uncollectedCharges(payeeId: string): Sql {
+  return likeChargesJson(sql`payee_id = ${payeeId} AND due_amount > captured_amount`);
 }
 
 interface MemberBalance {
@@ -24,7 +30,7 @@ interface MemberBalance {
 export class BalancesService {
   async of(db: Queryable, memberId: string): Promise<MemberBalance> {
     const { hasOpenCharge, uncollected, ...balance } = await db.one<
-      Omit<MemberBalance, 'hasOpenMoney'> & { hasOpenCharge: boolean; uncollected: number[] }
+      Omit<MemberBalance, 'hasOpenMoney'> & { hasOpenCharge: boolean; uncollected: LikeCharges[] }
     >(
       sql`
       SELECT
@@ -39,15 +45,12 @@ export class BalancesService {
               SELECT FROM holds
               WHERE charge_id = charges.id AND state IN ('unsent', 'sent', 'challenged', 'held')))
         ) AS has_open_charge,
-        ARRAY(
-          SELECT due_amount - captured_amount FROM charges
-          WHERE payee_id = ${memberId} AND due_amount > 0 AND due_amount > captured_amount
-        ) AS uncollected`,
+        ${uncollectedCharges(memberId)} AS uncollected`,
       { prepared: true }
     );
     // Earnings with no account to go to wait for an operator, and hold back no erasure.
     const awaitsPayout = balance.owedToMember > 0 && balance.payoutStatus !== 'none';
-    const toCome = total(uncollected, (amount) => splitFee(amount).caregiverAmount);
+    const toCome = shareToCollect(uncollected);
     return {
       ...balance,
       owedToMember: balance.owedToMember + toCome,

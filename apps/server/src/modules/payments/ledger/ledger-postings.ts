@@ -1,6 +1,7 @@
-import { splitFee, type LedgerAccount } from '@tendnest/shared';
+import type { LedgerAccount } from '@tendnest/shared';
 import { newId, type Tx } from '#platform';
 import type { Charge } from '../charges/charge.entity';
+import { keptOf, paidOn, sharesOf } from '../session-account/price.rules';
 import { LedgerLine } from './ledger-line.entity';
 
 type Line = [account: LedgerAccount, memberId: string | null, amount: number];
@@ -41,13 +42,14 @@ function earningsAccount({ disputed, chargebackOpen, matured }: Charge): LedgerA
 /** What all of a charge's ledger lines add up to, in each account. */
 function positionOf(charge: Charge): Line[] {
   const { payerId, payeeId, lostAmount, owedAmount } = charge;
-  const kept = charge.capturedAmount - charge.refundedAmount;
-  const { fee, caregiverAmount } = splitFee(kept);
+  const [paid, kept] = [paidOn(charge), keptOf(charge)];
+  const { fee, caregiverAmount } = sharesOf(charge, kept);
   return [
-    ['collected', payerId, kept - lostAmount],
+    ['collected', payerId, paid - lostAmount],
     ['losses', null, lostAmount],
     ['fees', null, -fee],
     [earningsAccount(charge), payeeId, -caregiverAmount],
+    ['refunds_due', payerId, kept - paid],
     ['debts', payerId, owedAmount],
     ['uncollected', null, -owedAmount],
   ];
@@ -57,6 +59,7 @@ function entryKind(before: Charge, after: Charge): string {
   if (after.capturedAmount !== before.capturedAmount) return 'Capture';
   if (after.refundedAmount + after.lostAmount !== before.refundedAmount + before.lostAmount)
     return 'Refund';
+  if (keptOf(after) !== keptOf(before)) return 'Refund due';
   if (after.owedAmount !== before.owedAmount) return 'Debt';
   return `Earnings ${earningsAccount(after)}`;
 }

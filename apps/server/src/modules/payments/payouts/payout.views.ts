@@ -12,6 +12,8 @@ import { z } from 'zod';
 import { MembersService } from '#modules/accounts';
 import { Cursor, DatabaseService, type Reply } from '#platform';
 import { fromProviderId, toProviderId } from '../provider/provider-id';
+import { payoutLines } from './payout-lines.rules';
+import { readDeductions } from './payout-lines.views';
 import type { Payout } from './payout.entity';
 
 type PayoutPage = Reply<typeof transferOperatorRoutes.payouts>;
@@ -69,8 +71,14 @@ export class PayoutViews {
     private readonly members: MembersService
   ) {}
 
-  ofPayee(payeeId: string, query: PageQuery): Reply<typeof earningsRoutes.payouts> {
-    return this.page(sql`p.payee_id = ${payeeId}`, query, { prepared: true });
+  async ofPayee(payeeId: string, query: PageQuery): Reply<typeof earningsRoutes.payouts> {
+    const page = await this.page(sql`p.payee_id = ${payeeId}`, query, { prepared: true });
+    const deductions = await readDeductions(this.database, payeeId, page.items);
+    const items = page.items.map((payout) => ({
+      ...payout,
+      lines: payoutLines(payout.amount, deductions.get(payout.id)),
+    }));
+    return { ...page, items };
   }
 
   /** For operators, by a payee's name, email or phone, or by the id at the provider. */

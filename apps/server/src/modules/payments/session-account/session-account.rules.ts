@@ -1,0 +1,62 @@
+import {
+  ACCOUNT_STAGES,
+  shareOf,
+  type AccountStage,
+  type SessionAccountInCents,
+} from '@tendnest/shared';
+import { total } from '../charges/charge-plan.rules';
+import { allReductions, keptOf, paidOn, sharesOf, totalOf } from './price.rules';
+import type { ChargeFacts } from './session-account.sql';
+
+function stageOfCaptured(charge: ChargeFacts): AccountStage {
+  if (paidOn(charge) > keptOf(charge)) {
+    if (charge.refundFailed) return 'refund_failed';
+    return charge.unexpectedAmount > 0 ? 'overcharged' : 'refunding';
+  }
+  if (charge.refundedAmount === 0) return 'paid';
+  if (paidOn(charge) > 0) return 'partly_refunded';
+  return charge.chargedBackAmount > 0 ? 'charged_back' : 'refunded';
+}
+
+function stageOfUndecided(charge: ChargeFacts): AccountStage {
+  if (totalOf(charge) === 0) return 'awaiting_check_in';
+  if (charge.status === 'failed') return 'declined';
+  return charge.status === 'authorised' ? 'held' : 'not_held';
+}
+
+function stageOf(charge: ChargeFacts): AccountStage {
+  if (charge.disputed || charge.chargebackOpen) return 'paused';
+  if (charge.owedAmount > 0) return 'owed';
+  if (charge.capturedAmount > 0) return stageOfCaptured(charge);
+  if (charge.dueAmount === null) return stageOfUndecided(charge);
+  if (charge.dueAmount > 0) return 'collecting';
+  return charge.reductions.at(-1)?.reason === 'written_off' ? 'written_off' : 'not_charged';
+}
+
+function linesOf(charge: ChargeFacts): SessionAccountInCents['lines'] {
+  const bookedMinutes = total(charge.items, ({ minutes = 0 }) => minutes);
+  return [
+    ...charge.items,
+    ...allReductions(charge).map(({ reason, amount }) => ({
+      kind: reason,
+      amount: -amount,
+      ...(reason === 'late_arrival' && { minutes: shareOf(bookedMinutes, amount, charge.amount) }),
+    })),
+  ];
+}
+
+/** The one account of a session's money, from its charges in the order they were made. */
+export function accountOf(charges: ChargeFacts[]): SessionAccountInCents {
+  const stages = charges.map(stageOf);
+  const shares = charges.map((charge) => sharesOf(charge, totalOf(charge)));
+  return {
+    stage: ACCOUNT_STAGES.find((stage) => stages.includes(stage)) ?? 'not_charged',
+    lines: charges.flatMap(linesOf),
+    total: total(charges, totalOf),
+    paid: total(charges, paidOn),
+    refundDue: total(charges, paidOn) - total(charges, keptOf),
+    feePercent: charges[0]?.feePercent ?? 0,
+    fee: total(shares, ({ fee }) => fee),
+    caregiverAmount: total(shares, ({ caregiverAmount }) => caregiverAmount),
+  };
+}
