@@ -7,6 +7,7 @@ import {
   jobRoutes,
   mediaRoutes,
   meRoutes,
+  quickCareRoutes,
 } from '@tendnest/shared';
 import { eventually, fill, launchApp, phone, see, seeNo, stack, tap } from '../support/app';
 import { hoursAhead, newPair, providerBooks } from '../support/bookings';
@@ -41,6 +42,20 @@ test('a job posted again on other terms shows the first one, and says so', async
   await see('No applicants yet');
   await seeNo('Your job is posted');
   expect((await client.call(jobRoutes.mine)).items).toMatchObject([{ rate: '20.00' }]);
+});
+
+test('quick care asked for again at another rate says what was really held', async () => {
+  await launchApp(client, { screen: 'QuickCare' });
+  await fill('Rate', '25');
+  await see('$75.00');
+  await tapAndLoseReply('Hold and alert', quickCareRoutes.request);
+  await fill('Rate', '20');
+  await see('$60.00');
+  await tap('Hold and alert');
+  await see('This request, for $75.00, was made before your changes');
+  await tap('See the request');
+  await see('$75.00 is held on your card');
+  expect(await providerBooks(stack, client)).toEqual([['requires_capture', 7500]]);
 });
 
 test.each([

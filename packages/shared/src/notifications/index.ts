@@ -10,14 +10,17 @@ import {
   type SocketEvent,
 } from '../contract';
 
-/** What a notification opens. A dispute, receipt or review request goes by its session's id. */
+/**
+ * What a notification opens. A dispute, receipt or review request goes by its session's id, and a
+ * chat by the other person's.
+ */
 const notificationSubjectSchema = z.discriminatedUnion('type', [
   z.object({
-    type: z.enum(['job', 'quick_care', 'session', 'dispute', 'receipt', 'review_request']),
+    type: z.enum(['job', 'quick_care', 'session', 'dispute', 'receipt', 'review_request', 'chat', 'caregiver', 'caregiver_reviews']),
     id: idField,
   }),
   z.object({
-    type: z.enum(['applications', 'earnings', 'my_profile', 'my_reviews']),
+    type: z.enum(['applications', 'earnings', 'my_profile', 'my_reviews', 'jobs_feed', 'account']),
   }),
 ]);
 export type NotificationSubject = z.output<typeof notificationSubjectSchema>;

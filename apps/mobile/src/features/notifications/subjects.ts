@@ -19,6 +19,11 @@ export const subjectIcons: Record<NotificationSubject['type'], Glyph> = {
   earnings: 'wallet-outline',
   my_profile: 'person-outline',
   my_reviews: 'star-outline',
+  chat: 'chatbubble-outline',
+  caregiver: 'person-outline',
+  caregiver_reviews: 'star-outline',
+  jobs_feed: 'briefcase-outline',
+  account: 'shield-checkmark-outline',
 };
 
 const LISTS = {
@@ -26,6 +31,8 @@ const LISTS = {
   earnings: 'Earnings',
   my_profile: 'MyProfile',
   my_reviews: 'MyReviews',
+  jobs_feed: 'JobsFeed',
+  account: 'Settings',
 } as const;
 
 /** The screen, and its params, on which this member deals with the subject. */
@@ -43,6 +50,12 @@ export function destinationOf(subject: NotificationSubject, role: MemberRole): D
       return ['Receipt', { sessionId: subject.id }];
     case 'review_request':
       return ['WriteReview', { sessionId: subject.id }];
+    case 'chat':
+      return ['Chat', { personId: subject.id }];
+    case 'caregiver':
+      return ['CaregiverProfile', { caregiverId: subject.id }];
+    case 'caregiver_reviews':
+      return ['CaregiverReviews', { caregiverId: subject.id }];
     default:
       return [LISTS[subject.type]];
   }

@@ -12,6 +12,7 @@ import { StandingReason } from './members/standing-reason.entity';
 import { Report } from './reports/report.entity';
 import { ReportedContentService } from './reports/reported-content.service';
 import { ReportDecisionsService } from './reports/report-decisions.service';
+import { ReportNoticesService } from './reports/report-notices.service';
 import { MemberActionsService } from './members/member-actions.service';
 import { MemberViews } from './members/member.views';
 import { MembersController } from './members/members.controller';
@@ -35,6 +36,7 @@ import { ReportsService } from './reports/reports.service';
   providers: [
     ReportedContentService,
     ReportDecisionsService,
+    ReportNoticesService,
     MemberActionsService,
     MemberViews,
     ReportsService,

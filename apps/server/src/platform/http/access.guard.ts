@@ -1,7 +1,8 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { RequestLimiterService } from '../limits/request-limiter.service';
 import { requireRole } from './callers.service';
-import { routeOf, type IdentifiedRequest } from './handles';
+import type { IdentifiedRequest } from './handles';
+import { routeOf } from './route-metadata';
 
 /** Admits the roles that a route's contract names. A handler with no contract admits nobody. */
 @Injectable()

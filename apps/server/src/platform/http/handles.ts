@@ -20,8 +20,6 @@ import type { Caller } from './callers.service';
 import { readInput } from './read-input';
 import { ROUTE, routeOf } from './route-metadata';
 
-export { routeOf };
-
 export interface IdentifiedRequest extends FastifyRequest {
   caller?: Caller;
   contract?: Route;

@@ -7,11 +7,14 @@ import {
   QUICK_CARE_HOURS_AHEAD,
   QUICK_CARE_WAIT_MINUTES,
   quickCareInput,
+  savedByEarlierTry,
   shifted,
+  type QuickCareRequest,
 } from '@tendnest/shared';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
+  confirm,
   DateTimeField,
   FormProblem,
   Labelled,
@@ -30,7 +33,7 @@ import { firstNeed, type Prefill } from '@/features/jobs';
 import { CardChooser, DebtBanner, FirstCardButton, useChosenCard } from '@/features/payments';
 import { AddressField, useTimeZoneAt } from '@/features/places';
 import { useStack } from '@/navigation';
-import { newLocalId, useMoney } from '@/services';
+import { useMoney } from '@/services';
 import { useAskForQuickCare } from '@/services/api/endpoints/quickCare';
 import type { RequestForm } from '../hooks/useDraftOutlook';
 import { ReachFields } from './ReachFields';
@@ -111,7 +114,19 @@ export function QuickCareForm(prefill: Prefill): ReactElement {
   const wanted = prefill.family.profile?.careTypes.map((type) =>
     type === 'nanny' ? 'babysitter' : type
   );
-  const [requestKey] = useState(newLocalId);
+  const { money } = useMoney();
+
+  function announceEarlierTry(error: unknown): QuickCareRequest {
+    const first = savedByEarlierTry<QuickCareRequest>(error);
+    void confirm({
+      title: 'Your first try went through',
+      message: `This request, for ${money(first.quote.total)}, was made before your changes. To use them, cancel it and ask again.`,
+      confirmLabel: 'See the request',
+      cancelLabel: null,
+    });
+    return first;
+  }
+
   const form = useSchemaForm(quickCareInput, {
     defaultValues: { ...firstNeed(prefill, wanted ?? []), start: null, verifiedOnly: true },
     onSubmit: async (body) => {

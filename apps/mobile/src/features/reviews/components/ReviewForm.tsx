@@ -1,4 +1,5 @@
 import {
+  isFormerMember,
   REVIEW_EDIT_HOURS,
   REVIEW_TEXT_LIMIT,
   reviewHighlightNames,
@@ -64,8 +65,9 @@ export function ReviewForm(setup: ReviewFormSetup): ReactElement {
         limit={REVIEW_TEXT_LIMIT}
       />
       <Fact icon="eye-outline">
-        Families and the caregiver see it signed “{signature}”. You can change it for{' '}
-        {REVIEW_EDIT_HOURS} hours after posting, unless it gets a reply.
+        {isFormerMember(session.caregiver)
+ ? "This caregiver has left Tendnest, so other families won't see your review."
+ : `Families and the caregiver see it signed “${signature}”. You can change it for ${REVIEW_EDIT_HOURS} hours after posting, unless it gets a reply.`}
       </Fact>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { firstNameOf } from '@tendnest/shared';
+import { firstNameOf, isFormerMember } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Notice, Outcome, Row, Screen, Stars } from '@/components';
@@ -34,7 +34,9 @@ export function ReviewPosted({ session }: { session: SessionToReview }): ReactEl
     <Screen footer={footer}>
       <Column justify="center" style={styles.thanks}>
         <Outcome title="Review posted">
-          Thank you. Other families can now read it on {firstNameOf(caregiver)}'s profile.
+          {isFormerMember(caregiver)
+ ? "Thank you. This caregiver has left Tendnest, so other families won't see it."
+ : `Thank you. Other families can now read it on ${firstNameOf(caregiver)}'s profile.`}
         </Outcome>
         <Row justify="center">
           <Stars value={stars} size={24} />

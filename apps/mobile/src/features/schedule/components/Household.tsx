@@ -29,7 +29,7 @@ export function Household({ session }: { session: SessionDetail }): ReactElement
   if (!session.household) {
     return (
       <Fact icon="eye-off-outline">
-        This session was in {session.town}. The address and care notes are no longer shared with
+        {session.town && `This session was in ${session.town}. `}The address and care notes are no longer shared with
         you.
       </Fact>
     );

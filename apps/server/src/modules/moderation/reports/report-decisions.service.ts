@@ -3,10 +3,10 @@ import { contentRuleNames, type ContentRule } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { In, type FindOptionsWhere } from 'typeorm';
 import { MediaService } from '#modules/media';
-import { NotificationsService } from '#modules/notifications';
 import { AuditLogService } from '#modules/operators';
 import { DatabaseService, Refusal, type Tx } from '#platform';
 import { ReportedContentService, isRestorable } from './reported-content.service';
+import { ReportNoticesService } from './report-notices.service';
 import { Report } from './report.entity';
 import { ReportsService } from './reports.service';
 
@@ -15,8 +15,6 @@ const MOVES = {
   dismiss: { from: 'open', logged: 'Dismissed a report of a' },
   restore: { from: 'removed', logged: 'Restored a removed' },
 } as const;
-
-const ON_PROFILE = ['profile', 'photo', 'video'];
 
 const ofSameContent = ({
   authorId,
@@ -31,7 +29,7 @@ export class ReportDecisionsService {
   constructor(
     private readonly database: DatabaseService,
     private readonly auditLog: AuditLogService,
-    private readonly notifications: NotificationsService,
+    private readonly notices: ReportNoticesService,
     private readonly media: MediaService,
     private readonly content: ReportedContentService,
     private readonly reports: ReportsService
@@ -39,11 +37,11 @@ export class ReportDecisionsService {
 
   remove(operatorId: string, id: string, rule: ContentRule, reason: string): Promise<void> {
     return this.decide(operatorId, id, 'remove', async (tx, report) => {
-      const { kind, authorId } = report;
+      const { kind } = report;
       if (!(await this.content.isRemovable(tx, report))) {
         throw Refusal.conflict(
           'nothing_to_remove',
-          'A client has no public profile. Suspend them or dismiss the report.'
+          'This member has no public profile. Suspend them or dismiss the report.'
         );
       }
       const current = await this.content.find(tx, report);
@@ -55,41 +53,27 @@ export class ReportDecisionsService {
       // Other reports of a person may be about their conduct, which removing a bio does not answer.
       const answered = kind === 'profile' ? { id } : ofSameContent(report);
       const closed = await this.close(tx, answered, 'removed', decision);
-      await this.thank(tx, closed, `We removed the ${kind} that you reported.`);
-      await this.notifications.send(tx, [authorId], {
-        kind: 'content_removed',
-        title: `We removed your ${kind === 'profile' ? 'headline and bio' : kind}`,
-        body: decision,
-        subject: ON_PROFILE.includes(kind) ? { type: 'my_profile' } : undefined,
-      });
+      await this.notices.thank(tx, closed, 'removed');
+      await this.notices.removed(tx, report, decision);
     });
   }
 
   dismiss(operatorId: string, id: string, reason: string): Promise<void> {
-    return this.decide(operatorId, id, 'dismiss', async (tx, { kind }) => {
+    return this.decide(operatorId, id, 'dismiss', async (tx) => {
       const closed = await this.close(tx, { id }, 'dismissed', reason);
-      await this.thank(
-        tx,
-        closed,
-        `We looked at the ${kind} that you reported and closed the report.`
-      );
+      await this.notices.thank(tx, closed, 'dismissed');
     });
   }
 
   restore(operatorId: string, id: string, reason: string): Promise<void> {
     return this.decide(operatorId, id, 'restore', async (tx, report) => {
-      const { kind, authorId } = report;
+      const { kind } = report;
       if (!isRestorable(kind)) {
         throw Refusal.conflict('gone_for_good', `A removed ${kind} can't be restored.`);
       }
       await this.content.restore(tx, report);
       await this.close(tx, ofSameContent(report), 'restored', reason);
-      await this.notifications.send(tx, [authorId], {
-        kind: 'content_restored',
-        title: `Your ${kind} is back`,
-        body: 'We looked at it again and restored it.',
-        subject: { type: 'my_reviews' },
-      });
+      await this.notices.restored(tx, report);
     });
   }
 
@@ -128,14 +112,5 @@ export class ReportDecisionsService {
     for (const { id, mediaId } of closed) if (mediaId) await this.media.endHold(tx, [mediaId], id);
     await this.reports.forgetFormerMembers(tx, sql`r.id = ANY(${ids})`);
     return closed;
-  }
-
-  private thank(tx: Tx, closed: Report[], body: string): Promise<void> {
-    const reporterIds = [...new Set(closed.map(({ reporterId }) => reporterId))];
-    return this.notifications.send(tx, reporterIds, {
-      kind: 'report_closed',
-      title: 'Thank you for your report',
-      body,
-    });
   }
 }

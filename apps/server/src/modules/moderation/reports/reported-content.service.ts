@@ -13,6 +13,12 @@ type Found = Pick<Report, 'authorId' | 'text'> & Partial<Pick<Report, 'stars' | 
 
 const roleOf = (memberId: string): Sql => sql`(SELECT role FROM users WHERE id = ${memberId})`;
 
+/** Deleting an account is no way out of being reported by those who dealt with it. */
+const wereInTouch = (oneId: string, otherId: string): Sql => sql`EXISTS (
+  SELECT FROM threads WHERE client_id IN (${oneId}, ${otherId}) AND caregiver_id IN (${oneId}, ${otherId})
+  UNION ALL
+  SELECT FROM sessions WHERE client_id IN (${oneId}, ${otherId}) AND caregiver_id IN (${oneId}, ${otherId}))`;
+
 const profileFile = (id: string, purpose: string): Sql => sql`
   SELECT owner_id AS author_id, '' AS text, id AS media_id FROM uploads
   WHERE id = ${id} AND purpose = ${purpose} AND state = 'attached'`;
@@ -23,7 +29,8 @@ const FINDERS: Record<ReportKind, (id: string, readerId: string) => Sql> = {
     SELECT id AS author_id,
       concat_ws(E'\\n\\n', display_name, nullif(headline, ''), nullif(bio, '')) AS text
     FROM users LEFT JOIN caregivers USING (id)
-    WHERE id = ${id} AND deleted_at IS NULL AND role NOT IN ('newcomer', ${roleOf(readerId)})`,
+    WHERE id = ${id} AND role NOT IN ('newcomer', ${roleOf(readerId)})
+      AND (deleted_at IS NULL OR ${wereInTouch(id, readerId)})`,
   photo: (id) => profileFile(id, 'profile_photo'),
   video: (id) => profileFile(id, 'intro_video'),
   job: (id, readerId) => sql`

@@ -1,0 +1,124 @@
+import { Injectable } from '@nestjs/common';
+import { dayText, firstNameOf, type NotificationSubject } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { MembersService, notBlocked } from '#modules/accounts';
+import { Job } from '#modules/jobs';
+import { NotificationsService } from '#modules/notifications';
+import type { Tx } from '#platform';
+import type { Report } from './report.entity';
+
+/** Reported content as its author would speak of it, and where they find it. */
+interface Whereabouts {
+  name: string;
+  subject: NotificationSubject;
+  /** The other member whom `name` names. */
+  aboutId?: string;
+}
+
+/** Tells authors and reporters of a decision, naming the content and leading to it. */
+@Injectable()
+export class ReportNoticesService {
+  constructor(
+    private readonly members: MembersService,
+    private readonly notifications: NotificationsService
+  ) {}
+
+  async removed(tx: Tx, report: Report, decision: string): Promise<void> {
+    const { name, ...link } = await this.locate(tx, report);
+    await this.notifications.send(tx, [report.authorId], {
+      kind: 'content_removed',
+      title: `We removed your ${name}`,
+      body: decision,
+      ...link,
+    });
+  }
+
+  async restored(tx: Tx, report: Report): Promise<void> {
+    const { name, ...link } = await this.locate(tx, report);
+    await this.notifications.send(tx, [report.authorId], {
+      kind: 'content_restored',
+      title: `Your ${name} is back`,
+      body: 'We looked at it again and restored it.',
+      ...link,
+    });
+  }
+
+  async thank(tx: Tx, closed: Report[], outcome: 'removed' | 'dismissed'): Promise<void> {
+    const oneEach = new Map(closed.map((report) => [report.reporterId, report]));
+    for (const [reporterId, report] of oneEach) {
+      const content = `${firstNameOf(await this.members.get(tx, report.authorId))}'s ${report.kind}`;
+      await this.notifications.send(tx, [reporterId], {
+        kind: 'report_closed',
+        title: 'Thank you for your report',
+        body:
+          outcome === 'removed'
+            ? `We removed ${report.kind === 'profile' ? 'the words on ' : ''}${content}.`
+            : `We looked at ${content} and closed the report.`,
+        subject: await this.subjectForReporter(tx, report),
+        aboutId: report.authorId,
+      });
+    }
+  }
+
+  private async locate(tx: Tx, report: Report): Promise<Whereabouts> {
+    const { kind, subjectId: id } = report;
+    const naming = async (
+      words: string,
+      aboutId: string,
+      subject: NotificationSubject
+    ): Promise<Whereabouts> => ({
+      name: `${words} ${firstNameOf(await this.members.get(tx, aboutId))}`,
+      subject,
+      aboutId,
+    });
+    switch (kind) {
+      case 'profile':
+        return { name: 'headline and bio', subject: { type: 'my_profile' } };
+      case 'photo':
+      case 'video':
+        return { name: kind, subject: { type: 'my_profile' } };
+      case 'job': {
+        const { urgent, startsAt, timeZone } = await tx.manager.findOneByOrFail(Job, { id });
+        return {
+          name: `job for ${dayText(startsAt, timeZone)}`,
+          subject: { type: urgent ? 'quick_care' : 'job', id },
+        };
+      }
+      case 'message':
+        return naming('message to', report.reporterId, { type: 'chat', id: report.reporterId });
+      case 'review': {
+        const { caregiverId, sessionId } = await this.reviewOf(tx, id);
+        return naming('review of', caregiverId, { type: 'review_request', id: sessionId });
+      }
+      case 'reply':
+        return naming('reply to', (await this.reviewOf(tx, id)).clientId, { type: 'my_reviews' });
+    }
+  }
+
+  /** Where the reporter came across it, or the nearest place that is still open to them. */
+  private async subjectForReporter(tx: Tx, report: Report): Promise<NotificationSubject> {
+    const { kind, subjectId, authorId, reporterId } = report;
+    if (kind === 'review' || kind === 'reply') {
+      const { caregiverId: id } = await this.reviewOf(tx, subjectId);
+      return id === reporterId ? { type: 'my_reviews' } : { type: 'caregiver_reviews', id };
+    }
+    const author = await tx.one<{ role: string; isOnShow: boolean; isInTouch: boolean }>(sql`
+      SELECT role, active AND ${notBlocked(authorId, reporterId)} AS is_on_show,
+        EXISTS (SELECT FROM threads WHERE client_id IN (${authorId}, ${reporterId})
+          AND caregiver_id IN (${authorId}, ${reporterId})) AS is_in_touch
+      FROM users WHERE id = ${authorId}`);
+    if (kind === 'job') {
+      const shows = author.isOnShow && (await tx.manager.existsBy(Job, { id: subjectId, removed: false }));
+      return shows ? (await this.locate(tx, report)).subject : { type: 'jobs_feed' };
+    }
+    if (kind !== 'message' && author.role === 'caregiver' && author.isOnShow) {
+      return { type: 'caregiver', id: authorId };
+    }
+    if (author.isInTouch) return { type: 'chat', id: authorId };
+    return { type: author.role === 'client' ? 'jobs_feed' : 'account' };
+  }
+
+  private reviewOf(tx: Tx, id: string): Promise<Record<'clientId' | 'caregiverId' | 'sessionId', string>> {
+    return tx.one(sql`SELECT client_id, caregiver_id, session_id FROM reviews WHERE id = ${id}`);
+  }
+}
