@@ -32,7 +32,10 @@ export const LANDINGS = {
 
 /** Each kind of notification that this server has sent with a subject that is not listed above. */
 export async function kindsOpeningNothing(stack) {
-  const sent = await stack.database.manager.query(`
+  const { dataSource } = stack.database.manager;
+  // A test of shutting down leaves no database to ask.
+  if (!dataSource.isInitialized) return [];
+  const sent = await dataSource.query(`
     SELECT DISTINCT kind, role, subject ->> 'type' AS type
     FROM notifications JOIN users ON users.id = user_id WHERE role <> 'newcomer'`);
   return sent.filter(({ role, type }) => !LANDINGS[role][type]);

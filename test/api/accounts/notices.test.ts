@@ -25,6 +25,7 @@ const NOTICE = {
   kind: 'session_cancelled',
   title: 'Tonight is cancelled',
   body: 'Zoë can’t come.',
+  subject: { type: 'account' },
 };
 const URGENT = { ...NOTICE, urgent: true };
 

@@ -12,7 +12,7 @@ import {
 } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
 import { LessThan, Repository } from 'typeorm';
-import { BackgroundService, Clock, Cursor, DatabaseService, Refusal } from '#platform';
+import { BackgroundService, Clock, Cursor, DatabaseService, Refusal, type Tx } from '#platform';
 import { Notification } from './notification.entity';
 
 const KEPT_MS = 180 * DAY_MS;
@@ -64,6 +64,14 @@ export class InboxService implements OnModuleInit {
 
   async markAllRead(userId: string): Promise<void> {
     await this.notificationRepository.update({ userId, read: false }, { read: true });
+  }
+
+  /** Replaces words that are no longer true in what these members were told of a subject. */
+  async reword(tx: Tx, userIds: string[], subjectId: string, words: { from: string; to: string }): Promise<void> {
+    // Ids rise with time, so only what came after the subject is searched.
+    await tx.rows(sql`
+      UPDATE notifications SET body = replace(body, ${words.from}, ${words.to})
+      WHERE user_id = ANY(${userIds}) AND id > ${subjectId} AND subject ->> 'id' = ${subjectId}`);
   }
 
   private forgetOld(): Promise<unknown> {

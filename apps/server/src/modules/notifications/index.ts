@@ -1,2 +1,3 @@
+export { InboxService } from './inbox.service';
 export { NotificationsService, type Notice } from './notifications.service';
 export { NotificationsModule } from './notifications.module';

@@ -9,6 +9,6 @@ import { NotificationsController } from './notifications.controller';
   imports: [TypeOrmModule.forFeature([Notification])],
   controllers: [NotificationsController],
   providers: [InboxService, NotificationsService],
-  exports: [NotificationsService],
+  exports: [InboxService, NotificationsService],
 })
 export class NotificationsModule {}

@@ -4,13 +4,16 @@ import type { Notice } from '#modules/notifications';
 import type { CurrencyService } from '#platform';
 import { isWantedNow } from './quick-care.rules';
 
+/** The end of an alert, which is true only while its request is open. */
+export const ALERT_CALL = 'The first to accept is booked.';
+
 export function alertNotice(job: Job, now: Date, currency: CurrencyService): Notice {
   const when = isWantedNow(job, now) ? 'now' : dayAndTimeText(job.startsAt, job.timeZone);
   const pay = currency.text(quoteFor(job, job.startsAt).caregiverTotal);
   return {
     kind: 'quick_care_alert',
     title: `${careTypeNames[job.careType]} needed near you`,
-    body: `${durationText(job.durationMin)} from ${when}. You take home ${pay}. The first to accept is booked.`,
+    body: `${durationText(job.durationMin)} from ${when}. You take home ${pay}. ${ALERT_CALL}`,
     subject: { type: 'quick_care', id: job.id },
     urgent: true,
     aboutId: job.id,

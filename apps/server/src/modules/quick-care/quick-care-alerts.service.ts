@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import { notBlocked } from '#modules/accounts';
 import { jobStatusChanged, jobSummaryColumns, type Job } from '#modules/jobs';
 import { NearbyCaregiversService } from '#modules/matching';
-import { NotificationsService } from '#modules/notifications';
+import { InboxService, NotificationsService } from '#modules/notifications';
 import { ChargesService } from '#modules/payments';
 import {
   CurrencyService,
@@ -14,7 +14,7 @@ import {
   type Reply,
   type Tx,
 } from '#platform';
-import { alertNotice } from './alert-notice';
+import { ALERT_CALL, alertNotice } from './alert-notice';
 import { CalloutsService } from './callouts.service';
 import { QuickCareAlert } from './quick-care-alert.entity';
 import { possibleSessions } from './quick-care.rules';
@@ -30,6 +30,7 @@ export class QuickCareAlertsService implements OnModuleInit {
     private readonly events: EventsService,
     private readonly realtime: RealtimeService,
     private readonly notifications: NotificationsService,
+    private readonly inbox: InboxService,
     private readonly callouts: CalloutsService,
     private readonly charges: ChargesService,
     private readonly nearby: NearbyCaregiversService
@@ -74,6 +75,8 @@ export class QuickCareAlertsService implements OnModuleInit {
     await tx.manager.delete(QuickCareAlert, { jobId: job.id });
     await this.callouts.stop(tx, job);
     const caregiverIds = alerted.map(({ caregiverId }) => caregiverId);
+    const outcome = job.status === 'filled' ? 'It has now been filled.' : 'It is no longer needed.';
+    await this.inbox.reword(tx, caregiverIds, job.id, { from: ALERT_CALL, to: outcome });
     this.realtime.send(tx, caregiverIds, jobUpdateEvent, { jobId: job.id });
   }
 

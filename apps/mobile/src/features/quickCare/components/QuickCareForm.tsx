@@ -132,8 +132,7 @@ export function QuickCareForm(prefill: Prefill): ReactElement {
     onSubmit: async (body) => {
       const expectedCost = costOf(body.rate, body.durationMin);
       const { id } = await ask.mutateAsync({
-        body: { ...body, cardId: card.cardId, expectedCost, requestKey },
-      });
+        body: { ...body, cardId: card.cardId, expectedCost } }).catch(announceEarlierTry);
       stack.replace('QuickCareWaiting', { jobId: id });
     },
   });

@@ -1,14 +1,22 @@
 import {
   countText,
   firstNameOf,
+  isFormerMember,
   QUICK_CARE_WAIT_MINUTES,
   type QuickCareRequest,
+  type SessionStatus,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Avatar, IconTile, ItemRow, Outcome, RowGroup } from '@/components';
 import { useStack } from '@/navigation';
 import { useMoney } from '@/services';
 import { HoldTrouble } from './HoldTrouble';
+
+const ENDINGS: Partial<Record<SessionStatus, string>> = {
+  completed: 'This care has ended',
+  missed: "The caregiver didn't check in",
+  cancelled: 'This booking was cancelled',
+};
 
 export function RequestProgress({ request }: { request: QuickCareRequest }): ReactElement {
   const { id, status, payment, hire, alertedCount } = request;
@@ -30,19 +38,21 @@ export function RequestProgress({ request }: { request: QuickCareRequest }): Rea
   }
   if (hire) {
     const { caregiver } = hire;
+    const ending = request.sessionStatus && ENDINGS[request.sessionStatus];
     return (
       <>
+{ending ? <Outcome mark={<IconTile icon="calendar-outline" tone="neutral" size={72} />} title={ending}>The session shows what happened, and what became of your payment.</Outcome> :
         <Outcome title={`${firstNameOf(caregiver)} is booked`}>
           They have your address and care notes. You're only charged after the care.
-        </Outcome>
-        <RowGroup>
+        </Outcome>}
+ {!isFormerMember(caregiver) && <RowGroup>
           <ItemRow
             leading={<Avatar person={caregiver} />}
             title={caregiver.displayName}
             subtitle="See their profile and reviews"
             onPress={() => navigate('CaregiverProfile', { caregiverId: caregiver.id })}
           />
-        </RowGroup>
+        </RowGroup>}
       </>
     );
   }

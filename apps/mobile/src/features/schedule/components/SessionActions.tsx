@@ -1,4 +1,4 @@
-import type { SessionDetail } from '@tendnest/shared';
+import { isFormerMember, type SessionDetail } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, ItemRow, RowGroup } from '@/components';
 import { useStack } from '@/navigation';
@@ -13,16 +13,17 @@ export function SessionActions({ session, canDispute }: Props): ReactElement {
   const stack = useStack();
   const { role } = useMe();
   const { id: sessionId, person, jobId } = session;
+  const hasProfile = !isFormerMember(person);
   return (
     <>
-      {role === 'client' && (
+      {role === 'client' && (hasProfile || canDispute) && (
         <RowGroup>
-          <ItemRow
+{hasProfile && <ItemRow
             icon="person-outline"
             title="View profile"
             onPress={() => stack.navigate('CaregiverProfile', { caregiverId: person.id })}
-          />
-          {session.status === 'completed' && (
+          />}
+          {hasProfile && session.status === 'completed' && (
             <ItemRow
               icon="repeat"
               title="Book again"
