@@ -50,6 +50,22 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await stack.advance(30 * MINUTE_MS);
   await app('expired', waiting(unanswered.id));
 
+  await stack.advance(30 * MINUTE_MS);
+  await app('no-show', waiting(request.id));
+  await app('first-try-went-through', {
+    ...form,
+    once: true,
+    async act(phone) {
+      await phone.page.route('**/quick-care', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+      await phone.fill('Rate', '25');
+      await phone.tap('Hold and alert');
+      await phone.see("can't be reached");
+      await phone.fill('Rate', '20');
+      await phone.tap('Hold and alert');
+      await phone.see('Your first try went through');
+    },
+  });
+
   await addCard(client, 'declines');
   await app('declined', waiting((await requestQuickCare(client)).id));
 };

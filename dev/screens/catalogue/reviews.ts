@@ -1,8 +1,9 @@
-import { HOUR_MS, REVIEW_EDIT_HOURS, shifted } from '@tendnest/shared';
+import { HOUR_MS, REVIEW_EDIT_HOURS, reviewRoutes, shifted } from '@tendnest/shared';
 import {
   attendedSession,
   bookSession,
   cancelSession,
+  deleteAccount,
   newCaregiver,
   newClient,
   replyToReview,
@@ -95,8 +96,25 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     screen: 'MyReviews',
     act: (phone) => phone.tap(/^Reply to/),
   });
+  await app('reply-after-edit', {
+    as: caregiver,
+    screen: 'MyReviews',
+    once: true,
+    async act(phone) {
+      await phone.page.getByRole('button', { name: /^Reply to/ }).first().click();
+      await phone.fill('Your reply', 'I agree with every word.');
+      const body = { stars: 2, text: 'We have since heard that she left early.' };
+      await client.call(reviewRoutes.edit, { params: { id: reviewed.id }, body });
+      await phone.tap('Post reply');
+      await phone.see('This review has changed');
+    },
+  });
   await stack.advance(REVIEW_EDIT_HOURS * HOUR_MS);
   await app('no-longer-editable', { ...form, params: { sessionId: reviewed.id } });
+
+  const last = await attendedSession(stack, client, caregiver);
+  await deleteAccount(caregiver);
+  await app('write-former-member', { ...form, params: { sessionId: last.id } });
 };
 
 export default catalogue;
