@@ -1,5 +1,11 @@
 import * as cast from '@tendnest/dev/cast';
-import { jobRoutes, memberOperatorRoutes, notificationRoutes, reportRoutes, sessionRoutes } from '@tendnest/shared';
+import {
+  jobRoutes,
+  memberOperatorRoutes,
+  notificationRoutes,
+  reportRoutes,
+  sessionRoutes,
+} from '@tendnest/shared';
 import { launchApp, see, stack, tap } from '../support/app';
 import { LANDINGS } from '../support/notification-landings';
 import { parties } from '../support/parties';
@@ -59,7 +65,10 @@ async function openEach(member, landings) {
   expect(new Set(types)).toEqual(new Set(Object.keys(landings)));
   // Only the newest of each stays, so that all fit on the inbox's first screen.
   const older = items.filter((_, place) => types.indexOf(types[place]) < place).map(({ id }) => id);
-  await stack.database.manager.query('DELETE FROM notifications WHERE user_id = $1 AND id = ANY($2)', [member.id, older]);
+  await stack.database.manager.query(
+    'DELETE FROM notifications WHERE user_id = $1 AND id = ANY($2)',
+    [member.id, older]
+  );
   await launchApp(member, { screen: 'Notifications' });
   for (const [type, words] of Object.entries(landings)) {
     const { title, body } = items.find(({ subject }) => subject?.type === type);
@@ -89,6 +98,7 @@ test('a decision on a report names what it is about', async () => {
   );
 });
 
-test("each of a caregiver's notifications opens its subject", () => openEach(caregiver, LANDINGS.caregiver));
+test("each of a caregiver's notifications opens its subject", () =>
+  openEach(caregiver, LANDINGS.caregiver));
 
 test("each of a client's notifications opens its subject", () => openEach(client, LANDINGS.client));

@@ -56,7 +56,9 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     ...form,
     once: true,
     async act(phone) {
-      await phone.page.route('**/quick-care', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+      await phone.page.route('**/quick-care', (route) => route.fetch().then(() => route.abort()), {
+        times: 1,
+      });
       await phone.fill('Rate', '25');
       await phone.tap('Hold and alert');
       await phone.see("can't be reached");

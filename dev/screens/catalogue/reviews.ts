@@ -101,7 +101,10 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     screen: 'MyReviews',
     once: true,
     async act(phone) {
-      await phone.page.getByRole('button', { name: /^Reply to/ }).first().click();
+      await phone.page
+        .getByRole('button', { name: /^Reply to/ })
+        .first()
+        .click();
       await phone.fill('Your reply', 'I agree with every word.');
       const body = { stars: 2, text: 'We have since heard that she left early.' };
       await client.call(reviewRoutes.edit, { params: { id: reviewed.id }, body });

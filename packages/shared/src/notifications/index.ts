@@ -16,7 +16,17 @@ import {
  */
 const notificationSubjectSchema = z.discriminatedUnion('type', [
   z.object({
-    type: z.enum(['job', 'quick_care', 'session', 'dispute', 'receipt', 'review_request', 'chat', 'caregiver', 'caregiver_reviews']),
+    type: z.enum([
+      'job',
+      'quick_care',
+      'session',
+      'dispute',
+      'receipt',
+      'review_request',
+      'chat',
+      'caregiver',
+      'caregiver_reviews',
+    ]),
     id: idField,
   }),
   z.object({

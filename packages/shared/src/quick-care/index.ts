@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { careTypeField, moneyField, positionSchema } from '../basics';
-import { sessionStatusField } from '../bookings';
 import { defineRoute, idField, idParams, instantField, pageOf } from '../contract';
 import {
   careNeedInput,
@@ -42,7 +41,6 @@ const requestSchema = ownJobDetailSchema.extend({
   /** The last attempt at the hold, until it is in place. */
   payment: paymentOutcomeSchema.nullable(),
   sessionId: idField.nullable(),
-  sessionStatus: sessionStatusField.nullable(),
 });
 export type QuickCareRequest = z.input<typeof requestSchema>;
 

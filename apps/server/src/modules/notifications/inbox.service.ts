@@ -67,7 +67,12 @@ export class InboxService implements OnModuleInit {
   }
 
   /** Replaces words that are no longer true in what these members were told of a subject. */
-  async reword(tx: Tx, userIds: string[], subjectId: string, words: { from: string; to: string }): Promise<void> {
+  async reword(
+    tx: Tx,
+    userIds: string[],
+    subjectId: string,
+    words: { from: string; to: string }
+  ): Promise<void> {
     // Ids rise with time, so only what came after the subject is searched.
     await tx.rows(sql`
       UPDATE notifications SET body = replace(body, ${words.from}, ${words.to})

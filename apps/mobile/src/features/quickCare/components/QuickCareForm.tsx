@@ -131,8 +131,11 @@ export function QuickCareForm(prefill: Prefill): ReactElement {
     defaultValues: { ...firstNeed(prefill, wanted ?? []), start: null, verifiedOnly: true },
     onSubmit: async (body) => {
       const expectedCost = costOf(body.rate, body.durationMin);
-      const { id } = await ask.mutateAsync({
-        body: { ...body, cardId: card.cardId, expectedCost } }).catch(announceEarlierTry);
+      const { id } = await ask
+        .mutateAsync({
+          body: { ...body, cardId: card.cardId, expectedCost },
+        })
+        .catch(announceEarlierTry);
       stack.replace('QuickCareWaiting', { jobId: id });
     },
   });

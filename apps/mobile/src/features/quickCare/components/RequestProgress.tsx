@@ -1,26 +1,12 @@
-import {
-  countText,
-  firstNameOf,
-  isFormerMember,
-  QUICK_CARE_WAIT_MINUTES,
-  type QuickCareRequest,
-  type SessionStatus,
-} from '@tendnest/shared';
+import { countText, QUICK_CARE_WAIT_MINUTES, type QuickCareRequest } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Avatar, IconTile, ItemRow, Outcome, RowGroup } from '@/components';
-import { useStack } from '@/navigation';
+import { IconTile, Outcome } from '@/components';
 import { useMoney } from '@/services';
+import { Hired } from './Hired';
 import { HoldTrouble } from './HoldTrouble';
 
-const ENDINGS: Partial<Record<SessionStatus, string>> = {
-  completed: 'This care has ended',
-  missed: "The caregiver didn't check in",
-  cancelled: 'This booking was cancelled',
-};
-
 export function RequestProgress({ request }: { request: QuickCareRequest }): ReactElement {
-  const { id, status, payment, hire, alertedCount } = request;
-  const { navigate } = useStack();
+  const { id, status, payment, hire, sessionId, alertedCount } = request;
   const { money } = useMoney();
 
   if (payment) {
@@ -36,26 +22,7 @@ export function RequestProgress({ request }: { request: QuickCareRequest }): Rea
       </>
     );
   }
-  if (hire) {
-    const { caregiver } = hire;
-    const ending = request.sessionStatus && ENDINGS[request.sessionStatus];
-    return (
-      <>
-{ending ? <Outcome mark={<IconTile icon="calendar-outline" tone="neutral" size={72} />} title={ending}>The session shows what happened, and what became of your payment.</Outcome> :
-        <Outcome title={`${firstNameOf(caregiver)} is booked`}>
-          They have your address and care notes. You're only charged after the care.
-        </Outcome>}
- {!isFormerMember(caregiver) && <RowGroup>
-          <ItemRow
-            leading={<Avatar person={caregiver} />}
-            title={caregiver.displayName}
-            subtitle="See their profile and reviews"
-            onPress={() => navigate('CaregiverProfile', { caregiverId: caregiver.id })}
-          />
-        </RowGroup>}
-      </>
-    );
-  }
+  if (hire && sessionId) return <Hired caregiver={hire.caregiver} sessionId={sessionId} />;
   if (status === 'open') {
     return (
       <Outcome

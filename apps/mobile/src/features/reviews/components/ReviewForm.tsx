@@ -66,8 +66,8 @@ export function ReviewForm(setup: ReviewFormSetup): ReactElement {
       />
       <Fact icon="eye-outline">
         {isFormerMember(session.caregiver)
- ? "This caregiver has left Tendnest, so other families won't see your review."
- : `Families and the caregiver see it signed “${signature}”. You can change it for ${REVIEW_EDIT_HOURS} hours after posting, unless it gets a reply.`}
+          ? "This caregiver has left Tendnest, so other families won't see your review."
+          : `Families and the caregiver see it signed “${signature}”. You can change it for ${REVIEW_EDIT_HOURS} hours after posting, unless it gets a reply.`}
       </Fact>
     </Screen>
   );

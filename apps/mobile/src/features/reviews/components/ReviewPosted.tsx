@@ -35,8 +35,8 @@ export function ReviewPosted({ session }: { session: SessionToReview }): ReactEl
       <Column justify="center" style={styles.thanks}>
         <Outcome title="Review posted">
           {isFormerMember(caregiver)
- ? "Thank you. This caregiver has left Tendnest, so other families won't see it."
- : `Thank you. Other families can now read it on ${firstNameOf(caregiver)}'s profile.`}
+            ? "Thank you. This caregiver has left Tendnest, so other families won't see it."
+            : `Thank you. Other families can now read it on ${firstNameOf(caregiver)}'s profile.`}
         </Outcome>
         <Row justify="center">
           <Stars value={stars} size={24} />

@@ -29,8 +29,8 @@ export function Household({ session }: { session: SessionDetail }): ReactElement
   if (!session.household) {
     return (
       <Fact icon="eye-off-outline">
-        {session.town && `This session was in ${session.town}. `}The address and care notes are no longer shared with
-        you.
+        {session.town && `This session was in ${session.town}. `}The address and care notes are no
+        longer shared with you.
       </Fact>
     );
   }

@@ -18,11 +18,13 @@ export function SessionActions({ session, canDispute }: Props): ReactElement {
     <>
       {role === 'client' && (hasProfile || canDispute) && (
         <RowGroup>
-{hasProfile && <ItemRow
-            icon="person-outline"
-            title="View profile"
-            onPress={() => stack.navigate('CaregiverProfile', { caregiverId: person.id })}
-          />}
+          {hasProfile && (
+            <ItemRow
+              icon="person-outline"
+              title="View profile"
+              onPress={() => stack.navigate('CaregiverProfile', { caregiverId: person.id })}
+            />
+          )}
           {hasProfile && session.status === 'completed' && (
             <ItemRow
               icon="repeat"

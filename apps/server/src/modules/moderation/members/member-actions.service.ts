@@ -55,7 +55,12 @@ export class MemberActionsService implements OnModuleInit {
       const hasChanged = await this.standing[change](tx, memberId);
       if (!hasChanged) throw Refusal.conflict('standing_unchanged', needless);
       await tx.manager.upsert(StandingReason, { userId: memberId, reason }, ['userId']);
-      await this.notifications.send(tx, [memberId], { ...notice, body: reason, subject: { type: 'account' }, vital: true });
+      await this.notifications.send(tx, [memberId], {
+        ...notice,
+        body: reason,
+        subject: { type: 'account' },
+        vital: true,
+      });
       await this.auditLog.record(tx, operatorId, {
         action: `member.${change}`,
         summary,

@@ -108,7 +108,8 @@ export class ReportNoticesService {
           AND caregiver_id IN (${authorId}, ${reporterId})) AS is_in_touch
       FROM users WHERE id = ${authorId}`);
     if (kind === 'job') {
-      const shows = author.isOnShow && (await tx.manager.existsBy(Job, { id: subjectId, removed: false }));
+      const shows =
+        author.isOnShow && (await tx.manager.existsBy(Job, { id: subjectId, removed: false }));
       return shows ? (await this.locate(tx, report)).subject : { type: 'jobs_feed' };
     }
     if (kind !== 'message' && author.role === 'caregiver' && author.isOnShow) {
@@ -118,7 +119,10 @@ export class ReportNoticesService {
     return { type: author.role === 'client' ? 'jobs_feed' : 'account' };
   }
 
-  private reviewOf(tx: Tx, id: string): Promise<Record<'clientId' | 'caregiverId' | 'sessionId', string>> {
+  private reviewOf(
+    tx: Tx,
+    id: string
+  ): Promise<Record<'clientId' | 'caregiverId' | 'sessionId', string>> {
     return tx.one(sql`SELECT client_id, caregiver_id, session_id FROM reviews WHERE id = ${id}`);
   }
 }
