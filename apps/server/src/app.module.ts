@@ -19,11 +19,9 @@ import { PaymentsModule } from '#modules/payments';
 import { PlacesModule } from '#modules/places';
 import { QuickCareModule } from '#modules/quick-care';
 import { ReviewsModule } from '#modules/reviews';
-import { IdempotencyModule } from '#platform';
 
 @Module({
   imports: [
-    IdempotencyModule,
     OperatorsModule,
     AccountsModule,
     MediaModule,

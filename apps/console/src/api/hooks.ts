@@ -15,8 +15,9 @@ import {
   type Route,
   type RouteReply,
 } from '@tendnest/shared';
+import { useEffect } from 'react';
 import { toast } from '@/kit/Toasts';
-import { call, queryClient, type Sent } from './client';
+import { call, queryClient, writeTries, type Sent } from './client';
 
 export type ItemOf<R extends Route> = RouteReply<R> extends Page<infer Item> ? Item : never;
 
@@ -60,6 +61,7 @@ export function useAction<R extends Route>(
   route: R,
   done: string | ((reply: RouteReply<R>) => Parameters<typeof toast>)
 ): UseMutationResult<RouteReply<R>, Error, Sent<R>> {
+  useEffect(() => () => writeTries.leave(route), [route]);
   return useMutation({
     mutationFn: (request: Sent<R>) => call(route, request),
     onSuccess: (reply) => (typeof done === 'string' ? toast(done) : toast(...done(reply))),

@@ -20,7 +20,6 @@ export {
 } from './device/position';
 export { useAppReturn } from './device/useAppReturn';
 export { useBrowser } from './device/useBrowser';
-export { newLocalId } from './localId';
 export { MembershipContext, useMe, useMoney } from './member';
 export { reportCrash, startCrashReports } from './monitoring';
 export type { PushGateway } from './push';

@@ -19,7 +19,6 @@ export { addRequestHooks } from './http/request-hooks';
 export { RouteTableService } from './http/route-table.service';
 export { BACK_TO_APP, formField, sendPage, type WebPage } from './http/web-page';
 export { FairQueue } from './limits/fair-queue';
-export { IdempotencyModule } from './idempotency/idempotency.module';
 export { IdempotencyService } from './idempotency/idempotency.service';
 export { SavedAnswersService } from './idempotency/saved-answers.service';
 export { RateLimitsService, type RateLimit } from './limits/rate-limits.service';

@@ -14,6 +14,7 @@ import { OpenConnectionsService } from './http/open-connections.service';
 import { ProblemFilter } from './http/problem.filter';
 import { RouteTableService } from './http/route-table.service';
 import { ServiceController } from './http/service.controller';
+import { IdempotencyModule } from './idempotency/idempotency.module';
 import { RateLimitsService } from './limits/rate-limits.service';
 import { RequestLimiterService } from './limits/request-limiter.service';
 import { SpentAllowance } from './limits/spent-allowance.entity';
@@ -60,6 +61,7 @@ export class PlatformModule {
         DatabaseModule.forRoot(settings, log, store),
         TypeOrmModule.forFeature([SpentAllowance]),
         DiscoveryModule,
+        IdempotencyModule,
         OutboxModule,
         StorageModule,
       ],

@@ -11,7 +11,7 @@ export interface Notice {
   kind: string;
   title: string;
   body: string;
-  subject?: NotificationSubject;
+  subject: NotificationSubject;
   /** Also goes by SMS and mail, as each recipient's settings allow. */
   urgent?: boolean;
   /** Goes out whatever those settings say: an intruder can change them, and a suspended member can't. */
@@ -47,7 +47,7 @@ export class NotificationsService implements OnModuleInit {
 
   async sendInApp(tx: Tx, recipientIds: string[], notice: Notice): Promise<void> {
     if (recipientIds.length === 0) return;
-    const { kind, title, body, subject = null, aboutId } = notice;
+    const { kind, title, body, subject, aboutId } = notice;
     const urgent = isUrgent(notice);
     const id = newId();
     // A notice about someone already deleted says "Former member", and must outlast their erasure.

@@ -1,4 +1,4 @@
-import { careTypeNames, firstNameOf, nearDayText } from '@tendnest/shared';
+import { careTypeNames, firstNameOf, isFormerMember, nearDayText } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { Avatar, Column, Row, Text } from '@/components';
 import { useNow } from '@/services';
@@ -14,13 +14,12 @@ interface Props {
 export function SessionHeading({ session, asks, trailing }: Props): ReactElement {
   const { caregiver, careType, start, timeZone } = session;
   const now = useNow();
+  const subject = isFormerMember(caregiver) ? 'this session' : firstNameOf(caregiver);
   return (
     <Row gap={12} align="flex-start">
       <Avatar person={caregiver} />
       <Column gap={2} grow accessible>
-        <Text variant="strong">
-          {asks ? `How was ${firstNameOf(caregiver)}?` : caregiver.displayName}
-        </Text>
+        <Text variant="strong">{asks ? `How was ${subject}?` : caregiver.displayName}</Text>
         <Text variant="small">
           {careTypeNames[careType]} · {nearDayText(start, timeZone, now)}
         </Text>

@@ -1,1 +1,0 @@
-export { newLocalId } from '@tendnest/shared';
