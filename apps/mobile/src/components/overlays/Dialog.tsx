@@ -45,7 +45,7 @@ export function Dialog({
             {title}
           </Text>
           {message ? <Text colour="secondary">{message}</Text> : null}
-          <Column gap={4} style={styles.answers}>
+          <Column gap={4} style={cancelLabel === null ? styles.loneAnswer : styles.answers}>
             <Button
               variant={destructive ? 'danger' : 'primary'}
               label={confirmLabel}
@@ -76,5 +76,6 @@ const useStyles = themed((colours) => ({
     backgroundColor: colours.card,
   },
   content: { gap: 8, padding: 24, paddingBottom: 12 },
+  loneAnswer: { marginVertical: 12 },
   answers: { marginTop: 12 },
 }));

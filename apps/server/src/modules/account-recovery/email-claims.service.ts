@@ -125,6 +125,7 @@ export class EmailClaimsService implements OnModuleInit {
       kind: 'email_released',
       title: 'Add your right email',
       body: "The email on your account is someone else's, so we took it off. Add yours in Settings.",
+      subject: { type: 'account' },
       urgent: true,
     });
   }

@@ -1,3 +1,3 @@
 export { InboxService } from './inbox.service';
-export { NotificationsService, type Notice } from './notifications.service';
+export { NotificationsService, type Notice, type NoticeWithSubject } from './notifications.service';
 export { NotificationsModule } from './notifications.module';

@@ -11,7 +11,7 @@ export interface Notice {
   kind: string;
   title: string;
   body: string;
-  subject: NotificationSubject;
+  subject?: NotificationSubject;
   /** Also goes by SMS and mail, as each recipient's settings allow. */
   urgent?: boolean;
   /** Goes out whatever those settings say: an intruder can change them, and a suspended member can't. */
@@ -23,6 +23,9 @@ export interface Notice {
 }
 
 const isUrgent = ({ vital = false, urgent = vital }: Notice): boolean => urgent;
+
+/** Whatever reaches the inbox opens something. */
+export type NoticeWithSubject = Notice & { subject: NotificationSubject };
 
 @Injectable()
 export class NotificationsService implements OnModuleInit {
@@ -40,12 +43,12 @@ export class NotificationsService implements OnModuleInit {
   }
 
   /** Tells any number of members in at most three queries. Deleted ones are passed over. */
-  async send(tx: Tx, recipientIds: string[], notice: Notice): Promise<void> {
+  async send(tx: Tx, recipientIds: string[], notice: NoticeWithSubject): Promise<void> {
     await this.sendInApp(tx, recipientIds, notice);
     if (isUrgent(notice)) await this.sendOutsideApp(tx, recipientIds, notice);
   }
 
-  async sendInApp(tx: Tx, recipientIds: string[], notice: Notice): Promise<void> {
+  async sendInApp(tx: Tx, recipientIds: string[], notice: NoticeWithSubject): Promise<void> {
     if (recipientIds.length === 0) return;
     const { kind, title, body, subject, aboutId } = notice;
     const urgent = isUrgent(notice);
@@ -67,7 +70,7 @@ export class NotificationsService implements OnModuleInit {
   }
 
   /** By SMS and mail, as each recipient's settings allow. */
-  async sendOutsideApp(tx: Tx, recipientIds: string[], notice: Notice): Promise<void> {
+  async sendOutsideApp(tx: Tx, recipientIds: string[], notice: NoticeWithSubject): Promise<void> {
     const { vital, usefulForMs = 12 * HOUR_MS, aboutId } = notice;
     const reaches = await this.reachesOf(tx, recipientIds, vital);
     const messages = reaches.flatMap((reach) =>

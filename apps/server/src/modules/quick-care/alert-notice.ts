@@ -1,13 +1,13 @@
 import { careTypeNames, dayAndTimeText, durationText } from '@tendnest/shared';
 import { quoteFor, type Job } from '#modules/jobs';
-import type { Notice } from '#modules/notifications';
+import type { NoticeWithSubject } from '#modules/notifications';
 import type { CurrencyService } from '#platform';
 import { isWantedNow } from './quick-care.rules';
 
 /** The end of an alert, which is true only while its request is open. */
 export const ALERT_CALL = 'The first to accept is booked.';
 
-export function alertNotice(job: Job, now: Date, currency: CurrencyService): Notice {
+export function alertNotice(job: Job, now: Date, currency: CurrencyService): NoticeWithSubject {
   const when = isWantedNow(job, now) ? 'now' : dayAndTimeText(job.startsAt, job.timeZone);
   const pay = currency.text(quoteFor(job, job.startsAt).caregiverTotal);
   return {
