@@ -288,7 +288,8 @@ describe("a suspended caregiver's earnings", () => {
     await cast.suspendMember(operator, caregiver);
     sandbox.calm();
     await reinstate(caregiver);
-    await cast.deleteAccount(await cast.signInMember(stack, caregiver.email));
+    const reinstated = await cast.signInMember(stack, caregiver.email);
+    await cast.deleteAccount(reinstated);
     await stack.advance(3 * DAY_MS);
     expect(received()).toEqual([]);
     expect(await listed()).toMatchObject([{ kind: 'withheld', amount: '54.00' }]);

@@ -16,7 +16,6 @@ import {
   PagedTable,
   Pill,
   Section,
-  Tabs,
   useAddressValue,
   useMoney,
   usePages,
@@ -65,12 +64,16 @@ function NeedsAttention(): ReactElement {
       title="Needs attention"
       hint="Money that the server can't put right by itself, oldest first."
       tools={
-        <Tabs
-          label="Kind"
-          options={{ '': 'All', ...moneyConcernNames }}
-          value={kind ?? ''}
-          onChange={setKind}
-        />
+        <label className="row">
+          Kind
+          <select value={kind ?? ''} onChange={({ target }) => setKind(target.value)}>
+            {Object.entries({ '': 'All', ...moneyConcernNames }).map(([value, name]) => (
+              <option key={value} value={value}>
+                {name}
+              </option>
+            ))}
+          </select>
+        </label>
       }
       panel={selected && <ConcernPanel key={id} concern={selected} onClose={() => setId()} />}
     >

@@ -70,6 +70,11 @@ export class RetryResultViews {
       where: { payeeId, amount: MoreThan(0) },
       order: { sequence: 'DESC' },
     });
+    if (payout?.state === 'unsent') {
+      return payout.providerError
+        ? failed(`It didn't go through. ${payout.providerError}`)
+        : waiting('The provider has yet to answer.');
+    }
     const standing = await manager.findOneBy(MoneyConcern, [
       { subjectId: payeeId },
       { subjectId: payout?.id ?? payeeId, kind: 'doubtful_payout' },
@@ -78,8 +83,7 @@ export class RetryResultViews {
     if (!(await manager.existsBy(PayoutAccount, { id: payeeId, status: 'active' }))) {
       return waiting('Nothing was sent. The caregiver must enter their bank details first.');
     }
-    if (payout?.state === 'unsent' || payout?.state === 'waiting')
-      return waiting('The provider has yet to finish the payout.');
+    if (payout?.state === 'waiting') return waiting('The provider has yet to finish the payout.');
     return payout?.state === 'done' && payout.createdAt >= since
       ? done(`${this.currency.text(payout.amount)} was sent.`)
       : done('Nothing is left to send.');

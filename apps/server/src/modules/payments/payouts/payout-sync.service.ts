@@ -116,6 +116,8 @@ export class PayoutSyncService implements OnModuleInit {
   ): Date | null {
     const { state, amount, createdAt } = payout;
     if (payout.finalAtProvider) return null;
+    const hasChanged = amount !== asked.amount || payout.methodId !== asked.methodId;
+    if (state === 'unsent' && amount > 0 && hasChanged) return now;
     if (payout.webhookCount !== asked.webhookCount) return now;
     const isClosed = state === 'done' || state === 'failed';
     const isOver = isClosed ? shifted(createdAt, WATCH_CLOSED_MS) <= now : amount === 0 && !answer;

@@ -34,3 +34,9 @@ test("in any order of answers, the provider's first final word decides", () => {
     { seed: 12 }
   );
 });
+
+test('the formula is the one that made the ids which the provider already has', () => {
+  expect(payoutId('01a2f2c1-d51a-72bf-9f09-75ecb4865504', 26)).toBe(
+    '113e7b04-1ada-5ebc-b6b9-78f60000001a'
+  );
+});

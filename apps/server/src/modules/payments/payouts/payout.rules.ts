@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS, shifted } from '@tendnest/shared';
-import { v5 } from 'uuid';
+import { NIL, v5 } from 'uuid';
 import type { ProviderPayout } from '../provider/payout-provider';
 import type { Payout } from './payout.entity';
 
@@ -21,7 +21,7 @@ const PATIENCE_MS: Partial<Record<Seen, number>> = {
  * repeat. So this formula must never change. One payee's ids sort by sequence.
  */
 export function payoutId(payeeId: string, sequence: number): string {
-  return v5('payouts', payeeId).slice(0, -8) + sequence.toString(16).padStart(8, '0');
+  return v5(`payouts of ${payeeId}`, NIL).slice(0, -8) + sequence.toString(16).padStart(8, '0');
 }
 
 export function isFinal(seen: Seen): boolean {

@@ -1,7 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { shifted } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { In } from 'typeorm';
+import { In, MoreThan } from 'typeorm';
 import { DeadlinesService, type Tx } from '#platform';
 import { MoneyConcernsService } from '../concerns/money-concerns.service';
 import { creditBalance } from '../ledger/balances.service';
@@ -54,7 +54,10 @@ export class PayoutsService implements OnModuleInit {
   /** Lifts only the stop for a fault at the provider. */
   async unblock(tx: Tx, payeeId: string): Promise<void> {
     await tx.manager.update(PayoutAccount, payeeId, { paused: false });
-    await this.concerns.clear(tx, 'blocked_payout', payeeId);
+    const unsent = { payeeId, state: 'unsent', amount: MoreThan(0) };
+    const { affected } = await tx.manager.update(Payout, unsent, { providerError: null });
+    // An unsent payout stays listed until the provider takes it.
+    if (!affected) await this.concerns.clear(tx, 'blocked_payout', payeeId);
     await this.review(tx, payeeId);
   }
 
