@@ -289,6 +289,7 @@ describe("a suspended caregiver's earnings", () => {
     sandbox.calm();
     await reinstate(caregiver);
     const reinstated = await cast.signInMember(stack, caregiver.email);
+    expect((await reinstated.call(earningsRoutes.summary)).payoutDelayed).toBe(true);
     await cast.deleteAccount(reinstated);
     await stack.advance(3 * DAY_MS);
     expect(received()).toEqual([]);

@@ -58,7 +58,7 @@ export function PagedList<Item extends object>({
   const below = paging.hasMore ? more : footer;
   return (
     <FlashList
-      data={query.data?.items}
+      data={query.data?.items ?? []}
       keyExtractor={idOf}
       // Otherwise a new first row would arrive out of sight, above the top of the list.
       maintainVisibleContentPosition={{ disabled: true }}

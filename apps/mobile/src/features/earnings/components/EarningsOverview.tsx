@@ -43,7 +43,7 @@ function PayoutAccountStatus({ summary }: Props): ReactElement {
           title={`Account ending ${bankLast4}`}
           subtitle={
             Number(sending) > 0
-              ? `${money(sending)} is on its way`
+              ? `${money(sending)} is ${summary.payoutDelayed ? 'delayed' : 'on its way'}`
               : `Paid ${hoursText(PAYOUT_DELAY_MS)} after a session`
           }
           trailing={

@@ -59,6 +59,7 @@ export function payoutStandingJson(payeeId: string): Sql {
         WHEN ${NEEDS_DETAILS} THEN ${DETAILS_NEEDED} WHEN account.failing THEN ${RETURNED} END,
       'payoutNeedsDetails', ${NEEDS_DETAILS},
       'payoutDelayed', account.paused IS TRUE
+        OR EXISTS (SELECT FROM money_concerns WHERE subject_id = account.id AND kind = 'withheld')
         OR EXISTS (SELECT FROM payouts p WHERE p.payee_id = account.id AND ${IS_DELAYED}))
     FROM (SELECT) one_row LEFT JOIN payout_accounts account ON account.id = ${payeeId})`;
 }
