@@ -61,7 +61,7 @@ export async function createServer({
     server.get(MetricsService),
     server.get(RealtimeService)
   );
-  await serveConsole(adapter.getInstance());
+  serveConsole(adapter.getInstance());
   return server.init();
 }
 
