@@ -1,8 +1,7 @@
-import { setUpPayouts, addCard, signInMember } from '@tendnest/dev/cast';
-import { earningsRoutes, paymentRoutes, searchRoutes } from '@tendnest/shared';
+import { setUpPayouts, addCard, signInMember, signInOperator } from '@tendnest/dev/cast';
+import { earningsRoutes, operatorRoutes, paymentRoutes, searchRoutes } from '@tendnest/shared';
 import { expect, test } from 'vitest';
-import { noticesOf } from '../../support/bookings';
-import { bookingOf, sessionsOf } from '../../support/bookings';
+import { bookingOf, noticesOf, sessionsOf } from '../../support/bookings';
 import { formatOneStackForFile } from '../../support/format-1';
 
 const stack = await formatOneStackForFile();
@@ -61,4 +60,9 @@ test('a payee of release 1.0.0 keeps her payouts, and is asked for her name and 
     payoutStatus: 'active',
     payoutProblem: null,
   });
+});
+
+test('an operator made by release 1.0.0 signs in with the password alone', async () => {
+  const olive = await signInOperator(stack, 'olive@example.com');
+  expect(await olive.call(operatorRoutes.me)).toMatchObject({ hasSecondFactor: false });
 });
