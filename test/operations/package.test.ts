@@ -5,7 +5,7 @@ import * as cast from '@tendnest/dev/cast';
 import { MovableClock } from '@tendnest/dev/clock';
 import { REPOSITORY } from '@tendnest/dev/programs';
 import { startSandbox, TEST_CARDS } from '@tendnest/dev/sandbox';
-import { MINUTE_MS, shifted } from '@tendnest/shared';
+import { DAY_MS, shifted } from '@tendnest/shared';
 import { execa } from 'execa';
 import getPort from 'get-port';
 import { satisfies } from 'semver';
@@ -85,10 +85,15 @@ test.each([
   const code = authenticatorCode(keyPrintedIn(added.stdout), new Date());
   const operator = await cast.signInOperator(server, 'olive@example.com', cast.CAST_PASSWORD, code);
   await cast.verifyCaregiver(operator, caregiver);
-  const session = await cast.bookSession(client, caregiver, {
-    start: shifted(clock.now(), 10 * MINUTE_MS),
-  });
-  expect(session).toMatchObject({ amount: '60.00', paymentStatus: 'authorised' });
+  const later = await cast.bookSession(client, caregiver, { start: shifted(clock.now(), DAY_MS) });
+  expect(later).toMatchObject({ amount: '60.00', paymentStatus: 'authorised' });
+  // This server keeps the real time, and only quick care can start at once.
+  const { sessionId } = await cast.acceptQuickCare(
+    caregiver,
+    await cast.requestQuickCare(client),
+    0
+  );
+  const session = await cast.readSession(client, { id: sessionId });
   await cast.checkIn(caregiver, session);
   await cast.checkOut(caregiver, session);
   await expect
