@@ -1,11 +1,14 @@
 import * as cast from '@tendnest/dev/cast';
 import {
+  authRoutes,
+  contactDetailRoutes,
   DAY_MS,
   HOUR_MS,
   memberOperatorRoutes,
   meRoutes,
   moneyOperatorRoutes,
   sessionRoutes,
+  recoveryRoutes,
 } from '@tendnest/shared';
 
 /**
@@ -126,6 +129,24 @@ export function successes(stack, { owners, operator, hence }) {
     'PUT /me/password': ownAccount(() => ({ currentPassword })),
     'PUT /me/email': ownAccount(() => ({ currentPassword })),
     'POST /me/email/confirmation': ownAccount(),
+    'POST /me/email/code': ownAccount(),
+    'PUT /me/email/confirmation': ownAccount(async ({ member }) => {
+      await member.call(contactDetailRoutes.sendEmailCode);
+      return { code: await cast.codeSentTo(stack, member.email) };
+    }),
+    'POST /me/phone/removal': ownAccount(async ({ member }) => {
+      await cast.addPhone(stack, member);
+      return { currentPassword };
+    }),
+    'POST /operator/email-claims/:id/decision': act(
+      after(booked, async ({ client: { email } }) => {
+        await stack.nobody.call(authRoutes.sendResetCode, { body: { email } });
+        const code = await cast.codeSentTo(stack, email);
+        await stack.nobody.call(recoveryRoutes.claimEmail, { body: { email, code } });
+      }),
+      'operator',
+      'client'
+    ),
     'POST /me/phone/code': ownAccount(() => ({ currentPassword })),
     'PUT /me/phone': ownAccount(async ({ member }) => {
       const phone = cast.somePhoneNumber();

@@ -243,3 +243,33 @@ test.each([true, false])(
     expect(mail).not.toMatch(/Open Tendnest|Settings/);
   }
 );
+
+test.each(['password', '12345678', 'Password1', '11111111'])(
+  '%j is refused as a new password',
+  async (common) => {
+    const refused = { fields: { password: expect.stringContaining('too common') } };
+    await expect(cast.newMember(stack, { password: common })).rejects.toMatchObject(refused);
+    const member = await cast.newMember(stack);
+    const body = { currentPassword, password: common };
+    await expect(member.call(meRoutes.changePassword, { body })).rejects.toMatchObject(refused);
+    await expect(reset({ email: member.email, code: '000000' }, body)).rejects.toMatchObject(
+      refused
+    );
+    await expect(cast.signInMember(stack, 'nobody@example.com', common)).rejects.toMatchObject({
+      status: 401,
+    });
+  }
+);
+
+test.each([true, false])(
+  'deleting an account mails the receipt for its late fee if the email is confirmed: %s',
+  async (confirmed) => {
+    const { client } = await bookedPair();
+    if (confirmed) await cast.confirmEmail(stack, client);
+    await cast.deleteAccount(client);
+    const mail = await latestMail(client.email);
+    expect(/^Your receipt.*\$30\.00/s.test(mail)).toBe(confirmed);
+    expect(mail).not.toContain('Payment history');
+    expect(await tablesHolding(stack, [client.email])).toEqual([]);
+  }
+);

@@ -30,6 +30,7 @@ import { holdOutcomes } from './28-hold-outcomes';
 import { seenVersions } from './29-seen-versions';
 import { outboxAndCallouts } from './30-outbox-and-callouts';
 import { emailClaims } from './31-email-claims';
+import { partingReceipts } from './32-parting-receipts';
 
 export const migrations = [
   platform,
@@ -64,4 +65,5 @@ export const migrations = [
   seenVersions,
   outboxAndCallouts,
   emailClaims,
+  partingReceipts,
 ];

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { firstNameOf } from '../display';
+import { reviewSignature } from '../reviews';
 import { centsToDecimal, moneyField } from './money';
 import { isSameDoor } from './street-line';
 
@@ -39,4 +40,8 @@ test.each([
   ['14 Alder Lane North', false],
 ])('%s is the door of 14 Alder Lane: %s', (edited, isSame) => {
   expect(isSameDoor('14 Alder Lane', edited)).toBe(isSame);
+});
+
+test('a title does not take the place of a first name under a review', () => {
+  expect(['Dr. Dana Whitlock', 'Dr. Whitlock'].map(reviewSignature)).toEqual(['Dana W.', 'Dr. W.']);
 });

@@ -8,7 +8,7 @@ export function isFormerMember({ displayName }: { displayName: string }): boolea
 const TITLE = /^(dr|prof|rev|mr|mrs|ms|mx|miss|sir|dame)\.?$/i;
 
 /** A name's words without its titles. "Dr. Okafor" keeps hers, as a surname alone would be rude. */
-function wordsOfName(displayName: string): string[] {
+export function wordsOfName(displayName: string): string[] {
   if (displayName === FORMER_MEMBER) return [displayName];
   const words = displayName.trim().split(/\s+/);
   const titles = words.findIndex((word) => !TITLE.test(word));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { careTypeField, personSchema } from '../basics';
 import { dayField, idField, instantField, textField, versionField } from '../contract';
-import { FORMER_MEMBER } from '../display/names';
+import { FORMER_MEMBER, wordsOfName } from '../display/names';
 import { reviewHighlightField } from './highlights';
 
 export const REVIEW_TEXT_LIMIT = 1000;
@@ -85,7 +85,7 @@ export type Reputation = z.output<typeof reputationSchema>;
 /** "Dana W." for Dana Whitfield. */
 export function reviewSignature(displayName: string): string {
   if (displayName === FORMER_MEMBER) return displayName;
-  const [first = '', ...others] = displayName.trim().split(/\s+/);
+  const [first = '', ...others] = wordsOfName(displayName).flatMap((word) => word.split(' '));
   const initial = others.at(-1)?.match(/\p{L}\p{M}*/u)?.[0];
   return initial ? `${first} ${initial.toUpperCase()}.` : first;
 }

@@ -5,7 +5,7 @@ export * from './accounts.events';
 export { PasswordsService } from './sign-in/passwords.service';
 export { MembersService, personJson } from './members/members.service';
 export { AccountStandingService } from './members/account-standing.service';
-export { emailSettled } from './email/email.events';
+export * from './email/email.events';
 export { LoginsService } from './sign-in/logins.service';
 export {
   OneTimeCodesService,

@@ -10,6 +10,7 @@ import {
   slowHashes,
   type RateLimit,
 } from '#platform';
+import { isCommonPassword } from './common-passwords';
 
 const GUESSES: RateLimit = {
   name: 'password guesses',
@@ -58,7 +59,17 @@ export class PasswordCheckService {
     });
   }
 
-  hash(account: string, password: string): Promise<string> {
+  /** For a new password, which must not be one of the first that an intruder would try. */
+  async hash(account: string, password: string): Promise<string> {
+    if (await isCommonPassword(normalised(password))) {
+      throw Refusal.invalid({
+        password: 'That password is too common. Try a few unrelated words.',
+      });
+    }
+    return this.slowHash(account, password);
+  }
+
+  private slowHash(account: string, password: string): Promise<string> {
     return slowHashes.run(account, () => hash(normalised(password)));
   }
 
@@ -71,7 +82,7 @@ export class PasswordCheckService {
     await this.limits.spend(GUESSES, account);
     const right = passwordHash
       ? await slowHashes.run(account, () => verify(passwordHash, normalised(password)))
-      : await this.hash(account, password).then(() => false);
+      : await this.slowHash(account, password).then(() => false);
     if (right) await this.forgive(account);
     return right;
   }

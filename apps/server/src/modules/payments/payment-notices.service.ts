@@ -10,6 +10,7 @@ import { MembersService } from '#modules/accounts';
 import { NotificationsService, type Notice } from '#modules/notifications';
 import { CurrencyService, RealtimeService, type Tx } from '#platform';
 import type { Charge } from './charges/charge.entity';
+import { ReceiptMailService } from './charges/receipt-mail.service';
 import { receiptNumber } from './charges/statement.views';
 import { accountAsText } from './session-account/receipt-text.rules';
 import { accountOf } from './session-account/session-account.rules';
@@ -24,6 +25,7 @@ export class PaymentNoticesService {
     private readonly currency: CurrencyService,
     private readonly realtime: RealtimeService,
     private readonly notifications: NotificationsService,
+    private readonly receiptMail: ReceiptMailService,
     private readonly members: MembersService
   ) {}
 
@@ -129,10 +131,9 @@ export class PaymentNoticesService {
       `When: ${dateText(startsAt, timeZone)}, ${timeRangeText(startsAt, endsAt, timeZone)}`,
       ...accountAsText(accountOf([charge]), (cents) => this.currency.text(cents)),
     ];
-    await this.members.mail(tx, charge.payerId, {
+    await this.receiptMail.send(tx, charge, {
       subject: `${heading} for ${sessionOf(charge)}`,
-      text: `${lines.filter(Boolean).join('\n')}\n\nEvery step of this payment is in the app, under Payment history.`,
-      aboutId: payeeId ?? undefined,
+      text: lines.filter(Boolean).join('\n'),
     });
   }
 

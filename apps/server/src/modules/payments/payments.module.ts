@@ -17,6 +17,8 @@ import { HoldFollowUpsService } from './charges/hold-follow-ups.service';
 import { HoldNoticesService } from './charges/hold-notices.service';
 import { HoldRecorderService } from './charges/hold-recorder.service';
 import { HoldSyncService } from './charges/hold-sync.service';
+import { PartingReceipt } from './charges/parting-receipt.entity';
+import { ReceiptMailService } from './charges/receipt-mail.service';
 import { PaymentOrder } from './charges/payment-order.entity';
 import { ReceiptViews } from './charges/receipt.views';
 import { ReceiptsController } from './charges/receipts.controller';
@@ -75,6 +77,7 @@ import { TransferOperatorController } from './transfer-operator.controller';
       Hold,
       LedgerLine,
       MoneyConcern,
+      PartingReceipt,
       PaymentOrder,
       Payout,
       PayoutAccount,
@@ -122,6 +125,7 @@ import { TransferOperatorController } from './transfer-operator.controller';
     PayoutSetupService,
     ProviderErasuresService,
     ProviderCallsService,
+    ReceiptMailService,
     ReceiptViews,
     RefundSyncService,
     PaymentRetriesService,

@@ -6,6 +6,7 @@ import {
   memberRestored,
   memberSuspended,
 } from '../accounts.events';
+import { emailLeaving } from '../email/email.events';
 import { LoginsService } from '../sign-in/logins.service';
 import { lockUser, User } from './user.entity';
 
@@ -39,7 +40,7 @@ export class AccountStandingService {
 
   /** The name goes first, so that nothing written on the way out can repeat it. */
   async close(tx: Tx, userId: string): Promise<void> {
-    const { role, displayName, email, phone } = await lockUser(tx, userId);
+    const { role, displayName, email, emailConfirmed, phone } = await lockUser(tx, userId);
     await tx.manager.update(User, userId, {
       displayName: 'Former member',
       photoUrl: null,
@@ -56,6 +57,7 @@ export class AccountStandingService {
       userId,
       [email, phone].filter((address) => address !== null)
     );
+    if (email && emailConfirmed) await this.events.emit(tx, emailLeaving, { userId, email });
     await this.events.emit(tx, accountAnonymising, {
       userId,
       role,

@@ -1,3 +1,4 @@
+import { plainCharacters } from '@tendnest/shared';
 import { isSEPACountry, isValidBIC, isValidIBAN } from 'ibantools';
 import { z } from 'zod';
 import { SetupError } from '#platform';
@@ -15,8 +16,7 @@ function code(message: string, isValid: (text: string) => boolean): z.ZodType<st
   return z
     .string(message)
     .transform((text) =>
-      text
-        .normalize('NFKC')
+      plainCharacters(text)
         .replace(/[\s.\p{Dash}]/gu, '')
         .toUpperCase()
     )
