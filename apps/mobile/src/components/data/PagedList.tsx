@@ -23,6 +23,9 @@ interface Props<Item> extends Pick<
   ref?: Ref<FlashListRef<Item>>;
 }
 
+/** FlashList crashes in reporting what is in view if its rows become undefined. */
+const NO_ROWS: never[] = [];
+
 const idOf = (item: { id?: string }, index: number): string => item.id ?? String(index);
 
 function Gap(): ReactElement {
@@ -58,7 +61,7 @@ export function PagedList<Item extends object>({
   const below = paging.hasMore ? more : footer;
   return (
     <FlashList
-      data={query.data?.items ?? []}
+      data={query.data?.items ?? NO_ROWS}
       keyExtractor={idOf}
       // Otherwise a new first row would arrive out of sight, above the top of the list.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -30,16 +30,13 @@ const Heart = memo(function Heart({
   );
 });
 
-/**
- * Its screen reads the favourites, so that no row asks as it scrolls in. Every button hears of a
- * change, and only the heart concerned is drawn again.
- */
+/** Every button hears of a change to the favourites, and only the heart concerned is drawn again. */
 export function FavouriteButton({
   caregiver: { id, displayName },
 }: {
   caregiver: Named;
 }): ReactElement {
-  const { ids = [], paused = [] } = useFavouriteIds({}, { enabled: false }).data ?? {};
+  const { ids = [], paused = [] } = useFavouriteIds().data ?? {};
   const isFavourite = ids.includes(id) || paused.some((person) => person.id === id);
   return <Heart {...{ id, displayName, isFavourite }} />;
 }

@@ -7,7 +7,7 @@ import { AdSlot } from '@/features/ads';
 import { useStack } from '@/navigation';
 import { useMoney, useNow } from '@/services';
 import { useFamily } from '@/services/api/endpoints/family';
-import { useCaregiverSearch, useFavouriteIds } from '@/services/api/endpoints/matching';
+import { useCaregiverSearch } from '@/services/api/endpoints/matching';
 import { CaregiverCard } from '../components/CaregiverCard';
 import { NobodyFound } from '../components/NobodyFound';
 import { SearchControls } from '../components/SearchControls';
@@ -52,7 +52,6 @@ export function BrowseScreen(): ReactElement {
   const profile = useFamily().data?.profile;
   const query = { ...filterQuery(filters), sort };
   const caregivers = useCaregiverSearch({ query });
-  useFavouriteIds();
   const now = useNow();
   const active = activeFilters(filters, {
     rate: useMoney().rate,

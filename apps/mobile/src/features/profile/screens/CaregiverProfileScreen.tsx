@@ -11,7 +11,7 @@ import { ReviewsOverview } from '@/features/reviews';
 import type { PropsOf } from '@/navigation';
 import { isWithheld, useMe, useMoney } from '@/services';
 import { useCaregiverProfile } from '@/services/api/endpoints/caregivers';
-import { useFavouriteIds, useMatch } from '@/services/api/endpoints/matching';
+import { useMatch } from '@/services/api/endpoints/matching';
 import { About } from '../components/About';
 import { Badges } from '../components/Badges';
 import { CheckSheet, type CheckTopic } from '../components/CheckSheet';
@@ -32,7 +32,6 @@ function CaregiverProfile({ route, navigation }: PropsOf<'CaregiverProfile'>): R
     { params: { id: caregiverId }, query: fromSearch ? filterQuery(searchedFor()) : {} },
     { enabled: !isOwn }
   );
-  useFavouriteIds({}, { enabled: !isOwn });
   const [topic, setTopic] = useState<CheckTopic>();
   const scroller = useRef<ScrollView>(null);
   const player = useRef<Playable>(null);
