@@ -8,10 +8,7 @@ export const INSTALLED_MARK = ['tendnest.installed', 'yes'] as const;
 /** What the phone keeps across a restart, in localStorage under this key. */
 export const DEVICE_KEY = 'preview.device';
 export type DeviceSettings = Partial<
-  Pick<
-    DeviceState,
-    'online' | 'textScale' | 'position' | 'locationAccess' | 'keychain' | 'isKeychainReadable'
-  >
+  Pick<DeviceState, 'online' | 'textScale' | 'position' | 'locationAccess' | 'keychain'>
 >;
 
 /** The names of an app's screens, and the one on top. */

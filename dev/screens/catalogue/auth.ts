@@ -2,6 +2,7 @@ import type { Phone } from '../../browser';
 import {
   addPhone,
   codeSentTo,
+  deleteAccount,
   newClient,
   newMember,
   newOperator,
@@ -20,6 +21,15 @@ async function askForCode(phone: Phone): Promise<string> {
 
 const catalogue: Catalogue = async ({ stack, app, desk }) => {
   await app('welcome', {});
+  const leaver = await newMember(stack);
+  await app('signed-out', {
+    as: leaver,
+    once: true,
+    async act(phone) {
+      await deleteAccount(leaver);
+      await phone.see("You've been signed out");
+    },
+  });
   await app('sign-up', { screen: 'SignUp' });
   await app('sign-up-incomplete', {
     screen: 'SignUp',

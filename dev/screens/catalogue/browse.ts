@@ -1,5 +1,5 @@
 import { CaregiversService } from '@tendnest/server/modules/caregivers';
-import { favouriteRoutes } from '@tendnest/shared';
+import { caregiverRoutes, favouriteRoutes } from '@tendnest/shared';
 import type { Phone } from '../../browser';
 import {
   addCertification,
@@ -98,6 +98,26 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await app('filtered', { ...browse, act: (phone) => filter(phone, '25') });
   await app('no-match', { ...browse, act: (phone) => filter(phone, '19') });
   await app('favourites', favourites);
+  await app('more-failed', {
+    ...browse,
+    async act(phone) {
+      await phone.page.route(/\/caregivers\?/, async (route) => {
+        const url = route.request().url();
+        if (url.includes('cursor')) return route.abort();
+        return route.fulfill({ response: await route.fetch({ url: `${url}&limit=2` }) });
+      });
+      await phone.tap('Nanny');
+      await phone.text("The rest didn't load").scrollIntoViewIfNeeded();
+    },
+  });
+
+  const resting = await newCaregiver(stack, { displayName: 'Hannah Lindqvist' });
+  await client.call(favouriteRoutes.set, { params: { id: resting.id }, body: { favourite: true } });
+  await resting.call(caregiverRoutes.change, { body: { paused: true } });
+  await app('paused-favourite', {
+    ...favourites,
+    act: (phone) => phone.text('return to your list').scrollIntoViewIfNeeded(),
+  });
 };
 
 export default catalogue;

@@ -62,6 +62,19 @@ const catalogue: Catalogue = async ({ stack, app }) => {
       await phone.see('Queued');
     },
   });
+  for (let day = 1; day <= 19; day++) await sendMessage(client, tom, `Could you do March ${day}?`);
+  await app('scrolled-back', {
+    ...chatWith(tom),
+    once: true,
+    async act(phone) {
+      await phone.see('March 19?');
+      await phone.page.mouse.move(200, 400);
+      await phone.page.mouse.wheel(0, -500);
+      await phone.settle();
+      await sendMessage(tom, client, 'All but the 12th');
+      await phone.see('1 new message');
+    },
+  });
   await blockPerson(client, ines.id);
   await app('closed', chatWith(ines));
 };
