@@ -10,3 +10,11 @@ export const careTypeNames: Record<CareType, string> = {
   pet: 'Pet sitting',
   elder: 'Elder care',
 };
+
+/** What a caregiver asks for a type of care: its own rate if it has one, and else the usual one. */
+export function rateFor<Amount>(
+  { hourlyRate, rates }: { hourlyRate: Amount; rates?: Partial<Record<CareType, Amount>> },
+  careType: CareType
+): Amount {
+  return rates?.[careType] ?? hourlyRate;
+}

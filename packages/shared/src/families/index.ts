@@ -29,12 +29,19 @@ export const dependantKindForCare: Record<CareType, DependantKind> = {
   elder: 'elder',
 };
 
-const AGE_RULE = 'Enter whole years from 0 to 120; use 0 for a baby';
+/** Below this, an age that was given in months is told in months. */
+export const MONTHS_AS_BABY = 24;
+
+const AGE_RULE = "Enter whole years up to 120, or a baby's age in months";
+const MONTHS_RULE = 'Enter whole months up to 60, or the age in years';
 
 export const dependantInput = z.object({
   name: textField(60, 'Enter a name'),
   kind: z.enum(DEPENDANT_KINDS, 'Choose who this is'),
+  /** The age today. It is counted on from the day on which it was given. */
   ageYears: z.int(AGE_RULE).min(0, AGE_RULE).max(120, AGE_RULE).nullable(),
+  /** A baby's whole age, in place of `ageYears`. */
+  ageMonths: z.int(MONTHS_RULE).min(0, MONTHS_RULE).max(60, MONTHS_RULE).nullish(),
   notes: textField(DEPENDANT_NOTES_LENGTH),
 });
 
@@ -42,7 +49,11 @@ export const dependantSchema = dependantInput.extend({ id: idField });
 export type DependantDetails = z.input<typeof dependantSchema>;
 
 /** All that a caregiver learns of a dependant before a booking is confirmed. */
-export const dependantOutlineSchema = dependantInput.pick({ kind: true, ageYears: true });
+export const dependantOutlineSchema = dependantInput.pick({
+  kind: true,
+  ageYears: true,
+  ageMonths: true,
+});
 export type DependantOutline = z.input<typeof dependantOutlineSchema>;
 
 export const familyProfileInput = z.object({

@@ -1,9 +1,16 @@
-import { dependantKindNames, type DependantOutline } from '@tendnest/shared';
+import { countText, dependantKindNames, type DependantOutline } from '@tendnest/shared';
 
-/** "Juniper (age 4)", or without a name "Child (age 4)". */
-function dependantText({ name, kind, ageYears }: DependantOutline & { name?: string }): string {
-  const who = name ?? dependantKindNames[kind];
-  return ageYears === null ? who : `${who} (${ageYears === 0 ? 'under 1' : `age ${ageYears}`})`;
+function ageText({ ageYears, ageMonths = null }: DependantOutline): string | null {
+  if (ageMonths !== null) return ageMonths === 0 ? 'newborn' : countText(ageMonths, 'month');
+  if (ageYears === null) return null;
+  return ageYears === 0 ? 'under 1' : `age ${ageYears}`;
+}
+
+/** "Juniper (age 4)", "Theo (7 months)", or without a name "Child (age 4)". */
+function dependantText(dependant: DependantOutline & { name?: string }): string {
+  const who = dependant.name ?? dependantKindNames[dependant.kind];
+  const age = ageText(dependant);
+  return age ? `${who} (${age})` : who;
 }
 
 export function dependantsText(dependants: DependantOutline[]): string {

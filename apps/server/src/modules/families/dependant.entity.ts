@@ -7,6 +7,8 @@ export class Dependant {
   @Column('uuid') clientId!: string;
   @Column('text') name!: string;
   @Column('text') kind!: DependantKind;
-  @Column('integer', { nullable: true }) ageYears!: number | null;
+  /** The day on which the age was given, less that age: the latest that the birth can have been. */
+  @Column('date', { nullable: true }) ageFrom!: string | null;
+  @Column('boolean') ageInMonths!: boolean;
   @Column('text') notes!: string;
 }

@@ -1,31 +1,35 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { InjectRepository } from '@nestjs/typeorm';
 import {
   DEPENDANTS_PER_FAMILY,
+  type DependantDetails,
   type dependantInput,
   type familyProfileInput,
   type familyRoutes,
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { Repository } from 'typeorm';
 import type { z } from 'zod';
 import { accountErased, MembersService } from '#modules/accounts';
 import { addressJson, PlacesService } from '#modules/places';
-import { DatabaseService, EventsService, newId, Refusal, type Reply, type Tx } from '#platform';
+import {
+  Clock,
+  DatabaseService,
+  EventsService,
+  newId,
+  Refusal,
+  type Reply,
+  type Tx,
+} from '#platform';
+import { changedAge, storedAge } from './age.rules';
 import { ClientProfile } from './client-profile.entity';
 import { Dependant } from './dependant.entity';
+import { dependantListAt } from './dependant.sql';
 
 type DependantInput = z.output<typeof dependantInput>;
-
-/** SQL for a list of dependants in full, over the `dependants` rows called `d`. */
-export const dependantListJson = sql`coalesce(json_agg(json_build_object(
-  'id', d.id, 'name', d.name, 'kind', d.kind, 'ageYears', d.age_years, 'notes', d.notes
-) ORDER BY d.id), '[]')`;
 
 @Injectable()
 export class FamiliesService implements OnModuleInit {
   constructor(
-    @InjectRepository(Dependant) private readonly dependantRepository: Repository<Dependant>,
+    private readonly clock: Clock,
     private readonly database: DatabaseService,
     private readonly events: EventsService,
     private readonly members: MembersService,
@@ -47,7 +51,7 @@ export class FamiliesService implements OnModuleInit {
           'languages', languages, 'wantsNonSmoker', wants_non_smoker, 'wantsCar', wants_car,
           'budgetPerHour', budget_per_hour)
         FROM client_profiles p WHERE user_id = ${clientId}) AS profile,
-        (SELECT ${dependantListJson} FROM dependants d WHERE client_id = ${clientId}) AS dependants`,
+        (SELECT ${dependantListAt(this.clock.now())} FROM dependants d WHERE client_id = ${clientId}) AS dependants`,
       { prepared: true }
     );
   }
@@ -67,7 +71,8 @@ export class FamiliesService implements OnModuleInit {
     });
   }
 
-  addDependant(clientId: string, input: DependantInput): Promise<Dependant> {
+  addDependant(clientId: string, input: DependantInput): Promise<DependantDetails> {
+    const { ageYears, ageMonths, ...stated } = input;
     return this.database.transaction(async (tx) => {
       await tx.lock(`dependants ${clientId}`);
       if ((await tx.manager.countBy(Dependant, { clientId })) >= DEPENDANTS_PER_FAMILY) {
@@ -76,16 +81,21 @@ export class FamiliesService implements OnModuleInit {
           `A family can list ${DEPENDANTS_PER_FAMILY} people and pets at most.`
         );
       }
-      const dependant = { id: newId(), clientId, ...input };
-      await tx.manager.insert(Dependant, dependant);
-      return dependant;
+      const id = newId();
+      const age = storedAge({ ageYears, ageMonths }, tx.now);
+      await tx.manager.insert(Dependant, { id, clientId, ...stated, ...age });
+      return this.dependant(tx, clientId, id);
     });
   }
 
-  async editDependant(clientId: string, id: string, input: DependantInput): Promise<Dependant> {
-    const { affected } = await this.dependantRepository.update({ id, clientId }, input);
-    if (!affected) throw Refusal.notFound('family member');
-    return { id, clientId, ...input };
+  editDependant(clientId: string, id: string, input: DependantInput): Promise<DependantDetails> {
+    const { ageYears, ageMonths, ...stated } = input;
+    return this.database.transaction(async (tx) => {
+      const shown = await this.dependant(tx, clientId, id);
+      const age = changedAge(shown, { ageYears, ageMonths }, tx.now);
+      await tx.manager.update(Dependant, id, { ...stated, ...age });
+      return this.dependant(tx, clientId, id);
+    });
   }
 
   async removeDependant(tx: Tx, clientId: string, id: string): Promise<Dependant> {
@@ -93,5 +103,13 @@ export class FamiliesService implements OnModuleInit {
     if (!dependant) throw Refusal.notFound('family member');
     await tx.manager.delete(Dependant, id);
     return dependant;
+  }
+
+  private async dependant(tx: Tx, clientId: string, id: string): Promise<DependantDetails> {
+    const { found } = await tx.one<{ found: DependantDetails[] }>(sql`
+      SELECT ${dependantListAt(tx.now)} AS found FROM dependants d
+      WHERE d.id = ${id} AND d.client_id = ${clientId}`);
+    if (!found[0]) throw Refusal.notFound('family member');
+    return found[0];
   }
 }

@@ -1,4 +1,5 @@
 export { FamiliesModule } from './families.module';
-export { dependantListJson, FamiliesService } from './families.service';
+export { FamiliesService } from './families.service';
+export { dependantListAt, dependantOutlinesAt } from './dependant.sql';
 export { ClientProfile } from './client-profile.entity';
 export { Dependant } from './dependant.entity';

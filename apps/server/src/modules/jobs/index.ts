@@ -3,7 +3,7 @@ export { ClientJobViews } from './views/client-job.views';
 export { contactOpened, jobStatusChanged } from './jobs.events';
 export { HiringService } from './applications/hiring.service';
 export { Job } from './job.entity';
-export { jobSummaryColumns } from './views/job.sql';
+export { jobSummaryAt } from './views/job.sql';
 export { isOpen, JobLifecycleService } from './lifecycle/job-lifecycle.service';
 export { JobsModule } from './jobs.module';
 export { JobsService } from './jobs.service';

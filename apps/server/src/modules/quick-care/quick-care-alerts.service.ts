@@ -2,11 +2,12 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { jobUpdateEvent, QUICK_CARE_WAIT_MINUTES, type quickCareRoutes } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { notBlocked } from '#modules/accounts';
-import { jobStatusChanged, jobSummaryColumns, type Job } from '#modules/jobs';
+import { jobStatusChanged, jobSummaryAt, type Job } from '#modules/jobs';
 import { NearbyCaregiversService } from '#modules/matching';
 import { InboxService, NotificationsService } from '#modules/notifications';
 import { ChargesService } from '#modules/payments';
 import {
+  Clock,
   CurrencyService,
   DatabaseService,
   EventsService,
@@ -26,6 +27,7 @@ const ALERTS_LISTED = 20;
 export class QuickCareAlertsService implements OnModuleInit {
   constructor(
     private readonly database: DatabaseService,
+    private readonly clock: Clock,
     private readonly currency: CurrencyService,
     private readonly events: EventsService,
     private readonly realtime: RealtimeService,
@@ -49,7 +51,7 @@ export class QuickCareAlertsService implements OnModuleInit {
 
   async list(caregiverId: string): Reply<typeof quickCareRoutes.alerts> {
     const query = sql`
-      SELECT ${jobSummaryColumns}
+      SELECT ${jobSummaryAt(this.clock.now())}
       FROM quick_care_alerts alert
       JOIN jobs j ON j.id = alert.job_id
       JOIN caregivers c ON c.id = alert.caregiver_id

@@ -11,6 +11,9 @@ import { DependantSheet } from './DependantSheet';
 
 const TILES: Record<DependantKind, CareType> = { child: 'babysitter', pet: 'pet', elder: 'elder' };
 
+const kindAndAge = ({ kind, ageYears, ageMonths }: DependantDetails): string =>
+  dependantsText([{ kind, ageYears, ageMonths }]);
+
 interface Props {
   dependants: DependantDetails[];
   /** The care that the family needs, which suggests who is added next. */
@@ -29,7 +32,7 @@ export function DependantList({ dependants, careTypes }: Props): ReactElement {
             key={dependant.id}
             leading={<CareTypeTile careType={TILES[dependant.kind]} size={36} />}
             title={dependant.name}
-            subtitle={dependantsText([{ kind: dependant.kind, ageYears: dependant.ageYears }])}
+            subtitle={kindAndAge(dependant)}
             onPress={() => setOpen({ dependant })}
           />
         ))}

@@ -12,7 +12,6 @@ import {
   Button,
   ChoiceField,
   confirm,
-  NumberField,
   Sheet,
   SubmitButton,
   TextField,
@@ -24,8 +23,12 @@ import {
   useEditDependant,
   useRemoveDependant,
 } from '@/services/api/endpoints/family';
+import { AgeField } from './AgeField';
 
 const KINDS = DEPENDANT_KINDS.map((value) => ({ value, label: dependantKindNames[value] }));
+
+const inOneUnit = (dependant: DependantDetails): DependantDetails =>
+  typeof dependant.ageMonths === 'number' ? { ...dependant, ageYears: null } : dependant;
 
 interface Props {
   /** The one to edit. Without it, the sheet adds someone of `kind`. */
@@ -45,7 +48,9 @@ export function DependantSheet({
   const edit = useEditDependant();
   const removal = useRemoveDependant();
   const form = useSchemaForm(dependantInput, {
-    defaultValues: dependant ?? { name: '', kind, ageYears: null, notes: '' },
+    defaultValues: dependant
+      ? inOneUnit(dependant)
+      : { name: '', kind, ageYears: null, ageMonths: null, notes: '' },
     askBeforeLeaving: false,
     onSubmit: async (body) => {
       const change = ({ id }: DependantDetails): Promise<DependantDetails> =>
@@ -85,7 +90,7 @@ export function DependantSheet({
         autoFocus={!dependant}
         autoCorrect={false}
       />
-      <NumberField form={form} name="ageYears" label="Age (optional)" suffix="years" />
+      <AgeField form={form} />
       <TextField
         form={form}
         name="notes"

@@ -16,7 +16,7 @@ import {
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { notBlocked, personJson } from '#modules/accounts';
-import { dependantListJson } from '#modules/families';
+import { dependantListAt } from '#modules/families';
 import { orderCardJson } from '#modules/payments';
 import { accountOf, sessionChargesJson, type ChargeFacts } from '#modules/payments';
 import { addressJson } from '#modules/places';
@@ -41,9 +41,9 @@ const SUMMARY = sql`
   j.title, j.time_zone, j.town, ${personJson('u')} AS person,
   coalesce(c.status, 'voided') AS payment_status, coalesce(c.secured, false) AS secured`;
 
-const HOUSEHOLD = sql`json_build_object(
+const householdAt = (now: Date): Sql => sql`json_build_object(
   'address', ${addressJson('j')},
-  'dependants', (SELECT ${dependantListJson} FROM dependants d WHERE d.id = ANY(j.dependant_ids)))`;
+  'dependants', (SELECT ${dependantListAt(now)} FROM dependants d WHERE d.id = ANY(j.dependant_ids)))`;
 
 /** A session belongs to the day on which it starts at its address. */
 const LOCAL_DAY = sql`(s.starts_at AT TIME ZONE j.time_zone)::date`;
@@ -116,7 +116,7 @@ export class SessionViews {
       sql`
         SELECT ${SUMMARY}, b.job_id, b.status AS booking_status, b.rate,
           CASE WHEN ${seesJob} THEN j.description ELSE '' END AS description,
-          CASE WHEN ${seesHousehold} THEN ${HOUSEHOLD} END AS household,
+          CASE WHEN ${seesHousehold} THEN ${householdAt(this.clock.now())} END AS household,
           CASE WHEN ${seesCard} THEN ${orderCardJson(sql`b.id`)} END AS card,
           s.starts_at, s.ends_at, s.check_in_at, s.check_in_distance_m, s.arrival_confirmed,
           s.check_out_at, s.check_out_distance_m, s.cancel_reason, s.closed_at IS NULL AS is_open,

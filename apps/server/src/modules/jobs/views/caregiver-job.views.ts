@@ -14,7 +14,7 @@ import { ReservationsService } from '#modules/availability';
 import { Clock, Cursor, DatabaseService, Refusal, type Reply } from '#platform';
 import type { Application } from '../applications/application.entity';
 import type { Job } from '../job.entity';
-import { jobSummaryColumns, missingToApply } from './job.sql';
+import { jobSummaryAt, missingToApply } from './job.sql';
 import { quoteFor } from '../timetable/quote.rules';
 
 type Offer = RouteOutput<typeof applicationRoutes.offer>;
@@ -62,7 +62,7 @@ export class CaregiverJobViews {
     const row = await this.database.row<
       OfferRow & { application: ApplicationJson | null; home: Position | null }
     >(
-      sql`SELECT j.*, ${jobSummaryColumns}, ${applicationColumns}, ${personJson('u')} AS client,
+      sql`SELECT j.*, ${jobSummaryAt(this.clock.now())}, ${applicationColumns}, ${personJson('u')} AS client,
           ${missingToApply} AS missing,
           CASE WHEN c.lat IS NOT NULL THEN json_build_object('lat', c.lat, 'lng', c.lng) END AS home
         FROM jobs j
@@ -94,7 +94,7 @@ export class CaregiverJobViews {
   ): Reply<typeof applicationRoutes.mine> {
     const before = byId.read(cursor);
     const rows = await this.database.rows<OfferRow & { application: ApplicationJson }>(
-      sql`SELECT ${jobSummaryColumns}, ${applicationColumns}
+      sql`SELECT ${jobSummaryAt(this.clock.now())}, ${applicationColumns}
         FROM applications a JOIN jobs j ON j.id = a.job_id
         WHERE a.caregiver_id = ${caregiverId} AND ${notBlocked(caregiverId, sql`j.client_id`)}
           ${before ? sql`AND a.id < ${before}` : empty}

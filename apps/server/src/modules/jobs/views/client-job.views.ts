@@ -8,15 +8,15 @@ import {
   type RouteInput,
   type RouteOutput,
 } from '@tendnest/shared';
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import { Repository } from 'typeorm';
 import { notBlocked, personJson } from '#modules/accounts';
 import { summaryJson } from '#modules/caregivers';
-import { dependantListJson } from '#modules/families';
+import { dependantListAt } from '#modules/families';
 import { addressJson } from '#modules/places';
 import { Clock, Cursor, DatabaseService, Refusal, type Reply } from '#platform';
 import { Job } from '../job.entity';
-import { isCurrent, jobSummaryColumns } from './job.sql';
+import { isCurrent, jobSummaryAt } from './job.sql';
 import { quoteFor } from '../timetable/quote.rules';
 
 type Detail = RouteOutput<typeof jobRoutes.detail>;
@@ -25,7 +25,7 @@ type OpenJob = RouteOutput<typeof applicationRoutes.openJobs>['items'][number];
 
 const byId = new Cursor(idField);
 
-const ownJobColumns = sql`${jobSummaryColumns},
+const ownJobAt = (now: Date): Sql => sql`${jobSummaryAt(now)},
   (SELECT count(*) FROM applications WHERE job_id = j.id AND status = 'applied') AS applicant_count,
   (SELECT json_build_object(
       'bookingId', j.booking_id, 'confirmed', j.hire_confirmed, 'caregiver', ${personJson('u')})
@@ -49,7 +49,7 @@ export class ClientJobViews {
     const shown = show === 'current' ? current : sql`NOT ${current}`;
     const before = byId.read(cursor);
     const jobs = await this.database.rows<Detail>(
-      sql`SELECT ${ownJobColumns} FROM jobs j
+      sql`SELECT ${ownJobAt(this.clock.now())} FROM jobs j
         WHERE j.client_id = ${clientId} AND ${shown} ${before ? sql`AND j.id < ${before}` : empty}
         ORDER BY j.id DESC LIMIT ${limit + 1}`,
       { prepared: true }
@@ -59,8 +59,8 @@ export class ClientJobViews {
 
   async detail(clientId: string, id: string): Promise<Job & Detail> {
     const job = await this.database.row<Job & Detail & { named: Detail['dependants'] }>(
-      sql`SELECT j.*, ${ownJobColumns}, ${addressJson('j')} AS address,
-          (SELECT ${dependantListJson} FROM dependants d WHERE d.id = ANY(j.dependant_ids)) AS named
+      sql`SELECT j.*, ${ownJobAt(this.clock.now())}, ${addressJson('j')} AS address,
+          (SELECT ${dependantListAt(this.clock.now())} FROM dependants d WHERE d.id = ANY(j.dependant_ids)) AS named
         FROM jobs j WHERE j.id = ${id} AND j.client_id = ${clientId}`,
       { prepared: true }
     );
@@ -72,7 +72,7 @@ export class ClientJobViews {
   /** In one reply, since a client may have only so many jobs open. */
   async openJobs(clientId: string, caregiverId: string): Reply<typeof applicationRoutes.openJobs> {
     const items = await this.database.rows<OpenJob>(
-      sql`SELECT ${jobSummaryColumns},
+      sql`SELECT ${jobSummaryAt(this.clock.now())},
           (SELECT json_build_object('id', a.id, 'status', a.status) FROM applications a
             WHERE a.job_id = j.id AND a.caregiver_id = ${caregiverId}) AS application
         FROM jobs j WHERE j.client_id = ${clientId} AND j.status = 'open' AND NOT j.urgent

@@ -1,13 +1,13 @@
 import sql, { type Sql } from 'sql-template-tag';
+import { dependantOutlinesAt } from '#modules/families';
 
 /** The select list of a `JobSummary`, over the `jobs` row called `j`. */
-export const jobSummaryColumns = sql`
+export const jobSummaryAt = (now: Date): Sql => sql`
   j.id, j.care_type, j.kind, j.urgent, j.status, j.title, j.town, j.time_zone,
   j.starts_at AS start, j.duration_min, j.rate, j.created_at,
   CASE WHEN j.weekdays IS NOT NULL
     THEN json_build_object('weekdays', j.weekdays, 'until', j.repeats_until) END AS recurrence,
-  (SELECT coalesce(
-      json_agg(json_build_object('kind', d.kind, 'ageYears', d.age_years) ORDER BY d.id), '[]')
+  (SELECT ${dependantOutlinesAt(now)}
     FROM dependants d WHERE d.id = ANY(j.dependant_ids)) AS dependants`;
 
 /** What caregiver `c`, with application `a` if any, must add before applying to job `j`. */

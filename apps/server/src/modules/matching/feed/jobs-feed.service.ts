@@ -10,7 +10,7 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 import { MAX } from 'uuid';
 import { z } from 'zod';
 import { ReservationsService, type ClashReason } from '#modules/availability';
-import { jobSummaryColumns, nextWeekOf, type Timetable } from '#modules/jobs';
+import { jobSummaryAt, nextWeekOf, type Timetable } from '#modules/jobs';
 import { Clock, Cursor, DatabaseService } from '#platform';
 import { blockedWith } from '../search/criteria.sql';
 
@@ -103,7 +103,7 @@ export class JobsFeedService {
             ${afterTier}::int AS after_tier, ${afterId}::uuid AS after_id, ${limit + 1}::int AS size
           FROM caregivers c WHERE c.id = ${caregiverId} OFFSET 0) me
         LEFT JOIN LATERAL (
-          SELECT listed.tier, ${jobSummaryColumns}, ${METRES_TO_JOB} AS distance_m,
+          SELECT listed.tier, ${jobSummaryAt(this.clock.now())}, ${METRES_TO_JOB} AS distance_m,
             j.starts_at, j.start_time, j.weekdays, j.repeats_until,
             ${MY_APPLICATION} AS application_status
           FROM (${LISTED_JOBS}) listed JOIN jobs j USING (id)

@@ -1,0 +1,28 @@
+import { MONTHS_AS_BABY } from '@tendnest/shared';
+import sql, { raw, type Sql } from 'sql-template-tag';
+import { utcDayOf } from './age.rules';
+
+// All of these read the `dependants` rows called `d`.
+
+/** Whole months, or NULL where no age was given. */
+function monthsOld(now: Date): Sql {
+  const age = sql`age(${utcDayOf(now)}::timestamp, d.age_from::timestamp)`;
+  return sql`(12 * date_part('year', ${age}) + date_part('month', ${age}))::int`;
+}
+
+function listJson(fields: Sql, now: Date): Sql {
+  const months = monthsOld(now);
+  return sql`coalesce(json_agg(json_build_object(${fields}, 'ageYears', ${months} / 12,
+    'ageMonths', CASE WHEN d.age_in_months AND ${months} < ${raw(`${MONTHS_AS_BABY}`)} THEN ${months} END
+  ) ORDER BY d.id), '[]')`;
+}
+
+/** A list of `DependantOutline`. */
+export function dependantOutlinesAt(now: Date): Sql {
+  return listJson(sql`'kind', d.kind`, now);
+}
+
+/** A list of dependants in full. */
+export function dependantListAt(now: Date): Sql {
+  return listJson(sql`'id', d.id, 'name', d.name, 'kind', d.kind, 'notes', d.notes`, now);
+}
