@@ -1,6 +1,8 @@
 import {
   caregiverRoutes,
+  IDENTITY_CHECKS,
   verificationRoutes,
+  type ClaimFindings,
   type FullClaimReply,
   type Position,
   type RouteRequest,
@@ -55,7 +57,7 @@ export async function newCaregiver(
   return caregiver;
 }
 
-/** Three years as a nanny, with a referee. */
+/** Three years as a nanny, with a reference. */
 export function addExperience(
   caregiver: Visitor,
   stated: Partial<Extract<Entry, { kind: 'experience' }>> = {}
@@ -86,10 +88,19 @@ export async function addCertification(
   });
 }
 
-export function verifyClaim(operator: Visitor, claim: FullClaimReply): Promise<void> {
+export function verifyClaim(
+  operator: Visitor,
+  claim: FullClaimReply,
+  findings: ClaimFindings = {}
+): Promise<void> {
   return operator.call(verificationRoutes.verify, {
     params: { id: claim.id },
-    body: { version: claim.version, checkedBy: claim.evidence ? 'document' : 'referee' },
+    body: {
+      version: claim.version,
+      checkedBy: claim.evidence ? 'document' : 'referee',
+      confirmed: claim.kind === 'identity' ? IDENTITY_CHECKS : [],
+      ...findings,
+    },
   });
 }
 

@@ -4,6 +4,7 @@ export * from './availability';
 export * from './bookings';
 export * from './caregivers';
 export * from './chat';
+export * from './checks';
 export * from './disputes';
 export * from './families';
 export * from './jobs';

@@ -161,7 +161,7 @@ test('experience needs a referee or a document', async () => {
   await fill("Referee's name", 'Ada');
   await flip('Give a referee', false);
   await tap('Submit for verification');
-  await see('Add a document or a referee');
+  await see('Add a document or a reference');
 
   await flip('Give a referee', true);
   await fill("Referee's name", 'Ada Quill');

@@ -31,6 +31,7 @@ import { seenVersions } from './29-seen-versions';
 import { outboxAndCallouts } from './30-outbox-and-callouts';
 import { emailClaims } from './31-email-claims';
 import { partingReceipts } from './32-parting-receipts';
+import { provenClaims } from './34-proven-claims';
 import { movingAges } from './36-moving-ages';
 
 export const migrations = [
@@ -67,5 +68,6 @@ export const migrations = [
   outboxAndCallouts,
   emailClaims,
   partingReceipts,
+  provenClaims,
   movingAges,
 ];

@@ -1,5 +1,7 @@
 export * from './claims';
+export * from './credentials';
 export * from './profile';
+export * from './references';
 export * from './routes';
 export * from './summary';
 export * from './verification';

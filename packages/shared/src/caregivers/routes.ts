@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { languageField } from '../basics';
 import { defineRoute, EITHER_SIDE, idParams } from '../contract';
 import { photoSchema, videoSchema } from '../media';
-import { claimEntrySchema, fullClaimSchema, shownClaimSchema } from './claims';
+import {
+  claimEntrySchema,
+  fullClaimSchema,
+  personalChecksSchema,
+  shownClaimSchema,
+} from './claims';
 import { caregiverChangeSchema, PROFILE_STEPS, traitField } from './profile';
 import { caregiverSummarySchema } from './summary';
 
@@ -16,6 +21,7 @@ const caregiverProfileSchema = caregiverSummarySchema.extend({
   photos: z.array(photoSchema),
   video: videoSchema.nullable(),
   claims: z.array(shownClaimSchema),
+  ...personalChecksSchema.shape,
   paused: z.boolean(),
   /** Complete and not paused, so families can find and invite them. */
   listed: z.boolean(),
@@ -58,7 +64,7 @@ export const caregiverRoutes = {
   submitClaim: defineRoute({
     method: 'POST',
     path: '/me/caregiver/claims',
-    summary: 'Submits an experience entry or a certification for verification',
+    summary: 'Submits a role, a certificate, an identity or a background report for verification',
     access: ['caregiver'],
     body: claimEntrySchema,
     response: fullClaimSchema,

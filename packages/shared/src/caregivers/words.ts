@@ -1,5 +1,20 @@
 import { countText, dateText, monthText } from '../display';
-import type { ShownClaim } from './claims';
+import type { CheckMethod, FullClaim, ShownClaim } from './claims';
+import { certificateTypeNames, roleTagNames } from './credentials';
+
+/** Each follows "your" in a sentence. */
+export const claimKindNames: Record<FullClaim['kind'], string> = {
+  experience: 'experience',
+  certification: 'certification',
+  identity: 'identity',
+  background_report: 'background report',
+  cover_photo: 'new cover photo',
+};
+
+export const checkMethodNames: Record<CheckMethod, string> = {
+  document: 'document',
+  referee: 'reference',
+};
 
 /** "1:05". */
 export function videoLengthText(seconds: number): string {
@@ -15,11 +30,26 @@ export function monthsText(months: number): string {
 }
 
 /** "Sep 2021 – Aug 2024", "Since Sep 2021", "Expires Mar 12, 2028" or "No expiry date". */
-export function claimPeriodText({ startMonth, endMonth, expiresOn, status }: ShownClaim): string {
+export function claimPeriodText({
+  startMonth,
+  endMonth,
+  expiresOn,
+  status,
+}: Pick<ShownClaim, 'startMonth' | 'endMonth' | 'expiresOn' | 'status'>): string {
   if (startMonth) {
     const start = monthText(`${startMonth}-01`);
     return endMonth ? `${start} – ${monthText(`${endMonth}-01`)}` : `Since ${start}`;
   }
   if (!expiresOn) return 'No expiry date';
   return `${status === 'expired' ? 'Expired' : 'Expires'} ${dateText(expiresOn)}`;
+}
+
+/** A certificate's type or a role's tags: "First aid", "Infants, Twins". Empty if it has none. */
+export function claimLabelsText({
+  certificateType,
+  tags = [],
+}: Pick<ShownClaim, 'certificateType' | 'tags'>): string {
+  return certificateType
+    ? certificateTypeNames[certificateType]
+    : tags.map((tag) => roleTagNames[tag]).join(', ');
 }

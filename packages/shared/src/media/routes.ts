@@ -2,9 +2,18 @@ import { z } from 'zod';
 import { defineRoute, EITHER_SIDE, idField, routeUrl } from '../contract';
 import { MEDIA_KINDS } from './limits';
 
+const UPLOAD_PURPOSES = [
+  'profile_photo',
+  'intro_video',
+  'evidence',
+  'id_document',
+  'selfie',
+  'background_report',
+  'chat_image',
+] as const;
 const uploadPurposeField = z.enum(
-  ['profile_photo', 'intro_video', 'evidence', 'chat_image'],
-  'Say what the file is for: profile_photo, intro_video, evidence or chat_image'
+  UPLOAD_PURPOSES,
+  `Say what the file is for: ${UPLOAD_PURPOSES.join(', ')}`
 );
 export type UploadPurpose = z.output<typeof uploadPurposeField>;
 
@@ -61,7 +70,7 @@ export const mediaRoutes = {
   download: defineRoute({
     method: 'GET',
     path: '/media/:id/:variant',
-    summary: 'Sends a file or a range of it. Evidence and chat images need an entitled token',
+    summary: 'Sends a file or a range of it. Private files need an entitled token',
     access: 'public',
     params: z.object({ id: idField, variant: z.enum(MEDIA_VARIANTS) }),
     produces: 'application/octet-stream',

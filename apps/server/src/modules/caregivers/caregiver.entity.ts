@@ -1,4 +1,10 @@
-import type { CareType, PersonalityTrait, SpokenLanguage } from '@tendnest/shared';
+import type {
+  CareType,
+  CertificateType,
+  PersonalityTrait,
+  RoleTag,
+  SpokenLanguage,
+} from '@tendnest/shared';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
 const GENERATED = { type: 'boolean', insert: false, update: false } as const;
@@ -38,7 +44,18 @@ export class Caregiver {
 
   @Column('boolean') verifiedExperience!: boolean;
   @Column('int') verifiedMonths!: number;
+  /** The kinds of care in which a role is verified. */
+  @Column('text', { array: true }) verifiedCareTypes!: CareType[];
+  /** Has only the tags of verified roles, each with at least one month. */
+  @Column('jsonb') verifiedTagMonths!: Partial<Record<RoleTag, number>>;
   @Column('int') verifiedCertifications!: number;
+  @Column('text', { array: true }) verifiedCertificateTypes!: CertificateType[];
+  /** The identity is verified, and the cover is the approved photo. */
+  @Column('boolean') identityVerified!: boolean;
+  /** The cover that an operator last matched to the verified identity. */
+  @Column('uuid', { nullable: true }) approvedPhotoId!: string | null;
+  @Column('boolean') backgroundReportVerified!: boolean;
+  /** A role or a certificate waits for its check. */
   @Column('boolean') pendingVerification!: boolean;
   /** What "verified only" asks for: verified experience, and nothing pending. */
   @Column(GENERATED) readonly fullyVerified!: boolean;

@@ -13,8 +13,13 @@ import { CertificationExpiryService } from './claims/certification-expiry.servic
 import { ClaimsService } from './claims/claims.service';
 import { ProfileEditorService } from './profile-editor.service';
 import { ProfileViews } from './profile.views';
-import { VerificationController } from './claims/verification.controller';
-import { VerificationService } from './claims/verification.service';
+import { VerificationController } from './verification/verification.controller';
+import { VerificationService } from './verification/verification.service';
+import { VerificationViews } from './verification/verification.views';
+import { BadgesService } from './claims/badges.service';
+import { ClaimFilesService } from './claims/claim-files.service';
+import { ReferencesController } from './references/references.controller';
+import { ReferencesService } from './references/references.service';
 
 @Module({
   imports: [
@@ -24,7 +29,7 @@ import { VerificationService } from './claims/verification.service';
     NotificationsModule,
     OperatorsModule,
   ],
-  controllers: [CaregiversController, VerificationController],
+  controllers: [CaregiversController, ReferencesController, VerificationController],
   providers: [
     ProfileSyncService,
     CaregiversService,
@@ -32,7 +37,11 @@ import { VerificationService } from './claims/verification.service';
     ClaimsService,
     ProfileEditorService,
     ProfileViews,
+    BadgesService,
+    ClaimFilesService,
+    ReferencesService,
     VerificationService,
+    VerificationViews,
   ],
   exports: [CaregiversService],
 })

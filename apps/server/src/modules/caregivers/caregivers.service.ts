@@ -4,7 +4,7 @@ import { lockUser, MembersService } from '#modules/accounts';
 import { MediaService, Upload } from '#modules/media';
 import { EventsService, Refusal, type Queryable, type Tx } from '#platform';
 import { Caregiver } from './caregiver.entity';
-import { caregiverChanged } from './caregivers.events';
+import { caregiverChanged, coverChanged } from './caregivers.events';
 import { isComplete } from './profile.rules';
 
 type Rating = Pick<Caregiver, 'ratingAvg' | 'ratingCount' | 'rankingScore'>;
@@ -46,11 +46,13 @@ export class CaregiversService {
     const after = { ...before, ...change };
     const dropped = filesOf(before).filter((id) => !filesOf(after).includes(id));
     await this.media.release(tx, dropped);
+    const hasNewCover = after.photoIds[0] !== before.photoIds[0];
     await tx.manager.update(Caregiver, before.id, {
       ...change,
-      ...(after.photoIds[0] !== before.photoIds[0] && (await this.showCover(tx, after))),
+      ...(hasNewCover && (await this.showCover(tx, after))),
       complete: isComplete(after),
     });
+    if (hasNewCover) await this.events.emit(tx, coverChanged, { caregiverId: before.id });
     const caregiver = await this.lock(tx, before.id);
     await this.events.emit(tx, caregiverChanged, { caregiver });
     return caregiver;

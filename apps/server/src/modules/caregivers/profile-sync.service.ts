@@ -12,9 +12,9 @@ import { NotificationsService } from '#modules/notifications';
 import { EventsService, type Tx } from '#platform';
 import { Caregiver } from './caregiver.entity';
 import { CaregiversService } from './caregivers.service';
+import { BadgesService } from './claims/badges.service';
 import { Claim } from './claims/claim.entity';
 import { ClaimsService } from './claims/claims.service';
-import { badgesFor } from './profile.rules';
 
 const ERASED: Partial<Caregiver> = {
   headline: '',
@@ -32,7 +32,6 @@ const ERASED: Partial<Caregiver> = {
   timeZone: 'UTC',
   photoIds: [],
   videoId: null,
-  ...badgesFor([]),
 };
 
 /** Keeps a profile in step with its account. */
@@ -42,6 +41,7 @@ export class ProfileSyncService implements OnModuleInit {
     private readonly events: EventsService,
     private readonly caregivers: CaregiversService,
     private readonly claims: ClaimsService,
+    private readonly badges: BadgesService,
     private readonly notifications: NotificationsService
   ) {}
 
@@ -58,7 +58,7 @@ export class ProfileSyncService implements OnModuleInit {
     this.follow(nameChanged, (tx, caregiver) => this.checkAgain(tx, caregiver));
     this.follow(accountErased, async (tx, caregiver) => {
       await tx.manager.delete(Claim, { caregiverId: caregiver.id });
-      await this.caregivers.update(tx, caregiver, ERASED);
+      await this.badges.refresh(tx, await this.caregivers.update(tx, caregiver, ERASED));
     });
   }
 
@@ -72,12 +72,16 @@ export class ProfileSyncService implements OnModuleInit {
   }
 
   private async checkAgain(tx: Tx, caregiver: Caregiver): Promise<void> {
+    const hadBadges = await tx.manager.existsBy(Claim, {
+      caregiverId: caregiver.id,
+      status: 'verified',
+    });
     await this.claims.resubmitAll(tx, caregiver);
-    if (!caregiver.verifiedExperience && caregiver.verifiedCertifications === 0) return;
+    if (!hadBadges) return;
     await this.notifications.send(tx, [caregiver.id], {
       kind: 'claims_resubmitted',
       title: "We're checking your badges again",
-      body: 'Your name changed, so your experience and certifications are pending until we have matched them to it.',
+      body: 'Your name changed, so your badges are pending until we have matched them to it.',
       subject: { type: 'my_profile' },
     });
   }

@@ -3,14 +3,19 @@ import {
   type CaregiverProfile,
   type CaregiverSummary,
   type OwnCaregiverProfile,
-  type ShownClaim,
 } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
 import { notBlocked } from '#modules/accounts';
 import { photoOf, videoOf, type PhotoFacts, type VideoFacts } from '#modules/media';
 import { DatabaseService, Refusal, type Caller } from '#platform';
 import type { Caregiver } from './caregiver.entity';
-import { fullClaimJson, fullClaimOf, shownClaimJson, type ClaimJson } from './claims/claim.sql';
+import {
+  fullClaimJson,
+  fullClaimOf,
+  personalCheckColumns,
+  shownClaimJson,
+  type ClaimJson,
+} from './claims/claim.sql';
 import { missingSteps } from './profile.rules';
 import { summaryJson } from './summary.sql';
 
@@ -35,10 +40,14 @@ export class ProfileViews {
   constructor(private readonly database: DatabaseService) {}
 
   asFamiliesSeeIt(id: string, viewer: Caller): Promise<CaregiverProfile> {
-    return this.read<ShownClaim>(sql`c.id = ${id} AND ${profileIsOpenTo(viewer)}`, {
-      shape: shownClaimJson,
-      chosen: sql`k.status IN ('submitted', 'verified')`,
-    });
+    return this.read<CaregiverProfile['claims'][number]>(
+      sql`c.id = ${id} AND ${profileIsOpenTo(viewer)}`,
+      {
+        shape: shownClaimJson,
+        chosen: sql`k.status IN ('submitted', 'verified')
+        AND k.kind IN ('experience', 'certification')`,
+      }
+    );
   }
 
   async own(id: string): Promise<OwnCaregiverProfile> {
@@ -75,7 +84,8 @@ export class ProfileViews {
           SELECT ${claims.shape} FROM caregiver_claims k
           WHERE k.caregiver_id = c.id AND ${claims.chosen}
           ORDER BY k.end_month DESC NULLS FIRST, k.start_month DESC, k.id
-        )) AS claims
+        )) AS claims,
+        ${personalCheckColumns}
       FROM caregivers c JOIN users u ON u.id = c.id
       WHERE ${wanted}`,
       { prepared: true }

@@ -4,6 +4,7 @@ import { HttpAdapterHost } from '@nestjs/core';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import type { FastifyInstance } from 'fastify';
 import { accountErased } from '#modules/accounts';
+import { OperatorsModule } from '#modules/operators';
 import { EventsService } from '#platform';
 import { DownloadsService } from './files/downloads.service';
 import { Upload } from './upload.entity';
@@ -16,7 +17,7 @@ import { VideoConverterService } from './processing/video-converter.service';
 import { MediaProcessingService } from './processing/media-processing.service';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([Upload])],
+  imports: [TypeOrmModule.forFeature([Upload]), OperatorsModule],
   controllers: [MediaController],
   providers: [
     DownloadsService,

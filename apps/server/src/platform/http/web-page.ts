@@ -19,8 +19,10 @@ const STYLE = `
   h2 { margin: 28px 0 0; font-size: 1.125rem; }
   p { margin: 8px 0 0; color: var(--secondary); }
   label { display: block; margin: 16px 0 6px; font-weight: 600; }
-  input, select, button, .button { display: block; width: 100%; min-height: 52px; padding: 14px; border-radius: 12px; font: inherit; }
-  input, select { border: 1px solid var(--fieldOutline); background: var(--card); color: inherit; }
+  input, select, textarea, button, .button { display: block; width: 100%; min-height: 52px; padding: 14px; border-radius: 12px; font: inherit; }
+  .tick { display: flex; gap: 12px; align-items: center; min-height: 44px; font-weight: 400; }
+  .tick input { flex: none; width: 24px; min-height: 24px; margin: 0; accent-color: var(--action); }
+  input, select, textarea { border: 1px solid var(--fieldOutline); background: var(--card); color: inherit; }
   [aria-invalid=true] { border-color: var(--error); }
   [aria-invalid=true] + small { color: var(--error); }
   small { display: block; margin-top: 4px; color: var(--caption); }
@@ -74,6 +76,8 @@ interface PageField {
   optional?: boolean;
   /** Makes it a list to choose from. */
   options?: { value: string; label: string }[];
+  /** Makes it a box for several lines, of up to this many characters. */
+  paragraphLimit?: number;
 }
 
 export function formField(field: PageField): string {
@@ -87,6 +91,10 @@ export function formField(field: PageField): string {
         ${option.label}
       </option>`
   );
+  const paragraph =
+    field.paragraphLimit &&
+    html`<textarea $${shared} rows="5" maxlength="${String(field.paragraphLimit)}">
+${value}</textarea>`;
   const control = choices
     ? html`<select $${shared}>
         <option value="">Choose</option>
@@ -101,6 +109,6 @@ export function formField(field: PageField): string {
         spellcheck="false"
       />`;
   return html`<label for="${name}">${label}</label>
-    $${control}
+    $${paragraph || control}
     <small id="${name}-note">${error ?? hint}</small>`;
 }

@@ -5,6 +5,7 @@ import sql from 'sql-template-tag';
 import { LessThanOrEqual, Repository } from 'typeorm';
 import { Clock } from '../clock';
 import { DatabaseService } from '../database/database.service';
+import type { Queryable } from '../database/queryable';
 import { tokenDigest } from '../http/callers.service';
 import { BackgroundService } from '../timers/background.service';
 import { SpentAllowance } from './spent-allowance.entity';
@@ -22,7 +23,7 @@ export interface RateLimit {
 const keyOf = (limit: RateLimit, subject: string): string =>
   tokenDigest(`${limit.name}:${subject}`);
 
-/** Allowances that every server shares. Call it outside transactions: a refusal must count too. */
+/** Allowances that every server shares. */
 @Injectable()
 export class RateLimitsService implements OnModuleInit {
   constructor(
@@ -39,18 +40,29 @@ export class RateLimitsService implements OnModuleInit {
     );
   }
 
+  /** Call it outside transactions: a refusal must count too. */
   async spend(limit: RateLimit, subject: string, cost = 1): Promise<void> {
+    const refusal = await this.spendIn(this.database, limit, subject, cost);
+    if (refusal) throw refusal;
+  }
+
+  /** Gives the refusal, if there is one. In a transaction, it counts only if that commits. */
+  async spendIn(
+    database: Queryable,
+    limit: RateLimit,
+    subject: string,
+    cost = 1
+  ): Promise<TooManyRequests | undefined> {
     const now = this.clock.now();
-    const { spent, resetsAt } = await this.database.one<{ spent: number; resetsAt: Date }>(sql`
+    const { spent, resetsAt } = await database.one<{ spent: number; resetsAt: Date }>(sql`
       INSERT INTO rate_limits AS held (key, spent, resets_at)
       VALUES (${keyOf(limit, subject)}, ${cost}, ${shifted(now, limit.windowMs)})
       ON CONFLICT (key) DO UPDATE SET
         spent = excluded.spent + CASE WHEN held.resets_at > ${now} THEN held.spent ELSE 0 END,
         resets_at = CASE WHEN held.resets_at > ${now} THEN held.resets_at ELSE excluded.resets_at END
       RETURNING spent, resets_at`);
-    if (spent > limit.allowance) {
-      throw new TooManyRequests(limit.reason, resetsAt.getTime() - now.getTime());
-    }
+    if (spent <= limit.allowance) return undefined;
+    return new TooManyRequests(limit.reason, resetsAt.getTime() - now.getTime());
   }
 
   async reset(limit: RateLimit, subject: string): Promise<void> {

@@ -80,7 +80,10 @@ function ClaimsToMend({ profile }: Of): ReactNode {
   const { navigate } = useStack();
   return profile.claims.map((claim) => {
     const { note, remedy } = claimStatusLook(claim);
-    const onPress = (): void => navigate('EditClaim', { kind: claim.kind, claimId: claim.id });
+    const onPress = (): void =>
+      claim.kind === 'cover_photo'
+        ? navigate('ProfileStep', { step: 'photos' })
+        : navigate('EditClaim', { kind: claim.kind, claimId: claim.id });
     const title = claim.status === 'rejected' ? `${claim.title} wasn't accepted` : claim.title;
     return remedy ? (
       <Notice key={claim.id} tone="warning" title={title} action={{ label: remedy, onPress }}>

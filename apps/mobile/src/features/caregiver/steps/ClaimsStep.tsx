@@ -1,4 +1,4 @@
-import { claimPeriodText, type ClaimKind, type FullClaimReply } from '@tendnest/shared';
+import { claimPeriodText, type FullClaimReply, type ShownClaim } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import {
   Button,
@@ -18,7 +18,7 @@ import { claimStatusLook } from '../claimStatus';
 import { stepWords } from '../stepWords';
 import { CollectionStep, type StepProps } from './StepFrame';
 
-const NONE_YET: Record<ClaimKind, { title: string; message: string }> = {
+const NONE_YET: Record<ShownClaim['kind'], { title: string; message: string }> = {
   experience: {
     title: 'No experience added yet',
     message:

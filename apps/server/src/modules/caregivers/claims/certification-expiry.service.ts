@@ -1,20 +1,26 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { dateText, EXPIRY_WARNING_DAYS } from '@tendnest/shared';
+import { claimKindNames, dateText, EXPIRY_WARNING_DAYS } from '@tendnest/shared';
 import { NotificationsService } from '#modules/notifications';
 import { DeadlinesService, type Tx } from '#platform';
 import { startOfDayIn } from './start-of-day';
 import type { Caregiver } from '../caregiver.entity';
 import { CaregiversService } from '../caregivers.service';
 import { Claim } from './claim.entity';
-import { ClaimsService } from './claims.service';
+import { UNCHECKED } from './claim.rules';
+import { BadgesService } from './badges.service';
+import { ClaimFilesService } from './claim-files.service';
 
-/** A certification loses its badge as its expiry day begins, where its owner lives. */
+const renewalOf = ({ kind }: Claim): string =>
+  kind === 'background_report' ? 'a newer report' : 'the renewed certificate';
+
+/** A certificate or background report loses its badge as its expiry day begins at home. */
 @Injectable()
 export class CertificationExpiryService implements OnModuleInit {
   constructor(
     private readonly deadlines: DeadlinesService,
     private readonly caregivers: CaregiversService,
-    private readonly claims: ClaimsService,
+    private readonly badges: BadgesService,
+    private readonly files: ClaimFilesService,
     private readonly notifications: NotificationsService
   ) {}
 
@@ -44,29 +50,32 @@ export class CertificationExpiryService implements OnModuleInit {
     }
   }
 
-  private async warn(tx: Tx, { caregiverId, title, expiresOn, expireAt }: Claim): Promise<void> {
+  private async warn(tx: Tx, claim: Claim): Promise<void> {
+    const { caregiverId, kind, title, expiresOn, expireAt } = claim;
     if (!expiresOn || !expireAt || expireAt <= tx.now) return;
     await this.notifications.send(tx, [caregiverId], {
       kind: 'certification_expiring',
-      title: 'A certification expires soon',
-      body: `“${title}” expires on ${dateText(expiresOn)}. Add the renewed certificate to keep it on your profile.`,
+      title: `A ${claimKindNames[kind]} expires soon`,
+      body: `“${title}” expires on ${dateText(expiresOn)}. Add ${renewalOf(claim)} to keep it on your profile.`,
       subject: { type: 'my_profile' },
     });
   }
 
-  private async expire(tx: Tx, { id, caregiverId, title }: Claim): Promise<void> {
+  private async expire(tx: Tx, claim: Claim): Promise<void> {
+    const { id, caregiverId, kind, title } = claim;
     const caregiver = await this.caregivers.lock(tx, caregiverId);
     await tx.manager.update(Claim, id, {
       status: 'expired',
-      checkedBy: null,
-      checkedOn: null,
+      ...UNCHECKED,
+      scanRequest: null,
       warnAt: null,
     });
-    await this.claims.refreshBadges(tx, caregiver);
+    await this.files.eraseIfConfidential(tx, claim);
+    await this.badges.refresh(tx, caregiver);
     await this.notifications.send(tx, [caregiverId], {
       kind: 'certification_expired',
-      title: 'A certification has expired',
-      body: `Families no longer see “${title}”. Add the renewed certificate to bring it back.`,
+      title: `A ${claimKindNames[kind]} has expired`,
+      body: `Families no longer see “${title}”. Add ${renewalOf(claim)} to bring it back.`,
       subject: { type: 'my_profile' },
     });
   }

@@ -1,47 +1,54 @@
-import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import {
   calendarDayOf,
   CLAIM_LIMIT,
+  claimKindNames,
   EXPIRY_WARNING_DAYS,
   type ClaimEntry,
   type FullClaim,
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { MediaService } from '#modules/media';
+import { Not } from 'typeorm';
 import { DatabaseService, newId, Refusal, type Tx } from '#platform';
-import { startOfDayIn } from './start-of-day';
 import type { Caregiver } from '../caregiver.entity';
 import { CaregiversService } from '../caregivers.service';
-import { fullClaimJson, fullClaimOf, type ClaimJson } from './claim.sql';
+import { NOT_ASKED, ReferencesService } from '../references/references.service';
+import { BadgesService } from './badges.service';
+import { ClaimFilesService } from './claim-files.service';
 import { Claim } from './claim.entity';
-import { badgesFor, isShownToFamilies } from '../profile.rules';
+import {
+  alreadyStates,
+  asksTheSame,
+  isListed,
+  objectionTo,
+  statedBy,
+  UNCHECKED,
+} from './claim.rules';
+import { fullClaimJson, fullClaimOf, type ClaimJson } from './claim.sql';
+import { startOfDayIn } from './start-of-day';
 
-function assertPossible(entry: ClaimEntry, today: string): void {
-  if (entry.kind === 'certification') {
-    if (entry.expiresOn === null || entry.expiresOn > today) return;
-    throw Refusal.invalid({ expiresOn: 'This has already expired. Add the renewed certificate' });
-  }
-  if (entry.startMonth > today) {
-    throw Refusal.invalid({ startMonth: "The start can't be in the future" });
-  }
-  if (entry.endMonth !== null && entry.endMonth > today) {
-    throw Refusal.invalid({ endMonth: "The end can't be in the future" });
-  }
+const NEEDS_NEW_NAME = 'Your name changed, so we need to see this again with your new name on it.';
+
+function assertRoomFor(entry: ClaimEntry, others: Claim[]): void {
+  if (others.length < (isListed(entry) ? CLAIM_LIMIT : 1)) return;
+  const kinds = entry.kind === 'experience' ? 'experience entries' : 'certifications';
+  throw Refusal.conflict(
+    'too_many_claims',
+    isListed(entry)
+      ? `A profile holds up to ${CLAIM_LIMIT} ${kinds}. Remove one first.`
+      : `You have already sent your ${claimKindNames[entry.kind]}. Open it to change it.`
+  );
 }
 
-/** A repeated request, or a save that changes nothing, must cost no badge and no place in line. */
-function alreadyStates(claim: Claim, entry: ClaimEntry): boolean {
-  return isShownToFamilies(claim) && isDeepStrictEqual({ ...claim, ...entry }, { ...claim });
-}
-
-/** Experience entries and certifications, as their owner submits them. */
+/** Claims, as their owner submits them. */
 @Injectable()
 export class ClaimsService {
   constructor(
     private readonly database: DatabaseService,
     private readonly caregivers: CaregiversService,
-    private readonly media: MediaService
+    private readonly badges: BadgesService,
+    private readonly files: ClaimFilesService,
+    private readonly references: ReferencesService
   ) {}
 
   add(caregiverId: string, entry: ClaimEntry): Promise<FullClaim> {
@@ -50,11 +57,7 @@ export class ClaimsService {
       const others = await tx.manager.findBy(Claim, { caregiverId, kind: entry.kind });
       const same = others.find((claim) => alreadyStates(claim, entry));
       if (same) return this.view(tx, same.id);
-      if (others.length >= CLAIM_LIMIT) {
-        const kinds = entry.kind === 'experience' ? 'experience entries' : 'certifications';
-        const message = `A profile holds up to ${CLAIM_LIMIT} ${kinds}. Remove one first.`;
-        throw Refusal.conflict('too_many_claims', message);
-      }
+      assertRoomFor(entry, others);
       return this.submit(tx, caregiver, entry);
     });
   }
@@ -64,20 +67,23 @@ export class ClaimsService {
       const caregiver = await this.caregivers.lockActive(tx, caregiverId);
       const earlier = await tx.manager.findOneBy(Claim, { id, caregiverId, kind: entry.kind });
       if (!earlier) throw Refusal.notFound('item');
-      return alreadyStates(earlier, entry)
-        ? this.view(tx, id)
-        : this.submit(tx, caregiver, entry, earlier);
+      if (!alreadyStates(earlier, entry)) return this.submit(tx, caregiver, entry, earlier);
+      if (earlier.scanRequest) {
+        throw Refusal.invalid({ evidenceId: 'Replace the file that we asked about' });
+      }
+      return this.view(tx, id);
     });
   }
 
   remove(caregiverId: string, id: string): Promise<void> {
     return this.database.transaction(async (tx) => {
       const caregiver = await this.caregivers.lockActive(tx, caregiverId);
-      const claim = await tx.manager.findOneBy(Claim, { id, caregiverId });
+      const kind = Not<Claim['kind']>('cover_photo');
+      const claim = await tx.manager.findOneBy(Claim, { id, caregiverId, kind });
       if (!claim) throw Refusal.notFound('item');
       await tx.manager.delete(Claim, id);
-      if (claim.evidenceId) await this.media.release(tx, [claim.evidenceId]);
-      await this.refreshBadges(tx, caregiver);
+      await this.files.release(tx, claim);
+      await this.badges.refresh(tx, caregiver);
     });
   }
 
@@ -85,16 +91,13 @@ export class ClaimsService {
   async resubmitAll(tx: Tx, caregiver: Caregiver): Promise<void> {
     await tx.rows(sql`
       UPDATE caregiver_claims SET status = 'submitted', version = version + 1,
-        checked_by = NULL, checked_on = NULL,
+        checked_by = NULL, checked_on = NULL, needs_review = false,
         priority = priority OR ${caregiver.verifiedExperience},
-        submitted_at = CASE WHEN status = 'verified' THEN ${tx.now} ELSE submitted_at END
+        submitted_at = CASE WHEN status = 'verified' THEN ${tx.now} ELSE submitted_at END,
+        scan_request = CASE WHEN evidence_id IS NULL AND referee IS NULL
+          THEN ${NEEDS_NEW_NAME} ELSE scan_request END
       WHERE caregiver_id = ${caregiver.id} AND status IN ('submitted', 'verified')`);
-    await this.refreshBadges(tx, caregiver);
-  }
-
-  async refreshBadges(tx: Tx, caregiver: Caregiver): Promise<void> {
-    const claims = await tx.manager.findBy(Claim, { caregiverId: caregiver.id });
-    await this.caregivers.update(tx, caregiver, badgesFor(claims));
+    await this.badges.refresh(tx, caregiver);
   }
 
   private async submit(
@@ -104,35 +107,40 @@ export class ClaimsService {
     earlier?: Claim
   ): Promise<FullClaim> {
     const { id: caregiverId, timeZone } = caregiver;
-    assertPossible(entry, calendarDayOf(tx.now, timeZone));
-    const { evidenceId } = entry;
-    if (earlier?.evidenceId && earlier.evidenceId !== evidenceId) {
-      await this.media.release(tx, [earlier.evidenceId]);
+    const objection = objectionTo(entry, calendarDayOf(tx.now, timeZone));
+    if (objection) throw Refusal.invalid(objection);
+    if (entry.kind === 'identity' && caregiver.photoIds.length === 0) {
+      const message = 'Add a photo of yourself to your profile first. We compare it with your ID.';
+      throw Refusal.conflict('no_cover_photo', message);
     }
-    if (evidenceId && evidenceId !== earlier?.evidenceId) {
-      await this.media.attach(tx, { id: evidenceId, ownerId: caregiverId, purpose: 'evidence' });
-    }
+    await this.files.replace(tx, caregiverId, entry, earlier);
     const id = earlier?.id ?? newId();
-    const expiresOn = entry.kind === 'certification' ? entry.expiresOn : null;
+    const stated = statedBy(entry, earlier);
+    const { expiresOn } = stated;
     await tx.manager.upsert(
       Claim,
       {
-        ...entry,
+        ...stated,
+        ...UNCHECKED,
+        ...(earlier && !asksTheSame(earlier, stated) && NOT_ASKED),
         id,
         caregiverId,
         status: 'submitted',
         version: (earlier?.version ?? 0) + 1,
         priority:
-          caregiver.verifiedExperience || (earlier?.status === 'submitted' && earlier.priority),
-        submittedAt: tx.now,
-        checkedBy: null,
-        checkedOn: null,
+          (isListed(entry) && caregiver.verifiedExperience) ||
+          (earlier?.status === 'submitted' && earlier.priority),
+        // A scan that we asked for keeps its place in line.
+        submittedAt: earlier?.scanRequest ? earlier.submittedAt : tx.now,
+        scanRequest: null,
+        eraseFilesAt: null,
         warnAt: expiresOn ? startOfDayIn(timeZone, expiresOn, EXPIRY_WARNING_DAYS) : null,
         expireAt: expiresOn ? startOfDayIn(timeZone, expiresOn) : null,
       },
       ['id']
     );
-    await this.refreshBadges(tx, caregiver);
+    if (stated.referee) await this.references.askAboutSubmitted(tx, id);
+    await this.badges.refresh(tx, caregiver);
     return this.view(tx, id);
   }
 

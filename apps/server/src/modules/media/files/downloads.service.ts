@@ -3,6 +3,7 @@ import type { MediaKind, MediaVariant } from '@tendnest/shared';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import parseRange from 'range-parser';
 import sql from 'sql-template-tag';
+import { AuditLogService } from '#modules/operators';
 import { DatabaseService, Refusal, type ByteRange, type Caller } from '#platform';
 import { PURPOSES } from '../uploads/purposes.rules';
 import { UploadFilesService } from './upload-files.service';
@@ -43,7 +44,8 @@ function wantedRange(
 export class DownloadsService {
   constructor(
     private readonly database: DatabaseService,
-    private readonly files: UploadFilesService
+    private readonly files: UploadFilesService,
+    private readonly auditLog: AuditLogService
   ) {}
 
   async send(
@@ -71,6 +73,7 @@ export class DownloadsService {
       reply.header('content-range', `bytes */${size}`);
       throw new Refusal(416, 'outside_file', `This file has only ${size} bytes.`);
     }
+    if (caller?.role === 'operator') await this.logViewing(caller.id, upload);
     const content = await this.files.read(id, variant, range);
     if (range)
       reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
@@ -82,5 +85,12 @@ export class DownloadsService {
         'content-type': MEDIA_TYPES[variant === 'poster' ? 'photo' : upload.kind],
       })
       .send(content);
+  }
+
+  private async logViewing(operatorId: string, { purpose, ownerId }: Served): Promise<void> {
+    const { loggedAs } = PURPOSES[purpose];
+    if (!loggedAs) return;
+    const viewing = { action: 'file.view', summary: `Viewed ${loggedAs}`, subjectId: ownerId };
+    await this.database.transaction((tx) => this.auditLog.record(tx, operatorId, viewing));
   }
 }

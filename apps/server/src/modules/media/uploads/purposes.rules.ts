@@ -16,6 +16,8 @@ interface PurposeRules {
   expected: string;
   isPublic: boolean;
   sizes: PhotoSizes;
+  /** What the audit log calls it, if each viewing by an operator is logged. */
+  loggedAs?: string;
 }
 
 const A_PHOTO = 'a JPEG, PNG, WebP or HEIC photo';
@@ -23,16 +25,26 @@ const WHOLE: PhotoSizes = { fullPx: 1600, cardPx: 720, cardFit: 'inside', cardBu
 // A page of twenty cards has to load quickly on a weak connection.
 const PORTRAIT: PhotoSizes = { fullPx: 1600, cardPx: 288, cardFit: 'cover', cardBudgetKb: 11 };
 const SMALL_PRINT: PhotoSizes = { ...WHOLE, fullPx: 2400 };
+const PAPERS: PurposeRules = {
+  kinds: ['document', 'photo'],
+  expected: `a PDF, or ${A_PHOTO}`,
+  isPublic: false,
+  sizes: SMALL_PRINT,
+};
 
 export const PURPOSES: Record<Purpose, PurposeRules> = {
   profile_photo: { kinds: ['photo'], expected: A_PHOTO, isPublic: true, sizes: PORTRAIT },
   intro_video: { kinds: ['video'], expected: 'an MP4 or MOV video', isPublic: true, sizes: WHOLE },
-  evidence: {
-    kinds: ['document', 'photo'],
-    expected: `a PDF, or ${A_PHOTO}`,
+  evidence: PAPERS,
+  id_document: { ...PAPERS, loggedAs: 'a photo ID' },
+  selfie: {
+    kinds: ['photo'],
+    expected: A_PHOTO,
     isPublic: false,
-    sizes: SMALL_PRINT,
+    sizes: WHOLE,
+    loggedAs: 'a selfie',
   },
+  background_report: { ...PAPERS, loggedAs: 'a background report' },
   chat_image: { kinds: ['photo'], expected: A_PHOTO, isPublic: false, sizes: WHOLE },
   ad_image: { kinds: ['photo'], expected: A_PHOTO, isPublic: true, sizes: WHOLE },
 };

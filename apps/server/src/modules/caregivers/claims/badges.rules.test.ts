@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { badgesFor } from './profile.rules';
+import { badgesFor } from './badges.rules';
 
 const role = (startMonth, endMonth, status = 'verified') => ({
   kind: 'experience',
   status,
+  careType: 'nanny',
+  tags: [],
   startMonth,
   endMonth,
   checkedOn: '2027-03-01',
@@ -36,6 +38,29 @@ test('verified months are the calendar months that some verified role covers', (
       expect(badgesFor(claims)).toMatchObject({
         verifiedMonths: covered.length,
         verifiedExperience: covered.length > 0,
+      });
+    }),
+    { seed: 3 }
+  );
+});
+
+test('a tag has the months of the verified roles that carry it, and no others are named', () => {
+  const month = fc.integer({ min: 1, max: 9 }).map((number) => `2020-0${number}`);
+  const roles = fc
+    .tuple(
+      month,
+      month,
+      fc.constantFrom('verified', 'submitted'),
+      fc.subarray(['infants', 'twins'])
+    )
+    .map(([one, other, status, tags]) => ({ ...role(...[one, other].sort(), status), tags }));
+  fc.assert(
+    fc.property(fc.array(roles), (claims) => {
+      const monthsOf = (tag) =>
+        badgesFor(claims.filter(({ tags }) => tags.includes(tag))).verifiedMonths || undefined;
+      expect(badgesFor(claims).verifiedTagMonths).toEqual({
+        infants: monthsOf('infants'),
+        twins: monthsOf('twins'),
       });
     }),
     { seed: 3 }
