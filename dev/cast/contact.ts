@@ -35,6 +35,14 @@ export function confirmationLinkSentTo(stack: HasInbox, email: string): Promise<
   return readFromInbox(stack, email, /http\S+email-confirmation\S+/);
 }
 
+/** Opens the page that the newest alert to `address` links to, and gives its link into the app. */
+export async function appLinkSentTo(stack: HasInbox, address: string): Promise<string> {
+  const page = await fetch(await readFromInbox(stack, address, /http\S+\/open\/\S+/));
+  const link = /tendnest:\/\/[^"]+/.exec(await page.text())?.[0];
+  if (!link) throw new Error(`${page.url} has no link into the app`);
+  return link;
+}
+
 export async function confirmEmail(
   stack: HasInbox,
   { email, password = CAST_PASSWORD }: { email: string; password?: string }

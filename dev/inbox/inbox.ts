@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import Fastify from 'fastify';
-import { simpleParser } from 'mailparser';
+import { simpleParser, type HeaderLines } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { z } from 'zod';
 import type { StandIn, StandInOptions } from '../stack/stand-in';
@@ -22,6 +22,13 @@ type Search = { Querystring: { to?: string } };
 
 function smtpRefusal(responseCode: number, words: string): Error {
   return Object.assign(new Error(words), { responseCode });
+}
+
+/** RFC 8058 asks for both headers. */
+function oneClickUrlIn(headerLines: HeaderLines): string | undefined {
+  const header = (name: string): string => headerLines.find(({ key }) => key === name)?.line ?? '';
+  if (!header('list-unsubscribe-post').endsWith('List-Unsubscribe=One-Click')) return undefined;
+  return /<(\S+)>/.exec(header('list-unsubscribe'))?.[1];
 }
 
 /** An SMTP server and an SMS gateway that keep what they receive and show it on a page. */
@@ -44,9 +51,10 @@ export class Inbox implements StandIn {
       done(this.down ? smtpRefusal(421, 'Try again later') : null),
     onRcptTo: ({ address }, _session, done) => done(this.refusalOf(address)),
     onData: (stream, { envelope }, done) => {
-      simpleParser(stream, { skipTextToHtml: true }).then(({ subject, text = '' }) => {
+      simpleParser(stream, { skipTextToHtml: true }).then(({ subject, text = '', headerLines }) => {
+        const mail = { subject, text: text.trimEnd(), oneClickUrl: oneClickUrlIn(headerLines) };
         for (const { address } of envelope.rcptTo) {
-          this.keep({ channel: 'mail', to: address, subject, text: text.trimEnd() });
+          this.keep({ channel: 'mail', to: address, ...mail });
         }
         done();
       }, done);

@@ -6,6 +6,8 @@ export interface InboxMessage {
   from?: string;
   subject?: string;
   text: string;
+  /** Where a mail program's own Unsubscribe button would post, if the headers allow one. */
+  oneClickUrl?: string;
   /** An ISO instant, by the stack's clock. */
   receivedAt: string;
 }

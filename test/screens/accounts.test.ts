@@ -111,7 +111,7 @@ test('the bell counts news as it comes, and a notification opens its subject', a
   await tap(/^Unread.*cancelled/);
   await see('Cancelled');
   await eventually(async () =>
-    expect(await client.call(notificationRoutes.unread)).toEqual({ count: 0 })
+    expect(await client.call(notificationRoutes.unread)).toEqual({ count: 0, unseen: [] })
   );
 });
 

@@ -73,10 +73,10 @@ describe('the inbox', () => {
       status: 404,
     });
     await reader.call(notificationRoutes.markRead, { params });
-    expect(await reader.call(notificationRoutes.unread)).toEqual({ count: 2 });
+    expect(await reader.call(notificationRoutes.unread)).toEqual({ count: 2, unseen: [] });
     await reader.call(notificationRoutes.markAllRead);
-    expect(await reader.call(notificationRoutes.unread)).toEqual({ count: 0 });
-    expect(await other.call(notificationRoutes.unread)).toEqual({ count: 3 });
+    expect(await reader.call(notificationRoutes.unread)).toEqual({ count: 0, unseen: [] });
+    expect(await other.call(notificationRoutes.unread)).toEqual({ count: 3, unseen: [] });
   });
 
   test('a notification is kept for 180 days', async () => {

@@ -32,6 +32,7 @@ import { outboxAndCallouts } from './30-outbox-and-callouts';
 import { emailClaims } from './31-email-claims';
 import { partingReceipts } from './32-parting-receipts';
 import { provenClaims } from './34-proven-claims';
+import { alerts } from './35-alerts';
 import { movingAges } from './36-moving-ages';
 
 export const migrations = [
@@ -69,5 +70,6 @@ export const migrations = [
   emailClaims,
   partingReceipts,
   provenClaims,
+  alerts,
   movingAges,
 ];

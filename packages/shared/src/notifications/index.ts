@@ -10,6 +10,8 @@ import {
   type SocketEvent,
 } from '../contract';
 
+export * from './alerts';
+
 /**
  * What a notification opens. A dispute, receipt or review request goes by its session's id, and a
  * chat by the other person's.
@@ -69,7 +71,26 @@ export const notificationRoutes = {
     path: '/notifications/unread',
     summary: `How many are unread, up to ${MOST_UNREAD_NOTIFICATIONS}`,
     access: ANY_MEMBER,
-    response: z.object({ count: z.int() }),
+    response: z.object({
+      count: z.int(),
+      /** Those that go by mail or SMS too. The app marks each as seen once it shows its subject. */
+      unseen: z.array(z.object({ id: idField, subject: notificationSubjectSchema })),
+    }),
+  }),
+  read: defineRoute({
+    method: 'GET',
+    path: '/notifications/:id',
+    summary: 'The one that a mail or SMS links to. Fetching it does not mark it',
+    access: ANY_MEMBER,
+    params: idParams,
+    response: notificationSchema,
+  }),
+  markSeen: defineRoute({
+    method: 'POST',
+    path: '/notifications/seen',
+    summary: 'Mark several as read, which stops the mail and SMS that would follow them',
+    access: ANY_MEMBER,
+    body: z.object({ ids: z.array(idField).max(MOST_UNREAD_NOTIFICATIONS) }),
   }),
   markRead: defineRoute({
     method: 'POST',

@@ -7,12 +7,21 @@ import {
   MOST_UNREAD_NOTIFICATIONS,
   shifted,
   type InboxNotification,
+  type notificationRoutes,
   type Page,
   type PageQuery,
 } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
-import { LessThan, Repository } from 'typeorm';
-import { BackgroundService, Clock, Cursor, DatabaseService, Refusal, type Tx } from '#platform';
+import { In, LessThan, Repository } from 'typeorm';
+import {
+  BackgroundService,
+  Clock,
+  Cursor,
+  DatabaseService,
+  Refusal,
+  type Reply,
+  type Tx,
+} from '#platform';
 import { Notification } from './notification.entity';
 
 const KEPT_MS = 180 * DAY_MS;
@@ -46,12 +55,21 @@ export class InboxService implements OnModuleInit {
     return byId.page(notifications, limit, ({ id }) => id);
   }
 
-  unread(userId: string): Promise<{ count: number }> {
+  async one(userId: string, id: string): Promise<InboxNotification> {
+    const notification = await this.notificationRepository.findOneBy({ userId, id });
+    if (!notification) throw Refusal.notFound('notification');
+    return notification;
+  }
+
+  unread(userId: string): Reply<typeof notificationRoutes.unread> {
     return this.database.one(
       sql`
-        SELECT count(*) FROM (
-          SELECT FROM notifications WHERE user_id = ${userId} AND NOT read
-          LIMIT ${MOST_UNREAD_NOTIFICATIONS}
+        SELECT count(*), coalesce(
+          json_agg(json_build_object('id', id, 'subject', subject)) FILTER (WHERE read_on_sight),
+          '[]') AS unseen
+        FROM (
+          SELECT id, subject, read_on_sight FROM notifications WHERE user_id = ${userId} AND NOT read
+          ORDER BY id DESC LIMIT ${MOST_UNREAD_NOTIFICATIONS}
         ) unread`,
       { prepared: true }
     );
@@ -60,6 +78,10 @@ export class InboxService implements OnModuleInit {
   async markRead(userId: string, id: string): Promise<void> {
     const { affected } = await this.notificationRepository.update({ userId, id }, { read: true });
     if (!affected) throw Refusal.notFound('notification');
+  }
+
+  async markSeen(userId: string, ids: string[]): Promise<void> {
+    await this.notificationRepository.update({ userId, id: In(ids) }, { read: true });
   }
 
   async markAllRead(userId: string): Promise<void> {

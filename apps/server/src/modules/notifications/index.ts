@@ -1,3 +1,4 @@
 export { InboxService } from './inbox.service';
-export { NotificationsService, type Notice, type NoticeWithSubject } from './notifications.service';
+export type { Notice, NoticeWithSubject } from './notice';
+export { NotificationsService } from './notifications.service';
 export { NotificationsModule } from './notifications.module';

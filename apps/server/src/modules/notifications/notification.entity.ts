@@ -12,6 +12,8 @@ export class Notification {
   @Column('jsonb', { nullable: true }) subject!: NotificationSubject | null;
   @Column('boolean') urgent!: boolean;
   @Column('boolean') read!: boolean;
+  /** Seeing its subject in the app counts as reading it. */
+  @Column('boolean') readOnSight!: boolean;
   @Column('uuid', { nullable: true }) aboutId!: string | null;
   @Column('timestamptz') createdAt!: Date;
 }

@@ -19,6 +19,16 @@ export class NotificationsController {
     return this.inbox.unread(caller.id);
   }
 
+  @Handles(notificationRoutes.read)
+  read(@Input() { caller, params }: Call<Routes['read']>): Reply<Routes['read']> {
+    return this.inbox.one(caller.id, params.id);
+  }
+
+  @Handles(notificationRoutes.markSeen)
+  markSeen(@Input() { caller, body }: Call<Routes['markSeen']>): Reply<Routes['markSeen']> {
+    return this.inbox.markSeen(caller.id, body.ids);
+  }
+
   @Handles(notificationRoutes.markRead)
   markRead(@Input() { caller, params }: Call<Routes['markRead']>): Reply<Routes['markRead']> {
     return this.inbox.markRead(caller.id, params.id);

@@ -1,88 +1,91 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { HOUR_MS, notificationArrived, type NotificationSubject } from '@tendnest/shared';
+import { notificationArrived, type AlertKind } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { accountErased } from '#modules/accounts';
-import { EventsService, newId, OutboxService, RealtimeService, Settings, type Tx } from '#platform';
+import { EventsService, newId, OutboxService, RealtimeService, type Tx } from '#platform';
+import { AlertChoice } from './alerts/alert-choice.entity';
+import { AlertChoicesService } from './alerts/alert-choices.service';
+import { AlertsService } from './alerts/alerts.service';
+import { UnsubscribeLink } from './alerts/unsubscribe-link.entity';
+import { alertKindOf, isUrgent, type NoticeWithSubject } from './notice';
 import { Notification } from './notification.entity';
-import { urgentMessages, type Reach } from './urgent-messages.rules';
-
-export interface Notice {
-  /** For programs, as "session_cancelled". */
-  kind: string;
-  title: string;
-  body: string;
-  subject?: NotificationSubject;
-  /** Also goes by SMS and mail, as each recipient's settings allow. */
-  urgent?: boolean;
-  /** Goes out whatever those settings say: an intruder can change them, and a suspended member can't. */
-  vital?: boolean;
-  /** How long that SMS or mail is still worth sending after an outage. */
-  usefulForMs?: number;
-  /** The member whose name or words it holds, with whom it is erased, or the request it offers. */
-  aboutId?: string;
-}
-
-const isUrgent = ({ vital = false, urgent = vital }: Notice): boolean => urgent;
-
-/** Whatever reaches the inbox opens something. */
-export type NoticeWithSubject = Notice & { subject: NotificationSubject };
 
 @Injectable()
 export class NotificationsService implements OnModuleInit {
+  /** Both sides can be told under one key in one transaction, and neither notice ends the other. */
+  private readonly keysUsed = new WeakMap<Tx, Set<string>>();
+
   constructor(
     private readonly events: EventsService,
     private readonly realtime: RealtimeService,
     private readonly outbox: OutboxService,
-    private readonly settings: Settings
+    private readonly alerts: AlertsService,
+    private readonly choices: AlertChoicesService
   ) {}
 
   onModuleInit(): void {
-    this.events.on(accountErased, (tx, { userId }) =>
-      tx.manager.delete(Notification, [{ userId }, { aboutId: userId }])
-    );
+    this.events.on(accountErased, async (tx, { userId }) => {
+      await tx.manager.delete(Notification, [{ userId }, { aboutId: userId }]);
+      await tx.manager.delete(UnsubscribeLink, { userId });
+      await tx.manager.delete(AlertChoice, { userId });
+    });
   }
 
   /** Tells any number of members in at most three queries. Deleted ones are passed over. */
   async send(tx: Tx, recipientIds: string[], notice: NoticeWithSubject): Promise<void> {
-    await this.sendInApp(tx, recipientIds, notice);
-    if (isUrgent(notice)) await this.sendOutsideApp(tx, recipientIds, notice);
+    if (notice.key) await this.supersede(tx, notice.key);
+    const copies = await this.sendInApp(tx, recipientIds, notice);
+    const kind = alertKindOf(notice);
+    if (kind && copies.length > 0) await this.alerts.plan(tx, copies, kind, notice);
   }
 
-  async sendInApp(tx: Tx, recipientIds: string[], notice: NoticeWithSubject): Promise<void> {
-    if (recipientIds.length === 0) return;
+  /** The notices with these keys are no longer true, so no more mail or SMS goes for them. */
+  withdraw(tx: Tx, keys: string[]): Promise<void> {
+    return this.alerts.withdraw(tx, keys);
+  }
+
+  async sendInApp(
+    tx: Tx,
+    recipientIds: string[],
+    notice: NoticeWithSubject
+  ): Promise<{ userId: string; notificationId: string }[]> {
+    if (recipientIds.length === 0) return [];
     const { kind, title, body, subject, aboutId } = notice;
     const urgent = isUrgent(notice);
     const id = newId();
     // A notice about someone already deleted says "Former member", and must outlast their erasure.
-    const told = await tx.rows<{ userId: string }>(sql`
-      INSERT INTO notifications (user_id, id, kind, title, body, subject, urgent, created_at, about_id)
-      SELECT id, ${id}, ${kind}, ${title}, ${body}, ${subject}, ${urgent}, ${tx.now},
+    const copies = await tx.rows<{ userId: string; notificationId: string }>(sql`
+      INSERT INTO notifications
+        (user_id, id, kind, title, body, subject, urgent, read_on_sight, created_at, about_id)
+      SELECT id, ${id}, ${kind}, ${title}, ${body}, ${subject}, ${urgent},
+        ${alertKindOf(notice) !== undefined}, ${tx.now},
         (SELECT id FROM users WHERE id = ${aboutId} AND deleted_at IS NULL)
       FROM users WHERE id = ANY(${recipientIds}) AND deleted_at IS NULL
-      RETURNING user_id`);
+      RETURNING user_id, id AS notification_id`);
     const notification = { id, kind, title, body, subject, urgent, read: false, createdAt: tx.now };
     this.realtime.send(
       tx,
-      told.map(({ userId }) => userId),
+      copies.map(({ userId }) => userId),
       notificationArrived,
       notification
     );
+    return copies;
   }
 
-  /** By SMS and mail, as each recipient's settings allow. */
-  async sendOutsideApp(tx: Tx, recipientIds: string[], notice: NoticeWithSubject): Promise<void> {
-    const { vital, usefulForMs = 12 * HOUR_MS, aboutId } = notice;
-    const reaches = await this.reachesOf(tx, recipientIds, vital);
-    const messages = reaches.flatMap((reach) =>
-      urgentMessages(reach, notice, this.settings.values.SUPPORT_URL)
-    );
-    await this.outbox.send(tx, messages, { usefulForMs, aboutId });
+  /** Sends by SMS and mail, as their settings allow, what `sendInApp` has told this member. */
+  async sendOutsideApp(tx: Tx, userId: string, notice: NoticeWithSubject): Promise<void> {
+    const copy = await tx.row<{ userId: string; notificationId: string }>(sql`
+      SELECT user_id, id AS notification_id FROM notifications
+      WHERE user_id = ${userId} AND kind = ${notice.kind} AND subject = ${notice.subject}
+      ORDER BY id DESC LIMIT 1`);
+    const kind = alertKindOf(notice);
+    if (copy && kind) await this.alerts.sendNow(tx, copy, kind, notice);
   }
 
-  /** Those of these members whom an SMS or a mail would reach, in the same order. */
-  async reachableOutsideApp(tx: Tx, memberIds: string[]): Promise<string[]> {
+  /** Those of these members whom an SMS or a mail of this kind would reach, in the same order. */
+  async reachableOutsideApp(tx: Tx, memberIds: string[], kind: AlertKind): Promise<string[]> {
     const [bySms, byMail] = [this.outbox.offers('sms'), this.outbox.offers('mail')];
-    const reaches = await this.reachesOf(tx, memberIds);
+    const reaches = await this.choices.reachesOf(tx, memberIds, kind);
     const reachable = new Set(
       reaches
         .filter(({ phone, email }) => (bySms && phone) || (byMail && email))
@@ -91,15 +94,10 @@ export class NotificationsService implements OnModuleInit {
     return memberIds.filter((id) => reachable.has(id));
   }
 
-  private reachesOf(
-    tx: Tx,
-    memberIds: string[],
-    vital = false
-  ): Promise<(Reach & { id: string })[]> {
-    return tx.rows(sql`
-      SELECT id, email_confirmed, active,
-        CASE WHEN alerts_by_sms OR ${vital} THEN phone END AS phone,
-        CASE WHEN alerts_by_mail OR ${vital} THEN email END AS email
-      FROM users WHERE id = ANY(${memberIds}) AND deleted_at IS NULL`);
+  private async supersede(tx: Tx, key: string): Promise<void> {
+    const used = this.keysUsed.get(tx) ?? new Set();
+    if (used.has(key)) return;
+    this.keysUsed.set(tx, used.add(key));
+    await this.withdraw(tx, [key]);
   }
 }

@@ -18,6 +18,14 @@ import { accountOf } from './session-account/session-account.rules';
 export const sessionOf = ({ startsAt, timeZone }: Charge): string =>
   `the session on ${dayText(startsAt, timeZone)}`;
 
+export const cardTroubleKey = ({ id }: Charge): string => `card:${id}`;
+
+/** The payer has put a failed charge right, or its session has been called off. */
+function troubleHasPassed(before: Charge, after: Charge): boolean {
+  if (before.status !== 'failed') return false;
+  return after.status !== 'failed' || after.dueAmount !== before.dueAmount;
+}
+
 /** What members are told about a session's money. */
 @Injectable()
 export class PaymentNoticesService {
@@ -40,6 +48,9 @@ export class PaymentNoticesService {
 
   async chargeChanged(tx: Tx, before: Charge, after: Charge): Promise<void> {
     this.refresh(tx, [after.payerId, after.payeeId]);
+    if (troubleHasPassed(before, after)) {
+      await this.notifications.withdraw(tx, [cardTroubleKey(after)]);
+    }
     if (after.capturedAmount > before.capturedAmount)
       await this.mailReceipt(tx, after, 'Your receipt');
     const returned = after.refundedAmount - before.refundedAmount;
@@ -53,6 +64,7 @@ export class PaymentNoticesService {
         kind: 'payment_failed',
         title: "Your payment didn't go through",
         body: `${this.currency.text(after.owedAmount)} is still to pay for ${sessionOf(after)}. Settle it to book again.`,
+        key: cardTroubleKey(after),
         urgent: true,
       });
       await this.tellPayee(tx, after.payeeId, {

@@ -16,6 +16,8 @@ export function alertNotice(job: Job, now: Date, currency: CurrencyService): Not
     body: `${durationText(job.durationMin)} from ${when}. You take home ${pay}. ${ALERT_CALL}`,
     subject: { type: 'quick_care', id: job.id },
     urgent: true,
+    alert: 'quick_care',
+    deadline: job.expiresAt ?? now,
     aboutId: job.id,
   };
 }

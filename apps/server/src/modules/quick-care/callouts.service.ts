@@ -53,7 +53,7 @@ export class CalloutsService implements OnModuleInit {
       plannedAt: MoreThan(shifted(tx.now, -DAY_MS)),
     });
     const waves = planWaves(
-      await this.notifications.reachableOutsideApp(tx, nearestFirst),
+      await this.notifications.reachableOutsideApp(tx, nearestFirst, 'quick_care'),
       earlier.map(({ caregiverId }) => caregiverId)
     );
     await tx.manager.insert(
@@ -85,6 +85,6 @@ export class CalloutsService implements OnModuleInit {
       return tx.manager.delete(Callout, id);
     }
     const notice = { ...alertNotice(job, tx.now, this.currency), usefulForMs };
-    return this.notifications.sendOutsideApp(tx, [caregiverId], notice);
+    return this.notifications.sendOutsideApp(tx, caregiverId, notice);
   }
 }

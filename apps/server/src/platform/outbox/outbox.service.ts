@@ -16,7 +16,7 @@ const FIRST_PAUSE_MS = 5 * SECOND_MS;
 const LONGEST_PAUSE_MS = HOUR_MS;
 
 export type Outgoing = { recipient: string; text: string } & (
-  { channel: 'mail'; subject: string } | { channel: 'sms' }
+  { channel: 'mail'; subject: string; unsubscribeUrl?: string } | { channel: 'sms' }
 );
 
 interface Handling {
@@ -67,15 +67,16 @@ export class OutboxService implements OnModuleInit {
   ): Promise<void> {
     const rows = messages
       .filter(({ channel }) => this.offers(channel))
-      .map((message) => ({ id: newId(), ...message, [`${message.channel}_at`]: tx.now }));
+      .map((message) => ({ id: newId(), ...message, [`${message.channel}At`]: tx.now }));
     if (rows.length === 0) return;
     await tx.rows(sql`
       INSERT INTO outgoing_messages
-        (id, channel, recipient, subject, text, mail_at, sms_at, about_id, goes_first, expires_at)
+        (id, channel, recipient, subject, text, unsubscribe_url, mail_at, sms_at,
+          about_id, goes_first, expires_at)
       SELECT message.*, ${aboutId}, ${goesFirst}, ${shifted(tx.now, usefulForMs)}
       FROM json_to_recordset(${JSON.stringify(rows)})
         AS message (id uuid, channel text, recipient text, subject text, text text,
-          mail_at timestamptz, sms_at timestamptz)`);
+          "unsubscribeUrl" text, "mailAt" timestamptz, "smsAt" timestamptz)`);
     tx.afterCommit(() => this.deadlines.wake());
   }
 

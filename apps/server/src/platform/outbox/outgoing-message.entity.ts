@@ -9,6 +9,7 @@ export class OutgoingMessage {
   @Column('text') recipient!: string;
   @Column('text', { nullable: true }) subject!: string | null;
   @Column('text') text!: string;
+  @Column('text', { nullable: true }) unsubscribeUrl!: string | null;
   @Column('uuid', { nullable: true }) aboutId!: string | null;
   @Column('int') attempts!: number;
   @Column('boolean') goesFirst!: boolean;

@@ -35,6 +35,11 @@ function smsSender(url: string, { SMS_TOKEN, SMS_FROM }: Settings['values']): Se
   };
 }
 
+/** RFC 8058: a mail program posts to this address when its own Unsubscribe button is pressed. */
+function oneClickHeaders(url: string): Record<string, string> {
+  return { 'List-Unsubscribe': `<${url}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' };
+}
+
 /** The way to send on each channel that the settings name. */
 @Injectable()
 export class SendersService implements OnApplicationShutdown {
@@ -58,9 +63,15 @@ export class SendersService implements OnApplicationShutdown {
       socketTimeout: TIMEOUT_MS,
     });
     this.smtp = smtp;
-    this.mail = ({ recipient, subject, text }) =>
+    this.mail = ({ recipient, subject, text, unsubscribeUrl }) =>
       smtp
-        .sendMail({ from: values.MAIL_FROM, to: recipient, subject: subject ?? undefined, text })
+        .sendMail({
+          from: values.MAIL_FROM,
+          to: recipient,
+          subject: subject ?? undefined,
+          text,
+          headers: unsubscribeUrl ? oneClickHeaders(unsubscribeUrl) : undefined,
+        })
         .then(
           () => undefined,
           (error: MailError) => mailFailure(error, recipient)

@@ -4,14 +4,18 @@ import { readsPages } from '../pages';
 import { reads } from '../reads';
 import { writes } from '../writes';
 
-/** Without an id, all of them. */
-function readMark(id?: string): Amendment[] {
+/** Without ids, all of them. */
+function readMark(ids?: string[]): Amendment[] {
+  const isLeft = ({ id }: { id: string }): boolean => ids !== undefined && !ids.includes(id);
   return [
     amend(notificationRoutes.list, (list) => ({
       ...list,
-      items: list.items.map((item) => (id && item.id !== id ? item : { ...item, read: true })),
+      items: list.items.map((item) => (isLeft(item) ? item : { ...item, read: true })),
     })),
-    amend(notificationRoutes.unread, ({ count }) => ({ count: id ? Math.max(0, count - 1) : 0 })),
+    amend(notificationRoutes.unread, ({ count, unseen }) => ({
+      count: ids ? Math.max(0, count - ids.length) : 0,
+      unseen: unseen.filter(isLeft),
+    })),
   ];
 }
 
@@ -22,7 +26,7 @@ export const useUnreadNotifications = reads(notificationRoutes.unread, {
 });
 export const useMarkNotificationRead = writes(notificationRoutes.markRead, {
   changes: ['inbox'],
-  atOnce: ({ params }) => readMark(params.id),
+  atOnce: ({ params }) => readMark([params.id]),
 });
 export const useMarkInboxRead = writes(notificationRoutes.markAllRead, {
   changes: ['inbox'],

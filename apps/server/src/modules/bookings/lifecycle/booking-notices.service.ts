@@ -3,6 +3,8 @@ import {
   countText,
   dayAndTimeText,
   durationText,
+  HOUR_MS,
+  shifted,
   timeText,
   type CancellationCost,
   type CancelReason,
@@ -31,6 +33,15 @@ interface Notices {
 
 const HOW_TO_DISPUTE = "If that isn't right, report a problem from the session.";
 
+/** So that a session which is cancelled overnight is not texted as confirmed in the morning. */
+const standingKey = ({ id }: CareSession): string => `standing:${id}`;
+
+/** News of a session is needed before it begins, or within the hour once it has. */
+function newsDeadline({ startsAt, endsAt }: CareSession, now: Date): Date | undefined {
+  if (now < startsAt) return startsAt;
+  return now < endsAt ? shifted(now, HOUR_MS) : undefined;
+}
+
 /** What each side is told as a booking goes on. */
 @Injectable()
 export class BookingNoticesService {
@@ -42,7 +53,11 @@ export class BookingNoticesService {
   /** Quick care is confirmed by the caregiver, when the family may have put the phone down. */
   confirmed(tx: Tx, first: CareSession, sessions: number, { urgent }: Job): Promise<void> {
     return this.tell(tx, first, ({ client, caregiver, when }) => {
-      const notice = { kind: 'booking_confirmed', title: 'Booking confirmed' };
+      const notice = {
+        kind: 'booking_confirmed',
+        title: 'Booking confirmed',
+        key: standingKey(first),
+      };
       const times = sessions > 1 ? `${countText(sessions, 'session')} from ${when}` : when;
       return {
         toClient: { ...notice, body: `${caregiver} is booked for ${times}.`, urgent },
@@ -169,6 +184,7 @@ export class BookingNoticesService {
         title,
         body,
         urgent: true,
+        key: standingKey(first),
       });
       if (reason === 'client') {
         const pay = cost > 0 ? ` They pay ${this.currency.text(cost)} for cancelling late.` : '';
@@ -186,7 +202,7 @@ export class BookingNoticesService {
     });
   }
 
-  /** Each notice opens the session, unless it names another subject. */
+  /** Unless a notice says otherwise, it opens the session and has its `newsDeadline`. */
   async tell(tx: Tx, session: CareSession, write: (wording: Wording) => Notices): Promise<void> {
     const { id, bookingId, clientId, caregiverId, startsAt } = session;
     const { timeZone, ...names } = await tx.one<{
@@ -203,13 +219,20 @@ export class BookingNoticesService {
       when: dayAndTimeText(startsAt, timeZone),
       time: timeText(tx.now, timeZone),
     });
-    const subject = { type: 'session', id } as const;
+    const usual = {
+      subject: { type: 'session', id },
+      deadline: newsDeadline(session, tx.now),
+    } as const;
     if (toClient) {
-      await this.notifications.send(tx, [clientId], { subject, aboutId: caregiverId, ...toClient });
+      await this.notifications.send(tx, [clientId], {
+        ...usual,
+        aboutId: caregiverId,
+        ...toClient,
+      });
     }
     if (toCaregiver) {
       await this.notifications.send(tx, [caregiverId], {
-        subject,
+        ...usual,
         aboutId: clientId,
         ...toCaregiver,
       });

@@ -1,6 +1,7 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { careTypeNames, DAY_MS, jobUpdateEvent, type ApplicationStatus } from '@tendnest/shared';
 import sql from 'sql-template-tag';
+import { In } from 'typeorm';
 import { MembersService } from '#modules/accounts';
 import { Caregiver } from '#modules/caregivers';
 import { NotificationsService } from '#modules/notifications';
@@ -16,7 +17,7 @@ import {
 } from '#platform';
 import { Application } from './application.entity';
 import { noticeOf } from './application-notices';
-import { contactOpened } from '../jobs.events';
+import { contactOpened, jobStatusChanged } from '../jobs.events';
 import type { Job } from '../job.entity';
 import { assertOpen, JobLifecycleService } from '../lifecycle/job-lifecycle.service';
 import { missingToApply } from '../views/job.sql';
@@ -32,7 +33,7 @@ const APPROACHES: RateLimit = {
 type Change = Partial<Application> & { status: Exclude<ApplicationStatus, 'accepted'> };
 
 @Injectable()
-export class ApplicationsService {
+export class ApplicationsService implements OnModuleInit {
   constructor(
     private readonly database: DatabaseService,
     private readonly events: EventsService,
@@ -42,6 +43,21 @@ export class ApplicationsService {
     private readonly notifications: NotificationsService,
     private readonly lifecycle: JobLifecycleService
   ) {}
+
+  onModuleInit(): void {
+    // Nobody need be called to answer on a job that has stopped looking.
+    this.events.on(jobStatusChanged, async (tx, { job, from }) => {
+      if (from !== 'open') return;
+      const asked = await tx.manager.findBy(Application, {
+        jobId: job.id,
+        status: In(['invited', 'applied', 'accepted']),
+      });
+      await this.notifications.withdraw(
+        tx,
+        asked.map(({ id }) => id)
+      );
+    });
+  }
 
   async apply(caregiverId: string, id: string, note: string): Promise<Application> {
     await this.limits.spend(APPROACHES, caregiverId);
@@ -135,11 +151,15 @@ export class ApplicationsService {
 
     const byClient = change.status === 'invited' || change.status === 'declined';
     const [actorId, otherId] = byClient ? [clientId, caregiverId] : [caregiverId, clientId];
+    const awaitsAnswer = change.status === 'invited' || change.status === 'applied';
     const { displayName } = await this.members.get(tx, actorId);
     await this.notifications.send(tx, [otherId], {
       ...noticeOf(change.status, before?.status === 'invited', displayName, job.title),
       subject: { type: 'job', id: jobId },
       aboutId: actorId,
+      alertIfUnseen: true,
+      key: application.id,
+      deadline: (awaitsAnswer && job.expiresAt) || undefined,
     });
     this.realtime.send(tx, [clientId, caregiverId], jobUpdateEvent, { jobId });
     return application;

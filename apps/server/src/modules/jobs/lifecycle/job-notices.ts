@@ -16,5 +16,5 @@ export function jobNotice(news: JobOutcome, jobTitle: string): Notice {
       body: `${job} reached its last start with nobody booked.`,
     },
   };
-  return { kind: `job_${news}`, ...words[news] };
+  return { kind: `job_${news}`, alertIfUnseen: news !== 'expired', ...words[news] };
 }

@@ -3,7 +3,7 @@ import { dayAndTimeText } from '@tendnest/shared';
 import { IsNull } from 'typeorm';
 import { CurrencyService, type Tx } from '#platform';
 import type { StoredCard } from '../cards/card.entity';
-import { PaymentNoticesService, sessionOf } from '../payment-notices.service';
+import { cardTroubleKey, PaymentNoticesService, sessionOf } from '../payment-notices.service';
 import type { ChargeRecords } from './charge-plan.rules';
 import { loadCharge } from './charge-records';
 import { Charge } from './charge.entity';
@@ -52,6 +52,8 @@ export class HoldNoticesService {
     const deadline = `by ${dayAndTimeText(secureBy, charge.timeZone)}, or ${orElse}`;
     await this.notices.tellPayer(tx, charge, {
       urgent: true,
+      deadline: secureBy,
+      key: cardTroubleKey(charge),
       ...(outcome.status === 'challenge'
         ? {
             kind: 'hold_challenged',

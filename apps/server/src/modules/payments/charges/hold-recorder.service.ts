@@ -83,7 +83,7 @@ export class HoldRecorderService {
     private readonly deadlines: DeadlinesService,
     private readonly processor: ChargeProcessorService,
     private readonly attempts: PaymentAttemptsService,
-    private readonly followUps: HoldFollowUpsService,
+    private readonly alertIfUnseens: HoldFollowUpsService,
     private readonly concerns: MoneyConcernsService,
     private readonly notices: PaymentNoticesService
   ) {}
@@ -172,7 +172,7 @@ export class HoldRecorderService {
       await this.concerns.raise(tx, 'failed_release', hold.id, concernAbout(records, hold, detail));
     }
     this.notices.refresh(tx, [records.charge.payerId]);
-    await this.followUps.stateChanged(tx, records, hold, seen);
+    await this.alertIfUnseens.stateChanged(tx, records, hold, seen);
   }
 
   private async followChargeback(

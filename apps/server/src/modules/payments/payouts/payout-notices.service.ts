@@ -24,6 +24,7 @@ export class PayoutNoticesService {
       title: before.methodId ? 'Your payout account was changed' : 'Payouts are set up',
       body: `Your earnings now go to the account ending ${last4}. If that isn't yours, change your password and contact support.`,
       vital: true,
+      deadline: tx.now,
     });
   }
 
