@@ -34,6 +34,7 @@ import { partingReceipts } from './32-parting-receipts';
 import { provenClaims } from './34-proven-claims';
 import { alerts } from './35-alerts';
 import { movingAges } from './36-moving-ages';
+import { visits } from './37-visits';
 
 export const migrations = [
   platform,
@@ -72,4 +73,5 @@ export const migrations = [
   provenClaims,
   alerts,
   movingAges,
+  visits,
 ];

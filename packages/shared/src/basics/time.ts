@@ -12,3 +12,7 @@ export interface Interval {
 export function shifted(instant: Date, milliseconds: number): Date {
   return new Date(instant.getTime() + milliseconds);
 }
+
+export function minutesOf({ start, end }: Interval): number {
+  return Math.round((end.getTime() - start.getTime()) / MINUTE_MS);
+}

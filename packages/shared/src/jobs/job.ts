@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { careTypeField, hourlyRateField, moneyField, personSchema } from '../basics';
 import {
-  dayField,
   defineRoute,
   idField,
   idParams,
@@ -9,12 +8,11 @@ import {
   pageOf,
   pageQuery,
   textField,
-  weekdayField,
   type SocketEvent,
 } from '../contract';
 import { dependantOutlineSchema, DEPENDANTS_PER_FAMILY, dependantSchema } from '../families';
 import { addressSchema } from '../places';
-import { jobTimingInput, quoteSchema } from './timing';
+import { jobTimingInput, quoteSchema, recurrenceSchema } from './timing';
 
 export const JOB_TITLE_LENGTH = 80;
 export const JOB_DESCRIPTION_LENGTH = 2000;
@@ -71,8 +69,9 @@ export const jobSummarySchema = z.object({
   town: z.string(),
   timeZone: z.string(),
   start: instantField,
+  /** Where visits differ, the longest. */
   durationMin: z.int(),
-  recurrence: z.object({ weekdays: z.array(weekdayField), until: dayField.nullable() }).nullable(),
+  recurrence: recurrenceSchema.nullable(),
   rate: moneyField,
   dependants: z.array(dependantOutlineSchema),
   createdAt: instantField,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { hourlyRateField, moneyField } from '../basics';
+import { DAY_MINUTES, weeklySlotSchema, type WeeklySlot } from '../availability';
+import { amountForMinutes, hourlyRateField, moneyField, splitFee } from '../basics';
 import { ANY_MEMBER, dayField, defineRoute, instantField, weekdayField } from '../contract';
 
 export const SESSION_MINUTES = { min: 30, max: 48 * 60 };
@@ -18,19 +19,69 @@ export const sessionMinutesField = z
   .min(SESSION_MINUTES.min, SESSION_LENGTH_RULE)
   .max(SESSION_MINUTES.max, SESSION_LENGTH_RULE);
 
-/** When care happens. The first session's length is given by `durationMin` or by its `end`. */
+export const VISITS_A_DAY = 4;
+
+/** A visit's length on the clocks. One that ends before it starts runs into the next day. */
+export function visitMinutes({ startMin, endMin }: WeeklySlot): number {
+  return endMin - startMin + (endMin < startMin ? DAY_MINUTES : 0);
+}
+
+const visitsField = z
+  .array(
+    weeklySlotSchema.refine((visit) => visitMinutes(visit) >= SESSION_MINUTES.min, {
+      path: ['endMin'],
+      error: `A visit lasts at least ${SESSION_MINUTES.min} minutes`,
+    })
+  )
+  .min(1, 'Choose at least one day')
+  .max(7 * VISITS_A_DAY, `A week can have ${7 * VISITS_A_DAY} visits at most`);
+
+/**
+ * When care happens. The first session's length is given by `durationMin` or by its `end`. With
+ * `visits` there is neither, and `start` is the earliest that the first visit may begin.
+ */
 export const jobTimingInput = z.object({
   start: jobTimeField,
   durationMin: sessionMinutesField.optional(),
   end: jobTimeField.optional(),
   recurrence: z
     .object({
-      weekdays: z.array(weekdayField).min(1, 'Choose at least one day').max(7),
+      weekdays: z.array(weekdayField).min(1, 'Choose at least one day').max(7).optional(),
+      /** Every visit of the week, each with its own hours. */
+      visits: visitsField.nullish(),
       until: dayField.nullish(),
     })
     .nullish(),
 });
 export type JobTimingInput = z.output<typeof jobTimingInput>;
+
+export const recurrenceSchema = z.object({
+  weekdays: z.array(weekdayField),
+  until: dayField.nullable(),
+  /** Null where every session has the hours of the first. */
+  visits: z.array(weeklySlotSchema).nullish(),
+  /** Sessions end at a time on the clocks, so a clock change alters their length. */
+  fixedEnd: z.boolean().optional(),
+});
+
+/** The length of each session in a week with no clock change. */
+export function weeklyLengths(
+  { weekdays, visits }: { weekdays: number[] | null; visits?: WeeklySlot[] | null },
+  durationMin: number
+): number[] {
+  return visits?.map(visitMinutes) ?? weekdays?.map(() => durationMin) ?? [durationMin];
+}
+
+/** What sessions of these lengths come to. Each is priced, and has its fee taken, by itself. */
+export function priceOf(
+  rate: number,
+  lengths: number[]
+): { amount: number; fee: number; caregiverAmount: number } {
+  const amounts = lengths.map((minutes) => amountForMinutes(rate, minutes));
+  const amount = amounts.reduce((sum, each) => sum + each, 0);
+  const fee = amounts.reduce((sum, each) => sum + splitFee(each).fee, 0);
+  return { amount, fee, caregiverAmount: amount - fee };
+}
 
 export const quoteSchema = z.object({
   sessions: z.array(
@@ -45,6 +96,8 @@ export const quoteSchema = z.object({
   durationMin: z.int(),
   total: moneyField,
   caregiverTotal: moneyField,
+  /** What a whole week comes to, for care that goes on for longer than one. */
+  week: z.object({ amount: moneyField, caregiverAmount: moneyField }).nullable(),
   /** Whether more sessions follow these first twelve weeks. */
   continues: z.boolean(),
 });

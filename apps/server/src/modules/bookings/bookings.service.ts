@@ -1,11 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import {
-  HOUR_MS,
-  MINUTE_MS,
-  shifted,
-  type CancelReason,
-  type PaymentChoice,
-} from '@tendnest/shared';
+import { HOUR_MS, MINUTE_MS, type CancelReason, type PaymentChoice } from '@tendnest/shared';
 import { IsNull } from 'typeorm';
 import { ReservationsService } from '#modules/availability';
 import { firstTwelveWeeks, HiringService, Job } from '#modules/jobs';
@@ -14,7 +8,7 @@ import { DeadlinesService, EventsService, newId, Refusal, type Tx } from '#platf
 import { BookingNoticesService } from './lifecycle/booking-notices.service';
 import { Booking } from './booking.entity';
 import { BookingLifecycleService } from './lifecycle/booking-lifecycle.service';
-import { SessionPlannerService } from './sessions/session-planner.service';
+import { SessionPlannerService, type WantedTime } from './sessions/session-planner.service';
 import { CareSession } from './sessions/session.entity';
 
 const RESERVED_PER_ATTEMPT_MS = 30 * MINUTE_MS;
@@ -142,35 +136,34 @@ export class BookingsService implements OnModuleInit {
     if (sessions[0] && reason !== 'client') await this.notices.dropped(tx, sessions[0], booking);
   }
 
-  /** Books a locked urgent job, whose charge was held under `chargeId` before anyone accepted it. */
+  /** Books a locked job whose first sessions were held before the caregiver said yes. */
   async confirmHeld(
     tx: Tx,
-    held: { job: Job; caregiverId: string; start: Date; chargeId: string }
+    { job, caregiverId, times }: { job: Job; caregiverId: string; times: WantedTime[] }
   ): Promise<{ bookingId: string; sessionId: string }> {
-    const { job, caregiverId, start, chargeId } = held;
     const booking = await this.create(tx, newId(), job, caregiverId);
-    const sessionId = newId();
-    const times = { start, end: shifted(start, job.durationMin * MINUTE_MS) };
-    await this.planner.store(tx, booking, job, [{ id: sessionId, ...times }]);
-    await this.charges.assign(tx, chargeId, {
-      reference: sessionId,
-      orderId: booking.id,
-      payeeId: caregiverId,
-      ...times,
-    });
-    await this.confirm(tx, booking, job, null);
-    return { bookingId: booking.id, sessionId };
+    const sessions = await this.planner.plan(tx, booking, job, times);
+    const first = sessions.find(({ cancelReason }, index) => !cancelReason && times[index]?.heldAs);
+    if (!first) {
+      throw Refusal.conflict('not_free', 'You have a session or time off then.');
+    }
+    await this.confirm(tx, booking, job);
+    for (const [index, session] of sessions.entries()) {
+      if (session.cancelReason && !times[index]?.leftOut) await this.notices.skipped(tx, session);
+    }
+    return { bookingId: booking.id, sessionId: first.id };
   }
 
   private async confirmPaid(tx: Tx, booking: Booking): Promise<void> {
     const job = await tx.manager.findOneByOrFail(Job, { id: booking.jobId });
     await this.hiring.confirm(tx, job.id);
-    // The twelve weeks count from the first session, and only then begin to roll.
-    const { sessions, nextStart } = firstTwelveWeeks(job, booking.createdAt);
-    await this.confirm(tx, booking, job, (nextStart && sessions[0]?.start) ?? null);
+    await this.confirm(tx, booking, job);
   }
 
-  private async confirm(tx: Tx, booking: Booking, job: Job, extendAt: Date | null): Promise<void> {
+  private async confirm(tx: Tx, booking: Booking, job: Job): Promise<void> {
+    // The twelve weeks count from the first session, and only then begin to roll.
+    const planned = firstTwelveWeeks(job, booking.createdAt);
+    const extendAt = (planned.nextStart && planned.sessions[0]?.start) ?? null;
     const sessions = await this.sessionsToPayFor(tx, booking);
     await this.planner.publish(tx, booking);
     await this.lifecycle.updateBooking(tx, booking, {

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import {
   heldAtConfirmation,
   HOLD_AHEAD_MS,
+  minutesOf,
   shifted,
   type confirmationSchema,
   type Interval,
@@ -38,7 +39,7 @@ type Heading = Pick<
   | 'reservedUntil'
   | 'continues'
   | 'card'
-> & { durationMin: number };
+>;
 
 const totalOf = (sessions: OpenSession[]): number =>
   sessions.reduce((sum, { amount }) => sum + amount, 0);
@@ -69,7 +70,7 @@ export class ConfirmationViews {
       ...heading,
       sessions: sessions.map((session) => ({ ...session, heldNow: held.includes(session) })),
       clashes: open.filter(({ clashes }) => clashes),
-      minutes: sessions.length * heading.durationMin,
+      minutes: sessions.reduce((sum, session) => sum + minutesOf(session), 0),
       total: totalOf(sessions),
       heldNow: totalOf(held),
       heldLater: totalOf(sessions) - totalOf(held),
@@ -95,7 +96,7 @@ export class ConfirmationViews {
     const heading = await this.database.row<Heading>(
       sql`
         SELECT b.id, b.job_id, b.status, b.end_reason, b.rate, b.expires_at AS reserved_until,
-          j.title, j.care_type, j.time_zone, j.duration_min, ${personJson('u')} AS caregiver,
+          j.title, j.care_type, j.time_zone, ${personJson('u')} AS caregiver,
           b.end_reason IS NULL AND coalesce(j.ends_at, 'infinity') > (
             SELECT ends_at FROM sessions WHERE booking_id = b.id ORDER BY starts_at DESC LIMIT 1
           ) AS continues, ${orderCardJson(sql`b.id`)} AS card

@@ -1,4 +1,4 @@
-import type { CareType, JobKind, JobStatus } from '@tendnest/shared';
+import type { CareType, JobKind, JobStatus, WeeklySlot } from '@tendnest/shared';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 import { Located } from '#modules/places';
 
@@ -15,10 +15,14 @@ export class Job extends Located {
   @Column('uuid', { array: true }) dependantIds!: string[];
   /** The first session's start. */
   @Column('timestamptz') startsAt!: Date;
-  /** The time on the local clocks at which every session starts. */
+  /** The time on the local clocks at which every session starts, unless there are `visits`. */
   @Column('time') startTime!: string;
   @Column('integer') durationMin!: number;
   @Column('integer', { array: true, nullable: true }) weekdays!: number[] | null;
+  /** Each session of the week with its own hours, in order from Sunday. */
+  @Column('jsonb', { nullable: true }) visits!: WeeklySlot[] | null;
+  /** Sessions end at a time on the clocks, however many hours have really passed. */
+  @Column('boolean') fixedEnd!: boolean;
   @Column('date', { nullable: true }) repeatsUntil!: string | null;
   /** The last session's end; null for a job with no last day. */
   @Column('timestamptz', { nullable: true }) endsAt!: Date | null;

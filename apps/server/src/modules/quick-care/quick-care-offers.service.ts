@@ -81,7 +81,8 @@ export class QuickCareOffersService {
         );
       }
       const { start } = session;
-      const won = await this.bookings.confirmHeld(tx, { job, caregiverId, start, chargeId: id });
+      const times = [{ ...session, heldAs: id }];
+      const won = await this.bookings.confirmHeld(tx, { job, caregiverId, times });
       await this.hiring.takeUrgent(tx, job, { caregiverId, bookingId: won.bookingId, start });
       return won;
     });

@@ -2,6 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import {
   amountForMinutes,
   DAY_MS,
+  minutesOf,
   MISSED_AFTER_MS,
   PLANNED_WEEKS,
   shifted,
@@ -17,6 +18,13 @@ import { BookingLifecycleService } from '../lifecycle/booking-lifecycle.service'
 import { CareSession } from './session.entity';
 
 const PLANNED_MS = PLANNED_WEEKS * 7 * DAY_MS;
+
+export interface WantedTime extends Interval {
+  /** The reference of its charge, if that was held before the booking existed. */
+  heldAs?: string;
+  /** Both sides agreed to do without it. */
+  leftOut?: boolean;
+}
 
 type Slot = Interval & { id: string };
 
@@ -45,28 +53,41 @@ export class SessionPlannerService implements OnModuleInit {
   }
 
   /** Reserves each time that the caregiver is free for and opens its charge; the rest are skipped. */
-  async plan(tx: Tx, booking: Booking, job: Job, times: Interval[]): Promise<CareSession[]> {
+  async plan(tx: Tx, booking: Booking, job: Job, times: WantedTime[]): Promise<CareSession[]> {
     const { id: orderId, clientId, caregiverId } = booking;
     const slots = times.map((time) => ({ ...time, id: newId() }));
     const clashes = await this.reservations.clashes(tx, caregiverId, slots);
     // By applying, the caregiver agreed to any hours outside their usual week.
-    const busy = new Set(clashes.filter((c) => c.reason !== 'outside_week').map(({ id }) => id));
-    const free = slots.filter(({ id }) => !busy.has(id));
-    const sessions = await this.store(tx, booking, job, slots, busy);
-    if (free.length > 0) {
-      const { careType, timeZone, durationMin } = job;
-      const items = [careItem(booking.rate, durationMin)];
+    const lost = [
+      ...clashes.filter(({ reason }) => reason !== 'outside_week'),
+      ...slots.filter(({ leftOut }) => leftOut),
+    ];
+    const skipped = new Set(lost.map(({ id }) => id));
+    const free = slots.filter(({ id }) => !skipped.has(id));
+    const sessions = await this.store(tx, booking, job, slots, skipped);
+    const payee = { orderId, payeeId: caregiverId };
+    for (const { heldAs, id, start, end } of slots) {
+      if (!heldAs) continue;
+      if (skipped.has(id)) await this.charges.release(tx, [heldAs]);
+      else await this.charges.assign(tx, heldAs, { ...payee, reference: id, start, end });
+    }
+    const unheld = free.filter(({ heldAs }) => !heldAs);
+    if (unheld.length > 0) {
       await this.charges.open(
         tx,
-        { orderId, payerId: clientId, payeeId: caregiverId, careType, timeZone },
-        free.map(({ id, start, end }) => ({ reference: id, items, start, end }))
+        { ...payee, payerId: clientId, careType: job.careType, timeZone: job.timeZone },
+        unheld.map((slot) => ({
+          ...slot,
+          reference: slot.id,
+          items: [careItem(booking.rate, minutesOf(slot))],
+        }))
       );
     }
     return sessions;
   }
 
   /** Stores a session for each slot, and reserves the time of those that are not `skipped`. */
-  async store(
+  private async store(
     tx: Tx,
     booking: Booking,
     job: Job,
@@ -85,7 +106,7 @@ export class SessionPlannerService implements OnModuleInit {
         careType: job.careType,
         startsAt: start,
         endsAt: end,
-        amount: amountForMinutes(booking.rate, job.durationMin),
+        amount: amountForMinutes(booking.rate, minutesOf({ start, end })),
         status: 'proposed',
         cancelReason: skipped.has(id) ? 'clash' : null,
       })

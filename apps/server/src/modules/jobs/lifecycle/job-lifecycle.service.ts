@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { jobUpdateEvent, MINUTE_MS, shifted, type JobStatus } from '@tendnest/shared';
+import { jobUpdateEvent, type JobStatus } from '@tendnest/shared';
 import { In } from 'typeorm';
 import { BlocksService } from '#modules/accounts';
 import { NotificationsService } from '#modules/notifications';
@@ -7,6 +7,7 @@ import { lockPayer } from '#modules/payments';
 import { EventsService, RealtimeService, Refusal, type Tx } from '#platform';
 import { Application } from '../applications/application.entity';
 import { jobStatusChanged } from '../jobs.events';
+import { lastSession } from '../timetable/recurrence.rules';
 import { jobNotice, type JobOutcome } from './job-notices';
 import { Job } from '../job.entity';
 import { JOB_MOVES } from './transitions.rules';
@@ -14,8 +15,8 @@ import { JOB_MOVES } from './transitions.rules';
 type JobKey = Partial<Pick<Job, 'clientId' | 'urgent'>> & { id: string };
 
 /** When a job has no session left to start; null if it always will have. */
-export function lastStartOf({ endsAt, durationMin }: Job): Date | null {
-  return endsAt && shifted(endsAt, -durationMin * MINUTE_MS);
+export function lastStartOf(job: Job): Date | null {
+  return lastSession(job)?.start ?? null;
 }
 
 /** A deadline counts from its instant, whether or not the sweep has reached it. */

@@ -30,7 +30,7 @@ const timetables = fc
       startsAt,
       startTime,
       durationMin,
-      weekdays: [...weekdays, new Date(day).getUTCDay()],
+      weekdays: [...new Set([...weekdays, new Date(day).getUTCDay()])],
       repeatsUntil: dayAfter(day, days),
     };
   });
@@ -87,5 +87,47 @@ test('rolling forward twelve weeks at a time misses and repeats nothing', () => 
       expect(rolled).toEqual(allOf(timetable));
     }),
     seeded
+  );
+});
+
+test('visits start and end at their own times on the clock, all year', () => {
+  const HOURS = [
+    [480, 510],
+    [720, 1080],
+    [1200, 420],
+  ];
+  const everyVisit = [0, 1, 2, 3, 4, 5, 6].flatMap((weekday) =>
+    HOURS.map(([startMin, endMin]) => ({ weekday, startMin, endMin }))
+  );
+  const time = (minute) => new Date(minute * 60_000).toISOString().slice(11, 19);
+  const days = Array.from({ length: 365 }, (_, ahead) => dayAfter('2027-01-01', ahead));
+  const patterns = fc.subarray(everyVisit, { minLength: 1 });
+  fc.assert(
+    fc.property(fc.constantFrom(...ZONES), patterns, (timeZone, visits) => {
+      const timetable = {
+        timeZone,
+        startsAt: new Date(
+          Temporal.ZonedDateTime.from(`2027-01-01[${timeZone}]`).epochMilliseconds
+        ),
+        weekdays: visits.map(({ weekday }) => weekday),
+        visits,
+        fixedEnd: true,
+        repeatsUntil: '2027-12-31',
+      };
+      const expected = days.flatMap((day) =>
+        visits
+          .filter(({ weekday }) => weekday === new Date(day).getUTCDay())
+          .map(({ startMin, endMin }) => [
+            [day, time(startMin)],
+            [dayAfter(day, endMin < startMin ? 1 : 0), time(endMin)],
+          ])
+      );
+      const sessions = allOf(timetable);
+      expect(
+        sessions.map(({ start, end }) => [wallClock(start, timeZone), wallClock(end, timeZone)])
+      ).toEqual(expected);
+      expect(lastSession(timetable)).toEqual(sessions.at(-1));
+    }),
+    { ...seeded, numRuns: 12 }
   );
 });

@@ -1,5 +1,15 @@
-import { DAY_MS, MINUTE_MS, PLANNED_WEEKS, shifted, type Interval } from '@tendnest/shared';
-import { Temporal } from 'temporal-polyfill';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  minutesOf,
+  PLANNED_WEEKS,
+  SESSION_MINUTES,
+  shifted,
+  visitMinutes,
+  type Interval,
+  type WeeklySlot,
+} from '@tendnest/shared';
+import { instantAt, wallTimeOf } from './wall-clock.rules';
 
 /** When a job's sessions happen. A `Job` is one. */
 export interface Timetable {
@@ -8,6 +18,8 @@ export interface Timetable {
   startTime: string;
   durationMin: number;
   weekdays: number[] | null;
+  visits: WeeklySlot[] | null;
+  fixedEnd: boolean;
   repeatsUntil: string | null;
 }
 
@@ -17,56 +29,58 @@ export interface PlannedSessions {
   nextStart: Date | null;
 }
 
-/** No zone changes its clocks and changes them back within this many days. */
-const STEADY_DAYS = 14;
-
 // Local days are numbered from 1 January 1970.
 const dayNumber = (day: string): number => Date.parse(day) / DAY_MS;
+const dayOf = (instant: Date, timeZone: string): number =>
+  Math.floor(wallTimeOf(instant, timeZone) / DAY_MS);
 
-function dayOf(instant: Date, timeZone: string): number {
-  const { offsetNanoseconds } = Temporal.Instant.fromEpochMilliseconds(
-    instant.getTime()
-  ).toZonedDateTimeISO(timeZone);
-  return Math.floor((instant.getTime() + offsetNanoseconds / 1e6) / DAY_MS);
+function lasting(start: Date, minutes: number): Interval {
+  return { start, end: shifted(start, minutes * MINUTE_MS) };
 }
 
-/** Temporal's default moves a skipped time forward and takes the earlier of a repeated one. */
-function startOn(day: number, { timeZone, startTime }: Timetable): Date {
-  const wall = new Date(day * DAY_MS).toISOString().slice(0, 11) + startTime;
-  return new Date(Temporal.PlainDateTime.from(wall).toZonedDateTime(timeZone).epochMilliseconds);
+function weekOf(timetable: Timetable): { weekday: number; intoDayMs: number; minutes: number }[] {
+  const { visits, weekdays, startTime, durationMin } = timetable;
+  if (visits) {
+    return visits.map((visit) => ({
+      weekday: visit.weekday,
+      intoDayMs: visit.startMin * MINUTE_MS,
+      minutes: visitMinutes(visit),
+    }));
+  }
+  const intoDayMs = Date.parse(`1970-01-01T${startTime}Z`);
+  return (weekdays ?? []).map((weekday) => ({ weekday, intoDayMs, minutes: durationMin }));
 }
 
-/** `startOn` for rising days. Zone arithmetic is slow, so it is left out between clock changes. */
-function startFinder(timetable: Timetable): (day: number) => Date {
-  const intoDay = (day: number): number => startOn(day, timetable).getTime() - day * DAY_MS;
-  let ahead = { day: -Infinity, ms: NaN };
-  let ms = NaN;
-  return (day) => {
-    if (day > ahead.day || ms !== ahead.ms) ms = intoDay(day);
-    if (day > ahead.day) ahead = { day: day + STEADY_DAYS, ms: intoDay(day + STEADY_DAYS) };
-    return new Date(day * DAY_MS + ms);
-  };
+export function sessionsPerWeek({ visits, weekdays }: Timetable): number {
+  return visits?.length ?? weekdays?.length ?? 1;
 }
 
 /** Every session that starts at `from` or later, in order. Endless for a job with no last day. */
 export function* sessionsFrom(timetable: Timetable, from: Date): Generator<Interval, undefined> {
-  const { timeZone, startsAt, durationMin, weekdays, repeatsUntil } = timetable;
-  const lasting = (start: Date): Interval => ({
-    start,
-    end: shifted(start, durationMin * MINUTE_MS),
-  });
+  const { timeZone, startsAt, weekdays, visits, fixedEnd, repeatsUntil } = timetable;
   if (!weekdays) {
-    if (startsAt >= from) yield lasting(startsAt);
+    if (startsAt >= from) yield lasting(startsAt, timetable.durationMin);
     return;
   }
+  const week = weekOf(timetable);
+  const earliest = Math.max(from.getTime(), startsAt.getTime());
   const firstDay = dayOf(startsAt, timeZone);
   const lastDay = repeatsUntil ? dayNumber(repeatsUntil) : Infinity;
-  const findStart = startFinder(timetable);
-  // A day early, because a skipped time can move a session past midnight.
-  for (let day = from > startsAt ? dayOf(from, timeZone) - 1 : firstDay; day <= lastDay; day += 1) {
-    if (!weekdays.includes(new Date(day * DAY_MS).getUTCDay())) continue;
-    const start = day === firstDay ? startsAt : findStart(day);
-    if (start >= from && start >= startsAt) yield lasting(start);
+  // Two days early: a zone's day may be behind UTC's, and a skipped time can move past midnight.
+  for (let day = Math.floor(earliest / DAY_MS) - 2; day <= lastDay; day += 1) {
+    if (!visits && day < firstDay) continue;
+    const today = new Date(day * DAY_MS).getUTCDay();
+    for (const { weekday, intoDayMs, minutes } of week) {
+      if (weekday !== today) continue;
+      const wall = day * DAY_MS + intoDayMs;
+      const start = day === firstDay && !visits ? startsAt : instantAt(wall, timeZone);
+      if (start.getTime() < earliest) continue;
+      const byClock = fixedEnd && { start, end: instantAt(wall + minutes * MINUTE_MS, timeZone) };
+      // The hour that the clocks skip can swallow a short visit, which then keeps its length.
+      yield byClock && minutesOf(byClock) >= SESSION_MINUTES.min
+        ? byClock
+        : lasting(start, minutes);
+    }
   }
 }
 
@@ -80,27 +94,30 @@ export function sessionsBetween(timetable: Timetable, from: Date, before: Date):
   return { sessions, nextStart: null };
 }
 
-/** Twelve weeks of sessions, counted from the first that starts at `from` or later. */
-export function firstTwelveWeeks(timetable: Timetable, from: Date): PlannedSessions {
-  const first = sessionsFrom(timetable, from).next().value;
-  if (!first || !timetable.weekdays) return { sessions: first ? [first] : [], nextStart: null };
-  const horizon = dayOf(first.start, timetable.timeZone) + 7 * PLANNED_WEEKS;
-  return sessionsBetween(timetable, first.start, startOn(horizon, timetable));
-}
-
-/** The next session on each of the job's weekdays, which is enough to hold it against a usual week. */
-export function nextWeekOf(timetable: Timetable, from: Date): Interval[] {
+function firstWeeks(timetable: Timetable, from: Date, weeks: number): PlannedSessions {
+  const wanted = weeks * sessionsPerWeek(timetable);
   const sessions: Interval[] = [];
   for (const session of sessionsFrom(timetable, from)) {
-    if (sessions.push(session) === timetable.weekdays?.length) break;
+    if (sessions.length === wanted) return { sessions, nextStart: session.start };
+    sessions.push(session);
   }
-  return sessions;
+  return { sessions, nextStart: null };
+}
+
+/** Twelve weeks of sessions, counted from the first that starts at `from` or later. */
+export function firstTwelveWeeks(timetable: Timetable, from: Date): PlannedSessions {
+  return firstWeeks(timetable, from, PLANNED_WEEKS);
+}
+
+/** The next of each of the week's sessions, which is enough to hold them against a usual week. */
+export function nextWeekOf(timetable: Timetable, from: Date): Interval[] {
+  return firstWeeks(timetable, from, 1).sessions;
 }
 
 /** Undefined for a job with no last day. */
 export function lastSession(timetable: Timetable): Interval | undefined {
   const { weekdays, repeatsUntil, startsAt } = timetable;
   if (weekdays && !repeatsUntil) return undefined;
-  const from = repeatsUntil ? startOn(dayNumber(repeatsUntil) - 7, timetable) : startsAt;
+  const from = repeatsUntil ? shifted(new Date(repeatsUntil), -8 * DAY_MS) : startsAt;
   return [...sessionsFrom(timetable, from)].at(-1);
 }

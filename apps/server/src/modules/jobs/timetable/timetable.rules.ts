@@ -3,7 +3,9 @@ import {
   SESSION_LENGTH_RULE,
   sessionMinutesField,
   shifted,
+  visitMinutes,
   type JobTimingInput,
+  type WeeklySlot,
 } from '@tendnest/shared';
 import { Temporal } from 'temporal-polyfill';
 import { Refusal } from '#platform';
@@ -18,6 +20,10 @@ interface JobTime {
   /** As it was asked for, even where the clocks skip it. */
   wall: Temporal.PlainDateTime;
 }
+
+const distinct = (weekdays: number[]): number[] => [...new Set(weekdays)].sort();
+const inOrderOfWeek = (a: WeeklySlot, b: WeeklySlot): number =>
+  a.weekday - b.weekday || a.startMin - b.startMin;
 
 function readTime(text: string, timeZone: string): JobTime {
   if (HAS_OFFSET.test(text)) {
@@ -53,8 +59,35 @@ function readMinutes(timing: JobTimingInput, start: JobTime): number {
   return minutes;
 }
 
+function readPattern(
+  timing: JobTimingInput,
+  start: JobTime
+): Pick<Timetable, 'durationMin' | 'weekdays' | 'visits' | 'fixedEnd'> {
+  const { recurrence, end } = timing;
+  const weekdays = recurrence?.weekdays ? distinct(recurrence.weekdays) : null;
+  const visits = recurrence?.visits?.toSorted(inOrderOfWeek);
+  if (!visits) {
+    if (recurrence && !weekdays) {
+      throw Refusal.invalid({ 'recurrence.weekdays': 'Choose at least one day' });
+    }
+    const fixedEnd = weekdays !== null && end !== undefined;
+    return { durationMin: readMinutes(timing, start), weekdays, visits: null, fixedEnd };
+  }
+  if (end ?? timing.durationMin) {
+    throw Refusal.invalid({
+      'recurrence.visits': 'Visits have their own hours, so give no length',
+    });
+  }
+  const visited = distinct(visits.map(({ weekday }) => weekday));
+  if (weekdays && weekdays.join() !== visited.join()) {
+    throw Refusal.invalid({ 'recurrence.visits': 'Give hours for each chosen day, and no other' });
+  }
+  const durationMin = Math.max(...visits.map(visitMinutes));
+  return { durationMin, weekdays: visited, visits, fixedEnd: true };
+}
+
 function sessionsOverlap(timetable: Timetable): boolean {
-  if (timetable.durationMin <= SHORTEST_DAY_MINUTES) return false;
+  if (!timetable.visits && timetable.durationMin <= SHORTEST_DAY_MINUTES) return false;
   const { startsAt } = timetable;
   const { sessions } = sessionsBetween(timetable, startsAt, shifted(startsAt, 380 * DAY_MS));
   return sessions.some(({ end }, index) => end > (sessions[index + 1]?.start ?? end));
@@ -68,8 +101,7 @@ export function readTimetable(timing: JobTimingInput, timeZone: string): Timetab
     timeZone,
     startsAt: new Date(start.exact.epochMilliseconds),
     startTime: start.wall.toPlainTime().toString({ smallestUnit: 'second' }),
-    durationMin: readMinutes(timing, start),
-    weekdays: timing.recurrence ? [...new Set(timing.recurrence.weekdays)].sort() : null,
+    ...readPattern(timing, start),
     repeatsUntil: timing.recurrence?.until ?? null,
   };
   const first = sessionsFrom(asked, asked.startsAt).next().value;
@@ -79,8 +111,9 @@ export function readTimetable(timing: JobTimingInput, timeZone: string): Timetab
     });
   }
   if (sessionsOverlap(asked)) {
+    const length = timing.end ? 'end' : 'durationMin';
     throw Refusal.invalid({
-      [timing.end ? 'end' : 'durationMin']:
+      [asked.visits ? 'recurrence.visits' : length]:
         'Each session must end before the next starts, also when the clocks change',
     });
   }
