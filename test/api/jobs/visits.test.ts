@@ -29,7 +29,7 @@ describe('a weekly job', async () => {
   test('with a short Friday prices each day by its own hours', async () => {
     const week = [...[1, 2, 3, 4].map((day) => visit(day, 8, 16)), visit(5, 8, 12.5)];
     const { quote, recurrence } = await postJob(client, { ...weekly(week), rate: '22.00' });
-    expect(recurrence).toMatchObject({ weekdays: [1, 2, 3, 4, 5] });
+    expect(recurrence).toMatchObject({ weekdays: [1, 2, 3, 4, 5], visits: week });
     expect(amountsOf(quote).slice(3, 6)).toEqual(['176.00', '99.00', '176.00']);
     expect(quote).toMatchObject({ week: { amount: '803.00' }, total: '9636.00' });
   });

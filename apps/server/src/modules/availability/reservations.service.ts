@@ -48,6 +48,20 @@ export class ReservationsService {
     });
   }
 
+  /** What is left of a caregiver's sessions and time off, in order and joined where they meet. */
+  busyTimes(from: Queryable, caregiverId: string, now: Date): Promise<Interval[]> {
+    return from.rows<Interval>(
+      sql`
+      SELECT lower(stretch) AS start, upper(stretch) AS "end" FROM unnest((
+        SELECT range_agg(tstzrange(starts_at, ends_at)) FROM (
+          SELECT caregiver_id, starts_at, ends_at FROM reserved_time
+          UNION ALL SELECT caregiver_id, starts_at, ends_at FROM time_off) busy
+        WHERE caregiver_id = ${caregiverId} AND ends_at > ${now})) stretch
+      ORDER BY 1`,
+      { prepared: true }
+    );
+  }
+
   /** Reserves every session or refuses, under `lockCalendar`.  */
   async reserve(tx: Tx, { caregiverId, clientId, sessions }: Reservation): Promise<void> {
     const clashes = await this.clashes(tx, caregiverId, sessions);

@@ -13,5 +13,6 @@ export {
   firstTwelveWeeks,
   nextWeekOf,
   sessionsBetween,
+  sessionsPerWeek,
   type Timetable,
 } from './timetable/recurrence.rules';

@@ -6,7 +6,8 @@ export const jobSummaryAt = (now: Date): Sql => sql`
   j.id, j.care_type, j.kind, j.urgent, j.status, j.title, j.town, j.time_zone,
   j.starts_at AS start, j.duration_min, j.rate, j.created_at,
   CASE WHEN j.weekdays IS NOT NULL
-    THEN json_build_object('weekdays', j.weekdays, 'until', j.repeats_until) END AS recurrence,
+    THEN json_build_object('weekdays', j.weekdays, 'until', j.repeats_until,
+      'visits', j.visits, 'fixedEnd', j.fixed_end) END AS recurrence,
   (SELECT ${dependantOutlinesAt(now)}
     FROM dependants d WHERE d.id = ANY(j.dependant_ids)) AS dependants`;
 

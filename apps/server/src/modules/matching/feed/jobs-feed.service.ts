@@ -1,18 +1,13 @@
 import { Injectable } from '@nestjs/common';
-import {
-  idField,
-  type feedRoute,
-  type Interval,
-  type PageQuery,
-  type RouteOutput,
-} from '@tendnest/shared';
+import { idField, type feedRoute, type PageQuery, type RouteOutput } from '@tendnest/shared';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { MAX } from 'uuid';
 import { z } from 'zod';
-import { ReservationsService, type ClashReason } from '#modules/availability';
-import { jobSummaryAt, nextWeekOf, type Timetable } from '#modules/jobs';
+import { ReservationsService } from '#modules/availability';
+import { jobSummaryAt, type Timetable } from '#modules/jobs';
 import { Clock, Cursor, DatabaseService } from '#platform';
 import { blockedWith } from '../search/criteria.sql';
+import { fitOf, sessionsToFit } from './fit.rules';
 
 type Feed = RouteOutput<typeof feedRoute>;
 type FeedJob = Feed['items'][number];
@@ -68,17 +63,6 @@ const LISTED_JOBS = sql`
   )}
   ORDER BY tier, id DESC LIMIT me.size`;
 
-function sessionsToFit(job: Timetable, now: Date): Interval[] {
-  // Quick care that is wanted now has a start that has passed.
-  return nextWeekOf(job.weekdays || job.startsAt > now ? job : { ...job, startsAt: now }, now);
-}
-
-function fitOf(sessions: number, clashes: ClashReason[]): FeedJob['fit'] {
-  const [reason] = clashes.toSorted();
-  if (!reason) return 'free';
-  return clashes.length === sessions ? reason : 'partly';
-}
-
 @Injectable()
 export class JobsFeedService {
   constructor(
@@ -104,7 +88,7 @@ export class JobsFeedService {
           FROM caregivers c WHERE c.id = ${caregiverId} OFFSET 0) me
         LEFT JOIN LATERAL (
           SELECT listed.tier, ${jobSummaryAt(this.clock.now())}, ${METRES_TO_JOB} AS distance_m,
-            j.starts_at, j.start_time, j.weekdays, j.repeats_until,
+            j.starts_at, j.start_time, j.weekdays, j.visits, j.fixed_end, j.repeats_until,
             ${MY_APPLICATION} AS application_status
           FROM (${LISTED_JOBS}) listed JOIN jobs j USING (id)
           WHERE me.complete OFFSET 0) job ON true
@@ -126,8 +110,10 @@ export class JobsFeedService {
 
   private async withFit(caregiverId: string, jobs: FeedRow[]): Promise<FeedJob[]> {
     const now = this.clock.now();
+    const repeats = jobs.some(({ weekdays }) => weekdays);
+    const busy = repeats ? await this.reservations.busyTimes(this.database, caregiverId, now) : [];
     const sessions = jobs.flatMap((job) =>
-      sessionsToFit(job, now).map((session) => ({ ...session, job }))
+      sessionsToFit(job, now, busy).map((session) => ({ ...session, job }))
     );
     const clashes = await this.reservations.clashes(this.database, caregiverId, sessions);
     return jobs.map((job) => ({
