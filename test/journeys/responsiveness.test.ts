@@ -1,5 +1,6 @@
 import {
   applyTo,
+  confirmEmail,
   newCaregiver,
   newClient,
   postJob,
@@ -15,6 +16,8 @@ const stack = await stackForFile();
 const browser = await browserForFile(stack);
 const [client, caregiver] = await Promise.all([newClient(stack), newCaregiver(stack)]);
 await setUsualWeek(caregiver);
+// Otherwise a reminder stands above her feed.
+await confirmEmail(stack, caregiver);
 await applyTo(caregiver, await postJob(client, { start: '2027-03-09T18:00' }));
 
 async function scroll({ page }, points) {

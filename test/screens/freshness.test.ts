@@ -122,6 +122,7 @@ test('a profile gives the reasons that hold now, and Browse drops a "when" that 
 });
 
 test('a restart asks for nothing twice, and a write only for what it changes', async () => {
+  await cast.applyTo(maya, await cast.postJob(client, { start: hoursAhead(stack, 200) }));
   await launchApp(client);
   await phone.hasSaved('/chats/:personId/messages');
   const paths = watchRequests();

@@ -116,7 +116,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await resting.call(caregiverRoutes.change, { body: { paused: true } });
   await app('paused-favourite', {
     ...favourites,
-    act: (phone) => phone.text('return to your list').scrollIntoViewIfNeeded(),
+    act: (phone) => phone.control(/^Remove .* from favourites$/).scrollIntoViewIfNeeded(),
   });
 };
 

@@ -98,6 +98,7 @@ export function Transcript({ personId, listRef }: Props): ReactElement {
       {!isAtEnd && unread.length > 0 && (
         <View aria-live="polite" style={styles.cue}>
           <Button
+            variant="secondary"
             compact
             icon="arrow-down"
             label={countText(unread.length, 'new message')}

@@ -4,6 +4,7 @@ import {
   HOLD_AHEAD_MS,
   hoursText,
   shifted,
+  type SessionAccount,
   type SessionDetail,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
@@ -28,10 +29,16 @@ function whatHappensNext(session: SessionDetail, isClient: boolean): string | un
   return `It will be held on ${card} on ${dayAndTimeText(heldAt, session.timeZone)}.`;
 }
 
-export function SessionPayment({ session }: { session: SessionDetail }): ReactElement | null {
+export function SessionPayment({
+  session,
+  account,
+}: {
+  session: SessionDetail;
+  account: SessionAccount;
+}): ReactElement | null {
   const stack = useStack();
   const { role } = useMe();
-  const note = useAccountNote(session.account);
+  const note = useAccountNote(account);
   if (session.cancelReason === 'clash') return null;
   const isClient = role === 'client';
   const next = note ?? whatHappensNext(session, isClient);
@@ -45,9 +52,9 @@ export function SessionPayment({ session }: { session: SessionDetail }): ReactEl
       <Card>
         <ValueRow
           label={isClient ? 'Status' : "The family's payment"}
-          value={accountStages[session.account.stage].label}
+          value={accountStages[account.stage].label}
         />
-        <AccountLines account={session.account} />
+        <AccountLines account={account} />
         {next && <Text variant="small">{next}</Text>}
       </Card>
     </Section>

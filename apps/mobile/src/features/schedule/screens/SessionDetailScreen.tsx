@@ -62,7 +62,7 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
             )}
             <AttendanceRecord session={session} />
             {role === 'caregiver' && <Household session={session} />}
-            <SessionPayment session={session} />
+            {session.account && <SessionPayment session={session} account={session.account} />}
             {session.card && session.isOpen && (
               <BookingCardRow bookingId={session.bookingId} card={session.card} />
             )}
