@@ -3,7 +3,7 @@ import { isWithheld, messageOf, useHasConnection } from '@/services';
 import { Empty } from './Empty';
 import { Skeleton } from './Skeleton';
 
-export interface Reading<Data> {
+interface Reading<Data> {
   data: Data | undefined;
   error: Error | null;
   isFetching: boolean;
