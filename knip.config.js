@@ -23,6 +23,7 @@ export default {
       entry: [
         '**/main.{ts,tsx}',
         'bench/floods/bystander.ts',
+        'clock/preload.js',
         'screens/catalogue/*.ts',
         'preview/twins/**',
       ],

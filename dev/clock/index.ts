@@ -1,5 +1,7 @@
 import type { Clock } from '@tendnest/server/platform';
 
+export { commandTime } from './command-time';
+
 /** A clock that can be set. It stands still between settings unless it is `ticking`. */
 export class MovableClock implements Clock {
   private setAt = Date.now();

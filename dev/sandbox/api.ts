@@ -2,6 +2,7 @@ import type { FastifyInstance, HTTPMethods } from 'fastify';
 import { z } from 'zod';
 import { read, type Endpoint } from './endpoint';
 import { ProtocolError } from './errors';
+import { listEndpoints } from './list-api';
 import { payoutEndpoints } from './payout-api';
 import type { Sandbox } from './sandbox';
 import { methodOnWire, requests } from './wire';
@@ -67,7 +68,10 @@ function cardEndpoints({ payments, transfers }: Sandbox): Endpoint[] {
     [
       'POST /payments/:id/cancel',
       'void',
-      ({ id, mishap }) => payments.onWire(payments.cancel(id, mishap)),
+      ({ id, body, mishap }) =>
+        payments.onWire(
+          payments.cancel(id, read(requests.cancel, body).cancellation_reason, mishap)
+        ),
     ],
     [
       'POST /refunds',
@@ -87,12 +91,13 @@ export function addApi(server: FastifyInstance, sandbox: Sandbox): void {
     ...vaultEndpoints(sandbox),
     ...cardEndpoints(sandbox),
     ...payoutEndpoints(sandbox),
+    ...listEndpoints(sandbox),
   ]) {
     const [method, url] = route.split(' ') as [HTTPMethods, string];
     server.route<{ Params: { id: string } }>({
       method,
       url,
-      async handler({ headers, params, body, socket }) {
+      async handler({ headers, params, query, body, socket }) {
         if (sandbox.down) return void socket.destroy();
         if (headers['api-key'] !== sandbox.apiKey) throw new ProtocolError('wrongKey');
         const mishap = sandbox.mishaps.take(
@@ -102,7 +107,7 @@ export function addApi(server: FastifyInstance, sandbox: Sandbox): void {
         if (mishap === 'dropRequest') return void socket.destroy();
         if (mishap === 'dropReply' || mishap === 'arriveLate') socket.destroy();
         if (mishap === 'stall' || mishap === 'arriveLate') await sandbox.mishaps.untilResumed();
-        return answer({ id: params.id, body, mishap });
+        return answer({ id: params.id, query, body, mishap });
       },
     });
   }

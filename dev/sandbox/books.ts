@@ -1,9 +1,15 @@
 import { appendFileSync, existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import type { MovableClock } from '../clock';
 import type { Bank, BankTransfer } from './payout-records';
 import type { TestCard } from './test-cards';
 
-export interface Customer {
+export interface Dated {
+  /** From `Books.stamp`. Older books have none. */
+  createdAt?: number;
+}
+
+export interface Customer extends Dated {
   id: string;
   name?: string;
   email?: string;
@@ -23,7 +29,7 @@ interface Failure {
   message: string;
 }
 
-export interface Transfer {
+export interface Transfer extends Dated {
   id: string;
   amount: number;
   status: string;
@@ -41,6 +47,7 @@ export interface Payment extends Transfer {
   returnUrl?: string;
   methodId?: string;
   captured: number;
+  cancellationReason?: string;
   /** What it becomes once the processor stops processing. */
   afterProcessing?: Partial<Payment>;
   lapsesAt: number;
@@ -83,14 +90,23 @@ export class Books {
   /** Finds the payment that holds each refund. */
   readonly refunds: Book<{ id: string; paymentId: string }>;
   readonly payouts: Book<BankTransfer>;
+  private lastStamp = 0;
 
-  constructor(folder: string) {
+  constructor(
+    folder: string,
+    private readonly clock: MovableClock
+  ) {
     mkdirSync(folder, { recursive: true });
     this.customers = new Book(join(folder, 'customers.jsonl'));
     this.methods = new Book(join(folder, 'methods.jsonl'));
     this.payments = new Book(join(folder, 'payments.jsonl'));
     this.refunds = new Book(join(folder, 'refunds.jsonl'));
     this.payouts = new Book(join(folder, 'payouts.jsonl'));
+  }
+
+  /** As in Hyperswitch, no two records share a time, which is stored more finely than it is shown. */
+  stamp(): number {
+    return (this.lastStamp = Math.max(this.clock.now().getTime(), this.lastStamp) + 0.25);
   }
 }
 

@@ -63,6 +63,7 @@ export class CardPayments {
       reference: request.merchant_order_reference_id,
       returnUrl: request.return_url,
       methodId,
+      createdAt: this.books.stamp(),
       status: 'requires_payment_method',
       lapsesAt: this.fromNow(HOLD_LIFE_MS),
       page: request.payment_link ? this.pageFor(request) : undefined,
@@ -106,9 +107,10 @@ export class CardPayments {
     return this.process(payment, fails ? DECLINED : { status, captured: amount }, mishap);
   }
 
-  cancel(id: string, mishap?: Mishap): Payment {
+  cancel(id: string, cancellationReason?: string, mishap?: Mishap): Payment {
     const payment = this.find(id);
     if (NOT_CANCELLABLE.includes(shownStatus(payment))) throw new ProtocolError('notCancellable');
+    this.books.payments.save(payment, { cancellationReason });
     if (payment.status === 'expired') return this.change(payment, { shownAs: 'cancelled' });
     return this.process(payment, { status: 'cancelled' }, mishap);
   }

@@ -5,6 +5,7 @@ import type { Mishap, Operation } from './mishaps';
 
 interface Incoming {
   id: string;
+  query: unknown;
   body: unknown;
   mishap: Mishap | undefined;
 }

@@ -10,6 +10,7 @@ export interface Bank {
 
 export interface BankTransfer {
   id: string;
+  createdAt?: number;
   customerId: string;
   methodId: string;
   amount: number;

@@ -97,6 +97,7 @@ export class Payouts {
       methodId,
       amount,
       currency,
+      createdAt: this.books.stamp(),
       status: 'requires_creation',
       arrived: false,
     });

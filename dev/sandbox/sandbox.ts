@@ -34,7 +34,7 @@ export class Sandbox implements StandIn {
   private readonly server = fastify({ forceCloseConnections: true });
 
   constructor({ clock, dataDir, serverUrl }: StandInOptions) {
-    this.books = new Books(join(dataDir, 'sandbox'));
+    this.books = new Books(join(dataDir, 'sandbox'), clock);
     this.vault = new Vault(this.books);
     this.webhooks = new Webhooks(serverUrl, clock);
     this.payments = new CardPayments(this.books, this.vault, this.webhooks, clock, () => this.url);

@@ -35,7 +35,7 @@ export class Transfers {
       throw new ProtocolError('refundTooLarge');
     }
     if (this.books.refunds.get(id)) throw new ProtocolError('duplicate');
-    const refund = { id, amount, status: 'pending' };
+    const refund = { id, amount, status: 'pending', createdAt: this.books.stamp() };
     this.books.refunds.save({ id, paymentId });
     payment.refunds.push(refund);
     this.changeRefund(payment, refund, progressAfter(mishap, 'succeeded'));
@@ -53,6 +53,7 @@ export class Transfers {
     const dispute = {
       id: `dp_${randomUUID()}`,
       amount: payment.captured,
+      createdAt: this.books.stamp(),
       ...payment.disputes[0],
       stage: stage ?? payment.disputes[0]?.stage ?? 'dispute',
       status,

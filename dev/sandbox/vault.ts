@@ -8,12 +8,16 @@ export class Vault {
 
   addCustomer(id: string, contact: Pick<Customer, 'name' | 'email'>): void {
     if (this.books.customers.get(id)) throw new ProtocolError('customerExists');
-    this.books.customers.save({ id, ...contact, erased: false });
+    this.books.customers.save({ id, ...contact, createdAt: this.books.stamp(), erased: false });
   }
 
   eraseCustomer(id: string): void {
     for (const method of this.methodsOf(id)) this.removeMethod(method.id);
-    this.books.customers.save({ id, erased: true });
+    this.books.customers.save({
+      id,
+      createdAt: this.books.customers.get(id)?.createdAt,
+      erased: true,
+    });
   }
 
   methodsOf(customerId: string): Method[] {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Dispute, Method, Payment, Transfer } from './books';
+import type { Dated, Dispute, Method, Payment, Transfer } from './books';
 import { TEST_CARDS } from './test-cards';
 
 export const id = z.string().regex(/^[\w-]{1,64}$/);
@@ -34,9 +34,14 @@ export const requests = {
     return_url: z.url().optional(),
   }),
   capture: z.object({ amount_to_capture: amount }),
+  cancel: z.object({ cancellation_reason: z.string().optional() }),
   refund: z.strictObject({ refund_id: id, payment_id: id, amount: amount.min(1) }),
 };
 export type Requested<Name extends keyof typeof requests> = z.output<(typeof requests)[Name]>;
+
+export function createdOnWire({ createdAt }: Dated): Date | null {
+  return createdAt === undefined ? null : new Date(createdAt);
+}
 
 export function progressOf({ amount, status, failure }: Transfer): object {
   return {
@@ -48,7 +53,13 @@ export function progressOf({ amount, status, failure }: Transfer): object {
 }
 
 export function refundOnWire(refund: Transfer, { id, currency }: Payment): object {
-  return { refund_id: refund.id, payment_id: id, currency, ...progressOf(refund) };
+  return {
+    refund_id: refund.id,
+    payment_id: id,
+    currency,
+    created_at: createdOnWire(refund),
+    ...progressOf(refund),
+  };
 }
 
 export function disputeOnWire(dispute: Dispute, { id }: Payment): object {
@@ -77,6 +88,9 @@ export function paymentOnWire(payment: Payment, sandboxUrl: string): object {
     status,
     currency: payment.currency,
     customer_id: payment.customerId,
+    merchant_order_reference_id: payment.reference ?? null,
+    created: createdOnWire(payment),
+    cancellation_reason: payment.cancellationReason ?? null,
     amount_capturable: status === 'requires_capture' ? payment.amount : 0,
     // Some connectors give no figure for a partial capture.
     amount_received: status === 'succeeded' ? payment.captured : null,

@@ -2,7 +2,7 @@ import { readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import * as cast from '@tendnest/dev/cast';
-import { MovableClock } from '@tendnest/dev/clock';
+import { commandTime, MovableClock } from '@tendnest/dev/clock';
 import { Stack } from '@tendnest/dev/stack';
 import { caregiverRoutes, mediaPath, MINUTE_MS } from '@tendnest/shared';
 import sql from 'sql-template-tag';
@@ -50,11 +50,18 @@ test('a backup carries an embedded database and its files over to PostgreSQL', a
   );
   expect((await tendnest(['restore', first], postgres)).all).toContain('already holds data');
   await tendnest(['backup', second], postgres);
-  expect(await recordsIn(second)).toEqual(await recordsIn(first));
+  expect(await recordsIn(second)).toEqual({
+    ...(await recordsIn(first)),
+    restores: ['', expect.stringContaining('"reconciled_at": null')],
+  });
 
   const clock = new MovableClock(before.clock.now());
   const after = await Stack.start({ keepIn: embedded.DATA_DIR, clock, settings: postgres });
   onTestFinished(() => after.stop());
+  const withProvider = { ...postgres, ...after.sandbox.settings, ...commandTime(clock) };
+  expect((await tendnest(['payments', 'reconcile'], withProvider)).all).toContain(
+    'Adopted 0 changes, and listed 0'
+  );
   const [sameClient, sameCaregiver] = await Promise.all(
     [client, caregiver].map(({ email }) => cast.signInMember(after, email))
   );

@@ -1,9 +1,10 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { MovableClock } from '@tendnest/dev/clock';
+import { commandTime, MovableClock } from '@tendnest/dev/clock';
 import { createDatabase } from '@tendnest/dev/postgres';
 import { REPOSITORY } from '@tendnest/dev/programs';
+import { startSandbox } from '@tendnest/dev/sandbox';
 import { Stack } from '@tendnest/dev/stack';
 import { execa } from 'execa';
 import { afterAll } from 'vitest';
@@ -27,8 +28,17 @@ export async function formatOneStackForFile() {
   const { TEST_POSTGRES_URL } = process.env;
   const database = TEST_POSTGRES_URL ? await createDatabase(TEST_POSTGRES_URL) : undefined;
   const settings = { DATA_DIR: folder, DATABASE_URL: database?.url ?? '' };
-  await tendnest(['restore', join(folder, 'backup')], settings, { reject: true });
   const clock = new MovableClock(BACKED_UP_AT);
+  const provider = await startSandbox({ clock, dataDir: folder, serverUrl: '' });
+  const environment = {
+    ...settings,
+    ...provider.settings,
+    PUBLIC_URL: provider.url,
+    ...commandTime(clock),
+  };
+  await tendnest(['restore', join(folder, 'backup')], environment, { reject: true });
+  await tendnest(['payments', 'reconcile'], environment, { reject: true });
+  await provider.stop();
   const stack = await Stack.start({ keepIn: folder, settings, clock });
   afterAll(async () => {
     await stack.stop();

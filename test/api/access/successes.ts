@@ -76,6 +76,11 @@ export function successes(stack, { owners, operator, hence }) {
     await stack.settle();
     return concernOf(client, 'unexpected_capture');
   });
+  const partlyCaptured = after(booked, async ({ client }) => {
+    stack.sandbox.payments.capture(stack.sandbox.paymentsOf(client.id)[0].id, 100);
+    await stack.settle();
+    return concernOf(client, 'unknown_amount');
+  });
   const owing = after(
     after(() => booked('captureFails'), complete),
     ({ client }) => concernOf(client, 'debt')
@@ -203,6 +208,7 @@ export function successes(stack, { owners, operator, hence }) {
     'POST /payments/:id/retry': act(owing, 'client', 'session', () => ({})),
     'POST /operator/money/concerns/:id/retry': act(owing, 'operator', 'outcome'),
     'POST /operator/money/concerns/:id/write-off': act(owing, 'operator', 'outcome'),
+    'POST /operator/money/concerns/:id/captured-amount': act(partlyCaptured, 'operator', 'outcome'),
     'POST /operator/money/concerns/:id/keep': act(capturedUnasked, 'operator', 'outcome'),
     'POST /operator/money/concerns/:id/settle': act(unclaimed, 'operator', 'outcome'),
     'POST /operator/money/concerns/:id/release': act(withheld, 'operator', 'outcome', () => ({

@@ -1,4 +1,5 @@
 import {
+  cancelSession,
   checkIn,
   checkOut,
   completeSession,
@@ -8,7 +9,7 @@ import {
 } from '@tendnest/dev/cast';
 import { DAY_MS, moneyOperatorRoutes, sessionRoutes } from '@tendnest/shared';
 import { describe, expect, test } from 'vitest';
-import { about, minutesAfter } from '../../support/bookings';
+import { about, minutesAfter, noticesOf } from '../../support/bookings';
 import { parties } from '../../support/parties';
 import { rewindPoint } from '../../support/rewind';
 import { stackForFile } from '../../support/stack';
@@ -25,6 +26,42 @@ test('a hold that is placed again is the one that the provider already has', asy
   await stack.settle();
   expect(statuses()).toEqual(['cancelled', 'requires_capture']);
   expect((await readSession(client, session)).secured).toBe(true);
+});
+
+test('one that we have since released is replaced at once, and is no decline', async () => {
+  const { client, book, statuses } = await parties(stack);
+  const session = await book(104);
+  const rewind = await rewindPoint(stack);
+  await stack.travelTo(minutesAfter(session.start, -47 * 60));
+  await cancelSession(client, session);
+  await rewind();
+  await stack.settle();
+  expect(statuses()).toEqual(['cancelled', 'cancelled', 'requires_capture']);
+  expect(await noticesOf(client, 'hold_declined')).toEqual([]);
+});
+
+test('a partial capture that we never asked for waits for an operator to give its amount', async () => {
+  const { client, book, atProvider, receipt, concerns } = await parties(stack);
+  const session = await book(3);
+  stack.sandbox.payments.capture(atProvider()[0].id, 4500);
+  await stack.settle();
+  await cancelSession(client, session);
+  await stack.advance(DAY_MS);
+  const [concern, ...others] = await concerns(operator);
+  expect([concern.kind, others]).toEqual(['unknown_amount', []]);
+  expect((await receipt(session)).capturedAmount).toBe('0.00');
+
+  const enter = (amount) =>
+    operator.call(moneyOperatorRoutes.recordCapture, about(concern, { amount, reason: 'Seen' }));
+  await expect(enter('60.00')).rejects.toMatchObject({ status: 400 });
+  await enter('45.00');
+  await expect(enter('45.00')).rejects.toMatchObject({ status: 404 });
+  await stack.settle();
+  expect((await receipt(session)).capturedAmount).toBe('45.00');
+  expect(await concerns(operator)).toContainEqual(
+    expect.objectContaining({ kind: 'unexpected_capture', amount: '15.00' })
+  );
+  expect(atProvider()).toMatchObject([{ refunded: 0 }]);
 });
 
 test("a refund that is asked for again moves nothing, and takes the provider's amount", async () => {

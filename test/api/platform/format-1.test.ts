@@ -1,5 +1,19 @@
-import { setUpPayouts, addCard, signInMember, signInOperator } from '@tendnest/dev/cast';
-import { earningsRoutes, operatorRoutes, paymentRoutes, searchRoutes } from '@tendnest/shared';
+import {
+  setUpPayouts,
+  addCard,
+  completeSession,
+  readSession,
+  signInMember,
+  signInOperator,
+} from '@tendnest/dev/cast';
+import {
+  DAY_MS,
+  earningsRoutes,
+  operatorRoutes,
+  paymentRoutes,
+  searchRoutes,
+  shifted,
+} from '@tendnest/shared';
 import { expect, test } from 'vitest';
 import { bookingOf, noticesOf, sessionsOf } from '../../support/bookings';
 import { formatOneStackForFile } from '../../support/format-1';
@@ -65,4 +79,25 @@ test('a payee of release 1.0.0 keeps her payouts, and is asked for her name and 
 test('an operator made by release 1.0.0 signs in with the password alone', async () => {
   const olive = await signInOperator(stack, 'olive@example.com');
   expect(await olive.call(operatorRoutes.me)).toMatchObject({ hasSecondFactor: false });
+});
+
+test('a week on, each session has been held and charged once, and Maya has been paid', async () => {
+  const [dana, maya] = [await signIn('dana'), await signIn('maya')];
+  const sum = (amounts) => amounts.reduce((all, amount) => all + amount, 0);
+  const taken = () => sum(stack.sandbox.paymentsOf(dana.id).map(({ captured }) => captured));
+  const sent = () => sum(stack.sandbox.payoutsOf(maya.id).map(({ amount }) => amount));
+  const before = { taken: taken(), sent: sent() };
+  const weekEnd = shifted(stack.clock.now(), 7 * DAY_MS);
+  const week = (await sessionsOf(maya)).filter(({ end }) => new Date(end) < weekEnd);
+  expect(week).toHaveLength(3);
+
+  for (const session of week) await completeSession(stack, maya, await readSession(dana, session));
+  await stack.advance(2 * DAY_MS);
+  const price = sum(week.map(({ amount }) => amount * 100));
+  expect(taken() - before.taken).toBe(price);
+  expect(sent() - before.sent).toBe(5400 + price * 0.9);
+  expect(await maya.call(earningsRoutes.summary)).toMatchObject({
+    paid: (sent() / 100).toFixed(2),
+    pending: '0.00',
+  });
 });

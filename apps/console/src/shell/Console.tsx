@@ -6,7 +6,9 @@ import { Button, useRead, type ConsolePage } from '@/kit';
 import { Toasts } from '@/kit/Toasts';
 import { Brand } from './Brand';
 import { EnrolButton } from './EnrolButton';
+import { PauseBanner } from './PauseBanner';
 import { SignIn } from './SignIn';
+import './workspace.css';
 
 const GROUPS: ConsolePage['group'][] = ['Queues', 'Look up', 'Manage'];
 
@@ -63,14 +65,17 @@ export function Console(): ReactElement {
   return (
     <div className="console">
       <Sidebar />
-      <main>
-        <Routes>
-          {pages.map(({ path, Component }) => (
-            <Route key={path} path={path} element={<Component />} />
-          ))}
-          <Route path="*" element={pages[0] && <Navigate to={pages[0].path} replace />} />
-        </Routes>
-      </main>
+      <div className="workspace">
+        <PauseBanner />
+        <main>
+          <Routes>
+            {pages.map(({ path, Component }) => (
+              <Route key={path} path={path} element={<Component />} />
+            ))}
+            <Route path="*" element={pages[0] && <Navigate to={pages[0].path} replace />} />
+          </Routes>
+        </main>
+      </div>
       <Toasts />
     </div>
   );

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import sql, { raw } from 'sql-template-tag';
-import { MigrationExecutor } from 'typeorm';
-import { SetupError, type DatabaseService, type FileStore, type Tx } from '#platform';
+import { MigrationExecutor, type Migration } from 'typeorm';
+import { pauseMoney, SetupError, type DatabaseService, type FileStore, type Tx } from '#platform';
 import { copyFiles, filesOfBackup, measureFiles } from './files';
 import { readManifest, type Manifest } from './manifest';
 import { listTables, loadTable, resumeSequences, withoutForeignKeys } from './tables';
@@ -18,13 +18,18 @@ async function assertEmpty(tx: Tx): Promise<void> {
   }
 }
 
-/** Gives the database the tables of the release that made the backup. */
-async function migrateTo(tx: Tx, wanted: string[]): Promise<void> {
+/** Resolves to every migration that the database then has. */
+async function migrate(tx: Tx, isWanted: (name: string) => boolean): Promise<Migration[]> {
   const executor = new MigrationExecutor(tx.manager.dataSource, tx.manager.queryRunner);
   for (const migration of await executor.getPendingMigrations()) {
-    if (wanted.includes(migration.name)) await executor.executeMigration(migration);
+    if (isWanted(migration.name)) await executor.executeMigration(migration);
   }
-  const applied = await executor.getExecutedMigrations();
+  return executor.getExecutedMigrations();
+}
+
+/** Gives the database the tables of the release that made the backup. */
+async function migrateTo(tx: Tx, wanted: string[]): Promise<void> {
+  const applied = await migrate(tx, (name) => wanted.includes(name));
   if (applied.length < wanted.length) {
     throw new SetupError('A newer release made this backup. Upgrade Tendnest, then restore.');
   }
@@ -35,7 +40,7 @@ async function migrateTo(tx: Tx, wanted: string[]): Promise<void> {
   }
 }
 
-/** Fills an empty database and the file store. Either all records arrive, or none. */
+/** Fills an empty database and the file store. Either all records arrive, with money paused, or none. */
 export async function restoreBackup(
   database: DatabaseService,
   store: FileStore,
@@ -59,6 +64,8 @@ export async function restoreBackup(
       }
     });
     await resumeSequences(tx);
+    await migrate(tx, () => true);
+    await pauseMoney(tx, new Date(manifest.takenAt));
     await copyFiles(filesOfBackup(folder), store);
   });
   await database.rows(sql`VACUUM ANALYZE`);

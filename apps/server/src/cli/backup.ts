@@ -40,4 +40,7 @@ export const backupCommand = new Command('backup')
 export const restoreCommand = new Command('restore')
   .description('load a backup into an empty database and the file store')
   .argument('<folder>')
-  .action(async (folder: string) => say(`Restored ${await run(restoreBackup, folder)}.`));
+  .action(async (folder: string) => {
+    say(`Restored ${await run(restoreBackup, folder)}.`);
+    say('No money moves until you run "tendnest payments reconcile".');
+  });

@@ -1,13 +1,34 @@
 import { createInterface } from 'node:readline';
-import { SECOND_MS } from '@tendnest/shared';
+import { countText, SECOND_MS } from '@tendnest/shared';
 import { Command, InvalidArgumentError } from 'commander';
-import { bankFormFor, ProviderCheckService, type BankAccount } from '#modules/payments';
-import { Settings, SetupError } from '#platform';
+import { z } from 'zod';
+import {
+  bankFormFor,
+  OutcomeUnknown,
+  ProviderCheckService,
+  ReconciliationService,
+  type BankAccount,
+} from '#modules/payments';
+import {
+  Clock,
+  DatabaseService,
+  pauseMoney,
+  Settings,
+  SetupError,
+  unreconciledTime,
+} from '#platform';
 import { say, withServices } from './support';
 
 function readSeconds(text: string): number {
   if (/^\d{1,4}$/.test(text)) return Number(text);
   throw new InvalidArgumentError('Give a whole number of seconds, up to 9999.');
+}
+
+function readPastTime(text: string): Date {
+  const time = new Date(text);
+  if (z.iso.datetime({ offset: true }).safeParse(text).success && time <= new Clock().now())
+    return time;
+  throw new InvalidArgumentError('Give a past time with its zone, as 2027-03-01T15:00:00Z.');
 }
 
 async function askForBankAccount(currency: string): Promise<BankAccount> {
@@ -44,6 +65,40 @@ const check = new Command('check')
     });
   });
 
+function explainSilence(error: unknown): never {
+  if (!(error instanceof OutcomeUnknown)) throw error;
+  throw new SetupError(`${error.message}\nMoney is still paused. Mend that, and run this again.`);
+}
+
+const reconcile = new Command('reconcile')
+  .description('after a restore, catch up with the provider and let money move again')
+  .option(
+    '--since <time>',
+    'the time to which the database was rewound by its own tools',
+    readPastTime
+  )
+  .action(({ since }: { since?: Date }) =>
+    withServices(async (server) => {
+      const database = server.get(DatabaseService);
+      if (since) await database.transaction((tx) => pauseMoney(tx, since));
+      const lost = await unreconciledTime(database);
+      if (!lost) return say('Money is not paused, so there is nothing to reconcile.');
+      say(`Comparing with what the provider has done since ${lost.start.toISOString()}.`);
+      const counts = { adopted: 0, listed: 0 };
+      await server
+        .get(ReconciliationService)
+        .run(lost, (verdict, line) => {
+          counts[verdict] += 1;
+          say(`${verdict.padEnd(9)}${line}`);
+        })
+        .catch(explainSilence);
+      say(
+        `Adopted ${countText(counts.adopted, 'change')}, and listed ${counts.listed} under Needs attention. Money moves again.`
+      );
+    })
+  );
+
 export const paymentsCommand = new Command('payments')
   .description('work with the payment provider')
-  .addCommand(check);
+  .addCommand(check)
+  .addCommand(reconcile);

@@ -31,6 +31,7 @@ import { seenVersions } from './29-seen-versions';
 import { outboxAndCallouts } from './30-outbox-and-callouts';
 import { emailClaims } from './31-email-claims';
 import { partingReceipts } from './32-parting-receipts';
+import { restores } from './33-restores';
 import { provenClaims } from './34-proven-claims';
 import { alerts } from './35-alerts';
 import { movingAges } from './36-moving-ages';
@@ -70,6 +71,7 @@ export const migrations = [
   outboxAndCallouts,
   emailClaims,
   partingReceipts,
+  restores,
   provenClaims,
   alerts,
   movingAges,

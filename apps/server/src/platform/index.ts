@@ -28,6 +28,12 @@ export { MetricsService } from './metrics.service';
 export * from './outbox';
 export { PlatformModule } from './platform.module';
 export { RealtimeService } from './realtime/realtime.service';
+export {
+  meetsLostTime,
+  pauseMoney,
+  resumeMoney,
+  unreconciledTime,
+} from './restores/restore-records';
 export * from './storage';
 export { DiskStore } from './storage/disk-store';
 export { BackgroundService } from './timers/background.service';

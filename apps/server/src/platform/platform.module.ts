@@ -24,6 +24,7 @@ import { OutboxModule } from './outbox/outbox.module';
 import { RealtimeService } from './realtime/realtime.service';
 import { RelayService } from './realtime/relay.service';
 import { SocketRequestsService } from './realtime/socket-requests.service';
+import { Restore } from './restores/restore.entity';
 import { StorageModule } from './storage/storage.module';
 import { BackgroundService } from './timers/background.service';
 import { DeadlinesService } from './timers/deadlines.service';
@@ -59,7 +60,7 @@ export class PlatformModule {
       global: true,
       imports: [
         DatabaseModule.forRoot(settings, log, store),
-        TypeOrmModule.forFeature([SpentAllowance]),
+        TypeOrmModule.forFeature([Restore, SpentAllowance]),
         DiscoveryModule,
         IdempotencyModule,
         OutboxModule,

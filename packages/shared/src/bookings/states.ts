@@ -49,6 +49,8 @@ export const cancelReasonField = z.enum([
   'unsecured',
   'clash',
   'expired',
+  // A restore lost the cancellation, and the release of its hold showed it.
+  'unknown',
 ]);
 export type CancelReason = z.output<typeof cancelReasonField>;
 
@@ -59,6 +61,7 @@ export const cancelReasonNames: Record<CancelReason, string> = {
   unsecured: "Cancelled because the payment couldn't be secured",
   clash: "Skipped because the caregiver wasn't free",
   expired: 'Not paid for in time',
+  unknown: 'Cancelled at no cost',
 };
 
 /** Whether a booking that ends for this reason leaves its family looking for somebody else. */

@@ -24,6 +24,9 @@ export const moneyConcernNames = {
   unclaimed: 'Unclaimed pay',
   chargeback: 'Chargeback',
   difference: 'Difference',
+  unknown_amount: 'Unknown amount',
+  unknown_payment: 'Unknown payment',
+  unknown_payout: 'Unknown payout',
 } as const;
 export type MoneyConcernKind = keyof typeof moneyConcernNames;
 const concernKindField = z.enum(Object.keys(moneyConcernNames) as MoneyConcernKind[]);
@@ -68,8 +71,9 @@ export const moneyOperatorRoutes = {
         since: instantField,
         amount: moneyField,
         detail: z.string(),
-        memberId: idField,
-        memberName: z.string(),
+        /** Null, like the name, for somebody whom a restore has lost. */
+        memberId: idField.nullable(),
+        memberName: z.string().nullable(),
         bookingId: idField.nullable(),
         providerId: z.string().nullable(),
         payoutId: idField.nullable(),
@@ -104,10 +108,30 @@ export const moneyOperatorRoutes = {
   settle: defineRoute({
     method: 'POST',
     path: '/operator/money/concerns/:id/settle',
-    summary: "Record that a former member's earnings were paid outside Tendnest",
+    summary: 'Record that unclaimed earnings, or money that a restore lost, were settled by hand',
     access: ['operator'],
     params: idParams,
     body: z.object({ reason: textField(500, 'Say where the money went') }),
+  }),
+  recordCapture: defineRoute({
+    method: 'POST',
+    path: '/operator/money/concerns/:id/captured-amount',
+    summary: 'Say how much a partial capture took, where the provider does not',
+    access: ['operator'],
+    params: idParams,
+    body: z.object({
+      amount: moneyField,
+      reason: textField(500, 'Say where you found the amount'),
+    }),
+  }),
+  pause: defineRoute({
+    method: 'GET',
+    path: '/operator/money/pause',
+    summary: 'The time that a restore lost, for as long as money is paused',
+    access: ['operator'],
+    response: z.object({
+      lostTime: z.object({ start: instantField, end: instantField }).nullable(),
+    }),
   }),
   ledger: defineRoute({
     method: 'GET',

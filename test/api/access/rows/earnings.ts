@@ -20,6 +20,10 @@ export default function rows({ things }) {
     'POST /operator/money/concerns/:id/keep': operators(at(past, reason)),
     'POST /operator/money/concerns/:id/settle': operators(at(past, reason)),
     'POST /operator/money/concerns/:id/release': operators(at(past, { ...reason, amount: '1.00' })),
+    'POST /operator/money/concerns/:id/captured-amount': operators(
+      at(past, { ...reason, amount: '1.00' })
+    ),
+    'GET /operator/money/pause': operators(),
     'GET /operator/money/payouts': operators(),
     'POST /operator/money/payouts/:id/outcome': operators(at(past, verdict)),
     'POST /operator/money/refunds/:id/outcome': operators(at(past, verdict)),

@@ -6,6 +6,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { Button, ReasonButton, useAction, useMoney, type ItemOf } from '@/kit';
 import { PayoutVerdict } from '../payouts/PayoutVerdict';
+import { CapturedAmountButton } from './CapturedAmountButton';
 import { REMEDIES } from './remedies';
 
 export type Concern = ItemOf<typeof moneyOperatorRoutes.concerns>;
@@ -36,6 +37,14 @@ const CLOSINGS = {
     title: 'Record this as paid?',
     hint: "This sends no money, and can't be undone. Say where the money went.",
     submitLabel: 'Record payment',
+  },
+  unknown: {
+    route: moneyOperatorRoutes.settle,
+    label: 'Settled by hand',
+    done: 'Recorded as settled',
+    title: 'Record this as settled?',
+    hint: "This moves no money and books nothing, and can't be undone. Say where the money went.",
+    submitLabel: 'Record it',
   },
 };
 
@@ -78,6 +87,9 @@ function ByHand({ concern }: { concern: Concern }): ReactNode {
   if (kind === 'unclaimed') return <ReasonButton {...CLOSINGS.unclaimed} id={id} danger />;
   if (kind === 'unexpected_capture')
     return <ReasonButton {...CLOSINGS.unexpectedCapture} id={id} />;
+  if (kind === 'unknown_amount') return <CapturedAmountButton id={id} />;
+  if (kind === 'unknown_payment' || kind === 'unknown_payout')
+    return <ReasonButton {...CLOSINGS.unknown} id={id} />;
   if (kind === 'withheld') {
     return (
       <ReasonButton

@@ -37,7 +37,9 @@ function ConcernPanel({ concern, onClose }: { concern: Concern; onClose(): void 
         facts={{
           Amount: money(concern.amount),
           Since: dayAndTimeText(concern.since),
-          Member: <MemberLink id={concern.memberId} displayName={concern.memberName} />,
+          Member: concern.memberId && concern.memberName && (
+            <MemberLink id={concern.memberId} displayName={concern.memberName} />
+          ),
           Booking: concern.bookingId && (
             <Link to={`/bookings?id=${concern.bookingId}`}>See its money</Link>
           ),
@@ -86,7 +88,7 @@ function NeedsAttention(): ReactElement {
               <Pill tone={REMEDIES[concern.kind].tone}>{moneyConcernNames[concern.kind]}</Pill>
             ),
           },
-          { title: 'Member', cell: ({ memberName }) => memberName },
+          { title: 'Member', cell: ({ memberName }) => memberName ?? 'Not in the records' },
           { title: 'Since', cell: ({ since }) => relativeTimeText(since) },
           { title: 'Amount', numeric: true, cell: ({ amount }) => money(amount) },
         ]}

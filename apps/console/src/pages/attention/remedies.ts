@@ -71,6 +71,22 @@ export const REMEDIES: Record<MoneyConcernKind, Remedy> = {
     advice:
       "The booking's check-in and check-out times are your evidence. The earnings stay frozen until the bank decides.",
   },
+  unknown_amount: {
+    tone: 'error',
+    advice:
+      "Find the payment in the processor's own dashboard, and enter what it took. Nothing is booked or charged for this session until you do.",
+  },
+  unknown_payment: {
+    tone: 'error',
+    retry: 'Give it back',
+    advice:
+      "Give it back, and the family can book again. If the care took place, pay the caregiver by hand and record that instead. The provider has the payer's email address.",
+  },
+  unknown_payout: {
+    tone: 'warning',
+    advice:
+      'It paid for care that the restore lost, whose payment is listed here too. Enter both in your own accounts, and record that here.',
+  },
   difference: {
     tone: 'info',
     retry: 'Mark as seen',

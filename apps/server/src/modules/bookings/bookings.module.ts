@@ -7,6 +7,7 @@ import { NotificationsModule } from '#modules/notifications';
 import { OperatorsModule } from '#modules/operators';
 import { PaymentsModule } from '#modules/payments';
 import { AttendanceService } from './attendance/attendance.service';
+import { LostAttendanceService } from './attendance/lost-attendance.service';
 import { Booking } from './booking.entity';
 import { OperatorBookingViews } from './operator-booking.views';
 import { BookingNoticesService } from './lifecycle/booking-notices.service';
@@ -43,6 +44,7 @@ const shared = [
   providers: [
     ...shared,
     AttendanceService,
+    LostAttendanceService,
     ConfirmationViews,
     SessionViews,
     SessionPaymentsService,

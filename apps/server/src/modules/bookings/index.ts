@@ -1,3 +1,4 @@
+export { mayHaveLostCheckIn } from './attendance/lost-check-in';
 export { sessionClosed } from './bookings.events';
 export { OperatorBookingViews } from './operator-booking.views';
 export { BookingNoticesService } from './lifecycle/booking-notices.service';

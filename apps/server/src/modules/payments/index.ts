@@ -8,6 +8,8 @@ export { BalancesService } from './ledger/balances.service';
 export { PaymentsModule } from './payments.module';
 export { ProviderCheckService } from './check/provider-check.service';
 export { bankFormFor } from './payouts/bank-forms.rules';
+export { OutcomeUnknown } from './provider/payment-provider';
+export { ReconciliationService } from './reconciliation/reconciliation.service';
 export type { BankAccount } from './provider/payout-provider';
 export { careItem } from './session-account/price.rules';
 export { accountOf } from './session-account/session-account.rules';

@@ -66,6 +66,14 @@ import { ProviderErasure } from './provider/provider-erasure.entity';
 import { ProviderErasuresService } from './provider/provider-erasures.service';
 import { ProviderCallsService } from './provider/provider-calls.service';
 import { WebhookController } from './provider/webhook.controller';
+import { HyperswitchHistoryService } from './provider/hyperswitch-history.service';
+import { ProviderHistory } from './provider/provider-history';
+import { ChargeAdoptionService } from './reconciliation/charge-adoption.service';
+import { PayoutAdoptionService } from './reconciliation/payout-adoption.service';
+import { ReconciliationController } from './reconciliation/reconciliation.controller';
+import { ReconciliationService } from './reconciliation/reconciliation.service';
+import { UnknownAmountsService } from './reconciliation/unknown-amounts.service';
+import { UnknownPaymentsService } from './reconciliation/unknown-payments.service';
 import { TransferOperatorController } from './transfer-operator.controller';
 
 @Module({
@@ -97,6 +105,7 @@ import { TransferOperatorController } from './transfer-operator.controller';
     MoneyOperatorController,
     PaymentPagesController,
     ReceiptsController,
+    ReconciliationController,
     TransferOperatorController,
     WebhookController,
   ],
@@ -141,6 +150,12 @@ import { TransferOperatorController } from './transfer-operator.controller';
     RefundVerdictsService,
     RetryResultViews,
     WithheldEarningsService,
+    { provide: ProviderHistory, useClass: HyperswitchHistoryService },
+    ChargeAdoptionService,
+    PayoutAdoptionService,
+    ReconciliationService,
+    UnknownAmountsService,
+    UnknownPaymentsService,
   ],
   exports: [BalancesService, ChargesService],
 })

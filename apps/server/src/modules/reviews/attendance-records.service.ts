@@ -9,7 +9,7 @@ import {
 } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
-import { sessionClosed, type CareSession } from '#modules/bookings';
+import { mayHaveLostCheckIn, sessionClosed, type CareSession } from '#modules/bookings';
 import { CaregiversService } from '#modules/caregivers';
 import {
   Cursor,
@@ -80,7 +80,7 @@ export class AttendanceRecordsService implements OnModuleInit {
         ON CONFLICT (caregiver_id, client_id)
           DO UPDATE SET sessions = excluded.sessions, bookings = excluded.bookings`);
     }
-    if (attendance !== 'on_time') {
+    if (attendance !== 'on_time' && !(await mayHaveLostCheckIn(tx, session))) {
       const lapsesAt = attendance === 'late' ? null : shifted(tx.now, INCIDENT_COUNTS_MS);
       await tx.manager.insert(Incident, {
         id,

@@ -4,6 +4,7 @@ import sql, { join, type Sql } from 'sql-template-tag';
 import type { EntityTarget } from 'typeorm';
 import { Clock } from '../clock';
 import { DatabaseService, type Tx } from '../database/database.service';
+import { MONEY_IS_PAUSED } from '../restores/restore-records';
 import { BackgroundService } from './background.service';
 import { DeadlineColumn, type DateProperty, type Identified } from './deadline-column';
 
@@ -16,6 +17,8 @@ interface Deadline<Row> {
   priority?: keyof Row & string;
   /** How many rows one server handles at once. */
   concurrency?: number;
+  /** It moves money or decides what is owed, so restored records must be reconciled first. */
+  pausesAfterRestore?: boolean;
 }
 
 interface Watch<Row> extends Deadline<Row> {
@@ -111,14 +114,26 @@ export class DeadlinesService {
   }
 
   private add<Row extends Identified>(
-    { name, entity, column: property, priority, concurrency = 1 }: Deadline<Row>,
+    {
+      name,
+      entity,
+      column: property,
+      priority,
+      concurrency = 1,
+      pausesAfterRestore,
+    }: Deadline<Row>,
     handleOne: (column: DeadlineColumn<Row>, onClaim: () => void) => Promise<boolean>
   ): void {
     const column = new DeadlineColumn(entity, property, priority);
     this.sweeps.push({
       name,
       freeWorkers: concurrency,
-      earliest: (now) => column.earliest(this.database.manager, now),
+      earliest: (now) => {
+        const earliest = column.earliest(this.database.manager, now);
+        return pausesAfterRestore
+          ? sql`(SELECT ${earliest} WHERE NOT ${MONEY_IS_PAUSED})`
+          : earliest;
+      },
       handleOne: (onClaim) => handleOne(column, onClaim),
     });
   }

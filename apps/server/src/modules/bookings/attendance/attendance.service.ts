@@ -19,6 +19,7 @@ import {
   passedInOutage,
   priceOnArrival,
 } from './attendance.rules';
+import { mayHaveLostCheckIn } from './lost-check-in';
 import { BookingNoticesService } from '../lifecycle/booking-notices.service';
 import { BookingLifecycleService, partyTo } from '../lifecycle/booking-lifecycle.service';
 import { CareSession } from '../sessions/session.entity';
@@ -40,6 +41,7 @@ export class AttendanceService implements OnModuleInit {
       name: 'overdue sessions',
       entity: CareSession,
       column: 'dueAt',
+      pausesAfterRestore: true,
       concurrency: 4,
       lockFirst: (tx, { clientId }) => lockPayer(tx, clientId),
       handle: (tx, session) => this.handleOverdue(tx, session),
@@ -99,7 +101,8 @@ export class AttendanceService implements OnModuleInit {
     if (session.checkInAt) return;
     assertCheckInOpen(session, session.closedAt ?? tx.now);
     const job = await this.jobOf(tx, session);
-    const amount = priceOnArrival(session, job.rate, tx.now);
+    const isExcused = tx.now >= missedAt(session) && (await mayHaveLostCheckIn(tx, session));
+    const amount = isExcused ? session.amount : priceOnArrival(session, job.rate, tx.now);
     const isRepriced = session.status === 'missed' || amount !== session.amount;
     await this.lifecycle.moveSession(tx, session, {
       ...evidenceAt(job),

@@ -23,7 +23,8 @@ import { Hold } from './hold.entity';
 import { Refund } from './refund.entity';
 
 /** Without a card, a hold goes on its order's. */
-type NewHold = Pick<Hold, 'purpose' | 'amount'> & Partial<Pick<Hold, 'cardId' | 'onSession'>>;
+type NewHold = Pick<Hold, 'purpose' | 'amount'> &
+  Partial<Pick<Hold, 'id' | 'createdAt' | 'cardId' | 'onSession'>>;
 
 /** Commits what a charge needs next, and keeps its row and the ledger true to its holds. */
 @Injectable()
@@ -44,6 +45,7 @@ export class ChargeProcessorService implements OnModuleInit {
       name: 'review charge',
       entity: Charge,
       column: 'reviewAt',
+      pausesAfterRestore: true,
       leaseMs: MINUTE_MS,
       concurrency: 2,
       handle: ({ id }) =>
@@ -76,12 +78,12 @@ export class ChargeProcessorService implements OnModuleInit {
   async addHold(
     tx: Tx,
     records: LoadedCharge,
-    { purpose, amount, cardId, onSession = false }: NewHold
+    { id, purpose, amount, cardId, onSession = false, createdAt = tx.now }: NewHold
   ): Promise<void> {
     const { charge, order, holds } = records;
     const position = holds.length + 1;
     const hold: Hold = {
-      id: operationId(charge.id, 'hold', position),
+      id: id ?? operationId(charge.id, 'hold', position),
       chargeId: charge.id,
       cardId: cardId ?? (await cardOfOrder(tx, charge.orderId)) ?? null,
       purpose,
@@ -96,7 +98,7 @@ export class ChargeProcessorService implements OnModuleInit {
       chargebacks: [],
       reason: null,
       challengeUrl: null,
-      createdAt: tx.now,
+      createdAt,
       changedAt: tx.now,
       checkAt: this.atOnce(tx),
       webhookCount: 0,

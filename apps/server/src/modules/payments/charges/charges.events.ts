@@ -10,3 +10,6 @@ export const jobAuthorised = new DomainEvent<{ jobId: string }>();
 export const chargeUnsecured = new DomainEvent<{ reference: string }>();
 
 export const chargeChanged = new DomainEvent<{ reference: string }>();
+
+/** The provider shows that an undecided charge came to this, in time that a restore has lost. */
+export const lostOutcomeFound = new DomainEvent<{ reference: string; amount: number }>();

@@ -95,6 +95,7 @@ export class ChargesService {
     const order = await lockOrder(tx, orderId);
     if (!order) throw Refusal.notFound('payment');
     if (order.state === 'authorised') return;
+    await this.calls.assertNotPaused(tx);
     await this.assertNoDebt(tx, order.payerId);
     await this.attempts.start(tx, order, choice);
   }
@@ -197,6 +198,7 @@ export class ChargesService {
     ) {
       return false;
     }
+    await this.calls.assertNotPaused(tx);
     assertRefundable(charge, request.amount);
     Object.assign(charge, reducedBy(charge, 'refund', request.amount));
     await addToTimeline(tx, records, 'refund_requested', request);

@@ -21,7 +21,7 @@ import {
 } from './charge-records';
 import { ChargeProcessorService } from './charge-processor.service';
 import { HoldFollowUpsService } from './hold-follow-ups.service';
-import { isOpen, isUnsettled, knownCardId, nextAudit, stateAfter } from './hold.rules';
+import { isOpen, isUnsettled, knownCardId, lacksAmount, nextAudit, stateAfter } from './hold.rules';
 import type { Hold } from './hold.entity';
 
 const CHARGEBACK_ENTRIES = {
@@ -83,7 +83,7 @@ export class HoldRecorderService {
     private readonly deadlines: DeadlinesService,
     private readonly processor: ChargeProcessorService,
     private readonly attempts: PaymentAttemptsService,
-    private readonly alertIfUnseens: HoldFollowUpsService,
+    private readonly followUps: HoldFollowUpsService,
     private readonly concerns: MoneyConcernsService,
     private readonly notices: PaymentNoticesService
   ) {}
@@ -98,9 +98,15 @@ export class HoldRecorderService {
     const records = await loadCharge(tx, { id: asked.chargeId });
     const hold = records.holds.find(({ id }) => id === asked.id) as Hold;
     const unanswered = answer instanceof OutcomeUnknown;
-    if (!unanswered) await this.follow(tx, records, hold, answer, asked.state === 'captured');
-    const waitsForPayer = hold.state === 'challenged' && hold.wanted === 'hold';
-    if (isUnsettled(hold) && !waitsForPayer) {
+    if (!unanswered) {
+      const before = hold.state;
+      await this.follow(tx, records, hold, answer, asked.state === 'captured');
+      if (hold.state !== before) await this.followUps.stateChanged(tx, records, hold, answer);
+    }
+    const waitsForPerson =
+      (hold.state === 'challenged' && hold.wanted === 'hold') ||
+      (!unanswered && lacksAmount(answer));
+    if (isUnsettled(hold) && !waitsForPerson) {
       const detail = unanswered
         ? answer.message
         : `The provider reports "${answer.providerStatus}".`;
@@ -125,13 +131,22 @@ export class HoldRecorderService {
     if (records.order.state === 'attempting') await this.attempts.judge(tx, records.order.id);
   }
 
-  private async follow(
+  /** Leaves it to the caller to save the hold and advance its charge. */
+  async follow(
     tx: Tx,
     records: LoadedCharge,
     hold: Hold,
     seen: ProviderPayment,
     wasCaptured: boolean
   ): Promise<void> {
+    if (lacksAmount(seen)) {
+      const detail = "The provider captured part of this hold unasked, and doesn't say how much.";
+      const facts = { ...concernAbout(records, hold, detail), amount: seen.amount };
+      await this.concerns.raise(tx, 'unknown_amount', hold.id, facts);
+      return this.followState(tx, records, hold, { ...seen, state: 'held' });
+    }
+    if (seen.state === 'captured' && seen.capturedAmount < seen.amount)
+      await this.concerns.clear(tx, 'unknown_amount', hold.id);
     const difference = differenceOf(hold, seen, wasCaptured);
     if (difference) {
       await this.concerns.raise(tx, 'difference', hold.id, concernAbout(records, hold, difference));
@@ -172,7 +187,6 @@ export class HoldRecorderService {
       await this.concerns.raise(tx, 'failed_release', hold.id, concernAbout(records, hold, detail));
     }
     this.notices.refresh(tx, [records.charge.payerId]);
-    await this.alertIfUnseens.stateChanged(tx, records, hold, seen);
   }
 
   private async followChargeback(

@@ -13,20 +13,13 @@ import { payerEmail } from '../provider/payer-email.sql';
 import { PROVIDER_LEASE_MS, ProviderCallsService } from '../provider/provider-calls.service';
 import { lockPayer } from './charge-records';
 import { HoldRecorderService } from './hold-recorder.service';
-import { APPROVAL_WAIT_MS, isOpen } from './hold.rules';
+import { APPROVAL_WAIT_MS, isOpen, withCapturedAmount } from './hold.rules';
 import { Hold } from './hold.entity';
 
 interface HoldToSync extends Hold, HoldRequest {
   methodId: string | null;
-}
-
-/** Some processors don't say how much a partial capture took. It is then what we asked for. */
-function withCapturedAmount(hold: Hold, payment: ProviderPayment): ProviderPayment {
-  if (payment.state !== 'captured' || payment.capturedAmount > 0) return payment;
-  if (hold.captureAmount === 0 || hold.captureAmount === hold.amount) {
-    throw new OutcomeUnknown("The provider captured part of it unasked, and doesn't say how much.");
-  }
-  return { ...payment, capturedAmount: hold.captureAmount };
+  /** Part of it was captured before we asked, and an operator has yet to say how much. */
+  awaitsAmount: boolean;
 }
 
 /** Does at the provider what a hold's row asks for. Any number of servers may run it at once. */
@@ -46,6 +39,7 @@ export class HoldSyncService implements OnModuleInit {
       name: 'sync hold',
       entity: Hold,
       column: 'checkAt',
+      pausesAfterRestore: true,
       leaseMs: PROVIDER_LEASE_MS,
       concurrency: 16,
       handle: ({ id }) => this.run(id),
@@ -53,17 +47,20 @@ export class HoldSyncService implements OnModuleInit {
   }
 
   run(holdId: string): Promise<void> {
-    return this.calls.inTurn(holdId, async () => {
+    return this.calls.inTurnUnlessPaused(holdId, async () => {
       const hold = await this.database.row<HoldToSync>(sql`
         SELECT holds.*, holds.prompts AS webhook_count, charges.payer_id AS customer_id,
-          charges.reference, cards.method_id, ${payerEmail(sql`charges.payer_id`)} AS email
+          charges.reference, cards.method_id, ${payerEmail(sql`charges.payer_id`)} AS email,
+          EXISTS (SELECT FROM money_concerns WHERE subject_id = holds.id AND kind = 'unknown_amount')
+            AS awaits_amount
         FROM holds JOIN charges ON charges.id = holds.charge_id
         LEFT JOIN cards ON cards.id = holds.card_id
         WHERE holds.id = ${holdId} AND holds.check_at IS NOT NULL`);
       if (!hold || (hold.state === 'unsent' && !(await this.markSent(hold)))) return;
-      const answer = await this.calls.ask(async () =>
-        withCapturedAmount(hold, await this.finish(hold, await this.locate(hold)))
-      );
+      const answer = await this.calls.ask(async () => {
+        const payment = await this.finish(hold, await this.locate(hold));
+        return hold.awaitsAmount ? payment : withCapturedAmount(hold, payment);
+      });
       await this.database.transaction((tx) => this.recorder.record(tx, hold, answer));
     });
   }
@@ -96,6 +93,10 @@ export class HoldSyncService implements OnModuleInit {
   }
 
   private async finish(hold: HoldToSync, payment: ProviderPayment): Promise<ProviderPayment> {
+    // We placed and released it before the database was rewound, so no bank has declined it.
+    if (hold.state === 'unsent' && payment.state === 'ended' && payment.wasReleased) {
+      return { ...payment, state: 'lapsed' };
+    }
     if (hold.wanted === 'capture' && isOpen(hold)) {
       return payment.state === 'held'
         ? this.provider.captureHold(hold.id, hold.captureAmount)

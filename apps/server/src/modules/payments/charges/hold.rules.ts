@@ -16,7 +16,7 @@ const AUDITS_AFTER_MS = [47 * HOUR_MS, 30 * DAY_MS, 125 * DAY_MS];
 // Answers can arrive out of order, so a hold only ever moves forward.
 const NEXT_STATES: Record<HoldState, HoldState[]> = {
   unsent: [],
-  sent: ['challenged', 'held', 'captured', 'declined', 'released', 'release_failed'],
+  sent: ['challenged', 'held', 'captured', 'declined', 'lapsed', 'released', 'release_failed'],
   challenged: ['held', 'captured', 'declined', 'released', 'release_failed'],
   held: ['captured', 'capture_failed', 'lapsed', 'released', 'release_failed'],
   captured: [],
@@ -54,6 +54,17 @@ export function isActive(hold: Hold): boolean {
 /** Whether the provider has still to do what is wanted. */
 export function isUnsettled(hold: Hold): boolean {
   return isOpen(hold) && !(hold.state === 'held' && hold.wanted === 'hold');
+}
+
+/** Some processors don't say how much a partial capture took. */
+export function lacksAmount({ state, capturedAmount }: ProviderPayment): boolean {
+  return state === 'captured' && capturedAmount === 0;
+}
+
+/** It is then what we asked for, if we asked for a part. */
+export function withCapturedAmount(hold: Hold, payment: ProviderPayment): ProviderPayment {
+  const isOurs = lacksAmount(payment) && hold.captureAmount < hold.amount;
+  return isOurs ? { ...payment, capturedAmount: hold.captureAmount } : payment;
 }
 
 function endingOf({ state, wanted }: Hold): HoldState {

@@ -53,6 +53,7 @@ export class ReceiptsController {
   @Handles(paymentRoutes.retry)
   async retry(@Input() { caller, params, body }: Call<Routes['retry']>): Reply<Routes['retry']> {
     this.calls.assertSetUp();
+    await this.calls.assertNotPaused(this.database);
     await this.limits.spend(RETRIES, caller.id);
     await this.database.transaction(async (tx) => {
       await lockPayer(tx, caller.id);

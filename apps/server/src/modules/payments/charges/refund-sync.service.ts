@@ -48,6 +48,7 @@ export class RefundSyncService implements OnModuleInit {
       name: 'sync refund',
       entity: Refund,
       column: 'checkAt',
+      pausesAfterRestore: true,
       leaseMs: PROVIDER_LEASE_MS,
       concurrency: 4,
       handle: ({ id }) => this.run(id),
@@ -55,7 +56,7 @@ export class RefundSyncService implements OnModuleInit {
   }
 
   run(id: string): Promise<void> {
-    return this.calls.inTurn(id, async () => {
+    return this.calls.inTurnUnlessPaused(id, async () => {
       const refund = await this.refundRepository.findOneBy({ id, checkAt: Not(IsNull()) });
       if (!refund) return;
       const answer = await this.calls.ask(() =>

@@ -8,9 +8,10 @@ import {
   type RouteOutput,
 } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
+import { In } from 'typeorm';
 import { z } from 'zod';
 import { AuditLogService } from '#modules/operators';
-import { CurrencyService, Cursor, DatabaseService, Refusal } from '#platform';
+import { CurrencyService, Cursor, DatabaseService, Refusal, type Tx } from '#platform';
 import { addToTimeline, lockCharge } from '../charges/charge-records';
 import { ChargeProcessorService } from '../charges/charge-processor.service';
 import { UnexpectedCapturesService } from '../charges/unexpected-captures.service';
@@ -90,14 +91,33 @@ export class ConcernActionsService {
 
   settle(operatorId: string, id: string, reason: string): Promise<void> {
     return this.database.transaction(async (tx) => {
-      const concern = await tx.manager.findOneBy(MoneyConcern, { id, kind: 'unclaimed' });
+      const concern = await tx.manager.findOneBy(MoneyConcern, {
+        id,
+        kind: In(['unclaimed', 'unknown_payment', 'unknown_payout']),
+      });
       if (!concern) throw Refusal.notFound('item');
+      if (concern.kind !== 'unclaimed') return this.settleUnknown(tx, operatorId, concern, reason);
       const amount = await this.unclaimed.settle(tx, concern.subjectId);
       await this.auditLog.record(tx, operatorId, {
         action: 'money.settle',
         summary: `Settled ${this.currency.text(amount)} of unclaimed earnings: ${reason}`,
         subjectId: concern.subjectId,
       });
+    });
+  }
+
+  private async settleUnknown(
+    tx: Tx,
+    operatorId: string,
+    { id, subjectId, providerId, amount }: MoneyConcern,
+    reason: string
+  ): Promise<void> {
+    const { affected } = await tx.manager.delete(MoneyConcern, id);
+    if (!affected) throw Refusal.notFound('item');
+    await this.auditLog.record(tx, operatorId, {
+      action: 'money.settle',
+      summary: `Settled ${providerId}, for ${this.currency.text(amount)}, outside the ledger: ${reason}`,
+      subjectId,
     });
   }
 }

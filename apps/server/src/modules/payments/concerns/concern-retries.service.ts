@@ -14,6 +14,7 @@ import { PayoutSyncService } from '../payouts/payout-sync.service';
 import { Payout } from '../payouts/payout.entity';
 import { PayoutsService } from '../payouts/payouts.service';
 import { ProviderCallsService } from '../provider/provider-calls.service';
+import { UnknownPaymentsService } from '../reconciliation/unknown-payments.service';
 import { MoneyConcern } from './money-concern.entity';
 import { MoneyConcernsService } from './money-concerns.service';
 import { RetryResultViews } from './retry-result.views';
@@ -30,6 +31,9 @@ const AUDIT_SUMMARIES: Record<MoneyConcernKind, string> = {
   withheld: 'Counted withheld earnings again',
   unclaimed: 'Counted unclaimed earnings again',
   chargeback: 'Asked the provider about a chargeback',
+  unknown_amount: 'Asked the provider about a capture of unknown amount',
+  unknown_payment: 'Gave back a payment that is not in the records',
+  unknown_payout: 'Looked again at a payout that is not in the records',
   difference: 'Marked a difference from the provider as seen',
 };
 
@@ -46,6 +50,7 @@ export class ConcernRetriesService {
     private readonly processor: ChargeProcessorService,
     private readonly holdSync: HoldSyncService,
     private readonly unexpectedCaptures: UnexpectedCapturesService,
+    private readonly unknownPayments: UnknownPaymentsService,
     private readonly payouts: PayoutsService,
     private readonly payoutSync: PayoutSyncService,
     private readonly results: RetryResultViews
@@ -55,6 +60,7 @@ export class ConcernRetriesService {
     const concern = await this.database.transaction(async (tx) => {
       const found = await tx.manager.findOneBy(MoneyConcern, { id });
       if (!found) throw Refusal.notFound('item');
+      await this.calls.assertNotPaused(tx);
       await this.actOn(tx, found);
       await this.auditLog.record(tx, operatorId, {
         action: `money.retry_${found.kind}`,
@@ -98,7 +104,12 @@ export class ConcernRetriesService {
     await this.processor.advance(tx, records);
   }
 
-  private async askProvider({ subjectId, chargeId }: MoneyConcern): Promise<void> {
+  private async askProvider(concern: MoneyConcern): Promise<void> {
+    const { kind, subjectId, chargeId } = concern;
+    if (kind === 'unknown_payment') {
+      await this.calls.ask(() => this.unknownPayments.giveBack(concern));
+      return;
+    }
     const { manager } = this.database;
     if (await manager.existsBy(Hold, { id: subjectId })) return this.holdSync.run(subjectId);
     if (chargeId) {

@@ -9,7 +9,8 @@ export class MoneyConcern {
   /** A charge, hold, refund, payout or payee. */
   @Column('uuid') subjectId!: string;
   @Column('timestamptz') since!: Date;
-  @Column('uuid') memberId!: string;
+  /** Null for somebody whom a restore has lost. */
+  @Column('uuid', { nullable: true }) memberId!: string | null;
   @Column('uuid', { nullable: true }) chargeId!: string | null;
   @Column('text', { nullable: true }) providerId!: string | null;
   @Column('int') amount!: number;

@@ -6,7 +6,7 @@ import { MoneyConcern } from './money-concern.entity';
 const STUCK_AFTER_MS = 15 * MINUTE_MS;
 
 export interface ConcernFacts {
-  memberId: string;
+  memberId: string | null;
   chargeId?: string;
   providerId?: string;
   amount: number;

@@ -64,7 +64,7 @@ export class RetryResultViews {
       : waiting('Nothing was sent: a chargeback is open, or the money has gone back another way.');
   }
 
-  private async ofPayout({ memberId: payeeId, since }: MoneyConcern): Promise<RetryResult> {
+  private async ofPayout({ subjectId: payeeId, since }: MoneyConcern): Promise<RetryResult> {
     const { manager } = this.database;
     const payout = await manager.findOne(Payout, {
       where: { payeeId, amount: MoreThan(0) },

@@ -42,6 +42,7 @@ export class PayoutSyncService implements OnModuleInit {
       name: 'sync payout',
       entity: Payout,
       column: 'checkAt',
+      pausesAfterRestore: true,
       leaseMs: PROVIDER_LEASE_MS,
       concurrency: 4,
       handle: ({ id }) => this.run(id),
@@ -49,7 +50,7 @@ export class PayoutSyncService implements OnModuleInit {
   }
 
   run(id: string): Promise<void> {
-    return this.calls.inTurn(id, async () => {
+    return this.calls.inTurnUnlessPaused(id, async () => {
       const payout = await this.payoutRepository.findOneBy({ id, checkAt: Not(IsNull()) });
       if (!payout) return;
       const found = await this.ask(payout, () => this.send(payout));

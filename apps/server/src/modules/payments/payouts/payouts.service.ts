@@ -27,6 +27,7 @@ export class PayoutsService implements OnModuleInit {
       name: 'start payout',
       entity: PayoutAccount,
       column: 'payOutAt',
+      pausesAfterRestore: true,
       handle: (tx, account) => this.prepare(tx, account),
     });
   }

@@ -45,7 +45,7 @@ export class WithheldEarningsService implements OnModuleInit {
     return this.database.transaction(async (tx) => {
       const where = { id: concernId, kind: 'withheld' } as const;
       const concern = await tx.manager.findOneBy(MoneyConcern, where);
-      const account = concern && (await lockPayoutAccount(tx, concern.memberId));
+      const account = concern && (await lockPayoutAccount(tx, concern.subjectId));
       if (!account) throw Refusal.notFound('item');
       if (!(await tx.manager.existsBy(MoneyConcern, { ...where, amount }))) {
         throw Refusal.conflict(

@@ -3,6 +3,7 @@ import type {
   Chargeback,
   ProviderCard,
   ProviderPayment,
+  ProviderRefund,
   ProviderTransfer,
 } from './payment-provider';
 import { fromProviderId } from './provider-id';
@@ -59,21 +60,37 @@ function declineReason(providerWords: string): string {
   return known?.[1] ?? 'Your bank declined this card.';
 }
 
+const refundEntry = z.object({
+  refund_id: z.string(),
+  amount: z.int(),
+  status: z.string(),
+  created_at: z.coerce.date().nullish(),
+});
+
+function ownRefunds(entries: z.output<typeof refundEntry>[]): ProviderRefund[] {
+  return entries
+    .toSorted((a, b) => Number(a.created_at) - Number(b.created_at))
+    .flatMap(({ refund_id: providerId, amount, status }) => {
+      const id = fromProviderId(providerId)?.rowId;
+      return id ? { id, amount, failed: status === 'failed' } : [];
+    });
+}
+
 export const errorReply = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
 
 export const paymentReply = z
   .object({
     status: z.string(),
     amount: z.int(),
+    created: z.coerce.date().nullish(),
+    cancellation_reason: text,
     amount_received: z.int().nullish(),
     payment_link: z.object({ link: z.string() }).nullish(),
     error_code: text,
     error_message: text,
     payment_method_id: text,
     next_action: z.object({ redirect_to_url: text }).nullish(),
-    refunds: z
-      .array(z.object({ refund_id: z.string(), amount: z.int(), status: z.string() }))
-      .nullish(),
+    refunds: z.array(refundEntry).nullish(),
     disputes: z
       .array(
         z.object({
@@ -91,6 +108,7 @@ export const paymentReply = z
     detail: `The provider reports "${reply.status}". ${reply.error_message ?? ''}`.trim(),
     amount: reply.amount,
     capturedAmount: reply.amount_received || (reply.status === 'succeeded' ? reply.amount : 0),
+    refunds: ownRefunds(reply.refunds ?? []),
     refundedElsewhere: (reply.refunds ?? [])
       .filter((refund) => refund.status === 'succeeded' && !fromProviderId(refund.refund_id))
       .reduce((sum, refund) => sum + refund.amount, 0),
@@ -107,6 +125,8 @@ export const paymentReply = z
     needsApproval:
       reply.status === 'failed' &&
       APPROVAL_WANTED.test(`${reply.error_code} ${reply.error_message}`),
+    wasReleased: Boolean(reply.cancellation_reason),
+    createdAt: reply.created ?? undefined,
     challengeUrl: reply.next_action?.redirect_to_url ?? reply.payment_link?.link ?? null,
     methodId: reply.payment_method_id ?? null,
   }));

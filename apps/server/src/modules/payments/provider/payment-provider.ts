@@ -17,6 +17,12 @@ export interface ProviderCard {
   expiryYear: number | null;
 }
 
+export interface ProviderRefund {
+  id: string;
+  amount: number;
+  failed: boolean;
+}
+
 export interface ProviderPayment {
   state:
     | 'unconfirmed'
@@ -26,6 +32,7 @@ export interface ProviderPayment {
     | 'captured'
     | 'failed'
     | 'ended'
+    | 'lapsed'
     | 'release_failed';
   /** The provider's own word for the state, for operators. */
   providerStatus: string;
@@ -34,6 +41,8 @@ export interface ProviderPayment {
   amount: number;
   /** Can be 0 after a partial capture, since not every processor says. */
   capturedAmount: number;
+  /** Those that we asked for, oldest first. */
+  refunds: ProviderRefund[];
   /** Refunds that were made at the provider and not by us. */
   refundedElsewhere: number;
   chargebacks: Chargeback[];
@@ -41,6 +50,9 @@ export interface ProviderPayment {
   reason: string | null;
   /** It failed only because the bank wants its payer there to approve it. */
   needsApproval: boolean;
+  /** We have asked for its release. */
+  wasReleased: boolean;
+  createdAt?: Date;
   challengeUrl: string | null;
   methodId: string | null;
 }
@@ -56,6 +68,8 @@ export function absentPayment(
     detail: 'The provider has no such payment.',
     reason,
     needsApproval: false,
+    wasReleased: false,
+    refunds: [],
     amount: 0,
     capturedAmount: 0,
     refundedElsewhere: 0,

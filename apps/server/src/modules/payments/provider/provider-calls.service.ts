@@ -1,6 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import { HOUR_MS, MINUTE_MS, SECOND_MS, shifted } from '@tendnest/shared';
-import { BackgroundService, Log, Refusal, Settings } from '#platform';
+import {
+  BackgroundService,
+  DatabaseService,
+  Log,
+  Refusal,
+  Settings,
+  unreconciledTime,
+  type Queryable,
+} from '#platform';
 import { OutcomeUnknown } from './payment-provider';
 
 /** Longer than the few provider calls of one turn can take. */
@@ -26,6 +34,7 @@ export class ProviderCallsService {
 
   constructor(
     private readonly settings: Settings,
+    private readonly database: DatabaseService,
     private readonly background: BackgroundService,
     private readonly log: Log
   ) {}
@@ -33,6 +42,21 @@ export class ProviderCallsService {
   assertSetUp(): void {
     if (this.settings.values.PAYMENTS_URL) return;
     throw Refusal.unavailable('payments_not_set_up', 'Payments are not set up yet.');
+  }
+
+  async assertNotPaused(db: Queryable): Promise<void> {
+    if (!(await unreconciledTime(db))) return;
+    throw Refusal.unavailable(
+      'payments_paused',
+      'Payments are paused while we check our records. Please try again later.'
+    );
+  }
+
+  /** For work that can move money. While that is paused, the row stays due. */
+  inTurnUnlessPaused(rowId: string, work: () => Promise<void>): Promise<void> {
+    return this.inTurn(rowId, async () => {
+      if (!(await unreconciledTime(this.database))) await work();
+    });
   }
 
   /** Spares the provider from overlapping calls about one row. Nothing depends on it for safety. */

@@ -22,6 +22,7 @@ export class ProviderErasuresService implements OnModuleInit {
       name: 'erase at the payment provider',
       entity: ProviderErasure,
       column: 'eraseAt',
+      pausesAfterRestore: true,
       leaseMs: 6 * HOUR_MS,
       handle: (erasure) => this.erase(erasure),
     });
