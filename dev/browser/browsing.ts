@@ -1,5 +1,6 @@
 import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 import { buildConsole } from '../builds';
+import { appLinkSentTo } from '../cast';
 import { keychainOf, startPreview, type Credentials, type Preview } from '../preview';
 import { DEVICE_KEY, PREVIEW_PATH, type DeviceSettings } from '../preview/protocol';
 import type { Stack } from '../stack';
@@ -52,6 +53,12 @@ export class Browsing {
     await phone.started();
     if (options.screen) await phone.go(options.screen, options.params);
     return phone;
+  }
+
+  /** Opens the link in the member's newest alert mail, and starts their app by that page's button. */
+  async openPhoneFromMail(member: Credentials, options: PhoneOptions = {}): Promise<Phone> {
+    const launchLink = await appLinkSentTo(this.stack, member.email);
+    return this.openPhone(member, { ...options, device: { ...options.device, launchLink } });
   }
 
   /** The console at a path such as "/reports", signed in unless there is no operator. */

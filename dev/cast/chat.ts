@@ -59,16 +59,32 @@ export async function openSocket(member: Visitor): Promise<MemberSocket> {
   });
 }
 
-/** Needs an application or invitation between the two. */
-export async function sendMessage(
+async function send(
+  sender: Visitor,
+  draft: Omit<z.input<typeof sendMessageRequest.body>, 'localId'>
+): Promise<ThreadMessage> {
+  const socket = await openSocket(sender);
+  return socket
+    .ask(sendMessageRequest, { localId: randomUUID(), ...draft })
+    .finally(() => socket.close());
+}
+
+/** Needs an enquiry, application or invitation between the two. */
+export function sendMessage(
   sender: Visitor,
   recipient: { id: string },
   text: string,
   imageId?: string
 ): Promise<ThreadMessage> {
-  const socket = await openSocket(sender);
-  const draft = { localId: randomUUID(), recipientId: recipient.id, text, imageId };
-  return socket.ask(sendMessageRequest, draft).finally(() => socket.close());
+  return send(sender, { recipientId: recipient.id, text, imageId });
+}
+
+export function enquire(
+  client: Visitor,
+  caregiver: { id: string },
+  text = 'Hello! Do you ever do Sunday mornings?'
+): Promise<ThreadMessage> {
+  return send(client, { recipientId: caregiver.id, text, mayEnquire: true });
 }
 
 export async function readUpTo(

@@ -5,10 +5,19 @@ export const PREVIEW_PATH = '/preview/';
 /** Without this entry in its storage, the app takes the keychain for a former install's. */
 export const INSTALLED_MARK = ['tendnest.installed', 'yes'] as const;
 
-/** What the phone keeps across a restart, in localStorage under this key. */
+/** What the phone starts with, in localStorage under this key. All but links last through a restart. */
 export const DEVICE_KEY = 'preview.device';
 export type DeviceSettings = Partial<
-  Pick<DeviceState, 'online' | 'textScale' | 'position' | 'locationAccess' | 'keychain'>
+  Pick<
+    DeviceState,
+    | 'online'
+    | 'textScale'
+    | 'position'
+    | 'locationAccess'
+    | 'keychain'
+    | 'launchLink'
+    | 'incomingLink'
+  >
 >;
 
 /** The names of an app's screens, and the one on top. */

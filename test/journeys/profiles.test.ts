@@ -171,8 +171,9 @@ test('a tapped profile shows its header at once, then photos that zoom and a vid
   await phone.tap('Watch intro');
   await page.waitForFunction("document.querySelector('video[controls]')?.currentTime > 0.2");
 
-  await phone.tap('Message');
+  await phone.tap('Invite');
   await phone.tap('Send invitation');
+  await phone.tap('Message');
   await phone.field('Message').waitFor();
 });
 

@@ -40,6 +40,10 @@ test('acceptance 1: a new client finishes setup and Home shows "Post your first 
   await see('8 Birch Street, Portland');
   await tap('Save and continue');
 
+  await see("Get a text when it can't wait");
+  await tap('Add my mobile number');
+  await see('Text me a code');
+  await tap('Back');
   await see('Hello, Noor');
   await see('Post your first job');
 });

@@ -36,6 +36,7 @@ function start(state, openLink) {
   storedFiles.forEach((contents, uri) => app.storeFile(uri, contents));
   // The navigator is loaded by Jest, so it listens to Jest's Linking and not to the twin.
   Linking.addEventListener.mockImplementation(app.Linking.addEventListener);
+  Linking.getInitialURL.mockImplementation(app.Linking.getInitialURL);
   const { unmount } = render(createElement(app.App, { serverUrl: stack.url, openLink }));
   running = {
     ...app,
@@ -86,7 +87,7 @@ export const phone = {
   restart() {
     const state = running.device.getState();
     running.kill();
-    start({ ...state, foreground: true });
+    start({ ...state, foreground: true, launchLink: null });
   },
 
   /** What pickers give from now on: each `{bytes, name, type}`, and `size` or `duration` to claim. */

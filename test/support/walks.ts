@@ -32,6 +32,7 @@ export async function joinAsParent(browser, person, careType) {
   await phone.fill('Street and number', '14 Alder Lane');
   await phone.tap('Use this address');
   await phone.tap('Save and continue');
+  await phone.tap('Not now');
   await phone.see('Post your first job');
   return phone;
 }
@@ -87,6 +88,7 @@ export async function joinAsCaregiver(browser, person, files = {}) {
   }
   await phone.tap('Save my week');
   await phone.see('Your week is saved');
+  await phone.tap('Not now');
   return phone;
 }
 

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tendnest/shared';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { DevicePosition, LocationAccess } from '../twins/device';
-import { control, deviceSettings, restartApp, setDevice, switchLogin } from './controls';
+import { control, deviceSettings, openInApp, restartApp, setDevice, switchLogin } from './controls';
 
 export interface Choices {
   logins: string[];
@@ -97,6 +97,15 @@ function Hardware(): ReactElement {
           Double the text
         </label>
       </div>
+      <label>
+        Open a link from the inbox
+        <input
+          type="text"
+          placeholder="Paste it here"
+          value=""
+          onChange={({ target }) => openInApp(target.value)}
+        />
+      </label>
       <button onClick={restartApp}>Restart the app</button>
     </section>
   );

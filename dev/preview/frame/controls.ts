@@ -17,6 +17,12 @@ export function setDevice(change: DeviceSettings): void {
   phoneWindow()?.phone?.device.setState(change);
 }
 
+/** Takes a `tendnest://` link, or the address of the page that hands over to one. */
+export function openInApp(link: string): void {
+  const url = link.trim().replace(/^http.*\/open\//, 'tendnest://notifications/');
+  setDevice({ incomingLink: { url } });
+}
+
 export function restartApp(): void {
   phoneWindow()?.location.reload();
 }

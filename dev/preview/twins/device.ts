@@ -31,6 +31,8 @@ export interface DeviceState {
   keychain: string | null;
   isKeychainReadable: boolean;
   openedLinks: string[];
+  /** The link that started the app. */
+  launchLink: string | null;
   incomingLink: { url: string } | null;
   /** Resolves with no files when the person cancels. */
   chooseFiles(accept: string, multiple: boolean): Promise<DeviceFile[]>;
@@ -46,6 +48,7 @@ export const device = createStore<DeviceState>(() => ({
   keychain: null,
   isKeychainReadable: true,
   openedLinks: [],
+  launchLink: null,
   incomingLink: null,
   chooseFiles: async () => [],
 }));

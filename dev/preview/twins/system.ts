@@ -16,7 +16,7 @@ export const AppState = {
 
 export const Linking = {
   openURL: async (url: string): Promise<void> => leaveAppFor(url),
-  getInitialURL: async (): Promise<null> => null,
+  getInitialURL: async (): Promise<string | null> => device.getState().launchLink,
   addEventListener(_: 'url', listener: (link: { url: string }) => void): NativeEventSubscription {
     return { remove: onDeviceChange('incomingLink', (link) => link && listener(link)) };
   },

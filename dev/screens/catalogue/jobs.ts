@@ -38,7 +38,6 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     params: { caregiverId: maya.id },
     act: (phone: Phone) => phone.tap(/^Invite/),
   } as const;
-  await app('invite-no-job', { ...inviting, act: (phone) => phone.tap('Message') });
   const posting = { as: client, screen: 'PostJob' } as const;
   await app('post', { ...posting, params: { inviteCaregiverId: maya.id }, fetches: true });
   await app('post-errors', { ...posting, act: (phone) => phone.tap('Post job') });

@@ -1,5 +1,6 @@
-import { useMemo, type ReactElement } from 'react';
+import { Fragment, useMemo, type ReactElement } from 'react';
 import { Button, NotLoaded } from '@/components';
+import { SeenMarker } from '@/features/notifications';
 import {
   MembershipContext,
   refreshScreen,
@@ -43,7 +44,10 @@ function SignedIn(): ReactElement {
       {role === 'newcomer' ? (
         <ScreenStack screens={newcomerScreens} first="ChooseRole" />
       ) : (
-        <ScreenStack key={id} screens={withTabs} first={setupFinished ? 'Tabs' : SETUP[role]} />
+        <Fragment key={id}>
+          <ScreenStack screens={withTabs} first={setupFinished ? 'Tabs' : SETUP[role]} />
+          <SeenMarker />
+        </Fragment>
       )}
     </MembershipContext>
   );

@@ -25,6 +25,7 @@ const deepLinks: LinkingOptions<AllScreens> = {
       SessionDetail: 'sessions/:sessionId',
       Chat: 'chats/:personId',
       Notifications: 'notifications',
+      LinkedNotification: 'notifications/:notificationId',
     },
   },
 };

@@ -36,6 +36,7 @@ import { provenClaims } from './34-proven-claims';
 import { alerts } from './35-alerts';
 import { movingAges } from './36-moving-ages';
 import { visits } from './37-visits';
+import { enquiries } from './40-enquiries';
 
 export const migrations = [
   platform,
@@ -76,4 +77,5 @@ export const migrations = [
   alerts,
   movingAges,
   visits,
+  enquiries,
 ];

@@ -46,6 +46,15 @@ const threadSchema = z.object({
 });
 export type ThreadSummary = z.input<typeof threadSchema>;
 
+const underWaySchema = z.object({
+  kind: z.enum(['session', 'invitation', 'application']),
+  /** Of the session, or else of the job. */
+  id: idField,
+  start: instantField,
+  timeZone: z.string(),
+});
+export type UnderWay = z.input<typeof underWaySchema>;
+
 const personParams = z.object({ personId: idField });
 
 export const chatRoutes = {
@@ -67,10 +76,15 @@ export const chatRoutes = {
   thread: defineRoute({
     method: 'GET',
     path: '/chats/:personId',
-    summary: "The caller's thread with a person; null until an application or invitation opens one",
+    summary:
+      "The caller's thread with a person; null until an enquiry, application or invitation opens one",
     access: EITHER_SIDE,
     params: personParams,
-    response: z.object({ thread: threadSchema.nullable() }),
+    response: z.object({
+      thread: threadSchema.nullable(),
+      /** The pair's next session, or else a job that awaits an answer. */
+      underWay: underWaySchema.nullish(),
+    }),
   }),
   history: defineRoute({
     method: 'GET',
@@ -93,6 +107,8 @@ export const sendMessageRequest = {
       recipientId: idField,
       text: textField(LONGEST_MESSAGE).default(''),
       imageId: idField.optional(),
+      /** From a client to a caregiver with whom they have no thread, it opens one as an enquiry. */
+      mayEnquire: z.boolean().default(false),
     })
     .refine(({ text, imageId }) => text !== '' || imageId !== undefined, {
       path: ['text'],

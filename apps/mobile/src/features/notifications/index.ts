@@ -1,1 +1,2 @@
 export { NotificationBell } from './components/NotificationBell';
+export { SeenMarker } from './components/SeenMarker';

@@ -10,6 +10,7 @@ import { ChangePhoneScreen } from './screens/ChangePhoneScreen';
 import { CloseAccountScreen } from './screens/CloseAccountScreen';
 import { ConfirmEmailScreen } from './screens/ConfirmEmailScreen';
 import { LocationAccessScreen } from './screens/LocationAccessScreen';
+import { OfferPhoneScreen } from './screens/OfferPhoneScreen';
 
 export type SettingsScreens = {
   Settings: undefined;
@@ -17,6 +18,7 @@ export type SettingsScreens = {
   ChangeEmail: undefined;
   ConfirmEmail: undefined;
   ChangePhone: undefined;
+  OfferPhone: undefined;
   ChangePassword: undefined;
   Alerts: undefined;
   LocationAccess: undefined;
@@ -31,6 +33,7 @@ export const settingsScreens: ScreensOf<SettingsScreens> = {
   ChangeEmail: ChangeEmailScreen,
   ConfirmEmail: ConfirmEmailScreen,
   ChangePhone: ChangePhoneScreen,
+  OfferPhone: OfferPhoneScreen,
   ChangePassword: ChangePasswordScreen,
   Alerts: AlertsScreen,
   LocationAccess: LocationAccessScreen,

@@ -3,7 +3,6 @@ import { messagesReadEvent, newMessageEvent, type sendMessageRequest } from '@te
 import sql from 'sql-template-tag';
 import type { z } from 'zod';
 import { accountErased, BlocksService } from '#modules/accounts';
-import { contactOpened } from '#modules/jobs';
 import { MediaService, photoOf } from '#modules/media';
 import {
   DatabaseService,
@@ -14,12 +13,21 @@ import {
   type Caller,
   type Tx,
 } from '#platform';
+import { ChatNoticesService } from './chat-notices.service';
 import { Message } from './message.entity';
+import { ThreadOpenerService } from './thread-opener.service';
 import { Thread } from './thread.entity';
 
 type Draft = z.output<typeof sendMessageRequest.body>;
 
 const EMPTIED = { text: '', image: null, removed: true };
+
+function lockThread(
+  tx: Tx,
+  pair: Pick<Thread, 'clientId' | 'caregiverId'>
+): Promise<Thread | null> {
+  return tx.manager.findOne(Thread, { where: pair, lock: { mode: 'pessimistic_write' } });
+}
 
 @Injectable()
 export class MessagesService implements OnModuleInit {
@@ -28,19 +36,12 @@ export class MessagesService implements OnModuleInit {
     private readonly events: EventsService,
     private readonly realtime: RealtimeService,
     private readonly blocks: BlocksService,
-    private readonly media: MediaService
+    private readonly media: MediaService,
+    private readonly opener: ThreadOpenerService,
+    private readonly notices: ChatNoticesService
   ) {}
 
   onModuleInit(): void {
-    this.events.on(contactOpened, (tx, { clientId, caregiverId }) =>
-      tx.manager
-        .createQueryBuilder()
-        .insert()
-        .into(Thread)
-        .values({ id: newId(), clientId, caregiverId, lastMessageAt: tx.now })
-        .orIgnore()
-        .execute()
-    );
     // The media module deletes the member's pictures itself.
     this.events.on(accountErased, (tx, { userId }) =>
       tx.manager.update(Message, { senderId: userId }, EMPTIED)
@@ -49,16 +50,19 @@ export class MessagesService implements OnModuleInit {
 
   send(
     { id: senderId, role }: Caller,
-    { localId, recipientId, text, imageId }: Draft
+    { localId, recipientId, text, imageId, mayEnquire }: Draft
   ): Promise<Message> {
     const [clientId, caregiverId] =
       role === 'client' ? [senderId, recipientId] : [recipientId, senderId];
+    const pair = { clientId, caregiverId };
     return this.database.transaction(async (tx) => {
       const isAllowed = await this.blocks.canDeal(tx, senderId, recipientId);
-      const thread = await tx.manager.findOne(Thread, {
-        where: { clientId, caregiverId },
-        lock: { mode: 'pessimistic_write' },
-      });
+      let thread = await lockThread(tx, pair);
+      if (!thread && mayEnquire && role === 'client' && isAllowed) {
+        const isOpened = await this.opener.enquire(tx, pair);
+        thread = await lockThread(tx, pair);
+        if (isOpened) await this.notices.enquired(tx, { senderId, recipientId });
+      }
       if (!thread) throw Refusal.notFound('chat');
 
       // Before the block is weighed: a message that got through is never reported as refused.
@@ -92,6 +96,7 @@ export class MessagesService implements OnModuleInit {
         messageCount: message.position,
         lastMessageAt: tx.now,
       });
+      await this.notices.sent(tx, message);
       this.announce(tx, message);
       return message;
     });
@@ -108,6 +113,7 @@ export class MessagesService implements OnModuleInit {
         )
         SELECT max(position) AS last FROM marked`);
       if (last === null) return;
+      await this.notices.read(tx, { senderId, recipientId });
       const mark = { senderId, recipientId, upTo: last, readAt: tx.now };
       this.realtime.send(tx, [senderId, recipientId], messagesReadEvent, mark);
     });

@@ -7,4 +7,6 @@ export class Thread {
   @Column('uuid') caregiverId!: string;
   @Column('int') messageCount!: number;
   @Column('timestamptz') lastMessageAt!: Date;
+  /** Set where an enquiry opened it. */
+  @Column('timestamptz', { nullable: true }) enquiredAt!: Date | null;
 }

@@ -12,10 +12,12 @@ import {
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { notBlocked, personJson } from '#modules/accounts';
-import { Cursor, DatabaseService, type Caller } from '#platform';
+import { Clock, Cursor, DatabaseService, type Caller } from '#platform';
 import type { Message } from './message.entity';
+import { underWayAt } from './under-way.sql';
 
 type Summary = RouteOutput<typeof chatRoutes.threads>['items'][number];
+type OneThread = RouteOutput<typeof chatRoutes.thread>;
 
 const PREPARED = { prepared: true };
 const threadCursor = new Cursor(z.tuple([instantField, idField]));
@@ -57,7 +59,10 @@ function summaries(caller: Caller, chosen: Sql): Sql {
 
 @Injectable()
 export class ThreadViews {
-  constructor(private readonly database: DatabaseService) {}
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly clock: Clock
+  ) {}
 
   async page(caller: Caller, { cursor, limit }: PageQuery): Promise<Page<Summary>> {
     const after = threadCursor.read(cursor);
@@ -68,10 +73,19 @@ export class ThreadViews {
     return threadCursor.page(rows, limit, ({ lastMessageAt, id }) => [lastMessageAt, id]);
   }
 
-  async with(caller: Caller, personId: string): Promise<{ thread: Summary | null }> {
-    const theirs = sql`AND ${sidesOf(caller).theirs} = ${personId}`;
-    const thread = await this.database.row<Summary>(summaries(caller, theirs), PREPARED);
-    return { thread: thread ?? null };
+  async with(caller: Caller, personId: string): Promise<OneThread> {
+    const { mine, theirs } = sidesOf(caller);
+    const withPerson = sql`AND ${theirs} = ${personId}`;
+    const [thread = null, underWay = null] = await Promise.all([
+      this.database.row<Summary>(summaries(caller, withPerson), PREPARED),
+      this.database.row<OneThread['underWay']>(
+        sql`
+          SELECT plan.* FROM threads t, LATERAL (${underWayAt(this.clock.now())}) plan
+          WHERE ${mine} = ${caller.id} ${withPerson}`,
+        PREPARED
+      ),
+    ]);
+    return { thread, underWay };
   }
 
   unread(caller: Caller): Promise<{ count: number }> {

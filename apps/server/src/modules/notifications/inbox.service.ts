@@ -84,6 +84,11 @@ export class InboxService implements OnModuleInit {
     await this.notificationRepository.update({ userId, id: In(ids) }, { read: true });
   }
 
+  async markReadAbout(tx: Tx, userId: string, aboutId: string, kinds: string[]): Promise<void> {
+    const unread = { userId, aboutId, kind: In(kinds), read: false };
+    await tx.manager.update(Notification, unread, { read: true });
+  }
+
   async markAllRead(userId: string): Promise<void> {
     await this.notificationRepository.update({ userId, read: false }, { read: true });
   }

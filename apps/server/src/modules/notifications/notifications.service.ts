@@ -52,13 +52,14 @@ export class NotificationsService implements OnModuleInit {
     if (recipientIds.length === 0) return [];
     const { kind, title, body, subject, aboutId } = notice;
     const urgent = isUrgent(notice);
+    const readOnSight = alertKindOf(notice) !== undefined && !notice.vital;
     const id = newId();
     // A notice about someone already deleted says "Former member", and must outlast their erasure.
     const copies = await tx.rows<{ userId: string; notificationId: string }>(sql`
       INSERT INTO notifications
         (user_id, id, kind, title, body, subject, urgent, read_on_sight, created_at, about_id)
       SELECT id, ${id}, ${kind}, ${title}, ${body}, ${subject}, ${urgent},
-        ${alertKindOf(notice) !== undefined}, ${tx.now},
+        ${readOnSight}, ${tx.now},
         (SELECT id FROM users WHERE id = ${aboutId} AND deleted_at IS NULL)
       FROM users WHERE id = ANY(${recipientIds}) AND deleted_at IS NULL
       RETURNING user_id, id AS notification_id`);

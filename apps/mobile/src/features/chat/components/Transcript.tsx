@@ -16,6 +16,8 @@ import { UnsentMessage } from './UnsentMessage';
 
 interface Props {
   personId: string;
+  /** Shown until there is a message. */
+  opening: { title: string; message: string };
   listRef: RefObject<FlashListRef<Line> | null>;
 }
 
@@ -34,7 +36,7 @@ function showsEnd({
 const keyOfLine = ({ key }: Line): string => key;
 const kindOfLine = ({ kind }: Line): string => kind;
 
-export function Transcript({ personId, listRef }: Props): ReactElement {
+export function Transcript({ personId, opening, listRef }: Props): ReactElement {
   const history = useHistory({ params: { personId } });
   const animateAutoScrollToBottom = !useReducedMotion();
   const messages = history.data?.items;
@@ -64,11 +66,7 @@ export function Transcript({ personId, listRef }: Props): ReactElement {
     return (
       <ScrollView contentContainerStyle={[styles.content, styles.alone]}>
         {messages ? (
-          <Empty
-            icon="chatbubble-ellipses-outline"
-            title="Say hello"
-            message="Ask questions and agree the details here. Only bookings paid in Tendnest can be refunded or reviewed."
-          />
+          <Empty icon="chatbubble-ellipses-outline" {...opening} />
         ) : (
           <NotLoaded query={history} />
         )}

@@ -1,36 +1,44 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import { firstNameOf } from '@tendnest/shared';
 import { useRef, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Avatar, Divider, Empty, IconButton, Loaded, Notice, Screen } from '@/components';
 import { SafetyMenu } from '@/features/moderation';
 import type { PropsOf } from '@/navigation';
 import { useMe } from '@/services';
-import { useThread, useThreads } from '@/services/api/endpoints/chat';
 import { Composer } from '../components/Composer';
+import { PlansStrip } from '../components/PlansStrip';
 import { Transcript } from '../components/Transcript';
+import { useConversation } from '../hooks/useConversation';
 import type { Line } from '../transcript';
+
+const GREETING = {
+  title: 'Say hello',
+  message:
+    'Ask questions and agree the details here. Only bookings paid in Tendnest can be refunded or reviewed.',
+};
+
+const enquiryTo = (name: string): typeof GREETING => ({
+  title: `Ask ${name} first`,
+  message: `Say who needs care, and ask what you like. Only ${name} sees it, and nothing is posted or booked.`,
+});
 
 export function ThreadScreen({ route: { params }, navigation }: PropsOf<'Chat'>): ReactElement {
   const { personId } = params;
   const isClient = useMe().role === 'client';
   const list = useRef<FlashListRef<Line>>(null);
   const animated = !useReducedMotion();
-  const read = useThread({ params: { personId } });
-  // What the list of chats knows opens this one at once, and without a connection.
-  const listed = useThreads({}, { enabled: false }).data?.items.find(
-    ({ person }) => person.id === personId
-  );
-  const thread = read.data?.thread ?? listed;
+  const { conversation, awaited } = useConversation(personId);
 
-  if (!thread) {
+  if (!conversation) {
     return (
       <Screen title="Chat">
-        <Loaded query={read}>
+        <Loaded query={awaited}>
           {() => (
             <Empty
               icon="chatbubbles-outline"
               title="No chat yet"
-              message="A chat opens with an invitation or an application to a job."
+              message="A chat opens when this family writes to you, or when you apply to their job."
             />
           )}
         </Loaded>
@@ -38,7 +46,8 @@ export function ThreadScreen({ route: { params }, navigation }: PropsOf<'Chat'>)
     );
   }
 
-  const { person, canSend } = thread;
+  const { person, canSend, isNew, underWay } = conversation;
+  const name = firstNameOf(person);
   return (
     <Screen
       key={personId}
@@ -62,13 +71,16 @@ export function ThreadScreen({ route: { params }, navigation }: PropsOf<'Chat'>)
           <Composer recipientId={personId} onSent={() => list.current?.scrollToEnd({ animated })} />
         ) : (
           <Notice tone="neutral" icon="lock-closed-outline">
-            You can still read this chat, but no more messages can be sent.
+            {isNew
+              ? `${name} isn't taking new families just now.`
+              : 'You can still read this chat, but no more messages can be sent.'}
           </Notice>
         )
       }
     >
       <Divider />
-      <Transcript personId={personId} listRef={list} />
+      <PlansStrip underWay={underWay} />
+      <Transcript personId={personId} opening={isNew ? enquiryTo(name) : GREETING} listRef={list} />
     </Screen>
   );
 }

@@ -7,11 +7,12 @@ import { useThreads } from '@/services/api/endpoints/chat';
 import { ThreadCard } from '../components/ThreadCard';
 
 const FOR_CLIENT = {
-  message: 'A chat opens when you invite a caregiver, or when one applies to your job.',
+  message:
+    "Tap Message on a caregiver's profile to ask a question. A chat also opens with each applicant.",
   action: { label: 'Browse caregivers', onPress: () => openTab('Browse') },
 };
 const FOR_CAREGIVER = {
-  message: 'A chat opens when you apply to a job, or when a family invites you.',
+  message: 'A chat opens when you apply to a job, or when a family writes to you or invites you.',
   action: { label: 'Find jobs', onPress: () => openTab('JobsFeed') },
 };
 

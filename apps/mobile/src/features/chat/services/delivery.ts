@@ -38,10 +38,8 @@ async function advance({
     if (toUpload) {
       amendUnsent(localId, { imageId: (await sendFile('chat_image', toUpload)).id });
     } else {
-      recordMessage(
-        recipientId,
-        await askOverSocket(sendMessageRequest, { localId, recipientId, text, imageId })
-      );
+      const draft = { localId, recipientId, text, imageId, mayEnquire: true };
+      recordMessage(recipientId, await askOverSocket(sendMessageRequest, draft));
       dropUnsent(localId);
     }
     return true;

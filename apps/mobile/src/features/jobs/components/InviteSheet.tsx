@@ -37,14 +37,13 @@ const invitationForm = applicationNoteInput.extend({
 interface Props {
   caregiver: Pick<Person, 'id' | 'displayName'>;
   onClose: () => void;
-  onInvited?: () => void;
 }
 
 export function canInviteTo({ application }: OpenJob): boolean {
   return application === null || application.status === 'declined';
 }
 
-export function InviteSheet({ caregiver, onClose, onInvited }: Props): ReactElement {
+export function InviteSheet({ caregiver, onClose }: Props): ReactElement {
   const { navigate } = useStack();
   const now = useNow();
   const jobs = useOpenJobs({ params: { id: caregiver.id } });
@@ -60,7 +59,6 @@ export function InviteSheet({ caregiver, onClose, onInvited }: Props): ReactElem
       });
       onClose();
       toast.success(`${caregiver.displayName} is invited.`);
-      onInvited?.();
     },
   });
 
@@ -91,7 +89,7 @@ export function InviteSheet({ caregiver, onClose, onInvited }: Props): ReactElem
             <Empty
               icon="briefcase-outline"
               title="Say what you need first"
-              message="Post a job, and your invitation goes with it. You can chat from then on."
+              message="Post a job, and your invitation goes with it."
               action={{ label: 'Post a job', onPress: postNew }}
             />
           ) : (
@@ -119,7 +117,7 @@ export function InviteSheet({ caregiver, onClose, onInvited }: Props): ReactElem
                 form={form}
                 name="note"
                 label="Note (optional)"
-                hint="You can chat once it is sent. Nothing is booked until you confirm and pay."
+                hint="Nothing is booked until you confirm and pay."
                 multiline
                 limit={APPLICATION_NOTE_LENGTH}
               />

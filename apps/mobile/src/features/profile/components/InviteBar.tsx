@@ -1,8 +1,7 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { firstNameOf, type CaregiverSummaryReply } from '@tendnest/shared';
+import { type CaregiverSummaryReply } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Button, IconButton, PriceBar, toast } from '@/components';
+import { Button, IconButton, PriceBar } from '@/components';
 import { AcceptButton, canInviteTo, InviteSheet } from '@/features/jobs';
 import { useStack } from '@/navigation';
 import { useHasConnection, useMoney } from '@/services';
@@ -19,8 +18,9 @@ export function InviteBar({ caregiver, isPaused }: Props): ReactElement {
   const { navigate } = useStack();
   const { width, fontScale } = useWindowDimensions();
   const isOnline = useHasConnection();
-  const chat = useThread({ params: { personId: caregiver.id } });
-  const [inviting, setInviting] = useState<'to work' | 'to chat'>();
+  // Read now, so that Message opens the chat without a wait.
+  useThread({ params: { personId: caregiver.id } });
+  const [inviting, setInviting] = useState(false);
   const { rate } = useMoney();
   const jobs = useOpenJobs({ params: { id: caregiver.id } });
   const pending = pendingAmong(jobs.data?.items);
@@ -28,22 +28,11 @@ export function InviteBar({ caregiver, isPaused }: Props): ReactElement {
   const isInvited = pending !== undefined && !jobs.data?.items.some(canInviteTo);
   const openChat = (): void => navigate('Chat', { personId: caregiver.id }, { pop: true });
 
-  async function answerOf<Data>(read: UseQueryResult<Data>): Promise<Data | undefined> {
-    return read.data ?? (isOnline ? (await read.refetch()).data : undefined);
-  }
-
   async function invite(): Promise<void> {
-    const needsJob = (await answerOf(jobs))?.items.some(canInviteTo) === false;
+    const known = jobs.data ?? (isOnline ? (await jobs.refetch()).data : undefined);
+    const needsJob = known?.items.some(canInviteTo) === false;
     if (needsJob) navigate('PostJob', { inviteCaregiverId: caregiver.id });
-    else setInviting('to work');
-  }
-
-  async function message(): Promise<void> {
-    const known = await answerOf(chat);
-    // Where it can't be told whether they have a thread, the chat's own screen says why.
-    if (!known || known.thread) openChat();
-    else if (isPaused) toast.info(`${firstNameOf(caregiver)} isn't taking new families just now.`);
-    else setInviting('to chat');
+    else setInviting(true);
   }
 
   return (
@@ -53,14 +42,14 @@ export function InviteBar({ caregiver, isPaused }: Props): ReactElement {
         caption={applied && 'your rate'}
       >
         {width / fontScale >= 360 ? (
-          <Button variant="secondary" label="Message" onPress={message} />
+          <Button variant="secondary" label="Message" onPress={openChat} />
         ) : (
           <IconButton
             icon="chatbubble-outline"
             label="Message"
             colour="action"
             fill="actionTint"
-            onPress={message}
+            onPress={openChat}
           />
         )}
         {applied?.application ? (
@@ -74,13 +63,7 @@ export function InviteBar({ caregiver, isPaused }: Props): ReactElement {
           />
         )}
       </PriceBar>
-      {inviting && (
-        <InviteSheet
-          caregiver={caregiver}
-          onClose={() => setInviting(undefined)}
-          onInvited={inviting === 'to chat' ? openChat : undefined}
-        />
-      )}
+      {inviting && <InviteSheet caregiver={caregiver} onClose={() => setInviting(false)} />}
     </>
   );
 }

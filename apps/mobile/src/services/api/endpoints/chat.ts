@@ -6,7 +6,10 @@ import { reads } from '../reads';
 const THREADS = { shows: ['chats', 'people', 'jobs'], offline: true } as const;
 
 export const useThreads = readsPages(chatRoutes.threads, THREADS);
-export const useThread = reads(chatRoutes.thread, THREADS);
+export const useThread = reads(chatRoutes.thread, {
+  ...THREADS,
+  shows: [...THREADS.shows, 'sessions'],
+});
 export const useHistory = readsPages(chatRoutes.history, {
   shows: ['messages', 'people'],
   about: 'personId',

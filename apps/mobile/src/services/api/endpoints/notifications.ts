@@ -1,4 +1,4 @@
-import { notificationRoutes } from '@tendnest/shared';
+import { alertRoutes, notificationRoutes } from '@tendnest/shared';
 import { amend, type Amendment } from '../amendments';
 import { readsPages } from '../pages';
 import { reads } from '../reads';
@@ -31,4 +31,17 @@ export const useMarkNotificationRead = writes(notificationRoutes.markRead, {
 export const useMarkInboxRead = writes(notificationRoutes.markAllRead, {
   changes: ['inbox'],
   atOnce: () => readMark(),
+});
+export const useOneNotification = reads(notificationRoutes.read, { shows: [] });
+export const useMarkSeen = writes(notificationRoutes.markSeen, { changes: ['inbox'] });
+
+export const useAlertChoices = reads(alertRoutes.read, { shows: ['account'] });
+export const useChooseAlert = writes(alertRoutes.choose, {
+  changes: ['account'],
+  atOnce: ({ body: { channel, kind, wanted } }) => [
+    amend(alertRoutes.read, (choices) => ({
+      ...choices,
+      [channel]: choices[channel].filter((other) => other !== kind).concat(wanted ? kind : []),
+    })),
+  ],
 });

@@ -1,0 +1,31 @@
+import { dayAndTimeText, type UnderWay } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { ItemRow } from '@/components';
+import { useStack } from '@/navigation';
+import { useMe, useNow } from '@/services';
+
+const LOOKS = {
+  session: { icon: 'calendar-outline', tone: 'success', title: 'Next session' },
+  invitation: { icon: 'paper-plane-outline', tone: 'info', title: 'Open invitation' },
+  application: { icon: 'hand-left-outline', tone: 'info', title: 'Open application' },
+} as const;
+
+export function UnderWayRow({ kind, id, start, timeZone }: UnderWay): ReactElement {
+  const { navigate } = useStack();
+  const isClient = useMe().role === 'client';
+  const hasBegun = new Date(start) <= useNow() && kind === 'session';
+
+  function open(): void {
+    if (kind === 'session') navigate('SessionDetail', { sessionId: id });
+    else navigate(isClient ? 'JobDetail' : 'JobOffer', { jobId: id });
+  }
+
+  return (
+    <ItemRow
+      {...LOOKS[kind]}
+      {...(hasBegun && { title: 'Current session' })}
+      subtitle={dayAndTimeText(start, timeZone)}
+      onPress={open}
+    />
+  );
+}
