@@ -8,28 +8,32 @@ import {
 import type { Visitor } from '../http';
 import type { Client } from './families';
 
-export type JobDetails = Partial<Omit<RouteRequest<typeof jobRoutes.post>['body'], 'start'>> & {
+type JobBody = RouteRequest<typeof jobRoutes.post>['body'];
+
+export type JobDetails = Partial<Omit<JobBody, 'start'>> & {
   /** An instant, or a time on the clocks at the address, as "2027-03-12T08:00". */
   start: Date | string;
 };
 
 /** Three hours of babysitting at 20.00, at home. A `recurrence` sets the kind to match. */
-export function postJob(client: Client, { start, ...details }: JobDetails): Promise<OwnJobDetail> {
+export function jobBody(client: Client, { start, ...details }: JobDetails): JobBody {
   const repeating = details.recurrence?.until ? 'recurring' : 'long_term';
-  return client.call(jobRoutes.post, {
-    body: {
-      careType: 'babysitter',
-      kind: details.recurrence ? repeating : 'one_off',
-      title: 'Evening babysitter',
-      description: 'Supper, a bath and two stories.',
-      dependantIds: client.dependants.map(({ id }) => id),
-      address: client.address,
-      rate: '20.00',
-      start: typeof start === 'string' ? start : start.toISOString(),
-      durationMin: details.end ? undefined : 180,
-      ...details,
-    },
-  });
+  return {
+    careType: 'babysitter',
+    kind: details.recurrence ? repeating : 'one_off',
+    title: 'Evening babysitter',
+    description: 'Supper, a bath and two stories.',
+    dependantIds: client.dependants.map(({ id }) => id),
+    address: client.address,
+    rate: '20.00',
+    start: typeof start === 'string' ? start : start.toISOString(),
+    durationMin: details.end ? undefined : 180,
+    ...details,
+  };
+}
+
+export function postJob(client: Client, details: JobDetails): Promise<OwnJobDetail> {
+  return client.call(jobRoutes.post, { body: jobBody(client, details) });
 }
 
 /** Needs a caregiver with a usual week, unless they were invited. */

@@ -37,6 +37,7 @@ import { alerts } from './35-alerts';
 import { movingAges } from './36-moving-ages';
 import { visits } from './37-visits';
 import { enquiries } from './40-enquiries';
+import { jobTerms } from './41-job-terms';
 
 export const migrations = [
   platform,
@@ -78,4 +79,5 @@ export const migrations = [
   movingAges,
   visits,
   enquiries,
+  jobTerms,
 ];

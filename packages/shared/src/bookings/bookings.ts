@@ -24,6 +24,8 @@ const timesSchema = z.object({ start: instantField, end: instantField });
 export const confirmationSchema = z.object({
   id: idField,
   jobId: idField,
+  /** It comes from a booking request, whose id is `jobId`. */
+  direct: z.boolean(),
   status: bookingStatusField,
   endReason: cancelReasonField.nullable(),
   title: z.string(),
@@ -39,6 +41,8 @@ export const confirmationSchema = z.object({
   continues: z.boolean(),
   minutes: z.int(),
   total: moneyField,
+  /** What a usual week costs, for care that goes on for longer than one. */
+  perWeek: moneyField.nullable(),
   heldNow: moneyField,
   heldLater: moneyField,
   /** When the first session is held again, if it is too far off for its first hold to last. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { personSchema } from '../basics';
+import { hourlyRateField, moneyField, personSchema } from '../basics';
 import { caregiverSummarySchema } from '../caregivers';
 import {
   defineRoute,
@@ -9,9 +9,10 @@ import {
   pageOf,
   pageQuery,
   textField,
+  versionField,
 } from '../contract';
 import { jobSummarySchema } from './job';
-import { quoteSchema } from './timing';
+import { intervalSchema, quoteSchema } from './timing';
 
 export const APPLICATION_NOTE_LENGTH = 500;
 
@@ -30,11 +31,22 @@ export type ApplicationStatus = z.output<typeof applicationStatusField>;
 
 export const applicationNoteInput = z.object({ note: textField(APPLICATION_NOTE_LENGTH) });
 
+export const applicationInput = applicationNoteInput.extend({
+  /** Without one, the job's. */
+  rate: hourlyRateField.optional(),
+  /** The job's, as it was on screen. If its terms have changed since, nothing is sent. */
+  termsVersion: versionField.optional(),
+});
+
 const applicationSchema = z.object({
   id: idField,
   jobId: idField,
   status: applicationStatusField,
   invited: z.boolean(),
+  /** They had applied, and are `invited` again because the job's terms changed. */
+  askedAgain: z.boolean(),
+  /** What accepting it books. */
+  rate: moneyField,
   note: z.string(),
   invitationNote: z.string(),
   createdAt: instantField,
@@ -43,6 +55,9 @@ export type JobApplication = z.input<typeof applicationSchema>;
 
 const applicantSchema = applicationSchema.extend({
   caregiver: caregiverSummarySchema,
+  distanceM: z.number().nullable(),
+  /** How many of the quote's sessions a booking would cover; null unless the job is open. */
+  freeSessions: z.int().nullable(),
 });
 export type JobApplicant = z.input<typeof applicantSchema>;
 
@@ -54,9 +69,27 @@ const ownApplicationSchema = applicationSchema.extend({
 export type OwnApplication = z.input<typeof ownApplicationSchema>;
 
 const openJobSchema = jobSummarySchema.extend({
-  application: applicationSchema.pick({ id: true, status: true }).nullable(),
+  application: applicationSchema.pick({ id: true, status: true, rate: true }).nullable(),
 });
 export type OpenJob = z.input<typeof openJobSchema>;
+
+/** What a caregiver should know of their own calendar before saying yes. */
+export const calendarFitSchema = z.object({
+  clashes: z.array(
+    intervalSchema.extend({ reason: z.enum(['booked', 'time_off', 'outside_week']) })
+  ),
+  /** Sessions with too little time to travel from the one before, or on to the one after. */
+  tightJourneys: z.array(
+    z.object({
+      start: instantField,
+      other: z.enum(['before', 'after']),
+      distanceM: z.int(),
+      gapMin: z.int(),
+      travelMin: z.int(),
+    })
+  ),
+});
+export type CalendarFit = z.input<typeof calendarFitSchema>;
 
 export const jobOfferSchema = jobSummarySchema.extend({
   description: z.string(),
@@ -66,6 +99,8 @@ export const jobOfferSchema = jobSummarySchema.extend({
   quote: quoteSchema,
   /** How many of those sessions the caregiver is free for. */
   freeSessions: z.int(),
+  ...calendarFitSchema.shape,
+  termsVersion: versionField,
   /** What the caregiver must add before applying. */
   missing: z.enum(['profile', 'availability', 'care_type']).nullable(),
   application: applicationSchema.nullable(),
@@ -88,7 +123,7 @@ export const applicationRoutes = {
     summary: 'Apply to a job, or say yes to an invitation',
     access: ['caregiver'],
     params: idParams,
-    body: applicationNoteInput,
+    body: applicationInput,
     response: applicationSchema,
   }),
   withdraw: defineRoute({

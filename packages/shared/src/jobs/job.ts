@@ -26,8 +26,18 @@ export const jobKindNames: Record<JobKind, string> = {
   long_term: 'Long-term',
 };
 
-/** Only quick care starts as `awaiting_hold`; nobody else sees a job in that state. */
-export const jobStatusField = z.enum(['awaiting_hold', 'open', 'filled', 'closed', 'expired']);
+/**
+ * Quick care and booking requests start as `awaiting_hold`, which nobody else sees. A booking
+ * request is then `requested`, and never `open`.
+ */
+export const jobStatusField = z.enum([
+  'awaiting_hold',
+  'requested',
+  'open',
+  'filled',
+  'closed',
+  'expired',
+]);
 export type JobStatus = z.output<typeof jobStatusField>;
 
 /** What a posted job and a quick-care request both say. */
@@ -64,6 +74,8 @@ export const jobSummarySchema = z.object({
   careType: careTypeField,
   kind: z.enum(JOB_KINDS),
   urgent: z.boolean(),
+  /** Asked of one caregiver, as a booking request. */
+  direct: z.boolean().default(false),
   status: jobStatusField,
   title: z.string(),
   town: z.string(),
@@ -122,6 +134,15 @@ export const jobRoutes = {
     summary: 'One of my jobs',
     access: ['client'],
     params: idParams,
+    response: ownJobDetailSchema,
+  }),
+  edit: defineRoute({
+    method: 'PUT',
+    path: '/jobs/:id',
+    summary: 'Change an open job. If more than its words change, its applicants are asked again',
+    access: ['client'],
+    params: idParams,
+    body: jobInput,
     response: ownJobDetailSchema,
   }),
   close: defineRoute({

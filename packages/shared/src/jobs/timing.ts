@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { DAY_MINUTES, weeklySlotSchema, type WeeklySlot } from '../availability';
-import { amountForMinutes, hourlyRateField, moneyField, splitFee } from '../basics';
+import {
+  amountForMinutes,
+  DAY_MS,
+  HOUR_MS,
+  hourlyRateField,
+  moneyField,
+  splitFee,
+} from '../basics';
 import { ANY_MEMBER, dayField, defineRoute, instantField, weekdayField } from '../contract';
 
 export const SESSION_MINUTES = { min: 30, max: 48 * 60 };
@@ -72,31 +79,55 @@ export function weeklyLengths(
   return visits?.map(visitMinutes) ?? weekdays?.map(() => durationMin) ?? [durationMin];
 }
 
-/** What sessions of these lengths come to. Each is priced, and has its fee taken, by itself. */
-export function priceOf(
-  rate: number,
-  lengths: number[]
-): { amount: number; fee: number; caregiverAmount: number } {
-  const amounts = lengths.map((minutes) => amountForMinutes(rate, minutes));
-  const amount = amounts.reduce((sum, each) => sum + each, 0);
-  const fee = amounts.reduce((sum, each) => sum + splitFee(each).fee, 0);
+interface SplitPrice {
+  amount: number;
+  fee: number;
+  caregiverAmount: number;
+}
+
+/** The fee is taken from each session by itself. */
+export function totalOf(sessions: { amount: number }[]): SplitPrice {
+  const amount = sessions.reduce((sum, each) => sum + each.amount, 0);
+  const fee = sessions.reduce((sum, each) => sum + splitFee(each.amount).fee, 0);
   return { amount, fee, caregiverAmount: amount - fee };
 }
 
+/** What sessions of these lengths come to. */
+export function priceOf(rate: number, lengths: number[]): SplitPrice {
+  return totalOf(lengths.map((minutes) => ({ amount: amountForMinutes(rate, minutes) })));
+}
+
+/** The sessions of the middling week, by cost, or null where all fall within one week. */
+export function usualWeekOf<Session extends { start: Date; amount: number }>(
+  sessions: Session[]
+): Session[] | null {
+  // Two hours early, so that a clock change moves no session into the week before.
+  const opening = (sessions[0]?.start.getTime() ?? 0) - 2 * HOUR_MS;
+  const weeks = new Map<number, Session[]>();
+  for (const session of sessions) {
+    const week = Math.floor((session.start.getTime() - opening) / (7 * DAY_MS));
+    weeks.set(week, [...(weeks.get(week) ?? []), session]);
+  }
+  const byCost = [...weeks.values()].sort((a, b) => totalOf(a).amount - totalOf(b).amount);
+  return (weeks.size > 1 && byCost[Math.floor(weeks.size / 2)]) || null;
+}
+
+export const intervalSchema = z.object({ start: instantField, end: instantField });
+
 export const quoteSchema = z.object({
   sessions: z.array(
-    z.object({
-      start: instantField,
-      end: instantField,
+    intervalSchema.extend({
       amount: moneyField,
       fee: moneyField,
       caregiverAmount: moneyField,
     })
   ),
+  /** Times of a booking that were skipped or cancelled. They are in no total. */
+  withoutCare: z.array(intervalSchema),
   durationMin: z.int(),
   total: moneyField,
   caregiverTotal: moneyField,
-  /** What a whole week comes to, for care that goes on for longer than one. */
+  /** What a usual week comes to, for care that goes on for longer than one. */
   week: z.object({ amount: moneyField, caregiverAmount: moneyField }).nullable(),
   /** Whether more sessions follow these first twelve weeks. */
   continues: z.boolean(),

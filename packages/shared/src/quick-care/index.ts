@@ -45,7 +45,14 @@ const requestSchema = ownJobDetailSchema.extend({
 export type QuickCareRequest = z.input<typeof requestSchema>;
 
 const offerSchema = jobOfferSchema
-  .omit({ freeSessions: true, missing: true, application: true, booked: true })
+  .omit({
+    freeSessions: true,
+    clashes: true,
+    termsVersion: true,
+    missing: true,
+    application: true,
+    booked: true,
+  })
   .extend({
     chance: z.enum(['open', 'not_free', 'yours', 'taken', 'over']),
     /** For care wanted now, the arrivals in minutes that fit the caregiver's calendar. */

@@ -1,3 +1,4 @@
+import { jobBody } from '@tendnest/dev/cast';
 import { any, at, CAREGIVER, CLIENT, only } from '../row';
 
 export default function rows({ owners: { client, caregiver }, things, hence }) {
@@ -17,6 +18,7 @@ export default function rows({ owners: { client, caregiver }, things, hence }) {
     }),
     'GET /jobs': any(CLIENT),
     'GET /jobs/:id': only(CLIENT, at(job)),
+    'PUT /jobs/:id': only(CLIENT, at(job, jobBody(client, { start: job.start, title: 'Sitter' }))),
     'GET /jobs/:id/applications': only(CLIENT, at(job)),
     'POST /jobs/:id/invitations': only(CLIENT, at(job, { caregiverId: caregiver.id, note: '' })),
     'POST /jobs/:id/close': only(CLIENT, at(job)),

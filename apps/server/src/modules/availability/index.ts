@@ -1,4 +1,4 @@
 export { AvailabilityModule } from './availability.module';
-export { isFree, type ClashReason } from './is-free.sql';
+export { isBusy, isFree, type ClashReason } from './is-free.sql';
 export { lockCalendar, ReservationsService } from './reservations.service';
 export { usualWeekChanged } from './availability.events';

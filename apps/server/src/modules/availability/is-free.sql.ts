@@ -44,11 +44,16 @@ export function clashReason(wanted: WantedTime): Sql {
   END`;
 }
 
+/** SQL for "has a session or time off then", which no yes of theirs overrides. */
+export function isBusy(wanted: WantedTime): Sql {
+  return sql`(${overlaps(sql`reserved_time`, wanted)} OR ${overlaps(sql`time_off`, wanted)})`;
+}
+
 /** SQL for "no clash at one of these times", which asks first what rules most people out. */
 export function isFree(wanted: WantedTime, otherTimes: readonly Interval[] = []): Sql {
   const chances = [wanted, ...otherTimes.map(({ start, end }) => ({ ...wanted, start, end }))].map(
     (time) => sql`CASE WHEN ${covered(time)}
-      THEN NOT (${overlaps(sql`reserved_time`, time)} OR ${overlaps(sql`time_off`, time)}) END`
+      THEN NOT ${isBusy(time)} END`
   );
   return hasWeekWhere(wanted, join(chances, ' OR '));
 }

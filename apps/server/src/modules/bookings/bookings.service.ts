@@ -62,9 +62,19 @@ export class BookingsService implements OnModuleInit {
   /** Resolves to the booking's id, which is the same for a repeated request. */
   async accept(tx: Tx, clientId: string, applicationId: string): Promise<string> {
     const bookingId = newId();
-    const { job, caregiverId } = await this.hiring.take(tx, { applicationId, clientId, bookingId });
+    const { job, ...hire } = await this.hiring.take(tx, { applicationId, clientId, bookingId });
     if (job.bookingId && job.bookingId !== bookingId) return job.bookingId;
-    await this.charges.assertNoDebt(tx, clientId);
+    await this.reserve(tx, job, { ...hire, bookingId });
+    return bookingId;
+  }
+
+  /** Makes the booking of a job just filled, which keeps its caregiver's time until it is paid for. */
+  async reserve(
+    tx: Tx,
+    job: Job,
+    { bookingId, caregiverId, rate }: { bookingId: string; caregiverId: string; rate: number }
+  ): Promise<void> {
+    await this.charges.assertNoDebt(tx, job.clientId);
 
     const times = firstTwelveWeeks(job, tx.now).sessions;
     if (times.length === 0) {
@@ -73,19 +83,18 @@ export class BookingsService implements OnModuleInit {
         'This job has already started. Post it for a new time.'
       );
     }
-    const booking = await this.create(tx, bookingId, job, caregiverId);
+    const booking = await this.create(tx, bookingId, { ...job, rate }, caregiverId);
     const sessions = await this.planner.plan(tx, booking, job, times);
     const first = sessions.find(({ cancelReason }) => !cancelReason);
     if (!first) {
       throw Refusal.conflict(
         'already_booked',
-        'This caregiver is no longer free at that time. Choose another applicant.'
+        `This caregiver is no longer free at that time. Choose another ${job.direct ? 'day' : 'applicant'}.`
       );
     }
     await tx.manager.update(Booking, bookingId, {
       expiresAt: reservedUntil(booking, first, tx.now),
     });
-    return bookingId;
   }
 
   /** Commits an attempt to pay. Its outcome confirms the booking, whenever that arrives. */

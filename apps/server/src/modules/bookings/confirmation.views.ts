@@ -4,6 +4,8 @@ import {
   HOLD_AHEAD_MS,
   minutesOf,
   shifted,
+  totalOf,
+  usualWeekOf,
   type confirmationSchema,
   type Interval,
   type PaymentOutcome,
@@ -29,6 +31,7 @@ type Heading = Pick<
   Confirmation,
   | 'id'
   | 'jobId'
+  | 'direct'
   | 'status'
   | 'endReason'
   | 'title'
@@ -40,9 +43,6 @@ type Heading = Pick<
   | 'continues'
   | 'card'
 >;
-
-const totalOf = (sessions: OpenSession[]): number =>
-  sessions.reduce((sum, { amount }) => sum + amount, 0);
 
 /** What Confirm & Pay shows, read from the very sessions that will be charged. */
 @Injectable()
@@ -66,14 +66,17 @@ export class ConfirmationViews {
     const [first] = sessions;
     const outlasting = held.find(({ end, secured }) => !(isUnpaid ? holdLasts(now, end) : secured));
     const deadline = first && freeUntil({ startsAt: first.start });
+    const [total, heldNow] = [totalOf(sessions).amount, totalOf(held).amount];
+    const week = usualWeekOf(sessions);
     return {
       ...heading,
       sessions: sessions.map((session) => ({ ...session, heldNow: held.includes(session) })),
       clashes: open.filter(({ clashes }) => clashes),
       minutes: sessions.reduce((sum, session) => sum + minutesOf(session), 0),
-      total: totalOf(sessions),
-      heldNow: totalOf(held),
-      heldLater: totalOf(sessions) - totalOf(held),
+      total,
+      perWeek: week && totalOf(week).amount,
+      heldNow,
+      heldLater: total - heldNow,
       holdAgainAt: outlasting ? shifted(outlasting.start, -HOLD_AHEAD_MS) : null,
       freeCancellationUntil: deadline && deadline > now ? deadline : null,
       lateCancellationCost: lateCancellationCost(first?.amount ?? 0),
@@ -96,7 +99,7 @@ export class ConfirmationViews {
     const heading = await this.database.row<Heading>(
       sql`
         SELECT b.id, b.job_id, b.status, b.end_reason, b.rate, b.expires_at AS reserved_until,
-          j.title, j.care_type, j.time_zone, ${personJson('u')} AS caregiver,
+          j.direct, j.title, j.care_type, j.time_zone, ${personJson('u')} AS caregiver,
           b.end_reason IS NULL AND coalesce(j.ends_at, 'infinity') > (
             SELECT ends_at FROM sessions WHERE booking_id = b.id ORDER BY starts_at DESC LIMIT 1
           ) AS continues, ${orderCardJson(sql`b.id`)} AS card

@@ -1,13 +1,15 @@
+export { CalendarFitViews } from './views/calendar-fit.views';
 export { CaregiverJobViews } from './views/caregiver-job.views';
 export { ClientJobViews } from './views/client-job.views';
-export { contactOpened, jobStatusChanged } from './jobs.events';
+export { contactOpened, jobEdited, jobStatusChanged } from './jobs.events';
+export { HeldJobsService } from './lifecycle/held-jobs.service';
 export { HiringService } from './applications/hiring.service';
 export { Job } from './job.entity';
-export { jobSummaryAt } from './views/job.sql';
+export { isOpenRequest, jobSummaryAt } from './views/job.sql';
 export { isOpen, JobLifecycleService } from './lifecycle/job-lifecycle.service';
 export { JobsModule } from './jobs.module';
-export { JobsService } from './jobs.service';
-export { quoteFor } from './timetable/quote.rules';
+export { assertStartsAhead, JobsService } from './jobs.service';
+export { quoteFor, quoteOf } from './timetable/quote.rules';
 export { readTimetable } from './timetable/timetable.rules';
 export {
   firstTwelveWeeks,

@@ -9,6 +9,8 @@ export class Job extends Located {
   @Column('text') careType!: CareType;
   @Column('text') kind!: JobKind;
   @Column('boolean') urgent!: boolean;
+  /** A booking request, which only one caregiver sees. */
+  @Column('boolean') direct!: boolean;
   @Column('boolean') verifiedOnly!: boolean;
   @Column('text') title!: string;
   @Column('text') description!: string;
@@ -27,6 +29,8 @@ export class Job extends Located {
   /** The last session's end; null for a job with no last day. */
   @Column('timestamptz', { nullable: true }) endsAt!: Date | null;
   @Column('integer') rate!: number;
+  /** Counts the edits that changed more than its words. */
+  @Column('integer') termsVersion!: number;
   @Column('text') status!: JobStatus;
   @Column('uuid', { nullable: true }) bookingId!: string | null;
   @Column('boolean') hireConfirmed!: boolean;

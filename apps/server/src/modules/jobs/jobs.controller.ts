@@ -1,19 +1,21 @@
 import { Controller } from '@nestjs/common';
 import { familyRoutes, jobRoutes, quoteRoute } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
+import { JobEditsService } from './job-edits.service';
 import { JobCleanupService } from './lifecycle/job-cleanup.service';
 import { ClientJobViews } from './views/client-job.views';
 import { JobsService } from './jobs.service';
 import { quoteFor } from './timetable/quote.rules';
 import { readTimetable } from './timetable/timetable.rules';
 
-const { post, mine, detail, close } = jobRoutes;
+const { post, mine, detail, edit, close } = jobRoutes;
 const { removeDependant } = familyRoutes;
 
 @Controller()
 export class JobsController {
   constructor(
     private readonly jobs: JobsService,
+    private readonly edits: JobEditsService,
     private readonly cleanup: JobCleanupService,
     private readonly views: ClientJobViews
   ) {}
@@ -37,6 +39,12 @@ export class JobsController {
 
   @Handles(detail)
   detail(@Input() { caller, params }: Call<typeof detail>): Reply<typeof detail> {
+    return this.views.detail(caller.id, params.id);
+  }
+
+  @Handles(edit)
+  async edit(@Input() { caller, params, body }: Call<typeof edit>): Reply<typeof edit> {
+    await this.edits.edit(caller.id, params.id, body);
     return this.views.detail(caller.id, params.id);
   }
 

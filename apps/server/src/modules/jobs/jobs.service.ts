@@ -25,17 +25,31 @@ import { jobStatusChanged } from './jobs.events';
 import { jobNotice } from './lifecycle/job-notices';
 import { Job } from './job.entity';
 import { JobLifecycleService, lastStartOf } from './lifecycle/job-lifecycle.service';
+import { LOOKING } from './lifecycle/transitions.rules';
 import { readTimetable } from './timetable/timetable.rules';
 import { lastSession, type Timetable } from './timetable/recurrence.rules';
 
 const OPEN_JOBS_PER_CLIENT = 100;
 const FURTHEST_START_MS = 2 * 366 * DAY_MS;
 
-type NewJob = Omit<z.output<typeof careNeedInput>, 'address'> &
+/** All that a client says of a job. */
+export type JobTerms = Omit<z.output<typeof careNeedInput>, 'address'> &
   Located &
   Timetable &
-  Pick<Job, 'clientId' | 'kind' | 'title' | 'status'> &
-  Partial<Pick<Job, 'urgent' | 'verifiedOnly' | 'expiresAt'>>;
+  Pick<Job, 'kind' | 'title'>;
+
+export type NewJob = JobTerms &
+  Pick<Job, 'clientId' | 'status'> &
+  Partial<Pick<Job, 'urgent' | 'direct' | 'verifiedOnly' | 'expiresAt'>>;
+
+export function assertStartsAhead({ startsAt }: Timetable, now: Date): void {
+  if (startsAt <= now) {
+    throw Refusal.invalid({ start: 'That time has passed. Choose a later start.' });
+  }
+  if (startsAt > shifted(now, FURTHEST_START_MS)) {
+    throw Refusal.invalid({ start: 'Choose a start within the next two years' });
+  }
+}
 
 @Injectable()
 export class JobsService implements OnModuleInit {
@@ -59,19 +73,20 @@ export class JobsService implements OnModuleInit {
     });
   }
 
-  async post(clientId: string, input: z.output<typeof jobInput>): Promise<Job> {
-    const { address, start, end, durationMin, recurrence, ...described } = input;
-    const place = await this.places.locateDoor(address);
+  async termsOf(input: z.output<typeof jobInput>): Promise<JobTerms> {
+    const { careType, kind, title, description, rate } = input;
+    const place = await this.places.locateDoor(input.address);
     const timetable = readTimetable(input, place.timeZone);
+    const dependantIds = [...new Set(input.dependantIds)];
+    return { careType, kind, title, description, rate, dependantIds, ...place, ...timetable };
+  }
+
+  async post(clientId: string, input: z.output<typeof jobInput>): Promise<Job> {
+    const terms = await this.termsOf(input);
     return this.database.transaction(async (tx) => {
       await lockPayer(tx, clientId);
-      if (timetable.startsAt <= tx.now) {
-        throw Refusal.invalid({ start: 'That time has passed. Choose a later start.' });
-      }
-      if (timetable.startsAt > shifted(tx.now, FURTHEST_START_MS)) {
-        throw Refusal.invalid({ start: 'Choose a start within the next two years' });
-      }
-      return this.create(tx, { ...described, ...place, ...timetable, clientId, status: 'open' });
+      assertStartsAhead(terms, tx.now);
+      return this.create(tx, { ...terms, clientId, status: 'open' });
     });
   }
 
@@ -79,11 +94,13 @@ export class JobsService implements OnModuleInit {
     const job: Job = {
       id: newId(),
       urgent: false,
+      direct: false,
       verifiedOnly: false,
       expiresAt: null,
       ...given,
       dependantIds: [...new Set(given.dependantIds)],
       endsAt: lastSession(given)?.end ?? null,
+      termsVersion: 1,
       bookingId: null,
       hireConfirmed: false,
       removed: false,
@@ -111,7 +128,7 @@ export class JobsService implements OnModuleInit {
 
   /** Closes a locked job, unless it has been filled or is already over. */
   async close(tx: Tx, job: Job): Promise<void> {
-    if (job.status !== 'open' && job.status !== 'awaiting_hold') return;
+    if (!LOOKING.includes(job.status)) return;
     await this.lifecycle.move(tx, job, 'closed');
     await this.lifecycle.tellWaiting(tx, job, 'closed');
   }
@@ -124,18 +141,23 @@ export class JobsService implements OnModuleInit {
     await this.close(tx, Object.assign(job, blanked));
   }
 
-  private async assertAllowed(tx: Tx, { clientId, dependantIds, rate }: Job): Promise<void> {
+  assertRate(rate: number, verb: 'Offer' | 'Ask for'): void {
     const { MINIMUM_RATE } = this.settings.values;
     if (rate < MINIMUM_RATE) {
-      throw Refusal.invalid({ rate: `Offer at least ${centsToDecimal(MINIMUM_RATE)} an hour` });
+      throw Refusal.invalid({ rate: `${verb} at least ${centsToDecimal(MINIMUM_RATE)} an hour` });
     }
+  }
+
+  async assertAllowed(tx: Tx, { id, clientId, dependantIds, rate }: Job): Promise<void> {
+    this.assertRate(rate, 'Offer');
     // The row lock makes a dependant's removal wait, and then see this job.
     const found = await tx.one<{ active: boolean; dependants: number; openJobs: number }>(sql`
       SELECT (SELECT active FROM users WHERE id = ${clientId}),
         (SELECT count(*) FROM (
           SELECT FROM dependants WHERE id = ANY(${dependantIds}) AND client_id = ${clientId}
           FOR KEY SHARE) held) AS dependants,
-        (SELECT count(*) FROM jobs WHERE client_id = ${clientId} AND status = 'open') AS open_jobs`);
+        (SELECT count(*) FROM jobs
+          WHERE client_id = ${clientId} AND status = 'open' AND id <> ${id}) AS open_jobs`);
     if (!found.active) throw Refusal.notFound('account');
     if (found.dependants < dependantIds.length) {
       throw Refusal.invalid({ dependantIds: 'Someone you chose is no longer in your family' });
@@ -150,8 +172,8 @@ export class JobsService implements OnModuleInit {
 
   private async expire(tx: Tx, job: Job): Promise<void> {
     await this.lifecycle.move(tx, job, 'expired');
-    // Quick care says this in its own words, with what became of the hold.
-    if (job.urgent) return;
+    // A request says this in its own words, with what became of the hold.
+    if (job.urgent || job.direct) return;
     await this.notifications.send(tx, [job.clientId], {
       ...jobNotice('expired', job.title),
       subject: { type: 'job', id: job.id },

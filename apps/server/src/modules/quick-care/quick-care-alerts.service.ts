@@ -5,7 +5,6 @@ import { notBlocked } from '#modules/accounts';
 import { jobStatusChanged, jobSummaryAt, type Job } from '#modules/jobs';
 import { NearbyCaregiversService } from '#modules/matching';
 import { InboxService, NotificationsService } from '#modules/notifications';
-import { ChargesService } from '#modules/payments';
 import {
   Clock,
   CurrencyService,
@@ -34,17 +33,15 @@ export class QuickCareAlertsService implements OnModuleInit {
     private readonly notifications: NotificationsService,
     private readonly inbox: InboxService,
     private readonly callouts: CalloutsService,
-    private readonly charges: ChargesService,
     private readonly nearby: NearbyCaregiversService
   ) {}
 
   onModuleInit(): void {
     this.events.on(jobStatusChanged, async (tx, { job, from }) => {
-      // Once it is filled, the hold and the people belong to the booking.
+      // Once it is filled, the people belong to the booking.
       if (!job.urgent || from === undefined || from === 'filled') return;
       if (job.status === 'open') return this.raise(tx, job);
       await this.withdraw(tx, job);
-      if (job.status !== 'filled') await this.charges.releaseOrder(tx, job.id);
       if (job.status === 'expired') await this.tellExpired(tx, job, from === 'open');
     });
   }

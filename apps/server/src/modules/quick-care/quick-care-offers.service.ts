@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import type { quickCareRoutes, RouteOutput } from '@tendnest/shared';
-import { lockCalendar, ReservationsService } from '#modules/availability';
+import { lockCalendar } from '#modules/availability';
 import { BookingsService, CareSession } from '#modules/bookings';
 import { Caregiver } from '#modules/caregivers';
 import {
+  CalendarFitViews,
   CaregiverJobViews,
   HiringService,
   isOpen,
@@ -23,10 +24,10 @@ export class QuickCareOffersService {
   constructor(
     private readonly database: DatabaseService,
     private readonly clock: Clock,
-    private readonly reservations: ReservationsService,
     private readonly lifecycle: JobLifecycleService,
     private readonly hiring: HiringService,
     private readonly views: CaregiverJobViews,
+    private readonly calendar: CalendarFitViews,
     private readonly bookings: BookingsService,
     private readonly nearby: NearbyCaregiversService
   ) {}
@@ -35,22 +36,30 @@ export class QuickCareOffersService {
     const now = this.clock.now();
     const job = await this.views.job(caregiverId, id);
     if (!job.urgent) throw Refusal.notFound('job');
-    const offer = { ...job, quote: quoteFor(job, job.startsAt), arrivals: null, sessionId: null };
+    const offer = {
+      ...job,
+      quote: quoteFor(job, job.startsAt),
+      arrivals: null,
+      sessionId: null,
+      tightJourneys: [],
+    };
     const won = await this.wonBy(this.database, job, caregiverId);
     if (won) return { ...offer, chance: 'yours', sessionId: won.sessionId };
     await this.assertMaySee(this.database, job, caregiverId);
     if (!isOpen(job, now)) return { ...offer, chance: job.status === 'filled' ? 'taken' : 'over' };
 
     const intervals = possibleSessions(job, now);
-    const [[eligible], clashes] = await Promise.all([
+    const [[eligible], { clashes, tightJourneys }] = await Promise.all([
       this.nearby.free(this.database, { ...job, position: job, intervals, caregiverId }),
-      this.reservations.clashes(this.database, caregiverId, intervals),
+      this.calendar.fit(caregiverId, job, intervals),
     ]);
     const arrivals = intervals
-      .map(({ arrivalMin }) => arrivalMin)
-      .filter((minutes) => !clashes.some(({ arrivalMin }) => arrivalMin === minutes));
+      .filter(({ start }) => !clashes.some((clash) => clash.start === start))
+      .map(({ arrivalMin }) => arrivalMin);
     return {
       ...offer,
+      // The arrivals are alternatives, so one warning serves for them all.
+      tightJourneys: tightJourneys.slice(0, 1),
       chance: eligible ? 'open' : 'not_free',
       arrivals: isWantedNow(job, now) ? arrivals : null,
     };

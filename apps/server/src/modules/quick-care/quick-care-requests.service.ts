@@ -1,5 +1,4 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { InjectRepository } from '@nestjs/typeorm';
 import {
   careTypeNames,
   DAY_MS,
@@ -15,17 +14,15 @@ import {
   type RouteInput,
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { Repository } from 'typeorm';
 import {
   ClientJobViews,
-  Job,
-  JobsService,
+  HeldJobsService,
   JobLifecycleService,
   readTimetable,
   type Timetable,
 } from '#modules/jobs';
 import { NearbyCaregiversService } from '#modules/matching';
-import { careItem, ChargesService, jobAuthorised, lockPayer } from '#modules/payments';
+import { ChargesService, jobAuthorised, lockPayer } from '#modules/payments';
 import { PlacesService, timeZoneAt } from '#modules/places';
 import {
   Clock,
@@ -55,14 +52,13 @@ const endOfWait = (now: Date): Date => shifted(now, QUICK_CARE_WAIT_MINUTES * MI
 @Injectable()
 export class QuickCareRequestsService implements OnModuleInit {
   constructor(
-    @InjectRepository(Job) private readonly jobRepository: Repository<Job>,
     private readonly database: DatabaseService,
     private readonly clock: Clock,
     private readonly events: EventsService,
     private readonly limits: RateLimitsService,
     private readonly places: PlacesService,
     private readonly charges: ChargesService,
-    private readonly jobs: JobsService,
+    private readonly heldJobs: HeldJobsService,
     private readonly lifecycle: JobLifecycleService,
     private readonly views: ClientJobViews,
     private readonly nearby: NearbyCaregiversService
@@ -71,7 +67,7 @@ export class QuickCareRequestsService implements OnModuleInit {
   onModuleInit(): void {
     this.events.on(jobAuthorised, async (tx, { jobId }) => {
       const job = await this.lifecycle.lock(tx, { id: jobId });
-      if (job.status !== 'awaiting_hold') return;
+      if (!job.urgent || job.status !== 'awaiting_hold') return;
       await this.lifecycle.move(tx, job, 'open', { expiresAt: endOfWait(tx.now) });
     });
   }
@@ -100,7 +96,7 @@ export class QuickCareRequestsService implements OnModuleInit {
     await this.limits.spend(REQUESTS, clientId);
     const { id } = await this.database.transaction(async (tx) => {
       await lockPayer(tx, clientId);
-      const job = await this.jobs.create(tx, {
+      const job = await this.heldJobs.create(tx, {
         ...need,
         ...place,
         ...timetable,
@@ -108,37 +104,21 @@ export class QuickCareRequestsService implements OnModuleInit {
         kind: 'one_off',
         title: `Quick care: ${careTypeNames[need.careType].toLowerCase()}`,
         urgent: true,
-        status: 'awaiting_hold',
-        expiresAt: endOfWait(tx.now),
       });
-      const { careType, timeZone } = job;
-      const items = [careItem(job.rate, job.durationMin)];
-      await this.charges.open(
-        tx,
-        { orderId: job.id, payerId: clientId, payeeId: null, careType, timeZone },
-        [{ reference: job.id, items, ...sessionFor(job, tx.now, LATEST_ARRIVAL_MINUTES) }]
-      );
-      await this.charges.attempt(tx, job.id, { cardId, expectedCost });
+      const session = { ...sessionFor(job, tx.now, LATEST_ARRIVAL_MINUTES), reference: job.id };
+      await this.heldJobs.hold(tx, job, [session], { cardId, expectedCost });
       return job;
     });
     return this.checkHold(clientId, id);
   }
 
   async retryHold(clientId: string, id: string, choice: PaymentChoice): Reply<Routes['status']> {
-    await this.database.transaction(async (tx) => {
-      await lockPayer(tx, clientId);
-      const job = await this.lifecycle.lock(tx, { id, clientId, urgent: true });
-      if (job.status !== 'awaiting_hold') return;
-      await tx.manager.update(Job, id, { expiresAt: endOfWait(tx.now) });
-      await this.charges.attempt(tx, id, choice);
-    });
+    await this.heldJobs.retryHold({ id, clientId, urgent: true }, choice);
     return this.checkHold(clientId, id);
   }
 
   async checkHold(clientId: string, id: string): Reply<Routes['status']> {
-    if (await this.jobRepository.existsBy({ id, clientId, status: 'awaiting_hold' })) {
-      await this.charges.awaitOutcome(id);
-    }
+    await this.heldJobs.awaitHold(clientId, id);
     return this.status(clientId, id);
   }
 

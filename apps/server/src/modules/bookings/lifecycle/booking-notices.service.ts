@@ -50,8 +50,8 @@ export class BookingNoticesService {
     private readonly currency: CurrencyService
   ) {}
 
-  /** Quick care is confirmed by the caregiver, when the family may have put the phone down. */
-  confirmed(tx: Tx, first: CareSession, sessions: number, { urgent }: Job): Promise<void> {
+  /** A request is confirmed by the caregiver, when the family may have put the phone down. */
+  confirmed(tx: Tx, first: CareSession, sessions: number, { urgent, direct }: Job): Promise<void> {
     return this.tell(tx, first, ({ client, caregiver, when }) => {
       const notice = {
         kind: 'booking_confirmed',
@@ -60,8 +60,13 @@ export class BookingNoticesService {
       };
       const times = sessions > 1 ? `${countText(sessions, 'session')} from ${when}` : when;
       return {
-        toClient: { ...notice, body: `${caregiver} is booked for ${times}.`, urgent },
-        toCaregiver: { ...notice, body: `${client} booked you for ${times}.`, urgent: true },
+        toClient: {
+          ...notice,
+          body: `${caregiver} is booked for ${times}.`,
+          urgent,
+          alertIfUnseen: direct,
+        },
+        toCaregiver: { ...notice, body: `${client} booked you for ${times}.`, urgent: !direct },
       };
     });
   }

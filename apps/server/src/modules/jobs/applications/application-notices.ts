@@ -32,3 +32,11 @@ export function noticeOf(
     },
   }[status];
 }
+
+export function changedNotice(name: string, jobTitle: string): Notice {
+  return {
+    kind: 'job_changed',
+    title: `${name} changed a job`,
+    body: `“${jobTitle}” has new terms. Say whether you still want the job.`,
+  };
+}

@@ -8,6 +8,8 @@ export class Application {
   @Column('uuid') caregiverId!: string;
   @Column('text') status!: ApplicationStatus;
   @Column('boolean') invited!: boolean;
+  @Column('boolean') askedAgain!: boolean;
+  @Column('integer') rate!: number;
   @Column('text') note!: string;
   @Column('text') invitationNote!: string;
   @Column('timestamptz') createdAt!: Date;

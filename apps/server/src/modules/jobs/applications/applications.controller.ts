@@ -22,7 +22,7 @@ export class ApplicationsController {
 
   @Handles(apply)
   apply(@Input() { caller, params, body }: Call<typeof apply>): Reply<typeof apply> {
-    return this.applications.apply(caller.id, params.id, body.note);
+    return this.applications.apply(caller.id, params.id, body);
   }
 
   @Handles(withdraw)

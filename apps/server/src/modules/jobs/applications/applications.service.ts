@@ -1,8 +1,16 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { careTypeNames, DAY_MS, jobUpdateEvent, type ApplicationStatus } from '@tendnest/shared';
+import {
+  careTypeNames,
+  DAY_MS,
+  jobUpdateEvent,
+  type applicationInput,
+  type ApplicationStatus,
+} from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { In } from 'typeorm';
+import type { z } from 'zod';
 import { MembersService } from '#modules/accounts';
+import { ReservationsService } from '#modules/availability';
 import { Caregiver } from '#modules/caregivers';
 import { NotificationsService } from '#modules/notifications';
 import {
@@ -15,8 +23,10 @@ import {
   type RateLimit,
   type Tx,
 } from '#platform';
+import { JobsService } from '../jobs.service';
+import { firstTwelveWeeks } from '../timetable/recurrence.rules';
 import { Application } from './application.entity';
-import { noticeOf } from './application-notices';
+import { changedNotice, noticeOf } from './application-notices';
 import { contactOpened, jobStatusChanged } from '../jobs.events';
 import type { Job } from '../job.entity';
 import { assertOpen, JobLifecycleService } from '../lifecycle/job-lifecycle.service';
@@ -30,6 +40,8 @@ const APPROACHES: RateLimit = {
   reason: 'You can send 300 applications or invitations a day.',
 };
 
+const POSTED = { urgent: false, direct: false };
+
 type Change = Partial<Application> & { status: Exclude<ApplicationStatus, 'accepted'> };
 
 @Injectable()
@@ -41,6 +53,8 @@ export class ApplicationsService implements OnModuleInit {
     private readonly realtime: RealtimeService,
     private readonly members: MembersService,
     private readonly notifications: NotificationsService,
+    private readonly reservations: ReservationsService,
+    private readonly jobs: JobsService,
     private readonly lifecycle: JobLifecycleService
   ) {}
 
@@ -59,13 +73,25 @@ export class ApplicationsService implements OnModuleInit {
     });
   }
 
-  async apply(caregiverId: string, id: string, note: string): Promise<Application> {
+  async apply(
+    caregiverId: string,
+    id: string,
+    { note, rate, termsVersion }: z.output<typeof applicationInput>
+  ): Promise<Application> {
+    if (rate) this.jobs.assertRate(rate, 'Ask for');
     await this.limits.spend(APPROACHES, caregiverId);
     return this.database.transaction(async (tx) => {
-      const job = await this.lifecycle.lockForPair(tx, { id, urgent: false }, caregiverId);
+      const job = await this.lifecycle.lockForPair(tx, { id, ...POSTED }, caregiverId);
       assertOpen(job, tx.now);
+      if (job.termsVersion !== (termsVersion ?? job.termsVersion)) {
+        throw Refusal.conflict(
+          'job_changed',
+          'The family has just changed this job. Check its times, place and rate, then answer again.'
+        );
+      }
       await this.assertReady(tx, job, caregiverId);
-      return this.change(tx, job, caregiverId, { status: 'applied', note });
+      await this.assertNotAway(tx, job, caregiverId);
+      return this.change(tx, job, caregiverId, { status: 'applied', note, rate });
     });
   }
 
@@ -77,11 +103,7 @@ export class ApplicationsService implements OnModuleInit {
   ): Promise<Application> {
     await this.limits.spend(APPROACHES, clientId);
     return this.database.transaction(async (tx) => {
-      const job = await this.lifecycle.lockForPair(
-        tx,
-        { id, clientId, urgent: false },
-        caregiverId
-      );
+      const job = await this.lifecycle.lockForPair(tx, { id, clientId, ...POSTED }, caregiverId);
       assertOpen(job, tx.now);
       if (!(await tx.manager.existsBy(Caregiver, { id: caregiverId, listed: true }))) {
         throw Refusal.conflict('not_taking_work', "This caregiver isn't taking new work just now.");
@@ -109,6 +131,36 @@ export class ApplicationsService implements OnModuleInit {
     });
   }
 
+  /** A yes to other terms no longer counts, so each applicant is asked like someone invited. */
+  async askAgain(tx: Tx, job: Job): Promise<void> {
+    const { id: jobId, clientId, rate } = job;
+    const waiting = { jobId, status: In(['invited', 'applied']) };
+    await tx.manager.update(Application, { jobId, status: 'applied' }, { askedAgain: true });
+    await tx.manager.update(Application, waiting, { status: 'invited', rate });
+    const { displayName } = await this.members.get(tx, clientId);
+    const [next] = firstTwelveWeeks(job, tx.now).sessions;
+    for (const { id, caregiverId } of await tx.manager.findBy(Application, waiting)) {
+      await this.notifications.send(tx, [caregiverId], {
+        ...changedNotice(displayName, job.title),
+        subject: { type: 'job', id: jobId },
+        aboutId: clientId,
+        alertIfUnseen: true,
+        deadline: next?.start,
+        key: id,
+      });
+    }
+  }
+
+  private async assertNotAway(tx: Tx, job: Job, caregiverId: string): Promise<void> {
+    const { sessions } = firstTwelveWeeks(job, tx.now);
+    const clashes = await this.reservations.clashes(tx, caregiverId, sessions);
+    if (clashes.filter(({ reason }) => reason === 'time_off').length < sessions.length) return;
+    throw Refusal.conflict(
+      'during_time_off',
+      "This job is during your time off, so the family couldn't book you. Remove that time off first."
+    );
+  }
+
   private async assertReady(tx: Tx, job: Job, caregiverId: string): Promise<void> {
     const reasons = {
       profile: 'Complete your profile to apply.',
@@ -133,8 +185,9 @@ export class ApplicationsService implements OnModuleInit {
   ): Promise<Application> {
     const { id: jobId, clientId } = job;
     const before = await tx.manager.findOneBy(Application, { jobId, caregiverId });
-    if (before?.status === change.status) return before;
-    if (before) assertApplicationCanMove(before.status, change.status);
+    if (before?.status === change.status) {
+      if (before.rate === (change.rate ?? before.rate)) return before;
+    } else if (before) assertApplicationCanMove(before.status, change.status);
     const application: Application = {
       id: newId(),
       jobId,
@@ -145,6 +198,8 @@ export class ApplicationsService implements OnModuleInit {
       createdAt: tx.now,
       ...before,
       ...change,
+      askedAgain: false,
+      rate: change.rate ?? job.rate,
     };
     await tx.manager.upsert(Application, application, ['id']);
     if (!before) await this.events.emit(tx, contactOpened, { clientId, caregiverId });

@@ -23,20 +23,20 @@ export class HiringService {
   async take(
     tx: Tx,
     choice: { applicationId: string; clientId: string; bookingId: string }
-  ): Promise<{ job: Job; caregiverId: string }> {
+  ): Promise<{ job: Job; caregiverId: string; rate: number }> {
     const { applicationId: id, clientId, bookingId } = choice;
     const found = await tx.manager.findOneBy(Application, { id });
     if (!found) throw Refusal.notFound('job');
     const { jobId, caregiverId } = found;
     await lockCalendar(tx, caregiverId);
     const job = await this.lifecycle.lockForPair(tx, { id: jobId, clientId }, caregiverId);
-    const { status } = await tx.manager.findOneByOrFail(Application, { id });
-    if (status === 'accepted' && job.status === 'filled') return { job, caregiverId };
+    const { status, rate } = await tx.manager.findOneByOrFail(Application, { id });
+    if (status === 'accepted' && job.status === 'filled') return { job, caregiverId, rate };
     assertOpen(job, tx.now);
     assertApplicationCanMove(status, 'accepted');
     await tx.manager.update(Application, id, { status: 'accepted' });
     await this.lifecycle.move(tx, job, 'filled', { bookingId });
-    return { job, caregiverId };
+    return { job, caregiverId, rate };
   }
 
   /** Fills a locked quick-care job with the caregiver who accepted first. */
@@ -45,20 +45,36 @@ export class HiringService {
     job: Job,
     { caregiverId, bookingId, start }: { caregiverId: string; bookingId: string; start: Date }
   ): Promise<void> {
+    await this.fill(
+      tx,
+      job,
+      { caregiverId, rate: job.rate },
+      {
+        bookingId,
+        hireConfirmed: true,
+        startsAt: start,
+        endsAt: shifted(start, job.durationMin * MINUTE_MS),
+      }
+    );
+  }
+
+  /** Fills a locked job with a caregiver who was asked, and so never applied. */
+  async fill(
+    tx: Tx,
+    job: Job,
+    { caregiverId, rate }: Pick<Application, 'caregiverId' | 'rate'>,
+    changes: Partial<Job> & { bookingId: string }
+  ): Promise<void> {
     await tx.manager.insert(Application, {
       id: newId(),
       jobId: job.id,
       caregiverId,
+      rate,
       status: 'accepted',
       createdAt: tx.now,
     });
     await this.events.emit(tx, contactOpened, { clientId: job.clientId, caregiverId });
-    await this.lifecycle.move(tx, job, 'filled', {
-      bookingId,
-      hireConfirmed: true,
-      startsAt: start,
-      endsAt: shifted(start, job.durationMin * MINUTE_MS),
-    });
+    await this.lifecycle.move(tx, job, 'filled', changes);
   }
 
   /** Other applicants hear only now, since an unpaid booking may still fall through. */
@@ -84,7 +100,7 @@ export class HiringService {
     const status = staysInterested ? 'applied' : 'withdrawn';
     await tx.manager.update(Application, { jobId: id, status: 'accepted' }, { status });
     const lastStart = lastStartOf(job);
-    const isWanted = active && !job.urgent && !job.removed;
+    const isWanted = active && !job.urgent && !job.direct && !job.removed;
     const othersWereTold = job.hireConfirmed;
     if (isWanted && !(lastStart && lastStart <= tx.now)) {
       await this.lifecycle.move(tx, job, 'open');

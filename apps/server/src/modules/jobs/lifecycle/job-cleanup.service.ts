@@ -15,6 +15,7 @@ import { Application } from '../applications/application.entity';
 import { Job } from '../job.entity';
 import { isCurrent } from '../views/job.sql';
 import { JobsService } from '../jobs.service';
+import { LOOKING } from './transitions.rules';
 
 const NO_HOUSEHOLD = {
   dependantIds: [],
@@ -71,7 +72,7 @@ export class JobCleanupService implements OnModuleInit {
   private async stopLooking(tx: Tx, userId: string): Promise<void> {
     const looking = await tx.manager.findBy(Job, {
       clientId: userId,
-      status: In(['awaiting_hold', 'open']),
+      status: In(LOOKING),
     });
     for (const job of looking) await this.jobs.close(tx, job);
     await tx.manager.update(

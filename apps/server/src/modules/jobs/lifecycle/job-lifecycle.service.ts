@@ -12,7 +12,7 @@ import { jobNotice, type JobOutcome } from './job-notices';
 import { Job } from '../job.entity';
 import { JOB_MOVES } from './transitions.rules';
 
-type JobKey = Partial<Pick<Job, 'clientId' | 'urgent'>> & { id: string };
+export type JobKey = Partial<Pick<Job, 'clientId' | 'urgent' | 'direct'>> & { id: string };
 
 /** When a job has no session left to start; null if it always will have. */
 export function lastStartOf(job: Job): Date | null {

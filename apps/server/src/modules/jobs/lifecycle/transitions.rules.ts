@@ -1,8 +1,12 @@
 import type { ApplicationStatus, JobStatus } from '@tendnest/shared';
 import { Refusal } from '#platform';
 
+/** The statuses of a job that has nobody yet, and is not over. */
+export const LOOKING: JobStatus[] = ['awaiting_hold', 'requested', 'open'];
+
 export const JOB_MOVES: Record<JobStatus, JobStatus[]> = {
-  awaiting_hold: ['open', 'closed', 'expired'],
+  awaiting_hold: ['open', 'requested', 'closed', 'expired'],
+  requested: ['filled', 'closed', 'expired'],
   open: ['filled', 'closed', 'expired'],
   filled: ['open', 'closed', 'expired'],
   closed: [],

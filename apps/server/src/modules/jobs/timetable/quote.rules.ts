@@ -1,7 +1,8 @@
 import {
   minutesOf,
   priceOf,
-  weeklyLengths,
+  totalOf,
+  usualWeekOf,
   type Interval,
   type quoteSchema,
 } from '@tendnest/shared';
@@ -11,16 +12,25 @@ import { firstTwelveWeeks, type Timetable } from './recurrence.rules';
 export type Quote = z.output<typeof quoteSchema>;
 type PricedTimetable = Timetable & { rate: number };
 
-function quoteOf(job: PricedTimetable, times: Interval[], continues: boolean): Quote {
-  const { rate, durationMin } = job;
-  const week = weeklyLengths(job, durationMin);
-  const whole = priceOf(rate, times.map(minutesOf));
+/** A session that exists has its own `amount`. */
+export type QuotedTime = Interval & { amount?: number; leftOut?: boolean };
+
+export function quoteOf(job: PricedTimetable, times: QuotedTime[], continues: boolean): Quote {
+  const sessions = times
+    .filter(({ leftOut }) => !leftOut)
+    .map(({ amount, ...time }) => ({
+      ...time,
+      ...(amount === undefined ? priceOf(job.rate, [minutesOf(time)]) : totalOf([{ amount }])),
+    }));
+  const { amount, caregiverAmount } = totalOf(sessions);
+  const week = usualWeekOf(sessions);
   return {
-    sessions: times.map((time) => ({ ...time, ...priceOf(rate, [minutesOf(time)]) })),
-    durationMin,
-    total: whole.amount,
-    caregiverTotal: whole.caregiverAmount,
-    week: times.length > week.length ? priceOf(rate, week) : null,
+    sessions,
+    withoutCare: times.filter(({ leftOut }) => leftOut),
+    durationMin: job.durationMin,
+    total: amount,
+    caregiverTotal: caregiverAmount,
+    week: week && totalOf(week),
     continues,
   };
 }

@@ -4,30 +4,34 @@ import {
   idField,
   reviewSignature,
   type applicationRoutes,
+  type CalendarFit,
   type PageQuery,
   type Position,
   type RouteOutput,
 } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
 import { notBlocked, personJson } from '#modules/accounts';
-import { ReservationsService } from '#modules/availability';
 import { Clock, Cursor, DatabaseService, Refusal, type Reply } from '#platform';
 import type { Application } from '../applications/application.entity';
 import type { Job } from '../job.entity';
+import { CalendarFitViews } from './calendar-fit.views';
 import { jobSummaryAt, missingToApply } from './job.sql';
-import { quoteFor } from '../timetable/quote.rules';
+import { readQuote } from './quote.views';
 
 type Offer = RouteOutput<typeof applicationRoutes.offer>;
 type ApplicationJson = Omit<Application, 'createdAt'> & { createdAt: string };
-type OfferRow = Job & Omit<Offer, 'application' | 'quote' | 'freeSessions' | 'distanceM'>;
+type OfferRow = Job &
+  Omit<Offer, 'application' | 'quote' | 'freeSessions' | 'distanceM' | keyof CalendarFit>;
 
 const byId = new Cursor(idField);
 
 const applicationColumns = sql`
   CASE WHEN a.id IS NOT NULL THEN json_build_object(
     'id', a.id, 'jobId', a.job_id, 'status', a.status, 'invited', a.invited, 'note', a.note,
+    'askedAgain', a.asked_again, 'rate', a.rate,
     'invitationNote', a.invitation_note, 'createdAt', a.created_at) END AS application,
-  coalesce(a.status = 'accepted' AND j.hire_confirmed, false) AS booked`;
+  coalesce(a.status = 'accepted' AND j.hire_confirmed, false) AS booked,
+  CASE WHEN a.status = 'accepted' THEN a.rate ELSE j.rate END AS rate`;
 
 function revived(application: ApplicationJson): Application {
   return { ...application, createdAt: new Date(application.createdAt) };
@@ -39,19 +43,18 @@ export class CaregiverJobViews {
   constructor(
     private readonly database: DatabaseService,
     private readonly clock: Clock,
-    private readonly reservations: ReservationsService
+    private readonly calendar: CalendarFitViews
   ) {}
 
   async offer(caregiverId: string, id: string): Promise<Offer> {
     const job = await this.job(caregiverId, id);
-    // Quick care decides who may see an urgent job.
-    if (job.urgent && !job.application) throw Refusal.notFound('job');
-    const quote = quoteFor(job, job.weekdays ? this.clock.now() : job.startsAt);
-    const clashes =
-      job.status === 'open'
-        ? await this.reservations.clashes(this.database, caregiverId, quote.sessions)
-        : [];
-    return { ...job, quote, freeSessions: quote.sessions.length - clashes.length };
+    // Quick care and booking requests decide who may see them.
+    if ((job.urgent || job.direct) && !job.application) throw Refusal.notFound('job');
+    const bookingId = job.application?.status === 'accepted' ? job.bookingId : null;
+    const quote = await readQuote(this.database, job, { now: this.clock.now(), bookingId });
+    const offered = job.status === 'open' ? quote.sessions : [];
+    const fit = await this.calendar.fit(caregiverId, job, offered);
+    return { ...job, ...fit, quote, freeSessions: quote.sessions.length - fit.clashes.length };
   }
 
   /** A job with its client, the distance to it and this caregiver's application. */

@@ -11,13 +11,15 @@ import {
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { Repository } from 'typeorm';
 import { notBlocked, personJson } from '#modules/accounts';
+import { isBusy } from '#modules/availability';
 import { summaryJson } from '#modules/caregivers';
 import { dependantListAt } from '#modules/families';
 import { addressJson } from '#modules/places';
 import { Clock, Cursor, DatabaseService, Refusal, type Reply } from '#platform';
 import { Job } from '../job.entity';
-import { isCurrent, jobSummaryAt } from './job.sql';
-import { quoteFor } from '../timetable/quote.rules';
+import { firstTwelveWeeks } from '../timetable/recurrence.rules';
+import { isCurrent, isOpenRequest, jobSummaryAt } from './job.sql';
+import { readQuote } from './quote.views';
 
 type Detail = RouteOutput<typeof jobRoutes.detail>;
 type Applicant = RouteOutput<typeof applicationRoutes.applicants>['items'][number];
@@ -30,7 +32,15 @@ const ownJobAt = (now: Date): Sql => sql`${jobSummaryAt(now)},
   (SELECT json_build_object(
       'bookingId', j.booking_id, 'confirmed', j.hire_confirmed, 'caregiver', ${personJson('u')})
     FROM applications a JOIN users u ON u.id = a.caregiver_id
-    WHERE a.job_id = j.id AND a.status = 'accepted' AND j.status = 'filled') AS hire`;
+    WHERE a.job_id = j.id AND a.status = 'accepted' AND j.status = 'filled') AS hire,
+  coalesce((SELECT rate FROM applications WHERE job_id = j.id AND status = 'accepted'), j.rate) AS rate`;
+
+const APPLICANT_IS_BUSY = isBusy({
+  caregiverId: sql`c.id`,
+  timeZone: sql`c.time_zone`,
+  start: sql`wanted.starts_at`,
+  end: sql`wanted.ends_at`,
+});
 
 /** Jobs and applicants as the client who posted them sees them. */
 @Injectable()
@@ -46,7 +56,8 @@ export class ClientJobViews {
     { show, cursor, limit }: RouteInput<typeof jobRoutes.mine>['query']
   ): Reply<typeof jobRoutes.mine> {
     const current = isCurrent(this.clock.now());
-    const shown = show === 'current' ? current : sql`NOT ${current}`;
+    const shown =
+      show === 'current' ? sql`${current} AND NOT ${isOpenRequest}` : sql`NOT ${current}`;
     const before = byId.read(cursor);
     const jobs = await this.database.rows<Detail>(
       sql`SELECT ${ownJobAt(this.clock.now())} FROM jobs j
@@ -65,7 +76,10 @@ export class ClientJobViews {
       { prepared: true }
     );
     if (!job) throw Refusal.notFound('job');
-    const quote = quoteFor(job, job.weekdays ? this.clock.now() : job.startsAt);
+    const quote = await readQuote(this.database, job, {
+      now: this.clock.now(),
+      bookingId: job.bookingId,
+    });
     return { ...job, dependants: job.named, quote };
   }
 
@@ -73,7 +87,7 @@ export class ClientJobViews {
   async openJobs(clientId: string, caregiverId: string): Reply<typeof applicationRoutes.openJobs> {
     const items = await this.database.rows<OpenJob>(
       sql`SELECT ${jobSummaryAt(this.clock.now())},
-          (SELECT json_build_object('id', a.id, 'status', a.status) FROM applications a
+          (SELECT json_build_object('id', a.id, 'status', a.status, 'rate', a.rate) FROM applications a
             WHERE a.job_id = j.id AND a.caregiver_id = ${caregiverId}) AS application
         FROM jobs j WHERE j.client_id = ${clientId} AND j.status = 'open' AND NOT j.urgent
         ORDER BY j.id DESC`,
@@ -87,20 +101,25 @@ export class ClientJobViews {
     id: string,
     { cursor, limit }: PageQuery
   ): Reply<typeof applicationRoutes.applicants> {
+    const job = await this.jobRepository.findOneBy({ id, clientId });
+    if (!job) throw Refusal.notFound('job');
+    const wanted = job.status === 'open' ? firstTwelveWeeks(job, this.clock.now()).sessions : [];
     const after = byId.read(cursor);
     const applicants = await this.database.rows<Applicant>(
-      sql`SELECT a.*, ${summaryJson} AS caregiver
+      sql`SELECT a.*, ${summaryJson} AS caregiver,
+          metres_between(c.lat, c.lng, ${job.areaLat}, ${job.areaLng}) AS distance_m,
+          (SELECT sum((NOT ${APPLICANT_IS_BUSY})::int)::int FROM unnest(
+            ${wanted.map(({ start }) => start)}::timestamptz[],
+            ${wanted.map(({ end }) => end)}::timestamptz[]
+          ) wanted (starts_at, ends_at)) AS free_sessions
         FROM applications a
         JOIN caregivers c ON c.id = a.caregiver_id
         JOIN users u ON u.id = c.id
-        WHERE a.job_id = (SELECT id FROM jobs WHERE id = ${id} AND client_id = ${clientId})
+        WHERE a.job_id = ${id}
           AND u.active AND ${notBlocked(clientId, sql`c.id`)} ${after ? sql`AND a.id > ${after}` : empty}
         ORDER BY a.id LIMIT ${limit + 1}`,
       { prepared: true }
     );
-    if (applicants.length === 0 && !(await this.jobRepository.existsBy({ id, clientId }))) {
-      throw Refusal.notFound('job');
-    }
     return byId.page(applicants, limit, (applicant) => applicant.id);
   }
 }

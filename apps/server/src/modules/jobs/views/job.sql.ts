@@ -3,7 +3,7 @@ import { dependantOutlinesAt } from '#modules/families';
 
 /** The select list of a `JobSummary`, over the `jobs` row called `j`. */
 export const jobSummaryAt = (now: Date): Sql => sql`
-  j.id, j.care_type, j.kind, j.urgent, j.status, j.title, j.town, j.time_zone,
+  j.id, j.care_type, j.kind, j.urgent, j.direct, j.status, j.title, j.town, j.time_zone,
   j.starts_at AS start, j.duration_min, j.rate, j.created_at,
   CASE WHEN j.weekdays IS NOT NULL
     THEN json_build_object('weekdays', j.weekdays, 'until', j.repeats_until,
@@ -21,6 +21,9 @@ END`;
 
 /** Whether job `j` is still looking for someone, or booked with care to come. */
 export function isCurrent(now: Date): Sql {
-  return sql`(j.status IN ('awaiting_hold', 'open')
+  return sql`(j.status IN ('awaiting_hold', 'requested', 'open')
     OR (j.status = 'filled' AND coalesce(j.ends_at > ${now}, true)))`;
 }
+
+/** Whether job `j` is a booking request that still waits for a hold or an answer. */
+export const isOpenRequest = sql`(j.direct AND j.status IN ('awaiting_hold', 'requested'))`;

@@ -1,6 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { feedUpdateEvent } from '@tendnest/shared';
-import { jobStatusChanged, type Job } from '#modules/jobs';
+import { jobEdited, jobStatusChanged, type Job } from '#modules/jobs';
 import { DatabaseService, EventsService, RealtimeService } from '#platform';
 import { NearbyCaregiversService } from '../search/nearby-caregivers.service';
 
@@ -20,9 +20,10 @@ export class FeedUpdatesService implements OnModuleInit {
   onModuleInit(): void {
     this.events.on(jobStatusChanged, (tx, { job }) => {
       // Expiries come in crowds, on the hour, and can wait for each feed's next load.
-      if (job.status === 'awaiting_hold' || job.status === 'expired') return;
+      if (job.direct || job.status === 'awaiting_hold' || job.status === 'expired') return;
       tx.afterCommit(() => this.announce(job));
     });
+    this.events.on(jobEdited, (tx, { job }) => tx.afterCommit(() => this.announce(job)));
   }
 
   private announce({ careType, lat, lng }: Job): Promise<void> {
