@@ -1,6 +1,15 @@
 import { rewriteSearchEntries } from '@tendnest/server/modules/matching';
 import { timeZoneAt } from '@tendnest/server/modules/places';
-import { CARE_TYPES, MINUTE_MS, slotsToSpans, snapPosition } from '@tendnest/shared';
+import {
+  CARE_TYPES,
+  CERTIFICATE_TYPES,
+  DAY_MS,
+  MINUTE_MS,
+  PROOFS,
+  ROLE_TAGS,
+  slotsToSpans,
+  snapPosition,
+} from '@tendnest/shared';
 import { snakeCase } from 'change-case';
 import fc from 'fast-check';
 import sql, { raw } from 'sql-template-tag';
@@ -36,10 +45,15 @@ export const REGIONS = {
 };
 
 const LANGUAGES = ['en', 'es', 'vi'];
+const NAMES = ['Inés Núñez', "Sam O'Neil", 'Will Stone', 'Samira Cook'];
+const PHRASES = ['Swimming.', 'Cooking/baking', 'twins,', 'PIANO'];
+const TYPED = ['ines', 'NÚÑ', 'sam', 'o’neil', 'will', 'cook', 'baking', ' swim  twin ', 'piano!'];
 const between = (min, max) => fc.noBias(fc.integer({ min, max }));
 const chance = (percent) => between(1, 100).map((roll) => roll <= percent);
 const sometimes = (percent, value) =>
   fc.tuple(chance(percent), value).map(([used, chosen]) => (used ? chosen : undefined));
+const someOf = (all, percent) =>
+  fc.tuple(...all.map(() => chance(percent))).map((kept) => all.filter((_, at) => kept[at]));
 // Mostly on the half hour, so that intervals often touch.
 const minutes = (min, max) =>
   fc.oneof(
@@ -68,8 +82,13 @@ const week = fc
   .array(fc.array(hours, { maxLength: 3 }), { minLength: 7, maxLength: 7 })
   .map((days) => days.flatMap((slots, weekday) => slots.map((slot) => ({ weekday, ...slot }))));
 
+const rate = between(24, 60).map((halves) => halves * 50);
+
 export function caregiverIn(region) {
-  const busy = sometimes(15, fc.tuple(instantNear(region), minutes(30, 240))).map((period) =>
+  const thatWeek = fc
+    .tuple(instantNear(region), sometimes(50, between(1, 6)))
+    .map(([time, days = 0]) => time + days * DAY_MS);
+  const busy = sometimes(30, fc.tuple(thatWeek, minutes(30, 240))).map((period) =>
     period ? [{ start: period[0], end: period[0] + period[1] * MINUTE_MS }] : []
   );
   return fc
@@ -78,13 +97,23 @@ export function caregiverIn(region) {
       home: positionIn(region).map(snapPosition),
       radiusKm: between(1, 50),
       careTypes: fc.subarray([...CARE_TYPES], { minLength: 1 }),
-      hourlyRate: between(24, 60).map((halves) => halves * 50),
+      displayName: fc.constantFrom(...NAMES),
+      bio: someOf(PHRASES, 60).map((phrases) => phrases.join(' ')),
+      hourlyRate: rate,
+      rates: fc.record({ nanny: rate, pet: rate }, { requiredKeys: [] }),
       languages: fc.subarray(LANGUAGES, { minLength: 1 }),
       nonSmoker: chance(70),
       hasCar: chance(50),
       videoId: sometimes(50, fc.uuid()),
       verifiedExperience: chance(60),
       verifiedCertifications: between(0, 2),
+      verifiedCareTypes: someOf(CARE_TYPES, 45),
+      verifiedTagMonths: someOf(ROLE_TAGS, 55).map((tags) =>
+        Object.fromEntries(tags.map((tag) => [tag, 14]))
+      ),
+      verifiedCertificateTypes: someOf(CERTIFICATE_TYPES, 55),
+      identityVerified: chance(60),
+      backgroundReportVerified: chance(50),
       pendingVerification: chance(20),
       ratingAvg: sometimes(
         75,
@@ -113,10 +142,21 @@ export function familyIn(region) {
   });
 }
 
+export const dependants = fc.array(
+  fc
+    .tuple(
+      fc.constantFrom('child', 'child', 'child', 'pet', 'elder'),
+      fc.constantFrom({}, { ageMonths: 11 }, { ageMonths: 12 }, { ageYears: 3 }, { ageYears: 4 })
+    )
+    .map(([kind, age]) => ({ name: 'Kit', kind, notes: '', ageYears: null, ...age })),
+  { minLength: 2, maxLength: 2 }
+);
+
 export function filtersIn(region) {
   const when = fc.record({
     start: instantNear(region).map((time) => new Date(time).toISOString()),
     durationMin: fc.oneof({ weight: 6, arbitrary: minutes(30, 600) }, minutes(600, 2880)),
+    weekdays: sometimes(35, fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1, maxLength: 3 })),
   });
   return fc
     .record({
@@ -127,12 +167,18 @@ export function filtersIn(region) {
       minRating: sometimes(20, fc.constantFrom(3.5, 4, 4.4, 4.9)),
       language: sometimes(20, fc.constantFrom(...LANGUAGES)),
       verifiedOnly: chance(20),
+      proven: sometimes(
+        35,
+        fc.array(fc.noBias(fc.constantFrom(...PROOFS)), { minLength: 1, maxLength: 2 })
+      ),
+      q: sometimes(20, fc.noBias(fc.constantFrom(...TYPED))),
+      near: sometimes(25, positionIn(region)),
       nonSmoker: chance(15),
       hasCar: chance(15),
       hasVideo: chance(15),
       when: sometimes(60, when),
     })
-    .map(({ when: chosen, ...rest }) => ({ ...rest, ...chosen }));
+    .map(({ when: chosen, near, ...rest }) => ({ ...rest, ...chosen, ...near }));
 }
 
 /** Stores what the product would after all their sign-ups, edits, reviews and bookings. */
@@ -147,8 +193,15 @@ export function store(database, caregivers, clientId) {
     );
   const createdAt = new Date(0);
   const tables = {
-    users: caregivers.map(({ id }) => ({ id, role: 'caregiver', displayName: 'Sam', createdAt })),
-    caregivers: caregivers.map(({ block, slots, timeOff, booked, ...columns }) => columns),
+    users: caregivers.map(({ id, displayName }) => ({
+      id,
+      role: 'caregiver',
+      displayName,
+      createdAt,
+    })),
+    caregivers: caregivers.map(
+      ({ displayName, block, slots, timeOff, booked, ...columns }) => columns
+    ),
     usual_weeks: caregivers
       .filter(({ slots }) => slots.length > 0)
       .map(({ id, slots }) => ({

@@ -38,6 +38,7 @@ import { movingAges } from './36-moving-ages';
 import { visits } from './37-visits';
 import { enquiries } from './40-enquiries';
 import { jobTerms } from './41-job-terms';
+import { searchByProof } from './42-search-by-proof';
 
 export const migrations = [
   platform,
@@ -80,4 +81,5 @@ export const migrations = [
   visits,
   enquiries,
   jobTerms,
+  searchByProof,
 ];

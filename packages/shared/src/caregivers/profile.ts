@@ -53,6 +53,8 @@ export const caregiverOfferSchema = z.object({
     .overwrite(distinct),
   yearsExperience: z.int(YEARS_MESSAGE).min(0).max(YEARS_EXPERIENCE_LIMIT),
   hourlyRate: hourlyRateField,
+  /** Replaces the earlier ones. A type of care without one goes by `hourlyRate`. */
+  rates: z.partialRecord(careTypeField, hourlyRateField.nullish()).optional(),
   languages: z
     .array(languageField)
     .min(1, 'Choose at least one language')

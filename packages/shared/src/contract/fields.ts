@@ -42,3 +42,14 @@ export function queryNumber<S extends z.ZodType<number, number>>(
 ): z.ZodPipe<z.ZodCoercedNumber<number>, S> {
   return z.pipe(z.coerce.number<number>(), schema);
 }
+
+/** A list that arrives in a query string with commas between its items. */
+export function queryList<S extends z.ZodType>(
+  item: S,
+  most: number
+): z.ZodType<z.output<S>[], z.input<S>[]> {
+  return z.preprocess(
+    (given: unknown) => (typeof given === 'string' ? (given.match(/[^,\s]+/g) ?? []) : given),
+    z.array(item).max(most)
+  ) as z.ZodType<z.output<S>[], z.input<S>[]>;
+}

@@ -8,6 +8,7 @@ import {
   type CareType,
 } from '../basics';
 import { defineRoute, idField, idParams, textField } from '../contract';
+import { proofField } from '../matching/proofs';
 import { addressSchema } from '../places';
 
 export const DEPENDANTS_PER_FAMILY = 20;
@@ -72,6 +73,8 @@ const familySchema = z.object({
   /** Null until the client has finished setup. */
   profile: familyProfileInput.extend({ timeZone: z.string() }).nullable(),
   dependants: z.array(dependantSchema),
+  /** What suits these dependants at their ages, and so counts in best match. */
+  suitedProofs: z.array(proofField).default([]),
 });
 export type Family = z.input<typeof familySchema>;
 

@@ -1,2 +1,4 @@
 export * from './feed';
+export * from './overview';
+export * from './proofs';
 export * from './search';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { careTypeField, hourlyRateField, languageField, personSchema } from '../basics';
+import { careTypeField, hourlyRateField, languageField, moneyField, personSchema } from '../basics';
 import { caregiverSummarySchema } from '../caregivers';
 import {
   defineRoute,
@@ -9,29 +9,52 @@ import {
   pageOf,
   pageQuery,
   queryFlag,
+  queryList,
   queryNumber,
+  textField,
+  weekdayField,
 } from '../contract';
 import { sessionMinutesField } from '../jobs';
+import { proofField, PROOFS } from './proofs';
 
 /** No caregiver's service radius is wider. */
 export const FURTHEST_SEARCH_KM = 50;
 export const MOST_FAVOURITES = 500;
-export const MOST_UNFILTERED_COUNTED = 100;
+/** Counting stops here, so that it is as quick in a city as in a village. */
+export const MOST_MISSES_COUNTED = 50;
+export const SEARCH_WORDS_LENGTH = 80;
 
 export const SEARCH_SORTS = ['best', 'distance', 'rating', 'rate'] as const;
 export type SearchSort = (typeof SEARCH_SORTS)[number];
 
+/** The server snaps it to about 500 m. */
+const positionQuery = {
+  lat: queryNumber(z.number().min(-90).max(90)),
+  lng: queryNumber(z.number().min(-180).max(180)),
+};
+const isWholePosition = ({ lat, lng }: { lat?: number; lng?: number }): boolean =>
+  (lat === undefined) === (lng === undefined);
+const HALF_A_POSITION = { path: ['lat'], error: 'Give both a latitude and a longitude' };
+
 export const searchFiltersSchema = z
   .object({
     careType: careTypeField,
+    /** A name, or words from a profile. */
+    q: textField(SEARCH_WORDS_LENGTH),
+    /** Where the care is wanted, if not at my address. */
+    ...positionQuery,
     maxKm: queryNumber(z.int().min(1).max(FURTHEST_SEARCH_KM)),
     minRate: hourlyRateField,
     maxRate: hourlyRateField,
     /** Compared with the average as it is shown, to one decimal. */
     minRating: queryNumber(z.number().min(1).max(5).multipleOf(0.1)),
     verifiedOnly: queryFlag,
+    /** Each of these must have been verified. */
+    proven: queryList(proofField, PROOFS.length),
     start: instantField,
     durationMin: queryNumber(sessionMinutesField),
+    /** Repeats the time on these days, in the week that begins at `start`. */
+    weekdays: queryList(queryNumber(weekdayField), 7),
     language: languageField,
     nonSmoker: queryFlag,
     hasCar: queryFlag,
@@ -42,6 +65,11 @@ export const searchFiltersSchema = z
     path: ['start'],
     error: 'Choose both a start and a length',
   })
+  .refine(({ start, weekdays }) => start !== undefined || !weekdays?.length, {
+    path: ['start'],
+    error: 'Choose when the first week starts',
+  })
+  .refine(isWholePosition, HALF_A_POSITION)
   .refine(({ minRate = 0, maxRate = Infinity }) => minRate <= maxRate, {
     path: ['maxRate'],
     error: "The highest rate can't be below the lowest",
@@ -50,6 +78,7 @@ export type SearchFilters = z.output<typeof searchFiltersSchema>;
 
 const searchFilterName = z.enum([
   'careType',
+  'q',
   'distance',
   'rate',
   'rating',
@@ -59,10 +88,17 @@ const searchFilterName = z.enum([
   'nonSmoker',
   'hasCar',
   'hasVideo',
+  ...PROOFS,
 ]);
 export type SearchFilterName = z.output<typeof searchFilterName>;
 
-const caregiverCardSchema = caregiverSummarySchema.extend({
+/** The part of a card that is the same for every family. */
+export const cardFaceSchema = caregiverSummarySchema.extend({
+  /** The start of the latest written review, or with no `stars` of a reference's words. */
+  quote: z.object({ text: z.string(), stars: z.int().nullable() }).nullable(),
+});
+
+const caregiverCardSchema = cardFaceSchema.extend({
   /** Between positions snapped to about 500 m. */
   distanceM: z.int(),
   /** What this caregiver has that this family asked for, as "Speaks Spanish". */
@@ -95,13 +131,26 @@ export const searchRoutes = {
   nearMisses: defineRoute({
     method: 'GET',
     path: '/caregivers/near-misses',
-    summary: 'For each filter, how many more caregivers a search finds without it; most first',
+    summary: 'For each filter, how many more caregivers a search finds without it, up to 50',
     access: ['client'],
     query: searchFiltersSchema,
     response: z.object({
       items: z.array(z.object({ filter: searchFilterName, count: z.int() })),
-      /** How many it finds with no filter at all, up to `MOST_UNFILTERED_COUNTED`. */
+      /** How many it finds at the same place with no filter at all. */
       unfiltered: z.int(),
+    }),
+  }),
+  goingRates: defineRoute({
+    method: 'GET',
+    path: '/going-rates',
+    summary: 'What other caregivers ask near my home, or near the given position',
+    access: ['caregiver'],
+    query: z.object(positionQuery).partial().refine(isWholePosition, HALF_A_POSITION),
+    response: z.object({
+      /** Half of them ask from `low` to `high`. A type that too few offer is left out. */
+      items: z.array(
+        z.object({ careType: careTypeField, low: moneyField, median: moneyField, high: moneyField })
+      ),
     }),
   }),
 };

@@ -1,4 +1,4 @@
-import { any, at, CLIENT, EITHER } from '../row';
+import { any, at, CAREGIVER, CLIENT, EITHER } from '../row';
 
 export default function rows({ owners: { caregiver }, hence }) {
   const care = { careType: 'babysitter', start: hence(6e8), durationMin: 120, rate: '20.00' };
@@ -7,6 +7,8 @@ export default function rows({ owners: { caregiver }, hence }) {
     'GET /caregivers/near-misses': any(CLIENT),
     'GET /caregivers/:id': any(EITHER, at(caregiver)),
     'GET /caregivers/:id/match': any(CLIENT, at(caregiver)),
+    'GET /caregivers/:id/overview': any(EITHER, at(caregiver)),
+    'GET /going-rates': any(CAREGIVER),
     'GET /caregivers/:id/week': any(EITHER, at(caregiver)),
     'GET /favourites': any(CLIENT),
     'GET /favourites/ids': any(CLIENT),

@@ -67,7 +67,7 @@ const FILTERS = {
   nonSmoker: { off: { nonSmoker: false }, describe: ({ nonSmoker }) => nonSmoker && 'Non-smoker' },
   hasCar: { off: { hasCar: false }, describe: ({ hasCar }) => hasCar && 'Has a car' },
   hasVideo: { off: { hasVideo: false }, describe: ({ hasVideo }) => hasVideo && 'Has a video' },
-} satisfies Record<SearchFilterName, Filter>;
+} satisfies Partial<Record<SearchFilterName, Filter>>;
 
 export const NO_FILTERS: FilterChoices = Object.assign(
   {},

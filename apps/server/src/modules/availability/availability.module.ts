@@ -4,6 +4,7 @@ import { accountErased } from '#modules/accounts';
 import { CaregiversModule } from '#modules/caregivers';
 import { EventsService } from '#platform';
 import { AvailabilityController } from './availability.controller';
+import { FreeDaysViews } from './free-days.views';
 import { ReservationsService } from './reservations.service';
 import { ReservedTime } from './reserved-time.entity';
 import { TimeOffService } from './time-off.service';
@@ -14,8 +15,8 @@ import { UsualWeeksService } from './usual-weeks.service';
 @Module({
   imports: [TypeOrmModule.forFeature([ReservedTime, TimeOff, UsualWeek]), CaregiversModule],
   controllers: [AvailabilityController],
-  providers: [ReservationsService, TimeOffService, UsualWeeksService],
-  exports: [ReservationsService],
+  providers: [FreeDaysViews, ReservationsService, TimeOffService, UsualWeeksService],
+  exports: [FreeDaysViews, UsualWeeksService, ReservationsService],
 })
 export class AvailabilityModule implements OnModuleInit {
   constructor(

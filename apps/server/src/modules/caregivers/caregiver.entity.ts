@@ -20,6 +20,8 @@ export class Caregiver {
   @Column('int') yearsExperience!: number;
   /** In cents; zero until it is stated. */
   @Column('int') hourlyRate!: number;
+  /** Has only the types of care that are offered at another rate. */
+  @Column('jsonb') rates!: Partial<Record<CareType, number>>;
   @Column('text', { array: true }) languages!: SpokenLanguage[];
   @Column('boolean') nonSmoker!: boolean;
   @Column('boolean') hasCar!: boolean;

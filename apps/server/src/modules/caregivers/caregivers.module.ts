@@ -43,6 +43,6 @@ import { ReferencesService } from './references/references.service';
     VerificationService,
     VerificationViews,
   ],
-  exports: [CaregiversService],
+  exports: [CaregiversService, ProfileViews],
 })
 export class CaregiversModule {}

@@ -1,6 +1,7 @@
 export { CaregiversModule } from './caregivers.module';
 export { caregiverChanged } from './caregivers.events';
 export { CaregiversService } from './caregivers.service';
-export { profileIsOpenTo } from './profile.views';
+export { profileIsOpenTo, ProfileViews } from './profile.views';
 export { summaryJson } from './summary.sql';
+export { isVerifiedFor } from './verified-for.sql';
 export { Caregiver } from './caregiver.entity';

@@ -1,12 +1,13 @@
 import { Injectable } from '@nestjs/common';
-import { centsToDecimal, snapPosition, type CaregiverChange } from '@tendnest/shared';
+import { snapPosition, type CaregiverChange } from '@tendnest/shared';
 import { lockUser, MembersService } from '#modules/accounts';
 import { MediaService } from '#modules/media';
 import { timeZoneAt } from '#modules/places';
-import { DatabaseService, Refusal, Settings, type Tx } from '#platform';
+import { DatabaseService, Settings, type Tx } from '#platform';
 import type { Caregiver } from './caregiver.entity';
 import { CaregiversService } from './caregivers.service';
 import { CertificationExpiryService } from './claims/certification-expiry.service';
+import { assertAtLeast, ratesAfter } from './rates.rules';
 
 /** What a caregiver states about themselves. */
 @Injectable()
@@ -21,18 +22,14 @@ export class ProfileEditorService {
   ) {}
 
   async change(id: string, { home, setupFinished, ...stated }: CaregiverChange): Promise<void> {
-    const { MINIMUM_RATE } = this.settings.values;
-    if (stated.hourlyRate !== undefined && stated.hourlyRate < MINIMUM_RATE) {
-      throw Refusal.invalid({
-        hourlyRate: `Enter at least ${centsToDecimal(MINIMUM_RATE)} an hour`,
-      });
-    }
+    assertAtLeast(this.settings.values.MINIMUM_RATE, stated);
     const area = home && { ...snapPosition(home), town: home.town, timeZone: timeZoneAt(home) };
     await this.database.transaction(async (tx) => {
       await lockUser(tx, id);
       const before = await this.caregivers.lockActive(tx, id);
       await this.attachNewFiles(tx, before, stated);
-      const after = await this.caregivers.update(tx, before, { ...stated, ...area });
+      const rates = ratesAfter(before, stated);
+      const after = await this.caregivers.update(tx, before, { ...stated, ...area, rates });
       if (after.timeZone !== before.timeZone) await this.expiry.followHome(tx, after);
       if (setupFinished) await this.members.finishSetup(tx, id);
     });

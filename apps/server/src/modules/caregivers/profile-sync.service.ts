@@ -23,6 +23,7 @@ const ERASED: Partial<Caregiver> = {
   careTypes: [],
   yearsExperience: 0,
   hourlyRate: 0,
+  rates: {},
   languages: [],
   nonSmoker: false,
   hasCar: false,

@@ -1,4 +1,4 @@
-import { MONTHS_AS_BABY } from '@tendnest/shared';
+import { MONTHS_AS_BABY, type DependantKind } from '@tendnest/shared';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { utcDayOf } from './age.rules';
 
@@ -25,4 +25,19 @@ export function dependantOutlinesAt(now: Date): Sql {
 /** A list of dependants in full. */
 export function dependantListAt(now: Date): Sql {
   return listJson(sql`'id', d.id, 'name', d.name, 'kind', d.kind, 'notes', d.notes`, now);
+}
+
+/** An array, with repeats, of each `Proof` that suits a client's dependants, or those of one kind. */
+export function suitedProofs(clientId: string, now: Date, kind?: DependantKind): Sql {
+  const isUnder = (years: 1 | 4): Sql =>
+    sql`d.age_from > ${utcDayOf(now)}::date - ${raw(`interval '${years} years'`)}`;
+  return sql`ARRAY(
+    SELECT unnest(CASE
+      WHEN d.kind = 'pet' THEN '{pet_first_aid}'::text[]
+      WHEN d.kind = 'elder' THEN '{personal_care, nursing}'
+      WHEN d.age_from IS NULL THEN '{child_cpr}'
+      WHEN ${isUnder(1)} THEN '{infants, child_cpr}'
+      WHEN ${isUnder(4)} THEN '{toddlers, child_cpr}'
+      ELSE '{school_age, child_cpr}' END)
+    FROM dependants d WHERE d.client_id = ${clientId} AND d.kind = coalesce(${kind}, d.kind))`;
 }

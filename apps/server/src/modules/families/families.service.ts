@@ -22,7 +22,7 @@ import {
 import { changedAge, storedAge } from './age.rules';
 import { ClientProfile } from './client-profile.entity';
 import { Dependant } from './dependant.entity';
-import { dependantListAt } from './dependant.sql';
+import { dependantListAt, suitedProofs } from './dependant.sql';
 
 type DependantInput = z.output<typeof dependantInput>;
 
@@ -51,7 +51,9 @@ export class FamiliesService implements OnModuleInit {
           'languages', languages, 'wantsNonSmoker', wants_non_smoker, 'wantsCar', wants_car,
           'budgetPerHour', budget_per_hour)
         FROM client_profiles p WHERE user_id = ${clientId}) AS profile,
-        (SELECT ${dependantListAt(this.clock.now())} FROM dependants d WHERE client_id = ${clientId}) AS dependants`,
+        (SELECT ${dependantListAt(this.clock.now())} FROM dependants d WHERE client_id = ${clientId}) AS dependants,
+        ARRAY(SELECT DISTINCT unnest(${suitedProofs(clientId, this.clock.now())}) ORDER BY 1)
+          AS suited_proofs`,
       { prepared: true }
     );
   }

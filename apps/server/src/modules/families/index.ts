@@ -1,5 +1,5 @@
 export { FamiliesModule } from './families.module';
 export { FamiliesService } from './families.service';
-export { dependantListAt, dependantOutlinesAt } from './dependant.sql';
+export { dependantListAt, dependantOutlinesAt, suitedProofs } from './dependant.sql';
 export { ClientProfile } from './client-profile.entity';
 export { Dependant } from './dependant.entity';

@@ -1,26 +1,34 @@
-import { Controller } from '@nestjs/common';
-import { favouriteRoutes, feedRoute, searchRoutes } from '@tendnest/shared';
+import { Controller, Header } from '@nestjs/common';
+import { favouriteRoutes, feedRoute, overviewRoute, searchRoutes } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
 import { CaregiverSearchService } from './search/caregiver-search.service';
 import { FavouritesService } from './favourites/favourites.service';
 import { JobsFeedService } from './feed/jobs-feed.service';
+import { GoingRatesViews } from './profile/going-rates.views';
+import { OverviewViews } from './profile/overview.views';
 import { NearMissesService } from './search/near-misses.service';
 
-const { caregivers, match, nearMisses } = searchRoutes;
+const { caregivers, match, nearMisses, goingRates } = searchRoutes;
 const { list, ids, set } = favouriteRoutes;
+
+/** For a handler that gives its reply as JSON text, which is sent as it is. */
+const GivesJson = (): MethodDecorator => Header('content-type', 'application/json; charset=utf-8');
 
 @Controller()
 export class MatchingController {
   constructor(
     private readonly search: CaregiverSearchService,
     private readonly misses: NearMissesService,
+    private readonly overviews: OverviewViews,
+    private readonly rates: GoingRatesViews,
     private readonly favourites: FavouritesService,
     private readonly jobs: JobsFeedService
   ) {}
 
   @Handles(caregivers)
-  caregivers(@Input() { caller, query }: Call<typeof caregivers>): Reply<typeof caregivers> {
-    return this.search.page(caller.id, query);
+  @GivesJson()
+  caregivers(@Input() { caller, query }: Call<typeof caregivers>): Promise<string> {
+    return this.search.pageJson(caller.id, query);
   }
 
   @Handles(match)
@@ -33,9 +41,22 @@ export class MatchingController {
     return this.misses.count(caller.id, query);
   }
 
+  @Handles(overviewRoute)
+  overview(
+    @Input() { caller, params, query }: Call<typeof overviewRoute>
+  ): Reply<typeof overviewRoute> {
+    return this.overviews.read(caller, params.id, query);
+  }
+
+  @Handles(goingRates)
+  goingRates(@Input() { caller, query }: Call<typeof goingRates>): Reply<typeof goingRates> {
+    return this.rates.near(caller.id, query);
+  }
+
   @Handles(list)
-  listFavourites(@Input() { caller, query }: Call<typeof list>): Reply<typeof list> {
-    return this.favourites.page(caller.id, query);
+  @GivesJson()
+  listFavourites(@Input() { caller, query }: Call<typeof list>): Promise<string> {
+    return this.favourites.pageJson(caller.id, query);
   }
 
   @Handles(ids)

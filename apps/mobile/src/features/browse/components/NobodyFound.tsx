@@ -1,4 +1,4 @@
-import { countText, MOST_UNFILTERED_COUNTED } from '@tendnest/shared';
+import { countText, MOST_MISSES_COUNTED } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Column, Empty, ItemRow, Loaded, RowGroup } from '@/components';
 import { useStack } from '@/navigation';
@@ -32,7 +32,7 @@ export function NobodyFound({ active }: { active: ActiveFilter[] }): ReactElemen
               finds: countText(count, 'caregiver'),
             }))
         );
-        const orMore = unfiltered === MOST_UNFILTERED_COUNTED ? ' or more' : '';
+        const orMore = unfiltered === MOST_MISSES_COUNTED ? ' or more' : '';
         const all = {
           title: 'Without any filters',
           off: NO_FILTERS,

@@ -1,21 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import {
-  idField,
-  MOST_FAVOURITES,
-  type CaregiverCard,
-  type Page,
-  type PageQuery,
-  type Person,
-} from '@tendnest/shared';
+import { idField, MOST_FAVOURITES, type PageQuery, type Person } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
 import { Repository } from 'typeorm';
 import { MAX } from 'uuid';
 import { BlocksService, notBlocked, personJson } from '#modules/accounts';
 import { CaregiversService } from '#modules/caregivers';
-import { Cursor, DatabaseService, newId, Refusal, type Queryable } from '#platform';
+import { Clock, Cursor, DatabaseService, newId, Refusal, type Queryable } from '#platform';
 import { familyOf } from '../search/criteria.sql';
-import { cardColumns, cardsFrom, type CardsRow } from '../search/cards.sql';
+import { cardColumns, cardPageJson, cardsFrom, type CardsRow } from '../search/cards.sql';
 import { Favourite } from './favourite.entity';
 
 const byId = new Cursor(idField);
@@ -33,20 +26,21 @@ export class FavouritesService {
   constructor(
     @InjectRepository(Favourite) private readonly favouriteRepository: Repository<Favourite>,
     private readonly database: DatabaseService,
+    private readonly clock: Clock,
     private readonly blocks: BlocksService,
     private readonly caregivers: CaregiversService
   ) {}
 
-  async page(clientId: string, { cursor, limit }: PageQuery): Promise<Page<CaregiverCard>> {
+  async pageJson(clientId: string, { cursor, limit }: PageQuery): Promise<string> {
     const latest = sql`${showing(sql`ask.user_id`)} AND f.id < ask.before
       ORDER BY f.id DESC LIMIT ask.size`;
     const row = await this.database.row<CardsRow>(
       sql`SELECT ${cardColumns(latest)} FROM (
         SELECT *, ${byId.read(cursor) ?? MAX}::uuid AS before, ${limit + 1}::int AS size
-        FROM (${familyOf(clientId)}) family OFFSET 0) ask`,
+        FROM (${familyOf(clientId, this.clock.now())}) family OFFSET 0) ask`,
       { prepared: true }
     );
-    return byId.page(cardsFrom<string>(row), limit, ({ key }) => key);
+    return cardPageJson(byId.page(cardsFrom(row), limit, ({ key }) => key));
   }
 
   all(

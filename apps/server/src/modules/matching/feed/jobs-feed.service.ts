@@ -4,6 +4,7 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 import { MAX } from 'uuid';
 import { z } from 'zod';
 import { ReservationsService } from '#modules/availability';
+import { isVerifiedFor } from '#modules/caregivers';
 import { jobSummaryAt, type Timetable } from '#modules/jobs';
 import { Clock, Cursor, DatabaseService } from '#platform';
 import { blockedWith } from '../search/criteria.sql';
@@ -36,7 +37,8 @@ function openToMe(tier: Sql): Sql {
   return sql`me.after_tier <= ${tier}
     AND j.id < CASE WHEN me.after_tier = ${tier} THEN me.after_id ELSE ${raw(`'${MAX}'`)} END
     AND j.status = 'open' AND coalesce(j.expires_at > me.now, true)
-    AND (me.fully_verified OR NOT j.verified_only) AND j.client_id <> ALL(me.blocked)`;
+    AND (NOT j.verified_only OR ${isVerifiedFor(sql`me`, sql`j.care_type`)})
+    AND j.client_id <> ALL(me.blocked)`;
 }
 
 /** The newest few from each area that the caregiver's radius touches. */

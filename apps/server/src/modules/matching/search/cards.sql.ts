@@ -1,47 +1,27 @@
-import {
-  distanceInMetres,
-  languageNames,
-  type CaregiverCard,
-  type CaregiverSummary,
-  type Position,
-  type SearchFilters,
-  type SpokenLanguage,
-} from '@tendnest/shared';
+import type { Page, SearchFilters } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
-import { summaryJson } from '#modules/caregivers';
 import { Refusal } from '#platform';
+import { matchOf, type CardFacts, type Match, type Seeker } from './reasons.rules';
 
-interface Family extends Position {
-  languages: SpokenLanguage[];
-  wantsNonSmoker: boolean;
-  wantsCar: boolean;
-  budgetPerHour: number | null;
+export interface CardsRow extends Seeker {
+  /** A line for each card, of its key, id, facts and face between tabs. JSON holds neither. */
+  found: string | null;
 }
 
-interface StoredCard extends Position {
-  summary: CaregiverSummary;
-  languages: SpokenLanguage[];
-  nonSmoker: boolean;
-  hasCar: boolean;
-}
-
-/** A `StoredCard`, from `caregivers c JOIN users u`. */
-export const STORED_CARD = sql`json_build_object(
-  'summary', ${summaryJson}, 'lat', c.lat, 'lng', c.lng, 'languages', c.languages,
-  'nonSmoker', c.non_smoker, 'hasCar', c.has_car)::text`;
-
-export interface CardsRow extends Family {
-  found: [key: unknown, card: StoredCard][] | null;
-  /** The searched time on the family's clocks, as "Saturday evening". */
-  freeAt?: string | null;
+interface FoundCard {
+  key: string;
+  id: string;
+  face: string;
+  match: Match;
 }
 
 /** Selects a `CardsRow` for the family in `ask`, from a query for `key` and `id`. */
-export function cardColumns(ranked: Sql): Sql {
-  return sql`ask.lat, ask.lng, ask.languages, ask.wants_non_smoker, ask.wants_car, ask.budget_per_hour,
-    (SELECT json_agg(json_build_array(ranked.key, stored.card::json))
+export function cardColumns(ranked: Sql, freeThen: Sql = sql`NULL`): Sql {
+  return sql`ask.lat, ask.lng, ask.care_types, ask.languages, ask.wants_non_smoker, ask.wants_car,
+    ask.budget_per_hour, ask.suited, ${freeThen} AS free_then,
+    (SELECT string_agg(concat_ws(chr(9), ranked.key, ranked.id, card.facts, card.face), chr(10))
       FROM (${ranked}) ranked,
-        LATERAL (SELECT card FROM search_cards WHERE caregiver_id = ranked.id OFFSET 0) stored
+        LATERAL (SELECT facts, face FROM search_cards WHERE caregiver_id = ranked.id OFFSET 0) card
     ) AS found`;
 }
 
@@ -49,22 +29,18 @@ export function setupNeeded(): Refusal {
   return Refusal.conflict('setup_needed', 'Add your address to see caregivers near you.');
 }
 
-export function cardsFrom<Key>(
-  row: CardsRow | undefined,
-  filters: SearchFilters = {}
-): (CaregiverCard & { key: Key })[] {
+export function cardsFrom(row: CardsRow | undefined, filters: SearchFilters = {}): FoundCard[] {
   if (!row) throw setupNeeded();
-  const wished = filters.language ? [filters.language] : row.languages;
-  return (row.found ?? []).map(([key, { summary, lat, lng, languages, nonSmoker, hasCar }]) => {
-    const spoken = wished.filter((language) => languages.includes(language)).slice(0, 2);
-    const reasons = [
-      spoken.length > 0 && `Speaks ${spoken.map((code) => languageNames[code]).join(' and ')}`,
-      summary.hourlyRate <= (row.budgetPerHour ?? 0) && 'Within budget',
-      row.freeAt && `Free ${row.freeAt}`,
-      nonSmoker && (row.wantsNonSmoker || filters.nonSmoker) && 'Non-smoker',
-      hasCar && (row.wantsCar || filters.hasCar) && 'Has a car',
-    ].filter((reason) => typeof reason === 'string');
-    const distanceM = Math.round(distanceInMetres(row, { lat, lng }));
-    return Object.assign(summary, { key: key as Key, distanceM, reasons });
+  return (row.found?.split('\n') ?? []).map((line) => {
+    const [key = '', id = '', facts = '', face = ''] = line.split('\t');
+    return { key, id, face, match: matchOf(JSON.parse(facts) as CardFacts, row, filters) };
   });
+}
+
+/** The reply as JSON. Each face met the contract when it was stored, and is not read again. */
+export function cardPageJson({ items, nextCursor }: Page<FoundCard>): string {
+  const cards = items.map(
+    ({ face, match }) => `${face.slice(0, -1)},${JSON.stringify(match).slice(1)}`
+  );
+  return `{"items":[${cards.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

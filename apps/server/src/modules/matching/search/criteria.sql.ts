@@ -1,19 +1,34 @@
-import { FURTHEST_SEARCH_KM, MINUTE_MS, shifted, type SearchFilters } from '@tendnest/shared';
-import sql, { type Sql } from 'sql-template-tag';
-import { isFree } from '#modules/availability';
+import {
+  dependantKindForCare,
+  FURTHEST_SEARCH_KM,
+  MINUTE_MS,
+  shifted,
+  snapPosition,
+  type SearchFilters,
+} from '@tendnest/shared';
+import sql, { empty, type Sql } from 'sql-template-tag';
+import { suitedProofs } from '#modules/families';
+import { timeZoneAt } from '#modules/places';
 import { circleColumns, NEARNESS } from './geometry.sql';
 import { ANY_CARE, FLAG_TRAITS, maskOf, TRAIT_BITS } from './traits.sql';
+import { timingOf } from './timing.sql';
+import { wordsWanted } from './words.sql';
 
 // A search's values all go into one row called `ask`, with neutral ones for unused filters. The rest
 // of the statement is then the same text every time, and PostgreSQL plans it once.
 
 const HIGHEST_INT = 2 ** 31 - 1;
 
-export function familyOf(clientId: string): Sql {
+/** A family, at home or at the place that it searches. */
+export function familyOf(clientId: string, now: Date, filters: SearchFilters = {}): Sql {
+  const { careType, lat, lng } = filters;
+  const place = lat === undefined || lng === undefined ? undefined : snapPosition({ lat, lng });
   return sql`
-    SELECT user_id, area_lat AS lat, area_lng AS lng, time_zone, care_types, languages,
-      wants_non_smoker, wants_car, budget_per_hour
-    FROM client_profiles WHERE user_id = ${clientId}`;
+    SELECT user_id, coalesce(${place?.lat}, area_lat) AS lat, coalesce(${place?.lng}, area_lng) AS lng,
+      coalesce(${place && timeZoneAt(place)}, time_zone) AS time_zone, care_types, languages,
+      wants_non_smoker, wants_car, budget_per_hour,
+      ${suitedProofs(clientId, now, careType && dependantKindForCare[careType])} AS suited
+    FROM client_profiles WHERE user_id = ${clientId} OFFSET 0`;
 }
 
 /** Everyone who has blocked this member or been blocked by them. */
@@ -26,9 +41,11 @@ export function blockedWith(memberId: Sql): Sql {
 /** `seeker` selects at least `user_id` and a snapped `lat` and `lng`. */
 export function askRow(seeker: Sql, filters: SearchFilters): Sql {
   const { careType, language, start, durationMin = 0, maxKm = FURTHEST_SEARCH_KM } = filters;
-  const traits = [careType, language, ...FLAG_TRAITS.filter((flag) => filters[flag])];
+  const { q, proven = [], weekdays } = filters;
+  const traits = [careType, language, ...proven, ...FLAG_TRAITS.filter((flag) => filters[flag])];
   return sql`
-    SELECT seeker.*, chosen.*, ${DERIVED_COLUMNS}
+    SELECT seeker.*, chosen.*, ${DERIVED_COLUMNS} ${timingOf(filters).columns}
+      ${q ? sql`, ${wordsWanted(q)} AS words` : empty}
     FROM (${seeker}) seeker, (SELECT
       ${careType ? TRAIT_BITS[careType] : ANY_CARE}::smallint AS care,
       ${maskOf(traits.filter((trait) => trait !== undefined))}::bigint AS traits,
@@ -36,6 +53,7 @@ export function askRow(seeker: Sql, filters: SearchFilters): Sql {
       ${filters.minRate ?? 0}::int AS min_rate,
       ${filters.maxRate ?? HIGHEST_INT}::int AS max_rate,
       ${Math.round(10 * (filters.minRating ?? 0))}::smallint AS star_tenths,
+      ${weekdays}::int[] AS weekdays,
       ${start}::timestamptz AS starts_at,
       ${start && shifted(start, durationMin * MINUTE_MS)}::timestamptz AS ends_at) chosen`;
 }
@@ -52,7 +70,7 @@ export const VIA = {
   position: sql`e.merit >= 0`,
 };
 
-/** Whether entry `e` passes every filter in `ask` but "when". */
+/** Whether entry `e` passes every filter in `ask` but its time and words. */
 export const MATCHES = sql`
   e.area = ask.area AND e.care = ask.care
   AND e.traits & ask.traits = ask.traits
@@ -60,15 +78,3 @@ export const MATCHES = sql`
   AND e.star_tenths >= ask.star_tenths
   AND ${NEARNESS} > greatest(e.reach, ask.reach)
   AND e.caregiver_id <> ALL(ask.blocked)`;
-
-export const ENTRY_CALENDAR = {
-  caregiverId: sql`e.caregiver_id`,
-  timeZone: sql`e.time_zone`,
-  commonZone: sql`ask.time_zone`,
-};
-
-export const FREE_WHEN_ASKED = isFree({
-  ...ENTRY_CALENDAR,
-  start: sql`ask.starts_at`,
-  end: sql`ask.ends_at`,
-});

@@ -4,9 +4,11 @@ import sql, { type Sql } from 'sql-template-tag';
 import { isFree } from '#modules/availability';
 import { timeZoneAt } from '#modules/places';
 import type { Queryable } from '#platform';
-import { askRow, ENTRY_CALENDAR, MATCHES, VIA } from './criteria.sql';
+import { askRow, MATCHES, VIA } from './criteria.sql';
 import { NEARNESS } from './geometry.sql';
 import { ranking } from './ranking.sql';
+import { ENTRY_CALENDAR } from './timing.sql';
+import { TRAIT_BITS } from './traits.sql';
 
 const NEIGHBOURS_IN_MEDIAN = 21;
 
@@ -22,6 +24,11 @@ interface CareNeed extends CareAt {
   intervals: readonly Interval[];
   /** Asks about this caregiver alone. */
   caregiverId?: string;
+}
+
+interface NearbyRates {
+  caregivers: number;
+  quartiles: [low: number, median: number, high: number] | null;
 }
 
 function seekerAt(position: Position, clientId?: string): Sql {
@@ -70,13 +77,20 @@ export class NearbyCaregiversService {
 
   /** In cents, among the nearest who offer this care; null if nobody does. */
   async medianRate(from: Queryable, care: CareAt): Promise<number | null> {
-    const { rate } = await from.one<{ rate: number | null }>(
+    return (await this.rates(from, care)).quartiles?.[1] ?? null;
+  }
+
+  /** What the nearest ask for this care, leaving one caregiver out. */
+  rates(from: Queryable, care: CareAt, exceptId?: string): Promise<NearbyRates> {
+    return from.one(
       sql`
-        SELECT percentile_disc(0.5) WITHIN GROUP (
-          ORDER BY (SELECT hourly_rate FROM caregivers WHERE id = neighbour.id)) AS rate
-        FROM (${nearestTo(care, NEIGHBOURS_IN_MEDIAN)}) neighbour`,
+        SELECT count(*) AS caregivers, percentile_disc('{0.25, 0.5, 0.75}'::float8[]) WITHIN GROUP (
+          ORDER BY (SELECT hourly_rate FROM search_entries
+            WHERE caregiver_id = neighbour.id AND care = ${TRAIT_BITS[care.careType]} LIMIT 1)
+        ) AS quartiles
+        FROM (${nearestTo(care, NEIGHBOURS_IN_MEDIAN)}) neighbour
+        WHERE neighbour.id IS DISTINCT FROM ${exceptId}`,
       { prepared: true }
     );
-    return rate;
   }
 }

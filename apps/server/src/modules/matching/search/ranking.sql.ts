@@ -1,9 +1,11 @@
 import type { SearchFilters, SearchSort } from '@tendnest/shared';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { NIL } from 'uuid';
-import { askRow, FREE_WHEN_ASKED, MATCHES, VIA } from './criteria.sql';
+import { askRow, MATCHES, VIA } from './criteria.sql';
 import { closeness, FIT, HIGHEST_MERIT, WISH_COLUMNS } from './best-match.sql';
 import { bandAt, METRES_AWAY } from './geometry.sql';
+import { timingOf } from './timing.sql';
+import { HAS_WORDS } from './words.sql';
 
 /** Every sort is by a whole number, lowest first, and then by id. */
 type Rank = [key: number, id: string];
@@ -12,17 +14,19 @@ const BEFORE_ALL: Rank = [-(2 ** 30), NIL];
 const FIRST_STRIDE = sql`1700`;
 const AFTER_ALL = sql`1 << 30`;
 
-interface TimeFilter {
-  /** A condition that the index can test, and that all who are free meet. */
-  mayBeFree: Sql;
+/** What a search asks beyond `MATCHES`. */
+interface Conditions {
+  /** Tested as the index is read. */
+  quick: Sql;
+  /** Tested last, and only until the page is full. */
   isFree: Sql;
 }
 
 /** Reads an index that is already in order, and stops when the page is full. */
-function alongIndex(index: Sql, key: Sql, { mayBeFree, isFree }: TimeFilter): Sql {
+function alongIndex(index: Sql, key: Sql, { quick, isFree }: Conditions): Sql {
   return sql`
     SELECT ${key} AS key, e.caregiver_id AS id FROM search_entries e
-    WHERE ${index} AND ${MATCHES} AND ${mayBeFree}
+    WHERE ${index} AND ${MATCHES} AND ${quick}
       AND (${key}, e.caregiver_id) > (ask.after_key, ask.after_id) AND ${isFree}
     ORDER BY key, id LIMIT ask.size`;
 }
@@ -40,7 +44,7 @@ interface OutwardOrder {
 /** Reads ever wider rings, keeping the best page so far, until nobody further out could join it. */
 function outwards(
   { key, skipMetres, bestBeyond, mayBeatWorst }: OutwardOrder,
-  { mayBeFree, isFree }: TimeFilter
+  { quick, isFree }: Conditions
 ): Sql {
   return sql`
     WITH RECURSIVE walk (metres, stride, keys, ids, worst) AS (
@@ -62,7 +66,7 @@ function outwards(
                   SELECT ${key} AS key, e.caregiver_id, e.time_zone FROM (
                     SELECT caregiver_id, time_zone, merit, traits, hourly_rate, ${METRES_AWAY} AS metres
                     FROM search_entries e
-                    WHERE ${VIA.position} AND ${MATCHES} AND ${mayBeatWorst} AND ${mayBeFree}
+                    WHERE ${VIA.position} AND ${MATCHES} AND ${mayBeatWorst} AND ${quick}
                       AND e.band = ANY(ARRAY(SELECT generate_series(
                         ${bandAt(sql`ask.lat - ring.lat_span`)},
                         ${bandAt(sql`ask.lat + ring.lat_span`)})::smallint))
@@ -95,20 +99,12 @@ const BEST_MATCH: OutwardOrder = {
   mayBeatWorst: sql`e.merit >= -walk.worst - ${MOST_BESIDE_MERIT}`,
 };
 
-function pageQueries(time: TimeFilter): Record<SearchSort, Sql> {
-  return {
-    best: outwards(BEST_MATCH, time),
-    distance: outwards(NEAREST, time),
-    rating: alongIndex(VIA.rating, sql`e.rating_key`, time),
-    rate: alongIndex(VIA.rate, sql`e.hourly_rate`, time),
-  };
-}
-const AT_ANY_TIME = pageQueries({ mayBeFree: sql`true`, isFree: sql`true` });
-const WHEN_ASKED = pageQueries({
-  mayBeFree: sql`(e.week_blocks & ask.week_blocks = ask.week_blocks OR e.time_zone <> ask.time_zone)`,
-  isFree: FREE_WHEN_ASKED,
-});
-const WEEK_BLOCKS = sql`week_blocks(week_minutes(starts_at, ends_at, time_zone)) AS week_blocks`;
+const PAGE_QUERIES: Record<SearchSort, (conditions: Conditions) => Sql> = {
+  best: (conditions) => outwards(BEST_MATCH, conditions),
+  distance: (conditions) => outwards(NEAREST, conditions),
+  rating: (conditions) => alongIndex(VIA.rating, sql`e.rating_key`, conditions),
+  rate: (conditions) => alongIndex(VIA.rate, sql`e.hourly_rate`, conditions),
+};
 
 interface WantedPage {
   sort: SearchSort;
@@ -122,12 +118,13 @@ export function ranking(
   filters: SearchFilters,
   { sort, size, after: [afterKey, afterId] = BEFORE_ALL }: WantedPage
 ): { ask: Sql; ranked: Sql } {
+  const { mayBeFree, isFree } = timingOf(filters);
+  const quick = filters.q ? sql`${mayBeFree} AND ${HAS_WORDS}` : mayBeFree;
   return {
     ask: sql`(
       SELECT *, ${size}::int AS size, ${afterKey}::int AS after_key, ${afterId}::uuid AS after_id
-        ${filters.start ? sql`, ${WEEK_BLOCKS}` : empty}
         ${sort === 'best' ? sql`, ${WISH_COLUMNS}` : empty}
       FROM (${askRow(seeker, filters)}) seeker OFFSET 0) ask`,
-    ranked: (filters.start ? WHEN_ASKED : AT_ANY_TIME)[sort],
+    ranked: PAGE_QUERIES[sort]({ quick, isFree }),
   };
 }
