@@ -8,7 +8,7 @@ const MODULE_ROWS = [
   ['jobs'],
   ['bookings'],
   ['reviews', 'disputes', 'chat'],
-  ['matching'],
+  ['matching', 'extras', 'records'],
   ['quick-care'],
   ['moderation'],
   ['account-closure', 'account-recovery'],

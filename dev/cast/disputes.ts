@@ -25,3 +25,5 @@ export async function answerDispute(
 ): Promise<void> {
   await caregiver.call(disputeRoutes.answer, { params: { id }, body: { account } });
 }
+
+export * from './extras';

@@ -8,6 +8,7 @@ import { BookingsModule } from '#modules/bookings';
 import { CaregiversModule } from '#modules/caregivers';
 import { ChatModule } from '#modules/chat';
 import { DisputesModule } from '#modules/disputes';
+import { ExtrasModule } from '#modules/extras';
 import { FamiliesModule } from '#modules/families';
 import { JobsModule } from '#modules/jobs';
 import { MatchingModule } from '#modules/matching';
@@ -18,6 +19,7 @@ import { OperatorsModule } from '#modules/operators';
 import { PaymentsModule } from '#modules/payments';
 import { PlacesModule } from '#modules/places';
 import { QuickCareModule } from '#modules/quick-care';
+import { RecordsModule } from '#modules/records';
 import { ReviewsModule } from '#modules/reviews';
 
 @Module({
@@ -37,6 +39,8 @@ import { ReviewsModule } from '#modules/reviews';
     ReviewsModule,
     DisputesModule,
     ChatModule,
+    ExtrasModule,
+    RecordsModule,
     MatchingModule,
     QuickCareModule,
     ModerationModule,

@@ -15,6 +15,7 @@ import { notificationsScreens } from '@/features/notifications/routes';
 import { paymentsScreens } from '@/features/payments/routes';
 import { profileScreens } from '@/features/profile/routes';
 import { quickCareScreens } from '@/features/quickCare/routes';
+import { recordsScreens } from '@/features/records/routes';
 import { reviewsScreens } from '@/features/reviews/routes';
 import { scheduleScreens } from '@/features/schedule/routes';
 import { settingsScreens } from '@/features/settings/routes';
@@ -41,6 +42,7 @@ export const memberScreens = {
   ...paymentsScreens,
   ...profileScreens,
   ...quickCareScreens,
+  ...recordsScreens,
   ...reviewsScreens,
   ...scheduleScreens,
   ...settingsScreens,

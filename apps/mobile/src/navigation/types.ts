@@ -17,6 +17,7 @@ import type { NotificationsScreens } from '@/features/notifications/routes';
 import type { PaymentsScreens } from '@/features/payments/routes';
 import type { ProfileScreens } from '@/features/profile/routes';
 import type { QuickCareScreens } from '@/features/quickCare/routes';
+import type { RecordsScreens } from '@/features/records/routes';
 import type { ReviewsScreens } from '@/features/reviews/routes';
 import type { ScheduleScreens } from '@/features/schedule/routes';
 import type { SettingsScreens } from '@/features/settings/routes';
@@ -43,6 +44,7 @@ export type AllScreens = { Tabs: { screen: TabName } | undefined } & SignedOutSc
   PaymentsScreens &
   ProfileScreens &
   QuickCareScreens &
+  RecordsScreens &
   ReviewsScreens &
   ScheduleScreens &
   SettingsScreens;

@@ -36,6 +36,7 @@ import { provenClaims } from './34-proven-claims';
 import { alerts } from './35-alerts';
 import { movingAges } from './36-moving-ages';
 import { visits } from './37-visits';
+import { extras } from './38-extras';
 import { enquiries } from './40-enquiries';
 import { jobTerms } from './41-job-terms';
 import { searchByProof } from './42-search-by-proof';
@@ -79,6 +80,7 @@ export const migrations = [
   alerts,
   movingAges,
   visits,
+  extras,
   enquiries,
   jobTerms,
   searchByProof,

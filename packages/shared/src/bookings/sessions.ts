@@ -64,7 +64,7 @@ export const sessionDetailSchema = listedSessionSchema.extend({
   household: z.object({ address: addressSchema, dependants: z.array(dependantSchema) }).nullable(),
   cancelReason: cancelReasonField.nullable(),
   /** It closed, or was cancelled, after the caregiver had failed to check in. */
-  noShow: z.boolean(),
+  noShow: z.boolean().optional(),
   /** For the client, while the booking is confirmed. */
   card: bookingCardSchema.nullish(),
   /** False once completed, cancelled, or still missed at its end. */
@@ -77,7 +77,8 @@ export const sessionDetailSchema = listedSessionSchema.extend({
   refundedAmount: moneyField,
   fee: moneyField,
   caregiverAmount: moneyField,
-  account: sessionAccountSchema,
+  /** Always sent. A copy that release 1.0.0 saved on a phone has neither this nor `noShow`. */
+  account: sessionAccountSchema.optional(),
 });
 export type SessionDetail = z.input<typeof sessionDetailSchema>;
 
@@ -209,6 +210,8 @@ export const sessionRoutes = {
     body: z.object({
       amount: moneyField.refine((cents) => cents > 0, 'Enter an amount above zero').optional(),
       reason: textField(500, 'Give the reason for the refund'),
+      /** The one charge to take it from. Otherwise it comes from the care, then from the extras. */
+      position: z.int().min(0).max(1000).optional(),
       /** Makes a repeated request count once. */
       requestId: idField.optional(),
     }),

@@ -10,6 +10,7 @@ const UPLOAD_PURPOSES = [
   'selfie',
   'background_report',
   'chat_image',
+  'expense_photo',
 ] as const;
 const uploadPurposeField = z.enum(
   UPLOAD_PURPOSES,

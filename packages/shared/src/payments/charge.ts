@@ -93,6 +93,10 @@ export const chargeStatementSchema = chargeStateSchema.extend({
   fee: moneyField,
   caregiverAmount: moneyField,
   timeline: z.array(timelineEntrySchema),
+  /** The care is at position 0, and each payment of extras after it. The other figures sum these. */
+  charges: z.array(
+    chargeStateSchema.pick({ refundableAmount: true, account: true }).extend({ position: z.int() })
+  ),
 });
 export type ChargeStatement = z.output<typeof chargeStatementSchema>;
 

@@ -42,6 +42,8 @@ export const earningsRoutes = {
     summary: 'Your balances and payout account',
     access: ['caregiver'],
     response: z.object({
+      /** The earnings that next fall due. */
+      nextPayout: z.object({ at: instantField, amount: moneyField }).nullable(),
       upcoming: moneyField,
       /** Earned, and not yet collected from the family. */
       uncollected: moneyField,

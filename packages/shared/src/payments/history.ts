@@ -29,6 +29,7 @@ export type PaymentSummary = z.input<typeof paymentSummarySchema>;
 
 const receiptSchema = paymentSummarySchema.extend({
   number: z.string(),
+  dependantNames: z.array(z.string()),
   frozen: z.boolean(),
   /** Whether there is a confirmed session behind it. */
   booked: z.boolean(),

@@ -3,7 +3,12 @@ import type { MemberSide } from '../accounts';
 import { moneyField, signedMoneyField } from '../basics';
 import { durationText, type Tone } from '../display';
 
-const priceItemNames = { care: 'Care' } as const;
+export const priceItemNames = {
+  care: 'Care',
+  time: 'Extra time',
+  expense: 'Expense',
+  tip: 'Tip',
+} as const;
 export type PriceItemKind = keyof typeof priceItemNames;
 
 const reductionNames = {
@@ -69,6 +74,18 @@ export const sessionAccountSchema = z.object({
 export type SessionAccount = z.input<typeof sessionAccountSchema>;
 export type SessionAccountInCents = z.output<typeof sessionAccountSchema>;
 
+/** What was paid and not given back. Both the first three parts and the last two add up to `total`. */
+export const settledSchema = z.object({
+  total: moneyField,
+  /** With extra time and late cancellations. */
+  care: moneyField,
+  expenses: moneyField,
+  tips: moneyField,
+  fee: moneyField,
+  caregiverAmount: moneyField,
+});
+export type SettledInCents = z.output<typeof settledSchema>;
+
 type MoneyWriter = (amount: string) => string;
 
 /** "Care, 3 h at $20.00/h", or "Late arrival, 45 min". */
@@ -78,6 +95,12 @@ export function accountLineText(
 ): string {
   const length = minutes ? `, ${durationText(minutes)}` : '';
   return `${lineNames[kind]}${length}${hourlyRate ? ` at ${money(hourlyRate)}/h` : ''}`;
+}
+
+/** "10%", or what it is a share of where some lines bear no fee. */
+export function feeRateText({ feePercent, lines }: SessionAccount): string {
+  const isPartial = lines.some(({ kind }) => kind === 'expense' || kind === 'tip');
+  return `${feePercent}%${isPartial ? ' of care' : ''}`;
 }
 
 export function receiptTotalText({ total, paid }: SessionAccount): string {

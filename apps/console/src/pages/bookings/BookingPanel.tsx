@@ -1,5 +1,10 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { bookingOperatorRoutes, sessionRoutes, type OperatorSession } from '@tendnest/shared';
+import {
+  bookingOperatorRoutes,
+  priceItemNames,
+  sessionRoutes,
+  type OperatorSession,
+} from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import {
   Button,
@@ -24,8 +29,26 @@ interface DialogProps {
   onClose(): void;
 }
 
-function RefundDialog({ sessionId, amount, onClose }: DialogProps): ReactElement {
+type Charges = NonNullable<OperatorSession['money']>['charges'];
+
+const refundForm = sessionRoutes.refund.body.extend({ position: z.string() });
+
+function RefundDialog({
+  sessionId,
+  amount,
+  charges,
+  onClose,
+}: DialogProps & { charges: Charges }): ReactElement {
   const money = useMoney();
+  const sources = charges.map(({ position, account, refundableAmount }) => {
+    const names = Object.entries(priceItemNames).filter(([kind]) =>
+      account.lines.some((line) => line.kind === kind)
+    );
+    return [
+      position,
+      `${names.map(([, name]) => name).join(', ')}: up to ${money(refundableAmount)}`,
+    ];
+  });
   const refund = useAction(sessionRoutes.refund, ({ account }) => [
     Number(account.refundDue) > 0
       ? 'Refund requested. The provider has yet to answer.'
@@ -35,14 +58,26 @@ function RefundDialog({ sessionId, amount, onClose }: DialogProps): ReactElement
     <FormDialog
       title="Refund this session"
       hint="It goes back to the family's card, and comes out of the caregiver's earnings and our fee."
-      schema={sessionRoutes.refund.body}
-      defaults={{ amount, reason: '' }}
+      schema={refundForm}
+      defaults={{ amount, reason: '', position: '' }}
       submitLabel="Send refund"
       danger
-      onSubmit={(body) => refund.mutateAsync({ params: { id: sessionId }, body })}
+      onSubmit={({ position, ...body }) =>
+        refund.mutateAsync({
+          params: { id: sessionId },
+          body: { ...body, position: position ? Number(position) : undefined },
+        })
+      }
       onClose={onClose}
     >
       <Field name="amount" label="Amount" inputMode="decimal" hint={`Up to ${money(amount)}`} />
+      {charges.length > 1 && (
+        <Field
+          name="position"
+          label="Take it from"
+          options={{ ...Object.fromEntries(sources), '': 'The care first, then the extras' }}
+        />
+      )}
       <Field
         name="reason"
         label="Reason"
@@ -86,7 +121,14 @@ function MoneyActions({ session }: { session: OperatorSession }): ReactElement {
       {status === 'in_progress' && money?.status === 'authorised' && !money.frozen && (
         <Button onClick={() => setDialog('capture')}>Capture now</Button>
       )}
-      {dialog === 'refund' && <RefundDialog sessionId={id} amount={refundable} onClose={close} />}
+      {dialog === 'refund' && (
+        <RefundDialog
+          sessionId={id}
+          amount={refundable}
+          charges={money?.charges ?? []}
+          onClose={close}
+        />
+      )}
       {dialog === 'capture' && (
         <CaptureDialog
           sessionId={id}

@@ -8,6 +8,7 @@ import {
   careTypeNames,
   dayAndTimeText,
   dayText,
+  feeRateText,
   paymentTimelineNames,
   sessionStatusNames,
   timeRangeText,
@@ -19,6 +20,7 @@ import {
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Facts, MemberLink, Section, Table, useMoney } from '@/kit';
+import { ExtrasTable } from './ExtrasTable';
 
 export function bookingStatusText({ status, missed }: OperatorBooking): string {
   return missed ? sessionStatusNames.missed : bookingStatusNames[status];
@@ -29,7 +31,7 @@ function AccountTable({ account }: { account: SessionAccount }): ReactElement {
   const rows = [
     ...account.lines.map((line) => ({ label: accountLineText(line, money), amount: line.amount })),
     { label: <strong>The family pays</strong>, amount: account.total },
-    { label: `Our fee (${account.feePercent}%)`, amount: account.fee },
+    { label: `Our fee (${feeRateText(account)})`, amount: account.fee },
     { label: "Caregiver's share", amount: account.caregiverAmount },
   ];
   return (
@@ -115,6 +117,7 @@ export function SessionFacts({
           )}
         </Section>
       )}
+      <ExtrasTable sessionId={session.id} />
     </>
   );
 }

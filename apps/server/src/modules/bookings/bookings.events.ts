@@ -1,5 +1,5 @@
 import { DomainEvent } from '#platform';
 import type { CareSession } from './sessions/session.entity';
 
-/** Once per session, when its `status` and `attendance` are final. */
+/** When a session ends. A missed one closes again, as completed, if the care is then confirmed. */
 export const sessionClosed = new DomainEvent<{ session: CareSession }>();

@@ -6,6 +6,7 @@ import { JobsModule } from '#modules/jobs';
 import { NotificationsModule } from '#modules/notifications';
 import { OperatorsModule } from '#modules/operators';
 import { PaymentsModule } from '#modules/payments';
+import { AttendanceChangesService } from './attendance/attendance-changes.service';
 import { AttendanceService } from './attendance/attendance.service';
 import { LostAttendanceService } from './attendance/lost-attendance.service';
 import { Booking } from './booking.entity';
@@ -23,6 +24,7 @@ import { SessionPlannerService } from './sessions/session-planner.service';
 import { SessionsController } from './sessions/sessions.controller';
 
 const shared = [
+  AttendanceChangesService,
   OperatorBookingViews,
   BookingNoticesService,
   BookingsService,

@@ -1,3 +1,4 @@
+export { AttendanceChangesService } from './attendance/attendance-changes.service';
 export { mayHaveLostCheckIn } from './attendance/lost-check-in';
 export { sessionClosed } from './bookings.events';
 export { OperatorBookingViews } from './operator-booking.views';

@@ -12,7 +12,7 @@ import {
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import type { z } from 'zod';
 import { MembersService, personJson } from '#modules/accounts';
-import { ChargesService } from '#modules/payments';
+import { SessionChargesService } from '#modules/payments';
 import { Cursor, DatabaseService, Refusal } from '#platform';
 import { checksOf } from './attendance/attendance.rules';
 import { CareSession } from './sessions/session.entity';
@@ -58,7 +58,7 @@ export class OperatorBookingViews {
   constructor(
     private readonly database: DatabaseService,
     private readonly members: MembersService,
-    private readonly charges: ChargesService
+    private readonly charges: SessionChargesService
   ) {}
 
   async find(query: PageQuery & { q: string }): Promise<Page<Found>> {

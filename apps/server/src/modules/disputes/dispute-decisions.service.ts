@@ -13,7 +13,7 @@ import {
   BookingLifecycleService,
 } from '#modules/bookings';
 import { AuditLogService } from '#modules/operators';
-import { ChargesService } from '#modules/payments';
+import { SessionChargesService } from '#modules/payments';
 import {
   CurrencyService,
   Cursor,
@@ -42,7 +42,7 @@ export class DisputeDecisionsService {
     private readonly database: DatabaseService,
     private readonly lifecycle: BookingLifecycleService,
     private readonly bookings: OperatorBookingViews,
-    private readonly charges: ChargesService,
+    private readonly charges: SessionChargesService,
     private readonly notices: BookingNoticesService,
     private readonly currency: CurrencyService,
     private readonly auditLog: AuditLogService

@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import { IsNull } from 'typeorm';
 import { accountPurged } from '#modules/accounts';
 import { BookingNoticesService, BookingLifecycleService } from '#modules/bookings';
-import { ChargesService } from '#modules/payments';
+import { SessionChargesService } from '#modules/payments';
 import {
   Clock,
   EventsService,
@@ -26,7 +26,7 @@ type DisputeStatusRow = (Dispute | { id: null }) & Stake & { payoutDueAt: Date |
 export class DisputesService implements OnModuleInit {
   constructor(
     private readonly lifecycle: BookingLifecycleService,
-    private readonly charges: ChargesService,
+    private readonly charges: SessionChargesService,
     private readonly notices: BookingNoticesService,
     private readonly events: EventsService,
     private readonly clock: Clock
@@ -46,9 +46,11 @@ export class DisputesService implements OnModuleInit {
   ): Promise<DisputeStatus> {
     const row = await source.row<DisputeStatusRow>(
       sql`
-        SELECT d.*, ${STAKE}, c.payout_due_at
+        SELECT d.*, ${STAKE},
+          (SELECT payout_due_at FROM charges
+           WHERE reference = s.id AND (due_amount IS DISTINCT FROM 0 OR captured_amount > 0)
+           ORDER BY payout_due_at DESC NULLS FIRST LIMIT 1)
         FROM sessions s
-        LEFT JOIN charges c ON c.reference = s.id
         LEFT JOIN disputes d ON d.session_id = s.id
         WHERE s.id = ${sessionId} AND s.status <> 'proposed'
           AND ${caller.id} IN (s.client_id, s.caregiver_id)`,

@@ -1,8 +1,10 @@
 export { orderCardJson } from './cards/order-card.sql';
 export { lockPayer } from './charges/charge-records';
+export { statusOfAll } from './charges/charge-state.rules';
 export * from './charges/charges.events';
 export { ChargesService } from './charges/charges.service';
 export { holdLasts } from './charges/hold.rules';
+export { receiptNumber } from './charges/statement.views';
 export { adjoinsUnsecured } from './charges/unsecured.sql';
 export { BalancesService } from './ledger/balances.service';
 export { PaymentsModule } from './payments.module';
@@ -11,6 +13,14 @@ export { bankFormFor } from './payouts/bank-forms.rules';
 export { OutcomeUnknown } from './provider/payment-provider';
 export { ReconciliationService } from './reconciliation/reconciliation.service';
 export type { BankAccount } from './provider/payout-provider';
-export { careItem } from './session-account/price.rules';
+export { careItem, settledOf, sumOf, type PriceItem } from './session-account/price.rules';
 export { accountOf } from './session-account/session-account.rules';
-export { sessionChargesJson, type ChargeFacts } from './session-account/session-account.sql';
+export {
+  bySession,
+  CHARGE_FACTS,
+  DEPENDANT_NAMES,
+  hourlyRateOf,
+  sessionChargesJson,
+  type ChargeFacts,
+} from './session-account/session-account.sql';
+export { SessionChargesService } from './session-account/session-charges.service';

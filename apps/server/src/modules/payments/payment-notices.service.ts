@@ -9,6 +9,7 @@ import {
 import { MembersService } from '#modules/accounts';
 import { NotificationsService, type Notice } from '#modules/notifications';
 import { CurrencyService, RealtimeService, type Tx } from '#platform';
+import { chargesOfSession } from './charges/charge-records';
 import type { Charge } from './charges/charge.entity';
 import { ReceiptMailService } from './charges/receipt-mail.service';
 import { receiptNumber } from './charges/statement.views';
@@ -100,7 +101,7 @@ export class PaymentNoticesService {
     await this.tellPayee(tx, charge.payeeId, {
       kind: 'earnings_refunded',
       title: 'A session was refunded',
-      body: `${this.currency.text(amount)} of ${sessionOf(charge)} went back to the family. ${this.earnedText(charge)}`,
+      body: `${this.currency.text(amount)} of ${sessionOf(charge)} went back to the family. ${await this.earnedText(tx, charge)}`,
     });
   }
 
@@ -109,7 +110,7 @@ export class PaymentNoticesService {
     await this.tellPayee(tx, charge.payeeId, {
       kind: 'earnings_refunded',
       title: 'A payment was taken back',
-      body: `The family's bank took back ${this.currency.text(amount)} for ${sessionOf(charge)}. ${this.earnedText(charge)}`,
+      body: `The family's bank took back ${this.currency.text(amount)} for ${sessionOf(charge)}. ${await this.earnedText(tx, charge)}`,
     });
   }
 
@@ -125,23 +126,25 @@ export class PaymentNoticesService {
     await this.tellPayee(tx, charge.payeeId, {
       kind: 'refund_delayed',
       title: 'A session is being refunded',
-      body: `${refund} is owed back to the family, and hasn't reached them yet. ${this.earnedText(charge)}`,
+      body: `${refund} is owed back to the family, and hasn't reached them yet. ${await this.earnedText(tx, charge)}`,
     });
   }
 
-  private earnedText(charge: Charge): string {
-    return `You now earn ${this.currency.text(accountOf([charge]).caregiverAmount)} for it.`;
+  private async earnedText(tx: Tx, { reference }: Charge): Promise<string> {
+    const { caregiverAmount } = accountOf(await chargesOfSession(tx, reference));
+    return `You now earn ${this.currency.text(caregiverAmount)} for it.`;
   }
 
   private async mailReceipt(tx: Tx, charge: Charge, heading: string): Promise<void> {
     const { startsAt, endsAt, timeZone, payeeId } = charge;
     const caregiver = payeeId && (await this.members.get(tx, payeeId));
+    const account = accountOf(await chargesOfSession(tx, charge.reference));
     const lines = [
       `Receipt ${receiptNumber(charge)}`,
       `Care: ${careTypeNames[charge.careType]}`,
       caregiver && `Caregiver: ${caregiver.displayName}`,
       `When: ${dateText(startsAt, timeZone)}, ${timeRangeText(startsAt, endsAt, timeZone)}`,
-      ...accountAsText(accountOf([charge]), (cents) => this.currency.text(cents)),
+      ...accountAsText(account, (cents) => this.currency.text(cents)),
     ];
     await this.receiptMail.send(tx, charge, {
       subject: `${heading} for ${sessionOf(charge)}`,

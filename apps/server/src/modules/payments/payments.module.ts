@@ -74,6 +74,7 @@ import { ReconciliationController } from './reconciliation/reconciliation.contro
 import { ReconciliationService } from './reconciliation/reconciliation.service';
 import { UnknownAmountsService } from './reconciliation/unknown-amounts.service';
 import { UnknownPaymentsService } from './reconciliation/unknown-payments.service';
+import { SessionChargesService } from './session-account/session-charges.service';
 import { TransferOperatorController } from './transfer-operator.controller';
 
 @Module({
@@ -149,6 +150,7 @@ import { TransferOperatorController } from './transfer-operator.controller';
     ProviderCheckService,
     RefundVerdictsService,
     RetryResultViews,
+    SessionChargesService,
     WithheldEarningsService,
     { provide: ProviderHistory, useClass: HyperswitchHistoryService },
     ChargeAdoptionService,
@@ -157,6 +159,6 @@ import { TransferOperatorController } from './transfer-operator.controller';
     UnknownAmountsService,
     UnknownPaymentsService,
   ],
-  exports: [BalancesService, ChargesService],
+  exports: [SessionChargesService, BalancesService, ChargesService],
 })
 export class PaymentsModule {}

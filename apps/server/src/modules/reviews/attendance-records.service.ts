@@ -73,6 +73,8 @@ export class AttendanceRecordsService implements OnModuleInit {
     if (!attendance) return;
     await this.caregivers.lock(tx, caregiverId);
     if (session.status === 'completed') {
+      // Care that the family confirms afterwards had been entered as a no-show.
+      await tx.manager.delete(Incident, id);
       await tx.rows(sql`
         INSERT INTO families_served (caregiver_id, client_id, sessions, bookings)
         SELECT ${caregiverId}, ${clientId}, count(*), count(DISTINCT booking_id) FROM sessions

@@ -10,7 +10,7 @@ const variablesOf = (palette: Palette): string =>
 
 const STYLE = `
   :root { color-scheme: light dark; ${variablesOf(palettes.light)} }
-  @media (prefers-color-scheme: dark) { :root { ${variablesOf(palettes.dark)} } }
+  @media screen and (prefers-color-scheme: dark) { :root { ${variablesOf(palettes.dark)} } }
   * { box-sizing: border-box; }
   body { max-width: 480px; margin: 0 auto; padding: 20px; background: var(--page); color: var(--text); font: 1rem/1.45 system-ui, sans-serif; overflow-wrap: anywhere; }
   header { margin: 4px 0 16px; color: var(--action); font-size: 1.25rem; font-weight: 700; }
@@ -29,7 +29,16 @@ const STYLE = `
   button, .button { margin-top: 20px; border: 0; background: var(--action); color: var(--onAction); font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }
   button:active, .button:active { opacity: 0.85; }
   :focus-visible { outline: 2px solid var(--action); outline-offset: 2px; }
-  [role=alert] { margin-top: 16px; padding: 12px; border-radius: 12px; background: var(--errorTint); color: var(--error); }`;
+  [role=alert] { margin-top: 16px; padding: 12px; border-radius: 12px; background: var(--errorTint); color: var(--error); }
+  body.wide { max-width: 1040px; }
+  section { margin-top: 8px; overflow-x: auto; }
+  table { width: 100%; border-collapse: collapse; font-size: 0.875rem; overflow-wrap: normal; }
+  th, td { padding: 8px 12px 8px 0; border-bottom: 1px solid var(--outline); text-align: left; vertical-align: top; }
+  td:not(.amount) { min-width: 9em; }
+  tr { break-inside: avoid; }
+  .amount { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
+  .total { font-weight: 700; }
+  @media print { body, main { padding: 0; border: 0; background: none; } table { font-size: 8pt; } section { overflow: visible; } .screen-only { display: none; } }`;
 
 const STYLE_ELEMENT = `<style>${STYLE}</style>`;
 const POLICY = `default-src 'none'; style-src 'sha256-${hash('sha256', STYLE, 'base64')}'; img-src data:; form-action 'self'; frame-ancestors 'none'`;
@@ -41,21 +50,25 @@ export interface WebPage {
   /** Markup from the `html` tag, which escapes each `${value}` and leaves each `$${markup}`. */
   body: string;
   status?: number;
+  /** For tables. */
+  wide?: boolean;
 }
 
 /** Answers with one of the server's own small pages, which run no script. */
-export function sendPage(reply: FastifyReply, { title, body, status = 200 }: WebPage): void {
+export function sendPage(reply: FastifyReply, { title, body, wide, status = 200 }: WebPage): void {
   const page = html`<!doctype html>
     <html lang="en">
       <meta name="viewport" content="width=device-width, initial-scale=1" />
       <link rel="icon" href="data:," />
       <title>${title} · Tendnest</title>
       $${STYLE_ELEMENT}
-      <header>Tendnest</header>
-      <main>
-        <h1>${title}</h1>
-        $${body}
-      </main>
+      <body class="${wide ? 'wide' : ''}">
+        <header>Tendnest</header>
+        <main>
+          <h1>${title}</h1>
+          $${body}
+        </main>
+      </body>
     </html>`;
   reply
     .status(status)

@@ -77,7 +77,7 @@ function Decision({ session, dispute }: Props): ReactElement {
       </Text>
       <Text>{dispute.decisionNote}</Text>
       <Divider />
-      <AccountLines account={session.account} />
+      {session.account && <AccountLines account={session.account} />}
       {note && <Text variant="small">{note}</Text>}
     </Card>
   );

@@ -1,11 +1,13 @@
 import type { PayoutSummary, SessionEarning } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import { Empty, Loaded, PagedList, Screen, Segments } from '@/components';
-import { openTab } from '@/navigation';
+import { Empty, IconButton, Loaded, PagedList, Screen, Segments } from '@/components';
+import { openTab, useStack } from '@/navigation';
 import { useEarnings, usePayouts, useSessionEarnings } from '@/services/api/endpoints/earnings';
+import { useTotals } from '@/services/api/endpoints/records';
 import { EarningLine } from '../components/EarningLine';
 import { EarningsOverview } from '../components/EarningsOverview';
 import { PayoutLine } from '../components/PayoutLine';
+import { ThisMonth } from '../components/ThisMonth';
 
 type Line = SessionEarning | PayoutSummary;
 
@@ -49,20 +51,33 @@ const renderLine = ({ item }: { item: Line }): ReactElement =>
 
 export function EarningsScreen(): ReactElement {
   const [list, setList] = useState<ListName>('earned');
+  const navigation = useStack();
   const summary = useEarnings();
+  const totals = useTotals();
   const sessions = useSessionEarnings(
     { query: { upcoming: list === 'upcoming' } },
     { enabled: list !== 'payouts' }
   );
   const payouts = usePayouts({}, { enabled: list === 'payouts' });
   return (
-    <Screen title="Earnings" scroll={!summary.data}>
+    <Screen
+      title="Earnings"
+      scroll={!summary.data}
+      actions={
+        <IconButton
+          icon="documents-outline"
+          label="Statements"
+          onPress={() => navigation.navigate('Statements')}
+        />
+      }
+    >
       <Loaded query={summary}>
         {(figures) => (
           <PagedList<Line>
             query={list === 'payouts' ? payouts : sessions}
             header={
               <>
+                <ThisMonth summary={figures} totals={totals} />
                 <EarningsOverview summary={figures} />
                 <Segments label="Show" options={LISTS} value={list} onChange={setList} />
               </>

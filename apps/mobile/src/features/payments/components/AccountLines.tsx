@@ -1,4 +1,4 @@
-import { accountLineText, type SessionAccount } from '@tendnest/shared';
+import { accountLineText, feeRateText, type SessionAccount } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Divider, ValueRow } from '@/components';
 import { useMe, useMoney } from '@/services';
@@ -20,7 +20,7 @@ export function AccountLines({ account, totalLabel = 'You pay' }: Props): ReactE
       ))}
       {!isClient && Number(account.fee) > 0 && (
         <ValueRow
-          label={`Tendnest fee (${account.feePercent}%)`}
+          label={`Tendnest fee (${feeRateText(account)})`}
           value={money(`-${account.fee}`)}
         />
       )}

@@ -15,7 +15,8 @@ function announce({ status, outcome }: SessionReceipt): void {
 
 /** Settles a debt, or gets a later session's hold through. */
 export function PaymentRepair({ receipt }: { receipt: SessionReceipt }): ReactElement {
-  const { reference, outcome, secureBy, total, timeZone, triedCard, endsBooking } = receipt;
+  const { reference, outcome, secureBy, timeZone, triedCard, endsBooking } = receipt;
+  const total = secureBy ? receipt.total : receipt.owedAmount;
   const { money } = useMoney();
   const card = useChosenCard();
   const retry = useRetryPayment();

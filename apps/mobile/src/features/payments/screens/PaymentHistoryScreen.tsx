@@ -33,11 +33,18 @@ export function PaymentHistoryScreen({ navigation }: PropsOf<'PaymentHistory'>):
       title="Payment history"
       scroll={false}
       actions={
-        <IconButton
-          icon="card-outline"
-          label="Cards"
-          onPress={() => navigation.navigate('Cards')}
-        />
+        <>
+          <IconButton
+            icon="documents-outline"
+            label="Statements"
+            onPress={() => navigation.navigate('Statements')}
+          />
+          <IconButton
+            icon="card-outline"
+            label="Cards"
+            onPress={() => navigation.navigate('Cards')}
+          />
+        </>
       }
     >
       <PagedList

@@ -43,7 +43,7 @@ function whatComesNext({ status, holdAt, refundedAmount }: SessionReceipt): stri
 }
 
 function Summary({ receipt }: { receipt: SessionReceipt }): ReactElement {
-  const { start, end, timeZone, capturedAmount, account } = receipt;
+  const { start, end, timeZone, capturedAmount, account, dependantNames } = receipt;
   const isCharged = Number(capturedAmount) > 0;
   const next = useAccountNote(account) ?? whatComesNext(receipt);
   return (
@@ -54,6 +54,9 @@ function Summary({ receipt }: { receipt: SessionReceipt }): ReactElement {
           <Text variant="overline">{careTypeNames[receipt.careType]}</Text>
           <Text variant="subheading">{receipt.caregiverName ?? 'Quick care request'}</Text>
           <Text variant="small">{`${dayText(start, timeZone)}, ${timeRangeText(start, end, timeZone)}`}</Text>
+          {dependantNames.length > 0 && (
+            <Text variant="small">{`For ${dependantNames.join(', ')}`}</Text>
+          )}
         </Column>
       </Row>
       <Divider />

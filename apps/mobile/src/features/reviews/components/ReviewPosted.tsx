@@ -2,6 +2,7 @@ import { firstNameOf, isFormerMember } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Notice, Outcome, Row, Screen, Stars } from '@/components';
+import { SessionExtras } from '@/features/extras';
 import { useStack } from '@/navigation';
 import type { SessionToReview } from '@/services/api/endpoints/reviews';
 
@@ -54,6 +55,7 @@ export function ReviewPosted({ session }: { session: SessionToReview }): ReactEl
           A review doesn't reach our team. If it's about safety or money, tell us too.
         </Notice>
       )}
+      <SessionExtras sessionId={id} />
     </Screen>
   );
 }

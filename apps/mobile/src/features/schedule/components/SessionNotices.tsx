@@ -12,11 +12,11 @@ import { Notice } from '@/components';
 import { openTab, useStack } from '@/navigation';
 import { useMe } from '@/services';
 
-function missedAdvice({ isOpen, person }: SessionDetail, isClient: boolean): string {
+function missedAdvice({ isOpen, person, noShow }: SessionDetail, isClient: boolean): string {
   if (!isOpen)
     return isClient
       ? "You haven't been charged."
-      : 'This session is unpaid, and counts as a no-show.';
+      : `This session is unpaid${noShow ? ', and counts as a no-show' : ''}.`;
   return isClient
     ? `If you wait and ${person.displayName} does arrive, you pay only from then.`
     : "You can still check in, unless the family cancels. You'll be paid from then.";
@@ -44,7 +44,7 @@ export function SessionNotices({ session, dispute }: Props): ReactElement {
     <>
       {cancelReason && (
         <Notice tone="neutral" icon="close-circle" action={isClient ? findCover : undefined}>
-          {`${cancellationText(cancelReason, session.noShow)}.`}
+          {`${cancellationText(cancelReason, session.noShow ?? false)}.`}
         </Notice>
       )}
       {status === 'missed' && (

@@ -1,12 +1,14 @@
 import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { IconButton, Loaded, Screen } from '@/components';
+import { SessionExtras } from '@/features/extras';
 import { SafetyMenu } from '@/features/moderation';
 import { BookingCardRow } from '@/features/payments';
 import { ReviewPrompt } from '@/features/reviews';
 import type { PropsOf } from '@/navigation';
 import { useMe } from '@/services';
 import { useDisputeStatus } from '@/services/api/endpoints/disputes';
+import { useExtras } from '@/services/api/endpoints/extras';
 import { useCareSession } from '@/services/api/endpoints/sessions';
 import { AttendanceBar, AttendanceDone, AttendanceProblem } from '../components/AttendanceBar';
 import { AttendanceRecord } from '../components/AttendanceRecord';
@@ -22,6 +24,8 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
   const { role } = useMe();
   const reading = useCareSession({ params });
   const disputeStatus = useDisputeStatus({ params }).data;
+  // Read beside the session, not after it.
+  useExtras({ params });
   const person = reading.data?.person;
   const page = useRef<ScrollView>(null);
   const step = useAttendance(params.id, reading.data?.status, () =>
@@ -60,6 +64,7 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
             {role === 'client' && session.status === 'completed' && (
               <ReviewPrompt sessionId={session.id} />
             )}
+            <SessionExtras sessionId={session.id} />
             <AttendanceRecord session={session} />
             {role === 'caregiver' && <Household session={session} />}
             {session.account && <SessionPayment session={session} account={session.account} />}

@@ -4,6 +4,11 @@ import { useStack } from '@/navigation';
 import { useMe } from '@/services';
 import { MenuGroup } from './MenuGroup';
 
+const RECORDS = [
+  { screen: 'Statements', icon: 'documents-outline', title: 'Statements' },
+  { screen: 'CalendarFeed', icon: 'calendar-outline', title: 'Calendar feed' },
+] as const;
+
 const MENUS = {
   client: {
     title: 'Your care',
@@ -14,6 +19,7 @@ const MENUS = {
       { screen: 'MyReviews', icon: 'star-outline', title: 'My reviews' },
       { screen: 'Cards', icon: 'card-outline', title: 'Cards' },
       { screen: 'PaymentHistory', icon: 'receipt-outline', title: 'Payment history' },
+      ...RECORDS,
     ],
   },
   caregiver: {
@@ -24,6 +30,7 @@ const MENUS = {
       { screen: 'MyApplications', icon: 'document-text-outline', title: 'My applications' },
       { screen: 'MyReviews', icon: 'star-outline', title: 'My reviews' },
       { screen: 'Earnings', icon: 'wallet-outline', title: 'Earnings and payouts' },
+      ...RECORDS,
     ],
   },
 } as const;

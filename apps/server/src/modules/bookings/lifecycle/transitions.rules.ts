@@ -13,8 +13,8 @@ export const BOOKING_TRANSITIONS: Transitions<BookingStatus> = {
 export const SESSION_TRANSITIONS: Transitions<StoredSessionStatus> = {
   proposed: ['scheduled', 'cancelled'],
   scheduled: ['in_progress', 'missed', 'cancelled'],
-  // It closes as missed at its end.
-  missed: ['in_progress', 'missed', 'cancelled'],
+  // It closes as missed at its end, and completes if the family then confirms the care.
+  missed: ['in_progress', 'missed', 'cancelled', 'completed'],
   // A check-out before the start undoes the check-in.
   in_progress: ['completed', 'scheduled'],
   completed: [],

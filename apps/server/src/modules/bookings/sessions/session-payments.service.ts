@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { ChargeState, RouteInput, sessionRoutes } from '@tendnest/shared';
 import { AuditLogService } from '#modules/operators';
-import { ChargesService } from '#modules/payments';
+import { ChargesService, SessionChargesService } from '#modules/payments';
 import { CurrencyService, DatabaseService, Refusal, type Caller } from '#platform';
 import { BookingLifecycleService } from '../lifecycle/booking-lifecycle.service';
 
@@ -14,6 +14,7 @@ export class SessionPaymentsService {
     private readonly database: DatabaseService,
     private readonly lifecycle: BookingLifecycleService,
     private readonly charges: ChargesService,
+    private readonly sessionCharges: SessionChargesService,
     private readonly currency: CurrencyService,
     private readonly auditLog: AuditLogService
   ) {}
@@ -28,7 +29,7 @@ export class SessionPaymentsService {
           'A session is only charged once care has started.'
         );
       }
-      if ((await this.charges.state(tx, id)).frozen) {
+      if ((await this.sessionCharges.state(tx, id)).frozen) {
         throw Refusal.conflict('disputed', 'This payment is paused until its dispute is decided.');
       }
       await this.charges.capture(tx, id, { amount: session.amount, reason: 'late_arrival' });
@@ -52,12 +53,11 @@ export class SessionPaymentsService {
       if (session.cancelReason === 'clash') {
         throw Refusal.conflict('not_captured', 'Nothing was charged for this session.');
       }
-      const { refundableAmount } = await this.charges.state(tx, id);
-      const { amount = refundableAmount, requestId, reason } = request;
-      if (!(await this.charges.refund(tx, id, { amount, requestId }))) return;
+      const amount = await this.sessionCharges.refund(tx, id, request);
+      if (amount === 0) return;
       await this.auditLog.record(tx, operator.id, {
         action: 'session.refund',
-        summary: `Refunded ${this.currency.text(amount)}: ${reason}`,
+        summary: `Refunded ${this.currency.text(amount)}: ${request.reason}`,
         subjectId: id,
       });
     });
@@ -73,6 +73,6 @@ export class SessionPaymentsService {
 
   private async settled(id: string): Promise<ChargeState> {
     await this.charges.awaitCharge(id);
-    return this.charges.state(this.database, id);
+    return this.sessionCharges.state(this.database, id);
   }
 }

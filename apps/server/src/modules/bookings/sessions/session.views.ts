@@ -18,7 +18,7 @@ import { z } from 'zod';
 import { notBlocked, personJson } from '#modules/accounts';
 import { dependantListAt } from '#modules/families';
 import { orderCardJson } from '#modules/payments';
-import { accountOf, sessionChargesJson, type ChargeFacts } from '#modules/payments';
+import { accountOf, sessionChargesJson, statusOfAll, type ChargeFacts } from '#modules/payments';
 import { addressJson } from '#modules/places';
 import { Clock, Cursor, DatabaseService, Refusal, type Caller } from '#platform';
 import { checksOf, type CheckFacts } from '../attendance/attendance.rules';
@@ -58,7 +58,7 @@ function sessionsOf({ id, role }: Member): Sql {
     JOIN bookings b ON b.id = s.booking_id
     JOIN jobs j ON j.id = b.job_id
     LEFT JOIN users u ON u.id = ${theirs}
-    LEFT JOIN charges c ON c.reference = s.id
+    LEFT JOIN charges c ON c.reference = s.id AND c.position = 0
     WHERE ${mine} = ${id} AND s.status <> 'proposed'`;
 }
 
@@ -123,8 +123,8 @@ export class SessionViews {
           coalesce(s.closed_at, s.check_in_at) IS NULL AND ${this.hasBegun()} AS can_check_in,
           s.attendance IS NOT DISTINCT FROM 'no_show' AS no_show,
           ${sessionChargesJson(sql`s.id`)} AS charges,
-          coalesce(c.captured_amount, 0) AS captured_amount,
-          coalesce(c.refunded_amount, 0) AS refunded_amount
+          (SELECT coalesce(sum(captured_amount), 0) FROM charges WHERE reference = s.id) AS captured_amount,
+          (SELECT coalesce(sum(refunded_amount), 0) FROM charges WHERE reference = s.id) AS refunded_amount
         ${sessionsOf(member)} AND s.id = ${id}`,
       { prepared: true }
     );
@@ -132,7 +132,8 @@ export class SessionViews {
     const account = accountOf(row.charges);
     const { total, fee, caregiverAmount } = account;
     const dueAmount = row.charges[0]?.dueAmount === null ? null : total;
-    return { ...row, ...checksOf(row), account, dueAmount, fee, caregiverAmount };
+    const paymentStatus = statusOfAll(row.charges);
+    return { ...row, ...checksOf(row), account, paymentStatus, dueAmount, fee, caregiverAmount };
   }
 
   private inView(view: string): Sql {

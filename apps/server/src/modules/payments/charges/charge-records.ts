@@ -1,5 +1,6 @@
 import type { PaymentTimelineKind } from '@tendnest/shared';
 import { derivedId, newId, Refusal, type Queryable, type Tx } from '#platform';
+import type { OfSession } from '../session-account/session-account.sql';
 import type { ChargeRecords } from './charge-plan.rules';
 import { Charge } from './charge.entity';
 import { Hold } from './hold.entity';
@@ -7,6 +8,7 @@ import { PaymentOrder } from './payment-order.entity';
 import { Refund } from './refund.entity';
 import { TimelineEntry } from './timeline-entry.entity';
 
+/** A reference alone names the charge for the care itself. */
 type ChargeKey = { id: string } | { reference: string };
 
 /** A charge opened for change. `saved` is the row as the database has it. */
@@ -33,7 +35,7 @@ export async function loadCharge(
     .innerJoinAndMapOne('charge.order', PaymentOrder, 'agreed', 'agreed.id = charge.orderId')
     .leftJoinAndMapMany('charge.holds', Hold, 'hold', 'hold.chargeId = charge.id')
     .leftJoinAndMapMany('charge.refunds', Refund, 'refund', 'refund.chargeId = charge.id')
-    .where(key)
+    .where('reference' in key ? { ...key, position: 0 } : key)
     .orderBy('hold.position')
     .getOne();
   if (!found) throw Refusal.notFound('payment');
@@ -45,6 +47,24 @@ export async function lockCharge(tx: Tx, key: ChargeKey): Promise<LoadedCharge> 
   const charge = await tx.manager.findOne(Charge, { select: { payerId: true }, where: key });
   if (charge) await lockPayer(tx, charge.payerId);
   return loadCharge(tx, key);
+}
+
+export async function chargesOfSession(
+  db: Queryable,
+  reference: string
+): Promise<OfSession<Charge>> {
+  const [care, ...further] = await db.manager.find(Charge, {
+    where: { reference },
+    order: { position: 'ASC' },
+  });
+  if (!care) throw Refusal.notFound('payment');
+  return [care, ...further];
+}
+
+export async function lockChargesOfSession(tx: Tx, reference: string): Promise<OfSession<Charge>> {
+  const [{ payerId }] = await chargesOfSession(tx, reference);
+  await lockPayer(tx, payerId);
+  return chargesOfSession(tx, reference);
 }
 
 export async function changeHold(tx: Tx, hold: Hold, change: Partial<Hold>): Promise<void> {

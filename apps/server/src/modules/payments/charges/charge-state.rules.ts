@@ -5,8 +5,9 @@ import {
   type PaymentOutcome,
   type PaymentStatus,
 } from '@tendnest/shared';
-import { keptOf } from '../session-account/price.rules';
+import { keptOf, paidOn } from '../session-account/price.rules';
 import { accountOf } from '../session-account/session-account.rules';
+import type { ChargeFacts, OfSession } from '../session-account/session-account.sql';
 import {
   capturedTotal,
   securingHold,
@@ -86,19 +87,28 @@ export function derivedColumns(records: ChargeRecords, now: Date): Partial<Charg
   };
 }
 
-export function stateOf(charge: Charge): ChargeState {
-  const account = accountOf([charge]);
+/** The one status of a session's charges. */
+export function statusOfAll(charges: ChargeFacts[]): PaymentStatus {
+  const pressing: PaymentStatus[] = ['failed', 'captured', 'authorised', 'refunded', 'scheduled'];
+  return pressing.find((each) => charges.some(({ status }) => status === each)) ?? 'voided';
+}
+
+/** The state of one charge, or of all a session's together. */
+export function stateOf(...charges: OfSession<Charge>): ChargeState {
+  const account = accountOf(charges);
   return {
-    status: charge.status,
-    secured: charge.secured,
-    amount: charge.amount,
-    capturedAmount: charge.capturedAmount,
-    refundedAmount: charge.refundedAmount,
-    owedAmount: charge.owedAmount,
-    refundableAmount: charge.chargebackOpen || charge.dueAmount === null ? 0 : keptOf(charge),
-    refundFailed: charge.refundFailed && account.refundDue > 0,
-    frozen: charge.disputed || charge.chargebackOpen,
-    payoutDueAt: charge.payoutDueAt,
+    status: statusOfAll(charges),
+    secured: charges[0].secured,
+    amount: total(charges, ({ amount }) => amount),
+    capturedAmount: total(charges, ({ capturedAmount }) => capturedAmount),
+    refundedAmount: total(charges, ({ refundedAmount }) => refundedAmount),
+    owedAmount: total(charges, ({ owedAmount }) => owedAmount),
+    refundableAmount: total(charges, (charge) =>
+      charge.chargebackOpen || charge.dueAmount === null ? 0 : keptOf(charge)
+    ),
+    refundFailed: charges.some((charge) => charge.refundFailed && paidOn(charge) > keptOf(charge)),
+    frozen: charges.some(({ disputed, chargebackOpen }) => disputed || chargebackOpen),
+    payoutDueAt: charges.findLast(({ payoutDueAt }) => payoutDueAt)?.payoutDueAt ?? null,
     account,
   };
 }

@@ -11,6 +11,10 @@ export class Charge {
   @Column('uuid')
   reference!: string;
 
+  /** 0 for a session's care, and from 1 for each later payment of its extras. */
+  @Column('integer')
+  position!: number;
+
   @Column('uuid')
   orderId!: string;
 
@@ -47,7 +51,7 @@ export class Charge {
   @Column('jsonb')
   reductions!: Reduction[];
 
-  /** What the payer should end up paying. Null until decided; from then on it only falls. */
+  /** What the payer should end up paying. Null until decided. */
   @Column('integer', { nullable: true })
   dueAmount!: number | null;
 

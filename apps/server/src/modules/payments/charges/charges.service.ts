@@ -4,8 +4,6 @@ import {
   PLATFORM_FEE_PERCENT,
   shifted,
   type CareType,
-  type ChargeState,
-  type ChargeStatement,
   type Interval,
   type PaymentChoice,
   type PaymentOutcome,
@@ -24,17 +22,13 @@ import {
   type PriceItem,
 } from '../session-account/price.rules';
 import { PaymentAttemptsService, lockOrder } from './payment-attempts.service';
-import { lockPayer, lockCharge, loadCharge, addToTimeline } from './charge-records';
+import { lockPayer, lockCharge, loadCharge } from './charge-records';
 import { ChargeProcessorService } from './charge-processor.service';
-import { stateOf } from './charge-state.rules';
 import { Charge } from './charge.entity';
 import { HoldSyncService } from './hold-sync.service';
 import { PaymentOrder } from './payment-order.entity';
 import { PaymentRetriesService } from './payment-retries.service';
-import { assertRefundable } from './refund.rules';
 import { RefundSyncService } from './refund-sync.service';
-import { readStatements } from './statement.views';
-import { TimelineEntry } from './timeline-entry.entity';
 
 // A failed capture, a fresh hold and its capture on each of two cards, then a refund.
 const ROUNDS_TO_CATCH_UP = 6;
@@ -158,62 +152,6 @@ export class ChargesService {
 
   releaseOrder(tx: Tx, orderId: string): Promise<void> {
     return this.releaseWhere(tx, { orderId }, 'not_booked');
-  }
-
-  /** Holds back the capture, or the earnings, until `resolve`. */
-  async freeze(tx: Tx, reference: string): Promise<void> {
-    const records = await lockCharge(tx, { reference });
-    const { charge } = records;
-    if (charge.disputed) return;
-    if (charge.payoutDueAt && charge.payoutDueAt <= tx.now) {
-      throw Refusal.conflict('too_late_to_dispute', 'The time to report a problem has passed.');
-    }
-    charge.disputed = true;
-    await addToTimeline(tx, records, 'frozen');
-    await this.processor.advance(tx, records);
-  }
-
-  /** Ends a freeze. `returned` is what the payer is let off or given back. */
-  async resolve(tx: Tx, reference: string, returned: number): Promise<void> {
-    const records = await lockCharge(tx, { reference });
-    const { charge } = records;
-    if (charge.disputed) await addToTimeline(tx, records, 'unfrozen');
-    charge.disputed = false;
-    if (returned > 0) Object.assign(charge, reducedBy(charge, 'dispute', returned));
-    await this.processor.advance(tx, records);
-  }
-
-  /** Resolves to false if a refund with this `requestId` was made before. */
-  async refund(
-    tx: Tx,
-    reference: string,
-    request: { amount: number; requestId?: string }
-  ): Promise<boolean> {
-    const records = await lockCharge(tx, { reference });
-    const { charge } = records;
-    const { requestId } = request;
-    if (
-      requestId &&
-      (await tx.manager.existsBy(TimelineEntry, { chargeId: charge.id, requestId }))
-    ) {
-      return false;
-    }
-    await this.calls.assertNotPaused(tx);
-    assertRefundable(charge, request.amount);
-    Object.assign(charge, reducedBy(charge, 'refund', request.amount));
-    await addToTimeline(tx, records, 'refund_requested', request);
-    await this.processor.advance(tx, records);
-    return true;
-  }
-
-  async state(db: Queryable, reference: string): Promise<ChargeState> {
-    const charge = await db.manager.findOneBy(Charge, { reference });
-    if (!charge) throw Refusal.notFound('payment');
-    return stateOf(charge);
-  }
-
-  statements(db: Queryable, references: string[]): Promise<ChargeStatement[]> {
-    return readStatements(db, references);
   }
 
   async assertNoDebt(db: Queryable, payerId: string): Promise<void> {

@@ -50,7 +50,8 @@ export class HoldSyncService implements OnModuleInit {
     return this.calls.inTurnUnlessPaused(holdId, async () => {
       const hold = await this.database.row<HoldToSync>(sql`
         SELECT holds.*, holds.prompts AS webhook_count, charges.payer_id AS customer_id,
-          charges.reference, cards.method_id, ${payerEmail(sql`charges.payer_id`)} AS email,
+          CASE charges.position WHEN 0 THEN charges.reference ELSE charges.id END AS reference,
+          cards.method_id, ${payerEmail(sql`charges.payer_id`)} AS email,
           EXISTS (SELECT FROM money_concerns WHERE subject_id = holds.id AND kind = 'unknown_amount')
             AS awaits_amount
         FROM holds JOIN charges ON charges.id = holds.charge_id

@@ -4,6 +4,7 @@ import {
   idField,
   instantField,
   shifted,
+  type ChargeState,
   type PageQuery,
   type paymentRoutes,
 } from '@tendnest/shared';
@@ -11,8 +12,12 @@ import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import { Clock, Cursor, DatabaseService, Refusal, type Reply } from '#platform';
 import { creditBalance } from '../ledger/balances.service';
-import { accountOf } from '../session-account/session-account.rules';
-import { CHARGE_FACTS } from '../session-account/session-account.sql';
+import {
+  bySession,
+  CHARGE_FACTS,
+  DEPENDANT_NAMES,
+  type OfSession,
+} from '../session-account/session-account.sql';
 import { loadCharge } from './charge-records';
 import { stateOf } from './charge-state.rules';
 import type { Charge } from './charge.entity';
@@ -29,10 +34,12 @@ const SUMMARY = sql`
   (SELECT display_name FROM users WHERE id = payee_id) AS caregiver_name`;
 
 function summaryOf(
-  charge: NamedCharge
-): NamedCharge & Awaited<Reply<Routes['history']>>['items'][number] {
-  const account = accountOf([charge]);
-  return { ...charge, account, total: account.total, start: charge.startsAt, end: charge.endsAt };
+  charges: OfSession<NamedCharge>
+): NamedCharge & ChargeState & Awaited<Reply<Routes['history']>>['items'][number] {
+  const [care] = charges;
+  const state = stateOf(...charges);
+  const end = (charges.at(-1) ?? care).endsAt;
+  return { ...care, ...state, total: state.account.total, start: care.startsAt, end };
 }
 
 /** A payer's view of their charges. */
@@ -47,12 +54,15 @@ export class ReceiptViews {
     const after = historyCursor.read(cursor);
     const rows = await this.database.rows<NamedCharge>(
       sql`
-        SELECT ${SUMMARY} FROM charges WHERE payer_id = ${payerId} AND activity_at IS NOT NULL
-          ${after ? sql`AND (starts_at, id) < (${after[0]}, ${after[1]})` : empty}
-        ORDER BY starts_at DESC, id DESC LIMIT ${limit + 1}`,
+        SELECT ${SUMMARY} FROM charges WHERE reference = ANY(ARRAY(
+          SELECT reference FROM charges
+          WHERE payer_id = ${payerId} AND position = 0 AND activity_at IS NOT NULL
+            ${after ? sql`AND (starts_at, id) < (${after[0]}, ${after[1]})` : empty}
+          ORDER BY starts_at DESC, id DESC LIMIT ${limit + 1}))
+        ORDER BY position, starts_at DESC, id DESC`,
       { prepared: true }
     );
-    return historyCursor.page(rows.map(summaryOf), limit, (row) => [row.start, row.id]);
+    return historyCursor.page(bySession(rows).map(summaryOf), limit, (row) => [row.start, row.id]);
   }
 
   debt(payerId: string): Reply<Routes['debt']> {
@@ -67,30 +77,30 @@ export class ReceiptViews {
   }
 
   async read(payerId: string, reference: string): Reply<Routes['receipt']> {
-    const charge = await this.database.row<
-      NamedCharge & ChargeWithTimeline & { confirmed: boolean }
+    const [charge, ...further] = await this.database.rows<
+      NamedCharge & ChargeWithTimeline & { confirmed: boolean; dependantNames: string[] }
     >(
       sql`
-        SELECT ${SUMMARY}, order_id, secured, ${TIMELINE},
+        SELECT ${SUMMARY}, order_id, secured, ${TIMELINE}, ${DEPENDANT_NAMES} AS dependant_names,
           (SELECT state = 'authorised' FROM payment_orders WHERE id = order_id) AS confirmed
-        FROM charges WHERE reference = ${reference} AND payer_id = ${payerId}`,
+        FROM charges WHERE reference = ${reference} AND payer_id = ${payerId} ORDER BY position`,
       { prepared: true }
     );
     if (!charge) throw Refusal.notFound('payment');
-    const needsPayer = charge.confirmed && charge.status === 'failed';
+    const failed = [charge, ...further].find(({ status }) => status === 'failed');
     const holdAt = shifted(charge.startsAt, -HOLD_AHEAD_MS);
     const awaitsHold = charge.confirmed && charge.dueAmount === null && !charge.secured;
     return {
-      ...summaryOf(charge),
-      ...stateOf(charge),
-      ...(needsPayer ? await this.latestTry(charge) : NO_TRY),
+      ...summaryOf([charge, ...further]),
+      ...(failed && charge.confirmed ? await this.latestTry(failed) : NO_TRY),
       unconfirmed: charge.confirmed
         ? null
         : { type: charge.caregiverName === null ? 'quick_care' : 'booking', id: charge.orderId },
       booked: charge.confirmed && charge.caregiverName !== null,
       number: receiptNumber(charge),
+      dependantNames: charge.dependantNames,
       holdAt: awaitsHold && holdAt > this.clock.now() ? holdAt : null,
-      timeline: timelineOf(charge),
+      timeline: timelineOf([charge, ...further]),
     };
   }
 

@@ -10,7 +10,7 @@ import {
   type Reply,
 } from '#platform';
 import { ProviderCallsService } from '../provider/provider-calls.service';
-import { lockPayer, loadCharge } from './charge-records';
+import { chargesOfSession, lockPayer, loadCharge } from './charge-records';
 import { ChargesService } from './charges.service';
 import { ReceiptViews } from './receipt.views';
 import { PaymentRetriesService } from './payment-retries.service';
@@ -57,8 +57,9 @@ export class ReceiptsController {
     await this.limits.spend(RETRIES, caller.id);
     await this.database.transaction(async (tx) => {
       await lockPayer(tx, caller.id);
-      const records = await loadCharge(tx, { reference: params.id, payerId: caller.id });
-      await this.retries.retry(tx, records, body.cardId);
+      for (const { id } of await chargesOfSession(tx, params.id)) {
+        await this.retries.retry(tx, await loadCharge(tx, { id, payerId: caller.id }), body.cardId);
+      }
     });
     return this.check({ caller, params });
   }

@@ -1,7 +1,7 @@
 import type { ChargeStatement } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import type { Queryable } from '#platform';
-import { CHARGE_FACTS } from '../session-account/session-account.sql';
+import { bySession, CHARGE_FACTS } from '../session-account/session-account.sql';
 import { stateOf } from './charge-state.rules';
 import type { Charge } from './charge.entity';
 
@@ -18,29 +18,33 @@ export const TIMELINE = sql`(
   FROM charge_moments entry LEFT JOIN cards ON cards.id = entry.card_id
   WHERE charge_id = charges.id) AS timeline`;
 
-export function timelineOf({ timeline }: ChargeWithTimeline): ShownEntry[] {
-  return timeline.map((entry) => ({ ...entry, at: new Date(entry.at) }));
+export function timelineOf(charges: ChargeWithTimeline[]): ShownEntry[] {
+  return charges
+    .flatMap(({ timeline }) => timeline.map((entry) => ({ ...entry, at: new Date(entry.at) })))
+    .sort((a, b) => a.at.getTime() - b.at.getTime());
 }
 
 export async function readStatements(
   db: Queryable,
   references: string[]
 ): Promise<ChargeStatement[]> {
-  const charges = await db.rows<ChargeWithTimeline>(
+  const rows = await db.rows<ChargeWithTimeline>(
     sql`
-      SELECT reference, secured, payout_due_at, ${CHARGE_FACTS}, ${TIMELINE}
-      FROM charges WHERE reference = ANY(${references})`,
+      SELECT reference, position, secured, payout_due_at, ${CHARGE_FACTS}, ${TIMELINE}
+      FROM charges WHERE reference = ANY(${references}) ORDER BY position`,
     { prepared: true }
   );
-  return charges.map((charge) => {
-    const state = stateOf(charge);
+  return bySession(rows).map((charges) => {
+    const [charge] = charges;
+    const state = stateOf(...charges);
     return {
       ...state,
       fee: state.account.fee,
       caregiverAmount: state.account.caregiverAmount,
       reference: charge.reference,
       number: receiptNumber(charge),
-      timeline: timelineOf(charge),
+      timeline: timelineOf(charges),
+      charges: charges.map((each) => ({ position: each.position, ...stateOf(each) })),
     };
   });
 }

@@ -10,14 +10,16 @@ import {
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { Cursor, DatabaseService, type Reply } from '#platform';
+import { stateOf } from '../charges/charge-state.rules';
 import type { Charge } from '../charges/charge.entity';
 import { uncollectedCharges } from '../ledger/balances.service';
-import { shareToCollect, totalOf } from '../session-account/price.rules';
-import { accountOf } from '../session-account/session-account.rules';
+import { settledOf, shareToCollect, totalOf } from '../session-account/price.rules';
 import {
+  bySession,
   CHARGE_FACTS,
   likeChargesJson,
   type LikeCharges,
+  type OfSession,
 } from '../session-account/session-account.sql';
 import { payoutStandingJson, type PayoutStanding } from './payout.views';
 
@@ -27,8 +29,12 @@ interface SummaryRow {
   credits: Partial<Record<LedgerAccount, number>> | null;
   upcoming: LikeCharges[];
   uncollected: LikeCharges[];
+  nextDueAt: Date | null;
+  nextDue: LikeCharges[];
   standing: PayoutStanding;
 }
+
+type Earning = Charge & { clientName: string; paidOut: boolean };
 
 const timeCursor = new Cursor(z.tuple([instantField, idField]));
 
@@ -36,6 +42,11 @@ const IS_UPCOMING = sql`due_amount IS NULL AND (SELECT state FROM payment_orders
 // Work that came to nothing stays listed. This is the condition of the index `charges_earned`.
 const IS_EARNED = sql`(due_amount > 0 OR captured_amount > 0
   OR reductions @> '[{"reason": "written_off"}]' OR reductions @> '[{"reason": "dispute"}]')`;
+// Its first two parts are the condition of the index `charges_maturing`.
+const IS_MATURING = sql`NOT matured AND payout_due_at IS NOT NULL AND NOT disputed
+  AND NOT chargeback_open AND captured_amount - refunded_amount BETWEEN 1 AND due_amount`;
+
+const EARLIEST_FIRST: EarningStage[] = ['frozen', 'collecting', 'pending', 'released'];
 
 /** Each stage is counted in one figure of the summary. */
 function stageOf(charge: Charge): EarningStage {
@@ -44,6 +55,14 @@ function stageOf(charge: Charge): EarningStage {
   if (charge.capturedAmount === 0) return 'collecting';
   if (charge.disputed || charge.chargebackOpen) return 'frozen';
   return charge.matured ? 'released' : 'pending';
+}
+
+/** The charge whose pay is furthest from the bank speaks for its session. */
+function laggard(charges: OfSession<Earning>): Earning {
+  const waiting = EARLIEST_FIRST.flatMap((stage) =>
+    charges.filter((charge) => stageOf(charge) === stage).toReversed()
+  );
+  return waiting.find(({ paidOut }) => !paidOut) ?? waiting[0] ?? charges[0];
 }
 
 /** A payout takes the whole balance, so only what joined it since the last one is still waiting. */
@@ -61,17 +80,22 @@ export class EarningsViews {
   constructor(private readonly database: DatabaseService) {}
 
   async summary(payeeId: string): Reply<Routes['summary']> {
-    const { credits, upcoming, uncollected, standing } = await this.database.one<SummaryRow>(
+    const maturing = sql`payee_id = ${payeeId} AND ${IS_MATURING}`;
+    const soonest = sql`(SELECT min(payout_due_at) FROM charges WHERE ${maturing})`;
+    const row = await this.database.one<SummaryRow>(
       sql`
         SELECT ${payoutStandingJson(payeeId)} AS standing,
           ${likeChargesJson(sql`payee_id = ${payeeId} AND ${IS_UPCOMING}`)} AS upcoming,
-          ${uncollectedCharges(payeeId)} AS uncollected,
+          ${uncollectedCharges(payeeId)} AS uncollected, ${soonest} AS next_due_at,
+          ${likeChargesJson(sql`${maturing} AND payout_due_at = ${soonest}`)} AS next_due,
           (SELECT json_object_agg(account, credit) FROM (
             SELECT account, -sum(amount) AS credit FROM ledger_lines
             WHERE member_id = ${payeeId} GROUP BY account) sums) AS credits`,
       { prepared: true }
     );
+    const { credits, upcoming, uncollected, nextDueAt, nextDue, standing } = row;
     return {
+      nextPayout: nextDueAt && { at: nextDueAt, amount: settledOf(nextDue).caregiverAmount },
       upcoming: shareToCollect(upcoming),
       uncollected: shareToCollect(uncollected),
       pending: credits?.pending ?? 0,
@@ -89,21 +113,40 @@ export class EarningsViews {
   ): Reply<Routes['sessions']> {
     const after = timeCursor.read(cursor);
     const [beyond, direction] = (upcoming ? ['>', 'ASC'] : ['<', 'DESC']).map(raw);
-    const charges = await this.database.rows<Charge & { clientName: string; paidOut: boolean }>(
+    const rows = await this.database.rows<Earning>(
       sql`
         SELECT id, reference, care_type, time_zone, starts_at, ends_at, secured, matured,
           payout_due_at, ${CHARGE_FACTS}, ${isPaidOut(payeeId)} AS paid_out,
           (SELECT display_name FROM users WHERE id = payer_id) AS client_name
-        FROM charges WHERE payee_id = ${payeeId} AND ${upcoming ? IS_UPCOMING : IS_EARNED}
-          ${after ? sql`AND (starts_at, id) ${beyond} (${after[0]}, ${after[1]})` : empty}
-        ORDER BY starts_at ${direction}, id ${direction} LIMIT ${limit + 1}`,
+        FROM charges WHERE reference = ANY(ARRAY(
+          SELECT reference FROM charges
+          WHERE payee_id = ${payeeId} AND position = 0 AND ${upcoming ? IS_UPCOMING : IS_EARNED}
+            ${after ? sql`AND (starts_at, id) ${beyond} (${after[0]}, ${after[1]})` : empty}
+          ORDER BY starts_at ${direction}, id ${direction} LIMIT ${limit + 1}))
+        ORDER BY position, starts_at ${direction}, id ${direction}`,
       { prepared: true }
     );
-    const items = charges.map((charge) => {
-      const account = accountOf([charge]);
+    const items = bySession(rows).map((charges) => {
+      const [care] = charges;
+      const { account, refundedAmount } = stateOf(...charges);
       const { total: amount, fee, caregiverAmount } = account;
-      const times = { start: charge.startsAt, end: charge.endsAt };
-      return { ...charge, ...times, account, amount, fee, caregiverAmount, stage: stageOf(charge) };
+      const last = laggard(charges);
+      const progress = {
+        stage: stageOf(last),
+        payoutDueAt: last.payoutDueAt,
+        paidOut: last.paidOut,
+      };
+      const times = { start: care.startsAt, end: (charges.at(-1) ?? care).endsAt };
+      return {
+        ...care,
+        ...times,
+        ...progress,
+        account,
+        amount,
+        refundedAmount,
+        fee,
+        caregiverAmount,
+      };
     });
     return timeCursor.page(items, limit, (item) => [item.start, item.id]);
   }

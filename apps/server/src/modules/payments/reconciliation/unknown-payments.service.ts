@@ -29,7 +29,7 @@ function standingOf(payment: ProviderPayment): string {
   return payment.refunds.at(-1)?.failed ? 'Its refund failed.' : 'The money was taken.';
 }
 
-/** Payments for bookings that were made after the backup. They stay outside the ledger. */
+/** Payments for bookings and extras that were made after the backup. They stay outside the ledger. */
 @Injectable()
 export class UnknownPaymentsService {
   constructor(
@@ -86,7 +86,7 @@ export class UnknownPaymentsService {
       memberId,
       providerId: toProviderId('hold', holdId),
       amount,
-      detail: `This is for a booking that was made after the backup. ${standingOf(payment)}`,
+      detail: `This is for an extra or a booking that was made after the backup. ${standingOf(payment)}`,
     });
   }
 }

@@ -4,6 +4,7 @@ import {
   splitFee,
   type PriceItemKind,
   type ReductionReason,
+  type SettledInCents,
 } from '@tendnest/shared';
 import { total } from '../charges/charge-plan.rules';
 import type { ChargeFacts, LikeCharges } from './session-account.sql';
@@ -68,6 +69,38 @@ export function sharesOf(charge: ChargeFacts, part: number): ReturnType<typeof s
   return { fee, caregiverAmount: part - fee };
 }
 
+/** What was paid and kept of these charges, by what it was for and by who gets it. */
+export function settledOf(charges: (ChargeFacts & { count?: number })[]): SettledInCents {
+  const sums = { total: 0, care: 0, expenses: 0, tips: 0, fee: 0, caregiverAmount: 0 };
+  for (const { count = 1, ...charge } of charges) {
+    const kept = keptOf(charge);
+    const free = charge.items.filter(({ bearsFee }) => !bearsFee);
+    const care = shareOf(kept, charge.amount - sumOf(free), charge.amount);
+    const tipped = sumOf(free.filter(({ kind }) => kind === 'tip'));
+    const tips = tipped && shareOf(kept - care, tipped, sumOf(free));
+    const { fee, caregiverAmount } = sharesOf(charge, kept);
+    sums.total += count * kept;
+    sums.care += count * care;
+    sums.expenses += count * (kept - care - tips);
+    sums.tips += count * tips;
+    sums.fee += count * fee;
+    sums.caregiverAmount += count * caregiverAmount;
+  }
+  return sums;
+}
+
+/** Takes an amount from each in turn, as far as it has room. */
+export function spread<Each>(
+  amount: number,
+  over: Each[],
+  roomIn: (each: Each) => number
+): [Each, number][] {
+  return over.map((each, index) => {
+    const left = Math.max(0, amount - total(over.slice(0, index), roomIn));
+    return [each, Math.min(left, roomIn(each))];
+  });
+}
+
 /** The payee's share of what these charges have still to capture, which is not yet in the ledger. */
 export function shareToCollect(charges: LikeCharges[]): number {
   return total(charges, (like) => like.count * sharesOf(like, uncollectedOn(like)).caregiverAmount);
@@ -91,9 +124,9 @@ export function reductionsTo(charge: ChargeFacts, { amount, reason }: Price): Re
   return [{ reason, amount: Math.max(0, charge.amount - amount) }].filter(isSomething);
 }
 
-/** The columns of a charge once it is decided at this price. */
-export function decidedAt(charge: ChargeFacts, price: Price): Decision {
-  const reductions = reductionsTo(charge, price);
+/** The columns of a charge once it is decided at this price, or else in full. */
+export function decidedAt(charge: ChargeFacts, price?: Price): Decision {
+  const reductions = price ? reductionsTo(charge, price) : [];
   return { dueAmount: charge.amount - sumOf(reductions), reductions };
 }
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { careItem, raisedBy, reducedBy, sumOf } from './price.rules';
+import { careItem, raisedBy, reducedBy, settledOf, spread, sumOf, totalOf } from './price.rules';
 import { accountOf } from './session-account.rules';
 
 function paidCharge(items, feePercent = 10) {
@@ -61,5 +61,37 @@ test('each amount that goes back keeps its own reason, in any order', () => {
       }
     }),
     { seed: 1, numRuns: 500 }
+  );
+});
+
+test('however much goes back of care and extras, the parts add up and only care bears the fee', () => {
+  const cents = fc.integer({ min: 1, max: 9000 });
+  const item = fc.oneof(
+    fc
+      .integer({ min: 1, max: 200 })
+      .map((minutes) => ({ ...careItem(2145, minutes), kind: 'time' })),
+    fc.record({
+      kind: fc.constantFrom('tip', 'expense'),
+      amount: cents,
+      bearsFee: fc.constant(false),
+    })
+  );
+  const further = fc.array(fc.array(item, { minLength: 1, maxLength: 3 }), { maxLength: 3 });
+  fc.assert(
+    fc.property(further, fc.nat(100), (payments, percent) => {
+      const charges = [[careItem(2145, 180)], ...payments].map((items) => paidCharge(items));
+      const returned = Math.floor((sumOf(charges) * percent) / 100);
+      for (const [charge, part] of spread(returned, charges, totalOf)) {
+        Object.assign(charge, reducedBy(charge, 'refund', part), { refundedAmount: part });
+      }
+      const { lines, total, fee, caregiverAmount } = accountOf(charges);
+      const { care, tips, expenses, ...settled } = settledOf(charges);
+      expect(total).toBe(sumOf(charges) - returned);
+      expect([sumOf(lines), care + tips + expenses]).toEqual([total, total]);
+      expect(settled).toEqual({ total, fee, caregiverAmount });
+      expect(Math.min(care, tips, expenses)).toBeGreaterThanOrEqual(0);
+      expect(Math.abs(10 * fee - care)).toBeLessThanOrEqual(5 * charges.length);
+    }),
+    { seed: 2, numRuns: 300 }
   );
 });

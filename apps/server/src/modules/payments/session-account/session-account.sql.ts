@@ -32,8 +32,22 @@ const FACTS_AS_JSON = raw(
 /** SQL for a session's charges, oldest first, as `accountOf` takes them. */
 export function sessionChargesJson(sessionId: Sql): Sql {
   return sql`(
-    SELECT coalesce(json_agg(json_build_object(${FACTS_AS_JSON}) ORDER BY id), '[]')
+    SELECT coalesce(json_agg(json_build_object(${FACTS_AS_JSON}) ORDER BY position), '[]')
     FROM charges WHERE reference = ${sessionId})`;
+}
+
+/** One for each of a session's charges, from that for its care. */
+export type OfSession<Row> = [care: Row, ...further: Row[]];
+
+/** Groups charges that come in order of position. Sessions keep the order of their first rows. */
+export function bySession<Row extends { reference: string }>(charges: Row[]): OfSession<Row>[] {
+  const sessions = new Map<string, OfSession<Row>>();
+  for (const charge of charges) {
+    const known = sessions.get(charge.reference);
+    if (known) known.push(charge);
+    else sessions.set(charge.reference, [charge]);
+  }
+  return [...sessions.values()];
 }
 
 export type LikeCharges = ChargeFacts & { count: number };
@@ -43,4 +57,17 @@ export function likeChargesJson(condition: Sql): Sql {
   return sql`(
     SELECT coalesce(json_agg(json_build_object(${FACTS_AS_JSON}, 'count', count)), '[]')
     FROM (SELECT ${CHARGE_FACTS}, count(*) FROM charges WHERE ${condition} GROUP BY ${CHARGE_FACTS}) alike)`;
+}
+
+/** SQL for whom each row of `charges` paid to have cared for. */
+export const DEPENDANT_NAMES = sql`ARRAY(
+  SELECT d.name FROM bookings b JOIN jobs j ON j.id = b.job_id
+  JOIN dependants d ON d.id = ANY(j.dependant_ids)
+  WHERE b.id = charges.order_id ORDER BY d.id)`;
+
+/** SQL for the rate at which a session's care is charged. A skipped session has none, and gives 0. */
+export function hourlyRateOf(sessionId: Sql): Sql {
+  return sql`coalesce((
+    SELECT (items -> 0 ->> 'hourlyRate')::int FROM charges
+    WHERE reference = ${sessionId} AND position = 0), 0)`;
 }

@@ -1,0 +1,92 @@
+import {
+  calendarDayOf,
+  dayTileTexts,
+  monthText,
+  nearDayText,
+  type EarningsSummary,
+  type YearTotals,
+} from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card, Column, Divider, Row, Skeleton, Text, ValueRow } from '@/components';
+import { useMoney, useNow } from '@/services';
+import { themed } from '@/theme';
+
+const MONTHS_BACK = [5, 4, 3, 2, 1, 0];
+const BAR_HEIGHT = 56;
+
+function firstDayOf(today: string, monthsBack: number): string {
+  const day = new Date(`${today.slice(0, 7)}-01`);
+  day.setUTCMonth(day.getUTCMonth() - monthsBack);
+  return day.toISOString().slice(0, 10);
+}
+
+function NextPayout({ summary }: { summary: EarningsSummary }): ReactElement {
+  const { money } = useMoney();
+  const now = useNow();
+  const { nextPayout, payoutStatus } = summary;
+  if (!nextPayout) return <ValueRow label="Next payout" value="None due" />;
+  const when =
+    payoutStatus === 'active' ? nearDayText(nextPayout.at, undefined, now) : 'Needs your bank';
+  return <ValueRow label={`Next payout · ${when}`} value={money(nextPayout.amount)} />;
+}
+
+interface Props {
+  summary: EarningsSummary;
+  totals: { data?: { years: YearTotals[] }; isLoading: boolean };
+}
+
+/** This month's earnings beside the five before it, and the next payout. */
+export function ThisMonth({ summary, totals }: Props): ReactElement | null {
+  const styles = useStyles();
+  const { money } = useMoney();
+  const today = calendarDayOf(useNow());
+  const { data, isLoading } = totals;
+  if (isLoading) return <Skeleton cards={1} />;
+  if (!data?.years.length) return null;
+  const known = data.years.flatMap(({ months }) => months);
+  const months = MONTHS_BACK.map((back) => {
+    const day = firstDayOf(today, back);
+    const earned = known.find(({ month }) => day.startsWith(month))?.caregiverAmount ?? '0';
+    return { day, earned, isCurrent: back === 0 };
+  });
+  const highest = Math.max(1, ...months.map(({ earned }) => Number(earned)));
+  return (
+    <Card>
+      <Column gap={0} accessible>
+        <Text variant="overline">This month</Text>
+        <Text variant="display">{money(months.at(-1)?.earned ?? '0')}</Text>
+      </Column>
+      <Row
+        align="flex-end"
+        accessible
+        role="img"
+        aria-label={months
+          .map(({ day, earned }) => `${monthText(day)}: ${money(earned)}`)
+          .join(', ')}
+      >
+        {months.map(({ day, earned, isCurrent }) => (
+          <Column key={day} gap={4} grow>
+            <View
+              style={[
+                styles.bar,
+                isCurrent && styles.current,
+                { height: (BAR_HEIGHT * Number(earned)) / highest },
+              ]}
+            />
+            <Text variant="caption" align="center" numberOfLines={1} adjustsFontSizeToFit>
+              {dayTileTexts(day).month}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+      <Divider />
+      <NextPayout summary={summary} />
+    </Card>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  bar: { minHeight: 2, borderRadius: 4, backgroundColor: colours.fieldOutline },
+  current: { backgroundColor: colours.action },
+}));

@@ -1,0 +1,97 @@
+import {
+  durationText,
+  extraStatuses,
+  extraText,
+  type ExtrasPhase,
+  type SessionExtra,
+} from '@tendnest/shared';
+import { useState, type ReactElement } from 'react';
+import { Button, Column, IconTile, Pill, Row, Text, toast } from '@/components';
+import { PhotoViewer } from '@/features/media';
+import { haptics, useMe, useMoney } from '@/services';
+import { useApproveExtra, useDeclineExtra } from '@/services/api/endpoints/extras';
+
+const GLYPHS = {
+  time: 'time-outline',
+  expense: 'receipt-outline',
+  tip: 'heart-outline',
+  care: 'checkmark-done-outline',
+} as const;
+
+interface Props {
+  extra: SessionExtra;
+  phase: ExtrasPhase;
+}
+
+function Answers({ extra, phase }: Props): ReactElement {
+  const { role } = useMe();
+  const { money } = useMoney();
+  const approval = useApproveExtra();
+  const refusal = useDeclineExtra();
+  const params = { id: extra.id };
+  const isOwn = extra.askedBy === role;
+  const no = isOwn ? 'Withdraw' : 'Decline';
+  const yes =
+    role === 'client'
+      ? `${phase === 'missed' ? 'Confirm and pay' : 'Agree to'} ${money(extra.amount)}`
+      : `Stay ${durationText(extra.minutes ?? 0)} more`;
+  return (
+    <>
+      <Button
+        variant="quiet"
+        compact
+        label={no}
+        spokenLabel={`${no} ${extra.note || extraText(extra)}`}
+        busy={refusal.isPending}
+        onPress={() => refusal.mutateAsync({ params }).catch(toast.error)}
+      />
+      {/* After the session, the family's one payment approves them all. */}
+      {!isOwn && phase !== 'after' && (
+        <Button
+          compact
+          label={yes}
+          busy={approval.isPending}
+          onPress={() =>
+            approval
+              .mutateAsync({ params, body: { expectedCost: extra.amount } })
+              .then(() => haptics.success(), toast.error)
+          }
+        />
+      )}
+    </>
+  );
+}
+
+export function ExtraRow({ extra, phase }: Props): ReactElement {
+  const { money } = useMoney();
+  const [isViewing, setViewing] = useState(false);
+  const { kind, note, photoUrl, status } = extra;
+  return (
+    <Column gap={4}>
+      <Row gap={12} align="flex-start" accessible>
+        <IconTile icon={GLYPHS[kind]} size={36} />
+        <Column gap={4} grow>
+          <Row justify="space-between" wrap>
+            <Text variant="strong">{extraText(extra)}</Text>
+            <Text variant="strong">{money(extra.amount)}</Text>
+          </Row>
+          <Row wrap>
+            <Pill {...extraStatuses[status]} />
+            {note ? <Text variant="small">{note}</Text> : null}
+          </Row>
+        </Column>
+      </Row>
+      {(photoUrl !== null || status === 'pending') && (
+        <Row justify="flex-end" wrap>
+          {photoUrl !== null && (
+            <Button variant="quiet" compact label="See photo" onPress={() => setViewing(true)} />
+          )}
+          {status === 'pending' && <Answers extra={extra} phase={phase} />}
+        </Row>
+      )}
+      {isViewing && photoUrl !== null && (
+        <PhotoViewer photos={[{ url: photoUrl }]} isPrivate onClose={() => setViewing(false)} />
+      )}
+    </Column>
+  );
+}

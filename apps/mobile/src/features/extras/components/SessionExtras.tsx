@@ -1,0 +1,50 @@
+import { dayText, type ExtrasOfSession } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Card, Section } from '@/components';
+import { useMe } from '@/services';
+import { useExtras } from '@/services/api/endpoints/extras';
+import { CaregiverRequests } from './CaregiverRequests';
+import { ExtraRow } from './ExtraRow';
+import { RunningLate } from './RunningLate';
+import { SettleUpForm } from './SettleUpForm';
+import { UnrecordedCare } from './UnrecordedCare';
+
+const ACTIONS = {
+  client: { during: RunningLate, after: SettleUpForm, missed: UnrecordedCare, closed: null },
+  caregiver: {
+    during: CaregiverRequests,
+    after: CaregiverRequests,
+    missed: UnrecordedCare,
+    closed: null,
+  },
+};
+
+function titleOf({ phase }: ExtrasOfSession, isClient: boolean): string {
+  if (phase === 'after') return 'Settle up';
+  if (phase === 'missed') return 'Did the care take place?';
+  return phase === 'during' && isClient ? 'Running late?' : 'Extras';
+}
+
+/** A session's extra time, expenses and tip, with whatever the reader can do about them now. */
+export function SessionExtras({ sessionId }: { sessionId: string }): ReactElement | null {
+  const isClient = useMe().role === 'client';
+  const extras = useExtras({ params: { id: sessionId } }).data;
+  if (!extras) return null;
+  const Actions = ACTIONS[isClient ? 'client' : 'caregiver'][extras.phase];
+  const shown = extras.items.filter(({ status }) => status !== 'withdrawn');
+  if (!Actions && shown.length === 0) return null;
+  const until = Actions && extras.openUntil;
+  return (
+    <Section
+      title={titleOf(extras, isClient)}
+      hint={until ? `Open until ${dayText(until)}` : undefined}
+    >
+      <Card>
+        {shown.map((extra) => (
+          <ExtraRow key={extra.id} extra={extra} phase={extras.phase} />
+        ))}
+        {Actions && <Actions key={sessionId} sessionId={sessionId} extras={extras} />}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,1 @@
+export { SessionExtras } from './components/SessionExtras';

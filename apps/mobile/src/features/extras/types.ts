@@ -1,0 +1,6 @@
+import type { ExtrasOfSession } from '@tendnest/shared';
+
+export interface ExtrasProps {
+  sessionId: string;
+  extras: ExtrasOfSession;
+}

@@ -1,0 +1,1 @@
+export { ExtrasModule } from './extras.module';

@@ -1,0 +1,16 @@
+import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { CalendarFeed } from './calendar-feed.entity';
+import { CalendarFeedsController } from './calendar-feeds.controller';
+import { CalendarFeedsService } from './calendar-feeds.service';
+import { StatementLink } from './statement-link.entity';
+import { StatementLinksService } from './statement-links.service';
+import { StatementViews } from './statement.views';
+import { StatementsController } from './statements.controller';
+
+@Module({
+  imports: [TypeOrmModule.forFeature([CalendarFeed, StatementLink])],
+  controllers: [CalendarFeedsController, StatementsController],
+  providers: [CalendarFeedsService, StatementLinksService, StatementViews],
+})
+export class RecordsModule {}

@@ -1,0 +1,140 @@
+import {
+  accountLineText,
+  calendarDayOf,
+  careTypeNames,
+  centsToDecimal,
+  dateText,
+  minuteOfDayOf,
+  sessionAccountSchema,
+  timeRangeText,
+  type MemberSide,
+  type SettledInCents,
+} from '@tendnest/shared';
+import { stringify } from 'csv-stringify/sync';
+import html from 'html-template-tag';
+import type { WebPage } from '#platform';
+import type { StatementLine } from './statement.views';
+
+export interface Statement {
+  name: string;
+  role: MemberSide;
+  year: number;
+  currency: string;
+  madeAt: Date;
+  lines: StatementLine[];
+  sums: SettledInCents;
+}
+
+type Amounts = [field: keyof SettledInCents, title: string][];
+
+const PARTS: Amounts = [
+  ['care', 'Care'],
+  ['expenses', 'Expenses'],
+  ['tips', 'Tips'],
+];
+
+const LAYOUTS: Record<MemberSide, { title: string; person: string; amounts: Amounts }> = {
+  client: { title: 'Care payments', person: 'Caregiver', amounts: [...PARTS, ['total', 'Paid']] },
+  caregiver: {
+    title: 'Earnings',
+    person: 'Family',
+    amounts: [...PARTS, ['fee', 'Fee'], ['caregiverAmount', 'Earned']],
+  },
+};
+
+function detailsOf({ account }: StatementLine): string {
+  const { lines } = sessionAccountSchema.encode(account);
+  return lines.map((line) => accountLineText(line, String)).join('; ');
+}
+
+function clockTime(instant: Date, timeZone: string): string {
+  const minute = minuteOfDayOf(instant, timeZone);
+  return [Math.floor(minute / 60), minute % 60].map((n) => String(n).padStart(2, '0')).join(':');
+}
+
+/** One row for each session and none for the totals, so that a column can be summed. */
+export function statementCsv({ role, currency, lines }: Statement): string {
+  const { person, amounts } = LAYOUTS[role];
+  const forClient = (cell: string): string[] => (role === 'client' ? [cell] : []);
+  const titles = [
+    ['Date', 'Start', 'End', person, ...forClient('Care for'), 'Kind of care'],
+    amounts.map(([, title]) => title),
+    ['Currency', 'Receipt', 'Details'],
+  ];
+  const rows = lines.map((line) => [
+    calendarDayOf(line.startsAt, line.timeZone),
+    clockTime(line.startsAt, line.timeZone),
+    clockTime(line.endsAt, line.timeZone),
+    line.personName,
+    ...forClient(line.dependantNames.join(', ')),
+    careTypeNames[line.careType],
+    ...amounts.map(([field]) => centsToDecimal(line[field])),
+    currency,
+    // Bare, a spreadsheet would read "12345678E9" as a number.
+    `#${line.number}`,
+    detailsOf(line),
+  ]);
+  return stringify([titles.flat(), ...rows], { bom: true, escape_formulas: true });
+}
+
+export function statementPage(statement: Statement, write: (cents: number) => string): WebPage {
+  const { name, role, year, currency, madeAt, lines, sums } = statement;
+  const { title, person, amounts } = LAYOUTS[role];
+  const figures = (parts: SettledInCents[]): string[] =>
+    amounts.map(([field]) => {
+      const cents = parts.reduce((sum, part) => sum + part[field], 0);
+      return html`<td class="amount">${write(cents)}</td>`;
+    });
+  const table = (heading: string, titles: string[], rows: string[]): string =>
+    html`<h2>${heading}</h2>
+      <section aria-label="${heading}" tabindex="0">
+        <table>
+          <thead>
+            <tr>
+              ${titles.map((each) => html`<th>${each}</th>`)}
+              ${amounts.map(([, each]) => html`<th class="amount">${each}</th>`)}
+            </tr>
+          </thead>
+          ${rows}
+          <tr class="total">
+            <th colspan="${String(titles.length)}">Total</th>
+            ${figures([sums])}
+          </tr>
+        </table>
+      </section>`;
+
+  const people = [...new Map(lines.map((line) => [line.personId, line.personName]))].map(
+    ([id, personName]) =>
+      html`<tr>
+        <td>${personName}</td>
+        ${figures(lines.filter(({ personId }) => personId === id))}
+      </tr>`
+  );
+  const sessions = lines.map((line) => {
+    const { startsAt, endsAt, timeZone, dependantNames } = line;
+    const forWhom = dependantNames.length > 0 ? ` for ${dependantNames.join(', ')}` : '';
+    return html`<tr>
+      <td>
+        ${dateText(startsAt, timeZone)}<small>${timeRangeText(startsAt, endsAt, timeZone)}</small>
+      </td>
+      <td>${line.personName}<small>Receipt ${line.number}</small></td>
+      <td>${careTypeNames[line.careType]}${forWhom}<small>${detailsOf(line)}</small></td>
+      ${figures([line])}
+    </tr>`;
+  });
+  const tables =
+    lines.length === 0
+      ? html`<p>No care in ${String(year)} has been paid for.</p>`
+      : table('Summary', [person], people) +
+        table('Sessions', ['Date', person, 'Kind of care'], sessions);
+  return {
+    title: `${title} in ${year}`,
+    wide: true,
+    body: html`<p>
+        For ${name}, as of ${dateText(madeAt, lines.at(-1)?.timeZone)}. Amounts are in ${currency},
+        after refunds, and go by the day of the care.
+      </p>
+      <p class="screen-only">To print it or save a PDF, choose Print in your browser's menu.</p>
+      $${tables}`,
+  };
+}

@@ -1,0 +1,280 @@
+import * as cast from '@tendnest/dev/cast';
+import {
+  DAY_MS,
+  disputeOperatorRoutes,
+  earningsRoutes,
+  HOUR_MS,
+  memberOperatorRoutes,
+  paymentRoutes,
+  reviewRoutes,
+  sessionRoutes,
+} from '@tendnest/shared';
+import { expect, test } from 'vitest';
+import { about, minutesAfter, noticesOf, providerBooks, sessionsOf } from '../../support/bookings';
+import { parties } from '../../support/parties';
+import { linesOf, moneyDesk } from '../../support/session-money';
+import { stackForFile } from '../../support/stack';
+import { tablesHolding } from '../../support/traces';
+
+const { approveExtra, askForExtra, declineExtra, readExtras, readSession, settleUp } = cast;
+const stack = await stackForFile();
+const operator = await cast.newOperator(stack);
+const desk = moneyDesk(stack, operator);
+
+const time = (minutes) => ({ kind: 'time', minutes });
+const tip = (amount) => ({ kind: 'tip', amount });
+const expense = (amount, more = {}) => ({ kind: 'expense', amount, note: 'Zoo tickets', ...more });
+const refusal = (attempt) =>
+  attempt.then(
+    () => 'allowed',
+    ({ code }) => code
+  );
+const statuses = async (member, session) =>
+  (await readExtras(member, session)).items.map(({ status }) => status);
+const taken = async (client) =>
+  (await providerBooks(stack, client)).flatMap(([status, cents]) =>
+    status === 'succeeded' ? cents : []
+  );
+
+async function finished(card) {
+  const story = await parties(stack, card);
+  return { ...story, session: await story.finish() };
+}
+
+async function underWay() {
+  const story = await parties(stack);
+  const session = await story.book();
+  await stack.travelTo(session.start);
+  await cast.checkIn(story.caregiver, session);
+  return { ...story, session };
+}
+
+test('40 minutes, an expense and a tip on 8 h at 22.00 are one payment, with a fee on the time alone', async () => {
+  const { client, caregiver, book, receipt, earnings, payouts } = await parties(stack);
+  await cast.setUpPayouts(caregiver);
+  const session = await book(1, { rate: '22.00', durationMin: 480 });
+  await cast.stayLate(stack, caregiver, session, 40);
+  expect((await receipt(session)).account).toMatchObject({
+    total: '176.00',
+    fee: '17.60',
+    caregiverAmount: '158.40',
+  });
+  expect(await readExtras(caregiver, session)).toMatchObject({
+    phase: 'after',
+    lateMinutes: 40,
+    cardLabel: null,
+  });
+
+  await askForExtra(caregiver, session, time(40));
+  await askForExtra(caregiver, session, expense('18,50'));
+  expect(await taken(client)).toEqual([17600]);
+  expect(await readExtras(client, session)).toMatchObject({ lateMinutes: 0, allowance: '157.50' });
+  expect(await refusal(settleUp(client, session, { tip: '10', expectedCost: '24.67' }))).toBe(
+    'cost_changed'
+  );
+  await stack.advance(HOUR_MS);
+  const account = await settleUp(client, session, { tip: '10', expectedCost: '43.17' });
+
+  expect(linesOf(account)).toEqual(['care 176.00', 'time 14.67', 'expense 18.50', 'tip 10.00']);
+  expect(account).toMatchObject({
+    stage: 'paid',
+    total: '219.17',
+    fee: '19.07',
+    caregiverAmount: '200.10',
+  });
+  expect(await taken(client)).toEqual([17600, 4317]);
+  expect((await client.call(paymentRoutes.history)).items).toMatchObject([{ account }]);
+  expect((await caregiver.call(earningsRoutes.sessions)).items).toMatchObject([{ account }]);
+  expect(await receipt(session)).toMatchObject({
+    account,
+    capturedAmount: '219.17',
+    dependantNames: client.dependants.map(({ name }) => name),
+  });
+  expect(await sessionsOf(client, 'past')).toHaveLength(1);
+  expect((await earnings()).nextPayout.amount).toBe('158.40');
+  await stack.advance(2 * DAY_MS);
+  expect(payouts().map(([cents]) => cents)).toEqual([15840, 1320 + 1850 + 1000]);
+});
+
+test('nothing is charged without the yes of the client, and a second yes changes nothing', async () => {
+  const { client, caregiver, session } = await finished();
+  const asked = await askForExtra(caregiver, session, expense('12'));
+  expect(await refusal(approveExtra(caregiver, asked))).toBe('own_request');
+  await expect(askForExtra(caregiver, session, tip('5'))).rejects.toMatchObject({ status: 400 });
+  await expect(askForExtra(client, session, expense('5'))).rejects.toMatchObject({ status: 400 });
+  await expect(askForExtra(caregiver, session, expense('5', { note: ' ' }))).rejects.toMatchObject({
+    status: 400,
+  });
+  await Promise.all([approveExtra(client, asked), approveExtra(client, asked, '12.00')]);
+  expect(await refusal(declineExtra(client, asked))).toBe('extra_approved');
+
+  const declined = await declineExtra(client, await askForExtra(caregiver, session, time(10)));
+  expect(await refusal(approveExtra(client, declined))).toBe('extra_declined');
+  expect(await noticesOf(caregiver, 'extra_declined')).toHaveLength(1);
+
+  const both = await askForExtra(caregiver, session, time(30));
+  expect(await askForExtra(client, session, time(30))).toMatchObject({
+    id: both.id,
+    status: 'approved',
+  });
+  expect((await taken(client)).sort()).toEqual([1000, 1200, 6000]);
+});
+
+test('tips and expenses share one cap, which a declined request gives back', async () => {
+  const { client, caregiver, session } = await finished();
+  const large = await askForExtra(caregiver, session, expense('90'));
+  await expect(askForExtra(client, session, tip('10.01'))).rejects.toThrow(
+    '$100.00, and $10.00 of that is left'
+  );
+  await declineExtra(client, large);
+  await askForExtra(client, session, tip('100'));
+  expect(await refusal(askForExtra(caregiver, session, expense('0.01')))).toBe('over_allowance');
+  expect(await askForExtra(caregiver, session, time(720))).toMatchObject({ amount: '240.00' });
+  await expect(askForExtra(client, session, time(1))).rejects.toMatchObject({ status: 400 });
+});
+
+test('what is unanswered gets one reminder, then lapses, and both are told', async () => {
+  const { client, caregiver, session } = await finished();
+  const asked = await askForExtra(caregiver, session, time(20));
+  await askForExtra(caregiver, session, expense('4'));
+  await stack.advance(7 * DAY_MS - 1);
+  expect(await noticesOf(client, 'extra_reminder')).toMatchObject([
+    { body: expect.stringContaining('$10.67') },
+  ]);
+  expect(await statuses(client, session)).toEqual(['pending', 'pending']);
+  await stack.advance(1);
+  for (const member of [client, caregiver])
+    expect(await noticesOf(member, 'extra_lapsed')).toHaveLength(1);
+  expect(await refusal(approveExtra(client, asked))).toBe('extra_lapsed');
+  expect(await refusal(askForExtra(client, session, tip('5')))).toBe('settling_closed');
+  expect(await taken(client)).toEqual([6000]);
+});
+
+test("running late moves the deadlines at the caregiver's yes, unless she is booked elsewhere", async () => {
+  const { client, caregiver, session } = await underWay();
+  await cast.bookSession(await cast.newClient(stack), caregiver, {
+    start: minutesAfter(session.end, 45),
+  });
+  expect(await refusal(askForExtra(client, session, tip('5')))).toBe('not_open_for_extras');
+  const hour = await askForExtra(client, session, time(60));
+  expect(await refusal(approveExtra(client, hour))).toBe('own_request');
+  expect(await refusal(approveExtra(caregiver, hour))).toBe('already_booked');
+  await approveExtra(caregiver, await askForExtra(client, session, time(30)));
+  await askForExtra(client, session, time(15));
+  await askForExtra(caregiver, session, expense('3'));
+
+  await stack.travelTo(minutesAfter(session.end, 149));
+  expect(await readSession(client, session)).toMatchObject({
+    status: 'in_progress',
+    end: minutesAfter(session.end, 30).toISOString(),
+  });
+  expect(await taken(client)).toEqual([]);
+  await stack.travelTo(minutesAfter(session.end, 150));
+  expect(await taken(client)).toEqual([6000, 1000]);
+  expect(await statuses(client, session)).toEqual(['withdrawn', 'approved', 'lapsed', 'pending']);
+  await stack.advance(7 * DAY_MS);
+  expect((await statuses(client, session)).at(-1)).toBe('lapsed');
+});
+
+test('care with no check-in is charged once confirmed, can be reviewed, and leaves no mark', async () => {
+  const { client, caregiver, book } = await parties(stack);
+  const [session, forgotten] = [await book(), await book(6)];
+  const care = { kind: 'care' };
+  const noShows = async () =>
+    (await client.call(reviewRoutes.reputation, about(caregiver))).record.noShows;
+  expect(await refusal(askForExtra(caregiver, session, care))).toBe('not_open_for_extras');
+  await stack.travelTo(forgotten.end);
+  expect(await noShows()).toBe(2);
+  const asked = await askForExtra(caregiver, session, care);
+  expect(await refusal(askForExtra(caregiver, session, care))).toBe('already_asked');
+  await stack.advance(6 * DAY_MS);
+  await approveExtra(client, asked, '60.00');
+
+  expect(await taken(client)).toEqual([6000]);
+  const { account, ...detail } = await readSession(caregiver, session);
+  expect(detail).toMatchObject({ status: 'completed', noShow: false, caregiverAmount: '54.00' });
+  expect(linesOf(account)).toEqual(['care 60.00']);
+  expect(await noShows()).toBe(1);
+  expect(
+    (await operator.call(memberOperatorRoutes.incidents, about(caregiver))).items
+  ).toHaveLength(1);
+  await cast.reviewSession(client, session);
+  await stack.advance(DAY_MS);
+  expect(await readExtras(client, session)).toMatchObject({ phase: 'after', rated: true });
+  expect(await refusal(askForExtra(client, forgotten, care))).toBe('settling_closed');
+});
+
+test('an extra that the card refuses is a debt of its own amount', async () => {
+  const { client, session, receipt } = await finished();
+  stack.sandbox.turnCardsInto(client.id, 'declines');
+  expect(await settleUp(client, session, { minutes: 30 })).toMatchObject({
+    stage: 'owed',
+    paid: '60.00',
+  });
+  expect(await receipt(session)).toMatchObject({
+    owedAmount: '10.00',
+    outcome: { status: 'failed' },
+  });
+  expect(await readSession(client, session)).toMatchObject({ paymentStatus: 'failed' });
+  const { id: cardId } = await cast.addCard(client);
+  const paid = await client.call(paymentRoutes.retry, about(session, { cardId }));
+  expect(paid).toMatchObject({ status: 'captured', account: { paid: '70.00' } });
+});
+
+test('a dispute and a refund reach every charge, or the one that is named', async () => {
+  const { client, caregiver, session, earnings } = await finished();
+  await settleUp(client, session, { tip: '10' });
+  const dispute = await cast.openDispute(client, session);
+  await settleUp(client, session, { minutes: 60 });
+  expect(await taken(client)).toEqual([6000, 1000]);
+  expect(await earnings()).toMatchObject({ frozen: '64.00', nextPayout: null });
+  await desk.decide(dispute, 'split', '20.00');
+  expect(await taken(client)).toEqual([4000, 1000, 2000]);
+  await operator.call(
+    sessionRoutes.refund,
+    about(session, { amount: '4', position: 1, reason: 'Slip' })
+  );
+  expect(await readSession(caregiver, session)).toMatchObject({
+    fee: '6.00',
+    caregiverAmount: '60.00',
+  });
+  expect(await desk.refund(session)).toMatchObject({ status: 'refunded', refundedAmount: '90.00' });
+});
+
+test('a late tip does not reopen a dispute over pay that has fallen due', async () => {
+  const { client, session } = await finished();
+  await stack.advance(3 * DAY_MS);
+  await settleUp(client, session, { tip: '1' });
+  const dispute = await cast.openDispute(client, session);
+  expect(await operator.call(disputeOperatorRoutes.read, about(dispute))).toMatchObject({
+    atStake: '1.00',
+  });
+  await desk.decide(dispute, 'client');
+  expect(await taken(client)).toEqual([6000, 0]);
+});
+
+test.each(['client', 'caregiver'])(
+  "an expense is private, and goes with the %s's account",
+  async (side) => {
+    const story = await finished();
+    const { client, caregiver, session } = story;
+    const photo = await cast.upload(caregiver, 'expense_photo', cast.samplePhoto());
+    await askForExtra(
+      caregiver,
+      session,
+      expense('9', { note: 'Mittens for Isaura', photoId: photo.id })
+    );
+    const [{ photoUrl }] = (await readExtras(client, session)).items;
+    const canSee = async (member) => (await member.fetch(photoUrl)).ok;
+    expect(await Promise.all([client, operator, await cast.newClient(stack)].map(canSee))).toEqual([
+      true,
+      true,
+      false,
+    ]);
+    expect(await tablesHolding(stack, ['Isaura'])).toEqual(['extras: Isaura']);
+    await cast.deleteAccount(story[side]);
+    expect(await tablesHolding(stack, ['Isaura'])).toEqual([]);
+    expect(await canSee(operator)).toBe(false);
+    expect(await statuses(operator, session)).toEqual(['withdrawn']);
+  }
+);
