@@ -14,17 +14,10 @@ import type { Stack } from '../stack';
 import type { TownCaregiver } from './caregivers';
 import type { TownFamily } from './families';
 import type { Visit } from './history';
+import { named } from './named';
 import { adPicture } from './pictures';
+import { arrangeReach } from './reach';
 import { usualJob } from './usual-jobs';
-
-function named<Somebody extends { displayName: string }>(
-  people: Somebody[],
-  firstName: string
-): Somebody {
-  const found = people.find(({ displayName }) => displayName.startsWith(`${firstName} `));
-  if (!found) throw new Error(`Nobody in the demo town is called ${firstName}`);
-  return found;
-}
 
 /** Gives each test login something to do: sessions ahead, applicants, invitations and a chat. */
 export async function arrangeComingWeek(
@@ -84,6 +77,7 @@ export async function arrangeComingWeek(
     });
     if (turn === 0) await invite(family, job, maya, 'We would love to have you back.');
   }
+  await arrangeReach(stack, families, caregivers);
 }
 
 /** Gives the operator a dispute and a report to decide, and the app its ads. */

@@ -90,6 +90,7 @@ export class QuickCareAlertsService implements OnModuleInit {
         : "The hold on your card didn't go through, so nobody was alerted. You pay nothing.",
       subject: { type: 'quick_care', id: job.id },
       urgent: true,
+      deadline: job.startsAt,
     });
   }
 }
