@@ -4,9 +4,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createServer, type TendnestServer } from '@tendnest/server';
 import { Log, Settings } from '@tendnest/server/platform';
-import { MovableClock } from '../clock';
+import { execa } from 'execa';
+import { commandTime, MovableClock } from '../clock';
 import { startInbox, type Inbox } from '../inbox';
 import { startPostgres, type Cluster } from '../postgres';
+import { REPOSITORY } from '../programs';
 import { startObjectStore, type ObjectStore } from '../s3';
 import { startSandbox, type Sandbox } from '../sandbox';
 import { Fleet } from './fleet';
@@ -24,6 +26,9 @@ export interface Deployment {
   inbox: Inbox;
   /** In this process and never listening: it makes the operator and reads the results. */
   server: TendnestServer;
+  logPath: string;
+  /** Runs the built command in a scratch folder, with the servers' settings and time. */
+  tendnest(...args: string[]): Promise<unknown>;
 }
 
 /** Starts everything, and hands `onStop` the way to stop each part as soon as it runs. */
@@ -60,5 +65,11 @@ export async function deploy(
     owned(fleet).start(settings),
   ]);
   onStop(() => server.close());
-  return { url, clock, fleet, postgres, storage, sandbox, inbox, server };
+  const tendnest = (...args: string[]): Promise<unknown> =>
+    execa(process.execPath, [join(REPOSITORY, 'apps/server/dist/tendnest.js'), ...args], {
+      cwd: dataDir,
+      env: { ...settings, ...commandTime(clock) },
+      extendEnv: false,
+    });
+  return { url, clock, fleet, postgres, storage, sandbox, inbox, server, logPath, tendnest };
 }

@@ -59,6 +59,20 @@ export class Fleet {
     await this.whole();
   }
 
+  /** Kills every server, runs `whileDown`, and starts new ones. */
+  async restart(whileDown: () => Promise<void>): Promise<void> {
+    await Promise.all(
+      this.serving.splice(0).map(({ child }) => child.kill('SIGKILL') && once(child, 'exit'))
+    );
+    await whileDown();
+    await this.start(this.settings);
+  }
+
+  /** Each server's own address. */
+  get urls(): string[] {
+    return this.serving.map(({ port }) => `http://127.0.0.1:${port}`);
+  }
+
   async whole(): Promise<void> {
     await this.starting;
   }

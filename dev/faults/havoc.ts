@@ -1,8 +1,10 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { HOUR_MS } from '@tendnest/shared';
+import { HOUR_MS, SECOND_MS } from '@tendnest/shared';
 import type { Mishap, Operation } from '../sandbox';
 import type { Dice } from '../dice';
-import type { World } from './world';
+import type { Outage } from './audit/evidence';
+import { checkLiveEventsAcross } from './live-events';
+import type { Pair, World } from './world';
 
 const ON_THE_WIRE: Mishap[] = [
   'dropReply',
@@ -24,6 +26,8 @@ const MISHAPS: Record<Operation, Mishap[]> = {
 };
 const MISHAP_CHANCE = 0.2;
 const STALL_MS = 150;
+/** Work that met an outage may be logged just after it. */
+const AFTERMATH_MS = 3 * SECOND_MS;
 
 /** Everything that goes wrong on purpose. */
 export class Havoc {
@@ -40,16 +44,17 @@ export class Havoc {
 
   constructor(
     private readonly world: World,
+    private readonly correspondents: Pair,
     private readonly dice: Dice
   ) {}
 
-  unleash(kills: number, spanMs: number): void {
+  unleash({ kills, spanHours }: { kills: number; spanHours: number }): void {
     const { sandbox, inbox, timeline } = this.world;
     sandbox.mishaps.chance = (operation) => this.mishapFor(operation);
     sandbox.webhooks.intercept = (send) => this.mistreat(send);
     const began = timeline.now;
     const partWay = (share: number): Promise<void> =>
-      timeline.until(began + Math.round((share * spanMs) / HOUR_MS) * HOUR_MS);
+      timeline.until(began + Math.round(share * spanHours) * HOUR_MS);
     timeline.begin(async () => {
       for (let kill = 1; kill <= kills; kill += 1) {
         await partWay(kill / kills);
@@ -105,7 +110,7 @@ export class Havoc {
   /** The stories go on while it starts again, which takes a while. */
   private async restartStorage(hoursDown: number): Promise<void> {
     const outage = this.world.timeline.pass(hoursDown);
-    this.storageBack = this.world.storage.restart(() => outage);
+    this.storageBack = this.during('storage', () => this.world.storage.restart(() => outage));
     await outage;
     this.counts.outages += 1;
   }
@@ -113,24 +118,34 @@ export class Havoc {
   /** The worst moment is after the provider has a request and before its answer is recorded. */
   private async killAsMoneyMoves(): Promise<void> {
     const { fleet } = this.world;
+    await this.nextHour();
     await this.nextBusyMoment();
     fleet.kill();
     if (this.dice.chance(0.15)) fleet.kill();
   }
 
   private async crashDatabase(): Promise<void> {
-    const { tap, postgres, timeline } = this.world;
-    await this.nextBusyMoment();
-    tap.faultsExpected = true;
-    await postgres.crashAndRestart();
+    await this.nextHour();
+    await checkLiveEventsAcross(this.world, this.correspondents, async () => {
+      await this.nextBusyMoment();
+      await this.during('database', () => this.world.postgres.crashAndRestart());
+    });
     this.counts.databaseRestarts += 1;
-    await timeline.pass(1);
-    tap.faultsExpected = false;
+  }
+
+  private async during(of: Outage['of'], work: () => Promise<void>): Promise<void> {
+    const outage = { of, from: Date.now(), until: Infinity };
+    this.world.outages.push(outage);
+    await work();
+    outage.until = Date.now() + AFTERMATH_MS;
+  }
+
+  private async nextHour(): Promise<void> {
+    await this.world.fleet.whole();
+    await this.world.timeline.pass(1);
   }
 
   private async nextBusyMoment(): Promise<void> {
-    await this.world.fleet.whole();
-    await this.world.timeline.pass(1);
     await Promise.race([
       new Promise<void>((resolve) => (this.onMoneyMoving = resolve)),
       pause(500),

@@ -1,20 +1,26 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { DAY_MS } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { REPOSITORY } from '../programs';
-import { audit, type Counter } from './audit';
-import { BookingStories } from './booking-stories';
+import { audit } from './audit';
+import type { Evidence } from './audit/evidence';
+import { talliesOf } from './audit/floors';
+import { gatherEvidence } from './audit/gather';
 import { deploy } from './deployment';
 import { Dice } from '../dice';
 import { Havoc } from './havoc';
+import { newCorrespondents } from './live-events';
+import { bookUntilEnough } from './posted-jobs';
+import { playRestore } from './restore-story';
+import { beginStories } from './story';
 import { moveClock, windDown } from './wind-down';
 import { populate, type World } from './world';
 
-const FULL = { sessions: 2000, kills: 20, spanMs: 7 * DAY_MS };
-const SHORT = { sessions: 60, kills: 2, spanMs: 2 * DAY_MS };
+const FULL = { sessions: 2000, kills: 20, spanHours: 168 };
+const SHORT = { sessions: 60, kills: 2, spanHours: 48 };
 const FINDINGS_SHOWN = 30;
 
 const { values: flags } = parseArgs({ options: { short: { type: 'boolean' } } });
@@ -32,10 +38,8 @@ async function play(world: World, havoc: Havoc, dice: Dice): Promise<void> {
   const { timeline, fleet } = world;
   const began = timeline.now;
   const dayOf = (time: number): number => Math.floor((time - began) / DAY_MS);
-  timeline.begin(() =>
-    new BookingStories(world).bookUntil(size.sessions, size.spanMs, dice.split())
-  );
-  havoc.unleash(size.kills, size.spanMs);
+  timeline.begin(() => bookUntilEnough(world, size, dice.split()));
+  havoc.unleash(size);
   await timeline.play(async (time) => {
     await havoc.betweenSteps();
     // Sometimes time moves on while the servers are still busy.
@@ -45,45 +49,37 @@ async function play(world: World, havoc: Havoc, dice: Dice): Promise<void> {
   });
 }
 
-async function report(world: World, havoc: Havoc): Promise<boolean> {
-  const { fleet, tap, database, acknowledged, uploads } = world;
-  const { sessions, findings } = await audit(world);
-  const count = (counter: Counter): number =>
-    findings.reduce((sum, [name, amount]) => sum + (name === counter ? amount : 0), 0);
-  const log = await readFile(join(out, 'faults.log'), 'utf8');
-  const faults = {
-    centsAdrift: count('centsAdrift'),
-    doubleCharges: count('doubleCharges'),
-    strandedHolds: count('strandedHolds'),
-    doubleBookings: count('doubleBookings'),
-    acknowledgedLost: count('acknowledgedLost'),
-    serverFaults: tap.serverFaults.length,
-    serverCrashes: fleet.crashes,
-    deadlockRetries: log.match(/transaction deadlocked/g)?.length ?? 0,
-  };
-  const { timeline } = await database.one<{ timeline: object }>(sql`
+async function report(world: World, havoc: Havoc, stories: Evidence['tallies']): Promise<boolean> {
+  const { databaseRestarts, ...troubles } = havoc.counts;
+  const evidence = await gatherEvidence(world, {
+    sessionsWanted: size.sessions,
+    tallies: {
+      kills: { count: world.fleet.kills, floor: size.kills },
+      databaseRestarts: { count: databaseRestarts, floor: 1 },
+      uploads: { count: world.uploads.length, floor: size.sessions / 20 },
+      ...stories,
+    },
+  });
+  const { counters, findings } = audit(evidence);
+  const { timeline } = await world.database.one<{ timeline: object }>(sql`
     SELECT json_object_agg(kind, count) AS timeline
     FROM (SELECT kind, count(*) FROM charge_moments GROUP BY kind ORDER BY kind) kinds`);
-  const exercised = {
-    ...havoc.counts,
-    acknowledged: acknowledged.length,
-    uploads: uploads.length,
-    timeline,
-  };
-  const result = {
-    seed,
-    sessions,
-    kills: fleet.kills,
-    ...faults,
-    seconds: secondsSoFar(),
-    exercised,
-  };
-  await writeFile(join(out, 'faults.json'), `${JSON.stringify(result, null, 2)}\n`);
+  const counts = Object.entries(talliesOf(evidence)).map(([name, { count }]) => [name, count]);
+  const exercised = { ...Object.fromEntries(counts), ...troubles, timeline };
+  const result = { seed, ...counters, seconds: secondsSoFar(), exercised };
+  await writeFile(
+    join(out, 'faults.json'),
+    `${JSON.stringify({ ...result, findings }, null, 2)}\n`
+  );
+  await writeFile(join(out, 'faults-evidence.json'), JSON.stringify(evidence, withCollections));
   console.log(result);
-  for (const line of [...findings, ...tap.serverFaults].slice(0, FINDINGS_SHOWN))
-    console.error(String(line));
-  const ranInFull = sessions >= size.sessions && fleet.kills >= size.kills;
-  return ranInFull && Object.values(faults).every((counted) => counted === 0);
+  for (const finding of findings.slice(0, FINDINGS_SHOWN)) console.error(finding.join(' '));
+  return findings.length === 0;
+}
+
+function withCollections(_key: string, value: unknown): unknown {
+  if (value instanceof Map) return Object.fromEntries(value);
+  return value instanceof Set ? [...value] : value;
 }
 
 const stops: (() => unknown)[] = [];
@@ -107,8 +103,12 @@ const deployment = await deploy(join(out, 'faults.log'), (stop) => stops.push(st
 progress('two servers are up');
 const world = await populate(deployment, size.sessions, dice.split());
 progress(`${world.clients.length} families and ${world.caregivers.length} caregivers have joined`);
-const havoc = new Havoc(world, dice.split());
+const havoc = new Havoc(world, await newCorrespondents(world), dice.split());
+const stories = await beginStories(world, size, dice.split());
 await play(world, havoc, dice);
 await havoc.end();
 await windDown(world);
-await finish(await report(world, havoc));
+progress('the faults are over');
+await playRestore(world);
+progress('a backup has been restored and reconciled');
+await finish(await report(world, havoc, stories));
