@@ -29,7 +29,7 @@ test('a double click or keystroke on Verify decides one claim', async () => {
     (request) => request.url().endsWith('/verify') && decisions.push(request)
   );
   await desk.text('Au pair').click();
-  const spot = await middleOf(desk.control('Referee confirmed'));
+  const spot = await middleOf(desk.control('Reference confirmed'));
   await setStopwatch(desk, 1e6);
   await desk.page.mouse.click(...spot);
   await desk.see(`${caregiver.displayName}: Night nanny`);

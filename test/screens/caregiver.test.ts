@@ -140,13 +140,16 @@ test('a failed upload keeps the form and can be tried again', async () => {
   await tap('Try again');
   await see('PDF attached');
   await tap('Submit for verification');
+  await see('Choose the type of certificate');
+  await tap('Infant and child CPR');
+  await tap('Submit for verification');
   await see('Pending verification');
   expect((await profileOf(maya)).claims).toMatchObject([
-    { title: 'Infant CPR', evidence: { kind: 'document' } },
+    { title: 'Infant CPR', certificateType: 'child_cpr', evidence: { kind: 'document' } },
   ]);
 });
 
-test('experience needs a referee or a document', async () => {
+test('experience needs a reference or a document', async () => {
   const maya = await newCaregiver(stack);
   await openStep(maya, 'experience');
   await tap('Add your experience');
@@ -157,14 +160,14 @@ test('experience needs a referee or a document', async () => {
   await tap('May 2026');
   await tap('Until');
   await tap('I still do this');
-  await flip('Give a referee', true);
-  await fill("Referee's name", 'Ada');
-  await flip('Give a referee', false);
+  await flip('Give a reference', true);
+  await fill("Reference's name", 'Ada');
+  await flip('Give a reference', false);
   await tap('Submit for verification');
   await see('Add a document or a reference');
 
-  await flip('Give a referee', true);
-  await fill("Referee's name", 'Ada Quill');
+  await flip('Give a reference', true);
+  await fill("Reference's name", 'Ada Quill');
   await fill('Their phone number or email', '(207) 555-0142');
   await tap('Submit for verification');
   await see('Since May 2026');
@@ -182,6 +185,7 @@ test('a rejection gives its reason on the Profile tab, and leads to resubmitting
   await launchApp(maya, { screen: 'MyProfile' });
   await see('The scan is blurred.');
   await tap('Fix and resubmit');
+  await tap('First aid');
   await tap('Remove the file');
   phone.willChoose(photo());
   await tap('Use the camera');

@@ -78,6 +78,7 @@ test.each([
 
 test('a certificate submitted again is sent once', async () => {
   await launchApp(caregiver, { screen: 'EditClaim', params: { kind: 'certification' } });
+  await tap('First aid');
   await fill('Certification', 'First aid');
   phone.willChoose({ bytes: cast.samplePdf(), name: 'aid.pdf', type: 'application/pdf' });
   await tap('Choose a file');

@@ -92,10 +92,10 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   const claim = { as: maya, screen: 'EditClaim', params: { kind: 'experience' } };
   await app('claim-experience', claim);
   await app('claim-month', { ...claim, act: (phone) => phone.tap('Until') });
-  await app('claim-referee', {
+  await app('claim-reference', {
     ...claim,
     async act(phone) {
-      await phone.tap('Give a referee');
+      await phone.tap('Give a reference');
       await phone.text('Only our team sees it').scrollIntoViewIfNeeded();
     },
   });
@@ -107,7 +107,10 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   const ines = await newCaregiver(stack, { displayName: 'Inês Duarte' });
   await addCertification(ines, { title: 'Dementia care, level 2', expiresOn: '2029-01-31' });
   await addExperience(ines, { title: 'Live-in companion', careType: 'elder' });
-  await desk('queue-referee', { ...queue, act: (window) => window.text('Weekend sitter').click() });
+  await desk('queue-reference', {
+    ...queue,
+    act: (window) => window.text('Weekend sitter').click(),
+  });
   await desk('queue-document', { ...queue, act: (window) => window.text('Dementia care').click() });
 };
 

@@ -29,6 +29,9 @@ function MemberFacts({ member }: { member: OperatorMember }): ReactElement {
               {countText(member.upcomingSessions, 'upcoming session')}
             </Link>
           ),
+          Badges: member.role === 'caregiver' && (
+            <Link to={`/badges?caregiver=${id}`}>Correct or take back</Link>
+          ),
           History: <Link to={`/audit-log?subject=${id}`}>What operators have done</Link>,
         }}
       />

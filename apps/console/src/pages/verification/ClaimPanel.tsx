@@ -1,35 +1,28 @@
 import {
   careTypeNames,
   claimPeriodText,
+  dateText,
   dayAndTimeText,
-  verificationRoutes,
-  type CheckMethod,
   type QueuedClaimReply,
 } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import {
-  AuthorisedFile,
-  Button,
-  DetailPanel,
-  Facts,
-  MemberLink,
-  Quote,
-  ReasonDialog,
-  Section,
-  useAction,
-} from '@/kit';
+import { Button, DetailPanel, Facts, MemberLink, Quote, Section } from '@/kit';
+import { Evidence } from './Evidence';
+import { Findings, foundAtFirst } from './Findings';
+import { useDecisions } from './useDecisions';
 import './claim.css';
 
 interface Props {
   claim: QueuedClaimReply;
-  /** The same claim as the queue now has it, unless it has left the queue. */
+  /** The same claim as the list now has it, unless it has left the list. */
   latest: QueuedClaimReply | undefined;
   onOpen(claim?: QueuedClaimReply): void;
   onDecided(): void;
 }
 
 function Statement({ claim }: Pick<Props, 'claim'>): ReactElement {
-  const { caregiver, careType, details, rejectionReason } = claim;
+  const { kind, title, caregiver, careType, details, rejectionReason, scanRequest } = claim;
+  const isOfFace = kind === 'identity' || kind === 'cover_photo';
   return (
     <div className="stack">
       <Section title="The claim">
@@ -37,37 +30,26 @@ function Statement({ claim }: Pick<Props, 'claim'>): ReactElement {
           facts={{
             Name: <MemberLink {...caregiver} />,
             Town: caregiver.town,
-            [claim.kind === 'experience' ? 'Role' : 'Certification']: claim.title,
+            Role: kind === 'experience' && title,
+            Certification: kind === 'certification' && title,
             'Type of care': careType && careTypeNames[careType],
             'Issued by': claim.issuer,
-            Dates: claimPeriodText(claim),
+            'Issued on': claim.issuedOn && dateText(claim.issuedOn),
+            Dates: !isOfFace && claimPeriodText(claim),
             Sent: dayAndTimeText(claim.submittedAt),
+            Verified: claim.checkedOn && dateText(claim.checkedOn),
           }}
         />
         {details && <Quote>{details}</Quote>}
       </Section>
       {rejectionReason && (
-        <Section title="Rejected before, because">
+        <Section title={claim.takenBack ? 'Badge taken back, because' : 'Rejected before, because'}>
           <Quote>{rejectionReason}</Quote>
         </Section>
       )}
-    </div>
-  );
-}
-
-function Evidence({ claim: { referee, evidence, title } }: Pick<Props, 'claim'>): ReactElement {
-  return (
-    <div className="stack">
-      {referee && (
-        <Section title="Referee">
-          <Facts facts={{ Name: referee.name, Contact: referee.contact }} />
-          <p className="caption">Ask them to confirm the name, role and dates.</p>
-        </Section>
-      )}
-      {evidence && (
-        <Section title="Document">
-          <p className="caption">Its name, title and dates must match the claim.</p>
-          <AuthorisedFile url={evidence.url} label={`Evidence for ${title}`} />
+      {scanRequest && (
+        <Section title="Waiting for a new scan">
+          <Quote>{scanRequest}</Quote>
         </Section>
       )}
     </div>
@@ -75,27 +57,11 @@ function Evidence({ claim: { referee, evidence, title } }: Pick<Props, 'claim'>)
 }
 
 export function ClaimPanel({ claim, latest, onOpen, onDecided }: Props): ReactElement {
-  const { version } = claim;
-  const params = { id: claim.id };
-  const [isRejecting, setRejecting] = useState(false);
+  const { version, status } = claim;
+  const [found, setFound] = useState(() => foundAtFirst(claim));
   const [isEnlarged, setEnlarged] = useState(false);
-  const verify = useAction(verificationRoutes.verify, 'Verified. The caregiver has been told.');
-  const reject = useAction(verificationRoutes.reject, 'Rejected. The caregiver has been told.');
-  const isDeciding = verify.isPending || reject.isPending;
-  const isCurrent = isDeciding || latest?.version === version;
-
-  const verifyButton = (checkedBy: CheckMethod, shortcut: string, label: string): ReactElement => (
-    <Button
-      look="main"
-      shortcut={shortcut}
-      busy={isDeciding}
-      onClick={() =>
-        verify.mutate({ params, body: { version, checkedBy } }, { onSuccess: onDecided })
-      }
-    >
-      {label}
-    </Button>
-  );
+  const { isDeciding, buttons, dialog } = useDecisions(claim, found, onDecided);
+  const isCurrent = isDeciding || (latest?.version === version && latest.status === status);
 
   return (
     <DetailPanel
@@ -105,16 +71,7 @@ export function ClaimPanel({ claim, latest, onOpen, onDecided }: Props): ReactEl
       actions={
         isCurrent ? (
           <>
-            {claim.evidence && verifyButton('document', 'v', 'Verify by document')}
-            {claim.referee && verifyButton('referee', 'c', 'Referee confirmed')}
-            <Button
-              look="danger"
-              shortcut="r"
-              disabled={isDeciding}
-              onClick={() => setRejecting(true)}
-            >
-              Reject
-            </Button>
+            {buttons}
             {claim.evidence && (
               <Button look="quiet" shortcut="e" onClick={() => setEnlarged(!isEnlarged)}>
                 {isEnlarged ? 'Shrink' : 'Enlarge'}
@@ -137,23 +94,20 @@ export function ClaimPanel({ claim, latest, onOpen, onDecided }: Props): ReactEl
             : 'This claim has been decided or withdrawn since you opened it.'}
         </p>
       )}
+      {(status === 'submitted' || status === 'verified') && (
+        <div className="findings">
+          <Findings
+            claim={claim}
+            found={found}
+            onChange={(change) => setFound({ ...found, ...change })}
+          />
+        </div>
+      )}
       <div className="claim-beside-evidence" data-enlarged={isEnlarged}>
         <Statement claim={claim} />
         <Evidence claim={claim} />
       </div>
-      {isRejecting && (
-        <ReasonDialog
-          title={`Reject “${claim.title}”`}
-          hint="The caregiver reads this reason, and can fix the claim and send it again."
-          rule={verificationRoutes.reject.body.shape.reason}
-          submitLabel="Reject"
-          danger
-          onSubmit={(reason) =>
-            reject.mutateAsync({ params, body: { version, reason } }).then(onDecided)
-          }
-          onClose={() => setRejecting(false)}
-        />
-      )}
+      {dialog}
     </DetailPanel>
   );
 }

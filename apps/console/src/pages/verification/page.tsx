@@ -1,61 +1,28 @@
-import { relativeTimeText, verificationRoutes, type QueuedClaimReply } from '@tendnest/shared';
-import { useState, type ReactElement } from 'react';
-import { Empty, Page, PagedTable, Pill, usePages, type ConsolePage } from '@/kit';
-import { ClaimPanel } from './ClaimPanel';
+import { relativeTimeText, verificationRoutes } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Empty, Pill, usePages, type ConsolePage } from '@/kit';
+import { ClaimsPage } from './ClaimsPage';
 
 function VerificationQueue(): ReactElement {
-  const list = usePages(verificationRoutes.queue);
-  // A copy, so that a refresh never swaps in a version that the operator has not read.
-  const [opened, open] = useState<QueuedClaimReply>();
-  const claims = list.data ?? [];
-  const place = claims.findIndex(({ id }) => id === opened?.id);
   return (
-    <Page
+    <ClaimsPage
       title="Verification"
       hint="Verified caregivers come first, since a pending item hides them from verified-only searches."
-      panel={
-        opened && (
-          <ClaimPanel
-            key={`${opened.id} ${opened.version}`}
-            claim={opened}
-            latest={claims[place]}
-            onOpen={open}
-            onDecided={() => open(claims[place + 1] ?? claims[place - 1])}
-          />
-        )
+      list={usePages(verificationRoutes.queue)}
+      column={{
+        title: 'Sent',
+        cell: ({ submittedAt, priority, referenceAnswered }) => (
+          <>
+            <p>{relativeTimeText(submittedAt)}</p>
+            {priority && <Pill tone="urgent">Priority</Pill>}{' '}
+            {referenceAnswered && <Pill tone="info">Answered</Pill>}
+          </>
+        ),
+      }}
+      empty={
+        <Empty title="Nothing to verify">What caregivers send to be checked appears here.</Empty>
       }
-    >
-      <PagedTable
-        list={list}
-        isSelected={({ id }) => id === opened?.id}
-        onSelect={(claim) => open(claim)}
-        columns={[
-          {
-            title: 'Claim',
-            cell: ({ title, kind, caregiver }) => (
-              <>
-                <strong>{title}</strong>
-                <p className="secondary">
-                  {caregiver.displayName} · {kind}
-                </p>
-              </>
-            ),
-          },
-          {
-            title: 'Sent',
-            cell: ({ submittedAt, priority }) => (
-              <>
-                <p>{relativeTimeText(submittedAt)}</p>
-                {priority && <Pill tone="urgent">Priority</Pill>}
-              </>
-            ),
-          },
-        ]}
-        empty={
-          <Empty title="Nothing to verify">New experience and certifications appear here.</Empty>
-        }
-      />
-    </Page>
+    />
   );
 }
 

@@ -1,7 +1,9 @@
 import type { ClaimKind, ProfileStep } from '@tendnest/shared';
 import type { ScreensOf } from '@/navigation';
+import type { PersonalCheck } from './personalChecks';
 import { CaregiverSetupScreen } from './screens/CaregiverSetupScreen';
 import { EditClaimScreen } from './screens/EditClaimScreen';
+import { MyCheckScreen } from './screens/MyCheckScreen';
 import { MyProfileScreen } from './screens/MyProfileScreen';
 import { ProfileStepScreen } from './screens/ProfileStepScreen';
 
@@ -10,6 +12,7 @@ export type CaregiverScreens = {
   MyProfile: undefined;
   /** In setup, saving leads on to the next step instead of going back. */
   ProfileStep: { step: ProfileStep; inSetup?: boolean };
+  MyCheck: { check: PersonalCheck };
   EditClaim: { kind: ClaimKind; claimId?: string };
 };
 
@@ -17,5 +20,6 @@ export const caregiverScreens: ScreensOf<CaregiverScreens> = {
   CaregiverSetup: CaregiverSetupScreen,
   MyProfile: MyProfileScreen,
   ProfileStep: ProfileStepScreen,
+  MyCheck: MyCheckScreen,
   EditClaim: EditClaimScreen,
 };

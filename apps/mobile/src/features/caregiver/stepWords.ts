@@ -44,7 +44,7 @@ export const stepWords: Record<ProfileStep, StepWords> = {
     icon: 'briefcase-outline',
     title: 'Experience',
     todo: 'Add your experience',
-    intro: 'We check each role with a referee or a document. One verified role earns your badge.',
+    intro: 'We check each role with a reference or a document. One verified role earns your badge.',
   },
   certification: {
     icon: 'ribbon-outline',

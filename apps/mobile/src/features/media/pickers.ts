@@ -17,6 +17,12 @@ type Source = 'camera' | 'library';
 
 /** The largest size that the server keeps, so nothing more is worth sending. */
 const LONGEST_SIDE_PX = 2400;
+const PHOTO = {
+  mediaType: 'photo',
+  maxWidth: LONGEST_SIDE_PX,
+  maxHeight: LONGEST_SIDE_PX,
+  quality: 0.9,
+} as const;
 const NOT_OPENED = "That file didn't open. Try another.";
 
 // At full quality, a recording of the full length is over the size limit. Android's only lower
@@ -51,14 +57,12 @@ async function pickFrom(
   );
 }
 
+export function pickSelfie(): Promise<PickedFile[]> {
+  return pickFrom('camera', { ...PHOTO, cameraType: 'front' });
+}
+
 export async function pickPhotos(source: Source, most = 1): Promise<PickedFile[]> {
-  const photos = await pickFrom(source, {
-    mediaType: 'photo',
-    selectionLimit: most,
-    maxWidth: LONGEST_SIDE_PX,
-    maxHeight: LONGEST_SIDE_PX,
-    quality: 0.9,
-  });
+  const photos = await pickFrom(source, { ...PHOTO, selectionLimit: most });
   // Before Android 13 the picker ignores the limit.
   if (photos.length > most) toast.info(`There was room for only ${most} of those photos.`);
   return photos.slice(0, most);

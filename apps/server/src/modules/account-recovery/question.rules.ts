@@ -41,7 +41,7 @@ function privateQuestion(details: AccountDetails): Question | undefined {
       1
     ) ??
     question('What are the last four digits of your payout account?', [details.bankEnding]) ??
-    question('What is the full name of a referee whom you gave us?', details.referees) ??
+    question('What is the full name of a reference whom you gave us?', details.referees) ??
     question('What is the full name of a client in your chats?', details.families)
   );
 }

@@ -1,21 +1,40 @@
-import { CLAIM_DETAILS_LIMIT, DAY_MS, shifted, type claimEntrySchema } from '@tendnest/shared';
+import {
+  CERTIFICATE_TYPES,
+  certificateTypeNames,
+  CLAIM_DETAILS_LIMIT,
+  DAY_MS,
+  roleTagNames,
+  shifted,
+  TAGS_OF_CARE,
+  tagsFitting,
+  type CareType,
+  type claimEntrySchema,
+} from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import {
   Card,
-  CareTypeField,
+  CareTypePicker,
+  ChoiceField,
   DateField,
+  Field,
   Section,
   SwitchRow,
   TextField,
   type SchemaForm,
 } from '@/components';
+import { useNow } from '@/services';
 import { MonthField } from './MonthField';
 
 export type ClaimForm = SchemaForm<z.input<typeof claimEntrySchema>>;
 
-function RefereeFields({ form }: { form: ClaimForm }): ReactElement {
+const TYPE_CHOICES = CERTIFICATE_TYPES.map((value) => ({
+  value,
+  label: certificateTypeNames[value],
+}));
+
+function ReferenceFields({ form }: { form: ClaimForm }): ReactElement {
   const hasReferee = useWatch({ control: form.control, name: 'referee', compute: Boolean });
   const setHasReferee = (has: boolean): void =>
     form.setValue('referee', has ? { name: '', contact: '' } : null, { shouldDirty: true });
@@ -23,7 +42,7 @@ function RefereeFields({ form }: { form: ClaimForm }): ReactElement {
     <Card style={{ paddingTop: 4, paddingBottom: hasReferee ? 16 : 4 }}>
       <SwitchRow
         icon="call-outline"
-        title="Give a referee"
+        title="Give a reference"
         subtitle="Someone you worked for, who has agreed to hear from us"
         value={hasReferee}
         onChange={(has) => {
@@ -36,13 +55,14 @@ function RefereeFields({ form }: { form: ClaimForm }): ReactElement {
           <TextField
             form={form}
             name="referee.name"
-            label="Referee's name"
+            label="Reference's name"
             autoCapitalize="words"
           />
           <TextField
             form={form}
             name="referee.contact"
             label="Their phone number or email"
+            hint="By email they get a link to confirm the role, and can leave a few words for your profile."
             inputMode="email"
             autoCapitalize="none"
             autoCorrect={false}
@@ -50,6 +70,36 @@ function RefereeFields({ form }: { form: ClaimForm }): ReactElement {
         </>
       )}
     </Card>
+  );
+}
+
+/** The type of care, and the tags that go with it. */
+function CareFields({ form }: { form: ClaimForm }): ReactElement {
+  const careType: CareType | undefined = useWatch({ control: form.control, name: 'careType' });
+  return (
+    <>
+      <Field form={form} name="careType" label="Type of care">
+        {({ value, onChange }) => (
+          <CareTypePicker
+            value={value}
+            onChange={(chosen: CareType) => {
+              form.setValue('tags', tagsFitting(chosen, form.getValues('tags') ?? []));
+              onChange(chosen);
+            }}
+          />
+        )}
+      </Field>
+      {careType && (
+        <ChoiceField
+          form={form}
+          name="tags"
+          label="What it involved (optional)"
+          hint="Families search by these, so choose only what your reference or document can confirm."
+          options={TAGS_OF_CARE[careType].map((value) => ({ value, label: roleTagNames[value] }))}
+          multiple
+        />
+      )}
+    </>
   );
 }
 
@@ -63,7 +113,7 @@ export function ExperienceFields({ form }: { form: ClaimForm }): ReactElement {
         placeholder="Nanny to two toddlers"
         hint="Leave out the family's name."
       />
-      <CareTypeField form={form} name="careType" label="Type of care" />
+      <CareFields form={form} />
       <MonthField form={form} name="startMonth" label="From" />
       <MonthField form={form} name="endMonth" label="Until" noneLabel="I still do this" />
       <TextField
@@ -75,17 +125,19 @@ export function ExperienceFields({ form }: { form: ClaimForm }): ReactElement {
       />
       <Section
         title="How we can check it"
-        hint="Give a referee, a document or both. Families see neither."
+        hint="Give a reference, a document or both. Families see no contact details or files."
       >
-        <RefereeFields form={form} />
+        <ReferenceFields form={form} />
       </Section>
     </>
   );
 }
 
 export function CertificationFields({ form }: { form: ClaimForm }): ReactElement {
+  const now = useNow();
   return (
     <>
+      <ChoiceField form={form} name="certificateType" label="Type" options={TYPE_CHOICES} />
       <TextField
         form={form}
         name="title"
@@ -98,8 +150,31 @@ export function CertificationFields({ form }: { form: ClaimForm }): ReactElement
         name="expiresOn"
         label="Expiry date"
         hint="Leave it empty if the certificate doesn't expire."
-        minimumDate={shifted(new Date(), DAY_MS)}
+        minimumDate={shifted(now, DAY_MS)}
         nullable
+      />
+    </>
+  );
+}
+
+export function BackgroundReportFields({ form }: { form: ClaimForm }): ReactElement {
+  const now = useNow();
+  return (
+    <>
+      <TextField
+        form={form}
+        name="issuer"
+        label="Issued by"
+        placeholder="The police force or screening company"
+        autoCapitalize="words"
+      />
+      <DateField
+        form={form}
+        name="issuedOn"
+        label="Date on the report"
+        hint="The badge lasts one year from this date."
+        opensAt={now}
+        maximumDate={now}
       />
     </>
   );

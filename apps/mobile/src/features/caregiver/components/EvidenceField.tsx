@@ -1,4 +1,4 @@
-import { SIZE_LIMIT_MB, type Attachment } from '@tendnest/shared';
+import type { Attachment } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -12,17 +12,9 @@ import {
   RowGroup,
   Tappable,
 } from '@/components';
-import {
-  PhotoViewer,
-  pickDocument,
-  pickPhotos,
-  UploadStatus,
-  type Uploads,
-} from '@/features/media';
+import { PhotoViewer, pickDocument, pickPhotos, pickSelfie, UploadStatus } from '@/features/media';
 import { corners, TOUCH_TARGET } from '@/theme';
-import type { ClaimForm } from './ClaimFields';
-
-export type Evidence = Attachment & { name?: string };
+import type { Evidence } from '../hooks/useEvidence';
 
 const SOURCES = [
   { label: 'File', spokenLabel: 'Choose a file', icon: 'document-outline', pick: pickDocument },
@@ -40,12 +32,16 @@ const SOURCES = [
   },
 ] as const;
 
-function Preview({ kind, url }: Evidence): ReactElement {
+const SELFIE_SOURCES = [
+  { label: 'Take a selfie', icon: 'camera-outline', pick: pickSelfie },
+] as const;
+
+function Preview({ kind, url, label }: Attachment & { label: string }): ReactElement {
   const [isOpen, setOpen] = useState(false);
   if (kind !== 'photo') return <IconTile icon="document-text-outline" size={TOUCH_TARGET} />;
   return (
     <>
-      <Tappable aria-label="View the photo" onPress={() => setOpen(true)}>
+      <Tappable aria-label={label} onPress={() => setOpen(true)}>
         <Picture url={url} isPrivate style={styles.thumbnail} />
       </Tappable>
       {isOpen && <PhotoViewer photos={[{ url }]} isPrivate onClose={() => setOpen(false)} />}
@@ -53,36 +49,31 @@ function Preview({ kind, url }: Evidence): ReactElement {
   );
 }
 
-interface Props {
-  form: ClaimForm;
+interface Props extends Evidence {
   label: string;
-  /** The file that the form's `evidenceId` names. */
-  evidence: Evidence | null | undefined;
-  uploads: Uploads;
+  hint: string;
 }
 
-export function EvidenceField({ form, label, evidence, uploads }: Props): ReactElement {
+export function EvidenceField({ file, uploads, ...field }: Props): ReactElement {
+  const isSelfie = field.name === 'selfieId';
   return (
-    <Field
-      form={form}
-      name="evidenceId"
-      label={label}
-      hint={`A PDF or photo of up to ${SIZE_LIMIT_MB.document} MB that shows your name. Only our team sees it.`}
-    >
+    <Field {...field}>
       {({ value, onChange }) => (
         <>
           <UploadStatus transfers={uploads.transfers} />
-          {value && evidence ? (
+          {value && file ? (
             <RowGroup>
               <ItemRow
-                leading={<Preview {...evidence} />}
-                title={evidence.kind === 'photo' ? 'Photo attached' : 'PDF attached'}
-                subtitle={evidence.name}
+                leading={
+                  <Preview {...file} label={isSelfie ? 'View the selfie' : 'View the photo'} />
+                }
+                title={file.kind === 'photo' ? 'Photo attached' : 'PDF attached'}
+                subtitle={file.name}
                 trailing={
                   <IconButton
                     icon="close"
                     colour="secondary"
-                    label="Remove the file"
+                    label={isSelfie ? 'Remove the selfie' : 'Remove the file'}
                     onPress={() => onChange(null)}
                   />
                 }
@@ -91,7 +82,7 @@ export function EvidenceField({ form, label, evidence, uploads }: Props): ReactE
           ) : (
             !uploads.isBusy && (
               <Row wrap>
-                {SOURCES.map(({ pick, ...words }) => (
+                {(isSelfie ? SELFIE_SOURCES : SOURCES).map(({ pick, ...words }) => (
                   <Button
                     key={words.label}
                     {...words}

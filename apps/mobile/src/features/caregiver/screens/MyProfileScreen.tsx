@@ -20,11 +20,14 @@ import {
   toast,
 } from '@/components';
 import { useStack } from '@/navigation';
+import { useNow } from '@/services';
 import { useUsualWeek } from '@/services/api/endpoints/availability';
 import { useChangeProfile, useMyProfile } from '@/services/api/endpoints/caregivers';
 import { claimStatusLook } from '../claimStatus';
+import { CheckRows } from '../components/CheckRows';
 import { ProfileProgress } from '../components/ProfileProgress';
 import { StepRows } from '../components/StepRows';
+import { useOpenClaim } from '../hooks/useOpenClaim';
 
 interface Of {
   profile: OwnCaregiverProfileReply;
@@ -77,16 +80,13 @@ function Identity({ profile }: Of): ReactElement {
 }
 
 function ClaimsToMend({ profile }: Of): ReactNode {
-  const { navigate } = useStack();
+  const open = useOpenClaim();
+  const now = useNow();
   return profile.claims.map((claim) => {
-    const { note, remedy } = claimStatusLook(claim);
-    const onPress = (): void =>
-      claim.kind === 'cover_photo'
-        ? navigate('ProfileStep', { step: 'photos' })
-        : navigate('EditClaim', { kind: claim.kind, claimId: claim.id });
-    const title = claim.status === 'rejected' ? `${claim.title} wasn't accepted` : claim.title;
+    const { note, remedy, headline = claim.title } = claimStatusLook(claim, now);
+    const onPress = (): void => open(claim);
     return remedy ? (
-      <Notice key={claim.id} tone="warning" title={title} action={{ label: remedy, onPress }}>
+      <Notice key={claim.id} tone="warning" title={headline} action={{ label: remedy, onPress }}>
         {note}
       </Notice>
     ) : null;
@@ -143,6 +143,9 @@ export function MyProfileScreen(): ReactElement {
             <ProfileProgress />
             <Section title="What families see">
               <StepRows profile={profile} />
+            </Section>
+            <Section title="Checks that families search for">
+              <CheckRows profile={profile} />
             </Section>
             <Section title="Your work">
               <Work profile={profile} />

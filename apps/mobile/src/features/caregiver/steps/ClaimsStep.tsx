@@ -1,20 +1,8 @@
-import { claimPeriodText, type FullClaimReply, type ShownClaim } from '@tendnest/shared';
+import type { ShownClaim } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import {
-  Button,
-  Card,
-  CareTypeTile,
-  Column,
-  Empty,
-  IconButton,
-  IconTile,
-  Notice,
-  Pill,
-  Row,
-  Text,
-} from '@/components';
+import { Button, Empty } from '@/components';
 import { useStack } from '@/navigation';
-import { claimStatusLook } from '../claimStatus';
+import { ClaimCard } from '../components/ClaimCard';
 import { stepWords } from '../stepWords';
 import { CollectionStep, type StepProps } from './StepFrame';
 
@@ -30,42 +18,6 @@ const NONE_YET: Record<ShownClaim['kind'], { title: string; message: string }> =
   },
 };
 
-function ClaimCard({ claim, onEdit }: { claim: FullClaimReply; onEdit: () => void }): ReactElement {
-  const { pill, note, remedy } = claimStatusLook(claim);
-  return (
-    <Card>
-      <Row gap={12} align="flex-start">
-        {claim.careType ? (
-          <CareTypeTile careType={claim.careType} />
-        ) : (
-          <IconTile icon="ribbon-outline" />
-        )}
-        <Column gap={0} grow>
-          <Text variant="strong">{claim.title}</Text>
-          <Text variant="small">{claimPeriodText(claim)}</Text>
-        </Column>
-        <IconButton
-          icon="create-outline"
-          colour="action"
-          label={`Edit ${claim.title}`}
-          onPress={onEdit}
-        />
-      </Row>
-      <Pill {...pill} />
-      {remedy ? (
-        <Notice
-          tone={pill.tone === 'error' ? 'error' : 'warning'}
-          action={{ label: remedy, onPress: onEdit }}
-        >
-          {note}
-        </Notice>
-      ) : (
-        <Text variant="small">{note}</Text>
-      )}
-    </Card>
-  );
-}
-
 export function ClaimsStep(step: StepProps): ReactElement {
   const { navigate } = useStack();
   const kind = step.step === 'experience' ? 'experience' : 'certification';
@@ -75,11 +27,7 @@ export function ClaimsStep(step: StepProps): ReactElement {
   return (
     <CollectionStep {...step}>
       {claims.map((claim) => (
-        <ClaimCard
-          key={claim.id}
-          claim={claim}
-          onEdit={() => navigate('EditClaim', { kind, claimId: claim.id })}
-        />
+        <ClaimCard key={claim.id} claim={claim} />
       ))}
       {claims.length === 0 ? (
         <Empty icon={icon} {...NONE_YET[kind]} action={{ label: todo, onPress: add }} />

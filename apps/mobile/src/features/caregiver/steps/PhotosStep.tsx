@@ -1,11 +1,29 @@
 import { PROFILE_PHOTO_LIMIT, SIZE_LIMIT_MB } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import { Button, Fact, Row, toast } from '@/components';
+import { Button, Fact, Notice, Row, toast } from '@/components';
 import { pickPhotos, UploadStatus, useUploads } from '@/features/media';
 import { saveMyPhotos } from '@/services/api/endpoints/caregivers';
 import { PhotoGrid } from '../components/PhotoGrid';
 import { PhotoOptions } from '../components/PhotoOptions';
 import { CollectionStep, type StepProps } from './StepFrame';
+
+/** What the cover has to do with the identity badge, for someone who has earned it. */
+function CoverNotice({ profile: { identity, claims } }: StepProps): ReactElement | null {
+  const comparison = claims.find(({ kind }) => kind === 'cover_photo');
+  if (comparison) {
+    return (
+      <Notice tone="warning" title="Your identity badge is hidden">
+        {comparison.rejectionReason ??
+          'It returns once we have compared your new cover with the photo that we approved.'}
+      </Notice>
+    );
+  }
+  return identity ? (
+    <Notice title="Your cover is part of your identity check">
+      If you change it, your badge is hidden until we have compared the new one.
+    </Notice>
+  ) : null;
+}
 
 export function PhotosStep(step: StepProps): ReactElement {
   const { photos } = step.profile;
@@ -23,6 +41,7 @@ export function PhotosStep(step: StepProps): ReactElement {
 
   return (
     <CollectionStep {...step} isBusy={isBusy}>
+      <CoverNotice {...step} />
       <Row wrap>
         <Button
           {...look}

@@ -1,4 +1,4 @@
-import { caregiverRoutes, type RouteRequest } from '@tendnest/shared';
+import { caregiverRoutes, referenceRoutes, type RouteRequest } from '@tendnest/shared';
 import { amend } from '../amendments';
 import { reads } from '../reads';
 import { writes } from '../writes';
@@ -22,6 +22,7 @@ export const useChangeProfile = writes(caregiverRoutes.change, {
 export const useSubmitClaim = writes(caregiverRoutes.submitClaim, { changes: ['profile'] });
 export const useEditClaim = writes(caregiverRoutes.editClaim, { changes: ['profile'] });
 export const useRemoveClaim = writes(caregiverRoutes.removeClaim, { changes: ['profile'] });
+export const useAskReference = writes(referenceRoutes.ask, { changes: ['profile'] });
 
 export async function saveMyProfile(body: ProfileChange): Promise<void> {
   await useChangeProfile.send({ body });
