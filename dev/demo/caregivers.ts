@@ -1,18 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { CARE_TYPES, type CareType, type WeeklySlot } from '@tendnest/shared';
 import pMap from 'p-map';
-import {
-  addCertification,
-  addExperience,
-  newCaregiver,
-  setUpPayouts,
-  setUsualWeek,
-  verifyClaim,
-  type Member,
-  type Operator,
-} from '../cast';
+import { newCaregiver, setUpPayouts, setUsualWeek, type Member, type Operator } from '../cast';
 import type { Stack } from '../stack';
 import { nth } from '../dice';
+import { addClaims } from './claims';
 import { emailOf } from './logins';
 import { portraitOf, sceneFor } from './pictures';
 import { NEIGHBOURHOODS, ROSTER, type RosterEntry } from './roster';
@@ -36,33 +28,6 @@ function weekOf(trade: CareType, rank: number): WeeklySlot[] {
     startMin: from * 60,
     endMin: to * 60,
   }));
-}
-
-/** Most items get verified; the rest wait in the operator's queue. */
-async function addClaims(
-  operator: Operator,
-  caregiver: TownCaregiver,
-  rank: number,
-  year: number
-): Promise<void> {
-  const { roles, certifications } = TRADES[caregiver.trade];
-  for (let back = 0; back < (rank % 2 === 0 ? 2 : 1); back += 1) {
-    const [title, details] = nth(roles, rank + back);
-    const claim = await addExperience(caregiver, {
-      title,
-      details,
-      careType: caregiver.trade,
-      startMonth: `${year - 3 - 3 * back}-0${1 + (rank % 9)}`,
-      endMonth: `${year - 1 - 3 * back}-08`,
-    });
-    if (rank % 8 !== 6) await verifyClaim(operator, claim);
-  }
-  if (rank % 3 === 2) return;
-  const certificate = await addCertification(caregiver, {
-    title: nth(certifications, rank),
-    expiresOn: `${year + 2}-06-30`,
-  });
-  if (rank !== 4) await verifyClaim(operator, certificate);
 }
 
 async function enrol(
@@ -106,8 +71,7 @@ export function enrolCaregivers(stack: Stack, operator: Operator): Promise<TownC
     everyone,
     async ({ trade, entry, rank }) => {
       const caregiver = await enrol(stack, trade, entry, rank);
-      if (rank !== 11)
-        await addClaims(operator, caregiver, rank, stack.clock.now().getUTCFullYear());
+      if (rank !== 11) await addClaims({ stack, operator, caregiver, figure: entry[1], rank });
       return caregiver;
     },
     { concurrency: 4 }

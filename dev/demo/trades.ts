@@ -5,8 +5,6 @@ interface Trade {
   headlines: string[];
   backgrounds: string[];
   habits: string[];
-  roles: [title: string, details: string][];
-  certifications: string[];
   traits: PersonalityTrait[];
   lowestRate: number;
   alsoOffers: CareType;
@@ -37,12 +35,6 @@ export const TRADES: Record<CareType, Trade> = {
       'Screens stay off unless you say otherwise. We cook, build and read instead.',
       'Shy children get all the time they need. I let them show me around first.',
     ],
-    roles: [
-      ['Evening sitter for two brothers', 'Supper, baths and bedtime, three nights a week.'],
-      ['After-school club leader', 'Games and homework for twenty children aged 5 to 10.'],
-      ['Summer camp counsellor', 'Led a cabin of eight, with daily swimming.'],
-    ],
-    certifications: ['Paediatric first aid', 'Infant and child CPR', 'Lifeguard certificate'],
     traits: ['playful', 'patient', 'creative', 'energetic', 'musical', 'calm'],
     lowestRate: 17,
     alsoOffers: 'nanny',
@@ -71,12 +63,6 @@ export const TRADES: Record<CareType, Trade> = {
       'I know every library story hour in town, and I look after the children’s laundry and meals.',
       'I let children do things for themselves, even when the shoes take ten minutes.',
     ],
-    roles: [
-      ['Full-time nanny to twins', 'From four months old until preschool, 45 hours a week.'],
-      ['Preschool teacher', 'Lead teacher for a room of twelve three-year-olds.'],
-      ['Nanny for a family of three', 'School runs, meals and a baby at home.'],
-    ],
-    certifications: ['Early childhood education diploma', 'Paediatric first aid', 'Newborn care'],
     traits: ['organised', 'gentle', 'outdoorsy', 'loves_cooking', 'patient', 'creative'],
     lowestRate: 22,
     alsoOffers: 'babysitter',
@@ -101,12 +87,6 @@ export const TRADES: Record<CareType, Trade> = {
       'You get photos, a note on meals and the route we took.',
       'Pills, insulin and special diets are no trouble. I write down every dose.',
     ],
-    roles: [
-      ['Dog walker', 'Daily walks for six regular households.'],
-      ['Veterinary assistant', 'Medicines, recovery care and handling anxious animals.'],
-      ['Shelter volunteer', 'Lead training and settling new arrivals.'],
-    ],
-    certifications: ['Pet first aid', 'Dog training foundation'],
     traits: ['outdoorsy', 'calm', 'energetic', 'gentle', 'organised'],
     lowestRate: 15,
     alsoOffers: 'babysitter',
@@ -131,12 +111,6 @@ export const TRADES: Record<CareType, Trade> = {
       'I cook proper meals, keep the pill box in order and tell the family what I notice.',
       'A short walk, the crossword and a long talk make a good morning.',
     ],
-    roles: [
-      ['Home companion', 'Meals, reminders and outings for a man in his nineties.'],
-      ['Nursing assistant in memory care', 'Personal care for eight residents.'],
-      ['Rehabilitation aide', 'Safe transfers and daily exercises after surgery.'],
-    ],
-    certifications: ['Certified nursing assistant', 'Dementia care', 'Adult first aid and CPR'],
     traits: ['patient', 'good_listener', 'calm', 'loves_cooking', 'chatty', 'gentle'],
     lowestRate: 24,
     alsoOffers: 'pet',

@@ -17,7 +17,7 @@ test('a reference answers, and an operator corrects, verifies and takes back bad
   await helen.goto(link);
   await helen.getByLabel('Is this right?').selectOption('yes');
   await helen.getByLabel('A few words').fill('She was wonderful.');
-  await helen.getByLabel('My words may be shown').check();
+  await helen.getByLabel('May we show them').selectOption('yes');
   await helen.getByLabel('Name to show').fill('Helen');
   await helen.getByRole('button').click();
   await helen.getByRole('heading', { name: 'Thank you' }).waitFor();

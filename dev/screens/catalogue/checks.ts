@@ -9,7 +9,10 @@ const portraitOn = (colour: string): Promise<Buffer> =>
 
 const catalogue: Catalogue = async ({ stack, app, desk }) => {
   const maya = await cast.newCaregiver(stack, { photos: [await portraitOn('cfe8e3')] });
-  const { link } = await cast.askReference(stack, maya, { title: 'Preschool teacher', tags: ['toddlers'] });
+  const { link } = await cast.askReference(stack, maya, {
+    title: 'Preschool teacher',
+    tags: ['toddlers'],
+  });
   await stack.advance(3 * DAY_MS);
   const operator = await cast.newOperator(stack);
   const identity = { as: maya, screen: 'MyCheck', params: { check: 'identity' } };

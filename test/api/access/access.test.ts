@@ -72,6 +72,9 @@ test('a client and their hired caregiver see only what is theirs to see of each 
 
 test.each([
   ['evidence', ['caregiver']],
+  ['idDocument', ['caregiver']],
+  ['selfie', ['caregiver']],
+  ['backgroundReport', ['caregiver']],
   ['chatImage', ['client', 'caregiver']],
 ])('the %s file is served only to %j and operators', async (file, entitled) => {
   const everyone = [...Object.entries(owners).map(([name, as]) => ({ name, as })), ...outsiders];

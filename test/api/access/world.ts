@@ -56,6 +56,8 @@ export async function buildWorld(stack) {
   await cast.applyTo(applicant, job);
 
   const evidence = await cast.upload(caregiver, 'evidence', cast.samplePdf());
+  const { evidence: idDocument, selfie } = await cast.addIdentity(caregiver);
+  const { evidence: backgroundReport } = await cast.addBackgroundReport(caregiver);
   const chatImage = await cast.upload(client, 'chat_image', cast.samplePhoto());
   const timeOff = { start: hence(9 * DAY_MS), end: hence(10 * DAY_MS), reason: 'Knee surgery' };
   await caregiver.call(availabilityRoutes.addTimeOff, { body: timeOff });
@@ -88,6 +90,9 @@ export async function buildWorld(stack) {
       filledJob,
       job,
       evidence,
+      idDocument,
+      selfie,
+      backgroundReport,
       chatImage,
       application: await cast.applyTo(caregiver, job),
       claim: await cast.addExperience(caregiver, { referee: REFEREE, evidenceId: evidence.id }),
@@ -118,7 +123,11 @@ export async function buildWorld(stack) {
         timeOff.reason,
         digitsOf(snapPosition(HOME).lng),
       ],
-      ofEvidence: [REFEREE.name, REFEREE.contact, evidence.id],
+      ofEvidence: [
+        REFEREE.name,
+        REFEREE.contact,
+        ...[evidence, idDocument, selfie, backgroundReport].map(({ id }) => id),
+      ],
     },
   };
 }

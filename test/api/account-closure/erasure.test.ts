@@ -175,10 +175,16 @@ test('a deleted caregiver leaves nothing personal in any table or file', async (
   });
   await addContactDetails(caregiver, '+12075550188', 'yb-work@example.com');
   const referee = { name: 'Perpetua Vane', contact: 'p.vane@example.com' };
-  await cast.verifyClaim(
-    operator,
-    await cast.addExperience(caregiver, { title: 'Brackenridge Daycare', referee })
-  );
+  await cast.verifyByReference(stack, operator, caregiver, {
+    title: 'Brackenridge Daycare',
+    referee,
+    words: 'Unflappable.',
+  });
+  await cast.addBackgroundReport(caregiver, { issuer: 'Dirigo Vetting' });
+  // The approved cover is then kept for operators alone.
+  await cast.verifyIdentity(operator, caregiver);
+  const { photos } = await caregiver.call(caregiverRoutes.mine);
+  await caregiver.call(caregiverRoutes.change, { body: { photoIds: [photos[1].id] } });
   await cast.rejectClaim(
     operator,
     await cast.addCertification(caregiver, { title: 'Ysolde’s first aid' })
@@ -201,6 +207,7 @@ test('a deleted caregiver leaves nothing personal in any table or file', async (
   ];
 
   stack.inbox.down = true;
+  await cast.addExperience(caregiver, { referee: { ...referee, contact: 'unmailed@example.com' } });
   await cast.applyTo(caregiver, await cast.postJob(client, { start: inHours(70) }), words);
   await cast.cancelSession(
     client,
@@ -221,6 +228,9 @@ test('a deleted caregiver leaves nothing personal in any table or file', async (
     'Knightville',
     'Perpetua',
     'p.vane@',
+    'Unflappable',
+    'unmailed@',
+    'Dirigo',
     'Appendectomy',
   ];
   await expectErasedAtOnce(caregiver, traces);
@@ -229,6 +239,15 @@ test('a deleted caregiver leaves nothing personal in any table or file', async (
   for (const report of reports) await cast.removeReported(operator, report);
   await expectNothingLeft(traces, files);
   expect(await query('SELECT FROM payout_accounts')).toEqual([]);
+});
+
+test('an ID and a selfie that still wait for a decision go with the account', async () => {
+  const files = await filesOn(stack);
+  const caregiver = await cast.newCaregiver(stack);
+  await cast.addIdentity(caregiver);
+  await cast.deleteAccount(caregiver);
+  await stack.settle();
+  expect(await filesOn(stack)).toEqual(files);
 });
 
 test('what is saved during the deletion itself is erased within the hour', async () => {

@@ -21,18 +21,13 @@ import {
 import { describe, expect, test } from 'vitest';
 import { inboxOf } from '../../support/bookings';
 import { stackForFile } from '../../support/stack';
+import { claimsOf, edit } from './claim-steps';
 
 const stack = await stackForFile();
 const operator = await newOperator(stack);
 const parent = await newMember(stack, { role: 'client' });
 
 const shown = ({ id }) => parent.call(caregiverRoutes.profile, { params: { id } });
-const claimsOf = async (caregiver) => (await caregiver.call(caregiverRoutes.mine)).claims;
-const edit = (caregiver, claim, change = {}) =>
-  caregiver.call(caregiverRoutes.editClaim, {
-    params: { id: claim.id },
-    body: { ...claim, evidenceId: claim.evidence?.id ?? null, ...change },
-  });
 
 async function wholeQueue(cursor) {
   const { items, nextCursor } = await operator.call(verificationRoutes.queue, {

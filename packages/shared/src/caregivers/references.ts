@@ -39,7 +39,8 @@ export const referenceFormSchema = z
       .overwrite((text) => text.replaceAll('\r\n', '\n'))
       .pipe(textField(REFERENCE_WORDS_LIMIT))
       .default(''),
-    mayShow: z.stringbool().default(false),
+    /** Anything but a clear yes is a no. */
+    mayShow: z.stringbool().catch(false).default(false),
     signedAs: textField(40).default(''),
   })
   .refine(({ mayShow, text, signedAs }) => !mayShow || !text || signedAs !== '', {

@@ -60,10 +60,15 @@ export function questionPage(
           optional: true,
           paragraphLimit: REFERENCE_WORDS_LIMIT,
         })}
-        <label class="tick">
-          <input type="checkbox" name="mayShow" value="yes" ${typed.mayShow ? 'checked' : ''} />
-          My words may be shown on ${name}'s profile
-        </label>
+        $${formField({
+          ...field('mayShow'),
+          label: `May we show them on ${name}'s profile?`,
+          optional: true,
+          options: [
+            { value: 'yes', label: 'Yes, families may read them' },
+            { value: 'no', label: 'No, keep them to your team' },
+          ],
+        })}
         $${formField({
           ...field('signedAs'),
           label: 'Name to show with them',
