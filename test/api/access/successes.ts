@@ -64,6 +64,17 @@ export function successes(stack, { owners, operator, hence }) {
     return (await operator.call(memberOperatorRoutes.incidents, { params: caregiver })).items[0];
   });
   const claimed = after(pair, ({ caregiver }) => cast.addExperience(caregiver));
+  const scanned = after(pair, ({ caregiver }) => cast.addCertification(caregiver));
+  const badged = after(claimed, async ({ outcome }) => {
+    await cast.verifyClaim(operator, outcome);
+    return outcome;
+  });
+  const unanswered = after(pair, async ({ caregiver }) => {
+    const { claim } = await cast.askReference(stack, caregiver);
+    await stack.advance(2 * DAY_MS);
+    return claim;
+  });
+  const firstVersion = () => ({ version: 1 });
   const askQuickly = ({ client }) => cast.requestQuickCare(client).finally(() => stack.settle());
   const concernOf = async (member, kind) =>
     (await operator.call(moneyOperatorRoutes.concerns, { query: { kind } })).items.find(
@@ -164,12 +175,16 @@ export function successes(stack, { owners, operator, hence }) {
       'client',
       'outcome'
     ),
-    'POST /operator/verifications/:id/verify': act(claimed, 'operator', 'outcome', () => ({
-      version: 1,
-    })),
-    'POST /operator/verifications/:id/reject': act(claimed, 'operator', 'outcome', () => ({
-      version: 1,
-    })),
+    'POST /operator/verifications/:id/verify': act(claimed, 'operator', 'outcome', firstVersion),
+    'POST /operator/verifications/:id/reject': act(claimed, 'operator', 'outcome', firstVersion),
+    'POST /operator/verifications/:id/request-scan': act(
+      scanned,
+      'operator',
+      'outcome',
+      firstVersion
+    ),
+    'POST /operator/verifications/:id/amend': act(badged, 'operator', 'outcome', firstVersion),
+    'POST /operator/verifications/:id/take-back': act(badged, 'operator', 'outcome', firstVersion),
 
     'POST /jobs': act(pair, 'client', undefined, careFor),
     'POST /jobs/:id/close': act(posted, 'client', 'job'),
@@ -207,6 +222,7 @@ export function successes(stack, { owners, operator, hence }) {
     'DELETE /cards/:id': act(pair, 'client', 'card'),
     'POST /payments/:id/retry': act(owing, 'client', 'session', () => ({})),
     'POST /operator/money/concerns/:id/retry': act(owing, 'operator', 'outcome'),
+    'POST /me/caregiver/claims/:id/reference-link': act(unanswered, 'caregiver', 'outcome'),
     'POST /operator/money/concerns/:id/write-off': act(owing, 'operator', 'outcome'),
     'POST /operator/money/concerns/:id/captured-amount': act(partlyCaptured, 'operator', 'outcome'),
     'POST /operator/money/concerns/:id/keep': act(capturedUnasked, 'operator', 'outcome'),

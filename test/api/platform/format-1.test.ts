@@ -2,6 +2,7 @@ import {
   setUpPayouts,
   addCard,
   completeSession,
+  newOperator,
   readSession,
   signInMember,
   signInOperator,
@@ -12,6 +13,7 @@ import {
   operatorRoutes,
   paymentRoutes,
   searchRoutes,
+  verificationRoutes,
   shifted,
 } from '@tendnest/shared';
 import { expect, test } from 'vitest';
@@ -100,4 +102,24 @@ test('a week on, each session has been held and charged once, and Maya has been 
     paid: (sent() / 100).toFixed(2),
     pending: '0.00',
   });
+});
+
+test("release 1.0.0's badges stand, and wait for an operator to give them tags", async () => {
+  const [maya, operator] = [await signIn('maya'), await newOperator(stack)];
+  const proven = () =>
+    stack.database.manager.query(
+      'SELECT verified_care_types, verified_tag_months FROM caregivers WHERE id = $1',
+      [maya.id]
+    );
+  const { items } = await operator.call(verificationRoutes.badges);
+  const role = items.find(
+    ({ kind, caregiver }) => kind === 'experience' && caregiver.id === maya.id
+  );
+  expect(role).toMatchObject({ status: 'verified', tags: [] });
+  expect(await proven()).toEqual([{ verified_care_types: ['nanny'], verified_tag_months: {} }]);
+  await operator.call(verificationRoutes.amend, {
+    params: role,
+    body: { version: role.version, tags: ['twins'] },
+  });
+  expect(await proven()).toMatchObject([{ verified_tag_months: { twins: 36 } }]);
 });
