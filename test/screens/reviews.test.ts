@@ -38,7 +38,7 @@ test('acceptance 9: four stars for a completed session raise the rating count by
 test('a draft survives a failure and a restart, and a low rating offers to report a problem', async () => {
   await openForm();
   await tap('2 stars, Not great');
-  await tap('Punctual');
+  await tap('Distracted');
   await fill(/Your review/, 'On her phone all evening.');
   await phone.setDevice({ online: false });
   await tap('Post review');
@@ -49,7 +49,7 @@ test('a draft survives a failure and a restart, and a low rating offers to repor
   await tap('Finish your review');
   await screen.findByDisplayValue('On her phone all evening.');
   expect(control('2 stars, Not great')).toBeChecked();
-  expect(control('Punctual')).toBeChecked();
+  expect(control('Distracted')).toBeChecked();
   await tap('Post review');
   await see('Report a problem');
   await seeNo('Book again');

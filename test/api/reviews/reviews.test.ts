@@ -260,14 +260,14 @@ describe('reading', () => {
     await expect(edit(session, { stars: 1 })).rejects.toThrow('was removed');
   });
 
-  test("a deleted client's review stays, without the family's names; a deleted caregiver's reply goes", async () => {
+  test("a deleted client's review stays, without words that name them; a deleted caregiver's reply goes", async () => {
     const session = await attend();
     const text = `${client.dependants[0].name} adores her. We're at ${client.address.street}. From Dana`;
     await reviewSession(client, session, { stars: 4, text });
     await deleteAccount(client);
     expect(await reputation()).toMatchObject({
       ratingAvg: 4,
-      latest: [{ signature: 'Former member', text: "[…] adores her. We're at […]. From […]" }],
+      latest: [{ signature: 'Former member', text: '', wordsWithdrawn: true }],
     });
 
     client = await newClient(stack);

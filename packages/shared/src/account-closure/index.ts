@@ -25,6 +25,9 @@ export const closureRoutes = {
     summary: 'Delete the account for good',
     access: ANY_MEMBER,
     repeatable: true,
-    body: z.object({ currentPassword: currentPasswordField, agreedCost: agreedCostField }),
+    body: z.object({ currentPassword: currentPasswordField, agreedCost: agreedCostField,
+/** Drops the text and reply of all a client's reviews, not only of those that name the family. */
+dropReviewWords: z.boolean().default(false),
+}),
   }),
 };

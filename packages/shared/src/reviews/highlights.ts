@@ -33,3 +33,32 @@ export const reviewHighlightsFor: Record<CareType, readonly ReviewHighlight[]> =
   pet: [...FOR_ANY_CARE, 'good_with_animals', 'good_walks', 'sends_photos'],
   elder: [...FOR_ANY_CARE, 'patient', 'respectful', 'good_company'],
 };
+
+/** What went wrong, in a review of three stars or fewer. */
+export const shortcomingNames = {
+  late: 'Arrived late',
+  left_early: 'Left early',
+  hard_to_reach: 'Hard to reach',
+  ignored_instructions: "Didn't follow instructions",
+  distracted: 'Distracted',
+  unfriendly: 'Unfriendly',
+  missed_routine: 'Missed the routine',
+  untidy: 'Left a mess',
+  short_walk: 'Walk cut short',
+  impatient: 'Impatient',
+};
+export type Shortcoming = keyof typeof shortcomingNames;
+
+export const shortcomingField = z.enum(
+  Object.keys(shortcomingNames) as Shortcoming[],
+  'Choose from the problems offered'
+);
+
+const IN_ANY_CARE = ['late', 'left_early', 'hard_to_reach', 'ignored_instructions', 'distracted', 'unfriendly'] as const;
+
+export const shortcomingsFor: Record<CareType, readonly Shortcoming[]> = {
+  nanny: [...IN_ANY_CARE, 'missed_routine', 'untidy'],
+  babysitter: [...IN_ANY_CARE, 'missed_routine', 'untidy'],
+  pet: [...IN_ANY_CARE, 'short_walk', 'untidy'],
+  elder: [...IN_ANY_CARE, 'missed_routine', 'impatient'],
+};

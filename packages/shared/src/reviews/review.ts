@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { careTypeField, personSchema } from '../basics';
 import { dayField, idField, instantField, textField, versionField } from '../contract';
 import { FORMER_MEMBER, wordsOfName } from '../display/names';
-import { reviewHighlightField } from './highlights';
+import { reviewHighlightField, shortcomingField } from './highlights';
 
 export const REVIEW_TEXT_LIMIT = 1000;
 export const REVIEW_EDIT_HOURS = 48;
@@ -11,10 +11,19 @@ export const SESSIONS_FOR_RATES = 5;
 
 export const starsField = z.int('Choose from 1 to 5 stars').min(1).max(5);
 
+/** With fewer stars, a review is asked what went wrong. */
+export const isPleased = (stars: number): boolean => stars >= 4;
+
 export const reviewInput = z.object({
   stars: starsField,
   highlights: z.array(reviewHighlightField).max(20).default([]),
   text: textField(REVIEW_TEXT_LIMIT).default(''),
+  // An edit that leaves out one of these three keeps it.
+  shortcomings: z.array(shortcomingField).max(20).optional(),
+  /** For the caregiver alone. */
+  privateNote: textField(REVIEW_TEXT_LIMIT).optional(),
+  /** For the operators alone, who get it as a report. Once sent, it is final. */
+  wordToOperators: textField(REVIEW_TEXT_LIMIT).optional(),
 });
 
 export const publicReviewSchema = z.object({
@@ -24,7 +33,12 @@ export const publicReviewSchema = z.object({
   isOwn: z.boolean(),
   stars: starsField,
   highlights: z.array(reviewHighlightField),
+  shortcomings: z.array(shortcomingField).optional(),
   text: z.string(),
+  /** Empty for everyone but its author and the caregiver. */
+  privateNote: z.string().optional(),
+  /** Its text and reply went when its author left. */
+  wordsWithdrawn: z.boolean(),
   careType: careTypeField,
   /** The first day of the month in which it was written. */
   month: dayField,
@@ -38,11 +52,12 @@ export const publicReviewSchema = z.object({
 export type PublicReview = z.output<typeof publicReviewSchema>;
 
 const ownReviewSchema = publicReviewSchema
-  .pick({ id: true, stars: true, highlights: true, text: true, reply: true })
+  .pick({ id: true, stars: true, highlights: true, shortcomings: true, text: true, privateNote: true, reply: true })
   .extend({
     /** Null once it can no longer be edited. */
     editableUntil: instantField.nullable(),
     removed: z.boolean(),
+    wordToOperators: z.string().optional(),
   });
 
 /** A completed session as its client sees it when reviewing. `id` is the session's. */

@@ -20,6 +20,13 @@ import {
   starsField,
 } from './review';
 
+const draftCheck = {
+  method: 'POST',
+  repeatable: true,
+  body: z.object({ text: textField(REVIEW_TEXT_LIMIT) }),
+  response: z.object({ details: z.array(z.string()) }),
+} as const;
+
 export const reviewRoutes = {
   ofSession: defineRoute({
     method: 'GET',
@@ -89,6 +96,19 @@ export const reviewRoutes = {
       sort: z.enum(['newest', 'oldest', 'highest', 'lowest']).default('newest'),
     }),
     response: pageOf(publicReviewSchema),
+  }),
+  checkReview: defineRoute({
+    ...draftCheck,
+    path: '/me/review-check',
+    summary: 'The words of a draft review that would identify my family. Nothing is stored',
+    access: ['client'],
+  }),
+  checkReply: defineRoute({
+    ...draftCheck,
+    path: '/reviews/:id/reply-check',
+    summary: 'The words of a draft reply that would identify the family. Nothing is stored',
+    access: ['caregiver'],
+    params: idParams,
   }),
   reply: defineRoute({
     method: 'POST',

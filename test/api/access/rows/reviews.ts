@@ -12,6 +12,8 @@ export default function rows({ owners: { caregiver }, things }) {
     'DELETE /sessions/:id/review-prompt': only(CLIENT, at(past)),
     'GET /me/reviews': any(CLIENT),
     'GET /me/review-prompt': any(CLIENT),
+    'POST /me/review-check': any(CLIENT, { body: { text: 'Lovely' } }),
+    'POST /reviews/:id/reply-check': only(CAREGIVER, at(things.review, { text: 'Thank you' })),
     'POST /reviews/:id/reply': only(CAREGIVER, at(things.review, { text: 'Thank you' })),
     'GET /operator/members/:id/incidents': operators(at(caregiver)),
     'POST /operator/incidents/:id/excuse': operators(at(things.missed, reason)),

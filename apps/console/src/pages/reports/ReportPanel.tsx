@@ -6,6 +6,7 @@ import {
   type RouteReply,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
+import { Link } from 'react-router';
 import {
   AuthorisedFile,
   DetailPanel,
@@ -20,7 +21,15 @@ import { ReportActions } from './ReportActions';
 import { KIND_NAMES, Outcome } from './words';
 
 function Evidence({ report }: { report: RouteReply<typeof reportRoutes.read> }): ReactElement {
-  const { kind, text, stars, mediaUrl, currentText } = report;
+  const { kind, text, stars, mediaUrl, currentText, session } = report;
+  if (session) {
+    return (
+      <Section title={`Session on ${dayAndTimeText(session.start, session.timeZone)}`}>
+        <p className="secondary">Sent in confidence. The other side has not been told.</p>
+        <Link to={`/bookings?id=${session.bookingId}`}>See the whole booking</Link>
+      </Section>
+    );
+  }
   return (
     <>
       <Section title={`${KIND_NAMES[kind]} as reported`}>

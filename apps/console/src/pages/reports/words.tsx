@@ -10,6 +10,7 @@ export const KIND_NAMES: Record<ReportKind, string> = {
   message: 'Message',
   review: 'Review',
   reply: 'Reply',
+  session: 'Session',
 };
 
 const OUTCOMES = {

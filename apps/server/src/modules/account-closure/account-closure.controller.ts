@@ -27,7 +27,7 @@ export class AccountClosureController {
     @Input() { caller, body }: Call<Routes['deleteAccount']>
   ): Reply<Routes['deleteAccount']> {
     await this.passwords.demand(caller.id, body.currentPassword);
-    await this.closure.deleteAccount(caller.id, body.agreedCost);
+    await this.closure.deleteAccount(caller.id, body.agreedCost, body.dropReviewWords);
   }
 
   @Handles(blockRoutes.list)

@@ -5,6 +5,7 @@ import { BookingsModule } from '#modules/bookings';
 import { DisputesModule } from '#modules/disputes';
 import { ModerationModule } from '#modules/moderation';
 import { PaymentsModule } from '#modules/payments';
+import { ReviewsModule } from '#modules/reviews';
 import { BlockViews } from './block.views';
 import { AccountClosureService } from './account-closure.service';
 import { AccountClosureController } from './account-closure.controller';
@@ -19,6 +20,7 @@ import { PurgesService } from './purges.service';
     DisputesModule,
     ModerationModule,
     PaymentsModule,
+    ReviewsModule,
   ],
   controllers: [AccountClosureController],
   providers: [BlockViews, AccountClosureService, PurgesService],

@@ -3,6 +3,7 @@ import type { ClosurePreview, MemberSide } from '@tendnest/shared';
 import { BlocksService, AccountStandingService } from '#modules/accounts';
 import { CancellationsService, lockMemberWithBookings } from '#modules/bookings';
 import { BalancesService } from '#modules/payments';
+import { ReviewErasureService } from '#modules/reviews';
 import { CurrencyService, DatabaseService, Refusal, type Caller, type Tx } from '#platform';
 import { BlockViews } from './block.views';
 import { PurgesService } from './purges.service';
@@ -18,6 +19,7 @@ export class AccountClosureService {
     private readonly standing: AccountStandingService,
     private readonly cancellations: CancellationsService,
     private readonly balances: BalancesService,
+    private readonly reviewErasure: ReviewErasureService,
     private readonly purges: PurgesService
   ) {}
 
@@ -41,10 +43,11 @@ export class AccountClosureService {
     };
   }
 
-  deleteAccount(userId: string, agreedCost: number): Promise<void> {
+  deleteAccount(userId: string, agreedCost: number, dropReviewWords: boolean): Promise<void> {
     return this.database.transaction(async (tx) => {
       await this.holdToCost(tx, agreedCost, userId);
       await this.standing.close(tx, userId);
+      if (dropReviewWords) await this.reviewErasure.dropAllWords(tx, userId);
       // Checked last, with the member's bookings locked, so that no check-in can slip between.
       if ((await this.cancellations.quoteFor(tx, userId)).inProgress) {
         throw Refusal.conflict(

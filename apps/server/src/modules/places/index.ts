@@ -2,5 +2,5 @@ export { AddressImportService, type ImportCounts } from './import/address-import
 export { addressJson, Located } from './located.entity';
 export { PlacesModule } from './places.module';
 export { PlacesService } from './places.service';
-export { plainWords, spellingsOf } from './spelling';
+export { isStreetType, plainWords, spellingsOf } from './spelling';
 export { timeZoneAt } from './time-zone';

@@ -11,6 +11,7 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 import { notBlocked, personJson } from '#modules/accounts';
 import { Clock, Cursor, DatabaseService, Refusal } from '#platform';
 import { editDeadline, whyNotEditable, type EditFacts } from './edit-window.rules';
+import type { SentOpinion } from './opinion.rules';
 import { visibleReply } from './public-review.views';
 import type { Review } from './review.entity';
 
@@ -18,7 +19,7 @@ const PROMPT_SHOWN_MS = 14 * DAY_MS;
 
 type Row = Omit<ReviewableSession, 'review'> &
   EditFacts &
-  Pick<Review, 'stars' | 'highlights' | 'text' | 'reply'> & { reviewId: string | null };
+  Pick<Review, keyof SentOpinion | 'reply'> & { reviewId: string | null };
 
 const byReview = new Cursor(idField.nullable());
 
@@ -63,7 +64,7 @@ export class OwnReviewViews {
         ${personJson('u')} AS caregiver,
         c.listed AND ${notBlocked(sql`s.client_id`, sql`s.caregiver_id`)} AS can_book_again,
         r.id AS review_id, r.stars, r.highlights, r.text, r.created_at, r.replied_at, r.removed,
-        ${visibleReply} AS reply
+        r.shortcomings, r.private_note, r.word_to_operators, ${visibleReply} AS reply
       FROM sessions s
       JOIN bookings b ON b.id = s.booking_id
       JOIN jobs j ON j.id = b.job_id

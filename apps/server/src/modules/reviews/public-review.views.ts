@@ -44,15 +44,20 @@ const ORDERS: Record<ListQuery['sort'], { by: Sql; after(stars: number, id: stri
   },
 };
 
-export const visibleReply = sql`CASE WHEN NOT r.reply_removed THEN r.reply END`;
+export const visibleReply = sql`CASE WHEN NOT (r.reply_removed OR r.words_withdrawn) THEN r.reply END`;
 
 function visibleReviews(readerId: string, caregiverId: string): Sql {
   return sql`
-    SELECT r.id, r.stars, r.highlights, r.text, r.edited, r.version, r.care_type AS "careType",
+    SELECT r.id, r.stars, r.highlights, r.shortcomings, r.edited, r.version,
+      r.care_type AS "careType", r.words_withdrawn AS "wordsWithdrawn",
+      CASE WHEN r.words_withdrawn THEN '' ELSE r.text END AS text,
+      CASE WHEN ${readerId} IN (r.client_id, r.caregiver_id) THEN r.private_note ELSE '' END
+        AS "privateNote",
       to_char(r.created_at AT TIME ZONE 'UTC', 'YYYY-MM-01') AS month, ${visibleReply} AS reply,
       author.display_name AS "authorName", author.deleted_at IS NOT NULL AS "authorLeft",
       r.client_id = ${readerId} AS "isOwn",
-      r.caregiver_id = ${readerId} AND r.replied_at IS NULL AS "canReply",
+      r.caregiver_id = ${readerId} AND r.replied_at IS NULL AND author.deleted_at IS NULL
+        AS "canReply",
       (SELECT sessions FROM families_served served
        WHERE (served.caregiver_id, served.client_id) = (r.caregiver_id, r.client_id)) AS "familySessions"
     FROM reviews r JOIN users author ON author.id = r.client_id

@@ -1,4 +1,4 @@
-import type { CareType, ReviewHighlight } from '@tendnest/shared';
+import type { CareType, ReviewHighlight, Shortcoming } from '@tendnest/shared';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
 @Entity('reviews')
@@ -10,7 +10,14 @@ export class Review {
   @Column('text') careType!: CareType;
   @Column('int') stars!: number;
   @Column('text', { array: true }) highlights!: ReviewHighlight[];
+  @Column('text', { array: true }) shortcomings!: Shortcoming[];
   @Column('text') text!: string;
+  @Column('text') privateNote!: string;
+  @Column('text') wordToOperators!: string;
+  /** Noted as the text and reply are written, since names and streets can change afterwards. */
+  @Column('boolean') namesFamily!: boolean;
+  /** Its author has left, and members see neither the text nor the reply. */
+  @Column('boolean', { default: false }) wordsWithdrawn!: boolean;
   @Column('timestamptz') createdAt!: Date;
   @Column('boolean', { default: false }) edited!: boolean;
   @Column('int', { default: 1 }) version!: number;

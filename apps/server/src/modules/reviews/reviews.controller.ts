@@ -65,6 +65,16 @@ export class ReviewsController {
     return this.publicViews.list(caller, params.id, query);
   }
 
+  @Handles(reviewRoutes.checkReview)
+  async checkReview(@Input() { caller, body }: Call<Routes['checkReview']>): Reply<Routes['checkReview']> {
+    return { details: await this.reviews.detailsInReview(caller.id, body.text) };
+  }
+
+  @Handles(reviewRoutes.checkReply)
+  async checkReply(@Input() { caller, params, body }: Call<Routes['checkReply']>): Reply<Routes['checkReply']> {
+    return { details: await this.reviews.detailsInReply(caller.id, params.id, body.text) };
+  }
+
   @Handles(reviewRoutes.reply)
   reply(@Input() { caller, params, body }: Call<Routes['reply']>): Reply<Routes['reply']> {
     return this.reviews.reply(caller.id, params.id, body.text, body.version);

@@ -1,31 +1,26 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
-import { countText, reviewHighlightsFor, reviewSignature, type CareType } from '@tendnest/shared';
-import type { FindOptionsWhere } from 'typeorm';
-import { MembersService } from '#modules/accounts';
+import { countText, reviewSignature } from '@tendnest/shared';
+import { IsNull, type FindOptionsWhere } from 'typeorm';
+import { lockUser, MembersService, User } from '#modules/accounts';
 import { CareSession } from '#modules/bookings';
 import { NotificationsService } from '#modules/notifications';
-import { DatabaseService, newId, Refusal, violates, type Tx } from '#platform';
+import { DatabaseService, EventsService, newId, Refusal, violates, type Tx } from '#platform';
+import { familyDetailsIn, namesFamily } from './anonymity/family-details.rules';
+import { identityOf } from './anonymity/family-identity';
 import { whyNotEditable } from './edit-window.rules';
+import { fitted, type SentOpinion } from './opinion.rules';
 import { PublicReviewViews } from './public-review.views';
 import { ReviewPromptsService } from './review-prompts.service';
 import { Review } from './review.entity';
 import { ReviewTotalsService } from './review-totals.service';
-
-type Opinion = Pick<Review, 'stars' | 'highlights' | 'text'>;
-
-function fitted(opinion: Opinion, careType: CareType): Opinion {
-  const offered = reviewHighlightsFor[careType];
-  if (opinion.highlights.some((highlight) => !offered.includes(highlight))) {
-    throw Refusal.invalid({ highlights: 'Choose from the highlights for this type of care' });
-  }
-  return { ...opinion, highlights: offered.filter((each) => opinion.highlights.includes(each)) };
-}
+import { operatorsAddressed } from './reviews.events';
 
 @Injectable()
 export class ReviewsService {
   constructor(
     private readonly database: DatabaseService,
+    private readonly events: EventsService,
     private readonly members: MembersService,
     private readonly notifications: NotificationsService,
     private readonly prompts: ReviewPromptsService,
@@ -33,8 +28,9 @@ export class ReviewsService {
     private readonly totals: ReviewTotalsService
   ) {}
 
-  submit(clientId: string, sessionId: string, opinion: Opinion): Promise<void> {
+  submit(clientId: string, sessionId: string, opinion: SentOpinion): Promise<void> {
     return this.database.transaction(async (tx) => {
+      await lockUser(tx, clientId);
       const session = await tx.manager.findOneBy(CareSession, { id: sessionId, clientId });
       if (!session) throw Refusal.notFound('session');
       if (session.status !== 'completed') {
@@ -43,26 +39,30 @@ export class ReviewsService {
       const { caregiverId, careType } = session;
       const review = { ...fitted(opinion, careType), sessionId, clientId, caregiverId, careType };
       await tx.manager
-        .insert(Review, { ...review, id: newId(), createdAt: tx.now })
+        .insert(Review, { ...review, id: newId(), createdAt: tx.now, namesFamily: namesFamily(review.text, await identityOf(tx, clientId)) })
         .catch((error: unknown) => {
           if (!violates(error, 'reviews_one_per_session')) throw error;
           throw Refusal.conflict('already_reviewed', "You've already reviewed this session.");
         });
+      if (review.wordToOperators) await this.events.emit(tx, operatorsAddressed, review);
       await this.totals.recount(tx, caregiverId);
       await this.prompts.close(tx, clientId, sessionId);
       await this.tellCaregiver(tx, review, 'review_received', 'You have a new review');
     });
   }
 
-  edit(clientId: string, sessionId: string, opinion: Opinion): Promise<void> {
+  edit(clientId: string, sessionId: string, opinion: SentOpinion): Promise<void> {
     return this.database.transaction(async (tx) => {
+      await lockUser(tx, clientId);
       const review = await this.lock(tx, { sessionId, clientId });
       const obstacle = whyNotEditable(review, tx.now);
       if (obstacle) throw Refusal.conflict('review_final', obstacle);
-      const change = fitted(opinion, review.careType);
+      const { privateNote, wordToOperators, ...change } = fitted(opinion, review.careType, review);
+      await this.changePrivateWords(tx, review, { privateNote, wordToOperators });
       if (isDeepStrictEqual({ ...review, ...change }, { ...review })) return;
       await tx.manager.update(Review, review.id, {
         ...change,
+        namesFamily: namesFamily(change.text, await identityOf(tx, clientId)),
         edited: true,
         version: review.version + 1,
       });
@@ -70,7 +70,7 @@ export class ReviewsService {
       if (opinion.stars === review.stars) return;
       await this.tellCaregiver(
         tx,
-        { ...review, ...opinion },
+        { ...review, ...change },
         'review_changed',
         'A review has changed'
       );
@@ -83,13 +83,16 @@ export class ReviewsService {
       if (review.repliedAt) {
         throw Refusal.conflict('already_replied', "You've already replied to this review.");
       }
+      if (!(await tx.manager.existsBy(User, { id: review.clientId, deletedAt: IsNull() }))) {
+        throw Refusal.conflict('author_left', "This family has left Tendnest, so you can't reply.");
+      }
       if (seenVersion && seenVersion !== review.version) {
         throw Refusal.changedSinceSeen(
           'review',
           await this.publicViews.received(tx, caregiverId, id)
         );
       }
-      await tx.manager.update(Review, id, { reply, repliedAt: tx.now });
+      await tx.manager.update(Review, id, { reply, repliedAt: tx.now, namesFamily: review.namesFamily || namesFamily(reply, await identityOf(tx, review.clientId)) });
       const { displayName } = await this.members.get(tx, caregiverId);
       await this.notifications.send(tx, [review.clientId], {
         kind: 'review_replied',
@@ -99,6 +102,16 @@ export class ReviewsService {
         aboutId: caregiverId,
       });
     });
+  }
+
+  async detailsInReview(clientId: string, draft: string): Promise<string[]> {
+    return familyDetailsIn(draft, await identityOf(this.database, clientId));
+  }
+
+  async detailsInReply(caregiverId: string, id: string, draft: string): Promise<string[]> {
+    const review = await this.database.manager.findOneBy(Review, { id, caregiverId });
+    if (!review) throw Refusal.notFound('review');
+    return familyDetailsIn(draft, await identityOf(this.database, review.clientId, caregiverId));
   }
 
   /** An operator's decision. Neither author nor caregiver can remove anything. */
@@ -114,6 +127,21 @@ export class ReviewsService {
     await this.totals.recount(tx, review.caregiverId);
     const title = `A review of you was ${removed ? 'removed' : 'restored'}`;
     await this.tellCaregiver(tx, review, 'review_moderated', title);
+  }
+
+  /** Nobody else can tell that these changed, so they do not mark the review as edited. */
+  private async changePrivateWords(
+    tx: Tx,
+    review: Review,
+    words: Pick<Review, 'privateNote' | 'wordToOperators'>
+  ): Promise<void> {
+    await tx.manager.update(Review, review.id, words);
+    if (words.wordToOperators !== review.wordToOperators) {
+      await this.events.emit(tx, operatorsAddressed, { ...review, ...words });
+    }
+    if (words.privateNote && words.privateNote !== review.privateNote) {
+      await this.tellCaregiver(tx, review, 'review_note', 'A review has a private note for you');
+    }
   }
 
   private async lock(tx: Tx, where: FindOptionsWhere<Review>): Promise<Review> {

@@ -1,6 +1,6 @@
 import { dayAndTimeText } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Button, Card, Notice, Row, Stars, Text } from '@/components';
+import { Button, Card, Fact, Notice, Row, Stars, Text } from '@/components';
 import { useStack } from '@/navigation';
 import type { SessionToReview } from '@/services/api/endpoints/reviews';
 import { ReviewWords } from './ReviewWords';
@@ -26,6 +26,7 @@ export function OwnReviewCard({ session, title }: Props): ReactElement | null {
       )}
       <Stars value={review.stars} size={16} />
       <ReviewWords review={review} />
+      {review.wordToOperators ? <Fact icon="shield-checkmark-outline">You also sent our team a private word.</Fact> : null}
       {review.editableUntil && (
         <Row gap={12}>
           <Text variant="caption" grow>

@@ -2,14 +2,11 @@ import {
   isFormerMember,
   REVIEW_EDIT_HOURS,
   REVIEW_TEXT_LIMIT,
-  reviewHighlightNames,
-  reviewHighlightsFor,
   reviewSignature,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import {
   Card,
-  ChoiceField,
   Divider,
   Fact,
   Field,
@@ -20,6 +17,9 @@ import {
 } from '@/components';
 import { useMe } from '@/services';
 import { useReviewForm, type ReviewFormSetup } from '../hooks/useReviewForm';
+import { FamilyDetailsWarning } from './FamilyDetailsWarning';
+import { PrivateWordFields } from './PrivateWordFields';
+import { ReviewTags } from './ReviewTags';
 import { SessionHeading } from './SessionHeading';
 import { STAR_WORDS, StarPicker } from './StarPicker';
 
@@ -27,10 +27,6 @@ export function ReviewForm(setup: ReviewFormSetup): ReactElement {
   const { session } = setup;
   const form = useReviewForm(setup);
   const signature = reviewSignature(useMe().displayName);
-  const highlights = reviewHighlightsFor[session.careType].map((value) => ({
-    value,
-    label: reviewHighlightNames[value],
-  }));
   return (
     <Screen
       title={session.review ? 'Edit your review' : 'Write a review'}
@@ -48,13 +44,7 @@ export function ReviewForm(setup: ReviewFormSetup): ReactElement {
           </Card>
         )}
       </Field>
-      <ChoiceField
-        form={form}
-        name="highlights"
-        label="What went well? (optional)"
-        options={highlights}
-        multiple
-      />
+      <ReviewTags form={form} careType={session.careType} />
       <TextField
         form={form}
         name="text"
@@ -64,11 +54,13 @@ export function ReviewForm(setup: ReviewFormSetup): ReactElement {
         multiline
         limit={REVIEW_TEXT_LIMIT}
       />
+      <FamilyDetailsWarning form={form} name="text" />
       <Fact icon="eye-outline">
         {isFormerMember(session.caregiver)
           ? "This caregiver has left Tendnest, so other families won't see your review."
           : `Families and the caregiver see it signed “${signature}”. You can change it for ${REVIEW_EDIT_HOURS} hours after posting, unless it gets a reply.`}
       </Fact>
+      <PrivateWordFields form={form} session={session} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
-import { reviewHighlightNames, type PublicReview } from '@tendnest/shared';
+import { reviewHighlightNames, shortcomingNames, type PublicReview } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Column, Pill, Row, Text } from '@/components';
+import { Column, Fact, Notice, Pill, Row, Text } from '@/components';
 import { useStack } from '@/navigation';
 import { useMe } from '@/services';
 import { corners, themed } from '@/theme';
@@ -24,22 +24,26 @@ export function ReportFlag({
 }
 
 interface Props {
-  review: Pick<PublicReview, 'id' | 'text' | 'highlights' | 'reply'>;
+  review: Pick<PublicReview, 'id' | 'text' | 'highlights' | 'shortcomings' | 'privateNote' | 'reply'> & Partial<Pick<PublicReview, 'wordsWithdrawn'>>;
 }
 
-export function ReviewWords({ review: { id, text, highlights, reply } }: Props): ReactElement {
+export function ReviewWords({ review }: Props): ReactElement {
+  const { id, text, highlights, shortcomings = [], privateNote, reply } = review;
   const styles = useStyles();
   const isClient = useMe().role === 'client';
   return (
     <>
       {text ? <Text>{text}</Text> : null}
-      {highlights.length > 0 && (
+      {review.wordsWithdrawn && <Fact icon="eye-off-outline">The words went when this family left. The rating stands.</Fact>}
+      {highlights.length + shortcomings.length > 0 && (
         <Row gap={6} wrap>
           {highlights.map((highlight) => (
             <Pill key={highlight} label={reviewHighlightNames[highlight]} />
           ))}
+          {shortcomings.map((shortcoming) => (<Pill key={shortcoming} tone="warning" label={shortcomingNames[shortcoming]} />))}
         </Row>
       )}
+      {privateNote ? (<Notice icon="lock-closed" title={isClient ? 'Your private note' : 'Private note, for you alone'}>{privateNote}</Notice>) : null}
       {reply ? (
         <Column gap={4} style={styles.reply}>
           <Row>

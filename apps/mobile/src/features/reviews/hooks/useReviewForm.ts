@@ -1,4 +1,4 @@
-import { reviewRoutes } from '@tendnest/shared';
+import { isPleased, reviewRoutes } from '@tendnest/shared';
 import { useEffect } from 'react';
 import { useSchemaForm, type SchemaForm } from '@/components';
 import { haptics } from '@/services';
@@ -32,9 +32,14 @@ export function useReviewForm({
     defaultValues: {
       stars: stars ?? start?.stars,
       highlights: start?.highlights ?? [],
+      shortcomings: start?.shortcomings ?? [],
       text: start?.text ?? '',
+      privateNote: start?.privateNote ?? '',
+      wordToOperators: start?.wordToOperators ?? '',
     },
-    async onSubmit(body) {
+    async onSubmit(values) {
+      // What was ticked under the other question is out of sight, so it is not sent.
+      const body = { ...values, [isPleased(values.stars) ? 'shortcomings' : 'highlights']: [] };
       const posted = await (review ? editing : submitting).mutateAsync({ params: { id }, body });
       useReviewDrafts.setState({ [id]: undefined });
       haptics.success();

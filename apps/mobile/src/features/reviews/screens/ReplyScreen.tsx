@@ -9,6 +9,7 @@ import { Keyboard } from 'react-native';
 import { Screen, SubmitButton, TextField, toast, useSchemaForm } from '@/components';
 import type { PropsOf } from '@/navigation';
 import { useReplyToReview } from '@/services/api/endpoints/reviews';
+import { FamilyDetailsWarning } from '../components/FamilyDetailsWarning';
 import { ReviewCard } from '../components/ReviewCard';
 
 export function ReplyScreen({ route, navigation }: PropsOf<'ReplyToReview'>): ReactElement {
@@ -38,6 +39,7 @@ export function ReplyScreen({ route, navigation }: PropsOf<'ReplyToReview'>): Re
         multiline
         limit={REVIEW_TEXT_LIMIT}
       />
+      <FamilyDetailsWarning form={form} name="text" replyTo={review.id} />
     </Screen>
   );
 }

@@ -5,8 +5,10 @@ import {
   Empty,
   Fact,
   Loaded,
+  RowGroup,
   Screen,
   SubmitButton,
+  SwitchField,
   Text,
   confirm,
   toast,
@@ -40,12 +42,12 @@ export function CloseAccountScreen(): ReactElement {
   const close = useCloseAccount();
   const { cost = '0', inProgress } = preview.data ?? {};
   const form = useSchemaForm(closureRoutes.deleteAccount.body, {
-    defaultValues: { currentPassword: '' },
+    defaultValues: { currentPassword: '', dropReviewWords: false },
     askBeforeLeaving: false,
-    onSubmit: async ({ currentPassword }) => {
+    onSubmit: async (choices) => {
       if (!(await confirm(LAST_QUESTION))) return;
       await close.mutateAsync(
-        { body: { currentPassword, agreedCost: cost } },
+        { body: { ...choices, agreedCost: cost } },
         { onError: () => preview.refetch() }
       );
       await forgetSignIn();
@@ -81,7 +83,7 @@ export function CloseAccountScreen(): ReactElement {
               <Text variant="strong">What happens to your data</Text>
               <Fact icon="trash-outline">Your {ERASED[role]} are erased at once.</Fact>
               {role === 'client' && (
-                <Fact icon="star-outline">Your reviews stay, signed "Former member".</Fact>
+                <Fact icon="star-outline">Your reviews stay, signed "Former member". If one or its reply names your family, only its stars and tags stay.</Fact>
               )}
               <Fact icon="card-outline">
                 Payment details and anything reported go once open payments, disputes and reports
@@ -91,6 +93,11 @@ export function CloseAccountScreen(): ReactElement {
                 Our books keep the amounts paid, without your name.
               </Fact>
             </Card>
+            {role === 'client' && (
+              <RowGroup>
+                <SwitchField form={form} name="dropReviewWords" label="Drop the words of all my reviews" hint="Replies go too. Choose this if a nickname or a story could give you away." />
+              </RowGroup>
+            )}
             <CurrentPassword form={form} name="currentPassword" />
           </>
         )}

@@ -19,6 +19,10 @@ export const useOwnReviews = readsPages(reviewRoutes.mine, {
 export const useReputation = reads(reviewRoutes.reputation, { shows: ['reviews', 'sessions'] });
 export const useReviews = readsPages(reviewRoutes.list, { shows: ['reviews', 'people'] });
 
+const DRAFT_CHECK = { shows: [], keepPrevious: true } as const;
+export const useReviewCheck = reads(reviewRoutes.checkReview, DRAFT_CHECK);
+export const useReplyCheck = reads(reviewRoutes.checkReply, DRAFT_CHECK);
+
 export const useSubmitReview = writes(reviewRoutes.submit, { changes: ['reviews'] });
 export const useEditReview = writes(reviewRoutes.edit, { changes: ['reviews'] });
 export const useDismissReviewPrompt = writes(reviewRoutes.dismissPrompt, { changes: ['reviews'] });

@@ -46,7 +46,8 @@ export class ReportNoticesService {
   async thank(tx: Tx, closed: Report[], outcome: 'removed' | 'dismissed'): Promise<void> {
     const oneEach = new Map(closed.map((report) => [report.reporterId, report]));
     for (const [reporterId, report] of oneEach) {
-      const content = `${firstNameOf(await this.members.get(tx, report.authorId))}'s ${report.kind}`;
+      const name = firstNameOf(await this.members.get(tx, report.authorId));
+      const content = report.kind === 'session' ? `your session with ${name}` : `${name}'s ${report.kind}`;
       await this.notifications.send(tx, [reporterId], {
         kind: 'report_closed',
         title: 'Thank you for your report',
@@ -92,12 +93,15 @@ export class ReportNoticesService {
       }
       case 'reply':
         return naming('reply to', (await this.reviewOf(tx, id)).clientId, { type: 'my_reviews' });
+      case 'session':
+        return { name: kind, subject: { type: 'session', id } };
     }
   }
 
   /** Where the reporter came across it, or the nearest place that is still open to them. */
   private async subjectForReporter(tx: Tx, report: Report): Promise<NotificationSubject> {
     const { kind, subjectId, authorId, reporterId } = report;
+    if (kind === 'session') return (await this.locate(tx, report)).subject;
     if (kind === 'review' || kind === 'reply') {
       const { caregiverId: id } = await this.reviewOf(tx, subjectId);
       return id === reporterId ? { type: 'my_reviews' } : { type: 'caregiver_reviews', id };

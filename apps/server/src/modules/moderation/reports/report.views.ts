@@ -69,8 +69,16 @@ export class ReportViews {
       mediaUrl:
         report.mediaId && report.status === 'open' ? mediaPath(report.mediaId, 'full') : null,
       currentText: current?.text ?? null,
+      session: report.kind === 'session' ? await this.session(report.subjectId) : null,
       removable: await this.content.isRemovable(this.database, report),
       restorable: isRestorable(report.kind),
     };
+  }
+
+  private session(id: string): Promise<ReportDetail['session']> {
+    return this.database.one(sql`
+      SELECT s.id, s.booking_id, s.starts_at AS start, j.time_zone
+      FROM sessions s JOIN bookings b ON b.id = s.booking_id JOIN jobs j ON j.id = b.job_id
+      WHERE s.id = ${id}`);
   }
 }

@@ -41,12 +41,20 @@ const FINDERS: Record<ReportKind, (id: string, readerId: string) => Sql> = {
     SELECT sender_id AS author_id, text, image ->> 'id' AS media_id FROM messages
     WHERE id = ${id} AND NOT removed AND recipient_id = ${readerId}`,
   review: (id, readerId) => sql`
-    SELECT client_id AS author_id, text, stars FROM reviews
+    SELECT client_id AS author_id, stars, concat_ws(E'\\n\\n',
+      CASE WHEN NOT words_withdrawn THEN nullif(text, '') END,
+      CASE WHEN caregiver_id = ${readerId} THEN 'Private note: ' || nullif(private_note, '') END) AS text
+    FROM reviews
     WHERE id = ${id} AND NOT removed AND (caregiver_id = ${readerId} OR ${roleOf(readerId)} = 'client')`,
   reply: (id, readerId) => sql`
     SELECT caregiver_id AS author_id, reply AS text FROM reviews
     WHERE id = ${id} AND reply IS NOT NULL AND NOT reply_removed AND ${roleOf(readerId)} = 'client'
-      AND (NOT removed OR client_id = ${readerId})`,
+      AND NOT words_withdrawn AND (NOT removed OR client_id = ${readerId})`,
+  session: (id, readerId) => sql`
+    SELECT CASE WHEN client_id = ${readerId} THEN caregiver_id ELSE client_id END AS author_id,
+      '' AS text
+    FROM sessions
+    WHERE id = ${id} AND ${readerId} IN (client_id, caregiver_id) AND status <> 'proposed'`,
 };
 
 /** Removal only hides these. Everything else it deletes. */
@@ -66,12 +74,13 @@ export class ReportedContentService {
     return source.row(FINDERS[kind](subjectId, reporterId));
   }
 
-  /** A client has no public profile, so a report of one is about the person. */
+  /** A client has no public profile, so a report of one is about the person, as is one of a session. */
   async isRemovable(source: Queryable, { kind, subjectId }: Subject): Promise<boolean> {
+    if (kind === 'session') return false;
     return kind !== 'profile' || (await this.caregivers.find(source, subjectId)) !== null;
   }
 
-  remove(tx: Tx, { kind, subjectId, authorId }: Report): Promise<void> {
+  async remove(tx: Tx, { kind, subjectId, authorId }: Report): Promise<void> {
     switch (kind) {
       case 'profile':
         return this.caregivers.removeText(tx, authorId);
@@ -86,6 +95,8 @@ export class ReportedContentService {
         return this.reviews.setVisibility(tx, subjectId, { removed: true });
       case 'reply':
         return this.reviews.setVisibility(tx, subjectId, { replyRemoved: true });
+      case 'session':
+        return;
     }
   }
 

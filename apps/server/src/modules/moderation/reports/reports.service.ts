@@ -3,6 +3,7 @@ import { DAY_MS } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
 import { accountErased } from '#modules/accounts';
 import { MediaService } from '#modules/media';
+import { operatorsAddressed } from '#modules/reviews';
 import {
   DatabaseService,
   EventsService,
@@ -36,42 +37,50 @@ export class ReportsService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.events.on(accountErased, (tx, { userId }) =>
-      this.forgetFormerMembers(tx, sql`(r.author_id = ${userId} OR r.reporter_id = ${userId})`)
+    this.events.on(accountErased, async (tx, { userId }) => {
+      await this.forgetFormerMembers(tx, sql`(r.author_id = ${userId} OR r.reporter_id = ${userId})`);
+      const repliesToThem = sql`SELECT caregiver_id, id FROM reviews WHERE client_id = ${userId}`;
+      await this.forgetFormerMembers(tx, sql`(r.author_id, r.subject_id) IN (${repliesToThem})`);
+    });
+    this.events.on(operatorsAddressed, (tx, { clientId, sessionId, wordToOperators }) =>
+      this.enter(tx, clientId, { kind: 'session', subjectId: sessionId, reason: 'other', details: wordToOperators })
     );
   }
 
-  /** Sending the same report again adds any new details to the one that is waiting. */
   async file(reporterId: string, complaint: Complaint): Promise<{ id: string }> {
     await this.limits.spend(REPORTING, reporterId);
+    return this.database.transaction((tx) => this.enter(tx, reporterId, complaint));
+  }
+
+  /** Sending the same report again adds any new details to the one that is waiting. */
+  private async enter(tx: Tx, reporterId: string, complaint: Complaint): Promise<{ id: string }> {
     const { kind, subjectId, reason, details } = complaint;
-    return this.database.transaction(async (tx) => {
       const found = await this.content.find(tx, { kind, subjectId, reporterId });
       if (!found || found.authorId === reporterId) throw Refusal.notFound(kind);
       const { authorId, text, stars, mediaId } = found;
       const report = await tx.one<{ id: string }>(sql`
-        INSERT INTO reports AS waiting
-          (id, kind, subject_id, author_id, reporter_id, reason, details, text, stars, media_id, created_at)
-        VALUES (${newId()}, ${kind}, ${subjectId}, ${authorId}, ${reporterId}, ${reason}, ${details},
-          ${text}, ${stars}, ${mediaId}, ${tx.now})
-        ON CONFLICT (subject_id, kind, reporter_id, reason) WHERE status = 'open' DO UPDATE SET
-          details = CASE WHEN strpos(waiting.details, excluded.details) > 0 THEN waiting.details
-            ELSE concat_ws(E'\\n\\n', nullif(waiting.details, ''), excluded.details) END
-        RETURNING id`);
+      INSERT INTO reports AS waiting
+        (id, kind, subject_id, author_id, reporter_id, reason, details, text, stars, media_id, created_at)
+      VALUES (${newId()}, ${kind}, ${subjectId}, ${authorId}, ${reporterId}, ${reason}, ${details},
+        ${text}, ${stars}, ${mediaId}, ${tx.now})
+      ON CONFLICT (subject_id, kind, reporter_id, reason) WHERE status = 'open' DO UPDATE SET
+        details = CASE WHEN strpos(waiting.details, excluded.details) > 0 THEN waiting.details
+          ELSE concat_ws(E'\\n\\n', nullif(waiting.details, ''), excluded.details) END
+      RETURNING id`);
       if (mediaId) await this.media.hold(tx, [mediaId], report.id);
       return report;
-    });
   }
 
   hasOpenMatters(source: Queryable, memberId: string): Promise<boolean> {
     return source.manager.existsBy(Report, { authorId: memberId, status: 'open' });
   }
 
-  /** Once a report has closed, it keeps nothing written by a member who has left. */
+  /** Once a report has closed, it keeps nothing written by, or in reply to, a member who has left. */
   async forgetFormerMembers(tx: Tx, chosen: Sql): Promise<void> {
     await tx.rows(sql`
       UPDATE reports r SET
-        text = CASE WHEN author.deleted_at IS NULL THEN r.text ELSE '' END,
+        text = CASE WHEN author.deleted_at IS NULL AND NOT EXISTS (
+          SELECT FROM reviews WHERE id = r.subject_id AND words_withdrawn) THEN r.text ELSE '' END,
         details = CASE WHEN reporter.deleted_at IS NULL THEN r.details ELSE '' END
       FROM users author, users reporter
       WHERE ${chosen} AND r.status <> 'open'

@@ -1,0 +1,7 @@
+import { DomainEvent } from '#platform';
+import type { Review } from './review.entity';
+
+/** A client has added a private word for the operators to a review. At most once for each. */
+export const operatorsAddressed = new DomainEvent<
+  Pick<Review, 'sessionId' | 'clientId' | 'wordToOperators'>
+>();
