@@ -99,6 +99,7 @@ test('only look-ups, secrets and the end of a sign-in run afresh with the same k
     'POST /card-setups',
     'POST /card-setups/:id/check',
     'POST /me/deletion',
+    'POST /me/review-check',
     'POST /operator/second-factor-keys',
     'POST /operator/sign-out',
     'POST /payments/:id/check',
@@ -107,6 +108,7 @@ test('only look-ups, secrets and the end of a sign-in run afresh with the same k
     'POST /quick-care/:id/hold/check',
     'POST /quick-care/outlook',
     'POST /quotes',
+    'POST /reviews/:id/reply-check',
     'PUT /operator/me/second-factor',
   ]);
 });
