@@ -12,14 +12,18 @@ let client;
 let caregiver;
 
 beforeEach(async () => {
-  client = await cast.newClient(stack, { displayName: 'Will Quennell', dependants: [child('Happy')] });
+  client = await cast.newClient(stack, {
+    displayName: 'Will Quennell',
+    dependants: [child('Happy')],
+  });
   caregiver = await cast.newFreeCaregiver(stack);
 });
 
 const attend = () => cast.attendedSession(stack, client, caregiver);
 const seenBy = async (member) =>
   (await member.call(reviewRoutes.list, { ...about(caregiver), query: { sort: 'oldest' } })).items;
-const reportsAbout = async ({ id }) => (await operator.call(reportRoutes.queue, { query: { authorId: id } })).items;
+const reportsAbout = async ({ id }) =>
+  (await operator.call(reportRoutes.queue, { query: { authorId: id } })).items;
 
 async function exchange(text, reply?) {
   const review = await cast.reviewSession(client, await attend(), { text, highlights: ['warm'] });
@@ -36,10 +40,16 @@ describe('an honest review', () => {
       privateNote: 'Please put the phone away.',
       wordToOperators: 'She smelt of drink.',
     });
-    expect(await seenBy(reader)).toMatchObject([{ shortcomings: ['late', 'distracted'], privateNote: '' }]);
+    expect(await seenBy(reader)).toMatchObject([
+      { shortcomings: ['late', 'distracted'], privateNote: '' },
+    ]);
     expect(await seenBy(caregiver)).toMatchObject([{ privateNote: 'Please put the phone away.' }]);
-    expect(JSON.stringify([await seenBy(caregiver), await inboxOf(caregiver)])).not.toContain('drink');
-    expect(JSON.stringify(await reader.call(reviewRoutes.reputation, about(caregiver)))).not.toMatch(/drink|phone away/);
+    expect(JSON.stringify([await seenBy(caregiver), await inboxOf(caregiver)])).not.toContain(
+      'drink'
+    );
+    expect(
+      JSON.stringify(await reader.call(reviewRoutes.reputation, about(caregiver)))
+    ).not.toMatch(/drink|phone away/);
 
     const [word] = await reportsAbout(caregiver);
     expect(await operator.call(reportRoutes.read, about(word))).toMatchObject({
@@ -51,14 +61,20 @@ describe('an honest review', () => {
     await expect(cast.removeReported(operator, word)).rejects.toThrow("can't be removed");
 
     const copyFor = async (member) =>
-      (await operator.call(reportRoutes.read, about(await cast.report(member, 'review', review.id)))).text;
+      (
+        await operator.call(
+          reportRoutes.read,
+          about(await cast.report(member, 'review', review.id))
+        )
+      ).text;
     expect(await copyFor(caregiver)).toBe('Private note: Please put the phone away.');
     expect(await copyFor(reader)).toBe('');
   });
 
   test('keeps through an edit what the edit leaves out, and tells operators once', async () => {
     const session = await attend();
-    const edit = async (body) => (await client.call(reviewRoutes.edit, about(session, body))).review;
+    const edit = async (body) =>
+      (await client.call(reviewRoutes.edit, about(session, body))).review;
     await cast.reviewSession(client, session, { stars: 3, shortcomings: ['late'] });
     const words = { privateNote: 'Ring if held up.', wordToOperators: 'Twice now.' };
     await edit({ stars: 3, ...words });
@@ -67,8 +83,12 @@ describe('an honest review', () => {
     expect(await noticesOf(caregiver, 'review_note')).toHaveLength(1);
     expect(await reportsAbout(caregiver)).toHaveLength(1);
 
-    await expect(edit({ stars: 3, wordToOperators: 'More' })).rejects.toMatchObject({ status: 400 });
-    await expect(edit({ stars: 3, shortcomings: ['short_walk'] })).rejects.toMatchObject({ status: 400 });
+    await expect(edit({ stars: 3, wordToOperators: 'More' })).rejects.toMatchObject({
+      status: 400,
+    });
+    await expect(edit({ stars: 3, shortcomings: ['short_walk'] })).rejects.toMatchObject({
+      status: 400,
+    });
     expect(await edit({ stars: 5 })).toMatchObject({ ...words, shortcomings: [] });
   });
 });
@@ -95,7 +115,9 @@ describe('a family that leaves', () => {
       { wordsWithdrawn: false, canReply: false },
     ]);
     expect(await tablesHolding(stack, ['Mr Quennell', '555-0161', 'Zephyrine'])).toEqual([]);
-    await expect(cast.replyToReview(caregiver, unanswered, 'Bye, Will')).rejects.toMatchObject({ code: 'author_left' });
+    await expect(cast.replyToReview(caregiver, unanswered, 'Bye, Will')).rejects.toMatchObject({
+      code: 'author_left',
+    });
   });
 
   test('can drop all its words', async () => {
@@ -110,6 +132,10 @@ test('a draft is checked, but a caregiver learns nothing that she was not given'
   const review = await exchange('');
   await client.call(familyRoutes.addDependant, { body: child('Oriel') });
   const body = { text: 'The Quennells, Happy and Oriel will be happy' };
-  expect(await client.call(reviewRoutes.checkReview, { body })).toEqual({ details: ['Quennells', 'Happy', 'Oriel'] });
-  expect(await caregiver.call(reviewRoutes.checkReply, about(review, body))).toEqual({ details: ['Quennells', 'Happy'] });
+  expect(await client.call(reviewRoutes.checkReview, { body })).toEqual({
+    details: ['Quennells', 'Happy', 'Oriel'],
+  });
+  expect(await caregiver.call(reviewRoutes.checkReply, about(review, body))).toEqual({
+    details: ['Quennells', 'Happy'],
+  });
 });

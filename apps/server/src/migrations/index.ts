@@ -40,6 +40,7 @@ import { extras } from './38-extras';
 import { enquiries } from './40-enquiries';
 import { jobTerms } from './41-job-terms';
 import { searchByProof } from './42-search-by-proof';
+import { honestReviews } from './43-honest-reviews';
 
 export const migrations = [
   platform,
@@ -84,4 +85,5 @@ export const migrations = [
   enquiries,
   jobTerms,
   searchByProof,
+  honestReviews,
 ];

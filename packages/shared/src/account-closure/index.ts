@@ -25,9 +25,11 @@ export const closureRoutes = {
     summary: 'Delete the account for good',
     access: ANY_MEMBER,
     repeatable: true,
-    body: z.object({ currentPassword: currentPasswordField, agreedCost: agreedCostField,
-/** Drops the text and reply of all a client's reviews, not only of those that name the family. */
-dropReviewWords: z.boolean().default(false),
-}),
+    body: z.object({
+      currentPassword: currentPasswordField,
+      agreedCost: agreedCostField,
+      /** Drops the text and reply of all a client's reviews, not only of those that name the family. */
+      dropReviewWords: z.boolean().default(false),
+    }),
   }),
 };

@@ -14,7 +14,16 @@ import {
 export const REPORT_DETAILS_LIMIT = 1000;
 
 /** A report of a `session` is about what the other side did there. */
-const kindField = z.enum(['profile', 'photo', 'video', 'job', 'message', 'review', 'reply', 'session']);
+const kindField = z.enum([
+  'profile',
+  'photo',
+  'video',
+  'job',
+  'message',
+  'review',
+  'reply',
+  'session',
+]);
 export type ReportKind = z.output<typeof kindField>;
 
 /** The rules that content can break. A low rating is not among them. */
@@ -61,7 +70,9 @@ const reportDetailSchema = reportSummarySchema.extend({
   /** Null where it no longer shows. */
   currentText: z.string().nullable(),
   /** For a report of a session. */
-  session: z.object({ id: idField, bookingId: idField, start: instantField, timeZone: z.string() }).nullable(),
+  session: z
+    .object({ id: idField, bookingId: idField, start: instantField, timeZone: z.string() })
+    .nullable(),
   openReports: z.int(),
   removable: z.boolean(),
   restorable: z.boolean(),

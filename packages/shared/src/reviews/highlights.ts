@@ -54,7 +54,14 @@ export const shortcomingField = z.enum(
   'Choose from the problems offered'
 );
 
-const IN_ANY_CARE = ['late', 'left_early', 'hard_to_reach', 'ignored_instructions', 'distracted', 'unfriendly'] as const;
+const IN_ANY_CARE = [
+  'late',
+  'left_early',
+  'hard_to_reach',
+  'ignored_instructions',
+  'distracted',
+  'unfriendly',
+] as const;
 
 export const shortcomingsFor: Record<CareType, readonly Shortcoming[]> = {
   nanny: [...IN_ANY_CARE, 'missed_routine', 'untidy'],

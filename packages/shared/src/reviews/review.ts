@@ -52,7 +52,15 @@ export const publicReviewSchema = z.object({
 export type PublicReview = z.output<typeof publicReviewSchema>;
 
 const ownReviewSchema = publicReviewSchema
-  .pick({ id: true, stars: true, highlights: true, shortcomings: true, text: true, privateNote: true, reply: true })
+  .pick({
+    id: true,
+    stars: true,
+    highlights: true,
+    shortcomings: true,
+    text: true,
+    privateNote: true,
+    reply: true,
+  })
   .extend({
     /** Null once it can no longer be edited. */
     editableUntil: instantField.nullable(),

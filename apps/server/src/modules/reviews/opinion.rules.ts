@@ -1,4 +1,10 @@
-import { isPleased, reviewHighlightsFor, shortcomingsFor, type CareType, type reviewInput } from '@tendnest/shared';
+import {
+  isPleased,
+  reviewHighlightsFor,
+  shortcomingsFor,
+  type CareType,
+  type reviewInput,
+} from '@tendnest/shared';
 import type { z } from 'zod';
 import { Refusal } from '#platform';
 
@@ -17,11 +23,17 @@ function inOfferedOrder<Tag>(field: string, chosen: Tag[], offered: readonly Tag
 
 /** What to store of an opinion. Whatever it leaves out stays as it was. */
 export function fitted(sent: SentOpinion, careType: CareType, before = NO_EXTRAS): Opinion {
-  const { stars, text, shortcomings = before.shortcomings, privateNote = before.privateNote } = sent;
+  const {
+    stars,
+    text,
+    shortcomings = before.shortcomings,
+    privateNote = before.privateNote,
+  } = sent;
   const wordToOperators = sent.wordToOperators || before.wordToOperators;
   if (before.wordToOperators && wordToOperators !== before.wordToOperators) {
     throw Refusal.invalid({
-      wordToOperators: 'Our team already has your word on this session. To add more, send a report.',
+      wordToOperators:
+        'Our team already has your word on this session. To add more, send a report.',
     });
   }
   return {
@@ -30,6 +42,8 @@ export function fitted(sent: SentOpinion, careType: CareType, before = NO_EXTRAS
     privateNote,
     wordToOperators,
     highlights: inOfferedOrder('highlights', sent.highlights, reviewHighlightsFor[careType]),
-    shortcomings: isPleased(stars) ? [] : inOfferedOrder('shortcomings', shortcomings, shortcomingsFor[careType]),
+    shortcomings: isPleased(stars)
+      ? []
+      : inOfferedOrder('shortcomings', shortcomings, shortcomingsFor[careType]),
   };
 }

@@ -17,7 +17,11 @@ export class ReviewErasureService implements OnModuleInit {
     this.events.on(accountAnonymising, (tx, member) =>
       member.role === 'client'
         ? this.anonymise(tx, member)
-        : tx.manager.update(Review, { caregiverId: member.userId }, { reply: null, ...NO_PRIVATE_WORDS })
+        : tx.manager.update(
+            Review,
+            { caregiverId: member.userId },
+            { reply: null, ...NO_PRIVATE_WORDS }
+          )
     );
   }
 
@@ -34,7 +38,9 @@ export class ReviewErasureService implements OnModuleInit {
     const identity = await identityOf(tx, userId);
     identity.names.push(former.displayName);
     const telling = (await tx.manager.findBy(Review, { clientId: userId })).filter(
-      (review) => review.namesFamily || [review.text, review.reply].some((text) => namesFamily(text, identity))
+      (review) =>
+        review.namesFamily ||
+        [review.text, review.reply].some((text) => namesFamily(text, identity))
     );
     await this.dropWords(tx, sql`id = ANY(${telling.map(({ id }) => id)})`);
   }

@@ -66,12 +66,16 @@ export class ReviewsController {
   }
 
   @Handles(reviewRoutes.checkReview)
-  async checkReview(@Input() { caller, body }: Call<Routes['checkReview']>): Reply<Routes['checkReview']> {
+  async checkReview(
+    @Input() { caller, body }: Call<Routes['checkReview']>
+  ): Reply<Routes['checkReview']> {
     return { details: await this.reviews.detailsInReview(caller.id, body.text) };
   }
 
   @Handles(reviewRoutes.checkReply)
-  async checkReply(@Input() { caller, params, body }: Call<Routes['checkReply']>): Reply<Routes['checkReply']> {
+  async checkReply(
+    @Input() { caller, params, body }: Call<Routes['checkReply']>
+  ): Reply<Routes['checkReply']> {
     return { details: await this.reviews.detailsInReply(caller.id, params.id, body.text) };
   }
 

@@ -34,6 +34,6 @@ import { ReviewTotalsService } from './review-totals.service';
     ReviewsService,
     ReviewTotalsService,
   ],
-  exports: [AttendanceRecordsService, PublicReviewViews, ReviewsService],
+  exports: [ReviewErasureService, AttendanceRecordsService, PublicReviewViews, ReviewsService],
 })
 export class ReviewsModule {}

@@ -39,7 +39,12 @@ export class ReviewsService {
       const { caregiverId, careType } = session;
       const review = { ...fitted(opinion, careType), sessionId, clientId, caregiverId, careType };
       await tx.manager
-        .insert(Review, { ...review, id: newId(), createdAt: tx.now, namesFamily: namesFamily(review.text, await identityOf(tx, clientId)) })
+        .insert(Review, {
+          ...review,
+          id: newId(),
+          createdAt: tx.now,
+          namesFamily: namesFamily(review.text, await identityOf(tx, clientId)),
+        })
         .catch((error: unknown) => {
           if (!violates(error, 'reviews_one_per_session')) throw error;
           throw Refusal.conflict('already_reviewed', "You've already reviewed this session.");
@@ -92,7 +97,12 @@ export class ReviewsService {
           await this.publicViews.received(tx, caregiverId, id)
         );
       }
-      await tx.manager.update(Review, id, { reply, repliedAt: tx.now, namesFamily: review.namesFamily || namesFamily(reply, await identityOf(tx, review.clientId)) });
+      await tx.manager.update(Review, id, {
+        reply,
+        repliedAt: tx.now,
+        namesFamily:
+          review.namesFamily || namesFamily(reply, await identityOf(tx, review.clientId)),
+      });
       const { displayName } = await this.members.get(tx, caregiverId);
       await this.notifications.send(tx, [review.clientId], {
         kind: 'review_replied',

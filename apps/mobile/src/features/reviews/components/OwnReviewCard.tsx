@@ -26,7 +26,9 @@ export function OwnReviewCard({ session, title }: Props): ReactElement | null {
       )}
       <Stars value={review.stars} size={16} />
       <ReviewWords review={review} />
-      {review.wordToOperators ? <Fact icon="shield-checkmark-outline">You also sent our team a private word.</Fact> : null}
+      {review.wordToOperators ? (
+        <Fact icon="shield-checkmark-outline">You also sent our team a private word.</Fact>
+      ) : null}
       {review.editableUntil && (
         <Row gap={12}>
           <Text variant="caption" grow>

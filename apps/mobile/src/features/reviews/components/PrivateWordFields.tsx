@@ -1,6 +1,14 @@
 import { firstNameOf, isFormerMember, REVIEW_TEXT_LIMIT } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import { ItemRow, RowGroup, Section, TextField, type FieldOf, type Glyph, type SchemaForm } from '@/components';
+import {
+  ItemRow,
+  RowGroup,
+  Section,
+  TextField,
+  type FieldOf,
+  type Glyph,
+  type SchemaForm,
+} from '@/components';
 import type { SessionToReview } from '@/services/api/endpoints/reviews';
 import type { ReviewDraft } from '../store';
 
@@ -13,7 +21,12 @@ function FoldedField({ icon, ...field }: FieldOf<ReviewDraft> & { icon: Glyph })
   }
   return (
     <RowGroup>
-      <ItemRow icon={icon} title={field.label} subtitle={field.hint} onPress={() => setOpened(true)} />
+      <ItemRow
+        icon={icon}
+        title={field.label}
+        subtitle={field.hint}
+        onPress={() => setOpened(true)}
+      />
     </RowGroup>
   );
 }
@@ -37,7 +50,11 @@ export function PrivateWordFields({ form, session: { caregiver, review } }: Prop
       )}
       {review?.wordToOperators ? (
         <RowGroup>
-          <ItemRow icon="shield-checkmark-outline" title="Sent to our team" subtitle={review.wordToOperators} />
+          <ItemRow
+            icon="shield-checkmark-outline"
+            title="Sent to our team"
+            subtitle={review.wordToOperators}
+          />
         </RowGroup>
       ) : (
         <FoldedField

@@ -5,16 +5,7 @@ import {
   reviewSignature,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import {
-  Card,
-  Divider,
-  Fact,
-  Field,
-  Screen,
-  SubmitButton,
-  Text,
-  TextField,
-} from '@/components';
+import { Card, Divider, Fact, Field, Screen, SubmitButton, Text, TextField } from '@/components';
 import { useMe } from '@/services';
 import { useReviewForm, type ReviewFormSetup } from '../hooks/useReviewForm';
 import { FamilyDetailsWarning } from './FamilyDetailsWarning';

@@ -1,4 +1,11 @@
-import { isPleased, reviewHighlightNames, reviewHighlightsFor, shortcomingNames, shortcomingsFor, type CareType } from '@tendnest/shared';
+import {
+  isPleased,
+  reviewHighlightNames,
+  reviewHighlightsFor,
+  shortcomingNames,
+  shortcomingsFor,
+  type CareType,
+} from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField, type SchemaForm } from '@/components';
@@ -17,12 +24,18 @@ export function ReviewTags({ form, careType }: Props): ReactElement | null {
     ? {
         name: 'highlights' as const,
         label: 'What went well? (optional)',
-        options: reviewHighlightsFor[careType].map((value) => ({ value, label: reviewHighlightNames[value] })),
+        options: reviewHighlightsFor[careType].map((value) => ({
+          value,
+          label: reviewHighlightNames[value],
+        })),
       }
     : {
         name: 'shortcomings' as const,
         label: 'What went wrong? (optional)',
-        options: shortcomingsFor[careType].map((value) => ({ value, label: shortcomingNames[value] })),
+        options: shortcomingsFor[careType].map((value) => ({
+          value,
+          label: shortcomingNames[value],
+        })),
       };
   return <ChoiceField key={question.name} form={form} multiple {...question} />;
 }

@@ -24,7 +24,11 @@ export function ReportFlag({
 }
 
 interface Props {
-  review: Pick<PublicReview, 'id' | 'text' | 'highlights' | 'shortcomings' | 'privateNote' | 'reply'> & Partial<Pick<PublicReview, 'wordsWithdrawn'>>;
+  review: Pick<
+    PublicReview,
+    'id' | 'text' | 'highlights' | 'shortcomings' | 'privateNote' | 'reply'
+  > &
+    Partial<Pick<PublicReview, 'wordsWithdrawn'>>;
 }
 
 export function ReviewWords({ review }: Props): ReactElement {
@@ -34,16 +38,27 @@ export function ReviewWords({ review }: Props): ReactElement {
   return (
     <>
       {text ? <Text>{text}</Text> : null}
-      {review.wordsWithdrawn && <Fact icon="eye-off-outline">The words went when this family left. The rating stands.</Fact>}
+      {review.wordsWithdrawn && (
+        <Fact icon="eye-off-outline">The words went when this family left. The rating stands.</Fact>
+      )}
       {highlights.length + shortcomings.length > 0 && (
         <Row gap={6} wrap>
           {highlights.map((highlight) => (
             <Pill key={highlight} label={reviewHighlightNames[highlight]} />
           ))}
-          {shortcomings.map((shortcoming) => (<Pill key={shortcoming} tone="warning" label={shortcomingNames[shortcoming]} />))}
+          {shortcomings.map((shortcoming) => (
+            <Pill key={shortcoming} tone="warning" label={shortcomingNames[shortcoming]} />
+          ))}
         </Row>
       )}
-      {privateNote ? (<Notice icon="lock-closed" title={isClient ? 'Your private note' : 'Private note, for you alone'}>{privateNote}</Notice>) : null}
+      {privateNote ? (
+        <Notice
+          icon="lock-closed"
+          title={isClient ? 'Your private note' : 'Private note, for you alone'}
+        >
+          {privateNote}
+        </Notice>
+      ) : null}
       {reply ? (
         <Column gap={4} style={styles.reply}>
           <Row>

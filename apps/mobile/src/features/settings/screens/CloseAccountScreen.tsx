@@ -83,7 +83,10 @@ export function CloseAccountScreen(): ReactElement {
               <Text variant="strong">What happens to your data</Text>
               <Fact icon="trash-outline">Your {ERASED[role]} are erased at once.</Fact>
               {role === 'client' && (
-                <Fact icon="star-outline">Your reviews stay, signed "Former member". If one or its reply names your family, only its stars and tags stay.</Fact>
+                <Fact icon="star-outline">
+                  Your reviews stay, signed "Former member". If one or its reply names your family,
+                  only its stars and tags stay.
+                </Fact>
               )}
               <Fact icon="card-outline">
                 Payment details and anything reported go once open payments, disputes and reports
@@ -95,7 +98,12 @@ export function CloseAccountScreen(): ReactElement {
             </Card>
             {role === 'client' && (
               <RowGroup>
-                <SwitchField form={form} name="dropReviewWords" label="Drop the words of all my reviews" hint="Replies go too. Choose this if a nickname or a story could give you away." />
+                <SwitchField
+                  form={form}
+                  name="dropReviewWords"
+                  label="Drop the words of all my reviews"
+                  hint="Replies go too. Choose this if a nickname or a story could give you away."
+                />
               </RowGroup>
             )}
             <CurrentPassword form={form} name="currentPassword" />

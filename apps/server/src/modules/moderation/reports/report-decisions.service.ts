@@ -41,7 +41,9 @@ export class ReportDecisionsService {
       if (!(await this.content.isRemovable(tx, report))) {
         throw Refusal.conflict(
           'nothing_to_remove',
-          kind === 'session' ? "A session can't be removed. Suspend the member or dismiss the report." : 'A client has no public profile. Suspend them or dismiss the report.'
+          kind === 'session'
+            ? "A session can't be removed. Suspend the member or dismiss the report."
+            : 'A client has no public profile. Suspend them or dismiss the report.'
         );
       }
       const current = await this.content.find(tx, report);

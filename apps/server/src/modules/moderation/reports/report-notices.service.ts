@@ -47,7 +47,8 @@ export class ReportNoticesService {
     const oneEach = new Map(closed.map((report) => [report.reporterId, report]));
     for (const [reporterId, report] of oneEach) {
       const name = firstNameOf(await this.members.get(tx, report.authorId));
-      const content = report.kind === 'session' ? `your session with ${name}` : `${name}'s ${report.kind}`;
+      const content =
+        report.kind === 'session' ? `your session with ${name}` : `${name}'s ${report.kind}`;
       await this.notifications.send(tx, [reporterId], {
         kind: 'report_closed',
         title: 'Thank you for your report',

@@ -38,12 +38,20 @@ export class ReportsService implements OnModuleInit {
 
   onModuleInit(): void {
     this.events.on(accountErased, async (tx, { userId }) => {
-      await this.forgetFormerMembers(tx, sql`(r.author_id = ${userId} OR r.reporter_id = ${userId})`);
+      await this.forgetFormerMembers(
+        tx,
+        sql`(r.author_id = ${userId} OR r.reporter_id = ${userId})`
+      );
       const repliesToThem = sql`SELECT caregiver_id, id FROM reviews WHERE client_id = ${userId}`;
       await this.forgetFormerMembers(tx, sql`(r.author_id, r.subject_id) IN (${repliesToThem})`);
     });
     this.events.on(operatorsAddressed, (tx, { clientId, sessionId, wordToOperators }) =>
-      this.enter(tx, clientId, { kind: 'session', subjectId: sessionId, reason: 'other', details: wordToOperators })
+      this.enter(tx, clientId, {
+        kind: 'session',
+        subjectId: sessionId,
+        reason: 'other',
+        details: wordToOperators,
+      })
     );
   }
 
@@ -55,10 +63,10 @@ export class ReportsService implements OnModuleInit {
   /** Sending the same report again adds any new details to the one that is waiting. */
   private async enter(tx: Tx, reporterId: string, complaint: Complaint): Promise<{ id: string }> {
     const { kind, subjectId, reason, details } = complaint;
-      const found = await this.content.find(tx, { kind, subjectId, reporterId });
-      if (!found || found.authorId === reporterId) throw Refusal.notFound(kind);
-      const { authorId, text, stars, mediaId } = found;
-      const report = await tx.one<{ id: string }>(sql`
+    const found = await this.content.find(tx, { kind, subjectId, reporterId });
+    if (!found || found.authorId === reporterId) throw Refusal.notFound(kind);
+    const { authorId, text, stars, mediaId } = found;
+    const report = await tx.one<{ id: string }>(sql`
       INSERT INTO reports AS waiting
         (id, kind, subject_id, author_id, reporter_id, reason, details, text, stars, media_id, created_at)
       VALUES (${newId()}, ${kind}, ${subjectId}, ${authorId}, ${reporterId}, ${reason}, ${details},
@@ -67,8 +75,8 @@ export class ReportsService implements OnModuleInit {
         details = CASE WHEN strpos(waiting.details, excluded.details) > 0 THEN waiting.details
           ELSE concat_ws(E'\\n\\n', nullif(waiting.details, ''), excluded.details) END
       RETURNING id`);
-      if (mediaId) await this.media.hold(tx, [mediaId], report.id);
-      return report;
+    if (mediaId) await this.media.hold(tx, [mediaId], report.id);
+    return report;
   }
 
   hasOpenMatters(source: Queryable, memberId: string): Promise<boolean> {

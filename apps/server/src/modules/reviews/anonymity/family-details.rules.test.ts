@@ -3,8 +3,22 @@ import { expect, test } from 'vitest';
 import { familyDetailsIn } from './family-details.rules';
 
 const FAMILY = {
-  names: ['Mr Will Whitfield-Kennedy', 'Happy the dog', 'Zoë', "Don O'Brien", 'Ava', 'J', '小明', 'נועה'],
-  streets: ['14 North Alder Lane, Apt 2, side door', 'Hauptstraße 5', '3 Great Pond Road', '9 1st St'],
+  names: [
+    'Mr Will Whitfield-Kennedy',
+    'Happy the dog',
+    'Zoë',
+    "Don O'Brien",
+    'Ava',
+    'J',
+    '小明',
+    'נועה',
+  ],
+  streets: [
+    '14 North Alder Lane, Apt 2, side door',
+    'Hauptstraße 5',
+    '3 Great Pond Road',
+    '9 1st St',
+  ],
 };
 
 test.each([
@@ -43,12 +57,18 @@ test('a name is found by its capital wherever it stands, and never without', () 
   const filler = fc.array(fc.constantFrom('So', 'kind.', 'and', '🐣', '"calm"', '\n', '很好'));
   const ending = fc.constantFrom('', 's', "'s", '’s', "s'", '!', ',');
   fc.assert(
-    fc.property(fc.stringMatching(/^[QXZ][a-z]{2,9}$/), filler, ending, filler, (name, before, end, after) => {
-      const text = (word) => [...before, word + end, ...after].join(' ');
-      const family = { names: [name.toLowerCase()], streets: [] };
-      expect(familyDetailsIn(text(name), family)).toEqual([expect.stringContaining(name)]);
-      expect(familyDetailsIn(text(name.toLowerCase()), family)).toEqual([]);
-    }),
+    fc.property(
+      fc.stringMatching(/^[QXZ][a-z]{2,9}$/),
+      filler,
+      ending,
+      filler,
+      (name, before, end, after) => {
+        const text = (word) => [...before, word + end, ...after].join(' ');
+        const family = { names: [name.toLowerCase()], streets: [] };
+        expect(familyDetailsIn(text(name), family)).toEqual([expect.stringContaining(name)]);
+        expect(familyDetailsIn(text(name.toLowerCase()), family)).toEqual([]);
+      }
+    ),
     { seed: 19 }
   );
 });

@@ -39,13 +39,25 @@ const SET_PHRASE =
   /(?<=^|[.!?]\s+|\n)(?:Will (?:(?:\w+ly|not|never) )?(?:be|book|do|hire|rebook|recommend|use)|(?:Happy|Lucky) to (?:book|have|help|recommend)|Hope (?:to|you|we)|May I)\b/g;
 
 const spansOf = (text: string, pattern: RegExp): Span[] =>
-  [...text.matchAll(pattern)].map(({ 0: found, index }) => ({ start: index, end: index + found.length }));
+  [...text.matchAll(pattern)].map(({ 0: found, index }) => ({
+    start: index,
+    end: index + found.length,
+  }));
 
-const plainOf = (word: string): string => plainWords(word).join('').replace(/strasse$/, 'str');
+const plainOf = (word: string): string =>
+  plainWords(word)
+    .join('')
+    .replace(/strasse$/, 'str');
 
 function wordsIn(text: string): Word[] {
   // In a script without spaces, each character stands as a word.
-  return [...spansOf(text.replace(UNSPACED, (sign) => ' '.repeat(sign.length)), WORD), ...spansOf(text, UNSPACED)]
+  return [
+    ...spansOf(
+      text.replace(UNSPACED, (sign) => ' '.repeat(sign.length)),
+      WORD
+    ),
+    ...spansOf(text, UNSPACED),
+  ]
     .sort((one, other) => one.start - other.start)
     .map((span) => {
       const word = text.slice(span.start, span.end);
@@ -53,9 +65,15 @@ function wordsIn(text: string): Word[] {
     });
 }
 
-const plainWordsIn = (text: string): string[] => wordsIn(plainCharacters(text)).map(({ plain }) => plain);
+const plainWordsIn = (text: string): string[] =>
+  wordsIn(plainCharacters(text)).map(({ plain }) => plain);
 
-const withPlurals = (name: string): string[] => [name, `${name}s`, `${name}es`, name.replace(/y$/, 'ies')];
+const withPlurals = (name: string): string[] => [
+  name,
+  `${name}s`,
+  `${name}es`,
+  name.replace(/y$/, 'ies'),
+];
 
 /** Each part of a name with its capital, and a whole name of several parts in any case. */
 function phrasesOfName(name: string): Phrase[] {
@@ -73,18 +91,22 @@ function phrasesOfName(name: string): Phrase[] {
 
 /** "14 North Alder Lane" is found as "alder ln" in any case, and as "Alder" with its capital. */
 function phrasesOfStreet(street: string): Phrase[] {
-  return splitFlat(street).door.split(',').flatMap((line) => {
-    const words = plainWordsIn(line).filter((word) => !/^\d+[a-z]?$/.test(word));
-    const own = words.filter((word) => !isStreetType(word) && spellingsOf(word).length === 1);
-    const short = words.filter((word) => !spellingsOf(word).some((each) => /^[ns]?[ew]?$/.test(each)));
-    // The rest of a line may be a note, such as "side door".
-    const isStreet = /\d/.test(line) || words.some(isStreetType);
-    return [
-      { spellings: words.map(spellingsOf), anyCase: isStreet && words.length > 1 },
-      { spellings: short.length > 1 ? short.map(spellingsOf) : [], anyCase: isStreet },
-      { spellings: own.map(spellingsOf), anyCase: false },
-    ];
-  });
+  return splitFlat(street)
+    .door.split(',')
+    .flatMap((line) => {
+      const words = plainWordsIn(line).filter((word) => !/^\d+[a-z]?$/.test(word));
+      const own = words.filter((word) => !isStreetType(word) && spellingsOf(word).length === 1);
+      const short = words.filter(
+        (word) => !spellingsOf(word).some((each) => /^[ns]?[ew]?$/.test(each))
+      );
+      // The rest of a line may be a note, such as "side door".
+      const isStreet = /\d/.test(line) || words.some(isStreetType);
+      return [
+        { spellings: words.map(spellingsOf), anyCase: isStreet && words.length > 1 },
+        { spellings: short.length > 1 ? short.map(spellingsOf) : [], anyCase: isStreet },
+        { spellings: own.map(spellingsOf), anyCase: false },
+      ];
+    });
 }
 
 function spansOfPhrase(words: Word[], { spellings, anyCase }: Phrase): Span[] {
@@ -103,7 +125,9 @@ export function familyDetailsIn(typed: string, { names, streets }: FamilyIdentit
   const text = plainCharacters(typed);
   const textOf = ({ start, end }: Span): string => text.slice(start, end);
   const ordinary = new Set(spansOf(text, SET_PHRASE).map(({ start }) => start));
-  const words = wordsIn(text).map((word) => (ordinary.has(word.start) ? { ...word, capitalised: false } : word));
+  const words = wordsIn(text).map((word) =>
+    ordinary.has(word.start) ? { ...word, capitalised: false } : word
+  );
   const phrases = [...names.flatMap(phrasesOfName), ...streets.flatMap(phrasesOfStreet)];
   const spans = [
     ...spansOf(text, EMAIL),

@@ -3,7 +3,11 @@ import type { Queryable } from '#platform';
 import type { FamilyIdentity } from './family-details.rules';
 
 /** With `knownTo`, only what that caregiver was given, so that she cannot probe for the rest. */
-export function identityOf(source: Queryable, clientId: string, knownTo?: string): Promise<FamilyIdentity> {
+export function identityOf(
+  source: Queryable,
+  clientId: string,
+  knownTo?: string
+): Promise<FamilyIdentity> {
   const isWhole = knownTo ? sql`false` : sql`true`;
   const hers = sql`AND id IN (SELECT job_id FROM bookings
     WHERE client_id = ${clientId} AND caregiver_id = ${knownTo} AND confirmed_at IS NOT NULL)`;
