@@ -14,5 +14,7 @@ export const honestReviews = sqlMigration(
   UPDATE reviews SET words_withdrawn = true
   WHERE client_id IN (SELECT id FROM users WHERE deleted_at IS NOT NULL)
     AND (reply IS NOT NULL OR text ~ '([0-9][ ().-]{0,3}){7}|@[^ ]+[.]');
+  -- A card may quote one of those. The server rebuilds them as it starts.
+  TRUNCATE search_cards;
   `
 );

@@ -1,5 +1,5 @@
 export { AddressImportService, type ImportCounts } from './import/address-import.service';
-export { addressJson, Located } from './located.entity';
+export { addressJson, locate, Located } from './located.entity';
 export { PlacesModule } from './places.module';
 export { PlacesService } from './places.service';
 export { isStreetType, plainWords, spellingsOf } from './spelling';

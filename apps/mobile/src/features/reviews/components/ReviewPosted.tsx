@@ -1,4 +1,4 @@
-import { firstNameOf, isFormerMember } from '@tendnest/shared';
+import { firstNameOf, isFormerMember, isPleased } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Notice, Outcome, Row, Screen, Stars } from '@/components';
@@ -6,14 +6,11 @@ import { SessionExtras } from '@/features/extras';
 import { useStack } from '@/navigation';
 import type { SessionToReview } from '@/services/api/endpoints/reviews';
 
-const PLEASED_FROM_STARS = 4;
-
 export function ReviewPosted({ session }: { session: SessionToReview }): ReactElement {
   const navigation = useStack();
   const { id, jobId, caregiver } = session;
   const stars = session.review?.stars ?? 0;
-  const isPleased = stars >= PLEASED_FROM_STARS;
-  const offersBooking = isPleased && session.canBookAgain;
+  const offersBooking = isPleased(stars) && session.canBookAgain;
   const footer = (
     <>
       {offersBooking && (
@@ -43,7 +40,7 @@ export function ReviewPosted({ session }: { session: SessionToReview }): ReactEl
           <Stars value={stars} size={24} />
         </Row>
       </Column>
-      {!isPleased && (
+      {!isPleased(stars) && (
         <Notice
           tone="warning"
           title="Did something go wrong?"
@@ -52,7 +49,9 @@ export function ReviewPosted({ session }: { session: SessionToReview }): ReactEl
             onPress: () => navigation.replace('Dispute', { sessionId: id }),
           }}
         >
-          A review doesn't reach our team. If it's about safety or money, tell us too.
+          {session.review?.wordToOperators
+            ? "Our team has your private word. If it's about the payment, report that too."
+            : "A review doesn't reach our team. If it's about safety or money, tell us too."}
         </Notice>
       )}
       <SessionExtras sessionId={id} />

@@ -48,6 +48,7 @@ test.each([
   "Always available. Don't hesitate. The best, says Mr J",
   'Great with the dog. First class. North of the lane, by the side door',
   'From 9.30-11.30 on 12/03/2027, as in 2019–2023, for $120.00',
+  'One happy dog',
   '明天见',
 ])('finds nothing in: %s', (text) => {
   expect(familyDetailsIn(text, FAMILY)).toEqual([]);

@@ -79,13 +79,15 @@ const withPlurals = (name: string): string[] => [
 function phrasesOfName(name: string): Phrase[] {
   const parts = name
     .split(/[\s\p{Pd},/&+]+/u)
-    .map((part) => plainWordsIn(part.replace(/['’]s$/, '')))
-    .filter((words) => words.length > 0 && !NO_NAME.test(words.join('')));
+    .map((part) => plainWordsIn(part.replace(/['’]s$/, '')));
+  const isName = (words: string[]): boolean => words.length > 0 && !NO_NAME.test(words.join(''));
+  const names = parts.filter(isName);
+  const untitled = names.length > 1 ? parts.slice(parts.findIndex(isName)).flat() : [];
   // "O'Brien" is also typed as "OBrien".
-  const alone = parts.flatMap((words) => [words, [words.join('')]]);
+  const alone = names.flatMap((words) => [words, [words.join('')]]);
   return [
     ...alone.map((words) => ({ spellings: words.map(withPlurals), anyCase: false })),
-    { spellings: parts.flat().map(withPlurals), anyCase: parts.length > 1 },
+    { spellings: untitled.map(withPlurals), anyCase: true },
   ];
 }
 
