@@ -25,5 +25,3 @@ export async function answerDispute(
 ): Promise<void> {
   await caregiver.call(disputeRoutes.answer, { params: { id }, body: { account } });
 }
-
-export * from './extras';

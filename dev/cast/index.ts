@@ -6,6 +6,7 @@ export * from './caregivers';
 export * from './chat';
 export * from './checks';
 export * from './disputes';
+export * from './extras';
 export * from './families';
 export * from './jobs';
 export * from './media';
