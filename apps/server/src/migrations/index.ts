@@ -37,6 +37,7 @@ import { alerts } from './35-alerts';
 import { movingAges } from './36-moving-ages';
 import { visits } from './37-visits';
 import { extras } from './38-extras';
+import { proposals } from './39-proposals';
 import { enquiries } from './40-enquiries';
 import { jobTerms } from './41-job-terms';
 import { searchByProof } from './42-search-by-proof';
@@ -82,6 +83,7 @@ export const migrations = [
   movingAges,
   visits,
   extras,
+  proposals,
   enquiries,
   jobTerms,
   searchByProof,

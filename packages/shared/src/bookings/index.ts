@@ -1,4 +1,6 @@
 export * from './bookings';
+export * from './date-ranges';
+export * from './proposals';
 export * from './rules';
 export * from './sessions';
 export * from './states';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { memberSideField } from '../accounts';
 import { careTypeField, moneyField, personSchema, positionSchema } from '../basics';
 import {
   dayField,
@@ -36,6 +37,8 @@ export const listedSessionSchema = z.object({
   amount: moneyField,
   paymentStatus: paymentStatusField,
   secured: z.boolean(),
+  /** The open proposal that would change it, which may name an earlier session. */
+  proposal: z.object({ id: idField, sessionId: idField, proposedBy: memberSideField }).nullish(),
 });
 export type ListedSession = z.input<typeof listedSessionSchema>;
 
@@ -63,6 +66,8 @@ export const sessionDetailSchema = listedSessionSchema.extend({
   /** A caregiver gets this only while the booking is confirmed. */
   household: z.object({ address: addressSchema, dependants: z.array(dependantSchema) }).nullable(),
   cancelReason: cancelReasonField.nullable(),
+  /** Its booking has later sessions, or will have. */
+  hasLater: z.boolean().optional(),
   /** It closed, or was cancelled, after the caregiver had failed to check in. */
   noShow: z.boolean().optional(),
   /** For the client, while the booking is confirmed. */
@@ -89,11 +94,11 @@ const deviceFixSchema = positionSchema.extend({
 });
 export type DeviceFix = z.output<typeof deviceFixSchema>;
 
-const cancelScopeField = z.enum(['session', 'rest']);
+export const cancelScopeField = z.enum(['session', 'rest']);
 /** `rest` is this session and every later one of its booking. */
 export type CancelScope = z.output<typeof cancelScopeField>;
 
-const cancellationCostSchema = z.object({
+export const cancellationCostSchema = z.object({
   sessions: z.int(),
   lateSessions: z.int(),
   cost: moneyField,
@@ -174,6 +179,8 @@ export const sessionRoutes = {
       freeUntil: instantField.nullable(),
       /** With the caregiver overdue: when the session counts as missed, and is free to cancel. */
       freeFrom: instantField.nullable(),
+      /** The client moved it from inside 24 hours, so it is never free for them to cancel. */
+      movedLate: z.boolean(),
     }),
   }),
   cancel: defineRoute({

@@ -36,9 +36,12 @@ function hasWeekWhere({ caregiverId }: WantedTime, condition: Sql): Sql {
 }
 
 /** SQL for the weightiest `ClashReason`, or NULL when the caregiver is free. */
-export function clashReason(wanted: WantedTime): Sql {
+export function clashReason(wanted: WantedTime, exceptSessionIds?: string[]): Sql {
+  const reserved = exceptSessionIds
+    ? sql`(SELECT * FROM reserved_time WHERE session_id <> ALL(${exceptSessionIds}))`
+    : sql`reserved_time`;
   return sql`CASE
-    WHEN ${overlaps(sql`reserved_time`, wanted)} THEN 'booked'
+    WHEN ${overlaps(reserved, wanted)} THEN 'booked'
     WHEN ${overlaps(sql`time_off`, wanted)} THEN 'time_off'
     WHEN NOT ${hasWeekWhere(wanted, covered(wanted))} THEN 'outside_week'
   END`;

@@ -24,17 +24,18 @@ export class ReservationsService {
   async clashes<Wanted extends Interval>(
     from: Queryable,
     caregiverId: string,
-    intervals: readonly Wanted[]
+    intervals: readonly Wanted[],
+    exceptSessionIds?: string[]
   ): Promise<(Wanted & { reason: ClashReason })[]> {
-    const reason = clashReason({
+    const wanted = {
       caregiverId,
       timeZone: sql`(SELECT time_zone FROM caregivers WHERE id = ${caregiverId})`,
       start: sql`wanted.starts_at`,
       end: sql`wanted.ends_at`,
-    });
+    };
     const verdicts = await from.rows<{ reason: ClashReason | null }>(
       sql`
-      SELECT ${reason} AS reason
+      SELECT ${clashReason(wanted, exceptSessionIds)} AS reason
       FROM unnest(
         ${intervals.map(({ start }) => start)}::timestamptz[],
         ${intervals.map(({ end }) => end)}::timestamptz[]

@@ -7,6 +7,7 @@ import { NotificationsModule } from '#modules/notifications';
 import { OperatorsModule } from '#modules/operators';
 import { PaymentsModule } from '#modules/payments';
 import { AttendanceChangesService } from './attendance/attendance-changes.service';
+import { PlacesModule } from '#modules/places';
 import { AttendanceService } from './attendance/attendance.service';
 import { LostAttendanceService } from './attendance/lost-attendance.service';
 import { Booking } from './booking.entity';
@@ -15,8 +16,17 @@ import { BookingNoticesService } from './lifecycle/booking-notices.service';
 import { BookingsService } from './bookings.service';
 import { BookingsController } from './bookings.controller';
 import { CancellationsService } from './cancellations/cancellations.service';
+import { RangeCancellationsController } from './cancellations/range-cancellations.controller';
+import { RangeCancellationsService } from './cancellations/range-cancellations.service';
 import { ConfirmationViews } from './confirmation.views';
 import { BookingLifecycleService } from './lifecycle/booking-lifecycle.service';
+import { ProposalLifecycleService } from './proposals/proposal-lifecycle.service';
+import { ProposalNoticesService } from './proposals/proposal-notices.service';
+import { Proposal } from './proposals/proposal.entity';
+import { ProposalViews } from './proposals/proposal.views';
+import { ProposalsController } from './proposals/proposals.controller';
+import { ProposalsService } from './proposals/proposals.service';
+import { SessionChangesService } from './proposals/session-changes.service';
 import { CareSession } from './sessions/session.entity';
 import { SessionViews } from './sessions/session.views';
 import { SessionPaymentsService } from './sessions/session-payments.service';
@@ -34,20 +44,32 @@ const shared = [
 
 @Module({
   imports: [
-    TypeOrmModule.forFeature([Booking, CareSession]),
+    TypeOrmModule.forFeature([Booking, CareSession, Proposal]),
     AccountsModule,
     AvailabilityModule,
     JobsModule,
     NotificationsModule,
     OperatorsModule,
     PaymentsModule,
+    PlacesModule,
   ],
-  controllers: [BookingsController, SessionsController],
+  controllers: [
+    BookingsController,
+    ProposalsController,
+    RangeCancellationsController,
+    SessionsController,
+  ],
   providers: [
     ...shared,
     AttendanceService,
     LostAttendanceService,
     ConfirmationViews,
+    ProposalLifecycleService,
+    ProposalNoticesService,
+    ProposalsService,
+    ProposalViews,
+    RangeCancellationsService,
+    SessionChangesService,
     SessionViews,
     SessionPaymentsService,
     SessionPlannerService,

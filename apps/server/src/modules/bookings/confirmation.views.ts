@@ -25,6 +25,7 @@ interface OpenSession extends Interval {
   clashes: boolean;
   isHeld: boolean;
   secured: boolean;
+  movedLate: boolean;
 }
 
 type Heading = Pick<
@@ -65,7 +66,7 @@ export class ConfirmationViews {
       : sessions.filter(({ isHeld }) => isHeld);
     const [first] = sessions;
     const outlasting = held.find(({ end, secured }) => !(isUnpaid ? holdLasts(now, end) : secured));
-    const deadline = first && freeUntil({ startsAt: first.start });
+    const deadline = first && !first.movedLate && freeUntil({ startsAt: first.start });
     const [total, heldNow] = [totalOf(sessions).amount, totalOf(held).amount];
     const week = usualWeekOf(sessions);
     return {
@@ -100,7 +101,7 @@ export class ConfirmationViews {
       sql`
         SELECT b.id, b.job_id, b.status, b.end_reason, b.rate, b.expires_at AS reserved_until,
           j.direct, j.title, j.care_type, j.time_zone, ${personJson('u')} AS caregiver,
-          b.end_reason IS NULL AND coalesce(j.ends_at, 'infinity') > (
+          b.extend_at IS NOT NULL OR b.status = 'pending_payment' AND coalesce(j.ends_at, 'infinity') > (
             SELECT ends_at FROM sessions WHERE booking_id = b.id ORDER BY starts_at DESC LIMIT 1
           ) AS continues, ${orderCardJson(sql`b.id`)} AS card
         FROM bookings b
@@ -117,7 +118,8 @@ export class ConfirmationViews {
     return this.database.rows<OpenSession>(
       sql`
         SELECT s.id, s.starts_at AS start, s.ends_at AS "end", s.amount,
-          s.cancel_reason IS NOT NULL AS clashes, c.status = 'authorised' AS is_held, c.secured
+          s.cancel_reason IS NOT NULL AS clashes, c.status = 'authorised' AS is_held, c.secured,
+          s.moved_late
         FROM sessions s LEFT JOIN charges c ON c.reference = s.id
         WHERE s.booking_id = ${bookingId} AND s.closed_at IS NULL
         ORDER BY s.starts_at`,

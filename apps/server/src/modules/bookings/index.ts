@@ -9,3 +9,4 @@ export { CancellationsService } from './cancellations/cancellations.service';
 export { BookingLifecycleService } from './lifecycle/booking-lifecycle.service';
 export { CareSession } from './sessions/session.entity';
 export { lockMemberWithBookings } from './lifecycle/member-locks';
+export { sessionAddress } from './sessions/session.sql';

@@ -10,7 +10,7 @@ import {
   type RouteInput,
 } from '@tendnest/shared';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { MembersService, personJson } from '#modules/accounts';
 import { SessionChargesService } from '#modules/payments';
 import { Cursor, DatabaseService, Refusal } from '#platform';
@@ -27,7 +27,7 @@ type SessionsQuery = RouteInput<typeof bookingOperatorRoutes.read>['query'];
 type Found = OperatorBooking & { sessionId: string | null };
 
 const cursor = new Cursor(idField);
-const sessionCursor = new Cursor(instantField);
+const sessionCursor = new Cursor(z.tuple([instantField, idField]));
 
 const BOOKINGS = sql`
   b.id, b.status, b.end_reason, b.rate, b.created_at, j.title, j.care_type, j.time_zone,
@@ -94,11 +94,11 @@ export class OperatorBookingViews {
         WHERE booking_id = ${bookingId} AND status <> 'proposed'
           ${sessionId ? sql`AND id = ${sessionId}` : empty}
           ${from ? sql`AND starts_at >= ${from}::date::timestamp AT TIME ZONE ${zone}` : empty}
-          ${after ? sql`AND starts_at > ${after}` : empty}
-        ORDER BY starts_at LIMIT ${limit + 1}`,
+          ${after ? sql`AND (starts_at, id) > (${after[0]}, ${after[1]})` : empty}
+        ORDER BY starts_at, id LIMIT ${limit + 1}`,
       { prepared: true }
     );
-    const { items, nextCursor } = sessionCursor.page(rows, limit, ({ startsAt }) => startsAt);
+    const { items, nextCursor } = sessionCursor.page(rows, limit, (row) => [row.startsAt, row.id]);
     const statements = await this.charges.statements(
       this.database,
       items.map(({ id }) => id)

@@ -10,7 +10,7 @@ export { isOpen, JobLifecycleService } from './lifecycle/job-lifecycle.service';
 export { JobsModule } from './jobs.module';
 export { assertStartsAhead, JobsService } from './jobs.service';
 export { quoteFor, quoteOf } from './timetable/quote.rules';
-export { readTimetable } from './timetable/timetable.rules';
+export { readInstant, readTimetable } from './timetable/timetable.rules';
 export {
   firstTwelveWeeks,
   nextWeekOf,
@@ -18,3 +18,4 @@ export {
   sessionsPerWeek,
   type Timetable,
 } from './timetable/recurrence.rules';
+export { instantAt, wallTimeOf } from './timetable/wall-clock.rules';

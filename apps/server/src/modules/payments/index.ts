@@ -1,4 +1,5 @@
 export { orderCardJson } from './cards/order-card.sql';
+export { ChargeChangesService, type ChargeChange } from './charges/charge-changes.service';
 export { lockPayer } from './charges/charge-records';
 export { statusOfAll } from './charges/charge-state.rules';
 export * from './charges/charges.events';

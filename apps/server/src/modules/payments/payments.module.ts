@@ -11,6 +11,7 @@ import { CardsController } from './cards/cards.controller';
 import { Charge } from './charges/charge.entity';
 import { Hold } from './charges/hold.entity';
 import { PaymentAttemptsService } from './charges/payment-attempts.service';
+import { ChargeChangesService } from './charges/charge-changes.service';
 import { ChargeProcessorService } from './charges/charge-processor.service';
 import { ChargesService } from './charges/charges.service';
 import { HoldFollowUpsService } from './charges/hold-follow-ups.service';
@@ -115,6 +116,7 @@ import { TransferOperatorController } from './transfer-operator.controller';
     BalancesService,
     CardsService,
     CardSetupsService,
+    ChargeChangesService,
     ChargeProcessorService,
     ChargesService,
     ConcernActionsService,
@@ -159,6 +161,6 @@ import { TransferOperatorController } from './transfer-operator.controller';
     UnknownAmountsService,
     UnknownPaymentsService,
   ],
-  exports: [SessionChargesService, BalancesService, ChargesService],
+  exports: [SessionChargesService, BalancesService, ChargeChangesService, ChargesService],
 })
 export class PaymentsModule {}

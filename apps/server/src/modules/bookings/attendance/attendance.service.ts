@@ -4,6 +4,7 @@ import {
   COMPLETES_ITSELF_AFTER_MS,
   shifted,
   type DeviceFix,
+  type Position,
 } from '@tendnest/shared';
 import { accountErased, BlocksService } from '#modules/accounts';
 import { Job } from '#modules/jobs';
@@ -58,8 +59,8 @@ export class AttendanceService implements OnModuleInit {
   }
 
   checkIn(tx: Tx, caregiver: Caller<'caregiver'>, id: string, fix: DeviceFix): Promise<void> {
-    return this.start(tx, caregiver, id, (job) => ({
-      checkInDistanceM: judgePosition(job, fix),
+    return this.start(tx, caregiver, id, (door) => ({
+      checkInDistanceM: judgePosition(door, fix),
       checkInLat: fix.lat,
       checkInLng: fix.lng,
     }));
@@ -84,7 +85,7 @@ export class AttendanceService implements OnModuleInit {
     }
     const place = fix &&
       isFresh(fix) && {
-        checkOutDistanceM: metresFrom(await this.jobOf(tx, session), fix),
+        checkOutDistanceM: metresFrom(await this.doorOf(tx, session), fix),
         checkOutLat: fix.lat,
         checkOutLng: fix.lng,
       };
@@ -95,17 +96,16 @@ export class AttendanceService implements OnModuleInit {
     tx: Tx,
     caller: Caller,
     id: string,
-    evidenceAt: (job: Job) => Partial<CareSession>
+    evidenceAt: (door: Position) => Partial<CareSession>
   ): Promise<void> {
     const session = await this.lockUncancelled(tx, caller, id);
     if (session.checkInAt) return;
     assertCheckInOpen(session, session.closedAt ?? tx.now);
-    const job = await this.jobOf(tx, session);
     const isExcused = tx.now >= missedAt(session) && (await mayHaveLostCheckIn(tx, session));
-    const amount = isExcused ? session.amount : priceOnArrival(session, job.rate, tx.now);
+    const amount = isExcused ? session.amount : priceOnArrival(session, session.rate, tx.now);
     const isRepriced = session.status === 'missed' || amount !== session.amount;
     await this.lifecycle.moveSession(tx, session, {
-      ...evidenceAt(job),
+      ...evidenceAt(await this.doorOf(tx, session)),
       status: 'in_progress',
       checkInAt: tx.now,
       amount,
@@ -172,7 +172,8 @@ export class AttendanceService implements OnModuleInit {
     return session;
   }
 
-  private async jobOf(tx: Tx, session: CareSession): Promise<Job> {
+  private async doorOf(tx: Tx, session: CareSession): Promise<Position> {
+    if (session.address) return session.address;
     const { jobId } = await this.lifecycle.bookingOf(tx, session);
     return tx.manager.findOneByOrFail(Job, { id: jobId });
   }

@@ -7,9 +7,10 @@ import {
   type CancelReason,
 } from '@tendnest/shared';
 import { missedAt } from '../attendance/attendance.rules';
+import type { Closing } from '../lifecycle/booking-lifecycle.service';
 import type { AttendanceMark, CareSession } from '../sessions/session.entity';
 
-type Priced = Pick<CareSession, 'startsAt' | 'amount'>;
+type Priced = Pick<CareSession, 'startsAt' | 'amount' | 'movedLate'>;
 
 interface CancellationTerms {
   isLate: boolean;
@@ -33,11 +34,24 @@ export function cancellationTerms(
   now: Date
 ): CancellationTerms {
   const isByMember = reason === 'client' || reason === 'caregiver';
-  if (!isByMember || now < freeUntil(session)) return { isLate: false, cost: 0, attendance: null };
+  // Moving a session must not be a way round the fee.
+  const isInTime = now < freeUntil(session) && !(session.movedLate && reason === 'client');
+  if (!isByMember || isInTime) return { isLate: false, cost: 0, attendance: null };
   if (now >= missedAt(session)) return { isLate: false, cost: 0, attendance: 'no_show' };
   return reason === 'client'
     ? { isLate: true, cost: lateCancellationCost(session.amount), attendance: null }
     : { isLate: true, cost: 0, attendance: 'late_cancellation' };
+}
+
+export function closingsOf(
+  sessions: CareSession[],
+  cancelReason: CancelReason,
+  now: Date
+): Closing[] {
+  return sessions.map((session) => {
+    const { cost, attendance } = cancellationTerms(session, cancelReason, now);
+    return { session, change: { status: 'cancelled', cancelReason, attendance }, charge: cost };
+  });
 }
 
 export function costOfCancelling(

@@ -25,11 +25,11 @@ import { BookingNoticesService } from '../lifecycle/booking-notices.service';
 import { Booking } from '../booking.entity';
 import { BookingsService } from '../bookings.service';
 import { LIVE_BOOKING } from '../lifecycle/member-locks';
-import { cancellationTerms, costOfCancelling, freeUntil } from './cancellation.rules';
+import { closingsOf, costOfCancelling, freeUntil } from './cancellation.rules';
 import { BookingLifecycleService, partyTo } from '../lifecycle/booking-lifecycle.service';
 import { CareSession } from '../sessions/session.entity';
 
-type Quoted = Pick<CareSession, 'startsAt' | 'amount' | 'checkInAt' | 'closedAt'>;
+type Quoted = Pick<CareSession, 'startsAt' | 'amount' | 'movedLate' | 'checkInAt' | 'closedAt'>;
 
 const isUnstarted = ({ checkInAt, closedAt }: Quoted): boolean => !checkInAt && !closedAt;
 
@@ -77,13 +77,14 @@ export class CancellationsService implements OnModuleInit {
   ): Promise<RouteOutput<typeof sessionRoutes.cancellationQuote>> {
     const [session, ...later] = await source.rows<Quoted & { continues: boolean }>(
       sql`
-        SELECT s.starts_at, s.amount, s.check_in_at, s.closed_at, b.extend_at IS NOT NULL AS continues
+        SELECT s.starts_at, s.amount, s.moved_late, s.check_in_at, s.closed_at,
+          b.extend_at IS NOT NULL AS continues
         FROM sessions asked
         JOIN bookings b ON b.id = asked.booking_id
         JOIN sessions s ON s.booking_id = b.id AND s.starts_at >= asked.starts_at
         WHERE asked.id = ${id} AND asked.status <> 'proposed'
           AND ${caller.id} IN (asked.client_id, asked.caregiver_id)
-        ORDER BY s.starts_at`,
+        ORDER BY s.id <> asked.id, s.starts_at`,
       { prepared: true }
     );
     if (!session) throw Refusal.notFound('session');
@@ -91,11 +92,13 @@ export class CancellationsService implements OnModuleInit {
     const rest = [session, ...later.filter(isUnstarted)];
     const now = this.clock.now();
     const isOverdue = now >= session.startsAt && now < missedAt(session);
+    const movedLate = session.movedLate && caller.role === 'client';
     return {
       session: costOfCancelling([session], caller.role, now),
       rest: rest.length > 1 || session.continues ? costOfCancelling(rest, caller.role, now) : null,
-      freeUntil: now < freeUntil(session) ? freeUntil(session) : null,
+      freeUntil: now < freeUntil(session) && !movedLate ? freeUntil(session) : null,
       freeFrom: isOverdue ? missedAt(session) : null,
+      movedLate,
     };
   }
 
@@ -107,7 +110,7 @@ export class CancellationsService implements OnModuleInit {
   ): Promise<CancellationCost & { inProgress: boolean }> {
     const sessions = await source.rows<Quoted & { clientId: string }>(
       sql`
-        SELECT starts_at, amount, check_in_at, closed_at, client_id FROM sessions
+        SELECT starts_at, amount, moved_late, check_in_at, closed_at, client_id FROM sessions
         WHERE closed_at IS NULL AND status <> 'proposed' AND ${memberId} IN (client_id, caregiver_id)
           ${otherId ? sql`AND ${otherId} IN (client_id, caregiver_id)` : empty}`,
       { prepared: true }
@@ -185,15 +188,7 @@ export class CancellationsService implements OnModuleInit {
   private async close(tx: Tx, sessions: CareSession[], cancelReason: CancelReason): Promise<void> {
     const [first] = sessions;
     if (!first) return;
-    const closings = sessions.map((session) => {
-      const { cost, attendance } = cancellationTerms(session, cancelReason, tx.now);
-      return {
-        session,
-        change: { status: 'cancelled', cancelReason, attendance },
-        charge: cost,
-      } as const;
-    });
-    await this.lifecycle.closeSessions(tx, closings);
+    await this.lifecycle.closeSessions(tx, closingsOf(sessions, cancelReason, tx.now));
     await this.notices.cancelled(
       tx,
       first,

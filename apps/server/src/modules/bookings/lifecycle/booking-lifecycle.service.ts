@@ -21,7 +21,7 @@ import { assertTransition, BOOKING_TRANSITIONS, SESSION_TRANSITIONS } from './tr
 type Asker = Pick<Caller, 'id' | 'role'>;
 type SessionChange = Partial<CareSession> & Pick<CareSession, 'status'>;
 
-interface Closing {
+export interface Closing {
   session: CareSession;
   change: SessionChange;
   /** What the client pays for it. */
@@ -55,7 +55,7 @@ export class BookingLifecycleService implements OnModuleInit {
     });
   }
 
-  private async findSession(source: Queryable, asker: Asker, id: string): Promise<CareSession> {
+  async findSession(source: Queryable, asker: Asker, id: string): Promise<CareSession> {
     const session = await source.manager.findOneBy(CareSession, {
       id,
       status: Not('proposed'),

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import {
   countText,
   dayAndTimeText,
+  dayText,
   durationText,
   HOUR_MS,
   shifted,
@@ -24,6 +25,7 @@ interface Wording {
   when: string;
   /** The time of day now, at the address. */
   time: string;
+  timeZone: string;
 }
 
 interface Notices {
@@ -179,11 +181,12 @@ export class BookingNoticesService {
     tx: Tx,
     first: CareSession,
     reason: CancelReason,
-    { sessions, cost }: CancellationCost
+    { sessions, cost, lastStart }: CancellationCost & { lastStart?: Date }
   ): Promise<void> {
-    return this.tell(tx, first, ({ client, caregiver, when }) => {
+    return this.tell(tx, first, ({ client, caregiver, when, timeZone }) => {
+      const until = lastStart ? ` to ${dayText(lastStart, timeZone)}` : '';
       const title = sessions > 1 ? 'Sessions cancelled' : 'Session cancelled';
-      const what = sessions > 1 ? `every session from ${when}` : `the session on ${when}`;
+      const what = sessions > 1 ? `every session from ${when}${until}` : `the session on ${when}`;
       const saying = (body: string): Notice => ({
         kind: 'session_cancelled',
         title,
@@ -221,6 +224,7 @@ export class BookingNoticesService {
       FROM bookings b JOIN jobs j ON j.id = b.job_id WHERE b.id = ${bookingId}`);
     const { toClient, toCaregiver } = write({
       ...names,
+      timeZone,
       when: dayAndTimeText(startsAt, timeZone),
       time: timeText(tx.now, timeZone),
     });

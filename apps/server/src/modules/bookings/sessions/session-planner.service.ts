@@ -9,13 +9,15 @@ import {
   type Interval,
 } from '@tendnest/shared';
 import { lockCalendar, ReservationsService } from '#modules/availability';
-import { Job, sessionsBetween } from '#modules/jobs';
+import { Job } from '#modules/jobs';
 import { careItem, ChargesService, lockPayer } from '#modules/payments';
 import { DeadlinesService, newId, type Tx } from '#platform';
 import { BookingNoticesService } from '../lifecycle/booking-notices.service';
 import { Booking } from '../booking.entity';
 import { BookingLifecycleService } from '../lifecycle/booking-lifecycle.service';
+import { overlapping } from './overlap.rules';
 import { CareSession } from './session.entity';
+import { lastPlanned, unplannedTimes } from './unplanned';
 
 const PLANNED_MS = PLANNED_WEEKS * 7 * DAY_MS;
 
@@ -24,9 +26,10 @@ export interface WantedTime extends Interval {
   heldAs?: string;
   /** Both sides agreed to do without it. */
   leftOut?: boolean;
+  movedFrom?: Date;
 }
 
-type Slot = Interval & { id: string };
+type Slot = WantedTime & { id: string };
 
 /** Turns a job's timetable into sessions, and keeps twelve weeks of them ahead. */
 @Injectable()
@@ -61,6 +64,7 @@ export class SessionPlannerService implements OnModuleInit {
     const lost = [
       ...clashes.filter(({ reason }) => reason !== 'outside_week'),
       ...slots.filter(({ leftOut }) => leftOut),
+      ...overlapping(slots),
     ];
     const skipped = new Set(lost.map(({ id }) => id));
     const free = slots.filter(({ id }) => !skipped.has(id));
@@ -97,7 +101,7 @@ export class SessionPlannerService implements OnModuleInit {
     const { id: bookingId, clientId, caregiverId } = booking;
     const kept = slots.filter(({ id }) => !skipped.has(id));
     await this.reservations.reserve(tx, { caregiverId, clientId, sessions: kept });
-    const sessions = slots.map(({ id, start, end }) =>
+    const sessions = slots.map(({ id, start, end, movedFrom }) =>
       tx.manager.create(CareSession, {
         id,
         bookingId,
@@ -106,6 +110,8 @@ export class SessionPlannerService implements OnModuleInit {
         careType: job.careType,
         startsAt: start,
         endsAt: end,
+        movedFrom,
+        rate: booking.rate,
         amount: amountForMinutes(booking.rate, minutesOf({ start, end })),
         status: 'proposed',
         cancelReason: skipped.has(id) ? 'clash' : null,
@@ -131,19 +137,15 @@ export class SessionPlannerService implements OnModuleInit {
 
   private async extend(tx: Tx, booking: Booking): Promise<void> {
     const job = await tx.manager.findOneByOrFail(Job, { id: booking.jobId });
-    const latest = await tx.manager.findOneOrFail(CareSession, {
-      where: { bookingId: booking.id },
-      order: { startsAt: 'DESC' },
-    });
-    const after = latest.startsAt > tx.now ? latest.startsAt : tx.now;
-    const due = sessionsBetween(job, shifted(after, 1), shifted(tx.now, PLANNED_MS + 1));
-    const sessions = await this.plan(tx, booking, job, due.sessions);
+    const last = await lastPlanned(tx, booking.id);
+    const due = unplannedTimes({ booking, job, last }, tx.now, shifted(tx.now, PLANNED_MS + 1));
+    const sessions = await this.plan(tx, booking, job, due.times);
     await this.publish(tx, booking);
     const extendAt = due.nextStart && shifted(due.nextStart, -PLANNED_MS);
     await this.lifecycle.updateBooking(tx, booking, { extendAt });
     for (const session of sessions) {
       if (session.cancelReason) await this.notices.skipped(tx, session);
     }
-    await this.lifecycle.finishIfDone(tx, latest);
+    await this.lifecycle.finishIfDone(tx, last);
   }
 }

@@ -1,4 +1,4 @@
-import type { CancelReason, CareType, SessionStatus } from '@tendnest/shared';
+import type { Address, CancelReason, CareType, SessionStatus } from '@tendnest/shared';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
 /** A session is `proposed`, and on nobody's schedule, until its booking is paid for. */
@@ -16,6 +16,13 @@ export class CareSession {
   @Column('text') careType!: CareType;
   @Column('timestamptz') startsAt!: Date;
   @Column('timestamptz') endsAt!: Date;
+  /** Its start in the job's timetable, once it has been given another. */
+  @Column('timestamptz', { nullable: true }) movedFrom!: Date | null;
+  /** The client moved it from inside 24 hours, so their cancelling it is always late. */
+  @Column('boolean', { default: false }) movedLate!: boolean;
+  /** Null where it is the job's. */
+  @Column('jsonb', { nullable: true }) address!: Address | null;
+  @Column('integer') rate!: number;
   /** The price of the care. It falls when a missed session is checked into. */
   @Column('integer') amount!: number;
   @Column('text') status!: StoredSessionStatus;

@@ -19,9 +19,9 @@ import { notBlocked, personJson } from '#modules/accounts';
 import { dependantListAt } from '#modules/families';
 import { orderCardJson } from '#modules/payments';
 import { accountOf, sessionChargesJson, statusOfAll, type ChargeFacts } from '#modules/payments';
-import { addressJson } from '#modules/places';
 import { Clock, Cursor, DatabaseService, Refusal, type Caller } from '#platform';
 import { checksOf, type CheckFacts } from '../attendance/attendance.rules';
+import { hasLaterSessions, openProposalJson, sessionAddress, sessionDay } from './session.sql';
 
 const CALENDAR_DAYS = 42;
 
@@ -38,15 +38,13 @@ const cursor = new Cursor(z.object({ start: instantField, id: idField }));
 
 const SUMMARY = sql`
   s.id, s.booking_id, s.care_type, s.starts_at AS start, s.ends_at AS "end", s.status, s.amount,
-  j.title, j.time_zone, j.town, ${personJson('u')} AS person,
+  j.title, j.time_zone, coalesce(s.address ->> 'town', j.town) AS town,
+  ${personJson('u')} AS person, ${openProposalJson} AS proposal,
   coalesce(c.status, 'voided') AS payment_status, coalesce(c.secured, false) AS secured`;
 
 const householdAt = (now: Date): Sql => sql`json_build_object(
-  'address', ${addressJson('j')},
+  'address', ${sessionAddress},
   'dependants', (SELECT ${dependantListAt(now)} FROM dependants d WHERE d.id = ANY(j.dependant_ids)))`;
-
-/** A session belongs to the day on which it starts at its address. */
-const LOCAL_DAY = sql`(s.starts_at AT TIME ZONE j.time_zone)::date`;
 
 function sessionsOf({ id, role }: Member): Sql {
   const [mine, theirs] =
@@ -67,7 +65,7 @@ function onDays(first: string, days: number): Sql {
   const midnight = new Date(first);
   return sql`
     s.starts_at > ${shifted(midnight, -DAY_MS)} AND s.starts_at < ${shifted(midnight, (days + 1) * DAY_MS)}
-    AND ${LOCAL_DAY} - ${first}::date BETWEEN 0 AND ${days - 1}`;
+    AND ${sessionDay} - ${first}::date BETWEEN 0 AND ${days - 1}`;
 }
 
 /** A member's own sessions. */
@@ -99,7 +97,7 @@ export class SessionViews {
   async calendar(member: Member, from: string): Promise<Calendar> {
     const days = await this.database.rows<Calendar['days'][number]>(
       sql`
-        SELECT ${LOCAL_DAY} AS day, count(*) AS sessions, array_agg(DISTINCT s.status) AS statuses
+        SELECT ${sessionDay} AS day, count(*) AS sessions, array_agg(DISTINCT s.status) AS statuses
         ${sessionsOf(member)} AND ${onDays(from, CALENDAR_DAYS)}
         GROUP BY 1 ORDER BY 1`,
       { prepared: true }
@@ -114,7 +112,8 @@ export class SessionViews {
     const seesHousehold = isClient ? seesJob : sql`b.status = 'confirmed' AND ${seesJob}`;
     const row = await this.database.row<DetailRow>(
       sql`
-        SELECT ${SUMMARY}, b.job_id, b.status AS booking_status, b.rate,
+        SELECT ${SUMMARY}, b.job_id, b.status AS booking_status, s.rate,
+          ${hasLaterSessions} AS has_later,
           CASE WHEN ${seesJob} THEN j.description ELSE '' END AS description,
           CASE WHEN ${seesHousehold} THEN ${householdAt(this.clock.now())} END AS household,
           CASE WHEN ${seesCard} THEN ${orderCardJson(sql`b.id`)} END AS card,

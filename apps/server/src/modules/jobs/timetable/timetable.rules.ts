@@ -34,6 +34,10 @@ function readTime(text: string, timeZone: string): JobTime {
   return { exact: wall.toZonedDateTime(timeZone), wall };
 }
 
+export function readInstant(text: string, timeZone: string): Date {
+  return new Date(readTime(text, timeZone).exact.epochMilliseconds);
+}
+
 function assertKnownZone(timeZone: string): void {
   try {
     new Temporal.ZonedDateTime(0n, timeZone);

@@ -31,7 +31,9 @@ export class CalendarFitViews {
     const [clashes, booked] = await Promise.all([
       this.reservations.clashes(this.database, caregiverId, sessions),
       this.database.rows<Interval & Position>(
-        sql`SELECT r.starts_at AS start, r.ends_at AS "end", j.lat, j.lng
+        sql`SELECT r.starts_at AS start, r.ends_at AS "end",
+            coalesce((s.address -> 'lat')::float8, j.lat) AS lat,
+            coalesce((s.address -> 'lng')::float8, j.lng) AS lng
           FROM reserved_time r
           JOIN sessions s ON s.id = r.session_id
           JOIN bookings b ON b.id = s.booking_id

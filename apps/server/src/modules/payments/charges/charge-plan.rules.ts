@@ -5,6 +5,7 @@ import {
   CAPTURE_WINDOW_MS,
   holdLasts,
   isActive,
+  isOnTrial,
   trustedUntil,
 } from './hold.rules';
 import type { Hold, HoldPurpose } from './hold.entity';
@@ -45,16 +46,27 @@ export function takenBack(hold: Hold): number {
   return hold.refundedElsewhere + total(lost, ({ amount }) => amount);
 }
 
+export function withoutTrials(records: ChargeRecords): ChargeRecords {
+  return { ...records, holds: records.holds.filter((hold) => !isOnTrial(hold)) };
+}
+
+function coversPrice(charge: Charge, { state, wanted, amount }: Hold): boolean {
+  return state === 'held' && wanted !== 'release' && amount >= (charge.dueAmount ?? charge.amount);
+}
+
 export function securingHold({ charge, holds }: ChargeRecords): Hold | undefined {
   return holds.find(
-    (hold) =>
-      hold.state === 'held' && hold.wanted !== 'release' && holdLasts(hold.createdAt, charge.endsAt)
+    (hold) => coversPrice(charge, hold) && holdLasts(hold.createdAt, charge.endsAt)
   );
 }
 
-/** The tries at holding a later session since it was last secured. */
-export function triesAhead({ holds }: ChargeRecords): Hold[] {
-  const ahead = holds.filter(({ purpose }) => purpose === 'ahead');
+/** The tries at holding a later session since it was last secured, or moved further off. */
+export function triesAhead(records: ChargeRecords): Hold[] {
+  if (securingHold(records)) return [];
+  const due = shifted(records.charge.startsAt, -HOLD_AHEAD_MS);
+  const ahead = records.holds.filter(
+    ({ purpose, createdAt }) => purpose === 'ahead' && createdAt >= due
+  );
   return ahead.slice(
     ahead.findLastIndex(({ state }) => state === 'held' || state === 'lapsed') + 1
   );
@@ -95,7 +107,7 @@ function planHoldAhead(records: ChargeRecords, now: Date, retry: boolean): Step[
 }
 
 function planUndecided(records: ChargeRecords, now: Date, retry: boolean): Step[] {
-  const { order } = records;
+  const { charge, order } = records;
   const active = records.holds.filter(isActive);
   if (capturedTotal(records) > 0) return active.map(release);
   const abandoned = active.filter(
@@ -103,7 +115,9 @@ function planUndecided(records: ChargeRecords, now: Date, retry: boolean): Step[
   );
   if (abandoned.length > 0) return abandoned.map(release);
   const securing = securingHold(records);
-  const replaced = securing ? active.filter((hold) => hold !== securing) : [];
+  const isOutgrown = ({ amount }: Hold): boolean =>
+    amount < charge.amount && active.some((hold) => coversPrice(charge, hold));
+  const replaced = active.filter((hold) => (securing ? hold !== securing : isOutgrown(hold)));
   if (replaced.length > 0) return replaced.map(release);
   // Its capture falls due before its trust ends, and must not find it already released.
   if (securing)
@@ -156,9 +170,16 @@ function planRefund({ charge, holds, refunds }: ChargeRecords, due: number): Ste
  * The next steps that bring the provider in line with what the charge should come to. It is asked
  * again after they are taken, until only waiting is left. `retry` is a person asking to try now.
  */
-export function planCharge(records: ChargeRecords, now: Date, retry: boolean): Step[] {
-  const due = records.charge.dueAmount;
-  if (due === null) return planUndecided(records, now, retry);
+export function planCharge(all: ChargeRecords, now: Date, retry: boolean): Step[] {
+  const { dueAmount: due, changeId } = all.charge;
+  const trials = all.holds.filter((hold) => isOnTrial(hold) && isActive(hold));
+  const unwanted = due === null && changeId ? trials.slice(0, -1) : trials;
+  if (unwanted.length > 0) return unwanted.map(release);
+  const records = withoutTrials(all);
+  if (due === null) {
+    const expiries = trials.filter(isAnswered).map((hold) => releaseWhenStale(hold, now));
+    return [...expiries, ...planUndecided(records, now, retry)];
+  }
   const shortfall = due - capturedTotal(records);
   if (shortfall > 0) return planCollection(records, shortfall, now, retry);
   return [...records.holds.filter(isActive).map(release), ...planRefund(records, due)];

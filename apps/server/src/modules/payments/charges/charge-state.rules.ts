@@ -14,6 +14,7 @@ import {
   takenBack,
   total,
   triesAhead,
+  withoutTrials,
   type ChargeRecords,
 } from './charge-plan.rules';
 import type { Charge } from './charge.entity';
@@ -49,7 +50,8 @@ function statusOf(
 }
 
 /** The charge's columns that follow from its holds and refunds. */
-export function derivedColumns(records: ChargeRecords, now: Date): Partial<Charge> {
+export function derivedColumns(all: ChargeRecords, now: Date): Partial<Charge> {
+  const records = withoutTrials(all);
   const { charge, order, holds, refunds } = records;
   const due = charge.dueAmount;
   const capturedAmount = capturedTotal(records);

@@ -58,6 +58,10 @@ export class Charge {
   @Column('boolean')
   disputed!: boolean;
 
+  /** The change of price or date for which its latest `change` hold is being placed. */
+  @Column('uuid', { nullable: true })
+  changeId!: string | null;
+
   /** Whether it has been announced that no hold could be placed in time. */
   @Column('boolean')
   givenUp!: boolean;

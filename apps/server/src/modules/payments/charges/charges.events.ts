@@ -13,3 +13,6 @@ export const chargeChanged = new DomainEvent<{ reference: string }>();
 
 /** The provider shows that an undecided charge came to this, in time that a restore has lost. */
 export const lostOutcomeFound = new DomainEvent<{ reference: string; amount: number }>();
+
+/** A bank has answered for one of the holds that a change of price or date waits for. */
+export const changeHoldAnswered = new DomainEvent<{ changeId: string }>();

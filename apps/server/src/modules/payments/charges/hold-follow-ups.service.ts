@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { IsNull, Not } from 'typeorm';
-import type { Tx } from '#platform';
+import { EventsService, type Tx } from '#platform';
 import { StoredCard } from '../cards/card.entity';
 import type { ProviderPayment } from '../provider/payment-provider';
 import { triesAhead } from './charge-plan.rules';
 import { ChargeProcessorService } from './charge-processor.service';
 import type { LoadedCharge } from './charge-records';
+import { changeHoldAnswered } from './charges.events';
 import { HoldNoticesService } from './hold-notices.service';
 import type { Hold } from './hold.entity';
 import { knownCardId } from './hold.rules';
@@ -18,6 +19,7 @@ const securesSession = ({ charge }: LoadedCharge, hold: Hold): boolean =>
 export class HoldFollowUpsService {
   constructor(
     private readonly processor: ChargeProcessorService,
+    private readonly events: EventsService,
     private readonly notices: HoldNoticesService
   ) {}
 
@@ -29,6 +31,8 @@ export class HoldFollowUpsService {
   ): Promise<void> {
     const { state } = hold;
     const cardId = knownCardId(hold);
+    const { changeId } = records.charge;
+    if (changeId) await this.events.emit(tx, changeHoldAnswered, { changeId });
     if (state === 'held' && cardId) {
       await tx.manager.update(
         StoredCard,
@@ -53,7 +57,8 @@ export class HoldFollowUpsService {
     const { charge } = records;
     const { purpose, amount, cardId } = hold;
     const secures = securesSession(records, hold);
-    const isLater = secures || purpose === 'fresh' || purpose === 'debt';
+    const isForChange = purpose === 'change' && hold.wanted === 'hold';
+    const isLater = secures || isForChange || purpose === 'fresh' || purpose === 'debt';
     if (needsApproval && hold.state === 'declined' && (isLater || purpose === 'confirmation')) {
       return this.processor.addHold(tx, records, { purpose, amount, cardId, onSession: true });
     }

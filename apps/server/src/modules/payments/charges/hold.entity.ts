@@ -15,8 +15,11 @@ export type HoldState =
   /** The provider refused to release it, so it stays on the card until the bank drops it. */
   | 'release_failed';
 
-/** Placed on confirming, ahead of a later session, afresh after a failed capture, or for a debt. */
-export type HoldPurpose = 'confirmation' | 'ahead' | 'fresh' | 'debt';
+/**
+ * Placed on confirming, ahead of a later session, afresh after a failed capture, for a debt, or for
+ * a change of price or date. The last becomes `ahead` once its change is made.
+ */
+export type HoldPurpose = 'confirmation' | 'ahead' | 'fresh' | 'debt' | 'change';
 
 /** One payment at the provider. Every charge to a card is a hold followed by its capture. */
 @Entity('holds')

@@ -51,6 +51,11 @@ export function isActive(hold: Hold): boolean {
   return isOpen(hold) && hold.wanted === 'hold';
 }
 
+/** Placed for a change that has not been made, so that it says nothing about its charge. */
+export function isOnTrial({ purpose, state }: Hold): boolean {
+  return purpose === 'change' && state !== 'captured';
+}
+
 /** Whether the provider has still to do what is wanted. */
 export function isUnsettled(hold: Hold): boolean {
   return isOpen(hold) && !(hold.state === 'held' && hold.wanted === 'hold');

@@ -1,7 +1,7 @@
 import type { PaymentOutcome } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import type { Queryable } from '#platform';
-import { secureBy, triesAhead, type ChargeRecords } from './charge-plan.rules';
+import { secureBy, triesAhead, withoutTrials, type ChargeRecords } from './charge-plan.rules';
 import { outcome, outcomeOfTry } from './charge-state.rules';
 import { adjoinsUnsecured } from './unsecured.sql';
 
@@ -21,7 +21,7 @@ export const NO_TRY: LatestTry = {
 
 /** How a debt or a later hold that needs its payer stands, and what is at stake. */
 export async function readLatestTry(db: Queryable, records: ChargeRecords): Promise<LatestTry> {
-  const { charge, holds } = records;
+  const { charge, holds } = withoutTrials(records);
   const latest = holds.at(-1);
   if (!latest) return NO_TRY;
   const firstTry = charge.dueAmount === null ? triesAhead(records)[0] : undefined;

@@ -41,7 +41,7 @@ async function holdsOfAttempt(db: Queryable, { id, attempt }: PaymentOrder): Pro
   return [...new Map(holds.map((hold) => [hold.chargeId, hold])).values()];
 }
 
-function outcomeSoFar(holds: Hold[]): PaymentOutcome {
+export function outcomeSoFar(holds: Hold[]): PaymentOutcome {
   const challenged = holds.filter(({ state }) => state === 'challenged');
   const answered = holds.every(({ state }) => state === 'held' || state === 'challenged');
   if (!challenged[0] || !answered) return outcome('unknown');

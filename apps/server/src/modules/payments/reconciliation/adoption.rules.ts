@@ -1,4 +1,10 @@
-import { capturedTotal, takenBack, total, type ChargeRecords } from '../charges/charge-plan.rules';
+import {
+  capturedTotal,
+  securingHold,
+  takenBack,
+  total,
+  type ChargeRecords,
+} from '../charges/charge-plan.rules';
 import type { Hold, HoldPurpose } from '../charges/hold.entity';
 import { holdLasts } from '../charges/hold.rules';
 import type { ProviderRefund } from '../provider/payment-provider';
@@ -24,6 +30,8 @@ export function lostOutcome(records: ChargeRecords, released: Hold[]): number | 
   if (charge.dueAmount !== null || order.state !== 'authorised') return undefined;
   const captured = capturedTotal(records);
   if (captured > 0) return captured;
+  // The last may have been for a change that was called off.
+  if (securingHold(records)) return undefined;
   const last = holds.at(-1);
   return last && released.includes(last) && holdLasts(last.createdAt, charge.endsAt)
     ? 0

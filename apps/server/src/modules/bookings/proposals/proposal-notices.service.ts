@@ -1,0 +1,142 @@
+import { isDeepStrictEqual } from 'node:util';
+import { Injectable } from '@nestjs/common';
+import { dayAndTimeText, durationText, minutesOf, type MemberSide } from '@tendnest/shared';
+import { NotificationsService, type Notice } from '#modules/notifications';
+import { CurrencyService, type Tx } from '#platform';
+import { BookingNoticesService } from '../lifecycle/booking-notices.service';
+import type { CareSession } from '../sessions/session.entity';
+import { isMoved, type ChangePlan } from './change.rules';
+import type { Proposal } from './proposal.entity';
+
+const WHY_LAPSED = {
+  unanswered: "wasn't answered in time",
+  unpaid: "couldn't be paid for in time",
+  taken: 'is for a time that is no longer free',
+  cancelled: 'ended with that session',
+};
+
+const STAYS = 'Everything stays as it was booked.';
+
+const otherThan = (side: MemberSide): MemberSide => (side === 'client' ? 'caregiver' : 'client');
+
+function addressed(side: MemberSide, notice: Notice): { toClient?: Notice; toCaregiver?: Notice } {
+  return side === 'client' ? { toClient: notice } : { toCaregiver: notice };
+}
+
+/** What each side is told about a proposal. None of it names an address. */
+@Injectable()
+export class ProposalNoticesService {
+  constructor(
+    private readonly notices: BookingNoticesService,
+    private readonly notifications: NotificationsService,
+    private readonly currency: CurrencyService
+  ) {}
+
+  proposed(tx: Tx, plan: ChangePlan, { id, proposedBy, lapsesAt }: Proposal): Promise<void> {
+    const answerBy = dayAndTimeText(lapsesAt, plan.job.timeZone);
+    return this.notices.tell(tx, plan.revisions[0].session, (words) =>
+      addressed(otherThan(proposedBy), {
+        kind: 'change_proposed',
+        title: 'A change needs your answer',
+        body: `${words[proposedBy]} proposes ${this.changeText(plan, words.when)}. Answer by ${answerBy}.`,
+        alertIfUnseen: true,
+        deadline: lapsesAt,
+        key: id,
+      })
+    );
+  }
+
+  /** Whoever accepted hears too, since a bank may have kept them waiting. */
+  accepted(tx: Tx, plan: ChangePlan): Promise<void> {
+    const [{ session, before, after }] = plan.revisions;
+    return this.notices.tell(tx, session, (words) => {
+      const saying = (side: MemberSide): Notice => ({
+        kind: 'change_accepted',
+        title: 'Change agreed',
+        body: `You and ${words[otherThan(side)]} agreed on ${this.changeText(plan, words.when)}.`,
+        alertIfUnseen: true,
+        deadline: before.start < after.start ? before.start : after.start,
+      });
+      return { toClient: saying('client'), toCaregiver: saying('caregiver') };
+    });
+  }
+
+  turnedDown(
+    tx: Tx,
+    session: CareSession,
+    by: MemberSide,
+    answer: 'declined' | 'withdrawn'
+  ): Promise<void> {
+    const did = answer === 'declined' ? 'declined your' : 'withdrew their';
+    return this.notices.tell(tx, session, (words) =>
+      addressed(otherThan(by), {
+        kind: `change_${answer}`,
+        title: `Change ${answer}`,
+        body: `${words[by]} ${did} proposal for the session on ${words.when}. ${STAYS}`,
+        alertIfUnseen: answer === 'declined',
+        deadline: session.startsAt,
+      })
+    );
+  }
+
+  lapsed(tx: Tx, session: CareSession, why: keyof typeof WHY_LAPSED): Promise<void> {
+    return this.notices.tell(tx, session, ({ when }) => {
+      const notice = {
+        kind: 'change_lapsed',
+        title: 'A proposal has lapsed',
+        body: `The change proposed for the session on ${when} ${WHY_LAPSED[why]}, so it wasn't made.`,
+        alertIfUnseen: true,
+      };
+      return { toClient: notice, toCaregiver: notice };
+    });
+  }
+
+  /** A caregiver who said yes must not turn up at the new time. */
+  cardDeclined(tx: Tx, session: CareSession, proposal: Proposal): Promise<void> {
+    const { id: key, proposedBy, lapsesAt: deadline } = proposal;
+    const notice = { kind: 'change_unpaid', alertIfUnseen: true, deadline, key };
+    return this.notices.tell(tx, session, ({ client, when }) => ({
+      toClient: {
+        ...notice,
+        title: 'Your card was declined',
+        body: `We couldn't place the new hold for the session on ${when}. ${STAYS} Use another card to make the change.`,
+      },
+      ...(proposedBy === 'client' && {
+        toCaregiver: {
+          ...notice,
+          title: "The change hasn't been made",
+          body: `${client}'s payment for the change to the session on ${when} couldn't be secured. ${STAYS}`,
+        },
+      }),
+    }));
+  }
+
+  needsApproval(tx: Tx, session: CareSession, { id, lapsesAt }: Proposal): Promise<void> {
+    return this.notices.tell(tx, session, ({ when }) => ({
+      toClient: {
+        kind: 'change_challenged',
+        title: 'Your bank needs your approval',
+        body: `The change to the session on ${when} is agreed, and is made once you approve its new hold.`,
+        alertIfUnseen: true,
+        deadline: lapsesAt,
+        key: id,
+      },
+    }));
+  }
+
+  withdraw(tx: Tx, { id }: Proposal): Promise<void> {
+    return this.notifications.withdraw(tx, [id]);
+  }
+
+  private changeText({ change, job, revisions: [named] }: ChangePlan, when: string): string {
+    const { before, after } = named;
+    const parts = [
+      isMoved(named) && `a move to ${dayAndTimeText(after.start, job.timeZone)}`,
+      minutesOf(after) !== minutesOf(before) && `a length of ${durationText(minutesOf(after))}`,
+      after.rate !== before.rate && `a rate of ${this.currency.text(after.rate)} an hour`,
+      !isDeepStrictEqual(after.address, before.address) && 'a new address',
+    ].filter(Boolean);
+    const later = change.scope === 'rest' ? ' and all later ones' : '';
+    return `${parts.join(' and ') || 'the same terms'} for the session on ${when}${later}`;
+  }
+}

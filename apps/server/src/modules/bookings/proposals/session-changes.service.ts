@@ -1,0 +1,149 @@
+import { Injectable } from '@nestjs/common';
+import { dayAndTimeText, minutesOf, snapPosition } from '@tendnest/shared';
+import sql from 'sql-template-tag';
+import { IsNull, MoreThan } from 'typeorm';
+import { ReservationsService } from '#modules/availability';
+import { Job, JobLifecycleService, wallTimeOf } from '#modules/jobs';
+import { ChargeChangesService } from '#modules/payments';
+import { Refusal, type Queryable, type Tx } from '#platform';
+import { missedAt } from '../attendance/attendance.rules';
+import type { Booking } from '../booking.entity';
+import { BookingLifecycleService } from '../lifecycle/booking-lifecycle.service';
+import { overlapping } from '../sessions/overlap.rules';
+import { followedBy, retimingOf } from '../sessions/retiming.rules';
+import { CareSession } from '../sessions/session.entity';
+import {
+  addressOf,
+  bookedHoursOf,
+  changesTime,
+  chargeChangesOf,
+  isMoved,
+  isMovedLate,
+  revise,
+  type Change,
+  type ChangePlan,
+} from './change.rules';
+
+/** What the planner must know to add later sessions on the new terms. */
+function standingTermsOf({ change, booking, job, revisions }: ChangePlan): Partial<Booking> {
+  const [{ session }] = revisions;
+  const hours = bookedHoursOf(job, session);
+  const retiming = followedBy(booking.retimings[hours], retimingOf(job, session.startsAt, change));
+  return {
+    rate: change.rate ?? booking.rate,
+    retimings: { ...booking.retimings, ...(changesTime(change) && { [hours]: retiming }) },
+  };
+}
+
+/** A job follows its booking, since it opens again if the caregiver leaves. */
+function jobTimesOf({ job, revisions }: ChangePlan): Partial<Job> {
+  const [{ after }] = revisions;
+  if (job.weekdays) {
+    const ends = revisions.map((revision) => revision.after.end.getTime());
+    return { endsAt: job.endsAt && new Date(Math.max(job.endsAt.getTime(), ...ends)) };
+  }
+  return {
+    startsAt: after.start,
+    startTime: new Date(wallTimeOf(after.start, job.timeZone)).toISOString().slice(11, 19),
+    durationMin: minutesOf(after),
+    endsAt: after.end,
+  };
+}
+
+/** Works out what a change does to a booking, and does it. */
+@Injectable()
+export class SessionChangesService {
+  constructor(
+    private readonly lifecycle: BookingLifecycleService,
+    private readonly jobs: JobLifecycleService,
+    private readonly reservations: ReservationsService,
+    private readonly charges: ChargeChangesService
+  ) {}
+
+  async plan(db: Queryable, named: CareSession, change: Change): Promise<ChangePlan> {
+    const booking = await this.lifecycle.bookingOf(db, named);
+    const job = await db.manager.findOneByOrFail(Job, { id: booking.jobId });
+    const later =
+      change.scope === 'rest'
+        ? await db.manager.find(CareSession, {
+            where: {
+              bookingId: booking.id,
+              status: 'scheduled',
+              startsAt: MoreThan(named.startsAt),
+            },
+            order: { startsAt: 'ASC' },
+          })
+        : [];
+    return { change, booking, job, revisions: revise(job, change, named, later) };
+  }
+
+  /** Why the caregiver's calendar has no room for it, if it has none. */
+  async clashOf(db: Queryable, plan: ChangePlan): Promise<Refusal | undefined> {
+    const { booking, job, revisions } = plan;
+    const [overlap] = overlapping(revisions.map(({ after }) => after));
+    if (overlap) {
+      const when = dayAndTimeText(overlap.start, job.timeZone);
+      return Refusal.conflict('already_booked', `Two of these sessions would overlap on ${when}.`);
+    }
+    const takingMore = revisions.filter(
+      ({ before, after }) => after.start < before.start || after.end > before.end
+    );
+    if (takingMore.length === 0) return undefined;
+    const clashes = await this.reservations.clashes(
+      db,
+      booking.caregiverId,
+      takingMore.map(({ after }) => after),
+      revisions.map(({ session }) => session.id)
+    );
+    // By proposing or accepting, the caregiver agrees to any hours outside their usual week.
+    const clash = clashes.find(({ reason }) => reason !== 'outside_week');
+    if (!clash) return undefined;
+    return Refusal.conflict(
+      'already_booked',
+      `The session on ${dayAndTimeText(clash.start, job.timeZone)} would meet another session or time off. Choose another time.`
+    );
+  }
+
+  /** Under the calendar's and the payer's locks, for a plan with no clash whose holds are in place. */
+  async apply(tx: Tx, plan: ChangePlan): Promise<void> {
+    const { change, booking, job, revisions } = plan;
+    const isStanding = change.scope === 'rest' || !job.weekdays;
+    const newHome = isStanding && change.address;
+    if (newHome) {
+      const atOldHome = { bookingId: booking.id, address: IsNull() };
+      await tx.manager.update(CareSession, atOldHome, { address: addressOf(job) });
+    }
+    // The booking keeps its clocks, so that a new address alone moves no session.
+    const area = snapPosition(newHome || job);
+    const place = newHome && { ...newHome, areaLat: area.lat, areaLng: area.lng };
+    await tx.manager.update(Job, job.id, { ...jobTimesOf(plan), ...place });
+    await this.jobs.announce(tx, job);
+    if (isStanding) await this.lifecycle.updateBooking(tx, booking, standingTermsOf(plan));
+
+    const sessions = revisions.map((revision) => {
+      const { session, after } = revision;
+      return {
+        ...after,
+        id: session.id,
+        address: newHome ? null : (change.address ?? session.address),
+        dueAt: missedAt({ startsAt: after.start }),
+        movedFrom: session.movedFrom ?? (isMoved(revision) ? session.startsAt : null),
+        movedLate: isMovedLate(change, revision),
+      };
+    });
+    await tx.rows(sql`
+      UPDATE sessions SET starts_at = next.start, ends_at = next.end, rate = next.rate,
+        amount = next.amount, address = next.address, due_at = "dueAt", moved_from = "movedFrom",
+        moved_late = "movedLate"
+      FROM jsonb_to_recordset(${JSON.stringify(sessions)}) AS next (
+        id uuid, start timestamptz, "end" timestamptz, rate int, amount int, address jsonb,
+        "dueAt" timestamptz, "movedFrom" timestamptz, "movedLate" boolean)
+      WHERE sessions.id = next.id`);
+    await this.reservations.release(
+      tx,
+      sessions.map(({ id }) => id)
+    );
+    await this.reservations.reserve(tx, { ...booking, sessions });
+    await this.charges.apply(tx, chargeChangesOf(plan));
+  }
+}
