@@ -1,7 +1,14 @@
-import { dayAndTimeText, dayText, timeRangeText, type TimeOffReply } from '@tendnest/shared';
+import {
+  dayAndTimeText,
+  dayText,
+  timeRangeText,
+  type DateRangeRequest,
+  type TimeOffReply,
+} from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, confirm, IconButton, ItemRow, Notice, Section, toast } from '@/components';
+import { CancelDatesSheet } from '@/features/changes';
 import { useStack } from '@/navigation';
 import { useRemoveTimeOff } from '@/services/api/endpoints/availability';
 import { TimeOffSheet } from './TimeOffSheet';
@@ -9,6 +16,8 @@ import { TimeOffSheet } from './TimeOffSheet';
 function TimeOffCard({ entry, timeZone }: { entry: TimeOffReply; timeZone: string }): ReactElement {
   const { navigate } = useStack();
   const removal = useRemoveTimeOff();
+  const [cancelling, setCancelling] = useState<DateRangeRequest>();
+  const [first, second] = entry.bookedSessions;
   const [from, until] = [entry.start, entry.end].map((edge) => dayAndTimeText(edge, timeZone));
 
   async function remove(): Promise<void> {
@@ -36,10 +45,21 @@ function TimeOffCard({ entry, timeZone }: { entry: TimeOffReply; timeZone: strin
           />
         }
       />
-      {entry.bookedSessions.length > 0 && (
-        <Notice tone="warning" title="You're still booked">
-          {"Time off cancels nothing. If you can't come, open the session and cancel it."}
+      {first && (
+        <Notice
+          tone="warning"
+          title="You're still booked"
+          action={{
+            label: second ? 'Cancel these sessions' : 'Cancel this session',
+            onPress: () => setCancelling({ from: first.start, to: entry.end }),
+          }}
+        >
+          Time off cancels nothing by itself. Cancel here, or open a session to propose another
+          time.
         </Notice>
+      )}
+      {cancelling && (
+        <CancelDatesSheet range={cancelling} onClose={() => setCancelling(undefined)} />
       )}
       {entry.bookedSessions.map(({ id, clientName, start, end }) => (
         <ItemRow

@@ -54,10 +54,12 @@ function ForClient({ session, quote, chosen }: Props): ReactElement {
     );
   }
   const late = chosen.sessions === 1 ? '' : ` of ${countText(chosen.lateSessions, 'session')}`;
+  const notice = `under ${hoursText(FREE_CANCELLATION_MS)}' notice`;
+  const cause = quote.movedLate ? `You moved this session with ${notice}, so` : `With ${notice}`;
   return (
     <>
       <Notice tone="warning" title={`Cancelling costs ${money(chosen.cost)}`}>
-        {`With under ${hoursText(FREE_CANCELLATION_MS)}' notice you pay half${late}, for the time that ${person.displayName} kept free. The rest is released.`}
+        {`${cause} you pay half${late}, for the time that ${person.displayName} kept free. The rest is released.`}
       </Notice>
       {quote.freeFrom && (
         <Notice title={`Free from ${timeText(quote.freeFrom, timeZone)}`}>

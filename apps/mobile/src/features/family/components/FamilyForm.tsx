@@ -1,5 +1,5 @@
-import { familyProfileInput, type Family } from '@tendnest/shared';
-import type { ReactElement, ReactNode } from 'react';
+import { familyProfileInput, type Address, type Family } from '@tendnest/shared';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   CareTypeField,
@@ -13,8 +13,10 @@ import {
   SwitchField,
   useSchemaForm,
 } from '@/components';
+import { isSameAddress, NewHomeSheet } from '@/features/changes';
 import { AddressField } from '@/features/places';
 import { useFamily, useSaveFamily } from '@/services/api/endpoints/family';
+import { askForBookingsElsewhere } from '@/services/api/endpoints/proposals';
 import { DependantList } from './DependantList';
 
 const BLANK = {
@@ -31,11 +33,28 @@ interface Props {
   onSaved: () => void;
 }
 
+/** With no answer the offer is still made, and asks again itself. */
+function mayHaveCareElsewhere(): Promise<boolean> {
+  return askForBookingsElsewhere().then(
+    ({ items }) => items.length > 0,
+    () => true
+  );
+}
+
 function LoadedForm({ top, saveLabel, onSaved, family }: Props & { family: Family }): ReactElement {
   const save = useSaveFamily();
+  const [move, setMove] = useState<{ oldHome: Address; newHome: Address }>();
+
+  async function finish(oldHome: Address | undefined, newHome: Address): Promise<void> {
+    const hasMoved = oldHome && !isSameAddress(oldHome, newHome);
+    if (hasMoved && (await mayHaveCareElsewhere())) setMove({ oldHome, newHome });
+    else onSaved();
+  }
+
   const form = useSchemaForm(familyProfileInput, {
     defaultValues: family.profile ?? BLANK,
-    onSubmit: (body) => save.mutateAsync({ body }).then(onSaved),
+    onSubmit: (body) =>
+      save.mutateAsync({ body }).then(() => finish(family.profile?.address, body.address)),
   });
   const careTypes = useWatch({ control: form.control, name: 'careTypes' });
   return (
@@ -60,6 +79,7 @@ function LoadedForm({ top, saveLabel, onSaved, family }: Props & { family: Famil
         </RowGroup>
         <MoneyField form={form} name="budgetPerHour" label="Budget" suffix="an hour" nullable />
       </Section>
+      {move && <NewHomeSheet {...move} onClose={onSaved} />}
     </Screen>
   );
 }

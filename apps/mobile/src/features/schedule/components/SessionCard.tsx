@@ -8,6 +8,7 @@ import {
 } from '@tendnest/shared';
 import { memo, type ReactElement } from 'react';
 import { Avatar, Card, Column, Pill, Row, Text } from '@/components';
+import { ProposalPill } from '@/features/changes';
 import { useStack } from '@/navigation';
 import { useMe, useNow } from '@/services';
 
@@ -45,6 +46,7 @@ export function SessionOutline({ session }: { session: ListedSession }): ReactEl
         <Row gap={6} wrap>
           <SessionStatusPill status={session.status} />
           <SecuredPill session={session} />
+          <ProposalPill session={session} />
         </Row>
       </Column>
     </Row>

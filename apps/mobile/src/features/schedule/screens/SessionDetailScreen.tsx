@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { IconButton, Loaded, Screen } from '@/components';
 import { SessionExtras } from '@/features/extras';
+import { ChangeOptions, OpenProposal } from '@/features/changes';
 import { SafetyMenu } from '@/features/moderation';
 import { BookingCardRow } from '@/features/payments';
 import { ReviewPrompt } from '@/features/reviews';
@@ -60,6 +61,7 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
             <AttendanceDone step={step} />
             <AttendanceProblem step={step} />
             <SessionNotices session={session} dispute={disputeStatus?.dispute} />
+            <OpenProposal session={session} />
             <SessionHeading session={session} />
             {role === 'client' && session.status === 'completed' && (
               <ReviewPrompt sessionId={session.id} />
@@ -71,6 +73,7 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
             {session.card && session.isOpen && (
               <BookingCardRow bookingId={session.bookingId} card={session.card} />
             )}
+            <ChangeOptions session={session} />
             <SessionActions session={session} canDispute={disputeStatus?.canOpen} />
             {role === 'client' && <Household session={session} />}
           </>

@@ -1,0 +1,153 @@
+import { dayAndTimeText, type SessionDetail, type SessionProposal } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import {
+  Button,
+  Card,
+  Column,
+  IconTile,
+  Loaded,
+  Notice,
+  Row,
+  Skeleton,
+  Text,
+  toast,
+} from '@/components';
+import { PaymentOutcomePanel, useChosenCard } from '@/features/payments';
+import { haptics, useMe } from '@/services';
+import { useChangeBookingCard } from '@/services/api/endpoints/cards';
+import {
+  useAcceptProposal,
+  useDeclineProposal,
+  useProposal,
+  useRecheckProposal,
+} from '@/services/api/endpoints/proposals';
+import { ChangeSummary } from './ChangeSummary';
+
+interface Props {
+  session: SessionDetail;
+  proposal: SessionProposal;
+}
+
+function announce({ status, payment }: SessionProposal): void {
+  if (payment.status === 'failed')
+    toast.error("The change couldn't be paid for, so it isn't made.");
+  if (status !== 'accepted') return;
+  haptics.success();
+  toast.success('The change is made');
+}
+
+/** The family's way past a new hold that was declined, or that their bank wants approved. */
+function HoldRepair({ session, proposal }: Props): ReactElement {
+  const card = useChosenCard(session.card?.id);
+  const changeCard = useChangeBookingCard();
+  const accept = useAcceptProposal();
+  const recheck = useRecheckProposal();
+  const params = { id: proposal.id };
+
+  async function tryCard(cardId?: string): Promise<void> {
+    if (cardId)
+      await changeCard.mutateAsync({ params: { id: session.bookingId }, body: { cardId } });
+    const body = { expectedCost: proposal.effect?.after.amount };
+    announce(await accept.mutateAsync({ params, body }));
+  }
+
+  return (
+    <PaymentOutcomePanel
+      outcome={proposal.payment}
+      busy={changeCard.isPending || accept.isPending || recheck.isPending}
+      card={card}
+      pay={{ label: 'Use this card', onPress: () => tryCard(card.cardId).catch(toast.error) }}
+      onRetry={() => tryCard().catch(toast.error)}
+      onCheckAgain={() => recheck.mutateAsync({ params }).then(announce, toast.error)}
+    />
+  );
+}
+
+function ProposalCard({ session, proposal }: Props): ReactElement | null {
+  const { role } = useMe();
+  const accept = useAcceptProposal();
+  const decline = useDeclineProposal();
+  const { effect, payment, scope } = proposal;
+  if (!effect) return null;
+  const params = { id: proposal.id };
+  const { displayName } = session.person;
+  const isMine = proposal.proposedBy === role;
+  const isAgreed = payment.status !== 'none' && !accept.isPending;
+  const expectedCost = role === 'client' ? effect.after.amount : undefined;
+  const lapse = dayAndTimeText(proposal.lapsesAt, effect.timeZone);
+  return (
+    <>
+      {isAgreed && role === 'client' && <HoldRepair session={session} proposal={proposal} />}
+      <Card tone={isMine ? undefined : 'warning'}>
+        <Row gap={12}>
+          <IconTile icon="swap-horizontal" tone={isMine ? 'neutral' : 'warning'} />
+          <Column gap={0} grow>
+            <Text variant="strong" role="heading">
+              {isMine ? 'You proposed a change' : `${displayName} proposes a change`}
+            </Text>
+            <Text variant="small">
+              {scope === 'rest' ? 'For the session below and all later ones' : 'For this session'}
+            </Text>
+          </Column>
+        </Row>
+        <ChangeSummary effect={effect} />
+        {isAgreed && role === 'caregiver' && (
+          <Notice title="Waiting for the family's payment">
+            You both agreed. Keep to the booking as it stands until we tell you that it has changed.
+          </Notice>
+        )}
+        <Text variant="small">
+          {`Nothing has changed yet. ${isMine || isAgreed ? 'This lapses on' : 'Answer by'} ${lapse}.`}
+        </Text>
+        <Row wrap>
+          <Button
+            variant="secondary"
+            grow
+            label={isMine ? 'Withdraw' : 'Decline'}
+            busy={decline.isPending}
+            disabled={accept.isPending}
+            onPress={() =>
+              decline
+                .mutateAsync({ params })
+                .then(() => toast.info('Everything stays as booked'), toast.error)
+            }
+          />
+          {!isMine && !isAgreed && (
+            <Button
+              grow
+              label="Accept change"
+              busy={accept.isPending}
+              disabled={decline.isPending}
+              onPress={() =>
+                accept.mutateAsync({ params, body: { expectedCost } }).then(announce, toast.error)
+              }
+            />
+          )}
+        </Row>
+      </Card>
+    </>
+  );
+}
+
+/** The proposal that would change this session, with what the member can do about it. */
+export function OpenProposal({ session }: Pick<Props, 'session'>): ReactElement | null {
+  const id = session.proposal?.id;
+  const reading = useProposal({ params: { id: id ?? '' } }, { enabled: Boolean(id) });
+  if (!id) return null;
+  if (!reading.data && (reading.isPaused || reading.error)) {
+    return (
+      <Notice
+        tone="warning"
+        title="A change has been proposed"
+        action={{ label: 'Try again', onPress: reading.refetch }}
+      >
+        {"It didn't load. Until it is accepted, the session is as shown here."}
+      </Notice>
+    );
+  }
+  return (
+    <Loaded query={reading} placeholder={<Skeleton cards={1} />}>
+      {(proposal) => <ProposalCard session={session} proposal={proposal} />}
+    </Loaded>
+  );
+}
