@@ -2,6 +2,7 @@ import { DAY_MS, notificationRoutes, shifted } from '@tendnest/shared';
 import { confirmEmail, newOperator } from '../cast';
 import type { Stack } from '../stack';
 import { enrolCaregivers } from './caregivers';
+import { leaveUnsettled, settleSomeVisits } from './extras';
 import { settleFamilies } from './families';
 import { playRound, reviewVisits } from './history';
 import { nth } from '../dice';
@@ -34,12 +35,15 @@ export async function buildTown(stack: Stack, progress: (step: string) => void):
   progress('ten weeks of care are booked, paid and reviewed');
   for (let round = EARLIER_ROUNDS; round > 0; round -= 1) {
     await stack.travelTo(daysAgo(round * DAYS_BETWEEN_ROUNDS));
-    await reviewVisits(await playRound(stack, families, caregivers, round), round);
+    const visits = await playRound(stack, families, caregivers, round);
+    await reviewVisits(visits, round);
+    await settleSomeVisits(visits, round);
   }
   await stack.travelTo(daysAgo(2));
   const latest = await playRound(stack, families, caregivers, 0);
-  // The first is left for a test login to review, and the last is disputed.
+  // The first is left for a test login to review and settle up, and the last is disputed.
   await reviewVisits(latest.slice(1, -1), 0);
+  await leaveUnsettled(nth(latest, 0));
   await arrangeConsole(operator, nth(latest, latest.length - 1));
 
   await stack.travelTo(new Date());

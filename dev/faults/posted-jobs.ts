@@ -47,7 +47,7 @@ async function pay(
 }
 
 /** Posts, applies, accepts and pays. Resolves to the sessions, or to none if any of that fails. */
-async function bookPostedJob(
+export async function bookPostedJob(
   world: World,
   pair: Pair,
   { rate, ...details }: Omit<JobDetails, 'rate'> & { rate: number },

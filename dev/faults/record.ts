@@ -34,7 +34,9 @@ export interface SessionRecord extends SessionTerms {
   cancelled?: boolean;
   dispute?: { id: string; outcome?: 'client' | 'caregiver' | 'split'; returned?: number };
   refunds: { at: number; amount: number }[];
-  /** Further charges that both sides agreed to, each a payment of its own. */
+  /** The end, once extra time was agreed during the care. */
+  stayedUntil?: number;
+  /** Further charges that both sides agreed to, in order, each a payment of its own. */
   extras: { amount: number; bearsFee: boolean }[];
 }
 

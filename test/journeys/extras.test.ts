@@ -17,7 +17,7 @@ test('running late, settling up, a refund and the statement, from both sides', a
   const parent = await browser.openPhone(client, opening);
   const nanny = await browser.openPhone(caregiver, opening);
 
-  await parent.tap('+30 min');
+  await parent.tap('+30 minutes');
   await parent.see('you pay $11.00 more');
   await parent.tap('Ask Maya');
   await nanny.tap('Stay 30 min more');

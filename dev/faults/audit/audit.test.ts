@@ -109,7 +109,7 @@ const SOUND = {
   },
   'an extra that bears no fee'({ session, payment, payments, payout, charge, payee }) {
     session.extras.push({ amount: 1200, bearsFee: false });
-    payments.push({ ...payment, captured: 1200, refunded: 0 });
+    payments.push({ ...payment, reference: 'one_1', captured: 1200, refunded: 0 });
     charge.collected += 1200;
     payout.amount = payee.paidOut = 5700;
   },

@@ -33,18 +33,21 @@ const gap = (found: number, rightful: number, subject: string): Finding => [
   `${subject}: ${found}, not ${rightful}`,
 ];
 
-/** The care first. All share the session's reference, so an extra's payment is known by its amount. */
-function billsOf(evidence: Evidence, session: SessionRecord, payments: Payment[]): Bill[] {
-  const { dispute, refunds } = session;
-  const forCare = new Set(payments);
-  const extras = session.extras.map(({ amount, bearsFee }) => {
-    const own = [...forCare].filter(({ captured }) => captured === amount).slice(-1);
-    for (const payment of own) forCare.delete(payment);
-    return { session, price: amount, letOff: 0, refunds: [], bearsFee, payments: own };
+/** The care first. `under` gives the provider's payments with a reference. */
+function billsOf(
+  evidence: Evidence,
+  session: SessionRecord,
+  under: (reference?: string) => Payment[]
+): Bill[] {
+  const { id, heldAs, dispute, refunds } = session;
+  const forCare = [...under(heldAs), ...under(id)];
+  const extras = session.extras.map(({ amount, bearsFee }, index) => {
+    const payments = under(`${id}_${index + 1}`);
+    return { session, price: amount, letOff: 0, refunds: [], bearsFee, payments };
   });
   const price = rightfulPrice(evidence, session);
   const letOff = dispute?.outcome === 'client' ? price : (dispute?.returned ?? 0);
-  return [{ session, price, letOff, refunds, bearsFee: true, payments: [...forCare] }, ...extras];
+  return [{ session, price, letOff, refunds, bearsFee: true, payments: forCare }, ...extras];
 }
 
 function* auditBill(bill: Bill): Generator<Finding> {
@@ -133,7 +136,7 @@ export function* auditMoney(evidence: Evidence): Generator<Finding> {
   const under = (reference = ''): Payment[] => byReference.get(reference) ?? [];
   const bills: Bill[] = [];
   for (const session of evidence.record.sessions.values()) {
-    const own = billsOf(evidence, session, [...under(session.heldAs), ...under(session.id)]);
+    const own = billsOf(evidence, session, under);
     yield* auditSession(evidence, session, own);
     bills.push(...own);
   }

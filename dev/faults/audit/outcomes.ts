@@ -59,7 +59,7 @@ function* auditOutcome(evidence: Evidence, session: SessionRecord): Generator<Fi
   yield wrong(
     stored.caregiverId !== session.caregiverId ||
       Number(stored.startsAt) !== session.start ||
-      Number(stored.endsAt) !== session.end,
+      Number(stored.endsAt) !== (session.stayedUntil ?? session.end),
     'is not the one that was booked'
   );
   const statuses = rightfulStatuses(evidence, session);

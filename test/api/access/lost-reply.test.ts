@@ -100,6 +100,7 @@ test('only look-ups, secrets and the end of a sign-in run afresh with the same k
     'POST /card-setups/:id/check',
     'POST /me/deletion',
     'POST /me/review-check',
+    'POST /me/statement-links',
     'POST /operator/second-factor-keys',
     'POST /operator/sign-out',
     'POST /payments/:id/check',
@@ -109,6 +110,7 @@ test('only look-ups, secrets and the end of a sign-in run afresh with the same k
     'POST /quick-care/outlook',
     'POST /quotes',
     'POST /reviews/:id/reply-check',
+    'PUT /me/calendar-feed',
     'PUT /operator/me/second-factor',
   ]);
 });

@@ -33,7 +33,7 @@ function Answers({ extra, phase }: Props): ReactElement {
   const no = isOwn ? 'Withdraw' : 'Decline';
   const yes =
     role === 'client'
-      ? `${phase === 'missed' ? 'Confirm and pay' : 'Agree to'} ${money(extra.amount)}`
+      ? `${phase === 'missed' ? 'Yes, pay' : 'Agree to'} ${money(extra.amount)}`
       : `Stay ${durationText(extra.minutes ?? 0)} more`;
   return (
     <>

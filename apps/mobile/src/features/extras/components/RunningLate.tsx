@@ -27,14 +27,16 @@ export function RunningLate({ sessionId, extras }: ExtrasProps): ReactElement {
 
   return (
     <>
-      <Text variant="small">{`Ask ${name} to stay on, at ${money(extras.rate)} an hour.`}</Text>
-      <Row wrap>
+      <Text variant="small">{`Ask ${name} for more minutes, at ${money(extras.rate)} an hour.`}</Text>
+      <Row>
         {MINUTES.map((minutes) => (
           <Button
             key={minutes}
             variant="secondary"
             compact
-            label={`+${minutes} min`}
+            grow
+            label={`+${minutes}`}
+            spokenLabel={`+${minutes} minutes`}
             disabled={asking.isPending}
             onPress={() => ask(minutes)}
           />

@@ -19,10 +19,14 @@ const ACTIONS = {
   },
 };
 
-function titleOf({ phase }: ExtrasOfSession, isClient: boolean): string {
+function titleOf({ phase, items }: ExtrasOfSession, isClient: boolean): string {
   if (phase === 'after') return 'Settle up';
   if (phase === 'missed') return 'Did the care take place?';
-  return phase === 'during' && isClient ? 'Running late?' : 'Extras';
+  if (phase === 'during' && isClient) return 'Running late?';
+  const isAskedToStay = items.some(
+    ({ askedBy, status }) => askedBy === 'client' && status === 'pending'
+  );
+  return isAskedToStay ? 'The family is running late' : 'Extras';
 }
 
 /** A session's extra time, expenses and tip, with whatever the reader can do about them now. */

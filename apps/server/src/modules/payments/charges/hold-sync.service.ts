@@ -50,7 +50,7 @@ export class HoldSyncService implements OnModuleInit {
     return this.calls.inTurnUnlessPaused(holdId, async () => {
       const hold = await this.database.row<HoldToSync>(sql`
         SELECT holds.*, holds.prompts AS webhook_count, charges.payer_id AS customer_id,
-          CASE charges.position WHEN 0 THEN charges.reference ELSE charges.id END AS reference,
+          concat_ws('_', charges.reference, nullif(charges.position, 0)) AS reference,
           cards.method_id, ${payerEmail(sql`charges.payer_id`)} AS email,
           EXISTS (SELECT FROM money_concerns WHERE subject_id = holds.id AND kind = 'unknown_amount')
             AS awaits_amount

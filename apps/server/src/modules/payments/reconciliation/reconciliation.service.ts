@@ -72,16 +72,18 @@ export class ReconciliationService {
     adopted: Adopted
   ): Promise<void> {
     const ids = holds.map(({ id }) => id);
-    const references = holds.map(({ reference }) => idField.safeParse(reference).data ?? null);
-    // Extras go by their charge's id, so that a lost one is never taken for its session's care.
+    // A reference is a session's id, followed for extras by their charge's position.
+    const named = holds.map(({ reference }) => reference?.split('_') ?? []);
+    const references = named.map(([id]) => idField.safeParse(id).data ?? null);
+    const positions = named.map(([, position = '0']) => position);
     const charges = await this.database.rows<{ id: string; listedIds: string[] }>(sql`
       WITH listed AS (
-        SELECT listed.id, place, coalesce(holds.charge_id, care.id, further.id) AS charge_id
-        FROM unnest(${ids}::uuid[], ${references}::uuid[])
-          WITH ORDINALITY listed (id, reference, place)
+        SELECT listed.id, place, coalesce(holds.charge_id, charges.id) AS charge_id
+        FROM unnest(${ids}::uuid[], ${references}::uuid[], ${positions}::text[])
+          WITH ORDINALITY listed (id, reference, position, place)
         LEFT JOIN holds ON holds.id = listed.id
-        LEFT JOIN charges care ON care.reference = listed.reference AND care.position = 0
-        LEFT JOIN charges further ON further.id = listed.reference
+        LEFT JOIN charges
+          ON charges.reference = listed.reference AND charges.position::text = listed.position
       ), touched AS (
         SELECT charge_id FROM listed WHERE charge_id IS NOT NULL
         UNION SELECT id FROM charges WHERE chargeback_open OR review_at <= ${lost.end}
