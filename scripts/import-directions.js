@@ -9,7 +9,7 @@ const MODULE_ROWS = [
   ['bookings'],
   ['reviews', 'disputes', 'chat'],
   ['matching', 'extras', 'records'],
-  ['quick-care'],
+  ['quick-care', 'booking-requests', 'reminders'],
   ['moderation'],
   ['account-closure', 'account-recovery'],
 ];

@@ -1,8 +1,11 @@
 import {
   applicationRoutes,
+  bookingRequestRoutes,
   jobRoutes,
+  type BookingRequestDetail,
   type JobApplication,
   type OwnJobDetail,
+  type RouteReply,
   type RouteRequest,
 } from '@tendnest/shared';
 import type { Visitor } from '../http';
@@ -53,4 +56,21 @@ export function invite(
 ): Promise<JobApplication> {
   const body = { caregiverId: caregiver.id, note };
   return client.call(applicationRoutes.invite, { params: { id }, body });
+}
+
+/** Asks one caregiver for what `postJob` would post. The client needs a card. */
+export function requestBooking(
+  client: Client,
+  caregiver: { id: string },
+  details: JobDetails & { expectedCost?: string }
+): Promise<BookingRequestDetail> {
+  const body = { ...jobBody(client, details), caregiverId: caregiver.id };
+  return client.call(bookingRequestRoutes.make, { body });
+}
+
+export function acceptRequest(
+  caregiver: Visitor,
+  { id }: { id: string }
+): Promise<RouteReply<typeof bookingRequestRoutes.accept>> {
+  return caregiver.call(bookingRequestRoutes.accept, { params: { id } });
 }

@@ -21,7 +21,7 @@ test('a new parent hires a weekday nanny, and then a sitter at the last minute',
   await parent.tap('Invite');
   await parent.see('Maya is usually free');
   await parent.tap('Mon, Mar 8');
-  await parent.see('$9,600.00');
+  await parent.see('$800');
   await parent.tap('Post and invite');
   await parent.see(/Mon to Fri · 8:00\sAM – 4:00\sPM/);
   await parent.tap('Back');
@@ -43,8 +43,10 @@ test('a new parent hires a weekday nanny, and then a sitter at the last minute',
   await parent.see('We alerted 2 caregivers');
   await parent.tap('Back');
   await parent.see('Looking for someone');
-  const sections = parent.page.getByRole('heading', { name: /^(My jobs|Upcoming)$/ });
-  expect(await sections.allInnerTexts()).toEqual(['My jobs', 'Upcoming']);
+  const sections = parent.page.getByRole('heading', {
+    name: /^(My jobs|Next session|Your caregivers)$/,
+  });
+  expect(await sections.allInnerTexts()).toEqual(['Next session', 'Your caregivers', 'My jobs']);
   await parent.tap(/^Quick care: babysitting/);
 
   await sitter.tap(/Quick care: babysitting/);

@@ -168,6 +168,7 @@ test("a job's times follow its type of care until the client has begun on them",
   await tap('Nanny');
   await tap('Mon, Mar 8');
   await see('$9,600.00');
+  await see('$800');
   await tap('Babysitting');
   await tap('Post job');
   await see('Babysitter, 5 days a week');

@@ -55,6 +55,7 @@ beforeAll(async () => {
   await operator.call(reportRoutes.dismiss, { params: ofProfile, body: because });
 
   await cast.requestQuickCare(client);
+  await cast.requestBooking(client, caregiver, { start: pair.inHours(0.5), durationMin: 30 });
   await stack.travelTo(pair.inHours(1));
 });
 

@@ -5,6 +5,7 @@
 export const LANDINGS = {
   caregiver: {
     quick_care: 'No longer needed',
+    booking_request: 'This request has lapsed',
     job: 'Your note',
     applications: 'My applications',
     dispute: 'Change your answer',
@@ -18,6 +19,7 @@ export const LANDINGS = {
   },
   client: {
     quick_care: 'Ask again',
+    booking_request: 'Your request has lapsed',
     job: /I know the way by now\.|Closed/,
     dispute: 'Your report',
     receipt: 'Held on card',

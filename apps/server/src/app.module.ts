@@ -4,6 +4,7 @@ import { AccountRecoveryModule } from '#modules/account-recovery';
 import { AccountsModule } from '#modules/accounts';
 import { AdsModule } from '#modules/ads';
 import { AvailabilityModule } from '#modules/availability';
+import { BookingRequestsModule } from '#modules/booking-requests';
 import { BookingsModule } from '#modules/bookings';
 import { CaregiversModule } from '#modules/caregivers';
 import { ChatModule } from '#modules/chat';
@@ -43,6 +44,7 @@ import { ReviewsModule } from '#modules/reviews';
     RecordsModule,
     MatchingModule,
     QuickCareModule,
+    BookingRequestsModule,
     ModerationModule,
     AccountClosureModule,
     AccountRecoveryModule,

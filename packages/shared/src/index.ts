@@ -3,6 +3,7 @@ export * from './accounts';
 export * from './ads';
 export * from './availability';
 export * from './basics';
+export * from './booking-requests';
 export * from './bookings';
 export * from './caregivers';
 export * from './chat';

@@ -155,3 +155,9 @@ describe('editing an open job', () => {
     expect(await accept()).toMatchObject({ rate: change.rate ?? '20.00' });
   });
 });
+
+test('a budget of 2.00 is refused at once', async () => {
+  await expect(newClient(stack, { profile: { budgetPerHour: '2.00' } })).rejects.toMatchObject({
+    fields: { budgetPerHour: expect.stringContaining('at least') },
+  });
+});

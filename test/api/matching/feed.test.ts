@@ -108,7 +108,8 @@ test('each job says whether it fits my week', async () => {
   const timings = [
     ['free', { start: '2027-03-05T22:00' }],
     // The clocks go forward between this Friday and Monday.
-    ['free', { start: '2027-03-12T18:00', recurrence: { weekdays: [1, 5] } }],
+    ['free', { start: '2027-03-12T18:00', recurrence: { weekdays: [1, 5], until: '2027-04-01' } }],
+    ['partly', { start: '2027-03-12T18:00', recurrence: { weekdays: [1, 5] } }],
     ['partly', { start: FRIDAY_EVENING, recurrence: { weekdays: [3, 5] } }],
     ['outside_week', { start: '2027-03-05T17:30' }],
     ['time_off', { start: '2027-04-02T18:00' }],

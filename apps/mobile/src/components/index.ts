@@ -5,6 +5,7 @@ export { careTypeChoices, CareTypePicker, CareTypeTile } from './controls/CareTy
 export { Chip, Chips } from './controls/Chip';
 export { ChipMenu } from './controls/ChipMenu';
 export { checkable, type Choice } from './controls/choices';
+export { DayStrip } from './controls/DayStrip';
 export { Empty } from './data/Empty';
 export { Loaded, NotLoaded } from './data/Loaded';
 export { PagedList } from './data/PagedList';

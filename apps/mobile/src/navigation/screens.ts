@@ -16,6 +16,7 @@ import { paymentsScreens } from '@/features/payments/routes';
 import { profileScreens } from '@/features/profile/routes';
 import { quickCareScreens } from '@/features/quickCare/routes';
 import { recordsScreens } from '@/features/records/routes';
+import { requestsScreens } from '@/features/requests/routes';
 import { reviewsScreens } from '@/features/reviews/routes';
 import { scheduleScreens } from '@/features/schedule/routes';
 import { settingsScreens } from '@/features/settings/routes';
@@ -43,6 +44,7 @@ export const memberScreens = {
   ...profileScreens,
   ...quickCareScreens,
   ...recordsScreens,
+  ...requestsScreens,
   ...reviewsScreens,
   ...scheduleScreens,
   ...settingsScreens,

@@ -18,6 +18,7 @@ import type { PaymentsScreens } from '@/features/payments/routes';
 import type { ProfileScreens } from '@/features/profile/routes';
 import type { QuickCareScreens } from '@/features/quickCare/routes';
 import type { RecordsScreens } from '@/features/records/routes';
+import type { RequestsScreens } from '@/features/requests/routes';
 import type { ReviewsScreens } from '@/features/reviews/routes';
 import type { ScheduleScreens } from '@/features/schedule/routes';
 import type { SettingsScreens } from '@/features/settings/routes';
@@ -45,6 +46,7 @@ export type AllScreens = { Tabs: { screen: TabName } | undefined } & SignedOutSc
   ProfileScreens &
   QuickCareScreens &
   RecordsScreens &
+  RequestsScreens &
   ReviewsScreens &
   ScheduleScreens &
   SettingsScreens;

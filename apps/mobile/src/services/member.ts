@@ -1,4 +1,4 @@
-import { currencySymbol, moneyText, rateText, type Me } from '@tendnest/shared';
+import { currencySymbol, moneyText, rateText, shortMoneyText, type Me } from '@tendnest/shared';
 import { createContext, use, useMemo } from 'react';
 
 interface Membership {
@@ -22,6 +22,7 @@ export function useMe(): Me {
 
 interface MoneyWriter {
   money: (amount: string) => string;
+  shortMoney: (amount: string) => string;
   rate: (rate: string) => string;
   symbol: string;
   minimumRate: string;
@@ -33,6 +34,7 @@ export function useMoney(): MoneyWriter {
   return useMemo(
     () => ({
       money: (amount) => moneyText(amount, currency),
+      shortMoney: (amount) => shortMoneyText(amount, currency),
       rate: (rate) => rateText(rate, currency),
       symbol: currencySymbol(currency),
       minimumRate,

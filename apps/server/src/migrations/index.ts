@@ -42,6 +42,7 @@ import { enquiries } from './40-enquiries';
 import { jobTerms } from './41-job-terms';
 import { searchByProof } from './42-search-by-proof';
 import { honestReviews } from './43-honest-reviews';
+import { bookingRequests } from './45-booking-requests';
 
 export const migrations = [
   platform,
@@ -88,4 +89,5 @@ export const migrations = [
   jobTerms,
   searchByProof,
   honestReviews,
+  bookingRequests,
 ];

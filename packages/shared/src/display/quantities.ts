@@ -12,16 +12,21 @@ export function moneyText(amount: string, currency: string): string {
   );
 }
 
-/** "$20/h", or "$21.45/h" where there are cents. */
-export function rateText(rate: string, currency: string): string {
-  const digits = Number.isInteger(Number(rate)) ? 0 : 2;
+/** "$880", or "$21.45" where there are cents. */
+export function shortMoneyText(amount: string, currency: string): string {
+  const digits = Number.isInteger(Number(amount)) ? 0 : 2;
   const format = numberFormat({
     style: 'currency',
     currency,
     minimumFractionDigits: digits,
     maximumFractionDigits: digits,
   });
-  return `${format.format(Number(rate))}/h`;
+  return format.format(Number(amount));
+}
+
+/** "$20/h" or "$21.45/h". */
+export function rateText(rate: string, currency: string): string {
+  return `${shortMoneyText(rate, currency)}/h`;
 }
 
 /** "1,250", or "4.8" with one decimal. */

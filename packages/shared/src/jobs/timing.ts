@@ -71,14 +71,6 @@ export const recurrenceSchema = z.object({
   fixedEnd: z.boolean().optional(),
 });
 
-/** The length of each session in a week with no clock change. */
-export function weeklyLengths(
-  { weekdays, visits }: { weekdays: number[] | null; visits?: WeeklySlot[] | null },
-  durationMin: number
-): number[] {
-  return visits?.map(visitMinutes) ?? weekdays?.map(() => durationMin) ?? [durationMin];
-}
-
 interface SplitPrice {
   amount: number;
   fee: number;

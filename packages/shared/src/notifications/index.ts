@@ -21,6 +21,7 @@ const notificationSubjectSchema = z.discriminatedUnion('type', [
     type: z.enum([
       'job',
       'quick_care',
+      'booking_request',
       'session',
       'dispute',
       'receipt',

@@ -44,7 +44,9 @@ const receiptSchema = paymentSummarySchema.extend({
   /** Missing `secureBy` would end the whole booking, since a session was already lost that way. */
   endsBooking: z.boolean(),
   /** The booking or quick-care request that this payment has not yet confirmed. */
-  unconfirmed: z.object({ type: z.enum(['booking', 'quick_care']), id: idField }).nullable(),
+  unconfirmed: z
+    .object({ type: z.enum(['booking', 'quick_care', 'booking_request']), id: idField })
+    .nullable(),
   timeline: chargeStatementSchema.shape.timeline,
 });
 export type SessionReceipt = z.input<typeof receiptSchema>;

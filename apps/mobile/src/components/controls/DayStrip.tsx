@@ -13,9 +13,11 @@ const DAYS_BEFORE_CHOSEN = 2;
 /** Days are calendar days, as "2027-03-12". */
 interface Props extends ChoosesOne<string> {
   firstDay: string;
+  /** A word that sets a day apart, such as "Busy". */
+  markOf?: (day: string) => string | undefined;
 }
 
-export function DayStrip({ firstDay, ...group }: Props): ReactElement {
+export function DayStrip({ firstDay, markOf, ...group }: Props): ReactElement {
   const styles = useStyles();
   const days = Array.from({ length: DAYS_SHOWN }, (_, index) => calendarDayAfter(firstDay, index));
   const place = days.indexOf(group.value ?? '');
@@ -42,12 +44,13 @@ export function DayStrip({ firstDay, ...group }: Props): ReactElement {
       {days.map((day) => {
         const texts = dayTileTexts(day);
         const ink = day === group.value ? 'onAction' : undefined;
+        const mark = markOf?.(day);
         return (
           <Tappable
             key={day}
             {...checkable(group, day)}
-            aria-label={dayText(day)}
-            style={[styles.tile, ink && styles.chosen]}
+            aria-label={mark ? `${dayText(day)}, ${mark}` : dayText(day)}
+            style={[styles.tile, mark !== undefined && styles.marked, ink && styles.chosen]}
           >
             <Text variant="caption" colour={ink}>
               {texts.weekday}
@@ -55,8 +58,8 @@ export function DayStrip({ firstDay, ...group }: Props): ReactElement {
             <Text variant="heading" colour={ink}>
               {texts.day}
             </Text>
-            <Text variant="caption" colour={ink}>
-              {texts.month}
+            <Text variant="caption" colour={ink ?? (mark ? 'warning' : undefined)}>
+              {mark ?? texts.month}
             </Text>
           </Tappable>
         );
@@ -77,6 +80,11 @@ const useStyles = themed((colours) => ({
     borderWidth: 1,
     borderColor: colours.outline,
     backgroundColor: colours.card,
+  },
+  marked: {
+    borderStyle: 'dashed',
+    borderColor: colours.fieldOutline,
+    backgroundColor: colours.page,
   },
   chosen: { borderColor: colours.action, backgroundColor: colours.action },
 }));

@@ -9,6 +9,8 @@ interface Props<Values extends FieldValues> extends FieldOf<Values>, DateTimeLim
   nullable?: boolean;
   /** A quicker way to choose, shown above the picker. */
   shortcut?: (value: Date | undefined, onChange: (value: Date) => void) => ReactElement;
+  /** Runs when one choice replaces another. */
+  onMove?: (from: Date, to: Date) => void;
 }
 
 /** How each kind of field turns its wire value into the picker's date, and back. */
@@ -33,6 +35,7 @@ function PickedTimeField<Values extends FieldValues>({
   hint,
   nullable,
   shortcut,
+  onMove,
   ...picker
 }: Props<Values> & { mode: keyof typeof CODECS; timeZone?: string }): ReactElement {
   const { read, write } = CODECS[picker.mode];
@@ -40,7 +43,10 @@ function PickedTimeField<Values extends FieldValues>({
     <Field form={form} name={name} label={picker.label} hint={hint}>
       {({ value, onChange }, invalid) => {
         const moment = (value ?? '') === '' ? undefined : read(value);
-        const choose = (date: Date): void => onChange(write(date));
+        const choose = (date: Date): void => {
+          if (moment) onMove?.(moment, date);
+          onChange(write(date));
+        };
         return (
           <>
             {shortcut?.(moment, choose)}

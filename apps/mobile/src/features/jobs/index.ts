@@ -1,4 +1,5 @@
 export { AcceptButton } from './components/AcceptButton';
+export { CostCard } from './components/CostCard';
 export { canInviteTo, InviteSheet } from './components/InviteSheet';
 export { JobCard } from './components/JobCard';
 export { JobOverview } from './components/JobOverview';
@@ -6,7 +7,8 @@ export { OfferDetails } from './components/OfferDetails';
 export { OwnJobCard } from './components/OwnJobCard';
 export { Prefilled } from './components/Prefilled';
 export { RateField } from './components/RateField';
-export { SessionDates } from './components/SessionDates';
+export { SessionDates, WithoutCare } from './components/SessionDates';
+export { TakeHomeBar } from './components/TakeHomeBar';
 export { useClosing } from './hooks/useClosing';
-export { firstNeed, type Prefill } from './jobDraft';
-export { whenText } from './jobWords';
+export { firstNeed, usualStartMinute, usualTitle, type Prefill } from './jobDraft';
+export { weekdayChoices, whenText } from './jobWords';

@@ -1,10 +1,17 @@
 import {
+  calendarDayAfter,
+  calendarDayOf,
+  DAY_MINUTES,
+  DAY_MS,
+  instantOn,
   jobInput,
+  minuteOfDayOf,
   type CaregiverSummaryReply,
   type careNeedInput,
   type CareType,
   type Family,
   type OwnJobDetail,
+  type WeeklySlot,
 } from '@tendnest/shared';
 import type { DefaultValues } from 'react-hook-form';
 import { z } from 'zod';
@@ -15,10 +22,12 @@ type JobBody = z.input<typeof jobInput>;
 
 /** The form keeps what was entered for every kind of job, so that switching loses nothing. */
 export interface JobDraft extends JobBody {
-  lengthBy: 'duration' | 'end';
+  lengthBy: 'duration' | 'end' | 'visits';
   durationMin: number;
   end: string;
-  recurrence: { weekdays: number[]; until: string | null };
+  recurrence: { weekdays: number[]; until: string | null; visits?: WeeklySlot[] };
+  /** Takes the place of `start` where each day has its own hours. */
+  firstDay: string;
 }
 
 const ROLES: Record<CareType, string> = {
@@ -29,19 +38,50 @@ const ROLES: Record<CareType, string> = {
 };
 
 /** What the job is called unless its client gives it a title. */
-export function usualTitle({ careType, kind, recurrence: { weekdays } }: JobDraft): string {
+export function usualTitle({
+  careType,
+  kind,
+  recurrence: { weekdays },
+}: Pick<JobDraft, 'careType' | 'kind' | 'recurrence'>): string {
   if (kind === 'one_off' || weekdays.length === 0) return `${ROLES[careType]} needed`;
   return `${ROLES[careType]}, ${weekdays.length === 1 ? 'once' : `${weekdays.length} days`} a week`;
 }
 
 export function jobBodyOf(draft: JobDraft): JobBody {
-  const { lengthBy, durationMin, end, recurrence, title, ...rest } = draft;
+  const { lengthBy, durationMin, end, firstDay, recurrence, title, ...rest } = draft;
+  const { weekdays, until } = recurrence;
+  const described = { ...rest, title: title.trim() || usualTitle(draft) };
+  if (lengthBy === 'visits') return { ...described, start: `${firstDay}T00:00`, recurrence };
   return {
-    ...rest,
+    ...described,
     ...(lengthBy === 'end' ? { end } : { durationMin }),
-    title: title.trim() || usualTitle(draft),
-    recurrence: rest.kind === 'one_off' ? null : recurrence,
+    recurrence: rest.kind === 'one_off' ? null : { weekdays, until },
   };
+}
+
+/** An end keeps its time of day, and moves by as many days as its start does. */
+export function movedEnd(end: string, from: Date, to: Date, timeZone?: string): string {
+  const dayOf = (instant: Date): number => Date.parse(calendarDayOf(instant, timeZone)) / DAY_MS;
+  const day = calendarDayAfter(calendarDayOf(end, timeZone), dayOf(to) - dayOf(from));
+  return instantOn(day, minuteOfDayOf(end, timeZone), timeZone).toISOString();
+}
+
+export function usualStartMinute(careType: CareType): number {
+  return (careType === 'nanny' ? 8 : 18) * 60;
+}
+
+/** The visits of the chosen days. A day with none gets the hours that the draft has so far. */
+export function visitsOf(draft: JobDraft, timeZone?: string): WeeklySlot[] {
+  const { careType, start, durationMin, recurrence } = draft;
+  const { weekdays, visits = [] } = recurrence;
+  const startMin = start ? minuteOfDayOf(start, timeZone) : usualStartMinute(careType);
+  const on = (day?: number): WeeklySlot[] => visits.filter(({ weekday }) => weekday === day);
+  const usual = visits[0]
+    ? on(visits[0].weekday)
+    : [{ startMin, endMin: (startMin + durationMin) % DAY_MINUTES }];
+  return weekdays.flatMap((weekday) =>
+    on(weekday).length > 0 ? on(weekday) : usual.map((hours) => ({ ...hours, weekday }))
+  );
 }
 
 export const jobDraftSchema = z.custom<JobDraft>().transform(jobBodyOf).pipe(jobInput);
@@ -106,17 +146,41 @@ export function firstDraft(prefill: Prefill): DefaultValues<JobDraft> {
   // An invitation takes up what the client was searching for.
   const search = invitee && searchedFor();
   const need = firstNeed(prefill, [search?.careType ?? [], family.profile?.careTypes ?? []].flat());
-  const blank = { ...need, title: '', start: '', end: '', lengthBy: 'duration' } as const;
+  const blank = {
+    ...need,
+    title: '',
+    start: '',
+    end: '',
+    firstDay: '',
+    lengthBy: 'duration',
+  } as const;
   if (earlier) {
+    const visits = earlier.recurrence?.visits ?? [];
     return {
       ...blank,
       kind: earlier.kind,
       title: earlier.urgent ? '' : earlier.title,
-      recurrence: { weekdays: earlier.recurrence?.weekdays ?? [], until: null },
+      lengthBy: visits.length > 0 ? 'visits' : 'duration',
+      recurrence: { weekdays: earlier.recurrence?.weekdays ?? [], until: null, visits },
     };
   }
   if (search?.start && search.durationMin && Date.parse(search.start) > Date.now()) {
     return { ...blank, ...AN_EVENING, start: search.start, durationMin: search.durationMin };
   }
   return { ...blank, ...usualPattern(need.careType) };
+}
+
+/** A job as it stands, with its dates. */
+export function currentDraft(family: Family, job: OwnJobDetail): DefaultValues<JobDraft> {
+  const { start, durationMin, recurrence, timeZone } = job;
+  const copy = firstDraft({ family, earlier: job });
+  const firstDay = calendarDayOf(start, timeZone);
+  const end = instantOn(firstDay, minuteOfDayOf(start, timeZone) + durationMin, timeZone);
+  return {
+    ...copy,
+    start,
+    firstDay,
+    ...(recurrence?.fixedEnd && !recurrence.visits && { lengthBy: 'end', end: end.toISOString() }),
+    recurrence: { ...copy.recurrence, until: recurrence?.until ?? null },
+  };
 }

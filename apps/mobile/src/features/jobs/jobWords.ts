@@ -5,20 +5,42 @@ import {
   durationText,
   firstNameOf,
   MINUTE_MS,
+  minuteOfDayText,
+  MONDAY_FIRST,
   nearDayText,
   roughDistanceText,
   shifted,
   timeRangeText,
+  weekdayText,
   type ApplicationStatus,
   type JobStatus,
   type JobSummary,
   type OwnJob,
   type Tone,
+  type WeeklySlot,
 } from '@tendnest/shared';
+import type { Choice } from '@/components';
 
 export interface StatusPillLook {
   label: string;
   tone: Tone;
+}
+
+export function weekdayChoices(): Choice<number>[] {
+  return MONDAY_FIRST.map((value) => ({ value, label: weekdayText(value) }));
+}
+
+/** A line for each set of days that share their hours. */
+function visitsText(visits: WeeklySlot[]): string {
+  const daysByHours = new Map<string, number[]>();
+  for (const day of MONDAY_FIRST) {
+    const hours = visits
+      .filter(({ weekday }) => weekday === day)
+      .map(({ startMin, endMin }) => `${minuteOfDayText(startMin)} – ${minuteOfDayText(endMin)}`)
+      .join(' and ');
+    if (hours) daysByHours.set(hours, [...(daysByHours.get(hours) ?? []), day]);
+  }
+  return [...daysByHours].map(([hours, days]) => `${daysOfWeekText(days)} · ${hours}`).join('\n');
 }
 
 /** "Tomorrow · 9:00 AM – 12:00 PM", "Mon to Fri · 8:00 AM – 4:00 PM" or "Now · 2 h". */
@@ -29,6 +51,7 @@ export function whenText(job: JobSummary, now: Date): string {
   if (urgent && isLooking && (start <= now || job.start <= job.createdAt)) {
     return `As soon as possible · ${durationText(durationMin)}`;
   }
+  if (recurrence?.visits) return visitsText(recurrence.visits);
   const days = recurrence ? daysOfWeekText(recurrence.weekdays) : nearDayText(start, timeZone, now);
   return `${days} · ${timeRangeText(start, shifted(start, durationMin * MINUTE_MS), timeZone)}`;
 }

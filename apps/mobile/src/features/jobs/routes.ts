@@ -1,4 +1,5 @@
 import type { ScreensOf } from '@/navigation';
+import { EditJobScreen } from './screens/EditJobScreen';
 import { JobDetailScreen } from './screens/JobDetailScreen';
 import { JobOfferScreen } from './screens/JobOfferScreen';
 import { MyApplicationsScreen } from './screens/MyApplicationsScreen';
@@ -7,6 +8,7 @@ import { PostJobScreen } from './screens/PostJobScreen';
 
 export type JobsScreens = {
   PostJob: { inviteCaregiverId?: string; likeJobId?: string } | undefined;
+  EditJob: { jobId: string };
   JobDetail: { jobId: string };
   JobOffer: { jobId: string };
   MyJobs: undefined;
@@ -15,6 +17,7 @@ export type JobsScreens = {
 
 export const jobsScreens: ScreensOf<JobsScreens> = {
   PostJob: PostJobScreen,
+  EditJob: EditJobScreen,
   JobDetail: JobDetailScreen,
   JobOffer: JobOfferScreen,
   MyJobs: MyJobsScreen,

@@ -11,6 +11,7 @@ type Destination = {
 export const subjectIcons: Record<NotificationSubject['type'], Glyph> = {
   job: 'briefcase-outline',
   quick_care: 'flash-outline',
+  booking_request: 'mail-open-outline',
   session: 'calendar-outline',
   dispute: 'flag-outline',
   receipt: 'receipt-outline',
@@ -42,6 +43,8 @@ export function destinationOf(subject: NotificationSubject, role: MemberRole): D
       return [role === 'client' ? 'JobDetail' : 'JobOffer', { jobId: subject.id }];
     case 'quick_care':
       return [role === 'client' ? 'QuickCareWaiting' : 'QuickCareOffer', { jobId: subject.id }];
+    case 'booking_request':
+      return ['BookingRequest', { requestId: subject.id }];
     case 'session':
       return ['SessionDetail', { sessionId: subject.id }];
     case 'dispute':

@@ -3,6 +3,7 @@ export { BookingCardRow } from './components/BookingCardRow';
 export { CardChooser } from './components/CardChooser';
 export { DebtBanner } from './components/DebtBanner';
 export { FirstCardButton } from './components/FirstCardButton';
+export { HoldTrouble } from './components/HoldTrouble';
 export { MoneyCard } from './components/MoneyCard';
 export { PaymentOutcomePanel } from './components/PaymentOutcomePanel';
 export { useAccountNote } from './hooks/useAccountNote';

@@ -1,5 +1,5 @@
 export { firstDayShown } from './calendarDays';
 export { SessionCard, SessionOutline } from './components/SessionCard';
 export { CareHeading } from './components/SessionHeading';
-export { UpcomingSessions } from './components/UpcomingSessions';
+export { NextSession } from './components/NextSession';
 export { useSessionAtHand } from './hooks/useSessionAtHand';

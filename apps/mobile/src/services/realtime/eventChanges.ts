@@ -20,6 +20,7 @@ import { changesOf } from '../api/writes';
 const NOTIFIED: Partial<Record<NotificationSubject['type'], Topic[]>> = {
   job: ['jobs'],
   quick_care: ['jobs'],
+  booking_request: ['jobs'],
   applications: ['jobs'],
   session: [],
   dispute: ['disputes', 'money'],

@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import {
+  centsToDecimal,
   DEPENDANTS_PER_FAMILY,
   type DependantDetails,
   type dependantInput,
@@ -16,6 +17,7 @@ import {
   EventsService,
   newId,
   Refusal,
+  Settings,
   type Reply,
   type Tx,
 } from '#platform';
@@ -31,6 +33,7 @@ export class FamiliesService implements OnModuleInit {
   constructor(
     private readonly clock: Clock,
     private readonly database: DatabaseService,
+    private readonly settings: Settings,
     private readonly events: EventsService,
     private readonly members: MembersService,
     private readonly places: PlacesService
@@ -60,6 +63,12 @@ export class FamiliesService implements OnModuleInit {
 
   async saveProfile(userId: string, input: z.output<typeof familyProfileInput>): Promise<void> {
     const { address, careTypes, languages, ...wishes } = input;
+    const { MINIMUM_RATE } = this.settings.values;
+    if ((wishes.budgetPerHour ?? MINIMUM_RATE) < MINIMUM_RATE) {
+      throw Refusal.invalid({
+        budgetPerHour: `Care costs at least ${centsToDecimal(MINIMUM_RATE)} an hour`,
+      });
+    }
     const profile: ClientProfile = {
       userId,
       careTypes: [...new Set(careTypes)],

@@ -4,6 +4,7 @@ import { Button, Empty, Outcome, Row, Screen } from '@/components';
 import { MessageButton } from '@/features/chat';
 import { openTab, useStack } from '@/navigation';
 import { useMoney } from '@/services';
+import { useBackToSource } from '../hooks/useBackToSource';
 import { BookedSessions } from './BookedSessions';
 import { CancellationTerms, HoldRenewal } from './PriceAndTerms';
 
@@ -24,7 +25,8 @@ function endingOf({ endReason }: BookingToConfirm): { title: string; message: st
 export function BookingResult({ booking }: { booking: BookingToConfirm }): ReactElement {
   const stack = useStack();
   const { money } = useMoney();
-  const { caregiver, jobId, heldNow } = booking;
+  const backToSource = useBackToSource(booking);
+  const { caregiver, heldNow } = booking;
   const [next] = booking.sessions;
   if (!next) {
     return (
@@ -33,7 +35,10 @@ export function BookingResult({ booking }: { booking: BookingToConfirm }): React
           icon="hourglass-outline"
           tone="neutral"
           {...endingOf(booking)}
-          action={{ label: 'Go to the job', onPress: () => stack.popTo('JobDetail', { jobId }) }}
+          action={{
+            label: booking.direct ? 'Go to the request' : 'Go to the job',
+            onPress: backToSource,
+          }}
         />
       </Screen>
     );

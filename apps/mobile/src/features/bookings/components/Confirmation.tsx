@@ -9,27 +9,27 @@ import {
   PaymentOutcomePanel,
   useChosenCard,
 } from '@/features/payments';
-import { useStack } from '@/navigation';
 import { useMoney } from '@/services';
 import { useAbandonBooking } from '@/services/api/endpoints/bookings';
+import { useBackToSource } from '../hooks/useBackToSource';
 import { usePaying } from '../hooks/usePaying';
 import { BookedSessions, Clashes } from './BookedSessions';
 import { BookingPrice, CancellationTerms } from './PriceAndTerms';
 
 function AbandonButton({ booking }: { booking: BookingToConfirm }): ReactElement {
-  const stack = useStack();
+  const backToSource = useBackToSource(booking);
   const abandon = useAbandonBooking();
   const giveUp = async (): Promise<void> => {
     const isSure = await confirm({
       title: 'Give up this booking?',
-      message: `${booking.caregiver.displayName} will no longer be reserved, and your job reopens with its applicants.`,
+      message: `${booking.caregiver.displayName} will no longer be reserved, and ${booking.direct ? 'your request ends' : 'your job reopens with its applicants'}.`,
       confirmLabel: 'Give it up',
       destructive: true,
     });
     if (!isSure) return;
     await abandon
       .mutateAsync({ params: { id: booking.id } })
-      .then(() => stack.popTo('JobDetail', { jobId: booking.jobId }), toast.error);
+      .then(() => backToSource(), toast.error);
   };
   return (
     <Button variant="quiet" label="Choose someone else" busy={abandon.isPending} onPress={giveUp} />
@@ -38,7 +38,7 @@ function AbandonButton({ booking }: { booking: BookingToConfirm }): ReactElement
 
 /** A booking that awaits payment. */
 export function Confirmation({ booking }: { booking: BookingToConfirm }): ReactElement {
-  const { money } = useMoney();
+  const { money, shortMoney } = useMoney();
   const card = useChosenCard();
   const { outcome, busy, problem, pay, checkAgain } = usePaying(booking);
   const page = useRef<ScrollView>(null);
@@ -50,6 +50,7 @@ export function Confirmation({ booking }: { booking: BookingToConfirm }): ReactE
   };
   const confirming = { label: `Hold ${money(booking.heldNow)} and confirm`, onPress: hold };
   const count = booking.sessions.length;
+  const whole = count > 1 ? `for ${countText(count, 'session')}` : 'Total';
 
   return (
     <Screen
@@ -61,8 +62,8 @@ export function Confirmation({ booking }: { booking: BookingToConfirm }): ReactE
       footer={
         !isWithBank && (
           <PriceBar
-            price={money(booking.total)}
-            caption={count > 1 ? `for ${countText(count, 'session')}` : 'Total'}
+            price={booking.perWeek ? shortMoney(booking.perWeek) : money(booking.total)}
+            caption={booking.perWeek ? 'a week' : whole}
           >
             {card.isMissing ? <FirstCardButton /> : <Button grow busy={busy} {...confirming} />}
           </PriceBar>

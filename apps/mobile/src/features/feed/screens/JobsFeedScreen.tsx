@@ -3,8 +3,10 @@ import { useCallback, type ReactElement } from 'react';
 import { Column, Empty, IconButton, Notice, PagedList, Screen, Text } from '@/components';
 import { EmailReminder, useNeedsEmail } from '@/features/auth';
 import { NotificationBell } from '@/features/notifications';
+import { OpenRequests } from '@/features/requests';
 import { SessionCard, useSessionAtHand } from '@/features/schedule';
 import { openTab, useStack } from '@/navigation';
+import { useOpenRequests } from '@/services/api/endpoints/bookingRequests';
 import { useJobsFeed } from '@/services/api/endpoints/matching';
 import { FeedCard } from '../components/FeedCard';
 
@@ -13,6 +15,7 @@ export function JobsFeedScreen(): ReactElement {
   const feed = useJobsFeed();
   const { missing, paused, radiusKm } = feed.data ?? {};
   const session = useSessionAtHand();
+  const isAsked = Boolean(useOpenRequests().data?.items.length);
   const needsEmail = useNeedsEmail();
   const hasWeek = !missing;
   const renderJob = useCallback(
@@ -22,6 +25,7 @@ export function JobsFeedScreen(): ReactElement {
 
   const prompts = (
     <Column>
+      <OpenRequests />
       {session && (
         <>
           <Text variant="overline" role="heading">
@@ -92,7 +96,11 @@ export function JobsFeedScreen(): ReactElement {
       <PagedList
         query={feed}
         renderItem={renderJob}
-        header={session || missing === 'availability' || paused || needsEmail ? prompts : undefined}
+        header={
+          isAsked || session || missing === 'availability' || paused || needsEmail
+            ? prompts
+            : undefined
+        }
         empty={empty}
       />
     </Screen>

@@ -6,11 +6,13 @@ import { AdSlot } from '@/features/ads';
 import { EmailReminder } from '@/features/auth';
 import { NotificationBell } from '@/features/notifications';
 import { DebtBanner } from '@/features/payments';
+import { OpenRequests } from '@/features/requests';
 import { ReviewPrompt } from '@/features/reviews';
-import { UpcomingSessions } from '@/features/schedule';
+import { NextSession } from '@/features/schedule';
 import type { PropsOf } from '@/navigation';
 import { useMe } from '@/services';
 import { CurrentJobs, useHasUnsettledJob } from '../components/CurrentJobs';
+import { HomeCaregivers } from '../components/HomeCaregivers';
 import { QuickCareHero } from '../components/QuickCareHero';
 
 export function ClientHomeScreen({ navigation }: PropsOf<'Home'>): ReactElement {
@@ -36,11 +38,13 @@ export function ClientHomeScreen({ navigation }: PropsOf<'Home'>): ReactElement 
       }
     >
       <DebtBanner />
+      <NextSession />
+      <OpenRequests />
+      <HomeCaregivers />
+      {jobsComeFirst && <CurrentJobs />}
       <QuickCareHero />
       <ReviewPrompt />
-      {!jobsComeFirst && <UpcomingSessions />}
-      <CurrentJobs />
-      {jobsComeFirst && <UpcomingSessions />}
+      {!jobsComeFirst && <CurrentJobs />}
       <EmailReminder />
       <AdSlot />
     </Screen>

@@ -1,4 +1,4 @@
-import type { ApplicationStatus, JobApplicant } from '@tendnest/shared';
+import type { ApplicationStatus, JobApplicant, OwnJobDetail } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import {
   Avatar,
@@ -18,6 +18,7 @@ import { useStack } from '@/navigation';
 import { useDeclineApplicant } from '@/services/api/endpoints/jobs';
 import type { StatusPillLook } from '../jobWords';
 import { AcceptButton } from './AcceptButton';
+import { ApplicantFacts } from './ApplicantFacts';
 
 const STATUS_PILLS: Partial<Record<ApplicationStatus, StatusPillLook>> = {
   invited: { label: 'Invited · no answer yet', tone: 'info' },
@@ -26,18 +27,28 @@ const STATUS_PILLS: Partial<Record<ApplicationStatus, StatusPillLook>> = {
   withdrawn: { label: "Can't take this job", tone: 'neutral' },
 };
 const UNANSWERED: StatusPillLook = { label: "Invited · didn't answer", tone: 'neutral' };
+const ASKED_AGAIN: StatusPillLook = { label: 'Asked again · no answer yet', tone: 'info' };
+
+function pillOf(
+  { status, askedAgain }: JobApplicant,
+  isJobOpen: boolean
+): StatusPillLook | undefined {
+  if (status === 'invited' && !isJobOpen) return UNANSWERED;
+  return status === 'invited' && askedAgain ? ASKED_AGAIN : STATUS_PILLS[status];
+}
 
 interface Props {
   applicant: JobApplicant;
-  isJobOpen: boolean;
+  job: OwnJobDetail;
 }
 
-export function ApplicantCard({ applicant, isJobOpen }: Props): ReactElement {
+export function ApplicantCard({ applicant, job }: Props): ReactElement {
+  const isJobOpen = job.status === 'open';
   const { id, status, note, caregiver } = applicant;
   const { displayName: name } = caregiver;
   const { navigate } = useStack();
   const refusal = useDeclineApplicant();
-  const statusPill = status === 'invited' && !isJobOpen ? UNANSWERED : STATUS_PILLS[status];
+  const statusPill = pillOf(applicant, isJobOpen);
   const pills = [statusPill ?? [], badgesOf(caregiver)].flat();
   const declineLabel = status === 'invited' ? 'Take back' : 'Decline';
 
@@ -84,6 +95,9 @@ export function ApplicantCard({ applicant, isJobOpen }: Props): ReactElement {
           onPress={() => navigate('Chat', { personId: caregiver.id })}
         />
       </Row>
+      {status !== 'declined' && status !== 'withdrawn' && (
+        <ApplicantFacts applicant={applicant} job={job} />
+      )}
       {pills.length > 0 && (
         <Row wrap>
           {pills.map((pill) => (

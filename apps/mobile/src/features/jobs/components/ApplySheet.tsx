@@ -1,7 +1,9 @@
-import { APPLICATION_NOTE_LENGTH, applicationNoteInput, type JobOffer } from '@tendnest/shared';
+import { APPLICATION_NOTE_LENGTH, applicationInput, type JobOffer } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Sheet, SubmitButton, TextField, toast, useSchemaForm } from '@/components';
+import { MoneyField, Sheet, SubmitButton, TextField, toast, useSchemaForm } from '@/components';
+import { useMoney } from '@/services';
 import { useApply } from '@/services/api/endpoints/jobs';
+import { CalendarWarnings } from './CalendarWarnings';
 
 export function ApplySheet({
   offer,
@@ -11,9 +13,14 @@ export function ApplySheet({
   onClose: () => void;
 }): ReactElement {
   const apply = useApply();
-  const isInvited = offer.application?.invited;
-  const form = useSchemaForm(applicationNoteInput, {
-    defaultValues: { note: offer.application?.note ?? '' },
+  const { rate } = useMoney();
+  const isInvited = offer.application?.invited || offer.application?.askedAgain;
+  const form = useSchemaForm(applicationInput, {
+    defaultValues: {
+      note: offer.application?.note ?? '',
+      rate: offer.rate,
+      termsVersion: offer.termsVersion,
+    },
     askBeforeLeaving: false,
     onSubmit: async (body) => {
       await apply.mutateAsync({ params: { id: offer.id }, body });
@@ -31,6 +38,14 @@ export function ApplySheet({
         <SubmitButton form={form} label={isInvited ? 'Send my answer' : 'Send application'} />
       }
     >
+      <CalendarWarnings offer={offer} />
+      <MoneyField
+        form={form}
+        name="rate"
+        label="Your rate"
+        suffix="an hour"
+        hint={`The family offers ${rate(offer.rate)}. You are booked at the rate that you name.`}
+      />
       <TextField
         form={form}
         name="note"
@@ -38,7 +53,6 @@ export function ApplySheet({
         placeholder="Why you suit this job, and anything they should know"
         hint="Optional. The job is yours once the family confirms and pays."
         multiline
-        autoFocus
         limit={APPLICATION_NOTE_LENGTH}
       />
     </Sheet>

@@ -1,4 +1,4 @@
-import { amountForMinutes, centsToDecimal, moneyField, splitFee } from '@tendnest/shared';
+import { centsToDecimal, moneyField, priceOf, visitMinutes } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { Card, Column, Fact, Row } from '@/components';
 import { useStack } from '@/navigation';
@@ -20,21 +20,22 @@ export function JobCard({ job, children }: Props): ReactElement {
   const screens = isClient
     ? ({ posted: 'JobDetail', urgent: 'QuickCareWaiting' } as const)
     : ({ posted: 'JobOffer', urgent: 'QuickCareOffer' } as const);
-  const { caregiverAmount } = splitFee(
-    amountForMinutes(moneyField.parse(job.rate), job.durationMin)
-  );
+  const visits = job.recurrence?.visits;
+  const lengths = visits?.map(visitMinutes) ?? [job.durationMin];
+  const { caregiverAmount } = priceOf(moneyField.parse(job.rate), lengths);
+  const open = (): void =>
+    job.direct && job.status !== 'filled'
+      ? navigate('BookingRequest', { requestId: job.id })
+      : navigate(screens[job.urgent ? 'urgent' : 'posted'], { jobId: job.id });
   return (
-    <Card
-      tone={job.urgent && job.status === 'open' ? 'urgent' : undefined}
-      onPress={() => navigate(screens[job.urgent ? 'urgent' : 'posted'], { jobId: job.id })}
-    >
+    <Card tone={job.urgent && job.status === 'open' ? 'urgent' : undefined} onPress={open}>
       <JobHeading job={job} />
       <Column gap={6}>
         {isClient ? <JobTimes job={job} /> : <JobFacts job={job} />}
         {!isClient && (
           <Fact icon="wallet-outline" colour="success">
             You take home {money(centsToDecimal(caregiverAmount))}
-            {job.recurrence && ' a session'}
+            {job.recurrence && (visits ? ' a week' : ' a session')}
           </Fact>
         )}
       </Column>

@@ -1,6 +1,4 @@
 import {
-  countText,
-  durationText,
   firstNameOf,
   JOB_DESCRIPTION_LENGTH,
   JOB_TITLE_LENGTH,
@@ -30,12 +28,13 @@ import { weekLines } from '@/features/availability';
 import { NeedFields } from '@/features/family';
 import { AddressField, useTimeZoneAt } from '@/features/places';
 import { useStack } from '@/navigation';
-import { messageOf, useMoney } from '@/services';
+import { messageOf, useMoney, useNow } from '@/services';
 import { useUsualWeek } from '@/services/api/endpoints/availability';
-import { useInvite, usePostJob } from '@/services/api/endpoints/jobs';
+import { useEditJob, useInvite, usePostJob } from '@/services/api/endpoints/jobs';
 import { useOutlook } from '@/services/api/endpoints/quickCare';
 import { useDraftQuote, type DraftInZone } from '../hooks/useDraftQuote';
 import {
+  currentDraft,
   firstDraft,
   jobBodyOf,
   jobDraftSchema,
@@ -46,6 +45,7 @@ import {
 } from '../jobDraft';
 import { CostCard } from './CostCard';
 import { RateField } from './RateField';
+import { sessionCountText } from './SessionDates';
 import { WhenFields } from './WhenFields';
 
 function Preview(draft: DraftInZone): ReactElement {
@@ -58,15 +58,15 @@ function Preview(draft: DraftInZone): ReactElement {
 }
 
 function PostBar({ label, ...draft }: DraftInZone & { label: string }): ReactElement {
-  const { money } = useMoney();
+  const { money, shortMoney } = useMoney();
   const { quote } = useDraftQuote(draft);
   if (!quote) return <SubmitButton form={draft.form} label={label} />;
   return (
     <>
       <FormProblem form={draft.form} />
       <PriceBar
-        price={money(quote.total)}
-        caption={`${countText(quote.sessions.length, 'session')} of ${durationText(quote.durationMin)}`}
+        price={quote.week ? shortMoney(quote.week.amount) : money(quote.total)}
+        caption={quote.week ? 'a week' : sessionCountText(quote)}
       >
         <SubmitButton form={draft.form} label={label} alone grow />
       </PriceBar>
@@ -102,11 +102,23 @@ function useUsualHours(invitee: Prefill['invitee']): string | undefined {
   return [`${firstNameOf(invitee)} is usually free:`, ...lines].join('\n');
 }
 
-export function JobForm(prefill: Prefill): ReactElement {
-  const { family, invitee } = prefill;
+/** Posts a job, or changes the one that is `edited`. */
+export function JobForm({ edited, ...prefill }: Prefill & { edited?: OwnJobDetail }): ReactElement {
+  const { family, earlier, invitee } = prefill;
+  const now = useNow();
+  // A request that came to nothing is posted for the times that it asked for.
+  const isStillWanted = earlier?.direct && !earlier.hire && new Date(earlier.start) > now;
+  const timed = isStillWanted ? earlier : edited;
   const stack = useStack();
   const post = usePostJob();
+  const edit = useEditJob();
   const invite = useInvite();
+
+  async function save(id: string, draft: JobDraft): Promise<void> {
+    await edit.mutateAsync({ params: { id }, body: jobBodyOf(draft) });
+    toast.success('Your changes are saved.');
+    stack.goBack();
+  }
 
   async function publish(draft: JobDraft): Promise<void> {
     const { id } = await post.mutateAsync({ body: jobBodyOf(draft) });
@@ -134,20 +146,26 @@ export function JobForm(prefill: Prefill): ReactElement {
   }
 
   const form = useSchemaForm(jobDraftSchema, {
-    defaultValues: firstDraft(prefill),
-    onSubmit: (draft) => publish(draft).catch(showEarlierTry),
+    defaultValues: timed ? currentDraft(family, timed) : firstDraft(prefill),
+    onSubmit: (draft) => (edited ? save(edited.id, draft) : publish(draft).catch(showEarlierTry)),
   });
   const timeZone = useTimeZoneAt(useWatch({ control: form.control, name: 'address' }));
   const title = useWatch({ control: form.control, compute: usualTitle });
   const usualHours = useUsualHours(invitee);
+  const postLabel = invitee ? 'Post and invite' : 'Post job';
 
   return (
     <Screen
-      title="Post a job"
+      title={edited ? 'Edit your job' : 'Post a job'}
       footer={
-        <PostBar form={form} timeZone={timeZone} label={invitee ? 'Post and invite' : 'Post job'} />
+        <PostBar form={form} timeZone={timeZone} label={edited ? 'Save changes' : postLabel} />
       }
     >
+      {edited && edited.applicantCount > 0 && (
+        <Notice>
+          If you change more than the title and description, we ask your applicants again.
+        </Notice>
+      )}
       {invitee && (
         <RowGroup>
           <ItemRow

@@ -1,10 +1,10 @@
 import type { JobOffer } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Button, confirm, PriceBar, Row, toast } from '@/components';
+import { Button, confirm, Row, toast } from '@/components';
 import { MessageButton } from '@/features/chat';
 import { openTab, useStack } from '@/navigation';
-import { useMoney } from '@/services';
 import { useWithdrawApplication } from '@/services/api/endpoints/jobs';
+import { TakeHomeBar } from './TakeHomeBar';
 
 const FIRST_STEPS = {
   profile: { label: 'Complete your profile to apply', screen: 'MyProfile' },
@@ -19,10 +19,9 @@ export function OfferActions({
   offer: JobOffer;
   onApply: () => void;
 }): ReactElement {
-  const { application, missing, client, recurrence } = offer;
+  const { application, missing, client } = offer;
   const [session] = offer.quote.sessions;
   const { navigate } = useStack();
-  const { money } = useMoney();
   const withdrawal = useWithdrawApplication();
   const isInvited = application?.status === 'invited';
   const noLabel = isInvited ? 'Decline' : 'Withdraw';
@@ -74,12 +73,9 @@ export function OfferActions({
     return <Button label={label} onPress={() => navigate(screen)} />;
   }
   return (
-    <PriceBar
-      price={money(session.caregiverAmount)}
-      caption={recurrence ? 'take-home a session' : 'take-home'}
-    >
+    <TakeHomeBar quote={offer.quote}>
       {isInvited && no}
       <Button grow label={isInvited ? 'Accept' : 'Apply'} onPress={onApply} />
-    </PriceBar>
+    </TakeHomeBar>
   );
 }

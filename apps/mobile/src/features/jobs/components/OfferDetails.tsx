@@ -1,5 +1,6 @@
 import {
   durationText,
+  minutesOf,
   PLATFORM_FEE_PERCENT,
   relativeTimeText,
   type JobOffer,
@@ -7,12 +8,16 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { Avatar, Card, Column, Divider, Fact, Row, Section, Text, ValueRow } from '@/components';
 import { useMoney, useNow } from '@/services';
+import { CalendarWarnings, type WarnedOffer } from './CalendarWarnings';
 import type { PlacedJob } from './JobFacts';
 import { JobOverview } from './JobOverview';
-import { sessionCountText, SessionDates } from './SessionDates';
+import { sessionCountText, SessionDates, WithoutCare } from './SessionDates';
+
+const lengthText = ({ start, end }: { start: string; end: string }): string =>
+  durationText(minutesOf({ start: new Date(start), end: new Date(end) }));
 
 interface Props {
-  offer: PlacedJob & Pick<JobOffer, 'description' | 'client' | 'quote'>;
+  offer: PlacedJob & WarnedOffer & Pick<JobOffer, 'description' | 'client' | 'quote'>;
   /** Goes at the end of the first card. */
   children?: ReactNode;
 }
@@ -23,29 +28,35 @@ export function OfferDetails({ offer, children }: Props): ReactElement {
   const now = useNow();
   const { quote, client, description, recurrence } = offer;
   const [session] = quote.sessions;
+  const varies = quote.sessions.some(({ amount }) => amount !== session?.amount);
+  const which = varies ? 'the first' : 'each';
   return (
     <>
       <JobOverview job={offer}>{children}</JobOverview>
+      <CalendarWarnings offer={offer} />
+      <WithoutCare quote={quote} timeZone={offer.timeZone} />
       <Card>
         <Row gap={12}>
           <Avatar person={client} size={40} />
           <Column gap={0} grow>
             <Text variant="strong">{client.displayName}</Text>
-            <Text variant="caption">Posted {relativeTimeText(offer.createdAt, now)}</Text>
+            <Text variant="caption">
+              {offer.direct ? 'Asked' : 'Posted'} {relativeTimeText(offer.createdAt, now)}
+            </Text>
           </Column>
         </Row>
         {description !== '' && <Text>{description}</Text>}
-        {offer.status === 'open' && (
+        {(offer.status === 'open' || offer.status === 'requested') && (
           <Fact icon="lock-closed-outline">
             The address, names and care notes come with the booking.
           </Fact>
         )}
       </Card>
       {session && (
-        <Section title={recurrence ? 'Your pay for each session' : 'Your pay'}>
+        <Section title={recurrence ? `Your pay for ${which} session` : 'Your pay'}>
           <Card>
             <ValueRow
-              label={`${durationText(offer.durationMin)} at ${rate(offer.rate)}`}
+              label={`${lengthText(session)} at ${rate(offer.rate)}`}
               value={money(session.amount)}
             />
             <ValueRow

@@ -7,12 +7,21 @@ export function OwnJobActions({ job: { id, status, hire } }: { job: OwnJobDetail
   const { navigate } = useStack();
   if (status === 'open') {
     return (
-      <Button
-        variant="secondary"
-        icon="search-outline"
-        label="Find someone to invite"
-        onPress={() => openTab('Browse')}
-      />
+      <Row wrap>
+        <Button
+          variant="secondary"
+          icon="create-outline"
+          label="Edit"
+          spokenLabel="Edit job"
+          onPress={() => navigate('EditJob', { jobId: id })}
+        />
+        <Button
+          variant="secondary"
+          grow
+          label="Find someone to invite"
+          onPress={() => openTab('Browse')}
+        />
+      </Row>
     );
   }
   if (!hire)

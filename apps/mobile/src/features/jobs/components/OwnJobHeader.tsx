@@ -4,6 +4,7 @@ import { Button, Column, Notice, Pill, Row, Sheet, Text } from '@/components';
 import { jobStatusPill } from '../jobWords';
 import { CostCard } from './CostCard';
 import { JobOverview } from './JobOverview';
+import { WithoutCare } from './SessionDates';
 
 export function OwnJobHeader({ job }: { job: OwnJobDetail }): ReactElement {
   const [showsDetails, setShowsDetails] = useState(false);
@@ -26,8 +27,9 @@ export function OwnJobHeader({ job }: { job: OwnJobDetail }): ReactElement {
           />
         </Row>
       </JobOverview>
+      <WithoutCare quote={quote} timeZone={timeZone} />
       <Text variant="subheading" role="heading">
-        Applicants
+        {job.direct ? 'Caregiver' : 'Applicants'}
       </Text>
       <Sheet visible={showsDetails} title={job.title} onClose={() => setShowsDetails(false)}>
         {description !== '' && <Text>{description}</Text>}

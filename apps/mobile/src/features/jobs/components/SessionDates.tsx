@@ -1,6 +1,6 @@
 import { countText, dayText, PLANNED_WEEKS, timeRangeText, type JobQuote } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
-import { Column, FirstFew, Row, Text } from '@/components';
+import { Column, FirstFew, Notice, Row, Text } from '@/components';
 
 /** "1 session", or "60 sessions in 12 weeks" where more follow. */
 export function sessionCountText({ sessions, continues }: JobQuote): string {
@@ -31,5 +31,30 @@ export function SessionDates<Session extends { start: string; end: string }>({
         </Row>
       ))}
     </FirstFew>
+  );
+}
+
+const DAYS_NAMED = 5;
+
+/** "Fri, Mar 12; Fri, Mar 19", and "and 7 more" after the first few. */
+export function daysText(times: { start: string }[], timeZone: string | undefined): string {
+  const days = [...new Set(times.map(({ start }) => dayText(start, timeZone)))];
+  const more = days.length > DAYS_NAMED ? ` and ${days.length - DAYS_NAMED} more` : '';
+  return days.slice(0, DAYS_NAMED).join('; ') + more;
+}
+
+/** The times of a job that its caregiver does not cover. */
+export function WithoutCare({
+  quote: { withoutCare },
+  timeZone,
+}: {
+  quote: JobQuote;
+  timeZone: string | undefined;
+}): ReactElement | null {
+  if (withoutCare.length === 0) return null;
+  return (
+    <Notice tone="warning" title={`${countText(withoutCare.length, 'session')} without care`}>
+      {`Left out, and not in the total: ${daysText(withoutCare, timeZone)}.`}
+    </Notice>
   );
 }

@@ -1,8 +1,8 @@
-import { JOB_KINDS, jobKindNames, MONDAY_FIRST, weekdayText } from '@tendnest/shared';
+import { calendarDayOf, JOB_KINDS, jobKindNames, type JobKind } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
-  ChoiceField,
+  Chips,
   DateField,
   DateTimeField,
   Field,
@@ -11,8 +11,10 @@ import {
   StartField,
 } from '@/components';
 import type { DraftInZone } from '../hooks/useDraftQuote';
+import { movedEnd, usualStartMinute, visitsOf, type JobDraft } from '../jobDraft';
+import { weekdayChoices } from '../jobWords';
+import { VisitFields } from './VisitFields';
 
-const START_OF_WORKING_DAY = 8 * 60;
 const KINDS = JOB_KINDS.map((value) => ({ value, label: jobKindNames[value] }));
 const KIND_HINTS = {
   one_off: 'A single session.',
@@ -22,7 +24,8 @@ const KIND_HINTS = {
 const LENGTH_WAYS = [
   { value: 'duration', label: 'Number of hours' },
   { value: 'end', label: 'End time' },
-];
+  { value: 'visits', label: 'Hours for each day' },
+] as const;
 
 export function WhenFields({
   form,
@@ -34,34 +37,84 @@ export function WhenFields({
     name: ['careType', 'kind', 'lengthBy', 'start'],
   });
   const repeats = kind !== 'one_off';
-  const fromStart = start ? new Date(start) : new Date();
+  const fromStart = start && lengthBy !== 'visits' ? new Date(start) : new Date();
+
+  function moveEnd(from: Date, to: Date): void {
+    const end = form.getValues('end');
+    if (end) form.setValue('end', movedEnd(end, from, to, timeZone));
+  }
+
+  /** Keeps the visits in step with the choices that they depend on. */
+  const withVisits =
+    <Value,>(onChange: (value: Value) => void) =>
+    (value: Value): void => {
+      onChange(value);
+      const draft = form.getValues();
+      if (draft.lengthBy !== 'visits') return;
+      if (draft.kind === 'one_off') return form.setValue('lengthBy', 'duration');
+      form.setValue('recurrence.visits', visitsOf(draft, timeZone));
+      if (draft.start && !draft.firstDay) {
+        form.setValue('firstDay', calendarDayOf(draft.start, timeZone));
+      }
+    };
+
   return (
     <>
       <Field form={form} name="kind" hint={KIND_HINTS[kind]}>
         {({ value, onChange }) => (
-          <Segments label="How often" options={KINDS} value={value} onChange={onChange} />
+          <Segments
+            label="How often"
+            options={KINDS}
+            value={value}
+            onChange={withVisits<JobKind>(onChange)}
+          />
         )}
       </Field>
 
-      <StartField
-        form={form}
-        name="start"
-        label={repeats ? 'First session starts' : 'Starts'}
-        timeZone={timeZone}
-        hint={startHint}
-        usualMinute={careType === 'nanny' ? START_OF_WORKING_DAY : undefined}
-      />
-      {repeats && (
-        <ChoiceField
+      {lengthBy === 'visits' ? (
+        <DateField
           form={form}
-          name="recurrence.weekdays"
-          label="Days"
-          multiple
-          options={MONDAY_FIRST.map((value) => ({ value, label: weekdayText(value) }))}
+          name="firstDay"
+          label="First day"
+          hint={startHint}
+          minimumDate={fromStart}
+        />
+      ) : (
+        <StartField
+          form={form}
+          name="start"
+          label={repeats ? 'First session starts' : 'Starts'}
+          timeZone={timeZone}
+          hint={startHint}
+          usualMinute={usualStartMinute(careType)}
+          onMove={moveEnd}
         />
       )}
-      <ChoiceField form={form} name="lengthBy" label="How long?" options={LENGTH_WAYS} />
-      {lengthBy === 'end' ? (
+      {repeats && (
+        <Field form={form} name="recurrence.weekdays" label="Days">
+          {({ value, onChange }) => (
+            <Chips<number>
+              label="Days"
+              multiple
+              options={weekdayChoices()}
+              value={value}
+              onChange={withVisits<number[]>(onChange)}
+            />
+          )}
+        </Field>
+      )}
+      <Field form={form} name="lengthBy" label="How long?">
+        {({ value, onChange }) => (
+          <Chips
+            label="How long?"
+            options={LENGTH_WAYS.filter((way) => repeats || way.value !== 'visits')}
+            value={value}
+            onChange={withVisits<JobDraft['lengthBy']>(onChange)}
+          />
+        )}
+      </Field>
+      {lengthBy === 'duration' && <LengthField form={form} name="durationMin" />}
+      {lengthBy === 'end' && (
         <DateTimeField
           form={form}
           name="end"
@@ -69,9 +122,8 @@ export function WhenFields({
           timeZone={timeZone}
           minimumDate={fromStart}
         />
-      ) : (
-        <LengthField form={form} name="durationMin" />
       )}
+      {lengthBy === 'visits' && <VisitFields form={form} />}
       {repeats && (
         <DateField
           form={form}

@@ -15,8 +15,9 @@ export function JobDetailScreen({ route }: PropsOf<'JobDetail'>): ReactElement {
   const closing = useClosing(route.params.jobId, 'job');
   const isOpen = job.data?.status === 'open';
   const renderApplicant = useCallback(
-    ({ item }: { item: JobApplicant }) => <ApplicantCard applicant={item} isJobOpen={isOpen} />,
-    [isOpen]
+    ({ item }: { item: JobApplicant }) =>
+      job.data ? <ApplicantCard applicant={item} job={job.data} /> : null,
+    [job.data]
   );
   return (
     <Screen

@@ -1,4 +1,4 @@
-import type { JobOffer } from '@tendnest/shared';
+import type { JobApplication, JobOffer } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Loaded, Notice, Pill, Row, Screen, Section, Text } from '@/components';
 import { SafetyMenu } from '@/features/moderation';
@@ -18,14 +18,30 @@ function calendarFit({ freeSessions, quote: { sessions } }: JobOffer): StatusPil
   return { label, tone: 'warning' };
 }
 
+function Invitation({
+  name,
+  application,
+}: {
+  name: string;
+  application: JobApplication;
+}): ReactElement {
+  return application.askedAgain ? (
+    <Notice tone="warning" icon="create" title={`${name} changed this job`}>
+      Check the times, place and rate, then say whether you still want it.
+    </Notice>
+  ) : (
+    <Notice tone="action" icon="mail-open" title={`${name} invited you`}>
+      {application.invitationNote || 'Accept, and they can confirm the booking.'}
+    </Notice>
+  );
+}
+
 function OfferBody({ offer }: { offer: JobOffer }): ReactElement {
   const { application, status, booked, client } = offer;
   return (
     <>
       {application?.status === 'invited' && status === 'open' && (
-        <Notice tone="action" icon="mail-open" title={`${client.displayName} invited you`}>
-          {application.invitationNote || 'Accept, and they can confirm the booking.'}
-        </Notice>
+        <Invitation name={client.displayName} application={application} />
       )}
       <OfferDetails offer={offer}>
         <Row wrap>

@@ -8,10 +8,11 @@ export function BackToPaying({ receipt }: { receipt: SessionReceipt }): ReactEle
   const stack = useStack();
   if (!receipt.unconfirmed) return null;
   const { type, id } = receipt.unconfirmed;
-  const onPress = (): void =>
-    type === 'booking'
-      ? stack.navigate('ConfirmPay', { bookingId: id }, { pop: true })
-      : stack.navigate('QuickCareWaiting', { jobId: id }, { pop: true });
+  const onPress = {
+    booking: () => stack.navigate('ConfirmPay', { bookingId: id }, { pop: true }),
+    quick_care: () => stack.navigate('QuickCareWaiting', { jobId: id }, { pop: true }),
+    booking_request: () => stack.navigate('BookingRequest', { requestId: id }, { pop: true }),
+  }[type];
   return receipt.status === 'voided' ? (
     <Notice tone="info" title="This care wasn't booked" action={{ label: 'Start again', onPress }}>
       It ended before a payment went through, and you weren't charged.

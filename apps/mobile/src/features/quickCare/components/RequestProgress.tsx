@@ -1,13 +1,16 @@
 import { countText, QUICK_CARE_WAIT_MINUTES, type QuickCareRequest } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { IconTile, Outcome } from '@/components';
+import { HoldTrouble } from '@/features/payments';
 import { useMoney } from '@/services';
+import { useCheckQuickCareHold, useRetryQuickCareHold } from '@/services/api/endpoints/quickCare';
 import { Hired } from './Hired';
-import { HoldTrouble } from './HoldTrouble';
 
 export function RequestProgress({ request }: { request: QuickCareRequest }): ReactElement {
   const { id, status, payment, hire, sessionId, alertedCount } = request;
   const { money } = useMoney();
+  const retry = useRetryQuickCareHold();
+  const check = useCheckQuickCareHold();
 
   if (payment) {
     return (
@@ -18,7 +21,14 @@ export function RequestProgress({ request }: { request: QuickCareRequest }): Rea
         >
           We alert caregivers once {money(request.quote.total)} is held on your card.
         </Outcome>
-        <HoldTrouble id={id} cost={request.quote.total} payment={payment} />
+        <HoldTrouble
+          id={id}
+          cost={request.quote.total}
+          payment={payment}
+          label="Hold and alert"
+          retry={retry}
+          check={check}
+        />
       </>
     );
   }

@@ -1,8 +1,8 @@
 import { type QuickCareRequest } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, Fact, Loaded, Row, Screen } from '@/components';
-import { MessageButton } from '@/features/chat';
 import { JobOverview, useClosing } from '@/features/jobs';
+import { BookedActions } from '@/features/requests';
 import { useStack, type PropsOf } from '@/navigation';
 import { useMoney } from '@/services';
 import { useQuickCareRequest } from '@/services/api/endpoints/quickCare';
@@ -16,18 +16,8 @@ function NextSteps({
 }): ReactElement {
   const stack = useStack();
   const closing = useClosing(id, 'request');
-  if (hire && sessionId) {
-    return (
-      <Row wrap>
-        <MessageButton personId={hire.caregiver.id} />
-        <Button
-          grow
-          label="View session"
-          onPress={() => stack.navigate('SessionDetail', { sessionId })}
-        />
-      </Row>
-    );
-  }
+  if (hire && sessionId)
+    return <BookedActions personId={hire.caregiver.id} sessionId={sessionId} />;
   if (status === 'open' || status === 'awaiting_hold') {
     return <Button variant="danger" {...closing} />;
   }

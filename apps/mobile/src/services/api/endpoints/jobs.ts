@@ -13,6 +13,7 @@ export const useMyJobs = readsPages(jobRoutes.mine, {
 });
 export const useJob = reads(jobRoutes.detail, { shows: ['jobs', 'sessions', 'people'] });
 export const usePostJob = writes(jobRoutes.post, { changes: ['jobs'] });
+export const useEditJob = writes(jobRoutes.edit, { changes: ['jobs'] });
 export const useCloseJob = writes(jobRoutes.close, { changes: ['jobs', 'money'] });
 
 export const useApplicants = readsPages(applicationRoutes.applicants, {

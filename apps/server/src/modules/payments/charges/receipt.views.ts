@@ -78,16 +78,23 @@ export class ReceiptViews {
 
   async read(payerId: string, reference: string): Reply<Routes['receipt']> {
     const [charge, ...further] = await this.database.rows<
-      NamedCharge & ChargeWithTimeline & { confirmed: boolean; dependantNames: string[] }
+      NamedCharge &
+        ChargeWithTimeline & {
+          confirmed: boolean;
+          direct: boolean | null;
+          dependantNames: string[];
+        }
     >(
       sql`
         SELECT ${SUMMARY}, order_id, secured, ${TIMELINE}, ${DEPENDANT_NAMES} AS dependant_names,
-          (SELECT state = 'authorised' FROM payment_orders WHERE id = order_id) AS confirmed
+          (SELECT state = 'authorised' FROM payment_orders WHERE id = order_id) AS confirmed,
+          (SELECT direct FROM jobs WHERE id = order_id)
         FROM charges WHERE reference = ${reference} AND payer_id = ${payerId} ORDER BY position`,
       { prepared: true }
     );
     if (!charge) throw Refusal.notFound('payment');
     const failed = [charge, ...further].find(({ status }) => status === 'failed');
+    const request = charge.direct ? 'booking_request' : 'quick_care';
     const holdAt = shifted(charge.startsAt, -HOLD_AHEAD_MS);
     const awaitsHold = charge.confirmed && charge.dueAmount === null && !charge.secured;
     return {
@@ -95,7 +102,7 @@ export class ReceiptViews {
       ...(failed && charge.confirmed ? await this.latestTry(failed) : NO_TRY),
       unconfirmed: charge.confirmed
         ? null
-        : { type: charge.caregiverName === null ? 'quick_care' : 'booking', id: charge.orderId },
+        : { type: charge.caregiverName === null ? request : 'booking', id: charge.orderId },
       booked: charge.confirmed && charge.caregiverName !== null,
       number: receiptNumber(charge),
       dependantNames: charge.dependantNames,

@@ -4,17 +4,22 @@ import { openTab } from '@/navigation';
 import { NEXT_FEW, useCareSessions } from '@/services/api/endpoints/sessions';
 import { SessionCard } from './SessionCard';
 
-/** The next few sessions, of everyone or of one booking. With none, it takes no room. */
-export function UpcomingSessions({ bookingId }: { bookingId?: string }): ReactElement | null {
-  const sessions = useCareSessions({ query: { ...NEXT_FEW.query, bookingId } });
+/** The care that is under way, or else the next. With none, it takes no room. */
+export function NextSession(): ReactElement | null {
+  const sessions = useCareSessions(NEXT_FEW);
   if (sessions.data?.items.length === 0) return null;
+  const live = sessions.data?.items.filter(({ status }) => status === 'in_progress') ?? [];
   return (
     <Section
-      title="Upcoming"
+      title={live.length > 0 ? 'Happening now' : 'Next session'}
       action={{ label: 'See schedule', onPress: () => openTab('Schedule') }}
     >
       <Loaded query={sessions} placeholder={<Skeleton cards={1} />}>
-        {({ items }) => items.map((session) => <SessionCard key={session.id} session={session} />)}
+        {({ items }) =>
+          (live.length > 0 ? live : items.slice(0, 1)).map((session) => (
+            <SessionCard key={session.id} session={session} />
+          ))
+        }
       </Loaded>
     </Section>
   );

@@ -1,0 +1,9 @@
+import { NO_FILTERS, type FilterChoices } from './filters';
+import { changeFilters } from './store';
+
+/** Makes Browse show everyone who is free for this care, whatever it was filtered by before. */
+export function searchForTime(
+  care: Pick<FilterChoices, 'careType' | 'start' | 'durationMin'>
+): void {
+  changeFilters({ ...NO_FILTERS, ...care });
+}

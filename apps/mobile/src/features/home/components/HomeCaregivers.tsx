@@ -1,0 +1,60 @@
+import type { Regular } from '@tendnest/shared';
+import { useState, type ReactElement } from 'react';
+import { Section, Skeleton } from '@/components';
+import { BookSheet } from '@/features/requests';
+import { openTab, useStack } from '@/navigation';
+import { useMoney } from '@/services';
+import { useRegulars } from '@/services/api/endpoints/bookingRequests';
+import { useFamily } from '@/services/api/endpoints/family';
+import { useCaregiverSearch } from '@/services/api/endpoints/matching';
+import { Faces } from './Faces';
+
+const MATCHES_SHOWN = 8;
+
+function Regulars({ caregivers }: { caregivers: Regular[] }): ReactElement {
+  const [chosen, setChosen] = useState<Regular>();
+  // The sheet starts from the family, and should not wait for it.
+  useFamily();
+  return (
+    <Section title="Your caregivers">
+      <Faces
+        caregivers={caregivers}
+        describe={({ displayName, lastTime }) => ({
+          caption: lastTime ? 'Rebook' : 'Book',
+          spoken: `Book ${displayName}`,
+        })}
+        onPress={setChosen}
+      />
+      {chosen && (
+        <BookSheet caregiverId={chosen.id} known={chosen} onClose={() => setChosen(undefined)} />
+      )}
+    </Section>
+  );
+}
+
+/** Those whom the family knows, or until it knows anyone, its best matches. */
+export function HomeCaregivers(): ReactElement | null {
+  const { navigate } = useStack();
+  const { rate } = useMoney();
+  const regulars = useRegulars();
+  const known = regulars.data?.items ?? [];
+  const matches = useCaregiverSearch({ query: { sort: 'best' } }, { enabled: known.length === 0 });
+  if (known.length > 0) return <Regulars caregivers={known} />;
+  if (regulars.isLoading || (!matches.data && matches.isFetching)) return <Skeleton cards={1} />;
+  if (!matches.data?.items.length) return null;
+  return (
+    <Section
+      title="Best matches nearby"
+      action={{ label: 'See all', onPress: () => openTab('Browse') }}
+    >
+      <Faces
+        caregivers={matches.data.items.slice(0, MATCHES_SHOWN)}
+        describe={({ displayName, hourlyRate }) => ({
+          caption: rate(hourlyRate),
+          spoken: `Profile of ${displayName}, ${rate(hourlyRate)}`,
+        })}
+        onPress={({ id }) => navigate('CaregiverProfile', { caregiverId: id })}
+      />
+    </Section>
+  );
+}

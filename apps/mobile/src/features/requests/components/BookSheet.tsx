@@ -1,0 +1,132 @@
+import {
+  firstNameOf,
+  FREE_CANCELLATION_MS,
+  HOLD_AHEAD_MS,
+  hoursText,
+  savedByEarlierTry,
+  type BookingRequestDetail,
+  type Family,
+  type Regular,
+} from '@tendnest/shared';
+import { useEffect, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import {
+  Fact,
+  Notice,
+  NotLoaded,
+  Sheet,
+  SubmitButton,
+  Text,
+  toast,
+  useSchemaForm,
+} from '@/components';
+import { WithoutCare } from '@/features/jobs';
+import { FirstCardButton, useChosenCard } from '@/features/payments';
+import { useTimeZoneAt } from '@/features/places';
+import { useStack } from '@/navigation';
+import { useMoney } from '@/services';
+import { useRegular, useRequestBooking } from '@/services/api/endpoints/bookingRequests';
+import { useFamily } from '@/services/api/endpoints/family';
+import { useDraftCost } from '../hooks/useDraftCost';
+import { firstRequest, jobOf, requestDraftSchema, type RequestDraft } from '../requestDraft';
+import { DayField, RepeatFields } from './DayFields';
+import { RequestTerms } from './RequestTerms';
+
+function announceEarlierTry(error: unknown): BookingRequestDetail {
+  const first = savedByEarlierTry<BookingRequestDetail>(error);
+  toast.info('Your first try went through, without your changes. Withdraw it to ask again.');
+  return first;
+}
+
+function RequestForm({
+  caregiver,
+  family,
+  onClose,
+}: {
+  caregiver: Regular;
+  family: Family;
+  onClose: () => void;
+}): ReactElement {
+  const stack = useStack();
+  const { money, shortMoney } = useMoney();
+  const card = useChosenCard();
+  const request = useRequestBooking();
+  const form = useSchemaForm(requestDraftSchema, {
+    defaultValues: firstRequest(family, caregiver),
+    askBeforeLeaving: false,
+    onSubmit: async (values) => {
+      const body = {
+        ...jobOf(values),
+        caregiverId: caregiver.id,
+        cardId: card.cardId,
+        expectedCost: values.expectedCost,
+      };
+      const { id } = await request.mutateAsync({ body }).catch(announceEarlierTry);
+      onClose();
+      stack.navigate('BookingRequest', { requestId: id });
+    },
+  });
+  const draft = useWatch({ control: form.control }) as RequestDraft;
+  const timeZone = useTimeZoneAt(draft.address) ?? family.profile?.timeZone;
+  const { held, quote, problem } = useDraftCost(draft, caregiver.id, timeZone);
+  const { setValue } = form;
+  useEffect(() => setValue('expectedCost', held), [held, setValue]);
+  const name = firstNameOf(caregiver);
+
+  return (
+    <Sheet
+      visible
+      title={`Book ${name}`}
+      // A tapped day is not worth a question, but a written note is.
+      form={draft.description ? form : undefined}
+      onClose={onClose}
+      footer={
+        card.isMissing ? (
+          <FirstCardButton />
+        ) : (
+          <SubmitButton
+            form={form}
+            label={held ? `Request and hold ${money(held)}` : 'Request and hold'}
+            disabled={!held || !draft.day}
+          />
+        )
+      }
+    >
+      <DayField form={form} caregiver={caregiver} timeZone={timeZone} />
+      <RequestTerms form={form} draft={draft} caregiver={caregiver} family={family} card={card} />
+      <RepeatFields form={form} />
+      {problem ? <Notice tone="warning">{problem}</Notice> : null}
+      {quote && <WithoutCare quote={quote} timeZone={timeZone} />}
+      {quote?.week && (
+        <Fact icon="repeat" colour="text">
+          {`${shortMoney(quote.week.amount)} a week. Each later session is held ${hoursText(HOLD_AHEAD_MS)} before it starts.`}
+        </Fact>
+      )}
+      <Text variant="caption">
+        {`${name}'s yes confirms the booking, and you pay after the care. Withdrawing is free until then. Once booked, cancelling in the last ${hoursText(FREE_CANCELLATION_MS)} costs half.`}
+      </Text>
+    </Sheet>
+  );
+}
+
+interface Props {
+  caregiverId: string;
+  /** What a list already knows of them, so that the sheet opens filled in. */
+  known?: Regular;
+  onClose: () => void;
+}
+
+/** Asks one caregiver for a day, privately. */
+export function BookSheet({ caregiverId, known, onClose }: Props): ReactElement {
+  const family = useFamily();
+  const reading = useRegular({ params: { id: caregiverId } }, { enabled: !known });
+  const caregiver = known ?? reading.data;
+  if (caregiver && family.data) {
+    return <RequestForm caregiver={caregiver} family={family.data} onClose={onClose} />;
+  }
+  return (
+    <Sheet visible title="Book" onClose={onClose}>
+      <NotLoaded query={caregiver ? family : reading} />
+    </Sheet>
+  );
+}

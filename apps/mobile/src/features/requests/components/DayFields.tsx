@@ -1,0 +1,112 @@
+import {
+  calendarDayAfter,
+  calendarDayOf,
+  firstNameOf,
+  minuteOfDayOf,
+  type Regular,
+} from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import {
+  ChoiceField,
+  DateField,
+  DayStrip,
+  Field,
+  Notice,
+  SwitchRow,
+  type SchemaForm,
+} from '@/components';
+import { weekdayChoices } from '@/features/jobs';
+import { useNow } from '@/services';
+import { useFreeDays } from '@/services/api/endpoints/bookingRequests';
+import type { RequestDraft } from '../requestDraft';
+
+type RequestForm = SchemaForm<RequestDraft>;
+
+const MARKS = { free: undefined, busy: 'Busy', outside_week: 'Off' };
+
+/** Weekly care falls on the chosen day's weekday, until the family picks several. */
+function followDay(form: RequestForm): void {
+  const { day, recurrence } = form.getValues();
+  if (!day || recurrence.weekdays.length > 1) return;
+  form.setValue('recurrence.weekdays', [new Date(day).getUTCDay()]);
+}
+
+interface Props {
+  form: RequestForm;
+  caregiver: Regular;
+  timeZone: string | undefined;
+}
+
+/** The next two weeks, with the days marked on which the caregiver is not free at the time. */
+export function DayField({ form, caregiver, timeZone }: Props): ReactElement {
+  const now = useNow();
+  const [day, startMin, durationMin, repeats] = useWatch({
+    control: form.control,
+    name: ['day', 'startMin', 'durationMin', 'repeats'],
+  });
+  const { data } = useFreeDays({ params: { id: caregiver.id }, query: { startMin, durationMin } });
+  const fitOn = (wanted: string): keyof typeof MARKS =>
+    data?.days.find((each) => each.day === wanted)?.fit ?? 'free';
+  const isTooLateToday = startMin <= minuteOfDayOf(now, timeZone);
+  const name = firstNameOf(caregiver);
+  return (
+    <>
+      <Field form={form} name="day">
+        {({ value, onChange }) => (
+          <DayStrip
+            firstDay={calendarDayAfter(calendarDayOf(now, timeZone), Number(isTooLateToday))}
+            markOf={(each) => MARKS[fitOn(each)]}
+            value={value}
+            onChange={(chosen) => {
+              onChange(chosen);
+              followDay(form);
+            }}
+          />
+        )}
+      </Field>
+      {fitOn(day) === 'busy' && !repeats && (
+        <Notice tone="warning">{`${name} isn't free then. Choose another day or time.`}</Notice>
+      )}
+      {fitOn(day) === 'outside_week' && (
+        <Notice>{`That is outside ${name}'s usual hours. You can still ask.`}</Notice>
+      )}
+    </>
+  );
+}
+
+export function RepeatFields({ form }: { form: RequestForm }): ReactElement {
+  const now = useNow();
+  const repeats = useWatch({ control: form.control, name: 'repeats' });
+  return (
+    <>
+      <SwitchRow
+        icon="repeat"
+        title="Repeat weekly"
+        value={repeats}
+        onChange={(value) => {
+          followDay(form);
+          form.setValue('repeats', value);
+        }}
+      />
+      {repeats && (
+        <>
+          <ChoiceField
+            form={form}
+            name="recurrence.weekdays"
+            label="Days"
+            multiple
+            options={weekdayChoices()}
+          />
+          <DateField
+            form={form}
+            name="recurrence.until"
+            label="Last day (optional)"
+            nullable
+            minimumDate={now}
+          />
+        </>
+      )}
+    </>
+  );
+}

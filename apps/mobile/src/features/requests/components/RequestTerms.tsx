@@ -1,0 +1,131 @@
+import {
+  careTypeNames,
+  durationText,
+  firstNameOf,
+  JOB_DESCRIPTION_LENGTH,
+  minuteOfDayText,
+  rateFor,
+  type Family,
+  type Regular,
+} from '@tendnest/shared';
+import { useState, type ReactElement } from 'react';
+import {
+  Button,
+  Card,
+  Column,
+  DateField,
+  Fact,
+  LengthField,
+  Notice,
+  Row,
+  Text,
+  TextField,
+  TimeField,
+  type SchemaForm,
+} from '@/components';
+import { NeedFields } from '@/features/family';
+import { RateField } from '@/features/jobs';
+import { CardChooser, type useChosenCard } from '@/features/payments';
+import { AddressField } from '@/features/places';
+import { useMoney, useNow } from '@/services';
+import { useCards } from '@/services/api/endpoints/cards';
+import { rateToOffer, type RequestDraft } from '../requestDraft';
+
+interface Props {
+  form: SchemaForm<RequestDraft>;
+  draft: RequestDraft;
+  caregiver: Regular;
+  family: Family;
+  card: ReturnType<typeof useChosenCard>;
+}
+
+function TermFields({ form, draft, caregiver, family, card }: Props): ReactElement {
+  const name = firstNameOf(caregiver);
+  return (
+    <>
+      <DateField form={form} name="day" label="Date" minimumDate={useNow()} />
+      <TimeField form={form} name="startMin" label="Starts at" />
+      <LengthField form={form} name="durationMin" label="How long?" />
+      <NeedFields
+        form={form}
+        dependants={family.dependants}
+        onCareType={(careType) => form.setValue('rate', rateToOffer(caregiver, careType))}
+      />
+      <RateField form={form} asked={rateFor(caregiver, draft.careType)} by={name} />
+      <AddressField form={form} name="address" label="Address" />
+      <TextField
+        form={form}
+        name="description"
+        label={`Note to ${name} (optional)`}
+        multiline
+        limit={JOB_DESCRIPTION_LENGTH}
+      />
+      <CardChooser card={card} />
+    </>
+  );
+}
+
+function Summary({
+  draft,
+  caregiver,
+  family,
+  card,
+  onChange,
+}: Props & { onChange: () => void }): ReactElement {
+  const { rate } = useMoney();
+  const { startMin, durationMin, careType, dependantIds, address } = draft;
+  const { lastTime } = caregiver;
+  const names = family.dependants
+    .filter(({ id }) => dependantIds.includes(id))
+    .map(({ name }) => name);
+  const cardLabel = useCards().data?.items.find(({ id }) => id === card.cardId)?.label;
+  const hasRisen = lastTime?.careType === careType && Number(draft.rate) > Number(lastTime.rate);
+  return (
+    <Card>
+      <Row>
+        <Text variant="strong" grow>
+          {minuteOfDayText(startMin)} – {minuteOfDayText(startMin + durationMin)}
+        </Text>
+        <Button
+          variant="quiet"
+          compact
+          label="Change"
+          spokenLabel="Change the details"
+          onPress={onChange}
+        />
+      </Row>
+      <Column gap={6}>
+        <Fact icon="people-outline">{`${careTypeNames[careType]} for ${names.join(', ')}`}</Fact>
+        <Fact icon="location-outline">{`${address.street}, ${address.town}`}</Fact>
+        <Fact icon="wallet-outline" colour={hasRisen ? 'warning' : undefined}>
+          {`${durationText(durationMin)} at ${rate(draft.rate)}`}
+          {hasRisen && `, up from ${rate(lastTime.rate)} last time`}
+        </Fact>
+        {cardLabel ? <Fact icon="card-outline">{cardLabel}</Fact> : null}
+      </Column>
+    </Card>
+  );
+}
+
+/** All of a request but its day: a summary, until the family wants something else. */
+export function RequestTerms(props: Props): ReactElement {
+  const { form, draft, caregiver } = props;
+  const [isChanging, setChanging] = useState(draft.dependantIds.length === 0);
+  if (isChanging) return <TermFields {...props} />;
+  const lastAddress = caregiver.lastTime?.address;
+  return (
+    <>
+      <Summary {...props} onChange={() => setChanging(true)} />
+      {lastAddress && lastAddress.street !== draft.address.street && (
+        <Notice
+          action={{
+            label: 'Use that address',
+            onPress: () => form.setValue('address', lastAddress),
+          }}
+        >
+          {`Last time was at ${lastAddress.street}, ${lastAddress.town}.`}
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import {
+  amountForMinutes,
+  bookingRequestRoutes,
+  centsToDecimal,
+  hourlyRateField,
+  type JobQuote,
+} from '@tendnest/shared';
+import { messageOf } from '@/services';
+import { useRequestQuote } from '@/services/api/endpoints/bookingRequests';
+import { jobOf, type RequestDraft } from '../requestDraft';
+
+interface DraftCost {
+  /** What sending the request holds. Missing until that is known. */
+  held?: string;
+  quote?: JobQuote;
+  problem?: string;
+}
+
+/** One session is priced on the phone. Weekly care depends on the caregiver's calendar. */
+export function useDraftCost(draft: RequestDraft, caregiverId: string, timeZone = ''): DraftCost {
+  const { rate, start, durationMin, recurrence } = jobOf(draft);
+  const body = { rate, start, durationMin, recurrence, caregiverId, timeZone };
+  const reading = bookingRequestRoutes.quote.body.safeParse(body);
+  const {
+    data: quote,
+    error,
+    isPaused,
+  } = useRequestQuote({ body }, { enabled: draft.repeats && reading.success });
+  if (draft.day && reading.error) return { problem: reading.error.issues[0]?.message };
+  if (!draft.repeats) {
+    const cents = hourlyRateField.safeParse(rate).data;
+    return cents ? { held: centsToDecimal(amountForMinutes(cents, draft.durationMin)) } : {};
+  }
+  if (isPaused) return { problem: "You're offline. The cost shows once you have a connection." };
+  return error ? { problem: messageOf(error) } : { quote, held: quote?.held };
+}

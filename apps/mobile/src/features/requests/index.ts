@@ -1,0 +1,3 @@
+export { BookedActions } from './components/BookedActions';
+export { BookSheet } from './components/BookSheet';
+export { OpenRequest, OpenRequests, useOpenRequest } from './components/OpenRequests';

@@ -1,0 +1,1 @@
+export { BookingRequestsModule } from './booking-requests.module';

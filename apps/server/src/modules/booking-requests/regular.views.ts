@@ -1,0 +1,116 @@
+import { Injectable } from '@nestjs/common';
+import {
+  calendarDayAfter,
+  calendarDayOf,
+  instantOn,
+  MINUTE_MS,
+  REGULARS_LISTED,
+  shifted,
+  type regularRoutes,
+  type RouteInput,
+  type RouteOutput,
+} from '@tendnest/shared';
+import sql, { type Sql } from 'sql-template-tag';
+import { notBlocked } from '#modules/accounts';
+import { ReservationsService } from '#modules/availability';
+import { summaryJson } from '#modules/caregivers';
+import { addressJson } from '#modules/places';
+import { Clock, DatabaseService, Refusal, type Queryable, type Reply } from '#platform';
+
+type Routes = typeof regularRoutes;
+type Regular = RouteOutput<Routes['read']>;
+type Row = Pick<Regular, 'lastTime'> & { caregiver: Omit<Regular, 'lastTime'> };
+
+const DAYS_MARKED = 15;
+
+const regularOf = ({ caregiver, lastTime }: Row): Regular => ({ ...caregiver, lastTime });
+
+/** From the latest booking with caregiver `c`: its last session to have begun, or else its first. */
+function lastTimeJson(clientId: string, now: Date): Sql {
+  return sql`(
+    SELECT json_build_object(
+      'careType', j.care_type, 'dependantIds', j.dependant_ids, 'address', ${addressJson('j')},
+      'startMin', extract(epoch FROM (s.starts_at AT TIME ZONE j.time_zone)::time)::int / 60,
+      'durationMin', extract(epoch FROM s.ends_at - s.starts_at)::int / 60, 'rate', b.rate)
+    FROM (
+      SELECT * FROM bookings
+      WHERE client_id = ${clientId} AND caregiver_id = c.id AND confirmed_at IS NOT NULL
+      ORDER BY id DESC LIMIT 1) b
+    JOIN jobs j ON j.id = b.job_id
+    JOIN sessions s ON s.id = coalesce(
+      (SELECT id FROM sessions WHERE booking_id = b.id AND starts_at <= ${now}
+        ORDER BY starts_at DESC LIMIT 1),
+      (SELECT id FROM sessions WHERE booking_id = b.id ORDER BY starts_at LIMIT 1)))`;
+}
+
+/** The caregivers whom a family books again, and what a request to one of them starts from. */
+@Injectable()
+export class RegularViews {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly clock: Clock,
+    private readonly reservations: ReservationsService
+  ) {}
+
+  async list(clientId: string): Reply<Routes['list']> {
+    const rows = await this.database.rows<Row>(
+      sql`SELECT ${summaryJson} AS caregiver, ${lastTimeJson(clientId, this.clock.now())} AS last_time
+        FROM (
+          SELECT DISTINCT ON (caregiver_id) * FROM (
+            SELECT caregiver_id, 1 AS tier, id FROM bookings
+            WHERE client_id = ${clientId} AND confirmed_at IS NOT NULL
+            UNION ALL SELECT caregiver_id, 2, id FROM favourites WHERE client_id = ${clientId}) ties
+          ORDER BY caregiver_id, tier, id DESC) known
+        JOIN caregivers c ON c.id = known.caregiver_id
+        JOIN users u ON u.id = c.id
+        WHERE c.listed AND ${notBlocked(clientId, sql`c.id`)}
+        ORDER BY known.tier, known.id DESC LIMIT ${REGULARS_LISTED}`,
+      { prepared: true }
+    );
+    return { items: rows.map(regularOf) };
+  }
+
+  async read(clientId: string, id: string): Reply<Routes['read']> {
+    await this.bookable(this.database, clientId, id);
+    const row = await this.database.one<Row>(
+      sql`SELECT ${summaryJson} AS caregiver, ${lastTimeJson(clientId, this.clock.now())} AS last_time
+        FROM caregivers c JOIN users u ON u.id = c.id WHERE c.id = ${id}`,
+      { prepared: true }
+    );
+    return regularOf(row);
+  }
+
+  /** A client learns that a caregiver is busy, and never with what. */
+  async freeDays(
+    clientId: string,
+    id: string,
+    { startMin, durationMin }: RouteInput<Routes['freeDays']>['query']
+  ): Reply<Routes['freeDays']> {
+    const { timeZone } = await this.bookable(this.database, clientId, id);
+    const today = calendarDayOf(this.clock.now(), timeZone);
+    const times = Array.from({ length: DAYS_MARKED }, (_, ahead) => {
+      const day = calendarDayAfter(today, ahead);
+      const start = instantOn(day, startMin, timeZone);
+      return { day, start, end: shifted(start, durationMin * MINUTE_MS) };
+    });
+    const clashes = await this.reservations.clashes(this.database, id, times);
+    return {
+      days: times.map(({ day }) => {
+        const reason = clashes.find((clash) => clash.day === day)?.reason ?? 'free';
+        return { day, fit: reason === 'booked' || reason === 'time_off' ? 'busy' : reason };
+      }),
+    };
+  }
+
+  /** Refuses unless this client may ask this caregiver. */
+  async bookable(from: Queryable, clientId: string, id: string): Promise<{ timeZone: string }> {
+    const found = await from.row<{ timeZone: string; listed: boolean }>(
+      sql`SELECT time_zone, listed FROM caregivers c
+        WHERE id = ${id} AND account_active AND ${notBlocked(clientId, sql`c.id`)}`,
+      { prepared: true }
+    );
+    if (!found) throw Refusal.notFound('caregiver');
+    if (found.listed) return found;
+    throw Refusal.conflict('not_taking_work', "This caregiver isn't taking new work just now.");
+  }
+}

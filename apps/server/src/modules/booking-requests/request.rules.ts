@@ -1,0 +1,69 @@
+import {
+  heldAtConfirmation,
+  REQUEST_WAIT_MS,
+  shifted,
+  type bookingRequestRoutes,
+  type Interval,
+  type RouteOutput,
+} from '@tendnest/shared';
+import { firstTwelveWeeks, quoteOf, type Job, type Timetable } from '#modules/jobs';
+import { newId, Refusal } from '#platform';
+import type { BookingRequest, SessionMarks } from './booking-request.entity';
+
+type Marks = BookingRequest['sessions'];
+
+export const overlap = (one: Interval, other: Interval): boolean =>
+  one.start.getTime() < other.end.getTime() && other.start.getTime() < one.end.getTime();
+
+/** Leaves out the sessions for which the caregiver is busy, and picks those to hold now. */
+export function markSessions(timetable: Timetable, busy: Interval[], now: Date): Marks {
+  const marks: Marks = {};
+  const free: Interval[] = [];
+  for (const session of firstTwelveWeeks(timetable, timetable.startsAt).sessions) {
+    if (!busy.some((stretch) => overlap(stretch, session))) free.push(session);
+    else marks[session.start.toISOString()] = { leftOut: true };
+  }
+  for (const { start } of heldAtConfirmation(free, now)) {
+    marks[start.toISOString()] = { heldAs: newId() };
+  }
+  return marks;
+}
+
+export function markedTimes(
+  timetable: Timetable,
+  marks: Marks,
+  from = timetable.startsAt
+): (Interval & SessionMarks)[] {
+  const { sessions } = firstTwelveWeeks(timetable, from);
+  return sessions.map((session) => ({ ...session, ...marks[session.start.toISOString()] }));
+}
+
+export function wantedTimes(timetable: Timetable, marks: Marks): (Interval & SessionMarks)[] {
+  return markedTimes(timetable, marks).filter(({ leftOut }) => !leftOut);
+}
+
+export function requestQuote(
+  job: Timetable & { rate: number },
+  marks: Marks
+): RouteOutput<typeof bookingRequestRoutes.quote> {
+  const times = markedTimes(job, marks);
+  const continues = firstTwelveWeeks(job, job.startsAt).nextStart !== null;
+  const held = times.filter(({ heldAs }) => heldAs);
+  return { ...quoteOf(job, times, continues), held: quoteOf(job, held, false).total };
+}
+
+/** Whoever is asked has a day, or until the first session starts. */
+export function answerBy(job: Job, { sessions }: BookingRequest, now: Date): Date {
+  const start = wantedTimes(job, sessions)[0]?.start ?? now;
+  const tomorrow = shifted(now, REQUEST_WAIT_MS);
+  return start < tomorrow ? start : tomorrow;
+}
+
+/** A deadline counts from its instant, whether or not the sweep has reached it. */
+export function assertUnanswered({ status, expiresAt }: Job, now: Date): void {
+  if (status === 'requested' && expiresAt && expiresAt > now) return;
+  throw Refusal.conflict(
+    'request_over',
+    status === 'filled' ? 'This request has become a booking.' : 'This request is no longer open.'
+  );
+}

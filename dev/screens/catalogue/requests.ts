@@ -1,0 +1,69 @@
+import { applicationRoutes, availabilityRoutes, bookingRequestRoutes } from '@tendnest/shared';
+import type { Phone } from '../../browser';
+import {
+  acceptApplicant,
+  bookSession,
+  CLIENT_ADDRESS,
+  metresNorthOf,
+  newClient,
+  newFreeCaregiver,
+  postJob,
+  requestBooking,
+} from '../../cast';
+import type { Catalogue } from '../scene';
+
+async function chooseFriday(phone: Phone): Promise<void> {
+  await phone.tap('Book Maya Okafor');
+  await phone.tap('Fri, Mar 5');
+}
+
+const catalogue: Catalogue = async ({ stack, app }) => {
+  const [dana, maya] = [await newClient(stack), await newFreeCaregiver(stack)];
+  const tom = await newFreeCaregiver(stack, { displayName: 'Tom Brennan' });
+  await app('best-matches', { as: dana, screen: 'Home' });
+  await bookSession(dana, maya, { start: '2027-03-03T18:00', rate: '17.00' });
+  await app('your-caregivers', { as: dana, screen: 'Home' });
+  await app('sheet', { as: dana, screen: 'Home', act: chooseFriday });
+  await app('sheet-details', {
+    as: dana,
+    screen: 'Home',
+    act: (phone) => chooseFriday(phone).then(() => phone.tap('Change the details')),
+  });
+
+  const address = { ...CLIENT_ADDRESS, ...metresNorthOf(CLIENT_ADDRESS, 40_000) };
+  const distant = await newClient(stack, { profile: { address } });
+  await bookSession(distant, maya, { start: '2027-03-05T14:30' });
+  const { id } = await requestBooking(dana, maya, { start: '2027-03-05T18:00' });
+  const request = { screen: 'BookingRequest', params: { requestId: id } } as const;
+  await app('waiting', { as: dana, ...request, fetches: true });
+  await app('on-jobs-tab', { as: maya, screen: 'JobsFeed' });
+  await app('received', { as: maya, ...request });
+  await app('name-rate', { as: maya, ...request, act: (phone) => phone.tap('Name another rate') });
+  const body = { rate: '26.00', note: 'I would need a taxi to get to you by six.' };
+  await maya.call(bookingRequestRoutes.counter, { params: { id }, body });
+  await app('countered', { as: dana, ...request });
+  await maya.call(bookingRequestRoutes.decline, { params: { id } });
+  await app('declined', { as: dana, ...request });
+
+  const visits = [1, 5].flatMap((weekday) => [
+    { weekday, startMin: 480, endMin: 510 },
+    { weekday, startMin: 1080, endMin: weekday === 5 ? 1110 : 1140 },
+  ]);
+  const walks = { start: '2027-03-08T00:00', durationMin: undefined, recurrence: { visits } };
+  const job = await postJob(dana, { ...walks, title: 'School runs' });
+  await tom.call(availabilityRoutes.addTimeOff, {
+    body: { start: '2027-04-01T12:00:00Z', end: '2027-04-20T12:00:00Z' },
+  });
+  await tom.call(applicationRoutes.apply, { params: job, body: { note: '', rate: '24.00' } });
+  const params = { jobId: job.id };
+  await app('applicant-terms', { as: dana, screen: 'JobDetail', params });
+  await app('edit-visits', {
+    as: dana,
+    screen: 'EditJob',
+    params,
+    act: (phone) => phone.control('Remove visit 2 on Monday').scrollIntoViewIfNeeded(),
+  });
+  const booking = await acceptApplicant(dana, maya, walks);
+  await app('weekly-price', { as: dana, screen: 'ConfirmPay', params: { bookingId: booking.id } });
+};
+export default catalogue;

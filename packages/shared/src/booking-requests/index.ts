@@ -1,0 +1,2 @@
+export * from './regulars';
+export * from './requests';
