@@ -4,7 +4,10 @@ import {
   newCaregiver,
   sampleVideo,
   setUsualWeek,
+  verifyBackgroundReport,
+  verifyByReference,
   verifyClaim,
+  verifyIdentity,
   type Member,
   type Operator,
 } from '../cast';
@@ -20,6 +23,7 @@ export async function seasonedCaregiver(stack: Stack, operator: Operator): Promi
     careTypes: ['nanny', 'babysitter'],
     yearsExperience: 9,
     hourlyRate: '24.00',
+    rates: { babysitter: '20.00' },
     languages: ['en', 'es'],
     hasCar: true,
     photos: await Promise.all(
@@ -29,16 +33,20 @@ export async function seasonedCaregiver(stack: Stack, operator: Operator): Promi
     ),
     video: await sampleVideo({ seconds: 42 }),
   });
+  await verifyIdentity(operator, maya);
+  await verifyBackgroundReport(operator, maya);
+  await verifyByReference(stack, operator, maya, {
+    details: 'Full days from four months old until they started preschool.',
+    tags: ['infants', 'twins'],
+  });
   for (const claim of [
     await addExperience(maya, {
-      details: 'Full days from four months old until they started preschool.',
-    }),
-    await addExperience(maya, {
       title: 'Preschool teacher',
+      tags: ['toddlers'],
       startMonth: '2017-09',
       endMonth: '2021-06',
     }),
-    await addCertification(maya, { expiresOn: '2028-05-31' }),
+    await addCertification(maya, { expiresOn: '2028-05-31', certificateType: 'child_cpr' }),
   ]) {
     await verifyClaim(operator, claim);
   }

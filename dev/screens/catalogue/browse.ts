@@ -9,8 +9,9 @@ import {
   newOperator,
   sampleVideo,
   setUsualWeek,
-  verifyCaregiver,
+  verifyByReference,
   verifyClaim,
+  verifyIdentity,
 } from '../../cast';
 import { samplePortrait } from '../../samples/portrait';
 import type { Catalogue } from '../scene';
@@ -40,7 +41,10 @@ async function filter(phone: Phone, highestRate: string): Promise<void> {
 }
 
 const catalogue: Catalogue = async ({ stack, app }) => {
-  const client = await newClient(stack, { profile: { languages: ['es'], budgetPerHour: '24.00' } });
+  const client = await newClient(stack, {
+    profile: { languages: ['es'], budgetPerHour: '24.00' },
+    dependants: [{ name: 'Theo', kind: 'child', ageYears: null, ageMonths: 7, notes: '' }],
+  });
   const browse = { as: client, screen: 'Browse' };
   const favourites = { as: client, screen: 'Favourites' };
   await app('nobody-nearby', { ...browse, fetches: true });
@@ -53,6 +57,8 @@ const catalogue: Catalogue = async ({ stack, app }) => {
       displayName,
       headline,
       hourlyRate: String(23 - index * 0.5),
+      careTypes: index % 2 === 0 ? ['nanny', 'babysitter'] : ['babysitter'],
+      rates: index === 2 ? { nanny: '24' } : {},
       languages: index % 4 === 0 ? ['en', 'es'] : ['en'],
       home: { lat: 43.662 + index * 0.011, lng: -70.26 },
       photos: [await samplePortrait(displayName)],
@@ -60,13 +66,17 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     });
     await setUsualWeek(caregiver);
     if (index > 2) continue;
-    const certification = await addCertification(caregiver);
+    const certification = await addCertification(caregiver, { certificateType: 'child_cpr' });
     await client.call(favouriteRoutes.set, {
       params: { id: caregiver.id },
       body: { favourite: true },
     });
     if (index === 1) continue;
-    await Promise.all([verifyClaim(operator, certification), verifyCaregiver(operator, caregiver)]);
+    await verifyClaim(operator, certification);
+    await verifyIdentity(operator, caregiver);
+    await verifyByReference(stack, operator, caregiver, {
+      tags: index === 0 ? ['infants'] : ['infants', 'toddlers', 'twins'],
+    });
     const rating = {
       ratingAvg: 4.9 - index / 10,
       ratingCount: 23 + 9 * index,
@@ -78,6 +88,26 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   }
 
   await app('results', browse);
+  await app('four-taps', {
+    ...browse,
+    async act(phone) {
+      for (const chip of ['Nanny', 'ID checked', 'Infants', 'Infant CPR']) await phone.tap(chip);
+    },
+  });
+  await app('words', {
+    ...browse,
+    async act(phone) {
+      await phone.tap('Search by name or words');
+      await phone.fill('Name or words', 'swimming');
+      await phone.seeNo('Lucía Ferrer');
+    },
+  });
+  await app('going-rates', {
+    as: await newCaregiver(stack, { careTypes: ['nanny', 'babysitter'], rates: { nanny: '23' } }),
+    screen: 'ProfileStep',
+    params: { step: 'offer' },
+    act: (phone) => phone.text('Years of experience').scrollIntoViewIfNeeded(),
+  });
   await app('ad', {
     ...browse,
     act: async (phone) => {

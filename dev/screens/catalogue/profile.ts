@@ -3,10 +3,13 @@ import type { Phone } from '../../browser';
 import {
   bookSession,
   completeSession,
+  invite,
   newCaregiver,
   newClient,
   newOperator,
+  postJob,
   reviewSession,
+  sendMessage,
 } from '../../cast';
 import { samplePortrait } from '../../samples/portrait';
 import type { Catalogue } from '../scene';
@@ -28,6 +31,13 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     stars: 5,
     text: 'Our two asked when Maya is coming back.',
   });
+  for (const family of [client, await newClient(stack), await newClient(stack)]) {
+    const start = shifted(stack.clock.now(), 72 * HOUR_MS);
+    if (family === client) await bookSession(family, maya, { start });
+    else await invite(family, await postJob(family, { start: shifted(start, 24 * HOUR_MS) }), maya);
+    await sendMessage(family, maya, 'Are you happy with a dog in the house?');
+    await sendMessage(maya, family, 'Very.');
+  }
 
   const profile = { as: client, screen: 'CaregiverProfile', params: { caregiverId: maya.id } };
   await app('top', { ...profile, fetches: true });
@@ -40,9 +50,11 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     ...profile,
     act: (phone) => phone.text('Has a car').scrollIntoViewIfNeeded(),
   });
-  await app('experience', { ...profile, act: scrollTo('Experience') });
-  await app('week', { ...profile, act: scrollTo('Usual week') });
-  await app('badge', { ...profile, act: (phone) => phone.tap(/^Verified experience/) });
+  await app('checks', { ...profile, act: scrollTo('Checked by Tendnest') });
+  await app('references', { ...profile, act: scrollTo('References') });
+  await app('rates', { ...profile, act: scrollTo('Rates') });
+  await app('week', { ...profile, act: scrollTo('Next two weeks') });
+  await app('badge', { ...profile, act: (phone) => phone.tap(/^Background report/) });
   await app('photos', { ...profile, act: (phone) => phone.tap('Enlarge photo 1 of 4') });
   await app('video-failed', {
     ...profile,

@@ -12,10 +12,22 @@ import {
   verifyByReference,
   verifyClaim,
 } from '@tendnest/dev/cast';
-import { caregiverRoutes, DAY_MS, MINUTE_MS, overviewRoute, searchRoutes } from '@tendnest/shared';
+import {
+  availabilityRoutes,
+  calendarDayAfter,
+  calendarDayOf,
+  caregiverRoutes,
+  DAY_MS,
+  instantOn,
+  MINUTE_MS,
+  overviewRoute,
+  searchRoutes,
+} from '@tendnest/shared';
 import { expect, test } from 'vitest';
 import { hoursAhead } from '../../support/bookings';
 import { stackForFile } from '../../support/stack';
+
+const ZONE = 'America/New_York';
 
 const stack = await stackForFile();
 const [client, operator] = await Promise.all([newClient(stack), newOperator(stack)]);
@@ -93,6 +105,31 @@ test("a card quotes a reference until there is a review, and loses a deleted fam
   expect(quote).toEqual({ text: `Juniper adores her.${' Wonderful.'.repeat(10)}…`, stars: 4 });
   await deleteAccount(author);
   expect((await cardOf(caregiver)).quote.text).toMatch(/^(?!.*Juniper).*adores her/);
+});
+
+test('free days follow the usual week and time off, and tell no reason', async () => {
+  const day = (ahead) => calendarDayAfter(calendarDayOf(stack.clock.now(), ZONE), ahead);
+  const slots = [1, 2, 3].map((ahead) => ({
+    weekday: new Date(day(ahead)).getUTCDay(),
+    startMin: 9 * 60,
+    endMin: 17 * 60,
+  }));
+  const caregiver = await newFreeCaregiver(stack, {}, slots);
+  for (const [ahead, until] of [
+    [1, 12 * 60],
+    [9, 16 * 60 + 45],
+  ]) {
+    const [start, end] = [0, until].map((minute) => instantOn(day(ahead), minute, ZONE));
+    await caregiver.call(availabilityRoutes.addTimeOff, {
+      body: { start, end, reason: 'Dentist' },
+    });
+  }
+  const overview = await overviewOf(caregiver);
+  expect(overview.freeDays.map(({ day }) => day)).toEqual([...Array(14).keys()].map(day));
+  expect(overview.freeDays.map(({ free }) => free).join(' ')).toBe(
+    'none part all all none none none none all none all none none none'
+  );
+  expect(JSON.stringify(overview)).not.toContain('Dentist');
 });
 
 test('the time to answer needs three families, and those left unanswered count', async () => {

@@ -18,3 +18,15 @@ export function rateFor<Amount>(
 ): Amount {
   return rates?.[careType] ?? hourlyRate;
 }
+
+/** The rate to show. With no type of care chosen, or one that is not offered, it is the lowest. */
+export function askedRate(
+  caregiver: Parameters<typeof rateFor<string>>[0] & { careTypes: CareType[] },
+  careType?: CareType | null
+): { amount: string; isLowest: boolean } {
+  const types =
+    careType && caregiver.careTypes.includes(careType) ? [careType] : caregiver.careTypes;
+  const rates = [...new Set(types.map((type) => rateFor(caregiver, type)))];
+  const [amount = caregiver.hourlyRate] = rates.sort((a, b) => Number(a) - Number(b));
+  return { amount, isLowest: rates.length > 1 };
+}

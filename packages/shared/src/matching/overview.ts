@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { availabilityRoutes } from '../availability';
 import { caregiverRoutes } from '../caregivers';
 import { dayField, defineRoute, EITHER_SIDE, idParams } from '../contract';
 import { reviewRoutes } from '../reviews';
@@ -17,6 +18,9 @@ const overviewSchema = z.object({
   /** Null for a caregiver's own profile, and for a paused one. */
   match: searchRoutes.match.response.nullable(),
   reputation: reviewRoutes.reputation.response,
+  week: availabilityRoutes.usualWeek.response,
+  /** Two weeks from today. */
+  freeDays: z.array(freeDaySchema),
   /** Most families' first message was answered within this. Null until there are enough of them. */
   answersWithinMinutes: z.int().nullable(),
 });

@@ -1,21 +1,29 @@
 import {
   careTypeNames,
+  daysOfWeekText,
+  dayText,
   hourlyRateField,
   languageNames,
   MINUTE_MS,
   nearDayText,
   numberText,
+  proofNames,
+  proofsForCare,
   shifted,
+  snapPosition,
   timeRangeText,
+  type CareType,
+  type Position,
+  type Proof,
   type SearchFilterName,
   type searchFiltersSchema,
 } from '@tendnest/shared';
 import type { z } from 'zod';
 
-type FilterQuery = z.input<typeof searchFiltersSchema>;
+export type FilterQuery = z.input<typeof searchFiltersSchema>;
 export type FilterChoices = {
-  [Name in keyof FilterQuery]-?: NonNullable<FilterQuery[Name]> | null;
-};
+  [Name in Exclude<keyof FilterQuery, keyof Position>]: NonNullable<FilterQuery[Name]> | null;
+} & { near: (Position & { town: string }) | null };
 
 interface Wording {
   rate: (amount: string) => string;
@@ -34,12 +42,17 @@ const FILTERS = {
     off: { careType: null },
     describe: ({ careType }) => careType && careTypeNames[careType],
   },
+  q: { off: { q: null }, describe: ({ q }) => q?.trim() },
+  near: { off: { near: null }, describe: ({ near }) => near && `Near ${near.town}` },
   when: {
-    off: { start: null, durationMin: 180 },
-    describe: ({ start, durationMin }, { timeZone, now }) => {
+    off: { start: null, durationMin: 180, weekdays: null },
+    describe: ({ start, durationMin, weekdays }, { timeZone, now }) => {
       if (!start || !durationMin) return null;
       const end = shifted(new Date(start), durationMin * MINUTE_MS);
-      return `${nearDayText(start, timeZone, now)}, ${timeRangeText(start, end, timeZone)}`;
+      const hours = timeRangeText(start, end, timeZone);
+      return weekdays?.length
+        ? `${daysOfWeekText(weekdays)}, ${hours}, from ${dayText(start, timeZone)}`
+        : `${nearDayText(start, timeZone, now)}, ${hours}`;
     },
   },
   distance: { off: { maxKm: null }, describe: ({ maxKm }) => maxKm && `Within ${maxKm} km` },
@@ -67,7 +80,7 @@ const FILTERS = {
   nonSmoker: { off: { nonSmoker: false }, describe: ({ nonSmoker }) => nonSmoker && 'Non-smoker' },
   hasCar: { off: { hasCar: false }, describe: ({ hasCar }) => hasCar && 'Has a car' },
   hasVideo: { off: { hasVideo: false }, describe: ({ hasVideo }) => hasVideo && 'Has a video' },
-} satisfies Partial<Record<SearchFilterName, Filter>>;
+} satisfies Record<Exclude<SearchFilterName, Proof> | 'near', Filter>;
 
 export const NO_FILTERS: FilterChoices = Object.assign(
   {},
@@ -81,13 +94,36 @@ export interface ActiveFilter {
 }
 
 export function activeFilters(choices: FilterChoices, wording: Wording): ActiveFilter[] {
-  return Object.entries<Filter>(FILTERS).flatMap(([name, { off, describe }]) => {
-    const label = describe(choices, wording);
-    return label ? { name, label, off } : [];
-  });
+  const proven = choices.proven ?? [];
+  return [
+    ...Object.entries<Filter>(FILTERS).flatMap(([name, { off, describe }]) => {
+      const label = describe(choices, wording);
+      return label ? { name, label, off } : [];
+    }),
+    ...proven.map((name) => ({
+      name,
+      label: proofNames[name],
+      off: { proven: proven.filter((other) => other !== name) },
+    })),
+  ];
 }
 
-export function filterQuery(choices: FilterChoices): FilterQuery {
-  const chosen = { ...choices, durationMin: choices.start && choices.durationMin };
-  return Object.fromEntries(Object.entries(chosen).filter(([, value]) => value));
+/** "Infants" would hide every pet sitter. */
+export function provenFor(careType: CareType | null, proven: Proof[] | null): Proof[] {
+  return (proven ?? []).filter((proof) => proofsForCare(careType).includes(proof));
+}
+
+export function filterQuery({ near, ...choices }: FilterChoices): FilterQuery {
+  const { q, start, durationMin, weekdays } = choices;
+  const chosen = {
+    ...choices,
+    q: q?.trim(),
+    durationMin: start && durationMin,
+    weekdays: start && weekdays,
+  };
+  const used = Object.entries(chosen).filter(([, value]) =>
+    Array.isArray(value) ? value.length > 0 : value
+  );
+  // Addresses of requests end up in proxy logs, so only the rough position goes in.
+  return { ...Object.fromEntries(used), ...(near && snapPosition(near)) };
 }

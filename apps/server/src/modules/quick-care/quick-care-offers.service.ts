@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import type { quickCareRoutes, RouteOutput } from '@tendnest/shared';
+import sql from 'sql-template-tag';
 import { lockCalendar } from '#modules/availability';
 import { BookingsService, CareSession } from '#modules/bookings';
-import { Caregiver } from '#modules/caregivers';
+import { isVerifiedFor } from '#modules/caregivers';
 import {
   CalendarFitViews,
   CaregiverJobViews,
@@ -106,10 +107,9 @@ export class QuickCareOffersService {
 
   private async assertMaySee(from: Queryable, job: Job, caregiverId: string): Promise<void> {
     if (!job.verifiedOnly) return;
-    const isVerified = await from.manager.existsBy(Caregiver, {
-      id: caregiverId,
-      fullyVerified: true,
-    });
+    const isVerified = await from.row(sql`
+      SELECT FROM caregivers c
+      WHERE c.id = ${caregiverId} AND ${isVerifiedFor(sql`c`, sql`${job.careType}::text`)}`);
     if (!isVerified) throw Refusal.notFound('job');
   }
 }

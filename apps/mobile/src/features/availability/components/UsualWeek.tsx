@@ -3,12 +3,12 @@ import {
   MONDAY_FIRST,
   slotsToSpans,
   weekdayText,
+  type UsualWeekSlots,
   type WeeklySlot,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Card, Column, Divider, Icon, Loaded, Row, Skeleton, Text } from '@/components';
-import { useUsualWeek } from '@/services/api/endpoints/availability';
+import { Card, Column, Divider, Icon, Row, Text } from '@/components';
 import { themed } from '@/theme';
 import { otherZoneName, weekLines } from '../weekHours';
 
@@ -59,31 +59,23 @@ function WeekChart({ slots }: { slots: WeeklySlot[] }): ReactElement {
   );
 }
 
-export function UsualWeek({ caregiverId }: { caregiverId: string }): ReactElement {
-  const week = useUsualWeek({ params: { id: caregiverId } });
-  const zone = week.data && otherZoneName(week.data.timeZone);
+export function UsualWeek({ slots, timeZone }: UsualWeekSlots): ReactElement {
+  if (slots.length === 0) return <Text colour="secondary">No usual hours yet.</Text>;
+  const zone = otherZoneName(timeZone);
   return (
-    <Loaded query={week} placeholder={<Skeleton cards={1} />}>
-      {({ slots }) =>
-        slots.length === 0 ? (
-          <Text colour="secondary">No usual hours yet.</Text>
-        ) : (
-          <Card>
-            <WeekChart slots={slots} />
-            <Divider />
-            <Column gap={6}>
-              {weekLines(slots).map(({ days, hours }) => (
-                <Row key={hours} justify="space-between" gap={4} wrap accessible>
-                  <Text variant="label">{days}</Text>
-                  <Text variant="small">{hours}</Text>
-                </Row>
-              ))}
-              {zone ? <Text variant="caption">Hours are in {zone}.</Text> : null}
-            </Column>
-          </Card>
-        )
-      }
-    </Loaded>
+    <Card>
+      <WeekChart slots={slots} />
+      <Divider />
+      <Column gap={6}>
+        {weekLines(slots).map(({ days, hours }) => (
+          <Row key={hours} justify="space-between" gap={4} wrap accessible>
+            <Text variant="label">{days}</Text>
+            <Text variant="small">{hours}</Text>
+          </Row>
+        ))}
+        {zone ? <Text variant="caption">Hours are in {zone}.</Text> : null}
+      </Column>
+    </Card>
   );
 }
 

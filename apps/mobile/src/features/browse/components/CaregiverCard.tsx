@@ -1,10 +1,13 @@
-import { roughDistanceText, type CaregiverCardReply } from '@tendnest/shared';
+import { askedRate, countText, roughDistanceText, type CaregiverCardReply } from '@tendnest/shared';
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Avatar, Card, Column, Fact, Icon, Picture, Pill, Row, Text } from '@/components';
 import { useStack } from '@/navigation';
 import { useMoney } from '@/services';
+import { useFamily } from '@/services/api/endpoints/family';
 import { corners, themed } from '@/theme';
+import { offeredProofs } from '../offeredProofs';
+import { useSearchChoices } from '../store';
 import { badgesOf, CaregiverRating, careTypesText } from './CaregiverMarks';
 import { FavouriteButton } from './FavouriteButton';
 
@@ -34,6 +37,19 @@ function Portrait({ caregiver, size }: Props & { size: number }): ReactElement {
   );
 }
 
+function Quote({ text, stars }: NonNullable<CaregiverCardReply['quote']>): ReactElement {
+  return (
+    <Column gap={0} style={useStyles().quote}>
+      <Text variant="small" colour="text" numberOfLines={2}>
+        “{text}”
+      </Text>
+      <Text variant="caption">
+        {stars === null ? 'From a reference' : `Latest review · ${countText(stars, 'star')}`}
+      </Text>
+    </Column>
+  );
+}
+
 export const CaregiverCard = memo(function CaregiverCard({
   caregiver,
   fromSearch,
@@ -41,9 +57,13 @@ export const CaregiverCard = memo(function CaregiverCard({
   const styles = useStyles();
   const { navigate } = useStack();
   const { width, fontScale } = useWindowDimensions();
-  const { id, displayName, headline, distanceM, reasons } = caregiver;
-  const rate = useMoney().rate(caregiver.hourlyRate);
-  const badges = badgesOf(caregiver);
+  const { id, displayName, headline, distanceM, reasons, quote } = caregiver;
+  const careType = useSearchChoices(({ filters }) => (fromSearch ? filters.careType : null));
+  const proven = useSearchChoices(({ filters }) => (fromSearch ? filters.proven : null));
+  const suited = useFamily({}, { enabled: false }).data?.suitedProofs;
+  const { amount, isLowest } = askedRate(caregiver, careType);
+  const rate = useMoney().rate(amount);
+  const badges = badgesOf(caregiver, [...(proven ?? []), ...offeredProofs(careType, suited)]);
   const isStacked = width / fontScale < 260;
 
   return (
@@ -69,18 +89,20 @@ export const CaregiverCard = memo(function CaregiverCard({
               {headline}
             </Text>
             <Text variant="small">
+              {isLowest && 'From '}
               <Text variant="strong">{rate}</Text> · {careTypesText(caregiver)}
             </Text>
           </Column>
-          <Portrait caregiver={caregiver} size={width < 360 ? 76 : 96} />
+          <Portrait caregiver={caregiver} size={width < 360 ? 100 : 128} />
         </Column>
         {badges.length > 0 && (
           <Row gap={6} wrap>
             {badges.map((badge) => (
-              <Pill key={badge.icon} {...badge} />
+              <Pill key={badge.label} {...badge} />
             ))}
           </Row>
         )}
+        {quote && <Quote {...quote} />}
         {reasons.length > 0 && (
           <Fact icon="checkmark-circle" colour="action">
             {reasons.join(' · ')}
@@ -97,6 +119,7 @@ export const CaregiverCard = memo(function CaregiverCard({
 const useStyles = themed((colours) => ({
   card: { gap: 10, padding: 12 },
   words: { alignSelf: 'stretch' },
+  quote: { paddingLeft: 10, borderLeftWidth: 3, borderLeftColor: colours.outline },
   besideHeart: { marginRight: 32 },
   heart: { position: 'absolute', top: 3, right: 3 },
   videoMark: {

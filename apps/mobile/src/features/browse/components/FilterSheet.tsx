@@ -1,4 +1,4 @@
-import { numberText, searchFiltersSchema } from '@tendnest/shared';
+import { MONDAY_FIRST, numberText, searchFiltersSchema, weekdayText } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -20,13 +20,16 @@ import {
   SwitchField,
   useSchemaForm,
 } from '@/components';
+import { AddressField, useTimeZoneAt } from '@/features/places';
 import { filterQuery, NO_FILTERS } from '../filters';
 import { changeFilters, useSearchChoices } from '../store';
+import { ProofChips } from './ProofChips';
 
 const choicesSchema = z.preprocess(filterQuery, searchFiltersSchema);
 
 const ANY = { value: null, label: 'Any' };
 const DISTANCES = [2, 5, 10, 25].map((value) => ({ value, label: `${value} km` }));
+const WEEKDAYS = MONDAY_FIRST.map((value) => ({ value, label: weekdayText(value) }));
 const RATINGS = [4, 4.5, 4.8].map((value) => ({
   value,
   label: `${numberText(value, 1)}+`,
@@ -34,20 +37,24 @@ const RATINGS = [4, 4.5, 4.8].map((value) => ({
 }));
 
 interface Props {
-  timeZone: string | undefined;
+  homeZone: string | undefined;
   onClose: () => void;
 }
 
-export function FilterSheet({ timeZone, onClose }: Props): ReactElement {
+export function FilterSheet({ homeZone, onClose }: Props): ReactElement {
   const form = useSchemaForm(choicesSchema, {
-    defaultValues: useSearchChoices(({ filters }) => filters),
+    defaultValues: { ...NO_FILTERS, ...useSearchChoices(({ filters }) => filters) },
     askBeforeLeaving: false,
     onSubmit: (choices) => {
       changeFilters(choices);
       onClose();
     },
   });
-  const start = useWatch({ control: form.control, name: 'start' });
+  const [start, careType, near] = useWatch({
+    control: form.control,
+    name: ['start', 'careType', 'near'],
+  });
+  const timeZone = useTimeZoneAt(near ?? undefined) ?? homeZone;
   return (
     <Sheet
       visible
@@ -73,7 +80,7 @@ export function FilterSheet({ timeZone, onClose }: Props): ReactElement {
         name="verifiedOnly"
         icon="shield-checkmark-outline"
         label="Verified only"
-        hint="Experience checked by us, with nothing pending. Not a criminal-record check."
+        hint="Experience in this care checked by us, with nothing pending. Not a criminal-record check."
       />
       <ChoiceField
         form={form}
@@ -81,16 +88,52 @@ export function FilterSheet({ timeZone, onClose }: Props): ReactElement {
         label="Type of care"
         options={[ANY, ...careTypeChoices]}
       />
+      <Field form={form} name="proven">
+        {({ value, onChange }) => (
+          <ProofChips careType={careType} value={value ?? []} onChange={onChange} />
+        )}
+      </Field>
       <StartField
         form={form}
         name="start"
         label="When"
         hint="Shows only caregivers who are free for the whole time."
-
         timeZone={timeZone}
         nullable
       />
-      {start ? <LengthField form={form} name="durationMin" label="How long?" /> : null}
+      {start ? (
+        <>
+          <LengthField form={form} name="durationMin" label="How long?" />
+          <ChoiceField
+            form={form}
+            name="weekdays"
+            label="Every week? Choose the days"
+            hint="Shows those who are free on each of them in the first week."
+            multiple
+            options={WEEKDAYS}
+          />
+        </>
+      ) : null}
+      <Column gap={0}>
+        <AddressField
+          form={form}
+          name="near"
+          label="Near another place"
+          hint="For someone who doesn't live with you."
+          areaOnly
+        />
+        {near && (
+          <Row>
+            <Button
+              variant="quiet"
+              compact
+              icon="home-outline"
+              label="Search near my home"
+              onPress={() => form.setValue('near', null, { shouldDirty: true })}
+            />
+          </Row>
+        )}
+      </Column>
       <Field form={form} name="maxKm" label="Lives within">
         {({ value, onChange }) => (
           <Segments

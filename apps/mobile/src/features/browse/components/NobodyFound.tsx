@@ -3,13 +3,22 @@ import type { ReactElement } from 'react';
 import { Column, Empty, ItemRow, Loaded, RowGroup } from '@/components';
 import { useStack } from '@/navigation';
 import { useNearMisses } from '@/services/api/endpoints/matching';
-import { filterQuery, NO_FILTERS, type ActiveFilter } from '../filters';
+import { NO_FILTERS, type ActiveFilter, type FilterQuery } from '../filters';
 import { changeFilters, useSearchChoices } from '../store';
 
+const caregiversText = (count: number): string =>
+  count < MOST_MISSES_COUNTED ? countText(count, 'caregiver') : `${count}+ caregivers`;
+
+interface Props {
+  query: FilterQuery;
+  active: ActiveFilter[];
+}
+
 /** Says which filter to loosen, and how many caregivers that would find. */
-export function NobodyFound({ active }: { active: ActiveFilter[] }): ReactElement {
+export function NobodyFound({ query, active }: Props): ReactElement {
   const { navigate } = useStack();
-  const misses = useNearMisses({ query: filterQuery(useSearchChoices().filters) });
+  const misses = useNearMisses({ query });
+  const near = useSearchChoices(({ filters }) => filters.near);
   return (
     <Loaded query={misses}>
       {({ items, unfiltered }) => {
@@ -17,8 +26,8 @@ export function NobodyFound({ active }: { active: ActiveFilter[] }): ReactElemen
           return (
             <Empty
               icon="people-outline"
-              title="No caregivers near you yet"
-              message="Post a job, and caregivers who join in your area will see it."
+              title={`No caregivers near ${near?.town ?? 'you'} yet`}
+              message="Post a job, and caregivers who join in the area will see it."
               action={{ label: 'Post a job', onPress: () => navigate('PostJob') }}
             />
           );
@@ -29,21 +38,20 @@ export function NobodyFound({ active }: { active: ActiveFilter[] }): ReactElemen
             .map(({ label, off }) => ({
               title: `Without “${label}”`,
               off,
-              finds: countText(count, 'caregiver'),
+              finds: caregiversText(count),
             }))
         );
-        const orMore = unfiltered === MOST_MISSES_COUNTED ? ' or more' : '';
         const all = {
           title: 'Without any filters',
-          off: NO_FILTERS,
-          finds: countText(unfiltered, 'caregiver') + orMore,
+          off: { ...NO_FILTERS, near },
+          finds: caregiversText(unfiltered),
         };
         return (
           <Column gap={0}>
             <Empty
               icon="search-outline"
               title="Nobody matches all of that"
-              message="Loosen your search to see who is near you."
+              message="Loosen your search to see who is nearby."
             />
             <RowGroup>
               {[...singles, ...(active.length > 1 ? [all] : [])].map(({ title, off, finds }) => (

@@ -1,82 +1,130 @@
-import type { SearchSort } from '@tendnest/shared';
-import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { careTypeChoices, Chip, ChipMenu, type Choice } from '@/components';
-import { GUTTER } from '@/theme';
-import { changeFilters, chooseSort, useSearchChoices } from '../store';
-import { FilterSheet } from './FilterSheet';
+import { careTypeTones, proofNames, SEARCH_WORDS_LENGTH, type Proof } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import {
+  careTypeChoices,
+  checkable,
+  Chip,
+  Icon,
+  IconButton,
+  Tappable,
+  Text,
+  TextBox,
+} from '@/components';
+import { corners, GUTTER, themed } from '@/theme';
+import { changeFilters, useSearchChoices } from '../store';
 
-const SORTS: (Choice<SearchSort> & { description: string })[] = [
-  {
-    value: 'best',
-    label: 'Best match',
-    icon: 'sparkles-outline',
-    description:
-      'Your needs, preferences and budget, with distance, checks and rating. Nobody can pay to rank higher.',
-  },
-  { value: 'distance', label: 'Nearest', icon: 'location-outline', description: 'From your home.' },
-  {
-    value: 'rating',
-    label: 'Top rated',
-    icon: 'star-outline',
-    description: 'Many happy families count for more than one perfect review.',
-  },
-  { value: 'rate', label: 'Lowest rate', icon: 'pricetag-outline', description: 'By the hour.' },
-];
+const STRIP = {
+  horizontal: true,
+  showsHorizontalScrollIndicator: false,
+  keyboardShouldPersistTaps: 'handled',
+} as const;
 
-interface Props {
-  filterCount: number;
-  timeZone: string | undefined;
-}
-
-/** Stays above the list: the filters, the order, and shortcuts to the most used. */
-export function SearchControls({ filterCount, timeZone }: Props): ReactElement {
-  const { sort, filters } = useSearchChoices();
-  const [isFiltering, setFiltering] = useState(false);
+function WordsBox({ q }: { q: string }): ReactElement {
   return (
-    <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.chips}
-      >
-        <Chip
-          icon="options-outline"
-          label={filterCount > 0 ? `Filters (${filterCount})` : 'Filters'}
-          selected={filterCount > 0}
-          onPress={() => setFiltering(true)}
-        />
-        <ChipMenu
-          label="Sort by"
-          icon="swap-vertical"
-          options={SORTS}
-          value={sort}
-          onChange={chooseSort}
-        />
-        {!filters.verifiedOnly && (
-          <Chip
-            icon="shield-checkmark-outline"
-            label="Verified"
-            onPress={() => changeFilters({ verifiedOnly: true })}
+    <View style={useStyles().words}>
+      <TextBox
+        label="Name or words"
+        placeholder="A name, or “twins”, “swimming”"
+        icon="search-outline"
+        autoFocus={q === ''}
+        autoCorrect={false}
+        returnKeyType="search"
+        maxLength={SEARCH_WORDS_LENGTH}
+        value={q}
+        onChangeText={(typed) => changeFilters({ q: typed })}
+        trailing={
+          <IconButton
+            icon="close"
+            label="Close the search"
+            colour="caption"
+            onPress={() => changeFilters({ q: null })}
           />
-        )}
-        {!filters.careType &&
-          careTypeChoices.map(({ value, label, icon }) => (
-            <Chip
-              key={value}
-              icon={icon}
-              label={label}
-              onPress={() => changeFilters({ careType: value })}
-            />
-          ))}
-      </ScrollView>
-      {isFiltering && <FilterSheet timeZone={timeZone} onClose={() => setFiltering(false)} />}
-    </>
+        }
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 2 },
-});
+function CareTypes(): ReactElement {
+  const styles = useStyles();
+  const chosen = useSearchChoices(({ filters }) => filters.careType);
+  return (
+    <ScrollView
+      {...STRIP}
+      role="group"
+      aria-label="Type of care"
+      contentContainerStyle={styles.types}
+    >
+      {careTypeChoices.map(({ value, label, icon }) => {
+        const isChosen = value === chosen;
+        return (
+          <Tappable
+            key={value}
+            role="checkbox"
+            aria-checked={isChosen}
+            aria-label={label}
+            onPress={() => changeFilters({ careType: isChosen ? null : value })}
+            style={[styles.type, isChosen && styles.chosenType]}
+          >
+            {icon && (
+              <Icon name={icon} size={20} colour={isChosen ? 'onAction' : careTypeTones[value]} />
+            )}
+            <Text variant="caption" colour={isChosen ? 'onAction' : 'text'} style={styles.typeName}>
+              {label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+/** Stays above the list: the words, the type of care, and the checks that suit this family. */
+export function SearchControls({ offered }: { offered: Proof[] }): ReactElement {
+  const styles = useStyles();
+  const { q, careType, proven } = useSearchChoices(({ filters }) => filters);
+  const group = {
+    multiple: true,
+    value: proven ?? [],
+    onChange: (chosen: Proof[]) => changeFilters({ proven: chosen }),
+  } as const;
+  return (
+    <View style={styles.controls}>
+      {typeof q === 'string' && <WordsBox q={q} />}
+      <CareTypes />
+      <ScrollView
+        {...STRIP}
+        key={careType}
+        role="group"
+        aria-label="Checked by Tendnest"
+        contentContainerStyle={styles.chips}
+      >
+        {offered.map((proof) => (
+          <Chip key={proof} label={proofNames[proof]} {...checkable<Proof>(group, proof)} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  controls: { gap: 4, paddingBottom: 4, borderBottomWidth: 1, borderBottomColor: colours.outline },
+  words: { paddingHorizontal: GUTTER, paddingBottom: 4 },
+  types: { flexGrow: 1, gap: 6, paddingHorizontal: GUTTER },
+  type: {
+    flexGrow: 1,
+    minWidth: 56,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 3,
+    paddingVertical: 7,
+    borderRadius: corners.control,
+    borderWidth: 1,
+    borderColor: colours.fieldOutline,
+    backgroundColor: colours.card,
+  },
+  chosenType: { borderColor: colours.action, backgroundColor: colours.action },
+  typeName: { fontWeight: '600' },
+  chips: { gap: 8, paddingHorizontal: GUTTER },
+}));

@@ -1,18 +1,21 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { CaregiverCardReply } from '@tendnest/shared';
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Chip, Column, IconButton, PagedList, Screen } from '@/components';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Column, IconButton, PagedList, Screen, useSettled } from '@/components';
 import { AdSlot } from '@/features/ads';
+import { useTimeZoneAt } from '@/features/places';
 import { useStack } from '@/navigation';
 import { useMoney, useNow } from '@/services';
 import { useFamily } from '@/services/api/endpoints/family';
 import { useCaregiverSearch } from '@/services/api/endpoints/matching';
 import { CaregiverCard } from '../components/CaregiverCard';
+import { FilterSheet } from '../components/FilterSheet';
+import { ListControls } from '../components/ListControls';
 import { NobodyFound } from '../components/NobodyFound';
 import { SearchControls } from '../components/SearchControls';
-import { activeFilters, filterQuery, NO_FILTERS, type ActiveFilter } from '../filters';
-import { changeFilters, forgetPassedTime, useSearchChoices } from '../store';
+import { activeFilters, filterQuery } from '../filters';
+import { offeredProofs } from '../offeredProofs';
+import { changeFilters, leavePassedTime, useSearchChoices } from '../store';
 
 const CARDS_PER_AD = 10;
 
@@ -28,65 +31,61 @@ function renderRow({ item, index }: ListRenderItemInfo<CaregiverCardReply>): Rea
   );
 }
 
-function FilterChips({ active }: { active: ActiveFilter[] }): ReactElement {
-  return (
-    <View style={styles.chips}>
-      {active.map(({ name, label, off }) => (
-        <Chip key={name} label={label} removable onPress={() => changeFilters(off)} />
-      ))}
-      {active.length > 1 && (
-        <Button
-          variant="quiet"
-          compact
-          label="Clear all"
-          onPress={() => changeFilters(NO_FILTERS)}
-        />
-      )}
-    </View>
-  );
-}
-
 export function BrowseScreen(): ReactElement {
   const { navigate } = useStack();
   const { sort, filters } = useSearchChoices();
-  const profile = useFamily().data?.profile;
-  const query = { ...filterQuery(filters), sort };
+  const { profile, suitedProofs } = useFamily().data ?? {};
+  const [isFiltering, setFiltering] = useState(false);
+  const asked = filterQuery({ ...filters, q: useSettled(filters.q ?? '') });
+  const query = { ...asked, sort };
   const caregivers = useCaregiverSearch({ query });
   const now = useNow();
-  const active = activeFilters(filters, {
-    rate: useMoney().rate,
-    timeZone: profile?.timeZone,
-    now,
-  });
-  useEffect(() => forgetPassedTime(now), [now]);
+  const zoneElsewhere = useTimeZoneAt(filters.near ?? undefined);
+  const timeZone = filters.near ? zoneElsewhere : profile?.timeZone;
+  const town = (filters.near ?? profile?.address)?.town;
+  const active = activeFilters(filters, { rate: useMoney().rate, timeZone, now });
+  const offered = offeredProofs(filters.careType, suitedProofs);
+  useEffect(() => leavePassedTime(now, timeZone), [now, timeZone]);
 
   return (
     <Screen
       title="Browse"
-      subtitle={profile ? `Near ${profile.address.town}` : undefined}
+      subtitle={town && `Near ${town}`}
       actions={
-        <IconButton
-          icon="heart-outline"
-          label="Favourites"
-          onPress={() => navigate('Favourites')}
-        />
+        <>
+          <IconButton
+            icon="search-outline"
+            label="Search by name or words"
+            onPress={() => changeFilters({ q: filters.q ?? '' })}
+          />
+          <IconButton
+            icon="options-outline"
+            label={active.length > 0 ? `Filters (${active.length})` : 'Filters'}
+            count={active.length}
+            onPress={() => setFiltering(true)}
+          />
+          <IconButton
+            icon="heart-outline"
+            label="Favourites"
+            onPress={() => navigate('Favourites')}
+          />
+        </>
       }
       scroll={false}
     >
-      <SearchControls filterCount={active.length} timeZone={profile?.timeZone} />
+      <SearchControls offered={offered} />
       <PagedList
         // Another search starts from its top.
         key={JSON.stringify(query)}
         query={caregivers}
         renderItem={renderRow}
         getItemType={rowType}
-        header={active.length > 0 ? <FilterChips active={active} /> : undefined}
-        empty={<NobodyFound active={active} />}
+        header={<ListControls active={active} shownAbove={['q', 'careType', ...offered]} />}
+        empty={<NobodyFound query={asked} active={active} />}
       />
+      {isFiltering && (
+        <FilterSheet homeZone={profile?.timeZone} onClose={() => setFiltering(false)} />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginTop: -8, marginBottom: -4 },
-});

@@ -1,7 +1,9 @@
 import { caregiverAreaSchema, SERVICE_RADIUS_LIMIT_KM } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Button, ItemRow, NumberField, RowGroup } from '@/components';
 import { AddressField } from '@/features/places';
+import { GoingRates } from '../components/GoingRates';
 import { FormStep, type StepProps } from './StepFrame';
 import { useStepForm } from './useStepForm';
 
@@ -15,6 +17,7 @@ export function AreaStep(step: StepProps): ReactElement {
     radiusKm,
     home: undefined,
   });
+  const home = useWatch({ control: form.control, name: 'home' });
   return (
     <FormStep {...step} form={form}>
       {asksForHome ? (
@@ -45,6 +48,7 @@ export function AreaStep(step: StepProps): ReactElement {
         suffix="km"
         hint={`From 1 to ${SERVICE_RADIUS_LIMIT_KM} km. You see jobs, and families find you, within this distance.`}
       />
+      {home && <GoingRates careTypes={step.profile.careTypes} near={home} />}
     </FormStep>
   );
 }

@@ -3,7 +3,7 @@ import { videoLengthText, type IntroVideo } from '@tendnest/shared';
 import { useCallback, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Video from 'react-native-video';
-import { Card, Empty, Icon, Picture, Tappable, Text } from '@/components';
+import { Button, Icon, Picture, Tappable, Text } from '@/components';
 import { onServer, useHasConnection } from '@/services';
 import { corners, themed, useColours } from '@/theme';
 
@@ -12,6 +12,7 @@ const TALLEST_SHAPE = 4 / 5;
 
 export interface Playable {
   play: () => void;
+  stop: () => void;
 }
 
 interface Props {
@@ -19,10 +20,12 @@ interface Props {
   video: IntroVideo;
   /** Stands in until the server has made a poster. */
   coverUrl?: string;
+  /** Takes the shape of its parent, and not of the video. */
+  fills?: boolean;
 }
 
 /** Loads nothing but its poster until it is pressed, and stops when its screen is covered. */
-export function VideoPlayer({ ref, video, coverUrl }: Props): ReactElement {
+export function VideoPlayer({ ref, video, coverUrl, fills }: Props): ReactElement {
   const styles = useStyles();
   const { onHero } = useColours();
   const isOnline = useHasConnection();
@@ -32,28 +35,24 @@ export function VideoPlayer({ ref, video, coverUrl }: Props): ReactElement {
   function play(): void {
     if (phase !== 'playing') setPhase(isOnline ? 'loading' : 'failed');
   }
-  useImperativeHandle(ref, () => ({ play }));
+  useImperativeHandle(ref, () => ({ play, stop: () => setPhase('resting') }));
 
   const poster = video.posterUrl ?? coverUrl;
   const length = videoLengthText(video.durationSeconds);
-  const frame = [
-    styles.frame,
-    { aspectRatio: Math.max(TALLEST_SHAPE, video.width / video.height) },
-  ];
+  const shape = { aspectRatio: Math.max(TALLEST_SHAPE, video.width / video.height) };
+  const frame = [styles.frame, fills ? styles.filling : phase !== 'failed' && shape];
 
   if (phase === 'failed') {
     return (
-      <Card>
-        <Empty
-          icon="videocam-off-outline"
-          tone="warning"
-          title="This video didn't play"
-          message={
-            isOnline ? 'It may be a weak connection.' : "You're offline. Connect to watch it."
-          }
-          action={{ label: 'Try again', onPress: play }}
-        />
-      </Card>
+      <View style={[frame, styles.failed]}>
+        <Text variant="subheading" colour="onHero" align="center">
+          This video didn't play
+        </Text>
+        <Text variant="small" colour="onHero" align="center">
+          {isOnline ? 'It may be a weak connection.' : "You're offline. Connect to watch it."}
+        </Text>
+        <Button compact label="Try again" onPress={play} />
+      </View>
     );
   }
   if (phase === 'resting') {
@@ -116,6 +115,8 @@ const useStyles = themed((colours) => ({
     borderRadius: corners.card,
     backgroundColor: colours.stage,
   },
+  filling: { flex: 1, borderRadius: 0 },
+  failed: { gap: 8, padding: 16 },
   video: { position: 'absolute', width: '100%', height: '100%' },
   play: {
     width: 64,

@@ -1,133 +1,96 @@
 import {
   countText,
+  DAY_MINUTES,
   numberText,
   roughDistanceText,
   type CaregiverCardReply,
   type CaregiverSummaryReply,
-  type ColourName,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { Card, Column, Fact, Icon, Row, Tappable, Text, type Glyph } from '@/components';
+import { Column, Fact, Icon, Pill, Row, Tappable, Text } from '@/components';
 import { careTypesText } from '@/features/browse';
 import { useStack } from '@/navigation';
-import { themed } from '@/theme';
+import { corners, themed } from '@/theme';
 
-interface KeyFigure {
-  icon: Glyph;
-  colour: ColourName;
-  value: string;
-  label: string;
-  opensReviews?: boolean;
+function waitText(minutes: number): string {
+  if (minutes < 60) return countText(minutes, 'minute');
+  if (minutes < DAY_MINUTES) return minutes === 60 ? 'an hour' : countText(minutes / 60, 'hour');
+  return minutes === DAY_MINUTES ? 'a day' : countText(minutes / DAY_MINUTES, 'day');
 }
 
-/** Rounds down, so that it never claims more than was checked. */
-function shortSpan(months: number): string {
-  return months < 12 ? `${months} mo` : countText(Math.floor(months / 12), 'yr');
-}
-
-function keyFigures(caregiver: CaregiverSummaryReply): KeyFigure[] {
-  const { ratingAvg, ratingCount, verifiedExperience, verifiedMonths, yearsExperience } = caregiver;
-  return [
-    ratingAvg === null
-      ? { icon: 'sparkles', colour: 'info', value: 'New', label: 'no reviews yet' }
-      : {
-          icon: 'star',
-          colour: 'star',
-          value: numberText(ratingAvg, 1),
-          label: countText(ratingCount, 'review'),
-          opensReviews: true,
-        },
-    {
-      icon: 'briefcase-outline',
-      colour: 'caption',
-      value: yearsExperience === 0 ? '< 1 yr' : countText(yearsExperience, 'yr'),
-      label: 'self-reported',
-    },
-    verifiedExperience
-      ? {
-          icon: 'shield-checkmark',
-          colour: 'success',
-          value: shortSpan(verifiedMonths),
-          label: 'verified',
-        }
-      : { icon: 'shield-outline', colour: 'caption', value: 'None', label: 'verified' },
-  ];
-}
-
-function FigureWords({ icon, colour, value, label, opensReviews }: KeyFigure): ReactElement {
+function Rating({ id, ratingAvg, ratingCount }: CaregiverSummaryReply): ReactElement {
   const styles = useStyles();
+  const { navigate } = useStack();
+  if (ratingAvg === null) return <Pill tone="info" icon="sparkles" label="New" />;
+  const [stars, reviews] = [numberText(ratingAvg, 1), countText(ratingCount, 'review')];
   return (
-    <>
-      <Row gap={5}>
-        <Icon name={icon} size={16} colour={colour} />
-        <Text variant="subheading">{value}</Text>
+    <Tappable
+      aria-label={`${stars} stars from ${reviews}`}
+      onPress={() => navigate('CaregiverReviews', { caregiverId: id })}
+      style={styles.rating}
+    >
+      <Row gap={4}>
+        <Icon name="star" size={16} colour="star" />
+        <Text variant="subheading">{stars}</Text>
       </Row>
-      <Text variant="caption" align="center" style={opensReviews && styles.link}>
-        {label}
+      <Text variant="caption" colour="action">
+        {reviews}
       </Text>
-    </>
+    </Tappable>
   );
 }
 
 interface Props {
   caregiver: CaregiverSummaryReply;
   /** How this caregiver suits the family that is looking. */
-  match: Pick<CaregiverCardReply, 'distanceM' | 'reasons'> | undefined;
+  match: Pick<CaregiverCardReply, 'distanceM' | 'reasons'> | null | undefined;
+  answersWithinMinutes: number | null | undefined;
 }
 
-export function Introduction({ caregiver, match }: Props): ReactElement {
+export function Introduction({ caregiver, match, answersWithinMinutes }: Props): ReactElement {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const { navigate } = useStack();
-  const fitsAcross = width / fontScale >= 300;
   const place = [caregiver.town, match && `${roughDistanceText(match.distanceM)} away`];
   return (
-    <>
-      <Column gap={4}>
-        <Text variant="overline" colour="action">
-          {careTypesText(caregiver)}
-        </Text>
-        <Text variant="title" role="heading">
-          {caregiver.displayName}
-        </Text>
-        <Text colour="secondary">{caregiver.headline}</Text>
-        <Column gap={4} style={styles.facts}>
-          <Fact icon="location-outline">{place.filter(Boolean).join(' · ')}</Fact>
-          {match && match.reasons.length > 0 && (
-            <Fact icon="checkmark-circle" colour="action">
-              {match.reasons.join(' · ')}
-            </Fact>
-          )}
+    <Column gap={4}>
+      <Row justify="space-between" wrap>
+        <Column gap={2} style={styles.name}>
+          <Text variant="overline" colour="action">
+            {careTypesText(caregiver)}
+          </Text>
+          <Text variant="title" role="heading">
+            {caregiver.displayName}
+          </Text>
         </Column>
+        <Rating {...caregiver} />
+      </Row>
+      <Text colour="secondary">{caregiver.headline}</Text>
+      <Column gap={4} style={styles.facts}>
+        <Fact icon="location-outline">{place.filter(Boolean).join(' · ')}</Fact>
+        {answersWithinMinutes ? (
+          <Fact icon="chatbubble-ellipses-outline">
+            Usually answers within {waitText(answersWithinMinutes)}
+          </Fact>
+        ) : null}
+        {match && match.reasons.length > 0 && (
+          <Fact icon="checkmark-circle" colour="action">
+            {match.reasons.join(' · ')}
+          </Fact>
+        )}
       </Column>
-      <Card style={fitsAcross && styles.across}>
-        {keyFigures(caregiver).map((figure, index) => {
-          const look = fitsAcross ? [styles.third, index > 0 && styles.ruled] : styles.line;
-          return figure.opensReviews ? (
-            <Tappable
-              key={figure.icon}
-              style={look}
-              onPress={() => navigate('CaregiverReviews', { caregiverId: caregiver.id })}
-            >
-              <FigureWords {...figure} />
-            </Tappable>
-          ) : (
-            <View key={figure.icon} accessible style={look}>
-              <FigureWords {...figure} />
-            </View>
-          );
-        })}
-      </Card>
-    </>
+    </Column>
   );
 }
 
 const useStyles = themed((colours) => ({
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
   facts: { marginTop: 4 },
-  link: { color: colours.action, textDecorationLine: 'underline' },
-  across: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: 12 },
-  third: { flex: 1, alignItems: 'center' },
-  ruled: { borderLeftWidth: 1, borderLeftColor: colours.outline },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  rating: {
+    alignItems: 'center',
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderRadius: corners.control,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    backgroundColor: colours.card,
+  },
 }));

@@ -1,25 +1,25 @@
-import { type CaregiverSummaryReply } from '@tendnest/shared';
+import { askedRate, type CaregiverSummaryReply, type CareType } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button, IconButton, PriceBar } from '@/components';
 import { AcceptButton, canInviteTo, InviteSheet } from '@/features/jobs';
 import { useStack } from '@/navigation';
 import { useHasConnection, useMoney } from '@/services';
-import { useThread } from '@/services/api/endpoints/chat';
 import { useOpenJobs } from '@/services/api/endpoints/jobs';
 import { pendingAmong } from '../pendingJob';
 
 interface Props {
   caregiver: CaregiverSummaryReply;
+  /** The one that was searched for. */
+  careType?: CareType;
   isPaused: boolean;
 }
 
-export function InviteBar({ caregiver, isPaused }: Props): ReactElement {
+export function InviteBar({ caregiver, careType, isPaused }: Props): ReactElement {
   const { navigate } = useStack();
   const { width, fontScale } = useWindowDimensions();
   const isOnline = useHasConnection();
-  // Read now, so that Message opens the chat without a wait.
-  useThread({ params: { personId: caregiver.id } });
+  const asked = askedRate(caregiver, careType);
   const [inviting, setInviting] = useState(false);
   const { rate } = useMoney();
   const jobs = useOpenJobs({ params: { id: caregiver.id } });
@@ -38,8 +38,8 @@ export function InviteBar({ caregiver, isPaused }: Props): ReactElement {
   return (
     <>
       <PriceBar
-        price={rate(applied?.rate ?? caregiver.hourlyRate)}
-        caption={applied && 'your rate'}
+        price={rate(applied?.rate ?? asked.amount)}
+        caption={applied ? 'your rate' : asked.isLowest ? 'and up' : undefined}
       >
         {width / fontScale >= 360 ? (
           <Button variant="secondary" label="Message" onPress={openChat} />

@@ -1,70 +1,59 @@
-import { firstNameOf } from '@tendnest/shared';
-import { useRef, useState, type ReactElement } from 'react';
-import { View, type ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { askedRate, firstNameOf } from '@tendnest/shared';
+import { useState, type ReactElement } from 'react';
 import { Button, Loaded, Notice, PriceBar, Screen, Section, Skeleton } from '@/components';
 import { UsualWeek } from '@/features/availability';
 import { cachedCard, FavouriteButton, filterQuery, searchedFor } from '@/features/browse';
-import { VideoPlayer, type Playable } from '@/features/media';
 import { SafetyMenu } from '@/features/moderation';
 import { ReviewsOverview } from '@/features/reviews';
 import type { PropsOf } from '@/navigation';
 import { isWithheld, useMe, useMoney } from '@/services';
-import { useCaregiverProfile } from '@/services/api/endpoints/caregivers';
-import { useMatch } from '@/services/api/endpoints/matching';
+import { useOverview } from '@/services/api/endpoints/matching';
 import { About } from '../components/About';
-import { Badges } from '../components/Badges';
-import { CheckSheet, type CheckTopic } from '../components/CheckSheet';
-import { Credentials } from '../components/Credentials';
+import { Checks } from '../components/Checks';
+import { FreeDays } from '../components/FreeDays';
 import { Gallery } from '../components/Gallery';
 import { Introduction } from '../components/Introduction';
 import { InviteBar } from '../components/InviteBar';
 import { PendingJob } from '../components/PendingJob';
+import { Rates } from '../components/Rates';
+import { References } from '../components/References';
 
 function CaregiverProfile({ route, navigation }: PropsOf<'CaregiverProfile'>): ReactElement {
   const { caregiverId, fromSearch } = route.params;
   const isOwn = useMe().id === caregiverId;
   const { rate } = useMoney();
-  const animated = !useReducedMotion();
-  const query = useCaregiverProfile({ params: { id: caregiverId } });
+  const [search] = useState(() => (fromSearch ? filterQuery(searchedFor()) : {}));
+  const query = useOverview({ params: { id: caregiverId }, query: search });
   const [card] = useState(() => cachedCard(caregiverId));
-  const match = useMatch(
-    { params: { id: caregiverId }, query: fromSearch ? filterQuery(searchedFor()) : {} },
-    { enabled: !isOwn }
-  );
-  const [topic, setTopic] = useState<CheckTopic>();
-  const scroller = useRef<ScrollView>(null);
-  const player = useRef<Playable>(null);
-  const videoTop = useRef(0);
 
-  const profile = query.data;
+  const { profile, match, answersWithinMinutes } = query.data ?? {};
   // The card that was tapped holds the whole header, so that shows before the profile arrives.
   const caregiver = isWithheld(query.error) ? undefined : (profile ?? card);
   // Its reasons may be old, or another search's.
-  const suits = match.isSuccess ? match.data : card && { ...card, reasons: [] };
+  const suits = profile ? match : card && { ...card, reasons: [] };
   const video = profile?.video;
   const name = caregiver ? firstNameOf(caregiver) : 'Profile';
-
-  function watch(): void {
-    scroller.current?.scrollTo({ y: videoTop.current, animated });
-    player.current?.play();
-  }
 
   const reportPhoto = (subjectId: string): void =>
     navigation.navigate('Report', { kind: 'photo', subjectId });
 
   const footer = isOwn
     ? caregiver && (
-        <PriceBar price={rate(caregiver.hourlyRate)}>
+        <PriceBar price={rate(askedRate(caregiver).amount)}>
           <Button grow variant="secondary" label="Back to editing" onPress={navigation.goBack} />
         </PriceBar>
       )
-    : caregiver && <InviteBar caregiver={caregiver} isPaused={profile?.paused ?? false} />;
+    : caregiver && (
+        <InviteBar
+          caregiver={caregiver}
+          careType={search.careType}
+          isPaused={profile?.paused ?? false}
+        />
+      );
 
   return (
     <Screen
       title={isOwn ? 'As families see it' : name}
-      scrollRef={scroller}
       refreshable
       footer={footer}
       actions={
@@ -90,38 +79,29 @@ function CaregiverProfile({ route, navigation }: PropsOf<'CaregiverProfile'>): R
           <Gallery
             caregiver={caregiver}
             photos={profile?.photos}
-            onWatch={video ? watch : undefined}
+            video={video}
             onReport={isOwn ? undefined : reportPhoto}
           />
-          <Introduction caregiver={caregiver} match={suits} />
+          <Introduction
+            caregiver={caregiver}
+            match={suits}
+            answersWithinMinutes={answersWithinMinutes}
+          />
           {!isOwn && <PendingJob caregiver={caregiver} />}
-          <Badges caregiver={caregiver} onOpen={setTopic} />
         </>
       )}
       <Loaded query={query} placeholder={<Skeleton cards={caregiver ? 2 : 4} />}>
-        {(loaded) => (
+        {({ profile: loaded, reputation, freeDays, week }) => (
           <>
-            {video && (
-              <View onLayout={({ nativeEvent }) => (videoTop.current = nativeEvent.layout.y)}>
-                <Section title={`Meet ${firstNameOf(loaded)}`}>
-                  <VideoPlayer
-                    key={video.id}
-                    ref={player}
-                    video={video}
-                    coverUrl={loaded.photos[0]?.url}
-                  />
-                </Section>
-              </View>
-            )}
+            <Checks profile={loaded} />
+            <ReviewsOverview caregiverId={caregiverId} reputation={reputation} />
+            <References profile={loaded} />
             <About profile={loaded} />
-            <Credentials profile={loaded} onOpen={setTopic} />
+            <FreeDays days={freeDays} />
             <Section title="Usual week">
-              <UsualWeek caregiverId={caregiverId} />
+              <UsualWeek {...week} />
             </Section>
-            <ReviewsOverview caregiverId={caregiverId} />
-            {topic && (
-              <CheckSheet topic={topic} profile={loaded} onClose={() => setTopic(undefined)} />
-            )}
+            <Rates caregiver={loaded} />
           </>
         )}
       </Loaded>

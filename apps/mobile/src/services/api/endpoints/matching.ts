@@ -1,5 +1,14 @@
-import { favouriteRoutes, feedRoute, MINUTE_MS, searchRoutes } from '@tendnest/shared';
+import {
+  caregiverRoutes,
+  favouriteRoutes,
+  feedRoute,
+  MINUTE_MS,
+  overviewRoute,
+  searchRoutes,
+} from '@tendnest/shared';
 import { amend } from '../amendments';
+import { keyOf, queryClient } from '../cache';
+import { call } from '../client';
 import { readsPages } from '../pages';
 import { reads } from '../reads';
 import { writes } from '../writes';
@@ -9,11 +18,26 @@ const CARDS = ['family', 'people', 'reviews'] as const;
 export const useCaregiverSearch = readsPages(searchRoutes.caregivers, {
   shows: [...CARDS, 'sessions'],
 });
-export const useMatch = reads(searchRoutes.match, { shows: CARDS, fresh: 'once' });
+export const useOverview = reads(
+  overviewRoute,
+  { shows: [...CARDS, 'profile', 'availability', 'sessions'], fresh: 'once' },
+  async (request = {}) => {
+    const overview = await call(overviewRoute, request);
+    // The forms that open from a profile start from it, and need not wait.
+    const profileKey = keyOf(caregiverRoutes.profile, { params: request.params });
+    queryClient.setQueryData(profileKey, overview.profile);
+    return overview;
+  }
+);
+export const useGoingRates = reads(searchRoutes.goingRates, {
+  shows: ['profile'],
+  fresh: 'minutes',
+});
 export const useNearMisses = reads(searchRoutes.nearMisses, { shows: [...CARDS, 'sessions'] });
 export const useFavourites = readsPages(favouriteRoutes.list, { shows: [...CARDS, 'favourites'] });
 export const useFavouriteIds = reads(favouriteRoutes.ids, {
   shows: ['favourites', 'people'],
+  fresh: 'minutes',
 });
 export const useSetFavourite = writes(favouriteRoutes.set, {
   changes: ['favourites'],

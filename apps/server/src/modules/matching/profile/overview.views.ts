@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DAY_MS, shifted, type overviewRoute, type SearchFilters } from '@tendnest/shared';
 import sql, { raw } from 'sql-template-tag';
+import { FreeDaysViews, UsualWeeksService } from '#modules/availability';
 import { ProfileViews } from '#modules/caregivers';
 import { PublicReviewViews } from '#modules/reviews';
 import { Clock, DatabaseService, type Caller, type Reply } from '#platform';
@@ -17,18 +18,22 @@ export class OverviewViews {
     private readonly clock: Clock,
     private readonly profiles: ProfileViews,
     private readonly search: CaregiverSearchService,
-    private readonly reviews: PublicReviewViews
+    private readonly reviews: PublicReviewViews,
+    private readonly weeks: UsualWeeksService,
+    private readonly days: FreeDaysViews
   ) {}
 
   async read(viewer: Caller, id: string, filters: SearchFilters): Reply<typeof overviewRoute> {
     const profile = await this.profiles.asFamiliesSeeIt(id, viewer);
-    const [match, reputation, waits] = await Promise.all([
+    const [match, reputation, week, freeDays, waits] = await Promise.all([
       this.search.matchIfAny(viewer.id, id, filters),
       this.reviews.reputation(viewer, id),
+      this.weeks.read(id, viewer),
+      this.days.nextTwoWeeks(id),
       this.firstAnswerWaits(id),
     ]);
     const answersWithinMinutes = usualAnswerMinutes(waits);
-    return { profile, match, reputation, answersWithinMinutes };
+    return { profile, match, reputation, week, freeDays, answersWithinMinutes };
   }
 
   /** The minutes that each family's first message waited. One left for a day counts against her. */
