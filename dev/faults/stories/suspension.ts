@@ -20,7 +20,7 @@ export default {
     await timeline.until(until);
     const request = { params: { id }, body: { reason: 'The reports were mistaken.' } };
     await world.tapsOf().maybeTwice(() => operator.call(memberOperatorRoutes.reinstate, request));
-    // Their tries at signing in meanwhile may have used up the hour's allowance.
+    // A request of theirs may have been refused in this same instant.
     await timeline.pass(1);
     lockedOut.delete(member);
     return true;
