@@ -21,7 +21,9 @@ async function middleOf(control) {
 
 test('a double click or keystroke on Verify decides one claim', async () => {
   const caregiver = await cast.newCaregiver(stack);
-  for (const title of ['Au pair', 'Night nanny']) await cast.addExperience(caregiver, { title });
+  for (const title of ['Au pair', 'Night nanny', 'Tutor']) {
+    await cast.addExperience(caregiver, { title });
+  }
   const desk = await browser.openConsole(operator, '/verification');
   const decisions = [];
   desk.page.on(
@@ -35,11 +37,18 @@ test('a double click or keystroke on Verify decides one claim', async () => {
   await desk.see(`${caregiver.displayName}: Night nanny`);
   await setStopwatch(desk, 1e6 + 300);
   await desk.page.mouse.click(...spot);
-  await desk.page.keyboard.press('c');
   await desk.settle();
   expect(decisions).toHaveLength(1);
 
   await setStopwatch(desk, 1e6 + 2000);
+  await desk.page.keyboard.press('c');
+  await desk.see(`${caregiver.displayName}: Tutor`);
+  await setStopwatch(desk, 1e6 + 2300);
+  await desk.page.keyboard.press('c');
+  await desk.settle();
+  expect(decisions).toHaveLength(2);
+
+  await setStopwatch(desk, 1e6 + 4000);
   await desk.page.mouse.click(...spot);
   await desk.see('Nothing to verify');
   expect((await operator.call(verificationRoutes.queue)).items).toEqual([]);

@@ -20,8 +20,6 @@ const STYLE = `
   p { margin: 8px 0 0; color: var(--secondary); }
   label { display: block; margin: 16px 0 6px; font-weight: 600; }
   input, select, textarea, button, .button { display: block; width: 100%; min-height: 52px; padding: 14px; border-radius: 12px; font: inherit; }
-  .tick { display: flex; gap: 12px; align-items: center; min-height: 44px; font-weight: 400; }
-  .tick input { flex: none; width: 24px; min-height: 24px; margin: 0; accent-color: var(--action); }
   input, select, textarea { border: 1px solid var(--fieldOutline); background: var(--card); color: inherit; }
   [aria-invalid=true] { border-color: var(--error); }
   [aria-invalid=true] + small { color: var(--error); }
