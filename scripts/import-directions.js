@@ -7,7 +7,7 @@ const MODULE_ROWS = [
   ['availability'],
   ['jobs'],
   ['bookings'],
-  ['reviews', 'disputes', 'chat'],
+  ['reviews', 'family-records', 'visit-reports', 'disputes', 'chat'],
   ['matching', 'extras', 'records'],
   ['quick-care', 'booking-requests', 'reminders'],
   ['moderation'],

@@ -56,6 +56,7 @@ test('Settings has a switch for each kind of news', async () => {
       'quick_care',
       'requests',
       'reminders',
+      'visit_reports',
       'digest',
     ])
   );

@@ -11,6 +11,7 @@ import { ChatModule } from '#modules/chat';
 import { DisputesModule } from '#modules/disputes';
 import { ExtrasModule } from '#modules/extras';
 import { FamiliesModule } from '#modules/families';
+import { FamilyRecordsModule } from '#modules/family-records';
 import { JobsModule } from '#modules/jobs';
 import { MatchingModule } from '#modules/matching';
 import { MediaModule } from '#modules/media';
@@ -22,6 +23,7 @@ import { PlacesModule } from '#modules/places';
 import { QuickCareModule } from '#modules/quick-care';
 import { RecordsModule } from '#modules/records';
 import { ReviewsModule } from '#modules/reviews';
+import { VisitReportsModule } from '#modules/visit-reports';
 
 @Module({
   imports: [
@@ -38,6 +40,8 @@ import { ReviewsModule } from '#modules/reviews';
     JobsModule,
     BookingsModule,
     ReviewsModule,
+    FamilyRecordsModule,
+    VisitReportsModule,
     DisputesModule,
     ChatModule,
     ExtrasModule,

@@ -233,6 +233,7 @@ export function successes(stack, { owners, operator, hence }) {
     'POST /operator/money/payouts/:id/outcome': act(payoutInDoubt, 'operator', 'outcome'),
     'POST /operator/money/refunds/:id/outcome': act(pendingRefund, 'operator', 'outcome'),
 
+    'POST /sessions/:id/visit-report': act(completed, 'caregiver', 'session'),
     'POST /sessions/:id/review': act(completed, 'client', 'session'),
     'DELETE /sessions/:id/review-prompt': act(completed, 'client', 'session'),
     'POST /operator/incidents/:id/excuse': act(missed, 'operator', 'outcome'),

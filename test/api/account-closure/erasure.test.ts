@@ -7,6 +7,7 @@ import {
   favouriteRoutes,
   HOUR_MS,
   meRoutes,
+  reportRoutes,
 } from '@tendnest/shared';
 import { afterEach, expect, test } from 'vitest';
 import { hoursAhead } from '../../support/bookings';
@@ -36,6 +37,11 @@ async function addContactDetails(member, phone, nextEmail) {
   });
 }
 
+async function sayAllOf(visit, caregiver, note) {
+  await cast.sendVisitReport(caregiver, visit, { note, photos: [cast.samplePhoto()] });
+  await cast.answerAboutFamily(caregiver, visit);
+}
+
 function decideForCaregiver({ id }) {
   return operator.call(disputeOperatorRoutes.decide, {
     params: { id },
@@ -51,6 +57,7 @@ async function expectErasedAtOnce(member, traces, lastMail = []) {
   await cast.deleteAccount(member);
   await stack.settle();
   expect(await ledger()).toEqual(expect.arrayContaining(linesBefore));
+  expect((await tablesHolding(stack, [member.id])).join()).not.toMatch(/family_|visit_reports/);
   const keptForOpenMatters = /^(disputes|reports):/;
   // Mail is down, so the receipt for a late fee is still waiting with its address.
   const waiting = await query(
@@ -81,7 +88,16 @@ test('a deleted client leaves nothing personal in any table or file, and ratings
     profile: {
       address: { street: '7 Thistledown Row', town: 'Portland', lat: 43.661937, lng: -70.251473 },
     },
-    dependants: [{ name: 'Zephyrine', kind: 'child', ageYears: 3, notes: 'Carries an epipen.' }],
+    dependants: [
+      {
+        name: 'Zephyrine',
+        kind: 'child',
+        ageYears: 3,
+        notes: 'Carries an epipen.',
+        allergies: 'Pistachios',
+        medicines: 'Salbutamol',
+      },
+    ],
   });
   const words = 'Ottoline Quennell here, about Zephyrine at 3 Larkspur Wynd';
   const address = { ...client.address, street: '3 Larkspur Wynd' };
@@ -91,15 +107,19 @@ test('a deleted client leaves nothing personal in any table or file, and ratings
     params: { id: caregiver.id },
     body: { favourite: true },
   });
-  const review = await cast.reviewSession(
-    client,
-    await cast.attendedSession(stack, client, caregiver, job),
-    {
-      stars: 4,
-      text: words,
-    }
-  );
-  await cast.replyToReview(caregiver, review, 'Thank you!');
+  await cast.addEmergencyContact(client, { name: 'Philippa', phone: '555-0177' });
+  const visit = await cast.attendedSession(stack, client, caregiver, job);
+  await sayAllOf(visit, caregiver, 'Zephyrine slept well.');
+  const review = await cast.reviewSession(client, visit, {
+    stars: 4,
+    text: words,
+    privateNote: words,
+    wordToOperators: words,
+  });
+  const [privateWord] = (
+    await operator.call(reportRoutes.queue, { query: { authorId: caregiver.id } })
+  ).items;
+  await cast.replyToReview(caregiver, review, 'Thank you, Ottoline!');
   const dispute = await cast.openDispute(
     client,
     await cast.attendedSession(stack, client, caregiver, job),
@@ -145,11 +165,16 @@ test('a deleted client leaves nothing personal in any table or file, and ratings
     '70.251473',
     'Zephyrine',
     'epipen',
+    'Pistachios',
+    'Salbutamol',
+    'Philippa',
+    '555-0177',
   ];
   await expectErasedAtOnce(client, traces, [expect.stringContaining('Your receipt')]);
   expect(await query('SELECT FROM cards')).toHaveLength(1);
 
   await decideForCaregiver(dispute);
+  await operator.call(reportRoutes.dismiss, { params: privateWord, body: { reason: 'Noted.' } });
   for (const report of [reported, filed]) await cast.removeReported(operator, report);
   await expectNothingLeft(traces, files);
   expect(await query('SELECT FROM cards')).toEqual([]);
@@ -198,6 +223,7 @@ test('a deleted caregiver leaves nothing personal in any table or file', async (
     await cast.reviewSession(client, await cast.attendedSession(stack, client, caregiver)),
     words
   );
+  await sayAllOf(await cast.attendedSession(stack, client, caregiver), caregiver, words);
   const disputed = await cast.attendedSession(stack, client, caregiver);
   const dispute = await cast.openDispute(client, disputed);
   await cast.answerDispute(caregiver, disputed, words);

@@ -12,6 +12,7 @@ import {
   earningsRoutes,
   operatorRoutes,
   paymentRoutes,
+  reviewRoutes,
   searchRoutes,
   verificationRoutes,
   shifted,
@@ -76,6 +77,21 @@ test('a payee of release 1.0.0 keeps her payouts, and is asked for her name and 
     payoutStatus: 'active',
     payoutProblem: null,
   });
+});
+
+test('a review with a reply, by a family that left under 1.0.0, is hidden and not erased', async () => {
+  const maya = await signIn('maya');
+  const { items } = await (await signIn('dana')).call(reviewRoutes.list, { params: maya });
+  const [left, stayed] = [true, false].map((hasLeft) =>
+    items.find(({ signature }) => (signature === 'Former member') === hasLeft)
+  );
+  expect(left).toMatchObject({ text: '', reply: null, wordsWithdrawn: true });
+  expect(stayed).toMatchObject({ reply: expect.any(String), wordsWithdrawn: false });
+  const stored = await stack.database.manager.query(
+    'SELECT text, reply FROM reviews WHERE id = $1',
+    [left.id]
+  );
+  expect(stored).toEqual([{ text: expect.stringMatching(/./), reply: expect.stringMatching(/./) }]);
 });
 
 test('an operator made by release 1.0.0 signs in with the password alone', async () => {

@@ -20,6 +20,7 @@ import { requestsScreens } from '@/features/requests/routes';
 import { reviewsScreens } from '@/features/reviews/routes';
 import { scheduleScreens } from '@/features/schedule/routes';
 import { settingsScreens } from '@/features/settings/routes';
+import { visitReportsScreens } from '@/features/visitReports/routes';
 
 export { signedOutScreens } from '@/features/auth/routes';
 
@@ -48,4 +49,5 @@ export const memberScreens = {
   ...reviewsScreens,
   ...scheduleScreens,
   ...settingsScreens,
+  ...visitReportsScreens,
 };

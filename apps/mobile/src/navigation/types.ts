@@ -22,6 +22,7 @@ import type { RequestsScreens } from '@/features/requests/routes';
 import type { ReviewsScreens } from '@/features/reviews/routes';
 import type { ScheduleScreens } from '@/features/schedule/routes';
 import type { SettingsScreens } from '@/features/settings/routes';
+import type { VisitReportsScreens } from '@/features/visitReports/routes';
 
 export type TabName =
   'Home' | 'Browse' | 'Schedule' | 'Chats' | 'JobsFeed' | 'Earnings' | 'MyProfile';
@@ -49,6 +50,7 @@ export type AllScreens = { Tabs: { screen: TabName } | undefined } & SignedOutSc
   RequestsScreens &
   ReviewsScreens &
   ScheduleScreens &
+  VisitReportsScreens &
   SettingsScreens;
 
 export type PropsOf<Name extends keyof AllScreens> = NativeStackScreenProps<AllScreens, Name>;

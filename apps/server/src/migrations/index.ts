@@ -42,7 +42,10 @@ import { enquiries } from './40-enquiries';
 import { jobTerms } from './41-job-terms';
 import { searchByProof } from './42-search-by-proof';
 import { honestReviews } from './43-honest-reviews';
+import { careSheet } from './44-care-sheet';
 import { bookingRequests } from './45-booking-requests';
+import { visitReports } from './47-visit-reports';
+import { familyRecords } from './48-family-records';
 
 export const migrations = [
   platform,
@@ -89,5 +92,8 @@ export const migrations = [
   jobTerms,
   searchByProof,
   honestReviews,
+  careSheet,
   bookingRequests,
+  visitReports,
+  familyRecords,
 ];

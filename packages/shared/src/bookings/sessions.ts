@@ -12,7 +12,7 @@ import {
   pageQuery,
   textField,
 } from '../contract';
-import { dependantSchema } from '../families';
+import { dependantSchema, emergencyContactSchema } from '../families';
 import {
   bookingCardSchema,
   chargeStateSchema,
@@ -64,7 +64,13 @@ export const sessionDetailSchema = listedSessionSchema.extend({
   description: z.string(),
   rate: moneyField,
   /** A caregiver gets this only while the booking is confirmed. */
-  household: z.object({ address: addressSchema, dependants: z.array(dependantSchema) }).nullable(),
+  household: z
+    .object({
+      address: addressSchema,
+      dependants: z.array(dependantSchema),
+      emergencyContacts: z.array(emergencyContactSchema).optional(),
+    })
+    .nullable(),
   cancelReason: cancelReasonField.nullable(),
   /** Its booking has later sessions, or will have. */
   hasLater: z.boolean().optional(),

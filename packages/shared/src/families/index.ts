@@ -10,6 +10,9 @@ import {
 import { defineRoute, idField, idParams, textField } from '../contract';
 import { proofField } from '../matching/proofs';
 import { addressSchema } from '../places';
+import { careDetailFields, emergencyContactSchema } from './care-sheet';
+
+export * from './care-sheet';
 
 export const DEPENDANTS_PER_FAMILY = 20;
 export const DEPENDANT_NOTES_LENGTH = 2000;
@@ -44,6 +47,7 @@ export const dependantInput = z.object({
   /** A baby's whole age, in place of `ageYears`. */
   ageMonths: z.int(MONTHS_RULE).min(0, MONTHS_RULE).max(60, MONTHS_RULE).nullish(),
   notes: textField(DEPENDANT_NOTES_LENGTH),
+  ...careDetailFields,
 });
 
 export const dependantSchema = dependantInput.extend({ id: idField });
@@ -73,6 +77,7 @@ const familySchema = z.object({
   /** Null until the client has finished setup. */
   profile: familyProfileInput.extend({ timeZone: z.string() }).nullable(),
   dependants: z.array(dependantSchema),
+  emergencyContacts: z.array(emergencyContactSchema).optional(),
   /** What suits these dependants at their ages, and so counts in best match. */
   suitedProofs: z.array(proofField).default([]),
 });

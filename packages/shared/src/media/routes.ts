@@ -10,6 +10,7 @@ const UPLOAD_PURPOSES = [
   'selfie',
   'background_report',
   'chat_image',
+  'visit_photo',
   'expense_photo',
 ] as const;
 const uploadPurposeField = z.enum(

@@ -10,6 +10,7 @@ const alertKindField = z.enum([
   'requests',
   'messages',
   'reminders',
+  'visit_reports',
   'digest',
 ]);
 export type AlertKind = z.output<typeof alertKindField>;
@@ -21,6 +22,7 @@ export const alertKindNames: Record<AlertKind, string> = {
   requests: 'Requests and answers',
   messages: 'Unread messages',
   reminders: 'Session reminders',
+  visit_reports: 'Visit reports',
   digest: 'New jobs that fit',
 };
 

@@ -22,6 +22,7 @@ import {
   useRead,
 } from '@/kit';
 import { BookingFacts, SessionFacts } from '../bookings/facts';
+import { VisitReport } from './VisitReport';
 
 function Decisions({ id, atStake }: { id: string; atStake: string }): ReactElement {
   const money = useMoney();
@@ -113,6 +114,7 @@ export function DisputePanel({ id, onClose }: { id: string; onClose(): void }): 
               </Section>
             </div>
             <SessionFacts session={session} timeZone={booking.timeZone} />
+            <VisitReport sessionId={session.id} timeZone={booking.timeZone} />
             <Link to={`/bookings?id=${booking.id}`}>See the whole booking</Link>
           </>
         )}

@@ -17,6 +17,7 @@ import {
   Section,
   useRead,
 } from '@/kit';
+import { VisitReport } from '../disputes/VisitReport';
 import { ReportActions } from './ReportActions';
 import { KIND_NAMES, Outcome } from './words';
 
@@ -75,6 +76,9 @@ export function ReportPanel({ id, onClose }: { id: string; onClose(): void }): R
               />
               {report.details && <Quote>{report.details}</Quote>}
             </Section>
+            {report.session && (
+              <VisitReport sessionId={report.session.id} timeZone={report.session.timeZone} />
+            )}
             {report.decidedAt && (
               <Section title={`Decided ${dayAndTimeText(report.decidedAt)}`}>
                 <Quote>{report.decision}</Quote>

@@ -1,4 +1,9 @@
-import { countText, dependantKindNames, type DependantOutline } from '@tendnest/shared';
+import {
+  countText,
+  dependantKindNames,
+  type DependantOutline,
+  type EmergencyContactDetails,
+} from '@tendnest/shared';
 
 function ageText({ ageYears, ageMonths = null }: DependantOutline): string | null {
   if (ageMonths !== null) return ageMonths === 0 ? 'newborn' : countText(ageMonths, 'month');
@@ -11,6 +16,13 @@ function dependantText(dependant: DependantOutline & { name?: string }): string 
   const who = dependant.name ?? dependantKindNames[dependant.kind];
   const age = ageText(dependant);
   return age ? `${who} (${age})` : who;
+}
+
+export function contactText({
+  relationship,
+  phone,
+}: Pick<EmergencyContactDetails, 'relationship' | 'phone'>): string {
+  return [relationship, phone].filter(Boolean).join(' · ');
 }
 
 export function dependantsText(dependants: DependantOutline[]): string {

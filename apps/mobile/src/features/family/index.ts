@@ -1,2 +1,3 @@
+export { CareSheet } from './components/CareSheet';
 export { NeedFields, usualDependantIds } from './components/NeedFields';
 export { dependantsText } from './dependantWords';

@@ -13,6 +13,7 @@ import { LostAttendanceService } from './attendance/lost-attendance.service';
 import { Booking } from './booking.entity';
 import { OperatorBookingViews } from './operator-booking.views';
 import { BookingNoticesService } from './lifecycle/booking-notices.service';
+import { CareSheetNoticesService } from './lifecycle/care-sheet-notices.service';
 import { BookingsService } from './bookings.service';
 import { BookingsController } from './bookings.controller';
 import { CancellationsService } from './cancellations/cancellations.service';
@@ -63,6 +64,7 @@ const shared = [
     ...shared,
     AttendanceService,
     LostAttendanceService,
+    CareSheetNoticesService,
     ConfirmationViews,
     ProposalLifecycleService,
     ProposalNoticesService,

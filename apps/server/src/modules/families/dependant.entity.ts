@@ -11,4 +11,9 @@ export class Dependant {
   @Column('date', { nullable: true }) ageFrom!: string | null;
   @Column('boolean') ageInMonths!: boolean;
   @Column('text') notes!: string;
+  @Column('text', { default: '' }) allergies!: string;
+  @Column('text', { default: '' }) medicines!: string;
+  @Column('text', { default: '' }) species!: string;
+  @Column('text', { default: '' }) vetName!: string;
+  @Column('text', { default: '' }) vetPhone!: string;
 }

@@ -24,7 +24,12 @@ export function dependantOutlinesAt(now: Date): Sql {
 
 /** A list of dependants in full. */
 export function dependantListAt(now: Date): Sql {
-  return listJson(sql`'id', d.id, 'name', d.name, 'kind', d.kind, 'notes', d.notes`, now);
+  return listJson(
+    sql`'id', d.id, 'name', d.name, 'kind', d.kind, 'notes', d.notes,
+      'allergies', d.allergies, 'medicines', d.medicines,
+      'species', d.species, 'vetName', d.vet_name, 'vetPhone', d.vet_phone`,
+    now
+  );
 }
 
 /** An array, with repeats, of each `Proof` that suits a client's dependants, or those of one kind. */

@@ -22,6 +22,9 @@ import {
   type Tx,
 } from '#platform';
 import { changedAge, storedAge } from './age.rules';
+import { careSheetChanged } from './care-sheet/care-sheet.events';
+import { changedParts, fittedToKind } from './care-sheet/care-sheet.rules';
+import { emergencyContactsJson } from './care-sheet/emergency-contact.sql';
 import { ClientProfile } from './client-profile.entity';
 import { Dependant } from './dependant.entity';
 import { dependantListAt, suitedProofs } from './dependant.sql';
@@ -54,6 +57,7 @@ export class FamiliesService implements OnModuleInit {
           'languages', languages, 'wantsNonSmoker', wants_non_smoker, 'wantsCar', wants_car,
           'budgetPerHour', budget_per_hour)
         FROM client_profiles p WHERE user_id = ${clientId}) AS profile,
+        ${emergencyContactsJson(clientId)} AS emergency_contacts,
         (SELECT ${dependantListAt(this.clock.now())} FROM dependants d WHERE client_id = ${clientId}) AS dependants,
         ARRAY(SELECT DISTINCT unnest(${suitedProofs(clientId, this.clock.now())}) ORDER BY 1)
           AS suited_proofs`,
@@ -83,7 +87,7 @@ export class FamiliesService implements OnModuleInit {
   }
 
   addDependant(clientId: string, input: DependantInput): Promise<DependantDetails> {
-    const { ageYears, ageMonths, ...stated } = input;
+    const { ageYears, ageMonths, ...stated } = fittedToKind(input);
     return this.database.transaction(async (tx) => {
       await tx.lock(`dependants ${clientId}`);
       if ((await tx.manager.countBy(Dependant, { clientId })) >= DEPENDANTS_PER_FAMILY) {
@@ -100,12 +104,15 @@ export class FamiliesService implements OnModuleInit {
   }
 
   editDependant(clientId: string, id: string, input: DependantInput): Promise<DependantDetails> {
-    const { ageYears, ageMonths, ...stated } = input;
+    const { ageYears, ageMonths, ...stated } = fittedToKind(input);
     return this.database.transaction(async (tx) => {
       const shown = await this.dependant(tx, clientId, id);
       const age = changedAge(shown, { ageYears, ageMonths }, tx.now);
       await tx.manager.update(Dependant, id, { ...stated, ...age });
-      return this.dependant(tx, clientId, id);
+      const saved = await this.dependant(tx, clientId, id);
+      const parts = changedParts(shown, saved);
+      await this.events.emit(tx, careSheetChanged, { clientId, dependantId: id, parts });
+      return saved;
     });
   }
 

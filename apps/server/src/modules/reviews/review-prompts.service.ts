@@ -1,14 +1,11 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { DAY_MS, HOUR_MS, shifted } from '@tendnest/shared';
+import { ASK_AGAIN_AFTER_MS, shifted } from '@tendnest/shared';
 import { MoreThan } from 'typeorm';
 import { MembersService } from '#modules/accounts';
 import { sessionClosed, type CareSession } from '#modules/bookings';
 import { NotificationsService } from '#modules/notifications';
 import { EventsService, type Queryable, type Tx } from '#platform';
 import { ReviewPrompt } from './review-prompt.entity';
-
-/** The week in which the clocks go forward is an hour short. */
-const SHORTEST_WEEK_MS = 7 * DAY_MS - HOUR_MS;
 
 /** Asks a client for a review after a session, at most once a week for each booking. */
 @Injectable()
@@ -36,7 +33,7 @@ export class ReviewPromptsService implements OnModuleInit {
   private async ask(tx: Tx, session: CareSession): Promise<void> {
     const { id, bookingId, clientId, caregiverId, startsAt } = session;
     if (session.status !== 'completed') return;
-    const thisWeek = { bookingId, sessionStart: MoreThan(shifted(startsAt, -SHORTEST_WEEK_MS)) };
+    const thisWeek = { bookingId, sessionStart: MoreThan(shifted(startsAt, -ASK_AGAIN_AFTER_MS)) };
     if (await tx.manager.existsBy(ReviewPrompt, thisWeek)) return;
     await tx.manager.update(ReviewPrompt, { bookingId, open: true }, { open: false });
     await tx.manager.insert(ReviewPrompt, {

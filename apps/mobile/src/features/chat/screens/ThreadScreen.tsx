@@ -3,6 +3,7 @@ import { firstNameOf } from '@tendnest/shared';
 import { useRef, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Avatar, Divider, Empty, IconButton, Loaded, Notice, Screen } from '@/components';
+import { FamilyRecordStrip } from '@/features/familyRecord';
 import { SafetyMenu } from '@/features/moderation';
 import type { PropsOf } from '@/navigation';
 import { useMe } from '@/services';
@@ -79,6 +80,7 @@ export function ThreadScreen({ route: { params }, navigation }: PropsOf<'Chat'>)
       }
     >
       <Divider />
+      {!isClient && canSend && !underWay && <FamilyRecordStrip clientId={personId} />}
       <PlansStrip underWay={underWay} />
       <Transcript personId={personId} opening={isNew ? enquiryTo(name) : GREETING} listRef={list} />
     </Screen>

@@ -24,6 +24,7 @@ import {
   useRemoveDependant,
 } from '@/services/api/endpoints/family';
 import { AgeField } from './AgeField';
+import { CareDetailFields, NO_CARE_DETAILS } from './CareDetailFields';
 
 const KINDS = DEPENDANT_KINDS.map((value) => ({ value, label: dependantKindNames[value] }));
 
@@ -50,7 +51,7 @@ export function DependantSheet({
   const form = useSchemaForm(dependantInput, {
     defaultValues: dependant
       ? inOneUnit(dependant)
-      : { name: '', kind, ageYears: null, ageMonths: null, notes: '' },
+      : { name: '', kind, ageYears: null, ageMonths: null, notes: '', ...NO_CARE_DETAILS },
     askBeforeLeaving: false,
     onSubmit: async (body) => {
       const change = ({ id }: DependantDetails): Promise<DependantDetails> =>
@@ -91,12 +92,13 @@ export function DependantSheet({
         autoCorrect={false}
       />
       <AgeField form={form} />
+      <CareDetailFields form={form} />
       <TextField
         form={form}
         name="notes"
         label="Notes (optional)"
-        placeholder="Allergies, medicines, routines, what calms them"
-        hint="Only a caregiver you have booked sees the name and notes."
+        placeholder="Routines, likes, what calms them"
+        hint="Only a caregiver you have booked sees the name and these details."
         multiline
         limit={DEPENDANT_NOTES_LENGTH}
       />

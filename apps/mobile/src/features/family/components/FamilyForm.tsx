@@ -17,6 +17,7 @@ import { isSameAddress, NewHomeSheet } from '@/features/changes';
 import { AddressField } from '@/features/places';
 import { useFamily, useSaveFamily } from '@/services/api/endpoints/family';
 import { askForBookingsElsewhere } from '@/services/api/endpoints/proposals';
+import { ContactList } from './ContactList';
 import { DependantList } from './DependantList';
 
 const BLANK = {
@@ -31,6 +32,8 @@ interface Props {
   top: { title: string; actions?: ReactNode };
   saveLabel: string;
   onSaved: () => void;
+  /** Goes below the fields. */
+  children?: ReactNode;
 }
 
 /** With no answer the offer is still made, and asks again itself. */
@@ -41,7 +44,13 @@ function mayHaveCareElsewhere(): Promise<boolean> {
   );
 }
 
-function LoadedForm({ top, saveLabel, onSaved, family }: Props & { family: Family }): ReactElement {
+function LoadedForm({
+  top,
+  saveLabel,
+  onSaved,
+  family,
+  children,
+}: Props & { family: Family }): ReactElement {
   const save = useSaveFamily();
   const [move, setMove] = useState<{ oldHome: Address; newHome: Address }>();
 
@@ -71,6 +80,7 @@ function LoadedForm({ top, saveLabel, onSaved, family }: Props & { family: Famil
           hint="Until you book someone, caregivers see only your town and a rough distance."
         />
       </Section>
+      <ContactList contacts={family.emergencyContacts} />
       <Section title="Preferences" hint="All optional. Caregivers who fit them are shown first.">
         <LanguagesField form={form} name="languages" label="Languages" />
         <RowGroup>
@@ -79,6 +89,7 @@ function LoadedForm({ top, saveLabel, onSaved, family }: Props & { family: Famil
         </RowGroup>
         <MoneyField form={form} name="budgetPerHour" label="Budget" suffix="an hour" nullable />
       </Section>
+      {children}
       {move && <NewHomeSheet {...move} onClose={onSaved} />}
     </Screen>
   );

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { toast } from '@/components';
+import { Card, Section, toast } from '@/components';
+import { FamilyRecord } from '@/features/familyRecord';
 import type { PropsOf } from '@/navigation';
+import { useMe } from '@/services';
 import { FamilyForm } from '../components/FamilyForm';
 
 export function FamilyProfileScreen({ navigation }: PropsOf<'FamilyProfile'>): ReactElement {
+  const { id } = useMe();
   return (
     <FamilyForm
       top={{ title: 'Your family' }}
@@ -12,6 +15,12 @@ export function FamilyProfileScreen({ navigation }: PropsOf<'FamilyProfile'>): R
         toast.success('Your changes are saved.');
         navigation.goBack();
       }}
-    />
+    >
+      <Section title="Your record" hint="Caregivers see this beside your jobs and requests.">
+        <Card>
+          <FamilyRecord clientId={id} />
+        </Card>
+      </Section>
+    </FamilyForm>
   );
 }

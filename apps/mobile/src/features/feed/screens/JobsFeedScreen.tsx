@@ -2,6 +2,7 @@ import type { FeedJob } from '@tendnest/shared';
 import { useCallback, type ReactElement } from 'react';
 import { Column, Empty, IconButton, Notice, PagedList, Screen, Text } from '@/components';
 import { EmailReminder, useNeedsEmail } from '@/features/auth';
+import { FamilyQuestion, useFamilyQuestion } from '@/features/familyRecord';
 import { NotificationBell } from '@/features/notifications';
 import { OpenRequests } from '@/features/requests';
 import { SessionCard, useSessionAtHand } from '@/features/schedule';
@@ -17,6 +18,7 @@ export function JobsFeedScreen(): ReactElement {
   const session = useSessionAtHand();
   const isAsked = Boolean(useOpenRequests().data?.items.length);
   const needsEmail = useNeedsEmail();
+  const question = useFamilyQuestion();
   const hasWeek = !missing;
   const renderJob = useCallback(
     ({ item }: { item: FeedJob }) => <FeedCard job={item} hasWeek={hasWeek} />,
@@ -32,10 +34,13 @@ export function JobsFeedScreen(): ReactElement {
             {session.status === 'in_progress' ? 'Your session now' : 'Your next session'}
           </Text>
           <SessionCard session={session} />
-          <Text variant="overline" role="heading" style={{ marginTop: 8 }}>
-            Open jobs
-          </Text>
         </>
+      )}
+      <FamilyQuestion />
+      {(session ?? question) && (
+        <Text variant="overline" role="heading" style={{ marginTop: 8 }}>
+          Open jobs
+        </Text>
       )}
       {missing === 'availability' && (
         <Notice
@@ -97,7 +102,7 @@ export function JobsFeedScreen(): ReactElement {
         query={feed}
         renderItem={renderJob}
         header={
-          isAsked || session || missing === 'availability' || paused || needsEmail
+          isAsked || session || question || missing === 'availability' || paused || needsEmail
             ? prompts
             : undefined
         }

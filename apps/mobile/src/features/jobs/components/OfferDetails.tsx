@@ -7,6 +7,7 @@ import {
 } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { Avatar, Card, Column, Divider, Fact, Row, Section, Text, ValueRow } from '@/components';
+import { FamilyRecord } from '@/features/familyRecord';
 import { useMoney, useNow } from '@/services';
 import { CalendarWarnings, type WarnedOffer } from './CalendarWarnings';
 import type { PlacedJob } from './JobFacts';
@@ -45,6 +46,8 @@ export function OfferDetails({ offer, children }: Props): ReactElement {
             </Text>
           </Column>
         </Row>
+        <FamilyRecord clientId={client.id} />
+        {description !== '' && <Divider />}
         {description !== '' && <Text>{description}</Text>}
         {(offer.status === 'open' || offer.status === 'requested') && (
           <Fact icon="lock-closed-outline">

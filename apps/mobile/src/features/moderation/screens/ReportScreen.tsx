@@ -18,6 +18,7 @@ import {
   useSchemaForm,
 } from '@/components';
 import type { PropsOf } from '@/navigation';
+import { useMe } from '@/services';
 import { useFileReport } from '@/services/api/endpoints/reports';
 
 const REASONS = reportReasonField.options.map((value) => ({
@@ -27,12 +28,15 @@ const REASONS = reportReasonField.options.map((value) => ({
 
 export function ReportScreen({ route, navigation }: PropsOf<'Report'>): ReactElement {
   const { kind, subjectId, personId } = route.params;
+  const feltUnsafe = useMe().role === 'caregiver' && kind === 'session';
   const filing = useFileReport();
   const form = useSchemaForm(reportRoutes.file.body, {
-    defaultValues: { kind, subjectId, reason: undefined, details: '' },
+    defaultValues: { kind, subjectId, reason: feltUnsafe ? 'unsafe' : undefined, details: '' },
     onSubmit: (body) => filing.mutateAsync({ body }),
   });
-  const title = `Report this ${kind === 'profile' ? 'person' : kind}`;
+  const title = feltUnsafe
+    ? 'I felt unsafe'
+    : `Report this ${kind === 'profile' ? 'person' : kind}`;
 
   if (filing.isSuccess) {
     const footer = (
@@ -63,12 +67,15 @@ export function ReportScreen({ route, navigation }: PropsOf<'Report'>): ReactEle
     <Screen title={title} footer={<SubmitButton form={form} label="Send report" />}>
       <Text colour="secondary">
         Only our team sees your report. We never say who sent it.
+        {feltUnsafe && ' It goes to the front of our queue.'}
         {kind === 'review' && " We don't remove a review only because its rating is low."}
       </Text>
-      <Field form={form} name="reason" label="What's wrong?">
+      <Field form={form} name="reason" label={feltUnsafe ? undefined : "What's wrong?"}>
         {({ value, onChange }) => (
           <>
-            <Chips label="What's wrong?" options={REASONS} value={value} onChange={onChange} />
+            {!feltUnsafe && (
+              <Chips label="What's wrong?" options={REASONS} value={value} onChange={onChange} />
+            )}
             {value === 'unsafe' && (
               <Notice tone="urgent" icon="call">
                 If someone is in danger now, call the emergency services first.

@@ -6,6 +6,7 @@ import {
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Card, Divider, Fact, Field, Screen, SubmitButton, Text, TextField } from '@/components';
+import { VisitReport } from '@/features/visitReports';
 import { useMe } from '@/services';
 import { useReviewForm, type ReviewFormSetup } from '../hooks/useReviewForm';
 import { FamilyDetailsWarning } from './FamilyDetailsWarning';
@@ -23,6 +24,7 @@ export function ReviewForm(setup: ReviewFormSetup): ReactElement {
       title={session.review ? 'Edit your review' : 'Write a review'}
       footer={<SubmitButton form={form} label={session.review ? 'Save changes' : 'Post review'} />}
     >
+      <VisitReport sessionId={session.id} />
       <Field form={form} name="stars">
         {({ value, onChange }, invalid) => (
           <Card tone={invalid ? 'error' : undefined}>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Loaded, Screen, Text } from '@/components';
 import type { PropsOf } from '@/navigation';
 import { useSessionReview, type SessionToReview } from '@/services/api/endpoints/reviews';
+import { useVisitReport } from '@/services/api/endpoints/visitReports';
 import { OwnReviewCard } from '../components/OwnReviewCard';
 import { ReviewForm } from '../components/ReviewForm';
 import { ReviewPosted } from '../components/ReviewPosted';
@@ -9,6 +10,8 @@ import { ReviewPosted } from '../components/ReviewPosted';
 export function WriteReviewScreen({ route }: PropsOf<'WriteReview'>): ReactElement {
   const { sessionId, stars } = route.params;
   const reading = useSessionReview({ params: { id: sessionId } });
+  // Asked for now, so that it does not arrive after the form and push the stars down.
+  useVisitReport({ params: { id: sessionId } });
   const [posted, setPosted] = useState<SessionToReview>();
   const { data } = reading;
 

@@ -1,19 +1,8 @@
-import { type Address, type SessionDetail } from '@tendnest/shared';
+import { type Address, type MemberRole, type SessionDetail } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
-import {
-  Button,
-  Card,
-  Column,
-  Fact,
-  ItemRow,
-  Row,
-  RowGroup,
-  Section,
-  Text,
-  toast,
-} from '@/components';
-import { dependantsText } from '@/features/family';
+import { Button, Card, Column, Fact, Row, Section, Text, toast } from '@/components';
+import { CareSheet } from '@/features/family';
 import { PlaceMap } from '@/features/places';
 import { useMe } from '@/services';
 
@@ -23,6 +12,10 @@ function openDirections({ lat, lng }: Address): void {
   const url = Platform.OS === 'ios' ? `maps://?daddr=${pin}` : `geo:${pin}?q=${pin}`;
   Linking.openURL(url).catch(() => toast.error('Install a maps app to get directions.'));
 }
+
+/** For a caregiver with care still to give, it stands at the top of the screen. */
+export const careSheetLeads = (role: MemberRole, { isOpen }: SessionDetail): boolean =>
+  role === 'caregiver' && isOpen;
 
 export function Household({ session }: { session: SessionDetail }): ReactElement {
   const { role } = useMe();
@@ -34,9 +27,10 @@ export function Household({ session }: { session: SessionDetail }): ReactElement
       </Fact>
     );
   }
-  const { address, dependants } = session.household;
+  const { address } = session.household;
   return (
     <>
+      {!careSheetLeads(role, session) && <CareSheet household={session.household} />}
       <Section title="Address">
         <Card>
           <PlaceMap position={address} label={`Map of ${address.street}`} />
@@ -59,17 +53,10 @@ export function Household({ session }: { session: SessionDetail }): ReactElement
           </Row>
         </Card>
       </Section>
-      <Section title="Care notes">
-        <RowGroup>
-          {dependants.map((dependant) => (
-            <ItemRow
-              key={dependant.id}
-              title={dependantsText([dependant])}
-              subtitle={dependant.notes}
-            />
-          ))}
-          <ItemRow title="The job" subtitle={session.description || session.title} />
-        </RowGroup>
+      <Section title="The job">
+        <Card>
+          <Text>{session.description || session.title}</Text>
+        </Card>
       </Section>
     </>
   );

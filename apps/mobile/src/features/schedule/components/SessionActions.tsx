@@ -2,7 +2,7 @@ import { isFormerMember, type SessionDetail } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, ItemRow, RowGroup } from '@/components';
 import { useStack } from '@/navigation';
-import { useMe } from '@/services';
+import { useMe, useNow } from '@/services';
 
 interface Props {
   session: SessionDetail;
@@ -13,9 +13,29 @@ export function SessionActions({ session, canDispute }: Props): ReactElement {
   const stack = useStack();
   const { role } = useMe();
   const { id: sessionId, person, jobId } = session;
+  const now = useNow();
+  // She may have turned back at the door, so this needs no check-in.
+  const mayHaveCome = session.canCheckIn || session.checkIn || new Date(session.start) <= now;
   const hasProfile = !isFormerMember(person);
   return (
     <>
+      {role === 'caregiver' && mayHaveCome && (
+        <RowGroup>
+          <ItemRow
+            icon="shield-outline"
+            tone="warning"
+            title="I felt unsafe"
+            subtitle="Tell our team. The family won't know."
+            onPress={() =>
+              stack.navigate('Report', {
+                kind: 'session',
+                subjectId: sessionId,
+                personId: person.id,
+              })
+            }
+          />
+        </RowGroup>
+      )}
       {role === 'client' && (hasProfile || canDispute) && (
         <RowGroup>
           {hasProfile && (

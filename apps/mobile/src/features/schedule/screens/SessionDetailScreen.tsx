@@ -3,17 +3,18 @@ import type { ScrollView } from 'react-native';
 import { IconButton, Loaded, Screen } from '@/components';
 import { SessionExtras } from '@/features/extras';
 import { ChangeOptions, OpenProposal } from '@/features/changes';
+import { CareSheet } from '@/features/family';
 import { SafetyMenu } from '@/features/moderation';
 import { BookingCardRow } from '@/features/payments';
-import { ReviewPrompt } from '@/features/reviews';
 import type { PropsOf } from '@/navigation';
 import { useMe } from '@/services';
 import { useDisputeStatus } from '@/services/api/endpoints/disputes';
 import { useExtras } from '@/services/api/endpoints/extras';
 import { useCareSession } from '@/services/api/endpoints/sessions';
+import { AfterCare } from '../components/AfterCare';
 import { AttendanceBar, AttendanceDone, AttendanceProblem } from '../components/AttendanceBar';
 import { AttendanceRecord } from '../components/AttendanceRecord';
-import { Household } from '../components/Household';
+import { careSheetLeads, Household } from '../components/Household';
 import { SessionActions } from '../components/SessionActions';
 import { SessionHeading } from '../components/SessionHeading';
 import { SessionNotices } from '../components/SessionNotices';
@@ -62,10 +63,9 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
             <AttendanceProblem step={step} />
             <SessionNotices session={session} dispute={disputeStatus?.dispute} />
             <OpenProposal session={session} />
+            {careSheetLeads(role, session) && <CareSheet household={session.household} />}
             <SessionHeading session={session} />
-            {role === 'client' && session.status === 'completed' && (
-              <ReviewPrompt sessionId={session.id} />
-            )}
+            <AfterCare session={session} />
             <SessionExtras sessionId={session.id} />
             <AttendanceRecord session={session} />
             {role === 'caregiver' && <Household session={session} />}

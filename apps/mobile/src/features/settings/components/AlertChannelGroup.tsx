@@ -41,6 +41,7 @@ function kindsFor({ role, email }: Me, channel: AlertChannel): [AlertKind, strin
     ['requests', takesAll ? "If you haven't seen them in 5 minutes" : 'If less than a day is left'],
     ['messages', takesAll && 'Once for each chat, after 10 minutes'],
     ['reminders', takesAll ? dayAhead : !isClient && 'An hour ahead'],
+    ['visit_reports', isClient && takesAll && 'When a caregiver sends one'],
     ['digest', !isClient && isMail && 'One list each morning'],
   ];
   return kinds.filter((entry): entry is [AlertKind, string] => entry[1] !== false);

@@ -16,7 +16,7 @@ import {
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { notBlocked, personJson } from '#modules/accounts';
-import { dependantListAt } from '#modules/families';
+import { dependantListAt, emergencyContactsJson } from '#modules/families';
 import { orderCardJson } from '#modules/payments';
 import { accountOf, sessionChargesJson, statusOfAll, type ChargeFacts } from '#modules/payments';
 import { Clock, Cursor, DatabaseService, Refusal, type Caller } from '#platform';
@@ -44,6 +44,7 @@ const SUMMARY = sql`
 
 const householdAt = (now: Date): Sql => sql`json_build_object(
   'address', ${sessionAddress},
+  'emergencyContacts', ${emergencyContactsJson(sql`j.client_id`)},
   'dependants', (SELECT ${dependantListAt(now)} FROM dependants d WHERE d.id = ANY(j.dependant_ids)))`;
 
 function sessionsOf({ id, role }: Member): Sql {

@@ -47,5 +47,6 @@ export const PURPOSES: Record<Purpose, PurposeRules> = {
   background_report: { ...PAPERS, loggedAs: 'a background report' },
   chat_image: { kinds: ['photo'], expected: A_PHOTO, isPublic: false, sizes: WHOLE },
   expense_photo: { kinds: ['photo'], expected: A_PHOTO, isPublic: false, sizes: SMALL_PRINT },
+  visit_photo: { kinds: ['photo'], expected: A_PHOTO, isPublic: false, sizes: WHOLE },
   ad_image: { kinds: ['photo'], expected: A_PHOTO, isPublic: true, sizes: WHOLE },
 };

@@ -20,9 +20,12 @@ export function identityOf(
         SELECT display_name FROM users WHERE id = ${clientId} AND deleted_at IS NULL
         UNION SELECT name FROM dependants WHERE client_id = ${clientId}
           AND (${isWhole} OR id IN (SELECT unnest(dependant_ids) FROM known))
+        UNION SELECT name FROM emergency_contacts WHERE client_id = ${clientId} AND ${isWhole}
       ) AS names,
       ARRAY(
         SELECT street FROM known
+        UNION SELECT address ->> 'street' FROM sessions WHERE client_id = ${clientId}
+          AND address IS NOT NULL AND (${isWhole} OR caregiver_id = ${knownTo})
         UNION SELECT street FROM client_profiles WHERE user_id = ${clientId} AND ${isWhole}
       ) AS streets`,
     { prepared: true }

@@ -1,0 +1,84 @@
+import {
+  emergencyContactInput,
+  savedByEarlierTry,
+  type EmergencyContactDetails,
+} from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import {
+  Button,
+  confirm,
+  Sheet,
+  SubmitButton,
+  TextField,
+  toast,
+  useSchemaForm,
+} from '@/components';
+import { useAddContact, useEditContact, useRemoveContact } from '@/services/api/endpoints/family';
+
+interface Props {
+  /** The one to edit. Without it, the sheet adds one. */
+  contact?: EmergencyContactDetails;
+  onClose: () => void;
+}
+
+export function ContactSheet({ contact, onClose }: Props): ReactElement {
+  const adding = useAddContact();
+  const editing = useEditContact();
+  const removing = useRemoveContact();
+  const form = useSchemaForm(emergencyContactInput, {
+    defaultValues: contact ?? { name: '', relationship: '', phone: '' },
+    askBeforeLeaving: false,
+    async onSubmit(body) {
+      const overwrite = ({ id }: EmergencyContactDetails): Promise<void> =>
+        editing.mutateAsync({ params: { id }, body });
+      if (contact) await overwrite(contact);
+      else await adding.mutateAsync({ body }).catch((error) => overwrite(savedByEarlierTry(error)));
+      onClose();
+    },
+  });
+
+  async function remove({ id, name }: EmergencyContactDetails): Promise<void> {
+    const question = {
+      title: `Remove ${name}?`,
+      message: 'Caregivers will no longer see this number.',
+      confirmLabel: 'Remove',
+      destructive: true,
+    };
+    if (await confirm(question))
+      await removing.mutateAsync({ params: { id } }).then(onClose, toast.error);
+  }
+
+  return (
+    <Sheet
+      visible
+      title="Emergency contact"
+      form={form}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label="Save contact" />}
+    >
+      <TextField form={form} name="name" label="Name" autoCapitalize="words" autoFocus={!contact} />
+      <TextField
+        form={form}
+        name="relationship"
+        label="Who they are (optional)"
+        placeholder="Parent, neighbour, doctor"
+      />
+      <TextField
+        form={form}
+        name="phone"
+        label="Phone number"
+        hint="Only a caregiver you have booked sees it."
+        inputMode="tel"
+      />
+      {contact && (
+        <Button
+          variant="danger"
+          compact
+          label="Remove contact"
+          busy={removing.isPending}
+          onPress={() => remove(contact)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { FamilyQuestion, useFamilyQuestion } from './components/FamilyQuestion';
+export { FamilyRecord, FamilyRecordStrip } from './components/FamilyRecord';

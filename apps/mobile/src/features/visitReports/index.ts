@@ -1,0 +1,1 @@
+export { VisitReport } from './components/VisitReport';

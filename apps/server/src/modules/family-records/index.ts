@@ -1,0 +1,1 @@
+export { FamilyRecordsModule } from './family-records.module';

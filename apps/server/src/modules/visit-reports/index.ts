@@ -1,0 +1,1 @@
+export { VisitReportsModule } from './visit-reports.module';
