@@ -7,6 +7,7 @@ import { settleFamilies } from './families';
 import { playRound, reviewVisits } from './history';
 import { nth } from '../dice';
 import { MEMBER_LOGINS, OPERATOR_LOGIN } from './logins';
+import { arrangeRequests, arrangeTerms } from './requests';
 import { arrangeComingWeek, arrangeConsole } from './today';
 
 export { MEMBER_LOGINS, OPERATOR_LOGIN };
@@ -49,5 +50,7 @@ export async function buildTown(stack: Stack, progress: (step: string) => void):
   await stack.travelTo(new Date());
   for (const member of testLogins) await member.call(notificationRoutes.markAllRead);
   await arrangeComingWeek(stack, families, caregivers);
+  await arrangeRequests(stack, families, caregivers);
+  await arrangeTerms(stack, families, caregivers);
   await stack.settle();
 }

@@ -32,7 +32,7 @@ test('acceptance 9: four stars for a completed session raise the rating count by
   expect(await profile()).toMatchObject({ ratingCount: 1, ratingAvg: 4 });
 
   await tap('Book again');
-  await screen.findByDisplayValue('Evening babysitter');
+  await see('3 h at $20/h');
 });
 
 test('a draft survives a failure and a restart, and a low rating offers to report a problem', async () => {

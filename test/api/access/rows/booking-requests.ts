@@ -1,9 +1,12 @@
 import { jobBody, requestBooking } from '@tendnest/dev/cast';
-import { DAY_MS } from '@tendnest/shared';
+import { bookingRequestRoutes, DAY_MS } from '@tendnest/shared';
 import { any, at, CAREGIVER, CLIENT, EITHER, only } from '../row';
 
 export default async function rows({ owners: { client, caregiver }, hence }) {
-  const request = await requestBooking(client, caregiver, { start: hence(20 * DAY_MS) });
+  const askFor = (days) => requestBooking(client, caregiver, { start: hence(days * DAY_MS) });
+  const [request, countered] = [await askFor(120), await askFor(121)];
+  const anotherRate = { rate: '26.00', note: '' };
+  await caregiver.call(bookingRequestRoutes.counter, at(countered, anotherRate));
   const body = { ...jobBody(client, { start: hence(400 * DAY_MS) }), caregiverId: caregiver.id };
   const { start, durationMin, rate, caregiverId } = body;
   return {
@@ -22,9 +25,9 @@ export default async function rows({ owners: { client, caregiver }, hence }) {
     'POST /booking-requests/:id/hold': only(CLIENT, at(request, {})),
     'POST /booking-requests/:id/hold/check': only(CLIENT, at(request)),
     'POST /booking-requests/:id/withdraw': only(CLIENT, at(request)),
-    'POST /booking-requests/:id/reserve': only(CLIENT, at(request)),
-    'POST /booking-requests/:id/accept': only(CAREGIVER, at(request)),
-    'POST /booking-requests/:id/decline': only(CAREGIVER, at(request, { note: '' })),
-    'POST /booking-requests/:id/counter': only(CAREGIVER, at(request, { rate: '26.00', note: '' })),
+    'POST /booking-requests/:id/reserve': only(CLIENT, at(countered)),
+    'POST /booking-requests/:id/accept': only(CAREGIVER, at(await askFor(122))),
+    'POST /booking-requests/:id/decline': only(CAREGIVER, at(await askFor(123), { note: '' })),
+    'POST /booking-requests/:id/counter': only(CAREGIVER, at(await askFor(124), anotherRate)),
   };
 }

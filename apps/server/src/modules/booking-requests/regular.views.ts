@@ -13,8 +13,8 @@ import {
 import sql, { type Sql } from 'sql-template-tag';
 import { notBlocked } from '#modules/accounts';
 import { ReservationsService } from '#modules/availability';
+import { sessionAddress } from '#modules/bookings';
 import { summaryJson } from '#modules/caregivers';
-import { addressJson } from '#modules/places';
 import { Clock, DatabaseService, Refusal, type Queryable, type Reply } from '#platform';
 
 type Routes = typeof regularRoutes;
@@ -29,9 +29,9 @@ const regularOf = ({ caregiver, lastTime }: Row): Regular => ({ ...caregiver, la
 function lastTimeJson(clientId: string, now: Date): Sql {
   return sql`(
     SELECT json_build_object(
-      'careType', j.care_type, 'dependantIds', j.dependant_ids, 'address', ${addressJson('j')},
+      'careType', j.care_type, 'dependantIds', j.dependant_ids, 'address', ${sessionAddress},
       'startMin', extract(epoch FROM (s.starts_at AT TIME ZONE j.time_zone)::time)::int / 60,
-      'durationMin', extract(epoch FROM s.ends_at - s.starts_at)::int / 60, 'rate', b.rate)
+      'durationMin', extract(epoch FROM s.ends_at - s.starts_at)::int / 60, 'rate', s.rate)
     FROM (
       SELECT * FROM bookings
       WHERE client_id = ${clientId} AND caregiver_id = c.id AND confirmed_at IS NOT NULL

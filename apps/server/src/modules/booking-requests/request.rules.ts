@@ -16,15 +16,20 @@ export const overlap = (one: Interval, other: Interval): boolean =>
   one.start.getTime() < other.end.getTime() && other.start.getTime() < one.end.getTime();
 
 /** Leaves out the sessions for which the caregiver is busy, and picks those to hold now. */
-export function markSessions(timetable: Timetable, busy: Interval[], now: Date): Marks {
+export function markSessions(
+  timetable: Timetable & { id?: string },
+  busy: Interval[],
+  now: Date
+): Marks {
   const marks: Marks = {};
   const free: Interval[] = [];
   for (const session of firstTwelveWeeks(timetable, timetable.startsAt).sessions) {
     if (!busy.some((stretch) => overlap(stretch, session))) free.push(session);
     else marks[session.start.toISOString()] = { leftOut: true };
   }
-  for (const { start } of heldAtConfirmation(free, now)) {
-    marks[start.toISOString()] = { heldAs: newId() };
+  for (const [index, { start }] of heldAtConfirmation(free, now).entries()) {
+    // As in quick care, the provider knows the first hold by the request's id.
+    marks[start.toISOString()] = { heldAs: (index === 0 && timetable.id) || newId() };
   }
   return marks;
 }

@@ -36,7 +36,7 @@ export function ApplicantFacts({
         {verifiedMonths > 0 ? `${monthsText(verifiedMonths)} verified` : 'No verified years yet'}
       </Fact>
       {distanceM !== null && (
-        <Fact icon="location-outline">{roughDistanceText(distanceM)} away</Fact>
+        <Fact icon="location-outline">Lives {roughDistanceText(distanceM)} away</Fact>
       )}
       {freeSessions !== null && (
         <Fact icon="calendar-outline" colour={freeSessions < wanted ? 'warning' : 'success'}>

@@ -39,7 +39,7 @@ export function OwnJobActions({ job: { id, status, hire } }: { job: OwnJobDetail
       <Button
         variant="secondary"
         grow
-        label="Book again"
+        label="Post again"
         onPress={() => navigate('PostJob', { likeJobId: id, inviteCaregiverId: hire.caregiver.id })}
       />
       <Button grow label="See schedule" onPress={() => openTab('Schedule')} />

@@ -103,7 +103,7 @@ function RequestForm({
         </Fact>
       )}
       <Text variant="caption">
-        {`${name}'s yes confirms the booking, and you pay after the care. Withdrawing is free until then. Once booked, cancelling in the last ${hoursText(FREE_CANCELLATION_MS)} costs half.`}
+        {`${name}'s yes confirms the booking; until then you can withdraw free. You pay after the care, or half if you cancel in the last ${hoursText(FREE_CANCELLATION_MS)}.`}
       </Text>
     </Sheet>
   );

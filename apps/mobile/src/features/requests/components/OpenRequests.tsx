@@ -1,6 +1,6 @@
 import { firstNameOf, type BookingRequestSummary } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Avatar, ItemRow, Pill, RowGroup } from '@/components';
+import { Avatar, ItemRow, RowGroup } from '@/components';
 import { whenText } from '@/features/jobs';
 import { useStack } from '@/navigation';
 import { useMe, useMoney, useNow } from '@/services';
@@ -21,13 +21,11 @@ function RequestRow({ request }: { request: BookingRequestSummary }): ReactEleme
     return isWaiting ? `Waiting for ${name}` : `Not sent to ${name} yet`;
   }
 
-  const needsAnswer = isClient ? request.state === 'countered' : isWaiting;
   return (
     <ItemRow
       leading={<Avatar person={person} />}
       title={title()}
       subtitle={whenText(request, now)}
-      trailing={needsAnswer && <Pill label="Answer" tone="action" />}
       onPress={() => navigate('BookingRequest', { requestId: request.id })}
     />
   );

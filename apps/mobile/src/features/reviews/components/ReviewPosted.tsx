@@ -1,26 +1,21 @@
 import { firstNameOf, isFormerMember, isPleased } from '@tendnest/shared';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Notice, Outcome, Row, Screen, Stars } from '@/components';
 import { SessionExtras } from '@/features/extras';
+import { BookSheet } from '@/features/requests';
 import { useStack } from '@/navigation';
 import type { SessionToReview } from '@/services/api/endpoints/reviews';
 
 export function ReviewPosted({ session }: { session: SessionToReview }): ReactElement {
   const navigation = useStack();
-  const { id, jobId, caregiver } = session;
+  const { id, caregiver } = session;
+  const [isBooking, setBooking] = useState(false);
   const stars = session.review?.stars ?? 0;
   const offersBooking = isPleased(stars) && session.canBookAgain;
   const footer = (
     <>
-      {offersBooking && (
-        <Button
-          label="Book again"
-          onPress={() =>
-            navigation.replace('PostJob', { inviteCaregiverId: caregiver.id, likeJobId: jobId })
-          }
-        />
-      )}
+      {offersBooking && <Button label="Book again" onPress={() => setBooking(true)} />}
       <Button
         variant={offersBooking ? 'quiet' : 'primary'}
         label="Done"
@@ -55,6 +50,7 @@ export function ReviewPosted({ session }: { session: SessionToReview }): ReactEl
         </Notice>
       )}
       <SessionExtras sessionId={id} />
+      {isBooking && <BookSheet caregiverId={caregiver.id} onClose={() => setBooking(false)} />}
     </Screen>
   );
 }
