@@ -22,6 +22,7 @@ import { PaymentsModule } from '#modules/payments';
 import { PlacesModule } from '#modules/places';
 import { QuickCareModule } from '#modules/quick-care';
 import { RecordsModule } from '#modules/records';
+import { RemindersModule } from '#modules/reminders';
 import { ReviewsModule } from '#modules/reviews';
 import { VisitReportsModule } from '#modules/visit-reports';
 
@@ -49,6 +50,7 @@ import { VisitReportsModule } from '#modules/visit-reports';
     MatchingModule,
     QuickCareModule,
     BookingRequestsModule,
+    RemindersModule,
     ModerationModule,
     AccountClosureModule,
     AccountRecoveryModule,

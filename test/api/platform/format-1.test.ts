@@ -139,3 +139,12 @@ test("release 1.0.0's badges stand, and wait for an operator to give them tags",
   });
   expect(await proven()).toMatchObject([{ verified_tag_months: { twins: 36 } }]);
 });
+
+test('each session that release 1.0.0 scheduled has its reminders coming', async () => {
+  const ahead = await stack.database.manager.query(
+    `SELECT r.due_at < s.starts_at AS coming FROM sessions s LEFT JOIN session_reminders r USING (id)
+    WHERE s.status = 'scheduled' AND s.starts_at > $1::timestamptz + interval '2 days'`,
+    [stack.clock.now()]
+  );
+  expect(new Set(ahead.map(({ coming }) => coming))).toEqual(new Set([true]));
+});

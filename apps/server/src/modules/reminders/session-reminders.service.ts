@@ -1,0 +1,69 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { HOUR_MS, shifted } from '@tendnest/shared';
+import { And, LessThan, MoreThan, Not } from 'typeorm';
+import { BookingNoticesService, CareSession } from '#modules/bookings';
+import { NotificationsService } from '#modules/notifications';
+import { DeadlinesService, type Tx } from '#platform';
+import { reminderAfter } from './reminder.rules';
+import { SessionReminder } from './session-reminder.entity';
+
+/** Long enough to hold yesterday's session whatever its hours, and not the one of two days ago. */
+const ROUTINE_GAP_MS = 36 * HOUR_MS;
+
+const keyOf = ({ id }: CareSession): string => `reminder:${id}`;
+
+/** Reminds both sides a day ahead, and the caregiver an hour ahead. */
+@Injectable()
+export class SessionRemindersService implements OnModuleInit {
+  constructor(
+    private readonly deadlines: DeadlinesService,
+    private readonly notices: BookingNoticesService,
+    private readonly notifications: NotificationsService
+  ) {}
+
+  onModuleInit(): void {
+    this.deadlines.watch({
+      name: 'session reminder',
+      entity: SessionReminder,
+      column: 'dueAt',
+      handle: (tx, reminder) => this.attendTo(tx, reminder),
+    });
+  }
+
+  private async attendTo(tx: Tx, { id, ahead }: SessionReminder): Promise<void> {
+    const session = await tx.manager.findOneByOrFail(CareSession, { id });
+    const isWanted =
+      session.status === 'scheduled' &&
+      session.startsAt > tx.now &&
+      !(await this.isRoutine(tx, session));
+    if (isWanted && ahead) await this.remind(tx, session, ahead);
+    else await this.notifications.withdraw(tx, [keyOf(session)]);
+    const next = isWanted && reminderAfter(tx.now, session.startsAt);
+    if (next) await tx.manager.update(SessionReminder, id, next);
+    else await tx.manager.delete(SessionReminder, id);
+  }
+
+  private isRoutine(tx: Tx, { bookingId, startsAt }: CareSession): Promise<boolean> {
+    return tx.manager.existsBy(CareSession, {
+      bookingId,
+      startsAt: And(MoreThan(shifted(startsAt, -ROUTINE_GAP_MS)), LessThan(startsAt)),
+      status: Not('cancelled'),
+    });
+  }
+
+  private remind(tx: Tx, session: CareSession, ahead: 'day' | 'hour'): Promise<void> {
+    const notice = { kind: 'session_reminder', alert: 'reminders', key: keyOf(session) } as const;
+    return this.notices.tell(tx, session, ({ client, caregiver, when }) => {
+      const expected = `${client} expects you on ${when}.`;
+      if (ahead === 'hour') {
+        const body = `${expected} Check in when you arrive.`;
+        return { toCaregiver: { ...notice, title: 'Your session starts soon', body } };
+      }
+      const title = 'A session is coming up';
+      return {
+        toClient: { ...notice, title, body: `${caregiver} is booked for ${when}.` },
+        toCaregiver: { ...notice, title, body: expected },
+      };
+    });
+  }
+}

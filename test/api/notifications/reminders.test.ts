@@ -1,0 +1,89 @@
+import * as cast from '@tendnest/dev/cast';
+import { alertRoutes, DAY_MS, HOUR_MS } from '@tendnest/shared';
+import { beforeEach, expect, test } from 'vitest';
+import { atHour, reachablePair } from '../../support/alerts';
+import { hoursAhead, newPair, noticesOf } from '../../support/bookings';
+import { stackForFile } from '../../support/stack';
+
+const stack = await stackForFile();
+
+beforeEach(() => stack.travelTo(atHour(stack, 10)));
+
+const remindedAt = async (member) =>
+  (await noticesOf(member, 'session_reminder')).map(({ createdAt }) => createdAt).reverse();
+const hoursBefore = (start, ...hours) =>
+  hours.map((hour) => new Date(new Date(start) - hour * HOUR_MS).toISOString());
+
+test('a run of days is reminded of only before its first', async () => {
+  const { client, caregiver } = await newPair(stack);
+  await cast.bookSession(client, caregiver, {
+    start: '2027-03-04T09:00',
+    recurrence: { weekdays: [4, 5, 0], until: '2027-03-07' },
+  });
+  await stack.travelTo('2027-03-08T00:00Z');
+  const [thursday, sunday] = ['2027-03-04T14:00Z', '2027-03-07T14:00Z'];
+  expect(await remindedAt(caregiver)).toEqual(
+    [thursday, sunday].flatMap((start) => hoursBefore(start, 25, 1))
+  );
+});
+
+test('both are mailed a day ahead, and the caregiver is texted an hour ahead, however early', async () => {
+  const { client, caregiver } = await reachablePair(stack);
+  const start = atHour(stack, 7, 2);
+  await cast.bookSession(client, caregiver, { start, title: 'Breakfast with Juniper' });
+  await stack.travelTo(start);
+  const times = (sent) => sent.slice(1).map(({ receivedAt }) => receivedAt);
+  expect(client.subjects()).toEqual(['A session is coming up']);
+  expect(times(caregiver.mails())).toEqual(hoursBefore(start, 25, 1));
+  expect([client.texts(), times(caregiver.texts())]).toEqual([[], hoursBefore(start, 1)]);
+  expect(JSON.stringify([caregiver.mails(), caregiver.texts()])).not.toMatch(/Juniper|Alder/);
+});
+
+test('no reminder comes for a cancelled session, or for a time that passed before the booking', async () => {
+  const { client, caregiver } = await newPair(stack);
+  const soon = await cast.bookSession(client, caregiver, { start: hoursAhead(stack, 5) });
+  const dropped = await cast.bookSession(client, caregiver, { start: hoursAhead(stack, 27) });
+  await stack.advance(HOUR_MS);
+  await cast.cancelSession(client, dropped);
+  await stack.advance(2 * DAY_MS);
+  expect(await remindedAt(client)).toEqual([]);
+  expect(await remindedAt(caregiver)).toEqual(hoursBefore(soon.start, 1));
+});
+
+test('reminders follow a session that is moved', async () => {
+  const { client, caregiver } = await newPair(stack);
+  const session = await cast.bookSession(client, caregiver, { start: hoursAhead(stack, 26) });
+  const start = hoursAhead(stack, 30).toISOString();
+  await stack.settle();
+  await cast.agreeChange(client, caregiver, session, { start });
+  await stack.travelTo(start);
+  expect(await remindedAt(caregiver)).toEqual(hoursBefore(start, 25, 1));
+});
+
+test('the digest lists each new job that fits once, at eight, for those who ask', async () => {
+  const [{ client, caregiver }, other] = [await reachablePair(stack), await newPair(stack)];
+  const choose = (wanted) =>
+    caregiver.call(alertRoutes.choose, { body: { channel: 'mail', kind: 'digest', wanted } });
+  const post = (hours, details) =>
+    cast.postJob(client, { start: hoursAhead(stack, hours), ...details });
+  await choose(true);
+  await cast.bookSession(other.client, caregiver, { start: hoursAhead(stack, 400) });
+  await post(200, { rate: '23.00', title: 'Juniper needs a sitter' });
+  await post(400);
+  await cast.applyTo(caregiver, await post(300));
+  await stack.advance(2 * DAY_MS);
+  const digests = () => caregiver.mails().filter(({ subject }) => subject.includes('new job'));
+  expect(digests()).toMatchObject([
+    { subject: '1 new job for you', receivedAt: atHour(stack, 8, -1).toISOString() },
+  ]);
+  expect(digests()[0].text).toMatch(/^Babysitting, .*at \$23\.00 an hour\.\n\nOpen/);
+  expect(await noticesOf(other.caregiver, 'job_digest')).toEqual([]);
+
+  await choose(false);
+  await post(200);
+  await stack.advance(DAY_MS);
+  expect(await noticesOf(caregiver, 'job_digest')).toHaveLength(1);
+  await choose(true);
+  await cast.deleteAccount(caregiver);
+  expect(await stack.database.manager.query('SELECT FROM job_digests')).toEqual([]);
+});
