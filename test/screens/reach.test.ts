@@ -70,3 +70,18 @@ test('a thread opens the next session', async () => {
   await tap(/^Next session/);
   await see('Directions');
 });
+
+test('a thread shows an open request ahead of a session, and it and the profile can book', async () => {
+  const { client, caregiver } = await newPair(stack);
+  await launchApp(client, { screen: 'CaregiverProfile', params: { caregiverId: caregiver.id } });
+  await tap('Book');
+  await see('Book Maya');
+
+  await cast.bookSession(client, caregiver, { start: hoursAhead(stack, 72) });
+  await launchApp(client, { screen: 'Chat', params: { personId: caregiver.id } });
+  await see('Next session');
+  await cast.requestBooking(client, caregiver, { start: hoursAhead(stack, 30) });
+  await see('Waiting for Maya');
+  await tap('Book');
+  await see('Book Maya');
+});

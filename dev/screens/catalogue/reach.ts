@@ -7,6 +7,7 @@ import {
   enquire,
   newClient,
   newFreeCaregiver,
+  requestBooking,
   sendMessage,
 } from '../../cast';
 import type { Catalogue } from '../scene';
@@ -23,6 +24,11 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   });
 
   const withMaya = { as: dana, screen: 'Chat', params: { personId: maya.id } };
+  await app('profile-bar', {
+    as: dana,
+    screen: 'CaregiverProfile',
+    params: { caregiverId: maya.id },
+  });
   await app('enquiry', withMaya);
   await enquire(dana, maya, 'Hello Maya! Our daughter is four. Do you ever do Sunday mornings?');
   await sendMessage(
@@ -33,6 +39,8 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await addCard(dana);
   await bookSession(dana, maya, { start: shifted(stack.clock.now(), 6 * DAY_MS) });
   await app('next-session', withMaya);
+  await requestBooking(dana, maya, { start: shifted(stack.clock.now(), 2 * DAY_MS) });
+  await app('open-request', withMaya);
 };
 
 export default catalogue;

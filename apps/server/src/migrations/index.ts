@@ -44,6 +44,7 @@ import { searchByProof } from './42-search-by-proof';
 import { honestReviews } from './43-honest-reviews';
 import { careSheet } from './44-care-sheet';
 import { bookingRequests } from './45-booking-requests';
+import { reminders } from './46-reminders';
 import { visitReports } from './47-visit-reports';
 import { familyRecords } from './48-family-records';
 
@@ -94,6 +95,7 @@ export const migrations = [
   honestReviews,
   careSheet,
   bookingRequests,
+  reminders,
   visitReports,
   familyRecords,
 ];

@@ -1,21 +1,38 @@
 import type { UnderWay } from '@tendnest/shared';
-import type { ReactElement } from 'react';
-import { Column, Row } from '@/components';
+import { useState, type ReactElement } from 'react';
+import { Button, Column, Row, Text } from '@/components';
+import { BookSheet, OpenRequest, useOpenRequest } from '@/features/requests';
 import { GUTTER, themed } from '@/theme';
 import { UnderWayRow } from './UnderWayRow';
 
 interface Props {
+  personId: string;
   underWay?: UnderWay | null;
+  canBook: boolean;
 }
 
-export function PlansStrip({ underWay }: Props): ReactElement | null {
+export function PlansStrip({ personId, underWay, canBook }: Props): ReactElement | null {
   const styles = useStyles();
-  if (!underWay) return null;
+  const request = useOpenRequest(personId);
+  const [isBooking, setBooking] = useState(false);
+  if (!request && !underWay && !canBook) return null;
+
+  function plan(): ReactElement {
+    if (request) return <OpenRequest personId={personId} />;
+    return underWay ? (
+      <UnderWayRow {...underWay} />
+    ) : (
+      <Text variant="small">Have a day in mind?</Text>
+    );
+  }
+
   return (
     <Row gap={12} style={styles.strip}>
       <Column gap={0} grow>
-        <UnderWayRow {...underWay} />
+        {plan()}
       </Column>
+      {canBook && <Button compact label="Book" onPress={() => setBooking(true)} />}
+      {isBooking && <BookSheet caregiverId={personId} onClose={() => setBooking(false)} />}
     </Row>
   );
 }

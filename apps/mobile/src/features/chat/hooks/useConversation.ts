@@ -29,8 +29,10 @@ export function useConversation(personId: string): {
 
   function conversation(): Conversation | undefined {
     if (thread) return { ...thread, isNew, underWay: read.data?.underWay };
-    if (!isNew) return undefined;
-    return profile.data && { person: profile.data, canSend: !profile.data.paused, isNew };
+    // The profile just read opens it too, unless only a thread would let the client write.
+    const person = isClient ? profile.data : undefined;
+    if (!person || (person.paused && !isNew)) return undefined;
+    return { person, canSend: !person.paused, isNew };
   }
 
   return { conversation: conversation(), awaited: isNew ? profile : read };

@@ -81,7 +81,7 @@ export function ThreadScreen({ route: { params }, navigation }: PropsOf<'Chat'>)
     >
       <Divider />
       {!isClient && canSend && !underWay && <FamilyRecordStrip clientId={personId} />}
-      <PlansStrip underWay={underWay} />
+      <PlansStrip personId={personId} underWay={underWay} canBook={isClient && canSend} />
       <Transcript personId={personId} opening={isNew ? enquiryTo(name) : GREETING} listRef={list} />
     </Screen>
   );
