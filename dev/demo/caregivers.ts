@@ -8,7 +8,8 @@ import { addClaims } from './claims';
 import { emailOf } from './logins';
 import { portraitOf, sceneFor } from './pictures';
 import { NEIGHBOURHOODS, ROSTER, type RosterEntry } from './roster';
-import { PASTIMES, TRADES } from './trades';
+import { STORIES } from './stories';
+import { TRADES } from './trades';
 
 export type TownCaregiver = Member & { trade: CareType; rate: string };
 
@@ -36,7 +37,8 @@ async function enrol(
   [name, figure, alsoSpeaks]: RosterEntry,
   rank: number
 ): Promise<TownCaregiver> {
-  const { headlines, backgrounds, habits, traits, lowestRate, alsoOffers } = TRADES[trade];
+  const { traits, lowestRate, alsoOffers } = TRADES[trade];
+  const [headline, bio] = nth(Object.entries(STORIES[trade]), rank);
   const turn = rank + name.length;
   const { town, lat, lng } = nth(NEIGHBOURHOODS, rank + CARE_TYPES.indexOf(trade));
   const rate = (lowestRate + ((rank * 7 + 3) % 10)).toFixed(2);
@@ -44,12 +46,13 @@ async function enrol(
   const member = await newCaregiver(stack, {
     displayName: name,
     email: emailOf(name),
-    headline: nth(headlines, rank),
-    bio: `${nth(backgrounds, rank)} ${nth(habits, rank)}\n\n${nth(PASTIMES, turn)}`,
+    headline,
+    bio,
     personality: [0, 1, 3].map((step) => nth(traits, rank + step)),
     careTypes: rank % 3 === 0 ? [trade, alsoOffers] : [trade],
     yearsExperience: (figure === 'older woman' ? 18 : 6) + ((rank * 3) % 7),
     hourlyRate: rate,
+    rates: { [alsoOffers]: String(Number(rate) - lowestRate + TRADES[alsoOffers].lowestRate) },
     languages: alsoSpeaks ? ['en', alsoSpeaks] : ['en'],
     nonSmoker: rank % 9 !== 8,
     hasCar: rank % 3 !== 1,

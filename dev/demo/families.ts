@@ -43,7 +43,7 @@ const HOUSEHOLDS: [name: string, need: CareType, street: string, ...caredFor: Ca
     '3 Bayberry Way',
     ['Cora', 8, 'Piano practice before any television.'],
   ],
-  ['Meredith Cole', 'nanny', '27 Orchard Walk', ['Finn', 1, 'Naps at 9:30 and 2.']],
+  ['Meredith Cole', 'nanny', '27 Orchard Walk', ['Finn', 7 / 12, 'Naps at 9:30 and 2.']],
   ['Raj Malhotra', 'nanny', '40 Heron Lane', ['Mira', 2, 'Vegetarian. Loves the swings.']],
   ['Colleen Burke', 'nanny', '71 Mill Pond Road', ['Rory', 3, 'Nearly out of nappies.']],
   ['Ben Ouellette', 'pet', '15 Ropewalk Street', ['Biscuit', 5, 'A beagle. Keep him on the lead.']],
@@ -74,7 +74,8 @@ export function settleFamilies(stack: Stack): Promise<TownFamily[]> {
         },
         dependants: caredFor.map(([name, ageYears, notes]) => ({
           name,
-          ageYears,
+          ageYears: Math.floor(ageYears),
+          ageMonths: ageYears < 1 ? Math.round(12 * ageYears) : null,
           notes,
           kind: KINDS[need],
         })),

@@ -20,6 +20,7 @@ export const MEMBER_LOGINS = [
   login('Maya, a babysitter', 'Maya'),
   login('Victor, with an elderly father', 'Victor'),
   login('Grace, a nanny', 'Grace'),
+  login('Meredith, with a baby', 'Meredith'),
 ];
 
 export const OPERATOR_LOGIN = login('Olive, an operator', 'Operator');

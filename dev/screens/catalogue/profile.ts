@@ -50,7 +50,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     ...profile,
     act: (phone) => phone.text('Has a car').scrollIntoViewIfNeeded(),
   });
-  await app('checks', { ...profile, act: scrollTo('Checked by Tendnest') });
+  await app('checks', { ...profile, act: scrollTo('Checks and experience') });
   await app('references', { ...profile, act: scrollTo('References') });
   await app('rates', { ...profile, act: scrollTo('Rates') });
   await app('week', { ...profile, act: scrollTo('Next two weeks') });

@@ -1,4 +1,5 @@
 import {
+  addCard,
   addExperience,
   attendedSession,
   deleteAccount,
@@ -7,6 +8,7 @@ import {
   newFreeCaregiver,
   newOperator,
   postJob,
+  requestQuickCare,
   reviewSession,
   sendMessage,
   verifyByReference,
@@ -18,9 +20,11 @@ import {
   calendarDayOf,
   caregiverRoutes,
   DAY_MS,
+  feedRoute,
   instantOn,
   MINUTE_MS,
   overviewRoute,
+  quickCareRoutes,
   searchRoutes,
 } from '@tendnest/shared';
 import { expect, test } from 'vitest';
@@ -52,6 +56,22 @@ test('verified pet jobs pass no verified-only search for a nanny, and a tag coun
   await expect(cardOf(caregiver, { proven: ['wizardry'] })).rejects.toThrow(
     'things that we verify'
   );
+});
+
+test('quick care for verified caregivers reaches only those verified in its kind of care', async () => {
+  const [walker, nanny] = [await newFreeCaregiver(stack), await newFreeCaregiver(stack)];
+  await verifyClaim(operator, await addExperience(walker, { careType: 'pet' }));
+  await verifyClaim(operator, await addExperience(nanny));
+  await addCard(client);
+  const { id } = await requestQuickCare(client, { verifiedOnly: true });
+  await stack.settle();
+  const offerTo = (caregiver) => caregiver.call(quickCareRoutes.offer, { params: { id } });
+  expect(await offerTo(nanny)).toMatchObject({ id, careType: 'babysitter' });
+  await expect(offerTo(walker)).rejects.toMatchObject({ status: 404 });
+  for (const route of [feedRoute, quickCareRoutes.alerts]) {
+    expect((await nanny.call(route)).items).toMatchObject([{ id }]);
+    expect((await walker.call(route)).items).toEqual([]);
+  }
 });
 
 test('words are found as people type them, and stay words', async () => {

@@ -6,6 +6,7 @@ import {
   instantOn,
   jobInput,
   minuteOfDayOf,
+  rateFor,
   type CaregiverSummaryReply,
   type careNeedInput,
   type CareType,
@@ -108,8 +109,10 @@ const A_WORKING_WEEK: Pattern = {
 const usualPattern = (careType?: CareType): Pattern =>
   careType === 'nanny' ? A_WORKING_WEEK : AN_EVENING;
 
-/** The draft for another type of care. Its times follow, unless the client has begun on them. */
-export function withCareType(draft: JobDraft, careType: CareType): JobDraft {
+/** The draft for another type of care. Its times and rate follow, unless the client has begun on them. */
+export function withCareType(draft: JobDraft, careType: CareType, invitee: Prefill['invitee']): JobDraft {
+  const isHerRate = invitee && draft.rate === rateFor(invitee, draft.careType);
+  const rate = isHerRate ? rateFor(invitee, careType) : draft.rate;
   const usual = usualPattern(draft.careType);
   const isUntouched =
     draft.start === '' &&
@@ -117,7 +120,7 @@ export function withCareType(draft: JobDraft, careType: CareType): JobDraft {
     draft.durationMin === usual.durationMin &&
     draft.recurrence.weekdays.join() === usual.recurrence.weekdays.join() &&
     !draft.recurrence.until;
-  return { ...draft, ...(isUntouched && usualPattern(careType)), careType };
+  return { ...draft, ...(isUntouched && usualPattern(careType)), careType, rate };
 }
 
 /**
@@ -136,7 +139,7 @@ export function firstNeed(
     dependantIds:
       earlier?.dependants.map(({ id }) => id) ?? usualDependantIds(dependants, careType),
     address: earlier?.address ?? profile?.address,
-    rate: earlier?.rate ?? invitee?.hourlyRate ?? profile?.budgetPerHour ?? '',
+    rate: earlier?.rate ?? (invitee && rateFor(invitee, careType)) ?? profile?.budgetPerHour ?? '',
     durationMin: earlier?.durationMin ?? AN_EVENING.durationMin,
   };
 }
@@ -165,7 +168,11 @@ export function firstDraft(prefill: Prefill): DefaultValues<JobDraft> {
     };
   }
   if (search?.start && search.durationMin && Date.parse(search.start) > Date.now()) {
-    return { ...blank, ...AN_EVENING, start: search.start, durationMin: search.durationMin };
+    const { start, durationMin, weekdays } = search;
+    const pattern = weekdays?.length
+      ? { ...A_WORKING_WEEK, recurrence: { ...A_WORKING_WEEK.recurrence, weekdays } }
+      : AN_EVENING;
+    return { ...blank, ...pattern, start, durationMin };
   }
   return { ...blank, ...usualPattern(need.careType) };
 }

@@ -39,7 +39,7 @@ function claimCheck(claim: ShownClaim, name: string): Check {
     id,
     icon: careType ? 'shield-checkmark-outline' : 'ribbon-outline',
     title,
-    summary: [kind, claimPeriodText(claim)].filter(Boolean).join(' · '),
+    summary: [kind, claimPeriodText(claim)].filter(Boolean).join('\n'),
     details: issuer ? `Issued by ${issuer}` : details,
     checkedOn,
     how: howChecked(claim, name),
@@ -56,7 +56,7 @@ export function checksOf(profile: CaregiverProfileReply): Check[] {
       id: 'identity',
       icon: 'id-card-outline',
       title: 'Identity',
-      summary: 'Name, face and age match a photo ID',
+      summary: 'Matched to a photo ID',
       checkedOn: identity.checkedOn,
       how: `We compared a photo ID and a selfie with the name and photos on this profile, and saw that ${name} is 18 or over.`,
     });

@@ -2,6 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { jobUpdateEvent, QUICK_CARE_WAIT_MINUTES, type quickCareRoutes } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { notBlocked } from '#modules/accounts';
+import { isVerifiedFor } from '#modules/caregivers';
 import { jobStatusChanged, jobSummaryAt, type Job } from '#modules/jobs';
 import { NearbyCaregiversService } from '#modules/matching';
 import { InboxService, NotificationsService } from '#modules/notifications';
@@ -52,7 +53,8 @@ export class QuickCareAlertsService implements OnModuleInit {
       FROM quick_care_alerts alert
       JOIN jobs j ON j.id = alert.job_id
       JOIN caregivers c ON c.id = alert.caregiver_id
-      WHERE c.id = ${caregiverId} AND c.listed AND (c.fully_verified OR NOT j.verified_only)
+      WHERE c.id = ${caregiverId} AND c.listed
+        AND (NOT j.verified_only OR ${isVerifiedFor(sql`c`, sql`j.care_type`)})
         AND ${notBlocked(caregiverId, sql`j.client_id`)}
       ORDER BY j.expires_at, j.id LIMIT ${ALERTS_LISTED}`;
     return { items: await this.database.rows(query, { prepared: true }), nextCursor: null };

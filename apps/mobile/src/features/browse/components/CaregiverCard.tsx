@@ -60,7 +60,7 @@ export const CaregiverCard = memo(function CaregiverCard({
   const { id, displayName, headline, distanceM, reasons, quote } = caregiver;
   const careType = useSearchChoices(({ filters }) => (fromSearch ? filters.careType : null));
   const proven = useSearchChoices(({ filters }) => (fromSearch ? filters.proven : null));
-  const suited = useFamily({}, { enabled: false }).data?.suitedProofs;
+  const suited = useFamily().data?.suitedProofs;
   const { amount, isLowest } = askedRate(caregiver, careType);
   const rate = useMoney().rate(amount);
   const badges = badgesOf(caregiver, [...(proven ?? []), ...offeredProofs(careType, suited)]);
@@ -85,7 +85,7 @@ export const CaregiverCard = memo(function CaregiverCard({
               <CaregiverRating caregiver={caregiver} />
               <Text variant="small">· {roughDistanceText(distanceM)}</Text>
             </Row>
-            <Text variant="small" numberOfLines={2}>
+            <Text variant="small" numberOfLines={3}>
               {headline}
             </Text>
             <Text variant="small">

@@ -40,13 +40,16 @@ function shortSpan(months = 0): string {
 /** What has been verified, by name. Those in `first` lead, in that order. */
 export function badgesOf(caregiver: CaregiverSummaryReply, first: Proof[] = []): Badge[] {
   const held = proofsOf(caregiver);
-  const badges = [...new Set([...first.filter((proof) => held.includes(proof)), ...held])].map(
+  const ordered = [...new Set([...first.filter((proof) => held.includes(proof)), ...held])];
+  const leadingTag = ordered.find(isRoleTag);
+  const badges = ordered.map(
     (proof): Badge => ({
       tone: 'success',
       icon: proofIcon(proof),
-      label: isRoleTag(proof)
-        ? `${proofNames[proof]} · ${shortSpan(caregiver.verifiedTagMonths?.[proof])} verified`
-        : proofNames[proof],
+      label:
+        proof === leadingTag
+          ? `${proofNames[proof]} · ${shortSpan(caregiver.verifiedTagMonths?.[proof])} verified`
+          : proofNames[proof],
     })
   );
   if (caregiver.verifiedExperience && !held.some(isRoleTag)) {

@@ -88,11 +88,6 @@ export function FilterSheet({ homeZone, onClose }: Props): ReactElement {
         label="Type of care"
         options={[ANY, ...careTypeChoices]}
       />
-      <Field form={form} name="proven">
-        {({ value, onChange }) => (
-          <ProofChips careType={careType} value={value ?? []} onChange={onChange} />
-        )}
-      </Field>
       <StartField
         form={form}
         name="start"
@@ -142,6 +137,11 @@ export function FilterSheet({ homeZone, onClose }: Props): ReactElement {
             value={value}
             onChange={onChange}
           />
+        )}
+      </Field>
+      <Field form={form} name="proven">
+        {({ value, onChange }) => (
+          <ProofChips careType={careType} value={value ?? []} onChange={onChange} />
         )}
       </Field>
       <Row gap={12} align="flex-start">

@@ -1,4 +1,4 @@
-import type { Regular } from '@tendnest/shared';
+import { askedRate, type Regular } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Section, Skeleton } from '@/components';
 import { BookSheet } from '@/features/requests';
@@ -49,10 +49,11 @@ export function HomeCaregivers(): ReactElement | null {
     >
       <Faces
         caregivers={matches.data.items.slice(0, MATCHES_SHOWN)}
-        describe={({ displayName, hourlyRate }) => ({
-          caption: rate(hourlyRate),
-          spoken: `Profile of ${displayName}, ${rate(hourlyRate)}`,
-        })}
+        describe={(caregiver) => {
+          const { amount, isLowest } = askedRate(caregiver);
+          const caption = `${isLowest ? 'From ' : ''}${rate(amount)}`;
+          return { caption, spoken: `Profile of ${caregiver.displayName}, ${caption}` };
+        }}
         onPress={({ id }) => navigate('CaregiverProfile', { caregiverId: id })}
       />
     </Section>

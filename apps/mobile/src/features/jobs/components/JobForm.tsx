@@ -2,6 +2,7 @@ import {
   firstNameOf,
   JOB_DESCRIPTION_LENGTH,
   JOB_TITLE_LENGTH,
+  rateFor,
   savedByEarlierTry,
   SESSION_MINUTES,
   type OwnJobDetail,
@@ -86,7 +87,7 @@ function JobRate({
   return (
     <RateField
       form={form}
-      asked={invitee?.hourlyRate ?? nearby.data?.medianRate}
+      asked={invitee ? rateFor(invitee, careType) : nearby.data?.medianRate}
       by={invitee && firstNameOf(invitee)}
     />
   );
@@ -179,7 +180,7 @@ export function JobForm({ edited, ...prefill }: Prefill & { edited?: OwnJobDetai
         form={form}
         dependants={family.dependants}
         onCareType={(careType) =>
-          form.reset(withCareType(form.getValues(), careType), { keepDefaultValues: true })
+          form.reset(withCareType(form.getValues(), careType, invitee), { keepDefaultValues: true })
         }
       />
       <Section title="When">

@@ -15,7 +15,7 @@ export function Checks({ profile }: { profile: CaregiverProfileReply }): ReactEl
   const verified = verifiedMonths === 0 ? 'none of it yet' : monthsText(verifiedMonths);
   return (
     <Section
-      title="Checked by Tendnest"
+      title="Checks and experience"
       hint={`${name} states ${stated} of experience. We have verified ${verified}.`}
     >
       <RowGroup>
