@@ -110,7 +110,11 @@ const usualPattern = (careType?: CareType): Pattern =>
   careType === 'nanny' ? A_WORKING_WEEK : AN_EVENING;
 
 /** The draft for another type of care. Its times and rate follow, unless the client has begun on them. */
-export function withCareType(draft: JobDraft, careType: CareType, invitee: Prefill['invitee']): JobDraft {
+export function withCareType(
+  draft: JobDraft,
+  careType: CareType,
+  invitee: Prefill['invitee']
+): JobDraft {
   const isHerRate = invitee && draft.rate === rateFor(invitee, draft.careType);
   const rate = isHerRate ? rateFor(invitee, careType) : draft.rate;
   const usual = usualPattern(draft.careType);

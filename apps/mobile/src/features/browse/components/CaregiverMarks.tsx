@@ -42,16 +42,14 @@ export function badgesOf(caregiver: CaregiverSummaryReply, first: Proof[] = []):
   const held = proofsOf(caregiver);
   const ordered = [...new Set([...first.filter((proof) => held.includes(proof)), ...held])];
   const leadingTag = ordered.find(isRoleTag);
-  const badges = ordered.map(
-    (proof): Badge => ({
-      tone: 'success',
-      icon: proofIcon(proof),
-      label:
-        proof === leadingTag
-          ? `${proofNames[proof]} · ${shortSpan(caregiver.verifiedTagMonths?.[proof])} verified`
-          : proofNames[proof],
-    })
-  );
+  const badges = ordered.map((proof): Badge => ({
+    tone: 'success',
+    icon: proofIcon(proof),
+    label:
+      proof === leadingTag
+        ? `${proofNames[proof]} · ${shortSpan(caregiver.verifiedTagMonths?.[proof])} verified`
+        : proofNames[proof],
+  }));
   if (caregiver.verifiedExperience && !held.some(isRoleTag)) {
     badges.push({
       tone: 'success',
