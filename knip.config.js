@@ -19,11 +19,12 @@ export default {
     'apps/mobile': { expo: false },
     'packages/shared': { includeEntryExports: true },
     dev: {
-      // Catalogues are found by listing their folder, and twins are reached through aliases.
+      // Catalogues and stories are found by listing their folders, and twins are reached through aliases.
       entry: [
         '**/main.{ts,tsx}',
         'bench/floods/bystander.ts',
         'clock/preload.js',
+        'faults/stories/*.ts',
         'screens/catalogue/*.ts',
         'preview/twins/**',
       ],

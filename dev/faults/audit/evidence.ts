@@ -18,7 +18,7 @@ export type Payout = Pick<
   'id' | 'amount' | 'arrived' | 'createdAt' | 'recipient'
 >;
 
-export interface StoredSession {
+interface StoredSession {
   status: string;
   cancelReason: string | null;
   caregiverId: string;

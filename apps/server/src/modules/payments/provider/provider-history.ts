@@ -1,4 +1,4 @@
-export interface ListedHold {
+interface ListedHold {
   id: string;
   customerId: string | null;
   reference: string | null;
