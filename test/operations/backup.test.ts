@@ -58,7 +58,12 @@ test('a backup carries an embedded database and its files over to PostgreSQL', a
   const clock = new MovableClock(before.clock.now());
   const after = await Stack.start({ keepIn: embedded.DATA_DIR, clock, settings: postgres });
   onTestFinished(() => after.stop());
-  const withProvider = { ...postgres, ...after.sandbox.settings, ...commandTime(clock) };
+  const withProvider = {
+    ...postgres,
+    PUBLIC_URL: after.url,
+    ...after.sandbox.settings,
+    ...commandTime(clock),
+  };
   expect((await tendnest(['payments', 'reconcile'], withProvider)).all).toContain(
     'Adopted 0 changes, and listed 0'
   );
