@@ -14,7 +14,7 @@ test('a parent rebooks from Home in three taps, and the sitter says yes from her
   await attendedSession(stack, dana, maya, { rate: '21.00' });
 
   const parent = await browser.openPhone(dana);
-  await parent.tap('Book Maya Okafor');
+  await parent.tap(/Rebook/);
   await parent.tap('Fri, Mar 5');
   await parent.tap('Request and hold $63.00');
   await parent.see('$63.00 is held on your card');

@@ -19,7 +19,7 @@ test('the sheet takes her risen rate, marks her busy day, and can repeat weekly'
   const { client, book } = await parties(stack);
   await book(0, { ...FRIDAY, rate: '17.00' });
   await launchApp(client);
-  await tap('Book Maya Okafor');
+  await tap(/Rebook/);
   await see('3 h at $20/h, up from $17/h last time');
   await tap('Fri, Mar 5, Busy');
   await see("Maya isn't free then");

@@ -13,7 +13,7 @@ import {
 import type { Catalogue } from '../scene';
 
 async function chooseFriday(phone: Phone): Promise<void> {
-  await phone.tap('Book Maya Okafor');
+  await phone.tap(/Rebook/);
   await phone.tap('Fri, Mar 5');
 }
 

@@ -8,14 +8,15 @@ import {
   signInOperator,
 } from '@tendnest/dev/cast';
 import {
+  applicationRoutes,
   DAY_MS,
   earningsRoutes,
   operatorRoutes,
   paymentRoutes,
   reviewRoutes,
   searchRoutes,
-  verificationRoutes,
   shifted,
+  verificationRoutes,
 } from '@tendnest/shared';
 import { expect, test } from 'vitest';
 import { bookingOf, noticesOf, sessionsOf } from '../../support/bookings';
@@ -32,6 +33,14 @@ test('search shows the cards that release 1.0.0 stored', async () => {
     { displayName: 'Inés Núñez', pendingVerification: true, hasVideo: false },
   ]);
   expect(items[0]).toMatchObject({ distanceM: 0, reasons: ['Non-smoker'] });
+});
+
+test("release 1.0.0's applications are at their job's rate, and its weekly job keeps its length", async () => {
+  const { items } = await (await signIn('maya')).call(applicationRoutes.mine);
+  expect(new Set(items.map(({ rate }) => rate))).toEqual(new Set(['20.00']));
+  expect(items.flatMap(({ job }) => job.recurrence ?? [])).toMatchObject([
+    { weekdays: [1, 3, 5], visits: null, fixedEnd: false },
+  ]);
 });
 
 test('a booking that release 1.0.0 put on the only card follows the default', async () => {

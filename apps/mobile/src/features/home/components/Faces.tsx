@@ -7,14 +7,14 @@ import { GUTTER } from '@/theme';
 
 interface Props<Caregiver> {
   caregivers: Caregiver[];
-  /** The last line of a tile, and what a screen reader says for all of it. */
-  describe: (caregiver: Caregiver) => { caption: string; spoken: string };
+  /** The last line of a tile. */
+  captionOf: (caregiver: Caregiver) => string;
   onPress: (caregiver: Caregiver) => void;
 }
 
 export function Faces<Caregiver extends CaregiverSummaryReply>({
   caregivers,
-  describe,
+  captionOf,
   onPress,
 }: Props<Caregiver>): ReactElement {
   return (
@@ -24,24 +24,16 @@ export function Faces<Caregiver extends CaregiverSummaryReply>({
       style={styles.strip}
       contentContainerStyle={styles.tiles}
     >
-      {caregivers.map((caregiver) => {
-        const { caption, spoken } = describe(caregiver);
-        return (
-          <Card
-            key={caregiver.id}
-            style={styles.tile}
-            spokenLabel={spoken}
-            onPress={() => onPress(caregiver)}
-          >
-            <Avatar person={caregiver} size={64} />
-            <Text variant="strong">{firstNameOf(caregiver)}</Text>
-            <CaregiverRating caregiver={caregiver} />
-            <Text variant="label" colour="action">
-              {caption}
-            </Text>
-          </Card>
-        );
-      })}
+      {caregivers.map((caregiver) => (
+        <Card key={caregiver.id} style={styles.tile} onPress={() => onPress(caregiver)}>
+          <Avatar person={caregiver} size={64} />
+          <Text variant="strong">{firstNameOf(caregiver)}</Text>
+          <CaregiverRating caregiver={caregiver} />
+          <Text variant="label" colour="action">
+            {captionOf(caregiver)}
+          </Text>
+        </Card>
+      ))}
     </ScrollView>
   );
 }

@@ -19,10 +19,7 @@ function Regulars({ caregivers }: { caregivers: Regular[] }): ReactElement {
     <Section title="Your caregivers">
       <Faces
         caregivers={caregivers}
-        describe={({ displayName, lastTime }) => ({
-          caption: lastTime ? 'Rebook' : 'Book',
-          spoken: `Book ${displayName}`,
-        })}
+        captionOf={({ lastTime }) => (lastTime ? 'Rebook' : 'Book')}
         onPress={setChosen}
       />
       {chosen && (
@@ -49,10 +46,9 @@ export function HomeCaregivers(): ReactElement | null {
     >
       <Faces
         caregivers={matches.data.items.slice(0, MATCHES_SHOWN)}
-        describe={(caregiver) => {
+        captionOf={(caregiver) => {
           const { amount, isLowest } = askedRate(caregiver);
-          const caption = `${isLowest ? 'From ' : ''}${rate(amount)}`;
-          return { caption, spoken: `Profile of ${caregiver.displayName}, ${caption}` };
+          return `${isLowest ? 'From ' : ''}${rate(amount)}`;
         }}
         onPress={({ id }) => navigate('CaregiverProfile', { caregiverId: id })}
       />

@@ -1,6 +1,7 @@
 import { isFormerMember, type SessionDetail } from '@tendnest/shared';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button, ItemRow, RowGroup } from '@/components';
+import { BookSheet } from '@/features/requests';
 import { useStack } from '@/navigation';
 import { useMe, useNow } from '@/services';
 
@@ -12,7 +13,8 @@ interface Props {
 export function SessionActions({ session, canDispute }: Props): ReactElement {
   const stack = useStack();
   const { role } = useMe();
-  const { id: sessionId, person, jobId } = session;
+  const { id: sessionId, person } = session;
+  const [isBooking, setBooking] = useState(false);
   const now = useNow();
   // She may have turned back at the door, so this needs no check-in.
   const mayHaveCome = session.canCheckIn || session.checkIn || new Date(session.start) <= now;
@@ -46,13 +48,7 @@ export function SessionActions({ session, canDispute }: Props): ReactElement {
             />
           )}
           {hasProfile && session.status === 'completed' && (
-            <ItemRow
-              icon="repeat"
-              title="Book again"
-              onPress={() =>
-                stack.navigate('PostJob', { inviteCaregiverId: person.id, likeJobId: jobId })
-              }
-            />
+            <ItemRow icon="repeat" title="Book again" onPress={() => setBooking(true)} />
           )}
           {canDispute && (
             <ItemRow
@@ -71,6 +67,7 @@ export function SessionActions({ session, canDispute }: Props): ReactElement {
           onPress={() => stack.navigate('CancelSession', { sessionId })}
         />
       )}
+      {isBooking && <BookSheet caregiverId={person.id} onClose={() => setBooking(false)} />}
     </>
   );
 }
