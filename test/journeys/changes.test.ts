@@ -43,13 +43,15 @@ test('a family and their nanny move a day, agree a raise, move house and take ho
   await nanny.see("Waiting for the family's payment");
   await addCard(client, 'alsoWorks');
   await family.tap('Retry');
-  await family.see('The change is made');
+  await family.see('Care, 3 h at $22.50/h');
 
   await family.go('FamilyProfile');
   await family.tap(/^Home address/);
   await family.fill('Street and number', '9 Elm St');
+  await family.page.getByTestId('map').last().click();
   await family.tap('Use this address');
   await family.tap('Save changes');
+  await family.see('Evening babysitter with');
   await family.tap('Propose the new address');
   await nanny.see('9 Elm St');
   await nanny.tap('Accept change');

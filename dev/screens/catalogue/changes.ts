@@ -70,6 +70,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     act: async (phone) => {
       await phone.tap(/^Home address/);
       await phone.fill('Street and number', '9 Elm St');
+      await phone.page.getByTestId('map').click();
       await phone.tap('Use this address');
       await phone.tap('Save changes');
       await phone.see('Morning nanny with');

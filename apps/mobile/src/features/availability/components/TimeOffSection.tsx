@@ -1,6 +1,9 @@
 import {
   dayAndTimeText,
+  DAY_MS,
   dayText,
+  LONGEST_CANCELLED_DAYS,
+  shifted,
   timeRangeText,
   type DateRangeRequest,
   type TimeOffReply,
@@ -10,6 +13,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, confirm, IconButton, ItemRow, Notice, Section, toast } from '@/components';
 import { CancelDatesSheet } from '@/features/changes';
 import { useStack } from '@/navigation';
+import { useNow } from '@/services';
 import { useRemoveTimeOff } from '@/services/api/endpoints/availability';
 import { TimeOffSheet } from './TimeOffSheet';
 
@@ -17,6 +21,7 @@ function TimeOffCard({ entry, timeZone }: { entry: TimeOffReply; timeZone: strin
   const { navigate } = useStack();
   const removal = useRemoveTimeOff();
   const [cancelling, setCancelling] = useState<DateRangeRequest>();
+  const furthest = shifted(useNow(), LONGEST_CANCELLED_DAYS * DAY_MS).toISOString();
   const [first, second] = entry.bookedSessions;
   const [from, until] = [entry.start, entry.end].map((edge) => dayAndTimeText(edge, timeZone));
 
@@ -51,7 +56,7 @@ function TimeOffCard({ entry, timeZone }: { entry: TimeOffReply; timeZone: strin
           title="You're still booked"
           action={{
             label: second ? 'Cancel these sessions' : 'Cancel this session',
-            onPress: () => setCancelling({ from: first.start, to: entry.end }),
+            onPress: () => setCancelling({ from: first.start, to: entry.end < furthest ? entry.end : furthest }),
           }}
         >
           Time off cancels nothing by itself. Cancel here, or open a session to propose another

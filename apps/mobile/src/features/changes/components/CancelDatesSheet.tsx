@@ -7,7 +7,7 @@ import {
   type DateRangeRequest,
   type RangeQuote,
 } from '@tendnest/shared';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import {
@@ -97,6 +97,10 @@ export function CancelDatesSheet({ range, editable, onClose }: Props): ReactElem
     control: form.control,
     name: ['from', 'to', 'everyBooking'],
   });
+  const { getValues, setValue } = form;
+  useEffect(() => {
+    if (getValues('to') < from) setValue('to', from);
+  }, [from, getValues, setValue]);
   const query = { from, to, bookingId: everyBooking ? undefined : range.bookingId };
   const quoting = useRangeQuote({ query });
   const quote = quoting.error ? undefined : quoting.data;

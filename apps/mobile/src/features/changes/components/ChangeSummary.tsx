@@ -16,16 +16,17 @@ interface TermProps {
   label: string;
   before: string;
   after: string;
+  note?: string;
 }
 
-function Term({ label, before, after }: TermProps): ReactElement {
+function Term({ label, before, after, note }: TermProps): ReactElement {
   const isChanged = before !== after;
   return (
     <Column
       gap={0}
       accessible
       role="group"
-      aria-label={isChanged ? `${label}: from ${before} to ${after}` : `${label}: ${after}`}
+      aria-label={isChanged ? `${label}: from ${before} to ${after}. ${note ?? ''}` : `${label}: ${after}`}
     >
       <Text variant="overline">{label}</Text>
       {isChanged && (
@@ -34,6 +35,7 @@ function Term({ label, before, after }: TermProps): ReactElement {
         </Text>
       )}
       <Text variant={isChanged ? 'strong' : 'body'}>{after}</Text>
+      {note && <Text variant="small">{note}</Text>}
     </Column>
   );
 }
@@ -52,7 +54,8 @@ export function ChangeSummary({ effect }: { effect: ChangeEffect }): ReactElemen
         <Term
           label="Where"
           before={addressText(before.address)}
-          after={`${addressText(after.address)} (${away} from there)`}
+          after={addressText(after.address)}
+          note={`${away} from the old address`}
         />
       )}
       {before.rate !== after.rate && (
@@ -77,7 +80,7 @@ export function ChangeSummary({ effect }: { effect: ChangeEffect }): ReactElemen
       )}
       {isClient && Number(heldNow) > 0 && (
         <Fact icon="card-outline">
-          {`Once agreed, we hold ${money(heldNow)} on your card, then release any hold that this replaces.`}
+          {`To make this change we hold ${money(heldNow)} on your card, then release any hold that this replaces.`}
         </Fact>
       )}
       {isClient && keptLateFee && (
