@@ -18,6 +18,8 @@ import { somePair, type Pair, type World } from './world';
 const HOURS_AHEAD = [0.5, 3, 20, 24, 30, 48, 60, 103, 130];
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
+type PricedJob = Omit<JobDetails, 'rate'> & { rate: number };
+
 async function pay(
   world: World,
   client: Client,
@@ -50,7 +52,7 @@ async function pay(
 export async function bookPostedJob(
   world: World,
   pair: Pair,
-  { rate, ...details }: Omit<JobDetails, 'rate'> & { rate: number },
+  { rate, ...details }: PricedJob,
   dice: Dice
 ): Promise<SessionRecord[]> {
   const { client, caregiver } = pair;
@@ -69,20 +71,23 @@ export async function bookPostedJob(
   return (await pay(world, client, pending.id, dice))?.status === 'confirmed' ? sessions : [];
 }
 
-function beginOne(world: World, dice: Dice): void {
-  const { timeline } = world;
-  const { caregiver } = somePair(world, dice);
-  const start = new Date(timeline.now + dice.pick(HOURS_AHEAD) * HOUR_MS);
+export function someJob(start: number, dice: Dice): PricedJob {
   const until = calendarDayOf(
-    new Date(start.getTime() + dice.between(1, 3) * DAY_MS),
+    new Date(start + dice.between(1, 3) * DAY_MS),
     'America/New_York'
   );
-  const details = {
-    start,
+  return {
+    start: new Date(start),
     rate: dice.between(1500, 4000),
     durationMin: dice.pick([30, 60, 90, 180]),
     recurrence: dice.chance(0.3) ? { weekdays: EVERY_DAY, until } : undefined,
   };
+}
+
+function beginOne(world: World, dice: Dice): void {
+  const { timeline } = world;
+  const { caregiver } = somePair(world, dice);
+  const details = someJob(timeline.now + dice.pick(HOURS_AHEAD) * HOUR_MS, dice);
   // Now and then two families want the same caregiver for the same hours at the same moment.
   for (let rivals = dice.chance(0.15) ? 2 : 1; rivals > 0; rivals -= 1) {
     const [pair, own] = [{ ...somePair(world, dice), caregiver }, dice.split()];

@@ -30,6 +30,8 @@ export interface SessionRecord extends SessionTerms {
   /** The client saw its booking confirmed. */
   confirmed?: boolean;
   checkIn?: { at: number; accepted: boolean };
+  /** Its client had it moved with under 24 hours' notice. */
+  movedLate?: boolean;
   /** A cancellation of this very session was acknowledged. */
   cancelled?: boolean;
   dispute?: { id: string; outcome?: 'client' | 'caregiver' | 'split'; returned?: number };

@@ -32,7 +32,7 @@ export function rightfulPrice(evidence: Evidence, session: SessionRecord): numbe
   if (checkIn?.accepted) return priceFrom(checkIn.at < missedAt ? start : checkIn.at);
   const ending = endingOf(evidence, session);
   if (ending?.by !== 'client' || wentUnsecured(evidence, session)) return 0;
-  const isLate = ending.at >= start - 24 * HOUR_MS && ending.at < missedAt;
+  const isLate = (session.movedLate || ending.at >= start - 24 * HOUR_MS) && ending.at < missedAt;
   return isLate ? Math.round(priceFrom(start) / 2) : 0;
 }
 
