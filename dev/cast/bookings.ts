@@ -94,4 +94,3 @@ export async function cancelSession(
   const body = { scope, expectedCost: (quote[scope] ?? quote.session).cost };
   return member.call(sessionRoutes.cancel, { params: { id }, body });
 }
-export * from './proposals';

@@ -15,6 +15,7 @@ export * from './media';
 export * from './moderation';
 export * from './operators';
 export * from './payments';
+export * from './proposals';
 export * from './quick-care';
 export * from './reviews';
 export * from './stalled-upload';

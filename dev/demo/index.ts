@@ -7,6 +7,7 @@ import { settleFamilies } from './families';
 import { playRound, reviewVisits } from './history';
 import { nth } from '../dice';
 import { MEMBER_LOGINS, OPERATOR_LOGIN } from './logins';
+import { proposeChanges } from './proposals';
 import { arrangeRequests, arrangeTerms } from './requests';
 import { arrangeComingWeek, arrangeConsole } from './today';
 
@@ -52,5 +53,6 @@ export async function buildTown(stack: Stack, progress: (step: string) => void):
   await arrangeComingWeek(stack, families, caregivers);
   await arrangeRequests(stack, families, caregivers);
   await arrangeTerms(stack, families, caregivers);
+  await proposeChanges(families, caregivers);
   await stack.settle();
 }

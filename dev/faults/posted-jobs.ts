@@ -72,10 +72,7 @@ export async function bookPostedJob(
 }
 
 export function someJob(start: number, dice: Dice): PricedJob {
-  const until = calendarDayOf(
-    new Date(start + dice.between(1, 3) * DAY_MS),
-    'America/New_York'
-  );
+  const until = calendarDayOf(new Date(start + dice.between(1, 3) * DAY_MS), 'America/New_York');
   return {
     start: new Date(start),
     rate: dice.between(1500, 4000),

@@ -45,6 +45,9 @@ export function successes(stack, { owners, operator, hence }) {
     return { ...made, outcome: await step(made) };
   };
   const complete = ({ caregiver, session }) => cast.completeSession(stack, caregiver, session);
+  const proposed = after(booked, ({ client, session }) =>
+    cast.proposeChange(client, session, { durationMin: 240 })
+  );
   const due = after(booked, ({ session }) => stack.travelTo(session.start));
   const begun = after(due, ({ caregiver, session }) => cast.checkIn(caregiver, session));
   const completed = after(booked, complete);
@@ -211,6 +214,9 @@ export function successes(stack, { owners, operator, hence }) {
     'POST /sessions/:id/cancel': act(booked, 'client', 'session', () => ({
       expectedCost: '30.00',
     })),
+    'POST /sessions/:id/proposals': act(booked, 'client', 'session'),
+    'POST /proposals/:id/accept': act(proposed, 'caregiver', 'outcome'),
+    'POST /proposals/:id/decline': act(proposed, 'caregiver', 'outcome'),
     'POST /sessions/:id/capture': act(begun, 'client', 'session'),
     'POST /sessions/:id/refund': act(completed, 'operator', 'session'),
     'POST /sessions/:id/dispute': act(completed, 'client', 'session'),

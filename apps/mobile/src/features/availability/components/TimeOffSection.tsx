@@ -56,7 +56,8 @@ function TimeOffCard({ entry, timeZone }: { entry: TimeOffReply; timeZone: strin
           title="You're still booked"
           action={{
             label: second ? 'Cancel these sessions' : 'Cancel this session',
-            onPress: () => setCancelling({ from: first.start, to: entry.end < furthest ? entry.end : furthest }),
+            onPress: () =>
+              setCancelling({ from: first.start, to: entry.end < furthest ? entry.end : furthest }),
           }}
         >
           Time off cancels nothing by itself. Cancel here, or open a session to propose another

@@ -26,7 +26,9 @@ function Term({ label, before, after, note }: TermProps): ReactElement {
       gap={0}
       accessible
       role="group"
-      aria-label={isChanged ? `${label}: from ${before} to ${after}. ${note ?? ''}` : `${label}: ${after}`}
+      aria-label={
+        isChanged ? `${label}: from ${before} to ${after}. ${note ?? ''}` : `${label}: ${after}`
+      }
     >
       <Text variant="overline">{label}</Text>
       {isChanged && (

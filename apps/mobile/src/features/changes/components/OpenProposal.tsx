@@ -1,4 +1,9 @@
-import { dayAndTimeText, dayText, type SessionDetail, type SessionProposal } from '@tendnest/shared';
+import {
+  dayAndTimeText,
+  dayText,
+  type SessionDetail,
+  type SessionProposal,
+} from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import {
   Button,
@@ -86,7 +91,9 @@ function ProposalCard({ session, proposal }: Props): ReactElement | null {
               {isMine ? 'You proposed a change' : `${displayName} proposes a change`}
             </Text>
             <Text variant="small">
-              {scope === 'rest' ? `For every session from ${dayText(effect.before.start, effect.timeZone)}` : 'For this session'}
+              {scope === 'rest'
+                ? `For every session from ${dayText(effect.before.start, effect.timeZone)}`
+                : 'For this session'}
             </Text>
           </Column>
         </Row>
