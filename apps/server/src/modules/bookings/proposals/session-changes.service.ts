@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { dayAndTimeText, minutesOf, snapPosition } from '@tendnest/shared';
+import { dayAndTimeText, minutesOf } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { IsNull, MoreThan } from 'typeorm';
 import { ReservationsService } from '#modules/availability';
 import { Job, JobLifecycleService, wallTimeOf } from '#modules/jobs';
 import { ChargeChangesService } from '#modules/payments';
+import { locate } from '#modules/places';
 import { Refusal, type Queryable, type Tx } from '#platform';
 import { missedAt } from '../attendance/attendance.rules';
 import type { Booking } from '../booking.entity';
@@ -114,8 +115,7 @@ export class SessionChangesService {
       await tx.manager.update(CareSession, atOldHome, { address: addressOf(job) });
     }
     // The booking keeps its clocks, so that a new address alone moves no session.
-    const area = snapPosition(newHome || job);
-    const place = newHome && { ...newHome, areaLat: area.lat, areaLng: area.lng };
+    const place = newHome && { ...locate(newHome), timeZone: job.timeZone };
     await tx.manager.update(Job, job.id, { ...jobTimesOf(plan), ...place });
     await this.jobs.announce(tx, job);
     if (isStanding) await this.lifecycle.updateBooking(tx, booking, standingTermsOf(plan));
