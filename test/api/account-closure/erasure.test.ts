@@ -108,9 +108,9 @@ test('a deleted client leaves nothing personal in any table or file, and ratings
     body: { favourite: true },
   });
   await cast.addEmergencyContact(client, { name: 'Philippa', phone: '555-0177' });
-  const visit = await cast.attendedSession(stack, client, caregiver, job);
-  await sayAllOf(visit, caregiver, 'Zephyrine slept well.');
-  const review = await cast.reviewSession(client, visit, {
+  const attend = () => cast.attendedSession(stack, client, caregiver, job);
+  await sayAllOf(await attend(), caregiver, 'Zephyrine slept well.');
+  const review = await cast.reviewSession(client, await attend(), {
     stars: 4,
     text: words,
     privateNote: words,
