@@ -115,7 +115,6 @@ function spansOfPhrase(words: Word[], { spellings, anyCase }: Phrase): Span[] {
   return words.flatMap(({ start, capitalised }, at) => {
     const last = words[at + spellings.length - 1];
     const isHere =
-      spellings.length > 0 &&
       (anyCase || capitalised) &&
       spellings.every((forms, place) => forms.includes(words[at + place]?.plain ?? ''));
     return isHere && last ? [{ start, end: last.end }] : [];
@@ -130,7 +129,10 @@ export function familyDetailsIn(typed: string, { names, streets }: FamilyIdentit
   const words = wordsIn(text).map((word) =>
     ordinary.has(word.start) ? { ...word, capitalised: false } : word
   );
-  const phrases = [...names.flatMap(phrasesOfName), ...streets.flatMap(phrasesOfStreet)];
+  const used = new Set(words.map(({ plain }) => plain));
+  const phrases = [...names.flatMap(phrasesOfName), ...streets.flatMap(phrasesOfStreet)].filter(
+    ({ spellings }) => spellings[0]?.some((form) => used.has(form))
+  );
   const spans = [
     ...spansOf(text, EMAIL),
     ...spansOf(text, SEVEN_DIGITS_OR_MORE).filter((span) => !DATE_OR_RANGE.test(textOf(span))),
