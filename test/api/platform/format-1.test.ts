@@ -1,6 +1,7 @@
 import {
   setUpPayouts,
   addCard,
+  agreeChange,
   completeSession,
   newOperator,
   readSession,
@@ -156,4 +157,13 @@ test('each session that release 1.0.0 scheduled has its reminders coming', async
     [stack.clock.now()]
   );
   expect(new Set(ahead.map(({ coming }) => coming))).toEqual(new Set([true]));
+});
+
+test("release 1.0.0's sessions have their booking's rate, and take proposals", async () => {
+  const [dana, maya] = [await signIn('dana'), await signIn('maya')];
+  const [next] = await sessionsOf(maya);
+  expect((await readSession(dana, next)).rate).toBe((await bookingOf(dana, next)).rate);
+  await agreeChange(maya, dana, next, { scope: 'rest', rate: '40.00', durationMin: 180 });
+  const raised = (await sessionsOf(maya)).filter(({ bookingId }) => bookingId === next.bookingId);
+  expect([...new Set(raised.map(({ amount }) => amount))]).toEqual(['120.00']);
 });
