@@ -106,10 +106,12 @@ test('only look-ups, secrets and the end of a sign-in run afresh with the same k
     'POST /payments/:id/check',
     'POST /payout-setup-links',
     'POST /places/locate',
+    'POST /proposals/:id/recheck',
     'POST /quick-care/:id/hold/check',
     'POST /quick-care/outlook',
     'POST /quotes',
     'POST /reviews/:id/reply-check',
+    'POST /sessions/:id/proposals/quote',
     'PUT /me/calendar-feed',
     'PUT /operator/me/second-factor',
   ]);
