@@ -8,6 +8,7 @@ export type Counter =
   | 'liveEventsLost'
   | 'serverErrors'
   | 'serverCrashes'
+  | 'deadlockRetries'
   | 'shortfalls';
 export type Finding = [counter: Counter, size: number, subject: string];
 

@@ -182,6 +182,8 @@ const PLANTED = {
     'a lost connection with no outage'({ evidence }) {
       evidence.log = logged(5000, 'background work failed', 'Error: Connection terminated');
     },
+  },
+  deadlockRetries: {
     'a deadlock': ({ evidence }) => (evidence.log = logged(1500, 'transaction deadlocked', '')),
   },
   shortfalls: {

@@ -24,6 +24,7 @@ export function audit(evidence: Evidence): {
     liveEventsLost: 0,
     serverErrors: 0,
     serverCrashes: 0,
+    deadlockRetries: 0,
     shortfalls: 0,
   };
   for (const [counter, size] of findings) counters[counter] += size;

@@ -16,6 +16,7 @@ export function* auditLog({ log, outages }: Evidence): Generator<Finding> {
     const isExcused = outages.some(
       ({ of, from, until }) => at >= from && at <= until && EXCUSED_DURING[of].test(words)
     );
-    if (!isExcused) yield ['serverErrors', 1, words];
+    if (msg === 'transaction deadlocked') yield ['deadlockRetries', 1, words];
+    else if (!isExcused) yield ['serverErrors', 1, words];
   }
 }
