@@ -74,8 +74,7 @@ export class ExtraOutcomesService implements OnModuleInit {
     this.lifecycle.announceSession(tx, session);
   }
 
-  private async charge(tx: Tx, { id, endsAt }: CareSession, extras: Extra[]): Promise<void> {
-    const rate = await this.charges.hourlyRate(tx, id);
+  private async charge(tx: Tx, { id, endsAt, rate }: CareSession, extras: Extra[]): Promise<void> {
     const items = extras.map((extra) => itemOf(extra, rate));
     await this.charges.add(tx, id, endsAt, items);
   }

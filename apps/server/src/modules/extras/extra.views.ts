@@ -3,7 +3,7 @@ import { mediaPath, type extraRoutes } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
 import { notBlocked } from '#modules/accounts';
 import type { CareSession } from '#modules/bookings';
-import { hourlyRateOf, orderCardJson } from '#modules/payments';
+import { orderCardJson } from '#modules/payments';
 import { Clock, DatabaseService, Refusal, type Caller, type Reply } from '#platform';
 import type { Extra } from './extra.entity';
 import { allowanceOf, isPending, lateMinutesOf, openUntil, phaseOf } from './extras.rules';
@@ -23,8 +23,7 @@ export class ExtraViews {
     const [session, extras] = await Promise.all([
       this.database.row<SessionRow>(
         sql`
-          SELECT s.status, s.starts_at, s.ends_at, s.check_out_at, s.closed_at, s.amount,
-            ${hourlyRateOf(sql`s.id`)} AS rate,
+          SELECT s.status, s.starts_at, s.ends_at, s.check_out_at, s.closed_at, s.amount, s.rate,
             ${role === 'client' ? sql`caregiver` : sql`client`}.display_name AS person_name,
             ${role === 'client' ? sql`${orderCardJson(sql`s.booking_id`)} ->> 'label'` : sql`NULL`} AS card_label,
             EXISTS (SELECT FROM reviews WHERE session_id = s.id) AS rated,

@@ -87,7 +87,7 @@ export function allowanceOf(session: CareSession, extras: Extra[]): number {
 /** Refuses what would take the session past its limits. */
 export function priceOf(
   { kind, minutes = 0, amount = 0 }: ExtraRequest,
-  { session, rate, extras }: { session: CareSession; rate: number; extras: Extra[] },
+  { session, extras }: { session: CareSession; extras: Extra[] },
   write: (cents: number) => string
 ): Pick<Extra, 'amount' | 'minutes'> {
   if (kind === 'care') return { amount: session.amount, minutes: null };
@@ -97,7 +97,7 @@ export function priceOf(
       const most = durationText(MOST_EXTRA_MINUTES);
       throw Refusal.invalid({ minutes: `A session can have up to ${most} of extra time` });
     }
-    return { amount: Math.max(1, amountForMinutes(rate, minutes)), minutes };
+    return { amount: Math.max(1, amountForMinutes(session.rate, minutes)), minutes };
   }
   const left = allowanceOf(session, extras);
   if (amount <= left) return { amount, minutes: null };

@@ -24,7 +24,6 @@ type Settlement = RouteInput<typeof extraRoutes.settleUp>['body'];
 /** A session opened for change, with all that has been asked for on it. */
 interface Tab {
   session: CareSession;
-  rate: number;
   extras: Extra[];
 }
 
@@ -182,7 +181,6 @@ export class ExtrasService {
     if (seen && !seen.closedAt) await lockCalendar(tx, seen.caregiverId);
     return {
       session: await this.lifecycle.lockSession(tx, member, id),
-      rate: await this.charges.hourlyRate(tx, id),
       extras: await tx.manager.find(Extra, { where: { sessionId: id }, order: { id: 'ASC' } }),
     };
   }

@@ -20,7 +20,6 @@ export {
   bySession,
   CHARGE_FACTS,
   DEPENDANT_NAMES,
-  hourlyRateOf,
   sessionChargesJson,
   type ChargeFacts,
 } from './session-account/session-account.sql';

@@ -83,7 +83,7 @@ export function statementPage(statement: Statement, write: (cents: number) => st
   const figures = (parts: SettledInCents[]): string[] =>
     amounts.map(([field]) => {
       const cents = parts.reduce((sum, part) => sum + part[field], 0);
-      return html`<td class="amount">${write(cents)}</td>`;
+      return `<td class="amount">${write(cents)}</td>`;
     });
   const table = (heading: string, titles: string[], rows: string[]): string =>
     html`<h2>${heading}</h2>
@@ -113,14 +113,13 @@ export function statementPage(statement: Statement, write: (cents: number) => st
   const sessions = lines.map((line) => {
     const { startsAt, endsAt, timeZone, dependantNames } = line;
     const forWhom = dependantNames.length > 0 ? ` for ${dependantNames.join(', ')}` : '';
-    return html`<tr>
-      <td>
-        ${dateText(startsAt, timeZone)}<small>${timeRangeText(startsAt, endsAt, timeZone)}</small>
-      </td>
-      <td>${line.personName}<small>Receipt ${line.number}</small></td>
-      <td>${careTypeNames[line.careType]}${forWhom}<small>${detailsOf(line)}</small></td>
-      ${figures([line])}
-    </tr>`;
+    // The tag is slow over a year of rows, so it takes only the parts that members typed.
+    const cells = [
+      [dateText(startsAt, timeZone), timeRangeText(startsAt, endsAt, timeZone)],
+      [html`${line.personName}`, `Receipt ${line.number}`],
+      [careTypeNames[line.careType] + html`${forWhom}`, detailsOf(line)],
+    ].map(([main, detail]) => `<td>${main}<small>${detail}</small></td>`);
+    return `<tr>${[...cells, ...figures([line])].join('')}</tr>`;
   });
   const tables =
     lines.length === 0

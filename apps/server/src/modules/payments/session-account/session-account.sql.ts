@@ -64,10 +64,3 @@ export const DEPENDANT_NAMES = sql`ARRAY(
   SELECT d.name FROM bookings b JOIN jobs j ON j.id = b.job_id
   JOIN dependants d ON d.id = ANY(j.dependant_ids)
   WHERE b.id = charges.order_id ORDER BY d.id)`;
-
-/** SQL for the rate at which a session's care is charged. A skipped session has none, and gives 0. */
-export function hourlyRateOf(sessionId: Sql): Sql {
-  return sql`coalesce((
-    SELECT (items -> 0 ->> 'hourlyRate')::int FROM charges
-    WHERE reference = ${sessionId} AND position = 0), 0)`;
-}

@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import type { ChargeState, ChargeStatement } from '@tendnest/shared';
-import sql from 'sql-template-tag';
 import { In } from 'typeorm';
 import { newId, Refusal, type Queryable, type Tx } from '#platform';
 import { cardOfOrder, chooseCard } from '../cards/choose-card';
@@ -27,7 +26,6 @@ import {
   totalOf,
   type PriceItem,
 } from './price.rules';
-import { hourlyRateOf } from './session-account.sql';
 
 interface RefundRequest {
   /** All that is left, unless given. */
@@ -123,11 +121,6 @@ export class SessionChargesService {
     await this.calls.assertNotPaused(tx);
     const [{ payerId, orderId }] = await chargesOfSession(tx, reference);
     await chooseCard(tx, payerId, await cardOfOrder(tx, orderId));
-  }
-
-  async hourlyRate(db: Queryable, reference: string): Promise<number> {
-    const query = sql`SELECT ${hourlyRateOf(sql`${reference}`)} AS rate`;
-    return (await db.one<{ rate: number }>(query)).rate;
   }
 
   async state(db: Queryable, reference: string): Promise<ChargeState> {
