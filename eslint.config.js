@@ -68,6 +68,18 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/mobile/src/**', 'packages/shared/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
+        { object: 'Object', property: 'groupBy', message: 'Hermes lacks it.' },
+        { object: 'Map', property: 'groupBy', message: 'Hermes lacks it.' },
+      ],
+    },
+  },
+  {
     files: ['apps/mobile/*.js', '**/*.cjs'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -41,14 +41,15 @@ export default {
       displayName: 'app',
       roots: ['<rootDir>/apps/mobile/src'],
     },
-    { ...screens, testPathIgnorePatterns: ['android.test.ts$'] },
+    { ...screens, testPathIgnorePatterns: ['/android[^/]*.test.ts$'] },
     {
       ...screens,
       // Workers keep one resolver for each id, and this one must pick Android's files.
       id: 'tendnest-android',
       displayName: 'android',
       preset: 'jest-expo/android',
-      testMatch: ['**/android.test.ts'],
+      setupFiles: [...screens.setupFiles, support('android-modules.ts')],
+      testMatch: ['**/android*.test.ts'],
     },
   ],
 };

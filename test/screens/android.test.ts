@@ -1,31 +1,23 @@
 import { bookSession, newCaregiver, newClient, setUsualWeek } from '@tendnest/dev/cast';
-import { availabilityRoutes, HOUR_MS, shifted } from '@tendnest/shared';
+import { availabilityRoutes, HOUR_MS, meRoutes, serviceRoutes, shifted } from '@tendnest/shared';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Modal } from 'react-native';
-import { control, eventually, launchApp, phone, see, seeNo, stack, tap } from '../support/app';
-
-// The library's own Android code runs, down to the system's two dialogs.
-const mockDialogs = { date: jest.fn(), time: jest.fn() };
-jest.mock('@react-native-community/datetimepicker', () =>
-  jest.requireActual('@react-native-community/datetimepicker')
-);
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
-  open: mockDialogs.date,
-}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({
-  open: mockDialogs.time,
-}));
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
-  () => ({})
-);
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
-  () => ({})
-);
+import {
+  control,
+  eventually,
+  fill,
+  launchApp,
+  phone,
+  see,
+  seeNo,
+  stack,
+  tap,
+} from '../support/app';
+import { dialogs } from '../support/jest/android-dialogs';
+import { dropRequests, restoreSignal } from '../support/weak-signal';
 
 function willSet(dialog, instant) {
-  mockDialogs[dialog].mockResolvedValueOnce({
+  dialogs[dialog].mockResolvedValueOnce({
     action: `${dialog}SetAction`,
     timestamp: Date.parse(instant),
   });
@@ -46,7 +38,7 @@ test('time off asks for a date and then a time, and dismissing a dialog changes 
   willSet('time', '2027-03-10T14:30Z');
   await tap('Start');
   await see(/Mar 10 at 9:30\sAM/);
-  expect(mockDialogs.time).toHaveBeenCalledWith(
+  expect(dialogs.time).toHaveBeenCalledWith(
     expect.objectContaining({
       value: Date.parse('2027-03-10T16:00Z'),
       timeZoneName: 'America/New_York',
@@ -54,16 +46,16 @@ test('time off asks for a date and then a time, and dismissing a dialog changes 
   );
 
   willSet('date', '2027-03-20T14:30Z');
-  mockDialogs.time.mockResolvedValueOnce({ action: 'dismissedAction' });
+  dialogs.time.mockResolvedValueOnce({ action: 'dismissedAction' });
   await tap(/^Start/);
-  await eventually(() => expect(mockDialogs.time).toHaveBeenCalledTimes(2));
+  await eventually(() => expect(dialogs.time).toHaveBeenCalledTimes(2));
 
   willSet('date', '2027-03-12T14:30Z');
   willSet('time', '2027-03-12T22:00Z');
   await tap('End');
   await see(/Mar 12 at 5:00\sPM/);
   // The end opens a day after the start, however far off that is.
-  expect(mockDialogs.date.mock.lastCall[0].value).toBe(Date.parse('2027-03-11T14:30Z'));
+  expect(dialogs.date.mock.lastCall[0].value).toBe(Date.parse('2027-03-11T14:30Z'));
   await tap('Save time off');
   await see('Your time off is saved');
   expect((await caregiver.call(availabilityRoutes.mine)).timeOff).toMatchObject([
@@ -74,7 +66,7 @@ test('time off asks for a date and then a time, and dismissing a dialog changes 
   willSet('time', '2001-01-01T07:15');
   await tap(/^From/);
   await see(/7:15\sAM/);
-  expect(mockDialogs.date).toHaveBeenCalledTimes(3);
+  expect(dialogs.date).toHaveBeenCalledTimes(3);
 });
 
 test('the back button closes a dialog, a sheet, a screen and then a tab, and asks before losing a change', async () => {
@@ -126,4 +118,41 @@ test('with no maps key a session has directions and no map, and check-in needs t
 test('the video step says that a recording is shorter than the limit', async () => {
   await launchApp(await newCaregiver(stack), { screen: 'ProfileStep', params: { step: 'video' } });
   await see('stops after 40 seconds');
+});
+
+test('a network that Android has not validated stays usable, and only a failed probe means offline', async () => {
+  const client = await newClient(stack);
+  await launchApp(client, { device: { isNetworkValidated: false } });
+  await see('Post your first job');
+  const probes = dropRequests(serviceRoutes.health);
+  await stack.restart();
+  await see('No connection');
+
+  await phone.setDevice({ foreground: false });
+  await phone.setDevice({ foreground: true });
+  expect(screen.queryByText(/No connection/)).toBeNull();
+  expect(probes.count).toBeGreaterThan(0);
+
+  restoreSignal();
+  await phone.go('ChangeName');
+  await fill('Full name', 'Dana Reyes');
+  await stack.restart(async () => {
+    await tap(/^Save/);
+    await see('No connection');
+  });
+  await seeNo('No connection');
+  await tap(/^Save/);
+  await eventually(async () =>
+    expect(await client.call(meRoutes.read)).toMatchObject({ displayName: 'Dana Reyes' })
+  );
+});
+
+test("an enabled button says so outright, and a sheet's field takes the focus once its window shows", async () => {
+  await launchApp(await newClient(stack), { screen: 'FamilyProfile' });
+  await tap(/^Add someone/);
+  const name = () => screen.getAllByLabelText(/name/i).findLast(({ type }) => type === 'TextInput');
+  expect(name().props.autoFocus).toBe(false);
+  fireEvent(screen.UNSAFE_getByType(Modal), 'show');
+  await eventually(() => expect(name().props.autoFocus).toBe(true));
+  expect(control('Close').props.accessibilityState.disabled).toBe(false);
 });

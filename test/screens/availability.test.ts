@@ -5,7 +5,6 @@ import { fill, launchApp, phone, see, seeNo, stack, tap } from '../support/app';
 async function choose(field, instant) {
   await tap(new RegExp(`^${field}`));
   await phone.pick(instant);
-  await tap('Done');
 }
 
 test('acceptance 2: with no slots, the jobs feed shows "Add availability to apply"', async () => {

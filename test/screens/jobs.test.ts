@@ -120,7 +120,6 @@ test('posting while offline says so and keeps what was typed', async () => {
   await fill('Rate', '20,50');
   await tap('Starts');
   await phone.pick('2027-03-13T23:00:00Z');
-  await tap('Done');
   await see('$61.50');
 
   await phone.setDevice({ online: false });

@@ -31,7 +31,6 @@ test('a job posted again on other terms shows the first one, and says so', async
   await fill('Rate', '20');
   await tap('Starts');
   await phone.pick('2027-03-13T23:00:00Z');
-  await tap('Done');
   await see('$60.00');
   await tapAndLoseReply('Post job', jobRoutes.post);
   await fill('Rate', '30');

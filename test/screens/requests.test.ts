@@ -12,7 +12,6 @@ const openRequest = (member, { id }) =>
 async function pick(label, moment) {
   await tap(label);
   await phone.pick(moment);
-  await tap('Done');
 }
 
 test('the sheet takes her risen rate, marks her busy day, and can repeat weekly', async () => {

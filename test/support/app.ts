@@ -4,8 +4,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clockOffset, INSTALLED_MARK, keychainOf } from '@tendnest/dev/preview';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { createElement } from 'react';
-import { Linking } from 'react-native';
-import { eventually } from './jest/gestures';
+import { Linking, Platform } from 'react-native';
+import { answerDialogs } from './jest/android-dialogs';
+import { eventually, tap } from './jest/gestures';
 
 export { control, eventually, fill, see, seeNo, tap } from './jest/gestures';
 
@@ -69,7 +70,11 @@ export const phone = {
       if (!running.goTo(name, params)) throw new Error(`No way to ${name}`);
     }),
 
-  /** Takes `online`, `position`, `locationAccess`, `foreground` and `incomingLink`. */
+  get device() {
+    return running.device.getState();
+  },
+
+  /** Takes any part of `DeviceState`. */
   setDevice: (change) => act(async () => running.device.setState(change)),
 
   /** Each address handed to the system. The app stays in the background until told otherwise. */
@@ -84,7 +89,8 @@ export const phone = {
   hasSaved: (words) => eventually(async () => expect(await phone.stored()).toContain(words)),
 
   /** Kills the app and starts it again, with only what it stored. */
-  restart() {
+  restart({ emptiesCaches = false } = {}) {
+    if (emptiesCaches) storedFiles.clear();
     const state = running.device.getState();
     running.kill();
     start({ ...state, foreground: true, launchLink: null });
@@ -102,10 +108,12 @@ export const phone = {
     running.device.setState({ chooseFiles: async () => chosen });
   },
 
-  /** Turns the open date or time picker to this instant. */
+  /** Turns the open date or time picker to this instant, and accepts it. */
   async pick(instant) {
+    if (Platform.OS === 'android') return answerDialogs(instant);
     const picker = await eventually(() => screen.getAllByTestId('date-time-picker').at(-1));
     fireEvent(picker, 'valueChange', {}, new Date(instant));
+    await tap('Done');
   },
 };
 

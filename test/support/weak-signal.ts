@@ -26,6 +26,16 @@ export function loseNextReply(route) {
   });
 }
 
+/** Resolves once the phone has sent such a request, with a function that cuts its connection. */
+export function holdNextRequest(route) {
+  return new Promise((resolve) =>
+    interfereWith(route, () => {
+      restoreSignal();
+      return new Promise((_, fail) => resolve(() => fail(new Error('The connection was cut'))));
+    })
+  );
+}
+
 /** Until the signal is restored, no request on that route leaves the phone. Counts the tries. */
 export function dropRequests(route) {
   const dropped = { count: 0 };

@@ -1,5 +1,4 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { serviceRoutes } from '@tendnest/shared';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,7 +9,7 @@ import { Launch } from '@/navigation/Launch';
 import {
   dropLapsedDetails,
   guardPrivateDetails,
-  onServer,
+  isServerAnswering,
   openSocketLink,
   pointAtServer,
   queryClient,
@@ -44,7 +43,7 @@ export function App({ serverUrl, pushGateway, openLink = openSocketLink }: Props
       .then(restoreSignIn)
       .catch(reportCrash)
       .finally(() => setRestored(true));
-    return watchConnection(onServer(serviceRoutes.health.path));
+    return watchConnection(isServerAnswering);
   }, [serverUrl]);
 
   useEffect(() => startClock(), []);

@@ -5,6 +5,8 @@ export interface DevicePosition {
   lng: number;
   /** In metres. */
   accuracy?: number;
+  /** Made up by a fake-GPS app. */
+  mocked?: boolean;
 }
 
 /** `unasked` is granted at the first request, and `refusing` is blocked by it. */
@@ -23,10 +25,21 @@ export interface DeviceFile {
 
 export interface DeviceState {
   online: boolean;
+  /** Whether Android's own check of the network has passed. Requests get through either way. */
+  isNetworkValidated: boolean;
   foreground: boolean;
   textScale: number;
-  /** Null where the phone gets no fix. */
+  /** Null where the phone goes by its locale. */
+  uses24HourClock: boolean | null;
+  /** Null where location is switched off. */
   position: DevicePosition | null;
+  /** Where the phone was a minute ago, which is what it tells first. */
+  cachedPosition: DevicePosition | null;
+  refusedAccess: ('camera' | 'microphone')[];
+  /** The tags of whatever keeps the screen on. */
+  keptAwakeBy: string[];
+  /** The app's own folder, by path. */
+  documents: Record<string, { uri: string; contents: Blob }>;
   locationAccess: LocationAccess;
   keychain: string | null;
   isKeychainReadable: boolean;
@@ -41,9 +54,15 @@ export interface DeviceState {
 /** The phone's hardware and system settings, which every twin reads. */
 export const device = createStore<DeviceState>(() => ({
   online: true,
+  isNetworkValidated: true,
   foreground: true,
   textScale: 1,
+  uses24HourClock: null,
   position: null,
+  cachedPosition: null,
+  refusedAccess: [],
+  keptAwakeBy: [],
+  documents: {},
   locationAccess: 'unasked',
   keychain: null,
   isKeychainReadable: true,

@@ -1,5 +1,8 @@
 import { device, type DeviceFile } from './device';
 
+/** Every document lies in the cloud, where an upload cannot read it. */
+const CLOUD = 'content://cloud/';
+
 export const types = { allFiles: '*/*', images: 'image/*', pdf: 'application/pdf' };
 export const errorCodes = { OPERATION_CANCELED: 'OPERATION_CANCELED' };
 
@@ -12,8 +15,17 @@ export async function pick({
   allowMultiSelection = false,
 } = {}): Promise<(DeviceFile & { hasRequestedType: boolean })[]> {
   const files = await device.getState().chooseFiles(String(type), allowMultiSelection);
-  if (files.length > 0) return files.map((file) => ({ ...file, hasRequestedType: true }));
+  if (files.length > 0)
+    return files.map((file) => ({ ...file, uri: CLOUD + file.uri, hasRequestedType: true }));
   throw Object.assign(new Error('user canceled the document picker'), {
     code: errorCodes.OPERATION_CANCELED,
   });
+}
+
+export async function keepLocalCopy({
+  files,
+}: {
+  files: { uri: string }[];
+}): Promise<{ status: 'success'; localUri: string }[]> {
+  return files.map(({ uri }) => ({ status: 'success', localUri: uri.slice(CLOUD.length) }));
 }

@@ -7,8 +7,12 @@ interface Connectivity {
 }
 
 function connectivity(): Connectivity {
-  const { online } = device.getState();
-  return { type: online ? 'wifi' : 'none', isConnected: online, isInternetReachable: online };
+  const { online, isNetworkValidated } = device.getState();
+  return {
+    type: online ? 'wifi' : 'none',
+    isConnected: online,
+    isInternetReachable: online && isNetworkValidated,
+  };
 }
 
 function addEventListener(listener: (state: Connectivity) => void): () => void {

@@ -6,7 +6,7 @@ const ACCESS_COARSE_LOCATION = 'android.permission.ACCESS_COARSE_LOCATION';
 const ACCESS_FINE_LOCATION = 'android.permission.ACCESS_FINE_LOCATION';
 
 export const PERMISSIONS = {
-  IOS: { LOCATION_WHEN_IN_USE },
+  IOS: { LOCATION_WHEN_IN_USE, CAMERA: 'camera', MICROPHONE: 'microphone' },
   ANDROID: { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION },
 };
 
@@ -37,6 +37,10 @@ export function requestMultiple(): Promise<Record<string, PermissionStatus>> {
   if (locationAccess === 'unasked') device.setState({ locationAccess: 'precise' });
   if (locationAccess === 'refusing') device.setState({ locationAccess: 'blocked' });
   return checkMultiple();
+}
+
+export async function request(thing: 'camera' | 'microphone'): Promise<PermissionStatus> {
+  return device.getState().refusedAccess.includes(thing) ? 'blocked' : 'granted';
 }
 
 export async function checkLocationAccuracy(): Promise<LocationAccuracy> {

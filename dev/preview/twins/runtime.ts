@@ -7,6 +7,13 @@ export function storeFile(uri: string, contents: Blob): void {
   filesByUri.set(uri, contents);
 }
 
+export function fileAt(uri: string): Blob {
+  const kept = Object.values(device.getState().documents).find((file) => file.uri === uri);
+  const contents = kept?.contents ?? filesByUri.get(uri);
+  if (!contents) throw new Error(`The phone has no file at ${uri}`);
+  return contents;
+}
+
 declare global {
   interface FormData {
     append(field: string, file: { uri: string; name: string; type: string }): void;
@@ -18,8 +25,7 @@ function acceptFileParts(): void {
   globalThis.FormData = class extends FormData {
     override append(field: string, part: string | Blob | Record<string, string>): void {
       if (typeof part === 'string' || !('uri' in part)) return super.append(field, part as Blob);
-      const contents = filesByUri.get(part.uri);
-      if (!contents) throw new Error(`The phone has no file at ${part.uri}`);
+      const contents = fileAt(part.uri);
       super.append(field, contents.slice(0, contents.size, part.type), part.name);
     }
   };

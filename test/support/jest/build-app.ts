@@ -3,6 +3,7 @@ import { APP_SOURCE, buildIfChanged, BUILDS, DEVICE_TWINS, twinning } from '@ten
 import { build } from 'rolldown';
 
 const here = (file) => join(import.meta.dirname, file);
+const community = (path) => here(`../../../node_modules/@react-native-community/${path}`);
 
 /** These belong to one launch, so that killing it ends its timers and connections. */
 const OWN_GLOBALS = [
@@ -30,7 +31,21 @@ export function buildApp() {
         define: Object.fromEntries(OWN_GLOBALS.map((name) => [name, `globalThis.${name}`])),
       },
       plugins: [
-        twinning(APP_SOURCE, { ...DEVICE_TWINS, 'react-native': here('react-native.ts') }),
+        twinning(APP_SOURCE, {
+          ...DEVICE_TWINS,
+          // These two have logic of their own, which runs above a stand-in for the native module.
+          '@react-native-community/geolocation': community('geolocation/js/index.ts'),
+          '@react-native-community/netinfo': community('netinfo/src/index.ts'),
+          'react-native': here('react-native.ts'),
+        }),
+        twinning(community('geolocation'), {
+          './implementation': community('geolocation/js/implementation.native.ts'),
+          './nativeInterface': here('geolocation-module.ts'),
+        }),
+        twinning(community('netinfo'), {
+          './internal/nativeInterface': here('netinfo-module.ts'),
+          './nativeInterface': here('netinfo-module.ts'),
+        }),
         {
           name: 'left-to-jest',
           resolveId: { filter: { id: LEFT_TO_JEST }, handler: (id) => ({ id, external: true }) },

@@ -1,6 +1,6 @@
 export { amend, applyAmendment, showAtOnce } from './api/amendments';
 export { heldReplies, queryClient } from './api/cache';
-export { onServer, pointAtServer, signOut } from './api/client';
+export { isServerAnswering, onServer, pointAtServer, signOut } from './api/client';
 export { useAccountRead } from './api/endpoints/accounts';
 export { useDeployment } from './api/endpoints/deployment';
 export { isWithheld, messageOf, RequestFailure } from './api/failure';

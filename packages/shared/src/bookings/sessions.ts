@@ -97,6 +97,8 @@ const deviceFixSchema = positionSchema.extend({
   accuracyM: z.number().min(0).max(1e8),
   /** By the phone's own clock, which may differ from the server's. */
   ageSeconds: z.number().min(0).max(1e10).default(0),
+  /** The phone says that an app made this position up. */
+  mocked: z.boolean().default(false),
 });
 export type DeviceFix = z.output<typeof deviceFixSchema>;
 

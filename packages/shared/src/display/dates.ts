@@ -29,8 +29,14 @@ const hourAndMinute = remembered((timeZone: string | undefined) =>
   formatIn('en-GB', { timeZone, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' })
 );
 
-const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+const clockFace: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
 const A_SUNDAY = Date.UTC(2023, 0, 1);
+
+/** Hermes goes by the locale alone, so the app passes on the phone's 24-hour switch. */
+export function setClockSwitch(uses24Hours: boolean | null): void {
+  if (uses24Hours === null) delete clockFace.hourCycle;
+  else clockFace.hourCycle = uses24Hours ? 'h23' : 'h12';
+}
 
 const isCalendarDay = (moment: Moment): boolean =>
   typeof moment === 'string' && !moment.includes('T');
@@ -111,21 +117,26 @@ export function weekdayText(index: number, weekday: 'narrow' | 'short' | 'long' 
 
 /** "9:30 AM" for 570 minutes after midnight. */
 export function minuteOfDayText(minutes: number): string {
-  return written(new Date(A_SUNDAY + minutes * MINUTE_MS), TIME, 'UTC');
+  return written(new Date(A_SUNDAY + minutes * MINUTE_MS), clockFace, 'UTC');
+}
+
+/** Whether that zone's clocks differ from this device's at that moment. */
+export function isClockElsewhere(moment: Moment, timeZone?: string): boolean {
+  const clock = { ...clockFace, day: 'numeric' } as const;
+  return written(moment, clock, timeZone) !== written(moment, clock);
 }
 
 /** "9:30 AM", and "9:30 AM EST" where that zone's clocks differ from this device's. */
 export function timeText(moment: Moment, timeZone?: string): string {
-  const clock = { ...TIME, day: 'numeric' } as const;
-  const isElsewhere = written(moment, clock, timeZone) !== written(moment, clock);
-  return written(moment, { ...TIME, timeZoneName: isElsewhere ? 'short' : undefined }, timeZone);
+  const timeZoneName = isClockElsewhere(moment, timeZone) ? 'short' : undefined;
+  return written(moment, { ...clockFace, timeZoneName }, timeZone);
 }
 
 /** "9:00 AM – 12:00 PM"; an end on another day is named: "10:00 PM – Sat 6:00 AM". */
 export function timeRangeText(start: Moment, end: Moment, timeZone?: string): string {
   const isSameDay = calendarDayOf(start, timeZone) === calendarDayOf(end, timeZone);
   const endDay = isSameDay ? '' : `${written(end, { weekday: 'short' }, timeZone)} `;
-  return `${written(start, TIME, timeZone)} – ${endDay}${timeText(end, timeZone)}`;
+  return `${written(start, clockFace, timeZone)} – ${endDay}${timeText(end, timeZone)}`;
 }
 
 /** "Fri, Mar 12 at 9:30 AM". */

@@ -24,6 +24,7 @@ export function Tappable({
   role = 'button',
   repeats = role !== 'button',
   onPress,
+  disabled,
   ...rest
 }: Props): ReactElement {
   const meaning = `${rest['aria-label']} ${rest['aria-busy']}`;
@@ -37,6 +38,8 @@ export function Tappable({
   return (
     <Shrinkable
       role={role}
+      // Android enables a view again only for `false`, and not for a missing value.
+      disabled={Boolean(disabled)}
       onPress={press}
       onPressIn={() => depth.set(withTiming(1, { duration: 80 }))}
       onPressOut={() => depth.set(withTiming(0, { duration: 140 }))}

@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { onServer, outdate, useAccessToken } from '@/services';
 import { useColours } from '@/theme';
 
-interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'contentPosition'> {
+interface Props extends Pick<
+  ImageProps,
+  'style' | 'contentFit' | 'contentPosition' | 'allowDownscaling'
+> {
   /** A path on the server, or a whole address such as a picked file's. */
   url: string;
   thumbhash?: string | null;

@@ -1,9 +1,11 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { use, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { CONTROL_HEIGHT, corners, themed, useColours } from '@/theme';
 import { Icon, type Glyph } from '../display/Icon';
 import { Tappable } from '../controls/Tappable';
 import { Text } from '../display/Text';
+import { FollowContext } from '../layout/Scroller';
+import { KeyboardReadyContext } from '../overlays/Layer';
 
 interface Box {
   /** For screen readers; `Labelled` or `Field` shows it. */
@@ -27,6 +29,7 @@ export function TextBox({
   prefix,
   suffix,
   trailing,
+  autoFocus,
   onFocus,
   onBlur,
   ...input
@@ -34,20 +37,35 @@ export function TextBox({
   const styles = useStyles();
   const colours = useColours();
   const [isFocused, setFocused] = useState(false);
+  const box = useRef<View>(null);
+  const followInScroller = use(FollowContext);
+  // iOS itself moves only a field of one line clear of the keyboard.
+  const follow = input.multiline ? followInScroller : undefined;
+  const takesFocus = use(KeyboardReadyContext) && autoFocus;
+  const [waitedForKeyboard] = useState(autoFocus && !takesFocus);
   return (
-    <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid]}>
+    <View
+      ref={box}
+      onLayout={follow && (() => isFocused && follow(box.current))}
+      style={[styles.box, isFocused && styles.focused, invalid && styles.invalid]}
+    >
       {icon && <Icon name={icon} colour={isFocused ? 'action' : 'caption'} />}
       {prefix ? <Text colour="secondary">{prefix}</Text> : null}
       <TextInput
+        // `autoFocus` acts only as a field is mounted.
+        key={waitedForKeyboard && takesFocus ? 'again' : 'first'}
+        autoFocus={takesFocus}
         aria-label={label}
         placeholderTextColor={colours.caption}
         cursorColor={colours.action}
         onFocus={(event) => {
           setFocused(true);
+          follow?.(box.current);
           onFocus?.(event);
         }}
         onBlur={(event) => {
           setFocused(false);
+          follow?.(null);
           onBlur?.(event);
         }}
         {...input}

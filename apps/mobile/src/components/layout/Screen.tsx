@@ -51,8 +51,6 @@ export function Screen({
           ref={scrollRef}
           style={[styles.scroller, isScrolled && styles.scrolled]}
           onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
-          scrollEventThrottle={16}
-
           keyboardDismissMode="interactive"
           refreshControl={refreshable ? <RefreshControl {...pull} /> : undefined}
           contentContainerStyle={[styles.content, { paddingBottom: below + 24 }]}

@@ -1,9 +1,21 @@
-import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  useEffect,
+  useId,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Dialog } from './Dialog';
 import { useOverlays } from './store';
 import { ToastBar } from './ToastBar';
+
+const WINDOW_FOCUS_MS = 150;
+
+/** Android shows a modal's window before giving it the focus, and opens no keyboard until then. */
+export const KeyboardReadyContext = createContext(true);
 
 /** Content with room above it for the dialog and the toast, which a native modal would hide. */
 export function Layer({ children }: { children: ReactNode }): ReactElement {
@@ -35,15 +47,19 @@ interface ModalLayerProps {
 /** Covers the whole app while it is mounted. Android's back button closes it. */
 export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactElement {
   const question = useOverlays((overlays) => overlays.question);
+  const [isKeyboardReady, setKeyboardReady] = useState(Platform.OS !== 'android');
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      onShow={() => setTimeout(() => setKeyboardReady(true), WINDOW_FOCUS_MS)}
       onRequestClose={() => (question ? question.answer(false) : onClose())}
     >
-      <Layer>{children}</Layer>
+      <KeyboardReadyContext value={isKeyboardReady}>
+        <Layer>{children}</Layer>
+      </KeyboardReadyContext>
     </Modal>
   );
 }

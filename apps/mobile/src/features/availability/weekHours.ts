@@ -1,6 +1,7 @@
 import {
   DAY_MINUTES,
   daysOfWeekText,
+  isClockElsewhere,
   minuteOfDayText,
   MONDAY_FIRST,
   slotsToSpans,
@@ -57,8 +58,6 @@ export function weekLines(
 
 /** Nothing where the phone's clocks agree with that zone's. */
 export function otherZoneName(timeZone: string): string | undefined {
-  const now = new Date();
-  const clock = { day: 'numeric', hour: 'numeric', minute: 'numeric' } as const;
-  if (now.toLocaleString('en', { ...clock, timeZone }) === now.toLocaleString('en', clock)) return;
+  if (!isClockElsewhere(new Date(), timeZone)) return;
   return `${timeZone.split('/').at(-1)?.replaceAll('_', ' ')} time`;
 }

@@ -1,11 +1,16 @@
 import { persistedStore } from '@/services';
 import type { PickedFile } from '@/services/api/endpoints/media';
 
+export interface UnsentPhoto extends PickedFile {
+  /** The name of the app's own copy. A photo that release 1.0.0 queued has none. */
+  keptAs?: string;
+}
+
 export interface Unsent {
   localId: string;
   recipientId: string;
   text: string;
-  photo?: PickedFile;
+  photo?: UnsentPhoto;
   /** Set once the photo has been uploaded. */
   imageId?: string;
   failedUploads?: number;

@@ -4,6 +4,7 @@ import {
   problemSchema,
   routeUrl,
   SECOND_MS,
+  serviceRoutes,
   WriteTries,
   type Route,
   type RouteReply,
@@ -34,6 +35,12 @@ export function pointAtServer(serverUrl: string): void {
 /** The whole address of a path that the server gave. Any other address is left as it is. */
 export function onServer(url: string): string {
   return url.startsWith('/') ? `${http.defaults.baseURL}${url}` : url;
+}
+
+export async function isServerAnswering(): Promise<boolean> {
+  const probe = http.get(serviceRoutes.health.path, { validateStatus: (status) => status < 500 });
+  const [{ status }] = await Promise.allSettled([probe]);
+  return status === 'fulfilled';
 }
 
 function asFailure(error: unknown): unknown {

@@ -1,4 +1,5 @@
-import { MINUTE_MS } from '@tendnest/shared';
+import { MINUTE_MS, setClockSwitch } from '@tendnest/shared';
+import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
@@ -10,6 +11,7 @@ export function startClock(): () => void {
   function tick(): void {
     clearTimeout(timer);
     if (AppState.currentState === 'background') return;
+    setClockSwitch(getCalendars()[0].uses24hourClock);
     useTicks.setState((ticks) => ticks + 1);
     timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
   }

@@ -1,6 +1,5 @@
-import Geolocation from '@react-native-community/geolocation';
 import { useQuery } from '@tanstack/react-query';
-import { SECOND_MS, type Position } from '@tendnest/shared';
+import { SECOND_MS, type DeviceFix } from '@tendnest/shared';
 import { Platform } from 'react-native';
 import {
   checkLocationAccuracy,
@@ -10,13 +9,13 @@ import {
   requestMultiple,
 } from 'react-native-permissions';
 import { queryClient } from '../api/cache';
+import { watchForFix } from './watchForFix';
 
 /** After `denied` or `approximate`, asking again may show nothing: offer the phone's settings. */
 export type LocationAccess = 'precise' | 'approximate' | 'denied';
 
 type PositionReading =
-  | { outcome: 'found'; position: Position & { accuracyM: number }; ageSeconds: number }
-  | { outcome: 'denied' | 'approximate' | 'unavailable' };
+  { outcome: 'found'; fix: DeviceFix } | { outcome: 'denied' | 'approximate' | 'unavailable' };
 
 const ACCESS_KEY = ['location access'];
 
@@ -53,30 +52,10 @@ export function openPhoneSettings(): Promise<void> {
   return openSettings('application');
 }
 
-function freshPosition(enableHighAccuracy: boolean, timeout: number): Promise<PositionReading> {
-  return new Promise((resolve) => {
-    Geolocation.getCurrentPosition(
-      ({ coords, timestamp }) =>
-        resolve({
-          outcome: 'found',
-          position: { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy },
-          ageSeconds: Math.max(0, Date.now() - timestamp) / SECOND_MS,
-        }),
-      () => resolve({ outcome: 'unavailable' }),
-      { enableHighAccuracy, maximumAge: 0, timeout }
-    );
-  });
-}
-
 /** Asks for permission if need be, then takes a fresh position. */
 export async function readPosition(patienceMs = 20 * SECOND_MS): Promise<PositionReading> {
   const access = await askForLocation();
   if (access !== 'precise') return { outcome: access };
-  Geolocation.setRNConfiguration({
-    skipPermissionRequests: true,
-    enableBackgroundLocationUpdates: false,
-  });
-  const reading = await freshPosition(true, patienceMs / 2);
-  // On Android, high accuracy means satellites alone. Indoors, Wi-Fi is often accurate enough.
-  return reading.outcome === 'found' ? reading : freshPosition(false, patienceMs / 2);
+  const fix = await watchForFix(patienceMs);
+  return fix ? { outcome: 'found', fix } : { outcome: 'unavailable' };
 }

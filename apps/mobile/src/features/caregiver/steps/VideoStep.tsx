@@ -59,11 +59,9 @@ export function VideoStep(step: StepProps): ReactElement {
           />
         </RowGroup>
       )}
-      {RECORDING.durationLimit < VIDEO_LIMIT_SECONDS && (
-        <Fact icon="timer-outline">
-          A recording made here stops after {RECORDING.durationLimit} seconds.
-        </Fact>
-      )}
+      <Fact icon="timer-outline">
+        A recording made here stops after {RECORDING.durationLimit} seconds.
+      </Fact>
       <Fact icon="lock-closed-outline">
         Up to {VIDEO_LIMIT_SECONDS} seconds and {SIZE_LIMIT_MB.video} MB. We remove the location
         that a camera stores in a video.

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import { IconButton, Picture, Row, Text, toast } from '@/components';
 import { pickPhotos } from '@/features/media';
-import type { PickedFile } from '@/services/api/endpoints/media';
 import { themed, TOUCH_TARGET, useColours } from '@/theme';
 import { queueMessage } from '../services/delivery';
-import { useDrafts } from '../store';
+import { keepPhoto, uriOf } from '../services/keptPhotos';
+import { useDrafts, type UnsentPhoto } from '../store';
+
+const NOT_KEPT = "That photo couldn't be attached. Your phone may be out of space.";
 
 interface Props {
   recipientId: string;
@@ -17,8 +19,8 @@ export function Composer({ recipientId, onSent }: Props): ReactElement {
   const styles = useStyles();
   const colours = useColours();
   const { text: draft = '', photo } = useDrafts((drafts) => drafts[recipientId]) ?? {};
-  const setPhoto = (chosen: PickedFile | undefined): void =>
-    useDrafts.setState({ [recipientId]: { text: draft, photo: chosen } });
+  const setPhoto = (chosen: UnsentPhoto | undefined): void =>
+    useDrafts.setState((drafts) => ({ [recipientId]: { ...drafts[recipientId], photo: chosen } }));
   const text = draft.trim();
   const excess = countCharacters(text) - LONGEST_MESSAGE;
 
@@ -26,7 +28,7 @@ export function Composer({ recipientId, onSent }: Props): ReactElement {
     const [picked] = await pickPhotos(source);
     const objection = picked && sizeObjection('photo', picked.bytes);
     if (objection) toast.error(objection);
-    else if (picked) setPhoto(picked);
+    else if (picked) await keepPhoto(picked).then(setPhoto, () => toast.error(NOT_KEPT));
   }
 
   function send(): void {
@@ -39,7 +41,7 @@ export function Composer({ recipientId, onSent }: Props): ReactElement {
     <>
       {photo && (
         <Row gap={12}>
-          <Picture url={photo.uri} isPrivate style={styles.photo} />
+          <Picture url={uriOf(photo)} isPrivate style={styles.photo} />
           <Text variant="small" grow>
             Photo attached
           </Text>

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Button, Column, Picture, Row, Text } from '@/components';
 import { useHasConnection } from '@/services';
 import { sendAgain } from '../services/delivery';
+import { uriOf } from '../services/keptPhotos';
 import { dropUnsent, type Unsent } from '../store';
 import { Bubble } from './Bubble';
 
@@ -18,7 +19,7 @@ export const UnsentMessage = memo(function UnsentMessage({
         side="waiting"
         text={text}
         picture={
-          photo && <Picture url={photo.uri} label="Photo" isPrivate style={{ aspectRatio: 1 }} />
+          photo && <Picture url={uriOf(photo)} label="Photo" isPrivate style={{ aspectRatio: 1 }} />
         }
         footnote={problem ? 'Not sent' : progress}
         icon={problem ? 'alert-circle-outline' : 'time-outline'}

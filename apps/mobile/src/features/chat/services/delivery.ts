@@ -3,6 +3,7 @@ import { askOverSocket, messageOf, RequestFailure, useConnection, useDeployment 
 import { isFaultOfFile, sendFile } from '@/services/api/endpoints/media';
 import { amendUnsent, dropUnsent, useUnsent, type Unsent } from '../store';
 import { recordMessage } from './history';
+import { uriOf } from './keptPhotos';
 
 /** Some three minutes of tries. */
 const UNEXPLAINED_FAILURES = 36;
@@ -36,7 +37,9 @@ async function advance({
   const toUpload = imageId ? undefined : photo;
   try {
     if (toUpload) {
-      amendUnsent(localId, { imageId: (await sendFile('chat_image', toUpload)).id });
+      amendUnsent(localId, {
+        imageId: (await sendFile('chat_image', { ...toUpload, uri: uriOf(toUpload) })).id,
+      });
     } else {
       const draft = { localId, recipientId, text, imageId, mayEnquire: true };
       recordMessage(recipientId, await askOverSocket(sendMessageRequest, draft));

@@ -50,6 +50,8 @@ export function PhotoViewer({
                 isPrivate={isPrivate}
                 label={`Photo ${page + 1} of ${photos.length}`}
                 contentFit="contain"
+                // Zooming needs every pixel, which is too much memory for all the pages.
+                allowDownscaling={page !== index}
                 style={styles.stage}
               />
             </Zoomable>

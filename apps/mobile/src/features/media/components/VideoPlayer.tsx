@@ -1,14 +1,23 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { videoLengthText, type IntroVideo } from '@tendnest/shared';
-import { useCallback, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Video from 'react-native-video';
+import Video, { type VideoRef } from 'react-native-video';
 import { Button, Icon, Picture, Tappable, Text } from '@/components';
 import { onServer, useHasConnection } from '@/services';
 import { corners, themed, useColours } from '@/theme';
 
 /** An upright video is shown with bars beside it, so that it never fills the whole screen. */
 const TALLEST_SHAPE = 4 / 5;
+
+type Ending = 'resting' | 'failed';
 
 export interface Playable {
   play: () => void;
@@ -29,13 +38,18 @@ export function VideoPlayer({ ref, video, coverUrl, fills }: Props): ReactElemen
   const styles = useStyles();
   const { onHero } = useColours();
   const isOnline = useHasConnection();
-  const [phase, setPhase] = useState<'resting' | 'loading' | 'playing' | 'failed'>('resting');
-  useFocusEffect(useCallback(() => () => setPhase('resting'), []));
+  const [phase, setPhase] = useState<Ending | 'loading' | 'playing'>('resting');
+  const playback = useRef<Pick<Playable, 'stop'>>(null);
+  const stop = useCallback(
+    () => (playback.current ? playback.current.stop() : setPhase('resting')),
+    []
+  );
+  useFocusEffect(useCallback(() => stop, [stop]));
 
   function play(): void {
     if (phase !== 'playing') setPhase(isOnline ? 'loading' : 'failed');
   }
-  useImperativeHandle(ref, () => ({ play, stop: () => setPhase('resting') }));
+  useImperativeHandle(ref, () => ({ play, stop }));
 
   const poster = video.posterUrl ?? coverUrl;
   const length = videoLengthText(video.durationSeconds);
@@ -71,10 +85,10 @@ export function VideoPlayer({ ref, video, coverUrl, fills }: Props): ReactElemen
   return (
     <View style={frame}>
       <Playback
+        ref={playback}
         url={video.url}
         onReady={() => setPhase('playing')}
-        onError={() => setPhase('failed')}
-        onEnd={() => setPhase('resting')}
+        onOver={setPhase}
       />
       {phase === 'loading' && (
         <ActivityIndicator size="large" color={onHero} aria-label="Loading the video" />
@@ -84,24 +98,43 @@ export function VideoPlayer({ ref, video, coverUrl, fills }: Props): ReactElemen
 }
 
 interface PlaybackProps {
+  ref: Ref<Pick<Playable, 'stop'>>;
   url: string;
   onReady: () => void;
-  onError: () => void;
-  onEnd: () => void;
+  onOver: (ending: Ending) => void;
 }
 
-function Playback({ url, onReady, ...events }: PlaybackProps): ReactElement {
+function Playback({ ref, url, onReady, onOver }: PlaybackProps): ReactElement {
   // The address changes when the server's smaller copy is ready, which must not restart the video.
   const [source] = useState({ uri: onServer(url) });
+  const player = useRef<VideoRef>(null);
+  const fullScreen = useRef<{ ending?: Ending }>(null);
+
+  // Android leaves its full-screen window up when the player goes, so that is closed first.
+  function finish(ending: Ending): void {
+    if (!fullScreen.current) return onOver(ending);
+    fullScreen.current = { ending };
+    player.current?.setFullScreen(false);
+  }
+  useImperativeHandle(ref, () => ({ stop: () => finish('resting') }));
+
   return (
     <Video
+      ref={player}
       source={source}
       controls
       resizeMode="contain"
       ignoreSilentSwitch="ignore"
       onLoad={onReady}
       style={useStyles().video}
-      {...events}
+      onEnd={() => finish('resting')}
+      onError={() => finish('failed')}
+      onFullscreenPlayerWillPresent={() => (fullScreen.current = {})}
+      onFullscreenPlayerDidDismiss={() => {
+        const ending = fullScreen.current?.ending;
+        fullScreen.current = null;
+        if (ending) onOver(ending);
+      }}
     />
   );
 }

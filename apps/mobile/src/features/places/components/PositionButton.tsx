@@ -22,7 +22,8 @@ export function PositionButton({ onFound }: { onFound: (place: Place) => void })
     setObstacle(undefined);
     const reading = await readPosition();
     if (reading.outcome !== 'found') return setObstacle(reading.outcome);
-    const { accuracyM, ...position } = reading.position;
+    const { lat, lng, accuracyM } = reading.fix;
+    const position = { lat, lng };
     const { town } = await useLocality.ask({ body: position });
     const precision = accuracyM <= GOOD_ENOUGH_FOR_A_DOOR_M ? 'door' : 'street';
     onFound({ ...position, precision, town, street: '', label: town });

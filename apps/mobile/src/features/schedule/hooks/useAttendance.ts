@@ -28,8 +28,7 @@ export interface AttendanceStep {
 
 async function locate(patienceMs?: number): Promise<DeviceFix | PositionObstacle> {
   const reading = await readPosition(patienceMs);
-  if (reading.outcome !== 'found') return reading.outcome;
-  return { ...reading.position, ageSeconds: reading.ageSeconds };
+  return reading.outcome === 'found' ? reading.fix : reading.outcome;
 }
 
 function resultOf({ status, checkIn, checkOut }: SessionDetail): AttendanceResult | undefined {

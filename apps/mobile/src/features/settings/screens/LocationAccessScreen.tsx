@@ -16,7 +16,7 @@ export function LocationAccessScreen(): ReactElement {
       title="Location"
       footer={
         <>
-          {access === 'denied' && <Button label="Allow location" onPress={askForPrecise} />}
+          {access === 'denied' && <Button label="Continue" onPress={askForPrecise} />}
           <Button variant="secondary" label="Open phone settings" onPress={openPhoneSettings} />
         </>
       }

@@ -8,6 +8,7 @@ import {
   type MediaKind,
   type UploadPurpose,
 } from '@tendnest/shared';
+import { despiteLocking } from '../../device/despiteLocking';
 import { call } from '../client';
 import { RequestFailure } from '../failure';
 
@@ -40,15 +41,17 @@ export async function sendFile(
   const data = new FormData();
   // The server goes by the bytes, so the file's name stays on the phone.
   data.append('file', { uri, name: kind, type: 'application/octet-stream' });
-  return call(
-    mediaRoutes.upload,
-    { query: { purpose } },
-    {
-      data,
-      signal,
-      timeout: (kind === 'video' ? 30 : 5) * MINUTE_MS,
-      onUploadProgress: ({ progress = 0 }) => onProgress?.(Math.min(1, progress)),
-    }
+  return despiteLocking(() =>
+    call(
+      mediaRoutes.upload,
+      { query: { purpose } },
+      {
+        data,
+        signal,
+        timeout: (kind === 'video' ? 30 : 5) * MINUTE_MS,
+        onUploadProgress: ({ progress = 0 }) => onProgress?.(Math.min(1, progress)),
+      }
+    )
   );
 }
 

@@ -53,8 +53,8 @@ export function assertCheckInOpen({ startsAt, endsAt }: Times, now: Date): void 
   }
 }
 
-export function isFresh(fix: DeviceFix): boolean {
-  return fix.ageSeconds <= FRESH_FOR_SECONDS;
+export function isCredible(fix: DeviceFix): boolean {
+  return !fix.mocked && fix.ageSeconds <= FRESH_FOR_SECONDS;
 }
 
 export function metresFrom(address: Position, fix: Position): number {
@@ -63,7 +63,14 @@ export function metresFrom(address: Position, fix: Position): number {
 
 /** The distance from the address, if the position is good enough to check in with. */
 export function judgePosition(address: Position, fix: DeviceFix): number {
-  if (!isFresh(fix)) {
+  if (fix.mocked) {
+    throw Refusal.conflict(
+      'mocked_position',
+      "Another app is setting your phone's position. " +
+        'Turn it off and try again, or ask the family to confirm your arrival.'
+    );
+  }
+  if (!isCredible(fix)) {
     throw Refusal.conflict('stale_position', 'Your phone gave an old position. Try again.');
   }
   if (fix.accuracyM > CHECK_IN_ACCURACY_M) {

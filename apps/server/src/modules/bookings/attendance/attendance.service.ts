@@ -12,7 +12,7 @@ import { ChargesService, lockPayer } from '#modules/payments';
 import { DeadlinesService, EventsService, Refusal, type Caller, type Tx } from '#platform';
 import {
   assertCheckInOpen,
-  isFresh,
+  isCredible,
   judgePosition,
   metresFrom,
   minutesOff,
@@ -84,7 +84,7 @@ export class AttendanceService implements OnModuleInit {
       throw Refusal.conflict('not_checked_in', "You haven't checked in to this session.");
     }
     const place = fix &&
-      isFresh(fix) && {
+      isCredible(fix) && {
         checkOutDistanceM: metresFrom(await this.doorOf(tx, session), fix),
         checkOutLat: fix.lat,
         checkOutLng: fix.lng,
