@@ -1,6 +1,7 @@
 import {
   memberOperatorRoutes,
   reportRoutes,
+  supportRoutes,
   type ContentRule,
   type ReportKind,
   type ReportReason,
@@ -9,7 +10,7 @@ import type { Visitor } from '../http';
 
 export function report(
   member: Visitor,
-  kind: ReportKind,
+  kind: ReportKind | 'ad',
   subjectId: string,
   complaint: { reason?: ReportReason; details?: string } = {}
 ): Promise<{ id: string }> {
@@ -30,4 +31,19 @@ export function removeReported(
 export function suspendMember(operator: Visitor, { id }: { id: string }): Promise<void> {
   const body = { reason: 'We are looking into reports about your conduct.' };
   return operator.call(memberOperatorRoutes.suspend, { params: { id }, body });
+}
+
+export function writeToSupport(
+  member: Visitor,
+  text = 'Can I get one receipt for the whole month?'
+): Promise<{ id: string }> {
+  return member.call(supportRoutes.write, { body: { text } });
+}
+
+export function answerSupport(
+  operator: Visitor,
+  { id }: { id: string },
+  answer = 'Yes. Open Settings, then Statements.'
+): Promise<void> {
+  return operator.call(supportRoutes.close, { params: { id }, body: { answer } });
 }

@@ -6,6 +6,7 @@ import { CAST_PASSWORD, CLIENT_ADDRESS, metresNorthOf } from '../cast';
 import { MEMBER_LOGINS, OPERATOR_LOGIN } from '../demo';
 import { startPreview } from '../preview';
 import { REPOSITORY } from '../programs';
+import { chosenHost } from './host';
 import { openTown } from './open-town';
 
 const { PORT, DATA_DIR } = new Settings({
@@ -21,7 +22,7 @@ for (const port of Object.values(ports)) {
   }
 }
 
-const stack = await openTown(DATA_DIR, ports);
+const stack = await openTown(DATA_DIR, { host: chosenHost(), ports });
 const consoleUrl = process.env.CONSOLE_URL ?? `${stack.url}/console`;
 const preview = await startPreview({
   stack,

@@ -6,7 +6,10 @@ import { Stack, type StackOptions } from '../stack';
 import { KeptClock } from './kept-clock';
 
 /** Starts the stack on the data in `folder`. An empty folder first gets the demo town. */
-export async function openTown(folder: string, ports: StackOptions['ports']): Promise<Stack> {
+export async function openTown(
+  folder: string,
+  where: Pick<StackOptions, 'host' | 'ports'>
+): Promise<Stack> {
   const unfinished = join(folder, 'demo-town-unfinished');
   if (existsSync(unfinished)) await rm(folder, { recursive: true });
   await mkdir(folder, { recursive: true });
@@ -16,7 +19,7 @@ export async function openTown(folder: string, ports: StackOptions['ports']): Pr
     await writeFile(unfinished, '');
     clock.set(townFounding());
   }
-  const stack = await Stack.start({ keepIn: folder, clock, ports });
+  const stack = await Stack.start({ keepIn: folder, clock, ...where });
   if (isNew) {
     await buildTown(stack, (step) => console.log(`Building the demo town, once: ${step}…`));
     await rm(unfinished);

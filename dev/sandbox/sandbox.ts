@@ -31,9 +31,11 @@ export class Sandbox implements StandIn {
   /** While set, every API connection is cut. */
   down = false;
   url = '';
+  private readonly host: string;
   private readonly server = fastify({ forceCloseConnections: true });
 
-  constructor({ clock, dataDir, serverUrl }: StandInOptions) {
+  constructor({ clock, dataDir, serverUrl, host = '127.0.0.1' }: StandInOptions) {
+    this.host = host;
     this.books = new Books(join(dataDir, 'sandbox'), clock);
     this.vault = new Vault(this.books);
     this.webhooks = new Webhooks(serverUrl, clock);
@@ -57,7 +59,7 @@ export class Sandbox implements StandIn {
   }
 
   async listen(port = 0): Promise<this> {
-    this.url = await this.server.listen({ host: '127.0.0.1', port });
+    this.url = await this.server.listen({ host: this.host, port });
     return this;
   }
 

@@ -25,6 +25,8 @@ export interface StackOptions extends Pick<ServerParts, 'log' | 'modules'> {
   clock?: MovableClock;
   /** Keeps all data in this folder. Without it, everything goes when the stack stops. */
   keepIn?: string;
+  /** The address of the server and the sandbox, if not loopback. */
+  host?: string;
   ports?: { server?: number; sandbox?: number; inbox?: number };
 }
 
@@ -37,6 +39,7 @@ export class Stack {
     readonly inbox: Inbox,
     public server: TendnestServer,
     private readonly parts: ServerParts,
+    private readonly firstSettings: Record<string, string>,
     private readonly discardData: () => Promise<void>
   ) {}
 
@@ -45,10 +48,12 @@ export class Stack {
     const dataDir = keepIn ?? (await mkdtemp(join(tmpdir(), 'tendnest-')));
     const blank = keepIn || options.settings?.DATABASE_URL ? undefined : await blankDatabase();
     const port = ports.server ?? (await getPort());
-    const serverUrl = `http://127.0.0.1:${port}`;
-    const sandbox = await startSandbox({ clock, dataDir, serverUrl, port: ports.sandbox });
+    const { host = '127.0.0.1' } = options;
+    const serverUrl = `http://${host}:${port}`;
+    const sandbox = await startSandbox({ clock, dataDir, serverUrl, host, port: ports.sandbox });
     const inbox = await startInbox({ clock, dataDir, serverUrl, port: ports.inbox });
-    const settings = new Settings({
+    const given = {
+      HOST: host,
       PORT: String(port),
       PUBLIC_URL: serverUrl,
       DATA_DIR: dataDir,
@@ -59,11 +64,12 @@ export class Stack {
       ...sandbox.settings,
       ...inbox.settings,
       ...options.settings,
-    });
+    };
+    const settings = new Settings(given);
     const parts = { settings, clock, log, modules, store: blank?.store };
     const server = await createServer(parts);
     await listen(server);
-    return new Stack(serverUrl, clock, sandbox, inbox, server, parts, async () => {
+    return new Stack(serverUrl, clock, sandbox, inbox, server, parts, given, async () => {
       await blank?.discard();
       if (!keepIn) await rm(dataDir, { recursive: true });
     });
@@ -113,6 +119,13 @@ export class Stack {
     await whileDown?.();
     this.server = await createServer(this.parts);
     await listen(this.server);
+  }
+
+  /** Restarts with these settings over those that the stack began with. */
+  restartWith(settings: Record<string, string>): Promise<void> {
+    return this.restart(
+      () => (this.parts.settings = new Settings({ ...this.firstSettings, ...settings }))
+    );
   }
 
   async stop(): Promise<void> {

@@ -6,6 +6,8 @@ export interface StandInOptions {
   dataDir: string;
   /** Where the Tendnest server will listen. */
   serverUrl: string;
+  /** Where a stand-in with pages for the phone listens, if not on loopback. */
+  host?: string;
   port?: number;
 }
 

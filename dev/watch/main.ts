@@ -4,6 +4,7 @@ import { watch } from 'chokidar';
 import { execa, type ResultPromise } from 'execa';
 import pLimit from 'p-limit';
 import { createServer } from 'vite';
+import { chosenHost } from '../launcher/host';
 import { buildIfChanged, buildPreview } from '../builds';
 import { REPOSITORY } from '../programs';
 
@@ -40,7 +41,7 @@ const consoleServer = await createServer({
     host: '127.0.0.1',
     port: consolePort,
     strictPort: true,
-    proxy: { '^(?!/console)': `http://127.0.0.1:${PORT}` },
+    proxy: { '^(?!/console)': `http://${chosenHost()}:${PORT}` },
   },
 });
 await consoleServer.listen();

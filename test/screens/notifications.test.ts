@@ -19,6 +19,7 @@ beforeAll(async () => {
   const operator = await cast.newOperator(stack);
   const because = { reason: 'We looked at it twice.' };
   for (const member of [client, caregiver]) {
+    await cast.answerSupport(operator, await cast.writeToSupport(member));
     await cast.suspendMember(operator, member);
     await operator.call(memberOperatorRoutes.reinstate, { params: member, body: because });
   }

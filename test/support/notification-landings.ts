@@ -15,6 +15,7 @@ export const LANDINGS = {
     my_profile: 'What families see',
     chat: 'See you at six.',
     jobs_feed: 'Evening babysitter',
+    support: 'Our answer',
     account: 'Sign out',
   },
   client: {
@@ -28,6 +29,7 @@ export const LANDINGS = {
     chat: 'See you at six.',
     caregiver: /^About /,
     caregiver_reviews: 'Juniper adored her.',
+    support: 'Our answer',
     account: 'Sign out',
   },
 };

@@ -14,6 +14,7 @@ import { Launch } from './Launch';
 import { memberScreens, newcomerScreens, signedOutScreens } from './screens';
 import { ScreenStack } from './ScreenStack';
 import { Tabs } from './Tabs';
+import { VersionGate } from './VersionGate';
 
 const SETUP = { client: 'ClientSetup', caregiver: 'CaregiverSetup' } as const;
 const withTabs = { Tabs, ...memberScreens };
@@ -55,9 +56,10 @@ function SignedIn(): ReactElement {
 
 /** Signed out, then the choice of role, then that role's setup, then its tabs. */
 export function Entrance(): ReactElement {
-  return useIsSignedIn() ? (
-    <SignedIn />
-  ) : (
-    <ScreenStack screens={signedOutScreens} first="Welcome" />
+  const isSignedIn = useIsSignedIn();
+  return (
+    <VersionGate>
+      {isSignedIn ? <SignedIn /> : <ScreenStack screens={signedOutScreens} first="Welcome" />}
+    </VersionGate>
   );
 }

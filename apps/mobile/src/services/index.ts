@@ -2,7 +2,7 @@ export { amend, applyAmendment, showAtOnce } from './api/amendments';
 export { heldReplies, queryClient } from './api/cache';
 export { isServerAnswering, onServer, pointAtServer, signOut } from './api/client';
 export { useAccountRead } from './api/endpoints/accounts';
-export { useDeployment } from './api/endpoints/deployment';
+export { useDeployment, useHelpLinks } from './api/endpoints/deployment';
 export { isWithheld, messageOf, RequestFailure } from './api/failure';
 export { outdate, outdateSoon, refreshScreen } from './api/outdating';
 export type { PagedResult } from './api/pages';

@@ -47,6 +47,7 @@ import { bookingRequests } from './45-booking-requests';
 import { reminders } from './46-reminders';
 import { visitReports } from './47-visit-reports';
 import { familyRecords } from './48-family-records';
+import { support } from './49-support';
 
 export const migrations = [
   platform,
@@ -98,4 +99,5 @@ export const migrations = [
   reminders,
   visitReports,
   familyRecords,
+  support,
 ];

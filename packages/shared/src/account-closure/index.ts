@@ -19,6 +19,22 @@ export const closureRoutes = {
     access: ANY_MEMBER,
     response: closurePreviewSchema,
   }),
+  page: defineRoute({
+    method: 'GET',
+    path: '/delete-account',
+    summary: 'The page for deleting an account without the app',
+    access: 'public',
+    produces: 'text/html',
+  }),
+  submitPage: defineRoute({
+    method: 'POST',
+    path: '/delete-account',
+    summary: 'One step of that page: sign in, then see the cost and confirm',
+    access: 'public',
+    body: z.record(z.string().max(40), z.string().max(1000)),
+    consumes: 'application/x-www-form-urlencoded',
+    produces: 'text/html',
+  }),
   deleteAccount: defineRoute({
     method: 'POST',
     path: '/me/deletion',

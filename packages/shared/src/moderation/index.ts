@@ -1,2 +1,3 @@
 export * from './members';
 export * from './reports';
+export * from './support';

@@ -57,6 +57,8 @@ const reportSummarySchema = z.object({
   status: z.enum(['open', 'removed', 'dismissed', 'restored']),
   author: personSchema,
   reporter: personSchema,
+  /** The screening of public text raised it, so its reporter is no member. */
+  automatic: z.boolean(),
   createdAt: instantField,
 });
 export type ReportSummary = z.output<typeof reportSummarySchema>;
@@ -85,11 +87,11 @@ export const reportRoutes = {
   file: defineRoute({
     method: 'POST',
     path: '/reports',
-    summary: 'Report a person, or something they wrote or uploaded',
+    summary: 'Report a person, something they wrote or uploaded, or an ad',
     access: EITHER_SIDE,
     body: z
       .object({
-        kind: kindField,
+        kind: z.enum([...kindField.options, 'ad']),
         subjectId: idField,
         reason: reportReasonField,
         details: textField(REPORT_DETAILS_LIMIT).default(''),

@@ -33,7 +33,15 @@ const notificationSubjectSchema = z.discriminatedUnion('type', [
     id: idField,
   }),
   z.object({
-    type: z.enum(['applications', 'earnings', 'my_profile', 'my_reviews', 'jobs_feed', 'account']),
+    type: z.enum([
+      'applications',
+      'earnings',
+      'my_profile',
+      'my_reviews',
+      'jobs_feed',
+      'support',
+      'account',
+    ]),
   }),
 ]);
 export type NotificationSubject = z.output<typeof notificationSubjectSchema>;

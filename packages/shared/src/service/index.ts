@@ -50,7 +50,29 @@ export const serviceRoutes = {
         privacy: z.string().nullable(),
         support: z.string().nullable(),
       }),
+      /** Always sent. A copy that release 1.0.0 saved on a phone has none. */
+      app: z
+        .object({
+          oldestVersion: z.string(),
+          appStoreUrl: z.string().nullable(),
+          playStoreUrl: z.string().nullable(),
+        })
+        .optional(),
     }),
+  }),
+  privacy: defineRoute({
+    method: 'GET',
+    path: '/privacy',
+    summary: "What is stored and for how long, or a redirect to the operator's own policy",
+    access: 'public',
+    produces: 'text/html',
+  }),
+  terms: defineRoute({
+    method: 'GET',
+    path: '/terms',
+    summary: "The rules of use, or a redirect to the operator's own terms",
+    access: 'public',
+    produces: 'text/html',
   }),
   deliveryFaults: defineRoute({
     method: 'GET',

@@ -70,7 +70,7 @@ export function ReportActions({ report }: { report: Report }): ReactElement {
       {dialog === 'dismiss' && (
         <ReasonDialog
           title="Dismiss this report?"
-          hint="The sender is told that it is closed. Only operators see your reason."
+          hint={`${report.automatic ? 'The same text is not flagged again.' : 'The sender is told that it is closed.'} Only operators see your reason.`}
           rule={moderationReason.shape.reason}
           submitLabel="Dismiss report"
           onSubmit={(reason) => dismissal.mutateAsync({ params, body: { reason } })}

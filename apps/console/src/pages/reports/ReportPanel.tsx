@@ -68,7 +68,11 @@ export function ReportPanel({ id, onClose }: { id: string; onClose(): void }): R
                 facts={{
                   Status: <Outcome status={report.status} />,
                   About: <MemberLink {...report.author} />,
-                  From: <MemberLink {...report.reporter} />,
+                  From: report.automatic ? (
+                    report.reporter.displayName
+                  ) : (
+                    <MemberLink {...report.reporter} />
+                  ),
                   Why: reportReasonNames[report.reason],
                   Sent: dayAndTimeText(report.createdAt),
                   'Open reports of this': report.openReports > 1 && report.openReports,

@@ -57,8 +57,10 @@ function Reports(): ReactElement {
           },
           {
             title: 'Why',
-            cell: ({ reason }) =>
-              reason === 'unsafe' ? (
+            cell: ({ reason, automatic }) =>
+              automatic ? (
+                'Flagged by screening'
+              ) : reason === 'unsafe' ? (
                 <Pill tone="error">{reportReasonNames[reason]}</Pill>
               ) : (
                 reportReasonNames[reason]

@@ -24,6 +24,7 @@ export const subjectIcons: Record<NotificationSubject['type'], Glyph> = {
   caregiver: 'person-outline',
   caregiver_reviews: 'star-outline',
   jobs_feed: 'briefcase-outline',
+  support: 'help-buoy-outline',
   account: 'shield-checkmark-outline',
 };
 
@@ -33,6 +34,7 @@ const LISTS = {
   my_profile: 'MyProfile',
   my_reviews: 'MyReviews',
   jobs_feed: 'JobsFeed',
+  support: 'Support',
   account: 'Settings',
 } as const;
 

@@ -1,5 +1,7 @@
 /** What a read shows, and what a write or a socket event changes. */
 export const TOPICS = [
+  /** The server's settings. They change with a restart, which the socket notices. */
+  'deployment',
   'account',
   'family',
   /** The caregiver's own profile and claims. */
@@ -21,6 +23,8 @@ export const TOPICS = [
   'chats',
   'messages',
   'inbox',
+  /** What the member wrote to the operators, and their reports of ads. */
+  'support',
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 

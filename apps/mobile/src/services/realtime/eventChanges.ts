@@ -22,6 +22,7 @@ const NOTIFIED: Partial<Record<NotificationSubject['type'], Topic[]>> = {
   quick_care: ['jobs'],
   booking_request: ['jobs'],
   applications: ['jobs'],
+  support: ['support'],
   session: [],
   dispute: ['disputes', 'money'],
   receipt: ['money'],

@@ -4,11 +4,13 @@ import { AccountsModule } from '#modules/accounts';
 import { BookingsModule } from '#modules/bookings';
 import { DisputesModule } from '#modules/disputes';
 import { ModerationModule } from '#modules/moderation';
+import { OperatorsModule } from '#modules/operators';
 import { PaymentsModule } from '#modules/payments';
 import { ReviewsModule } from '#modules/reviews';
 import { BlockViews } from './block.views';
 import { AccountClosureService } from './account-closure.service';
 import { AccountClosureController } from './account-closure.controller';
+import { DeletionPageController } from './deletion-page.controller';
 import { PendingPurge } from './pending-purge.entity';
 import { PurgesService } from './purges.service';
 
@@ -19,10 +21,11 @@ import { PurgesService } from './purges.service';
     BookingsModule,
     DisputesModule,
     ModerationModule,
+    OperatorsModule,
     PaymentsModule,
     ReviewsModule,
   ],
-  controllers: [AccountClosureController],
+  controllers: [AccountClosureController, DeletionPageController],
   providers: [BlockViews, AccountClosureService, PurgesService],
 })
 export class AccountClosureModule {}

@@ -47,6 +47,8 @@ import { AccountStandingService } from './members/account-standing.service';
     AccountStandingService,
   ],
   exports: [
+    PasswordSignInService,
+    PhoneSignInService,
     BlocksService,
     EmailConfirmationsService,
     LoginsService,

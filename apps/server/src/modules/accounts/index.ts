@@ -2,6 +2,8 @@ export { AccountsModule } from './accounts.module';
 export { BlocksService, notBlocked } from './members/blocks.service';
 export { EmailConfirmationsService } from './email/email-confirmations.service';
 export * from './accounts.events';
+export { PasswordSignInService } from './sign-in/password-sign-in.service';
+export { PhoneSignInService } from './sign-in/phone-sign-in.service';
 export { PasswordsService } from './sign-in/passwords.service';
 export { MembersService, personJson } from './members/members.service';
 export { AccountStandingService } from './members/account-standing.service';

@@ -1,1 +1,2 @@
 export { AdsModule } from './ads.module';
+export { Ad } from './ad.entity';

@@ -19,10 +19,16 @@ import { MembersController } from './members/members.controller';
 import { ReportViews } from './reports/report.views';
 import { ReportsController } from './reports/reports.controller';
 import { ReportsService } from './reports/reports.service';
+import { ScreeningService } from './reports/screening.service';
+import { HelpPagesController } from './support/help-pages.controller';
+import { SupportRequest } from './support/support-request.entity';
+import { SupportController } from './support/support.controller';
+import { SupportService } from './support/support.service';
+import { SupportViews } from './support/support.views';
 
 @Module({
   imports: [
-    TypeOrmModule.forFeature([Report, StandingReason]),
+    TypeOrmModule.forFeature([Report, StandingReason, SupportRequest]),
     AccountsModule,
     CaregiversModule,
     ChatModule,
@@ -32,7 +38,7 @@ import { ReportsService } from './reports/reports.service';
     OperatorsModule,
     ReviewsModule,
   ],
-  controllers: [MembersController, ReportsController],
+  controllers: [HelpPagesController, MembersController, ReportsController, SupportController],
   providers: [
     ReportedContentService,
     ReportDecisionsService,
@@ -41,6 +47,9 @@ import { ReportsService } from './reports/reports.service';
     MemberViews,
     ReportsService,
     ReportViews,
+    ScreeningService,
+    SupportService,
+    SupportViews,
   ],
   exports: [ReportsService],
 })

@@ -1,6 +1,6 @@
 export { AttendanceRecordsService } from './attendance-records.service';
 export { ReviewErasureService } from './review-erasure.service';
-export { operatorsAddressed } from './reviews.events';
+export { operatorsAddressed, reviewWorded } from './reviews.events';
 export { ReviewsModule } from './reviews.module';
 export { ReviewsService } from './reviews.service';
 export { latestReviewJson } from './latest-review.sql';

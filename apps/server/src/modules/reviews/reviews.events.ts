@@ -5,3 +5,10 @@ import type { Review } from './review.entity';
 export const operatorsAddressed = new DomainEvent<
   Pick<Review, 'sessionId' | 'clientId' | 'wordToOperators'>
 >();
+
+/** A review was written or edited, or got its reply. */
+export const reviewWorded = new DomainEvent<{
+  kind: 'review' | 'reply';
+  id: string;
+  words: string;
+}>();

@@ -14,7 +14,7 @@ import { PublicReviewViews } from './public-review.views';
 import { ReviewPromptsService } from './review-prompts.service';
 import { Review } from './review.entity';
 import { ReviewTotalsService } from './review-totals.service';
-import { operatorsAddressed } from './reviews.events';
+import { operatorsAddressed, reviewWorded } from './reviews.events';
 
 @Injectable()
 export class ReviewsService {
@@ -38,10 +38,11 @@ export class ReviewsService {
       }
       const { caregiverId, careType } = session;
       const review = { ...fitted(opinion, careType), sessionId, clientId, caregiverId, careType };
+      const id = newId();
       await tx.manager
         .insert(Review, {
           ...review,
-          id: newId(),
+          id,
           createdAt: tx.now,
           namesFamily: namesFamily(review.text, await identityOf(tx, clientId)),
         })
@@ -49,6 +50,7 @@ export class ReviewsService {
           if (!violates(error, 'reviews_one_per_session')) throw error;
           throw Refusal.conflict('already_reviewed', "You've already reviewed this session.");
         });
+      await this.events.emit(tx, reviewWorded, { kind: 'review', id, words: review.text });
       if (review.wordToOperators) await this.events.emit(tx, operatorsAddressed, review);
       await this.totals.recount(tx, caregiverId);
       await this.prompts.close(tx, clientId, sessionId);
@@ -70,6 +72,11 @@ export class ReviewsService {
         namesFamily: namesFamily(change.text, await identityOf(tx, clientId)),
         edited: true,
         version: review.version + 1,
+      });
+      await this.events.emit(tx, reviewWorded, {
+        kind: 'review',
+        id: review.id,
+        words: change.text,
       });
       await this.totals.recount(tx, review.caregiverId);
       if (opinion.stars === review.stars) return;
@@ -103,6 +110,7 @@ export class ReviewsService {
         namesFamily:
           review.namesFamily || namesFamily(reply, await identityOf(tx, review.clientId)),
       });
+      await this.events.emit(tx, reviewWorded, { kind: 'reply', id, words: reply });
       const { displayName } = await this.members.get(tx, caregiverId);
       await this.notifications.send(tx, [review.clientId], {
         kind: 'review_replied',

@@ -62,6 +62,11 @@ export class ServiceController {
         privacy: values.PRIVACY_URL ?? null,
         support: values.SUPPORT_URL ?? null,
       },
+      app: {
+        oldestVersion: values.OLDEST_APP_VERSION,
+        appStoreUrl: values.APP_STORE_URL ?? null,
+        playStoreUrl: values.PLAY_STORE_URL ?? null,
+      },
     };
   }
 }

@@ -17,7 +17,9 @@ const STYLE = `
   main { padding: 20px; border: 1px solid var(--outline); border-radius: 16px; background: var(--card); }
   h1 { margin: 0; font-size: 1.5rem; line-height: 1.25; }
   h2 { margin: 28px 0 0; font-size: 1.125rem; }
-  p { margin: 8px 0 0; color: var(--secondary); }
+  p, li { margin: 8px 0 0; color: var(--secondary); }
+  ul { margin: 0; padding-left: 20px; }
+  a { color: var(--action); }
   label { display: block; margin: 16px 0 6px; font-weight: 600; }
   input, select, textarea, button, .button { display: block; width: 100%; min-height: 52px; padding: 14px; border-radius: 12px; font: inherit; }
   input, select, textarea { border: 1px solid var(--fieldOutline); background: var(--card); color: inherit; }
@@ -25,6 +27,7 @@ const STYLE = `
   [aria-invalid=true] + small { color: var(--error); }
   small { display: block; margin-top: 4px; color: var(--caption); }
   button, .button { margin-top: 20px; border: 0; background: var(--action); color: var(--onAction); font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }
+  button.danger { background: var(--errorTint); color: var(--error); }
   button:active, .button:active { opacity: 0.85; }
   :focus-visible { outline: 2px solid var(--action); outline-offset: 2px; }
   [role=alert] { margin-top: 16px; padding: 12px; border-radius: 12px; background: var(--errorTint); color: var(--error); }

@@ -26,8 +26,7 @@ export function LostPasswordScreen({ route, navigation }: PropsOf<'LostPassword'
     return (
       <Screen>
         <Greeting icon="key-outline" title="We can't email you a code">
-          Password reset isn't available just now.
-          {deployment.links.support && ' Support can help you.'}
+          Password reset isn't available just now. Support can help you.
         </Greeting>
         <LinkButton to="support" />
         <PhoneInstead />

@@ -1,6 +1,8 @@
+import { supportRoutes } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { ItemRow, toast } from '@/components';
-import { useBrowser, useDeployment } from '@/services';
+import { useStack } from '@/navigation';
+import { useBrowser, useHelpLinks } from '@/services';
 import { MenuGroup } from './MenuGroup';
 
 const PAGES = [
@@ -9,17 +11,20 @@ const PAGES = [
   { link: 'privacy', icon: 'shield-outline', title: 'Privacy policy' },
 ] as const;
 
-/** Lists the pages that this deployment's operator has named. */
-export function HelpMenu(): ReactElement | null {
-  const links = useDeployment().data?.links;
-  const open = useBrowser();
-  const rows = PAGES.flatMap(({ link, ...row }) => {
-    const url = links?.[link];
-    return url ? (
-      <ItemRow key={link} tone="neutral" {...row} onPress={() => open(url).catch(toast.error)} />
-    ) : (
-      []
-    );
-  });
-  return rows.length > 0 ? <MenuGroup title="Help">{rows}</MenuGroup> : null;
+export function HelpMenu(): ReactElement {
+  const navigation = useStack();
+  const links = useHelpLinks();
+  const browse = useBrowser();
+  // The server's support page is for those who cannot sign in.
+  const open = (url: string): unknown =>
+    url === supportRoutes.page.path
+      ? navigation.navigate('Support')
+      : browse(url).catch(toast.error);
+  return (
+    <MenuGroup title="Help">
+      {PAGES.map(({ link, ...row }) => (
+        <ItemRow key={link} tone="neutral" {...row} onPress={() => open(links[link])} />
+      ))}
+    </MenuGroup>
+  );
 }

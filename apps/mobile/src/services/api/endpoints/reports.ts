@@ -1,4 +1,4 @@
 import { reportRoutes } from '@tendnest/shared';
 import { writes } from '../writes';
 
-export const useFileReport = writes(reportRoutes.file, { changes: [] });
+export const useFileReport = writes(reportRoutes.file, { changes: ['support'] });

@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { Injectable } from '@nestjs/common';
 import { dayText, firstNameOf, type NotificationSubject } from '@tendnest/shared';
 import sql from 'sql-template-tag';
@@ -46,6 +47,7 @@ export class ReportNoticesService {
   async thank(tx: Tx, closed: Report[], outcome: 'removed' | 'dismissed'): Promise<void> {
     const oneEach = new Map(closed.map((report) => [report.reporterId, report]));
     for (const [reporterId, report] of oneEach) {
+      if (!reporterId) continue;
       const name = firstNameOf(await this.members.get(tx, report.authorId));
       const content =
         report.kind === 'session' ? `your session with ${name}` : `${name}'s ${report.kind}`;
@@ -56,7 +58,7 @@ export class ReportNoticesService {
           outcome === 'removed'
             ? `We removed ${report.kind === 'profile' ? 'the words on ' : ''}${content}.`
             : `We looked at ${content} and closed the report.`,
-        subject: await this.subjectForReporter(tx, report),
+        subject: await this.subjectForReporter(tx, report, reporterId),
         aboutId: report.authorId,
       });
     }
@@ -86,8 +88,11 @@ export class ReportNoticesService {
           subject: { type: urgent ? 'quick_care' : 'job', id },
         };
       }
-      case 'message':
-        return naming('message to', report.reporterId, { type: 'chat', id: report.reporterId });
+      case 'message': {
+        const recipientId = report.reporterId;
+        assert(recipientId, 'Messages are not screened');
+        return naming('message to', recipientId, { type: 'chat', id: recipientId });
+      }
       case 'review': {
         const { caregiverId, sessionId } = await this.reviewOf(tx, id);
         return naming('review of', caregiverId, { type: 'review_request', id: sessionId });
@@ -100,8 +105,12 @@ export class ReportNoticesService {
   }
 
   /** Where the reporter came across it, or the nearest place that is still open to them. */
-  private async subjectForReporter(tx: Tx, report: Report): Promise<NotificationSubject> {
-    const { kind, subjectId, authorId, reporterId } = report;
+  private async subjectForReporter(
+    tx: Tx,
+    report: Report,
+    reporterId: string
+  ): Promise<NotificationSubject> {
+    const { kind, subjectId, authorId } = report;
     if (kind === 'session') return (await this.locate(tx, report)).subject;
     if (kind === 'review' || kind === 'reply') {
       const { caregiverId: id } = await this.reviewOf(tx, subjectId);

@@ -8,7 +8,8 @@ export class Report {
   @Column('uuid') subjectId!: string;
   /** Whose content it is. */
   @Column('uuid') authorId!: string;
-  @Column('uuid') reporterId!: string;
+  /** Null where the screening of public text raised it. */
+  @Column('uuid', { nullable: true }) reporterId!: string | null;
   @Column('text') reason!: ReportReason;
   @Column('text') details!: string;
 

@@ -36,9 +36,17 @@ const VIEWS = {
     ORDER BY r.decided_at DESC, r.id DESC`,
 };
 
+const SCREENING = JSON.stringify({
+  id: '00000000-0000-0000-0000-000000000000',
+  displayName: 'Automatic screening',
+  photoUrl: null,
+});
+
 const columns = sql`r.*,
   (SELECT ${personJson('u')} FROM users u WHERE u.id = r.author_id) AS author,
-  (SELECT ${personJson('u')} FROM users u WHERE u.id = r.reporter_id) AS reporter`;
+  coalesce((SELECT to_jsonb(${personJson('u')}) FROM users u WHERE u.id = r.reporter_id),
+    ${SCREENING}::jsonb) AS reporter,
+  r.reporter_id IS NULL AS automatic`;
 
 @Injectable()
 export class ReportViews {

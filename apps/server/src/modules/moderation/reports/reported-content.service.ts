@@ -11,10 +11,19 @@ import type { Report } from './report.entity';
 type Subject = Pick<Report, 'kind' | 'subjectId' | 'reporterId'>;
 type Found = Pick<Report, 'authorId' | 'text'> & Partial<Pick<Report, 'stars' | 'mediaId'>>;
 
-const roleOf = (memberId: string): Sql => sql`(SELECT role FROM users WHERE id = ${memberId})`;
+/** Null for the screening, which reads whatever either side can. */
+type ReaderId = string | null;
+
+const readsAs = (readerId: ReaderId, role: Sql): Sql =>
+  readerId
+    ? sql`(SELECT reader.role FROM users reader WHERE reader.id = ${readerId}) = ${role}`
+    : sql`true`;
+const CLIENT = sql`'client'`;
+const CAREGIVER = sql`'caregiver'`;
+const OTHER_SIDE = sql`CASE role WHEN 'client' THEN 'caregiver' ELSE 'client' END`;
 
 /** Deleting an account is no way out of being reported by those who dealt with it. */
-const wereInTouch = (oneId: string, otherId: string): Sql => sql`EXISTS (
+const wereInTouch = (oneId: string, otherId: ReaderId): Sql => sql`EXISTS (
   SELECT FROM threads WHERE client_id IN (${oneId}, ${otherId}) AND caregiver_id IN (${oneId}, ${otherId})
   UNION ALL
   SELECT FROM sessions WHERE client_id IN (${oneId}, ${otherId}) AND caregiver_id IN (${oneId}, ${otherId}))`;
@@ -24,19 +33,19 @@ const profileFile = (id: string, purpose: string): Sql => sql`
   WHERE id = ${id} AND purpose = ${purpose} AND state = 'attached'`;
 
 /** Each finds content only while it shows, and only for a member who could have come across it. */
-const FINDERS: Record<ReportKind, (id: string, readerId: string) => Sql> = {
+const FINDERS: Record<ReportKind, (id: string, readerId: ReaderId) => Sql> = {
   profile: (id, readerId) => sql`
     SELECT id AS author_id,
       concat_ws(E'\\n\\n', display_name, nullif(headline, ''), nullif(bio, '')) AS text
     FROM users LEFT JOIN caregivers USING (id)
-    WHERE id = ${id} AND role NOT IN ('newcomer', ${roleOf(readerId)})
+    WHERE id = ${id} AND role <> 'newcomer' AND ${readsAs(readerId, OTHER_SIDE)}
       AND (deleted_at IS NULL OR ${wereInTouch(id, readerId)})`,
   photo: (id) => profileFile(id, 'profile_photo'),
   video: (id) => profileFile(id, 'intro_video'),
   job: (id, readerId) => sql`
     SELECT client_id AS author_id, concat_ws(E'\\n\\n', title, nullif(description, '')) AS text
     FROM jobs WHERE id = ${id} AND NOT removed AND status <> 'awaiting_hold'
-      AND ${roleOf(readerId)} = 'caregiver'`,
+      AND ${readsAs(readerId, CAREGIVER)}`,
   message: (id, readerId) => sql`
     SELECT sender_id AS author_id, text, image ->> 'id' AS media_id FROM messages
     WHERE id = ${id} AND NOT removed AND recipient_id = ${readerId}`,
@@ -45,10 +54,10 @@ const FINDERS: Record<ReportKind, (id: string, readerId: string) => Sql> = {
       CASE WHEN NOT words_withdrawn THEN nullif(text, '') END,
       CASE WHEN caregiver_id = ${readerId} THEN 'Private note: ' || nullif(private_note, '') END) AS text
     FROM reviews
-    WHERE id = ${id} AND NOT removed AND (caregiver_id = ${readerId} OR ${roleOf(readerId)} = 'client')`,
+    WHERE id = ${id} AND NOT removed AND (caregiver_id = ${readerId} OR ${readsAs(readerId, CLIENT)})`,
   reply: (id, readerId) => sql`
     SELECT caregiver_id AS author_id, reply AS text FROM reviews
-    WHERE id = ${id} AND reply IS NOT NULL AND NOT reply_removed AND ${roleOf(readerId)} = 'client'
+    WHERE id = ${id} AND reply IS NOT NULL AND NOT reply_removed AND ${readsAs(readerId, CLIENT)}
       AND NOT words_withdrawn AND (NOT removed OR client_id = ${readerId})`,
   session: (id, readerId) => sql`
     SELECT CASE WHEN client_id = ${readerId} THEN caregiver_id ELSE client_id END AS author_id,

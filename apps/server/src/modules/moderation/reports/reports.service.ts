@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { DAY_MS } from '@tendnest/shared';
+import { DAY_MS, reportReasonNames } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
 import { accountErased } from '#modules/accounts';
 import { MediaService } from '#modules/media';
@@ -14,6 +14,7 @@ import {
   type RateLimit,
   type Tx,
 } from '#platform';
+import { SupportService } from '../support/support.service';
 import { ReportedContentService } from './reported-content.service';
 import { Report } from './report.entity';
 
@@ -33,7 +34,8 @@ export class ReportsService implements OnModuleInit {
     private readonly events: EventsService,
     private readonly limits: RateLimitsService,
     private readonly media: MediaService,
-    private readonly content: ReportedContentService
+    private readonly content: ReportedContentService,
+    private readonly support: SupportService
   ) {}
 
   onModuleInit(): void {
@@ -55,9 +57,16 @@ export class ReportsService implements OnModuleInit {
     );
   }
 
-  async file(reporterId: string, complaint: Complaint): Promise<{ id: string }> {
+  async file(
+    reporterId: string,
+    { kind, ...complaint }: Omit<Complaint, 'kind'> & { kind: Report['kind'] | 'ad' }
+  ): Promise<{ id: string }> {
     await this.limits.spend(REPORTING, reporterId);
-    return this.database.transaction((tx) => this.enter(tx, reporterId, complaint));
+    return this.database.transaction((tx) => {
+      if (kind !== 'ad') return this.enter(tx, reporterId, { kind, ...complaint });
+      const text = `${reportReasonNames[complaint.reason]}. ${complaint.details}`.trim();
+      return this.support.reportAd(tx, reporterId, complaint.subjectId, text);
+    });
   }
 
   /** Sending the same report again adds any new details to the one that is waiting. */

@@ -1,0 +1,35 @@
+import { SUPPORT_TEXT_LIMIT, supportRoutes } from '@tendnest/shared';
+import type { ReactElement } from 'react';
+import { Sheet, SubmitButton, TextField, toast, useSchemaForm } from '@/components';
+import { useWriteToSupport } from '@/services/api/endpoints/support';
+
+export function SupportSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const writing = useWriteToSupport();
+  const form = useSchemaForm(supportRoutes.write.body, {
+    defaultValues: { text: '' },
+    onSubmit: async (body) => {
+      await writing.mutateAsync({ body });
+      onClose();
+      toast.success("Sent. You'll get a notification when we answer.");
+    },
+  });
+  return (
+    <Sheet
+      visible
+      title="New message"
+      form={form}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label="Send" />}
+    >
+      <TextField
+        form={form}
+        name="text"
+        label="How can we help?"
+        hint="Never send a password or a card number."
+        multiline
+        autoFocus
+        limit={SUPPORT_TEXT_LIMIT}
+      />
+    </Sheet>
+  );
+}

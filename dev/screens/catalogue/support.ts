@@ -1,0 +1,23 @@
+import { answerSupport, newAd, newClient, newOperator, report, writeToSupport } from '../../cast';
+import type { Catalogue } from '../scene';
+
+const catalogue: Catalogue = async ({ stack, app, desk }) => {
+  const [client, operator] = await Promise.all([newClient(stack), newOperator(stack)]);
+  await app('write', {
+    as: client,
+    screen: 'Support',
+    act: (phone) => phone.tap('Write to support'),
+  });
+  await answerSupport(operator, await writeToSupport(client));
+  const ad = await newAd(operator);
+  const { id } = await report(client, 'ad', ad.id, {
+    reason: 'spam',
+    details: 'Its page asks for my card before it shows a price.',
+  });
+  await app('requests', { as: client, screen: 'Support', fetches: true });
+  await desk('queue', { as: operator, path: `/support?id=${id}`, fetches: true });
+  await stack.restartWith({ OLDEST_APP_VERSION: '99.0.0', APP_STORE_URL: 'https://store.example' });
+  await app('update', { as: client, act: (phone) => phone.see('Update Tendnest') });
+};
+
+export default catalogue;
