@@ -1,6 +1,7 @@
 import { DAY_MS, notificationRoutes, shifted } from '@tendnest/shared';
 import { confirmEmail, newOperator } from '../cast';
 import type { Stack } from '../stack';
+import { answerAboutFamilies, fillCareSheets, reportOnVisits } from './after-care';
 import { enrolCaregivers } from './caregivers';
 import { leaveUnsettled, settleSomeVisits } from './extras';
 import { settleFamilies } from './families';
@@ -29,6 +30,7 @@ export async function buildTown(stack: Stack, progress: (step: string) => void):
   const operator = await newOperator(stack, { email: OPERATOR_LOGIN.email });
   const caregivers = await enrolCaregivers(stack, operator);
   const families = await settleFamilies(stack);
+  await fillCareSheets(families);
   const testLogins = [...families, ...caregivers].filter((member) =>
     MEMBER_LOGINS.some(({ email }) => email === member.email)
   );
@@ -39,10 +41,12 @@ export async function buildTown(stack: Stack, progress: (step: string) => void):
     await stack.travelTo(daysAgo(round * DAYS_BETWEEN_ROUNDS));
     const visits = await playRound(stack, families, caregivers, round);
     await reviewVisits(visits, round);
+    await answerAboutFamilies(visits, round);
     await settleSomeVisits(visits, round);
   }
   await stack.travelTo(daysAgo(2));
   const latest = await playRound(stack, families, caregivers, 0);
+  await reportOnVisits(latest);
   // The first is left for a test login to review and settle up, and the last is disputed.
   await reviewVisits(latest.slice(1, -1), 0);
   await leaveUnsettled(nth(latest, 0));

@@ -3,5 +3,3 @@ export { emergencyContactsJson } from './care-sheet/emergency-contact.sql';
 export { FamiliesModule } from './families.module';
 export { FamiliesService } from './families.service';
 export { dependantListAt, dependantOutlinesAt, suitedProofs } from './dependant.sql';
-export { ClientProfile } from './client-profile.entity';
-export { Dependant } from './dependant.entity';
