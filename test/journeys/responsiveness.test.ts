@@ -7,6 +7,7 @@ import {
   sendMessage,
   setUsualWeek,
 } from '@tendnest/dev/cast';
+import { chatRoutes } from '@tendnest/shared';
 import { expect, test } from 'vitest';
 import { browserForFile } from '../support/browser';
 import { countRenders, rendersDuring } from '../support/renders';
@@ -28,14 +29,25 @@ async function scroll({ page }, points) {
   }
 }
 
+/** An opened chat's last news: the list of chats, fetched ahead, with the read mark in it. */
+async function listsChatAsRead(response) {
+  if (new URL(response.url()).pathname !== chatRoutes.threads.path || !response.ok()) return false;
+  return (await response.json()).items[0].unread === 0;
+}
+
 test('typing and a short scroll render no message of a chat, and a new one renders alone', async () => {
   for (let count = 1; count <= 20; count++) await sendMessage(client, caregiver, `Note ${count}`);
+  let opened;
   const phone = await browser.openPhone(caregiver, {
     screen: 'Chat',
     params: { personId: client.id },
-    prepare: countRenders,
+    prepare(page) {
+      // This wait spans the app's start, so the test's time limit applies and not a step's.
+      opened = page.waitForResponse(listsChatAsRead, { timeout: 0 });
+      return countRenders(page);
+    },
   });
-  await phone.see('Note 20');
+  await Promise.all([phone.see('Note 20'), opened]);
   const typing = await rendersDuring(phone, () =>
     phone.field('Message').pressSequentially('On my way!')
   );
