@@ -27,6 +27,7 @@ test('a changed street or town asks for the pin again, and an added flat does no
   await see('The street has changed');
   await tap('Use this address');
   await see('Place the pin on the door');
+  expect(screen.getAllByText(/^Place the pin on the door/)).toHaveLength(1);
   tapMap(43.6712, -70.2801);
   await see('The pin is placed');
 

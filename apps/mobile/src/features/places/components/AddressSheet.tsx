@@ -20,8 +20,8 @@ import { canShowMap, PlaceMap } from './PlaceMap';
 import { PlaceSearch } from './PlaceSearch';
 import { PositionButton } from './PositionButton';
 
-/** The form refuses this, with its request to place the pin. */
-const NO_PIN = { lat: NaN, lng: NaN };
+/** The form refuses the latitude alone, so that it asks for the pin once. */
+const NO_PIN = { lat: NaN, lng: 0 };
 
 interface Props {
   title: string;
