@@ -37,6 +37,7 @@ export function JobsFeedScreen(): ReactElement {
         </>
       )}
       <FamilyQuestion />
+      <EmailReminder />
       {(session ?? question) && (
         <Text variant="overline" role="heading" style={{ marginTop: 8 }}>
           Open jobs
@@ -61,7 +62,6 @@ export function JobsFeedScreen(): ReactElement {
           {"You can still apply, but you're not in searches and get no quick care."}
         </Notice>
       )}
-      <EmailReminder />
     </Column>
   );
 
