@@ -74,8 +74,10 @@ test('Home asks about a waiting email, whose change can be cancelled; a phone ca
   await see('The change is cancelled.');
   await tap('Settings');
   await tap(/^Phone number/);
-  await fill('Your password', client.password);
   await tap('Remove my number');
+  await tap('Remove it');
+  await see('Enter your password');
+  await fill('Your password', client.password);
   await tap('Remove it');
   await see('Your number is removed.');
   expect(await client.call(meRoutes.read)).toMatchObject({ phone: null, pendingEmail: null });

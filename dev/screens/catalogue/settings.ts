@@ -34,6 +34,11 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     act: (phone) => phone.tap('Email me a code').then(() => phone.see('We sent a code')),
   });
   await app('phone-change', { as: client, screen: 'ChangePhone' });
+  await app('phone-removal', {
+    as: client,
+    screen: 'ChangePhone',
+    act: (phone) => phone.tap('Remove my number'),
+  });
   await app('phone', { as: caregiver, screen: 'ChangePhone' });
   await app('phone-code', {
     as: caregiver,

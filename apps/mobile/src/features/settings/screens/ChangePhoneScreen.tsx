@@ -1,23 +1,20 @@
 import { meRoutes, type RouteRequest } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import { Button, confirm, Screen, SubmitButton, Text, toast, useSchemaForm } from '@/components';
+import { Button, Screen, SubmitButton, Text, toast, useSchemaForm } from '@/components';
 import { CodeField, PhoneField, SendAgain } from '@/features/auth';
 import type { PropsOf } from '@/navigation';
 import { useMe } from '@/services';
-import {
-  useChangePhone,
-  useRemovePhone,
-  useSendPhoneCode,
-} from '@/services/api/endpoints/accounts';
+import { useChangePhone, useSendPhoneCode } from '@/services/api/endpoints/accounts';
 import { CurrentPassword } from '../components/CurrentPassword';
+import { RemovePhoneSheet } from '../components/RemovePhoneSheet';
 
 export function ChangePhoneScreen({ navigation }: PropsOf<'ChangePhone'>): ReactElement {
   const { phone: current } = useMe();
   const title = current ? 'Change phone number' : 'Add a phone number';
   const [sent, setSent] = useState<RouteRequest<typeof meRoutes.sendPhoneCode>['body']>();
+  const [isRemoving, setRemoving] = useState(false);
   const sendCode = useSendPhoneCode();
   const change = useChangePhone();
-  const removal = useRemovePhone();
   const codeForm = useSchemaForm(meRoutes.changePhone.body, {
     defaultValues: { phone: '', code: '' },
     askBeforeLeaving: false,
@@ -35,21 +32,6 @@ export function ChangePhoneScreen({ navigation }: PropsOf<'ChangePhone'>): React
       setSent({ ...body, phone });
     },
   });
-
-  async function remove(): Promise<void> {
-    const isSure = await confirm({
-      title: `Remove ${current}?`,
-      message: "You won't be able to sign in with it, or get urgent updates by text.",
-      confirmLabel: 'Remove it',
-      destructive: true,
-    });
-    if (!isSure) return;
-    await removal.mutateAsync({
-      body: { currentPassword: numberForm.getValues('currentPassword') },
-    });
-    numberForm.reset();
-    toast.success('Your number is removed.');
-  }
 
   if (sent) {
     return (
@@ -76,11 +58,14 @@ export function ChangePhoneScreen({ navigation }: PropsOf<'ChangePhone'>): React
       <PhoneField form={numberForm} name="phone" label="Mobile number" autoFocus />
       <CurrentPassword form={numberForm} name="currentPassword" />
       {current !== null && (
-        <Button
-          variant="danger"
-          label="Remove my number"
-          busy={removal.isPending}
-          onPress={() => remove().catch(toast.error)}
+        <Button variant="danger" label="Remove my number" onPress={() => setRemoving(true)} />
+      )}
+      {current !== null && isRemoving && (
+        <RemovePhoneSheet
+          phone={current}
+          typedPassword={numberForm.getValues('currentPassword')}
+          onRemoved={() => numberForm.reset()}
+          onClose={() => setRemoving(false)}
         />
       )}
     </Screen>
