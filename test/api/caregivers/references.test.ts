@@ -65,6 +65,19 @@ test.each([{ mayShow: false }, { confirms: false }])(
   }
 );
 
+test('kind words are not taken until the reference says whether they may be shown', async () => {
+  const { link } = await cast.askReference(stack, await cast.newCaregiver(stack));
+  const send = (text) =>
+    fetch(link, {
+      method: 'POST',
+      body: new URLSearchParams({ confirms: 'yes', text, mayShow: '' }),
+    });
+  const skipped = await send('A treasure.');
+  expect(skipped.status).toBe(400);
+  expect(await skipped.text()).toMatch(/A treasure\.[^]*Choose whether families may read/);
+  expect((await send('')).status).toBe(200);
+});
+
 test('words that come after the badge wait for an operator, who can also take them down', async () => {
   const maya = await cast.newCaregiver(stack);
   const { claim, link } = await cast.askReference(stack, maya);

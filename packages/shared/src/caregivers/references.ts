@@ -39,14 +39,19 @@ export const referenceFormSchema = z
       .overwrite((text) => text.replaceAll('\r\n', '\n'))
       .pipe(textField(REFERENCE_WORDS_LIMIT))
       .default(''),
-    /** Anything but a clear yes is a no. */
-    mayShow: z.stringbool().catch(false).default(false),
+    mayShow: z.stringbool().optional().catch(undefined),
     signedAs: textField(40).default(''),
+  })
+  // The link works once, so a question skipped by mistake would hide the words for good.
+  .refine(({ confirms, text, mayShow }) => !confirms || !text || mayShow !== undefined, {
+    path: ['mayShow'],
+    error: 'Choose whether families may read your words',
   })
   .refine(({ mayShow, text, signedAs }) => !mayShow || !text || signedAs !== '', {
     path: ['signedAs'],
     error: 'Enter the name to show with your words',
-  });
+  })
+  .transform(({ mayShow = false, ...form }) => ({ ...form, mayShow }));
 export type ReferenceForm = z.output<typeof referenceFormSchema>;
 
 const link = {
