@@ -82,6 +82,20 @@ test('a search goes by name, by a weekly time, and near another place', async ()
   await listIs('Cleo');
 });
 
+test('someone found near another place is booked for the searched week, and not at home', async () => {
+  await launchApp(await cast.newClient(stack), { screen: 'Browse' });
+  for (const choice of ['Filters', 'Tue, Mar 2', 'Tue', 'Sat', /^Near another place/])
+    await tap(choice);
+  await fill('Search for an address or town', 'Bangor, Maine');
+  for (const choice of [/^Bangor/, 'Show caregivers', /^Fay North/, 'Book']) await tap(choice);
+  await see('Where is the care?');
+  await seeNo(/Alder Lane/);
+  for (const name of ['Tue', 'Sat']) expect(screen.getByRole('checkbox', { name })).toBeChecked();
+
+  for (const choice of ['Close', 'Invite']) await tap(choice);
+  await see('Find the address');
+});
+
 test('a profile opens in two requests, with its checks, references and free days', async () => {
   await launchApp(parent, { screen: 'Browse' });
   await listIs('Ada', 'Bea', 'Cleo', 'Dee', 'Eve');

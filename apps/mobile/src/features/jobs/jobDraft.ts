@@ -155,6 +155,7 @@ export function firstDraft(prefill: Prefill): DefaultValues<JobDraft> {
   const need = firstNeed(prefill, [search?.careType ?? [], family.profile?.careTypes ?? []].flat());
   const blank = {
     ...need,
+    ...(search?.near && !earlier && { address: undefined }),
     title: '',
     start: '',
     end: '',

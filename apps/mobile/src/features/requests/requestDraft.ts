@@ -48,10 +48,14 @@ export function rateToOffer(caregiver: Regular, careType: CareType): string {
   return Number(paid) > Number(asked) ? paid : asked;
 }
 
-/** Starts from last time, or else from what the family usually needs. Only the day is missing. */
-export function firstRequest(family: Family, caregiver: Regular): DefaultValues<RequestDraft> {
+/** Starts from last time, or else from the search, whose clocks are those of `searchZone`. */
+export function firstRequest(
+  family: Family,
+  caregiver: Regular,
+  searchZone: string | undefined
+): DefaultValues<RequestDraft> {
   const { lastTime } = caregiver;
-  const { careType: sought, start, durationMin } = searchedFor();
+  const { careType: sought, start, durationMin, weekdays, near } = searchedFor();
   const wanted = [lastTime?.careType ?? [], sought ?? [], family.profile?.careTypes ?? []].flat();
   const { careType = 'babysitter', ...need } = firstNeed({ family, invitee: caregiver }, wanted);
   const stillHere = family.dependants
@@ -61,6 +65,7 @@ export function firstRequest(family: Family, caregiver: Regular): DefaultValues<
     ...need,
     careType,
     ...(stillHere.length > 0 && { dependantIds: stillHere }),
+    ...(near && !lastTime && { address: undefined }),
     rate: rateToOffer(caregiver, careType),
     day: '',
     startMin: lastTime?.startMin ?? usualStartMinute(careType),
@@ -70,11 +75,11 @@ export function firstRequest(family: Family, caregiver: Regular): DefaultValues<
   };
   if (lastTime || !start || !durationMin || Date.parse(start) <= Date.now()) return draft;
   // Someone new was found by searching for a time.
-  const zone = family.profile?.timeZone;
   return {
     ...draft,
-    day: calendarDayOf(start, zone),
-    startMin: minuteOfDayOf(start, zone),
+    day: calendarDayOf(start, searchZone),
+    startMin: minuteOfDayOf(start, searchZone),
     durationMin,
+    ...(weekdays?.length && { repeats: true, recurrence: { weekdays, until: null } }),
   };
 }

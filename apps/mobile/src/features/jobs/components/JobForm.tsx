@@ -26,6 +26,7 @@ import {
   useSchemaForm,
 } from '@/components';
 import { weekLines } from '@/features/availability';
+import { searchedFor } from '@/features/browse';
 import { NeedFields } from '@/features/family';
 import { AddressField, useTimeZoneAt } from '@/features/places';
 import { useStack } from '@/navigation';
@@ -150,7 +151,8 @@ export function JobForm({ edited, ...prefill }: Prefill & { edited?: OwnJobDetai
     defaultValues: timed ? currentDraft(family, timed) : firstDraft(prefill),
     onSubmit: (draft) => (edited ? save(edited.id, draft) : publish(draft).catch(showEarlierTry)),
   });
-  const timeZone = useTimeZoneAt(useWatch({ control: form.control, name: 'address' }));
+  const address = useWatch({ control: form.control, name: 'address' });
+  const timeZone = useTimeZoneAt(address ?? searchedFor().near ?? undefined);
   const title = useWatch({ control: form.control, compute: usualTitle });
   const usualHours = useUsualHours(invitee);
   const postLabel = invitee ? 'Post and invite' : 'Post job';

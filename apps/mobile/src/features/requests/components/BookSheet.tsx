@@ -20,6 +20,7 @@ import {
   toast,
   useSchemaForm,
 } from '@/components';
+import { searchedFor } from '@/features/browse';
 import { WithoutCare } from '@/features/jobs';
 import { FirstCardButton, useChosenCard } from '@/features/payments';
 import { useTimeZoneAt } from '@/features/places';
@@ -51,8 +52,10 @@ function RequestForm({
   const { money, shortMoney } = useMoney();
   const card = useChosenCard();
   const request = useRequestBooking();
+  const near = searchedFor().near ?? undefined;
+  const searchZone = useTimeZoneAt(near) ?? family.profile?.timeZone;
   const form = useSchemaForm(requestDraftSchema, {
-    defaultValues: firstRequest(family, caregiver),
+    defaultValues: firstRequest(family, caregiver, searchZone),
     askBeforeLeaving: false,
     onSubmit: async (values) => {
       const body = {
@@ -67,7 +70,7 @@ function RequestForm({
     },
   });
   const draft = useWatch({ control: form.control }) as RequestDraft;
-  const timeZone = useTimeZoneAt(draft.address) ?? family.profile?.timeZone;
+  const timeZone = useTimeZoneAt(draft.address ?? near) ?? family.profile?.timeZone;
   const { held, quote, problem } = useDraftCost(draft, caregiver.id, timeZone);
   const { setValue } = form;
   useEffect(() => setValue('expectedCost', held), [held, setValue]);

@@ -70,8 +70,9 @@ function Summary({
   caregiver,
   family,
   card,
+  showsAddress,
   onChange,
-}: Props & { onChange: () => void }): ReactElement {
+}: Props & { showsAddress: boolean; onChange: () => void }): ReactElement {
   const { rate } = useMoney();
   const { startMin, durationMin, careType, dependantIds, address } = draft;
   const { lastTime } = caregiver;
@@ -96,7 +97,9 @@ function Summary({
       </Row>
       <Column gap={6}>
         <Fact icon="people-outline">{`${careTypeNames[careType]} for ${names.join(', ')}`}</Fact>
-        <Fact icon="location-outline">{`${address.street}, ${address.town}`}</Fact>
+        {showsAddress && (
+          <Fact icon="location-outline">{`${address.street}, ${address.town}`}</Fact>
+        )}
         <Fact icon="wallet-outline" colour={hasRisen ? 'warning' : undefined}>
           {`${durationText(durationMin)} at ${rate(draft.rate)}`}
           {hasRisen && `, up from ${rate(lastTime.rate)} last time`}
@@ -111,11 +114,14 @@ function Summary({
 export function RequestTerms(props: Props): ReactElement {
   const { form, draft, caregiver } = props;
   const [isChanging, setChanging] = useState(draft.dependantIds.length === 0);
+  // A search near another place gave only a town.
+  const [asksAddress] = useState(!draft.address);
   if (isChanging) return <TermFields {...props} />;
   const lastAddress = caregiver.lastTime?.address;
   return (
     <>
-      <Summary {...props} onChange={() => setChanging(true)} />
+      <Summary {...props} showsAddress={!asksAddress} onChange={() => setChanging(true)} />
+      {asksAddress && <AddressField form={form} name="address" label="Where is the care?" />}
       {lastAddress && lastAddress.street !== draft.address.street && (
         <Notice
           action={{
