@@ -96,3 +96,24 @@ test('tapping a heart draws that heart again, and typing a filter draws no card'
   expect(typed).toContain('Highest rate');
   expect(typed.filter((text) => text.startsWith('Sitter'))).toEqual([]);
 });
+
+test('doubled text on a small phone keeps the title and the main button whole', async () => {
+  const context = { viewport: { width: 320, height: 640 } };
+  const phone = await browser.openPhone(client, {
+    screen: 'Browse',
+    device: { textScale: 2 },
+    context,
+  });
+  const linesOf = (word) =>
+    phone
+      .text(new RegExp(`^${word}$`))
+      .first()
+      .evaluate((element) => {
+        const range = element.ownerDocument.createRange();
+        range.selectNodeContents(element);
+        return range.getClientRects().length;
+      });
+  expect(await linesOf('Browse')).toBe(1);
+  await phone.go('CaregiverProfile', { caregiverId: model.id });
+  expect(await linesOf('Book')).toBe(1);
+});

@@ -1,5 +1,5 @@
 import { palettes, type Palette } from '@tendnest/shared';
-import { useColorScheme, StyleSheet, type TextStyle } from 'react-native';
+import { useColorScheme, useWindowDimensions, StyleSheet, type TextStyle } from 'react-native';
 
 export const GUTTER = 20;
 export const TOUCH_TARGET = 44;
@@ -32,6 +32,12 @@ export function useScheme(): 'light' | 'dark' {
 
 export function useColours(): Palette {
   return palettes[useScheme()];
+}
+
+/** The text is so large for this screen that a long word needs most of a line. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 260;
 }
 
 /** Makes a hook that returns these styles in the colours of the system's light or dark setting. */

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsCramped } from '@/theme';
 import { Column, Row } from './Layout';
 import { Text } from '../display/Text';
 
@@ -11,13 +12,14 @@ interface Props {
 }
 
 export function PriceBar({ price, caption, children }: Props): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <Row wrap style={styles.bar}>
-      <Column gap={0} accessible style={styles.price}>
+      <Column gap={0} accessible style={[styles.price, isCramped && styles.oneLine]}>
         <Text variant="heading">{price}</Text>
         {caption ? <Text variant="caption">{caption}</Text> : null}
       </Column>
-      <Row justify="flex-end" style={styles.actions}>
+      <Row justify="flex-end" wrap={isCramped} style={[styles.actions, isCramped && styles.close]}>
         {children}
       </Row>
     </Row>
@@ -27,5 +29,7 @@ export function PriceBar({ price, caption, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   bar: { columnGap: 20 },
   price: { maxWidth: '100%' },
+  oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+  close: { columnGap: 4 },
   actions: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,7 +1,7 @@
 import type { ColourName, Tone } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
-import { typeScale, useColours } from '@/theme';
+import { typeScale, useColours, useIsCramped } from '@/theme';
 import { Icon, IconTile, type Glyph } from '../display/Icon';
 import { Column, Row } from './Layout';
 import { Tappable } from '../controls/Tappable';
@@ -30,9 +30,10 @@ export function ItemRow({
   trailing,
   onPress,
 }: ItemProps): ReactElement {
+  const isCramped = useIsCramped();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} size={36} /> : leading}
+      {icon ? !isCramped && <IconTile icon={icon} tone={tone} size={36} /> : leading}
       <Column gap={0} grow style={styles.words}>
         <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="small">{subtitle}</Text> : null}

@@ -44,13 +44,13 @@ export function TopBar({
               variant={goBack ? 'subheading' : 'title'}
               role="heading"
               numberOfLines={2}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={goBack ? 1.5 : 1.25}
             >
               {title}
             </Text>
           ) : null}
           {subtitle ? (
-            <Text variant="small" numberOfLines={1}>
+            <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1.5}>
               {subtitle}
             </Text>
           ) : null}

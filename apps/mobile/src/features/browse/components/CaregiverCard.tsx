@@ -5,7 +5,7 @@ import { Avatar, Card, Column, Fact, Icon, Picture, Pill, Row, Text } from '@/co
 import { useStack } from '@/navigation';
 import { useMoney } from '@/services';
 import { useFamily } from '@/services/api/endpoints/family';
-import { corners, themed } from '@/theme';
+import { corners, themed, useIsCramped } from '@/theme';
 import { offeredProofs } from '../offeredProofs';
 import { useSearchChoices } from '../store';
 import { badgesOf, CaregiverRating, careTypesText } from './CaregiverMarks';
@@ -56,7 +56,7 @@ export const CaregiverCard = memo(function CaregiverCard({
 }: Props & { fromSearch?: boolean }): ReactElement {
   const styles = useStyles();
   const { navigate } = useStack();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const { id, displayName, headline, distanceM, reasons, quote } = caregiver;
   const careType = useSearchChoices(({ filters }) => (fromSearch ? filters.careType : null));
   const proven = useSearchChoices(({ filters }) => (fromSearch ? filters.proven : null));
@@ -64,7 +64,7 @@ export const CaregiverCard = memo(function CaregiverCard({
   const { amount, isLowest } = askedRate(caregiver, careType);
   const rate = useMoney().rate(amount);
   const badges = badgesOf(caregiver, [...(proven ?? []), ...offeredProofs(careType, suited)]);
-  const isStacked = width / fontScale < 260;
+  const isStacked = useIsCramped();
 
   return (
     <View>
@@ -81,17 +81,23 @@ export const CaregiverCard = memo(function CaregiverCard({
             <Text variant="subheading" numberOfLines={3} style={!isStacked && styles.besideHeart}>
               {displayName}
             </Text>
-            <Row gap={4} wrap>
+            <Row gap={3} wrap style={styles.figures}>
               <CaregiverRating caregiver={caregiver} />
-              <Text variant="small">· {roughDistanceText(distanceM)}</Text>
+              <Row gap={2}>
+                <Icon name="location-outline" size={14} colour="caption" />
+                <Text variant="small">{roughDistanceText(distanceM)}</Text>
+              </Row>
             </Row>
             <Text variant="small" numberOfLines={3}>
               {headline}
             </Text>
-            <Text variant="small">
-              {isLowest && 'From '}
-              <Text variant="strong">{rate}</Text> · {careTypesText(caregiver)}
-            </Text>
+            <Column gap={0} style={styles.offer}>
+              <Text variant="small">
+                {isLowest && 'From '}
+                <Text variant="strong">{rate}</Text>
+              </Text>
+              <Text variant="caption">{careTypesText(caregiver)}</Text>
+            </Column>
           </Column>
           <Portrait caregiver={caregiver} size={width < 360 ? 100 : 128} />
         </Column>
@@ -119,6 +125,8 @@ export const CaregiverCard = memo(function CaregiverCard({
 const useStyles = themed((colours) => ({
   card: { gap: 10, padding: 12 },
   words: { alignSelf: 'stretch' },
+  figures: { columnGap: 8 },
+  offer: { marginTop: 'auto' },
   quote: { paddingLeft: 10, borderLeftWidth: 3, borderLeftColor: colours.outline },
   besideHeart: { marginRight: 32 },
   heart: { position: 'absolute', top: 3, right: 3 },

@@ -11,7 +11,7 @@ import {
   Text,
   TextBox,
 } from '@/components';
-import { corners, GUTTER, themed } from '@/theme';
+import { corners, GUTTER, themed, useIsCramped } from '@/theme';
 import { changeFilters, useSearchChoices } from '../store';
 
 const STRIP = {
@@ -48,6 +48,7 @@ function WordsBox({ q }: { q: string }): ReactElement {
 
 function CareTypes(): ReactElement {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const chosen = useSearchChoices(({ filters }) => filters.careType);
   return (
     <ScrollView
@@ -65,7 +66,7 @@ function CareTypes(): ReactElement {
             aria-checked={isChosen}
             aria-label={label}
             onPress={() => changeFilters({ careType: isChosen ? null : value })}
-            style={[styles.type, isChosen && styles.chosenType]}
+            style={[styles.type, isCramped && styles.scrolledType, isChosen && styles.chosenType]}
           >
             {icon && (
               <Icon name={icon} size={20} colour={isChosen ? 'onAction' : careTypeTones[value]} />
@@ -109,7 +110,12 @@ export function SearchControls({ offered }: { offered: Proof[] }): ReactElement 
 }
 
 const useStyles = themed((colours) => ({
-  controls: { gap: 4, paddingBottom: 4, borderBottomWidth: 1, borderBottomColor: colours.outline },
+  controls: {
+    gap: 4,
+    paddingVertical: 4,
+    borderBottomWidth: 1,
+    borderBottomColor: colours.outline,
+  },
   words: { paddingHorizontal: GUTTER, paddingBottom: 4 },
   types: { flexGrow: 1, gap: 6, paddingHorizontal: GUTTER },
   type: {
@@ -124,6 +130,7 @@ const useStyles = themed((colours) => ({
     borderColor: colours.fieldOutline,
     backgroundColor: colours.card,
   },
+  scrolledType: { paddingHorizontal: 12 },
   chosenType: { borderColor: colours.action, backgroundColor: colours.action },
   typeName: { fontWeight: '600' },
   chips: { gap: 8, paddingHorizontal: GUTTER },

@@ -1,5 +1,6 @@
 import type { dependantInput } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { Column, NumberField, Segments, type SchemaForm } from '@/components';
 
@@ -17,6 +18,7 @@ export function AgeField({ form }: Props): ReactElement {
   const [unit, setUnit] = useState<Unit>(() =>
     typeof form.getValues('ageMonths') === 'number' ? 'ageMonths' : 'ageYears'
   );
+  const kind = useWatch({ control: form.control, name: 'kind' });
 
   function switchTo(next: Unit): void {
     const typed = form.getValues(unit) ?? null;
@@ -36,7 +38,9 @@ export function AgeField({ form }: Props): ReactElement {
         suffix={unit === 'ageYears' ? 'years' : 'months'}
         hint="Give it once. We keep it up to date."
       />
-      <Segments label="Unit of age" options={UNITS} value={unit} onChange={switchTo} />
+      {(kind !== 'elder' || unit === 'ageMonths') && (
+        <Segments label="Unit of age" options={UNITS} value={unit} onChange={switchTo} />
+      )}
     </Column>
   );
 }

@@ -85,7 +85,7 @@ export function Gallery({ caregiver, photos = [], video, onReport }: Props): Rea
         <Tappable onPress={watch} aria-label="Watch intro" style={styles.watchTarget}>
           <Row gap={6} style={styles.watch}>
             <Icon name="play" size={14} colour="heroFrom" />
-            <Text variant="label" colour="heroFrom">
+            <Text variant="label" colour="heroFrom" maxFontSizeMultiplier={1.4}>
               Watch intro
             </Text>
           </Row>
