@@ -15,11 +15,20 @@ export function PriceBar({ price, caption, children }: Props): ReactElement {
   const isCramped = useIsCramped();
   return (
     <Row wrap style={styles.bar}>
-      <Column gap={0} accessible style={[styles.price, isCramped && styles.oneLine]}>
+      <Column
+        gap={isCramped ? 8 : 0}
+        accessible
+        style={[styles.price, isCramped && styles.oneLine]}
+      >
         <Text variant="heading">{price}</Text>
         {caption ? <Text variant="caption">{caption}</Text> : null}
       </Column>
-      <Row justify="flex-end" wrap={isCramped} style={[styles.actions, isCramped && styles.close]}>
+      <Row
+        justify="flex-end"
+        wrap={isCramped}
+        gap={isCramped ? 4 : undefined}
+        style={styles.actions}
+      >
         {children}
       </Row>
     </Row>
@@ -29,7 +38,6 @@ export function PriceBar({ price, caption, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   bar: { columnGap: 20 },
   price: { maxWidth: '100%' },
-  oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
-  close: { columnGap: 4 },
+  oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
   actions: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -81,7 +81,7 @@ export const CaregiverCard = memo(function CaregiverCard({
             <Text variant="subheading" numberOfLines={3} style={!isStacked && styles.besideHeart}>
               {displayName}
             </Text>
-            <Row gap={3} wrap style={styles.figures}>
+            <Row gap={8} wrap>
               <CaregiverRating caregiver={caregiver} />
               <Row gap={2}>
                 <Icon name="location-outline" size={14} colour="caption" />
@@ -125,7 +125,6 @@ export const CaregiverCard = memo(function CaregiverCard({
 const useStyles = themed((colours) => ({
   card: { gap: 10, padding: 12 },
   words: { alignSelf: 'stretch' },
-  figures: { columnGap: 8 },
   offer: { marginTop: 'auto' },
   quote: { paddingLeft: 10, borderLeftWidth: 3, borderLeftColor: colours.outline },
   besideHeart: { marginRight: 32 },

@@ -130,7 +130,7 @@ const useStyles = themed((colours) => ({
     borderColor: colours.fieldOutline,
     backgroundColor: colours.card,
   },
-  scrolledType: { paddingHorizontal: 12 },
+  scrolledType: { paddingHorizontal: 6 },
   chosenType: { borderColor: colours.action, backgroundColor: colours.action },
   typeName: { fontWeight: '600' },
   chips: { gap: 8, paddingHorizontal: GUTTER },

@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { Column, Fact, Icon, Pill, Row, Tappable, Text } from '@/components';
 import { careTypesText } from '@/features/browse';
 import { useStack } from '@/navigation';
-import { corners, themed } from '@/theme';
+import { corners, themed, useIsCramped } from '@/theme';
 
 function waitText(minutes: number): string {
   if (minutes < 60) return countText(minutes, 'minute');
@@ -49,11 +49,12 @@ interface Props {
 
 export function Introduction({ caregiver, match, answersWithinMinutes }: Props): ReactElement {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const place = [caregiver.town, match && `${roughDistanceText(match.distanceM)} away`];
   return (
     <Column gap={4}>
       <Row justify="space-between" wrap>
-        <Column gap={2} style={styles.name}>
+        <Column gap={2} style={[styles.name, isCramped && styles.wholeLine]}>
           <Text variant="overline" colour="action">
             {careTypesText(caregiver)}
           </Text>
@@ -83,6 +84,7 @@ export function Introduction({ caregiver, match, answersWithinMinutes }: Props):
 
 const useStyles = themed((colours) => ({
   name: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  wholeLine: { flexBasis: '100%' },
   facts: { marginTop: 4 },
   rating: {
     alignItems: 'center',
