@@ -224,3 +224,50 @@ test('--since does the same for a database that its own tools rewound', async ()
   expect((await cast.readSession(client, session)).status).toBe('cancelled');
   expect(atProvider()).toMatchObject([{ status: 'cancelled' }]);
 });
+
+test('lost extras are not charged again, and a lost change is listed', async () => {
+  const { stack, operator, run, backUp, restore } = await deployment();
+  const [late, repaid, raised] = await Promise.all(Array.from({ length: 3 }, () => parties(stack)));
+  repaid.session = await repaid.finish();
+  const zoo = { kind: 'expense', amount: '18.50', note: 'Zoo' };
+  await cast.askForExtra(repaid.caregiver, repaid.session, zoo);
+  raised.session = await raised.book(30);
+  late.session = await late.book();
+  await stack.travelTo(late.session.start);
+  await cast.checkIn(late.caregiver, late.session);
+  const time = await cast.askForExtra(late.client, late.session, { kind: 'time', minutes: 30 });
+  await cast.approveExtra(late.caregiver, time);
+  const raise = () =>
+    cast.agreeChange(raised.caregiver, raised.client, raised.session, { rate: '30.00' });
+  const kept = (people) => people.atProvider().map(({ captured, refunded }) => captured - refunded);
+
+  await backUp();
+  await cast.settleUp(repaid.client, repaid.session);
+  await raise();
+  await stack.advance(3.5 * HOUR_MS);
+  await cast.checkOut(late.caregiver, late.session);
+  await restore();
+  await run(RECONCILE);
+  await stack.settle();
+
+  expect(kept(late)).toEqual([6000, 1000]);
+  expect((await cast.readSession(late.client, late.session)).account.paid).toBe('70.00');
+  expect(await late.concerns(operator)).toEqual([]);
+
+  await expect(cast.settleUp(repaid.client, repaid.session)).rejects.toMatchObject({
+    code: 'earlier_payment_lost',
+  });
+  const [lost] = await repaid.concerns(operator);
+  expect(lost).toMatchObject({ kind: 'unknown_payment', amount: '18.50' });
+  await operator.call(moneyOperatorRoutes.retry, about(lost));
+  await cast.settleUp(repaid.client, repaid.session);
+  await stack.settle();
+  expect(kept(repaid)).toEqual([6000, 0, 1850]);
+
+  expect(await raised.concerns(operator)).toMatchObject([
+    { amount: '90.00', detail: expect.stringContaining('agree the change again') },
+  ]);
+  await raise();
+  await cast.completeSession(stack, raised.caregiver, raised.session);
+  expect(kept(raised)).toEqual([0, 9000]);
+});

@@ -38,6 +38,16 @@ export function lostOutcome(records: ChargeRecords, released: Hold[]): number | 
     : undefined;
 }
 
+/** The hold that a lost change placed. Nothing else replaces one that was enough. */
+export function holdOfLostChange(records: ChargeRecords, released: Hold[]): Hold | undefined {
+  const { charge, order } = records;
+  const hold = securingHold(records);
+  if (!hold || charge.dueAmount !== null || order.state !== 'authorised') return undefined;
+  const wasEnough = ({ position, amount, createdAt }: Hold): boolean =>
+    position < hold.position && amount >= charge.amount && holdLasts(createdAt, charge.endsAt);
+  return released.some(wasEnough) ? hold : undefined;
+}
+
 /** Whether an operator sent this failed refund again. `refunds` are oldest first. */
 export function wasSentAgain(refund: ProviderRefund, refunds: ProviderRefund[]): boolean {
   const later = refunds.slice(refunds.indexOf(refund) + 1);

@@ -24,7 +24,13 @@ import {
 import { persistently } from '../provider/persistently';
 import { toProviderId } from '../provider/provider-id';
 import { reducedBy } from '../session-account/price.rules';
-import { lostOutcome, purposeOfLost, refundedBeyondDue, wasSentAgain } from './adoption.rules';
+import {
+  holdOfLostChange,
+  lostOutcome,
+  purposeOfLost,
+  refundedBeyondDue,
+  wasSentAgain,
+} from './adoption.rules';
 
 /** What the provider has under each hold's id, in the order they were placed. */
 type Payments = Map<string, ProviderPayment>;
@@ -72,10 +78,24 @@ export class ChargeAdoptionService {
       if (hold.chargebacks !== chargebacks) lines.push('a chargeback');
     }
     const amount = lostOutcome(records, released);
+    await this.listLostChange(tx, records, released);
     await this.processor.advance(tx, records);
     if (amount !== undefined) await this.events.emit(tx, lostOutcomeFound, { reference, amount });
     lines.push(...(await this.adoptRefunds(tx, await loadCharge(tx, { id }), payments)));
     return lines.map((line) => `Receipt ${receiptNumber(records.charge)}: ${line}`);
+  }
+
+  private async listLostChange(tx: Tx, records: LoadedCharge, released: Hold[]): Promise<void> {
+    const hold = holdOfLostChange(records, released);
+    if (!hold) return;
+    await this.concerns.raise(tx, 'difference', hold.chargeId, {
+      memberId: records.charge.payerId,
+      chargeId: hold.chargeId,
+      providerId: toProviderId('hold', hold.id),
+      amount: hold.amount,
+      detail:
+        'This was held for a change that was made after the backup. The session is back on its old terms, so ask both sides to agree the change again.',
+    });
   }
 
   private find(holdId: string): Promise<ProviderPayment | undefined> {

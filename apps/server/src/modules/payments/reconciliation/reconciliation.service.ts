@@ -19,6 +19,16 @@ const SEVERAL = { concurrency: 8 };
 type Report = (verdict: 'adopted' | 'listed', line: string) => void;
 type Adopted = (lines: string[]) => void;
 
+interface TouchedCharge {
+  id: string;
+  listedIds: string[];
+}
+
+/** A reference is a session's id, followed for extras by their charge's position. */
+function sessionIdIn(reference: string | null): string | null {
+  return idField.safeParse(reference?.split('_')[0]).data ?? null;
+}
+
 /** After a failure nothing more is begun, and what is under way ends before the database closes. */
 async function forEach<Item>(items: Item[], work: (item: Item) => Promise<void>): Promise<void> {
   const failures: unknown[] = [];
@@ -67,16 +77,39 @@ export class ReconciliationService {
   }
 
   private async comparePayments(
-    { holds, returnedHoldIds }: ProviderActivity,
+    activity: ProviderActivity,
     lost: Interval,
     adopted: Adopted
   ): Promise<void> {
+    const adopt = async ({ id, listedIds }: TouchedCharge): Promise<void> =>
+      adopted(await this.charges.adopt(id, listedIds, lost.end));
+    const restored = await this.touchedCharges(activity, lost);
+    await forEach(restored, adopt);
+    // Completing a session makes a charge for the extras agreed during it, which may be paid too.
+    const compared = new Set(restored.map(({ id }) => id));
+    const made = (await this.touchedCharges(activity, lost)).filter(({ id }) => !compared.has(id));
+    await forEach(made, adopt);
+
+    const { holds } = activity;
+    const stored = await this.database.rows<{ id: string }>(
+      sql`SELECT id FROM holds WHERE id = ANY(${holds.map(({ id }) => id)})`
+    );
+    const known = new Set(stored.map(({ id }) => id));
+    await forEach(
+      holds.filter(({ id }) => !known.has(id)),
+      async ({ id, customerId, reference }) =>
+        this.unknownPayments.list(id, await this.memberOf(customerId), sessionIdIn(reference))
+    );
+  }
+
+  private touchedCharges(
+    { holds, returnedHoldIds }: ProviderActivity,
+    lost: Interval
+  ): Promise<TouchedCharge[]> {
     const ids = holds.map(({ id }) => id);
-    // A reference is a session's id, followed for extras by their charge's position.
-    const named = holds.map(({ reference }) => reference?.split('_') ?? []);
-    const references = named.map(([id]) => idField.safeParse(id).data ?? null);
-    const positions = named.map(([, position = '0']) => position);
-    const charges = await this.database.rows<{ id: string; listedIds: string[] }>(sql`
+    const references = holds.map(({ reference }) => sessionIdIn(reference));
+    const positions = holds.map(({ reference }) => reference?.split('_')[1] ?? '0');
+    return this.database.rows<TouchedCharge>(sql`
       WITH listed AS (
         SELECT listed.id, place, coalesce(holds.charge_id, charges.id) AS charge_id
         FROM unnest(${ids}::uuid[], ${references}::uuid[], ${positions}::text[])
@@ -92,17 +125,6 @@ export class ReconciliationService {
       )
       SELECT charge_id AS id, array_remove(array_agg(listed.id::text ORDER BY place), NULL) AS listed_ids
       FROM touched LEFT JOIN listed USING (charge_id) GROUP BY charge_id`);
-    await forEach(charges, async ({ id, listedIds }) =>
-      adopted(await this.charges.adopt(id, listedIds, lost.end))
-    );
-    const stored = await this.database.rows<{ id: string }>(
-      sql`SELECT id FROM holds WHERE id = ANY(${ids})`
-    );
-    const known = new Set(stored.map(({ id }) => id));
-    await forEach(
-      holds.filter(({ id }) => !known.has(id)),
-      async ({ id, customerId }) => this.unknownPayments.list(id, await this.memberOf(customerId))
-    );
   }
 
   private async comparePayouts(

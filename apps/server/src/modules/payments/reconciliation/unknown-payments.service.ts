@@ -3,6 +3,7 @@ import { NotificationsService } from '#modules/notifications';
 import { CurrencyService, DatabaseService, type Tx } from '#platform';
 import { total } from '../charges/charge-plan.rules';
 import { operationId } from '../charges/charge-records';
+import { Charge } from '../charges/charge.entity';
 import { lacksAmount } from '../charges/hold.rules';
 import { MoneyConcern } from '../concerns/money-concern.entity';
 import { MoneyConcernsService } from '../concerns/money-concerns.service';
@@ -40,13 +41,16 @@ export class UnknownPaymentsService {
     private readonly concerns: MoneyConcernsService
   ) {}
 
-  async list(holdId: string, payerId: string | null): Promise<void> {
+  async list(holdId: string, payerId: string | null, reference: string | null): Promise<void> {
     const payment = await persistently(() => this.provider.findHold(holdId));
     if (!payment) return;
     await this.database.transaction(async (tx) => {
       const isListed = await tx.manager.existsBy(MoneyConcern, { subjectId: holdId });
-      await this.record(tx, holdId, payerId, payment);
-      if (!payerId || isListed || payment.state !== 'held') return;
+      const care = reference
+        ? await tx.manager.findOneBy(Charge, { reference, position: 0 })
+        : null;
+      await this.record(tx, holdId, { memberId: payerId, chargeId: care?.id ?? null }, payment);
+      if (!payerId || isListed || care || payment.state !== 'held') return;
       await this.notifications.send(tx, [payerId], {
         kind: 'booking_lost',
         title: 'Please book again',
@@ -58,7 +62,7 @@ export class UnknownPaymentsService {
   }
 
   /** Releases or refunds it. The item leaves the list once the provider shows nothing outstanding. */
-  async giveBack({ subjectId: holdId, memberId }: MoneyConcern): Promise<void> {
+  async giveBack({ subjectId: holdId, memberId, chargeId }: MoneyConcern): Promise<void> {
     const before = await this.provider.findHold(holdId);
     if (!before) return;
     if (before.state === 'held' || before.state === 'challenged') {
@@ -71,19 +75,20 @@ export class UnknownPaymentsService {
     const after = (await this.provider.findHold(holdId)) ?? before;
     // A refused release fails the payment, and leaves the hold on the card.
     if (after.state === 'failed') return;
-    await this.database.transaction((tx) => this.record(tx, holdId, memberId, after));
+    await this.database.transaction((tx) => this.record(tx, holdId, { memberId, chargeId }, after));
   }
 
   private record(
     tx: Tx,
     holdId: string,
-    memberId: string | null,
+    { memberId, chargeId }: Pick<MoneyConcern, 'memberId' | 'chargeId'>,
     payment: ProviderPayment
   ): Promise<void> {
     const amount = outstanding(payment);
     if (amount <= 0) return this.concerns.clear(tx, 'unknown_payment', holdId);
     return this.concerns.raise(tx, 'unknown_payment', holdId, {
       memberId,
+      chargeId: chargeId ?? undefined,
       providerId: toProviderId('hold', holdId),
       amount,
       detail: `This is for an extra or a booking that was made after the backup. ${standingOf(payment)}`,

@@ -16,6 +16,7 @@ import { Charge } from '../charges/charge.entity';
 import { assertRefundable } from '../charges/refund.rules';
 import { readStatements } from '../charges/statement.views';
 import { TimelineEntry } from '../charges/timeline-entry.entity';
+import { MoneyConcern } from '../concerns/money-concern.entity';
 import { ProviderCallsService } from '../provider/provider-calls.service';
 import {
   decidedAt,
@@ -119,7 +120,13 @@ export class SessionChargesService {
 
   async assertPayable(tx: Tx, reference: string): Promise<void> {
     await this.calls.assertNotPaused(tx);
-    const [{ payerId, orderId }] = await chargesOfSession(tx, reference);
+    const [{ id: chargeId, payerId, orderId }] = await chargesOfSession(tx, reference);
+    if (await tx.manager.existsBy(MoneyConcern, { kind: 'unknown_payment', chargeId })) {
+      throw Refusal.conflict(
+        'earlier_payment_lost',
+        "A fault on our side lost a payment that you made for this session. So that you don't pay twice, nothing more can be paid until we have put that right."
+      );
+    }
     await chooseCard(tx, payerId, await cardOfOrder(tx, orderId));
   }
 
