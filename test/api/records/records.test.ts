@@ -1,6 +1,8 @@
 import * as cast from '@tendnest/dev/cast';
-import { calendarFeedRoutes, MINUTE_MS, statementRoutes } from '@tendnest/shared';
+import { Visitor } from '@tendnest/dev/http';
+import { authRoutes, calendarFeedRoutes, MINUTE_MS, statementRoutes } from '@tendnest/shared';
 import { expect, test } from 'vitest';
+import { noticesOf } from '../../support/bookings';
 import { parties } from '../../support/parties';
 import { moneyDesk } from '../../support/session-money';
 import { stackForFile } from '../../support/stack';
@@ -82,6 +84,21 @@ test('a calendar feed follows the sessions, names no child or address, and can b
   expect(await client.call(calendarFeedRoutes.read)).toEqual({ url: null });
   await client.call(calendarFeedRoutes.turnOn);
   expect(await statusOf(url)).toBe(404);
+});
+
+test('a password reset ends the secret addresses, and says so', async () => {
+  const member = await cast.newClient(stack);
+  const { email } = member;
+  await cast.confirmEmail(stack, member);
+  const { url } = await member.call(calendarFeedRoutes.turnOn);
+  const { pageUrl } = await statementOf(member, year);
+  await stack.nobody.call(authRoutes.sendResetCode, { body: { email } });
+  await stack.settle();
+  const body = { email, code: await cast.codeSentTo(stack, email), password: member.password };
+  await stack.nobody.call(authRoutes.resetPassword, { body });
+  expect([await statusOf(url), await statusOf(pageUrl)]).toEqual([404, 404]);
+  const again = new Visitor(stack.url, (await member.newLogin()).accessToken);
+  expect(await noticesOf(again, 'calendar_feed_revoked')).toHaveLength(1);
 });
 
 test('secret addresses go with the account', async () => {

@@ -11,6 +11,9 @@ export const nameChanged = new DomainEvent<Member>();
 export const memberSuspended = new DomainEvent<Member>();
 export const memberRestored = new DomainEvent<Member>();
 
+/** Whatever was opened with the old password must close. */
+export const passwordReplaced = new DomainEvent<{ userId: string }>();
+
 /** Blocks run between a client and a caregiver; `blockerId` is one of the two. */
 export const personBlocked = new DomainEvent<{
   blockerId: string;

@@ -13,7 +13,8 @@ import {
 import ical from 'ical-generator';
 import sql from 'sql-template-tag';
 import type { Repository } from 'typeorm';
-import { accountErased } from '#modules/accounts';
+import { accountErased, passwordReplaced } from '#modules/accounts';
+import { NotificationsService } from '#modules/notifications';
 import {
   Clock,
   DatabaseService,
@@ -39,12 +40,23 @@ export class CalendarFeedsService implements OnModuleInit {
     private readonly calendarFeedRepository: Repository<CalendarFeed>,
     private readonly database: DatabaseService,
     private readonly events: EventsService,
+    private readonly notifications: NotificationsService,
     private readonly settings: Settings,
     private readonly clock: Clock
   ) {}
 
   onModuleInit(): void {
     this.events.on(accountErased, (tx, { userId }) => this.revoke(tx, userId));
+    this.events.on(passwordReplaced, async (tx, { userId }) => {
+      if (!(await tx.manager.existsBy(CalendarFeed, { id: userId }))) return;
+      await this.revoke(tx, userId);
+      await this.notifications.send(tx, [userId], {
+        kind: 'calendar_feed_revoked',
+        title: 'Your calendar feed is off',
+        body: 'Its address stopped working when your password changed. Turn the feed on again, and add the new address to each calendar that followed it.',
+        subject: { type: 'account' },
+      });
+    });
   }
 
   async addressOf(id: string): Promise<{ url: string | null }> {

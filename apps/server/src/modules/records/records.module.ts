@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { NotificationsModule } from '#modules/notifications';
 import { CalendarFeed } from './calendar-feed.entity';
 import { CalendarFeedsController } from './calendar-feeds.controller';
 import { CalendarFeedsService } from './calendar-feeds.service';
@@ -9,7 +10,7 @@ import { StatementViews } from './statement.views';
 import { StatementsController } from './statements.controller';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([CalendarFeed, StatementLink])],
+  imports: [TypeOrmModule.forFeature([CalendarFeed, StatementLink]), NotificationsModule],
   controllers: [CalendarFeedsController, StatementsController],
   providers: [CalendarFeedsService, StatementLinksService, StatementViews],
 })

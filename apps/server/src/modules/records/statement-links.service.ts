@@ -3,7 +3,7 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { MINUTE_MS, routeUrl, shifted, statementRoutes } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import type { Repository } from 'typeorm';
-import { accountErased } from '#modules/accounts';
+import { accountErased, passwordReplaced } from '#modules/accounts';
 import {
   Clock,
   DatabaseService,
@@ -43,6 +43,7 @@ export class StatementLinksService implements OnModuleInit {
 
   onModuleInit(): void {
     this.events.on(accountErased, (tx, { userId }) => tx.manager.delete(StatementLink, userId));
+    this.events.on(passwordReplaced, (tx, { userId }) => tx.manager.delete(StatementLink, userId));
   }
 
   async make(id: string, year: number): Reply<typeof statementRoutes.link> {

@@ -3,7 +3,8 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { passwordSideEffects } from '@tendnest/shared';
 import { Repository } from 'typeorm';
 import { PasswordCheckService } from '#modules/operators';
-import { DatabaseService, Refusal, type Caller, type Tx } from '#platform';
+import { DatabaseService, EventsService, Refusal, type Caller, type Tx } from '#platform';
+import { passwordReplaced } from '../accounts.events';
 import { EmailConfirmationsService } from '../email/email-confirmations.service';
 import { LoginsService } from './logins.service';
 import { MembersService } from '../members/members.service';
@@ -16,6 +17,7 @@ export class PasswordsService {
   constructor(
     @InjectRepository(User) private readonly userRepository: Repository<User>,
     private readonly database: DatabaseService,
+    private readonly events: EventsService,
     private readonly passwordCheck: PasswordCheckService,
     private readonly confirmations: EmailConfirmationsService,
     private readonly logins: LoginsService,
@@ -56,6 +58,7 @@ export class PasswordsService {
     await tx.manager.update(User, user.id, { passwordHash });
     const emailChangeWithdrawn = await this.confirmations.withdrawChange(tx, user);
     await this.logins.endAll(tx, user.id, keptLoginId);
+    await this.events.emit(tx, passwordReplaced, { userId: user.id });
     const effects = passwordSideEffects({ phoneRemoved, emailChangeWithdrawn });
     await this.members.mail(tx, user.id, securityMail('password', effects));
     return emailChangeWithdrawn;
