@@ -11,6 +11,9 @@ const browser = await browserForFile(stack);
 test('an earlier operator turns on two-step sign-in, and then signs in with a code', async () => {
   const operator = await newOperator(stack);
   const desk = await browser.openConsole(operator);
+  const sidebar = desk.page.getByRole('navigation');
+  await desk.see('Add two-step sign-in');
+  expect(await sidebar.evaluate((nav) => nav.scrollHeight - nav.clientHeight)).toBe(0);
   await desk.tap('Add two-step sign-in');
   const key = await desk.page.locator('code').innerText();
   const firstCode = authenticatorCode(key, stack.clock.now());

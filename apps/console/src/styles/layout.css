@@ -42,6 +42,10 @@
     color: var(--secondary);
     font-weight: 500;
     text-decoration: none;
+    @media (pointer: fine) {
+      min-height: 34px;
+      padding-block: 4px;
+    }
   }
   a:hover {
     background: var(--page);

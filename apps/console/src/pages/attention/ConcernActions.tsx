@@ -4,14 +4,12 @@ import {
   transferOutcomeNames,
 } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
-import { Button, ReasonButton, useAction, useMoney, type ItemOf } from '@/kit';
+import { ReasonButton, useMoney, type ItemOf } from '@/kit';
 import { PayoutVerdict } from '../payouts/PayoutVerdict';
 import { CapturedAmountButton } from './CapturedAmountButton';
-import { REMEDIES } from './remedies';
+import { RetryButton } from './RetryButton';
 
 export type Concern = ItemOf<typeof moneyOperatorRoutes.concerns>;
-
-const RESULT_TONES = { done: 'success', waiting: 'warning', failed: 'error' } as const;
 
 const CLOSINGS = {
   debt: {
@@ -119,22 +117,9 @@ function ByHand({ concern }: { concern: Concern }): ReactNode {
 }
 
 export function ConcernActions({ concern }: { concern: Concern }): ReactElement {
-  const retry = useAction(moneyOperatorRoutes.retry, ({ message, result }) => [
-    message,
-    RESULT_TONES[result],
-  ]);
-  const label = REMEDIES[concern.kind].retry;
   return (
     <>
-      {label && (
-        <Button
-          look="main"
-          busy={retry.isPending}
-          onClick={() => retry.mutate({ params: { id: concern.id } })}
-        >
-          {label}
-        </Button>
-      )}
+      <RetryButton {...concern} />
       <ByHand concern={concern} />
     </>
   );

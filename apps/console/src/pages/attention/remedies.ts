@@ -4,6 +4,8 @@ interface Remedy {
   tone: Tone;
   /** What the button that tries it again is called, if there is one. */
   retry?: string;
+  /** Shown first, where that button gives back money that nobody has yet decided to. */
+  refundWarning?: string;
   advice: string;
 }
 
@@ -29,6 +31,7 @@ export const REMEDIES: Record<MoneyConcernKind, Remedy> = {
   unexpected_capture: {
     tone: 'error',
     retry: 'Refund it',
+    refundWarning: "The caregiver gets none of it. This can't be undone.",
     advice:
       'Find out who captured this, and whether the care took place. Nothing is refunded by itself.',
   },
@@ -79,6 +82,7 @@ export const REMEDIES: Record<MoneyConcernKind, Remedy> = {
   unknown_payment: {
     tone: 'error',
     retry: 'Give it back',
+    refundWarning: "Nothing is left of it to pay a caregiver with. This can't be undone.",
     advice:
       "Give it back, and the family can book again. If the care took place, pay the caregiver by hand and record that instead. The provider has the payer's email address.",
   },

@@ -97,7 +97,10 @@ export function SessionFacts({
               Refunded: unlessZero(statement.refundedAmount),
               'Still owed': unlessZero(statement.owedAmount),
               'Still to refund': unlessZero(statement.account.refundDue),
-              'Payout due': statement.payoutDueAt && dayAndTimeText(statement.payoutDueAt),
+              'Payout due':
+                unlessZero(statement.account.caregiverAmount) &&
+                statement.payoutDueAt &&
+                dayAndTimeText(statement.payoutDueAt),
             }}
           />
           <AccountTable account={statement.account} />
