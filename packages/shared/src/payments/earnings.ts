@@ -81,6 +81,8 @@ export const earningsRoutes = {
         payoutDueAt: instantField.nullable(),
         /** Whether released earnings have been sent to the bank. */
         paidOut: z.boolean(),
+        /** Whether they are in a payout that the provider has yet to finish. */
+        sending: z.boolean().default(false),
         account: sessionAccountSchema,
       })
     ),

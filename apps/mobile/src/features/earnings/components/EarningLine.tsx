@@ -5,7 +5,7 @@ import { AccountLines, MoneyCard, useAccountNote } from '@/features/payments';
 import { useStack } from '@/navigation';
 import { useMoney } from '@/services';
 
-function pillOf({ stage, secured, paidOut, account }: SessionEarning): {
+function pillOf({ stage, secured, paidOut, sending, account }: SessionEarning): {
   label: string;
   tone: Tone;
 } {
@@ -19,14 +19,17 @@ function pillOf({ stage, secured, paidOut, account }: SessionEarning): {
     case 'pending':
       return { label: 'Pending', tone: 'info' };
     case 'released':
+      if (sending) return { label: 'On its way', tone: 'info' };
       return { label: paidOut ? 'Paid' : 'Ready to send', tone: 'success' };
     default:
       return accountStages[account.stage];
   }
 }
 
-function payoutText({ stage, payoutDueAt, paidOut, account }: SessionEarning): string | undefined {
+function payoutText(earning: SessionEarning): string | undefined {
+  const { stage, payoutDueAt, paidOut, sending, account } = earning;
   if (account.stage === 'paused') return 'Waits for a decision';
+  if (stage === 'released' && sending) return "In a payout that hasn't arrived yet";
   if (stage === 'released') return paidOut ? 'Sent to your bank' : 'Goes with your next payout';
   if (stage !== 'pending' || !payoutDueAt) return undefined;
   return Number(account.refundDue) > 0

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Card, Section } from '@/components';
 import { useMe } from '@/services';
 import { useExtras } from '@/services/api/endpoints/extras';
+import type { ExtrasProps } from '../types';
 import { CaregiverRequests } from './CaregiverRequests';
 import { ExtraRow } from './ExtraRow';
 import { RunningLate } from './RunningLate';
@@ -30,7 +31,10 @@ function titleOf({ phase, items }: ExtrasOfSession, isClient: boolean): string {
 }
 
 /** A session's extra time, expenses and tip, with whatever the reader can do about them now. */
-export function SessionExtras({ sessionId }: { sessionId: string }): ReactElement | null {
+export function SessionExtras({
+  sessionId,
+  isCharged,
+}: Omit<ExtrasProps, 'extras'>): ReactElement | null {
   const isClient = useMe().role === 'client';
   const extras = useExtras({ params: { id: sessionId } }).data;
   if (!extras) return null;
@@ -47,7 +51,9 @@ export function SessionExtras({ sessionId }: { sessionId: string }): ReactElemen
         {shown.map((extra) => (
           <ExtraRow key={extra.id} extra={extra} phase={extras.phase} />
         ))}
-        {Actions && <Actions key={sessionId} sessionId={sessionId} extras={extras} />}
+        {Actions && (
+          <Actions key={sessionId} sessionId={sessionId} extras={extras} isCharged={isCharged} />
+        )}
       </Card>
     </Section>
   );

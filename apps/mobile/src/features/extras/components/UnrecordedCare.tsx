@@ -6,17 +6,18 @@ import { useAskForExtra } from '@/services/api/endpoints/extras';
 import type { ExtrasProps } from '../types';
 
 /** For a session that went ahead with no check-in. */
-export function UnrecordedCare({ sessionId, extras }: ExtrasProps): ReactElement {
+export function UnrecordedCare({ sessionId, extras, isCharged }: ExtrasProps): ReactElement {
   const isClient = useMe().role === 'client';
   const price = useMoney().money(extras.price);
   const asking = useAskForExtra();
   const name = firstNameOf({ displayName: extras.personName });
+  const inAll = `You pay ${price} in all, counting what your card was already charged.`;
 
   async function send(): Promise<void> {
     const question = {
       title: `Did ${name} work this session?`,
-      message: `${price} is charged to ${extras.cardLabel ?? 'your card'} now.`,
-      confirmLabel: `Yes, pay ${price}`,
+      message: isCharged ? inAll : `${price} is charged to ${extras.cardLabel ?? 'your card'} now.`,
+      confirmLabel: isCharged ? 'Yes, it took place' : `Yes, pay ${price}`,
     };
     if (isClient && !(await confirm(question))) return;
     const body = { kind: 'care', expectedCost: extras.price } as const;
@@ -27,7 +28,7 @@ export function UnrecordedCare({ sessionId, extras }: ExtrasProps): ReactElement
     return (
       <Text variant="small">
         {isClient
-          ? `${name} says that it went ahead with no check-in. You pay only if you confirm it.`
+          ? `${name} says that it went ahead with no check-in. ${isCharged ? inAll : 'You pay only if you confirm it.'}`
           : `Once ${name} confirms it, you're paid and it leaves no mark.`}
       </Text>
     );

@@ -11,8 +11,12 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components';
 import { openTab, useStack } from '@/navigation';
 import { useMe } from '@/services';
+import { useReceipt } from '@/services/api/endpoints/payments';
 
-function missedAdvice({ isOpen, person, noShow }: SessionDetail, isClient: boolean): string {
+function missedAdvice(session: SessionDetail, isClient: boolean): string {
+  const { isOpen, person, noShow, paymentStatus } = session;
+  if (!isOpen && paymentStatus === 'captured')
+    return `${isClient ? 'Your' : "The family's"} card was charged all the same.`;
   if (!isOpen)
     return isClient
       ? "You haven't been charged."
@@ -20,6 +24,25 @@ function missedAdvice({ isOpen, person, noShow }: SessionDetail, isClient: boole
   return isClient
     ? `If you wait and ${person.displayName} does arrive, you pay only from then.`
     : "You can still check in, unless the family cancels. You'll be paid from then.";
+}
+
+function CardNotice({ session: { id, isOpen } }: { session: SessionDetail }): ReactElement {
+  const stack = useStack();
+  const endsBooking = useReceipt({ params: { id } }).data?.endsBooking;
+  const atStake = endsBooking
+    ? "The whole booking ends if this session's"
+    : 'A session is cancelled if its';
+  return (
+    <Notice
+      tone="warning"
+      title="Your card needs attention"
+      action={{ label: 'Fix payment', onPress: () => stack.navigate('Receipt', { sessionId: id }) }}
+    >
+      {isOpen
+        ? `${atStake} payment isn't secured ${hoursText(SECURE_AHEAD_MS)} before it starts.`
+        : "We couldn't take this payment. Settle it to book again."}
+    </Notice>
+  );
 }
 
 interface Props {
@@ -63,17 +86,7 @@ export function SessionNotices({ session, dispute }: Props): ReactElement {
           {missedAdvice(session, isClient)}
         </Notice>
       )}
-      {isClient && session.paymentStatus === 'failed' && (
-        <Notice
-          tone="warning"
-          title="Your card needs attention"
-          action={{ label: 'Fix payment', onPress: () => stack.navigate('Receipt', { sessionId }) }}
-        >
-          {isOpen
-            ? `A session is cancelled if its payment isn't secured ${hoursText(SECURE_AHEAD_MS)} before it starts.`
-            : "We couldn't take this payment. Settle it to book again."}
-        </Notice>
-      )}
+      {isClient && session.paymentStatus === 'failed' && <CardNotice session={session} />}
       {dispute && (
         <Notice
           tone={dispute.outcome ? 'info' : 'warning'}

@@ -66,7 +66,10 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
             {careSheetLeads(role, session) && <CareSheet household={session.household} />}
             <SessionHeading session={session} />
             <AfterCare session={session} />
-            <SessionExtras sessionId={session.id} />
+            <SessionExtras
+              sessionId={session.id}
+              isCharged={session.paymentStatus === 'captured'}
+            />
             <AttendanceRecord session={session} />
             {role === 'caregiver' && <Household session={session} />}
             {session.account && <SessionPayment session={session} account={session.account} />}

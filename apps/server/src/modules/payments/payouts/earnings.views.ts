@@ -21,6 +21,7 @@ import {
   type LikeCharges,
   type OfSession,
 } from '../session-account/session-account.sql';
+import type { Payout } from './payout.entity';
 import { payoutStandingJson, type PayoutStanding } from './payout.views';
 
 type Routes = typeof earningsRoutes;
@@ -34,7 +35,7 @@ interface SummaryRow {
   standing: PayoutStanding;
 }
 
-type Earning = Charge & { clientName: string; paidOut: boolean };
+type Earning = Charge & { clientName: string; paidOut: boolean; handedOver: boolean };
 
 const timeCursor = new Cursor(z.tuple([instantField, idField]));
 
@@ -66,12 +67,12 @@ function laggard(charges: OfSession<Earning>): Earning {
 }
 
 /** A payout takes the whole balance, so only what joined it since the last one is still waiting. */
-function isPaidOut(payeeId: string): Sql {
+function isInPayout(payeeId: string, states: Payout['state'][]): Sql {
   return sql`matured AND id NOT IN (
     SELECT charge_id FROM ledger_lines
     WHERE member_id = ${payeeId} AND account = 'available' AND amount < 0 AND charge_id IS NOT NULL
       AND at > (SELECT coalesce(max(created_at), '-infinity') FROM payouts
-                WHERE payee_id = ${payeeId} AND state = 'done'))`;
+                WHERE payee_id = ${payeeId} AND state = ANY(${states})))`;
 }
 
 /** A payee's view of their money. */
@@ -116,7 +117,8 @@ export class EarningsViews {
     const rows = await this.database.rows<Earning>(
       sql`
         SELECT id, reference, care_type, time_zone, starts_at, ends_at, secured, matured,
-          payout_due_at, ${CHARGE_FACTS}, ${isPaidOut(payeeId)} AS paid_out,
+          payout_due_at, ${CHARGE_FACTS}, ${isInPayout(payeeId, ['done'])} AS paid_out,
+          ${isInPayout(payeeId, ['waiting', 'doubtful', 'done'])} AS handed_over,
           (SELECT display_name FROM users WHERE id = payer_id) AS client_name
         FROM charges WHERE reference = ANY(ARRAY(
           SELECT reference FROM charges
@@ -135,6 +137,7 @@ export class EarningsViews {
         stage: stageOf(last),
         payoutDueAt: last.payoutDueAt,
         paidOut: last.paidOut,
+        sending: last.handedOver && !last.paidOut,
       };
       const times = { start: care.startsAt, end: (charges.at(-1) ?? care).endsAt };
       return {
