@@ -1,38 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import { deleteAccount, newOperator } from '@tendnest/dev/cast';
-import { TEST_BANK_ACCOUNTS, TEST_ROUTING_NUMBER } from '@tendnest/dev/sandbox';
+import { TEST_BANK_ACCOUNTS } from '@tendnest/dev/sandbox';
 import { DAY_MS } from '@tendnest/shared';
 import { expect, test } from 'vitest';
 import { browserForFile } from '../support/browser';
 import { parties } from '../support/parties';
 import { stackForFile } from '../support/stack';
+import { enterAccount } from '../support/walks';
 
 const stack = await stackForFile();
 const browser = await browserForFile(stack);
-
-const HOLDER = {
-  'Legal first name': 'Maya',
-  'Legal last name': 'Okafor',
-  Email: 'maya@example.com',
-  'Home address': '12 Alder Street',
-  'Town or city': 'Portland',
-  'State or province': 'or',
-  'ZIP or postal code': '97205',
-};
-
-async function enterAccount(phone, button, accountNumber) {
-  const tab = await phone.followLink(() => phone.tap(button));
-  for (const [label, text] of Object.entries(HOLDER)) await tab.fill(label, text);
-  await tab.fill('Routing number', '11000000');
-  await tab.fill('Account number', accountNumber);
-  await tab.tap('Save bank account');
-  await tab.see('Check the routing number');
-  await tab.fill('Routing number', TEST_ROUTING_NUMBER);
-  await tab.tap('Save bank account');
-  await tab.see('Payouts are set up');
-  await stack.settle();
-  await tab.page.close();
-}
 
 test('a caregiver sets up payouts, mends a failed one and is paid, as an operator follows along', async () => {
   const { caregiver, finish, payouts } = await parties(stack);
@@ -41,8 +18,9 @@ test('a caregiver sets up payouts, mends a failed one and is paid, as an operato
   const phone = await browser.openPhone(caregiver, { screen: 'Earnings' });
   await phone.see('$54.00 is waiting for you');
 
-  await enterAccount(phone, 'Set up payouts', TEST_BANK_ACCOUNTS.closed);
+  await enterAccount(stack, phone, 'Set up payouts', TEST_BANK_ACCOUNTS.closed);
   await phone.see('Our team is looking into it');
+  await phone.see("In a payout that hasn't arrived yet");
   const desk = await browser.openConsole(await newOperator(stack), '/attention');
   await desk.text('Maya Okafor').click();
   await desk.see('The account is closed.');
@@ -50,8 +28,9 @@ test('a caregiver sets up payouts, mends a failed one and is paid, as an operato
   await desk.fill('Reason', 'The processor shows it back in our balance.');
   await desk.tap('Record it');
   await phone.see("$54.00 couldn't be sent");
+  await phone.see('Goes with your next payout');
 
-  await enterAccount(phone, 'Update bank details', TEST_BANK_ACCOUNTS.works);
+  await enterAccount(stack, phone, 'Update bank details', TEST_BANK_ACCOUNTS.works);
   await phone.see('Account ending 6789');
   await phone.see('Sent to your bank');
   expect(payouts()).toEqual([
@@ -59,7 +38,7 @@ test('a caregiver sets up payouts, mends a failed one and is paid, as an operato
     [5400, 'success'],
   ]);
 
-  await enterAccount(phone, 'Change bank account', TEST_BANK_ACCOUNTS.alsoWorks);
+  await enterAccount(stack, phone, 'Change bank account', TEST_BANK_ACCOUNTS.alsoWorks);
   await phone.see('Account ending 4321');
 
   await desk.tap('Ledger');

@@ -1,5 +1,6 @@
 // Steps that people take on the screens, for journeys that start from an empty database.
 import { samplePdf, samplePhoto, sampleVideo } from '@tendnest/dev/samples';
+import { TEST_ROUTING_NUMBER } from '@tendnest/dev/sandbox';
 import sql from 'sql-template-tag';
 import { providerBooks } from './bookings';
 
@@ -76,6 +77,7 @@ export async function joinAsCaregiver(browser, person, files = {}) {
   await phone.see('No experience added yet');
   await phone.tap('Skip for now');
   await phone.tap('Add a certification');
+  await phone.tap('First aid');
   await phone.fill('Certification', 'Paediatric first aid');
   await phone.chooseFiles(certificate, () => phone.tap('Choose a file'));
   await phone.see('PDF attached');
@@ -111,4 +113,29 @@ export async function addFirstCard(phone) {
   await provider.tap('Save card');
   await provider.see('Back to Tendnest');
   await provider.page.close();
+}
+
+const HOLDER = {
+  'Legal first name': 'Maya',
+  'Legal last name': 'Okafor',
+  Email: 'maya@example.com',
+  'Home address': '12 Alder Street',
+  'Town or city': 'Portland',
+  'State or province': 'or',
+  'ZIP or postal code': '97205',
+};
+
+/** Mistypes the routing number first, to show that the rest of the form is kept. */
+export async function enterAccount(stack, phone, button, accountNumber) {
+  const tab = await phone.followLink(() => phone.tap(button));
+  for (const [label, text] of Object.entries(HOLDER)) await tab.fill(label, text);
+  await tab.fill('Routing number', '11000000');
+  await tab.fill('Account number', accountNumber);
+  await tab.tap('Save bank account');
+  await tab.see('Check the routing number');
+  await tab.fill('Routing number', TEST_ROUTING_NUMBER);
+  await tab.tap('Save bank account');
+  await tab.see('Payouts are set up');
+  await stack.settle();
+  await tab.page.close();
 }
