@@ -9,7 +9,7 @@ import type { Visitor } from '../http';
 import { TEST_BANK_ACCOUNTS, TEST_ROUTING_NUMBER, type Sandbox, type TestCard } from '../sandbox';
 
 /** Fills in a page's form as a browser would. */
-async function submitForm(url: string, fields: Record<string, string>): Promise<void> {
+export async function submitForm(url: string, fields: Record<string, string>): Promise<void> {
   const response = await fetch(url, {
     method: 'POST',
     body: new URLSearchParams(fields),

@@ -1,5 +1,6 @@
 import {
   routeUrl,
+  runsOncePerKey,
   type Problem,
   type Route,
   type RouteReply,
@@ -24,6 +25,9 @@ export class Refused extends Error {
 
 /** Somebody calling the API over HTTP, with a token or without. */
 export class Visitor {
+  /** Whether each write carries an idempotency key, as the app's do. */
+  static sendsKeys = false;
+
   constructor(
     readonly serverUrl: string,
     public accessToken?: string
@@ -45,10 +49,12 @@ export class Visitor {
     const path = routeUrl(route, parts);
     const response = await this.fetch(path, {
       method: route.method,
-      ...(parts.body !== undefined && {
-        headers: { 'content-type': 'application/json' },
-        body: JSON.stringify(parts.body),
-      }),
+      headers: {
+        ...(parts.body !== undefined && { 'content-type': 'application/json' }),
+        ...(Visitor.sendsKeys &&
+          runsOncePerKey(route) && { 'idempotency-key': crypto.randomUUID() }),
+      },
+      body: JSON.stringify(parts.body),
     });
     const reply: unknown = response.status === 204 ? undefined : await response.json();
     if (!response.ok)
