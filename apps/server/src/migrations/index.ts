@@ -48,6 +48,7 @@ import { reminders } from './46-reminders';
 import { visitReports } from './47-visit-reports';
 import { familyRecords } from './48-family-records';
 import { support } from './49-support';
+import { erasureIndexes } from './50-erasure-indexes';
 
 export const migrations = [
   platform,
@@ -100,4 +101,5 @@ export const migrations = [
   visitReports,
   familyRecords,
   support,
+  erasureIndexes,
 ];

@@ -9,13 +9,6 @@ const OFFSETS_KEPT = 20_000;
 
 const offsets = new Map<string, number>();
 
-export function wallTimeOf(instant: Date, timeZone: string): number {
-  const { offsetNanoseconds } = Temporal.Instant.fromEpochMilliseconds(
-    instant.getTime()
-  ).toZonedDateTimeISO(timeZone);
-  return instant.getTime() + offsetNanoseconds / 1e6;
-}
-
 /** Temporal's default moves a skipped time forward and takes the earlier of a repeated one. */
 function offsetAt(wall: number, timeZone: string): number {
   const shown = Temporal.PlainDateTime.from(new Date(wall).toISOString().slice(0, -1));
@@ -30,10 +23,23 @@ function offsetAtFortnight(fortnight: number, timeZone: string): number {
   return offset;
 }
 
-/** Zone arithmetic is slow, so it is left out between clock changes. */
-export function instantAt(wall: number, timeZone: string): Date {
+/** Zone arithmetic is slow, so it is left out between clock changes. Undefined near one. */
+function steadyOffset(wall: number, timeZone: string): number | undefined {
   const fortnight = Math.floor(wall / STEADY_MS);
   const before = offsetAtFortnight(fortnight, timeZone);
-  const isSteady = before === offsetAtFortnight(fortnight + 1, timeZone);
-  return new Date(wall - (isSteady ? before : offsetAt(wall, timeZone)));
+  return before === offsetAtFortnight(fortnight + 1, timeZone) ? before : undefined;
+}
+
+export function wallTimeOf(instant: Date, timeZone: string): number {
+  const time = instant.getTime();
+  // Every zone's clocks are within a day of UTC.
+  const steady = steadyOffset(time - DAY_MS, timeZone);
+  if (steady !== undefined && steady === steadyOffset(time + DAY_MS, timeZone))
+    return time + steady;
+  const zoned = Temporal.Instant.fromEpochMilliseconds(time).toZonedDateTimeISO(timeZone);
+  return time + zoned.offsetNanoseconds / 1e6;
+}
+
+export function instantAt(wall: number, timeZone: string): Date {
+  return new Date(wall - (steadyOffset(wall, timeZone) ?? offsetAt(wall, timeZone)));
 }
