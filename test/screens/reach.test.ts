@@ -28,6 +28,22 @@ test('a family asks from a profile, and the link in her mail starts her app at t
   await see('Earnings');
 });
 
+test('a link that comes while she is signed out is followed once she has signed in', async () => {
+  const { client, caregiver } = await newPair(stack, null);
+  await cast.enquire(client, caregiver, 'Are you free at Easter?');
+  await stack.advance(5 * MINUTE_MS);
+  await launchApp();
+  await tap('Sign in');
+  const url = await cast.appLinkSentTo(stack, caregiver.email);
+  await phone.setDevice({ incomingLink: { url } });
+  await fill('Email', caregiver.email);
+  await fill('Password', caregiver.password);
+  await tap('Sign in');
+  await see('Are you free at Easter?');
+  await tap('Back');
+  await see('Earnings');
+});
+
 test('news counts as seen only once its own screen is in front', async () => {
   const { client, caregiver } = await newPair(stack, null);
   const post = (title) => cast.postJob(client, { start: hoursAhead(stack, 72), title });

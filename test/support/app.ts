@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clockOffset, INSTALLED_MARK, keychainOf } from '@tendnest/dev/preview';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { createElement } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { answerDialogs } from './jest/android-dialogs';
 import { eventually, tap } from './jest/gestures';
 
@@ -35,9 +35,6 @@ function start(state, openLink) {
   };
   const app = coldStart(Object.setPrototypeOf(globals, globalThis));
   storedFiles.forEach((contents, uri) => app.storeFile(uri, contents));
-  // The navigator is loaded by Jest, so it listens to Jest's Linking and not to the twin.
-  Linking.addEventListener.mockImplementation(app.Linking.addEventListener);
-  Linking.getInitialURL.mockImplementation(app.Linking.getInitialURL);
   const { unmount } = render(createElement(app.App, { serverUrl: stack.url, openLink }));
   running = {
     ...app,

@@ -4,6 +4,7 @@ import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Layer, toast } from '@/components';
 import { CrashGuard } from '@/navigation/CrashGuard';
+import { watchLinks } from '@/navigation/deepLinks';
 import { Entrance } from '@/navigation/Entrance';
 import { Launch } from '@/navigation/Launch';
 import {
@@ -47,6 +48,7 @@ export function App({ serverUrl, pushGateway, openLink = openSocketLink }: Props
   }, [serverUrl]);
 
   useEffect(() => startClock(), []);
+  useEffect(() => watchLinks(), []);
   useEffect(() => guardPrivateDetails(), []);
   useEffect(() => (isSignedIn ? startRealtime(openLink) : undefined), [isSignedIn, openLink]);
 

@@ -1,7 +1,6 @@
 import {
   DefaultTheme,
   NavigationContainer,
-  type LinkingOptions,
   type ParamListBase,
   type Theme,
 } from '@react-navigation/native';
@@ -11,24 +10,11 @@ import type { ComponentType, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useScheme } from '@/theme';
 import { navigationRef } from './actions';
+import { deepLinks } from './deepLinks';
 import { frameScreen } from './frameScreen';
 import type { AllScreens } from './types';
 
 const Stack = createNativeStackNavigator<ParamListBase>();
-
-const deepLinks: LinkingOptions<AllScreens> = {
-  prefixes: ['tendnest://'],
-  config: {
-    initialRouteName: 'Tabs',
-    screens: {
-      CaregiverProfile: 'caregivers/:caregiverId',
-      SessionDetail: 'sessions/:sessionId',
-      Chat: 'chats/:personId',
-      Notifications: 'notifications',
-      LinkedNotification: 'notifications/:notificationId',
-    },
-  },
-};
 
 function themeFor(scheme: 'light' | 'dark'): Theme {
   const { action, page, card, text, outline } = palettes[scheme];
@@ -58,7 +44,7 @@ export function ScreenStack({ screens, first }: Props): ReactElement {
     <NavigationContainer
       ref={navigationRef}
       theme={THEMES[useScheme()]}
-      linking={{ ...deepLinks, enabled: first === 'Tabs' }}
+      linking={first === 'Tabs' ? deepLinks : undefined}
     >
       <Stack.Navigator
         initialRouteName={first}
