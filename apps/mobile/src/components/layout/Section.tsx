@@ -15,8 +15,8 @@ export function Section({ title, hint, action, children }: Props): ReactElement 
   return (
     <Column style={styles.section}>
       <Column gap={2}>
-        <Row justify="space-between">
-          <Text variant="subheading" role="heading" grow>
+        <Row wrap justify="space-between">
+          <Text variant="subheading" role="heading" style={styles.title}>
             {title}
           </Text>
           {action && (
@@ -34,6 +34,7 @@ export function Section({ title, hint, action, children }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   section: { marginTop: 4 },
+  title: { flexShrink: 1 },
   // The button keeps its full target without making the title's line taller.
-  action: { marginVertical: -10, maxWidth: '45%' },
+  action: { marginVertical: -10, maxWidth: '100%' },
 });

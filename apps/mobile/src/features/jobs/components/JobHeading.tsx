@@ -6,7 +6,8 @@ import { useMoney } from '@/services';
 export function JobHeading({ job, large }: { job: JobSummary; large?: boolean }): ReactElement {
   const { rate } = useMoney();
   const size = large ? 52 : 44;
-  const sort = job.urgent ? 'Urgent' : `${careTypeNames[job.careType]} · ${jobKindNames[job.kind]}`;
+  const kinds = [careTypeNames[job.careType], jobKindNames[job.kind]];
+  const sort = job.urgent ? 'Urgent' : kinds.filter((kind) => kind !== job.title).join(' · ');
   return (
     <Row gap={12}>
       {job.urgent ? (
