@@ -35,6 +35,7 @@ describe('a follow-up', () => {
     await stack.advance(1);
     expect(caregiver.subjects()).toEqual([`${client.displayName} invited you to a job`]);
     expect(caregiver.mails()[0].text).not.toMatch(/Juniper|Alder/);
+    expect(caregiver.mails()[0].text).toMatch(/^See the times and your pay/);
 
     const id = (await cast.appLinkSentTo(stack, caregiver.email)).split('/').at(-1);
     expect(await caregiver.call(notificationRoutes.read, about({ id }))).toMatchObject({

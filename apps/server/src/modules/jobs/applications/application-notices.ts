@@ -1,5 +1,6 @@
 import type { ApplicationStatus } from '@tendnest/shared';
 import type { Notice } from '#modules/notifications';
+import { OTHER_JOBS } from '../lifecycle/job-notices';
 
 /** What the other side reads when `name` moves an application to `status`. */
 export function noticeOf(
@@ -13,22 +14,22 @@ export function noticeOf(
     invited: {
       kind: 'job_invitation',
       title: `${name} invited you to a job`,
-      body: `See the times and your pay for ${job}, then say yes or no.`,
+      body: `The job is ${job}. See the times and your pay, then say yes or no.`,
     },
     applied: {
       kind: 'job_application',
       title: wasInvitation ? `${name} said yes` : `${name} applied`,
-      body: `You can now book them for ${job}.`,
+      body: `They can take ${job}. You can now book them.`,
     },
     declined: {
       kind: 'application_declined',
       title: wasInvitation ? 'An invitation was taken back' : 'Not this time',
-      body: `${name} is not going ahead with you for ${job}.`,
+      body: `${name} is not going ahead with you for ${job}. ${OTHER_JOBS}`,
     },
     withdrawn: {
       kind: 'application_withdrawn',
       title: wasInvitation ? `${name} said no` : `${name} withdrew`,
-      body: `They can't take ${job}.`,
+      body: `They can't take ${job}. You can invite someone else.`,
     },
   }[status];
 }
