@@ -9,6 +9,7 @@ import {
   newClient,
   newFreeCaregiver,
   postJob,
+  requestBooking,
 } from '@tendnest/dev/cast';
 import {
   applicationRoutes,
@@ -108,6 +109,29 @@ test('a caregiver sees when a family 40 km away cannot be reached in time', asyn
   expect(await journeysFor(distant, '08:30')).toMatchObject([{ other: 'after', gapMin: 30 }]);
   expect(await journeysFor(distant, '16:30')).toEqual([]);
   expect(await journeysFor(client, '15:00')).toEqual([]);
+});
+
+test("another family's Fridays stay theirs beyond the twelve weeks that are reserved", async () => {
+  const { client: regular, caregiver } = await newPair(stack);
+  const recurrence = { weekdays: [5] };
+  await bookSession(regular, caregiver, {
+    ...FRIDAY,
+    recurrence: { ...recurrence, until: '2027-06-11' },
+  });
+  const { client } = await newPair(stack);
+  const job = await postJob(client, { start: '2027-04-23T18:00', recurrence });
+  const application = await applyTo(caregiver, job);
+  expect(await applicantsOf(client, job)).toMatchObject([{ freeSessions: 4 }]);
+  expect(await offerTo(caregiver, job)).toMatchObject({ freeSessions: 4 });
+
+  const june = { start: '2027-06-04T18:00' };
+  const summer = await postJob(client, { ...june, recurrence });
+  const { items } = await caregiver.call(feedRoute);
+  expect(items.find(({ id }) => id === summer.id)).toMatchObject({ fit: 'partly' });
+  await expect(requestBooking(client, caregiver, june)).rejects.toThrow("isn't free then");
+  expect(await client.call(bookingRoutes.accept, about(application))).toMatchObject({
+    total: '240.00',
+  });
 });
 
 test('a repeating booking gives the cost of a week', async () => {

@@ -1,6 +1,7 @@
 export { AvailabilityModule } from './availability.module';
 export { isBusy, isFree, type ClashReason } from './is-free.sql';
-export { lockCalendar, ReservationsService } from './reservations.service';
+export { overlap } from './overlap.rules';
+export { lockCalendar, ReservationsService, type PromisedTime } from './reservations.service';
 export { usualWeekChanged } from './availability.events';
 export { FreeDaysViews } from './free-days.views';
 export { UsualWeeksService } from './usual-weeks.service';

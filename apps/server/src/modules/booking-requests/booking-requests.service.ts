@@ -7,13 +7,14 @@ import {
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { BlocksService } from '#modules/accounts';
-import { ReservationsService } from '#modules/availability';
+import { overlap, ReservationsService } from '#modules/availability';
 import {
   assertStartsAhead,
   HeldJobsService,
   isOpenRequest,
   JobLifecycleService,
   JobsService,
+  plannedHorizon,
   readTimetable,
   type Job,
   type Timetable,
@@ -31,7 +32,7 @@ import {
 } from '#platform';
 import { BookingRequest } from './booking-request.entity';
 import { RegularViews } from './regular.views';
-import { markSessions, overlap, requestQuote, wantedTimes } from './request.rules';
+import { markSessions, requestQuote, wantedTimes } from './request.rules';
 
 type Routes = typeof bookingRequestRoutes;
 
@@ -122,7 +123,8 @@ export class BookingRequestsService {
   ): Promise<BookingRequest['sessions']> {
     assertStartsAhead(timetable, now);
     await this.regulars.bookable(from, clientId, caregiverId);
-    const busy = await this.reservations.busyTimes(from, caregiverId, now);
+    const before = plannedHorizon([timetable], now);
+    const busy = await this.reservations.busyTimes(from, caregiverId, now, before);
     const marks = markSessions(timetable, busy, now);
     if (Object.values(marks).some(({ heldAs }) => heldAs)) return marks;
     throw Refusal.conflict('not_free', "This caregiver isn't free then. Choose another time.");

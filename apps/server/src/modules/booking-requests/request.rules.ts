@@ -6,14 +6,12 @@ import {
   type Interval,
   type RouteOutput,
 } from '@tendnest/shared';
+import { overlap } from '#modules/availability';
 import { firstTwelveWeeks, quoteOf, type Job, type Timetable } from '#modules/jobs';
 import { newId, Refusal } from '#platform';
 import type { BookingRequest, SessionMarks } from './booking-request.entity';
 
 type Marks = BookingRequest['sessions'];
-
-export const overlap = (one: Interval, other: Interval): boolean =>
-  one.start.getTime() < other.end.getTime() && other.start.getTime() < one.end.getTime();
 
 /** Leaves out the sessions for which the caregiver is busy, and picks those to hold now. */
 export function markSessions(

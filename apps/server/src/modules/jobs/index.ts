@@ -14,6 +14,7 @@ export { readInstant, readTimetable } from './timetable/timetable.rules';
 export {
   firstTwelveWeeks,
   nextWeekOf,
+  plannedHorizon,
   sessionsBetween,
   sessionsPerWeek,
   type Timetable,

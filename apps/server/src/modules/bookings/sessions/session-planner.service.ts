@@ -1,25 +1,21 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import {
   amountForMinutes,
-  DAY_MS,
   minutesOf,
   MISSED_AFTER_MS,
-  PLANNED_WEEKS,
   shifted,
   type Interval,
 } from '@tendnest/shared';
 import { lockCalendar, ReservationsService } from '#modules/availability';
 import { Job } from '#modules/jobs';
 import { careItem, ChargesService, lockPayer } from '#modules/payments';
-import { DeadlinesService, newId, type Tx } from '#platform';
+import { Clock, DeadlinesService, newId, type Tx } from '#platform';
 import { BookingNoticesService } from '../lifecycle/booking-notices.service';
 import { Booking } from '../booking.entity';
 import { BookingLifecycleService } from '../lifecycle/booking-lifecycle.service';
 import { overlapping } from './overlap.rules';
 import { CareSession } from './session.entity';
-import { lastPlanned, unplannedTimes } from './unplanned';
-
-const PLANNED_MS = PLANNED_WEEKS * 7 * DAY_MS;
+import { lastPlanned, PLANNED_MS, promisedTimes, unplannedTimes } from './unplanned';
 
 export interface WantedTime extends Interval {
   /** The reference of its charge, if that was held before the booking existed. */
@@ -39,10 +35,14 @@ export class SessionPlannerService implements OnModuleInit {
     private readonly reservations: ReservationsService,
     private readonly charges: ChargesService,
     private readonly notices: BookingNoticesService,
-    private readonly deadlines: DeadlinesService
+    private readonly deadlines: DeadlinesService,
+    private readonly clock: Clock
   ) {}
 
   onModuleInit(): void {
+    this.reservations.learnPromisesFrom((from, caregiverIds, before) =>
+      promisedTimes(from, caregiverIds, this.clock.now(), before)
+    );
     this.deadlines.watch({
       name: 'extend bookings',
       entity: Booking,
@@ -59,7 +59,7 @@ export class SessionPlannerService implements OnModuleInit {
   async plan(tx: Tx, booking: Booking, job: Job, times: WantedTime[]): Promise<CareSession[]> {
     const { id: orderId, clientId, caregiverId } = booking;
     const slots = times.map((time) => ({ ...time, id: newId() }));
-    const clashes = await this.reservations.clashes(tx, caregiverId, slots);
+    const clashes = await this.reservations.clashesAhead(tx, caregiverId, slots, booking.id);
     // By applying, the caregiver agreed to any hours outside their usual week.
     const lost = [
       ...clashes.filter(({ reason }) => reason !== 'outside_week'),

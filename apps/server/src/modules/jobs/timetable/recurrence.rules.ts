@@ -109,6 +109,12 @@ export function firstTwelveWeeks(timetable: Timetable, from: Date): PlannedSessi
   return firstWeeks(timetable, from, PLANNED_WEEKS);
 }
 
+/** A time by which the first twelve weeks of each are over, wherever in a week they begin. */
+export function plannedHorizon(timetables: Timetable[], from: Date): Date {
+  const latest = Math.max(from.getTime(), ...timetables.map(({ startsAt }) => startsAt.getTime()));
+  return new Date(latest + (PLANNED_WEEKS + 1) * 7 * DAY_MS);
+}
+
 /** The next of each of the week's sessions, which is enough to hold them against a usual week. */
 export function nextWeekOf(timetable: Timetable, from: Date): Interval[] {
   return firstWeeks(timetable, from, 1).sessions;

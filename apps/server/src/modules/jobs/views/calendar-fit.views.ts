@@ -29,7 +29,7 @@ export class CalendarFitViews {
     const [first, last] = [sessions.at(0), sessions.at(-1)];
     if (!first || !last) return { clashes: [], tightJourneys: [] };
     const [clashes, booked] = await Promise.all([
-      this.reservations.clashes(this.database, caregiverId, sessions),
+      this.reservations.clashesAhead(this.database, caregiverId, sessions),
       this.database.rows<Interval & Position>(
         sql`SELECT r.starts_at AS start, r.ends_at AS "end",
             coalesce((s.address -> 'lat')::float8, j.lat) AS lat,

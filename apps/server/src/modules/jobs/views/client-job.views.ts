@@ -11,7 +11,7 @@ import {
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { Repository } from 'typeorm';
 import { notBlocked, personJson } from '#modules/accounts';
-import { isBusy } from '#modules/availability';
+import { isBusy, overlap, ReservationsService } from '#modules/availability';
 import { summaryJson } from '#modules/caregivers';
 import { dependantListAt } from '#modules/families';
 import { addressJson } from '#modules/places';
@@ -48,7 +48,8 @@ export class ClientJobViews {
   constructor(
     @InjectRepository(Job) private readonly jobRepository: Repository<Job>,
     private readonly database: DatabaseService,
-    private readonly clock: Clock
+    private readonly clock: Clock,
+    private readonly reservations: ReservationsService
   ) {}
 
   async list(
@@ -105,13 +106,15 @@ export class ClientJobViews {
     if (!job) throw Refusal.notFound('job');
     const wanted = job.status === 'open' ? firstTwelveWeeks(job, this.clock.now()).sessions : [];
     const after = byId.read(cursor);
-    const applicants = await this.database.rows<Applicant>(
+    const rows = await this.database.rows<
+      Applicant & { caregiverId: string; busy: boolean[] | null }
+    >(
       sql`SELECT a.*, ${summaryJson} AS caregiver,
           metres_between(c.lat, c.lng, ${job.areaLat}, ${job.areaLng}) AS distance_m,
-          (SELECT sum((NOT ${APPLICANT_IS_BUSY})::int)::int FROM unnest(
+          (SELECT array_agg(${APPLICANT_IS_BUSY} ORDER BY position) FROM unnest(
             ${wanted.map(({ start }) => start)}::timestamptz[],
             ${wanted.map(({ end }) => end)}::timestamptz[]
-          ) wanted (starts_at, ends_at)) AS free_sessions
+          ) WITH ORDINALITY wanted (starts_at, ends_at, position)) AS busy
         FROM applications a
         JOIN caregivers c ON c.id = a.caregiver_id
         JOIN users u ON u.id = c.id
@@ -120,6 +123,15 @@ export class ClientJobViews {
         ORDER BY a.id LIMIT ${limit + 1}`,
       { prepared: true }
     );
+    const caregiverIds = rows.map(({ caregiverId }) => caregiverId);
+    const promised = await this.reservations.promisedTimes(this.database, caregiverIds, wanted);
+    const applicants = rows.map(({ busy, ...applicant }) => {
+      const theirs = promised.filter(({ caregiverId }) => caregiverId === applicant.caregiverId);
+      const free = wanted.filter(
+        (session, index) => !busy?.[index] && !theirs.some((time) => overlap(time, session))
+      );
+      return { ...applicant, freeSessions: busy && free.length };
+    });
     return byId.page(applicants, limit, (applicant) => applicant.id);
   }
 }

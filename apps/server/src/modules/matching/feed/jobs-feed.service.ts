@@ -5,7 +5,7 @@ import { MAX } from 'uuid';
 import { z } from 'zod';
 import { ReservationsService } from '#modules/availability';
 import { isVerifiedFor } from '#modules/caregivers';
-import { jobSummaryAt, type Timetable } from '#modules/jobs';
+import { jobSummaryAt, plannedHorizon, type Timetable } from '#modules/jobs';
 import { Clock, Cursor, DatabaseService } from '#platform';
 import { blockedWith } from '../search/criteria.sql';
 import { fitOf, sessionsToFit } from './fit.rules';
@@ -112,12 +112,16 @@ export class JobsFeedService {
 
   private async withFit(caregiverId: string, jobs: FeedRow[]): Promise<FeedJob[]> {
     const now = this.clock.now();
-    const repeats = jobs.some(({ weekdays }) => weekdays);
-    const busy = repeats ? await this.reservations.busyTimes(this.database, caregiverId, now) : [];
+    const weekly = jobs.filter(({ weekdays }) => weekdays);
+    const before = plannedHorizon(weekly, now);
+    const busy =
+      weekly.length > 0
+        ? await this.reservations.busyTimes(this.database, caregiverId, now, before)
+        : [];
     const sessions = jobs.flatMap((job) =>
       sessionsToFit(job, now, busy).map((session) => ({ ...session, job }))
     );
-    const clashes = await this.reservations.clashes(this.database, caregiverId, sessions);
+    const clashes = await this.reservations.clashesAhead(this.database, caregiverId, sessions);
     return jobs.map((job) => ({
       ...job,
       fit: fitOf(
