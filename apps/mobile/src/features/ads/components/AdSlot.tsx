@@ -4,7 +4,6 @@ import { Card, Icon, IconButton, Picture, Pill, Row, Text, toast } from '@/compo
 import { useStack } from '@/navigation';
 import { useBrowser } from '@/services';
 import { useRunningAds } from '@/services/api/endpoints/ads';
-import { TOUCH_TARGET } from '@/theme';
 
 /** Each launch starts at a different ad, so that all of them get the first place in turn. */
 const FIRST_TURN = Math.floor(Math.random() * 1000);
@@ -36,7 +35,8 @@ export function AdSlot({ place = 0 }: { place?: number }): ReactElement | null {
         <IconButton
           icon="flag-outline"
           label="Report this ad"
-          colour="caption"
+          colour="onHero"
+          fill="scrim"
           onPress={() => navigation.navigate('Report', { kind: 'ad', subjectId: ad.id })}
         />
       </View>
@@ -47,11 +47,6 @@ export function AdSlot({ place = 0 }: { place?: number }): ReactElement | null {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   picture: { width: '100%', aspectRatio: 3 },
-  caption: {
-    minHeight: TOUCH_TARGET,
-    paddingVertical: 10,
-    paddingLeft: 12,
-    paddingRight: TOUCH_TARGET + 4,
-  },
-  report: { position: 'absolute', right: 2, bottom: 1 },
+  caption: { paddingVertical: 10, paddingHorizontal: 12 },
+  report: { position: 'absolute', top: 6, right: 6 },
 });
