@@ -4,16 +4,9 @@ import {
   type EmergencyContactDetails,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import {
-  Button,
-  confirm,
-  Sheet,
-  SubmitButton,
-  TextField,
-  toast,
-  useSchemaForm,
-} from '@/components';
+import { Sheet, SubmitButton, TextField, useSchemaForm } from '@/components';
 import { useAddContact, useEditContact, useRemoveContact } from '@/services/api/endpoints/family';
+import { RemoveButton } from './RemoveButton';
 
 interface Props {
   /** The one to edit. Without it, the sheet adds one. */
@@ -24,7 +17,7 @@ interface Props {
 export function ContactSheet({ contact, onClose }: Props): ReactElement {
   const adding = useAddContact();
   const editing = useEditContact();
-  const removing = useRemoveContact();
+  const removal = useRemoveContact();
   const form = useSchemaForm(emergencyContactInput, {
     defaultValues: contact ?? { name: '', relationship: '', phone: '' },
     askBeforeLeaving: false,
@@ -36,17 +29,6 @@ export function ContactSheet({ contact, onClose }: Props): ReactElement {
       onClose();
     },
   });
-
-  async function remove({ id, name }: EmergencyContactDetails): Promise<void> {
-    const question = {
-      title: `Remove ${name}?`,
-      message: 'Caregivers will no longer see this number.',
-      confirmLabel: 'Remove',
-      destructive: true,
-    };
-    if (await confirm(question))
-      await removing.mutateAsync({ params: { id } }).then(onClose, toast.error);
-  }
 
   return (
     <Sheet
@@ -71,12 +53,12 @@ export function ContactSheet({ contact, onClose }: Props): ReactElement {
         inputMode="tel"
       />
       {contact && (
-        <Button
-          variant="danger"
-          compact
+        <RemoveButton
           label="Remove contact"
-          busy={removing.isPending}
-          onPress={() => remove(contact)}
+          subject={contact}
+          consequence="Caregivers will no longer see this number."
+          removal={removal}
+          onRemoved={onClose}
         />
       )}
     </Sheet>

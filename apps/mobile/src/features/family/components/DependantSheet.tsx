@@ -8,16 +8,7 @@ import {
   type DependantKind,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import {
-  Button,
-  ChoiceField,
-  confirm,
-  Sheet,
-  SubmitButton,
-  TextField,
-  toast,
-  useSchemaForm,
-} from '@/components';
+import { ChoiceField, Sheet, SubmitButton, TextField, useSchemaForm } from '@/components';
 import {
   useAddDependant,
   useEditDependant,
@@ -25,6 +16,7 @@ import {
 } from '@/services/api/endpoints/family';
 import { AgeField } from './AgeField';
 import { CareDetailFields, NO_CARE_DETAILS } from './CareDetailFields';
+import { RemoveButton } from './RemoveButton';
 
 const KINDS = DEPENDANT_KINDS.map((value) => ({ value, label: dependantKindNames[value] }));
 
@@ -64,16 +56,6 @@ export function DependantSheet({
     },
   });
 
-  async function remove({ id, name }: DependantDetails): Promise<void> {
-    const isSure = await confirm({
-      title: `Remove ${name}?`,
-      message: 'Their details and notes are deleted.',
-      confirmLabel: 'Remove',
-      destructive: true,
-    });
-    if (isSure) await removal.mutateAsync({ params: { id } }).then(onClose, toast.error);
-  }
-
   return (
     <Sheet
       visible
@@ -103,12 +85,12 @@ export function DependantSheet({
         limit={DEPENDANT_NOTES_LENGTH}
       />
       {dependant && (
-        <Button
-          variant="danger"
-          compact
+        <RemoveButton
           label="Remove from my family"
-          busy={removal.isPending}
-          onPress={() => remove(dependant)}
+          subject={dependant}
+          consequence="Their details and notes are deleted."
+          removal={removal}
+          onRemoved={onClose}
         />
       )}
     </Sheet>
