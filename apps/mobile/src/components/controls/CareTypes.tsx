@@ -35,7 +35,7 @@ export function CareTypePicker(props: Chooses<CareType>): ReactElement {
   const twoAcross = {
     flexGrow: 1,
     flexBasis: '40%',
-    minWidth: 52 + 82 * fontScale,
+    minWidth: 62 + 82 * fontScale,
     padding: 9,
   } as const;
   return (
