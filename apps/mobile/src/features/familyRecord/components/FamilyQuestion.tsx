@@ -5,7 +5,7 @@ import {
   type FamilyTag,
   type OpenFamilyQuestion,
 } from '@tendnest/shared';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   Button,
   Card,
@@ -25,6 +25,7 @@ import {
   useFamilyQuestions,
   useSkipFamilyQuestion,
 } from '@/services/api/endpoints/familyRecords';
+import { useAnswerDrafts, type AnswerDraft } from '../store';
 
 const QUESTION = 'Would you work here again?';
 const ANSWERS = [
@@ -38,10 +39,16 @@ function QuestionCard({ id, family, start, timeZone }: OpenFamilyQuestion): Reac
   const now = useNow();
   const answering = useAnswerFamilyQuestion();
   const skipping = useSkipFamilyQuestion();
-  const [wouldReturn, setWouldReturn] = useState<boolean>();
-  const [tags, setTags] = useState<FamilyTag[]>([]);
+  const draft = useAnswerDrafts((drafts) => drafts[id]);
   const params = { id };
-  const thank = (): void => toast.success('Thank you. Your answer stays private.');
+  const keep = (answer: AnswerDraft): void => useAnswerDrafts.setState({ [id]: answer });
+  const forget = (): void => useAnswerDrafts.setState({ [id]: undefined });
+
+  function thank(): void {
+    forget();
+    toast.success('Thank you. Your answer stays private.');
+  }
+
   return (
     <Card>
       <Row align="flex-start">
@@ -53,15 +60,15 @@ function QuestionCard({ id, family, start, timeZone }: OpenFamilyQuestion): Reac
           icon="close"
           colour="caption"
           label="Skip this question"
-          onPress={() => skipping.mutateAsync({ params }).catch(toast.error)}
+          onPress={() => skipping.mutateAsync({ params }).then(forget, toast.error)}
         />
       </Row>
       <Row justify="space-between" wrap>
         <Chips<boolean>
           label={QUESTION}
           options={ANSWERS}
-          value={wouldReturn}
-          onChange={setWouldReturn}
+          value={draft?.wouldReturn}
+          onChange={(wouldReturn) => keep({ wouldReturn, tags: draft?.tags ?? [] })}
         />
         <Button
           variant="quiet"
@@ -72,25 +79,21 @@ function QuestionCard({ id, family, start, timeZone }: OpenFamilyQuestion): Reac
           }
         />
       </Row>
-      {wouldReturn !== undefined && (
+      {draft && (
         <>
           <Labelled label="What was true? (optional)">
             <Chips<FamilyTag>
               multiple
               label="What was true?"
               options={TAGS}
-              value={tags}
-              onChange={setTags}
+              value={draft.tags}
+              onChange={(tags) => keep({ ...draft, tags })}
             />
           </Labelled>
           <Button
             compact
             label="Send my answer"
-            onPress={() =>
-              answering
-                .mutateAsync({ params, body: { wouldReturn, tags } })
-                .then(thank, toast.error)
-            }
+            onPress={() => answering.mutateAsync({ params, body: draft }).then(thank, toast.error)}
           />
         </>
       )}
