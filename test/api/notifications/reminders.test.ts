@@ -2,7 +2,7 @@ import * as cast from '@tendnest/dev/cast';
 import { alertRoutes, DAY_MS, HOUR_MS } from '@tendnest/shared';
 import { beforeEach, expect, test } from 'vitest';
 import { atHour, reachablePair } from '../../support/alerts';
-import { hoursAhead, newPair, noticesOf } from '../../support/bookings';
+import { hoursAhead, newPair, noticesOf, sessionsOf } from '../../support/bookings';
 import { stackForFile } from '../../support/stack';
 
 const stack = await stackForFile();
@@ -25,6 +25,22 @@ test('a run of days is reminded of only before its first', async () => {
   expect(await remindedAt(caregiver)).toEqual(
     [thursday, sunday].flatMap((start) => hoursBefore(start, 25, 1))
   );
+});
+
+test('a day that is moved within a run is reminded of at its new time', async () => {
+  const { client, caregiver } = await newPair(stack);
+  await cast.bookSession(client, caregiver, {
+    start: '2027-03-10T09:00',
+    recurrence: { weekdays: [3, 4, 5], until: '2027-03-12' },
+  });
+  const [wednesday, thursday] = await sessionsOf(client);
+  await cast.agreeChange(client, caregiver, thursday, { start: '2027-03-11T07:00' });
+  await stack.travelTo('2027-03-13T00:00Z');
+  expect((await remindedAt(caregiver)).sort()).toEqual(
+    [wednesday.start, '2027-03-11T12:00Z'].flatMap((start) => hoursBefore(start, 25, 1)).sort()
+  );
+  // Past the change of clocks.
+  await stack.travelTo('2027-03-15T00:00Z');
 });
 
 test('both are mailed a day ahead, and the caregiver is texted an hour ahead, however early', async () => {

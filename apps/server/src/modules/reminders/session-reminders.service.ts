@@ -11,6 +11,8 @@ import { SessionReminder } from './session-reminder.entity';
 const ROUTINE_GAP_MS = 36 * HOUR_MS;
 
 const keyOf = ({ id }: CareSession): string => `reminder:${id}`;
+const movedMs = ({ startsAt, movedFrom }: CareSession): number =>
+  startsAt.getTime() - (movedFrom ?? startsAt).getTime();
 
 /** Reminds both sides a day ahead, and the caregiver an hour ahead. */
 @Injectable()
@@ -43,12 +45,15 @@ export class SessionRemindersService implements OnModuleInit {
     else await tx.manager.delete(SessionReminder, id);
   }
 
-  private isRoutine(tx: Tx, { bookingId, startsAt }: CareSession): Promise<boolean> {
-    return tx.manager.existsBy(CareSession, {
+  /** A session that was moved breaks the routine, unless one just before it moved as far. */
+  private async isRoutine(tx: Tx, session: CareSession): Promise<boolean> {
+    const { bookingId, startsAt } = session;
+    const justBefore = await tx.manager.findBy(CareSession, {
       bookingId,
       startsAt: And(MoreThan(shifted(startsAt, -ROUTINE_GAP_MS)), LessThan(startsAt)),
       status: Not('cancelled'),
     });
+    return justBefore.some((earlier) => [0, movedMs(earlier)].includes(movedMs(session)));
   }
 
   private remind(tx: Tx, session: CareSession, ahead: 'day' | 'hour'): Promise<void> {
