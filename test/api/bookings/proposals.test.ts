@@ -39,6 +39,20 @@ const elsewhere = ({ address }, street) => ({
   street,
 });
 
+test('a change that leaves too little time to travel warns the caregiver alone', async () => {
+  const { client, caregiver, session } = await booked(stack, { hours: 60 });
+  await bookSession(await newClient(stack), caregiver, { start: minutesAfter(session.end, 60) });
+  const address = elsewhere(client, '4 Far Lane');
+  const journeysFor = async (member, change) =>
+    (await read(member, await proposeChange(client, session, change))).effect.tightJourneys;
+  expect(await journeysFor(caregiver, { address, durationMin: 240 })).toMatchObject([
+    { other: 'after', gapMin: 0, travelMin: 10 },
+  ]);
+  expect(await journeysFor(client, { address, durationMin: 240 })).toEqual([]);
+  const justBeforeItself = { address, start: minutesAfter(session.start, -180) };
+  expect(await journeysFor(caregiver, justBeforeItself)).toEqual([]);
+});
+
 test('nothing changes until acceptance, which holds the new price before it releases the old', async () => {
   const { client, caregiver, session } = await booked(stack, { hours: 30 });
   const proposal = await proposeChange(caregiver, session, { durationMin: 240, rate: '22,50' });

@@ -29,6 +29,7 @@ export { IconButton } from './controls/IconButton';
 export { Column, Divider, Row } from './layout/Layout';
 export { Logo } from './display/Logo';
 export { Notice } from './feedback/Notice';
+export { TravelWarning } from './feedback/TravelWarning';
 export { Outcome } from './feedback/Outcome';
 export { Layer, ModalLayer } from './overlays/Layer';
 export { Sheet } from './overlays/Sheet';

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { memberSideField } from '../accounts';
 import { HOUR_MS, hourlyRateField, moneyField, personSchema, signedMoneyField } from '../basics';
 import { dayField, defineRoute, EITHER_SIDE, idField, idParams, instantField } from '../contract';
+import { calendarFitSchema } from '../jobs/applications';
 import { jobTimeField, sessionMinutesField } from '../jobs/timing';
 import { paymentOutcomeSchema } from '../payments';
 import { addressSchema } from '../places';
@@ -49,6 +50,8 @@ export const changeEffectSchema = z.object({
   heldNow: moneyField,
   /** What cancelling costs from then on, for a session that the client moves from inside 24 hours. */
   keptLateFee: moneyField.nullable(),
+  /** Empty for a client, since it tells of the caregiver's other families. */
+  tightJourneys: calendarFitSchema.shape.tightJourneys,
 });
 export type ChangeEffect = z.input<typeof changeEffectSchema>;
 

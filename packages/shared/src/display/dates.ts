@@ -155,3 +155,12 @@ export function relativeTimeText(moment: Moment, now = new Date()): string {
   if (gap < DAY_MS) return directed(`${Math.floor(gap / HOUR_MS)} h`);
   return directed(countText(Math.floor(gap / DAY_MS), 'day'));
 }
+
+const DAYS_NAMED = 5;
+
+/** "Fri, Mar 12; Fri, Mar 19", and "and 7 more" after the first few. */
+export function daysText(times: { start: string }[], timeZone: string | undefined): string {
+  const days = [...new Set(times.map(({ start }) => dayText(start, timeZone)))];
+  const more = days.length > DAYS_NAMED ? ` and ${days.length - DAYS_NAMED} more` : '';
+  return days.slice(0, DAYS_NAMED).join('; ') + more;
+}

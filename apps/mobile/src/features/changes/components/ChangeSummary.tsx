@@ -8,7 +8,7 @@ import {
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Divider, Fact, Notice, Text, ValueRow } from '@/components';
+import { Column, Divider, Fact, Notice, Text, TravelWarning, ValueRow } from '@/components';
 import { useMe, useMoney } from '@/services';
 import { addressText, differenceText, isSameAddress, timesText } from '../changeWords';
 
@@ -90,6 +90,7 @@ export function ChangeSummary({ effect }: { effect: ChangeEffect }): ReactElemen
           {`A session that you move with under ${hoursText(FREE_CANCELLATION_MS)}' notice costs half to cancel, however far off its new time is.`}
         </Notice>
       )}
+      <TravelWarning journeys={effect.tightJourneys} timeZone={timeZone} />
     </Column>
   );
 }

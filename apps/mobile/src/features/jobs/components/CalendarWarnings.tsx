@@ -1,7 +1,6 @@
-import { distanceText, durationText, type CalendarFit } from '@tendnest/shared';
+import { daysText, type CalendarFit } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Notice } from '@/components';
-import { daysText } from './SessionDates';
+import { Notice, TravelWarning } from '@/components';
 
 export type WarnedOffer = Partial<CalendarFit> & { timeZone: string };
 
@@ -10,20 +9,9 @@ const CLASHES = [
   { reason: 'booked', title: 'You have another session then' },
 ] as const;
 
-function journeyText({
-  other,
-  distanceM,
-  gapMin,
-  travelMin,
-}: CalendarFit['tightJourneys'][number]): string {
-  const gap = gapMin === 0 ? 'no time' : durationText(gapMin);
-  return `Your session ${other} this one is about ${distanceText(distanceM)} away. You'd have ${gap} for a journey of about ${durationText(travelMin)}`;
-}
-
 /** What in a caregiver's own calendar stands in the way of a job. */
 export function CalendarWarnings({ offer }: { offer: WarnedOffer }): ReactElement {
   const { clashes = [], tightJourneys = [], timeZone } = offer;
-  const [tight, ...alsoTight] = tightJourneys;
   return (
     <>
       {CLASHES.map(({ reason, title }) => {
@@ -36,12 +24,7 @@ export function CalendarWarnings({ offer }: { offer: WarnedOffer }): ReactElemen
           )
         );
       })}
-      {tight && (
-        <Notice tone="warning" icon="car" title="You may not get there in time">
-          {`${journeyText(tight)} on ${daysText([tight], timeZone)}.`}
-          {alsoTight.length > 0 && ` It is also tight on ${daysText(alsoTight, timeZone)}.`}
-        </Notice>
-      )}
+      <TravelWarning journeys={tightJourneys} timeZone={timeZone} />
     </>
   );
 }

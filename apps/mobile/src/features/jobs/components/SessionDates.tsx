@@ -1,4 +1,11 @@
-import { countText, dayText, PLANNED_WEEKS, timeRangeText, type JobQuote } from '@tendnest/shared';
+import {
+  countText,
+  daysText,
+  dayText,
+  PLANNED_WEEKS,
+  timeRangeText,
+  type JobQuote,
+} from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { Column, FirstFew, Notice, Row, Text } from '@/components';
 
@@ -32,15 +39,6 @@ export function SessionDates<Session extends { start: string; end: string }>({
       ))}
     </FirstFew>
   );
-}
-
-const DAYS_NAMED = 5;
-
-/** "Fri, Mar 12; Fri, Mar 19", and "and 7 more" after the first few. */
-export function daysText(times: { start: string }[], timeZone: string | undefined): string {
-  const days = [...new Set(times.map(({ start }) => dayText(start, timeZone)))];
-  const more = days.length > DAYS_NAMED ? ` and ${days.length - DAYS_NAMED} more` : '';
-  return days.slice(0, DAYS_NAMED).join('; ') + more;
 }
 
 /** The times of a job that its caregiver does not cover. */

@@ -33,7 +33,7 @@ export function Household({ session }: { session: SessionDetail }): ReactElement
       {!careSheetLeads(role, session) && <CareSheet household={session.household} />}
       <Section title="Address">
         <Card>
-          <PlaceMap position={address} label={`Map of ${address.street}`} />
+          <PlaceMap position={address} label={address.street} />
           <Row justify="space-between" wrap>
             <Column gap={0} style={{ flexShrink: 1 }}>
               <Text variant="strong" selectable>

@@ -65,6 +65,11 @@ export const isDifferent = ({ before, after }: Revision): boolean =>
 export const isMoved = ({ before, after }: Revision): boolean =>
   before.start.getTime() !== after.start.getTime();
 
+export const changesJourney = ({ before, after }: Revision): boolean =>
+  (['start', 'end', 'address'] as const).some(
+    (term) => !isDeepStrictEqual(before[term], after[term])
+  );
+
 /** Counted from the asking, when the client was told, so that a slow answer costs them nothing. */
 export function isMovedLate({ proposedBy, createdAt }: Change, revision: Revision): boolean {
   const { session } = revision;

@@ -11,6 +11,7 @@ import {
 import sql, { empty } from 'sql-template-tag';
 import type { z } from 'zod';
 import { personJson } from '#modules/accounts';
+import { CalendarFitViews } from '#modules/jobs';
 import { ChargeChangesService } from '#modules/payments';
 import { addressJson } from '#modules/places';
 import { Clock, DatabaseService, type Caller, type Reply } from '#platform';
@@ -18,6 +19,7 @@ import { lateCancellationCost } from '../cancellations/cancellation.rules';
 import { BookingLifecycleService } from '../lifecycle/booking-lifecycle.service';
 import { sessionAddress, sessionDay } from '../sessions/session.sql';
 import {
+  changesJourney,
   chargeChangesOf,
   isChangeable,
   isDifferent,
@@ -49,6 +51,7 @@ export class ProposalViews {
     private readonly bookings: BookingLifecycleService,
     private readonly proposals: ProposalsService,
     private readonly changes: SessionChangesService,
+    private readonly calendar: CalendarFitViews,
     private readonly charges: ChargeChangesService
   ) {}
 
@@ -61,7 +64,10 @@ export class ProposalViews {
     const session = await this.bookings.findSession(database, member, sessionId);
     const now = this.clock.now();
     const plan = await this.proposals.draft(database, { member, session, now }, asked);
-    const [effect, replaced] = await Promise.all([this.effectOf(plan), replacedBy(database, plan)]);
+    const [effect, replaced] = await Promise.all([
+      this.effectOf(member, plan),
+      replacedBy(database, plan),
+    ]);
     return { ...effect, replaces: replaced.length };
   }
 
@@ -74,7 +80,7 @@ export class ProposalViews {
     const plan = isLive ? await this.changes.plan(database, session, proposal) : null;
     return {
       ...proposal,
-      effect: plan && (await this.effectOf(plan)),
+      effect: plan && (await this.effectOf(member, plan)),
       payment: paymentSeenBy(member, proposal),
     };
   }
@@ -103,11 +109,20 @@ export class ProposalViews {
     return { items };
   }
 
-  private async effectOf(plan: ChangePlan): Promise<z.output<typeof changeEffectSchema>> {
+  private async effectOf(
+    { role }: Member,
+    plan: ChangePlan
+  ): Promise<z.output<typeof changeEffectSchema>> {
     const { change, booking, job, revisions } = plan;
     const [named] = revisions;
     const now = this.clock.now();
-    const held = await this.charges.needingHolds(this.database, chargeChangesOf(plan), now);
+    const moved = revisions
+      .filter(changesJourney)
+      .map(({ session, after }) => ({ ...after, ...after.address, id: session.id }));
+    const [held, tightJourneys] = await Promise.all([
+      this.charges.needingHolds(this.database, chargeChangesOf(plan), now),
+      role === 'caregiver' ? this.calendar.tightIfMoved(booking.caregiverId, moved) : [],
+    ]);
     const differenceIn = (figureOf: (terms: Terms) => number): number =>
       sum(revisions.map(({ before, after }) => figureOf(after) - figureOf(before)));
     return {
@@ -120,6 +135,7 @@ export class ProposalViews {
       difference: differenceIn(({ amount }) => amount),
       caregiverDifference: differenceIn(earnedOn),
       heldNow: sum(held.map(({ amount }) => amount)),
+      tightJourneys,
       keptLateFee: isMovedLate(change, named) ? lateCancellationCost(named.after.amount) : null,
     };
   }

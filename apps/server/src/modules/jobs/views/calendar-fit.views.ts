@@ -1,17 +1,14 @@
 import { Injectable } from '@nestjs/common';
-import {
-  DAY_MS,
-  shifted,
-  type calendarFitSchema,
-  type Interval,
-  type Position,
-} from '@tendnest/shared';
+import { DAY_MS, type calendarFitSchema, type Interval, type Position } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import type { z } from 'zod';
 import { ReservationsService } from '#modules/availability';
 import { DatabaseService } from '#platform';
 import type { Job } from '../job.entity';
 import { tightJourneys } from '../timetable/journeys.rules';
+
+type Fit = z.output<typeof calendarFitSchema>;
+type Visit = Interval & Position & { id: string };
 
 @Injectable()
 export class CalendarFitViews {
@@ -25,25 +22,11 @@ export class CalendarFitViews {
     caregiverId: string,
     { areaLat, areaLng }: Pick<Job, 'areaLat' | 'areaLng'>,
     sessions: Interval[]
-  ): Promise<z.output<typeof calendarFitSchema>> {
-    const [first, last] = [sessions.at(0), sessions.at(-1)];
-    if (!first || !last) return { clashes: [], tightJourneys: [] };
+  ): Promise<Fit> {
+    if (sessions.length === 0) return { clashes: [], tightJourneys: [] };
     const [clashes, booked] = await Promise.all([
       this.reservations.clashesAhead(this.database, caregiverId, sessions),
-      this.database.rows<Interval & Position>(
-        sql`SELECT r.starts_at AS start, r.ends_at AS "end",
-            coalesce((s.address -> 'lat')::float8, j.lat) AS lat,
-            coalesce((s.address -> 'lng')::float8, j.lng) AS lng
-          FROM reserved_time r
-          JOIN sessions s ON s.id = r.session_id
-          JOIN bookings b ON b.id = s.booking_id
-          JOIN jobs j ON j.id = b.job_id
-          WHERE r.caregiver_id = ${caregiverId} AND b.status = 'confirmed'
-            AND r.ends_at > ${shifted(first.start, -DAY_MS)}
-            AND r.starts_at < ${shifted(last.end, DAY_MS)}
-          ORDER BY r.starts_at`,
-        { prepared: true }
-      ),
+      this.bookedAround(caregiverId, sessions),
     ]);
     const lost = new Set(
       clashes.filter(({ reason }) => reason !== 'outside_week').map(({ start }) => start)
@@ -51,5 +34,33 @@ export class CalendarFitViews {
     const possible = sessions.filter(({ start }) => !lost.has(start));
     const area = { lat: areaLat, lng: areaLng };
     return { clashes, tightJourneys: tightJourneys(possible, area, booked) };
+  }
+
+  /** Which booked sessions could not be reached in time, were they at these times and places. */
+  async tightIfMoved(caregiverId: string, moved: Visit[]): Promise<Fit['tightJourneys']> {
+    if (moved.length === 0) return [];
+    const movedIds = new Set(moved.map(({ id }) => id));
+    const booked = await this.bookedAround(caregiverId, moved);
+    const staying = booked.filter(({ id }) => !movedIds.has(id));
+    return moved.flatMap((visit) => tightJourneys([visit], visit, staying));
+  }
+
+  private bookedAround(caregiverId: string, sessions: Interval[]): Promise<Visit[]> {
+    const from = new Date(Math.min(...sessions.map(({ start }) => start.getTime())) - DAY_MS);
+    const until = new Date(Math.max(...sessions.map(({ end }) => end.getTime())) + DAY_MS);
+    return this.database.rows<Visit>(
+      sql`SELECT s.id, r.starts_at AS start, r.ends_at AS "end",
+            coalesce((s.address -> 'lat')::float8, j.lat) AS lat,
+            coalesce((s.address -> 'lng')::float8, j.lng) AS lng
+          FROM reserved_time r
+          JOIN sessions s ON s.id = r.session_id
+          JOIN bookings b ON b.id = s.booking_id
+          JOIN jobs j ON j.id = b.job_id
+          WHERE r.caregiver_id = ${caregiverId} AND b.status = 'confirmed'
+            AND r.ends_at > ${from}
+            AND r.starts_at < ${until}
+          ORDER BY r.starts_at`,
+      { prepared: true }
+    );
   }
 }
