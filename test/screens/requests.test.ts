@@ -1,5 +1,5 @@
 import { applyTo, postJob, requestBooking } from '@tendnest/dev/cast';
-import { jobRoutes } from '@tendnest/shared';
+import { familyRoutes, jobRoutes } from '@tendnest/shared';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fill, launchApp, phone, see, stack, tap } from '../support/app';
 import { parties } from '../support/parties';
@@ -30,6 +30,25 @@ test('the sheet takes her risen rate, marks her busy day, and can repeat weekly'
   await see('Withdraw your request?');
   await tap('Withdraw');
   await see('Your request is withdrawn');
+});
+
+test("rebooking starts from a relative's address, but not from a former home", async () => {
+  const { client, book } = await parties(stack);
+  await book(0, { ...FRIDAY, address: { ...client.address, street: '3 Orchard Row' } });
+  await launchApp(client);
+  await tap(/Rebook/);
+  await see(/^3 Orchard Row, Portland$/);
+
+  const mover = await parties(stack);
+  await mover.book(0, FRIDAY);
+  const { profile } = await mover.client.call(familyRoutes.mine);
+  await mover.client.call(familyRoutes.saveProfile, {
+    body: { ...profile, address: { ...profile.address, street: '9 Harbour View' } },
+  });
+  await launchApp(mover.client);
+  await tap(/Rebook/);
+  await see('9 Harbour View, Portland');
+  await see('Last time was at 14 Alder Lane, Portland.');
 });
 
 test('she names another rate, and the family pays it at Confirm & Pay', async () => {

@@ -49,6 +49,7 @@ import { visitReports } from './47-visit-reports';
 import { familyRecords } from './48-family-records';
 import { support } from './49-support';
 import { erasureIndexes } from './50-erasure-indexes';
+import { formerHomes } from './51-former-homes';
 
 export const migrations = [
   platform,
@@ -102,4 +103,5 @@ export const migrations = [
   familyRecords,
   support,
   erasureIndexes,
+  formerHomes,
 ];

@@ -65,6 +65,7 @@ export function firstRequest(
     ...need,
     careType,
     ...(stillHere.length > 0 && { dependantIds: stillHere }),
+    ...(lastTime?.awayFromHome && { address: lastTime.address }),
     ...(near && !lastTime && { address: undefined }),
     rate: rateToOffer(caregiver, careType),
     day: '',

@@ -33,7 +33,7 @@ function policyPage(title: string, sections: Record<string, string[]>): WebPage 
 export const PRIVACY_PAGE = policyPage('Privacy policy', {
   'What we store': [
     'Your name, email and mobile number, and your password in a form that cannot be read back.',
-    'For a family: your address, who needs care, care notes, emergency contacts and your jobs.',
+    'For a family: your address and former streets, who needs care, care notes, emergency contacts and your jobs.',
     'For a caregiver: your profile, photos, video, home area, availability, references and the documents that you send for checking.',
     'Bookings, visit reports, messages, reviews, reports, disputes and what you write to support.',
     "A caregiver's position at check-in and check-out. The app never reads a position in the background.",
