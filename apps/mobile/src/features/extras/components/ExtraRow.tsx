@@ -21,9 +21,10 @@ const GLYPHS = {
 interface Props {
   extra: SessionExtra;
   phase: ExtrasPhase;
+  isCharged?: boolean;
 }
 
-function Answers({ extra, phase }: Props): ReactElement {
+function Answers({ extra, phase, isCharged }: Props): ReactElement {
   const { role } = useMe();
   const { money } = useMoney();
   const approval = useApproveExtra();
@@ -31,10 +32,10 @@ function Answers({ extra, phase }: Props): ReactElement {
   const params = { id: extra.id };
   const isOwn = extra.askedBy === role;
   const no = isOwn ? 'Withdraw' : 'Decline';
-  const yes =
-    role === 'client'
-      ? `${phase === 'missed' ? 'Yes, pay' : 'Agree to'} ${money(extra.amount)}`
-      : `Stay ${durationText(extra.minutes ?? 0)} more`;
+  const price = money(extra.amount);
+  const confirmCare = isCharged ? 'Yes, it took place' : `Yes, pay ${price}`;
+  const clientsYes = phase === 'missed' ? confirmCare : `Agree to ${price}`;
+  const yes = role === 'client' ? clientsYes : `Stay ${durationText(extra.minutes ?? 0)} more`;
   return (
     <>
       <Button
@@ -62,7 +63,7 @@ function Answers({ extra, phase }: Props): ReactElement {
   );
 }
 
-export function ExtraRow({ extra, phase }: Props): ReactElement {
+export function ExtraRow({ extra, phase, isCharged }: Props): ReactElement {
   const { money } = useMoney();
   const [isViewing, setViewing] = useState(false);
   const { kind, note, photoUrl, status } = extra;
@@ -86,7 +87,7 @@ export function ExtraRow({ extra, phase }: Props): ReactElement {
           {photoUrl !== null && (
             <Button variant="quiet" compact label="See photo" onPress={() => setViewing(true)} />
           )}
-          {status === 'pending' && <Answers extra={extra} phase={phase} />}
+          {status === 'pending' && <Answers extra={extra} phase={phase} isCharged={isCharged} />}
         </Row>
       )}
       {isViewing && photoUrl !== null && (

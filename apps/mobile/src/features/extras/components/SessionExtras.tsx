@@ -49,7 +49,7 @@ export function SessionExtras({
     >
       <Card>
         {shown.map((extra) => (
-          <ExtraRow key={extra.id} extra={extra} phase={extras.phase} />
+          <ExtraRow key={extra.id} extra={extra} phase={extras.phase} isCharged={isCharged} />
         ))}
         {Actions && (
           <Actions key={sessionId} sessionId={sessionId} extras={extras} isCharged={isCharged} />
