@@ -5,6 +5,7 @@ import {
   completeSession,
   newOperator,
   readSession,
+  settleUp,
   setUpPayouts,
 } from '@tendnest/dev/cast';
 import { DAY_MS, moneyOperatorRoutes, sessionRoutes } from '@tendnest/shared';
@@ -26,6 +27,18 @@ test('a hold that is placed again is the one that the provider already has', asy
   await stack.settle();
   expect(statuses()).toEqual(['cancelled', 'requires_capture']);
   expect((await readSession(client, session)).secured).toBe(true);
+});
+
+test('a tip that is given again is the one that the provider already has', async () => {
+  const { client, finish, atProvider } = await parties(stack);
+  const session = await finish();
+  const rewind = await rewindPoint(stack);
+  await settleUp(client, session, { tip: '10.00' });
+  await rewind();
+  await settleUp(client, session, { tip: '10.00' });
+  await stack.settle();
+  expect(atProvider()).toMatchObject([{ captured: 6000 }, { captured: 1000, refunded: 0 }]);
+  expect((await readSession(client, session)).account.paid).toBe('70.00');
 });
 
 test('one that we have since released is replaced at once, and is no decline', async () => {

@@ -50,6 +50,7 @@ import { familyRecords } from './48-family-records';
 import { support } from './49-support';
 import { erasureIndexes } from './50-erasure-indexes';
 import { formerHomes } from './51-former-homes';
+import { lostPayments } from './52-lost-payments';
 
 export const migrations = [
   platform,
@@ -104,4 +105,5 @@ export const migrations = [
   support,
   erasureIndexes,
   formerHomes,
+  lostPayments,
 ];

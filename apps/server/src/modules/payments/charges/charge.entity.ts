@@ -55,6 +55,10 @@ export class Charge {
   @Column('integer', { nullable: true })
   dueAmount!: number | null;
 
+  /** How many payments for its session a restore has lost. Further charges avoid their ids. */
+  @Column('integer')
+  lostPayments!: number;
+
   @Column('boolean')
   disputed!: boolean;
 

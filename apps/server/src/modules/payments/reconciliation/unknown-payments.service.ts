@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { NotificationsService } from '#modules/notifications';
 import { CurrencyService, DatabaseService, type Tx } from '#platform';
 import { total } from '../charges/charge-plan.rules';
-import { operationId } from '../charges/charge-records';
+import { lockPayer, operationId } from '../charges/charge-records';
 import { Charge } from '../charges/charge.entity';
 import { lacksAmount } from '../charges/hold.rules';
 import { MoneyConcern } from '../concerns/money-concern.entity';
@@ -22,7 +22,7 @@ function outstanding(payment: ProviderPayment): number {
   return (capturedAmount || amount) - returned;
 }
 
-function standingOf(payment: ProviderPayment): string {
+function whereaboutsOf(payment: ProviderPayment): string {
   if (lacksAmount(payment))
     return "Part of this was taken, and only the processor's own dashboard says how much.";
   if (payment.state !== 'captured') return 'The money is held on the card.';
@@ -49,6 +49,10 @@ export class UnknownPaymentsService {
       const care = reference
         ? await tx.manager.findOneBy(Charge, { reference, position: 0 })
         : null;
+      if (care) {
+        await lockPayer(tx, care.payerId);
+        await tx.manager.increment(Charge, { id: care.id }, 'lostPayments', 1);
+      }
       await this.record(tx, holdId, { memberId: payerId, chargeId: care?.id ?? null }, payment);
       if (!payerId || isListed || care || payment.state !== 'held') return;
       await this.notifications.send(tx, [payerId], {
@@ -91,7 +95,7 @@ export class UnknownPaymentsService {
       chargeId: chargeId ?? undefined,
       providerId: toProviderId('hold', holdId),
       amount,
-      detail: `This is for an extra or a booking that was made after the backup. ${standingOf(payment)}`,
+      detail: `This is for an extra or a booking that was made after the backup. ${whereaboutsOf(payment)}`,
     });
   }
 }

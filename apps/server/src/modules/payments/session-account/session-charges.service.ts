@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { ChargeState, ChargeStatement } from '@tendnest/shared';
 import { In } from 'typeorm';
-import { newId, Refusal, type Queryable, type Tx } from '#platform';
+import { derivedId, Refusal, type Queryable, type Tx } from '#platform';
 import { cardOfOrder, chooseCard } from '../cards/choose-card';
 import { ChargeProcessorService } from '../charges/charge-processor.service';
 import {
@@ -47,9 +47,10 @@ export class SessionChargesService {
   /** Collects these items in one payment, on the booking's card and at the session's fee rate. */
   async add(tx: Tx, reference: string, endsAt: Date, items: PriceItem[]): Promise<void> {
     const earlier = await lockChargesOfSession(tx, reference);
-    const [{ orderId, payerId, payeeId, careType, timeZone, startsAt, feePercent }] = earlier;
+    const [care] = earlier;
+    const { orderId, payerId, payeeId, careType, timeZone, startsAt, feePercent } = care;
     const position = earlier.length;
-    const id = newId();
+    const id = derivedId(care.id, `charge ${position} ${care.lostPayments}`);
     const amount = sumOf(items);
     const terms = { orderId, payerId, payeeId, careType, timeZone, startsAt, endsAt, feePercent };
     await tx.manager.insert(Charge, { ...terms, id, reference, position, items, amount });
