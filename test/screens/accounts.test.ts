@@ -119,11 +119,13 @@ test("the operator's terms, privacy policy and support open from sign-up and fro
   const pages = ['https://tendnest.example/terms', 'https://tendnest.example/privacy'];
   await launchApp();
   await tap('Create an account');
+  await phone.hasSaved(pages[0]);
   await tap('Terms of use');
   await tap('Privacy policy');
   expect(phone.openedLinks).toEqual(pages);
 
   await launchApp(await cast.newClient(stack), { screen: 'Settings' });
+  await phone.hasSaved(pages[0]);
   for (const link of ['Terms of use', 'Privacy policy', 'Contact support']) await tap(link);
   expect(phone.openedLinks).toEqual([...pages, 'mailto:help@tendnest.example']);
 });

@@ -87,8 +87,10 @@ test('a payment that gets no reply is checked before it can be tried again', asy
   await stack.restart(async () => {
     await tap('Hold $60.00 and confirm');
     await see('Check again');
+    await see('No connection');
     await seeNo('Hold $60.00 and confirm');
   });
+  await seeNo('No connection');
   await tap('Check again');
   await tap('Hold $60.00 and confirm');
   await see('Booking confirmed');

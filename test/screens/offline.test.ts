@@ -142,7 +142,7 @@ describe("a family's private details", () => {
       await stack.advance(hours * HOUR_MS);
       await phone.setDevice({ foreground: true });
     }
-    await returnAfter(9);
+    await returnAfter(9.25);
     await see('Last updated 9 h ago');
     await see('14 Alder Lane');
     await returnAfter(2);

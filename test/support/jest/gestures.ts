@@ -12,7 +12,19 @@ function withScreenText(error) {
 
 /** Retries a check until it passes. A failure lists the words on screen. */
 export function eventually(check) {
-  return waitFor(check, { onTimeout: withScreenText });
+  let last = { restUntil: 0 };
+  // Searching a screen is slow, and the app and server share this thread, so it rests between tries.
+  function checkIfRested() {
+    const began = performance.now();
+    if (began < last.restUntil) throw last.error;
+    try {
+      return check();
+    } catch (error) {
+      last = { error, restUntil: began + 3 * (performance.now() - began) };
+      throw error;
+    }
+  }
+  return waitFor(checkIfRested, { interval: 20, onTimeout: withScreenText });
 }
 
 /** A string is a control's whole name. Of several, the last is the one on top. */
