@@ -9,11 +9,11 @@ const stack = await stackForFile();
 const browser = await browserForFile(stack);
 
 test('a new parent hires a weekday nanny, and then a sitter at the last minute', async () => {
-  const [nanny, sitter, parent] = await Promise.all([
+  const [nanny, sitter] = await Promise.all([
     joinAsCaregiver(browser, { name: 'Maya Okafor', email: 'maya@example.com' }),
     joinAsCaregiver(browser, { name: 'Tom Brennan', email: 'tom@example.com' }),
-    joinAsParent(browser, DANA, 'Nanny'),
   ]);
+  const parent = await joinAsParent(browser, DANA, 'Nanny');
 
   // The first day is all that the invitation has to be told.
   await parent.tap('Browse');

@@ -1,8 +1,16 @@
 import { samplePhoto, sampleVideo } from '@tendnest/dev/samples';
+import { TEST_BANK_ACCOUNTS } from '@tendnest/dev/sandbox';
+import { DAY_MS } from '@tendnest/shared';
 import { expect, test } from 'vitest';
 import { browserForFile } from '../support/browser';
 import { stackForFile } from '../support/stack';
-import { addFirstCard, booksOf, joinAsCaregiver, joinAsParent } from '../support/walks';
+import {
+  addFirstCard,
+  booksOf,
+  enterAccount,
+  joinAsCaregiver,
+  joinAsParent,
+} from '../support/walks';
 
 const MAYA = { name: 'Maya Okafor', email: 'maya@example.com' };
 const DANA = { name: 'Dana Whitlock', email: 'dana@example.com' };
@@ -10,7 +18,13 @@ const DANA = { name: 'Dana Whitlock', email: 'dana@example.com' };
 const stack = await stackForFile();
 const browser = await browserForFile(stack);
 
-test('two new members find each other, book, pay and review', async () => {
+const received = () =>
+  stack.sandbox.books.payouts
+    .all()
+    .filter(({ arrived }) => arrived)
+    .map(({ amount, recipient }) => `${amount} to ${recipient.last4}`);
+
+test('two new members find each other, book, pay and review, and again after a change of bank', async () => {
   const sitter = await joinAsCaregiver(browser, MAYA, {
     photos: [400, 200].map((height) => ({
       name: `${height}.png`,
@@ -78,6 +92,35 @@ test('two new members find each other, book, pay and review', async () => {
   await parent.tap('Post review');
   await parent.tap('Done');
   await parent.tap('View profile');
-  await parent.control('4.0 1 review').waitFor();
+  await parent.control('4.0 stars from 1 review').waitFor();
   await parent.see('Asleep by eight, and the kitchen was tidy.');
+
+  await sitter.go('Earnings');
+  await enterAccount(stack, sitter, 'Set up payouts', TEST_BANK_ACCOUNTS.works);
+  await stack.advance(2 * DAY_MS);
+  await sitter.control(/Mar 2 \$54.00 Paid/).waitFor();
+  expect(received()).toEqual(['5400 to 6789']);
+  await enterAccount(stack, sitter, 'Change bank account', TEST_BANK_ACCOUNTS.alsoWorks);
+  await sitter.see('Account ending 4321');
+
+  await parent.go('Home');
+  await parent.tap(/Rebook/);
+  await parent.tap('Fri, Mar 5');
+  await parent.tap('Request and hold $60.00');
+  await parent.see('$60.00 is held on your card');
+  await sitter.tap(/^Jobs/);
+  await sitter.tap(/^Dana wants to book you/);
+  await sitter.tap('Accept');
+  await sitter.tap('View session');
+  await stack.travelTo('2027-03-05T23:00:00Z');
+  await sitter.tap('Check in');
+  await sitter.see(/Checked in at 6:00\sPM/);
+  await stack.travelTo('2027-03-06T02:00:00Z');
+  await sitter.tap('Check out');
+  await sitter.see(/Checked out at 9:00\sPM/);
+  await stack.settle();
+  await stack.advance(2 * DAY_MS);
+  await sitter.go('Earnings');
+  await sitter.control(/Mar 5 \$54.00 Paid/).waitFor();
+  expect(received()).toEqual(['5400 to 6789', '5400 to 4321']);
 });
