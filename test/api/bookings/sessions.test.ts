@@ -397,7 +397,11 @@ describe('cancelling', () => {
 describe("the address and dependants' notes", () => {
   test('go to the booked caregiver, only while the booking is confirmed', async () => {
     const { client, caregiver, session } = await booked(stack, { hours: 1 });
-    const household = { address: client.address, dependants: client.dependants };
+    const household = {
+      address: client.address,
+      dependants: client.dependants,
+      emergencyContacts: [],
+    };
     expect((await readSession(caregiver, session)).household).toEqual(household);
     await expect(readSession(await newCaregiver(stack), session)).rejects.toMatchObject({
       status: 404,

@@ -159,7 +159,11 @@ describe('quotes', () => {
 describe('families', () => {
   test('saving the profile finishes setup and finds the zone', async () => {
     const fresh = await newMember(stack, { role: 'client' });
-    expect(await fresh.call(familyRoutes.mine)).toEqual({ profile: null, dependants: [] });
+    expect(await fresh.call(familyRoutes.mine)).toEqual({
+      profile: null,
+      dependants: [],
+      emergencyContacts: [],
+    });
     const client = await newClient(stack, {
       profile: { budgetPerHour: '22,5', languages: ['es'] },
     });

@@ -189,8 +189,8 @@ const PLAIN = ['careType', 'q', 'verifiedOnly', 'language', 'nonSmoker', 'hasCar
 
 function without(filters, name) {
   const rest = { ...filters, proven: filters.proven?.filter((proof) => proof !== name) };
-  for (const field of FIELDS[name] ?? [name]) delete rest[field];
-  return rest;
+  const dropped = FIELDS[name] ?? [name];
+  return Object.fromEntries(Object.entries(rest).filter(([field]) => !dropped.includes(field)));
 }
 
 /** The family's position and zone are those of the place that it searches. */

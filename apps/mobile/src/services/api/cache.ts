@@ -44,6 +44,8 @@ export interface ReadRules<Reply> {
   /** Kept on the phone, so that it reads after a cold start with no network. */
   offline?: boolean;
   privateDetails?: PrivateDetails<Reply>;
+  /** For a reply that also answers another read. */
+  onReply?(reply: Reply): void;
 }
 
 export const queryClient = new QueryClient({

@@ -45,7 +45,11 @@ export function reads<R extends Route>(
   declareRead(route, rules);
   // As defaults, these also hold for a read that was restored from storage and has no screen.
   queryClient.setQueryDefaults([route.path], {
-    queryFn: ({ queryKey }) => ask(queryKey[1] as Ask<R>),
+    async queryFn({ queryKey }) {
+      const reply = await ask(queryKey[1] as Ask<R>);
+      rules.onReply?.(reply);
+      return reply;
+    },
     staleTime: FRESH_FOR[fresh],
     refetchInterval: everyMs,
     // The socket may have died unnoticed while the app was away.

@@ -34,8 +34,13 @@ const KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: MINUTE_MS };
 const timeoutMsOf = ({ values }: Settings): number =>
   values.DATABASE_URL ? Math.ceil(values.DATABASE_TIMEOUT_SECONDS * SECOND_MS) : 0;
 
+/** The pool waits for `onConnect`, which its types don't say. */
+interface PoolOptions extends Omit<pg.PoolConfig, 'onConnect'> {
+  onConnect(client: pg.ClientBase): Promise<unknown>;
+}
+
 /** A timeout of 0 is none. */
-function poolWith(timeoutMs: number): pg.PoolConfig {
+function poolWith(timeoutMs: number): PoolOptions {
   return {
     types,
     Client: watchedClientClass(timeoutMs),

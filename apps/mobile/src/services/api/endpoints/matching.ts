@@ -8,7 +8,6 @@ import {
 } from '@tendnest/shared';
 import { amend } from '../amendments';
 import { keyOf, queryClient } from '../cache';
-import { call } from '../client';
 import { readsPages } from '../pages';
 import { reads } from '../reads';
 import { writes } from '../writes';
@@ -18,17 +17,16 @@ const CARDS = ['family', 'people', 'reviews'] as const;
 export const useCaregiverSearch = readsPages(searchRoutes.caregivers, {
   shows: [...CARDS, 'sessions'],
 });
-export const useOverview = reads(
-  overviewRoute,
-  { shows: [...CARDS, 'profile', 'availability', 'sessions'], fresh: 'once' },
-  async (request = {}) => {
-    const overview = await call(overviewRoute, request);
-    // The forms that open from a profile start from it, and need not wait.
-    const profileKey = keyOf(caregiverRoutes.profile, { params: request.params });
-    queryClient.setQueryData(profileKey, overview.profile);
-    return overview;
-  }
-);
+export const useOverview = reads(overviewRoute, {
+  shows: [...CARDS, 'profile', 'availability', 'sessions'],
+  fresh: 'once',
+  // The forms that open from a profile start from it, and need not wait.
+  onReply: ({ profile }) =>
+    queryClient.setQueryData(
+      keyOf(caregiverRoutes.profile, { params: { id: profile.id } }),
+      profile
+    ),
+});
 export const useGoingRates = reads(searchRoutes.goingRates, {
   shows: ['profile'],
   fresh: 'minutes',
