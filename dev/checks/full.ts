@@ -3,7 +3,7 @@ import { startPostgres } from '../postgres';
 import { REPOSITORY, requireNginx, requireProgram } from '../programs';
 
 const STEPS = [
-  ['vitest', 'run', '--project=api', '--project=journeys', '--project=operations'],
+  ['vitest', 'run', '--project=!unit'],
   ['tsx', 'dev/faults/main.ts', '--short'],
   ['node', 'scripts/check-phones.js'],
 ] as const;

@@ -95,6 +95,8 @@ test('only look-ups, secrets and the end of a sign-in run afresh with the same k
   const repeatable = writes.filter(({ contract }) => contract.repeatable).map(({ name }) => name);
   expect(repeatable.sort()).toEqual([
     'POST /auth/sign-out',
+    'POST /booking-requests/:id/hold/check',
+    'POST /booking-requests/quote',
     'POST /bookings/:id/recheck',
     'POST /card-setups',
     'POST /card-setups/:id/check',

@@ -163,6 +163,7 @@ describe('families', () => {
       profile: null,
       dependants: [],
       emergencyContacts: [],
+      suitedProofs: [],
     });
     const client = await newClient(stack, {
       profile: { budgetPerHour: '22,5', languages: ['es'] },
