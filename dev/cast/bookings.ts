@@ -32,7 +32,9 @@ export async function bookSession(
 ): Promise<SessionDetail> {
   if ((await client.call(cardRoutes.list)).items.length === 0) await addCard(client);
   const { id } = await acceptApplicant(client, caregiver, details);
-  const { booking } = await client.call(bookingRoutes.authorise, { params: { id } });
+  const paid = await client.call(bookingRoutes.authorise, { params: { id } });
+  const { booking } =
+    paid.status === 'unknown' ? await client.call(bookingRoutes.recheck, { params: { id } }) : paid;
   const [first] = booking.sessions;
   if (booking.status !== 'confirmed' || !first) {
     throw new Error(`The booking was not confirmed: ${JSON.stringify(booking.payment)}`);

@@ -47,23 +47,27 @@ export class HoldSyncService implements OnModuleInit {
   }
 
   run(holdId: string): Promise<void> {
-    return this.calls.inTurnUnlessPaused(holdId, async () => {
-      const hold = await this.database.row<HoldToSync>(sql`
-        SELECT holds.*, holds.prompts AS webhook_count, charges.payer_id AS customer_id,
-          concat_ws('_', charges.reference, nullif(charges.position, 0)) AS reference,
-          cards.method_id, ${payerEmail(sql`charges.payer_id`)} AS email,
-          EXISTS (SELECT FROM money_concerns WHERE subject_id = holds.id AND kind = 'unknown_amount')
-            AS awaits_amount
-        FROM holds JOIN charges ON charges.id = holds.charge_id
-        LEFT JOIN cards ON cards.id = holds.card_id
-        WHERE holds.id = ${holdId} AND holds.check_at IS NOT NULL`);
-      if (!hold || (hold.state === 'unsent' && !(await this.markSent(hold)))) return;
-      const answer = await this.calls.ask(async () => {
-        const payment = await this.finish(hold, await this.locate(hold));
-        return hold.awaitsAmount ? payment : withCapturedAmount(hold, payment);
-      });
-      await this.database.transaction((tx) => this.recorder.record(tx, hold, answer));
+    return this.calls.inTurnUnlessPaused(holdId, () => this.sync(holdId));
+  }
+
+  private async sync(holdId: string): Promise<void> {
+    const hold = await this.database.row<HoldToSync>(sql`
+      SELECT holds.*, holds.prompts AS webhook_count, charges.payer_id AS customer_id,
+        concat_ws('_', charges.reference, nullif(charges.position, 0)) AS reference,
+        cards.method_id, ${payerEmail(sql`charges.payer_id`)} AS email,
+        EXISTS (SELECT FROM money_concerns WHERE subject_id = holds.id AND kind = 'unknown_amount')
+          AS awaits_amount
+      FROM holds JOIN charges ON charges.id = holds.charge_id
+      LEFT JOIN cards ON cards.id = holds.card_id
+      WHERE holds.id = ${holdId} AND holds.check_at IS NOT NULL`);
+    if (!hold) return;
+    // Another server got there first, and whoever waits here still needs the outcome.
+    if (hold.state === 'unsent' && !(await this.markSent(hold))) return this.sync(holdId);
+    const answer = await this.calls.ask(async () => {
+      const payment = await this.finish(hold, await this.locate(hold));
+      return hold.awaitsAmount ? payment : withCapturedAmount(hold, payment);
     });
+    await this.database.transaction((tx) => this.recorder.record(tx, hold, answer));
   }
 
   /** From here on the provider may know of the hold, so only the provider can say it is over. */
