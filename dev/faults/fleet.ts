@@ -105,7 +105,8 @@ export class Fleet {
       execArgv: [],
       stdio: ['ignore', this.logFile, this.logFile, 'ipc'],
     });
-    this.children.add(child);
+    // Any number of stories may wait for it at once.
+    this.children.add(child.setMaxListeners(0));
     if (!(await answerFrom(child))) {
       if (child.killed) return;
       throw new Error('A server did not start. Its words are in out/faults.log.');
