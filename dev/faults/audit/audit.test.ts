@@ -107,6 +107,12 @@ const SOUND = {
     end(books, 'client', 10);
     uncared(books, 'cancelled', 'client', 3000);
   },
+  'an unpaid booking of a family that leaves just before its start'(books) {
+    end(books, 'client', 10);
+    uncared(books, 'cancelled', 'client');
+    books.session.confirmed = false;
+    books.evidence.stored.sessions.clear();
+  },
   'an extra that bears no fee'({ session, payment, payments, payout, charge, payee }) {
     session.extras.push({ amount: 1200, bearsFee: false });
     payments.push({ ...payment, reference: 'one_1', captured: 1200, refunded: 0 });

@@ -30,6 +30,8 @@ export function rightfulPrice(evidence: Evidence, session: SessionRecord): numbe
   const priceFrom = (from: number): number => Math.round((rate * (end - from)) / HOUR_MS);
   const missedAt = start + 30 * MINUTE_MS;
   if (checkIn?.accepted) return priceFrom(checkIn.at < missedAt ? start : checkIn.at);
+  // A booking that was never paid for has gone, so no later ending can cost anything.
+  if (!session.confirmed && !evidence.stored.sessions.has(session.id)) return 0;
   const ending = endingOf(evidence, session);
   if (ending?.by !== 'client' || wentUnsecured(evidence, session)) return 0;
   const isLate = (session.movedLate || ending.at >= start - 24 * HOUR_MS) && ending.at < missedAt;
