@@ -80,7 +80,14 @@ export class UploadsService {
   ) {}
 
   take(request: FastifyRequest, ownerId: string, purpose: Purpose): Promise<Attachment> {
-    return this.arrivals.run(ownerId, () => this.receive(request, ownerId, purpose));
+    const { socket } = request;
+    const { timeout = 0 } = socket;
+    // No byte moves while it waits its turn, and that is no stall of the sender's.
+    socket.setTimeout(0);
+    return this.arrivals.run(ownerId, () => {
+      socket.setTimeout(timeout);
+      return this.receive(request, ownerId, purpose);
+    });
   }
 
   private async receive(
