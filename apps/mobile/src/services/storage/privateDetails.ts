@@ -1,9 +1,10 @@
 import type { Query } from '@tanstack/react-query';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { HOUR_MS, meRoutes } from '@tendnest/shared';
 import { heldReplies, queryClient, rulesOf } from '../api/cache';
 import { onOutdated } from '../api/outdating';
 import { onTick } from '../device/clock';
-import { saveReads } from './savedReads';
+import { savedReads } from './savedReads';
 
 /** Long enough for a session that overruns where there is no signal. */
 const GRACE_MS = 6 * HOUR_MS;
@@ -28,7 +29,7 @@ export function dropLapsedDetails(): void {
     query.setState({ data, isInvalidated: true });
   }
   // At the start this runs before anything watches the cache for changes to save.
-  if (lapsed.length > 0) void saveReads();
+  if (lapsed.length > 0) void persistQueryClientSave({ queryClient, ...savedReads });
 }
 
 /** Any change may have withdrawn them, so they are asked for at once, on screen or not. */

@@ -1,12 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { dehydrate, type Query } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 import { version } from '../../../package.json';
-import { queryClient, rulesOf } from '../api/cache';
+import { rulesOf } from '../api/cache';
 import { upgradeRead } from './upgradeRead';
 import { onSignOut } from './signIn';
 
@@ -48,19 +47,13 @@ const persister = createAsyncStoragePersister({
 });
 onSignOut(persister.removeClient);
 
-function isKept(query: Pick<Query, 'queryKey' | 'state'>): boolean {
-  return rulesOf(query)?.offline === true && query.state.data !== undefined;
-}
-
 /** Keeps the reads marked `offline` on the phone. */
 export const savedReads: PersistQueryClientProviderProps['persistOptions'] = {
   persister,
   buster: FORMAT,
   maxAge: Infinity,
-  dehydrateOptions: { shouldDehydrateQuery: isKept },
+  dehydrateOptions: {
+    shouldDehydrateQuery: (query) =>
+      rulesOf(query)?.offline === true && query.state.data !== undefined,
+  },
 };
-
-export async function saveReads(): Promise<void> {
-  const clientState = dehydrate(queryClient, { shouldDehydrateQuery: isKept });
-  await persister.persistClient({ buster: FORMAT, timestamp: Date.now(), clientState });
-}
