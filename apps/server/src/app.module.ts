@@ -18,6 +18,7 @@ import { MediaModule } from '#modules/media';
 import { ModerationModule } from '#modules/moderation';
 import { NotificationsModule } from '#modules/notifications';
 import { OperatorsModule } from '#modules/operators';
+import { OverviewModule } from '#modules/overview';
 import { PaymentsModule } from '#modules/payments';
 import { PlacesModule } from '#modules/places';
 import { QuickCareModule } from '#modules/quick-care';
@@ -52,6 +53,7 @@ import { VisitReportsModule } from '#modules/visit-reports';
     BookingRequestsModule,
     RemindersModule,
     ModerationModule,
+    OverviewModule,
     AccountClosureModule,
     AccountRecoveryModule,
   ],

@@ -19,6 +19,7 @@ export * from './media';
 export * from './moderation';
 export * from './notifications';
 export * from './operators';
+export * from './overview';
 export * from './payments';
 export * from './places';
 export * from './quick-care';

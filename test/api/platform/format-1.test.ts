@@ -13,6 +13,7 @@ import {
   DAY_MS,
   earningsRoutes,
   operatorRoutes,
+  overviewRoutes,
   paymentRoutes,
   reviewRoutes,
   searchRoutes,
@@ -34,6 +35,23 @@ test('search shows the cards that release 1.0.0 stored', async () => {
     { displayName: 'Inés Núñez', pendingVerification: true, hasVideo: false },
   ]);
   expect(items[0]).toMatchObject({ distanceM: 0, reasons: ['Non-smoker'] });
+});
+
+test("Today counts release 1.0.0's weeks, and knows which of its jobs had an applicant", async () => {
+  const olive = await signInOperator(stack, 'olive@example.com');
+  await olive.call(overviewRoutes.weeks);
+  await stack.settle();
+  // Five whole sessions at 6.00 and a late cancellation at 3.00, less 1.00 for the refund.
+  expect((await olive.call(overviewRoutes.weeks)).weeks[0]).toMatchObject({
+    firstDay: '2027-03-01',
+    bookings: 8,
+    fees: '32.00',
+    jobsPosted: 9,
+    jobsFilled: 8,
+    families: 3,
+    returningFamilies: 2,
+  });
+  expect(await olive.call(overviewRoutes.counts)).toMatchObject({ unsecured: 0, jobs: 0 });
 });
 
 test("release 1.0.0's applications are at their job's rate, and its weekly job keeps its length", async () => {

@@ -7,7 +7,8 @@ import { Button } from './Button';
 export interface ConsolePage {
   path: `/${string}`;
   title: string;
-  group: 'Queues' | 'Look up' | 'Manage';
+  /** Without one, the page stands above the groups. */
+  group?: 'Queues' | 'Look up' | 'Manage';
   /** Lower comes first in its group. */
   order: number;
   /** The paged route of what is waiting, which the sidebar counts. */

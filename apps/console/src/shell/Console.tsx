@@ -10,7 +10,7 @@ import { PauseBanner } from './PauseBanner';
 import { SignIn } from './SignIn';
 import './workspace.css';
 
-const GROUPS: ConsolePage['group'][] = ['Queues', 'Look up', 'Manage'];
+const GROUPS: ConsolePage['group'][] = [undefined, 'Queues', 'Look up', 'Manage'];
 
 const pages = Object.values(
   import.meta.glob<ConsolePage>('../pages/*/page.tsx', { eager: true, import: 'page' })
@@ -36,8 +36,8 @@ function Sidebar(): ReactElement {
     <nav className="sidebar">
       <Brand />
       {GROUPS.map((name) => (
-        <div key={name}>
-          <h3>{name}</h3>
+        <div key={name ?? 'top'}>
+          {name && <h3>{name}</h3>}
           {pages
             .filter(({ group }) => group === name)
             .map(({ path, title, queue }) => (

@@ -51,6 +51,7 @@ import { support } from './49-support';
 import { erasureIndexes } from './50-erasure-indexes';
 import { formerHomes } from './51-former-homes';
 import { lostPayments } from './52-lost-payments';
+import { overview } from './58-overview';
 
 export const migrations = [
   platform,
@@ -106,4 +107,5 @@ export const migrations = [
   erasureIndexes,
   formerHomes,
   lostPayments,
+  overview,
 ];

@@ -8,6 +8,7 @@ import {
   type CareType,
 } from '../basics';
 import { defineRoute, idField, idParams, textField } from '../contract';
+import { countText } from '../display';
 import { proofField } from '../matching/proofs';
 import { addressSchema } from '../places';
 import { careDetailFields, emergencyContactSchema } from './care-sheet';
@@ -60,6 +61,23 @@ export const dependantOutlineSchema = dependantInput.pick({
   ageMonths: true,
 });
 export type DependantOutline = z.input<typeof dependantOutlineSchema>;
+
+function ageText({ ageYears, ageMonths = null }: DependantOutline): string | null {
+  if (ageMonths !== null) return ageMonths === 0 ? 'newborn' : countText(ageMonths, 'month');
+  if (ageYears === null) return null;
+  return ageYears === 0 ? 'under 1' : `age ${ageYears}`;
+}
+
+/** "Juniper (age 4)", "Theo (7 months)", or without a name "Child (age 4)". */
+function dependantText(dependant: DependantOutline & { name?: string }): string {
+  const who = dependant.name ?? dependantKindNames[dependant.kind];
+  const age = ageText(dependant);
+  return age ? `${who} (${age})` : who;
+}
+
+export function dependantsText(dependants: DependantOutline[]): string {
+  return dependants.map(dependantText).join(', ');
+}
 
 export const familyProfileInput = z.object({
   careTypes: z

@@ -1,3 +1,3 @@
 export { CareSheet } from './components/CareSheet';
 export { NeedFields, usualDependantIds } from './components/NeedFields';
-export { dependantsText } from './dependantWords';
+export { dependantsText } from '@tendnest/shared';

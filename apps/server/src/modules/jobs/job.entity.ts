@@ -32,6 +32,8 @@ export class Job extends Located {
   /** Counts the edits that changed more than its words. */
   @Column('integer') termsVersion!: number;
   @Column('text') status!: JobStatus;
+  /** Someone has applied, whatever became of that. */
+  @Column('boolean') appliedTo!: boolean;
   @Column('uuid', { nullable: true }) bookingId!: string | null;
   @Column('boolean') hireConfirmed!: boolean;
   @Column('boolean') removed!: boolean;

@@ -101,6 +101,7 @@ export class JobsService implements OnModuleInit {
       dependantIds: [...new Set(given.dependantIds)],
       endsAt: lastSession(given)?.end ?? null,
       termsVersion: 1,
+      appliedTo: false,
       bookingId: null,
       hireConfirmed: false,
       removed: false,

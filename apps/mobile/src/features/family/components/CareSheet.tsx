@@ -1,4 +1,5 @@
 import {
+  dependantsText,
   diallingOf,
   type DependantDetails,
   type EmergencyContactDetails,
@@ -20,7 +21,7 @@ import {
 } from '@/components';
 import { useStack } from '@/navigation';
 import { useMe } from '@/services';
-import { contactText, dependantsText } from '../dependantWords';
+import { contactText } from '../dependantWords';
 
 function call(phone: string): void {
   Linking.openURL(`tel:${diallingOf(phone)}`).catch(() =>

@@ -1,12 +1,12 @@
 import {
   dependantKindForCare,
+  dependantsText,
   type CareType,
   type DependantDetails,
   type DependantKind,
 } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { CareTypeTile, ItemRow, RowGroup } from '@/components';
-import { dependantsText } from '../dependantWords';
 import { DependantSheet } from './DependantSheet';
 
 const TILES: Record<DependantKind, CareType> = { child: 'babysitter', pet: 'pet', elder: 'elder' };

@@ -28,7 +28,7 @@ import { firstTwelveWeeks } from '../timetable/recurrence.rules';
 import { Application } from './application.entity';
 import { changedNotice, noticeOf } from './application-notices';
 import { contactOpened, jobStatusChanged } from '../jobs.events';
-import type { Job } from '../job.entity';
+import { Job } from '../job.entity';
 import { assertOpen, JobLifecycleService } from '../lifecycle/job-lifecycle.service';
 import { missingToApply } from '../views/job.sql';
 import { assertApplicationCanMove } from '../lifecycle/transitions.rules';
@@ -91,6 +91,7 @@ export class ApplicationsService implements OnModuleInit {
       }
       await this.assertReady(tx, job, caregiverId);
       await this.assertNotAway(tx, job, caregiverId);
+      if (!job.appliedTo) await tx.manager.update(Job, id, { appliedTo: true });
       return this.change(tx, job, caregiverId, { status: 'applied', note, rate });
     });
   }
