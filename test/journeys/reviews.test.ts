@@ -93,13 +93,13 @@ test('a reported job is removed from the keyboard, and its author suspended', as
 
   const author = await browser.openPhone(swindler, { screen: 'Notifications' });
   await author.see('Caregivers never pay to work.');
-  await desk.tap('Suspend');
+  await desk.tap('Suspend Rex Tolliver');
   await desk.fill('Reason', 'You asked caregivers for money.');
   await desk.tap('Suspend member');
   await desk.see('Reinstate');
   await author.see('Sign in');
   await desk.tap('Audit log');
-  await desk.see('Suspended a member');
+  await desk.see(/Suspended a member\s*Rex Tolliver/);
 });
 
 test("an excused no-show leaves the caregiver's record", async () => {

@@ -103,6 +103,8 @@ test('only look-ups, secrets and the end of a sign-in run afresh with the same k
     'POST /me/deletion',
     'POST /me/review-check',
     'POST /me/statement-links',
+    'POST /operator/disputes/:id/conversation',
+    'POST /operator/reports/:id/conversation',
     'POST /operator/second-factor-keys',
     'POST /operator/sign-out',
     'POST /payments/:id/check',

@@ -155,6 +155,11 @@ td {
   }
 }
 
+/* Past this width an unbroken link or name wraps, and leaves the other columns their room. */
+td {
+  max-width: max(28ch, 40cqi);
+}
+
 tbody tr {
   border-top: 1px solid var(--outline);
   &:focus-visible {

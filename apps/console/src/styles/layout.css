@@ -80,6 +80,7 @@
   min-width: 0;
   padding: 24px;
   overflow-y: auto;
+  container-type: inline-size;
   > * {
     flex-shrink: 0;
   }
@@ -100,10 +101,15 @@
     justify-content: space-between;
     padding: 12px 8px 12px 24px;
     border-bottom: 1px solid var(--outline);
+    overflow-wrap: anywhere;
   }
   > footer {
     padding: 14px 24px;
     border-top: 1px solid var(--outline);
+    > .button {
+      white-space: normal;
+      overflow-wrap: anywhere;
+    }
   }
   .panel-body {
     gap: 24px;

@@ -51,6 +51,7 @@ import { support } from './49-support';
 import { erasureIndexes } from './50-erasure-indexes';
 import { formerHomes } from './51-former-homes';
 import { lostPayments } from './52-lost-payments';
+import { auditContext } from './54-audit-context';
 import { overview } from './58-overview';
 
 export const migrations = [
@@ -107,5 +108,6 @@ export const migrations = [
   erasureIndexes,
   formerHomes,
   lostPayments,
+  auditContext,
   overview,
 ];

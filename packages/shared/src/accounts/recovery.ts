@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { personSchema } from '../basics';
+import { moneyField, personSchema } from '../basics';
 import { defineRoute, idParams, instantField, pageOf, pageQuery, textField } from '../contract';
 import { emailField, oneTimeCodeField } from './fields';
 
@@ -15,7 +15,12 @@ const proofRequestSchema = z.object({
 export type ProofRequest = z.output<typeof proofRequestSchema>;
 
 /** Its id and name are those of the member whose account has the address. */
-const emailClaimSchema = personSchema.extend({ email: z.string(), createdAt: instantField });
+const emailClaimSchema = personSchema.extend({
+  email: z.string(),
+  createdAt: instantField,
+  /** What the member owes. */
+  debt: moneyField,
+});
 export type EmailClaimEntry = z.output<typeof emailClaimSchema>;
 
 export const recoveryRoutes = {

@@ -131,6 +131,8 @@ export const disputeOperatorRoutes = {
       session: operatorSessionSchema,
       /** What the family pays if the caregiver wins. */
       atStake: moneyField,
+      /** How many disputes each side has had besides this one. */
+      otherDisputes: z.object({ client: z.int(), caregiver: z.int() }),
     }),
   }),
   decide: defineRoute({

@@ -1,3 +1,4 @@
+export * from './conversations';
 export * from './members';
 export * from './reports';
 export * from './support';

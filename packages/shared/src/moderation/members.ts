@@ -41,6 +41,19 @@ const operatorMemberSchema = memberEntrySchema.extend({
 });
 export type OperatorMember = z.output<typeof operatorMemberSchema>;
 
+const suspensionPreviewSchema = z.object({
+  sessions: z.int(),
+  /** How many of those belong to a booking that awaits payment. */
+  unpaid: z.int(),
+  firstStart: instantField.nullable(),
+  /** A session has begun, and will run to its end. */
+  inProgress: z.boolean(),
+});
+export type SuspensionPreview = z.output<typeof suspensionPreviewSchema>;
+
+/** The refusal of a suspension that would not cancel `expectedSessions`. */
+export const SESSIONS_CHANGED = 'sessions_changed';
+
 export const memberOperatorRoutes = {
   find: defineRoute({
     method: 'GET',
@@ -58,13 +71,21 @@ export const memberOperatorRoutes = {
     params: idParams,
     response: operatorMemberSchema,
   }),
+  suspensionPreview: defineRoute({
+    method: 'GET',
+    path: '/operator/members/:id/suspension',
+    summary: 'The sessions that suspending a member would cancel',
+    access: ['operator'],
+    params: idParams,
+    response: suspensionPreviewSchema,
+  }),
   suspend: defineRoute({
     method: 'POST',
     path: '/operator/members/:id/suspend',
     summary: 'Sign a member out, hide them and cancel their future sessions',
     access: ['operator'],
     params: idParams,
-    body: moderationReason,
+    body: moderationReason.extend({ expectedSessions: z.int().min(0).optional() }),
   }),
   reinstate: defineRoute({
     method: 'POST',

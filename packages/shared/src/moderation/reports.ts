@@ -56,6 +56,8 @@ const reportSummarySchema = z.object({
   reason: reportReasonField,
   status: z.enum(['open', 'removed', 'dismissed', 'restored']),
   author: personSchema,
+  /** The caregiver of a reported review, or the family that a reported reply answers. */
+  counterpart: personSchema.nullable(),
   reporter: personSchema,
   /** The screening of public text raised it, so its reporter is no member. */
   automatic: z.boolean(),
@@ -75,6 +77,14 @@ const reportDetailSchema = reportSummarySchema.extend({
   session: z
     .object({ id: idField, bookingId: idField, start: instantField, timeZone: z.string() })
     .nullable(),
+  /** For a report of a review or of its reply: both as they stand now. */
+  review: z
+    .object({ sessionId: idField, stars: z.int(), text: z.string(), reply: z.string().nullable() })
+    .nullable(),
+  /** Of the session that was reported or reviewed. */
+  disputeId: idField.nullable(),
+  /** Whether the chat between its author and its reporter can be read. */
+  opensChat: z.boolean(),
   openReports: z.int(),
   removable: z.boolean(),
   restorable: z.boolean(),

@@ -48,6 +48,12 @@ export function inGroupsOfFour(secret: string): string {
   return secret.replace(/.{4}\B/g, '$& ');
 }
 
+const auditMatterSchema = z.object({
+  type: z.enum(['session', 'dispute', 'report', 'payout', 'ad', 'support']),
+  id: idField,
+});
+export type AuditMatter = z.output<typeof auditMatterSchema>;
+
 const auditEntrySchema = z.object({
   id: idField,
   at: instantField,
@@ -55,6 +61,9 @@ const auditEntrySchema = z.object({
   action: z.string(),
   summary: z.string(),
   subjectId: idField.nullable(),
+  /** Whom it concerns, by their present names. */
+  members: z.array(z.object({ id: idField, displayName: z.string() })),
+  matter: auditMatterSchema.nullable(),
 });
 export type AuditEntry = z.output<typeof auditEntrySchema>;
 

@@ -75,6 +75,7 @@ export const moneyOperatorRoutes = {
         memberId: idField.nullable(),
         memberName: z.string().nullable(),
         bookingId: idField.nullable(),
+        sessionId: idField.nullable(),
         providerId: z.string().nullable(),
         payoutId: idField.nullable(),
         refundId: idField.nullable(),

@@ -11,7 +11,6 @@ import {
   DetailPanel,
   Empty,
   Facts,
-  MemberLink,
   Page,
   PagedTable,
   Pill,
@@ -21,6 +20,7 @@ import {
   usePages,
   type ConsolePage,
 } from '@/kit';
+import { MemberRecord } from '../members/MemberRecord';
 import { ConcernActions, type Concern } from './ConcernActions';
 import { REMEDIES } from './remedies';
 
@@ -38,10 +38,12 @@ function ConcernPanel({ concern, onClose }: { concern: Concern; onClose(): void 
           Amount: money(concern.amount),
           Since: dayAndTimeText(concern.since),
           Member: concern.memberId && concern.memberName && (
-            <MemberLink id={concern.memberId} displayName={concern.memberName} />
+            <MemberRecord id={concern.memberId} displayName={concern.memberName} />
           ),
           Booking: concern.bookingId && (
-            <Link to={`/bookings?id=${concern.bookingId}`}>See its money</Link>
+            <Link to={`/bookings?id=${concern.bookingId}&q=${concern.sessionId}`}>
+              See its money
+            </Link>
           ),
           'At the provider': concern.providerId,
         }}

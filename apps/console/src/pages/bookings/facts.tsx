@@ -6,6 +6,7 @@ import {
   cancellationText,
   cancelReasonNames,
   careTypeNames,
+  countText,
   dayAndTimeText,
   dayText,
   feeRateText,
@@ -14,12 +15,14 @@ import {
   timeRangeText,
   timeText,
   type AttendanceCheck,
+  type MemberSide,
   type OperatorBooking,
   type OperatorSession,
   type SessionAccount,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Facts, MemberLink, Section, Table, useMoney } from '@/kit';
+import { Facts, Section, Table, useMoney } from '@/kit';
+import { MemberRecord } from '../members/MemberRecord';
 import { ExtrasTable } from './ExtrasTable';
 
 export function bookingStatusText({ status, missed }: OperatorBooking): string {
@@ -45,13 +48,28 @@ function AccountTable({ account }: { account: SessionAccount }): ReactElement {
   );
 }
 
-export function BookingFacts({ booking }: { booking: OperatorBooking }): ReactElement {
+export function BookingFacts({
+  booking,
+  otherDisputes,
+}: {
+  booking: OperatorBooking;
+  otherDisputes?: Record<MemberSide, number>;
+}): ReactElement {
   const money = useMoney();
+  function party(side: MemberSide): ReactElement {
+    const disputes = otherDisputes?.[side] ?? 0;
+    return (
+      <MemberRecord
+        {...booking[side]}
+        note={disputes > 0 && countText(disputes, 'other dispute')}
+      />
+    );
+  }
   return (
     <Facts
       facts={{
-        Family: <MemberLink {...booking.client} />,
-        Caregiver: <MemberLink {...booking.caregiver} />,
+        Family: party('client'),
+        Caregiver: party('caregiver'),
         Care: `${careTypeNames[booking.careType]} at ${money(booking.rate)} an hour`,
         Booking: booking.endReason
           ? cancelReasonNames[booking.endReason]

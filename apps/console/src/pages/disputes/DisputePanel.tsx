@@ -22,6 +22,7 @@ import {
   useRead,
 } from '@/kit';
 import { BookingFacts, SessionFacts } from '../bookings/facts';
+import { Conversation } from '../reports/Conversation';
 import { VisitReport } from './VisitReport';
 
 function Decisions({ id, atStake }: { id: string; atStake: string }): ReactElement {
@@ -98,7 +99,7 @@ export function DisputePanel({ id, onClose }: { id: string; onClose(): void }): 
                 />
               </Section>
             )}
-            <BookingFacts booking={booking} />
+            <BookingFacts booking={booking} otherDisputes={dispute.otherDisputes} />
             <div className="columns">
               <Section title="The family says">
                 <Quote>{dispute.clientAccount || 'Erased with their account.'}</Quote>
@@ -113,6 +114,9 @@ export function DisputePanel({ id, onClose }: { id: string; onClose(): void }): 
                 )}
               </Section>
             </div>
+            {!dispute.outcome && (
+              <Conversation route="ofDispute" id={id} timeZone={booking.timeZone} />
+            )}
             <SessionFacts session={session} timeZone={booking.timeZone} />
             <VisitReport sessionId={session.id} timeZone={booking.timeZone} />
             <Link to={`/bookings?id=${booking.id}`}>See the whole booking</Link>

@@ -6,17 +6,18 @@ import {
   DetailPanel,
   Empty,
   Facts,
-  MemberLink,
   Page,
   PagedTable,
   ReasonDialog,
   Section,
   useAction,
   useAddressValue,
+  useMoney,
   usePages,
   type ConsolePage,
   type ItemOf,
 } from '@/kit';
+import { MemberRecord } from '../members/MemberRecord';
 
 const { claims, decideClaim } = recoveryRoutes;
 
@@ -73,7 +74,8 @@ function ClaimPanel({
   claim: ItemOf<typeof claims>;
   onClose(): void;
 }): ReactElement {
-  const { id, displayName, email, createdAt } = claim;
+  const { id, displayName, email, createdAt, debt } = claim;
+  const money = useMoney();
   return (
     <DetailPanel
       title="Claimed email"
@@ -85,7 +87,8 @@ function ClaimPanel({
       <Facts
         facts={{
           Email: emailText(email),
-          Member: <MemberLink id={id} displayName={displayName} />,
+          Member: <MemberRecord id={id} displayName={displayName} />,
+          Owes: Number(debt) > 0 ? money(debt) : 'Nothing',
           Claimed: dayAndTimeText(createdAt),
           Bookings: <Link to={`/bookings?q=${id}`}>See what is open</Link>,
         }}

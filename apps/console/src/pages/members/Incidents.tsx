@@ -1,12 +1,12 @@
 import { dateText, incidentNames, memberOperatorRoutes, moderationReason } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Link } from 'react-router';
-import { Button, PagedTable, ReasonDialog, Section, useAction, usePages } from '@/kit';
+import { Button, PagedTable, ReasonDialog, Section, useAction, usePages, type ItemOf } from '@/kit';
 
 export function Incidents({ caregiverId }: { caregiverId: string }): ReactElement {
   const list = usePages(memberOperatorRoutes.incidents, { params: { id: caregiverId } });
   const excusing = useAction(memberOperatorRoutes.excuse, 'The incident is excused');
-  const [chosenId, setChosenId] = useState<string>();
+  const [chosen, setChosen] = useState<ItemOf<typeof memberOperatorRoutes.incidents>>();
   return (
     <Section title="Incidents">
       <PagedTable
@@ -19,22 +19,22 @@ export function Incidents({ caregiverId }: { caregiverId: string }): ReactElemen
           { title: 'When', cell: ({ occurredAt }) => dateText(occurredAt) },
           {
             title: 'Excuse',
-            cell: ({ id, excuse }) =>
-              excuse ?? <Button onClick={() => setChosenId(id)}>Excuse</Button>,
+            cell: (incident) =>
+              incident.excuse ?? <Button onClick={() => setChosen(incident)}>Excuse</Button>,
           },
         ]}
         empty={<p className="secondary">No late arrivals, no-shows or late cancellations.</p>}
       />
-      {chosenId && (
+      {chosen && (
         <ReasonDialog
-          title="Excuse this incident?"
+          title={`Excuse the ${incidentNames[chosen.kind].toLowerCase()} of ${dateText(chosen.occurredAt)}?`}
           hint="It leaves the caregiver's record and ranking, and they are told. Only operators see your reason."
           rule={moderationReason.shape.reason}
           submitLabel="Excuse incident"
           onSubmit={(reason) =>
-            excusing.mutateAsync({ params: { id: chosenId }, body: { reason } })
+            excusing.mutateAsync({ params: { id: chosen.id }, body: { reason } })
           }
-          onClose={() => setChosenId(undefined)}
+          onClose={() => setChosen(undefined)}
         />
       )}
     </Section>

@@ -47,7 +47,8 @@ export function ReportActions({ report }: { report: Report }): ReactElement {
       {status === 'removed' && restorable && (
         <Button onClick={() => setDialog('restore')}>Restore</Button>
       )}
-      {author && <StandingButton member={author} />}
+      {/* A review may be a warning, and the one who reports it is often the one it warns of. */}
+      {author && kind !== 'review' && <StandingButton member={author} named />}
       {dialog === 'remove' && (
         <FormDialog
           title={`Remove this ${kind}?`}

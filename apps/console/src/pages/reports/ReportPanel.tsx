@@ -7,21 +7,17 @@ import {
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
-import {
-  AuthorisedFile,
-  DetailPanel,
-  Facts,
-  Loaded,
-  MemberLink,
-  Quote,
-  Section,
-  useRead,
-} from '@/kit';
+import { AuthorisedFile, DetailPanel, Facts, Loaded, Quote, Section, useRead } from '@/kit';
 import { VisitReport } from '../disputes/VisitReport';
+import { MemberRecord } from '../members/MemberRecord';
+import { Conversation } from './Conversation';
 import { ReportActions } from './ReportActions';
+import { ReviewContext } from './ReviewContext';
 import { KIND_NAMES, Outcome } from './words';
 
-function Evidence({ report }: { report: RouteReply<typeof reportRoutes.read> }): ReactElement {
+type Report = RouteReply<typeof reportRoutes.read>;
+
+function Evidence({ report }: { report: Report }): ReactElement {
   const { kind, text, stars, mediaUrl, currentText, session } = report;
   if (session) {
     return (
@@ -51,6 +47,32 @@ function Evidence({ report }: { report: RouteReply<typeof reportRoutes.read> }):
   );
 }
 
+function ReportFacts({ report }: { report: Report }): ReactElement {
+  const { kind, author, counterpart, reporter, disputeId } = report;
+  const sessionId = report.review?.sessionId ?? report.session?.id;
+  const isNamedAbove = reporter.id === counterpart?.id;
+  return (
+    <Facts
+      facts={{
+        Status: <Outcome status={report.status} />,
+        [counterpart ? 'Written by' : 'About']: <MemberRecord {...author} />,
+        [kind === 'review' ? 'Review of' : 'Reply to']: counterpart && (
+          <MemberRecord {...counterpart} />
+        ),
+        'Reported by':
+          report.automatic || isNamedAbove ? reporter.displayName : <MemberRecord {...reporter} />,
+        Why: reportReasonNames[report.reason],
+        Sent: dayAndTimeText(report.createdAt),
+        'Open reports of this': report.openReports > 1 && report.openReports,
+        Session: sessionId && (
+          <Link to={`/bookings?q=${sessionId}`}>See its attendance and money</Link>
+        ),
+        Dispute: disputeId && <Link to={`/disputes?id=${disputeId}`}>Read both sides</Link>,
+      }}
+    />
+  );
+}
+
 export function ReportPanel({ id, onClose }: { id: string; onClose(): void }): ReactElement {
   const reading = useRead(reportRoutes.read, { params: { id } });
   return (
@@ -63,23 +85,14 @@ export function ReportPanel({ id, onClose }: { id: string; onClose(): void }): R
         {(report) => (
           <>
             <Evidence report={report} />
+            <ReviewContext report={report} />
             <Section title="The report">
-              <Facts
-                facts={{
-                  Status: <Outcome status={report.status} />,
-                  About: <MemberLink {...report.author} />,
-                  From: report.automatic ? (
-                    report.reporter.displayName
-                  ) : (
-                    <MemberLink {...report.reporter} />
-                  ),
-                  Why: reportReasonNames[report.reason],
-                  Sent: dayAndTimeText(report.createdAt),
-                  'Open reports of this': report.openReports > 1 && report.openReports,
-                }}
-              />
+              <ReportFacts report={report} />
               {report.details && <Quote>{report.details}</Quote>}
             </Section>
+            {report.opensChat && (
+              <Conversation route="ofReport" id={id} timeZone={report.session?.timeZone} />
+            )}
             {report.session && (
               <VisitReport sessionId={report.session.id} timeZone={report.session.timeZone} />
             )}

@@ -48,10 +48,14 @@ function Reports(): ReactElement {
         columns={[
           {
             title: 'About',
-            cell: ({ kind, author }) => (
+            cell: ({ kind, author, counterpart }) => (
               <>
                 <strong>{KIND_NAMES[kind]}</strong>
-                <p className="caption">{author.displayName}</p>
+                <p className="caption">
+                  {counterpart
+                    ? `By ${author.displayName}, ${kind === 'review' ? 'of' : 'to'} ${counterpart.displayName}`
+                    : author.displayName}
+                </p>
               </>
             ),
           },

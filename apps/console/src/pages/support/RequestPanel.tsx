@@ -7,13 +7,13 @@ import {
   Facts,
   Field,
   FormDialog,
-  MemberLink,
   Quote,
   Section,
   useAction,
   useRead,
   type ItemOf,
 } from '@/kit';
+import { MemberRecord } from '../members/MemberRecord';
 
 type Request = ItemOf<typeof supportRoutes.queue>;
 
@@ -77,7 +77,7 @@ export function RequestPanel({
     >
       <Facts
         facts={{
-          From: member ? <MemberLink {...member} /> : email,
+          From: member ? <MemberRecord {...member} /> : email,
           Sent: dayAndTimeText(createdAt),
           Ad: ad && <Link to={`/ads?id=${ad.id}`}>{ad.title}</Link>,
           'It led to': ad?.link,

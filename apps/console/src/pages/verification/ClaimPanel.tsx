@@ -6,7 +6,8 @@ import {
   type QueuedClaimReply,
 } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import { Button, DetailPanel, Facts, MemberLink, Quote, Section } from '@/kit';
+import { Button, DetailPanel, Facts, Quote, Section } from '@/kit';
+import { MemberRecord } from '../members/MemberRecord';
 import { Evidence } from './Evidence';
 import { Findings, foundAtFirst } from './Findings';
 import { useDecisions } from './useDecisions';
@@ -28,7 +29,7 @@ function Statement({ claim }: Pick<Props, 'claim'>): ReactElement {
       <Section title="The claim">
         <Facts
           facts={{
-            Name: <MemberLink {...caregiver} />,
+            Name: <MemberRecord {...caregiver} />,
             Town: caregiver.town,
             Role: kind === 'experience' && title,
             Certification: kind === 'certification' && title,

@@ -16,7 +16,7 @@ import {
 } from '#modules/accounts';
 import { NotificationsService } from '#modules/notifications';
 import { AuditLogService } from '#modules/operators';
-import { BalancesService } from '#modules/payments';
+import { BalancesService, creditBalance } from '#modules/payments';
 import {
   Cursor,
   DatabaseService,
@@ -84,7 +84,8 @@ export class EmailClaimsService implements OnModuleInit {
   async waiting({ cursor, limit }: PageQuery): Promise<Page<EmailClaimEntry>> {
     const after = byId.read(cursor);
     const rows = await this.database.rows<EmailClaimEntry & { claimId: string }>(sql`
-      SELECT claim.id AS claim_id, claim.email, claim.created_at, u.id, u.display_name, u.photo_url
+      SELECT claim.id AS claim_id, claim.email, claim.created_at, u.id, u.display_name, u.photo_url,
+        -${creditBalance(sql`u.id`, 'debts')} AS debt
       FROM email_claims claim JOIN users u ON u.id = claim.user_id
       ${after ? sql`WHERE claim.id > ${after}` : empty}
       ORDER BY claim.id LIMIT ${limit + 1}`);

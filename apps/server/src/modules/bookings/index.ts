@@ -6,6 +6,7 @@ export { BookingNoticesService } from './lifecycle/booking-notices.service';
 export { BookingsService } from './bookings.service';
 export { BookingsModule } from './bookings.module';
 export { CancellationsService } from './cancellations/cancellations.service';
+export { openSessionsOf } from './cancellations/open-sessions';
 export { BookingLifecycleService } from './lifecycle/booking-lifecycle.service';
 export { CareSession } from './sessions/session.entity';
 export { lockMemberWithBookings } from './lifecycle/member-locks';

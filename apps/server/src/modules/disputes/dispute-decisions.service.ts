@@ -31,7 +31,8 @@ import { STAKE } from './at-stake.sql';
 type Routes = typeof disputeOperatorRoutes;
 type Queue = RouteOutput<Routes['queue']>;
 type Decision = RouteInput<Routes['decide']>['body'];
-type Case = Dispute & { bookingId: string; atStake: number };
+type Case = Dispute &
+  Pick<RouteOutput<Routes['read']>, 'atStake' | 'otherDisputes'> & { bookingId: string };
 
 const cursor = new Cursor(idField);
 
@@ -131,7 +132,10 @@ export class DisputeDecisionsService {
   private async find(source: Queryable, id: string): Promise<Case> {
     const dispute = await source.row<Omit<Case, 'atStake'> & Stake>(
       sql`
-        SELECT d.*, s.booking_id, ${STAKE}
+        SELECT d.*, s.booking_id, ${STAKE}, json_build_object(
+          'client', (SELECT count(*) - 1 FROM disputes WHERE client_id = d.client_id),
+          'caregiver', (SELECT count(*) - 1 FROM disputes WHERE caregiver_id = d.caregiver_id)
+        ) AS other_disputes
         FROM disputes d
         JOIN sessions s ON s.id = d.session_id
         WHERE d.id = ${id}`,

@@ -8,6 +8,9 @@ import { MediaModule } from '#modules/media';
 import { NotificationsModule } from '#modules/notifications';
 import { OperatorsModule } from '#modules/operators';
 import { ReviewsModule } from '#modules/reviews';
+import { ConversationsController } from './conversations/conversations.controller';
+import { ConversationsService } from './conversations/conversations.service';
+import { AuditErasureService } from './members/audit-erasure.service';
 import { StandingReason } from './members/standing-reason.entity';
 import { Report } from './reports/report.entity';
 import { ReportedContentService } from './reports/reported-content.service';
@@ -38,8 +41,16 @@ import { SupportViews } from './support/support.views';
     OperatorsModule,
     ReviewsModule,
   ],
-  controllers: [HelpPagesController, MembersController, ReportsController, SupportController],
+  controllers: [
+    ConversationsController,
+    HelpPagesController,
+    MembersController,
+    ReportsController,
+    SupportController,
+  ],
   providers: [
+    AuditErasureService,
+    ConversationsService,
     ReportedContentService,
     ReportDecisionsService,
     ReportNoticesService,

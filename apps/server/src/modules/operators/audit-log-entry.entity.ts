@@ -1,3 +1,4 @@
+import type { AuditMatter } from '@tendnest/shared';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
 @Entity('audit_entries')
@@ -8,4 +9,7 @@ export class AuditLogEntry {
   @Column('text') action!: string;
   @Column('text') summary!: string;
   @Column('uuid', { nullable: true }) subjectId!: string | null;
+  /** Names are looked up on reading, so that they go with the account. */
+  @Column('uuid', { array: true }) memberIds!: string[];
+  @Column('jsonb', { nullable: true }) matter!: AuditMatter | null;
 }

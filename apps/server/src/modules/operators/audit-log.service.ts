@@ -1,15 +1,31 @@
 import { Injectable } from '@nestjs/common';
-import { idField, type AuditEntry, type Page, type PageQuery } from '@tendnest/shared';
-import sql, { empty } from 'sql-template-tag';
+import {
+  idField,
+  type AuditEntry,
+  type AuditMatter,
+  type Page,
+  type PageQuery,
+} from '@tendnest/shared';
+import sql, { empty, raw } from 'sql-template-tag';
+import { ArrayContains } from 'typeorm';
 import { Cursor, DatabaseService, newId, type Tx } from '#platform';
+import { contextOf } from './audit-context.sql';
 import { AuditLogEntry } from './audit-log-entry.entity';
 
 interface OperatorAction {
   /** For programs, as "ad.create". */
   action: string;
-  /** For people. It outlives deleted accounts, so it must not name a member. */
+  /** For people. It outlives deleted accounts, so it names no member. A typed reason follows ": ". */
   summary: string;
   subjectId?: string;
+  /** A further member or matter that it concerns, such as the report that led to it. */
+  relatedId?: string | null;
+}
+
+interface Context {
+  memberIds: string[];
+  type: AuditMatter['type'] | null;
+  id: string;
 }
 
 const byId = new Cursor(idField);
@@ -18,8 +34,31 @@ const byId = new Cursor(idField);
 export class AuditLogService {
   constructor(private readonly database: DatabaseService) {}
 
-  async record(tx: Tx, operatorId: string, done: OperatorAction): Promise<void> {
-    await tx.manager.insert(AuditLogEntry, { id: newId(), at: tx.now, operatorId, ...done });
+  async record(tx: Tx, operatorId: string, { relatedId, ...done }: OperatorAction): Promise<void> {
+    const ids = [done.subjectId, relatedId].flatMap((id) => id ?? []);
+    const found = ids.length > 0 ? await tx.rows<Context>(contextOf(ids), { prepared: true }) : [];
+    const [matter = null] = found.flatMap(({ type, id }) => (type ? { type, id } : []));
+    await tx.manager.insert(AuditLogEntry, {
+      ...done,
+      id: newId(),
+      at: tx.now,
+      operatorId,
+      memberIds: [...new Set(found.flatMap(({ memberIds }) => memberIds))],
+      matter,
+    });
+  }
+
+  /** Rewrites the reasons that operators typed in the entries about a member. */
+  async redactReasons(tx: Tx, memberId: string, redact: (reason: string) => string): Promise<void> {
+    const entries = await tx.manager.find(AuditLogEntry, {
+      where: { memberIds: ArrayContains([memberId]) },
+      order: { id: 'ASC' },
+      lock: { mode: 'pessimistic_write' },
+    });
+    for (const entry of entries) {
+      const summary = entry.summary.replace(/(?<=: ).*/s, redact);
+      if (summary !== entry.summary) await tx.manager.update(AuditLogEntry, entry.id, { summary });
+    }
   }
 
   async page({
@@ -28,13 +67,19 @@ export class AuditLogService {
     subjectId,
   }: PageQuery & { subjectId?: string }): Promise<Page<AuditEntry>> {
     const before = byId.read(cursor);
-    const entries = await this.database.rows<AuditEntry>(sql`
-      SELECT entry.id, entry.at, operators.name AS operator_name, action, summary, subject_id
-      FROM audit_entries entry JOIN operators ON operators.id = entry.operator_id
-      WHERE true
-        ${subjectId ? sql`AND subject_id = ${subjectId}` : empty}
-        ${before ? sql`AND entry.id < ${before}` : empty}
-      ORDER BY entry.id DESC LIMIT ${limit + 1}`);
+    const entries = await this.database.rows<AuditEntry>(
+      sql`
+      SELECT id, at, action, summary, subject_id, matter,
+        (SELECT name FROM operators WHERE id = operator_id) AS operator_name,
+        (SELECT coalesce(json_agg(json_build_object('id', member_id, 'displayName',
+            (SELECT display_name FROM users WHERE id = member_id))), '[]')
+          FROM unnest(member_ids) member_id) AS members
+      FROM audit_entries
+      WHERE ${subjectId ? sql`(subject_id = ${subjectId} OR member_ids @> ${[subjectId]}::uuid[])` : sql`true`}
+        ${before ? sql`AND id < ${before}` : empty}
+      ORDER BY id DESC LIMIT ${raw(String(limit + 1))}`,
+      { prepared: !subjectId }
+    );
     return byId.page(entries, limit, ({ id }) => id);
   }
 }

@@ -7,7 +7,7 @@ export { ChargesService } from './charges/charges.service';
 export { holdLasts } from './charges/hold.rules';
 export { receiptNumber } from './charges/statement.views';
 export { adjoinsUnsecured } from './charges/unsecured.sql';
-export { BalancesService } from './ledger/balances.service';
+export { BalancesService, creditBalance } from './ledger/balances.service';
 export { PaymentsModule } from './payments.module';
 export { ProviderCheckService } from './check/provider-check.service';
 export { bankFormFor } from './payouts/bank-forms.rules';

@@ -7,7 +7,7 @@ import type {
   RouteOutput,
   sessionRoutes,
 } from '@tendnest/shared';
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { In, IsNull, MoreThanOrEqual, type FindOptionsWhere } from 'typeorm';
 import { accountClosing, memberSuspended, personBlocked } from '#modules/accounts';
 import { adjoinsUnsecured, chargeUnsecured } from '#modules/payments';
@@ -26,6 +26,7 @@ import { Booking } from '../booking.entity';
 import { BookingsService } from '../bookings.service';
 import { LIVE_BOOKING } from '../lifecycle/member-locks';
 import { closingsOf, costOfCancelling, freeUntil } from './cancellation.rules';
+import { openSessionsOf } from './open-sessions';
 import { BookingLifecycleService, partyTo } from '../lifecycle/booking-lifecycle.service';
 import { CareSession } from '../sessions/session.entity';
 
@@ -60,13 +61,18 @@ export class CancellationsService implements OnModuleInit {
   onModuleInit(): void {
     this.events.on(chargeUnsecured, (tx, { reference }) => this.cancelUnsecured(tx, reference));
     this.events.on(personBlocked, (tx, { blockerId, clientId, caregiverId }) =>
-      this.endAll(tx, { clientId, caregiverId }, blockerId === clientId ? 'client' : 'caregiver')
+      this.endAll(
+        tx,
+        { id: clientId, role: 'client' },
+        blockerId === clientId ? 'client' : 'caregiver',
+        caregiverId
+      )
     );
     this.events.on(memberSuspended, (tx, { userId, role }) =>
-      this.endAll(tx, partyTo({ id: userId, role }), 'suspension')
+      this.endAll(tx, { id: userId, role }, 'suspension')
     );
     this.events.on(accountClosing, (tx, { userId, role }) =>
-      role === 'newcomer' ? undefined : this.endAll(tx, partyTo({ id: userId, role }), role)
+      role === 'newcomer' ? undefined : this.endAll(tx, { id: userId, role }, role)
     );
   }
 
@@ -108,18 +114,13 @@ export class CancellationsService implements OnModuleInit {
     memberId: string,
     otherId?: string
   ): Promise<CancellationCost & { inProgress: boolean }> {
-    const sessions = await source.rows<Quoted & { clientId: string }>(
-      sql`
-        SELECT starts_at, amount, moved_late, check_in_at, closed_at, client_id FROM sessions
-        WHERE closed_at IS NULL AND status <> 'proposed' AND ${memberId} IN (client_id, caregiver_id)
-          ${otherId ? sql`AND ${otherId} IN (client_id, caregiver_id)` : empty}`,
-      { prepared: true }
-    );
-    const unstarted = sessions.filter(isUnstarted);
-    const side = sessions[0]?.clientId === memberId ? 'client' : 'caregiver';
+    const { toCancel, inProgress } = await openSessionsOf(source, memberId, otherId);
+    // An unpaid booking's sessions are on no schedule, and cost nothing.
+    const booked = toCancel.filter(({ status }) => status !== 'proposed');
+    const side = booked[0]?.clientId === memberId ? 'client' : 'caregiver';
     return {
-      ...costOfCancelling(unstarted, side, this.clock.now()),
-      inProgress: unstarted.length < sessions.length,
+      ...costOfCancelling(booked, side, this.clock.now()),
+      inProgress: inProgress.length > 0,
     };
   }
 
@@ -159,25 +160,29 @@ export class CancellationsService implements OnModuleInit {
     await this.close(tx, await this.restFrom(tx, session), 'unsecured');
   }
 
-  /** A session in progress runs to its end; everything else between the parties stops. */
+  /** A session in progress runs to its end; all else of the member's, or all with one caregiver, stops. */
   private async endAll(
     tx: Tx,
-    parties: ReturnType<typeof partyTo>,
-    reason: CancelReason
+    member: Parameters<typeof partyTo>[0],
+    reason: CancelReason,
+    caregiverId?: string
   ): Promise<void> {
+    const parties = { ...partyTo(member), ...(caregiverId && { caregiverId }) };
+    const { toCancel } = await openSessionsOf(tx, member.id, caregiverId);
     for (const booking of await tx.manager.findBy(Booking, { ...parties, ...LIVE_BOOKING })) {
-      await this.end(tx, booking, reason);
+      const ids = toCancel.filter(({ bookingId }) => bookingId === booking.id).map(({ id }) => id);
+      await this.end(tx, booking, ids, reason);
     }
   }
 
-  private async end(tx: Tx, booking: Booking, reason: CancelReason): Promise<void> {
+  private async end(tx: Tx, booking: Booking, ids: string[], reason: CancelReason): Promise<void> {
     if (booking.status === 'pending_payment') return this.bookings.drop(tx, booking, reason);
     const open = { bookingId: booking.id, closedAt: IsNull() };
     if (!(await tx.manager.existsBy(CareSession, open))) {
       return this.lifecycle.cancelBooking(tx, booking, reason);
     }
     await this.cutShort(tx, booking, reason);
-    await this.close(tx, await this.unstarted(tx, open), reason);
+    await this.close(tx, await this.unstarted(tx, { id: In(ids) }), reason);
   }
 
   private cutShort(tx: Tx, booking: Booking, endReason: CancelReason): Promise<void> {

@@ -1,15 +1,20 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { incidentNames } from '@tendnest/shared';
+import {
+  countText,
+  incidentNames,
+  SESSIONS_CHANGED,
+  type SuspensionPreview,
+} from '@tendnest/shared';
 import {
   accountErased,
   EmailConfirmationsService,
   AccountStandingService,
 } from '#modules/accounts';
-import { lockMemberWithBookings } from '#modules/bookings';
+import { lockMemberWithBookings, openSessionsOf } from '#modules/bookings';
 import { NotificationsService } from '#modules/notifications';
 import { AuditLogService } from '#modules/operators';
 import { AttendanceRecordsService } from '#modules/reviews';
-import { DatabaseService, EventsService, Refusal } from '#platform';
+import { DatabaseService, EventsService, Refusal, type Queryable } from '#platform';
 import { StandingReason } from './standing-reason.entity';
 
 const CHANGES = {
@@ -43,17 +48,37 @@ export class MemberActionsService implements OnModuleInit {
     );
   }
 
+  async previewSuspension(
+    memberId: string,
+    source: Queryable = this.database
+  ): Promise<SuspensionPreview> {
+    const { toCancel, inProgress } = await openSessionsOf(source, memberId);
+    return {
+      sessions: toCancel.length,
+      unpaid: toCancel.filter(({ status }) => status === 'proposed').length,
+      firstStart: toCancel[0]?.startsAt ?? null,
+      inProgress: inProgress.length > 0,
+    };
+  }
+
   changeStanding(
     operatorId: string,
     memberId: string,
     change: keyof typeof CHANGES,
-    reason: string
+    { reason, expectedSessions }: { reason: string; expectedSessions?: number }
   ): Promise<void> {
     const { needless, summary, notice } = CHANGES[change];
     return this.database.transaction(async (tx) => {
       await lockMemberWithBookings(tx, memberId);
+      const { sessions } = await this.previewSuspension(memberId, tx);
       const hasChanged = await this.standing[change](tx, memberId);
       if (!hasChanged) throw Refusal.conflict('standing_unchanged', needless);
+      if (expectedSessions !== undefined && sessions !== expectedSessions) {
+        throw Refusal.conflict(
+          SESSIONS_CHANGED,
+          `This would now cancel ${countText(sessions, 'session')}. They have not been suspended yet.`
+        );
+      }
       await tx.manager.upsert(StandingReason, { userId: memberId, reason }, ['userId']);
       await this.notifications.send(tx, [memberId], {
         ...notice,
@@ -94,6 +119,7 @@ export class MemberActionsService implements OnModuleInit {
         action: 'incident.excuse',
         summary: `Excused a ${incident}`,
         subjectId: caregiverId,
+        relatedId: incidentId,
       });
     });
   }

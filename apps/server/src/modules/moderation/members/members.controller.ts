@@ -25,16 +25,23 @@ export class MembersController {
     return this.views.read(params.id);
   }
 
+  @Handles(memberOperatorRoutes.suspensionPreview)
+  suspensionPreview(
+    @Input() { params }: Call<Routes['suspensionPreview']>
+  ): Reply<Routes['suspensionPreview']> {
+    return this.actions.previewSuspension(params.id);
+  }
+
   @Handles(memberOperatorRoutes.suspend)
   suspend(@Input() { caller, params, body }: Call<Routes['suspend']>): Reply<Routes['suspend']> {
-    return this.actions.changeStanding(caller.id, params.id, 'suspend', body.reason);
+    return this.actions.changeStanding(caller.id, params.id, 'suspend', body);
   }
 
   @Handles(memberOperatorRoutes.reinstate)
   reinstate(
     @Input() { caller, params, body }: Call<Routes['reinstate']>
   ): Reply<Routes['reinstate']> {
-    return this.actions.changeStanding(caller.id, params.id, 'restore', body.reason);
+    return this.actions.changeStanding(caller.id, params.id, 'restore', body);
   }
 
   @Handles(memberOperatorRoutes.confirmEmail)

@@ -98,6 +98,7 @@ export class ReportDecisionsService {
         action: `report.${move}`,
         summary: `${MOVES[move].logged} ${report.kind}`,
         subjectId: report.authorId,
+        relatedId: id,
       });
     });
   }

@@ -85,6 +85,7 @@ export class SupportService implements OnModuleInit {
         action: 'support.close',
         summary: `${answer ? 'Answered' : 'Closed'} a ${request.ad ? 'report of an ad' : 'support request'}`,
         subjectId: request.memberId ?? id,
+        relatedId: id,
       });
       const words = answer || (request.ad && 'We looked at the ad and closed your report.');
       if (words) await this.tell(tx, request, words);

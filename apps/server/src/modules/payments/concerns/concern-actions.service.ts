@@ -49,7 +49,8 @@ export class ConcernActionsService {
           (SELECT display_name FROM users WHERE id = member_id) AS member_name,
           (SELECT id FROM payouts WHERE id = subject_id) AS payout_id,
           (SELECT id FROM refunds WHERE id = subject_id) AS refund_id,
-          (SELECT order_id FROM charges WHERE id = charge_id AND payee_id IS NOT NULL) AS booking_id
+          (SELECT order_id FROM charges WHERE id = charge_id AND payee_id IS NOT NULL) AS booking_id,
+          (SELECT reference FROM charges WHERE id = charge_id AND payee_id IS NOT NULL) AS session_id
         FROM money_concerns WHERE ${kind ? sql`kind = ${kind}` : sql`true`}
           ${after ? sql`AND (since, id) > (${after[0]}, ${after[1]})` : empty}
         ORDER BY since, id LIMIT ${limit + 1}`,
@@ -109,7 +110,7 @@ export class ConcernActionsService {
   private async settleUnknown(
     tx: Tx,
     operatorId: string,
-    { id, subjectId, providerId, amount }: MoneyConcern,
+    { id, subjectId, memberId, providerId, amount }: MoneyConcern,
     reason: string
   ): Promise<void> {
     const { affected } = await tx.manager.delete(MoneyConcern, id);
@@ -118,6 +119,7 @@ export class ConcernActionsService {
       action: 'money.settle',
       summary: `Settled ${providerId}, for ${this.currency.text(amount)}, outside the ledger: ${reason}`,
       subjectId,
+      relatedId: memberId,
     });
   }
 }

@@ -66,6 +66,7 @@ export class ConcernRetriesService {
         action: `money.retry_${found.kind}`,
         summary: AUDIT_SUMMARIES[found.kind],
         subjectId: found.subjectId,
+        relatedId: found.memberId,
       });
       tx.afterCommit(() => this.deadlines.wake());
       return found;

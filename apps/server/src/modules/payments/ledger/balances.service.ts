@@ -6,7 +6,7 @@ import { shareToCollect } from '../session-account/price.rules';
 import { likeChargesJson, type LikeCharges } from '../session-account/session-account.sql';
 
 /** SQL for a member's credits less their debits in these accounts. */
-export function creditBalance(memberId: string, ...accounts: LedgerAccount[]): Sql {
+export function creditBalance(memberId: string | Sql, ...accounts: LedgerAccount[]): Sql {
   return sql`(
     SELECT coalesce(-sum(amount), 0) FROM ledger_lines
     WHERE member_id = ${memberId} AND account = ANY(${accounts}))`;

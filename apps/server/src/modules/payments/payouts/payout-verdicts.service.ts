@@ -56,6 +56,7 @@ export class PayoutVerdictsService {
         action: `money.payout_${outcome}`,
         summary: `Recorded that a payout of ${this.currency.text(payout.amount)} ${transferOutcomeNames[outcome]}: ${reason}`,
         subjectId: payout.payeeId,
+        relatedId: payout.id,
       });
     });
   }

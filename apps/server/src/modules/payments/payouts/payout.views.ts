@@ -82,10 +82,10 @@ export class PayoutViews {
     return { ...page, items };
   }
 
-  /** For operators, by a payee's name, email or phone, or by the id at the provider. */
+  /** For operators, by a payee's name, email or phone, or by the id here or at the provider. */
   search({ q, ...query }: PageQuery & { q?: string }): PayoutPage {
     if (!q) return this.page(sql`true`, query, { prepared: true });
-    const id = fromProviderId(q.toLowerCase())?.rowId;
+    const id = fromProviderId(q.toLowerCase())?.rowId ?? idField.safeParse(q).data;
     return this.page(id ? sql`p.id = ${id}` : this.members.matching(q), query, { prepared: false });
   }
 
