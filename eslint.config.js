@@ -39,6 +39,14 @@ export default defineConfig(
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-misused-promises': 'error',
       '@typescript-eslint/return-await': ['error', 'error-handling-correctness-only'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "[callee.name=/^(dayAndTime|time)Text$/][arguments.length<3], [callee.name='timeRangeText'][arguments.length<4]",
+          message: "Pass the reader's zone, or the time is worded for the server's.",
+        },
+      ],
     },
   },
   { files: ['{apps,packages}/*/src/**'], rules: { 'no-console': 'error' } },

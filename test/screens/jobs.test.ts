@@ -145,7 +145,7 @@ test('an Android build with no maps key takes an address from the position, with
   expect(screen.queryByTestId('map')).toBeNull();
   system.restore();
 
-  await tap('Use my position');
+  await tap('Use my current location');
   await see('Lewiston');
   await tap('Use this address');
   await seeNo('Pin the door');

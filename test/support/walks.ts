@@ -29,7 +29,7 @@ export async function joinAsParent(browser, person, careType) {
   await phone.tap('Add to my family');
   await phone.see('Child (age 4)');
   await phone.tap('Home address');
-  await phone.tap('Use my position');
+  await phone.tap('Use my current location');
   await phone.fill('Street and number', '14 Alder Lane');
   await phone.tap('Use this address');
   await phone.tap('Save and continue');
@@ -63,8 +63,8 @@ export async function joinAsCaregiver(browser, person, files = {}) {
   await phone.tap('Save and continue');
 
   await phone.tap('Where you live');
-  await phone.tap('Use my position');
-  await phone.seeNo('Use my position');
+  await phone.tap('Use my current location');
+  await phone.seeNo('Use my current location');
   await phone.tap('Save and continue');
 
   await phone.chooseFiles(photos, () => phone.tap('Choose photos'));

@@ -31,6 +31,8 @@ export interface DeviceState {
   textScale: number;
   /** Null where the phone goes by its locale. */
   uses24HourClock: boolean | null;
+  /** As phones count: 1 is Sunday, as in the United States, and 2 is Monday. */
+  firstWeekday: number;
   /** Null where location is switched off. */
   position: DevicePosition | null;
   /** Where the phone was a minute ago, which is what it tells first. */
@@ -58,6 +60,7 @@ export const device = createStore<DeviceState>(() => ({
   foreground: true,
   textScale: 1,
   uses24HourClock: null,
+  firstWeekday: 1,
   position: null,
   cachedPosition: null,
   refusedAccess: [],

@@ -26,7 +26,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     device: { locationAccess: 'blocked' },
     act: async (phone) => {
       await phone.tap('Home address');
-      await phone.tap('Use my position');
+      await phone.tap('Use my current location');
     },
   });
 

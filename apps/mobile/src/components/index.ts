@@ -4,7 +4,7 @@ export { Card, RowGroup } from './layout/Card';
 export { careTypeChoices, CareTypePicker, CareTypeTile } from './controls/CareTypes';
 export { Chip, Chips } from './controls/Chip';
 export { ChipMenu } from './controls/ChipMenu';
-export { checkable, type Choice } from './controls/choices';
+export { checkable, weekdayChoices, type Choice } from './controls/choices';
 export { DayStrip } from './controls/DayStrip';
 export { Empty } from './data/Empty';
 export { Loaded, NotLoaded } from './data/Loaded';

@@ -4,7 +4,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useChatTraffic } from '@/features/chat';
 import { useOfflineSet } from '@/features/offline';
 import { UrgentJobBanner } from '@/features/quickCare';
-import { useMe } from '@/services';
+import { useMe, useZoneReport } from '@/services';
 import { frameScreen } from './frameScreen';
 import { memberScreens } from './screens';
 import { TabStrip, type TabEntry } from './TabStrip';
@@ -29,6 +29,7 @@ const CAREGIVER_TABS: TabEntry[] = [
 
 export function Tabs(): ReactElement {
   useChatTraffic();
+  useZoneReport();
   useOfflineSet();
   const entries = useMe().role === 'client' ? CLIENT_TABS : CAREGIVER_TABS;
   return (

@@ -20,7 +20,8 @@ export {
 } from './device/position';
 export { useAppReturn } from './device/useAppReturn';
 export { useBrowser } from './device/useBrowser';
-export { MembershipContext, useMe, useMoney } from './member';
+export { useZoneReport } from './device/useZoneReport';
+export { MembershipContext, useDistanceUnit, useMe, useMoney } from './member';
 export { reportCrash, startCrashReports } from './monitoring';
 export type { PushGateway } from './push';
 export type { OpenLink } from './realtime/link';

@@ -1,4 +1,11 @@
-import { currencySymbol, moneyText, rateText, shortMoneyText, type Me } from '@tendnest/shared';
+import {
+  currencySymbol,
+  moneyText,
+  rateText,
+  shortMoneyText,
+  type DistanceUnit,
+  type Me,
+} from '@tendnest/shared';
 import { createContext, use, useMemo } from 'react';
 
 interface Membership {
@@ -18,6 +25,10 @@ function useMembership(): Membership {
 
 export function useMe(): Me {
   return useMembership().me;
+}
+
+export function useDistanceUnit(): DistanceUnit {
+  return useMe().distanceUnit ?? 'km';
 }
 
 interface MoneyWriter {

@@ -51,6 +51,7 @@ import { support } from './49-support';
 import { erasureIndexes } from './50-erasure-indexes';
 import { formerHomes } from './51-former-homes';
 import { lostPayments } from './52-lost-payments';
+import { readerSettings } from './53-reader-settings';
 import { auditContext } from './54-audit-context';
 import { overview } from './58-overview';
 
@@ -108,6 +109,7 @@ export const migrations = [
   erasureIndexes,
   formerHomes,
   lostPayments,
+  readerSettings,
   auditContext,
   overview,
 ];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { personSchema } from '../basics';
 import { ANY_MEMBER, defineRoute, type SocketEvent } from '../contract';
+import { DISTANCE_UNITS } from '../display';
 import {
   currentPasswordField,
   displayNameField,
@@ -22,6 +23,10 @@ export const meSchema = personSchema.extend({
   hasPassword: z.boolean(),
   alertsBySms: z.boolean(),
   alertsByMail: z.boolean(),
+  /** For words only: every field of the API is in kilometres or metres. */
+  distanceUnit: z.enum(DISTANCE_UNITS).optional(),
+  /** The zone that their phone last gave, or else their home's. Times in it do not name it. */
+  timeZone: z.string().optional(),
 });
 export type Me = z.output<typeof meSchema>;
 export type MemberRole = Me['role'];
@@ -58,13 +63,15 @@ export const meRoutes = {
     method: 'PATCH',
     path: '/me',
     summary:
-      "Change the name, which sends a caregiver's items back for checking, the alerts or this phone's push token",
+      "Change the name, which sends a caregiver's items back for checking, the alerts, the unit of distance, the time zone or this phone's push token",
     access: ANY_MEMBER,
     body: z
       .object({
         displayName: displayNameField,
         alertsBySms: z.boolean(),
         alertsByMail: z.boolean(),
+        distanceUnit: z.enum(DISTANCE_UNITS, 'Choose km or mi'),
+        timeZone: z.string().max(64),
         pushToken: z.string().max(4096),
       })
       .partial(),

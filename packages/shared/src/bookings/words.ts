@@ -1,15 +1,19 @@
-import { distanceText, durationText } from '../display';
+import { distanceText, durationText, type DistanceUnit } from '../display';
 import { FURTHEST_SHOWN_M } from './rules';
 import type { AttendanceCheck } from './sessions';
 import { cancelReasonNames, type CancelReason } from './states';
 
 /** "20 m from the address · 45 min late". */
-export function attendanceCheckText(check: AttendanceCheck, off: 'late' | 'early'): string {
+export function attendanceCheckText(
+  check: AttendanceCheck,
+  off: 'late' | 'early',
+  unit: DistanceUnit = 'km'
+): string {
   const place = {
-    position: `${distanceText(check.distanceM ?? 0)} from the address`,
-    far: `Over ${distanceText(FURTHEST_SHOWN_M)} from the address`,
+    position: `${distanceText(check.distanceM ?? 0, unit)} from the address`,
+    far: `Over ${distanceText(FURTHEST_SHOWN_M, unit)} from the address`,
     client: 'Arrival confirmed by the family',
-    none: 'No position recorded',
+    none: 'No location recorded',
   }[check.evidence];
   return check.minutesOff > 0 ? `${place} · ${durationText(check.minutesOff)} ${off}` : place;
 }

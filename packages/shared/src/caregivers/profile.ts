@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { CARE_TYPES, careTypeField, hourlyRateField, languageField } from '../basics';
 import { idField, textField } from '../contract';
+import { radiusText, type DistanceUnit } from '../display';
 import { addressSchema } from '../places';
 
 export const PROFILE_PHOTO_LIMIT = 6;
@@ -32,7 +33,12 @@ export const traitField = z.enum(PERSONALITY_TRAITS, 'Choose a word from the lis
 const distinct = <Value>(values: Value[]): Value[] => [...new Set(values)];
 
 const YEARS_MESSAGE = `Enter a whole number of years, up to ${YEARS_EXPERIENCE_LIMIT}`;
-const RADIUS_MESSAGE = `Choose from 1 to ${SERVICE_RADIUS_LIMIT_KM} km`;
+
+/** Always in kilometres; `unit` words its refusal. */
+export function radiusField(unit: DistanceUnit): z.ZodInt {
+  const message = `Choose from 1 to ${radiusText(SERVICE_RADIUS_LIMIT_KM, unit)}`;
+  return z.int(message).min(1).max(SERVICE_RADIUS_LIMIT_KM);
+}
 
 export const caregiverAboutSchema = z.object({
   headline: textField(HEADLINE_LIMIT, 'Write a headline').overwrite((text) =>
@@ -67,7 +73,7 @@ export const caregiverOfferSchema = z.object({
 export const caregiverAreaSchema = z.object({
   /** Only the 500 m cell around it is kept. */
   home: z.object(addressSchema.omit({ street: true }).shape, 'Choose where you live'),
-  radiusKm: z.int(RADIUS_MESSAGE).min(1).max(SERVICE_RADIUS_LIMIT_KM),
+  radiusKm: radiusField('km'),
 });
 
 /** Each step of the profile is saved by itself, so every field may be left out. */

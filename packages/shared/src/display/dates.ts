@@ -120,28 +120,34 @@ export function minuteOfDayText(minutes: number): string {
   return written(new Date(A_SUNDAY + minutes * MINUTE_MS), clockFace, 'UTC');
 }
 
-/** Whether that zone's clocks differ from this device's at that moment. */
-export function isClockElsewhere(moment: Moment, timeZone?: string): boolean {
+/** Whether that zone's clocks differ from the reader's, which are this device's unless given. */
+export function isClockElsewhere(moment: Moment, timeZone?: string, readerZone?: string): boolean {
+  if (timeZone === readerZone) return false;
   const clock = { ...clockFace, day: 'numeric' } as const;
-  return written(moment, clock, timeZone) !== written(moment, clock);
+  return written(moment, clock, timeZone) !== written(moment, clock, readerZone);
 }
 
-/** "9:30 AM", and "9:30 AM EST" where that zone's clocks differ from this device's. */
-export function timeText(moment: Moment, timeZone?: string): string {
-  const timeZoneName = isClockElsewhere(moment, timeZone) ? 'short' : undefined;
+/** "9:30 AM", and "9:30 AM EST" where that zone's clocks differ from the reader's. */
+export function timeText(moment: Moment, timeZone?: string, readerZone?: string): string {
+  const timeZoneName = isClockElsewhere(moment, timeZone, readerZone) ? 'short' : undefined;
   return written(moment, { ...clockFace, timeZoneName }, timeZone);
 }
 
 /** "9:00 AM – 12:00 PM"; an end on another day is named: "10:00 PM – Sat 6:00 AM". */
-export function timeRangeText(start: Moment, end: Moment, timeZone?: string): string {
+export function timeRangeText(
+  start: Moment,
+  end: Moment,
+  timeZone?: string,
+  readerZone?: string
+): string {
   const isSameDay = calendarDayOf(start, timeZone) === calendarDayOf(end, timeZone);
   const endDay = isSameDay ? '' : `${written(end, { weekday: 'short' }, timeZone)} `;
-  return `${written(start, clockFace, timeZone)} – ${endDay}${timeText(end, timeZone)}`;
+  return `${written(start, clockFace, timeZone)} – ${endDay}${timeText(end, timeZone, readerZone)}`;
 }
 
 /** "Fri, Mar 12 at 9:30 AM". */
-export function dayAndTimeText(moment: Moment, timeZone?: string): string {
-  return `${dayText(moment, timeZone)} at ${timeText(moment, timeZone)}`;
+export function dayAndTimeText(moment: Moment, timeZone?: string, readerZone?: string): string {
+  return `${dayText(moment, timeZone)} at ${timeText(moment, timeZone, readerZone)}`;
 }
 
 /** "just now", "5 min ago", "in 3 h", "2 days ago"; the date from a week away. */

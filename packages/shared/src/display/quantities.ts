@@ -54,13 +54,6 @@ export function hoursText(milliseconds: number): string {
   return countText(milliseconds / HOUR_MS, 'hour');
 }
 
-/** "480 m", "2.4 km", "12 km". */
-export function distanceText(metres: number): string {
-  if (Math.round(metres) < 1000) return `${numberText(metres)} m`;
-  const maximumFractionDigits = metres < 10_000 ? 1 : 0;
-  return `${numberFormat({ maximumFractionDigits }).format(metres / 1000)} km`;
-}
-
 /** "$", as it stands before an amount being typed. Hermes on iOS has no `formatToParts` for numbers. */
 export function currencySymbol(currency: string): string {
   return moneyText('0', currency)

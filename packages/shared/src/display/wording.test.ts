@@ -45,7 +45,7 @@ describe('quantities', () => {
   it('picks the unit after rounding', async () => {
     const { countText, distanceText, durationText } = await phoneIn('en-US');
     expect([45, 59.6, 90, 2880].map(durationText)).toEqual(['45 min', '1 h', '1 h 30 min', '48 h']);
-    expect([500, 999.6, 2440, 12_400].map(distanceText)).toEqual([
+    expect([500, 999.6, 2440, 12_400].map((metres) => distanceText(metres, 'km'))).toEqual([
       '500 m',
       '1 km',
       '2.4 km',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { positionSchema } from '../basics';
 import { ANY_MEMBER, defineRoute, pageOf, queryNumber, textField } from '../contract';
 
-const PLACE_THE_PIN = 'Place the pin on the door, or use your position';
+const PLACE_THE_PIN = 'Place the pin on the door, or use your current location';
 
 /** The street line as its owner writes it, the town that others may see, and the door. */
 export const addressSchema = z.object(

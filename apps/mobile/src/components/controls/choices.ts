@@ -1,4 +1,4 @@
-import type { Tone } from '@tendnest/shared';
+import { weekdaysInOrder, weekdayText, type Tone } from '@tendnest/shared';
 import type { Glyph } from '../display/Icon';
 
 export interface Choice<Value> {
@@ -45,4 +45,8 @@ export function checkable<Value>(group: Chooses<Value>, option: Value): Checkabl
     onPress: () =>
       group.onChange(isChosen ? chosen.filter((other) => other !== option) : [...chosen, option]),
   };
+}
+
+export function weekdayChoices(): Choice<number>[] {
+  return weekdaysInOrder().map((value) => ({ value, label: weekdayText(value) }));
 }

@@ -1,5 +1,12 @@
-import { daysText, distanceText, durationText, type CalendarFit } from '@tendnest/shared';
+import {
+  daysText,
+  distanceText,
+  durationText,
+  type CalendarFit,
+  type DistanceUnit,
+} from '@tendnest/shared';
 import type { ReactElement } from 'react';
+import { useDistanceUnit } from '@/services';
 import { Notice } from './Notice';
 
 type Journey = CalendarFit['tightJourneys'][number];
@@ -9,17 +16,18 @@ interface Props {
   timeZone: string;
 }
 
-function journeyText({ other, distanceM, gapMin, travelMin }: Journey): string {
+function journeyText({ other, distanceM, gapMin, travelMin }: Journey, unit: DistanceUnit): string {
   const gap = gapMin === 0 ? 'no time' : durationText(gapMin);
-  return `Your session ${other} this one is about ${distanceText(distanceM)} away. You'd have ${gap} for a journey of about ${durationText(travelMin)}`;
+  return `Your session ${other} this one is about ${distanceText(distanceM, unit)} away. You'd have ${gap} for a journey of about ${durationText(travelMin)}`;
 }
 
 export function TravelWarning({ journeys, timeZone }: Props): ReactElement | null {
+  const unit = useDistanceUnit();
   const [tight, ...alsoTight] = journeys;
   if (!tight) return null;
   return (
     <Notice tone="warning" icon="car" title="You may not get there in time">
-      {`${journeyText(tight)} on ${daysText([tight], timeZone)}.`}
+      {`${journeyText(tight, unit)} on ${daysText([tight], timeZone)}.`}
       {alsoTight.length > 0 && ` It is also tight on ${daysText(alsoTight, timeZone)}.`}
     </Notice>
   );

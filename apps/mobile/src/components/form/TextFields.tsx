@@ -90,24 +90,36 @@ function readNumber(typed: string): number | string | null {
   return /^\s*\d+([.,]\d{0,2})?\s*$/.test(text) ? Number(text.replace(',', '.')) : text;
 }
 
+/** For a number that is typed in another unit than the form holds. */
+interface Scale {
+  shown: (held: number) => number;
+  held: (shown: number) => number;
+}
+
+function scaled<Other>(value: number | Other, convert?: (value: number) => number): number | Other {
+  return convert && typeof value === 'number' ? convert(value) : value;
+}
+
 /** Holds a number, or null while empty. */
 export function NumberField<Values extends FieldValues>({
   form,
   name,
   hint,
+  scale,
   ...box
-}: FieldOf<Values> & TextBoxProps): ReactElement {
+}: FieldOf<Values> & TextBoxProps & { scale?: Scale }): ReactElement {
   const [typed, setTyped] = useState('');
+  const read = (text: string): number | string | null => scaled(readNumber(text), scale?.held);
   return (
     <Field form={form} name={name} label={box.label} hint={hint}>
       {({ ref, value, onChange, onBlur }, invalid) => (
         <TextBox
           ref={ref}
           inputMode="numeric"
-          value={readNumber(typed) === value ? typed : String(value ?? '')}
+          value={read(typed) === value ? typed : String(scaled(value, scale?.shown) ?? '')}
           onChangeText={(text) => {
             setTyped(text);
-            onChange(readNumber(text));
+            onChange(read(text));
           }}
           onBlur={onBlur}
           invalid={invalid}

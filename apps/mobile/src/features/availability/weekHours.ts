@@ -3,9 +3,9 @@ import {
   daysOfWeekText,
   isClockElsewhere,
   minuteOfDayText,
-  MONDAY_FIRST,
   slotsToSpans,
   spansToSlots,
+  weekdaysInOrder,
   type WeeklySlot,
   type WeekSpan,
 } from '@tendnest/shared';
@@ -45,7 +45,9 @@ export function weekLines(
   week: readonly WeeklySlot[]
 ): { days: string; hours: string; slots: WeeklySlot[] }[] {
   const byHours = new Map<string, WeeklySlot[]>();
-  for (const slot of MONDAY_FIRST.flatMap((day) => week.filter(({ weekday }) => weekday === day))) {
+  for (const slot of weekdaysInOrder().flatMap((day) =>
+    week.filter(({ weekday }) => weekday === day)
+  )) {
     const hours = hoursText(slot);
     byHours.set(hours, [...(byHours.get(hours) ?? []), slot]);
   }

@@ -9,10 +9,12 @@ import {
   numberText,
   proofNames,
   proofsForCare,
+  radiusText,
   shifted,
   snapPosition,
   timeRangeText,
   type CareType,
+  type DistanceUnit,
   type Position,
   type Proof,
   type SearchFilterName,
@@ -29,6 +31,7 @@ interface Wording {
   rate: (amount: string) => string;
   timeZone: string | undefined;
   now: Date;
+  unit: DistanceUnit;
 }
 
 interface Filter {
@@ -55,7 +58,10 @@ const FILTERS = {
         : `${nearDayText(start, timeZone, now)}, ${hours}`;
     },
   },
-  distance: { off: { maxKm: null }, describe: ({ maxKm }) => maxKm && `Within ${maxKm} km` },
+  distance: {
+    off: { maxKm: null },
+    describe: ({ maxKm }, { unit }) => maxKm && `Within ${radiusText(maxKm, unit)}`,
+  },
   rate: {
     off: { minRate: null, maxRate: null },
     describe: ({ minRate, maxRate }, { rate }) => {

@@ -11,4 +11,4 @@ export { SessionDates, WithoutCare } from './components/SessionDates';
 export { TakeHomeBar } from './components/TakeHomeBar';
 export { useClosing } from './hooks/useClosing';
 export { firstNeed, usualStartMinute, usualTitle, type Prefill } from './jobDraft';
-export { weekdayChoices, whenText } from './jobWords';
+export { whenText } from './jobWords';

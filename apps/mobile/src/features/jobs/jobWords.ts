@@ -6,12 +6,10 @@ import {
   firstNameOf,
   MINUTE_MS,
   minuteOfDayText,
-  MONDAY_FIRST,
   nearDayText,
-  roughDistanceText,
   shifted,
   timeRangeText,
-  weekdayText,
+  weekdaysInOrder,
   type ApplicationStatus,
   type JobStatus,
   type JobSummary,
@@ -19,21 +17,16 @@ import {
   type Tone,
   type WeeklySlot,
 } from '@tendnest/shared';
-import type { Choice } from '@/components';
 
 export interface StatusPillLook {
   label: string;
   tone: Tone;
 }
 
-export function weekdayChoices(): Choice<number>[] {
-  return MONDAY_FIRST.map((value) => ({ value, label: weekdayText(value) }));
-}
-
 /** A line for each set of days that share their hours. */
 function visitsText(visits: WeeklySlot[]): string {
   const daysByHours = new Map<string, number[]>();
-  for (const day of MONDAY_FIRST) {
+  for (const day of weekdaysInOrder()) {
     const hours = visits
       .filter(({ weekday }) => weekday === day)
       .map(({ startMin, endMin }) => `${minuteOfDayText(startMin)} – ${minuteOfDayText(endMin)}`)
@@ -59,11 +52,6 @@ export function whenText(job: JobSummary, now: Date): string {
 export function spanText({ start, recurrence, timeZone }: JobSummary): string {
   const first = dayText(start, timeZone);
   return recurrence?.until ? `${first} to ${dayText(recurrence.until)}` : `From ${first}, ongoing`;
-}
-
-export function townText(town: string, distanceM: number | null | undefined): string {
-  if (distanceM === null || distanceM === undefined) return town;
-  return `${town} · ${roughDistanceText(distanceM)} away`;
 }
 
 export function jobStatusPill(job: OwnJob): StatusPillLook {

@@ -1,4 +1,4 @@
-import { calendarDayAfter } from '@tendnest/shared';
+import { calendarDayAfter, weekdaysInOrder } from '@tendnest/shared';
 
 // Days are calendar days, as "2027-03-12", so no zone can shift them.
 
@@ -6,8 +6,8 @@ export const monthOf = (day: string): string => day.slice(0, 7);
 export const weekdayOf = (day: string): number => new Date(day).getUTCDay();
 
 export function weekAround(day: string): string[] {
-  const sinceMonday = (weekdayOf(day) + 6) % 7;
-  return Array.from({ length: 7 }, (_, index) => calendarDayAfter(day, index - sinceMonday));
+  const intoWeek = weekdaysInOrder().indexOf(weekdayOf(day));
+  return Array.from({ length: 7 }, (_, index) => calendarDayAfter(day, index - intoWeek));
 }
 
 /** Every week that holds a day of this day's month. */

@@ -26,3 +26,9 @@ export function messageOf(error: unknown): string {
 export function isWithheld(error: unknown): boolean {
   return error instanceof RequestFailure && (error.status === 403 || error.status === 404);
 }
+
+/** The server was out of reach or out of order, which says nothing of this one request. */
+export function isOutage(error: unknown): boolean {
+  if (!(error instanceof RequestFailure)) return false;
+  return error.status === 0 || error.status === 429 || error.status >= 500;
+}

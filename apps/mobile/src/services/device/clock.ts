@@ -1,4 +1,4 @@
-import { MINUTE_MS, setClockSwitch } from '@tendnest/shared';
+import { MINUTE_MS, setClockSwitch, setFirstWeekday } from '@tendnest/shared';
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
@@ -11,7 +11,10 @@ export function startClock(): () => void {
   function tick(): void {
     clearTimeout(timer);
     if (AppState.currentState === 'background') return;
-    setClockSwitch(getCalendars()[0].uses24hourClock);
+    const [{ uses24hourClock, firstWeekday }] = getCalendars();
+    setClockSwitch(uses24hourClock);
+    // Both systems count Sunday as 1.
+    setFirstWeekday(firstWeekday && firstWeekday - 1);
     useTicks.setState((ticks) => ticks + 1);
     timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
   }

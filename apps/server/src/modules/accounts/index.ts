@@ -15,3 +15,4 @@ export {
   type SpendCode,
 } from './sign-in/one-time-codes.service';
 export { lockUser, User } from './members/user.entity';
+export { readersByZone, readerZone, readerZoneOf } from './members/reader-zone.sql';

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { dayAndTimeText, daysOfWeekText } from '@tendnest/shared';
-import { MembersService } from '#modules/accounts';
+import { MembersService, readerZoneOf } from '#modules/accounts';
 import type { Job } from '#modules/jobs';
 import { NotificationsService, type Notice } from '#modules/notifications';
 import { CurrencyService, type Tx } from '#platform';
@@ -83,8 +83,9 @@ export class RequestNoticesService {
     const { displayName } = await this.members.get(tx, otherId);
     const start = wantedTimes(job, sessions)[0]?.start ?? job.startsAt;
     const weekly = job.weekdays ? `weekly care (${daysOfWeekText(job.weekdays)}) from ` : '';
+    const when = dayAndTimeText(start, job.timeZone, await readerZoneOf(tx, readerId));
     await this.notifications.send(tx, [readerId], {
-      ...write(displayName, weekly + dayAndTimeText(start, job.timeZone)),
+      ...write(displayName, weekly + when),
       subject: { type: 'booking_request', id },
       aboutId: otherId,
       deadline: job.expiresAt ?? (start > tx.now ? start : undefined),

@@ -6,7 +6,7 @@ import {
   moneyUpdateEvent,
   timeRangeText,
 } from '@tendnest/shared';
-import { MembersService } from '#modules/accounts';
+import { MembersService, readerZoneOf } from '#modules/accounts';
 import { NotificationsService, type Notice } from '#modules/notifications';
 import { CurrencyService, RealtimeService, type Tx } from '#platform';
 import { chargesOfSession } from './charges/charge-records';
@@ -139,11 +139,12 @@ export class PaymentNoticesService {
     const { startsAt, endsAt, timeZone, payeeId } = charge;
     const caregiver = payeeId && (await this.members.get(tx, payeeId));
     const account = accountOf(await chargesOfSession(tx, charge.reference));
+    const hours = timeRangeText(startsAt, endsAt, timeZone, await readerZoneOf(tx, charge.payerId));
     const lines = [
       `Receipt ${receiptNumber(charge)}`,
       `Care: ${careTypeNames[charge.careType]}`,
       caregiver && `Caregiver: ${caregiver.displayName}`,
-      `When: ${dateText(startsAt, timeZone)}, ${timeRangeText(startsAt, endsAt, timeZone)}`,
+      `When: ${dateText(startsAt, timeZone)}, ${hours}`,
       ...accountAsText(account, (cents) => this.currency.text(cents)),
     ];
     await this.receiptMail.send(tx, charge, {

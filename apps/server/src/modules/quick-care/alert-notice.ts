@@ -7,8 +7,15 @@ import { isWantedNow } from './quick-care.rules';
 /** The end of an alert, which is true only while its request is open. */
 export const ALERT_CALL = 'The first to accept is booked.';
 
-export function alertNotice(job: Job, now: Date, currency: CurrencyService): NoticeWithSubject {
-  const when = isWantedNow(job, now) ? 'now' : dayAndTimeText(job.startsAt, job.timeZone);
+export function alertNotice(
+  job: Job,
+  now: Date,
+  currency: CurrencyService,
+  readerZone: string
+): NoticeWithSubject {
+  const when = isWantedNow(job, now)
+    ? 'now'
+    : dayAndTimeText(job.startsAt, job.timeZone, readerZone);
   const pay = currency.text(quoteFor(job, job.startsAt).caregiverTotal);
   return {
     kind: 'quick_care_alert',

@@ -2,6 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { DAY_MS, HOUR_MS, shifted } from '@tendnest/shared';
 import { IsNull, LessThanOrEqual, MoreThan, Not, Repository } from 'typeorm';
+import { readerZoneOf } from '#modules/accounts';
 import { Job } from '#modules/jobs';
 import { NearbyCaregiversService } from '#modules/matching';
 import { NotificationsService } from '#modules/notifications';
@@ -84,7 +85,8 @@ export class CalloutsService implements OnModuleInit {
     if (usefulForMs <= 0 || (await this.nearby.countFree(tx, need, 1)) === 0) {
       return tx.manager.delete(Callout, id);
     }
-    const notice = { ...alertNotice(job, tx.now, this.currency), usefulForMs };
+    const zone = await readerZoneOf(tx, caregiverId);
+    const notice = { ...alertNotice(job, tx.now, this.currency, zone), usefulForMs };
     return this.notifications.sendOutsideApp(tx, caregiverId, notice);
   }
 }

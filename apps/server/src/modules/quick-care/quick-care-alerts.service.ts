@@ -1,7 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { jobUpdateEvent, QUICK_CARE_WAIT_MINUTES, type quickCareRoutes } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { notBlocked } from '#modules/accounts';
+import { notBlocked, readersByZone } from '#modules/accounts';
 import { isVerifiedFor } from '#modules/caregivers';
 import { jobStatusChanged, jobSummaryAt, type Job } from '#modules/jobs';
 import { NearbyCaregiversService } from '#modules/matching';
@@ -66,7 +66,9 @@ export class QuickCareAlertsService implements OnModuleInit {
     await tx.rows(
       sql`INSERT INTO quick_care_alerts SELECT unnest(${caregiverIds}::uuid[]), ${job.id}`
     );
-    await this.notifications.sendInApp(tx, caregiverIds, alertNotice(job, tx.now, this.currency));
+    for (const { zone, ids } of await readersByZone(tx, caregiverIds)) {
+      await this.notifications.sendInApp(tx, ids, alertNotice(job, tx.now, this.currency, zone));
+    }
     await this.callouts.plan(tx, job, caregiverIds);
     this.realtime.send(tx, caregiverIds, jobUpdateEvent, { jobId: job.id });
   }

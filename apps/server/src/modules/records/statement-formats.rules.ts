@@ -18,6 +18,7 @@ import type { StatementLine } from './statement.views';
 export interface Statement {
   name: string;
   role: MemberSide;
+  readerZone: string;
   year: number;
   currency: string;
   madeAt: Date;
@@ -78,7 +79,7 @@ export function statementCsv({ role, currency, lines }: Statement): string {
 }
 
 export function statementPage(statement: Statement, write: (cents: number) => string): WebPage {
-  const { name, role, year, currency, madeAt, lines, sums } = statement;
+  const { name, role, readerZone, year, currency, madeAt, lines, sums } = statement;
   const { title, person, amounts } = LAYOUTS[role];
   const figures = (parts: SettledInCents[]): string[] =>
     amounts.map(([field]) => {
@@ -115,7 +116,7 @@ export function statementPage(statement: Statement, write: (cents: number) => st
     const forWhom = dependantNames.length > 0 ? ` for ${dependantNames.join(', ')}` : '';
     // The tag is slow over a year of rows, so it takes only the parts that members typed.
     const cells = [
-      [dateText(startsAt, timeZone), timeRangeText(startsAt, endsAt, timeZone)],
+      [dateText(startsAt, timeZone), timeRangeText(startsAt, endsAt, timeZone, readerZone)],
       [html`${line.personName}`, `Receipt ${line.number}`],
       [careTypeNames[line.careType] + html`${forWhom}`, detailsOf(line)],
     ].map(([main, detail]) => `<td>${main}<small>${detail}</small></td>`);

@@ -3,7 +3,7 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { MINUTE_MS, routeUrl, shifted, statementRoutes } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import type { Repository } from 'typeorm';
-import { accountErased, passwordReplaced } from '#modules/accounts';
+import { accountErased, passwordReplaced, readerZone } from '#modules/accounts';
 import {
   Clock,
   DatabaseService,
@@ -61,8 +61,11 @@ export class StatementLinksService implements OnModuleInit {
 
   async open(token: string): Promise<Statement | undefined> {
     const madeAt = this.clock.now();
-    const link = await this.database.row<Holder & { name: string; year: number }>(sql`
-      SELECT id, role, display_name AS name, year FROM statement_links JOIN users USING (id)
+    const link = await this.database.row<
+      Holder & { name: string; year: number; readerZone: string }
+    >(sql`
+      SELECT id, role, display_name AS name, year, ${readerZone(sql`users.id`)} AS reader_zone
+      FROM statement_links JOIN users USING (id)
       WHERE digest = ${tokenDigest(token)} AND expires_at > ${madeAt} AND active`);
     if (!link) return undefined;
     await this.limits.spend(OPENINGS, link.id);

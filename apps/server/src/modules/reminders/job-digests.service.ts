@@ -9,7 +9,7 @@ import {
   type feedRoute,
   type RouteOutput,
 } from '@tendnest/shared';
-import { accountErased } from '#modules/accounts';
+import { accountErased, readerZoneOf } from '#modules/accounts';
 import { Caregiver } from '#modules/caregivers';
 import { JobsFeedService } from '#modules/matching';
 import {
@@ -84,14 +84,14 @@ export class JobDigestsService implements OnModuleInit {
         { coveredUntil: now, dueAt: nextMorning(now, caregiver.timeZone) }
       );
       if (affected && !paused && jobs.length > 0) {
-        await this.notifications.send(tx, [id], this.noticeOf(jobs));
+        await this.notifications.send(tx, [id], this.noticeOf(jobs, await readerZoneOf(tx, id)));
       }
     });
   }
 
-  private noticeOf(jobs: FeedJob[]): NoticeWithSubject {
+  private noticeOf(jobs: FeedJob[], readerZone: string): NoticeWithSubject {
     const lines = jobs.slice(0, JOBS_NAMED).map((job) => {
-      const when = `${job.recurrence ? 'weekly from ' : ''}${dayAndTimeText(job.start, job.timeZone)}`;
+      const when = `${job.recurrence ? 'weekly from ' : ''}${dayAndTimeText(job.start, job.timeZone, readerZone)}`;
       const caveat = job.fit === 'partly' ? ' Fits on some days.' : '';
       return `${careTypeNames[job.careType]}, ${when}, at ${this.currency.text(job.rate)} an hour.${caveat}`;
     });

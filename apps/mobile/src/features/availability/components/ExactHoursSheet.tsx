@@ -1,14 +1,15 @@
-import {
-  dailyHoursSchema,
-  MONDAY_FIRST,
-  weekdayField,
-  weekdayText,
-  type WeeklySlot,
-} from '@tendnest/shared';
+import { dailyHoursSchema, weekdayField, type WeeklySlot } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { ChoiceField, Sheet, SubmitButton, TimeField, useSchemaForm } from '@/components';
+import {
+  ChoiceField,
+  Sheet,
+  SubmitButton,
+  TimeField,
+  useSchemaForm,
+  weekdayChoices,
+} from '@/components';
 
 const hoursOnDays = dailyHoursSchema.safeExtend({
   weekdays: z.array(weekdayField).min(1, 'Choose at least one day'),
@@ -36,13 +37,7 @@ export function ExactHoursSheet({ onAdd, onClose }: Props): ReactElement {
       onClose={onClose}
       footer={<SubmitButton form={form} label="Add to my week" />}
     >
-      <ChoiceField
-        form={form}
-        name="weekdays"
-        label="Days"
-        multiple
-        options={MONDAY_FIRST.map((value) => ({ value, label: weekdayText(value) }))}
-      />
+      <ChoiceField form={form} name="weekdays" label="Days" multiple options={weekdayChoices()} />
       <TimeField form={form} name="startMin" label="From" />
       <TimeField
         form={form}

@@ -1,7 +1,7 @@
 import {
   DAY_MINUTES,
-  MONDAY_FIRST,
   slotsToSpans,
+  weekdaysInOrder,
   weekdayText,
   type UsualWeekSlots,
   type WeeklySlot,
@@ -36,7 +36,7 @@ function WeekChart({ slots }: { slots: WeeklySlot[] }): ReactElement {
           ))}
         </Row>
       </Row>
-      {MONDAY_FIRST.map((weekday) => (
+      {weekdaysInOrder().map((weekday) => (
         <Row key={weekday}>
           <Text variant="small" style={nameWidth}>
             {weekdayText(weekday)}

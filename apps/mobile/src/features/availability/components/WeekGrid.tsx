@@ -1,4 +1,4 @@
-import { MONDAY_FIRST, weekdayText, type WeeklySlot } from '@tendnest/shared';
+import { weekdaysInOrder, weekdayText, type WeeklySlot } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Card, Column, Icon, Row, Tappable, Text } from '@/components';
@@ -64,7 +64,7 @@ export function WeekGrid(props: Props): ReactElement {
           </Column>
         ))}
       </Row>
-      {MONDAY_FIRST.map((weekday) => (
+      {weekdaysInOrder().map((weekday) => (
         <Day key={weekday} gap={0}>
           <Text variant="label" style={isRoomy && styles.day}>
             {weekdayText(weekday, isRoomy ? 'short' : 'long')}

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Avatar, Card, Column, Fact, Icon, Picture, Pill, Row, Text } from '@/components';
 import { useStack } from '@/navigation';
-import { useMoney } from '@/services';
+import { useDistanceUnit, useMoney } from '@/services';
 import { useFamily } from '@/services/api/endpoints/family';
 import { corners, themed, useIsCramped } from '@/theme';
 import { offeredProofs } from '../offeredProofs';
@@ -62,6 +62,7 @@ export const CaregiverCard = memo(function CaregiverCard({
   const proven = useSearchChoices(({ filters }) => (fromSearch ? filters.proven : null));
   const suited = useFamily().data?.suitedProofs;
   const { amount, isLowest } = askedRate(caregiver, careType);
+  const unit = useDistanceUnit();
   const rate = useMoney().rate(amount);
   const badges = badgesOf(caregiver, [...(proven ?? []), ...offeredProofs(careType, suited)]);
   const isStacked = useIsCramped();
@@ -85,7 +86,7 @@ export const CaregiverCard = memo(function CaregiverCard({
               <CaregiverRating caregiver={caregiver} />
               <Row gap={2}>
                 <Icon name="location-outline" size={14} colour="caption" />
-                <Text variant="small">{roughDistanceText(distanceM)}</Text>
+                <Text variant="small">{roughDistanceText(distanceM, unit)}</Text>
               </Row>
             </Row>
             <Text variant="small" numberOfLines={3}>

@@ -1,4 +1,4 @@
-import { MONDAY_FIRST, numberText, searchFiltersSchema, weekdayText } from '@tendnest/shared';
+import { numberText, radiusText, radiusToKm, searchFiltersSchema } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -19,8 +19,10 @@ import {
   SubmitButton,
   SwitchField,
   useSchemaForm,
+  weekdayChoices,
 } from '@/components';
 import { AddressField, useTimeZoneAt } from '@/features/places';
+import { useDistanceUnit } from '@/services';
 import { filterQuery, NO_FILTERS } from '../filters';
 import { changeFilters, useSearchChoices } from '../store';
 import { ProofChips } from './ProofChips';
@@ -28,8 +30,7 @@ import { ProofChips } from './ProofChips';
 const choicesSchema = z.preprocess(filterQuery, searchFiltersSchema);
 
 const ANY = { value: null, label: 'Any' };
-const DISTANCES = [2, 5, 10, 25].map((value) => ({ value, label: `${value} km` }));
-const WEEKDAYS = MONDAY_FIRST.map((value) => ({ value, label: weekdayText(value) }));
+const DISTANCES = { km: [2, 5, 10, 25], mi: [2, 5, 10, 15] };
 const RATINGS = [4, 4.5, 4.8].map((value) => ({
   value,
   label: `${numberText(value, 1)}+`,
@@ -42,8 +43,15 @@ interface Props {
 }
 
 export function FilterSheet({ homeZone, onClose }: Props): ReactElement {
+  const unit = useDistanceUnit();
+  const chosen = useSearchChoices(({ filters }) => filters);
+  const offered = DISTANCES[unit].map((radius) => radiusToKm(radius, unit));
+  // One that was chosen in the other unit stays on offer.
+  const distances = [...new Set(offered.concat(chosen.maxKm ?? []))]
+    .sort((a, b) => a - b)
+    .map((value) => ({ value, label: radiusText(value, unit) }));
   const form = useSchemaForm(choicesSchema, {
-    defaultValues: { ...NO_FILTERS, ...useSearchChoices(({ filters }) => filters) },
+    defaultValues: { ...NO_FILTERS, ...chosen },
     askBeforeLeaving: false,
     onSubmit: (choices) => {
       changeFilters(choices);
@@ -105,7 +113,7 @@ export function FilterSheet({ homeZone, onClose }: Props): ReactElement {
             label="Every week? Choose the days"
             hint="Shows those who are free on each of them in the first week."
             multiple
-            options={WEEKDAYS}
+            options={weekdayChoices()}
           />
         </>
       ) : null}
@@ -133,7 +141,7 @@ export function FilterSheet({ homeZone, onClose }: Props): ReactElement {
         {({ value, onChange }) => (
           <Segments
             label="Lives within"
-            options={[ANY, ...DISTANCES]}
+            options={[ANY, ...distances]}
             value={value}
             onChange={onChange}
           />

@@ -5,7 +5,7 @@ import { Column, IconButton, PagedList, Screen, useSettled } from '@/components'
 import { AdSlot } from '@/features/ads';
 import { useTimeZoneAt } from '@/features/places';
 import { useStack } from '@/navigation';
-import { useMoney, useNow } from '@/services';
+import { useDistanceUnit, useMoney, useNow } from '@/services';
 import { useFamily } from '@/services/api/endpoints/family';
 import { useCaregiverSearch } from '@/services/api/endpoints/matching';
 import { CaregiverCard } from '../components/CaregiverCard';
@@ -43,7 +43,8 @@ export function BrowseScreen(): ReactElement {
   const zoneElsewhere = useTimeZoneAt(filters.near ?? undefined);
   const timeZone = filters.near ? zoneElsewhere : profile?.timeZone;
   const town = (filters.near ?? profile?.address)?.town;
-  const active = activeFilters(filters, { rate: useMoney().rate, timeZone, now });
+  const unit = useDistanceUnit();
+  const active = activeFilters(filters, { rate: useMoney().rate, timeZone, now, unit });
   const offered = offeredProofs(filters.careType, suitedProofs);
   useEffect(() => leavePassedTime(now, timeZone), [now, timeZone]);
 

@@ -2,6 +2,7 @@ import {
   careTypeNames,
   countText,
   PROFILE_STEPS,
+  radiusText,
   videoLengthText,
   type ClaimKind,
   type ClaimStatus,
@@ -11,7 +12,7 @@ import {
 import type { ReactElement } from 'react';
 import { ItemRow, RowGroup } from '@/components';
 import { useStack } from '@/navigation';
-import { useMoney } from '@/services';
+import { useDistanceUnit, useMoney } from '@/services';
 import { stepWords } from '../stepWords';
 
 const STATUS_WORDS: Record<ClaimStatus, string> = {
@@ -35,10 +36,11 @@ function tally({ claims }: OwnCaregiverProfileReply, wanted: ClaimKind): string 
 export function StepRows({ profile }: { profile: OwnCaregiverProfileReply }): ReactElement {
   const { navigate } = useStack();
   const { rate } = useMoney();
+  const unit = useDistanceUnit();
   const holds: Record<ProfileStep, string> = {
     about: 'Headline, bio and personality',
     offer: `${profile.careTypes.map((type) => careTypeNames[type]).join(', ')} · ${rate(profile.hourlyRate)}`,
-    area: `${profile.town} · within ${profile.radiusKm} km`,
+    area: `${profile.town} · within ${radiusText(profile.radiusKm, unit)}`,
     photos: countText(profile.photos.length, 'photo'),
     video: videoLengthText(profile.video?.durationSeconds ?? 0),
     experience: tally(profile, 'experience'),

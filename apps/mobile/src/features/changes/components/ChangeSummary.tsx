@@ -9,7 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Divider, Fact, Notice, Text, TravelWarning, ValueRow } from '@/components';
-import { useMe, useMoney } from '@/services';
+import { useDistanceUnit, useMe, useMoney } from '@/services';
 import { addressText, differenceText, isSameAddress, timesText } from '../changeWords';
 
 interface TermProps {
@@ -48,7 +48,7 @@ export function ChangeSummary({ effect }: { effect: ChangeEffect }): ReactElemen
   const isClient = useMe().role === 'client';
   const { before, after, timeZone, sessions, otherHours, heldNow, keptLateFee } = effect;
   const share = isClient ? 'amount' : 'caregiverAmount';
-  const away = distanceText(distanceInMetres(before.address, after.address));
+  const away = distanceText(distanceInMetres(before.address, after.address), useDistanceUnit());
   return (
     <Column>
       <Term label="When" before={timesText(before, timeZone)} after={timesText(after, timeZone)} />

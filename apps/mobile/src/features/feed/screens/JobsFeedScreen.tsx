@@ -1,4 +1,4 @@
-import type { FeedJob } from '@tendnest/shared';
+import { radiusText, type FeedJob } from '@tendnest/shared';
 import { useCallback, type ReactElement } from 'react';
 import { Column, Empty, IconButton, Notice, PagedList, Screen, Text } from '@/components';
 import { EmailReminder, useNeedsEmail } from '@/features/auth';
@@ -7,6 +7,7 @@ import { NotificationBell } from '@/features/notifications';
 import { OpenRequests } from '@/features/requests';
 import { SessionCard, useSessionAtHand } from '@/features/schedule';
 import { openTab, useStack } from '@/navigation';
+import { useDistanceUnit } from '@/services';
 import { useOpenRequests } from '@/services/api/endpoints/bookingRequests';
 import { useJobsFeed } from '@/services/api/endpoints/matching';
 import { FeedCard } from '../components/FeedCard';
@@ -14,7 +15,8 @@ import { FeedCard } from '../components/FeedCard';
 export function JobsFeedScreen(): ReactElement {
   const { navigate } = useStack();
   const feed = useJobsFeed();
-  const { missing, paused, radiusKm } = feed.data ?? {};
+  const { missing, paused, radiusKm = 0 } = feed.data ?? {};
+  const radius = radiusText(radiusKm, useDistanceUnit());
   const session = useSessionAtHand();
   const isAsked = Boolean(useOpenRequests().data?.items.length);
   const needsEmail = useNeedsEmail();
@@ -77,7 +79,7 @@ export function JobsFeedScreen(): ReactElement {
       <Empty
         icon="briefcase-outline"
         title="No open jobs near you"
-        message={`New jobs within ${radiusKm} km will appear here. A wider radius or another type of care finds more.`}
+        message={`New jobs within ${radius} will appear here. A wider radius or another type of care finds more.`}
         action={{ label: 'Edit my profile', onPress: () => openTab('MyProfile') }}
       />
     );
@@ -85,7 +87,7 @@ export function JobsFeedScreen(): ReactElement {
   return (
     <Screen
       title="Jobs"
-      subtitle={feed.data && missing !== 'profile' ? `Within ${radiusKm} km of you` : undefined}
+      subtitle={feed.data && missing !== 'profile' ? `Within ${radius} of you` : undefined}
       scroll={false}
       actions={
         <>

@@ -6,7 +6,7 @@ import {
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Column, Fact } from '@/components';
-import { useMoney } from '@/services';
+import { useDistanceUnit, useMoney } from '@/services';
 
 function freeText(free: number, wanted: number): string {
   if (free === 0) return 'No longer free then';
@@ -22,6 +22,7 @@ export function ApplicantFacts({
   applicant: JobApplicant;
   job: OwnJobDetail;
 }): ReactElement {
+  const unit = useDistanceUnit();
   const { rate } = useMoney();
   const wanted = job.quote.sessions.length;
   const { verifiedMonths } = caregiver;
@@ -36,7 +37,7 @@ export function ApplicantFacts({
         {verifiedMonths > 0 ? `${monthsText(verifiedMonths)} verified` : 'No verified years yet'}
       </Fact>
       {distanceM !== null && (
-        <Fact icon="location-outline">Lives {roughDistanceText(distanceM)} away</Fact>
+        <Fact icon="location-outline">Lives {roughDistanceText(distanceM, unit)} away</Fact>
       )}
       {freeSessions !== null && (
         <Fact icon="calendar-outline" colour={freeSessions < wanted ? 'warning' : 'success'}>

@@ -1,7 +1,7 @@
 import {
   DAY_MINUTES,
-  MONDAY_FIRST,
   VISITS_A_DAY,
+  weekdaysInOrder,
   weekdayText,
   type WeeklySlot,
 } from '@tendnest/shared';
@@ -29,7 +29,7 @@ export function VisitFields({ form }: { form: SchemaForm<JobDraft> }): ReactElem
 
   return (
     <>
-      {MONDAY_FIRST.map((day) => {
+      {weekdaysInOrder().map((day) => {
         const visits = fields.flatMap(({ id, weekday }, index) =>
           weekday === day ? { id, index } : []
         );

@@ -9,10 +9,10 @@ import {
   LengthField,
   Segments,
   StartField,
+  weekdayChoices,
 } from '@/components';
 import type { DraftInZone } from '../hooks/useDraftQuote';
 import { movedEnd, usualStartMinute, visitsOf, type JobDraft } from '../jobDraft';
-import { weekdayChoices } from '../jobWords';
 import { VisitFields } from './VisitFields';
 
 const KINDS = JOB_KINDS.map((value) => ({ value, label: jobKindNames[value] }));

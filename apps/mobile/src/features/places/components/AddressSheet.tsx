@@ -33,8 +33,8 @@ interface Props {
 function pinHint(isPlaced: boolean, wasLifted: boolean): string {
   if (isPlaced) return 'The pin is placed. Caregivers check in when they are close to it.';
   const how = canShowMap()
-    ? 'Zoom in and tap the door, or use your position if you are there now.'
-    : 'Use your position while you are at this address.';
+    ? 'Zoom in and tap the door, or use your current location if you are there now.'
+    : 'Use your current location while you are at this address.';
   return wasLifted ? `The street has changed, so it needs a new pin. ${how}` : how;
 }
 

@@ -10,7 +10,7 @@ const OBSTACLES = {
   denied: "Tendnest isn't allowed to use your location.",
   approximate:
     'Tendnest has only your approximate location. Allow precise location to use it here.',
-  unavailable: "Your phone couldn't find its position. Check that location is on, and try again.",
+  unavailable: "Your phone couldn't tell where you are. Check that location is on, and try again.",
 };
 
 export function PositionButton({ onFound }: { onFound: (place: Place) => void }): ReactElement {
@@ -35,7 +35,7 @@ export function PositionButton({ onFound }: { onFound: (place: Place) => void })
         variant="secondary"
         compact
         icon="locate-outline"
-        label="Use my position"
+        label="Use my current location"
         busy={isBusy}
         onPress={() =>
           find()

@@ -1,16 +1,19 @@
 import {
   firstNameOf,
   languageNames,
+  radiusText,
   traitNames,
   type CaregiverProfileReply,
 } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, Card, Column, Divider, Fact, Pill, Row, Section, Text } from '@/components';
+import { useDistanceUnit } from '@/services';
 
 const LONG_BIO = 480;
 const OPENING_LINES = 7;
 
 export function About({ profile }: { profile: CaregiverProfileReply }): ReactElement {
+  const unit = useDistanceUnit();
   const { bio, personality, languages, nonSmoker, hasCar, radiusKm, town } = profile;
   const [isUnfolded, setUnfolded] = useState(false);
   const isFolded = bio.length > LONG_BIO && !isUnfolded;
@@ -38,7 +41,7 @@ export function About({ profile }: { profile: CaregiverProfileReply }): ReactEle
             Speaks {languages.map((code) => languageNames[code]).join(', ')}
           </Fact>
           <Fact icon="navigate-outline">
-            Travels up to {radiusKm} km from {town}
+            Travels up to {radiusText(radiusKm, unit)} from {town}
           </Fact>
           {nonSmoker && <Fact icon="leaf-outline">Non-smoker</Fact>}
           {hasCar && <Fact icon="car-outline">Has a car</Fact>}

@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { Column, Fact, Icon, Pill, Row, Tappable, Text } from '@/components';
 import { careTypesText } from '@/features/browse';
 import { useStack } from '@/navigation';
+import { useDistanceUnit } from '@/services';
 import { corners, themed, useIsCramped } from '@/theme';
 
 function waitText(minutes: number): string {
@@ -48,9 +49,10 @@ interface Props {
 }
 
 export function Introduction({ caregiver, match, answersWithinMinutes }: Props): ReactElement {
+  const unit = useDistanceUnit();
   const styles = useStyles();
   const isCramped = useIsCramped();
-  const place = [caregiver.town, match && `${roughDistanceText(match.distanceM)} away`];
+  const place = [caregiver.town, match && `${roughDistanceText(match.distanceM, unit)} away`];
   return (
     <Column gap={4}>
       <Row justify="space-between" wrap>

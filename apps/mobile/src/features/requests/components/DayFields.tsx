@@ -14,9 +14,9 @@ import {
   Field,
   Notice,
   SwitchRow,
+  weekdayChoices,
   type SchemaForm,
 } from '@/components';
-import { weekdayChoices } from '@/features/jobs';
 import { useNow } from '@/services';
 import { useFreeDays } from '@/services/api/endpoints/bookingRequests';
 import type { RequestDraft } from '../requestDraft';

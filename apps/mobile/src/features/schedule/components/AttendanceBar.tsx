@@ -10,22 +10,22 @@ import {
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, Column, confirm, Notice, Outcome, Text } from '@/components';
-import { openPhoneSettings } from '@/services';
+import { openPhoneSettings, useDistanceUnit } from '@/services';
 import type { AttendanceResult, AttendanceStep, PositionObstacle } from '../hooks/useAttendance';
 
 const OBSTACLES: Record<PositionObstacle, { title: string; advice: string }> = {
   denied: {
     title: 'Location is off for Tendnest',
     advice:
-      "Checking in uses your position once, to show the family that you've arrived. Allow location in your phone's settings.",
+      "Checking in uses your location once, to show the family that you've arrived. Allow location in your phone's settings.",
   },
   approximate: {
     title: 'Precise location is off',
     advice:
-      "An approximate position can't show that you've arrived. Turn on precise location in your phone's settings.",
+      "An approximate location can't show that you've arrived. Turn on precise location in your phone's settings.",
   },
   unavailable: {
-    title: "We couldn't find your position",
+    title: "We couldn't find your location",
     advice:
       'Check that location is on, step outside and try again. The family can also confirm your arrival in their app.',
   },
@@ -76,6 +76,7 @@ export function AttendanceBar({
   session: SessionDetail;
   step: AttendanceStep;
 }): ReactElement {
+  const unit = useDistanceUnit();
   const { start, end, timeZone, canCheckIn } = session;
 
   const checkOut = async (): Promise<void> => {
@@ -102,7 +103,7 @@ export function AttendanceBar({
     <Column gap={8}>
       <Text variant="caption" align="center">
         {canCheckIn
-          ? `Check in within ${distanceText(CHECK_IN_RADIUS_M)} of the address`
+          ? `Check in within ${distanceText(CHECK_IN_RADIUS_M, unit)} of the address`
           : `Check-in opens ${dayAndTimeText(shifted(new Date(start), -CHECK_IN_OPENS_MS), timeZone)}`}
       </Text>
       <Button

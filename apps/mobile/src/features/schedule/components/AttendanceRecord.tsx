@@ -1,7 +1,7 @@
 import { attendanceCheckText, timeText, type SessionDetail } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, Card, confirm, ItemRow, RowGroup, Section, Text, toast } from '@/components';
-import { useMe } from '@/services';
+import { useDistanceUnit, useMe } from '@/services';
 import { useConfirmArrival } from '@/services/api/endpoints/sessions';
 
 function AwaitedArrival({ session }: { session: SessionDetail }): ReactElement {
@@ -19,7 +19,7 @@ function AwaitedArrival({ session }: { session: SessionDetail }): ReactElement {
     <Card>
       <Text variant="strong">Not checked in yet</Text>
       <Text variant="small">
-        If {name} is with you and their phone can't find its position, you can check them in.
+        If {name} is with you and their phone can't find its location, you can check them in.
       </Text>
       <Button
         variant="secondary"
@@ -33,6 +33,7 @@ function AwaitedArrival({ session }: { session: SessionDetail }): ReactElement {
 }
 
 export function AttendanceRecord({ session }: { session: SessionDetail }): ReactElement | null {
+  const unit = useDistanceUnit();
   const { role } = useMe();
   const { checkIn, checkOut, timeZone, isOpen } = session;
   if (!checkIn)
@@ -44,14 +45,14 @@ export function AttendanceRecord({ session }: { session: SessionDetail }): React
           icon="log-in-outline"
           tone={checkIn.minutesOff > 0 ? 'warning' : 'success'}
           title={`Checked in at ${timeText(checkIn.at, timeZone)}`}
-          subtitle={attendanceCheckText(checkIn, 'late')}
+          subtitle={attendanceCheckText(checkIn, 'late', unit)}
         />
         {checkOut ? (
           <ItemRow
             icon="log-out-outline"
             tone={checkOut.minutesOff > 0 ? 'warning' : 'success'}
             title={`Checked out at ${timeText(checkOut.at, timeZone)}`}
-            subtitle={attendanceCheckText(checkOut, 'early')}
+            subtitle={attendanceCheckText(checkOut, 'early', unit)}
           />
         ) : (
           <ItemRow

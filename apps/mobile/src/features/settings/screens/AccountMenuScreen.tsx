@@ -4,6 +4,7 @@ import { Avatar, Button, confirm, ItemRow, RowGroup, Screen } from '@/components
 import { EmailReminder } from '@/features/auth';
 import type { PropsOf } from '@/navigation';
 import { signOut, useDeployment, useLocationAccess, useMe } from '@/services';
+import { DistanceChoice } from '../components/DistanceChoice';
 import { HelpMenu } from '../components/HelpMenu';
 import { MenuGroup } from '../components/MenuGroup';
 import { RoleMenu } from '../components/RoleMenu';
@@ -81,6 +82,7 @@ export function AccountMenuScreen({ navigation: { navigate } }: PropsOf<'Setting
           onPress={() => navigate('BlockedPeople')}
         />
       </MenuGroup>
+      <DistanceChoice />
       <HelpMenu />
       <Button variant="danger" icon="log-out-outline" label="Sign out" onPress={askToSignOut} />
       <Button

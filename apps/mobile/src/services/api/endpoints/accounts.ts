@@ -38,6 +38,7 @@ export const useChangeAccount = writes(meRoutes.change, {
       ...me,
       alertsBySms: body.alertsBySms ?? me.alertsBySms,
       alertsByMail: body.alertsByMail ?? me.alertsByMail,
+      distanceUnit: body.distanceUnit ?? me.distanceUnit,
     })),
   ],
 });

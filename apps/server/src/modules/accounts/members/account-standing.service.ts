@@ -49,6 +49,7 @@ export class AccountStandingService {
       releasedEmail: null,
       phone: null,
       passwordHash: null,
+      phoneTimeZone: null,
       deletedAt: tx.now,
     });
     await this.logins.endAll(tx, userId);

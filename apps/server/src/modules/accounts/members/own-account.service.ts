@@ -6,7 +6,17 @@ import { nameChanged, roleChosen } from '../accounts.events';
 import { nothingToConfirm } from '../email/email-confirmations.service';
 import { Login } from '../sign-in/login.entity';
 import { spacedPhoneNumber } from '../sign-in/phone-number.rules';
+import { readerZone } from './reader-zone.sql';
 import { lockUser, User } from './user.entity';
+
+/** The zone's one spelling. */
+function knownZone(timeZone: string): string {
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    throw Refusal.invalid({ timeZone: 'Name a time zone, like America/New_York' });
+  }
+}
 
 /** What members read and change about themselves. */
 @Injectable()
@@ -22,7 +32,7 @@ export class OwnAccountService {
       sql`
         SELECT id, display_name, photo_url, role, setup_finished, users.email, email_confirmed,
           link.email AS pending_email, phone, password_hash IS NOT NULL AS has_password,
-          alerts_by_sms, alerts_by_mail
+          alerts_by_sms, alerts_by_mail, distance_unit, ${readerZone(userId)} AS time_zone
         FROM users
         LEFT JOIN email_confirmations link ON link.user_id = users.id
           AND link.email IS DISTINCT FROM users.email AND link.expires_at > ${this.clock.now()}
@@ -56,12 +66,13 @@ export class OwnAccountService {
 
   change(
     { id: userId, loginId }: Caller,
-    { pushToken, ...changes }: RouteInput<typeof meRoutes.change>['body']
+    { pushToken, timeZone, ...changes }: RouteInput<typeof meRoutes.change>['body']
   ): Promise<void> {
     return this.database.transaction(async (tx) => {
       const { role, displayName: before } = await lockUser(tx, userId);
       const { displayName = before } = changes;
-      await tx.manager.update(User, userId, { ...changes, displayName });
+      const phoneTimeZone = timeZone === undefined ? undefined : knownZone(timeZone);
+      await tx.manager.update(User, userId, { ...changes, displayName, phoneTimeZone });
       if (pushToken) await tx.manager.update(Login, loginId, { pushToken });
       if (displayName !== before) await this.events.emit(tx, nameChanged, { userId, role });
     });

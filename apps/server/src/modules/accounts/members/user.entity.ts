@@ -1,4 +1,4 @@
-import type { MemberRole } from '@tendnest/shared';
+import type { DistanceUnit, MemberRole } from '@tendnest/shared';
 import { Column, Entity, IsNull, PrimaryColumn } from 'typeorm';
 import { Refusal, type Tx } from '#platform';
 
@@ -18,6 +18,9 @@ export class User {
   @Column('boolean') setupFinished!: boolean;
   @Column('boolean') alertsBySms!: boolean;
   @Column('boolean') alertsByMail!: boolean;
+  @Column('text') distanceUnit!: DistanceUnit;
+  /** Given only once a phone's clock has differed from their home's. */
+  @Column('text', { nullable: true }) phoneTimeZone!: string | null;
   @Column('timestamptz') createdAt!: Date;
   @Column('timestamptz', { nullable: true }) suspendedAt!: Date | null;
   @Column('timestamptz', { nullable: true }) deletedAt!: Date | null;

@@ -12,6 +12,7 @@ import {
   PUNCTUALITY_MARGIN_MS,
   shifted,
   type DeviceFix,
+  type DistanceUnit,
   type Position,
   type sessionChecksSchema,
 } from '@tendnest/shared';
@@ -62,21 +63,21 @@ export function metresFrom(address: Position, fix: Position): number {
 }
 
 /** The distance from the address, if the position is good enough to check in with. */
-export function judgePosition(address: Position, fix: DeviceFix): number {
+export function judgePosition(address: Position, fix: DeviceFix, unit: DistanceUnit): number {
   if (fix.mocked) {
     throw Refusal.conflict(
       'mocked_position',
-      "Another app is setting your phone's position. " +
+      "Another app is setting your phone's location. " +
         'Turn it off and try again, or ask the family to confirm your arrival.'
     );
   }
   if (!isCredible(fix)) {
-    throw Refusal.conflict('stale_position', 'Your phone gave an old position. Try again.');
+    throw Refusal.conflict('stale_position', 'Your phone gave an old location. Try again.');
   }
   if (fix.accuracyM > CHECK_IN_ACCURACY_M) {
     throw Refusal.conflict(
       'weak_position',
-      `Your phone only knows where you are to within ${distanceText(Math.ceil(fix.accuracyM))}. ` +
+      `Your phone only knows where you are to within ${distanceText(Math.ceil(fix.accuracyM), unit)}. ` +
         'Step outside or near a window and try again, or ask the family to confirm your arrival.'
     );
   }
@@ -84,8 +85,8 @@ export function judgePosition(address: Position, fix: DeviceFix): number {
   if (distance > CHECK_IN_RADIUS_M) {
     throw Refusal.conflict(
       'too_far',
-      `You're ${distanceText(distance)} from the address. ` +
-        `Move within ${distanceText(CHECK_IN_RADIUS_M)} to check in.`
+      `You're ${distanceText(distance, unit)} from the address. ` +
+        `Move within ${distanceText(CHECK_IN_RADIUS_M, unit)} to check in.`
     );
   }
   return distance;

@@ -6,7 +6,7 @@ import {
   type DeviceFix,
   type Position,
 } from '@tendnest/shared';
-import { accountErased, BlocksService } from '#modules/accounts';
+import { accountErased, BlocksService, User } from '#modules/accounts';
 import { Job } from '#modules/jobs';
 import { ChargesService, lockPayer } from '#modules/payments';
 import { DeadlinesService, EventsService, Refusal, type Caller, type Tx } from '#platform';
@@ -58,9 +58,10 @@ export class AttendanceService implements OnModuleInit {
     );
   }
 
-  checkIn(tx: Tx, caregiver: Caller<'caregiver'>, id: string, fix: DeviceFix): Promise<void> {
-    return this.start(tx, caregiver, id, (door) => ({
-      checkInDistanceM: judgePosition(door, fix),
+  async checkIn(tx: Tx, caregiver: Caller<'caregiver'>, id: string, fix: DeviceFix): Promise<void> {
+    const { distanceUnit } = await tx.manager.findOneByOrFail(User, { id: caregiver.id });
+    await this.start(tx, caregiver, id, (door) => ({
+      checkInDistanceM: judgePosition(door, fix, distanceUnit),
       checkInLat: fix.lat,
       checkInLng: fix.lng,
     }));

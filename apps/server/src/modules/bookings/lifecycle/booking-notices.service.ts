@@ -11,6 +11,7 @@ import {
   type CancelReason,
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
+import { readerZone } from '#modules/accounts';
 import type { Job } from '#modules/jobs';
 import { NotificationsService, type Notice } from '#modules/notifications';
 import { CurrencyService, type Tx } from '#platform';
@@ -18,13 +19,15 @@ import { checksOf, missedAt } from '../attendance/attendance.rules';
 import type { Booking } from '../booking.entity';
 import type { CareSession } from '../sessions/session.entity';
 
-interface Wording {
+export interface Wording {
   client: string;
   caregiver: string;
   /** The session's start. */
   when: string;
   /** The time of day now, at the address. */
   time: string;
+  /** Words any other moment as `when` is worded. */
+  dayAndTime: (moment: Date) => string;
   timeZone: string;
 }
 
@@ -213,21 +216,28 @@ export class BookingNoticesService {
   /** Unless a notice says otherwise, it opens the session and has its `newsDeadline`. */
   async tell(tx: Tx, session: CareSession, write: (wording: Wording) => Notices): Promise<void> {
     const { id, bookingId, clientId, caregiverId, startsAt } = session;
-    const { timeZone, ...names } = await tx.one<{
+    const { timeZone, clientZone, caregiverZone, ...names } = await tx.one<{
       client: string;
       caregiver: string;
       timeZone: string;
+      clientZone: string;
+      caregiverZone: string;
     }>(sql`
       SELECT j.time_zone,
+        ${readerZone(clientId)} AS client_zone, ${readerZone(caregiverId)} AS caregiver_zone,
         (SELECT display_name FROM users WHERE id = b.client_id) AS client,
         (SELECT display_name FROM users WHERE id = b.caregiver_id) AS caregiver
       FROM bookings b JOIN jobs j ON j.id = b.job_id WHERE b.id = ${bookingId}`);
-    const { toClient, toCaregiver } = write({
-      ...names,
-      timeZone,
-      when: dayAndTimeText(startsAt, timeZone),
-      time: timeText(tx.now, timeZone),
-    });
+    const writtenFor = (zone: string): Notices =>
+      write({
+        ...names,
+        timeZone,
+        when: dayAndTimeText(startsAt, timeZone, zone),
+        time: timeText(tx.now, timeZone, zone),
+        dayAndTime: (moment) => dayAndTimeText(moment, timeZone, zone),
+      });
+    const { toClient } = writtenFor(clientZone);
+    const { toCaregiver } = writtenFor(caregiverZone);
     const usual = {
       subject: { type: 'session', id },
       deadline: newsDeadline(session, tx.now),

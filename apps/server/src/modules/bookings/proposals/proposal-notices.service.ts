@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
-import { dayAndTimeText, durationText, minutesOf, type MemberSide } from '@tendnest/shared';
+import { durationText, minutesOf, type MemberSide } from '@tendnest/shared';
 import { NotificationsService, type Notice } from '#modules/notifications';
 import { CurrencyService, type Tx } from '#platform';
-import { BookingNoticesService } from '../lifecycle/booking-notices.service';
+import { BookingNoticesService, type Wording } from '../lifecycle/booking-notices.service';
 import type { CareSession } from '../sessions/session.entity';
 import { isMoved, type ChangePlan } from './change.rules';
 import type { Proposal } from './proposal.entity';
@@ -33,12 +33,11 @@ export class ProposalNoticesService {
   ) {}
 
   proposed(tx: Tx, plan: ChangePlan, { id, proposedBy, lapsesAt }: Proposal): Promise<void> {
-    const answerBy = dayAndTimeText(lapsesAt, plan.job.timeZone);
     return this.notices.tell(tx, plan.revisions[0].session, (words) =>
       addressed(otherThan(proposedBy), {
         kind: 'change_proposed',
         title: 'A change needs your answer',
-        body: `${words[proposedBy]} proposes ${this.changeText(plan, words.when)}. Answer by ${answerBy}.`,
+        body: `${words[proposedBy]} proposes ${this.changeText(plan, words)}. Answer by ${words.dayAndTime(lapsesAt)}.`,
         alertIfUnseen: true,
         deadline: lapsesAt,
         key: id,
@@ -53,7 +52,7 @@ export class ProposalNoticesService {
       const saying = (side: MemberSide): Notice => ({
         kind: 'change_accepted',
         title: 'Change agreed',
-        body: `You and ${words[otherThan(side)]} agreed on ${this.changeText(plan, words.when)}.`,
+        body: `You and ${words[otherThan(side)]} agreed on ${this.changeText(plan, words)}.`,
         alertIfUnseen: true,
         deadline: before.start < after.start ? before.start : after.start,
       });
@@ -128,10 +127,13 @@ export class ProposalNoticesService {
     return this.notifications.withdraw(tx, [id]);
   }
 
-  private changeText({ change, job, revisions: [named] }: ChangePlan, when: string): string {
+  private changeText(
+    { change, revisions: [named] }: ChangePlan,
+    { when, dayAndTime }: Wording
+  ): string {
     const { before, after } = named;
     const parts = [
-      isMoved(named) && `a move to ${dayAndTimeText(after.start, job.timeZone)}`,
+      isMoved(named) && `a move to ${dayAndTime(after.start)}`,
       minutesOf(after) !== minutesOf(before) && `a length of ${durationText(minutesOf(after))}`,
       after.rate !== before.rate && `a rate of ${this.currency.text(after.rate)} an hour`,
       !isDeepStrictEqual(after.address, before.address) && 'a new address',

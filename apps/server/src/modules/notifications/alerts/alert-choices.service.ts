@@ -3,7 +3,7 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { ALERT_KINDS, type AlertChannel, type AlertKind } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
 import { Repository } from 'typeorm';
-import { lockUser } from '#modules/accounts';
+import { lockUser, readerZone } from '#modules/accounts';
 import { EventsService, type Tx } from '#platform';
 import { AlertChoice } from './alert-choice.entity';
 import { alertChosen } from './alerts.events';
@@ -56,9 +56,7 @@ export class AlertChoicesService {
       SELECT id, email_confirmed, active, email IS NOT NULL AS has_email,
         CASE WHEN ${vital} OR alerts_by_sms AND ${wantedBy('sms')} THEN phone END AS phone,
         CASE WHEN ${vital} OR alerts_by_mail AND ${wantedBy('mail')} THEN email END AS email,
-        coalesce(
-          (SELECT time_zone FROM client_profiles WHERE user_id = u.id),
-          (SELECT nullif(time_zone, 'UTC') FROM caregivers WHERE id = u.id)) AS time_zone
+        nullif(${readerZone(sql`u.id`)}, 'UTC') AS time_zone
       FROM users u WHERE id = ANY(${memberIds}) AND deleted_at IS NULL`);
   }
 }

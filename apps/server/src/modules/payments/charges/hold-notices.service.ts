@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { dayAndTimeText } from '@tendnest/shared';
 import { IsNull } from 'typeorm';
+import { readerZoneOf } from '#modules/accounts';
 import { CurrencyService, type Tx } from '#platform';
 import type { StoredCard } from '../cards/card.entity';
 import { cardTroubleKey, PaymentNoticesService, sessionOf } from '../payment-notices.service';
@@ -49,7 +50,8 @@ export class HoldNoticesService {
     const orElse = endsBooking
       ? 'the whole booking ends and all its remaining sessions are cancelled'
       : 'the session is cancelled';
-    const deadline = `by ${dayAndTimeText(secureBy, charge.timeZone)}, or ${orElse}`;
+    const readerZone = await readerZoneOf(tx, charge.payerId);
+    const deadline = `by ${dayAndTimeText(secureBy, charge.timeZone, readerZone)}, or ${orElse}`;
     await this.notices.tellPayer(tx, charge, {
       urgent: true,
       deadline: secureBy,
