@@ -25,6 +25,15 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     ...scene,
     act: (phone) => phone.control('Add time off').scrollIntoViewIfNeeded(),
   });
+  const mondays = { start: '2027-03-15T09:00', recurrence: { weekdays: [1] } };
+  await bookSession(await newClient(stack), caregiver, mondays);
+  await caregiver.call(availabilityRoutes.addTimeOff, {
+    body: { start: '2027-08-01T04:00:00Z', end: '2027-08-15T04:00:00Z', reason: 'Summer holiday' },
+  });
+  await app('distant-time-off', {
+    ...scene,
+    act: (phone) => phone.control('Add time off').scrollIntoViewIfNeeded(),
+  });
   await app('new-time-off', {
     ...scene,
     act: async (phone) => {

@@ -91,6 +91,15 @@ export function caregiverIn(region) {
   const busy = sometimes(30, fc.tuple(thatWeek, minutes(30, 240))).map((period) =>
     period ? [{ start: period[0], end: period[0] + period[1] * MINUTE_MS }] : []
   );
+  // A weekly booking's later sessions, which may end before that week or begin after it.
+  const weekly = sometimes(
+    40,
+    fc.tuple(thatWeek, minutes(30, 600), between(-3, 1), between(1, 5))
+  ).map(([time, length, firstWeek, weeks = 0] = []) =>
+    Array.from({ length: weeks }, (_, week) => time + 7 * (firstWeek + week) * DAY_MS).map(
+      (start) => ({ start, end: start + length * MINUTE_MS })
+    )
+  );
   return fc
     .record({
       id: fc.noBias(fc.uuid({ version: 4 })),
@@ -127,6 +136,7 @@ export function caregiverIn(region) {
       slots: sometimes(96, week).map((slots = []) => slots),
       timeOff: busy,
       booked: busy,
+      promised: weekly,
     })
     .map(({ home, ...rest }) => ({ ...rest, ...home, timeZone: timeZoneAt(home) }));
 }
@@ -200,7 +210,7 @@ export function store(database, caregivers, clientId) {
       createdAt,
     })),
     caregivers: caregivers.map(
-      ({ displayName, block, slots, timeOff, booked, ...columns }) => columns
+      ({ displayName, block, slots, timeOff, booked, promised, ...columns }) => columns
     ),
     usual_weeks: caregivers
       .filter(({ slots }) => slots.length > 0)
@@ -214,6 +224,17 @@ export function store(database, caregivers, clientId) {
       sessionId: one.caregiverId,
       clientId,
     })),
+    promised_time: caregivers
+      .filter(({ promised }) => promised.length > 0)
+      .map(({ id, promised }) => ({
+        bookingId: id,
+        position: 0,
+        caregiverId: id,
+        clientId,
+        startsAt: new Date(promised[0].start),
+        endsAt: new Date(promised.at(-1).end),
+        minutes: (promised[0].end - promised[0].start) / MINUTE_MS,
+      })),
     blocks: caregivers
       .filter(({ block }) => block)
       .map(({ id, block }) => (block === 'by the family' ? [clientId, id] : [id, clientId]))

@@ -33,9 +33,10 @@ function covers({ weekday, startMin, endMin }, clock) {
   );
 }
 
-function isFreeFrom({ slots, timeZone, timeOff, booked }, from, durationMin) {
+function isFreeFrom({ slots, timeZone, timeOff, booked, promised }, from, durationMin) {
   const to = from + durationMin * MINUTE_MS;
-  if ([...timeOff, ...booked].some((busy) => busy.start < to && busy.end > from)) return false;
+  if ([...timeOff, ...booked, ...promised].some((busy) => busy.start < to && busy.end > from))
+    return false;
   for (let time = from; time < to; time += MINUTE_MS) {
     const clock = wallClock(time, timeZone);
     if (!slots.some((slot) => covers(slot, clock))) return false;

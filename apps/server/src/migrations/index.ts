@@ -53,6 +53,7 @@ import { formerHomes } from './51-former-homes';
 import { lostPayments } from './52-lost-payments';
 import { readerSettings } from './53-reader-settings';
 import { auditContext } from './54-audit-context';
+import { promisedTime } from './56-promised-time';
 import { overview } from './58-overview';
 
 export const migrations = [
@@ -111,5 +112,6 @@ export const migrations = [
   lostPayments,
   readerSettings,
   auditContext,
+  promisedTime,
   overview,
 ];

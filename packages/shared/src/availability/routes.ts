@@ -29,6 +29,17 @@ export const timeOffSchema = z.object({
   bookedSessions: z.array(
     z.object({ id: idField, start: instantField, end: instantField, clientName: z.string() })
   ),
+  /** What it covers of each weekly booking, beyond the sessions that are on the schedule so far. */
+  laterSessions: z
+    .array(
+      z.object({
+        bookingId: idField,
+        count: z.int(),
+        firstStart: instantField,
+        clientName: z.string(),
+      })
+    )
+    .optional(),
 });
 export type TimeOffEntry = z.output<typeof timeOffSchema>;
 export type TimeOffReply = z.input<typeof timeOffSchema>;

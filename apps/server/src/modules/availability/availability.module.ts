@@ -5,6 +5,7 @@ import { CaregiversModule } from '#modules/caregivers';
 import { EventsService } from '#platform';
 import { AvailabilityController } from './availability.controller';
 import { FreeDaysViews } from './free-days.views';
+import { PromisedTime } from './promised-time.entity';
 import { ReservationsService } from './reservations.service';
 import { ReservedTime } from './reserved-time.entity';
 import { TimeOffService } from './time-off.service';
@@ -13,7 +14,10 @@ import { UsualWeek } from './usual-week.entity';
 import { UsualWeeksService } from './usual-weeks.service';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([ReservedTime, TimeOff, UsualWeek]), CaregiversModule],
+  imports: [
+    TypeOrmModule.forFeature([PromisedTime, ReservedTime, TimeOff, UsualWeek]),
+    CaregiversModule,
+  ],
   controllers: [AvailabilityController],
   providers: [FreeDaysViews, ReservationsService, TimeOffService, UsualWeeksService],
   exports: [FreeDaysViews, UsualWeeksService, ReservationsService],

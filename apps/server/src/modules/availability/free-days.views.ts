@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { SESSION_MINUTES, type FreeDay } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
 import { Clock, DatabaseService } from '#platform';
+import { busyHours } from './taken-time.sql';
 
 const DAYS_AHEAD = 14;
 
@@ -19,10 +20,7 @@ export class FreeDaysViews {
 
   nextTwoWeeks(caregiverId: string): Promise<FreeDay[]> {
     const now = sql`${this.clock.now()}::timestamptz`;
-    const busyIn = (table: Sql): Sql => sql`(
-      SELECT coalesce(range_agg(tstzrange(starts_at, ends_at)), '{}') FROM ${table}
-      WHERE caregiver_id = ${caregiverId} AND ends_at > ${now}
-        AND starts_at < ${now} + make_interval(days => ${DAYS_AHEAD + 1}))`;
+    const end = sql`(${now} + make_interval(days => ${DAYS_AHEAD + 1}))`;
     return this.database.rows(
       sql`
         SELECT day, CASE
@@ -31,7 +29,7 @@ export class FreeDaysViews {
             WHERE upper(gap) - lower(gap) >= make_interval(mins => ${SESSION_MINUTES.min})) THEN 'none'
           WHEN usual.hours && busy.hours THEN 'part' ELSE 'all' END AS free
         FROM caregivers c LEFT JOIN usual_weeks week ON week.caregiver_id = c.id,
-          (SELECT ${busyIn(sql`reserved_time`)} + ${busyIn(sql`time_off`)} AS hours OFFSET 0) busy,
+          (SELECT ${busyHours({ caregiverId, start: now, end })} AS hours OFFSET 0) busy,
           generate_series(0, ${DAYS_AHEAD - 1}::int) ahead,
           LATERAL (SELECT (${now} AT TIME ZONE c.time_zone)::date + ahead AS day) dated,
           LATERAL (SELECT 1440 * date_part('dow', day)::int AS midnight) placed,

@@ -1,25 +1,41 @@
 import type { Interval } from '@tendnest/shared';
-import sql, { join, type Sql } from 'sql-template-tag';
+import sql, { empty, join, type Sql } from 'sql-template-tag';
+import { recursIn, spans, type CaregiverPeriod, type Period } from './taken-time.sql';
 
 export type ClashReason = 'booked' | 'time_off' | 'outside_week';
 
-/** Each part is a value, or an expression over the surrounding query's columns. */
-interface WantedTime {
-  caregiverId: Sql | string;
+interface WantedTime extends CaregiverPeriod {
   timeZone: Sql | string;
-  start: Sql | Date;
-  end: Sql | Date;
   /** The zone that most rows share. A fixed interval is then converted for it once, not per row. */
   commonZone?: Sql | string;
 }
 
-function overlaps(table: Sql, { caregiverId, start, end }: WantedTime): Sql {
+/** What does not stand in a wanted time's way. */
+export interface Disregarded {
+  /** These sessions are the ones to be moved. */
+  sessionIds?: string[];
+  /** So is all that this booking has promised. */
+  promisesOf?: string;
+  /** This running booking asks, and gives way only to the promises of earlier ones. */
+  promisesFrom?: string;
+}
+
+function hasRow(table: Sql, { caregiverId }: WantedTime, condition: Sql): Sql {
   // OFFSET 0 keeps this a probe by caregiver; the planner may otherwise hash the whole table.
   return sql`EXISTS (
-    SELECT FROM ${table} busy
-    WHERE busy.caregiver_id = ${caregiverId} AND busy.ends_at > ${start} AND busy.starts_at < ${end}
-    OFFSET 0)`;
+    SELECT FROM ${table} busy WHERE busy.caregiver_id = ${caregiverId} AND ${condition} OFFSET 0)`;
 }
+
+/** Read once for a whole query, so that a time in the planned weeks probes nobody's promises. */
+const FIRST_PROMISE = sql`(SELECT coalesce(min(starts_at), 'infinity') FROM promised_time)`;
+
+function isBooked(wanted: WantedTime, only = { reserved: empty, promised: empty }): Sql {
+  return sql`(${hasRow(sql`reserved_time`, wanted, sql`${spans(wanted)} ${only.reserved}`)}
+    OR ${wanted.end} > ${FIRST_PROMISE}
+      AND ${hasRow(sql`promised_time`, wanted, sql`${recursIn(wanted)} ${only.promised}`)})`;
+}
+
+const isAway = (wanted: WantedTime): Sql => hasRow(sql`time_off`, wanted, spans(wanted));
 
 function covered({ timeZone, start, end, commonZone }: WantedTime): Sql {
   const inOwnZone = sql`week_minutes(${start}, ${end}, ${timeZone})`;
@@ -35,21 +51,30 @@ function hasWeekWhere({ caregiverId }: WantedTime, condition: Sql): Sql {
     OFFSET 0)`;
 }
 
-/** SQL for the weightiest `ClashReason`, or NULL when the caregiver is free. */
-export function clashReason(wanted: WantedTime, exceptSessionIds?: string[]): Sql {
-  const reserved = exceptSessionIds
-    ? sql`(SELECT * FROM reserved_time WHERE session_id <> ALL(${exceptSessionIds}))`
-    : sql`reserved_time`;
+/**
+ * SQL for the weightiest `ClashReason`, or NULL when the caregiver is free. A session that overlaps
+ * `insteadOf`, whose parts may be NULL, is no new clash.
+ */
+export function clashReason(
+  wanted: WantedTime,
+  insteadOf: Period,
+  { sessionIds = [], promisesOf, promisesFrom }: Disregarded
+): Sql {
+  const only = {
+    reserved: sql`AND (busy.session_id = ANY(${sessionIds}) OR ${spans(insteadOf)}) IS NOT TRUE`,
+    promised: sql`AND (busy.booking_id = ${promisesOf} OR busy.booking_id >= ${promisesFrom}
+      OR ${recursIn(insteadOf)}) IS NOT TRUE`,
+  };
   return sql`CASE
-    WHEN ${overlaps(reserved, wanted)} THEN 'booked'
-    WHEN ${overlaps(sql`time_off`, wanted)} THEN 'time_off'
+    WHEN ${isBooked(wanted, only)} THEN 'booked'
+    WHEN ${isAway(wanted)} THEN 'time_off'
     WHEN NOT ${hasWeekWhere(wanted, covered(wanted))} THEN 'outside_week'
   END`;
 }
 
 /** SQL for "has a session or time off then", which no yes of theirs overrides. */
 export function isBusy(wanted: WantedTime): Sql {
-  return sql`(${overlaps(sql`reserved_time`, wanted)} OR ${overlaps(sql`time_off`, wanted)})`;
+  return sql`(${isBooked(wanted)} OR ${isAway(wanted)})`;
 }
 
 /** SQL for "no clash at one of these times", which asks first what rules most people out. */

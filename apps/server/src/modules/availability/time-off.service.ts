@@ -9,7 +9,14 @@ import sql, { type Sql } from 'sql-template-tag';
 import { LessThanOrEqual } from 'typeorm';
 import { CaregiversService } from '#modules/caregivers';
 import { Clock, DatabaseService, newId, Refusal } from '#platform';
+import { promisedSessions } from './taken-time.sql';
 import { TimeOff } from './time-off.entity';
+
+const AWAY = {
+  caregiverId: sql`away.caregiver_id`,
+  start: sql`away.starts_at`,
+  end: sql`away.ends_at`,
+};
 
 function entriesWhere(condition: Sql): Sql {
   return sql`
@@ -21,16 +28,22 @@ function entriesWhere(condition: Sql): Sql {
       WHERE booked.caregiver_id = away.caregiver_id
         AND booked.ends_at > away.starts_at AND booked.starts_at < away.ends_at
       ORDER BY booked.ends_at
-    ) AS booked_sessions
+    ) AS booked_sessions, ARRAY(
+      SELECT json_build_object(
+        'bookingId', booking_id, 'count', count(*), 'firstStart', min(promised.starts_at),
+        'clientName', client.display_name)
+      FROM (${promisedSessions(AWAY)}) promised JOIN users client ON client.id = promised.client_id
+      GROUP BY booking_id, client.id ORDER BY min(promised.starts_at)
+    ) AS later_sessions
     FROM time_off away WHERE ${condition}
     ORDER BY away.starts_at, away.id`;
 }
 
-type EntryRow = Omit<TimeOffEntry, 'bookedSessions'> & { bookedSessions: unknown };
+const coveredSchema = timeOffSchema.pick({ bookedSessions: true, laterSessions: true });
 
-function toEntry(row: EntryRow): TimeOffEntry {
-  return { ...row, bookedSessions: timeOffSchema.shape.bookedSessions.parse(row.bookedSessions) };
-}
+type EntryRow = Omit<TimeOffEntry, keyof typeof coveredSchema.shape>;
+
+const toEntry = (row: EntryRow): TimeOffEntry => ({ ...row, ...coveredSchema.parse(row) });
 
 @Injectable()
 export class TimeOffService {

@@ -28,6 +28,7 @@ import { ProposalViews } from './proposals/proposal.views';
 import { ProposalsController } from './proposals/proposals.controller';
 import { ProposalsService } from './proposals/proposals.service';
 import { SessionChangesService } from './proposals/session-changes.service';
+import { PromisesService } from './sessions/promises.service';
 import { CareSession } from './sessions/session.entity';
 import { SessionViews } from './sessions/session.views';
 import { SessionPaymentsService } from './sessions/session-payments.service';
@@ -66,6 +67,7 @@ const shared = [
     LostAttendanceService,
     CareSheetNoticesService,
     ConfirmationViews,
+    PromisesService,
     ProposalLifecycleService,
     ProposalNoticesService,
     ProposalsService,

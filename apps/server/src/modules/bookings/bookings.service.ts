@@ -8,6 +8,7 @@ import { DeadlinesService, EventsService, newId, Refusal, type Tx } from '#platf
 import { BookingNoticesService } from './lifecycle/booking-notices.service';
 import { Booking } from './booking.entity';
 import { BookingLifecycleService } from './lifecycle/booking-lifecycle.service';
+import { PromisesService } from './sessions/promises.service';
 import { SessionPlannerService, type WantedTime } from './sessions/session-planner.service';
 import { CareSession } from './sessions/session.entity';
 
@@ -36,6 +37,7 @@ export class BookingsService implements OnModuleInit {
   constructor(
     private readonly lifecycle: BookingLifecycleService,
     private readonly planner: SessionPlannerService,
+    private readonly promises: PromisesService,
     private readonly hiring: HiringService,
     private readonly reservations: ReservationsService,
     private readonly charges: ChargesService,
@@ -95,6 +97,7 @@ export class BookingsService implements OnModuleInit {
     await tx.manager.update(Booking, bookingId, {
       expiresAt: reservedUntil(booking, first, tx.now),
     });
+    await this.promises.renew(tx, [bookingId]);
   }
 
   /** Commits an attempt to pay. Its outcome confirms the booking, whenever that arrives. */

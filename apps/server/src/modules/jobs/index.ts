@@ -10,7 +10,12 @@ export { isOpen, JobLifecycleService } from './lifecycle/job-lifecycle.service';
 export { JobsModule } from './jobs.module';
 export { assertStartsAhead, JobsService } from './jobs.service';
 export { quoteFor, quoteOf } from './timetable/quote.rules';
-export { readInstant, readTimetable } from './timetable/timetable.rules';
+export {
+  assertWithinCalendar,
+  FURTHEST_START_MS,
+  readInstant,
+  readTimetable,
+} from './timetable/timetable.rules';
 export {
   firstTwelveWeeks,
   nextWeekOf,

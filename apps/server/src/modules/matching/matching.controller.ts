@@ -1,6 +1,7 @@
 import { Controller, Header } from '@nestjs/common';
 import { favouriteRoutes, feedRoute, overviewRoute, searchRoutes } from '@tendnest/shared';
-import { Handles, Input, type Call, type Reply } from '#platform';
+import { assertWithinCalendar } from '#modules/jobs';
+import { Clock, Handles, Input, type Call, type Reply } from '#platform';
 import { CaregiverSearchService } from './search/caregiver-search.service';
 import { FavouritesService } from './favourites/favourites.service';
 import { JobsFeedService } from './feed/jobs-feed.service';
@@ -22,22 +23,26 @@ export class MatchingController {
     private readonly overviews: OverviewViews,
     private readonly rates: GoingRatesViews,
     private readonly favourites: FavouritesService,
-    private readonly jobs: JobsFeedService
+    private readonly jobs: JobsFeedService,
+    private readonly clock: Clock
   ) {}
 
   @Handles(caregivers)
   @GivesJson()
   caregivers(@Input() { caller, query }: Call<typeof caregivers>): Promise<string> {
+    assertWithinCalendar(query.start, this.clock.now());
     return this.search.pageJson(caller.id, query);
   }
 
   @Handles(match)
   match(@Input() { caller, params, query }: Call<typeof match>): Reply<typeof match> {
+    assertWithinCalendar(query.start, this.clock.now());
     return this.search.match(caller.id, params.id, query);
   }
 
   @Handles(nearMisses)
   nearMisses(@Input() { caller, query }: Call<typeof nearMisses>): Reply<typeof nearMisses> {
+    assertWithinCalendar(query.start, this.clock.now());
     return this.misses.count(caller.id, query);
   }
 

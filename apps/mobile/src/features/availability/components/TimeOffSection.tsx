@@ -1,4 +1,5 @@
 import {
+  countText,
   dayAndTimeText,
   DAY_MS,
   dayText,
@@ -15,6 +16,7 @@ import { CancelDatesSheet } from '@/features/changes';
 import { useStack } from '@/navigation';
 import { useNow } from '@/services';
 import { useRemoveTimeOff } from '@/services/api/endpoints/availability';
+import { coveredBy } from '../coveredSessions';
 import { TimeOffSheet } from './TimeOffSheet';
 
 function TimeOffCard({ entry, timeZone }: { entry: TimeOffReply; timeZone: string }): ReactElement {
@@ -22,7 +24,7 @@ function TimeOffCard({ entry, timeZone }: { entry: TimeOffReply; timeZone: strin
   const removal = useRemoveTimeOff();
   const [cancelling, setCancelling] = useState<DateRangeRequest>();
   const furthest = shifted(useNow(), LONGEST_CANCELLED_DAYS * DAY_MS).toISOString();
-  const [first, second] = entry.bookedSessions;
+  const { count, firstStart } = coveredBy(entry);
   const [from, until] = [entry.start, entry.end].map((edge) => dayAndTimeText(edge, timeZone));
 
   async function remove(): Promise<void> {
@@ -50,18 +52,20 @@ function TimeOffCard({ entry, timeZone }: { entry: TimeOffReply; timeZone: strin
           />
         }
       />
-      {first && (
+      {firstStart && firstStart < furthest && (
         <Notice
           tone="warning"
           title="You're still booked"
           action={{
-            label: second ? 'Cancel these sessions' : 'Cancel this session',
+            label: count > 1 ? 'Cancel these sessions' : 'Cancel this session',
             onPress: () =>
-              setCancelling({ from: first.start, to: entry.end < furthest ? entry.end : furthest }),
+              setCancelling({ from: firstStart, to: entry.end < furthest ? entry.end : furthest }),
           }}
         >
-          Time off cancels nothing by itself. Cancel here, or open a session to propose another
-          time.
+          Time off cancels nothing by itself.{' '}
+          {entry.bookedSessions.length > 0
+            ? 'Cancel here, or open a session to propose another time.'
+            : 'Cancel here, so that the family hears of it now.'}
         </Notice>
       )}
       {cancelling && (
@@ -75,6 +79,15 @@ function TimeOffCard({ entry, timeZone }: { entry: TimeOffReply; timeZone: strin
           title={`Session with ${clientName}`}
           subtitle={`${dayText(start, timeZone)}, ${timeRangeText(start, end, timeZone)}`}
           onPress={() => navigate('SessionDetail', { sessionId: id })}
+        />
+      ))}
+      {entry.laterSessions?.map((later) => (
+        <ItemRow
+          key={later.bookingId}
+          icon="repeat"
+          tone="warning"
+          title={`${countText(later.count, 'weekly session')} with ${later.clientName}`}
+          subtitle={`From ${dayText(later.firstStart, timeZone)}. Not on your schedule yet.`}
         />
       ))}
     </Card>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DateTimeField, Sheet, SubmitButton, TextField, toast, useSchemaForm } from '@/components';
 import { useAddTimeOff } from '@/services/api/endpoints/availability';
+import { coveredBy } from '../coveredSessions';
 
 interface Props {
   timeZone: string;
@@ -14,11 +15,10 @@ export function TimeOffSheet({ timeZone, onClose }: Props): ReactElement {
   const form = useSchemaForm(newTimeOffSchema, {
     defaultValues: { start: '', end: '', reason: '' },
     onSubmit: async (body) => {
-      const { bookedSessions } = await add.mutateAsync({ body });
+      const { count } = coveredBy(await add.mutateAsync({ body }));
       onClose();
-      if (bookedSessions.length === 0) toast.success('Your time off is saved.');
-      else
-        toast.info(`Saved, but it covers ${countText(bookedSessions.length, 'booked session')}.`);
+      if (count === 0) toast.success('Your time off is saved.');
+      else toast.info(`Saved, but it covers ${countText(count, 'booked session')}.`);
     },
   });
   const start = useWatch({ control: form.control, name: 'start' });

@@ -30,7 +30,7 @@ import { BookingLifecycleService, partyTo } from '../lifecycle/booking-lifecycle
 import { BookingNoticesService } from '../lifecycle/booking-notices.service';
 import { lockMemberWithBookings } from '../lifecycle/member-locks';
 import { CareSession } from '../sessions/session.entity';
-import { lastPlanned, unplannedTimes } from '../sessions/unplanned';
+import { lastPlanned, unplannedUntil } from '../sessions/unplanned';
 import { closingsOf, costOfCancelling } from './cancellation.rules';
 
 type Member = Caller<MemberSide>;
@@ -175,9 +175,6 @@ export class RangeCancellationsService {
     now: Date
   ): Promise<Date[]> {
     const last = await lastPlanned(db, booking.id);
-    // The timetable has later places for sessions that have since been brought forward.
-    const daysForward = Object.values(booking.retimings).map((each) => -(each?.days ?? 0));
-    const before = shifted(period.end, (1 + Math.max(0, ...daysForward)) * DAY_MS);
-    return unplannedTimes({ booking, job, last }, now, before).times.map(({ start }) => start);
+    return unplannedUntil({ booking, job, last }, now, period.end).map(({ start }) => start);
   }
 }

@@ -15,6 +15,7 @@ import {
 } from '#platform';
 import { sessionClosed } from '../bookings.events';
 import { Booking } from '../booking.entity';
+import { PromisesService } from '../sessions/promises.service';
 import { CareSession } from '../sessions/session.entity';
 import { assertTransition, BOOKING_TRANSITIONS, SESSION_TRANSITIONS } from './transitions.rules';
 
@@ -43,6 +44,7 @@ export class BookingLifecycleService implements OnModuleInit {
   constructor(
     private readonly charges: ChargesService,
     private readonly reservations: ReservationsService,
+    private readonly promises: PromisesService,
     private readonly hiring: HiringService,
     private readonly events: EventsService,
     private readonly realtime: RealtimeService
@@ -100,6 +102,7 @@ export class BookingLifecycleService implements OnModuleInit {
     if (change.status) assertTransition(BOOKING_TRANSITIONS, booking.status, change.status);
     await tx.manager.update(Booking, booking.id, change);
     Object.assign(booking, change);
+    await this.promises.renew(tx, [booking.id]);
     this.realtime.send(tx, [booking.clientId, booking.caregiverId], sessionUpdateEvent, {
       bookingId: booking.id,
       sessionId: null,

@@ -121,7 +121,7 @@ export class ProposalViews {
       .map(({ session, after }) => ({ ...after, ...after.address, id: session.id }));
     const [held, tightJourneys] = await Promise.all([
       this.charges.needingHolds(this.database, chargeChangesOf(plan), now),
-      role === 'caregiver' ? this.calendar.tightIfMoved(booking.caregiverId, moved) : [],
+      role === 'caregiver' ? this.calendar.tightIfMoved(booking, moved) : [],
     ]);
     const differenceIn = (figureOf: (terms: Terms) => number): number =>
       sum(revisions.map(({ before, after }) => figureOf(after) - figureOf(before)));

@@ -1,18 +1,19 @@
 import { Injectable } from '@nestjs/common';
-import { dayAndTimeText, minutesOf } from '@tendnest/shared';
+import { dayAndTimeText, minutesOf, type Interval } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { IsNull, MoreThan } from 'typeorm';
 import { ReservationsService } from '#modules/availability';
 import { Job, JobLifecycleService, wallTimeOf } from '#modules/jobs';
 import { ChargeChangesService } from '#modules/payments';
 import { locate } from '#modules/places';
-import { Refusal, type Queryable, type Tx } from '#platform';
+import { Clock, Refusal, type Queryable, type Tx } from '#platform';
 import { missedAt } from '../attendance/attendance.rules';
 import type { Booking } from '../booking.entity';
 import { BookingLifecycleService } from '../lifecycle/booking-lifecycle.service';
 import { overlapping } from '../sessions/overlap.rules';
 import { followedBy, retimingOf } from '../sessions/retiming.rules';
 import { CareSession } from '../sessions/session.entity';
+import { lastPlanned, promisedIfRetimed } from '../sessions/unplanned';
 import {
   addressOf,
   bookedHoursOf,
@@ -25,8 +26,18 @@ import {
   type ChangePlan,
 } from './change.rules';
 
+type NewTime = Interval & { insteadOf?: Interval; isPlanned?: boolean };
+
+const takesMore = ({ start, end, insteadOf }: NewTime): boolean =>
+  !insteadOf || start < insteadOf.start || end > insteadOf.end;
+
 /** What the planner must know to add later sessions on the new terms. */
-function standingTermsOf({ change, booking, job, revisions }: ChangePlan): Partial<Booking> {
+function standingTermsOf({
+  change,
+  booking,
+  job,
+  revisions,
+}: ChangePlan): Pick<Booking, 'rate' | 'retimings'> {
   const [{ session }] = revisions;
   const hours = bookedHoursOf(job, session);
   const retiming = followedBy(booking.retimings[hours], retimingOf(job, session.startsAt, change));
@@ -58,7 +69,8 @@ export class SessionChangesService {
     private readonly lifecycle: BookingLifecycleService,
     private readonly jobs: JobLifecycleService,
     private readonly reservations: ReservationsService,
-    private readonly charges: ChargeChangesService
+    private readonly charges: ChargeChangesService,
+    private readonly clock: Clock
   ) {}
 
   async plan(db: Queryable, named: CareSession, change: Change): Promise<ChangePlan> {
@@ -80,24 +92,31 @@ export class SessionChangesService {
 
   /** Why the caregiver's calendar has no room for it, if it has none. */
   async clashOf(db: Queryable, plan: ChangePlan): Promise<Refusal | undefined> {
-    const { booking, job, revisions } = plan;
-    const [overlap] = overlapping(revisions.map(({ after }) => after));
+    const { change, booking, job, revisions } = plan;
+    if (!changesTime(change)) return undefined;
+    const times: NewTime[] = [
+      ...revisions.map(({ before, after }) => ({ ...after, insteadOf: before, isPlanned: true })),
+      ...(await this.laterTimesOf(db, plan)),
+    ];
+    const [overlap] = overlapping(times);
     if (overlap) {
       const when = dayAndTimeText(overlap.start, job.timeZone);
       return Refusal.conflict('already_booked', `Two of these sessions would overlap on ${when}.`);
     }
-    const takingMore = revisions.filter(
-      ({ before, after }) => after.start < before.start || after.end > before.end
-    );
-    if (takingMore.length === 0) return undefined;
     const clashes = await this.reservations.clashes(
       db,
       booking.caregiverId,
-      takingMore.map(({ after }) => after),
-      revisions.map(({ session }) => session.id)
+      times.filter(takesMore),
+      {
+        sessionIds: revisions.map(({ session }) => session.id),
+        promisesOf: change.scope === 'rest' ? booking.id : undefined,
+      }
     );
-    // By proposing or accepting, the caregiver agrees to any hours outside their usual week.
-    const clash = clashes.find(({ reason }) => reason !== 'outside_week');
+    // By proposing or accepting, the caregiver agrees to any hours outside their usual week. Time
+    // off beyond the planned weeks only leaves those sessions out, as it does in any booking.
+    const clash = clashes.find(
+      ({ reason, isPlanned }) => reason === 'booked' || (reason === 'time_off' && isPlanned)
+    );
     if (!clash) return undefined;
     return Refusal.conflict(
       'already_booked',
@@ -145,5 +164,13 @@ export class SessionChangesService {
     );
     await this.reservations.reserve(tx, { ...booking, sessions });
     await this.charges.apply(tx, chargeChangesOf(plan));
+  }
+
+  /** Where the sessions that are still to be added would go. */
+  private async laterTimesOf(db: Queryable, plan: ChangePlan): Promise<NewTime[]> {
+    const { change, booking, job } = plan;
+    if (change.scope !== 'rest' || !booking.extendAt) return [];
+    const series = { booking, job, last: await lastPlanned(db, booking.id) };
+    return promisedIfRetimed(series, standingTermsOf(plan).retimings, this.clock.now());
   }
 }

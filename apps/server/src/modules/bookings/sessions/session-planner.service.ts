@@ -9,13 +9,13 @@ import {
 import { lockCalendar, ReservationsService } from '#modules/availability';
 import { Job } from '#modules/jobs';
 import { careItem, ChargesService, lockPayer } from '#modules/payments';
-import { Clock, DeadlinesService, newId, type Tx } from '#platform';
+import { DeadlinesService, newId, type Tx } from '#platform';
 import { BookingNoticesService } from '../lifecycle/booking-notices.service';
 import { Booking } from '../booking.entity';
 import { BookingLifecycleService } from '../lifecycle/booking-lifecycle.service';
 import { overlapping } from './overlap.rules';
 import { CareSession } from './session.entity';
-import { lastPlanned, PLANNED_MS, promisedTimes, unplannedTimes } from './unplanned';
+import { lastPlanned, PLANNED_MS, unplannedTimes } from './unplanned';
 
 export interface WantedTime extends Interval {
   /** The reference of its charge, if that was held before the booking existed. */
@@ -35,14 +35,10 @@ export class SessionPlannerService implements OnModuleInit {
     private readonly reservations: ReservationsService,
     private readonly charges: ChargesService,
     private readonly notices: BookingNoticesService,
-    private readonly deadlines: DeadlinesService,
-    private readonly clock: Clock
+    private readonly deadlines: DeadlinesService
   ) {}
 
   onModuleInit(): void {
-    this.reservations.learnPromisesFrom((from, caregiverIds, before) =>
-      promisedTimes(from, caregiverIds, this.clock.now(), before)
-    );
     this.deadlines.watch({
       name: 'extend bookings',
       entity: Booking,
@@ -59,7 +55,8 @@ export class SessionPlannerService implements OnModuleInit {
   async plan(tx: Tx, booking: Booking, job: Job, times: WantedTime[]): Promise<CareSession[]> {
     const { id: orderId, clientId, caregiverId } = booking;
     const slots = times.map((time) => ({ ...time, id: newId() }));
-    const clashes = await this.reservations.clashesAhead(tx, caregiverId, slots, booking.id);
+    const promisesFrom = booking.confirmedAt ? booking.id : undefined;
+    const clashes = await this.reservations.clashes(tx, caregiverId, slots, { promisesFrom });
     // By applying, the caregiver agreed to any hours outside their usual week.
     const lost = [
       ...clashes.filter(({ reason }) => reason !== 'outside_week'),

@@ -1,7 +1,6 @@
 import { DAY_MS, PLANNED_WEEKS, shifted, type Interval } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import type { PromisedTime } from '#modules/availability';
-import { sessionsBetween, type Job } from '#modules/jobs';
+import { FURTHEST_START_MS, sessionsBetween, type Job } from '#modules/jobs';
 import type { Queryable } from '#platform';
 import type { Booking } from '../booking.entity';
 import { hoursOf, retimed } from './retiming.rules';
@@ -9,8 +8,13 @@ import type { CareSession } from './session.entity';
 
 export const PLANNED_MS = PLANNED_WEEKS * 7 * DAY_MS;
 
+/** To the end of the first weeks of a job that starts as late as any may. */
+const PROMISED_MS = FURTHEST_START_MS + PLANNED_MS + 14 * DAY_MS;
+
+type UnplannedTime = Interval & { movedFrom?: Date };
+
 interface Series {
-  booking: Pick<Booking, 'breaks' | 'retimings'>;
+  booking: Pick<Booking, 'breaks' | 'retimings' | 'extendAt'>;
   job: Job;
   last: Pick<CareSession, 'movedFrom' | 'startsAt'>;
 }
@@ -27,7 +31,7 @@ export function unplannedTimes(
   { booking, job, last }: Series,
   now: Date,
   before: Date
-): { times: (Interval & { movedFrom?: Date })[]; nextStart: Date | null } {
+): { times: UnplannedTime[]; nextStart: Date | null } {
   const from = shifted(last.movedFrom ?? last.startsAt, 1);
   const { sessions, nextStart } = sessionsBetween(job, from, before);
   const isInBreak = (start: number): boolean =>
@@ -41,27 +45,29 @@ export function unplannedTimes(
   return { times, nextStart };
 }
 
-/** The sessions before `before` that these caregivers' repeating bookings have yet to add. */
-export async function promisedTimes(
-  db: Queryable,
-  caregiverIds: string[],
-  now: Date,
-  before: Date
-): Promise<PromisedTime[]> {
-  if (before <= shifted(now, PLANNED_MS)) return [];
-  const rows = await db.rows<
-    Job & Series['booking'] & { seriesId: string; caregiverId: string; lastStart: Date }
-  >(
-    sql`SELECT j.*, b.id AS series_id, b.caregiver_id, b.breaks, b.retimings,
-        (SELECT max(coalesce(s.moved_from, s.starts_at)) FROM sessions s
-          WHERE s.booking_id = b.id) AS last_start
-      FROM bookings b JOIN jobs j ON j.id = b.job_id
-      WHERE b.caregiver_id = ANY(${caregiverIds}) AND b.extend_at IS NOT NULL`,
-    { prepared: true }
-  );
-  return rows.flatMap(({ seriesId, caregiverId, breaks, retimings, lastStart, ...job }) => {
-    const last = { startsAt: lastStart, movedFrom: null };
-    const { times } = unplannedTimes({ booking: { breaks, retimings }, job, last }, now, before);
-    return times.map(({ start, end }) => ({ start, end, caregiverId, bookingId: seriesId }));
-  });
+/** Every session still to be added that starts before `end`, and perhaps some after it. */
+export function unplannedUntil(series: Series, now: Date, end: Date): UnplannedTime[] {
+  // The timetable has later places for sessions that have since been brought forward.
+  const daysForward = Object.values(series.booking.retimings).map((each) => -(each?.days ?? 0));
+  const before = shifted(end, (1 + Math.max(0, ...daysForward)) * DAY_MS);
+  return unplannedTimes(series, now, before).times;
+}
+
+/** Those that anyone could ask about before the booking is next extended. */
+export function promisedTimes(series: Series, now: Date): UnplannedTime[] {
+  const { extendAt } = series.booking;
+  const renewedAt = extendAt && extendAt > now ? extendAt : now;
+  return unplannedUntil(series, now, shifted(renewedAt, PROMISED_MS));
+}
+
+/** What it would promise with other retimings, each with the time that it has now. */
+export function promisedIfRetimed(
+  series: Series,
+  retimings: Booking['retimings'],
+  now: Date
+): (Interval & { insteadOf?: Interval })[] {
+  const placeOf = ({ movedFrom, start }: UnplannedTime): number => (movedFrom ?? start).getTime();
+  const before = new Map(promisedTimes(series, now).map((time) => [placeOf(time), time]));
+  const after = promisedTimes({ ...series, booking: { ...series.booking, retimings } }, now);
+  return after.map((time) => ({ ...time, insteadOf: before.get(placeOf(time)) }));
 }

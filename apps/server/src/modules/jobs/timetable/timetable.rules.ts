@@ -11,6 +11,7 @@ import { Temporal } from 'temporal-polyfill';
 import { Refusal } from '#platform';
 import { sessionsBetween, sessionsFrom, type Timetable } from './recurrence.rules';
 
+export const FURTHEST_START_MS = 2 * 366 * DAY_MS;
 const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
 /** No clock change makes a day shorter than this, so shorter sessions never meet. */
 const SHORTEST_DAY_MINUTES = 22 * 60;
@@ -36,6 +37,13 @@ function readTime(text: string, timeZone: string): JobTime {
 
 export function readInstant(text: string, timeZone: string): Date {
   return new Date(readTime(text, timeZone).exact.epochMilliseconds);
+}
+
+/** Calendars are kept this far ahead, and no further. */
+export function assertWithinCalendar(start: Date | undefined, now: Date): void {
+  if (start && start > shifted(now, FURTHEST_START_MS)) {
+    throw Refusal.invalid({ start: 'Choose a start within the next two years' });
+  }
 }
 
 function assertKnownZone(timeZone: string): void {

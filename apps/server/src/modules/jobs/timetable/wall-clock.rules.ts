@@ -1,4 +1,4 @@
-import { DAY_MS } from '@tendnest/shared';
+import { DAY_MS, MINUTE_MS } from '@tendnest/shared';
 import { Temporal } from 'temporal-polyfill';
 
 // A wall time is what a zone's clocks show, as milliseconds from 1 January 1970 on those clocks.
@@ -11,23 +11,21 @@ const offsets = new Map<string, number>();
 
 /** Temporal's default moves a skipped time forward and takes the earlier of a repeated one. */
 function offsetAt(wall: number, timeZone: string): number {
+  const key = `${timeZone} ${wall / MINUTE_MS}`;
+  const known = offsets.get(key);
+  if (known !== undefined) return known;
   const shown = Temporal.PlainDateTime.from(new Date(wall).toISOString().slice(0, -1));
-  return wall - shown.toZonedDateTime(timeZone).epochMilliseconds;
-}
-
-function offsetAtFortnight(fortnight: number, timeZone: string): number {
+  const offset = wall - shown.toZonedDateTime(timeZone).epochMilliseconds;
   if (offsets.size >= OFFSETS_KEPT) offsets.clear();
-  const key = `${timeZone} ${fortnight}`;
-  const offset = offsets.get(key) ?? offsetAt(fortnight * STEADY_MS, timeZone);
   offsets.set(key, offset);
   return offset;
 }
 
 /** Zone arithmetic is slow, so it is left out between clock changes. Undefined near one. */
 function steadyOffset(wall: number, timeZone: string): number | undefined {
-  const fortnight = Math.floor(wall / STEADY_MS);
-  const before = offsetAtFortnight(fortnight, timeZone);
-  return before === offsetAtFortnight(fortnight + 1, timeZone) ? before : undefined;
+  const fortnight = Math.floor(wall / STEADY_MS) * STEADY_MS;
+  const before = offsetAt(fortnight, timeZone);
+  return before === offsetAt(fortnight + STEADY_MS, timeZone) ? before : undefined;
 }
 
 export function wallTimeOf(instant: Date, timeZone: string): number {

@@ -11,7 +11,7 @@ import {
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { Repository } from 'typeorm';
 import { notBlocked, personJson } from '#modules/accounts';
-import { isBusy, overlap, ReservationsService } from '#modules/availability';
+import { isBusy } from '#modules/availability';
 import { summaryJson } from '#modules/caregivers';
 import { dependantListAt } from '#modules/families';
 import { addressJson } from '#modules/places';
@@ -48,8 +48,7 @@ export class ClientJobViews {
   constructor(
     @InjectRepository(Job) private readonly jobRepository: Repository<Job>,
     private readonly database: DatabaseService,
-    private readonly clock: Clock,
-    private readonly reservations: ReservationsService
+    private readonly clock: Clock
   ) {}
 
   async list(
@@ -106,15 +105,13 @@ export class ClientJobViews {
     if (!job) throw Refusal.notFound('job');
     const wanted = job.status === 'open' ? firstTwelveWeeks(job, this.clock.now()).sessions : [];
     const after = byId.read(cursor);
-    const rows = await this.database.rows<
-      Applicant & { caregiverId: string; busy: boolean[] | null }
-    >(
+    const rows = await this.database.rows<Applicant>(
       sql`SELECT a.*, ${summaryJson} AS caregiver,
           metres_between(c.lat, c.lng, ${job.areaLat}, ${job.areaLng}) AS distance_m,
-          (SELECT array_agg(${APPLICANT_IS_BUSY} ORDER BY position) FROM unnest(
+          (SELECT sum((NOT ${APPLICANT_IS_BUSY})::int) FROM unnest(
             ${wanted.map(({ start }) => start)}::timestamptz[],
             ${wanted.map(({ end }) => end)}::timestamptz[]
-          ) WITH ORDINALITY wanted (starts_at, ends_at, position)) AS busy
+          ) wanted (starts_at, ends_at)) AS free_sessions
         FROM applications a
         JOIN caregivers c ON c.id = a.caregiver_id
         JOIN users u ON u.id = c.id
@@ -123,15 +120,6 @@ export class ClientJobViews {
         ORDER BY a.id LIMIT ${limit + 1}`,
       { prepared: true }
     );
-    const caregiverIds = rows.map(({ caregiverId }) => caregiverId);
-    const promised = await this.reservations.promisedTimes(this.database, caregiverIds, wanted);
-    const applicants = rows.map(({ busy, ...applicant }) => {
-      const theirs = promised.filter(({ caregiverId }) => caregiverId === applicant.caregiverId);
-      const free = wanted.filter(
-        (session, index) => !busy?.[index] && !theirs.some((time) => overlap(time, session))
-      );
-      return { ...applicant, freeSessions: busy && free.length };
-    });
-    return byId.page(applicants, limit, (applicant) => applicant.id);
+    return byId.page(rows, limit, (applicant) => applicant.id);
   }
 }

@@ -121,7 +121,7 @@ export class JobsFeedService {
     const sessions = jobs.flatMap((job) =>
       sessionsToFit(job, now, busy).map((session) => ({ ...session, job }))
     );
-    const clashes = await this.reservations.clashesAhead(this.database, caregiverId, sessions);
+    const clashes = await this.reservations.clashes(this.database, caregiverId, sessions);
     return jobs.map((job) => ({
       ...job,
       fit: fitOf(
