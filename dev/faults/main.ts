@@ -9,6 +9,7 @@ import { audit } from './audit';
 import type { Evidence } from './audit/evidence';
 import { talliesOf } from './audit/floors';
 import { gatherEvidence } from './audit/gather';
+import { saveEvidence } from './audit/saved-evidence';
 import { deploy } from './deployment';
 import { Dice } from '../dice';
 import { Havoc } from './havoc';
@@ -71,15 +72,10 @@ async function report(world: World, havoc: Havoc, stories: Evidence['tallies']):
     join(out, 'faults.json'),
     `${JSON.stringify({ ...result, findings }, null, 2)}\n`
   );
-  await writeFile(join(out, 'faults-evidence.json'), JSON.stringify(evidence, withCollections));
+  await saveEvidence(evidence);
   console.log(result);
   for (const finding of findings.slice(0, FINDINGS_SHOWN)) console.error(finding.join(' '));
   return findings.length === 0;
-}
-
-function withCollections(_key: string, value: unknown): unknown {
-  if (value instanceof Map) return Object.fromEntries(value);
-  return value instanceof Set ? [...value] : value;
 }
 
 const stops: (() => unknown)[] = [];

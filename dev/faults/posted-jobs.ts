@@ -9,7 +9,7 @@ import {
 } from '@tendnest/shared';
 import { answerChallenge, applyTo, postJob, type Client, type JobDetails } from '../cast';
 import type { Dice } from '../dice';
-import type { SessionRecord } from './record';
+import { confirmedSessions, type SessionRecord } from './record';
 import { recordSession } from './session-acts';
 import { beginSessionStory } from './session-story';
 import { somePair, type Pair, type World } from './world';
@@ -102,9 +102,9 @@ export async function bookUntilEnough(
   dice: Dice
 ): Promise<void> {
   const { timeline, record } = world;
-  for (let hour = 1; hour <= 3 * spanHours && record.confirmedSessions < sessions; hour += 1) {
+  for (let hour = 1; hour <= 3 * spanHours && confirmedSessions(record) < sessions; hour += 1) {
     const wanted = sessions * Math.min(1, hour / spanHours);
-    for (let count = record.confirmedSessions; count < wanted; count += 1)
+    for (let count = confirmedSessions(record); count < wanted; count += 1)
       beginOne(world, dice.split());
     await timeline.pass(1);
   }

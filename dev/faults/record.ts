@@ -47,11 +47,10 @@ export interface SessionRecord extends SessionTerms {
 export interface Ending {
   at: number;
   by: 'client' | 'caregiver' | 'suspension';
-  covers(session: SessionRecord): boolean;
-}
-
-export function involving(memberId: string): Ending['covers'] {
-  return ({ clientId, caregiverId }) => clientId === memberId || caregiverId === memberId;
+  /** What all its sessions have in common. */
+  of: Partial<Pick<SessionRecord, 'id' | 'clientId' | 'caregiverId'>>;
+  /** It also takes the booking's later sessions. */
+  andLater?: boolean;
 }
 
 /** A stretch of time in which a payee's payouts may go only to one account, or else to none. */
@@ -62,7 +61,7 @@ interface PayoutRule {
   last4: string | null;
 }
 
-/** What people did and were told. The audit holds the product against it. */
+/** What people did and were told, as data alone, so that it can be saved and audited again. */
 export class StoryRecord {
   readonly sessions = new Map<string, SessionRecord>();
   readonly endings: Ending[] = [];
@@ -70,8 +69,8 @@ export class StoryRecord {
   readonly deletedIds = new Set<string>();
   /** What a story saw go wrong for itself. */
   readonly findings: Finding[] = [];
+}
 
-  get confirmedSessions(): number {
-    return [...this.sessions.values()].filter(({ confirmed }) => confirmed).length;
-  }
+export function confirmedSessions({ sessions }: StoryRecord): number {
+  return [...sessions.values()].filter(({ confirmed }) => confirmed).length;
 }

@@ -61,12 +61,11 @@ export class SessionActs {
     const body = { scope, expectedCost };
     if (!(await tap.succeeds(() => member.call(sessionRoutes.cancel, { params, body })))) return;
     session.cancelled = true;
-    const isLater = (other: SessionRecord): boolean =>
-      other.bookingId === session.bookingId && other.start > session.start;
     world.record.endings.push({
       at: world.timeline.now,
       by,
-      covers: (other) => other === session || (scope === 'rest' && isLater(other)),
+      of: { id: session.id },
+      andLater: scope === 'rest',
     });
   }
 

@@ -1,7 +1,11 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { HOUR_MS } from '@tendnest/shared';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { audit } from '.';
 import { StoryRecord } from '../record';
+import { readEvidence, saveEvidence } from './saved-evidence';
 
 const hour = (count) => count * HOUR_MS;
 const logged = (time, msg, stack, work = 'sync hold') =>
@@ -87,7 +91,7 @@ function uncared(books, status, cancelReason, captured = 0) {
   Object.assign(books.row, { status, cancelReason });
 }
 
-const end = ({ record }, by, at) => record.endings.push({ by, at: hour(at), covers: () => true });
+const end = ({ record }, by, at) => record.endings.push({ by, at: hour(at), of: { id: 'one' } });
 
 function payInTwo({ record, payout, payouts }, last4) {
   payouts.push({ ...payout, amount: 500 });
@@ -179,6 +183,10 @@ const PLANTED = {
   acknowledgedLost: {
     'a session that is gone': ({ evidence }) => evidence.stored.sessions.clear(),
     'care that went on after a block': (books) => end(books, 'caregiver', 10),
+    'care that went on after the rest of its booking was cancelled'({ record, session }) {
+      record.sessions.set('first', { ...session, id: 'first', start: hour(6), confirmed: false });
+      record.endings.push({ by: 'caregiver', at: hour(1), of: { id: 'first' }, andLater: true });
+    },
     'a receipt never mailed': ({ evidence }) => evidence.mailByClient.clear(),
   },
   serverErrors: {
@@ -217,3 +225,15 @@ for (const [counter, faults] of Object.entries(PLANTED)) {
     expect(auditAfter(plant).counters[counter]).toBeGreaterThan(0);
   });
 }
+
+test('evidence that was saved gives the same findings', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'tendnest-evidence-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  const path = join(folder, 'evidence');
+  for (const change of [SOUND, ...Object.values(PLANTED)].flatMap(Object.values)) {
+    const books = soundBooks();
+    change(books);
+    await saveEvidence(books.evidence, path);
+    expect(audit(await readEvidence(path))).toEqual(audit(books.evidence));
+  }
+});

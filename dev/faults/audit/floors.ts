@@ -1,4 +1,4 @@
-import type { Finding } from '../record';
+import { confirmedSessions, type Finding } from '../record';
 import type { Evidence } from './evidence';
 
 /** A run in which little money moved proves little, however well its books agree. */
@@ -14,7 +14,7 @@ export function talliesOf({
   });
   const payouts = [...provider.payoutsByPayee.values()].flat();
   return {
-    sessions: { count: record.confirmedSessions, floor: sessionsWanted },
+    sessions: { count: confirmedSessions(record), floor: sessionsWanted },
     captures: tally(
       provider.payments.filter(({ captured }) => captured > 0),
       35

@@ -4,10 +4,21 @@ import type { Evidence, Payment } from './evidence';
 
 export const wasRefused = ({ status, page }: Payment): boolean => status === 'failed' || !!page;
 
+function covers(
+  record: Evidence['record'],
+  { of, andLater }: Ending,
+  session: SessionRecord
+): boolean {
+  const named = andLater && of.id ? record.sessions.get(of.id) : undefined;
+  if (named) return session.bookingId === named.bookingId && session.start >= named.start;
+  return Object.entries(of).every(([field, id]) => session[field as keyof typeof of] === id);
+}
+
 /** The stored reason only picks the winner among endings that raced in the same instant. */
 export function endingOf({ record, stored }: Evidence, session: SessionRecord): Ending | undefined {
   const endings = record.endings.filter(
-    ({ at, covers }) => at >= session.bookedAt && at <= session.end && covers(session)
+    (ending) =>
+      ending.at >= session.bookedAt && ending.at <= session.end && covers(record, ending, session)
   );
   const earliest = Math.min(...endings.map(({ at }) => at));
   const racing = endings.filter(({ at }) => at === earliest);

@@ -21,7 +21,7 @@ export default {
     record.endings.push({
       at: timeline.now,
       by,
-      covers: (session) => session.clientId === clientId && session.caregiverId === caregiverId,
+      of: { clientId, caregiverId },
     });
     await timeline.pass(12);
     await world.tapsOf(blocker).once(() => blocker.call(blockRoutes.unblock, { params: { id } }));

@@ -1,7 +1,6 @@
 import { meRoutes } from '@tendnest/shared';
 import { deleteAccount } from '../../cast';
 import { giveBankAccount } from '../bank-accounts';
-import { involving } from '../record';
 import type { Story } from '../story';
 import { somePair } from '../world';
 
@@ -22,7 +21,7 @@ export default {
       return false;
     }
     record.deletedIds.add(member.id);
-    record.endings.push({ at: timeline.now, by, covers: involving(member.id) });
+    record.endings.push({ at: timeline.now, by, of: { [`${by}Id`]: member.id } });
     return true;
   },
 } satisfies Story;
