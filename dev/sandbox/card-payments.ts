@@ -17,6 +17,8 @@ const EVENT_TYPES: Record<string, string> = {
   requires_capture: 'payment_authorized',
   requires_customer_action: 'action_required',
   partially_captured: 'payment_captured',
+  partially_captured_and_capturable: 'payment_captured',
+  conflicted: 'action_required',
 };
 
 type Change = Partial<Payment>;

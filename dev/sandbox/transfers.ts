@@ -70,7 +70,7 @@ export class Transfers {
     }
   }
 
-  private changeRefund(payment: Payment, refund: Transfer, progress: Progress): void {
+  changeRefund(payment: Payment, refund: Transfer, progress: Progress): void {
     Object.assign(refund, progress);
     this.books.payments.save(payment);
     if (refund.status === 'pending') return;

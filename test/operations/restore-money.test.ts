@@ -271,3 +271,48 @@ test('lost extras are not charged again, and a lost change is listed', async () 
   await cast.completeSession(stack, raised.caregiver, raised.session);
   expect(kept(raised)).toEqual([0, 9000]);
 });
+
+test('members are told to check for lost changes, and those that left any trace are listed', async () => {
+  const { stack, operator, run, backUp, restore } = await deployment();
+  const [traceless, cheaper, sooner, worked, idle] = await Promise.all(
+    Array.from({ length: 5 }, () => parties(stack))
+  );
+  traceless.session = await traceless.book(200);
+  await traceless.book(300);
+  cheaper.session = await cheaper.book(160);
+  sooner.session = await sooner.book(250);
+  await stack.advance(109 * HOUR_MS);
+  worked.session = await worked.book(30);
+  const { caregiver, client, session } = traceless;
+  const proposal = await cast.proposeChange(caregiver, session, { rate: '25.00' });
+  const change = (people, terms) =>
+    cast.agreeChange(people.caregiver, people.client, people.session, terms);
+
+  await backUp();
+  await cast.acceptProposal(client, proposal);
+  await change(cheaper, { durationMin: 120 });
+  await change(sooner, { start: sooner.inHours(20) });
+  await change(worked, { start: worked.inHours(2) });
+  const moved = await cast.readSession(worked.client, worked.session);
+  await cast.completeSession(stack, worked.caregiver, moved);
+  await restore();
+  expect((await run(RECONCILE)).all).toMatch(/told +8 members/);
+  await stack.settle();
+
+  for (const member of [client, caregiver]) {
+    expect(await noticesOf(member, 'changes_lost')).toMatchObject([
+      { urgent: true, subject: { type: 'session', id: session.id } },
+    ]);
+  }
+  expect(await noticesOf(idle.client, 'changes_lost')).toEqual([]);
+  const saying = (words) => [{ kind: 'difference', detail: expect.stringContaining(words) }];
+  expect(await cheaper.concerns(operator)).toMatchObject(saying('agree the change again'));
+  expect(await sooner.concerns(operator)).toMatchObject(saying('agree the change again'));
+  expect(await worked.concerns(operator)).toMatchObject(saying('brought it forward'));
+
+  await stack.advance(2 * DAY_MS);
+  await cast.askForExtra(worked.client, worked.session, { kind: 'care' });
+  await stack.settle();
+  expect(worked.atProvider()).toMatchObject([{ captured: 6000, refunded: 0 }]);
+  expect((await worked.earnings()).pending).toBe('54.00');
+});

@@ -88,7 +88,7 @@ const reconcile = new Command('reconcile')
       await server
         .get(ReconciliationService)
         .run(lost, (verdict, line) => {
-          counts[verdict] += 1;
+          if (verdict !== 'told') counts[verdict] += 1;
           say(`${verdict.padEnd(9)}${line}`);
         })
         .catch(explainSilence);

@@ -53,6 +53,7 @@ import { formerHomes } from './51-former-homes';
 import { lostPayments } from './52-lost-payments';
 import { readerSettings } from './53-reader-settings';
 import { auditContext } from './54-audit-context';
+import { sentCaptures } from './55-sent-captures';
 import { promisedTime } from './56-promised-time';
 import { overview } from './58-overview';
 
@@ -112,6 +113,7 @@ export const migrations = [
   lostPayments,
   readerSettings,
   auditContext,
+  sentCaptures,
   promisedTime,
   overview,
 ];

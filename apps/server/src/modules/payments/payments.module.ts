@@ -74,6 +74,7 @@ import { PayoutAdoptionService } from './reconciliation/payout-adoption.service'
 import { ReconciliationController } from './reconciliation/reconciliation.controller';
 import { ReconciliationService } from './reconciliation/reconciliation.service';
 import { UnknownAmountsService } from './reconciliation/unknown-amounts.service';
+import { LostTimeNoticesService } from './reconciliation/lost-time-notices.service';
 import { UnknownPaymentsService } from './reconciliation/unknown-payments.service';
 import { SessionChargesService } from './session-account/session-charges.service';
 import { TransferOperatorController } from './transfer-operator.controller';
@@ -160,6 +161,7 @@ import { TransferOperatorController } from './transfer-operator.controller';
     ReconciliationService,
     UnknownAmountsService,
     UnknownPaymentsService,
+    LostTimeNoticesService,
   ],
   exports: [SessionChargesService, BalancesService, ChargeChangesService, ChargesService],
 })

@@ -21,6 +21,7 @@ import {
   PROVIDER_LEASE_MS,
   ProviderCallsService,
 } from '../provider/provider-calls.service';
+import { holdOffWebhooks } from '../provider/hold-off-webhooks';
 import { CardSetup } from './card-setup.entity';
 import { CardsService } from './cards.service';
 
@@ -112,6 +113,7 @@ export class CardSetupsService implements OnModuleInit {
     await lockPayer(tx, asked.ownerId);
     const setup = await tx.manager.findOneBy(CardSetup, { id: asked.id });
     if (!setup) return;
+    await holdOffWebhooks(tx, CardSetup, setup);
     const change =
       setup.status === 'saved' ? { checkAt: null } : await this.conclude(tx, setup, found);
     if (setup.webhookCount !== asked.webhookCount) change.checkAt = tx.now;

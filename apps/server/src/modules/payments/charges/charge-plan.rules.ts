@@ -41,7 +41,7 @@ export function capturedTotal({ holds }: ChargeRecords): number {
 }
 
 /** What went back to the card without our asking: lost chargebacks and refunds made elsewhere. */
-export function takenBack(hold: Hold): number {
+export function takenBack(hold: Pick<Hold, 'chargebacks' | 'refundedElsewhere'>): number {
   const lost = hold.chargebacks.filter(({ state }) => state === 'lost');
   return hold.refundedElsewhere + total(lost, ({ amount }) => amount);
 }

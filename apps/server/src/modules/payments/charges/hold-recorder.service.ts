@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { centsToDecimal } from '@tendnest/shared';
 import { DeadlinesService, type Tx } from '#platform';
 import { MoneyConcernsService, type ConcernFacts } from '../concerns/money-concerns.service';
 import { PaymentNoticesService } from '../payment-notices.service';
@@ -8,9 +7,9 @@ import {
   type Chargeback,
   type ProviderPayment,
 } from '../provider/payment-provider';
+import { holdOffWebhooks } from '../provider/hold-off-webhooks';
 import { toProviderId } from '../provider/provider-id';
 import { nextLookUp } from '../provider/provider-calls.service';
-import { reducedBy } from '../session-account/price.rules';
 import { PaymentAttemptsService } from './payment-attempts.service';
 import {
   changeHold,
@@ -20,51 +19,25 @@ import {
   type LoadedCharge,
 } from './charge-records';
 import { ChargeProcessorService } from './charge-processor.service';
+import { adoptCapture, differenceOf, isNews } from './hold-answer.rules';
 import { HoldFollowUpsService } from './hold-follow-ups.service';
-import { isOpen, isUnsettled, knownCardId, lacksAmount, nextAudit, stateAfter } from './hold.rules';
-import type { Hold } from './hold.entity';
+import {
+  awaitsProvider,
+  isUnsettled,
+  knownCardId,
+  lacksAmount,
+  lingers,
+  nextAudit,
+  stateAfter,
+  withCapturedAmount,
+} from './hold.rules';
+import { Hold } from './hold.entity';
 
 const CHARGEBACK_ENTRIES = {
   open: 'chargeback_opened',
   won: 'chargeback_won',
   lost: 'chargeback_lost',
 } as const;
-
-function expectedCapture({ state, captureAmount }: Hold): number {
-  return state === 'held' || state === 'captured' ? captureAmount : 0;
-}
-
-/** Takes the provider's figure, and sees that no money moves by itself to make up a difference. */
-function adoptCapture({ charge }: LoadedCharge, hold: Hold, seen: ProviderPayment): void {
-  const beyond = seen.capturedAmount - expectedCapture(hold);
-  if (beyond > 0) charge.unexpectedAmount += beyond;
-  const shortfall = (charge.dueAmount ?? 0) - seen.capturedAmount;
-  if (beyond < 0 && shortfall > 0)
-    Object.assign(charge, reducedBy(charge, 'written_off', shortfall));
-  hold.captureAmount = seen.capturedAmount;
-  hold.refundedElsewhere = Math.max(hold.refundedElsewhere, seen.refundedElsewhere);
-}
-
-/** A slow answer must not undo a later one, and only a new stage reopens a closed chargeback. */
-function isNews(seen: Chargeback, known: Chargeback): boolean {
-  if (seen.stage !== known.stage) return seen.stage > known.stage;
-  return seen.state !== known.state && seen.state !== 'open';
-}
-
-/** How the provider's account of a payment departs from what we asked for and recorded. */
-function differenceOf(hold: Hold, seen: ProviderPayment, wasCaptured: boolean): string | undefined {
-  if (seen.state !== 'captured') {
-    if (!wasCaptured) return undefined;
-    return `Our books have this as captured, but the provider reports "${seen.providerStatus}".`;
-  }
-  const expected = expectedCapture(hold);
-  if (seen.capturedAmount !== expected) {
-    const [theirs, ours] = [seen.capturedAmount, expected].map(centsToDecimal);
-    return `The provider captured ${theirs} where we expected ${ours}. The ledger now follows it.`;
-  }
-  if (seen.refundedElsewhere <= hold.refundedElsewhere) return undefined;
-  return `${centsToDecimal(seen.refundedElsewhere)} was refunded at the provider, not from here. The ledger now follows it.`;
-}
 
 function concernAbout({ charge }: LoadedCharge, hold: Hold, detail: string): ConcernFacts {
   return {
@@ -97,32 +70,16 @@ export class HoldRecorderService {
     await lockPayer(tx, asked.customerId);
     const records = await loadCharge(tx, { id: asked.chargeId });
     const hold = records.holds.find(({ id }) => id === asked.id) as Hold;
+    await holdOffWebhooks(tx, Hold, hold);
     const unanswered = answer instanceof OutcomeUnknown;
-    if (!unanswered) {
-      const before = hold.state;
-      await this.follow(tx, records, hold, answer, asked.state === 'captured');
-      if (hold.state !== before) await this.followUps.stateChanged(tx, records, hold, answer);
-    }
-    const waitsForPerson =
-      (hold.state === 'challenged' && hold.wanted === 'hold') ||
-      (!unanswered && lacksAmount(answer));
-    if (isUnsettled(hold) && !waitsForPerson) {
-      const detail = unanswered
-        ? answer.message
-        : `The provider reports "${answer.providerStatus}".`;
-      const facts = concernAbout(records, hold, `A ${hold.wanted} is unfinished. ${detail}`);
-      await this.concerns.raiseIfStuck(tx, hold.id, hold.changedAt, facts);
-    }
+    if (!unanswered) await this.recordAnswer(tx, records, hold, asked, answer);
+    else if (awaitsProvider(hold)) await this.raiseIfStuck(tx, records, hold, answer.message);
     const outdated =
       hold.webhookCount !== asked.webhookCount ||
       (hold.wanted !== asked.wanted && isUnsettled(hold));
     // The next look-up voids a hold that we have written off and the provider has not.
-    const lingers =
-      !unanswered &&
-      !isOpen(hold) &&
-      ['unconfirmed', 'waiting', 'challenged', 'held'].includes(answer.state);
     const nextCheck =
-      unanswered || lingers || isUnsettled(hold)
+      unanswered || lingers(hold, answer) || isUnsettled(hold)
         ? nextLookUp(hold.changedAt, tx.now)
         : nextAudit(hold, tx.now);
     await changeHold(tx, hold, { ...hold, checkAt: outdated ? tx.now : nextCheck });
@@ -137,7 +94,7 @@ export class HoldRecorderService {
     records: LoadedCharge,
     hold: Hold,
     seen: ProviderPayment,
-    wasCaptured: boolean
+    asked: Hold = hold
   ): Promise<void> {
     if (lacksAmount(seen)) {
       const detail = "The provider captured part of this hold unasked, and doesn't say how much.";
@@ -147,7 +104,7 @@ export class HoldRecorderService {
     }
     if (seen.state === 'captured' && seen.capturedAmount < seen.amount)
       await this.concerns.clear(tx, 'unknown_amount', hold.id);
-    const difference = differenceOf(hold, seen, wasCaptured);
+    const difference = differenceOf(hold, seen, asked);
     if (difference) {
       await this.concerns.raise(tx, 'difference', hold.id, concernAbout(records, hold, difference));
     }
@@ -157,6 +114,31 @@ export class HoldRecorderService {
     await this.followState(tx, records, hold, seen);
     for (const chargeback of seen.chargebacks)
       await this.followChargeback(tx, records, hold, chargeback);
+  }
+
+  private async recordAnswer(
+    tx: Tx,
+    records: LoadedCharge,
+    hold: Hold,
+    asked: Hold,
+    answer: ProviderPayment
+  ): Promise<void> {
+    const [seen, before] = [withCapturedAmount(hold, answer), hold.state];
+    await this.follow(tx, records, hold, seen, asked);
+    if (hold.state !== before) await this.followUps.stateChanged(tx, records, hold, seen);
+    // A capture that lingers has been listed as a difference.
+    const isUnfinished = awaitsProvider(hold) || (lingers(hold, seen) && hold.state !== 'captured');
+    if (isUnfinished && !lacksAmount(seen))
+      await this.raiseIfStuck(tx, records, hold, `The provider reports "${seen.providerStatus}".`);
+    else await this.concerns.clearIfStuck(tx, hold.id, hold.createdAt);
+  }
+
+  private raiseIfStuck(tx: Tx, records: LoadedCharge, hold: Hold, cause: string): Promise<void> {
+    const ours = isUnsettled(hold)
+      ? `A ${hold.wanted} is unfinished.`
+      : `Our books have this as ${hold.state.replace('_', ' ')}.`;
+    const facts = concernAbout(records, hold, `${ours} ${cause}`);
+    return this.concerns.raiseIfStuck(tx, hold.id, hold.changedAt, facts);
   }
 
   private async followState(
@@ -185,6 +167,13 @@ export class HoldRecorderService {
       const detail =
         "The processor refused to release this hold, so it is still on the client's card.";
       await this.concerns.raise(tx, 'failed_release', hold.id, concernAbout(records, hold, detail));
+    }
+    if (state === 'captured' && seen.keepsRest) {
+      const detail = "Part of this hold was captured, and the rest is still on the client's card.";
+      await this.concerns.raise(tx, 'failed_release', hold.id, {
+        ...concernAbout(records, hold, detail),
+        amount: hold.amount - hold.captureAmount,
+      });
     }
     this.notices.refresh(tx, [records.charge.payerId]);
   }

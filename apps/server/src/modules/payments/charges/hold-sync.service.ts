@@ -13,13 +13,11 @@ import { payerEmail } from '../provider/payer-email.sql';
 import { PROVIDER_LEASE_MS, ProviderCallsService } from '../provider/provider-calls.service';
 import { lockPayer } from './charge-records';
 import { HoldRecorderService } from './hold-recorder.service';
-import { APPROVAL_WAIT_MS, isOpen, withCapturedAmount } from './hold.rules';
+import { APPROVAL_WAIT_MS, isOpen } from './hold.rules';
 import { Hold } from './hold.entity';
 
 interface HoldToSync extends Hold, HoldRequest {
   methodId: string | null;
-  /** Part of it was captured before we asked, and an operator has yet to say how much. */
-  awaitsAmount: boolean;
 }
 
 /** Does at the provider what a hold's row asks for. Any number of servers may run it at once. */
@@ -54,19 +52,14 @@ export class HoldSyncService implements OnModuleInit {
     const hold = await this.database.row<HoldToSync>(sql`
       SELECT holds.*, holds.prompts AS webhook_count, charges.payer_id AS customer_id,
         concat_ws('_', charges.reference, nullif(charges.position, 0)) AS reference,
-        cards.method_id, ${payerEmail(sql`charges.payer_id`)} AS email,
-        EXISTS (SELECT FROM money_concerns WHERE subject_id = holds.id AND kind = 'unknown_amount')
-          AS awaits_amount
+        cards.method_id, ${payerEmail(sql`charges.payer_id`)} AS email
       FROM holds JOIN charges ON charges.id = holds.charge_id
       LEFT JOIN cards ON cards.id = holds.card_id
       WHERE holds.id = ${holdId} AND holds.check_at IS NOT NULL`);
     if (!hold) return;
     // Another server got there first, and whoever waits here still needs the outcome.
     if (hold.state === 'unsent' && !(await this.markSent(hold))) return this.sync(holdId);
-    const answer = await this.calls.ask(async () => {
-      const payment = await this.finish(hold, await this.locate(hold));
-      return hold.awaitsAmount ? payment : withCapturedAmount(hold, payment);
-    });
+    const answer = await this.calls.ask(async () => this.finish(hold, await this.locate(hold)));
     await this.database.transaction((tx) => this.recorder.record(tx, hold, answer));
   }
 
@@ -103,9 +96,7 @@ export class HoldSyncService implements OnModuleInit {
       return { ...payment, state: 'lapsed' };
     }
     if (hold.wanted === 'capture' && isOpen(hold)) {
-      return payment.state === 'held'
-        ? this.provider.captureHold(hold.id, hold.captureAmount)
-        : payment;
+      return payment.state === 'held' ? this.capture(hold) : payment;
     }
     // Voiding a partly captured payment would mark it cancelled and return no money.
     const voidable = ['unconfirmed', 'challenged', 'held'].includes(payment.state);
@@ -114,6 +105,21 @@ export class HoldSyncService implements OnModuleInit {
     // A refused void fails the payment, which would otherwise read as a hold that is over.
     const wasHeld = payment.state === 'held' || (hold.state === 'held' && unwanted);
     return wasHeld && after.state === 'failed' ? { ...after, state: 'release_failed' } : after;
+  }
+
+  private async capture({
+    id,
+    customerId,
+    amount,
+    captureAmount,
+  }: HoldToSync): Promise<ProviderPayment> {
+    if (captureAmount < amount) {
+      await this.database.transaction(async (tx) => {
+        await lockPayer(tx, customerId);
+        await tx.manager.update(Hold, id, { partialCaptureSent: true });
+      });
+    }
+    return this.provider.captureHold(id, captureAmount);
   }
 
   /** The provider left it unconfirmed, or wants a step from the payer that no browser can take. */

@@ -59,6 +59,10 @@ export class Hold extends ProviderOperation {
   @Column('integer')
   captureAmount!: number;
 
+  /** We have asked the provider to capture only a part. Until then, such a capture is not ours. */
+  @Column('boolean', { default: false })
+  partialCaptureSent?: boolean;
+
   @Column('integer')
   refundedElsewhere!: number;
 

@@ -61,15 +61,28 @@ export function isUnsettled(hold: Hold): boolean {
   return isOpen(hold) && !(hold.state === 'held' && hold.wanted === 'hold');
 }
 
+/** Unsettled, and not because its payer has yet to approve it. */
+export function awaitsProvider(hold: Hold): boolean {
+  return isUnsettled(hold) && !(hold.state === 'challenged' && hold.wanted === 'hold');
+}
+
 /** Some processors don't say how much a partial capture took. */
 export function lacksAmount({ state, capturedAmount }: ProviderPayment): boolean {
   return state === 'captured' && capturedAmount === 0;
 }
 
-/** It is then what we asked for, if we asked for a part. */
+/** It is then what we asked for, if we asked for a part, or what is already booked. */
 export function withCapturedAmount(hold: Hold, payment: ProviderPayment): ProviderPayment {
-  const isOurs = lacksAmount(payment) && hold.captureAmount < hold.amount;
+  const isKnown = hold.partialCaptureSent || hold.state === 'captured';
+  const isOurs = isKnown && lacksAmount(payment) && hold.captureAmount < hold.amount;
   return isOurs ? { ...payment, capturedAmount: hold.captureAmount } : payment;
+}
+
+/** We wait for nothing, yet the provider has it as unfinished, or as open when we have closed it. */
+export function lingers(hold: Hold, { state }: ProviderPayment): boolean {
+  if (isUnsettled(hold)) return false;
+  if (state === 'held') return !isOpen(hold);
+  return state === 'unconfirmed' || state === 'waiting' || state === 'challenged';
 }
 
 function endingOf({ state, wanted }: Hold): HoldState {

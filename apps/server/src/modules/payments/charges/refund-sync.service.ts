@@ -9,6 +9,7 @@ import {
   PaymentProvider,
   type ProviderTransfer,
 } from '../provider/payment-provider';
+import { holdOffWebhooks } from '../provider/hold-off-webhooks';
 import { toProviderId } from '../provider/provider-id';
 import {
   nextLookUp,
@@ -94,7 +95,9 @@ export class RefundSyncService implements OnModuleInit {
   ): Promise<void> {
     const records = await lockCharge(tx, { id: asked.chargeId });
     const refund = records.refunds.find(({ id }) => id === asked.id) as Refund;
-    if (refund.closedByHand) return this.recordAfterVerdict(tx, records, refund, answer);
+    await holdOffWebhooks(tx, Refund, refund);
+    if (refund.closedByHand || refund.state === 'failed' || refund.state === 'replaced')
+      return this.recordAfterClosing(tx, records, refund, asked, answer);
     if (!(answer instanceof OutcomeUnknown)) await this.adoptAmount(tx, records, refund, answer);
     const { becomes, checkAt, detail } = transferProgress(asked, refund, answer, tx.now);
     await tx.manager.update(Refund, refund.id, { checkAt });
@@ -124,22 +127,28 @@ export class RefundSyncService implements OnModuleInit {
     );
   }
 
-  private async recordAfterVerdict(
+  /** A processor can report that a refund went through after it was called failed. */
+  private async recordAfterClosing(
     tx: Tx,
     records: LoadedCharge,
     refund: Refund,
+    asked: Refund,
     answer: ProviderTransfer | OutcomeUnknown
   ): Promise<void> {
     const unanswered = answer instanceof OutcomeUnknown;
     // Only a webhook proves that the provider has it, and that asking again won't make it.
     const checkAt =
       unanswered && refund.webhookCount > 0 ? nextLookUp(refund.createdAt, tx.now) : null;
-    await tx.manager.update(Refund, refund.id, { checkAt });
-    if (unanswered || answer.state !== 'done' || refund.state === 'done') return;
+    const wentThrough = !unanswered && answer.state === 'done' && refund.state !== 'done';
+    // A slow answer may be older than the failure.
+    const outdated =
+      refund.webhookCount !== asked.webhookCount || (wentThrough && refund.state !== asked.state);
+    await tx.manager.update(Refund, refund.id, { checkAt: outdated ? tx.now : checkAt });
+    if (outdated || !wentThrough) return;
     if (refund.state === 'failed')
       return this.end(tx, records, refund, { ...answer, state: 'done' });
     const detail =
-      'A refund that was recorded as never sent has gone through after it was sent again. Check whether the client got both.';
+      'A refund that was recorded as failed has gone through after it was sent again. Check whether the client got both.';
     await this.concerns.raise(
       tx,
       'difference',

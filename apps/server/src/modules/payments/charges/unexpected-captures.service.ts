@@ -19,6 +19,12 @@ export class UnexpectedCapturesService {
   async keep(tx: Tx, chargeId: string): Promise<number> {
     const records = await lockCharge(tx, { id: chargeId });
     const { charge } = records;
+    if (!charge.payeeId) {
+      throw Refusal.conflict(
+        'no_caregiver',
+        'No caregiver took this request, so its payment can only be refunded.'
+      );
+    }
     const due = charge.dueAmount ?? charge.amount;
     const kept = Math.min(charge.unexpectedAmount, charge.amount - due);
     if (kept === 0) {

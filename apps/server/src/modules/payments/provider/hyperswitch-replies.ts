@@ -18,6 +18,7 @@ const PAYMENT_STATES: Record<string, ProviderPayment['state']> = {
   requires_capture: 'held',
   succeeded: 'captured',
   partially_captured: 'captured',
+  partially_captured_and_capturable: 'captured',
   failed: 'failed',
   cancelled: 'ended',
   cancelled_post_capture: 'ended',
@@ -108,6 +109,7 @@ export const paymentReply = z
     detail: `The provider reports "${reply.status}". ${reply.error_message ?? ''}`.trim(),
     amount: reply.amount,
     capturedAmount: reply.amount_received || (reply.status === 'succeeded' ? reply.amount : 0),
+    keepsRest: reply.status === 'partially_captured_and_capturable',
     refunds: ownRefunds(reply.refunds ?? []),
     refundedElsewhere: (reply.refunds ?? [])
       .filter((refund) => refund.status === 'succeeded' && !fromProviderId(refund.refund_id))

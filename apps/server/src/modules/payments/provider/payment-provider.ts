@@ -41,6 +41,8 @@ export interface ProviderPayment {
   amount: number;
   /** Can be 0 after a partial capture, since not every processor says. */
   capturedAmount: number;
+  /** What a partial capture left was not released. */
+  keepsRest?: boolean;
   /** Those that we asked for, oldest first. */
   refunds: ProviderRefund[];
   /** Refunds that were made at the provider and not by us. */

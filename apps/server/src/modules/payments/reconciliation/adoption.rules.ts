@@ -1,3 +1,4 @@
+import { HOLD_AHEAD_MS, HOUR_MS, shifted } from '@tendnest/shared';
 import {
   capturedTotal,
   securingHold,
@@ -6,8 +7,17 @@ import {
   type ChargeRecords,
 } from '../charges/charge-plan.rules';
 import type { Hold, HoldPurpose } from '../charges/hold.entity';
-import { holdLasts } from '../charges/hold.rules';
+import { holdLasts, isActive } from '../charges/hold.rules';
 import type { ProviderRefund } from '../provider/payment-provider';
+
+/** The provider's clock need not agree with ours. */
+export const CLOCK_MARGIN_MS = HOUR_MS;
+
+/** A charge's holds that we released in the lost time, and those that we placed in it. */
+export interface Findings {
+  released: Hold[];
+  lost: Hold[];
+}
 
 /** Why we must have placed a hold that the provider has and the records do not. */
 export function purposeOfLost(
@@ -38,14 +48,23 @@ export function lostOutcome(records: ChargeRecords, released: Hold[]): number | 
     : undefined;
 }
 
-/** The hold that a lost change placed. Nothing else replaces one that was enough. */
-export function holdOfLostChange(records: ChargeRecords, released: Hold[]): Hold | undefined {
-  const { charge, order } = records;
-  const hold = securingHold(records);
-  if (!hold || charge.dueAmount !== null || order.state !== 'authorised') return undefined;
+/** The hold that shows a lost change, by being one that the charge's own terms can't explain. */
+export function holdOfLostChange(
+  { charge, order, holds }: ChargeRecords,
+  { released, lost }: Findings,
+  now: Date
+): Hold | undefined {
+  if (charge.dueAmount !== null || order.state !== 'authorised') return undefined;
+  const captured = holds.find(({ state }) => state === 'captured');
+  if (captured) return now < charge.startsAt ? captured : undefined;
+  const hold = holds.findLast((each) => each.state === 'held' && isActive(each));
+  if (!hold) return undefined;
   const wasEnough = ({ position, amount, createdAt }: Hold): boolean =>
     position < hold.position && amount >= charge.amount && holdLasts(createdAt, charge.endsAt);
-  return released.some(wasEnough) ? hold : undefined;
+  const isEarly = hold.createdAt < shifted(charge.startsAt, -HOLD_AHEAD_MS - CLOCK_MARGIN_MS);
+  const isLostAhead = hold.purpose === 'ahead' && lost.some(({ id }) => id === hold.id);
+  const isOdd = isLostAhead && (isEarly || hold.amount !== charge.amount);
+  return isOdd || released.some(wasEnough) ? hold : undefined;
 }
 
 /** Whether an operator sent this failed refund again. `refunds` are oldest first. */

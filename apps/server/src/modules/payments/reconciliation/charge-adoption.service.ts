@@ -30,10 +30,17 @@ import {
   purposeOfLost,
   refundedBeyondDue,
   wasSentAgain,
+  type Findings,
 } from './adoption.rules';
 
 /** What the provider has under each hold's id, in the order they were placed. */
 type Payments = Map<string, ProviderPayment>;
+
+const LOST_CHANGES = {
+  held: 'This was held for a change that was made after the backup. The session is back on its old terms, so ask both sides to agree the change again.',
+  captured:
+    'This was taken for a session that has yet to start, so a change after the backup may have brought it forward. If the care has been given, ask the family to confirm that once the session closes as missed. They will not pay twice.',
+};
 
 /** Brings one charge up to what the provider did in the lost time. It only reads from the provider. */
 @Injectable()
@@ -63,6 +70,7 @@ export class ChargeAdoptionService {
     const { id, reference } = records.charge;
     const lines: string[] = [];
     const released: Hold[] = [];
+    const holdsKnown = records.holds.length;
     for (const [holdId, seen] of payments) {
       const hold =
         records.holds.find((each) => each.id === holdId) ??
@@ -78,23 +86,24 @@ export class ChargeAdoptionService {
       if (hold.chargebacks !== chargebacks) lines.push('a chargeback');
     }
     const amount = lostOutcome(records, released);
-    await this.listLostChange(tx, records, released);
+    const lost = records.holds.slice(holdsKnown);
     await this.processor.advance(tx, records);
     if (amount !== undefined) await this.events.emit(tx, lostOutcomeFound, { reference, amount });
-    lines.push(...(await this.adoptRefunds(tx, await loadCharge(tx, { id }), payments)));
+    const after = await loadCharge(tx, { id });
+    await this.listLostChange(tx, after, { released, lost });
+    lines.push(...(await this.adoptRefunds(tx, after, payments)));
     return lines.map((line) => `Receipt ${receiptNumber(records.charge)}: ${line}`);
   }
 
-  private async listLostChange(tx: Tx, records: LoadedCharge, released: Hold[]): Promise<void> {
-    const hold = holdOfLostChange(records, released);
+  private async listLostChange(tx: Tx, records: LoadedCharge, found: Findings): Promise<void> {
+    const hold = holdOfLostChange(records, found, tx.now);
     if (!hold) return;
     await this.concerns.raise(tx, 'difference', hold.chargeId, {
       memberId: records.charge.payerId,
       chargeId: hold.chargeId,
       providerId: toProviderId('hold', hold.id),
       amount: hold.amount,
-      detail:
-        'This was held for a change that was made after the backup. The session is back on its old terms, so ask both sides to agree the change again.',
+      detail: hold.state === 'captured' ? LOST_CHANGES.captured : LOST_CHANGES.held,
     });
   }
 
@@ -111,8 +120,8 @@ export class ChargeAdoptionService {
         throw new OutcomeUnknown(`The provider does not know ${missing}. Is it the right one?`);
       }
       // A capture that was asked for since the restore is not the one that the provider made.
-      const wasSent = hold.state === 'captured' || hold.changedAt < restoredAt;
-      if (seen) payments.set(hold.id, wasSent ? withCapturedAmount(hold, seen) : seen);
+      const partialCaptureSent = hold.changedAt < restoredAt;
+      if (seen) payments.set(hold.id, withCapturedAmount({ ...hold, partialCaptureSent }, seen));
     }
     return payments;
   }
@@ -157,7 +166,7 @@ export class ChargeAdoptionService {
     if (hold.state === 'unsent') hold.state = 'sent';
     if (seen.wasReleased && isOpen(hold)) hold.wanted = 'release';
     const state = seen.wasReleased && seen.state === 'failed' ? 'release_failed' : seen.state;
-    await this.recorder.follow(tx, records, hold, { ...seen, state }, hold.state === 'captured');
+    await this.recorder.follow(tx, records, hold, { ...seen, state });
     // A capture that was not expected is accounted for, or listed, with its charge.
     if (seen.state === 'captured' && records.charge.unexpectedAmount > 0)
       await this.concerns.clear(tx, 'difference', hold.id);

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { HOUR_MS, idField, moneyConcernNames, shifted, type Interval } from '@tendnest/shared';
+import { countText, idField, moneyConcernNames, shifted, type Interval } from '@tendnest/shared';
 import pMap from 'p-map';
 import sql from 'sql-template-tag';
 import { MoreThanOrEqual } from 'typeorm';
@@ -8,15 +8,15 @@ import { Hold } from '../charges/hold.entity';
 import { MoneyConcern } from '../concerns/money-concern.entity';
 import { MoneyConcernsService } from '../concerns/money-concerns.service';
 import { ProviderHistory, type ProviderActivity } from '../provider/provider-history';
+import { CLOCK_MARGIN_MS } from './adoption.rules';
 import { ChargeAdoptionService } from './charge-adoption.service';
+import { LostTimeNoticesService } from './lost-time-notices.service';
 import { PayoutAdoptionService } from './payout-adoption.service';
 import { UnknownPaymentsService } from './unknown-payments.service';
 
-/** The provider's clock need not agree with that of the machine that took the backup. */
-const CLOCK_MARGIN_MS = HOUR_MS;
 const SEVERAL = { concurrency: 8 };
 
-type Report = (verdict: 'adopted' | 'listed', line: string) => void;
+type Report = (verdict: 'adopted' | 'listed' | 'told', line: string) => void;
 type Adopted = (lines: string[]) => void;
 
 interface TouchedCharge {
@@ -53,7 +53,8 @@ export class ReconciliationService {
     private readonly concerns: MoneyConcernsService,
     private readonly charges: ChargeAdoptionService,
     private readonly payouts: PayoutAdoptionService,
-    private readonly unknownPayments: UnknownPaymentsService
+    private readonly unknownPayments: UnknownPaymentsService,
+    private readonly notices: LostTimeNoticesService
   ) {}
 
   /** Throws `OutcomeUnknown`, and leaves money paused, unless the provider answers everything. */
@@ -65,15 +66,20 @@ export class ReconciliationService {
       await this.comparePayments(activity, lost, adopted);
       await this.comparePayouts(activity, adopted);
     }
-    await this.database.transaction(async (tx) => {
+    const told = await this.database.transaction(async (tx) => {
       await this.listUnpaidCare(tx, lost);
       await resumeMoney(tx);
+      return this.notices.tellMembers(tx, lost);
     });
     const listed = await manager.findBy(MoneyConcern, { since: MoreThanOrEqual(lost.end) });
     for (const { kind, amount, providerId, detail } of listed) {
       const name = [moneyConcernNames[kind], providerId].filter(Boolean).join(' ');
       report('listed', `${name}: ${this.currency.text(amount)}. ${detail}`);
     }
+    report(
+      'told',
+      `${countText(told, 'member')} to check their sessions. The provider can't show a lost change or cancellation that touched no hold.`
+    );
   }
 
   private async comparePayments(

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { NotificationsService } from '#modules/notifications';
 import { CurrencyService, DatabaseService, type Tx } from '#platform';
-import { total } from '../charges/charge-plan.rules';
+import { takenBack, total } from '../charges/charge-plan.rules';
 import { lockPayer, operationId } from '../charges/charge-records';
 import { Charge } from '../charges/charge.entity';
 import { lacksAmount } from '../charges/hold.rules';
@@ -13,12 +13,10 @@ import { toProviderId } from '../provider/provider-id';
 
 /** What a payment holds on the card, or has taken from it and not begun to give back. */
 function outstanding(payment: ProviderPayment): number {
-  const { state, amount, capturedAmount, refundedElsewhere, refunds, chargebacks } = payment;
+  const { state, amount, capturedAmount, refunds } = payment;
   if (state !== 'captured') return ['held', 'challenged', 'waiting'].includes(state) ? amount : 0;
   const returned =
-    refundedElsewhere +
-    total(refunds, (refund) => (refund.failed ? 0 : refund.amount)) +
-    total(chargebacks, (chargeback) => (chargeback.state === 'lost' ? chargeback.amount : 0));
+    takenBack(payment) + total(refunds, (refund) => (refund.failed ? 0 : refund.amount));
   return (capturedAmount || amount) - returned;
 }
 
