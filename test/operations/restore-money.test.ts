@@ -311,6 +311,9 @@ test('members are told to check for lost changes, and those that left any trace 
   expect(await worked.concerns(operator)).toMatchObject(saying('brought it forward'));
 
   await stack.advance(2 * DAY_MS);
+  expect(await noticesOf(caregiver, 'change_lapsed')).toMatchObject([
+    { body: expect.stringContaining('may have lost') },
+  ]);
   await cast.askForExtra(worked.client, worked.session, { kind: 'care' });
   await stack.settle();
   expect(worked.atProvider()).toMatchObject([{ captured: 6000, refunded: 0 }]);

@@ -4,7 +4,13 @@ import { IsNull } from 'typeorm';
 import { accountErased } from '#modules/accounts';
 import { lockCalendar } from '#modules/availability';
 import { changeHoldAnswered, ChargeChangesService, lockPayer } from '#modules/payments';
-import { DeadlinesService, EventsService, RealtimeService, type Tx } from '#platform';
+import {
+  DeadlinesService,
+  EventsService,
+  meetsLostTime,
+  RealtimeService,
+  type Tx,
+} from '#platform';
 import { sessionClosed } from '../bookings.events';
 import { BookingLifecycleService } from '../lifecycle/booking-lifecycle.service';
 import { CareSession } from '../sessions/session.entity';
@@ -16,6 +22,14 @@ import { SessionChangesService } from './session-changes.service';
 export async function lockProposal(tx: Tx, { caregiverId, clientId }: Proposal): Promise<void> {
   await lockCalendar(tx, caregiverId);
   await lockPayer(tx, clientId);
+}
+
+async function whyUnmade(
+  tx: Tx,
+  { createdAt, lapsesAt, payment }: Proposal
+): Promise<'lost' | 'unpaid' | 'unanswered'> {
+  if (await meetsLostTime(tx, { start: createdAt, end: lapsesAt })) return 'lost';
+  return payment ? 'unpaid' : 'unanswered';
 }
 
 /** What becomes of a proposal as banks answer, time passes and sessions end. */
@@ -61,7 +75,7 @@ export class ProposalLifecycleService implements OnModuleInit {
     if (isPossible && tx.now < proposal.lapsesAt) {
       return this.update(tx, proposal, { dueAt: proposal.lapsesAt });
     }
-    await this.notices.lapsed(tx, session, proposal.payment ? 'unpaid' : 'unanswered');
+    await this.notices.lapsed(tx, session, await whyUnmade(tx, proposal));
     await this.close(tx, proposal, 'lapsed');
   }
 

@@ -10,6 +10,7 @@ import type { Proposal } from './proposal.entity';
 
 const WHY_LAPSED = {
   unanswered: "wasn't answered in time",
+  lost: 'may have lost its answer through a fault on our side',
   unpaid: "couldn't be paid for in time",
   taken: 'is for a time that is no longer free',
   cancelled: 'ended with that session',

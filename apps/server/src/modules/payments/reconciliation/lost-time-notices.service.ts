@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { dayAndTimeText, SETTLE_UP_MS, shifted, type Interval } from '@tendnest/shared';
 import sql from 'sql-template-tag';
+import { readerZone } from '#modules/accounts';
 import { NotificationsService } from '#modules/notifications';
 import type { Tx } from '#platform';
 
@@ -8,7 +9,7 @@ interface Concerned {
   memberId: string;
   sessionId: string;
   startsAt: Date;
-  timeZone: string;
+  zone: string;
 }
 
 /** The provider has no trace of what moved no money, so only members know what they have lost. */
@@ -20,15 +21,15 @@ export class LostTimeNoticesService {
   async tellMembers(tx: Tx, lost: Interval): Promise<number> {
     // The notice opens a member's next session, or else their latest.
     const concerned = await tx.rows<Concerned>(sql`
-      SELECT DISTINCT ON (member_id) member_id, s.id AS session_id, s.starts_at, j.time_zone
-      FROM sessions s JOIN bookings b ON b.id = s.booking_id JOIN jobs j ON j.id = b.job_id
-      CROSS JOIN unnest(ARRAY[s.client_id, s.caregiver_id]) member_id
+      SELECT DISTINCT ON (member_id) member_id, s.id AS session_id, s.starts_at,
+        ${readerZone(sql`member_id`)} AS zone
+      FROM sessions s CROSS JOIN unnest(ARRAY[s.client_id, s.caregiver_id]) member_id
       JOIN users u ON u.id = member_id AND u.active
       WHERE s.status <> 'proposed'
         AND (s.closed_at IS NULL OR s.closed_at > ${shifted(lost.start, -SETTLE_UP_MS)})
       ORDER BY member_id, s.closed_at DESC NULLS FIRST, s.starts_at`);
-    for (const { memberId, sessionId, startsAt, timeZone } of concerned) {
-      const [from, to] = [lost.start, lost.end].map((time) => dayAndTimeText(time, timeZone));
+    for (const { memberId, sessionId, startsAt, zone } of concerned) {
+      const [from, to] = [lost.start, lost.end].map((time) => dayAndTimeText(time, zone, zone));
       await this.notifications.send(tx, [memberId], {
         kind: 'changes_lost',
         title: 'Please check your sessions',
