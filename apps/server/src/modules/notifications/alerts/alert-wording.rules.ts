@@ -33,19 +33,19 @@ export function letterOf(
   { emailConfirmed, active }: Reader,
   { unsubscribeUrl, supportUrl }: { unsubscribeUrl?: string; supportUrl?: string }
 ): { subject: string; text: string } {
+  const where = supportUrl ? `: ${supportUrl.replace(/^mailto:/, '')}` : '.';
+  const ask = `To ask about this, contact Tendnest support${where}`;
   if (!active) {
     // A suspended member cannot get into the app.
-    const where = supportUrl ? `: ${supportUrl.replace(/^mailto:/, '')}` : '.';
-    const footer = `To ask about this, contact Tendnest support${where}`;
     return emailConfirmed
-      ? { subject: title, text: paragraphs(body, footer) }
-      : { subject: 'Your Tendnest account is suspended', text: footer };
+      ? { subject: title, text: paragraphs(body, ask) }
+      : { subject: 'Your Tendnest account is suspended', text: ask };
   }
   const open = link && `Open it in Tendnest:\n${link}`;
   const stop = (what: string): string | undefined =>
     unsubscribeUrl && `${what}:\n${unsubscribeUrl}`;
   if (emailConfirmed) {
-    const footer = stop(`Unsubscribe from ${alertKindNames[kind].toLowerCase()}`);
+    const footer = stop(`Unsubscribe from ${alertKindNames[kind].toLowerCase()}`) ?? ask;
     return { subject: title, text: paragraphs(body, open, footer) };
   }
   // An unconfirmed address may be a stranger's, so it learns only that there is news.

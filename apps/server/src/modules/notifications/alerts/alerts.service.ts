@@ -1,5 +1,12 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { alertPageRoutes, HOUR_MS, routeUrl, type AlertKind, type Route } from '@tendnest/shared';
+import {
+  alertPageRoutes,
+  HOUR_MS,
+  routeUrl,
+  supportRoutes,
+  type AlertKind,
+  type Route,
+} from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { In } from 'typeorm';
 import { notBlocked } from '#modules/accounts';
@@ -123,7 +130,7 @@ export class AlertsService implements OnModuleInit {
     const unsubscribeUrl = vital
       ? undefined
       : this.linkTo(alertPageRoutes.unsubscribe, { token, kind: news.kind });
-    const supportUrl = this.settings.values.SUPPORT_URL;
+    const supportUrl = this.settings.values.SUPPORT_URL ?? this.linkTo(supportRoutes.page, {});
     const letter = letterOf(news, reach, { unsubscribeUrl, supportUrl });
     return [{ channel: 'mail', recipient: reach.email, unsubscribeUrl, ...letter }];
   }
