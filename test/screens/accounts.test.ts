@@ -133,6 +133,9 @@ test("the operator's terms, privacy policy and support open from sign-up and fro
 test('someone who has not chosen a role can delete their account', async () => {
   const newcomer = await cast.newMember(stack);
   await launchApp(newcomer);
+  await see('What brings you here?');
+  expect(screen.queryByText('Delete this account')).toBeNull();
+  await tap('Your account');
   await tap('Delete this account');
   await fill('Your password', newcomer.password);
   await tap('Delete my account');

@@ -18,7 +18,7 @@ const storedFiles = new Map();
 let running;
 let errors = [];
 
-function start(state, openLink) {
+function start(state, props) {
   const timers = [];
   let isAlive = true;
   const owned = (schedule) => (work, delay) => {
@@ -35,7 +35,7 @@ function start(state, openLink) {
   };
   const app = coldStart(Object.setPrototypeOf(globals, globalThis));
   storedFiles.forEach((contents, uri) => app.storeFile(uri, contents));
-  const { unmount } = render(createElement(app.App, { serverUrl: stack.url, openLink }));
+  const { unmount } = render(createElement(app.App, { serverUrl: stack.url, ...props }));
   running = {
     ...app,
     kill() {
@@ -51,12 +51,12 @@ function start(state, openLink) {
 /** Installs and starts the whole app, signed in as that member or else signed out. */
 export async function launchApp(
   member,
-  { screen: name, params, device, openLink, storage = {} } = {}
+  { screen: name, params, device, openLink, pushGateway, storage = {} } = {}
 ) {
   running?.kill();
   await AsyncStorage.clear();
   await AsyncStorage.multiSet([INSTALLED_MARK, ...Object.entries(storage)]);
-  start({ keychain: await keychainOf(stack, member), ...device }, openLink);
+  start({ keychain: await keychainOf(stack, member), ...device }, { openLink, pushGateway });
   if (name) await phone.go(name, params);
 }
 

@@ -99,9 +99,10 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
     act: (window) => window.text('Robin Hale').first().click(),
   });
   await app('role', { as: await newMember(stack), act: (phone) => phone.tap(/^Client/) });
+  await app('role-menu', { as: await newMember(stack), act: (phone) => phone.tap('Your account') });
   await app('role-delete', {
     as: await newMember(stack),
-    act: (phone) => phone.tap('Delete this account'),
+    act: (phone) => phone.tap('Your account').then(() => phone.tap('Delete this account')),
   });
 };
 

@@ -18,6 +18,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
 
   const caregiver = await newCaregiver(stack, { displayName: 'Maya Okafor' });
   await setUsualWeek(caregiver);
+  await app('best-matches', home);
   const session = await bookSession(client, caregiver, { start: '2027-03-02T18:00' });
   await app('booked', home);
   const recurrence = { weekdays: [1, 2, 3, 4, 5] };

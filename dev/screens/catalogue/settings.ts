@@ -25,6 +25,12 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   });
   await app('caregiver', { as: caregiver, screen: 'Settings' });
   await app('name', { as: caregiver, screen: 'ChangeName' });
+  await app('toast', {
+    as: caregiver,
+    screen: 'ChangeName',
+    once: true,
+    act: (phone) => phone.tap(/^Save/).then(() => phone.see('Your name is saved.')),
+  });
   await app('email', { as: client, screen: 'ChangeEmail' });
   await app('confirm-email', { as: caregiver, screen: 'ConfirmEmail' });
   await app('confirm-email-code', {

@@ -1,4 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { create } from 'zustand';
+import { queryClient } from '@/api/client';
 import { Button } from './Button';
 
 export function Empty({ title, children }: { title: string; children: ReactNode }): ReactElement {
@@ -10,13 +12,31 @@ export function Empty({ title, children }: { title: string; children: ReactNode 
   );
 }
 
+const useFailures = create<{ id: string; message: string }[]>(() => []);
+
+/** An outage fails every read with the same words, and only the first of them shows it. */
+function useIsFirstToSay(message: string | undefined): boolean {
+  const id = useId();
+  useLayoutEffect(() => {
+    if (message === undefined) return;
+    useFailures.setState((failures) => [...failures, { id, message }], true);
+    return () =>
+      useFailures.setState((failures) => failures.filter((each) => each.id !== id), true);
+  }, [id, message]);
+  return useFailures((failures) => failures.find((each) => each.message === message)?.id === id);
+}
+
+const retryFailed = (): Promise<void> =>
+  queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.error !== null });
+
 interface LoadedProps<Data> {
-  query: { data?: Data; error: Error | null; refetch(): unknown };
+  query: { data?: Data; error: Error | null };
   children(data: Data): ReactNode;
 }
 
 export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
-  const { data, error, refetch } = query;
+  const { data, error } = query;
+  const isFirstToSay = useIsFirstToSay(error?.message);
   if (data === undefined && !error) {
     return (
       <div className="skeleton" role="progressbar" aria-label="Loading">
@@ -28,10 +48,10 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode 
   }
   return (
     <>
-      {error && (
+      {error && isFirstToSay && (
         <Empty title={data === undefined ? "This didn't load" : 'This may be out of date'}>
           <p role="alert">{error.message}</p>
-          <Button onClick={() => refetch()}>Try again</Button>
+          <Button onClick={retryFailed}>Try again</Button>
         </Empty>
       )}
       {data !== undefined && children(data)}

@@ -182,6 +182,15 @@ dialog {
   font-weight: 600;
   box-shadow: 0 8px 24px var(--shadow);
   pointer-events: none;
+  /* In a narrow window a panel reaches this corner, with its decisions at its foot. */
+  @media (width < 1200px) {
+    .console:has(.panel) & {
+      bottom: 140px;
+    }
+  }
+  @media (width < 620px) {
+    left: 16px;
+  }
   &[data-tone='warning'] {
     background: var(--warningTint);
     color: var(--warning);

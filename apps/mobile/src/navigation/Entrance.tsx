@@ -3,7 +3,6 @@ import { Button, NotLoaded } from '@/components';
 import { SeenMarker } from '@/features/notifications';
 import {
   MembershipContext,
-  refreshScreen,
   signOut,
   useAccountRead,
   useDeployment,
@@ -33,7 +32,7 @@ function SignedIn(): ReactElement {
     if (!stuck) return <Launch />;
     return (
       <Launch>
-        <NotLoaded query={{ ...stuck, refetch: refreshScreen }} />
+        <NotLoaded query={stuck} />
         <Button variant="quiet" label="Sign out" onPress={signOut} />
       </Launch>
     );

@@ -3,7 +3,7 @@ export { heldReplies, queryClient } from './api/cache';
 export { isServerAnswering, onServer, pointAtServer, signOut } from './api/client';
 export { useAccountRead } from './api/endpoints/accounts';
 export { useDeployment, useHelpLinks } from './api/endpoints/deployment';
-export { isWithheld, messageOf, RequestFailure } from './api/failure';
+export { isOutage, isWithheld, messageOf, RequestFailure } from './api/failure';
 export { outdate, outdateSoon, refreshScreen } from './api/outdating';
 export type { PagedResult } from './api/pages';
 export { OnScreenContext } from './api/reads';

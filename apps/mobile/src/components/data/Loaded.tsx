@@ -1,52 +1,53 @@
-import type { ReactElement, ReactNode } from 'react';
-import { isWithheld, messageOf, useHasConnection } from '@/services';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { isOutage, isWithheld, messageOf, refreshScreen, useHasConnection } from '@/services';
+import { Notice } from '../feedback/Notice';
 import { Empty } from './Empty';
-import { Skeleton } from './Skeleton';
+import { Skeleton, StillSkeleton } from './Skeleton';
+import { useTellsOutage } from './useTellsOutage';
 
 interface Reading<Data> {
   data: Data | undefined;
   error: Error | null;
   isFetching: boolean;
-  refetch: () => unknown;
 }
 
 interface WaitingProps {
   query: Reading<unknown>;
+  /** Given for a part of a screen, which also fails in less room. */
   placeholder?: ReactElement;
 }
 
+const OFFLINE = {
+  icon: 'cloud-offline-outline',
+  tone: 'warning',
+  title: "You're offline",
+  message: 'This will load as soon as you have a connection.',
+} as const;
+
+function failureOf({ error, isFetching }: Reading<unknown>): ComponentProps<typeof Empty> {
+  const message = messageOf(error);
+  if (isWithheld(error))
+    return { icon: 'eye-off-outline', tone: 'neutral', title: 'Not available', message };
+  const action = { label: 'Try again', onPress: refreshScreen, busy: isFetching };
+  return {
+    icon: 'alert-circle-outline',
+    tone: 'error',
+    title: "This didn't load",
+    message,
+    action,
+  };
+}
+
 /** What stands in for data that has not arrived: loading, offline or failed. */
-export function NotLoaded({ query, placeholder = <Skeleton /> }: WaitingProps): ReactElement {
-  if (!useHasConnection()) {
-    return (
-      <Empty
-        icon="cloud-offline-outline"
-        tone="warning"
-        title="You're offline"
-        message="This will load as soon as you have a connection."
-      />
-    );
-  }
-  if (!query.error) return placeholder;
-  if (isWithheld(query.error)) {
-    return (
-      <Empty
-        icon="eye-off-outline"
-        tone="neutral"
-        title="Not available"
-        message={messageOf(query.error)}
-      />
-    );
-  }
-  return (
-    <Empty
-      icon="alert-circle-outline"
-      tone="error"
-      title="This didn't load"
-      message={messageOf(query.error)}
-      action={{ label: 'Try again', onPress: query.refetch, busy: query.isFetching }}
-    />
-  );
+export function NotLoaded({ query, placeholder }: WaitingProps): ReactElement {
+  const isOnline = useHasConnection();
+  const hasOutage = !isOnline || isOutage(query.error);
+  const tellsOutage = useTellsOutage(placeholder ? 'part' : 'whole', hasOutage);
+  if (isOnline && !query.error) return placeholder ?? <Skeleton />;
+  if (hasOutage && !tellsOutage) return <StillSkeleton />;
+  const { message, ...look } = isOnline ? failureOf(query) : OFFLINE;
+  if (placeholder && hasOutage) return <Notice {...look}>{message}</Notice>;
+  return <Empty {...look} message={message} />;
 }
 
 interface Props<Data> extends WaitingProps {

@@ -16,6 +16,30 @@ function Bone({ width, height = 12 }: { width: DimensionValue; height?: number }
   );
 }
 
+function CardShape(): ReactElement {
+  return (
+    <Card>
+      <Row gap={12}>
+        <Bone width={56} height={56} />
+        <Column gap={8} grow>
+          <Bone width="55%" height={14} />
+          <Bone width="90%" />
+          <Bone width="35%" />
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+/** Keeps the place of content that is waiting out an outage. */
+export function StillSkeleton(): ReactElement {
+  return (
+    <View accessible role="img" aria-label="Not loaded" style={{ opacity: 0.5 }}>
+      <CardShape />
+    </View>
+  );
+}
+
 /** Pulsing grey cards that stand where the content will be. */
 export function Skeleton({ cards = 3 }: { cards?: number }): ReactElement {
   const opacity = useSharedValue(1);
@@ -26,16 +50,7 @@ export function Skeleton({ cards = 3 }: { cards?: number }): ReactElement {
   return (
     <Animated.View accessible role="progressbar" aria-label="Loading" style={[{ gap: 12 }, pulse]}>
       {Array.from({ length: cards }, (_, index) => (
-        <Card key={index}>
-          <Row gap={12}>
-            <Bone width={56} height={56} />
-            <Column gap={8} grow>
-              <Bone width="55%" height={14} />
-              <Bone width="90%" />
-              <Bone width="35%" />
-            </Column>
-          </Row>
-        </Card>
+        <CardShape key={index} />
       ))}
     </Animated.View>
   );

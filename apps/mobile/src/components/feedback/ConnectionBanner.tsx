@@ -1,13 +1,8 @@
 import { countText, relativeTimeText } from '@tendnest/shared';
-import { use, type ReactElement } from 'react';
-import {
-  OnScreenContext,
-  useConnection,
-  useHasConnection,
-  useLastUpdated,
-  useNow,
-} from '@/services';
+import type { ReactElement } from 'react';
+import { useConnection, useHasConnection, useLastUpdated, useNow } from '@/services';
 import { corners, GUTTER, themed } from '@/theme';
+import { useTellsOutage } from '../data/useTellsOutage';
 import { Icon } from '../display/Icon';
 import { Column, Row } from '../layout/Layout';
 import { Text } from '../display/Text';
@@ -35,7 +30,7 @@ function NoConnection(): ReactElement {
 }
 
 export function ConnectionBanner(): ReactElement | null {
-  return useHasConnection() || !use(OnScreenContext) ? null : <NoConnection />;
+  return useTellsOutage('banner', !useHasConnection()) ? <NoConnection /> : null;
 }
 
 const useStyles = themed((colours) => ({

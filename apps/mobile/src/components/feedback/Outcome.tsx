@@ -2,6 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Column, Row } from '../layout/Layout';
 import { Text } from '../display/Text';
+import { useHeading } from '../overlays/useHeading';
 import { Tick } from './Tick';
 
 interface Props {
@@ -14,6 +15,7 @@ interface Props {
 
 /** Heads a screen that says how something went. */
 export function Outcome({ mark = <Tick />, title, children }: Props): ReactElement {
+  useHeading(title);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <Column gap={8} style={styles.frame}>

@@ -4,6 +4,9 @@ import { useIsCramped } from '@/theme';
 import { Column, Row } from './Layout';
 import { Text } from '../display/Text';
 
+/** Pinned words grow less than the page's, so that the page keeps most of the screen. */
+const MOST_TEXT_SCALE = 1.4;
+
 interface Props {
   price: string;
   caption?: string;
@@ -15,13 +18,15 @@ export function PriceBar({ price, caption, children }: Props): ReactElement {
   const isCramped = useIsCramped();
   return (
     <Row wrap style={styles.bar}>
-      <Column
-        gap={isCramped ? 8 : 0}
-        accessible
-        style={[styles.price, isCramped && styles.oneLine]}
-      >
-        <Text variant="heading">{price}</Text>
-        {caption ? <Text variant="caption">{caption}</Text> : null}
+      <Column gap={0} accessible style={styles.price}>
+        <Text variant="heading" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+          {price}
+        </Text>
+        {caption ? (
+          <Text variant="caption" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+            {caption}
+          </Text>
+        ) : null}
       </Column>
       <Row
         justify="flex-end"
@@ -38,6 +43,5 @@ export function PriceBar({ price, caption, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   bar: { columnGap: 20 },
   price: { maxWidth: '100%' },
-  oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
   actions: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, themed } from '@/theme';
 import { ConnectionBanner } from '../feedback/ConnectionBanner';
 import { usePullToRefresh } from '../data/usePullToRefresh';
+import { ToastArea } from '../overlays/ToastArea';
 import { Scroller } from './Scroller';
 import { TopBar, type TopBarContent } from './TopBar';
 
@@ -46,20 +47,22 @@ export function Screen({
     >
       <TopBar {...top} isTab={isTab} />
       <ConnectionBanner />
-      {scroll ? (
-        <Scroller
-          ref={scrollRef}
-          style={[styles.scroller, isScrolled && styles.scrolled]}
-          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
-          keyboardDismissMode="interactive"
-          refreshControl={refreshable ? <RefreshControl {...pull} /> : undefined}
-          contentContainerStyle={[styles.content, { paddingBottom: below + 24 }]}
-        >
-          {children}
-        </Scroller>
-      ) : (
-        <View style={[styles.fixed, { paddingBottom: below }]}>{children}</View>
-      )}
+      <ToastArea style={styles.fill} clearance={below}>
+        {scroll ? (
+          <Scroller
+            ref={scrollRef}
+            style={[styles.scroller, isScrolled && styles.scrolled]}
+            onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+            keyboardDismissMode="interactive"
+            refreshControl={refreshable ? <RefreshControl {...pull} /> : undefined}
+            contentContainerStyle={[styles.content, { paddingBottom: below + 24 }]}
+          >
+            {children}
+          </Scroller>
+        ) : (
+          <View style={[styles.fill, { paddingBottom: below }]}>{children}</View>
+        )}
+      </ToastArea>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottom + 12 }]}>{footer}</View>
       ) : null}
@@ -72,7 +75,7 @@ const useStyles = themed((colours) => ({
   content: { flexGrow: 1, gap: 16, paddingTop: 8, paddingHorizontal: GUTTER },
   scroller: { borderTopWidth: 1, borderTopColor: colours.page },
   scrolled: { borderTopColor: colours.outline },
-  fixed: { flex: 1 },
+  fill: { flex: 1 },
   footer: {
     gap: 8,
     paddingTop: 12,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/theme';
 import { Button, type Action } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
+import { useHeading } from '../overlays/useHeading';
 import { Column, Row } from './Layout';
 import { Text } from '../display/Text';
 
@@ -28,6 +29,7 @@ export function TopBar({
   onBack,
   isTab,
 }: TopBarContent & { isTab: boolean }): ReactElement | null {
+  useHeading(title);
   const navigation = useNavigation();
   const { key } = useRoute();
   const isFirst = useNavigationState(({ routes }) => routes[0]?.key === key);

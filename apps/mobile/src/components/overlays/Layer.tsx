@@ -10,18 +10,20 @@ import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Dialog } from './Dialog';
 import { useOverlays } from './store';
-import { ToastBar } from './ToastBar';
 
 const WINDOW_FOCUS_MS = 150;
 
 /** Android shows a modal's window before giving it the focus, and opens no keyboard until then. */
 export const KeyboardReadyContext = createContext(true);
 
-/** Content with room above it for the dialog and the toast, which a native modal would hide. */
+/** False under a sheet or another modal. */
+export const TopLayerContext = createContext(true);
+
+/** Content with room above it for the dialog, which a native modal would hide. */
 export function Layer({ children }: { children: ReactNode }): ReactElement {
   const id = useId();
-  const { layers, question, note } = useOverlays();
-  const isTop = layers.at(-1) === id;
+  const question = useOverlays((overlays) => overlays.question);
+  const isTop = useOverlays(({ layers }) => layers.at(-1) === id);
   useEffect(() => {
     useOverlays.setState((now) => ({ layers: [...now.layers, id] }));
     return () =>
@@ -30,10 +32,9 @@ export function Layer({ children }: { children: ReactNode }): ReactElement {
   return (
     <GestureHandlerRootView style={styles.fill}>
       <View style={styles.fill} collapsable={false} aria-hidden={isTop && question !== undefined}>
-        {children}
+        <TopLayerContext value={isTop}>{children}</TopLayerContext>
       </View>
       {isTop && question && <Dialog {...question} />}
-      {isTop && note && <ToastBar note={note} />}
     </GestureHandlerRootView>
   );
 }

@@ -16,7 +16,9 @@ import { useDeliberatePress } from '../controls/useDeliberatePress';
 import { Row } from '../layout/Layout';
 import { Scroller } from '../layout/Scroller';
 import { Text } from '../display/Text';
+import { ToastArea } from './ToastArea';
 import { useEntrance } from './useEntrance';
+import { useHeading } from './useHeading';
 import { ModalLayer } from './Layer';
 
 const DRAG_TO_CLOSE = 80;
@@ -40,6 +42,7 @@ function OpenSheet({ title, onClose, children, footer, form }: Props): ReactElem
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  useHeading(title);
   const entrance = useEntrance(260);
   const dragged = useSharedValue(0);
   const fade = useAnimatedStyle(() => ({ opacity: entrance.get() }));
@@ -89,9 +92,11 @@ function OpenSheet({ title, onClose, children, footer, form }: Props): ReactElem
               </Row>
             </View>
           </GestureDetector>
-          <Scroller style={styles.scroller} contentContainerStyle={styles.content}>
-            {children}
-          </Scroller>
+          <ToastArea style={styles.body}>
+            <Scroller style={styles.scroller} contentContainerStyle={styles.content}>
+              {children}
+            </Scroller>
+          </ToastArea>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -117,6 +122,7 @@ const useStyles = themed((colours) => ({
     backgroundColor: colours.outline,
   },
   heading: { paddingLeft: GUTTER, paddingRight: 8, paddingVertical: 4 },
+  body: { flexShrink: 1 },
   scroller: { flexGrow: 0 },
   content: { gap: 16, paddingTop: 4, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   footer: {

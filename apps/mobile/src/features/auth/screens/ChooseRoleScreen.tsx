@@ -1,11 +1,11 @@
 import { meRoutes, PLATFORM_FEE_PERCENT } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Button, Field, RadioCards, Screen, SubmitButton, useSchemaForm } from '@/components';
+import { Field, RadioCards, Screen, SubmitButton, useSchemaForm } from '@/components';
 import type { PropsOf } from '@/navigation';
-import { signOut } from '@/services';
 import { useChooseRole } from '@/services/api/endpoints/accounts';
 import { EmailReminder } from '../components/EmailReminder';
 import { Greeting } from '../components/Greeting';
+import { NewcomerMenu } from '../components/NewcomerMenu';
 
 const QUESTION = 'What brings you here?';
 
@@ -43,7 +43,7 @@ export function ChooseRoleScreen({ navigation }: PropsOf<'ChooseRole'>): ReactEl
   });
   return (
     <Screen
-      action={{ label: 'Sign out', onPress: signOut }}
+      actions={<NewcomerMenu onDelete={() => navigation.navigate('CloseAccount')} />}
       footer={<SubmitButton form={form} label="Continue" />}
     >
       <EmailReminder />
@@ -53,12 +53,6 @@ export function ChooseRoleScreen({ navigation }: PropsOf<'ChooseRole'>): ReactEl
           <RadioCards label={QUESTION} options={SIDES} value={value} onChange={onChange} />
         )}
       </Field>
-      <Button
-        variant="quiet"
-        compact
-        label="Delete this account"
-        onPress={() => navigation.navigate('CloseAccount')}
-      />
     </Screen>
   );
 }

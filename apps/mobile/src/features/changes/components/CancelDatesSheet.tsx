@@ -17,6 +17,7 @@ import {
   ItemRow,
   Notice,
   NotLoaded,
+  ReadFailure,
   RowGroup,
   Sheet,
   Skeleton,
@@ -25,7 +26,7 @@ import {
   toast,
   useSchemaForm,
 } from '@/components';
-import { messageOf, useMe, useMoney } from '@/services';
+import { useMe, useMoney } from '@/services';
 import { useCancelRange, useRangeQuote } from '@/services/api/endpoints/proposals';
 
 const draftSchema = dateRangeInput.extend({ everyBooking: z.boolean() });
@@ -137,7 +138,7 @@ export function CancelDatesSheet({ range, editable, onClose }: Props): ReactElem
         </>
       )}
       {quote && <RangeEffect quote={quote} />}
-      {quoting.error && <Notice tone="error">{messageOf(quoting.error)}</Notice>}
+      <ReadFailure error={quoting.error} />
       {!quote && !quoting.error && (
         <NotLoaded query={quoting} placeholder={<Skeleton cards={1} />} />
       )}

@@ -141,20 +141,16 @@ export function OpenProposal({ session }: Pick<Props, 'session'>): ReactElement 
   const id = session.proposal?.id;
   const reading = useProposal({ params: { id: id ?? '' } }, { enabled: Boolean(id) });
   if (!id) return null;
-  if (!reading.data && (reading.isPaused || reading.error)) {
-    return (
-      <Notice
-        tone="warning"
-        title="A change has been proposed"
-        action={{ label: 'Try again', onPress: reading.refetch }}
-      >
-        {"It didn't load. Until it is accepted, the session is as shown here."}
-      </Notice>
-    );
-  }
   return (
-    <Loaded query={reading} placeholder={<Skeleton cards={1} />}>
-      {(proposal) => <ProposalCard session={session} proposal={proposal} />}
-    </Loaded>
+    <>
+      {!reading.data && (reading.isPaused || reading.error) && (
+        <Notice tone="warning" title="A change has been proposed">
+          Until it is accepted, the session is as shown here.
+        </Notice>
+      )}
+      <Loaded query={reading} placeholder={<Skeleton cards={1} />}>
+        {(proposal) => <ProposalCard session={session} proposal={proposal} />}
+      </Loaded>
+    </>
   );
 }

@@ -17,6 +17,7 @@ import {
   Notice,
   NotLoaded,
   PriceBar,
+  ReadFailure,
   Sheet,
   Skeleton,
   StartField,
@@ -28,7 +29,7 @@ import {
   type SchemaForm,
 } from '@/components';
 import { AddressField } from '@/features/places';
-import { messageOf, useMe, useMoney } from '@/services';
+import { useMe, useMoney } from '@/services';
 import { useChangeQuote, usePropose } from '@/services/api/endpoints/proposals';
 import { isSameAddress } from '../changeWords';
 import { ChangeSummary } from './ChangeSummary';
@@ -121,7 +122,7 @@ export function ProposeSheet({ session, onClose }: Props): ReactElement {
         }
       >
         {quote && <ChangeSummary effect={quote} />}
-        {quoting.error && <Notice tone="error">{messageOf(quoting.error)}</Notice>}
+        <ReadFailure error={quoting.error} />
         {!quote && !quoting.error && (
           <NotLoaded query={quoting} placeholder={<Skeleton cards={2} />} />
         )}
@@ -143,7 +144,7 @@ export function ProposeSheet({ session, onClose }: Props): ReactElement {
       footer={
         <>
           <FormProblem form={form} />
-          {quoting.error && <Notice tone="error">{messageOf(quoting.error)}</Notice>}
+          <ReadFailure error={quoting.error} />
           <PriceBar
             price={
               enabled && !quote ? '…' : money(isClient ? priced.amount : priced.caregiverAmount)

@@ -16,6 +16,7 @@ import {
   ItemRow,
   Notice,
   PriceBar,
+  ReadFailure,
   RowGroup,
   Screen,
   Section,
@@ -51,9 +52,10 @@ import { sessionCountText } from './SessionDates';
 import { WhenFields } from './WhenFields';
 
 function Preview(draft: DraftInZone): ReactElement {
-  const { quote, problem } = useDraftQuote(draft);
+  const { quote, error, awaitsConnection } = useDraftQuote(draft);
   if (quote) return <CostCard quote={quote} timeZone={draft.timeZone} />;
-  if (problem) return <Notice tone="warning">{problem}</Notice>;
+  if (error) return <ReadFailure error={error} tone="warning" />;
+  if (awaitsConnection) return <Text colour="secondary">The cost shows once you connect.</Text>;
   return (
     <Text colour="secondary">Choose the times and a rate to see each session and its cost.</Text>
   );

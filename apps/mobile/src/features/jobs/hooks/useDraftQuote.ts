@@ -1,7 +1,7 @@
 import { quoteRoute, type JobQuote } from '@tendnest/shared';
 import { useWatch } from 'react-hook-form';
 import { useSettled, type SchemaForm } from '@/components';
-import { messageOf, useHasConnection } from '@/services';
+import { useHasConnection } from '@/services';
 import { useQuote } from '@/services/api/endpoints/jobs';
 import { jobBodyOf, type JobDraft } from '../jobDraft';
 
@@ -13,7 +13,8 @@ export interface DraftInZone {
 /** The server's price for the draft as it stands, once it says enough to be priced. */
 export function useDraftQuote({ form, timeZone }: DraftInZone): {
   quote?: JobQuote;
-  problem?: string;
+  error?: Error;
+  awaitsConnection?: boolean;
 } {
   const priced = useWatch({
     control: form.control,
@@ -27,7 +28,6 @@ export function useDraftQuote({ form, timeZone }: DraftInZone): {
   const { data, error, isPaused } = useQuote({ body }, { enabled });
   const isOnline = useHasConnection();
   if (!enabled) return {};
-  if (isPaused && !isOnline)
-    return { problem: "You're offline. The cost shows once you have a connection." };
-  return error ? { problem: messageOf(error) } : { quote: data };
+  if (isPaused && !isOnline) return { awaitsConnection: true };
+  return error ? { error } : { quote: data };
 }

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, ModalLayer, Picture, Row, Text } from '@/components';
-import { corners, themed } from '@/theme';
+import { IconButton, ModalLayer, Picture, Row, Text, ToastArea } from '@/components';
+import { corners, themed, TOUCH_TARGET } from '@/theme';
 import { PhotoPager } from './PhotoPager';
 import { TAP_ZOOM, Zoomable } from './Zoomable';
 
@@ -30,33 +30,36 @@ export function PhotoViewer({
   const insets = useSafeAreaInsets();
   const { width, height } = useSafeAreaFrame();
   const [{ index, zoom }, setView] = useState({ index: startAt, zoom: 1 });
+  const turnerBottom = insets.bottom + 16;
   const turnTo = (page: number): void => setView({ index: page, zoom: 1 });
   const zoomTo = (level: number): void => setView({ index, zoom: level });
   return (
     <ModalLayer label="Photos" onClose={onClose}>
       <StatusBar barStyle="light-content" />
       <View style={styles.stage} onAccessibilityEscape={onClose}>
-        <PhotoPager {...{ width, height, index }} onIndexChange={turnTo} locked={zoom > 1}>
-          {photos.map(({ url, placeholder }, page) => (
-            <Zoomable
-              key={url}
-              {...{ width, height }}
-              zoom={page === index ? zoom : 1}
-              onZoom={zoomTo}
-            >
-              <Picture
-                url={url}
-                thumbhash={placeholder}
-                isPrivate={isPrivate}
-                label={`Photo ${page + 1} of ${photos.length}`}
-                contentFit="contain"
-                // Zooming needs every pixel, which is too much memory for all the pages.
-                allowDownscaling={page !== index}
-                style={styles.stage}
-              />
-            </Zoomable>
-          ))}
-        </PhotoPager>
+        <ToastArea style={styles.stage} clearance={turnerBottom + TOUCH_TARGET}>
+          <PhotoPager {...{ width, height, index }} onIndexChange={turnTo} locked={zoom > 1}>
+            {photos.map(({ url, placeholder }, page) => (
+              <Zoomable
+                key={url}
+                {...{ width, height }}
+                zoom={page === index ? zoom : 1}
+                onZoom={zoomTo}
+              >
+                <Picture
+                  url={url}
+                  thumbhash={placeholder}
+                  isPrivate={isPrivate}
+                  label={`Photo ${page + 1} of ${photos.length}`}
+                  contentFit="contain"
+                  // Zooming needs every pixel, which is too much memory for all the pages.
+                  allowDownscaling={page !== index}
+                  style={styles.stage}
+                />
+              </Zoomable>
+            ))}
+          </PhotoPager>
+        </ToastArea>
         <Row justify="space-between" style={[styles.bar, { top: insets.top + 8 }]}>
           <IconButton {...OVER_PHOTO} icon="close" label="Close" onPress={onClose} />
           <Row>
@@ -77,7 +80,7 @@ export function PhotoViewer({
           </Row>
         </Row>
         {photos.length > 1 && (
-          <Row style={[styles.turner, { bottom: insets.bottom + 16 }]}>
+          <Row style={[styles.turner, { bottom: turnerBottom }]}>
             <IconButton
               colour="onHero"
               icon="chevron-back"

@@ -6,8 +6,7 @@ import { useCheckPayment, useRetryPayment } from '@/services/api/endpoints/payme
 import { useChosenCard } from '../hooks/useChosenCard';
 import { PaymentOutcomePanel } from './PaymentOutcomePanel';
 
-function announce({ status, outcome }: SessionReceipt): void {
-  if (outcome.status === 'failed') toast.error(outcome.reason);
+function announce({ status }: SessionReceipt): void {
   if (status !== 'captured' && status !== 'authorised') return;
   haptics.success();
   toast.success(status === 'captured' ? 'Paid. Thank you.' : 'The session is secured.');

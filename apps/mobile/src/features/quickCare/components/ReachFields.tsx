@@ -1,9 +1,8 @@
 import { MOST_FREE_COUNTED } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Notice, RowGroup, SwitchField } from '@/components';
+import { Notice, ReadFailure, RowGroup, SwitchField } from '@/components';
 import { RateField } from '@/features/jobs';
-import { messageOf } from '@/services';
 import { useDraftOutlook, type RequestForm } from '../hooks/useDraftOutlook';
 
 const figure = (count: number): string => `${count}${count >= MOST_FREE_COUNTED ? '+' : ''}`;
@@ -11,7 +10,7 @@ const figure = (count: number): string => `${count}${count >= MOST_FREE_COUNTED 
 function FreeCount({ form }: { form: RequestForm }): ReactElement | null {
   const { data, error } = useDraftOutlook(form);
   const verifiedOnly = useWatch({ control: form.control, name: 'verifiedOnly' });
-  if (error) return <Notice tone="warning">{messageOf(error)}</Notice>;
+  if (error) return <ReadFailure error={error} tone="warning" />;
   if (!data) return null;
   const count = verifiedOnly ? data.freeVerified : data.free;
   const who = verifiedOnly ? 'verified caregiver' : 'caregiver';
