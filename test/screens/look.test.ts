@@ -123,6 +123,7 @@ describe('an outage is shown once', () => {
 
     await tap('Back');
     await tap(/^Home address/);
+    await tap(/^Town/);
     await fill(/Search/, 'Congress Street');
     await see("You're offline");
     await toldOnce();
