@@ -6,7 +6,7 @@ import getPort from 'get-port';
 import type { MovableClock } from '../clock';
 
 /** A time to set the clock to, or a request to finish the work that is due. */
-type Instruction = number | 'drain';
+type Instruction = number | 'drain' | 'drain but for mail';
 
 const FLEET_SIZE = 2;
 

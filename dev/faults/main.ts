@@ -36,7 +36,7 @@ const secondsSoFar = (): number => Math.round(process.uptime());
 const progress = (words: string): void => console.log(`${secondsSoFar()} s: ${words}`);
 
 async function play(world: World, havoc: Havoc, dice: Dice): Promise<void> {
-  const { timeline, fleet } = world;
+  const { timeline, fleet, inbox } = world;
   const began = timeline.now;
   const dayOf = (time: number): number => Math.floor((time - began) / DAY_MS);
   timeline.begin(() => bookUntilEnough(world, size, dice.split()));
@@ -44,7 +44,7 @@ async function play(world: World, havoc: Havoc, dice: Dice): Promise<void> {
   await timeline.play(async (time) => {
     await havoc.betweenSteps();
     // Sometimes time moves on while the servers are still busy.
-    if (dice.chance(0.85)) await fleet.tell('drain');
+    if (dice.chance(0.85)) await fleet.tell(inbox.down ? 'drain but for mail' : 'drain');
     if (dayOf(time) > dayOf(timeline.now)) progress(`day ${dayOf(time)} is over`);
     await moveClock(world, time);
   });

@@ -2,6 +2,12 @@
 import { createServer, listen } from '@tendnest/server';
 import { BackgroundService, DeadlinesService, Settings } from '@tendnest/server/platform';
 
+// No other deadline waits for storage or mail, so the run's clock need not either.
+const NOT_AWAITED = {
+  drain: ['discard upload'],
+  'drain but for mail': ['discard upload', 'send mail', 'send sms'],
+};
+
 let time = Number(process.argv[2]);
 const clock = { now: () => new Date(time) };
 const server = await createServer({ settings: new Settings(process.env), clock });
@@ -9,9 +15,10 @@ await listen(server);
 
 process.on('disconnect', () => process.exit());
 process.on('message', async (instruction) => {
-  if (instruction !== 'drain') time = instruction;
+  if (typeof instruction === 'number') time = instruction;
   server.get(DeadlinesService).wake();
-  if (instruction === 'drain') await server.get(BackgroundService).settled();
+  if (instruction in NOT_AWAITED)
+    await server.get(BackgroundService).settled(NOT_AWAITED[instruction]);
   process.send('done');
 });
 process.send('listening');

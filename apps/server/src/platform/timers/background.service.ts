@@ -4,7 +4,7 @@ import { Log } from '../log';
 /** Work that no request waits for. Its failures are logged, and shutdown lets it finish. */
 @Injectable()
 export class BackgroundService implements BeforeApplicationShutdown {
-  private readonly running = new Set<Promise<unknown>>();
+  private readonly running = new Map<Promise<unknown>, string>();
   private readonly shutdown = new AbortController();
   readonly stopping: AbortSignal = this.shutdown.signal;
 
@@ -15,7 +15,7 @@ export class BackgroundService implements BeforeApplicationShutdown {
       .then(work)
       .catch((error: unknown) => this.log.error('background work failed', error, { work: name }))
       .finally(() => this.running.delete(task));
-    this.running.add(task);
+    this.running.set(task, name);
   }
 
   /** Runs `work` after each pause of real time, never twice at once. */
@@ -30,8 +30,13 @@ export class BackgroundService implements BeforeApplicationShutdown {
     return this.running.size === 0;
   }
 
-  async settled(): Promise<void> {
-    while (!this.isIdle) await Promise.all(this.running);
+  /** Resolves once nothing is running but work with these names. */
+  async settled(apartFrom: string[] = []): Promise<void> {
+    for (;;) {
+      const awaited = [...this.running].filter(([, name]) => !apartFrom.includes(name));
+      if (awaited.length === 0) return;
+      await Promise.all(awaited.map(([task]) => task));
+    }
   }
 
   async beforeApplicationShutdown(): Promise<void> {
