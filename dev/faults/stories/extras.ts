@@ -71,6 +71,8 @@ async function claimExpense(acts: SessionActs, dice: Dice): Promise<void> {
 export default {
   timesPerHundredSessions: 5,
   async play(world, dice): Promise<boolean> {
+    // Newcomers would wait in real time for a mail that can't come, and the clock with them.
+    if (world.inbox.down) return false;
     const pair = await newPair(world).catch(() => undefined);
     if (!pair) return false;
     const job = {
