@@ -73,7 +73,9 @@ test.each([
   expect(checked).toMatchObject({ exitCode: 0, all: expect.stringContaining('Every step passed') });
 
   const page = await (await fetch(`${server.url}/console/verification`)).text();
-  expect((await fetch(server.url + /src="([^"]+)"/.exec(page)[1])).status).toBe(200);
+  const bundle = await fetch(server.url + /src="([^"]+)"/.exec(page)[1]);
+  expect([bundle.status, bundle.headers.get('content-encoding')]).toEqual([200, 'gzip']);
+  expect(await bundle.text()).toContain('/operator/sign-in');
   for (const missing of ['gone.js', '..%2Findex.html']) {
     const response = await fetch(`${server.url}/console/assets/${missing}`);
     expect([response.status, (await response.json()).code]).toEqual([404, 'not_found']);

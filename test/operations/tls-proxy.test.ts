@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { request } from 'node:https';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
+import { createGunzip } from 'node:zlib';
 import * as cast from '@tendnest/dev/cast';
 import { REPOSITORY } from '@tendnest/dev/programs';
 import { MEGABYTE, newMessageEvent, sendMessageRequest } from '@tendnest/shared';
@@ -82,4 +83,11 @@ test('it carries a 100 MB upload, and a range of it back', async () => {
   expect(part.resume().statusCode).toBe(206);
   expect(part.headers['content-range'].split('/')[1] / MEGABYTE).toBeCloseTo(100, 0);
   expect(part.headers['strict-transport-security']).toBe('max-age=31536000');
+});
+
+test('it passes on a compressed reply, and a 304', async () => {
+  const first = await throughProxy('GET', '/openapi.json', { 'accept-encoding': 'gzip' });
+  expect(await json(first.pipe(createGunzip()))).toHaveProperty('paths');
+  const again = await throughProxy('GET', '/openapi.json', { 'if-none-match': first.headers.etag });
+  expect(again.resume().statusCode).toBe(304);
 });

@@ -15,6 +15,7 @@ import {
   serveConsole,
   Settings,
   SetupError,
+  shrinkReplies,
   type EmbeddedStore,
 } from '#platform';
 import { AppModule } from './app.module';
@@ -61,6 +62,7 @@ export async function createServer({
     server.get(MetricsService),
     server.get(RealtimeService)
   );
+  await shrinkReplies(adapter.getInstance());
   serveConsole(adapter.getInstance());
   return server.init();
 }

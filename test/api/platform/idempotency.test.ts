@@ -143,5 +143,18 @@ test('the OpenAPI document offers the header on signed-in JSON writes alone', as
     { name: 'Idempotency-Key', required: false },
   ]);
   const others = [paths['/jobs'].get, paths['/auth/sign-in'].post, paths['/media'].post];
-  expect(others.flatMap(headersOf)).toEqual([]);
+  expect(others.flatMap(headersOf).map(({ name }) => name)).toEqual(['If-None-Match']);
+});
+
+test('an answer that is given again says so', async () => {
+  const client = await newFamily();
+  const markAllRead = async (key) => {
+    const request = { method: 'POST', headers: { 'Idempotency-Key': key } };
+    return (await client.fetch('/notifications/read', request)).headers.get('Idempotent-Replayed');
+  };
+  expect([await markAllRead('a'), await markAllRead('a'), await markAllRead('b')]).toEqual([
+    null,
+    'true',
+    null,
+  ]);
 });

@@ -20,3 +20,12 @@ test('an operation has an id, a tag and its refusals, on the public address', ()
   );
   expect(document.servers).toEqual([{ url: 'https://care.test' }]);
 });
+
+test('a read offers its tag, 304 and compression; a sign-in offers none', () => {
+  const { parameters, responses } = document.paths['/caregivers'].get;
+  expect(parameters.at(-1)).toMatchObject({ name: 'If-None-Match', required: false });
+  expect(Object.keys(responses[200].headers)).toEqual(['ETag', 'Content-Encoding']);
+  expect(responses).toHaveProperty('304');
+  const signIn = document.paths['/auth/sign-in'].post.responses;
+  expect([signIn[200].headers, signIn[304]]).toEqual([{}, undefined]);
+});

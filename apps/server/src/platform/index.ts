@@ -17,6 +17,7 @@ export { BODY_LIMIT_KB, readInput } from './http/read-input';
 export { Refusal } from './http/refusal';
 export { addRequestHooks } from './http/request-hooks';
 export { RouteTableService } from './http/route-table.service';
+export { shrinkReplies } from './http/shrink-replies';
 export { BACK_TO_APP, formField, sendPage, type WebPage } from './http/web-page';
 export { FairQueue } from './limits/fair-queue';
 export { IdempotencyService } from './idempotency/idempotency.service';

@@ -3,6 +3,9 @@ import type { Route } from './route';
 
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
 
+/** `true` on the answer to a key that had been used already. */
+export const REPLAYED_HEADER = 'Idempotent-Replayed';
+
 export const idempotencyKeyField = z
   .string()
   .regex(/^[ -~]{1,255}$/, `An ${IDEMPOTENCY_HEADER} is 1 to 255 ASCII characters`);

@@ -15,6 +15,8 @@ const CONSOLE_POLICY = [
   "frame-ancestors 'none'",
 ].join('; ');
 
+const COMPRESSED = { config: { compressible: true } };
+
 async function sendFile(reply: FastifyReply, path: string, options: SendOptions): Promise<unknown> {
   const { statusCode, headers, stream, type } = await send(reply.request.raw, path, options);
   if (type !== 'file') throw Refusal.notFound('page');
@@ -23,7 +25,7 @@ async function sendFile(reply: FastifyReply, path: string, options: SendOptions)
 
 /** Serves the operator's console, a single-page app, at /console. */
 export function serveConsole(fastify: FastifyInstance): void {
-  fastify.get<{ Params: { file: string } }>('/console/assets/:file', ({ params }, reply) =>
+  fastify.get<{ Params: { file: string } }>('/console/assets/:file', COMPRESSED, ({ params }, reply) =>
     sendFile(reply, encodeURIComponent(params.file), {
       root: `${CONSOLE_BUILD}/assets`,
       immutable: true,
@@ -31,7 +33,7 @@ export function serveConsole(fastify: FastifyInstance): void {
     })
   );
   for (const path of ['/console', '/console/*']) {
-    fastify.get(path, (_, reply) =>
+    fastify.get(path, COMPRESSED, (_, reply) =>
       sendFile(reply.header('content-security-policy', CONSOLE_POLICY), 'index.html', {
         root: CONSOLE_BUILD,
         cacheControl: false,

@@ -7,6 +7,7 @@ import {
   SetMetadata,
   UseInterceptors,
 } from '@nestjs/common';
+import { RouteConfig } from '@nestjs/platform-fastify';
 import {
   runsOncePerKey,
   type CallerRole,
@@ -19,6 +20,7 @@ import { IdempotencyInterceptor } from '../idempotency/idempotency.interceptor';
 import type { Caller } from './callers.service';
 import { readInput } from './read-input';
 import { ROUTE, routeOf } from './route-metadata';
+import { isCompressible } from './shrink-replies';
 
 export interface IdentifiedRequest extends FastifyRequest {
   caller?: Caller;
@@ -38,6 +40,7 @@ export function Handles(route: Route): MethodDecorator {
   return applyDecorators(
     SetMetadata(ROUTE, route),
     RequestMapping({ path: route.path, method: RequestMethod[route.method] }),
+    RouteConfig({ compressible: isCompressible(route) }),
     HttpCode(route.response || route.produces ? 200 : 204),
     ...(runsOncePerKey(route) ? [UseInterceptors(IdempotencyInterceptor)] : [])
   );

@@ -3,10 +3,13 @@ import {
   idempotencyKeyField,
   isSignedInJsonWrite,
   problemSchema,
+  REPLAYED_HEADER,
+  runsOncePerKey,
   type Route,
 } from '@tendnest/shared';
 import { camelCase } from 'change-case';
 import { z } from 'zod';
+import { isCompressible } from './shrink-replies';
 
 const JSON_TYPE = 'application/json';
 
@@ -45,6 +48,36 @@ function keyHeader(route: Route): object[] {
       schema: wireSchema(idempotencyKeyField),
     },
   ];
+}
+
+const isJsonRead = ({ method, response }: Route): boolean => method === 'GET' && !!response;
+
+const IF_NONE_MATCH = {
+  name: 'If-None-Match',
+  in: 'header',
+  required: false,
+  description: 'The `ETag` of the answer that you hold. If that has not changed, you get 304.',
+  schema: { type: 'string' },
+};
+
+const REPLY_HEADERS: [name: string, description: string, from: (route: Route) => boolean][] = [
+  ['ETag', 'Names this answer, for `If-None-Match`', isJsonRead],
+  ['Content-Encoding', '`gzip` for 1 KB or more, if `Accept-Encoding` allows it', isCompressible],
+  [REPLAYED_HEADER, '`true` if an earlier request with this key did the write', runsOncePerKey],
+];
+
+function successes(route: Route): object {
+  const headers = Object.fromEntries(
+    REPLY_HEADERS.filter(([, , from]) => from(route)).map(([name]) => [
+      name,
+      { $ref: `#/components/headers/${name}` },
+    ])
+  );
+  if (!route.response && !route.produces) return { 204: { description: 'Done', headers } };
+  return {
+    200: { description: 'Done', headers, ...content(route.response, route.produces) },
+    ...(isJsonRead(route) && { 304: { description: 'The answer that you hold is unchanged' } }),
+  };
 }
 
 /** Each refusal, with the routes that can give it. */
@@ -94,12 +127,11 @@ function operation(route: Route): object {
       ...parameters('path', route.params),
       ...parameters('query', route.query),
       ...keyHeader(route),
+      ...(isJsonRead(route) ? [IF_NONE_MATCH] : []),
     ],
     requestBody: route.body || route.consumes ? content(route.body, route.consumes) : undefined,
     responses: {
-      ...(route.response || route.produces
-        ? { 200: { description: 'Done', ...content(route.response, route.produces) } }
-        : { 204: { description: 'Done' } }),
+      ...successes(route),
       ...Object.fromEntries(problems.map(([status, name]) => [status, problemRef(name)])),
       default: problemRef('problem'),
     },
@@ -130,6 +162,9 @@ export function describeApi(routes: Route[], serverUrl = '/'): OpenApiDocument {
     paths,
     components: {
       securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
+      headers: Object.fromEntries(
+        REPLY_HEADERS.map(([name, description]) => [name, { description, schema: { type: 'string' } }])
+      ),
       schemas: { Problem: wireSchema(problemSchema) },
       responses: {
         ...Object.fromEntries(PROBLEMS.map(([, name, words]) => [name, problem(words)])),

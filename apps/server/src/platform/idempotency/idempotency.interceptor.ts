@@ -4,7 +4,8 @@ import {
   type ExecutionContext,
   type NestInterceptor,
 } from '@nestjs/common';
-import { IDEMPOTENCY_HEADER, idempotencyKeyField } from '@tendnest/shared';
+import { IDEMPOTENCY_HEADER, idempotencyKeyField, REPLAYED_HEADER } from '@tendnest/shared';
+import type { FastifyReply } from 'fastify';
 import { from, lastValueFrom, type Observable } from 'rxjs';
 import { z } from 'zod';
 import type { IdentifiedRequest } from '../http/handles';
@@ -33,6 +34,8 @@ export class IdempotencyInterceptor implements NestInterceptor {
     const key = keyInBody ?? readInput(headerSchema, header)[IDEMPOTENCY_HEADER];
     if (!key) return next.handle();
     const write = { caller, route, url: request.url, params, body, key, isKeyInBody: !!keyInBody };
-    return from(this.idempotency.once(write, () => lastValueFrom(next.handle())));
+    const reply = context.switchToHttp().getResponse<FastifyReply>();
+    const markReplayed = (): void => void reply.header(REPLAYED_HEADER, 'true');
+    return from(this.idempotency.once(write, () => lastValueFrom(next.handle()), markReplayed));
   }
 }

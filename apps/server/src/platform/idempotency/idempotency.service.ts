@@ -55,7 +55,7 @@ export class IdempotencyService implements OnModuleInit {
     );
   }
 
-  async once(write: KeyedWrite, handle: () => Promise<unknown>): Promise<unknown> {
+  async once(write: KeyedWrite, handle: () => Promise<unknown>, onReplay: () => void): Promise<unknown> {
     const identity = await this.identify(write);
     let earlier = await this.find(identity);
     if (!earlier) {
@@ -69,6 +69,7 @@ export class IdempotencyService implements OnModuleInit {
         if (!earlier) throw error;
       }
     }
+    onReplay();
     return this.answerAgain(write, identity, earlier);
   }
 
