@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Page } from '@tendnest/shared';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import type { PagedResult } from '@/services';
 import { GUTTER } from '@/theme';
@@ -28,6 +28,12 @@ const NO_ROWS: never[] = [];
 
 const idOf = (item: { id?: string }, index: number): string => item.id ?? String(index);
 
+/**
+ * The list keeps the first row in view where it is, by its key. The top row's key is its place, so
+ * that a reader at the top sees a new row arrive, and one further down sees nothing move.
+ */
+const TOP_ROW = 'top';
+
 function Gap(): ReactElement {
   return <View style={styles.gap} />;
 }
@@ -37,10 +43,15 @@ export function PagedList<Item extends object>({
   empty,
   header,
   footer,
+  keyExtractor = idOf,
   ...list
 }: Props<Item>): ReactElement {
   const refreshControl = <RefreshControl {...usePullToRefresh()} />;
   const paging = usePaging(query);
+  const keyOf = useCallback(
+    (item: Item, index: number) => (index === 0 ? TOP_ROW : keyExtractor(item, index)),
+    [keyExtractor]
+  );
   const instead = <Loaded query={query}>{() => empty}</Loaded>;
   // A list cannot centre its empty state, as every other screen does.
   if (!header && !footer && !query.data?.items.length && !paging.hasMore) {
@@ -62,9 +73,7 @@ export function PagedList<Item extends object>({
   return (
     <FlashList
       data={query.data?.items ?? NO_ROWS}
-      keyExtractor={idOf}
-      // Otherwise a new first row would arrive out of sight, above the top of the list.
-      maintainVisibleContentPosition={{ disabled: true }}
+      keyExtractor={keyOf}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       refreshControl={refreshControl}
