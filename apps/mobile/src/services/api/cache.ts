@@ -35,6 +35,11 @@ export interface ReadRules<Reply> {
   shows: readonly Topic[];
   /** `seconds` unless given. */
   fresh?: Freshness;
+  /**
+   * For a search that others can fill without this phone being told. People give up on "nothing
+   * found", so such an answer is never reused, and goes with the last screen that showed it.
+   */
+  foundNothing?(reply: Reply): boolean;
   /** The path parameter that names its one subject. */
   about?: string;
   /** For what changes with time alone: how often it is read again while on screen. */
@@ -79,6 +84,16 @@ export function declareRead<R extends Route>(route: R, rules: ReadRules<RouteRep
 export function rulesOf({ queryKey }: { queryKey: QueryKey }): DeclaredRead | undefined {
   return declaredReads.get(queryKey[0]);
 }
+
+export function hasFoundNothing(query: Pick<Query, 'queryKey' | 'state'>): boolean {
+  const { data } = query.state;
+  return data !== undefined && rulesOf(query)?.foundNothing?.(data) === true;
+}
+
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  const isLeft = type === 'observerRemoved' && query.getObserversCount() === 0;
+  if (isLeft && hasFoundNothing(query)) queryClient.getQueryCache().remove(query);
+});
 
 export function keyOf(route: Route, request: object = {}): QueryKey {
   return [route.path, request];
