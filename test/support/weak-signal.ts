@@ -26,15 +26,32 @@ export function loseNextReply(route) {
   });
 }
 
-/** Resolves once the phone has sent such a request, with a function that cuts its connection. */
-export function holdNextRequest(route) {
+/** Lists the status of each reply on that route. */
+export function watchStatuses(route) {
+  const statuses = [];
+  interfereWith(route, async (send) => {
+    const response = await send();
+    statuses.push(response.status);
+    return response;
+  });
+  return statuses;
+}
+
+function keepWaiting(route, meanwhile) {
   return new Promise((resolve) =>
-    interfereWith(route, () => {
+    interfereWith(route, async (send) => {
       restoreSignal();
+      await meanwhile?.(send);
       return new Promise((_, fail) => resolve(() => fail(new Error('The connection was cut'))));
     })
   );
 }
+
+/** Resolves once the phone has sent such a request, with a function that cuts its connection. */
+export const holdNextRequest = (route) => keepWaiting(route);
+
+/** The same, but once the server has carried it out. */
+export const withholdNextReply = (route) => keepWaiting(route, (send) => send());
 
 /** Until the signal is restored, no request on that route leaves the phone. Counts the tries. */
 export function dropRequests(route) {

@@ -72,6 +72,7 @@ export const bookingRequestRoutes = {
     path: '/booking-requests',
     summary: 'Hold the cost on a card, then ask one caregiver, whose yes confirms the booking',
     access: ['client'],
+    adds: 'booking request',
     keyField: 'requestKey',
     body: jobInput.safeExtend({ caregiverId: idField, ...paymentChoiceSchema.shape }),
     response: requestSchema,

@@ -66,6 +66,7 @@ export const caregiverRoutes = {
     path: '/me/caregiver/claims',
     summary: 'Submits a role, a certificate, an identity or a background report for verification',
     access: ['caregiver'],
+    adds: 'item',
     body: claimEntrySchema,
     response: fullClaimSchema,
   }),

@@ -26,7 +26,7 @@ export function newLocalId(): string {
   return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
 }
 
-function mayHaveGoneThrough({ code, status = 0 }: Failure): boolean {
+export function mayHaveGoneThrough({ code, status = 0 }: Failure): boolean {
   return code !== 'offline' && (status === 0 || status >= 500);
 }
 

@@ -115,6 +115,7 @@ export const extraRoutes = {
     path: '/sessions/:id/extras',
     summary: 'Ask for an extra. One that the client makes after the session is charged at once',
     access: EITHER_SIDE,
+    adds: 'extra',
     params: idParams,
     body: extraInput,
     response: answerSchema,
@@ -141,6 +142,7 @@ export const extraRoutes = {
     path: '/sessions/:id/settle-up',
     summary: "Pay for the caregiver's requests, more time and a tip, all in one charge",
     access: ['client'],
+    adds: 'payment',
     params: idParams,
     body: z.object({
       approve: z.array(idField).max(MOST_EXTRAS).default([]),

@@ -47,6 +47,7 @@ export const emergencyContactRoutes = {
     path: '/family/emergency-contacts',
     summary: 'Add someone whom a booked caregiver can call',
     access: ['client'],
+    adds: 'emergency contact',
     body: emergencyContactInput,
     response: emergencyContactSchema,
   }),

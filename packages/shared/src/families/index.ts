@@ -122,6 +122,7 @@ export const familyRoutes = {
     path: '/family/dependants',
     summary: 'Add someone who needs care',
     access: ['client'],
+    adds: 'family member',
     body: dependantInput,
     response: dependantSchema,
   }),

@@ -116,6 +116,7 @@ export const jobRoutes = {
     path: '/jobs',
     summary: 'Post a job',
     access: ['client'],
+    adds: 'job',
     keyField: 'requestKey',
     body: jobInput,
     response: ownJobDetailSchema,

@@ -39,6 +39,7 @@ export const supportRoutes = {
     path: '/me/support-requests',
     summary: 'Write to the operators',
     access: EITHER_SIDE,
+    adds: 'message',
     body: z.object({ text: textField(SUPPORT_TEXT_LIMIT, 'Tell us how we can help') }),
     response: z.object({ id: idField }),
   }),

@@ -77,6 +77,7 @@ export const quickCareRoutes = {
     path: '/quick-care',
     summary: 'Hold the cost on a card, then alert the caregivers who are free',
     access: ['client'],
+    adds: 'quick-care request',
     keyField: 'requestKey',
     body: quickCareInput,
     response: requestSchema,

@@ -1,6 +1,7 @@
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { messageOf, onSignOut } from '@/services';
+import { askBeforeAddingAnother } from '@/services/api/additions';
 
 interface Question {
   title: string;
@@ -55,6 +56,15 @@ export function confirmDiscard(): Promise<boolean> {
     destructive: true,
   });
 }
+
+askBeforeAddingAnother(({ thing, name }) =>
+  confirm({
+    title: 'Your earlier try went through',
+    message: `We have the ${thing}${name ? ` “${name}”` : ''} from before the connection was lost. Do you want this one as well?`,
+    confirmLabel: 'Yes, this one too',
+    cancelLabel: 'No, just the earlier one',
+  })
+);
 
 function raise(tone: ToastNote['tone'], message: string): void {
   useOverlays.setState({ note: { tone, message } });

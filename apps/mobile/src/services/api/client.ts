@@ -2,6 +2,7 @@ import {
   authRoutes,
   IDEMPOTENCY_HEADER,
   problemSchema,
+  REPLAYED_HEADER,
   routeUrl,
   SECOND_MS,
   serviceRoutes,
@@ -13,7 +14,9 @@ import {
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { recheckConnection, useConnection } from '../device/connection';
 import { currentTokens, forgetSignIn, keepTokens, onSignOut } from '../storage/signIn';
-import { RequestFailure } from './failure';
+import { addOnce, noteHandled, type Answer } from './additions';
+import { isWithheld, RequestFailure } from './failure';
+import { dropTagged, keepTagged, taggedReply } from './taggedReplies';
 
 const OFFLINE = { code: 'offline', message: "You're offline. Connect and try again." };
 const NO_ANSWER = {
@@ -25,6 +28,8 @@ const NOT_OURS = {
   code: 'unanswered',
   message: "Tendnest isn't answering right now. Try again in a moment.",
 };
+
+const UNCHANGED = 304;
 
 const http = axios.create({ timeout: 15 * SECOND_MS, transitional: { clarifyTimeoutError: true } });
 
@@ -89,6 +94,38 @@ type Extras = Pick<AxiosRequestConfig, 'data' | 'signal' | 'timeout' | 'onUpload
 export const writeTries = new WriteTries();
 onSignOut(() => writeTries.clear());
 
+async function exchange<R extends Route>(
+  route: R,
+  { url, body, token, key }: { url: string; body: unknown; token?: string; key?: string },
+  extras?: Extras
+): Promise<Answer<RouteReply<R>>> {
+  const isRead = route.method === 'GET';
+  const held = isRead ? taggedReply(url) : undefined;
+  try {
+    const { data, status, headers } = await http.request({
+      method: route.method,
+      url,
+      data: body,
+      headers: {
+        Authorization: token && `Bearer ${token}`,
+        [IDEMPOTENCY_HEADER]: key,
+        'If-None-Match': held?.etag,
+        // `false` stops axios from naming a type for a request that has no body.
+        'Content-Type': route.consumes ?? (body !== undefined && 'application/json'),
+      },
+      ...(held && { validateStatus: (code) => code === 200 || code === UNCHANGED }),
+      ...extras,
+    });
+    const reply = status === UNCHANGED ? held?.reply : data;
+    if (isRead && headers.etag) keepTagged(url, { etag: headers.etag, reply });
+    return { reply, isReplayed: REPLAYED_HEADER.toLowerCase() in headers };
+  } catch (error) {
+    const failure = asFailure(error);
+    if (isWithheld(failure)) dropTagged(url);
+    throw failure;
+  }
+}
+
 /** One request by its shared contract. Rejects with a `RequestFailure`. */
 export async function call<R extends Route>(
   route: R,
@@ -97,30 +134,13 @@ export async function call<R extends Route>(
 ): Promise<RouteReply<R>> {
   if (!useConnection.getState().isOnline) throw new RequestFailure(OFFLINE);
   const parts: { params?: unknown; query?: unknown; body?: unknown } = request ?? {};
+  const url = routeUrl(route, parts);
 
-  async function send(token: string | undefined, key?: string): Promise<RouteReply<R>> {
-    const { data } = await http
-      .request({
-        method: route.method,
-        url: routeUrl(route, parts),
-        data: parts.body,
-        headers: {
-          Authorization: token && `Bearer ${token}`,
-          [IDEMPOTENCY_HEADER]: key,
-          // `false` stops axios from naming a type for a request that has no body.
-          'Content-Type': route.consumes ?? (parts.body !== undefined && 'application/json'),
-        },
-        ...extras,
-      })
-      .catch((error: unknown) => Promise.reject(asFailure(error)));
-    return data;
-  }
-
-  async function sendRenewing(key?: string): Promise<RouteReply<R>> {
+  async function sendRenewing(key?: string): Promise<Answer<RouteReply<R>>> {
     for (let renewals = 0; ; renewals++) {
       const token = currentTokens()?.accessToken;
       try {
-        return await send(token, key);
+        return await exchange(route, { url, body: parts.body, token, key }, extras);
       } catch (error) {
         const mayRenew = route.access !== 'public' && token && renewals < MOST_RENEWALS;
         if (!mayRenew || !isUnauthorised(error)) throw error;
@@ -129,7 +149,14 @@ export async function call<R extends Route>(
     }
   }
 
-  return writeTries.send(route, parts, sendRenewing);
+  const { reply } = await writeTries.send(route, parts, (key) =>
+    key && route.adds
+      ? addOnce({ address: url, thing: route.adds, key, transmit: sendRenewing })
+      : sendRenewing(key)
+  );
+  const { id }: { id?: string } = parts.params ?? {};
+  if (id && route.method !== 'GET') noteHandled(id);
+  return reply;
 }
 
 /** Ends this sign-in on the server if it can be reached, and on the phone either way. */

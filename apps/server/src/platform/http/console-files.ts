@@ -25,12 +25,15 @@ async function sendFile(reply: FastifyReply, path: string, options: SendOptions)
 
 /** Serves the operator's console, a single-page app, at /console. */
 export function serveConsole(fastify: FastifyInstance): void {
-  fastify.get<{ Params: { file: string } }>('/console/assets/:file', COMPRESSED, ({ params }, reply) =>
-    sendFile(reply, encodeURIComponent(params.file), {
-      root: `${CONSOLE_BUILD}/assets`,
-      immutable: true,
-      maxAge: '365d',
-    })
+  fastify.get<{ Params: { file: string } }>(
+    '/console/assets/:file',
+    COMPRESSED,
+    ({ params }, reply) =>
+      sendFile(reply, encodeURIComponent(params.file), {
+        root: `${CONSOLE_BUILD}/assets`,
+        immutable: true,
+        maxAge: '365d',
+      })
   );
   for (const path of ['/console', '/console/*']) {
     fastify.get(path, COMPRESSED, (_, reply) =>

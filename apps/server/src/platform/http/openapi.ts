@@ -163,7 +163,10 @@ export function describeApi(routes: Route[], serverUrl = '/'): OpenApiDocument {
     components: {
       securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
       headers: Object.fromEntries(
-        REPLY_HEADERS.map(([name, description]) => [name, { description, schema: { type: 'string' } }])
+        REPLY_HEADERS.map(([name, description]) => [
+          name,
+          { description, schema: { type: 'string' } },
+        ])
       ),
       schemas: { Problem: wireSchema(problemSchema) },
       responses: {

@@ -55,7 +55,11 @@ export class IdempotencyService implements OnModuleInit {
     );
   }
 
-  async once(write: KeyedWrite, handle: () => Promise<unknown>, onReplay: () => void): Promise<unknown> {
+  async once(
+    write: KeyedWrite,
+    handle: () => Promise<unknown>,
+    onReplay: () => void
+  ): Promise<unknown> {
     const identity = await this.identify(write);
     let earlier = await this.find(identity);
     if (!earlier) {
