@@ -1,4 +1,5 @@
 import {
+  memberFileRoutes,
   memberOperatorRoutes,
   reportRoutes,
   supportRoutes,
@@ -46,4 +47,28 @@ export function answerSupport(
   answer = 'Yes. Open Settings, then Statements.'
 ): Promise<void> {
   return operator.call(supportRoutes.close, { params: { id }, body: { answer } });
+}
+
+export function writeToMember(
+  operator: Visitor,
+  { id }: { id: string },
+  text: string
+): Promise<{ id: string }> {
+  return operator.call(supportRoutes.sendLetter, { params: { id }, body: { text } });
+}
+
+export function replyToSupport(
+  member: Visitor,
+  { id }: { id: string },
+  text: string
+): Promise<{ id: string }> {
+  return member.call(supportRoutes.write, { body: { text, replyTo: id } });
+}
+
+export function keepNote(
+  operator: Visitor,
+  { id }: { id: string },
+  text: string
+): Promise<{ id: string }> {
+  return operator.call(memberFileRoutes.addNote, { params: { id }, body: { text } });
 }

@@ -8,6 +8,7 @@ import { settleFamilies } from './families';
 import { playRound, reviewVisits } from './history';
 import { nth } from '../dice';
 import { MEMBER_LOGINS, OPERATOR_LOGIN } from './logins';
+import { liveLastHour } from './last-hour';
 import { proposeChanges } from './proposals';
 import { arrangeRequests, arrangeTerms } from './requests';
 import { arrangeComingWeek, arrangeConsole } from './today';
@@ -51,6 +52,7 @@ export async function buildTown(stack: Stack, progress: (step: string) => void):
   await reviewVisits(latest.slice(1, -1), 0);
   await leaveUnsettled(nth(latest, 0));
   await arrangeConsole(operator, nth(latest, latest.length - 1));
+  await liveLastHour(stack, families, caregivers);
 
   await stack.travelTo(new Date());
   for (const member of testLogins) await member.call(notificationRoutes.markAllRead);

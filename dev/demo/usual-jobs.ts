@@ -2,7 +2,7 @@ import { calendarDayAfter, calendarDayOf, type CareType } from '@tendnest/shared
 import type { JobDetails } from '../cast';
 import type { Stack } from '../stack';
 
-const TOWN_ZONE = 'America/New_York';
+export const TOWN_ZONE = 'America/New_York';
 
 const USUAL_JOBS = {
   babysitter: {

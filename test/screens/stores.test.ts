@@ -33,6 +33,24 @@ test('a member reports an ad and writes to support, and the answer arrives on sc
   await see('Our answer');
 });
 
+test("an operator's message arrives on the open screen, and the reply waits for them", async () => {
+  const [client, operator] = await Promise.all([cast.newClient(stack), cast.newOperator(stack)]);
+  await launchApp(client);
+  await phone.go('Support');
+  await see("We're here to help");
+  await cast.writeToMember(operator, client, 'Did your sitter turn up?');
+  await see('From the Tendnest team');
+  await tap('Reply');
+  await fill('Your reply', 'Yes, in the end.');
+  await tap('Send');
+  await see('Waiting for us');
+  const { items } = await operator.call(supportRoutes.ofMember, { params: { id: client.id } });
+  expect(items[0]).toMatchObject({
+    text: 'Yes, in the end.',
+    inReplyTo: 'Did your sitter turn up?',
+  });
+});
+
 test('an app older than the server supports asks to be updated, and keeps its sign-in', async () => {
   await launchApp(await cast.newClient(stack));
   await see('Post your first job');

@@ -1,4 +1,13 @@
-import { answerSupport, newAd, newClient, newOperator, report, writeToSupport } from '../../cast';
+import {
+  answerSupport,
+  newAd,
+  newClient,
+  newOperator,
+  replyToSupport,
+  report,
+  writeToMember,
+  writeToSupport,
+} from '../../cast';
 import type { Catalogue } from '../scene';
 
 const catalogue: Catalogue = async ({ stack, app, desk }) => {
@@ -16,6 +25,14 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   });
   await app('requests', { as: client, screen: 'Support', fetches: true });
   await desk('queue', { as: operator, path: `/support?id=${id}`, fetches: true });
+  const letter = await writeToMember(
+    operator,
+    client,
+    'We saw that nobody came on Friday, and we are sorry. Shall we look for cover?'
+  );
+  const reply = await replyToSupport(client, letter, 'Yes please, for next Friday at six.');
+  await app('letter', { as: client, screen: 'Support' });
+  await desk('reply', { as: operator, path: `/support?id=${reply.id}` });
   await stack.restartWith({ OLDEST_APP_VERSION: '99.0.0', APP_STORE_URL: 'https://store.example' });
   await app('update', { as: client, act: (phone) => phone.see('Update Tendnest') });
 };

@@ -42,6 +42,11 @@ async function sayAllOf(visit, caregiver, note) {
   await cast.answerAboutFamily(caregiver, visit);
 }
 
+async function correspond(member, words) {
+  await cast.keepNote(operator, member, words);
+  await cast.replyToSupport(member, await cast.writeToMember(operator, member, words), words);
+}
+
 function decideForCaregiver({ id }) {
   return operator.call(disputeOperatorRoutes.decide, {
     params: { id },
@@ -136,6 +141,7 @@ test('a deleted client leaves nothing personal in any table or file, and ratings
   await cast.upload(client, 'chat_image', cast.samplePhoto());
 
   stack.inbox.down = true;
+  await correspond(client, words);
   await cast.invite(
     client,
     await cast.postJob(client, { start: inHours(70), ...job }),
@@ -233,6 +239,7 @@ test('a deleted caregiver leaves nothing personal in any table or file', async (
   ];
 
   stack.inbox.down = true;
+  await correspond(caregiver, words);
   await cast.addExperience(caregiver, { referee: { ...referee, contact: 'unmailed@example.com' } });
   await cast.applyTo(caregiver, await cast.postJob(client, { start: inHours(70) }), words);
   await cast.cancelSession(

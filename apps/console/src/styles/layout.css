@@ -43,7 +43,7 @@
     font-weight: 500;
     text-decoration: none;
     @media (pointer: fine) {
-      min-height: 34px;
+      min-height: 31px;
       padding-block: 4px;
     }
   }

@@ -56,6 +56,8 @@ import { auditContext } from './54-audit-context';
 import { sentCaptures } from './55-sent-captures';
 import { promisedTime } from './56-promised-time';
 import { overview } from './58-overview';
+import { memberFiles } from './59-member-files';
+import { weeklyIndexes } from './60-weekly-indexes';
 
 export const migrations = [
   platform,
@@ -116,4 +118,6 @@ export const migrations = [
   sentCaptures,
   promisedTime,
   overview,
+  memberFiles,
+  weeklyIndexes,
 ];

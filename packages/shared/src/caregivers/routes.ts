@@ -29,7 +29,7 @@ const caregiverProfileSchema = caregiverSummarySchema.extend({
 export type CaregiverProfile = z.output<typeof caregiverProfileSchema>;
 export type CaregiverProfileReply = z.input<typeof caregiverProfileSchema>;
 
-const ownProfileSchema = caregiverProfileSchema.extend({
+export const ownProfileSchema = caregiverProfileSchema.extend({
   claims: z.array(fullClaimSchema),
   missingSteps: z.array(z.enum(PROFILE_STEPS)),
   complete: z.boolean(),

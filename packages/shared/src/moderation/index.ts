@@ -1,4 +1,5 @@
 export * from './conversations';
+export * from './member-file';
 export * from './members';
 export * from './reports';
 export * from './support';

@@ -16,6 +16,10 @@ export const CLOSED_SUPPORT_REQUEST_DAYS = 180;
 
 const supportRequestSchema = z.object({
   id: idField,
+  /** An operator wrote first. Their words are the `answer`, and `text` is empty. */
+  letter: z.boolean(),
+  /** The operator's words to which this replies. */
+  inReplyTo: z.string().nullable(),
   text: z.string(),
   /** For a report of an ad, as it stood then. */
   ad: z.object({ id: idField, title: z.string(), link: z.string() }).nullable(),
@@ -40,7 +44,11 @@ export const supportRoutes = {
     summary: 'Write to the operators',
     access: EITHER_SIDE,
     adds: 'message',
-    body: z.object({ text: textField(SUPPORT_TEXT_LIMIT, 'Tell us how we can help') }),
+    body: z.object({
+      text: textField(SUPPORT_TEXT_LIMIT, 'Write your message'),
+      /** A letter, or a request that has been answered. */
+      replyTo: idField.optional(),
+    }),
     response: z.object({ id: idField }),
   }),
   mine: defineRoute({
@@ -75,6 +83,24 @@ export const supportRoutes = {
     access: ['operator'],
     query: pageQuery.extend({ view: z.enum(['open', 'closed']).default('open') }),
     response: pageOf(queuedRequestSchema),
+  }),
+  ofMember: defineRoute({
+    method: 'GET',
+    path: '/operator/members/:id/support-requests',
+    summary: 'What a member and the operators have written to each other, newest first',
+    access: ['operator'],
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(queuedRequestSchema),
+  }),
+  sendLetter: defineRoute({
+    method: 'POST',
+    path: '/operator/members/:id/letters',
+    summary: 'Write to a member, in the app and by mail',
+    access: ['operator'],
+    params: idParams,
+    body: z.object({ text: textField(SUPPORT_TEXT_LIMIT, 'Write your message') }),
+    response: z.object({ id: idField }),
   }),
   close: defineRoute({
     method: 'POST',

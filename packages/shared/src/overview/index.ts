@@ -86,7 +86,13 @@ export const overviewRoutes = {
     path: '/operator/today',
     summary: `How long each of today's lists is, up to ${WATCHLIST_COUNT_LIMIT}`,
     access: ['operator'],
-    response: z.record(z.enum(WATCHLISTS), z.int()),
+    response: z.object({
+      live: z.int(),
+      missed: z.int(),
+      unsecured: z.int(),
+      requests: z.int(),
+      jobs: z.int(),
+    }),
   }),
   sessions: defineRoute({
     method: 'GET',

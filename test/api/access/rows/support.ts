@@ -8,6 +8,8 @@ export default async function rows({ owners: { client } }) {
     'GET /me/support-requests': any(EITHER),
     'GET /operator/support-requests': operators(),
     'POST /operator/support-requests/:id/close': operators(at(request, { answer: 'Yes.' })),
+    'GET /operator/members/:id/support-requests': operators(at(client)),
+    'POST /operator/members/:id/letters': operators(at(client, { text: 'Is all well?' })),
     'GET /support': open(),
     'POST /support': open({ body: {} }),
     'GET /privacy': open(),

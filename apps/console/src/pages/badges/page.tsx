@@ -1,32 +1,8 @@
-import {
-  verificationRoutes,
-  type ClaimStatus,
-  type QueuedClaimReply,
-  type Tone,
-} from '@tendnest/shared';
+import { verificationRoutes } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Button, Empty, Pill, useAddressValue, usePages, type ConsolePage } from '@/kit';
+import { Button, Empty, useAddressValue, usePages, type ConsolePage } from '@/kit';
 import { ClaimsPage } from '../verification/ClaimsPage';
-
-const STATES: Record<ClaimStatus, [Tone, string]> = {
-  submitted: ['warning', 'Pending'],
-  verified: ['success', 'Verified'],
-  rejected: ['error', 'Rejected'],
-  expired: ['neutral', 'Expired'],
-};
-
-function stateOf(claim: QueuedClaimReply): [Tone, string] {
-  if (claim.scanRequest) return ['warning', 'Awaits a scan'];
-  if (claim.status === 'rejected' && claim.takenBack) return ['error', 'Taken back'];
-  if (!claim.needsReview) return STATES[claim.status];
-  if (!claim.referenceAnswer) return ['info', claim.careType ? 'No tags' : 'No type'];
-  return claim.referenceAnswer.confirms ? ['info', 'New answer'] : ['urgent', 'Not confirmed'];
-}
-
-function statePill(claim: QueuedClaimReply): ReactElement {
-  const [tone, words] = stateOf(claim);
-  return <Pill tone={tone}>{words}</Pill>;
-}
+import { statePill } from './statePill';
 
 function Badges(): ReactElement {
   const [caregiverId, setCaregiverId] = useAddressValue('caregiver');

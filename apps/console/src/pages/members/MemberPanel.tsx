@@ -1,9 +1,14 @@
 import { countText, dateText, memberOperatorRoutes, numberText } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
-import { DetailPanel, Facts, Loaded, Section, useRead } from '@/kit';
+import { DetailPanel, Facts, Loaded, Section, Tabs, useAddressValue, useRead } from '@/kit';
+import { Bookings } from './Bookings';
+import { Claims } from './Claims';
 import { ConfirmEmailButton } from './ConfirmEmailButton';
 import { Incidents } from './Incidents';
+import { Messages, WriteButton } from './Messages';
+import { AddNoteButton, Notes } from './Notes';
+import { Profile } from './Profile';
 import { StandingButton, type OperatorMember } from './StandingButton';
 import { ROLE_NAMES, STANDINGS } from './words';
 
@@ -35,6 +40,7 @@ function MemberFacts({ member }: { member: OperatorMember }): ReactElement {
           History: <Link to={`/audit-log?subject=${id}`}>What operators have done</Link>,
         }}
       />
+      {member.standing !== 'deleted' && <Notes memberId={id} />}
       {record && (
         <>
           <Section title="Track record">
@@ -56,23 +62,56 @@ function MemberFacts({ member }: { member: OperatorMember }): ReactElement {
   );
 }
 
+const PARTS = { Account: MemberFacts, Profile, Claims, Bookings, Messages };
+type Part = keyof typeof PARTS;
+
+/** All but the bookings is erased with an account. */
+function partsOf({ standing, role }: OperatorMember): Part[] {
+  if (standing === 'deleted') return ['Account', 'Bookings'];
+  return (Object.keys(PARTS) as Part[]).filter((part) => part !== 'Claims' || role === 'caregiver');
+}
+
+function MemberFile({ member }: { member: OperatorMember }): ReactElement {
+  const [chosen, setPart] = useAddressValue('part');
+  const parts = partsOf(member);
+  const part = parts.find((each) => each === chosen) ?? 'Account';
+  const Shown = PARTS[part];
+  return (
+    <>
+      <div className="row">
+        <Tabs
+          label="Part to show"
+          options={Object.fromEntries(parts.map((each) => [each, each]))}
+          value={part}
+          onChange={setPart}
+        />
+      </div>
+      <Shown member={member} />
+    </>
+  );
+}
+
 export function MemberPanel({ id, onClose }: { id: string; onClose(): void }): ReactElement {
   const reading = useRead(memberOperatorRoutes.read, { params: { id } });
   const { data } = reading;
   return (
     <DetailPanel
       title={data?.displayName ?? 'Member'}
+      wide
       onClose={onClose}
       actions={
-        data && (
+        data &&
+        data.standing !== 'deleted' && (
           <>
+            <WriteButton member={data} />
+            <AddNoteButton member={data} />
             <StandingButton member={data} />
             {data.emailUnconfirmed && <ConfirmEmailButton member={data} />}
           </>
         )
       }
     >
-      <Loaded query={reading}>{(member) => <MemberFacts member={member} />}</Loaded>
+      <Loaded query={reading}>{(member) => <MemberFile member={member} />}</Loaded>
     </DetailPanel>
   );
 }

@@ -17,7 +17,7 @@ import { MemberRecord } from '../members/MemberRecord';
 
 type Request = ItemOf<typeof supportRoutes.queue>;
 
-function Actions({ request: { id, email } }: { request: Request }): ReactElement {
+export function RequestActions({ request: { id, email } }: { request: Request }): ReactElement {
   const [dialog, setDialog] = useState<'answer' | 'close'>();
   const closing = useAction(supportRoutes.close, 'The request is closed');
   const offersMail = useRead(serviceRoutes.deployment, {}).data?.offers.mail;
@@ -40,7 +40,11 @@ function Actions({ request: { id, email } }: { request: Request }): ReactElement
         <FormDialog
           {...shared}
           title="Answer and close"
-          hint={email ? `It is mailed to ${email}.` : 'The member gets it as a notification.'}
+          hint={
+            email
+              ? `It is mailed to ${email}.`
+              : 'The member gets it in the app, and at their confirmed email.'
+          }
           defaults={{ answer: '' }}
           submitLabel="Send answer"
         >
@@ -68,12 +72,12 @@ export function RequestPanel({
   request: Request;
   onClose(): void;
 }): ReactElement {
-  const { member, email, ad, text, answer, createdAt, closedAt } = request;
+  const { member, email, ad, inReplyTo, text, answer, createdAt, closedAt } = request;
   return (
     <DetailPanel
       title={ad ? 'Report of an ad' : 'Support request'}
       onClose={onClose}
-      actions={!closedAt && <Actions request={request} />}
+      actions={!closedAt && <RequestActions request={request} />}
     >
       <Facts
         facts={{
@@ -83,11 +87,17 @@ export function RequestPanel({
           'It led to': ad?.link,
         }}
       />
+      {inReplyTo && (
+        <Section title="We wrote">
+          <Quote>{inReplyTo}</Quote>
+        </Section>
+      )}
       <Section title="Their message">
         <Quote>{text}</Quote>
         {email && (
           <p className="caption">
-            Sent without signing in. Anyone can type this address, so it proves nothing.
+            Sent without signing in. Anyone can type this address, so it proves nothing.{' '}
+            <Link to={`/members?q=${encodeURIComponent(email)}`}>Find the member who has it</Link>
           </p>
         )}
       </Section>

@@ -1,7 +1,21 @@
 import { relativeTimeText, supportRoutes } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Empty, Page, PagedTable, Tabs, useAddressValue, usePages, type ConsolePage } from '@/kit';
+import {
+  Empty,
+  Page,
+  PagedTable,
+  Tabs,
+  useAddressValue,
+  usePages,
+  type ConsolePage,
+  type ItemOf,
+} from '@/kit';
 import { RequestPanel } from './RequestPanel';
+
+function topicOf({ ad, inReplyTo }: ItemOf<typeof supportRoutes.queue>): string {
+  if (ad) return `Ad: ${ad.title}`;
+  return inReplyTo ? 'Reply to us' : 'Help';
+}
 
 function Support(): ReactElement {
   const [id, setId] = useAddressValue('id');
@@ -27,7 +41,7 @@ function Support(): ReactElement {
         list={list}
         columns={[
           { title: 'From', cell: ({ member, email }) => member?.displayName ?? email },
-          { title: 'About', cell: ({ ad }) => (ad ? `Ad: ${ad.title}` : 'Help') },
+          { title: 'About', cell: topicOf },
           { title: 'Sent', cell: ({ createdAt }) => relativeTimeText(createdAt) },
         ]}
         isSelected={(request) => request.id === id}

@@ -33,9 +33,9 @@ function twoLines(first: string, second: string): ReactElement {
   );
 }
 
-function stateText({ status, start, checkInAt, closedAt }: Session): string {
+function stateText({ status, checkInAt, closedAt }: Session): string {
   if (checkInAt) return `Checked in ${relativeTimeText(checkInAt)}`;
-  if (status === 'scheduled') return `Due ${relativeTimeText(start)}`;
+  if (status === 'scheduled') return 'No hold yet';
   if (status === 'cancelled') return 'Cancelled';
   return closedAt ? 'Ended with no check-in' : 'Can still check in';
 }

@@ -1,11 +1,11 @@
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(104px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(112px, 1fr));
   gap: 8px;
   button {
     display: flex;
     flex-direction: column;
-    padding: 12px;
+    padding: 12px 0 12px 12px;
     text-align: start;
   }
   strong {

@@ -1,3 +1,2 @@
 export { CareSheet } from './components/CareSheet';
 export { NeedFields, usualDependantIds } from './components/NeedFields';
-export { dependantsText } from '@tendnest/shared';

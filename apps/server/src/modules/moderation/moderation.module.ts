@@ -17,6 +17,10 @@ import { ReportedContentService } from './reports/reported-content.service';
 import { ReportDecisionsService } from './reports/report-decisions.service';
 import { ReportNoticesService } from './reports/report-notices.service';
 import { MemberActionsService } from './members/member-actions.service';
+import { MemberFileController } from './members/member-file.controller';
+import { MemberFileViews } from './members/member-file.views';
+import { MemberNote } from './members/member-note.entity';
+import { MemberNotesService } from './members/member-notes.service';
 import { MemberViews } from './members/member.views';
 import { MembersController } from './members/members.controller';
 import { ReportViews } from './reports/report.views';
@@ -24,6 +28,7 @@ import { ReportsController } from './reports/reports.controller';
 import { ReportsService } from './reports/reports.service';
 import { ScreeningService } from './reports/screening.service';
 import { HelpPagesController } from './support/help-pages.controller';
+import { LettersService } from './support/letters.service';
 import { SupportRequest } from './support/support-request.entity';
 import { SupportController } from './support/support.controller';
 import { SupportService } from './support/support.service';
@@ -31,7 +36,7 @@ import { SupportViews } from './support/support.views';
 
 @Module({
   imports: [
-    TypeOrmModule.forFeature([Report, StandingReason, SupportRequest]),
+    TypeOrmModule.forFeature([MemberNote, Report, StandingReason, SupportRequest]),
     AccountsModule,
     CaregiversModule,
     ChatModule,
@@ -44,6 +49,7 @@ import { SupportViews } from './support/support.views';
   controllers: [
     ConversationsController,
     HelpPagesController,
+    MemberFileController,
     MembersController,
     ReportsController,
     SupportController,
@@ -55,10 +61,13 @@ import { SupportViews } from './support/support.views';
     ReportDecisionsService,
     ReportNoticesService,
     MemberActionsService,
+    MemberFileViews,
+    MemberNotesService,
     MemberViews,
     ReportsService,
     ReportViews,
     ScreeningService,
+    LettersService,
     SupportService,
     SupportViews,
   ],

@@ -1,7 +1,6 @@
-import { roughDistanceText, type Address, type JobSummary } from '@tendnest/shared';
+import { dependantsText, roughDistanceText, type Address, type JobSummary } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Column, Fact } from '@/components';
-import { dependantsText } from '@/features/family';
 import { useDistanceUnit, useNow } from '@/services';
 import { spanText, whenText } from '../jobWords';
 

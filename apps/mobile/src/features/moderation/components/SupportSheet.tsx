@@ -3,10 +3,15 @@ import type { ReactElement } from 'react';
 import { Sheet, SubmitButton, TextField, toast, useSchemaForm } from '@/components';
 import { useWriteToSupport } from '@/services/api/endpoints/support';
 
-export function SupportSheet({ onClose }: { onClose: () => void }): ReactElement {
+interface Props {
+  replyTo?: string;
+  onClose: () => void;
+}
+
+export function SupportSheet({ replyTo, onClose }: Props): ReactElement {
   const writing = useWriteToSupport();
   const form = useSchemaForm(supportRoutes.write.body, {
-    defaultValues: { text: '' },
+    defaultValues: { text: '', replyTo },
     onSubmit: async (body) => {
       await writing.mutateAsync({ body });
       onClose();
@@ -16,7 +21,7 @@ export function SupportSheet({ onClose }: { onClose: () => void }): ReactElement
   return (
     <Sheet
       visible
-      title="New message"
+      title={replyTo ? 'Reply to Tendnest' : 'New message'}
       form={form}
       onClose={onClose}
       footer={<SubmitButton form={form} label="Send" />}
@@ -24,7 +29,7 @@ export function SupportSheet({ onClose }: { onClose: () => void }): ReactElement
       <TextField
         form={form}
         name="text"
-        label="How can we help?"
+        label={replyTo ? 'Your reply' : 'How can we help?'}
         hint="Never send a password or a card number."
         multiline
         autoFocus

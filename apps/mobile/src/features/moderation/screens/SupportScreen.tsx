@@ -1,46 +1,22 @@
-import { dayText, type OwnSupportRequest } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import { Button, Card, Empty, Notice, PagedList, Pill, Row, Screen, Text } from '@/components';
+import { Button, Empty, PagedList, Screen } from '@/components';
 import { useSupportRequests } from '@/services/api/endpoints/support';
+import { SupportCard } from '../components/SupportCard';
 import { SupportSheet } from '../components/SupportSheet';
 
-function renderRequest({ item }: { item: OwnSupportRequest }): ReactElement {
-  const { ad, text, answer, createdAt, closedAt } = item;
-  return (
-    <Card>
-      <Row justify="space-between" wrap>
-        <Text variant="caption">{dayText(createdAt)}</Text>
-        {answer ? (
-          <Pill label="Answered" tone="success" />
-        ) : (
-          <Pill
-            label={closedAt ? 'Closed' : 'Waiting for us'}
-            tone={closedAt ? 'neutral' : 'warning'}
-          />
-        )}
-      </Row>
-      {ad && <Text variant="strong">About the ad “{ad.title}”</Text>}
-      <Text>{text}</Text>
-      {answer !== '' && (
-        <Notice icon="help-buoy" title="Our answer">
-          {answer}
-        </Notice>
-      )}
-    </Card>
-  );
-}
-
 export function SupportScreen(): ReactElement {
-  const [isWriting, setWriting] = useState(false);
+  const [writing, setWriting] = useState<{ replyTo?: string }>();
   return (
     <Screen
       title="Support"
       scroll={false}
-      footer={<Button label="Write to support" onPress={() => setWriting(true)} />}
+      footer={<Button label="Write to support" onPress={() => setWriting({})} />}
     >
       <PagedList
         query={useSupportRequests()}
-        renderItem={renderRequest}
+        renderItem={({ item }) => (
+          <SupportCard request={item} onReply={() => setWriting({ replyTo: item.id })} />
+        )}
         empty={
           <Empty
             icon="help-buoy-outline"
@@ -49,7 +25,7 @@ export function SupportScreen(): ReactElement {
           />
         }
       />
-      {isWriting && <SupportSheet onClose={() => setWriting(false)} />}
+      {writing && <SupportSheet {...writing} onClose={() => setWriting(undefined)} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { Controller } from '@nestjs/common';
 import { supportRoutes } from '@tendnest/shared';
 import { Handles, Input, type Call, type Reply } from '#platform';
+import { LettersService } from './letters.service';
 import { SupportService } from './support.service';
 import { SupportViews } from './support.views';
 
@@ -10,12 +11,13 @@ type Routes = typeof supportRoutes;
 export class SupportController {
   constructor(
     private readonly support: SupportService,
+    private readonly letters: LettersService,
     private readonly views: SupportViews
   ) {}
 
   @Handles(supportRoutes.write)
   write(@Input() { caller, body }: Call<Routes['write']>): Reply<Routes['write']> {
-    return this.support.write({ memberId: caller.id }, body.text, caller.id);
+    return this.support.write({ memberId: caller.id }, body.text, caller.id, body.replyTo);
   }
 
   @Handles(supportRoutes.mine)
@@ -26,6 +28,18 @@ export class SupportController {
   @Handles(supportRoutes.queue)
   queue(@Input() { query }: Call<Routes['queue']>): Reply<Routes['queue']> {
     return this.views.queue(query);
+  }
+
+  @Handles(supportRoutes.ofMember)
+  ofMember(@Input() { params, query }: Call<Routes['ofMember']>): Reply<Routes['ofMember']> {
+    return this.views.of(params.id, query);
+  }
+
+  @Handles(supportRoutes.sendLetter)
+  sendLetter(
+    @Input() { caller, params, body }: Call<Routes['sendLetter']>
+  ): Reply<Routes['sendLetter']> {
+    return this.letters.send(caller.id, params.id, body.text);
   }
 
   @Handles(supportRoutes.close)

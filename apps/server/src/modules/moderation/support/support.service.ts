@@ -1,8 +1,8 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { CLOSED_SUPPORT_REQUEST_DAYS, DAY_MS, HOUR_MS, shifted } from '@tendnest/shared';
-import { IsNull, LessThan, Repository } from 'typeorm';
-import { accountAnonymising, accountErased } from '#modules/accounts';
+import { IsNull, LessThan, Not, Repository } from 'typeorm';
+import { accountAnonymising, accountErased, User } from '#modules/accounts';
 import { Ad } from '#modules/ads';
 import { NotificationsService } from '#modules/notifications';
 import { AuditLogService } from '#modules/operators';
@@ -18,6 +18,7 @@ import {
   type RateLimit,
   type Tx,
 } from '#platform';
+import { supportNotice } from './support-notice';
 import { SupportRequest } from './support-request.entity';
 
 const WRITING: RateLimit = {
@@ -26,6 +27,12 @@ const WRITING: RateLimit = {
   windowMs: DAY_MS,
   reason: 'You can write to support 10 times a day.',
 };
+
+const ANSWERED = {
+  kind: 'support_answered',
+  title: 'Support has answered you',
+  subject: { type: 'support' },
+} as const;
 
 type Writer = { memberId: string } | { email: string };
 
@@ -59,16 +66,29 @@ export class SupportService implements OnModuleInit {
   }
 
   /** `sender` is whose allowance it spends: the member, or else the network address. */
-  async write(writer: Writer, text: string, sender: string): Promise<{ id: string }> {
+  async write(
+    writer: Writer,
+    text: string,
+    sender: string,
+    replyTo?: string
+  ): Promise<{ id: string }> {
     await this.limits.spend(WRITING, sender);
-    return this.database.transaction((tx) => this.open(tx, writer, text));
+    return this.database.transaction(async (tx) => {
+      if (
+        replyTo &&
+        !(await tx.manager.existsBy(SupportRequest, { ...writer, id: replyTo, answer: Not('') }))
+      ) {
+        throw Refusal.notFound('message');
+      }
+      return this.open(tx, writer, text, { replyTo });
+    });
   }
 
   /** An ad has no member as its author, so its report waits here and not among the others. */
   async reportAd(tx: Tx, memberId: string, id: string, text: string): Promise<{ id: string }> {
     const ad = await tx.manager.findOneBy(Ad, { id });
     if (!ad) throw Refusal.notFound('ad');
-    return this.open(tx, { memberId }, text, { id, title: ad.title, link: ad.link });
+    return this.open(tx, { memberId }, text, { ad: { id, title: ad.title, link: ad.link } });
   }
 
   close(operatorId: string, id: string, answer = ''): Promise<void> {
@@ -87,8 +107,11 @@ export class SupportService implements OnModuleInit {
         subjectId: request.memberId ?? id,
         relatedId: id,
       });
-      const words = answer || (request.ad && 'We looked at the ad and closed your report.');
-      if (words) await this.tell(tx, request, words);
+      if (answer) await this.tell(tx, request, answer);
+      else if (request.ad && request.memberId) {
+        const body = 'We looked at the ad and closed your report.';
+        await this.notifications.send(tx, [request.memberId], { ...ANSWERED, body });
+      }
     });
   }
 
@@ -97,10 +120,12 @@ export class SupportService implements OnModuleInit {
     tx: Tx,
     writer: Writer,
     text: string,
-    ad: SupportRequest['ad'] = null
+    { ad = null, replyTo = null }: Partial<Pick<SupportRequest, 'ad' | 'replyTo'>>
   ): Promise<{ id: string }> {
     const alike = await tx.manager.findBy(SupportRequest, { ...writer, text, closedAt: IsNull() });
-    const waiting = alike.find((request) => request.ad?.id === ad?.id);
+    const waiting = alike.find(
+      (request) => request.ad?.id === ad?.id && request.replyTo === replyTo
+    );
     if (waiting) return { id: waiting.id };
     const id = newId();
     await tx.manager.insert(SupportRequest, {
@@ -108,6 +133,7 @@ export class SupportService implements OnModuleInit {
       ...writer,
       text,
       ad,
+      replyTo,
       answer: '',
       createdAt: tx.now,
     });
@@ -122,12 +148,9 @@ export class SupportService implements OnModuleInit {
         { channel: 'mail', recipient: email, subject: 'Your message to Tendnest', text },
       ]);
     } else if (memberId) {
-      await this.notifications.send(tx, [memberId], {
-        kind: 'support_answered',
-        title: 'Support has answered you',
-        body: answer,
-        subject: { type: 'support' },
-      });
+      const member = await tx.manager.findOneByOrFail(User, { id: memberId });
+      const notice = supportNotice(member, { ...ANSWERED, body: answer });
+      await this.notifications.send(tx, [memberId], notice);
     }
   }
 }

@@ -19,7 +19,7 @@ export class SupportViews {
   queue(query: PageQuery & { view: 'open' | 'closed' }): Promise<Page<QueuedSupportRequest>> {
     return query.view === 'open'
       ? this.page(sql`closed_at IS NULL`, OLDEST_FIRST, query)
-      : this.page(sql`closed_at IS NOT NULL`, NEWEST_FIRST, query);
+      : this.page(sql`closed_at IS NOT NULL AND NOT letter`, NEWEST_FIRST, query);
   }
 
   private async page(
@@ -29,7 +29,8 @@ export class SupportViews {
   ): Promise<Page<QueuedSupportRequest>> {
     const last = byId.read(cursor);
     const rows = await this.database.rows<QueuedSupportRequest>(sql`
-      SELECT r.*, (SELECT ${personJson('u')} FROM users u WHERE u.id = r.member_id) AS member
+      SELECT r.*, (SELECT ${personJson('u')} FROM users u WHERE u.id = r.member_id) AS member,
+        (SELECT answer FROM support_requests WHERE id = r.reply_to) AS in_reply_to
       FROM support_requests r WHERE ${chosen} ${last ? sql`AND r.id ${beyond} ${last}` : empty}
       ORDER BY r.id ${order} LIMIT ${limit + 1}`);
     return byId.page(rows, limit, ({ id }) => id);
