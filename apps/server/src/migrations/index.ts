@@ -58,6 +58,7 @@ import { promisedTime } from './56-promised-time';
 import { overview } from './58-overview';
 import { memberFiles } from './59-member-files';
 import { weeklyIndexes } from './60-weekly-indexes';
+import { quickReads } from './62-quick-reads';
 
 export const migrations = [
   platform,
@@ -120,4 +121,5 @@ export const migrations = [
   overview,
   memberFiles,
   weeklyIndexes,
+  quickReads,
 ];

@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { SESSION_MINUTES, type FreeDay } from '@tendnest/shared';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import { Clock, DatabaseService } from '#platform';
 import { busyHours } from './taken-time.sql';
 
 const DAYS_AHEAD = 14;
+/** Written out: for an unknown number of days, PostgreSQL would plan each request afresh. */
+const LAST_DAY = raw(String(DAYS_AHEAD - 1));
 
 /** The instant at which the caregiver's clocks show this minute of the week, on `day`. */
 const instantAt = (minute: Sql): Sql =>
@@ -30,7 +32,7 @@ export class FreeDaysViews {
           WHEN usual.hours && busy.hours THEN 'part' ELSE 'all' END AS free
         FROM caregivers c LEFT JOIN usual_weeks week ON week.caregiver_id = c.id,
           (SELECT ${busyHours({ caregiverId, start: now, end })} AS hours OFFSET 0) busy,
-          generate_series(0, ${DAYS_AHEAD - 1}::int) ahead,
+          generate_series(0, ${LAST_DAY}) ahead,
           LATERAL (SELECT (${now} AT TIME ZONE c.time_zone)::date + ahead AS day) dated,
           LATERAL (SELECT 1440 * date_part('dow', day)::int AS midnight) placed,
           LATERAL (

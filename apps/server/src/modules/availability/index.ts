@@ -1,8 +1,8 @@
 export { AvailabilityModule } from './availability.module';
-export { isBusy, isFree, type ClashReason } from './is-free.sql';
+export { isFree, type ClashReason } from './is-free.sql';
 export { overlap } from './overlap.rules';
 export { lockCalendar, ReservationsService } from './reservations.service';
-export { promisedSessions } from './taken-time.sql';
+export { busyHours, promisedSessions } from './taken-time.sql';
 export { usualWeekChanged } from './availability.events';
 export { FreeDaysViews } from './free-days.views';
 export { UsualWeeksService } from './usual-weeks.service';

@@ -73,7 +73,7 @@ export function clashReason(
 }
 
 /** SQL for "has a session or time off then", which no yes of theirs overrides. */
-export function isBusy(wanted: WantedTime): Sql {
+function isBusy(wanted: WantedTime): Sql {
   return sql`(${isBooked(wanted)} OR ${isAway(wanted)})`;
 }
 

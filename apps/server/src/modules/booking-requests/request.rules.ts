@@ -38,7 +38,7 @@ export function markedTimes(
   from = timetable.startsAt
 ): (Interval & SessionMarks)[] {
   const { sessions } = firstTwelveWeeks(timetable, from);
-  return sessions.map((session) => ({ ...session, ...marks[session.start.toISOString()] }));
+  return sessions.map(({ start, end }) => ({ start, end, ...marks[start.toISOString()] }));
 }
 
 export function wantedTimes(timetable: Timetable, marks: Marks): (Interval & SessionMarks)[] {

@@ -107,12 +107,15 @@ export class OperatorBookingViews {
     return {
       nextCursor,
       items: items.map((session) => ({
-        ...session,
-        ...checksOf(session),
+        id: session.id,
+        status: session.status,
+        cancelReason: session.cancelReason,
+        amount: session.amount,
         start: session.startsAt,
         end: session.endsAt,
         noShow: session.attendance === 'no_show',
         money: money.get(session.id) ?? null,
+        ...checksOf(session),
       })),
     };
   }

@@ -21,8 +21,9 @@ export class CaregiversService {
     private readonly media: MediaService
   ) {}
 
-  find(database: Queryable, id: string): Promise<Caregiver | null> {
-    return database.manager.findOneBy(Caregiver, { id });
+  async find(database: Queryable, id: string): Promise<Caregiver | null> {
+    const [caregiver = null] = await database.entities(Caregiver, { id });
+    return caregiver;
   }
 
   async lock(tx: Tx, id: string): Promise<Caregiver> {

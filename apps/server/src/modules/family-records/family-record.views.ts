@@ -7,7 +7,7 @@ import {
   type FamilyTag,
   type RouteOutput,
 } from '@tendnest/shared';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { notBlocked, personJson } from '#modules/accounts';
 import { Clock, DatabaseService, Refusal, type Caller } from '#platform';
 import { lineOf } from './praise.rules';
@@ -15,6 +15,22 @@ import { lineOf } from './praise.rules';
 const CANCELLATION_COUNTS_MS = 365 * DAY_MS;
 
 type Questions = RouteOutput<typeof familyRecordRoutes.questions>;
+
+/** Counts the few completed sessions of which nothing was kept, by the index `charges_not_kept`. */
+function unpaidSessions(clientId: string): Sql {
+  return sql`(
+    SELECT count(*) FROM charges c
+    WHERE payer_id = ${clientId} AND position = 0 AND due_amount IS NOT NULL
+      AND captured_amount <= refunded_amount
+      AND (SELECT status = 'completed' FROM sessions WHERE id = c.reference))`;
+}
+
+function lateCancellations(clientId: string, now: Date): Sql {
+  return sql`(
+    SELECT count(*) FROM sessions s JOIN charges c ON c.reference = s.id AND c.position = 0
+    WHERE s.client_id = ${clientId} AND s.cancel_reason = 'client' AND c.due_amount > 0
+      AND s.closed_at > ${shifted(now, -CANCELLATION_COUNTS_MS)})`;
+}
 
 @Injectable()
 export class FamilyRecordViews {
@@ -30,20 +46,16 @@ export class FamilyRecordViews {
     >(
       sql`
         SELECT to_char(u.created_at AT TIME ZONE 'UTC', 'YYYY-MM-01') AS member_since,
-          u.email_confirmed, u.phone IS NOT NULL AS phone_confirmed, counted.*,
+          u.email_confirmed, u.phone IS NOT NULL AS phone_confirmed, returning_caregivers,
+          completed - ${unpaidSessions(clientId)} AS sessions_paid,
+          ${lateCancellations(clientId, this.clock.now())} AS late_cancellations,
           (SELECT tags FROM family_praise WHERE client_id = u.id) AS praise
         FROM users u, (
-          SELECT coalesce(sum(paid), 0)::int AS sessions_paid,
-            coalesce(sum(late), 0)::int AS late_cancellations,
-            count(*) FILTER (WHERE completed > 1) AS returning_caregivers
+          SELECT coalesce(sum(count), 0) AS completed,
+            count(*) FILTER (WHERE count > 1) AS returning_caregivers
           FROM (
-            SELECT count(*) FILTER (WHERE s.status = 'completed') AS completed,
-              count(*) FILTER (WHERE s.status = 'completed' AND c.captured_amount > c.refunded_amount) AS paid,
-              count(*) FILTER (WHERE s.cancel_reason = 'client' AND c.due_amount > 0
-                AND s.closed_at > ${shifted(this.clock.now(), -CANCELLATION_COUNTS_MS)}) AS late
-            FROM sessions s JOIN charges c ON c.reference = s.id AND c.position = 0
-            WHERE s.client_id = ${clientId} AND s.closed_at IS NOT NULL
-            GROUP BY s.caregiver_id) by_caregiver
+            SELECT count(*) FROM sessions WHERE client_id = ${clientId} AND status = 'completed'
+            GROUP BY caregiver_id) by_caregiver
         ) counted
         WHERE u.id = ${clientId} AND u.role = 'client' AND u.active AND ${notBlocked(clientId, reader.id)}`,
       { prepared: true }

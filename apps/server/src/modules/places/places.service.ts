@@ -25,7 +25,11 @@ export class PlacesService {
     const home = this.settings.values.PHONE_COUNTRY;
     const gazetteer = await Gazetteer.load();
     const { places, best, isSure } = searchTowns(gazetteer, text, { home, near }, 3 * RESULTS);
-    let streets = await searchStreets(database, gazetteer, text, near, RESULTS);
+    const [asTyped, byPostcode] = await Promise.all([
+      searchStreets(database, gazetteer, text, near, RESULTS),
+      isSure ? [] : searchPostcodes(database, gazetteer, text, home),
+    ]);
+    let streets = asTyped;
     if (streets.length === 0 && isSure && best?.street) {
       // The file may lack the region or postcode, or write them in another way.
       const { street, typedName, town } = best;
@@ -38,7 +42,6 @@ export class PlacesService {
       );
       streets = found.filter((place) => distanceInMetres(place, town) < WIDEST_TOWN_M);
     }
-    const byPostcode = isSure ? [] : await searchPostcodes(database, gazetteer, text, home);
     const towns = [...byPostcode, ...places].filter(
       ({ street }) => street === '' || streets.length === 0
     );

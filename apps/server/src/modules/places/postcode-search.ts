@@ -30,10 +30,13 @@ async function importedPostcodes(
     { start: last, end: last + 1 },
   ].map((span) => ({ ...span, key: keyOf(pieces.slice(span.start, span.end)) }));
   const search = spans.map(({ key }) => `'${areaWord(key)}'`).join(' | ');
-  const rows = await database.rows<Position & { town: string; postcode: string }>(sql`
+  const rows = await database.rows<Position & { town: string; postcode: string }>(
+    sql`
     SELECT town, postcode, avg(lat) AS lat, avg(lng) AS lng
     FROM ${streetsMatching(search, STREETS_AVERAGED)} s
-    GROUP BY town, postcode, country ORDER BY count(*) DESC, town`);
+    GROUP BY town, postcode, country ORDER BY count(*) DESC, town`,
+    { prepared: true }
+  );
   return rows.flatMap((row) => {
     const span = spans.find(({ key }) => key === keyOf(piecesOf(row.postcode)));
     const name = townOfStreet(gazetteer, row);

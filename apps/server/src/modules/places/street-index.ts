@@ -1,5 +1,5 @@
 import type { Position } from '@tendnest/shared';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import { plainWords } from './spelling';
 import type { Gazetteer } from './towns/gazetteer';
 
@@ -28,7 +28,7 @@ export function streetsMatching(search: string, most: number): Sql {
   // Seeing the LIMIT, the planner would often read the whole table in hope of reaching it early.
   return sql`(
     WITH found AS MATERIALIZED (SELECT * FROM streets WHERE words @@ (SELECT ${search}::tsquery))
-    SELECT * FROM found LIMIT ${most})`;
+    SELECT * FROM found LIMIT ${raw(String(most))})`;
 }
 
 /** Some sources give a district's number as the city. */

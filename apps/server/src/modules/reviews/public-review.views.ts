@@ -108,13 +108,16 @@ export class PublicReviewViews {
     assertMayRead(reader, caregiverId);
     const { stars, careType, sort, cursor, limit } = query;
     const last = position.read(cursor);
-    const rows = await this.database.rows<Row>(sql`
+    const rows = await this.database.rows<Row>(
+      sql`
       ${visibleReviews(reader.id, caregiverId)}
         AND (SELECT active FROM users WHERE id = ${caregiverId})
         ${stars ? sql`AND r.stars = ${stars}` : empty}
         ${careType ? sql`AND r.care_type = ${careType}` : empty}
         ${last ? sql`AND ${ORDERS[sort].after(...last)}` : empty}
-      ORDER BY ${ORDERS[sort].by} LIMIT ${limit + 1}`);
+      ORDER BY ${ORDERS[sort].by} LIMIT ${limit + 1}`,
+      { prepared: true }
+    );
     return position.page(rows.map(signed), limit, (review) => [review.stars, review.id]);
   }
 }

@@ -46,10 +46,10 @@ function poolWith(timeoutMs: number): PoolOptions {
     Client: watchedClientClass(timeoutMs),
     // A connection holds its prepared statements, so none is closed for being idle.
     idleTimeoutMillis: 0,
-    // No query here runs long enough to repay compiling it, or setting up a cache for its joins.
+    // No query here runs long enough to repay compiling it, caching its joins or starting workers.
     onConnect: (client) =>
       client.query(`
-        SET jit = off; SET enable_memoize = off;
+        SET jit = off; SET enable_memoize = off; SET max_parallel_workers_per_gather = 0;
         SET statement_timeout = ${timeoutMs};
         SET lock_timeout = ${Math.ceil(timeoutMs * 0.8)};
         SET idle_in_transaction_session_timeout = ${Math.ceil(timeoutMs * 1.5)}`),

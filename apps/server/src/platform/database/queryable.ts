@@ -1,7 +1,8 @@
 import { camelCase } from 'change-case';
 import type { PoolClient } from 'pg';
-import type { Sql } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import type { EntityManager, QueryRunner } from 'typeorm';
+import { entitiesWhere, type Wanted } from './entities.sql';
 
 interface QueryOptions {
   /** Plans once per connection. Only for hot queries whose text has few variations. */
@@ -55,5 +56,14 @@ export abstract class Queryable {
     const row = await this.row<Row>(query, options);
     if (!row) throw new Error(`No row came from: ${query.text}`);
     return row;
+  }
+
+  /**
+   * As `manager.findBy`, but prepared, for a read that a screen waits for.
+   * `rest` goes on from the conditions, with `AND …` or `ORDER BY …`.
+   */
+  entities<Row>(entity: new () => Row, wanted: Wanted<NoInfer<Row>>, rest = empty): Promise<Row[]> {
+    const metadata = this.manager.dataSource.getMetadata(entity);
+    return this.rows(sql`${entitiesWhere(metadata, wanted)} ${rest}`, { prepared: true });
   }
 }

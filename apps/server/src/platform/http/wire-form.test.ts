@@ -9,6 +9,8 @@ const schema = pageOf(
     id: idField,
     care: z.array(careTypeField),
     paid: z.object({ at: instantField, amount: moneyField, late: z.boolean() }).nullable(),
+    rates: z.partialRecord(careTypeField, moneyField).default({}),
+    tip: moneyField.optional(),
     either: z.union([z.object({ count: z.int() }), z.literal('none')]).optional(),
   })
 );
@@ -27,6 +29,8 @@ const replies = withSecret({
           late: fc.boolean(),
         })
       ),
+      rates: fc.dictionary(fc.constantFrom('nanny', 'pet'), fc.nat()),
+      tip: fc.option(fc.nat(), { nil: undefined }),
       either: fc.oneof(withSecret({ count: fc.nat() }), fc.constantFrom('none', undefined)),
     })
   ),
@@ -40,6 +44,11 @@ test('gives what zod would, with every unnamed field dropped', () => {
     ),
     { seed: 8 }
   );
+});
+
+test('drops the keys of a record that its schema does not name', () => {
+  const rates = z.partialRecord(careTypeField, moneyField);
+  expect(wireForm(rates)({ pet: 1250, secret: 1 })).toEqual({ pet: '12.50' });
 });
 
 test('refuses a missing field, and a row where text was promised', () => {

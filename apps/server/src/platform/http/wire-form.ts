@@ -23,6 +23,19 @@ export function wireForm(schema: z.core.$ZodType, field = 'body'): Convert {
     const inner = wireForm(schema.unwrap(), field);
     return (value) => (value === null ? null : inner(value));
   }
+  if (schema instanceof z.ZodOptional) {
+    const inner = wireForm(schema.unwrap(), field);
+    return (value) => (value === undefined ? undefined : inner(value));
+  }
+  // A default is for whoever reads the reply.
+  if (schema instanceof z.ZodDefault) return wireForm(schema.unwrap(), field);
+  if (schema instanceof z.ZodRecord && schema.keyType instanceof z.ZodEnum) {
+    const [named, item] = [new Set(schema.keyType.options), wireForm(schema.valueType, field)];
+    return (record: Record<string, never>) => {
+      const entries = Object.entries(record).filter(([key]) => named.has(key));
+      return Object.fromEntries(entries.map(([key, value]) => [key, item(value)]));
+    };
+  }
   if (schema instanceof z.ZodArray) {
     const item = wireForm(schema.element, field);
     return (items: never[]) => items.map((one) => item(one));

@@ -12,7 +12,6 @@ import {
   type Person,
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { In, IsNull } from 'typeorm';
 import type { z } from 'zod';
 import { personJson } from '#modules/accounts';
 import { instantAt, Job } from '#modules/jobs';
@@ -87,7 +86,8 @@ export class RangeCancellationsService {
     const otherOf = ({ booking }: Gap): string =>
       member.role === 'client' ? booking.caregiverId : booking.clientId;
     const others = await db.rows<{ person: Person }>(
-      sql`SELECT ${personJson('u')} AS person FROM users u WHERE id = ANY(${gaps.map(otherOf)})`
+      sql`SELECT ${personJson('u')} AS person FROM users u WHERE id = ANY(${gaps.map(otherOf)})`,
+      { prepared: true }
     );
     const people = new Map(others.map(({ person }) => [person.id, person]));
     return {
@@ -140,15 +140,17 @@ export class RangeCancellationsService {
   private async gapsOf(db: Queryable, member: Member, range: DateRange, now: Date): Promise<Gap[]> {
     assertSensible(range, now);
     const { bookingId: id } = range;
-    const bookings = await db.manager.find(Booking, {
-      where: { ...partyTo(member), status: 'confirmed', ...(id && { id }) },
-      order: { caregiverId: 'ASC', id: 'ASC' },
-    });
-    const jobs = await db.manager.findBy(Job, { id: In(bookings.map(({ jobId }) => jobId)) });
-    const unstarted = await db.manager.find(CareSession, {
-      where: { ...partyTo(member), closedAt: IsNull(), status: In(['scheduled', 'missed']) },
-      order: { startsAt: 'ASC' },
-    });
+    const bookings = await db.entities(
+      Booking,
+      { ...partyTo(member), ...(id && { id }) },
+      sql`AND status = 'confirmed' ORDER BY caregiver_id, id`
+    );
+    const jobs = await db.entities(Job, { id: bookings.map(({ jobId }) => jobId) });
+    const unstarted = await db.entities(
+      CareSession,
+      partyTo(member),
+      sql`AND closed_at IS NULL AND status IN ('scheduled', 'missed') ORDER BY starts_at`
+    );
     const gaps: Gap[] = [];
     for (const booking of bookings) {
       const job = jobs.find((each) => each.id === booking.jobId) as Job;

@@ -6,7 +6,7 @@ import {
   type MemberSide,
   type sessionChangeInput,
 } from '@tendnest/shared';
-import { IsNull } from 'typeorm';
+import sql from 'sql-template-tag';
 import type { z } from 'zod';
 import { assertStartsAhead, Job, readInstant } from '#modules/jobs';
 import {
@@ -48,17 +48,18 @@ function assertChangeable(session: CareSession, now: Date): void {
 }
 
 export async function findProposal(db: Queryable, member: Member, id: string): Promise<Proposal> {
-  const proposal = await db.manager.findOneBy(Proposal, { id, ...partyTo(member) });
+  const [proposal] = await db.entities(Proposal, { id, ...partyTo(member) });
   if (!proposal) throw Refusal.notFound('proposal');
   return proposal;
 }
 
 /** The open proposals that cover any of the same sessions, where those are or are to go. */
 export async function replacedBy(db: Queryable, plan: ChangePlan): Promise<Proposal[]> {
-  const open = await db.manager.findBy(Proposal, {
-    bookingId: plan.booking.id,
-    closedAt: IsNull(),
-  });
+  const open = await db.entities(
+    Proposal,
+    { bookingId: plan.booking.id },
+    sql`AND closed_at IS NULL`
+  );
   return open.filter(({ sessionId, scope, sessionStart, startsAt }) =>
     plan.revisions.some(
       ({ session, before, after }) =>

@@ -21,9 +21,12 @@ interface Series {
 
 /** The session that the timetable gave last, wherever it has been moved since. */
 export function lastPlanned(db: Queryable, bookingId: string): Promise<CareSession> {
-  return db.one(sql`
+  return db.one(
+    sql`
     SELECT * FROM sessions WHERE booking_id = ${bookingId}
-    ORDER BY coalesce(moved_from, starts_at) DESC LIMIT 1`);
+    ORDER BY coalesce(moved_from, starts_at) DESC LIMIT 1`,
+    { prepared: true }
+  );
 }
 
 /** The timetable's sessions after `last` and before `before`, as the two sides have since agreed them. */

@@ -15,6 +15,7 @@ import { fullClaimJson, fullClaimOf, type ClaimJson } from '../claims/claim.sql'
 
 type Row = Pick<QueuedClaim, 'priority' | 'needsReview' | 'referenceAnswer' | 'caregiver'> & {
   claim: ClaimJson;
+  town: string;
   photoIds: string[];
 };
 
@@ -58,7 +59,7 @@ export class VerificationViews {
     const rows = await this.database.rows<Row>(
       sql`
       SELECT ${fullClaimJson} AS claim, k.priority, k.needs_review, k.reference_answer,
-        ${personJson('u')}::jsonb || jsonb_build_object('town', c.town) AS caregiver,
+        ${personJson('u')} AS caregiver, c.town,
         CASE k.kind WHEN 'identity' THEN c.photo_ids
           WHEN 'cover_photo' THEN ARRAY[c.approved_photo_id] ELSE '{}' END AS photo_ids
       FROM caregiver_claims k
@@ -67,10 +68,15 @@ export class VerificationViews {
       WHERE ${wanted} ORDER BY ${order} LIMIT (SELECT ${limit + 1}::int)`,
       { prepared: true }
     );
-    return rows.map(({ claim, photoIds, ...rest }) => ({
-      ...fullClaimOf(claim),
-      ...rest,
-      photoUrls: photoIds.map((id) => mediaPath(id)),
-    }));
+    return rows.map(
+      ({ claim, priority, needsReview, referenceAnswer, caregiver, town, photoIds }) =>
+        Object.assign(fullClaimOf(claim), {
+          priority,
+          needsReview,
+          referenceAnswer,
+          caregiver: { ...caregiver, town },
+          photoUrls: photoIds.map((id) => mediaPath(id)),
+        })
+    );
   }
 }

@@ -1,6 +1,7 @@
 import {
+  amountForMinutes,
   minutesOf,
-  priceOf,
+  splitFee,
   totalOf,
   usualWeekOf,
   type Interval,
@@ -18,10 +19,10 @@ export type QuotedTime = Interval & { amount?: number; leftOut?: boolean };
 export function quoteOf(job: PricedTimetable, times: QuotedTime[], continues: boolean): Quote {
   const sessions = times
     .filter(({ leftOut }) => !leftOut)
-    .map(({ amount, ...time }) => ({
-      ...time,
-      ...(amount === undefined ? priceOf(job.rate, [minutesOf(time)]) : totalOf([{ amount }])),
-    }));
+    .map((time) => {
+      const { start, end, amount = amountForMinutes(job.rate, minutesOf(time)) } = time;
+      return { start, end, amount, ...splitFee(amount) };
+    });
   const { amount, caregiverAmount } = totalOf(sessions);
   const week = usualWeekOf(sessions);
   return {

@@ -1,17 +1,16 @@
 import { Injectable } from '@nestjs/common';
-import { InjectRepository } from '@nestjs/typeorm';
 import {
   idField,
   type applicationRoutes,
+  type Interval,
   type jobRoutes,
   type PageQuery,
   type RouteInput,
   type RouteOutput,
 } from '@tendnest/shared';
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { Repository } from 'typeorm';
 import { notBlocked, personJson } from '#modules/accounts';
-import { isBusy } from '#modules/availability';
+import { busyHours } from '#modules/availability';
 import { summaryJson } from '#modules/caregivers';
 import { dependantListAt } from '#modules/families';
 import { addressJson } from '#modules/places';
@@ -35,18 +34,22 @@ const ownJobAt = (now: Date): Sql => sql`${jobSummaryAt(now)},
     WHERE a.job_id = j.id AND a.status = 'accepted' AND j.status = 'filled') AS hire,
   coalesce((SELECT rate FROM applications WHERE job_id = j.id AND status = 'accepted'), j.rate) AS rate`;
 
-const APPLICANT_IS_BUSY = isBusy({
-  caregiverId: sql`c.id`,
-  timeZone: sql`c.time_zone`,
-  start: sql`wanted.starts_at`,
-  end: sql`wanted.ends_at`,
-});
+/** For how many of these sessions, which are in order, caregiver `c` has no other plans. */
+function freeSessions(wanted: Interval[]): Sql {
+  const [first, last] = [wanted.at(0), wanted.at(-1)];
+  if (!first || !last) return sql`NULL`;
+  const hours = busyHours({ caregiverId: sql`c.id`, start: first.start, end: last.end });
+  return sql`(
+    SELECT count(*) FILTER (WHERE NOT hours && tstzrange(starts_at, ends_at))
+    FROM (SELECT ${hours} AS hours OFFSET 0) calendar, unnest(
+      ${wanted.map(({ start }) => start)}::timestamptz[],
+      ${wanted.map(({ end }) => end)}::timestamptz[]) wanted (starts_at, ends_at))`;
+}
 
 /** Jobs and applicants as the client who posted them sees them. */
 @Injectable()
 export class ClientJobViews {
   constructor(
-    @InjectRepository(Job) private readonly jobRepository: Repository<Job>,
     private readonly database: DatabaseService,
     private readonly clock: Clock
   ) {}
@@ -101,17 +104,14 @@ export class ClientJobViews {
     id: string,
     { cursor, limit }: PageQuery
   ): Reply<typeof applicationRoutes.applicants> {
-    const job = await this.jobRepository.findOneBy({ id, clientId });
+    const [job] = await this.database.entities(Job, { id, clientId });
     if (!job) throw Refusal.notFound('job');
     const wanted = job.status === 'open' ? firstTwelveWeeks(job, this.clock.now()).sessions : [];
     const after = byId.read(cursor);
     const rows = await this.database.rows<Applicant>(
       sql`SELECT a.*, ${summaryJson} AS caregiver,
           metres_between(c.lat, c.lng, ${job.areaLat}, ${job.areaLng}) AS distance_m,
-          (SELECT sum((NOT ${APPLICANT_IS_BUSY})::int) FROM unnest(
-            ${wanted.map(({ start }) => start)}::timestamptz[],
-            ${wanted.map(({ end }) => end)}::timestamptz[]
-          ) wanted (starts_at, ends_at)) AS free_sessions
+          ${freeSessions(wanted)} AS free_sessions
         FROM applications a
         JOIN caregivers c ON c.id = a.caregiver_id
         JOIN users u ON u.id = c.id

@@ -33,6 +33,9 @@ const OTHER = sql`3`;
 const METRES_TO_JOB = sql`metres_between(me.lat, me.lng, j.area_lat, j.area_lng)`;
 const MY_APPLICATION = sql`(SELECT status FROM applications WHERE job_id = j.id AND caregiver_id = me.id)`;
 
+const myJobs = (status: Sql): Sql =>
+  sql`ARRAY(SELECT job_id FROM applications WHERE caregiver_id = c.id AND status = ${status})`;
+
 function openToMe(tier: Sql): Sql {
   return sql`me.after_tier <= ${tier}
     AND j.id < CASE WHEN me.after_tier = ${tier} THEN me.after_id ELSE ${raw(`'${MAX}'`)} END
@@ -59,10 +62,7 @@ const LISTED_JOBS = sql`
   UNION ALL
   SELECT ${INVITED}, j.id FROM jobs j WHERE j.id = ANY(me.invited_to) AND ${openToMe(INVITED)}
   UNION ALL
-  ${nearMe(
-    OTHER,
-    sql`NOT j.urgent AND coalesce(${MY_APPLICATION} NOT IN ('invited', 'declined'), true)`
-  )}
+  ${nearMe(OTHER, sql`NOT j.urgent AND j.id <> ALL(me.invited_to) AND j.id <> ALL(me.declined)`)}
   ORDER BY tier, id DESC LIMIT me.size`;
 
 @Injectable()
@@ -83,8 +83,7 @@ export class JobsFeedService {
             CASE WHEN NOT c.complete THEN 'profile'
               WHEN NOT EXISTS (SELECT FROM usual_weeks WHERE caregiver_id = c.id) THEN 'availability'
             END AS missing,
-            ARRAY(SELECT job_id FROM applications WHERE caregiver_id = c.id AND status = 'invited')
-              AS invited_to,
+            ${myJobs(sql`'invited'`)} AS invited_to, ${myJobs(sql`'declined'`)} AS declined,
             ${blockedWith(sql`c.id`)} AS blocked, ${this.clock.now()}::timestamptz AS now,
             ${afterTier}::int AS after_tier, ${afterId}::uuid AS after_id, ${limit + 1}::int AS size
           FROM caregivers c WHERE c.id = ${caregiverId} OFFSET 0) me

@@ -38,21 +38,38 @@ export function blockedWith(memberId: Sql): Sql {
     UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${memberId})`;
 }
 
+type Limits = Record<'care' | 'maxMetres' | 'minRate' | 'maxRate' | 'starTenths', number> & {
+  traits: string;
+};
+
+/** The filters that an entry alone answers, in the units that it stores. */
+export function limitsOf(filters: SearchFilters): Limits {
+  const { careType, language, proven = [], maxKm = FURTHEST_SEARCH_KM } = filters;
+  const traits = [careType, language, ...proven, ...FLAG_TRAITS.filter((flag) => filters[flag])];
+  return {
+    care: careType ? TRAIT_BITS[careType] : ANY_CARE,
+    traits: maskOf(traits.filter((trait) => trait !== undefined)),
+    maxMetres: maxKm * 1000,
+    minRate: filters.minRate ?? 0,
+    maxRate: filters.maxRate ?? HIGHEST_INT,
+    starTenths: Math.round(10 * (filters.minRating ?? 0)),
+  };
+}
+
 /** `seeker` selects at least `user_id` and a snapped `lat` and `lng`. */
 export function askRow(seeker: Sql, filters: SearchFilters): Sql {
-  const { careType, language, start, durationMin = 0, maxKm = FURTHEST_SEARCH_KM } = filters;
-  const { q, proven = [], weekdays } = filters;
-  const traits = [careType, language, ...proven, ...FLAG_TRAITS.filter((flag) => filters[flag])];
+  const { q, weekdays, start, durationMin = 0 } = filters;
+  const { care, traits, maxMetres, minRate, maxRate, starTenths } = limitsOf(filters);
   return sql`
     SELECT seeker.*, chosen.*, ${DERIVED_COLUMNS} ${timingOf(filters).columns}
       ${q ? sql`, ${wordsWanted(q)} AS words` : empty}
     FROM (${seeker}) seeker, (SELECT
-      ${careType ? TRAIT_BITS[careType] : ANY_CARE}::smallint AS care,
-      ${maskOf(traits.filter((trait) => trait !== undefined))}::bigint AS traits,
-      ${maxKm * 1000}::int AS max_metres,
-      ${filters.minRate ?? 0}::int AS min_rate,
-      ${filters.maxRate ?? HIGHEST_INT}::int AS max_rate,
-      ${Math.round(10 * (filters.minRating ?? 0))}::smallint AS star_tenths,
+      ${care}::smallint AS care,
+      ${traits}::bigint AS traits,
+      ${maxMetres}::int AS max_metres,
+      ${minRate}::int AS min_rate,
+      ${maxRate}::int AS max_rate,
+      ${starTenths}::smallint AS star_tenths,
       ${weekdays}::int[] AS weekdays,
       ${start}::timestamptz AS starts_at,
       ${start && shifted(start, durationMin * MINUTE_MS)}::timestamptz AS ends_at) chosen`;
@@ -70,11 +87,16 @@ export const VIA = {
   position: sql`e.merit >= 0`,
 };
 
+/** Whether entry `e` suits the seeker in `ask`, and keeps to the limits in the row named. */
+export function keepsTo(limits: Sql): Sql {
+  return sql`
+    e.area = ask.area AND e.care = ${limits}.care
+    AND e.traits & ${limits}.traits = ${limits}.traits
+    AND e.hourly_rate BETWEEN ${limits}.min_rate AND ${limits}.max_rate
+    AND e.star_tenths >= ${limits}.star_tenths
+    AND ${NEARNESS} > greatest(e.reach, ${limits}.reach)
+    AND e.caregiver_id <> ALL(ask.blocked)`;
+}
+
 /** Whether entry `e` passes every filter in `ask` but its time and words. */
-export const MATCHES = sql`
-  e.area = ask.area AND e.care = ask.care
-  AND e.traits & ask.traits = ask.traits
-  AND e.hourly_rate BETWEEN ask.min_rate AND ask.max_rate
-  AND e.star_tenths >= ask.star_tenths
-  AND ${NEARNESS} > greatest(e.reach, ask.reach)
-  AND e.caregiver_id <> ALL(ask.blocked)`;
+export const MATCHES = keepsTo(sql`ask`);

@@ -5,11 +5,16 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 
 const RADIUS = raw(`${EARTH_RADIUS_M}::float8`);
 
-/** Selects x, y and z, and as `reach` the `NEARNESS` of a point just beyond the radius. */
+/** The `NEARNESS` of a point just beyond this radius. */
+export function reachOf(metres: Sql): Sql {
+  return sql`cos((${metres} + 0.5::float8) / ${RADIUS})`;
+}
+
+/** Selects x, y, z and `reach`. */
 export function circleColumns(lat: Sql, lng: Sql, metres: Sql): Sql {
   return sql`
     cosd(${lat}) * cosd(${lng}) AS x, cosd(${lat}) * sind(${lng}) AS y, sind(${lat}) AS z,
-    cos((${metres} + 0.5::float8) / ${RADIUS}) AS reach`;
+    ${reachOf(metres)} AS reach`;
 }
 
 /** Bands run east to west, about 2 km wide. */

@@ -6,11 +6,10 @@ import {
   type SearchFilters,
   type searchRoutes,
 } from '@tendnest/shared';
-import sql from 'sql-template-tag';
 import { Clock, DatabaseService, type Reply } from '#platform';
 import { setupNeeded } from './cards.sql';
 import { familyOf } from './criteria.sql';
-import { ranking } from './ranking.sql';
+import { countsOf, type WantedCount } from './near-misses.sql';
 
 const FIELDS_OF_FILTER = Object.entries({
   careType: ['careType'],
@@ -52,37 +51,35 @@ export class NearMissesService {
 
   async count(clientId: string, filters: SearchFilters): Reply<typeof searchRoutes.nearMisses> {
     const { lat, lng } = filters;
-    // The app asks only when nobody was found, so this first count has nothing to count.
-    const [found, unfiltered] = await Promise.all([
-      this.countFound(clientId, filters, 2 ** 30),
-      this.countFound(clientId, { lat, lng }, MOST_MISSES_COUNTED),
+    const looser = loosenings(filters);
+    const upTo = (most: number): WantedCount[] =>
+      looser.map(({ rest }) => ({ filters: rest, most }));
+    const [found = 0, unfiltered = 0, ...first] = await this.counts(clientId, filters, [
+      { filters, most: 2 ** 30 },
+      { filters: { lat, lng }, most: MOST_MISSES_COUNTED },
+      ...upTo(MOST_MISSES_COUNTED),
     ]);
-    const counts = await Promise.all(
-      loosenings(filters).map(async ({ filter, rest }) => ({
-        filter,
-        count: (await this.countFound(clientId, rest, found + MOST_MISSES_COUNTED)) - found,
-      }))
-    );
-    const items = counts
+    // The app asks only when nobody was found, and then the first counts have gone far enough.
+    const counts =
+      found === 0 ? first : await this.counts(clientId, filters, upTo(found + MOST_MISSES_COUNTED));
+    const items = looser
+      .map(({ filter }, index) => ({ filter, count: (counts[index] ?? 0) - found }))
       .filter(({ count }) => count > 0)
       .sort((a, b) => b.count - a.count || a.filter.localeCompare(b.filter));
     return { items, unfiltered };
   }
 
-  private async countFound(
+  private async counts(
     clientId: string,
     filters: SearchFilters,
-    most: number
-  ): Promise<number> {
-    const family = familyOf(clientId, this.clock.now(), filters);
-    // By distance, nobody beyond the limit is read.
-    const sort = filters.maxKm ? 'distance' : 'rate';
-    const { ask, ranked } = ranking(family, filters, { sort, size: most });
-    const row = await this.database.row<{ count: number }>(
-      sql`SELECT (SELECT count(*) FROM (${ranked}) found) AS count FROM ${ask}`,
+    wanted: WantedCount[]
+  ): Promise<number[]> {
+    if (wanted.length === 0) return [];
+    const row = await this.database.row<{ counts: number[] }>(
+      countsOf(familyOf(clientId, this.clock.now(), filters), filters, wanted),
       { prepared: true }
     );
     if (!row) throw setupNeeded();
-    return row.count;
+    return row.counts;
   }
 }

@@ -17,6 +17,9 @@ export function wordsWanted(typed: string): Sql {
     FROM unnest(to_tsvector('simple', ${plain(typed)})))`;
 }
 
+/** Selects the caregivers who serve the area in `ask` and have its words. */
+export const WITH_WORDS = sql`
+  SELECT caregiver_id FROM search_words WHERE words @@ ask.words AND areas @> ARRAY[ask.area]`;
+
 /** IS TRUE has the matches looked up once and hashed; a join would probe for each entry. */
-export const HAS_WORDS = sql`(e.caregiver_id IN (
-  SELECT caregiver_id FROM search_words WHERE words @@ ask.words AND areas @> ARRAY[ask.area])) IS TRUE`;
+export const HAS_WORDS = sql`(e.caregiver_id IN (${WITH_WORDS})) IS TRUE`;

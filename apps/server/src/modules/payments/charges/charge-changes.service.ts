@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { HOLD_AHEAD_MS, type PaymentOutcome } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { In, IsNull, type FindOptionsWhere } from 'typeorm';
 import type { Queryable, Tx } from '#platform';
 import { cardOfOrder } from '../cards/choose-card';
 import { PaymentNoticesService } from '../payment-notices.service';
@@ -19,14 +18,17 @@ export type ChargeChange = Pick<Charge, 'reference' | 'items' | 'amount' | 'star
 
 type ChargeWithHolds = Charge & { holds: Hold[] };
 
-function withHolds(db: Queryable, where: FindOptionsWhere<Charge>): Promise<ChargeWithHolds[]> {
-  return db.manager
-    .createQueryBuilder(Charge, 'charge')
-    .leftJoinAndMapMany('charge.holds', Hold, 'hold', 'hold.chargeId = charge.id')
-    .where({ ...where, position: 0, dueAmount: IsNull() })
-    .orderBy('charge.startsAt')
-    .addOrderBy('hold.position')
-    .getMany() as Promise<ChargeWithHolds[]>;
+async function withHolds(
+  db: Queryable,
+  wanted: { reference: string[] } | { changeId: string }
+): Promise<ChargeWithHolds[]> {
+  const undecided = sql`AND position = 0 AND due_amount IS NULL`;
+  const charges = await db.entities(Charge, wanted, sql`${undecided} ORDER BY starts_at`);
+  const chargeId = charges.map(({ id }) => id);
+  const holds = await db.entities(Hold, { chargeId }, sql`ORDER BY position`);
+  return charges.map((charge) =>
+    Object.assign(charge, { holds: holds.filter(({ chargeId }) => chargeId === charge.id) })
+  );
 }
 
 async function pairedWithCharges(
@@ -34,7 +36,7 @@ async function pairedWithCharges(
   changes: ChargeChange[]
 ): Promise<{ charge: ChargeWithHolds; change: ChargeChange }[]> {
   const byReference = new Map(changes.map((change) => [change.reference, change]));
-  const charges = await withHolds(db, { reference: In([...byReference.keys()]) });
+  const charges = await withHolds(db, { reference: [...byReference.keys()] });
   return charges.map((charge) => ({
     charge,
     change: byReference.get(charge.reference) as ChargeChange,

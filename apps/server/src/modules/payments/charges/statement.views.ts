@@ -38,13 +38,13 @@ export async function readStatements(
     const [charge] = charges;
     const state = stateOf(...charges);
     return {
-      ...state,
       fee: state.account.fee,
       caregiverAmount: state.account.caregiverAmount,
       reference: charge.reference,
       number: receiptNumber(charge),
       timeline: timelineOf(charges),
       charges: charges.map((each) => ({ position: each.position, ...stateOf(each) })),
+      ...state,
     };
   });
 }

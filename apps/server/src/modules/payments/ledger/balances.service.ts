@@ -1,15 +1,19 @@
 import { Injectable } from '@nestjs/common';
 import type { LedgerAccount, PayoutStatus } from '@tendnest/shared';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { join, type Sql } from 'sql-template-tag';
 import type { Queryable } from '#platform';
 import { shareToCollect } from '../session-account/price.rules';
 import { likeChargesJson, type LikeCharges } from '../session-account/session-account.sql';
 
 /** SQL for a member's credits less their debits in these accounts. */
 export function creditBalance(memberId: string | Sql, ...accounts: LedgerAccount[]): Sql {
-  return sql`(
-    SELECT coalesce(-sum(amount), 0) FROM ledger_lines
-    WHERE member_id = ${memberId} AND account = ANY(${accounts}))`;
+  // One at a time: for a list of accounts, the index would be read through all the member's lines.
+  const balances = accounts.map(
+    (account) => sql`(
+      SELECT coalesce(-sum(amount), 0) FROM ledger_lines
+      WHERE member_id = ${memberId} AND account = ${account})`
+  );
+  return join(balances, ' + ', '(', ')');
 }
 
 /** SQL for a payee's charges that are due and not yet captured. */
@@ -37,14 +41,15 @@ export class BalancesService {
         greatest(0, ${creditBalance(memberId, 'pending', 'frozen', 'available', 'sending')}) AS owed_to_member,
         -${creditBalance(memberId, 'debts')} AS owed_by_member,
         coalesce((SELECT status FROM payout_accounts WHERE id = ${memberId}), 'none') AS payout_status,
-        EXISTS (
-          SELECT FROM charges WHERE payer_id = ${memberId} AND (
+        (
+          SELECT id FROM charges WHERE payer_id = ${memberId} AND (
             due_amount NOT BETWEEN captured_amount - refunded_amount AND captured_amount
             OR disputed OR chargeback_open
             OR EXISTS (
               SELECT FROM holds
               WHERE charge_id = charges.id AND state IN ('unsent', 'sent', 'challenged', 'held')))
-        ) AS has_open_charge,
+          ORDER BY starts_at DESC LIMIT 1
+        ) IS NOT NULL AS has_open_charge,
         ${uncollectedCharges(memberId)} AS uncollected`,
       { prepared: true }
     );

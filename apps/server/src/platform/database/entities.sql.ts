@@ -1,0 +1,23 @@
+import sql, { join, raw, type Sql } from 'sql-template-tag';
+import type { EntityMetadata } from 'typeorm';
+
+/** For each property named, the value that it must have, or a list of those that it may. */
+export type Wanted<Row> = { [Property in keyof Row]?: Row[Property] | Row[Property][] };
+
+export function entitiesWhere<Row>(
+  { tableName, columns }: EntityMetadata,
+  wanted: Wanted<Row>
+): Sql {
+  const selected = columns.map((column) => `"${column.databaseName}" AS "${column.propertyName}"`);
+  const conditions = Object.entries(wanted).map(([property, value]) => {
+    const column = columns.find(({ propertyName }) => propertyName === property);
+    if (!column) throw new Error(`${tableName} has no column for ${property}`);
+    const [name, type] = [raw(`"${column.databaseName}"`), raw(String(column.type))];
+    // The subquery hides how many there are, so that one plan serves every list.
+    return Array.isArray(value)
+      ? sql`${name} = ANY(ARRAY(SELECT unnest(${value}::${type}[])))`
+      : sql`${name} = ${value}`;
+  });
+  return sql`SELECT ${raw(selected.join())} FROM ${raw(tableName)}
+    WHERE ${join(conditions, ' AND ')}`;
+}
