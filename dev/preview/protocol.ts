@@ -5,12 +5,13 @@ export const PREVIEW_PATH = '/preview/';
 /** Without this entry in its storage, the app takes the keychain for a former install's. */
 export const INSTALLED_MARK = ['tendnest.installed', 'yes'] as const;
 
-/** What the phone starts with, in localStorage under this key. All but links last through a restart. */
+/** What the phone starts with, in localStorage under this key. Its settings last through a restart. */
 export const DEVICE_KEY = 'preview.device';
 export type DeviceSettings = Partial<
   Pick<
     DeviceState,
     | 'online'
+    | 'foreground'
     | 'textScale'
     | 'position'
     | 'locationAccess'

@@ -104,7 +104,8 @@ export class Shoot {
 
   private traceRequests<Window extends Driver>(subject: Subject<Window>): Promise<void> {
     const { prepare, play } = rounds();
-    return this.inWindow(subject, { prepare }, async () => {
+    // In the background the app fetches nothing ahead, which leaves what the screen waits for.
+    return this.inWindow(subject, { prepare, device: { foreground: false } }, async () => {
       const chain = await play();
       if (chain.length === 0) throw new Error('It requested nothing.');
       if (chain.length > MOST_REQUESTS_IN_A_ROW)

@@ -65,8 +65,10 @@ test('under 30 cards stay mounted while scrolling through 1,000 results', async 
 });
 
 test('a tapped profile shows its header before the server has answered', async () => {
-  const phone = await browser.openPhone(client, { screen: 'Browse' });
-  await phone.page.route(`**/caregivers/${model.id}**`, () => {});
+  const phone = await browser.openPhone(client, {
+    screen: 'Browse',
+    prepare: (page) => page.route(new RegExp(`/caregivers/${model.id}`), () => {}),
+  });
   await phone.tap(/^Maya Okafor/);
   await phone.seeNo('Sitter 2');
   await phone.see('Maya Okafor');

@@ -143,11 +143,14 @@ test('a tapped profile shows its header at once, then photos that zoom and a vid
   });
   await postJob(parent, { start: shifted(stack.clock.now(), DAY_MS) });
   await stack.settle();
-  const phone = await browser.openPhone(parent, { screen: 'Browse' });
+  const held = [];
+  const phone = await browser.openPhone(parent, {
+    screen: 'Browse',
+    prepare: (page) =>
+      page.route(`**/caregivers/${noor.id}/overview`, (route) => held.push(route), { times: 1 }),
+  });
   const { page } = phone;
 
-  const held = [];
-  await page.route(`**/caregivers/${noor.id}/overview`, (route) => held.push(route), { times: 1 });
   await phone.tap(/^Noor Aziz/);
   await page.getByRole('heading', { name: 'Noor Aziz' }).waitFor();
   await phone.see('$27/h');

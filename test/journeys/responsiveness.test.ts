@@ -80,6 +80,7 @@ test.each([
     const phone = await browser.openPhone(caregiver, {
       screen: 'Availability',
       context: { reducedMotion },
+      prepare: (page) => page.route('**/notifications', () => {}),
     });
     /** How many different values an element's style takes in its first 30 frames. */
     const stylesOf = (selector) =>
@@ -98,7 +99,6 @@ test.each([
       phone.tap('Add exact hours'),
     ]);
     await phone.tap('Close');
-    await phone.page.route('**/notifications', () => {});
     const [shades] = await Promise.all([
       stylesOf('[aria-label=Loading]'),
       phone.go('Notifications'),

@@ -101,11 +101,11 @@ describe('a sign-in', () => {
     let isCut = true;
     watchRequests(({ path }) => isCut && path === '/auth/refresh' && 'error');
     await stack.advance(HOUR_MS);
-    await phone.go('Chats');
+    await phone.go('Favourites');
     await see("Tendnest can't be reached");
     isCut = false;
     await tap('Try again');
-    await see('No chats yet');
+    await see('No favourites yet');
   });
 
   test('that the server ends returns to Welcome and leaves nothing on the phone', async () => {
@@ -135,8 +135,8 @@ describe('a sign-in', () => {
 test("a request that times out, or meets a proxy's error page, says so and can be tried again", async () => {
   await atHome();
   let tamper = (request) => request.timeout === 15_000 && 'timeout';
-  watchRequests((request) => request.path === '/chats' && tamper(request));
-  await phone.go('Chats');
+  watchRequests((request) => request.path === '/favourites' && tamper(request));
+  await phone.go('Favourites');
   await see('took too long to answer');
 
   tamper = (request) => answer(request, 502, '<h1>Bad Gateway</h1>');
@@ -166,9 +166,10 @@ test('a screen that crashes is reported, and offers a way back', async () => {
   console.error.mockImplementation(() => undefined);
   watchRequests(
     (request) =>
-      request.path === '/chats' && answer(request, 200, '{"items":[{"id":"1"}],"nextCursor":null}')
+      request.path === '/favourites' &&
+      answer(request, 200, '{"items":[{"id":"1"}],"nextCursor":null}')
   );
-  await phone.go('Chats');
+  await phone.go('Favourites');
   await tap('Back to the start');
   await see('Post your first job');
   expect(console.error).toHaveBeenCalledWith(

@@ -11,7 +11,7 @@ import {
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { control, eventually, launchApp, phone, see, seeNo, stack, tap } from '../support/app';
-import { answer, holdRequests, watchRequests } from '../support/app-requests';
+import { answer, fetchedAhead, holdRequests, watchRequests } from '../support/app-requests';
 import { about, hoursAhead } from '../support/bookings';
 
 /** FlashList's test set-up makes every row and list this high. */
@@ -133,6 +133,7 @@ test('a restart asks for nothing twice, and a write only for what it changes', a
   await tap('Browse');
   await eventually(() => expect(paths).toContain(`/chats/${maya.id}/messages`));
   await eventually(() => expect(paths.join()).toContain('/me/calendar'));
+  await fetchedAhead();
   expect(paths).toEqual([...new Set(paths)]);
 
   paths.length = 0;

@@ -2,7 +2,7 @@ import * as cast from '@tendnest/dev/cast';
 import { caregiverRoutes } from '@tendnest/shared';
 import { screen } from '@testing-library/react-native';
 import { eventually, fill, launchApp, see, seeNo, stack, tap } from '../support/app';
-import { watchRequests } from '../support/app-requests';
+import { fetchedAhead, watchRequests } from '../support/app-requests';
 
 const BABY = { name: 'Theo', kind: 'child', ageYears: null, ageMonths: 7, notes: '' };
 const ALL = { careType: 'nanny', identity: true, tag: 'infants', certificate: 'child_cpr' };
@@ -97,9 +97,11 @@ test('someone found near another place is booked for the searched week, and not 
 });
 
 test('a profile opens in two requests, with its checks, references and free days', async () => {
+  const paths = watchRequests();
   await launchApp(parent, { screen: 'Browse' });
   await listIs('Ada', 'Bea', 'Cleo', 'Dee', 'Eve');
-  const paths = watchRequests();
+  await fetchedAhead();
+  paths.length = 0;
   await tap(/^Ada Whole/);
   await see('Ada states 5 years of experience. We have verified 3 years.');
   await see('“A marvel.”');

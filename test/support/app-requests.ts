@@ -1,5 +1,17 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 const { stack, network } = globalThis.outside;
 const Request = network.XMLHttpRequest.prototype;
+
+/** Longer than the app stays quiet before it fetches ahead. */
+const QUIET_MS = 500;
+const underWay = new Set();
+let answers = 0;
+
+/** Waits until the watched app has fetched ahead all that it will. */
+export async function fetchedAhead() {
+  for (let before; underWay.size > 0 || before !== answers; await sleep(QUIET_MS)) before = answers;
+}
 
 /** Lists the paths that the app requests, and lets `tamper` answer some in the server's place. */
 export function watchRequests(tamper = () => false) {
@@ -11,6 +23,8 @@ export function watchRequests(tamper = () => false) {
     open.call(this, method, url);
   });
   jest.spyOn(Request, 'send').mockImplementation(function (body) {
+    underWay.add(this);
+    this.addEventListener('loadend', () => underWay.delete(this) && answers++);
     const outcome = tamper(this, body);
     if (outcome) this.dispatchEvent(new Event(outcome));
     else send.call(this, body);
@@ -40,6 +54,7 @@ export function holdRequests(matches) {
 }
 
 afterEach(() => {
+  underWay.clear();
   Request.open.mockRestore?.();
   Request.send.mockRestore?.();
 });

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { CountBadge, Icon, IconTile, Tappable, Text } from '@/components';
 import { useUnreadMessages } from '@/services/api/endpoints/chat';
 import { themed, TOUCH_TARGET } from '@/theme';
-import type { TabName } from './types';
+import { useLeadsTo } from './links';
+import type { Destination, TabName } from './types';
 
 export interface TabEntry {
   name: TabName | 'PostJob';
@@ -22,6 +23,7 @@ export function TabStrip({
 }: BottomTabBarProps & { entries: TabEntry[] }): ReactElement {
   const styles = useStyles();
   const unreadChats = useUnreadMessages().data?.count ?? 0;
+  useLeadsTo(...entries.map(({ name }): Destination => [name]));
   return (
     <View role="tablist" style={[styles.strip, { paddingBottom: Math.max(insets.bottom, 6) }]}>
       {entries.map(({ name, label, icon, isAction }) => {

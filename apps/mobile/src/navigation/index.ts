@@ -1,3 +1,4 @@
 export { leaveSetup, navigationRef, openTab } from './actions';
-export type { AllScreens, PropsOf, ScreensOf } from './types';
+export { useLeadsTo, useLink, useReadsAhead } from './links';
+export type { Destination, PropsOf, ScreensOf } from './types';
 export { useStack } from './useStack';

@@ -53,6 +53,13 @@ export type AllScreens = { Tabs: { screen: TabName } | undefined } & SignedOutSc
   VisitReportsScreens &
   SettingsScreens;
 
+/** A screen with its params. */
+export type Destination = {
+  [Name in keyof AllScreens]: undefined extends AllScreens[Name]
+    ? [Name, AllScreens[Name]?]
+    : [Name, AllScreens[Name]];
+}[keyof AllScreens];
+
 export type PropsOf<Name extends keyof AllScreens> = NativeStackScreenProps<AllScreens, Name>;
 
 /** A component for each of a feature's screens. */

@@ -1,12 +1,6 @@
 import type { MemberRole, NotificationSubject } from '@tendnest/shared';
 import type { Glyph } from '@/components';
-import type { AllScreens } from '@/navigation';
-
-type Destination = {
-  [Name in keyof AllScreens]: undefined extends AllScreens[Name]
-    ? [Name]
-    : [Name, AllScreens[Name]];
-}[keyof AllScreens];
+import type { Destination } from '@/navigation';
 
 export const subjectIcons: Record<NotificationSubject['type'], Glyph> = {
   job: 'briefcase-outline',

@@ -2,6 +2,7 @@ import { calendarDayOf, DAY_MS, type MemberRole } from '@tendnest/shared';
 import { useEffect } from 'react';
 import { firstDayShown } from '@/features/schedule';
 import { keepSaved, useAccountRead, useMe } from '@/services';
+import type { Reads } from '@/services/api/ahead';
 import { useMyAvailability } from '@/services/api/endpoints/availability';
 import { useMyProfile } from '@/services/api/endpoints/caregivers';
 import { useHistory, useThreads, useUnreadMessages } from '@/services/api/endpoints/chat';
@@ -19,47 +20,38 @@ const MOST_SESSIONS = 10;
 const COMING_MS = 7 * DAY_MS;
 const RECENT_CHATS = 10;
 
-// Each part asks for one thing at a time, which leaves connections free for whatever is tapped.
-
-async function fetchProfile(role: MemberRole): Promise<void> {
-  await useAccountRead.fetchAhead();
-  if (role === 'client') {
-    await useFamily.fetchAhead();
-    await useMyJobs.fetchAhead(CURRENT_JOBS);
-    await useMyJobs.fetchAhead(LAST_JOB);
-  } else {
-    await useMyProfile.fetchAhead();
-    await useMyAvailability.fetchAhead();
-  }
+function profileReads(role: MemberRole): Reads {
+  return role === 'client'
+    ? [useAccountRead.key(), useFamily.key(), useMyJobs.key(CURRENT_JOBS), useMyJobs.key(LAST_JOB)]
+    : [useAccountRead.key(), useMyProfile.key(), useMyAvailability.key()];
 }
 
-async function fetchSchedule(role: MemberRole): Promise<void> {
-  const { items } = await useCareSessions.fetchAhead(UPCOMING);
-  if (role === 'client') await useCareSessions.fetchAhead(NEXT_FEW);
-  await useCalendarDays.fetchAhead({ query: { from: firstDayShown(calendarDayOf(new Date())) } });
-  const coming = items.filter(
+function scheduleReads(role: MemberRole): Reads {
+  const coming = (useCareSessions.known(UPCOMING)?.items ?? []).filter(
     ({ start }, place) => place === 0 || Date.parse(start) < Date.now() + COMING_MS
   );
-  for (const { id } of coming.slice(0, MOST_SESSIONS)) {
-    await useCareSession.fetchAhead({ params: { id } });
-  }
+  return [
+    useCareSessions.key(UPCOMING),
+    role === 'client' && useCareSessions.key(NEXT_FEW),
+    useCalendarDays.key({ query: { from: firstDayShown(calendarDayOf(new Date())) } }),
+    ...coming.slice(0, MOST_SESSIONS).map(({ id }) => useCareSession.key({ params: { id } })),
+  ];
 }
 
-async function fetchChats(): Promise<void> {
-  const { items } = await useThreads.fetchAhead();
-  await useUnreadMessages.fetchAhead();
-  for (const { person } of items.slice(0, RECENT_CHATS)) {
-    await useHistory.fetchAhead({ params: { personId: person.id } });
-  }
+function chatReads(): Reads {
+  const recent = useThreads.known()?.items.slice(0, RECENT_CHATS) ?? [];
+  return [
+    useThreads.key(),
+    useUnreadMessages.key(),
+    ...recent.map(({ person }) => useHistory.key({ params: { personId: person.id } })),
+  ];
 }
 
 /** Keeps on the phone what must be readable without a connection, opened or not. */
 export function useOfflineSet(): void {
   const { role } = useMe();
   useEffect(
-    // A part that fails is tried again at the next tick.
-    () =>
-      keepSaved(() => Promise.allSettled([fetchProfile(role), fetchSchedule(role), fetchChats()])),
+    () => keepSaved(() => [...profileReads(role), ...scheduleReads(role), ...chatReads()]),
     [role]
   );
 }

@@ -1,6 +1,7 @@
 import type { Query } from '@tanstack/react-query';
 import { queryClient, rulesOf } from './cache';
 import type { Change } from './topics';
+import { dropUnshown, isUnshown } from './unshown';
 
 /** One change on the server often sends several events; they share one refresh. */
 const GATHER_MS = 100;
@@ -21,6 +22,7 @@ export async function refresh(query: Query): Promise<void> {
   // An answer on its way may predate the change. A first one is still better than a blank screen.
   if (query.state.data === undefined) await Promise.allSettled([query.promise]);
   else await queryClient.cancelQueries(only);
+  if (isUnshown(query)) return queryClient.removeQueries(only);
   const reading = queryClient.invalidateQueries(only, { cancelRefetch: false });
   for (const listener of listeners) listener(query);
   await reading;
@@ -53,5 +55,6 @@ export function outdateSoon(change: Change): void {
 }
 
 export function refreshScreen(): Promise<void> {
+  dropUnshown();
   return refreshAll(queryClient.getQueryCache().findAll({ type: 'active' }));
 }

@@ -98,5 +98,5 @@ export function readsPages<R extends Route>(
     };
   }
 
-  return Object.assign(usePages, { ask: useList.ask, fetchAhead: useList.fetchAhead });
+  return Object.assign(usePages, { ask: useList.ask, key: useList.key, known: useList.known });
 }

@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   replaceEqualDeep,
   useQuery,
+  type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Page, Route, RouteReply, RouteRequest } from '@tendnest/shared';
@@ -17,8 +18,10 @@ export type Ask<R extends Route> = Partial<RouteRequest<R>>;
 
 export interface Reader<R extends Route, Result> {
   (request?: Ask<R>, settings?: { enabled?: boolean }): Result;
-  /** Readies the answer for a screen that may open. One from the last few minutes will do. */
-  fetchAhead(request?: Ask<R>): Promise<RouteReply<R>>;
+  /** Names the read, for fetching ahead. */
+  key(request?: Ask<R>): QueryKey;
+  /** The answer that the phone holds, unless it has been outdated. */
+  known(request?: Ask<R>): RouteReply<R> | undefined;
   /** Asks the server now, and keeps nothing. */
   ask(request?: Ask<R>): Promise<RouteReply<R>>;
 }
@@ -68,10 +71,12 @@ export function reads<R extends Route>(
     });
   }
 
-  const staleTime = Math.max(FRESH_FOR[fresh], FRESH_FOR.minutes);
   return Object.assign(useRead, {
     ask,
-    fetchAhead: (request?: Ask<R>) =>
-      queryClient.fetchQuery<RouteReply<R>>({ queryKey: keyOf(route, request), staleTime }),
+    key: (request?: Ask<R>) => keyOf(route, request),
+    known(request?: Ask<R>) {
+      const state = queryClient.getQueryState<RouteReply<R>>(keyOf(route, request));
+      return state?.isInvalidated ? undefined : state?.data;
+    },
   });
 }

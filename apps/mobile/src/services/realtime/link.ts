@@ -2,6 +2,8 @@ import type { SocketAnswer } from '@tendnest/shared';
 
 interface LinkListener {
   connected(): void;
+  /** The token had lapsed, so the link renews it and dials again. */
+  redialling(): void;
   heard(name: string, payload: unknown): void;
 }
 

@@ -57,7 +57,7 @@ export async function askOverSocket<Body extends z.ZodType, Response extends z.Z
  */
 export function startRealtime(openLink: OpenLink): () => void {
   const stopDialling = (): void => useConnection.setState({ isDialling: false });
-  const patience = setTimeout(stopDialling, LONGEST_DIAL_MS);
+  let patience = setTimeout(stopDialling, LONGEST_DIAL_MS);
   useConnection.setState({ isDialling: true });
 
   function heard(name: string, payload?: unknown): void {
@@ -72,7 +72,12 @@ export function startRealtime(openLink: OpenLink): () => void {
     heard(CONNECTED);
   }
 
-  link = openLink({ heard, connected });
+  function redialling(): void {
+    clearTimeout(patience);
+    patience = setTimeout(stopDialling, 2 * LONGEST_DIAL_MS);
+  }
+
+  link = openLink({ heard, connected, redialling });
   return () => {
     clearTimeout(patience);
     stopDialling();

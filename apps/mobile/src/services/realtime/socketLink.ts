@@ -7,7 +7,7 @@ import type { OpenLink } from './link';
 
 const RETRY_MS = 5 * SECOND_MS;
 
-export const openSocketLink: OpenLink = ({ connected, heard }) => {
+export const openSocketLink: OpenLink = ({ connected, redialling, heard }) => {
   let token: string | undefined;
   let isClosed = false;
   const socket = io(onServer('/'), {
@@ -28,6 +28,7 @@ export const openSocketLink: OpenLink = ({ connected, heard }) => {
 
   async function reconnectRenewed(): Promise<void> {
     socket.disconnect();
+    redialling();
     const [renewal] = await Promise.allSettled([renewAccess(token)]);
     if (renewal.status === 'fulfilled') followConnection();
   }

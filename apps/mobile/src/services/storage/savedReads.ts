@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 import { version } from '../../../package.json';
 import { rulesOf } from '../api/cache';
+import { isUnshown } from '../api/unshown';
 import { upgradeRead } from './upgradeRead';
 import { onSignOut } from './signIn';
 
@@ -47,13 +49,14 @@ const persister = createAsyncStoragePersister({
 });
 onSignOut(persister.removeClient);
 
+export function isKept(query: Pick<Query, 'queryKey' | 'queryHash' | 'state'>): boolean {
+  return rulesOf(query)?.offline === true && query.state.data !== undefined && !isUnshown(query);
+}
+
 /** Keeps the reads marked `offline` on the phone. */
 export const savedReads: PersistQueryClientProviderProps['persistOptions'] = {
   persister,
   buster: FORMAT,
   maxAge: Infinity,
-  dehydrateOptions: {
-    shouldDehydrateQuery: (query) =>
-      rulesOf(query)?.offline === true && query.state.data !== undefined,
-  },
+  dehydrateOptions: { shouldDehydrateQuery: isKept },
 };

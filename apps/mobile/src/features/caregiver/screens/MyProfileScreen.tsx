@@ -19,7 +19,7 @@ import {
   Text,
   toast,
 } from '@/components';
-import { useStack } from '@/navigation';
+import { useLeadsTo, useLink, useStack } from '@/navigation';
 import { useNow } from '@/services';
 import { useUsualWeek } from '@/services/api/endpoints/availability';
 import { useChangeProfile, useMyProfile } from '@/services/api/endpoints/caregivers';
@@ -37,6 +37,7 @@ function Identity({ profile }: Of): ReactElement {
   const { navigate } = useStack();
   const { fontScale } = useWindowDimensions();
   const lacksHours = useUsualWeek({ params: { id: profile.id } }).data?.slots.length === 0;
+  useLeadsTo(profile.complete && ['CaregiverProfile', { caregiverId: profile.id }]);
   return (
     <Card>
       <Row gap={14} wrap>
@@ -94,7 +95,6 @@ function ClaimsToMend({ profile }: Of): ReactNode {
 }
 
 function Work({ profile: { paused, ratingAvg, ratingCount } }: Of): ReactElement {
-  const { navigate } = useStack();
   const change = useChangeProfile();
   return (
     <RowGroup>
@@ -102,7 +102,7 @@ function Work({ profile: { paused, ratingAvg, ratingCount } }: Of): ReactElement
         icon="calendar-outline"
         title="Availability"
         subtitle="Your usual week and time off"
-        onPress={() => navigate('Availability')}
+        onPress={useLink('Availability')}
       />
       <ItemRow
         icon="star-outline"
@@ -112,7 +112,7 @@ function Work({ profile: { paused, ratingAvg, ratingCount } }: Of): ReactElement
             ? 'No reviews yet'
             : `${numberText(ratingAvg, 1)} from ${countText(ratingCount, 'review')}`
         }
-        onPress={() => navigate('MyReviews')}
+        onPress={useLink('MyReviews')}
       />
       <SwitchRow
         icon="pause-circle-outline"
@@ -127,6 +127,7 @@ function Work({ profile: { paused, ratingAvg, ratingCount } }: Of): ReactElement
 
 export function MyProfileScreen(): ReactElement {
   const { navigate } = useStack();
+  useLeadsTo(['ProfileStep', { step: 'offer' }]);
   return (
     <Screen
       title="Profile"

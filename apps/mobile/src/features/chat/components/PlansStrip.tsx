@@ -1,7 +1,7 @@
 import type { UnderWay } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, Column, Row, Text } from '@/components';
-import { BookSheet, OpenRequest, useOpenRequest } from '@/features/requests';
+import { BookSheet, OpenRequest, useLeadsToBooking, useOpenRequest } from '@/features/requests';
 import { GUTTER, themed } from '@/theme';
 import { UnderWayRow } from './UnderWayRow';
 
@@ -15,6 +15,7 @@ export function PlansStrip({ personId, underWay, canBook }: Props): ReactElement
   const styles = useStyles();
   const request = useOpenRequest(personId);
   const [isBooking, setBooking] = useState(false);
+  useLeadsToBooking(canBook ? [personId] : []);
   if (!request && !underWay && !canBook) return null;
 
   function plan(): ReactElement {

@@ -2,7 +2,7 @@ import { calendarDayOf, nearDayText, timeText, type ThreadSummary } from '@tendn
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Avatar, Card, Column, CountBadge, Row, Text } from '@/components';
-import { useStack } from '@/navigation';
+import { useLink } from '@/navigation';
 import { useNow } from '@/services';
 import { useUnsent, type Unsent } from '../store';
 
@@ -18,7 +18,6 @@ export const ThreadCard = memo(function ThreadCard({
 }: {
   thread: ThreadSummary;
 }): ReactElement {
-  const navigation = useStack();
   const { fontScale } = useWindowDimensions();
   const { person, unread, lastMessageAt } = thread;
   const unsent = useUnsent(({ queue }) =>
@@ -30,7 +29,7 @@ export const ThreadCard = memo(function ThreadCard({
   const when = isToday ? timeText(lastMessageAt) : nearDayText(lastMessageAt, undefined, now);
   const readColour = unread > 0 ? 'text' : 'secondary';
   return (
-    <Card onPress={() => navigation.navigate('Chat', { personId: person.id })}>
+    <Card onPress={useLink('Chat', { personId: person.id })}>
       <Row gap={12}>
         <Avatar person={person} size={48} />
         <Column gap={2} grow>

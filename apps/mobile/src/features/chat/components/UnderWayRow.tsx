@@ -1,7 +1,7 @@
 import { dayAndTimeText, type UnderWay } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { ItemRow } from '@/components';
-import { useStack } from '@/navigation';
+import { useLink, type Destination } from '@/navigation';
 import { useMe, useNow } from '@/services';
 
 const LOOKS = {
@@ -11,21 +11,18 @@ const LOOKS = {
 } as const;
 
 export function UnderWayRow({ kind, id, start, timeZone }: UnderWay): ReactElement {
-  const { navigate } = useStack();
   const isClient = useMe().role === 'client';
   const hasBegun = new Date(start) <= useNow() && kind === 'session';
-
-  function open(): void {
-    if (kind === 'session') navigate('SessionDetail', { sessionId: id });
-    else navigate(isClient ? 'JobDetail' : 'JobOffer', { jobId: id });
-  }
-
+  const destination: Destination =
+    kind === 'session'
+      ? ['SessionDetail', { sessionId: id }]
+      : [isClient ? 'JobDetail' : 'JobOffer', { jobId: id }];
   return (
     <ItemRow
       {...LOOKS[kind]}
       {...(hasBegun && { title: 'Current session' })}
       subtitle={dayAndTimeText(start, timeZone)}
-      onPress={open}
+      onPress={useLink(...destination)}
     />
   );
 }

@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Avatar, Divider, Empty, IconButton, Loaded, Notice, Screen } from '@/components';
 import { FamilyRecordStrip } from '@/features/familyRecord';
 import { SafetyMenu } from '@/features/moderation';
-import type { PropsOf } from '@/navigation';
+import { useLeadsTo, type PropsOf } from '@/navigation';
 import { useMe } from '@/services';
 import { Composer } from '../components/Composer';
 import { PlansStrip } from '../components/PlansStrip';
@@ -30,6 +30,7 @@ export function ThreadScreen({ route: { params }, navigation }: PropsOf<'Chat'>)
   const list = useRef<FlashListRef<Line>>(null);
   const animated = !useReducedMotion();
   const { conversation, awaited } = useConversation(personId);
+  useLeadsTo(isClient && conversation?.canSend && ['CaregiverProfile', { caregiverId: personId }]);
 
   if (!conversation) {
     return (

@@ -2,7 +2,7 @@ import { accountStages, dayText, type SessionEarning, type Tone } from '@tendnes
 import type { ReactElement } from 'react';
 import { CareTypeTile, Divider, Pill, Row, Text } from '@/components';
 import { AccountLines, MoneyCard, useAccountNote } from '@/features/payments';
-import { useStack } from '@/navigation';
+import { useLink } from '@/navigation';
 import { useMoney } from '@/services';
 
 function pillOf({ stage, secured, paidOut, sending, account }: SessionEarning): {
@@ -39,7 +39,6 @@ function payoutText(earning: SessionEarning): string | undefined {
 
 export function EarningLine({ earning }: { earning: SessionEarning }): ReactElement {
   const { reference, account } = earning;
-  const stack = useStack();
   const { money } = useMoney();
   const note = useAccountNote(account);
   const isItemised = account.lines.length > 1;
@@ -55,7 +54,7 @@ export function EarningLine({ earning }: { earning: SessionEarning }): ReactElem
       subtitle={dayText(earning.start, earning.timeZone)}
       amount={money(account.caregiverAmount)}
       pill={<Pill {...pillOf(earning)} />}
-      onPress={() => stack.navigate('SessionDetail', { sessionId: reference })}
+      onPress={useLink('SessionDetail', { sessionId: reference })}
     >
       <Divider />
       {isItemised && <AccountLines account={account} />}

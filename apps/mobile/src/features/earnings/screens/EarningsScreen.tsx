@@ -1,7 +1,8 @@
 import type { PayoutSummary, SessionEarning } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Empty, IconButton, Loaded, PagedList, Screen, Segments } from '@/components';
-import { openTab, useStack } from '@/navigation';
+import { openTab, useReadsAhead, useStack } from '@/navigation';
+import type { Reads } from '@/services/api/ahead';
 import { useEarnings, usePayouts, useSessionEarnings } from '@/services/api/endpoints/earnings';
 import { useTotals } from '@/services/api/endpoints/records';
 import { EarningLine } from '../components/EarningLine';
@@ -17,6 +18,11 @@ const LISTS = [
   { value: 'payouts', label: 'Payouts' },
 ] as const;
 type ListName = (typeof LISTS)[number]['value'];
+
+const readsOfLists = (): Reads => [
+  ...[false, true].map((upcoming) => useSessionEarnings.key({ query: { upcoming } })),
+  usePayouts.key(),
+];
 
 const findWork = { label: 'Find jobs', onPress: () => openTab('JobsFeed') };
 const NOTHING_YET: Record<ListName, ReactElement> = {
@@ -59,6 +65,7 @@ export function EarningsScreen(): ReactElement {
     { enabled: list !== 'payouts' }
   );
   const payouts = usePayouts({}, { enabled: list === 'payouts' });
+  useReadsAhead(readsOfLists);
   return (
     <Screen
       title="Earnings"

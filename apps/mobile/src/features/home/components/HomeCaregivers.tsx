@@ -1,11 +1,10 @@
 import { askedRate, type Regular } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Section, Skeleton } from '@/components';
-import { BookSheet } from '@/features/requests';
-import { openTab, useStack } from '@/navigation';
+import { BookSheet, useLeadsToBooking } from '@/features/requests';
+import { openTab, useLeadsTo, useStack, type Destination } from '@/navigation';
 import { useMoney } from '@/services';
 import { useRegulars } from '@/services/api/endpoints/bookingRequests';
-import { useFamily } from '@/services/api/endpoints/family';
 import { useCaregiverSearch } from '@/services/api/endpoints/matching';
 import { Faces } from './Faces';
 
@@ -13,8 +12,7 @@ const MATCHES_SHOWN = 8;
 
 function Regulars({ caregivers }: { caregivers: Regular[] }): ReactElement {
   const [chosen, setChosen] = useState<Regular>();
-  // The sheet starts from the family, and should not wait for it.
-  useFamily();
+  useLeadsToBooking(caregivers);
   return (
     <Section title="Your caregivers">
       <Faces
@@ -36,16 +34,18 @@ export function HomeCaregivers(): ReactElement | null {
   const regulars = useRegulars();
   const known = regulars.data?.items ?? [];
   const matches = useCaregiverSearch({ query: { sort: 'best' } }, { enabled: known.length === 0 });
+  const best = known.length === 0 ? (matches.data?.items.slice(0, MATCHES_SHOWN) ?? []) : [];
+  useLeadsTo(...best.map(({ id }): Destination => ['CaregiverProfile', { caregiverId: id }]));
   if (known.length > 0) return <Regulars caregivers={known} />;
   if (regulars.isLoading || (!matches.data && matches.isFetching)) return <Skeleton cards={1} />;
-  if (!matches.data?.items.length) return null;
+  if (best.length === 0) return null;
   return (
     <Section
       title="Best matches nearby"
       action={{ label: 'See all', onPress: () => openTab('Browse') }}
     >
       <Faces
-        caregivers={matches.data.items.slice(0, MATCHES_SHOWN)}
+        caregivers={best}
         captionOf={(caregiver) => {
           const { amount, isLowest } = askedRate(caregiver);
           return `${isLowest ? 'From ' : ''}${rate(amount)}`;

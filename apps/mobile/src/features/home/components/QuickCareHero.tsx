@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Button, Column, Hero, Row, Text } from '@/components';
-import { useStack } from '@/navigation';
+import { useLink } from '@/navigation';
 import { haptics } from '@/services';
 
 export function QuickCareHero(): ReactElement {
-  const { navigate } = useStack();
+  const open = useLink('QuickCare');
   return (
     <Hero>
       <Column gap={4}>
@@ -22,7 +22,7 @@ export function QuickCareHero(): ReactElement {
           label="Quick care"
           onPress={() => {
             haptics.tap();
-            navigate('QuickCare');
+            open();
           }}
         />
       </Row>

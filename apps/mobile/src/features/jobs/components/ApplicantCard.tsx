@@ -14,7 +14,7 @@ import {
   toast,
 } from '@/components';
 import { badgesOf, CaregiverRating } from '@/features/browse';
-import { useStack } from '@/navigation';
+import { useLink } from '@/navigation';
 import { useDeclineApplicant } from '@/services/api/endpoints/jobs';
 import type { StatusPillLook } from '../jobWords';
 import { AcceptButton } from './AcceptButton';
@@ -46,7 +46,8 @@ export function ApplicantCard({ applicant, job }: Props): ReactElement {
   const isJobOpen = job.status === 'open';
   const { id, status, note, caregiver } = applicant;
   const { displayName: name } = caregiver;
-  const { navigate } = useStack();
+  const openProfile = useLink('CaregiverProfile', { caregiverId: caregiver.id });
+  const openChat = useLink('Chat', { personId: caregiver.id });
   const refusal = useDeclineApplicant();
   const statusPill = pillOf(applicant, isJobOpen);
   const pills = [statusPill ?? [], badgesOf(caregiver)].flat();
@@ -66,10 +67,7 @@ export function ApplicantCard({ applicant, job }: Props): ReactElement {
     <Card>
       <Row>
         <Column grow>
-          <Tappable
-            accessibilityHint="Opens their profile"
-            onPress={() => navigate('CaregiverProfile', { caregiverId: caregiver.id })}
-          >
+          <Tappable accessibilityHint="Opens their profile" onPress={openProfile}>
             <Row gap={12}>
               <Avatar person={caregiver} size={52} />
               <Column gap={2} grow>
@@ -92,7 +90,7 @@ export function ApplicantCard({ applicant, job }: Props): ReactElement {
           label={`Message ${name}`}
           colour="action"
           fill="actionTint"
-          onPress={() => navigate('Chat', { personId: caregiver.id })}
+          onPress={openChat}
         />
       </Row>
       {status !== 'declined' && status !== 'withdrawn' && (

@@ -1,7 +1,7 @@
 import { centsToDecimal, moneyField, priceOf, visitMinutes } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { Card, Column, Fact, Row } from '@/components';
-import { useStack } from '@/navigation';
+import { useLink, type Destination } from '@/navigation';
 import { useMe, useMoney } from '@/services';
 import { JobFacts, JobTimes, type PlacedJob } from './JobFacts';
 import { JobHeading } from './JobHeading';
@@ -14,7 +14,6 @@ interface Props {
 
 /** A job in a list. It opens the screen that suits the job and its reader. */
 export function JobCard({ job, children }: Props): ReactElement {
-  const { navigate } = useStack();
   const { money } = useMoney();
   const isClient = useMe().role === 'client';
   const screens = isClient
@@ -23,10 +22,11 @@ export function JobCard({ job, children }: Props): ReactElement {
   const visits = job.recurrence?.visits;
   const lengths = visits?.map(visitMinutes) ?? [job.durationMin];
   const { caregiverAmount } = priceOf(moneyField.parse(job.rate), lengths);
-  const open = (): void =>
+  const destination: Destination =
     job.direct && job.status !== 'filled'
-      ? navigate('BookingRequest', { requestId: job.id })
-      : navigate(screens[job.urgent ? 'urgent' : 'posted'], { jobId: job.id });
+      ? ['BookingRequest', { requestId: job.id }]
+      : [screens[job.urgent ? 'urgent' : 'posted'], { jobId: job.id }];
+  const open = useLink(...destination);
   return (
     <Card tone={job.urgent && job.status === 'open' ? 'urgent' : undefined} onPress={open}>
       <JobHeading job={job} />

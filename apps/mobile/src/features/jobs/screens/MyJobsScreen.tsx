@@ -1,7 +1,8 @@
 import type { OwnJob } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Empty, IconButton, PagedList, Screen, Segments } from '@/components';
-import type { PropsOf } from '@/navigation';
+import { useReadsAhead, type PropsOf } from '@/navigation';
+import type { Reads } from '@/services/api/ahead';
 import { useMyJobs } from '@/services/api/endpoints/jobs';
 import { OwnJobCard } from '../components/OwnJobCard';
 
@@ -10,11 +11,15 @@ const VIEWS = [
   { value: 'past', label: 'Past' },
 ] as const;
 
+const readsOfViews = (): Reads =>
+  VIEWS.map(({ value }) => useMyJobs.key({ query: { show: value } }));
+
 const renderJob = ({ item }: { item: OwnJob }): ReactElement => <OwnJobCard job={item} />;
 
 export function MyJobsScreen({ navigation }: PropsOf<'MyJobs'>): ReactElement {
   const [show, setShow] = useState<'current' | 'past'>('current');
   const jobs = useMyJobs({ query: { show } });
+  useReadsAhead(readsOfViews);
   const post = { label: 'Post a job', onPress: (): void => navigation.navigate('PostJob') };
   return (
     <Screen title="My jobs" scroll={false} actions={<IconButton icon="add" {...post} />}>

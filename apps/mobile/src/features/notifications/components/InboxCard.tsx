@@ -2,7 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { relativeTimeText, type notificationRoutes, type RouteReply } from '@tendnest/shared';
 import { memo, type ReactElement } from 'react';
 import { Card, Column, Icon, IconTile, Row, Text } from '@/components';
-import { useStack } from '@/navigation';
+import { useLeadsTo, useStack } from '@/navigation';
 import { useMe, useNow } from '@/services';
 import { useMarkNotificationRead } from '@/services/api/endpoints/notifications';
 import { destinationOf, subjectIcons } from '../subjects';
@@ -15,11 +15,13 @@ export const InboxCard = memo(function InboxCard({ entry }: { entry: InboxEntry 
   const stack = useStack();
   const markRead = useMarkNotificationRead();
   const when = relativeTimeText(createdAt, useNow());
+  const destination = subject && destinationOf(subject, role);
+  useLeadsTo(destination);
 
   function open(): void {
     if (!read) markRead.mutate({ params: { id } });
-    if (!subject) return;
-    const [screen, params] = destinationOf(subject, role);
+    if (!destination) return;
+    const [screen, params] = destination;
     stack.dispatch(StackActions.push(screen, params));
   }
 

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components';
-import { useStack } from '@/navigation';
+import { useLink } from '@/navigation';
 import { useUnreadNotifications } from '@/services/api/endpoints/notifications';
 
 export function NotificationBell(): ReactElement {
-  const stack = useStack();
+  const open = useLink('Notifications');
   const count = useUnreadNotifications().data?.count ?? 0;
   return (
     <IconButton
       icon="notifications-outline"
       label={count > 0 ? `Notifications, ${count} unread` : 'Notifications'}
       count={count}
-      onPress={() => stack.navigate('Notifications')}
+      onPress={open}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components';
-import { useStack } from '@/navigation';
+import { useLeadsTo, useStack } from '@/navigation';
 import { useMoney } from '@/services';
 import { useDebt } from '@/services/api/endpoints/payments';
 
@@ -8,6 +8,7 @@ export function DebtBanner(): ReactElement | null {
   const stack = useStack();
   const { money } = useMoney();
   const { total, reference: sessionId } = useDebt().data ?? {};
+  useLeadsTo(sessionId ? ['Receipt', { sessionId }] : null);
   if (!total || !sessionId) return null;
   return (
     <Notice

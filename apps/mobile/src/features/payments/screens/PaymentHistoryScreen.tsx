@@ -1,7 +1,7 @@
 import { dayText, type PaymentSummary } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { CareTypeTile, Empty, IconButton, PagedList, Screen } from '@/components';
-import { openTab, useStack, type PropsOf } from '@/navigation';
+import { openTab, useLink } from '@/navigation';
 import { useMoney } from '@/services';
 import { usePaymentHistory } from '@/services/api/endpoints/payments';
 import { DebtBanner } from '../components/DebtBanner';
@@ -9,7 +9,6 @@ import { MoneyCard } from '../components/MoneyCard';
 import { PaymentPill } from '../components/PaymentPill';
 
 function PaymentLine({ payment }: { payment: PaymentSummary }): ReactElement {
-  const stack = useStack();
   return (
     <MoneyCard
       tile={<CareTypeTile careType={payment.careType} />}
@@ -17,7 +16,7 @@ function PaymentLine({ payment }: { payment: PaymentSummary }): ReactElement {
       subtitle={dayText(payment.start, payment.timeZone)}
       amount={useMoney().money(payment.total)}
       pill={<PaymentPill payment={payment} />}
-      onPress={() => stack.navigate('Receipt', { sessionId: payment.reference })}
+      onPress={useLink('Receipt', { sessionId: payment.reference })}
     />
   );
 }
@@ -27,23 +26,15 @@ const renderPayment = ({ item }: { item: PaymentSummary }): ReactElement => (
 );
 const referenceOf = ({ reference }: PaymentSummary): string => reference;
 
-export function PaymentHistoryScreen({ navigation }: PropsOf<'PaymentHistory'>): ReactElement {
+export function PaymentHistoryScreen(): ReactElement {
   return (
     <Screen
       title="Payment history"
       scroll={false}
       actions={
         <>
-          <IconButton
-            icon="documents-outline"
-            label="Statements"
-            onPress={() => navigation.navigate('Statements')}
-          />
-          <IconButton
-            icon="card-outline"
-            label="Cards"
-            onPress={() => navigation.navigate('Cards')}
-          />
+          <IconButton icon="documents-outline" label="Statements" onPress={useLink('Statements')} />
+          <IconButton icon="card-outline" label="Cards" onPress={useLink('Cards')} />
         </>
       }
     >

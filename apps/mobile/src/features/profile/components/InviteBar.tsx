@@ -2,7 +2,7 @@ import { askedRate, type CaregiverSummaryReply, type CareType } from '@tendnest/
 import { useState, type ReactElement } from 'react';
 import { Button, IconButton, PriceBar } from '@/components';
 import { AcceptButton, canInviteTo, InviteSheet } from '@/features/jobs';
-import { BookSheet } from '@/features/requests';
+import { BookSheet, knownRegular } from '@/features/requests';
 import { useStack } from '@/navigation';
 import { useHasConnection, useMoney } from '@/services';
 import { useOpenJobs } from '@/services/api/endpoints/jobs';
@@ -63,7 +63,13 @@ export function InviteBar({ caregiver, careType, isPaused }: Props): ReactElemen
         )}
       </PriceBar>
       {sheet === 'invite' && <InviteSheet caregiver={caregiver} onClose={closeSheet} />}
-      {sheet === 'book' && <BookSheet caregiverId={caregiver.id} onClose={closeSheet} />}
+      {sheet === 'book' && (
+        <BookSheet
+          caregiverId={caregiver.id}
+          known={knownRegular(caregiver)}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

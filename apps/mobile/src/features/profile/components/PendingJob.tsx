@@ -1,13 +1,14 @@
 import { firstNameOf, type Person } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { ItemRow, RowGroup } from '@/components';
-import { useStack } from '@/navigation';
+import { useLeadsTo, useStack } from '@/navigation';
 import { useOpenJobs } from '@/services/api/endpoints/jobs';
 import { pendingAmong } from '../pendingJob';
 
 export function PendingJob({ caregiver }: { caregiver: Person }): ReactElement | null {
   const { navigate } = useStack();
   const pending = pendingAmong(useOpenJobs({ params: { id: caregiver.id } }).data?.items);
+  useLeadsTo(pending && ['JobDetail', { jobId: pending.id }]);
   if (!pending) return null;
   const hasApplied = pending.application?.status === 'applied';
   return (

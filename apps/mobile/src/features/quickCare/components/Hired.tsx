@@ -1,7 +1,7 @@
 import { firstNameOf, isFormerMember, type Person, type SessionStatus } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Avatar, IconTile, ItemRow, Loaded, Outcome, RowGroup } from '@/components';
-import { useStack } from '@/navigation';
+import { useLeadsTo, useStack } from '@/navigation';
 import { useCareSession } from '@/services/api/endpoints/sessions';
 
 const ENDINGS: Partial<Record<SessionStatus, string>> = {
@@ -19,6 +19,10 @@ interface Props {
 export function Hired({ caregiver, sessionId }: Props): ReactElement {
   const { navigate } = useStack();
   const reading = useCareSession({ params: { id: sessionId } });
+  useLeadsTo(
+    ['SessionDetail', { sessionId }],
+    !isFormerMember(caregiver) && ['CaregiverProfile', { caregiverId: caregiver.id }]
+  );
   return (
     <>
       <Loaded query={reading}>

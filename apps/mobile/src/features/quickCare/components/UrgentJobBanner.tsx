@@ -2,7 +2,7 @@ import { careTypeNames } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Column, Icon, Tappable, Text } from '@/components';
 import { whenText } from '@/features/jobs';
-import { useStack } from '@/navigation';
+import { useLeadsTo, useStack } from '@/navigation';
 import { useNow } from '@/services';
 import { useQuickCareAlerts } from '@/services/api/endpoints/quickCare';
 import { GUTTER, themed } from '@/theme';
@@ -13,6 +13,7 @@ export function UrgentJobBanner(): ReactElement | null {
   const { navigate } = useStack();
   const now = useNow();
   const [job, ...others] = useQuickCareAlerts().data?.items ?? [];
+  useLeadsTo(job && ['QuickCareOffer', { jobId: job.id }]);
   if (!job) return null;
   return (
     <Tappable style={styles.banner} onPress={() => navigate('QuickCareOffer', { jobId: job.id })}>

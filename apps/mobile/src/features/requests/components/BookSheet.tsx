@@ -8,7 +8,7 @@ import {
   type Family,
   type Regular,
 } from '@tendnest/shared';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   Fact,
@@ -114,7 +114,7 @@ function RequestForm({
 
 interface Props {
   caregiverId: string;
-  /** What a list already knows of them, so that the sheet opens filled in. */
+  /** What the screen already knows of them, so that the sheet opens filled in. */
   known?: Regular;
   onClose: () => void;
 }
@@ -122,8 +122,9 @@ interface Props {
 /** Asks one caregiver for a day, privately. */
 export function BookSheet({ caregiverId, known, onClose }: Props): ReactElement {
   const family = useFamily();
-  const reading = useRegular({ params: { id: caregiverId } }, { enabled: !known });
-  const caregiver = known ?? reading.data;
+  const [atOpening] = useState(known);
+  const reading = useRegular({ params: { id: caregiverId } }, { enabled: !atOpening });
+  const caregiver = atOpening ?? reading.data;
   if (caregiver && family.data) {
     return <RequestForm caregiver={caregiver} family={family.data} onClose={onClose} />;
   }

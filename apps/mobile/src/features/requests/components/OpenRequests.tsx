@@ -2,12 +2,11 @@ import { firstNameOf, type BookingRequestSummary } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Avatar, ItemRow, RowGroup } from '@/components';
 import { whenText } from '@/features/jobs';
-import { useStack } from '@/navigation';
+import { useLink } from '@/navigation';
 import { useMe, useMoney, useNow } from '@/services';
 import { useOpenRequests } from '@/services/api/endpoints/bookingRequests';
 
 function RequestRow({ request }: { request: BookingRequestSummary }): ReactElement {
-  const { navigate } = useStack();
   const { rate } = useMoney();
   const now = useNow();
   const isClient = useMe().role === 'client';
@@ -26,7 +25,7 @@ function RequestRow({ request }: { request: BookingRequestSummary }): ReactEleme
       leading={<Avatar person={person} />}
       title={title()}
       subtitle={whenText(request, now)}
-      onPress={() => navigate('BookingRequest', { requestId: request.id })}
+      onPress={useLink('BookingRequest', { requestId: request.id })}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Button, Card, toast } from '@/components';
-import { useStack } from '@/navigation';
+import { useLeadsTo, useStack } from '@/navigation';
 import {
   useDismissReviewPrompt,
   useReviewPrompt,
@@ -24,6 +24,7 @@ function Invitation({
   const hasDraft = useReviewDrafts((drafts) => drafts[session.id] !== undefined);
   const write = (stars?: number): void =>
     navigation.navigate('WriteReview', { sessionId: session.id, stars });
+  useLeadsTo(['WriteReview', { sessionId: session.id }]);
   return (
     <Card>
       <SessionHeading session={session} asks trailing={trailing} />

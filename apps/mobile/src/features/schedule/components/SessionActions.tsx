@@ -1,8 +1,8 @@
 import { isFormerMember, type SessionDetail } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, ItemRow, RowGroup } from '@/components';
-import { BookSheet } from '@/features/requests';
-import { useStack } from '@/navigation';
+import { BookSheet, useLeadsToBooking } from '@/features/requests';
+import { useLeadsTo, useStack } from '@/navigation';
 import { useMe, useNow } from '@/services';
 
 interface Props {
@@ -19,6 +19,9 @@ export function SessionActions({ session, canDispute }: Props): ReactElement {
   // She may have turned back at the door, so this needs no check-in.
   const mayHaveCome = session.canCheckIn || session.checkIn || new Date(session.start) <= now;
   const hasProfile = !isFormerMember(person);
+  const canRebook = role === 'client' && hasProfile && session.status === 'completed';
+  useLeadsTo(role === 'client' && hasProfile && ['CaregiverProfile', { caregiverId: person.id }]);
+  useLeadsToBooking(canRebook ? [person.id] : []);
   return (
     <>
       {role === 'caregiver' && mayHaveCome && (
@@ -47,7 +50,7 @@ export function SessionActions({ session, canDispute }: Props): ReactElement {
               onPress={() => stack.navigate('CaregiverProfile', { caregiverId: person.id })}
             />
           )}
-          {hasProfile && session.status === 'completed' && (
+          {canRebook && (
             <ItemRow icon="repeat" title="Book again" onPress={() => setBooking(true)} />
           )}
           {canDispute && (

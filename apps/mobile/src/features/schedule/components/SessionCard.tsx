@@ -9,7 +9,7 @@ import {
 import { memo, type ReactElement } from 'react';
 import { Avatar, Card, Column, Pill, Row, Text } from '@/components';
 import { ProposalPill } from '@/features/changes';
-import { useStack } from '@/navigation';
+import { useLink } from '@/navigation';
 import { useMe, useNow } from '@/services';
 
 export function SessionStatusPill({ status }: { status: SessionStatus }): ReactElement {
@@ -54,9 +54,8 @@ export function SessionOutline({ session }: { session: ListedSession }): ReactEl
 }
 
 export const SessionCard = memo(function SessionCard({ session }: { session: ListedSession }) {
-  const stack = useStack();
   return (
-    <Card onPress={() => stack.navigate('SessionDetail', { sessionId: session.id })}>
+    <Card onPress={useLink('SessionDetail', { sessionId: session.id })}>
       <SessionOutline session={session} />
     </Card>
   );

@@ -10,7 +10,7 @@ import {
 import type { ReactElement } from 'react';
 import { Card, Section, Text, ValueRow } from '@/components';
 import { AccountLines, useAccountNote } from '@/features/payments';
-import { openTab, useStack } from '@/navigation';
+import { openTab, useLeadsTo, useStack } from '@/navigation';
 import { useMe } from '@/services';
 
 function whatHappensNext(session: SessionDetail, isClient: boolean): string | undefined {
@@ -39,8 +39,9 @@ export function SessionPayment({
   const stack = useStack();
   const { role } = useMe();
   const note = useAccountNote(account);
-  if (session.cancelReason === 'clash') return null;
   const isClient = role === 'client';
+  useLeadsTo(isClient ? ['Receipt', { sessionId: session.id }] : ['Earnings']);
+  if (session.cancelReason === 'clash') return null;
   const next = note ?? whatHappensNext(session, isClient);
   const receipt = {
     label: 'Details',

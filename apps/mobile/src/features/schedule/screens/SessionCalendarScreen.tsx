@@ -1,8 +1,9 @@
 import { dayText, type ListedSession } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, Empty, PagedList, Screen, Segments } from '@/components';
-import { openTab, useStack } from '@/navigation';
+import { openTab, useLeadsTo, useReadsAhead, useStack } from '@/navigation';
 import { useMe } from '@/services';
+import type { Reads } from '@/services/api/ahead';
 import { useCareSessions } from '@/services/api/endpoints/sessions';
 import { SessionCalendar } from '../components/SessionCalendar';
 import { SessionCard } from '../components/SessionCard';
@@ -11,6 +12,9 @@ const VIEWS = [
   { value: 'upcoming', label: 'Upcoming' },
   { value: 'past', label: 'Past' },
 ];
+
+const readsOfViews = (): Reads =>
+  VIEWS.map(({ value }) => useCareSessions.key({ query: { view: value } }));
 
 const renderSession = ({ item }: { item: ListedSession }): ReactElement => (
   <SessionCard session={item} />
@@ -56,6 +60,8 @@ export function SessionCalendarScreen(): ReactElement {
   // "upcoming", "past" or a day.
   const [view, setView] = useState('upcoming');
   const sessions = useCareSessions({ query: { view } });
+  useReadsAhead(readsOfViews);
+  useLeadsTo(role === 'caregiver' && ['Availability']);
 
   return (
     <Screen

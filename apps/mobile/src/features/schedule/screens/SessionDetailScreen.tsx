@@ -6,7 +6,7 @@ import { ChangeOptions, OpenProposal } from '@/features/changes';
 import { CareSheet } from '@/features/family';
 import { SafetyMenu } from '@/features/moderation';
 import { BookingCardRow } from '@/features/payments';
-import type { PropsOf } from '@/navigation';
+import { useLeadsTo, type PropsOf } from '@/navigation';
 import { useMe } from '@/services';
 import { useDisputeStatus } from '@/services/api/endpoints/disputes';
 import { useExtras } from '@/services/api/endpoints/extras';
@@ -29,6 +29,7 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
   // Read beside the session, not after it.
   useExtras({ params });
   const person = reading.data?.person;
+  useLeadsTo(person && ['Chat', { personId: person.id }]);
   const page = useRef<ScrollView>(null);
   const step = useAttendance(params.id, reading.data?.status, () =>
     page.current?.scrollTo({ y: 0, animated: false })

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ItemRow } from '@/components';
-import { useStack } from '@/navigation';
+import { useLink } from '@/navigation';
 import { useMe } from '@/services';
 import { MenuGroup } from './MenuGroup';
 
@@ -35,15 +35,20 @@ const MENUS = {
   },
 } as const;
 
+type MenuEntry = (typeof MENUS)[keyof typeof MENUS]['rows'][number];
+
+function MenuRow({ screen, ...row }: MenuEntry): ReactElement {
+  return <ItemRow {...row} onPress={useLink(screen)} />;
+}
+
 export function RoleMenu(): ReactElement | null {
   const { role, setupFinished } = useMe();
-  const stack = useStack();
   if (role === 'newcomer' || !setupFinished) return null;
   const { title, rows } = MENUS[role];
   return (
     <MenuGroup title={title}>
-      {rows.map(({ screen, ...row }) => (
-        <ItemRow key={screen} {...row} onPress={() => stack.navigate(screen)} />
+      {rows.map((row) => (
+        <MenuRow key={row.screen} {...row} />
       ))}
     </MenuGroup>
   );
