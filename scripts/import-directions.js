@@ -10,7 +10,7 @@ const MODULE_ROWS = [
   ['reviews', 'family-records', 'visit-reports', 'disputes', 'chat'],
   ['matching', 'extras', 'records'],
   ['quick-care', 'booking-requests', 'reminders'],
-  ['moderation', 'overview'],
+  ['moderation', 'overview', 'home'],
   ['account-closure', 'account-recovery'],
 ];
 const MODULES = MODULE_ROWS.flat().join('|');

@@ -24,7 +24,8 @@ function onEachRead(page: Page, handle: (route: Route) => Promise<void>): Promis
 export function lengthenNames(page: Page): Promise<unknown> {
   return onEachRead(page, async (route) => {
     const response = await route.fetch();
-    if (!response.headers()['content-type']?.includes('json')) return route.fulfill({ response });
+    const isJson = response.ok() && response.headers()['content-type']?.includes('json');
+    if (!isJson) return route.fulfill({ response });
     const json: unknown = JSON.parse(await response.text(), (key, value: unknown) =>
       key === 'displayName' && value ? LONG_NAME : value
     );

@@ -1,8 +1,20 @@
 import * as cast from '@tendnest/dev/cast';
-import { caregiverRoutes, chatRoutes, MINUTE_MS, notificationRoutes } from '@tendnest/shared';
+import {
+  caregiverRoutes,
+  chatRoutes,
+  HOUR_MS,
+  MINUTE_MS,
+  notificationRoutes,
+} from '@tendnest/shared';
 import { screen } from '@testing-library/react-native';
 import { control, eventually, launchApp, phone, see, seeNo, stack, tap } from '../support/app';
-import { answer, fetchedAhead, holdRequests, watchRequests } from '../support/app-requests';
+import {
+  afterAWhile,
+  answer,
+  fetchedAhead,
+  holdRequests,
+  watchRequests,
+} from '../support/app-requests';
 import { hoursAhead } from '../support/bookings';
 
 let family;
@@ -76,6 +88,29 @@ test("a caregiver's tabs and rows open whole while the server says nothing", asy
   await opensAtOnce(/^Dana Whitlock/, 'The gate code is 4417');
 });
 
+test.each([
+  ['a family', () => family, '/debt'],
+  ['a caregiver', () => maya, '/chats/unread'],
+])('a restart takes %s at most eight requests, and none twice', async (_, member, last) => {
+  await launchApp(member());
+  await phone.hasSaved('/chats/unread');
+  await phone.setDevice({ foreground: false });
+  await stack.advance(HOUR_MS);
+  const paths = [];
+  // Nothing is fetched ahead until the screen's last read is answered.
+  const held = holdRequests(
+    ({ path }) => path !== '/auth/refresh' && paths.push(path) && path === last
+  );
+  phone.restart();
+  await eventually(() => expect(held).toHaveLength(1));
+  await afterAWhile();
+  expect(paths.length).toBeLessThanOrEqual(8);
+  held[0].send();
+  await fetchedAhead();
+  expect(paths).toContain('/chats');
+  expect(paths).toEqual([...new Set(paths)]);
+});
+
 test('what is fetched ahead stays unread', async () => {
   const unread = async () => [
     (await family.call(notificationRoutes.unread)).count,
@@ -93,8 +128,7 @@ test('what is fetched ahead stays unread', async () => {
 });
 
 test("it waits for the screen's own reads, and then asks for two things at a time", async () => {
-  const held = holdRequests(({ path }) => /^\/(ads|caregivers\/|family$|cards)/.test(path));
-  const afterAWhile = () => new Promise((resolve) => setTimeout(resolve, 500));
+  const held = holdRequests(({ path }) => /^\/(debt|caregivers\/|family$|cards)/.test(path));
   await launchApp(newFamily);
   await see('Best matches nearby');
   await afterAWhile();

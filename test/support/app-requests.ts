@@ -3,14 +3,19 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const { stack, network } = globalThis.outside;
 const Request = network.XMLHttpRequest.prototype;
 
-/** Longer than the app stays quiet before it fetches ahead. */
-const QUIET_MS = 500;
+/** Waits longer than the app stays quiet before it fetches ahead. */
+export const afterAWhile = () => sleep(500);
+
 const underWay = new Set();
 let answers = 0;
 
 /** Waits until the watched app has fetched ahead all that it will. */
 export async function fetchedAhead() {
-  for (let before; underWay.size > 0 || before !== answers; await sleep(QUIET_MS)) before = answers;
+  let before;
+  do {
+    before = answers;
+    await afterAWhile();
+  } while (underWay.size > 0 || before !== answers);
 }
 
 /** Lists the paths that the app requests, and lets `tamper` answer some in the server's place. */

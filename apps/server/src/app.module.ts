@@ -12,6 +12,7 @@ import { DisputesModule } from '#modules/disputes';
 import { ExtrasModule } from '#modules/extras';
 import { FamiliesModule } from '#modules/families';
 import { FamilyRecordsModule } from '#modules/family-records';
+import { HomeModule } from '#modules/home';
 import { JobsModule } from '#modules/jobs';
 import { MatchingModule } from '#modules/matching';
 import { MediaModule } from '#modules/media';
@@ -54,6 +55,7 @@ import { VisitReportsModule } from '#modules/visit-reports';
     RemindersModule,
     ModerationModule,
     OverviewModule,
+    HomeModule,
     AccountClosureModule,
     AccountRecoveryModule,
   ],

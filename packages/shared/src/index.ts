@@ -13,6 +13,7 @@ export * from './disputes';
 export * from './extras';
 export * from './families';
 export * from './family-records';
+export * from './home';
 export * from './jobs';
 export * from './matching';
 export * from './media';

@@ -5,7 +5,10 @@ import { useChatTraffic } from '@/features/chat';
 import { useOfflineSet } from '@/features/offline';
 import { UrgentJobBanner } from '@/features/quickCare';
 import { useMe, useZoneReport } from '@/services';
+import type { Reads } from '@/services/api/ahead';
+import { useQuickCareAlerts } from '@/services/api/endpoints/quickCare';
 import { frameScreen } from './frameScreen';
+import { useReadsAhead } from './links';
 import { memberScreens } from './screens';
 import { TabStrip, type TabEntry } from './TabStrip';
 
@@ -27,11 +30,14 @@ const CAREGIVER_TABS: TabEntry[] = [
   { name: 'MyProfile', label: 'Profile', icon: 'person' },
 ];
 
+const readsOfBanner = (isShown: boolean): Reads => [isShown && useQuickCareAlerts.key()];
+
 export function Tabs(): ReactElement {
   useChatTraffic();
   useZoneReport();
   useOfflineSet();
   const entries = useMe().role === 'client' ? CLIENT_TABS : CAREGIVER_TABS;
+  useReadsAhead(readsOfBanner, entries === CAREGIVER_TABS);
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

@@ -3,7 +3,7 @@ import type { Page, Route, RouteReply } from '@tendnest/shared';
 import { useCallback } from 'react';
 import { amend, applyAmendment } from './amendments';
 import { keyOf, queryClient, type ReadRules } from './cache';
-import { call } from './client';
+import { sendRead } from './homeReads';
 import { reads, type Ask, type Reader } from './reads';
 
 // A list is cached as one long page. React Query's infinite lists refresh every page that was ever
@@ -44,7 +44,7 @@ export function readsPages<R extends Route>(
 
   async function askPage(request: Ask<R>, paging: object): Promise<Rows> {
     const { query }: { query?: object } = request as object;
-    return (await call(route, { ...request, query: { ...query, ...paging } })) as Rows;
+    return (await sendRead(route, { ...request, query: { ...query, ...paging } })) as Rows;
   }
 
   async function readFromTop(request: Ask<R> = {}): Promise<Rows> {

@@ -9,7 +9,7 @@ import type { Page, Route, RouteReply, RouteRequest } from '@tendnest/shared';
 import { createContext, use } from 'react';
 import { useUnconfirmedChanges } from './amendments';
 import { declareRead, FRESH_FOR, keyOf, queryClient, type ReadRules } from './cache';
-import { call } from './client';
+import { sendRead } from './homeReads';
 
 /** False under a screen that another one covers. Its reads rest until it returns. */
 export const OnScreenContext = createContext(true);
@@ -42,7 +42,7 @@ function matchingRowsById(...versions: unknown[]): unknown {
 export function reads<R extends Route>(
   route: R,
   rules: ReadRules<RouteReply<R>>,
-  ask = (request: Ask<R> = {}): Promise<RouteReply<R>> => call(route, request)
+  ask = (request: Ask<R> = {}): Promise<RouteReply<R>> => sendRead(route, request)
 ): Reader<R, UseQueryResult<RouteReply<R>>> {
   const { shows, fresh = 'seconds', everyMs, keepPrevious, offline } = rules;
   declareRead(route, rules);

@@ -10,5 +10,6 @@ import { AdsController } from './ads.controller';
   imports: [TypeOrmModule.forFeature([Ad]), MediaModule, OperatorsModule],
   controllers: [AdsController],
   providers: [AdsService],
+  exports: [AdsService],
 })
 export class AdsModule {}

@@ -1,2 +1,3 @@
 export { AdsModule } from './ads.module';
 export { Ad } from './ad.entity';
+export { AdsService } from './ads.service';

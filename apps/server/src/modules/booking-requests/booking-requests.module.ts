@@ -35,5 +35,6 @@ import { RequestViews } from './request.views';
     RequestNoticesService,
     RequestViews,
   ],
+  exports: [RequestViews, RegularViews],
 })
 export class BookingRequestsModule {}

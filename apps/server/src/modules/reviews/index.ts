@@ -7,3 +7,4 @@ export { ReviewsModule } from './reviews.module';
 export { ReviewsService } from './reviews.service';
 export { latestReviewJson } from './latest-review.sql';
 export { PublicReviewViews } from './public-review.views';
+export { OwnReviewViews } from './own-review.views';

@@ -34,6 +34,12 @@ import { ReviewTotalsService } from './review-totals.service';
     ReviewsService,
     ReviewTotalsService,
   ],
-  exports: [ReviewErasureService, AttendanceRecordsService, PublicReviewViews, ReviewsService],
+  exports: [
+    OwnReviewViews,
+    ReviewErasureService,
+    AttendanceRecordsService,
+    PublicReviewViews,
+    ReviewsService,
+  ],
 })
 export class ReviewsModule {}

@@ -2,7 +2,7 @@ import { askedRate, countText, roughDistanceText, type CaregiverCardReply } from
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Avatar, Card, Column, Fact, Icon, Picture, Pill, Row, Text } from '@/components';
-import { useStack } from '@/navigation';
+import { useLink } from '@/navigation';
 import { useDistanceUnit, useMoney } from '@/services';
 import { useFamily } from '@/services/api/endpoints/family';
 import { corners, themed, useIsCramped } from '@/theme';
@@ -55,7 +55,6 @@ export const CaregiverCard = memo(function CaregiverCard({
   fromSearch,
 }: Props & { fromSearch?: boolean }): ReactElement {
   const styles = useStyles();
-  const { navigate } = useStack();
   const { width } = useWindowDimensions();
   const { id, displayName, headline, distanceM, reasons, quote } = caregiver;
   const careType = useSearchChoices(({ filters }) => (fromSearch ? filters.careType : null));
@@ -71,7 +70,7 @@ export const CaregiverCard = memo(function CaregiverCard({
     <View>
       <Card
         style={styles.card}
-        onPress={() => navigate('CaregiverProfile', { caregiverId: id, fromSearch })}
+        onPress={useLink('CaregiverProfile', { caregiverId: id, fromSearch })}
       >
         {/* Reversed, so that a screen reader starts with the name. */}
         <Column

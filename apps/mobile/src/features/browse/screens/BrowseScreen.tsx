@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Column, IconButton, PagedList, Screen, useSettled } from '@/components';
 import { AdSlot } from '@/features/ads';
 import { useTimeZoneAt } from '@/features/places';
-import { useStack } from '@/navigation';
+import { useLink } from '@/navigation';
 import { useDistanceUnit, useMoney, useNow } from '@/services';
 import { useFamily } from '@/services/api/endpoints/family';
 import { useCaregiverSearch } from '@/services/api/endpoints/matching';
@@ -32,7 +32,6 @@ function renderRow({ item, index }: ListRenderItemInfo<CaregiverCardReply>): Rea
 }
 
 export function BrowseScreen(): ReactElement {
-  const { navigate } = useStack();
   const { sort, filters } = useSearchChoices();
   const { profile, suitedProofs } = useFamily().data ?? {};
   const [isFiltering, setFiltering] = useState(false);
@@ -65,11 +64,7 @@ export function BrowseScreen(): ReactElement {
             count={active.length}
             onPress={() => setFiltering(true)}
           />
-          <IconButton
-            icon="heart-outline"
-            label="Favourites"
-            onPress={() => navigate('Favourites')}
-          />
+          <IconButton icon="heart-outline" label="Favourites" onPress={useLink('Favourites')} />
         </>
       }
       scroll={false}

@@ -6,7 +6,7 @@ import { FamilyQuestion, useFamilyQuestion } from '@/features/familyRecord';
 import { NotificationBell } from '@/features/notifications';
 import { OpenRequests } from '@/features/requests';
 import { SessionCard, useSessionAtHand } from '@/features/schedule';
-import { openTab, useStack } from '@/navigation';
+import { openTab, useLink, useStack } from '@/navigation';
 import { useDistanceUnit } from '@/services';
 import { useOpenRequests } from '@/services/api/endpoints/bookingRequests';
 import { useJobsFeed } from '@/services/api/endpoints/matching';
@@ -94,7 +94,7 @@ export function JobsFeedScreen(): ReactElement {
           <IconButton
             icon="documents-outline"
             label="My applications"
-            onPress={() => navigate('MyApplications')}
+            onPress={useLink('MyApplications')}
           />
           <NotificationBell />
         </>

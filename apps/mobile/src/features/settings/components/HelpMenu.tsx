@@ -1,7 +1,7 @@
 import { supportRoutes } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { ItemRow, toast } from '@/components';
-import { useStack } from '@/navigation';
+import { useLeadsTo, useStack } from '@/navigation';
 import { useBrowser, useHelpLinks } from '@/services';
 import { MenuGroup } from './MenuGroup';
 
@@ -15,6 +15,7 @@ export function HelpMenu(): ReactElement {
   const navigation = useStack();
   const links = useHelpLinks();
   const browse = useBrowser();
+  useLeadsTo(links.support === supportRoutes.page.path && ['Support']);
   // The server's support page is for those who cannot sign in.
   const open = (url: string): unknown =>
     url === supportRoutes.page.path

@@ -2,7 +2,7 @@ import { emailText } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Avatar, Button, confirm, ItemRow, RowGroup, Screen } from '@/components';
 import { EmailReminder } from '@/features/auth';
-import type { PropsOf } from '@/navigation';
+import { useLink, type PropsOf } from '@/navigation';
 import { signOut, useDeployment, useLocationAccess, useMe } from '@/services';
 import { DistanceChoice } from '../components/DistanceChoice';
 import { HelpMenu } from '../components/HelpMenu';
@@ -66,7 +66,7 @@ export function AccountMenuScreen({ navigation: { navigate } }: PropsOf<'Setting
           icon="notifications-outline"
           tone="violet"
           title="Notifications"
-          onPress={() => navigate('Alerts')}
+          onPress={useLink('Alerts')}
         />
         <ItemRow
           icon="location-outline"
@@ -79,7 +79,7 @@ export function AccountMenuScreen({ navigation: { navigate } }: PropsOf<'Setting
           icon="ban-outline"
           tone="violet"
           title="Blocked people"
-          onPress={() => navigate('BlockedPeople')}
+          onPress={useLink('BlockedPeople')}
         />
       </MenuGroup>
       <DistanceChoice />

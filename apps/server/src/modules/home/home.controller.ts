@@ -1,0 +1,38 @@
+import { Controller } from '@nestjs/common';
+import { homeRoute, pageQuery } from '@tendnest/shared';
+import { AdsService } from '#modules/ads';
+import { RegularViews, RequestViews } from '#modules/booking-requests';
+import { ClientJobViews } from '#modules/jobs';
+import { InboxService } from '#modules/notifications';
+import { OwnReviewViews } from '#modules/reviews';
+import { Handles, Input, type Call, type Reply } from '#platform';
+
+const FIRST_PAGE = pageQuery.parse({});
+
+@Controller()
+export class HomeController {
+  constructor(
+    private readonly ads: AdsService,
+    private readonly inbox: InboxService,
+    private readonly jobs: ClientJobViews,
+    private readonly regulars: RegularViews,
+    private readonly requests: RequestViews,
+    private readonly reviews: OwnReviewViews
+  ) {}
+
+  @Handles(homeRoute)
+  async read(@Input() { caller }: Call<typeof homeRoute>): Reply<typeof homeRoute> {
+    const [requests, regulars, currentJobs, lastJob, session, unreadNotifications, ads] =
+      await Promise.all([
+        this.requests.open(caller),
+        this.regulars.list(caller.id),
+        this.jobs.list(caller.id, { ...FIRST_PAGE, show: 'current' }),
+        this.jobs.list(caller.id, { show: 'past', limit: 1 }),
+        this.reviews.prompted(caller.id),
+        this.inbox.unread(caller.id),
+        this.ads.page('running', FIRST_PAGE),
+      ]);
+    const reviewPrompt = { session };
+    return { requests, regulars, currentJobs, lastJob, reviewPrompt, unreadNotifications, ads };
+  }
+}
