@@ -32,11 +32,22 @@ export function dropLapsedDetails(): void {
   if (lapsed.length > 0) void persistQueryClientSave({ queryClient, ...savedReads });
 }
 
-/** Any change may have withdrawn them, so they are asked for at once, on screen or not. */
+async function askAgain(query: Query): Promise<void> {
+  const cache = queryClient.getQueryCache();
+  await Promise.allSettled(cache.findAll({ type: 'active' }).map(({ promise }) => promise));
+  const isStillHeld = cache.get(query.queryHash) === query;
+  if (isStillHeld) await queryClient.prefetchQuery({ queryKey: query.queryKey });
+}
+
+/**
+ * Any change may have withdrawn them, so they are asked for again whatever the app is doing: one
+ * at a time, after the screen's own reads.
+ */
 export function guardPrivateDetails(): () => void {
   const stopTicking = onTick(dropLapsedDetails);
+  let lastTurn = Promise.resolve();
   const stopAsking = onOutdated((query) => {
-    if (lapseOf(query)) void queryClient.prefetchQuery({ queryKey: query.queryKey });
+    if (lapseOf(query)) lastTurn = lastTurn.then(() => askAgain(query));
   });
   return () => {
     stopTicking();
