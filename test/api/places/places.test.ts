@@ -92,6 +92,14 @@ describe('towns', () => {
   });
 
   test.each([
+    ['350 5th Ave, New York, NY 10118', 'New York City'],
+    ['1 E 161st St, Bronx, NY 10451', 'The Bronx'],
+    ['700 Clark Ave, Saint Louis, MO 63102', 'St. Louis'],
+  ])('%j is offered under one name of its town', async (q, town) => {
+    expect((await search(q)).map((place) => place.town)).toEqual([town]);
+  });
+
+  test.each([
     '12 Pine Street',
     '4 Old Salem Ct',
     '100 Queen St W',

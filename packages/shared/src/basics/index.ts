@@ -4,5 +4,6 @@ export * from './money';
 export * from './person';
 export * from './position';
 export * from './street-line';
+export * from './street-words';
 export * from './time';
 export * from './typed-text';

@@ -36,6 +36,8 @@ test.each([
   ['14 alder lane #5C', true],
   ['Flat 2, 14 Alder Lane', true],
   ['14 Alder Lane, side door', true],
+  ['14 Alder Ln.', true],
+  ['14 Alder Rd', false],
   ['141 Alder Lane', false],
   ['14 Alder Lane North', false],
 ])('%s is the door of 14 Alder Lane: %s', (edited, isSame) => {

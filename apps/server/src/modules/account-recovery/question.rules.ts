@@ -1,5 +1,5 @@
-import { plainCharacters, splitFlat } from '@tendnest/shared';
-import { plainWords, spellingsOf } from '#modules/places';
+import { plainCharacters, spellingsOf, splitFlat } from '@tendnest/shared';
+import { plainWords } from '#modules/places';
 
 export interface AccountDetails {
   displayName: string;

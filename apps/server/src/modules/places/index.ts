@@ -2,5 +2,6 @@ export { AddressImportService, type ImportCounts } from './import/address-import
 export { addressJson, locate, Located } from './located.entity';
 export { PlacesModule } from './places.module';
 export { PlacesService } from './places.service';
-export { isStreetType, plainWords, spellingsOf } from './spelling';
+export { plainWords } from './spelling';
+export { isStreetType } from './street-names';
 export { timeZoneAt } from './time-zone';

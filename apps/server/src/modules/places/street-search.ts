@@ -1,7 +1,7 @@
-import { splitFlat, type Place, type Position } from '@tendnest/shared';
+import { spellingsOf, splitFlat, type Place, type Position } from '@tendnest/shared';
 import sql, { empty, join } from 'sql-template-tag';
 import type { Queryable } from '#platform';
-import { oneSlipFrom, plainWords, spellingsOf } from './spelling';
+import { oneSlipFrom, plainWords } from './spelling';
 import { areaWord, cellWord, doorKey, streetsMatching, townOfStreet } from './street-index';
 import type { Gazetteer } from './towns/gazetteer';
 

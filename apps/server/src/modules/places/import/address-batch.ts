@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
-import type { Position } from '@tendnest/shared';
+import { spellingsOf, type Position } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import type { Tx } from '#platform';
-import { plainWords, spellingsOf, wordsOfStreet } from '../spelling';
+import { plainWords } from '../spelling';
+import { wordsOfStreet } from '../street-names';
 import { areaWord, cellWord, doorKey } from '../street-index';
 import type { Street } from '../street.entity';
 import type { Gazetteer } from '../towns/gazetteer';

@@ -1,5 +1,11 @@
-import { distanceInMetres, splitFlat, type Place, type Position } from '@tendnest/shared';
-import { oneSlipFrom, spellingsOf } from '../spelling';
+import {
+  distanceInMetres,
+  spellingsOf,
+  splitFlat,
+  type Place,
+  type Position,
+} from '@tendnest/shared';
+import { oneSlipFrom } from '../spelling';
 import { CONFIRMS, evidenceAfter, postcodeBefore, townOfZipCode } from './evidence';
 import type { Gazetteer, Town } from './gazetteer';
 import { isWholeStreet, keyOf, piecesOf, streetBefore, type Piece } from './typed-address';

@@ -1,4 +1,5 @@
-import { isStreetType, plainName } from '../spelling';
+import { plainName } from '../spelling';
+import { isStreetType } from '../street-names';
 
 /** What stands between two spaces. */
 export interface Piece {

@@ -1,5 +1,5 @@
-import { plainCharacters, splitFlat } from '@tendnest/shared';
-import { isStreetType, plainWords, spellingsOf } from '#modules/places';
+import { plainCharacters, spellingsOf, splitFlat } from '@tendnest/shared';
+import { isStreetType, plainWords } from '#modules/places';
 
 export interface FamilyIdentity {
   names: string[];
