@@ -62,6 +62,17 @@ test("release 1.0.0's applications are at their job's rate, and its weekly job k
   ]);
 });
 
+test("release 1.0.0's weekly booking keeps its times beyond the twelve weeks", async () => {
+  const [dana, maya] = [await signIn('dana'), await signIn('maya')];
+  const last = new Date((await sessionsOf(maya)).at(-1).start);
+  const findsMaya = async (days) => {
+    const query = { start: shifted(last, days * DAY_MS).toISOString(), durationMin: 60 };
+    const { items } = await dana.call(searchRoutes.caregivers, { query });
+    return items.some(({ id }) => id === maya.id);
+  };
+  expect([await findsMaya(6), await findsMaya(7)]).toEqual([true, false]);
+});
+
 test('a booking that release 1.0.0 put on the only card follows the default', async () => {
   const dana = await signIn('dana');
   const [{ bookingId }] = await sessionsOf(dana);

@@ -1,12 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import {
-  careTypeNames,
-  centsToDecimal,
-  DAY_MS,
-  shifted,
-  type careNeedInput,
-  type jobInput,
-} from '@tendnest/shared';
+import { careTypeNames, centsToDecimal, type careNeedInput, type jobInput } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import type { z } from 'zod';
 import { NotificationsService } from '#modules/notifications';
@@ -26,11 +19,10 @@ import { jobNotice } from './lifecycle/job-notices';
 import { Job } from './job.entity';
 import { JobLifecycleService, lastStartOf } from './lifecycle/job-lifecycle.service';
 import { LOOKING } from './lifecycle/transitions.rules';
-import { readTimetable } from './timetable/timetable.rules';
+import { assertWithinCalendar, readTimetable } from './timetable/timetable.rules';
 import { lastSession, type Timetable } from './timetable/recurrence.rules';
 
 const OPEN_JOBS_PER_CLIENT = 100;
-const FURTHEST_START_MS = 2 * 366 * DAY_MS;
 
 /** All that a client says of a job. */
 export type JobTerms = Omit<z.output<typeof careNeedInput>, 'address'> &
@@ -46,9 +38,7 @@ export function assertStartsAhead({ startsAt }: Timetable, now: Date): void {
   if (startsAt <= now) {
     throw Refusal.invalid({ start: 'That time has passed. Choose a later start.' });
   }
-  if (startsAt > shifted(now, FURTHEST_START_MS)) {
-    throw Refusal.invalid({ start: 'Choose a start within the next two years' });
-  }
+  assertWithinCalendar(startsAt, now);
 }
 
 @Injectable()
