@@ -32,13 +32,22 @@ test('an unexpected capture is refunded only after a question', async () => {
   expect(atProvider()).toMatchObject([{ refunded: 6000 }]);
 });
 
-test('a family whose capture was kept is told that it counts, and confirms the care', async () => {
+test('a family whose capture was kept finds its session completed', async () => {
   const { desk, client, session, atProvider } = await missedButCaptured();
   await desk.tap('Keep it');
   await desk.fill('Reason', 'Both say that she was there.');
   await desk.tap('Keep payment');
   await desk.see('Payment kept');
 
+  const params = { sessionId: session.id };
+  const parent = await browser.openPhone(client, { screen: 'SessionDetail', params });
+  await parent.see('Completed');
+  await stack.settle();
+  expect(atProvider()).toMatchObject([{ captured: 6000, refunded: 0 }]);
+});
+
+test('a family that confirms the care first is told that the capture counts', async () => {
+  const { client, session, atProvider } = await missedButCaptured();
   const params = { sessionId: session.id };
   const parent = await browser.openPhone(client, { screen: 'SessionDetail', params });
   await parent.see('Your card was charged all the same.');

@@ -1,5 +1,5 @@
-import { applyTo, postJob, requestBooking } from '@tendnest/dev/cast';
-import { familyRoutes, jobRoutes } from '@tendnest/shared';
+import { acceptRequest, applyTo, postJob, readSession, requestBooking } from '@tendnest/dev/cast';
+import { bookingRequestRoutes, familyRoutes, jobRoutes } from '@tendnest/shared';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fill, launchApp, phone, see, stack, tap } from '../support/app';
 import { parties } from '../support/parties';
@@ -32,23 +32,27 @@ test('the sheet takes her risen rate, marks her busy day, and can repeat weekly'
   await see('Your request is withdrawn');
 });
 
-test("rebooking starts from a relative's address, but not from a former home", async () => {
-  const { client, book } = await parties(stack);
-  await book(0, { ...FRIDAY, address: { ...client.address, street: '3 Orchard Row' } });
-  await launchApp(client);
-  await tap(/Rebook/);
-  await see(/^3 Orchard Row, Portland$/);
-
-  const mover = await parties(stack);
-  await mover.book(0, FRIDAY);
-  const { profile } = await mover.client.call(familyRoutes.mine);
-  await mover.client.call(familyRoutes.saveProfile, {
+test.each([
+  [/At home/, '9 Harbour View'],
+  [/Same as last time/, '14 Alder Lane'],
+])('rebooking asks where, if last time was not at today’s home: %s', async (choice, street) => {
+  const { client, caregiver, book } = await parties(stack);
+  await book(0, FRIDAY);
+  const { profile } = await client.call(familyRoutes.mine);
+  await client.call(familyRoutes.saveProfile, {
     body: { ...profile, address: { ...profile.address, street: '9 Harbour View' } },
   });
-  await launchApp(mover.client);
+  await launchApp(client);
   await tap(/Rebook/);
-  await see('9 Harbour View, Portland');
-  await see('Last time was at 14 Alder Lane, Portland.');
+  await tap('Sat, Mar 6');
+  await tap(/^Request and hold/);
+  await see('Add the address');
+  await tap(choice);
+  await tap(/^Request and hold/);
+  await see(/^Withdraw$/);
+  const [request] = (await caregiver.call(bookingRequestRoutes.open)).items;
+  const { sessionId: id } = await acceptRequest(caregiver, request);
+  expect((await readSession(caregiver, { id })).household.address).toMatchObject({ street });
 });
 
 test('she names another rate, and the family pays it at Confirm & Pay', async () => {

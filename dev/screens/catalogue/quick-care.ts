@@ -68,6 +68,8 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     },
   });
 
+  await app('daily-limit', waiting((await requestQuickCare(client)).id));
+
   await addCard(client, 'declines');
   await app('declined', waiting((await requestQuickCare(client)).id));
 };

@@ -65,5 +65,10 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   });
   const booking = await acceptApplicant(dana, maya, walks);
   await app('weekly-price', { as: dana, screen: 'ConfirmPay', params: { bookingId: booking.id } });
+
+  const visitor = await newClient(stack);
+  const grandparents = { ...visitor.address, street: '3 Orchard Row' };
+  await bookSession(visitor, tom, { start: '2027-03-03T18:00', address: grandparents });
+  await app('sheet-which-address', { as: visitor, screen: 'Home', act: chooseFriday });
 };
 export default catalogue;

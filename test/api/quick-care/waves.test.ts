@@ -64,11 +64,24 @@ test('all see it in the app, and the nearest 100 are told in waves of 20', async
 test('repeats reach one caregiver three times, and 200 in all, until a day has passed', async () => {
   const client = await newFamily();
   for (let repeat = 0; repeat < 3; repeat += 1) {
-    expect(await requestAndWithdraw(client, 2)).toMatchObject({ mailed: places(0, 40) });
+    expect(await requestAndWithdraw(client, 2)).toMatchObject({
+      mailed: places(0, 40),
+      overAllowanceCount: 0,
+    });
   }
-  expect(await requestAndWithdraw(client, 10)).toMatchObject({ mailed: places(40, 105) });
-  expect(await requestAndWithdraw(client, 10)).toMatchObject({ mailed: places(40, 55) });
-  expect(await requestAndWithdraw(client, 10)).toMatchObject({ mailed: [], alertedCount: 105 });
+  expect(await requestAndWithdraw(client, 10)).toMatchObject({
+    mailed: places(40, 105),
+    overAllowanceCount: 35,
+  });
+  expect(await requestAndWithdraw(client, 10)).toMatchObject({
+    mailed: places(40, 55),
+    overAllowanceCount: 85,
+  });
+  expect(await requestAndWithdraw(client, 10)).toMatchObject({
+    mailed: [],
+    alertedCount: 105,
+    overAllowanceCount: 100,
+  });
   await stack.advance(DAY_MS);
   expect(await requestAndWithdraw(client, 0)).toMatchObject({ mailed: places(0, 20) });
 });

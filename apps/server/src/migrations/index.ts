@@ -58,6 +58,7 @@ import { promisedTime } from './56-promised-time';
 import { overview } from './58-overview';
 import { memberFiles } from './59-member-files';
 import { weeklyIndexes } from './60-weekly-indexes';
+import { outdatedNotices } from './61-outdated-notices';
 import { quickReads } from './62-quick-reads';
 
 export const migrations = [
@@ -121,5 +122,6 @@ export const migrations = [
   overview,
   memberFiles,
   weeklyIndexes,
+  outdatedNotices,
   quickReads,
 ];

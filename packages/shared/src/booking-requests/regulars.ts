@@ -15,8 +15,6 @@ const regularSchema = caregiverSummarySchema.extend({
       careType: careTypeField,
       dependantIds: z.array(idField),
       address: addressSchema,
-      /** The address is neither the family's home nor a former one. */
-      awayFromHome: z.boolean().optional(),
       /** Minutes after midnight, on the clocks there. */
       startMin: z.int(),
       durationMin: z.int(),

@@ -63,6 +63,12 @@ export const notificationArrived = {
   payload: notificationSchema,
 } satisfies SocketEvent;
 
+/** Earlier notifications have been corrected or taken back. */
+export const inboxUpdateEvent = {
+  name: 'inbox:update',
+  payload: z.object({}),
+} satisfies SocketEvent;
+
 /** The unread count stops here, and the app shows "99+". */
 export const MOST_UNREAD_NOTIFICATIONS = 100;
 

@@ -38,6 +38,8 @@ const requestSchema = ownJobDetailSchema.extend({
   wantedNow: z.boolean(),
   expiresAt: instantField.nullable(),
   alertedCount: z.int(),
+  /** How many of those get no SMS or mail, because the client's allowance for the day is spent. */
+  overAllowanceCount: z.int(),
   /** The last attempt at the hold, until it is in place. */
   payment: paymentOutcomeSchema.nullable(),
   sessionId: idField.nullable(),

@@ -25,7 +25,7 @@ const CLOSINGS = {
     label: 'Keep it',
     done: 'Payment kept',
     title: 'Keep this payment?',
-    hint: 'It becomes what the client pays for the session, and the caregiver gets their share.',
+    hint: 'It becomes what the client pays for the session, and the caregiver gets their share. Any no-show is lifted, and a missed session paid in full is completed. Both are told, and the client can dispute it.',
     submitLabel: 'Keep payment',
   },
   unclaimed: {

@@ -1,10 +1,13 @@
 import {
   calendarDayOf,
   careTypeNames,
+  CHECK_IN_RADIUS_M,
+  distanceInMetres,
   jobInput,
   MINUTE_MS,
   minuteOfDayOf,
   rateFor,
+  type Address,
   type careNeedInput,
   type CareType,
   type Family,
@@ -48,6 +51,21 @@ export function rateToOffer(caregiver: Regular, careType: CareType): string {
   return Number(paid) > Number(asked) ? paid : asked;
 }
 
+export type LikelyPlaces = Record<'home' | 'last', Address>;
+
+export const isSamePlace = (one: Address, other: Address): boolean =>
+  one.street.toLowerCase() === other.street.toLowerCase() &&
+  distanceInMetres(one, other) <= CHECK_IN_RADIUS_M;
+
+/** Where last time was not at today's home, only the family knows if it has moved or was visiting. */
+export function placesToChooseFrom(
+  { profile }: Family,
+  { lastTime }: Regular
+): LikelyPlaces | undefined {
+  if (!profile || !lastTime || isSamePlace(profile.address, lastTime.address)) return undefined;
+  return { home: profile.address, last: lastTime.address };
+}
+
 /** Starts from last time, or else from the search, whose clocks are those of `searchZone`. */
 export function firstRequest(
   family: Family,
@@ -65,8 +83,7 @@ export function firstRequest(
     ...need,
     careType,
     ...(stillHere.length > 0 && { dependantIds: stillHere }),
-    ...(lastTime?.awayFromHome && { address: lastTime.address }),
-    ...(near && !lastTime && { address: undefined }),
+    ...((lastTime ? placesToChooseFrom(family, caregiver) : near) && { address: undefined }),
     rate: rateToOffer(caregiver, careType),
     day: '',
     startMin: lastTime?.startMin ?? usualStartMinute(careType),

@@ -2,6 +2,7 @@ import {
   accountChanged,
   contactUpdateEvent,
   feedUpdateEvent,
+  inboxUpdateEvent,
   jobUpdateEvent,
   messagesReadEvent,
   moneyUpdateEvent,
@@ -48,6 +49,7 @@ export const eventChanges = new Map([
   on(feedUpdateEvent, () => ({ topics: ['feed'] })),
   on(sessionUpdateEvent, ({ sessionId }) => ({ topics: ['sessions'], id: sessionId })),
   on(moneyUpdateEvent, () => ({ topics: ['money'] })),
+  on(inboxUpdateEvent, () => ({ topics: ['inbox'] })),
   // Chat writes these two into the messages that it holds.
   on(newMessageEvent, () => ({ topics: ['chats'] })),
   on(messagesReadEvent, () => ({ topics: ['chats'] })),

@@ -30,9 +30,6 @@ function lastTimeJson(clientId: string, now: Date): Sql {
   return sql`(
     SELECT json_build_object(
       'careType', j.care_type, 'dependantIds', j.dependant_ids, 'address', ${sessionAddress},
-      'awayFromHome', EXISTS (
-        SELECT FROM client_profiles home WHERE home.user_id = b.client_id
-          AND lower(${sessionAddress} ->> 'street') <> ALL (home.former_streets || lower(home.street))),
       'startMin', extract(epoch FROM (s.starts_at AT TIME ZONE j.time_zone)::time)::int / 60,
       'durationMin', extract(epoch FROM s.ends_at - s.starts_at)::int / 60, 'rate', s.rate)
     FROM (

@@ -9,6 +9,7 @@ import { PaymentsModule } from '#modules/payments';
 import { AttendanceChangesService } from './attendance/attendance-changes.service';
 import { PlacesModule } from '#modules/places';
 import { AttendanceService } from './attendance/attendance.service';
+import { KeptPaymentsService } from './attendance/kept-payments.service';
 import { LostAttendanceService } from './attendance/lost-attendance.service';
 import { Booking } from './booking.entity';
 import { OperatorBookingViews } from './operator-booking.views';
@@ -64,6 +65,7 @@ const shared = [
   providers: [
     ...shared,
     AttendanceService,
+    KeptPaymentsService,
     LostAttendanceService,
     CareSheetNoticesService,
     ConfirmationViews,

@@ -1,8 +1,9 @@
 export { AttendanceChangesService } from './attendance/attendance-changes.service';
 export { mayHaveLostCheckIn } from './attendance/lost-check-in';
-export { sessionClosed } from './bookings.events';
+export { noShowLifted, sessionClosed, sessionsDisplaced } from './bookings.events';
 export { OperatorBookingViews } from './operator-booking.views';
 export { BookingNoticesService } from './lifecycle/booking-notices.service';
+export { CARE_SHEET_CHANGED } from './lifecycle/care-sheet-notices.service';
 export { BookingsService } from './bookings.service';
 export { BookingsModule } from './bookings.module';
 export { CancellationsService } from './cancellations/cancellations.service';

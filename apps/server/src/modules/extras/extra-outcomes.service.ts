@@ -87,6 +87,9 @@ export class ExtraOutcomesService implements OnModuleInit {
     if (agreed.length > 0) await this.charge(tx, session, agreed);
     const waiting = extras.filter(isPending);
     if (waiting.length === 0) return;
+    // An operator has answered in the family's place, by keeping its payment.
+    const care = waiting.filter(({ kind }) => kind === 'care');
+    await this.end(tx, session, care, 'approved');
     // The family offered to pay for staying on, which can't be accepted after leaving.
     const offers = waiting.filter(({ askedBy }) => askedBy === 'client');
     await this.end(tx, session, offers, 'lapsed');

@@ -10,6 +10,4 @@ export class ClientProfile extends Located {
   @Column('boolean') wantsNonSmoker!: boolean;
   @Column('boolean') wantsCar!: boolean;
   @Column('integer', { nullable: true }) budgetPerHour!: number | null;
-  /** In lower case. They tell a home that was left from a relative's address. */
-  @Column('text', { array: true, default: '{}' }) formerStreets!: string[];
 }

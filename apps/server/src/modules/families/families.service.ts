@@ -73,7 +73,7 @@ export class FamiliesService implements OnModuleInit {
         budgetPerHour: `Care costs at least ${centsToDecimal(MINIMUM_RATE)} an hour`,
       });
     }
-    const profile: Omit<ClientProfile, 'formerStreets'> = {
+    const profile: ClientProfile = {
       userId,
       careTypes: [...new Set(careTypes)],
       languages: [...new Set(languages)],
@@ -81,9 +81,6 @@ export class FamiliesService implements OnModuleInit {
       ...(await this.places.locateDoor(address)),
     };
     await this.database.transaction(async (tx) => {
-      await tx.rows(sql`
-        UPDATE client_profiles SET former_streets = former_streets || lower(street)
-        WHERE user_id = ${userId} AND lower(street) <> ALL (former_streets || lower(${profile.street}))`);
       await tx.manager.upsert(ClientProfile, profile, ['userId']);
       await this.members.finishSetup(tx, userId);
     });

@@ -28,6 +28,9 @@ const KEPT_MS = 180 * DAY_MS;
 
 const byId = new Cursor(idField);
 
+const SHOWN = sql`id, kind, title, concat_ws(' ', body, postscript) AS body, subject, urgent, read,
+  created_at`;
+
 @Injectable()
 export class InboxService implements OnModuleInit {
   constructor(
@@ -47,8 +50,8 @@ export class InboxService implements OnModuleInit {
     const before = byId.read(cursor);
     const notifications = await this.database.rows<InboxNotification>(
       sql`
-        SELECT id, kind, title, body, subject, urgent, read, created_at FROM notifications
-        WHERE user_id = ${userId} ${before ? sql`AND id < ${before}` : empty}
+        SELECT ${SHOWN} FROM notifications
+        WHERE user_id = ${userId} AND NOT hidden ${before ? sql`AND id < ${before}` : empty}
         ORDER BY id DESC LIMIT ${limit + 1}`,
       { prepared: true }
     );
@@ -56,7 +59,10 @@ export class InboxService implements OnModuleInit {
   }
 
   async one(userId: string, id: string): Promise<InboxNotification> {
-    const notification = await this.notificationRepository.findOneBy({ userId, id });
+    const notification = await this.database.row<InboxNotification>(
+      sql`SELECT ${SHOWN} FROM notifications WHERE user_id = ${userId} AND id = ${id}`,
+      { prepared: true }
+    );
     if (!notification) throw Refusal.notFound('notification');
     return notification;
   }

@@ -9,6 +9,10 @@ export class Notification {
   @Column('text') kind!: string;
   @Column('text') title!: string;
   @Column('text') body!: string;
+  /** What has happened since, which is read after the body. */
+  @Column('text', { nullable: true }) postscript!: string | null;
+  /** It has left the inbox, but the link in its mail still opens its subject. */
+  @Column('boolean') hidden!: boolean;
   @Column('jsonb', { nullable: true }) subject!: NotificationSubject | null;
   @Column('boolean') urgent!: boolean;
   @Column('boolean') read!: boolean;

@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { notificationArrived, type AlertKind } from '@tendnest/shared';
+import { inboxUpdateEvent, notificationArrived, type AlertKind } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { accountErased } from '#modules/accounts';
 import { EventsService, newId, OutboxService, RealtimeService, type Tx } from '#platform';
@@ -9,6 +9,17 @@ import { AlertsService } from './alerts/alerts.service';
 import { UnsubscribeLink } from './alerts/unsubscribe-link.entity';
 import { alertKindOf, isUrgent, type NoticeWithSubject } from './notice';
 import { Notification } from './notification.entity';
+
+interface Outdating {
+  userIds: string[];
+  subjectIds: string[];
+  /** What has happened, as a sentence. */
+  postscript: string;
+  /** Notices of this kind leave the inbox. */
+  hiddenKind: string;
+  /** Those of this kind are as true as before. */
+  sparedKind: string;
+}
 
 @Injectable()
 export class NotificationsService implements OnModuleInit {
@@ -42,6 +53,29 @@ export class NotificationsService implements OnModuleInit {
   /** The notices with these keys are no longer true, so no more mail or SMS goes for them. */
   withdraw(tx: Tx, keys: string[]): Promise<void> {
     return this.alerts.withdraw(tx, keys);
+  }
+
+  /**
+   * Corrects all that these members were told about these subjects, and stops its mail and SMS.
+   * Resolves to the subjects of the notices that it hid.
+   */
+  async outdate(tx: Tx, outdating: Outdating): Promise<string[]> {
+    const { userIds, subjectIds, postscript, hiddenKind, sparedKind } = outdating;
+    // Ids rise with time, so only what came after the first subject is searched.
+    const outdated = await tx.rows<{ id: string; subjectId: string; hidden: boolean }>(sql`
+      UPDATE notifications
+      SET postscript = ${postscript}, hidden = kind = ${hiddenKind}, read = read OR kind = ${hiddenKind}
+      WHERE user_id = ANY(${userIds}) AND id > ${subjectIds.toSorted()[0]}
+        AND subject ->> 'id' = ANY(${subjectIds}) AND kind <> ${sparedKind} AND NOT hidden
+      RETURNING id, subject ->> 'id' AS subject_id, hidden`);
+    if (outdated.length === 0) return [];
+    await this.alerts.stop(
+      tx,
+      userIds,
+      outdated.map(({ id }) => id)
+    );
+    this.realtime.send(tx, userIds, inboxUpdateEvent, {});
+    return outdated.filter(({ hidden }) => hidden).map(({ subjectId }) => subjectId);
   }
 
   async sendInApp(

@@ -18,7 +18,7 @@ import {
 import { alertNotice } from './alert-notice';
 import { Callout } from './callout.entity';
 import { possibleSessions } from './quick-care.rules';
-import { planWaves } from './waves.rules';
+import { leftUncalled, planWaves } from './waves.rules';
 
 /** Tells the nearest caregivers of an open request by SMS and mail, a wave at a time. */
 @Injectable()
@@ -48,13 +48,15 @@ export class CalloutsService implements OnModuleInit {
     );
   }
 
-  async plan(tx: Tx, { id: jobId, clientId }: Job, nearestFirst: string[]): Promise<void> {
+  /** Resolves to those who are left out because the client's allowance for the day is spent. */
+  async plan(tx: Tx, { id: jobId, clientId }: Job, nearestFirst: string[]): Promise<string[]> {
     const earlier = await tx.manager.findBy(Callout, {
       clientId,
       plannedAt: MoreThan(shifted(tx.now, -DAY_MS)),
     });
+    const reachable = await this.notifications.reachableOutsideApp(tx, nearestFirst, 'quick_care');
     const waves = planWaves(
-      await this.notifications.reachableOutsideApp(tx, nearestFirst, 'quick_care'),
+      reachable,
       earlier.map(({ caregiverId }) => caregiverId)
     );
     await tx.manager.insert(
@@ -69,6 +71,10 @@ export class CalloutsService implements OnModuleInit {
       }))
     );
     tx.afterCommit(() => this.deadlines.wake());
+    return leftUncalled(
+      reachable,
+      waves.map(({ caregiverId }) => caregiverId)
+    );
   }
 
   async stop(tx: Tx, { id: jobId, clientId }: Job): Promise<void> {

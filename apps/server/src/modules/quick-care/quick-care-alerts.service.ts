@@ -63,13 +63,13 @@ export class QuickCareAlertsService implements OnModuleInit {
   private async raise(tx: Tx, job: Job): Promise<void> {
     const intervals = possibleSessions(job, tx.now);
     const caregiverIds = await this.nearby.free(tx, { ...job, position: job, intervals });
-    await tx.rows(
-      sql`INSERT INTO quick_care_alerts SELECT unnest(${caregiverIds}::uuid[]), ${job.id}`
-    );
+    const uncalled = await this.callouts.plan(tx, job, caregiverIds);
+    await tx.rows(sql`
+      INSERT INTO quick_care_alerts (caregiver_id, job_id, over_allowance)
+      SELECT id, ${job.id}, id = ANY(${uncalled}) FROM unnest(${caregiverIds}::uuid[]) id`);
     for (const { zone, ids } of await readersByZone(tx, caregiverIds)) {
       await this.notifications.sendInApp(tx, ids, alertNotice(job, tx.now, this.currency, zone));
     }
-    await this.callouts.plan(tx, job, caregiverIds);
     this.realtime.send(tx, caregiverIds, jobUpdateEvent, { jobId: job.id });
   }
 

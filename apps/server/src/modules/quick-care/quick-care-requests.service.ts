@@ -126,9 +126,15 @@ export class QuickCareRequestsService implements OnModuleInit {
     const job = await this.views.detail(clientId, id);
     if (!job.urgent) throw Refusal.notFound('request');
     const [progress, payment] = await Promise.all([
-      this.database.one<{ alertedCount: number; sessionId: string | null }>(
-        sql`SELECT (SELECT count(*) FROM quick_care_alerts WHERE job_id = ${id}) AS alerted_count,
-          (SELECT id FROM sessions WHERE booking_id = ${job.bookingId}) AS session_id`,
+      this.database.one<{
+        alertedCount: number;
+        overAllowanceCount: number;
+        sessionId: string | null;
+      }>(
+        sql`SELECT count(*) AS alerted_count,
+            count(*) FILTER (WHERE over_allowance) AS over_allowance_count,
+            (SELECT id FROM sessions WHERE booking_id = ${job.bookingId}) AS session_id
+          FROM quick_care_alerts WHERE job_id = ${id}`,
         { prepared: true }
       ),
       job.status === 'awaiting_hold' ? this.charges.outcome(this.database, id) : null,

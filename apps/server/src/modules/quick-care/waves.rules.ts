@@ -26,3 +26,9 @@ export function planWaves(
       afterMs: Math.floor(place / WAVE_SIZE) * WAVE_GAP_MS,
     }));
 }
+
+/** Those whom a client's first request of the day would call, where this one calls nobody instead. */
+export function leftUncalled(nearestFirst: string[], called: string[]): string[] {
+  const wanted = nearestFirst.slice(0, MOST_FOR_REQUEST);
+  return wanted.filter((id) => !called.includes(id)).slice(0, wanted.length - called.length);
+}

@@ -1,14 +1,21 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { HOUR_MS, shifted } from '@tendnest/shared';
 import { And, LessThan, MoreThan, Not } from 'typeorm';
-import { BookingNoticesService, CareSession } from '#modules/bookings';
+import {
+  BookingNoticesService,
+  CARE_SHEET_CHANGED,
+  CareSession,
+  sessionsDisplaced,
+} from '#modules/bookings';
 import { NotificationsService } from '#modules/notifications';
-import { DeadlinesService, type Tx } from '#platform';
+import { DeadlinesService, EventsService, type Tx } from '#platform';
 import { reminderAfter } from './reminder.rules';
 import { SessionReminder } from './session-reminder.entity';
 
 /** Long enough to hold yesterday's session whatever its hours, and not the one of two days ago. */
 const ROUTINE_GAP_MS = 36 * HOUR_MS;
+
+const KIND = 'session_reminder';
 
 const keyOf = ({ id }: CareSession): string => `reminder:${id}`;
 const movedMs = ({ startsAt, movedFrom }: CareSession): number =>
@@ -19,6 +26,7 @@ const movedMs = ({ startsAt, movedFrom }: CareSession): number =>
 export class SessionRemindersService implements OnModuleInit {
   constructor(
     private readonly deadlines: DeadlinesService,
+    private readonly events: EventsService,
     private readonly notices: BookingNoticesService,
     private readonly notifications: NotificationsService
   ) {}
@@ -30,6 +38,27 @@ export class SessionRemindersService implements OnModuleInit {
       column: 'dueAt',
       handle: (tx, reminder) => this.attendTo(tx, reminder),
     });
+    this.events.on(sessionsDisplaced, (tx, displaced) => this.takeBack(tx, displaced));
+  }
+
+  /** Nothing that was said of these sessions may go on giving their old times as true. */
+  private async takeBack(tx: Tx, { sessions, how }: typeof sessionsDisplaced.facts): Promise<void> {
+    const [first] = sessions;
+    if (!first) return;
+    const reminded = await this.notifications.outdate(tx, {
+      userIds: [first.clientId, first.caregiverId],
+      subjectIds: sessions.map(({ id }) => id),
+      postscript: `That session has since been ${how}.`,
+      hiddenKind: KIND,
+      sparedKind: CARE_SHEET_CHANGED,
+    });
+    if (how === 'cancelled') return;
+    // The old time is in their mail, so the new one follows it even where its day's reminder is past.
+    for (const { id, startsAt } of sessions) {
+      if (reminded.includes(id) && reminderAfter(tx.now, startsAt)?.ahead !== 'day') {
+        await tx.manager.update(SessionReminder, id, { ahead: 'day', dueAt: tx.now });
+      }
+    }
   }
 
   private async attendTo(tx: Tx, { id, ahead }: SessionReminder): Promise<void> {
@@ -57,7 +86,7 @@ export class SessionRemindersService implements OnModuleInit {
   }
 
   private remind(tx: Tx, session: CareSession, ahead: 'day' | 'hour'): Promise<void> {
-    const notice = { kind: 'session_reminder', alert: 'reminders', key: keyOf(session) } as const;
+    const notice = { kind: KIND, alert: 'reminders', key: keyOf(session) } as const;
     return this.notices.tell(tx, session, ({ client, caregiver, when }) => {
       const expected = `${client} expects you on ${when}.`;
       if (ahead === 'hour') {

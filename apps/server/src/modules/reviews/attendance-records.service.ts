@@ -9,7 +9,12 @@ import {
 } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
-import { mayHaveLostCheckIn, sessionClosed, type CareSession } from '#modules/bookings';
+import {
+  mayHaveLostCheckIn,
+  noShowLifted,
+  sessionClosed,
+  type CareSession,
+} from '#modules/bookings';
 import { CaregiversService } from '#modules/caregivers';
 import {
   Cursor,
@@ -39,6 +44,10 @@ export class AttendanceRecordsService implements OnModuleInit {
 
   onModuleInit(): void {
     this.events.on(sessionClosed, (tx, { session }) => this.enter(tx, session));
+    this.events.on(noShowLifted, async (tx, { session }) => {
+      const { affected } = await tx.manager.delete(Incident, session.id);
+      if (affected) await this.totals.recount(tx, session.caregiverId);
+    });
     this.deadlines.watch({
       name: 'incident lapses',
       entity: Incident,

@@ -24,6 +24,9 @@ interface Handling {
   usefulForMs?: number;
   /** What it can be withdrawn by: a member whom the text names, or a request that it offers. */
   aboutId?: string;
+  /** The notification that it carries, and that one's key. `withdrawNotices` takes either. */
+  notificationId?: string;
+  key?: string | null;
   /** Someone is waiting for it, so it leaves ahead of whatever else is queued. */
   goesFirst?: boolean;
 }
@@ -63,7 +66,7 @@ export class OutboxService implements OnModuleInit {
   async send(
     tx: Tx,
     messages: Outgoing[],
-    { usefulForMs = 2 * DAY_MS, aboutId, goesFirst = false }: Handling = {}
+    { usefulForMs = 2 * DAY_MS, aboutId, notificationId, key, goesFirst = false }: Handling = {}
   ): Promise<void> {
     const rows = messages
       .filter(({ channel }) => this.offers(channel))
@@ -72,8 +75,9 @@ export class OutboxService implements OnModuleInit {
     await tx.rows(sql`
       INSERT INTO outgoing_messages
         (id, channel, recipient, subject, text, unsubscribe_url, mail_at, sms_at,
-          about_id, goes_first, expires_at)
-      SELECT message.*, ${aboutId}, ${goesFirst}, ${shifted(tx.now, usefulForMs)}
+          about_id, notification_id, key, goes_first, expires_at)
+      SELECT message.*, ${aboutId}, ${notificationId}, ${key}, ${goesFirst},
+        ${shifted(tx.now, usefulForMs)}
       FROM json_to_recordset(${JSON.stringify(rows)})
         AS message (id uuid, channel text, recipient text, subject text, text text,
           "unsubscribeUrl" text, "mailAt" timestamptz, "smsAt" timestamptz)`);
@@ -83,6 +87,10 @@ export class OutboxService implements OnModuleInit {
   /** Drops what has not yet left, by its `aboutId` or its address. */
   async withdraw(tx: Tx, aboutId: string, recipients: string[] = []): Promise<void> {
     await tx.manager.delete(OutgoingMessage, [{ aboutId }, { recipient: In(recipients) }]);
+  }
+
+  async withdrawNotices(tx: Tx, by: 'notificationId' | 'key', values: string[]): Promise<void> {
+    await tx.manager.delete(OutgoingMessage, { [by]: In(values) });
   }
 
   private async deliver(message: OutgoingMessage): Promise<unknown> {

@@ -11,6 +11,8 @@ export class OutgoingMessage {
   @Column('text') text!: string;
   @Column('text', { nullable: true }) unsubscribeUrl!: string | null;
   @Column('uuid', { nullable: true }) aboutId!: string | null;
+  @Column('uuid', { nullable: true }) notificationId!: string | null;
+  @Column('text', { nullable: true }) key!: string | null;
   @Column('int') attempts!: number;
   @Column('boolean') goesFirst!: boolean;
   /** Why the last attempt failed. */

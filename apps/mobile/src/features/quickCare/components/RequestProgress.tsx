@@ -1,13 +1,14 @@
 import { countText, QUICK_CARE_WAIT_MINUTES, type QuickCareRequest } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { IconTile, Outcome } from '@/components';
+import { IconTile, Notice, Outcome } from '@/components';
 import { HoldTrouble } from '@/features/payments';
+import { openTab } from '@/navigation';
 import { useMoney } from '@/services';
 import { useCheckQuickCareHold, useRetryQuickCareHold } from '@/services/api/endpoints/quickCare';
 import { Hired } from './Hired';
 
 export function RequestProgress({ request }: { request: QuickCareRequest }): ReactElement {
-  const { id, status, payment, hire, sessionId, alertedCount } = request;
+  const { id, status, payment, hire, sessionId, alertedCount, overAllowanceCount } = request;
   const { money } = useMoney();
   const retry = useRetryQuickCareHold();
   const check = useCheckQuickCareHold();
@@ -35,15 +36,26 @@ export function RequestProgress({ request }: { request: QuickCareRequest }): Rea
   if (hire && sessionId) return <Hired caregiver={hire.caregiver} sessionId={sessionId} />;
   if (status === 'open') {
     return (
-      <Outcome
-        mark={<IconTile icon="radio-outline" tone="urgent" size={72} />}
-        title="Looking for someone"
-      >
-        {alertedCount > 0
-          ? `We alerted ${countText(alertedCount, 'caregiver')}.`
-          : 'Nobody is free just now, but caregivers nearby can see your request.'}{' '}
-        You can leave this screen; we'll tell you when someone accepts.
-      </Outcome>
+      <>
+        <Outcome
+          mark={<IconTile icon="radio-outline" tone="urgent" size={72} />}
+          title="Looking for someone"
+        >
+          {alertedCount > 0
+            ? `We alerted ${countText(alertedCount, 'caregiver')}.`
+            : 'Nobody is free just now, but caregivers nearby can see your request.'}{' '}
+          You can leave this screen; we'll tell you when someone accepts.
+        </Outcome>
+        {overAllowanceCount > 0 && (
+          <Notice
+            tone="warning"
+            title="You've reached the daily limit on texts"
+            action={{ label: 'Ask someone directly', onPress: () => openTab('Browse') }}
+          >
+            {`After your other requests in the last 24 hours, ${countText(overAllowanceCount, 'caregiver')} will get no text or email, and will see this one only in the app.`}
+          </Notice>
+        )}
+      </>
     );
   }
   const hasExpired = status === 'expired';

@@ -15,8 +15,8 @@ import {
   Column,
   DateField,
   Fact,
+  Field,
   LengthField,
-  Notice,
   Row,
   Text,
   TextField,
@@ -29,7 +29,8 @@ import { CardChooser, type useChosenCard } from '@/features/payments';
 import { AddressField } from '@/features/places';
 import { useMoney, useNow } from '@/services';
 import { useCards } from '@/services/api/endpoints/cards';
-import { rateToOffer, type RequestDraft } from '../requestDraft';
+import { placesToChooseFrom, rateToOffer, type RequestDraft } from '../requestDraft';
+import { PlaceChoice, WHERE } from './PlaceChoice';
 
 interface Props {
   form: SchemaForm<RequestDraft>;
@@ -41,6 +42,7 @@ interface Props {
 
 function TermFields({ form, draft, caregiver, family, card }: Props): ReactElement {
   const name = firstNameOf(caregiver);
+  const places = placesToChooseFrom(family, caregiver);
   return (
     <>
       <DateField form={form} name="day" label="Date" minimumDate={useNow()} />
@@ -52,6 +54,13 @@ function TermFields({ form, draft, caregiver, family, card }: Props): ReactEleme
         onCareType={(careType) => form.setValue('rate', rateToOffer(caregiver, careType))}
       />
       <RateField form={form} asked={rateFor(caregiver, draft.careType)} by={name} />
+      {places && (
+        <PlaceChoice
+          places={places}
+          address={draft.address}
+          onChange={(address) => form.setValue('address', address, { shouldValidate: true })}
+        />
+      )}
       <AddressField form={form} name="address" label="Address" />
       <TextField
         form={form}
@@ -112,26 +121,23 @@ function Summary({
 
 /** All of a request but its day: a summary, until the family wants something else. */
 export function RequestTerms(props: Props): ReactElement {
-  const { form, draft, caregiver } = props;
+  const { form, draft, caregiver, family } = props;
   const [isChanging, setChanging] = useState(draft.dependantIds.length === 0);
-  // A search near another place gave only a town.
+  // A search near another place gave only a town, or last time was not at home.
   const [asksAddress] = useState(!draft.address);
   if (isChanging) return <TermFields {...props} />;
-  const lastAddress = caregiver.lastTime?.address;
+  const places = placesToChooseFrom(family, caregiver);
   return (
     <>
-      <Summary {...props} showsAddress={!asksAddress} onChange={() => setChanging(true)} />
-      {asksAddress && <AddressField form={form} name="address" label="Where is the care?" />}
-      {lastAddress && lastAddress.street !== draft.address.street && (
-        <Notice
-          action={{
-            label: 'Use that address',
-            onPress: () => form.setValue('address', lastAddress),
-          }}
-        >
-          {`Last time was at ${lastAddress.street}, ${lastAddress.town}.`}
-        </Notice>
+      {places && (
+        <Field form={form} name="address" label={WHERE}>
+          {({ value, onChange }) => (
+            <PlaceChoice places={places} address={value} onChange={onChange} />
+          )}
+        </Field>
       )}
+      <Summary {...props} showsAddress={!asksAddress} onChange={() => setChanging(true)} />
+      {asksAddress && !places && <AddressField form={form} name="address" label={WHERE} />}
     </>
   );
 }

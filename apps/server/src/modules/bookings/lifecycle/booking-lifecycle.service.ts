@@ -13,7 +13,7 @@ import {
   type Queryable,
   type Tx,
 } from '#platform';
-import { sessionClosed } from '../bookings.events';
+import { sessionClosed, sessionsDisplaced } from '../bookings.events';
 import { Booking } from '../booking.entity';
 import { PromisesService } from '../sessions/promises.service';
 import { CareSession } from '../sessions/session.entity';
@@ -85,8 +85,14 @@ export class BookingLifecycleService implements OnModuleInit {
   async closeSessions(tx: Tx, closings: Closing[]): Promise<void> {
     const first = closings[0]?.session;
     if (!first) return;
-    for (const { session, change, charge } of closings) {
+    for (const { session, change } of closings) {
       await this.store(tx, session, { ...change, closedAt: tx.now, dueAt: null });
+    }
+    const sessions = closings.flatMap(({ session }) =>
+      session.status === 'cancelled' ? session : []
+    );
+    await this.events.emit(tx, sessionsDisplaced, { sessions, how: 'cancelled' });
+    for (const { session, charge } of closings) {
       const reason = session.checkInAt ? 'late_arrival' : 'cancelled_late';
       if (charge > 0) await this.charges.capture(tx, session.id, { amount: charge, reason });
       await this.events.emit(tx, sessionClosed, { session });

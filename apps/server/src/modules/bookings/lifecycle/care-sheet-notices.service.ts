@@ -7,6 +7,8 @@ import { EventsService, RealtimeService, type Tx } from '#platform';
 import type { CareSession } from '../sessions/session.entity';
 import { BookingNoticesService } from './booking-notices.service';
 
+export const CARE_SHEET_CHANGED = 'care_sheet_changed';
+
 const list = new Intl.ListFormat('en-GB');
 
 /** Tells booked caregivers which part changed, and never how: a notice outlasts the booking. */
@@ -38,11 +40,11 @@ export class CareSheetNoticesService implements OnModuleInit {
       this.realtime.send(tx, [caregiverId], sessionUpdateEvent, { bookingId, sessionId: null });
       if (parts.length === 0) continue;
       const isUnderWay = status === 'in_progress';
-      await this.notices.tell(tx, session, ({ client, when }) => ({
+      await this.notices.tell(tx, session, ({ client }) => ({
         toCaregiver: {
-          kind: 'care_sheet_changed',
+          kind: CARE_SHEET_CHANGED,
           title: 'The care sheet has changed',
-          body: `${client} changed the ${list.format(parts)}. Read it ${isUnderWay ? 'now' : `before ${when}`}.`,
+          body: `${client} changed the ${list.format(parts)}. Read it ${isUnderWay ? 'now' : 'before your next session'}.`,
           urgent: isUnderWay,
           alertIfUnseen: true,
           key: `care sheet:${id}:${parts.join()}`,

@@ -6,9 +6,10 @@ import { ReservationsService } from '#modules/availability';
 import { Job, JobLifecycleService, wallTimeOf } from '#modules/jobs';
 import { ChargeChangesService } from '#modules/payments';
 import { locate } from '#modules/places';
-import { Clock, Refusal, type Queryable, type Tx } from '#platform';
+import { Clock, EventsService, Refusal, type Queryable, type Tx } from '#platform';
 import { missedAt } from '../attendance/attendance.rules';
 import type { Booking } from '../booking.entity';
+import { sessionsDisplaced } from '../bookings.events';
 import { BookingLifecycleService } from '../lifecycle/booking-lifecycle.service';
 import { overlapping } from '../sessions/overlap.rules';
 import { followedBy, retimingOf } from '../sessions/retiming.rules';
@@ -70,6 +71,7 @@ export class SessionChangesService {
     private readonly jobs: JobLifecycleService,
     private readonly reservations: ReservationsService,
     private readonly charges: ChargeChangesService,
+    private readonly events: EventsService,
     private readonly clock: Clock
   ) {}
 
@@ -163,6 +165,10 @@ export class SessionChangesService {
       sessions.map(({ id }) => id)
     );
     await this.reservations.reserve(tx, { ...booking, sessions });
+    const moved = revisions
+      .filter(isMoved)
+      .map(({ session, after }) => ({ ...session, startsAt: after.start }));
+    await this.events.emit(tx, sessionsDisplaced, { sessions: moved, how: 'moved' });
     await this.charges.apply(tx, chargeChangesOf(plan));
   }
 

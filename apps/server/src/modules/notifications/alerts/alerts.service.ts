@@ -81,7 +81,16 @@ export class AlertsService implements OnModuleInit {
   }
 
   async withdraw(tx: Tx, keys: string[]): Promise<void> {
-    if (keys.length > 0) await tx.manager.delete(PendingAlert, { key: In(keys) });
+    if (keys.length === 0) return;
+    // In this order, so that an alert being delivered just now has its messages withdrawn too.
+    await tx.manager.delete(PendingAlert, { key: In(keys) });
+    await this.outbox.withdrawNotices(tx, 'key', keys);
+  }
+
+  /** As `withdraw`, for these members' copies of these notifications. */
+  async stop(tx: Tx, userIds: string[], ids: string[]): Promise<void> {
+    await tx.manager.delete(PendingAlert, { userId: In(userIds), notificationId: In(ids) });
+    await this.outbox.withdrawNotices(tx, 'notificationId', ids);
   }
 
   private async deliver(tx: Tx, alert: PendingAlert, aboutId?: string): Promise<void> {
@@ -110,16 +119,18 @@ export class AlertsService implements OnModuleInit {
     await this.outbox.send(tx, messages, {
       usefulForMs: Math.min(alert.usefulForMs, leftMs),
       aboutId: aboutId ?? told.aboutId ?? undefined,
+      notificationId,
+      key: alert.key,
     });
   }
 
-  /** Nothing for a notification that is being erased. */
+  /** Nothing for a notification that is outdated, or being erased. */
   private told(tx: Tx, { userId, notificationId }: Copy): Promise<Told | undefined> {
     return tx.row(sql`
       SELECT title, body, about_id, urgent, read,
         NOT EXISTS (SELECT FROM users WHERE id = n.about_id AND NOT active)
           AND ${notBlocked(sql`n.user_id`, sql`n.about_id`)} AS in_touch
-      FROM notifications n WHERE user_id = ${userId} AND id = ${notificationId}
+      FROM notifications n WHERE user_id = ${userId} AND id = ${notificationId} AND postscript IS NULL
       FOR KEY SHARE OF n SKIP LOCKED`);
   }
 

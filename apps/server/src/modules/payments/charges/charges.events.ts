@@ -16,3 +16,6 @@ export const lostOutcomeFound = new DomainEvent<{ reference: string; amount: num
 
 /** A bank has answered for one of the holds that a change of price or date waits for. */
 export const changeHoldAnswered = new DomainEvent<{ changeId: string }>();
+
+/** An operator has kept a capture that was not due, so this much is now paid for a session's care. */
+export const captureKept = new DomainEvent<{ reference: string; paid: number }>();

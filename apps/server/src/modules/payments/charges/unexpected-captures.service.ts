@@ -1,13 +1,17 @@
 import { Injectable } from '@nestjs/common';
-import { Refusal, type Tx } from '#platform';
+import { EventsService, Refusal, type Tx } from '#platform';
 import { raisedBy } from '../session-account/price.rules';
 import { ChargeProcessorService } from './charge-processor.service';
 import { lockCharge } from './charge-records';
+import { captureKept } from './charges.events';
 
 /** An operator's two answers to money that the provider captured and that was not due. */
 @Injectable()
 export class UnexpectedCapturesService {
-  constructor(private readonly processor: ChargeProcessorService) {}
+  constructor(
+    private readonly processor: ChargeProcessorService,
+    private readonly events: EventsService
+  ) {}
 
   async refund(tx: Tx, chargeId: string): Promise<void> {
     const records = await lockCharge(tx, { id: chargeId });
@@ -34,7 +38,11 @@ export class UnexpectedCapturesService {
       );
     }
     Object.assign(charge, raisedBy(charge, kept));
+    // The payer's time to dispute it starts now.
+    if (!charge.matured) charge.payoutDueAt = null;
     await this.processor.advance(tx, records);
+    const { reference, position } = charge;
+    if (position === 0) await this.events.emit(tx, captureKept, { reference, paid: due + kept });
     return kept;
   }
 }
