@@ -63,6 +63,9 @@ export class AlertsService implements OnModuleInit {
       name: 'alert',
       entity: PendingAlert,
       column: 'dueAt',
+      // A first mail adds a row that refers to the member, whom a deletion locks before their alerts.
+      lockFirst: (tx, { userId }) =>
+        tx.rows(sql`SELECT FROM users WHERE id = ${userId} FOR KEY SHARE`),
       handle: async (tx, alert) => {
         await tx.manager.delete(PendingAlert, alert.id);
         await this.deliver(tx, alert);
