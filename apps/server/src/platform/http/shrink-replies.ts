@@ -33,7 +33,7 @@ export async function shrinkReplies(fastify: FastifyInstance): Promise<void> {
   });
   await fastify.register(compress, {
     encodings: ['gzip'],
-    zlibOptions: { level: 1 },
+    zlibOptions: { level: 3 },
     threshold: 1024,
     // Below this, the thread pool costs more than the work, and photos and passwords queue there.
     syncThreshold: 64 * 1024,
