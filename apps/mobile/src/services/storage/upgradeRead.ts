@@ -2,7 +2,7 @@ import { hashKey, type DehydratedState } from '@tanstack/react-query';
 import type { Page } from '@tendnest/shared';
 import { rulesOf } from '../api/cache';
 
-type SavedRead = DehydratedState['queries'][number];
+export type SavedRead = DehydratedState['queries'][number] & { etag?: string };
 
 /** Release 1.0.0 saved a list page by page. */
 function asOnePage(saved: unknown): unknown {
