@@ -49,5 +49,26 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     act: (phone) => phone.field('Budget').scrollIntoViewIfNeeded(),
   });
   await app('dependant', { ...profile, act: (phone) => phone.tap(/^Juniper/) });
+  await app('earlier-try-went-through', {
+    as: await newClient(stack),
+    screen: 'FamilyProfile',
+    once: true,
+    async act(phone) {
+      async function add(name: string): Promise<void> {
+        await phone.tap(/^Add someone/);
+        await phone.fill('Name', name);
+        await phone.tap('Add to my family');
+      }
+      await phone.page.route('**/dependants', (route) => route.fetch().then(() => route.abort()), {
+        times: 1,
+      });
+      await add('Otto');
+      await phone.see("can't be reached");
+      await phone.tap('Close');
+      await phone.tap('Discard');
+      await add('Pia');
+      await phone.see('Do you want this one as well?');
+    },
+  });
 };
 export default catalogue;

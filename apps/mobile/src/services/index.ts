@@ -1,3 +1,4 @@
+export { askBeforeAddingAnother } from './api/additions';
 export { amend, applyAmendment, showAtOnce } from './api/amendments';
 export { heldReplies, queryClient } from './api/cache';
 export { isServerAnswering, onServer, pointAtServer, signOut } from './api/client';

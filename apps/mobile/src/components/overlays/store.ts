@@ -1,7 +1,6 @@
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { create } from 'zustand';
-import { messageOf, onSignOut } from '@/services';
-import { askBeforeAddingAnother } from '@/services/api/additions';
+import { askBeforeAddingAnother, messageOf, onSignOut } from '@/services';
 
 interface Question {
   title: string;

@@ -8,7 +8,14 @@ import {
 import type { Page, Route, RouteReply, RouteRequest } from '@tendnest/shared';
 import { createContext, use } from 'react';
 import { useUnconfirmedChanges } from './amendments';
-import { declareRead, FRESH_FOR, keyOf, queryClient, type ReadRules } from './cache';
+import {
+  declareRead,
+  FRESH_FOR,
+  hasFoundNothing,
+  keyOf,
+  queryClient,
+  type ReadRules,
+} from './cache';
 import { sendRead } from './homeReads';
 
 /** False under a screen that another one covers. Its reads rest until it returns. */
@@ -53,7 +60,7 @@ export function reads<R extends Route>(
       rules.onReply?.(reply);
       return reply;
     },
-    staleTime: FRESH_FOR[fresh],
+    staleTime: (query) => FRESH_FOR[hasFoundNothing(query) ? 'once' : fresh],
     refetchInterval: everyMs,
     // The socket may have died unnoticed while the app was away.
     refetchOnWindowFocus: shows.length > 0 ? 'always' : true,
