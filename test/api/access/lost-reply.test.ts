@@ -50,6 +50,21 @@ async function successfulRequest(name) {
 /** The payment moves on by itself once these have answered, and a second answer says so. */
 const MOVING_ON = ['POST /sessions/:id/check-out', 'POST /sessions/:id/cancel', 'POST /quick-care'];
 
+/** A second one replaces the first, or is meant to send or try again. */
+const MEANT_AGAIN = [
+  'POST /me/email/code',
+  'POST /me/email/confirmation',
+  'POST /me/phone/code',
+  'POST /payments/:id/retry',
+  'POST /quick-care/:id/hold',
+  'POST /reports',
+  'POST /sessions/:id/proposals',
+];
+
+/** The app saves a key across a restart only where the contract has `adds`. */
+const losesKeyInRestart = (name, { method, adds, access }) =>
+  method === 'POST' && !adds && !access.includes('operator') && !MEANT_AGAIN.includes(name);
+
 test.each(keyed)(
   '$name survives a lost reply, and a crash before it',
   async ({ name, contract }) => {
@@ -79,7 +94,8 @@ test.each(keyed)(
     if (MOVING_ON.includes(name))
       expect(second).toMatchObject({ status: 200, reply: { id: first.reply.id } });
     else expect(second).toEqual(first);
-    expect(await everythingStored()).toEqual(stored);
+    if (losesKeyInRestart(name, contract)) await sendWithKey(as, randomUUID(), contract, request);
+    expect(await everythingStored(), 'It acted twice. Does it need `adds`?').toEqual(stored);
   }
 );
 
