@@ -68,6 +68,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     },
   });
 
+  await requestQuickCare(client);
   await app('daily-limit', waiting((await requestQuickCare(client)).id));
 
   await addCard(client, 'declines');

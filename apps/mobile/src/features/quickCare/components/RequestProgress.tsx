@@ -49,10 +49,10 @@ export function RequestProgress({ request }: { request: QuickCareRequest }): Rea
         {overAllowanceCount > 0 && (
           <Notice
             tone="warning"
-            title="You've reached the daily limit on texts"
+            title="Daily limit on texts reached"
             action={{ label: 'Ask someone directly', onPress: () => openTab('Browse') }}
           >
-            {`After your other requests in the last 24 hours, ${countText(overAllowanceCount, 'caregiver')} will get no text or email, and will see this one only in the app.`}
+            {`${countText(overAllowanceCount, 'caregiver')} will see this request only in the app, with no text or email.`}
           </Notice>
         )}
       </>
