@@ -139,6 +139,9 @@ export const operatorSessionSchema = timesSchema.extend({
 });
 export type OperatorSession = z.input<typeof operatorSessionSchema>;
 
+/** What the console asks for. Each session comes with all its money. */
+export const OPERATOR_SESSIONS_PER_PAGE = 10;
+
 export const bookingOperatorRoutes = {
   find: defineRoute({
     method: 'GET',

@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import {
   bookingOperatorRoutes,
+  OPERATOR_SESSIONS_PER_PAGE,
   priceItemNames,
   sessionRoutes,
   type OperatorSession,
@@ -20,8 +21,6 @@ import {
 import { z } from 'zod';
 import { BookingFacts, SessionFacts } from './facts';
 import { SessionList, type ListPlace } from './SessionList';
-
-const SESSIONS_PER_PAGE = 20;
 
 interface DialogProps {
   sessionId: string;
@@ -143,7 +142,11 @@ function MoneyActions({ session }: { session: OperatorSession }): ReactElement {
 export function BookingPanel({ id, onClose }: { id: string; onClose(): void }): ReactElement {
   const [sessionId, setSessionId] = useAddressValue('session');
   const [place, setPlace] = useState<ListPlace>({ cursors: [] });
-  const page = { from: place.from, cursor: place.cursors.at(-1), limit: SESSIONS_PER_PAGE };
+  const page = {
+    from: place.from,
+    cursor: place.cursors.at(-1),
+    limit: OPERATOR_SESSIONS_PER_PAGE,
+  };
   const file = useRead(
     bookingOperatorRoutes.read,
     { params: { id }, query: sessionId ? { sessionId } : page },

@@ -23,24 +23,22 @@ type Row = Pick<Regular, 'lastTime'> & { caregiver: Omit<Regular, 'lastTime'> };
 
 const DAYS_MARKED = 15;
 
-const regularOf = ({ caregiver, lastTime }: Row): Regular => ({ ...caregiver, lastTime });
+const regularOf = ({ caregiver, lastTime }: Row): Regular => Object.assign(caregiver, { lastTime });
 
-/** From the latest booking with caregiver `c`: its last session to have begun, or else its first. */
-function lastTimeJson(clientId: string, now: Date): Sql {
+/** From a booking's last session to have begun, or else its first. */
+function lastTimeJson(bookingId: Sql, now: Date): Sql {
   return sql`(
     SELECT json_build_object(
       'careType', j.care_type, 'dependantIds', j.dependant_ids, 'address', ${sessionAddress},
       'startMin', extract(epoch FROM (s.starts_at AT TIME ZONE j.time_zone)::time)::int / 60,
       'durationMin', extract(epoch FROM s.ends_at - s.starts_at)::int / 60, 'rate', s.rate)
-    FROM (
-      SELECT * FROM bookings
-      WHERE client_id = ${clientId} AND caregiver_id = c.id AND confirmed_at IS NOT NULL
-      ORDER BY id DESC LIMIT 1) b
+    FROM bookings b
     JOIN jobs j ON j.id = b.job_id
     JOIN sessions s ON s.id = coalesce(
       (SELECT id FROM sessions WHERE booking_id = b.id AND starts_at <= ${now}
         ORDER BY starts_at DESC LIMIT 1),
-      (SELECT id FROM sessions WHERE booking_id = b.id ORDER BY starts_at LIMIT 1)))`;
+      (SELECT id FROM sessions WHERE booking_id = b.id ORDER BY starts_at LIMIT 1))
+    WHERE b.id = ${bookingId})`;
 }
 
 /** The caregivers whom a family books again, and what a request to one of them starts from. */
@@ -54,12 +52,12 @@ export class RegularViews {
 
   async list(clientId: string): Reply<Routes['list']> {
     const rows = await this.database.rows<Row>(
-      sql`SELECT ${summaryJson} AS caregiver, ${lastTimeJson(clientId, this.clock.now())} AS last_time
+      sql`SELECT ${summaryJson} AS caregiver, ${lastTimeJson(sql`known.booking_id`, this.clock.now())} AS last_time
         FROM (
           SELECT DISTINCT ON (caregiver_id) * FROM (
-            SELECT caregiver_id, 1 AS tier, id FROM bookings
+            SELECT caregiver_id, 1 AS tier, id, id AS booking_id FROM bookings
             WHERE client_id = ${clientId} AND confirmed_at IS NOT NULL
-            UNION ALL SELECT caregiver_id, 2, id FROM favourites WHERE client_id = ${clientId}) ties
+            UNION ALL SELECT caregiver_id, 2, id, NULL FROM favourites WHERE client_id = ${clientId}) ties
           ORDER BY caregiver_id, tier, id DESC) known
         JOIN caregivers c ON c.id = known.caregiver_id
         JOIN users u ON u.id = c.id
@@ -72,8 +70,12 @@ export class RegularViews {
 
   async read(clientId: string, id: string): Reply<Routes['read']> {
     await this.bookable(this.database, clientId, id);
+    const latestBooking = sql`(
+      SELECT id FROM bookings
+      WHERE client_id = ${clientId} AND caregiver_id = c.id AND confirmed_at IS NOT NULL
+      ORDER BY id DESC LIMIT 1)`;
     const row = await this.database.one<Row>(
-      sql`SELECT ${summaryJson} AS caregiver, ${lastTimeJson(clientId, this.clock.now())} AS last_time
+      sql`SELECT ${summaryJson} AS caregiver, ${lastTimeJson(latestBooking, this.clock.now())} AS last_time
         FROM caregivers c JOIN users u ON u.id = c.id WHERE c.id = ${id}`,
       { prepared: true }
     );

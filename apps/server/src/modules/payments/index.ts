@@ -20,7 +20,9 @@ export {
   bySession,
   CHARGE_FACTS,
   DEPENDANT_NAMES,
+  PRICE_FACTS,
   sessionChargesJson,
   type ChargeFacts,
+  type PriceFacts,
 } from './session-account/session-account.sql';
 export { SessionChargesService } from './session-account/session-charges.service';

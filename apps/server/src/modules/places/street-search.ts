@@ -1,5 +1,5 @@
 import { spellingsOf, splitFlat, type Place, type Position } from '@tendnest/shared';
-import sql, { empty, join } from 'sql-template-tag';
+import sql, { empty, join, raw } from 'sql-template-tag';
 import type { Queryable } from '#platform';
 import { oneSlipFrom, plainWords } from './spelling';
 import { areaWord, cellWord, doorKey, streetsMatching, townOfStreet } from './street-index';
@@ -94,27 +94,32 @@ function findStreets(
       streetsMatching(`(${wanted}) & (${cellsAround(near)})`, STREETS_WEIGHED.nearby)
     );
   const inName = terms.map((term) => sql`(s.words @@ ${anySpelling(term)}::tsquery)::int`);
+  const doors = readings.flatMap(({ door }) => door ?? []);
   const remoteness = near
     ? sql`- log(1 + 111 * sqrt((s.lat - ${near.lat}) ^ 2 + ((s.lng - ${near.lng}) * cosd(s.lat)) ^ 2))`
     : empty;
-  return database.rows<StreetRow>(sql`
+  return database.rows<StreetRow>(
+    sql`
     SELECT s.name, s.town, s.region, s.postcode, s.country, d.number,
       coalesce(d.lat, s.lat) AS lat, coalesce(d.lng, s.lng) AS lng
     FROM (${join(candidates, ' UNION ')}) s
     LEFT JOIN LATERAL (
       SELECT * FROM doors
-      WHERE street_id = s.id AND number_key = ANY(${readings.flatMap(({ door }) => door ?? [])})
+      WHERE street_id = s.id AND number_key = ANY(ARRAY(SELECT unnest(${doors}::text[])))
       ORDER BY length(number_key) DESC LIMIT 1
     ) d ON true
     ORDER BY ${join(inName, ' + ')} + coalesce(2 + 0.3 * length(d.number_key), 0)
       - 0.02 * length(s.name) ${remoteness} DESC, s.id
-    LIMIT ${limit}`);
+    LIMIT ${raw(String(limit))}`,
+    { prepared: true }
+  );
 }
 
 async function withCorrections(database: Queryable, terms: Term[]): Promise<Term[]> {
   const slips = terms.map(({ word }) => oneSlipFrom(word));
   const rows = await database.rows<{ word: string }>(
-    sql`SELECT word FROM street_words WHERE word = ANY(${slips.flat()})`
+    sql`SELECT word FROM street_words WHERE word = ANY(${slips.flat()})`,
+    { prepared: true }
   );
   const known = new Set(rows.map(({ word }) => word));
   return terms.map((term, at) => ({

@@ -81,11 +81,11 @@ export class QuickCareRequestsService implements OnModuleInit {
     const ask = { clientId, careType, position, intervals };
     const count = (verifiedOnly: boolean): Promise<number> =>
       this.nearby.countFree(this.database, { ...ask, verifiedOnly }, MOST_FREE_COUNTED);
-    const [freeVerified, medianRate] = await Promise.all([
+    const [free, freeVerified, medianRate] = await Promise.all([
+      count(false),
       count(true),
       this.nearby.medianRate(this.database, ask),
     ]);
-    const free = freeVerified === MOST_FREE_COUNTED ? freeVerified : await count(false);
     return { free, freeVerified, medianRate };
   }
 

@@ -13,9 +13,11 @@ import {
   bySession,
   CHARGE_FACTS,
   DEPENDANT_NAMES,
+  PRICE_FACTS,
   receiptNumber,
   settledOf,
   type ChargeFacts,
+  type PriceFacts,
 } from '#modules/payments';
 import { DatabaseService, type Reply } from '#platform';
 
@@ -40,7 +42,7 @@ interface PaidCare {
 export type StatementLine = PaidCare &
   SettledInCents & { number: string; account: SessionAccountInCents };
 
-type MonthOfCharges = ChargeFacts & { month: string; count: number; sessions: number };
+type MonthOfCharges = PriceFacts & { month: string; count: number; sessions: number };
 
 const LOCAL_START = sql`(starts_at AT TIME ZONE time_zone)`;
 
@@ -62,13 +64,13 @@ export class StatementViews {
   async totals(holder: Holder): Reply<typeof statementRoutes.totals> {
     const charges = await this.database.rows<MonthOfCharges>(
       sql`
-        SELECT to_char(${LOCAL_START}, 'YYYY-MM') AS month, ${CHARGE_FACTS}, count(*),
+        SELECT to_char(opening, 'YYYY-MM') AS month, ${PRICE_FACTS}, count(*),
           count(*) FILTER (WHERE position = first_kept) AS sessions
         FROM (
-          SELECT starts_at, time_zone, position, ${CHARGE_FACTS},
+          SELECT date_trunc('month', ${LOCAL_START}) AS opening, position, ${PRICE_FACTS},
             min(position) OVER (PARTITION BY reference) AS first_kept
           FROM ${keptCharges(holder)}) kept
-        GROUP BY month, ${CHARGE_FACTS} ORDER BY month DESC`,
+        GROUP BY opening, ${PRICE_FACTS} ORDER BY opening DESC`,
       { prepared: true }
     );
     const within = (period: string, among = charges): MonthOfCharges[] =>

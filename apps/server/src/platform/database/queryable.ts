@@ -66,4 +66,10 @@ export abstract class Queryable {
     const metadata = this.manager.dataSource.getMetadata(entity);
     return this.rows(sql`${entitiesWhere(metadata, wanted)} ${rest}`, { prepared: true });
   }
+
+  /** The same for a row that is known to exist. */
+  entity<Row>(entity: new () => Row, wanted: Wanted<NoInfer<Row>>): Promise<Row> {
+    const metadata = this.manager.dataSource.getMetadata(entity);
+    return this.one(entitiesWhere(metadata, wanted), { prepared: true });
+  }
 }

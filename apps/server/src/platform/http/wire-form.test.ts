@@ -11,6 +11,10 @@ const schema = pageOf(
     paid: z.object({ at: instantField, amount: moneyField, late: z.boolean() }).nullable(),
     rates: z.partialRecord(careTypeField, moneyField).default({}),
     tip: moneyField.optional(),
+    about: z.discriminatedUnion('type', [
+      z.object({ type: z.enum(['fee', 'tip']), amount: moneyField }),
+      z.object({ type: z.literal('nothing') }),
+    ]),
     either: z.union([z.object({ count: z.int() }), z.literal('none')]).optional(),
   })
 );
@@ -31,6 +35,7 @@ const replies = withSecret({
       ),
       rates: fc.dictionary(fc.constantFrom('nanny', 'pet'), fc.nat()),
       tip: fc.option(fc.nat(), { nil: undefined }),
+      about: withSecret({ type: fc.constantFrom('fee', 'tip', 'nothing'), amount: fc.nat() }),
       either: fc.oneof(withSecret({ count: fc.nat() }), fc.constantFrom('none', undefined)),
     })
   ),

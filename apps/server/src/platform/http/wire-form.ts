@@ -9,6 +9,20 @@ function plain(type: 'string' | 'number' | 'boolean', field: string): Convert {
   };
 }
 
+function byTag({ options, def }: z.ZodDiscriminatedUnion, field: string): Convert {
+  const known = new Map<unknown, Convert>();
+  function learn(tag: unknown): Convert {
+    const option = options.find(
+      (each) => each instanceof z.ZodObject && each.shape[def.discriminator].safeParse(tag).success
+    );
+    if (!option) throw new TypeError(`The reply's ${field} is of no known ${def.discriminator}`);
+    const convert = wireForm(option, field);
+    known.set(tag, convert);
+    return convert;
+  }
+  return (value) => (known.get(value[def.discriminator]) ?? learn(value[def.discriminator]))(value);
+}
+
 /**
  * Does what `schema.encode` does, dropping every field that the schema does not name. It checks only
  * the type of the server's own strings and numbers, which makes it several times faster on a list.
@@ -51,6 +65,7 @@ export function wireForm(schema: z.core.$ZodType, field = 'body'): Convert {
       return wire;
     };
   }
+  if (schema instanceof z.ZodDiscriminatedUnion) return byTag(schema, field);
   if (schema instanceof z.ZodCodec) {
     const inner =
       schema.out instanceof z.ZodDate ? (date: Date) => date : wireForm(schema.out, field);

@@ -1,7 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { reopensJob, sessionUpdateEvent, type CancelReason } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { Not } from 'typeorm';
 import { ReservationsService } from '#modules/availability';
 import { HiringService } from '#modules/jobs';
 import { chargeChanged, ChargesService, lockPayer } from '#modules/payments';
@@ -58,11 +57,8 @@ export class BookingLifecycleService implements OnModuleInit {
   }
 
   async findSession(source: Queryable, asker: Asker, id: string): Promise<CareSession> {
-    const session = await source.manager.findOneBy(CareSession, {
-      id,
-      status: Not('proposed'),
-      ...partyTo(asker),
-    });
+    const wanted = { id, ...partyTo(asker) };
+    const [session] = await source.entities(CareSession, wanted, sql`AND status <> 'proposed'`);
     if (!session) throw Refusal.notFound('session');
     return session;
   }
@@ -73,7 +69,7 @@ export class BookingLifecycleService implements OnModuleInit {
   }
 
   bookingOf(source: Queryable, { bookingId }: CareSession): Promise<Booking> {
-    return source.manager.findOneByOrFail(Booking, { id: bookingId });
+    return source.entity(Booking, { id: bookingId });
   }
 
   async moveSession(tx: Tx, session: CareSession, change: SessionChange): Promise<void> {

@@ -8,7 +8,7 @@ import {
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import type { z } from 'zod';
-import { assertStartsAhead, Job, readInstant } from '#modules/jobs';
+import { assertStartsAhead, readInstant } from '#modules/jobs';
 import {
   CurrencyService,
   newId,
@@ -89,9 +89,7 @@ export class ProposalsService {
     { scope, start, durationMin, rate, address }: Asked
   ): Promise<ChangePlan> {
     assertChangeable(session, now);
-    const { jobId } = await this.bookings.bookingOf(db, session);
-    const { timeZone } = await db.manager.findOneByOrFail(Job, { id: jobId });
-    const plan = await this.changes.plan(db, session, {
+    const plan = await this.changes.plan(db, session, ({ timeZone }) => ({
       scope,
       startsAt: start ? readInstant(start, timeZone) : null,
       durationMin: durationMin ?? null,
@@ -99,7 +97,7 @@ export class ProposalsService {
       address: address ?? null,
       proposedBy: member.role,
       createdAt: now,
-    });
+    }));
     this.assertAllowed(plan, now);
     await this.assertRoom(db, plan);
     return plan;

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { dayAndTimeText, minutesOf, type Interval } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { IsNull, MoreThan } from 'typeorm';
+import { IsNull } from 'typeorm';
 import { ReservationsService } from '#modules/availability';
 import { Job, JobLifecycleService, wallTimeOf } from '#modules/jobs';
 import { ChargeChangesService } from '#modules/payments';
@@ -75,19 +75,23 @@ export class SessionChangesService {
     private readonly clock: Clock
   ) {}
 
-  async plan(db: Queryable, named: CareSession, change: Change): Promise<ChangePlan> {
+  /** A change that gives a time on the job's clocks is passed as a function of the job. */
+  async plan(
+    db: Queryable,
+    named: CareSession,
+    asked: Change | ((job: Job) => Change)
+  ): Promise<ChangePlan> {
     const booking = await this.lifecycle.bookingOf(db, named);
-    const job = await db.manager.findOneByOrFail(Job, { id: booking.jobId });
+    const job = await db.entity(Job, { id: booking.jobId });
+    const change = typeof asked === 'function' ? asked(job) : asked;
+    const isLater = sql`AND status = 'scheduled' AND starts_at > ${named.startsAt}`;
     const later =
       change.scope === 'rest'
-        ? await db.manager.find(CareSession, {
-            where: {
-              bookingId: booking.id,
-              status: 'scheduled',
-              startsAt: MoreThan(named.startsAt),
-            },
-            order: { startsAt: 'ASC' },
-          })
+        ? await db.entities(
+            CareSession,
+            { bookingId: booking.id },
+            sql`${isLater} ORDER BY starts_at`
+          )
         : [];
     return { change, booking, job, revisions: revise(job, change, named, later) };
   }

@@ -7,17 +7,20 @@ import { Temporal } from 'temporal-polyfill';
 const STEADY_MS = 14 * DAY_MS;
 const OFFSETS_KEPT = 20_000;
 
-const offsets = new Map<string, number>();
+/** By zone, and then by the minute of the wall time. */
+const offsets = new Map<string, Map<number, number>>();
+let offsetsFound = 0;
 
 /** Temporal's default moves a skipped time forward and takes the earlier of a repeated one. */
 function offsetAt(wall: number, timeZone: string): number {
-  const key = `${timeZone} ${wall / MINUTE_MS}`;
-  const known = offsets.get(key);
+  const minute = wall / MINUTE_MS;
+  const known = offsets.get(timeZone)?.get(minute);
   if (known !== undefined) return known;
   const shown = Temporal.PlainDateTime.from(new Date(wall).toISOString().slice(0, -1));
   const offset = wall - shown.toZonedDateTime(timeZone).epochMilliseconds;
-  if (offsets.size >= OFFSETS_KEPT) offsets.clear();
-  offsets.set(key, offset);
+  offsetsFound += 1;
+  if (offsetsFound % OFFSETS_KEPT === 0) offsets.clear();
+  offsets.set(timeZone, (offsets.get(timeZone) ?? new Map<number, number>()).set(minute, offset));
   return offset;
 }
 

@@ -1,5 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { idField, type feedRoute, type PageQuery, type RouteOutput } from '@tendnest/shared';
+import {
+  idField,
+  MINUTE_MS,
+  type feedRoute,
+  type Interval,
+  type PageQuery,
+  type RouteOutput,
+} from '@tendnest/shared';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { MAX } from 'uuid';
 import { z } from 'zod';
@@ -65,6 +72,9 @@ const LISTED_JOBS = sql`
   ${nearMe(OTHER, sql`NOT j.urgent AND j.id <> ALL(me.invited_to) AND j.id <> ALL(me.declined)`)}
   ORDER BY tier, id DESC LIMIT me.size`;
 
+const keyOf = ({ start, end }: Interval): string =>
+  `${start.getTime() / MINUTE_MS} ${end.getTime() / MINUTE_MS}`;
+
 @Injectable()
 export class JobsFeedService {
   constructor(
@@ -117,16 +127,18 @@ export class JobsFeedService {
       weekly.length > 0
         ? await this.reservations.busyTimes(this.database, caregiverId, now, before)
         : [];
-    const sessions = jobs.flatMap((job) =>
-      sessionsToFit(job, now, busy).map((session) => ({ ...session, job }))
+    const wanted = jobs.map((job) => ({ job, sessions: sessionsToFit(job, now, busy) }));
+    // Many families want the same hours, and each time is asked about once.
+    const times = new Map(
+      wanted.flatMap(({ sessions }) => sessions.map((time) => [keyOf(time), time]))
     );
-    const clashes = await this.reservations.clashes(this.database, caregiverId, sessions);
-    return jobs.map((job) => ({
-      ...job,
-      fit: fitOf(
-        sessions.filter((session) => session.job === job).length,
-        clashes.filter((clash) => clash.job === job).map(({ reason }) => reason)
-      ),
-    }));
+    const clashes = await this.reservations.clashes(this.database, caregiverId, [
+      ...times.values(),
+    ]);
+    const reasons = new Map(clashes.map((clash) => [keyOf(clash), clash.reason]));
+    return wanted.map(({ job, sessions }) => {
+      const against = sessions.flatMap((time) => reasons.get(keyOf(time)) ?? []);
+      return Object.assign(job, { fit: fitOf(sessions.length, against) });
+    });
   }
 }

@@ -1,10 +1,10 @@
 import type { SearchFilters } from '@tendnest/shared';
-import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
+import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { askRow, keepsTo, limitsOf, VIA } from './criteria.sql';
 import { bandAt, reachOf } from './geometry.sql';
 import { timingOf } from './timing.sql';
 import { maskOf } from './traits.sql';
-import { WITH_WORDS } from './words.sql';
+import { WITH_WORDS, wordsWanted } from './words.sql';
 
 // A search that finds nobody would read its whole area, and so would most of its loosenings. Each
 // count therefore starts from the filter that leaves the fewest: a language, the words or the place.
@@ -66,13 +66,14 @@ export function countsOf(seeker: Sql, whole: SearchFilters, wanted: WantedCount[
   }));
   const { mayBeFree, isFree } = timingOf(whole);
   const passes = sql`${keepsTo(sql`wish`)} AND (NOT wish.timed OR ${mayBeFree} AND ${isFree})
-    ${whole.q ? sql`AND (NOT wish.words OR ${OWN_WORDS} @@ ask.words)` : empty}`;
-  const found = [...new Set(wishes.map(({ start }) => start))].sort().map(
-    (start) => sql`SELECT FROM (${ENTRIES[start](passes)} OFFSET 0) passing
-        WHERE wish.start = ${raw(`'${start}'`)}`
+    AND (NOT wish.words OR ${OWN_WORDS} @@ ask.words)`;
+  // Every part is always there, so that so rare a request has few statements to plan.
+  const found = Object.entries(ENTRIES).map(
+    ([start, entries]) =>
+      sql`SELECT FROM (${entries(passes)} OFFSET 0) passing WHERE wish.start = ${raw(`'${start}'`)}`
   );
   return sql`
-    SELECT ARRAY(${whole.q ? WORDED : empty}
+    SELECT ARRAY(${WORDED}
       SELECT (SELECT count(*)::int FROM (${join(found, ' UNION ALL ')} LIMIT wish.most) found)
       FROM (
         SELECT most, start, timed, words, care, traits, "minRate" AS min_rate, "maxRate" AS max_rate,
@@ -82,5 +83,7 @@ export function countsOf(seeker: Sql, whole: SearchFilters, wanted: WantedCount[
           words boolean, care smallint, traits bigint,
           "maxMetres" int, "minRate" int, "maxRate" int, "starTenths" smallint)
         OFFSET 0) wish
-    ) AS counts FROM (${askRow(seeker, whole)} OFFSET 0) ask`;
+    ) AS counts FROM (
+      SELECT *, ${wordsWanted(whole.q || null)} AS words
+      FROM (${askRow(seeker, { ...whole, q: undefined })}) asked OFFSET 0) ask`;
 }

@@ -1,6 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 
-const plain = (text: Sql | string): Sql =>
+const plain = (text: Sql | string | null): Sql =>
   sql`regexp_replace(without_accents(${text}), '[[:punct:]]', ' ', 'g')`;
 
 /** Each word of a text as it is spelt, and its English stem. */
@@ -10,7 +10,7 @@ export function wordsIn(text: Sql): Sql {
 }
 
 /** Asks that each typed word begins a word, or that each but the small ones shares a stem with one. */
-export function wordsWanted(typed: string): Sql {
+export function wordsWanted(typed: string | null): Sql {
   return sql`(
     SELECT string_agg(quote_literal(lexeme) || ':*', ' & ')::tsquery
       || plainto_tsquery('english', ${plain(typed)})

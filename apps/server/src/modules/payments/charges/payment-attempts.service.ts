@@ -136,7 +136,7 @@ export class PaymentAttemptsService {
   }
 
   async outcome(db: Queryable, orderId: string): Promise<PaymentOutcome> {
-    const order = await db.manager.findOneBy(PaymentOrder, { id: orderId });
+    const [order] = await db.entities(PaymentOrder, { id: orderId });
     if (!order || order.state === 'new') return outcome('none');
     if (order.state === 'attempting') return outcomeSoFar(await holdsOfAttempt(db, order));
     return outcome(order.state, { reason: order.reason });

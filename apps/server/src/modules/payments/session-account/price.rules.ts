@@ -7,7 +7,7 @@ import {
   type SettledInCents,
 } from '@tendnest/shared';
 import { total } from '../charges/charge-plan.rules';
-import type { ChargeFacts, LikeCharges } from './session-account.sql';
+import type { ChargeFacts, LikeCharges, PriceFacts } from './session-account.sql';
 
 /** One thing that a charge is for. */
 export interface PriceItem {
@@ -40,7 +40,7 @@ export function careItem(hourlyRate: number, minutes: number): PriceItem {
   return { kind: 'care', amount, bearsFee: true, minutes, hourlyRate };
 }
 
-export function paidOn({ capturedAmount, refundedAmount }: ChargeFacts): number {
+export function paidOn({ capturedAmount, refundedAmount }: PriceFacts): number {
   return capturedAmount - refundedAmount;
 }
 
@@ -50,7 +50,7 @@ function uncollectedOn(charge: ChargeFacts): number {
 }
 
 /** The part of what was paid that is not owed back. */
-export function keptOf(charge: ChargeFacts): number {
+export function keptOf(charge: PriceFacts): number {
   return Math.min(askedFor(charge), paidOn(charge));
 }
 
@@ -58,21 +58,22 @@ export function totalOf(charge: ChargeFacts): number {
   return keptOf(charge) + uncollectedOn(charge);
 }
 
-function askedFor({ amount, dueAmount, reductions }: ChargeFacts): number {
+function askedFor({ amount, dueAmount, reductions }: PriceFacts): number {
   return dueAmount ?? amount - sumOf(reductions);
 }
 
 /** Divides part of a charge at the charge's own rate. Its items share any reduction evenly. */
-export function sharesOf(charge: ChargeFacts, part: number): ReturnType<typeof splitFee> {
+export function sharesOf(charge: PriceFacts, part: number): ReturnType<typeof splitFee> {
   const bearingFee = sumOf(charge.items.filter(({ bearsFee }) => bearsFee));
   const { fee } = splitFee(shareOf(part, bearingFee, charge.amount), charge.feePercent);
   return { fee, caregiverAmount: part - fee };
 }
 
 /** What was paid and kept of these charges, by what it was for and by who gets it. */
-export function settledOf(charges: (ChargeFacts & { count?: number })[]): SettledInCents {
+export function settledOf(charges: (PriceFacts & { count?: number })[]): SettledInCents {
   const sums = { total: 0, care: 0, expenses: 0, tips: 0, fee: 0, caregiverAmount: 0 };
-  for (const { count = 1, ...charge } of charges) {
+  for (const charge of charges) {
+    const { count = 1 } = charge;
     const kept = keptOf(charge);
     const free = charge.items.filter(({ bearsFee }) => !bearsFee);
     const care = shareOf(kept, charge.amount - sumOf(free), charge.amount);

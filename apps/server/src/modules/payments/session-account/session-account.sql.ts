@@ -1,16 +1,20 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Charge } from '../charges/charge.entity';
 
-const COLUMNS = {
+const PRICE_COLUMNS = {
   amount: 'amount',
-  items: 'items',
-  reductions: 'reductions',
   feePercent: 'fee_percent',
   dueAmount: 'due_amount',
-  status: 'status',
-  disputed: 'disputed',
   capturedAmount: 'captured_amount',
   refundedAmount: 'refunded_amount',
+  items: 'items',
+  reductions: 'reductions',
+} as const;
+
+const COLUMNS = {
+  ...PRICE_COLUMNS,
+  status: 'status',
+  disputed: 'disputed',
   chargedBackAmount: 'charged_back_amount',
   unexpectedAmount: 'unexpected_amount',
   owedAmount: 'owed_amount',
@@ -22,6 +26,11 @@ const COLUMNS = {
 export type ChargeFacts = Pick<Charge, keyof typeof COLUMNS>;
 
 export const CHARGE_FACTS = raw(Object.values(COLUMNS).join(', '));
+
+/** Those that decide what was kept, and how it is shared. */
+export type PriceFacts = Pick<Charge, keyof typeof PRICE_COLUMNS>;
+
+export const PRICE_FACTS = raw(Object.values(PRICE_COLUMNS).join(', '));
 
 const FACTS_AS_JSON = raw(
   Object.entries(COLUMNS)
