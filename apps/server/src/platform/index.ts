@@ -2,6 +2,7 @@ export { Clock } from './clock';
 export { CurrencyService } from './config/currency.service';
 export { Settings } from './config/settings';
 export { SetupError } from './config/setup-error';
+export { arrayOf } from './database/arrays.sql';
 export { Connection } from './database/connection';
 export { Cursor } from './database/cursor';
 export { DatabaseService, type Tx } from './database/database.service';

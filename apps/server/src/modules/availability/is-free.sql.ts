@@ -1,4 +1,3 @@
-import type { Interval } from '@tendnest/shared';
 import sql, { empty, join, type Sql } from 'sql-template-tag';
 import { recursIn, spans, type CaregiverPeriod, type Period } from './taken-time.sql';
 
@@ -78,7 +77,7 @@ function isBusy(wanted: WantedTime): Sql {
 }
 
 /** SQL for "no clash at one of these times", which asks first what rules most people out. */
-export function isFree(wanted: WantedTime, otherTimes: readonly Interval[] = []): Sql {
+export function isFree(wanted: WantedTime, otherTimes: readonly Period[] = []): Sql {
   const chances = [wanted, ...otherTimes.map(({ start, end }) => ({ ...wanted, start, end }))].map(
     (time) => sql`CASE WHEN ${covered(time)}
       THEN NOT ${isBusy(time)} END`

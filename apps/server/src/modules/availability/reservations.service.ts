@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import type { Interval } from '@tendnest/shared';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { In } from 'typeorm';
-import { Refusal, type Queryable, type Tx } from '#platform';
+import { arrayOf, Refusal, type Queryable, type Tx } from '#platform';
 import { clashReason, type ClashReason, type Disregarded } from './is-free.sql';
 import { PromisedTime } from './promised-time.entity';
 import { ReservedTime } from './reserved-time.entity';
@@ -44,15 +44,17 @@ export class ReservationsService {
       start: sql`wanted.starts_at`,
       end: sql`wanted.ends_at`,
     };
+    const instants = (of: (interval: Wanted) => Date | null): Sql =>
+      arrayOf('timestamptz', intervals.map(of));
     const old = { start: sql`wanted.old_start`, end: sql`wanted.old_end` };
     const verdicts = await from.rows<{ reason: ClashReason | null }>(
       sql`
       SELECT ${clashReason(wanted, old, disregarded)} AS reason
       FROM unnest(
-        ${intervals.map(({ start }) => start)}::timestamptz[],
-        ${intervals.map(({ end }) => end)}::timestamptz[],
-        ${intervals.map(({ insteadOf }) => insteadOf?.start ?? null)}::timestamptz[],
-        ${intervals.map(({ insteadOf }) => insteadOf?.end ?? null)}::timestamptz[]
+        ${instants(({ start }) => start)},
+        ${instants(({ end }) => end)},
+        ${instants(({ insteadOf }) => insteadOf?.start ?? null)},
+        ${instants(({ insteadOf }) => insteadOf?.end ?? null)}
       ) WITH ORDINALITY AS wanted (starts_at, ends_at, old_start, old_end, position)
       ORDER BY position`,
       { prepared: true }

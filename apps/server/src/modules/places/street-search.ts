@@ -1,6 +1,6 @@
 import { spellingsOf, splitFlat, type Place, type Position } from '@tendnest/shared';
 import sql, { empty, join, raw } from 'sql-template-tag';
-import type { Queryable } from '#platform';
+import { arrayOf, type Queryable } from '#platform';
 import { oneSlipFrom, plainWords } from './spelling';
 import { areaWord, cellWord, doorKey, streetsMatching, townOfStreet } from './street-index';
 import type { Gazetteer } from './towns/gazetteer';
@@ -105,7 +105,7 @@ function findStreets(
     FROM (${join(candidates, ' UNION ')}) s
     LEFT JOIN LATERAL (
       SELECT * FROM doors
-      WHERE street_id = s.id AND number_key = ANY(ARRAY(SELECT unnest(${doors}::text[])))
+      WHERE street_id = s.id AND number_key = ANY(${arrayOf('text', doors)})
       ORDER BY length(number_key) DESC LIMIT 1
     ) d ON true
     ORDER BY ${join(inName, ' + ')} + coalesce(2 + 0.3 * length(d.number_key), 0)
@@ -118,7 +118,7 @@ function findStreets(
 async function withCorrections(database: Queryable, terms: Term[]): Promise<Term[]> {
   const slips = terms.map(({ word }) => oneSlipFrom(word));
   const rows = await database.rows<{ word: string }>(
-    sql`SELECT word FROM street_words WHERE word = ANY(${slips.flat()})`,
+    sql`SELECT word FROM street_words WHERE word = ANY(${arrayOf('text', slips.flat())})`,
     { prepared: true }
   );
   const known = new Set(rows.map(({ word }) => word));

@@ -1,5 +1,6 @@
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { EntityMetadata } from 'typeorm';
+import { arrayOf } from './arrays.sql';
 
 /** For each property named, the value that it must have, or a list of those that it may. */
 export type Wanted<Row> = { [Property in keyof Row]?: Row[Property] | Row[Property][] };
@@ -12,10 +13,9 @@ export function entitiesWhere<Row>(
   const conditions = Object.entries(wanted).map(([property, value]) => {
     const column = columns.find(({ propertyName }) => propertyName === property);
     if (!column) throw new Error(`${tableName} has no column for ${property}`);
-    const [name, type] = [raw(`"${column.databaseName}"`), raw(String(column.type))];
-    // The subquery hides how many there are, so that one plan serves every list.
+    const name = raw(`"${column.databaseName}"`);
     return Array.isArray(value)
-      ? sql`${name} = ANY(ARRAY(SELECT unnest(${value}::${type}[])))`
+      ? sql`${name} = ANY(${arrayOf(String(column.type), value)})`
       : sql`${name} = ${value}`;
   });
   return sql`SELECT ${raw(selected.join())} FROM ${raw(tableName)}

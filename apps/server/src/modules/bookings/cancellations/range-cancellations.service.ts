@@ -16,6 +16,7 @@ import type { z } from 'zod';
 import { personJson } from '#modules/accounts';
 import { instantAt, Job } from '#modules/jobs';
 import {
+  arrayOf,
   Clock,
   CurrencyService,
   Refusal,
@@ -85,8 +86,9 @@ export class RangeCancellationsService {
     const gaps = await this.gapsOf(db, member, range, now);
     const otherOf = ({ booking }: Gap): string =>
       member.role === 'client' ? booking.caregiverId : booking.clientId;
+    const otherIds = arrayOf('uuid', gaps.map(otherOf));
     const others = await db.rows<{ person: Person }>(
-      sql`SELECT ${personJson('u')} AS person FROM users u WHERE id = ANY(${gaps.map(otherOf)})`,
+      sql`SELECT ${personJson('u')} AS person FROM users u WHERE id = ANY(${otherIds})`,
       { prepared: true }
     );
     const people = new Map(others.map(({ person }) => [person.id, person]));

@@ -84,7 +84,7 @@ export class SessionChangesService {
     const booking = await this.lifecycle.bookingOf(db, named);
     const job = await db.entity(Job, { id: booking.jobId });
     const change = typeof asked === 'function' ? asked(job) : asked;
-    const isLater = sql`AND status = 'scheduled' AND starts_at > ${named.startsAt}`;
+    const isLater = sql`AND status = 'scheduled' AND starts_at > (SELECT ${named.startsAt}::timestamptz)`;
     const later =
       change.scope === 'rest'
         ? await db.entities(

@@ -57,11 +57,11 @@ export function limitsOf(filters: SearchFilters): Limits {
 }
 
 /** `seeker` selects at least `user_id` and a snapped `lat` and `lng`. */
-export function askRow(seeker: Sql, filters: SearchFilters): Sql {
+export function askRow(seeker: Sql, filters: SearchFilters, timing = timingOf(filters)): Sql {
   const { q, weekdays, start, durationMin = 0 } = filters;
   const { care, traits, maxMetres, minRate, maxRate, starTenths } = limitsOf(filters);
   return sql`
-    SELECT seeker.*, chosen.*, ${DERIVED_COLUMNS} ${timingOf(filters).columns}
+    SELECT seeker.*, chosen.*, ${DERIVED_COLUMNS} ${timing.columns}
       ${q ? sql`, ${wordsWanted(q)} AS words` : empty}
     FROM (${seeker}) seeker, (SELECT
       ${care}::smallint AS care,

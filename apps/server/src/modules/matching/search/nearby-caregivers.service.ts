@@ -1,13 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { snapPosition, type CareType, type Interval, type Position } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
-import { isFree } from '#modules/availability';
 import { timeZoneAt } from '#modules/places';
 import type { Queryable } from '#platform';
 import { askRow, MATCHES, VIA } from './criteria.sql';
 import { NEARNESS } from './geometry.sql';
 import { ranking } from './ranking.sql';
-import { ENTRY_CALENDAR } from './timing.sql';
+import { anyOf } from './timing.sql';
 import { TRAIT_BITS } from './traits.sql';
 
 const NEIGHBOURS_IN_MEDIAN = 21;
@@ -44,14 +43,15 @@ function nearestTo({ careType, position }: CareAt, size: number): Sql {
 
 function freeCaregivers(need: CareNeed, ending: Sql): Sql {
   const { clientId, careType, position, verifiedOnly, intervals, caregiverId } = need;
-  const [first, ...others] = intervals;
+  const timing = anyOf(intervals);
+  const ask = askRow(seekerAt(position, clientId), { careType, verifiedOnly }, timing);
   return sql`
     SELECT ARRAY(
       SELECT e.caregiver_id FROM search_entries e
-      WHERE ${MATCHES} AND ${first ? isFree({ ...first, ...ENTRY_CALENDAR }, others) : sql`false`}
+      WHERE ${MATCHES} AND ${timing.mayBeFree} AND ${timing.isFree}
         AND ${caregiverId ? sql`e.caregiver_id = ${caregiverId}` : VIA.rate}
       ${ending}) AS ids
-    FROM (${askRow(seekerAt(position, clientId), { careType, verifiedOnly })} OFFSET 0) ask`;
+    FROM (${ask} OFFSET 0) ask`;
 }
 
 /** The caregivers whom a search from some position would find. */
@@ -65,8 +65,9 @@ export class NearbyCaregiversService {
 
   /** Stops at `most`, so that it is as quick in a city as in a village. */
   async countFree(from: Queryable, need: CareNeed, most: number): Promise<number> {
-    const query = freeCaregivers(need, sql`LIMIT (SELECT ${most}::int)`);
-    return (await from.one<{ ids: string[] }>(query, { prepared: true })).ids.length;
+    const found = freeCaregivers(need, sql`LIMIT (SELECT ${most}::int)`);
+    const query = sql`SELECT cardinality(ids) AS count FROM (${found}) found`;
+    return (await from.one<{ count: number }>(query, { prepared: true })).count;
   }
 
   /** The ids of those who offer this care, whether or not they are free. */

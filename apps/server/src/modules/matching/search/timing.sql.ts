@@ -1,8 +1,8 @@
-import type { SearchFilters } from '@tendnest/shared';
-import sql, { empty, type Sql } from 'sql-template-tag';
+import type { Interval, SearchFilters } from '@tendnest/shared';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { isFree } from '#modules/availability';
 
-export const ENTRY_CALENDAR = {
+const ENTRY_CALENDAR = {
   caregiverId: sql`e.caregiver_id`,
   timeZone: sql`e.time_zone`,
   commonZone: sql`ask.time_zone`,
@@ -60,6 +60,24 @@ const WEEKLY: Timing = {
     OFFSET 0)`,
   reason: sql`'Fits your week'`,
 };
+
+/** Free for at least one of these. */
+export function anyOf(intervals: readonly Interval[]): Timing {
+  const [first, ...others] = intervals.map((_, index) => ({
+    start: raw(`ask.starts[${index + 1}]`),
+    end: raw(`ask.ends[${index + 1}]`),
+  }));
+  const starts = sql`${intervals.map(({ start }) => start)}::timestamptz[]`;
+  const ends = sql`${intervals.map(({ end }) => end)}::timestamptz[]`;
+  return {
+    columns: sql`, ${starts} AS starts, ${ends} AS ends, (
+      SELECT bit_and(${blocksOf(sql`opens`, sql`closes`)})
+      FROM unnest(${starts}, ${ends}) chance (opens, closes)) AS week_blocks`,
+    mayBeFree: ONCE.mayBeFree,
+    isFree: first ? isFree({ ...first, ...ENTRY_CALENDAR }, others) : sql`false`,
+    reason: sql`NULL`,
+  };
+}
 
 export function timingOf({ start, weekdays }: SearchFilters): Timing {
   if (!start) return ANY_TIME;

@@ -1,6 +1,6 @@
 import type { ChargeStatement } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import type { Queryable } from '#platform';
+import { arrayOf, type Queryable } from '#platform';
 import { bySession, CHARGE_FACTS } from '../session-account/session-account.sql';
 import { stateOf } from './charge-state.rules';
 import type { Charge } from './charge.entity';
@@ -31,7 +31,7 @@ export async function readStatements(
   const rows = await db.rows<ChargeWithTimeline>(
     sql`
       SELECT reference, position, secured, payout_due_at, ${CHARGE_FACTS}, ${TIMELINE}
-      FROM charges WHERE reference = ANY(${references}) ORDER BY position`,
+      FROM charges WHERE reference = ANY(${arrayOf('uuid', references)}) ORDER BY position`,
     { prepared: true }
   );
   return bySession(rows).map((charges) => {
