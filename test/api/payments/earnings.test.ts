@@ -14,6 +14,7 @@ import {
   DAY_MS,
   earningsRoutes,
   HOUR_MS,
+  meRoutes,
   MINUTE_MS,
   moneyOperatorRoutes,
   operatorRoutes,
@@ -184,6 +185,16 @@ describe('the payout page', () => {
     await stack.advance(20 * MINUTE_MS);
     await expect(enterBankAccount(newer.url)).rejects.toThrow('has expired');
     expect((await caregiver.call(earningsRoutes.summary)).payoutStatus).toBe('none');
+  });
+
+  test('a new password ends the link, which an intruder may hold', async () => {
+    const caregiver = await newMember(stack, { role: 'caregiver' });
+    const { url } = await caregiver.call(earningsRoutes.setupLink);
+    await caregiver.call(meRoutes.changePassword, {
+      body: { currentPassword: caregiver.password, password: 'heron kettle orchard' },
+    });
+    expect((await submit(url, TYPED)).status).toBe(404);
+    expect(sandbox.payouts.accountsOf(caregiver.id)).toEqual([]);
   });
 });
 

@@ -3,7 +3,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { HOUR_MS, MINUTE_MS, paymentPageRoutes, routeUrl, shifted } from '@tendnest/shared';
 import { MoreThan, Repository } from 'typeorm';
-import { accountErased, accountPurged, memberSuspended } from '#modules/accounts';
+import { accountErased, accountPurged, memberSuspended, passwordReplaced } from '#modules/accounts';
 import {
   Clock,
   DatabaseService,
@@ -77,7 +77,7 @@ export class PayoutSetupService implements OnModuleInit {
       handle: (tx, { id }) => this.notices.detailsNeeded(tx, id),
     });
     this.events.on(accountPurged, (tx, { userId }) => this.erase(tx, userId));
-    for (const event of [accountErased, memberSuspended]) {
+    for (const event of [accountErased, memberSuspended, passwordReplaced]) {
       this.events.on(event, (tx, { userId }) => dropLink(tx, userId));
     }
   }
