@@ -5,15 +5,18 @@ import {
   confirmEmail,
   newOperator,
   openDispute,
+  proposeChange,
   readSession,
   setUpPayouts,
 } from '@tendnest/dev/cast';
 import {
+  applicationRoutes,
   DAY_MS,
   disputeOperatorRoutes,
   disputeRoutes,
   earningsRoutes,
   paymentRoutes,
+  proposalRoutes,
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { afterEach, expect, test } from 'vitest';
@@ -203,4 +206,24 @@ test('a charge made at another fee keeps it through capture, refund and payout',
     fee: '6.00',
   });
   expect(await earnings()).toMatchObject({ pending: '0.00', available: '34.00' });
+});
+
+test("a booked job's quote, and a proposal's, go by the fee that the charge was made at", async () => {
+  const { caregiver, book } = await parties(stack);
+  const session = await book(30);
+  await stack.database.rows(
+    sql`UPDATE charges SET fee_percent = 15 WHERE reference = ${session.id}`
+  );
+  const { jobId } = await readSession(caregiver, session);
+  const { quote } = await caregiver.call(applicationRoutes.offer, about({ id: jobId }));
+  expect(quote).toMatchObject({
+    sessions: [{ feePercent: 15, fee: '9.00', caregiverAmount: '51.00' }],
+    caregiverTotal: '51.00',
+  });
+  const proposal = await proposeChange(caregiver, session, { durationMin: 240 });
+  expect((await caregiver.call(proposalRoutes.read, about(proposal))).effect).toMatchObject({
+    before: { caregiverAmount: '51.00' },
+    after: { caregiverAmount: '68.00' },
+    caregiverDifference: '17.00',
+  });
 });

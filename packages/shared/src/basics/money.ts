@@ -50,7 +50,7 @@ export function amountForMinutes(hourlyRate: number, minutes: number): number {
   return shareOf(hourlyRate, minutes, 60);
 }
 
-/** Splits money between the platform and the caregiver. Only a quote uses today's rate. */
+/** Splits money between the platform and the caregiver. Only unbooked care goes by today's rate. */
 export function splitFee(
   kept: number,
   feePercent = PLATFORM_FEE_PERCENT

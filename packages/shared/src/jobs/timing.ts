@@ -78,9 +78,9 @@ interface SplitPrice {
 }
 
 /** The fee is taken from each session by itself. */
-export function totalOf(sessions: { amount: number }[]): SplitPrice {
+export function totalOf(sessions: { amount: number; feePercent?: number }[]): SplitPrice {
   const amount = sessions.reduce((sum, each) => sum + each.amount, 0);
-  const fee = sessions.reduce((sum, each) => sum + splitFee(each.amount).fee, 0);
+  const fee = sessions.reduce((sum, each) => sum + splitFee(each.amount, each.feePercent).fee, 0);
   return { amount, fee, caregiverAmount: amount - fee };
 }
 
@@ -110,6 +110,8 @@ export const quoteSchema = z.object({
   sessions: z.array(
     intervalSchema.extend({
       amount: moneyField,
+      /** A booked session keeps the rate at which it was booked. */
+      feePercent: z.int().optional(),
       fee: moneyField,
       caregiverAmount: moneyField,
     })

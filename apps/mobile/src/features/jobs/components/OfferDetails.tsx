@@ -63,7 +63,7 @@ export function OfferDetails({ offer, children }: Props): ReactElement {
               value={money(session.amount)}
             />
             <ValueRow
-              label={`Tendnest fee (${PLATFORM_FEE_PERCENT}%)`}
+              label={`Tendnest fee (${session.feePercent ?? PLATFORM_FEE_PERCENT}%)`}
               value={money(`-${session.fee}`)}
             />
             <Divider />

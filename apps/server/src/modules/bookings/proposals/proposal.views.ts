@@ -25,7 +25,7 @@ import {
   isDifferent,
   isMovedLate,
   type ChangePlan,
-  type Terms,
+  type Revision,
 } from './change.rules';
 import type { Proposal } from './proposal.entity';
 import { findProposal, ProposalsService, replacedBy } from './proposals.service';
@@ -35,7 +35,6 @@ type Routes = typeof proposalRoutes;
 type Member = Caller<MemberSide>;
 
 const sum = (amounts: number[]): number => amounts.reduce((all, amount) => all + amount, 0);
-const earnedOn = ({ amount }: Terms): number => splitFee(amount).caregiverAmount;
 
 /** The bank's reason and its approval page are the payer's alone. */
 function paymentSeenBy({ role }: Member, { payment }: Proposal): PaymentOutcome {
@@ -119,21 +118,25 @@ export class ProposalViews {
     const moved = revisions
       .filter(changesJourney)
       .map(({ session, after }) => ({ ...after, ...after.address, id: session.id }));
-    const [held, tightJourneys] = await Promise.all([
+    const sessionIds = revisions.map(({ session }) => session.id);
+    const [feePercents, held, tightJourneys] = await Promise.all([
+      this.charges.feePercents(this.database, sessionIds),
       this.charges.needingHolds(this.database, chargeChangesOf(plan), now),
       role === 'caregiver' ? this.calendar.tightIfMoved(booking, moved) : [],
     ]);
-    const differenceIn = (figureOf: (terms: Terms) => number): number =>
-      sum(revisions.map(({ before, after }) => figureOf(after) - figureOf(before)));
+    const earned = (revision: Revision, terms: 'before' | 'after'): number =>
+      splitFee(revision[terms].amount, feePercents.get(revision.session.id)).caregiverAmount;
     return {
       timeZone: job.timeZone,
-      before: { ...named.before, caregiverAmount: earnedOn(named.before) },
-      after: { ...named.after, caregiverAmount: earnedOn(named.after) },
+      before: { ...named.before, caregiverAmount: earned(named, 'before') },
+      after: { ...named.after, caregiverAmount: earned(named, 'after') },
       sessions: revisions.filter(isDifferent).length,
       otherHours: revisions.filter(({ hasOtherHours }) => hasOtherHours).length,
       continues: change.scope === 'rest' && booking.extendAt !== null,
-      difference: differenceIn(({ amount }) => amount),
-      caregiverDifference: differenceIn(earnedOn),
+      difference: sum(revisions.map(({ before, after }) => after.amount - before.amount)),
+      caregiverDifference: sum(
+        revisions.map((each) => earned(each, 'after') - earned(each, 'before'))
+      ),
       heldNow: sum(held.map(({ amount }) => amount)),
       tightJourneys,
       keptLateFee: isMovedLate(change, named) ? lateCancellationCost(named.after.amount) : null,

@@ -13,15 +13,15 @@ import { firstTwelveWeeks, type Timetable } from './recurrence.rules';
 export type Quote = z.output<typeof quoteSchema>;
 type PricedTimetable = Timetable & { rate: number };
 
-/** A session that exists has its own `amount`. */
-export type QuotedTime = Interval & { amount?: number; leftOut?: boolean };
+/** A session that exists has its own `amount` and `feePercent`. */
+export type QuotedTime = Interval & { amount?: number; feePercent?: number; leftOut?: boolean };
 
 export function quoteOf(job: PricedTimetable, times: QuotedTime[], continues: boolean): Quote {
   const sessions = times
     .filter(({ leftOut }) => !leftOut)
     .map((time) => {
-      const { start, end, amount = amountForMinutes(job.rate, minutesOf(time)) } = time;
-      return { start, end, amount, ...splitFee(amount) };
+      const { start, end, feePercent, amount = amountForMinutes(job.rate, minutesOf(time)) } = time;
+      return { start, end, amount, feePercent, ...splitFee(amount, feePercent) };
     });
   const { amount, caregiverAmount } = totalOf(sessions);
   const week = usualWeekOf(sessions);

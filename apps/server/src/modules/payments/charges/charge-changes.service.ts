@@ -68,6 +68,12 @@ export class ChargeChangesService {
       .map(({ change }) => change);
   }
 
+  /** By reference. A charge keeps its fee rate through any change. */
+  async feePercents(db: Queryable, reference: string[]): Promise<Map<string, number>> {
+    const charges = await db.entities(Charge, { reference, position: 0 });
+    return new Map(charges.map((charge) => [charge.reference, charge.feePercent]));
+  }
+
   /** Places the holds that are still missing. Ask again after each `changeHoldAnswered`. */
   async secure(tx: Tx, changeId: string, changes: ChargeChange[]): Promise<PaymentOutcome> {
     for (const { reference, amount } of await this.needingHolds(tx, changes, tx.now)) {
