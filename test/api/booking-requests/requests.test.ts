@@ -10,6 +10,8 @@ import {
   newFreeCaregiver,
   newOperator,
   readSession,
+  removeReported,
+  report,
   requestBooking,
   suspendMember,
 } from '@tendnest/dev/cast';
@@ -24,6 +26,7 @@ import {
   jobRoutes,
   MINUTE_MS,
   regularRoutes,
+  reportRoutes,
 } from '@tendnest/shared';
 import { expect, test } from 'vitest';
 import { atHour, reachablePair } from '../../support/alerts';
@@ -250,4 +253,16 @@ test('"Your caregivers" has those booked before, then favourites, and marks days
   expect(new Set(await fitsOf(favourite))).toEqual(new Set(['outside_week']));
   await blockPerson(client, favourite.id);
   expect(await idsIn(client, regularRoutes.list)).toEqual([caregiver.id]);
+});
+
+test('the decision on a reported request opens the request, which is no job to either side', async () => {
+  const { client, caregiver, request } = await asked();
+  const operator = await newOperator(stack);
+  const subject = { type: 'booking_request', id: request.id };
+  const params = await report(caregiver, 'job', request.id);
+  await operator.call(reportRoutes.dismiss, { params, body: { reason: 'Mild.' } });
+  expect(await noticesOf(caregiver, 'report_closed')).toMatchObject([{ subject }]);
+  await removeReported(operator, await report(caregiver, 'job', request.id));
+  expect(await noticesOf(client, 'content_removed')).toMatchObject([{ subject }]);
+  expect(await stateOf(client, request)).toBe('withdrawn');
 });

@@ -82,11 +82,9 @@ export class ReportNoticesService {
       case 'video':
         return { name: kind, subject: { type: 'my_profile' } };
       case 'job': {
-        const { urgent, startsAt, timeZone } = await tx.manager.findOneByOrFail(Job, { id });
-        return {
-          name: `job for ${dayText(startsAt, timeZone)}`,
-          subject: { type: urgent ? 'quick_care' : 'job', id },
-        };
+        const job = await tx.manager.findOneByOrFail(Job, { id });
+        const type = job.urgent ? 'quick_care' : job.direct ? 'booking_request' : 'job';
+        return { name: `job for ${dayText(job.startsAt, job.timeZone)}`, subject: { type, id } };
       }
       case 'message': {
         const recipientId = report.reporterId;
