@@ -33,12 +33,7 @@ export function hasWordsToShow(answer: ReferenceAnswer | null | undefined): bool
 export const referenceFormSchema = z
   .object({
     confirms: z.stringbool('Choose an answer'),
-    // A browser sends each line break as two characters, though it counts it as one.
-    text: z
-      .string()
-      .overwrite((text) => text.replaceAll('\r\n', '\n'))
-      .pipe(textField(REFERENCE_WORDS_LIMIT))
-      .default(''),
+    text: textField(REFERENCE_WORDS_LIMIT).default(''),
     mayShow: z.stringbool().optional().catch(undefined),
     signedAs: textField(40).default(''),
   })

@@ -27,7 +27,10 @@ export function countCharacters(text: string): number {
 
 /** Text that a person types. It may be empty unless `required` gives the message for that. */
 export function textField(max: number, required?: string): z.ZodString {
-  const trimmed = z.string(required).overwrite((text) => (looksBlank(text) ? '' : text.trim()));
+  // A browser sends each line break as two characters, though it counts it as one.
+  const trimmed = z
+    .string(required)
+    .overwrite((text) => (looksBlank(text) ? '' : text.trim().replaceAll('\r\n', '\n')));
   return (required ? trimmed.min(1, required) : trimmed).refine(
     (text) => countCharacters(text) <= max,
     `Use ${max.toLocaleString('en')} characters or fewer`
