@@ -1,8 +1,16 @@
 import * as cast from '@tendnest/dev/cast';
-import { caregiverRoutes, DAY_MS, reportRoutes, shifted, supportRoutes } from '@tendnest/shared';
+import {
+  caregiverRoutes,
+  DAY_MS,
+  reportRoutes,
+  shifted,
+  SUPPORT_TEXT_LIMIT,
+  supportRoutes,
+} from '@tendnest/shared';
 import { describe, expect, test } from 'vitest';
 import { inboxOf } from '../../support/bookings';
 import { stackForFile } from '../../support/stack';
+import { tablesHolding } from '../../support/traces';
 import { submitForm } from '../../support/web-forms';
 
 const stack = await stackForFile({ settings: { TERMS_URL: 'https://tendnest.example/terms' } });
@@ -57,6 +65,13 @@ describe('support', () => {
     expect((await send('sam@example.com', 'Hello')).status).toBe(429);
   });
 
+  test('the form counts a line break as one character, as the browser does', async () => {
+    await stack.advance(DAY_MS);
+    const text = 'Help\r\n'.repeat(SUPPORT_TEXT_LIMIT / 5);
+    const { page } = await submitForm(stack, '/support', { email: 'kit@example.com', text });
+    expect(page).toContain('Message sent');
+  });
+
   test('a policy is served until the operator names their own', async () => {
     const pageAt = async (path) => (await stack.nobody.fetch(path)).text();
     expect(await pageAt('/privacy')).toMatch(/How long we keep it.*href="\/delete-account"/s);
@@ -92,6 +107,19 @@ describe('screening', () => {
     await operator.call(reportRoutes.dismiss, { params: flags[0], body: { reason: 'Mild.' } });
     await change({ yearsExperience: 10 });
     expect(await flagsOn(caregiver)).toEqual([]);
+  });
+
+  test("a closed flag keeps none of a former member's words, whether it closed before or after they left", async () => {
+    const dismiss = (params) =>
+      operator.call(reportRoutes.dismiss, { params, body: { reason: 'Mild.' } });
+    const names = ['Ottoline Wanker', 'Peregrine Wanker'];
+    const [early, late] = await Promise.all(
+      names.map((displayName) => cast.newClient(stack, { displayName }))
+    );
+    await dismiss((await flagsOn(early))[0]);
+    for (const client of [early, late]) await cast.deleteAccount(client);
+    await dismiss((await flagsOn(late))[0]);
+    expect(await tablesHolding(stack, ['Ottoline', 'Peregrine', 'Wank'])).toEqual([]);
   });
 
   test('a name, a job, a review and a reply are flagged, and can be removed', async () => {

@@ -94,6 +94,7 @@ export class ReportsService implements OnModuleInit {
 
   /** Once a report has closed, it keeps nothing written by, or in reply to, a member who has left. */
   async forgetFormerMembers(tx: Tx, chosen: Sql): Promise<void> {
+    // The screening has no reporter, and its details quote the author.
     await tx.rows(sql`
       UPDATE reports r SET
         text = CASE WHEN author.deleted_at IS NULL AND NOT EXISTS (
@@ -101,6 +102,6 @@ export class ReportsService implements OnModuleInit {
         details = CASE WHEN reporter.deleted_at IS NULL THEN r.details ELSE '' END
       FROM users author, users reporter
       WHERE ${chosen} AND r.status <> 'open'
-        AND author.id = r.author_id AND reporter.id = r.reporter_id`);
+        AND author.id = r.author_id AND reporter.id = coalesce(r.reporter_id, r.author_id)`);
   }
 }
