@@ -71,6 +71,27 @@ test('chat unread for ten minutes sends one notice, and another only after it is
   expect([client.mails().length, client.texts().length]).toEqual([2, 0]);
 });
 
+test.each([0, 10])(
+  'a message removed unread after %i minutes leaves no notice, and silences no later one',
+  async (minutes) => {
+    const { client, caregiver } = await newPair(stack);
+    const unreadNotices = async () =>
+      (await noticesOf(client, 'chat_unread')).filter(({ read }) => !read);
+    await cast.enquire(client, caregiver);
+    const { id } = await cast.sendMessage(caregiver, client, 'Pay me in cash.');
+    await stack.advance(minutes * MINUTE_MS);
+    await cast.removeReported(
+      await cast.newOperator(stack),
+      await cast.report(client, 'message', id)
+    );
+    await stack.advance(10 * MINUTE_MS);
+    expect(await unreadNotices()).toEqual([]);
+    await cast.sendMessage(caregiver, client, 'Sorry. Is Friday still on?');
+    await stack.advance(10 * MINUTE_MS);
+    expect(await unreadNotices()).toHaveLength(1);
+  }
+);
+
 test("a thread shows the pair's next session, or else the job that awaits an answer", async () => {
   const [{ client, caregiver }, other] = [await newPair(stack), await newPair(stack)];
   const book = (who, hours) => cast.bookSession(client, who, { start: hoursAhead(stack, hours) });

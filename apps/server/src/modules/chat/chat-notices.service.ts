@@ -58,6 +58,11 @@ export class ChatNoticesService implements OnModuleInit {
     if (await this.hasUnread(tx, direction)) await this.sent(tx, direction);
   }
 
+  /** A removed message can never be read, so nothing may go on waiting for that. */
+  async removed(tx: Tx, direction: Direction): Promise<void> {
+    if (!(await this.hasUnread(tx, direction))) await this.read(tx, direction);
+  }
+
   private async watch(
     tx: Tx,
     { senderId, recipientId }: Direction,
@@ -82,9 +87,7 @@ export class ChatNoticesService implements OnModuleInit {
     });
   }
 
-  private async tellUnread(tx: Tx, unread: UnreadChat): Promise<unknown> {
-    // An operator may have removed the message meanwhile.
-    if (!(await this.hasUnread(tx, unread))) return tx.manager.delete(UnreadChat, unread.id);
+  private tellUnread(tx: Tx, unread: UnreadChat): Promise<void> {
     return this.tell(tx, unread, (name) => ({
       kind: UNREAD,
       title: `${name} sent you a message`,

@@ -124,6 +124,7 @@ export class MessagesService implements OnModuleInit {
     const message = await tx.manager.findOneByOrFail(Message, { id });
     await tx.manager.update(Message, id, EMPTIED);
     if (message.image) await this.media.release(tx, [message.image.id]);
+    await this.notices.removed(tx, message);
     this.announce(tx, { ...message, ...EMPTIED });
   }
 
