@@ -13,6 +13,7 @@ import {
   RateLimitsService,
   Refusal,
   Settings,
+  slowHashes,
   tokenDigest,
   type Outgoing,
   type RateLimit,
@@ -82,7 +83,7 @@ export class OneTimeCodesService implements OnModuleInit {
     for (const limit of SENDS) await this.limits.spend(limit, challenge.address);
     const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
     // A slow hash, because a quick one of six digits is undone in a moment.
-    const codeHash = await hash(code);
+    const codeHash = await slowHashes.run(challenge.address, () => hash(code));
     await this.database.transaction(async (tx) => {
       const expiresAt = shifted(tx.now, CODE_LIFE_MS);
       await tx.manager.upsert(
@@ -120,7 +121,7 @@ export class OneTimeCodesService implements OnModuleInit {
       WHERE key = ${key} AND tries < ${TRIES} AND expires_at > ${this.clock.now()}
       RETURNING code_hash, tries`);
     if (!held) throw lapsed();
-    if (!(await verify(held.codeHash, code))) {
+    if (!(await slowHashes.run(challenge.address, () => verify(held.codeHash, code)))) {
       const advice = held.tries < TRIES ? 'Check it and try again.' : 'Ask for a new one.';
       throw codeRefusal('wrong_code', `That code isn't right. ${advice}`);
     }
