@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { FORMER_MEMBER } from '@tendnest/shared';
 import { EventsService, OutboxService, type Tx } from '#platform';
 import {
   accountAnonymising,
@@ -42,7 +43,7 @@ export class AccountStandingService {
   async close(tx: Tx, userId: string): Promise<void> {
     const { role, displayName, email, emailConfirmed, phone } = await lockUser(tx, userId);
     await tx.manager.update(User, userId, {
-      displayName: 'Former member',
+      displayName: FORMER_MEMBER,
       photoUrl: null,
       email: null,
       emailConfirmed: false,
