@@ -60,6 +60,18 @@ test('a card gives its true reasons and no position', async () => {
   expect(JSON.stringify(page)).not.toMatch(/"(lat|lng|key)"/);
 });
 
+test('a search that finds nobody says whom each filter alone keeps out', async () => {
+  const { home, client, join } = await newTown();
+  await join({ displayName: 'Amani', languages: ['sw'], home: { ...home, lng: -80.05 } });
+  await join({ displayName: 'Amani', languages: ['en'] });
+  await join({ displayName: 'Neema', languages: ['en', 'sw'] });
+  const query = { q: 'amani', language: 'sw', maxKm: 2 };
+  expect(await client.call(searchRoutes.nearMisses, { query })).toEqual({
+    items: ['distance', 'language', 'q'].map((filter) => ({ filter, count: 1 })),
+    unfiltered: 3,
+  });
+});
+
 test('pausing, emptying the week, suspension, a block and deletion each leave search at once', async () => {
   const { client, found, join } = await newTown();
   const caregiver = await join();
