@@ -53,3 +53,21 @@ test('a session is captured during care, and the export follows the days on scre
   await desk.tap('Ledger');
   await expect.poll(() => desk.field('First day').inputValue()).toBe('2027-03-01');
 });
+
+test('an outage is shown once, and one click reads everything again', async () => {
+  const desk = await browser.openConsole(operator);
+  await desk.settle();
+  const json = { code: 'unavailable', message: 'Something went wrong on our side.' };
+  let failed = 0;
+  await desk.page.route('**/operator/**', (route) =>
+    route.fulfill({ status: 503, json }).then(() => failed++)
+  );
+  await desk.page.clock.fastForward(MINUTE_MS);
+  await desk.see(json.message);
+  await desk.settle();
+  expect(failed).toBeGreaterThan(2);
+  expect(await desk.page.getByRole('alert').count()).toBe(1);
+  await desk.page.unroute('**/operator/**');
+  await desk.tap('Try again');
+  await desk.seeNo(json.message);
+});
