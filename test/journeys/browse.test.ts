@@ -99,7 +99,7 @@ test('tapping a heart draws that heart again, and typing a filter draws no card'
   expect(typed.filter((text) => text.startsWith('Sitter'))).toEqual([]);
 });
 
-test('doubled text on a small phone keeps the title and the main button whole', async () => {
+test('doubled text on a small phone keeps the title whole, and the pinned bar on one line', async () => {
   const context = { viewport: { width: 320, height: 640 } };
   const phone = await browser.openPhone(client, {
     screen: 'Browse',
@@ -118,4 +118,11 @@ test('doubled text on a small phone keeps the title and the main button whole', 
   expect(await linesOf('Browse')).toBe(1);
   await phone.go('CaregiverProfile', { caregiverId: model.id });
   expect(await linesOf('Book')).toBe(1);
+
+  const [price, book] = await Promise.all(
+    [phone.text(/^\$[\d.]+\/h$/).last(), phone.control('Book')].map((part) => part.boundingBox())
+  );
+  expect(price.y).toBeGreaterThanOrEqual(book.y - 4);
+  await phone.tap('Message');
+  await phone.see(/^Ask .* first/);
 });

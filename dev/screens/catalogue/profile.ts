@@ -56,6 +56,15 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await app('week', { ...profile, act: scrollTo('Next two weeks') });
   await app('badge', { ...profile, act: (phone) => phone.tap(/^Background report/) });
   await app('photos', { ...profile, act: (phone) => phone.tap('Enlarge photo 1 of 4') });
+  await app('toast-in-sheet', {
+    ...profile,
+    async act(phone) {
+      await phone.see('Usual week');
+      await phone.setDevice({ online: false });
+      await phone.tap(/favourites$/);
+      await phone.tap('Report or block');
+    },
+  });
   await app('video-failed', {
     ...profile,
     async act(phone) {

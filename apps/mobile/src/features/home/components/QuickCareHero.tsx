@@ -1,30 +1,39 @@
 import type { ReactElement } from 'react';
-import { Button, Column, Hero, Row, Text } from '@/components';
+import { Button, Card, Column, Hero, Row, Text } from '@/components';
 import { useLink } from '@/navigation';
 import { haptics } from '@/services';
 
-export function QuickCareHero(): ReactElement {
-  const open = useLink('QuickCare');
+const QUESTION = 'Need someone today?';
+
+/** `compact` keeps it in sight without pushing down what needs an answer. */
+export function QuickCareHero({ compact }: { compact: boolean }): ReactElement {
+  const follow = useLink('QuickCare');
+  function open(): void {
+    haptics.tap();
+    follow();
+  }
+  if (compact) {
+    return (
+      <Card>
+        <Row wrap justify="space-between">
+          <Text variant="strong">{QUESTION}</Text>
+          <Button compact icon="flash" label="Quick care" onPress={open} />
+        </Row>
+      </Card>
+    );
+  }
   return (
     <Hero>
       <Column gap={4}>
         <Text variant="title" colour="onHero">
-          Need someone today?
+          {QUESTION}
         </Text>
         <Text colour="onHeroSoft">
           We alert caregivers near you who are free. The first to accept is booked.
         </Text>
       </Column>
       <Row>
-        <Button
-          variant="onHero"
-          icon="flash"
-          label="Quick care"
-          onPress={() => {
-            haptics.tap();
-            open();
-          }}
-        />
+        <Button variant="onHero" icon="flash" label="Quick care" onPress={open} />
       </Row>
     </Hero>
   );

@@ -41,8 +41,8 @@ export function ClientHomeScreen({ navigation }: PropsOf<'Home'>): ReactElement 
       <NextSession />
       <OpenRequests />
       <HomeCaregivers />
+      <QuickCareHero compact={jobsComeFirst} />
       {jobsComeFirst && <CurrentJobs />}
-      <QuickCareHero />
       <ReviewPrompt />
       {!jobsComeFirst && <CurrentJobs />}
       <EmailReminder />

@@ -10,6 +10,7 @@ import { isWithheld, useMe, useMoney } from '@/services';
 import { useOverview } from '@/services/api/endpoints/matching';
 import { About } from '../components/About';
 import { Checks } from '../components/Checks';
+import { ContactButtons } from '../components/ContactButtons';
 import { FreeDays } from '../components/FreeDays';
 import { Gallery } from '../components/Gallery';
 import { Introduction } from '../components/Introduction';
@@ -31,6 +32,7 @@ function CaregiverProfile({ route, navigation }: PropsOf<'CaregiverProfile'>): R
   const caregiver = isWithheld(query.error) ? undefined : (profile ?? card);
   // Its reasons may be old, or another search's.
   const suits = profile ? match : card && { ...card, reasons: [] };
+  const isPaused = profile?.paused ?? false;
   const video = profile?.video;
   const name = caregiver ? firstNameOf(caregiver) : 'Profile';
 
@@ -44,11 +46,7 @@ function CaregiverProfile({ route, navigation }: PropsOf<'CaregiverProfile'>): R
         </PriceBar>
       )
     : caregiver && (
-        <InviteBar
-          caregiver={caregiver}
-          careType={search.careType}
-          isPaused={profile?.paused ?? false}
-        />
+        <InviteBar caregiver={caregiver} careType={search.careType} isPaused={isPaused} />
       );
 
   return (
@@ -87,10 +85,11 @@ function CaregiverProfile({ route, navigation }: PropsOf<'CaregiverProfile'>): R
             match={suits}
             answersWithinMinutes={answersWithinMinutes}
           />
+          {!isOwn && <ContactButtons caregiver={caregiver} isPaused={isPaused} place="page" />}
           {!isOwn && <PendingJob caregiver={caregiver} />}
         </>
       )}
-      <Loaded query={query} placeholder={<Skeleton cards={caregiver ? 2 : 4} />}>
+      <Loaded query={query} placeholder={caregiver && <Skeleton cards={2} />}>
         {({ profile: loaded, reputation, freeDays, week }) => (
           <>
             <Checks profile={loaded} />

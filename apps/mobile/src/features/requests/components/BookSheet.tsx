@@ -14,6 +14,7 @@ import {
   Fact,
   Notice,
   NotLoaded,
+  ReadFailure,
   Sheet,
   SubmitButton,
   Text,
@@ -71,7 +72,7 @@ function RequestForm({
   });
   const draft = useWatch({ control: form.control }) as RequestDraft;
   const timeZone = useTimeZoneAt(draft.address ?? near) ?? family.profile?.timeZone;
-  const { held, quote, problem } = useDraftCost(draft, caregiver.id, timeZone);
+  const { held, quote, problem, error } = useDraftCost(draft, caregiver.id, timeZone);
   const { setValue } = form;
   useEffect(() => setValue('expectedCost', held), [held, setValue]);
   const name = firstNameOf(caregiver);
@@ -99,6 +100,7 @@ function RequestForm({
       <RequestTerms form={form} draft={draft} caregiver={caregiver} family={family} card={card} />
       <RepeatFields form={form} />
       {problem ? <Notice tone="warning">{problem}</Notice> : null}
+      <ReadFailure error={error} tone="warning" />
       {quote && <WithoutCare quote={quote} timeZone={timeZone} />}
       {quote?.week && (
         <Fact icon="repeat" colour="text">

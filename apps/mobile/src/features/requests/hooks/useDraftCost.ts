@@ -5,7 +5,6 @@ import {
   hourlyRateField,
   type JobQuote,
 } from '@tendnest/shared';
-import { messageOf } from '@/services';
 import { useRequestQuote } from '@/services/api/endpoints/bookingRequests';
 import { jobOf, type RequestDraft } from '../requestDraft';
 
@@ -14,6 +13,7 @@ interface DraftCost {
   held?: string;
   quote?: JobQuote;
   problem?: string;
+  error?: Error;
 }
 
 /** One session is priced on the phone. Weekly care depends on the caregiver's calendar. */
@@ -31,6 +31,6 @@ export function useDraftCost(draft: RequestDraft, caregiverId: string, timeZone 
     const cents = hourlyRateField.safeParse(rate).data;
     return cents ? { held: centsToDecimal(amountForMinutes(cents, draft.durationMin)) } : {};
   }
-  if (isPaused) return { problem: "You're offline. The cost shows once you have a connection." };
-  return error ? { problem: messageOf(error) } : { quote, held: quote?.held };
+  if (isPaused) return { problem: 'The cost shows once you connect.' };
+  return error ? { error } : { quote, held: quote?.held };
 }
