@@ -46,12 +46,12 @@ describe('a toast', () => {
     },
   };
 
-  /** The view in which the toast floats, and which is never shorter than it. */
+  /** The view in which the toast floats beside the content. */
   async function areaOfToast(words) {
     let node = await screen.findByText(words);
     while (![node.props.style].flat(9).some((style) => style?.position === 'absolute'))
       node = node.parent;
-    while (![node.props.style].flat(9).some((style) => style?.minHeight)) node = node.parent;
+    while (node.children.length < 2) node = node.parent;
     return within(node);
   }
 

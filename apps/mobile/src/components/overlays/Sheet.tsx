@@ -92,7 +92,7 @@ function OpenSheet({ title, onClose, children, footer, form }: Props): ReactElem
               </Row>
             </View>
           </GestureDetector>
-          <ToastArea style={styles.body}>
+          <ToastArea style={styles.body} makesRoom>
             <Scroller style={styles.scroller} contentContainerStyle={styles.content}>
               {children}
             </Scroller>

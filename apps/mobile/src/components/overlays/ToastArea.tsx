@@ -51,13 +51,15 @@ interface Props {
   style: StyleProp<ViewStyle>;
   /** How much of its foot must stay clear, as for the home bar. */
   clearance?: number;
+  /** Grows to hold the toast, where content too short to scroll would be stuck under it. */
+  makesRoom?: boolean;
 }
 
 /**
  * What lies between a heading and whatever is pinned below. The toast floats at its foot, and so
- * can cover neither. An area that is shorter than the toast grows to hold it.
+ * can cover neither.
  */
-export function ToastArea({ children, style, clearance = 0 }: Props): ReactElement {
+export function ToastArea({ children, style, clearance = 0, makesRoom }: Props): ReactElement {
   const isTopLayer = use(TopLayerContext);
   const isInFront = use(OnScreenContext) && isTopLayer;
   const note = useOverlays((overlays) => (isInFront ? overlays.note : undefined));
@@ -65,7 +67,7 @@ export function ToastArea({ children, style, clearance = 0 }: Props): ReactEleme
   const [height, setHeight] = useState(0);
   const bottom = clearance + MARGIN;
   return (
-    <View style={[style, shown && { minHeight: height + bottom }]}>
+    <View style={[style, shown && makesRoom && { paddingBottom: height }]}>
       {children}
       {shown && <Toast note={shown} bottom={bottom} onHeight={setHeight} />}
     </View>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, Card, Column, Hero, Row, Text } from '@/components';
 import { useLink } from '@/navigation';
 import { haptics } from '@/services';
@@ -15,8 +16,8 @@ export function QuickCareHero({ compact }: { compact: boolean }): ReactElement {
   if (compact) {
     return (
       <Card>
-        <Row wrap justify="space-between">
-          <Text variant="strong">{QUESTION}</Text>
+        <Row wrap>
+          <Text variant="strong" style={styles.question}>{QUESTION}</Text>
           <Button compact icon="flash" label="Quick care" onPress={open} />
         </Row>
       </Card>
@@ -38,3 +39,5 @@ export function QuickCareHero({ compact }: { compact: boolean }): ReactElement {
     </Hero>
   );
 }
+
+const styles = StyleSheet.create({ question: { flexGrow: 1, flexBasis: 120 } });
