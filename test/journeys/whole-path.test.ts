@@ -92,7 +92,7 @@ test('two new members find each other, book, pay and review, and again after a c
   await parent.tap('Post review');
   await parent.tap('Done');
   await parent.tap('View profile');
-  await parent.control('4.0 stars from 1 review').waitFor();
+  await parent.control('Rated 4.0, 1 review').waitFor();
   await parent.see('Asleep by eight, and the kitchen was tidy.');
 
   await sitter.go('Earnings');

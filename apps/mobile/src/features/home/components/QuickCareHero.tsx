@@ -17,7 +17,9 @@ export function QuickCareHero({ compact }: { compact: boolean }): ReactElement {
     return (
       <Card>
         <Row wrap>
-          <Text variant="strong" style={styles.question}>{QUESTION}</Text>
+          <Text variant="strong" style={styles.question}>
+            {QUESTION}
+          </Text>
           <Button compact icon="flash" label="Quick care" onPress={open} />
         </Row>
       </Card>

@@ -26,7 +26,7 @@ function Rating({ id, ratingAvg, ratingCount }: CaregiverSummaryReply): ReactEle
   const [stars, reviews] = [numberText(ratingAvg, 1), countText(ratingCount, 'review')];
   return (
     <Tappable
-      aria-label={`${stars} stars from ${reviews}`}
+      aria-label={`Rated ${stars}, ${reviews}`}
       onPress={() => navigate('CaregiverReviews', { caregiverId: id })}
       style={styles.rating}
     >
