@@ -46,7 +46,7 @@ export function Weeks(): ReactElement {
               {countedAt && ` Last counted: ${relativeTimeText(countedAt)}.`}
               {counting && ' Counting now…'}
             </p>
-            <div className="card flush weeks">
+            <div className="card flush weeks" hidden={weeks.length === 0}>
               <Table
                 rows={weeks}
                 columns={[
