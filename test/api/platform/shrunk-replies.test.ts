@@ -58,19 +58,19 @@ test("a tag opens nothing, and hides neither a refusal nor a write's answer", as
 
 test('files, pages and exports go as they are', async () => {
   const [caregiver, operator] = [await cast.newCaregiver(stack), await cast.newOperator(stack)];
-  const { photoUrl } = await (await client.fetch(`/caregivers/${caregiver.id}`)).json();
+  const { url } = await cast.upload(caregiver, 'intro_video', await cast.sampleVideo({ bytes: 50_000 }));
   const paths = [
-    photoUrl,
+    url,
     '/delete-account',
     '/operator/money/ledger.csv?from=2027-01-01&to=2027-04-01',
   ];
   for (const path of paths) {
-    const response = await operator.fetch(path);
+    const response = await (path === url ? caregiver : operator).fetch(path);
     expect([path, response.status, encodingOf(response)]).toEqual([path, 200, null]);
     await response.arrayBuffer();
   }
   const headers = { range: 'bytes=0-1499', 'accept-encoding': 'gzip' };
-  const part = await client.fetch(photoUrl, { headers });
+  const part = await caregiver.fetch(url, { headers });
   expect([part.status, encodingOf(part), lengthOf(part)]).toEqual([206, null, 1500]);
 });
 
