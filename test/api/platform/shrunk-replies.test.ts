@@ -58,7 +58,11 @@ test("a tag opens nothing, and hides neither a refusal nor a write's answer", as
 
 test('files, pages and exports go as they are', async () => {
   const [caregiver, operator] = [await cast.newCaregiver(stack), await cast.newOperator(stack)];
-  const { url } = await cast.upload(caregiver, 'intro_video', await cast.sampleVideo({ bytes: 50_000 }));
+  const { url } = await cast.upload(
+    caregiver,
+    'intro_video',
+    await cast.sampleVideo({ bytes: 50_000 })
+  );
   const paths = [
     url,
     '/delete-account',
