@@ -20,7 +20,7 @@ export type Change = Pick<
   'scope' | 'startsAt' | 'durationMin' | 'rate' | 'address' | 'proposedBy' | 'createdAt'
 >;
 
-export interface Terms extends Interval {
+interface Terms extends Interval {
   rate: number;
   amount: number;
   address: Address;
