@@ -337,5 +337,9 @@ describe('the attendance record', () => {
     await stack.advance(365 * DAY_MS);
     expect((await reputation()).record).toMatchObject({ sessions: 1, lateCancellations: 0 });
     await expectOrder(caregiver, reliable);
+
+    await deleteAccount(caregiver);
+    const { items } = await operator.call(memberOperatorRoutes.incidents, about(caregiver));
+    expect(items.map((incident) => incident.excuse)).toEqual(['[erased]', null]);
   });
 });
