@@ -99,7 +99,7 @@ export class ProposalsService {
       createdAt: now,
     }));
     this.assertAllowed(plan, now);
-    await this.assertRoom(db, plan);
+    await this.changes.assertRoom(db, plan, member.id);
     return plan;
   }
 
@@ -145,7 +145,7 @@ export class ProposalsService {
     assertChangeable(session, tx.now);
     const plan = await this.changes.plan(tx, session, proposal);
     this.assertCost(member, plan, expectedCost);
-    await this.assertRoom(tx, plan);
+    await this.changes.assertRoom(tx, plan, member.id);
     await this.lifecycle.update(tx, proposal, { status: 'securing' });
     await this.lifecycle.review(tx, proposal);
   }
@@ -179,11 +179,6 @@ export class ProposalsService {
     if (!revisions.some(isDifferent)) {
       throw new Refusal(400, 'nothing_changed', 'That is how it is booked already.');
     }
-  }
-
-  private async assertRoom(db: Queryable, plan: ChangePlan): Promise<void> {
-    const clash = await this.changes.clashOf(db, plan);
-    if (clash) throw clash;
   }
 
   private assertCost({ role }: Member, plan: ChangePlan, expectedCost: number | undefined): void {

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { dayAndTimeText, minutesOf, type Interval } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { IsNull } from 'typeorm';
+import { readerZoneOf } from '#modules/accounts';
 import { ReservationsService } from '#modules/availability';
 import { Job, JobLifecycleService, wallTimeOf } from '#modules/jobs';
 import { ChargeChangesService } from '#modules/payments';
@@ -96,19 +97,32 @@ export class SessionChangesService {
     return { change, booking, job, revisions: revise(job, change, named, later) };
   }
 
-  /** Why the caregiver's calendar has no room for it, if it has none. */
-  async clashOf(db: Queryable, plan: ChangePlan): Promise<Refusal | undefined> {
-    const { change, booking, job, revisions } = plan;
+  /** Refuses, in words for that member, a change for which the calendar has no room. */
+  async assertRoom(db: Queryable, plan: ChangePlan, readerId: string): Promise<void> {
+    const clash = await this.clashOf(db, plan);
+    if (!clash) return;
+    const when = dayAndTimeText(clash.start, plan.job.timeZone, await readerZoneOf(db, readerId));
+    throw Refusal.conflict(
+      'already_booked',
+      clash.isWithItself
+        ? `Two of these sessions would overlap on ${when}.`
+        : `The session on ${when} would meet another session or time off. Choose another time.`
+    );
+  }
+
+  /** Where the caregiver's calendar has no room for it, if anywhere. */
+  async clashOf(
+    db: Queryable,
+    plan: ChangePlan
+  ): Promise<{ start: Date; isWithItself: boolean } | undefined> {
+    const { change, booking, revisions } = plan;
     if (!changesTime(change)) return undefined;
     const times: NewTime[] = [
       ...revisions.map(({ before, after }) => ({ ...after, insteadOf: before, isPlanned: true })),
       ...(await this.laterTimesOf(db, plan)),
     ];
     const [overlap] = overlapping(times);
-    if (overlap) {
-      const when = dayAndTimeText(overlap.start, job.timeZone);
-      return Refusal.conflict('already_booked', `Two of these sessions would overlap on ${when}.`);
-    }
+    if (overlap) return { start: overlap.start, isWithItself: true };
     const clashes = await this.reservations.clashes(
       db,
       booking.caregiverId,
@@ -123,11 +137,7 @@ export class SessionChangesService {
     const clash = clashes.find(
       ({ reason, isPlanned }) => reason === 'booked' || (reason === 'time_off' && isPlanned)
     );
-    if (!clash) return undefined;
-    return Refusal.conflict(
-      'already_booked',
-      `The session on ${dayAndTimeText(clash.start, job.timeZone)} would meet another session or time off. Choose another time.`
-    );
+    return clash && { start: clash.start, isWithItself: false };
   }
 
   /** Under the calendar's and the payer's locks, for a plan with no clash whose holds are in place. */
