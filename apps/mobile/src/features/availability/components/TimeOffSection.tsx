@@ -13,7 +13,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, confirm, IconButton, ItemRow, Notice, Section, toast } from '@/components';
 import { CancelDatesSheet } from '@/features/changes';
-import { useStack } from '@/navigation';
+import { useLeadsTo, useStack, type Destination } from '@/navigation';
 import { useNow } from '@/services';
 import { useRemoveTimeOff } from '@/services/api/endpoints/availability';
 import { coveredBy } from '../coveredSessions';
@@ -21,6 +21,9 @@ import { TimeOffSheet } from './TimeOffSheet';
 
 function TimeOffCard({ entry, timeZone }: { entry: TimeOffReply; timeZone: string }): ReactElement {
   const { navigate } = useStack();
+  useLeadsTo(
+    ...entry.bookedSessions.map(({ id }): Destination => ['SessionDetail', { sessionId: id }])
+  );
   const removal = useRemoveTimeOff();
   const [cancelling, setCancelling] = useState<DateRangeRequest>();
   const furthest = shifted(useNow(), LONGEST_CANCELLED_DAYS * DAY_MS).toISOString();
