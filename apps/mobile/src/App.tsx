@@ -25,7 +25,7 @@ import {
   type OpenLink,
   type PushGateway,
 } from '@/services';
-import { useChangeAccount } from '@/services/api/endpoints/accounts';
+import { useSavePushToken } from '@/services/api/endpoints/accounts';
 import { useScheme } from '@/theme';
 
 interface Props {
@@ -57,7 +57,7 @@ export function App({ serverUrl, pushGateway, openLink = openSocketLink }: Props
     pushGateway
       .register()
       // A token that does not get through is sent again at the next start.
-      .then((pushToken) => Promise.allSettled([useChangeAccount.send({ body: { pushToken } })]))
+      .then((pushToken) => Promise.allSettled([useSavePushToken.send({ body: { pushToken } })]))
       .catch(reportCrash);
     return pushGateway.onMessage(({ title }) => toast.info(title));
   }, [isSignedIn, pushGateway]);

@@ -1,9 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { OnScreenContext } from '@/services';
 
 function Frame({ children }: { children: ReactNode }): ReactElement {
-  return <OnScreenContext value={useIsFocused()}>{children}</OnScreenContext>;
+  const isFocused = useIsFocused();
+  // A screen is drawn again when told that it is covered, so the one that covers it goes first.
+  const wasFocused = useDeferredValue(isFocused);
+  return <OnScreenContext value={isFocused || wasFocused}>{children}</OnScreenContext>;
 }
 
 /** Tells the reads of each screen whether it is the one showing. */

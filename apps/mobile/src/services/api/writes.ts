@@ -37,7 +37,7 @@ export function writes<R extends Route>(
   route: R,
   { changes, atOnce, fromReply }: WriteRules<R>
 ): Writer<R> {
-  declaredChanges.set(nameOf(route), changes);
+  declaredChanges.set(nameOf(route), [...changesOf(route), ...changes]);
   let lastTurn: Promise<unknown> = Promise.resolve();
 
   /** Nothing stops the next tap on what showed at once, so these take turns and the last wins. */

@@ -1,8 +1,9 @@
 import type { Query } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
-import { HOUR_MS, meRoutes } from '@tendnest/shared';
+import { HOUR_MS, meRoutes, routeUrl } from '@tendnest/shared';
 import { heldReplies, queryClient, rulesOf } from '../api/cache';
 import { onOutdated } from '../api/outdating';
+import { dropTagged } from '../api/taggedReplies';
 import { onTick } from '../device/clock';
 import { savedReads } from './savedReads';
 
@@ -19,6 +20,12 @@ function lapseOf(query: Query): number | undefined {
   return Math.max(Date.parse(until), dataUpdatedAt) + GRACE_MS;
 }
 
+/** The client keeps a copy of its own, to answer a 304. */
+function dropTaggedDetails(query: Query): void {
+  const rules = rulesOf(query);
+  if (rules?.privateDetails) dropTagged(routeUrl(rules.route, query.queryKey[1] as object));
+}
+
 /** Needs no connection, so it also reaches a phone that never hears of a withdrawal. */
 export function dropLapsedDetails(): void {
   const lapsed = queryClient
@@ -27,6 +34,7 @@ export function dropLapsedDetails(): void {
   for (const query of lapsed) {
     const data = rulesOf(query)?.privateDetails?.without?.(query.state.data);
     query.setState({ data, isInvalidated: true });
+    dropTaggedDetails(query);
   }
   // At the start this runs before anything watches the cache for changes to save.
   if (lapsed.length > 0) void persistQueryClientSave({ queryClient, ...savedReads });
@@ -49,8 +57,12 @@ export function guardPrivateDetails(): () => void {
   const stopAsking = onOutdated((query) => {
     if (lapseOf(query)) lastTurn = lastTurn.then(() => askAgain(query));
   });
+  const stopDropping = queryClient
+    .getQueryCache()
+    .subscribe(({ type, query }) => type === 'removed' && dropTaggedDetails(query));
   return () => {
     stopTicking();
+    stopDropping();
     stopAsking();
   };
 }

@@ -42,6 +42,7 @@ export const useChangeAccount = writes(meRoutes.change, {
     })),
   ],
 });
+export const useSavePushToken = writes(meRoutes.change, { changes: [] });
 export const useChangePassword = writes(meRoutes.changePassword, { changes: ['account'] });
 export const useChangeEmail = writes(meRoutes.changeEmail, { changes: ['account'] });
 export const useSendEmailCode = writes(contactDetailRoutes.sendEmailCode, { changes: [] });
