@@ -53,6 +53,15 @@ describe('a time that the server words', () => {
     expect((await statementOf(client, 2027)).page).toMatch(/2:00\sPM – \S+\sPM EST</);
   });
 
+  test('follows the reader in a refusal', async () => {
+    const { client, caregiver } = await newPair(stack);
+    const session = await cast.bookSession(client, caregiver, { start: atHour(stack, 14, 3) });
+    const { start } = await cast.bookSession(client, caregiver, { start: atHour(stack, 14, 4) });
+    await change(client, { timeZone: 'Europe/London' });
+    await expect(cast.proposeChange(caregiver, session, { start })).rejects.toThrow(/PM would/);
+    await expect(cast.proposeChange(client, session, { start })).rejects.toThrow(/PM EST would/);
+  });
+
   test('is worded for each caregiver whom one quick-care request reaches', async () => {
     const [home, away] = await Promise.all([newPair(stack), newPair(stack)]);
     await change(away.caregiver, { timeZone: 'America/Halifax' });
