@@ -2,6 +2,7 @@ import * as cast from '@tendnest/dev/cast';
 import { adRoutes, verificationRoutes } from '@tendnest/shared';
 import { expect, test } from 'vitest';
 import { browserForFile } from '../support/browser';
+import { parties } from '../support/parties';
 import { stackForFile } from '../support/stack';
 
 const stack = await stackForFile();
@@ -113,4 +114,36 @@ test('an ad sent again after a lost reply runs once', async () => {
   await desk.tap('Run ad');
   await desk.see('The ad is running');
   expect((await ads()).filter(({ title }) => title === 'Swimming')).toHaveLength(1);
+});
+
+test('a refund sent again after a lost reply and a reload is made once, unless two are meant', async () => {
+  const { finish, receipt } = await parties(stack);
+  const session = await finish();
+  const desk = await browser.openConsole(operator, `/bookings?id=${session.bookingId}`);
+  async function refund(reason) {
+    await desk.tap('Refund');
+    await desk.fill('Amount', '10');
+    await desk.fill('Reason', reason);
+    await desk.tap('Send refund');
+  }
+  async function refunded() {
+    await stack.settle();
+    return (await receipt(session)).refundedAmount;
+  }
+  await desk.page.route('**/refund', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await refund('She left early.');
+  await desk.see("We couldn't reach the server");
+
+  await desk.page.reload();
+  desk.page.once('dialog', (question) => question.dismiss());
+  await refund('Left early');
+  await desk.see("Your earlier try went through, so this one hasn't been sent.");
+  expect(await refunded()).toBe('10.00');
+
+  desk.page.once('dialog', (question) => question.accept());
+  await desk.tap('Send refund');
+  await desk.seeNo('Refund this session');
+  expect(await refunded()).toBe('20.00');
 });

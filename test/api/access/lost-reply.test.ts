@@ -55,15 +55,16 @@ const MEANT_AGAIN = [
   'POST /me/email/code',
   'POST /me/email/confirmation',
   'POST /me/phone/code',
+  'POST /operator/money/concerns/:id/retry',
   'POST /payments/:id/retry',
   'POST /quick-care/:id/hold',
   'POST /reports',
   'POST /sessions/:id/proposals',
 ];
 
-/** The app saves a key across a restart only where the contract has `adds`. */
-const losesKeyInRestart = (name, { method, adds, access }) =>
-  method === 'POST' && !adds && !access.includes('operator') && !MEANT_AGAIN.includes(name);
+/** The app and console save a key across a restart only where the contract has `adds`. */
+const losesKeyInRestart = (name, { method, adds }) =>
+  method === 'POST' && !adds && !MEANT_AGAIN.includes(name);
 
 test.each(keyed)(
   '$name survives a lost reply, and a crash before it',

@@ -1,11 +1,15 @@
 import { QueryClient } from '@tanstack/react-query';
 import {
+  Additions,
   IDEMPOTENCY_HEADER,
   problemSchema,
+  REPLAYED_HEADER,
   routeUrl,
   SECOND_MS,
   WriteTries,
+  type Answer,
   type Problem,
+  type RequestParts,
   type Route,
   type RouteReply,
   type RouteRequest,
@@ -56,13 +60,15 @@ export function forgetSignIn(): void {
   writeTries.clear();
 }
 
-async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+async function send<Reply>(request: AxiosRequestConfig): Promise<Answer<Reply>> {
   const { accessToken } = useSignIn.getState();
   const headers = { ...request.headers, authorization: accessToken && `Bearer ${accessToken}` };
   const response = await axios({ ...request, headers, validateStatus: null }).catch(() => {
     throw new Refused(UNREACHABLE);
   });
-  if (response.status < 300) return response.data;
+  if (response.status < 300) {
+    return { reply: response.data, isReplayed: REPLAYED_HEADER.toLowerCase() in response.headers };
+  }
   if (response.status === 401 && accessToken) forgetSignIn();
   const body: unknown =
     response.data instanceof Blob
@@ -76,19 +82,28 @@ export type Sent<R extends Route> = Partial<RouteRequest<R>> & { file?: File };
 
 export const writeTries = new WriteTries();
 
+// Read afresh each time, since tabs share it. It outlasts a sign-in, which may lapse before the retry.
+const ADDITIONS_KEY = 'tendnest.console.additions';
+const additions = new Additions({
+  load: () => JSON.parse(localStorage.getItem(ADDITIONS_KEY) ?? '[]'),
+  save: async (outcomes) => localStorage.setItem(ADDITIONS_KEY, JSON.stringify(outcomes)),
+  confirm: async (question) => confirm(`Your earlier try went through. ${question}`),
+  Refusal: Refused,
+});
+
 export function call<R extends Route>(route: R, request?: Sent<R>): Promise<RouteReply<R>> {
-  const parts: { params?: unknown; query?: unknown; body?: unknown; file?: File } = request ?? {};
+  const parts: RequestParts & { file?: File } = request ?? {};
   const { body, file } = parts;
-  return writeTries.send(route, parts, (key) =>
-    send<RouteReply<R>>({
+  const transmit = (key?: string): Promise<Answer<RouteReply<R>>> =>
+    send({
       headers: { [IDEMPOTENCY_HEADER]: key },
       method: route.method,
       url: routeUrl(route, parts),
       ...(file ? { data: axios.toFormData({ file }) } : { data: body, timeout: 30 * SECOND_MS }),
-    })
-  );
+    });
+  return writeTries.send(route, parts, (key) => additions.send(route, parts, key, transmit));
 }
 
-export function fetchFile(url: string): Promise<Blob> {
-  return send({ url, responseType: 'blob' });
+export async function fetchFile(url: string): Promise<Blob> {
+  return (await send<Blob>({ url, responseType: 'blob' })).reply;
 }

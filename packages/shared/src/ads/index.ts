@@ -59,6 +59,7 @@ export const adRoutes = {
     path: '/operator/ads',
     summary: 'Add an ad',
     access: ['operator'],
+    adds: 'ad',
     body: adDraftSchema,
     response: managedAdSchema,
   }),

@@ -221,6 +221,7 @@ export const sessionRoutes = {
     path: '/sessions/:id/refund',
     summary: 'Give back part of a captured payment, or all that is left of it',
     access: ['operator'],
+    adds: 'refund',
     params: idParams,
     body: z.object({
       amount: moneyField.refine((cents) => cents > 0, 'Enter an amount above zero').optional(),

@@ -1,3 +1,4 @@
+export * from './additions';
 export * from './conflicts';
 export * from './fields';
 export * from './idempotency';

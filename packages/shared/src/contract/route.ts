@@ -25,7 +25,7 @@ export interface Route {
    * ends the sign-in, or hands out a secret that must not be stored.
    */
   repeatable?: true;
-  /** For a write that makes one more of something each time: what members call that. */
+  /** For a write that makes one more of something each time: what its senders call that. */
   adds?: string;
   /** A field of the body that serves as an idempotency key. */
   keyField?: string;

@@ -3,7 +3,7 @@ import { routeUrl, type Route } from './route';
 
 const KEPT_AFTER_LEAVING_MS = 10 * 60_000;
 
-interface Parts {
+export interface RequestParts {
   params?: unknown;
   query?: unknown;
   body?: unknown;
@@ -19,7 +19,7 @@ interface UnansweredTry {
 }
 
 /** `status` is 0 where the server gave no answer. */
-type Failure = { code?: string; status?: number };
+export type Failure = { code?: string; status?: number; saved?: unknown };
 
 /** Names one request of one caller's, so that sending it again does it once. */
 export function newLocalId(): string {
@@ -30,13 +30,18 @@ export function mayHaveGoneThrough({ code, status = 0 }: Failure): boolean {
   return code !== 'offline' && (status === 0 || status >= 500);
 }
 
+/** The thing is gone, or is no longer this caller's to see. */
+export function wasWithheld({ status }: Failure): boolean {
+  return status === 403 || status === 404;
+}
+
 /** Gives each write its idempotency key, which is used again only while the outcome is unknown. */
 export class WriteTries {
   private readonly unanswered = new Map<string, UnansweredTry>();
 
   async send<Reply>(
     route: Route,
-    parts: Parts,
+    parts: RequestParts,
     transmit: (key?: string) => Promise<Reply>
   ): Promise<Reply> {
     if (!isSignedInJsonWrite(route)) return transmit();
@@ -65,7 +70,7 @@ export class WriteTries {
 
   private async attempt<Reply>(
     route: Route,
-    parts: Parts,
+    parts: RequestParts,
     transmit: (key?: string) => Promise<Reply>
   ): Promise<Reply> {
     const address = `${route.method} ${routeUrl(route, parts)}`;

@@ -55,6 +55,7 @@ export const memberFileRoutes = {
     path: '/operator/members/:id/notes',
     summary: 'Keep a note on a member, which only operators see',
     access: ['operator'],
+    adds: 'note',
     params: idParams,
     body: z.object({ text: textField(NOTE_LIMIT, 'Write your note') }),
     response: z.object({ id: idField }),

@@ -98,6 +98,7 @@ export const supportRoutes = {
     path: '/operator/members/:id/letters',
     summary: 'Write to a member, in the app and by mail',
     access: ['operator'],
+    adds: 'message',
     params: idParams,
     body: z.object({ text: textField(SUPPORT_TEXT_LIMIT, 'Write your message') }),
     response: z.object({ id: idField }),

@@ -56,10 +56,10 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
-askBeforeAddingAnother(({ thing, name }) =>
+askBeforeAddingAnother((message) =>
   confirm({
     title: 'Your earlier try went through',
-    message: `We have the ${thing}${name ? ` “${name}”` : ''} from before the connection was lost. Do you want this one as well?`,
+    message,
     confirmLabel: 'Yes, this one too',
     cancelLabel: 'No, just the earlier one',
   })

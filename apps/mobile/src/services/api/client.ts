@@ -7,6 +7,8 @@ import {
   SECOND_MS,
   serviceRoutes,
   WriteTries,
+  type Answer,
+  type RequestParts,
   type Route,
   type RouteReply,
   type RouteRequest,
@@ -14,7 +16,7 @@ import {
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { recheckConnection, useConnection } from '../device/connection';
 import { currentTokens, forgetSignIn, keepTokens, onSignOut } from '../storage/signIn';
-import { addOnce, noteHandled, type Answer } from './additions';
+import { additions } from './additions';
 import { isWithheld, RequestFailure } from './failure';
 import { dropTagged, keepTagged, taggedReply } from './taggedReplies';
 
@@ -133,7 +135,7 @@ export async function call<R extends Route>(
   extras?: Extras
 ): Promise<RouteReply<R>> {
   if (!useConnection.getState().isOnline) throw new RequestFailure(OFFLINE);
-  const parts: { params?: unknown; query?: unknown; body?: unknown } = request ?? {};
+  const parts: RequestParts = request ?? {};
   const url = routeUrl(route, parts);
 
   async function sendRenewing(key?: string): Promise<Answer<RouteReply<R>>> {
@@ -149,14 +151,7 @@ export async function call<R extends Route>(
     }
   }
 
-  const { reply } = await writeTries.send(route, parts, (key) =>
-    key && route.adds
-      ? addOnce({ address: url, thing: route.adds, key, transmit: sendRenewing })
-      : sendRenewing(key)
-  );
-  const { id }: { id?: string } = parts.params ?? {};
-  if (id && route.method !== 'GET') noteHandled(id);
-  return reply;
+  return writeTries.send(route, parts, (key) => additions.send(route, parts, key, sendRenewing));
 }
 
 /** Ends this sign-in on the server if it can be reached, and on the phone either way. */

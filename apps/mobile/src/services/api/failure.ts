@@ -1,4 +1,4 @@
-import type { Problem } from '@tendnest/shared';
+import { wasWithheld, type Problem } from '@tendnest/shared';
 
 /** Why a request failed, with a message that is fit to show. */
 export class RequestFailure extends Error {
@@ -22,9 +22,8 @@ export function messageOf(error: unknown): string {
   return error instanceof RequestFailure ? error.message : 'Something went wrong. Try again.';
 }
 
-/** The thing is gone, or is no longer this member's to see. */
 export function isWithheld(error: unknown): boolean {
-  return error instanceof RequestFailure && (error.status === 403 || error.status === 404);
+  return error instanceof RequestFailure && wasWithheld(error);
 }
 
 /** The server was out of reach or out of order, which says nothing of this one request. */
