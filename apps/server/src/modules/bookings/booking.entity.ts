@@ -1,6 +1,6 @@
 import type { BookingStatus, CancelReason } from '@tendnest/shared';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
-import type { Retimings } from './sessions/retiming.rules';
+import type { Retimings } from '#modules/jobs';
 
 @Entity('bookings')
 export class Booking {

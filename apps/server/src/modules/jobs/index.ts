@@ -9,6 +9,7 @@ export { isOpenRequest, jobSummaryAt } from './views/job.sql';
 export { isOpen, JobLifecycleService } from './lifecycle/job-lifecycle.service';
 export { JobsModule } from './jobs.module';
 export { assertStartsAhead, JobsService } from './jobs.service';
+export { nameOfHours, type Retiming, type Retimings } from './timetable/agreed-terms.rules';
 export { quoteFor, quoteOf } from './timetable/quote.rules';
 export {
   assertWithinCalendar,

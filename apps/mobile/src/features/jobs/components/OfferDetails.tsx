@@ -1,6 +1,8 @@
 import {
+  amountForMinutes,
   durationText,
   minutesOf,
+  moneyField,
   PLATFORM_FEE_PERCENT,
   relativeTimeText,
   type JobOffer,
@@ -14,8 +16,17 @@ import type { PlacedJob } from './JobFacts';
 import { JobOverview } from './JobOverview';
 import { sessionCountText, SessionDates, WithoutCare } from './SessionDates';
 
-const lengthText = ({ start, end }: { start: string; end: string }): string =>
-  durationText(minutesOf({ start: new Date(start), end: new Date(end) }));
+type QuotedSession = JobOffer['quote']['sessions'][number];
+
+/** A session before an agreed raise is not paid at the job's rate, which is then left unsaid. */
+function CareLine({ session, hourly }: { session: QuotedSession; hourly: string }): ReactElement {
+  const { money, rate } = useMoney();
+  const minutes = minutesOf({ start: new Date(session.start), end: new Date(session.end) });
+  const isAtRate =
+    amountForMinutes(moneyField.parse(hourly), minutes) === moneyField.parse(session.amount);
+  const label = durationText(minutes) + (isAtRate ? ` at ${rate(hourly)}` : '');
+  return <ValueRow label={label} value={money(session.amount)} />;
+}
 
 interface Props {
   offer: PlacedJob & WarnedOffer & Pick<JobOffer, 'description' | 'client' | 'quote'>;
@@ -25,7 +36,7 @@ interface Props {
 
 /** All that a caregiver weighs before saying yes: the job, the pay and the family's words. */
 export function OfferDetails({ offer, children }: Props): ReactElement {
-  const { money, rate } = useMoney();
+  const { money } = useMoney();
   const now = useNow();
   const { quote, client, description, recurrence } = offer;
   const [session] = quote.sessions;
@@ -58,10 +69,7 @@ export function OfferDetails({ offer, children }: Props): ReactElement {
       {session && (
         <Section title={recurrence ? `Your pay for ${which} session` : 'Your pay'}>
           <Card>
-            <ValueRow
-              label={`${lengthText(session)} at ${rate(offer.rate)}`}
-              value={money(session.amount)}
-            />
+            <CareLine session={session} hourly={offer.rate} />
             <ValueRow
               label={`Tendnest fee (${session.feePercent ?? PLATFORM_FEE_PERCENT}%)`}
               value={money(`-${session.fee}`)}

@@ -6,18 +6,7 @@ import {
   shifted,
   type Interval,
 } from '@tendnest/shared';
-import { instantAt, wallTimeOf, type Timetable } from '#modules/jobs';
-
-/** How sessions depart from the time that they had. What is left out stays. */
-export interface Retiming {
-  days: number;
-  /** On the local clocks. */
-  intoDayMs?: number;
-  durationMin?: number;
-}
-
-/** By `hoursOf`, so that moving the morning walk leaves the evening one alone. */
-export type Retimings = Partial<Record<string, Retiming>>;
+import { instantAt, nameOfHours, wallTimeOf, type Retiming, type Timetable } from '#modules/jobs';
 
 const dayOf = (wallTime: number): number => Math.floor(wallTime / DAY_MS);
 
@@ -29,7 +18,7 @@ export function hoursOf({ visits, timeZone }: Timetable, plannedStart: Date): st
     ({ weekday, startMin }) =>
       weekday === wall?.getUTCDay() && startMin * MINUTE_MS <= wall.getTime() % DAY_MS
   );
-  return visit ? `${visit.startMin}-${visit.endMin}` : 'all';
+  return nameOfHours(visit);
 }
 
 /** What giving one session this start and length means for those like it. */

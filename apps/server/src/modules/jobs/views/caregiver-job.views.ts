@@ -14,13 +14,15 @@ import { notBlocked, personJson } from '#modules/accounts';
 import { Clock, Cursor, DatabaseService, Refusal, type Reply } from '#platform';
 import type { Application } from '../applications/application.entity';
 import type { Job } from '../job.entity';
+import { asAgreed, type Agreed } from '../timetable/agreed-terms.rules';
 import { CalendarFitViews } from './calendar-fit.views';
-import { jobSummaryAt, missingToApply } from './job.sql';
+import { agreedJson, jobSummaryAt, missingToApply } from './job.sql';
 import { readQuote } from './quote.views';
 
 type Offer = RouteOutput<typeof applicationRoutes.offer>;
 type ApplicationJson = Omit<Application, 'createdAt'> & { createdAt: string };
 type OfferRow = Job &
+  Agreed &
   Omit<Offer, 'application' | 'quote' | 'freeSessions' | 'distanceM' | keyof CalendarFit>;
 
 const byId = new Cursor(idField);
@@ -31,6 +33,7 @@ const applicationColumns = sql`
     'askedAgain', a.asked_again, 'rate', a.rate,
     'invitationNote', a.invitation_note, 'createdAt', a.created_at) END AS application,
   coalesce(a.status = 'accepted' AND j.hire_confirmed, false) AS booked,
+  CASE WHEN a.status = 'accepted' THEN ${agreedJson} END AS agreed,
   CASE WHEN a.status = 'accepted' THEN a.rate ELSE j.rate END AS rate`;
 
 function revived(application: ApplicationJson): Application {
@@ -54,7 +57,12 @@ export class CaregiverJobViews {
     const quote = await readQuote(this.database, job, { now: this.clock.now(), bookingId });
     const offered = job.status === 'open' ? quote.sessions : [];
     const fit = await this.calendar.fit(caregiverId, job, offered);
-    return { ...job, ...fit, quote, freeSessions: quote.sessions.length - fit.clashes.length };
+    return {
+      ...asAgreed(job),
+      ...fit,
+      quote,
+      freeSessions: quote.sessions.length - fit.clashes.length,
+    };
   }
 
   /** A job with its client, the distance to it and this caregiver's application. */
@@ -107,7 +115,7 @@ export class CaregiverJobViews {
     const applications = rows.map(({ application, booked, ...job }) => ({
       ...revived(application),
       booked,
-      job,
+      job: asAgreed(job),
     }));
     return byId.page(applications, limit, ({ id }) => id);
   }

@@ -17,7 +17,8 @@ import { addressJson } from '#modules/places';
 import { Clock, Cursor, DatabaseService, Refusal, type Reply } from '#platform';
 import { Job } from '../job.entity';
 import { firstTwelveWeeks } from '../timetable/recurrence.rules';
-import { isCurrent, isOpenRequest, jobSummaryAt } from './job.sql';
+import { asAgreed, type Agreed } from '../timetable/agreed-terms.rules';
+import { agreedJson, isCurrent, isOpenRequest, jobSummaryAt } from './job.sql';
 import { readQuote } from './quote.views';
 
 type Detail = RouteOutput<typeof jobRoutes.detail>;
@@ -26,7 +27,7 @@ type OpenJob = RouteOutput<typeof applicationRoutes.openJobs>['items'][number];
 
 const byId = new Cursor(idField);
 
-const ownJobAt = (now: Date): Sql => sql`${jobSummaryAt(now)},
+const ownJobAt = (now: Date): Sql => sql`${jobSummaryAt(now)}, ${agreedJson} AS agreed,
   (SELECT count(*) FROM applications WHERE job_id = j.id AND status = 'applied') AS applicant_count,
   (SELECT json_build_object(
       'bookingId', j.booking_id, 'confirmed', j.hire_confirmed, 'caregiver', ${personJson('u')})
@@ -62,17 +63,17 @@ export class ClientJobViews {
     const shown =
       show === 'current' ? sql`${current} AND NOT ${isOpenRequest}` : sql`NOT ${current}`;
     const before = byId.read(cursor);
-    const jobs = await this.database.rows<Detail>(
+    const jobs = await this.database.rows<Detail & Agreed>(
       sql`SELECT ${ownJobAt(this.clock.now())} FROM jobs j
         WHERE j.client_id = ${clientId} AND ${shown} ${before ? sql`AND j.id < ${before}` : empty}
         ORDER BY j.id DESC LIMIT ${limit + 1}`,
       { prepared: true }
     );
-    return byId.page(jobs, limit, ({ id }) => id);
+    return byId.page(jobs.map(asAgreed), limit, ({ id }) => id);
   }
 
   async detail(clientId: string, id: string): Promise<Job & Detail> {
-    const job = await this.database.row<Job & Detail & { named: Detail['dependants'] }>(
+    const job = await this.database.row<Job & Detail & Agreed & { named: Detail['dependants'] }>(
       sql`SELECT j.*, ${ownJobAt(this.clock.now())}, ${addressJson('j')} AS address,
           (SELECT ${dependantListAt(this.clock.now())} FROM dependants d WHERE d.id = ANY(j.dependant_ids)) AS named
         FROM jobs j WHERE j.id = ${id} AND j.client_id = ${clientId}`,
@@ -83,7 +84,7 @@ export class ClientJobViews {
       now: this.clock.now(),
       bookingId: job.bookingId,
     });
-    return { ...job, dependants: job.named, quote };
+    return { ...asAgreed(job), dependants: job.named, quote };
   }
 
   /** In one reply, since a client may have only so many jobs open. */

@@ -11,6 +11,10 @@ export const jobSummaryAt = (now: Date): Sql => sql`
   (SELECT ${dependantOutlinesAt(now)}
     FROM dependants d WHERE d.id = ANY(j.dependant_ids)) AS dependants`;
 
+/** What `asAgreed` reads of job `j`'s booking. It is for the two sides alone. */
+export const agreedJson = sql`(SELECT json_build_object('rate', rate, 'retimings', retimings)
+  FROM bookings WHERE id = j.booking_id)`;
+
 /** What caregiver `c`, with application `a` if any, must add before applying to job `j`. */
 export const missingToApply = sql`CASE
   WHEN c.complete IS NOT TRUE THEN 'profile'
