@@ -1,1 +1,1 @@
-export { SessionExtras } from './components/SessionExtras';
+export { isAskedToStay, SessionExtras } from './components/SessionExtras';

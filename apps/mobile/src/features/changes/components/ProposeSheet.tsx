@@ -73,7 +73,13 @@ function TermFields({
   return (
     <>
       {session.hasLater && <ChoiceField form={form} name="scope" label="For" options={SCOPES} />}
-      <StartField form={form} name="start" label="Start" timeZone={session.timeZone} />
+      <StartField
+        form={form}
+        name="start"
+        label="Start"
+        around={new Date(session.start)}
+        timeZone={session.timeZone}
+      />
       <LengthField form={form} name="durationMin" label="Length" />
       <MoneyField form={form} name="rate" label="Rate" suffix="an hour" />
       {isClient && <AddressField form={form} name="address" label="Address" />}

@@ -20,14 +20,17 @@ const ACTIONS = {
   },
 };
 
-function titleOf({ phase, items }: ExtrasOfSession, isClient: boolean): string {
+/** Whether the family waits to hear that the caregiver can stay longer. */
+export function isAskedToStay({ items }: ExtrasOfSession): boolean {
+  return items.some(({ askedBy, status }) => askedBy === 'client' && status === 'pending');
+}
+
+function titleOf(extras: ExtrasOfSession, isClient: boolean): string {
+  const { phase } = extras;
   if (phase === 'after') return 'Settle up';
   if (phase === 'missed') return 'Did the care take place?';
   if (phase === 'during' && isClient) return 'Running late?';
-  const isAskedToStay = items.some(
-    ({ askedBy, status }) => askedBy === 'client' && status === 'pending'
-  );
-  return isAskedToStay ? 'The family is running late' : 'Extras';
+  return isAskedToStay(extras) ? 'The family is running late' : 'Extras';
 }
 
 /** A session's extra time, expenses and tip, with whatever the reader can do about them now. */

@@ -1,16 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
 import {
+  MINUTE_MS,
   savedByEarlierTry,
   SECOND_MS,
   type DeviceFix,
   type SessionDetail,
   type SessionStatus,
 } from '@tendnest/shared';
-import { haptics, messageOf, readPosition, useLocationAccess } from '@/services';
+import { haptics, messageOf, readPosition, useLocationAccess, useNow } from '@/services';
 import { useSendCheckIn, useSendCheckOut } from '@/services/api/endpoints/sessions';
 
 /** Check-out is never refused for a position, so it does not wait long for one. */
 const CHECK_OUT_PATIENCE_MS = 8 * SECOND_MS;
+
+/** A screen left open goes back to leading with the session. */
+const RESULT_SHOWN_MS = 5 * MINUTE_MS;
 
 export type PositionObstacle = 'denied' | 'approximate' | 'unavailable';
 
@@ -20,7 +24,7 @@ export interface AttendanceStep {
   /** Checks in, or out of a session in progress. */
   take: () => void;
   busy: boolean;
-  /** What the caregiver has just done, until the session moves on. */
+  /** What the caregiver has just done, unless the session has moved on. */
   done?: AttendanceResult;
   obstacle?: PositionObstacle;
   refusal?: string;
@@ -45,6 +49,7 @@ export function useAttendance(
   const checkIn = useSendCheckIn();
   const checkOut = useSendCheckOut();
   const access = useLocationAccess();
+  const now = useNow();
   const params = { id };
 
   const arrive = async (): Promise<SessionDetail | PositionObstacle> => {
@@ -58,7 +63,7 @@ export function useAttendance(
     return checkOut.mutateAsync({ params, body: typeof position === 'string' ? {} : { position } });
   };
 
-  const { mutate, isPending, data, error, variables } = useMutation({
+  const { mutate, isPending, data, error, variables, submittedAt } = useMutation({
     // Each try has its own position, and the first to arrive counts.
     mutationFn: (from?: SessionStatus) =>
       (from === 'in_progress' ? leave() : arrive()).catch(savedByEarlierTry<SessionDetail>),
@@ -70,10 +75,12 @@ export function useAttendance(
   });
   const obstacle = typeof data === 'string' ? data : undefined;
   const isPermittedSince = obstacle !== 'unavailable' && access === 'precise';
+  const isRecent = now.getTime() - submittedAt < RESULT_SHOWN_MS;
   return {
     take: () => mutate(status),
     busy: isPending,
-    done: typeof data === 'object' && data.status === status ? resultOf(data) : undefined,
+    done:
+      isRecent && typeof data === 'object' && data.status === status ? resultOf(data) : undefined,
     // A problem is over once the session has moved on, as when the family confirms the arrival.
     ...(variables === status && {
       obstacle: isPermittedSince ? undefined : obstacle,

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { IconButton, Loaded, Screen } from '@/components';
-import { SessionExtras } from '@/features/extras';
+import { isAskedToStay, SessionExtras } from '@/features/extras';
 import { ChangeOptions, OpenProposal } from '@/features/changes';
 import { CareSheet } from '@/features/family';
 import { SafetyMenu } from '@/features/moderation';
@@ -26,13 +26,21 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
   const { role } = useMe();
   const reading = useCareSession({ params });
   const disputeStatus = useDisputeStatus({ params }).data;
-  // Read beside the session, not after it.
-  useExtras({ params });
+  const extras = useExtras({ params }).data;
+  const extrasLead = role === 'caregiver' && extras !== undefined && isAskedToStay(extras);
   const person = reading.data?.person;
   useLeadsTo(person && ['Chat', { personId: person.id }]);
   const page = useRef<ScrollView>(null);
   const step = useAttendance(params.id, reading.data?.status, () =>
     page.current?.scrollTo({ y: 0, animated: false })
+  );
+  // The key keeps a half-filled sheet open when the section changes place.
+  const extrasSection = (
+    <SessionExtras
+      key="extras"
+      sessionId={params.id}
+      isCharged={reading.data?.paymentStatus === 'captured'}
+    />
   );
 
   return (
@@ -64,13 +72,11 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
             <AttendanceProblem step={step} />
             <SessionNotices session={session} dispute={disputeStatus?.dispute} />
             <OpenProposal session={session} />
+            {extrasLead && extrasSection}
             {careSheetLeads(role, session) && <CareSheet household={session.household} />}
             <SessionHeading session={session} />
             <AfterCare session={session} />
-            <SessionExtras
-              sessionId={session.id}
-              isCharged={session.paymentStatus === 'captured'}
-            />
+            {!extrasLead && extrasSection}
             <AttendanceRecord session={session} />
             {role === 'caregiver' && <Household session={session} />}
             {session.account && <SessionPayment session={session} account={session.account} />}

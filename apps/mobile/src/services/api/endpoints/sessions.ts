@@ -13,7 +13,8 @@ const STEP = {
 };
 
 export const UPCOMING = { query: { view: 'upcoming' } };
-export const NEXT_FEW = { query: { limit: 3 } };
+/** Enough to reach the sessions that are being held, at several visits a day. */
+export const NEXT_FEW = { query: { limit: 10 } };
 
 export const useCareSessions = readsPages(sessionRoutes.list, SCHEDULE);
 export const useCalendarDays = reads(sessionRoutes.calendar, { ...SCHEDULE, keepPrevious: true });
