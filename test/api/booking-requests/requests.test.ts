@@ -255,6 +255,25 @@ test('"Your caregivers" has those booked before, then favourites, and marks days
   expect(await idsIn(client, regularRoutes.list)).toEqual([caregiver.id]);
 });
 
+test('last time is the latest visit of a weekly booking that has gone on past a one-off', async () => {
+  const { client, caregiver } = await newPair(stack);
+  const recurrence = {
+    weekdays: [0, 1, 2, 3, 4, 5, 6],
+    until: atHour(stack, 8, 3).toISOString().slice(0, 10),
+  };
+  const weekly = await bookSession(client, caregiver, {
+    start: atHour(stack, 8, 2),
+    recurrence,
+    careType: 'nanny',
+  });
+  const oneOff = await bookSession(client, caregiver, { start: atHour(stack, 18, 1) });
+  const lastTime = async () => (await client.call(regularRoutes.list)).items[0].lastTime;
+  await completeSession(stack, caregiver, oneOff);
+  expect(await lastTime()).toMatchObject({ startMin: 1080, careType: 'babysitter' });
+  await completeSession(stack, caregiver, weekly);
+  expect(await lastTime()).toMatchObject({ startMin: 480, careType: 'nanny' });
+});
+
 test('the decision on a reported request opens the request, which is no job to either side', async () => {
   const { client, caregiver, request } = await asked();
   const operator = await newOperator(stack);

@@ -68,7 +68,9 @@ test('care wanted now starts at the arrival, keeps its length and is paid from t
   const request = await requestQuickCare(client);
   expect(request).toMatchObject({ status: 'open', alertedCount: 1, expiresAt: inMinutes(30) });
   expect(await holdsOf(client)).toEqual(['requires_capture']);
-  expect(JSON.stringify(stack.inbox.messagesTo(phone))).toContain('You take home $45.00');
+  expect(JSON.stringify(stack.inbox.messagesTo(phone))).toContain(
+    'As soon as possible, for 2 h. You take home $45.00'
+  );
   expect(await idsIn(caregiver, quickCareRoutes.alerts)).toEqual([request.id]);
   expect(JSON.stringify(await offerTo(caregiver, request))).not.toMatch(
     /Alder|Juniper|peanuts|"lat"/

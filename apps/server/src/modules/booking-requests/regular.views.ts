@@ -25,7 +25,10 @@ const DAYS_MARKED = 15;
 
 const regularOf = ({ caregiver, lastTime }: Row): Regular => Object.assign(caregiver, { lastTime });
 
-/** From a booking's last session to have begun, or else its first. */
+/**
+ * From a booking's last session to have begun, or else its first, unless an older weekly booking
+ * has brought the two together since.
+ */
 function lastTimeJson(bookingId: Sql, now: Date): Sql {
   return sql`(
     SELECT json_build_object(
@@ -33,11 +36,17 @@ function lastTimeJson(bookingId: Sql, now: Date): Sql {
       'startMin', extract(epoch FROM (s.starts_at AT TIME ZONE j.time_zone)::time)::int / 60,
       'durationMin', extract(epoch FROM s.ends_at - s.starts_at)::int / 60, 'rate', s.rate)
     FROM bookings b
-    JOIN jobs j ON j.id = b.job_id
-    JOIN sessions s ON s.id = coalesce(
+    JOIN sessions own ON own.id = coalesce(
       (SELECT id FROM sessions WHERE booking_id = b.id AND starts_at <= ${now}
         ORDER BY starts_at DESC LIMIT 1),
       (SELECT id FROM sessions WHERE booking_id = b.id ORDER BY starts_at LIMIT 1))
+    JOIN sessions s ON s.id = coalesce(
+      (SELECT id FROM sessions
+        WHERE client_id = b.client_id AND caregiver_id = b.caregiver_id AND status = 'completed'
+          AND starts_at > own.starts_at
+        ORDER BY starts_at DESC LIMIT 1),
+      own.id)
+    JOIN jobs j ON j.id = (SELECT job_id FROM bookings WHERE id = s.booking_id)
     WHERE b.id = ${bookingId})`;
 }
 

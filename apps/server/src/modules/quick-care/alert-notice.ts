@@ -13,14 +13,15 @@ export function alertNotice(
   currency: CurrencyService,
   readerZone: string
 ): NoticeWithSubject {
+  const length = durationText(job.durationMin);
   const when = isWantedNow(job, now)
-    ? 'now'
-    : dayAndTimeText(job.startsAt, job.timeZone, readerZone);
+    ? `As soon as possible, for ${length}`
+    : `${length} from ${dayAndTimeText(job.startsAt, job.timeZone, readerZone)}`;
   const pay = currency.text(quoteFor(job, job.startsAt).caregiverTotal);
   return {
     kind: 'quick_care_alert',
     title: `${careTypeNames[job.careType]} needed near you`,
-    body: `${durationText(job.durationMin)} from ${when}. You take home ${pay}. ${ALERT_CALL}`,
+    body: `${when}. You take home ${pay}. ${ALERT_CALL}`,
     subject: { type: 'quick_care', id: job.id },
     urgent: true,
     alert: 'quick_care',
