@@ -70,7 +70,9 @@ export function DateField<Values extends FieldValues>(props: Props<Values>): Rea
 }
 
 /** Holds minutes after midnight. */
-export function TimeField<Values extends FieldValues>(props: FieldOf<Values>): ReactElement {
+export function TimeField<Values extends FieldValues>(
+  props: FieldOf<Values> & Pick<Props<Values>, 'onMove'>
+): ReactElement {
   return <PickedTimeField {...props} mode="time" />;
 }
 

@@ -1,2 +1,2 @@
 export { UsualWeek } from './components/UsualWeek';
-export { weekLines } from './weekHours';
+export { otherZoneName, weekLines } from './weekHours';

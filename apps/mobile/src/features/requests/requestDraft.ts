@@ -1,8 +1,6 @@
 import {
   calendarDayOf,
   careTypeNames,
-  CHECK_IN_RADIUS_M,
-  distanceInMetres,
   jobInput,
   MINUTE_MS,
   minuteOfDayOf,
@@ -17,6 +15,7 @@ import type { DefaultValues } from 'react-hook-form';
 import { z } from 'zod';
 import { searchedFor } from '@/features/browse';
 import { firstNeed, usualStartMinute, usualTitle } from '@/features/jobs';
+import { areFarApart, isSamePlace } from '@/features/places';
 
 export interface RequestDraft extends z.input<typeof careNeedInput> {
   day: string;
@@ -53,10 +52,6 @@ export function rateToOffer(caregiver: Regular, careType: CareType): string {
 
 export type LikelyPlaces = Record<'home' | 'last', Address>;
 
-export const isSamePlace = (one: Address, other: Address): boolean =>
-  one.street.toLowerCase() === other.street.toLowerCase() &&
-  distanceInMetres(one, other) <= CHECK_IN_RADIUS_M;
-
 /** Where last time was not at today's home, only the family knows if it has moved or was visiting. */
 export function placesToChooseFrom(
   { profile }: Family,
@@ -65,6 +60,10 @@ export function placesToChooseFrom(
   if (!profile || !lastTime || isSamePlace(profile.address, lastTime.address)) return undefined;
   return { home: profile.address, last: lastTime.address };
 }
+
+/** Whoever worked at a distant parent's cannot be wanted at home. */
+const likelierPlace = ({ home, last }: LikelyPlaces): Address | undefined =>
+  areFarApart(home, last) ? last : undefined;
 
 /** Starts from last time, or else from the search, whose clocks are those of `searchZone`. */
 export function firstRequest(
@@ -79,11 +78,13 @@ export function firstRequest(
   const stillHere = family.dependants
     .map(({ id }) => id)
     .filter((id) => lastTime?.careType === careType && lastTime.dependantIds.includes(id));
+  const places = placesToChooseFrom(family, caregiver);
   const draft = {
     ...need,
     careType,
     ...(stillHere.length > 0 && { dependantIds: stillHere }),
-    ...((lastTime ? placesToChooseFrom(family, caregiver) : near) && { address: undefined }),
+    ...(places && { address: likelierPlace(places) }),
+    ...(!lastTime && near && { address: undefined }),
     rate: rateToOffer(caregiver, careType),
     day: '',
     startMin: lastTime?.startMin ?? usualStartMinute(careType),

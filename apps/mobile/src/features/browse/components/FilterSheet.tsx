@@ -21,7 +21,7 @@ import {
   useSchemaForm,
   weekdayChoices,
 } from '@/components';
-import { AddressField, useTimeZoneAt } from '@/features/places';
+import { AddressField, useSameClockTimes, useTimeZoneAt } from '@/features/places';
 import { useDistanceUnit } from '@/services';
 import { filterQuery, NO_FILTERS } from '../filters';
 import { changeFilters, useSearchChoices } from '../store';
@@ -62,7 +62,9 @@ export function FilterSheet({ homeZone, onClose }: Props): ReactElement {
     control: form.control,
     name: ['start', 'careType', 'near'],
   });
-  const timeZone = useTimeZoneAt(near ?? undefined) ?? homeZone;
+  const zoneElsewhere = useTimeZoneAt(near ?? undefined);
+  const timeZone = near ? zoneElsewhere : homeZone;
+  useSameClockTimes(form, ['start'], timeZone);
   return (
     <Sheet
       visible
@@ -101,7 +103,7 @@ export function FilterSheet({ homeZone, onClose }: Props): ReactElement {
         name="start"
         label="When"
         hint="Shows only caregivers who are free for the whole time."
-        timeZone={timeZone}
+        timeZone={timeZone ?? homeZone}
         nullable
       />
       {start ? (

@@ -6,6 +6,8 @@ import { useNearMisses } from '@/services/api/endpoints/matching';
 import { NO_FILTERS, type ActiveFilter, type FilterQuery } from '../filters';
 import { changeFilters, useSearchChoices } from '../store';
 
+const ELSEWHERE = ' For someone who lives elsewhere, choose their town in Filters.';
+
 const caregiversText = (count: number): string =>
   count < MOST_MISSES_COUNTED ? countText(count, 'caregiver') : `${count}+ caregivers`;
 
@@ -27,7 +29,7 @@ export function NobodyFound({ query, active }: Props): ReactElement {
             <Empty
               icon="people-outline"
               title={`No caregivers near ${near?.town ?? 'you'} yet`}
-              message="Post a job, and caregivers who join in the area will see it."
+              message={`Post a job, and caregivers who join in the area will see it.${near ? '' : ELSEWHERE}`}
               action={{ label: 'Post a job', onPress: () => navigate('PostJob') }}
             />
           );

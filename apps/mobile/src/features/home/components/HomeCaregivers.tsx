@@ -5,6 +5,7 @@ import { BookSheet, useLeadsToBooking } from '@/features/requests';
 import { openTab, useLeadsTo, useStack, type Destination } from '@/navigation';
 import { useMoney } from '@/services';
 import { useRegulars } from '@/services/api/endpoints/bookingRequests';
+import { useFamily } from '@/services/api/endpoints/family';
 import { useCaregiverSearch } from '@/services/api/endpoints/matching';
 import { Faces } from './Faces';
 
@@ -34,7 +35,11 @@ export function HomeCaregivers(): ReactElement | null {
   const regulars = useRegulars();
   const known = regulars.data?.items ?? [];
   const matches = useCaregiverSearch({ query: { sort: 'best' } }, { enabled: known.length === 0 });
-  const best = known.length === 0 ? (matches.data?.items.slice(0, MATCHES_SHOWN) ?? []) : [];
+  // The phone has this saved, or is about to fetch it ahead.
+  const needed = useFamily(undefined, { enabled: false }).data?.profile?.careTypes;
+  const best = ((known.length === 0 && matches.data?.items) || [])
+    .filter(({ careTypes }) => !needed?.length || needed.some((type) => careTypes.includes(type)))
+    .slice(0, MATCHES_SHOWN);
   useLeadsTo(...best.map(({ id }): Destination => ['CaregiverProfile', { caregiverId: id }]));
   if (known.length > 0) return <Regulars caregivers={known} />;
   if (regulars.isLoading || (!matches.data && matches.isFetching)) return <Skeleton cards={1} />;

@@ -29,7 +29,7 @@ import {
 import { weekLines } from '@/features/availability';
 import { searchedFor } from '@/features/browse';
 import { NeedFields } from '@/features/family';
-import { AddressField, useTimeZoneAt } from '@/features/places';
+import { AddressField, FarPlaceButton, useSameClockTimes, useTimeZoneAt } from '@/features/places';
 import { useStack } from '@/navigation';
 import { messageOf, useMoney, useNow } from '@/services';
 import { useUsualWeek } from '@/services/api/endpoints/availability';
@@ -155,6 +155,7 @@ export function JobForm({ edited, ...prefill }: Prefill & { edited?: OwnJobDetai
   });
   const address = useWatch({ control: form.control, name: 'address' });
   const timeZone = useTimeZoneAt(address ?? searchedFor().near ?? undefined);
+  useSameClockTimes(form, ['start', 'end'], timeZone);
   const title = useWatch({ control: form.control, compute: usualTitle });
   const usualHours = useUsualHours(invitee);
   const postLabel = invitee ? 'Post and invite' : 'Post job';
@@ -197,6 +198,7 @@ export function JobForm({ edited, ...prefill }: Prefill & { edited?: OwnJobDetai
           label="Address"
           hint="Only the caregiver you book sees the street."
         />
+        <FarPlaceButton form={form} name="address" />
         <JobRate form={form} invitee={invitee} />
       </Section>
       <Section

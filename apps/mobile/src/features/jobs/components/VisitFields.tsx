@@ -1,5 +1,6 @@
 import {
   DAY_MINUTES,
+  minuteOfDayOf,
   VISITS_A_DAY,
   weekdaysInOrder,
   weekdayText,
@@ -8,14 +9,16 @@ import {
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Column, Row, Text, TimeField, type SchemaForm } from '@/components';
-import type { JobDraft } from '../jobDraft';
+import { Button, Card, Column, Row, Text, TimeField } from '@/components';
+import { otherZoneName } from '@/features/availability';
+import type { DraftInZone } from '../hooks/useDraftQuote';
 
 const BETWEEN_VISITS_MIN = 3 * 60;
 const ADDED_VISIT_MIN = 60;
 
 /** Each chosen day with its own hours, and perhaps several visits. */
-export function VisitFields({ form }: { form: SchemaForm<JobDraft> }): ReactElement {
+export function VisitFields({ form, timeZone }: DraftInZone): ReactElement {
+  const zone = timeZone && otherZoneName(timeZone);
   const { fields, append, remove } = useFieldArray({
     control: form.control,
     name: 'recurrence.visits',
@@ -27,8 +30,16 @@ export function VisitFields({ form }: { form: SchemaForm<JobDraft> }): ReactElem
     return { weekday, startMin, endMin: (startMin + ADDED_VISIT_MIN) % DAY_MINUTES };
   }
 
+  /** A start that overtakes its end takes the end along, or a short walk would last overnight. */
+  function keepEndAhead(index: number, from: number, to: number): void {
+    const name = `recurrence.visits.${index}.endMin` as const;
+    const end = form.getValues(name) ?? 0;
+    if (from < end && end <= to) form.setValue(name, (end + to - from) % DAY_MINUTES);
+  }
+
   return (
     <>
+      {zone ? <Text variant="caption">Hours are in {zone}.</Text> : null}
       {weekdaysInOrder().map((day) => {
         const visits = fields.flatMap(({ id, weekday }, index) =>
           weekday === day ? { id, index } : []
@@ -60,6 +71,9 @@ export function VisitFields({ form }: { form: SchemaForm<JobDraft> }): ReactElem
                       form={form}
                       name={`recurrence.visits.${index}.startMin`}
                       label={`${which} from`}
+                      onMove={(from, to) =>
+                        keepEndAhead(index, minuteOfDayOf(from), minuteOfDayOf(to))
+                      }
                     />
                   </Column>
                   <Column style={styles.time}>

@@ -123,7 +123,7 @@ export function WhenFields({
           minimumDate={fromStart}
         />
       )}
-      {lengthBy === 'visits' && <VisitFields form={form} />}
+      {lengthBy === 'visits' && <VisitFields form={form} timeZone={timeZone} />}
       {repeats && (
         <DateField
           form={form}

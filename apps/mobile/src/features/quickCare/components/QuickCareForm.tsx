@@ -31,7 +31,7 @@ import {
 import { NeedFields } from '@/features/family';
 import { firstNeed, type Prefill } from '@/features/jobs';
 import { CardChooser, DebtBanner, FirstCardButton, useChosenCard } from '@/features/payments';
-import { AddressField, useTimeZoneAt } from '@/features/places';
+import { AddressField, FarPlaceButton, useTimeZoneAt } from '@/features/places';
 import { useStack } from '@/navigation';
 import { useMoney } from '@/services';
 import { useAskForQuickCare } from '@/services/api/endpoints/quickCare';
@@ -151,6 +151,7 @@ export function QuickCareForm(prefill: Prefill): ReactElement {
       <ReachFields form={form} />
       <Section title="Details">
         <AddressField form={form} name="address" label="Address" />
+        <FarPlaceButton form={form} name="address" />
         <TextField
           form={form}
           name="description"

@@ -97,7 +97,14 @@ function RequestForm({
       }
     >
       <DayField form={form} caregiver={caregiver} timeZone={timeZone} />
-      <RequestTerms form={form} draft={draft} caregiver={caregiver} family={family} card={card} />
+      <RequestTerms
+        form={form}
+        draft={draft}
+        caregiver={caregiver}
+        family={family}
+        card={card}
+        timeZone={timeZone}
+      />
       <RepeatFields form={form} />
       {problem ? <Notice tone="warning">{problem}</Notice> : null}
       <ReadFailure error={error} tone="warning" />

@@ -1,7 +1,8 @@
 import type { Address } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { RadioCards } from '@/components';
-import { isSamePlace, type LikelyPlaces } from '../requestDraft';
+import { isSamePlace } from '@/features/places';
+import type { LikelyPlaces } from '../requestDraft';
 
 export const WHERE = 'Where is the care?';
 

@@ -1,10 +1,15 @@
 import {
+  calendarDayOf,
   careTypeNames,
   durationText,
   firstNameOf,
+  instantOn,
   JOB_DESCRIPTION_LENGTH,
+  MINUTE_MS,
   minuteOfDayText,
   rateFor,
+  shifted,
+  timeText,
   type Family,
   type Regular,
 } from '@tendnest/shared';
@@ -23,6 +28,7 @@ import {
   TimeField,
   type SchemaForm,
 } from '@/components';
+import { otherZoneName } from '@/features/availability';
 import { NeedFields } from '@/features/family';
 import { RateField } from '@/features/jobs';
 import { CardChooser, type useChosenCard } from '@/features/payments';
@@ -38,15 +44,17 @@ interface Props {
   caregiver: Regular;
   family: Family;
   card: ReturnType<typeof useChosenCard>;
+  timeZone: string | undefined;
 }
 
-function TermFields({ form, draft, caregiver, family, card }: Props): ReactElement {
+function TermFields({ form, draft, caregiver, family, card, timeZone }: Props): ReactElement {
+  const zone = timeZone && otherZoneName(timeZone);
   const name = firstNameOf(caregiver);
   const places = placesToChooseFrom(family, caregiver);
   return (
     <>
       <DateField form={form} name="day" label="Date" minimumDate={useNow()} />
-      <TimeField form={form} name="startMin" label="Starts at" />
+      <TimeField form={form} name="startMin" label="Starts at" hint={zone && `In ${zone}.`} />
       <LengthField form={form} name="durationMin" label="How long?" />
       <NeedFields
         form={form}
@@ -79,11 +87,14 @@ function Summary({
   caregiver,
   family,
   card,
+  timeZone,
   showsAddress,
   onChange,
 }: Props & { showsAddress: boolean; onChange: () => void }): ReactElement {
   const { rate } = useMoney();
-  const { startMin, durationMin, careType, dependantIds, address } = draft;
+  const { day, startMin, durationMin, careType, dependantIds, address } = draft;
+  const today = calendarDayOf(useNow(), timeZone);
+  const end = shifted(instantOn(day || today, startMin, timeZone), durationMin * MINUTE_MS);
   const { lastTime } = caregiver;
   const names = family.dependants
     .filter(({ id }) => dependantIds.includes(id))
@@ -94,7 +105,7 @@ function Summary({
     <Card>
       <Row>
         <Text variant="strong" grow>
-          {minuteOfDayText(startMin)} – {minuteOfDayText(startMin + durationMin)}
+          {minuteOfDayText(startMin)} – {timeText(end, timeZone)}
         </Text>
         <Button
           variant="quiet"
@@ -136,7 +147,11 @@ export function RequestTerms(props: Props): ReactElement {
           )}
         </Field>
       )}
-      <Summary {...props} showsAddress={!asksAddress} onChange={() => setChanging(true)} />
+      <Summary
+        {...props}
+        showsAddress={!asksAddress && !places}
+        onChange={() => setChanging(true)}
+      />
       {asksAddress && !places && <AddressField form={form} name="address" label={WHERE} />}
     </>
   );
