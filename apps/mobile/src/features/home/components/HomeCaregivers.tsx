@@ -13,7 +13,7 @@ const MATCHES_SHOWN = 8;
 
 function Regulars({ caregivers }: { caregivers: Regular[] }): ReactElement {
   const [chosen, setChosen] = useState<Regular>();
-  useLeadsToBooking(caregivers);
+  useLeadsToBooking(caregivers.map(({ id }) => id));
   return (
     <Section title="Your caregivers">
       <Faces

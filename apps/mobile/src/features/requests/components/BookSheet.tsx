@@ -8,7 +8,7 @@ import {
   type Family,
   type Regular,
 } from '@tendnest/shared';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   Fact,
@@ -30,7 +30,13 @@ import { useMoney } from '@/services';
 import { useRegular, useRequestBooking } from '@/services/api/endpoints/bookingRequests';
 import { useFamily } from '@/services/api/endpoints/family';
 import { useDraftCost } from '../hooks/useDraftCost';
-import { firstRequest, jobOf, requestDraftSchema, type RequestDraft } from '../requestDraft';
+import {
+  firstRequest,
+  jobOf,
+  rateToOffer,
+  requestDraftSchema,
+  type RequestDraft,
+} from '../requestDraft';
 import { DayField, RepeatFields } from './DayFields';
 import { RequestTerms } from './RequestTerms';
 
@@ -73,8 +79,16 @@ function RequestForm({
   const draft = useWatch({ control: form.control }) as RequestDraft;
   const timeZone = useTimeZoneAt(draft.address ?? near) ?? family.profile?.timeZone;
   const { held, quote, problem, error } = useDraftCost(draft, caregiver.id, timeZone);
-  const { setValue } = form;
+  const { getValues, setValue } = form;
   useEffect(() => setValue('expectedCost', held), [held, setValue]);
+  // The sheet may have opened on an old rate. It follows the new one unless the family typed its own.
+  const usualRate = rateToOffer(caregiver, draft.careType);
+  const lastUsualRate = useRef(usualRate);
+  useEffect(() => {
+    const hasChanged = usualRate !== lastUsualRate.current;
+    if (hasChanged && getValues('rate') === lastUsualRate.current) setValue('rate', usualRate);
+    lastUsualRate.current = usualRate;
+  }, [usualRate, getValues, setValue]);
   const name = firstNameOf(caregiver);
 
   return (
@@ -132,8 +146,8 @@ interface Props {
 export function BookSheet({ caregiverId, known, onClose }: Props): ReactElement {
   const family = useFamily();
   const [atOpening] = useState(known);
-  const reading = useRegular({ params: { id: caregiverId } }, { enabled: !atOpening });
-  const caregiver = atOpening ?? reading.data;
+  const reading = useRegular({ params: { id: caregiverId } });
+  const caregiver = (reading.isFetchedAfterMount && reading.data) || (atOpening ?? reading.data);
   if (caregiver && family.data) {
     return <RequestForm caregiver={caregiver} family={family.data} onClose={onClose} />;
   }
