@@ -1,15 +1,19 @@
 import { z } from 'zod';
+import { withFallback } from './fallback';
 
 export const CARE_TYPES = ['nanny', 'babysitter', 'pet', 'elder'] as const;
 export const careTypeField = z.enum(CARE_TYPES, 'Choose a type of care');
 export type CareType = z.output<typeof careTypeField>;
 
-export const careTypeNames: Record<CareType, string> = {
-  nanny: 'Nanny',
-  babysitter: 'Babysitting',
-  pet: 'Pet sitting',
-  elder: 'Elder care',
-};
+export const careTypeNames: Record<CareType, string> = withFallback(
+  {
+    nanny: 'Nanny',
+    babysitter: 'Babysitting',
+    pet: 'Pet sitting',
+    elder: 'Elder care',
+  },
+  'Other care'
+);
 
 /** What a caregiver asks for a type of care: its own rate if it has one, and else the usual one. */
 export function rateFor<Amount>(

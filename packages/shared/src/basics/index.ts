@@ -1,4 +1,5 @@
 export * from './care';
+export * from './fallback';
 export * from './languages';
 export * from './money';
 export * from './person';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { UNKNOWN_STATUS, withFallback } from '../basics';
 import type { Tone } from '../display';
 
 export const bookingStatusField = z.enum([
@@ -25,21 +26,27 @@ export const sessionStatusField = z.enum([
 ]);
 export type SessionStatus = z.output<typeof sessionStatusField>;
 
-export const sessionStatusNames: Record<SessionStatus, string> = {
-  scheduled: 'Scheduled',
-  in_progress: 'In progress',
-  completed: 'Completed',
-  missed: 'Missed',
-  cancelled: 'Cancelled',
-};
+export const sessionStatusNames: Record<SessionStatus, string> = withFallback(
+  {
+    scheduled: 'Scheduled',
+    in_progress: 'In progress',
+    completed: 'Completed',
+    missed: 'Missed',
+    cancelled: 'Cancelled',
+  },
+  UNKNOWN_STATUS.label
+);
 
-export const sessionStatusTones: Record<SessionStatus, Tone> = {
-  scheduled: 'info',
-  in_progress: 'violet',
-  completed: 'success',
-  missed: 'error',
-  cancelled: 'neutral',
-};
+export const sessionStatusTones: Record<SessionStatus, Tone> = withFallback(
+  {
+    scheduled: 'info',
+    in_progress: 'violet',
+    completed: 'success',
+    missed: 'error',
+    cancelled: 'neutral',
+  },
+  UNKNOWN_STATUS.tone
+);
 
 /** Blocking and deleting an account count as that side's own cancellation. */
 export const cancelReasonField = z.enum([
@@ -54,15 +61,18 @@ export const cancelReasonField = z.enum([
 ]);
 export type CancelReason = z.output<typeof cancelReasonField>;
 
-export const cancelReasonNames: Record<CancelReason, string> = {
-  client: 'Cancelled by the family',
-  caregiver: 'Cancelled by the caregiver',
-  suspension: 'Cancelled by Tendnest',
-  unsecured: "Cancelled because the payment couldn't be secured",
-  clash: "Skipped because the caregiver wasn't free",
-  expired: 'Not paid for in time',
-  unknown: 'Cancelled at no cost',
-};
+export const cancelReasonNames: Record<CancelReason, string> = withFallback(
+  {
+    client: 'Cancelled by the family',
+    caregiver: 'Cancelled by the caregiver',
+    suspension: 'Cancelled by Tendnest',
+    unsecured: "Cancelled because the payment couldn't be secured",
+    clash: "Skipped because the caregiver wasn't free",
+    expired: 'Not paid for in time',
+    unknown: 'Cancelled at no cost',
+  },
+  'Cancelled'
+);
 
 /** Whether a booking that ends for this reason leaves its family looking for somebody else. */
 export function reopensJob(reason: CancelReason | null): boolean {

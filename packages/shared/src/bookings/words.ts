@@ -1,3 +1,4 @@
+import { withFallback } from '../basics';
 import { distanceText, durationText, type DistanceUnit } from '../display';
 import { FURTHEST_SHOWN_M } from './rules';
 import type { AttendanceCheck } from './sessions';
@@ -9,12 +10,15 @@ export function attendanceCheckText(
   off: 'late' | 'early',
   unit: DistanceUnit = 'km'
 ): string {
-  const place = {
-    position: `${distanceText(check.distanceM ?? 0, unit)} from the address`,
-    far: `Over ${distanceText(FURTHEST_SHOWN_M, unit)} from the address`,
-    client: 'Arrival confirmed by the family',
-    none: 'No location recorded',
-  }[check.evidence];
+  const place = withFallback(
+    {
+      position: `${distanceText(check.distanceM ?? 0, unit)} from the address`,
+      far: `Over ${distanceText(FURTHEST_SHOWN_M, unit)} from the address`,
+      client: 'Arrival confirmed by the family',
+      none: 'No location recorded',
+    },
+    'Recorded'
+  )[check.evidence];
   return check.minutesOff > 0 ? `${place} · ${durationText(check.minutesOff)} ${off}` : place;
 }
 

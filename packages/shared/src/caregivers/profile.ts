@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CARE_TYPES, careTypeField, hourlyRateField, languageField } from '../basics';
+import { CARE_TYPES, careTypeField, hourlyRateField, languageField, withFallback } from '../basics';
 import { idField, textField } from '../contract';
 import { radiusText, type DistanceUnit } from '../display';
 import { addressSchema } from '../places';
@@ -12,20 +12,23 @@ export const SERVICE_RADIUS_LIMIT_KM = 50;
 export const YEARS_EXPERIENCE_LIMIT = 60;
 const LANGUAGE_LIMIT = 10;
 
-export const traitNames = {
-  patient: 'Patient',
-  playful: 'Playful',
-  calm: 'Calm',
-  energetic: 'Energetic',
-  creative: 'Creative',
-  organised: 'Organised',
-  gentle: 'Gentle',
-  outdoorsy: 'Outdoorsy',
-  musical: 'Musical',
-  chatty: 'Chatty',
-  good_listener: 'Good listener',
-  loves_cooking: 'Loves cooking',
-} as const;
+export const traitNames = withFallback(
+  {
+    patient: 'Patient',
+    playful: 'Playful',
+    calm: 'Calm',
+    energetic: 'Energetic',
+    creative: 'Creative',
+    organised: 'Organised',
+    gentle: 'Gentle',
+    outdoorsy: 'Outdoorsy',
+    musical: 'Musical',
+    chatty: 'Chatty',
+    good_listener: 'Good listener',
+    loves_cooking: 'Loves cooking',
+  },
+  'Other'
+);
 export type PersonalityTrait = keyof typeof traitNames;
 export const PERSONALITY_TRAITS = Object.keys(traitNames) as PersonalityTrait[];
 export const traitField = z.enum(PERSONALITY_TRAITS, 'Choose a word from the list');

@@ -1,4 +1,4 @@
-import type { CareType } from '../basics';
+import { withFallback, type CareType } from '../basics';
 
 const light = {
   page: '#F8FAFC',
@@ -79,9 +79,12 @@ export const palettes: Record<'light' | 'dark', Palette> = { light, dark };
 export type Tone =
   'action' | 'urgent' | 'success' | 'warning' | 'error' | 'info' | 'violet' | 'neutral';
 
-export const careTypeTones: Record<CareType, Tone> = {
-  nanny: 'action',
-  babysitter: 'info',
-  pet: 'warning',
-  elder: 'violet',
-};
+export const careTypeTones: Record<CareType, Tone> = withFallback(
+  {
+    nanny: 'action',
+    babysitter: 'info',
+    pet: 'warning',
+    elder: 'violet',
+  },
+  'neutral'
+);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { moneyField, personSchema } from '../basics';
+import { moneyField, personSchema, withFallback } from '../basics';
 import { operatorBookingSchema, operatorSessionSchema } from '../bookings';
 import {
   defineRoute,
@@ -21,23 +21,29 @@ const disputeReasonField = z.enum(
 export type DisputeReason = z.output<typeof disputeReasonField>;
 export const DISPUTE_REASONS = disputeReasonField.options;
 
-export const disputeReasonNames: Record<DisputeReason, string> = {
-  did_not_come: "Didn't come",
-  arrived_late: 'Arrived late',
-  left_early: 'Left early',
-  quality: 'Care not as agreed',
-  safety: 'Safety concern',
-  other: 'Something else',
-};
+export const disputeReasonNames: Record<DisputeReason, string> = withFallback(
+  {
+    did_not_come: "Didn't come",
+    arrived_late: 'Arrived late',
+    left_early: 'Left early',
+    quality: 'Care not as agreed',
+    safety: 'Safety concern',
+    other: 'Something else',
+  },
+  'Something else'
+);
 
 const disputeOutcomeField = z.enum(['client', 'caregiver', 'split'], 'Choose a decision');
 export type DisputeOutcome = z.output<typeof disputeOutcomeField>;
 
-export const disputeOutcomeNames: Record<DisputeOutcome, string> = {
-  client: 'Decided for the family',
-  caregiver: 'Decided for the caregiver',
-  split: 'Split between both sides',
-};
+export const disputeOutcomeNames: Record<DisputeOutcome, string> = withFallback(
+  {
+    client: 'Decided for the family',
+    caregiver: 'Decided for the caregiver',
+    split: 'Split between both sides',
+  },
+  'Decided'
+);
 
 export const disputeInput = z.object({
   reason: disputeReasonField,

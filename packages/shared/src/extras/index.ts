@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DAY_MS, moneyField } from '../basics';
+import { DAY_MS, moneyField, UNKNOWN_STATUS, withFallback } from '../basics';
 import {
   defineRoute,
   EITHER_SIDE,
@@ -26,13 +26,16 @@ const extraKindField = z.enum(
 );
 export type ExtraKind = z.output<typeof extraKindField>;
 
-export const extraStatuses = {
-  pending: { label: 'Waiting', tone: 'warning' },
-  approved: { label: 'Agreed', tone: 'success' },
-  declined: { label: 'Declined', tone: 'neutral' },
-  withdrawn: { label: 'Withdrawn', tone: 'neutral' },
-  lapsed: { label: 'Not answered', tone: 'neutral' },
-} satisfies Record<string, { label: string; tone: Tone }>;
+export const extraStatuses = withFallback(
+  {
+    pending: { label: 'Waiting', tone: 'warning' },
+    approved: { label: 'Agreed', tone: 'success' },
+    declined: { label: 'Declined', tone: 'neutral' },
+    withdrawn: { label: 'Withdrawn', tone: 'neutral' },
+    lapsed: { label: 'Not answered', tone: 'neutral' },
+  } satisfies Record<string, { label: string; tone: Tone }>,
+  UNKNOWN_STATUS
+);
 export type ExtraStatus = keyof typeof extraStatuses;
 
 const extraSchema = z.object({

@@ -5,6 +5,7 @@ import {
   hourlyRateField,
   languageField,
   SPOKEN_LANGUAGES,
+  withFallback,
   type CareType,
 } from '../basics';
 import { defineRoute, idField, idParams, textField } from '../contract';
@@ -21,11 +22,14 @@ export const DEPENDANT_NOTES_LENGTH = 2000;
 export const DEPENDANT_KINDS = ['child', 'pet', 'elder'] as const;
 export type DependantKind = (typeof DEPENDANT_KINDS)[number];
 
-export const dependantKindNames: Record<DependantKind, string> = {
-  child: 'Child',
-  pet: 'Pet',
-  elder: 'Older adult',
-};
+export const dependantKindNames: Record<DependantKind, string> = withFallback(
+  {
+    child: 'Child',
+    pet: 'Pet',
+    elder: 'Older adult',
+  },
+  'Family member'
+);
 
 export const dependantKindForCare: Record<CareType, DependantKind> = {
   nanny: 'child',

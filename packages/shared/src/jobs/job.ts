@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { careTypeField, hourlyRateField, moneyField, personSchema } from '../basics';
+import { careTypeField, hourlyRateField, moneyField, personSchema, withFallback } from '../basics';
 import {
   defineRoute,
   idField,
@@ -20,11 +20,14 @@ export const JOB_DESCRIPTION_LENGTH = 2000;
 export const JOB_KINDS = ['one_off', 'recurring', 'long_term'] as const;
 export type JobKind = (typeof JOB_KINDS)[number];
 
-export const jobKindNames: Record<JobKind, string> = {
-  one_off: 'One-off',
-  recurring: 'Recurring',
-  long_term: 'Long-term',
-};
+export const jobKindNames: Record<JobKind, string> = withFallback(
+  {
+    one_off: 'One-off',
+    recurring: 'Recurring',
+    long_term: 'Long-term',
+  },
+  'Other'
+);
 
 /**
  * Quick care and booking requests start as `awaiting_hold`, which nobody else sees. A booking

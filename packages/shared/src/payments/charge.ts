@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { HOUR_MS, moneyField } from '../basics';
+import { HOUR_MS, moneyField, withFallback } from '../basics';
 import { idField, instantField, type SocketEvent } from '../contract';
 import { sessionAccountSchema } from './session-account';
 
@@ -56,26 +56,29 @@ export const chargeStateSchema = z.object({
 });
 export type ChargeState = z.output<typeof chargeStateSchema>;
 
-export const paymentTimelineNames = {
-  held: 'Held on card',
-  declined: 'Card declined',
-  challenged: 'Bank asked for approval',
-  released: 'Hold released',
-  release_failed: 'Hold stays until the bank ends it',
-  lapsed: 'Hold ended by the bank',
-  capture_failed: 'Charge failed',
-  captured: 'Charged',
-  owed: 'Left to pay',
-  written_off: 'Written off',
-  refund_requested: 'Refund requested',
-  refunded: 'Refunded',
-  refund_failed: 'Refund failed',
-  frozen: 'Paused for a dispute',
-  unfrozen: 'Dispute closed',
-  chargeback_opened: 'Chargeback opened at the bank',
-  chargeback_won: 'Chargeback closed, charge stands',
-  chargeback_lost: 'Returned by the bank',
-} as const;
+export const paymentTimelineNames = withFallback(
+  {
+    held: 'Held on card',
+    declined: 'Card declined',
+    challenged: 'Bank asked for approval',
+    released: 'Hold released',
+    release_failed: 'Hold stays until the bank ends it',
+    lapsed: 'Hold ended by the bank',
+    capture_failed: 'Charge failed',
+    captured: 'Charged',
+    owed: 'Left to pay',
+    written_off: 'Written off',
+    refund_requested: 'Refund requested',
+    refunded: 'Refunded',
+    refund_failed: 'Refund failed',
+    frozen: 'Paused for a dispute',
+    unfrozen: 'Dispute closed',
+    chargeback_opened: 'Chargeback opened at the bank',
+    chargeback_won: 'Chargeback closed, charge stands',
+    chargeback_lost: 'Returned by the bank',
+  },
+  'Payment updated'
+);
 export type PaymentTimelineKind = keyof typeof paymentTimelineNames;
 
 const timelineEntrySchema = z.object({

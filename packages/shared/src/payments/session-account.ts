@@ -1,14 +1,17 @@
 import { z } from 'zod';
 import type { MemberSide } from '../accounts';
-import { moneyField, signedMoneyField } from '../basics';
+import { moneyField, signedMoneyField, UNKNOWN_STATUS, withFallback } from '../basics';
 import { durationText, type Tone } from '../display';
 
-export const priceItemNames = {
-  care: 'Care',
-  time: 'Extra time',
-  expense: 'Expense',
-  tip: 'Tip',
-} as const;
+export const priceItemNames = withFallback(
+  {
+    care: 'Care',
+    time: 'Extra time',
+    expense: 'Expense',
+    tip: 'Tip',
+  },
+  'Extra'
+);
 export type PriceItemKind = keyof typeof priceItemNames;
 
 const reductionNames = {
@@ -24,27 +27,30 @@ const reductionNames = {
 } as const;
 export type ReductionReason = keyof typeof reductionNames;
 
-const lineNames = { ...priceItemNames, ...reductionNames };
+const lineNames = withFallback({ ...priceItemNames, ...reductionNames }, 'Adjustment');
 
 /** From the most pressing. A session with several charges is at the first stage that one is at. */
-export const accountStages = {
-  paused: { label: 'Paused', tone: 'warning' },
-  owed: { label: 'Payment failed', tone: 'error' },
-  declined: { label: 'Payment failed', tone: 'error' },
-  refund_failed: { label: 'Refund delayed', tone: 'error' },
-  overcharged: { label: 'Being checked', tone: 'warning' },
-  refunding: { label: 'Refund on its way', tone: 'violet' },
-  collecting: { label: 'Being charged', tone: 'info' },
-  awaiting_check_in: { label: 'Not charged', tone: 'neutral' },
-  not_held: { label: 'Not held yet', tone: 'neutral' },
-  held: { label: 'Authorised', tone: 'info' },
-  partly_refunded: { label: 'Partly refunded', tone: 'violet' },
-  paid: { label: 'Paid', tone: 'success' },
-  charged_back: { label: 'Returned by the bank', tone: 'violet' },
-  refunded: { label: 'Refunded', tone: 'violet' },
-  written_off: { label: 'Written off', tone: 'neutral' },
-  not_charged: { label: 'Not charged', tone: 'neutral' },
-} satisfies Record<string, { label: string; tone: Tone }>;
+export const accountStages = withFallback(
+  {
+    paused: { label: 'Paused', tone: 'warning' },
+    owed: { label: 'Payment failed', tone: 'error' },
+    declined: { label: 'Payment failed', tone: 'error' },
+    refund_failed: { label: 'Refund delayed', tone: 'error' },
+    overcharged: { label: 'Being checked', tone: 'warning' },
+    refunding: { label: 'Refund on its way', tone: 'violet' },
+    collecting: { label: 'Being charged', tone: 'info' },
+    awaiting_check_in: { label: 'Not charged', tone: 'neutral' },
+    not_held: { label: 'Not held yet', tone: 'neutral' },
+    held: { label: 'Authorised', tone: 'info' },
+    partly_refunded: { label: 'Partly refunded', tone: 'violet' },
+    paid: { label: 'Paid', tone: 'success' },
+    charged_back: { label: 'Returned by the bank', tone: 'violet' },
+    refunded: { label: 'Refunded', tone: 'violet' },
+    written_off: { label: 'Written off', tone: 'neutral' },
+    not_charged: { label: 'Not charged', tone: 'neutral' },
+  } satisfies Record<string, { label: string; tone: Tone }>,
+  UNKNOWN_STATUS
+);
 export type AccountStage = keyof typeof accountStages;
 export const ACCOUNT_STAGES = Object.keys(accountStages) as AccountStage[];
 

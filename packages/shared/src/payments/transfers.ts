@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { moneyField } from '../basics';
+import { moneyField, UNKNOWN_STATUS, withFallback } from '../basics';
 import {
   defineRoute,
   idField,
@@ -20,12 +20,15 @@ export const payoutSchema = z.object({
   createdAt: instantField,
 });
 
-const PAYOUT_LOOKS = {
-  sending: { label: 'On its way', tone: 'info' },
-  delayed: { label: 'Delayed', tone: 'warning' },
-  paid: { label: 'Sent', tone: 'success' },
-  failed: { label: 'Failed', tone: 'error' },
-} as const;
+const PAYOUT_LOOKS = withFallback(
+  {
+    sending: { label: 'On its way', tone: 'info' },
+    delayed: { label: 'Delayed', tone: 'warning' },
+    paid: { label: 'Sent', tone: 'success' },
+    failed: { label: 'Failed', tone: 'error' },
+  },
+  UNKNOWN_STATUS
+);
 
 export function payoutLook({
   status,

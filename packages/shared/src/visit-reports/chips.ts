@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CareType } from '../basics';
+import { withFallback, type CareType } from '../basics';
 
 export const visitChipNames = {
   ate_well: 'Ate well',
@@ -36,12 +36,15 @@ export const visitTopics = {
 } satisfies Record<string, { name: string; chips: VisitChip[] }>;
 export type VisitTopic = keyof typeof visitTopics;
 
-export const visitTopicsFor: Record<CareType, readonly VisitTopic[]> = {
-  nanny: ['meals', 'sleep', 'walk', 'medicines', 'mood'],
-  babysitter: ['meals', 'sleep', 'medicines', 'mood'],
-  pet: ['walk', 'meals', 'medicines', 'mood'],
-  elder: ['meals', 'medicines', 'walk', 'sleep', 'mood'],
-};
+export const visitTopicsFor: Record<CareType, readonly VisitTopic[]> = withFallback(
+  {
+    nanny: ['meals', 'sleep', 'walk', 'medicines', 'mood'],
+    babysitter: ['meals', 'sleep', 'medicines', 'mood'],
+    pet: ['walk', 'meals', 'medicines', 'mood'],
+    elder: ['meals', 'medicines', 'walk', 'sleep', 'mood'],
+  },
+  ['meals', 'medicines', 'mood']
+);
 
 const WORRYING: VisitChip[] = ['did_not_eat', 'medicines_missed', 'unwell'];
 

@@ -1,4 +1,10 @@
-import { CARE_TYPES, careTypeNames, careTypeTones, type CareType } from '@tendnest/shared';
+import {
+  CARE_TYPES,
+  careTypeNames,
+  careTypeTones,
+  withFallback,
+  type CareType,
+} from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { checkable, type Choice, type Chooses } from './choices';
@@ -7,12 +13,15 @@ import { Row } from '../layout/Layout';
 import { ChoiceCard } from './RadioCards';
 import { Text } from '../display/Text';
 
-const careTypeIcons: Record<CareType, Glyph> = {
-  nanny: 'home-outline',
-  babysitter: 'happy-outline',
-  pet: 'paw-outline',
-  elder: 'heart-outline',
-};
+const careTypeIcons: Record<CareType, Glyph> = withFallback(
+  {
+    nanny: 'home-outline',
+    babysitter: 'happy-outline',
+    pet: 'paw-outline',
+    elder: 'heart-outline',
+  },
+  'people-outline'
+);
 
 export const careTypeChoices: Choice<CareType>[] = CARE_TYPES.map((value) => ({
   value,

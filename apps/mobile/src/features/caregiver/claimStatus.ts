@@ -3,6 +3,7 @@ import {
   calendarDayOf,
   dateText,
   EXPIRY_WARNING_DAYS,
+  UNKNOWN_STATUS,
   type FullClaimReply,
   type Tone,
 } from '@tendnest/shared';
@@ -50,6 +51,12 @@ export function claimStatusLook(claim: FullClaimReply, now: Date): ClaimStatusLo
       pill: { label: 'Expired', tone: 'error', icon: 'calendar' },
       note: 'It has expired, so families no longer see it.',
       remedy: 'Renew',
+    };
+  }
+  if (status !== 'verified') {
+    return {
+      pill: { ...UNKNOWN_STATUS, icon: 'help-circle' },
+      note: `Sent on ${dateText(submittedAt)}.`,
     };
   }
   const pill = { label: 'Verified', tone: 'success', icon: 'shield-checkmark' } as const;

@@ -7,6 +7,7 @@ import {
   jobInput,
   minuteOfDayOf,
   rateFor,
+  withFallback,
   type CaregiverSummaryReply,
   type careNeedInput,
   type CareType,
@@ -31,12 +32,15 @@ export interface JobDraft extends JobBody {
   firstDay: string;
 }
 
-const ROLES: Record<CareType, string> = {
-  nanny: 'Nanny',
-  babysitter: 'Babysitter',
-  pet: 'Pet sitter',
-  elder: 'Elder carer',
-};
+const ROLES: Record<CareType, string> = withFallback(
+  {
+    nanny: 'Nanny',
+    babysitter: 'Babysitter',
+    pet: 'Pet sitter',
+    elder: 'Elder carer',
+  },
+  'Caregiver'
+);
 
 /** What the job is called unless its client gives it a title. */
 export function usualTitle({

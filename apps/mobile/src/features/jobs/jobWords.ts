@@ -9,6 +9,7 @@ import {
   nearDayText,
   shifted,
   timeRangeText,
+  UNKNOWN_STATUS,
   weekdaysInOrder,
   type ApplicationStatus,
   type JobStatus,
@@ -60,8 +61,10 @@ export function jobStatusPill(job: OwnJob): StatusPillLook {
     return { label: `Booked with ${firstNameOf(hire.caregiver)}`, tone: 'success' };
   if (hire) return { label: 'Confirm and pay to book', tone: 'warning' };
   if (status === 'awaiting_hold') return { label: 'Waiting for your card', tone: 'warning' };
-  if (status !== 'open')
-    return { label: status === 'closed' ? 'Closed' : 'Expired', tone: 'neutral' };
+  if (status === 'closed') return { label: 'Closed', tone: 'neutral' };
+  if (status === 'expired') return { label: 'Expired', tone: 'neutral' };
+  if (status === 'requested') return { label: 'Waiting for an answer', tone: 'info' };
+  if (status !== 'open') return UNKNOWN_STATUS;
   if (urgent) return { label: 'Looking for someone', tone: 'urgent' };
   return applicantCount > 0
     ? { label: `Open · ${countText(applicantCount, 'applicant')}`, tone: 'action' }

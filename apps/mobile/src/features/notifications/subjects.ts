@@ -1,26 +1,31 @@
-import type { MemberRole, NotificationSubject } from '@tendnest/shared';
+import { withFallback, type MemberRole, type NotificationSubject } from '@tendnest/shared';
 import type { Glyph } from '@/components';
 import type { Destination } from '@/navigation';
 
-export const subjectIcons: Record<NotificationSubject['type'], Glyph> = {
-  job: 'briefcase-outline',
-  quick_care: 'flash-outline',
-  booking_request: 'mail-open-outline',
-  session: 'calendar-outline',
-  dispute: 'flag-outline',
-  receipt: 'receipt-outline',
-  review_request: 'star-outline',
-  applications: 'document-text-outline',
-  earnings: 'wallet-outline',
-  my_profile: 'person-outline',
-  my_reviews: 'star-outline',
-  chat: 'chatbubble-outline',
-  caregiver: 'person-outline',
-  caregiver_reviews: 'star-outline',
-  jobs_feed: 'briefcase-outline',
-  support: 'help-buoy-outline',
-  account: 'shield-checkmark-outline',
-};
+export const PLAIN_NEWS: Glyph = 'information-circle-outline';
+
+export const subjectIcons: Record<NotificationSubject['type'], Glyph> = withFallback(
+  {
+    job: 'briefcase-outline',
+    quick_care: 'flash-outline',
+    booking_request: 'mail-open-outline',
+    session: 'calendar-outline',
+    dispute: 'flag-outline',
+    receipt: 'receipt-outline',
+    review_request: 'star-outline',
+    applications: 'document-text-outline',
+    earnings: 'wallet-outline',
+    my_profile: 'person-outline',
+    my_reviews: 'star-outline',
+    chat: 'chatbubble-outline',
+    caregiver: 'person-outline',
+    caregiver_reviews: 'star-outline',
+    jobs_feed: 'briefcase-outline',
+    support: 'help-buoy-outline',
+    account: 'shield-checkmark-outline',
+  },
+  PLAIN_NEWS
+);
 
 const LISTS = {
   applications: 'MyApplications',
@@ -32,8 +37,8 @@ const LISTS = {
   account: 'Settings',
 } as const;
 
-/** The screen, and its params, on which this member deals with the subject. */
-export function destinationOf(subject: NotificationSubject, role: MemberRole): Destination {
+/** Where this member deals with the subject. Nowhere, for one that is newer than this app. */
+export function destinationOf(subject: NotificationSubject, role: MemberRole): Destination | null {
   switch (subject.type) {
     case 'job':
       return [role === 'client' ? 'JobDetail' : 'JobOffer', { jobId: subject.id }];
@@ -56,6 +61,6 @@ export function destinationOf(subject: NotificationSubject, role: MemberRole): D
     case 'caregiver_reviews':
       return ['CaregiverReviews', { caregiverId: subject.id }];
     default:
-      return [LISTS[subject.type]];
+      return subject.type in LISTS ? [LISTS[subject.type]] : null;
   }
 }

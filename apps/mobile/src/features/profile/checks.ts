@@ -1,5 +1,6 @@
 import {
   careTypeNames,
+  claimKindNames,
   claimLabelsText,
   claimPeriodText,
   dateText,
@@ -26,6 +27,8 @@ function howChecked({ kind, checkedBy }: ShownClaim, name: string): string {
   if (checkedBy === 'referee') {
     return `A reference that ${name} gave us confirmed the role and its dates.`;
   }
+  const isKnown = checkedBy === 'document' && kind in claimKindNames;
+  if (!isKnown) return 'Update the app to see how we checked it.';
   return kind === 'experience'
     ? `We read a document that shows ${name}'s name, this role and its dates.`
     : `We read the certificate. It shows ${name}'s name and matches these details.`;

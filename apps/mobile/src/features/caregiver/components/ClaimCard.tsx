@@ -1,4 +1,9 @@
-import { claimLabelsText, claimPeriodText, type FullClaimReply } from '@tendnest/shared';
+import {
+  claimLabelsText,
+  claimPeriodText,
+  withFallback,
+  type FullClaimReply,
+} from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import {
   Card,
@@ -19,13 +24,16 @@ import { checkWords } from '../personalChecks';
 import { stepWords } from '../stepWords';
 import { ReferenceStatus } from './ReferenceStatus';
 
-const ICONS: Record<FullClaimReply['kind'], Glyph> = {
-  experience: stepWords.experience.icon,
-  certification: stepWords.certification.icon,
-  identity: checkWords.identity.icon,
-  background_report: checkWords.background_report.icon,
-  cover_photo: stepWords.photos.icon,
-};
+const ICONS: Record<FullClaimReply['kind'], Glyph> = withFallback(
+  {
+    experience: stepWords.experience.icon,
+    certification: stepWords.certification.icon,
+    identity: checkWords.identity.icon,
+    background_report: checkWords.background_report.icon,
+    cover_photo: stepWords.photos.icon,
+  },
+  'document-outline'
+);
 
 function linesOf(claim: FullClaimReply): string[] {
   const { kind, issuer, title } = claim;

@@ -9,9 +9,10 @@ import { stepWords } from '../stepWords';
 export function ProfileProgress(): ReactElement | null {
   const { navigate } = useStack();
   const { data: profile } = useMyProfile();
-  const step = profile?.missingSteps[0];
+  const missing = PROFILE_STEPS.filter((each) => profile?.missingSteps.includes(each));
+  const [step] = missing;
   if (!profile || !step) return null;
-  const done = PROFILE_STEPS.length - profile.missingSteps.length;
+  const done = PROFILE_STEPS.length - missing.length;
   return (
     <Card>
       <Column gap={2}>

@@ -1,11 +1,13 @@
-import type { FullClaimReply } from '@tendnest/shared';
+import { claimKindNames, type FullClaimReply } from '@tendnest/shared';
+import { toast } from '@/components';
 import { useStack } from '@/navigation';
 
 /** Opens the screen on which a claim is changed. */
 export function useOpenClaim(): (claim: FullClaimReply) => void {
   const { navigate } = useStack();
-  return ({ id, kind }) =>
-    kind === 'cover_photo'
-      ? navigate('ProfileStep', { step: 'photos' })
-      : navigate('EditClaim', { kind, claimId: id });
+  return ({ id, kind }) => {
+    if (!(kind in claimKindNames)) toast.info('Update the app to change this.');
+    else if (kind === 'cover_photo') navigate('ProfileStep', { step: 'photos' });
+    else navigate('EditClaim', { kind, claimId: id });
+  };
 }

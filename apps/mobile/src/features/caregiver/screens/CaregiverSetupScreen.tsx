@@ -24,7 +24,7 @@ const GROUPS = [
 
 export function CaregiverSetupScreen({ navigation }: PropsOf<'CaregiverSetup'>): ReactElement {
   const profile = useMyProfile();
-  const missing = profile.data?.missingSteps;
+  const missing = profile.data?.missingSteps.filter((step) => PROFILE_STEPS.includes(step));
   const open = (step: ProfileStep): void =>
     navigation.navigate('ProfileStep', { step, inSetup: true });
   const goOn = useSaveAction(() => (missing?.[0] ? open(missing[0]) : finishSetup('Availability')));

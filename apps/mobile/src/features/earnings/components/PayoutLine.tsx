@@ -1,13 +1,17 @@
-import { dayText, payoutLook, type PayoutSummary } from '@tendnest/shared';
+import { dayText, payoutLook, withFallback, type PayoutSummary } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Divider, IconTile, Pill, Text, ValueRow } from '@/components';
 import { MoneyCard } from '@/features/payments';
 import { useMoney } from '@/services';
 
+const CAUSES = withFallback(
+  { refund: 'refunded', chargeback: "questioned by the family's bank" },
+  'changed'
+);
+
 function lineText({ kind, session }: PayoutSummary['lines'][number]): string {
-  if (!session) return 'Earnings';
-  const why = kind === 'refund' ? 'refunded' : "questioned by the family's bank";
-  return `${dayText(session.start, session.timeZone)}, ${why} after we paid you`;
+  if (!session || kind === 'earnings') return 'Earnings';
+  return `${dayText(session.start, session.timeZone)}, ${CAUSES[kind]} after we paid you`;
 }
 
 export function PayoutLine({ payout }: { payout: PayoutSummary }): ReactElement {

@@ -2,6 +2,7 @@ import {
   durationText,
   extraStatuses,
   extraText,
+  withFallback,
   type ExtrasPhase,
   type SessionExtra,
 } from '@tendnest/shared';
@@ -11,12 +12,15 @@ import { PhotoViewer } from '@/features/media';
 import { haptics, useMe, useMoney } from '@/services';
 import { useApproveExtra, useDeclineExtra } from '@/services/api/endpoints/extras';
 
-const GLYPHS = {
-  time: 'time-outline',
-  expense: 'receipt-outline',
-  tip: 'heart-outline',
-  care: 'checkmark-done-outline',
-} as const;
+const GLYPHS = withFallback(
+  {
+    time: 'time-outline',
+    expense: 'receipt-outline',
+    tip: 'heart-outline',
+    care: 'checkmark-done-outline',
+  },
+  'add'
+);
 
 interface Props {
   extra: SessionExtra;

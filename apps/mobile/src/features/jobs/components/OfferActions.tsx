@@ -1,4 +1,4 @@
-import type { JobOffer } from '@tendnest/shared';
+import { withFallback, type JobOffer } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, confirm, Row, toast } from '@/components';
 import { MessageButton } from '@/features/chat';
@@ -6,11 +6,14 @@ import { openTab, useStack } from '@/navigation';
 import { useWithdrawApplication } from '@/services/api/endpoints/jobs';
 import { TakeHomeBar } from './TakeHomeBar';
 
-const FIRST_STEPS = {
-  profile: { label: 'Complete your profile to apply', screen: 'MyProfile' },
-  availability: { label: 'Add availability to apply', screen: 'Availability' },
-  care_type: { label: 'Offer this type of care to apply', screen: 'MyProfile' },
-} as const;
+const FIRST_STEPS = withFallback(
+  {
+    profile: { label: 'Complete your profile to apply', screen: 'MyProfile' },
+    availability: { label: 'Add availability to apply', screen: 'Availability' },
+    care_type: { label: 'Offer this type of care to apply', screen: 'MyProfile' },
+  },
+  { label: 'Check your profile to apply', screen: 'MyProfile' }
+);
 
 export function OfferActions({
   offer,

@@ -5,7 +5,7 @@ import { Card, Column, Icon, IconTile, Row, Text } from '@/components';
 import { useLeadsTo, useStack } from '@/navigation';
 import { useMe, useNow } from '@/services';
 import { useMarkNotificationRead } from '@/services/api/endpoints/notifications';
-import { destinationOf, subjectIcons } from '../subjects';
+import { destinationOf, PLAIN_NEWS, subjectIcons } from '../subjects';
 
 export type InboxEntry = RouteReply<typeof notificationRoutes.list>['items'][number];
 
@@ -29,7 +29,7 @@ export const InboxCard = memo(function InboxCard({ entry }: { entry: InboxEntry 
     <Card onPress={open} spokenLabel={`${read ? '' : 'Unread. '}${title}. ${body} ${when}`}>
       <Row gap={12} align="flex-start">
         <IconTile
-          icon={subject ? subjectIcons[subject.type] : 'information-circle-outline'}
+          icon={subject ? subjectIcons[subject.type] : PLAIN_NEWS}
           tone={read ? 'neutral' : urgent ? 'urgent' : 'action'}
         />
         <Column gap={2} grow>

@@ -14,8 +14,10 @@ function onViewChange(listener: () => void): () => void {
   };
 }
 
-function isInFront([screen, params = {}]: [string, object?]): boolean {
-  if (AppState.currentState === 'background' || !navigationRef.isReady()) return false;
+function isInFront(destination: [string, object?] | null): boolean {
+  if (!destination || AppState.currentState === 'background' || !navigationRef.isReady())
+    return false;
+  const [screen, params = {}] = destination;
   const shown = navigationRef.getCurrentRoute();
   const shownParams = new Map(Object.entries(shown?.params ?? {}));
   return (

@@ -16,7 +16,7 @@ export function LinkedNotificationScreen({
   const subject = query.data?.subject;
 
   const handOver = useEffectEvent(() => {
-    const [screen, params] = subject ? destinationOf(subject, role) : ['Notifications'];
+    const [screen, params] = (subject && destinationOf(subject, role)) ?? ['Notifications'];
     navigation.dispatch({ ...StackActions.replace(screen, params), source: route.key });
   });
   useEffect(() => {

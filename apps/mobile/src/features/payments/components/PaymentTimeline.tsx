@@ -1,6 +1,7 @@
 import {
   dayAndTimeText,
   paymentTimelineNames,
+  withFallback,
   type PaymentTimelineKind,
   type SessionReceipt,
   type Tone,
@@ -11,26 +12,29 @@ import { Card, Column, IconTile, Row, Text, type Glyph } from '@/components';
 import { useMoney } from '@/services';
 import { themed } from '@/theme';
 
-const MARKS: Record<PaymentTimelineKind, [Glyph, Tone]> = {
-  held: ['lock-closed-outline', 'info'],
-  declined: ['close', 'error'],
-  release_failed: ['time-outline', 'warning'],
-  challenged: ['shield-outline', 'info'],
-  released: ['lock-open-outline', 'neutral'],
-  lapsed: ['lock-open-outline', 'warning'],
-  capture_failed: ['close', 'error'],
-  captured: ['checkmark', 'success'],
-  owed: ['alert', 'error'],
-  written_off: ['remove', 'neutral'],
-  refund_requested: ['time-outline', 'violet'],
-  refunded: ['arrow-undo-outline', 'violet'],
-  refund_failed: ['close', 'error'],
-  frozen: ['pause', 'warning'],
-  unfrozen: ['flag-outline', 'neutral'],
-  chargeback_opened: ['pause', 'warning'],
-  chargeback_won: ['flag-outline', 'neutral'],
-  chargeback_lost: ['arrow-undo-outline', 'violet'],
-};
+const MARKS: Record<PaymentTimelineKind, readonly [Glyph, Tone]> = withFallback(
+  {
+    held: ['lock-closed-outline', 'info'],
+    declined: ['close', 'error'],
+    release_failed: ['time-outline', 'warning'],
+    challenged: ['shield-outline', 'info'],
+    released: ['lock-open-outline', 'neutral'],
+    lapsed: ['lock-open-outline', 'warning'],
+    capture_failed: ['close', 'error'],
+    captured: ['checkmark', 'success'],
+    owed: ['alert', 'error'],
+    written_off: ['remove', 'neutral'],
+    refund_requested: ['time-outline', 'violet'],
+    refunded: ['arrow-undo-outline', 'violet'],
+    refund_failed: ['close', 'error'],
+    frozen: ['pause', 'warning'],
+    unfrozen: ['flag-outline', 'neutral'],
+    chargeback_opened: ['pause', 'warning'],
+    chargeback_won: ['flag-outline', 'neutral'],
+    chargeback_lost: ['arrow-undo-outline', 'violet'],
+  },
+  ['ellipsis-horizontal', 'neutral']
+);
 
 export function PaymentTimeline({
   entries,

@@ -1,4 +1,10 @@
-import { PLACE_QUERY_LENGTH, snapPosition, type Place, type Position } from '@tendnest/shared';
+import {
+  PLACE_QUERY_LENGTH,
+  snapPosition,
+  withFallback,
+  type Place,
+  type Position,
+} from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import {
@@ -15,11 +21,14 @@ import {
 import { usePlaceSearch } from '@/services/api/endpoints/places';
 import { PositionButton } from './PositionButton';
 
-const ICONS: Record<Place['precision'], Glyph> = {
-  door: 'home-outline',
-  street: 'trail-sign-outline',
-  town: 'business-outline',
-};
+const ICONS: Record<Place['precision'], Glyph> = withFallback(
+  {
+    door: 'home-outline',
+    street: 'trail-sign-outline',
+    town: 'business-outline',
+  },
+  'location-outline'
+);
 
 interface Props {
   near: Position | undefined;

@@ -1,14 +1,25 @@
-import { countText, dayText, dayTileTexts, weekdayText, type FreeDay } from '@tendnest/shared';
+import {
+  countText,
+  dayText,
+  dayTileTexts,
+  UNKNOWN_STATUS,
+  weekdayText,
+  withFallback,
+  type FreeDay,
+} from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Column, Row, Section, Text } from '@/components';
 import { corners, themed } from '@/theme';
 
-const STATES = {
-  all: { words: 'Free', ink: 'onAction' },
-  part: { words: 'Partly free', ink: 'action' },
-  none: { words: 'Not free', ink: 'neutral' },
-} as const;
+const STATES = withFallback(
+  {
+    all: { words: 'Free', ink: 'onAction' },
+    part: { words: 'Partly free', ink: 'action' },
+    none: { words: 'Not free', ink: 'neutral' },
+  },
+  { words: UNKNOWN_STATUS.label, ink: 'neutral' }
+);
 
 export function FreeDays({ days }: { days: FreeDay[] }): ReactElement {
   const styles = useStyles();

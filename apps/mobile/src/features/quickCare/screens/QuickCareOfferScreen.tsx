@@ -1,4 +1,4 @@
-import type { QuickCareOffer } from '@tendnest/shared';
+import { UNKNOWN_STATUS, withFallback, type QuickCareOffer } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, Loaded, Notice, PriceBar, Screen } from '@/components';
 import { OfferDetails } from '@/features/jobs';
@@ -9,25 +9,32 @@ import { useQuickCareOffer } from '@/services/api/endpoints/quickCare';
 import { AcceptSheet } from '../components/AcceptSheet';
 import { Countdown } from '../components/Countdown';
 
-const NEWS = {
-  open: { tone: 'urgent', title: 'The first to accept is booked' },
-  not_free: {
-    tone: 'warning',
-    title: "You can't take this one",
-    children: "It doesn't fit your availability, area or types of care.",
+const NEWS = withFallback(
+  {
+    open: { tone: 'urgent', title: 'The first to accept is booked' },
+    not_free: {
+      tone: 'warning',
+      title: "You can't take this one",
+      children: "It doesn't fit your availability, area or types of care.",
+    },
+    yours: {
+      tone: 'success',
+      title: 'The job is yours',
+      children: 'The address and care notes are in the session.',
+    },
+    taken: {
+      tone: 'neutral',
+      title: 'Already taken',
+      children: 'Another caregiver accepted first.',
+    },
+    over: {
+      tone: 'neutral',
+      title: 'No longer needed',
+      children: 'This request was cancelled or has expired.',
+    },
   },
-  yours: {
-    tone: 'success',
-    title: 'The job is yours',
-    children: 'The address and care notes are in the session.',
-  },
-  taken: { tone: 'neutral', title: 'Already taken', children: 'Another caregiver accepted first.' },
-  over: {
-    tone: 'neutral',
-    title: 'No longer needed',
-    children: 'This request was cancelled or has expired.',
-  },
-} as const;
+  { tone: 'neutral', title: UNKNOWN_STATUS.label }
+);
 
 function NextStep({ offer }: { offer: QuickCareOffer }): ReactElement {
   const { chance, sessionId } = offer;

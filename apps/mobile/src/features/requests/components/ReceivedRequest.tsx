@@ -1,4 +1,9 @@
-import { dayAndTimeText, firstNameOf, type BookingRequestDetail } from '@tendnest/shared';
+import {
+  dayAndTimeText,
+  firstNameOf,
+  UNKNOWN_STATUS,
+  type BookingRequestDetail,
+} from '@tendnest/shared';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { Button, IconButton, Notice, Screen, toast } from '@/components';
 import { OfferDetails, TakeHomeBar } from '@/features/jobs';
@@ -42,8 +47,10 @@ function News({ request }: Props): ReactElement {
       return <Notice tone="neutral" title="You declined this request" />;
     case 'withdrawn':
       return <Notice tone="neutral" title="This request was withdrawn" />;
-    default:
+    case 'lapsed':
       return <Notice tone="neutral" title="This request has lapsed" />;
+    default:
+      return <Notice tone="neutral" title={UNKNOWN_STATUS.label} />;
   }
 }
 

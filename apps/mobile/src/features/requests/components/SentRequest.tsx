@@ -1,4 +1,9 @@
-import { dayAndTimeText, firstNameOf, type BookingRequestDetail } from '@tendnest/shared';
+import {
+  dayAndTimeText,
+  firstNameOf,
+  withFallback,
+  type BookingRequestDetail,
+} from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Avatar, Button, confirm, Notice, Outcome, Row, Screen, toast } from '@/components';
 import { searchForTime } from '@/features/browse';
@@ -27,7 +32,7 @@ function Progress({ request }: Props): ReactElement {
   const name = firstNameOf(caregiver);
   const held = money(request.held);
   const until = expiresAt ? ` until ${dayAndTimeText(expiresAt)}` : '';
-  const [title, sentence] = (
+  const [title, sentence] = withFallback(
     {
       awaiting_hold: ['Not sent yet', `We ask ${name} once ${held} is held on your card.`],
       waiting: [
@@ -42,7 +47,8 @@ function Progress({ request }: Props): ReactElement {
       declined: [`${name} can't make it`, NOTHING_TO_PAY],
       lapsed: ['Your request has lapsed', NOTHING_TO_PAY],
       withdrawn: ['Your request is withdrawn', NOTHING_TO_PAY],
-    } as const
+    },
+    [`You asked ${name}`, 'Update the app to see where this stands.']
   )[state];
   return (
     <Outcome
