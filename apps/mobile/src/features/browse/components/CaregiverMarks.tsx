@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function careTypesText({ careTypes }: CaregiverSummaryReply): string {
-  if (careTypes.length === CARE_TYPES.length) return 'All types of care';
+  if (CARE_TYPES.every((type) => careTypes.includes(type))) return 'All types of care';
   return careTypes.map((type) => careTypeNames[type].replace(' ', '\u00a0')).join(', ');
 }
 
