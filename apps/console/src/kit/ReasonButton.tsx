@@ -19,18 +19,20 @@ interface Props<R extends ReasonedRoute> {
   submitLabel: string;
   done: string;
   danger?: boolean;
+  /** It is the likeliest of a panel's actions. */
+  main?: boolean;
 }
 
 /** An action that can't be undone, so it first says what will happen and asks why. */
 export function ReasonButton<R extends ReasonedRoute>(props: Props<R>): ReactElement {
-  const { route, id, fields, label, done, ...dialog } = props;
+  const { route, id, fields, label, done, main, ...dialog } = props;
   // Kept from the click, so that a reload behind the dialog can't change what was agreed to.
   const [asked, setAsked] = useState<Pick<Props<R>, 'fields' | 'title'>>();
   const action = useAction(route, done);
   return (
     <>
       <Button
-        look={dialog.danger ? 'danger' : undefined}
+        look={dialog.danger ? 'danger' : main ? 'main' : 'plain'}
         onClick={() => setAsked({ fields, title: dialog.title })}
       >
         {label}

@@ -1,16 +1,14 @@
 import { dayAndTimeText, emailText, recoveryRoutes, relativeTimeText } from '@tendnest/shared';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import {
-  Button,
   DetailPanel,
   Empty,
   Facts,
   Page,
   PagedTable,
-  ReasonDialog,
+  ReasonButton,
   Section,
-  useAction,
   useAddressValue,
   useMoney,
   usePages,
@@ -40,33 +38,6 @@ const DECISIONS = [
   },
 ];
 
-function Decide({
-  id,
-  decision,
-}: {
-  id: string;
-  decision: (typeof DECISIONS)[number];
-}): ReactElement {
-  const { free, label, done, ...words } = decision;
-  const [isAsking, setIsAsking] = useState(false);
-  const deciding = useAction(decideClaim, done);
-  return (
-    <>
-      <Button look={free ? 'main' : undefined} onClick={() => setIsAsking(true)}>
-        {label}
-      </Button>
-      {isAsking && (
-        <ReasonDialog
-          {...words}
-          rule={decideClaim.body.shape.reason}
-          onSubmit={(reason) => deciding.mutateAsync({ params: { id }, body: { free, reason } })}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
-    </>
-  );
-}
-
 function ClaimPanel({
   claim,
   onClose,
@@ -80,8 +51,15 @@ function ClaimPanel({
     <DetailPanel
       title="Claimed email"
       onClose={onClose}
-      actions={DECISIONS.map((decision) => (
-        <Decide key={decision.label} id={id} decision={decision} />
+      actions={DECISIONS.map(({ free, ...words }) => (
+        <ReasonButton
+          key={words.label}
+          {...words}
+          route={decideClaim}
+          id={id}
+          fields={{ free }}
+          main={free}
+        />
       ))}
     >
       <Facts
