@@ -9,17 +9,12 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Column, Divider, Row, Skeleton, Text, ValueRow } from '@/components';
+import { firstOfMonthAfter } from '@/features/schedule';
 import { useMoney, useNow } from '@/services';
 import { themed } from '@/theme';
 
 const MONTHS_BACK = [5, 4, 3, 2, 1, 0];
 const BAR_HEIGHT = 56;
-
-function firstDayOf(today: string, monthsBack: number): string {
-  const day = new Date(`${today.slice(0, 7)}-01`);
-  day.setUTCMonth(day.getUTCMonth() - monthsBack);
-  return day.toISOString().slice(0, 10);
-}
 
 function NextPayout({ summary }: { summary: EarningsSummary }): ReactElement {
   const { money } = useMoney();
@@ -46,7 +41,7 @@ export function ThisMonth({ summary, totals }: Props): ReactElement | null {
   if (!data?.years.length) return null;
   const known = data.years.flatMap(({ months }) => months);
   const months = MONTHS_BACK.map((back) => {
-    const day = firstDayOf(today, back);
+    const day = firstOfMonthAfter(today, -back);
     const earned = known.find(({ month }) => day.startsWith(month))?.caregiverAmount ?? '0';
     return { day, earned, isCurrent: back === 0 };
   });
