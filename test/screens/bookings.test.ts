@@ -20,6 +20,7 @@ import {
   providerBooks,
   sessionsOf,
 } from '../support/bookings';
+import { holdNextRequest } from '../support/weak-signal';
 
 async function atCheckout() {
   const { client, caregiver } = await newPair(stack);
@@ -84,8 +85,11 @@ test('acceptance 6: a declined card leaves the booking awaiting payment, with an
 test('a payment that gets no reply is checked before it can be tried again', async () => {
   await atCheckout();
   await see('Visa ending');
+  const held = holdNextRequest(bookingRoutes.authorise);
+  await tap('Hold $60.00 and confirm');
+  const cutOff = await held;
   await stack.restart(async () => {
-    await tap('Hold $60.00 and confirm');
+    cutOff();
     await see('Check again');
     await see('No connection');
     await seeNo('Hold $60.00 and confirm');

@@ -41,7 +41,7 @@ test('check-in passes over a cached position, and refuses a rough or a faked one
   for (const [position, refusal] of [
     [{ ...door, accuracy: 300 }, 'only knows where you are'],
     [null, 'Check that location is on'],
-    [{ ...door, mocked: true }, "Another app is setting your phone's position"],
+    [{ ...door, mocked: true }, "Another app is setting your phone's location"],
   ]) {
     await phone.setDevice({ position });
     await tap('Check in');
