@@ -3,7 +3,6 @@ import * as shared from '@tendnest/shared';
 const { XMLHttpRequest } = globalThis.outside.network;
 const { transport } = XMLHttpRequest;
 
-const NEW_VALUE = 'not_invented_yet';
 /** A new role or unit of distance needs a new app. */
 const isClosed = (values) => values.includes('km') || values.includes('newcomer');
 
@@ -18,7 +17,9 @@ function renewed({ def }, value, picks, name?) {
   if (inner) return renewed(inner, value, picks, name);
   if (def.type === 'array') return value.map((item) => renewed(def.element, item, picks, name));
   if (def.type === 'enum')
-    return picks(name) && !isClosed(Object.values(def.entries)) ? NEW_VALUE : value;
+    return picks(name) && !isClosed(Object.values(def.entries))
+      ? `${value}_not_invented_yet`
+      : value;
   if (def.type !== 'object') return value;
   return Object.fromEntries(
     Object.entries(value).map(([key, part]) => [
