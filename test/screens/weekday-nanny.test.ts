@@ -16,6 +16,7 @@ beforeAll(async () => {
   sessions = await sessionsOf(client);
 });
 
+const rowOf = (node) => (node.type === 'View' ? node : rowOf(node.parent));
 const open = (member, { id }, device?) =>
   launchApp(member, { screen: 'SessionDetail', params: { sessionId: id }, device });
 
@@ -59,4 +60,16 @@ test('a screen left open since check-in leads with the request to stay, and keep
     screen.getAllByText(/^(Stay 30 min more|Care sheet)$/, { includeHiddenElements: true });
   await eventually(() => expect(sections()[0]).toHaveTextContent('Stay 30 min more'));
   expect(screen.getByDisplayValue('Zoo tickets')).toBeOnTheScreen();
+});
+
+test('the next payout includes the pay that has been waiting for a bank account', async () => {
+  await cast.checkOut(caregiver, session);
+  await cast.completeSession(stack, caregiver, await cast.readSession(client, sessions[1]));
+  await stack.travelTo('2027-03-05T02:00:00Z');
+  await launchApp(caregiver, { screen: 'Earnings' });
+  await see('$54.00 is waiting for you');
+  const nextPayout = () => rowOf(screen.getByText(/^Next payout/));
+  await eventually(() => expect(nextPayout()).toHaveTextContent(/Needs your bank\$108.00$/));
+  await cast.setUpPayouts(caregiver);
+  await eventually(() => expect(nextPayout()).toHaveTextContent(/(Today|Tomorrow)\$54.00$/));
 });

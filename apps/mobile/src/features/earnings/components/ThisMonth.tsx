@@ -2,29 +2,19 @@ import {
   calendarDayOf,
   dayTileTexts,
   monthText,
-  nearDayText,
   type EarningsSummary,
   type YearTotals,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card, Column, Divider, Row, Skeleton, Text, ValueRow } from '@/components';
+import { Card, Column, Divider, Row, Skeleton, Text } from '@/components';
 import { firstOfMonthAfter } from '@/features/schedule';
 import { useMoney, useNow } from '@/services';
 import { themed } from '@/theme';
+import { NextPayout } from './NextPayout';
 
 const MONTHS_BACK = [5, 4, 3, 2, 1, 0];
 const BAR_HEIGHT = 56;
-
-function NextPayout({ summary }: { summary: EarningsSummary }): ReactElement {
-  const { money } = useMoney();
-  const now = useNow();
-  const { nextPayout, payoutStatus } = summary;
-  if (!nextPayout) return <ValueRow label="Next payout" value="None due" />;
-  const when =
-    payoutStatus === 'active' ? nearDayText(nextPayout.at, undefined, now) : 'Needs your bank';
-  return <ValueRow label={`Next payout · ${when}`} value={money(nextPayout.amount)} />;
-}
 
 interface Props {
   summary: EarningsSummary;
