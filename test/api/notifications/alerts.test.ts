@@ -1,7 +1,9 @@
 import * as cast from '@tendnest/dev/cast';
 import {
   alertRoutes,
+  calendarDayOf,
   DAY_MS,
+  disputeOperatorRoutes,
   HOUR_MS,
   jobRoutes,
   meRoutes,
@@ -185,4 +187,29 @@ describe('at night', () => {
       { text: expect.stringMatching(/cancelled.*6:00/), receivedAt: atHour(stack, 8, 0).toJSON() },
     ]);
   });
+});
+
+test("an operator's decisions, and a certificate's end, reach a closed app", async () => {
+  const { client, caregiver } = await reachablePair(stack);
+  const session = await cast.attendedSession(stack, client, caregiver);
+  await cast.openDispute(client, session);
+  const operator = await cast.newOperator(stack);
+  const [dispute] = (await operator.call(disputeOperatorRoutes.queue)).items;
+  const body = { outcome: 'caregiver', note: 'The check times agree with her.' };
+  await operator.call(disputeOperatorRoutes.decide, { params: dispute, body });
+  const expiresOn = calendarDayOf(atHour(stack, 10, 2), 'UTC');
+  await cast.verifyClaim(operator, await cast.addExperience(caregiver));
+  await cast.verifyClaim(operator, await cast.addCertification(caregiver, { expiresOn }));
+  await cast.requestScan(operator, await cast.addIdentity(caregiver));
+  await stack.advance(FIVE_MINUTES);
+  const decided = 'Your dispute has been decided';
+  expect(client.subjects()).toContain(decided);
+  const decisions = caregiver.subjects().filter((each) => /verified|scan|decided/.test(each));
+  expect(decisions.sort()).toEqual([
+    'We need a better scan for your identity',
+    'Your certification is verified',
+    decided,
+  ]);
+  await stack.advance(2 * DAY_MS);
+  expect(caregiver.subjects()).toContain('A certification has expired');
 });

@@ -113,6 +113,7 @@ export class DisputeDecisionsService {
       kind: 'dispute_decided',
       title: 'Your dispute has been decided',
       subject: { type: 'dispute', id: sessionId },
+      alertIfUnseen: true,
     } as const;
     const earned = this.currency.text(account.caregiverAmount);
     await this.notices.tell(tx, session, ({ when }) => ({

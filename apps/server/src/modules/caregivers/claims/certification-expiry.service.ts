@@ -58,6 +58,7 @@ export class CertificationExpiryService implements OnModuleInit {
       title: `A ${claimKindNames[kind]} expires soon`,
       body: `“${title}” expires on ${dateText(expiresOn)}. Add ${renewalOf(claim)} to keep it on your profile.`,
       subject: { type: 'my_profile' },
+      alertIfUnseen: true,
     });
   }
 
@@ -77,6 +78,7 @@ export class CertificationExpiryService implements OnModuleInit {
       title: `A ${claimKindNames[kind]} has expired`,
       body: `Families no longer see “${title}”. Add ${renewalOf(claim)} to bring it back.`,
       subject: { type: 'my_profile' },
+      alertIfUnseen: true,
     });
   }
 }

@@ -21,7 +21,7 @@ import { isConfidential, isListed, UNCHECKED } from '../claims/claim.rules';
 /** What an operator's action does to a claim, tells its owner, and leaves in the audit log. */
 export interface Decision {
   change: Partial<Claim>;
-  notice?: Pick<Notice, 'kind' | 'title' | 'body'>;
+  notice?: Pick<Notice, 'kind' | 'title' | 'body' | 'key'>;
   action: string;
   summary: string;
 }
@@ -102,6 +102,8 @@ export function verification(claim: Claim, found: Verification, checkedOn: strin
     },
     notice: {
       kind: 'claim_verified',
+      // One mail tells of all that an operator verifies in a sitting.
+      key: `verified:${claim.caregiverId}`,
       title: `Your ${claimKindNames[kind]} is verified`,
       body: [badgeText(claim), ...newsOf(claim, settled)].join(' '),
     },

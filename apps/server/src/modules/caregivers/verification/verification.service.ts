@@ -96,6 +96,7 @@ export class VerificationService {
         await this.notifications.send(tx, [caregiver.id], {
           ...notice,
           subject: { type: 'my_profile' },
+          alertIfUnseen: true,
         });
       }
       await this.auditLog.record(tx, operatorId, { action, summary, subjectId: caregiver.id });
