@@ -95,7 +95,7 @@ export async function arrangeConsole(
   );
   await report(family, 'profile', caregiver.id, {
     reason: 'other',
-    details: 'The profile mentions a car, but she came by bus and could not do the errands.',
+    details: 'The profile mentions a car, but our carer came by bus and could not do the errands.',
   });
   await newAd(operator, {
     picture: await adPicture('First aid for parents', 'One Saturday. Skills for life.', '#b4432f'),

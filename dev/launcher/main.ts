@@ -6,6 +6,7 @@ import { CAST_PASSWORD, CLIENT_ADDRESS, metresNorthOf } from '../cast';
 import { MEMBER_LOGINS, OPERATOR_LOGIN } from '../demo';
 import { startPreview } from '../preview';
 import { REPOSITORY } from '../programs';
+import { TEST_BANK_ACCOUNTS, TEST_ROUTING_NUMBER } from '../sandbox';
 import { chosenHost } from './host';
 import { openTown } from './open-town';
 
@@ -22,6 +23,7 @@ for (const port of Object.values(ports)) {
   }
 }
 
+console.log('Starting the server…');
 const stack = await openTown(DATA_DIR, { host: chosenHost(), ports });
 const consoleUrl = process.env.CONSOLE_URL ?? `${stack.url}/console`;
 const preview = await startPreview({
@@ -49,6 +51,7 @@ Tendnest is running.
   API                   ${stack.url}/openapi.json
   Mail and SMS inbox    ${stack.inbox.url}
   Payment sandbox       port ${ports.sandbox}; the app opens its page of test cards
+  Test bank account     routing number ${TEST_ROUTING_NUMBER}, account ${TEST_BANK_ACCOUNTS.works}
 
 Test logins, all with the password ${CAST_PASSWORD}
 

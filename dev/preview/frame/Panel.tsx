@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tendnest/shared';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { DevicePosition, LocationAccess } from '../twins/device';
-import { control, deviceSettings, openInApp, restartApp, setDevice, switchLogin } from './controls';
+import { advanceClock, deviceSettings, openInApp, restartApp, setDevice, switchLogin } from './controls';
 
 export interface Choices {
   logins: string[];
@@ -161,7 +161,7 @@ export function Panel({ choices, clockOffset }: PanelProps): ReactElement {
         <p>{new Date(now).toLocaleString(undefined, { dateStyle: 'full', timeStyle: 'short' })}</p>
         <div className="row">
           {Object.entries(CLOCK_STEPS).map(([label, milliseconds]) => (
-            <button key={label} onClick={() => attempt(control('advance', milliseconds))}>
+            <button key={label} onClick={() => attempt(advanceClock(milliseconds))}>
               +{label}
             </button>
           ))}

@@ -23,6 +23,13 @@ export function openInApp(link: string): void {
   setDevice({ incomingLink: { url } });
 }
 
+/** Tokens can lapse faster than the app renews them while days fly by, so it is then woken to read again. */
+export async function advanceClock(milliseconds: number): Promise<void> {
+  await control('advance', milliseconds);
+  setDevice({ foreground: false });
+  setDevice({ foreground: true });
+}
+
 export function restartApp(): void {
   phoneWindow()?.location.reload();
 }
