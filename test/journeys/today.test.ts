@@ -1,5 +1,5 @@
-import { confirmEmail, newOperator } from '@tendnest/dev/cast';
-import { memberFileRoutes, supportRoutes } from '@tendnest/shared';
+import { addExperience, confirmEmail, newCaregiver, newOperator } from '@tendnest/dev/cast';
+import { HOUR_MS, memberFileRoutes, supportRoutes } from '@tendnest/shared';
 import { expect, test } from 'vitest';
 import { about, minutesAfter } from '../support/bookings';
 import { browserForFile } from '../support/browser';
@@ -49,4 +49,29 @@ test('an operator follows a missed session from Today to its caregiver, who answ
   const kept = async (route) => (await operator.call(route, about(caregiver))).items;
   expect(await kept(memberFileRoutes.notes)).toHaveLength(1);
   expect(await kept(supportRoutes.ofMember)).toMatchObject([{ letter: false }, { letter: true }]);
+});
+
+test("a note outlasts the sign-in in which it was begun, and the console keeps the server's time", async () => {
+  const caregiver = await newCaregiver(stack);
+  await addExperience(caregiver, { title: 'Night nanny' });
+  const operator = await newOperator(stack);
+  const desk = await browser.openConsole(operator, `/members?id=${caregiver.id}`);
+  await desk.tap('Add a note');
+  await desk.fill('Note', 'Rang her reference.');
+  await stack.advance(13 * HOUR_MS);
+  await desk.tap('Keep note');
+  await desk.see('What you were typing is still there.');
+  await desk.fill('Email', operator.email);
+  await desk.fill('Password', operator.password);
+  await desk.tap('Sign in');
+  await desk.see("Your sign-in had ended, so this wasn't saved.");
+  await desk.tap('Keep note');
+  await desk.seeNo('A note on');
+  expect(await desk.text('Rang her reference.').count()).toBe(1);
+
+  await desk.tap('Claims');
+  await desk.tap('Night nanny');
+  await desk.see('Maya Okafor: Night nanny');
+  await desk.tap(/^Verification/);
+  await desk.see('13 h ago');
 });

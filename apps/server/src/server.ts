@@ -58,6 +58,7 @@ export async function createServer({
   );
   addRequestHooks(
     adapter.getInstance(),
+    clock,
     log,
     server.get(MetricsService),
     server.get(RealtimeService)

@@ -2,10 +2,12 @@ import { QueryClient } from '@tanstack/react-query';
 import {
   Additions,
   IDEMPOTENCY_HEADER,
+  operatorRoutes,
   problemSchema,
   REPLAYED_HEADER,
   routeUrl,
   SECOND_MS,
+  SERVER_TIME_HEADER,
   WriteTries,
   type Answer,
   type Problem,
@@ -17,10 +19,16 @@ import {
 import axios, { type AxiosRequestConfig } from 'axios';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+import { noteServerTime } from './clock';
 
 const UNREACHABLE: Problem = {
   code: 'unreachable',
   message: "We couldn't reach the server. Check your connection and try again.",
+};
+
+const SIGN_IN_ENDED: Problem = {
+  code: 'sign_in_ended',
+  message: "Your sign-in had ended, so this wasn't saved. Try again.",
 };
 
 export class Refused extends Error {
@@ -48,16 +56,37 @@ export const queryClient = new QueryClient({
 // Nothing is pushed to the console, so what is on screen is read again while its tab is showing.
 queryClient.setQueryDefaults(['read'], { refetchInterval: 30 * SECOND_MS });
 
+interface SignInState {
+  accessToken: string | null;
+  /** The sign-in ended while a form held typed text, which waits for the next one. */
+  keepsForm: boolean;
+}
+
 export const useSignIn = create(
-  persist<{ accessToken: string | null }>(() => ({ accessToken: null }), {
+  persist((): SignInState => ({ accessToken: null, keepsForm: false }), {
     name: 'tendnest.console',
+    partialize: ({ accessToken }) => ({ accessToken }),
   })
 );
 
 export function forgetSignIn(): void {
-  useSignIn.setState({ accessToken: null });
+  useSignIn.setState({ accessToken: null, keepsForm: false });
   queryClient.clear();
   writeTries.clear();
+}
+
+function endSignIn(): void {
+  if (!document.querySelector('[data-edited="true"]')) return forgetSignIn();
+  useSignIn.setState({ accessToken: null, keepsForm: true });
+}
+
+function signInChanged(): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = useSignIn.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
 }
 
 async function send<Reply>(request: AxiosRequestConfig): Promise<Answer<Reply>> {
@@ -67,9 +96,18 @@ async function send<Reply>(request: AxiosRequestConfig): Promise<Answer<Reply>> 
     throw new Refused(UNREACHABLE);
   });
   if (response.status < 300) {
+    if (response.headers[SERVER_TIME_HEADER]) noteServerTime(response.headers[SERVER_TIME_HEADER]);
     return { reply: response.data, isReplayed: REPLAYED_HEADER.toLowerCase() in response.headers };
   }
-  if (response.status === 401 && accessToken) forgetSignIn();
+  if (response.status === 401 && request.url !== operatorRoutes.signIn.path) {
+    if (accessToken && accessToken === useSignIn.getState().accessToken) endSignIn();
+    if (useSignIn.getState().keepsForm) {
+      // A failed read would close the form. A write doesn't wait, since a colleague may sign in next.
+      if (request.method !== 'GET') throw new Refused(SIGN_IN_ENDED, response.status);
+      await signInChanged();
+      return send(request);
+    }
+  }
   const body: unknown =
     response.data instanceof Blob
       ? await new Response(response.data).json().catch(() => undefined)
@@ -105,5 +143,5 @@ export function call<R extends Route>(route: R, request?: Sent<R>): Promise<Rout
 }
 
 export async function fetchFile(url: string): Promise<Blob> {
-  return (await send<Blob>({ url, responseType: 'blob' })).reply;
+  return (await send<Blob>({ method: 'GET', url, responseType: 'blob' })).reply;
 }

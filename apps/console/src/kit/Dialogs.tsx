@@ -10,7 +10,7 @@ interface FormDialogProps<Values extends FieldValues> extends Omit<FormProps<Val
   onClose(): void;
 }
 
-const open = (dialog: HTMLDialogElement | null): void => dialog?.showModal();
+export const showModal = (dialog: HTMLDialogElement | null): void => dialog?.showModal();
 
 /** Open for as long as it is rendered. It calls `onClose` once `onSubmit` has succeeded. */
 export function FormDialog<Values extends FieldValues>(
@@ -19,7 +19,7 @@ export function FormDialog<Values extends FieldValues>(
   const { title, hint, onClose, onSubmit, ...form } = props;
   return (
     <dialog
-      ref={open}
+      ref={showModal}
       aria-label={title}
       onClose={onClose}
       onCancel={(event) => {

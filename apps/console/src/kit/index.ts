@@ -1,3 +1,4 @@
+export { fromNowText, serverNow } from '@/api/clock';
 export { useAction, useMoney, usePages, useRead, type ItemOf } from '@/api/hooks';
 export { Button } from './Button';
 export { FormDialog, ReasonDialog } from './Dialogs';

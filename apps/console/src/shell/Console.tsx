@@ -8,6 +8,7 @@ import { Brand } from './Brand';
 import { EnrolButton } from './EnrolButton';
 import { PauseBanner } from './PauseBanner';
 import { SignIn } from './SignIn';
+import { SignInCover } from './SignInCover';
 import './workspace.css';
 
 const GROUPS: ConsolePage['group'][] = [undefined, 'Queues', 'Look up', 'Manage'];
@@ -60,8 +61,8 @@ function Sidebar(): ReactElement {
 }
 
 export function Console(): ReactElement {
-  const { accessToken } = useSignIn();
-  if (!accessToken) return <SignIn />;
+  const { accessToken, keepsForm } = useSignIn();
+  if (!accessToken && !keepsForm) return <SignIn />;
   return (
     <div className="console">
       <Sidebar />
@@ -77,6 +78,7 @@ export function Console(): ReactElement {
         </main>
       </div>
       <Toasts />
+      {keepsForm && <SignInCover />}
     </div>
   );
 }

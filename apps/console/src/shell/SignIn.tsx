@@ -8,13 +8,13 @@ import { CodeField } from './CodeField';
 const { signIn } = operatorRoutes;
 const codeSchema = signIn.body.pick({ code: true }).required();
 
-export function SignIn(): ReactElement {
+export function SignIn({ hint }: { hint?: string }): ReactElement {
   const [awaitingCode, setAwaitingCode] = useState<OperatorCredentials>();
 
   async function send(body: OperatorCredentials): Promise<void> {
     try {
       const { accessToken } = await call(signIn, { body });
-      useSignIn.setState({ accessToken });
+      useSignIn.setState({ accessToken, keepsForm: false });
     } catch (error) {
       if (!(error instanceof Refused && error.problem.code === CODE_NEEDED)) throw error;
       setAwaitingCode(body);
@@ -44,6 +44,7 @@ export function SignIn(): ReactElement {
       ) : (
         <>
           <h1>Sign in to the console</h1>
+          {hint && <p className="secondary">{hint}</p>}
           <Form schema={signIn.body} submitLabel="Sign in" onSubmit={send}>
             <Field name="email" label="Email" type="email" autoComplete="username" autoFocus />
             <Field

@@ -17,3 +17,13 @@
     white-space: nowrap;
   }
 }
+
+dialog.cover {
+  width: 100vw;
+  max-width: none;
+  height: 100vh;
+  max-height: none;
+  border: 0;
+  border-radius: 0;
+  background: var(--page);
+}

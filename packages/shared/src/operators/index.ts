@@ -32,6 +32,9 @@ export type OperatorCredentials = z.output<typeof credentialsSchema>;
 /** The refusal of a right password that came without its code. */
 export const CODE_NEEDED = 'code_needed';
 
+/** The instant of each JSON answer to an operator, by which the console says how long ago things were. */
+export const SERVER_TIME_HEADER = 'server-time';
+
 const secretField = z.string().regex(/^[A-Z2-7]{32}$/, 'Use the key that you were given');
 
 const secondFactorKeySchema = z.object({ secret: secretField, uri: z.string() });

@@ -2,7 +2,6 @@ import {
   dayAndTimeText,
   moneyConcernNames,
   moneyOperatorRoutes,
-  relativeTimeText,
   type MoneyConcernKind,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
@@ -15,6 +14,7 @@ import {
   PagedTable,
   Pill,
   Section,
+  fromNowText,
   useAddressValue,
   useMoney,
   usePages,
@@ -91,7 +91,7 @@ function NeedsAttention(): ReactElement {
             ),
           },
           { title: 'Member', cell: ({ memberName }) => memberName ?? 'Not in the records' },
-          { title: 'Since', cell: ({ since }) => relativeTimeText(since) },
+          { title: 'Since', cell: ({ since }) => fromNowText(since) },
           { title: 'Amount', numeric: true, cell: ({ amount }) => money(amount) },
         ]}
         isSelected={(concern) => concern.id === id}

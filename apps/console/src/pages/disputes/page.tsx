@@ -1,9 +1,4 @@
-import {
-  disputeOperatorRoutes,
-  disputeOutcomeNames,
-  disputeReasonNames,
-  relativeTimeText,
-} from '@tendnest/shared';
+import { disputeOperatorRoutes, disputeOutcomeNames, disputeReasonNames } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import {
   Empty,
@@ -11,6 +6,7 @@ import {
   PagedTable,
   Pill,
   Tabs,
+  fromNowText,
   useAddressValue,
   useMoney,
   usePages,
@@ -69,7 +65,7 @@ function DisputesPage(): ReactElement {
             title: 'Opened',
             cell: (dispute) => (
               <>
-                <p>{relativeTimeText(dispute.openedAt)}</p>
+                <p>{fromNowText(dispute.openedAt)}</p>
                 <p className="caption">{progressOf(dispute)}</p>
               </>
             ),

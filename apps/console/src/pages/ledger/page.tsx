@@ -13,6 +13,7 @@ import {
   Empty,
   Page,
   PagedTable,
+  serverNow,
   useAddressValue,
   useMoney,
   usePages,
@@ -23,7 +24,7 @@ const { ledger, ledgerExport } = moneyOperatorRoutes;
 
 function Ledger(): ReactElement {
   const money = useMoney();
-  const today = calendarDayOf(new Date(), 'UTC');
+  const today = calendarDayOf(serverNow(), 'UTC');
   const [from = `${today.slice(0, 8)}01`, setFrom] = useAddressValue('from');
   const [to = today, setTo] = useAddressValue('to');
   const request = { query: { from, to } };

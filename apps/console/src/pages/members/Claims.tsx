@@ -13,9 +13,9 @@ export function Claims({ member: { id } }: { member: Person }): ReactElement {
         columns={[
           {
             title: 'Claim',
-            cell: ({ title, kind, status, rejectionReason }) => (
+            cell: ({ id: claimId, title, kind, status, rejectionReason }) => (
               <>
-                <strong>{title}</strong>
+                <Link to={`/badges?caregiver=${id}&claim=${claimId}`}>{title}</Link>
                 {claimKindNames[kind] !== title.toLowerCase() && ` · ${claimKindNames[kind]}`}
                 {status === 'rejected' && <p className="secondary">{rejectionReason}</p>}
               </>

@@ -1,4 +1,4 @@
-import { relativeTimeText, reportReasonNames, reportRoutes } from '@tendnest/shared';
+import { reportReasonNames, reportRoutes } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import {
   Button,
@@ -7,6 +7,7 @@ import {
   PagedTable,
   Pill,
   Tabs,
+  fromNowText,
   useAddressValue,
   usePages,
   type ConsolePage,
@@ -71,7 +72,7 @@ function Reports(): ReactElement {
               ),
           },
           view === 'open'
-            ? { title: 'Sent', cell: ({ createdAt }) => relativeTimeText(createdAt) }
+            ? { title: 'Sent', cell: ({ createdAt }) => fromNowText(createdAt) }
             : { title: 'Outcome', cell: ({ status }) => <Outcome status={status} /> },
         ]}
         empty={

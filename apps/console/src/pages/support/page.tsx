@@ -1,10 +1,11 @@
-import { relativeTimeText, supportRoutes } from '@tendnest/shared';
+import { supportRoutes } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import {
   Empty,
   Page,
   PagedTable,
   Tabs,
+  fromNowText,
   useAddressValue,
   usePages,
   type ConsolePage,
@@ -42,7 +43,7 @@ function Support(): ReactElement {
         columns={[
           { title: 'From', cell: ({ member, email }) => member?.displayName ?? email },
           { title: 'About', cell: topicOf },
-          { title: 'Sent', cell: ({ createdAt }) => relativeTimeText(createdAt) },
+          { title: 'Sent', cell: ({ createdAt }) => fromNowText(createdAt) },
         ]}
         isSelected={(request) => request.id === id}
         onSelect={(request) => setId(request.id)}

@@ -3,13 +3,12 @@ import {
   dayAndTimeText,
   dayText,
   overviewRoutes,
-  relativeTimeText,
   timeRangeText,
   type JobWatchlist,
   type SessionWatchlist,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { PagedTable, usePages, type ItemOf } from '@/kit';
+import { PagedTable, fromNowText, usePages, type ItemOf } from '@/kit';
 import { jobNoun, WATCHLIST_WORDS } from './words';
 
 /** Few enough that the weekly totals stay near. */
@@ -34,7 +33,7 @@ function twoLines(first: string, second: string): ReactElement {
 }
 
 function stateText({ status, checkInAt, closedAt }: Session): string {
-  if (checkInAt) return `Checked in ${relativeTimeText(checkInAt)}`;
+  if (checkInAt) return `Checked in ${fromNowText(checkInAt)}`;
   if (status === 'scheduled') return 'No hold yet';
   if (status === 'cancelled') return 'Cancelled';
   return closedAt ? 'Ended with no check-in' : 'Can still check in';
@@ -91,8 +90,8 @@ export function WatchedJobs({ list, openId, onOpen }: Props<JobWatchlist, Job>):
             twoLines(
               dayAndTimeText(start, timeZone),
               list === 'requests' && expiresAt
-                ? `Lapses ${relativeTimeText(expiresAt)}`
-                : `Posted ${relativeTimeText(createdAt)}`
+                ? `Lapses ${fromNowText(expiresAt)}`
+                : `Posted ${fromNowText(createdAt)}`
             ),
         },
       ]}

@@ -1,13 +1,7 @@
-import {
-  dateText,
-  numberText,
-  overviewRoutes,
-  relativeTimeText,
-  SECOND_MS,
-} from '@tendnest/shared';
+import { dateText, numberText, overviewRoutes, SECOND_MS } from '@tendnest/shared';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Link } from 'react-router';
-import { Loaded, Section, Table, useMoney, useRead } from '@/kit';
+import { Loaded, Section, Table, fromNowText, useMoney, useRead } from '@/kit';
 
 // Not every browser knows on which day a locale's week starts.
 const locale: object & { getWeekInfo?(): { firstDay: number } } = new Intl.Locale(
@@ -43,7 +37,7 @@ export function Weeks(): ReactElement {
           <>
             <p className="secondary">
               Days run in UTC, as in the ledger.
-              {countedAt && ` Last counted: ${relativeTimeText(countedAt)}.`}
+              {countedAt && ` Last counted: ${fromNowText(countedAt)}.`}
               {counting && ' Counting now…'}
             </p>
             <div className="card flush weeks" hidden={weeks.length === 0}>

@@ -1,7 +1,7 @@
 import { claimKindNames, type QueuedClaimReply } from '@tendnest/shared';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Page, PagedTable } from '@/kit';
+import { Page, PagedTable, useAddressValue } from '@/kit';
 import { ClaimPanel } from './ClaimPanel';
 
 interface Props {
@@ -29,9 +29,10 @@ function nameOf({ title, kind, caregiver }: QueuedClaimReply): ReactElement {
 
 /** A list of claims, where deciding one opens the next. */
 export function ClaimsPage({ list, column, empty, ...heading }: Props): ReactElement {
-  // A copy, so that a refresh never swaps in a version that the operator has not read.
-  const [opened, open] = useState<QueuedClaimReply>();
   const claims = list.data ?? [];
+  const [linkedId] = useAddressValue('claim');
+  // A copy, so that a refresh never swaps in a version that the operator has not read.
+  const [opened, open] = useState(claims.find(({ id }) => id === linkedId));
   const place = claims.findIndex(({ id }) => id === opened?.id);
   return (
     <Page

@@ -1,6 +1,6 @@
-import { relativeTimeText, verificationRoutes } from '@tendnest/shared';
+import { verificationRoutes } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Empty, Pill, usePages, type ConsolePage } from '@/kit';
+import { Empty, Pill, fromNowText, usePages, type ConsolePage } from '@/kit';
 import { ClaimsPage } from './ClaimsPage';
 
 function VerificationQueue(): ReactElement {
@@ -13,7 +13,7 @@ function VerificationQueue(): ReactElement {
         title: 'Sent',
         cell: ({ submittedAt, priority, referenceAnswered }) => (
           <>
-            <p>{relativeTimeText(submittedAt)}</p>
+            <p>{fromNowText(submittedAt)}</p>
             {priority && <Pill tone="urgent">Priority</Pill>}{' '}
             {referenceAnswered && <Pill tone="info">Answered</Pill>}
           </>

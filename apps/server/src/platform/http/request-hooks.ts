@@ -1,5 +1,6 @@
-import type { Route } from '@tendnest/shared';
+import { SERVER_TIME_HEADER, type Route } from '@tendnest/shared';
 import type { FastifyInstance } from 'fastify';
+import type { Clock } from '../clock';
 import type { Log } from '../log';
 import type { MetricsService } from '../metrics.service';
 import { announceWrites } from '../realtime/announce-writes';
@@ -26,6 +27,7 @@ export function inWireForm(contract: Route | undefined, reply: never): unknown {
 
 export function addRequestHooks(
   fastify: FastifyInstance,
+  clock: Clock,
   log: Log,
   metrics: MetricsService,
   realtime: RealtimeService
@@ -34,6 +36,9 @@ export function addRequestHooks(
   fastify.decorateRequest('contract');
   // A hook, since a Nest interceptor would cost every request a chain of observables.
   fastify.addHook('preSerialization', (request: IdentifiedRequest, reply, payload, done) => {
+    if (request.caller?.role === 'operator') {
+      reply.header(SERVER_TIME_HEADER, clock.now().toISOString());
+    }
     done(null, reply.statusCode < 400 ? inWireForm(request.contract, payload as never) : payload);
   });
   fastify.addHook('onRequest', (_, reply, done) => {
