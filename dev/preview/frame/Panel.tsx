@@ -1,7 +1,14 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tendnest/shared';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { DevicePosition, LocationAccess } from '../twins/device';
-import { advanceClock, deviceSettings, openInApp, restartApp, setDevice, switchLogin } from './controls';
+import {
+  advanceClock,
+  deviceSettings,
+  openInApp,
+  restartApp,
+  setDevice,
+  switchLogin,
+} from './controls';
 
 export interface Choices {
   logins: string[];

@@ -1,4 +1,4 @@
-import { dayAndTimeText, emailText, recoveryRoutes, relativeTimeText } from '@tendnest/shared';
+import { dayAndTimeText, emailText, recoveryRoutes } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import {
@@ -9,6 +9,7 @@ import {
   PagedTable,
   ReasonButton,
   Section,
+  fromNowText,
   useAddressValue,
   useMoney,
   usePages,
@@ -97,7 +98,7 @@ function EmailClaims(): ReactElement {
         columns={[
           { title: 'Email', cell: ({ email }) => emailText(email) },
           { title: 'Member', cell: ({ displayName }) => displayName },
-          { title: 'Since', cell: ({ createdAt }) => relativeTimeText(createdAt) },
+          { title: 'Since', cell: ({ createdAt }) => fromNowText(createdAt) },
         ]}
         isSelected={(claim) => claim.id === id}
         onSelect={(claim) => setId(claim.id)}
