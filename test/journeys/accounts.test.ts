@@ -26,6 +26,7 @@ test('someone joins by phone code, signs out, and comes back with the same numbe
   await phone.fill('Full name', 'Noor Amin');
   await phone.tap('Create account');
   await phone.see('What brings you here?');
+  await phone.tap('Your account');
   await phone.tap('Sign out');
 
   await phone.fill('6-digit code', await askForCode('Sign in', '+1 207.555.0142'));
