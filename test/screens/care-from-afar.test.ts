@@ -1,8 +1,9 @@
 import {
   acceptRequest,
   bookSession,
-  newFreeCaregiver,
   newClient,
+  newFreeCaregiver,
+  postJob,
   readSession,
 } from '@tendnest/dev/cast';
 import { bookingRequestRoutes, caregiverRoutes } from '@tendnest/shared';
@@ -17,7 +18,7 @@ import {
   stack,
   tap,
 } from '../support/app';
-import { fetchedAhead } from '../support/app-requests';
+import { fetchedAhead, watchRequests } from '../support/app-requests';
 import { parties } from '../support/parties';
 
 const MOTHERS = { street: '9 Pike Street', town: 'Seattle', lat: 47.6162, lng: -122.3421 };
@@ -47,6 +48,7 @@ describe('a family that has booked at a parent’s, three zones away', () => {
   });
 
   test('posts a job there with one tap, at the hour that was already chosen', async () => {
+    watchRequests();
     await launchApp(client);
     await see('Your caregivers');
     await phone.go('PostJob');
@@ -55,6 +57,18 @@ describe('a family that has booked at a parent’s, three zones away', () => {
     await tap('Mon, Mar 8');
     await tap('Use 9 Pike Street, Seattle');
     await see(/^Mon, Mar 8 at 6:00\sPM PST$/);
+  });
+
+  test('reads the zone beside hours that differ by day', async () => {
+    const visits = [{ weekday: 1, startMin: 480, endMin: 540 }];
+    const { id } = await postJob(client, {
+      start: '2027-03-08T00:00',
+      durationMin: undefined,
+      address: MOTHERS,
+      recurrence: { weekdays: [1], visits },
+    });
+    await launchApp(client, { screen: 'JobDetail', params: { jobId: id } });
+    await see(/Monday · 8:00\sAM – 9:00\sAM, Los Angeles time/);
   });
 
   test('searches for the chosen hour on the clocks of a place that is chosen after it', async () => {

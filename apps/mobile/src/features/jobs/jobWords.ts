@@ -18,6 +18,7 @@ import {
   type Tone,
   type WeeklySlot,
 } from '@tendnest/shared';
+import { otherZoneName } from '@/features/availability';
 
 export interface StatusPillLook {
   label: string;
@@ -25,7 +26,7 @@ export interface StatusPillLook {
 }
 
 /** A line for each set of days that share their hours. */
-function visitsText(visits: WeeklySlot[]): string {
+function visitsText(visits: WeeklySlot[], timeZone: string): string {
   const daysByHours = new Map<string, number[]>();
   for (const day of weekdaysInOrder()) {
     const hours = visits
@@ -34,7 +35,9 @@ function visitsText(visits: WeeklySlot[]): string {
       .join(' and ');
     if (hours) daysByHours.set(hours, [...(daysByHours.get(hours) ?? []), day]);
   }
-  return [...daysByHours].map(([hours, days]) => `${daysOfWeekText(days)} · ${hours}`).join('\n');
+  const lines = [...daysByHours].map(([hours, days]) => `${daysOfWeekText(days)} · ${hours}`);
+  const zone = otherZoneName(timeZone);
+  return lines.join('\n') + (zone ? `, ${zone}` : '');
 }
 
 /** "Tomorrow · 9:00 AM – 12:00 PM", "Mon to Fri · 8:00 AM – 4:00 PM" or "Now · 2 h". */
@@ -45,7 +48,7 @@ export function whenText(job: JobSummary, now: Date): string {
   if (urgent && isLooking && (start <= now || job.start <= job.createdAt)) {
     return `As soon as possible · ${durationText(durationMin)}`;
   }
-  if (recurrence?.visits) return visitsText(recurrence.visits);
+  if (recurrence?.visits) return visitsText(recurrence.visits, timeZone);
   const days = recurrence ? daysOfWeekText(recurrence.weekdays) : nearDayText(start, timeZone, now);
   return `${days} · ${timeRangeText(start, shifted(start, durationMin * MINUTE_MS), timeZone)}`;
 }
