@@ -71,6 +71,24 @@ test('scrolling the jobs feed renders only the cards that come into reach', asyn
   expect(scrolling('JobCard')).toBeLessThan(6);
 });
 
+test('a profile that was fetched ahead renders once, and the list that it covers not at all', async () => {
+  let fetchedAhead;
+  const phone = await browser.openPhone(client, {
+    screen: 'Browse',
+    prepare(page) {
+      fetchedAhead = page.waitForResponse(/overview/, { timeout: 0 });
+      return countRenders(page);
+    },
+  });
+  await fetchedAhead;
+  const thereAndBack = await rendersDuring(phone, async () => {
+    await phone.tap(/^Maya Okafor/);
+    await phone.see('Usual week');
+    await phone.tap('Back');
+  });
+  expect(['CaregiverProfile', 'CaregiverCard'].map(thereAndBack)).toEqual([1, 0]);
+});
+
 test.each([
   ['reduce', false],
   ['no-preference', true],

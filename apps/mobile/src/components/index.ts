@@ -1,5 +1,6 @@
 export { Avatar } from './display/Avatar';
 export { Button, type Action } from './controls/Button';
+export { BelowFold } from './layout/BelowFold';
 export { Card, RowGroup } from './layout/Card';
 export { careTypeChoices, CareTypePicker, CareTypeTile } from './controls/CareTypes';
 export { Chip, Chips } from './controls/Chip';

@@ -1,15 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { createStore } from 'zustand';
 import { OnScreenContext } from '@/services';
 
 function Frame({ children }: { children: ReactNode }): ReactElement {
   const isFocused = useIsFocused();
-  // A screen is drawn again when told that it is covered, so the one that covers it goes first.
-  const wasFocused = useDeferredValue(isFocused);
-  return <OnScreenContext value={isFocused || wasFocused}>{children}</OnScreenContext>;
+  const [onScreen] = useState(() => createStore(() => isFocused));
+  useEffect(() => onScreen.setState(isFocused), [onScreen, isFocused]);
+  return <OnScreenContext value={onScreen}>{children}</OnScreenContext>;
 }
 
-/** Tells the reads of each screen whether it is the one showing. */
+/** Tells each screen whether it is the one showing. */
 export function frameScreen({ children }: { children: ReactNode }): ReactElement {
   return <Frame>{children}</Frame>;
 }

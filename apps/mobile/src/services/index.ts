@@ -7,7 +7,6 @@ export { useDeployment, useHelpLinks } from './api/endpoints/deployment';
 export { isOutage, isWithheld, messageOf, RequestFailure } from './api/failure';
 export { outdate, outdateSoon, refreshScreen } from './api/outdating';
 export type { PagedResult } from './api/pages';
-export { OnScreenContext } from './api/reads';
 export { useLastUpdated } from './api/useLastUpdated';
 export { startClock, useNow } from './device/clock';
 export { useConnection, useHasConnection, watchConnection } from './device/connection';
@@ -24,6 +23,7 @@ export { useBrowser } from './device/useBrowser';
 export { useZoneReport } from './device/useZoneReport';
 export { MembershipContext, useDistanceUnit, useMe, useMoney } from './member';
 export { reportCrash, startCrashReports } from './monitoring';
+export { OnScreenContext, useIsOnScreen } from './onScreen';
 export type { PushGateway } from './push';
 export type { OpenLink } from './realtime/link';
 export {

@@ -1,5 +1,5 @@
 import { calendarDayAfter, dayText, dayTileTexts } from '@tendnest/shared';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { corners, GUTTER, themed } from '@/theme';
@@ -22,17 +22,21 @@ export function DayStrip({ firstDay, markOf, ...group }: Props): ReactElement {
   const days = Array.from({ length: DAYS_SHOWN }, (_, index) => calendarDayAfter(firstDay, index));
   const place = days.indexOf(group.value ?? '');
   const scroller = useRef<ScrollView>(null);
-  const [width, setWidth] = useState(0);
+  const width = useRef(0);
   const animated = !useReducedMotion();
-  useEffect(() => {
+  const showChosen = useCallback(() => {
     if (place < 0) return;
-    const x = (Math.max(0, place - DAYS_BEFORE_CHOSEN) * width) / DAYS_SHOWN;
+    const x = (Math.max(0, place - DAYS_BEFORE_CHOSEN) * width.current) / DAYS_SHOWN;
     scroller.current?.scrollTo({ x, animated });
-  }, [place, width, animated]);
+  }, [place, animated]);
+  useEffect(showChosen, [showChosen]);
   return (
     <ScrollView
       ref={scroller}
-      onContentSizeChange={(contentWidth) => setWidth(contentWidth)}
+      onContentSizeChange={(contentWidth) => {
+        width.current = contentWidth;
+        showChosen();
+      }}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,6 +1,6 @@
 import { use, useLayoutEffect, useState } from 'react';
 import { create } from 'zustand';
-import { OnScreenContext } from '@/services';
+import { useIsOnScreen } from '@/services';
 import { TopLayerContext } from '../overlays/Layer';
 
 /** Who tells of an outage, the best placed first: a screen's whole content, its banner, a part of it. */
@@ -21,7 +21,7 @@ const nextTurn = (): number => ++turns;
 export function useTellsOutage(place: (typeof PLACES)[number], hasOutage: boolean): boolean {
   const [turn] = useState(nextTurn);
   const rank = PLACES.indexOf(place) + (use(TopLayerContext) ? 0 : PLACES.length);
-  const offers = use(OnScreenContext) && hasOutage;
+  const offers = useIsOnScreen(hasOutage);
   useLayoutEffect(() => {
     if (!offers) return undefined;
     useTellers.setState(

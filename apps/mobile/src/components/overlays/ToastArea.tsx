@@ -2,7 +2,7 @@ import { SECOND_MS } from '@tendnest/shared';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { OnScreenContext } from '@/services';
+import { useIsOnScreen } from '@/services';
 import { corners, GUTTER, themed, useColours } from '@/theme';
 import { Notice } from '../feedback/Notice';
 import { TopLayerContext } from './Layer';
@@ -60,8 +60,7 @@ interface Props {
  * can cover neither.
  */
 export function ToastArea({ children, style, clearance = 0, makesRoom }: Props): ReactElement {
-  const isTopLayer = use(TopLayerContext);
-  const isInFront = use(OnScreenContext) && isTopLayer;
+  const isInFront = useIsOnScreen(use(TopLayerContext));
   const note = useOverlays((overlays) => (isInFront ? overlays.note : undefined));
   const shown = useIsHeading(note?.message) ? undefined : note;
   const [height, setHeight] = useState(0);

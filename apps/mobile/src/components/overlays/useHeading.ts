@@ -1,6 +1,6 @@
-import { use, useLayoutEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { create } from 'zustand';
-import { OnScreenContext } from '@/services';
+import { useIsOnScreen } from '@/services';
 
 const useHeadings = create<{ gist: string }[]>(() => []);
 
@@ -8,7 +8,7 @@ const gistOf = (words: string): string => words.toLowerCase().replace(/[.!]$/, '
 
 /** Keeps toasts from repeating these words while they head a screen or a sheet. */
 export function useHeading(words: string | undefined): void {
-  const isOnScreen = use(OnScreenContext);
+  const isOnScreen = useIsOnScreen();
   useLayoutEffect(() => {
     if (!words || !isOnScreen) return undefined;
     const heading = { gist: gistOf(words) };

@@ -1,12 +1,18 @@
 import {
+  hashKey,
   keepPreviousData,
+  noop,
+  QueryObserver,
   replaceEqualDeep,
+  useIsRestoring,
   useQuery,
   type QueryKey,
+  type QueryObserverOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Page, Route, RouteReply, RouteRequest } from '@tendnest/shared';
-import { createContext, use } from 'react';
+import { use, useEffect } from 'react';
+import { OnScreenContext } from '../onScreen';
 import { useUnconfirmedChanges } from './amendments';
 import {
   declareRead,
@@ -17,9 +23,6 @@ import {
   type ReadRules,
 } from './cache';
 import { sendRead } from './homeReads';
-
-/** False under a screen that another one covers. Its reads rest until it returns. */
-export const OnScreenContext = createContext(true);
 
 export type Ask<R extends Route> = Partial<RouteRequest<R>>;
 
@@ -45,6 +48,31 @@ function matchingRowsById(...versions: unknown[]): unknown {
   return { ...shared, items };
 }
 
+/**
+ * Gives the `enabled` of a read that rests while its screen is covered. The hook's own observer
+ * hears of a change only through a render, so a second one catches up and repeats the read.
+ */
+function useWhileOnScreen(queryKey: QueryKey, enabled: boolean, everyMs?: number): () => boolean {
+  const onScreen = use(OnScreenContext);
+  const isWatched = !useIsRestoring() && enabled;
+  const hash = hashKey(queryKey);
+  useEffect(() => {
+    if (!isWatched) return undefined;
+    const options = (): QueryObserverOptions => ({
+      queryKey: JSON.parse(hash),
+      enabled: onScreen.getState(),
+      refetchInterval: everyMs,
+    });
+    const observer = new QueryObserver(queryClient, options());
+    const stops = [
+      observer.subscribe(noop),
+      onScreen.subscribe(() => observer.setOptions(options())),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [onScreen, isWatched, hash, everyMs]);
+  return () => enabled && onScreen.getState();
+}
+
 /** Makes the hook that reads a route. */
 export function reads<R extends Route>(
   route: R,
@@ -61,7 +89,6 @@ export function reads<R extends Route>(
       return reply;
     },
     staleTime: (query) => FRESH_FOR[hasFoundNothing(query) ? 'once' : fresh],
-    refetchInterval: everyMs,
     // The socket may have died unnoticed while the app was away.
     refetchOnWindowFocus: shows.length > 0 ? 'always' : true,
     structuralSharing: matchingRowsById,
@@ -72,7 +99,7 @@ export function reads<R extends Route>(
     const queryKey = keyOf(route, request);
     return useQuery<RouteReply<R>>({
       queryKey,
-      enabled: use(OnScreenContext) && enabled,
+      enabled: useWhileOnScreen(queryKey, enabled, everyMs),
       select: useUnconfirmedChanges(queryKey),
       placeholderData: keepPrevious && enabled ? keepPreviousData : undefined,
     });

@@ -14,10 +14,12 @@ export function markUnshown({ queryHash }: Query): void {
   unshown.add(queryHash);
 }
 
+/** An empty change is enough to have a read saved. */
+const save = (query: Query): void => query.setState({});
+
 /** Makes it a read like any other. */
 export function keep(query: Query): void {
-  // The empty change has it saved.
-  if (unshown.delete(query.queryHash)) query.setState({});
+  if (unshown.delete(query.queryHash)) save(query);
 }
 
 export function dropUnshown(olderThanMs = 0): void {
@@ -26,11 +28,20 @@ export function dropUnshown(olderThanMs = 0): void {
   }
 }
 
-cache.subscribe(({ type, query }) => {
-  if (type === 'removed') unshown.delete(query.queryHash);
-  if (type !== 'observerAdded' || !isUnshown(query)) return;
-  keep(query);
+function adopt(query: Query): void {
+  save(query);
   // It stands in for the screen's own read, which follows unless every change is announced.
   const { fresh = 'seconds' } = rulesOf(query) ?? {};
-  if (query.isActive() && FRESH_FOR[fresh] < FRESH_FOR.minutes) query.invalidate();
+  if (FRESH_FOR[fresh] >= FRESH_FOR.minutes) return;
+  void queryClient.invalidateQueries(
+    { type: 'active', predicate: (other) => other === query },
+    { cancelRefetch: false }
+  );
+}
+
+cache.subscribe(({ type, query }) => {
+  if (type === 'removed') unshown.delete(query.queryHash);
+  if (type !== 'observerAdded' || !unshown.delete(query.queryHash)) return;
+  // Not at once: React draws a screen twice if a read changes at all while it subscribes.
+  void Promise.resolve(query).then(adopt);
 });

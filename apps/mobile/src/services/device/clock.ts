@@ -1,9 +1,11 @@
 import { MINUTE_MS, setClockSwitch, setFirstWeekday } from '@tendnest/shared';
 import { getCalendars } from 'expo-localization';
+import { use, useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
+import { OnScreenContext } from '../onScreen';
 
-const useTicks = create(() => 0);
+const ticks = createStore(() => 0);
 
 /** Ticks on the minute while the app is in front, and as it comes back there. */
 export function startClock(): () => void {
@@ -15,7 +17,7 @@ export function startClock(): () => void {
     setClockSwitch(uses24hourClock);
     // Both systems count Sunday as 1.
     setFirstWeekday(firstWeekday && firstWeekday - 1);
-    useTicks.setState((ticks) => ticks + 1);
+    ticks.setState((count) => count + 1);
     timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
   }
   tick();
@@ -27,11 +29,23 @@ export function startClock(): () => void {
 }
 
 export function onTick(listener: () => void): () => void {
-  return useTicks.subscribe(listener);
+  return ticks.subscribe(listener);
 }
 
-/** The time, for whatever is drawn from it. The component is drawn again at each tick. */
+/**
+ * The time, for whatever is drawn from it. The component is drawn again at each tick or, if its
+ * screen is covered then, as that returns.
+ */
 export function useNow(): Date {
-  useTicks();
+  const onScreen = use(OnScreenContext);
+  const watch = useCallback(
+    (catchUp: () => void) => {
+      const listener = (): void => void (onScreen.getState() && catchUp());
+      const stops = [ticks.subscribe(listener), onScreen.subscribe(listener)];
+      return () => stops.forEach((stop) => stop());
+    },
+    [onScreen]
+  );
+  useSyncExternalStore(watch, ticks.getState);
   return new Date();
 }

@@ -1,14 +1,14 @@
 import { chatRoutes, markMessagesReadRequest, type ThreadMessage } from '@tendnest/shared';
-import { use, useCallback, useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 import {
   amend,
   askOverSocket,
-  OnScreenContext,
   onSocketConnected,
   outdateSoon,
   showAtOnce,
   useAppReturn,
+  useIsOnScreen,
 } from '@/services';
 
 async function markRead(senderId: string, upTo: number, messages: number): Promise<void> {
@@ -27,7 +27,7 @@ async function markRead(senderId: string, upTo: number, messages: number): Promi
 
 /** Tells the sender what has been read, while the chat's end is really in front of its reader. */
 export function useMarkRead(senderId: string, unread: ThreadMessage[], isAtEnd: boolean): void {
-  const isShowing = use(OnScreenContext) && isAtEnd;
+  const isShowing = useIsOnScreen(isAtEnd);
   const upTo = unread[0]?.position;
   const { length } = unread;
 

@@ -11,6 +11,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   Avatar,
+  BelowFold,
   confirm,
   FormProblem,
   ItemRow,
@@ -191,39 +192,41 @@ export function JobForm({ edited, ...prefill }: Prefill & { edited?: OwnJobDetai
       <Section title="When">
         <WhenFields form={form} timeZone={timeZone} startHint={usualHours} />
       </Section>
-      <Section title="Place and pay">
-        <AddressField
-          form={form}
-          name="address"
-          label="Address"
-          hint="Only the caregiver you book sees the street."
-        />
-        <FarPlaceButton form={form} name="address" />
-        <JobRate form={form} invitee={invitee} />
-      </Section>
-      <Section
-        title="About the job"
-        hint="Every caregiver nearby can read this, so leave out names."
-      >
-        <TextField
-          form={form}
-          name="title"
-          label="Title (optional)"
-          placeholder={title}
-          limit={JOB_TITLE_LENGTH}
-        />
-        <TextField
-          form={form}
-          name="description"
-          label="Description (optional)"
-          placeholder="What the time looks like, and what matters to you"
-          multiline
-          limit={JOB_DESCRIPTION_LENGTH}
-        />
-      </Section>
-      <Section title="Sessions and cost">
-        <Preview form={form} timeZone={timeZone} />
-      </Section>
+      <BelowFold>
+        <Section title="Place and pay">
+          <AddressField
+            form={form}
+            name="address"
+            label="Address"
+            hint="Only the caregiver you book sees the street."
+          />
+          <FarPlaceButton form={form} name="address" />
+          <JobRate form={form} invitee={invitee} />
+        </Section>
+        <Section
+          title="About the job"
+          hint="Every caregiver nearby can read this, so leave out names."
+        >
+          <TextField
+            form={form}
+            name="title"
+            label="Title (optional)"
+            placeholder={title}
+            limit={JOB_TITLE_LENGTH}
+          />
+          <TextField
+            form={form}
+            name="description"
+            label="Description (optional)"
+            placeholder="What the time looks like, and what matters to you"
+            multiline
+            limit={JOB_DESCRIPTION_LENGTH}
+          />
+        </Section>
+        <Section title="Sessions and cost">
+          <Preview form={form} timeZone={timeZone} />
+        </Section>
+      </BelowFold>
     </Screen>
   );
 }

@@ -1,6 +1,15 @@
 import { askedRate, firstNameOf } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import { Button, Loaded, Notice, PriceBar, Screen, Section, Skeleton } from '@/components';
+import {
+  BelowFold,
+  Button,
+  Loaded,
+  Notice,
+  PriceBar,
+  Screen,
+  Section,
+  Skeleton,
+} from '@/components';
 import { UsualWeek } from '@/features/availability';
 import { cachedCard, FavouriteButton, filterQuery, searchedFor } from '@/features/browse';
 import { SafetyMenu } from '@/features/moderation';
@@ -89,21 +98,23 @@ function CaregiverProfile({ route, navigation }: PropsOf<'CaregiverProfile'>): R
           {!isOwn && <PendingJob caregiver={caregiver} />}
         </>
       )}
-      <Loaded query={query} placeholder={caregiver && <Skeleton cards={2} />}>
-        {({ profile: loaded, reputation, freeDays, week }) => (
-          <>
-            <Checks profile={loaded} />
-            <ReviewsOverview caregiverId={caregiverId} reputation={reputation} />
-            <References profile={loaded} />
-            <About profile={loaded} />
-            <FreeDays days={freeDays} />
-            <Section title="Usual week">
-              <UsualWeek {...week} />
-            </Section>
-            <Rates caregiver={loaded} />
-          </>
-        )}
-      </Loaded>
+      <BelowFold>
+        <Loaded query={query} placeholder={caregiver && <Skeleton cards={2} />}>
+          {({ profile: loaded, reputation, freeDays, week }) => (
+            <>
+              <Checks profile={loaded} />
+              <ReviewsOverview caregiverId={caregiverId} reputation={reputation} />
+              <References profile={loaded} />
+              <About profile={loaded} />
+              <FreeDays days={freeDays} />
+              <Section title="Usual week">
+                <UsualWeek {...week} />
+              </Section>
+              <Rates caregiver={loaded} />
+            </>
+          )}
+        </Loaded>
+      </BelowFold>
     </Screen>
   );
 }
