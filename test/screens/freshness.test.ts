@@ -121,6 +121,21 @@ test('a profile gives the reasons that hold now, and Browse drops a "when" that 
   await see('Maya Okafor');
 });
 
+test('a screen that was covered overnight tells the right day as it returns, even offline', async () => {
+  await stack.travelTo('2027-03-07T21:00-05:00');
+  const family = await cast.newClient(stack);
+  await cast.postJob(family, { start: '2027-03-08T08:00' });
+  await launchApp(family);
+  await see(/^Tomorrow/);
+  await tap('Chats');
+  await see('No chats yet');
+  await phone.setDevice({ online: false });
+  await whileAway(() => stack.travelTo('2027-03-08T07:30-05:00'));
+  await tap('Home');
+  await see(/^Today/);
+  await seeNo(/^Tomorrow/);
+});
+
 test('a restart asks for nothing twice, and a write only for what it changes', async () => {
   await cast.applyTo(maya, await cast.postJob(client, { start: hoursAhead(stack, 200) }));
   await launchApp(client);
