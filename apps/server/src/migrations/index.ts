@@ -60,6 +60,7 @@ import { memberFiles } from './59-member-files';
 import { weeklyIndexes } from './60-weekly-indexes';
 import { outdatedNotices } from './61-outdated-notices';
 import { quickReads } from './62-quick-reads';
+import { namelessNews } from './63-nameless-news';
 
 export const migrations = [
   platform,
@@ -124,4 +125,5 @@ export const migrations = [
   weeklyIndexes,
   outdatedNotices,
   quickReads,
+  namelessNews,
 ];

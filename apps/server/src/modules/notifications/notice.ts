@@ -23,6 +23,8 @@ export interface Notice {
   usefulForMs?: number;
   /** The member whose name or words it holds, with whom it is erased, or the request it offers. */
   aboutId?: string;
+  /** For news that must arrive even if that member leaves: its body from then on. */
+  namelessBody?: string;
 }
 
 /** Whatever reaches the inbox opens something. */

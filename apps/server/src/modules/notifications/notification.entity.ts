@@ -9,6 +9,7 @@ export class Notification {
   @Column('text') kind!: string;
   @Column('text') title!: string;
   @Column('text') body!: string;
+  @Column('text', { nullable: true }) namelessBody!: string | null;
   /** What has happened since, which is read after the body. */
   @Column('text', { nullable: true }) postscript!: string | null;
   /** It has left the inbox, but the link in its mail still opens its subject. */

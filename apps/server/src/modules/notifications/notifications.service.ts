@@ -36,6 +36,9 @@ export class NotificationsService implements OnModuleInit {
 
   onModuleInit(): void {
     this.events.on(accountErased, async (tx, { userId }) => {
+      await tx.rows(sql`
+        UPDATE notifications SET body = nameless_body, about_id = NULL
+        WHERE about_id = ${userId} AND nameless_body IS NOT NULL`);
       await tx.manager.delete(Notification, [{ userId }, { aboutId: userId }]);
       await tx.manager.delete(UnsubscribeLink, { userId });
       await tx.manager.delete(AlertChoice, { userId });
@@ -84,15 +87,16 @@ export class NotificationsService implements OnModuleInit {
     notice: NoticeWithSubject
   ): Promise<{ userId: string; notificationId: string }[]> {
     if (recipientIds.length === 0) return [];
-    const { kind, title, body, subject, aboutId } = notice;
+    const { kind, title, body, namelessBody, subject, aboutId } = notice;
     const urgent = isUrgent(notice);
     const readOnSight = alertKindOf(notice) !== undefined && !notice.vital;
     const id = newId();
     // A notice about someone already deleted says "Former member", and must outlast their erasure.
     const copies = await tx.rows<{ userId: string; notificationId: string }>(sql`
       INSERT INTO notifications
-        (user_id, id, kind, title, body, subject, urgent, read_on_sight, created_at, about_id)
-      SELECT id, ${id}, ${kind}, ${title}, ${body}, ${subject}, ${urgent},
+        (user_id, id, kind, title, body, nameless_body, subject, urgent, read_on_sight,
+          created_at, about_id)
+      SELECT id, ${id}, ${kind}, ${title}, ${body}, ${namelessBody}, ${subject}, ${urgent},
         ${readOnSight}, ${tx.now},
         (SELECT id FROM users WHERE id = ${aboutId} AND deleted_at IS NULL)
       FROM users WHERE id = ANY(${recipientIds}) AND deleted_at IS NULL

@@ -6,7 +6,7 @@ import {
   moneyUpdateEvent,
   timeRangeText,
 } from '@tendnest/shared';
-import { MembersService, readerZoneOf } from '#modules/accounts';
+import { readerZoneOf } from '#modules/accounts';
 import { NotificationsService, type Notice } from '#modules/notifications';
 import { CurrencyService, RealtimeService, type Tx } from '#platform';
 import { chargesOfSession } from './charges/charge-records';
@@ -34,8 +34,7 @@ export class PaymentNoticesService {
     private readonly currency: CurrencyService,
     private readonly realtime: RealtimeService,
     private readonly notifications: NotificationsService,
-    private readonly receiptMail: ReceiptMailService,
-    private readonly members: MembersService
+    private readonly receiptMail: ReceiptMailService
   ) {}
 
   refresh(tx: Tx, memberIds: (string | null)[]): void {
@@ -136,21 +135,20 @@ export class PaymentNoticesService {
   }
 
   private async mailReceipt(tx: Tx, charge: Charge, heading: string): Promise<void> {
-    const { startsAt, endsAt, timeZone, payeeId } = charge;
-    const caregiver = payeeId && (await this.members.get(tx, payeeId));
+    const { startsAt, endsAt, timeZone } = charge;
     const account = accountOf(await chargesOfSession(tx, charge.reference));
     const hours = timeRangeText(startsAt, endsAt, timeZone, await readerZoneOf(tx, charge.payerId));
-    const lines = [
-      `Receipt ${receiptNumber(charge)}`,
-      `Care: ${careTypeNames[charge.careType]}`,
-      caregiver && `Caregiver: ${caregiver.displayName}`,
-      `When: ${dateText(startsAt, timeZone)}, ${hours}`,
-      ...accountAsText(account, (cents) => this.currency.text(cents)),
-    ];
-    await this.receiptMail.send(tx, charge, {
-      subject: `${heading} for ${sessionOf(charge)}`,
-      text: lines.filter(Boolean).join('\n'),
-    });
+    await this.receiptMail.send(tx, charge, `${heading} for ${sessionOf(charge)}`, (caregiver) =>
+      [
+        `Receipt ${receiptNumber(charge)}`,
+        `Care: ${careTypeNames[charge.careType]}`,
+        caregiver && `Caregiver: ${caregiver}`,
+        `When: ${dateText(startsAt, timeZone)}, ${hours}`,
+        ...accountAsText(account, (cents) => this.currency.text(cents)),
+      ]
+        .filter(Boolean)
+        .join('\n')
+    );
   }
 
   tellPayer(tx: Tx, { payerId, reference }: Charge, notice: Notice): Promise<void> {

@@ -15,7 +15,7 @@ import { OutgoingMessage, type Channel } from './outgoing-message.entity';
 const FIRST_PAUSE_MS = 5 * SECOND_MS;
 const LONGEST_PAUSE_MS = HOUR_MS;
 
-export type Outgoing = { recipient: string; text: string } & (
+export type Outgoing = { recipient: string; text: string; namelessText?: string } & (
   { channel: 'mail'; subject: string; unsubscribeUrl?: string } | { channel: 'sms' }
 );
 
@@ -74,19 +74,28 @@ export class OutboxService implements OnModuleInit {
     if (rows.length === 0) return;
     await tx.rows(sql`
       INSERT INTO outgoing_messages
-        (id, channel, recipient, subject, text, unsubscribe_url, mail_at, sms_at,
+        (id, channel, recipient, subject, text, nameless_text, unsubscribe_url, mail_at, sms_at,
           about_id, notification_id, key, goes_first, expires_at)
       SELECT message.*, ${aboutId}, ${notificationId}, ${key}, ${goesFirst},
         ${shifted(tx.now, usefulForMs)}
       FROM json_to_recordset(${JSON.stringify(rows)})
         AS message (id uuid, channel text, recipient text, subject text, text text,
-          "unsubscribeUrl" text, "mailAt" timestamptz, "smsAt" timestamptz)`);
+          "namelessText" text, "unsubscribeUrl" text, "mailAt" timestamptz, "smsAt" timestamptz)`);
     tx.afterCommit(() => this.deadlines.wake());
   }
 
-  /** Drops what has not yet left, by its `aboutId` or its address. */
-  async withdraw(tx: Tx, aboutId: string, recipients: string[] = []): Promise<void> {
-    await tx.manager.delete(OutgoingMessage, [{ aboutId }, { recipient: In(recipients) }]);
+  /** Drops what has not yet left. */
+  async withdraw(tx: Tx, aboutId: string): Promise<void> {
+    await tx.manager.delete(OutgoingMessage, { aboutId });
+  }
+
+  /** Leaves nothing queued that names this member, or is for their addresses. */
+  async forget(tx: Tx, memberId: string, addresses: string[]): Promise<void> {
+    await tx.manager.delete(OutgoingMessage, { recipient: In(addresses) });
+    await tx.rows(sql`
+      UPDATE outgoing_messages SET text = nameless_text, about_id = NULL
+      WHERE about_id = ${memberId} AND nameless_text IS NOT NULL`);
+    await this.withdraw(tx, memberId);
   }
 
   async withdrawNotices(tx: Tx, by: 'notificationId' | 'key', values: string[]): Promise<void> {

@@ -9,6 +9,8 @@ export class OutgoingMessage {
   @Column('text') recipient!: string;
   @Column('text', { nullable: true }) subject!: string | null;
   @Column('text') text!: string;
+  /** What it says if the member whom it is about leaves. Without this, it is not sent then. */
+  @Column('text', { nullable: true }) namelessText!: string | null;
   @Column('text', { nullable: true }) unsubscribeUrl!: string | null;
   @Column('uuid', { nullable: true }) aboutId!: string | null;
   @Column('uuid', { nullable: true }) notificationId!: string | null;

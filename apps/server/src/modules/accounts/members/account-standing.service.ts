@@ -54,7 +54,7 @@ export class AccountStandingService {
       deletedAt: tx.now,
     });
     await this.logins.endAll(tx, userId);
-    await this.outbox.withdraw(
+    await this.outbox.forget(
       tx,
       userId,
       [email, phone].filter((address) => address !== null)

@@ -73,7 +73,10 @@ export class MembersService {
   async mail(
     tx: Tx,
     userId: string,
-    { aboutId, ...letter }: { subject: string; text: string; aboutId?: string }
+    {
+      aboutId,
+      ...letter
+    }: { subject: string; text: string; namelessText?: string; aboutId?: string }
   ): Promise<void> {
     const user = await tx.manager.findOneBy(User, { id: userId, emailConfirmed: true });
     if (!user?.email) return;

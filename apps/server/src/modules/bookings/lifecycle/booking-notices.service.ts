@@ -4,6 +4,7 @@ import {
   dayAndTimeText,
   dayText,
   durationText,
+  FORMER_MEMBER,
   HOUR_MS,
   shifted,
   timeText,
@@ -37,6 +38,8 @@ interface Notices {
 }
 
 const HOW_TO_DISPUTE = "If that isn't right, report a problem from the session.";
+
+const NAMELESS = { client: FORMER_MEMBER, caregiver: FORMER_MEMBER };
 
 /** So that a session which is cancelled overnight is not texted as confirmed in the morning. */
 const standingKey = ({ id }: CareSession): string => `standing:${id}`;
@@ -213,7 +216,10 @@ export class BookingNoticesService {
     });
   }
 
-  /** Unless a notice says otherwise, it opens the session and has its `newsDeadline`. */
+  /**
+   * Unless a notice says otherwise, it opens the session and has its `newsDeadline`.
+   * Urgent news still arrives if the other side deletes their account.
+   */
   async tell(tx: Tx, session: CareSession, write: (wording: Wording) => Notices): Promise<void> {
     const { id, bookingId, clientId, caregiverId, startsAt } = session;
     const { timeZone, clientZone, caregiverZone, ...names } = await tx.one<{
@@ -228,32 +234,26 @@ export class BookingNoticesService {
         (SELECT display_name FROM users WHERE id = b.client_id) AS client,
         (SELECT display_name FROM users WHERE id = b.caregiver_id) AS caregiver
       FROM bookings b JOIN jobs j ON j.id = b.job_id WHERE b.id = ${bookingId}`);
-    const writtenFor = (zone: string): Notices =>
+    const writtenFor = (zone: string, naming = names): Notices =>
       write({
-        ...names,
+        ...naming,
         timeZone,
         when: dayAndTimeText(startsAt, timeZone, zone),
         time: timeText(tx.now, timeZone, zone),
         dayAndTime: (moment) => dayAndTimeText(moment, timeZone, zone),
       });
-    const { toClient } = writtenFor(clientZone);
-    const { toCaregiver } = writtenFor(caregiverZone);
-    const usual = {
-      subject: { type: 'session', id },
-      deadline: newsDeadline(session, tx.now),
-    } as const;
-    if (toClient) {
-      await this.notifications.send(tx, [clientId], {
-        ...usual,
-        aboutId: caregiverId,
-        ...toClient,
-      });
-    }
-    if (toCaregiver) {
-      await this.notifications.send(tx, [caregiverId], {
-        ...usual,
-        aboutId: clientId,
-        ...toCaregiver,
+    for (const [side, readerId, zone, aboutId] of [
+      ['toClient', clientId, clientZone, caregiverId],
+      ['toCaregiver', caregiverId, caregiverZone, clientId],
+    ] as const) {
+      const notice = writtenFor(zone)[side];
+      if (!notice) continue;
+      await this.notifications.send(tx, [readerId], {
+        subject: { type: 'session', id },
+        deadline: newsDeadline(session, tx.now),
+        aboutId,
+        namelessBody: notice.urgent ? writtenFor(zone, NAMELESS)[side]?.body : undefined,
+        ...notice,
       });
     }
   }

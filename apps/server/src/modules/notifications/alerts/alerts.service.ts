@@ -28,6 +28,7 @@ import { UnsubscribeService } from './unsubscribe.service';
 interface Told {
   title: string;
   body: string;
+  namelessBody: string | null;
   aboutId: string | null;
   urgent: boolean;
   read: boolean;
@@ -45,6 +46,14 @@ function pendingAlert(copy: Copy, kind: AlertKind, notice: Notice, now: Date): P
   const { key = null, vital = false, deadline = null, usefulForMs = 12 * HOUR_MS } = notice;
   const dueAt = alertTime(kind, deadline, now);
   return { id: newId(), ...copy, kind, key, vital, mailed: false, deadline, usefulForMs, dueAt };
+}
+
+function withNamelessTexts(messages: Outgoing[], news: News, { namelessBody }: Told): Outgoing[] {
+  if (!namelessBody) return messages;
+  return messages.map((message) => ({
+    ...message,
+    namelessText: message.text.replace(news.body, () => withoutQuotes(namelessBody)),
+  }));
 }
 
 /** Carries notifications by mail and SMS to members whose app is closed. */
@@ -119,7 +128,7 @@ export class AlertsService implements OnModuleInit {
       if (dueAt > tx.now) await tx.manager.insert(PendingAlert, { ...alert, mailed: true, dueAt });
       else messages.push({ channel: 'sms', recipient: reach.phone, text: textOf(news) });
     }
-    await this.outbox.send(tx, messages, {
+    await this.outbox.send(tx, withNamelessTexts(messages, news, told), {
       usefulForMs: Math.min(alert.usefulForMs, leftMs),
       aboutId: aboutId ?? told.aboutId ?? undefined,
       notificationId,
@@ -130,7 +139,7 @@ export class AlertsService implements OnModuleInit {
   /** Nothing for a notification that is outdated, or being erased. */
   private told(tx: Tx, { userId, notificationId }: Copy): Promise<Told | undefined> {
     return tx.row(sql`
-      SELECT title, body, about_id, urgent, read,
+      SELECT title, body, nameless_body, about_id, urgent, read,
         NOT EXISTS (SELECT FROM users WHERE id = n.about_id AND NOT active)
           AND ${notBlocked(sql`n.user_id`, sql`n.about_id`)} AS in_touch
       FROM notifications n WHERE user_id = ${userId} AND id = ${notificationId} AND postscript IS NULL

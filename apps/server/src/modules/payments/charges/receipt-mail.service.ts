@@ -1,4 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { FORMER_MEMBER } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { accountErased, emailLeaving, MembersService } from '#modules/accounts';
 import { EventsService, OutboxService, type Tx } from '#platform';
@@ -31,19 +32,28 @@ export class ReceiptMailService implements OnModuleInit {
     );
   }
 
+  /** It still goes if the caregiver leaves before it is sent, without her name. */
   async send(
     tx: Tx,
     { id, payerId, payeeId }: Charge,
-    { subject, text }: { subject: string; text: string }
+    subject: string,
+    write: (caregiverName?: string) => string
   ): Promise<void> {
     const aboutId = payeeId ?? undefined;
+    const name = aboutId && (await this.members.get(tx, aboutId)).displayName;
     const parting = await tx.row<{ email: string }>(
       sql`DELETE FROM parting_receipts WHERE charge_id = ${id} RETURNING email`
     );
+    const ending = parting ? '' : `\n\n${IN_THE_APP}`;
+    const letter = {
+      subject,
+      text: write(name) + ending,
+      namelessText: write(FORMER_MEMBER) + ending,
+    };
     return parting
-      ? this.outbox.send(tx, [{ channel: 'mail', recipient: parting.email, subject, text }], {
+      ? this.outbox.send(tx, [{ channel: 'mail', recipient: parting.email, ...letter }], {
           aboutId,
         })
-      : this.members.mail(tx, payerId, { subject, text: `${text}\n\n${IN_THE_APP}`, aboutId });
+      : this.members.mail(tx, payerId, { ...letter, aboutId });
   }
 }
