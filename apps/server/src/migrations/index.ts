@@ -61,6 +61,7 @@ import { weeklyIndexes } from './60-weekly-indexes';
 import { outdatedNotices } from './61-outdated-notices';
 import { quickReads } from './62-quick-reads';
 import { namelessNews } from './63-nameless-news';
+import { positionIndex } from './64-position-index';
 
 export const migrations = [
   platform,
@@ -126,4 +127,5 @@ export const migrations = [
   outdatedNotices,
   quickReads,
   namelessNews,
+  positionIndex,
 ];
