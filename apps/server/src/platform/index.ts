@@ -15,6 +15,7 @@ export { CallersService, newSecretToken, tokenDigest, type Caller } from './http
 export { serveConsole } from './http/console-files';
 export { Handles, Input, type Call, type Reply } from './http/handles';
 export { BODY_LIMIT_KB, readInput } from './http/read-input';
+export { publicLink } from './http/public-link';
 export { Refusal } from './http/refusal';
 export { addRequestHooks } from './http/request-hooks';
 export { RouteTableService } from './http/route-table.service';

@@ -5,7 +5,6 @@ import {
   careTypeNames,
   DAY_MS,
   firstNameOf,
-  routeUrl,
   shifted,
   type CareType,
   type Interval,
@@ -20,6 +19,7 @@ import {
   DatabaseService,
   EventsService,
   newSecretToken,
+  publicLink,
   Refusal,
   Settings,
   type Tx,
@@ -61,8 +61,7 @@ export class CalendarFeedsService implements OnModuleInit {
 
   async addressOf(id: string): Promise<{ url: string | null }> {
     const params = await this.calendarFeedRepository.findOneBy({ id });
-    const { PUBLIC_URL } = this.settings.values;
-    return { url: params && PUBLIC_URL + routeUrl(calendarFeedRoutes.feed, { params }) };
+    return { url: params && publicLink(this.settings, calendarFeedRoutes.feed, params) };
   }
 
   async turnOn(id: string): Promise<void> {

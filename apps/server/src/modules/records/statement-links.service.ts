@@ -1,6 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { MINUTE_MS, routeUrl, shifted, statementRoutes } from '@tendnest/shared';
+import { MINUTE_MS, shifted, statementRoutes } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import type { Repository } from 'typeorm';
 import { accountErased, passwordReplaced, readerZone } from '#modules/accounts';
@@ -9,6 +9,7 @@ import {
   DatabaseService,
   EventsService,
   newSecretToken,
+  publicLink,
   RateLimitsService,
   Settings,
   tokenDigest,
@@ -51,10 +52,9 @@ export class StatementLinksService implements OnModuleInit {
     const expiresAt = shifted(this.clock.now(), LINK_LIFE_MS);
     const link = { id, year, expiresAt, digest: tokenDigest(params.token) };
     await this.statementLinkRepository.upsert(link, ['id']);
-    const { PUBLIC_URL } = this.settings.values;
     return {
-      pageUrl: PUBLIC_URL + routeUrl(statementRoutes.page, { params }),
-      csvUrl: PUBLIC_URL + routeUrl(statementRoutes.csv, { params }),
+      pageUrl: publicLink(this.settings, statementRoutes.page, params),
+      csvUrl: publicLink(this.settings, statementRoutes.csv, params),
       expiresAt,
     };
   }

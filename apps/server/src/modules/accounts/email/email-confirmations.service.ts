@@ -5,7 +5,6 @@ import {
   DAY_MS,
   emailConfirmationRoutes,
   HOUR_MS,
-  routeUrl,
   shifted,
 } from '@tendnest/shared';
 import { MoreThan, Not, Repository } from 'typeorm';
@@ -16,6 +15,7 @@ import {
   EventsService,
   newSecretToken,
   OutboxService,
+  publicLink,
   RateLimitsService,
   RealtimeService,
   Refusal,
@@ -105,7 +105,8 @@ export class EmailConfirmationsService implements OnModuleInit {
       { userId, email, tokenDigest: tokenDigest(token), expiresAt },
       ['userId']
     );
-    const link = `${this.settings.values.PUBLIC_URL}${routeUrl(emailConfirmationRoutes.page, { params: { token } })}`;
+    if (!this.outbox.offers('mail')) return;
+    const link = publicLink(this.settings, emailConfirmationRoutes.page, { token });
     await this.outbox.send(
       tx,
       [

@@ -6,7 +6,6 @@ import {
   REFERENCE_REMINDER_DAYS,
   referenceEmailIn,
   referenceRoutes,
-  routeUrl,
   shifted,
   type ReferenceForm,
 } from '@tendnest/shared';
@@ -17,6 +16,7 @@ import {
   DatabaseService,
   newSecretToken,
   OutboxService,
+  publicLink,
   RateLimitsService,
   Refusal,
   Settings,
@@ -158,8 +158,7 @@ export class ReferencesService {
       referenceDigest: tokenDigest(token),
       referenceAskedAt: tx.now,
     });
-    const link =
-      this.settings.values.PUBLIC_URL + routeUrl(referenceRoutes.page, { params: { token } });
+    const link = publicLink(this.settings, referenceRoutes.page, { token });
     // It goes to a stranger, so it carries none of the caregiver's words but their name.
     const subject = `${caregiver.displayName} gave you as a reference`;
     const text = `${subject} on Tendnest, where families find care for children, pets and older relatives.\n\nCould you tell us whether the role is as described? It takes about two minutes, and you need no account:\n\n${link}\n\nThe link works once, for ${REFERENCE_LINK_DAYS} days. If you don't know this person, you can say so there, or ignore this email.`;

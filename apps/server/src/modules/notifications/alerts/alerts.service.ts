@@ -2,7 +2,6 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import {
   alertPageRoutes,
   HOUR_MS,
-  routeUrl,
   supportRoutes,
   type AlertKind,
   type Route,
@@ -14,6 +13,7 @@ import {
   DeadlinesService,
   newId,
   OutboxService,
+  publicLink,
   Settings,
   type Outgoing,
   type Tx,
@@ -159,7 +159,6 @@ export class AlertsService implements OnModuleInit {
   }
 
   private linkTo(route: Route, params: object): string | undefined {
-    const { PUBLIC_URL } = this.settings.values;
-    return PUBLIC_URL && `${PUBLIC_URL}${routeUrl(route, { params })}`;
+    return this.settings.values.PUBLIC_URL && publicLink(this.settings, route, params);
   }
 }

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { HOUR_MS, MINUTE_MS, paymentPageRoutes, routeUrl, shifted } from '@tendnest/shared';
+import { HOUR_MS, MINUTE_MS, paymentPageRoutes, shifted } from '@tendnest/shared';
 import { MoreThan, Repository } from 'typeorm';
 import { accountErased, accountPurged, memberSuspended, passwordReplaced } from '#modules/accounts';
 import {
@@ -10,6 +10,7 @@ import {
   DeadlinesService,
   EventsService,
   newSecretToken,
+  publicLink,
   RateLimitsService,
   Settings,
   tokenDigest,
@@ -90,8 +91,7 @@ export class PayoutSetupService implements OnModuleInit {
     const expiresAt = shifted(this.clock.now(), LINK_LIFE_MS);
     const link = { id: payeeId, linkDigest: tokenDigest(token), linkExpiresAt: expiresAt };
     await this.payoutAccountRepository.upsert(link, ['id']);
-    const path = routeUrl(paymentPageRoutes.payoutForm, { params: { token } });
-    return { url: `${this.settings.values.PUBLIC_URL}${path}`, expiresAt };
+    return { url: publicLink(this.settings, paymentPageRoutes.payoutForm, { token }), expiresAt };
   }
 
   accountFor(token: string): Promise<PayoutAccount | null> {
