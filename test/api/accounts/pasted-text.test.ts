@@ -64,3 +64,11 @@ test('the console finds a name with or without its accents', async () => {
   for (const q of ['nunez', 'NÚÑEZ', 'lucja nun', "o'dea"]) expect(await find(q)).toEqual([id]);
   for (const q of ['%', '％', '＼']) expect(await find(q)).toEqual([]);
 });
+
+test('the console finds any part of a name, and takes punctuation as text', async () => {
+  const { id } = await cast.newMember(stack, { displayName: 'Wendeline Ashby-Kroft' });
+  for (const q of ['ndeli', 'Y-KR', 'oft\twend']) expect(await find(q)).toEqual([id]);
+  for (const q of ['ineash', 'ashby|zz', '!zz', 'ashby:*', "ashby'", '㌖'.repeat(254)]) {
+    expect(await find(q)).toEqual([]);
+  }
+});

@@ -113,10 +113,17 @@ test('each job says whether it fits my week', async () => {
     ['partly', { start: FRIDAY_EVENING, recurrence: { weekdays: [3, 5] } }],
     ['outside_week', { start: '2027-03-05T17:30' }],
     ['time_off', { start: '2027-04-02T18:00' }],
+    ['partly', { start: '2027-04-02T18:00', recurrence: { weekdays: [5] } }],
   ];
   for (const [, timing] of timings) await postJob(client, timing);
   const { items } = await caregiver.call(feedRoute);
   expect(items.map(({ fit }) => fit).reverse()).toEqual(timings.map(([fit]) => fit));
+
+  await caregiver.call(availabilityRoutes.addTimeOff, {
+    body: { start: '2027-10-01T00:00:00Z', end: '2027-10-03T00:00:00Z' },
+  });
+  await postJob(client, { start: '2027-09-03T18:00', recurrence: { weekdays: [5] } });
+  expect((await caregiver.call(feedRoute)).items[0].fit).toBe('partly');
 });
 
 test('urgent jobs are pinned, obey "verified only" and blocks, and a new job is announced', async () => {

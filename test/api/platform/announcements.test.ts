@@ -8,7 +8,12 @@ import {
   renameMember,
   signInMember,
 } from '@tendnest/dev/cast';
-import { contactUpdateEvent, favouriteRoutes, writeElsewhereEvent } from '@tendnest/shared';
+import {
+  contactUpdateEvent,
+  favouriteRoutes,
+  placeRoutes,
+  writeElsewhereEvent,
+} from '@tendnest/shared';
 import { expect, onTestFinished, test } from 'vitest';
 import { about, hoursAhead } from '../../support/bookings';
 import { stackForFile } from '../../support/stack';
@@ -40,6 +45,7 @@ test("an accepted write is announced to its member's other phones, and to nobody
   const favour = (person) => client.call(favouriteRoutes.set, about(person, { favourite: true }));
   await expect(favour(stranger)).rejects.toMatchObject({ status: 404 });
   await client.call(favouriteRoutes.ids);
+  await client.call(placeRoutes.locate, { body: { lat: 40.7, lng: -74 } });
   await favour(caregiver);
   expect(await heard(writeElsewhereEvent)).toEqual([
     [],

@@ -62,6 +62,7 @@ import { outdatedNotices } from './61-outdated-notices';
 import { quickReads } from './62-quick-reads';
 import { namelessNews } from './63-nameless-news';
 import { positionIndex } from './64-position-index';
+import { coveringIndexes } from './65-covering-indexes';
 
 export const migrations = [
   platform,
@@ -128,4 +129,5 @@ export const migrations = [
   quickReads,
   namelessNews,
   positionIndex,
+  coveringIndexes,
 ];

@@ -63,7 +63,7 @@ export const bookingRequestRoutes = {
     path: '/booking-requests/quote',
     summary: 'The sessions that a caregiver is free for, and what a request for them would hold',
     access: ['client'],
-    repeatable: true,
+    repeatable: 'look-up',
     body: quoteRoute.body.extend({ caregiverId: idField }),
     response: quoteSchema.extend({ held: moneyField }),
   }),

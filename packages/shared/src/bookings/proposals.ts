@@ -102,7 +102,7 @@ export const proposalRoutes = {
     path: '/sessions/:id/proposals/quote',
     summary: 'What a change would do to a session, or to it and all later ones',
     access: EITHER_SIDE,
-    repeatable: true,
+    repeatable: 'look-up',
     params: idParams,
     body: sessionChangeInput,
     response: changeEffectSchema.extend({

@@ -21,10 +21,10 @@ export interface Route {
   /** The reply's media type, where it is not JSON. */
   produces?: string;
   /**
-   * A write that runs afresh whatever its idempotency key, because it only looks something up,
-   * ends the sign-in, or hands out a secret that must not be stored.
+   * A write that runs afresh whatever its idempotency key, because it checks on a payment, ends the
+   * sign-in, or hands out a secret that must not be stored. A `look-up` changes nothing at all.
    */
-  repeatable?: true;
+  repeatable?: true | 'look-up';
   /** For a write that makes one more of something each time: what its senders call that. */
   adds?: string;
   /** A field of the body that serves as an idempotency key. */

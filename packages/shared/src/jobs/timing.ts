@@ -133,7 +133,7 @@ export const quoteRoute = defineRoute({
   path: '/quotes',
   summary: 'The sessions of the first twelve weeks, each with its price',
   access: ANY_MEMBER,
-  repeatable: true,
+  repeatable: 'look-up',
   body: jobTimingInput.extend({ rate: hourlyRateField, timeZone: z.string().max(64) }),
   response: quoteSchema,
 });

@@ -45,7 +45,7 @@ export const placeRoutes = {
     path: '/places/locate',
     summary: 'The nearest town and the time zone of a position',
     access: ANY_MEMBER,
-    repeatable: true,
+    repeatable: 'look-up',
     body: positionSchema,
     response: z.object({ town: z.string(), timeZone: z.string() }),
   }),

@@ -70,7 +70,7 @@ export const quickCareRoutes = {
     path: '/quick-care/outlook',
     summary: 'How many caregivers are free, and the median rate nearby',
     access: ['client'],
-    repeatable: true,
+    repeatable: 'look-up',
     body: z.object({ careType: careTypeField, position: positionSchema, ...quickTiming }),
     response: z.object({ free: z.int(), freeVerified: z.int(), medianRate: moneyField.nullable() }),
   }),

@@ -22,7 +22,7 @@ import {
 
 const draftCheck = {
   method: 'POST',
-  repeatable: true,
+  repeatable: 'look-up',
   body: z.object({ text: textField(REVIEW_TEXT_LIMIT) }),
   response: z.object({ details: z.array(z.string()) }),
 } as const;

@@ -62,12 +62,12 @@ export class RegularViews {
   async list(clientId: string): Reply<Routes['list']> {
     const rows = await this.database.rows<Row>(
       sql`SELECT ${summaryJson} AS caregiver, ${lastTimeJson(sql`known.booking_id`, this.clock.now())} AS last_time
-        FROM (
+        FROM (SELECT * FROM (
           SELECT DISTINCT ON (caregiver_id) * FROM (
             SELECT caregiver_id, 1 AS tier, id, id AS booking_id FROM bookings
             WHERE client_id = ${clientId} AND confirmed_at IS NOT NULL
             UNION ALL SELECT caregiver_id, 2, id, NULL FROM favourites WHERE client_id = ${clientId}) ties
-          ORDER BY caregiver_id, tier, id DESC) known
+          ORDER BY caregiver_id, tier, id DESC) closest ORDER BY tier, id DESC) known
         JOIN caregivers c ON c.id = known.caregiver_id
         JOIN users u ON u.id = c.id
         WHERE c.listed AND ${notBlocked(clientId, sql`c.id`)}

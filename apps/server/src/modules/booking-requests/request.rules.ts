@@ -32,13 +32,16 @@ export function markSessions(
   return marks;
 }
 
+function withMarks(sessions: Interval[], marks: Marks): (Interval & SessionMarks)[] {
+  return sessions.map(({ start, end }) => ({ start, end, ...marks[start.toISOString()] }));
+}
+
 export function markedTimes(
   timetable: Timetable,
   marks: Marks,
   from = timetable.startsAt
 ): (Interval & SessionMarks)[] {
-  const { sessions } = firstTwelveWeeks(timetable, from);
-  return sessions.map(({ start, end }) => ({ start, end, ...marks[start.toISOString()] }));
+  return withMarks(firstTwelveWeeks(timetable, from).sessions, marks);
 }
 
 export function wantedTimes(timetable: Timetable, marks: Marks): (Interval & SessionMarks)[] {
@@ -49,10 +52,10 @@ export function requestQuote(
   job: Timetable & { rate: number },
   marks: Marks
 ): RouteOutput<typeof bookingRequestRoutes.quote> {
-  const times = markedTimes(job, marks);
-  const continues = firstTwelveWeeks(job, job.startsAt).nextStart !== null;
+  const { sessions, nextStart } = firstTwelveWeeks(job, job.startsAt);
+  const times = withMarks(sessions, marks);
   const held = times.filter(({ heldAs }) => heldAs);
-  return { ...quoteOf(job, times, continues), held: quoteOf(job, held, false).total };
+  return { ...quoteOf(job, times, nextStart !== null), held: quoteOf(job, held, false).total };
 }
 
 /** Whoever is asked has a day, or until the first session starts. */

@@ -14,8 +14,8 @@ import { z } from 'zod';
 import { MembersService, personJson } from '#modules/accounts';
 import { SessionChargesService } from '#modules/payments';
 import { Cursor, DatabaseService, Refusal } from '#platform';
-import { checksOf } from './attendance/attendance.rules';
-import { CareSession } from './sessions/session.entity';
+import { checksOf, type CheckFacts } from './attendance/attendance.rules';
+import type { CareSession } from './sessions/session.entity';
 
 const MEMBERS_PER_SEARCH = 200;
 /** As it is typed, or pasted from a receipt. */
@@ -25,6 +25,9 @@ type OperatorBooking = z.output<typeof operatorBookingSchema>;
 type OperatorSession = z.output<typeof operatorSessionSchema>;
 type SessionsQuery = RouteInput<typeof bookingOperatorRoutes.read>['query'];
 type Found = OperatorBooking & { sessionId: string | null };
+type SessionRow = CheckFacts &
+  Pick<CareSession, 'attendance'> &
+  Pick<OperatorSession, 'id' | 'status' | 'cancelReason' | 'amount'>;
 
 const cursor = new Cursor(idField);
 const sessionCursor = new Cursor(z.tuple([instantField, idField]));
@@ -88,9 +91,11 @@ export class OperatorBookingViews {
     const { sessionId, from, limit } = query;
     const after = sessionCursor.read(query.cursor);
     const zone = sql`(SELECT time_zone FROM jobs JOIN bookings b ON b.job_id = jobs.id WHERE b.id = ${bookingId})`;
-    const rows = await this.database.rows<CareSession & Pick<OperatorSession, 'status'>>(
+    const rows = await this.database.rows<SessionRow>(
       sql`
-        SELECT * FROM sessions
+        SELECT id, status, cancel_reason, amount, attendance, starts_at, ends_at, check_in_at,
+          check_in_distance_m, arrival_confirmed, check_out_at, check_out_distance_m
+        FROM sessions
         WHERE booking_id = ${bookingId} AND status <> 'proposed'
           ${sessionId ? sql`AND id = ${sessionId}` : empty}
           ${from ? sql`AND starts_at >= ${from}::date::timestamp AT TIME ZONE ${zone}` : empty}

@@ -22,11 +22,12 @@ export class HomeController {
 
   @Handles(homeRoute)
   async read(@Input() { caller }: Call<typeof homeRoute>): Reply<typeof homeRoute> {
-    const [requests, regulars, currentJobs, lastJob, session, unreadNotifications, ads] =
+    // The slowest are sent first.
+    const [regulars, currentJobs, requests, lastJob, session, unreadNotifications, ads] =
       await Promise.all([
-        this.requests.open(caller),
         this.regulars.list(caller.id),
         this.jobs.list(caller.id, { ...FIRST_PAGE, show: 'current' }),
+        this.requests.open(caller),
         this.jobs.list(caller.id, { show: 'past', limit: 1 }),
         this.reviews.prompted(caller.id),
         this.inbox.unread(caller.id),

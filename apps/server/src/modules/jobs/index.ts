@@ -19,6 +19,7 @@ export {
 } from './timetable/timetable.rules';
 export {
   firstTwelveWeeks,
+  firstWeeks,
   nextWeekOf,
   plannedHorizon,
   sessionsBetween,

@@ -18,8 +18,8 @@ import {
   ClientJobViews,
   HeldJobsService,
   JobLifecycleService,
+  readInstant,
   readTimetable,
-  type Timetable,
 } from '#modules/jobs';
 import { NearbyCaregiversService } from '#modules/matching';
 import { ChargesService, jobAuthorised, lockPayer } from '#modules/payments';
@@ -74,10 +74,10 @@ export class QuickCareRequestsService implements OnModuleInit {
 
   async outlook(
     clientId: string,
-    { careType, position, ...timing }: RouteInput<Routes['outlook']>['body']
+    { careType, position, start, durationMin }: RouteInput<Routes['outlook']>['body']
   ): Reply<Routes['outlook']> {
-    const timetable = this.timetableOf(timing, timeZoneAt(position));
-    const intervals = possibleSessions(timetable, this.clock.now());
+    const startsAt = this.startOf(start, timeZoneAt(position));
+    const intervals = possibleSessions({ startsAt, durationMin }, this.clock.now());
     const ask = { clientId, careType, position, intervals };
     const count = (verifiedOnly: boolean): Promise<number> =>
       this.nearby.countFree(this.database, { ...ask, verifiedOnly }, MOST_FREE_COUNTED);
@@ -92,7 +92,10 @@ export class QuickCareRequestsService implements OnModuleInit {
   async make(clientId: string, asked: Asked): Reply<Routes['status']> {
     const { address, cardId, expectedCost, start, ...need } = asked;
     const place = await this.places.locateDoor(address);
-    const timetable = this.timetableOf(asked, place.timeZone);
+    const timetable = readTimetable(
+      { start: this.startOf(start, place.timeZone).toISOString(), durationMin: need.durationMin },
+      place.timeZone
+    );
     await this.limits.spend(REQUESTS, clientId);
     const { id } = await this.database.transaction(async (tx) => {
       await lockPayer(tx, clientId);
@@ -142,20 +145,14 @@ export class QuickCareRequestsService implements OnModuleInit {
     return { ...job, ...progress, payment, wantedNow: isWantedNow(job, this.clock.now()) };
   }
 
-  private timetableOf(
-    { start, durationMin }: Pick<Asked, 'start' | 'durationMin'>,
-    timeZone: string
-  ): Timetable {
+  private startOf(start: Asked['start'], timeZone: string): Date {
     const now = this.clock.now();
-    const later = start ? readTimetable({ start, durationMin }, timeZone) : undefined;
-    if (!later || isWantedNow(later, now)) {
-      return readTimetable({ start: now.toISOString(), durationMin }, timeZone);
-    }
-    if (later.startsAt > shifted(now, QUICK_CARE_HOURS_AHEAD * HOUR_MS)) {
+    const startsAt = start ? readInstant(start, timeZone) : now;
+    if (startsAt > shifted(now, QUICK_CARE_HOURS_AHEAD * HOUR_MS)) {
       throw Refusal.invalid({
         start: `Quick care starts within ${QUICK_CARE_HOURS_AHEAD} hours. For later, post a job.`,
       });
     }
-    return later;
+    return isWantedNow({ startsAt }, now) ? now : startsAt;
   }
 }

@@ -42,7 +42,13 @@ interface PaidCare {
 export type StatementLine = PaidCare &
   SettledInCents & { number: string; account: SessionAccountInCents };
 
-type MonthOfCharges = PriceFacts & { month: string; count: number; sessions: number };
+type LikeCharges = PriceFacts & { month: string; count: number };
+/** All of a session's charges share its start, so it is counted in one month. */
+interface WholeMonth {
+  month: string;
+  amount: null;
+  sessions: number;
+}
 
 const LOCAL_START = sql`(starts_at AT TIME ZONE time_zone)`;
 
@@ -52,8 +58,13 @@ function keptCharges({ id, role }: Holder): Sql {
     AND due_amount > 0 AND captured_amount > refunded_amount`;
 }
 
-function totalsOf(charges: MonthOfCharges[]): SettledInCents & { sessions: number } {
-  return { ...settledOf(charges), sessions: charges.reduce((sum, like) => sum + like.sessions, 0) };
+const isWholeMonth = (row: LikeCharges | WholeMonth): row is WholeMonth => row.amount === null;
+
+function totalsOf(rows: (LikeCharges | WholeMonth)[]): SettledInCents & { sessions: number } {
+  return {
+    ...settledOf(rows.filter((row) => row.amount !== null)),
+    sessions: rows.filter(isWholeMonth).reduce((sum, month) => sum + month.sessions, 0),
+  };
 }
 
 /** Money by the day of its care. Holds, debts and what is owed back are left out. */
@@ -62,26 +73,26 @@ export class StatementViews {
   constructor(private readonly database: DatabaseService) {}
 
   async totals(holder: Holder): Reply<typeof statementRoutes.totals> {
-    const charges = await this.database.rows<MonthOfCharges>(
+    const rows = await this.database.rows<LikeCharges | WholeMonth>(
       sql`
         SELECT to_char(opening, 'YYYY-MM') AS month, ${PRICE_FACTS}, count(*),
-          count(*) FILTER (WHERE position = first_kept) AS sessions
+          count(DISTINCT reference) AS sessions
         FROM (
-          SELECT date_trunc('month', ${LOCAL_START}) AS opening, position, ${PRICE_FACTS},
-            min(position) OVER (PARTITION BY reference) AS first_kept
+          SELECT date_trunc('month', ${LOCAL_START}) AS opening, reference, ${PRICE_FACTS}
           FROM ${keptCharges(holder)}) kept
-        GROUP BY opening, ${PRICE_FACTS} ORDER BY opening DESC`,
+        GROUP BY opening, ROLLUP ((${PRICE_FACTS})) ORDER BY opening DESC`,
       { prepared: true }
     );
-    const within = (period: string, among = charges): MonthOfCharges[] =>
+    const within = (period: string, among = rows): typeof rows =>
       among.filter(({ month }) => month.startsWith(period));
-    const years = [...new Set(charges.map(({ month }) => month.slice(0, 4)))].map((year) => {
+    const years = [...new Set(rows.map(({ month }) => month.slice(0, 4)))].map((year) => {
       const ofYear = within(year);
-      const months = [...new Set(ofYear.map(({ month }) => month))];
       return {
         year: Number(year),
         ...totalsOf(ofYear),
-        months: months.map((month) => ({ month, ...totalsOf(within(month, ofYear)) })),
+        months: ofYear
+          .filter(isWholeMonth)
+          .map(({ month }) => ({ month, ...totalsOf(within(month, ofYear)) })),
       };
     });
     return { years };

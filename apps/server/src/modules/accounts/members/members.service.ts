@@ -6,7 +6,7 @@ import {
   type MemberRole,
   type Person,
 } from '@tendnest/shared';
-import sql, { join, raw, type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import { IsNull } from 'typeorm';
 import { OutboxService, Refusal, Settings, type Queryable, type Tx } from '#platform';
 import { mobileNumberOf } from '../sign-in/phone-number.rules';
@@ -49,16 +49,8 @@ export class MembersService {
       return sql`u.email = ${emailField.safeParse(typed).data}`;
     const phone = mobileNumberOf(typed, this.settings.values.PHONE_COUNTRY);
     if (phone) return sql`u.phone = ${phone}`;
-    const patterns = withoutStrayMarks(typed)
-      .normalize('NFKC')
-      .split(/\s+/)
-      .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-    return join(
-      patterns.map(
-        (pattern) => sql`without_accents(u.display_name) ILIKE without_accents(${pattern})`
-      ),
-      ' AND '
-    );
+    const parts = withoutStrayMarks(typed).normalize('NFKC').replace(/\s/g, ' ');
+    return sql`word_endings(u.display_name) @@ word_beginnings(${parts})`;
   }
 
   async setPhoto(tx: Tx, userId: string, photoUrl: string | null): Promise<void> {

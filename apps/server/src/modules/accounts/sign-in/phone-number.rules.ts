@@ -4,6 +4,7 @@ import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/
 /** The E.164 form of a mobile number as someone typed it. Without a country code it is `home`'s. */
 export function mobileNumberOf(typed: string, home: CountryCode): string | undefined {
   const plain = plainCharacters(typed);
+  if (!/\p{Nd}/u.test(plain)) return undefined;
   // "00" starts an international number in most countries, whatever `home` dials.
   return [plain, plain.replace(/^\D*00/, '+')]
     .map((text) => parsePhoneNumberFromString(text, home))

@@ -119,9 +119,8 @@ export class ProposalViews {
       .filter(changesJourney)
       .map(({ session, after }) => ({ ...after, ...after.address, id: session.id }));
     const sessionIds = revisions.map(({ session }) => session.id);
-    const [feePercents, held, tightJourneys] = await Promise.all([
-      this.charges.feePercents(this.database, sessionIds),
-      this.charges.needingHolds(this.database, chargeChangesOf(plan), now),
+    const [{ feePercents, needingHolds }, tightJourneys] = await Promise.all([
+      this.charges.forecast(this.database, chargeChangesOf(plan), now, sessionIds),
       role === 'caregiver' ? this.calendar.tightIfMoved(booking, moved) : [],
     ]);
     const earned = (revision: Revision, terms: 'before' | 'after'): number =>
@@ -137,7 +136,7 @@ export class ProposalViews {
       caregiverDifference: sum(
         revisions.map((each) => earned(each, 'after') - earned(each, 'before'))
       ),
-      heldNow: sum(held.map(({ amount }) => amount)),
+      heldNow: sum(needingHolds.map(({ amount }) => amount)),
       tightJourneys,
       keptLateFee: isMovedLate(change, named) ? lateCancellationCost(named.after.amount) : null,
     };

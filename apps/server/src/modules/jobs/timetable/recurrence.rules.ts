@@ -94,7 +94,7 @@ export function sessionsBetween(timetable: Timetable, from: Date, before: Date):
   return { sessions, nextStart: null };
 }
 
-function firstWeeks(timetable: Timetable, from: Date, weeks: number): PlannedSessions {
+export function firstWeeks(timetable: Timetable, from: Date, weeks: number): PlannedSessions {
   const wanted = weeks * sessionsPerWeek(timetable);
   const sessions: Interval[] = [];
   for (const session of sessionsFrom(timetable, from)) {

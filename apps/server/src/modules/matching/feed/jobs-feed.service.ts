@@ -1,7 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import {
+  DAY_MS,
   idField,
   MINUTE_MS,
+  shifted,
   type feedRoute,
   type Interval,
   type PageQuery,
@@ -22,6 +24,8 @@ type FeedJob = Feed['items'][number];
 type FeedRow = Omit<Feed, 'items' | 'nextCursor'> &
   Omit<FeedJob, 'fit'> &
   Timetable & { tier: number };
+
+const USUAL_NOTICE_MS = 30 * DAY_MS;
 
 const byTierAndId = new Cursor(z.tuple([z.int().min(1).max(3), idField]));
 
@@ -83,10 +87,31 @@ export class JobsFeedService {
     private readonly reservations: ReservationsService
   ) {}
 
-  async page(caregiverId: string, { cursor, limit }: PageQuery): Promise<Feed> {
+  async page(caregiverId: string, query: PageQuery): Promise<Feed> {
+    const now = this.clock.now();
+    const busyUntil = (end: Date): Promise<Interval[]> =>
+      this.reservations.busyTimes(this.database, caregiverId, now, end);
+    // The calendar is read beside the jobs, and again only if one of them starts far ahead.
+    const likelyHorizon = plannedHorizon([], shifted(now, USUAL_NOTICE_MS));
+    const [rows, busySoon] = await Promise.all([
+      this.listed(caregiverId, query),
+      busyUntil(likelyHorizon),
+    ]);
+    const [first] = rows;
+    if (!first) return BEFORE_ANY_PROFILE;
+    const page = byTierAndId.page(first.id ? rows : [], query.limit, ({ tier, id }) => [tier, id]);
+    const weekly = page.items.filter(({ weekdays }) => weekdays);
+    const horizon = plannedHorizon(weekly, now);
+    const busy = horizon > likelyHorizon ? await busyUntil(horizon) : busySoon;
+    const items = await this.withFit(caregiverId, page.items, busy);
+    const { missing, paused, radiusKm } = first;
+    return { ...page, items, missing, paused, radiusKm };
+  }
+
+  /** An empty feed still gives one row, for what it says of the caregiver. */
+  private listed(caregiverId: string, { cursor, limit }: PageQuery): Promise<FeedRow[]> {
     const [afterTier, afterId] = byTierAndId.read(cursor) ?? [1, MAX];
-    // An empty feed still gives one row, for what it says of the caregiver.
-    const rows = await this.database.rows<FeedRow>(
+    return this.database.rows<FeedRow>(
       sql`
         SELECT me.missing, me.paused, me.radius_km, job.* FROM (
           SELECT c.*, c.radius_km * 1000 AS metres, lng_span(c.lat, c.radius_km * 1000),
@@ -106,27 +131,14 @@ export class JobsFeedService {
         ORDER BY job.tier, job.id DESC`,
       { prepared: true }
     );
-    const [first] = rows;
-    if (!first) return BEFORE_ANY_PROFILE;
-    const page = byTierAndId.page(first.id ? rows : [], limit, ({ tier, id }) => [tier, id]);
-    const { missing, paused, radiusKm } = first;
-    return {
-      ...page,
-      items: await this.withFit(caregiverId, page.items),
-      missing,
-      paused,
-      radiusKm,
-    };
   }
 
-  private async withFit(caregiverId: string, jobs: FeedRow[]): Promise<FeedJob[]> {
+  private async withFit(
+    caregiverId: string,
+    jobs: FeedRow[],
+    busy: Interval[]
+  ): Promise<FeedJob[]> {
     const now = this.clock.now();
-    const weekly = jobs.filter(({ weekdays }) => weekdays);
-    const before = plannedHorizon(weekly, now);
-    const busy =
-      weekly.length > 0
-        ? await this.reservations.busyTimes(this.database, caregiverId, now, before)
-        : [];
     const wanted = jobs.map((job) => ({ job, sessions: sessionsToFit(job, now, busy) }));
     // Many families want the same hours, and each time is asked about once.
     const times = new Map(

@@ -1,12 +1,13 @@
 import { HOLD_AHEAD_MS, shifted } from '@tendnest/shared';
 import type { Charge } from './charge.entity';
 import type { Hold } from './hold.entity';
-import { holdLasts, isActive, isOnTrial } from './hold.rules';
+import { holdLasts, isActive, isOnTrial, type HoldStanding } from './hold.rules';
 
-type Terms = Pick<Charge, 'amount' | 'startsAt' | 'endsAt'>;
+export type Terms = Pick<Charge, 'amount' | 'startsAt' | 'endsAt'>;
+export type HoldCover = HoldStanding & Pick<Hold, 'amount' | 'createdAt'>;
 
 /** Whether a charge can take new terms only once a hold has been placed for them. */
-export function needsNewHold(before: Terms, after: Terms, holds: Hold[], now: Date): boolean {
+export function needsNewHold(before: Terms, after: Terms, holds: HoldCover[], now: Date): boolean {
   const asksNoMore =
     after.amount <= before.amount &&
     after.startsAt >= before.startsAt &&

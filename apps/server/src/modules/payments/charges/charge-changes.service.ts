@@ -8,6 +8,7 @@ import { needsNewHold } from './charge-change.rules';
 import { ChargeProcessorService } from './charge-processor.service';
 import { changeHold, loadCharge, type LoadedCharge } from './charge-records';
 import { outcome, outcomeOfTry } from './charge-state.rules';
+import { readTerms } from './charge-terms.views';
 import { Charge } from './charge.entity';
 import { Hold } from './hold.entity';
 import { isActive, isOnTrial } from './hold.rules';
@@ -15,6 +16,12 @@ import { outcomeSoFar } from './payment-attempts.service';
 
 /** New terms for an undecided charge. */
 export type ChargeChange = Pick<Charge, 'reference' | 'items' | 'amount' | 'startsAt' | 'endsAt'>;
+
+interface Forecast {
+  /** By reference. A charge keeps its fee rate through any change. */
+  feePercents: Map<string, number>;
+  needingHolds: ChargeChange[];
+}
 
 type ChargeWithHolds = Charge & { holds: Hold[] };
 
@@ -62,21 +69,28 @@ export class ChargeChangesService {
     private readonly notices: PaymentNoticesService
   ) {}
 
-  async needingHolds(db: Queryable, changes: ChargeChange[], now: Date): Promise<ChargeChange[]> {
-    return (await pairedWithCharges(db, changes))
-      .filter(({ charge, change }) => needsNewHold(charge, change, charge.holds, now))
-      .map(({ change }) => change);
-  }
-
-  /** By reference. A charge keeps its fee rate through any change. */
-  async feePercents(db: Queryable, reference: string[]): Promise<Map<string, number>> {
-    const charges = await db.entities(Charge, { reference, position: 0 });
-    return new Map(charges.map((charge) => [charge.reference, charge.feePercent]));
+  /** `references` may name more sessions than are changed. */
+  async forecast(
+    db: Queryable,
+    changes: ChargeChange[],
+    now: Date,
+    references = changes.map(({ reference }) => reference)
+  ): Promise<Forecast> {
+    const byReference = new Map(changes.map((change) => [change.reference, change]));
+    const charges = await readTerms(db, references);
+    return {
+      feePercents: new Map(charges.map((charge) => [charge.reference, charge.feePercent])),
+      needingHolds: charges.flatMap((charge) => {
+        const change = charge.dueAmount === null && byReference.get(charge.reference);
+        return change && needsNewHold(charge, change, charge.holds, now) ? change : [];
+      }),
+    };
   }
 
   /** Places the holds that are still missing. Ask again after each `changeHoldAnswered`. */
   async secure(tx: Tx, changeId: string, changes: ChargeChange[]): Promise<PaymentOutcome> {
-    for (const { reference, amount } of await this.needingHolds(tx, changes, tx.now)) {
+    const { needingHolds } = await this.forecast(tx, changes, tx.now);
+    for (const { reference, amount } of needingHolds) {
       const records = await loadCharge(tx, { reference });
       if (records.charge.changeId === changeId && !(await leavesChallenge(tx, records))) continue;
       records.charge.changeId = changeId;

@@ -42,17 +42,20 @@ export function knownCardId({ onSession, cardId }: Hold): string | null {
   return onSession ? null : cardId;
 }
 
-export function isOpen({ state }: Hold): boolean {
+/** What tells whether a hold secures its charge. */
+export type HoldStanding = Pick<Hold, 'state' | 'wanted' | 'purpose'>;
+
+export function isOpen({ state }: HoldStanding): boolean {
   return state === 'unsent' || state === 'sent' || state === 'challenged' || state === 'held';
 }
 
 /** Placed or being placed, and not yet marked for capture or release. */
-export function isActive(hold: Hold): boolean {
+export function isActive(hold: HoldStanding): boolean {
   return isOpen(hold) && hold.wanted === 'hold';
 }
 
 /** Placed for a change that has not been made, so that it says nothing about its charge. */
-export function isOnTrial({ purpose, state }: Hold): boolean {
+export function isOnTrial({ purpose, state }: HoldStanding): boolean {
   return purpose === 'change' && state !== 'captured';
 }
 

@@ -4,7 +4,6 @@ import {
   instantField,
   type earningsRoutes,
   type EarningStage,
-  type LedgerAccount,
   type PageQuery,
 } from '@tendnest/shared';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
@@ -12,7 +11,7 @@ import { z } from 'zod';
 import { Cursor, DatabaseService, type Reply } from '#platform';
 import { stateOf } from '../charges/charge-state.rules';
 import type { Charge } from '../charges/charge.entity';
-import { uncollectedCharges } from '../ledger/balances.service';
+import { creditBalance, uncollectedCharges } from '../ledger/balances.service';
 import { settledOf, shareToCollect, totalOf } from '../session-account/price.rules';
 import {
   bySession,
@@ -26,8 +25,9 @@ import { payoutStandingJson, type PayoutStanding } from './payout.views';
 
 type Routes = typeof earningsRoutes;
 
-interface SummaryRow {
-  credits: Partial<Record<LedgerAccount, number>> | null;
+type Balances = Record<'pending' | 'frozen' | 'available' | 'sending' | 'paid', number>;
+
+interface SummaryRow extends Balances {
   upcoming: LikeCharges[];
   uncollected: LikeCharges[];
   nextDueAt: Date | null;
@@ -89,21 +89,19 @@ export class EarningsViews {
           ${likeChargesJson(sql`payee_id = ${payeeId} AND ${IS_UPCOMING}`)} AS upcoming,
           ${uncollectedCharges(payeeId)} AS uncollected, ${soonest} AS next_due_at,
           ${likeChargesJson(sql`${maturing} AND payout_due_at = ${soonest}`)} AS next_due,
-          (SELECT json_object_agg(account, credit) FROM (
-            SELECT account, -sum(amount) AS credit FROM ledger_lines
-            WHERE member_id = ${payeeId} GROUP BY account) sums) AS credits`,
+          ${creditBalance(payeeId, 'pending')} AS pending,
+          ${creditBalance(payeeId, 'frozen')} AS frozen,
+          ${creditBalance(payeeId, 'available')} AS available,
+          ${creditBalance(payeeId, 'sending')} AS sending,
+          ${creditBalance(payeeId, 'paid_out')} AS paid`,
       { prepared: true }
     );
-    const { credits, upcoming, uncollected, nextDueAt, nextDue, standing } = row;
+    const { upcoming, uncollected, nextDueAt, nextDue, standing, ...balances } = row;
     return {
       nextPayout: nextDueAt && { at: nextDueAt, amount: settledOf(nextDue).caregiverAmount },
       upcoming: shareToCollect(upcoming),
       uncollected: shareToCollect(uncollected),
-      pending: credits?.pending ?? 0,
-      frozen: credits?.frozen ?? 0,
-      available: credits?.available ?? 0,
-      sending: credits?.sending ?? 0,
-      paid: credits?.paid_out ?? 0,
+      ...balances,
       ...standing,
     };
   }

@@ -79,8 +79,9 @@ export class Gazetteer {
   startingWith(prefix: string): Town[] {
     const { length } = this.starts;
     const towns: Town[] = [];
-    let index = firstIndexWhere(length, (at) => this.line(at) >= prefix);
-    for (; index < length && this.line(index).startsWith(prefix); index += 1) {
+    const bytes = Buffer.from(prefix);
+    let index = firstIndexWhere(length, (at) => this.compareOpening(at, bytes) >= 0);
+    for (; index < length && this.compareOpening(index, bytes) === 0; index += 1) {
       towns.push(this.town(index));
     }
     return towns;
@@ -121,6 +122,16 @@ export class Gazetteer {
       south &&= weigh(among[middle - step - 1]);
     }
     return this.town(best.index);
+  }
+
+  /** A mistyped name is looked up in hundreds of spellings, too many to decode a line for each step. */
+  private compareOpening(index: number, prefix: Buffer): number {
+    const start = this.starts[index] ?? 0;
+    let order = 0;
+    for (let at = 0; order === 0 && at < prefix.length; at += 1) {
+      order = (this.text[start + at] ?? 0) - (prefix[at] ?? 0);
+    }
+    return order;
   }
 
   private line(index: number): string {
