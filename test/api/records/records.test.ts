@@ -56,7 +56,7 @@ test('totals and statements count what was kept, in the year of the care at its 
     },
   ]);
   expect(family.page).toContain('for =Pip &lt;b&gt;');
-  expect(family.page).toContain('<td class="amount">$97.00</td>');
+  expect(family.page).toContain('<td class="amount" data-title="Paid">$97.00</td>');
   const nanny = await statementOf(caregiver, year + 1);
   expect(nanny.rows).toMatchObject([
     { Earned: '31.50', Details: expect.stringContaining('Refund') },

@@ -82,9 +82,9 @@ export function statementPage(statement: Statement, write: (cents: number) => st
   const { name, role, readerZone, year, currency, madeAt, lines, sums } = statement;
   const { title, person, amounts } = LAYOUTS[role];
   const figures = (parts: SettledInCents[]): string[] =>
-    amounts.map(([field]) => {
+    amounts.map(([field, column]) => {
       const cents = parts.reduce((sum, part) => sum + part[field], 0);
-      return `<td class="amount">${write(cents)}</td>`;
+      return `<td class="amount" data-title="${column}">${write(cents)}</td>`;
     });
   const table = (heading: string, titles: string[], rows: string[]): string =>
     html`<h2>${heading}</h2>

@@ -39,6 +39,16 @@ const STYLE = `
   tr { break-inside: avoid; }
   .amount { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
   .total { font-weight: 700; }
+  @media screen and (max-width: 860px) {
+    thead { display: none; }
+    table, tbody, tr, th, td { display: block; }
+    tr { padding: 12px 0; border-bottom: 1px solid var(--outline); }
+    th, td { padding: 2px 0; border: 0; overflow-wrap: anywhere; }
+    td:first-child, td:last-child { font-weight: 700; }
+    td small { margin: 0 0 4px; font-weight: 400; }
+    .amount { display: flex; justify-content: space-between; gap: 12px; }
+    .amount::before { content: attr(data-title); }
+  }
   @media print { body, main { padding: 0; border: 0; background: none; } table { font-size: 8pt; } section { overflow: visible; } .screen-only { display: none; } }`;
 
 const STYLE_ELEMENT = `<style>${STYLE}</style>`;
