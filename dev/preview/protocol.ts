@@ -13,6 +13,7 @@ export type DeviceSettings = Partial<
     | 'online'
     | 'foreground'
     | 'textScale'
+    | 'firstWeekday'
     | 'position'
     | 'locationAccess'
     | 'keychain'

@@ -98,6 +98,16 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
     fetches: true,
     act: (window) => window.text('Robin Hale').first().click(),
   });
+  await desk('free-email', {
+    as: operator,
+    path: '/email-claims',
+    act: (window) =>
+      window
+        .text('Robin Hale')
+        .first()
+        .click()
+        .then(() => window.tap('Free the email')),
+  });
   await app('role', { as: await newMember(stack), act: (phone) => phone.tap(/^Client/) });
   await app('role-menu', { as: await newMember(stack), act: (phone) => phone.tap('Your account') });
   await app('role-delete', {

@@ -1,4 +1,11 @@
-import { calendarFeedRoutes, DAY_MS, HOUR_MS, shifted, type SessionDetail } from '@tendnest/shared';
+import {
+  calendarFeedRoutes,
+  DAY_MS,
+  HOUR_MS,
+  shifted,
+  statementRoutes,
+  type SessionDetail,
+} from '@tendnest/shared';
 import type { Phone } from '../../browser';
 import * as cast from '../../cast';
 import type { AppScene, Catalogue } from '../scene';
@@ -61,6 +68,10 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   await app('receipt', { ...detail, as: client, screen: 'Receipt' });
   await app('earnings', { as: caregiver, screen: 'Earnings' });
   await app('statements', { as: caregiver, screen: 'Statements', fetches: true });
+  const { pageUrl } = await caregiver.call(statementRoutes.link, { body: { year: 2027 } });
+  await app('statement-page', {
+    act: (phone) => phone.settle().then(() => phone.page.goto(pageUrl)),
+  });
   await app('calendar-off', { as: client, screen: 'CalendarFeed' });
   await client.call(calendarFeedRoutes.turnOn);
   await app('calendar-on', { as: client, screen: 'CalendarFeed', fetches: true });

@@ -1,14 +1,18 @@
+import { sessionRoutes } from '@tendnest/shared';
 import {
   applyTo,
   bookSession,
+  checkIn,
   completeSession,
   newAd,
   newCaregiver,
   newClient,
   newOperator,
   postJob,
+  proposeChange,
   setUsualWeek,
 } from '../../cast';
+import { nth } from '../../dice';
 import type { Catalogue } from '../scene';
 
 const catalogue: Catalogue = async ({ stack, app }) => {
@@ -33,5 +37,14 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await app('filled', home);
   await completeSession(stack, caregiver, session);
   await app('review-prompt', home);
+
+  const family = await newClient(stack);
+  const live = await bookSession(family, caregiver, { start: '2027-03-04T08:00', recurrence });
+  const { items } = await family.call(sessionRoutes.list, { query: { bookingId: live.bookingId } });
+  stack.sandbox.turnCardsInto(family.id, 'insufficientFunds');
+  await stack.travelTo(live.start);
+  await checkIn(caregiver, live);
+  await proposeChange(caregiver, nth(items, 4), { scope: 'rest', rate: '24.00' });
+  await app('needs-attention', { ...home, as: family });
 };
 export default catalogue;

@@ -22,6 +22,10 @@ const catalogue: Catalogue = async ({ stack, desk }) => {
     await desk(name.toLowerCase(), part(caregiver, name));
   }
   await desk('family', part(client, 'Profile'));
+  await desk('confirm-email', {
+    ...part(client, 'Account'),
+    act: (window) => window.tap('Confirm email'),
+  });
   await desk('write', {
     ...part(client, 'Messages'),
     act: (window) => window.tap('Write to them'),

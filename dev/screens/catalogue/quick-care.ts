@@ -2,6 +2,8 @@ import { MINUTE_MS } from '@tendnest/shared';
 import {
   acceptQuickCare,
   addCard,
+  bookSession,
+  metresNorthOf,
   newCaregiver,
   newClient,
   requestQuickCare,
@@ -73,5 +75,22 @@ const catalogue: Catalogue = async ({ stack, app }) => {
 
   await addCard(client, 'declines');
   await app('declined', waiting((await requestQuickCare(client)).id));
+
+  const relative = await newClient(stack, {
+    profile: {
+      address: {
+        ...client.address,
+        ...metresNorthOf(client.address, 200_000),
+        street: '3 Orchard Row',
+        town: 'Greenville',
+      },
+    },
+  });
+  await bookSession(relative, tom, { start: '2027-03-05T18:00', address: client.address });
+  await app('far-address', {
+    ...form,
+    as: relative,
+    act: (phone) => phone.control(/^Use 14 Alder Lane/).scrollIntoViewIfNeeded(),
+  });
 };
 export default catalogue;

@@ -79,6 +79,7 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
 
   await stack.travelTo('2027-03-04T14:00:00Z');
   await app('upcoming', { as: caregiver, screen: 'Schedule' });
+  await app('from-monday', { as: client, screen: 'Schedule', device: { firstWeekday: 2 } });
   await app('day', { as: client, screen: 'Schedule', act: (phone) => phone.tap(/^Tue, Mar 2,/) });
 
   const dropped = await bookSession(client, caregiver, { start: '2027-03-06T18:00' });
