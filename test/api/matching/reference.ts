@@ -158,7 +158,7 @@ function reasons(one, family, filters) {
   const rates = ratesFor(one, needed.length > 0 ? needed : one.careTypes);
   return [
     one.tags.length > 0 &&
-      `Verified with ${one.tags.slice(0, 2).join(' and ').replaceAll('_', ' ')}`,
+      `Verified with ${one.tags.slice(0, 2).join(' and ').replace('school_age', 'schoolchildren').replaceAll('_', ' ')}`,
     ...one.certificates.map((type) => CERTIFIED[type]),
     spoken.length > 0 && `Speaks ${spoken.slice(0, 2).join(' and ')}`,
     rates.every((rate) => rate <= family.budget) && 'Within budget',

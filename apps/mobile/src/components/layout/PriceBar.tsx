@@ -17,7 +17,7 @@ interface Props {
 export function PriceBar({ price, caption, children }: Props): ReactElement {
   const isCramped = useIsCramped();
   return (
-    <Row wrap style={styles.bar}>
+    <Row wrap style={{ columnGap: 16 }}>
       <Column gap={0} accessible style={styles.price}>
         <Text variant="heading" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
           {price}
@@ -41,7 +41,6 @@ export function PriceBar({ price, caption, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { columnGap: 20 },
   price: { maxWidth: '100%' },
   actions: { flexGrow: 1, maxWidth: '100%' },
 });

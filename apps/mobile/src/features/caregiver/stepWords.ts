@@ -1,4 +1,4 @@
-import { PROFILE_PHOTO_LIMIT, VIDEO_LIMIT_SECONDS, type ProfileStep } from '@tendnest/shared';
+import { PROFILE_PHOTO_LIMIT, type ProfileStep } from '@tendnest/shared';
 import type { Glyph } from '@/components';
 
 interface StepWords {
@@ -32,13 +32,13 @@ export const stepWords: Record<ProfileStep, StepWords> = {
     icon: 'images-outline',
     title: 'Photos',
     todo: 'Add a photo',
-    intro: `You need one to be found, and can add ${PROFILE_PHOTO_LIMIT}. The first is your cover, so show your face in it.`,
+    intro: `You need one to be found, and can add up to ${PROFILE_PHOTO_LIMIT}. The first is your cover, so show your face in it.`,
   },
   video: {
     icon: 'videocam-outline',
     title: 'Video introduction',
     todo: 'Add a video introduction',
-    intro: `Let families meet you before they write, in ${VIDEO_LIMIT_SECONDS} seconds or less.`,
+    intro: 'Let families meet you before they write. Half a minute is plenty.',
   },
   experience: {
     icon: 'briefcase-outline',

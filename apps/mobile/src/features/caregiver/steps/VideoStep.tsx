@@ -63,8 +63,8 @@ export function VideoStep(step: StepProps): ReactElement {
         A recording made here stops after {RECORDING.durationLimit} seconds.
       </Fact>
       <Fact icon="lock-closed-outline">
-        Up to {VIDEO_LIMIT_SECONDS} seconds and {SIZE_LIMIT_MB.video} MB. We remove the location
-        that a camera stores in a video.
+        One that you choose can be up to {VIDEO_LIMIT_SECONDS} seconds and {SIZE_LIMIT_MB.video} MB.
+        We remove the location that a camera stores in a video.
       </Fact>
     </CollectionStep>
   );

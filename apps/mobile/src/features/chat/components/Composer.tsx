@@ -100,6 +100,7 @@ const useStyles = themed((colours) => ({
   photo: { width: 56, height: 56, borderRadius: 12 },
   input: {
     flex: 1,
+    minWidth: 0,
     minHeight: TOUCH_TARGET,
     maxHeight: 132,
     marginLeft: 4,

@@ -22,7 +22,9 @@ export function NextPayout({ summary }: { summary: EarningsSummary }): ReactElem
   const cents =
     signedMoneyField.parse(summary.available) +
     signedMoneyField.parse(summary.nextPayout?.amount ?? '0');
-  if (cents <= 0) return <ValueRow label="Next payout" value="None due" />;
+  if (cents <= 0) {
+    return <ValueRow label="Next payout" value={summary.payoutDelayed ? 'Delayed' : 'None due'} />;
+  }
   return (
     <ValueRow
       label={`Next payout · ${whenText(summary, now)}`}

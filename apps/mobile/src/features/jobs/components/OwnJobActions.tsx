@@ -10,6 +10,7 @@ export function OwnJobActions({ job: { id, status, hire } }: { job: OwnJobDetail
       <Row wrap>
         <Button
           variant="secondary"
+          grow
           icon="create-outline"
           label="Edit"
           spokenLabel="Edit job"

@@ -11,6 +11,7 @@ import { SafetyMenu } from '@/features/moderation';
 import { openTab, useStack } from '@/navigation';
 import { haptics, useMoney } from '@/services';
 import { useAcceptRequest } from '@/services/api/endpoints/bookingRequests';
+import { useIsCramped } from '@/theme';
 import { AnswerSheet } from './AnswerSheet';
 import { BookedActions } from './BookedActions';
 
@@ -69,20 +70,17 @@ function Answers({
     );
   }
   return (
-    <>
-      <TakeHomeBar quote={request.quote}>
-        <Button {...decline} />
-        <Button
-          grow
-          label="Accept"
-          busy={acceptance.isPending}
-          onPress={() =>
-            acceptance.mutateAsync({ params: { id } }).then(haptics.success, toast.error)
-          }
-        />
-      </TakeHomeBar>
-      <Button variant="quiet" compact label="Name another rate" onPress={() => onAnswer('rate')} />
-    </>
+    <TakeHomeBar quote={request.quote}>
+      <Button {...decline} />
+      <Button
+        grow
+        label="Accept"
+        busy={acceptance.isPending}
+        onPress={() =>
+          acceptance.mutateAsync({ params: { id } }).then(haptics.success, toast.error)
+        }
+      />
+    </TakeHomeBar>
   );
 }
 
@@ -90,7 +88,11 @@ function Answers({
 export function ReceivedRequest({ request }: Props): ReactElement {
   const { navigate } = useStack();
   const [answer, setAnswer] = useState<Answer>();
-  const { id, client } = request;
+  const isCramped = useIsCramped();
+  const { id, client, state, sessionId } = request;
+  const counter = state === 'waiting' && !sessionId && (
+    <Button variant="quiet" compact label="Name another rate" onPress={() => setAnswer('rate')} />
+  );
   return (
     <Screen
       title="Request"
@@ -105,9 +107,15 @@ export function ReceivedRequest({ request }: Props): ReactElement {
           <SafetyMenu person={client} subjects={[{ kind: 'job', subjectId: id }]} />
         </>
       }
-      footer={<Answers request={request} onAnswer={setAnswer} />}
+      footer={
+        <>
+          <Answers request={request} onAnswer={setAnswer} />
+          {!isCramped && counter}
+        </>
+      }
     >
       <News request={request} />
+      {isCramped && counter}
       <OfferDetails offer={request} />
       {answer && (
         <AnswerSheet request={request} answer={answer} onClose={() => setAnswer(undefined)} />

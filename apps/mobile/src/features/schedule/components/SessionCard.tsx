@@ -39,7 +39,7 @@ export function SessionOutline({ session }: { session: ListedSession }): ReactEl
         <Column gap={0}>
           <Text variant="strong">{nearDayText(start, timeZone, now)}</Text>
           <Text>{timeRangeText(start, end, timeZone)}</Text>
-          <Text variant="small" numberOfLines={2}>
+          <Text variant="small">
             {person.displayName} · {session.title}
           </Text>
         </Column>

@@ -30,7 +30,7 @@ export function LocationAccessScreen(): ReactElement {
         />
       </RowGroup>
       <Section title="When it is read">
-        <Fact icon="home-outline">When you ask to place an address by your position.</Fact>
+        <Fact icon="home-outline">When you use your location to set an address.</Fact>
         {isCaregiver && (
           <Fact icon="log-in-outline">
             When you check in or out. Checking in needs precise location. The family sees only your

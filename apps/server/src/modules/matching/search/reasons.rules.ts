@@ -40,6 +40,9 @@ const CERTIFIED: Partial<Record<Proof, string>> = {
   nursing: 'Trained in care',
 };
 
+const peopleOf = (tag: Proof): string =>
+  tag === 'school_age' ? 'schoolchildren' : proofNames[tag].toLowerCase();
+
 /** The dearest of what the family needs, so that cheap pet sitting makes no nanny look affordable. */
 function highestRate({ rates }: CardFacts, needed: CareType[]): number {
   const asked = needed.flatMap((type) => rates[type] ?? []);
@@ -54,8 +57,7 @@ export function matchOf(caregiver: CardFacts, family: Seeker, filters: SearchFil
     .slice(0, 2);
   const rate = highestRate(caregiver, filters.careType ? [filters.careType] : family.careTypes);
   const reasons = [
-    tags.length > 0 &&
-      `Verified with ${tags.map((tag) => proofNames[tag].toLowerCase()).join(' and ')}`,
+    tags.length > 0 && `Verified with ${tags.map(peopleOf).join(' and ')}`,
     ...suited.map((proof) => CERTIFIED[proof]),
     spoken.length > 0 && `Speaks ${spoken.map((code) => languageNames[code]).join(' and ')}`,
     rate <= (family.budgetPerHour ?? 0) && 'Within budget',
