@@ -76,6 +76,8 @@ export class Shoot {
         light: arrive,
         dark: async (window) => {
           await window.page.emulateMedia({ colorScheme: 'dark' });
+          // The page hears of it only with its next frame, which is late on a busy machine.
+          await window.page.evaluate('new Promise(requestAnimationFrame)');
           await window.settle();
         },
       }
