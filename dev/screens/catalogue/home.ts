@@ -39,7 +39,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await app('review-prompt', home);
 
   const family = await newClient(stack);
-  const live = await bookSession(family, caregiver, { start: '2027-03-04T08:00', recurrence });
+  const live = await bookSession(family, caregiver, { start: '2027-03-03T08:00', recurrence });
   const { items } = await family.call(sessionRoutes.list, { query: { bookingId: live.bookingId } });
   stack.sandbox.turnCardsInto(family.id, 'insufficientFunds');
   await stack.travelTo(live.start);

@@ -85,10 +85,14 @@ function costOf(typedRate: unknown, minutes: number): string {
 function HoldBar({ form, needsCard }: { form: RequestForm; needsCard: boolean }): ReactElement {
   const { money } = useMoney();
   const [typedRate, minutes] = useWatch({ control: form.control, name: ['rate', 'durationMin'] });
+  const cost = costOf(typedRate, minutes);
   return (
     <>
       <FormProblem form={form} />
-      <PriceBar price={money(costOf(typedRate, minutes))} caption={`for ${durationText(minutes)}`}>
+      <PriceBar
+        price={Number(cost) > 0 ? money(cost) : '–'}
+        caption={`for ${durationText(minutes)}`}
+      >
         {needsCard ? (
           <FirstCardButton />
         ) : (
