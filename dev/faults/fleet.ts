@@ -2,8 +2,8 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
-import getPort from 'get-port';
 import type { MovableClock } from '../clock';
+import { freePort } from '../ports';
 
 /** A time to set the clock to, or a request to finish the work that is due. */
 type Instruction = number | 'drain' | 'drain but for mail';
@@ -98,7 +98,7 @@ export class Fleet {
   }
 
   private async launch(): Promise<void> {
-    const port = await getPort();
+    const port = await freePort();
     let time = this.clock.now().getTime();
     const child = fork(new URL('server-process.js', import.meta.url), [String(time)], {
       env: { ...this.settings, PORT: String(port), PATH: process.env.PATH },

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type Socket } from 'node:net';
-import getPort from 'get-port';
+import { freePort } from '../ports';
 
 interface Cable {
   url: string;
@@ -14,7 +14,7 @@ interface Cable {
 /** A way to a database that can break while the database itself stays well. Cut it when done. */
 export async function cableTo(databaseUrl: string): Promise<Cable> {
   const { hostname, port } = new URL(databaseUrl);
-  const near = Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${await getPort()}` });
+  const near = Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${await freePort()}` });
   const ends: Socket[] = [];
   const silent = new WeakSet<Socket>();
   const relay = createServer({ noDelay: true, allowHalfOpen: true }, (client) => {

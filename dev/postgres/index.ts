@@ -4,8 +4,8 @@ import { chown, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import pg from 'pg';
+import { freePort } from '../ports';
 import { requireProgram } from '../programs';
 
 export * from './cable';
@@ -43,7 +43,7 @@ export async function startPostgres(parameters: Record<string, string> = {}): Pr
   const run = async (name: string, ...args: string[]): Promise<void> => {
     await execa(postgresProgram(name), ['-D', 'data', ...args], { cwd: folder, ...owner });
   };
-  const port = await getPort();
+  const port = await freePort();
   const options = Object.entries({
     port,
     listen_addresses: '127.0.0.1',

@@ -6,7 +6,7 @@ import { setTimeout } from 'node:timers/promises';
 import { S3 } from '@aws-sdk/client-s3';
 import { MINUTE_MS } from '@tendnest/shared';
 import { execa } from 'execa';
-import getPort from 'get-port';
+import { freePort } from '../ports';
 import { requireProgram } from '../programs';
 
 const BUCKET = 'tendnest';
@@ -34,8 +34,8 @@ async function serverFlags(folder: string, s3Port: number): Promise<string[]> {
     's3.port.iceberg': 0,
   };
   for (const part of ['master', 'volume', 'filer', 's3']) {
-    flags[`${part}.port`] = part === 's3' ? s3Port : await getPort();
-    flags[`${part}.port.grpc`] = await getPort();
+    flags[`${part}.port`] = part === 's3' ? s3Port : await freePort();
+    flags[`${part}.port.grpc`] = await freePort();
   }
   return Object.entries(flags).map(([name, value]) => `-${name}=${value}`);
 }
@@ -57,7 +57,7 @@ export async function startObjectStore(): Promise<ObjectStore> {
   const weed = requireProgram('weed');
   const folder = await mkdtemp(join(tmpdir(), 'tendnest-s3-'));
   const log = join(folder, 'log');
-  const port = await getPort();
+  const port = await freePort();
   const flags = await serverFlags(folder, port);
   const [accessKey, secretKey] = [randomUUID(), randomUUID()];
   const identity = { name: BUCKET, credentials: [{ accessKey, secretKey }], actions: ['Admin'] };

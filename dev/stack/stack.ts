@@ -9,10 +9,10 @@ import {
   Settings,
 } from '@tendnest/server/platform';
 import { shifted } from '@tendnest/shared';
-import getPort from 'get-port';
 import { MovableClock } from '../clock';
 import { Visitor } from '../http';
 import { startInbox, type Inbox } from '../inbox';
+import { freePort } from '../ports';
 import { startSandbox, type Sandbox } from '../sandbox';
 import { blankDatabase } from './blank-database';
 
@@ -47,7 +47,7 @@ export class Stack {
     const { clock = new MovableClock(TEST_EPOCH), keepIn, ports = {}, log, modules } = options;
     const dataDir = keepIn ?? (await mkdtemp(join(tmpdir(), 'tendnest-')));
     const blank = keepIn || options.settings?.DATABASE_URL ? undefined : await blankDatabase();
-    const port = ports.server ?? (await getPort());
+    const port = ports.server ?? (await freePort());
     const { host = '127.0.0.1' } = options;
     const serverUrl = `http://${host}:${port}`;
     const sandbox = await startSandbox({ clock, dataDir, serverUrl, host, port: ports.sandbox });

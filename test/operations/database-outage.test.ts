@@ -1,14 +1,14 @@
 import { newMember } from '@tendnest/dev/cast';
+import { freePort } from '@tendnest/dev/ports';
 import { cableTo } from '@tendnest/dev/postgres';
 import { meRoutes } from '@tendnest/shared';
-import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchDatabase, scratchFolder, serve } from '../support/command';
 
 test('without its database the server answers 503, gives metrics and signs nobody out', async () => {
   const cable = await cableTo(await scratchDatabase());
   onTestFinished(cable.cut);
-  const METRICS_PORT = String(await getPort());
+  const METRICS_PORT = String(await freePort());
   const metrics = async () => (await fetch(`http://127.0.0.1:${METRICS_PORT}/metrics`)).text();
   const server = await serve({
     DATABASE_URL: cable.url,

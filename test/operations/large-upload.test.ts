@@ -1,12 +1,12 @@
 import { newMember, samplePhoto, sampleVideo, upload } from '@tendnest/dev/cast';
+import { freePort } from '@tendnest/dev/ports';
 import { MEGABYTE } from '@tendnest/shared';
-import getPort from 'get-port';
 import pWaitFor from 'p-wait-for';
 import { expect, test } from 'vitest';
 import { scratchDatabase, scratchFolder, serve } from '../support/command';
 
 test('a 100 MB video and a dozen camera photos add under 100 MB to the server', async () => {
-  const METRICS_PORT = String(await getPort());
+  const METRICS_PORT = String(await freePort());
   const server = await serve({
     DATABASE_URL: await scratchDatabase(),
     DATA_DIR: await scratchFolder(),

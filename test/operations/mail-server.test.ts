@@ -3,9 +3,9 @@ import { createServer } from 'node:http';
 import { confirmationLinkSentTo, newMember, newOperator } from '@tendnest/dev/cast';
 import { MovableClock } from '@tendnest/dev/clock';
 import { startInbox } from '@tendnest/dev/inbox';
+import { freePort } from '@tendnest/dev/ports';
 import { Stack } from '@tendnest/dev/stack';
 import { serviceRoutes } from '@tendnest/shared';
-import getPort from 'get-port';
 import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { scratchDatabase, scratchFolder, serve } from '../support/command';
 import { nginxForFile } from '../support/nginx';
@@ -30,7 +30,7 @@ const doorman = createServer(({ headers }, response) => {
 await once(doorman.listen(0, '127.0.0.1'), 'listening');
 afterAll(() => doorman.close());
 
-const ports = { starttls: await getPort(), tls: await getPort(), clear: await getPort() };
+const ports = { starttls: await freePort(), tls: await freePort(), clear: await freePort() };
 const certificate = await nginxForFile(`mail {
   auth_http 127.0.0.1:${doorman.address().port}; xclient off;
   ssl_certificate tls.pem; ssl_certificate_key tls.key;

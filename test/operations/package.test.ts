@@ -3,11 +3,11 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import * as cast from '@tendnest/dev/cast';
 import { MovableClock } from '@tendnest/dev/clock';
+import { freePort } from '@tendnest/dev/ports';
 import { REPOSITORY } from '@tendnest/dev/programs';
 import { startSandbox, TEST_CARDS } from '@tendnest/dev/sandbox';
 import { DAY_MS, shifted } from '@tendnest/shared';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { satisfies } from 'semver';
 import { expect, onTestFinished, test } from 'vitest';
 import { authenticatorCode, keyPrintedIn } from '../support/authenticator';
@@ -55,7 +55,7 @@ test.each([
   const fromDev = [cast.CAST_PASSWORD, TEST_CARDS.works.number, 'Dana Whitlock', 'MovableClock'];
   expect(fromDev.filter((text) => shipped.includes(text))).toEqual([]);
 
-  const PORT = String(await getPort());
+  const PORT = String(await freePort());
   const PUBLIC_URL = `http://127.0.0.1:${PORT}`;
   const clock = new MovableClock(new Date(), true);
   const sandbox = await startSandbox({ clock, dataDir: installed.cwd, serverUrl: PUBLIC_URL });

@@ -1,12 +1,12 @@
 import { MovableClock } from '@tendnest/dev/clock';
+import { freePort } from '@tendnest/dev/ports';
 import { startSandbox } from '@tendnest/dev/sandbox';
-import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchDatabase, scratchFolder, serve } from '../support/command';
 import { checkPayments } from '../support/payments-check';
 
 async function deployment() {
-  const PORT = String(await getPort());
+  const PORT = String(await freePort());
   const serverUrl = `http://127.0.0.1:${PORT}`;
   const sandbox = await startSandbox({
     clock: new MovableClock(new Date(), true),

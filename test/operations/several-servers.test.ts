@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import * as cast from '@tendnest/dev/cast';
 import { Visitor } from '@tendnest/dev/http';
+import { freePort } from '@tendnest/dev/ports';
 import { startObjectStore } from '@tendnest/dev/s3';
 import { authRoutes, newMessageEvent } from '@tendnest/shared';
-import getPort from 'get-port';
 import { io } from 'socket.io-client';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchDatabase, scratchFolder, serve, tendnest } from '../support/command';
@@ -71,7 +71,7 @@ test('servers share their limits, and fire each deadline once between them', asy
 });
 
 test('metrics stay off the public port, and a stopping server finishes its requests', async () => {
-  const METRICS_PORT = String(await getPort());
+  const METRICS_PORT = String(await freePort());
   const server = await serve({
     METRICS_PORT,
     DATA_DIR: await scratchFolder(),
@@ -101,7 +101,7 @@ test('metrics stay off the public port, and a stopping server finishes its reque
 test.each([
   [{ PORT: 'eighty' }, 'PORT: must be a port number'],
   [
-    { DATABASE_URL: `postgres://tendnest:hunter2@127.0.0.1:${await getPort()}/tendnest` },
+    { DATABASE_URL: `postgres://tendnest:hunter2@127.0.0.1:${await freePort()}/tendnest` },
     'DATABASE_URL: the database did not open',
   ],
   [

@@ -6,16 +6,16 @@ import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 import * as cast from '@tendnest/dev/cast';
+import { freePort } from '@tendnest/dev/ports';
 import { REPOSITORY } from '@tendnest/dev/programs';
 import { MEGABYTE, newMessageEvent, sendMessageRequest } from '@tendnest/shared';
-import getPort from 'get-port';
 import { io } from 'socket.io-client';
 import { expect, onTestFinished, test } from 'vitest';
 import { nginxForFile } from '../support/nginx';
 import { stackForFile } from '../support/stack';
 
 const stack = await stackForFile();
-const host = `127.0.0.1:${await getPort()}`;
+const host = `127.0.0.1:${await freePort()}`;
 
 /** The manual's own lines, with only addresses and paths changed. */
 async function documentedSetUp() {

@@ -1,10 +1,10 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { freePort } from '@tendnest/dev/ports';
 import { REPOSITORY } from '@tendnest/dev/programs';
 import { createDatabase } from '@tendnest/dev/postgres';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import pWaitFor from 'p-wait-for';
 import { onTestFinished } from 'vitest';
 
@@ -40,7 +40,7 @@ export function tendnest(args, settings, { command = BUILT_COMMAND, ...options }
 
 /** Runs `tendnest serve` until the test ends. */
 export async function serve(settings, options) {
-  const { PORT = String(await getPort()) } = settings;
+  const { PORT = String(await freePort()) } = settings;
   const url = `http://127.0.0.1:${PORT}`;
   const running = tendnest(['serve'], { ...settings, PORT }, options);
   const stop = () => {

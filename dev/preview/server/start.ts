@@ -1,6 +1,6 @@
-import getPort from 'get-port';
 import { preview } from 'vite';
 import { buildPreview } from '../../builds';
+import { freePort } from '../../ports';
 import { PREVIEW_PATH } from '../protocol';
 import { controls, type PanelOptions } from './controls';
 
@@ -12,7 +12,7 @@ export interface Preview {
 /** Serves the app in a phone-sized frame, and passes every other address on to the stack. */
 export async function startPreview(options: PanelOptions & { port?: number }): Promise<Preview> {
   const outDir = await buildPreview();
-  const port = options.port ?? (await getPort());
+  const port = options.port ?? (await freePort());
   const server = await preview({
     configFile: false,
     logLevel: 'silent',
