@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import * as cast from '@tendnest/dev/cast';
 import { DeadlinesService } from '@tendnest/server/platform';
 import { bookingRoutes, caregiverRoutes, jobRoutes, quickCareRoutes } from '@tendnest/shared';
@@ -58,6 +59,23 @@ test('a session is cancelled just as it becomes missed', async () => {
     fireTimersAt(minutesAfter(start, 30)),
     ...bookings.map(({ client, session }) => cast.cancelSession(client, session))
   );
+});
+
+test.each(['client', 'caregiver'])('a %s leaves just as their reminder is due', async (side) => {
+  const bookings = await several(() => booked(stack, { hours: 30 }));
+  const reminderAt = minutesAfter(bookings[0].session.start, -25 * 60);
+  await stack.travelTo(minutesAfter(reminderAt, -1));
+  for (const pair of bookings) await cast.readSession(pair[side], pair.session);
+  // Each deletion stops here, with its member locked and its sessions not yet cancelled.
+  const { finished } = await stack.database.transaction(async (tx) => {
+    await tx.manager.query('LOCK TABLE logins IN SHARE MODE');
+    const leavings = bookings.map((pair) => cast.deleteAccount(pair[side]));
+    await sleep(500);
+    const reminding = fireTimersAt(reminderAt);
+    await sleep(500);
+    return { finished: Promise.all([reminding, ...leavings]) };
+  });
+  await finished;
 });
 
 test('a caregiver changes her name and her cover photo at once', async () => {

@@ -14,5 +14,5 @@ export {
   type Challenge,
   type SpendCode,
 } from './sign-in/one-time-codes.service';
-export { lockUser, User } from './members/user.entity';
+export { holdOffDeletion, lockUser, User } from './members/user.entity';
 export { readersByZone, readerZone, readerZoneOf } from './members/reader-zone.sql';

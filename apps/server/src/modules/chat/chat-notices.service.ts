@@ -2,7 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { MINUTE_MS, shifted } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { IsNull } from 'typeorm';
-import { accountErased, BlocksService, MembersService } from '#modules/accounts';
+import { accountErased, BlocksService, holdOffDeletion, MembersService } from '#modules/accounts';
 import { InboxService, NotificationsService, type Notice } from '#modules/notifications';
 import { DeadlinesService, EventsService, newId, type Tx } from '#platform';
 import { Message } from './message.entity';
@@ -30,6 +30,7 @@ export class ChatNoticesService implements OnModuleInit {
       name: 'unread chat',
       entity: UnreadChat,
       column: 'dueAt',
+      lockFirst: (tx, { recipientId, senderId }) => holdOffDeletion(tx, recipientId, senderId),
       handle: (tx, unread) => this.tellUnread(tx, unread),
     });
     this.events.on(accountErased, (tx, { userId }) =>

@@ -2,7 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { DAY_MS, HOUR_MS, shifted } from '@tendnest/shared';
 import { IsNull, LessThanOrEqual, MoreThan, Not, Repository } from 'typeorm';
-import { readerZoneOf } from '#modules/accounts';
+import { holdOffDeletion, readerZoneOf } from '#modules/accounts';
 import { Job } from '#modules/jobs';
 import { NearbyCaregiversService } from '#modules/matching';
 import { NotificationsService } from '#modules/notifications';
@@ -39,6 +39,7 @@ export class CalloutsService implements OnModuleInit {
       name: 'quick-care callout',
       entity: Callout,
       column: 'dueAt',
+      lockFirst: (tx, { caregiverId }) => holdOffDeletion(tx, caregiverId),
       handle: (tx, callout) => this.callOut(tx, callout),
     });
     this.background.repeat('forget callouts', HOUR_MS, () =>

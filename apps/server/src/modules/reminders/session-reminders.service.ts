@@ -8,6 +8,7 @@ import {
   sessionsDisplaced,
 } from '#modules/bookings';
 import { NotificationsService } from '#modules/notifications';
+import { lockPayer } from '#modules/payments';
 import { DeadlinesService, EventsService, type Tx } from '#platform';
 import { reminderAfter } from './reminder.rules';
 import { SessionReminder } from './session-reminder.entity';
@@ -36,6 +37,11 @@ export class SessionRemindersService implements OnModuleInit {
       name: 'session reminder',
       entity: SessionReminder,
       column: 'dueAt',
+      // Any change to a session rewrites its reminder, through a trigger.
+      lockFirst: async (tx, { id }) => {
+        const session = await tx.manager.findOneBy(CareSession, { id });
+        if (session) await lockPayer(tx, session.clientId);
+      },
       handle: (tx, reminder) => this.attendTo(tx, reminder),
     });
     this.events.on(sessionsDisplaced, (tx, displaced) => this.takeBack(tx, displaced));

@@ -1,4 +1,5 @@
 import type { DistanceUnit, MemberRole } from '@tendnest/shared';
+import sql from 'sql-template-tag';
 import { Column, Entity, IsNull, PrimaryColumn } from 'typeorm';
 import { Refusal, type Tx } from '#platform';
 
@@ -36,4 +37,9 @@ export async function lockUser(tx: Tx, id: string): Promise<User> {
   });
   if (!user) throw Refusal.notFound('person');
   return user;
+}
+
+/** A notice refers to members, and so waits for their deletion. Take this before a row that it erases. */
+export function holdOffDeletion(tx: Tx, ...ids: string[]): Promise<unknown> {
+  return tx.rows(sql`SELECT FROM users WHERE id = ANY(${ids}) ORDER BY id FOR KEY SHARE`);
 }

@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { claimKindNames, dateText, EXPIRY_WARNING_DAYS } from '@tendnest/shared';
+import { holdOffDeletion } from '#modules/accounts';
 import { NotificationsService } from '#modules/notifications';
 import { DeadlinesService, type Tx } from '#platform';
 import { startOfDayIn } from './start-of-day';
@@ -29,6 +30,7 @@ export class CertificationExpiryService implements OnModuleInit {
       name: 'warn of certification expiry',
       entity: Claim,
       column: 'warnAt',
+      lockFirst: (tx, { caregiverId }) => holdOffDeletion(tx, caregiverId),
       handle: (tx, claim) => this.warn(tx, claim),
     });
     this.deadlines.watch({

@@ -8,7 +8,7 @@ import {
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { In } from 'typeorm';
-import { notBlocked } from '#modules/accounts';
+import { holdOffDeletion, notBlocked } from '#modules/accounts';
 import {
   DeadlinesService,
   newId,
@@ -72,9 +72,7 @@ export class AlertsService implements OnModuleInit {
       name: 'alert',
       entity: PendingAlert,
       column: 'dueAt',
-      // A first mail adds a row that refers to the member, whom a deletion locks before their alerts.
-      lockFirst: (tx, { userId }) =>
-        tx.rows(sql`SELECT FROM users WHERE id = ${userId} FOR KEY SHARE`),
+      lockFirst: (tx, { userId }) => holdOffDeletion(tx, userId),
       handle: async (tx, alert) => {
         await tx.manager.delete(PendingAlert, alert.id);
         await this.deliver(tx, alert);

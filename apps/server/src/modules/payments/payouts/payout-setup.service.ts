@@ -3,7 +3,13 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { HOUR_MS, MINUTE_MS, paymentPageRoutes, shifted } from '@tendnest/shared';
 import { MoreThan, Repository } from 'typeorm';
-import { accountErased, accountPurged, memberSuspended, passwordReplaced } from '#modules/accounts';
+import {
+  accountErased,
+  accountPurged,
+  holdOffDeletion,
+  memberSuspended,
+  passwordReplaced,
+} from '#modules/accounts';
 import {
   Clock,
   DatabaseService,
@@ -75,6 +81,7 @@ export class PayoutSetupService implements OnModuleInit {
       name: 'ask for payout details',
       entity: PayoutAccount,
       column: 'askForDetailsAt',
+      lockFirst: (tx, { id }) => holdOffDeletion(tx, id),
       handle: (tx, { id }) => this.notices.detailsNeeded(tx, id),
     });
     this.events.on(accountPurged, (tx, { userId }) => this.erase(tx, userId));
