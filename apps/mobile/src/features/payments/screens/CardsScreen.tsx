@@ -26,10 +26,10 @@ function CardTile({ card }: { card: CardOnFile }): ReactElement {
   const params = { id: card.id };
 
   async function remove(): Promise<void> {
+    const successor = card.isDefault ? 'the newest of your other cards' : 'your default card';
     const agreed = await confirm({
       title: `Remove ${card.label}?`,
-      message:
-        'An amount already held on it is still charged to it. Later sessions move to your default card.',
+      message: `An amount already held on it is still charged to it. Later sessions move to ${successor}.`,
       confirmLabel: 'Remove card',
       destructive: true,
     });

@@ -45,7 +45,9 @@ function whatComesNext({ status, holdAt, refundedAmount }: SessionReceipt): stri
 function Summary({ receipt }: { receipt: SessionReceipt }): ReactElement {
   const { start, end, timeZone, capturedAmount, account, dependantNames } = receipt;
   const isCharged = Number(capturedAmount) > 0;
-  const next = useAccountNote(account) ?? whatComesNext(receipt);
+  const note = useAccountNote(account) ?? whatComesNext(receipt);
+  // While the bank has a new try, the note would tell of the one before.
+  const next = ['challenge', 'unknown'].includes(receipt.outcome.status) ? undefined : note;
   return (
     <Card>
       <Row gap={12} accessible>

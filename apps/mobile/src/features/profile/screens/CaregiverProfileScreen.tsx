@@ -48,9 +48,10 @@ function CaregiverProfile({ route, navigation }: PropsOf<'CaregiverProfile'>): R
   const reportPhoto = (subjectId: string): void =>
     navigation.navigate('Report', { kind: 'photo', subjectId });
 
+  const asked = caregiver && askedRate(caregiver);
   const footer = isOwn
-    ? caregiver && (
-        <PriceBar price={rate(askedRate(caregiver).amount)}>
+    ? asked && (
+        <PriceBar price={rate(asked.amount)} caption={asked.isLowest ? 'and up' : undefined}>
           <Button grow variant="secondary" label="Back to editing" onPress={navigation.goBack} />
         </PriceBar>
       )
