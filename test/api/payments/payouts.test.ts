@@ -1,4 +1,5 @@
 import * as cast from '@tendnest/dev/cast';
+import { DeadlinesService } from '@tendnest/server/platform';
 import {
   DAY_MS,
   earningsRoutes,
@@ -367,4 +368,24 @@ test('charging a debt again says whether it was paid', async () => {
     result: 'done',
     message: 'The debt is paid.',
   });
+});
+
+test('earnings that fall due while a payout is being sent go in the next, and alarm nobody', async () => {
+  const { session, finish, earnings, payouts, listed } = await payee();
+  const later = await finish();
+  const fallDue = ({ end }) => {
+    stack.clock.set(new Date(Date.parse(end) + 48 * HOUR_MS + MINUTE_MS));
+    stack.server.get(DeadlinesService).wake();
+  };
+  await new Promise((resolve) => {
+    sandbox.mishaps.chance = (operation) =>
+      operation === 'payout' ? (resolve(), 'stall') : undefined;
+    fallDue(session);
+  });
+  fallDue(later);
+  await expect.poll(earnings, { timeout: 10_000 }).toMatchObject({ sending: '108.00' });
+  sandbox.calm();
+  await stack.settle();
+  expect(payouts().map(([cents]) => cents)).toEqual([5400, 5400]);
+  expect(await listed()).toEqual([]);
 });

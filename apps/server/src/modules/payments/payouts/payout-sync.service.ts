@@ -75,19 +75,19 @@ export class PayoutSyncService implements OnModuleInit {
     await this.database.transaction(async (tx) => {
       const payout = await lockPayout(tx, asked);
       if (answer instanceof OutcomeUnknown) await this.recordSilence(tx, payout, answer.message);
-      else await this.record(tx, payout, answer);
+      else await this.record(tx, payout, answer, asked.amount);
       await changePayout(tx, payout, { checkAt: this.nextCheck(asked, payout, answer, tx.now) });
     });
     return answer instanceof OutcomeUnknown ? undefined : answer;
   }
 
-  private async record(tx: Tx, payout: Payout, found: Found): Promise<void> {
+  private async record(tx: Tx, payout: Payout, found: Found, askedAmount: number): Promise<void> {
     await this.concerns.clearIfStuck(tx, payout.id, payout.createdAt);
     if (!found) {
       if (payout.state !== 'waiting') return;
       return this.recorder.askOperator(tx, payout, 'The provider does not know this payout.');
     }
-    if (found.state !== 'refused') return this.recorder.follow(tx, payout, found);
+    if (found.state !== 'refused') return this.recorder.follow(tx, payout, found, askedAmount);
     if (payout.state !== 'unsent' || payout.amount === 0) return;
     await changePayout(tx, payout, { providerError: found.detail });
     await this.concerns.raise(
