@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { adRoutes } from '../ads';
-import { bookingRequestRoutes, regularRoutes } from '../booking-requests';
+import { bookingRequestRoutes } from '../booking-requests';
 import { defineRoute, routeUrl } from '../contract';
 import { jobRoutes } from '../jobs';
 import { notificationRoutes } from '../notifications';
@@ -8,7 +8,6 @@ import { reviewRoutes } from '../reviews';
 
 const homeSchema = z.object({
   requests: bookingRequestRoutes.open.response,
-  regulars: regularRoutes.list.response,
   currentJobs: jobRoutes.mine.response,
   lastJob: jobRoutes.mine.response,
   reviewPrompt: reviewRoutes.prompt.response,
@@ -28,7 +27,6 @@ export const homeRoute = defineRoute({
 /** The part that answers each of these requests. */
 export const HOME_PARTS = new Map<string, HomePart>([
   [routeUrl(bookingRequestRoutes.open), 'requests'],
-  [routeUrl(regularRoutes.list), 'regulars'],
   [routeUrl(jobRoutes.mine, { query: { show: 'current' } }), 'currentJobs'],
   [routeUrl(jobRoutes.mine, { query: { show: 'past', limit: 1 } }), 'lastJob'],
   [routeUrl(reviewRoutes.prompt), 'reviewPrompt'],

@@ -1,7 +1,7 @@
 import { Controller } from '@nestjs/common';
 import { homeRoute, pageQuery } from '@tendnest/shared';
 import { AdsService } from '#modules/ads';
-import { RegularViews, RequestViews } from '#modules/booking-requests';
+import { RequestViews } from '#modules/booking-requests';
 import { ClientJobViews } from '#modules/jobs';
 import { InboxService } from '#modules/notifications';
 import { OwnReviewViews } from '#modules/reviews';
@@ -15,7 +15,6 @@ export class HomeController {
     private readonly ads: AdsService,
     private readonly inbox: InboxService,
     private readonly jobs: ClientJobViews,
-    private readonly regulars: RegularViews,
     private readonly requests: RequestViews,
     private readonly reviews: OwnReviewViews
   ) {}
@@ -23,17 +22,15 @@ export class HomeController {
   @Handles(homeRoute)
   async read(@Input() { caller }: Call<typeof homeRoute>): Reply<typeof homeRoute> {
     // The slowest are sent first.
-    const [regulars, currentJobs, requests, lastJob, session, unreadNotifications, ads] =
-      await Promise.all([
-        this.regulars.list(caller.id),
-        this.jobs.list(caller.id, { ...FIRST_PAGE, show: 'current' }),
-        this.requests.open(caller),
-        this.jobs.list(caller.id, { show: 'past', limit: 1 }),
-        this.reviews.prompted(caller.id),
-        this.inbox.unread(caller.id),
-        this.ads.page('running', FIRST_PAGE),
-      ]);
+    const [currentJobs, requests, lastJob, session, unreadNotifications, ads] = await Promise.all([
+      this.jobs.list(caller.id, { ...FIRST_PAGE, show: 'current' }),
+      this.requests.open(caller),
+      this.jobs.list(caller.id, { show: 'past', limit: 1 }),
+      this.reviews.prompted(caller.id),
+      this.inbox.unread(caller.id),
+      this.ads.page('running', FIRST_PAGE),
+    ]);
     const reviewPrompt = { session };
-    return { requests, regulars, currentJobs, lastJob, reviewPrompt, unreadNotifications, ads };
+    return { requests, currentJobs, lastJob, reviewPrompt, unreadNotifications, ads };
   }
 }
