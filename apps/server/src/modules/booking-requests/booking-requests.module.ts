@@ -35,6 +35,6 @@ import { RequestViews } from './request.views';
     RequestNoticesService,
     RequestViews,
   ],
-  exports: [RequestViews, RegularViews],
+  exports: [RequestViews],
 })
 export class BookingRequestsModule {}
