@@ -50,6 +50,7 @@ export class MatchingController {
   overview(
     @Input() { caller, params, query }: Call<typeof overviewRoute>
   ): Reply<typeof overviewRoute> {
+    assertWithinCalendar(query.start, this.clock.now());
     return this.overviews.read(caller, params.id, query);
   }
 
