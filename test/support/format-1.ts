@@ -1,6 +1,7 @@
-import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
+import { appendFile, cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { commandTime, MovableClock } from '@tendnest/dev/clock';
 import { createDatabase } from '@tendnest/dev/postgres';
 import { REPOSITORY } from '@tendnest/dev/programs';
@@ -57,9 +58,26 @@ async function layOutAsReleased(folder, settings, clock) {
   await cp(join(backup, 'files'), join(folder, 'files'), { recursive: true });
 }
 
+async function addToBackup(backup, moreRows) {
+  const fileOf = (table) => join(backup, `${table}.jsonl.gz`);
+  const rowsOf = async (table) =>
+    String(gunzipSync(await readFile(fileOf(table))))
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line));
+  const manifest = JSON.parse(await readFile(join(backup, 'manifest.json'), 'utf8'));
+  for (const [table, rows] of Object.entries(await moreRows(rowsOf))) {
+    const lines = rows.map((row) => `${JSON.stringify(row)}\n`);
+    await appendFile(fileOf(table), gzipSync(lines.join('')));
+    manifest.rowsByTable[table] += rows.length;
+  }
+  await writeFile(join(backup, 'manifest.json'), JSON.stringify(manifest));
+}
+
 /**
  * Today's server on a backup that release 1.0.0 made, with the provider's books of that time.
- * With `inPlace`, the server starts on the same data without a restore.
+ * With `inPlace`, the server starts on the same data without a restore. `moreRows` is given a
+ * reader of the backup's tables, and resolves to rows to add to each, in the release's form.
  * Each person signs in as `<first name>@example.com` with the cast's password:
  *
  * - Dana has Maya every Monday, Wednesday and Friday, and Inés once, each with an open hold. She
@@ -68,9 +86,10 @@ async function layOutAsReleased(folder, settings, clock) {
  * - Theo owes Inés for a session, and she has reported his message. His email is unconfirmed.
  * - A deleted family reviewed Maya, whose reply names them. Olive is the operator.
  */
-export async function formatOneStackForFile({ inPlace = false } = {}) {
+export async function formatOneStackForFile({ inPlace = false, moreRows = undefined } = {}) {
   const folder = await mkdtemp(join(tmpdir(), 'tendnest-format-1-'));
   await execa`tar -xzf ${join(REPOSITORY, 'test/support/format-1.tar.gz')} -C ${folder}`;
+  if (moreRows) await addToBackup(join(folder, 'backup'), moreRows);
   const { TEST_POSTGRES_URL } = process.env;
   const database = TEST_POSTGRES_URL ? await createDatabase(TEST_POSTGRES_URL) : undefined;
   const settings = { DATA_DIR: folder, DATABASE_URL: database?.url ?? '' };

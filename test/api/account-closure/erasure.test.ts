@@ -4,13 +4,17 @@ import {
   caregiverRoutes,
   DAY_MS,
   disputeOperatorRoutes,
+  disputeRoutes,
   favouriteRoutes,
   HOUR_MS,
+  memberOperatorRoutes,
   meRoutes,
+  operatorRoutes,
   reportRoutes,
+  sessionRoutes,
 } from '@tendnest/shared';
-import { afterEach, expect, test } from 'vitest';
-import { hoursAhead } from '../../support/bookings';
+import { afterEach, describe, expect, test } from 'vitest';
+import { about, hoursAhead } from '../../support/bookings';
 import { stackForFile } from '../../support/stack';
 import { filesOn } from '../../support/stored-files';
 import { tablesHolding } from '../../support/traces';
@@ -295,4 +299,62 @@ test('what is saved during the deletion itself is erased within the hour', async
   );
   await stack.advance(HOUR_MS);
   expect(await tablesHolding(stack, [child.saved.id])).toEqual([]);
+});
+
+describe("an operator's reasons", () => {
+  const ERASED = "The reason was erased with a member's account.";
+  const holders = async (trace) =>
+    (await tablesHolding(stack, [trace])).map((found) => found.split(':')[0]).sort();
+  const EVERYWHERE = ['audit_entries', 'disputes', 'incidents', 'notifications', 'reports'];
+
+  /** A pair with one of each matter that an operator gives a reason for. */
+  async function openMatters() {
+    const [client, caregiver] = [await cast.newClient(stack), await cast.newFreeCaregiver(stack)];
+    const session = await cast.attendedSession(stack, client, caregiver);
+    const review = await cast.reviewSession(client, session);
+    await cast.replyToReview(caregiver, review, 'You were late yourselves.');
+    const filed = await cast.report(await cast.newClient(stack), 'reply', review.id);
+    const dispute = await cast.openDispute(client, session);
+    const dropped = await cast.bookSession(client, caregiver, { start: inHours(10) });
+    await cast.cancelSession(caregiver, dropped);
+    async function decideAll(reason) {
+      const decision = { outcome: 'caregiver', note: reason };
+      await operator.call(disputeOperatorRoutes.decide, about(dispute, decision));
+      await operator.call(sessionRoutes.refund, about(session, { amount: '10.00', reason }));
+      await operator.call(reportRoutes.remove, about(filed, { rule: 'private', reason }));
+      await operator.call(memberOperatorRoutes.excuse, about(dropped, { reason }));
+    }
+    return { client, caregiver, session, filed, decideAll };
+  }
+
+  test.each(['client', 'caregiver'])('go whole when the %s leaves', async (side) => {
+    const matters = await openMatters();
+    await matters.decideAll('Née Featherstonehaugh: she has lupus.\nAsk Featherstonehaugh senior.');
+    expect(await holders('Featherstonehaugh')).toEqual(EVERYWHERE);
+    await cast.deleteAccount(matters[side]);
+    expect(await holders('Featherstonehaugh')).toEqual([]);
+    const query = { subjectId: matters.session.id };
+    expect((await operator.call(operatorRoutes.auditLog, { query })).items).toMatchObject([
+      { action: 'session.refund', summary: `Refunded $10.00. ${ERASED}` },
+    ]);
+    expect(await operator.call(reportRoutes.read, about(matters.filed))).toMatchObject({
+      status: 'removed',
+      decision: `Shares private details. ${ERASED}`,
+    });
+  });
+
+  test('last 30 days if typed after a member left, and stay where nobody has', async () => {
+    const [left, stayed] = [await openMatters(), await openMatters()];
+    await cast.deleteAccount(left.client);
+    await left.decideAll('Mrs Cholmondeley was in hospital.');
+    await stayed.decideAll('Mrs Marjoribanks was in hospital.');
+    const readByCaregiver = async () =>
+      (await left.caregiver.call(disputeRoutes.read, about(left.session))).dispute.decisionNote;
+    await stack.advance(29 * DAY_MS);
+    expect(await readByCaregiver()).toBe('Mrs Cholmondeley was in hospital.');
+    await stack.advance(DAY_MS);
+    expect(await readByCaregiver()).toBe(ERASED);
+    expect(await holders('Cholmondeley')).toEqual([]);
+    expect(await holders('Marjoribanks')).toEqual(EVERYWHERE);
+  });
 });

@@ -168,15 +168,14 @@ describe('the audit log', () => {
     expect(await logOf(ad)).toMatchObject([{ members: [], matter: { type: 'ad', id: ad.id } }]);
   });
 
-  test("loses a member's name with their account, also from what an operator typed", async () => {
+  test("loses a member's name with their account, and all that an operator typed", async () => {
     const { client, caregiver, session } = await afterCare();
     const reason = 'Dana Whitlock rang from 207 555 0142: Juniper was ill, says Dana. Maya agrees.';
     await operator.call(sessionRoutes.refund, about(session, { amount: '10.00', reason }));
     await deleteAccount(client);
     expect(await logOf(client)).toMatchObject([
       {
-        summary:
-          'Refunded $10.00: [erased] rang from [erased]: [erased] was ill, says [erased]. Maya agrees.',
+        summary: "Refunded $10.00. The reason was erased with a member's account.",
         members: [{ displayName: 'Former member' }, named(caregiver)],
       },
     ]);

@@ -15,6 +15,7 @@ import {
   operatorRoutes,
   overviewRoutes,
   paymentRoutes,
+  reportRoutes,
   reviewRoutes,
   searchRoutes,
   shifted,
@@ -23,8 +24,10 @@ import {
 import { expect, test } from 'vitest';
 import { bookingOf, noticesOf, sessionsOf } from '../../support/bookings';
 import { formatOneStackForFile } from '../../support/format-1';
+import { typedReasons } from '../../support/format-1-reasons';
+import { tablesHolding } from '../../support/traces';
 
-const stack = await formatOneStackForFile();
+const stack = await formatOneStackForFile({ moreRows: typedReasons });
 const signIn = (name) => signInMember(stack, `${name}@example.com`);
 
 test('search shows the cards that release 1.0.0 stored', async () => {
@@ -131,6 +134,27 @@ test('a review with a reply, by a family that left under 1.0.0, is hidden and no
     [left.id]
   );
   expect(stored).toEqual([{ text: expect.stringMatching(/./), reply: expect.stringMatching(/./) }]);
+});
+
+test('reasons typed about a family that left under 1.0.0 are erased, and the others stay', async () => {
+  const olive = await signInOperator(stack, 'olive@example.com');
+  const erased = "The reason was erased with a member's account.";
+  expect(await tablesHolding(stack, ['Quennell'])).toEqual([]);
+  const log = await olive.call(operatorRoutes.auditLog);
+  expect(log.items.map(({ summary }) => summary)).toEqual(
+    expect.arrayContaining([`Refunded $5.00. ${erased}`, 'Refunded $10.00: Goodwill'])
+  );
+  const closed = await olive.call(reportRoutes.queue, { query: { view: 'closed' } });
+  const reports = closed.items.map((params) => olive.call(reportRoutes.read, { params }));
+  expect((await Promise.all(reports)).map(({ decision }) => decision).sort()).toEqual([
+    'Shares private details. Mrs Stayer rang: it gives her away.',
+    `Shares private details. ${erased}`,
+  ]);
+  expect((await tablesHolding(stack, ['Stayer'])).sort()).toEqual(
+    ['audit_entries', 'disputes', 'incidents', 'notifications', 'reports'].map(
+      (table) => `${table}: Stayer`
+    )
+  );
 });
 
 test('an operator made by release 1.0.0 signs in with the password alone', async () => {

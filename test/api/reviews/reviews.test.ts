@@ -340,6 +340,9 @@ describe('the attendance record', () => {
 
     await deleteAccount(caregiver);
     const { items } = await operator.call(memberOperatorRoutes.incidents, about(caregiver));
-    expect(items.map((incident) => incident.excuse)).toEqual(['[erased]', null]);
+    expect(items.map((incident) => incident.excuse)).toEqual([
+      "The reason was erased with a member's account.",
+      null,
+    ]);
   });
 });

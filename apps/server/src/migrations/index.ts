@@ -63,6 +63,7 @@ import { quickReads } from './62-quick-reads';
 import { namelessNews } from './63-nameless-news';
 import { positionIndex } from './64-position-index';
 import { coveringIndexes } from './65-covering-indexes';
+import { erasedReasons } from './66-erased-reasons';
 
 export const migrations = [
   platform,
@@ -130,4 +131,5 @@ export const migrations = [
   namelessNews,
   positionIndex,
   coveringIndexes,
+  erasedReasons,
 ];

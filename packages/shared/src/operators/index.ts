@@ -51,6 +51,9 @@ export function inGroupsOfFour(secret: string): string {
   return secret.replace(/.{4}\B/g, '$& ');
 }
 
+/** How long a reason that was typed after a member left is kept, so that the other side can read it. */
+export const LATE_REASON_DAYS = 30;
+
 const auditMatterSchema = z.object({
   type: z.enum(['session', 'dispute', 'report', 'payout', 'ad', 'support']),
   id: idField,

@@ -10,7 +10,7 @@ import { OperatorsModule } from '#modules/operators';
 import { ReviewsModule } from '#modules/reviews';
 import { ConversationsController } from './conversations/conversations.controller';
 import { ConversationsService } from './conversations/conversations.service';
-import { AuditErasureService } from './members/audit-erasure.service';
+import { ReasonErasureService } from './members/reason-erasure.service';
 import { StandingReason } from './members/standing-reason.entity';
 import { Report } from './reports/report.entity';
 import { ReportedContentService } from './reports/reported-content.service';
@@ -55,7 +55,7 @@ import { SupportViews } from './support/support.views';
     SupportController,
   ],
   providers: [
-    AuditErasureService,
+    ReasonErasureService,
     ConversationsService,
     ReportedContentService,
     ReportDecisionsService,

@@ -12,4 +12,6 @@ export class AuditLogEntry {
   /** Names are looked up on reading, so that they go with the account. */
   @Column('uuid', { array: true }) memberIds!: string[];
   @Column('jsonb', { nullable: true }) matter!: AuditMatter | null;
+  /** When the action's reason is erased, if it was typed after one of its members had left. */
+  @Column('timestamptz', { nullable: true }) checkAt!: Date | null;
 }

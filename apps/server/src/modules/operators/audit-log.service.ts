@@ -1,13 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import {
+  DAY_MS,
   idField,
+  LATE_REASON_DAYS,
+  shifted,
   type AuditEntry,
   type AuditMatter,
   type Page,
   type PageQuery,
 } from '@tendnest/shared';
 import sql, { empty, raw } from 'sql-template-tag';
-import { ArrayContains } from 'typeorm';
 import { Cursor, DatabaseService, newId, type Tx } from '#platform';
 import { contextOf } from './audit-context.sql';
 import { AuditLogEntry } from './audit-log-entry.entity';
@@ -15,7 +17,7 @@ import { AuditLogEntry } from './audit-log-entry.entity';
 interface OperatorAction {
   /** For programs, as "ad.create". */
   action: string;
-  /** For people. It outlives deleted accounts, so it names no member. A typed reason follows ": ". */
+  /** For people. It names no member. Typed words follow ": ", and are erased with an account. */
   summary: string;
   subjectId?: string;
   /** A further member or matter that it concerns, such as the report that led to it. */
@@ -38,27 +40,16 @@ export class AuditLogService {
     const ids = [done.subjectId, relatedId].flatMap((id) => id ?? []);
     const found = ids.length > 0 ? await tx.rows<Context>(contextOf(ids), { prepared: true }) : [];
     const [matter = null] = found.flatMap(({ type, id }) => (type ? { type, id } : []));
+    const memberIds = [...new Set(found.flatMap((context) => context.memberIds))];
     await tx.manager.insert(AuditLogEntry, {
       ...done,
       id: newId(),
       at: tx.now,
       operatorId,
-      memberIds: [...new Set(found.flatMap(({ memberIds }) => memberIds))],
+      memberIds,
       matter,
+      checkAt: memberIds.length > 0 ? shifted(tx.now, LATE_REASON_DAYS * DAY_MS) : null,
     });
-  }
-
-  /** Rewrites the reasons that operators typed in the entries about a member. */
-  async redactReasons(tx: Tx, memberId: string, redact: (reason: string) => string): Promise<void> {
-    const entries = await tx.manager.find(AuditLogEntry, {
-      where: { memberIds: ArrayContains([memberId]) },
-      order: { id: 'ASC' },
-      lock: { mode: 'pessimistic_write' },
-    });
-    for (const entry of entries) {
-      const summary = entry.summary.replace(/(?<=: ).*/s, redact);
-      if (summary !== entry.summary) await tx.manager.update(AuditLogEntry, entry.id, { summary });
-    }
   }
 
   async page({

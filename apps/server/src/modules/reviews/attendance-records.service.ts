@@ -8,9 +8,7 @@ import {
   type PageQuery,
 } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
-import { IsNull, Not } from 'typeorm';
 import { z } from 'zod';
-import { accountErased } from '#modules/accounts';
 import {
   mayHaveLostCheckIn,
   noShowLifted,
@@ -50,14 +48,6 @@ export class AttendanceRecordsService implements OnModuleInit {
       const { affected } = await tx.manager.delete(Incident, session.id);
       if (affected) await this.totals.recount(tx, session.caregiverId);
     });
-    // A reason can tell of an illness. That there was one stays, since it keeps the mark uncounted.
-    this.events.on(accountErased, (tx, { userId }) =>
-      tx.manager.update(
-        Incident,
-        { caregiverId: userId, excuse: Not(IsNull()) },
-        { excuse: '[erased]' }
-      )
-    );
     this.deadlines.watch({
       name: 'incident lapses',
       entity: Incident,

@@ -1,5 +1,3 @@
-export { familyDetailsIn } from './anonymity/family-details.rules';
-export { identityOf } from './anonymity/family-identity';
 export { AttendanceRecordsService } from './attendance-records.service';
 export { ReviewErasureService } from './review-erasure.service';
 export { operatorsAddressed, reviewWorded } from './reviews.events';

@@ -3,6 +3,7 @@ import {
   closureRoutes,
   contentRuleNames,
   CONVERSATION_REACH,
+  LATE_REASON_DAYS,
   FREE_CANCELLATION_MS,
   HOUR_MS,
   LATE_CANCELLATION_PERCENT,
@@ -59,7 +60,7 @@ export const PRIVACY_PAGE = policyPage('Privacy policy', {
     'Your name, contact details, profile, address, messages and files are erased at once.',
     'Cards, bank details and reported content go within a day of your last open payment, dispute or report closing. The payment provider may keep bank details for years.',
     'The times and amounts of sessions stay in our books. Your reviews stay, signed “Former member”, and you can have their words erased.',
-    "Our team's notes and messages are erased at once. Its log stays, without your name.",
+    `Our team's notes, messages and reasons for its decisions are erased at once, and the reason for a later decision after ${LATE_REASON_DAYS} days. Its log of what it did stays, without your name.`,
     'Backups made earlier keep your data until they are discarded.',
   ],
 });
