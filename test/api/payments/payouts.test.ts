@@ -7,11 +7,12 @@ import {
   memberOperatorRoutes,
   MINUTE_MS,
   moneyOperatorRoutes,
+  moneyUpdateEvent,
   operatorRoutes,
   sessionRoutes,
   transferOperatorRoutes,
 } from '@tendnest/shared';
-import { afterEach, describe, expect, test } from 'vitest';
+import { afterEach, describe, expect, onTestFinished, test } from 'vitest';
 import { about, noticesOf } from '../../support/bookings';
 import { parties } from '../../support/parties';
 import { stackForFile } from '../../support/stack';
@@ -239,6 +240,38 @@ test("an operator finds a sent payout by the provider's id, and records its retu
   await cast.setUpPayouts(caregiver, 'alsoWorks');
   await stack.settle();
   expect(received()).toEqual(['5400 to 4321']);
+});
+
+test('earnings that fall due after a lost reply go in the next payout, and trouble nobody', async () => {
+  const { finish, earnings, listed, received } = await payee();
+  const due = (await earnings()).nextPayout.at;
+  await finish({ durationMin: 60 });
+  sandbox.webhooks.intercept = () => undefined;
+  sandbox.next('payout', 'dropReply');
+  await stack.travelTo(due);
+  sandbox.down = true;
+  await stack.advance(3 * HOUR_MS);
+  expect([received(), (await earnings()).sending]).toEqual([['5400 to 6789'], '72.00']);
+  sandbox.calm();
+  await stack.advance(6 * HOUR_MS);
+  expect(received()).toEqual(['5400 to 6789', '1800 to 6789']);
+  expect(await earnings()).toMatchObject({ sending: '0.00', paid: '72.00' });
+  expect(await listed()).toEqual([]);
+});
+
+test.each([
+  ['the provider stays silent', () => void (sandbox.down = true), HOUR_MS],
+  ['it stays pending', () => sandbox.next('payout', 'payUnreported'), 8 * DAY_MS],
+])('an open app hears that a payout is delayed when %s', async (_, goWrong, waitMs) => {
+  const { caregiver, earnings } = await payee();
+  goWrong();
+  await stack.advance(2 * DAY_MS);
+  expect((await earnings()).payoutDelayed).toBe(false);
+  const socket = await cast.openSocket(caregiver);
+  onTestFinished(() => socket.close());
+  await stack.advance(waitMs);
+  expect((await earnings()).payoutDelayed).toBe(true);
+  await expect.poll(() => socket.heard(moneyUpdateEvent)).not.toEqual([]);
 });
 
 test("a database that has forgotten a payout adopts the provider's amount, and pays nothing twice", async () => {

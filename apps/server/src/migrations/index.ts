@@ -64,6 +64,8 @@ import { namelessNews } from './63-nameless-news';
 import { positionIndex } from './64-position-index';
 import { coveringIndexes } from './65-covering-indexes';
 import { erasedReasons } from './66-erased-reasons';
+import { sentPayouts } from './67-sent-payouts';
+import { answeredNotices } from './68-answered-notices';
 
 export const migrations = [
   platform,
@@ -132,4 +134,6 @@ export const migrations = [
   positionIndex,
   coveringIndexes,
   erasedReasons,
+  sentPayouts,
+  answeredNotices,
 ];

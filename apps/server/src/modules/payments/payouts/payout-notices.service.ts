@@ -5,6 +5,8 @@ import { CurrencyService, RealtimeService, type Tx } from '#platform';
 import type { PayoutAccount } from './payout-account.entity';
 import type { Payout } from './payout.entity';
 
+export const bankDetailsKey = (payeeId: string): string => `bank:${payeeId}`;
+
 /** What a payee is told about their bank account and the transfers to it. */
 @Injectable()
 export class PayoutNoticesService {
@@ -18,8 +20,9 @@ export class PayoutNoticesService {
     this.realtime.send(tx, [payeeId], moneyUpdateEvent, {});
   }
 
-  accountChanged(tx: Tx, before: PayoutAccount, last4: string): Promise<void> {
-    return this.tell(tx, before.id, {
+  async accountChanged(tx: Tx, before: PayoutAccount, last4: string): Promise<void> {
+    await this.notifications.withdraw(tx, [bankDetailsKey(before.id)]);
+    await this.tell(tx, before.id, {
       kind: 'payout_account_changed',
       title: before.methodId ? 'Your payout account was changed' : 'Payouts are set up',
       body: `Your earnings now go to the account ending ${last4}. If that isn't yours, change your password and contact support.`,
@@ -33,6 +36,7 @@ export class PayoutNoticesService {
       kind: 'payout_details_needed',
       title: 'We need a few more details to pay you',
       body: 'Banks ask for your legal name and home address. Add them under Earnings in the app. Your earnings wait in your balance until then.',
+      key: bankDetailsKey(payeeId),
       vital: true,
     });
   }
@@ -61,7 +65,7 @@ export class PayoutNoticesService {
       kind: 'payout_failed',
       title: "A payout didn't reach you",
       body: `We couldn't send ${this.transferText(payout)}. It's back in your balance. ${next}`,
-      urgent: needsDetails,
+      ...(needsDetails && { urgent: true, key: bankDetailsKey(payout.payeeId) }),
     });
   }
 

@@ -26,15 +26,10 @@ export class PayoutRecorderService {
     private readonly notices: PayoutNoticesService
   ) {}
 
-  async follow(
-    tx: Tx,
-    payout: Payout,
-    seen: ProviderPayout,
-    askedAmount = payout.amount
-  ): Promise<void> {
+  async follow(tx: Tx, payout: Payout, seen: ProviderPayout): Promise<void> {
     const before = payout.state;
     const state = payoutStateAfter(payout, seen.state);
-    if (before === 'unsent') await this.adopt(tx, payout, seen, askedAmount);
+    if (before === 'unsent') await this.adopt(tx, payout, seen);
     if (isFinal(seen.state)) await changePayout(tx, payout, { finalAtProvider: true });
     if (state === 'waiting') {
       if (isOverdue(payout, seen.state, tx.now)) await this.askOperator(tx, payout, seen.detail);
@@ -101,8 +96,7 @@ export class PayoutRecorderService {
   private async adopt(
     tx: Tx,
     payout: Payout,
-    { amount, methodId, ...seen }: ProviderPayout,
-    askedAmount: number
+    { amount, methodId, ...seen }: ProviderPayout
   ): Promise<void> {
     const meant = payout.amount;
     await changePayout(tx, payout, {
@@ -116,8 +110,8 @@ export class PayoutRecorderService {
       UPDATE payout_accounts SET released_amount = greatest(0, released_amount - ${amount})
       WHERE id = ${payout.payeeId} AND withheld`);
     if (meant > 0) await this.concerns.clear(tx, 'blocked_payout', payout.payeeId);
-    // Earnings that joined it while our request was under way simply go in the next payout.
-    if (amount === meant || (amount === askedAmount && meant > amount)) return;
+    // Earnings that joined it after our request had left simply go in the next payout.
+    if (amount === meant || (amount < meant && payout.sentAmounts.includes(amount))) return;
     const amounts = `${this.currency.text(amount)}, not ${this.currency.text(meant)}`;
     await this.raiseDifference(tx, payout, `The provider already had this payout, for ${amounts}.`);
   }

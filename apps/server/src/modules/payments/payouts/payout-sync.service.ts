@@ -1,6 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { DAY_MS, shifted } from '@tendnest/shared';
+import sql from 'sql-template-tag';
 import { IsNull, Not, Repository } from 'typeorm';
 import { Clock, DatabaseService, DeadlinesService, type Tx } from '#platform';
 import { MoneyConcernsService } from '../concerns/money-concerns.service';
@@ -66,7 +67,10 @@ export class PayoutSyncService implements OnModuleInit {
     const known = await this.provider.findPayout(id);
     if (known || state !== 'unsent' || amount === 0 || !customerId || !methodId) return known;
     // A suspension or a change of bank may have come during the look-up.
-    if (!(await this.payoutRepository.existsBy({ id, methodId, amount }))) return undefined;
+    const unchanged = await this.database.row(sql`
+      UPDATE payouts SET sent_amounts = array_remove(sent_amounts, amount) || amount
+      WHERE id = ${id} AND method_id = ${methodId} AND amount = ${amount} RETURNING id`);
+    if (!unchanged) return undefined;
     return this.provider.payOut(id, { customerId, methodId }, amount);
   }
 
@@ -75,19 +79,19 @@ export class PayoutSyncService implements OnModuleInit {
     await this.database.transaction(async (tx) => {
       const payout = await lockPayout(tx, asked);
       if (answer instanceof OutcomeUnknown) await this.recordSilence(tx, payout, answer.message);
-      else await this.record(tx, payout, answer, asked.amount);
+      else await this.record(tx, payout, answer);
       await changePayout(tx, payout, { checkAt: this.nextCheck(asked, payout, answer, tx.now) });
     });
     return answer instanceof OutcomeUnknown ? undefined : answer;
   }
 
-  private async record(tx: Tx, payout: Payout, found: Found, askedAmount: number): Promise<void> {
+  private async record(tx: Tx, payout: Payout, found: Found): Promise<void> {
     await this.concerns.clearIfStuck(tx, payout.id, payout.createdAt);
     if (!found) {
       if (payout.state !== 'waiting') return;
       return this.recorder.askOperator(tx, payout, 'The provider does not know this payout.');
     }
-    if (found.state !== 'refused') return this.recorder.follow(tx, payout, found, askedAmount);
+    if (found.state !== 'refused') return this.recorder.follow(tx, payout, found);
     if (payout.state !== 'unsent' || payout.amount === 0) return;
     await changePayout(tx, payout, { providerError: found.detail });
     await this.concerns.raise(

@@ -24,6 +24,10 @@ export class Payout extends ProviderOperation {
   @Column('integer')
   amount!: number;
 
+  /** Each amount that the provider was asked for, noted first, since its reply may be lost. */
+  @Column('integer', { array: true })
+  sentAmounts!: number[];
+
   /** The money of a doubtful payout may have left, and only an operator can say. */
   @Column('text')
   state!: 'unsent' | 'waiting' | 'doubtful' | 'done' | 'failed';

@@ -5,6 +5,7 @@ import { CurrencyService, DatabaseService, type Tx } from '#platform';
 import { MoneyConcernsService } from '../concerns/money-concerns.service';
 import { creditBalance } from '../ledger/balances.service';
 import { PayoutAccount } from '../payouts/payout-account.entity';
+import { bankDetailsKey } from '../payouts/payout-notices.service';
 import { PayoutRecorderService } from '../payouts/payout-recorder.service';
 import { concernAboutPayout, lockPayoutAccount } from '../payouts/payout-records';
 import { Payout } from '../payouts/payout.entity';
@@ -69,6 +70,7 @@ export class PayoutAdoptionService {
         body: 'A fault on our side lost the details that you recently gave us. Add them under Earnings in the app. Your earnings wait in your balance until then.',
         subject: { type: 'earnings' },
         vital: true,
+        key: bankDetailsKey(payeeId),
       });
       return [`Bank account ${customerId}: the caregiver is asked for it again`];
     });
@@ -93,7 +95,7 @@ export class PayoutAdoptionService {
       createdAt: tx.now,
     });
     await tx.manager.insert(Payout, payout);
-    return { ...payout, state: 'unsent', amount: 0 };
+    return { ...payout, state: 'unsent', amount: 0, sentAmounts: [] };
   }
 
   /** That the records did not expect a lost payout is no difference, but that it is unearned is. */
