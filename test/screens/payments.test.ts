@@ -3,10 +3,12 @@ import {
   closeDoubtfulPayouts,
   newOperator,
   enterCard,
+  renameMember,
   setUpPayouts,
 } from '@tendnest/dev/cast';
-import { DAY_MS } from '@tendnest/shared';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@tendnest/shared';
 import { launchApp, phone, see, seeNo, stack, tap } from '../support/app';
+import { answer, fetchedAhead, watchRequests } from '../support/app-requests';
 import { inBrowser } from '../support/in-browser';
 import { parties } from '../support/parties';
 
@@ -79,4 +81,38 @@ test("Earnings shows a session's fee and payout date, and what to do about a fai
   await see("$28.96 couldn't be sent");
   await tap('Payouts');
   await see('This amount went back to your balance.');
+});
+
+test("Earnings, left open, follows a family's new name", async () => {
+  const { client, caregiver, finish } = await parties(stack);
+  await finish();
+  watchRequests();
+  await launchApp(caregiver, { screen: 'Earnings' });
+  await see('Payout on');
+  await fetchedAhead();
+  await renameMember(client, 'Dana Marchetti');
+  await see('Dana Marchetti');
+});
+
+test('Earnings, left open, catches up within the minute after a refresh that failed', async () => {
+  const { caregiver, finish } = await parties(stack);
+  await finish();
+  let failures = 0;
+  watchRequests(
+    (request) => request.path === '/earnings' && failures-- > 0 && answer(request, 502)
+  );
+  await launchApp(caregiver, { screen: 'Earnings' });
+  await see('Payout on');
+
+  failures = Infinity;
+  await stack.advance(3 * DAY_MS);
+  await phone.setDevice({ foreground: false });
+  await fetchedAhead();
+  await seeNo('$54.00 is waiting for you');
+
+  // The app's clock ticks on the minute, which is two seconds after its return.
+  failures = 1;
+  await stack.advance(2 * MINUTE_MS - (stack.clock.now().getTime() % MINUTE_MS) - 2 * SECOND_MS);
+  await phone.setDevice({ foreground: true });
+  await see('$54.00 is waiting for you');
 });
