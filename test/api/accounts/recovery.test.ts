@@ -145,11 +145,12 @@ describe('taking an email back', () => {
     expect((await cast.signInMember(stack, email)).id).toBe(other.id);
     expect(await accountOf(other)).toMatchObject({ email: null });
     expect((await other.call(notificationRoutes.list)).items).toMatchObject([
-      { kind: 'email_released' },
+      { kind: 'email_released', read: false },
     ]);
 
     await changeEmail(other, `right-${email}`);
     await confirmByCode(other, `right-${email}`);
+    expect((await other.call(notificationRoutes.unread)).count).toBe(0);
     await expect(cast.signInMember(stack, email)).rejects.toMatchObject({ status: 401 });
   });
 

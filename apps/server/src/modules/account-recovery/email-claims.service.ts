@@ -42,6 +42,8 @@ const ANSWERS = {
   },
 };
 
+const emailWantedKey = (userId: string): string => `email:${userId}`;
+
 /** Lets whoever reads a mailbox take its address back from an account that never confirmed it. */
 @Injectable()
 export class EmailClaimsService implements OnModuleInit {
@@ -57,7 +59,10 @@ export class EmailClaimsService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.events.on(emailSettled, (tx, { userId }) => this.close(tx, userId));
+    this.events.on(emailSettled, async (tx, { userId }) => {
+      await this.close(tx, userId);
+      await this.notifications.withdraw(tx, [emailWantedKey(userId)]);
+    });
     this.events.on(accountErased, (tx, { userId }) => this.close(tx, userId));
   }
 
@@ -128,6 +133,7 @@ export class EmailClaimsService implements OnModuleInit {
       body: "The email on your account is someone else's, so we took it off. Add yours in Settings.",
       subject: { type: 'account' },
       urgent: true,
+      key: emailWantedKey(user.id),
     });
   }
 

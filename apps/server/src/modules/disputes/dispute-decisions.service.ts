@@ -24,7 +24,7 @@ import {
   type Tx,
 } from '#platform';
 import { Dispute } from './dispute.entity';
-import { assertUndecided } from './disputes.service';
+import { assertUndecided, disputeKey } from './disputes.service';
 import { amountAtStake, type Stake } from './at-stake.rules';
 import { STAKE } from './at-stake.sql';
 
@@ -114,6 +114,7 @@ export class DisputeDecisionsService {
       title: 'Your dispute has been decided',
       subject: { type: 'dispute', id: sessionId },
       alertIfUnseen: true,
+      key: disputeKey(sessionId),
     } as const;
     const earned = this.currency.text(account.caregiverAmount);
     await this.notices.tell(tx, session, ({ when }) => ({

@@ -21,6 +21,8 @@ import { STAKE } from './at-stake.sql';
 type DisputeStatus = RouteOutput<typeof disputeRoutes.read>;
 type DisputeStatusRow = (Dispute | { id: null }) & Stake & { payoutDueAt: Date | null };
 
+export const disputeKey = (sessionId: string): string => `dispute:${sessionId}`;
+
 /** Disputes as the two sides of a session take part in them. */
 @Injectable()
 export class DisputesService implements OnModuleInit {
@@ -109,6 +111,7 @@ export class DisputesService implements OnModuleInit {
         body: `${wording.client} reported a problem with the session on ${wording.when}. Its pay is paused. Tell us your side.`,
         subject: { type: 'dispute', id: sessionId },
         urgent: true,
+        key: disputeKey(sessionId),
       },
     }));
   }
@@ -133,6 +136,7 @@ export class DisputesService implements OnModuleInit {
         title: 'Your caregiver has answered',
         body: `${wording.caregiver} gave their side of the session on ${wording.when}.`,
         subject: { type: 'dispute', id: sessionId },
+        key: disputeKey(sessionId),
       },
     }));
   }

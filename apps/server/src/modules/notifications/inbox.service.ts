@@ -4,6 +4,7 @@ import {
   DAY_MS,
   HOUR_MS,
   idField,
+  inboxUpdateEvent,
   MOST_UNREAD_NOTIFICATIONS,
   shifted,
   type InboxNotification,
@@ -18,6 +19,7 @@ import {
   Clock,
   Cursor,
   DatabaseService,
+  RealtimeService,
   Refusal,
   type Reply,
   type Tx,
@@ -38,6 +40,7 @@ export class InboxService implements OnModuleInit {
     private readonly notificationRepository: Repository<Notification>,
     private readonly database: DatabaseService,
     private readonly background: BackgroundService,
+    private readonly realtime: RealtimeService,
     private readonly clock: Clock
   ) {}
 
@@ -99,7 +102,7 @@ export class InboxService implements OnModuleInit {
     await this.notificationRepository.update({ userId, read: false }, { read: true });
   }
 
-  /** Replaces words that are no longer true in what these members were told of a subject. */
+  /** Replaces a call that no longer holds in what these members were told, and marks that read. */
   async reword(
     tx: Tx,
     userIds: string[],
@@ -108,8 +111,9 @@ export class InboxService implements OnModuleInit {
   ): Promise<void> {
     // Ids rise with time, so only what came after the subject is searched.
     await tx.rows(sql`
-      UPDATE notifications SET body = replace(body, ${words.from}, ${words.to})
+      UPDATE notifications SET body = replace(body, ${words.from}, ${words.to}), read = true
       WHERE user_id = ANY(${userIds}) AND id > ${subjectId} AND subject ->> 'id' = ${subjectId}`);
+    this.realtime.send(tx, userIds, inboxUpdateEvent, {});
   }
 
   private forgetOld(): Promise<unknown> {

@@ -15,7 +15,10 @@ export interface Notice {
   alertIfUnseen?: boolean;
   /** When it is too late to hear of it. At night, an SMS waits for the morning unless this is near. */
   deadline?: Date;
-  /** A later notice with the same key, or `withdraw`, stops the mail and SMS that still wait. */
+  /**
+   * A later notice with the same key, or `withdraw`, marks it read and stops the mail and SMS that
+   * still wait. Whatever asks for something needs one, since that may be done from any screen.
+   */
   key?: string;
   /** Sends it outside the app under another switch than those of `urgent` and `alertIfUnseen`. */
   alert?: AlertKind;

@@ -20,5 +20,6 @@ export class Notification {
   /** Seeing its subject in the app counts as reading it. */
   @Column('boolean') readOnSight!: boolean;
   @Column('uuid', { nullable: true }) aboutId!: string | null;
+  @Column('text', { nullable: true }) key!: string | null;
   @Column('timestamptz') createdAt!: Date;
 }

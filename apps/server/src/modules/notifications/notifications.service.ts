@@ -2,7 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { inboxUpdateEvent, notificationArrived, type AlertKind } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { accountErased } from '#modules/accounts';
-import { EventsService, newId, OutboxService, RealtimeService, type Tx } from '#platform';
+import { arrayOf, EventsService, newId, OutboxService, RealtimeService, type Tx } from '#platform';
 import { AlertChoice } from './alerts/alert-choice.entity';
 import { AlertChoicesService } from './alerts/alert-choices.service';
 import { AlertsService } from './alerts/alerts.service';
@@ -47,15 +47,31 @@ export class NotificationsService implements OnModuleInit {
 
   /** Tells any number of members in at most three queries. Deleted ones are passed over. */
   async send(tx: Tx, recipientIds: string[], notice: NoticeWithSubject): Promise<void> {
-    if (notice.key) await this.supersede(tx, notice.key);
+    if (notice.key) await this.supersede(tx, notice.key, notice.kind);
     const copies = await this.sendInApp(tx, recipientIds, notice);
     const kind = alertKindOf(notice);
     if (kind && copies.length > 0) await this.alerts.plan(tx, copies, kind, notice);
   }
 
-  /** The notices with these keys are no longer true, so no more mail or SMS goes for them. */
-  withdraw(tx: Tx, keys: string[]): Promise<void> {
-    return this.alerts.withdraw(tx, keys);
+  /**
+   * The notices with these keys are answered or no longer true. No more mail or SMS goes for them,
+   * and all but those of `sparedKind` count as read.
+   */
+  async withdraw(tx: Tx, keys: string[], sparedKind = ''): Promise<void> {
+    if (keys.length === 0) return;
+    await this.alerts.withdraw(tx, keys);
+    // One that is locked is being read, outdated or erased.
+    const marked = await tx.rows<{ userId: string }>(
+      sql`
+        UPDATE notifications SET read = true WHERE (user_id, id) IN (
+          SELECT user_id, id FROM notifications
+          WHERE key = ANY(${arrayOf('text', keys)}) AND NOT read AND kind <> ${sparedKind}
+          FOR NO KEY UPDATE SKIP LOCKED)
+        RETURNING user_id`,
+      { prepared: true }
+    );
+    const readers = marked.map(({ userId }) => userId);
+    this.realtime.send(tx, readers, inboxUpdateEvent, {});
   }
 
   /**
@@ -87,7 +103,7 @@ export class NotificationsService implements OnModuleInit {
     notice: NoticeWithSubject
   ): Promise<{ userId: string; notificationId: string }[]> {
     if (recipientIds.length === 0) return [];
-    const { kind, title, body, namelessBody, subject, aboutId } = notice;
+    const { kind, title, body, namelessBody, subject, aboutId, key } = notice;
     const urgent = isUrgent(notice);
     const readOnSight = alertKindOf(notice) !== undefined && !notice.vital;
     const id = newId();
@@ -95,9 +111,9 @@ export class NotificationsService implements OnModuleInit {
     const copies = await tx.rows<{ userId: string; notificationId: string }>(sql`
       INSERT INTO notifications
         (user_id, id, kind, title, body, nameless_body, subject, urgent, read_on_sight,
-          created_at, about_id)
+          created_at, key, about_id)
       SELECT id, ${id}, ${kind}, ${title}, ${body}, ${namelessBody}, ${subject}, ${urgent},
-        ${readOnSight}, ${tx.now},
+        ${readOnSight}, ${tx.now}, ${key},
         (SELECT id FROM users WHERE id = ${aboutId} AND deleted_at IS NULL)
       FROM users WHERE id = ANY(${recipientIds}) AND deleted_at IS NULL
       RETURNING user_id, id AS notification_id`);
@@ -133,10 +149,11 @@ export class NotificationsService implements OnModuleInit {
     return memberIds.filter((id) => reachable.has(id));
   }
 
-  private async supersede(tx: Tx, key: string): Promise<void> {
+  /** More news of the same kind takes over the mail, but leaves the earlier news to be read. */
+  private async supersede(tx: Tx, key: string, kind: string): Promise<void> {
     const used = this.keysUsed.get(tx) ?? new Set();
     if (used.has(key)) return;
     this.keysUsed.set(tx, used.add(key));
-    await this.withdraw(tx, [key]);
+    await this.withdraw(tx, [key], kind);
   }
 }

@@ -30,6 +30,8 @@ import type { Holder } from './statement.views';
 const LOOKS_BACK_MS = 90 * DAY_MS;
 const REFRESH_SECONDS = 3600;
 
+const feedOffKey = (userId: string): string => `calendar:${userId}`;
+
 type Visit = Interval & { id: string; careType: CareType; displayName: string };
 
 /** Calendar providers copy a feed, so it has no address, and no job title, which can name a child. */
@@ -55,6 +57,7 @@ export class CalendarFeedsService implements OnModuleInit {
         title: 'Your calendar feed is off',
         body: 'Its address stopped working when your password changed. Turn the feed on again, and add the new address to each calendar that followed it.',
         subject: { type: 'account' },
+        key: feedOffKey(userId),
       });
     });
   }
@@ -66,12 +69,16 @@ export class CalendarFeedsService implements OnModuleInit {
 
   async turnOn(id: string): Promise<void> {
     const feed = { id, token: newSecretToken('calendar') };
-    await this.calendarFeedRepository
-      .createQueryBuilder()
-      .insert()
-      .values(feed)
-      .orIgnore()
-      .execute();
+    await this.database.transaction(async (tx) => {
+      await tx.manager
+        .createQueryBuilder()
+        .insert()
+        .into(CalendarFeed)
+        .values(feed)
+        .orIgnore()
+        .execute();
+      await this.notifications.withdraw(tx, [feedOffKey(id)]);
+    });
   }
 
   async revoke(tx: Tx, id: string): Promise<void> {

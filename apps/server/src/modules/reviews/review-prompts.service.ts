@@ -4,8 +4,10 @@ import { MoreThan } from 'typeorm';
 import { MembersService } from '#modules/accounts';
 import { sessionClosed, type CareSession } from '#modules/bookings';
 import { NotificationsService } from '#modules/notifications';
-import { EventsService, type Queryable, type Tx } from '#platform';
+import { EventsService, type Tx } from '#platform';
 import { ReviewPrompt } from './review-prompt.entity';
+
+const promptKey = (sessionId: string): string => `review:${sessionId}`;
 
 /** Asks a client for a review after a session, at most once a week for each booking. */
 @Injectable()
@@ -21,12 +23,13 @@ export class ReviewPromptsService implements OnModuleInit {
   }
 
   /** Resolves to whether that client was ever asked about that session. */
-  async close(source: Queryable, clientId: string, sessionId: string): Promise<boolean> {
-    const { affected } = await source.manager.update(
+  async close(tx: Tx, clientId: string, sessionId: string): Promise<boolean> {
+    const { affected } = await tx.manager.update(
       ReviewPrompt,
       { sessionId, clientId },
       { open: false }
     );
+    if (affected) await this.notifications.withdraw(tx, [promptKey(sessionId)]);
     return affected === 1;
   }
 
@@ -43,12 +46,13 @@ export class ReviewPromptsService implements OnModuleInit {
       sessionStart: startsAt,
     });
     const { displayName } = await this.members.get(tx, caregiverId);
-    await this.notifications.send(tx, [clientId], {
+    await this.notifications.sendInApp(tx, [clientId], {
       kind: 'review_requested',
       title: `How was ${displayName}?`,
       body: 'Your review helps other families choose.',
       subject: { type: 'review_request', id },
       aboutId: caregiverId,
+      key: promptKey(id),
     });
   }
 }

@@ -41,7 +41,7 @@ const HOW_TO_DISPUTE = "If that isn't right, report a problem from the session."
 
 const NAMELESS = { client: FORMER_MEMBER, caregiver: FORMER_MEMBER };
 
-/** So that a session which is cancelled overnight is not texted as confirmed in the morning. */
+/** The latest word on a session ends the one before, so a cancelled one is not texted as confirmed. */
 const standingKey = ({ id }: CareSession): string => `standing:${id}`;
 
 /** News of a session is needed before it begins, or within the hour once it has. */
@@ -103,15 +103,17 @@ export class BookingNoticesService {
     }));
   }
 
-  checkedIn(tx: Tx, session: CareSession): Promise<void> {
-    return this.tell(tx, session, ({ client, caregiver, time }) => {
+  async checkedIn(tx: Tx, session: CareSession): Promise<void> {
+    const isLate = tx.now >= missedAt(session);
+    if (isLate) await this.notifications.withdraw(tx, [standingKey(session)]);
+    await this.tell(tx, session, ({ client, caregiver, time }) => {
       const kind = 'session_started';
       if (session.arrivalConfirmed) {
         const body = `${client} confirmed your arrival at ${time}.`;
         return { toCaregiver: { kind, title: "You're checked in", body } };
       }
       const arrival = `${caregiver} checked in at ${time}.`;
-      if (tx.now < missedAt(session)) {
+      if (!isLate) {
         return { toClient: { kind, title: 'Your caregiver has arrived', body: arrival } };
       }
       return {
@@ -138,7 +140,7 @@ export class BookingNoticesService {
   }
 
   missed(tx: Tx, session: CareSession): Promise<void> {
-    const notice = { kind: 'session_missed', urgent: true };
+    const notice = { kind: 'session_missed', urgent: true, key: standingKey(session) };
     const isOver = tx.now >= session.endsAt;
     return this.tell(tx, session, ({ client, caregiver, when }) => ({
       toClient: {

@@ -10,6 +10,7 @@ import { Claim } from './claim.entity';
 import { UNCHECKED } from './claim.rules';
 import { BadgesService } from './badges.service';
 import { ClaimFilesService } from './claim-files.service';
+import { expiryKey } from './notice-keys';
 
 const renewalOf = ({ kind }: Claim): string =>
   kind === 'background_report' ? 'a newer report' : 'the renewed certificate';
@@ -59,6 +60,7 @@ export class CertificationExpiryService implements OnModuleInit {
       kind: 'certification_expiring',
       title: `A ${claimKindNames[kind]} expires soon`,
       body: `“${title}” expires on ${dateText(expiresOn)}. Add ${renewalOf(claim)} to keep it on your profile.`,
+      key: expiryKey(claim.id),
       subject: { type: 'my_profile' },
       alertIfUnseen: true,
     });
@@ -79,6 +81,7 @@ export class CertificationExpiryService implements OnModuleInit {
       kind: 'certification_expired',
       title: `A ${claimKindNames[kind]} has expired`,
       body: `Families no longer see “${title}”. Add ${renewalOf(claim)} to bring it back.`,
+      key: expiryKey(id),
       subject: { type: 'my_profile' },
       alertIfUnseen: true,
     });

@@ -9,6 +9,7 @@ import {
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { Not } from 'typeorm';
+import { NotificationsService } from '#modules/notifications';
 import { DatabaseService, newId, Refusal, type Tx } from '#platform';
 import type { Caregiver } from '../caregiver.entity';
 import { CaregiversService } from '../caregivers.service';
@@ -25,6 +26,7 @@ import {
   UNCHECKED,
 } from './claim.rules';
 import { fullClaimJson, fullClaimOf, type ClaimJson } from './claim.sql';
+import { decisionKey, expiryKey } from './notice-keys';
 import { startOfDayIn } from './start-of-day';
 
 const NEEDS_NEW_NAME = 'Your name changed, so we need to see this again with your new name on it.';
@@ -48,7 +50,8 @@ export class ClaimsService {
     private readonly caregivers: CaregiversService,
     private readonly badges: BadgesService,
     private readonly files: ClaimFilesService,
-    private readonly references: ReferencesService
+    private readonly references: ReferencesService,
+    private readonly notifications: NotificationsService
   ) {}
 
   add(caregiverId: string, entry: ClaimEntry): Promise<FullClaim> {
@@ -83,6 +86,7 @@ export class ClaimsService {
       if (!claim) throw Refusal.notFound('item');
       await tx.manager.delete(Claim, id);
       await this.files.release(tx, claim);
+      await this.stopAsking(tx, id);
       await this.badges.refresh(tx, caregiver);
     });
   }
@@ -139,9 +143,14 @@ export class ClaimsService {
       },
       ['id']
     );
+    if (earlier) await this.stopAsking(tx, id);
     if (stated.referee) await this.references.askAboutSubmitted(tx, id);
     await this.badges.refresh(tx, caregiver);
     return this.view(tx, id);
+  }
+
+  private stopAsking(tx: Tx, id: string): Promise<void> {
+    return this.notifications.withdraw(tx, [decisionKey(id), expiryKey(id)]);
   }
 
   private async view(tx: Tx, id: string): Promise<FullClaim> {

@@ -13,6 +13,7 @@ import { CaregiversService } from '../caregivers.service';
 import { BadgesService } from '../claims/badges.service';
 import { ClaimFilesService } from '../claims/claim-files.service';
 import { Claim } from '../claims/claim.entity';
+import { decisionKey } from '../claims/notice-keys';
 import {
   amendment,
   rejection,
@@ -92,8 +93,10 @@ export class VerificationService {
       await tx.manager.update(Claim, id, change);
       if (change.status) await this.files.eraseIfConfidential(tx, claim);
       await this.badges.refresh(tx, caregiver);
+      if (claim.scanRequest) await this.notifications.withdraw(tx, [decisionKey(id)]);
       if (notice) {
         await this.notifications.send(tx, [caregiver.id], {
+          key: decisionKey(id),
           ...notice,
           subject: { type: 'my_profile' },
           alertIfUnseen: true,

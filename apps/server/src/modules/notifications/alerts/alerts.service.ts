@@ -91,7 +91,6 @@ export class AlertsService implements OnModuleInit {
   }
 
   async withdraw(tx: Tx, keys: string[]): Promise<void> {
-    if (keys.length === 0) return;
     // In this order, so that an alert being delivered just now has its messages withdrawn too.
     await tx.manager.delete(PendingAlert, { key: In(keys) });
     await this.outbox.withdrawNotices(tx, 'key', keys);
