@@ -68,6 +68,7 @@ test('an answer that could not be sent is still chosen, and leaves the phone onc
   await see("You're offline");
   await screen.findByRole('radio', { name: 'Yes', checked: true });
   await screen.findByRole('checkbox', { name: 'Respectful', checked: true });
+  await phone.hasSaved('wouldReturn');
 
   await phone.setDevice({ online: true });
   await tap('Send my answer');

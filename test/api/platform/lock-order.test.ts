@@ -3,7 +3,14 @@ import * as cast from '@tendnest/dev/cast';
 import { DeadlinesService } from '@tendnest/server/platform';
 import { bookingRoutes, caregiverRoutes, jobRoutes, quickCareRoutes } from '@tendnest/shared';
 import { afterEach, expect, test } from 'vitest';
-import { about, booked, hoursAhead, minutesAfter, newPair } from '../../support/bookings';
+import {
+  about,
+  booked,
+  hoursAhead,
+  minutesAfter,
+  newPair,
+  noticesOf,
+} from '../../support/bookings';
 import { stackForFile } from '../../support/stack';
 
 const stack = await stackForFile();
@@ -76,6 +83,12 @@ test.each(['client', 'caregiver'])('a %s leaves just as their reminder is due', 
     return { finished: Promise.all([reminding, ...leavings]) };
   });
   await finished;
+
+  for (const pair of bookings) {
+    const staying = side === 'client' ? pair.caregiver : pair.client;
+    expect((await cast.readSession(staying, pair.session)).status).toBe('cancelled');
+    expect(await noticesOf(staying, 'session_reminder')).toEqual([]);
+  }
 });
 
 test('a caregiver changes her name and her cover photo at once', async () => {

@@ -1,0 +1,67 @@
+import * as cast from '@tendnest/dev/cast';
+import { screen } from '@testing-library/react-native';
+import { eventually, launchApp, see, stack } from '../support/app';
+import { parties } from '../support/parties';
+
+let client;
+let caregiver;
+let book;
+let session;
+
+beforeAll(async () => {
+  ({ client, caregiver, book } = await parties(stack));
+});
+
+/** Waits until the texts that match are exactly these, from the top. */
+const seeInOrder = (pattern, expected) =>
+  eventually(() =>
+    expect(screen.queryAllByText(pattern).map(({ children }) => children.join(''))).toEqual(
+      expected
+    )
+  );
+
+test('Home leads with faces, then with the next session, then with the live one', async () => {
+  const sections =
+    /^(Happening now|Next session|Your caregivers|Best matches nearby|Need someone today\?)$/;
+  await launchApp(client);
+  await seeInOrder(sections, ['Best matches nearby', 'Need someone today?']);
+
+  session = await book();
+  await seeInOrder(sections, ['Next session', 'Your caregivers', 'Need someone today?']);
+
+  await stack.travelTo(session.start);
+  await cast.checkIn(caregiver, session);
+  await seeInOrder(sections, ['Happening now', 'Your caregivers', 'Need someone today?']);
+});
+
+test('Earnings leads with this month, and has a tile for paused pay only while there is some', async () => {
+  const labels = /^(This month|Pending|Paused|Earned)$/;
+  await stack.travelTo(session.end);
+  await cast.checkOut(caregiver, session);
+  await stack.settle();
+  await launchApp(caregiver, { screen: 'Earnings' });
+  await screen.findByRole('img', { name: /Feb 2027: \$0\.00, Mar 2027: \$54\.00$/ });
+  await see(/^Next payout/);
+  expect(screen.getAllByText(labels)[0]).toHaveTextContent('This month');
+  expect(screen.queryByText('Until a dispute is decided')).toBeNull();
+
+  await cast.openDispute(client, session);
+  await see('Until a dispute is decided');
+});
+
+test("Confirm & Pay pins a week's price, and keeps the total in the breakdown", async () => {
+  const booking = await cast.acceptApplicant(client, caregiver, {
+    start: '2027-03-08T08:00',
+    durationMin: 480,
+    rate: '22.00',
+    recurrence: { weekdays: [1, 2, 3, 4, 5] },
+  });
+  await launchApp(client, { screen: 'ConfirmPay', params: { bookingId: booking.id } });
+  await seeInOrder(/^(Total.*|\$10,560\.00|\$880|a week|Hold .* and confirm)$/, [
+    'Total for 12 weeks',
+    '$10,560.00',
+    '$880',
+    'a week',
+    'Hold $176.00 and confirm',
+  ]);
+});
