@@ -7,7 +7,7 @@ export type Wanted<Row> = { [Property in keyof Row]?: Row[Property] | Row[Proper
 
 const selectLists = new WeakMap<EntityMetadata, Sql>();
 
-function selectListOf(metadata: EntityMetadata): Sql {
+export function selectListOf(metadata: EntityMetadata): Sql {
   const list =
     selectLists.get(metadata) ??
     raw(metadata.columns.map((each) => `"${each.databaseName}" AS "${each.propertyName}"`).join());
@@ -15,16 +15,22 @@ function selectListOf(metadata: EntityMetadata): Sql {
   return list;
 }
 
+export function columnOf(
+  { tableName, columns }: EntityMetadata,
+  property: string
+): { name: Sql; type: string } {
+  const column = columns.find(({ propertyName }) => propertyName === property);
+  if (!column) throw new Error(`${tableName} has no column for ${property}`);
+  return { name: raw(`"${column.databaseName}"`), type: String(column.type) };
+}
+
 export function entitiesWhere<Row>(metadata: EntityMetadata, wanted: Wanted<Row>): Sql {
-  const { tableName, columns } = metadata;
   const conditions = Object.entries(wanted).map(([property, value]) => {
-    const column = columns.find(({ propertyName }) => propertyName === property);
-    if (!column) throw new Error(`${tableName} has no column for ${property}`);
-    const name = raw(`"${column.databaseName}"`);
+    const { name, type } = columnOf(metadata, property);
     return Array.isArray(value)
-      ? sql`${name} = ANY(${arrayOf(String(column.type), value)})`
+      ? sql`${name} = ANY(${arrayOf(type, value)})`
       : sql`${name} = ${value}`;
   });
-  return sql`SELECT ${selectListOf(metadata)} FROM ${raw(tableName)}
+  return sql`SELECT ${selectListOf(metadata)} FROM ${raw(metadata.tableName)}
     WHERE ${join(conditions, ' AND ')}`;
 }

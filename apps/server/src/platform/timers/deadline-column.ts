@@ -1,7 +1,8 @@
 import { MINUTE_MS, shifted } from '@tendnest/shared';
-import sql, { raw, type Sql } from 'sql-template-tag';
-import type { EntityManager, EntityTarget, ObjectLiteral } from 'typeorm';
-import type { Tx } from '../database/database.service';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import type { EntityMetadata } from 'typeorm';
+import { columnOf, selectListOf } from '../database/entities.sql';
+import type { Queryable } from '../database/queryable';
 
 const PAUSE_AFTER_FAILURE_MS = MINUTE_MS;
 
@@ -16,39 +17,37 @@ export type DateProperty<Row> = {
 /** One timestamp column whose rows need attention once their time has come. */
 export class DeadlineColumn<Row extends Identified> {
   private readonly pausedUntil = new Map<string, Date>();
+  private readonly table: Sql;
+  private readonly wholeRow: Sql;
+  private readonly column: Sql;
+  private readonly order: Sql;
 
   constructor(
-    private readonly entity: EntityTarget<Row>,
-    private readonly property: DateProperty<Row>,
-    private readonly priority?: keyof Row & string
-  ) {}
-
-  earliest(manager: EntityManager, now: Date): Sql {
-    const { metadata } = manager.getRepository(this.entity);
-    const column = metadata.findColumnWithPropertyName(this.property)?.databaseName;
-    return sql`(
-      SELECT min(${raw(`"${column}"`)}) FROM ${raw(`"${metadata.tableName}"`)}
-      WHERE id <> ALL(${this.paused(now)}))`;
+    metadata: EntityMetadata,
+    property: DateProperty<Row>,
+    priority?: keyof Row & string
+  ) {
+    this.table = raw(metadata.tableName);
+    this.wholeRow = selectListOf(metadata);
+    this.column = columnOf(metadata, property).name;
+    const first = priority ? sql`${columnOf(metadata, priority).name} DESC,` : empty;
+    this.order = sql`${first} ${this.column}`;
   }
 
-  /** Locks the due row whose turn it is, or the one named, unless another server holds it. */
-  claim(tx: Tx, id?: string): Promise<Row | null> {
-    return tx.manager
-      .createQueryBuilder(this.entity, 'due')
-      .where(`due.${this.property} <= :now`, { now: tx.now })
-      .andWhere(id ? 'due.id = :id' : 'due.id <> ALL(:paused)', { id, paused: this.paused(tx.now) })
-      .orderBy(this.priority ? { [`due.${this.priority}`]: 'DESC' } : {})
-      .addOrderBy(`due.${this.property}`)
-      .limit(1)
-      .setLock('for_no_key_update')
-      .setOnLocked('skip_locked')
-      .getOne();
+  earliest(now: Date): Sql {
+    return sql`(SELECT min(${this.column}) FROM ${this.table} WHERE ${this.isUnpaused(now)})`;
   }
 
-  async move(tx: Tx, row: Row, to: Date | null): Promise<void> {
-    const change = { [this.property]: to };
-    Object.assign(row, change);
-    await tx.manager.update<ObjectLiteral>(this.entity, row.id, change);
+  /** The due row whose turn it is. Outside a transaction, it is let go again at once. */
+  peek(database: Queryable, now: Date): Promise<Row | undefined> {
+    return database.row(sql`SELECT ${this.wholeRow} ${this.fromDue(now)}`);
+  }
+
+  /** Moves the deadline of the due row whose turn it is, or of the one named, and gives that row. */
+  claim(database: Queryable, now: Date, to: Date | null, id?: string): Promise<Row | undefined> {
+    return database.row(sql`
+      UPDATE ${this.table} SET ${this.column} = ${to}
+      WHERE id = (SELECT id ${this.fromDue(now, id)}) RETURNING ${this.wholeRow}`);
   }
 
   /** Keeps a row whose handler failed from holding up those behind it. */
@@ -56,8 +55,15 @@ export class DeadlineColumn<Row extends Identified> {
     this.pausedUntil.set(row.id, shifted(now, PAUSE_AFTER_FAILURE_MS));
   }
 
-  private paused(now: Date): string[] {
+  /** Never prepare this: a plan made for an empty queue would read all of a full one. */
+  private fromDue(now: Date, id?: string): Sql {
+    return sql`FROM ${this.table}
+      WHERE ${this.column} <= ${now} AND ${id ? sql`id = ${id}` : this.isUnpaused(now)}
+      ORDER BY ${this.order} LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED`;
+  }
+
+  private isUnpaused(now: Date): Sql {
     for (const [id, until] of this.pausedUntil) if (until <= now) this.pausedUntil.delete(id);
-    return [...this.pausedUntil.keys()];
+    return sql`id <> ALL(${[...this.pausedUntil.keys()]})`;
   }
 }

@@ -53,15 +53,14 @@ export class DeadlinesService {
   watch<Row extends Identified>({ lockFirst, handle, ...deadline }: Watch<Row>): void {
     this.add(deadline, async (column, onClaim) => {
       // The row is let go again, so that nothing is held while its other locks are awaited.
-      const next = lockFirst && (await this.database.transaction((tx) => column.claim(tx)));
-      if (next === null) return false;
+      const next = lockFirst && (await column.peek(this.database, this.clock.now()));
+      if (lockFirst && !next) return false;
       return this.database.transaction(async (tx) => {
         if (next) await lockFirst(tx, next);
-        const row = await column.claim(tx, next?.id);
+        const row = await column.claim(tx, tx.now, null, next?.id);
         if (!row) return next !== undefined;
         onClaim();
         tx.onFailure(() => column.pause(row, tx.now));
-        await column.move(tx, row, null);
         await handle(tx, row);
         return true;
       });
@@ -76,11 +75,8 @@ export class DeadlinesService {
     deadline: Deadline<Row> & { leaseMs: number; handle(row: Row): Promise<unknown> }
   ): void {
     this.add(deadline, async (column, onClaim) => {
-      const leased = await this.database.transaction(async (tx) => {
-        const row = await column.claim(tx);
-        if (row) await column.move(tx, row, shifted(tx.now, deadline.leaseMs));
-        return row;
-      });
+      const now = this.clock.now();
+      const leased = await column.claim(this.database, now, shifted(now, deadline.leaseMs));
       if (!leased) return false;
       onClaim();
       await deadline.handle(leased);
@@ -124,12 +120,13 @@ export class DeadlinesService {
     }: Deadline<Row>,
     handleOne: (column: DeadlineColumn<Row>, onClaim: () => void) => Promise<boolean>
   ): void {
-    const column = new DeadlineColumn(entity, property, priority);
+    const metadata = this.database.manager.dataSource.getMetadata(entity);
+    const column = new DeadlineColumn<Row>(metadata, property, priority);
     this.sweeps.push({
       name,
       freeWorkers: concurrency,
       earliest: (now) => {
-        const earliest = column.earliest(this.database.manager, now);
+        const earliest = column.earliest(now);
         return pausesAfterRestore
           ? sql`(SELECT ${earliest} WHERE NOT ${MONEY_IS_PAUSED})`
           : earliest;
