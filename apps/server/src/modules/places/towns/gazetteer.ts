@@ -12,6 +12,9 @@ export interface Town extends Position, Area {
 const METRES_PER_DEGREE = 111_000;
 /** No town reaches further than this many times a village's reach. */
 const WIDEST_REACH = 5;
+const NEWLINE = 0x0a;
+/** The end of each line that is no alias. */
+const KIND_AND_FIGURES = /\t(town|district)\t(\S+)\t(\S+)\t(\d+)\n/;
 
 function firstIndexWhere(length: number, holds: (index: number) => boolean): number {
   let [low, high] = [0, length];
@@ -23,8 +26,10 @@ function firstIndexWhere(length: number, holds: (index: number) => boolean): num
   return low;
 }
 
-function* lineStarts(text: Buffer): Generator<number> {
-  for (let at = 0; at < text.length; at = text.indexOf('\n', at) + 1) yield at;
+function lineStarts(text: Buffer): Uint32Array {
+  const starts: number[] = [];
+  for (let at = 0; at < text.length; at = text.indexOf(NEWLINE, at) + 1) starts.push(at);
+  return Uint32Array.from(starts);
 }
 
 /** The world's towns of 1,000 people or more, from GeoNames (CC BY 4.0), and US ZIP codes. */
@@ -42,25 +47,24 @@ export class Gazetteer {
     private readonly text: Buffer,
     readonly areas: Areas
   ) {
-    this.starts = Uint32Array.from(lineStarts(text));
+    this.starts = lineStarts(text);
     const { length } = this.starts;
     this.lats = new Float64Array(length);
     this.lngs = new Float64Array(length);
     this.populations = new Uint32Array(length);
-    const kinds = new Array<Town['kind']>(length).fill('alias');
+    const placed: number[] = [];
+    const isWhole = new Uint8Array(length);
     for (let index = 0; index < length; index += 1) {
-      if (this.line(index).includes('\talias\t')) continue;
-      const { lat, lng, population, kind } = this.town(index);
-      this.lats[index] = lat;
-      this.lngs[index] = lng;
-      this.populations[index] = population;
-      kinds[index] = kind;
+      const cells = KIND_AND_FIGURES.exec(this.line(index, 'latin1'));
+      if (!cells) continue;
+      placed.push(index);
+      isWhole[index] = Number(cells[1] === 'town');
+      this.lats[index] = Number(cells[2]);
+      this.lngs[index] = Number(cells[3]);
+      this.populations[index] = Number(cells[4]);
     }
-    this.all = this.starts
-      .map((_, index) => index)
-      .filter((index) => kinds[index] !== 'alias')
-      .sort((a, b) => (this.lats[a] ?? 0) - (this.lats[b] ?? 0));
-    this.whole = this.all.filter((index) => kinds[index] === 'town');
+    this.all = Uint32Array.from(placed.sort((a, b) => (this.lats[a] ?? 0) - (this.lats[b] ?? 0)));
+    this.whole = this.all.filter((index) => isWhole[index]);
   }
 
   /** Reads the towns on first use, so that no start-up waits for them. */
@@ -134,8 +138,8 @@ export class Gazetteer {
     return order;
   }
 
-  private line(index: number): string {
-    return this.text.toString('utf8', this.starts[index], this.starts[index + 1]);
+  private line(index: number, encoding: BufferEncoding = 'utf8'): string {
+    return this.text.toString(encoding, this.starts[index], this.starts[index + 1]);
   }
 
   private centre(index: number): Position {
