@@ -17,6 +17,8 @@ export interface Disregarded {
   promisesOf?: string;
   /** This running booking asks, and gives way only to the promises of earlier ones. */
   promisesFrom?: string;
+  /** The caregiver agrees to any hours outside it. */
+  usualWeek?: boolean;
 }
 
 function hasRow(table: Sql, { caregiverId }: WantedTime, condition: Sql): Sql {
@@ -57,17 +59,18 @@ function hasWeekWhere({ caregiverId }: WantedTime, condition: Sql): Sql {
 export function clashReason(
   wanted: WantedTime,
   insteadOf: Period,
-  { sessionIds = [], promisesOf, promisesFrom }: Disregarded
+  { sessionIds = [], promisesOf, promisesFrom, usualWeek }: Disregarded
 ): Sql {
   const only = {
     reserved: sql`AND (busy.session_id = ANY(${sessionIds}) OR ${spans(insteadOf)}) IS NOT TRUE`,
     promised: sql`AND (busy.booking_id = ${promisesOf} OR busy.booking_id >= ${promisesFrom}
       OR ${recursIn(insteadOf)}) IS NOT TRUE`,
   };
+  const outsideWeek = sql`WHEN NOT ${hasWeekWhere(wanted, covered(wanted))} THEN 'outside_week'`;
   return sql`CASE
     WHEN ${isBooked(wanted, only)} THEN 'booked'
     WHEN ${isAway(wanted)} THEN 'time_off'
-    WHEN NOT ${hasWeekWhere(wanted, covered(wanted))} THEN 'outside_week'
+    ${usualWeek ? empty : outsideWeek}
   END`;
 }
 

@@ -105,6 +105,7 @@ export class ReservationsService {
       }))
     );
     await tx.manager.delete(PromisedTime, { bookingId: In(ids) });
+    if (rows.length === 0) return;
     await tx.rows(sql`
       INSERT INTO promised_time
         (booking_id, position, caregiver_id, client_id, starts_at, ends_at, minutes)

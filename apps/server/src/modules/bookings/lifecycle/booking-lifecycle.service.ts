@@ -1,6 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { reopensJob, sessionUpdateEvent, type CancelReason } from '@tendnest/shared';
 import sql from 'sql-template-tag';
+import { Any } from 'typeorm';
 import { ReservationsService } from '#modules/availability';
 import { HiringService } from '#modules/jobs';
 import { chargeChanged, ChargesService, lockPayer } from '#modules/payments';
@@ -12,7 +13,7 @@ import {
   type Queryable,
   type Tx,
 } from '#platform';
-import { sessionClosed, sessionsDisplaced } from '../bookings.events';
+import { sessionClosed, sessionsClosedTogether, sessionsDisplaced } from '../bookings.events';
 import { Booking } from '../booking.entity';
 import { PromisesService } from '../sessions/promises.service';
 import { CareSession } from '../sessions/session.entity';
@@ -26,6 +27,22 @@ export interface Closing {
   change: SessionChange;
   /** What the client pays for it. */
   charge: number;
+}
+
+interface SharedChange {
+  sessions: CareSession[];
+  change: SessionChange;
+}
+
+function groupedByChange(closings: Closing[]): Iterable<SharedChange> {
+  const groups = new Map<string, SharedChange>();
+  for (const { session, change } of closings) {
+    const key = JSON.stringify(change);
+    const group = groups.get(key) ?? { sessions: [], change };
+    group.sessions.push(session);
+    groups.set(key, group);
+  }
+  return groups.values();
 }
 
 /** Narrows a search to what the asker is party to. An operator sees everything. */
@@ -73,7 +90,7 @@ export class BookingLifecycleService implements OnModuleInit {
   }
 
   async moveSession(tx: Tx, session: CareSession, change: SessionChange): Promise<void> {
-    await this.store(tx, session, change);
+    await this.store(tx, [session], change);
     this.announceSession(tx, session);
   }
 
@@ -81,18 +98,18 @@ export class BookingLifecycleService implements OnModuleInit {
   async closeSessions(tx: Tx, closings: Closing[]): Promise<void> {
     const first = closings[0]?.session;
     if (!first) return;
-    for (const { session, change } of closings) {
-      await this.store(tx, session, { ...change, closedAt: tx.now, dueAt: null });
+    for (const { sessions, change } of groupedByChange(closings)) {
+      await this.store(tx, sessions, { ...change, closedAt: tx.now, dueAt: null });
     }
-    const sessions = closings.flatMap(({ session }) =>
-      session.status === 'cancelled' ? session : []
-    );
-    await this.events.emit(tx, sessionsDisplaced, { sessions, how: 'cancelled' });
+    const sessions = closings.map(({ session }) => session);
+    const cancelled = sessions.filter(({ status }) => status === 'cancelled');
+    await this.events.emit(tx, sessionsDisplaced, { sessions: cancelled, how: 'cancelled' });
     for (const { session, charge } of closings) {
       const reason = session.checkInAt ? 'late_arrival' : 'cancelled_late';
       if (charge > 0) await this.charges.capture(tx, session.id, { amount: charge, reason });
       await this.events.emit(tx, sessionClosed, { session });
     }
+    await this.events.emit(tx, sessionsClosedTogether, { bookingId: first.bookingId, sessions });
     const idOf = ({ session }: Closing): string => session.id;
     await this.charges.release(tx, closings.filter(({ charge }) => charge === 0).map(idOf));
     await this.reservations.release(tx, closings.map(idOf));
@@ -144,9 +161,9 @@ export class BookingLifecycleService implements OnModuleInit {
     });
   }
 
-  private async store(tx: Tx, session: CareSession, change: SessionChange): Promise<void> {
-    assertTransition(SESSION_TRANSITIONS, session.status, change.status);
-    await tx.manager.update(CareSession, session.id, change);
-    Object.assign(session, change);
+  private async store(tx: Tx, sessions: CareSession[], change: SessionChange): Promise<void> {
+    for (const { status } of sessions) assertTransition(SESSION_TRANSITIONS, status, change.status);
+    await tx.manager.update(CareSession, { id: Any(sessions.map(({ id }) => id)) }, change);
+    for (const session of sessions) Object.assign(session, change);
   }
 }

@@ -11,10 +11,10 @@ import {
   RealtimeService,
   type Tx,
 } from '#platform';
-import { sessionClosed } from '../bookings.events';
+import { sessionsClosedTogether } from '../bookings.events';
 import { BookingLifecycleService } from '../lifecycle/booking-lifecycle.service';
 import { CareSession } from '../sessions/session.entity';
-import { chargeChangesOf, isChangeable } from './change.rules';
+import { chargeChangesOf, isChangeable, type ChangePlan } from './change.rules';
 import { ProposalNoticesService } from './proposal-notices.service';
 import { Proposal } from './proposal.entity';
 import { SessionChangesService } from './session-changes.service';
@@ -58,19 +58,26 @@ export class ProposalLifecycleService implements OnModuleInit {
       await tx.manager.update(Proposal, { id, status: 'securing' }, { dueAt: tx.now });
       tx.afterCommit(() => this.deadlines.wake());
     });
-    this.events.on(sessionClosed, (tx, { session }) => this.endWith(tx, session));
+    this.events.on(sessionsClosedTogether, (tx, { bookingId, sessions }) =>
+      this.endWith(tx, bookingId, sessions)
+    );
     this.events.on(accountErased, async (tx, { userId: clientId }) => {
       await tx.manager.update(CareSession, { clientId }, { address: null });
       await tx.manager.update(Proposal, { clientId, closedAt: IsNull() }, { address: null });
     });
   }
 
-  /** Takes an open proposal as far as it can go now, under `lockProposal`. */
-  async review(tx: Tx, proposal: Proposal): Promise<void> {
+  /**
+   * Takes an open proposal as far as it can go now, under `lockProposal`. `withRoom` is its plan, if
+   * this transaction has already found room for that.
+   */
+  async review(tx: Tx, proposal: Proposal, withRoom?: ChangePlan): Promise<void> {
     const session = await tx.manager.findOneByOrFail(CareSession, { id: proposal.sessionId });
     const isPossible =
       isChangeable(session, tx.now) && (proposal.startsAt ?? session.startsAt) > tx.now;
-    if (isPossible && proposal.status === 'securing') await this.carryOut(tx, proposal, session);
+    if (isPossible && proposal.status === 'securing') {
+      await this.carryOut(tx, proposal, session, withRoom);
+    }
     if (proposal.closedAt) return;
     if (isPossible && tx.now < proposal.lapsesAt) {
       return this.update(tx, proposal, { dueAt: proposal.lapsesAt });
@@ -101,9 +108,14 @@ export class ProposalLifecycleService implements OnModuleInit {
     this.realtime.send(tx, [clientId, caregiverId], sessionUpdateEvent, update);
   }
 
-  private async carryOut(tx: Tx, proposal: Proposal, session: CareSession): Promise<void> {
-    const plan = await this.changes.plan(tx, session, proposal);
-    if (await this.changes.clashOf(tx, plan)) {
+  private async carryOut(
+    tx: Tx,
+    proposal: Proposal,
+    session: CareSession,
+    withRoom?: ChangePlan
+  ): Promise<void> {
+    const plan = withRoom ?? (await this.changes.plan(tx, session, proposal));
+    if (!withRoom && (await this.changes.clashOf(tx, plan))) {
       await this.notices.lapsed(tx, session, 'taken');
       return this.close(tx, proposal, 'lapsed');
     }
@@ -129,14 +141,14 @@ export class ProposalLifecycleService implements OnModuleInit {
     if (isDeclined) await this.charges.callOff(tx, proposal.id);
   }
 
-  private async endWith(tx: Tx, session: CareSession): Promise<void> {
-    const { id: sessionId, bookingId } = session;
-    const proposal = await tx.manager.findOneBy(Proposal, {
-      bookingId,
-      sessionId,
-      closedAt: IsNull(),
-    });
-    if (!proposal) return;
+  private async endWith(tx: Tx, bookingId: string, sessions: CareSession[]): Promise<void> {
+    for (const proposal of await tx.manager.findBy(Proposal, { bookingId, closedAt: IsNull() })) {
+      const session = sessions.find(({ id }) => id === proposal.sessionId);
+      if (session) await this.end(tx, proposal, session);
+    }
+  }
+
+  private async end(tx: Tx, proposal: Proposal, session: CareSession): Promise<void> {
     await this.close(tx, proposal, 'lapsed');
     // Word of the cancellation is enough, unless the proposal was also for sessions that remain.
     if (proposal.scope === 'rest' && !(await this.bookings.bookingOf(tx, session)).endReason) {

@@ -147,7 +147,7 @@ export class ProposalsService {
     this.assertCost(member, plan, expectedCost);
     await this.changes.assertRoom(tx, plan, member.id);
     await this.lifecycle.update(tx, proposal, { status: 'securing' });
-    await this.lifecycle.review(tx, proposal);
+    await this.lifecycle.review(tx, proposal, plan);
   }
 
   /** Acts on what the banks have answered, without waiting for the deadline to. */

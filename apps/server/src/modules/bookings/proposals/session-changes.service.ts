@@ -130,13 +130,12 @@ export class SessionChangesService {
       {
         sessionIds: revisions.map(({ session }) => session.id),
         promisesOf: change.scope === 'rest' ? booking.id : undefined,
+        // By proposing or accepting, the caregiver agrees to the hours.
+        usualWeek: true,
       }
     );
-    // By proposing or accepting, the caregiver agrees to any hours outside their usual week. Time
-    // off beyond the planned weeks only leaves those sessions out, as it does in any booking.
-    const clash = clashes.find(
-      ({ reason, isPlanned }) => reason === 'booked' || (reason === 'time_off' && isPlanned)
-    );
+    // Time off beyond the planned weeks only leaves those sessions out, as it does in any booking.
+    const clash = clashes.find(({ reason, isPlanned }) => reason === 'booked' || isPlanned);
     return clash && { start: clash.start, isWithItself: false };
   }
 

@@ -56,10 +56,10 @@ export class SessionPlannerService implements OnModuleInit {
     const { id: orderId, clientId, caregiverId } = booking;
     const slots = times.map((time) => ({ ...time, id: newId() }));
     const promisesFrom = booking.confirmedAt ? booking.id : undefined;
-    const clashes = await this.reservations.clashes(tx, caregiverId, slots, { promisesFrom });
     // By applying, the caregiver agreed to any hours outside their usual week.
+    const disregarded = { promisesFrom, usualWeek: true };
     const lost = [
-      ...clashes.filter(({ reason }) => reason !== 'outside_week'),
+      ...(await this.reservations.clashes(tx, caregiverId, slots, disregarded)),
       ...slots.filter(({ leftOut }) => leftOut),
       ...overlapping(slots),
     ];
