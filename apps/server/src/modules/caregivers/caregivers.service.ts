@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { mediaPath } from '@tendnest/shared';
+import sql from 'sql-template-tag';
 import { lockUser, MembersService } from '#modules/accounts';
 import { MediaService, Upload } from '#modules/media';
 import { EventsService, Refusal, type Queryable, type Tx } from '#platform';
@@ -27,10 +28,7 @@ export class CaregiversService {
   }
 
   async lock(tx: Tx, id: string): Promise<Caregiver> {
-    const caregiver = await tx.manager.findOne(Caregiver, {
-      where: { id },
-      lock: { mode: 'for_no_key_update' },
-    });
+    const [caregiver] = await tx.entities(Caregiver, { id }, sql`FOR NO KEY UPDATE`);
     if (!caregiver) throw Refusal.notFound('caregiver');
     return caregiver;
   }

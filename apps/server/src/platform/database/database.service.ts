@@ -21,6 +21,8 @@ interface TransactionHooks {
 
 /** An open transaction. Pass it on: on the embedded database, any other query waits for it. */
 export class Tx extends Queryable {
+  private readonly heldKeys = new Set<string>();
+
   constructor(
     readonly manager: EntityManager,
     /** One instant for everything the transaction decides and writes. */
@@ -41,7 +43,10 @@ export class Tx extends Queryable {
 
   /** Takes turns with every transaction that names the same key, where no row exists to lock. */
   async lock(key: string): Promise<void> {
-    await this.rows(sql`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+    if (this.heldKeys.has(key)) return;
+    const query = sql`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`;
+    await this.rows(query, { prepared: true });
+    this.heldKeys.add(key);
   }
 
   protected withRunner<Result>(work: (runner: QueryRunner) => Promise<Result>): Promise<Result> {

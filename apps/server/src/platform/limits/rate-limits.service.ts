@@ -54,13 +54,16 @@ export class RateLimitsService implements OnModuleInit {
     cost = 1
   ): Promise<TooManyRequests | undefined> {
     const now = this.clock.now();
-    const { spent, resetsAt } = await database.one<{ spent: number; resetsAt: Date }>(sql`
+    const { spent, resetsAt } = await database.one<{ spent: number; resetsAt: Date }>(
+      sql`
       INSERT INTO rate_limits AS held (key, spent, resets_at)
       VALUES (${keyOf(limit, subject)}, ${cost}, ${shifted(now, limit.windowMs)})
       ON CONFLICT (key) DO UPDATE SET
         spent = excluded.spent + CASE WHEN held.resets_at > ${now} THEN held.spent ELSE 0 END,
         resets_at = CASE WHEN held.resets_at > ${now} THEN held.resets_at ELSE excluded.resets_at END
-      RETURNING spent, resets_at`);
+      RETURNING spent, resets_at`,
+      { prepared: true }
+    );
     if (spent <= limit.allowance) return undefined;
     return new TooManyRequests(limit.reason, resetsAt.getTime() - now.getTime());
   }

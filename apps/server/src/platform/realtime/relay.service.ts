@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { SECOND_MS } from '@tendnest/shared';
 import type pg from 'pg';
@@ -51,7 +52,8 @@ export class RelayService<Event = unknown> implements OnApplicationShutdown {
   tell(event: Event): void {
     if (!this.hearer) return;
     this.journal.add(event, performance.now());
-    this.publish();
+    // A write has several events, which then leave together.
+    this.background.run('relay', () => nextTurn().then(() => this.publish()));
   }
 
   onApplicationShutdown(): void {

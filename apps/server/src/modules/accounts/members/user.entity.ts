@@ -1,6 +1,6 @@
 import type { DistanceUnit, MemberRole } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { Column, Entity, IsNull, PrimaryColumn } from 'typeorm';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
 import { Refusal, type Tx } from '#platform';
 
 @Entity('users')
@@ -31,10 +31,7 @@ export class User {
 
 /** Every change starts here, so none can land on an account that is being deleted. */
 export async function lockUser(tx: Tx, id: string): Promise<User> {
-  const user = await tx.manager.findOne(User, {
-    where: { id, deletedAt: IsNull() },
-    lock: { mode: 'for_no_key_update' },
-  });
+  const [user] = await tx.entities(User, { id }, sql`AND deleted_at IS NULL FOR NO KEY UPDATE`);
   if (!user) throw Refusal.notFound('person');
   return user;
 }

@@ -62,9 +62,9 @@ export class ApplicationsService implements OnModuleInit {
     // Nobody need be called to answer on a job that has stopped looking.
     this.events.on(jobStatusChanged, async (tx, { job, from }) => {
       if (from !== 'open') return;
-      const asked = await tx.manager.findBy(Application, {
+      const asked = await tx.entities(Application, {
         jobId: job.id,
-        status: In(['invited', 'applied', 'accepted']),
+        status: ['invited', 'applied', 'accepted'],
       });
       await this.notifications.withdraw(
         tx,
@@ -154,7 +154,7 @@ export class ApplicationsService implements OnModuleInit {
 
   private async assertNotAway(tx: Tx, job: Job, caregiverId: string): Promise<void> {
     const { sessions } = firstTwelveWeeks(job, tx.now);
-    const clashes = await this.reservations.clashes(tx, caregiverId, sessions);
+    const clashes = await this.reservations.clashes(tx, caregiverId, sessions, { usualWeek: true });
     if (clashes.filter(({ reason }) => reason === 'time_off').length < sessions.length) return;
     throw Refusal.conflict(
       'during_time_off',

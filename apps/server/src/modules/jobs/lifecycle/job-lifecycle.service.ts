@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import { jobUpdateEvent, type JobStatus } from '@tendnest/shared';
-import { In } from 'typeorm';
 import { BlocksService } from '#modules/accounts';
 import { NotificationsService } from '#modules/notifications';
 import { lockPayer } from '#modules/payments';
@@ -70,16 +69,16 @@ export class JobLifecycleService {
 
   /** Makes the open screens of the client and of every applicant load the job again. */
   async announce(tx: Tx, job: Job): Promise<void> {
-    const applicants = await tx.manager.findBy(Application, { jobId: job.id });
+    const applicants = await tx.entities(Application, { jobId: job.id });
     const watchers = [job.clientId, ...applicants.map(({ caregiverId }) => caregiverId)];
     this.realtime.send(tx, watchers, jobUpdateEvent, { jobId: job.id });
   }
 
   /** Notifies those who applied or were invited and still wait for an outcome. */
   async tellWaiting(tx: Tx, job: Job, news: JobOutcome): Promise<void> {
-    const waiting = await tx.manager.findBy(Application, {
+    const waiting = await tx.entities(Application, {
       jobId: job.id,
-      status: In(['invited', 'applied']),
+      status: ['invited', 'applied'],
     });
     await this.notifications.send(
       tx,

@@ -1,4 +1,4 @@
-import sql, { raw, type Sql } from 'sql-template-tag';
+import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { isVerifiedFor } from '#modules/caregivers';
 import type { Queryable } from '#platform';
 import { MERIT } from './best-match.sql';
@@ -38,12 +38,12 @@ async function rewrite(tx: Queryable, caregiverIds: string[]): Promise<void> {
       words AS (DELETE FROM search_words WHERE caregiver_id = ANY(${caregiverIds}))
     DELETE FROM search_entries WHERE caregiver_id = ANY(${caregiverIds})`);
   await insertCards(tx, caregiverIds);
-  await tx.rows(sql`
+  const insertion = sql`
     WITH words AS (
       INSERT INTO search_words (caregiver_id, areas, words)
       SELECT id, ARRAY(SELECT area FROM areas_within(c.lat, c.lng, ${RADIUS_M})),
         ${wordsIn(SEARCHED_TEXT)}
-      FROM caregivers c JOIN users u USING (id) WHERE id = ANY(${caregiverIds}) AND c.listed)
+      FROM caregivers c JOIN users u USING (id) WHERE id IN (${join(caregiverIds)}) AND c.listed)
     INSERT INTO search_entries (caregiver_id, area, east, care, x, y, z, reach, band, traits,
       merit, rating_key, star_tenths, hourly_rate, time_zone, week_blocks)
     SELECT c.id, served.area, served.east, coalesce(${bitNumberSql(sql`care`)}, ${raw(`${ANY_CARE}`)}),
@@ -54,7 +54,9 @@ async function rewrite(tx: Queryable, caregiverIds: string[]): Promise<void> {
     JOIN usual_weeks ON usual_weeks.caregiver_id = c.id,
       areas_within(c.lat, c.lng, ${RADIUS_M}) served,
       LATERAL (SELECT unnest(c.care_types) UNION SELECT NULL) offered (care)
-    WHERE c.id = ANY(${caregiverIds}) AND c.listed`);
+    WHERE c.id IN (${join(caregiverIds)}) AND c.listed`;
+  // For one caregiver, planning this takes longer than running it.
+  await tx.rows(insertion, { prepared: caregiverIds.length === 1 });
 }
 
 /** Brings the search tables into step with these caregivers, whose rows the caller has locked. */

@@ -1,6 +1,6 @@
 import { Injectable, type OnApplicationBootstrap, type OnModuleInit } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
-import { accountErased, nameChanged } from '#modules/accounts';
+import { accountErased } from '#modules/accounts';
 import { usualWeekChanged } from '#modules/availability';
 import { caregiverChanged } from '#modules/caregivers';
 import { DatabaseService, EventsService, type Tx } from '#platform';
@@ -25,7 +25,6 @@ export class SearchSyncService implements OnModuleInit, OnApplicationBootstrap {
     this.events.on(caregiverChanged, (tx, { caregiver }) =>
       rewriteSearchEntries(tx, [caregiver.id])
     );
-    this.events.on(nameChanged, (tx, { userId }) => lockAndRewrite(tx, [userId]));
     this.events.on(usualWeekChanged, (tx, { caregiverId }) =>
       rewriteSearchEntries(tx, [caregiverId])
     );

@@ -5,7 +5,7 @@ import {
   type CaregiverCard,
   type CaregiverSummary,
 } from '@tendnest/shared';
-import sql from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import { summaryJson } from '#modules/caregivers';
 import { latestReviewJson } from '#modules/reviews';
 import type { Queryable } from '#platform';
@@ -40,10 +40,13 @@ function factsOf({ summary, lat, lng, languages, nonSmoker, hasCar }: Source): s
 }
 
 export async function insertCards(tx: Queryable, caregiverIds: string[]): Promise<void> {
-  const sources = await tx.rows<Source>(sql`
+  const sources = await tx.rows<Source>(
+    sql`
     SELECT ${summaryJson} AS summary, coalesce(${latestReviewJson}, ${REFERENCE_JSON}) AS quote,
       c.lat, c.lng, c.languages, c.non_smoker, c.has_car
-    FROM caregivers c JOIN users u USING (id) WHERE id = ANY(${caregiverIds}) AND c.listed`);
+    FROM caregivers c JOIN users u USING (id) WHERE id IN (${join(caregiverIds)}) AND c.listed`,
+    { prepared: caregiverIds.length === 1 }
+  );
   await tx.rows(sql`
     INSERT INTO search_cards (caregiver_id, face, facts)
     SELECT * FROM unnest(${sources.map(({ summary }) => summary.id)}::uuid[],

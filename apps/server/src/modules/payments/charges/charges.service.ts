@@ -146,8 +146,9 @@ export class ChargesService {
     await this.processor.advance(tx, records);
   }
 
-  release(tx: Tx, references: string[]): Promise<void> {
-    return this.releaseWhere(tx, { reference: In(references) }, 'cancelled');
+  async release(tx: Tx, references: string[]): Promise<void> {
+    if (references.length === 0) return;
+    await this.releaseWhere(tx, { reference: In(references) }, 'cancelled');
   }
 
   releaseOrder(tx: Tx, orderId: string): Promise<void> {
@@ -200,12 +201,15 @@ export class ChargesService {
     return this.calls.waitBriefly(async () => {
       const tried = new Set<string>();
       for (let round = 0; round < ROUNDS_TO_CATCH_UP; round += 1) {
-        const unfinished = await this.database.rows<{ id: string; wanted: string }>(sql`
+        const unfinished = await this.database.rows<{ id: string; wanted: string }>(
+          sql`
           WITH chosen AS (SELECT id AS charge_id FROM charges WHERE ${whichCharges})
           SELECT id, wanted FROM holds JOIN chosen USING (charge_id)
           WHERE check_at IS NOT NULL AND state <> 'captured'
           UNION ALL
-          SELECT id, 'refund' FROM refunds JOIN chosen USING (charge_id) WHERE state = 'waiting'`);
+          SELECT id, 'refund' FROM refunds JOIN chosen USING (charge_id) WHERE state = 'waiting'`,
+          { prepared: true }
+        );
         const untried = unfinished.filter(({ id, wanted }) => !tried.has(id + wanted));
         if (untried.length === 0) return;
         await Promise.all(

@@ -49,13 +49,16 @@ export class HoldSyncService implements OnModuleInit {
   }
 
   private async sync(holdId: string): Promise<void> {
-    const hold = await this.database.row<HoldToSync>(sql`
+    const hold = await this.database.row<HoldToSync>(
+      sql`
       SELECT holds.*, holds.prompts AS webhook_count, charges.payer_id AS customer_id,
         concat_ws('_', charges.reference, nullif(charges.position, 0)) AS reference,
         cards.method_id, ${payerEmail(sql`charges.payer_id`)} AS email
       FROM holds JOIN charges ON charges.id = holds.charge_id
       LEFT JOIN cards ON cards.id = holds.card_id
-      WHERE holds.id = ${holdId} AND holds.check_at IS NOT NULL`);
+      WHERE holds.id = ${holdId} AND holds.check_at IS NOT NULL`,
+      { prepared: true }
+    );
     if (!hold) return;
     // Another server got there first, and whoever waits here still needs the outcome.
     if (hold.state === 'unsent' && !(await this.markSent(hold))) return this.sync(holdId);
