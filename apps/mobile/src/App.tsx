@@ -1,6 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StatusBar } from 'react-native';
+import { StatusBar, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Layer, toast } from '@/components';
 import { CrashGuard } from '@/navigation/CrashGuard';
@@ -26,7 +26,7 @@ import {
   type PushGateway,
 } from '@/services';
 import { useSavePushToken } from '@/services/api/endpoints/accounts';
-import { useScheme } from '@/theme';
+import { SchemeContext } from '@/theme';
 
 interface Props {
   serverUrl: string;
@@ -37,6 +37,7 @@ interface Props {
 export function App({ serverUrl, pushGateway, openLink = openSocketLink }: Props): ReactElement {
   const [isRestored, setRestored] = useState(false);
   const isSignedIn = useIsSignedIn() && isRestored;
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   useEffect(() => {
     pointAtServer(serverUrl);
@@ -64,22 +65,24 @@ export function App({ serverUrl, pushGateway, openLink = openSocketLink }: Props
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar barStyle={useScheme() === 'dark' ? 'light-content' : 'dark-content'} />
-      <Layer>
-        <CrashGuard>
-          {isRestored ? (
-            <PersistQueryClientProvider
-              client={queryClient}
-              persistOptions={savedReads}
-              onSuccess={dropLapsedDetails}
-            >
-              <Entrance />
-            </PersistQueryClientProvider>
-          ) : (
-            <Launch />
-          )}
-        </CrashGuard>
-      </Layer>
+      <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+      <SchemeContext value={scheme}>
+        <Layer>
+          <CrashGuard>
+            {isRestored ? (
+              <PersistQueryClientProvider
+                client={queryClient}
+                persistOptions={savedReads}
+                onSuccess={dropLapsedDetails}
+              >
+                <Entrance />
+              </PersistQueryClientProvider>
+            ) : (
+              <Launch />
+            )}
+          </CrashGuard>
+        </Layer>
+      </SchemeContext>
     </SafeAreaProvider>
   );
 }

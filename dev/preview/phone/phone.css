@@ -40,6 +40,12 @@ textarea {
   visibility: hidden;
 }
 
+/* A phone spends nothing on the views of a covered screen, or of another tab. */
+#app [aria-hidden='true'][style*='display: none'],
+#app [style*='z-index: -1'] {
+  content-visibility: hidden;
+}
+
 #system-bars {
   color: white;
   font: 600 12px/20px system-ui;

@@ -1,5 +1,6 @@
 import { palettes, type Palette } from '@tendnest/shared';
-import { useColorScheme, useWindowDimensions, StyleSheet, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { useWindowDimensions, StyleSheet, type TextStyle } from 'react-native';
 
 export const GUTTER = 20;
 export const TOUCH_TARGET = 44;
@@ -26,8 +27,11 @@ export const typeScale = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+/** The system's setting is watched once, at the root, and not by every word and icon. */
+export const SchemeContext = createContext<'light' | 'dark'>('light');
+
 export function useScheme(): 'light' | 'dark' {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return use(SchemeContext);
 }
 
 export function useColours(): Palette {

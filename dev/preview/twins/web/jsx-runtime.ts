@@ -37,6 +37,8 @@ function webAccessibility(type: ElementType, props: Props): object {
   return { [marker]: selected, ...translated, 'aria-selected': undefined };
 }
 
+const TRANSLATED = /^(accessib|aria-(label|selected)$|importantForAccessibility$|hitSlop$)/;
+
 /** A phone's text size setting scales letters and line heights, and nothing else. */
 function scaledText({ style, allowFontScaling = true, maxFontSizeMultiplier }: Props): Props {
   const scale = Math.min(device.getState().textScale, maxFontSizeMultiplier || Infinity);
@@ -51,11 +53,14 @@ function scaledText({ style, allowFontScaling = true, maxFontSizeMultiplier }: P
 
 function adapting(create: typeof runtime.jsx) {
   return (type: ElementType, props: Props, key?: Key): ReactElement => {
-    const isText = type === Text || type === TextInput;
+    // Most elements need neither, and the time spent here would count as the app's in the bench.
+    const isSpoken = Object.keys(props).some((name) => TRANSLATED.test(name));
+    const isScaled = (type === Text || type === TextInput) && device.getState().textScale !== 1;
+    if (!isSpoken && !isScaled) return create(type, props, key);
     const adapted = {
       ...props,
       ...webAccessibility(type, props),
-      ...(isText && scaledText(props)),
+      ...(isScaled && scaledText(props)),
     };
     return create(type, adapted, key);
   };

@@ -1,7 +1,7 @@
 import type { ColourName } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { typeScale, useColours } from '@/theme';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { themed, typeScale } from '@/theme';
 
 type Variant = keyof typeof typeScale;
 
@@ -27,16 +27,30 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const color = useColours()[colour];
+  const ink = useInks()[colour];
   return (
     <NativeText
       style={[
-        typeScale[variant],
-        { color, textAlign: align, flexShrink: 1 },
-        grow && { flex: 1 },
+        styles.text,
+        styles[variant],
+        ink,
+        align && styles[align],
+        grow && styles.grow,
         style,
       ]}
       {...rest}
     />
   );
 }
+
+const useInks = themed((colours) =>
+  Object.fromEntries(Object.entries(colours).map(([name, color]) => [name, { color }]))
+);
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  text: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  grow: { flex: 1 },
+});

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
-import { useColours } from '@/theme';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import { themed } from '@/theme';
 
 interface Props extends ViewProps {
   ref?: Ref<View>;
@@ -11,26 +11,37 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-export function Column({ gap = 12, align, justify, grow, style, ...rest }: Props): ReactElement {
+function laidOut({ gap, align, justify, grow, style, ...rest }: Props): ReactElement {
   return (
     <View
-      style={[{ gap, alignItems: align, justifyContent: justify }, grow && { flex: 1 }, style]}
+      style={[{ gap, alignItems: align, justifyContent: justify }, grow && styles.grow, style]}
       {...rest}
     />
   );
 }
 
-export function Row({ wrap, style, ...rest }: Props & { wrap?: boolean }): ReactElement {
-  return (
-    <Column
-      gap={8}
-      align="center"
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-      {...rest}
-    />
-  );
+export function Column({ gap = 12, ...rest }: Props): ReactElement {
+  return laidOut({ gap, ...rest });
+}
+
+export function Row({
+  gap = 8,
+  align = 'center',
+  wrap,
+  style,
+  ...rest
+}: Props & { wrap?: boolean }): ReactElement {
+  return laidOut({ gap, align, style: [styles.row, wrap && styles.wrap, style], ...rest });
 }
 
 export function Divider(): ReactElement {
-  return <View style={{ height: 1, backgroundColor: useColours().outline }} />;
+  return <View style={useLine().line} />;
 }
+
+const useLine = themed((colours) => ({ line: { height: 1, backgroundColor: colours.outline } }));
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1 },
+});

@@ -40,10 +40,11 @@ export async function askForLocation(): Promise<LocationAccess> {
 }
 
 /** The permission as it stands, checked again on returning from the phone's settings. */
-export function useLocationAccess(): LocationAccess | undefined {
+export function useLocationAccess({ enabled = true } = {}): LocationAccess | undefined {
   return useQuery({
     queryKey: ACCESS_KEY,
     queryFn: () => locationAccess(checkMultiple),
+    enabled,
     networkMode: 'always',
   }).data;
 }

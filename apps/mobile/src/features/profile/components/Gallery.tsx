@@ -1,7 +1,7 @@
 import type { CaregiverSummaryReply, IntroVideo, Photo } from '@tendnest/shared';
 import { useRef, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, Picture, Row, Tappable, Text } from '@/components';
+import { BelowFold, Icon, Picture, Row, Tappable, Text } from '@/components';
 import { PhotoPager, PhotoViewer, VideoPlayer, type Playable } from '@/features/media';
 import { corners, GUTTER, themed } from '@/theme';
 
@@ -72,7 +72,10 @@ export function Gallery({ caregiver, photos = [], video, onReport }: Props): Rea
   const film = video
     ? [<VideoPlayer key={video.id} ref={player} video={video} coverUrl={photos[0]?.url} fills />]
     : [];
-  const pages = [cover, ...film, ...others];
+  const pages = [
+    cover,
+    ...[...film, ...others].map((page) => <BelowFold key={page.key}>{page}</BelowFold>),
+  ];
   // The player has controls of its own along its foot.
   const isOnVideo = Boolean(video) && index === VIDEO_PAGE;
 

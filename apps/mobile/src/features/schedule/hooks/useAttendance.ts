@@ -48,7 +48,6 @@ export function useAttendance(
 ): AttendanceStep {
   const checkIn = useSendCheckIn();
   const checkOut = useSendCheckOut();
-  const access = useLocationAccess();
   const now = useNow();
   const params = { id };
 
@@ -74,6 +73,7 @@ export function useAttendance(
     onSettled,
   });
   const obstacle = typeof data === 'string' ? data : undefined;
+  const access = useLocationAccess({ enabled: obstacle !== undefined });
   const isPermittedSince = obstacle !== 'unavailable' && access === 'precise';
   const isRecent = now.getTime() - submittedAt < RESULT_SHOWN_MS;
   return {

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
-import { IconButton, Loaded, Screen } from '@/components';
+import { BelowFold, IconButton, Loaded, Screen } from '@/components';
 import { isAskedToStay, SessionExtras } from '@/features/extras';
 import { ChangeOptions, OpenProposal } from '@/features/changes';
 import { CareSheet } from '@/features/family';
@@ -83,9 +83,11 @@ export function SessionDetailScreen({ route, navigation }: PropsOf<'SessionDetai
             {session.card && session.isOpen && (
               <BookingCardRow bookingId={session.bookingId} card={session.card} />
             )}
-            <ChangeOptions session={session} />
-            <SessionActions session={session} canDispute={disputeStatus?.canOpen} />
-            {role === 'client' && <Household session={session} />}
+            <BelowFold>
+              <ChangeOptions session={session} />
+              <SessionActions session={session} canDispute={disputeStatus?.canOpen} />
+              {role === 'client' && <Household session={session} />}
+            </BelowFold>
           </>
         )}
       </Loaded>
