@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import {
   Avatar,
+  BelowFold,
   Button,
   Card,
   Column,
@@ -145,12 +146,14 @@ export function MyProfileScreen(): ReactElement {
             <Section title="What families see">
               <StepRows profile={profile} />
             </Section>
-            <Section title="Checks that families search for">
-              <CheckRows profile={profile} />
-            </Section>
-            <Section title="Your work">
-              <Work profile={profile} />
-            </Section>
+            <BelowFold>
+              <Section title="Checks that families search for">
+                <CheckRows profile={profile} />
+              </Section>
+              <Section title="Your work">
+                <Work profile={profile} />
+              </Section>
+            </BelowFold>
           </>
         )}
       </Loaded>
