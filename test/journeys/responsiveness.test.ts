@@ -29,6 +29,9 @@ async function scroll({ page }, points) {
   }
 }
 
+const styleOf = (element, property) =>
+  element.evaluate((node, name) => globalThis.getComputedStyle(node)[name], property);
+
 /** An opened chat's last news: the list of chats, fetched ahead, with the read mark in it. */
 async function listsChatAsRead(response) {
   if (new URL(response.url()).pathname !== chatRoutes.threads.path || !response.ok()) return false;
@@ -93,7 +96,7 @@ test.each([
   ['reduce', false],
   ['no-preference', true],
 ])(
-  'with the motion setting at %s, sheets slide and placeholders pulse: %s',
+  'with the motion setting at %s, controls shrink, sheets slide and placeholders pulse: %s',
   async (reducedMotion, moves) => {
     const phone = await browser.openPhone(caregiver, {
       screen: 'Availability',
@@ -112,6 +115,15 @@ test.each([
         return new Set(styles).size;
       }, selector);
 
+    const pressed = phone.control('Add exact hours');
+    await pressed.hover();
+    await phone.page.mouse.down();
+    await expect.poll(() => styleOf(pressed, 'opacity')).toBe('0.85');
+    expect(await styleOf(pressed, 'transform')).toMatch(moves ? '0.97' : 'none');
+    await phone.page.mouse.move(0, 0);
+    await phone.page.mouse.up();
+    await expect.poll(() => styleOf(pressed, 'opacity')).toBe('1');
+
     const [places] = await Promise.all([
       stylesOf('[aria-modal] [style*=translateY]'),
       phone.tap('Add exact hours'),
@@ -125,6 +137,14 @@ test.each([
     expect([places > 2, shades > 2]).toEqual([moves, moves]);
   }
 );
+
+test('an open screen follows the system into the dark', async () => {
+  const phone = await browser.openPhone(client);
+  const ink = () => styleOf(phone.text(/^Hello/), 'color');
+  expect(await ink()).toBe('rgb(15, 23, 42)');
+  await phone.page.emulateMedia({ colorScheme: 'dark' });
+  await expect.poll(ink).toBe('rgb(241, 245, 249)');
+});
 
 test('a refused form scrolls to a faulty field that takes no typing', async () => {
   const phone = await browser.openPhone(caregiver, {
