@@ -4,7 +4,7 @@ import pMap from 'p-map';
 import { newCaregiver, setUpPayouts, setUsualWeek, type Member, type Operator } from '../cast';
 import type { Stack } from '../stack';
 import { nth } from '../dice';
-import { addClaims } from './claims';
+import { addClaims, type Submission } from './claims';
 import { emailOf } from './logins';
 import { portraitOf, sceneFor } from './pictures';
 import { NEIGHBOURHOODS, ROSTER, type RosterEntry } from './roster';
@@ -66,7 +66,11 @@ async function enrol(
   return Object.assign(member, { trade, rate });
 }
 
-export function enrolCaregivers(stack: Stack, operator: Operator): Promise<TownCaregiver[]> {
+export function enrolCaregivers(
+  stack: Stack,
+  operator: Operator,
+  later: Submission[]
+): Promise<TownCaregiver[]> {
   const everyone = CARE_TYPES.flatMap((trade) =>
     ROSTER[trade].map((entry, rank) => ({ trade, entry, rank }))
   );
@@ -74,7 +78,8 @@ export function enrolCaregivers(stack: Stack, operator: Operator): Promise<TownC
     everyone,
     async ({ trade, entry, rank }) => {
       const caregiver = await enrol(stack, trade, entry, rank);
-      if (rank !== 11) await addClaims({ stack, operator, caregiver, figure: entry[1], rank });
+      if (rank !== 11)
+        await addClaims({ stack, operator, caregiver, figure: entry[1], rank, later });
       return caregiver;
     },
     { concurrency: 4 }

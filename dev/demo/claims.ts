@@ -1,4 +1,10 @@
-import { calendarDayAfter, calendarDayOf, caregiverRoutes } from '@tendnest/shared';
+import {
+  calendarDayAfter,
+  calendarDayOf,
+  caregiverRoutes,
+  HOUR_MS,
+  type FullClaimReply,
+} from '@tendnest/shared';
 import * as cast from '../cast';
 import { nth } from '../dice';
 import { sampleIdCard } from '../samples/id-card';
@@ -7,6 +13,9 @@ import { CREDENTIALS } from './credentials';
 import { portraitOf } from './pictures';
 import type { Figure } from './roster';
 
+/** Sends in something that is left for the operator. */
+export type Submission = () => Promise<unknown>;
+
 interface Applicant {
   stack: Stack;
   operator: cast.Operator;
@@ -14,11 +23,13 @@ interface Applicant {
   figure: Figure;
   /** Their place among those of their trade. */
   rank: number;
+  /** Takes what is not to be sent until the town's last day. */
+  later: Submission[];
 }
 
 const REFERENCES = ['Helen', 'Marcus', 'Joanne', 'Ravi', 'Colette', 'Tom', 'Bridget'];
 
-async function addRoles({ stack, operator, caregiver, rank }: Applicant): Promise<void> {
+async function addRoles({ stack, operator, caregiver, rank, later }: Applicant): Promise<void> {
   const { trade } = caregiver;
   const { roles, praise } = CREDENTIALS[trade];
   const year = stack.clock.now().getUTCFullYear();
@@ -40,31 +51,48 @@ async function addRoles({ stack, operator, caregiver, rank }: Applicant): Promis
       endMonth: `${year - 1 - 3 * back}-08`,
       referee: { name: `${signedAs} Brandt`, contact },
     };
-    const claim = await (words === undefined
-      ? cast.addExperience(caregiver, role)
-      : cast.addAnsweredRole(stack, caregiver, { ...role, words, signedAs }));
-    if (!isLeftPending) await cast.verifyClaim(operator, claim, { showWords: Boolean(words) });
+    const send = (): Promise<FullClaimReply> =>
+      words === undefined
+        ? cast.addExperience(caregiver, role)
+        : cast.addAnsweredRole(stack, caregiver, { ...role, words, signedAs });
+    if (isLeftPending) later.push(send);
+    else await cast.verifyClaim(operator, await send(), { showWords: Boolean(words) });
   }
 }
 
-async function addCertificates({ stack, operator, caregiver, rank }: Applicant): Promise<void> {
+async function addCertificates({
+  stack,
+  operator,
+  caregiver,
+  rank,
+  later,
+}: Applicant): Promise<void> {
   const { certificates } = CREDENTIALS[caregiver.trade];
   const held = rank % 4 === 1 ? [] : certificates.slice(0, 1);
   if (rank % 3 !== 2) held.push(nth(certificates.slice(1), rank));
   if (rank % 6 === 3) held.push(['Driving licence', 'driving_licence']);
   const expiresOn = `${stack.clock.now().getUTCFullYear() + 2}-06-30`;
   for (const [index, [title, certificateType]] of held.entries()) {
-    const claim = await cast.addCertification(caregiver, { title, certificateType, expiresOn });
-    if (rank !== 4 || index === 0) await cast.verifyClaim(operator, claim);
+    const send = (): Promise<FullClaimReply> =>
+      cast.addCertification(caregiver, { title, certificateType, expiresOn });
+    if (rank === 4 && index > 0) later.push(send);
+    else await cast.verifyClaim(operator, await send());
   }
 }
 
-async function addPersonalChecks({ stack, operator, caregiver, rank }: Applicant): Promise<void> {
+async function addPersonalChecks({
+  stack,
+  operator,
+  caregiver,
+  rank,
+  later,
+}: Applicant): Promise<void> {
   if (rank % 3 !== 1) await cast.verifyIdentity(operator, caregiver);
   if (rank % 3 !== 0) return;
   const issuedOn = calendarDayAfter(calendarDayOf(stack.clock.now()), -20 - 9 * rank);
-  const report = await cast.addBackgroundReport(caregiver, { issuedOn });
-  if (rank !== 12) await cast.verifyClaim(operator, report);
+  const send = (): Promise<FullClaimReply> => cast.addBackgroundReport(caregiver, { issuedOn });
+  if (rank === 12) later.push(send);
+  else await cast.verifyClaim(operator, await send());
 }
 
 /** One of each rarer case for the console, by the rank of the babysitter whom it befalls. */
@@ -97,10 +125,20 @@ const CASES: Record<number, (applicant: Applicant) => Promise<unknown>> = {
   },
 };
 
-/** Most items get verified; the rest wait in the operator's queue. */
+/** Most items get verified; the rest are left for later. */
 export async function addClaims(applicant: Applicant): Promise<void> {
   await addRoles(applicant);
   await addCertificates(applicant);
   await addPersonalChecks(applicant);
-  if (applicant.caregiver.trade === 'babysitter') await CASES[applicant.rank]?.(applicant);
+  const befall = applicant.caregiver.trade === 'babysitter' && CASES[applicant.rank];
+  if (befall) applicant.later.push(() => befall(applicant));
+}
+
+/** Fills the operator's queue, at even steps until two hours ago. */
+export async function submitOverLastDay(stack: Stack, submissions: Submission[]): Promise<void> {
+  const leftMs = Math.max(0, Date.now() - 2 * HOUR_MS - stack.clock.now().getTime());
+  for (const submit of submissions) {
+    await submit();
+    await stack.advance(leftMs / submissions.length);
+  }
 }

@@ -3,6 +3,7 @@ import { confirmEmail, newOperator } from '../cast';
 import type { Stack } from '../stack';
 import { answerAboutFamilies, fillCareSheets, reportOnVisits } from './after-care';
 import { enrolCaregivers } from './caregivers';
+import { submitOverLastDay, type Submission } from './claims';
 import { leaveUnsettled, settleSomeVisits } from './extras';
 import { settleFamilies } from './families';
 import { playRound, reviewVisits } from './history';
@@ -29,7 +30,8 @@ export function townFounding(): Date {
 export async function buildTown(stack: Stack, progress: (step: string) => void): Promise<void> {
   progress('caregivers and families sign up');
   const operator = await newOperator(stack, { email: OPERATOR_LOGIN.email });
-  const caregivers = await enrolCaregivers(stack, operator);
+  const undecided: Submission[] = [];
+  const caregivers = await enrolCaregivers(stack, operator, undecided);
   const families = await settleFamilies(stack);
   await fillCareSheets(families);
   const testLogins = [...families, ...caregivers].filter((member) =>
@@ -52,6 +54,7 @@ export async function buildTown(stack: Stack, progress: (step: string) => void):
   await reviewVisits(latest.slice(1, -1), 0);
   await leaveUnsettled(nth(latest, 0));
   await arrangeConsole(operator, nth(latest, latest.length - 1));
+  await submitOverLastDay(stack, undecided);
   await liveLastHour(stack, families, caregivers);
 
   await stack.travelTo(new Date());
