@@ -138,6 +138,12 @@ describe('quotes', () => {
     });
   });
 
+  test.each(['Asia/Kolkata', 'asia/calcutta', '+05:30'])('%s is a zone', async (timeZone) => {
+    expect(await quote({ start: '2027-04-01T09:00', timeZone })).toMatchObject({
+      sessions: [{ start: '2027-04-01T03:30:00.000Z' }],
+    });
+  });
+
   test.each([
     [{ durationMin: 29 }, 'durationMin', '30 minutes'],
     [{ durationMin: 2881 }, 'durationMin', '48 hours'],

@@ -75,7 +75,7 @@ describe('a time that the server words', () => {
 
 test("a phone's zone must be a real one, and goes with the account", async () => {
   const member = await cast.newClient(stack);
-  for (const timeZone of ['', 'Mars/Olympus']) {
+  for (const timeZone of ['', 'Mars/Olympus', '+05:30']) {
     await expect(change(member, { timeZone })).rejects.toThrow('Name a time zone');
   }
   expect((await change(member, { timeZone: 'asia/tokyo' })).timeZone).toBe('Asia/Tokyo');

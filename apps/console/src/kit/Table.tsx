@@ -1,6 +1,6 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { Button } from './Button';
+import { ShowMore } from './ShowMore';
 import { Loaded } from './States';
 import { useShortcut } from './useShortcut';
 
@@ -81,11 +81,7 @@ export function PagedTable<Row>({ list, empty, ...table }: PagedTableProps<Row>)
             <kbd>J</kbd> opens the next row, <kbd>K</kbd> the one before.
           </p>
         )}
-        {list.hasNextPage && (
-          <Button busy={list.isFetchingNextPage} onClick={() => list.fetchNextPage()}>
-            Show more
-          </Button>
-        )}
+        <ShowMore list={list} />
       </div>
     </>
   );

@@ -17,4 +17,5 @@ export {
 } from './Page';
 export { ReasonButton } from './ReasonButton';
 export { Empty, Loaded } from './States';
+export { ShowMore } from './ShowMore';
 export { PagedTable, Table } from './Table';

@@ -1,4 +1,5 @@
 export { Clock } from './clock';
+export { knownZone } from './known-zone';
 export { CurrencyService } from './config/currency.service';
 export { Settings } from './config/settings';
 export { SetupError } from './config/setup-error';

@@ -12,6 +12,8 @@ import {
   phoneField,
 } from './fields';
 
+export const TIME_ZONE_RULE = 'Name a time zone, like America/New_York';
+
 export const meSchema = personSchema.extend({
   role: z.enum(ANY_MEMBER),
   setupFinished: z.boolean(),
@@ -71,7 +73,11 @@ export const meRoutes = {
         alertsBySms: z.boolean(),
         alertsByMail: z.boolean(),
         distanceUnit: z.enum(DISTANCE_UNITS, 'Choose km or mi'),
-        timeZone: z.string().max(64),
+        // Not an offset, in which Node 20 cannot word a time.
+        timeZone: z
+          .string()
+          .max(64)
+          .regex(/^[A-Za-z]/, TIME_ZONE_RULE),
         pushToken: z.string().max(4096),
       })
       .partial(),

@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { dateText, timeText } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
-import { Button, Loaded } from '@/kit';
+import { Loaded, ShowMore } from '@/kit';
 
 export const writtenText = (moment: string): string => `${dateText(moment)}, ${timeText(moment)}`;
 
@@ -24,11 +24,7 @@ export function Entries<Entry extends { id: string }>(props: Props<Entry>): Reac
               {children(entry)}
             </article>
           ))}
-          {list.hasNextPage && (
-            <Button busy={list.isFetchingNextPage} onClick={() => list.fetchNextPage()}>
-              Show more
-            </Button>
-          )}
+          <ShowMore list={list} />
         </div>
       )}
     </Loaded>

@@ -14,7 +14,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { notBlocked } from '#modules/accounts';
 import { ReservationsService } from '#modules/availability';
 import { sessionAddress } from '#modules/bookings';
-import { summaryJson } from '#modules/caregivers';
+import { notTakingWork, summaryJson } from '#modules/caregivers';
 import { Clock, DatabaseService, Refusal, type Queryable, type Reply } from '#platform';
 
 type Routes = typeof regularRoutes;
@@ -122,6 +122,6 @@ export class RegularViews {
     );
     if (!found) throw Refusal.notFound('caregiver');
     if (found.listed) return found;
-    throw Refusal.conflict('not_taking_work', "This caregiver isn't taking new work just now.");
+    throw notTakingWork();
   }
 }

@@ -2,7 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DAY_MS, shifted } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { MoreThan } from 'typeorm';
-import { Caregiver } from '#modules/caregivers';
+import { assertTakingWork } from '#modules/caregivers';
 import { contactOpened } from '#modules/jobs';
 import { EventsService, newId, Refusal, type Tx } from '#platform';
 import { Thread } from './thread.entity';
@@ -26,9 +26,7 @@ export class ThreadOpenerService implements OnModuleInit {
     // One at a time for a client, so that the count below misses none.
     await tx.lock(`enquiries:${clientId}`);
     if (!(await this.open(tx, pair, tx.now))) return false;
-    if (!(await tx.manager.existsBy(Caregiver, { id: caregiverId, listed: true }))) {
-      throw Refusal.conflict('not_taking_work', "This caregiver isn't taking new work just now.");
-    }
+    await assertTakingWork(tx, caregiverId);
     const enquiredAt = MoreThan(shifted(tx.now, -DAY_MS));
     if ((await tx.manager.countBy(Thread, { clientId, enquiredAt })) <= ENQUIRIES_A_DAY)
       return true;

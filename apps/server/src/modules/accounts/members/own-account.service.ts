@@ -1,22 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import type { Me, meRoutes, MemberSide, RouteInput } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { Clock, DatabaseService, EventsService, Refusal, type Caller } from '#platform';
+import { Clock, DatabaseService, EventsService, knownZone, Refusal, type Caller } from '#platform';
 import { nameChanged, roleChosen } from '../accounts.events';
 import { nothingToConfirm } from '../email/email-confirmations.service';
 import { Login } from '../sign-in/login.entity';
 import { spacedPhoneNumber } from '../sign-in/phone-number.rules';
 import { readerZone } from './reader-zone.sql';
 import { lockUser, User } from './user.entity';
-
-/** The zone's one spelling. */
-function knownZone(timeZone: string): string {
-  try {
-    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
-  } catch {
-    throw Refusal.invalid({ timeZone: 'Name a time zone, like America/New_York' });
-  }
-}
 
 /** What members read and change about themselves. */
 @Injectable()

@@ -8,7 +8,7 @@ import {
   type WeeklySlot,
 } from '@tendnest/shared';
 import { Temporal } from 'temporal-polyfill';
-import { Refusal } from '#platform';
+import { knownZone, Refusal } from '#platform';
 import { sessionsBetween, sessionsFrom, type Timetable } from './recurrence.rules';
 
 export const FURTHEST_START_MS = 2 * 366 * DAY_MS;
@@ -43,14 +43,6 @@ export function readInstant(text: string, timeZone: string): Date {
 export function assertWithinCalendar(start: Date | undefined, now: Date): void {
   if (start && start > shifted(now, FURTHEST_START_MS)) {
     throw Refusal.invalid({ start: 'Choose a start within the next two years' });
-  }
-}
-
-function assertKnownZone(timeZone: string): void {
-  try {
-    new Temporal.ZonedDateTime(0n, timeZone);
-  } catch {
-    throw Refusal.invalid({ timeZone: 'Name a time zone, like America/New_York' });
   }
 }
 
@@ -106,8 +98,8 @@ function sessionsOverlap(timetable: Timetable): boolean {
 }
 
 /** Turns the times that a client gave into a timetable with at least one session, or refuses. */
-export function readTimetable(timing: JobTimingInput, timeZone: string): Timetable {
-  assertKnownZone(timeZone);
+export function readTimetable(timing: JobTimingInput, zone: string): Timetable {
+  const timeZone = knownZone(zone);
   const start = readTime(timing.start, timeZone);
   const asked: Timetable = {
     timeZone,
