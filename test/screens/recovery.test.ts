@@ -24,9 +24,9 @@ async function signUp(email) {
 test('sign-up shows the email back, and a code in Persian digits confirms it', async () => {
   await signUp('noor@example.com');
   await see('noor@example.com');
-  await tap('Use a code, or correct it');
+  await tap('Confirm or change it');
   await tap('Skip');
-  await tap('Use a code, or correct it');
+  await tap('Confirm or change it');
   await tap('Email me a code');
   await fill('6-digit code', inPersian(await cast.codeSentTo(stack, 'noor@example.com')));
   await see('Your email is confirmed.');
@@ -69,7 +69,7 @@ test('Home asks about a waiting email, whose change can be cancelled; a phone ca
   await cast.addPhone(stack, client);
   await client.call(meRoutes.changeEmail, { body });
   await launchApp(client);
-  await tap('Use a code, or correct it');
+  await tap('Confirm or change it');
   await tap('Cancel this change');
   await see('The change is cancelled.');
   await tap('Settings');

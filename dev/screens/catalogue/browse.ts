@@ -137,6 +137,8 @@ const catalogue: Catalogue = async ({ stack, app }) => {
         return route.fulfill({ response: await route.fetch({ url: `${url}&limit=2` }) });
       });
       await phone.tap('Nanny');
+      // The next page is asked for only near the end, which tall cards put out of reach.
+      await phone.control(/^(Show more|Try again)$/).evaluate((end) => end.scrollIntoView());
       await phone.text("The rest didn't load").scrollIntoViewIfNeeded();
     },
   });

@@ -38,6 +38,11 @@ tr[tabindex] {
     background: none;
     color: var(--secondary);
   }
+  /* Its words, not its unseen edge, line up with the column's title. */
+  td:first-child > &.quiet {
+    margin-left: -17px;
+    color: var(--action);
+  }
   &:enabled:hover {
     filter: brightness(0.96);
   }

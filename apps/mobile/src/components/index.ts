@@ -6,6 +6,7 @@ export { careTypeChoices, CareTypePicker, CareTypeTile } from './controls/CareTy
 export { Chip, Chips } from './controls/Chip';
 export { ChipMenu } from './controls/ChipMenu';
 export { checkable, weekdayChoices, type Choice } from './controls/choices';
+export { FaceRow, Ornament } from './layout/Cramped';
 export { DayStrip } from './controls/DayStrip';
 export { Empty } from './data/Empty';
 export { Loaded, NotLoaded } from './data/Loaded';

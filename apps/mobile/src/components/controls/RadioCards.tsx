@@ -3,6 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { corners, themed } from '@/theme';
 import { checkable, type Checkable, type Choice, type ChoosesOne } from './choices';
 import { Icon, IconTile } from '../display/Icon';
+import { Ornament } from '../layout/Cramped';
 import { Column, Row } from '../layout/Layout';
 import { Fact } from '../layout/Rows';
 import { Tappable } from './Tappable';
@@ -30,7 +31,11 @@ export function RadioCards<Value>(props: Props<Value>): ReactElement {
       {props.options.map(({ value, label, icon, tone, description, points }) => (
         <ChoiceCard key={String(value)} {...checkable(props, value)}>
           <Row gap={12}>
-            {icon && <IconTile icon={icon} tone={tone} solid={value === props.value} />}
+            {icon && (
+              <Ornament>
+                <IconTile icon={icon} tone={tone} solid={value === props.value} />
+              </Ornament>
+            )}
             <Column gap={0} grow>
               <Text variant="strong">{label}</Text>
               {description ? <Text variant="small">{description}</Text> : null}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 import { typeScale, useColours, useIsCramped } from '@/theme';
 import { Icon, IconTile, type Glyph } from '../display/Icon';
+import { Ornament } from './Cramped';
 import { Column, Row } from './Layout';
 import { Tappable } from '../controls/Tappable';
 import { Text } from '../display/Text';
@@ -30,10 +31,15 @@ export function ItemRow({
   trailing,
   onPress,
 }: ItemProps): ReactElement {
-  const isCramped = useIsCramped();
   const content = (
     <>
-      {icon ? !isCramped && <IconTile icon={icon} tone={tone} size={36} /> : leading}
+      {icon ? (
+        <Ornament>
+          <IconTile icon={icon} tone={tone} size={36} />
+        </Ornament>
+      ) : (
+        leading
+      )}
       <Column gap={0} grow style={styles.words}>
         <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="small">{subtitle}</Text> : null}
@@ -86,17 +92,23 @@ interface ValueProps {
   colour?: ColourName;
 }
 
+/** In large text, a value that does not fit beside its label goes under it. */
 export function ValueRow({ label, value, strong, colour }: ValueProps): ReactElement {
+  const isCramped = useIsCramped();
   return (
-    <Row gap={16} align="baseline" accessible>
-      <Text variant={strong ? 'strong' : 'body'} colour={strong ? 'text' : 'secondary'} grow>
+    <Row gap={0} align="baseline" wrap={isCramped} accessible style={styles.valueRow}>
+      <Text
+        variant={strong ? 'strong' : 'body'}
+        colour={strong ? 'text' : 'secondary'}
+        grow={!isCramped}
+      >
         {label}
       </Text>
       <Text
         variant={strong ? 'subheading' : 'strong'}
         colour={colour}
         align="right"
-        style={styles.value}
+        style={[styles.value, !isCramped && styles.besideLabel]}
       >
         {value}
       </Text>
@@ -128,6 +140,8 @@ export function Fact({ icon, colour, children }: FactProps): ReactElement {
 const styles = StyleSheet.create({
   item: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56, paddingVertical: 10 },
   words: { minWidth: '35%' },
-  value: { maxWidth: '62%', fontVariant: ['tabular-nums'] },
+  valueRow: { columnGap: 16 },
+  value: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
+  besideLabel: { maxWidth: '62%' },
   fact: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -11,7 +11,7 @@ import { Text } from '../display/Text';
 export interface TopBarContent {
   title?: string;
   subtitle?: string;
-  /** Before the title, such as an avatar. */
+  /** Before the title, such as an avatar. The title then keeps to one line. */
   leading?: ReactNode;
   actions?: ReactNode;
   /** A word at the end of the bar, such as "Done". */
@@ -45,7 +45,7 @@ export function TopBar({
             <Text
               variant={goBack ? 'subheading' : 'title'}
               role="heading"
-              numberOfLines={2}
+              numberOfLines={leading ? 1 : 2}
               maxFontSizeMultiplier={goBack ? 1.5 : 1.25}
             >
               {title}

@@ -30,6 +30,8 @@ interface Props {
   children: ReactNode;
   /** Pinned under the scrolling content. */
   footer?: ReactNode;
+  /** Names what a sheet of several steps shows now. Each step starts at its top. */
+  step?: string;
   /** The form inside, so that closing asks before it discards changes. */
   form?: { discard: () => Promise<boolean> };
 }
@@ -38,7 +40,7 @@ export function Sheet(props: Props): ReactElement | null {
   return props.visible ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, onClose, children, footer, form }: Props): ReactElement {
+function OpenSheet({ title, onClose, children, footer, step, form }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -85,7 +87,7 @@ function OpenSheet({ title, onClose, children, footer, form }: Props): ReactElem
             <View collapsable={false}>
               <View style={styles.handle} />
               <Row style={styles.heading}>
-                <Text variant="subheading" role="heading" grow>
+                <Text variant="subheading" role="heading" grow style={styles.title}>
                   {title}
                 </Text>
                 <IconButton icon="close" label="Close" colour="secondary" onPress={close} />
@@ -93,7 +95,7 @@ function OpenSheet({ title, onClose, children, footer, form }: Props): ReactElem
             </View>
           </GestureDetector>
           <ToastArea style={styles.body} makesRoom>
-            <Scroller style={styles.scroller} contentContainerStyle={styles.content}>
+            <Scroller key={step} style={styles.scroller} contentContainerStyle={styles.content}>
               {children}
             </Scroller>
           </ToastArea>
@@ -122,6 +124,7 @@ const useStyles = themed((colours) => ({
     backgroundColor: colours.outline,
   },
   heading: { paddingLeft: GUTTER, paddingRight: 8, paddingVertical: 4 },
+  title: { paddingVertical: 6 },
   body: { flexShrink: 1 },
   scroller: { flexGrow: 0 },
   content: { gap: 16, paddingTop: 4, paddingHorizontal: GUTTER, paddingBottom: GUTTER },

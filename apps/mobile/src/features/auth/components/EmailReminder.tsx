@@ -20,7 +20,7 @@ export function EmailReminder(): ReactElement | null {
       tone="warning"
       icon="mail-unread"
       title="Confirm your email"
-      action={{ label: 'Use a code, or correct it', onPress: () => navigate('ConfirmEmail') }}
+      action={{ label: 'Confirm or change it', onPress: () => navigate('ConfirmEmail') }}
     >
       Open the link that we sent to {waiting}, now or later.
     </Notice>

@@ -12,6 +12,9 @@ const DAY_PARTS = [
   { name: 'Night', icon: 'moon-outline', startMin: 23 * 60, endMin: 6 * 60 },
 ] as const;
 
+/** The narrowest screen that has room for the four names at their usual size. */
+const WIDTH_FOR_PART_NAMES = 280;
+
 interface Props {
   week: WeeklySlot[];
   onChange: (week: WeeklySlot[]) => void;
@@ -46,8 +49,9 @@ function Cell({
 
 export function WeekGrid(props: Props): ReactElement {
   const styles = useStyles();
-  // With large text the days' names go above their rows, and the columns keep only their icons.
-  const isRoomy = useWindowDimensions().fontScale < 1.15;
+  const { width, fontScale } = useWindowDimensions();
+  // With large text the days' names go above their rows.
+  const isRoomy = fontScale < 1.15;
   const Day = isRoomy ? Row : Column;
   return (
     <Card style={styles.card}>
@@ -56,11 +60,13 @@ export function WeekGrid(props: Props): ReactElement {
         {DAY_PARTS.map(({ name, icon }) => (
           <Column key={name} gap={2} align="center" grow>
             <Icon name={icon} />
-            {isRoomy && (
-              <Text variant="caption" style={styles.part}>
-                {name}
-              </Text>
-            )}
+            <Text
+              variant="caption"
+              style={styles.part}
+              maxFontSizeMultiplier={width / WIDTH_FOR_PART_NAMES}
+            >
+              {name}
+            </Text>
           </Column>
         ))}
       </Row>

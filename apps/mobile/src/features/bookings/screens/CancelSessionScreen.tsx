@@ -69,38 +69,34 @@ export function CancelSessionScreen({ route, navigation }: PropsOf<'CancelSessio
       <Loaded query={reading}>
         {(session) => (
           <>
+            {quoting.data && chosen && (
+              <CancellationEffect session={session} quote={quoting.data} chosen={chosen} />
+            )}
             <Card>
               <SessionOutline session={session} />
             </Card>
             <Loaded query={quoting}>
-              {(quote) => (
-                <>
-                  {quote.rest && (
-                    <RadioCards<CancelScope>
-                      label="What to cancel"
-                      value={scope}
-                      onChange={setScope}
-                      options={[
-                        {
-                          value: 'session',
-                          label: 'Only this session',
-                          description: 'The others go ahead.',
-                        },
-                        {
-                          value: 'rest',
-                          label: 'This and all later sessions',
-                          description: `Cancels ${countText(quote.rest.sessions, 'session')} and ends the booking.`,
-                        },
-                      ]}
-                    />
-                  )}
-                  <CancellationEffect
-                    session={session}
-                    quote={quote}
-                    chosen={chosen ?? quote.session}
+              {(quote) =>
+                quote.rest && (
+                  <RadioCards<CancelScope>
+                    label="What to cancel"
+                    value={scope}
+                    onChange={setScope}
+                    options={[
+                      {
+                        value: 'session',
+                        label: 'Only this session',
+                        description: 'The others go ahead.',
+                      },
+                      {
+                        value: 'rest',
+                        label: 'This and all later sessions',
+                        description: `Cancels ${countText(quote.rest.sessions, 'session')} and ends the booking.`,
+                      },
+                    ]}
                   />
-                </>
-              )}
+                )
+              }
             </Loaded>
           </>
         )}

@@ -55,7 +55,7 @@ export const CaregiverCard = memo(function CaregiverCard({
   fromSearch,
 }: Props & { fromSearch?: boolean }): ReactElement {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < 360;
   const { id, displayName, headline, distanceM, reasons, quote } = caregiver;
   const careType = useSearchChoices(({ filters }) => (fromSearch ? filters.careType : null));
   const proven = useSearchChoices(({ filters }) => (fromSearch ? filters.proven : null));
@@ -78,7 +78,11 @@ export const CaregiverCard = memo(function CaregiverCard({
           style={{ flexDirection: isStacked ? 'column-reverse' : 'row-reverse' }}
         >
           <Column gap={3} grow={!isStacked} style={styles.words}>
-            <Text variant="subheading" numberOfLines={3} style={!isStacked && styles.besideHeart}>
+            <Text
+              variant={isNarrow ? 'strong' : 'subheading'}
+              numberOfLines={3}
+              style={!isStacked && styles.besideHeart}
+            >
               {displayName}
             </Text>
             <Row gap={8} wrap>
@@ -99,7 +103,7 @@ export const CaregiverCard = memo(function CaregiverCard({
               <Text variant="caption">{careTypesText(caregiver)}</Text>
             </Column>
           </Column>
-          <Portrait caregiver={caregiver} size={width < 360 ? 100 : 128} />
+          <Portrait caregiver={caregiver} size={isNarrow ? 92 : 128} />
         </Column>
         {badges.length > 0 && (
           <Row gap={6} wrap>

@@ -12,6 +12,7 @@ import {
   IconButton,
   IconTile,
   Notice,
+  Ornament,
   Pill,
   Row,
   Text,
@@ -50,11 +51,13 @@ export function ClaimCard({ claim }: { claim: FullClaimReply }): ReactElement {
   return (
     <Card>
       <Row gap={12} align={lines.length > 0 ? 'flex-start' : 'center'}>
-        {claim.careType ? (
-          <CareTypeTile careType={claim.careType} />
-        ) : (
-          <IconTile icon={ICONS[claim.kind]} />
-        )}
+        <Ornament>
+          {claim.careType ? (
+            <CareTypeTile careType={claim.careType} />
+          ) : (
+            <IconTile icon={ICONS[claim.kind]} />
+          )}
+        </Ornament>
         <Column gap={0} grow>
           <Text variant="strong">{claim.title}</Text>
           {lines.map((line) => (

@@ -165,7 +165,7 @@ export function BackgroundReportFields({ form }: { form: ClaimForm }): ReactElem
         form={form}
         name="issuer"
         label="Issued by"
-        placeholder="The police force or screening company"
+        hint="The police force or screening company."
         autoCapitalize="words"
       />
       <DateField

@@ -54,7 +54,7 @@ export function MonthField<Values extends FieldValues>({
                   {MONTHS.map((number) => `${year}-${number}`).map((month) => (
                     <Column
                       key={month}
-                      style={{ flexGrow: 1, flexBasis: '22%', minWidth: 64 * fontScale }}
+                      style={{ flexGrow: 1, flexBasis: '22%', minWidth: 36 + 36 * fontScale }}
                     >
                       <Button
                         compact

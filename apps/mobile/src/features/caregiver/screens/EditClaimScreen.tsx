@@ -91,7 +91,7 @@ function Consequence({ kind, profile, claim }: Props): ReactElement | null {
   const showsAsPending = kind === 'experience' || kind === 'certification';
   const unlisted =
     showsAsPending && profile.verifiedExperience
-      ? " While anything is pending, you don't appear in verified-only searches, so it goes to the front of our queue."
+      ? " While anything is pending, you don't appear in verified-only searches, so we check yours first."
       : '';
   const askedAgain = claim?.referenceAnswered
     ? ' If the role or its dates change, your reference has to answer again.'

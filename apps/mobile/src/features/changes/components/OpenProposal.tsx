@@ -12,6 +12,7 @@ import {
   IconTile,
   Loaded,
   Notice,
+  Ornament,
   Row,
   Skeleton,
   Text,
@@ -85,7 +86,9 @@ function ProposalCard({ session, proposal }: Props): ReactElement | null {
       {isAgreed && role === 'client' && <HoldRepair session={session} proposal={proposal} />}
       <Card tone={isMine ? undefined : 'warning'}>
         <Row gap={12}>
-          <IconTile icon="swap-horizontal" tone={isMine ? 'neutral' : 'warning'} />
+          <Ornament>
+            <IconTile icon="swap-horizontal" tone={isMine ? 'neutral' : 'warning'} />
+          </Ornament>
           <Column gap={0} grow>
             <Text variant="strong" role="heading">
               {isMine ? 'You proposed a change' : `${displayName} proposes a change`}

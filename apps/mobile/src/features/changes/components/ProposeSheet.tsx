@@ -120,6 +120,7 @@ export function ProposeSheet({ session, onClose }: Props): ReactElement {
     return (
       <Sheet
         {...sheet}
+        step="review"
         footer={
           <>
             <SubmitButton form={form} label="Send proposal" disabled={!quote} />
@@ -158,6 +159,7 @@ export function ProposeSheet({ session, onClose }: Props): ReactElement {
             caption={isClient ? 'You pay' : 'You earn'}
           >
             <Button
+              grow
               label="Review change"
               disabled={!hasTerms(JSON.parse(drafted))}
               onPress={async () => setReviewing(await form.trigger())}

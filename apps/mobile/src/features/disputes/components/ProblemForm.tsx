@@ -33,7 +33,7 @@ export function ProblemForm({ session, openUntil }: Props): ReactElement {
     defaultValues: { account: '' },
     onSubmit: (body) => open.mutateAsync({ params: { id: session.id }, body }),
   });
-  const deadline = openUntil ? ` You have until ${dayAndTimeText(openUntil)}.` : '';
+  const deadline = openUntil ? ` Send it by ${dayAndTimeText(openUntil)}.` : '';
   return (
     <Screen title="Report a problem" footer={<SubmitButton form={form} label="Send to Tendnest" />}>
       <Card>

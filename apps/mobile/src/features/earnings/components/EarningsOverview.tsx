@@ -42,8 +42,8 @@ function PayoutAccountStatus({ summary }: Props): ReactElement {
           icon="business-outline"
           title={`Account ending ${bankLast4}`}
           subtitle={
-            Number(sending) > 0
-              ? `${money(sending)} is ${summary.payoutDelayed ? 'delayed' : 'on its way'}`
+            Number(sending) > 0 && !summary.payoutDelayed
+              ? `${money(sending)} is on its way`
               : `Paid ${hoursText(PAYOUT_DELAY_MS)} after a session`
           }
           trailing={
@@ -87,7 +87,10 @@ export function EarningsOverview({ summary }: Props): ReactElement {
     <>
       <PayoutAccountStatus summary={summary} />
       {summary.payoutDelayed && (
-        <Notice tone="warning" title="A payout is delayed">
+        <Notice
+          tone="warning"
+          title={`${Number(summary.sending) > 0 ? money(summary.sending) : 'A payout'} is delayed`}
+        >
           Our team is looking into it. We'll tell you if we need anything from you.
         </Notice>
       )}

@@ -31,7 +31,7 @@ export function FamilyRecord({ clientId }: { clientId: string }): ReactElement |
   const { sessionsPaid, returningCaregivers, lateCancellations, line } = record;
   const isConfirmed = record.emailConfirmed || record.phoneConfirmed;
   return (
-    <Column gap={6}>
+    <Column gap={8}>
       <Fact icon="person-outline">{sinceText(record)}</Fact>
       <Fact icon={isConfirmed ? 'shield-checkmark-outline' : 'shield-outline'}>
         {contactText(record)}

@@ -1,6 +1,6 @@
 import { careTypeNames, jobKindNames, type JobSummary } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { CareTypeTile, Column, IconTile, Row, Text } from '@/components';
+import { CareTypeTile, Column, IconTile, Ornament, Row, Text } from '@/components';
 import { useMoney } from '@/services';
 
 export function JobHeading({ job, large }: { job: JobSummary; large?: boolean }): ReactElement {
@@ -10,11 +10,13 @@ export function JobHeading({ job, large }: { job: JobSummary; large?: boolean })
   const sort = job.urgent ? 'Urgent' : kinds.filter((kind) => kind !== job.title).join(' · ');
   return (
     <Row gap={12}>
-      {job.urgent ? (
-        <IconTile icon="flash" tone="urgent" size={size} />
-      ) : (
-        <CareTypeTile careType={job.careType} size={size} />
-      )}
+      <Ornament>
+        {job.urgent ? (
+          <IconTile icon="flash" tone="urgent" size={size} />
+        ) : (
+          <CareTypeTile careType={job.careType} size={size} />
+        )}
+      </Ornament>
       <Column gap={0} grow>
         <Text variant={large ? 'heading' : 'strong'}>{job.title}</Text>
         <Text variant="small">

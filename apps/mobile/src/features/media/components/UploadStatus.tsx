@@ -6,12 +6,13 @@ import {
   Column,
   IconButton,
   IconTile,
+  Ornament,
   Picture,
   ProgressBar,
   Row,
   Text,
 } from '@/components';
-import { messageOf } from '@/services';
+import { messageOf, RequestFailure } from '@/services';
 import { corners } from '@/theme';
 import type { Transfer } from '../hooks/useUploads';
 
@@ -24,19 +25,27 @@ function Thumbnail({ transfer: { file, error } }: { transfer: Transfer }): React
   return <IconTile icon={GLYPHS[file.kind]} size={THUMBNAIL} />;
 }
 
+/** The banner says that the phone is offline, and this card may outlast that. */
+function failureText(error: unknown): string {
+  const wasOffline = error instanceof RequestFailure && error.code === 'offline';
+  return wasOffline ? 'Not uploaded. Connect and try again.' : messageOf(error);
+}
+
 function TransferCard({ transfer }: { transfer: Transfer }): ReactElement {
   const { file, progress, error, retry, cancel } = transfer;
   return (
     <Card tone={error ? 'error' : undefined} style={styles.card}>
       <Row gap={12} align="flex-start">
-        <Thumbnail transfer={transfer} />
+        <Ornament>
+          <Thumbnail transfer={transfer} />
+        </Ornament>
         <Column gap={4} grow>
           <Text variant="label" numberOfLines={1}>
             {file.name}
           </Text>
           {error ? (
             <Text variant="small" colour="error" role="alert" aria-live="assertive">
-              {messageOf(error)}
+              {failureText(error)}
             </Text>
           ) : (
             <>

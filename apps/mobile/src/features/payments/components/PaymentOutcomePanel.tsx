@@ -6,6 +6,7 @@ import {
   Card,
   Column,
   IconTile,
+  Ornament,
   Row,
   Text,
   toast,
@@ -84,7 +85,9 @@ export function PaymentOutcomePanel(props: Props): ReactElement | null {
   return (
     <Card tone={verdict.tone}>
       <Row gap={12} align="flex-start" accessible>
-        <IconTile icon={verdict.icon} tone={verdict.tone} />
+        <Ornament>
+          <IconTile icon={verdict.icon} tone={verdict.tone} />
+        </Ornament>
         <Column gap={2} grow>
           <Text variant="strong">{verdict.title}</Text>
           <Text colour="secondary">{verdict.message ?? reason}</Text>

@@ -7,7 +7,7 @@ import {
   type ListedSession,
 } from '@tendnest/shared';
 import { memo, type ReactElement } from 'react';
-import { Avatar, Card, Column, Pill, Row, Text } from '@/components';
+import { Avatar, Card, Column, FaceRow, Pill, Row, Text } from '@/components';
 import { ProposalPill } from '@/features/changes';
 import { useLink } from '@/navigation';
 import { useMe, useNow } from '@/services';
@@ -33,23 +33,20 @@ export function SessionOutline({ session }: { session: ListedSession }): ReactEl
   const { person, start, end, timeZone } = session;
   const now = useNow();
   return (
-    <Row gap={12} align="flex-start">
-      <Avatar person={person} />
-      <Column gap={8} grow>
-        <Column gap={0}>
-          <Text variant="strong">{nearDayText(start, timeZone, now)}</Text>
-          <Text>{timeRangeText(start, end, timeZone)}</Text>
-          <Text variant="small">
-            {person.displayName} · {session.title}
-          </Text>
-        </Column>
-        <Row gap={6} wrap>
-          <SessionStatusPill status={session.status} />
-          <SecuredPill session={session} />
-          <ProposalPill session={session} />
-        </Row>
+    <FaceRow face={<Avatar person={person} />} align="flex-start" gap={8}>
+      <Column gap={0}>
+        <Text variant="strong">{nearDayText(start, timeZone, now)}</Text>
+        <Text>{timeRangeText(start, end, timeZone)}</Text>
+        <Text variant="small">
+          {person.displayName} · {session.title}
+        </Text>
       </Column>
-    </Row>
+      <Row gap={6} wrap>
+        <SessionStatusPill status={session.status} />
+        <SecuredPill session={session} />
+        <ProposalPill session={session} />
+      </Row>
+    </FaceRow>
   );
 }
 

@@ -7,21 +7,18 @@ import {
   type SessionDetail,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Avatar, Card, Column, Divider, Row, Text } from '@/components';
+import { Avatar, Card, Column, Divider, FaceRow, Row, Text } from '@/components';
 import { SecuredPill, SessionStatusPill } from './SessionCard';
 
 type Care = Pick<SessionDetail, 'person' | 'careType' | 'title'>;
 
 export function CareHeading({ person, careType, title }: Care): ReactElement {
   return (
-    <Row gap={12}>
-      <Avatar person={person} size={52} />
-      <Column gap={0} grow>
-        <Text variant="overline">{careTypeNames[careType]}</Text>
-        <Text variant="subheading">{person.displayName}</Text>
-        <Text variant="small">{title}</Text>
-      </Column>
-    </Row>
+    <FaceRow face={<Avatar person={person} size={52} />}>
+      <Text variant="overline">{careTypeNames[careType]}</Text>
+      <Text variant="subheading">{person.displayName}</Text>
+      <Text variant="small">{title}</Text>
+    </FaceRow>
   );
 }
 
