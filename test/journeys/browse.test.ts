@@ -125,4 +125,15 @@ test('doubled text on a small phone keeps the title whole, and the pinned bar on
   expect(price.y).toBeGreaterThanOrEqual(book.y - 4);
   await phone.tap('Message');
   await phone.see(/^Ask .* first/);
+
+  const sizeOf = (words) =>
+    phone
+      .text(words)
+      .last()
+      .evaluate((text) =>
+        parseFloat(text.ownerDocument.defaultView.getComputedStyle(text).fontSize)
+      );
+  expect(await sizeOf('Have a day in mind?')).toBeCloseTo(13 * 1.4);
+  await phone.tap('Book');
+  expect(await sizeOf('yes confirms the booking')).toBe(12 * 2);
 });

@@ -139,7 +139,8 @@ const catalogue: Catalogue = async ({ stack, app }) => {
       await phone.tap('Nanny');
       // The next page is asked for only near the end, which tall cards put out of reach.
       await phone.control(/^(Show more|Try again)$/).evaluate((end) => end.scrollIntoView());
-      await phone.text("The rest didn't load").scrollIntoViewIfNeeded();
+      await phone.see("The rest didn't load");
+      await phone.control('Try again').scrollIntoViewIfNeeded();
     },
   });
 

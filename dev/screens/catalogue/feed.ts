@@ -2,6 +2,7 @@ import { caregiverRoutes } from '@tendnest/shared';
 import {
   addCard,
   applyTo,
+  confirmEmail,
   invite,
   newCaregiver,
   newClient,
@@ -17,6 +18,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await setUsualWeek(caregiver);
   await app('empty', { ...scene, fetches: true });
 
+  await confirmEmail(stack, caregiver);
   const client = await newClient(stack);
   await applyTo(caregiver, await postJob(client, { start: '2027-03-06T18:00' }));
   const nanny = await postJob(client, {

@@ -36,7 +36,11 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await newAd(await newOperator(stack));
   await app('filled', home);
   await completeSession(stack, caregiver, session);
-  await app('review-prompt', home);
+  await app('review-prompt', {
+    ...home,
+    act: (phone) =>
+      phone.control('Skip this review').evaluate((top) => top.scrollIntoView({ block: 'center' })),
+  });
 
   const family = await newClient(stack);
   const live = await bookSession(family, caregiver, { start: '2027-03-03T08:00', recurrence });

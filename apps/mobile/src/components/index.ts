@@ -40,6 +40,7 @@ export { ToastArea } from './overlays/ToastArea';
 export { confirm, toast } from './overlays/store';
 export { Picture } from './display/Picture';
 export { CountBadge, Pill } from './display/Pill';
+export { Pinned } from './layout/Pinned';
 export { PriceBar } from './layout/PriceBar';
 export { ProgressBar } from './feedback/ProgressBar';
 export { ChoiceCard, RadioCards } from './controls/RadioCards';

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, corners, TOUCH_TARGET, useColours } from '@/theme';
 import { Icon, type Glyph } from '../display/Icon';
+import { Ornament } from '../layout/Cramped';
 import { Tappable } from './Tappable';
 import { Text } from '../display/Text';
 
@@ -69,7 +70,11 @@ export function Button({
       {busy ? (
         <ActivityIndicator color={colours[ink]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={18} colour={ink} />
+        icon && (
+          <Ornament>
+            <Icon name={icon} size={18} colour={ink} />
+          </Ornament>
+        )
       )}
       <Text variant="strong" colour={ink} align="center">
         {label}

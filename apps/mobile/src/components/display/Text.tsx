@@ -1,7 +1,8 @@
 import type { ColourName } from '@tendnest/shared';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { themed, typeScale } from '@/theme';
+import { TextScaleLimitContext } from '../layout/Pinned';
 
 type Variant = keyof typeof typeScale;
 
@@ -30,6 +31,7 @@ export function Text({
   const ink = useInks()[colour];
   return (
     <NativeText
+      maxFontSizeMultiplier={use(TextScaleLimitContext)}
       style={[
         styles.text,
         styles[variant],

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useIsCramped } from '@/theme';
 import { Column, Row } from './Layout';
 
-/** An icon tile beside words, which gives up its room where large text needs it. */
+/** An icon beside words, which gives up its room where large text needs it. */
 export function Ornament({ children }: { children: ReactNode }): ReactNode {
   return useIsCramped() ? null : children;
 }

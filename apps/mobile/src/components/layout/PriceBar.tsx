@@ -4,9 +4,6 @@ import { useIsCramped } from '@/theme';
 import { Column, Row } from './Layout';
 import { Text } from '../display/Text';
 
-/** Pinned words grow less than the page's, so that the page keeps most of the screen. */
-const MOST_TEXT_SCALE = 1.4;
-
 interface Props {
   price: string;
   caption?: string;
@@ -19,21 +16,10 @@ export function PriceBar({ price, caption, children }: Props): ReactElement {
   return (
     <Row wrap style={{ columnGap: 16 }}>
       <Column gap={0} accessible style={styles.price}>
-        <Text variant="heading" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-          {price}
-        </Text>
-        {caption ? (
-          <Text variant="caption" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-            {caption}
-          </Text>
-        ) : null}
+        <Text variant="heading">{price}</Text>
+        {caption ? <Text variant="caption">{caption}</Text> : null}
       </Column>
-      <Row
-        justify="flex-end"
-        wrap={isCramped}
-        gap={isCramped ? 4 : undefined}
-        style={styles.actions}
-      >
+      <Row justify="flex-end" wrap={isCramped} gap={isCramped ? 4 : 12} style={styles.actions}>
         {children}
       </Row>
     </Row>

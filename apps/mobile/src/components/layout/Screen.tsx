@@ -6,6 +6,7 @@ import { GUTTER, themed } from '@/theme';
 import { ConnectionBanner } from '../feedback/ConnectionBanner';
 import { usePullToRefresh } from '../data/usePullToRefresh';
 import { ToastArea } from '../overlays/ToastArea';
+import { Pinned } from './Pinned';
 import { Scroller } from './Scroller';
 import { TopBar, type TopBarContent } from './TopBar';
 
@@ -45,8 +46,10 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <TopBar {...top} isTab={isTab} />
-      <ConnectionBanner />
+      <Pinned>
+        <TopBar {...top} isTab={isTab} />
+        <ConnectionBanner />
+      </Pinned>
       <ToastArea style={styles.fill} clearance={below}>
         {scroll ? (
           <Scroller
@@ -64,7 +67,9 @@ export function Screen({
         )}
       </ToastArea>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottom + 12 }]}>{footer}</View>
+        <View style={[styles.footer, { paddingBottom: bottom + 12 }]}>
+          <Pinned>{footer}</Pinned>
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );

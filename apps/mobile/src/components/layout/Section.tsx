@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
   section: { marginTop: 4 },
   title: { flexShrink: 1 },
   // The button keeps its full target without making the title's line taller.
-  action: { marginVertical: -10, maxWidth: '100%' },
+  action: { marginVertical: -10, marginHorizontal: -4, maxWidth: '100%' },
 });

@@ -46,13 +46,13 @@ export function TopBar({
               variant={goBack ? 'subheading' : 'title'}
               role="heading"
               numberOfLines={leading ? 1 : 2}
-              maxFontSizeMultiplier={goBack ? 1.5 : 1.25}
+              {...(!goBack && { maxFontSizeMultiplier: 1.25 })}
             >
               {title}
             </Text>
           ) : null}
           {subtitle ? (
-            <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+            <Text variant="small" numberOfLines={1}>
               {subtitle}
             </Text>
           ) : null}

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { TextScaleLimitContext } from '../layout/Pinned';
 import { Dialog } from './Dialog';
 import { useOverlays } from './store';
 
@@ -59,7 +60,10 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
       onRequestClose={() => (question ? question.answer(false) : onClose())}
     >
       <KeyboardReadyContext value={isKeyboardReady}>
-        <Layer>{children}</Layer>
+        {/* What a pinned bar opens is not itself pinned. */}
+        <TextScaleLimitContext value={undefined}>
+          <Layer>{children}</Layer>
+        </TextScaleLimitContext>
       </KeyboardReadyContext>
     </Modal>
   );

@@ -14,6 +14,7 @@ import { corners, GUTTER, themed } from '@/theme';
 import { IconButton } from '../controls/IconButton';
 import { useDeliberatePress } from '../controls/useDeliberatePress';
 import { Row } from '../layout/Layout';
+import { Pinned } from '../layout/Pinned';
 import { Scroller } from '../layout/Scroller';
 import { Text } from '../display/Text';
 import { ToastArea } from './ToastArea';
@@ -87,9 +88,11 @@ function OpenSheet({ title, onClose, children, footer, step, form }: Props): Rea
             <View collapsable={false}>
               <View style={styles.handle} />
               <Row style={styles.heading}>
-                <Text variant="subheading" role="heading" grow style={styles.title}>
-                  {title}
-                </Text>
+                <Pinned>
+                  <Text variant="subheading" role="heading" grow style={styles.title}>
+                    {title}
+                  </Text>
+                </Pinned>
                 <IconButton icon="close" label="Close" colour="secondary" onPress={close} />
               </Row>
             </View>
@@ -99,7 +102,11 @@ function OpenSheet({ title, onClose, children, footer, step, form }: Props): Rea
               {children}
             </Scroller>
           </ToastArea>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.footer}>
+              <Pinned>{footer}</Pinned>
+            </View>
+          ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </ModalLayer>

@@ -7,6 +7,7 @@ import {
   Chip,
   Icon,
   IconButton,
+  Pinned,
   Tappable,
   Text,
   TextBox,
@@ -93,18 +94,20 @@ export function SearchControls({ offered }: { offered: Proof[] }): ReactElement 
   return (
     <View style={styles.controls}>
       {typeof q === 'string' && <WordsBox q={q} />}
-      <CareTypes />
-      <ScrollView
-        {...STRIP}
-        key={careType}
-        role="group"
-        aria-label="Checked by Tendnest"
-        contentContainerStyle={styles.chips}
-      >
-        {offered.map((proof) => (
-          <Chip key={proof} label={proofNames[proof]} {...checkable<Proof>(group, proof)} />
-        ))}
-      </ScrollView>
+      <Pinned>
+        <CareTypes />
+        <ScrollView
+          {...STRIP}
+          key={careType}
+          role="group"
+          aria-label="Checked by Tendnest"
+          contentContainerStyle={styles.chips}
+        >
+          {offered.map((proof) => (
+            <Chip key={proof} label={proofNames[proof]} {...checkable<Proof>(group, proof)} />
+          ))}
+        </ScrollView>
+      </Pinned>
     </View>
   );
 }

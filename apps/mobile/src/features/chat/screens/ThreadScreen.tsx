@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { firstNameOf } from '@tendnest/shared';
 import { useRef, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Avatar, Divider, Empty, IconButton, Loaded, Notice, Screen } from '@/components';
+import { Avatar, Divider, Empty, IconButton, Loaded, Notice, Pinned, Screen } from '@/components';
 import { FamilyRecordStrip } from '@/features/familyRecord';
 import { SafetyMenu } from '@/features/moderation';
 import { useLeadsTo, type PropsOf } from '@/navigation';
@@ -81,8 +81,10 @@ export function ThreadScreen({ route: { params }, navigation }: PropsOf<'Chat'>)
       }
     >
       <Divider />
-      {!isClient && canSend && !underWay && <FamilyRecordStrip clientId={personId} />}
-      <PlansStrip personId={personId} underWay={underWay} canBook={isClient && canSend} />
+      <Pinned>
+        {!isClient && canSend && !underWay && <FamilyRecordStrip clientId={personId} />}
+        <PlansStrip personId={personId} underWay={underWay} canBook={isClient && canSend} />
+      </Pinned>
       <Transcript personId={personId} opening={isNew ? enquiryTo(name) : GREETING} listRef={list} />
     </Screen>
   );

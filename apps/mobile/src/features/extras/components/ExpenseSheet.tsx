@@ -73,6 +73,7 @@ export function ExpenseSheet({
                 {...button}
                 variant="secondary"
                 compact
+                grow
                 disabled={uploads.isBusy}
                 onPress={() => pickPhotos(source).then(uploads.start)}
               />

@@ -7,7 +7,7 @@ import {
   type SessionExtra,
 } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import { Button, Column, IconTile, Pill, Row, Text, toast } from '@/components';
+import { Button, Column, IconTile, Ornament, Pill, Row, Text, toast } from '@/components';
 import { PhotoViewer } from '@/features/media';
 import { haptics, useMe, useMoney } from '@/services';
 import { useApproveExtra, useDeclineExtra } from '@/services/api/endpoints/extras';
@@ -43,8 +43,9 @@ function Answers({ extra, phase, isCharged }: Props): ReactElement {
   return (
     <>
       <Button
-        variant="quiet"
+        variant="secondary"
         compact
+        grow
         label={no}
         spokenLabel={`${no} ${extra.note || extraText(extra)}`}
         busy={refusal.isPending}
@@ -54,6 +55,7 @@ function Answers({ extra, phase, isCharged }: Props): ReactElement {
       {!isOwn && phase !== 'after' && (
         <Button
           compact
+          grow
           label={yes}
           busy={approval.isPending}
           onPress={() =>
@@ -72,9 +74,11 @@ export function ExtraRow({ extra, phase, isCharged }: Props): ReactElement {
   const [isViewing, setViewing] = useState(false);
   const { kind, note, photoUrl, status } = extra;
   return (
-    <Column gap={4}>
+    <Column>
       <Row gap={12} align="flex-start" accessible>
-        <IconTile icon={GLYPHS[kind]} size={36} />
+        <Ornament>
+          <IconTile icon={GLYPHS[kind]} size={36} />
+        </Ornament>
         <Column gap={4} grow>
           <Row justify="space-between" wrap>
             <Text variant="strong">{extraText(extra)}</Text>
@@ -87,9 +91,15 @@ export function ExtraRow({ extra, phase, isCharged }: Props): ReactElement {
         </Column>
       </Row>
       {(photoUrl !== null || status === 'pending') && (
-        <Row justify="flex-end" wrap>
+        <Row wrap>
           {photoUrl !== null && (
-            <Button variant="quiet" compact label="See photo" onPress={() => setViewing(true)} />
+            <Button
+              variant="secondary"
+              compact
+              grow
+              label="See photo"
+              onPress={() => setViewing(true)}
+            />
           )}
           {status === 'pending' && <Answers extra={extra} phase={phase} isCharged={isCharged} />}
         </Row>

@@ -28,7 +28,7 @@ export function RunningLate({ sessionId, extras }: ExtrasProps): ReactElement {
   return (
     <>
       <Text variant="small">{`Ask ${name} for more minutes, at ${money(extras.rate)} an hour.`}</Text>
-      <Row>
+      <Row wrap>
         {MINUTES.map((minutes) => (
           <Button
             key={minutes}

@@ -6,7 +6,7 @@ import {
   type DependantKind,
 } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import { CareTypeTile, ItemRow, RowGroup } from '@/components';
+import { CareTypeTile, ItemRow, Ornament, RowGroup } from '@/components';
 import { DependantSheet } from './DependantSheet';
 
 const TILES: Record<DependantKind, CareType> = { child: 'babysitter', pet: 'pet', elder: 'elder' };
@@ -30,7 +30,11 @@ export function DependantList({ dependants, careTypes }: Props): ReactElement {
         {dependants.map((dependant) => (
           <ItemRow
             key={dependant.id}
-            leading={<CareTypeTile careType={TILES[dependant.kind]} size={36} />}
+            leading={
+              <Ornament>
+                <CareTypeTile careType={TILES[dependant.kind]} size={36} />
+              </Ornament>
+            }
             title={dependant.name}
             subtitle={kindAndAge(dependant)}
             onPress={() => setOpen({ dependant })}
