@@ -11,7 +11,7 @@ import { In } from 'typeorm';
 import type { z } from 'zod';
 import { MembersService } from '#modules/accounts';
 import { ReservationsService } from '#modules/availability';
-import { Caregiver } from '#modules/caregivers';
+import { assertTakingWork } from '#modules/caregivers';
 import { NotificationsService } from '#modules/notifications';
 import {
   DatabaseService,
@@ -106,9 +106,7 @@ export class ApplicationsService implements OnModuleInit {
     return this.database.transaction(async (tx) => {
       const job = await this.lifecycle.lockForPair(tx, { id, clientId, ...POSTED }, caregiverId);
       assertOpen(job, tx.now);
-      if (!(await tx.manager.existsBy(Caregiver, { id: caregiverId, listed: true }))) {
-        throw Refusal.conflict('not_taking_work', "This caregiver isn't taking new work just now.");
-      }
+      await assertTakingWork(tx, caregiverId);
       const invitation = { status: 'invited', invited: true, invitationNote: note } as const;
       return this.change(tx, job, caregiverId, invitation);
     });
