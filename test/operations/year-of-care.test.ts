@@ -132,7 +132,11 @@ test('after a year of a weekday nanny, the statements, ledger and provider agree
     [caregiver, 'Earned', 'caregiverAmount', paid - fees],
   ]) {
     const { years } = await member.call(statementRoutes.totals);
-    const months = years.flatMap((year) => year.months);
+    const months = [];
+    for (const year of years) {
+      const query = { from: `${year}-01` };
+      months.push(...(await member.call(statementRoutes.totals, { query })).months);
+    }
     expect(sum(months, (month) => moneyField.decode(month[field]))).toBe(cents);
     const rows = [];
     for (const { year } of years) rows.push(...(await statementOf(member, year)).rows);

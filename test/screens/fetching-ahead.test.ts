@@ -193,3 +193,21 @@ describe("a family's details that were only fetched ahead", () => {
     await expectThemGone();
   });
 });
+
+test("an earlier year's statement opens at once, and the chart reaches back into it", async () => {
+  const year = stack.clock.now().getUTCFullYear();
+  await stack.travelTo(`${year}-12-30T14:00Z`);
+  const [client, nanny] = await Promise.all([cast.newClient(stack), cast.newFreeCaregiver(stack)]);
+  await cast.attendedSession(stack, client, nanny, { rate: '10' });
+  await stack.travelTo(`${year + 1}-01-02T14:00Z`);
+  await cast.attendedSession(stack, client, nanny, { rate: '20' });
+  await stack.settle();
+  const opensAtOnce = watchTaps();
+  await launchApp(nanny);
+  await opensAtOnce('Earnings', 'This month');
+  expect(screen.getByLabelText(/Dec[^,]*: \$27\.00, Jan[^,]*: \$54\.00$/)).toBeTruthy();
+  await opensAtOnce('Statements', `Earned in ${year + 1}`);
+  await opensAtOnce(String(year), `Earned in ${year}`);
+  await see(`December ${year}`);
+  await seeNo(`January ${year + 1}`);
+});

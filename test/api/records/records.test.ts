@@ -1,6 +1,16 @@
 import * as cast from '@tendnest/dev/cast';
+import { Dice, times } from '@tendnest/dev/dice';
 import { Visitor } from '@tendnest/dev/http';
-import { authRoutes, calendarFeedRoutes, MINUTE_MS, statementRoutes } from '@tendnest/shared';
+import {
+  authRoutes,
+  calendarDayOf,
+  calendarFeedRoutes,
+  HOUR_MS,
+  MINUTE_MS,
+  MOST_EXTRAS,
+  statementRoutes,
+} from '@tendnest/shared';
+import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { noticesOf } from '../../support/bookings';
 import { parties } from '../../support/parties';
@@ -16,6 +26,7 @@ const { client, caregiver, book } = await parties(stack, 'works', {
 });
 const year = stack.clock.now().getUTCFullYear();
 const statusOf = async (url) => (await fetch(url)).status;
+const totalsOf = (member, from) => member.call(statementRoutes.totals, { query: { from } });
 
 test('totals and statements count what was kept, in the year of the care at its address', async () => {
   await stack.travelTo(`${year}-12-30T12:00Z`);
@@ -39,10 +50,20 @@ test('totals and statements count what was kept, in the year of the care at its 
     sessions: 1,
   };
   for (const member of [client, caregiver]) {
-    expect((await member.call(statementRoutes.totals)).years).toMatchObject([
-      { year: year + 1, total: '65.00', caregiverAmount: '58.50', sessions: 2 },
-      { year, ...december, months: [{ month: `${year}-12`, ...december }] },
-    ]);
+    const years = [year + 1, year];
+    const january = { total: '65.00', caregiverAmount: '58.50', sessions: 2 };
+    expect(await totalsOf(member)).toMatchObject({ years, ...january, months: [january] });
+    expect(await totalsOf(member, `${year}-01`)).toMatchObject({
+      years,
+      ...december,
+      months: [{ month: `${year}-12`, ...december }],
+    });
+    expect(await totalsOf(member, `${year}-08`)).toMatchObject({
+      total: '162.00',
+      sessions: 3,
+      months: [january, december],
+    });
+    await expect(totalsOf(member, `${year}-13`)).rejects.toMatchObject({ status: 400 });
   }
   const family = await statementOf(client, year);
   expect(family.rows).toMatchObject([
@@ -66,6 +87,56 @@ test('totals and statements count what was kept, in the year of the care at its 
 
   await stack.advance(20 * MINUTE_MS);
   expect([await statusOf(family.pageUrl), await statusOf(family.csvUrl)]).toEqual([404, 404]);
+});
+
+test('care near the turn of a month counts in its own month, in any zone', async () => {
+  const { client, caregiver, finish } = await parties(stack);
+  expect(await totalsOf(client)).toMatchObject({ years: [], months: [], total: '0.00' });
+  const sessions = [await finish(), await finish(), await finish()];
+  await cast.settleUp(client, sessions[2], { tip: '5' });
+  await stack.settle();
+  const dice = new Dice(1);
+  const zones = ['Etc/GMT+12', 'America/New_York', 'UTC', 'Asia/Kathmandu', 'Pacific/Kiritimati'];
+  const hoursFromTurn = [-400, -24, -14.5, -14, -6, -0.5, 0, 4.5, 11.5, 12, 24, 400];
+  const latestFirst = (values) => [...new Set(values)].sort().reverse();
+
+  for (const member of times(40).map(() => dice.pick([client, caregiver]))) {
+    const months = [];
+    for (const { id } of sessions) {
+      const turn = Date.UTC(2020, dice.pick([0, 1, 12, 36]));
+      const [start, zone] = [new Date(turn + dice.pick(hoursFromTurn) * HOUR_MS), dice.pick(zones)];
+      await stack.database.rows(
+        sql`UPDATE charges SET starts_at = ${start}, time_zone = ${zone} WHERE reference = ${id}`
+      );
+      months.push(calendarDayOf(start, zone).slice(0, 7));
+    }
+    expect(await totalsOf(member, '2020-01')).toMatchObject({
+      years: latestFirst(months.map((month) => Number(month.slice(0, 4)))),
+      months: latestFirst(months.filter((month) => month.startsWith('2020'))).map((month) => {
+        const count = months.filter((each) => each === month).length;
+        const tips = month === months[2] ? '5.00' : '0.00';
+        return { month, sessions: count, care: `${60 * count}.00`, tips };
+      }),
+    });
+  }
+});
+
+test('a charge with the most extras that both sides can add fits the indexes of totals', async () => {
+  const { client, finish } = await parties(stack);
+  const { id } = await finish();
+  await stack.settle();
+  const dice = new Dice(1);
+  const items = times(2 * MOST_EXTRAS).map(() => ({
+    kind: dice.pick(['time', 'care']),
+    amount: dice.between(1, 10_000_000),
+    bearsFee: true,
+    minutes: dice.between(1, 720),
+    hourlyRate: 99_999,
+  }));
+  await stack.database.rows(
+    sql`UPDATE charges SET items = ${JSON.stringify(items)} WHERE reference = ${id}`
+  );
+  expect(await totalsOf(client)).toMatchObject({ total: '60.00', sessions: 1 });
 });
 
 test('a calendar feed follows the sessions, names no child or address, and can be revoked', async () => {

@@ -1,6 +1,7 @@
 import { calendarDayOf, meRoutes, type Me } from '@tendnest/shared';
 import { filterQuery } from '@/features/browse/filters';
 import { searchedFor, useSearchChoices } from '@/features/browse/store';
+import { chartedTotals } from '@/features/earnings/chartedMonths';
 import { firstDayShown } from '@/features/schedule/calendarDays';
 import { heldReplies } from '@/services';
 import type { Reads } from '@/services/api/ahead';
@@ -151,7 +152,7 @@ const SCREEN_READS: ScreenReads = {
 
   Earnings: () => [
     useEarnings.key(),
-    useTotals.key(),
+    useTotals.key(chartedTotals(calendarDayOf(new Date()))),
     useSessionEarnings.key({ query: { upcoming: false } }),
   ],
   Cards: () => [useCards.key()],

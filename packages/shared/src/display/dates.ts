@@ -57,6 +57,12 @@ export function calendarDayAfter(day: string, days: number): string {
   return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
+export function firstOfMonthAfter(day: string, months: number): string {
+  const first = new Date(`${day.slice(0, 7)}-01`);
+  first.setUTCMonth(first.getUTCMonth() + months);
+  return first.toISOString().slice(0, 10);
+}
+
 export function minuteOfDayOf(instant: Moment, timeZone?: string): number {
   const [hour, minute] = hourAndMinute(timeZone).format(new Date(instant)).split(':');
   return Number(hour) * 60 + Number(minute);

@@ -4,21 +4,23 @@ import { settledSchema } from '../payments';
 
 const secretParams = z.object({ token: z.string().max(100) });
 const totalsSchema = settledSchema.extend({ sessions: z.int() });
+const monthField = z.string().regex(/^2[01]\d\d-(0[1-9]|1[0-2])$/, 'Name a month, like 2027-03');
 
 export const statementRoutes = {
   totals: defineRoute({
     method: 'GET',
     path: '/me/totals',
-    summary: 'What I have paid or earned, by the year and month of the care, from the latest',
+    summary: 'What I have paid or earned in twelve months, by the month of the care',
     access: EITHER_SIDE,
-    response: z.object({
-      years: z.array(
-        totalsSchema.extend({
-          year: z.int(),
-          /** Each `month` is as "2027-03". */
-          months: z.array(totalsSchema.extend({ month: z.string() })),
-        })
-      ),
+    query: z.object({
+      /** The first of the twelve; by default, January of the latest of `years`. */
+      from: monthField.optional(),
+    }),
+    response: totalsSchema.extend({
+      /** Those with any paid care, from the latest. */
+      months: z.array(totalsSchema.extend({ month: monthField })),
+      /** Every year with any, from the latest. */
+      years: z.array(z.int()),
     }),
   }),
   link: defineRoute({
@@ -48,7 +50,7 @@ export const statementRoutes = {
   }),
 };
 
-export type YearTotals = RouteReply<typeof statementRoutes.totals>['years'][number];
+export type YearTotals = RouteReply<typeof statementRoutes.totals>;
 
 const feedSchema = z.object({ url: z.string().nullable() });
 

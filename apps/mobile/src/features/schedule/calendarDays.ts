@@ -21,9 +21,3 @@ export function weeksAround(day: string): string[][] {
 export function firstDayShown(day: string): string {
   return weeksAround(day)[0]?.[0] ?? day;
 }
-
-export function firstOfMonthAfter(day: string, months: number): string {
-  const first = new Date(`${monthOf(day)}-01`);
-  first.setUTCMonth(first.getUTCMonth() + months);
-  return first.toISOString().slice(0, 10);
-}

@@ -1,4 +1,4 @@
-export { firstDayShown, firstOfMonthAfter } from './calendarDays';
+export { firstDayShown } from './calendarDays';
 export { SessionCard, SessionOutline } from './components/SessionCard';
 export { CareHeading } from './components/SessionHeading';
 export { NextSession } from './components/NextSession';

@@ -20,7 +20,6 @@ export {
   bySession,
   CHARGE_FACTS,
   DEPENDANT_NAMES,
-  PRICE_FACTS,
   sessionChargesJson,
   type ChargeFacts,
   type PriceFacts,

@@ -8,10 +8,11 @@ import { StatementLink } from './statement-link.entity';
 import { StatementLinksService } from './statement-links.service';
 import { StatementViews } from './statement.views';
 import { StatementsController } from './statements.controller';
+import { TotalsViews } from './totals.views';
 
 @Module({
   imports: [TypeOrmModule.forFeature([CalendarFeed, StatementLink]), NotificationsModule],
   controllers: [CalendarFeedsController, StatementsController],
-  providers: [CalendarFeedsService, StatementLinksService, StatementViews],
+  providers: [CalendarFeedsService, StatementLinksService, StatementViews, TotalsViews],
 })
 export class RecordsModule {}

@@ -14,7 +14,7 @@ import {
 } from '#platform';
 import { statementCsv, statementPage } from './statement-formats.rules';
 import { StatementLinksService } from './statement-links.service';
-import { StatementViews } from './statement.views';
+import { TotalsViews } from './totals.views';
 
 type Routes = typeof statementRoutes;
 
@@ -27,14 +27,14 @@ const EXPIRED: WebPage = {
 @Controller()
 export class StatementsController {
   constructor(
-    private readonly statements: StatementViews,
+    private readonly totalsViews: TotalsViews,
     private readonly links: StatementLinksService,
     private readonly currency: CurrencyService
   ) {}
 
   @Handles(statementRoutes.totals)
-  totals(@Input() { caller }: Call<Routes['totals']>): Reply<Routes['totals']> {
-    return this.statements.totals(caller);
+  totals(@Input() { caller, query }: Call<Routes['totals']>): Reply<Routes['totals']> {
+    return this.totalsViews.read(caller, query.from);
   }
 
   @Handles(statementRoutes.link)

@@ -1,39 +1,30 @@
-import {
-  calendarDayOf,
-  dayTileTexts,
-  monthText,
-  type EarningsSummary,
-  type YearTotals,
-} from '@tendnest/shared';
+import { dayTileTexts, monthText, type EarningsSummary, type YearTotals } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Column, Divider, Row, Skeleton, Text } from '@/components';
-import { firstOfMonthAfter } from '@/features/schedule';
-import { useMoney, useNow } from '@/services';
+import { useMoney } from '@/services';
 import { themed } from '@/theme';
+import { chartedMonths } from '../chartedMonths';
 import { NextPayout } from './NextPayout';
 
-const MONTHS_BACK = [5, 4, 3, 2, 1, 0];
 const BAR_HEIGHT = 56;
 
 interface Props {
+  today: string;
   summary: EarningsSummary;
-  totals: { data?: { years: YearTotals[] }; isLoading: boolean };
+  totals: { data?: YearTotals; isLoading: boolean };
 }
 
 /** This month's earnings beside the five before it, and the next payout. */
-export function ThisMonth({ summary, totals }: Props): ReactElement | null {
+export function ThisMonth({ today, summary, totals }: Props): ReactElement | null {
   const styles = useStyles();
   const { money } = useMoney();
-  const today = calendarDayOf(useNow());
   const { data, isLoading } = totals;
   if (isLoading) return <Skeleton cards={1} />;
   if (!data?.years.length) return null;
-  const known = data.years.flatMap(({ months }) => months);
-  const months = MONTHS_BACK.map((back) => {
-    const day = firstOfMonthAfter(today, -back);
-    const earned = known.find(({ month }) => day.startsWith(month))?.caregiverAmount ?? '0';
-    return { day, earned, isCurrent: back === 0 };
+  const months = chartedMonths(today).map((day, index, all) => {
+    const earned = data.months.find(({ month }) => day.startsWith(month))?.caregiverAmount ?? '0';
+    return { day, earned, isCurrent: index === all.length - 1 };
   });
   const highest = Math.max(1, ...months.map(({ earned }) => Number(earned)));
   return (

@@ -1,10 +1,12 @@
-import type { PayoutSummary, SessionEarning } from '@tendnest/shared';
+import { calendarDayOf, type PayoutSummary, type SessionEarning } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Empty, IconButton, Loaded, PagedList, Screen, Segments } from '@/components';
-import { openTab, useReadsAhead, useStack } from '@/navigation';
+import { openTab, useLink, useReadsAhead } from '@/navigation';
+import { useNow } from '@/services';
 import type { Reads } from '@/services/api/ahead';
 import { useEarnings, usePayouts, useSessionEarnings } from '@/services/api/endpoints/earnings';
 import { useTotals } from '@/services/api/endpoints/records';
+import { chartedTotals } from '../chartedMonths';
 import { EarningLine } from '../components/EarningLine';
 import { EarningsOverview } from '../components/EarningsOverview';
 import { PayoutLine } from '../components/PayoutLine';
@@ -57,9 +59,10 @@ const renderLine = ({ item }: { item: Line }): ReactElement =>
 
 export function EarningsScreen(): ReactElement {
   const [list, setList] = useState<ListName>('earned');
-  const navigation = useStack();
+  const openStatements = useLink('Statements');
   const summary = useEarnings();
-  const totals = useTotals();
+  const today = calendarDayOf(useNow());
+  const totals = useTotals(chartedTotals(today));
   const sessions = useSessionEarnings(
     { query: { upcoming: list === 'upcoming' } },
     { enabled: list !== 'payouts' }
@@ -74,7 +77,7 @@ export function EarningsScreen(): ReactElement {
         <IconButton
           icon="documents-outline"
           label="Statements"
-          onPress={() => navigation.navigate('Statements')}
+          onPress={openStatements}
         />
       }
     >
@@ -84,7 +87,7 @@ export function EarningsScreen(): ReactElement {
             query={list === 'payouts' ? payouts : sessions}
             header={
               <>
-                <ThisMonth summary={figures} totals={totals} />
+                <ThisMonth today={today} summary={figures} totals={totals} />
                 <EarningsOverview summary={figures} />
                 <Segments label="Show" options={LISTS} value={list} onChange={setList} />
               </>

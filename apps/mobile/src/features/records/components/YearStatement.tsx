@@ -14,12 +14,16 @@ import {
 import { useBrowser, useMe, useMoney } from '@/services';
 import { useStatementLink } from '@/services/api/endpoints/records';
 
-export function YearStatement({ totals }: { totals: YearTotals }): ReactElement {
+interface Props {
+  year: number;
+  totals: YearTotals;
+}
+
+export function YearStatement({ year, totals }: Props): ReactElement {
   const isClient = useMe().role === 'client';
   const { money } = useMoney();
   const link = useStatementLink();
   const browse = useBrowser();
-  const { year } = totals;
   const own = isClient ? 'total' : 'caregiverAmount';
   const parts = [
     { label: `Care, ${countText(totals.sessions, 'session')}`, amount: totals.care },

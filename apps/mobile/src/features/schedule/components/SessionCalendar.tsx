@@ -1,18 +1,17 @@
-import { calendarDayAfter, calendarDayOf, monthText, weekdayText } from '@tendnest/shared';
+import {
+  calendarDayAfter,
+  calendarDayOf,
+  firstOfMonthAfter,
+  monthText,
+  weekdayText,
+} from '@tendnest/shared';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Card, Column, Icon, IconButton, Row, Tappable, Text } from '@/components';
 import { useNow } from '@/services';
 import { useCalendarDays } from '@/services/api/endpoints/sessions';
 import { GUTTER, themed, TOUCH_TARGET } from '@/theme';
-import {
-  firstDayShown,
-  firstOfMonthAfter,
-  monthOf,
-  weekAround,
-  weekdayOf,
-  weeksAround,
-} from '../calendarDays';
+import { firstDayShown, monthOf, weekAround, weekdayOf, weeksAround } from '../calendarDays';
 import { CalendarDay } from './CalendarDay';
 
 /** On a shorter screen, a whole month would leave no room for the sessions. */

@@ -30,8 +30,6 @@ export const CHARGE_FACTS = raw(Object.values(COLUMNS).join(', '));
 /** Those that decide what was kept, and how it is shared. */
 export type PriceFacts = Pick<Charge, keyof typeof PRICE_COLUMNS>;
 
-export const PRICE_FACTS = raw(Object.values(PRICE_COLUMNS).join(', '));
-
 const FACTS_AS_JSON = raw(
   Object.entries(COLUMNS)
     .map(([field, column]) => `'${field}', ${column}`)
