@@ -9,10 +9,12 @@ import {
   readSession,
   setUsualWeek,
 } from '@tendnest/dev/cast';
+import { Dice, times } from '@tendnest/dev/dice';
 import {
   availabilityRoutes as routes,
   MOST_TIME_OFF_ENTRIES,
   searchRoutes,
+  slotsToSpans,
 } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
@@ -67,6 +69,42 @@ test('a slot follows the wall clock through a change of the clocks', async () =>
   expect(await isAvailable(caregiver, '2027-11-06T22:00:00-04:00', 9 * 60)).toBe(true);
   expect(await isAvailable(caregiver, '2027-11-06T22:00:00-04:00', 9 * 60 + 1)).toBe(false);
 });
+
+test.each([
+  ['America/New_York', '2027-03-14T07:00Z'],
+  ['America/New_York', '2027-11-07T06:00Z'],
+  ['America/Santiago', '2027-04-04T03:00Z'],
+  ['Australia/Lord_Howe', '2027-04-03T15:00Z'],
+  ['Australia/Lord_Howe', '2027-10-02T15:30Z'],
+  ['Asia/Kathmandu', '2027-03-13T18:15Z'],
+])(
+  'usual hours in %s around %s hold just the sessions that the week covers',
+  async (zone, turn) => {
+    const dice = new Dice(1);
+    const quarterHour = (from, to) => dice.between(4 * from, 4 * to) / 4;
+    const verdicts = [];
+    for (const daysBefore of times(12).map(() => dice.between(1, 150))) {
+      const slots = [
+        slot(6, quarterHour(20, 23.75), dice.pick([24, quarterHour(0.25, 2.5)])),
+        slot(0, quarterHour(1, 3), quarterHour(3.25, 6)),
+      ];
+      const week = `{${slotsToSpans(slots).map(([from, to]) => `[${from},${to})`)}}`;
+      const opening = new Date(Date.parse(turn) - daysBefore * 86_399_999);
+      verdicts.push(
+        ...(await stack.database.rows(sql`
+        SELECT hours @> tstzrange(opens, closes) AS held,
+          ${week}::int4multirange @> week_minutes(opens, closes, ${zone}) AS covered
+        FROM CAST(${turn} AS timestamptz) turn,
+          usual_hours(${week}, ${opening}, turn + '1 day', ${zone}) hours,
+          generate_series(turn - interval '3 hours', turn + '2 hours', '15 minutes') opens,
+          generate_series(opens + '15 minutes', opens + '3 hours', '15 minutes') closes`))
+      );
+    }
+    expect(new Set(verdicts.map(({ held, covered }) => `${held} ${covered}`))).toEqual(
+      new Set(['true true', 'false false'])
+    );
+  }
+);
 
 test('time off over a booked session names the session and cancels nothing', async () => {
   const caregiver = await caregiverWith();

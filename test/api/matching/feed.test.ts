@@ -2,6 +2,7 @@ import {
   addCard,
   applyTo,
   blockPerson,
+  bookSession,
   invite,
   newCaregiver,
   newClient,
@@ -105,6 +106,8 @@ test('each job says whether it fits my week', async () => {
   await caregiver.call(availabilityRoutes.addTimeOff, {
     body: { start: '2027-04-02T00:00:00Z', end: '2027-04-04T00:00:00Z' },
   });
+  await addCard(client);
+  await bookSession(client, caregiver, { start: '2027-04-09T18:00' });
   const timings = [
     ['free', { start: '2027-03-05T22:00' }],
     // The clocks go forward between this Friday and Monday.
@@ -114,6 +117,12 @@ test('each job says whether it fits my week', async () => {
     ['outside_week', { start: '2027-03-05T17:30' }],
     ['time_off', { start: '2027-04-02T18:00' }],
     ['partly', { start: '2027-04-02T18:00', recurrence: { weekdays: [5] } }],
+    ['booked', { start: '2027-04-09T17:00' }],
+    ['free', { start: '2027-04-09T21:00' }],
+    ['booked', { start: '2027-04-02T18:00', recurrence: { weekdays: [5], until: '2027-04-09' } }],
+    // Beyond the part of the calendar that is read beside the jobs.
+    ['free', { start: '2028-01-07T18:00' }],
+    ['outside_week', { start: '2028-01-14T23:30' }],
   ];
   for (const [, timing] of timings) await postJob(client, timing);
   const { items } = await caregiver.call(feedRoute);

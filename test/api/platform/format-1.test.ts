@@ -20,6 +20,7 @@ import {
   searchRoutes,
   shifted,
   verificationRoutes,
+  statementRoutes,
 } from '@tendnest/shared';
 import { expect, test } from 'vitest';
 import { bookingOf, noticesOf, sessionsOf } from '../../support/bookings';
@@ -100,6 +101,10 @@ test('balances and debts are as release 1.0.0 left them', async () => {
     pending: '54.00',
   });
   expect(await theo.call(paymentRoutes.debt)).toMatchObject({ total: '60.00' });
+  const { paid, pending, frozen } = await maya.call(earningsRoutes.summary);
+  expect(await maya.call(statementRoutes.totals)).toMatchObject({
+    caregiverAmount: sum([paid, pending, frozen].map(Number)).toFixed(2),
+  });
 });
 
 test('a payee of release 1.0.0 keeps her payouts, and is asked for her name and address', async () => {

@@ -66,6 +66,8 @@ import { coveringIndexes } from './65-covering-indexes';
 import { erasedReasons } from './66-erased-reasons';
 import { sentPayouts } from './67-sent-payouts';
 import { answeredNotices } from './68-answered-notices';
+import { historyIndexes } from './69-history-indexes';
+import { usualHours } from './70-usual-hours';
 
 export const migrations = [
   platform,
@@ -136,4 +138,6 @@ export const migrations = [
   erasedReasons,
   sentPayouts,
   answeredNotices,
+  historyIndexes,
+  usualHours,
 ];

@@ -4,7 +4,7 @@ import { applicationStatusField, jobSummarySchema } from '../jobs';
 
 const feedJobSchema = jobSummarySchema.extend({
   distanceM: z.int(),
-  /** Whether the caregiver is free for the job's next week of sessions, or what stands in the way. */
+  /** Whether the caregiver is free for the job's first twelve weeks, or what stands in the way. */
   fit: z.enum(['free', 'partly', 'booked', 'time_off', 'outside_week']),
   applicationStatus: applicationStatusField.nullable(),
 });

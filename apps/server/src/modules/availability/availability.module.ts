@@ -4,6 +4,7 @@ import { accountErased } from '#modules/accounts';
 import { CaregiversModule } from '#modules/caregivers';
 import { EventsService } from '#platform';
 import { AvailabilityController } from './availability.controller';
+import { ClosedTimesViews } from './closed-times.views';
 import { FreeDaysViews } from './free-days.views';
 import { PromisedTime } from './promised-time.entity';
 import { ReservationsService } from './reservations.service';
@@ -19,8 +20,14 @@ import { UsualWeeksService } from './usual-weeks.service';
     CaregiversModule,
   ],
   controllers: [AvailabilityController],
-  providers: [FreeDaysViews, ReservationsService, TimeOffService, UsualWeeksService],
-  exports: [FreeDaysViews, UsualWeeksService, ReservationsService],
+  providers: [
+    ClosedTimesViews,
+    FreeDaysViews,
+    ReservationsService,
+    TimeOffService,
+    UsualWeeksService,
+  ],
+  exports: [ClosedTimesViews, FreeDaysViews, UsualWeeksService, ReservationsService],
 })
 export class AvailabilityModule implements OnModuleInit {
   constructor(

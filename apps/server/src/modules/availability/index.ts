@@ -1,4 +1,5 @@
 export { AvailabilityModule } from './availability.module';
+export { ClosedTimesViews, type ClosedTimes, type Stretch } from './closed-times.views';
 export { isFree, type ClashReason } from './is-free.sql';
 export { overlap } from './overlap.rules';
 export { lockCalendar, ReservationsService } from './reservations.service';

@@ -33,12 +33,32 @@ export function promisedSessions(period: CaregiverPeriod): Sql {
       AND opens + ${PROMISED_LENGTH} > ${period.start}`;
 }
 
-/** A multirange of the sessions, reserved or promised, and the time off that overlap the period. */
-export function busyHours(period: CaregiverPeriod): Sql {
-  const rowsOf = (table: Sql): Sql => sql`SELECT starts_at, ends_at FROM ${table} busy
-    WHERE busy.caregiver_id = ${period.caregiverId} AND ${spans(period)}`;
-  return sql`(
-    SELECT coalesce(range_agg(tstzrange(starts_at, ends_at)), '{}') FROM (
-      ${rowsOf(sql`reserved_time`)} UNION ALL ${rowsOf(sql`time_off`)}
-      UNION ALL SELECT starts_at, ends_at FROM (${promisedSessions(period)}) promised) taken)`;
+const rowsOf = (table: Sql, period: CaregiverPeriod): Sql => sql`
+  SELECT starts_at, ends_at FROM ${table} busy
+  WHERE busy.caregiver_id = ${period.caregiverId} AND ${spans(period)}`;
+
+const sessionsIn = (period: CaregiverPeriod): Sql => sql`${rowsOf(sql`reserved_time`, period)}
+  UNION ALL SELECT starts_at, ends_at FROM (${promisedSessions(period)}) promised`;
+
+const timeOffIn = (period: CaregiverPeriod): Sql => rowsOf(sql`time_off`, period);
+
+const joined = (rows: Sql): Sql =>
+  sql`(SELECT coalesce(range_agg(tstzrange(starts_at, ends_at)), '{}') FROM (${rows}) taken)`;
+
+/** A multirange of the sessions, reserved or promised, that overlap the period. */
+export const bookedHours = (period: CaregiverPeriod): Sql => joined(sessionsIn(period));
+
+/** The same of time off. */
+export const hoursOff = (period: CaregiverPeriod): Sql => joined(timeOffIn(period));
+
+/** The same of both. */
+export const busyHours = (period: CaregiverPeriod): Sql =>
+  joined(sql`${sessionsIn(period)} UNION ALL ${timeOffIn(period)}`);
+
+/** A multirange of the times within the period that the usual week covers. */
+export function usualHours({ caregiverId, start, end }: CaregiverPeriod): Sql {
+  return sql`coalesce((
+    SELECT usual_hours(usual.minutes, ${start}, ${end}, home.time_zone)
+    FROM usual_weeks usual JOIN caregivers home ON home.id = usual.caregiver_id
+    WHERE usual.caregiver_id = ${caregiverId}), '{}')`;
 }

@@ -33,7 +33,8 @@ export function markSessions(
 }
 
 function withMarks(sessions: Interval[], marks: Marks): (Interval & SessionMarks)[] {
-  return sessions.map(({ start, end }) => ({ start, end, ...marks[start.toISOString()] }));
+  const byStart = new Map(Object.entries(marks).map(([start, mark]) => [Date.parse(start), mark]));
+  return sessions.map(({ start, end }) => ({ start, end, ...byStart.get(start.getTime()) }));
 }
 
 export function markedTimes(

@@ -71,7 +71,8 @@ export class OperatorBookingViews {
       SELECT (SELECT id FROM ${sessionsNamed(query.q)} AND booking_id = b.id LIMIT 1) AS session_id,
       ${BOOKINGS} WHERE ${this.matching(query.q)} ${before ? sql`AND b.id < ${before}` : empty}
       ORDER BY b.id DESC LIMIT ${raw(String(query.limit + 1))}`,
-      { prepared: query.q === '' }
+      // The best plan for a name depends on how common it is.
+      { prepared: query.q === '' || idField.safeParse(query.q).success }
     );
     return cursor.page(rows, query.limit, ({ id }) => id);
   }

@@ -10,25 +10,26 @@ function monthsOld(now: Date): Sql {
   return sql`(12 * date_part('year', ${age}) + date_part('month', ${age}))::int`;
 }
 
-function listJson(fields: Sql, now: Date): Sql {
+function listJson(fields: Sql, now: Date, which: Sql): Sql {
   const months = monthsOld(now);
-  return sql`coalesce(json_agg(json_build_object(${fields}, 'ageYears', ${months} / 12,
+  return sql`to_json(ARRAY(SELECT json_build_object(${fields}, 'ageYears', ${months} / 12,
     'ageMonths', CASE WHEN d.age_in_months AND ${months} < ${raw(`${MONTHS_AS_BABY}`)} THEN ${months} END
-  ) ORDER BY d.id), '[]')`;
+  ) FROM dependants d WHERE ${which} ORDER BY d.id))`;
 }
 
-/** A list of `DependantOutline`. */
-export function dependantOutlinesAt(now: Date): Sql {
-  return listJson(sql`'kind', d.kind`, now);
+/** A `DependantOutline` for each that meets the condition. */
+export function dependantOutlinesAt(now: Date, which: Sql): Sql {
+  return listJson(sql`'kind', d.kind`, now, which);
 }
 
-/** A list of dependants in full. */
-export function dependantListAt(now: Date): Sql {
+/** The same in full. */
+export function dependantListAt(now: Date, which: Sql): Sql {
   return listJson(
     sql`'id', d.id, 'name', d.name, 'kind', d.kind, 'notes', d.notes,
       'allergies', d.allergies, 'medicines', d.medicines,
       'species', d.species, 'vetName', d.vet_name, 'vetPhone', d.vet_phone`,
-    now
+    now,
+    which
   );
 }
 

@@ -58,7 +58,7 @@ export class FamiliesService implements OnModuleInit {
           'budgetPerHour', budget_per_hour)
         FROM client_profiles p WHERE user_id = ${clientId}) AS profile,
         ${emergencyContactsJson(clientId)} AS emergency_contacts,
-        (SELECT ${dependantListAt(this.clock.now())} FROM dependants d WHERE client_id = ${clientId}) AS dependants,
+        ${dependantListAt(this.clock.now(), sql`d.client_id = ${clientId}`)} AS dependants,
         ARRAY(SELECT DISTINCT unnest(${suitedProofs(clientId, this.clock.now())}) ORDER BY 1)
           AS suited_proofs`,
       { prepared: true }
@@ -125,8 +125,7 @@ export class FamiliesService implements OnModuleInit {
 
   private async dependant(tx: Tx, clientId: string, id: string): Promise<DependantDetails> {
     const { found } = await tx.one<{ found: DependantDetails[] }>(sql`
-      SELECT ${dependantListAt(tx.now)} AS found FROM dependants d
-      WHERE d.id = ${id} AND d.client_id = ${clientId}`);
+      SELECT ${dependantListAt(tx.now, sql`d.id = ${id} AND d.client_id = ${clientId}`)} AS found`);
     if (!found[0]) throw Refusal.notFound('family member');
     return found[0];
   }

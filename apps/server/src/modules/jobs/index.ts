@@ -20,10 +20,8 @@ export {
 export {
   firstTwelveWeeks,
   firstWeeks,
-  nextWeekOf,
   plannedHorizon,
   sessionsBetween,
-  sessionsPerWeek,
   type Timetable,
 } from './timetable/recurrence.rules';
 export { instantAt, wallTimeOf } from './timetable/wall-clock.rules';

@@ -45,7 +45,7 @@ const SUMMARY = sql`
 const householdAt = (now: Date): Sql => sql`json_build_object(
   'address', ${sessionAddress},
   'emergencyContacts', ${emergencyContactsJson(sql`j.client_id`)},
-  'dependants', (SELECT ${dependantListAt(now)} FROM dependants d WHERE d.id = ANY(j.dependant_ids)))`;
+  'dependants', ${dependantListAt(now, sql`d.id = ANY(j.dependant_ids)`)})`;
 
 function sessionsOf({ id, role }: Member): Sql {
   const [mine, theirs] =

@@ -51,7 +51,7 @@ function weekOf(timetable: Timetable): { weekday: number; intoDayMs: number; min
   return (weekdays ?? []).map((weekday) => ({ weekday, intoDayMs, minutes: durationMin }));
 }
 
-export function sessionsPerWeek({ visits, weekdays }: Timetable): number {
+function sessionsPerWeek({ visits, weekdays }: Timetable): number {
   return visits?.length ?? weekdays?.length ?? 1;
 }
 
@@ -113,11 +113,6 @@ export function firstTwelveWeeks(timetable: Timetable, from: Date): PlannedSessi
 export function plannedHorizon(timetables: Timetable[], from: Date): Date {
   const latest = Math.max(from.getTime(), ...timetables.map(({ startsAt }) => startsAt.getTime()));
   return new Date(latest + (PLANNED_WEEKS + 1) * 7 * DAY_MS);
-}
-
-/** The next of each of the week's sessions, which is enough to hold them against a usual week. */
-export function nextWeekOf(timetable: Timetable, from: Date): Interval[] {
-  return firstWeeks(timetable, from, 1).sessions;
 }
 
 /** Undefined for a job with no last day. */

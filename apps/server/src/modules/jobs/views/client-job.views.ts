@@ -75,7 +75,7 @@ export class ClientJobViews {
   async detail(clientId: string, id: string): Promise<Job & Detail> {
     const job = await this.database.row<Job & Detail & Agreed & { named: Detail['dependants'] }>(
       sql`SELECT j.*, ${ownJobAt(this.clock.now())}, ${addressJson('j')} AS address,
-          (SELECT ${dependantListAt(this.clock.now())} FROM dependants d WHERE d.id = ANY(j.dependant_ids)) AS named
+          ${dependantListAt(this.clock.now(), sql`d.id = ANY(j.dependant_ids)`)} AS named
         FROM jobs j WHERE j.id = ${id} AND j.client_id = ${clientId}`,
       { prepared: true }
     );

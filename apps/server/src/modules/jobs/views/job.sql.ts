@@ -8,8 +8,7 @@ export const jobSummaryAt = (now: Date): Sql => sql`
   CASE WHEN j.weekdays IS NOT NULL
     THEN json_build_object('weekdays', j.weekdays, 'until', j.repeats_until,
       'visits', j.visits, 'fixedEnd', j.fixed_end) END AS recurrence,
-  (SELECT ${dependantOutlinesAt(now)}
-    FROM dependants d WHERE d.id = ANY(j.dependant_ids)) AS dependants`;
+  ${dependantOutlinesAt(now, sql`d.id = ANY(j.dependant_ids)`)} AS dependants`;
 
 /** What `asAgreed` reads of job `j`'s booking. It is for the two sides alone. */
 export const agreedJson = sql`(SELECT json_build_object('rate', rate, 'retimings', retimings)

@@ -1,38 +1,39 @@
 import { DAY_MS, PLANNED_WEEKS, type FeedJob, type Interval } from '@tendnest/shared';
-import type { ClashReason } from '#modules/availability';
-import { firstWeeks, nextWeekOf, sessionsPerWeek, type Timetable } from '#modules/jobs';
+import type { ClashReason, ClosedTimes, Stretch } from '#modules/availability';
+import { firstWeeks, type Timetable } from '#modules/jobs';
+
+const WEIGHTIEST_FIRST: ClashReason[] = ['booked', 'time_off', 'outside_week'];
 
 /** Up to the first that is wholly free, with a day to spare for a change of the clocks. */
-function weeksThatDiffer(busy: Interval[], now: Date): number {
-  const last = busy.at(-1);
-  const days = last ? (last.end.getTime() - now.getTime()) / DAY_MS + 1 : 0;
-  return Math.min(PLANNED_WEEKS, Math.ceil(days / 7) + 1);
+function weeksThatDiffer(closed: ClosedTimes, now: Date): number {
+  const days = [closed.booked, closed.time_off].map((stretches) => {
+    const [, end] = stretches.at(-1) ?? [];
+    return end ? (end - now.getTime()) / DAY_MS + 1 : 0;
+  });
+  return Math.min(PLANNED_WEEKS, Math.ceil(Math.max(...days) / 7) + 1);
 }
 
-/**
- * A few sessions that fit a caregiver just as the job's twelve weeks do: for each time of the week,
- * the first that meets their `busy` times, which are in order and apart, and the first that does not.
- */
-export function sessionsToFit(job: Timetable, now: Date, busy: Interval[]): Interval[] {
-  // Quick care that is wanted now has a start that has passed.
-  if (!job.weekdays) return nextWeekOf(job.startsAt > now ? job : { ...job, startsAt: now }, now);
-  const samples = new Map<number, Interval>();
+/** Both lists are in order, so one pass over each will do. */
+function clearOf(stretches: Stretch[], sessions: Interval[]): Interval[] {
   let next = 0;
-  for (const [index, session] of firstWeeks(
-    job,
-    now,
-    weeksThatDiffer(busy, now)
-  ).sessions.entries()) {
-    while ((busy[next]?.end.getTime() ?? Infinity) <= session.start.getTime()) next += 1;
-    const meets = (busy[next]?.start.getTime() ?? Infinity) < session.end.getTime();
-    const sort = 2 * (index % sessionsPerWeek(job)) + Number(meets);
-    if (!samples.has(sort)) samples.set(sort, session);
-  }
-  return [...samples.values()];
+  return sessions.filter(({ start, end }) => {
+    const opens = start.getTime();
+    while ((stretches[next]?.[1] ?? Infinity) <= opens) next += 1;
+    return (stretches[next]?.[0] ?? Infinity) >= end.getTime();
+  });
 }
 
-export function fitOf(sessions: number, clashes: ClashReason[]): FeedJob['fit'] {
-  const [reason] = clashes.toSorted();
-  if (!reason) return 'free';
-  return clashes.length === sessions ? reason : 'partly';
+/** How a job's first twelve weeks suit a caregiver's calendar. */
+export function fitOf(job: Timetable, now: Date, closed: ClosedTimes): FeedJob['fit'] {
+  // Quick care that is wanted now has a start that has passed.
+  const timetable = job.weekdays || job.startsAt > now ? job : { ...job, startsAt: now };
+  let free = firstWeeks(timetable, now, weeksThatDiffer(closed, now)).sessions;
+  let weightiest: ClashReason | undefined;
+  for (const reason of WEIGHTIEST_FIRST) {
+    const left = clearOf(closed[reason], free);
+    if (left.length < free.length) weightiest ??= reason;
+    free = left;
+  }
+  if (!weightiest) return 'free';
+  return free.length > 0 ? 'partly' : weightiest;
 }

@@ -5,25 +5,24 @@ import {
   MINUTE_MS,
   shifted,
   type feedRoute,
-  type Interval,
   type PageQuery,
   type RouteOutput,
 } from '@tendnest/shared';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { MAX } from 'uuid';
 import { z } from 'zod';
-import { ReservationsService } from '#modules/availability';
+import { ClosedTimesViews } from '#modules/availability';
 import { isVerifiedFor } from '#modules/caregivers';
 import { jobSummaryAt, plannedHorizon, type Timetable } from '#modules/jobs';
 import { Clock, Cursor, DatabaseService } from '#platform';
 import { blockedWith } from '../search/criteria.sql';
-import { fitOf, sessionsToFit } from './fit.rules';
+import { fitOf } from './fit.rules';
 
 type Feed = RouteOutput<typeof feedRoute>;
 type FeedJob = Feed['items'][number];
 type FeedRow = Omit<Feed, 'items' | 'nextCursor'> &
   Omit<FeedJob, 'fit'> &
-  Timetable & { tier: number };
+  Pick<Timetable, 'startTime'> & { tier: number };
 
 const USUAL_NOTICE_MS = 30 * DAY_MS;
 
@@ -55,55 +54,76 @@ function openToMe(tier: Sql): Sql {
     AND j.client_id <> ALL(me.blocked)`;
 }
 
-/** The newest few from each area that the caregiver's radius touches. */
-function nearMe(tier: Sql, condition: Sql): Sql {
-  const myLngThere = sql`served.area % 360 - 180 + served.east`;
-  return sql`
-    SELECT ${tier} AS tier, near.id FROM areas_within(me.lat, me.lng, me.metres) served, LATERAL (
+const MY_LNG_THERE = sql`served.area % 360 - 180 + served.east`;
+
+/** The newest few, urgent and other, from each area that the caregiver's radius touches. */
+const NEAR_ME = sql`
+  SELECT tier, near.id
+  FROM areas_within(me.lat, me.lng, me.metres) served, (VALUES (${URGENT}), (${OTHER})) kind (tier),
+    LATERAL (
       SELECT j.id FROM jobs j
-      WHERE area_at(j.area_lat, j.area_lng) = served.area AND ${condition} AND ${openToMe(tier)}
+      WHERE area_at(j.area_lat, j.area_lng) = served.area AND j.urgent = (tier = ${URGENT})
+        AND CASE WHEN j.urgent THEN NOT me.paused
+          ELSE j.id <> ALL(me.invited_to) AND j.id <> ALL(me.declined) END
+        AND ${openToMe(sql`tier`)}
         AND j.area_lat BETWEEN me.lat - lat_span(me.metres) AND me.lat + lat_span(me.metres)
-        AND j.area_lng BETWEEN ${myLngThere} - me.lng_span AND ${myLngThere} + me.lng_span
+        AND j.area_lng BETWEEN ${MY_LNG_THERE} - me.lng_span AND ${MY_LNG_THERE} + me.lng_span
         AND j.care_type = ANY(me.care_types) AND ${METRES_TO_JOB} <= me.metres
       ORDER BY j.id DESC LIMIT me.size) near`;
-}
 
 const LISTED_JOBS = sql`
-  ${nearMe(URGENT, sql`j.urgent AND NOT me.paused`)}
+  ${NEAR_ME}
   UNION ALL
   SELECT ${INVITED}, j.id FROM jobs j WHERE j.id = ANY(me.invited_to) AND ${openToMe(INVITED)}
-  UNION ALL
-  ${nearMe(OTHER, sql`NOT j.urgent AND j.id <> ALL(me.invited_to) AND j.id <> ALL(me.declined)`)}
   ORDER BY tier, id DESC LIMIT me.size`;
 
-const keyOf = ({ start, end }: Interval): string =>
-  `${start.getTime() / MINUTE_MS} ${end.getTime() / MINUTE_MS}`;
+function timetableOf({ timeZone, start, startTime, durationMin, recurrence }: FeedRow): Timetable {
+  return {
+    timeZone,
+    startsAt: start,
+    startTime,
+    durationMin,
+    weekdays: recurrence?.weekdays ?? null,
+    visits: recurrence?.visits ?? null,
+    fixedEnd: recurrence?.fixedEnd ?? false,
+    repeatsUntil: recurrence?.until ?? null,
+  };
+}
+
+/** When the sessions by which a job is judged are over, unless it is wanted at once. */
+function judgedUntil(job: FeedRow, now: Date): number {
+  return job.recurrence
+    ? plannedHorizon([timetableOf(job)], now).getTime()
+    : job.start.getTime() + job.durationMin * MINUTE_MS;
+}
 
 @Injectable()
 export class JobsFeedService {
   constructor(
     private readonly database: DatabaseService,
     private readonly clock: Clock,
-    private readonly reservations: ReservationsService
+    private readonly closedTimes: ClosedTimesViews
   ) {}
 
   async page(caregiverId: string, query: PageQuery): Promise<Feed> {
     const now = this.clock.now();
-    const busyUntil = (end: Date): Promise<Interval[]> =>
-      this.reservations.busyTimes(this.database, caregiverId, now, end);
     // The calendar is read beside the jobs, and again only if one of them starts far ahead.
     const likelyHorizon = plannedHorizon([], shifted(now, USUAL_NOTICE_MS));
-    const [rows, busySoon] = await Promise.all([
+    const [rows, closedSoon] = await Promise.all([
       this.listed(caregiverId, query),
-      busyUntil(likelyHorizon),
+      this.closedTimes.between(caregiverId, now, likelyHorizon),
     ]);
     const [first] = rows;
     if (!first) return BEFORE_ANY_PROFILE;
     const page = byTierAndId.page(first.id ? rows : [], query.limit, ({ tier, id }) => [tier, id]);
-    const weekly = page.items.filter(({ weekdays }) => weekdays);
-    const horizon = plannedHorizon(weekly, now);
-    const busy = horizon > likelyHorizon ? await busyUntil(horizon) : busySoon;
-    const items = await this.withFit(caregiverId, page.items, busy);
+    const horizon = new Date(Math.max(0, ...page.items.map((job) => judgedUntil(job, now))));
+    const closed =
+      horizon > likelyHorizon
+        ? await this.closedTimes.between(caregiverId, now, horizon)
+        : closedSoon;
+    const items = page.items.map((job) =>
+      Object.assign(job, { fit: fitOf(timetableOf(job), now, closed) })
+    );
     const { missing, paused, radiusKm } = first;
     return { ...page, items, missing, paused, radiusKm };
   }
@@ -124,33 +144,11 @@ export class JobsFeedService {
           FROM caregivers c WHERE c.id = ${caregiverId} OFFSET 0) me
         LEFT JOIN LATERAL (
           SELECT listed.tier, ${jobSummaryAt(this.clock.now())}, ${METRES_TO_JOB} AS distance_m,
-            j.starts_at, j.start_time, j.weekdays, j.visits, j.fixed_end, j.repeats_until,
-            ${MY_APPLICATION} AS application_status
+            j.start_time, ${MY_APPLICATION} AS application_status
           FROM (${LISTED_JOBS}) listed JOIN jobs j USING (id)
           WHERE me.complete OFFSET 0) job ON true
         ORDER BY job.tier, job.id DESC`,
       { prepared: true }
     );
-  }
-
-  private async withFit(
-    caregiverId: string,
-    jobs: FeedRow[],
-    busy: Interval[]
-  ): Promise<FeedJob[]> {
-    const now = this.clock.now();
-    const wanted = jobs.map((job) => ({ job, sessions: sessionsToFit(job, now, busy) }));
-    // Many families want the same hours, and each time is asked about once.
-    const times = new Map(
-      wanted.flatMap(({ sessions }) => sessions.map((time) => [keyOf(time), time]))
-    );
-    const clashes = await this.reservations.clashes(this.database, caregiverId, [
-      ...times.values(),
-    ]);
-    const reasons = new Map(clashes.map((clash) => [keyOf(clash), clash.reason]));
-    return wanted.map(({ job, sessions }) => {
-      const against = sessions.flatMap((time) => reasons.get(keyOf(time)) ?? []);
-      return Object.assign(job, { fit: fitOf(sessions.length, against) });
-    });
   }
 }

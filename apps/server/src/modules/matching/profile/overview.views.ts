@@ -24,14 +24,16 @@ export class OverviewViews {
   ) {}
 
   async read(viewer: Caller, id: string, filters: SearchFilters): Reply<typeof overviewRoute> {
-    const profile = await this.profiles.asFamiliesSeeIt(id, viewer);
-    const [match, reputation, week, freeDays, waits] = await Promise.all([
+    const shown = this.profiles.asFamiliesSeeIt(id, viewer);
+    // Several parts refuse a hidden profile. Its own refusal is given, whichever comes first.
+    const [profile, match, reputation, week, freeDays, waits] = await Promise.all([
+      shown,
       this.search.matchIfAny(viewer.id, id, filters),
       this.reviews.reputation(viewer, id),
       this.weeks.read(id, viewer),
       this.days.nextTwoWeeks(id),
       this.firstAnswerWaits(id),
-    ]);
+    ]).finally(() => shown);
     const answersWithinMinutes = usualAnswerMinutes(waits);
     return { profile, match, reputation, week, freeDays, answersWithinMinutes };
   }

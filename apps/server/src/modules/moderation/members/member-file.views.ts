@@ -29,8 +29,7 @@ export class MemberFileViews {
       SELECT u.role = 'caregiver' AND u.deleted_at IS NULL AS is_caregiver, (
         SELECT json_build_object('careTypes', care_types, 'languages', languages,
           'wantsNonSmoker', wants_non_smoker, 'wantsCar', wants_car, 'budgetPerHour', budget_per_hour,
-          'dependants', (
-            SELECT ${dependantOutlinesAt(this.clock.now())} FROM dependants d WHERE client_id = u.id))
+          'dependants', ${dependantOutlinesAt(this.clock.now(), sql`d.client_id = u.id`)})
         FROM client_profiles WHERE user_id = u.id) AS family
       FROM users u WHERE u.id = ${id}`,
       { prepared: true }
