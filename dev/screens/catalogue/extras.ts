@@ -80,5 +80,14 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
     path: `/bookings?id=${session.bookingId}`,
     act: (page) => page.text('Zoo tickets').scrollIntoViewIfNeeded(),
   });
+
+  await stack.travelTo('2028-01-04T14:00Z');
+  await cast.completeSession(stack, caregiver, await book());
+  await app('earnings-in-january', { as: caregiver, screen: 'Earnings' });
+  await app('earlier-statement', {
+    as: client,
+    screen: 'Statements',
+    act: (phone) => phone.tap('2027'),
+  });
 };
 export default catalogue;

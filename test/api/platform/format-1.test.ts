@@ -103,7 +103,7 @@ test('balances and debts are as release 1.0.0 left them', async () => {
   expect(await theo.call(paymentRoutes.debt)).toMatchObject({ total: '60.00' });
   const { paid, pending, frozen } = await maya.call(earningsRoutes.summary);
   expect(await maya.call(statementRoutes.totals)).toMatchObject({
-    caregiverAmount: sum([paid, pending, frozen].map(Number)).toFixed(2),
+    caregiverAmount: (Number(paid) + Number(pending) + Number(frozen)).toFixed(2),
   });
 });
 

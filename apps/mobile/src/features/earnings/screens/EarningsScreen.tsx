@@ -73,13 +73,7 @@ export function EarningsScreen(): ReactElement {
     <Screen
       title="Earnings"
       scroll={!summary.data}
-      actions={
-        <IconButton
-          icon="documents-outline"
-          label="Statements"
-          onPress={openStatements}
-        />
-      }
+      actions={<IconButton icon="documents-outline" label="Statements" onPress={openStatements} />}
     >
       <Loaded query={summary}>
         {(figures) => (
