@@ -50,7 +50,13 @@ export function ThisMonth({ today, summary, totals }: Props): ReactElement | nul
                 { height: (BAR_HEIGHT * Number(earned)) / highest },
               ]}
             />
-            <Text variant="caption" align="center" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="caption"
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.4}
+            >
               {dayTileTexts(day).month}
             </Text>
           </Column>

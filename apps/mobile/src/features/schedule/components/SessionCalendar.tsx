@@ -57,7 +57,9 @@ export function SessionCalendar({ chosen, onChoose }: Props): ReactElement {
           onPress={() => setSpan(isMonth ? 'week' : 'month')}
           style={styles.month}
         >
-          <Text variant="subheading">{monthText(anchor, 'long')}</Text>
+          <Text variant="subheading" maxFontSizeMultiplier={1.4}>
+            {monthText(anchor, 'long')}
+          </Text>
           <Icon name={isMonth ? 'chevron-up' : 'chevron-down'} size={16} colour="action" />
         </Tappable>
         <IconButton icon="chevron-back" label={`Previous ${span}`} onPress={() => turn(-1)} />
