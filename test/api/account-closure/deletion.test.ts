@@ -5,10 +5,12 @@ import {
   closureRoutes,
   DAY_MS,
   earningsRoutes,
+  LATE_REASON_DAYS,
   meRoutes,
   MINUTE_MS,
   moneyOperatorRoutes,
   notificationRoutes,
+  operatorRoutes,
   sessionRoutes,
   transferOperatorRoutes,
 } from '@tendnest/shared';
@@ -156,6 +158,15 @@ describe('the cost comes first', () => {
         [caregiver.id]
       )
     ).toEqual([{ account: 'paid_out', cents: 9900 }]);
+
+    await stack.advance((LATE_REASON_DAYS + 1) * DAY_MS);
+    const log = await operator.call(operatorRoutes.auditLog, {
+      query: { subjectId: caregiver.id },
+    });
+    expect(log.items.map(({ summary }) => summary).sort()).toEqual([
+      "Refunded $10.00. The reason was erased with a member's account.",
+      'Settled $99.00 of unclaimed earnings: Paid by cheque.',
+    ]);
   });
 
   test('blocking shows no more of a name than the caller could already see', async () => {

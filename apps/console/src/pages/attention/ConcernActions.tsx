@@ -1,5 +1,4 @@
 import {
-  LATE_REASON_DAYS,
   moneyOperatorRoutes,
   transferOperatorRoutes,
   transferOutcomeNames,
@@ -34,7 +33,7 @@ const CLOSINGS = {
     label: 'Record as paid',
     done: 'Recorded as paid',
     title: 'Record this as paid?',
-    hint: `This sends no money, and can't be undone. Say where the money went, and note it in your own books too: what you type about a deleted member is erased after ${LATE_REASON_DAYS} days.`,
+    hint: "This sends no money, and can't be undone. Say where the money went. Your words stay in the books, so give a reference, not a name.",
     submitLabel: 'Record payment',
   },
   unknown: {

@@ -40,9 +40,11 @@ export class ReasonErasureService implements OnModuleInit {
   }
 
   private async eraseFromLog(tx: Tx, chosen: Sql): Promise<void> {
+    // Nothing else says where money that was settled by hand went, so that is part of the books.
     await tx.rows(sql`
       UPDATE audit_entries SET summary = split_part(summary, ': ', 1) || '. ' || ${ERASED}
-      WHERE ${chosen} AND summary LIKE '%: %' AND ${anyHasLeft('member_ids')}`);
+      WHERE ${chosen} AND summary LIKE '%: %' AND action <> 'money.settle'
+        AND ${anyHasLeft('member_ids')}`);
   }
 
   private async eraseFromDecisions(tx: Tx, memberIds: string[], madeBy: Date): Promise<void> {

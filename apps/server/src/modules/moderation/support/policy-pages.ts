@@ -59,7 +59,7 @@ export const PRIVACY_PAGE = policyPage('Privacy policy', {
   'When you delete your account': [
     'Your name, contact details, profile, address, messages and files are erased at once.',
     'Cards, bank details and reported content go within a day of your last open payment, dispute or report closing. The payment provider may keep bank details for years.',
-    'The times and amounts of sessions stay in our books. Your reviews stay, signed “Former member”, and you can have their words erased.',
+    'The times and amounts of sessions stay in our books, with where any money that we settled by hand went. Your reviews stay, signed “Former member”, and you can have their words erased.',
     `Our team's notes, messages and reasons for its decisions are erased at once, and the reason for a later decision after ${LATE_REASON_DAYS} days. Its log of what it did stays, without your name.`,
     'Backups made earlier keep your data until they are discarded.',
   ],
