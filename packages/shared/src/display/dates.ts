@@ -104,6 +104,11 @@ export function monthText(moment: Moment, month: 'short' | 'long' = 'short'): st
   return written(moment, { month, year: 'numeric' });
 }
 
+/** "12". */
+export function dayOfMonthText(moment: Moment, timeZone?: string): string {
+  return String(Number(calendarDayOf(moment, timeZone).slice(8)));
+}
+
 /** "Fri", "12" and "Mar", for a calendar tile. */
 export function dayTileTexts(
   moment: Moment,
@@ -111,7 +116,7 @@ export function dayTileTexts(
 ): { weekday: string; day: string; month: string } {
   return {
     weekday: written(moment, { weekday: 'short' }, timeZone),
-    day: String(Number(calendarDayOf(moment, timeZone).slice(8))),
+    day: dayOfMonthText(moment, timeZone),
     month: written(moment, { month: 'short' }, timeZone),
   };
 }

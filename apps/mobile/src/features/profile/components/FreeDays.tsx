@@ -1,7 +1,7 @@
 import {
   countText,
+  dayOfMonthText,
   dayText,
-  dayTileTexts,
   UNKNOWN_STATUS,
   weekdayText,
   withFallback,
@@ -59,7 +59,7 @@ export function FreeDays({ days }: { days: FreeDay[] }): ReactElement {
                     maxFontSizeMultiplier={1.4}
                     style={free === 'none' && styles.struck}
                   >
-                    {dayTileTexts(day).day}
+                    {dayOfMonthText(day)}
                   </Text>
                 </View>
               ))}

@@ -1,7 +1,7 @@
 import {
   countText,
+  dayOfMonthText,
   dayText,
-  dayTileTexts,
   sessionStatusNames,
   sessionStatusTones,
   type SessionStatus,
@@ -52,7 +52,7 @@ export const CalendarDay = memo(function CalendarDay(props: Props) {
           colour={isChosen ? 'onAction' : ink}
           maxFontSizeMultiplier={1.6}
         >
-          {dayTileTexts(day).day}
+          {dayOfMonthText(day)}
         </Text>
         <Row gap={2} style={styles.dots}>
           {statuses.map((status) => {
