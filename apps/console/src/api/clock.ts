@@ -9,5 +9,6 @@ export function noteServerTime(instant: string): void {
 
 export const serverNow = (): Date => new Date(Date.now() + serverLeadMs);
 
-/** "5 min ago" or "in 3 h". */
-export const fromNowText = (moment: string): string => relativeTimeText(moment, serverNow());
+/** "5 min ago" or "in 3 h", which a narrow column does not break. */
+export const fromNowText = (moment: string): string =>
+  relativeTimeText(moment, serverNow()).replaceAll(' ', '\u00a0');

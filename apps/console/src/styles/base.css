@@ -124,4 +124,7 @@ blockquote {
 .flush {
   padding: 0;
   overflow-x: auto;
+  &:empty {
+    display: none;
+  }
 }

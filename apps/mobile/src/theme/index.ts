@@ -38,6 +38,12 @@ export function useColours(): Palette {
   return palettes[useScheme()];
 }
 
+/** A small phone or enlarged text, where a line has no room for its lesser parts. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 360;
+}
+
 /** The text is so large for this screen that a long word needs most of a line. */
 export function useIsCramped(): boolean {
   const { width, fontScale } = useWindowDimensions();

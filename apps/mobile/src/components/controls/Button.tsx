@@ -61,8 +61,8 @@ export function Button({
       style={[
         styles.button,
         compact && styles.compact,
-        !fill && styles.bare,
         grow && styles.grow,
+        !fill && styles.bare,
         fill && { backgroundColor: colours[fill] },
         edge && { borderWidth: 1, borderColor: colours[edge] },
       ]}
@@ -98,5 +98,6 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: TOUCH_TARGET, paddingHorizontal: 16 },
   bare: { paddingHorizontal: 4 },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  // Its row gives it room, and asking for less keeps a pair on one line on a small phone.
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
 });

@@ -1,4 +1,5 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { isOutage, isWithheld, messageOf, refreshScreen, useHasConnection } from '@/services';
 import { Notice } from '../feedback/Notice';
 import { Empty } from './Empty';
@@ -25,17 +26,29 @@ const OFFLINE = {
 } as const;
 
 function failureOf({ error, isFetching }: Reading<unknown>): ComponentProps<typeof Empty> {
-  const message = messageOf(error);
-  if (isWithheld(error))
-    return { icon: 'eye-off-outline', tone: 'neutral', title: 'Not available', message };
   const action = { label: 'Try again', onPress: refreshScreen, busy: isFetching };
   return {
     icon: 'alert-circle-outline',
     tone: 'error',
     title: "This didn't load",
-    message,
+    message: messageOf(error),
     action,
   };
+}
+
+/** Trying again would not help, so the next step is back, where there is a screen behind. */
+function Withheld({ error }: { error: Error | null }): ReactElement {
+  const navigation = use(NavigationContext);
+  const canLeave = navigation?.getState().type === 'stack' && navigation.canGoBack();
+  return (
+    <Empty
+      icon="eye-off-outline"
+      tone="neutral"
+      title="Not available"
+      message={messageOf(error)}
+      action={canLeave ? { label: 'Go back', onPress: navigation.goBack } : undefined}
+    />
+  );
 }
 
 /** What stands in for data that has not arrived: loading, offline or failed. */
@@ -45,6 +58,7 @@ export function NotLoaded({ query, placeholder }: WaitingProps): ReactElement {
   const tellsOutage = useTellsOutage(placeholder ? 'part' : 'whole', hasOutage);
   if (isOnline && !query.error) return placeholder ?? <Skeleton />;
   if (hasOutage && !tellsOutage) return <StillSkeleton />;
+  if (isOnline && isWithheld(query.error)) return <Withheld error={query.error} />;
   const { message, ...look } = isOnline ? failureOf(query) : OFFLINE;
   if (placeholder && hasOutage) return <Notice {...look}>{message}</Notice>;
   return <Empty {...look} message={message} />;

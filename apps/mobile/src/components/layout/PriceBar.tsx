@@ -19,7 +19,7 @@ export function PriceBar({ price, caption, children }: Props): ReactElement {
         <Text variant="heading">{price}</Text>
         {caption ? <Text variant="caption">{caption}</Text> : null}
       </Column>
-      <Row justify="flex-end" wrap={isCramped} gap={isCramped ? 4 : 12} style={styles.actions}>
+      <Row justify="flex-end" wrap={isCramped} gap={isCramped ? 8 : 12} style={styles.actions}>
         {children}
       </Row>
     </Row>

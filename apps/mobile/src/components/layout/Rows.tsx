@@ -1,7 +1,8 @@
-import type { ColourName, Tone } from '@tendnest/shared';
+import type { ColourName, Person, Tone } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 import { typeScale, useColours, useIsCramped } from '@/theme';
+import { Avatar } from '../display/Avatar';
 import { Icon, IconTile, type Glyph } from '../display/Icon';
 import { Ornament } from './Cramped';
 import { Column, Row } from './Layout';
@@ -16,6 +17,8 @@ interface RowWords {
 }
 
 interface ItemProps extends RowWords {
+  /** In place of an icon. Both give way in large text. */
+  face?: Pick<Person, 'displayName' | 'photoUrl'>;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Adds a chevron and makes the row one button. */
@@ -27,19 +30,18 @@ export function ItemRow({
   subtitle,
   icon,
   tone,
+  face,
   leading,
   trailing,
   onPress,
 }: ItemProps): ReactElement {
   const content = (
     <>
-      {icon ? (
-        <Ornament>
-          <IconTile icon={icon} tone={tone} size={36} />
-        </Ornament>
-      ) : (
-        leading
-      )}
+      <Ornament>
+        {icon && <IconTile icon={icon} tone={tone} size={36} />}
+        {face && <Avatar person={face} />}
+      </Ornament>
+      {leading}
       <Column gap={0} grow style={styles.words}>
         <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="small">{subtitle}</Text> : null}

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useIsOnScreen } from '@/services';
 import { corners, GUTTER, themed, useColours } from '@/theme';
 import { Notice } from '../feedback/Notice';
+import { Pinned } from '../layout/Pinned';
 import { TopLayerContext } from './Layer';
 import { useOverlays, type ToastNote } from './store';
 import { useEntrance } from './useEntrance';
@@ -41,7 +42,9 @@ function Toast({ note, bottom, onHeight }: ToastProps): ReactElement {
       style={[styles.stripe, { bottom, backgroundColor }, rise]}
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
     >
-      <Notice tone={note.tone}>{note.message}</Notice>
+      <Pinned>
+        <Notice tone={note.tone}>{note.message}</Notice>
+      </Pinned>
     </Animated.View>
   );
 }

@@ -11,7 +11,6 @@ import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import {
-  Avatar,
   Button,
   DateField,
   ItemRow,
@@ -65,7 +64,7 @@ function RangeEffect({ quote }: { quote: RangeQuote }): ReactElement {
         {quote.bookings.map(({ id, person, sessions, firstStart, lastStart, timeZone }) => (
           <ItemRow
             key={id}
-            leading={<Avatar person={person} />}
+            face={person}
             title={`${countText(sessions, 'session')} with ${person.displayName}`}
             subtitle={[...new Set([firstStart, lastStart].map((at) => dayText(at, timeZone)))].join(
               ' to '

@@ -6,6 +6,7 @@ import {
   Card,
   Column,
   confirm,
+  FaceRow,
   IconButton,
   Pill,
   Row,
@@ -65,24 +66,21 @@ export function ApplicantCard({ applicant, job }: Props): ReactElement {
 
   return (
     <Card>
-      <Row>
+      <Row align="flex-start">
         <Column grow>
           <Tappable accessibilityHint="Opens their profile" onPress={openProfile}>
-            <Row gap={12}>
-              <Avatar person={caregiver} size={52} />
-              <Column gap={2} grow>
-                <Text variant="strong">{name}</Text>
-                <Row gap={4} wrap>
-                  <CaregiverRating caregiver={caregiver} />
-                  <Text variant="small">
-                    ·{' '}
-                    <Text variant="label" colour="action">
-                      Profile
-                    </Text>
+            <FaceRow face={<Avatar person={caregiver} size={52} />} gap={2}>
+              <Text variant="strong">{name}</Text>
+              <Row gap={4} wrap>
+                <CaregiverRating caregiver={caregiver} />
+                <Text variant="small">
+                  ·{' '}
+                  <Text variant="label" colour="action">
+                    Profile
                   </Text>
-                </Row>
-              </Column>
-            </Row>
+                </Text>
+              </Row>
+            </FaceRow>
           </Tappable>
         </Column>
         <IconButton

@@ -10,7 +10,6 @@ import {
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
-  Avatar,
   BelowFold,
   confirm,
   FormProblem,
@@ -176,7 +175,7 @@ export function JobForm({ edited, ...prefill }: Prefill & { edited?: OwnJobDetai
       {invitee && (
         <RowGroup>
           <ItemRow
-            leading={<Avatar person={invitee} />}
+            face={invitee}
             title={`Inviting ${firstNameOf(invitee)}`}
             subtitle="Other caregivers nearby can apply too."
           />

@@ -8,7 +8,7 @@ import {
   type JobOffer,
 } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
-import { Avatar, Card, Column, Divider, Fact, Row, Section, Text, ValueRow } from '@/components';
+import { Avatar, Card, Divider, FaceRow, Fact, Section, Text, ValueRow } from '@/components';
 import { FamilyRecord } from '@/features/familyRecord';
 import { useMoney, useNow } from '@/services';
 import { CalendarWarnings, type WarnedOffer } from './CalendarWarnings';
@@ -48,15 +48,12 @@ export function OfferDetails({ offer, children }: Props): ReactElement {
       <CalendarWarnings offer={offer} />
       <WithoutCare quote={quote} timeZone={offer.timeZone} />
       <Card>
-        <Row gap={12}>
-          <Avatar person={client} size={40} />
-          <Column gap={0} grow>
-            <Text variant="strong">{client.displayName}</Text>
-            <Text variant="caption">
-              {offer.direct ? 'Asked' : 'Posted'} {relativeTimeText(offer.createdAt, now)}
-            </Text>
-          </Column>
-        </Row>
+        <FaceRow face={<Avatar person={client} size={40} />}>
+          <Text variant="strong">{client.displayName}</Text>
+          <Text variant="caption">
+            {offer.direct ? 'Asked' : 'Posted'} {relativeTimeText(offer.createdAt, now)}
+          </Text>
+        </FaceRow>
         <FamilyRecord clientId={client.id} />
         {description !== '' && <Divider />}
         {description !== '' && <Text>{description}</Text>}

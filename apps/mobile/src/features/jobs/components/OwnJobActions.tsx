@@ -16,12 +16,7 @@ export function OwnJobActions({ job: { id, status, hire } }: { job: OwnJobDetail
           spokenLabel="Edit job"
           onPress={() => navigate('EditJob', { jobId: id })}
         />
-        <Button
-          variant="secondary"
-          grow
-          label="Find someone to invite"
-          onPress={() => openTab('Browse')}
-        />
+        <Button variant="secondary" grow label="Invite someone" onPress={() => openTab('Browse')} />
       </Row>
     );
   }

@@ -7,7 +7,9 @@ import {
   type JobQuote,
 } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, FirstFew, Notice, Row, Text } from '@/components';
+import { useIsCramped } from '@/theme';
 
 /** "1 session", or "60 sessions in 12 weeks" where more follow. */
 export function sessionCountText({ sessions, continues }: JobQuote): string {
@@ -17,7 +19,7 @@ export function sessionCountText({ sessions, continues }: JobQuote): string {
 interface Props<Session> {
   sessions: Session[];
   timeZone: string | undefined;
-  /** What stands beside each session. */
+  /** What stands beside each session, or under it in large text. */
   children: (session: Session) => ReactNode;
 }
 
@@ -26,11 +28,18 @@ export function SessionDates<Session extends { start: string; end: string }>({
   timeZone,
   children,
 }: Props<Session>): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <FirstFew noun="session">
       {sessions.map((session) => (
-        <Row key={session.start} gap={12} align="flex-start" accessible>
-          <Column gap={0} grow>
+        <Row
+          key={session.start}
+          gap={isCramped ? 0 : 12}
+          align="flex-start"
+          wrap={isCramped}
+          accessible
+        >
+          <Column gap={0} grow={!isCramped} style={isCramped && styles.wholeLine}>
             <Text variant="strong">{dayText(session.start, timeZone)}</Text>
             <Text variant="small">{timeRangeText(session.start, session.end, timeZone)}</Text>
           </Column>
@@ -56,3 +65,5 @@ export function WithoutCare({
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({ wholeLine: { width: '100%' } });

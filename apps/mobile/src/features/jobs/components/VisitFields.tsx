@@ -8,7 +8,7 @@ import {
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Button, Card, Column, Row, Text, TimeField } from '@/components';
 import { otherZoneName } from '@/features/availability';
 import type { DraftInZone } from '../hooks/useDraftQuote';
@@ -19,6 +19,11 @@ const ADDED_VISIT_MIN = 60;
 /** Each chosen day with its own hours, and perhaps several visits. */
 export function VisitFields({ form, timeZone }: DraftInZone): ReactElement {
   const zone = timeZone && otherZoneName(timeZone);
+  const twoAcross = {
+    flexGrow: 1,
+    flexBasis: 120 * useWindowDimensions().fontScale,
+    flexShrink: 1,
+  };
   const { fields, append, remove } = useFieldArray({
     control: form.control,
     name: 'recurrence.visits',
@@ -66,7 +71,7 @@ export function VisitFields({ form, timeZone }: DraftInZone): ReactElement {
               const which = place > 0 ? `${weekdayText(day)} visit ${place + 1}` : weekdayText(day);
               return (
                 <Row key={id} wrap align="flex-start">
-                  <Column style={styles.time}>
+                  <Column style={twoAcross}>
                     <TimeField
                       form={form}
                       name={`recurrence.visits.${index}.startMin`}
@@ -76,7 +81,7 @@ export function VisitFields({ form, timeZone }: DraftInZone): ReactElement {
                       }
                     />
                   </Column>
-                  <Column style={styles.time}>
+                  <Column style={twoAcross}>
                     <TimeField
                       form={form}
                       name={`recurrence.visits.${index}.endMin`}
@@ -101,5 +106,3 @@ export function VisitFields({ form, timeZone }: DraftInZone): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ time: { flexGrow: 1, flexBasis: 120 } });

@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Video, { type VideoRef } from 'react-native-video';
-import { Button, Icon, Picture, Tappable, Text } from '@/components';
+import { Button, Icon, Picture, Pinned, Tappable, Text } from '@/components';
 import { onServer, useHasConnection } from '@/services';
 import { corners, themed, useColours } from '@/theme';
 
@@ -59,13 +59,15 @@ export function VideoPlayer({ ref, video, coverUrl, fills }: Props): ReactElemen
   if (phase === 'failed') {
     return (
       <View style={[frame, styles.failed]}>
-        <Text variant="subheading" colour="onHero" align="center">
-          This video didn't play
-        </Text>
-        <Text variant="small" colour="onHero" align="center">
-          {isOnline ? 'It may be a weak connection.' : "You're offline. Connect to watch it."}
-        </Text>
-        <Button compact label="Try again" onPress={play} />
+        <Pinned>
+          <Text variant="subheading" colour="onHero" align="center">
+            This video didn't play
+          </Text>
+          <Text variant="small" colour="onHero" align="center">
+            {isOnline ? 'It may be a weak connection.' : 'Connect to watch it.'}
+          </Text>
+          <Button compact label="Try again" onPress={play} />
+        </Pinned>
       </View>
     );
   }

@@ -1,7 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import { relativeTimeText, type notificationRoutes, type RouteReply } from '@tendnest/shared';
 import { memo, type ReactElement } from 'react';
-import { Card, Column, Icon, IconTile, Row, Text } from '@/components';
+import { Card, Column, Icon, IconTile, Ornament, Row, Text } from '@/components';
 import { useLeadsTo, useStack } from '@/navigation';
 import { useMe, useNow } from '@/services';
 import { useMarkNotificationRead } from '@/services/api/endpoints/notifications';
@@ -28,10 +28,12 @@ export const InboxCard = memo(function InboxCard({ entry }: { entry: InboxEntry 
   return (
     <Card onPress={open} spokenLabel={`${read ? '' : 'Unread. '}${title}. ${body} ${when}`}>
       <Row gap={12} align="flex-start">
-        <IconTile
-          icon={subject ? subjectIcons[subject.type] : PLAIN_NEWS}
-          tone={read ? 'neutral' : urgent ? 'urgent' : 'action'}
-        />
+        <Ornament>
+          <IconTile
+            icon={subject ? subjectIcons[subject.type] : PLAIN_NEWS}
+            tone={read ? 'neutral' : urgent ? 'urgent' : 'action'}
+          />
+        </Ornament>
         <Column gap={2} grow>
           <Text variant={read ? 'body' : 'strong'}>{title}</Text>
           <Text variant="small">{body}</Text>

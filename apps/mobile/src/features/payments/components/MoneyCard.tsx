@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Card, Column, Row, Text } from '@/components';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Ornament, Row, Text } from '@/components';
+import { useIsNarrow } from '@/theme';
 
 interface Props {
   tile: ReactElement;
@@ -22,8 +23,7 @@ export function MoneyCard({
   children,
   onPress,
 }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isRoomy = width / fontScale >= 350;
+  const isNarrow = useIsNarrow();
   const figure = (
     <>
       <Text variant="strong" style={styles.amount}>
@@ -35,18 +35,18 @@ export function MoneyCard({
   return (
     <Card onPress={onPress}>
       <Row gap={12}>
-        {tile}
+        <Ornament>{tile}</Ornament>
         <Column gap={2} grow>
           <Text variant="strong">{title}</Text>
           <Text variant="small">{subtitle}</Text>
         </Column>
-        {isRoomy && (
+        {!isNarrow && (
           <Column gap={2} align="flex-end">
             {figure}
           </Column>
         )}
       </Row>
-      {!isRoomy && (
+      {isNarrow && (
         <Row justify="space-between" wrap>
           {figure}
         </Row>

@@ -10,6 +10,7 @@ import {
   IconButton,
   IconTile,
   Loaded,
+  Ornament,
   Pill,
   Row,
   Screen,
@@ -40,7 +41,9 @@ function CardTile({ card }: { card: CardOnFile }): ReactElement {
   return (
     <Card>
       <Row gap={12}>
-        <IconTile icon="card-outline" tone={card.expired || card.failure ? 'error' : 'action'} />
+        <Ornament>
+          <IconTile icon="card-outline" tone={card.expired || card.failure ? 'error' : 'action'} />
+        </Ornament>
         <Column gap={2} grow accessible>
           <Text variant="strong">{card.label}</Text>
           <Row wrap>

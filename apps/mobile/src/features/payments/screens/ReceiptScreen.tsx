@@ -15,6 +15,7 @@ import {
   Divider,
   Fact,
   Loaded,
+  Ornament,
   Row,
   Screen,
   Section,
@@ -51,7 +52,9 @@ function Summary({ receipt }: { receipt: SessionReceipt }): ReactElement {
   return (
     <Card>
       <Row gap={12} accessible>
-        <CareTypeTile careType={receipt.careType} />
+        <Ornament>
+          <CareTypeTile careType={receipt.careType} />
+        </Ornament>
         <Column gap={0} grow>
           <Text variant="overline">{careTypeNames[receipt.careType]}</Text>
           <Text variant="subheading">{receipt.caregiverName ?? 'Quick care request'}</Text>

@@ -1,15 +1,12 @@
 import type { CaregiverSummaryReply } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Button, IconButton, Row } from '@/components';
 import { canInviteTo, InviteSheet } from '@/features/jobs';
 import { useStack } from '@/navigation';
 import { useHasConnection } from '@/services';
 import { useOpenJobs } from '@/services/api/endpoints/jobs';
+import { useIsNarrow } from '@/theme';
 import { pendingAmong } from '../pendingJob';
-
-/** Any less, at the usual size of text, and the pinned bar would need a second line for these. */
-const WIDTH_FOR_A_FULL_BAR = 360;
 
 interface Props {
   caregiver: CaregiverSummaryReply;
@@ -20,11 +17,11 @@ interface Props {
 
 export function ContactButtons({ caregiver, isPaused, place }: Props): ReactElement | null {
   const { navigate } = useStack();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const isOnline = useHasConnection();
   const [isInviting, setInviting] = useState(false);
   const jobs = useOpenJobs({ params: { id: caregiver.id } });
-  if (place !== (width / fontScale >= WIDTH_FOR_A_FULL_BAR ? 'bar' : 'page')) return null;
+  if (place !== (isNarrow ? 'page' : 'bar')) return null;
 
   async function invite(): Promise<void> {
     const known = jobs.data ?? (isOnline ? (await jobs.refetch()).data : undefined);

@@ -1,6 +1,6 @@
 import { firstNameOf, monthText, type CaregiverProfileReply } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Card, Column, FirstFew, IconTile, Row, Section, Text } from '@/components';
+import { Card, Column, FirstFew, IconTile, Ornament, Row, Section, Text } from '@/components';
 
 export function References({ profile }: { profile: CaregiverProfileReply }): ReactElement | null {
   const given = profile.claims.flatMap(({ id, title, referenceWords }) =>
@@ -17,7 +17,9 @@ export function References({ profile }: { profile: CaregiverProfileReply }): Rea
           <Card key={id}>
             <Text>“{text}”</Text>
             <Row gap={10}>
-              <IconTile icon="mail-open-outline" tone="violet" size={32} />
+              <Ornament>
+                <IconTile icon="mail-open-outline" tone="violet" size={32} />
+              </Ornament>
               <Column gap={0} grow>
                 <Text variant="label">{signedAs || 'A reference'}</Text>
                 <Text variant="caption">

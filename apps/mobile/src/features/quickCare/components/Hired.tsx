@@ -1,6 +1,6 @@
 import { firstNameOf, isFormerMember, type Person, type SessionStatus } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Avatar, IconTile, ItemRow, Loaded, Outcome, RowGroup } from '@/components';
+import { IconTile, ItemRow, Loaded, Outcome, RowGroup } from '@/components';
 import { useLeadsTo, useStack } from '@/navigation';
 import { useCareSession } from '@/services/api/endpoints/sessions';
 
@@ -45,7 +45,7 @@ export function Hired({ caregiver, sessionId }: Props): ReactElement {
       {!isFormerMember(caregiver) && (
         <RowGroup>
           <ItemRow
-            leading={<Avatar person={caregiver} />}
+            face={caregiver}
             title={caregiver.displayName}
             subtitle="See their profile and reviews"
             onPress={() => navigate('CaregiverProfile', { caregiverId: caregiver.id })}

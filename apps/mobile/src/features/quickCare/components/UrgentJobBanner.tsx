@@ -1,6 +1,6 @@
 import { careTypeNames } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Column, Icon, Tappable, Text } from '@/components';
+import { Column, Icon, Pinned, Tappable, Text } from '@/components';
 import { whenText } from '@/features/jobs';
 import { useLeadsTo, useStack } from '@/navigation';
 import { useNow } from '@/services';
@@ -18,15 +18,17 @@ export function UrgentJobBanner(): ReactElement | null {
   return (
     <Tappable style={styles.banner} onPress={() => navigate('QuickCareOffer', { jobId: job.id })}>
       <Icon name="flash" colour="onAction" />
-      <Column gap={0} grow>
-        <Text variant="strong" colour="onAction">
-          {careTypeNames[job.careType]} needed near you
-        </Text>
-        <Text variant="small" colour="onAction">
-          {whenText(job, now)}
-          {others.length > 0 && ` · and ${others.length} more`}
-        </Text>
-      </Column>
+      <Pinned>
+        <Column gap={0} grow>
+          <Text variant="strong" colour="onAction">
+            {careTypeNames[job.careType]} needed near you
+          </Text>
+          <Text variant="small" colour="onAction">
+            {whenText(job, now)}
+            {others.length > 0 && ` · and ${others.length} more`}
+          </Text>
+        </Column>
+      </Pinned>
       <Icon name="chevron-forward" size={18} colour="onAction" />
     </Tappable>
   );

@@ -1,12 +1,17 @@
 import { firstNameOf, type BookingRequestSummary } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Avatar, ItemRow, RowGroup } from '@/components';
+import { ItemRow, RowGroup } from '@/components';
 import { whenText } from '@/features/jobs';
 import { useLink } from '@/navigation';
 import { useMe, useMoney, useNow } from '@/services';
 import { useOpenRequests } from '@/services/api/endpoints/bookingRequests';
 
-function RequestRow({ request }: { request: BookingRequestSummary }): ReactElement {
+interface RowProps {
+  request: BookingRequestSummary;
+  showsFace?: boolean;
+}
+
+function RequestRow({ request, showsFace }: RowProps): ReactElement {
   const { rate } = useMoney();
   const now = useNow();
   const isClient = useMe().role === 'client';
@@ -22,7 +27,7 @@ function RequestRow({ request }: { request: BookingRequestSummary }): ReactEleme
 
   return (
     <ItemRow
-      leading={<Avatar person={person} />}
+      face={showsFace ? person : undefined}
       title={title()}
       subtitle={whenText(request, now)}
       onPress={useLink('BookingRequest', { requestId: request.id })}
@@ -49,7 +54,7 @@ export function OpenRequests(): ReactElement | null {
   return (
     <RowGroup>
       {requests.map((request) => (
-        <RequestRow key={request.id} request={request} />
+        <RequestRow key={request.id} request={request} showsFace />
       ))}
     </RowGroup>
   );

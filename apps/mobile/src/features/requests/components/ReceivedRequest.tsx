@@ -11,7 +11,7 @@ import { SafetyMenu } from '@/features/moderation';
 import { openTab, useStack } from '@/navigation';
 import { haptics, useMoney } from '@/services';
 import { useAcceptRequest } from '@/services/api/endpoints/bookingRequests';
-import { useIsCramped } from '@/theme';
+import { useIsNarrow } from '@/theme';
 import { AnswerSheet } from './AnswerSheet';
 import { BookedActions } from './BookedActions';
 
@@ -88,7 +88,7 @@ function Answers({
 export function ReceivedRequest({ request }: Props): ReactElement {
   const { navigate } = useStack();
   const [answer, setAnswer] = useState<Answer>();
-  const isCramped = useIsCramped();
+  const isNarrow = useIsNarrow();
   const { id, client, state, sessionId } = request;
   const counter = state === 'waiting' && !sessionId && (
     <Button variant="quiet" compact label="Name another rate" onPress={() => setAnswer('rate')} />
@@ -110,12 +110,12 @@ export function ReceivedRequest({ request }: Props): ReactElement {
       footer={
         <>
           <Answers request={request} onAnswer={setAnswer} />
-          {!isCramped && counter}
+          {!isNarrow && counter}
         </>
       }
     >
       <News request={request} />
-      {isCramped && counter}
+      {isNarrow && counter}
       <OfferDetails offer={request} />
       {answer && (
         <AnswerSheet request={request} answer={answer} onClose={() => setAnswer(undefined)} />

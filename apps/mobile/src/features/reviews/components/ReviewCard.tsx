@@ -1,6 +1,6 @@
 import { careTypeNames, countText, monthText, type PublicReview } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Avatar, Button, Card, Column, Row, Stars, Text } from '@/components';
+import { Avatar, Button, Card, Column, Ornament, Row, Stars, Text } from '@/components';
 import { useStack } from '@/navigation';
 import { ReportFlag, ReviewWords } from './ReviewWords';
 
@@ -16,7 +16,9 @@ export function ReviewCard({ review, readOnly }: Props): ReactElement {
   return (
     <Card>
       <Row gap={12} align="flex-start">
-        <Avatar person={{ displayName: signature, photoUrl: null }} size={40} />
+        <Ornament>
+          <Avatar person={{ displayName: signature, photoUrl: null }} size={40} />
+        </Ornament>
         <Column gap={0} grow accessible>
           <Text variant="strong">{review.isOwn ? `${signature} (you)` : signature}</Text>
           <Text variant="small">

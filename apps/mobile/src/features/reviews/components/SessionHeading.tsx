@@ -1,6 +1,6 @@
 import { careTypeNames, firstNameOf, isFormerMember, nearDayText } from '@tendnest/shared';
 import type { ReactElement, ReactNode } from 'react';
-import { Avatar, Column, Row, Text } from '@/components';
+import { Avatar, Column, Ornament, Row, Text } from '@/components';
 import { useNow } from '@/services';
 import type { SessionToReview } from '@/services/api/endpoints/reviews';
 
@@ -17,7 +17,9 @@ export function SessionHeading({ session, asks, trailing }: Props): ReactElement
   const subject = isFormerMember(caregiver) ? 'this session' : firstNameOf(caregiver);
   return (
     <Row gap={12} align="flex-start">
-      <Avatar person={caregiver} />
+      <Ornament>
+        <Avatar person={caregiver} />
+      </Ornament>
       <Column gap={2} grow accessible>
         <Text variant="strong">{asks ? `How was ${subject}?` : caregiver.displayName}</Text>
         <Text variant="small">

@@ -1,6 +1,6 @@
 import { emailText } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Avatar, Button, confirm, ItemRow, RowGroup, Screen } from '@/components';
+import { Button, confirm, ItemRow, RowGroup, Screen } from '@/components';
 import { EmailReminder } from '@/features/auth';
 import { useLink, type PropsOf } from '@/navigation';
 import { signOut, useDeployment, useLocationAccess, useMe } from '@/services';
@@ -27,7 +27,7 @@ export function AccountMenuScreen({ navigation: { navigate } }: PropsOf<'Setting
     <Screen title="Settings">
       <RowGroup>
         <ItemRow
-          leading={<Avatar person={me} size={48} />}
+          face={me}
           title={me.displayName}
           subtitle={`${me.role === 'client' ? 'Client' : 'Caregiver'} · Edit name`}
           onPress={() => navigate('ChangeName')}

@@ -6,6 +6,7 @@ import {
   IconButton,
   IconTile,
   ItemRow,
+  Ornament,
   Row,
   RowGroup,
   Text,
@@ -29,7 +30,9 @@ function SentReport({
   return (
     <Card>
       <Row gap={12}>
-        <IconTile icon="clipboard-outline" />
+        <Ornament>
+          <IconTile icon="clipboard-outline" />
+        </Ornament>
         <Column gap={0} grow>
           <Text variant="strong" role="heading">
             {role === 'client' ? 'Visit report' : 'Your visit report'}
