@@ -51,3 +51,10 @@ test('a profile opened from a link shows its distance and how it suits the famil
   await see('About Maya');
   expect(screen.getAllByText('Speaks Spanish')).toHaveLength(2);
 });
+
+test('a profile that is gone offers the way back', async () => {
+  await openProfile(await newClient(stack), { id: '00000000-0000-4000-8000-000000000000' });
+  await see("We couldn't find that profile.");
+  await tap('Go back');
+  await see('Hello, Dana');
+});

@@ -1,7 +1,8 @@
-import type { Person } from '@tendnest/shared';
+import { isFormerMember, type Person } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColours } from '@/theme';
+import { Icon } from './Icon';
 import { Picture } from './Picture';
 import { Text } from './Text';
 
@@ -24,14 +25,18 @@ export function Avatar({ person, size = 44 }: Props): ReactElement {
   if (person.photoUrl) return <Picture url={person.photoUrl} style={circle} />;
   return (
     <View style={[styles.initials, circle, { backgroundColor: heroTo }]} aria-hidden>
-      <Text
-        variant="strong"
-        colour="onHero"
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
-      >
-        {initialsOf(person.displayName)}
-      </Text>
+      {isFormerMember(person) ? (
+        <Icon name="person" size={size / 2} colour="onHero" />
+      ) : (
+        <Text
+          variant="strong"
+          colour="onHero"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
+        >
+          {initialsOf(person.displayName)}
+        </Text>
+      )}
     </View>
   );
 }

@@ -20,6 +20,8 @@ interface ItemProps extends RowWords {
   /** In place of an icon. Both give way in large text. */
   face?: Pick<Person, 'displayName' | 'photoUrl'>;
   leading?: ReactNode;
+  /** Words at the end, such as a price or a link. In large text they go under the others. */
+  aside?: ReactNode;
   trailing?: ReactNode;
   /** Adds a chevron and makes the row one button. */
   onPress?: () => unknown;
@@ -32,9 +34,11 @@ export function ItemRow({
   tone,
   face,
   leading,
+  aside,
   trailing,
   onPress,
 }: ItemProps): ReactElement {
+  const isCramped = useIsCramped();
   const content = (
     <>
       <Ornament>
@@ -45,7 +49,9 @@ export function ItemRow({
       <Column gap={0} grow style={styles.words}>
         <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="small">{subtitle}</Text> : null}
+        {isCramped && aside && <Row>{aside}</Row>}
       </Column>
+      {!isCramped && aside}
       {trailing}
     </>
   );

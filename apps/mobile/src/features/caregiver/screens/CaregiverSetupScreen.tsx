@@ -62,7 +62,7 @@ export function CaregiverSetupScreen({ navigation }: PropsOf<'CaregiverSetup'>):
                       key={step}
                       icon={stepWords[step].icon}
                       title={stepWords[step].title}
-                      trailing={
+                      aside={
                         !missingSteps.includes(step) && (
                           <Pill label="Done" tone="success" icon="checkmark" />
                         )

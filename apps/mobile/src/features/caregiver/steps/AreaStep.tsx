@@ -41,7 +41,7 @@ export function AreaStep(step: StepProps): ReactElement {
             icon="home-outline"
             title={town}
             subtitle="Where you live"
-            trailing={
+            aside={
               <Button
                 variant="quiet"
                 compact

@@ -36,6 +36,7 @@ export function SessionDates<Session extends { start: string; end: string }>({
           key={session.start}
           gap={isCramped ? 0 : 12}
           align="flex-start"
+          justify="flex-end"
           wrap={isCramped}
           accessible
         >

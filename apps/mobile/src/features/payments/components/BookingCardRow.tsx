@@ -49,7 +49,7 @@ export function BookingCardRow({ bookingId, card }: Props): ReactElement {
           tone={card.failure ? 'error' : undefined}
           title={card.label}
           subtitle={failureText(card) ?? role}
-          trailing={
+          aside={
             <Button
               variant="quiet"
               compact

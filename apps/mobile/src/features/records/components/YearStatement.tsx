@@ -69,7 +69,7 @@ export function YearStatement({ year, totals }: Props): ReactElement {
               key={month.month}
               title={monthText(`${month.month}-01`, 'long')}
               subtitle={countText(month.sessions, 'session')}
-              trailing={<Text variant="strong">{money(month[own])}</Text>}
+              aside={<Text variant="strong">{money(month[own])}</Text>}
             />
           ))}
         </RowGroup>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, Card, Fact, Notice, Row, Stars, Text } from '@/components';
 import { useStack } from '@/navigation';
 import type { SessionToReview } from '@/services/api/endpoints/reviews';
+import { useIsCramped } from '@/theme';
 import { ReviewWords } from './ReviewWords';
 import { SessionHeading } from './SessionHeading';
 
@@ -14,6 +15,7 @@ interface Props {
 
 export function OwnReviewCard({ session, title }: Props): ReactElement | null {
   const navigation = useStack();
+  const isCramped = useIsCramped();
   const { review } = session;
   if (!review) return null;
   return (
@@ -30,8 +32,8 @@ export function OwnReviewCard({ session, title }: Props): ReactElement | null {
         <Fact icon="shield-checkmark-outline">You also sent our team a private word.</Fact>
       ) : null}
       {review.editableUntil && (
-        <Row gap={12}>
-          <Text variant="caption" grow>
+        <Row gap={12} wrap={isCramped}>
+          <Text variant="caption" grow={!isCramped}>
             You can change it until {dayAndTimeText(review.editableUntil)}, unless it gets a reply.
           </Text>
           <Button
