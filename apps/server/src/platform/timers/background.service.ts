@@ -5,6 +5,7 @@ import { Log } from '../log';
 @Injectable()
 export class BackgroundService implements BeforeApplicationShutdown {
   private readonly running = new Map<Promise<unknown>, string>();
+  private readonly pauses = new Set<NodeJS.Timeout>();
   private readonly shutdown = new AbortController();
   readonly stopping: AbortSignal = this.shutdown.signal;
 
@@ -20,10 +21,12 @@ export class BackgroundService implements BeforeApplicationShutdown {
 
   /** Runs `work` after each pause of real time, never twice at once. */
   repeat(name: string, pauseMs: number, work: () => Promise<unknown>): void {
-    setTimeout(() => {
-      if (this.stopping.aborted) return;
+    if (this.stopping.aborted) return;
+    const pause = setTimeout(() => {
+      this.pauses.delete(pause);
       this.run(name, () => work().finally(() => this.repeat(name, pauseMs, work)));
     }, pauseMs).unref();
+    this.pauses.add(pause);
   }
 
   get isIdle(): boolean {
@@ -41,6 +44,8 @@ export class BackgroundService implements BeforeApplicationShutdown {
 
   async beforeApplicationShutdown(): Promise<void> {
     this.shutdown.abort();
+    // A waiting timer would keep the closed server in memory.
+    this.pauses.forEach(clearTimeout);
     await this.settled();
   }
 }
