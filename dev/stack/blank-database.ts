@@ -1,4 +1,3 @@
-import { openAsBlob } from 'node:fs';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -10,6 +9,7 @@ import {
   type EmbeddedStore,
 } from '@tendnest/server/platform';
 import { createDatabase } from '../postgres';
+import { borrowEngine } from './spare-engines';
 
 export interface BlankDatabase {
   settings: Record<string, string>;
@@ -18,11 +18,14 @@ export interface BlankDatabase {
 }
 
 async function inMemory(snapshot: string | undefined): Promise<Required<BlankDatabase>> {
-  const engine = await createEngine({
-    loadDataDir: snapshot ? await openAsBlob(snapshot) : undefined,
-  });
-  // The engine stays open when a server closes, so that a restart finds its data.
-  return { settings: {}, store: { engine, close: async () => {} }, discard: () => engine.close() };
+  const borrowed = snapshot ? await borrowEngine(snapshot) : undefined;
+  const engine = borrowed?.engine ?? (await createEngine({}));
+  return {
+    settings: {},
+    // The engine stays open when a server closes, so that a restart finds its data.
+    store: { engine, close: async () => {} },
+    discard: () => (borrowed ? borrowed.giveBack() : engine.close()),
+  };
 }
 
 /** An empty database: on the cluster at TEST_POSTGRES_URL, or else in memory. */
