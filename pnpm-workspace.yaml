@@ -17,4 +17,5 @@ overrides:
 ignoredBuiltDependencies:
   - '@scarf/scarf'
   - '@sentry/cli'
+  - '@swc/core'
   - esbuild

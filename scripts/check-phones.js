@@ -5,6 +5,7 @@ import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
+import { minify } from 'rolldown/utils';
 
 const LARGEST_BUNDLE_MB = 6.5;
 const SERVER_URL = 'https://care.example.com';
@@ -84,10 +85,13 @@ async function checkBundle(platform) {
   const file = join(out, `${platform}.js`);
   // The two platforms are bundled side by side, with half of the cores each.
   const workers = Math.ceil(availableParallelism() / 2);
-  await run`expo export:embed --platform ${platform} --dev false --max-workers ${workers} --entry-file ${join(app, 'index.js')} --bundle-output ${file} --sourcemap-output ${file}.map`;
+  // As in Xcode and Gradle, Hermes is given the bundle unminified.
+  await run`expo export:embed --platform ${platform} --dev false --minify false --max-workers ${workers} --entry-file ${join(app, 'index.js')} --bundle-output ${file} --sourcemap-output ${file}.map`;
 
-  const bundle = await readFile(file);
-  const megabytes = bundle.length / 1e6;
+  const bundle = await readFile(file, 'utf8');
+  const minified = await minify(file, bundle, { compress: false });
+  assert.deepEqual(minified.errors, []);
+  const megabytes = Buffer.byteLength(minified.code) / 1e6;
   const { sources } = await readJson(`${file}.map`);
   const strays = sources.filter((source) => source.includes('/') && !SHIPPED_SOURCE.test(source));
   assert.deepEqual(strays, [], `The ${platform} bundle holds code that must not ship: ${strays}`);

@@ -4,16 +4,42 @@ import { fileURLToPath } from 'node:url';
 // The phone is in the same town as the cast.
 process.env.TZ = 'America/New_York';
 
+// Expo's bundler writes this into Expo's modules.
+process.env.EXPO_OS = 'ios';
+
 const support = (file) => `<rootDir>/test/support/jest/${file}`;
+
+const PARSERS = {
+  js: { syntax: 'flow', jsx: true, enums: true, components: true },
+  ts: { syntax: 'typescript' },
+  tsx: { syntax: 'typescript', tsx: true },
+};
+
+/** SWC, because Babel takes minutes over React Native's libraries when its cache is empty. */
+function compiling(folder, module) {
+  const transform = { react: { runtime: 'automatic' }, useDefineForClassFields: false };
+  return Object.fromEntries(
+    Object.entries(PARSERS).map(([extension, parser]) => [
+      `${folder}.*\\.${extension}$`,
+      [
+        '@swc/jest',
+        { jsc: { parser, transform }, module, inputSourceMap: false, sourceMaps: true },
+      ],
+    ])
+  );
+}
 
 const reactNative = {
   rootDir: fileURLToPath(new URL('..', import.meta.url)),
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver.js',
-  transform: { '\\.[jt]sx?$': support('transformer.cjs') },
+  transform: {
+    // Each test file loads the libraries anew, so their modules load on first use, as on a phone.
+    ...compiling('/node_modules/', { lazy: { patterns: ['.'] } }),
+    ...compiling('/', {}),
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!react-native|@react-nat|@react-navigation|@shopify|@?expo|standard-navigation)',
-    '/node_modules/(react-native-worklets/plugin|@react-native/(babel|codegen))',
   ],
   moduleNameMapper: { '^@/(.*)': '<rootDir>/apps/mobile/src/$1' },
   setupFiles: [support('native-modules.ts')],
@@ -27,7 +53,9 @@ const screens = {
   globalSetup: support('prepare.mjs'),
   globalTeardown: support('clean-up.mjs'),
   testEnvironment: support('environment.mjs'),
-  setupFilesAfterEnv: [support('lend-modules.ts')],
+  setupFilesAfterEnv: [support('lend-modules.ts'), support('less-bookkeeping.ts')],
+  // Looking up a global is slow in Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
 };
 
 export default {

@@ -22,8 +22,10 @@ function start(state, props) {
   const timers = [];
   let isAlive = true;
   const owned = (schedule) => (work, delay) => {
-    const timer = schedule(() => isAlive && work(), delay).unref();
-    timers.push(timer);
+    const timer = schedule(work, delay).unref();
+    // A timer that outlived its launch would keep the whole test file in memory.
+    if (isAlive) timers.push(timer);
+    else clearTimeout(timer);
     return timer;
   };
   const globals = {
