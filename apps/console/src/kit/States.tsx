@@ -37,9 +37,10 @@ interface LoadedProps<Data> {
 export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
   const { data, error } = query;
   const isFirstToSay = useIsFirstToSay(error?.message);
-  if (data === undefined && !error) {
+  // Where another part tells of the failure, this one keeps its shape, held still.
+  if (data === undefined && !isFirstToSay) {
     return (
-      <div className="skeleton" role="progressbar" aria-label="Loading">
+      <div className="skeleton" {...(!error && { role: 'progressbar', 'aria-label': 'Loading' })}>
         <i />
         <i />
         <i />

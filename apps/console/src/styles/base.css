@@ -124,7 +124,4 @@ blockquote {
 .flush {
   padding: 0;
   overflow-x: auto;
-  &:empty {
-    display: none;
-  }
 }

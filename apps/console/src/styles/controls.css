@@ -213,6 +213,8 @@ iframe.file {
     height: 28px;
     border-radius: 8px;
     background: var(--outline);
+  }
+  &[role='progressbar'] i {
     @media (prefers-reduced-motion: no-preference) {
       animation: fade 0.8s infinite alternate;
     }

@@ -46,7 +46,8 @@ function Today(): ReactElement {
           />
         )}
       </Section>
-      <Weeks />
+      {/* Beside a panel there is no room for its columns. */}
+      {!id && <Weeks />}
     </Page>
   );
 }

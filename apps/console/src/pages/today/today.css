@@ -5,7 +5,7 @@
   button {
     display: flex;
     flex-direction: column;
-    padding: 12px 0 12px 12px;
+    padding: 12px 8px 12px 12px;
     text-align: start;
   }
   strong {
