@@ -70,7 +70,7 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   });
   await stack.travelTo(session.end);
   await checkOut(caregiver, session);
-  await app('completed', { ...detail, as: client });
+  await app('completed', { ...detail, as: client, act: (phone) => phone.see(/^How was /) });
   await app('worked', {
     ...detail,
     as: caregiver,

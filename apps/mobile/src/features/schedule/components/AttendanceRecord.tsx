@@ -1,4 +1,4 @@
-import { attendanceCheckText, timeText, type SessionDetail } from '@tendnest/shared';
+import { attendanceCheckText, firstNameOf, timeText, type SessionDetail } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, Card, confirm, ItemRow, RowGroup, Section, Text, toast } from '@/components';
 import { useDistanceUnit, useMe } from '@/services';
@@ -6,7 +6,7 @@ import { useConfirmArrival } from '@/services/api/endpoints/sessions';
 
 function AwaitedArrival({ session }: { session: SessionDetail }): ReactElement {
   const arrival = useConfirmArrival();
-  const name = session.person.displayName;
+  const name = firstNameOf(session.person);
   const vouch = async (): Promise<void> => {
     const isThere = await confirm({
       title: `Is ${name} with you?`,

@@ -1,6 +1,7 @@
 import {
   cancellationText,
   disputeOutcomeNames,
+  firstNameOf,
   hoursText,
   reopensJob,
   SECURE_AHEAD_MS,
@@ -22,7 +23,7 @@ function missedAdvice(session: SessionDetail, isClient: boolean): string {
       ? "You haven't been charged."
       : `This session is unpaid${noShow ? ', and counts as a no-show' : ''}.`;
   return isClient
-    ? `If you wait and ${person.displayName} does arrive, you pay only from then.`
+    ? `If you wait and ${firstNameOf(person)} does arrive, you pay only from then.`
     : "You can still check in, unless the family cancels. You'll be paid from then.";
 }
 

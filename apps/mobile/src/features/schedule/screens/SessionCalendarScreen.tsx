@@ -1,6 +1,6 @@
 import { dayText, type ListedSession } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import { Button, Empty, PagedList, Screen, Segments } from '@/components';
+import { Empty, PagedList, Screen, Segments } from '@/components';
 import { openTab, useLeadsTo, useReadsAhead, useStack } from '@/navigation';
 import { useMe } from '@/services';
 import type { Reads } from '@/services/api/ahead';
@@ -67,15 +67,10 @@ export function SessionCalendarScreen(): ReactElement {
     <Screen
       title="Schedule"
       scroll={false}
-      actions={
-        role === 'caregiver' && (
-          <Button
-            variant="quiet"
-            compact
-            label="Availability"
-            onPress={() => stack.navigate('Availability')}
-          />
-        )
+      action={
+        role === 'caregiver'
+          ? { label: 'Availability', onPress: () => stack.navigate('Availability') }
+          : undefined
       }
     >
       <PagedList
