@@ -1,4 +1,10 @@
-import { alertKindNames, type AlertChannel, type AlertKind, type Me } from '@tendnest/shared';
+import {
+  alertKindNames,
+  minuteOfDayText,
+  type AlertChannel,
+  type AlertKind,
+  type Me,
+} from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { ItemRow, RowGroup, Section, SwitchRow, toast } from '@/components';
 import { useStack } from '@/navigation';
@@ -9,7 +15,8 @@ import { useChooseAlert } from '@/services/api/endpoints/notifications';
 const CHANNELS = {
   sms: {
     heading: 'Text messages',
-    hint: "From 9 PM to 8 AM we text only what can't wait.",
+    hint: (): string =>
+      `From ${minuteOfDayText(21 * 60)} to ${minuteOfDayText(8 * 60)} we text only what can't wait.`,
     row: { icon: 'chatbubble-outline', title: 'By text message' },
     address: 'phone',
     setting: 'alertsBySms',
@@ -18,7 +25,7 @@ const CHANNELS = {
   },
   mail: {
     heading: 'Email',
-    hint: 'Receipts and security notices always come.',
+    hint: (): string => 'Receipts and security notices always come.',
     row: { icon: 'mail-outline', title: 'By email' },
     address: 'email',
     setting: 'alertsByMail',
@@ -60,7 +67,7 @@ export function AlertChannelGroup({ channel, wanted }: Props): ReactElement {
   const choose = useChooseAlert();
   const kinds = me[address] && me[setting] ? kindsFor(me, channel) : [];
   return (
-    <Section title={heading} hint={hint}>
+    <Section title={heading} hint={hint()}>
       <RowGroup>
         {me[address] ? (
           <SwitchRow

@@ -37,7 +37,7 @@ export function RemovePhoneSheet({
       footer={<SubmitButton form={form} variant="danger" label="Remove it" />}
     >
       <Text colour="secondary">
-        {`You won't be able to sign in with ${phone}, or get urgent updates by text.`}
+        {`You won't be able to sign in with ${phone.replaceAll(' ', '\u00a0')}, or get urgent updates by text.`}
       </Text>
       <CurrentPassword form={form} name="currentPassword" />
     </Sheet>

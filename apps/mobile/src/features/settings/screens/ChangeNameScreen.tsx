@@ -23,7 +23,7 @@ export function ChangeNameScreen({ navigation }: PropsOf<'ChangeName'>): ReactEl
       {role === 'caregiver' && (
         <Notice tone="warning" title="A new name is checked again">
           Your experience and certifications were checked against this name. If you change it, they
-          show "Pending verification" until we have looked at them again.
+          show “Pending verification” until we have looked at them again.
         </Notice>
       )}
     </Screen>

@@ -84,7 +84,7 @@ export function CloseAccountScreen(): ReactElement {
               <Fact icon="trash-outline">Your {ERASED[role]} are erased at once.</Fact>
               {role === 'client' && (
                 <Fact icon="star-outline">
-                  Your reviews stay, signed "Former member". If one or its reply names your family,
+                  Your reviews stay, signed “Former member”. If one or its reply names your family,
                   only its stars and tags stay.
                 </Fact>
               )}
