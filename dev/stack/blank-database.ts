@@ -9,7 +9,7 @@ import {
   type EmbeddedStore,
 } from '@tendnest/server/platform';
 import { createDatabase } from '../postgres';
-import { borrowEngine } from './spare-engines';
+import { borrowEngine, closeSpareEngines } from './spare-engines';
 
 export interface BlankDatabase {
   settings: Record<string, string>;
@@ -57,5 +57,5 @@ export async function prepareDatabaseTemplate(): Promise<() => Promise<void>> {
   process.env.TEST_DATABASE_TEMPLATE = join(folder, 'database.tar');
   await writeFile(process.env.TEST_DATABASE_TEMPLATE, snapshot.stream());
   await discard();
-  return () => rm(folder, { recursive: true });
+  return () => closeSpareEngines().then(() => rm(folder, { recursive: true }));
 }

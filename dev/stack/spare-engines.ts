@@ -48,3 +48,8 @@ export async function borrowEngine(
     },
   };
 }
+
+/** An open engine keeps its process alive for ten seconds after its last query. */
+export async function closeSpareEngines(): Promise<void> {
+  await Promise.all(spares.splice(0).map((engine) => engine.close()));
+}
