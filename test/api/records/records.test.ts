@@ -83,6 +83,7 @@ test('totals and statements count what was kept, in the year of the care at its 
     { Earned: '31.50', Details: expect.stringContaining('Refund') },
     { Earned: '27.00', Details: expect.stringContaining('Cancelled late') },
   ]);
+  expect(nanny.page).toContain('<td class="amount" data-title="Fee">-$6.50</td>');
   expect(nanny.page + JSON.stringify(nanny.rows)).not.toContain('Pip');
 
   await stack.advance(20 * MINUTE_MS);

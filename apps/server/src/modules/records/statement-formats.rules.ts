@@ -83,7 +83,8 @@ export function statementPage(statement: Statement, write: (cents: number) => st
   const { title, person, amounts } = LAYOUTS[role];
   const figures = (parts: SettledInCents[]): string[] =>
     amounts.map(([field, column]) => {
-      const cents = parts.reduce((sum, part) => sum + part[field], 0);
+      const sign = field === 'fee' ? -1 : 1;
+      const cents = parts.reduce((sum, part) => sum + sign * part[field], 0);
       return `<td class="amount" data-title="${column}">${write(cents)}</td>`;
     });
   const table = (heading: string, titles: string[], rows: string[]): string =>
