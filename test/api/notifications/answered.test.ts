@@ -1,8 +1,10 @@
 import * as cast from '@tendnest/dev/cast';
 import {
+  bookingRoutes,
   calendarFeedRoutes,
   caregiverRoutes,
   DAY_MS,
+  disputeOperatorRoutes,
   inboxUpdateEvent,
   meRoutes,
   MINUTE_MS,
@@ -37,8 +39,10 @@ test('requests to settle up, to review and to answer a dispute are read once tha
   await cast.askForExtra(caregiver, session, { kind: 'expense', amount: '8.00', note: 'Bus' });
   await expectAnsweredBy(() => cast.settleUp(client, session), client, 'extra_requested');
   await expectAnsweredBy(() => cast.reviewSession(client, session), client, 'review_requested');
-  await cast.openDispute(client, session);
+  const dispute = await cast.openDispute(client, session);
   await expectAnsweredBy(() => cast.answerDispute(caregiver, session), caregiver, 'dispute_opened');
+  const decision = { outcome: 'caregiver', note: 'The care was given.' };
+  await operator.call(disputeOperatorRoutes.decide, about(dispute, decision));
   expect(await unread(caregiver, 'extra_approved')).toHaveLength(1);
   expect(await unread(client, 'dispute_answered')).toHaveLength(1);
 });
@@ -103,4 +107,38 @@ test('so is the advice to turn the calendar feed on again', async () => {
   const body = { currentPassword: client.password, password: 'another long password 7' };
   await client.call(meRoutes.changePassword, { body });
   await expectAnsweredBy(turnOn, client, 'calendar_feed_revoked');
+});
+
+test('a reminder of two requests stays unread until both are answered', async () => {
+  const pair = await parties(stack);
+  const session = await pair.finish();
+  const ask = (note) =>
+    cast.askForExtra(pair.caregiver, session, { kind: 'expense', amount: '8.00', note });
+  const [bus, lunch] = [await ask('Bus'), await ask('Lunch')];
+  await stack.advance(2 * DAY_MS);
+  expect(await unread(pair.client, 'extra_requested')).toHaveLength(2);
+  await cast.declineExtra(pair.client, bus);
+  await expectAnsweredBy(
+    () => cast.declineExtra(pair.client, lunch),
+    pair.client,
+    'extra_reminder'
+  );
+});
+
+test("an invitation stays unread until another caregiver's booking is paid for", async () => {
+  const pair = await parties(stack);
+  const invited = await cast.newFreeCaregiver(stack);
+  const job = await cast.postJob(pair.client, { start: inHours(200) });
+  await cast.invite(pair.client, job, invited);
+  const application = await cast.applyTo(pair.caregiver, job);
+  const booking = await pair.client.call(bookingRoutes.accept, about(application));
+  expect(await unread(pair.client, 'job_application')).toEqual([]);
+  const pay = () => pair.client.call(bookingRoutes.authorise, about(booking));
+  await expectAnsweredBy(pay, invited, 'job_invitation');
+});
+
+test('news of a weekly booking stays unread when its first session is cancelled', async () => {
+  const pair = await parties(stack);
+  await cast.cancelSession(pair.client, await pair.book(200, { recurrence: { weekdays: [2] } }));
+  expect(await unread(pair.caregiver, 'booking_confirmed')).toHaveLength(1);
 });

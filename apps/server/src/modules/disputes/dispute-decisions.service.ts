@@ -114,7 +114,7 @@ export class DisputeDecisionsService {
       title: 'Your dispute has been decided',
       subject: { type: 'dispute', id: sessionId },
       alertIfUnseen: true,
-      key: disputeKey(sessionId),
+      ends: disputeKey(sessionId),
     } as const;
     const earned = this.currency.text(account.caregiverAmount);
     await this.notices.tell(tx, session, ({ when }) => ({

@@ -136,7 +136,7 @@ export class DisputesService implements OnModuleInit {
         title: 'Your caregiver has answered',
         body: `${wording.caregiver} gave their side of the session on ${wording.when}.`,
         subject: { type: 'dispute', id: sessionId },
-        key: disputeKey(sessionId),
+        ends: disputeKey(sessionId),
       },
     }));
   }

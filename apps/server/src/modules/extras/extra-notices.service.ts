@@ -9,6 +9,8 @@ import { openUntil } from './extras.rules';
 
 const inWords = new Intl.ListFormat('en-GB');
 
+export const reminderKey = ({ id }: CareSession): string => `extras:${id}`;
+
 function nameOf({ kind, minutes }: Extra): string {
   if (kind === 'time') return `${durationText(minutes ?? 0)} more`;
   return { expense: 'expenses', tip: 'a tip', care: 'care with no check-in' }[kind];
@@ -81,7 +83,7 @@ export class ExtraNoticesService {
       kind: 'extra_reminder',
       title: 'A request is waiting for you',
       body: `${name} asked for ${this.describe(waiting)} for the session on ${when}. It lapses ${relativeTimeText(deadline, tx.now)}.`,
-      key: waiting[0]?.id,
+      key: reminderKey(session),
       alertIfUnseen: true,
       deadline,
     }));

@@ -13,7 +13,7 @@ import { MediaService } from '#modules/media';
 import { NotificationsService } from '#modules/notifications';
 import { lockPayer, SessionChargesService } from '#modules/payments';
 import { DeadlinesService, EventsService, type Tx } from '#platform';
-import { ExtraNoticesService } from './extra-notices.service';
+import { ExtraNoticesService, reminderKey } from './extra-notices.service';
 import { Extra } from './extra.entity';
 import { isPending, itemOf, timersOf } from './extras.rules';
 
@@ -70,7 +70,11 @@ export class ExtraOutcomesService implements OnModuleInit {
     const change = { status, remindAt: null, lapsesAt: null };
     await tx.manager.update(Extra, { id: In(ids) }, change);
     for (const extra of extras) Object.assign(extra, change);
-    await this.notifications.withdraw(tx, ids);
+    const othersWait = await tx.manager.existsBy(Extra, {
+      sessionId: session.id,
+      status: 'pending',
+    });
+    await this.notifications.withdraw(tx, othersWait ? ids : [...ids, reminderKey(session)]);
     this.lifecycle.announceSession(tx, session);
   }
 

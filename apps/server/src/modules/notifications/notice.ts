@@ -20,6 +20,8 @@ export interface Notice {
    * still wait. Whatever asks for something needs one, since that may be done from any screen.
    */
   key?: string;
+  /** For mere news: ends the notices with this key, and is itself left for its reader. */
+  ends?: string;
   /** Sends it outside the app under another switch than those of `urgent` and `alertIfUnseen`. */
   alert?: AlertKind;
   /** How long that SMS or mail is still worth sending after an outage. */

@@ -47,7 +47,8 @@ export class NotificationsService implements OnModuleInit {
 
   /** Tells any number of members in at most three queries. Deleted ones are passed over. */
   async send(tx: Tx, recipientIds: string[], notice: NoticeWithSubject): Promise<void> {
-    if (notice.key) await this.supersede(tx, notice.key, notice.kind);
+    const ended = notice.key ?? notice.ends;
+    if (ended) await this.supersede(tx, ended, notice.kind);
     const copies = await this.sendInApp(tx, recipientIds, notice);
     const kind = alertKindOf(notice);
     if (kind && copies.length > 0) await this.alerts.plan(tx, copies, kind, notice);

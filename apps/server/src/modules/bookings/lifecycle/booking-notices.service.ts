@@ -41,8 +41,7 @@ const HOW_TO_DISPUTE = "If that isn't right, report a problem from the session."
 
 const NAMELESS = { client: FORMER_MEMBER, caregiver: FORMER_MEMBER };
 
-/** The latest word on a session ends the one before, so a cancelled one is not texted as confirmed. */
-const standingKey = ({ id }: CareSession): string => `standing:${id}`;
+const missedKey = ({ id }: CareSession): string => `missed:${id}`;
 
 /** News of a session is needed before it begins, or within the hour once it has. */
 function newsDeadline({ startsAt, endsAt }: CareSession, now: Date): Date | undefined {
@@ -61,11 +60,7 @@ export class BookingNoticesService {
   /** A request is confirmed by the caregiver, when the family may have put the phone down. */
   confirmed(tx: Tx, first: CareSession, sessions: number, { urgent, direct }: Job): Promise<void> {
     return this.tell(tx, first, ({ client, caregiver, when }) => {
-      const notice = {
-        kind: 'booking_confirmed',
-        title: 'Booking confirmed',
-        key: standingKey(first),
-      };
+      const notice = { kind: 'booking_confirmed', title: 'Booking confirmed' };
       const times = sessions > 1 ? `${countText(sessions, 'session')} from ${when}` : when;
       return {
         toClient: {
@@ -105,7 +100,7 @@ export class BookingNoticesService {
 
   async checkedIn(tx: Tx, session: CareSession): Promise<void> {
     const isLate = tx.now >= missedAt(session);
-    if (isLate) await this.notifications.withdraw(tx, [standingKey(session)]);
+    if (isLate) await this.notifications.withdraw(tx, [missedKey(session)]);
     await this.tell(tx, session, ({ client, caregiver, time }) => {
       const kind = 'session_started';
       if (session.arrivalConfirmed) {
@@ -140,7 +135,7 @@ export class BookingNoticesService {
   }
 
   missed(tx: Tx, session: CareSession): Promise<void> {
-    const notice = { kind: 'session_missed', urgent: true, key: standingKey(session) };
+    const notice = { kind: 'session_missed', urgent: true, key: missedKey(session) };
     const isOver = tx.now >= session.endsAt;
     return this.tell(tx, session, ({ client, caregiver, when }) => ({
       toClient: {
@@ -200,7 +195,7 @@ export class BookingNoticesService {
         title,
         body,
         urgent: true,
-        key: standingKey(first),
+        ends: missedKey(first),
       });
       if (reason === 'client') {
         const pay = cost > 0 ? ` They pay ${this.currency.text(cost)} for cancelling late.` : '';

@@ -175,7 +175,12 @@ export function amendment(claim: Claim, findings: ClaimFindings): Decision {
   return {
     change: { ...settled, version: claim.version + 1 },
     notice: news
-      ? { kind: 'claim_amended', title: "We've updated a badge", body: about(claim, news) }
+      ? {
+          kind: 'claim_amended',
+          key: `amended:${claim.id}`,
+          title: "We've updated a badge",
+          body: about(claim, news),
+        }
       : undefined,
     action: 'claim.amend',
     summary: `Reviewed the badge of ${A_CLAIM[claim.kind]}`,

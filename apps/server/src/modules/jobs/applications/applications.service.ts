@@ -59,17 +59,11 @@ export class ApplicationsService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    // Nobody need be called to answer on a job that has stopped looking.
+    // Only the chosen applicant is answered, since an unpaid booking may still fall through.
     this.events.on(jobStatusChanged, async (tx, { job, from }) => {
-      if (from !== 'open') return;
-      const asked = await tx.entities(Application, {
-        jobId: job.id,
-        status: ['invited', 'applied', 'accepted'],
-      });
-      await this.notifications.withdraw(
-        tx,
-        asked.map(({ id }) => id)
-      );
+      if (from !== 'open' || job.status !== 'filled') return;
+      const chosen = await tx.entity(Application, { jobId: job.id, status: 'accepted' });
+      if (chosen) await this.notifications.withdraw(tx, [chosen.id]);
     });
   }
 

@@ -74,12 +74,16 @@ export class JobLifecycleService {
     this.realtime.send(tx, watchers, jobUpdateEvent, { jobId: job.id });
   }
 
-  /** Notifies those who applied or were invited and still wait for an outcome. */
+  /** Notifies those who applied or were invited and still wait, and stops asking for answers. */
   async tellWaiting(tx: Tx, job: Job, news: JobOutcome): Promise<void> {
     const waiting = await tx.entities(Application, {
       jobId: job.id,
       status: ['invited', 'applied'],
     });
+    await this.notifications.withdraw(
+      tx,
+      waiting.map(({ id }) => id)
+    );
     await this.notifications.send(
       tx,
       waiting.map(({ caregiverId }) => caregiverId),
