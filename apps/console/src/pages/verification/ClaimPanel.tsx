@@ -70,22 +70,13 @@ export function ClaimPanel({ claim, latest, onOpen, onDecided }: Props): ReactEl
       title={`${claim.caregiver.displayName}: ${claim.title}`}
       onClose={() => onOpen()}
       actions={
-        isCurrent ? (
-          <>
-            {buttons}
-            {claim.evidence && (
-              <Button look="quiet" shortcut="e" onClick={() => setEnlarged(!isEnlarged)}>
-                {isEnlarged ? 'Shrink' : 'Enlarge'}
+        isCurrent
+          ? buttons
+          : latest && (
+              <Button look="main" shortcut="n" onClick={() => onOpen(latest)}>
+                Show the new version
               </Button>
-            )}
-          </>
-        ) : (
-          latest && (
-            <Button look="main" shortcut="n" onClick={() => onOpen(latest)}>
-              Show the new version
-            </Button>
-          )
-        )
+            )
       }
     >
       {!isCurrent && (
@@ -106,7 +97,14 @@ export function ClaimPanel({ claim, latest, onOpen, onDecided }: Props): ReactEl
       )}
       <div className="claim-beside-evidence" data-enlarged={isEnlarged}>
         <Statement claim={claim} />
-        <Evidence claim={claim} />
+        <div className="evidence">
+          {claim.evidence && (
+            <Button look="quiet" shortcut="e" onClick={() => setEnlarged(!isEnlarged)}>
+              {isEnlarged ? 'Shrink' : 'Enlarge'}
+            </Button>
+          )}
+          <Evidence claim={claim} />
+        </div>
       </div>
       {dialog}
     </DetailPanel>

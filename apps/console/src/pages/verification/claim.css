@@ -21,6 +21,15 @@
   }
 }
 
+.evidence {
+  position: relative;
+  > button {
+    position: absolute;
+    top: -12px;
+    right: 0;
+  }
+}
+
 .findings {
   display: grid;
   gap: 12px;
