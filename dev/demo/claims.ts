@@ -60,39 +60,37 @@ async function addRoles({ stack, operator, caregiver, rank, later }: Applicant):
   }
 }
 
-async function addCertificates({
-  stack,
-  operator,
-  caregiver,
-  rank,
-  later,
-}: Applicant): Promise<void> {
+async function verifyOrLeave(
+  { operator, later }: Applicant,
+  isLeftPending: boolean,
+  send: () => Promise<FullClaimReply>
+): Promise<void> {
+  if (isLeftPending) later.push(send);
+  else await cast.verifyClaim(operator, await send());
+}
+
+async function addCertificates(applicant: Applicant): Promise<void> {
+  const { stack, caregiver, rank } = applicant;
   const { certificates } = CREDENTIALS[caregiver.trade];
   const held = rank % 4 === 1 ? [] : certificates.slice(0, 1);
   if (rank % 3 !== 2) held.push(nth(certificates.slice(1), rank));
   if (rank % 6 === 3) held.push(['Driving licence', 'driving_licence']);
   const expiresOn = `${stack.clock.now().getUTCFullYear() + 2}-06-30`;
   for (const [index, [title, certificateType]] of held.entries()) {
-    const send = (): Promise<FullClaimReply> =>
-      cast.addCertification(caregiver, { title, certificateType, expiresOn });
-    if (rank === 4 && index > 0) later.push(send);
-    else await cast.verifyClaim(operator, await send());
+    await verifyOrLeave(applicant, rank === 4 && index > 0, () =>
+      cast.addCertification(caregiver, { title, certificateType, expiresOn })
+    );
   }
 }
 
-async function addPersonalChecks({
-  stack,
-  operator,
-  caregiver,
-  rank,
-  later,
-}: Applicant): Promise<void> {
+async function addPersonalChecks(applicant: Applicant): Promise<void> {
+  const { stack, operator, caregiver, rank } = applicant;
   if (rank % 3 !== 1) await cast.verifyIdentity(operator, caregiver);
   if (rank % 3 !== 0) return;
   const issuedOn = calendarDayAfter(calendarDayOf(stack.clock.now()), -20 - 9 * rank);
-  const send = (): Promise<FullClaimReply> => cast.addBackgroundReport(caregiver, { issuedOn });
-  if (rank === 12) later.push(send);
-  else await cast.verifyClaim(operator, await send());
+  await verifyOrLeave(applicant, rank === 12, () =>
+    cast.addBackgroundReport(caregiver, { issuedOn })
+  );
 }
 
 /** One of each rarer case for the console, by the rank of the babysitter whom it befalls. */
