@@ -12,7 +12,7 @@ import {
   stack,
   tap,
 } from '../support/app';
-import { answer, watchRequests } from '../support/app-requests';
+import { answer, fetchedAhead, watchRequests } from '../support/app-requests';
 
 let client;
 let caregiver;
@@ -107,6 +107,39 @@ describe('an outage is shown once', () => {
     await tap('Try again');
     for (const words of ['Maya Okafor', 'All jobs']) await see(words);
     await seeNo("didn't load");
+  });
+
+  test('by the banner when only a refresh fails, and by a screen that has nothing to show', async () => {
+    let isDown = false;
+    const fault = {
+      code: 'server_fault',
+      message: 'Something went wrong on our side. Please try again.',
+    };
+    watchRequests(
+      (request) =>
+        (isDown || request.path === '/me/totals') && answer(request, 500, JSON.stringify(fault))
+    );
+    const comeBack = async () => {
+      await phone.setDevice({ foreground: false });
+      await phone.setDevice({ foreground: true });
+    };
+    await launchApp(client, { screen: 'FamilyProfile' });
+    await see('Who needs care');
+    await fetchedAhead();
+    isDown = true;
+    await comeBack();
+    await see("Couldn't refresh");
+    await see('Who needs care');
+
+    await phone.go('Statements');
+    await see(/^Something went wrong on our side\.$/);
+    await seeNo("Couldn't refresh");
+
+    await tap('Back');
+    await see("Couldn't refresh");
+    isDown = false;
+    await comeBack();
+    await seeNo("Couldn't refresh");
   });
 
   test('with no connection: by the banner, by an empty screen, or by the sheet on top', async () => {

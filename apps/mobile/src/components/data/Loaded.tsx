@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, type ComponentProps, type ReactElement, type ReactNode } from 'react';
-import { isOutage, isWithheld, messageOf, refreshScreen, useHasConnection } from '@/services';
+import { causeOf, isOutage, isWithheld, messageOf, refreshScreen, useHasConnection } from '@/services';
 import { Notice } from '../feedback/Notice';
 import { Empty } from './Empty';
 import { Skeleton, StillSkeleton } from './Skeleton';
@@ -31,7 +31,7 @@ function failureOf({ error, isFetching }: Reading<unknown>): ComponentProps<type
     icon: 'alert-circle-outline',
     tone: 'error',
     title: "This didn't load",
-    message: messageOf(error),
+    message: causeOf(error),
     action,
   };
 }

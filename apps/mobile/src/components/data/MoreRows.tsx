@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { isOutage, messageOf } from '@/services';
+import { isOutage, causeOf } from '@/services';
 import { Button } from '../controls/Button';
 import { Notice } from '../feedback/Notice';
 import type { Paging } from './usePaging';
@@ -17,7 +17,7 @@ export function MoreRows({ paging, label }: { paging: Paging; label: string }): 
       title="The rest didn't load"
       action={{ label: 'Try again', onPress: loadMore }}
     >
-      {messageOf(error)}
+      {causeOf(error)}
     </Notice>
   );
 }

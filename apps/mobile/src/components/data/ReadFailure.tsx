@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { isOutage, messageOf, refreshScreen } from '@/services';
+import { causeOf, isOutage, messageOf, refreshScreen } from '@/services';
 import { Notice } from '../feedback/Notice';
 import { useTellsOutage } from './useTellsOutage';
 
@@ -15,7 +15,7 @@ export function ReadFailure({ error, tone = 'error' }: Props): ReactElement | nu
   const retry = { label: 'Try again', onPress: refreshScreen };
   return (
     <Notice tone={tone} action={tellsOutage ? retry : undefined}>
-      {messageOf(error)}
+      {tellsOutage ? causeOf(error) : messageOf(error)}
     </Notice>
   );
 }

@@ -3,8 +3,11 @@ import { create } from 'zustand';
 import { useIsOnScreen } from '@/services';
 import { TopLayerContext } from '../overlays/Layer';
 
-/** Who tells of an outage, the best placed first: a screen's whole content, its banner, a part of it. */
-const PLACES = ['whole', 'banner', 'part'] as const;
+/**
+ * Who tells of an outage, the best placed first: a screen's whole content, its banner when offline,
+ * a part of it, and its banner when only a refresh failed.
+ */
+const PLACES = ['whole', 'banner', 'part', 'refresh'] as const;
 
 interface Teller {
   rank: number;

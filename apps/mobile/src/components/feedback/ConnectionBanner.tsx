@@ -1,13 +1,19 @@
 import { countText, relativeTimeText } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { useConnection, useHasConnection, useLastUpdated, useNow } from '@/services';
+import {
+  useConnection,
+  useHasConnection,
+  useHasFailedRefresh,
+  useLastUpdated,
+  useNow,
+} from '@/services';
 import { corners, GUTTER, themed } from '@/theme';
 import { useTellsOutage } from '../data/useTellsOutage';
 import { Icon } from '../display/Icon';
 import { Column, Row } from '../layout/Layout';
 import { Text } from '../display/Text';
 
-function NoConnection(): ReactElement {
+function Banner({ title }: { title: string }): ReactElement {
   const styles = useStyles();
   const unsent = useConnection((connection) => connection.unsent);
   const updatedAt = useLastUpdated();
@@ -17,7 +23,8 @@ function NoConnection(): ReactElement {
       <Icon name="cloud-offline-outline" size={16} colour="warning" />
       <Column gap={0} style={styles.words}>
         <Text variant="label" colour="warning">
-          No connection{unsent > 0 && ` · ${countText(unsent, 'message')} waiting`}
+          {title}
+          {unsent > 0 && ` · ${countText(unsent, 'message')} waiting`}
         </Text>
         {updatedAt !== undefined && (
           <Text variant="caption" colour="warning">
@@ -30,7 +37,10 @@ function NoConnection(): ReactElement {
 }
 
 export function ConnectionBanner(): ReactElement | null {
-  return useTellsOutage('banner', !useHasConnection()) ? <NoConnection /> : null;
+  const isOnline = useHasConnection();
+  const hasOutage = useHasFailedRefresh() || !isOnline;
+  if (!useTellsOutage(isOnline ? 'refresh' : 'banner', hasOutage)) return null;
+  return <Banner title={isOnline ? "Couldn't refresh" : 'No connection'} />;
 }
 
 const useStyles = themed((colours) => ({

@@ -22,12 +22,21 @@ export function messageOf(error: unknown): string {
   return error instanceof RequestFailure ? error.message : 'Something went wrong. Try again.';
 }
 
+/** The message without its advice to try again, for where a button gives that. */
+export function causeOf(error: unknown): string {
+  return messageOf(error).replace(/ (Please try|Try) again\.$/, '');
+}
+
 export function isWithheld(error: unknown): boolean {
   return error instanceof RequestFailure && wasWithheld(error);
 }
 
+/** The server answered that it is busy or out of order. */
+export function isServerFault(error: unknown): boolean {
+  return error instanceof RequestFailure && (error.status === 429 || error.status >= 500);
+}
+
 /** The server was out of reach or out of order, which says nothing of this one request. */
 export function isOutage(error: unknown): boolean {
-  if (!(error instanceof RequestFailure)) return false;
-  return error.status === 0 || error.status === 429 || error.status >= 500;
+  return isServerFault(error) || (error instanceof RequestFailure && error.status === 0);
 }

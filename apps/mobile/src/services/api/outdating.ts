@@ -1,5 +1,4 @@
 import type { Query } from '@tanstack/react-query';
-import { onTick } from '../device/clock';
 import { queryClient, rulesOf } from './cache';
 import type { Change } from './topics';
 import { dropUnshown, isUnshown } from './unshown';
@@ -59,10 +58,3 @@ export function refreshScreen(): Promise<void> {
   dropUnshown();
   return refreshAll(queryClient.getQueryCache().findAll({ type: 'active' }));
 }
-
-// A screen keeps its last answer through a failed refresh, and no further news may come.
-onTick(() => {
-  const predicate = ({ state }: Query): boolean =>
-    state.status === 'error' && state.data !== undefined;
-  void queryClient.refetchQueries({ type: 'active', predicate }, { cancelRefetch: false });
-});

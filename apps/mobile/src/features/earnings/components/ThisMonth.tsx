@@ -1,7 +1,8 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { dayTileTexts, monthText, type EarningsSummary, type YearTotals } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card, Column, Divider, Row, Skeleton, Text } from '@/components';
+import { Card, Column, Divider, NotLoaded, Row, Skeleton, Text } from '@/components';
 import { useMoney } from '@/services';
 import { themed } from '@/theme';
 import { chartedMonths } from '../chartedMonths';
@@ -12,16 +13,16 @@ const BAR_HEIGHT = 56;
 interface Props {
   today: string;
   summary: EarningsSummary;
-  totals: { data?: YearTotals; isLoading: boolean };
+  totals: UseQueryResult<YearTotals>;
 }
 
 /** This month's earnings beside the five before it, and the next payout. */
 export function ThisMonth({ today, summary, totals }: Props): ReactElement | null {
   const styles = useStyles();
   const { money } = useMoney();
-  const { data, isLoading } = totals;
-  if (isLoading) return <Skeleton cards={1} />;
-  if (!data?.years.length) return null;
+  const { data } = totals;
+  if (!data) return <NotLoaded query={totals} placeholder={<Skeleton cards={1} />} />;
+  if (data.years.length === 0) return null;
   const months = chartedMonths(today).map((day, index, all) => {
     const earned = data.months.find(({ month }) => day.startsWith(month))?.caregiverAmount ?? '0';
     return { day, earned, isCurrent: index === all.length - 1 };

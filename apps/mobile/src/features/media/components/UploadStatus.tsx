@@ -12,7 +12,7 @@ import {
   Row,
   Text,
 } from '@/components';
-import { messageOf, RequestFailure } from '@/services';
+import { causeOf, RequestFailure } from '@/services';
 import { corners } from '@/theme';
 import type { Transfer } from '../hooks/useUploads';
 
@@ -28,7 +28,7 @@ function Thumbnail({ transfer: { file, error } }: { transfer: Transfer }): React
 /** The banner says that the phone is offline, and this card may outlast that. */
 function failureText(error: unknown): string {
   const wasOffline = error instanceof RequestFailure && error.code === 'offline';
-  return wasOffline ? 'Not uploaded. Connect and try again.' : messageOf(error);
+  return wasOffline ? 'Not uploaded. Connect and try again.' : causeOf(error);
 }
 
 function TransferCard({ transfer }: { transfer: Transfer }): ReactElement {
