@@ -337,6 +337,9 @@ describe("an operator's reasons", () => {
     expect((await operator.call(operatorRoutes.auditLog, { query })).items).toMatchObject([
       { action: 'session.refund', summary: `Refunded $10.00. ${ERASED}` },
     ]);
+    const history = { query: { subjectId: matters.client.id } };
+    const { items } = await operator.call(operatorRoutes.auditLog, history);
+    expect(items.find(({ action }) => action === 'dispute.decide').summary).toMatch(/pays \$\d/);
     expect(await operator.call(reportRoutes.read, about(matters.filed))).toMatchObject({
       status: 'removed',
       decision: `Shares private details. ${ERASED}`,

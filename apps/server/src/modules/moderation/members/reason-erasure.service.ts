@@ -41,9 +41,10 @@ export class ReasonErasureService implements OnModuleInit {
 
   private async eraseFromLog(tx: Tx, chosen: Sql): Promise<void> {
     // Nothing else says where money that was settled by hand went, so that is part of the books.
+    // A dispute's entry holds only its amounts.
     await tx.rows(sql`
       UPDATE audit_entries SET summary = split_part(summary, ': ', 1) || '. ' || ${ERASED}
-      WHERE ${chosen} AND summary LIKE '%: %' AND action <> 'money.settle'
+      WHERE ${chosen} AND summary LIKE '%: %' AND action NOT IN ('money.settle', 'dispute.decide')
         AND ${anyHasLeft('member_ids')}`);
   }
 
