@@ -1,6 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, type ComponentProps, type ReactElement, type ReactNode } from 'react';
-import { causeOf, isOutage, isWithheld, messageOf, refreshScreen, useHasConnection } from '@/services';
+import {
+  causeOf,
+  isOutage,
+  isWithheld,
+  messageOf,
+  refreshScreen,
+  useHasConnection,
+} from '@/services';
 import { Notice } from '../feedback/Notice';
 import { Empty } from './Empty';
 import { Skeleton, StillSkeleton } from './Skeleton';
