@@ -13,14 +13,20 @@ export async function typedReasons(rowsOf) {
       const name = review.client_id === former.id ? 'Quennell' : 'Stayer';
       return { id: randomUUID(), ...rowFor(review, `Mrs ${name} rang: it gives her away.`) };
     });
-  return {
-    audit_entries: forEach(({ session_id, created_at }, reason) => ({
+  const logged = (action, summaryOf) =>
+    forEach(({ session_id, created_at }, reason) => ({
       at: created_at,
       operator_id: operator.id,
-      action: 'session.refund',
-      summary: `Refunded $5.00: ${reason}`,
+      action,
+      summary: summaryOf(reason),
       subject_id: session_id,
-    })),
+    }));
+  return {
+    audit_entries: [
+      ...logged('session.refund', (reason) => `Refunded $5.00: ${reason}`),
+      ...logged('dispute.decide', () => 'Decided a dispute: the family pays $60.00'),
+      ...logged('money.settle', () => 'Settled $54.00 of unclaimed earnings: Cheque 1042'),
+    ],
     disputes: forEach(({ session_id, client_id, caregiver_id, created_at }, reason) => ({
       session_id,
       client_id,

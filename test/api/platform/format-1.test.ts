@@ -149,6 +149,8 @@ test('reasons typed about a family that left under 1.0.0 are erased, and the oth
   expect(log.items.map(({ summary }) => summary)).toEqual(
     expect.arrayContaining([`Refunded $5.00. ${erased}`, 'Refunded $10.00: Goodwill'])
   );
+  const withoutReason = log.items.filter(({ summary }) => summary.endsWith(erased));
+  expect(withoutReason.map(({ action }) => action)).toEqual(['session.refund']);
   const closed = await olive.call(reportRoutes.queue, { query: { view: 'closed' } });
   const reports = closed.items.map((params) => olive.call(reportRoutes.read, { params }));
   expect((await Promise.all(reports)).map(({ decision }) => decision).sort()).toEqual([

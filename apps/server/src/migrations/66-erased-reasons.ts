@@ -14,7 +14,8 @@ export const erasedReasons = sqlMigration(
   UPDATE audit_entries SET summary = split_part(summary, ': ', 1) || '. ' || ${ERASED}
   WHERE id IN (
     SELECT id FROM audit_entries, unnest(member_ids) member_id
-    WHERE summary LIKE '%: %' AND action <> 'money.settle' AND member_id IN (TABLE former));
+    WHERE summary LIKE '%: %' AND action NOT IN ('money.settle', 'dispute.decide')
+      AND member_id IN (TABLE former));
 
   UPDATE disputes SET decision_note = ${ERASED}
   WHERE decided_at IS NOT NULL AND (client_id IN (TABLE former) OR caregiver_id IN (TABLE former));
