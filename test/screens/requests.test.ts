@@ -50,7 +50,11 @@ test.each([
   await tap(choice);
   await tap(/^Request and hold/);
   await see(/^Withdraw$/);
+  await see(`${street}, Portland`);
   const [request] = (await caregiver.call(bookingRequestRoutes.open)).items;
+  expect((await client.call(bookingRequestRoutes.read, { params: request })).address.street).toBe(
+    street
+  );
   const { sessionId: id } = await acceptRequest(caregiver, request);
   expect((await readSession(caregiver, { id })).household.address).toMatchObject({ street });
 });

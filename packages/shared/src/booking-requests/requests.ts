@@ -10,6 +10,7 @@ import {
   quoteSchema,
 } from '../jobs';
 import { paymentChoiceSchema, paymentOutcomeSchema } from '../payments';
+import { addressSchema } from '../places';
 
 export const REQUEST_WAIT_MS = 24 * HOUR_MS;
 
@@ -44,6 +45,8 @@ const requestSchema = requestSummarySchema.extend({
   held: moneyField,
   bookingId: idField.nullable(),
   sessionId: idField.nullable(),
+  /** For the client alone. */
+  address: addressSchema.optional(),
   /** For the client: the last attempt at the hold, until it is in place. */
   payment: paymentOutcomeSchema.nullable(),
   /** This and the calendar's fit are for the caregiver. */

@@ -40,7 +40,7 @@ function shownTo({ id, role }: Caller<MemberSide>): Sql {
     : sql`r.caregiver_id = ${id} AND r.sent AND ${notBlocked(id, sql`j.client_id`)}`;
 }
 
-/** Requests as either side reads them. The contracts leave out the street, position and names. */
+/** Requests as either side reads them. The caregiver gets no street, position or names. */
 @Injectable()
 export class RequestViews {
   constructor(
@@ -78,6 +78,7 @@ export class RequestViews {
       this.calendar.fit(reader.id, row, isDeciding ? quote.sessions : []),
       row.state === 'awaiting_hold' ? this.charges.outcome(this.database, id) : null,
     ]);
-    return { ...row, ...fit, quote, held: quote.held, payment };
+    const address = reader.role === 'client' ? row : undefined;
+    return { ...row, ...fit, address, quote, held: quote.held, payment };
   }
 }
