@@ -101,7 +101,7 @@ test('a photo replaced during a backup opens after the restore, and is deleted l
 
   // A locked table stops the backup after its instant, and before it copies any file.
   const { backup, replacement } = await stack.database.transaction(async (tx) => {
-    await tx.rows(sql`LOCK audit_entries`);
+    await tx.rows(sql`LOCK ads`);
     const backup = tendnest(['backup', folder], live);
     const waiting = sql`SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))`;
     await expect.poll(() => tx.row(waiting), { timeout: 60_000 }).toBeDefined();

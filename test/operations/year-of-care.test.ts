@@ -139,7 +139,7 @@ test('after a year of a weekday nanny, the statements, ledger and provider agree
     }
     expect(sum(months, (month) => moneyField.decode(month[field]))).toBe(cents);
     const rows = [];
-    for (const { year } of years) rows.push(...(await statementOf(member, year)).rows);
+    for (const year of years) rows.push(...(await statementOf(member, year)).rows);
     expect([rows.length, sum(rows, (row) => moneyField.decode(row[column]))]).toEqual([
       sessions,
       cents,
