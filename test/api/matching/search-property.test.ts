@@ -1,6 +1,18 @@
 import { newClient } from '@tendnest/dev/cast';
 import { timeZoneAt } from '@tendnest/server/modules/places';
-import { familyRoutes, PROOFS, SEARCH_SORTS, searchRoutes, snapPosition } from '@tendnest/shared';
+import {
+  CARE_TYPES,
+  familyRoutes,
+  HOUR_MS,
+  MOST_FREE_COUNTED,
+  PROOFS,
+  quickCareRoutes,
+  rateFor,
+  SEARCH_SORTS,
+  searchRoutes,
+  shifted,
+  snapPosition,
+} from '@tendnest/shared';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { stackForFile } from '../../support/stack';
@@ -83,8 +95,53 @@ test.each(Object.entries(REGIONS))('search equals the reference at %s', async (_
   }
 });
 
+test.each(Object.entries(REGIONS))(
+  'the median rate is of the nearest 21 at %s',
+  async (_, region) => {
+    const stranger = await newClient(stack);
+    const medians = [];
+    for (const { address } of fc.sample(familyIn(region), { numRuns: 3, seed: SEED })) {
+      const position = { lat: address.lat, lng: address.lng };
+      for (const careType of CARE_TYPES) {
+        const query = { ...position, careType, sort: 'distance', limit: 21 };
+        const { items } = await stranger.call(searchRoutes.caregivers, { query });
+        const rates = items.map((card) => rateFor(card, careType)).sort((a, b) => a - b);
+        const body = { careType, position, durationMin: 60 };
+        const { medianRate } = await stranger.call(quickCareRoutes.outlook, { body });
+        expect(medianRate).toBe(rates[Math.ceil(rates.length / 2) - 1] ?? null);
+        medians.push(medianRate);
+      }
+    }
+    expect(medians.filter(Boolean).length).toBeGreaterThan(3);
+  }
+);
+
 test('the random searches found people by every kind of filter', () => {
   for (const name of ['proven', 'q', 'lat', 'weekdays', 'verifiedOnly', 'maxRate']) {
     expect(foundBy[name], name).toBeGreaterThan(20);
   }
+});
+
+test("quick care's outlook counts whom a search finds, and stops each count by itself", async () => {
+  const [downtown, outskirts] = [39.95, 40.25].map((lat) => ({ lat, lng: -75.16 }));
+  const region = { ...downtown, km: 9, at: stack.clock.now().toISOString() };
+  const everybody = fc.sample(caregiverIn(region), { numRuns: 300, seed: SEED + 1 });
+  await store(stack.database, everybody, client.id);
+  const start = shifted(stack.clock.now(), HOUR_MS).toISOString();
+  const outlooks = [];
+  for (const careType of CARE_TYPES) {
+    for (const position of [downtown, outskirts]) {
+      const need = { careType, start, durationMin: 120 };
+      const count = async (verifiedOnly) => {
+        const query = { ...need, ...position, verifiedOnly, limit: MOST_FREE_COUNTED };
+        return (await client.call(searchRoutes.caregivers, { query })).items.length;
+      };
+      const outlook = await client.call(quickCareRoutes.outlook, { body: { ...need, position } });
+      expect(outlook).toMatchObject({ free: await count(false), freeVerified: await count(true) });
+      outlooks.push(outlook);
+    }
+  }
+  const stopped = outlooks.filter(({ free }) => free === MOST_FREE_COUNTED);
+  expect(stopped.length).toBeLessThan(outlooks.length);
+  expect(stopped.some(({ freeVerified }) => freeVerified % MOST_FREE_COUNTED > 0)).toBe(true);
 });

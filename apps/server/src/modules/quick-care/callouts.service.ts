@@ -89,7 +89,7 @@ export class CalloutsService implements OnModuleInit {
     const usefulForMs = (job.expiresAt ?? tx.now).getTime() - tx.now.getTime();
     const need = { ...job, position: job, intervals: possibleSessions(job, tx.now), caregiverId };
     // Since the request opened, the caregiver may have been booked, paused or blocked.
-    if (usefulForMs <= 0 || (await this.nearby.countFree(tx, need, 1)) === 0) {
+    if (usefulForMs <= 0 || (await this.nearby.free(tx, need)).length === 0) {
       return tx.manager.delete(Callout, id);
     }
     const zone = await readerZoneOf(tx, caregiverId);

@@ -79,14 +79,11 @@ export class QuickCareRequestsService implements OnModuleInit {
     const startsAt = this.startOf(start, timeZoneAt(position));
     const intervals = possibleSessions({ startsAt, durationMin }, this.clock.now());
     const ask = { clientId, careType, position, intervals };
-    const count = (verifiedOnly: boolean): Promise<number> =>
-      this.nearby.countFree(this.database, { ...ask, verifiedOnly }, MOST_FREE_COUNTED);
-    const [free, freeVerified, medianRate] = await Promise.all([
-      count(false),
-      count(true),
+    const [counts, medianRate] = await Promise.all([
+      this.nearby.countFree(this.database, ask, MOST_FREE_COUNTED),
       this.nearby.medianRate(this.database, ask),
     ]);
-    return { free, freeVerified, medianRate };
+    return { ...counts, medianRate };
   }
 
   async make(clientId: string, asked: Asked): Reply<Routes['status']> {

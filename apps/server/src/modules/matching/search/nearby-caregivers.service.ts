@@ -5,9 +5,9 @@ import { timeZoneAt } from '#modules/places';
 import type { Queryable } from '#platform';
 import { askRow, MATCHES, VIA } from './criteria.sql';
 import { NEARNESS } from './geometry.sql';
-import { ranking } from './ranking.sql';
+import { AROUND_RING, ranking } from './ranking.sql';
 import { anyOf } from './timing.sql';
-import { TRAIT_BITS } from './traits.sql';
+import { maskLiteral } from './traits.sql';
 
 const NEIGHBOURS_IN_MEDIAN = 21;
 
@@ -36,22 +36,19 @@ function seekerAt(position: Position, clientId?: string): Sql {
     ${timeZoneAt(position)}::text AS time_zone`;
 }
 
-function nearestTo({ careType, position }: CareAt, size: number): Sql {
-  const { ask, ranked } = ranking(seekerAt(position), { careType }, { sort: 'distance', size });
-  return sql`SELECT ranked.id FROM ${ask}, LATERAL (${ranked}) ranked`;
+function nearestTo({ careType, position }: CareAt, size: number): ReturnType<typeof ranking> {
+  return ranking(seekerAt(position), { careType }, { sort: 'distance', size });
 }
 
-function freeCaregivers(need: CareNeed, ending: Sql): Sql {
+/** `ask` is a FROM item of one row. `isFree` reads it, and tests entry `e`. */
+function asking(need: CareNeed): { ask: Sql; isFree: Sql } {
   const { clientId, careType, position, verifiedOnly, intervals, caregiverId } = need;
   const timing = anyOf(intervals);
-  const ask = askRow(seekerAt(position, clientId), { careType, verifiedOnly }, timing);
-  return sql`
-    SELECT ARRAY(
-      SELECT e.caregiver_id FROM search_entries e
-      WHERE ${MATCHES} AND ${timing.mayBeFree} AND ${timing.isFree}
-        AND ${caregiverId ? sql`e.caregiver_id = ${caregiverId}` : VIA.rate}
-      ${ending}) AS ids
-    FROM (${ask} OFFSET 0) ask`;
+  return {
+    ask: sql`(${askRow(seekerAt(position, clientId), { careType, verifiedOnly }, timing)} OFFSET 0) ask`,
+    isFree: sql`${MATCHES} AND ${timing.mayBeFree} AND ${timing.isFree}
+      AND ${caregiverId ? sql`e.caregiver_id = ${caregiverId}` : VIA.rate}`,
+  };
 }
 
 /** The caregivers whom a search from some position would find. */
@@ -59,20 +56,41 @@ function freeCaregivers(need: CareNeed, ending: Sql): Sql {
 export class NearbyCaregiversService {
   /** Their ids, nearest first. */
   async free(from: Queryable, need: CareNeed): Promise<string[]> {
-    const query = freeCaregivers(need, sql`ORDER BY ${NEARNESS} DESC, e.caregiver_id`);
-    return (await from.one<{ ids: string[] }>(query)).ids;
+    const { ask, isFree } = asking(need);
+    const query = sql`
+      SELECT ARRAY(
+        SELECT e.caregiver_id FROM search_entries e WHERE ${isFree}
+        ORDER BY ${NEARNESS} DESC, e.caregiver_id) AS ids
+      FROM ${ask}`;
+    return (await from.one<{ ids: string[] }>(query, { prepared: true })).ids;
   }
 
-  /** Stops at `most`, so that it is as quick in a city as in a village. */
-  async countFree(from: Queryable, need: CareNeed, most: number): Promise<number> {
-    const found = freeCaregivers(need, sql`LIMIT (SELECT ${most}::int)`);
-    const query = sql`SELECT cardinality(ids) AS count FROM (${found}) found`;
-    return (await from.one<{ count: number }>(query, { prepared: true })).count;
+  /**
+   * Each count stops at `most`, so that it is as quick in a city as in a village. The verified are
+   * counted first, and so no more than `most` are found for both.
+   */
+  countFree(
+    from: Queryable,
+    need: Omit<CareNeed, 'verifiedOnly'>,
+    most: number
+  ): Promise<{ free: number; freeVerified: number }> {
+    const { ask, isFree } = asking({ ...need, verifiedOnly: false });
+    const query = sql`
+      SELECT count(*) AS free, count(*) FILTER (WHERE verified) AS free_verified
+      FROM ${ask}, LATERAL (
+        SELECT verified FROM (VALUES (true), (false)) turn (verified), LATERAL (
+          SELECT FROM search_entries e
+          WHERE (e.traits & ${maskLiteral('verifiedOnly')} > 0) = verified AND ${isFree}
+          OFFSET 0) in_turn
+        LIMIT (SELECT ${most}::int)) found`;
+    return from.one(query, { prepared: true });
   }
 
   /** The ids of those who offer this care, whether or not they are free. */
   async nearest(from: Queryable, care: CareAt, size: number): Promise<string[]> {
-    const rows = await from.rows<{ id: string }>(nearestTo(care, size), { prepared: true });
+    const { ask, ranked } = nearestTo(care, size);
+    const query = sql`SELECT ranked.id FROM ${ask}, LATERAL (${ranked}) ranked`;
+    const rows = await from.rows<{ id: string }>(query, { prepared: true });
     return rows.map(({ id }) => id);
   }
 
@@ -83,14 +101,20 @@ export class NearbyCaregiversService {
 
   /** What the nearest ask for this care, leaving one caregiver out. */
   rates(from: Queryable, care: CareAt, exceptId?: string): Promise<NearbyRates> {
+    const { ask, ranked } = nearestTo(care, NEIGHBOURS_IN_MEDIAN);
+    // The rates come from the pages that found them. IS TRUE keeps the planner off the table's key.
     return from.one(
       sql`
-        SELECT count(*) AS caregivers, percentile_disc('{0.25, 0.5, 0.75}'::float8[]) WITHIN GROUP (
-          ORDER BY (SELECT hourly_rate FROM search_entries
-            WHERE caregiver_id = neighbour.id AND care = ${TRAIT_BITS[care.careType]} LIMIT 1)
-        ) AS quartiles
-        FROM (${nearestTo(care, NEIGHBOURS_IN_MEDIAN)}) neighbour
-        WHERE neighbour.id IS DISTINCT FROM ${exceptId}`,
+        SELECT count(*) AS caregivers,
+          percentile_disc('{0.25, 0.5, 0.75}'::float8[]) WITHIN GROUP (ORDER BY hourly_rate) AS quartiles
+        FROM ${ask},
+          LATERAL (
+            SELECT array_agg(id) AS ids, lat_span(max(key) + 1), lng_span(ask.lat, max(key) + 1)
+            FROM (${ranked}) ranked WHERE id IS DISTINCT FROM ${exceptId}) ring,
+          LATERAL (
+            SELECT hourly_rate FROM search_entries e
+            WHERE ${AROUND_RING} AND ${MATCHES} AND (e.caregiver_id = ANY(ring.ids)) IS TRUE
+            OFFSET 0) neighbour`,
       { prepared: true }
     );
   }

@@ -31,6 +31,12 @@ function alongIndex(index: Sql, key: Sql, { quick, isFree }: Conditions): Sql {
     ORDER BY key, id LIMIT ask.size`;
 }
 
+/** Whether entry `e` is in the box around `ring`, which has a `lat_span` and a `lng_span`. */
+export const AROUND_RING = sql`
+  ${VIA.position} AND e.band = ANY(ARRAY(SELECT generate_series(
+    ${bandAt(sql`ask.lat - ring.lat_span`)}, ${bandAt(sql`ask.lat + ring.lat_span`)})::smallint))
+  AND e.east BETWEEN ask.east - ring.lng_span AND ask.east + ring.lng_span`;
+
 interface OutwardOrder {
   key: Sql;
   /** Nobody at this distance or nearer can be on the page. */
@@ -66,11 +72,7 @@ function outwards(
                   SELECT ${key} AS key, e.caregiver_id, e.time_zone FROM (
                     SELECT caregiver_id, time_zone, merit, traits, hourly_rate, ${METRES_AWAY} AS metres
                     FROM search_entries e
-                    WHERE ${VIA.position} AND ${MATCHES} AND ${mayBeatWorst} AND ${quick}
-                      AND e.band = ANY(ARRAY(SELECT generate_series(
-                        ${bandAt(sql`ask.lat - ring.lat_span`)},
-                        ${bandAt(sql`ask.lat + ring.lat_span`)})::smallint))
-                      AND e.east BETWEEN ask.east - ring.lng_span AND ask.east + ring.lng_span
+                    WHERE ${AROUND_RING} AND ${MATCHES} AND ${mayBeatWorst} AND ${quick}
                     OFFSET 0) e
                   WHERE e.metres > walk.metres AND e.metres <= ring.metres
                   OFFSET 0) e
