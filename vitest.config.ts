@@ -4,11 +4,15 @@ import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config
 // An odd offset with its own clock changes exposes any use of the server's local time.
 process.env.TZ = 'Pacific/Chatham';
 
-// Slow enough to run only once, and so on PostgreSQL, in `npm run test:full`.
-const THOROUGH = [
-  'test/api/payments/*.test.ts',
-  'test/api/access/{lost-reply,wrong-input}.test.ts',
-  'test/api/matching/search-property.test.ts',
+// `npm test` runs these on the embedded database. `test:full` runs every API test on PostgreSQL.
+const CORE_API = [
+  'test/api/{caregivers,families,media,places}/*.test.ts',
+  'test/api/access/access.test.ts',
+  'test/api/accounts/sign-in.test.ts',
+  'test/api/matching/search.test.ts',
+  'test/api/bookings/paying.test.ts',
+  'test/api/reviews/reviews.test.ts',
+  'test/api/platform/{blank-database,entities,format-1,openapi,transactions,upgrade-in-place}.test.ts',
 ];
 
 function againstServer(
@@ -48,8 +52,8 @@ export default defineConfig({
           testTimeout: 60_000,
         },
       },
-      againstServer('api', 120_000, { exclude: THOROUGH }),
-      againstServer('thorough', 120_000, { include: THOROUGH }),
+      againstServer('api', 120_000, { include: CORE_API }),
+      againstServer('thorough', 120_000, { include: ['test/api/**/*.test.ts'], exclude: CORE_API }),
       againstServer('journeys', 300_000, { setUps: ['test/support/prepare-browser.ts'] }),
       againstServer('operations', 600_000),
     ],
