@@ -5,16 +5,24 @@ import { themed } from '@/theme';
 interface Props extends ViewProps {
   ref?: Ref<View>;
   gap?: number;
+  /** Each takes the place of `gap` in one direction. */
+  rowGap?: number;
+  columnGap?: number;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
   /** Takes the free space of its parent. */
   grow?: boolean;
 }
 
-function laidOut({ gap, align, justify, grow, style, ...rest }: Props): ReactElement {
+function laidOut(props: Props): ReactElement {
+  const { gap, rowGap = gap, columnGap = gap, align, justify, grow, style, ...rest } = props;
   return (
     <View
-      style={[{ gap, alignItems: align, justifyContent: justify }, grow && styles.grow, style]}
+      style={[
+        { rowGap, columnGap, alignItems: align, justifyContent: justify },
+        grow && styles.grow,
+        style,
+      ]}
       {...rest}
     />
   );

@@ -14,7 +14,7 @@ interface Props {
 export function PriceBar({ price, caption, children }: Props): ReactElement {
   const isCramped = useIsCramped();
   return (
-    <Row wrap style={{ columnGap: 16 }}>
+    <Row wrap columnGap={16}>
       <Column gap={0} accessible style={styles.price}>
         <Text variant="heading">{price}</Text>
         {caption ? <Text variant="caption">{caption}</Text> : null}

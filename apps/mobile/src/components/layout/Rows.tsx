@@ -104,7 +104,7 @@ interface ValueProps {
 export function ValueRow({ label, value, strong, colour }: ValueProps): ReactElement {
   const isCramped = useIsCramped();
   return (
-    <Row gap={0} align="baseline" wrap={isCramped} accessible style={styles.valueRow}>
+    <Row rowGap={0} columnGap={16} align="baseline" wrap={isCramped} accessible>
       <Text
         variant={strong ? 'strong' : 'body'}
         colour={strong ? 'text' : 'secondary'}
@@ -148,7 +148,6 @@ export function Fact({ icon, colour, children }: FactProps): ReactElement {
 const styles = StyleSheet.create({
   item: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56, paddingVertical: 10 },
   words: { minWidth: '35%' },
-  valueRow: { columnGap: 16 },
   value: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
   besideLabel: { maxWidth: '62%' },
   fact: { flexShrink: 1, maxWidth: '100%' },

@@ -33,7 +33,7 @@ export const ThreadCard = memo(function ThreadCard({
       <Row gap={12}>
         <Avatar person={person} size={48} />
         <Column gap={2} grow>
-          <Row gap={0} justify="space-between" wrap style={{ columnGap: 8 }}>
+          <Row rowGap={0} justify="space-between" wrap>
             <Text
               variant="strong"
               numberOfLines={1}

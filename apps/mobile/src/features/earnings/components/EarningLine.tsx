@@ -59,7 +59,7 @@ export function EarningLine({ earning }: { earning: SessionEarning }): ReactElem
       <Divider />
       {isItemised && <AccountLines account={account} />}
       {captions.length > 0 && (
-        <Row gap={4} justify="space-between" wrap style={{ columnGap: 24 }}>
+        <Row rowGap={4} columnGap={24} justify="space-between" wrap>
           {captions.map((caption) => (
             <Text key={caption} variant="caption">
               {caption}

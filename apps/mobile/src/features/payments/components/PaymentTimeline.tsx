@@ -55,7 +55,7 @@ export function PaymentTimeline({
               {leadsOn && <View style={styles.thread} />}
             </Column>
             <Column gap={0} grow style={leadsOn && styles.spaced}>
-              <Row gap={0} justify="space-between" wrap style={styles.headline}>
+              <Row rowGap={0} justify="space-between" wrap style={styles.headline}>
                 <Text variant="strong">{paymentTimelineNames[kind]}</Text>
                 {amount ? <Text>{money(amount)}</Text> : null}
               </Row>
@@ -72,6 +72,6 @@ export function PaymentTimeline({
 const useStyles = themed((colours) => ({
   card: { gap: 4 },
   thread: { flex: 1, width: 2, borderRadius: 1, backgroundColor: colours.outline },
-  headline: { columnGap: 8, paddingTop: 2 },
+  headline: { paddingTop: 2 },
   spaced: { paddingBottom: 12 },
 }));

@@ -7,7 +7,6 @@ import {
   type RouteRequest,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { ChipMenu, Row } from '@/components';
 
 export type ReviewFilter = RouteRequest<typeof reviewRoutes.list>['query'];
@@ -32,7 +31,7 @@ export function ReviewFilters({ reputation, filter, onChange }: Props): ReactEle
     label: `${countText(index + 1, 'star')} (${numberText(count)})`,
   }));
   return (
-    <Row wrap style={styles.chips}>
+    <Row wrap rowGap={0}>
       <ChipMenu
         label="Sort by"
         icon="swap-vertical"
@@ -60,5 +59,3 @@ export function ReviewFilters({ reputation, filter, onChange }: Props): ReactEle
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
