@@ -87,9 +87,9 @@ export class CalloutsService implements OnModuleInit {
   private async callOut(tx: Tx, { id, jobId, caregiverId }: Callout): Promise<unknown> {
     const job = await tx.manager.findOneByOrFail(Job, { id: jobId });
     const usefulForMs = (job.expiresAt ?? tx.now).getTime() - tx.now.getTime();
-    const need = { ...job, position: job, intervals: possibleSessions(job, tx.now), caregiverId };
+    const need = { ...job, position: job, intervals: possibleSessions(job, tx.now) };
     // Since the request opened, the caregiver may have been booked, paused or blocked.
-    if (usefulForMs <= 0 || (await this.nearby.free(tx, need)).length === 0) {
+    if (usefulForMs <= 0 || !(await this.nearby.isFree(tx, caregiverId, need))) {
       return tx.manager.delete(Callout, id);
     }
     const zone = await readerZoneOf(tx, caregiverId);

@@ -50,8 +50,8 @@ export class QuickCareOffersService {
     if (!isOpen(job, now)) return { ...offer, chance: job.status === 'filled' ? 'taken' : 'over' };
 
     const intervals = possibleSessions(job, now);
-    const [[eligible], { clashes, tightJourneys }] = await Promise.all([
-      this.nearby.free(this.database, { ...job, position: job, intervals, caregiverId }),
+    const [isFree, { clashes, tightJourneys }] = await Promise.all([
+      this.nearby.isFree(this.database, caregiverId, { ...job, position: job, intervals }),
       this.calendar.fit(caregiverId, job, intervals),
     ]);
     const arrivals = intervals
@@ -61,7 +61,7 @@ export class QuickCareOffersService {
       ...offer,
       // The arrivals are alternatives, so one warning serves for them all.
       tightJourneys: tightJourneys.slice(0, 1),
-      chance: eligible ? 'open' : 'not_free',
+      chance: isFree ? 'open' : 'not_free',
       arrivals: isWantedNow(job, now) ? arrivals : null,
     };
   }
@@ -83,8 +83,8 @@ export class QuickCareOffersService {
         throw Refusal.invalid({ arrivalMin: 'Care is wanted now. Say when you can arrive.' });
       }
       const session = sessionFor(job, tx.now, arrivalMin ?? 0);
-      const ask = { ...job, position: job, intervals: [session], caregiverId };
-      if ((await this.nearby.free(tx, ask)).length === 0) {
+      const need = { ...job, position: job, intervals: [session] };
+      if (!(await this.nearby.isFree(tx, caregiverId, need))) {
         throw Refusal.conflict(
           'not_free',
           "This doesn't fit your availability, area or types of care."

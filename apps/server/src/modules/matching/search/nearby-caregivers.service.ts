@@ -21,8 +21,6 @@ interface CareNeed extends CareAt {
   verifiedOnly: boolean;
   /** A caregiver must be free for at least one of these. */
   intervals: readonly Interval[];
-  /** Asks about this caregiver alone. */
-  caregiverId?: string;
 }
 
 interface NearbyRates {
@@ -41,13 +39,12 @@ function nearestTo({ careType, position }: CareAt, size: number): ReturnType<typ
 }
 
 /** `ask` is a FROM item of one row. `isFree` reads it, and tests entry `e`. */
-function asking(need: CareNeed): { ask: Sql; isFree: Sql } {
-  const { clientId, careType, position, verifiedOnly, intervals, caregiverId } = need;
+function asking(need: CareNeed, among: Sql = VIA.rate): { ask: Sql; isFree: Sql } {
+  const { clientId, careType, position, verifiedOnly, intervals } = need;
   const timing = anyOf(intervals);
   return {
     ask: sql`(${askRow(seekerAt(position, clientId), { careType, verifiedOnly }, timing)} OFFSET 0) ask`,
-    isFree: sql`${MATCHES} AND ${timing.mayBeFree} AND ${timing.isFree}
-      AND ${caregiverId ? sql`e.caregiver_id = ${caregiverId}` : VIA.rate}`,
+    isFree: sql`${MATCHES} AND ${timing.mayBeFree} AND ${timing.isFree} AND ${among}`,
   };
 }
 
@@ -63,6 +60,12 @@ export class NearbyCaregiversService {
         ORDER BY ${NEARNESS} DESC, e.caregiver_id) AS ids
       FROM ${ask}`;
     return (await from.one<{ ids: string[] }>(query, { prepared: true })).ids;
+  }
+
+  async isFree(from: Queryable, caregiverId: string, need: CareNeed): Promise<boolean> {
+    const { ask, isFree } = asking(need, sql`e.caregiver_id = ${caregiverId}`);
+    const query = sql`SELECT EXISTS (SELECT FROM search_entries e WHERE ${isFree}) FROM ${ask}`;
+    return (await from.one<{ exists: boolean }>(query, { prepared: true })).exists;
   }
 
   /**
