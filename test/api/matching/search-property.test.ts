@@ -28,6 +28,15 @@ const client = await newClient(stack, {
 });
 const foundBy = {};
 
+const seedOf = (region) => SEED + Math.round(region.lat * 100);
+
+const people = new Map();
+for (const region of Object.values(REGIONS)) {
+  const numRuns = region.people ?? 300;
+  people.set(region, fc.sample(caregiverIn(region), { numRuns, seed: seedOf(region) }));
+  await store(stack.database, people.get(region), client.id);
+}
+
 async function pagesOf(query) {
   const items = [];
   let cursor;
@@ -40,9 +49,8 @@ async function pagesOf(query) {
 }
 
 test.each(Object.entries(REGIONS))('search equals the reference at %s', async (_, region) => {
-  const seed = SEED + Math.round(region.lat * 100);
-  const everybody = fc.sample(caregiverIn(region), { numRuns: region.people ?? 300, seed });
-  await store(stack.database, everybody, client.id);
+  const seed = seedOf(region);
+  const everybody = people.get(region);
   let foundWhenAsked = 0;
 
   const searches = fc.record({
