@@ -1,7 +1,12 @@
 import { MINUTE_MS, SECOND_MS } from '@tendnest/shared';
 import { snakeCase } from 'change-case';
 import pg from 'pg';
-import { DataSource, DefaultNamingStrategy, type DataSourceOptions } from 'typeorm';
+import {
+  DataSource,
+  DefaultNamingStrategy,
+  MigrationExecutor,
+  type DataSourceOptions,
+} from 'typeorm';
 import { migrations } from '../../migrations';
 import type { Settings } from '../config/settings';
 import { SetupError } from '../config/setup-error';
@@ -135,6 +140,7 @@ export class Connection {
     const turn = this.embedded ? undefined : this.dataSource.createQueryRunner();
     await turn?.query(`SELECT pg_advisory_lock(${MIGRATION_LOCK})`);
     try {
+      await this.assertNotNewer();
       return (await this.dataSource.runMigrations()).map(({ name }) => name);
     } finally {
       await turn?.query(`SELECT pg_advisory_unlock(${MIGRATION_LOCK})`);
@@ -145,5 +151,14 @@ export class Connection {
   async close(): Promise<void> {
     await this.dataSource.destroy();
     await this.embedded?.close();
+  }
+
+  private async assertNotNewer(): Promise<void> {
+    const known = new Set(this.dataSource.migrations.map(({ name }) => name));
+    const applied = await new MigrationExecutor(this.dataSource).getExecutedMigrations();
+    if (applied.every(({ name }) => known.has(name))) return;
+    throw new SetupError(
+      'A newer release has migrated this database. Run that release, or restore an earlier backup into a new database.'
+    );
   }
 }
