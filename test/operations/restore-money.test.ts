@@ -225,6 +225,19 @@ test('--since does the same for a database that its own tools rewound', async ()
   expect(atProvider()).toMatchObject([{ status: 'cancelled' }]);
 });
 
+test('after a planned move, --nothing-lost lets money move and troubles no member', async () => {
+  const { stack, run, backUp, restore } = await deployment();
+  const { client, caregiver, book, atProvider } = await parties(stack);
+  const session = await book();
+  await backUp();
+  await restore();
+  expect((await run([...RECONCILE, '--nothing-lost'])).all).not.toContain('told');
+  await cast.completeSession(stack, caregiver, session);
+  expect(atProvider()).toMatchObject([{ captured: 6000 }]);
+  for (const member of [client, caregiver])
+    expect(await noticesOf(member, 'changes_lost')).toEqual([]);
+});
+
 test('lost extras are not charged again, and a lost change is listed', async () => {
   const { stack, operator, run, backUp, restore } = await deployment();
   const [late, repaid, raised] = await Promise.all(Array.from({ length: 3 }, () => parties(stack)));

@@ -1,6 +1,6 @@
 import { createInterface } from 'node:readline';
 import { countText, SECOND_MS } from '@tendnest/shared';
-import { Command, InvalidArgumentError } from 'commander';
+import { Command, InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
 import {
   bankFormFor,
@@ -77,7 +77,13 @@ const reconcile = new Command('reconcile')
     'the time to which the database was rewound by its own tools',
     readPastTime
   )
-  .action(({ since }: { since?: Date }) =>
+  .addOption(
+    new Option(
+      '--nothing-lost',
+      'no server has run since the backup, so members need not check their sessions'
+    ).conflicts('since')
+  )
+  .action(({ since, nothingLost }: { since?: Date; nothingLost?: boolean }) =>
     withServices(async (server) => {
       const database = server.get(DatabaseService);
       if (since) await database.transaction((tx) => pauseMoney(tx, since));
@@ -87,10 +93,14 @@ const reconcile = new Command('reconcile')
       const counts = { adopted: 0, listed: 0 };
       await server
         .get(ReconciliationService)
-        .run(lost, (verdict, line) => {
-          if (verdict !== 'told') counts[verdict] += 1;
-          say(`${verdict.padEnd(9)}${line}`);
-        })
+        .run(
+          lost,
+          (verdict, line) => {
+            if (verdict !== 'told') counts[verdict] += 1;
+            say(`${verdict.padEnd(9)}${line}`);
+          },
+          { nothingLost }
+        )
         .catch(explainSilence);
       say(
         `Adopted ${countText(counts.adopted, 'change')}, and listed ${counts.listed} under Needs attention. Money moves again.`

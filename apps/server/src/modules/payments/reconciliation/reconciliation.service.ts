@@ -58,7 +58,7 @@ export class ReconciliationService {
   ) {}
 
   /** Throws `OutcomeUnknown`, and leaves money paused, unless the provider answers everything. */
-  async run(lost: Interval, report: Report): Promise<void> {
+  async run(lost: Interval, report: Report, { nothingLost = false } = {}): Promise<void> {
     const { manager } = this.database;
     if (this.settings.values.PAYMENTS_URL || (await manager.exists(Hold))) {
       const adopted: Adopted = (lines) => lines.forEach((line) => report('adopted', line));
@@ -69,13 +69,14 @@ export class ReconciliationService {
     const told = await this.database.transaction(async (tx) => {
       await this.listUnpaidCare(tx, lost);
       await resumeMoney(tx);
-      return this.notices.tellMembers(tx, lost);
+      return nothingLost ? 0 : this.notices.tellMembers(tx, lost);
     });
     const listed = await manager.findBy(MoneyConcern, { since: MoreThanOrEqual(lost.end) });
     for (const { kind, amount, providerId, detail } of listed) {
       const name = [moneyConcernNames[kind], providerId].filter(Boolean).join(' ');
       report('listed', `${name}: ${this.currency.text(amount)}. ${detail}`);
     }
+    if (nothingLost) return;
     report(
       'told',
       `${countText(told, 'member')} to check their sessions. The provider can't show a lost change or cancellation that touched no hold.`
