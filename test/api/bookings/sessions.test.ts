@@ -257,7 +257,11 @@ test('deadlines that pass while the server is down fire once on restart', async 
   expect(await providerBooks(stack, forgotten.client)).toEqual([['succeeded', 6000]]);
   expect(await noticesOf(forgotten.client, 'no_check_out')).toHaveLength(1);
   expect(await providerBooks(stack, missed.client)).toEqual([['cancelled', 6000]]);
-  expect(await noticesOf(missed.client, 'session_missed')).toHaveLength(1);
+  for (const member of [missed.client, missed.caregiver]) {
+    expect(await noticesOf(member, 'session_missed')).toMatchObject([
+      { body: expect.stringMatching(/If (they did come|you were there), .*confirm it/) },
+    ]);
+  }
   const { record } = await missed.client.call(reviewRoutes.reputation, about(missed.caregiver));
   expect(record.noShows).toBe(0);
   expect((await missed.client.call(bookingRoutes.read, about(unpaid))).endReason).toBe('expired');

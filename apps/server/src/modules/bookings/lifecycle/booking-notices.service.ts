@@ -142,14 +142,18 @@ export class BookingNoticesService {
         ...notice,
         title: "Your caregiver hasn't checked in",
         body: `${caregiver} was due on ${when}. ${
-          isOver ? "You won't be charged." : "Cancel for free, or confirm it if they're with you."
+          isOver
+            ? "You won't be charged. If they did come, confirm it in the app."
+            : "Cancel for free, or confirm it if they're with you."
         }`,
       },
       toCaregiver: {
         ...notice,
         title: "You haven't checked in",
         body: `${client} expected you on ${when}. ${
-          isOver ? 'The session was missed.' : "Check in when you arrive; you're paid from then."
+          isOver
+            ? 'We have no check-in, so it counts as missed. If you were there, ask them in the app to confirm it.'
+            : "Check in when you arrive; you're paid from then."
         }`,
       },
     }));
