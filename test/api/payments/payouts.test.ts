@@ -332,6 +332,22 @@ describe("a suspended caregiver's earnings", () => {
     expect(received()).toEqual(['5400 to 6789']);
   });
 
+  test('stay listed while she has no bank account, and cannot sign in to give one', async () => {
+    const { caregiver, finish, concerns } = await parties(stack);
+    await finish();
+    await cast.suspendMember(operator, caregiver);
+    await stack.advance(2 * DAY_MS);
+    const [concern] = await concerns(operator);
+    await expect(release(concern)).rejects.toMatchObject({ code: 'no_bank_account' });
+    expect(await concerns(operator)).toMatchObject([{ kind: 'withheld', amount: '54.00' }]);
+
+    await reinstate(caregiver);
+    await release(concern);
+    await cast.setUpPayouts(await cast.signInMember(stack, caregiver.email));
+    await stack.settle();
+    expect(sandbox.payoutsOf(caregiver.id)).toMatchObject([{ amount: 5400, arrived: true }]);
+  });
+
   test('flow again once she is reinstated with nothing withheld', async () => {
     const { client, caregiver, received } = await payoutMeeting();
     await cast.suspendMember(operator, caregiver);

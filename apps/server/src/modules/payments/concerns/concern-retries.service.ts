@@ -25,7 +25,7 @@ const AUDIT_SUMMARIES: Record<MoneyConcernKind, string> = {
   failed_release: 'Marked a hold that was not released as seen',
   unexpected_capture: 'Refunded an unexpected capture',
   failed_refund: 'Sent a failed refund again',
-  failed_payout: 'Sent a failed payout again',
+  failed_payout: 'Tried a failed payout again',
   blocked_payout: 'Tried a blocked payout again',
   doubtful_payout: 'Asked the provider about a payout in doubt',
   withheld: 'Counted withheld earnings again',

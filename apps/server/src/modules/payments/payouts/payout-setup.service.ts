@@ -7,6 +7,7 @@ import {
   accountErased,
   accountPurged,
   holdOffDeletion,
+  MembersService,
   memberSuspended,
   passwordReplaced,
 } from '#modules/accounts';
@@ -60,6 +61,7 @@ export class PayoutSetupService implements OnModuleInit {
     private readonly clock: Clock,
     private readonly settings: Settings,
     private readonly limits: RateLimitsService,
+    private readonly members: MembersService,
     private readonly concerns: MoneyConcernsService,
     private readonly provider: PayoutProvider,
     private readonly calls: ProviderCallsService,
@@ -82,7 +84,10 @@ export class PayoutSetupService implements OnModuleInit {
       entity: PayoutAccount,
       column: 'askForDetailsAt',
       lockFirst: (tx, { id }) => holdOffDeletion(tx, id),
-      handle: (tx, { id }) => this.notices.detailsNeeded(tx, id),
+      handle: async (tx, { id, customerId }) => {
+        const mayAnswer = !customerId && (await this.members.get(tx, id)).active;
+        if (mayAnswer) await this.notices.detailsNeeded(tx, id);
+      },
     });
     this.events.on(accountPurged, (tx, { userId }) => this.erase(tx, userId));
     for (const event of [accountErased, memberSuspended, passwordReplaced]) {

@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { shifted } from '@tendnest/shared';
+import { DAY_MS, shifted } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { In, MoreThan } from 'typeorm';
 import { DeadlinesService, type Tx } from '#platform';
@@ -11,6 +11,8 @@ import { changePayout, lockPayoutAccount } from './payout-records';
 import { Payout } from './payout.entity';
 import { LATE_REQUEST_MS, payoutId } from './payout.rules';
 import { UnclaimedEarningsService } from './unclaimed-earnings.service';
+
+const REMIND_AFTER_MS = 3 * DAY_MS;
 
 /** Decides how much of a payee's balance goes out next, and to which account. */
 @Injectable()
@@ -70,6 +72,10 @@ export class PayoutsService implements OnModuleInit {
       sql`SELECT ${creditBalance(payeeId, 'available')} AS available`
     );
     const due = await this.withhold(tx, account, Math.max(0, available + (unsent?.amount ?? 0)));
+    if (due > 0 && methodId && !customerId && !account.askForDetailsAt) {
+      const askForDetailsAt = shifted(tx.now, REMIND_AFTER_MS);
+      await tx.manager.update(PayoutAccount, payeeId, { askForDetailsAt });
+    }
     const inDoubt = open.some((payout) => payout !== unsent && payout.methodId === methodId);
     const amount = account.status === 'active' && !account.paused && !inDoubt ? due : 0;
     if (amount > 0) {

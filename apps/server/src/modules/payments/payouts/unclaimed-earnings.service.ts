@@ -27,7 +27,7 @@ export class UnclaimedEarningsService implements OnModuleInit {
     await this.concerns.raise(tx, 'unclaimed', payeeId, {
       memberId: payeeId,
       amount,
-      detail: 'This caregiver deleted their account, and left no bank account that works.',
+      detail: 'This caregiver deleted their account, and left no bank account that can be paid.',
     });
   }
 

@@ -54,6 +54,12 @@ export class WithheldEarningsService implements OnModuleInit {
         );
       }
       const { active } = await this.members.get(tx, account.id);
+      if (!active && account.status !== 'active') {
+        throw Refusal.conflict(
+          'no_bank_account',
+          "Nothing was released. They have no bank account that can be paid, and can't sign in to give one."
+        );
+      }
       await this.setWithheld(tx, account.id, !active, account.releasedAmount + amount);
       await this.auditLog.record(tx, operatorId, {
         action: 'money.release',
