@@ -3,7 +3,7 @@ import type { EntityMetadata } from 'typeorm';
 import { arrayOf } from './arrays.sql';
 
 /** For each property named, the value that it must have, or a list of those that it may. */
-export type Wanted<Row> = { [Property in keyof Row]?: Row[Property] | Row[Property][] };
+export type Wanted<Row> = { [Property in keyof Row]?: Row[Property] | Row[Property][] | Sql };
 
 const selectLists = new WeakMap<EntityMetadata, Sql>();
 

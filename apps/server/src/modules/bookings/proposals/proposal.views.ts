@@ -11,12 +11,14 @@ import {
 import sql, { empty } from 'sql-template-tag';
 import type { z } from 'zod';
 import { personJson } from '#modules/accounts';
-import { CalendarFitViews } from '#modules/jobs';
+import { CalendarFitViews, Job } from '#modules/jobs';
 import { ChargeChangesService } from '#modules/payments';
 import { addressJson } from '#modules/places';
-import { Clock, DatabaseService, type Caller, type Reply } from '#platform';
+import { Clock, DatabaseService, Refusal, type Caller, type Reply } from '#platform';
+import { Booking } from '../booking.entity';
 import { lateCancellationCost } from '../cancellations/cancellation.rules';
-import { BookingLifecycleService } from '../lifecycle/booking-lifecycle.service';
+import { BookingLifecycleService, partyTo } from '../lifecycle/booking-lifecycle.service';
+import { CareSession } from '../sessions/session.entity';
 import { sessionAddress, sessionDay } from '../sessions/session.sql';
 import {
   changesJourney,
@@ -27,8 +29,8 @@ import {
   type ChangePlan,
   type Revision,
 } from './change.rules';
-import type { Proposal } from './proposal.entity';
-import { findProposal, ProposalsService, replacedBy } from './proposals.service';
+import { Proposal } from './proposal.entity';
+import { ProposalsService, replacedBy } from './proposals.service';
 import { SessionChangesService } from './session-changes.service';
 
 type Routes = typeof proposalRoutes;
@@ -73,10 +75,16 @@ export class ProposalViews {
   /** A block or the end of the booking leaves no session changeable, and so shows no address. */
   async read(member: Member, id: string): Reply<Routes['read']> {
     const { database } = this;
-    const proposal = await findProposal(database, member, id);
-    const session = await this.bookings.findSession(database, member, proposal.sessionId);
+    const found = await database.linkedEntities({
+      proposal: [Proposal, { id, ...partyTo(member) }],
+      session: [CareSession, { id: sql`proposal."sessionId"` }],
+      booking: [Booking, { id: sql`proposal."bookingId"` }],
+      job: [Job, { id: sql`booking."jobId"` }],
+    });
+    if (!found) throw Refusal.notFound('proposal');
+    const { proposal, session } = found;
     const isLive = !proposal.closedAt && isChangeable(session, this.clock.now());
-    const plan = isLive ? await this.changes.plan(database, session, proposal) : null;
+    const plan = isLive ? await this.changes.planFor(database, found, proposal) : null;
     return {
       ...proposal,
       effect: plan && (await this.effectOf(member, plan)),

@@ -79,12 +79,23 @@ export class SessionChangesService {
   /** A change that gives a time on the job's clocks is passed as a function of the job. */
   async plan(
     db: Queryable,
-    named: CareSession,
+    session: CareSession,
     asked: Change | ((job: Job) => Change)
   ): Promise<ChangePlan> {
-    const booking = await this.lifecycle.bookingOf(db, named);
+    const booking = await this.lifecycle.bookingOf(db, session);
     const job = await db.entity(Job, { id: booking.jobId });
-    const change = typeof asked === 'function' ? asked(job) : asked;
+    return this.planFor(
+      db,
+      { session, booking, job },
+      typeof asked === 'function' ? asked(job) : asked
+    );
+  }
+
+  async planFor(
+    db: Queryable,
+    { session: named, booking, job }: { session: CareSession; booking: Booking; job: Job },
+    change: Change
+  ): Promise<ChangePlan> {
     const isLater = sql`AND status = 'scheduled' AND starts_at > (SELECT ${named.startsAt}::timestamptz)`;
     const later =
       change.scope === 'rest'

@@ -29,7 +29,8 @@ export interface PlannedSessions {
   nextStart: Date | null;
 }
 
-// Local days are numbered from 1 January 1970.
+// Local days are numbered from Thursday, 1 January 1970.
+const THURSDAY = 4;
 const dayNumber = (day: string): number => Date.parse(day) / DAY_MS;
 const dayOf = (instant: Date, timeZone: string): number =>
   Math.floor(wallTimeOf(instant, timeZone) / DAY_MS);
@@ -69,7 +70,7 @@ export function* sessionsFrom(timetable: Timetable, from: Date): Generator<Inter
   // Two days early: a zone's day may be behind UTC's, and a skipped time can move past midnight.
   for (let day = Math.floor(earliest / DAY_MS) - 2; day <= lastDay; day += 1) {
     if (!visits && day < firstDay) continue;
-    const today = new Date(day * DAY_MS).getUTCDay();
+    const today = (day + THURSDAY) % 7;
     for (const { weekday, intoDayMs, minutes } of week) {
       if (weekday !== today) continue;
       const wall = day * DAY_MS + intoDayMs;
