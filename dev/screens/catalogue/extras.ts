@@ -42,12 +42,15 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   await app('running-late', { as: client, ...showing(live, 'Running late?') });
   const offer = await cast.askForExtra(client, live, { kind: 'time', minutes: 30 });
   await app('asked-to-stay', { as: caregiver, ...showing(live, 'Stay 30 min more') });
+  await cast.askForExtra(caregiver, live, { kind: 'expense', amount: '6.00', note: 'Bus fares' });
   await cast.approveExtra(caregiver, offer);
+  await app('expense-during-care', { as: client, ...showing(live, 'Bus fares') });
   await stack.advance(4 * DAY_MS);
 
   const session = await book();
   const detail = { screen: 'SessionDetail', params: { sessionId: session.id } };
   await cast.stayLate(stack, caregiver, session, 40);
+  await app('before-rating', { as: client, ...showing(session, 'Add the 40 min') });
   await app('ask-for-time', {
     ...detail,
     as: caregiver,
@@ -65,6 +68,7 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   await app('settle-up', { as: client, ...showing(session, 'Add time') });
 
   await cast.settleUp(client, session, { minutes: 40, tip: '10.00' });
+  await app('settled', { as: client, ...showing(session, 'Zoo tickets') });
   await app('receipt', { ...detail, as: client, screen: 'Receipt' });
   await app('earnings', { as: caregiver, screen: 'Earnings' });
   await app('statements', { as: caregiver, screen: 'Statements', fetches: true });

@@ -31,6 +31,8 @@ const refusal = (attempt) =>
   );
 const statuses = async (member, session) =>
   (await readExtras(member, session)).items.map(({ status }) => status);
+const stages = async (member, session) =>
+  (await readExtras(member, session)).items.map(({ paymentStage }) => paymentStage);
 const taken = async (client) =>
   (await providerBooks(stack, client)).flatMap(([status, cents]) =>
     status === 'succeeded' ? cents : []
@@ -120,11 +122,46 @@ test('nothing is charged without the yes of the client, and a second yes changes
   expect((await taken(client)).sort()).toEqual([1000, 1200, 6000]);
 });
 
+test('late minutes and a tip are not paid again by a sender who has not seen them paid', async () => {
+  const { client, caregiver, book } = await parties(stack);
+  const session = await book();
+  await cast.stayLate(stack, caregiver, session, 30);
+  await settleUp(client, session, { minutes: 30, tip: '5', seenAgreed: [] });
+
+  await expect(askForExtra(caregiver, session, { ...time(25), seenAgreed: [] })).rejects.toThrow(
+    '$10.00 (30 min more) has already been paid.'
+  );
+  await expect(settleUp(client, session, { tip: '5', seenAgreed: [] })).rejects.toThrow(
+    '$5.00 (a tip) has already been paid.'
+  );
+  expect(await refusal(askForExtra(caregiver, session, time(30)))).toBe('agreed_since_seen');
+  expect(await refusal(settleUp(client, session, { minutes: 30 }))).toBe('agreed_since_seen');
+  expect(await taken(client)).toEqual([6000, 1500]);
+
+  const seenAgreed = (await readExtras(client, session)).items.map(({ id }) => id);
+  await settleUp(client, session, { minutes: 30, tip: '5', seenAgreed });
+  expect(await taken(client)).toEqual([6000, 1500, 1500]);
+});
+
+test('minutes asked for before a late check-out and paid after it are not suggested again', async () => {
+  const { client, caregiver, session } = await underWay();
+  await approveExtra(caregiver, await askForExtra(client, session, time(15)));
+  expect(await stages(client, session)).toEqual([null]);
+  await askForExtra(caregiver, session, time(20));
+  await stack.travelTo(minutesAfter(session.end, 35));
+  await cast.checkOut(caregiver, session);
+  await settleUp(client, session);
+  expect(await readExtras(client, session)).toMatchObject({ lateMinutes: 0 });
+});
+
 test('tips and expenses share one cap, which a declined request gives back', async () => {
   const { client, caregiver, session } = await finished();
   const large = await askForExtra(caregiver, session, expense('90'));
   await expect(askForExtra(client, session, tip('10.01'))).rejects.toThrow(
     '$100.00, and $10.00 of that is left'
+  );
+  await expect(askForExtra(caregiver, session, expense('25'))).rejects.toThrow(
+    'Ask for $10.00 here, and message the family'
   );
   await declineExtra(client, large);
   await askForExtra(client, session, tip('100'));
@@ -216,9 +253,11 @@ test('an extra that the card refuses is a debt of its own amount', async () => {
     outcome: { status: 'failed' },
   });
   expect(await readSession(client, session)).toMatchObject({ paymentStatus: 'failed' });
+  expect(await stages(client, session)).toEqual(['owed']);
   const { id: cardId } = await cast.addCard(client);
   const paid = await client.call(paymentRoutes.retry, about(session, { cardId }));
   expect(paid).toMatchObject({ status: 'captured', account: { paid: '70.00' } });
+  expect(await stages(client, session)).toEqual(['paid']);
 });
 
 test('a dispute and a refund reach every charge, or the one that is named', async () => {
@@ -238,6 +277,7 @@ test('a dispute and a refund reach every charge, or the one that is named', asyn
     fee: '6.00',
     caregiverAmount: '60.00',
   });
+  expect(await stages(caregiver, session)).toEqual(['partly_refunded', 'paid']);
   expect(await desk.refund(session)).toMatchObject({ status: 'refunded', refundedAmount: '90.00' });
 });
 

@@ -10,7 +10,7 @@ import {
   type RouteReply,
 } from '../contract';
 import { durationText, type Tone } from '../display';
-import { priceItemNames, sessionAccountSchema } from '../payments';
+import { accountStages, priceItemNames, sessionAccountSchema } from '../payments';
 
 export const SETTLE_UP_DAYS = 7;
 export const SETTLE_UP_MS = SETTLE_UP_DAYS * DAY_MS;
@@ -19,6 +19,9 @@ export const MOST_EXTRA_MINUTES = 12 * 60;
 export const MOST_EXTRAS = 20;
 export const EXTRA_NOTE_LENGTH = 200;
 
+/** The code of the 409 for time or a tip that repeats what its sender has not seen agreed. */
+export const AGREED_SINCE_SEEN = 'agreed_since_seen';
+
 /** `care` says that a missed session took place after all. */
 const extraKindField = z.enum(
   ['time', 'expense', 'tip', 'care'],
@@ -26,7 +29,7 @@ const extraKindField = z.enum(
 );
 export type ExtraKind = z.output<typeof extraKindField>;
 
-export const extraStatuses = withFallback(
+const extraStatuses = withFallback(
   {
     pending: { label: 'Waiting', tone: 'warning' },
     approved: { label: 'Agreed', tone: 'success' },
@@ -43,6 +46,8 @@ const extraSchema = z.object({
   kind: extraKindField,
   askedBy: z.enum(EITHER_SIDE),
   status: z.enum(Object.keys(extraStatuses) as ExtraStatus[]),
+  /** How the charge that it is part of stands. Null until there is one. */
+  paymentStage: sessionAccountSchema.shape.stage.nullable(),
   amount: moneyField,
   minutes: z.int().nullable(),
   note: z.string(),
@@ -57,11 +62,24 @@ export function extraText({ kind, minutes }: Pick<SessionExtra, 'kind' | 'minute
   return `${priceItemNames[kind]}${minutes ? `, ${durationText(minutes)}` : ''}`;
 }
 
+/** "Waiting", then "Agreed", then "Paid" or whatever else became of its charge. */
+export function extraStanding({ status, paymentStage }: SessionExtra): {
+  label: string;
+  tone: Tone;
+} {
+  return paymentStage ? accountStages[paymentStage] : extraStatuses[status];
+}
+
 const minutesField = z
   .int('Enter whole minutes')
   .min(1, 'Enter at least a minute')
   .max(MOST_EXTRA_MINUTES, `Enter up to ${durationText(MOST_EXTRA_MINUTES)}`);
 const amountField = moneyField.refine((cents) => cents > 0, 'Enter an amount above zero');
+/** The extras that the sender has seen agreed. */
+const seenAgreedField = z
+  .array(idField)
+  .max(MOST_EXTRAS * EITHER_SIDE.length)
+  .optional();
 
 const extraInput = z
   .object({
@@ -72,6 +90,7 @@ const extraInput = z
     /** An upload with the purpose `expense_photo`. */
     photoId: idField.optional(),
     expectedCost: moneyField.optional(),
+    seenAgreed: seenAgreedField,
   })
   .superRefine(({ kind, minutes, amount, note }, context) => {
     const need = (field: string, message: string): void =>
@@ -152,6 +171,7 @@ export const extraRoutes = {
       minutes: minutesField.optional(),
       tip: moneyField.nullish(),
       expectedCost: moneyField.optional(),
+      seenAgreed: seenAgreedField,
     }),
     response: z.object({ account: sessionAccountSchema }),
   }),

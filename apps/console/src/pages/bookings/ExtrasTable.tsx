@@ -1,4 +1,4 @@
-import { dayAndTimeText, extraRoutes, extraStatuses, extraText } from '@tendnest/shared';
+import { dayAndTimeText, extraRoutes, extraStanding, extraText } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { AuthorisedFile, Pill, Section, Table, useMoney, useRead } from '@/kit';
 
@@ -20,8 +20,8 @@ export function ExtrasTable({ sessionId }: { sessionId: string }): ReactElement 
           },
           {
             title: 'Answer',
-            cell: ({ status }) => (
-              <Pill tone={extraStatuses[status].tone}>{extraStatuses[status].label}</Pill>
+            cell: (extra) => (
+              <Pill tone={extraStanding(extra).tone}>{extraStanding(extra).label}</Pill>
             ),
           },
           { title: 'Amount', numeric: true, cell: ({ amount }) => money(amount) },

@@ -1,20 +1,13 @@
 import { Injectable } from '@nestjs/common';
-import { durationText, relativeTimeText, type MemberSide } from '@tendnest/shared';
+import { relativeTimeText, type MemberSide } from '@tendnest/shared';
 import { BookingNoticesService, type CareSession } from '#modules/bookings';
 import type { Notice } from '#modules/notifications';
-import { sumOf } from '#modules/payments';
 import { CurrencyService, type Tx } from '#platform';
+import { describe, nameOf } from './extra-words';
 import type { Extra } from './extra.entity';
 import { openUntil } from './extras.rules';
 
-const inWords = new Intl.ListFormat('en-GB');
-
 export const reminderKey = ({ id }: CareSession): string => `extras:${id}`;
-
-function nameOf({ kind, minutes }: Extra): string {
-  if (kind === 'time') return `${durationText(minutes ?? 0)} more`;
-  return { expense: 'expenses', tip: 'a tip', care: 'care with no check-in' }[kind];
-}
 
 /** What each side is told about extras. Notes stay in the app, since they can name a child. */
 @Injectable()
@@ -48,7 +41,7 @@ export class ExtraNoticesService {
         : {
             ...notice,
             title: 'A request to settle up',
-            body: `${name} asks for ${this.describe([extra])} for the session on ${when}.`,
+            body: `${name} asks for ${describe([extra], this.currency)} for the session on ${when}.`,
           };
     });
   }
@@ -61,7 +54,7 @@ export class ExtraNoticesService {
       title: isCare ? 'Your session was confirmed' : titles[by],
       body: isCare
         ? `${name} confirmed the session on ${when}. You'll be paid for it, and it leaves no mark.`
-        : `${name} agreed to ${this.describe(extras)} for the session on ${when}.`,
+        : `${name} agreed to ${describe(extras, this.currency)} for the session on ${when}.`,
     }));
   }
 
@@ -71,7 +64,7 @@ export class ExtraNoticesService {
     return this.tellOther(tx, session, by, (name, when) => ({
       kind: `extra_${extra.status}`,
       title: cannotStay ? "Your caregiver can't stay" : `A request was ${extra.status}`,
-      body: `${name} ${verb} the request for ${this.describe([extra])} for the session on ${when}.`,
+      body: `${name} ${verb} the request for ${describe([extra], this.currency)} for the session on ${when}.`,
       ...(cannotStay && { urgent: true, deadline: session.endsAt }),
     }));
   }
@@ -82,7 +75,7 @@ export class ExtraNoticesService {
     await this.tellOther(tx, session, 'caregiver', (name, when) => ({
       kind: 'extra_reminder',
       title: 'A request is waiting for you',
-      body: `${name} asked for ${this.describe(waiting)} for the session on ${when}. It lapses ${relativeTimeText(deadline, tx.now)}.`,
+      body: `${name} asked for ${describe(waiting, this.currency)} for the session on ${when}. It lapses ${relativeTimeText(deadline, tx.now)}.`,
       key: reminderKey(session),
       alertIfUnseen: true,
       deadline,
@@ -92,17 +85,12 @@ export class ExtraNoticesService {
   lapsed(tx: Tx, session: CareSession, extras: Extra[]): Promise<void> {
     const notice = { kind: 'extra_lapsed', title: 'A request has lapsed' };
     return this.notices.tell(tx, session, ({ client, caregiver, when }) => {
-      const request = `request for ${this.describe(extras)} for the session on ${when}`;
+      const request = `request for ${describe(extras, this.currency)} for the session on ${when}`;
       return {
         toClient: { ...notice, body: `${caregiver}'s ${request} wasn't answered or charged.` },
         toCaregiver: { ...notice, body: `${client} didn't answer your ${request}.` },
       };
     });
-  }
-
-  /** "$33.17 (40 min more and expenses)". */
-  private describe(extras: Extra[]): string {
-    return `${this.currency.text(sumOf(extras))} (${inWords.format(new Set(extras.map(nameOf)))})`;
   }
 
   private tellOther(

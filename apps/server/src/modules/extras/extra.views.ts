@@ -3,10 +3,11 @@ import { mediaPath, type extraRoutes } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
 import { notBlocked } from '#modules/accounts';
 import type { CareSession } from '#modules/bookings';
-import { orderCardJson } from '#modules/payments';
+import { orderCardJson, sessionChargesJson, type ChargeFacts } from '#modules/payments';
 import { Clock, DatabaseService, Refusal, type Caller, type Reply } from '#platform';
 import type { Extra } from './extra.entity';
 import { allowanceOf, isPending, lateMinutesOf, openUntil, phaseOf } from './extras.rules';
+import { paymentStagesOf } from './payment-stages.rules';
 
 type Shown = Awaited<Reply<typeof extraRoutes.ofSession>>;
 type SessionRow = CareSession &
@@ -36,18 +37,22 @@ export class ExtraViews {
             ${role === 'operator' ? empty : sql`AND ${id} IN (s.client_id, s.caregiver_id)`}`,
         { prepared: true }
       ),
-      this.database.rows<Extra>(
+      this.database.rows<Extra & { charges: ChargeFacts[] }>(
         sql`
-          SELECT id, kind, asked_by, status, amount, minutes, note, photo_id, created_at
+          SELECT id, kind, asked_by, status, amount, minutes, note, photo_id, created_at,
+            ${sessionChargesJson(sql`${sessionId}`)} AS charges
           FROM extras WHERE session_id = ${sessionId} ORDER BY id`,
         { prepared: true }
       ),
     ]);
     if (!session) throw Refusal.notFound('session');
+    const charges = extras[0]?.charges ?? [];
+    const paymentStages = paymentStagesOf(extras, charges);
     return {
       ...session,
       items: extras.map((extra) => ({
         ...extra,
+        paymentStage: paymentStages.get(extra.id) ?? null,
         photoUrl: extra.photoId && mediaPath(extra.photoId),
       })),
       // What was asked before a block can still be answered.
@@ -55,7 +60,7 @@ export class ExtraViews {
         session.canDeal || extras.some(isPending) ? phaseOf(session, this.clock.now()) : 'closed',
       openUntil: openUntil(session),
       price: session.amount,
-      lateMinutes: lateMinutesOf(session, extras),
+      lateMinutes: lateMinutesOf(session, extras, charges),
       allowance: allowanceOf(session, extras),
     };
   }

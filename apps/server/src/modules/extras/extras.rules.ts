@@ -15,7 +15,7 @@ import {
   type RouteInput,
 } from '@tendnest/shared';
 import type { CareSession } from '#modules/bookings';
-import { sumOf, type PriceItem } from '#modules/payments';
+import { sumOf, type ChargeFacts, type PriceItem } from '#modules/payments';
 import { Refusal } from '#platform';
 import type { Extra } from './extra.entity';
 
@@ -38,7 +38,10 @@ const OPEN_IN: Record<ExtraKind, ExtrasPhase[]> = {
 };
 
 export const isPending = ({ status }: Extra): boolean => status === 'pending';
-const stands = (extra: Extra): boolean => isPending(extra) || extra.status === 'approved';
+export const isAgreed = ({ status }: Extra): boolean => status === 'approved';
+const stands = (extra: Extra): boolean => isPending(extra) || isAgreed(extra);
+const minutesIn = (extras: Extra[]): number =>
+  extras.reduce((sum, { minutes }) => sum + (minutes ?? 0), 0);
 
 export function openUntil({ status, closedAt }: CareSession): Date | null {
   return closedAt && status !== 'cancelled' ? shifted(closedAt, SETTLE_UP_MS) : null;
@@ -92,8 +95,7 @@ export function priceOf(
 ): Pick<Extra, 'amount' | 'minutes'> {
   if (kind === 'care') return { amount: session.amount, minutes: null };
   if (kind === 'time') {
-    const added = extras.filter(stands).reduce((sum, extra) => sum + (extra.minutes ?? 0), minutes);
-    if (added > MOST_EXTRA_MINUTES) {
+    if (minutesIn(extras.filter(stands)) + minutes > MOST_EXTRA_MINUTES) {
       const most = durationText(MOST_EXTRA_MINUTES);
       throw Refusal.invalid({ minutes: `A session can have up to ${most} of extra time` });
     }
@@ -103,21 +105,58 @@ export function priceOf(
   if (amount <= left) return { amount, minutes: null };
   const cap = allowanceOf(session, []);
   const rest = left < cap ? `, and ${write(left)} of that is left` : '';
-  throw Refusal.conflict(
-    'over_allowance',
-    `Tips and expenses for this session can come to ${write(cap)}${rest}.`
-  );
+  const instead =
+    left > 0
+      ? `Ask for ${write(left)} here, and message the family about repaying the rest.`
+      : 'Message the family about repaying this one.';
+  const limit = `Tips and expenses for this session can come to ${write(cap)}${rest}.`;
+  throw Refusal.conflict('over_allowance', kind === 'expense' ? `${limit} ${instead}` : limit);
 }
 
-export function lateMinutesOf({ checkOutAt, endsAt }: CareSession, extras: Extra[]): number {
-  if (!checkOutAt) return 0;
+function latenessOf({ checkOutAt, endsAt }: CareSession): number {
+  const minutes = Math.floor(((checkOutAt ?? endsAt).getTime() - endsAt.getTime()) / MINUTE_MS);
+  return minutes < LATE_FROM_MINUTES ? 0 : Math.min(minutes, MOST_EXTRA_MINUTES);
+}
+
+function followsCheckOut({ checkOutAt }: CareSession, { createdAt }: Extra): boolean {
+  return checkOutAt !== null && createdAt >= checkOutAt;
+}
+
+/** Time that is agreed during a session moves its end, and time that is agreed later does not. */
+function hasTimePastItsEnd(session: CareSession, extras: Extra[], [care]: ChargeFacts[]): boolean {
+  const paidFor = (care?.items[0]?.minutes ?? 0) + minutesIn(extras.filter(isAgreed));
+  return shifted(session.startsAt, paidFor * MINUTE_MS) > session.endsAt;
+}
+
+export function lateMinutesOf(
+  session: CareSession,
+  extras: Extra[],
+  charges: ChargeFacts[]
+): number {
   const isBroughtUp = extras.some(
     (extra) =>
       extra.kind === 'time' &&
-      (isPending(extra) || (extra.createdAt >= checkOutAt && extra.status !== 'withdrawn'))
+      (isPending(extra) || (followsCheckOut(session, extra) && extra.status !== 'withdrawn'))
   );
-  const minutes = Math.floor((checkOutAt.getTime() - endsAt.getTime()) / MINUTE_MS);
-  return isBroughtUp || minutes < LATE_FROM_MINUTES ? 0 : Math.min(minutes, MOST_EXTRA_MINUTES);
+  return isBroughtUp || hasTimePastItsEnd(session, extras, charges) ? 0 : latenessOf(session);
+}
+
+/**
+ * What has been agreed that these requests may repeat by accident. Where the sender does not say
+ * what they have seen, that is only the same minutes for a late check-out.
+ */
+export function repeatedBy(
+  requests: ExtraRequest[],
+  { session, extras }: { session: CareSession; extras: Extra[] },
+  seenAgreed?: string[]
+): Extra[] {
+  const isUnseen = (extra: Extra, { minutes }: ExtraRequest): boolean =>
+    seenAgreed
+      ? !seenAgreed.includes(extra.id)
+      : extra.minutes === minutes && latenessOf(session) > 0 && followsCheckOut(session, extra);
+  return extras
+    .filter(isAgreed)
+    .filter((extra) => requests.some((each) => each.kind === extra.kind && isUnseen(extra, each)));
 }
 
 /** A request made late in the week is reminded of halfway to its end. */

@@ -1,5 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import type { extraRoutes, MemberSide, RouteInput } from '@tendnest/shared';
+import {
+  AGREED_SINCE_SEEN,
+  type extraRoutes,
+  type MemberSide,
+  type RouteInput,
+} from '@tendnest/shared';
 import { BlocksService } from '#modules/accounts';
 import { lockCalendar } from '#modules/availability';
 import { BookingLifecycleService, CareSession } from '#modules/bookings';
@@ -8,12 +13,14 @@ import { SessionChargesService, sumOf } from '#modules/payments';
 import { CurrencyService, newId, Refusal, type Caller, type Tx } from '#platform';
 import { ExtraNoticesService } from './extra-notices.service';
 import { ExtraOutcomesService } from './extra-outcomes.service';
+import { describe } from './extra-words';
 import { Extra } from './extra.entity';
 import {
   assertMayAsk,
   assertOpen,
   isPending,
   priceOf,
+  repeatedBy,
   timersOf,
   type ExtraRequest,
 } from './extras.rules';
@@ -59,6 +66,7 @@ export class ExtrasService {
 
   async ask(tx: Tx, member: Member, sessionId: string, request: ExtraRequest): Promise<Extra> {
     const tab = await this.lock(tx, member, sessionId);
+    await this.assertNoRepeat(tx, tab, [request], request.seenAgreed);
     const extra = await this.add(tx, tab, member.role, request);
     this.assertCost([extra], request.expectedCost);
     if (extra.askedBy !== member.role || (member.role === 'client' && tab.session.closedAt)) {
@@ -93,19 +101,22 @@ export class ExtrasService {
   }
 
   async settleUp(tx: Tx, client: Member, sessionId: string, settlement: Settlement): Promise<void> {
-    const { approve, minutes, tip, expectedCost } = settlement;
+    const { approve, minutes, tip, expectedCost, seenAgreed } = settlement;
     const tab = await this.lock(tx, client, sessionId);
     if (tab.session.status !== 'completed') {
       throw Refusal.conflict('not_completed', 'You can settle up once the session is completed.');
     }
+    const additions: ExtraRequest[] = [];
+    if (minutes) additions.push({ kind: 'time', minutes });
+    if (tip) additions.push({ kind: 'tip', amount: tip });
+    await this.assertNoRepeat(tx, tab, additions, seenAgreed);
     const chosen = new Set(
       approve.map((id) => pick(tab, id)).filter(({ status }) => status !== 'approved')
     );
     for (const extra of chosen) this.assertApprovable(tx, tab, 'client', extra);
     // So that time which the client adds on top is not taken for one of these.
     for (const extra of chosen) extra.status = 'approved';
-    if (minutes) chosen.add(await this.add(tx, tab, 'client', { kind: 'time', minutes }));
-    if (tip) chosen.add(await this.add(tx, tab, 'client', { kind: 'tip', amount: tip }));
+    for (const request of additions) chosen.add(await this.add(tx, tab, 'client', request));
     if (chosen.size === 0) return;
     this.assertCost([...chosen], expectedCost);
     await this.outcomes.agree(tx, tab.session, [...chosen], 'client');
@@ -151,6 +162,22 @@ export class ExtrasService {
     await tx.manager.insert(Extra, extra);
     extras.push(extra);
     return extra;
+  }
+
+  private async assertNoRepeat(
+    tx: Tx,
+    tab: Tab,
+    requests: ExtraRequest[],
+    seenAgreed?: string[]
+  ): Promise<void> {
+    const repeated = repeatedBy(requests, tab, seenAgreed);
+    if (repeated.length === 0) return;
+    const { account } = await this.charges.state(tx, tab.session.id);
+    const done = account.stage === 'paid' ? 'paid' : 'agreed';
+    throw Refusal.conflict(
+      AGREED_SINCE_SEEN,
+      `${describe(repeated, this.currency)} has already been ${done}. Nothing more was added.`
+    );
   }
 
   private assertApprovable(tx: Tx, { session }: Tab, side: MemberSide, extra: Extra): void {

@@ -1,8 +1,9 @@
 import { centsToDecimal, durationText, firstNameOf } from '@tendnest/shared';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Button, Sheet, Text, toast } from '@/components';
 import { useMoney } from '@/services';
 import { useAskForExtra } from '@/services/api/endpoints/extras';
+import { agreedIds } from '../agreedIds';
 import { timePrice } from '../timePrice';
 import type { ExtrasProps } from '../types';
 import { ExpenseSheet } from './ExpenseSheet';
@@ -18,9 +19,21 @@ function TimeSheet({
   const asking = useAskForExtra();
   const [minutes, setMinutes] = useState(extras.lateMinutes || USUAL_MINUTES);
   const price = useMoney().money(centsToDecimal(timePrice(extras, minutes)));
+  const [seenAgreed] = useState(agreedIds(extras));
+  const agreedSince = extras.items.find(
+    ({ id, kind, status }) => kind === 'time' && status === 'approved' && !seenAgreed.includes(id)
+  )?.minutes;
+  const name = firstNameOf({ displayName: extras.personName });
+  useEffect(() => {
+    if (!agreedSince) return;
+    onClose();
+    toast.info(
+      `${name} has agreed to ${durationText(agreedSince)} more, so there's no need to ask.`
+    );
+  }, [agreedSince, name, onClose]);
   const send = (): Promise<void> =>
     asking
-      .mutateAsync({ params: { id: sessionId }, body: { kind: 'time', minutes } })
+      .mutateAsync({ params: { id: sessionId }, body: { kind: 'time', minutes, seenAgreed } })
       .then(onClose, toast.error);
   return (
     <Sheet
@@ -38,7 +51,7 @@ function TimeSheet({
 export function CaregiverRequests(props: ExtrasProps): ReactElement {
   const { lateMinutes, personName } = props.extras;
   const [sheet, setSheet] = useState<'time' | 'expense'>();
-  const close = (): void => setSheet(undefined);
+  const close = useCallback(() => setSheet(undefined), []);
   return (
     <>
       <Text variant="small">

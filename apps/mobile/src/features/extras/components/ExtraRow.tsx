@@ -1,6 +1,6 @@
 import {
   durationText,
-  extraStatuses,
+  extraStanding,
   extraText,
   withFallback,
   type ExtrasPhase,
@@ -85,7 +85,7 @@ export function ExtraRow({ extra, phase, isCharged }: Props): ReactElement {
             <Text variant="strong">{money(extra.amount)}</Text>
           </Row>
           <Row wrap>
-            <Pill {...extraStatuses[status]} />
+            <Pill {...extraStanding(extra)} />
             {note ? <Text variant="small">{note}</Text> : null}
           </Row>
         </Column>

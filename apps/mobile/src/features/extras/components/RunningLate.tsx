@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, confirm, Row, Text, toast } from '@/components';
 import { useMoney } from '@/services';
 import { useAskForExtra } from '@/services/api/endpoints/extras';
+import { agreedIds } from '../agreedIds';
 import { timePrice } from '../timePrice';
 import type { ExtrasProps } from '../types';
 
@@ -21,7 +22,7 @@ export function RunningLate({ sessionId, extras }: ExtrasProps): ReactElement {
       confirmLabel: `Ask ${name}`,
     });
     if (!isSure) return;
-    const body = { kind: 'time', minutes, expectedCost } as const;
+    const body = { kind: 'time', minutes, expectedCost, seenAgreed: agreedIds(extras) } as const;
     await asking.mutateAsync({ params: { id: sessionId }, body }).catch(toast.error);
   }
 

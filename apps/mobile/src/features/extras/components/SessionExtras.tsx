@@ -1,4 +1,4 @@
-import { dayText, type ExtrasOfSession } from '@tendnest/shared';
+import { dayText, type ExtrasOfSession, type SessionExtra } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Card, Section } from '@/components';
 import { useMe } from '@/services';
@@ -20,17 +20,22 @@ const ACTIONS = {
   },
 };
 
+const isShown = ({ status }: SessionExtra): boolean => status !== 'withdrawn';
+
 /** Whether the family waits to hear that the caregiver can stay longer. */
 export function isAskedToStay({ items }: ExtrasOfSession): boolean {
   return items.some(({ askedBy, status }) => askedBy === 'client' && status === 'pending');
 }
 
-function titleOf(extras: ExtrasOfSession, isClient: boolean): string {
-  const { phase } = extras;
-  if (phase === 'after') return 'Settle up';
-  if (phase === 'missed') return 'Did the care take place?';
-  if (phase === 'during' && isClient) return 'Running late?';
-  return isAskedToStay(extras) ? 'The family is running late' : 'Extras';
+function headingOf(extras: ExtrasOfSession, isClient: boolean): { title: string; hint?: string } {
+  const { phase, openUntil } = extras;
+  const hint = openUntil ? `Open until ${dayText(openUntil)}` : undefined;
+  if (phase === 'after') return { title: 'Settle up', hint };
+  if (phase === 'missed') return { title: 'Did the care take place?', hint };
+  if (phase !== 'during' || !(isClient || isAskedToStay(extras))) return { title: 'Extras' };
+  const title = isClient ? 'Running late?' : 'The family is running late';
+  const listsExpense = extras.items.some((extra) => isShown(extra) && extra.kind === 'expense');
+  return listsExpense ? { title: 'Extras', hint: isClient ? undefined : title } : { title };
 }
 
 /** A session's extra time, expenses and tip, with whatever the reader can do about them now. */
@@ -42,14 +47,10 @@ export function SessionExtras({
   const extras = useExtras({ params: { id: sessionId } }).data;
   if (!extras) return null;
   const Actions = ACTIONS[isClient ? 'client' : 'caregiver'][extras.phase];
-  const shown = extras.items.filter(({ status }) => status !== 'withdrawn');
+  const shown = extras.items.filter(isShown);
   if (!Actions && shown.length === 0) return null;
-  const until = Actions && extras.openUntil;
   return (
-    <Section
-      title={titleOf(extras, isClient)}
-      hint={until ? `Open until ${dayText(until)}` : undefined}
-    >
+    <Section {...headingOf(extras, isClient)}>
       <Card>
         {shown.map((extra) => (
           <ExtraRow key={extra.id} extra={extra} phase={extras.phase} isCharged={isCharged} />

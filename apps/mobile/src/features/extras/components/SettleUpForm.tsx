@@ -1,5 +1,7 @@
 import {
+  AGREED_SINCE_SEEN,
   centsToDecimal,
+  durationText,
   extraRoutes,
   firstNameOf,
   moneyField,
@@ -9,13 +11,14 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button, Chips, MoneyField, SubmitButton, Text, toast, useSchemaForm } from '@/components';
 import { FirstCardButton } from '@/features/payments';
-import { haptics, useMoney } from '@/services';
+import { haptics, RequestFailure, useMoney } from '@/services';
 import { useSettleUp } from '@/services/api/endpoints/extras';
+import { agreedIds } from '../agreedIds';
 import { timePrice } from '../timePrice';
 import type { ExtrasProps } from '../types';
 import { MinutesStepper } from './MinutesStepper';
 
-const tipSchema = extraRoutes.settleUp.body.pick({ tip: true });
+const additionsSchema = extraRoutes.settleUp.body.pick({ minutes: true, tip: true });
 const USUAL_TIPS = ['5', '10', '20'];
 
 function announce({ stage }: SessionAccount): void {
@@ -26,6 +29,16 @@ function announce({ stage }: SessionAccount): void {
   toast.success(stage === 'collecting' ? "Agreed. We're charging your card." : 'Paid. Thank you.');
 }
 
+/** The form starts afresh once it sees that payment, and would take its own error with it. */
+function announceRepeat(error: unknown): void {
+  if (!(error instanceof RequestFailure) || error.code !== AGREED_SINCE_SEEN) throw error;
+  toast.info(error.message);
+}
+
+function HowToTip(): ReactElement {
+  return <Text variant="caption">You can add a tip once you have rated the session.</Text>;
+}
+
 function OpenForm({
   sessionId,
   extras,
@@ -33,35 +46,51 @@ function OpenForm({
 }: ExtrasProps & { onPaid: () => void }): ReactElement {
   const { money } = useMoney();
   const settling = useSettleUp();
-  const [chosenMinutes, setMinutes] = useState<number>();
   const waiting = extras.items.filter(({ status }) => status === 'pending');
   const isTimeAsked = waiting.some(({ kind }) => kind === 'time');
-  const minutes = isTimeAsked ? 0 : (chosenMinutes ?? extras.lateMinutes);
-  const costWith = (tip?: string | null): string =>
+  const costWith = (minutes = 0, tip?: string | null): string =>
     centsToDecimal(
       waiting.reduce(
         (sum, { amount }) => sum + moneyField.decode(amount),
         timePrice(extras, minutes) + (moneyField.safeParse(tip).data ?? 0)
       )
     );
-  const form = useSchemaForm(tipSchema, {
-    defaultValues: { tip: null },
-    askBeforeLeaving: false,
-    onSubmit: async ({ tip }) => {
-      const approve = waiting.map(({ id }) => id);
-      const body = { approve, minutes: minutes || undefined, tip, expectedCost: costWith(tip) };
-      announce((await settling.mutateAsync({ params: { id: sessionId }, body })).account);
+  const form = useSchemaForm(additionsSchema, {
+    defaultValues: { minutes: undefined, tip: null },
+    onSubmit: async ({ tip, ...chosen }) => {
+      const minutes = isTimeAsked ? undefined : chosen.minutes;
+      const body = {
+        approve: waiting.map(({ id }) => id),
+        minutes,
+        tip,
+        expectedCost: costWith(minutes, tip),
+        seenAgreed: agreedIds(extras),
+      };
+      await settling
+        .mutateAsync({ params: { id: sessionId }, body })
+        .then(({ account }) => announce(account), announceRepeat);
       onPaid();
     },
   });
-  const tip = useWatch({ control: form.control, name: 'tip' });
-  const cost = costWith(tip);
+  const { minutes = 0, tip } = useWatch({ control: form.control });
+  const setMinutes = (value: number): void =>
+    form.setValue('minutes', value || undefined, { shouldDirty: true });
+  const cost = costWith(isTimeAsked ? 0 : minutes, tip);
   return (
     <>
       {!isTimeAsked && (
         <MinutesStepper extras={extras} min={0} value={minutes} onChange={setMinutes} />
       )}
-      {extras.rated && (
+      {extras.lateMinutes > 0 && minutes === 0 && (
+        <Button
+          variant="secondary"
+          compact
+          icon="time-outline"
+          label={`Add the ${durationText(extras.lateMinutes)}`}
+          onPress={() => setMinutes(extras.lateMinutes)}
+        />
+      )}
+      {extras.rated ? (
         <>
           <MoneyField
             form={form}
@@ -74,9 +103,13 @@ function OpenForm({
             label="Usual tips"
             options={USUAL_TIPS.map((value) => ({ value, label: money(value) }))}
             value={tip}
-            onChange={(value) => form.setValue('tip', value === tip ? null : value)}
+            onChange={(value) =>
+              form.setValue('tip', value === tip ? null : value, { shouldDirty: true })
+            }
           />
         </>
+      ) : (
+        <HowToTip />
       )}
       {extras.cardLabel ? (
         <>
@@ -94,8 +127,8 @@ function OpenForm({
   );
 }
 
-/** The caregiver's requests, more time and a tip, as one payment. It stays shut unless one is due. */
-export function SettleUpForm({ sessionId, extras }: ExtrasProps): ReactElement {
+/** Stays shut unless something is due. */
+function NextPayment({ sessionId, extras }: ExtrasProps): ReactElement {
   const [isOpened, setOpened] = useState(false);
   const [payments, setPayments] = useState(0);
   const isDue = extras.lateMinutes > 0 || extras.items.some(({ status }) => status === 'pending');
@@ -106,12 +139,20 @@ export function SettleUpForm({ sessionId, extras }: ExtrasProps): ReactElement {
   return isDue || isOpened ? (
     <OpenForm key={payments} sessionId={sessionId} extras={extras} onPaid={startAfresh} />
   ) : (
-    <Button
-      variant="secondary"
-      compact
-      icon="add"
-      label={extras.rated ? 'Add a tip or extra time' : 'Add extra time'}
-      onPress={() => setOpened(true)}
-    />
+    <>
+      <Button
+        variant="secondary"
+        compact
+        icon="add"
+        label={extras.rated ? 'Add a tip or extra time' : 'Add extra time'}
+        onPress={() => setOpened(true)}
+      />
+      {!extras.rated && <HowToTip />}
+    </>
   );
+}
+
+/** The caregiver's requests, more time and a tip, as one payment. Any payment starts it afresh. */
+export function SettleUpForm(props: ExtrasProps): ReactElement {
+  return <NextPayment key={agreedIds(props.extras).length} {...props} />;
 }
