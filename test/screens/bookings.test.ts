@@ -220,4 +220,20 @@ test('a missed session promises no charge, and a late arrival explains its lower
   await see('Late arrival, 45 min');
   await see('-$15.00');
   await see('$45.00');
+
+  await tap('Here since the start');
+  await see('you pay $60.00 instead of $45.00');
+  await tap('Yes, pay $60.00');
+  await seeNo('Late arrival');
+});
+
+test('the family sees both prices, and says that a caregiver only forgot to check in', async () => {
+  const { client, session } = await booked(stack, { hours: 1 });
+  await stack.travelTo(minutesAfter(session.start, 75));
+  await openSession(client, session);
+  await tap('Confirm arrival');
+  await see('You pay $35.00, from now. Maya counts as late.');
+  await tap(/^Here since the start/);
+  await tap('Start the session at $60.00');
+  await see(/^Arrival confirmed by the family$/);
 });

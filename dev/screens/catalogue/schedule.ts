@@ -49,6 +49,11 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
 
   await stack.advance(40 * MINUTE_MS);
   await app('missed', { ...detail, as: client });
+  await app('late-arrival', {
+    ...detail,
+    as: client,
+    act: (phone) => phone.tap('Confirm arrival').then(() => phone.tap(/^Here since the start/)),
+  });
   await app('checked-in', {
     ...detail,
     as: caregiver,
@@ -57,6 +62,11 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
     act: (phone) => phone.tap('Check in').then(() => phone.see("You're checked in")),
   });
   await checkIn(caregiver, session);
+  await app('late-check-in', {
+    ...detail,
+    as: client,
+    act: (phone) => phone.control('Here since the start').scrollIntoViewIfNeeded(),
+  });
   await app('early-check-out', {
     ...detail,
     as: caregiver,

@@ -53,6 +53,9 @@ async function attendanceOf({ id }) {
   return row.attendance;
 }
 
+const vouch = (client, session, since, expectedCost) =>
+  client.call(sessionRoutes.confirmArrival, about(session, { since, expectedCost }));
+
 const jobStatus = async (client, { jobId }) =>
   (await client.call(jobRoutes.detail, about({ id: jobId }))).status;
 
@@ -241,6 +244,40 @@ describe('a missed session', () => {
     await completeSession(stack, caregiver, session);
     expect(await providerBooks(stack, client)).toEqual([['partially_captured', 4500]]);
     expect(await attendanceOf(session)).toBe('late');
+    await expect(vouch(client, session, 'start', '60.00')).rejects.toMatchObject({
+      code: 'already_charged',
+    });
+  });
+
+  test.each([
+    ['with no check-in', () => {}],
+    ['after her own late check-in', checkIn],
+  ])('is paid in full and on time if the family says so %s', async (_, arrive) => {
+    const { client, caregiver, session } = await atMinute(75);
+    await arrive(caregiver, session);
+    await expect(vouch(client, session, 'start', '35.00')).rejects.toMatchObject({
+      code: 'cost_changed',
+    });
+    expect(await vouch(client, session, 'start', '60.00')).toMatchObject({
+      checkIn: { at: session.start, minutesOff: 0, evidence: 'client' },
+      account: { total: '60.00' },
+      priceSince: null,
+    });
+    expect((await noticesOf(caregiver, 'session_started'))[0].body).toMatch(/from the start/);
+    await completeSession(stack, caregiver, session);
+    expect(await providerBooks(stack, client)).toEqual([['succeeded', 6000]]);
+    expect(await attendanceOf(session)).toBe('on_time');
+  });
+
+  test('is charged from the minute at which the family says that she has just arrived', async () => {
+    const { client, session } = await atMinute(45);
+    const { priceSince } = await readSession(client, session);
+    expect(priceSince).toEqual({ start: '60.00', now: '45.00' });
+    await stack.travelTo(minutesAfter(session.start, 46));
+    expect(await vouch(client, session, 'now', priceSince.now)).toMatchObject({
+      amount: '44.67',
+      checkIn: { minutesOff: 46 },
+    });
   });
 });
 

@@ -82,6 +82,11 @@ export const sessionDetailSchema = listedSessionSchema.extend({
   isOpen: z.boolean(),
   /** By the server's clock. */
   canCheckIn: z.boolean(),
+  /**
+   * While an arrival counts as late, or would: what the care costs by when the client says that it
+   * began. `now` is null once there is a check-in.
+   */
+  priceSince: z.object({ start: moneyField, now: moneyField.nullable() }).nullish(),
   /** What the client should end up paying; null until that is decided. */
   dueAmount: moneyField.nullable(),
   capturedAmount: moneyField,
@@ -101,6 +106,18 @@ const deviceFixSchema = positionSchema.extend({
   mocked: z.boolean().default(false),
 });
 export type DeviceFix = z.output<typeof deviceFixSchema>;
+
+const arrivalSchema = z
+  .object({
+    since: z.enum(['start', 'now']).default('now'),
+    /** The most that the care may cost, as the price from `now` falls with each minute. */
+    expectedCost: moneyField.optional(),
+  })
+  .refine(({ since, expectedCost }) => since === 'now' || expectedCost !== undefined, {
+    path: ['expectedCost'],
+    error: 'Give the cost that was shown',
+  });
+export type Arrival = z.output<typeof arrivalSchema>;
 
 export const cancelScopeField = z.enum(['session', 'rest']);
 /** `rest` is this session and every later one of its booking. */
@@ -160,9 +177,10 @@ export const sessionRoutes = {
   confirmArrival: defineRoute({
     method: 'POST',
     path: '/sessions/:id/confirm-arrival',
-    summary: 'Start a session for a caregiver whose phone cannot find its position',
+    summary: 'Vouch that the caregiver has just arrived, or has been there since the start',
     access: ['client'],
     params: idParams,
+    body: arrivalSchema.prefault({}),
     response: sessionDetailSchema,
   }),
   checkOut: defineRoute({

@@ -1,36 +1,8 @@
-import { attendanceCheckText, firstNameOf, timeText, type SessionDetail } from '@tendnest/shared';
+import { attendanceCheckText, timeText, type SessionDetail } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Button, Card, confirm, ItemRow, RowGroup, Section, Text, toast } from '@/components';
+import { ItemRow, RowGroup, Section } from '@/components';
 import { useDistanceUnit, useMe } from '@/services';
-import { useConfirmArrival } from '@/services/api/endpoints/sessions';
-
-function AwaitedArrival({ session }: { session: SessionDetail }): ReactElement {
-  const arrival = useConfirmArrival();
-  const name = firstNameOf(session.person);
-  const vouch = async (): Promise<void> => {
-    const isThere = await confirm({
-      title: `Is ${name} with you?`,
-      message: "This starts the session now, and it can't be cancelled afterwards.",
-      confirmLabel: 'Yes, start the session',
-    });
-    if (isThere) await arrival.mutateAsync({ params: { id: session.id } }).catch(toast.error);
-  };
-  return (
-    <Card>
-      <Text variant="strong">Not checked in yet</Text>
-      <Text variant="small">
-        If {name} is with you and their phone can't find its location, you can check them in.
-      </Text>
-      <Button
-        variant="secondary"
-        compact
-        label="Confirm arrival"
-        busy={arrival.isPending}
-        onPress={vouch}
-      />
-    </Card>
-  );
-}
+import { AwaitedArrival, LateArrival } from './ArrivalCards';
 
 export function AttendanceRecord({ session }: { session: SessionDetail }): ReactElement | null {
   const unit = useDistanceUnit();
@@ -67,6 +39,7 @@ export function AttendanceRecord({ session }: { session: SessionDetail }): React
           />
         )}
       </RowGroup>
+      <LateArrival session={session} />
     </Section>
   );
 }

@@ -17,6 +17,7 @@ import {
   type sessionChecksSchema,
 } from '@tendnest/shared';
 import type { z } from 'zod';
+import type { ChargeFacts } from '#modules/payments';
 import { Refusal } from '#platform';
 import type { CareSession } from '../sessions/session.entity';
 
@@ -25,6 +26,7 @@ const LONGEST_SWEEP_LAG_MS = 5 * MINUTE_MS;
 
 type Checks = z.output<typeof sessionChecksSchema>;
 type Times = Pick<CareSession, 'startsAt' | 'endsAt'>;
+export type PriceTerms = Times & Pick<CareSession, 'amount' | 'rate'>;
 export type CheckFacts = Times &
   Pick<
     CareSession,
@@ -93,13 +95,15 @@ export function judgePosition(address: Position, fix: DeviceFix, unit: DistanceU
 }
 
 /** Nobody pays for an absence: a missed session is charged from the minute of its check-in. */
-export function priceOnArrival(
-  session: Times & Pick<CareSession, 'amount'>,
-  rate: number,
-  now: Date
-): number {
-  if (now < missedAt(session)) return session.amount;
-  return amountForMinutes(rate, Math.ceil((session.endsAt.getTime() - now.getTime()) / MINUTE_MS));
+export function priceOnArrival(session: PriceTerms, arrivedAt: Date): number {
+  if (arrivedAt < missedAt(session)) return session.amount;
+  const minutesLeft = Math.ceil((session.endsAt.getTime() - arrivedAt.getTime()) / MINUTE_MS);
+  return amountForMinutes(session.rate, minutesLeft);
+}
+
+/** The booked price, which the hold covers until the payment for the care is decided. */
+export function restorablePrice([care]: ChargeFacts[]): number | null {
+  return care?.dueAmount === null ? care.amount : null;
 }
 
 /** Whole minutes from one instant to a later one, or 0 within the margin. */

@@ -3,13 +3,22 @@ import {
   CHECK_IN_OPENS_MS,
   COMPLETES_ITSELF_AFTER_MS,
   shifted,
+  type Arrival,
   type DeviceFix,
   type Position,
 } from '@tendnest/shared';
+import sql from 'sql-template-tag';
 import { accountErased, BlocksService, User } from '#modules/accounts';
 import { Job } from '#modules/jobs';
-import { ChargesService, lockPayer } from '#modules/payments';
-import { DeadlinesService, EventsService, Refusal, type Caller, type Tx } from '#platform';
+import { ChargesService, lockPayer, sessionChargesJson, type ChargeFacts } from '#modules/payments';
+import {
+  CurrencyService,
+  DeadlinesService,
+  EventsService,
+  Refusal,
+  type Caller,
+  type Tx,
+} from '#platform';
 import {
   assertCheckInOpen,
   isCredible,
@@ -18,12 +27,14 @@ import {
   minutesOff,
   missedAt,
   passedInOutage,
-  priceOnArrival,
+  restorablePrice,
 } from './attendance.rules';
-import { mayHaveLostCheckIn } from './lost-check-in';
+import { priceFrom } from './lost-check-in';
 import { BookingNoticesService } from '../lifecycle/booking-notices.service';
 import { BookingLifecycleService, partyTo } from '../lifecycle/booking-lifecycle.service';
 import { CareSession } from '../sessions/session.entity';
+
+const NO_POSITION = { checkInLat: null, checkInLng: null, checkInDistanceM: null };
 
 /** Check-in and check-out, and what happens when either never comes. Each is safe to repeat. */
 @Injectable()
@@ -33,6 +44,7 @@ export class AttendanceService implements OnModuleInit {
     private readonly notices: BookingNoticesService,
     private readonly charges: ChargesService,
     private readonly blocks: BlocksService,
+    private readonly currency: CurrencyService,
     private readonly events: EventsService,
     private readonly deadlines: DeadlinesService
   ) {}
@@ -60,15 +72,35 @@ export class AttendanceService implements OnModuleInit {
 
   async checkIn(tx: Tx, caregiver: Caller<'caregiver'>, id: string, fix: DeviceFix): Promise<void> {
     const { distanceUnit } = await tx.manager.findOneByOrFail(User, { id: caregiver.id });
-    await this.start(tx, caregiver, id, (door) => ({
-      checkInDistanceM: judgePosition(door, fix, distanceUnit),
+    const session = await this.lockUncancelled(tx, caregiver, id);
+    if (session.checkInAt) return;
+    assertCheckInOpen(session, session.closedAt ?? tx.now);
+    await this.start(tx, session, {
+      checkInDistanceM: judgePosition(await this.doorOf(tx, session), fix, distanceUnit),
       checkInLat: fix.lat,
       checkInLng: fix.lng,
-    }));
+      checkInAt: tx.now,
+      amount: await priceFrom(tx, session, tx.now),
+    });
   }
 
-  confirmArrival(tx: Tx, client: Caller<'client'>, id: string): Promise<void> {
-    return this.start(tx, client, id, () => ({ arrivalConfirmed: true }));
+  async confirmArrival(
+    tx: Tx,
+    client: Caller<'client'>,
+    id: string,
+    { since, expectedCost }: Arrival
+  ): Promise<void> {
+    const session = await this.lockUncancelled(tx, client, id);
+    if (session.checkInAt) {
+      const isLate = minutesOff(session.startsAt, session.checkInAt) > 0;
+      if (isLate && since === 'start') await this.backdate(tx, session, expectedCost);
+      return;
+    }
+    assertCheckInOpen(session, session.closedAt ?? tx.now);
+    const checkInAt = since === 'start' && session.startsAt < tx.now ? session.startsAt : tx.now;
+    const amount = await priceFrom(tx, session, checkInAt);
+    this.assertCost(amount, expectedCost);
+    await this.start(tx, session, { checkInAt, amount, arrivalConfirmed: true });
   }
 
   async checkOut(
@@ -95,25 +127,47 @@ export class AttendanceService implements OnModuleInit {
 
   private async start(
     tx: Tx,
-    caller: Caller,
-    id: string,
-    evidenceAt: (door: Position) => Partial<CareSession>
+    session: CareSession,
+    arrival: Partial<CareSession> & Pick<CareSession, 'checkInAt' | 'amount'>
   ): Promise<void> {
-    const session = await this.lockUncancelled(tx, caller, id);
-    if (session.checkInAt) return;
-    assertCheckInOpen(session, session.closedAt ?? tx.now);
-    const isExcused = tx.now >= missedAt(session) && (await mayHaveLostCheckIn(tx, session));
-    const amount = isExcused ? session.amount : priceOnArrival(session, session.rate, tx.now);
+    const { amount } = arrival;
     const isRepriced = session.status === 'missed' || amount !== session.amount;
     await this.lifecycle.moveSession(tx, session, {
-      ...evidenceAt(await this.doorOf(tx, session)),
+      ...arrival,
       status: 'in_progress',
-      checkInAt: tx.now,
-      amount,
       dueAt: shifted(session.endsAt, COMPLETES_ITSELF_AFTER_MS),
     });
-    if (isRepriced) await this.charges.reprice(tx, id, { amount, reason: 'late_arrival' });
+    if (isRepriced) await this.charges.reprice(tx, session.id, { amount, reason: 'late_arrival' });
     await this.notices.checkedIn(tx, session);
+  }
+
+  /** The check-in was late, but the family says that the caregiver was not. */
+  private async backdate(tx: Tx, session: CareSession, expectedCost?: number): Promise<void> {
+    const { id, startsAt: checkInAt } = session;
+    const { charges } = await tx.one<{ charges: ChargeFacts[] }>(
+      sql`SELECT ${sessionChargesJson(sql`${id}`)} AS charges`
+    );
+    const amount = restorablePrice(charges);
+    if (amount === null) {
+      throw Refusal.conflict(
+        'already_charged',
+        "This session has been charged, so its arrival can't be changed."
+      );
+    }
+    this.assertCost(amount, expectedCost);
+    const change = { ...NO_POSITION, checkInAt, amount, arrivalConfirmed: true };
+    await tx.manager.update(CareSession, id, change);
+    this.lifecycle.announceSession(tx, Object.assign(session, change));
+    await this.charges.reprice(tx, id, { amount, reason: 'late_arrival' });
+    await this.notices.checkedIn(tx, session);
+  }
+
+  private assertCost(cost: number, expectedCost = cost): void {
+    if (cost <= expectedCost) return;
+    throw Refusal.conflict(
+      'cost_changed',
+      `This now comes to ${this.currency.text(cost)}. Nothing has been changed.`
+    );
   }
 
   /** No care took place, so the session is as it was before the check-in. */
@@ -123,9 +177,7 @@ export class AttendanceService implements OnModuleInit {
     await this.lifecycle.moveSession(tx, session, {
       status: 'scheduled',
       checkInAt: null,
-      checkInLat: null,
-      checkInLng: null,
-      checkInDistanceM: null,
+      ...NO_POSITION,
       arrivalConfirmed: false,
       dueAt: missedAt(session),
     });

@@ -42,6 +42,7 @@ const HOW_TO_DISPUTE = "If that isn't right, report a problem from the session."
 const NAMELESS = { client: FORMER_MEMBER, caregiver: FORMER_MEMBER };
 
 const missedKey = ({ id }: CareSession): string => `missed:${id}`;
+const lateKey = ({ id }: CareSession): string => `late:${id}`;
 
 /** News of a session is needed before it begins, or within the hour once it has. */
 function newsDeadline({ startsAt, endsAt }: CareSession, now: Date): Date | undefined {
@@ -100,11 +101,14 @@ export class BookingNoticesService {
 
   async checkedIn(tx: Tx, session: CareSession): Promise<void> {
     const isLate = tx.now >= missedAt(session);
-    if (isLate) await this.notifications.withdraw(tx, [missedKey(session)]);
+    if (isLate) await this.notifications.withdraw(tx, [missedKey(session), lateKey(session)]);
+    const isFromStart = session.checkInAt !== null && session.checkInAt < tx.now;
     await this.tell(tx, session, ({ client, caregiver, time }) => {
       const kind = 'session_started';
       if (session.arrivalConfirmed) {
-        const body = `${client} confirmed your arrival at ${time}.`;
+        const body = isFromStart
+          ? `${client} confirmed that you were there from the start, so you're paid in full and not marked late.`
+          : `${client} confirmed your arrival at ${time}.`;
         return { toCaregiver: { kind, title: "You're checked in", body } };
       }
       const arrival = `${caregiver} checked in at ${time}.`;
@@ -115,7 +119,8 @@ export class BookingNoticesService {
         toClient: {
           kind: 'late_check_in',
           title: 'Your caregiver arrived late',
-          body: `${arrival} You pay only from then: ${this.currency.text(session.amount)}. ${HOW_TO_DISPUTE}`,
+          body: `${arrival} You pay only from then: ${this.currency.text(session.amount)}. If that isn't right, confirm that they were on time or report a problem.`,
+          key: lateKey(session),
           urgent: true,
         },
       };
@@ -153,7 +158,7 @@ export class BookingNoticesService {
         body: `${client} expected you on ${when}. ${
           isOver
             ? 'We have no check-in, so it counts as missed. If you were there, ask them in the app to confirm it.'
-            : "Check in when you arrive; you're paid from then."
+            : "Check in when you arrive; you're paid from then. If you were on time, ask them to confirm it."
         }`,
       },
     }));

@@ -20,7 +20,13 @@ import { dependantListAt, emergencyContactsJson } from '#modules/families';
 import { orderCardJson } from '#modules/payments';
 import { accountOf, sessionChargesJson, statusOfAll, type ChargeFacts } from '#modules/payments';
 import { Clock, Cursor, DatabaseService, Refusal, type Caller } from '#platform';
-import { checksOf, type CheckFacts } from '../attendance/attendance.rules';
+import {
+  checksOf,
+  minutesOff,
+  restorablePrice,
+  type CheckFacts,
+} from '../attendance/attendance.rules';
+import { priceFrom } from '../attendance/lost-check-in';
 import { hasLaterSessions, openProposalJson, sessionAddress, sessionDay } from './session.sql';
 
 const CALENDAR_DAYS = 42;
@@ -133,7 +139,17 @@ export class SessionViews {
     const { total, fee, caregiverAmount } = account;
     const dueAmount = row.charges[0]?.dueAmount === null ? null : total;
     const paymentStatus = statusOfAll(row.charges);
-    return { ...row, ...checksOf(row), account, paymentStatus, dueAmount, fee, caregiverAmount };
+    const money = { account, paymentStatus, dueAmount, fee, caregiverAmount };
+    return { ...row, ...checksOf(row), ...money, priceSince: await this.priceSince(row) };
+  }
+
+  private async priceSince(session: DetailRow): Promise<Detail['priceSince']> {
+    const { isOpen, startsAt, endsAt, checkInAt } = session;
+    const now = this.clock.now();
+    const start = restorablePrice(session.charges);
+    if (!isOpen || start === null || minutesOff(startsAt, checkInAt ?? now) === 0) return null;
+    if (checkInAt) return { start, now: null };
+    return now < endsAt ? { start, now: await priceFrom(this.database, session, now) } : null;
   }
 
   private inView(view: string): Sql {

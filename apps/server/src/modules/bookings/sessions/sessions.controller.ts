@@ -45,9 +45,11 @@ export class SessionsController {
 
   @Handles(routes.confirmArrival)
   async confirmArrival(
-    @Input() { caller, params }: Call<typeof routes.confirmArrival>
+    @Input() { caller, params, body }: Call<typeof routes.confirmArrival>
   ): Reply<typeof routes.confirmArrival> {
-    await this.database.transaction((tx) => this.attendance.confirmArrival(tx, caller, params.id));
+    await this.database.transaction((tx) =>
+      this.attendance.confirmArrival(tx, caller, params.id, body)
+    );
     return this.schedules.read(caller, params.id);
   }
 
