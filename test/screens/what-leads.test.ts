@@ -1,6 +1,7 @@
 import * as cast from '@tendnest/dev/cast';
 import { screen } from '@testing-library/react-native';
-import { eventually, launchApp, see, stack } from '../support/app';
+import { eventually, launchApp, see, seeNo, stack, tap } from '../support/app';
+import { hoursAhead, newPair } from '../support/bookings';
 import { parties } from '../support/parties';
 
 let client;
@@ -64,4 +65,39 @@ test("Confirm & Pay pins a week's price, and keeps the total in the breakdown", 
     'a week',
     'Hold $176.00 and confirm',
   ]);
+});
+
+describe('what waits for an answer', () => {
+  test("an expense after the last session is on the family's Home and Schedule until answered", async () => {
+    const pair = await newPair(stack);
+    const past = await cast.attendedSession(stack, pair.client, pair.caregiver);
+    const expense = { kind: 'expense', amount: '12.00', note: 'Zoo' };
+    const asked = await cast.askForExtra(pair.caregiver, past, expense);
+    await launchApp(pair.client);
+    await seeInOrder(/^(Next session|Needs your attention|Expense to answer)$/, [
+      'Needs your attention',
+      'Expense to answer',
+    ]);
+    await cast.declineExtra(pair.client, asked);
+    await seeNo('Needs your attention');
+
+    await tap('Schedule');
+    await tap('Past');
+    await cast.askForExtra(pair.caregiver, past, { kind: 'time', minutes: 30 });
+    await see('Extra time to answer');
+  });
+
+  test("a change proposed for next week is on the caregiver's Jobs, and her own is not", async () => {
+    const pair = await newPair(stack);
+    const bookIn = (hours) =>
+      cast.bookSession(pair.client, pair.caregiver, { start: hoursAhead(stack, hours) });
+    await cast.proposeChange(pair.caregiver, await bookIn(100), { durationMin: 120 });
+    const later = await bookIn(170);
+    await launchApp(pair.caregiver);
+    await cast.proposeChange(pair.client, later, { durationMin: 120 });
+    await seeInOrder(/^(Needs your attention|Change .*)$/, [
+      'Needs your attention',
+      'Change to answer',
+    ]);
+  });
 });

@@ -1,6 +1,7 @@
 import { sessionRoutes } from '@tendnest/shared';
 import {
   applyTo,
+  askForExtra,
   bookSession,
   checkIn,
   completeSession,
@@ -42,6 +43,9 @@ const catalogue: Catalogue = async ({ stack, app }) => {
       phone.control('Skip this review').evaluate((top) => top.scrollIntoView({ block: 'center' })),
   });
 
+  await askForExtra(caregiver, session, { kind: 'expense', amount: '12.00', note: 'Zoo' });
+  await app('expense-waits', home);
+
   const family = await newClient(stack);
   const live = await bookSession(family, caregiver, { start: '2027-03-03T08:00', recurrence });
   const { items } = await family.call(sessionRoutes.list, { query: { bookingId: live.bookingId } });
@@ -50,5 +54,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await checkIn(caregiver, live);
   await proposeChange(caregiver, nth(items, 4), { scope: 'rest', rate: '24.00' });
   await app('needs-attention', { ...home, as: family });
+  await proposeChange(family, nth(items, 2), { durationMin: 120 });
+  await app('change-waits', { as: caregiver, screen: 'JobsFeed' });
 };
 export default catalogue;

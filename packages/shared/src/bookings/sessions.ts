@@ -39,6 +39,8 @@ export const listedSessionSchema = z.object({
   secured: z.boolean(),
   /** The open proposal that would change it, which may name an earlier session. */
   proposal: z.object({ id: idField, sessionId: idField, proposedBy: memberSideField }).nullish(),
+  /** The kind of the oldest extra that the other side asked for, and I have yet to answer. */
+  extraToAnswer: z.enum(['time', 'expense', 'care']).nullish(),
 });
 export type ListedSession = z.input<typeof listedSessionSchema>;
 
@@ -143,7 +145,10 @@ export const sessionRoutes = {
       view: z.union([z.enum(['upcoming', 'past']), dayField]).default('upcoming'),
       bookingId: idField.optional(),
     }),
-    response: pageOf(listedSessionSchema),
+    response: pageOf(listedSessionSchema).extend({
+      /** With the first page of all that are upcoming: any, past or to come, that await my answer. */
+      toAnswer: z.array(listedSessionSchema).optional(),
+    }),
   }),
   calendar: defineRoute({
     method: 'GET',

@@ -3,3 +3,4 @@ export { SessionCard, SessionOutline } from './components/SessionCard';
 export { CareHeading } from './components/SessionHeading';
 export { NextSession } from './components/NextSession';
 export { useSessionAtHand } from './hooks/useSessionAtHand';
+export { useSessionsToAnswer } from './hooks/useSessionsToAnswer';

@@ -5,7 +5,7 @@ import { EmailReminder, useNeedsEmail } from '@/features/auth';
 import { FamilyQuestion, useFamilyQuestion } from '@/features/familyRecord';
 import { NotificationBell } from '@/features/notifications';
 import { OpenRequests } from '@/features/requests';
-import { SessionCard, useSessionAtHand } from '@/features/schedule';
+import { SessionCard, useSessionAtHand, useSessionsToAnswer } from '@/features/schedule';
 import { openTab, useLink, useStack } from '@/navigation';
 import { useDistanceUnit } from '@/services';
 import { useOpenRequests } from '@/services/api/endpoints/bookingRequests';
@@ -18,6 +18,8 @@ export function JobsFeedScreen(): ReactElement {
   const { missing, paused, radiusKm = 0 } = feed.data ?? {};
   const radius = radiusText(radiusKm, useDistanceUnit());
   const session = useSessionAtHand();
+  const toAnswer = useSessionsToAnswer().filter(({ id }) => id !== session?.id);
+  const showsSessions = Boolean(session) || toAnswer.length > 0;
   const isAsked = Boolean(useOpenRequests().data?.items.length);
   const needsEmail = useNeedsEmail();
   const question = useFamilyQuestion();
@@ -38,9 +40,17 @@ export function JobsFeedScreen(): ReactElement {
           <SessionCard session={session} />
         </>
       )}
+      {toAnswer.length > 0 && (
+        <Text variant="overline" role="heading">
+          Needs your attention
+        </Text>
+      )}
+      {toAnswer.map((waiting) => (
+        <SessionCard key={waiting.id} session={waiting} />
+      ))}
       <FamilyQuestion />
       <EmailReminder />
-      {(session ?? question) && (
+      {(showsSessions || question) && (
         <Text variant="overline" role="heading" style={{ marginTop: 8 }}>
           Open jobs
         </Text>
@@ -104,7 +114,7 @@ export function JobsFeedScreen(): ReactElement {
         query={feed}
         renderItem={renderJob}
         header={
-          isAsked || session || question || missing === 'availability' || paused || needsEmail
+          isAsked || showsSessions || question || missing === 'availability' || paused || needsEmail
             ? prompts
             : undefined
         }

@@ -5,38 +5,40 @@ import { openTab } from '@/navigation';
 import { NEXT_FEW, useCareSessions } from '@/services/api/endpoints/sessions';
 import { SessionCard } from './SessionCard';
 
-const WAITING_SHOWN = 2;
+const UNPAID_SHOWN = 2;
 
-const waitsForFamily = ({ id, paymentStatus, proposal }: ListedSession): boolean =>
-  paymentStatus === 'failed' || (proposal?.sessionId === id && proposal.proposedBy === 'caregiver');
+const besides = (shown: ListedSession[], sessions: ListedSession[]): ListedSession[] =>
+  sessions.filter(({ id }) => !shown.some((each) => each.id === id));
 
 const cardsOf = (sessions: ListedSession[]): ReactElement[] =>
   sessions.map((session) => <SessionCard key={session.id} session={session} />);
 
 /**
- * The care that is under way, or else the next, and then later sessions that wait for the family.
+ * The care that is under way, or else the next, and then other sessions that wait for the family.
  * With none, it takes no room.
  */
-export function NextSession(): ReactElement | null {
+export function NextSession(): ReactElement {
   const sessions = useCareSessions(NEXT_FEW);
-  if (sessions.data?.items.length === 0) return null;
-  const items = sessions.data?.items ?? [];
+  const { items = [], toAnswer = [] } = sessions.data ?? {};
   const live = items.filter(({ status }) => status === 'in_progress');
   const leading = live.length > 0 ? live : items.slice(0, 1);
-  const waiting = items.filter((session) => waitsForFamily(session) && !leading.includes(session));
+  const unpaid = besides(leading, items)
+    .filter(({ paymentStatus }) => paymentStatus === 'failed')
+    .slice(0, UNPAID_SHOWN);
+  const waiting = [...unpaid, ...besides([...leading, ...unpaid], toAnswer)];
   return (
     <>
-      <Section
-        title={live.length > 0 ? 'Happening now' : 'Next session'}
-        action={{ label: 'See schedule', onPress: () => openTab('Schedule') }}
-      >
-        <Loaded query={sessions} placeholder={<Skeleton cards={1} />}>
-          {() => cardsOf(leading)}
-        </Loaded>
-      </Section>
-      {waiting.length > 0 && (
-        <Section title="Needs your attention">{cardsOf(waiting.slice(0, WAITING_SHOWN))}</Section>
+      {sessions.data?.items.length !== 0 && (
+        <Section
+          title={live.length > 0 ? 'Happening now' : 'Next session'}
+          action={{ label: 'See schedule', onPress: () => openTab('Schedule') }}
+        >
+          <Loaded query={sessions} placeholder={<Skeleton cards={1} />}>
+            {() => cardsOf(leading)}
+          </Loaded>
+        </Section>
       )}
+      {waiting.length > 0 && <Section title="Needs your attention">{cardsOf(waiting)}</Section>}
     </>
   );
 }

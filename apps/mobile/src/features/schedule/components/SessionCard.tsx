@@ -3,6 +3,7 @@ import {
   sessionStatusNames,
   sessionStatusTones,
   timeRangeText,
+  withFallback,
   type SessionStatus,
   type ListedSession,
 } from '@tendnest/shared';
@@ -28,9 +29,14 @@ export function SecuredPill({ session }: { session: ListedSession }): ReactEleme
   return <Pill label="Payment secured" tone="success" icon="lock-closed" />;
 }
 
+const EXTRAS_TO_ANSWER = withFallback(
+  { time: 'Extra time to answer', expense: 'Expense to answer', care: 'Care to confirm' },
+  'Request to answer'
+);
+
 /** When a session is, and with whom. */
 export function SessionOutline({ session }: { session: ListedSession }): ReactElement {
-  const { person, start, end, timeZone } = session;
+  const { person, start, end, timeZone, extraToAnswer } = session;
   const now = useNow();
   return (
     <FaceRow face={<Avatar person={person} />} align="flex-start" gap={8}>
@@ -45,6 +51,9 @@ export function SessionOutline({ session }: { session: ListedSession }): ReactEl
         <SessionStatusPill status={session.status} />
         <SecuredPill session={session} />
         <ProposalPill session={session} />
+        {extraToAnswer && (
+          <Pill label={EXTRAS_TO_ANSWER[extraToAnswer]} tone="warning" icon="receipt-outline" />
+        )}
       </Row>
     </FaceRow>
   );

@@ -1,4 +1,5 @@
-import sql from 'sql-template-tag';
+import type { MemberSide } from '@tendnest/shared';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import { addressJson } from '#modules/places';
 
 /** SQL for where session `s` of job `j` takes place. */
@@ -18,3 +19,22 @@ export const openProposalJson = sql`CASE WHEN s.status = 'scheduled' THEN (
 /** SQL for whether booking `b` has sessions to come after `s`. */
 export const hasLaterSessions = sql`(b.extend_at IS NOT NULL OR EXISTS (
   SELECT FROM sessions WHERE booking_id = b.id AND starts_at > s.starts_at AND closed_at IS NULL))`;
+
+// Not parameters, or a prepared statement could not use the partial indexes.
+const OTHER_SIDE = { client: raw("'caregiver'"), caregiver: raw("'client'") };
+
+const extraAwaits = (side: MemberSide): Sql =>
+  sql`e.status = 'pending' AND e.asked_by = ${OTHER_SIDE[side]}`;
+
+/** SQL for the kind of the oldest extra of session `s` that this side has yet to answer. */
+export const extraToAnswer = (side: MemberSide): Sql => sql`(
+  SELECT kind FROM extras e WHERE e.session_id = s.id AND ${extraAwaits(side)} ORDER BY e.id LIMIT 1)`;
+
+/** SQL for the ids of the sessions with an extra or a proposal that this member has yet to answer. */
+export function sessionsToAnswer(side: MemberSide, memberId: string): Sql {
+  const isTheirs = sql`${raw(`${side}_id`)} = ${memberId}`;
+  return sql`ARRAY(
+    SELECT session_id FROM extras e WHERE ${isTheirs} AND ${extraAwaits(side)}
+    UNION ALL SELECT session_id FROM proposals
+    WHERE ${isTheirs} AND closed_at IS NULL AND proposed_by = ${OTHER_SIDE[side]})`;
+}

@@ -19,7 +19,7 @@ import { notBlocked, personJson } from '#modules/accounts';
 import { dependantListAt, emergencyContactsJson } from '#modules/families';
 import { orderCardJson } from '#modules/payments';
 import { accountOf, sessionChargesJson, statusOfAll, type ChargeFacts } from '#modules/payments';
-import { Clock, Cursor, DatabaseService, Refusal, type Caller } from '#platform';
+import { Clock, Cursor, DatabaseService, Refusal, type Caller, type Reply } from '#platform';
 import {
   checksOf,
   minutesOff,
@@ -27,9 +27,17 @@ import {
   type CheckFacts,
 } from '../attendance/attendance.rules';
 import { priceFrom } from '../attendance/lost-check-in';
-import { hasLaterSessions, openProposalJson, sessionAddress, sessionDay } from './session.sql';
+import {
+  extraToAnswer,
+  hasLaterSessions,
+  openProposalJson,
+  sessionAddress,
+  sessionDay,
+  sessionsToAnswer,
+} from './session.sql';
 
 const CALENDAR_DAYS = 42;
+const MOST_TO_ANSWER = 5;
 
 type Member = Caller<MemberSide>;
 type Summary = z.output<typeof listedSessionSchema>;
@@ -38,14 +46,16 @@ type DetailRow = CheckFacts &
   Omit<Detail, 'checkIn' | 'checkOut' | 'fee' | 'caregiverAmount' | 'account' | 'dueAmount'> & {
     charges: ChargeFacts[];
   };
+type ListQuery = RouteInput<typeof sessionRoutes.list>['query'];
 type Calendar = RouteOutput<typeof sessionRoutes.calendar>;
 
 const cursor = new Cursor(z.object({ start: instantField, id: idField }));
 
-const SUMMARY = sql`
+const summaryFor = ({ role }: Member): Sql => sql`
   s.id, s.booking_id, s.care_type, s.starts_at AS start, s.ends_at AS "end", s.status, s.amount,
   j.title, j.time_zone, coalesce(s.address ->> 'town', j.town) AS town,
   ${personJson('u')} AS person, ${openProposalJson} AS proposal,
+  ${extraToAnswer(role)} AS extra_to_answer,
   coalesce(c.status, 'voided') AS payment_status, coalesce(c.secured, false) AS secured`;
 
 const householdAt = (now: Date): Sql => sql`json_build_object(
@@ -53,13 +63,13 @@ const householdAt = (now: Date): Sql => sql`json_build_object(
   'emergencyContacts', ${emergencyContactsJson(sql`j.client_id`)},
   'dependants', ${dependantListAt(now, sql`d.id = ANY(j.dependant_ids)`)})`;
 
-function sessionsOf({ id, role }: Member): Sql {
+function sessionsOf({ id, role }: Member, among = sql`sessions`): Sql {
   const [mine, theirs] =
     role === 'client'
       ? [sql`s.client_id`, sql`s.caregiver_id`]
       : [sql`s.caregiver_id`, sql`s.client_id`];
   return sql`
-    FROM sessions s
+    FROM ${among} s
     JOIN bookings b ON b.id = s.booking_id
     JOIN jobs j ON j.id = b.job_id
     LEFT JOIN users u ON u.id = ${theirs}
@@ -83,22 +93,14 @@ export class SessionViews {
     private readonly clock: Clock
   ) {}
 
-  async list(
-    member: Member,
-    query: RouteInput<typeof sessionRoutes.list>['query']
-  ): Promise<Page<Summary>> {
-    const { view, bookingId, limit } = query;
-    const after = cursor.read(query.cursor);
-    const [beyond, direction] = view === 'past' ? [sql`<`, sql`DESC`] : [sql`>`, sql`ASC`];
-    const rows = await this.database.rows<Summary>(
-      sql`
-        SELECT ${SUMMARY} ${sessionsOf(member)} AND ${this.inView(view)}
-          ${bookingId ? sql`AND s.booking_id = ${bookingId}` : empty}
-          ${after ? sql`AND (s.starts_at, s.id) ${beyond} (${after.start}, ${after.id})` : empty}
-        ORDER BY s.starts_at ${direction}, s.id ${direction} LIMIT ${limit + 1}`,
-      { prepared: true }
-    );
-    return cursor.page(rows, limit, ({ start, id }) => ({ start, id }));
+  async list(member: Member, query: ListQuery): Reply<typeof sessionRoutes.list> {
+    // Both sides' first screens make this read, and a restart has no room for another.
+    const isFirstScreen = query.view === 'upcoming' && !query.bookingId && !query.cursor;
+    const [page, toAnswer] = await Promise.all([
+      this.page(member, query),
+      isFirstScreen ? this.toAnswer(member) : undefined,
+    ]);
+    return { ...page, toAnswer };
   }
 
   async calendar(member: Member, from: string): Promise<Calendar> {
@@ -119,7 +121,7 @@ export class SessionViews {
     const seesHousehold = isClient ? seesJob : sql`b.status = 'confirmed' AND ${seesJob}`;
     const row = await this.database.row<DetailRow>(
       sql`
-        SELECT ${SUMMARY}, b.job_id, b.status AS booking_status, s.rate,
+        SELECT ${summaryFor(member)}, b.job_id, b.status AS booking_status, s.rate,
           ${hasLaterSessions} AS has_later,
           CASE WHEN ${seesJob} THEN j.description ELSE '' END AS description,
           CASE WHEN ${seesHousehold} THEN ${householdAt(this.clock.now())} END AS household,
@@ -141,6 +143,33 @@ export class SessionViews {
     const paymentStatus = statusOfAll(row.charges);
     const money = { account, paymentStatus, dueAmount, fee, caregiverAmount };
     return { ...row, ...checksOf(row), ...money, priceSince: await this.priceSince(row) };
+  }
+
+  private async page(member: Member, query: ListQuery): Promise<Page<Summary>> {
+    const { view, bookingId, limit } = query;
+    const after = cursor.read(query.cursor);
+    const [beyond, direction] = view === 'past' ? [sql`<`, sql`DESC`] : [sql`>`, sql`ASC`];
+    const rows = await this.database.rows<Summary>(
+      sql`
+        SELECT ${summaryFor(member)} ${sessionsOf(member)} AND ${this.inView(view)}
+          ${bookingId ? sql`AND s.booking_id = ${bookingId}` : empty}
+          ${after ? sql`AND (s.starts_at, s.id) ${beyond} (${after.start}, ${after.id})` : empty}
+        ORDER BY s.starts_at ${direction}, s.id ${direction} LIMIT ${limit + 1}`,
+      { prepared: true }
+    );
+    return cursor.page(rows, limit, ({ start, id }) => ({ start, id }));
+  }
+
+  private toAnswer(member: Member): Promise<Summary[]> {
+    // Materialised, so that no plan walks a long history in order to find these few.
+    return this.database.rows<Summary>(
+      sql`
+        WITH awaited AS MATERIALIZED (
+          SELECT * FROM sessions WHERE id = ANY(${sessionsToAnswer(member.role, member.id)}))
+        SELECT ${summaryFor(member)} ${sessionsOf(member, sql`awaited`)}
+        ORDER BY s.starts_at, s.id LIMIT ${MOST_TO_ANSWER}`,
+      { prepared: true }
+    );
   }
 
   private async priceSince(session: DetailRow): Promise<Detail['priceSince']> {
