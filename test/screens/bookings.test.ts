@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   acceptApplicant,
   applyTo,
+  attendedSession,
+  blockPerson,
   checkIn,
   metresNorthOf,
   postJob,
@@ -236,4 +238,15 @@ test('the family sees both prices, and says that a caregiver only forgot to chec
   await tap(/^Here since the start/);
   await tap('Start the session at $60.00');
   await see(/^Arrival confirmed by the family$/);
+});
+
+test('after a block, a past session leads to no profile or booking, but still to a dispute', async () => {
+  const { client, caregiver } = await newPair(stack);
+  await openSession(client, await attendedSession(stack, client, caregiver));
+  await see('View profile');
+  await see('Book again');
+  await blockPerson(caregiver, client.id);
+  await seeNo('View profile');
+  await seeNo('Book again');
+  await see('Report a problem');
 });

@@ -82,6 +82,9 @@ export const sessionDetailSchema = listedSessionSchema.extend({
   card: bookingCardSchema.nullish(),
   /** False once completed, cancelled, or still missed at its end. */
   isOpen: z.boolean(),
+  /** For the client. Neither says why not, so a block looks like a suspension. */
+  canViewProfile: z.boolean().optional(),
+  canBookAgain: z.boolean().optional(),
   /** By the server's clock. */
   canCheckIn: z.boolean(),
   /**

@@ -1,4 +1,4 @@
-import { isFormerMember, type SessionDetail } from '@tendnest/shared';
+import type { SessionDetail } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Button, ItemRow, RowGroup } from '@/components';
 import { BookSheet, useLeadsToBooking } from '@/features/requests';
@@ -13,14 +13,13 @@ interface Props {
 export function SessionActions({ session, canDispute }: Props): ReactElement {
   const stack = useStack();
   const { role } = useMe();
-  const { id: sessionId, person } = session;
+  const { id: sessionId, person, canViewProfile } = session;
   const [isBooking, setBooking] = useState(false);
   const now = useNow();
   // She may have turned back at the door, so this needs no check-in.
   const mayHaveCome = session.canCheckIn || session.checkIn || new Date(session.start) <= now;
-  const hasProfile = !isFormerMember(person);
-  const canRebook = role === 'client' && hasProfile && session.status === 'completed';
-  useLeadsTo(role === 'client' && hasProfile && ['CaregiverProfile', { caregiverId: person.id }]);
+  const canRebook = session.canBookAgain && session.status === 'completed';
+  useLeadsTo(canViewProfile && ['CaregiverProfile', { caregiverId: person.id }]);
   useLeadsToBooking(canRebook ? [person.id] : []);
   return (
     <>
@@ -41,9 +40,9 @@ export function SessionActions({ session, canDispute }: Props): ReactElement {
           />
         </RowGroup>
       )}
-      {role === 'client' && (hasProfile || canDispute) && (
+      {role === 'client' && (canViewProfile || canDispute) && (
         <RowGroup>
-          {hasProfile && (
+          {canViewProfile && (
             <ItemRow
               icon="person-outline"
               title="View profile"

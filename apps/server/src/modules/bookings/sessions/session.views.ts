@@ -116,13 +116,20 @@ export class SessionViews {
 
   async read(member: Member, id: string): Promise<Detail> {
     const isClient = member.role === 'client';
-    const seesJob = isClient ? sql`true` : notBlocked(sql`s.client_id`, sql`s.caregiver_id`);
+    const isUnblocked = notBlocked(sql`s.client_id`, sql`s.caregiver_id`);
+    const seesJob = isClient ? sql`true` : isUnblocked;
+    const caregiverIs = (state: Sql): Sql =>
+      isClient
+        ? sql`${isUnblocked} AND EXISTS (SELECT FROM caregivers WHERE id = s.caregiver_id AND ${state})`
+        : sql`false`;
     const seesCard = isClient ? sql`b.status = 'confirmed'` : sql`false`;
     const seesHousehold = isClient ? seesJob : sql`b.status = 'confirmed' AND ${seesJob}`;
     const row = await this.database.row<DetailRow>(
       sql`
         SELECT ${summaryFor(member)}, b.job_id, b.status AS booking_status, s.rate,
           ${hasLaterSessions} AS has_later,
+          ${caregiverIs(sql`complete AND account_active`)} AS can_view_profile,
+          ${caregiverIs(sql`listed`)} AS can_book_again,
           CASE WHEN ${seesJob} THEN j.description ELSE '' END AS description,
           CASE WHEN ${seesHousehold} THEN ${householdAt(this.clock.now())} END AS household,
           CASE WHEN ${seesCard} THEN ${orderCardJson(sql`b.id`)} END AS card,
