@@ -1,4 +1,5 @@
 import * as cast from '@tendnest/dev/cast';
+import { caregiverRoutes } from '@tendnest/shared';
 import { screen } from '@testing-library/react-native';
 import { eventually, launchApp, see, seeNo, stack, tap } from '../support/app';
 import { hoursAhead, newPair } from '../support/bookings';
@@ -100,4 +101,11 @@ describe('what waits for an answer', () => {
       'Change to answer',
     ]);
   });
+});
+
+test('best matches show the rate for the care that the family needs', async () => {
+  const family = await cast.newClient(stack, { profile: { careTypes: ['nanny'] } });
+  await caregiver.call(caregiverRoutes.change, { body: { rates: { nanny: '25.00' } } });
+  await launchApp(family);
+  await see(/^\$25\/h$/);
 });

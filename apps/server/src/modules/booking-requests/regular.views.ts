@@ -25,6 +25,15 @@ const DAYS_MARKED = 15;
 
 const regularOf = ({ caregiver, lastTime }: Row): Regular => Object.assign(caregiver, { lastTime });
 
+/** SQL for a client's bookings, but for those that ended in a let-down with no care given. */
+function bookingsOf(clientId: string): Sql {
+  return sql`bookings WHERE client_id = ${clientId} AND confirmed_at IS NOT NULL AND id <> ALL(ARRAY(
+    SELECT booking_id FROM sessions missed
+    WHERE client_id = ${clientId} AND attendance IN ('no_show', 'late_cancellation') AND NOT EXISTS (
+      SELECT FROM sessions
+      WHERE booking_id = missed.booking_id AND (status = 'completed' OR closed_at IS NULL))))`;
+}
+
 /**
  * From a booking's last session to have begun, or else its first, unless an older weekly booking
  * has brought the two together since.
@@ -64,8 +73,7 @@ export class RegularViews {
       sql`SELECT ${summaryJson} AS caregiver, ${lastTimeJson(sql`known.booking_id`, this.clock.now())} AS last_time
         FROM (SELECT * FROM (
           SELECT DISTINCT ON (caregiver_id) * FROM (
-            SELECT caregiver_id, 1 AS tier, id, id AS booking_id FROM bookings
-            WHERE client_id = ${clientId} AND confirmed_at IS NOT NULL
+            SELECT caregiver_id, 1 AS tier, id, id AS booking_id FROM ${bookingsOf(clientId)}
             UNION ALL SELECT caregiver_id, 2, id, NULL FROM favourites WHERE client_id = ${clientId}) ties
           ORDER BY caregiver_id, tier, id DESC) closest ORDER BY tier, id DESC) known
         JOIN caregivers c ON c.id = known.caregiver_id
@@ -80,9 +88,7 @@ export class RegularViews {
   async read(clientId: string, id: string): Reply<Routes['read']> {
     await this.bookable(this.database, clientId, id);
     const latestBooking = sql`(
-      SELECT id FROM bookings
-      WHERE client_id = ${clientId} AND caregiver_id = c.id AND confirmed_at IS NOT NULL
-      ORDER BY id DESC LIMIT 1)`;
+      SELECT id FROM ${bookingsOf(clientId)} AND caregiver_id = c.id ORDER BY id DESC LIMIT 1)`;
     const row = await this.database.one<Row>(
       sql`SELECT ${summaryJson} AS caregiver, ${lastTimeJson(latestBooking, this.clock.now())} AS last_time
         FROM caregivers c JOIN users u ON u.id = c.id WHERE c.id = ${id}`,

@@ -1,4 +1,4 @@
-import { askedRate, type Regular } from '@tendnest/shared';
+import { askedRate, type CareType, type Regular } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { Section, Skeleton } from '@/components';
 import { BookSheet, useLeadsToBooking } from '@/features/requests';
@@ -37,8 +37,10 @@ export function HomeCaregivers(): ReactElement | null {
   const matches = useCaregiverSearch({ query: { sort: 'best' } }, { enabled: known.length === 0 });
   // The phone has this saved, or is about to fetch it ahead.
   const needed = useFamily(undefined, { enabled: false }).data?.profile?.careTypes;
+  const isNeeded = (type: CareType): boolean => !needed?.length || needed.includes(type);
   const best = ((known.length === 0 && matches.data?.items) || [])
-    .filter(({ careTypes }) => !needed?.length || needed.some((type) => careTypes.includes(type)))
+    .map((match) => ({ ...match, careTypes: match.careTypes.filter(isNeeded) }))
+    .filter(({ careTypes }) => careTypes.length > 0)
     .slice(0, MATCHES_SHOWN);
   useLeadsTo(...best.map(({ id }): Destination => ['CaregiverProfile', { caregiverId: id }]));
   if (known.length > 0) return <Regulars caregivers={known} />;
