@@ -2,12 +2,14 @@ import {
   attendedSession,
   newCaregiver,
   newClient,
+  openDispute,
   reviewSession,
   setUsualWeek,
 } from '@tendnest/dev/cast';
 import { caregiverRoutes } from '@tendnest/shared';
 import { screen } from '@testing-library/react-native';
 import { control, fill, launchApp, phone, see, seeNo, stack, tap } from '../support/app';
+import { fetchedAhead } from '../support/app-requests';
 
 let client;
 let caregiver;
@@ -53,6 +55,17 @@ test('a draft survives a failure and a restart, and a low rating offers to repor
   await tap('Post review');
   await see('Report a problem');
   await seeNo('Book again');
+});
+
+test('an edit says so, and offers no second dispute', async () => {
+  await reviewSession(client, session, { stars: 2 });
+  await openDispute(client, session);
+  await openForm();
+  await fetchedAhead();
+  await tap('Save changes');
+  await see('Review updated');
+  await fetchedAhead();
+  await seeNo('Report a problem');
 });
 
 test('the form needs stars, and counts emoji as the server does', async () => {

@@ -68,7 +68,7 @@ describe('a posted review', () => {
     await tap('Edit review');
     await screen.findByDisplayValue('Wonderful.');
     await tap('Save changes');
-    await see('Review posted');
+    await see('Review updated');
     expect(await published()).toMatchObject({ text: 'Wonderful.', edited: false });
   });
 

@@ -5,12 +5,19 @@ import { Button, Column, Notice, Outcome, Row, Screen, Stars } from '@/component
 import { SessionExtras } from '@/features/extras';
 import { BookSheet } from '@/features/requests';
 import { useStack } from '@/navigation';
+import { useDisputeStatus } from '@/services/api/endpoints/disputes';
 import type { SessionToReview } from '@/services/api/endpoints/reviews';
 
-export function ReviewPosted({ session }: { session: SessionToReview }): ReactElement {
+interface Props {
+  session: SessionToReview;
+  isEdit: boolean;
+}
+
+export function ReviewPosted({ session, isEdit }: Props): ReactElement {
   const navigation = useStack();
   const { id, caregiver } = session;
   const [isBooking, setBooking] = useState(false);
+  const canDispute = useDisputeStatus({ params: { id } }).data?.canOpen;
   const stars = session.review?.stars ?? 0;
   const offersBooking = isPleased(stars) && session.canBookAgain;
   const footer = (
@@ -26,7 +33,7 @@ export function ReviewPosted({ session }: { session: SessionToReview }): ReactEl
   return (
     <Screen footer={footer}>
       <Column justify="center" style={styles.thanks}>
-        <Outcome title="Review posted">
+        <Outcome title={isEdit ? 'Review updated' : 'Review posted'}>
           {isFormerMember(caregiver)
             ? "Thank you. This caregiver has left Tendnest, so other families won't see it."
             : `Thank you. Other families can now read it on ${firstNameOf(caregiver)}'s profile.`}
@@ -35,7 +42,7 @@ export function ReviewPosted({ session }: { session: SessionToReview }): ReactEl
           <Stars value={stars} size={24} />
         </Row>
       </Column>
-      {!isPleased(stars) && (
+      {!isPleased(stars) && canDispute && (
         <Notice
           tone="warning"
           title="Did something go wrong?"

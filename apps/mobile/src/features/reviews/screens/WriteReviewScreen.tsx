@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Loaded, Screen, Text } from '@/components';
-import type { PropsOf } from '@/navigation';
+import { useLeadsTo, type PropsOf } from '@/navigation';
 import { useSessionReview, type SessionToReview } from '@/services/api/endpoints/reviews';
 import { useVisitReport } from '@/services/api/endpoints/visitReports';
 import { OwnReviewCard } from '../components/OwnReviewCard';
@@ -12,12 +12,21 @@ export function WriteReviewScreen({ route }: PropsOf<'WriteReview'>): ReactEleme
   const reading = useSessionReview({ params: { id: sessionId } });
   // Asked for now, so that it does not arrive after the form and push the stars down.
   useVisitReport({ params: { id: sessionId } });
-  const [posted, setPosted] = useState<SessionToReview>();
+  useLeadsTo(['Dispute', { sessionId }]);
+  const [posted, setPosted] = useState<{ session: SessionToReview; isEdit: boolean }>();
   const { data } = reading;
 
-  if (posted?.id === sessionId) return <ReviewPosted session={posted} />;
+  if (posted?.session.id === sessionId) return <ReviewPosted {...posted} />;
   if (data && (!data.review || data.review.editableUntil)) {
-    return <ReviewForm key={sessionId} session={data} stars={stars} onPosted={setPosted} />;
+    const isEdit = data.review !== null;
+    return (
+      <ReviewForm
+        key={sessionId}
+        session={data}
+        stars={stars}
+        onPosted={(session) => setPosted({ session, isEdit })}
+      />
+    );
   }
   return (
     <Screen title="Your review">
