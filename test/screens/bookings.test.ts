@@ -199,6 +199,7 @@ test('a caregiver goes from the first tab to check-out, and on to what they earn
   await see('Your session now');
 
   await tap(new RegExp(client.displayName));
+  await see('Babysitting booked by');
   await tap('Check out');
   await see('The family will be told that you left early');
   await tap('Check out now');

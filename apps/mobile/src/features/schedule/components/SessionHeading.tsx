@@ -8,14 +8,17 @@ import {
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Avatar, Card, Column, Divider, FaceRow, Row, Text } from '@/components';
+import { useMe } from '@/services';
 import { SecuredPill, SessionStatusPill } from './SessionCard';
 
 type Care = Pick<SessionDetail, 'person' | 'careType' | 'title'>;
 
 export function CareHeading({ person, careType, title }: Care): ReactElement {
+  const care = careTypeNames[careType];
+  const { role } = useMe();
   return (
     <FaceRow face={<Avatar person={person} size={52} />}>
-      <Text variant="overline">{careTypeNames[careType]}</Text>
+      <Text variant="overline">{role === 'caregiver' ? `${care} booked by` : care}</Text>
       <Text variant="subheading">{person.displayName}</Text>
       <Text variant="small">{title}</Text>
     </FaceRow>
