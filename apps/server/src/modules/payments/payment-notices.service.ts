@@ -9,12 +9,16 @@ import {
 import { readerZoneOf } from '#modules/accounts';
 import { NotificationsService, type Notice } from '#modules/notifications';
 import { CurrencyService, RealtimeService, type Tx } from '#platform';
+import { total } from './charges/charge-plan.rules';
 import { chargesOfSession } from './charges/charge-records';
 import type { Charge } from './charges/charge.entity';
-import { ReceiptMailService } from './charges/receipt-mail.service';
+import { ReceiptMailService, type ReceiptWriter } from './charges/receipt-mail.service';
 import { receiptNumber } from './charges/statement.views';
 import { accountAsText } from './session-account/receipt-text.rules';
 import { accountOf } from './session-account/session-account.rules';
+import type { OfSession } from './session-account/session-account.sql';
+
+const UPDATED = 'Your updated receipt';
 
 export const sessionOf = ({ startsAt, timeZone }: Charge): string =>
   `the session on ${dayText(startsAt, timeZone)}`;
@@ -51,8 +55,8 @@ export class PaymentNoticesService {
     if (troubleHasPassed(before, after)) {
       await this.notifications.withdraw(tx, [cardTroubleKey(after)]);
     }
-    if (after.capturedAmount > before.capturedAmount)
-      await this.mailReceipt(tx, after, 'Your receipt');
+    const captured = after.capturedAmount - before.capturedAmount;
+    if (captured > 0) await this.charged(tx, after, captured);
     const returned = after.refundedAmount - before.refundedAmount;
     if (returned > 0) {
       const isByBank = after.chargedBackAmount > before.chargedBackAmount;
@@ -90,6 +94,23 @@ export class PaymentNoticesService {
     });
   }
 
+  /** Charges that are collected together, as at a check-out with extras, get one receipt. */
+  private async charged(tx: Tx, charge: Charge, amount: number): Promise<void> {
+    const charges = await chargesOfSession(tx, charge.reference);
+    const isFirst = total(charges, ({ capturedAmount }) => capturedAmount) === amount;
+    const subject =
+      (await this.receiptMail.recall(tx, charge)) ??
+      `${isFirst ? 'Your receipt' : UPDATED} for ${sessionOf(charge)}`;
+    const isMoreToCome = accountOf(charges).stage === 'collecting';
+    await this.receiptMail.send(
+      tx,
+      charge,
+      subject,
+      await this.receiptOf(tx, charges),
+      isMoreToCome
+    );
+  }
+
   private async refunded(tx: Tx, charge: Charge, amount: number): Promise<void> {
     await this.mailReceipt(tx, charge, 'Your refund');
     await this.tellPayer(tx, charge, {
@@ -105,7 +126,7 @@ export class PaymentNoticesService {
   }
 
   private async chargedBack(tx: Tx, charge: Charge, amount: number): Promise<void> {
-    await this.mailReceipt(tx, charge, 'Your new receipt');
+    await this.mailReceipt(tx, charge, UPDATED);
     await this.tellPayee(tx, charge.payeeId, {
       kind: 'earnings_refunded',
       title: 'A payment was taken back',
@@ -135,10 +156,18 @@ export class PaymentNoticesService {
   }
 
   private async mailReceipt(tx: Tx, charge: Charge, heading: string): Promise<void> {
+    const write = await this.receiptOf(tx, await chargesOfSession(tx, charge.reference));
+    await this.receiptMail.recall(tx, charge);
+    await this.receiptMail.send(tx, charge, `${heading} for ${sessionOf(charge)}`, write);
+  }
+
+  private async receiptOf(tx: Tx, charges: OfSession<Charge>): Promise<ReceiptWriter> {
+    // The latest charge has the session's end as extra time left it.
+    const charge = charges.at(-1) ?? charges[0];
     const { startsAt, endsAt, timeZone } = charge;
-    const account = accountOf(await chargesOfSession(tx, charge.reference));
+    const account = accountOf(charges);
     const hours = timeRangeText(startsAt, endsAt, timeZone, await readerZoneOf(tx, charge.payerId));
-    await this.receiptMail.send(tx, charge, `${heading} for ${sessionOf(charge)}`, (caregiver) =>
+    return (caregiver) =>
       [
         `Receipt ${receiptNumber(charge)}`,
         `Care: ${careTypeNames[charge.careType]}`,
@@ -147,8 +176,7 @@ export class PaymentNoticesService {
         ...accountAsText(account, (cents) => this.currency.text(cents)),
       ]
         .filter(Boolean)
-        .join('\n')
-    );
+        .join('\n');
   }
 
   tellPayer(tx: Tx, { payerId, reference }: Charge, notice: Notice): Promise<void> {

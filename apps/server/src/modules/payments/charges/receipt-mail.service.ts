@@ -1,11 +1,16 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { FORMER_MEMBER } from '@tendnest/shared';
+import { FORMER_MEMBER, MINUTE_MS, shifted } from '@tendnest/shared';
 import sql from 'sql-template-tag';
-import { accountErased, emailLeaving, MembersService } from '#modules/accounts';
+import { accountErased, emailLeaving, MembersService, User } from '#modules/accounts';
 import { EventsService, OutboxService, type Tx } from '#platform';
 import type { Charge } from './charge.entity';
 
 const IN_THE_APP = 'Every step of this payment is in the app, under Payment history.';
+const WAITS_FOR_MORE_MS = 5 * MINUTE_MS;
+
+export type ReceiptWriter = (caregiverName?: string) => string;
+
+const waitingKey = ({ reference }: Charge): string => `receipt:${reference}`;
 
 /** Deleting an account can cost a late fee, which is captured only after the email has been erased. */
 @Injectable()
@@ -32,28 +37,47 @@ export class ReceiptMailService implements OnModuleInit {
     );
   }
 
-  /** It still goes if the caregiver leaves before it is sent, without her name. */
+  /**
+   * It still goes if the caregiver leaves before it is sent, without her name. With more to come it
+   * waits a little to be recalled, and so goes by itself if that charge fails or has no answer.
+   */
   async send(
     tx: Tx,
-    { id, payerId, payeeId }: Charge,
+    charge: Charge,
     subject: string,
-    write: (caregiverName?: string) => string
+    write: ReceiptWriter,
+    isMoreToCome = false
   ): Promise<void> {
-    const aboutId = payeeId ?? undefined;
+    const aboutId = charge.payeeId ?? undefined;
     const name = aboutId && (await this.members.get(tx, aboutId)).displayName;
     const parting = await tx.row<{ email: string }>(
-      sql`DELETE FROM parting_receipts WHERE charge_id = ${id} RETURNING email`
+      sql`DELETE FROM parting_receipts WHERE charge_id = ${charge.id} RETURNING email`
     );
+    const reader =
+      parting ?? (await tx.manager.findOneBy(User, { id: charge.payerId, emailConfirmed: true }));
+    if (!reader?.email) return;
     const ending = parting ? '' : `\n\n${IN_THE_APP}`;
     const letter = {
       subject,
       text: write(name) + ending,
       namelessText: write(FORMER_MEMBER) + ending,
     };
-    return parting
-      ? this.outbox.send(tx, [{ channel: 'mail', recipient: parting.email, ...letter }], {
-          aboutId,
-        })
-      : this.members.mail(tx, payerId, { ...letter, aboutId });
+    const key = isMoreToCome && !parting ? waitingKey(charge) : null;
+    await this.outbox.send(tx, [{ channel: 'mail', recipient: reader.email, ...letter }], {
+      aboutId,
+      key,
+    });
+    if (!key) return;
+    await tx.rows(
+      sql`UPDATE outgoing_messages SET mail_at = ${shifted(tx.now, WAITS_FOR_MORE_MS)} WHERE key = ${key}`
+    );
+  }
+
+  /** Drops the session's receipt that waits for a further charge, if any, and gives its subject. */
+  async recall(tx: Tx, charge: Charge): Promise<string | undefined> {
+    const waiting = await tx.row<{ subject: string }>(
+      sql`DELETE FROM outgoing_messages WHERE key = ${waitingKey(charge)} RETURNING subject`
+    );
+    return waiting?.subject;
   }
 }
