@@ -45,6 +45,9 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   await stack.advance(59 * MINUTE_MS);
   await app('no-check-in', { ...detail, as: client, act: scrollTo('Nothing is charged without') });
   await cast.checkIn(caregiver, late);
+  const expense = { kind: 'expense', amount: '12.40', note: 'Lunch' } as const;
+  await cast.approveExtra(client, await cast.askForExtra(caregiver, late, expense));
+  await app('agreed-extras', { ...detail, as: client, act: scrollTo('of extras') });
   await stack.travelTo(late.end);
   await cast.checkOut(caregiver, late);
   await stack.settle();

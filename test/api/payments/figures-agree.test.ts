@@ -219,6 +219,7 @@ test("whatever happens to a session, every screen's figures agree with the ledge
   // These last only until the provider answers, or follow its faults and the holds of later sessions.
   expect(ACCOUNT_STAGES.filter((stage) => !stagesSeen.has(stage))).toEqual([
     'declined',
+    'needs_approval',
     'overcharged',
     'refunding',
     'collecting',

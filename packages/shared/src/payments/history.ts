@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { careTypeField, moneyField } from '../basics';
+import { careTypeField, moneyField, withFallback } from '../basics';
 import { defineRoute, idField, idParams, instantField, pageOf, pageQuery } from '../contract';
 import { chargeStatementSchema, paymentOutcomeSchema } from './charge';
 
@@ -12,8 +12,15 @@ export const paidCareSchema = z.object({
   timeZone: z.string(),
 });
 
+const requestNames = withFallback(
+  { quick_care: 'Quick care request', booking_request: 'Booking request' },
+  'Request'
+);
+
 const paymentSummarySchema = paidCareSchema.extend({
   caregiverName: z.string().nullable(),
+  /** What it was held for, if no caregiver has taken that on. */
+  request: z.enum(['quick_care', 'booking_request']).nullable(),
   /** What has been paid, or is expected to be. */
   total: moneyField,
   ...chargeStatementSchema.pick({
@@ -26,6 +33,10 @@ const paymentSummarySchema = paidCareSchema.extend({
   }).shape,
 });
 export type PaymentSummary = z.input<typeof paymentSummarySchema>;
+
+export function paymentTitle({ caregiverName, request }: PaymentSummary): string {
+  return request ? requestNames[request] : (caregiverName ?? '');
+}
 
 const receiptSchema = paymentSummarySchema.extend({
   number: z.string(),

@@ -35,6 +35,7 @@ export const accountStages = withFallback(
     paused: { label: 'Paused', tone: 'warning' },
     owed: { label: 'Payment failed', tone: 'error' },
     declined: { label: 'Payment failed', tone: 'error' },
+    needs_approval: { label: 'Needs approval', tone: 'warning' },
     refund_failed: { label: 'Refund delayed', tone: 'error' },
     overcharged: { label: 'Being checked', tone: 'warning' },
     refunding: { label: 'Refund on its way', tone: 'violet' },
@@ -73,6 +74,8 @@ export const sessionAccountSchema = z.object({
   paid: moneyField,
   /** The part of `paid` that has still to go back. */
   refundDue: moneyField,
+  /** The part of `total` that was agreed during a session still under way. It has no hold. */
+  unchargedExtras: moneyField.optional(),
   feePercent: z.int(),
   fee: moneyField,
   caregiverAmount: moneyField,
@@ -115,7 +118,7 @@ export function receiptTotalText({ total, paid }: SessionAccount): string {
 
 /** Explains an account that has left the usual path from hold to payment. */
 export function accountNote(
-  { stage, refundDue, paid }: SessionAccount,
+  { stage, refundDue, paid, unchargedExtras }: SessionAccount,
   side: MemberSide,
   money: MoneyWriter
 ): string | undefined {
@@ -151,7 +154,12 @@ export function accountNote(
         'We no longer ask you for this payment.',
         "We couldn't collect this from the family, and have stopped trying. Please contact support."
       );
+    case 'held':
+      return (
+        unchargedExtras &&
+        `The care is held on ${forEach('your', "the family's")} card. It is charged at check-out, and so is ${money(unchargedExtras)} of extras.`
+      );
     default:
-      return undefined;
+      return unchargedExtras && `${money(unchargedExtras)} of extras is charged at check-out.`;
   }
 }

@@ -1,4 +1,4 @@
-import { dayText, type PaymentSummary } from '@tendnest/shared';
+import { dayText, paymentTitle, type PaymentSummary } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { CareTypeTile, Empty, IconButton, PagedList, Screen } from '@/components';
 import { openTab, useLink } from '@/navigation';
@@ -12,7 +12,7 @@ function PaymentLine({ payment }: { payment: PaymentSummary }): ReactElement {
   return (
     <MoneyCard
       tile={<CareTypeTile careType={payment.careType} />}
-      title={payment.caregiverName ?? 'Quick care request'}
+      title={paymentTitle(payment)}
       subtitle={dayText(payment.start, payment.timeZone)}
       amount={useMoney().money(payment.total)}
       pill={<PaymentPill payment={payment} />}

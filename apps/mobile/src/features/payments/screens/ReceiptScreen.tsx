@@ -2,6 +2,7 @@ import {
   careTypeNames,
   dayAndTimeText,
   dayText,
+  paymentTitle,
   receiptTotalText,
   timeRangeText,
   type SessionReceipt,
@@ -57,7 +58,7 @@ function Summary({ receipt }: { receipt: SessionReceipt }): ReactElement {
         </Ornament>
         <Column gap={0} grow>
           <Text variant="overline">{careTypeNames[receipt.careType]}</Text>
-          <Text variant="subheading">{receipt.caregiverName ?? 'Quick care request'}</Text>
+          <Text variant="subheading">{paymentTitle(receipt)}</Text>
           <Text variant="small">{`${dayText(start, timeZone)}, ${timeRangeText(start, end, timeZone)}`}</Text>
           {dependantNames.length > 0 && (
             <Text variant="small">{`For ${dependantNames.join(', ')}`}</Text>

@@ -7,7 +7,7 @@ import {
 } from '@tendnest/shared';
 import { keptOf, paidOn } from '../session-account/price.rules';
 import { accountOf } from '../session-account/session-account.rules';
-import type { ChargeFacts, OfSession } from '../session-account/session-account.sql';
+import type { ChargeFacts, LiveCharge, OfSession } from '../session-account/session-account.sql';
 import {
   capturedTotal,
   securingHold,
@@ -96,8 +96,8 @@ export function statusOfAll(charges: ChargeFacts[]): PaymentStatus {
 }
 
 /** The state of one charge, or of all a session's together. */
-export function stateOf(...charges: OfSession<Charge>): ChargeState {
-  const account = accountOf(charges);
+export function stateOf(...charges: OfSession<LiveCharge>): ChargeState {
+  const account = accountOf([...charges, ...(charges[0].tabs ?? [])]);
   return {
     status: statusOfAll(charges),
     secured: charges[0].secured,

@@ -7,6 +7,7 @@ import {
   type ChargeState,
   type PageQuery,
   type paymentRoutes,
+  type PaymentSummary,
 } from '@tendnest/shared';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
@@ -16,6 +17,7 @@ import {
   bySession,
   CHARGE_FACTS,
   DEPENDANT_NAMES,
+  LIVE_FACTS,
   type OfSession,
 } from '../session-account/session-account.sql';
 import { loadCharge } from './charge-records';
@@ -25,13 +27,16 @@ import { NO_TRY, readLatestTry, type LatestTry } from './latest-try.views';
 import { TIMELINE, receiptNumber, timelineOf, type ChargeWithTimeline } from './statement.views';
 
 type Routes = typeof paymentRoutes;
-type NamedCharge = Charge & { caregiverName: string | null };
+type NamedCharge = Charge & Pick<PaymentSummary, 'caregiverName' | 'request'>;
 
 const historyCursor = new Cursor(z.tuple([instantField, idField]));
 
 const SUMMARY = sql`
-  id, reference, care_type, time_zone, starts_at, ends_at, ${CHARGE_FACTS},
-  (SELECT display_name FROM users WHERE id = payee_id) AS caregiver_name`;
+  id, reference, care_type, time_zone, starts_at, ends_at, ${CHARGE_FACTS}, ${LIVE_FACTS},
+  (SELECT display_name FROM users WHERE id = payee_id) AS caregiver_name,
+  CASE WHEN payee_id IS NOT NULL THEN NULL
+    WHEN (SELECT direct FROM jobs WHERE id = order_id) THEN 'booking_request'
+    ELSE 'quick_care' END AS request`;
 
 function summaryOf(
   charges: OfSession<NamedCharge>
@@ -81,20 +86,17 @@ export class ReceiptViews {
       NamedCharge &
         ChargeWithTimeline & {
           confirmed: boolean;
-          direct: boolean | null;
           dependantNames: string[];
         }
     >(
       sql`
         SELECT ${SUMMARY}, order_id, secured, ${TIMELINE}, ${DEPENDANT_NAMES} AS dependant_names,
-          (SELECT state = 'authorised' FROM payment_orders WHERE id = order_id) AS confirmed,
-          (SELECT direct FROM jobs WHERE id = order_id)
+          (SELECT state = 'authorised' FROM payment_orders WHERE id = order_id) AS confirmed
         FROM charges WHERE reference = ${reference} AND payer_id = ${payerId} ORDER BY position`,
       { prepared: true }
     );
     if (!charge) throw Refusal.notFound('payment');
     const failed = [charge, ...further].find(({ status }) => status === 'failed');
-    const request = charge.direct ? 'booking_request' : 'quick_care';
     const holdAt = shifted(charge.startsAt, -HOLD_AHEAD_MS);
     const awaitsHold = charge.confirmed && charge.dueAmount === null && !charge.secured;
     return {
@@ -102,7 +104,7 @@ export class ReceiptViews {
       ...(failed && charge.confirmed ? await this.latestTry(failed) : NO_TRY),
       unconfirmed: charge.confirmed
         ? null
-        : { type: charge.caregiverName === null ? request : 'booking', id: charge.orderId },
+        : { type: charge.request ?? 'booking', id: charge.orderId },
       booked: charge.confirmed && charge.caregiverName !== null,
       number: receiptNumber(charge),
       dependantNames: charge.dependantNames,

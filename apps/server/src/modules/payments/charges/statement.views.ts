@@ -1,7 +1,7 @@
 import type { ChargeStatement } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { arrayOf, type Queryable } from '#platform';
-import { bySession, CHARGE_FACTS } from '../session-account/session-account.sql';
+import { bySession, CHARGE_FACTS, LIVE_FACTS } from '../session-account/session-account.sql';
 import { stateOf } from './charge-state.rules';
 import type { Charge } from './charge.entity';
 
@@ -30,7 +30,8 @@ export async function readStatements(
 ): Promise<ChargeStatement[]> {
   const rows = await db.rows<ChargeWithTimeline>(
     sql`
-      SELECT reference, position, secured, payout_due_at, ${CHARGE_FACTS}, ${TIMELINE}
+      SELECT reference, position, secured, payout_due_at, ${CHARGE_FACTS}, ${LIVE_FACTS},
+        ${TIMELINE}
       FROM charges WHERE reference = ANY(${arrayOf('uuid', references)}) ORDER BY position`,
     { prepared: true }
   );
@@ -43,7 +44,10 @@ export async function readStatements(
       reference: charge.reference,
       number: receiptNumber(charge),
       timeline: timelineOf(charges),
-      charges: charges.map((each) => ({ position: each.position, ...stateOf(each) })),
+      charges: charges.map((each) => ({
+        position: each.position,
+        ...stateOf({ ...each, tabs: null }),
+      })),
       ...state,
     };
   });

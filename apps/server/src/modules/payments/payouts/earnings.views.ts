@@ -17,9 +17,12 @@ import {
   bySession,
   CHARGE_FACTS,
   likeChargesJson,
+  LIVE_FACTS,
+  type ChargeFacts,
   type LikeCharges,
   type OfSession,
 } from '../session-account/session-account.sql';
+import { tabsJson } from '../session-account/tab.sql';
 import type { Payout } from './payout.entity';
 import { payoutStandingJson, type PayoutStanding } from './payout.views';
 
@@ -29,6 +32,7 @@ type Balances = Record<'pending' | 'frozen' | 'available' | 'sending' | 'paid', 
 
 interface SummaryRow extends Balances {
   upcoming: LikeCharges[];
+  tabs: ChargeFacts[];
   uncollected: LikeCharges[];
   nextDueAt: Date | null;
   nextDue: LikeCharges[];
@@ -87,6 +91,7 @@ export class EarningsViews {
       sql`
         SELECT ${payoutStandingJson(payeeId)} AS standing,
           ${likeChargesJson(sql`payee_id = ${payeeId} AND ${IS_UPCOMING}`)} AS upcoming,
+          ${tabsJson(sql`live.caregiver_id = ${payeeId}`)} AS tabs,
           ${uncollectedCharges(payeeId)} AS uncollected, ${soonest} AS next_due_at,
           ${likeChargesJson(sql`${maturing} AND payout_due_at = ${soonest}`)} AS next_due,
           ${creditBalance(payeeId, 'pending')} AS pending,
@@ -96,10 +101,10 @@ export class EarningsViews {
           ${creditBalance(payeeId, 'paid_out')} AS paid`,
       { prepared: true }
     );
-    const { upcoming, uncollected, nextDueAt, nextDue, standing, ...balances } = row;
+    const { upcoming, tabs, uncollected, nextDueAt, nextDue, standing, ...balances } = row;
     return {
       nextPayout: nextDueAt && { at: nextDueAt, amount: settledOf(nextDue).caregiverAmount },
-      upcoming: shareToCollect(upcoming),
+      upcoming: shareToCollect([...upcoming, ...tabs]),
       uncollected: shareToCollect(uncollected),
       ...balances,
       ...standing,
@@ -115,7 +120,8 @@ export class EarningsViews {
     const rows = await this.database.rows<Earning>(
       sql`
         SELECT id, reference, care_type, time_zone, starts_at, ends_at, secured, matured,
-          payout_due_at, ${CHARGE_FACTS}, ${isInPayout(payeeId, ['done'])} AS paid_out,
+          payout_due_at, ${CHARGE_FACTS}, ${LIVE_FACTS},
+          ${isInPayout(payeeId, ['done'])} AS paid_out,
           ${isInPayout(payeeId, ['waiting', 'doubtful', 'done'])} AS handed_over,
           (SELECT display_name FROM users WHERE id = payer_id) AS client_name
         FROM charges WHERE reference = ANY(ARRAY(

@@ -7,7 +7,7 @@ import {
   type SettledInCents,
 } from '@tendnest/shared';
 import { total } from '../charges/charge-plan.rules';
-import type { ChargeFacts, LikeCharges, PriceFacts } from './session-account.sql';
+import type { ChargeFacts, PriceFacts } from './session-account.sql';
 
 /** One thing that a charge is for. */
 export interface PriceItem {
@@ -103,8 +103,11 @@ export function spread<Each>(
 }
 
 /** The payee's share of what these charges have still to capture, which is not yet in the ledger. */
-export function shareToCollect(charges: LikeCharges[]): number {
-  return total(charges, (like) => like.count * sharesOf(like, uncollectedOn(like)).caregiverAmount);
+export function shareToCollect(charges: (ChargeFacts & { count?: number })[]): number {
+  return total(
+    charges,
+    (like) => (like.count ?? 1) * sharesOf(like, uncollectedOn(like)).caregiverAmount
+  );
 }
 
 /** Those that we made, then whatever more went back through the bank or at the provider. */

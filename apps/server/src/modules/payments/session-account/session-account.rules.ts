@@ -20,7 +20,7 @@ function stageOfCaptured(charge: ChargeFacts): AccountStage {
 
 function stageOfUndecided(charge: ChargeFacts): AccountStage {
   if (totalOf(charge) === 0) return 'awaiting_check_in';
-  if (charge.status === 'failed') return 'declined';
+  if (charge.status === 'failed') return charge.awaitsApproval ? 'needs_approval' : 'declined';
   return charge.status === 'authorised' ? 'held' : 'not_held';
 }
 
@@ -47,7 +47,9 @@ function linesOf(charge: ChargeFacts): SessionAccountInCents['lines'] {
 
 /** The one account of a session's money, from its charges in the order they were made. */
 export function accountOf(charges: ChargeFacts[]): SessionAccountInCents {
-  const stages = charges.map(stageOf);
+  // Of the further charges only a tab is undecided, and it has no stage until it is charged.
+  const tab = charges.slice(1).find(({ dueAmount }) => dueAmount === null);
+  const stages = charges.filter((charge) => charge !== tab).map(stageOf);
   const shares = charges.map((charge) => sharesOf(charge, totalOf(charge)));
   return {
     stage: ACCOUNT_STAGES.find((stage) => stages.includes(stage)) ?? 'not_charged',
@@ -55,6 +57,7 @@ export function accountOf(charges: ChargeFacts[]): SessionAccountInCents {
     total: total(charges, totalOf),
     paid: total(charges, paidOn),
     refundDue: total(charges, paidOn) - total(charges, keptOf),
+    ...(tab && { unchargedExtras: tab.amount }),
     feePercent: charges[0]?.feePercent ?? 0,
     fee: total(shares, ({ fee }) => fee),
     caregiverAmount: total(shares, ({ caregiverAmount }) => caregiverAmount),

@@ -1,5 +1,6 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Charge } from '../charges/charge.entity';
+import { tabsJson } from './tab.sql';
 
 const PRICE_COLUMNS = {
   amount: 'amount',
@@ -23,7 +24,7 @@ const COLUMNS = {
 } as const;
 
 /** What an account needs to know of a charge. */
-export type ChargeFacts = Pick<Charge, keyof typeof COLUMNS>;
+export type ChargeFacts = Pick<Charge, keyof typeof COLUMNS> & { awaitsApproval?: boolean };
 
 export const CHARGE_FACTS = raw(Object.values(COLUMNS).join(', '));
 
@@ -36,11 +37,24 @@ const FACTS_AS_JSON = raw(
     .join(', ')
 );
 
-/** SQL for a session's charges, oldest first, as `accountOf` takes them. */
+const AWAITS_APPROVAL = sql`status = 'failed' AND EXISTS (
+  SELECT FROM holds
+  WHERE charge_id = charges.id AND purpose = 'ahead' AND state = 'challenged' AND wanted = 'hold')`;
+
+/** A charge that may have been read with `LIVE_FACTS`. */
+export type LiveCharge = Charge &
+  Pick<ChargeFacts, 'awaitsApproval'> & { tabs?: ChargeFacts[] | null };
+
+/** SQL for what an account shows beyond each row of `charges`, until its session is over. */
+export const LIVE_FACTS = sql`${AWAITS_APPROVAL} AS awaits_approval,
+  CASE WHEN position = 0 AND NOT matured THEN ${tabsJson(sql`live.id = charges.reference`)} END AS tabs`;
+
+/** SQL for a session's charges, oldest first and then any tab, as `accountOf` takes them. */
 export function sessionChargesJson(sessionId: Sql): Sql {
+  const facts = sql`jsonb_build_object(${FACTS_AS_JSON}, 'awaitsApproval', ${AWAITS_APPROVAL})`;
   return sql`(
-    SELECT coalesce(json_agg(json_build_object(${FACTS_AS_JSON}) ORDER BY position), '[]')
-    FROM charges WHERE reference = ${sessionId})`;
+    SELECT coalesce(jsonb_agg(${facts} ORDER BY position), '[]')
+    FROM charges WHERE reference = ${sessionId}) || ${tabsJson(sql`live.id = ${sessionId}`)}`;
 }
 
 /** One for each of a session's charges, from that for its care. */
