@@ -76,5 +76,27 @@ const catalogue: Catalogue = async ({ stack, app }) => {
       await phone.see('Morning nanny with');
     },
   });
+
+  stack.sandbox.turnCardsInto(client.id, 'works');
+  const visits = [
+    { weekday: 1, startMin: 780, endMin: 900 },
+    { weekday: 3, startMin: 1170, endMin: 1320 },
+  ];
+  const evening = await bookSession(client, await newFreeCaregiver(stack), {
+    start: '2027-03-03T19:30',
+    durationMin: undefined,
+    recurrence: { visits },
+    address: { ...address, street: '5 Mill Road' },
+  });
+  const elsewhere = { ...detail, as: client, params: { sessionId: evening.id } };
+  await app('propose-home', {
+    ...elsewhere,
+    act: async (phone) => {
+      await phone.tap(/^Propose a change/);
+      await phone.text('Use your home').scrollIntoViewIfNeeded();
+    },
+  });
+  await proposeChange(client, evening, { scope: 'rest', durationMin: 180 });
+  await app('same-hours-only', elsewhere);
 };
 export default catalogue;

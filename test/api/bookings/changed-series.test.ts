@@ -72,6 +72,10 @@ test('a new time goes to the sessions with the same hours, on the local clocks',
     '1 9-11 50.00',
     '1 18-19 25.00',
   ]);
+  const [{ body }] = await noticesOf(caregiver, 'change_accepted');
+  expect(body).toMatch(
+    /later ones with the same hours, and a rate of \$25.00 an hour for it and all later ones\.$/
+  );
   await endBooking(client);
 });
 
@@ -209,4 +213,30 @@ test('the planner follows what was agreed, and adds nothing in an old place or a
     household: { address },
     account: { total: '96.00' },
   });
+});
+
+test('a proposal and its lapse name what would change, and for which sessions', async () => {
+  const wednesday = 10 - new Date(dayIn(0)).getUTCDay();
+  const visits = [
+    { weekday: 3, startMin: 1080, endMin: 1200 },
+    { weekday: 5, startMin: 480, endMin: 540 },
+  ];
+  const { client, caregiver, session } = await booked(stack, {
+    start: `${dayIn(wednesday)}T18:00`,
+    recurrence: { visits, until: dayIn(wednesday + 9) },
+    durationMin: undefined,
+  });
+  await proposeChange(caregiver, session, { scope: 'rest', durationMin: 180 });
+  expect((await noticesOf(client, 'change_proposed'))[0].body).toMatch(
+    /a length of 3 h for the session on Wed.* and later ones on Wednesday only\./
+  );
+  const address = { ...client.address, street: '9 Elm St' };
+  await proposeChange(client, session, { scope: 'rest', address });
+  await stack.advance(2 * DAY_MS);
+  for (const member of [client, caregiver]) {
+    const [{ body }] = await noticesOf(member, 'change_lapsed');
+    expect(body).toMatch(/a new address .* and all later ones wasn't answered.*the old address/);
+    expect(body).not.toContain('Elm');
+  }
+  await endBooking(client);
 });

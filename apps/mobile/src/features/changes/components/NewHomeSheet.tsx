@@ -2,6 +2,8 @@ import {
   calendarDayOf,
   dayField,
   dayText,
+  hoursText,
+  PROPOSAL_LASTS_MS,
   type Address,
   type BookingElsewhere,
 } from '@tendnest/shared';
@@ -79,7 +81,7 @@ export function NewHomeSheet({ oldHome, newHome, onClose }: Props): ReactElement
       }
     >
       <Text colour="secondary">
-        {`Your home is now ${addressText(newHome)}. Booked sessions keep their address until the caregiver accepts the new one. Prices stay the same.`}
+        {`Your home is now ${addressText(newHome)}. Booked sessions keep their address unless the caregiver accepts the new one within ${hoursText(PROPOSAL_LASTS_MS)}, and before the first of them starts. Prices stay the same.`}
       </Text>
       <DateField form={form} name="from" label="Moving day" minimumDate={now} />
       <Loaded query={elsewhere} placeholder={<Skeleton cards={1} />}>

@@ -1,9 +1,4 @@
-import {
-  dayAndTimeText,
-  dayText,
-  type SessionDetail,
-  type SessionProposal,
-} from '@tendnest/shared';
+import { dayAndTimeText, type SessionDetail, type SessionProposal } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import {
   Button,
@@ -19,7 +14,7 @@ import {
   toast,
 } from '@/components';
 import { PaymentOutcomePanel, useChosenCard } from '@/features/payments';
-import { haptics, useMe } from '@/services';
+import { haptics, useMe, useMoney } from '@/services';
 import { useChangeBookingCard } from '@/services/api/endpoints/cards';
 import {
   useAcceptProposal,
@@ -27,6 +22,7 @@ import {
   useProposal,
   useRecheckProposal,
 } from '@/services/api/endpoints/proposals';
+import { reachText } from '../changeWords';
 import { ChangeSummary } from './ChangeSummary';
 
 interface Props {
@@ -48,18 +44,34 @@ function HoldRepair({ session, proposal }: Props): ReactElement {
   const changeCard = useChangeBookingCard();
   const accept = useAcceptProposal();
   const recheck = useRecheckProposal();
+  const { money } = useMoney();
   const params = { id: proposal.id };
+  const { effect, payment } = proposal;
+  const hold = effect && Number(effect.heldNow) > 0 ? money(effect.heldNow) : undefined;
+  // The bank's reason speaks of "this card", which the family may have replaced since.
+  const why = session.card?.failure ? payment.reason : null;
 
   async function tryCard(cardId?: string): Promise<void> {
     if (cardId)
       await changeCard.mutateAsync({ params: { id: session.bookingId }, body: { cardId } });
-    const body = { expectedCost: proposal.effect?.after.amount };
+    const body = { expectedCost: effect?.after.amount };
     announce(await accept.mutateAsync({ params, body }));
   }
 
   return (
     <PaymentOutcomePanel
-      outcome={proposal.payment}
+      outcome={payment}
+      failure={{
+        title: "The change isn't made yet",
+        message: [
+          `Our last try to hold ${hold ?? 'the new price'} for it failed.`,
+          why,
+          session.card && `The next try uses ${session.card.label}.`,
+        ]
+          .filter(Boolean)
+          .join(' '),
+        retryLabel: hold ? `Hold ${hold} and change` : 'Make the change',
+      }}
       busy={changeCard.isPending || accept.isPending || recheck.isPending}
       card={card}
       pay={{ label: 'Use this card', onPress: () => tryCard(card.cardId).catch(toast.error) }}
@@ -93,11 +105,7 @@ function ProposalCard({ session, proposal }: Props): ReactElement | null {
             <Text variant="strong" role="heading">
               {isMine ? 'You proposed a change' : `${displayName} proposes a change`}
             </Text>
-            <Text variant="small">
-              {scope === 'rest'
-                ? `For every session from ${dayText(effect.before.start, effect.timeZone)}`
-                : 'For this session'}
-            </Text>
+            <Text variant="small">{scope === 'rest' ? reachText(effect) : 'For this session'}</Text>
           </Column>
         </Row>
         <ChangeSummary effect={effect} />

@@ -33,6 +33,7 @@ import { useMe, useMoney } from '@/services';
 import { useChangeQuote, usePropose } from '@/services/api/endpoints/proposals';
 import { isSameAddress } from '../changeWords';
 import { ChangeSummary } from './ChangeSummary';
+import { HomeButton } from './HomeButton';
 
 const SCOPES = [
   { value: 'session', label: 'Only this session' },
@@ -83,6 +84,7 @@ function TermFields({
       <LengthField form={form} name="durationMin" label="Length" />
       <MoneyField form={form} name="rate" label="Rate" suffix="an hour" />
       {isClient && <AddressField form={form} name="address" label="Address" />}
+      {isClient && <HomeButton form={form} />}
     </>
   );
 }

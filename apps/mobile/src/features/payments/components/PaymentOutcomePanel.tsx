@@ -26,6 +26,8 @@ interface Props {
   /** Where trying again is not the same as paying with the chosen card. */
   onRetry?: () => unknown;
   onCheckAgain: () => unknown;
+  /** Words for a failure, where the screen shows another payment too. */
+  failure?: { title: string; message: string; retryLabel: string };
 }
 
 interface Verdict {
@@ -72,11 +74,12 @@ function verdictOn({ status, approvals }: PaymentOutcome): Verdict | undefined {
 
 /** While the outcome is unknown there is nothing to press but Check again. */
 export function PaymentOutcomePanel(props: Props): ReactElement | null {
-  const { outcome, busy, card, pay, onRetry = pay.onPress, onCheckAgain } = props;
+  const { outcome, busy, card, pay, onRetry = pay.onPress, onCheckAgain, failure } = props;
   const [isChoosing, setChoosing] = useState(false);
   const { status, reason, challengeUrl } = outcome;
   const open = useBrowser(onCheckAgain);
-  const verdict = verdictOn(outcome);
+  const usual = verdictOn(outcome);
+  const verdict = usual && status === 'failed' ? { ...usual, ...failure } : usual;
   const title = verdict?.title;
   useEffect(() => {
     if (title && !busy) AccessibilityInfo.announceForAccessibility(title);
@@ -94,7 +97,9 @@ export function PaymentOutcomePanel(props: Props): ReactElement | null {
         </Column>
       </Row>
       {status === 'unknown' && <Button label="Check again" busy={busy} onPress={onCheckAgain} />}
-      {status === 'failed' && <Button label="Retry" busy={busy} onPress={onRetry} />}
+      {status === 'failed' && (
+        <Button label={failure?.retryLabel ?? 'Retry'} busy={busy} onPress={onRetry} />
+      )}
       {challengeUrl ? (
         <Button
           label="Approve with your bank"

@@ -1,12 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
-import { durationText, minutesOf, type MemberSide } from '@tendnest/shared';
+import {
+  calendarDayOf,
+  daysOfWeekText,
+  durationText,
+  minutesOf,
+  type MemberSide,
+} from '@tendnest/shared';
+import { IsNull } from 'typeorm';
 import { NotificationsService, type Notice } from '#modules/notifications';
 import { CurrencyService, type Tx } from '#platform';
 import { BookingNoticesService, type Wording } from '../lifecycle/booking-notices.service';
 import type { CareSession } from '../sessions/session.entity';
 import { isMoved, type ChangePlan } from './change.rules';
-import type { Proposal } from './proposal.entity';
+import { Proposal } from './proposal.entity';
+import { SessionChangesService } from './session-changes.service';
 
 const WHY_LAPSED = {
   unanswered: "wasn't answered in time",
@@ -24,12 +32,25 @@ function addressed(side: MemberSide, notice: Notice): { toClient?: Notice; toCar
   return side === 'client' ? { toClient: notice } : { toCaregiver: notice };
 }
 
+/** The sessions that a new time reaches, by their days where those tell them from the rest. */
+function laterAlike({ job, revisions }: ChangePlan): string {
+  const daysOf = (otherHours: boolean): number[] =>
+    revisions
+      .filter(({ hasOtherHours }) => hasOtherHours === otherHours)
+      .map(({ before }) => new Date(calendarDayOf(before.start, job.timeZone)).getUTCDay());
+  const [days, otherDays] = [daysOf(false), daysOf(true)];
+  return days.some((day) => otherDays.includes(day))
+    ? 'later ones with the same hours'
+    : `later ones on ${daysOfWeekText(days)} only`;
+}
+
 /** What each side is told about a proposal. None of it names an address. */
 @Injectable()
 export class ProposalNoticesService {
   constructor(
     private readonly notices: BookingNoticesService,
     private readonly notifications: NotificationsService,
+    private readonly changes: SessionChangesService,
     private readonly currency: CurrencyService
   ) {}
 
@@ -79,12 +100,19 @@ export class ProposalNoticesService {
     );
   }
 
-  lapsed(tx: Tx, session: CareSession, why: keyof typeof WHY_LAPSED): Promise<void> {
-    return this.notices.tell(tx, session, ({ when }) => {
+  /** One that ended with its session is closed by now, and has forgotten what it asked. */
+  async lapsed(tx: Tx, session: CareSession, why: keyof typeof WHY_LAPSED): Promise<void> {
+    const { id: sessionId, bookingId } = session;
+    const open = await tx.manager.findOneBy(Proposal, { bookingId, sessionId, closedAt: IsNull() });
+    const plan = open && (await this.changes.plan(tx, session, open));
+    const stays = open?.address ? 'Care stays at the old address unless a move is agreed.' : STAYS;
+    await this.notices.tell(tx, session, (words) => {
       const notice = {
         kind: 'change_lapsed',
-        title: 'A proposal has lapsed',
-        body: `The change proposed for the session on ${when} ${WHY_LAPSED[why]}, so it wasn't made.`,
+        title: open?.address ? "The address hasn't changed" : 'A proposal has lapsed',
+        body: plan
+          ? `The proposal of ${this.changeText(plan, words)} ${WHY_LAPSED[why]}. ${stays}`
+          : `The proposal for the session on ${words.when} and later ones ${WHY_LAPSED[why]}. The later ones keep their time, rate and address.`,
         alertIfUnseen: true,
       };
       return { toClient: notice, toCaregiver: notice };
@@ -128,18 +156,24 @@ export class ProposalNoticesService {
     return this.notifications.withdraw(tx, [id]);
   }
 
-  private changeText(
-    { change, revisions: [named] }: ChangePlan,
-    { when, dayAndTime }: Wording
-  ): string {
+  private changeText(plan: ChangePlan, { when, dayAndTime }: Wording): string {
+    const [named] = plan.revisions;
     const { before, after } = named;
-    const parts = [
+    const times = [
       isMoved(named) && `a move to ${dayAndTime(after.start)}`,
       minutesOf(after) !== minutesOf(before) && `a length of ${durationText(minutesOf(after))}`,
+    ].filter(Boolean);
+    const others = [
       after.rate !== before.rate && `a rate of ${this.currency.text(after.rate)} an hour`,
       !isDeepStrictEqual(after.address, before.address) && 'a new address',
     ].filter(Boolean);
-    const later = change.scope === 'rest' ? ' and all later ones' : '';
-    return `${parts.join(' and ') || 'the same terms'} for the session on ${when}${later}`;
+    const session = `for the session on ${when}`;
+    if (times.length > 0 && plan.revisions.some(({ hasOtherHours }) => hasOtherHours)) {
+      const forAll =
+        others.length > 0 ? `, and ${others.join(' and ')} for it and all later ones` : '';
+      return `${times.join(' and ')} ${session} and ${laterAlike(plan)}${forAll}`;
+    }
+    const later = plan.change.scope === 'rest' ? ' and all later ones' : '';
+    return `${[...times, ...others].join(' and ') || 'the same terms'} ${session}${later}`;
   }
 }
