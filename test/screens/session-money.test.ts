@@ -1,8 +1,16 @@
-import { checkIn, metresNorthOf, newOperator, openDispute, setUpPayouts } from '@tendnest/dev/cast';
-import { DAY_MS } from '@tendnest/shared';
+import {
+  cancelSession,
+  checkIn,
+  metresNorthOf,
+  newOperator,
+  openDispute,
+  requestBooking,
+  setUpPayouts,
+} from '@tendnest/dev/cast';
+import { bookingRequestRoutes, DAY_MS, timeRangeText } from '@tendnest/shared';
 import { screen } from '@testing-library/react-native';
 import { eventually, launchApp, phone, see, seeNo, stack, tap } from '../support/app';
-import { minutesAfter } from '../support/bookings';
+import { about, minutesAfter, sessionsOf } from '../support/bookings';
 import { parties } from '../support/parties';
 import { moneyDesk } from '../support/session-money';
 
@@ -102,4 +110,38 @@ test('an early check-in can be undone, and a session that completes itself claim
   await phone.setDevice({ foreground: true });
   await see('Completed at its booked length');
   await seeNo("You're checked");
+});
+
+test('a withdrawn request to one caregiver is not called quick care', async () => {
+  const { client, caregiver, inHours } = await parties(stack);
+  const request = await requestBooking(client, caregiver, { start: inHours(30) });
+  await client.call(bookingRequestRoutes.withdraw, about(request));
+  await launchApp(client, { screen: 'PaymentHistory' });
+  await tap(/Booking request/);
+  await see('Timeline');
+  await see('Booking request');
+  await seeNo('Quick care');
+});
+
+test("other care is offered for the caregiver's cancellation alone, at its time and place", async () => {
+  const { client, caregiver, book } = await parties(stack);
+  const address = { ...client.address, ...metresNorthOf(client.address, 3000), town: 'Falmouth' };
+  await book(30, { address, recurrence: { weekdays: [0, 1, 2, 3, 4, 5, 6] } });
+  const [mine, hers, later] = await sessionsOf(client);
+  await cancelSession(client, mine);
+  await cancelSession(caregiver, hers);
+  await open(client, 'SessionDetail', mine);
+  await see('Cancelled by the family');
+  await seeNo('Find other care');
+
+  await phone.go('SessionDetail', { sessionId: later.id });
+  await tap(/^Propose a change/);
+  await tap(`Use your home, ${client.address.street}`);
+  await tap('Review change');
+  await see('from the old address');
+
+  await open(client, 'SessionDetail', hers);
+  await tap('Find other care');
+  await see('Near Falmouth');
+  await see(timeRangeText(hers.start, hers.end, hers.timeZone));
 });

@@ -1,4 +1,4 @@
-import { bookingRoutes, HOUR_MS, sessionRoutes, shifted } from '@tendnest/shared';
+import { bookingRoutes, HOUR_MS, paymentRoutes, sessionRoutes, shifted } from '@tendnest/shared';
 import {
   acceptApplicant,
   addCard,
@@ -57,6 +57,10 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   stack.sandbox.turnCardsInto(as.id, 'declines');
   await stack.advance(45 * HOUR_MS);
   await app('booking-at-stake', { as, screen: 'Receipt', params: fourth });
+
+  stack.sandbox.turnCardsInto(as.id, 'challenges');
+  await as.call(paymentRoutes.retry, { params: { id: fourth.sessionId ?? '' }, body: {} });
+  await app('session-needs-approval', session);
 };
 
 export default catalogue;

@@ -3,15 +3,21 @@ import {
   disputeOutcomeNames,
   firstNameOf,
   hoursText,
+  MINUTE_MS,
   reopensJob,
   SECURE_AHEAD_MS,
+  type Address,
+  type CancelReason,
   type SessionDetail,
   type SessionDispute,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Notice } from '@/components';
+import { Notice, type Action } from '@/components';
+import { searchForTime, type searchedFor } from '@/features/browse';
+import { isSamePlace } from '@/features/places';
 import { openTab, useStack } from '@/navigation';
-import { useMe } from '@/services';
+import { useMe, useNow } from '@/services';
+import { useFamily } from '@/services/api/endpoints/family';
 import { useReceipt } from '@/services/api/endpoints/payments';
 
 function missedAdvice(session: SessionDetail, isClient: boolean): string {
@@ -27,21 +33,76 @@ function missedAdvice(session: SessionDetail, isClient: boolean): string {
     : "You can still check in, unless the family cancels. You'll be paid from then.";
 }
 
-function CardNotice({ session: { id, isOpen } }: { session: SessionDetail }): ReactElement {
+/** Browse looks near home unless it is given another place. */
+function careLike(
+  { careType, start, end, household }: SessionDetail,
+  home: Address | undefined
+): Pick<ReturnType<typeof searchedFor>, 'careType' | 'start' | 'durationMin' | 'near'> {
+  const place = household?.address;
+  const isAway = place && !(home && isSamePlace(place, home));
+  return {
+    careType,
+    start,
+    durationMin: (Date.parse(end) - Date.parse(start)) / MINUTE_MS,
+    near: isAway ? { town: place.town, lat: place.lat, lng: place.lng } : null,
+  };
+}
+
+function CardNotice({ session }: { session: SessionDetail }): ReactElement {
+  const { id, isOpen, account } = session;
   const stack = useStack();
-  const endsBooking = useReceipt({ params: { id } }).data?.endsBooking;
+  const { endsBooking, outcome } = useReceipt({ params: { id } }).data ?? {};
+  const needsApproval = account?.stage === 'needs_approval' || outcome?.status === 'challenge';
   const atStake = endsBooking
     ? "The whole booking ends if this session's"
     : 'A session is cancelled if its';
   return (
     <Notice
       tone="warning"
-      title="Your card needs attention"
-      action={{ label: 'Fix payment', onPress: () => stack.navigate('Receipt', { sessionId: id }) }}
+      title={needsApproval ? 'Your bank needs your approval' : 'Your card needs attention'}
+      action={{
+        label: needsApproval ? 'Approve payment' : 'Fix payment',
+        onPress: () => stack.navigate('Receipt', { sessionId: id }),
+      }}
     >
       {isOpen
         ? `${atStake} payment isn't secured ${hoursText(SECURE_AHEAD_MS)} before it starts.`
         : "We couldn't take this payment. Settle it to book again."}
+    </Notice>
+  );
+}
+
+function CancellationNotice({
+  session,
+  reason,
+}: {
+  session: SessionDetail;
+  reason: CancelReason;
+}): ReactElement {
+  const stack = useStack();
+  const isClient = useMe().role === 'client';
+  const home = useFamily(undefined, { enabled: isClient }).data?.profile?.address;
+  const now = useNow();
+  const { jobId, bookingStatus, noShow = false } = session;
+
+  function wayOn(): Action | undefined {
+    if (bookingStatus === 'cancelled' && reopensJob(reason)) {
+      return { label: 'Go to your job', onPress: () => stack.navigate('JobDetail', { jobId }) };
+    }
+    // A family that cancels because nobody came still needs the care.
+    if ((reason === 'client' && !noShow) || now >= new Date(session.end)) return undefined;
+    return {
+      label: 'Find other care',
+      onPress: () => {
+        searchForTime(careLike(session, home));
+        openTab('Browse');
+      },
+    };
+  }
+
+  return (
+    <Notice tone="neutral" icon="close-circle" action={isClient ? wayOn() : undefined}>
+      {`${cancellationText(reason, noShow)}.`}
     </Notice>
   );
 }
@@ -56,21 +117,10 @@ export function SessionNotices({ session, dispute }: Props): ReactElement {
   const stack = useStack();
   const isClient = useMe().role === 'client';
   const { id: sessionId, status, cancelReason, isOpen } = session;
-  const jobReopened = session.bookingStatus === 'cancelled' && reopensJob(cancelReason);
-  const findCover = jobReopened
-    ? {
-        label: 'Go to your job',
-        onPress: () => stack.navigate('JobDetail', { jobId: session.jobId }),
-      }
-    : { label: 'Find other care', onPress: () => openTab('Home') };
   const mustAnswer = !isClient && !dispute?.answeredAt && !dispute?.outcome;
   return (
     <>
-      {cancelReason && (
-        <Notice tone="neutral" icon="close-circle" action={isClient ? findCover : undefined}>
-          {`${cancellationText(cancelReason, session.noShow ?? false)}.`}
-        </Notice>
-      )}
+      {cancelReason && <CancellationNotice session={session} reason={cancelReason} />}
       {status === 'missed' && (
         <Notice
           tone="error"
