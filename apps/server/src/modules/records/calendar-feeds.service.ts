@@ -57,6 +57,7 @@ export class CalendarFeedsService implements OnModuleInit {
         title: 'Your calendar feed is off',
         body: 'Its address stopped working when your password changed. Turn the feed on again, and add the new address to each calendar that followed it.',
         subject: { type: 'account' },
+        alertIfUnseen: true,
         key: feedOffKey(userId),
       });
     });

@@ -11,6 +11,11 @@ import { lockUser, User } from '../members/user.entity';
 const SIGN_IN = 'sign in';
 const attachingTo = (userId: string): string => `attach to ${userId}`;
 
+const FIRST_NUMBER_MAIL = {
+  subject: 'A phone number was added to your Tendnest account',
+  text: 'A phone number has just been added to your Tendnest account, and can be used to sign in.\n\nIf that was you, there is nothing to do. If it was not, contact Tendnest support at once.',
+};
+
 /** Proves a phone number by a texted code, to sign in with it or to put it on an account. */
 @Injectable()
 export class PhoneSignInService {
@@ -58,9 +63,13 @@ export class PhoneSignInService {
     const challenge = this.challenge(attachingTo(userId), typed);
     try {
       await this.codes.redeem(challenge, code, async (tx) => {
-        await lockUser(tx, userId);
+        const { phone } = await lockUser(tx, userId);
         await tx.manager.update(User, userId, { phone: challenge.address });
-        await this.members.mail(tx, userId, securityMail('phone number'));
+        await this.members.mail(
+          tx,
+          userId,
+          phone ? securityMail('phone number') : FIRST_NUMBER_MAIL
+        );
       });
     } catch (error) {
       if (!violates(error, 'users_phone')) throw error;
