@@ -81,7 +81,7 @@ function CancellationNotice({
 }): ReactElement {
   const stack = useStack();
   const isClient = useMe().role === 'client';
-  const home = useFamily(undefined, { enabled: isClient }).data?.profile?.address;
+  const home = useFamily(undefined, { enabled: false }).data?.profile?.address;
   const now = useNow();
   const { jobId, bookingStatus, noShow = false } = session;
 
