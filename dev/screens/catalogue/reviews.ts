@@ -68,7 +68,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
       async act(phone) {
         await phone.tap(star);
         await phone.tap(/Post review|Save changes/);
-        await phone.see('Review posted');
+        await phone.see(/Review (posted|updated)/);
       },
     });
   }
