@@ -6,7 +6,8 @@ import {
   postJob,
   readSession,
 } from '@tendnest/dev/cast';
-import { bookingRequestRoutes, caregiverRoutes } from '@tendnest/shared';
+import { bookingRequestRoutes, caregiverRoutes, favouriteRoutes } from '@tendnest/shared';
+import { screen } from '@testing-library/react-native';
 import {
   control,
   eventually,
@@ -45,6 +46,23 @@ describe('a family that has booked at a parent’s, three zones away', () => {
       start: '2027-03-07T02:00:00.000Z',
       household: { address: MOTHERS },
     });
+  });
+
+  test('books a stand-in there, from her profile and as a favourite', async () => {
+    const { id } = await newFreeCaregiver(stack, { displayName: 'Ines Costa', home: MOTHERS });
+    await launchApp(client);
+    await see('Your caregivers');
+    await phone.go('CaregiverProfile', { caregiverId: id });
+    await tap('Book');
+    await screen.findByRole('radio', { name: /Nearer to Ines/, checked: true });
+
+    await client.call(favouriteRoutes.set, { params: { id }, body: { favourite: true } });
+    await launchApp(client);
+    await tap(/Ines/);
+    await tap('Sat, Mar 6');
+    await tap('Request and hold $60.00');
+    await see(/^Withdraw$/);
+    await see('9 Pike Street, Seattle');
   });
 
   test('posts a job there with one tap, at the hour that was already chosen', async () => {

@@ -1,7 +1,14 @@
-import { acceptRequest, applyTo, postJob, readSession, requestBooking } from '@tendnest/dev/cast';
+import {
+  acceptRequest,
+  applyTo,
+  newFreeCaregiver,
+  postJob,
+  readSession,
+  requestBooking,
+} from '@tendnest/dev/cast';
 import { bookingRequestRoutes, familyRoutes, jobRoutes } from '@tendnest/shared';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { fill, launchApp, phone, see, stack, tap } from '../support/app';
+import { fill, launchApp, phone, see, seeNo, stack, tap } from '../support/app';
 import { parties } from '../support/parties';
 
 const FRIDAY = { start: '2027-03-05T18:00' };
@@ -20,7 +27,7 @@ test('the sheet takes her risen rate, marks her busy day, and can repeat weekly'
   await launchApp(client);
   await tap(/Rebook/);
   await see('3 h at $20/h, up from $17/h last time');
-  await tap('Fri, Mar 5, Busy');
+  await tap('Fri, Mar 5, Busy then');
   await see("Maya isn't free then");
   fireEvent(screen.getByLabelText('Repeat weekly'), 'valueChange', true);
   await see('1 session without care');
@@ -30,6 +37,39 @@ test('the sheet takes her risen rate, marks her busy day, and can repeat weekly'
   await see('Withdraw your request?');
   await tap('Withdraw');
   await see('Your request is withdrawn');
+});
+
+test('a first request starts in her hours, offers only her care, and can last the night', async () => {
+  const { client } = await parties(stack);
+  const days = [1, 2, 3, 4, 5].map((weekday) => ({ weekday, startMin: 480, endMin: 960 }));
+  const week = [...days, { weekday: 6, startMin: 1020, endMin: 1380 }];
+  const { id } = await newFreeCaregiver(stack, { careTypes: ['babysitter'] }, week);
+  await launchApp(client);
+  await see('Best matches nearby');
+  await phone.go('CaregiverProfile', { caregiverId: id });
+  await tap('Book');
+  await see(/The marks are for 1:00\sPM – 4:00\sPM/);
+  await tap('Sat, Mar 13, Off then');
+  await tap('Change the details');
+  expect(screen.queryByRole('radio', { name: 'Nanny' })).toBeNull();
+  await tap('End time');
+  await pick(/^Ends at/, '2001-01-01T08:00');
+  await see('The next day, after 19 h');
+  // The clocks go forward that night.
+  await tap('Request and hold $360.00');
+  await see('$360.00 is held on your card');
+});
+
+test('closing the sheet asks about chosen weekdays, but not about a day', async () => {
+  const { client, book } = await parties(stack);
+  await book(0, FRIDAY);
+  await launchApp(client);
+  for (const choice of [/Rebook/, 'Sat, Mar 6', 'Close']) await tap(choice);
+  await seeNo('Book Maya');
+  await tap(/Rebook/);
+  fireEvent(await screen.findByLabelText('Repeat weekly'), 'valueChange', true);
+  for (const choice of ['Tue', 'Close']) await tap(choice);
+  await see(/^Discard/);
 });
 
 test.each([

@@ -1,7 +1,13 @@
-import { applicationRoutes, availabilityRoutes, bookingRequestRoutes } from '@tendnest/shared';
+import {
+  applicationRoutes,
+  availabilityRoutes,
+  bookingRequestRoutes,
+  favouriteRoutes,
+} from '@tendnest/shared';
 import type { Phone } from '../../browser';
 import {
   acceptApplicant,
+  addCard,
   bookSession,
   CLIENT_ADDRESS,
   metresNorthOf,
@@ -27,7 +33,12 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await app('sheet-details', {
     as: dana,
     screen: 'Home',
-    act: (phone) => chooseFriday(phone).then(() => phone.tap('Change the details')),
+    async act(phone) {
+      await chooseFriday(phone);
+      await phone.tap('Change the details');
+      await phone.tap('End time');
+      await phone.text('Who needs care?').scrollIntoViewIfNeeded();
+    },
   });
 
   const address = { ...CLIENT_ADDRESS, ...metresNorthOf(CLIENT_ADDRESS, 40_000) };
@@ -70,5 +81,14 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   const grandparents = { ...visitor.address, street: '3 Orchard Row' };
   await bookSession(visitor, tom, { start: '2027-03-03T18:00', address: grandparents });
   await app('sheet-which-address', { as: visitor, screen: 'Home', act: chooseFriday });
+
+  const london = { street: '4 Elm Row', town: 'London', lat: 51.5231, lng: -0.1212 };
+  const son = await newClient(stack, { profile: { address: london } });
+  await addCard(son);
+  const days = [1, 2, 3, 4, 5].map((weekday) => ({ weekday, startMin: 480, endMin: 960 }));
+  const ines = await newFreeCaregiver(stack, { displayName: 'Ines Costa' }, days);
+  await son.call(favouriteRoutes.set, { params: ines, body: { favourite: true } });
+  await postJob(son, { start: '2027-03-05T18:00', address: CLIENT_ADDRESS });
+  await app('sheet-from-afar', { as: son, screen: 'Home', act: (phone) => phone.tap(/Ines/) });
 };
 export default catalogue;

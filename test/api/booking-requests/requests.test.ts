@@ -5,10 +5,14 @@ import {
   blockPerson,
   bookSession,
   cancelSession,
+  CLIENT_ADDRESS,
   completeSession,
   deleteAccount,
+  metresNorthOf,
+  newClient,
   newFreeCaregiver,
   newOperator,
+  postJob,
   readSession,
   removeReported,
   report,
@@ -253,6 +257,32 @@ test('"Your caregivers" has those booked before, then favourites, and marks days
   expect(new Set(await fitsOf(favourite))).toEqual(new Set(['outside_week']));
   await blockPerson(client, favourite.id);
   expect(await idsIn(client, regularRoutes.list)).toEqual([caregiver.id]);
+});
+
+test('a first request starts within her reach, and one far beyond it holds nothing', async () => {
+  const north = (km) => ({ ...CLIENT_ADDRESS, ...metresNorthOf(CLIENT_ADDRESS, km * 1000) });
+  const address = { street: '4 Elm Row', town: 'London', lat: 51.5231, lng: -0.1212 };
+  const client = await newClient(stack, { profile: { address } });
+  await addCard(client);
+  const caregiver = await newFreeCaregiver(stack);
+  const start = hoursAhead(stack, 72);
+  const inReach = async () =>
+    (await client.call(regularRoutes.read, about(caregiver))).addressInReach;
+
+  expect(await inReach()).toBeNull();
+  await expect(requestBooking(client, caregiver, { start })).rejects.toThrow(
+    'works around Portland, too far from your address in London'
+  );
+  expect(await providerBooks(stack, client)).toEqual([]);
+
+  await postJob(client, { start, address: CLIENT_ADDRESS });
+  const outside = await requestBooking(client, caregiver, { start, address: north(70) });
+  expect(outside.state).toBe('waiting');
+  expect(await inReach()).toEqual(CLIENT_ADDRESS);
+
+  await bookSession(client, caregiver, { start: hoursAhead(stack, 100) });
+  const again = await requestBooking(client, caregiver, { start: hoursAhead(stack, 124) });
+  expect(again.state).toBe('waiting');
 });
 
 test('last time is the latest visit of a weekly booking that has gone on past a one-off', async () => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dailyHoursSchema } from '../availability';
+import { dailyHoursSchema, weeklySlotSchema } from '../availability';
 import { careTypeField, moneyField } from '../basics';
 import { caregiverSummarySchema } from '../caregivers';
 import { dayField, defineRoute, idField, idParams, queryNumber } from '../contract';
@@ -21,6 +21,10 @@ const regularSchema = caregiverSummarySchema.extend({
       rate: moneyField,
     })
     .nullable(),
+  /** Without a last time: the family's address that suits their area best, or null if all are too far. */
+  addressInReach: addressSchema.nullish(),
+  /** Without a last time: their usual week. */
+  usualWeek: z.array(weeklySlotSchema).optional(),
 });
 export type Regular = z.input<typeof regularSchema>;
 

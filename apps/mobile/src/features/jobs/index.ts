@@ -10,5 +10,5 @@ export { RateField } from './components/RateField';
 export { SessionDates, WithoutCare } from './components/SessionDates';
 export { TakeHomeBar } from './components/TakeHomeBar';
 export { useClosing } from './hooks/useClosing';
-export { firstNeed, usualStartMinute, usualTitle, type Prefill } from './jobDraft';
-export { whenText } from './jobWords';
+export { firstNeed, usualTitle, type Prefill } from './jobDraft';
+export { SESSION_LENGTH_WAYS, whenText } from './jobWords';

@@ -25,6 +25,11 @@ export interface StatusPillLook {
   tone: Tone;
 }
 
+export const SESSION_LENGTH_WAYS = [
+  { value: 'duration', label: 'Number of hours' },
+  { value: 'end', label: 'End time' },
+] as const;
+
 /** A line for each set of days that share their hours. */
 function visitsText(visits: WeeklySlot[], timeZone: string): string {
   const daysByHours = new Map<string, number[]>();

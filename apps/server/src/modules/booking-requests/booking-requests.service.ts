@@ -31,6 +31,7 @@ import {
   type Tx,
 } from '#platform';
 import { BookingRequest } from './booking-request.entity';
+import { LONGEST_JOURNEY_M, metresTo } from './reach.sql';
 import { RegularViews } from './regular.views';
 import { markSessions, requestQuote, wantedTimes } from './request.rules';
 
@@ -91,6 +92,7 @@ export class BookingRequestsService {
       }
       const job = await this.heldJobs.create(tx, { ...terms, clientId, direct: true });
       const sessions = await this.mark(tx, pair, job, tx.now);
+      await this.assertWithinReach(tx, pair, job);
       const wanted = wantedTimes(job, sessions);
       await this.assertNotAskedTwice(tx, pair, wanted);
       await tx.manager.insert(BookingRequest, { id: job.id, caregiverId, sessions });
@@ -128,6 +130,22 @@ export class BookingRequestsService {
     const marks = markSessions(timetable, busy, now);
     if (Object.values(marks).some(({ heldAs }) => heldAs)) return marks;
     throw Refusal.conflict('not_free', "This caregiver isn't free then. Choose another time.");
+  }
+
+  /** Whoever has been booked around there before, as on a family's holiday, may be asked again. */
+  private async assertWithinReach(tx: Tx, pair: Pair, job: Job): Promise<void> {
+    const distant = await tx.row<{ town: string }>(sql`
+      SELECT c.town FROM caregivers c, jobs wanted
+      WHERE c.id = ${pair.caregiverId} AND wanted.id = ${job.id}
+        AND ${metresTo('wanted')} > ${LONGEST_JOURNEY_M}
+        AND NOT EXISTS (
+          SELECT FROM bookings b JOIN jobs j ON j.id = b.job_id
+          WHERE b.client_id = ${pair.clientId} AND b.caregiver_id = c.id AND b.confirmed_at IS NOT NULL
+            AND metres_between(j.lat, j.lng, wanted.lat, wanted.lng) <= ${LONGEST_JOURNEY_M})`);
+    if (!distant) return;
+    throw Refusal.invalid({
+      address: `This caregiver works around ${distant.town}, too far from your address in ${job.town}. Choose another address.`,
+    });
   }
 
   private async assertNotAskedTwice(tx: Tx, pair: Pair, wanted: Interval[]): Promise<void> {

@@ -6,9 +6,11 @@ import {
   MINUTE_MS,
   REGULARS_LISTED,
   shifted,
+  spansToSlots,
   type regularRoutes,
   type RouteInput,
   type RouteOutput,
+  type WeekSpan,
 } from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
 import { notBlocked } from '#modules/accounts';
@@ -16,14 +18,23 @@ import { ReservationsService } from '#modules/availability';
 import { sessionAddress } from '#modules/bookings';
 import { notTakingWork, summaryJson } from '#modules/caregivers';
 import { Clock, DatabaseService, Refusal, type Queryable, type Reply } from '#platform';
+import { addressInReachJson } from './reach.sql';
 
 type Routes = typeof regularRoutes;
 type Regular = RouteOutput<Routes['read']>;
-type Row = Pick<Regular, 'lastTime'> & { caregiver: Omit<Regular, 'lastTime'> };
+
+interface Row extends Pick<Regular, 'lastTime'> {
+  caregiver: Omit<Regular, 'lastTime'>;
+  firstTime: { addressInReach: Regular['addressInReach']; spans: WeekSpan[] } | null;
+}
 
 const DAYS_MARKED = 15;
 
-const regularOf = ({ caregiver, lastTime }: Row): Regular => Object.assign(caregiver, { lastTime });
+function regularOf({ caregiver, lastTime, firstTime }: Row): Regular {
+  if (!firstTime) return Object.assign(caregiver, { lastTime });
+  const { addressInReach, spans } = firstTime;
+  return Object.assign(caregiver, { lastTime, addressInReach, usualWeek: spansToSlots(spans) });
+}
 
 /** SQL for a client's bookings, but for those that ended in a let-down with no care given. */
 function bookingsOf(clientId: string): Sql {
@@ -59,6 +70,15 @@ function lastTimeJson(bookingId: Sql, now: Date): Sql {
     WHERE b.id = ${bookingId})`;
 }
 
+/** The select list of a `Row`, over `caregivers c JOIN users u` and their latest booking, if any. */
+function regularColumns(clientId: string, bookingId: Sql, now: Date): Sql {
+  return sql`${summaryJson} AS caregiver, ${lastTimeJson(bookingId, now)} AS last_time,
+    CASE WHEN ${bookingId} IS NULL THEN json_build_object(
+      'addressInReach', ${addressInReachJson(clientId)},
+      'spans', ARRAY(SELECT ARRAY[lower(span), upper(span)]
+        FROM usual_weeks, unnest(minutes) span WHERE caregiver_id = c.id)) END AS first_time`;
+}
+
 /** The caregivers whom a family books again, and what a request to one of them starts from. */
 @Injectable()
 export class RegularViews {
@@ -70,7 +90,7 @@ export class RegularViews {
 
   async list(clientId: string): Reply<Routes['list']> {
     const rows = await this.database.rows<Row>(
-      sql`SELECT ${summaryJson} AS caregiver, ${lastTimeJson(sql`known.booking_id`, this.clock.now())} AS last_time
+      sql`SELECT ${regularColumns(clientId, sql`known.booking_id`, this.clock.now())}
         FROM (SELECT * FROM (
           SELECT DISTINCT ON (caregiver_id) * FROM (
             SELECT caregiver_id, 1 AS tier, id, id AS booking_id FROM ${bookingsOf(clientId)}
@@ -87,11 +107,12 @@ export class RegularViews {
 
   async read(clientId: string, id: string): Reply<Routes['read']> {
     await this.bookable(this.database, clientId, id);
-    const latestBooking = sql`(
-      SELECT id FROM ${bookingsOf(clientId)} AND caregiver_id = c.id ORDER BY id DESC LIMIT 1)`;
     const row = await this.database.one<Row>(
-      sql`SELECT ${summaryJson} AS caregiver, ${lastTimeJson(latestBooking, this.clock.now())} AS last_time
-        FROM caregivers c JOIN users u ON u.id = c.id WHERE c.id = ${id}`,
+      sql`SELECT ${regularColumns(clientId, sql`latest.id`, this.clock.now())}
+        FROM caregivers c JOIN users u ON u.id = c.id
+        LEFT JOIN (SELECT id FROM ${bookingsOf(clientId)} AND caregiver_id = ${id}
+          ORDER BY id DESC LIMIT 1) latest ON true
+        WHERE c.id = ${id}`,
       { prepared: true }
     );
     return regularOf(row);

@@ -1,7 +1,16 @@
 import { dependantKindForCare, type CareType, type DependantDetails } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { CareTypePicker, checkable, Chip, Field, Row, type SchemaForm } from '@/components';
+import {
+  careTypeChoices,
+  CareTypePicker,
+  checkable,
+  Chip,
+  Chips,
+  Field,
+  Row,
+  type SchemaForm,
+} from '@/components';
 import { DependantSheet } from './DependantSheet';
 
 interface Need {
@@ -20,12 +29,16 @@ export function usualDependantIds(dependants: DependantDetails[], careType: Care
 export function NeedFields<Values extends Need>(props: {
   form: SchemaForm<Values>;
   dependants: DependantDetails[];
+  /** The only types to choose from, where the caregiver is known. */
+  offered?: CareType[];
   /** Runs just before the type of care changes. */
   onCareType?: (careType: CareType) => void;
 }): ReactElement {
   // A form is invariant in its values, though only these two fields are touched here.
   const form = props.form as unknown as SchemaForm<Need>;
   const kind = dependantKindForCare[useWatch({ control: form.control, name: 'careType' })];
+  const offered =
+    props.offered && careTypeChoices.filter(({ value }) => props.offered?.includes(value));
   const [isAdding, setAdding] = useState(false);
 
   function choose(careType: CareType): void {
@@ -38,7 +51,13 @@ export function NeedFields<Values extends Need>(props: {
   return (
     <>
       <Field form={form} name="careType" label="Type of care">
-        {({ value }) => <CareTypePicker value={value} onChange={choose} />}
+        {({ value }) =>
+          offered ? (
+            <Chips label="Type of care" options={offered} value={value} onChange={choose} />
+          ) : (
+            <CareTypePicker value={value} onChange={choose} />
+          )
+        }
       </Field>
       <Field form={form} name="dependantIds" label="Who needs care?">
         {({ value, onChange }) => (

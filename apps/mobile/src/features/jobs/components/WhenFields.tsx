@@ -13,6 +13,7 @@ import {
 } from '@/components';
 import type { DraftInZone } from '../hooks/useDraftQuote';
 import { movedEnd, usualStartMinute, visitsOf, type JobDraft } from '../jobDraft';
+import { SESSION_LENGTH_WAYS } from '../jobWords';
 import { VisitFields } from './VisitFields';
 
 const KINDS = JOB_KINDS.map((value) => ({ value, label: jobKindNames[value] }));
@@ -21,9 +22,8 @@ const KIND_HINTS = {
   recurring: 'The same days each week, up to a last day.',
   long_term: 'The same days each week, for as long as you need.',
 };
-const LENGTH_WAYS = [
-  { value: 'duration', label: 'Number of hours' },
-  { value: 'end', label: 'End time' },
+const WEEKLY_LENGTH_WAYS = [
+  ...SESSION_LENGTH_WAYS,
   { value: 'visits', label: 'Hours for each day' },
 ] as const;
 
@@ -107,7 +107,7 @@ export function WhenFields({
         {({ value, onChange }) => (
           <Chips
             label="How long?"
-            options={LENGTH_WAYS.filter((way) => repeats || way.value !== 'visits')}
+            options={repeats ? WEEKLY_LENGTH_WAYS : SESSION_LENGTH_WAYS}
             value={value}
             onChange={withVisits<JobDraft['lengthBy']>(onChange)}
           />

@@ -8,7 +8,7 @@ import {
   type Family,
   type Regular,
 } from '@tendnest/shared';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   Fact,
@@ -30,13 +30,16 @@ import { useMoney } from '@/services';
 import { useRegular, useRequestBooking } from '@/services/api/endpoints/bookingRequests';
 import { useFamily } from '@/services/api/endpoints/family';
 import { useDraftCost } from '../hooks/useDraftCost';
+import { useFollowedDefault } from '../hooks/useFollowedDefault';
 import {
   firstRequest,
+  hasOwnTerms,
   jobOf,
   rateToOffer,
   requestDraftSchema,
   type RequestDraft,
 } from '../requestDraft';
+import { firstAddress } from '../requestPlaces';
 import { DayField, RepeatFields } from './DayFields';
 import { RequestTerms } from './RequestTerms';
 
@@ -61,8 +64,12 @@ function RequestForm({
   const request = useRequestBooking();
   const near = searchedFor().near ?? undefined;
   const searchZone = useTimeZoneAt(near) ?? family.profile?.timeZone;
+  const first = useMemo(
+    () => firstRequest(family, caregiver, searchZone),
+    [family, caregiver, searchZone]
+  );
   const form = useSchemaForm(requestDraftSchema, {
-    defaultValues: firstRequest(family, caregiver, searchZone),
+    defaultValues: first,
     askBeforeLeaving: false,
     onSubmit: async (values) => {
       const body = {
@@ -79,24 +86,17 @@ function RequestForm({
   const draft = useWatch({ control: form.control }) as RequestDraft;
   const timeZone = useTimeZoneAt(draft.address ?? near) ?? family.profile?.timeZone;
   const { held, quote, problem, error } = useDraftCost(draft, caregiver.id, timeZone);
-  const { getValues, setValue } = form;
+  const { setValue } = form;
   useEffect(() => setValue('expectedCost', held), [held, setValue]);
-  // The sheet may have opened on an old rate. It follows the new one unless the family typed its own.
-  const usualRate = rateToOffer(caregiver, draft.careType);
-  const lastUsualRate = useRef(usualRate);
-  useEffect(() => {
-    const hasChanged = usualRate !== lastUsualRate.current;
-    if (hasChanged && getValues('rate') === lastUsualRate.current) setValue('rate', usualRate);
-    lastUsualRate.current = usualRate;
-  }, [usualRate, getValues, setValue]);
+  useFollowedDefault(form, 'rate', rateToOffer(caregiver, draft.careType));
+  useFollowedDefault(form, 'address', firstAddress(family, caregiver));
   const name = firstNameOf(caregiver);
 
   return (
     <Sheet
       visible
       title={`Book ${name}`}
-      // A tapped day is not worth a question, but a written note is.
-      form={draft.description ? form : undefined}
+      form={hasOwnTerms(draft, first) ? form : undefined}
       onClose={onClose}
       footer={
         card.isMissing ? (
@@ -110,7 +110,7 @@ function RequestForm({
         )
       }
     >
-      <DayField form={form} caregiver={caregiver} timeZone={timeZone} />
+      <DayField form={form} draft={draft} caregiver={caregiver} timeZone={timeZone} />
       <RequestTerms
         form={form}
         draft={draft}

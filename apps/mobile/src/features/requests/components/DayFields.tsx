@@ -3,6 +3,8 @@ import {
   calendarDayOf,
   firstNameOf,
   minuteOfDayOf,
+  minuteOfDayText,
+  SESSION_MINUTES,
   type Regular,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
@@ -19,11 +21,11 @@ import {
 } from '@/components';
 import { useNow } from '@/services';
 import { useFreeDays } from '@/services/api/endpoints/bookingRequests';
-import type { RequestDraft } from '../requestDraft';
+import { clockMinutesOf, type RequestDraft } from '../requestDraft';
 
 type RequestForm = SchemaForm<RequestDraft>;
 
-const MARKS = { free: undefined, busy: 'Busy', outside_week: 'Off' };
+const MARKS = { free: undefined, busy: 'Busy then', outside_week: 'Off then' };
 
 /** Weekly care falls on the chosen day's weekday, until the family picks several. */
 function followDay(form: RequestForm): void {
@@ -34,25 +36,31 @@ function followDay(form: RequestForm): void {
 
 interface Props {
   form: RequestForm;
+  draft: RequestDraft;
   caregiver: Regular;
   timeZone: string | undefined;
 }
 
 /** The next two weeks, with the days marked on which the caregiver is not free at the time. */
-export function DayField({ form, caregiver, timeZone }: Props): ReactElement {
+export function DayField({ form, draft, caregiver, timeZone }: Props): ReactElement {
   const now = useNow();
-  const [day, startMin, durationMin, repeats] = useWatch({
-    control: form.control,
-    name: ['day', 'startMin', 'durationMin', 'repeats'],
-  });
-  const { data } = useFreeDays({ params: { id: caregiver.id }, query: { startMin, durationMin } });
+  const { day, startMin, repeats } = draft;
+  const durationMin = clockMinutesOf(draft);
+  const { data } = useFreeDays(
+    { params: { id: caregiver.id }, query: { startMin, durationMin } },
+    { enabled: durationMin >= SESSION_MINUTES.min }
+  );
   const fitOn = (wanted: string): keyof typeof MARKS =>
     data?.days.find((each) => each.day === wanted)?.fit ?? 'free';
   const isTooLateToday = startMin <= minuteOfDayOf(now, timeZone);
   const name = firstNameOf(caregiver);
+  const hours = `${minuteOfDayText(startMin)} – ${minuteOfDayText(startMin + durationMin)}`;
+  const hint = data?.days.some(({ fit }) => fit !== 'free')
+    ? `The marks are for ${hours}. ${name} may be free at other times.`
+    : undefined;
   return (
     <>
-      <Field form={form} name="day">
+      <Field form={form} name="day" hint={hint}>
         {({ value, onChange }) => (
           <DayStrip
             firstDay={calendarDayAfter(calendarDayOf(now, timeZone), Number(isTooLateToday))}
@@ -86,7 +94,7 @@ export function RepeatFields({ form }: { form: RequestForm }): ReactElement {
         value={repeats}
         onChange={(value) => {
           followDay(form);
-          form.setValue('repeats', value);
+          form.setValue('repeats', value, { shouldDirty: true });
         }}
       />
       {repeats && (

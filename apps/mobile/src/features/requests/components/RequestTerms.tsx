@@ -3,12 +3,9 @@ import {
   careTypeNames,
   durationText,
   firstNameOf,
-  instantOn,
   JOB_DESCRIPTION_LENGTH,
-  MINUTE_MS,
   minuteOfDayText,
   rateFor,
-  shifted,
   timeText,
   type Family,
   type Regular,
@@ -21,7 +18,6 @@ import {
   DateField,
   Fact,
   Field,
-  LengthField,
   Row,
   Text,
   TextField,
@@ -35,7 +31,9 @@ import { CardChooser, type useChosenCard } from '@/features/payments';
 import { AddressField } from '@/features/places';
 import { useMoney, useNow } from '@/services';
 import { useCards } from '@/services/api/endpoints/cards';
-import { placesToChooseFrom, rateToOffer, type RequestDraft } from '../requestDraft';
+import { clockMinutesOf, rateToOffer, sessionOn, type RequestDraft } from '../requestDraft';
+import { placesToChooseFrom } from '../requestPlaces';
+import { LengthFields } from './LengthFields';
 import { PlaceChoice, WHERE } from './PlaceChoice';
 
 interface Props {
@@ -47,6 +45,11 @@ interface Props {
   timeZone: string | undefined;
 }
 
+const reachHint = (caregiver: Regular): string | undefined =>
+  caregiver.addressInReach === null
+    ? `${firstNameOf(caregiver)} works around ${caregiver.town}, too far from your home.`
+    : undefined;
+
 function TermFields({ form, draft, caregiver, family, card, timeZone }: Props): ReactElement {
   const zone = timeZone && otherZoneName(timeZone);
   const name = firstNameOf(caregiver);
@@ -55,21 +58,25 @@ function TermFields({ form, draft, caregiver, family, card, timeZone }: Props): 
     <>
       <DateField form={form} name="day" label="Date" minimumDate={useNow()} />
       <TimeField form={form} name="startMin" label="Starts at" hint={zone && `In ${zone}.`} />
-      <LengthField form={form} name="durationMin" label="How long?" />
+      <LengthFields form={form} draft={draft} />
       <NeedFields
         form={form}
         dependants={family.dependants}
+        offered={caregiver.careTypes}
         onCareType={(careType) => form.setValue('rate', rateToOffer(caregiver, careType))}
       />
       <RateField form={form} asked={rateFor(caregiver, draft.careType)} by={name} />
       {places && (
         <PlaceChoice
           places={places}
+          caregiver={caregiver}
           address={draft.address}
-          onChange={(address) => form.setValue('address', address, { shouldValidate: true })}
+          onChange={(address) =>
+            form.setValue('address', address, { shouldValidate: true, shouldDirty: true })
+          }
         />
       )}
-      <AddressField form={form} name="address" label="Address" />
+      <AddressField form={form} name="address" label="Address" hint={reachHint(caregiver)} />
       <TextField
         form={form}
         name="description"
@@ -92,9 +99,9 @@ function Summary({
   onChange,
 }: Props & { showsAddress: boolean; onChange: () => void }): ReactElement {
   const { rate } = useMoney();
-  const { day, startMin, durationMin, careType, dependantIds, address } = draft;
+  const { day, startMin, careType, dependantIds, address } = draft;
   const today = calendarDayOf(useNow(), timeZone);
-  const end = shifted(instantOn(day || today, startMin, timeZone), durationMin * MINUTE_MS);
+  const { end } = sessionOn(day || today, draft, timeZone);
   const { lastTime } = caregiver;
   const names = family.dependants
     .filter(({ id }) => dependantIds.includes(id))
@@ -121,7 +128,7 @@ function Summary({
           <Fact icon="location-outline">{`${address.street}, ${address.town}`}</Fact>
         )}
         <Fact icon="wallet-outline" colour={hasRisen ? 'warning' : undefined}>
-          {`${durationText(durationMin)} at ${rate(draft.rate)}`}
+          {`${durationText(clockMinutesOf(draft))} at ${rate(draft.rate)}`}
           {hasRisen && `, up from ${rate(lastTime.rate)} last time`}
         </Fact>
         {cardLabel ? <Fact icon="card-outline">{cardLabel}</Fact> : null}
@@ -134,7 +141,7 @@ function Summary({
 export function RequestTerms(props: Props): ReactElement {
   const { form, draft, caregiver, family } = props;
   const [isChanging, setChanging] = useState(draft.dependantIds.length === 0);
-  // A search near another place gave only a town, or last time was not at home.
+  // A search near another place gave only a town, or the care may not be at home.
   const [asksAddress] = useState(!draft.address);
   if (isChanging) return <TermFields {...props} />;
   const places = placesToChooseFrom(family, caregiver);
@@ -143,7 +150,12 @@ export function RequestTerms(props: Props): ReactElement {
       {places && (
         <Field form={form} name="address" label={WHERE}>
           {({ value, onChange }) => (
-            <PlaceChoice places={places} address={value} onChange={onChange} />
+            <PlaceChoice
+              places={places}
+              caregiver={caregiver}
+              address={value}
+              onChange={onChange}
+            />
           )}
         </Field>
       )}
@@ -152,7 +164,9 @@ export function RequestTerms(props: Props): ReactElement {
         showsAddress={!asksAddress && !places}
         onChange={() => setChanging(true)}
       />
-      {asksAddress && !places && <AddressField form={form} name="address" label={WHERE} />}
+      {asksAddress && !places && (
+        <AddressField form={form} name="address" label={WHERE} hint={reachHint(caregiver)} />
+      )}
     </>
   );
 }

@@ -3,10 +3,11 @@ import {
   bookingRequestRoutes,
   centsToDecimal,
   hourlyRateField,
+  minutesOf,
   type JobQuote,
 } from '@tendnest/shared';
 import { useRequestQuote } from '@/services/api/endpoints/bookingRequests';
-import { jobOf, type RequestDraft } from '../requestDraft';
+import { clockMinutesOf, jobOf, sessionOn, type RequestDraft } from '../requestDraft';
 
 interface DraftCost {
   /** What sending the request holds. Missing until that is known. */
@@ -17,9 +18,13 @@ interface DraftCost {
 }
 
 /** One session is priced on the phone. Weekly care depends on the caregiver's calendar. */
-export function useDraftCost(draft: RequestDraft, caregiverId: string, timeZone = ''): DraftCost {
-  const { rate, start, durationMin, recurrence } = jobOf(draft);
-  const body = { rate, start, durationMin, recurrence, caregiverId, timeZone };
+export function useDraftCost(
+  draft: RequestDraft,
+  caregiverId: string,
+  timeZone?: string
+): DraftCost {
+  const { rate, start, durationMin, end, recurrence } = jobOf(draft);
+  const body = { rate, start, durationMin, end, recurrence, caregiverId, timeZone: timeZone ?? '' };
   const reading = bookingRequestRoutes.quote.body.safeParse(body);
   const {
     data: quote,
@@ -29,7 +34,10 @@ export function useDraftCost(draft: RequestDraft, caregiverId: string, timeZone 
   if (draft.day && reading.error) return { problem: reading.error.issues[0]?.message };
   if (!draft.repeats) {
     const cents = hourlyRateField.safeParse(rate).data;
-    return cents ? { held: centsToDecimal(amountForMinutes(cents, draft.durationMin)) } : {};
+    const minutes = draft.day
+      ? minutesOf(sessionOn(draft.day, draft, timeZone))
+      : clockMinutesOf(draft);
+    return cents ? { held: centsToDecimal(amountForMinutes(cents, minutes)) } : {};
   }
   if (isPaused) return { problem: 'The cost shows once you connect.' };
   return error ? { error } : { quote, held: quote?.held };
