@@ -89,3 +89,19 @@ test('a family removes an emergency contact after a question', async () => {
   await see('Add a contact');
   await seeNo('Ruth Whitlock');
 });
+
+test('a foreign number is marked until it has its country code', async () => {
+  const client = await cast.newClient(stack);
+  await cast.addEmergencyContact(client, { phone: '07400 123456' });
+  await launchApp(client, { screen: 'FamilyProfile' });
+  await see('May need a country code');
+  await tap(/^Ruth/);
+  for (const fine of ['911', '207 555 0142 x3', '+44 7400 123456']) {
+    await fill('Phone number', '07400 123456');
+    await see('Your caregiver may not get through');
+    await fill('Phone number', fine);
+    await seeNo('Your caregiver may not get through');
+  }
+  await tap('Save contact');
+  await seeNo('May need a country code');
+});

@@ -49,6 +49,13 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     act: (phone) => phone.field('Budget').scrollIntoViewIfNeeded(),
   });
   await app('dependant', { ...profile, act: (phone) => phone.tap(/^Juniper/) });
+  await app('contact-abroad', {
+    ...profile,
+    async act(phone) {
+      await phone.tap('Add a contact');
+      await phone.fill('Phone number', '07400 123456');
+    },
+  });
   await app('earlier-try-went-through', {
     as: await newClient(stack),
     screen: 'FamilyProfile',

@@ -44,6 +44,8 @@ export const serviceRoutes = {
     response: z.object({
       currency: z.string(),
       minimumRate: moneyField,
+      /** Whose numbers need no country code, as "US". A copy saved on a phone may have none. */
+      phoneCountry: z.string().optional(),
       offers: z.object({ payments: z.boolean(), mail: z.boolean(), sms: z.boolean() }),
       links: z.object({
         terms: z.string().nullable(),

@@ -52,6 +52,7 @@ export class ServiceController {
     return {
       currency: values.CURRENCY,
       minimumRate: values.MINIMUM_RATE,
+      phoneCountry: values.PHONE_COUNTRY,
       offers: {
         payments: values.PAYMENTS_URL !== undefined,
         mail: values.SMTP_URL !== undefined,

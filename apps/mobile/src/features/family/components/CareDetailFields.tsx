@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { TextField, type SchemaForm } from '@/components';
+import { PhoneField } from './PhoneField';
 
 export const NO_CARE_DETAILS = {
   allergies: '',
@@ -44,7 +45,7 @@ export function CareDetailFields({
       {isPet && (
         <>
           <TextField form={form} name="vetName" label="Vet (optional)" autoCapitalize="words" />
-          <TextField form={form} name="vetPhone" label="Vet's phone (optional)" inputMode="tel" />
+          <PhoneField form={form} name="vetPhone" label="Vet's phone (optional)" />
         </>
       )}
     </>

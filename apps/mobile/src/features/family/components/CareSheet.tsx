@@ -21,7 +21,7 @@ import {
 } from '@/components';
 import { useStack } from '@/navigation';
 import { useMe } from '@/services';
-import { contactText } from '../dependantWords';
+import { useContactText } from '../useContactText';
 
 function call(phone: string): void {
   Linking.openURL(`tel:${diallingOf(phone)}`).catch(() =>
@@ -66,6 +66,7 @@ function Needs({ dependant }: { dependant: DependantDetails }): ReactElement {
 
 function Contact({ contact }: { contact: EmergencyContactDetails }): ReactElement {
   const { name, phone } = contact;
+  const contactText = useContactText();
   return (
     <Row justify="space-between" wrap>
       <Column gap={0} style={{ flexShrink: 1 }}>

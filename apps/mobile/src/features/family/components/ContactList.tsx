@@ -1,7 +1,7 @@
 import { EMERGENCY_CONTACTS_PER_FAMILY, type EmergencyContactDetails } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { ItemRow, RowGroup, Section } from '@/components';
-import { contactText } from '../dependantWords';
+import { useContactText } from '../useContactText';
 import { ContactSheet } from './ContactSheet';
 
 export function ContactList({
@@ -9,6 +9,7 @@ export function ContactList({
 }: {
   contacts?: EmergencyContactDetails[];
 }): ReactElement {
+  const contactText = useContactText();
   const [open, setOpen] = useState<{ contact?: EmergencyContactDetails }>();
   return (
     <Section

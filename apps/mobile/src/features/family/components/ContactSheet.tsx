@@ -6,6 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { Sheet, SubmitButton, TextField, useSchemaForm } from '@/components';
 import { useAddContact, useEditContact, useRemoveContact } from '@/services/api/endpoints/family';
+import { PhoneField } from './PhoneField';
 import { RemoveButton } from './RemoveButton';
 
 interface Props {
@@ -45,12 +46,11 @@ export function ContactSheet({ contact, onClose }: Props): ReactElement {
         label="Who they are (optional)"
         placeholder="Parent, neighbour, doctor"
       />
-      <TextField
+      <PhoneField
         form={form}
         name="phone"
         label="Phone number"
         hint="Only a caregiver you have booked sees it."
-        inputMode="tel"
       />
       {contact && (
         <RemoveButton
