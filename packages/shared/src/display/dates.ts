@@ -87,11 +87,14 @@ export function dayText(moment: Moment, timeZone?: string): string {
   return written(moment, { weekday: 'short', day: 'numeric', month: 'short', year }, timeZone);
 }
 
-/** "Today", "Tomorrow" or "Yesterday", and otherwise as `dayText`. */
+/** "Today", "Tomorrow" or "Yesterday" where that holds both in the zone and for the reader, or else `dayText`. */
 export function nearDayText(moment: Moment, timeZone?: string, now = new Date()): string {
-  const ahead =
-    Date.parse(calendarDayOf(moment, timeZone)) - Date.parse(calendarDayOf(now, timeZone));
-  return ['Yesterday', 'Today', 'Tomorrow'][ahead / DAY_MS + 1] ?? dayText(moment, timeZone);
+  const wordIn = (zone?: string): string | undefined => {
+    const ahead = Date.parse(calendarDayOf(moment, zone)) - Date.parse(calendarDayOf(now, zone));
+    return ['Yesterday', 'Today', 'Tomorrow'][ahead / DAY_MS + 1];
+  };
+  const word = wordIn(timeZone);
+  return word && word === wordIn() ? word : dayText(moment, timeZone);
 }
 
 /** "Mar 12, 2027". */

@@ -98,6 +98,16 @@ describe('dates', () => {
     ]);
   });
 
+  it('gives the date where a near day is another for the reader', async () => {
+    vi.stubEnv('TZ', 'Europe/London');
+    const { nearDayText } = await phoneIn('en-US');
+    const mondayInMaine = (now) =>
+      nearDayText('2027-03-08T14:00:00Z', 'America/New_York', new Date(now));
+    expect(
+      ['2027-03-07T23:30Z', '2027-03-08T00:30Z', '2027-03-08T05:00Z'].map(mondayInMaine)
+    ).toEqual(['Tomorrow', 'Mon, Mar 8', 'Today']);
+  });
+
   it('says how long ago, up to a week', async () => {
     const { relativeTimeText } = await phoneIn('en-US');
     const instants = [
