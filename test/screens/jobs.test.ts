@@ -1,5 +1,6 @@
 import {
   addCard,
+  agreeChange,
   applyTo,
   newCaregiver,
   newClient,
@@ -11,6 +12,7 @@ import { familyRoutes, jobRoutes, MINUTE_MS } from '@tendnest/shared';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { fill, launchApp, phone, see, seeNo, stack, tap } from '../support/app';
+import { booked } from '../support/bookings';
 
 test('acceptance 1: a new client finishes setup and Home shows "Post your first job"', async () => {
   await launchApp();
@@ -172,4 +174,12 @@ test("a job's times follow its type of care until the client has begun on them",
   await tap('Post job');
   await see('Babysitter, 5 days a week');
   await see(/Mon to Fri · 8:00\sAM – 4:00\sPM/);
+});
+
+test("after a raise, the booked caregiver's card has the job's new rate", async () => {
+  const { client, caregiver, session } = await booked(stack, { recurrence: { weekdays: [5] } });
+  await agreeChange(caregiver, client, session, { scope: 'rest', rate: '27.75' });
+  await launchApp(client, { screen: 'JobDetail', params: { jobId: session.jobId } });
+  await see('Your choice');
+  expect(screen.getAllByText(/\$27\.75\/h/)).toHaveLength(2);
 });

@@ -111,6 +111,20 @@ test('a caregiver sees when a family 40 km away cannot be reached in time', asyn
   expect(await journeysFor(client, '15:00')).toEqual([]);
 });
 
+test('sessions outside her usual week count as free only once she has said yes', async () => {
+  const client = await newClient(stack);
+  const caregiver = await newFreeCaregiver(stack, {}, [
+    { weekday: 5, startMin: 1080, endMin: 1260 },
+  ]);
+  const recurrence = { ...SIX_FRIDAYS.recurrence, weekdays: [5, 6] };
+  const job = await postJob(client, { ...FRIDAY, recurrence });
+  await invite(client, job, caregiver);
+  expect(await offerTo(caregiver, job)).toMatchObject({ freeSessions: 6 });
+  expect(await applicantsOf(client, job)).toMatchObject([{ freeSessions: 6 }]);
+  await applyTo(caregiver, job);
+  expect(await applicantsOf(client, job)).toMatchObject([{ freeSessions: 11 }]);
+});
+
 test("another family's Fridays stay theirs beyond the twelve weeks that are reserved", async () => {
   const { client: regular, caregiver } = await newPair(stack);
   const recurrence = { weekdays: [5] };

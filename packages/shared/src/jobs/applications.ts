@@ -56,7 +56,10 @@ export type JobApplication = z.input<typeof applicationSchema>;
 const applicantSchema = applicationSchema.extend({
   caregiver: caregiverSummarySchema,
   distanceM: z.number().nullable(),
-  /** How many of the quote's sessions a booking would cover; null unless the job is open. */
+  /**
+   * How many of the quote's sessions a booking would cover; null unless the job is open. While they
+   * are only `invited`, those outside their usual week are left out.
+   */
   freeSessions: z.int().nullable(),
 });
 export type JobApplicant = z.input<typeof applicantSchema>;

@@ -9,14 +9,14 @@ import { Column, Fact } from '@/components';
 import { useDistanceUnit, useMoney } from '@/services';
 
 function freeText(free: number, wanted: number): string {
-  if (free === 0) return 'No longer free then';
+  if (free === 0) return 'Not free then';
   if (free < wanted) return `Free for ${free} of ${wanted} sessions`;
   return wanted === 1 ? 'Free then' : `Free for all ${wanted} sessions`;
 }
 
 /** The same lines on each card, so that applicants can be compared. */
 export function ApplicantFacts({
-  applicant: { rate: asked, distanceM, freeSessions, caregiver },
+  applicant: { status, rate: applied, distanceM, freeSessions, caregiver },
   job,
 }: {
   applicant: JobApplicant;
@@ -24,6 +24,8 @@ export function ApplicantFacts({
 }): ReactElement {
   const unit = useDistanceUnit();
   const { rate } = useMoney();
+  // A booked job has the rate that the two have agreed since.
+  const asked = job.hire && status === 'accepted' ? job.rate : applied;
   const wanted = job.quote.sessions.length;
   const { verifiedMonths } = caregiver;
   return (

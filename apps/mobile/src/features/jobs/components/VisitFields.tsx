@@ -21,7 +21,8 @@ export function VisitFields({ form, timeZone }: DraftInZone): ReactElement {
   const zone = timeZone && otherZoneName(timeZone);
   const twoAcross = {
     flexGrow: 1,
-    flexBasis: 120 * useWindowDimensions().fontScale,
+    // The box's icons, and "10:00 PM" on one line.
+    flexBasis: 82 + 72 * useWindowDimensions().fontScale,
     flexShrink: 1,
   };
   const { fields, append, remove } = useFieldArray({

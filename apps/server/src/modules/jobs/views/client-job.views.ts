@@ -10,7 +10,7 @@ import {
 } from '@tendnest/shared';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { notBlocked, personJson } from '#modules/accounts';
-import { busyHours } from '#modules/availability';
+import { busyHours, usualHours } from '#modules/availability';
 import { summaryJson } from '#modules/caregivers';
 import { dependantListAt } from '#modules/families';
 import { addressJson } from '#modules/places';
@@ -35,14 +35,19 @@ const ownJobAt = (now: Date): Sql => sql`${jobSummaryAt(now)}, ${agreedJson} AS 
     WHERE a.job_id = j.id AND a.status = 'accepted' AND j.status = 'filled') AS hire,
   coalesce((SELECT rate FROM applications WHERE job_id = j.id AND status = 'accepted'), j.rate) AS rate`;
 
-/** For how many of these sessions, which are in order, caregiver `c` has no other plans. */
+/**
+ * For how many of these sessions, which are in order, caregiver `c` has no other plans. Until
+ * application `a` says yes to their hours, those outside the usual week do not count.
+ */
 function freeSessions(wanted: Interval[]): Sql {
   const [first, last] = [wanted.at(0), wanted.at(-1)];
   if (!first || !last) return sql`NULL`;
-  const hours = busyHours({ caregiverId: sql`c.id`, start: first.start, end: last.end });
+  const period = { caregiverId: sql`c.id`, start: first.start, end: last.end };
   return sql`(
-    SELECT count(*) FILTER (WHERE NOT hours && tstzrange(starts_at, ends_at))
-    FROM (SELECT ${hours} AS hours OFFSET 0) calendar, unnest(
+    SELECT count(*) FILTER (WHERE NOT busy && tstzrange(starts_at, ends_at)
+      AND (usual IS NULL OR usual @> tstzrange(starts_at, ends_at)))
+    FROM (SELECT ${busyHours(period)} AS busy,
+      CASE WHEN a.status = 'invited' THEN ${usualHours(period)} END AS usual OFFSET 0) calendar, unnest(
       ${wanted.map(({ start }) => start)}::timestamptz[],
       ${wanted.map(({ end }) => end)}::timestamptz[]) wanted (starts_at, ends_at))`;
 }
