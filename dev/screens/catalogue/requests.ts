@@ -89,6 +89,6 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   const ines = await newFreeCaregiver(stack, { displayName: 'Ines Costa' }, days);
   await son.call(favouriteRoutes.set, { params: ines, body: { favourite: true } });
   await postJob(son, { start: '2027-03-05T18:00', address: CLIENT_ADDRESS });
-  await app('sheet-from-afar', { as: son, screen: 'Home', act: (phone) => phone.tap(/Ines/) });
+  await app('sheet-from-afar', { as: son, screen: 'Home', act: (phone) => phone.tap(/Book$/) });
 };
 export default catalogue;
