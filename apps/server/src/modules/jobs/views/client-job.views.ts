@@ -14,7 +14,7 @@ import { busyHours, usualHours } from '#modules/availability';
 import { summaryJson } from '#modules/caregivers';
 import { dependantListAt } from '#modules/families';
 import { addressJson } from '#modules/places';
-import { Clock, Cursor, DatabaseService, Refusal, type Reply } from '#platform';
+import { arrayOf, Clock, Cursor, DatabaseService, Refusal, type Reply } from '#platform';
 import { Job } from '../job.entity';
 import { firstTwelveWeeks } from '../timetable/recurrence.rules';
 import { asAgreed, type Agreed } from '../timetable/agreed-terms.rules';
@@ -42,14 +42,16 @@ const ownJobAt = (now: Date): Sql => sql`${jobSummaryAt(now)}, ${agreedJson} AS 
 function freeSessions(wanted: Interval[]): Sql {
   const [first, last] = [wanted.at(0), wanted.at(-1)];
   if (!first || !last) return sql`NULL`;
+  const starts = wanted.map(({ start }) => start);
+  const ends = wanted.map(({ end }) => end);
   const period = { caregiverId: sql`c.id`, start: first.start, end: last.end };
   return sql`(
     SELECT count(*) FILTER (WHERE NOT busy && tstzrange(starts_at, ends_at)
       AND (usual IS NULL OR usual @> tstzrange(starts_at, ends_at)))
     FROM (SELECT ${busyHours(period)} AS busy,
       CASE WHEN a.status = 'invited' THEN ${usualHours(period)} END AS usual OFFSET 0) calendar, unnest(
-      ${wanted.map(({ start }) => start)}::timestamptz[],
-      ${wanted.map(({ end }) => end)}::timestamptz[]) wanted (starts_at, ends_at))`;
+      ${arrayOf('timestamptz', starts)},
+      ${arrayOf('timestamptz', ends)}) wanted (starts_at, ends_at))`;
 }
 
 /** Jobs and applicants as the client who posted them sees them. */
