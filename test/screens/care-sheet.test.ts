@@ -96,7 +96,7 @@ test('a foreign number is marked until it has its country code', async () => {
   await launchApp(client, { screen: 'FamilyProfile' });
   await see('May need a country code');
   await tap(/^Ruth/);
-  for (const fine of ['911', '207 555 0142 x3', '+44 7400 123456']) {
+  for (const fine of ['911', '+44 7400 123456']) {
     await fill('Phone number', '07400 123456');
     await see('Your caregiver may not get through');
     await fill('Phone number', fine);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
-import { Notice, TextField, type FieldOf } from '@/components';
+import { Notice, TextField, useSettled, type FieldOf } from '@/components';
 import { useLacksCountryCode } from '../useLacksCountryCode';
 
 const ABROAD = "If it is outside your caregiver's country, start with + and its country code.";
@@ -11,7 +11,9 @@ export function PhoneField<Values extends FieldValues>({
   ...field
 }: FieldOf<Values>): ReactElement {
   const typed = useWatch({ control: field.form.control, name: field.name }) as string | undefined;
-  const isDoubtful = useLacksCountryCode()(typed ?? '');
+  const lacksCountryCode = useLacksCountryCode();
+  // Every number looks wrong while it is half typed.
+  const isDoubtful = lacksCountryCode(useSettled(typed ?? ''));
   return (
     <>
       <TextField
