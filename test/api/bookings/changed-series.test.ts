@@ -238,5 +238,10 @@ test('a proposal and its lapse name what would change, and for which sessions', 
     expect(body).toMatch(/a new address .* and all later ones wasn't answered.*the old address/);
     expect(body).not.toContain('Elm');
   }
+  await proposeChange(caregiver, session, { scope: 'rest', rate: '25.00' });
+  await cancelSession(client, session);
+  expect((await noticesOf(caregiver, 'change_lapsed')).map(({ body }) => body)).toContainEqual(
+    expect.stringMatching(/a rate of \$25.00 .* ended with its first session\. The later ones stay/)
+  );
   await endBooking(client);
 });

@@ -82,7 +82,7 @@ export class ProposalLifecycleService implements OnModuleInit {
     if (isPossible && tx.now < proposal.lapsesAt) {
       return this.update(tx, proposal, { dueAt: proposal.lapsesAt });
     }
-    await this.notices.lapsed(tx, session, await whyUnmade(tx, proposal));
+    await this.notices.lapsed(tx, session, proposal, await whyUnmade(tx, proposal));
     await this.close(tx, proposal, 'lapsed');
   }
 
@@ -116,7 +116,7 @@ export class ProposalLifecycleService implements OnModuleInit {
   ): Promise<void> {
     const plan = withRoom ?? (await this.changes.plan(tx, session, proposal));
     if (!withRoom && (await this.changes.clashOf(tx, plan))) {
-      await this.notices.lapsed(tx, session, 'taken');
+      await this.notices.lapsed(tx, session, proposal, 'taken');
       return this.close(tx, proposal, 'lapsed');
     }
     const payment = await this.charges.secure(tx, proposal.id, chargeChangesOf(plan));
@@ -149,10 +149,10 @@ export class ProposalLifecycleService implements OnModuleInit {
   }
 
   private async end(tx: Tx, proposal: Proposal, session: CareSession): Promise<void> {
-    await this.close(tx, proposal, 'lapsed');
     // Word of the cancellation is enough, unless the proposal was also for sessions that remain.
     if (proposal.scope === 'rest' && !(await this.bookings.bookingOf(tx, session)).endReason) {
-      await this.notices.lapsed(tx, session, 'cancelled');
+      await this.notices.lapsed(tx, session, proposal, 'cancelled');
     }
+    await this.close(tx, proposal, 'lapsed');
   }
 }

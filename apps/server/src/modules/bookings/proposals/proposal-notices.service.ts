@@ -7,13 +7,12 @@ import {
   minutesOf,
   type MemberSide,
 } from '@tendnest/shared';
-import { IsNull } from 'typeorm';
 import { NotificationsService, type Notice } from '#modules/notifications';
 import { CurrencyService, type Tx } from '#platform';
 import { BookingNoticesService, type Wording } from '../lifecycle/booking-notices.service';
 import type { CareSession } from '../sessions/session.entity';
 import { isMoved, type ChangePlan } from './change.rules';
-import { Proposal } from './proposal.entity';
+import type { Proposal } from './proposal.entity';
 import { SessionChangesService } from './session-changes.service';
 
 const WHY_LAPSED = {
@@ -21,7 +20,7 @@ const WHY_LAPSED = {
   lost: 'may have lost its answer through a fault on our side',
   unpaid: "couldn't be paid for in time",
   taken: 'is for a time that is no longer free',
-  cancelled: 'ended with that session',
+  cancelled: 'ended with its first session',
 };
 
 const STAYS = 'Everything stays as it was booked.';
@@ -100,19 +99,23 @@ export class ProposalNoticesService {
     );
   }
 
-  /** One that ended with its session is closed by now, and has forgotten what it asked. */
-  async lapsed(tx: Tx, session: CareSession, why: keyof typeof WHY_LAPSED): Promise<void> {
-    const { id: sessionId, bookingId } = session;
-    const open = await tx.manager.findOneBy(Proposal, { bookingId, sessionId, closedAt: IsNull() });
-    const plan = open && (await this.changes.plan(tx, session, open));
-    const stays = open?.address ? 'Care stays at the old address unless a move is agreed.' : STAYS;
+  /** Before it is closed, which makes it forget its address. */
+  async lapsed(
+    tx: Tx,
+    session: CareSession,
+    proposal: Proposal,
+    why: keyof typeof WHY_LAPSED
+  ): Promise<void> {
+    const plan = await this.changes.plan(tx, session, proposal);
+    const others = why === 'cancelled' ? 'The later ones stay as they were booked.' : STAYS;
+    const stays = proposal.address
+      ? 'Care stays at the old address unless a move is agreed.'
+      : others;
     await this.notices.tell(tx, session, (words) => {
       const notice = {
         kind: 'change_lapsed',
-        title: open?.address ? "The address hasn't changed" : 'A proposal has lapsed',
-        body: plan
-          ? `The proposal of ${this.changeText(plan, words)} ${WHY_LAPSED[why]}. ${stays}`
-          : `The proposal for the session on ${words.when} and later ones ${WHY_LAPSED[why]}. The later ones keep their time, rate and address.`,
+        title: proposal.address ? "The address hasn't changed" : 'A proposal has lapsed',
+        body: `The proposal of ${this.changeText(plan, words)} ${WHY_LAPSED[why]}. ${stays}`,
         alertIfUnseen: true,
       };
       return { toClient: notice, toCaregiver: notice };
