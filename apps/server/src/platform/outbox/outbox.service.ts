@@ -29,6 +29,8 @@ interface Handling {
   key?: string | null;
   /** Someone is waiting for it, so it leaves ahead of whatever else is queued. */
   goesFirst?: boolean;
+  /** It waits this long, so that it can be recalled by its key. */
+  afterMs?: number;
 }
 
 /** Mail and SMS leave from committed rows, at least once. A row goes as soon as it is sent. */
@@ -66,11 +68,22 @@ export class OutboxService implements OnModuleInit {
   async send(
     tx: Tx,
     messages: Outgoing[],
-    { usefulForMs = 2 * DAY_MS, aboutId, notificationId, key, goesFirst = false }: Handling = {}
+    {
+      usefulForMs = 2 * DAY_MS,
+      aboutId,
+      notificationId,
+      key,
+      goesFirst = false,
+      afterMs = 0,
+    }: Handling = {}
   ): Promise<void> {
     const rows = messages
       .filter(({ channel }) => this.offers(channel))
-      .map((message) => ({ id: newId(), ...message, [`${message.channel}At`]: tx.now }));
+      .map((message) => ({
+        id: newId(),
+        ...message,
+        [`${message.channel}At`]: shifted(tx.now, afterMs),
+      }));
     if (rows.length === 0) return;
     await tx.rows(sql`
       INSERT INTO outgoing_messages
@@ -87,6 +100,14 @@ export class OutboxService implements OnModuleInit {
   /** Drops what has not yet left. */
   async withdraw(tx: Tx, aboutId: string): Promise<void> {
     await tx.manager.delete(OutgoingMessage, { aboutId });
+  }
+
+  /** Drops the mail with this key if it has not yet left, and gives its subject. */
+  async recall(tx: Tx, key: string): Promise<string | undefined> {
+    const waiting = await tx.row<{ subject: string }>(
+      sql`DELETE FROM outgoing_messages WHERE key = ${key} RETURNING subject`
+    );
+    return waiting?.subject;
   }
 
   /** Leaves nothing queued that names this member, or is for their addresses. */

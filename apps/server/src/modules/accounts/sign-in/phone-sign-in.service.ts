@@ -5,16 +5,11 @@ import { LoginsService } from './logins.service';
 import { OneTimeCodesService, type Challenge } from './one-time-codes.service';
 import { MembersService } from '../members/members.service';
 import { mobileNumberOf, spacedPhoneNumber } from './phone-number.rules';
-import { securityMail } from '../email/security-mail';
+import { FIRST_NUMBER_MAIL, securityMail } from '../email/security-mail';
 import { lockUser, User } from '../members/user.entity';
 
 const SIGN_IN = 'sign in';
 const attachingTo = (userId: string): string => `attach to ${userId}`;
-
-const FIRST_NUMBER_MAIL = {
-  subject: 'A phone number was added to your Tendnest account',
-  text: 'A phone number has just been added to your Tendnest account, and can be used to sign in.\n\nIf that was you, there is nothing to do. If it was not, contact Tendnest support at once.',
-};
 
 /** Proves a phone number by a texted code, to sign in with it or to put it on an account. */
 @Injectable()

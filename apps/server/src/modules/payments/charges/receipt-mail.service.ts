@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { FORMER_MEMBER, MINUTE_MS, shifted } from '@tendnest/shared';
+import { FORMER_MEMBER, MINUTE_MS } from '@tendnest/shared';
 import sql from 'sql-template-tag';
 import { accountErased, emailLeaving, MembersService, User } from '#modules/accounts';
 import { EventsService, OutboxService, type Tx } from '#platform';
@@ -62,22 +62,14 @@ export class ReceiptMailService implements OnModuleInit {
       text: write(name) + ending,
       namelessText: write(FORMER_MEMBER) + ending,
     };
-    const key = isMoreToCome && !parting ? waitingKey(charge) : null;
     await this.outbox.send(tx, [{ channel: 'mail', recipient: reader.email, ...letter }], {
       aboutId,
-      key,
+      ...(isMoreToCome && !parting && { key: waitingKey(charge), afterMs: WAITS_FOR_MORE_MS }),
     });
-    if (!key) return;
-    await tx.rows(
-      sql`UPDATE outgoing_messages SET mail_at = ${shifted(tx.now, WAITS_FOR_MORE_MS)} WHERE key = ${key}`
-    );
   }
 
   /** Drops the session's receipt that waits for a further charge, if any, and gives its subject. */
-  async recall(tx: Tx, charge: Charge): Promise<string | undefined> {
-    const waiting = await tx.row<{ subject: string }>(
-      sql`DELETE FROM outgoing_messages WHERE key = ${waitingKey(charge)} RETURNING subject`
-    );
-    return waiting?.subject;
+  recall(tx: Tx, charge: Charge): Promise<string | undefined> {
+    return this.outbox.recall(tx, waitingKey(charge));
   }
 }
