@@ -81,7 +81,7 @@ test('a six-month weekday nanny keeps her 8:00 start across the clock change', a
   await phone.tap('Cancel session');
   await phone.tap(/This and all later sessions/);
   await phone.tap('Pay $80.00 and cancel');
-  await phone.see('Cancelled by the family');
+  await phone.see('Cancelled by you');
   expect(await sessionsOf(caregiver)).toEqual([]);
 });
 
@@ -167,7 +167,7 @@ test('a late cancellation shows its cost first, and charges exactly that', async
   await phone.tap('Cancel session');
   await phone.see('Cancelling costs $16.68');
   await phone.tap('Pay $16.68 and cancel');
-  await phone.see('Cancelled by the family');
+  await phone.see('Cancelled by you');
   expect(await providerBooks(stack, client)).toEqual([['partially_captured', 1668]]);
 });
 

@@ -70,7 +70,7 @@ test('a family and their nanny move a day, agree a raise, move house and take ho
   await family.pick('2027-03-09');
   await family.tap('Done');
   await family.tap('Pay $33.75 and cancel 3 sessions');
-  await family.see('Cancelled by the family');
+  await family.see('Cancelled by you');
 
   expect(
     (await sessionsOf(client)).map(({ start, amount }) => [start.slice(5, 10), amount])

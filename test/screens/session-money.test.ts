@@ -90,7 +90,7 @@ test('a missed session costs nothing, and its cancellation says that nobody came
   await seeLine('You pay', '$0.00');
   await tap('Cancel for free');
   await tap('Cancel this session');
-  await see("Cancelled by the family after the caregiver didn't check in.");
+  await see("Cancelled by you after the caregiver didn't check in.");
   await seeLine('You pay', '$0.00');
 });
 
@@ -131,7 +131,7 @@ test("other care is offered for the caregiver's cancellation alone, at its time 
   await cancelSession(client, mine);
   await cancelSession(caregiver, hers);
   await open(client, 'SessionDetail', mine);
-  await see('Cancelled by the family');
+  await see('Cancelled by you');
   await seeNo('Find other care');
 
   await phone.go('SessionDetail', { sessionId: later.id });

@@ -1,3 +1,4 @@
+import type { MemberRole } from '../accounts';
 import { withFallback } from '../basics';
 import { distanceText, durationText, type DistanceUnit } from '../display';
 import { FURTHEST_SHOWN_M } from './rules';
@@ -22,7 +23,13 @@ export function attendanceCheckText(
   return check.minutesOff > 0 ? `${place} · ${durationText(check.minutesOff)} ${off}` : place;
 }
 
-export function cancellationText(reason: CancelReason, noShow: boolean): string {
-  const absentee = reason === 'caregiver' ? ', who' : ' after the caregiver';
-  return `${cancelReasonNames[reason]}${noShow ? `${absentee} didn't check in` : ''}`;
+export function cancellationText(
+  reason: CancelReason,
+  noShow: boolean,
+  reader?: MemberRole
+): string {
+  const cancelled = reason === reader ? 'Cancelled by you' : cancelReasonNames[reason];
+  if (!noShow) return cancelled;
+  if (reader === 'caregiver') return `${cancelled} after you didn't check in`;
+  return `${cancelled}${reason === 'caregiver' ? ', who' : ' after the caregiver'} didn't check in`;
 }

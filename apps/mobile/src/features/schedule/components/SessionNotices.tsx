@@ -80,7 +80,8 @@ function CancellationNotice({
   reason: CancelReason;
 }): ReactElement {
   const stack = useStack();
-  const isClient = useMe().role === 'client';
+  const { role } = useMe();
+  const isClient = role === 'client';
   const home = useFamily(undefined, { enabled: false }).data?.profile?.address;
   const now = useNow();
   const { jobId, bookingStatus, noShow = false } = session;
@@ -102,7 +103,7 @@ function CancellationNotice({
 
   return (
     <Notice tone="neutral" icon="close-circle" action={isClient ? wayOn() : undefined}>
-      {`${cancellationText(reason, noShow)}.`}
+      {`${cancellationText(reason, noShow, role)}.`}
     </Notice>
   );
 }
