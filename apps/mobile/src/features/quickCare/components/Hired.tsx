@@ -1,4 +1,4 @@
-import { firstNameOf, isFormerMember, type Person, type SessionStatus } from '@tendnest/shared';
+import { firstNameOf, type Person, type SessionStatus } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { IconTile, ItemRow, Loaded, Outcome, RowGroup } from '@/components';
 import { useLeadsTo, useStack } from '@/navigation';
@@ -19,9 +19,10 @@ interface Props {
 export function Hired({ caregiver, sessionId }: Props): ReactElement {
   const { navigate } = useStack();
   const reading = useCareSession({ params: { id: sessionId } });
+  const canViewProfile = reading.data?.canViewProfile;
   useLeadsTo(
     ['SessionDetail', { sessionId }],
-    !isFormerMember(caregiver) && ['CaregiverProfile', { caregiverId: caregiver.id }]
+    canViewProfile && ['CaregiverProfile', { caregiverId: caregiver.id }]
   );
   return (
     <>
@@ -42,7 +43,7 @@ export function Hired({ caregiver, sessionId }: Props): ReactElement {
           );
         }}
       </Loaded>
-      {!isFormerMember(caregiver) && (
+      {canViewProfile && (
         <RowGroup>
           <ItemRow
             face={caregiver}
