@@ -68,7 +68,7 @@ import { sentPayouts } from './67-sent-payouts';
 import { answeredNotices } from './68-answered-notices';
 import { historyIndexes } from './69-history-indexes';
 import { usualHours } from './70-usual-hours';
-import { firstScreenIndexes } from './73-first-screen-indexes';
+import { firstScreenIndexes } from './71-first-screen-indexes';
 
 export const migrations = [
   platform,

@@ -1,7 +1,7 @@
 import { sqlMigration } from './sql-migration';
 
 export const firstScreenIndexes = sqlMigration(
-  'FirstScreenIndexes1799280000073',
+  'FirstScreenIndexes1799280000071',
   `
   CREATE INDEX extras_awaiting_client ON extras (client_id)
     WHERE status = 'pending' AND asked_by = 'caregiver';
