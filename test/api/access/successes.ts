@@ -105,6 +105,7 @@ export function successes(stack, { owners, operator, hence }) {
     return concernOf(caregiver, 'unclaimed');
   });
   const withheld = after(completed, async ({ caregiver }) => {
+    await cast.setUpPayouts(caregiver);
     await cast.suspendMember(operator, caregiver);
     await stack.advance(2 * DAY_MS);
     return concernOf(caregiver, 'withheld');
