@@ -153,6 +153,20 @@ test('a message whose reply is lost is repeated under one id, ahead of the next,
   await seeNo('Sending');
 });
 
+test('a message that shows as sent is not counted as waiting, though its reply was lost', async () => {
+  const link = new InProcessLink(client.id);
+  await openChat({ openLink: link.open });
+  link.losesReplies = true;
+  await write('One');
+  await eventually(() => expect(link.asked).not.toEqual([]));
+  link.emit('message:new', link.deliver(link.asked[0]));
+  await see('· Sent');
+  await phone.setDevice({ online: false });
+  await write('Two');
+  await see('Queued');
+  await see('No connection · 1 message waiting');
+});
+
 test('a message that arrives while the app is in the background is read only on return', async () => {
   const link = new InProcessLink(client.id);
   await openChat({ openLink: link.open });

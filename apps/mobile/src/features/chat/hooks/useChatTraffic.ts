@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { onSocketConnected, useConnection, useMe, useSocketEvent } from '@/services';
 import { deliverQueue } from '../services/delivery';
 import { recordMessage, recordRead } from '../services/history';
-import { useUnsent } from '../store';
+import { dropUnsent, useUnsent } from '../store';
 
 const RETRY_MS = 5 * SECOND_MS;
 
@@ -14,7 +14,11 @@ export function useChatTraffic(): void {
   const otherIn = ({ senderId, recipientId }: { senderId: string; recipientId: string }): string =>
     senderId === myId ? recipientId : senderId;
 
-  useSocketEvent(newMessageEvent, (message) => recordMessage(otherIn(message), message));
+  useSocketEvent(newMessageEvent, (message) => {
+    recordMessage(otherIn(message), message);
+    // The connection may drop between this and the acknowledgement.
+    if (message.senderId === myId) dropUnsent(message.localId);
+  });
   useSocketEvent(messagesReadEvent, (mark) => recordRead(otherIn(mark), mark));
 
   useEffect(() => onSocketConnected(deliverQueue), []);
