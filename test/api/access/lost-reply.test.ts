@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { CAST_PASSWORD } from '@tendnest/dev/cast';
 import { IdempotencyService } from '@tendnest/server/platform';
-import { isSignedInJsonWrite, runsOncePerKey } from '@tendnest/shared';
+import { isSignedInJsonWrite, runsOncePerKey, writeCheckRoute } from '@tendnest/shared';
 import { expect, test, vi } from 'vitest';
 import { sendWithKey } from '../../support/keyed-requests';
 import { stackForFile } from '../../support/stack';
@@ -95,6 +95,10 @@ test.each(keyed)(
     if (MOVING_ON.includes(name))
       expect(second).toMatchObject({ status: 200, reply: { id: first.reply.id } });
     else expect(second).toEqual(first);
+    if (as !== world.operator && !MOVING_ON.includes(name)) {
+      const outcome = await as.call(writeCheckRoute, { body: { key } });
+      expect(outcome).toEqual({ status: 'answered', answer: first.reply });
+    }
     if (losesKeyInRestart(name, contract)) await sendWithKey(as, randomUUID(), contract, request);
     expect(await everythingStored(), 'It acted twice. Does it need `adds`?').toEqual(stored);
   }
@@ -120,6 +124,7 @@ test('only look-ups, secrets and the end of a sign-in run afresh with the same k
     'POST /me/deletion',
     'POST /me/review-check',
     'POST /me/statement-links',
+    'POST /me/write-check',
     'POST /operator/disputes/:id/conversation',
     'POST /operator/reports/:id/conversation',
     'POST /operator/second-factor-keys',

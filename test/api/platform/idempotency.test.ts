@@ -1,4 +1,5 @@
 import * as cast from '@tendnest/dev/cast';
+import { IdempotencyService } from '@tendnest/server/platform';
 import {
   availabilityRoutes,
   DAY_MS,
@@ -9,8 +10,9 @@ import {
   serviceRoutes,
   sessionRoutes,
   shifted,
+  writeCheckRoute,
 } from '@tendnest/shared';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { savedWrites } from '../../../apps/server/src/migrations/25-saved-writes';
 import { sendWithKey } from '../../support/keyed-requests';
 import { stackForFile } from '../../support/stack';
@@ -55,6 +57,24 @@ test("a key is its caller's own, serves one route, outlasts a restart and ends a
   await stack.advance(1);
   await addChild(client, 'k', 'Bo');
   expect(await childrenOf(client)).toEqual(['Ada', 'Bo']);
+});
+
+test("a check waits for a write that is under way, and tells only the key's caller", async () => {
+  const [client, other] = [await newFamily(), await newFamily()];
+  const check = (member) => member.call(writeCheckRoute, { body: { key: 'k' } });
+  expect(await check(client)).toEqual({ status: 'unused' });
+
+  const service = stack.server.get(IdempotencyService);
+  const carryOut = service.carryOut.bind(service);
+  let checking;
+  vi.spyOn(service, 'carryOut').mockImplementationOnce(async (...write) => {
+    checking = check(client);
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    return carryOut(...write);
+  });
+  const { reply } = await addChild(client, 'k');
+  expect(await checking).toEqual({ status: 'answered', answer: reply });
+  expect(await check(other)).toEqual({ status: 'unused' });
 });
 
 test('a refusal leaves the key unused, and a malformed key is refused', async () => {

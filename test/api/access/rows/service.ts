@@ -1,4 +1,4 @@
-import { open, operators } from '../row';
+import { any, MEMBER, open, operators } from '../row';
 
 export default function rows() {
   return {
@@ -6,6 +6,7 @@ export default function rows() {
     'GET /ready': open(),
     'GET /openapi.json': open(),
     'GET /deployment': open(),
+    'POST /me/write-check': any(MEMBER, { body: { key: 'never-used' } }),
     'GET /operator/delivery-faults': operators(),
   };
 }

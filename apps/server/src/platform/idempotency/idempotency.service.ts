@@ -1,14 +1,23 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { hashRaw } from '@node-rs/argon2';
-import { ALREADY_SAVED, DAY_MS, HOUR_MS, MINUTE_MS, shifted } from '@tendnest/shared';
+import {
+  ALREADY_SAVED,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  shifted,
+  type Route,
+  type WriteOutcome,
+} from '@tendnest/shared';
 import sql, { type Sql } from 'sql-template-tag';
 import { LessThanOrEqual, Repository } from 'typeorm';
 import { Clock } from '../clock';
 import { DatabaseService, type Tx } from '../database/database.service';
-import { tokenDigest } from '../http/callers.service';
+import { tokenDigest, type Caller } from '../http/callers.service';
 import { Refusal } from '../http/refusal';
 import { inWireForm } from '../http/request-hooks';
+import { RouteTableService } from '../http/route-table.service';
 import { RateLimitsService, type RateLimit } from '../limits/rate-limits.service';
 import { slowHashes } from '../limits/slow-hashes';
 import { BackgroundService } from '../timers/background.service';
@@ -25,6 +34,8 @@ const SLOW_DIGESTS: RateLimit = {
   reason: 'You can enter your password 60 times an hour.',
 };
 
+const nameOf = ({ method, path }: Route): string => `${method} ${path}`;
+
 function insertion(
   { callerId, key, route, fingerprint, expiresAt }: Identity,
   kept: KeptAnswer | undefined
@@ -40,13 +51,17 @@ function insertion(
  */
 @Injectable()
 export class IdempotencyService implements OnModuleInit {
+  /** The first tries that this server is at work on, by caller and key. */
+  private readonly underWay = new Map<string, Promise<unknown>>();
+
   constructor(
     @InjectRepository(SavedWrite) private readonly savedWriteRepository: Repository<SavedWrite>,
     private readonly database: DatabaseService,
     private readonly clock: Clock,
     private readonly background: BackgroundService,
     private readonly limits: RateLimitsService,
-    private readonly answers: SavedAnswersService
+    private readonly answers: SavedAnswersService,
+    private readonly routes: RouteTableService
   ) {}
 
   onModuleInit(): void {
@@ -55,7 +70,28 @@ export class IdempotencyService implements OnModuleInit {
     );
   }
 
-  async once(
+  once(write: KeyedWrite, handle: () => Promise<unknown>, onReplay: () => void): Promise<unknown> {
+    const name = write.caller.id + write.key;
+    const answer = this.answer(write, handle, onReplay);
+    if (this.underWay.has(name)) return answer;
+    this.underWay.set(name, answer);
+    return answer.finally(() => this.underWay.delete(name));
+  }
+
+  async outcomeOf(caller: Caller, key: string): Promise<WriteOutcome> {
+    await Promise.allSettled([this.underWay.get(caller.id + key)]);
+    const earlier = await this.find({ callerId: caller.id, key });
+    if (!earlier) return { status: 'unused' };
+    const route = this.routes.list().find((each) => nameOf(each) === earlier.route);
+    if (!route) return { status: 'saved' };
+    if (!route.response) return { status: 'answered' };
+    const reply = await this.answers.recall({ caller, route }, earlier);
+    return reply
+      ? { status: 'answered', answer: inWireForm(route, reply as never) }
+      : { status: 'saved' };
+  }
+
+  private async answer(
     write: KeyedWrite,
     handle: () => Promise<unknown>,
     onReplay: () => void
@@ -133,7 +169,7 @@ export class IdempotencyService implements OnModuleInit {
     return {
       callerId: caller.id,
       key,
-      route: `${route.method} ${route.path}`,
+      route: nameOf(route),
       fingerprint: isKeyInBody ? '' : await this.fingerprintOf(write),
       expiresAt: isKeyInBody ? null : shifted(this.clock.now(), DAY_MS),
     };
@@ -148,7 +184,9 @@ export class IdempotencyService implements OnModuleInit {
     return (await slowHashes.run(caller.id, () => hashRaw(sent, { salt }))).toString('base64url');
   }
 
-  private async find(identity: Identity): Promise<SavedWrite | undefined> {
+  private async find(
+    identity: Pick<Identity, 'callerId' | 'key'>
+  ): Promise<SavedWrite | undefined> {
     const found = await this.database.row<SavedWrite>(
       sql`SELECT * FROM saved_writes WHERE caller_id = ${identity.callerId} AND key = ${identity.key}`,
       { prepared: true }

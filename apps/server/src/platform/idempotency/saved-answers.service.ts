@@ -9,6 +9,8 @@ import { SavedWrite } from './saved-write.entity';
 /** What is kept of a write so that it can be answered again. */
 export type KeptAnswer = Partial<Pick<SavedWrite, 'subjectId' | 'answer'>>;
 
+type Asker = Pick<KeyedWrite, 'caller' | 'route'>;
+
 const collectionOf = ({ path }: Route): string | undefined => path.split('/')[1];
 
 function idOf(thing: unknown): string | undefined {
@@ -39,7 +41,7 @@ export class SavedAnswersService {
   }
 
   /** What the handler would return; undefined if there is nothing to give. */
-  async recall(write: KeyedWrite, { subjectId, answer }: SavedWrite): Promise<unknown> {
+  async recall(write: Asker, { subjectId, answer }: SavedWrite): Promise<unknown> {
     if (answer) return write.route.response?.parse(JSON.parse(answer));
     const reader = this.readerOf(write);
     if (!reader || (reader.route.params && !subjectId)) return undefined;
@@ -58,7 +60,7 @@ export class SavedAnswersService {
         FOR UPDATE SKIP LOCKED)`);
   }
 
-  private readerOf({ route: write, caller }: KeyedWrite): BoundRoute | undefined {
+  private readerOf({ route: write, caller }: Asker): BoundRoute | undefined {
     if (!write.response) return undefined;
     const readers = this.routes.bound.filter(
       ({ route }) =>
