@@ -142,7 +142,6 @@ test('a refund sent again after a lost reply and a reload is made once, unless t
   await desk.see("Your earlier try went through, so this one hasn't been sent.");
   expect(await refunded()).toBe('10.00');
 
-  desk.page.once('dialog', (question) => question.accept());
   await desk.tap('Send refund');
   await desk.seeNo('Refund this session');
   expect(await refunded()).toBe('20.00');

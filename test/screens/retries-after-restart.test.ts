@@ -3,10 +3,11 @@ import { DAY_MS, familyRoutes, jobRoutes, MINUTE_MS, quickCareRoutes } from '@te
 import { screen } from '@testing-library/react-native';
 import { eventually, fill, launchApp, phone, see, seeNo, stack, tap } from '../support/app';
 import { newPair, providerBooks } from '../support/bookings';
-import { holdNextRequest, loseNextReply, withholdNextReply } from '../support/weak-signal';
+import { holdNextRequest, withholdNextReply } from '../support/weak-signal';
 
 const QUESTION = 'Do you want this one as well?';
 const [YES, NO] = ['Yes, this one too', 'No, just the earlier one'];
+const HIDDEN_TOO = { includeHiddenElements: true };
 
 let client;
 
@@ -52,23 +53,16 @@ const hasForgottenKey = () =>
 test('a child typed in again after a restart is one child', async () => {
   await addUnheard('Otto');
   await add('Otto', 'Afraid of dogs');
-  await see('We have the family member “Otto”');
+  await see('We have the family member “Otto” that you sent');
   await tap(NO);
   expect(await notesOnceSaved('Otto')).toEqual(['Afraid of dogs']);
   await hasForgottenKey();
 });
 
-test('a second child keeps what was typed, and leaves the first as she was', async () => {
+test('a second child is added with no question while the first is listed', async () => {
   await addUnheard('Pia');
-  await add('Quinn', 'Naps at noon');
-  await tap(NO);
-  await see("so this one hasn't been sent");
-  expect(screen.getByDisplayValue('Naps at noon')).toBeOnTheScreen();
-  await tap('Add to my family');
-  await see(QUESTION);
-  loseNextReply(familyRoutes.addDependant);
-  await tap(YES);
-  await see("can't be reached");
+  await describeChild('Quinn', 'Naps at noon');
+  await eventually(() => expect(screen.queryAllByText(/Pia/, HIDDEN_TOO)).not.toEqual([]));
   await tap('Add to my family');
   expect(await notesOnceSaved('Quinn')).toEqual(['Naps at noon']);
   expect(await notesOnceSaved('Pia')).toEqual(['Afraid of dogs']);
@@ -91,21 +85,20 @@ test('nor if the member has since removed what it added', async () => {
   expect(await notesOnceSaved('Sami')).toEqual(['Afraid of dogs']);
 });
 
+async function describeJob(rate = 20) {
+  await phone.go('PostJob');
+  await fill('Rate', String(rate));
+  await tap('Starts');
+  await phone.pick('2027-03-13T23:00:00Z');
+  await see(`$${3 * rate}.00`);
+}
+
+const jobs = async () => (await client.call(jobRoutes.mine)).items;
+
 test('the very same job is posted a second time only for a family that says so', async () => {
-  async function describeJob() {
-    await phone.go('PostJob');
-    await fill('Rate', '20');
-    await tap('Starts');
-    await phone.pick('2027-03-13T23:00:00Z');
-    await see('$60.00');
-  }
-  const jobs = async () => (await client.call(jobRoutes.mine)).items;
   await launchApp(client);
   await describeJob();
-  loseNextReply(jobRoutes.post);
-  await tap('Post job');
-  await see("can't be reached");
-  phone.restart();
+  await killWhileWaiting('Post job', jobRoutes.post);
   await describeJob();
   await tap('Post job');
   await see(QUESTION);
@@ -113,6 +106,21 @@ test('the very same job is posted a second time only for a family that says so',
   await tap(YES);
   await see('No applicants yet');
   expect(await jobs()).toHaveLength(2);
+});
+
+test('whoever has said no to a second job is not asked again', async () => {
+  const before = (await jobs()).length;
+  await launchApp(client);
+  await describeJob();
+  await killWhileWaiting('Post job', jobRoutes.post);
+  await describeJob(30);
+  await tap('Post job');
+  await tap(NO);
+  await see("so this one hasn't been sent");
+  expect(await jobs()).toHaveLength(before + 1);
+  await tap('Post job');
+  await see('No applicants yet');
+  expect(await jobs()).toHaveLength(before + 2);
 });
 
 test('quick care asked for again holds the money once', async () => {

@@ -1,4 +1,5 @@
 import { DAY_MS } from '../basics/time';
+import { relativeTimeText } from '../display/dates';
 import { ALREADY_SAVED } from './idempotency';
 import type { Problem } from './problem';
 import { routeUrl, type Route } from './route';
@@ -35,10 +36,13 @@ interface Host {
   /** Resolves once they are on disk. */
   save(outcomes: UnknownOutcome[]): Promise<unknown>;
   confirm(question: string): Promise<boolean>;
+  /** Whether the screen in front shows the thing with this id. */
+  isShown?(id: string): boolean;
+  money?(amount: string): string | undefined;
   Refusal: new (problem: Problem, status?: number) => Error;
 }
 
-type Saved = { id?: string; name?: string; title?: string } | undefined;
+type Saved = { id?: string; name?: string; title?: string; amount?: string } | undefined;
 
 const NOT_SENT_AGAIN = {
   code: ALREADY_SAVED,
@@ -94,14 +98,15 @@ export class Additions {
 
   /** Sends it under the key of a form that has gone. Gives nothing if it needs a key of its own. */
   private async sendAsRetry<Reply>(
-    { address, key, handledIds }: UnknownOutcome,
+    earlier: UnknownOutcome,
     { thing, transmit }: Addition<Reply>
   ): Promise<Answer<Reply> | undefined> {
+    const { address, key, lastSentAt, handledIds } = earlier;
     const isAnother = async (saved: Saved): Promise<boolean> => {
       if (handledIds.some((id) => id === saved?.id)) return true;
-      const name = saved?.name ?? saved?.title;
+      const sent = relativeTimeText(new Date(lastSentAt));
       return this.host.confirm(
-        `We have the ${thing}${name ? ` “${name}”` : ''} from before the connection was lost. Do you want this one as well?`
+        `We have the ${this.describe(thing, saved)} that you sent ${sent}. Do you want this one as well?`
       );
     };
 
@@ -114,10 +119,21 @@ export class Additions {
       // What the earlier try added is gone.
       if (wasWithheld(failure)) return undefined;
       if (failure.code !== ALREADY_SAVED) throw error;
-      if (await isAnother(failure.saved as Saved)) return undefined;
+      const saved = failure.saved as Saved;
+      // Whoever sends other details with the first in sight means a second.
+      const isInSight = saved?.id && this.host.isShown?.(saved.id);
+      if (isInSight || (await isAnother(saved))) return undefined;
+      this.forget(address);
       // Without `saved`, or the form would write a second child over the first.
       throw new this.host.Refusal(NOT_SENT_AGAIN, failure.status);
     }
+  }
+
+  private describe(thing: string, saved: Saved): string {
+    const name = saved?.name ?? saved?.title;
+    if (name) return `${thing} “${name}”`;
+    const price = saved?.amount && this.host.money?.(saved.amount);
+    return price ? `${thing} of ${price}` : thing;
   }
 
   private noteHandled(id: string): void {
