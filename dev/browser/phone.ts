@@ -15,6 +15,19 @@ export class Phone extends Driver {
     return this.page.evaluate((state) => window.phone?.device.setState(state), change);
   }
 
+  /** The next request to this address is carried out, and the phone goes offline before its reply. */
+  async loseSignalDuring(address: string): Promise<void> {
+    await this.page.route(
+      address,
+      async (route) => {
+        await route.fetch();
+        await this.setDevice({ online: false });
+        await route.abort();
+      },
+      { times: 1 }
+    );
+  }
+
   /** Kills the app and starts it again, with only what it stored. */
   async restart(): Promise<void> {
     await this.page.reload();

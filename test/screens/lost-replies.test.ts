@@ -3,15 +3,25 @@ import {
   bookingRoutes,
   caregiverRoutes,
   chatRoutes,
+  DAY_MS,
+  extraRoutes,
   familyRoutes,
+  HOUR_MS,
   jobRoutes,
   mediaRoutes,
   meRoutes,
   quickCareRoutes,
+  sessionRoutes,
 } from '@tendnest/shared';
 import { eventually, fill, launchApp, phone, see, seeNo, stack, tap } from '../support/app';
-import { hoursAhead, newPair, providerBooks } from '../support/bookings';
-import { dropRequests, loseNextReply, restoreSignal } from '../support/weak-signal';
+import { about, booked, hoursAhead, newPair, providerBooks } from '../support/bookings';
+import {
+  dropRequests,
+  holdNextRequest,
+  loseNextReply,
+  restoreSignal,
+  withholdNextReply,
+} from '../support/weak-signal';
 
 let client;
 let caregiver;
@@ -20,11 +30,49 @@ beforeAll(async () => {
   ({ client, caregiver } = await newPair(stack));
 });
 
-async function tapAndLoseReply(name, route) {
-  loseNextReply(route);
+async function tapAndLoseSignal(name, route, waiting = withholdNextReply) {
+  const sent = waiting(route);
   await tap(name);
-  await see("can't be reached");
+  const cutConnection = await sent;
+  await phone.setDevice({ online: false });
+  cutConnection();
+  await see('Waiting to hear back');
 }
+
+async function changeWhileWaiting(label, text) {
+  await fill(label, text);
+  await phone.setDevice({ online: true });
+  await see("what you changed since then hasn't been saved");
+}
+
+async function describeChild(member, name) {
+  await launchApp(member, { screen: 'FamilyProfile' });
+  await tap(/^Add someone/);
+  await fill('Name', name);
+}
+
+const childrenCalled = async (member, name) =>
+  (await member.call(familyRoutes.mine)).dependants.filter((each) => each.name === name);
+
+test('a cancellation whose reply is lost ends as any other does', async () => {
+  const { client: payer, session } = await booked(stack, { hours: 20 });
+  await launchApp(payer, { screen: 'CancelSession', params: { sessionId: session.id } });
+  loseNextReply(sessionRoutes.cancel);
+  await tap('Pay $30.00 and cancel');
+  await see('Session cancelled');
+  await seeNo("This can't be cancelled now");
+});
+
+test('a write that never arrived is sent only by another tap', async () => {
+  await describeChild(client, 'Nia');
+  await tapAndLoseSignal('Add to my family', familyRoutes.addDependant, holdNextRequest);
+  await phone.setDevice({ online: true });
+  await see("That didn't get through. Try again.");
+  expect(await childrenCalled(client, 'Nia')).toEqual([]);
+  await tap('Add to my family');
+  await seeNo('Add to my family');
+  expect(await childrenCalled(client, 'Nia')).toHaveLength(1);
+});
 
 test('a job posted again on other terms shows the first one, and says so', async () => {
   await launchApp(client, { screen: 'PostJob' });
@@ -32,8 +80,8 @@ test('a job posted again on other terms shows the first one, and says so', async
   await tap('Starts');
   await phone.pick('2027-03-13T23:00:00Z');
   await see('$60.00');
-  await tapAndLoseReply('Post job', jobRoutes.post);
-  await fill('Rate', '30');
+  await tapAndLoseSignal('Post job', jobRoutes.post);
+  await changeWhileWaiting('Rate', '30');
   await see('$90.00');
   await tap('Post job');
   await see('Your first try went through');
@@ -47,8 +95,8 @@ test('quick care asked for again at another rate says what was really held', asy
   await launchApp(client, { screen: 'QuickCare' });
   await fill('Rate', '25');
   await see('$75.00');
-  await tapAndLoseReply('Hold and alert', quickCareRoutes.request);
-  await fill('Rate', '20');
+  await tapAndLoseSignal('Hold and alert', quickCareRoutes.request);
+  await changeWhileWaiting('Rate', '20');
   await see('$60.00');
   await tap('Hold and alert');
   await see('This request, for $75.00, was made before your changes');
@@ -57,33 +105,24 @@ test('quick care asked for again at another rate says what was really held', asy
   expect(await providerBooks(stack, client)).toEqual([['requires_capture', 7500]]);
 });
 
-test.each([
-  ['Otto', ''],
-  ['Pia', 'Allergic to nuts'],
-])(
-  'adding %s again, with the notes "%s", gives one child with those notes',
-  async (name, notes) => {
-    await launchApp(client, { screen: 'FamilyProfile' });
-    await tap(/^Add someone/);
-    await fill('Name', name);
-    await tapAndLoseReply('Add to my family', familyRoutes.addDependant);
-    await fill('Notes (optional)', notes);
-    await tap('Add to my family');
-    await seeNo('Add to my family');
-    const { dependants } = await client.call(familyRoutes.mine);
-    expect(dependants.filter((each) => each.name === name)).toMatchObject([{ notes }]);
-  }
-);
+test('adding a child again with other notes gives one child with those notes', async () => {
+  await describeChild(client, 'Pia');
+  await tapAndLoseSignal('Add to my family', familyRoutes.addDependant);
+  await changeWhileWaiting('Notes (optional)', 'Allergic to nuts');
+  await tap('Add to my family');
+  await seeNo('Add to my family');
+  expect(await childrenCalled(client, 'Pia')).toMatchObject([{ notes: 'Allergic to nuts' }]);
+});
 
-test('a certificate submitted again is sent once', async () => {
+test('a certificate changed and submitted again is sent once', async () => {
   await launchApp(caregiver, { screen: 'EditClaim', params: { kind: 'certification' } });
   await tap('First aid');
   await fill('Certification', 'First aid');
   phone.willChoose({ bytes: cast.samplePdf(), name: 'aid.pdf', type: 'application/pdf' });
   await tap('Choose a file');
   await see('PDF attached');
-  await tapAndLoseReply('Submit for verification', caregiverRoutes.submitClaim);
-  await fill('Issued by (optional)', 'Red Cross');
+  await tapAndLoseSignal('Submit for verification', caregiverRoutes.submitClaim);
+  await changeWhileWaiting('Issued by (optional)', 'Red Cross');
   await tap('Submit for verification');
   await see('Sent for verification.');
   expect((await caregiver.call(caregiverRoutes.mine)).claims).toMatchObject([
@@ -91,7 +130,7 @@ test('a certificate submitted again is sent once', async () => {
   ]);
 });
 
-test('a phone number and a password sent again are saved', async () => {
+test('a phone number and a password whose replies are lost are saved', async () => {
   const member = await cast.newClient(stack);
   const number = cast.somePhoneNumber();
   await launchApp(member, { screen: 'ChangePhone' });
@@ -100,14 +139,12 @@ test('a phone number and a password sent again are saved', async () => {
   await tap('Text me a code');
   loseNextReply(meRoutes.changePhone);
   await fill('6-digit code', await cast.codeSentTo(stack, number));
-  await see("can't be reached");
-  await tap('Confirm number');
   await see('Your number is confirmed.');
 
   await phone.go('ChangePassword');
   await fill('New password', 'a brand new phrase');
   await fill('Your password', member.password);
-  await tapAndLoseReply('Save password', meRoutes.changePassword);
+  loseNextReply(meRoutes.changePassword);
   await tap('Save password');
   await see('Your new password is saved.');
 });
@@ -119,7 +156,6 @@ test('Retry after a decline whose reply was lost asks the bank again', async () 
   await launchApp(payer, { screen: 'ConfirmPay', params: { bookingId: booking.id } });
   loseNextReply(bookingRoutes.authorise);
   await tap('Hold $60.00 and confirm');
-  await tap('Check again');
   await tap(/^(Retry|Try again)/);
   await eventually(async () => expect(await providerBooks(stack, payer)).toHaveLength(2));
 });
@@ -154,4 +190,44 @@ test('a chat photo outlasts failing uploads, and what was written after it waits
     expect(items.map(({ text }) => text).reverse()).toEqual([...texts, 'Six']);
     expect(items.at(-1).image).not.toBeNull();
   });
+});
+
+async function reconnectAfter(milliseconds) {
+  await phone.setDevice({ foreground: false });
+  await stack.advance(milliseconds);
+  await phone.setDevice({ online: true, foreground: true });
+}
+
+test('a tip is heard of hours later, and its form closes', async () => {
+  const { client: payer, caregiver: payee, session } = await booked(stack, { hours: 13 });
+  await cast.completeSession(stack, payee, session);
+  await cast.reviewSession(payer, session);
+  await launchApp(payer, { screen: 'SessionDetail', params: { sessionId: session.id } });
+  await tap('Add a tip or extra time');
+  await fill('Tip (optional)', '5');
+  await tapAndLoseSignal('Pay $5.00', extraRoutes.settleUp);
+  await reconnectAfter(3 * HOUR_MS);
+  await see('Paid. Thank you.');
+  await seeNo('Pay $5.00');
+  expect((await payer.call(extraRoutes.ofSession, about(session))).items).toHaveLength(1);
+});
+
+test('a job that is heard of hours later sends no invitation by itself', async () => {
+  const pair = await newPair(stack);
+  const params = { inviteCaregiverId: pair.caregiver.id };
+  await launchApp(pair.client, { screen: 'PostJob', params });
+  await fill('Rate', '20');
+  await tap('Starts');
+  await phone.pick('2027-03-20T23:00:00Z');
+  await see('$60.00');
+  await tapAndLoseSignal(/^Post/, jobRoutes.post);
+  await reconnectAfter(3 * HOUR_MS);
+  await see("Your job is posted, but the invitation wasn't sent.");
+});
+
+test('after a day, nobody is told that a write never arrived', async () => {
+  await describeChild(await cast.newClient(stack), 'Uma');
+  await tapAndLoseSignal('Add to my family', familyRoutes.addDependant);
+  await reconnectAfter(DAY_MS + HOUR_MS);
+  await see("We couldn't tell whether that went through.");
 });

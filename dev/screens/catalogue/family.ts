@@ -8,6 +8,18 @@ async function search(phone: Phone): Promise<void> {
   await phone.see('Maine');
 }
 
+async function addChild(phone: Phone): Promise<void> {
+  await phone.tap(/^Add someone/);
+  await phone.fill('Name', 'Otto');
+  await phone.tap('Add to my family');
+}
+
+async function addUnheard(phone: Phone): Promise<void> {
+  await phone.loseSignalDuring('**/dependants');
+  await addChild(phone);
+  await phone.see('Waiting to hear back');
+}
+
 const catalogue: Catalogue = async ({ stack, app }) => {
   const as = await newMember(stack, { role: 'client' });
   await app('setup', { as });
@@ -56,24 +68,22 @@ const catalogue: Catalogue = async ({ stack, app }) => {
       await phone.fill('Phone number', '07400 123456');
     },
   });
+  await app('waiting-to-hear', {
+    as: await newClient(stack),
+    screen: 'FamilyProfile',
+    once: true,
+    act: addUnheard,
+  });
   await app('earlier-try-went-through', {
     as: await newClient(stack),
     screen: 'FamilyProfile',
     once: true,
     async act(phone) {
-      async function add(name: string): Promise<void> {
-        await phone.tap(/^Add someone/);
-        await phone.fill('Name', name);
-        await phone.tap('Add to my family');
-      }
-      await phone.page.route('**/dependants', (route) => route.fetch().then(() => route.abort()), {
-        times: 1,
-      });
-      await add('Otto');
-      await phone.see("can't be reached");
-      await phone.tap('Close');
-      await phone.tap('Discard');
-      await add('Pia');
+      await addUnheard(phone);
+      await phone.restart();
+      await phone.setDevice({ online: true });
+      await phone.go('FamilyProfile');
+      await addChild(phone);
       await phone.see('Do you want this one as well?');
     },
   });

@@ -58,13 +58,13 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     ...form,
     once: true,
     async act(phone) {
-      await phone.page.route('**/quick-care', (route) => route.fetch().then(() => route.abort()), {
-        times: 1,
-      });
+      await phone.loseSignalDuring('**/quick-care');
       await phone.fill('Rate', '25');
       await phone.tap('Hold and alert');
-      await phone.see("can't be reached");
+      await phone.see('Waiting to hear back');
       await phone.fill('Rate', '20');
+      await phone.setDevice({ online: true });
+      await phone.see('Your first try did reach us');
       await phone.tap('Hold and alert');
       await phone.see('Your first try went through');
     },

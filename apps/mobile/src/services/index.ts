@@ -8,6 +8,7 @@ export { useHasFailedRefresh } from './api/failedRefreshes';
 export { causeOf, isOutage, isWithheld, messageOf, RequestFailure } from './api/failure';
 export { outdate, outdateSoon, refreshScreen } from './api/outdating';
 export type { PagedResult } from './api/pages';
+export { isWaitingToHear, noteEdit, onWaitToHear, useIsWaitingToHear } from './api/senders';
 export { useLastUpdated } from './api/useLastUpdated';
 export { startClock, useNow } from './device/clock';
 export { useConnection, useHasConnection, watchConnection } from './device/connection';

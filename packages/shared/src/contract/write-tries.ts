@@ -14,9 +14,13 @@ interface UnansweredTry {
   key: string;
   body: string | undefined;
   subjectId: unknown;
+  isKeyShared: boolean;
   /** When its form was closed. */
   leftAt?: number;
 }
+
+/** `isKeyShared` if the key has also gone out with other details, whose answer it may hold. */
+type Transmit<Reply> = (key?: string, isKeyShared?: boolean) => Promise<Reply>;
 
 /** `status` is 0 where the server gave no answer. */
 export type Failure = { code?: string; status?: number; saved?: unknown };
@@ -39,11 +43,7 @@ export function wasWithheld({ status }: Failure): boolean {
 export class WriteTries {
   private readonly unanswered = new Map<string, UnansweredTry>();
 
-  async send<Reply>(
-    route: Route,
-    parts: RequestParts,
-    transmit: (key?: string) => Promise<Reply>
-  ): Promise<Reply> {
+  async send<Reply>(route: Route, parts: RequestParts, transmit: Transmit<Reply>): Promise<Reply> {
     if (!isSignedInJsonWrite(route)) return transmit();
     try {
       return await this.attempt(route, parts, transmit);
@@ -71,14 +71,16 @@ export class WriteTries {
   private async attempt<Reply>(
     route: Route,
     parts: RequestParts,
-    transmit: (key?: string) => Promise<Reply>
+    transmit: Transmit<Reply>
   ): Promise<Reply> {
     const address = `${route.method} ${routeUrl(route, parts)}`;
     const body = JSON.stringify(parts.body);
     const subjectId = (parts.params as { id?: string } | undefined)?.id;
     const key = runsOncePerKey(route) ? this.keyFor(address, body) : undefined;
+    const last = this.unanswered.get(address);
+    const isKeyShared = !!last && last.key === key && (last.isKeyShared || last.body !== body);
     try {
-      const reply = await transmit(key);
+      const reply = await transmit(key, isKeyShared);
       // Any answer about the same thing, such as a payment's recheck, makes the outcome known.
       this.forget(
         (earlier) =>
@@ -90,7 +92,7 @@ export class WriteTries {
     } catch (error) {
       if ((error as Failure).code === ALREADY_SAVED) this.unanswered.delete(address);
       else if (key && mayHaveGoneThrough(error as Failure)) {
-        this.unanswered.set(address, { route, key, body, subjectId });
+        this.unanswered.set(address, { route, key, body, subjectId, isKeyShared });
       }
       throw error;
     }

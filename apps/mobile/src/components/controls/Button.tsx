@@ -1,6 +1,7 @@
 import type { ColourName } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useIsWaitingToHear } from '@/services';
 import { CONTROL_HEIGHT, corners, TOUCH_TARGET, useColours } from '@/theme';
 import { Icon, type Glyph } from '../display/Icon';
 import { Ornament } from '../layout/Cramped';
@@ -34,6 +35,11 @@ interface Props extends Action {
   grow?: boolean;
   /** What a screen reader says, where the label alone is ambiguous. */
   spokenLabel?: string;
+}
+
+/** Apart, so that only a busy button listens. */
+function BusyLabel({ label }: { label: string }): string {
+  return useIsWaitingToHear() ? 'Waiting to hear back' : label;
 }
 
 export function Button({
@@ -77,7 +83,7 @@ export function Button({
         )
       )}
       <Text variant="strong" colour={ink} align="center">
-        {label}
+        {busy ? <BusyLabel label={label} /> : label}
       </Text>
     </Tappable>
   );

@@ -1,9 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type { z } from 'zod';
-import { messageOf, reportCrash, RequestFailure } from '@/services';
+import {
+  isWaitingToHear,
+  messageOf,
+  noteEdit,
+  OnScreenContext,
+  reportCrash,
+  RequestFailure,
+  useIsWaitingToHear,
+} from '@/services';
 import { confirmDiscard } from '../overlays/store';
 
 interface Setup<Values> {
@@ -36,6 +44,19 @@ export function useSchemaForm<Values extends FieldValues>(
     resolver: zodResolver(schema, undefined, { raw: true }),
   });
   const { isDirty, isSubmitting } = form.formState;
+  const isWaiting = useIsWaitingToHear();
+
+  const screen = use(OnScreenContext);
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        // Only a change to a field names one.
+        callback: ({ name }) => name && isSending.current && noteEdit(screen),
+      }),
+    [subscribe, screen]
+  );
 
   async function send(values: Values): Promise<void> {
     try {
@@ -66,9 +87,13 @@ export function useSchemaForm<Values extends FieldValues>(
     return true;
   }
 
-  usePreventRemove(askBeforeLeaving && isDirty && !isSubmitting, async ({ data }) => {
-    if (isSending.current || (await confirmDiscard())) navigation.dispatch(data.action);
-  });
+  usePreventRemove(
+    askBeforeLeaving && isDirty && (!isSubmitting || isWaiting),
+    async ({ data }) => {
+      const isOnItsWay = isSending.current && !isWaitingToHear();
+      if (isOnItsWay || (await confirmDiscard())) navigation.dispatch(data.action);
+    }
+  );
 
   return { ...form, submit, discard, shownFields };
 }

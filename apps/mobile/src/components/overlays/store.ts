@@ -1,6 +1,12 @@
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { create } from 'zustand';
-import { askBeforeAddingAnother, messageOf, onSignOut } from '@/services';
+import {
+  askBeforeAddingAnother,
+  isWaitingToHear,
+  messageOf,
+  onSignOut,
+  onWaitToHear,
+} from '@/services';
 
 interface Question {
   title: string;
@@ -49,7 +55,9 @@ export function confirm(question: Question): Promise<boolean> {
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
     title: 'Discard your changes?',
-    message: "What you entered here hasn't been saved.",
+    message: isWaitingToHear()
+      ? "We haven't heard yet whether this was saved."
+      : "What you entered here hasn't been saved.",
     confirmLabel: 'Discard',
     cancelLabel: 'Keep editing',
     destructive: true,
@@ -77,3 +85,7 @@ export const toast = {
   error: (cause: unknown): void =>
     raise('error', typeof cause === 'string' ? cause : messageOf(cause)),
 };
+
+onWaitToHear(() =>
+  toast.info("No answer yet. We'll check whether that went through as soon as we can.")
+);

@@ -5,6 +5,7 @@ import { onTick } from '../device/clock';
 import { reportCrash } from '../monitoring';
 import { FRESH_FOR, queryClient } from './cache';
 import { onOutdated } from './outdating';
+import { countWaitsToHear } from './senders';
 import { dropUnshown, keep, markUnshown } from './unshown';
 
 /** The screen's own reads go first, and a list that is being scrolled asks for nothing. */
@@ -83,7 +84,9 @@ async function fetchOne(queryKey: QueryKey): Promise<void> {
 
 function fetchNext(): void {
   if (!onlineManager.isOnline() || AppState.currentState === 'background') return;
-  const isAwaited = queryClient.isFetching({ type: 'active' }) + queryClient.isMutating() > 0;
+  // A write that waits under a covered screen may do so for hours.
+  const writing = queryClient.isMutating() - countWaitsToHear();
+  const isAwaited = queryClient.isFetching({ type: 'active' }) + writing > 0;
   if (isAwaited) return lookAheadSoon();
   const offline = keysFor('offline');
   while (underWay < AT_ONCE) {

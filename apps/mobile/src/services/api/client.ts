@@ -6,6 +6,7 @@ import {
   routeUrl,
   SECOND_MS,
   serviceRoutes,
+  writeCheckRoute,
   WriteTries,
   type Answer,
   type RequestParts,
@@ -18,6 +19,7 @@ import { recheckConnection, useConnection } from '../device/connection';
 import { currentTokens, forgetSignIn, keepTokens, onSignOut } from '../storage/signIn';
 import { additions } from './additions';
 import { isWithheld, RequestFailure } from './failure';
+import { recoverReply, type LostWrite } from './lostReplies';
 import { dropTagged, keepTagged, taggedReply } from './taggedReplies';
 
 const OFFLINE = { code: 'offline', message: "You're offline. Connect and try again." };
@@ -128,11 +130,14 @@ async function exchange<R extends Route>(
   }
 }
 
-/** One request by its shared contract. Rejects with a `RequestFailure`. */
+/**
+ * One request by its shared contract. Rejects with a `RequestFailure`. With `ifLost`, a write that
+ * gets no reply is asked after.
+ */
 export async function call<R extends Route>(
   route: R,
   request?: Partial<RouteRequest<R>>,
-  extras?: Extras
+  { ifLost, ...extras }: Extras & { ifLost?: LostWrite } = {}
 ): Promise<RouteReply<R>> {
   if (!useConnection.getState().isOnline) throw new RequestFailure(OFFLINE);
   const parts: RequestParts = request ?? {};
@@ -151,7 +156,24 @@ export async function call<R extends Route>(
     }
   }
 
-  return writeTries.send(route, parts, (key) => additions.send(route, parts, key, sendRenewing));
+  async function sendRecovering(key: string, write: LostWrite): Promise<Answer<RouteReply<R>>> {
+    try {
+      return await sendRenewing(key);
+    } catch (error) {
+      if (!(error instanceof RequestFailure) || error.code !== 'unanswered') throw error;
+      const reply = await recoverReply(write, () => call(writeCheckRoute, { body: { key } }));
+      return { reply: reply as RouteReply<R>, isReplayed: true };
+    }
+  }
+
+  return writeTries.send(route, parts, (ownKey, isKeyShared) =>
+    additions.send(route, parts, ownKey, (key) =>
+      // Under a key that other details have used, the answer might be theirs.
+      ifLost && key && key === ownKey && !isKeyShared
+        ? sendRecovering(key, ifLost)
+        : sendRenewing(key)
+    )
+  );
 }
 
 /** Ends this sign-in on the server if it can be reached, and on the phone either way. */

@@ -12,6 +12,9 @@ const PAYING = {
 };
 
 export const useConfirmation = reads(bookingRoutes.read, { shows: changes, fresh: 'once' });
-export const useAuthoriseBooking = writes(bookingRoutes.authorise, PAYING);
+export const useAuthoriseBooking = writes(bookingRoutes.authorise, {
+  ...PAYING,
+  showsUnknown: true,
+});
 export const useRecheckBooking = writes(bookingRoutes.recheck, PAYING);
 export const useAbandonBooking = writes(bookingRoutes.abandon, { changes });
