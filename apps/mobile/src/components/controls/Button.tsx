@@ -37,11 +37,6 @@ interface Props extends Action {
   spokenLabel?: string;
 }
 
-/** Apart, so that only a busy button listens. */
-function BusyLabel({ label }: { label: string }): string {
-  return useIsWaitingToHear() ? 'Waiting to hear back' : label;
-}
-
 export function Button({
   label,
   onPress,
@@ -54,13 +49,14 @@ export function Button({
   spokenLabel = label,
 }: Props): ReactElement {
   const colours = useColours();
+  const status = useIsWaitingToHear(busy === true) ? 'Waiting to hear back' : undefined;
   const look = LOOKS[variant];
   const { ink, fill, edge }: typeof look = disabled
     ? { ink: 'caption', fill: look.fill && 'outline' }
     : look;
   return (
     <Tappable
-      aria-label={spokenLabel}
+      aria-label={status ?? spokenLabel}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
@@ -83,7 +79,7 @@ export function Button({
         )
       )}
       <Text variant="strong" colour={ink} align="center">
-        {busy ? <BusyLabel label={label} /> : label}
+        {status ?? label}
       </Text>
     </Tappable>
   );

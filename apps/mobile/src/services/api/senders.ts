@@ -32,9 +32,9 @@ export function useSender(): Sender {
 }
 
 /** Whether a write from this screen got no reply, and waits for the server to be reached. */
-export function useIsWaitingToHear(): boolean {
+export function useIsWaitingToHear(matters = true): boolean {
   const screen = use(OnScreenContext);
-  return useWaits((waits) => waits.some(({ onScreen }) => onScreen === screen));
+  return useWaits((waits) => matters && waits.some(({ onScreen }) => onScreen === screen));
 }
 
 /** The same of the screen in front, from outside a component. */
