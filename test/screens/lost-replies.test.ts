@@ -15,6 +15,7 @@ import {
 } from '@tendnest/shared';
 import { eventually, fill, launchApp, phone, see, seeNo, stack, tap } from '../support/app';
 import { about, booked, hoursAhead, newPair, providerBooks } from '../support/bookings';
+import { InProcessLink } from '../support/in-process-link';
 import {
   dropRequests,
   holdNextRequest,
@@ -202,7 +203,9 @@ test('a tip is heard of hours later, and its form closes', async () => {
   const { client: payer, caregiver: payee, session } = await booked(stack, { hours: 13 });
   await cast.completeSession(stack, payee, session);
   await cast.reviewSession(payer, session);
-  await launchApp(payer, { screen: 'SessionDetail', params: { sessionId: session.id } });
+  // A silent socket, or its news would show the tip before the signal is lost.
+  const openLink = new InProcessLink(payer.id).open;
+  await launchApp(payer, { screen: 'SessionDetail', params: { sessionId: session.id }, openLink });
   await tap('Add a tip or extra time');
   await fill('Tip (optional)', '5');
   await tapAndLoseSignal('Pay $5.00', extraRoutes.settleUp);

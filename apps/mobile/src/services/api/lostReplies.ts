@@ -7,7 +7,7 @@ import type { Sender } from './senders';
 
 const LONGEST_PAUSE_MS = 30 * SECOND_MS;
 
-/** Another server may still have been at work on the write when the first was given. */
+/** At the first, another server may still have been at work on the write. */
 const DENIALS_TO_BELIEVE = 2;
 
 // As `unanswered`, each of these leaves the key to the next tap.
@@ -38,6 +38,7 @@ export function refuseUntappedWrite(): void {
   if (isFinishingLate) throw new RequestFailure(NOT_CONTINUED);
 }
 
+/** The steps after a success are promise callbacks, which all run before any timer. */
 function noteLateFinish(): void {
   isFinishingLate = true;
   setTimeout(() => (isFinishingLate = false), 0);
