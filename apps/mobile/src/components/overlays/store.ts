@@ -86,6 +86,11 @@ export const toast = {
     raise('error', typeof cause === 'string' ? cause : messageOf(cause)),
 };
 
-onWaitToHear(() =>
-  toast.info("No answer yet. We'll check whether that went through as soon as we can.")
-);
+const NO_ANSWER_YET = "No answer yet. We'll check whether that went through as soon as we can.";
+
+onWaitToHear((hasBegun) => {
+  if (hasBegun) toast.info(NO_ANSWER_YET);
+  else if (useOverlays.getState().note?.message === NO_ANSWER_YET) {
+    useOverlays.setState({ note: undefined });
+  }
+});

@@ -46,8 +46,9 @@ export function countWaitsToHear(): number {
   return useWaits.getState().length;
 }
 
-export function onWaitToHear(listener: () => void): void {
-  useWaits.subscribe((waits, before) => waits.length > before.length && listener());
+/** Runs as each wait begins and ends. */
+export function onWaitToHear(listener: (hasBegun: boolean) => void): void {
+  useWaits.subscribe((waits, before) => listener(waits.length > before.length));
 }
 
 const edits = new WeakMap<OnScreen, number>();
