@@ -9,6 +9,7 @@ import {
 import { bookingRequestRoutes, familyRoutes, jobRoutes } from '@tendnest/shared';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fill, launchApp, phone, see, seeNo, stack, tap } from '../support/app';
+import { holdRequests } from '../support/app-requests';
 import { parties } from '../support/parties';
 
 const FRIDAY = { start: '2027-03-05T18:00' };
@@ -44,10 +45,16 @@ test('a first request starts in her hours, offers only her care, and can last th
   const days = [1, 2, 3, 4, 5].map((weekday) => ({ weekday, startMin: 480, endMin: 960 }));
   const week = [...days, { weekday: 6, startMin: 1020, endMin: 1380 }];
   const { id } = await newFreeCaregiver(stack, { careTypes: ['babysitter'] }, week);
+  // Her week arrives only once the sheet is open.
+  let isSlow = true;
+  const held = holdRequests(({ path }) => isSlow && path.includes(id));
   await launchApp(client);
   await see('Best matches nearby');
   await phone.go('CaregiverProfile', { caregiverId: id });
   await tap('Book');
+  await see('Book Maya');
+  isSlow = false;
+  for (const request of held) request.send();
   await see(/The marks are for 1:00\sPM – 4:00\sPM/);
   await tap('Sat, Mar 13, Off then');
   await tap('Change the details');

@@ -90,6 +90,8 @@ function RequestForm({
   useEffect(() => setValue('expectedCost', held), [held, setValue]);
   useFollowedDefault(form, 'rate', rateToOffer(caregiver, draft.careType));
   useFollowedDefault(form, 'address', firstAddress(family, caregiver));
+  useFollowedDefault(form, 'startMin', first.startMin);
+  useFollowedDefault(form, 'durationMin', first.durationMin);
   const name = firstNameOf(caregiver);
 
   return (
