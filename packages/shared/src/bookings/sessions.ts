@@ -38,7 +38,15 @@ export const listedSessionSchema = z.object({
   paymentStatus: paymentStatusField,
   secured: z.boolean(),
   /** The open proposal that would change it, which may name an earlier session. */
-  proposal: z.object({ id: idField, sessionId: idField, proposedBy: memberSideField }).nullish(),
+  proposal: z
+    .object({
+      id: idField,
+      sessionId: idField,
+      proposedBy: memberSideField,
+      /** Both have said yes, and it waits for the family's payment. */
+      agreed: z.boolean().default(false),
+    })
+    .nullish(),
   /** The kind of the oldest extra that the other side asked for, and I have yet to answer. */
   extraToAnswer: z.enum(['time', 'expense', 'care']).nullish(),
 });

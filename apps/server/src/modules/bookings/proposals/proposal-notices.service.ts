@@ -176,7 +176,8 @@ export class ProposalNoticesService {
         others.length > 0 ? `, and ${others.join(' and ')} for it and all later ones` : '';
       return `${times.join(' and ')} ${session} and ${laterAlike(plan)}${forAll}`;
     }
-    const later = plan.change.scope === 'rest' ? ' and all later ones' : '';
+    const hasLater = plan.revisions.length > 1 || plan.booking.extendAt !== null;
+    const later = plan.change.scope === 'rest' && hasLater ? ' and all later ones' : '';
     return `${[...times, ...others].join(' and ') || 'the same terms'} ${session}${later}`;
   }
 }
