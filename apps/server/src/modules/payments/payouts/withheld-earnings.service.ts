@@ -57,7 +57,7 @@ export class WithheldEarningsService implements OnModuleInit {
       if (!active && account.status !== 'active') {
         throw Refusal.conflict(
           'no_bank_account',
-          "Nothing was released. They have no bank account that can be paid, and can't sign in to give one."
+          'Nothing was released. They have no bank account that can be paid, and can give one only once they are reinstated.'
         );
       }
       await this.setWithheld(tx, account.id, !active, account.releasedAmount + amount);
