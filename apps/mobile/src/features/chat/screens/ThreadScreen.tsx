@@ -19,6 +19,8 @@ const GREETING = {
     'Ask questions and agree the details here. Only bookings paid in Tendnest can be refunded or reviewed.',
 };
 
+const CLOSED = { title: 'No messages', message: 'Nothing was written in this chat.' };
+
 const enquiryTo = (name: string): typeof GREETING => ({
   title: `Ask ${name} first`,
   message: `Say who needs care, and ask what you like. Only ${name} sees it, and nothing is posted or booked.`,
@@ -50,6 +52,7 @@ export function ThreadScreen({ route: { params }, navigation }: PropsOf<'Chat'>)
 
   const { person, canSend, isNew, underWay } = conversation;
   const name = firstNameOf(person);
+  const greeting = isNew ? enquiryTo(name) : GREETING;
   return (
     <Screen
       key={personId}
@@ -85,7 +88,7 @@ export function ThreadScreen({ route: { params }, navigation }: PropsOf<'Chat'>)
         {!isClient && canSend && !underWay && <FamilyRecordStrip clientId={personId} />}
         <PlansStrip personId={personId} underWay={underWay} canBook={isClient && canSend} />
       </Pinned>
-      <Transcript personId={personId} opening={isNew ? enquiryTo(name) : GREETING} listRef={list} />
+      <Transcript personId={personId} opening={canSend ? greeting : CLOSED} listRef={list} />
     </Screen>
   );
 }
