@@ -4,6 +4,7 @@ import {
   centsToDecimal,
   hourlyRateField,
   minutesOf,
+  sessionMinutesField,
   type JobQuote,
 } from '@tendnest/shared';
 import { useRequestQuote } from '@/services/api/endpoints/bookingRequests';
@@ -31,7 +32,9 @@ export function useDraftCost(
     error,
     isPaused,
   } = useRequestQuote({ body }, { enabled: draft.repeats && reading.success });
-  if (draft.day && reading.error) return { problem: reading.error.issues[0]?.message };
+  const fault =
+    sessionMinutesField.safeParse(clockMinutesOf(draft)).error ?? (draft.day && reading.error);
+  if (fault) return { problem: fault.issues[0]?.message };
   if (!draft.repeats) {
     const cents = hourlyRateField.safeParse(rate).data;
     const minutes = draft.day
