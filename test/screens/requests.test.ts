@@ -60,11 +60,22 @@ test('a first request starts in her hours, offers only her care, and can last th
   await tap('Change the details');
   expect(screen.queryByRole('radio', { name: 'Nanny' })).toBeNull();
   await tap('End time');
+  await pick(/^Ends at/, '2001-01-01T13:10');
+  await see('A session lasts from 30 minutes');
   await pick(/^Ends at/, '2001-01-01T08:00');
+  await seeNo('A session lasts from 30 minutes');
   await see('The next day, after 19 h');
   // The clocks go forward that night.
   await tap('Request and hold $360.00');
   await see('$360.00 is held on your card');
+});
+
+test("inviting someone looks for who is free at the job's time", async () => {
+  const { client } = await parties(stack);
+  const job = await postJob(client, FRIDAY);
+  await launchApp(client, { screen: 'JobDetail', params: { jobId: job.id } });
+  await tap('Invite someone');
+  await see(/Fri, Mar 5, 6:00\sPM – 9:00\sPM/);
 });
 
 test('closing the sheet asks about chosen weekdays, but not about a day', async () => {

@@ -1,9 +1,11 @@
 import type { OwnJobDetail } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, Row } from '@/components';
+import { searchForTime } from '@/features/browse';
 import { openTab, useStack } from '@/navigation';
 
-export function OwnJobActions({ job: { id, status, hire } }: { job: OwnJobDetail }): ReactElement {
+export function OwnJobActions({ job }: { job: OwnJobDetail }): ReactElement {
+  const { id, status, hire } = job;
   const { navigate } = useStack();
   if (status === 'open') {
     return (
@@ -16,7 +18,15 @@ export function OwnJobActions({ job: { id, status, hire } }: { job: OwnJobDetail
           spokenLabel="Edit job"
           onPress={() => navigate('EditJob', { jobId: id })}
         />
-        <Button variant="secondary" grow label="Invite someone" onPress={() => openTab('Browse')} />
+        <Button
+          variant="secondary"
+          grow
+          label="Invite someone"
+          onPress={() => {
+            searchForTime(job.careType, job.quote.sessions[0], job.address);
+            openTab('Browse');
+          }}
+        />
       </Row>
     );
   }

@@ -62,13 +62,13 @@ function Progress({ request }: Props): ReactElement {
 
 function OtherWays({ request }: Props): ReactElement {
   const stack = useStack();
-  const { id, careType, durationMin, quote } = request;
+  const { id, careType, address, quote } = request;
   return (
     <>
       <Button
         label="See who else is free then"
         onPress={() => {
-          searchForTime({ careType, durationMin, start: quote.sessions[0]?.start ?? null });
+          searchForTime(careType, quote.sessions[0], address);
           openTab('Browse');
         }}
       />

@@ -3,21 +3,17 @@ import {
   disputeOutcomeNames,
   firstNameOf,
   hoursText,
-  MINUTE_MS,
   reopensJob,
   SECURE_AHEAD_MS,
-  type Address,
   type CancelReason,
   type SessionDetail,
   type SessionDispute,
 } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Notice, type Action } from '@/components';
-import { searchForTime, type searchedFor } from '@/features/browse';
-import { isSamePlace } from '@/features/places';
+import { searchForTime } from '@/features/browse';
 import { openTab, useStack } from '@/navigation';
 import { useMe, useNow } from '@/services';
-import { useFamily } from '@/services/api/endpoints/family';
 import { useReceipt } from '@/services/api/endpoints/payments';
 
 function missedAdvice(session: SessionDetail, isClient: boolean): string {
@@ -31,21 +27,6 @@ function missedAdvice(session: SessionDetail, isClient: boolean): string {
   return isClient
     ? `If you wait and ${firstNameOf(person)} does arrive, you pay only from then.`
     : "You can still check in, unless the family cancels. You'll be paid from then.";
-}
-
-/** Browse looks near home unless it is given another place. */
-function careLike(
-  { careType, start, end, household }: SessionDetail,
-  home: Address | undefined
-): Pick<ReturnType<typeof searchedFor>, 'careType' | 'start' | 'durationMin' | 'near'> {
-  const place = household?.address;
-  const isAway = place && !(home && isSamePlace(place, home));
-  return {
-    careType,
-    start,
-    durationMin: (Date.parse(end) - Date.parse(start)) / MINUTE_MS,
-    near: isAway ? { town: place.town, lat: place.lat, lng: place.lng } : null,
-  };
 }
 
 function CardNotice({ session }: { session: SessionDetail }): ReactElement {
@@ -82,7 +63,6 @@ function CancellationNotice({
   const stack = useStack();
   const { role } = useMe();
   const isClient = role === 'client';
-  const home = useFamily(undefined, { enabled: false }).data?.profile?.address;
   const now = useNow();
   const { jobId, bookingStatus, noShow = false } = session;
 
@@ -95,7 +75,7 @@ function CancellationNotice({
     return {
       label: 'Find other care',
       onPress: () => {
-        searchForTime(careLike(session, home));
+        searchForTime(session.careType, session, session.household?.address);
         openTab('Browse');
       },
     };
