@@ -12,6 +12,8 @@ export function paymentStagesOf(
   const agreed = extras.filter(isAgreed);
   for (const charge of charges) {
     const { stage } = accountOf([charge]);
+    // What is agreed during a session is in its account, but charged only at the end.
+    if (stage === 'not_held') continue;
     for (const line of charge.items) {
       const extra = agreed.find(
         ({ id, kind, amount }) => !stages.has(id) && kind === line.kind && amount === line.amount
