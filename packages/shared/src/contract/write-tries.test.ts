@@ -56,6 +56,15 @@ test('paying again after a recheck has shown the decline is a new try', async ()
   expect(keys()).toBe('a-b');
 });
 
+test('a form that closes while its write is under way passes no key to the next', async () => {
+  const { tries, send, keys } = phone();
+  const waiting = send(addDependant, ADA, LOST);
+  tries.leave(addDependant);
+  await waiting;
+  await send(addDependant, BO);
+  expect(keys()).toBe('ab');
+});
+
 test('a changed edit follows the one that had gone through', async () => {
   const { send, keys } = phone();
   await send(favouriteRoutes.set, BOOKING, LOST);

@@ -11,7 +11,7 @@ export interface RequestParts {
 
 interface UnansweredTry {
   route: Route;
-  key: string;
+  key: string | undefined;
   body: string | undefined;
   subjectId: unknown;
   isKeyShared: boolean;
@@ -42,6 +42,7 @@ export function wasWithheld({ status }: Failure): boolean {
 /** Gives each write its idempotency key, which is used again only while the outcome is unknown. */
 export class WriteTries {
   private readonly unanswered = new Map<string, UnansweredTry>();
+  private readonly underWay = new Set<UnansweredTry>();
 
   async send<Reply>(route: Route, parts: RequestParts, transmit: Transmit<Reply>): Promise<Reply> {
     if (!isSignedInJsonWrite(route)) return transmit();
@@ -58,8 +59,7 @@ export class WriteTries {
 
   /** The route's form has closed. Only adding the very same thing, and soon, is still a retry. */
   leave(route: Route): void {
-    if (route.method !== 'POST') this.forget((earlier) => earlier.route === route);
-    for (const earlier of this.unanswered.values()) {
+    for (const earlier of [...this.unanswered.values(), ...this.underWay]) {
       if (earlier.route === route) earlier.leftAt ??= Date.now();
     }
   }
@@ -79,6 +79,8 @@ export class WriteTries {
     const key = runsOncePerKey(route) ? this.keyFor(address, body) : undefined;
     const last = this.unanswered.get(address);
     const isKeyShared = !!last && last.key === key && (last.isKeyShared || last.body !== body);
+    const thisTry = { route, key, body, subjectId, isKeyShared };
+    this.underWay.add(thisTry);
     try {
       const reply = await transmit(key, isKeyShared);
       // Any answer about the same thing, such as a payment's recheck, makes the outcome known.
@@ -92,18 +94,22 @@ export class WriteTries {
     } catch (error) {
       if ((error as Failure).code === ALREADY_SAVED) this.unanswered.delete(address);
       else if (key && mayHaveGoneThrough(error as Failure)) {
-        this.unanswered.set(address, { route, key, body, subjectId, isKeyShared });
+        this.unanswered.set(address, thisTry);
       }
       throw error;
+    } finally {
+      this.underWay.delete(thisTry);
     }
   }
 
-  private keyFor(address: string, body: string | undefined): string {
+  private keyFor(address: string, body: string | undefined): string | undefined {
     const earlier = this.unanswered.get(address);
     if (!earlier) return newLocalId();
     const isRetry =
       earlier.leftAt === undefined ||
-      (earlier.body === body && Date.now() - earlier.leftAt < KEPT_AFTER_LEAVING_MS);
+      (earlier.route.method === 'POST' &&
+        earlier.body === body &&
+        Date.now() - earlier.leftAt < KEPT_AFTER_LEAVING_MS);
     return isRetry ? earlier.key : newLocalId();
   }
 
