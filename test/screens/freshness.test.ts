@@ -181,6 +181,7 @@ describe('the open screen follows', () => {
     await see('Say hello');
     await cast.blockPerson(caregiver, family.id);
     await see(closed);
+    await seeNo('Say hello');
     await caregiver.call(blockRoutes.unblock, about(family));
     await seeNo(closed);
     await cast.renameMember(caregiver, 'Inês Moreira');

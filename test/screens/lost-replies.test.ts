@@ -75,6 +75,17 @@ test('a write that never arrived is sent only by another tap', async () => {
   expect(await childrenCalled(client, 'Nia')).toHaveLength(1);
 });
 
+test('the question about leaving a write that waits goes once it is answered', async () => {
+  await describeChild(client, 'Ona');
+  await tapAndLoseSignal('Add to my family', familyRoutes.addDependant);
+  await tap(/^(Back|Close)$/);
+  await see("Leaving doesn't stop it");
+  await phone.setDevice({ online: true });
+  await seeNo('Keep waiting');
+  await seeNo('Add to my family');
+  expect(await childrenCalled(client, 'Ona')).toHaveLength(1);
+});
+
 test('a job posted again on other terms shows the first one, and says so', async () => {
   await launchApp(client, { screen: 'PostJob' });
   await fill('Rate', '20');

@@ -52,16 +52,23 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
+const DISCARD: Question = {
+  title: 'Discard your changes?',
+  message: "What you entered here hasn't been saved.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+};
+
+const STOP_WAITING: Question = {
+  title: 'Leave without an answer?',
+  message: "We haven't heard yet whether this went through. Leaving doesn't stop it.",
+  confirmLabel: 'Leave',
+  cancelLabel: 'Keep waiting',
+};
+
 export function confirmDiscard(): Promise<boolean> {
-  return confirm({
-    title: 'Discard your changes?',
-    message: isWaitingToHear()
-      ? "We haven't heard yet whether this was saved."
-      : "What you entered here hasn't been saved.",
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    destructive: true,
-  });
+  return confirm(isWaitingToHear() ? STOP_WAITING : DISCARD);
 }
 
 askBeforeAddingAnother((message) =>
@@ -89,8 +96,8 @@ export const toast = {
 const NO_ANSWER_YET = "No answer yet. We'll check whether that went through as soon as we can.";
 
 onWaitToHear((hasBegun) => {
-  if (hasBegun) toast.info(NO_ANSWER_YET);
-  else if (useOverlays.getState().note?.message === NO_ANSWER_YET) {
-    useOverlays.setState({ note: undefined });
-  }
+  if (hasBegun) return toast.info(NO_ANSWER_YET);
+  const { note, question } = useOverlays.getState();
+  if (note?.message === NO_ANSWER_YET) useOverlays.setState({ note: undefined });
+  if (question?.title === STOP_WAITING.title) question.answer(false);
 });
