@@ -69,6 +69,7 @@ import { answeredNotices } from './68-answered-notices';
 import { historyIndexes } from './69-history-indexes';
 import { usualHours } from './70-usual-hours';
 import { firstScreenIndexes } from './71-first-screen-indexes';
+import { wordsByArea } from './72-words-by-area';
 
 export const migrations = [
   platform,
@@ -142,4 +143,5 @@ export const migrations = [
   historyIndexes,
   usualHours,
   firstScreenIndexes,
+  wordsByArea,
 ];

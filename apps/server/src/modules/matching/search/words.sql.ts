@@ -17,9 +17,14 @@ export function wordsWanted(typed: string | null): Sql {
     FROM unnest(to_tsvector('simple', ${plain(typed)})))`;
 }
 
+/** The index holds each word behind its area, so a common one is not read for the whole world. */
+const WORDS_IN_AREA = sql`regexp_replace(
+  ask.words::text, '''([^'']+'')', '''' || word_prefix(ask.area) || '\\1', 'g')::tsquery`;
+
 /** Selects the caregivers who serve the area in `ask` and have its words. */
 export const WITH_WORDS = sql`
-  SELECT caregiver_id FROM search_words WHERE words @@ ask.words AND areas @> ARRAY[ask.area]`;
+  SELECT caregiver_id FROM search_words
+  WHERE prefixed_words(words, areas) @@ ${WORDS_IN_AREA} AND areas @> ARRAY[ask.area]`;
 
 /** IS TRUE has the matches looked up once and hashed; a join would probe for each entry. */
 export const HAS_WORDS = sql`(e.caregiver_id IN (${WITH_WORDS})) IS TRUE`;
