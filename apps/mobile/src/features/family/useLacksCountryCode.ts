@@ -1,5 +1,5 @@
 import { diallingOf, plainCharacters } from '@tendnest/shared';
-import { isSupportedCountry, isValidPhoneNumber } from 'libphonenumber-js/min';
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { useDeployment } from '@/services';
 
 /** Such as 911, which no numbering plan lists. */
@@ -11,6 +11,8 @@ export function useLacksCountryCode(): (typed: string) => boolean {
   return (typed) => {
     const [number = ''] = diallingOf(plainCharacters(typed).trim())?.split(',') ?? [];
     if (number.startsWith('+') || number.length <= SHORT_NUMBER_DIGITS) return false;
-    return !!country && isSupportedCountry(country) && !isValidPhoneNumber(number, country);
+    if (!country || !isSupportedCountry(country)) return false;
+    const options = { defaultCountry: country, extract: false };
+    return !parsePhoneNumberFromString(number, options)?.isValid();
   };
 }
