@@ -74,3 +74,13 @@ test('a chosen tip is not dropped without a question, nor offered again once pai
   await see('Add a tip or extra time');
   await seeNo('Pay $10.00');
 });
+
+test('Settle up says so when it cannot be read, and comes on trying again', async () => {
+  dropRequests(extraRoutes.ofSession);
+  await openSession(client);
+  await see('Try again');
+  await seeNo('Settle up');
+  restoreSignal();
+  await tap('Try again');
+  await see('Settle up');
+});

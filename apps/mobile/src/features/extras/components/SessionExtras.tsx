@@ -1,6 +1,6 @@
 import { dayText, type ExtrasOfSession, type SessionExtra } from '@tendnest/shared';
 import type { ReactElement } from 'react';
-import { Card, Section } from '@/components';
+import { Card, ReadFailure, Section } from '@/components';
 import { useMe } from '@/services';
 import { useExtras } from '@/services/api/endpoints/extras';
 import type { ExtrasProps } from '../types';
@@ -44,8 +44,8 @@ export function SessionExtras({
   isCharged,
 }: Omit<ExtrasProps, 'extras'>): ReactElement | null {
   const isClient = useMe().role === 'client';
-  const extras = useExtras({ params: { id: sessionId } }).data;
-  if (!extras) return null;
+  const { data: extras, error } = useExtras({ params: { id: sessionId } });
+  if (!extras) return <ReadFailure error={error} />;
   const Actions = ACTIONS[isClient ? 'client' : 'caregiver'][extras.phase];
   const shown = extras.items.filter(isShown);
   if (!Actions && shown.length === 0) return null;
