@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { crc32 } from 'node:zlib';
 import {
@@ -74,25 +74,28 @@ describe('photos', () => {
     expect(await cornerColours(full)).toEqual(['red', 'blue']);
   });
 
-  test('a large, busy photo gets a light card and a placeholder of its colour', async () => {
-    const busy = await sharp(randomBytes(150 * 100 * 3), {
-      raw: { width: 150, height: 100, channels: 3 },
-    })
-      .linear([0.6, 0.6, 0.6], [100, 0, 0])
-      .resize(2400)
-      .jpeg()
-      .toBuffer();
-    const { id } = await upload(maya, 'profile_photo', busy);
-    const kept = await inTransaction((tx) =>
-      media.attach(tx, { id, ownerId: maya.id, purpose: 'profile_photo' })
-    );
-    const card = await download(maya, mediaPath(id, 'card'));
-    expect(kept).toMatchObject({ width: 1600, height: 1067 });
-    expect(await sharp(card).metadata()).toMatchObject({ width: 288, height: 288 });
-    expect(card.length).toBeLessThanOrEqual(11 * 1024);
-    const { r, b } = thumbHashToAverageRGBA(Buffer.from(kept.placeholder, 'base64'));
-    expect(r - b).toBeCloseTo(100 / 255, 1);
-  });
+  test.each([60, 150, 450])(
+    'a photo of %i specks across gets a light card and a placeholder of its colour',
+    async (width) => {
+      const raw = { width, height: (width * 2) / 3, channels: 3 };
+      const specks = createHash('shake256', { outputLength: width * raw.height * 3 }).digest();
+      const busy = await sharp(specks, { raw })
+        .linear([0.6, 0.6, 0.6], [100, 0, 0])
+        .resize(2400)
+        .jpeg()
+        .toBuffer();
+      const { id } = await upload(maya, 'profile_photo', busy);
+      const kept = await inTransaction((tx) =>
+        media.attach(tx, { id, ownerId: maya.id, purpose: 'profile_photo' })
+      );
+      const card = await download(maya, mediaPath(id, 'card'));
+      expect(kept).toMatchObject({ width: 1600, height: 1067 });
+      expect(await sharp(card).metadata()).toMatchObject({ width: 288, height: 288 });
+      expect(card.length).toBeLessThanOrEqual(11 * 1024);
+      const { r, b } = thumbHashToAverageRGBA(Buffer.from(kept.placeholder, 'base64'));
+      expect(r - b).toBeCloseTo(100 / 255, 1);
+    }
+  );
 
   test.each([
     ['greyscale', () => redAndBlue().toColourspace('b-w').jpeg()],

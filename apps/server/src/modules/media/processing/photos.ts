@@ -12,8 +12,9 @@ const UNSTREAMED_MEGAPIXEL_LIMIT = 52;
 const AVIF_MEGAPIXEL_LIMIT = 26;
 const LIGHT_PIXELS = 1_000_000;
 const LIGHT_WIDTH_PX = 4096;
-const CARD_QUALITIES = [75, 55, 35];
-const LOWEST_QUALITY = 15;
+const CARD_QUALITIES = [75, 55, 35, 15];
+/** Softens even pure noise to about half the budget. */
+const LAST_RESORT = { quality: 15, blurSigma: 3 };
 
 // Every file is read once, so a cache would only hold memory.
 sharp.cache(false);
@@ -58,7 +59,7 @@ async function cardOf(photo: Sharp, sizes: PhotoSizes): Promise<Buffer> {
     const card = await asWebp(photo, quality);
     if (card.length <= cardBudgetKb * 1024) return card;
   }
-  return asWebp(photo, LOWEST_QUALITY);
+  return asWebp(photo.blur(LAST_RESORT.blurSigma), LAST_RESORT.quality);
 }
 
 function asWebp(photo: Sharp, quality: number): Promise<Buffer> {
