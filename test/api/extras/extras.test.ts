@@ -5,6 +5,7 @@ import {
   earningsRoutes,
   HOUR_MS,
   memberOperatorRoutes,
+  MINUTE_MS,
   paymentRoutes,
   reviewRoutes,
   sessionRoutes,
@@ -258,6 +259,35 @@ test('an extra that the card refuses is a debt of its own amount', async () => {
   const paid = await client.call(paymentRoutes.retry, about(session, { cardId }));
   expect(paid).toMatchObject({ status: 'captured', account: { paid: '70.00' } });
   expect(await stages(client, session)).toEqual(['paid']);
+});
+
+test('like extras that are paid out of order each show their own payment', async () => {
+  const { client, caregiver, session } = await finished();
+  const first = await askForExtra(caregiver, session, expense('12'));
+  await approveExtra(client, await askForExtra(caregiver, session, expense('12')));
+  await stack.advance(MINUTE_MS);
+  stack.sandbox.turnCardsInto(client.id, 'declines');
+  await approveExtra(client, first);
+  await stack.advance(MINUTE_MS);
+  expect(await stages(client, session)).toEqual(['owed', 'paid']);
+});
+
+test('a debt that waits for the bank needs approval, and has not failed', async () => {
+  const { client, caregiver, session } = await finished();
+  stack.sandbox.turnCardsInto(client.id, 'challenges');
+  await settleUp(client, session, { minutes: 30 });
+  await stack.advance(MINUTE_MS);
+  expect(await stages(client, session)).toEqual(['needs_approval']);
+  expect((await readSession(caregiver, session)).account.stage).toBe('needs_approval');
+  expect((await client.call(paymentRoutes.history)).items).toMatchObject([
+    { owedAmount: '10.00', account: { stage: 'needs_approval' } },
+  ]);
+});
+
+test('the receipt of a session under way ends when the agreed time does', async () => {
+  const { client, caregiver, session, receipt } = await underWay();
+  await approveExtra(caregiver, await askForExtra(client, session, time(45)));
+  expect(new Date((await receipt(session)).end)).toEqual(new Date(minutesAfter(session.end, 45)));
 });
 
 test('a dispute and a refund reach every charge, or the one that is named', async () => {

@@ -70,6 +70,7 @@ import { historyIndexes } from './69-history-indexes';
 import { usualHours } from './70-usual-hours';
 import { firstScreenIndexes } from './71-first-screen-indexes';
 import { wordsByArea } from './72-words-by-area';
+import { chargesOfExtras } from './73-charges-of-extras';
 
 export const migrations = [
   platform,
@@ -144,4 +145,5 @@ export const migrations = [
   usualHours,
   firstScreenIndexes,
   wordsByArea,
+  chargesOfExtras,
 ];

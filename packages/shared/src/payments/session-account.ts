@@ -133,6 +133,11 @@ export function accountNote(
         "Your card couldn't be charged.",
         "The family's card couldn't be charged. We've asked them to settle it."
       );
+    case 'needs_approval':
+      return forEach(
+        'Your bank needs you to approve this payment.',
+        "The family's bank needs them to approve this payment. We've asked them to."
+      );
     case 'refund_failed':
       return forEach(
         `We couldn't return ${money(refundDue)} to your card. We still owe it to you, and will send it again.`,

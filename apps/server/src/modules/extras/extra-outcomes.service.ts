@@ -80,7 +80,8 @@ export class ExtraOutcomesService implements OnModuleInit {
 
   private async charge(tx: Tx, { id, endsAt, rate }: CareSession, extras: Extra[]): Promise<void> {
     const items = extras.map((extra) => itemOf(extra, rate));
-    await this.charges.add(tx, id, endsAt, items);
+    const chargePosition = await this.charges.add(tx, id, endsAt, items);
+    await tx.manager.update(Extra, { id: In(extras.map((extra) => extra.id)) }, { chargePosition });
   }
 
   private async closeTab(tx: Tx, session: CareSession): Promise<void> {

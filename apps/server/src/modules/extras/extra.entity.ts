@@ -15,6 +15,8 @@ export class Extra {
   @Column('integer', { nullable: true }) minutes!: number | null;
   @Column('text') note!: string;
   @Column('uuid', { nullable: true }) photoId!: string | null;
+  /** Which of its session's charges pays for it, once one does. */
+  @Column('integer', { nullable: true }) chargePosition!: number | null;
   @Column('timestamptz') createdAt!: Date;
   /** These two are set only while it is pending and its session is over. */
   @Column('timestamptz', { nullable: true }) remindAt!: Date | null;

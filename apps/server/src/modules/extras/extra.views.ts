@@ -6,12 +6,21 @@ import type { CareSession } from '#modules/bookings';
 import { orderCardJson, sessionChargesJson, type ChargeFacts } from '#modules/payments';
 import { Clock, DatabaseService, Refusal, type Caller, type Reply } from '#platform';
 import type { Extra } from './extra.entity';
-import { allowanceOf, isPending, lateMinutesOf, openUntil, phaseOf } from './extras.rules';
-import { paymentStagesOf } from './payment-stages.rules';
+import {
+  allowanceOf,
+  isPending,
+  lateMinutesOf,
+  openUntil,
+  paymentStageOf,
+  phaseOf,
+} from './extras.rules';
 
 type Shown = Awaited<Reply<typeof extraRoutes.ofSession>>;
 type SessionRow = CareSession &
-  Pick<Shown, 'personName' | 'rate' | 'rated' | 'cardLabel'> & { canDeal: boolean };
+  Pick<Shown, 'personName' | 'rate' | 'rated' | 'cardLabel'> & {
+    canDeal: boolean;
+    charges: ChargeFacts[];
+  };
 
 @Injectable()
 export class ExtraViews {
@@ -29,7 +38,9 @@ export class ExtraViews {
             ${role === 'client' ? sql`${orderCardJson(sql`s.booking_id`)} ->> 'label'` : sql`NULL`} AS card_label,
             EXISTS (SELECT FROM reviews WHERE session_id = s.id) AS rated,
             client.active AND caregiver.active
-              AND ${notBlocked(sql`s.client_id`, sql`s.caregiver_id`)} AS can_deal
+              AND ${notBlocked(sql`s.client_id`, sql`s.caregiver_id`)} AS can_deal,
+            CASE WHEN EXISTS (SELECT FROM extras WHERE session_id = s.id)
+              THEN ${sessionChargesJson(sql`s.id`)} ELSE '[]' END AS charges
           FROM sessions s
           JOIN users client ON client.id = s.client_id
           JOIN users caregiver ON caregiver.id = s.caregiver_id
@@ -37,22 +48,19 @@ export class ExtraViews {
             ${role === 'operator' ? empty : sql`AND ${id} IN (s.client_id, s.caregiver_id)`}`,
         { prepared: true }
       ),
-      this.database.rows<Extra & { charges: ChargeFacts[] }>(
+      this.database.rows<Extra>(
         sql`
-          SELECT id, kind, asked_by, status, amount, minutes, note, photo_id, created_at,
-            ${sessionChargesJson(sql`${sessionId}`)} AS charges
+          SELECT id, kind, asked_by, status, amount, minutes, note, photo_id, created_at, charge_position
           FROM extras WHERE session_id = ${sessionId} ORDER BY id`,
         { prepared: true }
       ),
     ]);
     if (!session) throw Refusal.notFound('session');
-    const charges = extras[0]?.charges ?? [];
-    const paymentStages = paymentStagesOf(extras, charges);
     return {
       ...session,
       items: extras.map((extra) => ({
         ...extra,
-        paymentStage: paymentStages.get(extra.id) ?? null,
+        paymentStage: paymentStageOf(extra, session.charges),
         photoUrl: extra.photoId && mediaPath(extra.photoId),
       })),
       // What was asked before a block can still be answered.
@@ -60,7 +68,7 @@ export class ExtraViews {
         session.canDeal || extras.some(isPending) ? phaseOf(session, this.clock.now()) : 'closed',
       openUntil: openUntil(session),
       price: session.amount,
-      lateMinutes: lateMinutesOf(session, extras, charges),
+      lateMinutes: lateMinutesOf(session, extras, session.charges),
       allowance: allowanceOf(session, extras),
     };
   }

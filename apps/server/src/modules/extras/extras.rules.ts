@@ -8,6 +8,7 @@ import {
   SETTLE_UP_DAYS,
   SETTLE_UP_MS,
   shifted,
+  type AccountStage,
   type ExtraKind,
   type extraRoutes,
   type ExtrasPhase,
@@ -15,7 +16,7 @@ import {
   type RouteInput,
 } from '@tendnest/shared';
 import type { CareSession } from '#modules/bookings';
-import { sumOf, type ChargeFacts, type PriceItem } from '#modules/payments';
+import { accountOf, sumOf, type ChargeFacts, type PriceItem } from '#modules/payments';
 import { Refusal } from '#platform';
 import type { Extra } from './extra.entity';
 
@@ -171,4 +172,11 @@ export function itemOf({ kind, amount, minutes }: Extra, hourlyRate: number): Pr
   return minutes
     ? { kind, amount, bearsFee: true, minutes, hourlyRate }
     : { kind, amount, bearsFee: false };
+}
+
+/** Null until it is charged. Care that is confirmed afterwards is paid by the session's own charge. */
+export function paymentStageOf(extra: Extra, charges: ChargeFacts[]): AccountStage | null {
+  const position = extra.kind === 'care' && isAgreed(extra) ? 0 : extra.chargePosition;
+  const charge = position === null ? undefined : charges[position];
+  return charge ? accountOf([charge]).stage : null;
 }

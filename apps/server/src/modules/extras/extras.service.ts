@@ -153,6 +153,7 @@ export class ExtrasService {
       status: 'pending',
       note,
       photoId: (kind === 'expense' && request.photoId) || null,
+      chargePosition: null,
       createdAt: tx.now,
     };
     if (extra.photoId) {

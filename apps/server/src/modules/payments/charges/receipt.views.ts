@@ -3,6 +3,7 @@ import {
   HOLD_AHEAD_MS,
   idField,
   instantField,
+  MINUTE_MS,
   shifted,
   type ChargeState,
   type PageQuery,
@@ -18,8 +19,10 @@ import {
   CHARGE_FACTS,
   DEPENDANT_NAMES,
   LIVE_FACTS,
+  type LiveCharge,
   type OfSession,
 } from '../session-account/session-account.sql';
+import { total } from './charge-plan.rules';
 import { loadCharge } from './charge-records';
 import { stateOf } from './charge-state.rules';
 import type { Charge } from './charge.entity';
@@ -27,7 +30,7 @@ import { NO_TRY, readLatestTry, type LatestTry } from './latest-try.views';
 import { TIMELINE, receiptNumber, timelineOf, type ChargeWithTimeline } from './statement.views';
 
 type Routes = typeof paymentRoutes;
-type NamedCharge = Charge & Pick<PaymentSummary, 'caregiverName' | 'request'>;
+type NamedCharge = LiveCharge & Pick<PaymentSummary, 'caregiverName' | 'request'>;
 
 const historyCursor = new Cursor(z.tuple([instantField, idField]));
 
@@ -43,7 +46,11 @@ function summaryOf(
 ): NamedCharge & ChargeState & Awaited<Reply<Routes['history']>>['items'][number] {
   const [care] = charges;
   const state = stateOf(...charges);
-  const end = (charges.at(-1) ?? care).endsAt;
+  const tabItems = care.tabs?.flatMap(({ items }) => items) ?? [];
+  const end = shifted(
+    (charges.at(-1) ?? care).endsAt,
+    total(tabItems, ({ minutes = 0 }) => minutes) * MINUTE_MS
+  );
   return { ...care, ...state, total: state.account.total, start: care.startsAt, end };
 }
 

@@ -26,7 +26,7 @@ function stageOfUndecided(charge: ChargeFacts): AccountStage {
 
 function stageOf(charge: ChargeFacts): AccountStage {
   if (charge.disputed || charge.chargebackOpen) return 'paused';
-  if (charge.owedAmount > 0) return 'owed';
+  if (charge.owedAmount > 0) return charge.awaitsApproval ? 'needs_approval' : 'owed';
   if (charge.capturedAmount > 0) return stageOfCaptured(charge);
   if (charge.dueAmount === null) return stageOfUndecided(charge);
   if (charge.dueAmount > 0) return 'collecting';

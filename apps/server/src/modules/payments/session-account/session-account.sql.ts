@@ -39,7 +39,8 @@ const FACTS_AS_JSON = raw(
 
 const AWAITS_APPROVAL = sql`status = 'failed' AND EXISTS (
   SELECT FROM holds
-  WHERE charge_id = charges.id AND purpose = 'ahead' AND state = 'challenged' AND wanted = 'hold')`;
+  WHERE charge_id = charges.id AND purpose IN ('ahead', 'fresh', 'debt')
+    AND state = 'challenged' AND wanted = 'hold')`;
 
 /** A charge that may have been read with `LIVE_FACTS`. */
 export type LiveCharge = Charge &

@@ -44,8 +44,8 @@ export class SessionChargesService {
     private readonly calls: ProviderCallsService
   ) {}
 
-  /** Collects these items in one payment, on the booking's card and at the session's fee rate. */
-  async add(tx: Tx, reference: string, endsAt: Date, items: PriceItem[]): Promise<void> {
+  /** Collects these items in one charge, at the session's fee rate. Gives that charge's position. */
+  async add(tx: Tx, reference: string, endsAt: Date, items: PriceItem[]): Promise<number> {
     const earlier = await lockChargesOfSession(tx, reference);
     const [care] = earlier;
     const { orderId, payerId, payeeId, careType, timeZone, startsAt, feePercent } = care;
@@ -58,6 +58,7 @@ export class SessionChargesService {
     Object.assign(records.charge, decidedAt(records.charge));
     records.charge.disputed = earlier.some(({ disputed }) => disputed);
     await this.processor.advance(tx, records);
+    return position;
   }
 
   /** Collects, after all, for care that had been let off as missed. */
