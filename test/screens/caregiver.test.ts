@@ -69,6 +69,9 @@ test('setup saves each step, resumes after a restart and leads to Availability',
   await fill('Headline', 'Dog walker, rain or shine');
   await fill('Bio', 'I grew up with collies.');
   await tap('Outdoorsy');
+  await phone.hasSaved('outdoorsy');
+  phone.restart();
+  await tap('Start');
   await tap('Save and continue');
   await see('Step 2 of 7');
 

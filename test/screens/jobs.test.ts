@@ -40,6 +40,11 @@ test('acceptance 1: a new client finishes setup and Home shows "Post your first 
   fireEvent.press(screen.getByTestId('map'), { nativeEvent: { coordinate } });
   await tap('Use this address');
   await see('8 Birch Street, Portland');
+  await fill('Budget', '24');
+  await phone.hasSaved('budgetPerHour\\":\\"24');
+  phone.restart();
+  await see('8 Birch Street, Portland');
+  await screen.findByDisplayValue('24');
   await tap('Save and continue');
 
   await see("Get a text when it can't wait");

@@ -75,6 +75,29 @@ test('a write that never arrived is sent only by another tap', async () => {
   expect(await childrenCalled(client, 'Nia')).toHaveLength(1);
 });
 
+test('a changed retry whose reply is lost too is asked after, and saved once', async () => {
+  await describeChild(client, 'Ivo');
+  await tapAndLoseSignal('Add to my family', familyRoutes.addDependant, holdNextRequest);
+  await phone.setDevice({ online: true });
+  await see("That didn't get through. Try again.");
+  await fill('Notes (optional)', 'Naps at two');
+  await tapAndLoseSignal('Add to my family', familyRoutes.addDependant);
+  await phone.setDevice({ online: true });
+  await see('This try or an earlier one reached us.');
+  await tap('Add to my family');
+  await seeNo('Add to my family');
+  expect(await childrenCalled(client, 'Ivo')).toMatchObject([{ notes: 'Naps at two' }]);
+});
+
+test('a form that was left while it waited says what came of it', async () => {
+  await describeChild(client, 'Eli');
+  await tapAndLoseSignal('Add to my family', familyRoutes.addDependant);
+  await tap(/^(Back|Close)$/);
+  await tap('Leave');
+  await see("We couldn't tell whether that went through.");
+  await phone.setDevice({ online: true });
+});
+
 test('the question about leaving a write that waits goes once it is answered', async () => {
   await describeChild(client, 'Ona');
   await tapAndLoseSignal('Add to my family', familyRoutes.addDependant);
@@ -210,7 +233,7 @@ async function reconnectAfter(milliseconds) {
   await phone.setDevice({ online: true, foreground: true });
 }
 
-test('a tip is heard of hours later, and its form closes', async () => {
+async function tipUnheard() {
   const { client: payer, caregiver: payee, session } = await booked(stack, { hours: 13 });
   await cast.completeSession(stack, payee, session);
   await cast.reviewSession(payer, session);
@@ -220,10 +243,33 @@ test('a tip is heard of hours later, and its form closes', async () => {
   await tap('Add a tip or extra time');
   await fill('Tip (optional)', '5');
   await tapAndLoseSignal('Pay $5.00', extraRoutes.settleUp);
+  return async () => (await payer.call(extraRoutes.ofSession, about(session))).items;
+}
+
+test('a tip is heard of hours later, and its form closes', async () => {
+  const tips = await tipUnheard();
   await reconnectAfter(3 * HOUR_MS);
   await see('Paid. Thank you.');
   await seeNo('Pay $5.00');
-  expect((await payer.call(extraRoutes.ofSession, about(session))).items).toHaveLength(1);
+  expect(await tips()).toHaveLength(1);
+});
+
+test('a tip that is changed during the wait says that the first one stands', async () => {
+  const tips = await tipUnheard();
+  await changeWhileWaiting('Tip (optional)', '10');
+  await seeNo('Pay $10.00');
+  await see("what you changed since then hasn't been saved");
+  expect(await tips()).toMatchObject([{ amount: '5.00' }]);
+});
+
+test('a cancellation that is heard of after a day shows as cancelled', async () => {
+  const { client: payer, session } = await booked(stack, { hours: 70 });
+  const openLink = new InProcessLink(payer.id).open;
+  await launchApp(payer, { screen: 'CancelSession', params: { sessionId: session.id }, openLink });
+  await tapAndLoseSignal('Cancel this session', sessionRoutes.cancel);
+  await reconnectAfter(DAY_MS + HOUR_MS);
+  await see('Cancelled by you.');
+  await seeNo("We couldn't tell");
 });
 
 test('a job that is heard of hours later sends no invitation by itself', async () => {

@@ -8,7 +8,14 @@ export { useHasFailedRefresh } from './api/failedRefreshes';
 export { causeOf, isOutage, isWithheld, messageOf, RequestFailure } from './api/failure';
 export { outdate, outdateSoon, refreshScreen } from './api/outdating';
 export type { PagedResult } from './api/pages';
-export { isWaitingToHear, noteEdit, onWaitToHear, useIsWaitingToHear } from './api/senders';
+export { EDITED_SINCE_SENT } from './api/lostReplies';
+export {
+  isWaitingToHear,
+  noteEdit,
+  onWaitToHear,
+  useIsWaitingToHear,
+  useSender,
+} from './api/senders';
 export { useLastUpdated } from './api/useLastUpdated';
 export { startClock, useNow } from './device/clock';
 export { useConnection, useHasConnection, watchConnection } from './device/connection';
@@ -38,6 +45,7 @@ export {
 export { openSocketLink } from './realtime/socketLink';
 export { keepSaved } from './storage/keepSaved';
 export { dropLapsedDetails, guardPrivateDetails } from './storage/privateDetails';
+export { withSetupDraft } from './storage/setupDrafts';
 export { persistedStore, restoreStores } from './storage/persistedStore';
 export { savedReads } from './storage/savedReads';
 export {

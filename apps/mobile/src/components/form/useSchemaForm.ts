@@ -1,24 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { use, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type { z } from 'zod';
 import {
   isWaitingToHear,
   messageOf,
   noteEdit,
-  OnScreenContext,
   reportCrash,
   RequestFailure,
   useIsWaitingToHear,
+  useSender,
 } from '@/services';
-import { confirmDiscard } from '../overlays/store';
+import { confirmDiscard, toast } from '../overlays/store';
 
 interface Setup<Values> {
   defaultValues: DefaultValues<Values>;
   /** Gets valid values in wire form. Whatever it rejects with is shown on the form. */
   onSubmit: (values: Values) => unknown;
-  /** Turn off where nothing worth keeping is typed, or where a draft is kept. */
+  /** Gets the values at each change, and nothing once they are saved. Leaving then loses nothing. */
+  keepDraft?: (values: Values | undefined) => void;
+  /** Turn off where nothing worth keeping is typed. */
   askBeforeLeaving?: boolean;
 }
 
@@ -34,7 +36,7 @@ export type SchemaForm<Values extends FieldValues> = ReturnType<
 
 export function useSchemaForm<Values extends FieldValues>(
   schema: z.ZodType<unknown, Values>,
-  { defaultValues, onSubmit, askBeforeLeaving = true }: Setup<NoInfer<Values>>
+  { defaultValues, onSubmit, keepDraft, askBeforeLeaving = !keepDraft }: Setup<NoInfer<Values>>
 ): SchemaForm<Values> {
   const navigation = useNavigation();
   const [shownFields] = useState(() => new Set<string>());
@@ -46,24 +48,30 @@ export function useSchemaForm<Values extends FieldValues>(
   const { isDirty, isSubmitting } = form.formState;
   const isWaiting = useIsWaitingToHear();
 
-  const screen = use(OnScreenContext);
+  const { onScreen: screen, isPresent } = useSender();
   const { subscribe } = form;
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        // Only a change to a field names one.
-        callback: ({ name }) => name && isSending.current && noteEdit(screen),
+        callback({ name, values }) {
+          // Only a change to a field names one; the reset after saving does not.
+          if (!name) return;
+          keepDraft?.({ ...values });
+          if (isSending.current) noteEdit(screen);
+        },
       }),
-    [subscribe, screen]
+    [subscribe, screen, keepDraft]
   );
 
   async function send(values: Values): Promise<void> {
     try {
       await onSubmit(values);
+      keepDraft?.(undefined);
       form.reset(form.getValues(), { keepValues: true });
     } catch (error) {
       if (!(error instanceof RequestFailure)) reportCrash(error);
+      if (!isPresent.getState()) return toast.error(error);
       const fields = Object.entries(error instanceof RequestFailure ? error.fields : {});
       fields.forEach(([name, message], index) =>
         form.setError((name || 'root') as Path<Values>, { message }, { shouldFocus: index === 0 })

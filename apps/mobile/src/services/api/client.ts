@@ -156,22 +156,26 @@ export async function call<R extends Route>(
     }
   }
 
-  async function sendRecovering(key: string, write: LostWrite): Promise<Answer<RouteReply<R>>> {
+  async function sendRecovering(
+    key: string,
+    write: LostWrite,
+    isKeyShared: boolean
+  ): Promise<Answer<RouteReply<R>>> {
     try {
       return await sendRenewing(key);
     } catch (error) {
       if (!(error instanceof RequestFailure) || error.code !== 'unanswered') throw error;
-      const reply = await recoverReply(write, () => call(writeCheckRoute, { body: { key } }));
+      const reply = await recoverReply(write, {
+        check: () => call(writeCheckRoute, { body: { key } }),
+        isKeyShared,
+      });
       return { reply: reply as RouteReply<R>, isReplayed: true };
     }
   }
 
   return writeTries.send(route, parts, (ownKey, isKeyShared) =>
     additions.send(route, parts, ownKey, (key) =>
-      // Under a key that other details have used, the answer might be theirs.
-      ifLost && key && key === ownKey && !isKeyShared
-        ? sendRecovering(key, ifLost)
-        : sendRenewing(key)
+      ifLost && key ? sendRecovering(key, ifLost, isKeyShared || key !== ownKey) : sendRenewing(key)
     )
   );
 }

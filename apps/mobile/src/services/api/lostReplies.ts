@@ -10,14 +10,20 @@ const LONGEST_PAUSE_MS = 30 * SECOND_MS;
 /** At the first, another server may still have been at work on the write. */
 const DENIALS_TO_BELIEVE = 2;
 
-// As `unanswered`, each of these leaves the key to the next tap.
+export const EDITED_SINCE_SENT = 'edited_since_sent';
+
+// With no status, each of these leaves the key to the next tap.
 const NEVER_ARRIVED = { code: 'unanswered', message: "That didn't get through. Try again." };
 const UNKNOWN = {
   code: 'unanswered',
   message: "We couldn't tell whether that went through. Check before you try again.",
 };
-const EDITED_SINCE = {
+const EITHER_TRY = {
   code: 'unanswered',
+  message: 'This try or an earlier one reached us. Try again to see which. Nothing is done twice.',
+};
+const EDITED_SINCE = {
+  code: EDITED_SINCE_SENT,
   message: "Your first try did reach us, so what you changed since then hasn't been saved.",
 };
 const NOT_CONTINUED = { code: 'offline', message: 'The connection was lost part-way. Try again.' };
@@ -80,7 +86,7 @@ function unlessOutage(error: unknown): undefined {
  */
 export async function recoverReply(
   { sender, sentAt, isEdited, mayWait }: LostWrite,
-  check: () => Promise<WriteOutcome>
+  { check, isKeyShared }: { check: () => Promise<WriteOutcome>; isKeyShared: boolean }
 ): Promise<unknown> {
   let denials = 0;
   let endWait: (() => void) | undefined;
@@ -89,6 +95,7 @@ export async function recoverReply(
       const outcome = canAsk(sender) ? await check().catch(unlessOutage) : undefined;
       const age = Date.now() - sentAt;
       if (outcome?.status === 'answered') {
+        if (isKeyShared) throw new RequestFailure(EITHER_TRY);
         if (isEdited()) throw new RequestFailure(EDITED_SINCE);
         if (age > MINUTE_MS) noteLateFinish();
         return outcome.answer;

@@ -1,9 +1,15 @@
-import { countText, type CancelScope } from '@tendnest/shared';
+import {
+  cancellationText,
+  countText,
+  type CancelScope,
+  type MemberRole,
+  type SessionDetail,
+} from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
-import { Button, Card, Empty, Loaded, RadioCards, Screen, toast } from '@/components';
+import { Button, Card, Empty, Loaded, Notice, RadioCards, Screen, toast } from '@/components';
 import { SessionOutline } from '@/features/schedule';
 import type { PropsOf } from '@/navigation';
-import { useMoney } from '@/services';
+import { messageOf, useMe, useMoney } from '@/services';
 import {
   useCancellationQuote,
   useCancelSession,
@@ -13,8 +19,21 @@ import { CancellationEffect } from '../components/CancellationEffect';
 
 const TITLE = 'Cancel care';
 
+function whyNot(
+  { isOpen, cancelReason, noShow = false }: SessionDetail,
+  reader: MemberRole
+): { title: string; message: string } {
+  if (cancelReason) {
+    const message = `${cancellationText(cancelReason, noShow, reader)}.`;
+    return { title: 'This session is cancelled', message };
+  }
+  const message = isOpen ? 'The care has started.' : 'The session has ended.';
+  return { title: "This can't be cancelled now", message };
+}
+
 export function CancelSessionScreen({ route, navigation }: PropsOf<'CancelSession'>): ReactElement {
   const params = { id: route.params.sessionId };
+  const { role } = useMe();
   const { money } = useMoney();
   const reading = useCareSession({ params });
   const quoting = useCancellationQuote({ params });
@@ -33,12 +52,7 @@ export function CancelSessionScreen({ route, navigation }: PropsOf<'CancelSessio
         <Empty
           icon="information-circle-outline"
           tone="neutral"
-          title="This can't be cancelled now"
-          message={
-            reading.data.isOpen
-              ? 'The care has started.'
-              : 'The session has ended or was cancelled.'
-          }
+          {...whyNot(reading.data, role)}
           action={{ label: 'Back to the session', onPress: navigation.goBack }}
         />
       </Screen>
@@ -51,17 +65,21 @@ export function CancelSessionScreen({ route, navigation }: PropsOf<'CancelSessio
       toast.success(scope === 'rest' ? 'Sessions cancelled' : 'Session cancelled');
       navigation.goBack();
     } catch (error) {
-      toast.error(error);
+      // On this screen the notice says it, and goes if the session turns out to be cancelled.
+      if (!navigation.isFocused()) toast.error(error);
     }
   };
   const plainLabel = scope === 'rest' ? 'Cancel these sessions' : 'Cancel this session';
   const button = chosen && (
-    <Button
-      variant="danger"
-      label={Number(chosen.cost) > 0 ? `Pay ${money(chosen.cost)} and cancel` : plainLabel}
-      busy={cancel.isPending}
-      onPress={() => submit(chosen.cost)}
-    />
+    <>
+      {cancel.error && <Notice tone="error">{messageOf(cancel.error)}</Notice>}
+      <Button
+        variant="danger"
+        label={Number(chosen.cost) > 0 ? `Pay ${money(chosen.cost)} and cancel` : plainLabel}
+        busy={cancel.isPending}
+        onPress={() => submit(chosen.cost)}
+      />
+    </>
   );
 
   return (

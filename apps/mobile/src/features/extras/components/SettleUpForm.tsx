@@ -1,5 +1,6 @@
 import {
   AGREED_SINCE_SEEN,
+  ALREADY_SAVED,
   centsToDecimal,
   durationText,
   extraRoutes,
@@ -11,7 +12,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button, Chips, MoneyField, SubmitButton, Text, toast, useSchemaForm } from '@/components';
 import { FirstCardButton } from '@/features/payments';
-import { haptics, RequestFailure, useMoney } from '@/services';
+import { EDITED_SINCE_SENT, haptics, RequestFailure, useMoney } from '@/services';
 import { useSettleUp } from '@/services/api/endpoints/extras';
 import { agreedIds } from '../agreedIds';
 import { timePrice } from '../timePrice';
@@ -19,11 +20,14 @@ import type { ExtrasProps } from '../types';
 import { MinutesStepper } from './MinutesStepper';
 
 const additionsSchema = extraRoutes.settleUp.body.pick({ minutes: true, tip: true });
+const PAID_EARLIER = [AGREED_SINCE_SEEN, ALREADY_SAVED, EDITED_SINCE_SENT];
 const USUAL_TIPS = ['5', '10', '20'];
 
 function announce({ stage }: SessionAccount): void {
   if (stage === 'owed')
     return toast.error("Your card couldn't be charged. See the receipt to pay.");
+  if (stage === 'needs_approval')
+    return toast.info('Agreed. Your bank needs you to approve it, from the receipt.');
   if (stage === 'paused') return toast.info('Agreed. It is charged once the dispute is decided.');
   haptics.success();
   toast.success(stage === 'collecting' ? "Agreed. We're charging your card." : 'Paid. Thank you.');
@@ -31,7 +35,7 @@ function announce({ stage }: SessionAccount): void {
 
 /** The form starts afresh once it sees that payment, and would take its own error with it. */
 function announceRepeat(error: unknown): void {
-  if (!(error instanceof RequestFailure) || error.code !== AGREED_SINCE_SEEN) throw error;
+  if (!(error instanceof RequestFailure) || !PAID_EARLIER.includes(error.code)) throw error;
   toast.info(error.message);
 }
 

@@ -15,6 +15,7 @@ import {
 } from '@/components';
 import { isSameAddress, NewHomeSheet } from '@/features/changes';
 import { AddressField } from '@/features/places';
+import { withSetupDraft } from '@/services';
 import { useFamily, useSaveFamily } from '@/services/api/endpoints/family';
 import { askForBookingsElsewhere } from '@/services/api/endpoints/proposals';
 import { ContactList } from './ContactList';
@@ -61,7 +62,7 @@ function LoadedForm({
   }
 
   const form = useSchemaForm(familyProfileInput, {
-    defaultValues: family.profile ?? BLANK,
+    ...(family.profile ? { defaultValues: family.profile } : withSetupDraft('family', BLANK)),
     onSubmit: (body) =>
       save.mutateAsync({ body }).then(() => finish(family.profile?.address, body.address)),
   });

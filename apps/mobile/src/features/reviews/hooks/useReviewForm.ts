@@ -1,5 +1,4 @@
 import { isPleased, reviewRoutes } from '@tendnest/shared';
-import { useEffect } from 'react';
 import { useSchemaForm, type SchemaForm } from '@/components';
 import { haptics } from '@/services';
 import {
@@ -26,9 +25,8 @@ export function useReviewForm({
   const submitting = useSubmitReview();
   const editing = useEditReview();
   const start = review ?? useReviewDrafts.getState()[id];
-  const isEdit = review !== null;
-  const form = useSchemaForm(reviewRoutes.submit.body, {
-    askBeforeLeaving: isEdit,
+  return useSchemaForm(reviewRoutes.submit.body, {
+    keepDraft: review ? undefined : (draft) => useReviewDrafts.setState({ [id]: draft }),
     defaultValues: {
       stars: stars ?? start?.stars,
       highlights: start?.highlights ?? [],
@@ -41,22 +39,8 @@ export function useReviewForm({
       // What was ticked under the other question is out of sight, so it is not sent.
       const body = { ...values, [isPleased(values.stars) ? 'shortcomings' : 'highlights']: [] };
       const posted = await (review ? editing : submitting).mutateAsync({ params: { id }, body });
-      useReviewDrafts.setState({ [id]: undefined });
       haptics.success();
       onPosted(posted);
     },
   });
-
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        // Only a person's own change names a field; the reset after posting does not.
-        callback: ({ name, values }) =>
-          name && !isEdit && useReviewDrafts.setState({ [id]: { ...values } }),
-      }),
-    [subscribe, id, isEdit]
-  );
-  return form;
 }
