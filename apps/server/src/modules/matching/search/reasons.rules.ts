@@ -45,7 +45,7 @@ const peopleOf = (tag: Proof): string =>
 
 /** The dearest of what the family needs, so that cheap pet sitting makes no nanny look affordable. */
 function highestRate({ rates }: CardFacts, needed: CareType[]): number {
-  const asked = needed.flatMap((type) => rates[type] ?? []);
+  const asked = needed.map((type) => rates[type]).filter((rate) => rate !== undefined);
   return Math.max(...(asked.length > 0 ? asked : Object.values(rates)));
 }
 
