@@ -6,6 +6,7 @@ import {
   HOUR_MS,
   memberOperatorRoutes,
   MINUTE_MS,
+  moneyOperatorRoutes,
   paymentRoutes,
   reviewRoutes,
   sessionRoutes,
@@ -94,7 +95,7 @@ test('40 minutes, an expense and a tip on 8 h at 22.00 are one payment, with a f
     dependantNames: client.dependants.map(({ name }) => name),
   });
   expect(await sessionsOf(client, 'past')).toHaveLength(1);
-  expect((await earnings()).nextPayout.amount).toBe('158.40');
+  expect((await earnings()).nextPayout.amount).toBe('200.10');
   await stack.advance(2 * DAY_MS);
   expect(payouts().map(([cents]) => cents)).toEqual([15840, 1320 + 1850 + 1000]);
 });
@@ -272,16 +273,37 @@ test('like extras that are paid out of order each show their own payment', async
   expect(await stages(client, session)).toEqual(['owed', 'paid']);
 });
 
+test('the next payout counts a tip that falls due later on the same day', async () => {
+  const { client, session, earnings } = await finished();
+  await stack.advance(MINUTE_MS);
+  await settleUp(client, session, { tip: '10' });
+  await stack.advance(DAY_MS);
+  await settleUp(client, session, { tip: '5' });
+  expect(await earnings()).toMatchObject({ pending: '69.00', nextPayout: { amount: '64.00' } });
+});
+
 test('a debt that waits for the bank needs approval, and has not failed', async () => {
   const { client, caregiver, session } = await finished();
   stack.sandbox.turnCardsInto(client.id, 'challenges');
-  await settleUp(client, session, { minutes: 30 });
-  await stack.advance(MINUTE_MS);
+  expect(await settleUp(client, session, { minutes: 30 })).toMatchObject({
+    stage: 'needs_approval',
+  });
   expect(await stages(client, session)).toEqual(['needs_approval']);
+  expect(await noticesOf(client, 'payment_failed')).toMatchObject([
+    { title: 'Your bank needs your approval' },
+  ]);
+  const concern = async () =>
+    (await operator.call(moneyOperatorRoutes.concerns)).items.find(
+      ({ memberId }) => memberId === client.id
+    );
+  expect((await concern()).detail).toContain('waiting for their approval');
   expect((await readSession(caregiver, session)).account.stage).toBe('needs_approval');
   expect((await client.call(paymentRoutes.history)).items).toMatchObject([
     { owedAmount: '10.00', account: { stage: 'needs_approval' } },
   ]);
+  await stack.advance(2 * DAY_MS);
+  expect(await stages(client, session)).toEqual(['owed']);
+  expect((await concern()).detail).toContain("couldn't be charged");
 });
 
 test('the receipt of a session under way ends when the agreed time does', async () => {

@@ -71,6 +71,7 @@ import { usualHours } from './70-usual-hours';
 import { firstScreenIndexes } from './71-first-screen-indexes';
 import { wordsByArea } from './72-words-by-area';
 import { chargesOfExtras } from './73-charges-of-extras';
+import { awaitedApprovals } from './74-awaited-approvals';
 
 export const migrations = [
   platform,
@@ -146,4 +147,5 @@ export const migrations = [
   firstScreenIndexes,
   wordsByArea,
   chargesOfExtras,
+  awaitedApprovals,
 ];

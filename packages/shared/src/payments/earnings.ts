@@ -42,7 +42,7 @@ export const earningsRoutes = {
     summary: 'Your balances and payout account',
     access: ['caregiver'],
     response: z.object({
-      /** The earnings that next fall due. */
+      /** When earnings next fall due, and all that does on that day. */
       nextPayout: z.object({ at: instantField, amount: moneyField }).nullable(),
       upcoming: moneyField,
       /** Earned, and not yet collected from the family. */

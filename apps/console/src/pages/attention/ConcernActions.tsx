@@ -96,7 +96,7 @@ function ByHand({ concern }: { concern: Concern }): ReactNode {
         fields={{ amount }}
         label="Release"
         title={`Release ${money(amount)}?`}
-        hint="If they have no working bank account, reinstate them first. Until they are reinstated, whatever falls due later waits here again."
+        hint="It goes to their bank account. If they have no working one, reinstate them first. Until they are reinstated, whatever falls due later waits here again."
         submitLabel="Release earnings"
         done="Earnings released"
       />

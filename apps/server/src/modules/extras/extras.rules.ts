@@ -39,7 +39,7 @@ const OPEN_IN: Record<ExtraKind, ExtrasPhase[]> = {
 };
 
 export const isPending = ({ status }: Extra): boolean => status === 'pending';
-export const isAgreed = ({ status }: Extra): boolean => status === 'approved';
+const isAgreed = ({ status }: Extra): boolean => status === 'approved';
 const stands = (extra: Extra): boolean => isPending(extra) || isAgreed(extra);
 const minutesIn = (extras: Extra[]): number =>
   extras.reduce((sum, { minutes }) => sum + (minutes ?? 0), 0);

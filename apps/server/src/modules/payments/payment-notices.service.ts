@@ -66,7 +66,9 @@ export class PaymentNoticesService {
     if (after.owedAmount > 0 && before.owedAmount === 0) {
       await this.tellPayer(tx, after, {
         kind: 'payment_failed',
-        title: "Your payment didn't go through",
+        title: after.awaitsApproval
+          ? 'Your bank needs your approval'
+          : "Your payment didn't go through",
         body: `${this.currency.text(after.owedAmount)} is still to pay for ${sessionOf(after)}. Settle it to book again.`,
         key: cardTroubleKey(after),
         urgent: true,

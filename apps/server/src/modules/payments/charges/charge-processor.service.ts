@@ -156,15 +156,19 @@ export class ChargeProcessorService implements OnModuleInit {
 
   private async trackDebt(tx: Tx, records: LoadedCharge): Promise<void> {
     const { charge, saved } = records;
-    if (charge.owedAmount === saved.owedAmount) return;
+    const isNewAmount = charge.owedAmount !== saved.owedAmount;
+    if (!isNewAmount && charge.awaitsApproval === saved.awaitsApproval) return;
     if (charge.owedAmount === 0) return this.concerns.clear(tx, 'debt', charge.id);
+    const cause = charge.awaitsApproval
+      ? "The client's bank is waiting for their approval."
+      : "The client's card couldn't be charged.";
     await this.concerns.raise(tx, 'debt', charge.id, {
       memberId: charge.payerId,
       chargeId: charge.id,
       amount: charge.owedAmount,
-      detail: "The capture and a fresh charge both failed. The client can't book until it is paid.",
+      detail: `${cause} They can't book until it is paid.`,
     });
-    await addToTimeline(tx, records, 'owed', { amount: charge.owedAmount });
+    if (isNewAmount) await addToTimeline(tx, records, 'owed', { amount: charge.owedAmount });
   }
 
   private async trackUnexpectedCapture(tx: Tx, { charge, saved }: LoadedCharge): Promise<void> {

@@ -29,6 +29,10 @@ function needsPayer(hold: Hold): boolean {
   return !isOpen(hold) || hold.state === 'challenged' || hold.wanted === 'release';
 }
 
+function isChallenged({ purpose, state, wanted }: Hold): boolean {
+  return purpose !== 'confirmation' && state === 'challenged' && wanted === 'hold';
+}
+
 function statusOf(
   records: ChargeRecords,
   sums: Pick<Charge, 'capturedAmount' | 'refundedAmount' | 'owedAmount'>
@@ -75,9 +79,11 @@ export function derivedColumns(all: ChargeRecords, now: Date): Partial<Charge> {
       : null);
   const excess = Math.max(0, capturedAmount - refundedAmount - (due ?? 0));
   const heldBack = charge.disputed || chargebackOpen || excess > 0;
+  const status = statusOf(records, sums);
   return {
     ...sums,
-    status: statusOf(records, sums),
+    status,
+    awaitsApproval: status === 'failed' && holds.some(isChallenged),
     secured: order.state === 'authorised' && due !== 0 && securingHold(records) !== undefined,
     unexpectedAmount: Math.min(charge.unexpectedAmount, excess),
     lostAmount: returned - refundedAmount,

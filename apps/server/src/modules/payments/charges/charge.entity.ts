@@ -76,6 +76,10 @@ export class Charge {
   @Column('boolean')
   secured!: boolean;
 
+  /** Whether it has failed only for want of the payer's approval, which they can still give. */
+  @Column('boolean')
+  awaitsApproval!: boolean;
+
   @Column('integer')
   capturedAmount!: number;
 

@@ -79,6 +79,9 @@ function isInPayout(payeeId: string, states: Payout['state'][]): Sql {
                 WHERE payee_id = ${payeeId} AND state = ANY(${states})))`;
 }
 
+const midnightAfter = (instant: Sql): Sql =>
+  sql`(date_trunc('day', ${instant} AT TIME ZONE time_zone) + interval '1 day') AT TIME ZONE time_zone`;
+
 /** A payee's view of their money. */
 @Injectable()
 export class EarningsViews {
@@ -93,7 +96,7 @@ export class EarningsViews {
           ${likeChargesJson(sql`payee_id = ${payeeId} AND ${IS_UPCOMING}`)} AS upcoming,
           ${tabsJson(sql`live.caregiver_id = ${payeeId}`)} AS tabs,
           ${uncollectedCharges(payeeId)} AS uncollected, ${soonest} AS next_due_at,
-          ${likeChargesJson(sql`${maturing} AND payout_due_at = ${soonest}`)} AS next_due,
+          ${likeChargesJson(sql`${maturing} AND payout_due_at < ${midnightAfter(soonest)}`)} AS next_due,
           ${creditBalance(payeeId, 'pending')} AS pending,
           ${creditBalance(payeeId, 'frozen')} AS frozen,
           ${creditBalance(payeeId, 'available')} AS available,

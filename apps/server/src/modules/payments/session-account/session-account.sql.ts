@@ -15,6 +15,7 @@ const PRICE_COLUMNS = {
 const COLUMNS = {
   ...PRICE_COLUMNS,
   status: 'status',
+  awaitsApproval: 'awaits_approval',
   disputed: 'disputed',
   chargedBackAmount: 'charged_back_amount',
   unexpectedAmount: 'unexpected_amount',
@@ -24,7 +25,7 @@ const COLUMNS = {
 } as const;
 
 /** What an account needs to know of a charge. */
-export type ChargeFacts = Pick<Charge, keyof typeof COLUMNS> & { awaitsApproval?: boolean };
+export type ChargeFacts = Pick<Charge, keyof typeof COLUMNS>;
 
 export const CHARGE_FACTS = raw(Object.values(COLUMNS).join(', '));
 
@@ -37,24 +38,17 @@ const FACTS_AS_JSON = raw(
     .join(', ')
 );
 
-const AWAITS_APPROVAL = sql`status = 'failed' AND EXISTS (
-  SELECT FROM holds
-  WHERE charge_id = charges.id AND purpose IN ('ahead', 'fresh', 'debt')
-    AND state = 'challenged' AND wanted = 'hold')`;
-
 /** A charge that may have been read with `LIVE_FACTS`. */
-export type LiveCharge = Charge &
-  Pick<ChargeFacts, 'awaitsApproval'> & { tabs?: ChargeFacts[] | null };
+export type LiveCharge = Charge & { tabs?: ChargeFacts[] | null };
 
 /** SQL for what an account shows beyond each row of `charges`, until its session is over. */
-export const LIVE_FACTS = sql`${AWAITS_APPROVAL} AS awaits_approval,
+export const LIVE_FACTS = sql`
   CASE WHEN position = 0 AND NOT matured THEN ${tabsJson(sql`live.id = charges.reference`)} END AS tabs`;
 
 /** SQL for a session's charges, oldest first and then any tab, as `accountOf` takes them. */
 export function sessionChargesJson(sessionId: Sql): Sql {
-  const facts = sql`jsonb_build_object(${FACTS_AS_JSON}, 'awaitsApproval', ${AWAITS_APPROVAL})`;
   return sql`(
-    SELECT coalesce(jsonb_agg(${facts} ORDER BY position), '[]')
+    SELECT coalesce(jsonb_agg(jsonb_build_object(${FACTS_AS_JSON}) ORDER BY position), '[]')
     FROM charges WHERE reference = ${sessionId}) || ${tabsJson(sql`live.id = ${sessionId}`)}`;
 }
 

@@ -4,6 +4,7 @@ import type { Charge } from '../charges/charge.entity';
 const UNTOUCHED = raw(
   `'${JSON.stringify({
     status: 'scheduled',
+    awaitsApproval: false,
     dueAmount: null,
     reductions: [],
     capturedAmount: 0,
