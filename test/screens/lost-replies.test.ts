@@ -83,7 +83,7 @@ test('a changed retry whose reply is lost too is asked after, and saved once', a
   await fill('Notes (optional)', 'Naps at two');
   await tapAndLoseSignal('Add to my family', familyRoutes.addDependant);
   await phone.setDevice({ online: true });
-  await see('This try or an earlier one reached us.');
+  await see('maybe not your latest changes');
   await tap('Add to my family');
   await seeNo('Add to my family');
   expect(await childrenCalled(client, 'Ivo')).toMatchObject([{ notes: 'Naps at two' }]);
@@ -260,6 +260,11 @@ test('a tip that is changed during the wait says that the first one stands', asy
   await seeNo('Pay $10.00');
   await see("what you changed since then hasn't been saved");
   expect(await tips()).toMatchObject([{ amount: '5.00' }]);
+  await tap('Add a tip or extra time');
+  await fill('Tip (optional)', '7');
+  await tap('Pay $7.00');
+  await see('Paid. Thank you.');
+  expect(await tips()).toMatchObject([{ amount: '5.00' }, { amount: '7.00' }]);
 });
 
 test('a cancellation that is heard of after a day shows as cancelled', async () => {

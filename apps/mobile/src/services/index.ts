@@ -5,10 +5,16 @@ export { isServerAnswering, onServer, pointAtServer, signOut } from './api/clien
 export { useAccountRead } from './api/endpoints/accounts';
 export { useDeployment, useHelpLinks } from './api/endpoints/deployment';
 export { useHasFailedRefresh } from './api/failedRefreshes';
-export { causeOf, isOutage, isWithheld, messageOf, RequestFailure } from './api/failure';
+export {
+  causeOf,
+  isOutage,
+  isUnanswered,
+  isWithheld,
+  messageOf,
+  RequestFailure,
+} from './api/failure';
 export { outdate, outdateSoon, refreshScreen } from './api/outdating';
 export type { PagedResult } from './api/pages';
-export { EDITED_SINCE_SENT } from './api/lostReplies';
 export {
   isWaitingToHear,
   noteEdit,

@@ -1,6 +1,6 @@
-import { RequestFailure } from '@/services';
+import { isUnanswered } from '@/services';
 
 /** A submit button's label, which turns into a retry once a request has gone unanswered. */
 export function labelAfter(error: unknown, label: string): string {
-  return error instanceof RequestFailure && error.code === 'unanswered' ? 'Try again' : label;
+  return isUnanswered(error) ? 'Try again' : label;
 }

@@ -18,7 +18,7 @@ import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { recheckConnection, useConnection } from '../device/connection';
 import { currentTokens, forgetSignIn, keepTokens, onSignOut } from '../storage/signIn';
 import { additions } from './additions';
-import { isWithheld, RequestFailure } from './failure';
+import { isUnanswered, isWithheld, RequestFailure } from './failure';
 import { recoverReply, type LostWrite } from './lostReplies';
 import { dropTagged, keepTagged, taggedReply } from './taggedReplies';
 
@@ -164,7 +164,7 @@ export async function call<R extends Route>(
     try {
       return await sendRenewing(key);
     } catch (error) {
-      if (!(error instanceof RequestFailure) || error.code !== 'unanswered') throw error;
+      if (!isUnanswered(error)) throw error;
       const reply = await recoverReply(write, {
         check: () => call(writeCheckRoute, { body: { key } }),
         isKeyShared,

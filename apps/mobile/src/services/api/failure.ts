@@ -27,6 +27,10 @@ export function causeOf(error: unknown): string {
   return messageOf(error).replace(/ (Please try|Try) again\.$/, '');
 }
 
+export function isUnanswered(error: unknown): boolean {
+  return error instanceof RequestFailure && error.code === 'unanswered';
+}
+
 export function isWithheld(error: unknown): boolean {
   return error instanceof RequestFailure && wasWithheld(error);
 }

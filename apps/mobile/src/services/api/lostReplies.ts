@@ -1,5 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
-import { DAY_MS, MINUTE_MS, SECOND_MS, type WriteOutcome } from '@tendnest/shared';
+import {
+  DAY_MS,
+  EDITED_SINCE_SENT,
+  MINUTE_MS,
+  SECOND_MS,
+  type WriteOutcome,
+} from '@tendnest/shared';
 import { useConnection } from '../device/connection';
 import { currentTokens } from '../storage/signIn';
 import { isOutage, RequestFailure } from './failure';
@@ -10,8 +16,6 @@ const LONGEST_PAUSE_MS = 30 * SECOND_MS;
 /** At the first, another server may still have been at work on the write. */
 const DENIALS_TO_BELIEVE = 2;
 
-export const EDITED_SINCE_SENT = 'edited_since_sent';
-
 // With no status, each of these leaves the key to the next tap.
 const NEVER_ARRIVED = { code: 'unanswered', message: "That didn't get through. Try again." };
 const UNKNOWN = {
@@ -20,7 +24,8 @@ const UNKNOWN = {
 };
 const EITHER_TRY = {
   code: 'unanswered',
-  message: 'This try or an earlier one reached us. Try again to see which. Nothing is done twice.',
+  message:
+    "We got a try of yours, but maybe not your latest changes. Try again: it won't count twice.",
 };
 const EDITED_SINCE = {
   code: EDITED_SINCE_SENT,

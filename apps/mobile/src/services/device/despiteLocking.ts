@@ -1,7 +1,7 @@
 import { newLocalId } from '@tendnest/shared';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
-import { RequestFailure } from '../api/failure';
+import { isUnanswered } from '../api/failure';
 
 const isAway = (): boolean => AppState.currentState === 'background';
 
@@ -28,8 +28,7 @@ export async function despiteLocking<Reply>(send: () => Promise<Reply>): Promise
   try {
     return await send();
   } catch (error) {
-    const isCutOff = error instanceof RequestFailure && error.code === 'unanswered';
-    if (!wasAway || !isCutOff) throw error;
+    if (!wasAway || !isUnanswered(error)) throw error;
   } finally {
     watch.remove();
     void Promise.allSettled([awake.then(() => deactivateKeepAwake(tag))]);

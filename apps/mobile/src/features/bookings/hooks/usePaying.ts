@@ -1,6 +1,6 @@
 import type { BookingToConfirm, PaymentOutcome } from '@tendnest/shared';
 import { useState } from 'react';
-import { haptics, messageOf, RequestFailure } from '@/services';
+import { haptics, isUnanswered, messageOf } from '@/services';
 import { useAuthoriseBooking, useRecheckBooking } from '@/services/api/endpoints/bookings';
 
 const UNKNOWN: PaymentOutcome = { status: 'unknown', reason: null, challengeUrl: null };
@@ -29,7 +29,7 @@ export function usePaying({ id, payment, heldNow: expectedCost }: BookingToConfi
       setWasUnanswered(false);
       if (booking.status === 'confirmed') haptics.success();
     } catch (error) {
-      if (error instanceof RequestFailure && error.code === 'unanswered') setWasUnanswered(true);
+      if (isUnanswered(error)) setWasUnanswered(true);
       else setFailure(error);
     }
   };

@@ -9,7 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { Button, Card, Empty, Loaded, Notice, RadioCards, Screen, toast } from '@/components';
 import { SessionOutline } from '@/features/schedule';
 import type { PropsOf } from '@/navigation';
-import { messageOf, useMe, useMoney } from '@/services';
+import { isUnanswered, messageOf, useMe, useMoney } from '@/services';
 import {
   useCancellationQuote,
   useCancelSession,
@@ -65,14 +65,14 @@ export function CancelSessionScreen({ route, navigation }: PropsOf<'CancelSessio
       toast.success(scope === 'rest' ? 'Sessions cancelled' : 'Session cancelled');
       navigation.goBack();
     } catch (error) {
-      // On this screen the notice says it, and goes if the session turns out to be cancelled.
-      if (!navigation.isFocused()) toast.error(error);
+      // A toast of doubt would stay beside the news that the session is cancelled. A notice goes.
+      if (!isUnanswered(error) || !navigation.isFocused()) toast.error(error);
     }
   };
   const plainLabel = scope === 'rest' ? 'Cancel these sessions' : 'Cancel this session';
   const button = chosen && (
     <>
-      {cancel.error && <Notice tone="error">{messageOf(cancel.error)}</Notice>}
+      {isUnanswered(cancel.error) && <Notice tone="error">{messageOf(cancel.error)}</Notice>}
       <Button
         variant="danger"
         label={Number(chosen.cost) > 0 ? `Pay ${money(chosen.cost)} and cancel` : plainLabel}

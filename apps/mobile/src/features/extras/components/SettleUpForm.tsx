@@ -3,6 +3,7 @@ import {
   ALREADY_SAVED,
   centsToDecimal,
   durationText,
+  EDITED_SINCE_SENT,
   extraRoutes,
   firstNameOf,
   moneyField,
@@ -12,7 +13,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button, Chips, MoneyField, SubmitButton, Text, toast, useSchemaForm } from '@/components';
 import { FirstCardButton } from '@/features/payments';
-import { EDITED_SINCE_SENT, haptics, RequestFailure, useMoney } from '@/services';
+import { haptics, RequestFailure, useMoney } from '@/services';
 import { useSettleUp } from '@/services/api/endpoints/extras';
 import { agreedIds } from '../agreedIds';
 import { timePrice } from '../timePrice';

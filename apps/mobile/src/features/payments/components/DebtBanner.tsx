@@ -16,7 +16,7 @@ export function DebtBanner(): ReactElement | null {
       title={`${money(total)} is still to pay`}
       action={{ label: 'Settle now', onPress: () => stack.navigate('Receipt', { sessionId }) }}
     >
-      We couldn't charge your card for earlier care. You can book again once it's paid.
+      It's for earlier care. You can book again once it's paid.
     </Notice>
   );
 }

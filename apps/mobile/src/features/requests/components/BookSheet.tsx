@@ -104,11 +104,15 @@ function RequestForm({
         card.isMissing ? (
           <FirstCardButton />
         ) : (
-          <SubmitButton
-            form={form}
-            label={held ? `Request and hold ${money(held)}` : 'Request and hold'}
-            disabled={!held || !draft.day}
-          />
+          <>
+            {problem ? <Notice tone="warning">{problem}</Notice> : null}
+            <ReadFailure error={error} tone="warning" />
+            <SubmitButton
+              form={form}
+              label={held ? `Request and hold ${money(held)}` : 'Request and hold'}
+              disabled={!held || !draft.day}
+            />
+          </>
         )
       }
     >
@@ -122,8 +126,6 @@ function RequestForm({
         timeZone={timeZone}
       />
       <RepeatFields form={form} />
-      {problem ? <Notice tone="warning">{problem}</Notice> : null}
-      <ReadFailure error={error} tone="warning" />
       {quote && <WithoutCare quote={quote} timeZone={timeZone} />}
       {quote?.week && (
         <Fact icon="repeat" colour="text">

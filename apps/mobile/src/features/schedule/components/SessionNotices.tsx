@@ -48,7 +48,7 @@ function CardNotice({ session }: { session: SessionDetail }): ReactElement {
     >
       {isOpen
         ? `${atStake} payment isn't secured ${hoursText(SECURE_AHEAD_MS)} before it starts.`
-        : `We couldn't take this payment. ${needsApproval ? 'Approve' : 'Settle'} it to book again.`}
+        : `${needsApproval ? 'Approve this payment' : "We couldn't take this payment. Settle it"} to book again.`}
     </Notice>
   );
 }
