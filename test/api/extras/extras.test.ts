@@ -283,7 +283,7 @@ test('the next payout counts a tip that falls due later on the same day', async 
 });
 
 test('a debt that waits for the bank needs approval, and has not failed', async () => {
-  const { client, caregiver, session } = await finished();
+  const { client, caregiver, session, receipt } = await finished();
   stack.sandbox.turnCardsInto(client.id, 'challenges');
   expect(await settleUp(client, session, { minutes: 30 })).toMatchObject({
     stage: 'needs_approval',
@@ -292,6 +292,8 @@ test('a debt that waits for the bank needs approval, and has not failed', async 
   expect(await noticesOf(client, 'payment_failed')).toMatchObject([
     { title: 'Your bank needs your approval' },
   ]);
+  const [delay] = await noticesOf(caregiver, 'earnings_delayed');
+  expect(delay.body).toMatch(/^\$10\.00 is still to pay .* approve it with their bank\.$/);
   const concern = async () =>
     (await operator.call(moneyOperatorRoutes.concerns)).items.find(
       ({ memberId }) => memberId === client.id
@@ -304,6 +306,7 @@ test('a debt that waits for the bank needs approval, and has not failed', async 
   await stack.advance(2 * DAY_MS);
   expect(await stages(client, session)).toEqual(['owed']);
   expect((await concern()).detail).toContain("couldn't be charged");
+  expect((await receipt(session)).timeline.at(-1).kind).toBe('approval_ended');
 });
 
 test('the receipt of a session under way ends when the agreed time does', async () => {

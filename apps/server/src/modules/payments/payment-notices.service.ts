@@ -64,19 +64,20 @@ export class PaymentNoticesService {
     }
     if (after.refundFailed && !before.refundFailed) await this.refundFailed(tx, after);
     if (after.owedAmount > 0 && before.owedAmount === 0) {
+      const unpaid = `${this.currency.text(after.owedAmount)} is still to pay for ${sessionOf(after)}.`;
       await this.tellPayer(tx, after, {
         kind: 'payment_failed',
         title: after.awaitsApproval
           ? 'Your bank needs your approval'
           : "Your payment didn't go through",
-        body: `${this.currency.text(after.owedAmount)} is still to pay for ${sessionOf(after)}. Settle it to book again.`,
+        body: `${unpaid} ${after.awaitsApproval ? 'Approve' : 'Settle'} it to book again.`,
         key: cardTroubleKey(after),
         urgent: true,
       });
       await this.tellPayee(tx, after.payeeId, {
         kind: 'earnings_delayed',
         title: 'A payment is delayed',
-        body: `The card for ${sessionOf(after)} couldn't be charged. We've asked the family to settle it.`,
+        body: `${unpaid} We've asked the family to ${after.awaitsApproval ? 'approve it with their bank' : 'settle it'}.`,
       });
     }
     if (after.chargebackOpen && !before.chargebackOpen) {

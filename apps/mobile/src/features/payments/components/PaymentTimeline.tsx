@@ -18,6 +18,7 @@ const MARKS: Record<PaymentTimelineKind, readonly [Glyph, Tone]> = withFallback(
     declined: ['close', 'error'],
     release_failed: ['time-outline', 'warning'],
     challenged: ['shield-outline', 'info'],
+    approval_ended: ['shield-outline', 'neutral'],
     released: ['lock-open-outline', 'neutral'],
     lapsed: ['lock-open-outline', 'warning'],
     capture_failed: ['close', 'error'],

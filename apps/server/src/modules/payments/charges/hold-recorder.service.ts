@@ -153,6 +153,7 @@ export class HoldRecorderService {
     const failed = state === 'declined' || state === 'capture_failed';
     // Should a failed capture turn out to have gone through, it is an unexpected one.
     if (state === 'capture_failed') hold.wanted = 'release';
+    const kind = hold.state === 'challenged' && state === 'released' ? 'approval_ended' : state;
     hold.state = state;
     hold.changedAt = tx.now;
     hold.reason = failed ? (seen.reason ?? "Your bank didn't let this payment through.") : null;
@@ -161,7 +162,7 @@ export class HoldRecorderService {
     // To its payer, a decline for want of approval is the request for approval that follows it.
     if (!(state === 'declined' && seen.needsApproval && !hold.onSession)) {
       const cardId = knownCardId(hold);
-      await addToTimeline(tx, records, state, { amount, cardId, reason: hold.reason });
+      await addToTimeline(tx, records, kind, { amount, cardId, reason: hold.reason });
     }
     if (state === 'release_failed') {
       const detail =
