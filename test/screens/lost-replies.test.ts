@@ -94,8 +94,18 @@ test('a form that was left while it waited says what came of it', async () => {
   await tapAndLoseSignal('Add to my family', familyRoutes.addDependant);
   await tap(/^(Back|Close)$/);
   await tap('Leave');
-  await see("We couldn't tell whether that went through.");
+  await seeNo('Add to my family');
   await phone.setDevice({ online: true });
+  await see('That went through.');
+});
+
+test('a screen that was left while it waited says that it could not tell', async () => {
+  await launchApp(client, { screen: 'FamilyProfile' });
+  await fill('Budget', '31');
+  await tapAndLoseSignal('Save changes', familyRoutes.saveProfile);
+  await tap('Back');
+  await tap('Leave');
+  await see("We couldn't tell whether that went through.");
 });
 
 test('the question about leaving a write that waits goes once it is answered', async () => {
@@ -265,6 +275,28 @@ test('a tip that is changed during the wait says that the first one stands', asy
   await tap('Pay $7.00');
   await see('Paid. Thank you.');
   expect(await tips()).toMatchObject([{ amount: '5.00' }, { amount: '7.00' }]);
+});
+
+test('a tip that shows as paid before its reply is lost casts no doubt', async () => {
+  const { client: payer, caregiver: payee, session } = await booked(stack, { hours: 13 });
+  await cast.completeSession(stack, payee, session);
+  await cast.reviewSession(payer, session);
+  await launchApp(payer, { screen: 'SessionDetail', params: { sessionId: session.id } });
+  await tap('Add a tip or extra time');
+  await fill('Tip (optional)', '5');
+  const sent = withholdNextReply(extraRoutes.settleUp);
+  await tap('Pay $5.00');
+  const cutConnection = await sent;
+  await see('Add a tip or extra time');
+  await phone.setDevice({ online: false });
+  cutConnection();
+  await tap('Add a tip or extra time');
+  await fill('Tip (optional)', '7');
+  await seeNo("We couldn't tell");
+  await phone.setDevice({ online: true });
+  await see('That went through.');
+  await tap('Pay $7.00');
+  await see('Paid. Thank you.');
 });
 
 test('a cancellation that is heard of after a day shows as cancelled', async () => {

@@ -6,7 +6,10 @@ import { OnScreenContext } from '@/services';
 function Frame({ children }: { children: ReactNode }): ReactElement {
   const isFocused = useIsFocused();
   const [onScreen] = useState(() => createStore(() => isFocused));
-  useEffect(() => onScreen.setState(isFocused), [onScreen, isFocused]);
+  useEffect(() => {
+    onScreen.setState(isFocused);
+    return () => onScreen.setState(false);
+  }, [onScreen, isFocused]);
   return <OnScreenContext value={onScreen}>{children}</OnScreenContext>;
 }
 

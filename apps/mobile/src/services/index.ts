@@ -11,6 +11,7 @@ export {
   isUnanswered,
   isWithheld,
   messageOf,
+  wentThrough,
   RequestFailure,
 } from './api/failure';
 export { outdate, outdateSoon, refreshScreen } from './api/outdating';

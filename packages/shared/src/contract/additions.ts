@@ -1,6 +1,6 @@
 import { DAY_MS } from '../basics/time';
 import { relativeTimeText } from '../display/dates';
-import { ALREADY_SAVED, EDITED_SINCE_SENT } from './idempotency';
+import { ALREADY_SAVED, WENT_THROUGH } from './idempotency';
 import type { Problem } from './problem';
 import { routeUrl, type Route } from './route';
 import { mayHaveGoneThrough, wasWithheld, type Failure, type RequestParts } from './write-tries';
@@ -85,7 +85,7 @@ export class Additions {
       return transmit(key).catch((failure: Failure) => {
         // A refused retry says nothing of the try before it.
         const wasRefused = !isSameForm && !mayHaveGoneThrough(failure);
-        const isKnown = failure.code === ALREADY_SAVED || failure.code === EDITED_SINCE_SENT;
+        const isKnown = failure.code === ALREADY_SAVED || failure.code === WENT_THROUGH;
         if (wasRefused || isKnown) this.forget(address);
         throw failure;
       });

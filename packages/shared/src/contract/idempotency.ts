@@ -13,8 +13,8 @@ export const idempotencyKeyField = z
 /** The code of the 409 that says that an earlier request with this key went through. */
 export const ALREADY_SAVED = 'already_saved';
 
-/** The app's code for a write that went through while its form was being changed. */
-export const EDITED_SINCE_SENT = 'edited_since_sent';
+/** The app's code for a write that went through, though its form has changed or gone since. */
+export const WENT_THROUGH = 'went_through';
 
 /** A route of its own and not a header, which an older server would ignore and so do the write. */
 export const writeCheckRoute = defineRoute({

@@ -6,6 +6,7 @@ import {
   messageOf,
   onSignOut,
   onWaitToHear,
+  wentThrough,
 } from '@/services';
 
 interface Question {
@@ -90,7 +91,10 @@ export const toast = {
   info: (message: string): void => raise('info', message),
   /** Takes a sentence, or whatever a request failed with. */
   error: (cause: unknown): void =>
-    raise('error', typeof cause === 'string' ? cause : messageOf(cause)),
+    raise(
+      wentThrough(cause) ? 'info' : 'error',
+      typeof cause === 'string' ? cause : messageOf(cause)
+    ),
 };
 
 const NO_ANSWER_YET = "No answer yet. We'll check whether that went through as soon as we can.";

@@ -1,4 +1,4 @@
-import { wasWithheld, type Problem } from '@tendnest/shared';
+import { wasWithheld, WENT_THROUGH, type Problem } from '@tendnest/shared';
 
 /** Why a request failed, with a message that is fit to show. */
 export class RequestFailure extends Error {
@@ -29,6 +29,10 @@ export function causeOf(error: unknown): string {
 
 export function isUnanswered(error: unknown): boolean {
   return error instanceof RequestFailure && error.code === 'unanswered';
+}
+
+export function wentThrough(error: unknown): boolean {
+  return error instanceof RequestFailure && error.code === WENT_THROUGH;
 }
 
 export function isWithheld(error: unknown): boolean {

@@ -1,11 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import {
-  DAY_MS,
-  EDITED_SINCE_SENT,
-  MINUTE_MS,
-  SECOND_MS,
-  type WriteOutcome,
-} from '@tendnest/shared';
+import { DAY_MS, MINUTE_MS, SECOND_MS, WENT_THROUGH, type WriteOutcome } from '@tendnest/shared';
 import { useConnection } from '../device/connection';
 import { currentTokens } from '../storage/signIn';
 import { isOutage, RequestFailure } from './failure';
@@ -28,9 +22,10 @@ const EITHER_TRY = {
     "We got a try of yours, but maybe not your latest changes. Try again: it won't count twice.",
 };
 const EDITED_SINCE = {
-  code: EDITED_SINCE_SENT,
+  code: WENT_THROUGH,
   message: "Your first try did reach us, so what you changed since then hasn't been saved.",
 };
+const HEARD_LATE = { code: WENT_THROUGH, message: 'That went through.' };
 const NOT_CONTINUED = { code: 'offline', message: 'The connection was lost part-way. Try again.' };
 
 export interface LostWrite {
@@ -87,13 +82,14 @@ function unlessOutage(error: unknown): undefined {
 
 /**
  * Gives the reply of a write that got none, by asking what became of it. Nothing is sent again. The
- * write stays pending for as long as its sender is there, so its outcome takes the ordinary path.
+ * write stays pending for as long as its screen is there, so its outcome takes the ordinary path.
  */
 export async function recoverReply(
   { sender, sentAt, isEdited, mayWait }: LostWrite,
   { check, isKeyShared }: { check: () => Promise<WriteOutcome>; isKeyShared: boolean }
 ): Promise<unknown> {
   let denials = 0;
+  let hasOutlivedSender = false;
   let endWait: (() => void) | undefined;
   try {
     for (let pauseMs = SECOND_MS; ; pauseMs = Math.min(2 * pauseMs, LONGEST_PAUSE_MS)) {
@@ -102,6 +98,8 @@ export async function recoverReply(
       if (outcome?.status === 'answered') {
         if (isKeyShared) throw new RequestFailure(EITHER_TRY);
         if (isEdited()) throw new RequestFailure(EDITED_SINCE);
+        // A success would close whatever form has been opened since.
+        if (hasOutlivedSender) throw new RequestFailure(HEARD_LATE);
         if (age > MINUTE_MS) noteLateFinish();
         return outcome.answer;
       }
@@ -111,8 +109,12 @@ export async function recoverReply(
           outcome.status === 'unused' && age < DAY_MS ? NEVER_ARRIVED : UNKNOWN
         );
       }
-      if (!sender.isPresent.getState() || (!outcome && !mayWait)) throw new RequestFailure(UNKNOWN);
-      if (!outcome) endWait ??= sender.beginWait();
+      // News of the write often removes its own button, and that is not the member leaving.
+      hasOutlivedSender = !sender.isPresent.getState();
+      const hasLeft = hasOutlivedSender && !sender.onScreen.getState();
+      if (hasLeft || (!outcome && !mayWait)) throw new RequestFailure(UNKNOWN);
+      if (hasOutlivedSender) endWait?.();
+      else if (!outcome) endWait ??= sender.beginWait();
       await nextChance(sender, outcome ? SECOND_MS : pauseMs);
     }
   } finally {

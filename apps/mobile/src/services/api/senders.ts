@@ -48,7 +48,9 @@ export function countWaitsToHear(): number {
 
 /** Runs as each wait begins and ends. */
 export function onWaitToHear(listener: (hasBegun: boolean) => void): void {
-  useWaits.subscribe((waits, before) => listener(waits.length > before.length));
+  useWaits.subscribe((waits, before) => {
+    if (waits.length !== before.length) listener(waits.length > before.length);
+  });
 }
 
 const edits = new WeakMap<OnScreen, number>();

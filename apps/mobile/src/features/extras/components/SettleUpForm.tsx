@@ -3,10 +3,10 @@ import {
   ALREADY_SAVED,
   centsToDecimal,
   durationText,
-  EDITED_SINCE_SENT,
   extraRoutes,
   firstNameOf,
   moneyField,
+  WENT_THROUGH,
   type SessionAccount,
 } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
@@ -21,7 +21,7 @@ import type { ExtrasProps } from '../types';
 import { MinutesStepper } from './MinutesStepper';
 
 const additionsSchema = extraRoutes.settleUp.body.pick({ minutes: true, tip: true });
-const PAID_EARLIER = [AGREED_SINCE_SEEN, ALREADY_SAVED, EDITED_SINCE_SENT];
+const PAID_EARLIER = [AGREED_SINCE_SEEN, ALREADY_SAVED, WENT_THROUGH];
 const USUAL_TIPS = ['5', '10', '20'];
 
 function announce({ stage }: SessionAccount): void {
