@@ -24,6 +24,8 @@ test('a new notification does not move a scrolled inbox', async () => {
   await phone.page.mouse.move(200, 400);
   await phone.page.mouse.wheel(0, 300);
   await expect.poll(() => topOf(15), { timeout: 10_000 }).toBe(atFirst - 300);
+  // In a browser, the list hears where a scroll ended only 100 ms later.
+  await phone.settle();
 
   await inviteFor(22);
   await expect.poll(() => topOf(22), { timeout: 10_000 }).toBeLessThan(-300);
