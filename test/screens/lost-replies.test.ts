@@ -96,7 +96,7 @@ test('a form that was left while it waited says what came of it', async () => {
   await tap('Leave');
   await seeNo('Add to my family');
   await phone.setDevice({ online: true });
-  await see('That went through.');
+  await see('What you sent earlier went through.');
 });
 
 test('a screen that was left while it waited says that it could not tell', async () => {
@@ -294,7 +294,7 @@ test('a tip that shows as paid before its reply is lost casts no doubt', async (
   await fill('Tip (optional)', '7');
   await seeNo("We couldn't tell");
   await phone.setDevice({ online: true });
-  await see('That went through.');
+  await see('What you sent earlier went through.');
   await tap('Pay $7.00');
   await see('Paid. Thank you.');
 });

@@ -61,7 +61,7 @@ export const paymentTimelineNames = withFallback(
     held: 'Held on card',
     declined: 'Card declined',
     challenged: 'Bank asked for approval',
-    approval_ended: 'Approval no longer asked for',
+    approval_ended: 'Not approved',
     released: 'Hold released',
     release_failed: 'Hold stays until the bank ends it',
     lapsed: 'Hold ended by the bank',

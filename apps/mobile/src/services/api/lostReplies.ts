@@ -25,7 +25,7 @@ const EDITED_SINCE = {
   code: WENT_THROUGH,
   message: "Your first try did reach us, so what you changed since then hasn't been saved.",
 };
-const HEARD_LATE = { code: WENT_THROUGH, message: 'That went through.' };
+const HEARD_LATE = { code: WENT_THROUGH, message: 'What you sent earlier went through.' };
 const NOT_CONTINUED = { code: 'offline', message: 'The connection was lost part-way. Try again.' };
 
 export interface LostWrite {
