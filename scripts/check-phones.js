@@ -102,8 +102,7 @@ async function checkBundle(platform) {
   );
 
   const hermes = installed('hermes-compiler/hermesc', HERMES_FOLDERS[process.platform], 'hermesc');
-  // Optimising takes six times as long, and accepts the same language.
-  await run`${hermes} -O0 -w -emit-binary -out ${join(out, `${platform}.hbc`)} ${file}`;
+  await run`${hermes} -O -w -emit-binary -out ${join(out, `${platform}.hbc`)} ${file}`;
   console.log(`The ${platform} bundle is ${megabytes.toFixed(2)} MB, and Hermes compiles it.`);
 }
 

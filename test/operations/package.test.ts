@@ -40,8 +40,10 @@ async function textOfFilesIn(folder) {
   ).join();
 }
 
-/** Installs the package, checks what it holds, and serves it with its console. */
-async function deploy(source) {
+test.each([
+  ['the file that `npm run package` makes', join(REPOSITORY, 'out/tendnest.tgz')],
+  ['a git address', `git+${pathToFileURL(REPOSITORY)}`],
+])('installed from %s, it runs the console and the core job', async (_, source) => {
   const installed = await install(source);
   const root = join(installed.cwd, 'node_modules/tendnest');
   expect((await readdir(root)).filter((name) => name !== 'node_modules').sort()).toEqual([
@@ -60,7 +62,15 @@ async function deploy(source) {
   onTestFinished(() => sandbox.stop());
   const settings = { PORT, PUBLIC_URL, DATABASE_URL: await scratchDatabase(), ...sandbox.settings };
   expect((await tendnest(['migrate'], settings, installed)).all).toContain('up to date');
+  const added = await tendnest(['operator', 'add', 'olive@example.com'], settings, {
+    ...installed,
+    input: cast.CAST_PASSWORD,
+  });
+  expect(added).toMatchObject({ exitCode: 0 });
   const server = await serve(settings, installed);
+
+  const checked = await checkPayments(settings, installed);
+  expect(checked).toMatchObject({ exitCode: 0, all: expect.stringContaining('Every step passed') });
 
   const page = await (await fetch(`${server.url}/console/verification`)).text();
   const bundle = await fetch(server.url + /src="([^"]+)"/.exec(page)[1]);
@@ -70,24 +80,6 @@ async function deploy(source) {
     const response = await fetch(`${server.url}/console/assets/${missing}`);
     expect([response.status, (await response.json()).code]).toEqual([404, 'not_found']);
   }
-  return { installed, settings, server, clock };
-}
-
-test('installed from a git address, it serves the console and signs up a family', async () => {
-  const { server } = await deploy(`git+${pathToFileURL(REPOSITORY)}`);
-  const client = await cast.newClient(server);
-  expect(await (await client.fetch('/me')).json()).toMatchObject({ id: client.id, role: 'client' });
-});
-
-test('installed from the file that `npm run package` makes, it runs the core job', async () => {
-  const { installed, settings, server, clock } = await deploy(join(REPOSITORY, 'out/tendnest.tgz'));
-  const added = await tendnest(['operator', 'add', 'olive@example.com'], settings, {
-    ...installed,
-    input: cast.CAST_PASSWORD,
-  });
-  expect(added).toMatchObject({ exitCode: 0 });
-  const checked = await checkPayments(settings, installed);
-  expect(checked).toMatchObject({ exitCode: 0, all: expect.stringContaining('Every step passed') });
 
   const client = await cast.newClient(server);
   const caregiver = await cast.newCaregiver(server, { video: await cast.sampleVideo() });
