@@ -1,5 +1,6 @@
 import type { FileChooser } from 'playwright-core';
 import type { DeviceSettings } from '../preview/protocol';
+import { BrowserTab } from './browser-tab';
 import { Driver } from './driver';
 
 export class Phone extends Driver {
@@ -52,9 +53,9 @@ export class Phone extends Driver {
     return this.explained(this.page.getByTestId('date-time-picker').last().fill(value));
   }
 
-  /** The system browser's tab that `open` brings up. Closing its page returns to the app. */
-  async followLink(open: () => Promise<unknown>): Promise<Driver> {
+  /** The system browser's tab that `open` brings up. */
+  async followLink(open: () => Promise<unknown>): Promise<BrowserTab> {
     const [tab] = await Promise.all([this.page.waitForEvent('popup'), open()]);
-    return new Driver(tab);
+    return new BrowserTab(tab);
   }
 }

@@ -136,7 +136,7 @@ test("a bank's challenge opens in the browser, and the booking resumes on return
   await phone.tap('Hold $60.00 and confirm');
   const bank = await phone.followLink(() => phone.tap('Approve with your bank'));
   await bank.tap('Approve');
-  await bank.page.close();
+  await bank.returnToApp();
   await phone.see('Booking confirmed');
 });
 

@@ -111,8 +111,7 @@ export async function booksOf(stack, { email }) {
 export async function addFirstCard(phone) {
   const provider = await phone.followLink(() => phone.tap('Add a card first'));
   await provider.tap('Save card');
-  await provider.see('Back to Tendnest');
-  await provider.page.close();
+  await provider.returnToApp();
 }
 
 const HOLDER = {
@@ -137,5 +136,5 @@ export async function enterAccount(stack, phone, button, accountNumber) {
   await tab.tap('Save bank account');
   await tab.see('Payouts are set up');
   await stack.settle();
-  await tab.page.close();
+  await tab.returnToApp();
 }
