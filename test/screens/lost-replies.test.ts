@@ -243,15 +243,20 @@ async function reconnectAfter(milliseconds) {
   await phone.setDevice({ online: true, foreground: true });
 }
 
-async function tipUnheard() {
+async function typeTip(linkOf) {
   const { client: payer, caregiver: payee, session } = await booked(stack, { hours: 13 });
   await cast.completeSession(stack, payee, session);
   await cast.reviewSession(payer, session);
-  // A silent socket, or its news would show the tip before the signal is lost.
-  const openLink = new InProcessLink(payer.id).open;
+  const openLink = linkOf?.(payer);
   await launchApp(payer, { screen: 'SessionDetail', params: { sessionId: session.id }, openLink });
   await tap('Add a tip or extra time');
   await fill('Tip (optional)', '5');
+  return { payer, session };
+}
+
+async function tipUnheard() {
+  // A silent socket, or its news would show the tip before the signal is lost.
+  const { payer, session } = await typeTip(({ id }) => new InProcessLink(id).open);
   await tapAndLoseSignal('Pay $5.00', extraRoutes.settleUp);
   return async () => (await payer.call(extraRoutes.ofSession, about(session))).items;
 }
@@ -278,12 +283,7 @@ test('a tip that is changed during the wait says that the first one stands', asy
 });
 
 test('a tip that shows as paid before its reply is lost casts no doubt', async () => {
-  const { client: payer, caregiver: payee, session } = await booked(stack, { hours: 13 });
-  await cast.completeSession(stack, payee, session);
-  await cast.reviewSession(payer, session);
-  await launchApp(payer, { screen: 'SessionDetail', params: { sessionId: session.id } });
-  await tap('Add a tip or extra time');
-  await fill('Tip (optional)', '5');
+  await typeTip();
   const sent = withholdNextReply(extraRoutes.settleUp);
   await tap('Pay $5.00');
   const cutConnection = await sent;

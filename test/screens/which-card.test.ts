@@ -3,7 +3,9 @@ import {
   acceptProposal,
   addCard,
   answerChallenge,
+  completeSession,
   proposeChange,
+  settleUp,
 } from '@tendnest/dev/cast';
 import { bookingRoutes, HOUR_MS, MINUTE_MS } from '@tendnest/shared';
 import { launchApp, phone, see, seeNo, stack, tap } from '../support/app';
@@ -80,6 +82,21 @@ test("a later hold that waits for the bank's approval is not called failed", asy
   await seeNo(/Payment failed|Fix payment/);
   await tap('Approve payment');
   await see('Approve with your bank');
+});
+
+test('a declined tip does not make the whole payment look failed', async () => {
+  const { client, caregiver, book } = await parties(stack);
+  const session = await book();
+  await completeSession(stack, caregiver, session);
+  stack.sandbox.turnCardsInto(client.id, 'declines');
+  await settleUp(client, session, { tip: '5' });
+  await launchApp(client, { screen: 'PaymentHistory' });
+  await tap(/Partly unpaid/);
+  await see("We couldn't take $5.00 of this payment from your card.");
+
+  await launchApp(caregiver, { screen: 'SessionDetail', params: { sessionId: session.id } });
+  await see('Partly unpaid');
+  await see("We couldn't take $5.00 of this payment from the family's card.");
 });
 
 test('a declined change says what is unpaid, and goes through on the mended card', async () => {

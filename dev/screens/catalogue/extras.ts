@@ -93,5 +93,13 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
     screen: 'Statements',
     act: (phone) => phone.tap('2027'),
   });
+
+  const tipped = await book();
+  await cast.completeSession(stack, caregiver, tipped);
+  stack.sandbox.turnCardsInto(client.id, 'challenges');
+  await cast.settleUp(client, tipped, { tip: '5.00' });
+  await app('tip-awaits-approval', { as: client, screen: 'PaymentHistory' });
+  await stack.advance(DAY_MS);
+  await app('tip-unpaid', { as: caregiver, ...showing(tipped, 'Partly unpaid') });
 };
 export default catalogue;

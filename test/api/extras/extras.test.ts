@@ -301,11 +301,16 @@ test('a debt that waits for the bank needs approval, and has not failed', async 
   expect((await concern()).detail).toContain('waiting for their approval');
   expect((await readSession(caregiver, session)).account.stage).toBe('needs_approval');
   expect((await client.call(paymentRoutes.history)).items).toMatchObject([
-    { owedAmount: '10.00', account: { stage: 'needs_approval' } },
+    { owedAmount: '10.00', account: { stage: 'needs_approval', unpaidPart: '10.00' } },
   ]);
   await stack.advance(2 * DAY_MS);
   expect(await stages(client, session)).toEqual(['owed']);
   expect((await concern()).detail).toContain("couldn't be charged");
+  expect((await noticesOf(client, 'payment_failed')).map(({ title }) => title)).toEqual([
+    "Your payment didn't go through",
+    'Your bank needs your approval',
+  ]);
+  expect(await noticesOf(caregiver, 'earnings_delayed')).toHaveLength(1);
   expect((await receipt(session)).timeline.at(-1).kind).toBe('approval_ended');
 });
 

@@ -74,6 +74,8 @@ export const sessionAccountSchema = z.object({
   paid: moneyField,
   /** The part of `paid` that has still to go back. */
   refundDue: moneyField,
+  /** Where the card refused only some of `total`, such as a tip, that part. */
+  unpaidPart: moneyField.optional(),
   /** The part of `total` that was agreed during a session still under way. It has no hold. */
   unchargedExtras: moneyField.optional(),
   feePercent: z.int(),
@@ -112,17 +114,28 @@ export function feeRateText({ feePercent, lines }: SessionAccount): string {
   return `${feePercent}%${isPartial ? ' of care' : ''}`;
 }
 
+/** The stage in words. One that concerns only a part of the total says so. */
+export function accountStatus({ stage, unpaidPart }: SessionAccount): {
+  label: string;
+  tone: Tone;
+} {
+  const whole = accountStages[stage];
+  if (!unpaidPart) return whole;
+  return { ...whole, label: stage === 'owed' ? 'Partly unpaid' : 'Part needs approval' };
+}
+
 export function receiptTotalText({ total, paid }: SessionAccount): string {
   return Number(paid) > 0 && paid === total ? 'Total paid' : 'Total';
 }
 
 /** Explains an account that has left the usual path from hold to payment. */
 export function accountNote(
-  { stage, refundDue, paid, unchargedExtras }: SessionAccount,
+  { stage, refundDue, paid, unpaidPart, unchargedExtras }: SessionAccount,
   side: MemberSide,
   money: MoneyWriter
 ): string | undefined {
   const forEach = (client: string, caregiver: string): string => ({ client, caregiver })[side];
+  const thisPayment = `${unpaidPart ? `${money(unpaidPart)} of ` : ''}this payment`;
   switch (stage) {
     case 'paused':
       return Number(paid) > 0
@@ -130,13 +143,13 @@ export function accountNote(
         : 'Nothing has been collected, and nothing is due until the dispute is decided.';
     case 'owed':
       return forEach(
-        "Your card couldn't be charged.",
-        "The family's card couldn't be charged. We've asked them to settle it."
+        `We couldn't take ${thisPayment} from your card.`,
+        `We couldn't take ${thisPayment} from the family's card. We've asked them to settle it.`
       );
     case 'needs_approval':
       return forEach(
-        'Your bank needs you to approve this payment.',
-        "The family's bank needs them to approve this payment. We've asked them to."
+        `Your bank needs you to approve ${thisPayment}.`,
+        `The family's bank needs them to approve ${thisPayment}. We've asked them to.`
       );
     case 'refund_failed':
       return forEach(

@@ -1,5 +1,6 @@
 import {
   accountStages,
+  accountStatus,
   dayText,
   sessionStatusNames,
   sessionStatusTones,
@@ -79,7 +80,8 @@ export function SessionList({
           },
           {
             title: 'Payment',
-            cell: (each) => accountStages[each.money?.account.stage ?? 'not_charged'].label,
+            cell: (each) =>
+              (each.money ? accountStatus(each.money.account) : accountStages.not_charged).label,
           },
           {
             title: 'Family pays',

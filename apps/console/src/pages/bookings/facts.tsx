@@ -1,6 +1,6 @@
 import {
   accountLineText,
-  accountStages,
+  accountStatus,
   attendanceCheckText,
   bookingStatusNames,
   cancellationText,
@@ -109,7 +109,7 @@ export function SessionFacts({
         <Section title="Money">
           <Facts
             facts={{
-              Payment: accountStages[statement.account.stage].label,
+              Payment: accountStatus(statement.account).label,
               Receipt: statement.number,
               Charged: unlessZero(statement.capturedAmount),
               Refunded: unlessZero(statement.refundedAmount),

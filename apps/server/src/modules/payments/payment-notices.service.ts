@@ -63,23 +63,7 @@ export class PaymentNoticesService {
       await (isByBank ? this.chargedBack(tx, after, returned) : this.refunded(tx, after, returned));
     }
     if (after.refundFailed && !before.refundFailed) await this.refundFailed(tx, after);
-    if (after.owedAmount > 0 && before.owedAmount === 0) {
-      const unpaid = `${this.currency.text(after.owedAmount)} is still to pay for ${sessionOf(after)}.`;
-      await this.tellPayer(tx, after, {
-        kind: 'payment_failed',
-        title: after.awaitsApproval
-          ? 'Your bank needs your approval'
-          : "Your payment didn't go through",
-        body: `${unpaid} ${after.awaitsApproval ? 'Approve' : 'Settle'} it to book again.`,
-        key: cardTroubleKey(after),
-        urgent: true,
-      });
-      await this.tellPayee(tx, after.payeeId, {
-        kind: 'earnings_delayed',
-        title: 'A payment is delayed',
-        body: `${unpaid} We've asked the family to ${after.awaitsApproval ? 'approve it with their bank' : 'settle it'}.`,
-      });
-    }
+    if (after.owedAmount > 0) await this.owed(tx, before, after);
     if (after.chargebackOpen && !before.chargebackOpen) {
       await this.tellPayee(tx, after.payeeId, {
         kind: 'earnings_frozen',
@@ -95,6 +79,29 @@ export class PaymentNoticesService {
       title: "A payment couldn't be collected",
       body: `We weren't able to collect for ${sessionOf(charge)}. Please contact support about it.`,
     });
+  }
+
+  /** The payer hears again when the bank stops waiting, since there is then nothing to approve. */
+  private async owed(tx: Tx, before: Charge, after: Charge): Promise<void> {
+    const { owedAmount, awaitsApproval } = after;
+    const isNew = before.owedAmount === 0;
+    const unpaid = `${this.currency.text(owedAmount)} is still to pay for ${sessionOf(after)}.`;
+    if (isNew || awaitsApproval !== before.awaitsApproval) {
+      await this.tellPayer(tx, after, {
+        kind: 'payment_failed',
+        title: awaitsApproval ? 'Your bank needs your approval' : "Your payment didn't go through",
+        body: `${unpaid} ${awaitsApproval ? 'Approve' : 'Settle'} it to book again.`,
+        key: cardTroubleKey(after),
+        ...(isNew ? { urgent: true } : { alertIfUnseen: true }),
+      });
+    }
+    if (isNew) {
+      await this.tellPayee(tx, after.payeeId, {
+        kind: 'earnings_delayed',
+        title: 'A payment is delayed',
+        body: `${unpaid} We've asked the family to ${awaitsApproval ? 'approve it with their bank' : 'settle it'}.`,
+      });
+    }
   }
 
   /** Charges that are collected together, as at a check-out with extras, get one receipt. */

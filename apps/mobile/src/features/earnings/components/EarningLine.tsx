@@ -1,4 +1,4 @@
-import { accountStages, dayText, type SessionEarning, type Tone } from '@tendnest/shared';
+import { accountStatus, dayText, type SessionEarning, type Tone } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { CareTypeTile, Divider, Pill, Row, Text } from '@/components';
 import { AccountLines, MoneyCard, useAccountNote } from '@/features/payments';
@@ -22,7 +22,7 @@ function pillOf({ stage, secured, paidOut, sending, account }: SessionEarning): 
       if (sending) return { label: 'On its way', tone: 'info' };
       return { label: paidOut ? 'Paid' : 'Ready to send', tone: 'success' };
     default:
-      return accountStages[account.stage];
+      return accountStatus(account);
   }
 }
 

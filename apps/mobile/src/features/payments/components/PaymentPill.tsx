@@ -1,4 +1,4 @@
-import { accountStages, type PaymentOutcome, type PaymentSummary } from '@tendnest/shared';
+import { accountStatus, type PaymentOutcome, type PaymentSummary } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Pill } from '@/components';
 
@@ -8,7 +8,6 @@ interface Props {
 }
 
 export function PaymentPill({ payment, outcome }: Props): ReactElement {
-  if (outcome?.status === 'challenge') return <Pill label="Needs approval" tone="warning" />;
   if (outcome?.status === 'unknown') return <Pill label="Waiting for your bank" tone="warning" />;
-  return <Pill {...accountStages[payment.account.stage]} />;
+  return <Pill {...accountStatus(payment.account)} />;
 }

@@ -32,8 +32,8 @@ function missedAdvice(session: SessionDetail, isClient: boolean): string {
 function CardNotice({ session }: { session: SessionDetail }): ReactElement {
   const { id, isOpen, account } = session;
   const stack = useStack();
-  const { endsBooking, outcome } = useReceipt({ params: { id } }).data ?? {};
-  const needsApproval = account?.stage === 'needs_approval' || outcome?.status === 'challenge';
+  const endsBooking = useReceipt({ params: { id } }).data?.endsBooking;
+  const needsApproval = account?.stage === 'needs_approval';
   const atStake = endsBooking
     ? "The whole booking ends if this session's"
     : 'A session is cancelled if its';

@@ -1,5 +1,5 @@
 import {
-  accountStages,
+  accountStatus,
   dayAndTimeText,
   HOLD_AHEAD_MS,
   hoursText,
@@ -53,7 +53,7 @@ export function SessionPayment({
       <Card>
         <ValueRow
           label={isClient ? 'Status' : "The family's payment"}
-          value={accountStages[account.stage].label}
+          value={accountStatus(account).label}
         />
         <AccountLines account={account} />
         {next && <Text variant="small">{next}</Text>}

@@ -6,7 +6,7 @@ import { accountOf } from './session-account.rules';
 function paidCharge(items, feePercent = 10) {
   const amount = sumOf(items);
   const sums = { amount, dueAmount: amount, capturedAmount: amount, refundedAmount: 0 };
-  return { ...sums, items, feePercent, reductions: [], chargedBackAmount: 0 };
+  return { ...sums, items, feePercent, reductions: [], chargedBackAmount: 0, owedAmount: 0 };
 }
 
 test('several charges make one account, and only items that bear the fee pay it', () => {
@@ -26,7 +26,9 @@ test('several charges make one account, and only items that bear the fee pay it'
     stage: 'owed',
     total: 21917,
     paid: 17600,
+    unpaidPart: 4317,
   });
+  expect(accountOf([{ ...care, capturedAmount: 0, owedAmount: 17600 }]).unpaidPart).toBeUndefined();
 });
 
 test('a capture that was not due is being checked, until keeping it undoes the latest reductions', () => {

@@ -51,12 +51,16 @@ export function accountOf(charges: ChargeFacts[]): SessionAccountInCents {
   const tab = charges.slice(1).find(({ dueAmount }) => dueAmount === null);
   const stages = charges.filter((charge) => charge !== tab).map(stageOf);
   const shares = charges.map((charge) => sharesOf(charge, totalOf(charge)));
+  const stage = ACCOUNT_STAGES.find((each) => stages.includes(each)) ?? 'not_charged';
+  const sum = total(charges, totalOf);
+  const owed = stage === 'paused' ? 0 : total(charges, ({ owedAmount }) => owedAmount);
   return {
-    stage: ACCOUNT_STAGES.find((stage) => stages.includes(stage)) ?? 'not_charged',
+    stage,
     lines: charges.flatMap(linesOf),
-    total: total(charges, totalOf),
+    total: sum,
     paid: total(charges, paidOn),
     refundDue: total(charges, paidOn) - total(charges, keptOf),
+    ...(owed > 0 && owed < sum && { unpaidPart: owed }),
     ...(tab && { unchargedExtras: tab.amount }),
     feePercent: charges[0]?.feePercent ?? 0,
     fee: total(shares, ({ fee }) => fee),
