@@ -93,9 +93,13 @@ test('a declined tip does not make the whole payment look failed', async () => {
   await launchApp(client, { screen: 'PaymentHistory' });
   await tap(/Partly unpaid/);
   await see("We couldn't take $5.00 of this payment from your card.");
+  await tap('View session');
+  await see("$5.00 is still to pay. You can book again once it's settled.");
 
-  await launchApp(caregiver, { screen: 'SessionDetail', params: { sessionId: session.id } });
-  await see('Partly unpaid');
+  await launchApp(caregiver, { screen: 'Earnings' });
+  await see('The rest is paid out as usual');
+  await tap(/Partly unpaid/);
+  await see('Not paid in full');
   await see("We couldn't take $5.00 of this payment from the family's card.");
 });
 

@@ -101,5 +101,11 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   await app('tip-awaits-approval', { as: client, screen: 'PaymentHistory' });
   await stack.advance(DAY_MS);
   await app('tip-unpaid', { as: caregiver, ...showing(tipped, 'Partly unpaid') });
+  await cast.settleUp(client, tipped, { minutes: 30 });
+  await app('tip-and-time-unpaid', {
+    as: client,
+    screen: 'Receipt',
+    params: { sessionId: tipped.id },
+  });
 };
 export default catalogue;

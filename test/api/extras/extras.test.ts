@@ -3,6 +3,7 @@ import {
   DAY_MS,
   disputeOperatorRoutes,
   earningsRoutes,
+  extraRoutes,
   HOUR_MS,
   memberOperatorRoutes,
   MINUTE_MS,
@@ -293,7 +294,9 @@ test('a debt that waits for the bank needs approval, and has not failed', async 
     { title: 'Your bank needs your approval' },
   ]);
   const [delay] = await noticesOf(caregiver, 'earnings_delayed');
-  expect(delay.body).toMatch(/^\$10\.00 is still to pay .* approve it with their bank\.$/);
+  expect(delay.body).toMatch(
+    /^\$10\.00 \(extra time\) for the session .* approve it with their bank\.$/
+  );
   const concern = async () =>
     (await operator.call(moneyOperatorRoutes.concerns)).items.find(
       ({ memberId }) => memberId === client.id
@@ -306,12 +309,64 @@ test('a debt that waits for the bank needs approval, and has not failed', async 
   await stack.advance(2 * DAY_MS);
   expect(await stages(client, session)).toEqual(['owed']);
   expect((await concern()).detail).toContain("couldn't be charged");
-  expect((await noticesOf(client, 'payment_failed')).map(({ title }) => title)).toEqual([
-    "Your payment didn't go through",
-    'Your bank needs your approval',
-  ]);
+  expect(await noticesOf(client, 'payment_failed')).toMatchObject([{ read: true }]);
+  expect(await noticesOf(client, 'approval_lapsed')).toMatchObject([{ read: false }]);
   expect(await noticesOf(caregiver, 'earnings_delayed')).toHaveLength(1);
   expect((await receipt(session)).timeline.at(-1).kind).toBe('approval_ended');
+});
+
+test.each(['approve', 'refuse'])(
+  'a client who retries and then answers "%s" is told of no lapse or failure',
+  async (answer) => {
+    const { client, session } = await finished();
+    stack.sandbox.turnCardsInto(client.id, 'declines');
+    await settleUp(client, session, { tip: '5' });
+    stack.sandbox.turnCardsInto(client.id, 'challenges');
+    const { outcome } = await client.call(paymentRoutes.retry, about(session, {}));
+    await cast.answerChallenge(outcome.challengeUrl, answer);
+    await stack.advance(DAY_MS);
+    expect(await stages(client, session)).toEqual([answer === 'approve' ? 'paid' : 'owed']);
+    expect(await noticesOf(client, 'payment_failed')).toHaveLength(1);
+    expect(await noticesOf(client, 'approval_lapsed')).toEqual([]);
+  }
+);
+
+test('each payment reports its own result beside an earlier debt, and an approval leads', async () => {
+  const { client, session, receipt } = await finished();
+  const pay = async (card, amount) => {
+    stack.sandbox.turnCardsInto(client.id, card);
+    return client.call(extraRoutes.settleUp, about(session, { tip: amount }));
+  };
+  expect(await pay('declines', '5')).toMatchObject({ paymentStage: 'owed' });
+  expect(await pay('works', '7')).toMatchObject({
+    paymentStage: 'paid',
+    account: { stage: 'owed' },
+  });
+  expect(await pay('challenges', '9')).toMatchObject({ paymentStage: 'needs_approval' });
+  expect(await receipt(session)).toMatchObject({
+    owedAmount: '14.00',
+    triedAmount: '9.00',
+    outcome: { status: 'challenge' },
+  });
+});
+
+test('an unpaid tip is named when it is written off, and shown while a dispute pauses it', async () => {
+  const [writtenOff, disputed] = [await finished(), await finished()];
+  for (const { client, session } of [writtenOff, disputed]) {
+    stack.sandbox.turnCardsInto(client.id, 'declines');
+    await settleUp(client, session, { tip: '5' });
+  }
+  const { items } = await operator.call(moneyOperatorRoutes.concerns);
+  const debt = items.find(({ memberId }) => memberId === writtenOff.client.id);
+  await operator.call(moneyOperatorRoutes.writeOff, about(debt, { reason: 'Too small to chase' }));
+  const [notice] = await noticesOf(writtenOff.caregiver, 'earnings_uncollected');
+  expect(notice.body).toMatch(/collect \$5\.00 \(tip\) .* You now earn \$54\.00 for the session/);
+
+  await cast.openDispute(disputed.client, disputed.session);
+  expect((await disputed.receipt(disputed.session)).account).toMatchObject({
+    stage: 'paused',
+    unpaidPart: '5.00',
+  });
 });
 
 test('the receipt of a session under way ends when the agreed time does', async () => {

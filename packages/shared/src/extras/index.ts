@@ -173,7 +173,11 @@ export const extraRoutes = {
       expectedCost: moneyField.optional(),
       seenAgreed: seenAgreedField,
     }),
-    response: z.object({ account: sessionAccountSchema }),
+    response: z.object({
+      account: sessionAccountSchema,
+      /** How this payment stands, whatever became of the session's earlier ones. */
+      paymentStage: sessionAccountSchema.shape.stage,
+    }),
   }),
 };
 

@@ -52,6 +52,8 @@ const receiptSchema = paymentSummarySchema.extend({
   outcome: paymentOutcomeSchema,
   /** The card of that try, such as "Visa ending 4242". */
   triedCard: z.string().nullable(),
+  /** Less than `owedAmount` where several of a session's payments are unpaid. */
+  triedAmount: moneyField.nullable(),
   /** Missing `secureBy` would end the whole booking, since a session was already lost that way. */
   endsBooking: z.boolean(),
   /** The booking or quick-care request that this payment has not yet confirmed. */

@@ -74,7 +74,7 @@ export const sessionAccountSchema = z.object({
   paid: moneyField,
   /** The part of `paid` that has still to go back. */
   refundDue: moneyField,
-  /** Where the card refused only some of `total`, such as a tip, that part. */
+  /** Where only some of `total` could not be collected, such as a tip, that part. */
   unpaidPart: moneyField.optional(),
   /** The part of `total` that was agreed during a session still under way. It has no hold. */
   unchargedExtras: moneyField.optional(),
@@ -114,14 +114,18 @@ export function feeRateText({ feePercent, lines }: SessionAccount): string {
   return `${feePercent}%${isPartial ? ' of care' : ''}`;
 }
 
+const PART_LABELS: Partial<Record<AccountStage, string>> = {
+  owed: 'Partly unpaid',
+  needs_approval: 'Part needs approval',
+};
+
 /** The stage in words. One that concerns only a part of the total says so. */
 export function accountStatus({ stage, unpaidPart }: SessionAccount): {
   label: string;
   tone: Tone;
 } {
-  const whole = accountStages[stage];
-  if (!unpaidPart) return whole;
-  return { ...whole, label: stage === 'owed' ? 'Partly unpaid' : 'Part needs approval' };
+  const { label, tone } = accountStages[stage];
+  return { label: (unpaidPart && PART_LABELS[stage]) ?? label, tone };
 }
 
 export function receiptTotalText({ total, paid }: SessionAccount): string {
@@ -139,7 +143,7 @@ export function accountNote(
   switch (stage) {
     case 'paused':
       return Number(paid) > 0
-        ? 'This payment is paused until the dispute is decided.'
+        ? `This payment is paused until the dispute is decided.${unpaidPart ? ` ${money(unpaidPart)} of it hasn't been collected.` : ''}`
         : 'Nothing has been collected, and nothing is due until the dispute is decided.';
     case 'owed':
       return forEach(

@@ -114,6 +114,10 @@ export function SessionFacts({
               Charged: unlessZero(statement.capturedAmount),
               Refunded: unlessZero(statement.refundedAmount),
               'Still owed': unlessZero(statement.owedAmount),
+              'Not collected':
+                statement.frozen &&
+                statement.account.unpaidPart &&
+                money(statement.account.unpaidPart),
               'Still to refund': unlessZero(statement.account.refundDue),
               'Payout due':
                 unlessZero(statement.account.caregiverAmount) &&

@@ -45,6 +45,6 @@ export class ExtrasController {
   ): Reply<Routes['settleUp']> {
     await this.database.transaction((tx) => this.extras.settleUp(tx, caller, params.id, body));
     await this.charges.awaitCharge(params.id);
-    return this.sessionCharges.state(this.database, params.id);
+    return this.sessionCharges.latestPayment(this.database, params.id);
   }
 }

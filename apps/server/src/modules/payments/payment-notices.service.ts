@@ -4,6 +4,7 @@ import {
   dateText,
   dayText,
   moneyUpdateEvent,
+  priceItemNames,
   timeRangeText,
 } from '@tendnest/shared';
 import { readerZoneOf } from '#modules/accounts';
@@ -19,6 +20,7 @@ import { accountOf } from './session-account/session-account.rules';
 import type { OfSession } from './session-account/session-account.sql';
 
 const UPDATED = 'Your updated receipt';
+const BOOKING_WAITS = 'You can book again once nothing is left to pay.';
 
 export const sessionOf = ({ startsAt, timeZone }: Charge): string =>
   `the session on ${dayText(startsAt, timeZone)}`;
@@ -63,7 +65,7 @@ export class PaymentNoticesService {
       await (isByBank ? this.chargedBack(tx, after, returned) : this.refunded(tx, after, returned));
     }
     if (after.refundFailed && !before.refundFailed) await this.refundFailed(tx, after);
-    if (after.owedAmount > 0) await this.owed(tx, before, after);
+    if (after.owedAmount > 0 && before.owedAmount === 0) await this.owed(tx, after);
     if (after.chargebackOpen && !before.chargebackOpen) {
       await this.tellPayee(tx, after.payeeId, {
         kind: 'earnings_frozen',
@@ -73,35 +75,46 @@ export class PaymentNoticesService {
     }
   }
 
-  debtWrittenOff(tx: Tx, charge: Charge): Promise<void> {
-    return this.tellPayee(tx, charge.payeeId, {
-      kind: 'earnings_uncollected',
-      title: "A payment couldn't be collected",
-      body: `We weren't able to collect for ${sessionOf(charge)}. Please contact support about it.`,
+  approvalLapsed(tx: Tx, charge: Charge): Promise<void> {
+    return this.tellPayer(tx, charge, {
+      kind: 'approval_lapsed',
+      title: "A payment wasn't approved in time",
+      body: `${this.partText(charge, charge.owedAmount)} is still to pay. ${BOOKING_WAITS}`,
+      key: cardTroubleKey(charge),
+      alertIfUnseen: true,
     });
   }
 
-  /** The payer hears again when the bank stops waiting, since there is then nothing to approve. */
-  private async owed(tx: Tx, before: Charge, after: Charge): Promise<void> {
-    const { owedAmount, awaitsApproval } = after;
-    const isNew = before.owedAmount === 0;
-    const unpaid = `${this.currency.text(owedAmount)} is still to pay for ${sessionOf(after)}.`;
-    if (isNew || awaitsApproval !== before.awaitsApproval) {
-      await this.tellPayer(tx, after, {
-        kind: 'payment_failed',
-        title: awaitsApproval ? 'Your bank needs your approval' : "Your payment didn't go through",
-        body: `${unpaid} ${awaitsApproval ? 'Approve' : 'Settle'} it to book again.`,
-        key: cardTroubleKey(after),
-        ...(isNew ? { urgent: true } : { alertIfUnseen: true }),
-      });
-    }
-    if (isNew) {
-      await this.tellPayee(tx, after.payeeId, {
-        kind: 'earnings_delayed',
-        title: 'A payment is delayed',
-        body: `${unpaid} We've asked the family to ${awaitsApproval ? 'approve it with their bank' : 'settle it'}.`,
-      });
-    }
+  async debtWrittenOff(tx: Tx, charge: Charge, amount: number): Promise<void> {
+    await this.tellPayee(tx, charge.payeeId, {
+      kind: 'earnings_uncollected',
+      title: "A payment couldn't be collected",
+      body: `We weren't able to collect ${this.partText(charge, amount)}. ${await this.earnedText(tx, charge)} Please contact support about it.`,
+    });
+  }
+
+  private async owed(tx: Tx, charge: Charge): Promise<void> {
+    const { awaitsApproval } = charge;
+    const unpaid = this.partText(charge, charge.owedAmount);
+    await this.tellPayer(tx, charge, {
+      kind: 'payment_failed',
+      title: awaitsApproval ? 'Your bank needs your approval' : "Your payment didn't go through",
+      body: `${awaitsApproval ? 'Approve' : "We couldn't take"} ${unpaid}. ${BOOKING_WAITS}`,
+      key: cardTroubleKey(charge),
+      urgent: true,
+    });
+    await this.tellPayee(tx, charge.payeeId, {
+      kind: 'earnings_delayed',
+      title: 'A payment is delayed',
+      body: `${unpaid} is still to pay. We've asked the family to ${awaitsApproval ? 'approve it with their bank' : 'settle it'}.`,
+    });
+  }
+
+  /** "$5.00 (tip) for the session on Mon, Mar 1", so that an extra is not taken for the care. */
+  private partText(charge: Charge, amount: number): string {
+    const names = new Set(charge.items.map(({ kind }) => priceItemNames[kind].toLowerCase()));
+    const extras = charge.position > 0 ? ` (${[...names].join(', ')})` : '';
+    return `${this.currency.text(amount)}${extras} for ${sessionOf(charge)}`;
   }
 
   /** Charges that are collected together, as at a check-out with extras, get one receipt. */
@@ -162,7 +175,7 @@ export class PaymentNoticesService {
 
   private async earnedText(tx: Tx, { reference }: Charge): Promise<string> {
     const { caregiverAmount } = accountOf(await chargesOfSession(tx, reference));
-    return `You now earn ${this.currency.text(caregiverAmount)} for it.`;
+    return `You now earn ${this.currency.text(caregiverAmount)} for the session.`;
   }
 
   private async mailReceipt(tx: Tx, charge: Charge, heading: string): Promise<void> {

@@ -15,7 +15,9 @@ function pillOf({ stage, secured, paidOut, sending, account }: SessionEarning): 
         ? { label: 'Payment secured', tone: 'success' }
         : { label: 'Booked', tone: 'neutral' };
     case 'collecting':
-      return { label: 'Not collected yet', tone: 'warning' };
+      return account.unpaidPart
+        ? accountStatus(account)
+        : { label: 'Not collected yet', tone: 'warning' };
     case 'pending':
       return { label: 'Pending', tone: 'info' };
     case 'released':
@@ -29,6 +31,7 @@ function pillOf({ stage, secured, paidOut, sending, account }: SessionEarning): 
 function payoutText(earning: SessionEarning): string | undefined {
   const { stage, payoutDueAt, paidOut, sending, account } = earning;
   if (account.stage === 'paused') return 'Waits for a decision';
+  if (stage === 'collecting' && account.unpaidPart) return 'The rest is paid out as usual';
   if (stage === 'released' && sending) return "In a payout that hasn't arrived yet";
   if (stage === 'released') return paidOut ? 'Sent to your bank' : 'Goes with your next payout';
   if (stage !== 'pending' || !payoutDueAt) return undefined;

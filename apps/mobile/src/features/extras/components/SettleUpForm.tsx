@@ -7,7 +7,7 @@ import {
   firstNameOf,
   moneyField,
   WENT_THROUGH,
-  type SessionAccount,
+  type AccountStage,
 } from '@tendnest/shared';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -24,7 +24,7 @@ const additionsSchema = extraRoutes.settleUp.body.pick({ minutes: true, tip: tru
 const PAID_EARLIER = [AGREED_SINCE_SEEN, ALREADY_SAVED, WENT_THROUGH];
 const USUAL_TIPS = ['5', '10', '20'];
 
-function announce({ stage }: SessionAccount): void {
+function announce(stage: AccountStage): void {
   if (stage === 'owed')
     return toast.error("Your card couldn't be charged. See the receipt to pay.");
   if (stage === 'needs_approval')
@@ -73,7 +73,7 @@ function OpenForm({
       };
       await settling
         .mutateAsync({ params: { id: sessionId }, body })
-        .then(({ account }) => announce(account), announceRepeat);
+        .then(({ paymentStage }) => announce(paymentStage), announceRepeat);
       onPaid();
     },
   });

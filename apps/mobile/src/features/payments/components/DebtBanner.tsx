@@ -16,7 +16,7 @@ export function DebtBanner(): ReactElement | null {
       title={`${money(total)} is still to pay`}
       action={{ label: 'Settle now', onPress: () => stack.navigate('Receipt', { sessionId }) }}
     >
-      It's for earlier care. You can book again once it's paid.
+      It's from an earlier session. You can book again once it's paid.
     </Notice>
   );
 }

@@ -37,6 +37,8 @@ interface Verdict {
   message?: string;
 }
 
+const STILL_WAITING = 'Choose a different card. The one we tried still waits for your approval.';
+
 const VERDICTS: Record<PaymentOutcome['status'], Verdict | undefined> = {
   none: undefined,
   authorised: {
@@ -115,7 +117,13 @@ export function PaymentOutcomePanel(props: Props): ReactElement | null {
           onPress={() => setChoosing(true)}
         />
       )}
-      <CardSheet visible={isChoosing} card={card} action={pay} onClose={() => setChoosing(false)} />
+      <CardSheet
+        visible={isChoosing}
+        hint={status === 'challenge' ? STILL_WAITING : undefined}
+        card={card}
+        action={pay}
+        onClose={() => setChoosing(false)}
+      />
     </Card>
   );
 }

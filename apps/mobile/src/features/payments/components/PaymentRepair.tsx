@@ -14,8 +14,9 @@ function announce({ status }: SessionReceipt): void {
 
 /** Settles a debt, or gets a later session's hold through. */
 export function PaymentRepair({ receipt }: { receipt: SessionReceipt }): ReactElement {
-  const { reference, outcome, secureBy, timeZone, triedCard, endsBooking } = receipt;
+  const { reference, outcome, secureBy, timeZone, triedCard, triedAmount, endsBooking } = receipt;
   const total = secureBy ? receipt.total : receipt.owedAmount;
+  const isOneOfSeveral = !secureBy && triedAmount && triedAmount !== total;
   const { money } = useMoney();
   const card = useChosenCard();
   const retry = useRetryPayment();
@@ -33,6 +34,9 @@ export function PaymentRepair({ receipt }: { receipt: SessionReceipt }): ReactEl
         {secureBy
           ? `${atStake} on ${dayAndTimeText(secureBy, timeZone)} unless we can hold ${money(total)} by then.`
           : `${money(total)} is still to pay. You can book again once it's settled.`}
+        {isOneOfSeveral
+          ? ` It is more than one payment, and the one below is ${money(triedAmount)}.`
+          : ''}
         {triedCard ? ` We last tried ${triedCard}.` : ''}
       </Notice>
       <PaymentOutcomePanel

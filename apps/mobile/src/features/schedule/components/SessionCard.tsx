@@ -21,7 +21,9 @@ export function SessionStatusPill({ status }: { status: SessionStatus }): ReactE
 export function SecuredPill({ session }: { session: ListedSession }): ReactElement | null {
   const { role } = useMe();
   if (session.paymentStatus === 'failed') {
-    const label = role === 'client' ? 'Payment needed' : 'Payment not secured';
+    const isOver = session.status === 'completed' || session.status === 'cancelled';
+    const forCaregiver = isOver ? 'Not paid in full' : 'Payment not secured';
+    const label = role === 'client' ? 'Payment needed' : forCaregiver;
     return <Pill label={label} tone="warning" icon="warning" />;
   }
   const isSecured = session.paymentStatus === 'authorised' && session.secured;

@@ -6,6 +6,7 @@ import {
   reopensJob,
   SECURE_AHEAD_MS,
   type CancelReason,
+  type SessionAccount,
   type SessionDetail,
   type SessionDispute,
 } from '@tendnest/shared';
@@ -13,7 +14,7 @@ import type { ReactElement } from 'react';
 import { Notice, type Action } from '@/components';
 import { searchForTime } from '@/features/browse';
 import { openTab, useStack } from '@/navigation';
-import { useMe, useNow } from '@/services';
+import { useMe, useMoney, useNow } from '@/services';
 import { useReceipt } from '@/services/api/endpoints/payments';
 
 function missedAdvice(session: SessionDetail, isClient: boolean): string {
@@ -29,11 +30,18 @@ function missedAdvice(session: SessionDetail, isClient: boolean): string {
     : "You can still check in, unless the family cancels. You'll be paid from then.";
 }
 
-function CardNotice({ session }: { session: SessionDetail }): ReactElement {
-  const { id, isOpen, account } = session;
+function CardNotice({
+  session,
+  account,
+}: {
+  session: SessionDetail;
+  account: SessionAccount;
+}): ReactElement {
+  const { id, isOpen } = session;
+  const { money } = useMoney();
   const stack = useStack();
   const endsBooking = useReceipt({ params: { id } }).data?.endsBooking;
-  const needsApproval = account?.stage === 'needs_approval';
+  const needsApproval = account.stage === 'needs_approval';
   const atStake = endsBooking
     ? "The whole booking ends if this session's"
     : 'A session is cancelled if its';
@@ -48,7 +56,7 @@ function CardNotice({ session }: { session: SessionDetail }): ReactElement {
     >
       {isOpen
         ? `${atStake} payment isn't secured ${hoursText(SECURE_AHEAD_MS)} before it starts.`
-        : `${needsApproval ? 'Approve this payment' : "We couldn't take this payment. Settle it"} to book again.`}
+        : `${money(account.unpaidPart ?? account.total)} is still to pay. You can book again once it's settled.`}
     </Notice>
   );
 }
@@ -97,7 +105,7 @@ interface Props {
 export function SessionNotices({ session, dispute }: Props): ReactElement {
   const stack = useStack();
   const isClient = useMe().role === 'client';
-  const { id: sessionId, status, cancelReason, isOpen } = session;
+  const { id: sessionId, status, cancelReason, isOpen, account } = session;
   const mustAnswer = !isClient && !dispute?.answeredAt && !dispute?.outcome;
   return (
     <>
@@ -118,7 +126,9 @@ export function SessionNotices({ session, dispute }: Props): ReactElement {
           {missedAdvice(session, isClient)}
         </Notice>
       )}
-      {isClient && session.paymentStatus === 'failed' && <CardNotice session={session} />}
+      {isClient && account && session.paymentStatus === 'failed' && (
+        <CardNotice session={session} account={account} />
+      )}
       {dispute && (
         <Notice
           tone={dispute.outcome ? 'info' : 'warning'}

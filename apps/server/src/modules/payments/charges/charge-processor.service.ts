@@ -16,7 +16,7 @@ import {
   type LoadedCharge,
 } from './charge-records';
 import { planCharge, type Step } from './charge-plan.rules';
-import { derivedColumns, stateOf } from './charge-state.rules';
+import { derivedColumns, hasDebtApprovalLapsed, stateOf } from './charge-state.rules';
 import { Charge } from './charge.entity';
 import { HoldNoticesService } from './hold-notices.service';
 import { Hold } from './hold.entity';
@@ -186,10 +186,13 @@ export class ChargeProcessorService implements OnModuleInit {
     });
   }
 
-  private async publish(tx: Tx, { charge, saved }: LoadedCharge): Promise<void> {
+  private async publish(tx: Tx, records: LoadedCharge): Promise<void> {
+    const { charge, saved } = records;
     await postChargeChange(tx, saved, charge);
     if (charge.matured && charge.payeeId) await this.payouts.payOutSoon(tx, charge.payeeId);
     await this.notices.chargeChanged(tx, saved, charge);
+    if (saved.awaitsApproval && hasDebtApprovalLapsed(records, tx.now))
+      await this.notices.approvalLapsed(tx, charge);
     const { reference } = charge;
     if (!isDeepStrictEqual(stateOf(saved), stateOf(charge))) {
       await this.events.emit(tx, chargeChanged, { reference });

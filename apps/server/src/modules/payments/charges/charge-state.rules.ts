@@ -18,7 +18,7 @@ import {
   type ChargeRecords,
 } from './charge-plan.rules';
 import type { Charge } from './charge.entity';
-import { isOpen } from './hold.rules';
+import { APPROVAL_WAIT_MS, isOpen } from './hold.rules';
 import type { Hold } from './hold.entity';
 
 export const UNANSWERED_CHALLENGE = "Your bank asked for your approval and didn't get it in time.";
@@ -135,4 +135,12 @@ export function outcomeOfTry(hold: Hold): PaymentOutcome {
     return outcome('challenge', { challengeUrl: hold.challengeUrl });
   }
   return outcome('failed', { reason: hold.reason ?? UNANSWERED_CHALLENGE });
+}
+
+/** Its time ran out, as against its payer giving it, refusing it or trying again. */
+export function hasDebtApprovalLapsed(records: ChargeRecords, now: Date): boolean {
+  const latest = withoutTrials(records).holds.at(-1);
+  if (!latest || records.charge.owedAmount === 0) return false;
+  const isOverdue = now >= shifted(latest.createdAt, APPROVAL_WAIT_MS);
+  return isOverdue && outcomeOfTry(latest).status === 'failed';
 }

@@ -9,6 +9,7 @@ export interface LatestTry {
   outcome: PaymentOutcome;
   secureBy: Date | null;
   triedCard: string | null;
+  triedAmount: number | null;
   endsBooking: boolean;
 }
 
@@ -16,6 +17,7 @@ export const NO_TRY: LatestTry = {
   outcome: outcome('none'),
   secureBy: null,
   triedCard: null,
+  triedAmount: null,
   endsBooking: false,
 };
 
@@ -32,6 +34,7 @@ export async function readLatestTry(db: Queryable, records: ChargeRecords): Prom
     outcome: outcomeOfTry(latest),
     secureBy: firstTry ? secureBy(charge, firstTry) : null,
     triedCard,
+    triedAmount: latest.amount,
     endsBooking: firstTry !== undefined && adjoins,
   };
 }

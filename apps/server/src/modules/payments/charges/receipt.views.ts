@@ -103,7 +103,9 @@ export class ReceiptViews {
       { prepared: true }
     );
     if (!charge) throw Refusal.notFound('payment');
-    const failed = [charge, ...further].find(({ status }) => status === 'failed');
+    const troubled = [charge, ...further].filter(({ status }) => status === 'failed');
+    // An approval comes first, since it lapses.
+    const failed = troubled.find(({ awaitsApproval }) => awaitsApproval) ?? troubled[0];
     const holdAt = shifted(charge.startsAt, -HOLD_AHEAD_MS);
     const awaitsHold = charge.confirmed && charge.dueAmount === null && !charge.secured;
     return {

@@ -72,8 +72,8 @@ export class ConcernActionsService {
       const { owedAmount: amount } = records.charge;
       Object.assign(records.charge, reducedBy(records.charge, 'written_off', amount));
       await addToTimeline(tx, records, 'written_off', { amount });
-      await this.notices.debtWrittenOff(tx, records.charge);
       await this.processor.advance(tx, records);
+      await this.notices.debtWrittenOff(tx, records.charge, amount);
     });
   }
 

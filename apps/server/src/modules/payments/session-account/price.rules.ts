@@ -45,7 +45,7 @@ export function paidOn({ capturedAmount, refundedAmount }: PriceFacts): number {
 }
 
 /** What is asked of the payer, or will be, and has not been captured. */
-function uncollectedOn(charge: ChargeFacts): number {
+export function uncollectedOn(charge: ChargeFacts): number {
   return Math.max(0, askedFor(charge) - charge.capturedAmount);
 }
 

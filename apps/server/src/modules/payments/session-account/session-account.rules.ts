@@ -5,7 +5,7 @@ import {
   type SessionAccountInCents,
 } from '@tendnest/shared';
 import { total } from '../charges/charge-plan.rules';
-import { allReductions, keptOf, paidOn, sharesOf, totalOf } from './price.rules';
+import { allReductions, keptOf, paidOn, sharesOf, totalOf, uncollectedOn } from './price.rules';
 import type { ChargeFacts } from './session-account.sql';
 
 function stageOfCaptured(charge: ChargeFacts): AccountStage {
@@ -33,6 +33,11 @@ function stageOf(charge: ChargeFacts): AccountStage {
   return charge.reductions.at(-1)?.reason === 'written_off' ? 'written_off' : 'not_charged';
 }
 
+/** A dispute pauses a debt, which is then owed by nobody and still unpaid. */
+function unpaidOn(charge: ChargeFacts): number {
+  return charge.disputed && charge.dueAmount !== null ? uncollectedOn(charge) : charge.owedAmount;
+}
+
 function linesOf(charge: ChargeFacts): SessionAccountInCents['lines'] {
   const bookedMinutes = total(charge.items, ({ minutes = 0 }) => minutes);
   return [
@@ -51,16 +56,15 @@ export function accountOf(charges: ChargeFacts[]): SessionAccountInCents {
   const tab = charges.slice(1).find(({ dueAmount }) => dueAmount === null);
   const stages = charges.filter((charge) => charge !== tab).map(stageOf);
   const shares = charges.map((charge) => sharesOf(charge, totalOf(charge)));
-  const stage = ACCOUNT_STAGES.find((each) => stages.includes(each)) ?? 'not_charged';
   const sum = total(charges, totalOf);
-  const owed = stage === 'paused' ? 0 : total(charges, ({ owedAmount }) => owedAmount);
+  const unpaid = total(charges, unpaidOn);
   return {
-    stage,
+    stage: ACCOUNT_STAGES.find((stage) => stages.includes(stage)) ?? 'not_charged',
     lines: charges.flatMap(linesOf),
     total: sum,
     paid: total(charges, paidOn),
     refundDue: total(charges, paidOn) - total(charges, keptOf),
-    ...(owed > 0 && owed < sum && { unpaidPart: owed }),
+    ...(unpaid > 0 && unpaid < sum && { unpaidPart: unpaid }),
     ...(tab && { unchargedExtras: tab.amount }),
     feePercent: charges[0]?.feePercent ?? 0,
     fee: total(shares, ({ fee }) => fee),

@@ -1,5 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import type { ChargeState, ChargeStatement } from '@tendnest/shared';
+import type {
+  AccountStage,
+  ChargeState,
+  ChargeStatement,
+  SessionAccountInCents,
+} from '@tendnest/shared';
 import { In } from 'typeorm';
 import { derivedId, Refusal, type Queryable, type Tx } from '#platform';
 import { cardOfOrder, chooseCard } from '../cards/choose-card';
@@ -27,6 +32,7 @@ import {
   totalOf,
   type PriceItem,
 } from './price.rules';
+import { accountOf } from './session-account.rules';
 
 interface RefundRequest {
   /** All that is left, unless given. */
@@ -134,6 +140,17 @@ export class SessionChargesService {
 
   async state(db: Queryable, reference: string): Promise<ChargeState> {
     return stateOf(...(await chargesOfSession(db, reference)));
+  }
+
+  async latestPayment(
+    db: Queryable,
+    reference: string
+  ): Promise<{ account: SessionAccountInCents; paymentStage: AccountStage }> {
+    const charges = await chargesOfSession(db, reference);
+    return {
+      account: stateOf(...charges).account,
+      paymentStage: accountOf(charges.slice(-1)).stage,
+    };
   }
 
   statements(db: Queryable, references: string[]): Promise<ChargeStatement[]> {
