@@ -68,6 +68,8 @@ const catalogue: Catalogue = async ({ stack, app }) => {
     once: true,
     async act(phone) {
       await phone.see('March 19?');
+      // The list scrolls to its end once more when its rows have been measured.
+      await phone.settle();
       await phone.page.mouse.move(200, 400);
       await phone.page.mouse.wheel(0, -500);
       await phone.settle();

@@ -107,5 +107,18 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
     screen: 'Receipt',
     params: { sessionId: tipped.id },
   });
+  await app('tip-card-waits', {
+    as: client,
+    screen: 'Receipt',
+    params: { sessionId: tipped.id },
+    act: (phone) => phone.tap('Use another card'),
+  });
+  await app('tip-owed-elsewhere', { ...detail, as: client, screen: 'Receipt' });
+  await stack.advance(2 * DAY_MS);
+  await app('tip-behind-the-care', {
+    as: caregiver,
+    screen: 'Earnings',
+    act: (phone) => phone.text(/\d sent to your bank/).scrollIntoViewIfNeeded(),
+  });
 };
 export default catalogue;

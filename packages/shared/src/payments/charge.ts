@@ -34,6 +34,8 @@ export const paymentOutcomeSchema = z.object({
   status: z.enum(['none', 'authorised', 'failed', 'challenge', 'unknown']),
   reason: z.string().nullable(),
   challengeUrl: z.string().nullable(),
+  /** The card that waits for approval. Paying with it again changes nothing. */
+  cardId: idField.nullish(),
   /** Where the bank wants each of several holds approved. */
   approvals: z.object({ given: z.int(), needed: z.int() }).optional(),
 });
@@ -67,7 +69,7 @@ export const paymentTimelineNames = withFallback(
     lapsed: 'Hold ended by the bank',
     capture_failed: 'Charge failed',
     captured: 'Charged',
-    owed: 'Left to pay',
+    owed: 'Not collected',
     written_off: 'Written off',
     refund_requested: 'Refund requested',
     refunded: 'Refunded',

@@ -81,6 +81,8 @@ export const earningsRoutes = {
         payoutDueAt: instantField.nullable(),
         /** Whether released earnings have been sent to the bank. */
         paidOut: z.boolean(),
+        /** Where only some has been sent, such as the care before a later tip, that part. */
+        paidOutPart: moneyField.optional(),
         /** Whether they are in a payout that the provider has yet to finish. */
         sending: z.boolean().default(false),
         account: sessionAccountSchema,

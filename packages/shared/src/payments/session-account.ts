@@ -114,6 +114,8 @@ export function feeRateText({ feePercent, lines }: SessionAccount): string {
   return `${feePercent}%${isPartial ? ' of care' : ''}`;
 }
 
+export const DEBT_STOPS_BOOKING = 'You can book again once nothing is left to pay.';
+
 const PART_LABELS: Partial<Record<AccountStage, string>> = {
   owed: 'Partly unpaid',
   needs_approval: 'Part needs approval',

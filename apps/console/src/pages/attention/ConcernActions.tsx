@@ -17,7 +17,7 @@ const CLOSINGS = {
     label: 'Write off',
     done: 'Debt written off',
     title: 'Write off this debt?',
-    hint: 'The client can book again. The caregiver loses their share of this amount, keeps whatever was paid, and is told.',
+    hint: 'The client can book again, unless they have another debt. The caregiver loses their share of this amount, keeps whatever was paid, and is told.',
     submitLabel: 'Write off debt',
   },
   unexpectedCapture: {

@@ -3,16 +3,20 @@ import {
   careTypeNames,
   dateText,
   dayText,
+  DEBT_STOPS_BOOKING,
   moneyUpdateEvent,
   priceItemNames,
   timeRangeText,
 } from '@tendnest/shared';
+import { In } from 'typeorm';
 import { readerZoneOf } from '#modules/accounts';
 import { NotificationsService, type Notice } from '#modules/notifications';
 import { CurrencyService, RealtimeService, type Tx } from '#platform';
 import { total } from './charges/charge-plan.rules';
 import { chargesOfSession } from './charges/charge-records';
 import type { Charge } from './charges/charge.entity';
+import { Hold } from './charges/hold.entity';
+import { awaitsProvider } from './charges/hold.rules';
 import { ReceiptMailService, type ReceiptWriter } from './charges/receipt-mail.service';
 import { receiptNumber } from './charges/statement.views';
 import { accountAsText } from './session-account/receipt-text.rules';
@@ -20,7 +24,6 @@ import { accountOf } from './session-account/session-account.rules';
 import type { OfSession } from './session-account/session-account.sql';
 
 const UPDATED = 'Your updated receipt';
-const BOOKING_WAITS = 'You can book again once nothing is left to pay.';
 
 export const sessionOf = ({ startsAt, timeZone }: Charge): string =>
   `the session on ${dayText(startsAt, timeZone)}`;
@@ -31,6 +34,15 @@ export const cardTroubleKey = ({ id }: Charge): string => `card:${id}`;
 function troubleHasPassed(before: Charge, after: Charge): boolean {
   if (before.status !== 'failed') return false;
   return after.status !== 'failed' || after.dueAmount !== before.dueAmount;
+}
+
+/** Whether any is on its way to the provider: for the first time, or as a debt that is tried again. */
+async function isBeingCollected(tx: Tx, charges: Charge[]): Promise<boolean> {
+  if (charges.some((charge) => accountOf([charge]).stage === 'collecting')) return true;
+  const debtIds = charges.filter(({ owedAmount }) => owedAmount > 0).map(({ id }) => id);
+  if (debtIds.length === 0) return false;
+  const holds = await tx.manager.findBy(Hold, { chargeId: In(debtIds) });
+  return holds.some(awaitsProvider);
 }
 
 /** What members are told about a session's money. */
@@ -79,7 +91,7 @@ export class PaymentNoticesService {
     return this.tellPayer(tx, charge, {
       kind: 'approval_lapsed',
       title: "A payment wasn't approved in time",
-      body: `${this.partText(charge, charge.owedAmount)} is still to pay. ${BOOKING_WAITS}`,
+      body: `${this.partText(charge, charge.owedAmount)} is still to pay. ${DEBT_STOPS_BOOKING}`,
       key: cardTroubleKey(charge),
       alertIfUnseen: true,
     });
@@ -99,7 +111,7 @@ export class PaymentNoticesService {
     await this.tellPayer(tx, charge, {
       kind: 'payment_failed',
       title: awaitsApproval ? 'Your bank needs your approval' : "Your payment didn't go through",
-      body: `${awaitsApproval ? 'Approve' : "We couldn't take"} ${unpaid}. ${BOOKING_WAITS}`,
+      body: `${awaitsApproval ? 'Approve' : "We couldn't take"} ${unpaid}. ${DEBT_STOPS_BOOKING}`,
       key: cardTroubleKey(charge),
       urgent: true,
     });
@@ -124,7 +136,7 @@ export class PaymentNoticesService {
     const subject =
       (await this.receiptMail.recall(tx, charge)) ??
       `${isFirst ? 'Your receipt' : UPDATED} for ${sessionOf(charge)}`;
-    const isMoreToCome = accountOf(charges).stage === 'collecting';
+    const isMoreToCome = await isBeingCollected(tx, charges);
     await this.receiptMail.send(
       tx,
       charge,

@@ -5,10 +5,10 @@ import { AccountLines, MoneyCard, useAccountNote } from '@/features/payments';
 import { useLink } from '@/navigation';
 import { useMoney } from '@/services';
 
-function pillOf({ stage, secured, paidOut, sending, account }: SessionEarning): {
-  label: string;
-  tone: Tone;
-} {
+function pillOf(earning: SessionEarning): { label: string; tone: Tone } {
+  const { stage, secured, paidOut, paidOutPart, sending, account } = earning;
+  if (paidOutPart && (stage === 'pending' || stage === 'released'))
+    return { label: 'Partly paid', tone: 'info' };
   switch (stage) {
     case 'upcoming':
       return secured
@@ -29,9 +29,10 @@ function pillOf({ stage, secured, paidOut, sending, account }: SessionEarning): 
 }
 
 function payoutText(earning: SessionEarning): string | undefined {
-  const { stage, payoutDueAt, paidOut, sending, account } = earning;
+  const { stage, payoutDueAt, paidOut, paidOutPart, sending, account } = earning;
   if (account.stage === 'paused') return 'Waits for a decision';
-  if (stage === 'collecting' && account.unpaidPart) return 'The rest is paid out as usual';
+  if (stage === 'collecting' && account.unpaidPart && !paidOutPart)
+    return 'The rest is paid out as usual';
   if (stage === 'released' && sending) return "In a payout that hasn't arrived yet";
   if (stage === 'released') return paidOut ? 'Sent to your bank' : 'Goes with your next payout';
   if (stage !== 'pending' || !payoutDueAt) return undefined;
@@ -41,14 +42,18 @@ function payoutText(earning: SessionEarning): string | undefined {
 }
 
 export function EarningLine({ earning }: { earning: SessionEarning }): ReactElement {
-  const { reference, account } = earning;
+  const { reference, account, paidOutPart } = earning;
   const { money } = useMoney();
   const note = useAccountNote(account);
+  const payout = payoutText(earning);
   const isItemised = account.lines.length > 1;
   const captions = [
     !isItemised && `${money(account.total)} less ${money(account.fee)} fee`,
-    account.stage !== 'paused' && note,
-    payoutText(earning),
+    account.stage === 'paused'
+      ? account.unpaidPart && `${money(account.unpaidPart)} not collected`
+      : note,
+    paidOutPart && `${money(paidOutPart)} sent to your bank`,
+    paidOutPart && payout ? `The rest: ${payout}` : payout,
   ].filter((caption) => typeof caption === 'string');
   return (
     <MoneyCard

@@ -7,11 +7,15 @@ interface Props {
   visible: boolean;
   hint?: string;
   card: ChosenCard;
+  /** One that waits for its bank's approval, and can't be tried again meanwhile. */
+  waitingCardId?: string | null;
   action: Action;
   onClose: () => void;
 }
 
-export function CardSheet({ visible, hint, card, action, onClose }: Props): ReactElement {
+export function CardSheet(props: Props): ReactElement {
+  const { visible, hint, card, waitingCardId, action, onClose } = props;
+  const isWaiting = card.cardId !== undefined && card.cardId === waitingCardId;
   const go = (): void => {
     onClose();
     action.onPress();
@@ -21,10 +25,15 @@ export function CardSheet({ visible, hint, card, action, onClose }: Props): Reac
       visible={visible}
       title="Pay with"
       onClose={onClose}
-      footer={<Button label={action.label} disabled={!card.cardId} onPress={go} />}
+      footer={<Button label={action.label} disabled={!card.cardId || isWaiting} onPress={go} />}
     >
       {hint ? <Text colour="secondary">{hint}</Text> : null}
       <CardChooser card={card} />
+      {isWaiting && (
+        <Text colour="secondary">
+          This card is waiting for your approval. Choose or add another.
+        </Text>
+      )}
     </Sheet>
   );
 }

@@ -37,8 +37,6 @@ interface Verdict {
   message?: string;
 }
 
-const STILL_WAITING = 'Choose a different card. The one we tried still waits for your approval.';
-
 const VERDICTS: Record<PaymentOutcome['status'], Verdict | undefined> = {
   none: undefined,
   authorised: {
@@ -119,7 +117,7 @@ export function PaymentOutcomePanel(props: Props): ReactElement | null {
       )}
       <CardSheet
         visible={isChoosing}
-        hint={status === 'challenge' ? STILL_WAITING : undefined}
+        waitingCardId={outcome.cardId}
         card={card}
         action={pay}
         onClose={() => setChoosing(false)}

@@ -1,4 +1,4 @@
-import { dayAndTimeText, type SessionReceipt } from '@tendnest/shared';
+import { dayAndTimeText, DEBT_STOPS_BOOKING, type SessionReceipt } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Notice, toast } from '@/components';
 import { haptics, useMoney } from '@/services';
@@ -16,12 +16,13 @@ function announce({ status }: SessionReceipt): void {
 export function PaymentRepair({ receipt }: { receipt: SessionReceipt }): ReactElement {
   const { reference, outcome, secureBy, timeZone, triedCard, triedAmount, endsBooking } = receipt;
   const total = secureBy ? receipt.total : receipt.owedAmount;
-  const isOneOfSeveral = !secureBy && triedAmount && triedAmount !== total;
   const { money } = useMoney();
   const card = useChosenCard();
   const retry = useRetryPayment();
   const check = useCheckPayment();
   const params = { id: reference };
+  const asksForPart = outcome.status === 'challenge' && triedAmount && triedAmount !== total;
+  const part = asksForPart ? ` Your bank asks about ${money(triedAmount)} of it first.` : '';
   const atStake = endsBooking ? 'The whole booking will end' : 'This session will be cancelled';
 
   function pay(body: { cardId?: string }): void {
@@ -33,10 +34,7 @@ export function PaymentRepair({ receipt }: { receipt: SessionReceipt }): ReactEl
       <Notice tone="warning">
         {secureBy
           ? `${atStake} on ${dayAndTimeText(secureBy, timeZone)} unless we can hold ${money(total)} by then.`
-          : `${money(total)} is still to pay. You can book again once it's settled.`}
-        {isOneOfSeveral
-          ? ` It is more than one payment, and the one below is ${money(triedAmount)}.`
-          : ''}
+          : `${money(total)} is still to pay.${part} ${DEBT_STOPS_BOOKING}`}
         {triedCard ? ` We last tried ${triedCard}.` : ''}
       </Notice>
       <PaymentOutcomePanel

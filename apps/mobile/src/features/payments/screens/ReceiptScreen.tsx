@@ -26,6 +26,7 @@ import type { PropsOf } from '@/navigation';
 import { useReceipt } from '@/services/api/endpoints/payments';
 import { BackToPaying } from '../components/BackToPaying';
 import { AccountLines } from '../components/AccountLines';
+import { DebtBanner } from '../components/DebtBanner';
 import { PaymentPill } from '../components/PaymentPill';
 import { PaymentRepair } from '../components/PaymentRepair';
 import { PaymentTimeline } from '../components/PaymentTimeline';
@@ -86,7 +87,11 @@ export function ReceiptScreen({ route, navigation }: PropsOf<'Receipt'>): ReactE
         {(receipt) => (
           <>
             <BackToPaying receipt={receipt} />
-            {receipt.outcome.status !== 'none' && <PaymentRepair receipt={receipt} />}
+            {receipt.outcome.status === 'none' ? (
+              <DebtBanner beside={sessionId} />
+            ) : (
+              <PaymentRepair receipt={receipt} />
+            )}
             <Summary receipt={receipt} />
             {receipt.timeline.length > 0 && (
               <Section title="Timeline">

@@ -1,5 +1,6 @@
 import {
   cancellationText,
+  DEBT_STOPS_BOOKING,
   disputeOutcomeNames,
   firstNameOf,
   hoursText,
@@ -56,7 +57,7 @@ function CardNotice({
     >
       {isOpen
         ? `${atStake} payment isn't secured ${hoursText(SECURE_AHEAD_MS)} before it starts.`
-        : `${money(account.unpaidPart ?? account.total)} is still to pay. You can book again once it's settled.`}
+        : `${money(account.unpaidPart ?? account.total)} is still to pay. ${DEBT_STOPS_BOOKING}`}
     </Notice>
   );
 }

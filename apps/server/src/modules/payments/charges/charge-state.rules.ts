@@ -132,7 +132,7 @@ export function outcome(
 export function outcomeOfTry(hold: Hold): PaymentOutcome {
   if (!needsPayer(hold)) return outcome('unknown');
   if (hold.state === 'challenged' && hold.wanted === 'hold') {
-    return outcome('challenge', { challengeUrl: hold.challengeUrl });
+    return outcome('challenge', { challengeUrl: hold.challengeUrl, cardId: hold.cardId });
   }
   return outcome('failed', { reason: hold.reason ?? UNANSWERED_CHALLENGE });
 }

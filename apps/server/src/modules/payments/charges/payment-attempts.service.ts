@@ -49,6 +49,7 @@ export function outcomeSoFar(holds: Hold[]): PaymentOutcome {
   const needed = given + challenged.length;
   return outcome('challenge', {
     challengeUrl: challenged[0].challengeUrl,
+    cardId: challenged[0].cardId,
     ...(needed > 1 && { approvals: { given, needed } }),
   });
 }

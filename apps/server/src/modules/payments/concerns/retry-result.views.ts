@@ -41,7 +41,7 @@ export class RetryResultViews {
     const last = holds.at(-1);
     if (!last || charge.capturedAmount >= (charge.dueAmount ?? 0)) return done('The debt is paid.');
     if (!isActive(last))
-      return failed(`The charge failed again. The client is told: "${last.reason}"`);
+      return failed(`The charge failed again. The client's receipt says: "${last.reason}"`);
     return waiting(
       last.state === 'challenged'
         ? "Not paid yet. The client's bank wants them to approve it in the app."

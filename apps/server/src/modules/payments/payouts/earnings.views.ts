@@ -140,7 +140,9 @@ export class EarningsViews {
       const { account, refundedAmount } = stateOf(...charges);
       const { total: amount, fee, caregiverAmount } = account;
       const last = laggard(charges);
+      const sent = settledOf(charges.filter(({ paidOut }) => paidOut)).caregiverAmount;
       const progress = {
+        ...(sent > 0 && sent < caregiverAmount && { paidOutPart: sent }),
         stage: stageOf(last),
         payoutDueAt: last.payoutDueAt,
         paidOut: last.paidOut,
