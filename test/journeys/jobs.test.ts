@@ -85,5 +85,5 @@ test('a recurring job is posted with an invitation, answered, and taken to Confi
 
   await phone.see('Both days suit me.');
   await phone.tap('Accept Tom Brennan');
-  await phone.see('Held now');
+  await phone.see('To hold now');
 });

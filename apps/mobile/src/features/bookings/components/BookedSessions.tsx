@@ -20,7 +20,10 @@ export function Clashes({ booking: { clashes, caregiver, timeZone } }: Props): R
 }
 
 /** Who is coming, and each time that they will. */
-export function BookedSessions({ booking }: Props): ReactElement {
+export function BookedSessions({
+  booking,
+  isConfirmed,
+}: Props & { isConfirmed?: boolean }): ReactElement {
   const { money } = useMoney();
   const { sessions, caregiver, timeZone } = booking;
   return (
@@ -33,7 +36,7 @@ export function BookedSessions({ booking }: Props): ReactElement {
             <Column gap={2} align="flex-end">
               <Text variant="strong">{money(session.amount)}</Text>
               <Text variant="caption" colour={session.heldNow ? 'action' : 'caption'}>
-                {session.heldNow ? 'Held now' : 'Held later'}
+                {`${isConfirmed ? 'Held' : 'To hold'} ${session.heldNow ? 'now' : 'later'}`}
               </Text>
             </Column>
           )

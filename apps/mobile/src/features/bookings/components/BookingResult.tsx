@@ -63,7 +63,7 @@ export function BookingResult({ booking }: { booking: BookingToConfirm }): React
         the care.
       </Outcome>
       <HoldRenewal booking={booking} />
-      <BookedSessions booking={booking} />
+      <BookedSessions booking={booking} isConfirmed />
       <CancellationTerms booking={booking} />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { PROFILE_STEPS } from '@tendnest/shared';
+import { countText, PROFILE_STEPS, REQUIRED_PROFILE_STEPS } from '@tendnest/shared';
 import type { ReactElement } from 'react';
 import { Button, Card, Column, ProgressBar, Row, Text } from '@/components';
 import { useStack } from '@/navigation';
@@ -12,6 +12,7 @@ export function ProfileProgress(): ReactElement | null {
   const missing = PROFILE_STEPS.filter((each) => profile?.missingSteps.includes(each));
   const [step] = missing;
   if (!profile || !step) return null;
+  const needed = REQUIRED_PROFILE_STEPS.filter((each) => missing.includes(each));
   const done = PROFILE_STEPS.length - missing.length;
   return (
     <Card>
@@ -24,7 +25,9 @@ export function ProfileProgress(): ReactElement | null {
             {done} of {PROFILE_STEPS.length}
           </Text>
         </Row>
-        {!profile.complete && <Text variant="small">Families can't find you until you do.</Text>}
+        {!profile.complete && (
+          <Text variant="small">{`Families can find you after ${countText(needed.length, 'more step')}.`}</Text>
+        )}
       </Column>
       <ProgressBar value={done / PROFILE_STEPS.length} label="Profile completion" />
       <Button

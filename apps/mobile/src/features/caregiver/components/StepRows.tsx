@@ -1,4 +1,5 @@
 import {
+  askedRate,
   careTypeNames,
   countText,
   PROFILE_STEPS,
@@ -37,9 +38,10 @@ export function StepRows({ profile }: { profile: OwnCaregiverProfileReply }): Re
   const { navigate } = useStack();
   const { rate } = useMoney();
   const unit = useDistanceUnit();
+  const asked = askedRate(profile);
   const holds: Record<ProfileStep, string> = {
     about: 'Headline, bio and personality',
-    offer: `${profile.careTypes.map((type) => careTypeNames[type]).join(', ')} · ${rate(profile.hourlyRate)}`,
+    offer: `${profile.careTypes.map((type) => careTypeNames[type]).join(', ')} · ${asked.isLowest ? 'from ' : ''}${rate(asked.amount)}`,
     area: `${profile.town} · within ${radiusText(profile.radiusKm, unit)}`,
     photos: countText(profile.photos.length, 'photo'),
     video: videoLengthText(profile.video?.durationSeconds ?? 0),

@@ -55,7 +55,7 @@ export function CaregiverRequests(props: ExtrasProps): ReactElement {
   return (
     <>
       <Text variant="small">
-        {`Stayed longer, or paid for something? You're paid once ${firstNameOf({ displayName: personName })} agrees.`}
+        {`Stayed longer, or paid for something? Ask ${firstNameOf({ displayName: personName })} for it below.`}
       </Text>
       <Button
         variant={lateMinutes > 0 ? 'primary' : 'secondary'}

@@ -48,7 +48,9 @@ function OfferBody({ offer }: { offer: JobOffer }): ReactElement {
           {(application || status !== 'open') && (
             <Pill {...applicationStatusPill(application?.status, status, booked)} />
           )}
-          {status === 'open' && <Pill {...calendarFit(offer)} />}
+          {status === 'open' && offer.missing !== 'availability' && (
+            <Pill {...calendarFit(offer)} />
+          )}
         </Row>
       </OfferDetails>
       {application?.note ? (

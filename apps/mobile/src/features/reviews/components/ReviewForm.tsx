@@ -42,7 +42,9 @@ export function ReviewForm(setup: ReviewFormSetup): ReactElement {
         form={form}
         name="text"
         label="Your review (optional)"
-        placeholder="What would you tell another family?"
+        placeholder={
+          isFormerMember(session.caregiver) ? undefined : 'What would you tell another family?'
+        }
         hint="Leave out your address and the names of those in your care."
         multiline
         limit={REVIEW_TEXT_LIMIT}
