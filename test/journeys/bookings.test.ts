@@ -197,6 +197,8 @@ test('a dispute is answered and split, and an operator refunds more', async () =
 
   const desk = await browser.openConsole(await newOperator(stack), '/disputes');
   await desk.text('Left early').click();
+  await desk.see('The family says');
+  await desk.seeNo('of extras is at stake');
   for (const words of ['She left before we were home.', 'Grandad took over.', '45 min early'])
     await desk.see(words);
   await desk.tap('Split');

@@ -17,10 +17,11 @@ test('a caregiver sets up payouts, mends a failed one and is paid, as an operato
   await stack.advance(2 * DAY_MS);
   const phone = await browser.openPhone(caregiver, { screen: 'Earnings' });
   await phone.see('$54.00 is waiting for you');
+  await phone.see('Your pay goes with your next payout');
 
   await enterAccount(stack, phone, 'Set up payouts', TEST_BANK_ACCOUNTS.closed);
   await phone.see('Our team is looking into it');
-  await phone.see("In a payout that hasn't arrived yet");
+  await phone.see('Your pay waits until payouts work again');
   const desk = await browser.openConsole(await newOperator(stack), '/attention');
   await desk.text('Maya Okafor').click();
   await desk.see('The account is closed.');
@@ -28,7 +29,7 @@ test('a caregiver sets up payouts, mends a failed one and is paid, as an operato
   await desk.fill('Reason', 'The processor shows it back in our balance.');
   await desk.tap('Record it');
   await phone.see("$54.00 couldn't be sent");
-  await phone.see('Goes with your next payout');
+  await phone.seeNo('Ready to send');
 
   await enterAccount(stack, phone, 'Update bank details', TEST_BANK_ACCOUNTS.works);
   await phone.see('Account ending 6789');

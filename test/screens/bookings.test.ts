@@ -205,7 +205,7 @@ test('a caregiver goes from the first tab to check-out, and on to what they earn
   await tap('Check out now');
   await see('Earnings shows when this goes to your bank');
   await tap('See earnings');
-  await see('Payout on');
+  await see('Your pay goes out on');
   await tap('Schedule');
   await see('No upcoming sessions');
   await tap('Find jobs');

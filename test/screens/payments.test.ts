@@ -72,7 +72,7 @@ test("Earnings shows a session's fee and payout date, and what to do about a fai
   await finish({ rate: '21.45', durationMin: 90 });
   await launchApp(caregiver, { screen: 'Earnings' });
   await see('$32.18 less $3.22 fee');
-  await see('Payout on');
+  await see('Your pay goes out on');
 
   await stack.advance(2 * DAY_MS);
   await phone.setDevice({ foreground: true });
@@ -88,7 +88,7 @@ test("Earnings, left open, follows a family's new name", async () => {
   await finish();
   watchRequests();
   await launchApp(caregiver, { screen: 'Earnings' });
-  await see('Payout on');
+  await see('Your pay goes out on');
   await fetchedAhead();
   await renameMember(client, 'Dana Marchetti');
   await see('Dana Marchetti');
@@ -102,7 +102,7 @@ test('Earnings, left open, catches up within the minute after a refresh that fai
     (request) => request.path === '/earnings' && failures-- > 0 && answer(request, 502)
   );
   await launchApp(caregiver, { screen: 'Earnings' });
-  await see('Payout on');
+  await see('Your pay goes out on');
 
   failures = Infinity;
   await stack.advance(3 * DAY_MS);

@@ -43,7 +43,7 @@ test('a split and then a refused refund read alike in Dispute, Session, Receipt 
   await launchApp(caregiver, { screen: 'Earnings' });
   await seeLine('Tendnest fee (10%)', '-$3.50');
   await seeLine('You take home', '$31.50');
-  await see('Your payout follows the refund');
+  await see('Your pay goes out after the refund');
   await seeNo('Paused');
 });
 

@@ -49,7 +49,7 @@ const catalogue: Catalogue = async ({ stack, app }) => {
   await app('filled', { ...earnings, fetches: true });
   await app('earned', {
     ...earnings,
-    act: (phone) => showList(phone, 'Earned', 'Waits for a decision'),
+    act: (phone) => showList(phone, 'Earned', 'waits for a decision'),
   });
   await app('upcoming', {
     ...earnings,

@@ -79,8 +79,9 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   await app('calendar-off', { as: client, screen: 'CalendarFeed' });
   await client.call(calendarFeedRoutes.turnOn);
   await app('calendar-on', { as: client, screen: 'CalendarFeed', fetches: true });
+  const operator = await cast.newOperator(stack);
   await desk('session', {
-    as: await cast.newOperator(stack),
+    as: operator,
     path: `/bookings?id=${session.bookingId}`,
     act: (page) => page.text('Zoo tickets').scrollIntoViewIfNeeded(),
   });
@@ -115,10 +116,17 @@ const catalogue: Catalogue = async ({ stack, app, desk }) => {
   });
   await app('tip-owed-elsewhere', { ...detail, as: client, screen: 'Receipt' });
   await stack.advance(2 * DAY_MS);
+  await app('tip-disputed', { as: client, screen: 'Dispute', params: { sessionId: tipped.id } });
   await app('tip-behind-the-care', {
     as: caregiver,
     screen: 'Earnings',
-    act: (phone) => phone.text(/\d sent to your bank/).scrollIntoViewIfNeeded(),
+    act: (phone) => phone.text('was sent to your bank').scrollIntoViewIfNeeded(),
+  });
+  const { id } = await cast.openDispute(client, tipped);
+  await desk('tip-at-stake', {
+    as: operator,
+    path: `/disputes?id=${id}`,
+    act: (page) => page.see('of extras is at stake'),
   });
 };
 export default catalogue;

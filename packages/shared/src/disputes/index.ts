@@ -77,6 +77,8 @@ const disputeStatusSchema = z.object({
   canOpen: z.boolean(),
   /** Null while the payment has not been taken, since the window then has no end yet. */
   openUntil: instantField.nullable(),
+  /** The time to dispute the care has passed, and only later extras can be. */
+  extrasOnly: z.boolean(),
 });
 
 export const disputeRoutes = {

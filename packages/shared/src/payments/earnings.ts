@@ -79,6 +79,8 @@ export const earningsRoutes = {
         fee: moneyField,
         caregiverAmount: moneyField,
         payoutDueAt: instantField.nullable(),
+        /** The next of a session's payouts that are still to fall due. `payoutDueAt` is the last. */
+        nextPayoutAt: instantField.nullish(),
         /** Whether released earnings have been sent to the bank. */
         paidOut: z.boolean(),
         /** Where only some has been sent, such as the care before a later tip, that part. */

@@ -99,6 +99,12 @@ export function DisputePanel({ id, onClose }: { id: string; onClose(): void }): 
                 />
               </Section>
             )}
+            {!dispute.outcome && session.money?.charges[0]?.account.stage !== 'paused' && (
+              <p>
+                Only {money(dispute.atStake)} of extras is at stake. The rest had already fallen due
+                to the caregiver.
+              </p>
+            )}
             <BookingFacts booking={booking} otherDisputes={dispute.otherDisputes} />
             <div className="columns">
               <Section title="The family says">

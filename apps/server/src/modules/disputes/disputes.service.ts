@@ -19,7 +19,9 @@ import { amountAtStake, type Stake } from './at-stake.rules';
 import { STAKE } from './at-stake.sql';
 
 type DisputeStatus = RouteOutput<typeof disputeRoutes.read>;
-type DisputeStatusRow = (Dispute | { id: null }) & Stake & { payoutDueAt: Date | null };
+type DisputeStatusRow = (Dispute | { id: null }) &
+  Stake &
+  Record<'payoutDueAt' | 'careDueAt', Date | null>;
 
 export const disputeKey = (sessionId: string): string => `dispute:${sessionId}`;
 
@@ -49,6 +51,7 @@ export class DisputesService implements OnModuleInit {
     const row = await source.row<DisputeStatusRow>(
       sql`
         SELECT d.*, ${STAKE},
+          (SELECT payout_due_at FROM charges WHERE reference = s.id AND position = 0) AS care_due_at,
           (SELECT payout_due_at FROM charges
            WHERE reference = s.id AND (due_amount IS DISTINCT FROM 0 OR captured_amount > 0)
            ORDER BY payout_due_at DESC NULLS FIRST LIMIT 1)
@@ -59,11 +62,13 @@ export class DisputesService implements OnModuleInit {
       { prepared: true }
     );
     if (!row) throw Refusal.notFound('session');
-    const isInTime = !row.payoutDueAt || this.clock.now() < row.payoutDueAt;
+    const isAhead = (dueAt: Date | null): boolean => !dueAt || this.clock.now() < dueAt;
+    const isInTime = isAhead(row.payoutDueAt);
     return {
       dispute: row.id === null ? null : row,
       canOpen: caller.role === 'client' && row.id === null && amountAtStake(row) > 0 && isInTime,
       openUntil: row.payoutDueAt,
+      extrasOnly: isInTime && !isAhead(row.careDueAt),
     };
   }
 

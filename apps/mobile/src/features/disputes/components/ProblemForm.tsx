@@ -25,9 +25,10 @@ const REASONS = DISPUTE_REASONS.map((value) => ({ value, label: disputeReasonNam
 interface Props {
   session: SessionDetail;
   openUntil: string | null;
+  extrasOnly: boolean;
 }
 
-export function ProblemForm({ session, openUntil }: Props): ReactElement {
+export function ProblemForm({ session, openUntil, extrasOnly }: Props): ReactElement {
   const open = useOpenDispute();
   const form = useSchemaForm(disputeInput, {
     defaultValues: { account: '' },
@@ -39,6 +40,11 @@ export function ProblemForm({ session, openUntil }: Props): ReactElement {
       <Card>
         <SessionOutline session={session} />
       </Card>
+      {extrasOnly && (
+        <Notice tone="warning" title="This covers only the later extras">
+          The time to report the care itself has passed. For that, contact support.
+        </Notice>
+      )}
       <ChoiceField form={form} name="reason" label="What went wrong?" options={REASONS} />
       <TextField
         form={form}

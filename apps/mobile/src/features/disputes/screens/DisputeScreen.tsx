@@ -17,9 +17,10 @@ export function DisputeScreen({ route, navigation }: PropsOf<'Dispute'>): ReactE
       </Screen>
     );
   }
-  const { dispute, canOpen, openUntil } = disputeStatus.data;
+  const { dispute, canOpen, openUntil, extrasOnly } = disputeStatus.data;
   if (dispute) return <DisputeCase session={session.data} dispute={dispute} />;
-  if (canOpen) return <ProblemForm session={session.data} openUntil={openUntil} />;
+  if (canOpen)
+    return <ProblemForm session={session.data} openUntil={openUntil} extrasOnly={extrasOnly} />;
   const { person } = session.data;
   return (
     <Screen title="Report a problem">

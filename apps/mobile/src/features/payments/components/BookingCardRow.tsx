@@ -48,7 +48,7 @@ export function BookingCardRow({ bookingId, card }: Props): ReactElement {
           icon="card-outline"
           tone={card.failure ? 'error' : undefined}
           title={card.label}
-          subtitle={failureText(card) ?? role}
+          subtitle={failureText(card) ?? `For new payments. ${role}`}
           aside={
             <Button
               variant="quiet"

@@ -12,7 +12,12 @@ function describe(card: CardOnFile): string {
     .join(' · ');
 }
 
-export function CardChooser({ card: { cardId, choose } }: { card: ChosenCard }): ReactElement {
+interface Props {
+  card: ChosenCard;
+  waitingCardId?: string | null;
+}
+
+export function CardChooser({ card: { cardId, choose }, waitingCardId }: Props): ReactElement {
   const cards = useCards();
   const addCard = useAddCard();
   const usual = cards.data?.items.find(({ isDefault }) => isDefault);
@@ -28,7 +33,10 @@ export function CardChooser({ card: { cardId, choose } }: { card: ChosenCard }):
               options={items.map((card) => ({
                 value: card.id,
                 label: card.label,
-                description: describe(card),
+                description:
+                  card.id === waitingCardId
+                    ? 'Waiting for your approval. Choose or add another.'
+                    : describe(card),
                 icon: 'card-outline',
               }))}
             />

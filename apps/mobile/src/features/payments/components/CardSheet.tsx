@@ -28,12 +28,7 @@ export function CardSheet(props: Props): ReactElement {
       footer={<Button label={action.label} disabled={!card.cardId || isWaiting} onPress={go} />}
     >
       {hint ? <Text colour="secondary">{hint}</Text> : null}
-      <CardChooser card={card} />
-      {isWaiting && (
-        <Text colour="secondary">
-          This card is waiting for your approval. Choose or add another.
-        </Text>
-      )}
+      <CardChooser card={card} waitingCardId={waitingCardId} />
     </Sheet>
   );
 }

@@ -145,6 +145,7 @@ export class EarningsViews {
         ...(sent > 0 && sent < caregiverAmount && { paidOutPart: sent }),
         stage: stageOf(last),
         payoutDueAt: last.payoutDueAt,
+        nextPayoutAt: charges.find((charge) => stageOf(charge) === 'pending')?.payoutDueAt,
         paidOut: last.paidOut,
         sending: last.handedOver && !last.paidOut,
       };
