@@ -12,7 +12,12 @@ import {
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { MembersService, personJson } from '#modules/accounts';
-import { SessionChargesService } from '#modules/payments';
+import {
+  statementChargesJson,
+  statementOf,
+  type OfSession,
+  type StatementCharge,
+} from '#modules/payments';
 import { Cursor, DatabaseService, Refusal } from '#platform';
 import { checksOf, type CheckFacts } from './attendance/attendance.rules';
 import type { CareSession } from './sessions/session.entity';
@@ -27,7 +32,9 @@ type SessionsQuery = RouteInput<typeof bookingOperatorRoutes.read>['query'];
 type Found = OperatorBooking & { sessionId: string | null };
 type SessionRow = CheckFacts &
   Pick<CareSession, 'attendance'> &
-  Pick<OperatorSession, 'id' | 'status' | 'cancelReason' | 'amount'>;
+  Pick<OperatorSession, 'id' | 'status' | 'cancelReason' | 'amount'> & {
+    charges: OfSession<StatementCharge> | null;
+  };
 
 const cursor = new Cursor(idField);
 const sessionCursor = new Cursor(z.tuple([instantField, idField]));
@@ -60,8 +67,7 @@ function sessionsNamed(typed: string): Sql {
 export class OperatorBookingViews {
   constructor(
     private readonly database: DatabaseService,
-    private readonly members: MembersService,
-    private readonly charges: SessionChargesService
+    private readonly members: MembersService
   ) {}
 
   async find(query: PageQuery & { q: string }): Promise<Page<Found>> {
@@ -95,7 +101,8 @@ export class OperatorBookingViews {
     const rows = await this.database.rows<SessionRow>(
       sql`
         SELECT id, status, cancel_reason, amount, attendance, starts_at, ends_at, check_in_at,
-          check_in_distance_m, arrival_confirmed, check_out_at, check_out_distance_m
+          check_in_distance_m, arrival_confirmed, check_out_at, check_out_distance_m,
+          ${statementChargesJson(sql`sessions.id`)} AS charges
         FROM sessions
         WHERE booking_id = ${bookingId} AND status <> 'proposed'
           ${sessionId ? sql`AND id = ${sessionId}` : empty}
@@ -105,11 +112,6 @@ export class OperatorBookingViews {
       { prepared: true }
     );
     const { items, nextCursor } = sessionCursor.page(rows, limit, (row) => [row.startsAt, row.id]);
-    const statements = await this.charges.statements(
-      this.database,
-      items.map(({ id }) => id)
-    );
-    const money = new Map(statements.map((statement) => [statement.reference, statement]));
     return {
       nextCursor,
       items: items.map((session) => ({
@@ -120,7 +122,7 @@ export class OperatorBookingViews {
         start: session.startsAt,
         end: session.endsAt,
         noShow: session.attendance === 'no_show',
-        money: money.get(session.id) ?? null,
+        money: session.charges && statementOf(session.charges),
         ...checksOf(session),
       })),
     };

@@ -5,7 +5,12 @@ export { statusOfAll } from './charges/charge-state.rules';
 export * from './charges/charges.events';
 export { ChargesService } from './charges/charges.service';
 export { holdLasts } from './charges/hold.rules';
-export { receiptNumber } from './charges/statement.views';
+export {
+  receiptNumber,
+  statementChargesJson,
+  statementOf,
+  type StatementCharge,
+} from './charges/statement.views';
 export { adjoinsUnsecured } from './charges/unsecured.sql';
 export { BalancesService, creditBalance } from './ledger/balances.service';
 export { PaymentsModule } from './payments.module';
@@ -22,6 +27,7 @@ export {
   DEPENDANT_NAMES,
   sessionChargesJson,
   type ChargeFacts,
+  type OfSession,
   type PriceFacts,
 } from './session-account/session-account.sql';
 export { SessionChargesService } from './session-account/session-charges.service';

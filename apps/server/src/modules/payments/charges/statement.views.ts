@@ -1,7 +1,6 @@
 import type { ChargeStatement } from '@tendnest/shared';
-import sql from 'sql-template-tag';
-import { arrayOf, type Queryable } from '#platform';
-import { bySession, CHARGE_FACTS, LIVE_FACTS } from '../session-account/session-account.sql';
+import sql, { type Sql } from 'sql-template-tag';
+import { FACTS_AS_JSON, LIVE_FACTS, type OfSession } from '../session-account/session-account.sql';
 import { stateOf } from './charge-state.rules';
 import type { Charge } from './charge.entity';
 
@@ -24,33 +23,38 @@ export function timelineOf(charges: ChargeWithTimeline[]): ShownEntry[] {
     .sort((a, b) => a.at.getTime() - b.at.getTime());
 }
 
-export async function readStatements(
-  db: Queryable,
-  references: string[]
-): Promise<ChargeStatement[]> {
-  const rows = await db.rows<ChargeWithTimeline>(
-    sql`
-      SELECT reference, position, secured, payout_due_at, ${CHARGE_FACTS}, ${LIVE_FACTS},
-        ${TIMELINE}
-      FROM charges WHERE reference = ANY(${arrayOf('uuid', references)}) ORDER BY position`,
-    { prepared: true }
-  );
-  return bySession(rows).map((charges) => {
-    const [charge] = charges;
-    const state = stateOf(...charges);
-    return {
-      fee: state.account.fee,
-      caregiverAmount: state.account.caregiverAmount,
-      reference: charge.reference,
-      number: receiptNumber(charge),
-      timeline: timelineOf(charges),
-      charges: charges.map((each) => ({
-        position: each.position,
-        ...stateOf({ ...each, tabs: null }),
-      })),
-      ...state,
-    };
-  });
+export type StatementCharge = Omit<ChargeWithTimeline, 'payoutDueAt'> & {
+  payoutDueAt: string | null;
+};
+
+/** SQL for a session's charges, as `statementOf` takes them. Null if it has none. */
+export function statementChargesJson(sessionId: Sql): Sql {
+  return sql`(
+    SELECT json_agg(json_build_object(
+      ${FACTS_AS_JSON}, 'reference', reference, 'position', position, 'secured', secured,
+      'payoutDueAt', payout_due_at, 'tabs', tabs, 'timeline', timeline) ORDER BY position)
+    FROM (SELECT *, ${LIVE_FACTS}, ${TIMELINE} FROM charges WHERE reference = ${sessionId}) charges)`;
+}
+
+function withDates(charge: StatementCharge): ChargeWithTimeline {
+  return { ...charge, payoutDueAt: charge.payoutDueAt ? new Date(charge.payoutDueAt) : null };
+}
+
+export function statementOf([first, ...further]: OfSession<StatementCharge>): ChargeStatement {
+  const charges: OfSession<ChargeWithTimeline> = [withDates(first), ...further.map(withDates)];
+  const state = stateOf(...charges);
+  return {
+    fee: state.account.fee,
+    caregiverAmount: state.account.caregiverAmount,
+    reference: first.reference,
+    number: receiptNumber(first),
+    timeline: timelineOf(charges),
+    charges: charges.map((each) => ({
+      position: each.position,
+      ...stateOf({ ...each, tabs: null }),
+    })),
+    ...state,
+  };
 }
 
 /** The random end of the session's id, which is short enough to read out. */

@@ -32,7 +32,7 @@ export const CHARGE_FACTS = raw(Object.values(COLUMNS).join(', '));
 /** Those that decide what was kept, and how it is shared. */
 export type PriceFacts = Pick<Charge, keyof typeof PRICE_COLUMNS>;
 
-const FACTS_AS_JSON = raw(
+export const FACTS_AS_JSON = raw(
   Object.entries(COLUMNS)
     .map(([field, column]) => `'${field}', ${column}`)
     .join(', ')

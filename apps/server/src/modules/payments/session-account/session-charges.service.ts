@@ -1,10 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type {
-  AccountStage,
-  ChargeState,
-  ChargeStatement,
-  SessionAccountInCents,
-} from '@tendnest/shared';
+import type { AccountStage, ChargeState, SessionAccountInCents } from '@tendnest/shared';
 import { In } from 'typeorm';
 import { derivedId, Refusal, type Queryable, type Tx } from '#platform';
 import { cardOfOrder, chooseCard } from '../cards/choose-card';
@@ -19,7 +14,6 @@ import {
 import { stateOf } from '../charges/charge-state.rules';
 import { Charge } from '../charges/charge.entity';
 import { assertRefundable } from '../charges/refund.rules';
-import { readStatements } from '../charges/statement.views';
 import { TimelineEntry } from '../charges/timeline-entry.entity';
 import { MoneyConcern } from '../concerns/money-concern.entity';
 import { ProviderCallsService } from '../provider/provider-calls.service';
@@ -151,9 +145,5 @@ export class SessionChargesService {
       account: stateOf(...charges).account,
       paymentStage: accountOf(charges.slice(-1)).stage,
     };
-  }
-
-  statements(db: Queryable, references: string[]): Promise<ChargeStatement[]> {
-    return readStatements(db, references);
   }
 }
