@@ -143,6 +143,7 @@ test('a dispute can be opened until the payout falls due', async () => {
     dispute: null,
     canOpen: true,
     openUntil: minutesAfter(session.end, 48 * 60).toISOString(),
+    extrasOnly: false,
   });
   expect((await disputeStatus(caregiver)).canOpen).toBe(false);
   await expect(disputeStatus(await newClient(stack))).rejects.toMatchObject({ status: 404 });
