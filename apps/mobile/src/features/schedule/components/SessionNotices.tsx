@@ -27,7 +27,7 @@ function missedAdvice(session: SessionDetail, isClient: boolean): string {
       ? "You haven't been charged."
       : `This session is unpaid${noShow ? ', and counts as a no-show' : ''}.`;
   return isClient
-    ? `If ${firstNameOf(person)} is with you, confirm the arrival below. If they come late, you pay only from then.`
+    ? `If ${firstNameOf(person)} is with you, tap Confirm arrival. If they come late, you pay only from then.`
     : "You can still check in, unless the family cancels. You'll be paid from then.";
 }
 
