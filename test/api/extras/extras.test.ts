@@ -369,6 +369,16 @@ test('an unpaid tip is named when it is written off, and shown while a dispute p
   });
 });
 
+test('a debt that a dispute lowers is announced as owed, with no claim of a new try', async () => {
+  const { client, session } = await finished();
+  await stack.advance(3 * DAY_MS);
+  stack.sandbox.turnCardsInto(client.id, 'declines');
+  await settleUp(client, session, { tip: '10' });
+  await desk.decide(await cast.openDispute(client, session), 'split', '4.00');
+  const [notice] = await noticesOf(client, 'payment_failed');
+  expect(notice.body).toMatch(/^\$6\.00 \(tip\) for the session on .* is still to pay\./);
+});
+
 test('the receipt of a session under way ends when the agreed time does', async () => {
   const { client, caregiver, session, receipt } = await underWay();
   await approveExtra(caregiver, await askForExtra(client, session, time(45)));

@@ -111,7 +111,7 @@ export class PaymentNoticesService {
     await this.tellPayer(tx, charge, {
       kind: 'payment_failed',
       title: awaitsApproval ? 'Your bank needs your approval' : "Your payment didn't go through",
-      body: `${awaitsApproval ? 'Approve' : "We couldn't take"} ${unpaid}. ${DEBT_STOPS_BOOKING}`,
+      body: `${unpaid} is still to pay. ${DEBT_STOPS_BOOKING}`,
       key: cardTroubleKey(charge),
       urgent: true,
     });
