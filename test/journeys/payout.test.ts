@@ -29,6 +29,7 @@ test('a caregiver sets up payouts, mends a failed one and is paid, as an operato
   await desk.fill('Reason', 'The processor shows it back in our balance.');
   await desk.tap('Record it');
   await phone.see("$54.00 couldn't be sent");
+  await phone.see('Your pay waits until payouts work again');
   await phone.seeNo('Ready to send');
 
   await enterAccount(stack, phone, 'Update bank details', TEST_BANK_ACCOUNTS.works);

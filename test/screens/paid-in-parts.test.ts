@@ -61,3 +61,15 @@ test('a tip on the next day keeps the care to its own payout and its own time to
   await launchApp(client, { screen: 'Dispute', params: { sessionId: session.id } });
   await see('This covers only the later extras');
 });
+
+test('pay in a payout that the bank has yet to take is on its way', async () => {
+  const { caregiver, finish } = await parties(stack);
+  await stack.advance(72 * HOUR_MS);
+  await setUpPayouts(caregiver);
+  await finish();
+  stack.sandbox.next('payout', 'processing');
+  await stack.advance(48 * HOUR_MS);
+  await launchApp(caregiver, { screen: 'Earnings' });
+  await see('On its way');
+  await see("Your pay is in a payout that hasn't arrived yet");
+});
